@@ -1,0 +1,25 @@
+import { object, type InferType } from 'yup';
+import { agentProfile } from '../agents/agent-profile';
+import { buyerProfile } from '../buyers/buyer-profile';
+import { reply } from '../core/reply';
+import { valuesOf } from '../core/words';
+
+export const ROLES = { buyer: 'Buyer', seller: 'Seller', agent: 'Agent' };
+export type Role = keyof typeof ROLES;
+
+/** An account as its owner sees it. */
+export const user = object({
+  id: reply.text,
+  role: reply.oneOf(valuesOf(ROLES)),
+  displayName: reply.text,
+  email: reply.textOrNull,
+  phone: reply.textOrNull,
+  isAdmin: reply.flag,
+  createdAt: reply.text,
+  agentProfile: agentProfile.nullable(),
+  buyerProfile: buyerProfile.nullable(),
+});
+export type User = InferType<typeof user>;
+
+export const session = object({ token: reply.text, user });
+export type Session = InferType<typeof session>;

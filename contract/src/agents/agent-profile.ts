@@ -1,0 +1,30 @@
+import { object, type InferType } from 'yup';
+import { reply } from '../core/reply';
+import { valuesOf } from '../core/words';
+
+export const AGENT_CODE_LENGTH = 6;
+
+export const AGENT_STATUSES = { pending: 'Pending', verified: 'Verified', rejected: 'Rejected' };
+export type AgentStatus = keyof typeof AGENT_STATUSES;
+
+export const agentProfile = object({
+  licenseNo: reply.text,
+  memberId: reply.text,
+  state: reply.text,
+  brokerage: reply.text,
+  phone: reply.text,
+  photoId: reply.textOrNull,
+  status: reply.oneOf(valuesOf(AGENT_STATUSES)),
+  rejectionReason: reply.textOrNull,
+  agentCode: reply.text,
+});
+export type AgentProfile = InferType<typeof agentProfile>;
+
+/** How to reach a buyer's agent. One who is not on the app has a name and a phone at most. */
+export const agentContact = object({
+  name: reply.text,
+  brokerage: reply.textOrNull,
+  phone: reply.textOrNull,
+  email: reply.textOrNull,
+});
+export type AgentContact = InferType<typeof agentContact>;

@@ -1,0 +1,64 @@
+import { accountsApi } from './accounts/endpoints';
+import { adminApi } from './admin/endpoints';
+import { agentsApi } from './agents/endpoints';
+import { buyersApi } from './buyers/endpoints';
+import { clientsApi } from './clients/endpoints';
+import { closingsApi } from './closings/endpoints';
+import { complianceApi } from './compliance/endpoints';
+import { contactsApi } from './contacts/endpoints';
+import { doorApi } from './door/endpoints';
+import { ecardsApi } from './ecards/endpoints';
+import { eventsApi } from './events/endpoints';
+import { favoritesApi } from './favorites/endpoints';
+import { feedbackApi } from './feedback/endpoints';
+import { historyApi } from './history/endpoints';
+import { hostingApi } from './hosting/endpoints';
+import { listingImportsApi } from './listing-imports/endpoints';
+import { listingsApi } from './listings/endpoints';
+import { monitoringApi } from './monitoring/endpoints';
+import { notificationsApi } from './notifications/endpoints';
+import { offerAlertsApi } from './offer-alerts/endpoints';
+import { photosApi } from './photos/endpoints';
+import { proposalsApi } from './proposals/endpoints';
+import { reportsApi } from './reports/endpoints';
+import { rsvpsApi } from './rsvps/endpoints';
+import { safetyApi } from './safety/endpoints';
+import { savedSearchesApi } from './saved-searches/endpoints';
+import { searchApi } from './search/endpoints';
+import { showingsApi } from './showings/endpoints';
+import { textingApi } from './texting/endpoints';
+import { visitsApi } from './visits/endpoints';
+
+/** Every endpoint, by feature. The app imports one feature at a time, to keep its bundles small. */
+export const api = {
+  accounts: accountsApi,
+  admin: adminApi,
+  agents: agentsApi,
+  buyers: buyersApi,
+  clients: clientsApi,
+  closings: closingsApi,
+  compliance: complianceApi,
+  contacts: contactsApi,
+  door: doorApi,
+  ecards: ecardsApi,
+  events: eventsApi,
+  favorites: favoritesApi,
+  feedback: feedbackApi,
+  history: historyApi,
+  hosting: hostingApi,
+  listingImports: listingImportsApi,
+  listings: listingsApi,
+  monitoring: monitoringApi,
+  notifications: notificationsApi,
+  offerAlerts: offerAlertsApi,
+  photos: photosApi,
+  proposals: proposalsApi,
+  reports: reportsApi,
+  rsvps: rsvpsApi,
+  safety: safetyApi,
+  savedSearches: savedSearchesApi,
+  search: searchApi,
+  showings: showingsApi,
+  texting: textingApi,
+  visits: visitsApi,
+};

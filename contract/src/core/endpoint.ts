@@ -1,0 +1,55 @@
+import type { Schema } from 'yup';
+import type { Topic } from './live';
+
+export const API_PREFIX = '/api';
+
+export interface Endpoint {
+  readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** A parameter whose name ends in `Id` must be a UUID. */
+  readonly path: string;
+  readonly summary: string;
+  /** The name of the server's rule that guards it. There is no default. */
+  readonly access: string;
+  /** The query of a GET, the body of anything else. */
+  readonly input?: Schema;
+  /** A whitelist: a field that is not named here never leaves the server. */
+  readonly output?: Schema;
+  /** It takes a multipart `file` beside its input. */
+  readonly upload?: { readonly maxMegabytes: number };
+  /** It answers with a file of this media type in place of JSON. */
+  readonly download?: string;
+  /** What a GET depends on, or what a write changes. */
+  readonly topics?: readonly Topic[];
+}
+
+export type Endpoints = Readonly<Record<string, Endpoint>>;
+
+export function defineEndpoints<const T extends Endpoints>(endpoints: T): T {
+  return endpoints;
+}
+
+type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Name | ParamNames<Rest>
+  : Path extends `${string}:${infer Name}`
+    ? Name
+    : never;
+
+export interface FileContent {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export type Params<E extends Endpoint> = Record<ParamNames<E['path']>, string>;
+
+export type Input<E extends Endpoint> = E extends { input: { __outputType: infer T } } ? T : object;
+
+export type Output<E extends Endpoint> = E extends { output: { __outputType: infer T } }
+  ? T
+  : E extends { download: string }
+    ? FileContent
+    : void;
+
+/** All that a caller passes: path parameters, input and any file, in one object. */
+export type Args<E extends Endpoint> = Params<E> &
+  Input<E> &
+  (E extends { upload: object } ? { file: Blob } : object);

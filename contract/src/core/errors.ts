@@ -1,0 +1,69 @@
+/** One way that a request can fail. Code branches on `code`; people read `message`. */
+export interface Refusal {
+  readonly code: string;
+  readonly status: number;
+  readonly message: string;
+}
+
+export type FieldErrors = Record<string, string>;
+
+export function refusal(status: number, code: string, message: string): Refusal {
+  return { status, code, message };
+}
+
+export class ApiError extends Error implements Refusal {
+  readonly code: string;
+  readonly status: number;
+  readonly fields?: FieldErrors;
+
+  constructor({ code, status, message }: Refusal, fields?: FieldErrors) {
+    super(message);
+    this.code = code;
+    this.status = status;
+    this.fields = fields;
+  }
+}
+
+export function isRefusal(error: unknown, { code }: Refusal): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Throws, and reads well after `??`. */
+export function refuse(reason: Refusal, fields?: FieldErrors): never {
+  throw new ApiError(reason, fields);
+}
+
+/** Refuses with the message placed beside one field of the form. */
+export function refuseField(field: string, reason: Refusal): never {
+  refuse(reason, { [field]: reason.message });
+}
+
+export const UNREACHABLE = refusal(
+  0,
+  'unreachable',
+  'This needs a connection. Try again when you have one.',
+);
+export const INVALID = refusal(
+  400,
+  'invalid',
+  'Some of that could not be read. Check it and try again.',
+);
+export const SIGNED_OUT = refusal(401, 'signed_out', 'Sign in to continue.');
+export const NOT_ALLOWED = refusal(403, 'not_allowed', 'Not allowed');
+export const VERIFICATION_REQUIRED = refusal(403, 'verification_required', 'Verification required');
+export const NOT_FOUND = refusal(
+  404,
+  'not_found',
+  "We couldn't find that. It may have been removed.",
+);
+export const TOO_LARGE = refusal(413, 'too_large', 'That is too large to send.');
+export const TOO_MANY_TRIES = refusal(
+  429,
+  'too_many_tries',
+  'Too many tries. Wait a few minutes and try again.',
+);
+export const SERVER_FAULT = refusal(
+  500,
+  'server_fault',
+  'Something went wrong on our side. Try again.',
+);

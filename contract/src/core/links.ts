@@ -1,0 +1,20 @@
+export type PhotoSize = 'small' | 'large';
+
+/** What the server shows outside the app. These are printed and texted, so they never change. */
+export const links = {
+  photo: (photoId: string, size: PhotoSize): string => `/api/photos/${photoId}/${size}`,
+  door: (eventId: string, qrToken: string): string => `/door/${eventId}/${qrToken}`,
+  guestVisit: (guestToken: string): string => `/guest/${guestToken}`,
+  sharedListing: (listingId: string): string => `/homes/${listingId}`,
+  invitation: (eventId: string): string => `/invitation/${eventId}`,
+  ecard: (agentCode: string): string => `/card/${agentCode}`,
+  panicAlert: (alertToken: string): string => `/sos/${alertToken}`,
+};
+
+export function parseDoorLink(scanned: string): { eventId: string; qrToken: string } | null {
+  const [, eventId, qrToken] = /\/door\/([0-9a-f-]{36})\/([\w-]+)/.exec(scanned) ?? [];
+  return eventId && qrToken ? { eventId, qrToken } : null;
+}
+
+/** The browser's QR decoder. We serve it ourselves, since expo-camera would fetch it from a CDN. */
+export const QR_READER_PATH = '/qr-reader.wasm';

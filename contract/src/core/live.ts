@@ -1,0 +1,35 @@
+import type { Notification } from '../notifications/notification';
+
+export const LIVE_PATH = '/api/live';
+export const HEARTBEAT_MS = 25_000;
+
+export type Topic =
+  | 'accounts'
+  | 'admin'
+  | 'clients'
+  | 'closings'
+  | 'compliance'
+  | 'contacts'
+  | 'events'
+  | 'favorites'
+  | 'listings'
+  | 'notifications'
+  | 'reports'
+  | 'requests'
+  | 'safety'
+  | 'saved-searches'
+  | 'texting'
+  | 'visits';
+
+/** The app's first and only message. A browser sends no token: its cookie holds it. */
+export interface LiveGreeting {
+  accountId: string;
+  token?: string;
+}
+
+export type LiveMessage =
+  /** Hints flow from here on. Earlier ones may have been missed, so everything is refetched. */
+  | { type: 'ready' }
+  | { type: 'heartbeat' }
+  | { type: 'changed'; topic: Topic }
+  | { type: 'notification'; notification: Notification };

@@ -1,0 +1,61 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** ISO 8601 in UTC with milliseconds, so two of them compare with `<`. */
+export type Instant = string;
+
+export function later(instant: Instant, milliseconds: number): Instant {
+  return new Date(Date.parse(instant) + milliseconds).toISOString();
+}
+
+export function millisecondsBetween(from: Instant, to: Instant): number {
+  return Date.parse(to) - Date.parse(from);
+}
+
+type Format = (instant: Instant, timeZone?: string) => string;
+
+function format(options: Intl.DateTimeFormatOptions): Format {
+  // Building a formatter costs far more than using one.
+  const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
+  return (instant, timeZone) => {
+    const formatter =
+      byZone.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+    byZone.set(timeZone, formatter);
+    return formatter.format(new Date(instant)).replace(/\s/g, ' ');
+  };
+}
+
+const clockTime = format({ hour: 'numeric', minute: '2-digit' });
+const numericDay = format({ year: 'numeric', month: '2-digit', day: '2-digit' });
+
+/** "Sun, Mar 7". Without a zone, these use the device's. */
+export const formatDay = format({ weekday: 'short', month: 'short', day: 'numeric' });
+
+/** "Mar 7, 2027" */
+export const formatDate = format({ year: 'numeric', month: 'short', day: 'numeric' });
+
+/** "1 PM", "1:30 PM" */
+export const formatTime: Format = (instant, timeZone) =>
+  clockTime(instant, timeZone).replace(':00', '');
+
+/** "Sun, Mar 7 · 1 PM" */
+export const formatMoment: Format = (instant, timeZone) =>
+  `${formatDay(instant, timeZone)} · ${formatTime(instant, timeZone)}`;
+
+/** The calendar day in a zone, as YYYY-MM-DD. */
+export const dayOf: Format = (instant, timeZone) =>
+  numericDay(instant, timeZone).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+
+/** "Sun, Mar 7 · 1–3 PM" */
+export function formatSpan(
+  { start, end }: { start: Instant; end: Instant },
+  timeZone: string,
+): string {
+  const from = formatMoment(start, timeZone);
+  if (dayOf(start, timeZone) !== dayOf(end, timeZone))
+    return `${from} – ${formatMoment(end, timeZone)}`;
+  const to = formatTime(end, timeZone);
+  const sharesMeridiem = from.slice(-3) === to.slice(-3);
+  return `${sharesMeridiem ? from.slice(0, -3) : from}–${to}`;
+}

@@ -1,0 +1,14 @@
+/** "1 visit", "1,200 visits" */
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** An enum is declared once, as its values with their labels; this gives the values. */
+export function valuesOf<T extends string>(labels: Readonly<Record<T, unknown>>): T[] {
+  return Object.keys(labels) as T[];
+}
+
+/** Joins the parts that are present: "3 bd · 2 ba". */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

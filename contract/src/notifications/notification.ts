@@ -1,0 +1,53 @@
+import { object, string, type InferType } from 'yup';
+import { reply } from '../core/reply';
+
+export const NOTIFICATION_TYPES = [
+  'saved_search_match',
+  'offer_alert',
+  'report_ready',
+  'event_cancelled',
+  'panic',
+  'panic_cleared',
+  'safety_reminder',
+  'event_scheduled',
+  'event_moved',
+  'event_reminder',
+  'event_handed_over',
+  'showing_requested',
+  'showing_answered',
+  'showing_withdrawn',
+  'proposal_received',
+  'proposal_answered',
+  'feedback_reminder',
+  'client_checked_in',
+  'agent_link_changed',
+  'seller_linked',
+  'verification_requested',
+  'verification_answered',
+  'lead_received',
+  'disclosure_delivered',
+  'disclosure_acknowledged',
+  'closing_changed',
+  'milestone_due',
+  'milestone_overdue',
+] as const;
+
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+export const notification = object({
+  id: reply.text,
+  type: reply.oneOf(NOTIFICATION_TYPES),
+  title: reply.text,
+  body: reply.text,
+  /** The screen that a tap opens. */
+  route: reply.text,
+  data: object({
+    listingId: string(),
+    eventId: string(),
+    location: object({ lat: reply.number, lng: reply.number }).default(undefined).optional(),
+  }),
+  createdAt: reply.text,
+  readAt: reply.textOrNull,
+});
+
+export type Notification = InferType<typeof notification>;

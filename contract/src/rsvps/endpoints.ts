@@ -1,0 +1,3 @@
+import { defineEndpoints } from '../core/endpoint';
+
+export const rsvpsApi = defineEndpoints({});

@@ -1,0 +1,39 @@
+import { object, type InferType } from 'yup';
+import { agentContact } from '../agents/agent-profile';
+import { answers } from '../buyers/buyer-profile';
+import { reply } from '../core/reply';
+import { dotted } from '../core/words';
+import { feedback } from '../feedback/feedback';
+
+/** A visit as a host or a seller sees it. They see it in no other shape. */
+export const attendee = object({
+  id: reply.text,
+  eventId: reply.text,
+  /** "Buyer #K7M2Q" or a name, never both. */
+  label: reply.text,
+  anonymous: reply.flag,
+  anonCode: reply.textOrNull,
+  profileSnapshot: answers,
+  represented: reply.flag,
+  buyerAgent: agentContact.nullable(),
+  /** Only an agent sees it, and only of a named visitor who has no agent. */
+  phone: reply.textOrNull,
+  textConsent: reply.flag,
+  /** Entered with no account. */
+  guest: reply.flag,
+  checkedInAt: reply.text,
+  arrivedAt: reply.text,
+  arrivedLate: reply.flag,
+  feedback: feedback.nullable(),
+});
+export type Attendee = InferType<typeof attendee>;
+
+export function describeAgent({
+  represented,
+  buyerAgent,
+}: Pick<Attendee, 'represented' | 'buyerAgent'>): string {
+  if (buyerAgent) return dotted(`Agent: ${buyerAgent.name}`, buyerAgent.brokerage);
+  return represented ? 'Has an agent' : 'No agent';
+}
+
+export const anonymousLabel = (anonCode: string): string => `Buyer #${anonCode}`;

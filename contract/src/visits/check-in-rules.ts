@@ -1,0 +1,84 @@
+import { refusal, type Refusal } from '../core/errors';
+import type { Position } from '../core/fields';
+import { DAY, later, type Instant } from '../core/time';
+import { eventStatusAt, type EventStatus, type EventTimes } from '../events/event';
+
+export const CHECK_IN_RADIUS_METRES = 200;
+const EARTH_RADIUS_METRES = 6_371_000;
+const LONGEST_WAIT_IN_OUTBOX = 90 * DAY;
+
+export const TEXT_CONSENT_WORDING =
+  'I agree to get texts from the hosting and listing agents about this home and similar ones. Consent is not a condition of any purchase. Reply STOP to opt out.';
+
+export const ALREADY_CHECKED_IN = refusal(409, 'already_checked_in', 'Already checked in');
+export const VISIT_ID_TAKEN = refusal(
+  409,
+  'visit_id_taken',
+  'That check-in could not be saved. Check in again.',
+);
+export const WRONG_CODE = refusal(
+  422,
+  'wrong_code',
+  "That code doesn't match an open house. Check it with the host.",
+);
+export const PROOF_NEEDED = refusal(
+  422,
+  'proof_needed',
+  'Scan the QR code or share your location to check in.',
+);
+export const TOO_FAR = refusal(
+  422,
+  'too_far',
+  `Get within ${CHECK_IN_RADIUS_METRES} m, or scan the QR code at the door.`,
+);
+export const HOME_NOT_LOCATED = refusal(
+  422,
+  'home_not_located',
+  "This home isn't on the map yet. Scan the QR code or type its code.",
+);
+export const NOT_LIVE = refusal(409, 'not_live', 'Check-in is not open.');
+export const TOO_OLD = refusal(
+  409,
+  'too_old',
+  'This check-in waited more than 90 days, so it can no longer be recorded.',
+);
+
+const WHY_NOT_LIVE = {
+  scheduled: "This event hasn't started yet.",
+  ended: 'This event has ended.',
+  cancelled: 'This event was cancelled.',
+};
+
+/** The haversine formula. */
+export function metresBetween(a: Position, b: Position): number {
+  const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+  const haversine = (degrees: number): number => Math.sin(radians(degrees) / 2) ** 2;
+  const angle =
+    haversine(b.lat - a.lat) +
+    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(b.lng - a.lng);
+  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(angle)));
+}
+
+export function distanceRefusal(
+  visitor: Position,
+  { lat, lng }: { lat: number | null; lng: number | null },
+): Refusal | null {
+  if (lat === null || lng === null) return HOME_NOT_LOCATED;
+  const metres = metresBetween(visitor, { lat, lng });
+  if (metres <= CHECK_IN_RADIUS_METRES) return null;
+  const distance = metres < 950 ? `${Math.ceil(metres)} m` : `${(metres / 1000).toFixed(1)} km`;
+  return { ...TOO_FAR, message: `You're ${distance} away from this home. ${TOO_FAR.message}` };
+}
+
+export function timingRefusal(
+  event: EventTimes,
+  checkedInAt: Instant,
+  arrivedAt: Instant,
+): Refusal | null {
+  if (arrivedAt > later(checkedInAt, LONGEST_WAIT_IN_OUTBOX)) return TOO_OLD;
+  return statusRefusal(eventStatusAt(event, checkedInAt));
+}
+
+export function statusRefusal(status: EventStatus): Refusal | null {
+  return status === 'live' ? null : { ...NOT_LIVE, message: WHY_NOT_LIVE[status] };
+}

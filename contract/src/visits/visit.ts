@@ -1,0 +1,68 @@
+import { object, type InferType } from 'yup';
+import { answers } from '../buyers/buyer-profile';
+import { CHOOSE_ONE, id, instant, REQUIRED, text, yesNo } from '../core/fields';
+import { phone } from '../core/phone';
+import { reply } from '../core/reply';
+import { event } from '../events/event';
+import { feedback } from '../feedback/feedback';
+
+/** A visit as the person who made it sees it. */
+export const visit = object({
+  id: reply.text,
+  eventId: reply.text,
+  listingId: reply.text,
+  buyerId: reply.textOrNull,
+  guestName: reply.textOrNull,
+  anonymous: reply.flag,
+  anonCode: reply.textOrNull,
+  represented: reply.flag,
+  buyerAgentId: reply.textOrNull,
+  profileSnapshot: answers,
+  checkedInAt: reply.text,
+});
+export type Visit = InferType<typeof visit>;
+
+/** What a buyer must know at the door to choose how to sign in. */
+export const doorstep = object({
+  event,
+  visit: visit.nullable(),
+  feedback: feedback.nullable(),
+  hostIsOwnAgent: reply.flag,
+  metHostByName: reply.flag,
+  metHostAnonymously: reply.flag,
+});
+export type Doorstep = InferType<typeof doorstep>;
+
+/** What makes a check-in safe to send late, and more than once. */
+const queued = {
+  id: id.required(REQUIRED),
+  checkedInAt: instant,
+  sentAt: instant,
+};
+
+/** What every visitor chooses. A phone is kept only for a named visitor who has no agent. */
+export const identity = object({
+  anonymous: yesNo.required(CHOOSE_ONE),
+  /** The answers to show. When an account leaves this out, its whole profile is copied. */
+  answers: answers.default(undefined).optional(),
+  textConsent: yesNo,
+  phone: phone.when('textConsent', ([textConsent], schema) =>
+    textConsent ? schema.required('Enter the number that may be texted.') : schema,
+  ),
+});
+export type Identity = InferType<typeof identity>;
+
+export const guestIdentity = identity.shape({
+  guestName: text(80).when('anonymous', ([anonymous], schema) =>
+    anonymous ? schema : schema.required(REQUIRED),
+  ),
+  represented: yesNo.required(CHOOSE_ONE),
+  agentName: text(80),
+  agentPhone: phone,
+});
+
+export const checkInInput = identity.shape(queued);
+export type CheckInInput = InferType<typeof checkInInput>;
+
+export const guestInput = guestIdentity.shape(queued);
+export type GuestInput = InferType<typeof guestInput>;
