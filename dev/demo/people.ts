@@ -1,0 +1,111 @@
+import type { Role } from '@open-house/contract/accounts/user';
+import { agentsApi } from '@open-house/contract/agents/endpoints';
+import type { Answers } from '@open-house/contract/buyers/buyer-profile';
+import { buyersApi } from '@open-house/contract/buyers/endpoints';
+import { grantAdmin } from '../../server/src/features/admin/grant-admin';
+import type { LocalServer } from '../local-server';
+import { register, type Person } from '../people';
+import type { DemoAgent, DemoPeople } from './demo';
+import { cycle } from './cycle';
+
+export const DEMO_EMAILS = {
+  buyer: 'buyer@demo.test',
+  seller: 'seller@demo.test',
+  agent: 'agent@demo.test',
+  buyerAgent: 'buyer-agent@demo.test',
+  admin: 'admin@demo.test',
+};
+
+// prettier-ignore
+const BUYER_NAMES = [
+  'Linh Nguyễn', 'Omar Haddad', 'Grace Kim', 'Tomás Rivera', 'Hannah Weiss', 'Devon Clarke', 'Aoife Byrne',
+  'Nikos Pappas', 'Imani Brooks', 'Will Thornton', 'Sofia Marchetti', 'Arjun Mehta', 'Renée Gagnon', 'Caleb Stone',
+];
+
+const PROFILES: Answers[] = [
+  {
+    preapproved: true,
+    firstTime: true,
+    downPayment: '120000',
+    monthsSearching: 4,
+    closeWindow: '0-3',
+  },
+  {
+    preapproved: true,
+    firstTime: false,
+    downPayment: '250000',
+    monthsSearching: 2,
+    closeWindow: '3-6',
+  },
+  { preapproved: false, firstTime: true, monthsSearching: 1, closeWindow: '6-12' },
+  { preapproved: true, downPayment: '180000', monthsSearching: 9, closeWindow: '0-3' },
+  { firstTime: false, closeWindow: '12+' },
+];
+
+export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
+  let accounts = 0;
+
+  function signUp(role: Role, displayName: string, email?: string): Promise<Person> {
+    accounts += 1;
+    const mailbox = displayName
+      .normalize('NFD')
+      .replace(/[^a-z ]/gi, '')
+      .replace(' ', '.');
+    return register(url, { role, displayName, email: email ?? `${mailbox}@demo.test` });
+  }
+
+  async function applicant(
+    name: string,
+    brokerage: string,
+    state: string,
+    areaCode: number,
+    email?: string,
+  ): Promise<DemoAgent> {
+    const person = await signUp('agent', name, email);
+    const licence = {
+      licenseNo: String(9_540_000 + accounts * 1_373),
+      memberId: `${state}${20_400 + accounts * 17}`,
+    };
+    const { agentCode } = await person.call(agentsApi.saveProfile, {
+      ...licence,
+      state,
+      brokerage,
+      phone: `${areaCode}-555-01${10 + accounts}`,
+    });
+    return { ...person, agentCode };
+  }
+
+  const admin = await signUp('buyer', 'Avery Stone', DEMO_EMAILS.admin);
+  await grantAdmin(db, admin.email);
+  await admin.call(buyersApi.saveProfile, {});
+
+  const agent = await applicant('Maya Okafor', 'Harbor & Elm Realty', 'MA', 617, DEMO_EMAILS.agent);
+  const buyerAgent = await applicant(
+    'Daniel Reyes',
+    'Northlight Homes',
+    'MA',
+    857,
+    DEMO_EMAILS.buyerAgent,
+  );
+  const otherAgents = [
+    await applicant('Claire Dubois', 'Granite Coast Properties', 'NH', 603),
+    await applicant('Marcus Bell', 'Hudson Row Realty', 'NY', 914),
+    await applicant('Elena Cruz', 'Seagrape Real Estate', 'FL', 727),
+  ];
+  for (const { id } of [agent, buyerAgent, ...otherAgents])
+    await admin.call(agentsApi.setStatus, { userId: id, status: 'verified' });
+  await applicant('Peter Lindqvist', 'Green Mountain Homes', 'VT', 802);
+  await applicant('Joy Adeyemi', 'Bayside Brokers', 'RI', 401);
+
+  const buyer = await signUp('buyer', 'Priya Shah', DEMO_EMAILS.buyer);
+  const seller = await signUp('seller', 'Helen Walsh', DEMO_EMAILS.seller);
+  const otherBuyers = await Promise.all(BUYER_NAMES.map((name) => signUp('buyer', name)));
+  const agentCodes = [buyerAgent.agentCode, undefined, cycle(otherAgents, 0).agentCode, undefined];
+  for (const [index, person] of [buyer, ...otherBuyers].entries()) {
+    await person.call(buyersApi.saveProfile, {
+      ...cycle(PROFILES, index),
+      agentCode: cycle(agentCodes, index),
+    });
+  }
+  return { admin, agent, buyerAgent, buyer, seller, otherAgents, otherBuyers };
+}

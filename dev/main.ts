@@ -1,0 +1,64 @@
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+import { migrate } from '../server/src/db/migrate';
+import { createDatabaseIfMissing, DATABASE_URL, SetupError } from './databases';
+import { DEMO_EMAILS } from './demo/people';
+import { fillIfEmpty } from './demo/fill';
+import { startBundler } from './expo';
+import { startLocalServer } from './local-server';
+import { PASSWORD } from './people';
+
+function networkAddress(): string {
+  const found = Object.values(networkInterfaces())
+    .flat()
+    .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
+  if (!found)
+    throw new SetupError('--phone needs a network that the phone is on too: connect to one.');
+  return found.address;
+}
+
+async function main(): Promise<void> {
+  const { values: flags } = parseArgs({
+    options: { phone: { type: 'boolean', default: false }, 'no-expo': { type: 'boolean' } },
+  });
+  const port = Number(process.env.PORT || 3000);
+  const hostname = flags.phone ? networkAddress() : 'localhost';
+  const publicUrl = `http://${hostname}:${port}`;
+
+  await createDatabaseIfMissing(DATABASE_URL);
+  await migrate(DATABASE_URL);
+  console.log('Starting Open House. The first run compiles the app, which takes a minute or two.');
+  const bundler = flags['no-expo'] ? undefined : await startBundler(publicUrl, flags.phone);
+  await Promise.all([fillIfEmpty(DATABASE_URL), bundler?.ready()]);
+  await startLocalServer({
+    databaseUrl: DATABASE_URL,
+    host: flags.phone ? '0.0.0.0' : 'localhost',
+    port,
+    publicUrl,
+    runsJobs: true,
+    webApp: bundler?.webApp,
+    log: console.log,
+  }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new SetupError(`Port ${port} is in use: stop what holds it, or set PORT.`)
+      : error;
+  });
+
+  const onPhone =
+    bundler && flags.phone
+      ? `open exp://${hostname}:${bundler.port} in Expo Go`
+      : 'npm run dev -- --phone';
+  console.log(`
+  Open House   http://localhost:${port}
+  On a phone   ${onPhone}
+  Sign in as   ${Object.values(DEMO_EMAILS).join(', ')}
+  Password     ${PASSWORD}
+`);
+}
+
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
+
+main().catch((error: unknown) => {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+});

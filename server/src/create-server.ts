@@ -1,0 +1,51 @@
+import cookie from '@fastify/cookie';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import Fastify, { type FastifyInstance, type LogLevel } from 'fastify';
+import { features } from './features';
+import { sendError } from './http/errors';
+import { mountFeature } from './http/mount';
+import { mountSystemRoutes } from './http/system-routes';
+import type { WebApp } from './http/web-app';
+import { startWorker } from './jobs/worker';
+import { mountLiveSockets } from './live/sockets';
+import type { Services } from './services';
+
+export interface ServerOptions {
+  /** For the connections that LISTEN and that run jobs, which are kept apart from `db`. */
+  databaseUrl: string;
+  runsJobs: boolean;
+  logLevel: LogLevel;
+  webApp?: WebApp;
+}
+
+export async function createServer(
+  services: Services,
+  options: ServerOptions,
+): Promise<FastifyInstance> {
+  const app = Fastify({ logger: { level: options.logLevel }, frameworkErrors: sendError });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => refuse(NOT_FOUND));
+
+  await app.register(cookie);
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: 4096 } });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Open House', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+  });
+
+  mountSystemRoutes(app, services);
+  for (const feature of Object.values(features)) mountFeature(app, services, feature);
+  await mountLiveSockets(app, services, options.databaseUrl);
+  await options.webApp?.(app);
+  if (options.runsJobs)
+    app.addHook('onClose', await startWorker(options.databaseUrl, services, app.log));
+  return app;
+}

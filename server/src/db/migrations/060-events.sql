@@ -1,0 +1,26 @@
+create table events (
+  id uuid primary key default gen_random_uuid(),
+  listing_id uuid not null references listings,
+  host_id uuid references users on delete set null,
+  type text not null check (type in ('open_house', 'private')),
+  start timestamptz not null,
+  "end" timestamptz not null,
+  capacity integer check (capacity > 0),
+  cancelled_at timestamptz,
+  qr_token text not null,
+  check_in_code text not null unique,
+  check ("end" > start),
+  unique (id, listing_id)
+);
+create index on events (listing_id, start);
+create index on events (host_id, start);
+
+create table rsvps (
+  id uuid primary key default gen_random_uuid(),
+  event_id uuid not null references events,
+  buyer_id uuid not null references users on delete cascade,
+  cancelled boolean not null default false,
+  created_at timestamptz not null,
+  unique (event_id, buyer_id)
+);
+create index on rsvps (buyer_id, created_at);

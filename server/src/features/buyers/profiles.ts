@@ -1,0 +1,41 @@
+import { ANON_CODE_LENGTH, type BuyerProfile } from '@open-house/contract/buyers/buyer-profile';
+import { claimUniqueCode } from '../../access/codes';
+import type { Context } from '../../services';
+import { agentContactOf } from '../agents/agent-contact';
+
+export async function issueAnonCode({ db }: Context): Promise<string> {
+  const issued = await claimUniqueCode(ANON_CODE_LENGTH, (code) =>
+    db
+      .insertInto('anonCodes')
+      .values({ code })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('code')
+      .executeTakeFirst(),
+  );
+  return issued.code;
+}
+
+export async function findBuyerProfile(
+  { db }: Context,
+  userId: string,
+): Promise<BuyerProfile | null> {
+  const profile = await db
+    .selectFrom('buyerProfiles')
+    .selectAll()
+    .select(agentContactOf('buyerProfiles.agentId').as('agent'))
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return profile ?? null;
+}
+
+/** Someone can reach a door before profile setup; they then get a profile with no answers. */
+export async function ensureBuyerProfile(context: Context, userId: string): Promise<BuyerProfile> {
+  const profile = await findBuyerProfile(context, userId);
+  if (profile) return profile;
+  await context.db
+    .insertInto('buyerProfiles')
+    .values({ userId, anonCode: await issueAnonCode(context) })
+    .onConflict((conflict) => conflict.column('userId').doNothing())
+    .execute();
+  return ensureBuyerProfile(context, userId);
+}

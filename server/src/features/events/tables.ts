@@ -1,0 +1,30 @@
+import type { Instant } from '@open-house/contract/core/time';
+import type { EventType } from '@open-house/contract/events/event';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../db/database';
+
+declare module '../../db/database' {
+  interface Tables {
+    events: {
+      id: Generated<string>;
+      listingId: string;
+      hostId: string | null;
+      type: EventType;
+      start: Instant;
+      end: Instant;
+      capacity: number | null;
+      cancelledAt: Instant | null;
+      qrToken: string;
+      checkInCode: string;
+    };
+    rsvps: {
+      id: Generated<string>;
+      eventId: string;
+      buyerId: string;
+      cancelled: Generated<boolean>;
+      createdAt: Instant;
+    };
+  }
+}
+
+export type EventRow = Selectable<Tables['events']>;

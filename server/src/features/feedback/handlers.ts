@@ -1,0 +1,28 @@
+import type { Input } from '@open-house/contract/core/endpoint';
+import { refuse } from '@open-house/contract/core/errors';
+import { feedbackApi } from '@open-house/contract/feedback/endpoints';
+import { NOT_CHECKED_IN, type Feedback } from '@open-house/contract/feedback/feedback';
+import { originalTime } from '@open-house/contract/visits/original-time';
+import { defineFeature } from '../../http/feature';
+import type { Context } from '../../services';
+import type { EventGrant } from '../events/access';
+import { visitor, visitorWithCode } from '../visits/access';
+import { findOwnVisit } from '../visits/owners';
+import { feedbackReminder } from './reminder';
+import { saveFeedback } from './save-feedback';
+
+async function save(
+  context: Context & EventGrant & { input: Input<typeof feedbackApi.save> },
+): Promise<Feedback> {
+  const { event, caller, now } = context;
+  const { createdAt, sentAt, ...opinions } = context.input;
+  const visit = (await findOwnVisit(context, event.id, caller.id)) ?? refuse(NOT_CHECKED_IN);
+  const writtenAt = originalTime({ madeAt: createdAt, sentAt }, now);
+  return saveFeedback(context, { event, visitId: visit.id, opinions, writtenAt });
+}
+
+export const feedback = defineFeature(feedbackApi, {
+  access: { visitor, visitorWithCode },
+  handlers: { save, saveByCode: save },
+  jobs: [feedbackReminder],
+});

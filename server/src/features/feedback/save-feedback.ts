@@ -1,0 +1,48 @@
+import { refuse } from '@open-house/contract/core/errors';
+import type { Instant } from '@open-house/contract/core/time';
+import {
+  FEEDBACK_LOCKED,
+  isEditableAt,
+  type Feedback,
+  type Opinions,
+} from '@open-house/contract/feedback/feedback';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { sellingSide, type GuardedEvent } from '../events/access';
+import { buyingSide } from '../visits/owners';
+
+interface Submission {
+  event: GuardedEvent;
+  visitId: string;
+  opinions: Opinions;
+  writtenAt: Instant;
+}
+
+export function saveFeedback(
+  request: Context,
+  { event, visitId, opinions, writtenAt }: Submission,
+): Promise<Feedback> {
+  return atomically(request, async (context) => {
+    const { db } = context;
+    // The visit's lock makes two submissions take turns, also when neither finds a row.
+    await db.selectFrom('visits').select('id').where('id', '=', visitId).forNoKeyUpdate().execute();
+    const earlier = await db
+      .selectFrom('feedback')
+      .selectAll()
+      .where('visitId', '=', visitId)
+      .executeTakeFirst();
+    if (earlier && writtenAt < earlier.editedAt) return earlier;
+    if (earlier && !isEditableAt(earlier, writtenAt)) refuse(FEEDBACK_LOCKED);
+
+    const content = { ...opinions, comment: opinions.comment ?? '', editedAt: writtenAt };
+    const saved = await db
+      .insertInto('feedback')
+      .values({ ...content, visitId, listingId: event.listingId, createdAt: writtenAt })
+      .onConflict((conflict) => conflict.column('visitId').doUpdateSet(content))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const { buyerId, agentId } = await buyingSide(context, visitId);
+    await announce(context, 'visits', [...sellingSide(event), buyerId, agentId]);
+    return saved;
+  });
+}

@@ -1,0 +1,65 @@
+import type { api } from '@open-house/contract/api';
+import type { Feature } from '../http/feature';
+import { accounts } from './accounts/handlers';
+import { admin } from './admin/handlers';
+import { agents } from './agents/handlers';
+import { buyers } from './buyers/handlers';
+import { clients } from './clients/handlers';
+import { closings } from './closings/handlers';
+import { compliance } from './compliance/handlers';
+import { contacts } from './contacts/handlers';
+import { door } from './door/handlers';
+import { ecards } from './ecards/handlers';
+import { events } from './events/handlers';
+import { favorites } from './favorites/handlers';
+import { feedback } from './feedback/handlers';
+import { history } from './history/handlers';
+import { hosting } from './hosting/handlers';
+import { listingImports } from './listing-imports/handlers';
+import { listings } from './listings/handlers';
+import { monitoring } from './monitoring/handlers';
+import { notifications } from './notifications/handlers';
+import { offerAlerts } from './offer-alerts/handlers';
+import { photos } from './photos/handlers';
+import { proposals } from './proposals/handlers';
+import { reports } from './reports/handlers';
+import { rsvps } from './rsvps/handlers';
+import { safety } from './safety/handlers';
+import { savedSearches } from './saved-searches/handlers';
+import { search } from './search/handlers';
+import { showings } from './showings/handlers';
+import { texting } from './texting/handlers';
+import { visits } from './visits/handlers';
+
+export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]> } = {
+  accounts,
+  admin,
+  agents,
+  buyers,
+  clients,
+  closings,
+  compliance,
+  contacts,
+  door,
+  ecards,
+  events,
+  favorites,
+  feedback,
+  history,
+  hosting,
+  listingImports,
+  listings,
+  monitoring,
+  notifications,
+  offerAlerts,
+  photos,
+  proposals,
+  reports,
+  rsvps,
+  safety,
+  savedSearches,
+  search,
+  showings,
+  texting,
+  visits,
+};

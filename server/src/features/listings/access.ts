@@ -1,0 +1,42 @@
+import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
+import { param, type AccessRequest } from '../../access/rule';
+import type { Context } from '../../services';
+import type { ListingRow } from './tables';
+
+export interface ListingGrant extends SignedIn {
+  listing: ListingRow;
+}
+
+/** Whose eyes a reply is for. A seller sees less of a visitor than an agent does. */
+export type Side = 'agent' | 'seller';
+
+export async function loadListing({ db }: Context, listingId: string): Promise<ListingRow> {
+  return (
+    (await db.selectFrom('listings').selectAll().where('id', '=', listingId).executeTakeFirst()) ??
+    refuse(NOT_FOUND)
+  );
+}
+
+export async function listingAgent(request: AccessRequest): Promise<ListingGrant> {
+  const { caller } = verifiedAgent(request);
+  const listing = await loadListing(request, param(request, 'listingId'));
+  return listing.agentId === caller.id ? { caller, listing } : refuse(NOT_ALLOWED);
+}
+
+/** The caller's side of a sale: its seller, or one of its agents while they are verified. */
+export function sideOf(
+  request: AccessRequest,
+  sellerId: string | null,
+  agentIds: (string | null)[],
+): Side {
+  if (signedIn(request).caller.id === sellerId) return 'seller';
+  return agentIds.includes(verifiedAgent(request).caller.id) ? 'agent' : refuse(NOT_ALLOWED);
+}
+
+/** The listing's agent or its seller. */
+export async function listingSide(request: AccessRequest): Promise<ListingGrant & { side: Side }> {
+  const { caller } = signedIn(request);
+  const listing = await loadListing(request, param(request, 'listingId'));
+  return { caller, listing, side: sideOf(request, listing.sellerId, [listing.agentId]) };
+}

@@ -1,0 +1,41 @@
+import type { Instant } from '@open-house/contract/core/time';
+import type { ListingStatus, PropertyType } from '@open-house/contract/listings/listing';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Tables } from '../../db/database';
+
+declare module '../../db/database' {
+  interface Tables {
+    listings: {
+      id: Generated<string>;
+      agentId: string | null;
+      sellerId: string | null;
+      address: string;
+      city: string;
+      state: string;
+      zip: string | null;
+      lat: number | null;
+      lng: number | null;
+      timeZone: string;
+      price: string;
+      beds: number | null;
+      baths: number | null;
+      type: PropertyType;
+      photos: Generated<string[]>;
+      coverPhotoId: GeneratedAlways<string | null>;
+      description: Generated<string>;
+      status: ListingStatus;
+      mlsNumber: string | null;
+      squareFeet: number | null;
+      yearBuilt: number | null;
+      hasHoa: boolean | null;
+      hasSeptic: boolean | null;
+      hasWell: boolean | null;
+      isWaterfront: boolean | null;
+      createdAt: Instant;
+      updatedAt: Instant;
+    };
+    sellerInvites: { listingId: string; codeHash: string; expiresAt: Instant };
+  }
+}
+
+export type ListingRow = Selectable<Tables['listings']>;

@@ -1,0 +1,33 @@
+import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
+import { MINUTE } from '@open-house/contract/core/time';
+import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
+import { agent, consumer } from '../../access/roles';
+import { param, type AccessRequest } from '../../access/rule';
+import { limitGuesses, type TryLimit } from '../../access/tries';
+import { findEvent, loadEvent, type EventGrant } from '../events/access';
+
+const CODE_GUESSES: TryLimit = { name: 'check-in-code', tries: 10, per: 10 * MINUTE };
+
+/** Any buyer may knock. The handler asks for proof that they are at the door. */
+export async function visitor(request: AccessRequest): Promise<EventGrant> {
+  return { ...consumer(request), event: await loadEvent(request, param(request, 'eventId')) };
+}
+
+/** A buyer who knows the short code, which is itself the proof. */
+export async function visitorWithCode(request: AccessRequest): Promise<EventGrant> {
+  const { caller } = consumer(request);
+  const code = param(request, 'checkInCode').toUpperCase();
+  const event = await limitGuesses(request, CODE_GUESSES, caller.id, () =>
+    findEvent(request, 'checkInCode', code),
+  );
+  return { caller, event: event ?? refuse(WRONG_CODE) };
+}
+
+/** The host, even once their verification has lapsed: entries queued at the door must not be lost. */
+export async function doorkeeper(request: AccessRequest): Promise<EventGrant> {
+  const { caller } = agent(request);
+  const event = await loadEvent(request, param(request, 'eventId'));
+  return [event.hostId, event.agentId].includes(caller.id)
+    ? { caller, event }
+    : refuse(NOT_ALLOWED);
+}

@@ -1,0 +1,102 @@
+// The only way that a host or a seller sees a visit.
+import type { Page } from '@open-house/contract/core/reply';
+import { millisecondsBetween, MINUTE, type Instant } from '@open-house/contract/core/time';
+import { anonymousLabel, type Attendee } from '@open-house/contract/visits/attendee';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
+import type { Database } from '../../db/database';
+import { readPage } from '../../db/paging';
+import type { Context } from '../../services';
+import { agentContactOf } from '../agents/agent-contact';
+import { feedbackOf } from '../feedback/feedback-of';
+import type { Side } from '../listings/access';
+
+const LATE_AFTER = 2 * MINUTE;
+const DELETED_ACCOUNT_LABEL = 'Former user';
+
+/** One event's visits, or a listing's from an instant up to but not including another. */
+export type VisitScope =
+  { eventId: string } | { listingId: string; from?: Instant; until?: Instant };
+
+export function isInScope(scope: VisitScope): RawBuilder<boolean> {
+  if ('eventId' in scope) return sql`visits.event_id = ${scope.eventId}`;
+  const { listingId, from = '-infinity', until = 'infinity' } = scope;
+  return sql`(visits.listing_id = ${listingId} and visits.checked_in_at >= ${from} and visits.checked_in_at < ${until})`;
+}
+
+function selectVisits(db: Database, scope: VisitScope) {
+  return db
+    .selectFrom('visits')
+    .innerJoin('events', 'events.id', 'visits.eventId')
+    .innerJoin('listings', 'listings.id', 'visits.listingId')
+    .leftJoin('users as buyer', 'buyer.id', 'visits.buyerId')
+    .selectAll('visits')
+    .select([
+      'buyer.displayName as buyerName',
+      agentContactOf('visits.buyerAgentId').as('buyerAgent'),
+      sql<boolean | null>`visits.buyer_agent_id in (events.host_id, listings.agent_id)`.as(
+        'isHostsClient',
+      ),
+      feedbackOf('visits.id').as('feedback'),
+    ])
+    .where(isInScope(scope));
+}
+
+function toAttendee(
+  visit: InferResult<ReturnType<typeof selectVisits>>[number],
+  side: Side,
+): Attendee {
+  return {
+    id: visit.id,
+    eventId: visit.eventId,
+    label: visit.anonCode
+      ? anonymousLabel(visit.anonCode)
+      : (visit.guestName ?? visit.buyerName ?? DELETED_ACCOUNT_LABEL),
+    anonymous: visit.anonymous,
+    anonCode: visit.anonCode,
+    profileSnapshot: visit.profileSnapshot,
+    represented: visit.represented,
+    // "Your own client" would all but name an anonymous buyer to an agent with few clients.
+    buyerAgent: visit.anonymous && visit.isHostsClient ? null : visit.buyerAgent,
+    phone: side === 'agent' ? visit.phone : null,
+    textConsent: side === 'agent' && visit.consentWording !== null,
+    guest: visit.guest,
+    checkedInAt: visit.checkedInAt,
+    arrivedAt: visit.arrivedAt,
+    arrivedLate: millisecondsBetween(visit.checkedInAt, visit.arrivedAt) > LATE_AFTER,
+    feedback: visit.feedback,
+  };
+}
+
+export async function pageOfAttendees(
+  { db }: Context,
+  scope: VisitScope,
+  side: Side,
+  cursor?: string | null,
+): Promise<Page<Attendee> & { total: number }> {
+  const page = await readPage(selectVisits(db, scope), {
+    by: 'visits.checkedInAt',
+    id: 'visits.id',
+    direction: 'desc',
+    cursor,
+    size: 50,
+  });
+  const { total } = await db
+    .selectFrom('visits')
+    .select(sql<number>`count(*)`.as('total'))
+    .where(isInScope(scope))
+    .executeTakeFirstOrThrow();
+  return { ...page, total, items: page.items.map((visit) => toAttendee(visit, side)) };
+}
+
+/** In order of arrival at the door, for a report or an export. */
+export async function allAttendees(
+  { db }: Context,
+  scope: VisitScope,
+  side: Side,
+): Promise<Attendee[]> {
+  const visits = await selectVisits(db, scope)
+    .orderBy('visits.checkedInAt')
+    .orderBy('visits.id')
+    .execute();
+  return visits.map((visit) => toAttendee(visit, side));
+}

@@ -1,0 +1,36 @@
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
+import type { Doorstep } from '@open-house/contract/visits/visit';
+import { isSameToken } from '../../access/codes';
+import type { Context } from '../../services';
+import { findBuyerProfile } from '../buyers/profiles';
+import { maySeeEvent, sellingSide, type EventGrant } from '../events/access';
+import { readEvent } from '../events/read-events';
+import { findOwnVisit, pastMeetings } from './owners';
+
+export async function readDoorstep(
+  context: Context & EventGrant,
+  qrToken?: string | null,
+): Promise<Doorstep> {
+  const { db, event, caller } = context;
+  if (qrToken && !isSameToken(qrToken, event.qrToken)) refuse(WRONG_CODE);
+  const visit = await findOwnVisit(context, event.id, caller.id);
+  if (!qrToken && !visit && !(await maySeeEvent(context, event, caller))) refuse(NOT_FOUND);
+
+  const [shown, profile, met, feedback] = await Promise.all([
+    readEvent(context, event.id, caller),
+    findBuyerProfile(context, caller.id),
+    pastMeetings(context, event, caller.id),
+    visit &&
+      db.selectFrom('feedback').selectAll().where('visitId', '=', visit.id).executeTakeFirst(),
+  ]);
+  const hostIsOwnAgent = profile?.agentId != null && sellingSide(event).includes(profile.agentId);
+  return {
+    event: shown,
+    visit: visit ?? null,
+    feedback: feedback ?? null,
+    hostIsOwnAgent,
+    metHostByName: met.byName || hostIsOwnAgent,
+    metHostAnonymously: met.anonymously,
+  };
+}

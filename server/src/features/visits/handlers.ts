@@ -1,0 +1,37 @@
+import { visitsApi } from '@open-house/contract/visits/endpoints';
+import { consumer } from '../../access/roles';
+import { defineFeature } from '../../http/feature';
+import { eventSide } from '../events/access';
+import { listingSide } from '../listings/access';
+import { doorkeeper, visitor, visitorWithCode } from './access';
+import { pageOfAttendees } from './attendees';
+import { checkInBuyer, checkInGuest } from './check-in';
+import { readDoorstep } from './doorstep';
+import { findNearestDoor } from './nearest-door';
+
+export const visits = defineFeature(visitsApi, {
+  access: { consumer, visitor, visitorWithCode, doorkeeper, eventSide, listingSide },
+  handlers: {
+    doorstep: (context) => readDoorstep(context, context.input.qrToken),
+    doorstepByCode: (context) => readDoorstep(context, context.event.qrToken),
+    nearestDoor: (context) => findNearestDoor(context, context.caller.id, context.input),
+
+    checkIn: (context) => checkInBuyer(context, context.input, context.input),
+    checkInByCode: (context) =>
+      checkInBuyer(context, context.input, { qrToken: context.event.qrToken }),
+
+    async addGuest(context) {
+      await checkInGuest(context, context.event, context.input);
+    },
+
+    attendees: (context) =>
+      pageOfAttendees(context, { eventId: context.event.id }, context.side, context.input.cursor),
+    visitors: (context) =>
+      pageOfAttendees(
+        context,
+        { listingId: context.listing.id },
+        context.side,
+        context.input.cursor,
+      ),
+  },
+});

@@ -1,0 +1,45 @@
+import { refuse } from '@open-house/contract/core/errors';
+import type { Position } from '@open-house/contract/core/fields';
+import { later } from '@open-house/contract/core/time';
+import { EVENT_GRACE } from '@open-house/contract/events/event';
+import {
+  distanceRefusal,
+  metresBetween,
+  TOO_FAR,
+} from '@open-house/contract/visits/check-in-rules';
+import { sql } from 'kysely';
+import type { Context } from '../../services';
+
+/** About 2 km: far enough to tell someone down the street how far they have to go. */
+const SEARCH_DEGREES = 0.025;
+
+const NONE_NEARBY = { ...TOO_FAR, message: `No open house is live near you. ${TOO_FAR.message}` };
+
+export async function findNearestDoor(
+  { db, now }: Context,
+  buyerId: string,
+  here: Position,
+): Promise<{ eventId: string }> {
+  const doors = await db
+    .selectFrom('listings')
+    .innerJoin('events', 'events.listingId', 'listings.id')
+    .select(['events.id as eventId', 'lat', 'lng'])
+    .where(
+      sql<boolean>`point(lng, lat) <@ circle(point(${here.lng}, ${here.lat}), ${SEARCH_DEGREES})`,
+    )
+    .where('start', '<=', now)
+    .where('end', '>', later(now, -EVENT_GRACE))
+    .where('cancelledAt', 'is', null)
+    .where(
+      sql<boolean>`(events.type = 'open_house' and status <> 'draft'
+        or exists (select from rsvps where event_id = events.id and buyer_id = ${buyerId}))`,
+    )
+    .orderBy('start', 'desc')
+    .$narrowType<Position>()
+    .execute();
+  const [nearest = refuse(NONE_NEARBY)] = doors.sort(
+    (a, b) => metresBetween(here, a) - metresBetween(here, b),
+  );
+  const tooFar = distanceRefusal(here, nearest);
+  return tooFar ? refuse(tooFar) : nearest;
+}

@@ -1,0 +1,159 @@
+// The only code that knows whose an anonymous visit is.
+import { refuse } from '@open-house/contract/core/errors';
+import type { Instant } from '@open-house/contract/core/time';
+import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../../services';
+import { sellingSide, type GuardedEvent } from '../events/access';
+import type { VisitRow } from './tables';
+
+export type OwnedVisit = VisitRow & { ownerId: string };
+
+/** Visits with their `ownerId`, to select from. Only for what the owner alone will see. */
+export const ownedVisits: RawBuilder<OwnedVisit> = sql`(
+  select visits.*, visit_owners.buyer_id as owner_id
+  from visit_owners join visits on visits.id = visit_owners.visit_id
+)`;
+
+/** True of a row named `visits` that was made anonymously at this agent's own listing or event. */
+function isHiddenFrom(agentId: string): RawBuilder<boolean> {
+  return sql`(visits.anonymous and exists (
+    select from events join listings on listings.id = events.listing_id
+    where events.id = visits.event_id and ${agentId} in (events.host_id, listings.agent_id)
+  ))`;
+}
+
+/** The visits of an agent's present clients that the agent may know of, to select from. */
+export function clientVisits(agentId: string): RawBuilder<OwnedVisit> {
+  return sql`(
+    select visits.* from ${ownedVisits} visits
+    join buyer_profiles on buyer_profiles.user_id = visits.owner_id
+    where buyer_profiles.agent_id = ${agentId} and not ${isHiddenFrom(agentId)}
+  )`;
+}
+
+export async function claimVisit({ db }: Context, visit: VisitRow, buyerId: string): Promise<void> {
+  const claimed = await db
+    .insertInto('visitOwners')
+    .values({ visitId: visit.id, eventId: visit.eventId, buyerId })
+    .onConflict((conflict) => conflict.constraint('one_visit_per_event').doNothing())
+    .returning('visitId')
+    .executeTakeFirst();
+  if (!claimed) refuse(ALREADY_CHECKED_IN);
+}
+
+export function findOwnVisit(
+  { db }: Context,
+  eventId: string,
+  buyerId: string,
+): Promise<VisitRow | undefined> {
+  return db
+    .selectFrom('visitOwners')
+    .innerJoin('visits', 'visits.id', 'visitOwners.visitId')
+    .selectAll('visits')
+    .where('visitOwners.buyerId', '=', buyerId)
+    .where('visitOwners.eventId', '=', eventId)
+    .executeTakeFirst();
+}
+
+/** How this buyer has already appeared to anyone who will see this event's attendees. */
+export async function pastMeetings(
+  { db }: Context,
+  event: GuardedEvent,
+  buyerId: string,
+): Promise<{ byName: boolean; anonymously: boolean }> {
+  const meetings = await db
+    .selectFrom(ownedVisits.as('visits'))
+    .innerJoin('events', 'events.id', 'visits.eventId')
+    .innerJoin('listings', 'listings.id', 'visits.listingId')
+    .select('visits.anonymous')
+    .distinct()
+    .where('ownerId', '=', buyerId)
+    .where(
+      sql<boolean>`array[events.host_id, listings.agent_id, listings.seller_id] && ${sellingSide(event)}::uuid[]`,
+    )
+    .execute();
+  return {
+    byName: meetings.some(({ anonymous }) => !anonymous),
+    anonymously: meetings.some(({ anonymous }) => anonymous),
+  };
+}
+
+/** Who follows a visit from the buying side: its owner, and their agent if that agent may know. */
+export async function buyingSide(
+  { db }: Context,
+  visitId: string,
+): Promise<{ buyerId?: string; agentId?: string }> {
+  const owner = await db
+    .selectFrom('visitOwners')
+    .leftJoin('buyerProfiles', 'buyerProfiles.userId', 'visitOwners.buyerId')
+    .select(['buyerId', 'agentId'])
+    .where('visitId', '=', visitId)
+    .executeTakeFirst();
+  if (!owner?.agentId) return { buyerId: owner?.buyerId };
+  const known = await db
+    .selectFrom(clientVisits(owner.agentId).as('visits'))
+    .select('id')
+    .where('id', '=', visitId)
+    .executeTakeFirst();
+  return { buyerId: owner.buyerId, agentId: known && owner.agentId };
+}
+
+/** Everyone with an account who visited since then. For fan-out: never show it to anyone. */
+export async function visitorIds(
+  { db }: Context,
+  listingId: string,
+  since?: Instant,
+): Promise<string[]> {
+  const everyone = db
+    .selectFrom(ownedVisits.as('visits'))
+    .select('ownerId')
+    .distinct()
+    .where('listingId', '=', listingId);
+  const visitors = await (since ? everyone.where('checkedInAt', '>=', since) : everyone).execute();
+  return visitors.map(({ ownerId }) => ownerId);
+}
+
+/** For a deleted account: its visits stay, with nothing that leads back to it. Gives their ids. */
+export async function untieVisits({ db }: Context, buyerId: string): Promise<string[]> {
+  const owned = await db
+    .deleteFrom('visitOwners')
+    .where('buyerId', '=', buyerId)
+    .returning('visitId')
+    .execute();
+  const visitIds = owned.map(({ visitId }) => visitId);
+  await db
+    .updateTable('visits')
+    .set({ buyerId: null, guestName: null, phone: null, consentWording: null })
+    .where('id', '=', sql<string>`any(${visitIds})`)
+    .execute();
+  return visitIds;
+}
+
+interface VisitToRemind {
+  ownerId: string;
+  eventId: string;
+  listingId: string;
+  address: string;
+  hasFeedback: boolean;
+}
+
+/** A batch of the visits made by then. Each is handed out once, so nobody is reminded twice. */
+export async function takeVisitsToRemind(
+  { db }: Context,
+  madeBy: Instant,
+): Promise<VisitToRemind[]> {
+  const { rows } = await sql<VisitToRemind>`
+    with due as (
+      select visit_id, listing_id from visit_owners join visits on visits.id = visit_id
+      where awaits_reminder and checked_in_at <= ${madeBy}
+      limit 200 for update of visit_owners skip locked
+    )
+    update visit_owners set awaits_reminder = false
+    from due join listings on listings.id = due.listing_id
+    where visit_owners.visit_id = due.visit_id
+    returning buyer_id as owner_id, event_id, due.listing_id, address,
+      exists (select from feedback where feedback.visit_id = due.visit_id) as has_feedback
+  `.execute(db);
+  return rows;
+}

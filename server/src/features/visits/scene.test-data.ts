@@ -1,0 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
+export const scene = () => ({
+  allowed: { doorkeeper: ['agent'] },
+  inputs: {
+    addGuest: { id: randomUUID(), anonymous: false, guestName: 'Gus Guest', represented: false },
+  },
+});

@@ -1,0 +1,36 @@
+import type { Answers } from '@open-house/contract/buyers/buyer-profile';
+import type { Instant } from '@open-house/contract/core/time';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../db/database';
+
+declare module '../../db/database' {
+  interface Tables {
+    visits: {
+      id: string;
+      eventId: string;
+      listingId: string;
+      buyerId: string | null;
+      guest: boolean;
+      guestName: string | null;
+      anonymous: boolean;
+      anonCode: string | null;
+      represented: boolean;
+      buyerAgentId: string | null;
+      outsideAgentName: string | null;
+      outsideAgentPhone: string | null;
+      profileSnapshot: Answers;
+      phone: string | null;
+      consentWording: string | null;
+      checkedInAt: Instant;
+      arrivedAt: Instant;
+    };
+    visitOwners: {
+      visitId: string;
+      eventId: string;
+      buyerId: string;
+      awaitsReminder: Generated<boolean>;
+    };
+  }
+}
+
+export type VisitRow = Selectable<Tables['visits']>;

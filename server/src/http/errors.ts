@@ -1,0 +1,29 @@
+import {
+  ApiError,
+  INVALID,
+  NOT_FOUND,
+  SERVER_FAULT,
+  TOO_LARGE,
+} from '@open-house/contract/core/errors';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
+
+const DATA_EXCEPTION_CLASS = '22';
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS)) {
+    return new ApiError(INVALID);
+  }
+  const { statusCode: status = 500 } = error as { statusCode?: number };
+  if (status >= 500) return new ApiError(SERVER_FAULT);
+  return new ApiError(
+    [NOT_FOUND, TOO_LARGE].find((known) => known.status === status) ?? { ...INVALID, status },
+  );
+}
+
+export function sendError(error: unknown, request: FastifyRequest, response: FastifyReply): void {
+  const { status, code, message, fields } = toApiError(error);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  response.status(status).type('application/json').send({ code, message, fields });
+}

@@ -1,0 +1,48 @@
+import type {
+  Endpoint,
+  Endpoints,
+  FileContent,
+  Input,
+  Output,
+  Params,
+} from '@open-house/contract/core/endpoint';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { AccessRule } from '../access/rule';
+import type { AnyJob } from '../jobs/job';
+import type { Context, Services } from '../services';
+
+export type HandlerContext<E extends Endpoint> = Context & {
+  params: Params<E>;
+  input: Input<E>;
+  ip: string;
+  /** For headers and cookies only: the handler's result is the reply. */
+  response: FastifyReply;
+} & (E extends { upload: object } ? { file: FileContent } : object);
+
+type RulesFor<Api extends Endpoints> = Record<Api[keyof Api]['access'], AccessRule>;
+
+type Handlers<Api extends Endpoints, Rules extends RulesFor<Api>> = {
+  [Name in keyof Api]: (
+    context: HandlerContext<Api[Name]> & Awaited<ReturnType<Rules[Api[Name]['access']]>>,
+  ) => Output<Api[Name]> | Promise<Output<Api[Name]>>;
+};
+
+interface Extras {
+  jobs?: readonly AnyJob[];
+  /** Mounts server-rendered pages, which live outside the API. */
+  pages?: (app: FastifyInstance, services: Services) => void;
+}
+
+export interface Feature<Api extends Endpoints = Endpoints> extends Extras {
+  api: Api;
+  access: Readonly<Record<string, AccessRule>>;
+  handlers: Readonly<Record<string, (context: never) => unknown>>;
+}
+
+/** A missing rule, a missing handler or a wrong reply fails to compile. */
+export function defineFeature<Api extends Endpoints, Rules extends RulesFor<Api>>(
+  api: Api,
+  parts: Extras & { access: Rules; handlers: NoInfer<Handlers<Api, Rules>> },
+): Feature<Api> {
+  return { api, ...parts };
+}

@@ -1,0 +1,88 @@
+import type { Endpoint, FileContent } from '@open-house/contract/core/endpoint';
+import {
+  INVALID,
+  NOT_FOUND,
+  refuse,
+  refuseField,
+  TOO_LARGE,
+  type FieldErrors,
+} from '@open-house/contract/core/errors';
+import { UUID } from '@open-house/contract/core/fields';
+import type { FastifyRequest } from 'fastify';
+import { ValidationError, type Schema } from 'yup';
+import type { AccessRequest } from '../access/rule';
+import { findCaller } from '../access/sessions';
+import type { Services } from '../services';
+import { readCredentials } from './credentials';
+
+const MEGABYTE = 1024 * 1024;
+
+/** Who is asking, about what and when: all that an access rule needs. */
+export async function readAccessRequest(
+  services: Services,
+  request: FastifyRequest,
+): Promise<AccessRequest> {
+  const params = request.params as Record<string, string>;
+  const context = { ...services, now: services.clock.now() };
+  const hasMalformedId = Object.entries(params).some(
+    ([name, value]) => name.endsWith('Id') && !UUID.test(value),
+  );
+  if (hasMalformedId) refuse(NOT_FOUND);
+  return {
+    ...context,
+    params,
+    ip: request.ip,
+    caller: await findCaller(context, readCredentials(request)),
+  };
+}
+
+export function validate<T>(schema: Schema<T>, value: unknown): T {
+  try {
+    return schema.validateSync(value ?? {}, {
+      abortEarly: false,
+      stripUnknown: true,
+      disableStackTrace: true,
+    });
+  } catch (error) {
+    // yup's own casts throw a TypeError on an object that cannot be made a string.
+    if (!ValidationError.isError(error)) refuse(INVALID);
+    const fields: FieldErrors = {};
+    for (const { path, type, message } of error.inner) {
+      // yup's default for a wrong type quotes the whole value back.
+      const isDefault = type === 'typeError' && message.includes('`');
+      if (path) fields[path] ??= isDefault ? INVALID.message : message;
+    }
+    const [only, ...others] = Object.values(fields);
+    refuse({ ...INVALID, message: only && others.length === 0 ? only : INVALID.message }, fields);
+  }
+}
+
+async function readUpload(
+  request: FastifyRequest,
+  maxMegabytes: number,
+): Promise<{ fields: object; file: FileContent }> {
+  const fields: Record<string, unknown> = {};
+  let file: FileContent | undefined;
+  const limits = { fileSize: maxMegabytes * MEGABYTE, files: 1, fields: 20 };
+  try {
+    for await (const part of request.parts({ limits })) {
+      if (part.type === 'file') file = { name: part.filename, bytes: await part.toBuffer() };
+      else fields[part.fieldname] = part.value;
+    }
+  } catch (error) {
+    const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+    const message = `That file is over ${maxMegabytes} MB. Choose a smaller one.`;
+    refuseField('file', isTooLarge ? { ...TOO_LARGE, message } : INVALID);
+  }
+  return { fields, file: file ?? refuseField('file', { ...INVALID, message: 'Choose a file.' }) };
+}
+
+export async function readInput(
+  endpoint: Endpoint,
+  request: FastifyRequest,
+): Promise<{ input: unknown; file?: FileContent }> {
+  const upload = endpoint.upload && (await readUpload(request, endpoint.upload.maxMegabytes));
+  const given =
+    upload?.fields ?? (endpoint.method === 'GET' ? { ...(request.query as object) } : request.body);
+  return { input: endpoint.input ? validate(endpoint.input, given) : {}, file: upload?.file };
+}

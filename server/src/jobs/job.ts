@@ -1,0 +1,43 @@
+import type { Instant } from '@open-house/contract/core/time';
+import { sql } from 'kysely';
+import type { Context } from '../services';
+
+export interface JobContext extends Context {
+  /** No retry follows if this attempt throws. */
+  isLastAttempt: boolean;
+}
+
+/** A job may run twice, after a crash, so it must be safe to repeat. */
+export interface Job<Payload> {
+  name: string;
+  /** A crontab pattern, for a job that also runs by itself. */
+  schedule?: string;
+  maxAttempts?: number;
+  run: (context: JobContext, payload: Payload) => Promise<void>;
+}
+
+export type AnyJob = Job<never>;
+
+interface Timing {
+  runAt?: Instant;
+  /** Lower runs first. */
+  priority?: number;
+  /** A waiting job with the same key is replaced. */
+  key?: string;
+}
+
+/** The job exists only if the surrounding transaction commits. */
+export async function enqueue<Payload>(
+  { db, now }: Context,
+  job: Job<Payload>,
+  payload: Payload,
+  { runAt = now, priority = 0, key }: Timing = {},
+): Promise<void> {
+  await sql`
+    select graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json,
+      run_at => ${runAt}, priority => ${priority}, max_attempts => ${job.maxAttempts ?? null},
+      job_key => ${key ? `${job.name}:${key}` : null}
+    )
+  `.execute(db);
+}

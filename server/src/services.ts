@@ -1,0 +1,48 @@
+import type { Position } from '@open-house/contract/core/fields';
+import type { Instant } from '@open-house/contract/core/time';
+import type { Database } from './db/database';
+import type { CodeSender } from './features/accounts/code-sender';
+import type { PushSender } from './features/notifications/push-sender';
+
+export interface Clock {
+  now(): Instant;
+}
+
+export const systemClock: Clock = { now: () => new Date().toISOString() };
+
+export interface Geocoder {
+  /** Null when the address has no match. Rejects when the service cannot be asked. */
+  locate(home: {
+    address: string;
+    city: string;
+    state: string;
+    zip: string | null;
+  }): Promise<(Position & { zip: string }) | null>;
+}
+
+/** All that an entry point hands in. */
+export interface Services {
+  db: Database;
+  clock: Clock;
+  geocoder: Geocoder;
+  codeSender?: CodeSender;
+  pushSender?: PushSender;
+  /** Where people reach this server, with no trailing slash. Links and QR codes start with it. */
+  publicUrl: string;
+  /** Signs session tokens and keys the hashes of one-time codes. */
+  secret: string;
+}
+
+/** What one request or job works with. It reads the clock once, so its writes agree on the time. */
+export interface Context extends Services {
+  now: Instant;
+}
+
+/** Runs the work with `db` as a transaction: its writes, notifications and jobs commit together. */
+export function atomically<C extends Context, T>(
+  context: C,
+  work: (context: C) => Promise<T>,
+): Promise<T> {
+  if (context.db.isTransaction) return work(context);
+  return context.db.transaction().execute((db) => work({ ...context, db }));
+}

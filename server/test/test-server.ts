@@ -1,0 +1,40 @@
+import { afterAll, beforeAll, expect, inject } from 'vitest';
+import { createScratchDatabase, dropDatabase } from '../../dev/databases';
+import { startLocalServer } from '../../dev/local-server';
+import { ManualClock } from '../../dev/stand-ins/manual-clock';
+import { castOf } from './cast';
+import { runDueJobs } from './run-due-jobs';
+
+/** A Sunday, 1 PM in Boston, a week before the clocks change, and far ahead of PostgreSQL's own clock. */
+export const TEST_START = '2037-03-01T18:00:00.000Z';
+
+/** Gives a test file its own database and a listening server whose clock the tests move. */
+export function useTestServer(options = {}) {
+  const server = {
+    clock: new ManualClock(TEST_START),
+    runJobs: () => runDueJobs(server.databaseUrl, server),
+    /** Runs a scheduled job once, now. */
+    runJob: (job, payload = {}) =>
+      job.run({ ...server, now: server.clock.now(), isLastAttempt: true }, payload),
+  };
+
+  beforeAll(async () => {
+    const databaseUrl = await createScratchDatabase(inject('templateUrl'));
+    Object.assign(
+      server,
+      { databaseUrl },
+      await startLocalServer({ databaseUrl, clock: server.clock, ...options }),
+    );
+  });
+
+  afterAll(async () => {
+    await server.close();
+    await dropDatabase(server.databaseUrl);
+  });
+
+  return { server, cast: castOf(server) };
+}
+
+export function expectRefusal(call, { code, status }) {
+  return expect(call).rejects.toMatchObject({ code, status });
+}

@@ -1,0 +1,112 @@
+import { api } from '@open-house/contract/api';
+import { fillPath } from '@open-house/contract/core/client';
+import { expect } from 'vitest';
+
+export const MARKED_NAME = 'Zebulon Quixotic';
+export const MARKED_PHONE = '+16175550199';
+
+export const AGENTS = ['agent', 'otherAgent', 'buyersAgent'];
+export const CONSUMERS = ['buyer', 'otherBuyer', 'seller', 'otherSeller', 'admin'];
+export const SIGNED_IN = [...AGENTS, 'pendingAgent', ...CONSUMERS];
+export const EVERYONE = [...SIGNED_IN, 'stranger'];
+
+const SHARED_RULES = {
+  anyone: EVERYONE,
+  signedIn: SIGNED_IN,
+  admin: ['admin'],
+  consumer: CONSUMERS,
+  agent: [...AGENTS, 'pendingAgent'],
+  verifiedAgent: AGENTS,
+  listingAgent: ['agent'],
+  listingSide: ['agent', 'seller'],
+  eventViewer: EVERYONE,
+  eventHost: ['agent'],
+  eventSide: ['agent', 'seller'],
+  visitor: CONSUMERS,
+  visitorWithCode: CONSUMERS,
+};
+
+const scenes = import.meta.glob('../src/features/*/scene.test-data.ts');
+
+/** A live open house, where a marked, represented buyer has checked in anonymously. */
+async function buildWorld(server, cast) {
+  const [{ agent, seller, listing, event }, other, buyersAgent, pendingAgent, otherBuyer, admin] =
+    await Promise.all([
+      cast.openHouse(),
+      cast.openHouse({ address: '9 Oak Lane' }),
+      cast.agent({ displayName: 'Robin Rep' }),
+      cast.agent({ status: 'pending' }),
+      cast.buyer(),
+      cast.admin(),
+    ]);
+  const buyer = await cast.buyer({
+    displayName: MARKED_NAME,
+    preapproved: true,
+    agentCode: buyersAgent.agentCode,
+  });
+  await server.db
+    .updateTable('users')
+    .set({ phone: null })
+    .where('phone', '=', MARKED_PHONE)
+    .execute();
+  await server.db
+    .updateTable('users')
+    .set({ phone: MARKED_PHONE })
+    .where('id', '=', buyer.id)
+    .execute();
+  const visit = await cast.checkIn(buyer, event, { phone: MARKED_PHONE, textConsent: true });
+  await cast.feedback(buyer, event);
+  return {
+    ...{ server, cast, listing, event, visit },
+    ...{ agent, seller, buyer, buyersAgent, pendingAgent, otherBuyer, admin },
+    otherAgent: other.agent,
+    otherSeller: other.seller,
+    stranger: cast.stranger,
+  };
+}
+
+/**
+ * The world, with one feature's share. A feature's `scene.test-data.ts` exports `scene(world)`,
+ * which makes its rows and gives any of:
+ * - `allowed`: for each access rule of its own, the people of the world who pass it
+ * - `params`: a value for each path parameter of its own
+ * - `inputs`: by endpoint name, the input that the anonymity test sends
+ */
+export async function stage(server, cast, feature) {
+  const world = await buildWorld(server, cast);
+  const folder = feature.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+  const module = await scenes[`../src/features/${folder}/scene.test-data.ts`]?.();
+  const scene = (await module?.scene(world)) ?? {};
+  const { listing, event } = world;
+  const params = {
+    listingId: listing.id,
+    eventId: event.id,
+    checkInCode: event.checkInCode,
+    ...scene.params,
+  };
+
+  function send(callerName, endpoint, input = {}) {
+    const missing = endpoint.path.match(/(?<=:)\w+/g)?.filter((name) => !params[name]) ?? [];
+    expect(missing, `parameters of ${endpoint.path} that the scene lacks`).toEqual([]);
+    const { method } = endpoint;
+    const { token } = world[callerName];
+    return server.app.inject({
+      method,
+      url: fillPath(endpoint.path, params).path,
+      headers: token ? { authorization: `Bearer ${token}` } : {},
+      ...(method === 'GET' ? { query: input } : { payload: input }),
+    });
+  }
+  return {
+    world,
+    params,
+    send,
+    allowed: { ...SHARED_RULES, ...scene.allowed },
+    inputs: scene.inputs ?? {},
+  };
+}
+
+export const FEATURES = Object.entries(api).map(([feature, endpoints]) => ({
+  feature,
+  endpoints: Object.entries(endpoints).map(([name, endpoint]) => ({ name, ...endpoint })),
+}));
