@@ -8,6 +8,7 @@ import { addHomes } from './homes';
 import { ensureLiveEvent } from './live-event';
 import { addOpenHouses } from './open-houses';
 import { addPeople } from './people';
+import { addReports } from './reports';
 import { addSafety } from './safety';
 import { addScheduling } from './scheduling';
 import { addShopping } from './shopping';
@@ -18,7 +19,7 @@ async function fill(server: LocalServer, clock: ManualClock): Promise<void> {
   const stage = { server, clock, now, people: await addPeople(server) };
   const homes = await addHomes(stage);
   const demo = { ...stage, homes, comingEvents: await addOpenHouses(stage, homes) };
-  for (const addShare of [addShopping, addScheduling, addDesk, addClosing, addSafety]) {
+  for (const addShare of [addShopping, addScheduling, addReports, addDesk, addClosing, addSafety]) {
     clock.set(now);
     await addShare(demo);
   }

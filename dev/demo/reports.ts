@@ -1,0 +1,3 @@
+import type { Demo } from './demo';
+
+export async function addReports(_demo: Demo): Promise<void> {}

@@ -1,0 +1,30 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+
+/** A browser's cookie and storage as signing in leaves them. */
+export async function signedInState(serverUrl, { token, call }) {
+  const cookie = {
+    name: 'session',
+    value: token,
+    domain: new URL(serverUrl).hostname,
+    path: '/',
+    expires: -1,
+    httpOnly: true,
+    secure: false,
+    sameSite: 'Lax',
+  };
+  const localStorage = [
+    { name: 'session:user', value: JSON.stringify(await call(accountsApi.me)) },
+  ];
+  return { cookies: [cookie], origins: [{ origin: serverUrl, localStorage }] };
+}
+
+/** Runs in the page. Notes each link to another app or site, in place of following it. */
+export function catchOutgoingLinks() {
+  window.outgoingLinks = [];
+  document.addEventListener('click', (event) => {
+    const href = event.target.closest?.('a')?.href;
+    if (!href || href.startsWith(location.origin) || href.startsWith('blob:')) return;
+    event.preventDefault();
+    window.outgoingLinks.push(href);
+  });
+}

@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url';
+import { exportWebApp } from '../../dev/expo';
+
+export const WEB_APP_FOLDER = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
+
+export default async function setup() {
+  if (!process.env.REUSE_WEB_EXPORT) await exportWebApp(WEB_APP_FOLDER);
+}

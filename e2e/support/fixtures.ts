@@ -1,0 +1,120 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { createScratchDatabase, dropDatabase } from '../../dev/databases';
+import { startLocalServer } from '../../dev/local-server';
+import { migrate } from '../../server/src/db/migrate';
+import { exportedWebApp } from '../../server/src/http/web-app';
+import { castOf } from '../../server/test/cast';
+import { catchOutgoingLinks, signedInState } from './browser-session';
+import { launchWithCamera } from './camera';
+import { PHONE } from './chromium';
+import { WEB_APP_FOLDER } from './export-web-app';
+
+export { expect };
+
+// Chromium logs each refused or cut request, and tests cause those on purpose.
+const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+
+export const test = base.extend({
+  /** A worker's tests share it, so each makes its own people and homes. */
+  server: [
+    async ({}, use) => {
+      const databaseUrl = await createScratchDatabase();
+      await migrate(databaseUrl);
+      const server = await startLocalServer({
+        databaseUrl,
+        runsJobs: true,
+        webApp: exportedWebApp(WEB_APP_FOLDER),
+      });
+      await use({ ...server, databaseUrl });
+      await server.close();
+      await dropDatabase(databaseUrl);
+    },
+    { scope: 'worker' },
+  ],
+
+  cast: [({ server }, use) => use(castOf(server)), { scope: 'worker' }],
+
+  /**
+   * `open(person, path, options)` gives a page in a browser context of that person's own; null is
+   * someone signed out. Options are Playwright's, and `camera`: a picture for the camera to see.
+   */
+  open: async ({ browser, server }, use, testInfo) => {
+    const toClose = [];
+    const faults = [];
+
+    await use(async (person, path = '/', { camera, ...options } = {}) => {
+      const ownBrowser =
+        camera &&
+        (await launchWithCamera(camera, testInfo.outputPath(`camera-${toClose.length}.y4m`)));
+      const context = await (ownBrowser ?? browser).newContext({
+        ...PHONE,
+        baseURL: server.url,
+        storageState: person ? await signedInState(server.url, person) : undefined,
+        permissions: [camera && 'camera', options.geolocation && 'geolocation'].filter(Boolean),
+        ...options,
+      });
+      toClose.push(ownBrowser ?? context);
+      context.on('weberror', (fault) => faults.push(fault.error().message));
+      context.on(
+        'console',
+        (line) =>
+          line.type() === 'error' && !NETWORK_NOISE.test(line.text()) && faults.push(line.text()),
+      );
+      context.on(
+        'request',
+        (request) =>
+          /^http/.test(request.url()) &&
+          !request.url().startsWith(server.url) &&
+          faults.push(`Reached for ${request.url()}`),
+      );
+      await context.addInitScript(catchOutgoingLinks);
+      const page = Object.assign(await context.newPage(), { faults });
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(toClose.map((opened) => opened.close()));
+    expect(faults, 'console errors, crashes and outside requests').toEqual([]);
+  },
+});
+
+/** Presses a control by its exact name. */
+export const tap = (within, name, role = 'button') =>
+  within.getByRole(role, { name, exact: true }).click();
+
+/** Picks one option of a labelled group of choices. */
+export const choose = (within, group, option) =>
+  tap(within.getByRole('radiogroup', { name: group, exact: true }), option, 'radio');
+
+export const type = (within, label, text) =>
+  within.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+
+/** Earlier screens stay in the page, hidden, so text is looked for among what shows. */
+export const shown = (within, text) => within.getByText(text).filter({ visible: true });
+
+export const sees = (within, text) => expect(shown(within, text).first()).toBeVisible();
+
+/** The `sms:`, `tel:` and outside links that the page has tried to open. */
+export const outgoingLinks = (page) => page.evaluate(() => window.outgoingLinks);
+
+export async function expectAccessible(page) {
+  await page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter((motion) => motion.effect.getTiming().iterations !== Infinity)
+        .map((motion) => motion.finished),
+    ),
+  );
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .exclude('[data-sonner-toaster]')
+    .analyze();
+  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  expect(
+    serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html.slice(0, 200))]),
+    page.url(),
+  ).toEqual([]);
+}

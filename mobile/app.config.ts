@@ -1,0 +1,57 @@
+import type { ExpoConfig } from 'expo/config';
+
+const CAMERA = 'Open House uses the camera to scan check-in codes and to photograph homes.';
+const LOCATION = 'Open House uses your location to check you in at a home, and in a panic alert.';
+const BACKGROUND_LOCATION =
+  'While you host an event, Open House keeps your latest location ready for your emergency contacts.';
+
+const config: ExpoConfig = {
+  name: 'Open House',
+  slug: 'open-house',
+  scheme: 'openhouse',
+  version: '1.0.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: 'app.openhouse', supportsTablet: true },
+  android: {
+    package: 'app.openhouse',
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: 'production' } }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA,
+        photosPermission: 'Open House uses the photos that you choose for a listing or your eCard.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION,
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    'expo-notifications',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

@@ -1,0 +1,128 @@
+import type { User } from '@open-house/contract/accounts/user';
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { createClient, type Call, type ClientOptions } from '@open-house/contract/core/client';
+import { isRefusal, SIGNED_OUT, UNREACHABLE } from '@open-house/contract/core/errors';
+import type { LiveMessage } from '@open-house/contract/core/live';
+import type { Notification } from '@open-house/contract/notifications/notification';
+import { QueryObserver } from '@tanstack/react-query';
+import type { Device } from '@/device/device';
+import { Outbox } from '@/outbox/outbox';
+import { sendQueuedWrite } from '@/outbox/queued-writes';
+import { keepLiveSocket } from './live-socket';
+import { Observable } from './observable';
+import { createQueryClient, keepOnDisk, refresh } from './query-cache';
+import { accountKey, saveSession, type StoredSession } from './stored-session';
+
+const PROBE_EVERY_MS = 5_000;
+
+/** One account's line to the server, or a signed-out visitor's. Nothing in it outlives sign-out. */
+export class Connection {
+  readonly id: string;
+  readonly queryClient = createQueryClient();
+  readonly user: Observable<User | null>;
+  readonly isOffline = new Observable(false);
+  /** The server no longer knows this session. What is on the phone keeps working meanwhile. */
+  readonly isExpired = new Observable(false);
+  readonly latestNotification = new Observable<Notification | null>(null);
+  readonly outbox: Outbox;
+  readonly call: Call;
+  private readonly cleanUps: (() => void)[] = [];
+
+  private constructor(
+    private readonly device: Device,
+    private readonly session: StoredSession | null,
+  ) {
+    this.id = device.newId();
+    this.user = new Observable(session?.user ?? null);
+    this.call = this.callThrough();
+    this.outbox = new Outbox(device, session?.user.id ?? 'nobody', async (write) => {
+      await sendQueuedWrite(this.call, write);
+      void refresh(this.queryClient, ['visits']);
+    });
+  }
+
+  static async open(device: Device, session: StoredSession | null): Promise<Connection> {
+    const connection = new Connection(device, session);
+    connection.watchSignal();
+    if (session) await connection.follow(session);
+    return connection;
+  }
+
+  close(): void {
+    for (const cleanUp of this.cleanUps) cleanUp();
+    this.outbox.stop();
+    this.queryClient.clear();
+  }
+
+  /** Every call's outcome tells whether the server is in reach and the session is alive. */
+  callThrough(transport?: ClientOptions['transport']): Call {
+    const { device, session } = this;
+    const call = createClient({
+      serverUrl: device.serverUrl,
+      token: session?.token,
+      accountId: session?.user.id,
+      transport,
+    });
+    return async (endpoint, ...args) => {
+      try {
+        const reply = await call(endpoint, ...args);
+        this.isOffline.set(false);
+        return reply;
+      } catch (error) {
+        this.isOffline.set(isRefusal(error, UNREACHABLE));
+        if (session && isRefusal(error, SIGNED_OUT)) this.isExpired.set(true);
+        throw error;
+      }
+    };
+  }
+
+  private catchUp(): void {
+    void this.outbox.flush();
+    void refresh(this.queryClient);
+  }
+
+  private watchSignal(): void {
+    const probe = setInterval(() => {
+      const unanswered = ({ state }: { state: { error: unknown } }): boolean =>
+        isRefusal(state.error, UNREACHABLE);
+      const worthAsking = this.isOffline.get() ? {} : { predicate: unanswered };
+      void this.queryClient.refetchQueries(
+        { type: 'active', ...worthAsking },
+        { cancelRefetch: false },
+      );
+    }, PROBE_EVERY_MS);
+    this.cleanUps.push(
+      () => clearInterval(probe),
+      this.device.network.onChange((isConnected) =>
+        isConnected ? this.catchUp() : this.isOffline.set(true),
+      ),
+    );
+  }
+
+  private async follow({ user, token }: StoredSession): Promise<void> {
+    const { device, queryClient } = this;
+    const me = new QueryObserver(queryClient, {
+      queryKey: ['me'],
+      queryFn: () => this.call(accountsApi.me),
+      meta: { topics: accountsApi.me.topics },
+    });
+    this.cleanUps.push(
+      await keepOnDisk(queryClient, device.storage, accountKey(user.id, 'queries')),
+      me.subscribe(({ data }) => data && this.user.set(data)),
+      this.user.subscribe((latest) => latest && void saveSession(device, { user: latest })),
+      keepLiveSocket(device.serverUrl, { accountId: user.id, token }, (message) =>
+        this.hear(message),
+      ),
+    );
+    void this.outbox.flush();
+  }
+
+  private hear(message: LiveMessage): void {
+    if (message.type === 'ready') this.catchUp();
+    if (message.type === 'changed') void refresh(this.queryClient, [message.topic]);
+    if (message.type === 'notification') {
+      this.latestNotification.set(message.notification);
+      void refresh(this.queryClient, ['notifications']);
+    }
+  }
+}

@@ -1,0 +1,81 @@
+import type { Topic } from '@open-house/contract/core/live';
+import { DAY } from '@open-house/contract/core/time';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import type { Storage } from '@/device/storage';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { topics?: readonly Topic[]; keepOffline?: boolean };
+  }
+}
+
+export const OFFLINE_LIFETIME = 14 * DAY;
+
+// The outbox shares this storage, and must always find room in it.
+const MAX_KEPT_CHARACTERS = 1_000_000;
+
+export function createQueryClient(): QueryClient {
+  // Always try: the phone's own idea of being online is wrong just where the signal is weak.
+  const always = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({ defaultOptions: { queries: always, mutations: always } });
+}
+
+/** Refetches what depends on these topics, or everything. */
+export async function refresh(queryClient: QueryClient, topics?: readonly Topic[]): Promise<void> {
+  const affected: QueryFilters = {
+    predicate: ({ meta }) => !topics || topics.some((topic) => meta?.topics?.includes(topic)),
+  };
+  // A read that is under way may predate the change. Waiting for it, where cancelling would
+  // restart it, lets a screen keep up under a steady stream of hints.
+  await queryClient.refetchQueries(
+    { ...affected, fetchStatus: 'fetching' },
+    { cancelRefetch: false },
+  );
+  await queryClient.invalidateQueries(affected, { cancelRefetch: false });
+}
+
+function serializeNewest(cache: PersistedClient): string {
+  let room = MAX_KEPT_CHARACTERS;
+  const queries = [...cache.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }))
+    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+/** Restores the queries marked `keepOffline`, then keeps saving them until told to stop. */
+export async function keepOnDisk(
+  queryClient: QueryClient,
+  storage: Storage,
+  key: string,
+): Promise<() => void> {
+  let isStopped = false;
+  const [unsubscribe, restored] = persistQueryClient({
+    queryClient,
+    maxAge: OFFLINE_LIFETIME,
+    persister: createAsyncStoragePersister({
+      key,
+      throttleTime: 250,
+      serialize: serializeNewest,
+      storage: {
+        getItem: () => storage.getItem(key),
+        removeItem: () => storage.removeItem(key),
+        // A throttled save could otherwise land after signing out has erased the key.
+        setItem: (_, value) => isStopped || storage.setItem(key, value),
+      },
+    }),
+    hydrateOptions: { defaultOptions: { queries: { gcTime: OFFLINE_LIFETIME } } },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.keepOffline === true && state.data !== undefined,
+    },
+  });
+  // A cache that cannot be read is discarded, and refills from the server.
+  await restored.catch(() => {});
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
+}

@@ -1,0 +1,38 @@
+import type { Args, Endpoint, FileContent, Output } from '@open-house/contract/core/endpoint';
+import { useDevice } from '@/device/device';
+import { toast } from '@/ui/toast';
+import { callWith } from './queries';
+import { refresh } from './query-cache';
+import { useConnection } from './session';
+import { uploadTransport, type OnProgress } from './upload-transport';
+
+/**
+ * Gives a function that sends a write and refreshes its topics. It rejects on a refusal, which
+ * buttons and forms show by themselves. What must survive no signal goes through the outbox.
+ */
+export function useWrite<E extends Endpoint>(
+  endpoint: E,
+): (args: Args<E>, onProgress?: OnProgress) => Promise<Output<E>> {
+  const connection = useConnection();
+  return async (args, onProgress) => {
+    const call = endpoint.upload
+      ? connection.callThrough(uploadTransport(onProgress))
+      : connection.call;
+    const reply = await callWith(call, endpoint, args);
+    await refresh(connection.queryClient, endpoint.topics ?? []);
+    return reply;
+  };
+}
+
+/** Gives a function that fetches a file and opens the share sheet, or in a browser saves it. */
+export function useDownload<E extends Endpoint & { download: string }>(
+  endpoint: E,
+): (args: Args<E>) => Promise<void> {
+  const { call } = useConnection();
+  const { sharing } = useDevice();
+  return async (args) => {
+    const file = (await callWith(call, endpoint, args)) as FileContent;
+    if ((await sharing.shareFile(file, endpoint.download)) === 'unavailable')
+      toast.error("This device can't share files.");
+  };
+}

@@ -1,0 +1,1 @@
+export { AgentTabs as default } from '@/shell/role-tabs';

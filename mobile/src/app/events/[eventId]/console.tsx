@@ -1,0 +1,1 @@
+export { ConsoleScreen as default } from '@/features/hosting/console-screen';

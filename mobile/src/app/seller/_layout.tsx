@@ -1,0 +1,1 @@
+export { SellerTabs as default } from '@/shell/role-tabs';

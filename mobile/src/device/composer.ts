@@ -1,0 +1,20 @@
+import { sendSMSAsync } from 'expo-sms';
+import { Platform } from 'react-native';
+import { openUrl, type Opening } from './other-apps';
+import { smsLink } from './sms-link';
+
+export interface Composer {
+  /** Several numbers share one thread. Android never says whether it was sent, so nor does this. */
+  open(phones: string[], body: string): Promise<Opening | 'cancelled'>;
+}
+
+export const composer: Composer = {
+  open(phones, body) {
+    if (Platform.OS === 'web')
+      return openUrl(smsLink(phones, body, /iPhone|iPad|Macintosh/.test(navigator.userAgent)));
+    return sendSMSAsync(phones, body).then(
+      ({ result }) => (result === 'cancelled' ? 'cancelled' : 'opened'),
+      () => 'unavailable',
+    );
+  },
+};

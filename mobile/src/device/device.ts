@@ -1,0 +1,35 @@
+import { createContext } from 'react';
+import { useProvided } from '@/ui/use-provided';
+import type { Composer } from './composer';
+import type { Haptics } from './haptics';
+import type { Location } from './location';
+import type { Network } from './network';
+import type { OtherApps } from './other-apps';
+import type { Picker } from './picker';
+import type { Push } from './push';
+import type { Scanner } from './scanner';
+import type { Sharing } from './sharing';
+import type { Secrets, Storage } from './storage';
+import type { Tracking } from './tracking';
+
+/** All that the app asks of the phone. "Denied" and "unavailable" are results, not errors. */
+export interface Device {
+  serverUrl: string;
+  newId(): string;
+  composer: Composer;
+  haptics: Haptics;
+  location: Location;
+  network: Network;
+  otherApps: OtherApps;
+  picker: Picker;
+  push: Push;
+  scanner: Scanner;
+  secrets: Secrets;
+  sharing: Sharing;
+  storage: Storage;
+  tracking: Tracking;
+}
+
+export const DeviceContext = createContext<Device | undefined>(undefined);
+
+export const useDevice = (): Device => useProvided(DeviceContext);

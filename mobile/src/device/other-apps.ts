@@ -1,0 +1,45 @@
+import { Linking, Platform } from 'react-native';
+
+export type Opening = 'opened' | 'unavailable';
+
+export interface OtherApps {
+  dial(phone: string): Promise<Opening>;
+  email(address: string): Promise<Opening>;
+  directions(destination: string): Promise<Opening>;
+  browse(url: string): Promise<Opening>;
+}
+
+export function followLink(
+  attributes: Partial<Pick<HTMLAnchorElement, 'href' | 'download' | 'target' | 'rel'>>,
+): void {
+  const link = document.body.appendChild(Object.assign(document.createElement('a'), attributes));
+  link.click();
+  link.remove();
+}
+
+export async function openUrl(url: string): Promise<Opening> {
+  if (Platform.OS === 'web') {
+    // A new window for `sms:` or `tel:` would be left blank, or stopped as a pop-up.
+    followLink({
+      href: url,
+      ...(url.startsWith('http') && { target: '_blank', rel: 'noreferrer' }),
+    });
+    return 'opened';
+  }
+  return Linking.openURL(url).then(
+    () => 'opened',
+    () => 'unavailable',
+  );
+}
+
+const DIRECTIONS =
+  Platform.OS === 'ios'
+    ? 'https://maps.apple.com/?daddr='
+    : 'https://www.google.com/maps/dir/?api=1&destination=';
+
+export const otherApps: OtherApps = {
+  dial: (phone) => openUrl(`tel:${phone}`),
+  email: (address) => openUrl(`mailto:${address.split('@').map(encodeURIComponent).join('@')}`),
+  directions: (destination) => openUrl(DIRECTIONS + encodeURIComponent(destination)),
+  browse: openUrl,
+};

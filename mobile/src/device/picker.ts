@@ -1,0 +1,63 @@
+import type { ImagePickerOptions, ImagePickerResult } from 'expo-image-picker';
+
+export interface PickedFile {
+  name: string;
+  /** For a preview on this device. */
+  uri: string;
+  bytes: number | undefined;
+  /** What to pass as an upload's `file`. */
+  file: Blob;
+}
+
+/** Cancelling gives an empty list. */
+export interface Picker {
+  choosePhotos(limit: number): Promise<PickedFile[]>;
+  takePhoto(): Promise<PickedFile[] | 'denied' | 'unavailable'>;
+  chooseDocument(mediaTypes?: string[]): Promise<PickedFile[]>;
+}
+
+interface Asset {
+  uri: string;
+  mimeType?: string;
+  file?: Blob;
+}
+
+const PHOTOS: ImagePickerOptions = { mediaTypes: 'images', quality: 0.9 };
+
+function toPicked(
+  { uri, mimeType = 'application/octet-stream', file }: Asset,
+  name: string,
+  bytes: number | undefined,
+): PickedFile {
+  // React Native's FormData streams a file that is described like this.
+  return { name, uri, bytes, file: file ?? ({ uri, name, type: mimeType } as unknown as Blob) };
+}
+
+function toPhotos({ assets }: ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map((asset) => toPicked(asset, asset.fileName ?? 'Photo', asset.fileSize));
+}
+
+export const picker: Picker = {
+  async choosePhotos(selectionLimit) {
+    const { launchImageLibraryAsync } = await import('expo-image-picker');
+    return toPhotos(
+      await launchImageLibraryAsync({
+        ...PHOTOS,
+        selectionLimit,
+        allowsMultipleSelection: selectionLimit > 1,
+      }),
+    );
+  },
+
+  async takePhoto() {
+    const { launchCameraAsync, requestCameraPermissionsAsync } = await import('expo-image-picker');
+    if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+    return launchCameraAsync(PHOTOS).then(toPhotos, () => 'unavailable');
+  },
+
+  async chooseDocument(type = ['*/*']) {
+    const { getDocumentAsync } = await import('expo-document-picker');
+    const { assets } = await getDocumentAsync({ type, base64: false });
+    return (assets ?? []).map((asset) => toPicked(asset, asset.name, asset.size));
+  },
+};

@@ -1,0 +1,2 @@
+export type Push = object;
+export const push: Push = {};

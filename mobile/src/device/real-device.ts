@@ -1,0 +1,40 @@
+import { getRandomBytes } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import { composer } from './composer';
+import type { Device } from './device';
+import { haptics } from './haptics';
+import { location } from './location';
+import { network } from './network';
+import { otherApps } from './other-apps';
+import { picker } from './picker';
+import { push } from './push';
+import { scanner } from './scanner';
+import { sharing } from './sharing';
+import { secrets, storage } from './storage';
+import { tracking } from './tracking';
+
+function serverUrl(): string {
+  if (Platform.OS === 'web') return window.location.origin;
+  const configured = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!configured) throw new Error('Set EXPO_PUBLIC_SERVER_URL when you build the phone app.');
+  return configured;
+}
+
+export const realDevice: Device = {
+  serverUrl: serverUrl(),
+  // A browser offers randomUUID over HTTPS only, and random bytes everywhere.
+  newId: () => uuid({ random: getRandomBytes(16) }),
+  composer,
+  haptics,
+  location,
+  network,
+  otherApps,
+  picker,
+  push,
+  scanner,
+  secrets,
+  sharing,
+  storage,
+  tracking,
+};

@@ -1,0 +1,2 @@
+export type Tracking = object;
+export const tracking: Tracking = {};

@@ -1,0 +1,42 @@
+import { formatMoment } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
+import type { Attendee } from '@open-house/contract/visits/attendee';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useUser } from '@/api/session';
+import { FeedbackSummary } from '@/features/feedback/feedback-summary';
+import { Card } from '@/ui/card';
+import { IconLine } from '@/ui/icon-line';
+import { Divider } from '@/ui/layout';
+import { ContactAgentButton } from './contact-agent-button';
+import { VisitorSummary } from './visitor-summary';
+
+interface AttendeeCardProps {
+  attendee: Attendee;
+  timeZone: string;
+  /** More that the viewer may do with this visit. */
+  children?: ReactNode;
+}
+
+export function AttendeeCard({ attendee, timeZone, children }: AttendeeCardProps): ReactElement {
+  const { label, guest, checkedInAt, arrivedAt, arrivedLate, feedback, buyerAgent } = attendee;
+  const isAgent = useUser().role === 'agent';
+  return (
+    <Card role="article" aria-label={label}>
+      <VisitorSummary
+        visitor={attendee}
+        detail={dotted(formatMoment(checkedInAt, timeZone), guest && 'Guest')}
+      />
+      {arrivedLate && (
+        <IconLine
+          icon={CloudOff}
+          text={`Arrived late, on ${formatMoment(arrivedAt, timeZone)}: it was made with no signal`}
+        />
+      )}
+      {feedback && <Divider />}
+      {feedback && <FeedbackSummary feedback={feedback} />}
+      {isAgent && buyerAgent && <ContactAgentButton agent={buyerAgent} />}
+      {children}
+    </Card>
+  );
+}

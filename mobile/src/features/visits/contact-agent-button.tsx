@@ -1,0 +1,68 @@
+import type { AgentContact } from '@open-house/contract/agents/agent-profile';
+import { formatPhone } from '@open-house/contract/core/phone';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState, type ReactElement } from 'react';
+import { useDevice } from '@/device/device';
+import { Button } from '@/ui/button';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+
+export function ContactAgentButton({
+  agent,
+  label = "Contact buyer's agent",
+}: {
+  agent: AgentContact;
+  label?: string;
+}): ReactElement | null {
+  const { otherApps, composer } = useDevice();
+  const [isOpen, setOpen] = useState(false);
+  const { name, brokerage, phone, email } = agent;
+  if (!phone && !email) return null;
+
+  async function leaveFor(opening: Promise<string>): Promise<void> {
+    const outcome = await opening;
+    setOpen(false);
+    if (outcome === 'unavailable') toast.error('This device has no app for that.');
+  }
+
+  return (
+    <>
+      <Button kind="secondary" compact icon={Phone} label={label} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={name} onClose={() => setOpen(false)}>
+          {brokerage && <Text color="muted">{brokerage}</Text>}
+          <RowGroup>
+            {phone && (
+              <ListRow
+                icon={Phone}
+                title="Call"
+                detail={formatPhone(phone)}
+                onPress={() => leaveFor(otherApps.dial(phone))}
+              />
+            )}
+            {phone && (
+              <ListRow
+                icon={MessageSquare}
+                title="Text"
+                detail={formatPhone(phone)}
+                onPress={() => leaveFor(composer.open([phone], ''))}
+              />
+            )}
+            {email && (
+              <ListRow
+                icon={Mail}
+                title="Email"
+                detail={email}
+                onPress={() => leaveFor(otherApps.email(email))}
+              />
+            )}
+          </RowGroup>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { dotted } from '@open-house/contract/core/words';
+import { describeAgent, type Attendee } from '@open-house/contract/visits/attendee';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Briefcase from 'lucide-react-native/icons/briefcase-business';
+import Phone from 'lucide-react-native/icons/phone';
+import VenetianMask from 'lucide-react-native/icons/venetian-mask';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { IconLine } from '@/ui/icon-line';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+interface VisitorSummaryProps {
+  visitor: Pick<
+    Attendee,
+    | 'label'
+    | 'anonymous'
+    | 'profileSnapshot'
+    | 'represented'
+    | 'buyerAgent'
+    | 'phone'
+    | 'textConsent'
+  >;
+  detail?: string;
+}
+
+/** The buyer's preview and the host's list both draw a visitor with this, so they cannot differ. */
+export function VisitorSummary({ visitor, detail }: VisitorSummaryProps): ReactElement {
+  const { label, anonymous, profileSnapshot, phone, textConsent } = visitor;
+  const answers = describeAnswers(profileSnapshot);
+  return (
+    <Column>
+      <Row>
+        <Avatar
+          name={label}
+          icon={anonymous ? VenetianMask : undefined}
+          tone={anonymous ? 'neutral' : 'positive'}
+        />
+        <Column gap={0} grow>
+          <Text bold>{label}</Text>
+          {detail && (
+            <Text size="small" color="muted">
+              {detail}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {answers.length > 0 && (
+        <Row wrap gap={2}>
+          {answers.map(({ question, text }) => (
+            <Badge
+              key={question}
+              label={text}
+              {...(question === 'preapproved' &&
+                profileSnapshot.preapproved && { tone: 'positive', icon: BadgeCheck })}
+            />
+          ))}
+        </Row>
+      )}
+      <IconLine icon={Briefcase} text={describeAgent(visitor)} />
+      {phone && (
+        <IconLine
+          icon={Phone}
+          text={dotted(formatPhone(phone), textConsent ? 'Agreed to texts' : 'No texts')}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,174 @@
+import {
+  ApiError,
+  SIGNED_OUT,
+  TOO_MANY_TRIES,
+  type Refusal,
+} from '@open-house/contract/core/errors';
+import type { Instant } from '@open-house/contract/core/time';
+import { Observable } from '../api/observable';
+import type { Device } from '../device/device';
+import type { QueuedWrite } from './queued-writes';
+
+export type OutboxEntry = QueuedWrite & {
+  key: string;
+  /** What the person reads in the list of things waiting. */
+  label: string;
+  queuedAt: Instant;
+  refusal?: Refusal;
+};
+
+export type Delivery = 'sent' | 'queued';
+
+/** How long a screen waits on the server before it moves on and says "saved on this phone". */
+const PATIENCE_MS = 3_000;
+const LONGEST_RETRY_MS = 30_000;
+const REQUEST_TIMEOUT_STATUS = 408;
+
+function isFinal(error: unknown): error is ApiError {
+  const worthRetrying = [SIGNED_OUT.status, REQUEST_TIMEOUT_STATUS, TOO_MANY_TRIES.status];
+  return (
+    error instanceof ApiError &&
+    error.status >= 400 &&
+    error.status < 500 &&
+    !worthRetrying.includes(error.status)
+  );
+}
+
+/**
+ * One account's unsent writes, stored before they are confirmed and sent in order. Each has a
+ * storage key of its own, so two browser tabs cannot overwrite each other's.
+ */
+export class Outbox {
+  readonly entries = new Observable<OutboxEntry[]>([]);
+  /** Entries are waiting for more than the moment that sending takes. */
+  readonly isBehind = new Observable(false);
+  private readonly prefix: string;
+  private readonly watchers = new Map<string, (outcome: Delivery | ApiError) => void>();
+  private sending = Promise.resolve();
+  private nextRound?: Promise<void>;
+  private storing: Promise<unknown> = Promise.resolve();
+  private retry?: ReturnType<typeof setTimeout>;
+  private failures = 0;
+  private isStopped = false;
+
+  constructor(
+    private readonly device: Pick<Device, 'storage' | 'newId'>,
+    accountId: string,
+    private readonly send: (write: QueuedWrite) => Promise<void>,
+  ) {
+    this.prefix = `outbox:${accountId}:`;
+  }
+
+  /** Rejects if it cannot be stored, or if the server refuses it while the form is still open. */
+  async submit(write: QueuedWrite, label: string): Promise<Delivery> {
+    const key = await this.change(async (entries) => {
+      const last = parseInt(entries.at(-1)?.key.slice(this.prefix.length) ?? '0', 10);
+      const next = `${this.prefix}${String(last + 1).padStart(9, '0')}:${this.device.newId()}`;
+      await this.store({ ...write, key: next, label, queuedAt: new Date().toISOString() });
+      return next;
+    });
+    const outcome = this.isBehind.get() ? 'queued' : this.watch(key);
+    void this.flush();
+    return outcome;
+  }
+
+  /** Puts a refused entry back in line, as it is or corrected. */
+  async resend(entry: OutboxEntry): Promise<void> {
+    await this.change(() => this.store({ ...entry, refusal: undefined }));
+    await this.flush();
+  }
+
+  dismiss({ key }: OutboxEntry): Promise<void> {
+    return this.change(() => this.device.storage.removeItem(key));
+  }
+
+  /** Sends what waits, after any round that is under way: there is one sender at a time. */
+  flush(): Promise<void> {
+    this.nextRound ??= this.sending = this.sending.then(async () => {
+      this.nextRound = undefined;
+      clearTimeout(this.retry);
+      await this.sendAll().catch(() => this.fallBehind());
+    });
+    return this.nextRound;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retry);
+  }
+
+  private async watch(key: string): Promise<Delivery> {
+    const patience = setTimeout(() => this.releaseWatchers(), PATIENCE_MS);
+    const outcome = await new Promise<Delivery | ApiError>((resolve) =>
+      this.watchers.set(key, resolve),
+    );
+    clearTimeout(patience);
+    if (outcome instanceof ApiError) throw outcome;
+    return outcome;
+  }
+
+  /** False when no screen is waiting to hear. */
+  private tell(key: string, outcome: Delivery | ApiError): boolean {
+    this.watchers.get(key)?.(outcome);
+    return this.watchers.delete(key);
+  }
+
+  private releaseWatchers(): void {
+    this.isBehind.set(true);
+    for (const key of this.watchers.keys()) this.tell(key, 'queued');
+  }
+
+  private fallBehind(): void {
+    this.releaseWatchers();
+    if (this.isStopped) return;
+    this.retry = setTimeout(
+      () => void this.flush(),
+      Math.min(250 * 2 ** this.failures++, LONGEST_RETRY_MS),
+    );
+  }
+
+  private async sendAll(): Promise<void> {
+    for (;;) {
+      const entry = await this.change((entries) => entries.find(({ refusal }) => !refusal));
+      if (!entry || this.isStopped) return this.isBehind.set(false);
+      await this.sendOne(entry);
+      this.failures = 0;
+    }
+  }
+
+  private async sendOne(entry: OutboxEntry): Promise<void> {
+    try {
+      await this.send(entry);
+      this.tell(entry.key, 'sent');
+    } catch (error) {
+      if (!isFinal(error)) throw error;
+      const { code, status, message } = error;
+      const isShownOnItsForm = this.tell(entry.key, error);
+      if (!isShownOnItsForm)
+        return this.change(() => this.store({ ...entry, refusal: { code, status, message } }));
+    }
+    await this.dismiss(entry);
+  }
+
+  private store(entry: OutboxEntry): Promise<void> {
+    return this.device.storage.setItem(entry.key, JSON.stringify(entry));
+  }
+
+  private async load(): Promise<OutboxEntry[]> {
+    const { storage } = this.device;
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix)).sort();
+    const stored = await Promise.all(keys.map((key) => storage.getItem(key)));
+    return stored.flatMap((json) => (json ? [JSON.parse(json) as OutboxEntry] : []));
+  }
+
+  /** Steps on storage take turns, and each starts from what is really there. */
+  private change<T>(step: (entries: OutboxEntry[]) => T | Promise<T>): Promise<T> {
+    const result = this.storing.then(async () => {
+      const value = await step(await this.load());
+      this.entries.set(await this.load());
+      return value;
+    });
+    this.storing = result.catch(() => {});
+    return result;
+  }
+}

@@ -1,0 +1,83 @@
+import { countOf, dotted } from '@open-house/contract/core/words';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useConnection, useIsOffline, useObserved } from '@/api/session';
+import { Icon, type IconType } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { MIN_TARGET, space, useTone, type Tone } from '@/ui/theme';
+
+interface BannerProps {
+  icon: IconType;
+  tone: Tone;
+  text: string;
+  route?: string;
+}
+
+function Banner({ icon, tone, text, route }: BannerProps): ReactElement {
+  const { ink, fill } = useTone(tone);
+  const content = (
+    <Row
+      gap={2}
+      justify="center"
+      style={{ minHeight: route ? MIN_TARGET : space(8), paddingHorizontal: space(4) }}
+    >
+      <Icon of={icon} size={16} color={ink} />
+      <Text size="small" bold color={ink}>
+        {text}
+      </Text>
+      {route && <Icon of={ChevronRight} size={16} color={ink} />}
+    </Row>
+  );
+  return (
+    <View role="status" style={{ backgroundColor: fill }}>
+      {route ? (
+        <Tappable role="link" onPress={() => router.navigate(route)}>
+          {content}
+        </Tappable>
+      ) : (
+        content
+      )}
+    </View>
+  );
+}
+
+/** Says on every screen when the app is offline, signed out, or holding something unsent. */
+export function StatusBanner(): ReactElement | null {
+  const { outbox, isExpired: expiry } = useConnection();
+  const isOffline = useIsOffline();
+  const isExpired = useObserved(expiry);
+  const isBehind = useObserved(outbox.isBehind);
+  const entries = useObserved(outbox.entries);
+  const refusedCount = entries.filter(({ refusal }) => refusal).length;
+  const waiting =
+    isBehind && entries.length > refusedCount && `${entries.length - refusedCount} waiting to send`;
+  const refused = refusedCount > 0 && `${countOf(refusedCount, 'entry', 'entries')} not accepted`;
+
+  if (isExpired)
+    return (
+      <Banner
+        icon={CircleAlert}
+        tone="warning"
+        text={dotted('Session ended. Sign in again', waiting)}
+        route="/sign-in"
+      />
+    );
+  const text = dotted(isOffline && 'Offline', waiting, refused);
+  if (!text) return null;
+  const icon = isOffline ? CloudOff : CloudUpload;
+  return (
+    <Banner
+      icon={refused ? CircleAlert : icon}
+      tone={refused ? 'danger' : 'warning'}
+      text={text}
+      route={waiting || refused ? '/outbox' : undefined}
+    />
+  );
+}

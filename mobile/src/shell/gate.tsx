@@ -1,0 +1,54 @@
+import { Redirect, router, useFocusEffect, useUnstableGlobalHref } from 'expo-router';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useConnection, useObserved, useSession, useUserIfAny } from '@/api/session';
+import { landingFor, ownRoute, withNext } from './landing';
+
+const SIGN_IN_ROUTES = ['welcome', 'sign-in', 'sign-up', 'phone-sign-in', 'reset-password'];
+const PUBLIC_ROUTES = [
+  'index',
+  '+not-found',
+  'listings/[listingId]/index',
+  'events/[eventId]/index',
+];
+
+/** A redirect that leaves no screen behind it to go back to. */
+function StartOver({ href }: { href: string }): null {
+  useFocusEffect(
+    useCallback(() => {
+      if (router.canDismiss()) router.dismissAll();
+      router.replace(href);
+    }, [href]),
+  );
+  return null;
+}
+
+function ToWelcome(): ReactElement {
+  const [wanted] = useState(useUnstableGlobalHref());
+  // Whoever signs in after a sign-out should not land on the last person's screen.
+  const { hasSwitched } = useSession();
+  return <StartOver href={withNext('/welcome', hasSwitched ? undefined : wanted)} />;
+}
+
+interface GateProps {
+  route: { name: string; params?: { next?: unknown } };
+  children: ReactNode;
+}
+
+/** Wraps every screen. A screen needs an account unless it is listed here. */
+export function Gate({ route, children }: GateProps): ReactNode {
+  const user = useUserIfAny();
+  const isExpired = useObserved(useConnection().isExpired);
+  if (SIGN_IN_ROUTES.includes(route.name)) {
+    return user && !isExpired ? (
+      <StartOver href={landingFor(user, ownRoute(route.params?.next))} />
+    ) : (
+      children
+    );
+  }
+  return user || PUBLIC_ROUTES.includes(route.name) ? children : <ToWelcome />;
+}
+
+export function StartScreen(): ReactElement {
+  const user = useUserIfAny();
+  return <Redirect href={user ? landingFor(user) : '/welcome'} />;
+}

@@ -1,0 +1,19 @@
+import type { User } from '@open-house/contract/accounts/user';
+
+/** Only an address inside the app, so that a crafted link cannot lead away after sign-in. */
+export function ownRoute(next: unknown): string | undefined {
+  return typeof next === 'string' && /^\/\w/.test(next) ? next : undefined;
+}
+
+/** The route, remembering where to go on to afterwards. */
+export function withNext(route: string, next: string | undefined): string {
+  return next ? `${route}?next=${encodeURIComponent(next)}` : route;
+}
+
+/** Where someone goes once they are signed in. */
+export function landingFor({ role, agentProfile, buyerProfile }: User, next?: string): string {
+  const isSetUp = { agent: agentProfile !== null, buyer: buyerProfile !== null, seller: true }[
+    role
+  ];
+  return isSetUp ? (next ?? `/${role}`) : withNext('/onboarding', next);
+}

@@ -1,0 +1,62 @@
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, Platform } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { SessionProvider } from '@/api/session';
+import { KioskLock } from '@/features/hosting/kiosk-lock';
+import { Monitored } from '@/features/monitoring/monitored';
+import { NotificationListener } from '@/features/notifications/notification-listener';
+import { PanicControl } from '@/features/safety/panic-control';
+import { SafetyProvider } from '@/features/safety/safety-provider';
+import { StatusBanner } from '@/outbox/status-banner';
+import { ConfirmHost } from '@/ui/confirm';
+import { AlwaysInReachContext } from '@/ui/sheet';
+import { HEADING_FONT, useColors } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { Gate } from './gate';
+
+const panicControl = <PanicControl />;
+
+function Screens(): ReactElement {
+  const backgroundColor = useColors().ground;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor }}>
+      <SafeAreaView style={{ flex: 1 }}>
+        <Monitored>
+          <KioskLock>
+            <StatusBanner />
+            <Stack
+              screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+              screenLayout={({ route, children }) => <Gate route={route}>{children}</Gate>}
+            />
+            <NotificationListener />
+          </KioskLock>
+        </Monitored>
+        {panicControl}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function RootLayout(): ReactElement | null {
+  const [hasFont, fontError] = useFonts({ [HEADING_FONT]: Fraunces_600SemiBold });
+  // A browser swaps the font in when it arrives; a phone would keep the wrong one.
+  if (Platform.OS !== 'web' && !hasFont && !fontError) return null;
+  return (
+    <ToastHost>
+      <StatusBar style="auto" />
+      <SessionProvider>
+        <SafetyProvider>
+          <AlwaysInReachContext value={panicControl}>
+            <ConfirmHost>
+              <Screens />
+            </ConfirmHost>
+          </AlwaysInReachContext>
+        </SafetyProvider>
+      </SessionProvider>
+    </ToastHost>
+  );
+}

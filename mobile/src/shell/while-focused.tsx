@@ -1,0 +1,12 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+
+// Unlike `display: none`, this keeps the tab's layout and its scroll position.
+const HIDDEN = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+
+/** A browser stacks the other tabs behind the open one, where the keyboard would still reach them. */
+export function WhileFocused({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  return <View style={[{ flex: 1 }, !isFocused && HIDDEN]}>{children}</View>;
+}

@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconType } from './icon';
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
+import { MIN_TARGET, radius, space, useColors, type Color } from './theme';
+
+type Kind = 'primary' | 'secondary' | 'quiet' | 'danger';
+
+const KINDS: Record<Kind, { ink: Color; fill?: Color }> = {
+  primary: { ink: 'onAction', fill: 'action' },
+  secondary: { ink: 'action', fill: 'actionSoft' },
+  quiet: { ink: 'action' },
+  danger: { ink: 'onDanger', fill: 'danger' },
+};
+
+interface ButtonProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  kind?: Kind;
+  icon?: IconType;
+  compact?: boolean;
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
+}
+
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  compact,
+  grow,
+  style,
+  ...props
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { ink, fill } = KINDS[kind];
+  return (
+    <Tappable
+      {...props}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        grow && styles.grow,
+        fill && { backgroundColor: colors[fill] },
+        style,
+      ]}
+    >
+      {(isBusy) => (
+        <>
+          {isBusy ? (
+            <ActivityIndicator aria-hidden color={colors[ink]} />
+          ) : (
+            icon && <Icon of={icon} size={18} color={ink} />
+          )}
+          <Text bold center size={compact ? 'small' : 'body'} color={ink}>
+            {label}
+          </Text>
+        </>
+      )}
+    </Tappable>
+  );
+}
+
+interface IconButtonProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  icon: IconType;
+  color?: Color;
+  filled?: boolean;
+  /** Puts a disc behind the icon, so that it reads on a photo. */
+  raised?: boolean;
+}
+
+export function IconButton({
+  label,
+  icon,
+  color,
+  filled,
+  raised,
+  style,
+  ...props
+}: IconButtonProps): ReactElement {
+  const { surface } = useColors();
+  return (
+    <Tappable
+      {...props}
+      aria-label={label}
+      style={[styles.icon, raised && { backgroundColor: surface }, style]}
+    >
+      <Icon of={icon} size={22} color={color} filled={filled} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: space(13),
+    paddingHorizontal: space(5),
+    paddingVertical: space(2),
+    borderRadius: radius.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space(2),
+    maxWidth: '100%',
+  },
+  compact: { minHeight: MIN_TARGET, paddingHorizontal: space(3) },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  icon: {
+    width: MIN_TARGET,
+    height: MIN_TARGET,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,59 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconType } from './icon';
+import { Tappable } from './tappable';
+import { Text } from './text';
+import { MIN_TARGET, radius, space, useColors } from './theme';
+import type { Action } from './use-action';
+
+interface ChipProps {
+  label: string;
+  isOn?: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: IconType;
+  disabled?: boolean;
+  onPress: Action;
+}
+
+export function Chip({
+  label,
+  isOn = false,
+  role = 'checkbox',
+  icon = isOn ? Check : undefined,
+  ...props
+}: ChipProps): ReactElement {
+  const colors = useColors();
+  const ink = isOn ? 'onAction' : 'text';
+  const look = isOn
+    ? { backgroundColor: colors.action, borderColor: colors.action }
+    : { backgroundColor: colors.surface, borderColor: colors.outline };
+  return (
+    <Tappable
+      {...props}
+      role={role}
+      aria-checked={role === 'button' ? undefined : isOn}
+      style={[styles.chip, look]}
+    >
+      {icon && <Icon of={icon} size={16} color={ink} />}
+      <Text size="small" bold color={ink}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: MIN_TARGET,
+    minWidth: MIN_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: space(4),
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space(1),
+  },
+});

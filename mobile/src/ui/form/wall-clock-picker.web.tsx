@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { radius, space, typeSizes, useColors } from '../theme';
+import type { WallClockPickerProps } from './wall-clock-picker';
+
+const HAS_WHOLE_YEAR = /^(19|2\d)\d\d-/;
+
+export function WallClockPicker({
+  label,
+  reading,
+  withTime,
+  onChange,
+}: WallClockPickerProps): ReactElement {
+  const colors = useColors();
+  const scheme = useColorScheme();
+  // Typing 2027 passes through 0002 and 0020, which must stay on screen but not reach the form.
+  const [unfinished, setUnfinished] = useState('');
+
+  function change(typed: string): void {
+    const isWhole = HAS_WHOLE_YEAR.test(typed);
+    setUnfinished(isWhole ? '' : typed);
+    onChange(isWhole ? typed : null);
+  }
+
+  return (
+    <input
+      type={withTime ? 'datetime-local' : 'date'}
+      aria-label={label}
+      max={withTime ? '2999-12-31T23:59' : '2999-12-31'}
+      value={reading ?? unfinished}
+      onChange={({ target }) => change(target.value)}
+      style={{
+        boxSizing: 'border-box',
+        width: '100%',
+        minHeight: space(12),
+        padding: space(3),
+        border: `1px solid ${colors.outline}`,
+        borderRadius: radius.control,
+        background: colors.surface,
+        color: colors.text,
+        colorScheme: scheme === 'dark' ? 'dark' : 'light',
+        font: `${typeSizes.body.fontSize}px -apple-system, "Segoe UI", Roboto, sans-serif`,
+      }}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Card } from './card';
+import { Icon, type IconType } from './icon';
+import { Column, Divider, Row } from './layout';
+import { Tappable } from './tappable';
+import { Text } from './text';
+import { space } from './theme';
+import type { Action } from './use-action';
+
+interface ListRowProps {
+  title: string;
+  detail?: string | null;
+  icon?: IconType;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: Action;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <Row style={{ minHeight: space(14), paddingHorizontal: space(4), paddingVertical: space(3) }}>
+      {icon ? <Icon of={icon} color="action" /> : leading}
+      <Column gap={0} grow>
+        <Text bold>{title}</Text>
+        {detail ? (
+          <Text size="small" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+      {onPress && <Icon of={ChevronRight} color="muted" />}
+    </Row>
+  );
+  return onPress ? (
+    <Tappable role="link" onPress={onPress}>
+      {content}
+    </Tappable>
+  ) : (
+    content
+  );
+}
+
+/** Rows on one card, with a line between each two. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card flush>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={(row as ReactElement).key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PagedQuery } from '@/api/queries';
+import { Button } from './button';
+import { Column } from './layout';
+import { contentWidth, GUTTER, ScreenFrame, usePullToRefresh, type ScreenProps } from './screen';
+import { dataOf, Loaded } from './states';
+import { space } from './theme';
+
+const MIN_COLUMN_WIDTH = 270;
+const MAX_COLUMNS = 3;
+const HALF_GUTTER = { paddingHorizontal: GUTTER / 2 };
+// The list would otherwise hold its place, and push a new first item out of sight.
+const SHOW_NEW_ITEMS = { disabled: true };
+
+interface ListScreenProps<Item> extends ScreenProps {
+  query: PagedQuery<{ items: Item[] }>;
+  renderItem: (item: Item, place: { index: number; items: Item[] }) => ReactNode;
+  empty: ReactElement;
+  /** Between items, in steps of the spacing scale. */
+  gap?: number;
+}
+
+/** A list that pages as it scrolls, under `children`. With `wide`, it is a grid where there is room. */
+export function ListScreen<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  gap = 3,
+  children,
+  ...frame
+}: ListScreenProps<Item>): ReactElement {
+  const [width, setWidth] = useState(0);
+  const refreshControl = usePullToRefresh(() => query.refetch());
+  const pages = dataOf(query)?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const columns = frame.wide ? Math.min(MAX_COLUMNS, Math.floor(width / MIN_COLUMN_WIDTH)) || 1 : 1;
+  const loadMore = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
+
+  return (
+    <ScreenFrame {...frame}>
+      <View
+        style={[{ flex: 1 }, contentWidth(frame.wide)]}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
+        <FlashList
+          data={items}
+          numColumns={columns}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            // The key keeps one item's state from being recycled into another's.
+            <View key={item.id} style={[HALF_GUTTER, { paddingBottom: space(gap) }]}>
+              {renderItem(item, { index, items })}
+            </View>
+          )}
+          ListHeaderComponent={
+            children ? (
+              <Column gap={4} style={[HALF_GUTTER, { paddingBottom: space(4) }]}>
+                {children}
+              </Column>
+            ) : null
+          }
+          ListEmptyComponent={
+            <View style={HALF_GUTTER}>
+              <Loaded query={query}>{() => empty}</Loaded>
+            </View>
+          }
+          ListFooterComponent={
+            query.hasNextPage ? <Button kind="quiet" label="Show more" onPress={loadMore} /> : null
+          }
+          onEndReached={() => query.hasNextPage && void loadMore()}
+          onEndReachedThreshold={1.5}
+          maintainVisibleContentPosition={SHOW_NEW_ITEMS}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          refreshControl={refreshControl}
+          contentContainerStyle={{ ...HALF_GUTTER, paddingTop: space(2), paddingBottom: space(6) }}
+        />
+      </View>
+    </ScreenFrame>
+  );
+}

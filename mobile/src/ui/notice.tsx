@@ -1,0 +1,58 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { Icon, type IconType } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { radius, space, useTone, type Tone } from './theme';
+
+const ICONS: Record<Tone, IconType> = {
+  neutral: Info,
+  positive: CircleCheck,
+  warning: TriangleAlert,
+  danger: CircleAlert,
+};
+
+interface NoticeProps {
+  text: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconType;
+  action?: ReactNode;
+}
+
+export function Notice({
+  text,
+  title,
+  tone = 'neutral',
+  icon = ICONS[tone],
+  action,
+}: NoticeProps): ReactElement {
+  const { ink, fill } = useTone(tone);
+  return (
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      align="flex-start"
+      style={{ backgroundColor: fill, borderRadius: radius.control, padding: space(3) }}
+    >
+      <Icon of={icon} color={ink} />
+      <Column gap={1} grow>
+        {title && (
+          <Text size="small" bold color={ink}>
+            {title}
+          </Text>
+        )}
+        <Text size="small" color={ink}>
+          {text}
+        </Text>
+        {action && (
+          <Row wrap gap={2} style={{ marginTop: space(1) }}>
+            {action}
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,40 @@
+import { links, type PhotoSize } from '@open-house/contract/core/links';
+import { Image } from 'expo-image';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useDevice } from '@/device/device';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { useColors } from './theme';
+
+interface PhotoProps {
+  photoId: string | null;
+  size?: PhotoSize;
+  /** Leave it out where the words beside the photo already say what it shows. */
+  label?: string;
+  style: StyleProp<ViewStyle>;
+}
+
+export function Photo({ photoId, size = 'small', label = '', style }: PhotoProps): ReactElement {
+  const { serverUrl } = useDevice();
+  const { sunken } = useColors();
+  return (
+    <Column
+      aria-hidden={!label}
+      align="center"
+      justify="center"
+      style={[{ backgroundColor: sunken, overflow: 'hidden' }, style]}
+    >
+      <Icon of={House} size={24} color="outline" />
+      {photoId && (
+        <Image
+          source={serverUrl + links.photo(photoId, size)}
+          recyclingKey={photoId}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,126 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+  type RefreshControlProps,
+  type ViewStyle,
+} from 'react-native';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { dataOf, Loaded, type Loadable } from './states';
+import { Text } from './text';
+import { space, useColors } from './theme';
+import { useAction, type Action } from './use-action';
+
+export const GUTTER = space(4);
+
+/** Set inside a tab group. A tab's screen has a large title and this accessory, and no way back. */
+export const TabHeaderContext = createContext<{ accessory: ReactNode } | null>(null);
+
+export interface ScreenProps {
+  title: string;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** The main action, pinned in thumb's reach. */
+  footer?: ReactNode;
+  /** Uses a desk's whole width, for grids. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function contentWidth(wide?: boolean): ViewStyle {
+  return { width: '100%', maxWidth: wide ? 1160 : 680, alignSelf: 'center' };
+}
+
+export function usePullToRefresh(
+  onRefresh: Action | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const { run, isBusy } = useAction(() => onRefresh?.());
+  const { action } = useColors();
+  return onRefresh && <RefreshControl refreshing={isBusy} onRefresh={run} tintColor={action} />;
+}
+
+/** A header and a footer around content that does its own scrolling. */
+export function ScreenFrame({ title, actions, footer, wide, children }: ScreenProps): ReactElement {
+  const { ground, line } = useColors();
+  const tab = useContext(TabHeaderContext);
+  return (
+    <View role="main" style={{ flex: 1, backgroundColor: ground }}>
+      <Row gap={1} style={[styles.header, tab && styles.tabHeader, contentWidth(wide)]}>
+        {!tab && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
+        <Text size={tab ? 'display' : 'title'} heading={1} grow numberOfLines={2}>
+          {title}
+        </Text>
+        {actions}
+        {tab?.accessory}
+      </Row>
+      {children}
+      {footer ? (
+        <View style={{ borderTopWidth: 1, borderColor: line }}>
+          <Column gap={2} style={[styles.footer, contentWidth()]}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+export function Screen({
+  onRefresh,
+  children,
+  ...frame
+}: ScreenProps & { onRefresh?: Action }): ReactElement {
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <ScreenFrame {...frame}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, contentWidth(frame.wide)]}
+      >
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+interface LoadedScreenProps<T> {
+  title: string;
+  query: Loadable<T>;
+  children: (data: T) => ReactNode;
+}
+
+/** For a screen whose header, footer or form needs the data: `children` draws all of it. */
+export function LoadedScreen<T>({ title, query, children }: LoadedScreenProps<T>): ReactNode {
+  const data = dataOf(query);
+  if (data !== undefined) return children(data);
+  return (
+    <Screen title={title}>
+      <Loaded query={query}>{children}</Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: space(14), paddingLeft: space(1), paddingRight: space(2) },
+  tabHeader: { minHeight: space(17), paddingLeft: GUTTER, paddingTop: space(2) },
+  content: {
+    flexGrow: 1,
+    gap: space(4),
+    padding: GUTTER,
+    paddingTop: space(2),
+    paddingBottom: space(8),
+  },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: space(3) },
+});

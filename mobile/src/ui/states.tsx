@@ -1,0 +1,104 @@
+import {
+  isRefusal,
+  NOT_ALLOWED,
+  NOT_FOUND,
+  UNREACHABLE,
+  VERIFICATION_REQUIRED,
+} from '@open-house/contract/core/errors';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import { Avatar } from './avatar';
+import { Button } from './button';
+import type { IconType } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { radius, space, useColors, type Tone } from './theme';
+import { messageOf, type Action } from './use-action';
+
+interface EmptyProps {
+  icon: IconType;
+  title: string;
+  /** What to do next. */
+  hint?: string;
+  tone?: Tone;
+  action?: ReactNode;
+}
+
+export function Empty({ icon, title, hint, tone, action }: EmptyProps): ReactElement {
+  return (
+    <Column align="center" style={{ paddingVertical: space(10), paddingHorizontal: space(4) }}>
+      <Avatar icon={icon} tone={tone} size={64} />
+      <Text size="title" center>
+        {title}
+      </Text>
+      {hint && (
+        <Text color="muted" center style={{ maxWidth: space(90) }}>
+          {hint}
+        </Text>
+      )}
+      {action}
+    </Column>
+  );
+}
+
+export function Failed({ error, onRetry }: { error: unknown; onRetry: Action }): ReactElement {
+  const look = isRefusal(error, UNREACHABLE)
+    ? ({ icon: CloudOff, tone: 'warning', title: 'No connection' } as const)
+    : ({ icon: CircleAlert, tone: 'danger', title: "This didn't load" } as const);
+  return (
+    <Empty
+      {...look}
+      hint={messageOf(error)}
+      action={<Button kind="secondary" label="Try again" onPress={onRetry} />}
+    />
+  );
+}
+
+export function Skeleton(): ReactElement {
+  const { sunken } = useColors();
+  const bone = (width: DimensionValue, steps: number): ReactElement => (
+    <View
+      style={{ width, height: space(steps), borderRadius: radius.control, backgroundColor: sunken }}
+    />
+  );
+  return (
+    <Column accessible role="progressbar" aria-label="Loading">
+      {bone('100%', 36)}
+      {bone('45%', 6)}
+      {bone('75%', 4)}
+      {bone('100%', 20)}
+    </Column>
+  );
+}
+
+export interface Loadable<T> {
+  data: T | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+const ACCESS_ENDED = [NOT_ALLOWED, NOT_FOUND, VERIFICATION_REQUIRED];
+
+/** An earlier reply outlasts a lost signal, but not a loss of access. */
+export function dataOf<T>({ data, error }: Loadable<T>): T | undefined {
+  return ACCESS_ENDED.some((reason) => isRefusal(error, reason)) ? undefined : data;
+}
+
+/** Shows a skeleton, then the content, or why it failed with a retry. */
+export function Loaded<T>({
+  query,
+  children,
+}: {
+  query: Loadable<T>;
+  children: (data: T) => ReactNode;
+}): ReactNode {
+  const data = dataOf(query);
+  if (data !== undefined) return children(data);
+  return query.error ? (
+    <Failed error={query.error} onRetry={() => query.refetch()} />
+  ) : (
+    <Skeleton />
+  );
+}

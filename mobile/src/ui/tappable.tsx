@@ -1,0 +1,50 @@
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useAction, type Action } from './use-action';
+
+export interface TappableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  onPress: Action;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode | ((isBusy: boolean) => ReactNode);
+}
+
+const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+/** The base of all that can be pressed. */
+export function Tappable({
+  onPress,
+  role = 'button',
+  disabled,
+  style,
+  children,
+  ...props
+}: TappableProps): ReactElement {
+  const { run, isBusy } = useAction(onPress);
+
+  // react-native-web lets the space bar press buttons only.
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    run();
+  }
+
+  return (
+    <Pressable
+      {...props}
+      {...(Platform.OS === 'web' && TOGGLES.includes(role) && ({ onKeyDown } as object))}
+      role={role}
+      disabled={disabled}
+      aria-busy={isBusy}
+      onPress={run}
+      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.45 }]}
+    >
+      {typeof children === 'function' ? children(isBusy) : children}
+    </Pressable>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { HEADING_FONT, typeSizes, useColors, type Color } from './theme';
+
+interface TextProps extends NativeTextProps {
+  size?: keyof typeof typeSizes;
+  color?: Color;
+  bold?: boolean;
+  center?: boolean;
+  /** Takes the room that is left in a row. */
+  grow?: boolean;
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({
+  size = 'body',
+  color = 'text',
+  bold,
+  center,
+  grow,
+  heading,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const isSerif = size === 'display' || size === 'title';
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...props}
+      style={[
+        typeSizes[size],
+        { color: colors[color], flexShrink: 1 },
+        isSerif ? { fontFamily: HEADING_FONT, letterSpacing: -0.3 } : bold && { fontWeight: '600' },
+        center && { textAlign: 'center' },
+        grow && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}

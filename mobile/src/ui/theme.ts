@@ -1,0 +1,27 @@
+import { dark, light, type Palette } from '@open-house/contract/core/theme';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+export { MIN_TARGET, radius, space, typeSizes } from '@open-house/contract/core/theme';
+
+export type Color = keyof Palette;
+export type Tone = 'neutral' | 'positive' | 'warning' | 'danger';
+
+export const HEADING_FONT = 'Fraunces';
+
+const TABLET_WIDTH = 768;
+
+const TONES: Record<Tone, [ink: Color, fill: Color]> = {
+  neutral: ['text', 'sunken'],
+  positive: ['action', 'actionSoft'],
+  warning: ['warning', 'warningSoft'],
+  danger: ['danger', 'dangerSoft'],
+};
+
+export const useColors = (): Palette => (useColorScheme() === 'dark' ? dark : light);
+
+export const useIsWide = (): boolean => useWindowDimensions().width >= TABLET_WIDTH;
+
+export function useTone(tone: Tone): { ink: Color; fill: string } {
+  const [ink, fill] = TONES[tone];
+  return { ink, fill: useColors()[fill] };
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
+import { fakePush } from './fake-push';
+import { fakeTracking } from './fake-tracking';
+import { memoryStorage } from './memory-storage';
+
+const answering = (answer) => jest.fn(async () => answer);
+
+/** A phone whose every ability is a Jest spy. Fire `scan` or `blocked` on its "viewfinder". */
+export function fakeDevice() {
+  return {
+    serverUrl: process.env.TEST_SERVER_URL,
+    newId: randomUUID,
+    composer: { open: answering('opened') },
+    haptics: { tick: jest.fn(), confirm: jest.fn() },
+    location: { current: answering('denied'), lastKnown: answering(null) },
+    network: { onChange: jest.fn(() => () => {}) },
+    otherApps: {
+      dial: answering('opened'),
+      email: answering('opened'),
+      directions: answering('opened'),
+      browse: answering('opened'),
+    },
+    picker: {
+      choosePhotos: answering([]),
+      takePhoto: answering('denied'),
+      chooseDocument: answering([]),
+    },
+    push: fakePush(),
+    scanner: { Viewfinder: (handlers) => <View testID="viewfinder" {...handlers} /> },
+    secrets: memoryStorage(),
+    sharing: {
+      shareText: answering('offered'),
+      shareFile: answering('offered'),
+      copy: answering('copied'),
+    },
+    storage: memoryStorage(),
+    tracking: fakeTracking(),
+  };
+}

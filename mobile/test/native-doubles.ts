@@ -1,0 +1,30 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+// The libraries' own doubles for their native halves. None of our code is replaced.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+Object.assign(jest.requireActual('react-native-reanimated/mock'), { useReducedMotion: () => true });
+
+const { WebSocket: NodeWebSocket, ...http } = globalThis.nodeNetwork;
+
+// Node's socket throws an error that nobody listens for; a phone's does not.
+class PhoneWebSocket extends NodeWebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => {});
+  }
+}
+
+for (const [name, value] of Object.entries({ ...http, WebSocket: PhoneWebSocket })) {
+  Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+}
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// A real server answers when it likes, so updates cannot all be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
