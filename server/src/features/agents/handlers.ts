@@ -2,16 +2,20 @@ import { AGENT_CODE_LENGTH } from '@open-house/contract/agents/agent-profile';
 import { agentsApi } from '@open-house/contract/agents/endpoints';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { claimUniqueCode } from '../../access/codes';
-import { admin, agent } from '../../access/roles';
+import { admin, agent, anyone } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
+import { readAgentRegions, saveAgentRegions } from './regions';
 
 const VERIFIED_FACTS = ['licenseNo', 'memberId', 'state'] as const;
 
 export const agents = defineFeature(agentsApi, {
-  access: { agent, admin },
+  access: { anyone, agent, admin },
   handlers: {
+    regions: async (context) => ({ states: await readAgentRegions(context) }),
+    saveRegions: (context) => saveAgentRegions(context, context.input.states),
+
     saveProfile: (request) =>
       atomically(request, async ({ db, now, caller, input }) => {
         await db
