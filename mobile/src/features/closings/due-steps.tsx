@@ -1,0 +1,59 @@
+import { dayInWords } from '@open-house/contract/closings/days';
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import type { DueStep } from '@open-house/contract/closings/milestone';
+import { dotted } from '@open-house/contract/core/words';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { usePagedRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { DueBadge } from './due-badge';
+import { useToday } from './use-today';
+
+function DueStepRow({ step: { title, due, listing, closingId } }: { step: DueStep }): ReactElement {
+  return (
+    <ListRow
+      title={title}
+      detail={dotted(listing.address, dayInWords(due))}
+      trailing={<DueBadge due={due} today={useToday(listing)} />}
+      onPress={() => router.push(`/closings/${closingId}`)}
+    />
+  );
+}
+
+/** What is overdue or due within a week, across an agent's sales. Draws nothing when none is. */
+export function DueSteps(): ReactElement | null {
+  const isVerified = useUser().agentProfile?.status === 'verified';
+  const query = usePagedRead(closingsApi.dueSteps, isVerified ? {} : null, { keepOffline: true });
+  const steps = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  if (steps.length === 0) return null;
+  return (
+    <Section
+      title="Closing steps"
+      action={
+        <Button
+          kind="quiet"
+          compact
+          label="All closings"
+          onPress={() => router.push('/closings')}
+        />
+      }
+    >
+      <RowGroup>
+        {steps.map((step) => (
+          <DueStepRow key={step.id} step={step} />
+        ))}
+        {query.hasNextPage && (
+          <Button
+            kind="quiet"
+            compact
+            label="Show more steps"
+            onPress={() => query.fetchNextPage()}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
