@@ -1,0 +1,82 @@
+import compress from '@fastify/compress';
+import formbody from '@fastify/formbody';
+import { ApiError, NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { VNode } from 'preact';
+import type { AccessRequest } from '../access/rule';
+import { readAccessRequest } from '../http/read-request';
+import type { Services } from '../services';
+import { FormContext, type FormValues } from './form';
+import { sendErrorPage, sendPage } from './send-page';
+
+const MAX_FORM_BYTES = 100_000;
+
+export interface PageContext extends AccessRequest {
+  query: Readonly<Record<string, unknown>>;
+  /** What the page's form sent. Absent when the page was only opened. */
+  form?: FormValues;
+  /** For headers and cookies only. */
+  response: FastifyReply;
+}
+
+export interface PageRoute {
+  /** Such as `links.ecard(':agentCode')`. */
+  path: string;
+  /** Gives the document, or an address to go to in its place. A refusal becomes an error page. */
+  show: (context: PageContext) => Promise<VNode | string>;
+  /**
+   * Takes the page's form, and gives the address to go on to. On a refusal the page is shown again,
+   * with what was typed and each error by its field.
+   */
+  submit?: (context: PageContext, form: FormValues) => Promise<string>;
+}
+
+function parseForm(body: string): FormValues {
+  // A browser sends each new line as two characters, which would count double against a limit.
+  return Object.fromEntries(new URLSearchParams(body.replaceAll('%0D%0A', '%0A')));
+}
+
+async function answer({ show, submit }: PageRoute, context: PageContext): Promise<VNode | string> {
+  const { form, response } = context;
+  if (!submit || !form) return show(context);
+  if (response.request.headers['sec-fetch-site'] === 'cross-site') refuse(NOT_ALLOWED);
+  try {
+    return await submit(context, form);
+  } catch (refusal) {
+    if (!(refusal instanceof ApiError)) throw refusal;
+    const page = await show(context);
+    if (typeof page === 'string') return page;
+    response.status(refusal.status);
+    return <FormContext.Provider value={{ values: form, refusal }}>{page}</FormContext.Provider>;
+  }
+}
+
+/** Gives a feature's `pages`. Form posts and HTML errors stay inside it, away from the API. */
+export function definePages(
+  ...routes: PageRoute[]
+): (app: FastifyInstance, services: Services) => void {
+  return (app, services) =>
+    void app.register(async (pages) => {
+      pages.setErrorHandler(sendErrorPage).removeAllContentTypeParsers();
+      await pages.register(formbody, { parser: parseForm, bodyLimit: MAX_FORM_BYTES });
+      await pages.register(compress, { globalDecompression: false });
+      for (const route of routes) {
+        pages.route({
+          method: route.submit ? ['GET', 'POST'] : 'GET',
+          url: route.path,
+          schema: { hide: true },
+          async handler(request: FastifyRequest, response) {
+            const page = await answer(route, {
+              ...(await readAccessRequest(services, request)),
+              query: request.query as PageContext['query'],
+              form: request.body as FormValues | undefined,
+              response,
+            });
+            return typeof page === 'string'
+              ? response.redirect(page, 303)
+              : sendPage(response, page);
+          },
+        });
+      }
+    });
+}

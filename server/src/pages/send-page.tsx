@@ -1,0 +1,36 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { VNode } from 'preact';
+import { renderToString } from 'preact-render-to-string';
+import { toApiError } from '../http/errors';
+import { Layout } from './layout';
+import { LinkButton } from './parts';
+
+export function sendPage(response: FastifyReply, page: VNode): FastifyReply {
+  return response
+    .type('text/html; charset=utf-8')
+    .headers({
+      // Not `no-store`: Back must bring a filled form up again when the signal failed on sending.
+      'cache-control': 'private, no-cache',
+      // Several pages have a secret in their address.
+      'referrer-policy': 'no-referrer',
+    })
+    .send(`<!doctype html>${renderToString(page)}`);
+}
+
+export function sendErrorPage(
+  error: unknown,
+  request: FastifyRequest,
+  response: FastifyReply,
+): FastifyReply {
+  const { status, message } = toApiError(error);
+  if (status >= 500) request.log.error({ err: error }, 'page failed');
+  const title = "This page didn't open";
+  return sendPage(
+    response.status(status),
+    <Layout title={title}>
+      <h1 style="margin-top:48px">{title}</h1>
+      <p class="muted">{message}</p>
+      <LinkButton kind="secondary" href="/" label="Go to Open House" />
+    </Layout>,
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  dark,
+  light,
+  MIN_TARGET,
+  radius,
+  typeSizes,
+  type Palette,
+} from '@open-house/contract/core/theme';
+
+const variables = (palette: Palette): string =>
+  Object.entries(palette)
+    .map(([name, color]) => `--${name}:${color}`)
+    .join(';');
+
+const size = (name: keyof typeof typeSizes): string => {
+  const { fontSize, lineHeight } = typeSizes[name];
+  return `font-size:${fontSize / 16}rem;line-height:${lineHeight / 16}rem`;
+};
+
+// The app's heading font weighs more than a whole page may, so the phone's own serif stands in.
+const SERIF =
+  'font-family:ui-serif,Georgia,"Noto Serif",serif;font-weight:600;letter-spacing:-.3px';
+
+export const STYLES = `
+:root{color-scheme:light dark;${variables(light)}}
+@media (prefers-color-scheme:dark){:root{${variables(dark)}}}
+*{box-sizing:border-box;margin:0;min-width:0}
+html{-webkit-text-size-adjust:100%;scroll-padding:16px 0 96px}
+body{background:var(--ground);color:var(--text);font-family:system-ui,sans-serif;${size('body')};overflow-wrap:anywhere}
+main,footer{max-width:560px;margin:auto;padding:16px}
+main,form,.stack,.card{display:grid;gap:16px}
+.tight{display:grid;gap:4px}
+.row{display:flex;align-items:center;gap:12px}
+.wrap{display:flex;flex-wrap:wrap;gap:8px}
+footer.row{justify-content:center;gap:8px;padding-bottom:32px}
+h1,.display{${SERIF};${size('display')}}
+h2,.title{${SERIF};${size('title')}}
+b{font-weight:600}
+a{color:var(--action)}
+.muted{color:var(--muted)}
+.small{${size('small')}}
+.prose{white-space:pre-line}
+:focus-visible{outline:2px solid var(--action);outline-offset:2px}
+.card{gap:12px;padding:16px;border:1px solid var(--line);border-radius:${radius.card}px;background:var(--surface)}
+a.card{color:inherit;text-decoration:none}
+.photo{display:block;width:100%;aspect-ratio:3/2;object-fit:cover;border-radius:${radius.card}px;background:var(--sunken)}
+.thumbnail{flex:none;width:88px;aspect-ratio:9/7;border-radius:${radius.control}px}
+.avatar{flex:none;display:grid;place-items:center;object-fit:cover;border-radius:50%;font-weight:600}
+.neutral{background:var(--sunken);color:var(--text)}
+.positive,.secondary{background:var(--actionSoft);color:var(--action)}
+.warning{background:var(--warningSoft);color:var(--warning)}
+.danger{background:var(--dangerSoft);color:var(--danger)}
+.notice{padding:12px;border-radius:${radius.control}px}
+.badge{padding:4px 8px;border-radius:${radius.control}px;font-weight:600;${size('caption')}}
+.button{display:flex;align-items:center;justify-content:center;width:100%;min-height:52px;padding:8px 20px;border:0;border-radius:${radius.control}px;font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
+.button.primary{background:var(--action);color:var(--onAction)}
+.button.danger{background:var(--danger);color:var(--onDanger)}
+.button:active,.chip:active,a.card:active{opacity:.7}
+.submit{position:sticky;bottom:0;margin:-4px -16px;padding:12px 16px max(12px,env(safe-area-inset-bottom));background:var(--ground)}
+.field{display:grid;gap:8px;padding:0;border:0}
+.label{padding:0;font-weight:600;${size('small')}}
+legend{margin-bottom:8px}
+.error{color:var(--danger)}
+.input{width:100%;min-height:48px;padding:12px;border:1px solid var(--outline);border-radius:${radius.control}px;background:var(--surface);color:inherit;font:inherit;resize:vertical}
+.input[aria-invalid=true]{border-color:var(--danger)}
+.chip{position:relative;display:flex;align-items:center;justify-content:center;gap:8px;min-width:64px;min-height:${MIN_TARGET}px;padding:0 16px;border:1px solid var(--outline);border-radius:${radius.pill}px;background:var(--surface);font-weight:600;${size('small')}}
+.chip input{position:absolute;inset:0;width:100%;height:100%;opacity:0;cursor:pointer}
+.chip:has(:checked){border-color:var(--action);background:var(--action);color:var(--onAction)}
+.chip:has(:focus-visible){outline:2px solid var(--action);outline-offset:2px}
+.chip :checked+span::before{content:"";display:inline-block;width:6px;height:11px;margin:0 10px 1px 2px;border:solid;border-width:0 2px 2px 0;transform:rotate(45deg);pointer-events:none}
+.checkbox{min-height:${MIN_TARGET}px;cursor:pointer}
+.checkbox input{flex:none;width:24px;height:24px;accent-color:var(--action)}
+`;
