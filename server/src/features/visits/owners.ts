@@ -2,9 +2,10 @@
 import { refuse } from '@open-house/contract/core/errors';
 import type { Instant } from '@open-house/contract/core/time';
 import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Context } from '../../services';
 import { sellingSide, type GuardedEvent } from '../events/access';
+import { agentsOfEvent } from '../hosting/event-agents';
 import type { VisitRow } from './tables';
 
 export type OwnedVisit = VisitRow & { ownerId: string };
@@ -15,12 +16,16 @@ export const ownedVisits: RawBuilder<OwnedVisit> = sql`(
   from visit_owners join visits on visits.id = visit_owners.visit_id
 )`;
 
-/** True of a row named `visits` that was made anonymously at this agent's own listing or event. */
-function isHiddenFrom(agentId: string): RawBuilder<boolean> {
-  return sql`(visits.anonymous and exists (
-    select from events join listings on listings.id = events.listing_id
-    where events.id = visits.event_id and ${agentId} in (events.host_id, listings.agent_id)
-  ))`;
+type AgentId = string | Expression<unknown>;
+
+/** True of an event at this agent's own listing, or one that they host or once hosted. */
+export function isOwnEvent(agentId: AgentId, eventIdColumn: string): RawBuilder<boolean> {
+  return sql`(array[${agentId}]::uuid[] && ${agentsOfEvent(eventIdColumn)})`;
+}
+
+/** True of a row named `visits` that was made anonymously at this agent's own event. */
+function isHiddenFrom(agentId: AgentId): RawBuilder<boolean> {
+  return sql`(visits.anonymous and ${isOwnEvent(agentId, 'visits.eventId')})`;
 }
 
 /** The visits of an agent's present clients that the agent may know of, to select from. */
@@ -64,13 +69,12 @@ export async function pastMeetings(
 ): Promise<{ byName: boolean; anonymously: boolean }> {
   const meetings = await db
     .selectFrom(ownedVisits.as('visits'))
-    .innerJoin('events', 'events.id', 'visits.eventId')
     .innerJoin('listings', 'listings.id', 'visits.listingId')
     .select('visits.anonymous')
     .distinct()
     .where('ownerId', '=', buyerId)
     .where(
-      sql<boolean>`array[events.host_id, listings.agent_id, listings.seller_id] && ${sellingSide(event)}::uuid[]`,
+      sql<boolean>`(${agentsOfEvent('visits.eventId')} || listings.seller_id) && ${sellingSide(event)}::uuid[]`,
     )
     .execute();
   return {
@@ -112,6 +116,22 @@ export async function visitorIds(
     .where('listingId', '=', listingId);
   const visitors = await (since ? everyone.where('checkedInAt', '>=', since) : everyone).execute();
   return visitors.map(({ ownerId }) => ownerId);
+}
+
+/** The present agents of those visitors, but for any who may not know of the visit. */
+export async function visitorAgentIds(
+  { db }: Context,
+  listingId: string,
+  since: Instant,
+): Promise<string[]> {
+  const { rows } = await sql<{ agentId: string }>`
+    select distinct buyer_profiles.agent_id from ${ownedVisits} visits
+    join buyer_profiles on buyer_profiles.user_id = visits.owner_id
+    where visits.listing_id = ${listingId} and visits.checked_in_at >= ${since}
+      and buyer_profiles.agent_id is not null
+      and not ${isHiddenFrom(sql.ref('buyerProfiles.agentId'))}
+  `.execute(db);
+  return rows.map(({ agentId }) => agentId);
 }
 
 /** For a deleted account: its visits stay, with nothing that leads back to it. Gives their ids. */

@@ -1,0 +1,7 @@
+export {};
+
+declare module '../../db/database' {
+  interface Tables {
+    formerHosts: { eventId: string; hostId: string };
+  }
+}
