@@ -1,15 +1,14 @@
 import { visitsApi } from '@open-house/contract/visits/endpoints';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
+import { choose, eventually, press, sees } from '../../../test/steps';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const choose = (group, name) =>
-  fireEvent.press(within(screen.getByLabelText(group)).getByRole('radio', { name }));
+const viewfinder = () => eventually(() => screen.getByTestId('viewfinder'));
 const attendeesOf = async ({ agent, event }) =>
   (await agent.call(visitsApi.attendees, { eventId: event.id })).items;
 
 async function holdUpToCamera(text) {
-  const { onScan } = (await screen.findByTestId('viewfinder')).props;
+  const { onScan } = (await viewfinder()).props;
   act(() => {
     for (let frame = 0; frame < 30; frame += 1) onScan(text);
   });
@@ -21,19 +20,19 @@ test('thirty scans make one anonymous visit, after a refused code, and feedback 
   await renderApp(buyer, '/buyer/scan');
 
   await holdUpToCamera(`${openHouse.event.checkInUrl}-stale`);
-  await screen.findByText(/That code doesn't match/);
+  await sees(/That code doesn't match/);
   await press('Scan or type the code');
 
   await holdUpToCamera(openHouse.event.checkInUrl);
   await press('Check in anonymously');
-  await screen.findByText(`You're checked in as Buyer #${buyer.anonCode}`);
+  await sees(`You're checked in as Buyer #${buyer.anonCode}`);
 
   choose('Overall', '5 stars');
   choose('Condition', '3 stars');
   choose('The price seems', 'High');
   choose('Your interest', 'Maybe');
   await press('Send feedback');
-  await screen.findByTestId('viewfinder');
+  await viewfinder();
 
   expect(await attendeesOf(openHouse)).toMatchObject([
     {
@@ -47,11 +46,11 @@ test('thirty scans make one anonymous visit, after a refused code, and feedback 
 test('a denied camera falls back to the typed code', async () => {
   const openHouse = await cast.openHouse();
   await renderApp(await cast.buyer(), '/buyer/scan');
-  fireEvent(await screen.findByTestId('viewfinder'), 'blocked', 'denied');
+  fireEvent(await viewfinder(), 'blocked', 'denied');
   fireEvent.changeText(screen.getByLabelText('Check-in code'), openHouse.event.checkInCode);
   await press('Continue');
   await press('Check in anonymously');
-  await screen.findByText(/You're checked in/);
+  await sees(/You're checked in/);
   expect(await attendeesOf(openHouse)).toHaveLength(1);
 });
 
@@ -62,11 +61,11 @@ test('"I\'m here" refuses an approximate position and takes an exact one', async
 
   location.current.mockResolvedValue({ ...place, accuracyMetres: 3000 });
   await press("I'm here");
-  await screen.findByText(/only approximate/);
+  await sees(/only approximate/);
 
   location.current.mockResolvedValue({ ...place, accuracyMetres: 10 });
   await press("I'm here");
   await press('Check in anonymously');
-  await screen.findByText(/You're checked in/);
+  await sees(/You're checked in/);
   expect(await attendeesOf(openHouse)).toHaveLength(1);
 });
