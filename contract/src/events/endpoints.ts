@@ -1,21 +1,13 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { refusal } from '../core/errors';
-import { choice, CHOOSE_ONE, instant, REQUIRED, wholeNumber } from '../core/fields';
+import { choice, CHOOSE_ONE, id, wholeNumber } from '../core/fields';
+import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
+import { clash } from './clash';
 import { event, EVENT_TYPES } from './event';
+import { timeSpan } from './span';
 
-export const ALREADY_OVER = refusal(422, 'already_over', 'That time has already passed.');
-
-export const timeSpan = object({
-  start: instant.required(REQUIRED),
-  end: instant
-    .required(REQUIRED)
-    .test('order', 'End time must be after start time.', (end, { parent }) => {
-      const { start } = parent as { start: unknown };
-      return typeof start !== 'string' || end > start;
-    }),
-});
+const timesAndCapacity = timeSpan.shape({ capacity: wholeNumber(1, 10_000) });
 
 export const eventsApi = defineEndpoints({
   create: {
@@ -23,10 +15,7 @@ export const eventsApi = defineEndpoints({
     path: '/listings/:listingId/events',
     summary: 'Publish an open house or a private showing',
     access: 'listingAgent',
-    input: timeSpan.shape({
-      type: choice(valuesOf(EVENT_TYPES)).required(CHOOSE_ONE),
-      capacity: wholeNumber(1, 10_000),
-    }),
+    input: timesAndCapacity.shape({ type: choice(valuesOf(EVENT_TYPES)).required(CHOOSE_ONE) }),
     output: event,
     topics: ['events'],
   },
@@ -37,5 +26,64 @@ export const eventsApi = defineEndpoints({
     access: 'eventViewer',
     output: event,
     topics: ['events', 'listings'],
+  },
+  calendar: {
+    method: 'GET',
+    path: '/events/:eventId/calendar',
+    summary: 'The event as a calendar file',
+    access: 'eventViewer',
+    download: 'text/calendar',
+  },
+  ofListing: {
+    method: 'GET',
+    path: '/listings/:listingId/events',
+    summary: "A listing's coming events, soonest first, or its past and cancelled ones",
+    access: 'listingSide',
+    input: pageInput.shape({ when: choice(['coming', 'past']) }),
+    output: reply.page(event),
+    topics: ['events', 'listings'],
+  },
+  hosting: {
+    method: 'GET',
+    path: '/me/hosted-events',
+    summary: 'The events that you host, from 12 hours ago to 7 days ahead, soonest first',
+    access: 'agent',
+    input: pageInput,
+    output: reply.page(event),
+    topics: ['events', 'listings', 'accounts'],
+  },
+  clashes: {
+    method: 'GET',
+    path: '/listings/:listingId/clashes',
+    summary: "What a time at this home would clash with, in your own day or the seller's",
+    access: 'listingAgent',
+    input: timeSpan.shape({ exceptEventId: id }),
+    output: object({ clashes: reply.list(clash) }),
+    topics: ['events', 'requests'],
+  },
+  update: {
+    method: 'PUT',
+    path: '/events/:eventId',
+    summary: 'Move an event or change its capacity. A capacity left out stays; null lifts it.',
+    access: 'eventAgent',
+    input: timesAndCapacity,
+    output: event,
+    topics: ['events'],
+  },
+  end: {
+    method: 'POST',
+    path: '/events/:eventId/end',
+    summary: 'End a live event now. Check-in stays open for the usual 30 minutes.',
+    access: 'eventHost',
+    output: event,
+    topics: ['events'],
+  },
+  cancel: {
+    method: 'POST',
+    path: '/events/:eventId/cancel',
+    summary: "Cancel an event that has not ended, and tell those who RSVP'd",
+    access: 'eventAgent',
+    output: event,
+    topics: ['events', 'requests'],
   },
 });

@@ -46,6 +46,12 @@ export const event = object({
   capacity: reply.numberOrNull,
   status: reply.oneOf(valuesOf(EVENT_STATUSES)),
   rsvpCount: reply.number,
+  /** The reader has RSVP'd. Nobody learns this of anyone else. */
+  hasRsvp: reply.flag,
+  /** The reader is the listing's agent, an agent whom it was handed to, the seller, or none. */
+  viewerPart: reply.oneOf(['agent', 'host', 'seller', 'guest']),
+  /** The request behind a showing, for the buyer who made it and the listing's agent. */
+  requestId: reply.textOrNull,
   hostName: reply.textOrNull,
   listing: listingBrief,
   // The three ways in at the door. Only the host's reply has them.
@@ -54,3 +60,12 @@ export const event = object({
   checkInCode: reply.text.optional(),
 });
 export type Event = InferType<typeof event>;
+
+export const isOpen = ({ status }: Pick<Event, 'status'>): boolean =>
+  status === 'scheduled' || status === 'live';
+
+/** A reply brought up to date by a phone's clock. A slow clock never turns its status back. */
+export function withStatusAt(shown: Event, now: Instant): Event {
+  const status = eventStatusAt(shown, now);
+  return isOpen(shown) && status !== 'scheduled' ? { ...shown, status } : shown;
+}

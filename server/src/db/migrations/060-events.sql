@@ -9,11 +9,17 @@ create table events (
   cancelled_at timestamptz,
   qr_token text not null,
   check_in_code text not null unique,
+  -- When the timer next tells open screens of a new status, and reminds those who RSVP'd.
+  announce_at timestamptz,
+  remind_at timestamptz,
   check ("end" > start),
   unique (id, listing_id)
 );
 create index on events (listing_id, start);
-create index on events (host_id, start);
+create index on events (listing_id, "end");
+create index on events (host_id, "end");
+create index on events (announce_at) where announce_at is not null;
+create index on events (remind_at) where remind_at is not null;
 
 create table rsvps (
   id uuid primary key default gen_random_uuid(),

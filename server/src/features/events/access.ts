@@ -1,8 +1,10 @@
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { ListingStatus } from '@open-house/contract/listings/listing';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { Caller } from '../../access/sessions';
+import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
 import { sideOf, type Side } from '../listings/access';
 import type { EventRow } from './tables';
@@ -22,11 +24,9 @@ export interface EventGrant extends SignedIn {
   event: GuardedEvent;
 }
 
-export function findEvent(
-  { db }: Context,
-  by: 'id' | 'checkInCode',
-  value: string,
-): Promise<GuardedEvent | undefined> {
+export function selectGuardedEvents({
+  db,
+}: Context): SelectQueryBuilder<Tables, 'events' | 'listings', GuardedEvent> {
   return db
     .selectFrom('events')
     .innerJoin('listings', 'listings.id', 'events.listingId')
@@ -39,9 +39,15 @@ export function findEvent(
       'timeZone',
       'lat',
       'lng',
-    ])
-    .where(`events.${by}`, '=', value)
-    .executeTakeFirst();
+    ]);
+}
+
+export function findEvent(
+  context: Context,
+  by: 'id' | 'checkInCode',
+  value: string,
+): Promise<GuardedEvent | undefined> {
+  return selectGuardedEvents(context).where(`events.${by}`, '=', value).executeTakeFirst();
 }
 
 export async function loadEvent(context: Context, eventId: string): Promise<GuardedEvent> {
@@ -53,23 +59,33 @@ export function sellingSide({ hostId, agentId, sellerId }: GuardedEvent): (strin
   return [hostId, agentId, sellerId];
 }
 
-/** Private showings, and any event of a draft, are seen only by those involved. */
+/**
+ * True of rows named `events` and `listings` that the viewer may see. Private showings, and any
+ * event of a draft, are seen only by those involved.
+ */
+export function isVisibleTo(viewer: Caller | null): RawBuilder<boolean> {
+  const isPublic = sql<boolean>`(events.type = 'open_house' and listings.status <> 'draft')`;
+  if (!viewer) return isPublic;
+  return sql`(${isPublic}
+    or ${viewer.id} in (events.host_id, listings.agent_id, listings.seller_id)
+    or exists (
+      select from rsvps left join buyer_profiles on user_id = rsvps.buyer_id
+      where rsvps.event_id = events.id and ${viewer.id} in (rsvps.buyer_id, buyer_profiles.agent_id)
+    ))`;
+}
+
 export async function maySeeEvent(
-  { db }: Context,
+  context: Context,
   event: GuardedEvent,
   caller: Caller | null,
 ): Promise<boolean> {
+  // Nearly every event is public, and needs no second query.
   if (event.type === 'open_house' && event.listingStatus !== 'draft') return true;
-  if (!caller) return false;
-  if (sellingSide(event).includes(caller.id)) return true;
-  const invited = await db
-    .selectFrom('rsvps')
-    .leftJoin('buyerProfiles', 'buyerProfiles.userId', 'rsvps.buyerId')
-    .select('rsvps.id')
-    .where('eventId', '=', event.id)
-    .where((eb) => eb.or([eb('buyerId', '=', caller.id), eb('agentId', '=', caller.id)]))
+  const visible = await selectGuardedEvents(context)
+    .where('events.id', '=', event.id)
+    .where(isVisibleTo(caller))
     .executeTakeFirst();
-  return invited !== undefined;
+  return visible !== undefined;
 }
 
 export async function eventViewer(
@@ -78,6 +94,12 @@ export async function eventViewer(
   const { caller } = request;
   const event = await loadEvent(request, param(request, 'eventId'));
   return (await maySeeEvent(request, event, caller)) ? { caller, event } : refuse(NOT_FOUND);
+}
+
+/** The agent of the event's listing, whoever hosts it. */
+export async function eventAgent(request: AccessRequest): Promise<EventGrant> {
+  const { caller, event } = await eventHost(request);
+  return event.agentId === caller.id ? { caller, event } : refuse(NOT_ALLOWED);
 }
 
 /** The agent at the door, or the listing's agent who handed the event to them. */

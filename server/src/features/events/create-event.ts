@@ -1,40 +1,58 @@
+import { randomUUID } from 'node:crypto';
 import { refuseField } from '@open-house/contract/core/errors';
-import type { Instant } from '@open-house/contract/core/time';
-import { ALREADY_OVER } from '@open-house/contract/events/endpoints';
 import { CHECK_IN_CODE_LENGTH, type EventType } from '@open-house/contract/events/event';
-import { claimUniqueCode, randomToken } from '../../access/codes';
-import { announce } from '../../live/announce';
+import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
+import type { Span } from '@open-house/contract/events/span';
+import { randomCode, randomToken } from '../../access/codes';
 import type { Context } from '../../services';
-import type { ListingRow } from '../listings/tables';
+import { reportChange } from './followers';
+import { refuseIfSaleIsOver, refuseIfShowingOverlaps, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
+import { timersFor } from './timer';
 
-export interface EventPlan {
+export interface EventPlan extends Span {
   type: EventType;
-  start: Instant;
-  end: Instant;
   capacity?: number | null;
 }
 
-export async function createEvent(
-  context: Context,
-  listing: ListingRow,
-  plan: EventPlan,
-): Promise<EventRow> {
-  if (plan.end <= context.now) refuseField('end', ALREADY_OVER);
-  const event = await claimUniqueCode(CHECK_IN_CODE_LENGTH, (checkInCode) =>
-    context.db
+type NewEvent = EventPlan & Pick<EventRow, 'listingId' | 'hostId'> & { id?: string };
+
+// A statement takes at most 65,535 parameters.
+const ROWS_PER_INSERT = 1000;
+
+/** Stores events with their door codes and timers. It checks no rule and tells nobody. */
+export async function insertEvents({ db, now }: Context, events: NewEvent[]): Promise<void> {
+  const waiting = events.map(({ id = randomUUID(), ...event }) => ({ ...event, id }));
+  while (waiting.length > 0) {
+    const batch = waiting.splice(-ROWS_PER_INSERT);
+    const stored = await db
       .insertInto('events')
-      .values({
-        ...plan,
-        listingId: listing.id,
-        hostId: listing.agentId,
-        qrToken: randomToken(),
-        checkInCode,
-      })
+      .values(
+        batch.map((event) => ({
+          ...event,
+          ...timersFor(event, now),
+          qrToken: randomToken(),
+          checkInCode: randomCode(CHECK_IN_CODE_LENGTH),
+        })),
+      )
       .onConflict((conflict) => conflict.column('checkInCode').doNothing())
-      .returningAll()
-      .executeTakeFirst(),
-  );
-  await announce(context, 'events', [listing.agentId, listing.sellerId]);
-  return event;
+      .returning('id')
+      .execute();
+    // One whose code was taken goes round again, with another.
+    const storedIds = new Set(stored.map(({ id }) => id));
+    waiting.push(...batch.filter(({ id }) => !storedIds.has(id)));
+  }
+}
+
+/** Gives the new event's id. The seller is told. */
+export async function createEvent(context: Scheduling, plan: EventPlan): Promise<string> {
+  const { listing, now } = context;
+  refuseIfSaleIsOver(listing);
+  if (plan.end <= now) refuseField('end', ALREADY_OVER);
+  if (plan.type === 'private') await refuseIfShowingOverlaps(context, plan);
+
+  const event = { ...plan, id: randomUUID(), listingId: listing.id, hostId: listing.agentId };
+  await insertEvents(context, [event]);
+  await reportChange(context, [event], 'event_scheduled');
+  return event.id;
 }

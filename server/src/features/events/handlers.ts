@@ -1,20 +1,57 @@
+import { DAY, HOUR, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
+import { sql } from 'kysely';
+import { agent } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
-import { atomically } from '../../services';
-import { listingAgent } from '../listings/access';
-import { eventViewer } from './access';
+import { listingAgent, listingSide } from '../listings/access';
+import { eventAgent, eventHost, eventViewer } from './access';
+import { cancelEvents } from './cancel-events';
+import { changeEvent, endEvent, updateEvent } from './change-event';
+import { findClashes } from './clashes';
 import { createEvent } from './create-event';
-import { readEvent } from './read-events';
+import { eventCalendar } from './event-calendar';
+import { isComing, pageOfEvents, readEvent } from './read-events';
+import { changeSchedule, overlapping } from './schedule';
+import { eventTimer } from './timer';
 
 export const events = defineFeature(eventsApi, {
-  access: { listingAgent, eventViewer },
+  access: { agent, listingAgent, listingSide, eventViewer, eventHost, eventAgent },
   handlers: {
     create: (request) =>
-      atomically(request, async (context) => {
-        const { id } = await createEvent(context, context.listing, context.input);
-        return readEvent(context, id, context.caller);
-      }),
+      changeSchedule(request, request.listing.id, async (context) =>
+        readEvent(context, await createEvent(context, context.input), context.caller),
+      ),
 
     get: (context) => readEvent(context, context.event.id, context.caller),
+    calendar: (context) => eventCalendar(context, context.event.id),
+
+    ofListing(context) {
+      const { caller, listing, now, input } = context;
+      const wantsComing = input.when !== 'past';
+      const isWanted = wantsComing ? isComing(now) : sql`not ${isComing(now)}`;
+      return pageOfEvents(context, caller, {
+        where: sql`events.listing_id = ${listing.id} and ${isWanted}`,
+        cursor: input.cursor,
+        ...(!wantsComing && { direction: 'desc', size: 5 }),
+      });
+    },
+
+    hosting(context) {
+      const { caller, now, input } = context;
+      const week = { start: later(now, -12 * HOUR), end: later(now, 7 * DAY) };
+      return pageOfEvents(context, caller, {
+        where: sql`events.host_id = ${caller.id} and ${overlapping(week)}`,
+        cursor: input.cursor,
+        size: 200,
+      });
+    },
+
+    clashes: async (context) => ({ clashes: await findClashes(context, context.input) }),
+
+    update: (request) =>
+      changeEvent(request, (context, event) => updateEvent(context, event, request.input)),
+    end: (request) => changeEvent(request, endEvent),
+    cancel: (request) => changeEvent(request, (context, event) => cancelEvents(context, [event])),
   },
+  jobs: [eventTimer],
 });

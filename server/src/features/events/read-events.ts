@@ -1,37 +1,111 @@
 import { links } from '@open-house/contract/core/links';
-import { eventStatusAt, type Event } from '@open-house/contract/events/event';
-import { sql } from 'kysely';
+import type { Page } from '@open-house/contract/core/reply';
+import { later, type Instant } from '@open-house/contract/core/time';
+import { EVENT_GRACE, eventStatusAt, type Event } from '@open-house/contract/events/event';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
 import { isVerifiedAgent } from '../../access/roles';
 import type { Caller } from '../../access/sessions';
+import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
+import { isVisibleTo } from './access';
 
-/** The one place that decides who gets an event's QR token and short code. */
-export async function readEvent(
-  { db, now, publicUrl }: Context,
-  eventId: string,
-  viewer: Caller | null,
-): Promise<Event> {
-  const { qrToken, checkInCode, hostId, agentId, ...event } = await db
+/** True of a row named `events` that is scheduled or live. */
+export function isComing(now: Instant): RawBuilder<boolean> {
+  return sql`(events.cancelled_at is null and events."end" > ${later(now, -EVENT_GRACE)})`;
+}
+
+/** True of a row named `events` that this person has RSVP'd to. */
+export function hasRsvpFrom(userId: string | null): RawBuilder<boolean> {
+  return sql`exists (select from rsvps where event_id = events.id and buyer_id = ${userId} and not cancelled)`;
+}
+
+function selectEvents({ db }: Context, viewer: Caller | null) {
+  return db
     .selectFrom('events')
     .innerJoin('listings', 'listings.id', 'events.listingId')
     .leftJoin('users as host', 'host.id', 'events.hostId')
+    .leftJoin('showingRequests as request', 'request.eventId', 'events.id')
     .selectAll('events')
     .select([
       'listings.agentId',
+      'listings.sellerId',
       'host.displayName as hostName',
+      'request.id as requestId',
+      'request.buyerId as requesterId',
       listingBriefOf('events.listingId').as('listing'),
+      hasRsvpFrom(viewer?.id ?? null).as('hasRsvp'),
       sql<number>`(select count(*) from rsvps where event_id = events.id and not cancelled)`.as(
         'rsvpCount',
       ),
-    ])
-    .where('events.id', '=', eventId)
-    .executeTakeFirstOrThrow();
-  const isHost =
-    viewer !== null && isVerifiedAgent(viewer) && [hostId, agentId].includes(viewer.id);
+    ]);
+}
+
+type SelectedEvent = InferResult<ReturnType<typeof selectEvents>>[number];
+
+function partOf(viewer: Caller | null, row: SelectedEvent): Event['viewerPart'] {
+  if (viewer?.id === row.sellerId) return 'seller';
+  if (!isVerifiedAgent(viewer)) return 'guest';
+  if (viewer?.id === row.agentId) return 'agent';
+  return viewer?.id === row.hostId ? 'host' : 'guest';
+}
+
+/** The one place that decides who gets an event's QR token and short code. */
+function toEvent({ now, publicUrl }: Context, row: SelectedEvent, viewer: Caller | null): Event {
+  const { qrToken, checkInCode, requestId, requesterId, ...event } = row;
+  const viewerPart = partOf(viewer, row);
+  const keepsDoor = viewerPart === 'agent' || viewerPart === 'host';
   return {
     ...event,
     status: eventStatusAt(event, now),
-    ...(isHost && { qrToken, checkInCode, checkInUrl: publicUrl + links.door(event.id, qrToken) }),
+    viewerPart,
+    requestId: viewerPart === 'agent' || viewer?.id === requesterId ? requestId : null,
+    ...(keepsDoor && {
+      qrToken,
+      checkInCode,
+      checkInUrl: publicUrl + links.door(event.id, qrToken),
+    }),
   };
+}
+
+export async function readEvent(
+  context: Context,
+  eventId: string,
+  viewer: Caller | null,
+): Promise<Event> {
+  const row = await selectEvents(context, viewer)
+    .where('events.id', '=', eventId)
+    .executeTakeFirstOrThrow();
+  return toEvent(context, row, viewer);
+}
+
+interface EventQuery {
+  /** A condition on rows named `events` and `listings`. */
+  where: RawBuilder<unknown>;
+  cursor?: string | null;
+  direction?: 'asc' | 'desc';
+  size?: number;
+}
+
+/** Those of the events that the viewer may see, by their start. */
+export async function pageOfEvents(
+  context: Context,
+  viewer: Caller | null,
+  { where, cursor, direction = 'asc', size }: EventQuery,
+): Promise<Page<Event>> {
+  const page = await readPage(
+    selectEvents(context, viewer).where(sql<boolean>`(${where}) and ${isVisibleTo(viewer)}`),
+    { by: 'events.start', id: 'events.id', direction, cursor, size },
+  );
+  return { ...page, items: page.items.map((row) => toEvent(context, row, viewer)) };
+}
+
+/** A listing's next events, live ones included. */
+export async function comingEventsOf(
+  context: Context,
+  listingId: string,
+  viewer: Caller | null,
+): Promise<Event[]> {
+  const where = sql`events.listing_id = ${listingId} and ${isComing(context.now)}`;
+  return (await pageOfEvents(context, viewer, { where })).items;
 }

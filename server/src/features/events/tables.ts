@@ -16,6 +16,8 @@ declare module '../../db/database' {
       cancelledAt: Instant | null;
       qrToken: string;
       checkInCode: string;
+      announceAt: Instant | null;
+      remindAt: Instant | null;
     };
     rsvps: {
       id: Generated<string>;

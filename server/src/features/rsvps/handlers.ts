@@ -1,4 +1,60 @@
+import { refuse } from '@open-house/contract/core/errors';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
+import { BY_REQUEST_ONLY, rsvpRefusal } from '@open-house/contract/rsvps/rsvp-rules';
+import { closedRefusal } from '@open-house/contract/events/event-rules';
+import { sql } from 'kysely';
+import { consumer } from '../../access/roles';
+import type { AccessRequest } from '../../access/rule';
 import { defineFeature } from '../../http/feature';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { findBuyerProfile } from '../buyers/profiles';
+import { eventViewer, sellingSide, type EventGrant } from '../events/access';
+import { lockEvent } from '../events/change-event';
+import { hasRsvpFrom, isComing, pageOfEvents } from '../events/read-events';
+import { storeRsvp } from './store-rsvp';
 
-export const rsvps = defineFeature(rsvpsApi, { access: {}, handlers: {} });
+async function eventGuest(request: AccessRequest): Promise<EventGrant> {
+  const { caller } = consumer(request);
+  return { ...(await eventViewer(request)), caller };
+}
+
+async function answer(context: Context & EventGrant, isGoing: boolean): Promise<void> {
+  const { event, caller } = context;
+  await storeRsvp(context, { eventId: event.id, buyerId: caller.id, cancelled: !isGoing });
+  await announce(context, 'events', [...sellingSide(event), caller.id]);
+  // To the buyer's own agent as host, even a hint would say that a client is behind the count.
+  const agentId = (await findBuyerProfile(context, caller.id))?.agentId;
+  if (agentId && !sellingSide(event).includes(agentId))
+    await announce(context, 'clients', [agentId]);
+}
+
+export const rsvps = defineFeature(rsvpsApi, {
+  access: { consumer, eventGuest },
+  handlers: {
+    mine: (context) =>
+      pageOfEvents(context, context.caller, {
+        where: sql`${hasRsvpFrom(context.caller.id)} and ${isComing(context.now)}`,
+        cursor: context.input.cursor,
+      }),
+
+    save: (request) =>
+      atomically(request, async (context) => {
+        const event = await lockEvent(context);
+        if (event.hasRsvp && !event.cancelledAt) return;
+        const problem = rsvpRefusal(event, context.now);
+        if (problem) refuse(problem);
+        await answer(context, true);
+      }),
+
+    cancel: (request) =>
+      atomically(request, async (context) => {
+        const event = await lockEvent(context);
+        if (!event.hasRsvp) return;
+        if (event.type === 'private') refuse(BY_REQUEST_ONLY);
+        const closed = closedRefusal(event, context.now);
+        if (closed) refuse(closed);
+        await answer(context, false);
+      }),
+  },
+});

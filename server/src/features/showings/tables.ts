@@ -1,4 +1,5 @@
 import type { Instant } from '@open-house/contract/core/time';
+import type { RequestStatus } from '@open-house/contract/showings/showing-request';
 import type { Generated, JSONColumnType } from 'kysely';
 
 declare module '../../db/database' {
@@ -6,10 +7,15 @@ declare module '../../db/database' {
     showingRequests: {
       id: Generated<string>;
       listingId: string;
+      listingAgentId: string | null;
       buyerId: string;
+      sharesContact: Generated<boolean>;
       slots: JSONColumnType<Instant[]>;
       note: string;
-      status: Generated<'requested' | 'confirmed' | 'declined' | 'withdrawn'>;
+      status: Generated<RequestStatus>;
+      suggestedStart: Instant | null;
+      suggestedEnd: Instant | null;
+      declineReason: string | null;
       eventId: string | null;
       createdAt: Instant;
     };

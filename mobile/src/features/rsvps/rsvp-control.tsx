@@ -1,0 +1,48 @@
+import type { Event } from '@open-house/contract/events/event';
+import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
+import { EVENT_FULL, rsvpRefusal } from '@open-house/contract/rsvps/rsvp-rules';
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useUserIfAny } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { withNext } from '@/shell/landing';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { radius, space, useColors } from '@/ui/theme';
+import { toast } from '@/ui/toast';
+import { useNow } from '@/ui/use-now';
+
+function Going({ eventId }: { eventId: string }): ReactElement {
+  const cancel = useWrite(rsvpsApi.cancel);
+  const backgroundColor = useColors().actionSoft;
+  return (
+    <Row gap={2} style={{ backgroundColor, borderRadius: radius.control, paddingLeft: space(3) }}>
+      <Icon of={CircleCheck} size={18} color="action" />
+      <Text size="small" bold grow>
+        You're going
+      </Text>
+      <Button kind="quiet" compact label="Cancel RSVP" onPress={() => cancel({ eventId })} />
+    </Row>
+  );
+}
+
+export function RsvpControl({ event }: { event: Event }): ReactElement | null {
+  const user = useUserIfAny();
+  const save = useWrite(rsvpsApi.save);
+  const problem = rsvpRefusal(event, useNow());
+
+  async function rsvp(): Promise<void> {
+    if (!user) return router.push(withNext('/welcome', `/events/${event.id}`));
+    await save({ eventId: event.id });
+    toast.success('See you there. The host sees a count, not your name.');
+  }
+
+  if (event.hasRsvp) return <Going eventId={event.id} />;
+  if (problem) return problem === EVENT_FULL ? <Notice text={problem.message} /> : null;
+  const kind = event.status === 'live' ? 'secondary' : 'primary';
+  return <Button kind={kind} compact label="RSVP" onPress={rsvp} />;
+}

@@ -1,0 +1,49 @@
+import type { FileContent } from '@open-house/contract/core/endpoint';
+import { DAY, later, MINUTE } from '@open-house/contract/core/time';
+import type { Span } from '@open-house/contract/events/span';
+import ical, { ICalAlarmType, type ICalEventData } from 'ical-generator';
+import type { Context } from '../services';
+
+/** Timed, or all of one day given as YYYY-MM-DD. */
+type When = Span | { day: string };
+
+export type CalendarEntry = When & {
+  /** Stable, so that adding an entry again replaces the earlier copy. */
+  id: string;
+  title: string;
+  location?: string;
+  description?: string;
+  url?: string;
+  /** Milliseconds. */
+  remindBefore?: number;
+};
+
+function timesOf(when: When): Pick<ICalEventData, 'start' | 'end' | 'allDay'> {
+  if (!('day' in when)) return { start: when.start, end: when.end };
+  const start = `${when.day}T00:00:00.000Z`;
+  return { allDay: true, start, end: later(start, DAY) };
+}
+
+/** For an endpoint whose `download` is `text/calendar`. The name takes no extension. */
+export function calendarFile(
+  { now }: Pick<Context, 'now'>,
+  name: string,
+  entries: readonly CalendarEntry[],
+): FileContent {
+  const calendar = ical({
+    prodId: { company: 'Open House', product: 'Open House', language: 'EN' },
+    events: entries.map(({ id, title, location, description, url, remindBefore, ...when }) => ({
+      ...timesOf(when),
+      id,
+      summary: title,
+      location,
+      description,
+      url,
+      stamp: now,
+      // A calendar replaces its copy only with one of a higher sequence.
+      sequence: Math.floor(Date.parse(now) / MINUTE),
+      alarms: remindBefore ? [{ type: ICalAlarmType.display, trigger: remindBefore / 1000 }] : [],
+    })),
+  });
+  return { name: `${name}.ics`, bytes: Buffer.from(calendar.toString()) };
+}

@@ -1,0 +1,19 @@
+import { sql } from 'kysely';
+import type { Context } from '../../services';
+import { cancelEvents } from './cancel-events';
+
+/** Call it in the transaction that takes these listings off the market, after their own update. */
+export async function cancelComingFor(
+  context: Context,
+  listingIds: readonly string[],
+): Promise<void> {
+  if (listingIds.length === 0) return;
+  const coming = await context.db
+    .selectFrom('events')
+    .select('id')
+    .where('listingId', '=', sql<string>`any(${listingIds})`)
+    .where('end', '>', context.now)
+    .where('cancelledAt', 'is', null)
+    .execute();
+  await cancelEvents(context, coming);
+}

@@ -1,0 +1,55 @@
+import { refuse, refuseField } from '@open-house/contract/core/errors';
+import { OFF_THE_MARKET, SHOWING_OVERLAPS } from '@open-house/contract/events/event-rules';
+import type { Span } from '@open-house/contract/events/span';
+import { sql, type RawBuilder } from 'kysely';
+import { atomically, type Context } from '../../services';
+import type { ListingRow } from '../listings/tables';
+
+/** A transaction that holds its listing's lock, with the listing as it is now. */
+export type Scheduling<C extends Context = Context> = C & { listing: ListingRow };
+
+/**
+ * Changes to one home's events, requests, proposals and blocked times take turns, with each other
+ * and with a change of its status. What was read before the turn may be stale: read it again.
+ */
+export function changeSchedule<C extends Context, T>(
+  request: C,
+  listingId: string,
+  work: (context: Scheduling<C>) => Promise<T>,
+): Promise<T> {
+  return atomically(request, async (context) => {
+    const listing = await context.db
+      .selectFrom('listings')
+      .selectAll()
+      .where('id', '=', listingId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    return work({ ...context, listing });
+  });
+}
+
+/** A draft may plan its events ahead; a sale that is over takes no more. */
+export function refuseIfSaleIsOver({ status }: ListingRow): void {
+  if (status === 'closed' || status === 'withdrawn') refuse(OFF_THE_MARKET);
+}
+
+/** True of a row whose `start` and `end` overlap the span. */
+export function overlapping({ start, end }: Span): RawBuilder<boolean> {
+  return sql`("end" > ${start} and start < ${end})`;
+}
+
+export async function refuseIfShowingOverlaps(
+  { db, listing }: Scheduling,
+  span: Span,
+  exceptEventId?: string,
+): Promise<void> {
+  const showings = await db
+    .selectFrom('events')
+    .select('id')
+    .where('listingId', '=', listing.id)
+    .where('type', '=', 'private')
+    .where('cancelledAt', 'is', null)
+    .where(overlapping(span))
+    .execute();
+  if (showings.some(({ id }) => id !== exceptEventId)) refuseField('start', SHOWING_OVERLAPS);
+}
