@@ -5,6 +5,7 @@ import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
 import type { Span } from '@open-house/contract/events/span';
 import { randomCode, randomToken } from '../../access/codes';
 import type { Context } from '../../services';
+import type { ListingRow } from '../listings/tables';
 import { reportChange } from './followers';
 import { refuseIfSaleIsOver, refuseIfShowingOverlaps, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
@@ -15,14 +16,20 @@ export interface EventPlan extends Span {
   capacity?: number | null;
 }
 
-type NewEvent = EventPlan & Pick<EventRow, 'listingId' | 'hostId'> & { id?: string };
+type Home = Pick<ListingRow, 'id' | 'agentId'>;
+type NewEvent = EventPlan & Pick<EventRow, 'id' | 'listingId' | 'hostId'>;
 
 // A statement takes at most 65,535 parameters.
 const ROWS_PER_INSERT = 1000;
 
-/** Stores events with their door codes and timers. It checks no rule and tells nobody. */
-export async function insertEvents({ db, now }: Context, events: NewEvent[]): Promise<void> {
-  const waiting = events.map(({ id = randomUUID(), ...event }) => ({ ...event, id }));
+function newEvent(home: Home, { type, start, end, capacity }: EventPlan): NewEvent {
+  return { id: randomUUID(), listingId: home.id, hostId: home.agentId, type, start, end, capacity };
+}
+
+/** Stores events with their door codes and timers, and tells their sellers. */
+async function publish(context: Context, events: NewEvent[]): Promise<void> {
+  const { db, now } = context;
+  const waiting = [...events];
   while (waiting.length > 0) {
     const batch = waiting.splice(-ROWS_PER_INSERT);
     const stored = await db
@@ -42,17 +49,28 @@ export async function insertEvents({ db, now }: Context, events: NewEvent[]): Pr
     const storedIds = new Set(stored.map(({ id }) => id));
     waiting.push(...batch.filter(({ id }) => !storedIds.has(id)));
   }
+  await reportChange(context, events, 'event_scheduled');
 }
 
-/** Gives the new event's id. The seller is told. */
+/** For an import, whose caller has left out times that are past and sales that are over. */
+export function createOpenHouses(
+  context: Context,
+  plans: (Span & { listing: Home })[],
+): Promise<void> {
+  return publish(
+    context,
+    plans.map((plan) => newEvent(plan.listing, { ...plan, type: 'open_house' })),
+  );
+}
+
+/** Gives the new event's id. */
 export async function createEvent(context: Scheduling, plan: EventPlan): Promise<string> {
   const { listing, now } = context;
   refuseIfSaleIsOver(listing);
   if (plan.end <= now) refuseField('end', ALREADY_OVER);
   if (plan.type === 'private') await refuseIfShowingOverlaps(context, plan);
 
-  const event = { ...plan, id: randomUUID(), listingId: listing.id, hostId: listing.agentId };
-  await insertEvents(context, [event]);
-  await reportChange(context, [event], 'event_scheduled');
+  const event = newEvent(listing, plan);
+  await publish(context, [event]);
   return event.id;
 }
