@@ -1,21 +1,12 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
-import {
-  choice,
-  CHOOSE_ONE,
-  decimal,
-  money,
-  REQUIRED,
-  shortCode,
-  text,
-  wholeNumber,
-  zip,
-} from '../core/fields';
-import { reply } from '../core/reply';
-import { state } from '../core/states';
+import { choice, REQUIRED, shortCode, text } from '../core/fields';
+import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
-import { listing, LISTING_STATUSES, PROPERTY_TYPES } from './listing';
+import { listing, LISTING_STATUSES, listingBrief, listingCard } from './listing';
+import { listingDetail } from './listing-detail';
+import { listingInput } from './listing-input';
 
 export const SELLER_CODE_LENGTH = 8;
 
@@ -24,23 +15,27 @@ export const UNKNOWN_INVITATION = refusal(
   'unknown_invitation',
   'That code is wrong, used or expired. Ask your agent for a new one.',
 );
-
-const listingInput = object({
-  address: text(200).required(REQUIRED),
-  city: text(80).required(REQUIRED),
-  state: state.required(CHOOSE_ONE),
-  zip: zip.when('status', ([status], schema) =>
-    status === 'draft' ? schema : schema.required(REQUIRED),
-  ),
-  price: money.required(REQUIRED).notOneOf(['0'], 'Price must be greater than 0.'),
-  beds: wholeNumber(0, 200),
-  baths: decimal(0, 200),
-  type: choice(valuesOf(PROPERTY_TYPES)).required(CHOOSE_ONE),
-  description: text(5000),
-  status: choice(valuesOf(LISTING_STATUSES)).required(CHOOSE_ONE),
-  lat: decimal(-90, 90),
-  lng: decimal(-180, 180),
-});
+export const STATE_NOT_SERVED = refusal(
+  422,
+  'state_not_served',
+  "Homes in that state can't be listed yet.",
+);
+export const ZIP_NEEDED = refusal(400, 'zip_needed', 'Add the ZIP code to publish this listing.');
+export const HALF_A_POSITION = refusal(
+  400,
+  'half_a_position',
+  'Send both lat and lng, or neither.',
+);
+export const MLS_NUMBER_TAKEN = refusal(
+  409,
+  'mls_number_taken',
+  'Another of your listings has that MLS number.',
+);
+export const ALREADY_PUBLISHED = refusal(
+  409,
+  'already_published',
+  "A home that is on the market can't go back to draft. Withdraw it first.",
+);
 
 export const listingsApi = defineEndpoints({
   create: {
@@ -52,12 +47,42 @@ export const listingsApi = defineEndpoints({
     output: listing,
     topics: ['listings'],
   },
+  update: {
+    method: 'PATCH',
+    path: '/listings/:listingId',
+    summary: 'Change a listing or its status. A field left out stays; null clears it.',
+    access: 'listingAgent',
+    input: listingInput.partial(),
+    output: listing,
+    topics: ['listings', 'events', 'requests', 'compliance'],
+  },
+  get: {
+    method: 'GET',
+    path: '/listings/:listingId',
+    summary: 'One listing, with its agent and its coming events',
+    access: 'listingViewer',
+    output: listingDetail,
+    topics: ['listings', 'events'],
+  },
+  mine: {
+    method: 'GET',
+    path: '/me/listings',
+    summary: "An agent's or a seller's own listings, newest first",
+    access: 'listingOwner',
+    input: pageInput.shape({
+      status: choice(valuesOf(LISTING_STATUSES)),
+      /** Part of the address, city, ZIP or MLS number. */
+      matching: text(200),
+    }),
+    output: reply.page(listingCard),
+    topics: ['listings', 'events'],
+  },
   inviteSeller: {
     method: 'POST',
     path: '/listings/:listingId/seller-invites',
-    summary: 'Make a one-time code that links the seller',
+    summary: 'Make a one-time code that links the seller. It replaces any earlier code.',
     access: 'listingAgent',
-    output: object({ code: reply.text }),
+    output: object({ code: reply.text, expiresAt: reply.text }),
   },
   acceptInvite: {
     method: 'POST',
@@ -65,6 +90,14 @@ export const listingsApi = defineEndpoints({
     summary: "Become a listing's seller",
     access: 'consumer',
     input: object({ code: shortCode(SELLER_CODE_LENGTH).required(REQUIRED) }),
+    output: object({ listing: listingBrief }),
+    topics: ['listings'],
+  },
+  unlinkSeller: {
+    method: 'DELETE',
+    path: '/listings/:listingId/seller',
+    summary: "End the seller's link to a listing",
+    access: 'listingAgent',
     topics: ['listings'],
   },
 });

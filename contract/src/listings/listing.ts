@@ -1,6 +1,6 @@
 import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
-import { valuesOf } from '../core/words';
+import { dotted, valuesOf } from '../core/words';
 
 export const PROPERTY_TYPES = {
   single: 'Single family',
@@ -35,16 +35,59 @@ export const listingBrief = object({
 });
 export type ListingBrief = InferType<typeof listingBrief>;
 
-export const listing = listingBrief.shape({
-  agentId: reply.textOrNull,
+const headlineFacts = {
   beds: reply.numberOrNull,
   baths: reply.numberOrNull,
+  squareFeet: reply.numberOrNull,
   type: reply.oneOf(valuesOf(PROPERTY_TYPES)),
+};
+
+/** A home in a list. */
+export const listingCard = listingBrief.shape({
+  ...headlineFacts,
+  nextOpenHouse: object({ start: reply.text, end: reply.text }).nullable(),
+});
+export type ListingCard = InferType<typeof listingCard>;
+
+export const listing = listingBrief.shape({
+  ...headlineFacts,
+  agentId: reply.textOrNull,
+  /** Null for everyone but the listing's agent and its seller. */
+  sellerId: reply.textOrNull,
   description: reply.text,
   photos: reply.list(reply.text),
+  mlsNumber: reply.textOrNull,
+  yearBuilt: reply.numberOrNull,
+  hasHoa: reply.flagOrNull,
+  hasSeptic: reply.flagOrNull,
+  hasWell: reply.flagOrNull,
+  isWaterfront: reply.flagOrNull,
+  listedAt: reply.text,
   updatedAt: reply.text,
 });
 export type Listing = InferType<typeof listing>;
+
+/** Buyers can still visit it, ask for a showing and RSVP. */
+export function isOnMarket(status: ListingStatus): boolean {
+  return status === 'active' || status === 'under_offer';
+}
+
+/** "3 bd · 2 ba · 1,850 sq ft", or the property type where the rooms are unknown. */
+export function formatFacts({
+  beds,
+  baths,
+  squareFeet,
+  type,
+}: Pick<ListingCard, keyof typeof headlineFacts>): string {
+  const rooms = dotted(
+    beds !== null && (beds > 0 ? `${beds} bd` : 'Studio'),
+    baths !== null && `${baths} ba`,
+  );
+  return dotted(
+    type === 'land' || !rooms ? PROPERTY_TYPES[type] : rooms,
+    squareFeet !== null && `${squareFeet.toLocaleString('en-US')} sq ft`,
+  );
+}
 
 type Place = Pick<ListingBrief, 'city' | 'state' | 'zip'>;
 

@@ -25,13 +25,18 @@ create table listings (
   has_septic boolean,
   has_well boolean,
   is_waterfront boolean,
+  -- When it last came onto the market, if that was after it was entered.
+  relisted_at timestamptz,
+  listed_at timestamptz not null generated always as (coalesce(relisted_at, created_at)) stored,
   created_at timestamptz not null,
   updated_at timestamptz not null,
   check ((lat is null) = (lng is null)),
   check (zip is not null or status not in ('active', 'under_offer')),
   unique (agent_id, mls_number)
 );
+create index on listings (agent_id, created_at, id);
 create index on listings (seller_id) where seller_id is not null;
+create index on listings using gin (photos);
 
 create table seller_invites (
   listing_id uuid primary key references listings on delete cascade,

@@ -1,6 +1,7 @@
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
+import type { Caller } from '../../access/sessions';
 import type { Context } from '../../services';
 import type { ListingRow } from './tables';
 
@@ -22,6 +23,36 @@ export async function listingAgent(request: AccessRequest): Promise<ListingGrant
   const { caller } = verifiedAgent(request);
   const listing = await loadListing(request, param(request, 'listingId'));
   return listing.agentId === caller.id ? { caller, listing } : refuse(NOT_ALLOWED);
+}
+
+export async function listingSeller(request: AccessRequest): Promise<ListingGrant> {
+  const { caller } = signedIn(request);
+  const listing = await loadListing(request, param(request, 'listingId'));
+  return listing.sellerId === caller.id ? { caller, listing } : refuse(NOT_ALLOWED);
+}
+
+export function isInvolved({ agentId, sellerId }: ListingRow, caller: Caller | null): boolean {
+  return caller !== null && [agentId, sellerId].includes(caller.id);
+}
+
+/** Anyone, with or without an account. A draft is seen only by its agent and its seller. */
+export async function listingViewer(
+  request: AccessRequest,
+): Promise<{ caller: Caller | null; listing: ListingRow }> {
+  const { caller } = request;
+  const listing = await loadListing(request, param(request, 'listingId'));
+  const isHidden = listing.status === 'draft' && !isInvolved(listing, caller);
+  return isHidden ? refuse(NOT_FOUND) : { caller, listing };
+}
+
+/** Anyone who can have listings of their own, with the column that says which they are. */
+export function listingOwner(
+  request: AccessRequest,
+): SignedIn & { ownerColumn: 'agentId' | 'sellerId' } {
+  const { caller } = signedIn(request);
+  return caller.role === 'agent'
+    ? { ...verifiedAgent(request), ownerColumn: 'agentId' }
+    : { caller, ownerColumn: 'sellerId' };
 }
 
 /** The caller's side of a sale: its seller, or one of its agents while they are verified. */

@@ -1,70 +1,37 @@
-import { refuseField } from '@open-house/contract/core/errors';
-import { DAY, later, MINUTE } from '@open-house/contract/core/time';
-import {
-  listingsApi,
-  SELLER_CODE_LENGTH,
-  UNKNOWN_INVITATION,
-} from '@open-house/contract/listings/endpoints';
-import tzLookup from '@photostructure/tz-lookup';
-import { hashCode, randomCode } from '../../access/codes';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { sql } from 'kysely';
 import { consumer, verifiedAgent } from '../../access/roles';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
-import { announce } from '../../live/announce';
-import { atomically } from '../../services';
-import { listingAgent } from './access';
+import { listingAgent, listingOwner, listingViewer } from './access';
+import { selectCards } from './card';
+import { geocodeListings } from './geocode';
+import { readListingDetail } from './read-listing';
+import { createListing, updateListing } from './save-listing';
+import { acceptInvite, inviteSeller, unlinkSeller } from './seller-link';
 
-const INVITATION_GUESSES: TryLimit = { name: 'seller-invite', tries: 20, per: 15 * MINUTE };
+const FINDABLE_TEXT = sql`lower(concat(address, ', ', city, ', ', state, ' ', zip, ' ', mls_number))`;
 
 export const listings = defineFeature(listingsApi, {
-  access: { verifiedAgent, listingAgent, consumer },
+  access: { verifiedAgent, listingAgent, listingViewer, listingOwner, consumer },
   handlers: {
-    create({ db, now, caller, input }) {
-      const { lat, lng, description } = input;
-      const timeZone = lat != null && lng != null ? tzLookup(lat, lng) : 'America/New_York';
-      return db
-        .insertInto('listings')
-        .values({
-          ...input,
-          description: description ?? '',
-          timeZone,
-          agentId: caller.id,
-          createdAt: now,
-          updatedAt: now,
-        })
-        .returningAll()
-        .executeTakeFirstOrThrow();
+    create: (context) => createListing(context, context.caller.id, context.input),
+    update: (context) => updateListing(context, context.listing.id, context.input),
+    get: (context) => readListingDetail(context, context.listing, context.caller),
+
+    mine(context) {
+      const { status, matching, cursor } = context.input;
+      let own = selectCards(context).where(context.ownerColumn, '=', context.caller.id);
+      if (status) own = own.where('status', '=', status);
+      if (matching) own = own.where(sql<boolean>`strpos(${FINDABLE_TEXT}, lower(${matching})) > 0`);
+      return readPage(own, { by: 'createdAt', id: 'listings.id', direction: 'desc', cursor });
     },
 
-    async inviteSeller(context) {
-      const code = randomCode(SELLER_CODE_LENGTH);
-      const invite = { codeHash: hashCode(context, code), expiresAt: later(context.now, 14 * DAY) };
-      await context.db
-        .insertInto('sellerInvites')
-        .values({ listingId: context.listing.id, ...invite })
-        .onConflict((conflict) => conflict.column('listingId').doUpdateSet(invite))
-        .execute();
-      return { code };
-    },
-
-    async acceptInvite(request) {
-      await spendTry(request, INVITATION_GUESSES, request.caller.id);
-      await atomically(request, async (context) => {
-        const { db, now, caller, input } = context;
-        const invite = await db
-          .deleteFrom('sellerInvites')
-          .where('codeHash', '=', hashCode(context, input.code))
-          .where('expiresAt', '>', now)
-          .returning('listingId')
-          .executeTakeFirst();
-        const { agentId } = await db
-          .updateTable('listings')
-          .set({ sellerId: caller.id })
-          .where('id', '=', invite?.listingId ?? refuseField('code', UNKNOWN_INVITATION))
-          .returning('agentId')
-          .executeTakeFirstOrThrow();
-        await announce(context, 'listings', [agentId, caller.id]);
-      });
-    },
+    inviteSeller: (context) => inviteSeller(context, context.listing.id),
+    acceptInvite: async (context) => ({
+      listing: await acceptInvite(context, context.caller, context.input.code),
+    }),
+    unlinkSeller: (context) => unlinkSeller(context, context.listing),
   },
+  jobs: [geocodeListings],
 });

@@ -31,6 +31,8 @@ declare module '../../db/database' {
       hasSeptic: boolean | null;
       hasWell: boolean | null;
       isWaterfront: boolean | null;
+      relistedAt: Instant | null;
+      listedAt: GeneratedAlways<Instant>;
       createdAt: Instant;
       updatedAt: Instant;
     };

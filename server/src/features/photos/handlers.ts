@@ -1,4 +1,38 @@
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { HOUR, later } from '@open-house/contract/core/time';
 import { photosApi } from '@open-house/contract/photos/endpoints';
+import { anyone, verifiedAgent } from '../../access/roles';
+import { spendTry, type TryLimit } from '../../access/tries';
 import { defineFeature } from '../../http/feature';
+import { developPhoto } from './develop';
+import { FIRST_REVIEW_AFTER, prunePhotos } from './prune';
 
-export const photos = defineFeature(photosApi, { access: {}, handlers: {} });
+const UPLOADS: TryLimit = { name: 'photo-upload', tries: 1000, per: HOUR };
+
+export const photos = defineFeature(photosApi, {
+  access: { anyone, verifiedAgent },
+  handlers: {
+    async upload(context) {
+      const { db, now, caller, file } = context;
+      await spendTry(context, UPLOADS, caller.id);
+      return db
+        .insertInto('photos')
+        .values({ ...(await developPhoto(file.bytes)), reviewAt: later(now, FIRST_REVIEW_AFTER) })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+    },
+
+    async get({ db, params: { photoId, size }, response }) {
+      if (size !== 'small' && size !== 'large') refuse(NOT_FOUND);
+      const photo = await db
+        .selectFrom('photos')
+        .select(size)
+        .where('id', '=', photoId)
+        .executeTakeFirst();
+      const bytes = photo?.[size] ?? refuse(NOT_FOUND);
+      response.header('cache-control', 'public, max-age=31536000, immutable');
+      return { name: `${photoId}.jpg`, bytes };
+    },
+  },
+  jobs: [prunePhotos],
+});

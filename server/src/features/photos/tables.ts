@@ -4,6 +4,6 @@ import type { Generated } from 'kysely';
 declare module '../../db/database' {
   interface Tables {
     /** Both sizes are JPEG, which PDFs and link previews take as well as screens. */
-    photos: { id: Generated<string>; small: Buffer; large: Buffer; createdAt: Instant };
+    photos: { id: Generated<string>; small: Buffer; large: Buffer; reviewAt: Instant };
   }
 }

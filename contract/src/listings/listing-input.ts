@@ -1,0 +1,45 @@
+import { array, object, type InferType } from 'yup';
+import {
+  choice,
+  CHOOSE_ONE,
+  decimal,
+  id,
+  money,
+  REQUIRED,
+  text,
+  wholeNumber,
+  yesNo,
+  zip,
+} from '../core/fields';
+import { state } from '../core/states';
+import { valuesOf } from '../core/words';
+import { LISTING_STATUSES, PROPERTY_TYPES } from './listing';
+
+export const MAX_PHOTOS = 20;
+export const MAX_ROOMS = 200;
+
+export const listingInput = object({
+  address: text(200).required(REQUIRED),
+  city: text(80).required(REQUIRED),
+  state: state.required(CHOOSE_ONE),
+  /** Needed once the home is on the market. */
+  zip,
+  price: money.required(REQUIRED).notOneOf(['0'], 'Price must be greater than 0.'),
+  beds: wholeNumber(0, MAX_ROOMS),
+  baths: decimal(0, MAX_ROOMS),
+  type: choice(valuesOf(PROPERTY_TYPES)).required(CHOOSE_ONE),
+  description: text(5000),
+  status: choice(valuesOf(LISTING_STATUSES)).required(CHOOSE_ONE),
+  /** The first is the cover. */
+  photos: array(id.required(REQUIRED)).max(MAX_PHOTOS, `Use at most ${MAX_PHOTOS} photos.`),
+  lat: decimal(-90, 90),
+  lng: decimal(-180, 180),
+  mlsNumber: text(40),
+  squareFeet: wholeNumber(1, 1_000_000),
+  yearBuilt: wholeNumber(1600, 2100),
+  hasHoa: yesNo,
+  hasSeptic: yesNo,
+  hasWell: yesNo,
+  isWaterfront: yesNo,
+});
+export type ListingInput = InferType<typeof listingInput>;

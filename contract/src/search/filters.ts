@@ -1,0 +1,61 @@
+import Big from 'big.js';
+import { object, type InferType } from 'yup';
+import { choice, decimal, money, text, wholeNumber, zip } from '../core/fields';
+import { formatMoney, parseMoney } from '../core/money';
+import { state, STATE_NAMES } from '../core/states';
+import { dotted, valuesOf } from '../core/words';
+import { PROPERTY_TYPES } from '../listings/listing';
+import { MAX_ROOMS } from '../listings/listing-input';
+
+function isOrderedRange(min: unknown, max: unknown): boolean {
+  const [low, high] = [min, max].map((bound) => typeof bound === 'string' && parseMoney(bound));
+  return !low || !high || new Big(low).lte(high);
+}
+
+/** What a search asks of a home. A saved search keeps exactly these. */
+export const searchFilters = object({
+  city: text(80),
+  state,
+  zip,
+  minPrice: money,
+  maxPrice: money.test('order', 'The maximum is below the minimum.', (maxPrice, { parent }) =>
+    isOrderedRange((parent as { minPrice: unknown }).minPrice, maxPrice),
+  ),
+  minBeds: wholeNumber(0, MAX_ROOMS),
+  minBaths: decimal(0, MAX_ROOMS),
+  type: choice(valuesOf(PROPERTY_TYPES)),
+});
+export type SearchFilters = InferType<typeof searchFilters>;
+
+/** "Portland, ME", "02139" or "Maine". Empty when no place is named. */
+export function describePlace({ city, state, zip }: SearchFilters): string {
+  const town = city ? [city, state].filter(Boolean).join(', ') : state && STATE_NAMES[state];
+  return [town, zip].filter(Boolean).join(' ');
+}
+
+export function describePrice({ minPrice, maxPrice }: SearchFilters): string {
+  if (minPrice && maxPrice) return `${formatMoney(minPrice)}–${formatMoney(maxPrice)}`;
+  if (minPrice) return `From ${formatMoney(minPrice)}`;
+  return maxPrice ? `Up to ${formatMoney(maxPrice)}` : '';
+}
+
+export function describeRooms({ minBeds, minBaths }: SearchFilters): string {
+  return dotted(minBeds ? `${minBeds}+ bd` : null, minBaths ? `${minBaths}+ ba` : null);
+}
+
+/** "Boston, MA · Up to $600,000 · 3+ bd · Condo" */
+export function describeFilters(filters: SearchFilters): string {
+  const type = filters.type && PROPERTY_TYPES[filters.type];
+  return (
+    dotted(describePlace(filters), describePrice(filters), describeRooms(filters), type) ||
+    'All homes'
+  );
+}
+
+/** The app's route that runs this search. */
+export function searchRoute(filters: SearchFilters): string {
+  const given = valuesOf<keyof SearchFilters>(searchFilters.fields).flatMap((name) =>
+    filters[name] == null ? [] : [`${name}=${encodeURIComponent(filters[name])}`],
+  );
+  return given.length > 0 ? `/buyer?${given.join('&')}` : '/buyer?sort=newest';
+}

@@ -1,0 +1,42 @@
+import type { ListingCard } from '@open-house/contract/listings/listing';
+import type { ReactElement } from 'react';
+import { Card } from '@/ui/card';
+import { ListScreen } from '@/ui/list-screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { HomeHeading } from './home-heading';
+import { StatusBadge } from './status-badge';
+import { useOwnListings } from './use-own-listings';
+
+interface ListingPickerProps {
+  title: string;
+  prompt?: string;
+  onPick: (listing: ListingCard) => unknown;
+}
+
+/** The first screen of a tool that works on one of the agent's listings. */
+export function ListingPicker({
+  title,
+  prompt = 'Choose a listing.',
+  onPick,
+}: ListingPickerProps): ReactElement {
+  const { finder, ...list } = useOwnListings();
+  return (
+    <ListScreen
+      {...list}
+      title={title}
+      gap={2}
+      renderItem={(home) => (
+        <Card onPress={() => onPick(home)} style={{ padding: space(3) }}>
+          <HomeHeading
+            home={home}
+            trailing={home.status !== 'active' && <StatusBadge status={home.status} />}
+          />
+        </Card>
+      )}
+    >
+      <Text color="muted">{prompt}</Text>
+      {finder}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Page } from '@open-house/contract/core/reply';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import type { ListingCard, ListingStatus } from '@open-house/contract/listings/listing';
+import { router } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { usePagedRead, type PagedQuery } from '@/api/queries';
+import { Button } from '@/ui/button';
+import { Input } from '@/ui/form/text-field';
+import { Empty } from '@/ui/states';
+
+interface OwnListings {
+  query: PagedQuery<Page<ListingCard>>;
+  empty: ReactElement;
+  /** The box that narrows the list. Null while there is nothing to narrow. */
+  finder: ReactElement | null;
+}
+
+const NONE_YET = (
+  <Empty
+    icon={House}
+    title="No listings yet"
+    hint="List a home, then open its doors."
+    action={<Button label="List a home" onPress={() => router.push('/listings/new')} />}
+  />
+);
+
+export function useOwnListings(status?: ListingStatus): OwnListings {
+  const [typed, setTyped] = useState('');
+  const matching = typed.trim() || undefined;
+  const isNarrowed = Boolean(matching ?? status);
+  const query = usePagedRead(
+    listingsApi.mine,
+    { status, matching },
+    { keepPrevious: true, keepOffline: !isNarrowed },
+  );
+  const hasAny = isNarrowed || Boolean(query.data?.pages[0]?.items.length);
+  return {
+    query,
+    empty: isNarrowed ? <Empty icon={SearchX} title="None of your listings match" /> : NONE_YET,
+    finder: hasAny ? (
+      <Input
+        kind="search"
+        label="Find a listing"
+        placeholder="Address, city or MLS number"
+        maxLength={200}
+        value={typed}
+        onChangeText={setTyped}
+      />
+    ) : null,
+  };
+}

@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+import { enqueue, type Job } from '../../jobs/job';
+import { announce } from '../../live/announce';
+import type { Context } from '../../services';
+import type { ListingRow } from './tables';
+import { timeZoneOf } from './time-zone';
+
+const LISTINGS_PER_JOB = 50;
+
+type Home = Pick<ListingRow, 'id' | 'address' | 'city' | 'state' | 'zip' | 'lat' | 'lng'>;
+
+/** Fills only what is missing, and only if nobody has changed the home's place meanwhile. */
+async function locate({ db, geocoder }: Context, home: Home): Promise<void> {
+  const match = await geocoder.locate(home);
+  if (!match) return;
+  const { id, address, city, state, zip, lat, lng } = home;
+  const found = { zip: zip ?? match.zip, lat: lat ?? match.lat, lng: lng ?? match.lng };
+  await db
+    .updateTable('listings')
+    .set({ ...found, timeZone: timeZoneOf(found) })
+    .where((eb) => eb.and({ id, address, city, state, zip, lat }))
+    .execute();
+}
+
+export const geocodeListings: Job<{ listingIds: string[] }> = {
+  name: 'geocode-listings',
+  maxAttempts: 12,
+  async run(context, { listingIds }) {
+    const homes = await context.db
+      .selectFrom('listings')
+      .select(['id', 'address', 'city', 'state', 'zip', 'lat', 'lng', 'agentId'])
+      .where(sql<boolean>`id = any(${listingIds}) and (lat is null or zip is null)`)
+      .execute();
+    for (const home of homes) await locate(context, home);
+    await announce(
+      context,
+      'listings',
+      homes.map(({ agentId }) => agentId),
+    );
+  },
+};
+
+/** In the background, so that a slow or dead geocoder never holds up a save. */
+export async function geocodeLater(context: Context, listingIds: string[]): Promise<void> {
+  for (let first = 0; first < listingIds.length; first += LISTINGS_PER_JOB) {
+    const batch = listingIds.slice(first, first + LISTINGS_PER_JOB);
+    // One home typed by hand goes ahead of an import's thousands.
+    await enqueue(context, geocodeListings, { listingIds: batch }, { priority: batch.length });
+  }
+}

@@ -1,0 +1,28 @@
+import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import type { Caller } from '../../access/sessions';
+import type { Context } from '../../services';
+import { comingEventsOf } from '../events/read-events';
+import { isInvolved } from './access';
+import type { ListingRow } from './tables';
+
+export async function readListingDetail(
+  context: Context,
+  listing: ListingRow,
+  viewer: Caller | null,
+): Promise<ListingDetail> {
+  const { db } = context;
+  const sellerId = isInvolved(listing, viewer) ? listing.sellerId : null;
+  const [events, agent = null, seller] = await Promise.all([
+    comingEventsOf(context, listing.id, viewer),
+    db
+      .selectFrom('agentProfiles')
+      .innerJoin('users', 'users.id', 'agentProfiles.userId')
+      .select(['displayName as name', 'brokerage', 'agentProfiles.phone', 'photoId'])
+      .where('userId', '=', listing.agentId)
+      .executeTakeFirst(),
+    sellerId === null
+      ? undefined
+      : db.selectFrom('users').select('displayName').where('id', '=', sellerId).executeTakeFirst(),
+  ]);
+  return { ...listing, events, agent, sellerId, sellerName: seller?.displayName ?? null };
+}

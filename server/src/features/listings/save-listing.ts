@@ -1,0 +1,103 @@
+import { refuseField } from '@open-house/contract/core/errors';
+import {
+  ALREADY_PUBLISHED,
+  HALF_A_POSITION,
+  MLS_NUMBER_TAKEN,
+  STATE_NOT_SERVED,
+  ZIP_NEEDED,
+} from '@open-house/contract/listings/endpoints';
+import { isOnMarket } from '@open-house/contract/listings/listing';
+import type { ListingInput } from '@open-house/contract/listings/listing-input';
+import { violates } from '../../db/database';
+import { atomically, type Context } from '../../services';
+import { readAgentRegions } from '../agents/regions';
+import { holdPhotos } from '../photos/prune';
+import { afterListingsChange } from './after-change';
+import type { ListingRow } from './tables';
+import { timeZoneOf } from './time-zone';
+
+const ADDRESS_PARTS = ['address', 'city', 'state'] as const;
+
+async function checkRules(context: Context, home: ListingInput, saved?: ListingRow): Promise<void> {
+  const wasOnMarket = saved !== undefined && isOnMarket(saved.status);
+  if (isOnMarket(home.status) && !home.zip) refuseField('zip', ZIP_NEEDED);
+  if (wasOnMarket && home.status === 'draft') refuseField('status', ALREADY_PUBLISHED);
+  if ((home.lat == null) !== (home.lng == null)) refuseField('lat', HALF_A_POSITION);
+  // A sale that is under way can finish, though an admin has since closed its state.
+  const isArriving = home.state !== saved?.state || (isOnMarket(home.status) && !wasOnMarket);
+  if (isArriving && !(await readAgentRegions(context)).includes(home.state))
+    refuseField('state', STATE_NOT_SERVED);
+}
+
+function explainClash(error: unknown): never {
+  if (violates(error, 'listings_agent_id_mls_number_key'))
+    refuseField('mlsNumber', MLS_NUMBER_TAKEN);
+  throw error;
+}
+
+async function toColumns<Input extends Partial<ListingInput>>(
+  context: Context,
+  { description, photos, ...facts }: Input,
+): Promise<Omit<Input, 'description' | 'photos'> & { description?: string; photos?: string[] }> {
+  if (photos) await holdPhotos(context, 'photos', photos);
+  return {
+    ...facts,
+    description: description === null ? '' : description,
+    photos: photos && [...new Set(photos)],
+  };
+}
+
+export function createListing(
+  request: Context,
+  agentId: string,
+  input: ListingInput,
+): Promise<ListingRow> {
+  return atomically(request, async (context) => {
+    const { db, now } = context;
+    await checkRules(context, input);
+    const columns = await toColumns(context, input);
+    const listing = await db
+      .insertInto('listings')
+      .values({ ...columns, timeZone: timeZoneOf(input), agentId, createdAt: now, updatedAt: now })
+      .returningAll()
+      .executeTakeFirstOrThrow()
+      .catch(explainClash);
+    await afterListingsChange(context, [listing.id]);
+    return listing;
+  });
+}
+
+export function updateListing(
+  request: Context,
+  listingId: string,
+  input: Partial<ListingInput>,
+): Promise<ListingRow> {
+  return atomically(request, async (context) => {
+    const { db, now } = context;
+    const saved = await db
+      .selectFrom('listings')
+      .selectAll()
+      .where('id', '=', listingId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    // The old coordinates would let people check in at the wrong house.
+    const hasMoved = ADDRESS_PARTS.some((part) => (input[part] ?? saved[part]) !== saved[part]);
+    const changes = { ...(hasMoved && { lat: null, lng: null }), ...input };
+    const home = { ...saved, ...changes };
+    await checkRules(context, home, saved);
+    const listing = await db
+      .updateTable('listings')
+      .set({
+        ...(await toColumns(context, changes)),
+        ...(isOnMarket(home.status) && !isOnMarket(saved.status) && { relistedAt: now }),
+        timeZone: timeZoneOf(home),
+        updatedAt: now,
+      })
+      .where('id', '=', listingId)
+      .returningAll()
+      .executeTakeFirstOrThrow()
+      .catch(explainClash);
+    await afterListingsChange(context, [listingId]);
+    return listing;
+  });
+}
