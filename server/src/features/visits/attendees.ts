@@ -2,7 +2,7 @@
 import type { Page } from '@open-house/contract/core/reply';
 import { millisecondsBetween, MINUTE, type Instant } from '@open-house/contract/core/time';
 import { anonymousLabel, type Attendee } from '@open-house/contract/visits/attendee';
-import { sql, type InferResult, type RawBuilder } from 'kysely';
+import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
@@ -12,10 +12,11 @@ import type { Side } from '../listings/access';
 
 const LATE_AFTER = 2 * MINUTE;
 const DELETED_ACCOUNT_LABEL = 'Former user';
+const BY_ARRIVAL = { by: 'visits.checkedInAt', id: 'visits.id' };
 
 /** One event's visits, or a listing's from an instant up to but not including another. */
 export type VisitScope =
-  { eventId: string } | { listingId: string; from?: Instant; until?: Instant };
+  { eventId: string } | { listingId: string | Expression<string>; from?: Instant; until?: Instant };
 
 export function isInScope(scope: VisitScope): RawBuilder<boolean> {
   if ('eventId' in scope) return sql`visits.event_id = ${scope.eventId}`;
@@ -41,10 +42,9 @@ function selectVisits(db: Database, scope: VisitScope) {
     .where(isInScope(scope));
 }
 
-function toAttendee(
-  visit: InferResult<ReturnType<typeof selectVisits>>[number],
-  side: Side,
-): Attendee {
+type VisitToShow = InferResult<ReturnType<typeof selectVisits>>[number];
+
+function toAttendee(visit: VisitToShow, side: Side): Attendee {
   return {
     id: visit.id,
     eventId: visit.eventId,
@@ -74,8 +74,7 @@ export async function pageOfAttendees(
   cursor?: string | null,
 ): Promise<Page<Attendee> & { total: number }> {
   const page = await readPage(selectVisits(db, scope), {
-    by: 'visits.checkedInAt',
-    id: 'visits.id',
+    ...BY_ARRIVAL,
     direction: 'desc',
     cursor,
     size: 50,
@@ -94,9 +93,18 @@ export async function allAttendees(
   scope: VisitScope,
   side: Side,
 ): Promise<Attendee[]> {
-  const visits = await selectVisits(db, scope)
-    .orderBy('visits.checkedInAt')
-    .orderBy('visits.id')
-    .execute();
-  return visits.map((visit) => toAttendee(visit, side));
+  const attendees: Attendee[] = [];
+  let cursor: string | null = null;
+  // Page by page, so that a large report does not hold up other requests.
+  do {
+    const page: Page<VisitToShow> = await readPage(selectVisits(db, scope), {
+      ...BY_ARRIVAL,
+      direction: 'asc',
+      cursor,
+      size: 200,
+    });
+    attendees.push(...page.items.map((visit) => toAttendee(visit, side)));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return attendees;
 }
