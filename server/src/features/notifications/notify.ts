@@ -1,17 +1,76 @@
+import { KIND_OF } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import { sql } from 'kysely';
-import { announce, distinctUsers, type Audience } from '../../live/announce';
+import { distinctUsers, sendLive, type Audience, type Envelope } from '../../live/announce';
 import type { Context } from '../../services';
+import { abridge } from './abridge';
+import { enqueuePushes, type PushOptions } from './push';
+import type { NotificationRow } from './tables';
 
-export type Notice = Pick<Notification, 'type' | 'title' | 'body' | 'route' | 'data'>;
+export interface Notice extends Pick<Notification, 'type' | 'title' | 'body' | 'route' | 'data'> {
+  /** Someone else whom it names. It goes when their account does. */
+  aboutUserId?: string;
+}
+
+export type AddressedNotice = Notice & { userId: string };
+
+async function store(
+  { db, now, pushSender }: Context,
+  notices: AddressedNotice[],
+): Promise<NotificationRow[]> {
+  const records = notices.map((notice) => ({ ...notice, kind: KIND_OF[notice.type] }));
+  // The lock passes over an account that is being deleted, which would fail the whole insert.
+  const { rows } = await sql<NotificationRow>`
+    insert into notifications
+      (user_id, about_user_id, type, title, body, route, data, created_at, push_status)
+    select users.id, "aboutUserId", type, title, body, route, data, ${now}, case
+      when exists (select from silenced_kinds where user_id = users.id and kind = notice.kind)
+        then 'silenced'
+      when ${pushSender !== undefined} and exists (select from push_tokens where user_id = users.id)
+        then 'pending'
+      else 'no_device' end
+    from jsonb_to_recordset(${JSON.stringify(records)}) as notice(
+      "userId" uuid, "aboutUserId" uuid, kind text,
+      type text, title text, body text, route text, data jsonb
+    )
+    join users on users.id = notice."userId"
+    for key share of users
+    returning *
+  `.execute(db);
+  return rows;
+}
+
+function envelopeOf(stored: NotificationRow): Envelope {
+  return {
+    userIds: [stored.userId],
+    message:
+      stored.pushStatus === 'silenced'
+        ? { type: 'changed', topic: 'notifications' }
+        : { type: 'notification', notification: abridge(stored) },
+  };
+}
+
+/** `notify` for many different notices at once, at the cost of one. */
+export async function notifyEach(
+  context: Context,
+  notices: AddressedNotice[],
+  options: PushOptions = {},
+): Promise<NotificationRow[]> {
+  if (notices.length === 0) return [];
+  const stored = await store(context, notices);
+  for (const { userIds, message } of stored.map(envelopeOf))
+    await sendLive(context, userIds, message);
+  await enqueuePushes(context, stored, options);
+  return stored;
+}
 
 /** Tells each person once. Call it in the transaction of the write that it is about. */
-export async function notify(context: Context, audience: Audience, notice: Notice): Promise<void> {
-  const { type, title, body, route, data } = notice;
-  await sql`
-    insert into notifications (user_id, type, title, body, route, data, created_at)
-    select id, ${type}, ${title}, ${body}, ${route}, ${data}, ${context.now}
-    from users where id = any(${distinctUsers(audience)})
-  `.execute(context.db);
-  await announce(context, 'notifications', audience);
+export function notify(
+  context: Context,
+  audience: Audience,
+  notice: Notice,
+  options?: PushOptions,
+): Promise<NotificationRow[]> {
+  const notices = distinctUsers(audience).map((userId) => ({ ...notice, userId }));
+  return notifyEach(context, notices, options);
 }

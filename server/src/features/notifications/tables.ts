@@ -1,8 +1,23 @@
+import type { NotificationKind } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../db/database';
+
+/** `accepted` once any device has. `failed` from the first attempt on, until a retry succeeds. */
+export type PushStatus = 'silenced' | 'no_device' | 'pending' | 'accepted' | 'failed';
 
 declare module '../../db/database' {
   interface Tables {
-    notifications: Omit<Notification, 'id'> & { id: Generated<string>; userId: string };
+    notifications: Omit<Notification, 'id'> & {
+      id: Generated<string>;
+      userId: string;
+      aboutUserId: string | null;
+      pushStatus: Generated<PushStatus>;
+      pushedTo: Generated<string[]>;
+    };
+    pushTokens: { token: string; sessionId: string; userId: string };
+    silencedKinds: { userId: string; kind: NotificationKind };
   }
 }
+
+export type NotificationRow = Selectable<Tables['notifications']>;

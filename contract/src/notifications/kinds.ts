@@ -1,0 +1,87 @@
+import type { NotificationType } from './notification';
+
+export interface KindWords {
+  label: string;
+  /** What it covers, for those who can get it. */
+  hints: { consumer?: string; agent?: string };
+}
+
+/** What a person can silence. */
+export const NOTIFICATION_KINDS = {
+  saved_searches: {
+    label: 'Saved searches',
+    hints: { consumer: 'New homes and price changes' },
+  },
+  offers: {
+    label: 'Offer alerts',
+    hints: {
+      consumer: 'An offer on a home that you visited',
+      agent: 'An offer on a home that a client visited',
+    },
+  },
+  events: {
+    label: 'Open houses',
+    hints: {
+      consumer: 'Reminders, new times and cancellations',
+      agent: 'Proposals, hand-overs and changes',
+    },
+  },
+  showings: {
+    label: 'Showings',
+    hints: { consumer: 'Answers to your requests', agent: 'Requests and their answers' },
+  },
+  feedback: {
+    label: 'Feedback reminders',
+    hints: { consumer: 'Once, after a visit with no feedback' },
+  },
+  clients: {
+    label: 'Clients and leads',
+    hints: { agent: 'A client checks in, or a lead writes' },
+  },
+  reports: {
+    label: 'Seller reports',
+    hints: { consumer: 'Your agent sends a report on your home' },
+  },
+  closing: {
+    label: 'Disclosures and closing',
+    hints: { consumer: 'Documents to read and due dates', agent: 'Acknowledgments and due dates' },
+  },
+  account: {
+    label: 'Your account',
+    hints: { consumer: 'Your link with an agent', agent: 'Verification, and who links with you' },
+  },
+} satisfies Record<string, KindWords>;
+
+export type NotificationKind = keyof typeof NOTIFICATION_KINDS;
+
+/** Null for what concerns someone's safety: it cannot be silenced, and goes ahead of other jobs. */
+export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
+  panic: null,
+  panic_cleared: null,
+  safety_reminder: null,
+  saved_search_match: 'saved_searches',
+  offer_alert: 'offers',
+  event_cancelled: 'events',
+  event_scheduled: 'events',
+  event_moved: 'events',
+  event_reminder: 'events',
+  event_handed_over: 'events',
+  proposal_received: 'events',
+  proposal_answered: 'events',
+  showing_requested: 'showings',
+  showing_answered: 'showings',
+  showing_withdrawn: 'showings',
+  feedback_reminder: 'feedback',
+  client_checked_in: 'clients',
+  lead_received: 'clients',
+  report_ready: 'reports',
+  disclosure_delivered: 'closing',
+  disclosure_acknowledged: 'closing',
+  closing_changed: 'closing',
+  milestone_due: 'closing',
+  milestone_overdue: 'closing',
+  agent_link_changed: 'account',
+  seller_linked: 'account',
+  verification_requested: 'account',
+  verification_answered: 'account',
+};
