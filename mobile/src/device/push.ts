@@ -1,2 +1,43 @@
-export type Push = object;
-export const push: Push = {};
+import type { Notification } from '@open-house/contract/notifications/notification';
+import { isRunningInExpoGo } from 'expo';
+import { Platform } from 'react-native';
+
+export type PushPermission = 'granted' | 'unasked' | 'denied' | 'unavailable';
+export type PushTap = Pick<Notification, 'id' | 'route'>;
+
+export interface Push {
+  /** Never asks. */
+  permission(): Promise<PushPermission>;
+  /** Shows the system's question, or its settings once it will no longer ask. */
+  askPermission(): Promise<void>;
+  /** Rejects when the push service cannot be reached. */
+  token(): Promise<string>;
+  /** Also hears the tap that started the app. Gives the function that stops listening. */
+  onTap(listener: (tap: PushTap) => void): () => void;
+  /** Clears what this device was sent, and gives up its token. */
+  forget(): Promise<void>;
+}
+
+const noPush: Push = {
+  permission: () => Promise.resolve('unavailable'),
+  askPermission: () => Promise.resolve(),
+  token: () => Promise.reject(new Error('This device cannot get a push.')),
+  onTap: () => () => {},
+  forget: () => Promise.resolve(),
+};
+
+// Loaded on demand, since expo-notifications starts work, and warns, as it is imported.
+const load = (): Promise<Push> => import('./phone-push').then(({ phonePush }) => phonePush);
+
+const lazyPhonePush: Push = {
+  permission: async () => (await load()).permission(),
+  askPermission: async () => (await load()).askPermission(),
+  token: async () => (await load()).token(),
+  onTap(listener) {
+    const listening = load().then((phonePush) => phonePush.onTap(listener));
+    return () => void listening.then((stop) => stop());
+  },
+  forget: async () => (await load()).forget(),
+};
+
+export const push = Platform.OS === 'web' || isRunningInExpoGo() ? noPush : lazyPhonePush;

@@ -1,1 +1,39 @@
-export const NotificationListener = (): null => null;
+import type { Notification } from '@open-house/contract/notifications/notification';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useConnection, useUserIfAny } from '@/api/session';
+import { useDevice } from '@/device/device';
+import { toast } from '@/ui/toast';
+import { useOpenNotification } from './use-open-notification';
+import { usePushRegistration } from './use-push';
+
+export function NotificationListener(): null {
+  const { push } = useDevice();
+  const { latestNotification } = useConnection();
+  const open = useOpenNotification();
+  const isSignedIn = useUserIfAny() !== null;
+  // The start screen's redirect would replace whatever a tap had opened before it.
+  const hasLanded = usePathname() !== '/';
+  usePushRegistration();
+
+  const onTap = useEffectEvent(open);
+  useEffect(
+    () => (isSignedIn && hasLanded ? push.onTap((tap) => onTap(tap)) : undefined),
+    [push, isSignedIn, hasLanded],
+  );
+
+  const onArrival = useEffectEvent((notification: Notification | null) => {
+    // A panic alert takes the whole screen instead.
+    if (!notification || notification.type === 'panic') return;
+    toast(notification.title, {
+      description: notification.body,
+      action: { label: 'Show me', onClick: () => open(notification) },
+    });
+  });
+  useEffect(
+    () => latestNotification.subscribe((notification) => onArrival(notification)),
+    [latestNotification],
+  );
+
+  return null;
+}

@@ -1,0 +1,70 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import type { Push } from './push';
+
+const { AndroidImportance } = Notifications;
+
+// The open app shows its own toast, so the system adds a banner and a sound only to a panic alert.
+Notifications.setNotificationHandler({
+  handleNotification({ request }) {
+    const isPanic = request.content.data?.type === 'panic';
+    return Promise.resolve({
+      shouldShowBanner: isPanic,
+      shouldPlaySound: isPanic,
+      shouldShowList: true,
+      shouldSetBadge: false,
+    });
+  },
+});
+
+/** Android asks for permission only once a channel exists. */
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('default', {
+    name: 'Activity',
+    importance: AndroidImportance.DEFAULT,
+  });
+  await Notifications.setNotificationChannelAsync('panic', {
+    name: 'Panic alerts',
+    importance: AndroidImportance.MAX,
+  });
+}
+
+export const phonePush: Push = {
+  async permission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'unasked' : 'denied';
+  },
+
+  async askPermission() {
+    if ((await phonePush.permission()) === 'denied') return Linking.openSettings();
+    await createChannels();
+    await Notifications.requestPermissionsAsync();
+  },
+
+  async token() {
+    await createChannels();
+    return (await Notifications.getExpoPushTokenAsync()).data;
+  },
+
+  onTap(listener) {
+    function hear(response: Notifications.NotificationResponse | null): void {
+      const { id, route } = response?.notification.request.content.data ?? {};
+      Notifications.clearLastNotificationResponse();
+      if (typeof id === 'string' && typeof route === 'string') listener({ id, route });
+    }
+    hear(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(hear);
+    return () => subscription.remove();
+  },
+
+  async forget() {
+    await Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      // Otherwise the library would register the device again at the next start.
+      Notifications.setAutoServerRegistrationEnabledAsync(false),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+  },
+};

@@ -1,0 +1,60 @@
+import { formatTime } from '@open-house/contract/core/time';
+import { KIND_OF, type NotificationKind } from '@open-house/contract/notifications/kinds';
+import type { Notification } from '@open-house/contract/notifications/notification';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CircleUser from 'lucide-react-native/icons/circle-user-round';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Search from 'lucide-react-native/icons/search';
+import Shield from 'lucide-react-native/icons/shield';
+import Star from 'lucide-react-native/icons/star';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/ui/avatar';
+import { Card } from '@/ui/card';
+import type { IconType } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useOpenNotification } from './use-open-notification';
+
+const ICONS: Record<NotificationKind, IconType> = {
+  saved_searches: Search,
+  offers: Megaphone,
+  events: CalendarDays,
+  showings: KeyRound,
+  feedback: Star,
+  clients: Users,
+  reports: ChartColumn,
+  closing: FileText,
+  account: CircleUser,
+};
+
+export function NotificationCard({ notification }: { notification: Notification }): ReactElement {
+  const { type, title, body, createdAt, readAt } = notification;
+  const open = useOpenNotification();
+  const kind = KIND_OF[type];
+  const unreadTone = type === 'panic' ? 'danger' : 'positive';
+  return (
+    <Card onPress={() => open(notification)}>
+      <Row align="flex-start">
+        <Avatar icon={kind ? ICONS[kind] : Shield} tone={readAt ? 'neutral' : unreadTone} />
+        <Column gap={1} grow>
+          <Text bold={!readAt}>{title}</Text>
+          <Text size="small" color="muted">
+            {body}
+          </Text>
+          <Text size="caption" color="muted">
+            {!readAt && (
+              <Text size="caption" bold color="action">
+                New ·{' '}
+              </Text>
+            )}
+            {formatTime(createdAt)}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

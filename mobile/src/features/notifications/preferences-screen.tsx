@@ -1,0 +1,68 @@
+import { valuesOf } from '@open-house/contract/core/words';
+import { notificationsApi } from '@open-house/contract/notifications/endpoints';
+import { NOTIFICATION_KINDS, type KindWords } from '@open-house/contract/notifications/kinds';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { IconLine } from '@/ui/icon-line';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { Toggle } from '@/ui/toggle';
+import { PushPrompt } from './push-prompt';
+import { usePushPermission } from './use-push';
+
+function DeviceNotice(): ReactElement {
+  const { permission, ask } = usePushPermission();
+  if (permission === 'unavailable')
+    return <Notice text="On this device, notifications appear only while Open House is open." />;
+  if (permission === 'denied') {
+    return (
+      <Notice
+        tone="warning"
+        icon={BellOff}
+        text="Notifications for Open House are off in this phone's settings."
+        action={<Button compact label="Open phone settings" onPress={ask} />}
+      />
+    );
+  }
+  return <PushPrompt reason="This phone isn't getting notifications yet." />;
+}
+
+export function PreferencesScreen(): ReactElement {
+  const preferences = useRead(notificationsApi.preferences, {});
+  const setPreference = useWrite(notificationsApi.setPreference);
+  const reader = useUser().role === 'agent' ? 'agent' : 'consumer';
+  const offered = valuesOf(NOTIFICATION_KINDS).flatMap((kind) => {
+    const { label, hints }: KindWords = NOTIFICATION_KINDS[kind];
+    return hints[reader] ? [{ kind, label, hint: hints[reader] }] : [];
+  });
+  return (
+    <Screen title="Notifications">
+      <DeviceNotice />
+      <Text color="muted">Choose what interrupts you. Everything still shows in Activity.</Text>
+      <Loaded query={preferences}>
+        {({ silenced }) => (
+          <Card>
+            {offered.map(({ kind, ...words }) => (
+              <Toggle
+                key={kind}
+                {...words}
+                role="switch"
+                isOn={!silenced.includes(kind)}
+                onChange={(push) => setPreference({ kind, push })}
+              />
+            ))}
+          </Card>
+        )}
+      </Loaded>
+      <IconLine icon={Shield} text="Panic alerts and safety reminders can't be turned off here." />
+    </Screen>
+  );
+}

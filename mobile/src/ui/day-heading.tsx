@@ -1,0 +1,33 @@
+import {
+  DAY,
+  dayOf,
+  formatDate,
+  formatDay,
+  millisecondsBetween,
+  type Instant,
+} from '@open-house/contract/core/time';
+import type { ReactElement } from 'react';
+import { Text } from './text';
+import { space } from './theme';
+import { useNow } from './use-now';
+
+function Heading({ at }: { at: Instant }): ReactElement {
+  const [day, today] = [dayOf(at), dayOf(useNow())];
+  const format = day.slice(0, 4) === today.slice(0, 4) ? formatDay : formatDate;
+  return (
+    <Text size="small" bold color="muted" heading={2} style={{ paddingBottom: space(3) }}>
+      {['Today', 'Yesterday'][millisecondsBetween(day, today) / DAY] ?? format(at)}
+    </Text>
+  );
+}
+
+/** Names the day above the first item of each day in a list. */
+export function DayHeading({
+  at,
+  previous,
+}: {
+  at: Instant;
+  previous: Instant | undefined;
+}): ReactElement | null {
+  return previous && dayOf(previous) === dayOf(at) ? null : <Heading at={at} />;
+}
