@@ -1,4 +1,104 @@
+import { refuse } from '@open-house/contract/core/errors';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
+import { MAX_FAVORITES, TOO_MANY_FAVORITES } from '@open-house/contract/favorites/favorite';
+import { sql, type RawBuilder } from 'kysely';
+import { consumer, type SignedIn } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
+import { announce, type Audience } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { withTheirAgents } from '../clients/buyers-agents';
+import { loadListing } from '../listings/access';
+import { ownedVisits } from '../visits/owners';
+import { shopper } from './access';
+import { readFavorites } from './read-favorites';
 
-export const favorites = defineFeature(favoritesApi, { access: {}, handlers: {} });
+type AtListing = Context & SignedIn & { params: { listingId: string } };
+
+const ONE_EACH = ['listingId', 'buyerId'] as const;
+
+function keyOf({ caller, params }: AtListing): { buyerId: string; listingId: string } {
+  return { buyerId: caller.id, listingId: params.listingId };
+}
+
+function isTheirs({ caller, params }: AtListing): RawBuilder<boolean> {
+  return sql`(listing_id = ${params.listingId} and buyer_id = ${caller.id})`;
+}
+
+async function announceChange(context: AtListing, alsoTo: Audience = []): Promise<void> {
+  const buyingSide = await withTheirAgents(context, [context.caller.id]);
+  await announce(context, 'favorites', [...buyingSide, ...alsoTo]);
+}
+
+async function favoriteIds({ db, caller }: Context & SignedIn): Promise<string[]> {
+  const favorites = await db
+    .selectFrom('favorites')
+    .select('listingId')
+    .where('buyerId', '=', caller.id)
+    .execute();
+  return favorites.map(({ listingId }) => listingId);
+}
+
+export const favorites = defineFeature(favoritesApi, {
+  access: { consumer, shopper },
+  handlers: {
+    list: (context) =>
+      readFavorites(context, { ...context.input, buyerId: context.caller.id, visits: ownedVisits }),
+
+    listingIds: async (context) => ({ listingIds: await favoriteIds(context) }),
+
+    add: (request) =>
+      atomically(request, async (context) => {
+        const { db, now, listing } = context;
+        await db
+          .insertInto('favorites')
+          .values({ ...keyOf(context), createdAt: now })
+          .onConflict((conflict) => conflict.columns(ONE_EACH).doNothing())
+          .execute();
+        if ((await favoriteIds(context)).length > MAX_FAVORITES) refuse(TOO_MANY_FAVORITES);
+        await announceChange(context, [listing.agentId, listing.sellerId]);
+      }),
+
+    remove: (request) =>
+      atomically(request, async (context) => {
+        const listing = await loadListing(context, context.params.listingId);
+        await context.db.deleteFrom('favorites').where(isTheirs(context)).execute();
+        await announceChange(context, [listing.agentId, listing.sellerId]);
+      }),
+
+    thoughts: (context) =>
+      context.db
+        .selectNoFrom((from) => [
+          from.selectFrom('reactions').select('reaction').where(isTheirs(context)).as('reaction'),
+          from.selectFrom('privateNotes').select('note').where(isTheirs(context)).as('note'),
+        ])
+        .executeTakeFirstOrThrow(),
+
+    react: (request) =>
+      atomically(request, async (context) => {
+        const { db, now: updatedAt } = context;
+        const { reaction } = context.input;
+        const change = reaction
+          ? db
+              .insertInto('reactions')
+              .values({ ...keyOf(context), reaction, updatedAt })
+              .onConflict((same) => same.columns(ONE_EACH).doUpdateSet({ reaction, updatedAt }))
+          : db.deleteFrom('reactions').where(isTheirs(context));
+        await change.execute();
+        await announceChange(context);
+      }),
+
+    saveNote: (request) =>
+      atomically(request, async (context) => {
+        const { db, now: updatedAt } = context;
+        const { note } = context.input;
+        const change = note
+          ? db
+              .insertInto('privateNotes')
+              .values({ ...keyOf(context), note, updatedAt })
+              .onConflict((same) => same.columns(ONE_EACH).doUpdateSet({ note, updatedAt }))
+          : db.deleteFrom('privateNotes').where(isTheirs(context));
+        await change.execute();
+        await announceChange(context);
+      }),
+  },
+});

@@ -1,0 +1,40 @@
+import { favoritesApi } from '@open-house/contract/favorites/endpoints';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { readOptions } from '@/api/queries';
+import { useConnection } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { IconButton } from '@/ui/button';
+import { useShopper } from './use-shopper';
+
+export function FavoriteButton({ listingId }: { listingId: string }): ReactElement | null {
+  const { isAgent, isBuyer, onceSignedIn } = useShopper();
+  const { call } = useConnection();
+  // Every heart shares this read. A change renews it; a card that scrolls in does not.
+  const favorites = useQuery({
+    ...readOptions(call, favoritesApi.listingIds, isBuyer ? {} : null, { keepOffline: true }),
+    staleTime: Infinity,
+  });
+  const [add, remove] = [useWrite(favoritesApi.add), useWrite(favoritesApi.remove)];
+  const change = useMutation({
+    mutationFn: (isWanted: boolean) => (isWanted ? add : remove)({ listingId }),
+  });
+  if (isAgent) return null;
+
+  const isFavorite = change.isPending
+    ? change.variables
+    : (favorites.data?.listingIds.includes(listingId) ?? false);
+  return (
+    <IconButton
+      raised
+      role="checkbox"
+      aria-checked={isFavorite}
+      label="Favorite"
+      icon={Heart}
+      filled={isFavorite}
+      color={isFavorite ? 'action' : 'text'}
+      onPress={onceSignedIn(() => change.mutateAsync(!isFavorite))}
+    />
+  );
+}

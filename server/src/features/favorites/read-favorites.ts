@@ -1,0 +1,49 @@
+import type { Page } from '@open-house/contract/core/reply';
+import type { Favorite } from '@open-house/contract/favorites/favorite';
+import { sql, type RawBuilder } from 'kysely';
+import { readPage } from '../../db/paging';
+import type { Context } from '../../services';
+import { feedbackOf } from '../feedback/feedback-of';
+import { listingCardOf } from '../listings/card';
+import type { OwnedVisit } from '../visits/owners';
+
+interface FavoritesView {
+  buyerId: string;
+  /** The visits that the reader may know of. Ratings come from no others. */
+  visits: RawBuilder<OwnedVisit>;
+  cursor?: string | null;
+}
+
+export function readFavorites(
+  { db, now }: Context,
+  { buyerId, visits, cursor }: FavoritesView,
+): Promise<Page<Favorite>> {
+  const latestFeedback = sql<Favorite['feedback']>`(
+    select ${feedbackOf('visits.id')}
+    from ${visits} visits join feedback rated on rated.visit_id = visits.id
+    where visits.owner_id = ${buyerId} and visits.listing_id = favorites.listing_id
+    order by visits.checked_in_at desc limit 1
+  )`;
+  const favorites = db
+    .selectFrom('favorites')
+    .innerJoin('listings', 'listings.id', 'favorites.listingId')
+    .leftJoin('reactions', (join) =>
+      join.onRef('reactions.listingId', '=', 'listings.id').on('reactions.buyerId', '=', buyerId),
+    )
+    .leftJoin('privateNotes as notes', (join) =>
+      join.onRef('notes.listingId', '=', 'listings.id').on('notes.buyerId', '=', buyerId),
+    )
+    .select(['favorites.id', 'favorites.createdAt', 'reaction', 'notes.note'])
+    .select([
+      listingCardOf('favorites.listingId', now).as('listing'),
+      latestFeedback.as('feedback'),
+    ])
+    .where('favorites.buyerId', '=', buyerId)
+    .where('listings.status', '<>', 'draft');
+  return readPage(favorites, {
+    by: 'favorites.createdAt',
+    id: 'favorites.id',
+    direction: 'desc',
+    cursor,
+  });
+}

@@ -1,0 +1,17 @@
+import type { Instant } from '@open-house/contract/core/time';
+import type { Reaction } from '@open-house/contract/favorites/favorite';
+import type { Generated } from 'kysely';
+
+interface Mark {
+  id: Generated<string>;
+  buyerId: string;
+  listingId: string;
+}
+
+declare module '../../db/database' {
+  interface Tables {
+    favorites: Mark & { createdAt: Instant };
+    reactions: Mark & { reaction: Reaction; updatedAt: Instant };
+    privateNotes: Mark & { note: string; updatedAt: Instant };
+  }
+}
