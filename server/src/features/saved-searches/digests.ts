@@ -1,0 +1,97 @@
+import { formatMoney } from '@open-house/contract/core/money';
+import { countOf, dotted } from '@open-house/contract/core/words';
+import { describeFilters, searchRoute } from '@open-house/contract/search/filters';
+import { sql } from 'kysely';
+import { enqueue, type Job } from '../../jobs/job';
+import { atomically, type Context } from '../../services';
+import { notifyEach, type AddressedNotice } from '../notifications/notify';
+import { isMatch } from './is-match';
+import type { SavedSearchRow } from './tables';
+
+export const SEARCHES_PER_RUN = 500;
+export const BEHIND_OTHER_JOBS = { priority: 10 };
+const HOMES_NAMED = 3;
+
+interface Home {
+  id: string;
+  address: string;
+  city: string;
+  price: string;
+}
+
+type Digest = SavedSearchRow & { count: number; newest: [Home, ...Home[]] };
+
+function toNotice({ count, newest, ...search }: Digest): AddressedNotice {
+  const [{ id: listingId, address, city, price }] = newest;
+  const unnamed = count > newest.length ? ` and ${count - newest.length} more` : '';
+  const words =
+    count === 1
+      ? {
+          title: dotted(`${address}, ${city}`, formatMoney(price)),
+          body: `Matches your search: ${describeFilters(search)}`,
+          route: `/listings/${listingId}`,
+        }
+      : {
+          title: `${countOf(count, 'home')} match: ${describeFilters(search)}`,
+          body: dotted(...newest.map((home) => home.address)) + unnamed,
+          route: searchRoute(search),
+        };
+  return { ...words, userId: search.buyerId, type: 'saved_search_match', data: { listingId } };
+}
+
+/** A home that has left the market or the search while it waited is passed over, as never told. */
+async function takeDigests({ db, now }: Context, searchIds: string[]): Promise<Digest[]> {
+  const { rows } = await sql<Digest>`
+    with waiting as (
+      select search_id, listing_id, home.updated_at, ${isMatch} is true as still_matches,
+        json_build_object(
+          'id', home.id, 'address', home.address, 'city', home.city, 'price', home.price::text
+        ) as summary
+      from search_matches
+      join saved_searches search on search.id = search_id
+      join listings home on home.id = listing_id
+      where search_id = any(${searchIds}) and search.id = any(${searchIds}) and is_waiting
+    ), settled as (
+      update search_matches told
+      set is_waiting = false, edition = case when still_matches then edition else 0 end
+      from waiting where (told.listing_id, told.search_id) = (waiting.listing_id, waiting.search_id)
+    ), digests as (
+      select search_id, count(*),
+        (array_agg(summary order by updated_at desc))[:${sql.lit(HOMES_NAMED)}] as newest
+      from waiting where still_matches group by search_id
+    ), searches as (
+      update saved_searches set digest_due_at = null, last_notified_at =
+        case when id in (select search_id from digests) then ${now} else last_notified_at end
+      where id = any(${searchIds})
+      returning *
+    )
+    select searches.*, count, newest from searches join digests on search_id = id
+  `.execute(db);
+  return rows;
+}
+
+/** Sends a batch of the digests that are due, of all searches or only of these. Gives its size. */
+export async function sendDueDigests(context: Context, onlyIds?: string[]): Promise<number> {
+  const due = await context.db
+    .selectFrom('savedSearches')
+    .select('id')
+    .where('digestDueAt', '<=', context.now)
+    .$if(onlyIds !== undefined, (all) => all.where('id', '=', sql<string>`any(${onlyIds})`))
+    .limit(SEARCHES_PER_RUN)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .execute();
+  if (due.length === 0) return 0;
+  const dueIds = due.map(({ id }) => id);
+  await notifyEach(context, (await takeDigests(context, dueIds)).map(toNotice));
+  return due.length;
+}
+
+export const digestSweep: Job<object> = {
+  name: 'digest-sweep',
+  schedule: '* * * * *',
+  async run(context) {
+    if ((await atomically(context, sendDueDigests)) === SEARCHES_PER_RUN)
+      await enqueue(context, digestSweep, {}, BEHIND_OTHER_JOBS);
+  },
+};
