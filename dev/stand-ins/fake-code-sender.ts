@@ -1,8 +1,10 @@
+import { CODE_CHANNELS, type CodeChannel } from '@open-house/contract/accounts/credentials';
 import type { CodeMessage, CodeSender } from '../../server/src/features/accounts/code-sender';
 
 /** Sends nothing: the code goes to the log and onto the screen. */
 export class FakeCodeSender implements CodeSender {
   readonly sent: CodeMessage[] = [];
+  channels: readonly CodeChannel[] = CODE_CHANNELS;
 
   constructor(private readonly log?: (line: string) => void) {}
 

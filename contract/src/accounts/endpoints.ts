@@ -1,39 +1,37 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { refusal } from '../core/errors';
 import { choice, CHOOSE_ONE, email, REQUIRED, text } from '../core/fields';
+import { phone } from '../core/phone';
+import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
+import { CODE_CHANNELS, newPassword, oneTimeCode, password } from './credentials';
 import { ROLES, session, user } from './user';
 
-export const EMAIL_TAKEN = refusal(
-  409,
-  'email_taken',
-  'That email already has an account. Sign in instead.',
-);
-export const WRONG_PASSWORD = refusal(
-  401,
-  'wrong_password',
-  "That email and password don't match.",
-);
+export const newcomer = object({
+  role: choice(valuesOf(ROLES)).required(CHOOSE_ONE),
+  displayName: text(80).required(REQUIRED),
+});
 
-const password = string()
-  .typeError(REQUIRED)
-  .max(200, 'Use at most 200 characters.')
-  .required(REQUIRED);
-const newPassword = password.min(8, 'Use at least 8 characters.');
+const byEmail = object({ email: email.required(REQUIRED) });
+const byPhone = object({ phone: phone.required(REQUIRED) });
+const provedPhone = byPhone.shape({ code: oneTimeCode });
+const codeSent = object({ notice: reply.text });
+const blankAsAbsent = (value: unknown): unknown => (value === '' ? undefined : value);
 
 export const accountsApi = defineEndpoints({
+  options: {
+    method: 'GET',
+    path: '/auth/options',
+    summary: 'The ways in which this server can send a one-time code',
+    access: 'anyone',
+    output: object({ codeChannels: reply.list(reply.oneOf(CODE_CHANNELS)) }),
+  },
   register: {
     method: 'POST',
     path: '/auth/register',
     summary: 'Create an account',
     access: 'anyone',
-    input: object({
-      role: choice(valuesOf(ROLES)).required(CHOOSE_ONE),
-      displayName: text(80).required(REQUIRED),
-      email: email.required(REQUIRED),
-      password: newPassword,
-    }),
+    input: newcomer.concat(byEmail).shape({ password: newPassword }),
     output: session,
   },
   signIn: {
@@ -41,7 +39,39 @@ export const accountsApi = defineEndpoints({
     path: '/auth/sign-in',
     summary: 'Sign in with an email and a password',
     access: 'anyone',
-    input: object({ email: email.required(REQUIRED), password }),
+    input: byEmail.shape({ password }),
+    output: session,
+  },
+  sendSignInCode: {
+    method: 'POST',
+    path: '/auth/phone-codes',
+    summary: 'Text a sign-in code',
+    access: 'anyone',
+    input: byPhone,
+    output: codeSent,
+  },
+  signInByPhone: {
+    method: 'POST',
+    path: '/auth/phone-sign-in',
+    summary: 'Sign in with a texted code. A new number also needs a role and a name.',
+    access: 'anyone',
+    input: provedPhone.concat(newcomer.partial()),
+    output: session,
+  },
+  sendResetCode: {
+    method: 'POST',
+    path: '/auth/reset-codes',
+    summary: 'Email a code that resets the password',
+    access: 'anyone',
+    input: byEmail,
+    output: codeSent,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/password-reset',
+    summary: 'Set a new password with an emailed code, and end every other session',
+    access: 'anyone',
+    input: byEmail.shape({ code: oneTimeCode, password: newPassword }),
     output: session,
   },
   signOut: {
@@ -57,5 +87,53 @@ export const accountsApi = defineEndpoints({
     access: 'signedIn',
     output: user,
     topics: ['accounts'],
+  },
+  rename: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change your name',
+    access: 'signedIn',
+    input: newcomer.pick(['displayName']),
+    topics: ['accounts'],
+  },
+  saveCredentials: {
+    method: 'PUT',
+    path: '/me/credentials',
+    summary: 'Set your email, and a new password if given, which ends every other session',
+    access: 'signedIn',
+    input: byEmail.shape({
+      currentPassword: password.optional().transform(blankAsAbsent),
+      newPassword: newPassword.optional().transform(blankAsAbsent),
+    }),
+    topics: ['accounts'],
+  },
+  sendPhoneProof: {
+    method: 'POST',
+    path: '/me/phone-codes',
+    summary: 'Text a code that proves a number is yours',
+    access: 'signedIn',
+    input: byPhone,
+    output: codeSent,
+  },
+  provePhone: {
+    method: 'PUT',
+    path: '/me/phone',
+    summary: 'Make a number yours with its texted code',
+    access: 'signedIn',
+    input: provedPhone,
+    topics: ['accounts'],
+  },
+  removePhone: {
+    method: 'DELETE',
+    path: '/me/phone',
+    summary: 'Take the number off your account',
+    access: 'signedIn',
+    topics: ['accounts'],
+  },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete your account. Visits stay, untied from you.',
+    access: 'signedIn',
   },
 });

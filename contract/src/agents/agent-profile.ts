@@ -1,8 +1,10 @@
 import { object, type InferType } from 'yup';
+import { shortCode } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 
 export const AGENT_CODE_LENGTH = 6;
+export const agentCode = shortCode(AGENT_CODE_LENGTH);
 
 export const AGENT_STATUSES = { pending: 'Pending', verified: 'Verified', rejected: 'Rejected' };
 export type AgentStatus = keyof typeof AGENT_STATUSES;
@@ -19,6 +21,14 @@ export const agentProfile = object({
   agentCode: reply.text,
 });
 export type AgentProfile = InferType<typeof agentProfile>;
+
+const LICENSE_FACTS = ['licenseNo', 'memberId', 'state'] as const;
+type License = Pick<AgentProfile, (typeof LICENSE_FACTS)[number]>;
+
+/** An admin vouched for these facts, so a change to any needs verifying again. */
+export function changesLicense(before: License, after: License): boolean {
+  return LICENSE_FACTS.some((fact) => before[fact].toUpperCase() !== after[fact].toUpperCase());
+}
 
 /** How to reach a buyer's agent. One who is not on the app has a name and a phone at most. */
 export const agentContact = object({

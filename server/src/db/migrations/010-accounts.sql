@@ -13,6 +13,11 @@ create table users (
   created_at timestamptz not null,
   check (email is not null or phone is not null)
 );
+create index on users (id) where is_admin;
+-- For an admin's list of people, and its search by the start of a name or an email.
+create index on users (created_at, id);
+create index on users (lower(display_name) text_pattern_ops);
+create index on users (email text_pattern_ops);
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
@@ -20,9 +25,20 @@ create table sessions (
   expires_at timestamptz not null
 );
 create index on sessions (user_id);
+create index on sessions (expires_at);
+
+-- The key is a keyed hash of the purpose and the recipient, so no number or address is kept here.
+create table one_time_codes (
+  key text primary key,
+  code_hash text not null,
+  tries_left integer not null check (tries_left >= 0),
+  expires_at timestamptz not null
+);
+create index on one_time_codes (expires_at);
 
 create table tries (
   key text primary key,
   count integer not null,
   expires_at timestamptz not null
 );
+create index on tries (expires_at);

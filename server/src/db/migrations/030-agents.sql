@@ -11,3 +11,6 @@ create table agent_profiles (
   agent_code text not null unique check (length(agent_code) = 6),
   applied_at timestamptz not null
 );
+create index on agent_profiles (status, applied_at, user_id);
+create index on agent_profiles (state, upper(license_no)) where status = 'verified';
+create index on agent_profiles (photo_id) where photo_id is not null;

@@ -1,5 +1,7 @@
+import type { CodeChannel } from '@open-house/contract/accounts/credentials';
+
 export interface CodeMessage {
-  channel: 'sms' | 'email';
+  channel: CodeChannel;
   /** An E.164 number or an email address. */
   to: string;
   code: string;
@@ -9,6 +11,8 @@ export interface CodeMessage {
 }
 
 export interface CodeSender {
+  /** The app hides whatever needs a channel that is not here. */
+  readonly channels: readonly CodeChannel[];
   /** Resolves with a notice for the screen, such as "We texted you a code." */
   send(message: CodeMessage): Promise<{ notice: string }>;
 }

@@ -1,51 +1,55 @@
-import { hash, verify } from '@node-rs/argon2';
-import { accountsApi, EMAIL_TAKEN, WRONG_PASSWORD } from '@open-house/contract/accounts/endpoints';
-import { refuse, refuseField } from '@open-house/contract/core/errors';
-import { MINUTE } from '@open-house/contract/core/time';
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { anyone, signedIn } from '../../access/roles';
-import { limitGuesses, type TryLimit } from '../../access/tries';
 import { clearSessionCookie } from '../../http/credentials';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
-import { readUser, startSession } from './users';
-
-const PASSWORD_GUESSES: TryLimit = { name: 'password', tries: 10, per: 15 * MINUTE };
+import { atomically } from '../../services';
+import { deleteAccount } from './delete-account';
+import { sendCode } from './one-time-codes';
+import { register, resetPassword, saveCredentials, signIn } from './passwords';
+import { provePhone, removePhone, signInByPhone } from './phones';
+import { pruneExpired } from './prune';
+import { readUser, updateUser } from './users';
 
 export const accounts = defineFeature(accountsApi, {
   access: { anyone, signedIn },
   handlers: {
-    async register(context) {
-      const { password, ...account } = context.input;
-      const created = await context.db
-        .insertInto('users')
-        .values({ ...account, passwordHash: await hash(password), createdAt: context.now })
-        .onConflict((conflict) => conflict.column('email').doNothing())
-        .returning('id')
-        .executeTakeFirst();
-      return startSession(context, created?.id ?? refuseField('email', EMAIL_TAKEN));
-    },
+    options: ({ codeSender }) => ({ codeChannels: [...(codeSender?.channels ?? [])] }),
 
-    async signIn(context) {
-      const { email, password } = context.input;
-      const userId = await limitGuesses(context, PASSWORD_GUESSES, email, async () => {
-        const account = await context.db
-          .selectFrom('users')
-          .select(['id', 'passwordHash'])
-          .where('email', '=', email)
-          .executeTakeFirst();
-        return account?.passwordHash && (await verify(account.passwordHash, password))
-          ? account.id
-          : undefined;
-      });
-      return startSession(context, userId ?? refuse(WRONG_PASSWORD));
-    },
+    register,
+    signIn,
+    sendResetCode: (context) =>
+      sendCode(context, { purpose: 'resetPassword', to: context.input.email }),
+    resetPassword,
+    saveCredentials,
 
-    async signOut(context) {
-      await context.db.deleteFrom('sessions').where('id', '=', context.caller.sessionId).execute();
-      await announce(context, 'accounts', [context.caller.id]);
-      clearSessionCookie(context);
-    },
+    sendSignInCode: (context) => sendCode(context, { purpose: 'signIn', to: context.input.phone }),
+    signInByPhone,
+    sendPhoneProof: (context) =>
+      sendCode(context, {
+        purpose: 'provePhone',
+        to: context.input.phone,
+        userId: context.caller.id,
+      }),
+    provePhone,
+    removePhone,
 
     me: (context) => readUser(context, context.caller.id),
+    rename: (context) => updateUser(context, context.caller.id, context.input),
+
+    async signOut(request) {
+      const { id, sessionId } = request.caller;
+      await atomically(request, async (context) => {
+        await context.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+        await announce(context, 'accounts', [id]);
+      });
+      clearSessionCookie(request);
+    },
+
+    async deleteAccount(context) {
+      await deleteAccount(context, context.caller.id);
+      clearSessionCookie(context);
+    },
   },
+  jobs: [pruneExpired],
 });

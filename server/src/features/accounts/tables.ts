@@ -15,6 +15,7 @@ declare module '../../db/database' {
       createdAt: Instant;
     };
     sessions: { id: Generated<string>; userId: string; expiresAt: Instant };
+    oneTimeCodes: { key: string; codeHash: string; triesLeft: number; expiresAt: Instant };
     tries: { key: string; count: number; expiresAt: Instant };
   }
 }

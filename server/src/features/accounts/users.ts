@@ -1,27 +1,68 @@
 import type { Session, User } from '@open-house/contract/accounts/user';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { FastifyReply } from 'fastify';
+import type { Selectable, Updateable } from 'kysely';
 import { issueToken } from '../../access/sessions';
+import type { Tables } from '../../db/database';
 import { setSessionCookie } from '../../http/credentials';
-import type { Context } from '../../services';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { clientIdsOf, findAgentProfile } from '../agents/profiles';
 import { findBuyerProfile } from '../buyers/profiles';
 
+export type Named = Pick<User, 'id' | 'displayName'>;
+
+export const ACCOUNT_COLUMNS = [
+  'id',
+  'role',
+  'displayName',
+  'email',
+  'phone',
+  'isAdmin',
+  'createdAt',
+] as const;
+
 export async function readUser(context: Context, userId: string): Promise<User> {
-  const { db } = context;
-  const account = await db
+  const account = await context.db
     .selectFrom('users')
-    .select(['id', 'role', 'displayName', 'email', 'phone', 'isAdmin', 'createdAt'])
+    .select(ACCOUNT_COLUMNS)
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  const agentProfile = await db
-    .selectFrom('agentProfiles')
-    .selectAll()
-    .where('userId', '=', userId)
     .executeTakeFirst();
+  if (!account) refuse(NOT_FOUND);
+  // A change of role leaves the old role's profile behind, in case it is changed back.
+  const isAgent = account.role === 'agent';
   return {
     ...account,
-    agentProfile: agentProfile ?? null,
-    buyerProfile: await findBuyerProfile(context, userId),
+    agentProfile: isAgent ? ((await findAgentProfile(context, userId)) ?? null) : null,
+    buyerProfile: isAgent ? null : await findBuyerProfile(context, userId),
   };
+}
+
+/** Changes to one account take turns, until the transaction ends. */
+export async function lockUser(
+  { db }: Context,
+  userId: string,
+): Promise<Selectable<Tables['users']>> {
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return user ?? refuse(NOT_FOUND);
+}
+
+/** Also refreshes the screens that show this account: its own, its agent's and its clients'. */
+export function updateUser(
+  request: Context,
+  userId: string,
+  changes: Updateable<Tables['users']>,
+): Promise<void> {
+  return atomically(request, async (context) => {
+    await context.db.updateTable('users').set(changes).where('id', '=', userId).execute();
+    await announce(context, 'accounts', [userId, ...(await clientIdsOf(context, userId))]);
+    await announce(context, 'clients', [(await findBuyerProfile(context, userId))?.agentId]);
+  });
 }
 
 export async function startSession(

@@ -1,4 +1,46 @@
 import { adminApi } from '@open-house/contract/admin/endpoints';
+import { parsePhone } from '@open-house/contract/core/phone';
+import { sql, type RawBuilder } from 'kysely';
+import * as roles from '../../access/roles';
+import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
+import { atomically } from '../../services';
+import { ACCOUNT_COLUMNS, lockUser, updateUser } from '../accounts/users';
+import { retireAgent } from '../agents/retire-agent';
+import { endAgentLink } from '../buyers/agent-link';
+import { announceToAdmins } from './admins';
 
-export const admin = defineFeature(adminApi, { access: {}, handlers: {} });
+function matches(search: string): RawBuilder<boolean> {
+  return sql`(
+    starts_with(lower(display_name), lower(${search}))
+    or starts_with(email, ${search.toLowerCase()})
+    or phone = ${parsePhone(search)}
+  )`;
+}
+
+export const admin = defineFeature(adminApi, {
+  access: { admin: roles.admin },
+  handlers: {
+    users({ db, input: { search, cursor } }) {
+      const everyone = db.selectFrom('users').select(ACCOUNT_COLUMNS);
+      return readPage(search ? everyone.where(matches(search)) : everyone, {
+        by: 'createdAt',
+        id: 'id',
+        direction: 'desc',
+        cursor,
+      });
+    },
+
+    setRole: (request) =>
+      atomically(request, async (context) => {
+        const { role } = context.input;
+        const user = await lockUser(context, context.params.userId);
+        if (user.role === role) return;
+        if (user.role === 'agent') await retireAgent(context, user);
+        // An agent has no screen on which to end the link that they made as a buyer.
+        if (role === 'agent') await endAgentLink(context, user.id, user);
+        await updateUser(context, user.id, { role });
+        await announceToAdmins(context);
+      }),
+  },
+});

@@ -1,4 +1,11 @@
+import { UNKNOWN_AGENT_CODE } from '@open-house/contract/buyers/endpoints';
+import { refuseField } from '@open-house/contract/core/errors';
+import { MINUTE } from '@open-house/contract/core/time';
+import type { SignedIn } from '../../access/roles';
+import { limitGuesses, type TryLimit } from '../../access/tries';
 import type { Context } from '../../services';
+
+const CODE_GUESSES: TryLimit = { name: 'agent-code', tries: 20, per: 15 * MINUTE };
 
 export interface FoundAgent {
   id: string;
@@ -18,4 +25,15 @@ export function findAgentByCode({ db }: Context, code: string): Promise<FoundAge
     .where('agentCode', '=', code.toUpperCase())
     .where('status', '=', 'verified')
     .executeTakeFirst();
+}
+
+/** For a code that someone typed into `agentCode`. It counts guesses, so call it outside a transaction. */
+export async function loadAgentByCode(
+  context: Context & SignedIn,
+  code: string,
+): Promise<FoundAgent> {
+  const agent = await limitGuesses(context, CODE_GUESSES, context.caller.id, () =>
+    findAgentByCode(context, code),
+  );
+  return agent ?? refuseField('agentCode', UNKNOWN_AGENT_CODE);
 }

@@ -1,68 +1,57 @@
-import { AGENT_CODE_LENGTH } from '@open-house/contract/agents/agent-profile';
 import { agentsApi } from '@open-house/contract/agents/endpoints';
-import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { claimUniqueCode } from '../../access/codes';
-import { admin, agent, anyone } from '../../access/roles';
+import { sql } from 'kysely';
+import { admin, agent, anyone, signedIn } from '../../access/roles';
+import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
-import { announce } from '../../live/announce';
 import { atomically } from '../../services';
+import { announceToAdmins } from '../admin/admins';
+import { loadAgentByCode } from './find-agent';
 import { readAgentRegions, saveAgentRegions } from './regions';
+import { answerApplication, saveApplication } from './verification';
 
-const VERIFIED_FACTS = ['licenseNo', 'memberId', 'state'] as const;
+const isLicenseInUse = sql<boolean>`exists (
+  select from agent_profiles other
+  where other.status = 'verified' and other.user_id <> agent_profiles.user_id
+    and other.state = agent_profiles.state
+    and upper(other.license_no) = upper(agent_profiles.license_no)
+)`;
 
 export const agents = defineFeature(agentsApi, {
-  access: { anyone, agent, admin },
+  access: { anyone, signedIn, agent, admin },
   handlers: {
-    regions: async (context) => ({ states: await readAgentRegions(context) }),
-    saveRegions: (context) => saveAgentRegions(context, context.input.states),
-
     saveProfile: (request) =>
-      atomically(request, async ({ db, now, caller, input }) => {
-        await db
-          .selectFrom('users')
-          .select('id')
-          .where('id', '=', caller.id)
-          .forNoKeyUpdate()
-          .execute();
-        const saved = await db
-          .selectFrom('agentProfiles')
-          .selectAll()
-          .where('userId', '=', caller.id)
-          .forNoKeyUpdate()
-          .executeTakeFirst();
-        if (!saved) {
-          return claimUniqueCode(AGENT_CODE_LENGTH, (agentCode) =>
-            db
-              .insertInto('agentProfiles')
-              .values({ ...input, userId: caller.id, agentCode, appliedAt: now })
-              .onConflict((conflict) => conflict.column('agentCode').doNothing())
-              .returningAll()
-              .executeTakeFirst(),
-          );
-        }
-        const appliesAgain =
-          saved.status === 'rejected' || VERIFIED_FACTS.some((fact) => saved[fact] !== input[fact]);
-        return db
-          .updateTable('agentProfiles')
-          .set({
-            ...input,
-            ...(appliesAgain && { status: 'pending', rejectionReason: null, appliedAt: now }),
-          })
-          .where('userId', '=', caller.id)
-          .returningAll()
-          .executeTakeFirstOrThrow();
-      }),
+      atomically(request, (context) => saveApplication(context, context.caller.id, context.input)),
+
+    preview: (context) => loadAgentByCode(context, context.input.agentCode),
+
+    applications({ db, input }) {
+      const status = input.status ?? 'pending';
+      const applications = db
+        .selectFrom('agentProfiles')
+        .innerJoin('users', 'users.id', 'agentProfiles.userId')
+        .selectAll('agentProfiles')
+        .select(['id', 'displayName', 'email', isLicenseInUse.as('isLicenseInUse')])
+        .where('status', '=', status)
+        .where('role', '=', 'agent');
+      return readPage(applications, {
+        by: 'appliedAt',
+        id: 'userId',
+        direction: status === 'pending' ? 'asc' : 'desc',
+        cursor: input.cursor,
+      });
+    },
 
     setStatus: (request) =>
+      atomically(request, (context) =>
+        answerApplication(context, context.params.userId, context.input),
+      ),
+
+    regions: async (context) => ({ states: await readAgentRegions(context) }),
+
+    saveRegions: (request) =>
       atomically(request, async (context) => {
-        const { status, reason = null } = context.input;
-        const profile = await context.db
-          .updateTable('agentProfiles')
-          .set({ status, rejectionReason: status === 'rejected' ? reason : null })
-          .where('userId', '=', context.params.userId)
-          .returning('userId')
-          .executeTakeFirst();
-        await announce(context, 'accounts', [profile?.userId ?? refuse(NOT_FOUND)]);
+        await saveAgentRegions(context, context.input.states);
+        await announceToAdmins(context);
       }),
   },
 });

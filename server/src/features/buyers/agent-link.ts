@@ -1,7 +1,9 @@
-import type { Caller } from '../../access/sessions';
+import type { OutsideAgent } from '@open-house/contract/buyers/endpoints';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import type { Named } from '../accounts/users';
 import { notify } from '../notifications/notify';
+import { updateBuyerProfile } from './profiles';
 
 /** Changes to one buyer's link take turns from here on. Gives the agent who is linked now. */
 async function lockLink({ db }: Context, buyerId: string): Promise<string | null> {
@@ -15,26 +17,52 @@ async function lockLink({ db }: Context, buyerId: string): Promise<string | null
 }
 
 /** The buyer or their agent ends the link, and the other is told. Anyone else ends nothing. */
-export function endAgentLink(request: Context, buyerId: string, endedBy: Caller): Promise<void> {
+export function endAgentLink(request: Context, buyerId: string, endedBy: Named): Promise<void> {
   return atomically(request, async (context) => {
     const agentId = await lockLink(context, buyerId);
     if (!agentId || ![buyerId, agentId].includes(endedBy.id)) return;
-    await context.db
-      .updateTable('buyerProfiles')
-      .set({ agentId: null })
-      .where('userId', '=', buyerId)
-      .execute();
+    await updateBuyerProfile(context, buyerId, { agentId: null });
     const isByBuyer = endedBy.id === buyerId;
     await notify(context, [isByBuyer ? agentId : buyerId], {
       type: 'agent_link_changed',
       title: `${endedBy.displayName} is no longer your ${isByBuyer ? 'client' : 'agent'}`,
       body: isByBuyer
-        ? 'They ended the link, so you no longer see their activity.'
+        ? 'The link has ended, so you no longer see their activity.'
         : 'They ended the link, and no longer see your activity.',
-      route: isByBuyer ? '/agent/clients' : '/buyer-profile',
+      route: isByBuyer ? '/agent/clients' : '/link-agent',
       data: {},
     });
-    await announce(context, 'accounts', [buyerId]);
     await announce(context, 'clients', [agentId]);
+  });
+}
+
+/** Takes the place of any agent on the app. Null clears only the outside agent. */
+export async function nameOutsideAgent(
+  context: Context,
+  buyer: Named,
+  agent: OutsideAgent | null,
+): Promise<void> {
+  if (agent) await endAgentLink(context, buyer.id, buyer);
+  await updateBuyerProfile(context, buyer.id, {
+    outsideAgentName: agent?.name ?? null,
+    outsideAgentPhone: agent?.phone ?? null,
+  });
+}
+
+/** Takes the place of any other agent. */
+export async function linkAgent(context: Context, buyer: Named, agentId: string): Promise<void> {
+  if ((await lockLink(context, buyer.id)) === agentId) return;
+  await endAgentLink(context, buyer.id, buyer);
+  await updateBuyerProfile(context, buyer.id, {
+    agentId,
+    outsideAgentName: null,
+    outsideAgentPhone: null,
+  });
+  await notify(context, [agentId], {
+    type: 'agent_link_changed',
+    title: `${buyer.displayName} is now your client`,
+    body: 'They linked you with your agent code.',
+    route: `/clients/${buyer.id}`,
+    data: {},
   });
 }

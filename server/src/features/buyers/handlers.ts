@@ -1,34 +1,42 @@
-import { buyersApi, UNKNOWN_AGENT_CODE } from '@open-house/contract/buyers/endpoints';
-import { refuseField } from '@open-house/contract/core/errors';
+import { buyersApi } from '@open-house/contract/buyers/endpoints';
+import { DAY } from '@open-house/contract/core/time';
 import { consumer } from '../../access/roles';
+import { spendTry, type TryLimit } from '../../access/tries';
 import { defineFeature } from '../../http/feature';
-import type { Context } from '../../services';
-import { ensureBuyerProfile } from './profiles';
+import { atomically } from '../../services';
+import { loadAgentByCode } from '../agents/find-agent';
+import { endAgentLink, linkAgent, nameOutsideAgent } from './agent-link';
+import { ensureBuyerProfile, issueAnonCode, updateBuyerProfile } from './profiles';
 
-async function agentIdFor({ db }: Context, agentCode: string): Promise<string> {
-  const agent = await db
-    .selectFrom('agentProfiles')
-    .select('userId')
-    .where('agentCode', '=', agentCode)
-    .where('status', '=', 'verified')
-    .executeTakeFirst();
-  return agent?.userId ?? refuseField('agentCode', UNKNOWN_AGENT_CODE);
-}
+// No code is ever handed out twice, so one account must not be able to use them all up.
+const NEW_ANON_CODES: TryLimit = { name: 'anon-code', tries: 100, per: DAY };
 
 export const buyers = defineFeature(buyersApi, {
   access: { consumer },
   handlers: {
-    async saveProfile(context) {
-      const { agentCode, ...answers } = context.input;
-      const userId = context.caller.id;
-      const agentId = agentCode && (await agentIdFor(context, agentCode));
-      await ensureBuyerProfile(context, userId);
-      await context.db
-        .updateTable('buyerProfiles')
-        .set({ ...answers, agentId, userId })
-        .where('userId', '=', userId)
-        .execute();
-      return ensureBuyerProfile(context, userId);
+    async saveProfile(request) {
+      const { caller } = request;
+      const { agentCode, outsideAgent, ...answers } = request.input;
+      const agent = agentCode && (await loadAgentByCode(request, agentCode));
+      return atomically(request, async (context) => {
+        await ensureBuyerProfile(context, caller.id);
+        await updateBuyerProfile(context, caller.id, answers);
+        if (agent) await linkAgent(context, caller, agent.id);
+        if (agent === null) await endAgentLink(context, caller.id, caller);
+        if (outsideAgent !== undefined) await nameOutsideAgent(context, caller, outsideAgent);
+        return ensureBuyerProfile(context, caller.id);
+      });
+    },
+
+    async renewAnonCode(request) {
+      const buyerId = request.caller.id;
+      await spendTry(request, NEW_ANON_CODES, buyerId);
+      return atomically(request, async (context) => {
+        await ensureBuyerProfile(context, buyerId);
+        const anonCode = await issueAnonCode(context);
+        await updateBuyerProfile(context, buyerId, { anonCode });
+        return { anonCode };
+      });
     },
   },
 });

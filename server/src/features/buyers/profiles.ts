@@ -1,5 +1,8 @@
 import { ANON_CODE_LENGTH, type BuyerProfile } from '@open-house/contract/buyers/buyer-profile';
+import type { Updateable } from 'kysely';
 import { claimUniqueCode } from '../../access/codes';
+import type { Tables } from '../../db/database';
+import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 
@@ -38,4 +41,21 @@ export async function ensureBuyerProfile(context: Context, userId: string): Prom
     .onConflict((conflict) => conflict.column('userId').doNothing())
     .execute();
   return ensureBuyerProfile(context, userId);
+}
+
+/** Also refreshes the buyer's screens and their agent's. */
+export async function updateBuyerProfile(
+  context: Context,
+  userId: string,
+  changes: Updateable<Tables['buyerProfiles']>,
+): Promise<void> {
+  const profile = await context.db
+    .updateTable('buyerProfiles')
+    // With the key, there is something to set even when every answer was skipped.
+    .set({ ...changes, userId })
+    .where('userId', '=', userId)
+    .returning('agentId')
+    .executeTakeFirst();
+  await announce(context, 'accounts', [userId]);
+  await announce(context, 'clients', [profile?.agentId]);
 }

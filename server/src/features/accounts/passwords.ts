@@ -1,0 +1,114 @@
+import { hash, verify } from '@node-rs/argon2';
+import {
+  EMAIL_TAKEN,
+  UNKNOWN_EMAIL,
+  WRONG_CURRENT_PASSWORD,
+  WRONG_PASSWORD,
+} from '@open-house/contract/accounts/credentials';
+import type { accountsApi } from '@open-house/contract/accounts/endpoints';
+import type { Session } from '@open-house/contract/accounts/user';
+import { INVALID, refuse, refuseField } from '@open-house/contract/core/errors';
+import { REQUIRED } from '@open-house/contract/core/fields';
+import { HOUR, MINUTE } from '@open-house/contract/core/time';
+import type { SignedIn } from '../../access/roles';
+import { limitGuesses, spendTry, type TryLimit } from '../../access/tries';
+import { violates } from '../../db/database';
+import type { HandlerContext } from '../../http/feature';
+import { atomically, type Context } from '../../services';
+import { redeemCode } from './one-time-codes';
+import { readUser, startSession, updateUser } from './users';
+
+const GUESSES_BY_EMAIL: TryLimit = { name: 'password', tries: 10, per: 15 * MINUTE };
+const GUESSES_BY_ADDRESS: TryLimit = { name: 'password-address', tries: 2_000, per: 15 * MINUTE };
+const SIGN_UPS_BY_EMAIL: TryLimit = { name: 'sign-up', tries: 10, per: 15 * MINUTE };
+const SIGN_UPS_BY_ADDRESS: TryLimit = { name: 'sign-up-address', tries: 20_000, per: HOUR };
+
+/** Gives the id of the account that this email and password open. */
+function checkPassword(
+  context: Context & { ip: string },
+  email: string,
+  password: string,
+): Promise<string | undefined> {
+  async function guess(): Promise<string | undefined> {
+    const account = await context.db
+      .selectFrom('users')
+      .select(['id', 'passwordHash'])
+      .where('email', '=', email)
+      .executeTakeFirst();
+    const isRight = account?.passwordHash && (await verify(account.passwordHash, password));
+    return isRight ? account.id : undefined;
+  }
+  return limitGuesses(context, GUESSES_BY_ADDRESS, context.ip, () =>
+    limitGuesses(context, GUESSES_BY_EMAIL, email, guess),
+  );
+}
+
+/** Whoever knew the old password is signed out. */
+async function setPassword(
+  context: Context,
+  { id, sessionId }: { id: string; sessionId?: string },
+  password: string,
+): Promise<void> {
+  await updateUser(context, id, { passwordHash: await hash(password) });
+  const sessions = context.db.deleteFrom('sessions').where('userId', '=', id);
+  await (sessionId ? sessions.where('id', '<>', sessionId) : sessions).execute();
+}
+
+export async function register(
+  context: HandlerContext<typeof accountsApi.register>,
+): Promise<Session> {
+  const { password, ...account } = context.input;
+  await spendTry(context, SIGN_UPS_BY_ADDRESS, context.ip);
+  await spendTry(context, SIGN_UPS_BY_EMAIL, account.email);
+  const created = await context.db
+    .insertInto('users')
+    .values({ ...account, passwordHash: await hash(password), createdAt: context.now })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return startSession(context, created?.id ?? refuseField('email', EMAIL_TAKEN));
+}
+
+export async function signIn(context: HandlerContext<typeof accountsApi.signIn>): Promise<Session> {
+  const userId = await checkPassword(context, context.input.email, context.input.password);
+  return startSession(context, userId ?? refuse(WRONG_PASSWORD));
+}
+
+export function resetPassword(
+  request: HandlerContext<typeof accountsApi.resetPassword>,
+): Promise<Session> {
+  const { email, code, password } = request.input;
+  return redeemCode(request, { purpose: 'resetPassword', to: email, code }, async (context) => {
+    const account = await context.db
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', email)
+      .executeTakeFirst();
+    // Codes go to any address, so that only the mailbox's owner learns this.
+    if (!account) refuse(UNKNOWN_EMAIL);
+    await setPassword(context, account, password);
+    return startSession(context, account.id);
+  });
+}
+
+export async function saveCredentials(
+  request: HandlerContext<typeof accountsApi.saveCredentials> & SignedIn,
+): Promise<void> {
+  const { caller } = request;
+  const { email, currentPassword = '', newPassword } = request.input;
+  // An account that was made by phone has neither an email nor a password.
+  const { email: currentEmail } = await readUser(request, caller.id);
+  if (!currentEmail && !newPassword) refuse(INVALID, { newPassword: REQUIRED });
+  if (currentEmail && !(await checkPassword(request, currentEmail, currentPassword)))
+    refuseField('currentPassword', WRONG_CURRENT_PASSWORD);
+
+  try {
+    await atomically(request, async (context) => {
+      await updateUser(context, caller.id, { email });
+      if (newPassword) await setPassword(context, caller, newPassword);
+    });
+  } catch (error) {
+    if (violates(error, 'users_email_key')) refuseField('email', EMAIL_TAKEN);
+    throw error;
+  }
+}

@@ -1,0 +1,11 @@
+import { announce } from '../../live/announce';
+import type { Context } from '../../services';
+
+export async function adminIds({ db }: Context): Promise<string[]> {
+  const admins = await db.selectFrom('users').select('id').where('isAdmin', '=', true).execute();
+  return admins.map(({ id }) => id);
+}
+
+export async function announceToAdmins(context: Context): Promise<void> {
+  await announce(context, 'admin', await adminIds(context));
+}

@@ -1,0 +1,1 @@
+export const scene = ({ pendingAgent }) => ({ params: { userId: pendingAgent.id } });
