@@ -12,6 +12,7 @@ export default defineConfig({
     isolate: false,
     // More would run out of PostgreSQL's default 100 connections.
     maxWorkers: 3,
+    expect: { poll: { timeout: 20_000 } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

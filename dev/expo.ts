@@ -1,38 +1,9 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import proxy from '@fastify/http-proxy';
+import { startExpo } from '../build/expo-cli';
 import type { WebApp } from '../server/src/http/web-app';
 import { SetupError } from './databases';
-
-const MOBILE = new URL('../mobile/', import.meta.url);
-const EXPO_CLI = createRequire(MOBILE).resolve('expo/bin/cli');
-
-export function runExpo(args: string[], env: NodeJS.ProcessEnv = {}): ChildProcess {
-  return spawn(process.execPath, [EXPO_CLI, ...args], {
-    cwd: MOBILE,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-}
-
-export async function exportWebApp(folder: string): Promise<void> {
-  const [code] = (await once(
-    runExpo(['export', '--platform', 'web', '--output-dir', folder]),
-    'exit',
-  )) as [number];
-  if (code !== 0) throw new SetupError('Expo could not export the web app.');
-}
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
+import { freePort } from './free-port';
 
 export interface Bundler {
   port: number;
@@ -45,7 +16,7 @@ export interface Bundler {
 export async function startBundler(publicUrl: string, servesPhones: boolean): Promise<Bundler> {
   const port = await freePort();
   const upstream = `http://localhost:${port}`;
-  const expo = runExpo(
+  const expo = startExpo(
     ['start', '--port', String(port), ...(servesPhones ? [] : ['--localhost'])],
     {
       EXPO_PUBLIC_SERVER_URL: publicUrl,
@@ -54,6 +25,7 @@ export async function startBundler(publicUrl: string, servesPhones: boolean): Pr
       CI: undefined,
     },
   );
+  expo.stdout.resume();
   process.once('exit', () => expo.kill());
 
   async function ready(): Promise<void> {
@@ -70,7 +42,16 @@ export async function startBundler(publicUrl: string, servesPhones: boolean): Pr
   }
 
   const webApp: WebApp = async (app) => {
-    await app.register(proxy, { upstream, websocket: true, httpMethods: ['GET'] });
+    await app.register(proxy, {
+      upstream,
+      websocket: true,
+      httpMethods: ['GET'],
+      // Reloading works by `eval`, which the production policy forbids.
+      preHandler(_, response, done) {
+        response.raw.removeHeader('content-security-policy');
+        done();
+      },
+    });
   };
   return { port, webApp, ready };
 }

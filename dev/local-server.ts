@@ -46,8 +46,8 @@ export async function startLocalServer({
     secret: 'for development and tests only, and never for production',
   };
   const app = await createServer(services, { runsJobs: false, logLevel: 'error', ...options });
+  app.server.prependOnceListener('listening', () => (services.publicUrl ||= app.listeningOrigin));
   const url = await app.listen({ host, port });
-  services.publicUrl ||= url;
 
   async function close(): Promise<void> {
     app.server.closeAllConnections();

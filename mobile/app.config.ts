@@ -5,6 +5,9 @@ const LOCATION = 'Open House uses your location to check you in at a home, and i
 const BACKGROUND_LOCATION =
   'While you host an event, Open House keeps your latest location ready for your emergency contacts.';
 
+const APP_ID = 'app.openhouse';
+const host = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_SERVER_URL ?? '')?.[1];
+
 const config: ExpoConfig = {
   name: 'Open House',
   slug: 'open-house',
@@ -12,9 +15,27 @@ const config: ExpoConfig = {
   version: '1.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.openhouse', supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: host ? [`applinks:${host}`] : [],
+    // Lets a panic alert through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   android: {
-    package: 'app.openhouse',
+    package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    intentFilters: host
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host, pathPrefix: '/door/' }],
+          },
+        ]
+      : [],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

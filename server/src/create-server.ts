@@ -1,12 +1,15 @@
 import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import Fastify, { type FastifyInstance, type LogLevel } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type LogLevel } from 'fastify';
 import { features } from './features';
 import { sendError } from './http/errors';
+import { describeError, logRequests } from './http/logging';
 import { mountFeature } from './http/mount';
+import { SECURITY_HEADERS } from './http/security-headers';
 import { mountSystemRoutes } from './http/system-routes';
 import type { WebApp } from './http/web-app';
 import { startWorker } from './jobs/worker';
@@ -18,6 +21,8 @@ export interface ServerOptions {
   databaseUrl: string;
   runsJobs: boolean;
   logLevel: LogLevel;
+  /** The proxies whose X-Forwarded-For is believed, separated by commas. */
+  trustProxy?: string;
   webApp?: WebApp;
 }
 
@@ -25,10 +30,17 @@ export async function createServer(
   services: Services,
   options: ServerOptions,
 ): Promise<FastifyInstance> {
-  const app = Fastify({ logger: { level: options.logLevel }, frameworkErrors: sendError });
+  const app = Fastify({
+    logger: { level: options.logLevel, serializers: { err: describeError } },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: options.trustProxy,
+    frameworkErrors: sendError,
+  });
+  logRequests(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse(NOT_FOUND));
 
+  await app.register(helmet, SECURITY_HEADERS);
   await app.register(cookie);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 4096 } });
@@ -45,7 +57,12 @@ export async function createServer(
   for (const feature of Object.values(features)) mountFeature(app, services, feature);
   await mountLiveSockets(app, services, options.databaseUrl);
   await options.webApp?.(app);
-  if (options.runsJobs)
-    app.addHook('onClose', await startWorker(options.databaseUrl, services, app.log));
+  if (options.runsJobs) {
+    let stopWorker: (() => Promise<void>) | undefined;
+    app.server.once('listening', () => {
+      stopWorker = startWorker(options.databaseUrl, services, app.log);
+    });
+    app.addHook('onClose', async () => stopWorker?.());
+  }
   return app;
 }

@@ -20,13 +20,16 @@ export interface Geocoder {
   }): Promise<(Position & { zip: string }) | null>;
 }
 
+export interface Senders {
+  codeSender?: CodeSender;
+  pushSender?: PushSender;
+}
+
 /** All that an entry point hands in. */
-export interface Services {
+export interface Services extends Senders {
   db: Database;
   clock: Clock;
   geocoder: Geocoder;
-  codeSender?: CodeSender;
-  pushSender?: PushSender;
   /** Where people reach this server, with no trailing slash. Links and QR codes start with it. */
   publicUrl: string;
   /** Signs session tokens and keys the hashes of one-time codes. */

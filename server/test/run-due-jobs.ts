@@ -1,6 +1,6 @@
 import { Logger, runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
-import { taskList } from '../src/jobs/worker';
+import { taskList } from '../src/jobs/tasks';
 import type { Services } from '../src/services';
 
 /**

@@ -18,3 +18,6 @@ export function parseDoorLink(scanned: string): { eventId: string; qrToken: stri
 
 /** The browser's QR decoder. We serve it ourselves, since expo-camera would fetch it from a CDN. */
 export const QR_READER_PATH = '/qr-reader.wasm';
+
+/** The iOS bundle identifier and Android package, as in mobile/app.config.ts. */
+export const PHONE_APP_ID = 'app.openhouse';

@@ -15,6 +15,9 @@ import { accountKey, saveSession, type StoredSession } from './stored-session';
 
 const PROBE_EVERY_MS = 5_000;
 
+/** Named when signed out, so that a cookie left by a sign-out with no signal counts for nothing. */
+const NOBODY = 'nobody';
+
 /** One account's line to the server, or a signed-out visitor's. Nothing in it outlives sign-out. */
 export class Connection {
   readonly id: string;
@@ -35,7 +38,7 @@ export class Connection {
     this.id = device.newId();
     this.user = new Observable(session?.user ?? null);
     this.call = this.callThrough();
-    this.outbox = new Outbox(device, session?.user.id ?? 'nobody', async (write) => {
+    this.outbox = new Outbox(device, session?.user.id ?? NOBODY, async (write) => {
       await sendQueuedWrite(this.call, write);
       void refresh(this.queryClient, ['visits']);
     });
@@ -60,7 +63,7 @@ export class Connection {
     const call = createClient({
       serverUrl: device.serverUrl,
       token: session?.token,
-      accountId: session?.user.id,
+      accountId: session?.user.id ?? NOBODY,
       transport,
     });
     return async (endpoint, ...args) => {

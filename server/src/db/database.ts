@@ -21,15 +21,22 @@ types.setTypeParser(builtins.INT8, Number);
 pg.defaults.user ||= userInfo().username;
 
 export function createPool(connectionString: string, config: pg.PoolConfig = {}): pg.Pool {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5_000, ...config });
+  const pool = new pg.Pool({
+    connectionString,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+    ...config,
+  });
   // A cut connection fails its query and leaves the pool. Unheard, its event would end the process.
   const ignore = (): void => {};
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-export function openDatabase(url: string): Database {
+export function openDatabase(url: string, maxConnections = 10): Database {
+  // Compiling a query to machine code costs more than any of ours takes to run.
+  const pool = createPool(url, { types, max: maxConnections, options: '-c jit=off' });
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool(url, { types }) }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],
   });
 }

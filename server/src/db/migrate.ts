@@ -15,11 +15,15 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 export async function migrate(databaseUrl: string): Promise<void> {
-  await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
   const db = openDatabase(databaseUrl);
   try {
-    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-    if (error) throw new Error('The database could not be migrated.', { cause: error });
+    await db.transaction().execute(async (turn) => {
+      // Processes that start together take turns.
+      await sql`select pg_advisory_xact_lock(hashtext('migrate'))`.execute(turn);
+      await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
+      const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+      if (error) throw error as Error;
+    });
   } finally {
     await db.destroy();
   }

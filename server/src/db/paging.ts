@@ -1,9 +1,9 @@
 import { INVALID, refuseField } from '@open-house/contract/core/errors';
 import { UUID } from '@open-house/contract/core/fields';
 import type { Page } from '@open-house/contract/core/reply';
-import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
-interface Paging {
+export interface Paging {
   /** The sort key: a column or an expression that is never null. */
   by: string | Expression<unknown>;
   /** The UUID column that breaks ties. */
@@ -21,18 +21,25 @@ function readCursor(cursor: string): { id: string; key: string } {
   return UUID.test(id) ? { id, key: place.slice(UUID_LENGTH) } : refuseField('cursor', INVALID);
 }
 
+const sortKey = ({ by }: Paging): Expression<unknown> =>
+  typeof by === 'string' ? sql.ref(by) : by;
+
+export function isPastCursor(paging: Paging): RawBuilder<boolean> {
+  if (!paging.cursor) return sql`true`;
+  const after = readCursor(paging.cursor);
+  const beyond = sql.raw(paging.direction === 'asc' ? '>' : '<');
+  return sql`(${sortKey(paging)}, ${sql.ref(paging.id)}) ${beyond} (${after.key}, ${after.id})`;
+}
+
 /** Pages by key, not by offset, so that a deep page is as quick as the first and skips no row. */
 export async function readPage<DB, TB extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, TB, Row>,
-  { by, id, direction, cursor, size = 30 }: Paging,
+  paging: Paging,
 ): Promise<Page<Row>> {
-  const key = typeof by === 'string' ? sql.ref(by) : by;
-  const after = cursor ? readCursor(cursor) : null;
-  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-  const remaining = after
-    ? query.where(sql<boolean>`(${key}, ${sql.ref(id)}) ${beyond} (${after.key}, ${after.id})`)
-    : query;
-  const rows = (await remaining
+  const { id, direction, size = 30 } = paging;
+  const key = sortKey(paging);
+  const rows = (await query
+    .where(isPastCursor(paging))
     .select(sql`${sql.ref(id)}::text || (${key})::text`.as('pagePlace'))
     .orderBy(key, direction)
     .orderBy(sql.ref(id), direction)

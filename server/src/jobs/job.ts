@@ -13,6 +13,10 @@ export interface Job<Payload> {
   /** A crontab pattern, for a job that also runs by itself. */
   schedule?: string;
   maxAttempts?: number;
+  /** Jobs of this kind run one at a time, so that slow ones cannot take every worker. */
+  isSerial?: boolean;
+  /** Runs on workers that are kept free for safety alerts. */
+  isUrgent?: boolean;
   run: (context: JobContext, payload: Payload) => Promise<void>;
 }
 
@@ -37,6 +41,7 @@ export async function enqueue<Payload>(
     select graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
       run_at => ${runAt}, priority => ${priority}, max_attempts => ${job.maxAttempts ?? null},
+      queue_name => ${job.isSerial ? job.name : null},
       job_key => ${key ? `${job.name}:${key}` : null}
     )
   `.execute(db);

@@ -1,0 +1,27 @@
+import { spawn, type ChildProcessByStdio } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import type { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
+
+const MOBILE = new URL('../mobile/', import.meta.url);
+const EXPO_CLI = createRequire(MOBILE).resolve('expo/bin/cli');
+
+export function startExpo(
+  args: string[],
+  env: NodeJS.ProcessEnv = {},
+): ChildProcessByStdio<null, Readable, null> {
+  return spawn(process.execPath, [EXPO_CLI, ...args], {
+    cwd: MOBILE,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
+
+/** Runs a command to its end, and gives what it printed. */
+export async function runExpo(args: string[], env?: NodeJS.ProcessEnv): Promise<string> {
+  const expo = startExpo(args, env);
+  const [printed] = await Promise.all([text(expo.stdout), once(expo, 'exit')]);
+  if (expo.exitCode !== 0) throw new Error(`expo ${args.join(' ')} failed.\n${printed}`);
+  return printed;
+}

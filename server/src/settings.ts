@@ -1,0 +1,69 @@
+import { number, object, string, ValidationError, type InferType } from 'yup';
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_SECRET_VARIETY = 10;
+
+const MAKE_A_SECRET = `SECRET must be at least ${MIN_SECRET_LENGTH} random characters. Make one with: openssl rand -base64 32`;
+const PUBLIC_URL =
+  'PUBLIC_URL must be the https address that people open, with no path, like https://homes.example.com';
+const PORT = 'PORT must be a number from 0 to 65535.';
+
+const ORIGIN = /^(https:\/\/[\w.-]+|http:\/\/(localhost|127\.0\.0\.1))(:\d+)?$/;
+
+const schema = object({
+  DATABASE_URL: string()
+    .required("DATABASE_URL must be set to PostgreSQL's address.")
+    .matches(
+      /^postgres(ql)?:\/\//,
+      'DATABASE_URL must look like postgres://user:password@host:5432/open_house',
+    ),
+  SECRET: string()
+    .required(MAKE_A_SECRET)
+    .min(MIN_SECRET_LENGTH, MAKE_A_SECRET)
+    .test('varied', MAKE_A_SECRET, (secret) => new Set(secret).size >= MIN_SECRET_VARIETY),
+  PUBLIC_URL: string()
+    .transform((url: string) => url.replace(/\/$/, ''))
+    .required(PUBLIC_URL)
+    .matches(ORIGIN, PUBLIC_URL),
+  HOST: string().default('0.0.0.0'),
+  PORT: number().typeError(PORT).integer(PORT).min(0, PORT).max(65_535, PORT).default(8080),
+  TRUST_PROXY: string().matches(
+    /^(([\da-f]*[.:][\da-f.:]+(\/\d+)?|loopback|uniquelocal)(, *|$))+$/i,
+    'TRUST_PROXY must list the addresses or ranges of your proxies, like 10.0.0.0/8,127.0.0.1',
+  ),
+  SENDERS: string(),
+  GEOCODER_URL: string().matches(/^https?:\/\//, 'GEOCODER_URL must be a web address.'),
+  LOG_LEVEL: string()
+    .oneOf(['info', 'warn', 'error'] as const, 'LOG_LEVEL must be info, warn or error.')
+    .default('info'),
+  APPLE_TEAM_ID: string().matches(
+    /^[A-Z0-9]{10}$/,
+    'APPLE_TEAM_ID must be the 10 characters of your Apple team.',
+  ),
+  ANDROID_CERT_SHA256: string().matches(
+    /^([\dA-F]{2}:){31}[\dA-F]{2}$/,
+    "ANDROID_CERT_SHA256 must be the signing certificate's fingerprint, like 14:6D:E9:…",
+  ),
+});
+
+export type Settings = InferType<typeof schema>;
+
+/** Something that the operator must put right. Its message is all that is printed. */
+export class StartUpError extends Error {}
+
+/** Checks only the settings that are named, or all. Messages never quote a value: it may be secret. */
+export function readSettings<Name extends keyof Settings>(
+  env: NodeJS.ProcessEnv,
+  names?: Name[],
+): Pick<Settings, Name> {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  try {
+    return (names ? schema.pick(names) : schema).validateSync(given, {
+      abortEarly: false,
+      stripUnknown: true,
+    }) as Pick<Settings, Name>;
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new StartUpError([...new Set(error.errors)].join('\n'));
+  }
+}
