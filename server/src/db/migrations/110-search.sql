@@ -17,17 +17,22 @@ create index search_by_date on listings (listed_at, id)
   include (price, beds, baths, type, state) where status = 'active';
 create index search_by_price on listings (price, id)
   include (listed_at, beds, baths, type, state) where status = 'active';
-create index search_by_layout on listings (layout, price)
-  include (id, listed_at, beds, baths, type, state) where status = 'active';
+create index search_by_layout on listings (layout, price, id)
+  include (listed_at, beds, baths, type, state) where status = 'active';
+create index search_state_by_layout on listings ((state || layout), price, id)
+  include (listed_at, beds, baths, type, state, layout) where status = 'active';
 
 create index search_city_by_date on listings (city_key, listed_at, id)
   include (price, beds, baths, type, state) where status = 'active';
 create index search_city_by_price on listings (city_key, price, id)
   include (listed_at, beds, baths, type, state) where status = 'active';
-create index search_city_by_layout on listings ((city_key || layout), price)
-  include (id, listed_at, beds, baths, type, state, city_key, layout) where status = 'active';
+create index search_city_by_layout on listings ((city_key || layout), price, id)
+  include (listed_at, beds, baths, type, state, city_key, layout) where status = 'active';
 
 create index search_zip on listings (zip, listed_at, id)
   include (price, beds, baths, type, state) where status = 'active';
 
 create index search_city_names on listings (city_key, state) where status = 'active';
+
+create index search_open_houses on events (start) include (listing_id, "end")
+  where type = 'open_house' and cancelled_at is null;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { cancelComingFor } from '../events/cancel-for-listings';
+import { matchListings } from '../saved-searches/match';
 import { geocodeLater } from './geocode';
 
 /** All that follows from creating or changing listings. Call it in the write's transaction. */
@@ -11,22 +12,16 @@ export async function afterListingsChange(context: Context, listingIds: string[]
     .select(['id', 'status', 'agentId', 'sellerId', 'lat', 'zip'])
     .where(sql<boolean>`id = any(${listingIds})`)
     .execute();
-
-  async function forThose(
-    applies: (listing: (typeof changed)[number]) => boolean,
-    act: (context: Context, listingIds: string[]) => Promise<unknown>,
-  ): Promise<void> {
-    const ids = changed.filter(applies).map(({ id }) => id);
-    if (ids.length > 0) await act(context, ids);
+  const ended: string[] = [];
+  const unlocated: string[] = [];
+  for (const { id, status, lat, zip } of changed) {
+    if (status === 'closed' || status === 'withdrawn') ended.push(id);
+    else if (lat === null || zip === null) unlocated.push(id);
   }
-  const isOver = ({ status }: { status: string }): boolean =>
-    status === 'closed' || status === 'withdrawn';
 
-  await forThose(isOver, cancelComingFor);
-  await forThose((home) => !isOver(home) && (home.lat === null || home.zip === null), geocodeLater);
-  await announce(
-    context,
-    'listings',
-    changed.flatMap(({ agentId, sellerId }) => [agentId, sellerId]),
-  );
+  await matchListings(context, listingIds);
+  if (ended.length > 0) await cancelComingFor(context, ended);
+  await geocodeLater(context, unlocated);
+  const owners = changed.flatMap(({ agentId, sellerId }) => [agentId, sellerId]);
+  await announce(context, 'listings', owners);
 }

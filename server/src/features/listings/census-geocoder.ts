@@ -8,7 +8,7 @@ const censusReply = object({
     addressMatches: array(
       object({
         coordinates: object({ x: number().required(), y: number().required() }),
-        addressComponents: object({ zip: string().required() }),
+        addressComponents: object({ zip: string().defined() }),
       }),
     ).required(),
   }),

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { batchesOf } from '../../jobs/batches';
 import { enqueue, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
@@ -14,7 +15,7 @@ async function locate({ db, geocoder }: Context, home: Home): Promise<void> {
   const match = await geocoder.locate(home);
   if (!match) return;
   const { id, address, city, state, zip, lat, lng } = home;
-  const found = { zip: zip ?? match.zip, lat: lat ?? match.lat, lng: lng ?? match.lng };
+  const found = { zip: zip ?? (match.zip || null), lat: lat ?? match.lat, lng: lng ?? match.lng };
   await db
     .updateTable('listings')
     .set({ ...found, timeZone: timeZoneOf(found) })
@@ -42,8 +43,7 @@ export const geocodeListings: Job<{ listingIds: string[] }> = {
 
 /** In the background, so that a slow or dead geocoder never holds up a save. */
 export async function geocodeLater(context: Context, listingIds: string[]): Promise<void> {
-  for (let first = 0; first < listingIds.length; first += LISTINGS_PER_JOB) {
-    const batch = listingIds.slice(first, first + LISTINGS_PER_JOB);
+  for (const batch of batchesOf(listingIds, LISTINGS_PER_JOB)) {
     // One home typed by hand goes ahead of an import's thousands.
     await enqueue(context, geocodeListings, { listingIds: batch }, { priority: batch.length });
   }

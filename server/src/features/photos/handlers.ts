@@ -6,6 +6,7 @@ import { spendTry, type TryLimit } from '../../access/tries';
 import { defineFeature } from '../../http/feature';
 import { developPhoto } from './develop';
 import { FIRST_REVIEW_AFTER, prunePhotos } from './prune';
+import { readPhoto } from './read-photo';
 
 const UPLOADS: TryLimit = { name: 'photo-upload', tries: 1000, per: HOUR };
 
@@ -22,15 +23,11 @@ export const photos = defineFeature(photosApi, {
         .executeTakeFirstOrThrow();
     },
 
-    async get({ db, params: { photoId, size }, response }) {
+    async get(context) {
+      const { photoId, size } = context.params;
       if (size !== 'small' && size !== 'large') refuse(NOT_FOUND);
-      const photo = await db
-        .selectFrom('photos')
-        .select(size)
-        .where('id', '=', photoId)
-        .executeTakeFirst();
-      const bytes = photo?.[size] ?? refuse(NOT_FOUND);
-      response.header('cache-control', 'public, max-age=31536000, immutable');
+      const bytes = (await readPhoto(context, photoId, size)) ?? refuse(NOT_FOUND);
+      context.response.header('cache-control', 'public, max-age=31536000, immutable');
       return { name: `${photoId}.jpg`, bytes };
     },
   },
