@@ -1,28 +1,60 @@
-import Big from 'big.js';
+import { object, type InferType } from 'yup';
+import { reply } from '../core/reply';
+import { valuesOf } from '../core/words';
+import { EVENT_TYPES } from '../events/event';
 
-/** Rounded half up to one decimal place, in exact arithmetic. Null with nothing to average. */
-export function average(sum: number, count: number): number | null {
-  return count === 0 ? null : new Big(sum).div(count).round(1, Big.roundHalfUp).toNumber();
-}
+const byPriceOpinion = object({ low: reply.number, fair: reply.number, high: reply.number });
+export type ByPriceOpinion = InferType<typeof byPriceOpinion>;
 
-export function percent(part: number, whole: number): number | null {
-  return whole === 0
-    ? null
-    : new Big(part).times(100).div(whole).round(0, Big.roundHalfUp).toNumber();
-}
+/** A figure is null, never zero, when nobody has answered. */
+export const summary = object({
+  visits: reply.number,
+  feedbackCount: reply.number,
+  averageOverall: reply.numberOrNull,
+  averageCondition: reply.numberOrNull,
+  /** Percentages, which add up to 100. */
+  priceSplit: byPriceOpinion.nullable(),
+  /** Of those who answered. */
+  preapprovedPercent: reply.numberOrNull,
+  preapproved: reply.number,
+  preapprovalAnswers: reply.number,
+});
+export type Summary = InferType<typeof summary>;
 
-/** Whole percentages that add up to 100, by largest remainders. Null with nothing to split. */
-export function split<K extends string>(counts: Record<K, number>): Record<K, number> | null {
-  const entries = Object.entries<number>(counts);
-  const total = entries.reduce((sum, [, count]) => sum + count, 0);
-  if (total === 0) return null;
-  const shares = entries.map(([key, count]) => ({
-    key,
-    share: Math.floor((count * 100) / total),
-    remainder: (count * 100) % total,
-  }));
-  const unassigned = shares.reduce((left, { share }) => left - share, 100);
-  const byRemainder = [...shares].sort((a, b) => b.remainder - a.remainder);
-  for (const roundedUp of byRemainder.slice(0, unassigned)) roundedUp.share += 1;
-  return Object.fromEntries(shares.map(({ key, share }) => [key, share])) as Record<K, number>;
-}
+const eventAttendance = object({
+  id: reply.text,
+  type: reply.oneOf(valuesOf(EVENT_TYPES)),
+  start: reply.text,
+  end: reply.text,
+  rsvps: reply.number,
+  /** Null until the event starts. */
+  visits: reply.numberOrNull,
+});
+export type EventAttendance = InferType<typeof eventAttendance>;
+
+/** All that the dashboard, a report and its PDF count. It names nobody, so it can be stored. */
+export const figures = summary.shape({
+  favorites: reply.number,
+  rsvps: reply.number,
+  /** Oldest first. */
+  attendance: reply.list(eventAttendance),
+  /** Counts, not percentages. */
+  priceByReadiness: object({
+    preapproved: byPriceOpinion,
+    closingSoon: byPriceOpinion,
+    notPreapproved: byPriceOpinion,
+  }),
+  interest: object({ strong: reply.number, maybe: reply.number, none: reply.number }),
+  closeWindows: object({
+    '0-3': reply.number,
+    '3-6': reply.number,
+    '6-12': reply.number,
+    '12+': reply.number,
+  }),
+  represented: reply.number,
+  firstTime: reply.number,
+  firstTimeAnswers: reply.number,
+  medianDownPayment: reply.textOrNull,
+  averageMonthsSearching: reply.numberOrNull,
+});
+export type Figures = InferType<typeof figures>;

@@ -1,11 +1,58 @@
+import { HOUR } from '@open-house/contract/core/time';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
+import { consumer } from '../../access/roles';
+import { spendTry, type TryLimit } from '../../access/tries';
 import { defineFeature } from '../../http/feature';
-import { listingSide } from '../listings/access';
-import { summarise } from './summarise';
+import { listingAgent, listingSide } from '../listings/access';
+import { pageOfAttendees } from '../visits/attendees';
+import { reportReader } from './access';
+import { readActivity, readDashboard } from './activity';
+import { draftReport, periodOf, spanOf } from './draft';
+import { printReport } from './pdf/print-report';
+import { sendReport } from './send-report';
+import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
+import { readSummary } from './summary';
+
+const REPORTS_MADE: TryLimit = { name: 'reports', tries: 600, per: HOUR };
 
 export const reports = defineFeature(reportsApi, {
-  access: { listingSide },
+  access: { consumer, listingAgent, listingSide, reportReader },
   handlers: {
-    summary: (context) => summarise(context, { listingId: context.listing.id }),
+    summary: (context) => readSummary(context, context.listing.id),
+    activity: (context) => readActivity(context, context.listing.id),
+    dashboard: (context) => readDashboard(context, context.caller.id, context.input.cursor),
+
+    async preview(context) {
+      return { ...(await draftReport(context)), hasSeller: context.listing.sellerId !== null };
+    },
+
+    previewVisitors(context) {
+      const { listing, input } = context;
+      const scope = { listingId: listing.id, ...spanOf(periodOf(context), listing.timeZone) };
+      return pageOfAttendees(context, scope, 'seller', input.cursor);
+    },
+
+    async previewPdf(context) {
+      await spendTry(context, REPORTS_MADE, context.caller.id);
+      return printReport(context, await draftReport(context));
+    },
+
+    async send(context) {
+      await spendTry(context, REPORTS_MADE, context.caller.id);
+      return sendReport(context);
+    },
+
+    sent: (context) =>
+      pageOfReports(context, { listingId: context.listing.id }, context.input.cursor),
+    received: (context) =>
+      pageOfReports(context, { sellerId: context.caller.id }, context.input.cursor),
+
+    get: readSentReport,
+    visitors: (context) => pageOfSentVisitors(context, context.input.cursor),
+
+    async pdf(context) {
+      await spendTry(context, REPORTS_MADE, context.caller.id);
+      return printReport(context, await readSentReport(context));
+    },
   },
 });

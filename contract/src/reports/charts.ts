@@ -1,0 +1,86 @@
+// What the charts show. The app and the PDF each draw them in their own way.
+import { CLOSE_WINDOWS } from '../buyers/buyer-profile';
+import type { Palette } from '../core/theme';
+import { formatDay } from '../core/time';
+import { valuesOf } from '../core/words';
+import { INTERESTS, PRICE_OPINIONS, type PriceOpinion } from '../feedback/feedback';
+import type { ByPriceOpinion, EventAttendance, Figures } from './figures';
+
+type Color = keyof Palette;
+
+export interface Bar {
+  label: string;
+  size: number;
+}
+
+export type Segment = Bar & { color: Color };
+
+const PRICE_COLORS: Record<PriceOpinion, Color> = { low: 'slate', fair: 'action', high: 'gold' };
+
+export function priceSegments(sizes: ByPriceOpinion | null): Segment[] {
+  return valuesOf(PRICE_OPINIONS).map((opinion) => ({
+    label: PRICE_OPINIONS[opinion],
+    color: PRICE_COLORS[opinion],
+    size: sizes?.[opinion] ?? 0,
+  }));
+}
+
+export interface Breakdown {
+  title: string;
+  total: number;
+  bars: Bar[];
+}
+
+export function buyerBreakdowns({ interest, closeWindows }: Figures): Breakdown[] {
+  const charts = {
+    Interest: valuesOf(INTERESTS)
+      .reverse()
+      .map((level) => ({ label: INTERESTS[level], size: interest[level] })),
+    'Ready to close in': valuesOf(CLOSE_WINDOWS).map((months) => ({
+      label: CLOSE_WINDOWS[months],
+      size: closeWindows[months],
+    })),
+  };
+  return Object.entries(charts).map(([title, bars]) => ({
+    title,
+    bars,
+    total: bars.reduce((sum, { size }) => sum + size, 0),
+  }));
+}
+
+export const ATTENDANCE_SERIES = [
+  { key: 'rsvps', label: 'RSVPs', fill: 'sunken', edge: 'outline' },
+  { key: 'visits', label: 'Visits', fill: 'action', edge: 'action' },
+] as const;
+
+export type AttendanceColumn = Pick<EventAttendance, 'id' | 'rsvps' | 'visits'> & { label: string };
+
+/** The latest open houses that fit. Private showings, of one visit each, share the last column. */
+export function attendanceChart(
+  attendance: EventAttendance[],
+  timeZone: string,
+  mostColumns: number,
+): { columns: AttendanceColumn[]; tallest: number; leftOut: number } {
+  const columns = attendance
+    .filter(({ type }) => type === 'open_house')
+    .map(({ id, start, rsvps, visits }) => {
+      const label = formatDay(start, timeZone).replace(', ', '\n');
+      return { id, label, rsvps, visits };
+    });
+  const showings = attendance.filter(({ type }) => type === 'private');
+  if (showings.length > 0) {
+    const held = showings.flatMap(({ visits }) => visits ?? []);
+    columns.push({
+      id: 'private',
+      label: 'Private\nshowings',
+      rsvps: showings.reduce((sum, { rsvps }) => sum + rsvps, 0),
+      visits: held.length > 0 ? held.reduce((sum, visits) => sum + visits) : null,
+    });
+  }
+  const shown = columns.slice(-mostColumns);
+  return {
+    columns: shown,
+    tallest: Math.max(1, ...shown.flatMap(({ rsvps, visits }) => [rsvps, visits ?? 0])),
+    leftOut: columns.length - shown.length,
+  };
+}

@@ -1,0 +1,49 @@
+import type { Page } from '@open-house/contract/core/reply';
+import type { Activity } from '@open-house/contract/reports/report';
+import { sql, type InferResult } from 'kysely';
+import { readPage } from '../../db/paging';
+import type { Context } from '../../services';
+import { listingBriefOf } from '../listings/brief';
+import { ALL_TIME, tallyOfListing, toFigures, type Span } from './figures';
+
+const ON_THE_MARKET_FIRST = sql`
+  array_position('{active, under_offer, draft, closed, withdrawn}', listings.status)
+`;
+
+function selectActivity({ db, now }: Context, span: Span) {
+  return db
+    .selectFrom('listings')
+    .select([
+      'listings.id',
+      listingBriefOf('listings.id').as('listing'),
+      tallyOfListing(span, now).as('tally'),
+    ]);
+}
+
+function toActivity(row: InferResult<ReturnType<typeof selectActivity>>[number]): Activity {
+  return { id: row.id, listing: row.listing, summary: toFigures(row.tally) };
+}
+
+export async function readActivity(
+  context: Context,
+  listingId: string,
+  span: Span = ALL_TIME,
+): Promise<Activity> {
+  const query = selectActivity(context, span).where('listings.id', '=', listingId);
+  return toActivity(await query.executeTakeFirstOrThrow());
+}
+
+export async function readDashboard(
+  context: Context,
+  sellerId: string,
+  cursor?: string | null,
+): Promise<Page<Activity>> {
+  const page = await readPage(selectActivity(context, ALL_TIME).where('sellerId', '=', sellerId), {
+    by: ON_THE_MARKET_FIRST,
+    id: 'listings.id',
+    direction: 'asc',
+    cursor,
+    size: 6,
+  });
+  return { ...page, items: page.items.map(toActivity) };
+}

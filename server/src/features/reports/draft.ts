@@ -1,0 +1,62 @@
+import { DAY, dayOf, later } from '@open-house/contract/core/time';
+import { fromWallClock } from '@open-house/contract/core/wall-clock';
+import type { Period, ReportContent, ReportInput } from '@open-house/contract/reports/report';
+import type { Attendee } from '@open-house/contract/visits/attendee';
+import type { Context } from '../../services';
+import type { ListingGrant } from '../listings/access';
+import { allAttendees } from '../visits/attendees';
+import { readActivity } from './activity';
+import { buyersAgentsOf } from './buyers-agents';
+import type { Span } from './figures';
+
+/** A report with every visitor, as the seller sees them, whoever is asking. */
+export type WholeReport = ReportContent & { visitors: Attendee[] };
+
+export type DraftRequest = Context & ListingGrant & { input: ReportInput };
+
+export function periodOf({ listing, now, input }: DraftRequest): Period {
+  const listed = dayOf(listing.createdAt, listing.timeZone);
+  const today = dayOf(now, listing.timeZone);
+  const from = input.from ?? (input.to && input.to < listed ? input.to : listed);
+  return { from, to: input.to ?? (from > today ? from : today) };
+}
+
+export function spanOf({ from, to }: Period, timeZone: string): Span {
+  const dayAfter = later(to, DAY).slice(0, 10);
+  return { from: fromWallClock(from, timeZone), until: fromWallClock(dayAfter, timeZone) };
+}
+
+export async function readBranding(
+  { db }: Context,
+  agentId: string | null,
+): Promise<ReportContent['agent']> {
+  const agent = await db
+    .selectFrom('agentProfiles')
+    .innerJoin('users', 'users.id', 'agentProfiles.userId')
+    .select(['displayName as name', 'brokerage', 'agentProfiles.phone', 'email', 'photoId'])
+    .where('userId', '=', agentId)
+    .executeTakeFirst();
+  return agent ?? null;
+}
+
+/** Read in one snapshot, so that the figures and the visitors agree while a door is open. */
+export function draftReport(request: DraftRequest): Promise<WholeReport> {
+  const { id: listingId, agentId, timeZone } = request.listing;
+  const period = periodOf(request);
+  const span = spanOf(period, timeZone);
+  const snapshot = request.db.transaction().setIsolationLevel('repeatable read');
+  return snapshot.execute(async (db) => {
+    const context = { ...request, db };
+    const { listing, summary } = await readActivity(context, listingId, span);
+    const visitors = await allAttendees(context, { listingId, ...span }, 'seller');
+    return {
+      ...period,
+      listing,
+      summary,
+      visitors,
+      buyersAgents: buyersAgentsOf(visitors),
+      agent: await readBranding(context, agentId),
+      note: request.input.note ?? '',
+    };
+  });
+}

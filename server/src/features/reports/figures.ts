@@ -1,0 +1,102 @@
+// The one source of the dashboard's, the preview's and the PDF's figures.
+import { CLOSE_WINDOWS } from '@open-house/contract/buyers/buyer-profile';
+import type { Instant } from '@open-house/contract/core/time';
+import { INTERESTS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
+import type { Figures, Summary } from '@open-house/contract/reports/figures';
+import { average } from '@open-house/contract/reports/formulas';
+import { sql, type RawBuilder } from 'kysely';
+import { nestedInstant } from '../../db/nested';
+import { isInScope, type VisitScope } from '../visits/attendees';
+import { fromVisitsIn, SUMMARY_TALLY, toSummary, type SummaryTally } from './summary';
+
+/** From an instant up to but not including another. */
+export interface Span {
+  from: Instant;
+  until: Instant;
+}
+
+export const ALL_TIME: Span = { from: '-infinity', until: 'infinity' };
+
+type Tally = SummaryTally &
+  Omit<Figures, keyof Summary | 'rsvps' | 'averageMonthsSearching'> & {
+    monthsSearching: number;
+    monthsSearchingAnswers: number;
+  };
+
+type Sql = RawBuilder<unknown>;
+
+const scopeOf = (span: Span): VisitScope => ({ listingId: sql.ref('listings.id'), ...span });
+
+/** An object with a count for each of an enum's values. */
+function countEach(value: Sql, labels: object, among: Sql = sql`true`): Sql {
+  const counts = Object.keys(labels).map(
+    (key) => sql`${sql.lit(key)}, count(*) filter (where ${among} and ${value} = ${sql.lit(key)})`,
+  );
+  return sql`json_build_object(${sql.join(counts)})`;
+}
+
+const opinionsAmong = (visitors: Sql): Sql =>
+  countEach(sql`price_opinion`, PRICE_OPINIONS, visitors);
+
+const DOWN_PAYMENT = sql`(profile_snapshot ->> 'downPayment')::numeric`;
+
+// percentile_cont would give the median in floating point, so the two middle amounts are averaged.
+const BUYER_TALLY = sql`
+  json_build_object(
+    'preapproved', ${opinionsAmong(sql`profile_snapshot -> 'preapproved' = 'true'`)},
+    'notPreapproved', ${opinionsAmong(sql`profile_snapshot -> 'preapproved' = 'false'`)},
+    'closingSoon', ${opinionsAmong(sql`profile_snapshot ->> 'closeWindow' = '0-3'`)}
+  ) as price_by_readiness,
+  ${countEach(sql`interest`, INTERESTS)} as interest,
+  ${countEach(sql`profile_snapshot ->> 'closeWindow'`, CLOSE_WINDOWS)} as close_windows,
+  count(*) filter (where represented) as represented,
+  count(*) filter (where profile_snapshot -> 'firstTime' = 'true') as first_time,
+  count(profile_snapshot -> 'firstTime') as first_time_answers,
+  coalesce(sum((profile_snapshot -> 'monthsSearching')::integer), 0) as months_searching,
+  count(profile_snapshot -> 'monthsSearching') as months_searching_answers,
+  round((
+    percentile_disc(0.5) within group (order by ${DOWN_PAYMENT}) +
+    percentile_disc(0.5) within group (order by ${DOWN_PAYMENT} desc)
+  ) / 2)::text as median_down_payment
+`;
+
+function attendanceIn(span: Span, now: Instant): Sql {
+  return sql`(
+    select coalesce(json_agg(held order by start, id), '[]') from (
+      select events.id, events.type,
+        ${nestedInstant('events.start')} as start, ${nestedInstant('events.end')} as "end",
+        (select count(*) from rsvps where event_id = events.id and not cancelled) as rsvps,
+        case when events.start <= ${now} or came.count > 0 then came.count end as visits
+      from events, lateral (
+        select count(*) from visits where event_id = events.id and ${isInScope(scopeOf(span))}
+      ) came
+      where events.listing_id = listings.id and (
+        came.count > 0
+        or cancelled_at is null and events.start >= ${span.from} and events.start < ${span.until}
+      )
+    ) held
+  )`;
+}
+
+/** To select beside a row of `listings`, and hand to `toFigures`. */
+export function tallyOfListing(span: Span, now: Instant): RawBuilder<Tally> {
+  return sql`(
+    select to_json(tally) from (
+      select ${SUMMARY_TALLY}, ${BUYER_TALLY}, ${attendanceIn(span, now)} as attendance,
+        (
+          select count(*) from favorites
+          where favorites.listing_id = listings.id and favorites.created_at < ${span.until}
+        ) as favorites
+      ${fromVisitsIn(scopeOf(span))}
+    ) tally
+  )`;
+}
+
+export function toFigures(tally: Tally): Figures {
+  return {
+    ...tally,
+    ...toSummary(tally),
+    rsvps: tally.attendance.reduce((sum, { rsvps }) => sum + rsvps, 0),
+    averageMonthsSearching: average(tally.monthsSearching, tally.monthsSearchingAnswers),
+  };
+}

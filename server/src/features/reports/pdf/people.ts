@@ -1,0 +1,68 @@
+import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { formatMoment } from '@open-house/contract/core/time';
+import { countOf, dotted } from '@open-house/contract/core/words';
+import { INTERESTS } from '@open-house/contract/feedback/feedback';
+import { describeClients, describeResponses, NO_DATA } from '@open-house/contract/reports/describe';
+import { describeAgent, type Attendee } from '@open-house/contract/visits/attendee';
+import type { Pdf } from '../../../pdf/pdf';
+import { writeTable, type Paragraph } from '../../../pdf/table';
+import type { WholeReport } from '../draft';
+import { drawHeading } from './parts';
+
+const strong = (text: string): Paragraph => ({ text, face: 'bold' });
+const quiet = (text: string | null): Paragraph => ({ text: text ?? '', size: 8.5, color: 'muted' });
+
+export async function drawBuyersAgents(pdf: Pdf, { buyersAgents }: WholeReport): Promise<void> {
+  if (buyersAgents.length === 0) return;
+  drawHeading(pdf, 'Buyers’ agents', countOf(buyersAgents.length, 'agent'), 100);
+  await writeTable(
+    pdf,
+    [
+      { title: 'Agent', share: 1, cell: ({ name, brokerage }) => [strong(name), quiet(brokerage)] },
+      {
+        title: 'Contact',
+        share: 1,
+        cell: ({ phone, email }) => [{ text: phone ? formatPhone(phone) : NO_DATA }, quiet(email)],
+      },
+      { title: 'Their clients', share: 1.5, cell: describeClients },
+    ],
+    buyersAgents,
+  );
+}
+
+function profileOf({ profileSnapshot }: Attendee): string {
+  return dotted(...describeAnswers(profileSnapshot).map(({ text }) => text)) || NO_DATA;
+}
+
+function feedbackOf({ feedback }: Attendee): Paragraph[] {
+  if (!feedback) return [quiet('No feedback')];
+  const { overall, condition, priceOpinion, interest, comment } = feedback;
+  return [
+    {
+      ...strong(dotted(INTERESTS[interest], `Price seems ${priceOpinion}`)),
+      color: interest === 'strong' ? 'action' : 'text',
+    },
+    quiet(dotted(`Overall ${overall} of 5`, `Condition ${condition} of 5`)),
+    { text: comment && `“${comment}”` },
+  ];
+}
+
+export async function drawVisitors(pdf: Pdf, report: WholeReport): Promise<void> {
+  const { visitors, listing, summary } = report;
+  const whoAndWhen = (visitor: Attendee): Paragraph[] => [
+    strong(visitor.label),
+    quiet(formatMoment(visitor.checkedInAt, listing.timeZone)),
+    quiet(describeAgent(visitor)),
+  ];
+  drawHeading(pdf, 'Visitors and feedback', describeResponses(summary), 120);
+  await writeTable(
+    pdf,
+    [
+      { title: 'Visitor', share: 1, cell: whoAndWhen },
+      { title: 'Profile', share: 1, cell: profileOf },
+      { title: 'Feedback', share: 1.5, cell: feedbackOf },
+    ],
+    visitors,
+  );
+}

@@ -1,0 +1,58 @@
+import { refuse } from '@open-house/contract/core/errors';
+import { countOf, dotted } from '@open-house/contract/core/words';
+import { formatPeriod, NO_SELLER, type Report } from '@open-house/contract/reports/report';
+import type { Attendee } from '@open-house/contract/visits/attendee';
+import { sql } from 'kysely';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { notify } from '../notifications/notify';
+import { draftReport, type DraftRequest } from './draft';
+
+async function freezeVisits(
+  { db }: Context,
+  reportId: string,
+  visitors: Attendee[],
+): Promise<void> {
+  const frozen = JSON.stringify(visitors.map(({ id, feedback }) => ({ id, feedback })));
+  // The join leaves out a guest entry that the host has removed in the meantime.
+  await sql`
+    insert into report_visits (report_id, visit_id, feedback)
+    select ${reportId}, id, feedback
+    from jsonb_to_recordset(${frozen}) as frozen (id uuid, feedback jsonb) join visits using (id)
+    for key share of visits
+  `.execute(db);
+}
+
+export async function sendReport(request: DraftRequest): Promise<Report> {
+  const { id: listingId, agentId, sellerId } = request.listing;
+  if (!sellerId) refuse(NO_SELLER);
+  const draft = await draftReport(request);
+  const { from, to, note, summary, listing } = draft;
+
+  return atomically(request, async (context) => {
+    const sent = { listingId, agentId, sellerId, sentAt: context.now };
+    const { id } = await context.db
+      .insertInto('reports')
+      .values({
+        ...sent,
+        from,
+        to,
+        note,
+        summary,
+        price: listing.price,
+        timeZone: listing.timeZone,
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await freezeVisits(context, id, draft.visitors);
+    await notify(context, [sellerId], {
+      type: 'report_ready',
+      title: `Your report on ${listing.address} is ready`,
+      body: dotted(formatPeriod(draft), countOf(summary.visits, 'visit')),
+      route: `/reports/${id}`,
+      data: { listingId },
+    });
+    await announce(context, 'reports', [agentId, sellerId]);
+    return { ...draft, ...sent, id };
+  });
+}

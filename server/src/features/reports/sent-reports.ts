@@ -1,0 +1,74 @@
+import type { Page } from '@open-house/contract/core/reply';
+import type { Report, ReportCard } from '@open-house/contract/reports/report';
+import type { Attendee } from '@open-house/contract/visits/attendee';
+import { sql } from 'kysely';
+import { readPage } from '../../db/paging';
+import type { Context } from '../../services';
+import { listingBriefOf } from '../listings/brief';
+import { allAttendees, pageOfAttendees, type VisitScope } from '../visits/attendees';
+import type { ReportGrant } from './access';
+import { buyersAgentsOf } from './buyers-agents';
+import { readBranding, spanOf, type WholeReport } from './draft';
+
+type ReportRequest = Context & ReportGrant;
+
+function scopeOf({ report }: ReportRequest): VisitScope {
+  return { listingId: report.listingId, ...spanOf(report, report.timeZone) };
+}
+
+/** Those of these visitors whom the report held, with their feedback as it was then. */
+async function asSent({ db, report }: ReportRequest, visitors: Attendee[]): Promise<Attendee[]> {
+  const frozen = await db
+    .selectFrom('reportVisits')
+    .select(['visitId', 'feedback'])
+    .where('reportId', '=', report.id)
+    .where('visitId', '=', sql<string>`any(${visitors.map(({ id }) => id)})`)
+    .execute();
+  const feedbackByVisit = new Map(frozen.map(({ visitId, feedback }) => [visitId, feedback]));
+  return visitors.flatMap((visitor) => {
+    const feedback = feedbackByVisit.get(visitor.id);
+    return feedback === undefined ? [] : [{ ...visitor, feedback }];
+  });
+}
+
+export async function readSentReport(context: ReportRequest): Promise<Report & WholeReport> {
+  const { report, listing } = context;
+  const visitors = await asSent(context, await allAttendees(context, scopeOf(context), 'seller'));
+  return {
+    ...report,
+    listing: { ...listing, price: report.price, timeZone: report.timeZone },
+    agent: await readBranding(context, report.agentId),
+    visitors,
+    buyersAgents: buyersAgentsOf(visitors),
+  };
+}
+
+export async function pageOfSentVisitors(
+  context: ReportRequest,
+  cursor?: string | null,
+): Promise<Page<Attendee>> {
+  const { items, nextCursor } = await pageOfAttendees(context, scopeOf(context), 'seller', cursor);
+  const visitors = await asSent(context, items);
+  // A whole page of visitors can have come after the report was sent.
+  if (visitors.length === 0 && nextCursor) return pageOfSentVisitors(context, nextCursor);
+  return { items: visitors, nextCursor };
+}
+
+export function pageOfReports(
+  { db }: Context,
+  whose: { listingId: string } | { sellerId: string },
+  cursor?: string | null,
+): Promise<Page<ReportCard>> {
+  const reports = db
+    .selectFrom('reports')
+    .innerJoin('listings', 'listings.id', 'reports.listingId')
+    .selectAll('reports')
+    .select(listingBriefOf('reports.listingId').as('listing'));
+  const theirs =
+    'listingId' in whose
+      ? reports.where('listingId', '=', whose.listingId)
+      : reports
+          .where('reports.sellerId', '=', whose.sellerId)
+          .where('listings.sellerId', '=', whose.sellerId);
+  return readPage(theirs, { by: 'reports.sentAt', id: 'reports.id', direction: 'desc', cursor });
+}

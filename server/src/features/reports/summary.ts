@@ -1,0 +1,46 @@
+import type { ByPriceOpinion, Summary } from '@open-house/contract/reports/figures';
+import { average, percent, split } from '@open-house/contract/reports/formulas';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../../services';
+import { isInScope, type VisitScope } from '../visits/attendees';
+
+/** PostgreSQL only counts and sums. The contract's formulas do the dividing. */
+export type SummaryTally = ByPriceOpinion &
+  Pick<Summary, 'visits' | 'feedbackCount' | 'preapproved' | 'preapprovalAnswers'> & {
+    overall: number;
+    condition: number;
+  };
+
+export const SUMMARY_TALLY = sql`
+  count(*) as visits,
+  count(feedback.id) as feedback_count,
+  coalesce(sum(overall), 0) as overall,
+  coalesce(sum(condition), 0) as condition,
+  count(*) filter (where price_opinion = 'low') as low,
+  count(*) filter (where price_opinion = 'fair') as fair,
+  count(*) filter (where price_opinion = 'high') as high,
+  count(profile_snapshot -> 'preapproved') as preapproval_answers,
+  count(*) filter (where profile_snapshot -> 'preapproved' = 'true') as preapproved
+`;
+
+export const fromVisitsIn = (scope: VisitScope): RawBuilder<unknown> =>
+  sql`from visits left join feedback on feedback.visit_id = visits.id where ${isInScope(scope)}`;
+
+export function toSummary(tally: SummaryTally): Summary {
+  const { visits, feedbackCount, low, fair, high, preapproved, preapprovalAnswers } = tally;
+  return {
+    visits,
+    feedbackCount,
+    averageOverall: average(tally.overall, feedbackCount),
+    averageCondition: average(tally.condition, feedbackCount),
+    priceSplit: split({ low, fair, high }),
+    preapprovedPercent: percent(preapproved, preapprovalAnswers),
+    preapproved,
+    preapprovalAnswers,
+  };
+}
+
+export async function readSummary({ db }: Context, listingId: string): Promise<Summary> {
+  const tally = sql<SummaryTally>`(select ${SUMMARY_TALLY} ${fromVisitsIn({ listingId })})`;
+  return toSummary(await db.selectFrom(tally.as('tally')).selectAll().executeTakeFirstOrThrow());
+}
