@@ -4,6 +4,7 @@ import type { Palette } from '../core/theme';
 import { formatDay } from '../core/time';
 import { valuesOf } from '../core/words';
 import { INTERESTS, PRICE_OPINIONS, type PriceOpinion } from '../feedback/feedback';
+import { formatPercent } from './describe';
 import type { ByPriceOpinion, EventAttendance, Figures } from './figures';
 
 type Color = keyof Palette;
@@ -22,6 +23,13 @@ export function priceSegments(sizes: ByPriceOpinion | null): Segment[] {
     label: PRICE_OPINIONS[opinion],
     color: PRICE_COLORS[opinion],
     size: sizes?.[opinion] ?? 0,
+  }));
+}
+
+export function priceLegend(split: ByPriceOpinion | null): { label: string; fill: Color }[] {
+  return priceSegments(split).map(({ label, size, color }) => ({
+    label: `${label} ${formatPercent(split && size)}`,
+    fill: color,
   }));
 }
 
@@ -72,7 +80,7 @@ export function attendanceChart(
     const held = showings.flatMap(({ visits }) => visits ?? []);
     columns.push({
       id: 'private',
-      label: 'Private\nshowings',
+      label: 'Private',
       rsvps: showings.reduce((sum, { rsvps }) => sum + rsvps, 0),
       visits: held.length > 0 ? held.reduce((sum, visits) => sum + visits) : null,
     });

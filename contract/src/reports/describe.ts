@@ -28,11 +28,11 @@ function shareOf(label: string, part: number, whole: number, who = 'who answered
 }
 
 export function describeCounts({ visits, rsvps, favorites }: Figures): Fact[] {
-  return [
-    { label: 'Visits', value: formatCount(visits) },
-    { label: 'RSVPs', value: formatCount(rsvps) },
-    { label: 'Favorites', value: formatCount(favorites) },
-  ];
+  const counts = { Visit: visits, RSVP: rsvps, Favorite: favorites };
+  return Object.entries(counts).map(([noun, count]) => ({
+    label: count === 1 ? noun : `${noun}s`,
+    value: formatCount(count),
+  }));
 }
 
 export const describeResponses = ({ feedbackCount }: Summary): string =>

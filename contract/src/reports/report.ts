@@ -7,7 +7,9 @@ import { formatDate } from '../core/time';
 import { listingBrief } from '../listings/listing';
 import { figures, summary } from './figures';
 
-export const MAX_NOTE_CHARACTERS = 2000;
+const MAX_NOTE_CHARACTERS = 2000;
+
+export const DAYS_OUT_OF_ORDER = "The last day can't be before the first.";
 
 export const NO_SELLER = refusal(
   409,
@@ -18,7 +20,7 @@ export const NO_SELLER = refusal(
 /** Days in the listing's zone, both included. Left out, they mean the day it was listed and today. */
 export const periodInput = object({
   from: day,
-  to: day.test('order', "The last day can't be before the first.", (to, { parent }) => {
+  to: day.test('order', DAYS_OUT_OF_ORDER, (to, { parent }) => {
     const { from } = parent as { from: unknown };
     return !to || typeof from !== 'string' || from <= to;
   }),

@@ -1,6 +1,7 @@
 import { countOf } from '@open-house/contract/core/words';
 import {
   buyerBreakdowns,
+  priceLegend,
   priceSegments,
   type Breakdown,
 } from '@open-house/contract/reports/charts';
@@ -9,7 +10,6 @@ import {
   describePriceByReadiness,
   describeResponses,
   formatCount,
-  formatPercent,
 } from '@open-house/contract/reports/describe';
 import type { ReportContent } from '@open-house/contract/reports/report';
 import { CONTENT_WIDTH, MARGIN, type Pdf } from '../../../pdf/pdf';
@@ -26,13 +26,7 @@ export function drawPriceOpinion(pdf: Pdf, { summary }: ReportContent): void {
   const segments = priceSegments(summary.priceSplit);
   drawStackedBar(pdf, segments, { x: MARGIN, y: pdf.doc.y, width: CONTENT_WIDTH, height: 14 });
   pdf.skip(21);
-  drawLegend(
-    pdf,
-    segments.map(({ label, size, color }) => ({
-      label: `${label} ${formatPercent(summary.priceSplit && size)}`,
-      fill: color,
-    })),
-  );
+  drawLegend(pdf, priceLegend(summary.priceSplit));
 
   for (const { sentence, counts } of groups) {
     pdf.makeRoom(SENTENCE_HEIGHT);

@@ -1,0 +1,1 @@
+export { ListingActivityScreen as default } from '@/features/reports/listing-activity-screen';

@@ -1,0 +1,1 @@
+export { SentReportsScreen as default } from '@/features/reports/sent-reports-screen';

@@ -1,0 +1,1 @@
+export { ReportBuilderScreen as default } from '@/features/reports/report-builder-screen';

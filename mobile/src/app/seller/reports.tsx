@@ -1,0 +1,1 @@
+export { ReceivedReportsScreen as default } from '@/features/reports/received-reports-screen';

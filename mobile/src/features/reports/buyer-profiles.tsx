@@ -1,0 +1,47 @@
+import { buyerBreakdowns } from '@open-house/contract/reports/charts';
+import { describeBuyers, formatCount } from '@open-house/contract/reports/describe';
+import type { Figures } from '@open-house/contract/reports/figures';
+import { Fragment, type ReactElement } from 'react';
+import { Card } from '@/ui/card';
+import { Column, Divider, Row } from '@/ui/layout';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Stat } from '@/ui/stat';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { Chart } from './chart-parts';
+
+export function BuyerProfiles({ summary }: { summary: Figures }): ReactElement {
+  return (
+    <Card>
+      <Chart title="Buyer profiles">
+        <Row wrap gap={0} align="flex-start" style={{ rowGap: space(3) }}>
+          {describeBuyers(summary).map((fact) => (
+            <Row key={fact.label} style={{ width: '50%' }}>
+              <Stat {...fact} />
+            </Row>
+          ))}
+        </Row>
+      </Chart>
+      {buyerBreakdowns(summary).map(({ title, total, bars }) => (
+        <Fragment key={title}>
+          <Divider />
+          <Chart title={title}>
+            {bars.map(({ label, size }) => (
+              <Row key={label} gap={2}>
+                <Text size="small" style={{ width: space(27) }}>
+                  {label}
+                </Text>
+                <Column aria-hidden grow>
+                  <ProgressBar label={label} share={total > 0 ? size / total : 0} />
+                </Column>
+                <Text size="small" bold style={{ minWidth: space(7), textAlign: 'right' }}>
+                  {formatCount(total > 0 ? size : null)}
+                </Text>
+              </Row>
+            ))}
+          </Chart>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

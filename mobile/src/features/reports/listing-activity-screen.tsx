@@ -1,0 +1,69 @@
+import { countOf } from '@open-house/contract/core/words';
+import { reportsApi } from '@open-house/contract/reports/endpoints';
+import { visitsApi } from '@open-house/contract/visits/endpoints';
+import { router, useLocalSearchParams } from 'expo-router';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import { useState, type ReactElement } from 'react';
+import { usePagedRead, useRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { AttendeeCard } from '@/features/visits/attendee-card';
+import { Button } from '@/ui/button';
+import { Choices } from '@/ui/form/choice-field';
+import { ListScreen } from '@/ui/list-screen';
+import { LoadedScreen, Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { AllFigures } from './all-figures';
+
+const TITLE = 'Visitors and feedback';
+
+export function ListingActivityScreen(): ReactElement {
+  const { listingId } = useLocalSearchParams<{ listingId: string }>();
+  const [view, setView] = useState<'visitors' | 'figures'>('visitors');
+  const activity = useRead(reportsApi.activity, { listingId });
+  const visitors = usePagedRead(visitsApi.visitors, { listingId });
+  const footer = useUser().role === 'agent' && (
+    <Button
+      label="Build a report"
+      onPress={() => router.push(`/report-builder?listingId=${listingId}`)}
+    />
+  );
+
+  return (
+    <LoadedScreen title={TITLE} query={activity}>
+      {({ listing, summary }) => {
+        const views = { visitors: countOf(summary.visits, 'visit'), figures: 'Charts' };
+        const header = (
+          <>
+            <HomeHeading home={listing} />
+            <Choices label="Show" options={views} value={view} onChange={setView} />
+          </>
+        );
+        return view === 'figures' ? (
+          <Screen title={TITLE} footer={footer} onRefresh={() => activity.refetch()}>
+            {header}
+            <AllFigures summary={summary} timeZone={listing.timeZone} />
+          </Screen>
+        ) : (
+          <ListScreen
+            title={TITLE}
+            footer={footer}
+            query={visitors}
+            renderItem={(visitor) => (
+              <AttendeeCard attendee={visitor} timeZone={listing.timeZone} />
+            )}
+            empty={
+              <Empty
+                icon={DoorOpen}
+                title="No visitors yet"
+                hint="They appear here the moment they sign in, with their feedback."
+              />
+            }
+          >
+            {header}
+          </ListScreen>
+        );
+      }}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { reportsApi } from '@open-house/contract/reports/endpoints';
+import { formatPeriod } from '@open-house/contract/reports/report';
+import { useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { usePagedRead, useRead } from '@/api/queries';
+import { useDownload } from '@/api/writes';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { AttendeeCard } from '@/features/visits/attendee-card';
+import { Button } from '@/ui/button';
+import { ListScreen } from '@/ui/list-screen';
+import { LoadedScreen } from '@/ui/screen';
+import { NoVisitors, ReportBody } from './report-body';
+
+const TITLE = 'Seller report';
+
+export function ReportScreen(): ReactElement {
+  const { reportId } = useLocalSearchParams<{ reportId: string }>();
+  const reportQuery = useRead(reportsApi.get, { reportId });
+  const visitors = usePagedRead(reportsApi.visitors, { reportId });
+  const sharePdf = useDownload(reportsApi.pdf);
+  return (
+    <LoadedScreen title={TITLE} query={reportQuery}>
+      {(report) => (
+        <ListScreen
+          title={TITLE}
+          footer={
+            <Button label="Share as PDF" icon={Share} onPress={() => sharePdf({ reportId })} />
+          }
+          query={visitors}
+          renderItem={(visitor) => (
+            <AttendeeCard attendee={visitor} timeZone={report.listing.timeZone} />
+          )}
+          empty={<NoVisitors />}
+        >
+          <HomeHeading home={report.listing} detail={formatPeriod(report)} />
+          <ReportBody report={report} />
+        </ListScreen>
+      )}
+    </LoadedScreen>
+  );
+}
