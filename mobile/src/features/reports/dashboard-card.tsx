@@ -1,5 +1,5 @@
 import { formatMoney } from '@open-house/contract/core/money';
-import { formatAddress, LISTING_STATUSES } from '@open-house/contract/listings/listing';
+import { formatAddress } from '@open-house/contract/listings/listing';
 import type { Activity } from '@open-house/contract/reports/report';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -7,7 +7,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
 import { Fragment, type ReactElement } from 'react';
-import { Badge } from '@/ui/badge';
+import { StatusBadge } from '@/features/listings/status-badge';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -43,7 +43,7 @@ export function DashboardCard({ listing, summary }: Activity): ReactElement {
             <Text size="title" grow>
               {formatMoney(listing.price)}
             </Text>
-            <Badge label={LISTING_STATUSES[listing.status]} />
+            <StatusBadge status={listing.status} />
           </Row>
           <Text size="small" color="muted">
             {formatAddress(listing)}

@@ -1,30 +1,20 @@
 import type { FileContent } from '@open-house/contract/core/endpoint';
-import type { PhotoSize } from '@open-house/contract/core/links';
 import { dotted } from '@open-house/contract/core/words';
 import { formatPeriod } from '@open-house/contract/reports/report';
 import { renderPdf } from '../../../pdf/pdf';
 import type { Context } from '../../../services';
+import { readPhoto } from '../../photos/read-photo';
 import type { WholeReport } from '../draft';
 import { drawAttendance } from './attendance';
 import { drawCover } from './cover';
 import { drawBuyers, drawPriceOpinion } from './opinions';
 import { drawBuyersAgents, drawVisitors } from './people';
 
-async function readJpeg(
-  { db }: Context,
-  photoId: string | null | undefined,
-  size: PhotoSize,
-): Promise<Buffer | undefined> {
-  if (!photoId) return undefined;
-  const query = db.selectFrom('photos').select(size).where('id', '=', photoId);
-  return (await query.executeTakeFirst())?.[size];
-}
-
 export async function printReport(context: Context, report: WholeReport): Promise<FileContent> {
   const { listing, agent } = report;
   const photos = {
-    home: await readJpeg(context, listing.coverPhotoId, 'large'),
-    agent: await readJpeg(context, agent?.photoId, 'small'),
+    home: await readPhoto(context, listing.coverPhotoId, 'large'),
+    agent: await readPhoto(context, agent?.photoId ?? null, 'small'),
   };
   const title = `Seller report for ${listing.address}`;
   const footer = dotted(listing.address, formatPeriod(report), agent?.name, agent?.brokerage);

@@ -1,0 +1,86 @@
+import { TOO_LARGE } from '@open-house/contract/core/errors';
+import { EMPTY_FILE, TOO_MANY_ROWS, UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { expectRefusal } from '../../test/test-server';
+import { foldName, readTable } from './read-table';
+import { workbookOf } from './workbook.test-data';
+
+const read = (content, maxRows = 10_000) =>
+  readTable(Buffer.from(content), {
+    maxRows,
+    isKnownColumn: (name) => ['name', 'zip'].includes(foldName(name)),
+  });
+
+test('any cells survive any separator, line end, byte-order mark and title', async () => {
+  const cell = fc.string({ unit: fc.constantFrom(...'aé ,;|\t"\n') }).map((text) => `<${text}>`);
+  const saving = fc.record({
+    rows: fc.array(fc.tuple(cell, cell), { minLength: 1 }),
+    separator: fc.constantFrom(',', ';', '\t', '|'),
+    lineEnd: fc.constantFrom('\n', '\r\n', '\r'),
+    mark: fc.constantFrom('', '\uFEFF'),
+    title: fc.subarray(['sep=;', 'Export, March 1, 2037', '']),
+  });
+  await fc.assert(
+    fc.asyncProperty(saving, async ({ rows, separator, lineEnd, mark, title }) => {
+      const lines = [['Name', 'ZIP'], ...rows].map((cells) =>
+        cells.map((text) => `"${text.replaceAll('"', '""')}"`).join(separator),
+      );
+      expect(await read(mark + [...title, ...lines].join(lineEnd))).toEqual({
+        header: ['Name', 'ZIP'],
+        rows: rows.map((cells, index) => ({ number: title.length + index + 2, cells })),
+      });
+    }),
+  );
+});
+
+test('empty rows and a repeated header are left out, and still counted', async () => {
+  const { rows } = await read('Name,ZIP\n\n Ann ,="02139"\n,\nName,ZIP\nBo,\n');
+  expect(rows).toEqual([
+    { number: 3, cells: ['Ann', '02139'] },
+    { number: 6, cells: ['Bo'] },
+  ]);
+});
+
+test('with no known name, the header is the first full line', async () => {
+  expect((await read('Liste\nNom;Ville\nAnn;Lyon')).header).toEqual(['Nom', 'Ville']);
+});
+
+test('a long file loses nothing between its parts', async () => {
+  const names = Array.from(
+    { length: 9000 },
+    (_, index) => `Ann, "${index}"\n${'x'.repeat(index % 90)}`,
+  );
+  const lines = names.map((name) => `"${name.replaceAll('"', '""')}","02139"`);
+  const { rows } = await read(['Name,ZIP', ...lines].join('\n'));
+  expect(rows.map(({ cells }) => cells.join())).toEqual(names.map((name) => `${name},02139`));
+  expect(rows.at(-1).number).toBe(9001);
+});
+
+test('a workbook gives the sheet with the known names, and its numbers and dates as text', async () => {
+  const people = [
+    ['People'],
+    [],
+    ['Name', 'ZIP', 'Met'],
+    ['Ann', 2139, new Date('2037-03-08T13:10Z')],
+  ];
+  expect(await read(workbookOf([['Read', 'me', 'first', 'please']], people))).toEqual({
+    header: ['Name', 'ZIP', 'Met'],
+    rows: [{ number: 4, cells: ['Ann', '2139', '2037-03-08T13:10:00'] }],
+  });
+});
+
+test('a file that cannot be read whole is refused with the cause', async () => {
+  await expectRefusal(read(''), EMPTY_FILE);
+  await expectRefusal(read('Name,ZIP\n'), EMPTY_FILE);
+  await expectRefusal(read('Name\nAnn\nBo\nCy', 2), TOO_MANY_ROWS);
+  await expectRefusal(read(Buffer.from('Name\nRenée', 'latin1')), UNREADABLE_FILE);
+  await expectRefusal(read(workbookOf([['Name'], ['Ann']]).slice(0, 200)), UNREADABLE_FILE);
+  await expect(read('Name,ZIP\nAnn,1\n"Bo,2\nCy,3')).rejects.toThrow('Row 3 has a quotation mark');
+});
+
+test('a small workbook that would unpack to gigabytes is refused unopened', async () => {
+  const workbook = Buffer.from(workbookOf([['Name'], ['Ann']]));
+  workbook.writeUInt32LE(2 ** 31, workbook.indexOf('PK\x01\x02') + 24);
+  await expectRefusal(read(workbook), TOO_LARGE);
+});
