@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { dayOf, formatSpan, later, MINUTE } from './time';
+import { fromWallClock, toWallClock } from './wall-clock';
+
+test.each([
+  [
+    '2027-03-07T18:00:00.000Z',
+    '2027-03-07T20:00:00.000Z',
+    'America/New_York',
+    'Sun, Mar 7 · 1–3 PM',
+  ],
+  [
+    '2027-03-14T16:30:00.000Z',
+    '2027-03-14T18:00:00.000Z',
+    'America/Chicago',
+    'Sun, Mar 14 · 11:30 AM–1 PM',
+  ],
+  [
+    '2027-03-08T04:00:00.000Z',
+    '2027-03-08T06:00:00.000Z',
+    'America/New_York',
+    'Sun, Mar 7 · 11 PM – Mon, Mar 8 · 1 AM',
+  ],
+])('%s to %s in %s reads "%s"', (start, end, zone, words) => {
+  expect(formatSpan({ start, end }, zone)).toBe(words);
+});
+
+test('a wall-clock reading survives the trip through an instant, all year, in both zones', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(366 * 24 * 60),
+      fc.constantFrom('America/New_York', 'America/Chicago'),
+      (minutes, zone) => {
+        const moment = later('2027-01-01T00:00:00.000Z', minutes * MINUTE);
+        const reading = toWallClock(moment, zone);
+        expect(toWallClock(fromWallClock(reading, zone), zone)).toBe(reading);
+        expect(reading.slice(0, 10)).toBe(dayOf(moment, zone));
+      },
+    ),
+  );
+});

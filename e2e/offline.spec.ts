@@ -1,0 +1,107 @@
+import { visitsApi } from '@open-house/contract/visits/endpoints';
+import { expect, expectAccessible, sees, shown, tap, test, type } from './support/fixtures';
+import { fillFeedback, typeDoorCode } from './support/steps';
+
+const attendeesOf = async ({ agent, event }) =>
+  (await agent.call(visitsApi.attendees, { eventId: event.id })).items;
+const now = () => new Date().toISOString();
+
+/** The app as it is once installed: its service worker holds every screen. */
+async function openInstalled(open, person, path) {
+  const page = await open(person, path, { serviceWorkers: 'allow' });
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), {
+      timeout: 60_000,
+    })
+    .toBe(true);
+  return page;
+}
+
+test('acceptance 10: feedback made offline survives a restart, and is stored with its original time', async ({
+  cast,
+  open,
+}) => {
+  const openHouse = await cast.openHouse();
+  const phone = await openInstalled(open, await cast.buyer({ preapproved: true }), '/buyer/scan');
+  await phone.context().setOffline(true);
+  await phone.reload();
+  await sees(phone, 'Offline');
+
+  await typeDoorCode(phone, 'AAAAAA');
+  await sees(phone, 'your answers start held back');
+  await tap(phone, 'Check in anonymously');
+  await sees(phone, 'Check-in saved on this phone');
+  const before = now();
+  await fillFeedback(phone, { stars: 5, comment: 'No signal in the cellar.' });
+  await sees(phone, 'Offline · 2 waiting to send');
+  const after = now();
+  await phone.reload();
+  await sees(phone, 'Offline · 2 waiting to send');
+
+  // The code was mistyped, which only the server can know. Neither entry is lost for it.
+  await phone.context().setOffline(false);
+  await shown(phone, '2 entries not accepted').click();
+  await sees(phone, 'No signal in the cellar.');
+  await expectAccessible(phone);
+  await phone.getByRole('button', { name: 'Correct the code' }).first().click();
+  await type(phone, 'Check-in code', openHouse.event.checkInCode);
+  await tap(phone, 'Continue');
+  await sees(phone, 'Everything is sent');
+
+  const [{ checkedInAt, feedback }] = await attendeesOf(openHouse);
+  expect(feedback).toMatchObject({ overall: 5, comment: 'No signal in the cellar.' });
+  const times = [checkedInAt, before, feedback.createdAt, after];
+  expect(times).toEqual(times.toSorted());
+});
+
+test('on a weak signal, a lost reply makes one visit and a request cut by a restart is sent again', async ({
+  cast,
+  open,
+}) => {
+  const openHouse = await cast.openHouse();
+  const buyer = await cast.buyer();
+  const { id, qrToken } = openHouse.event;
+  const phone = await open(buyer, `/check-in?eventId=${id}&qrToken=${qrToken}`);
+
+  await phone.route('**/api/events/*/visits', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await tap(phone, 'Check in anonymously');
+  await sees(phone, `You're checked in as Buyer #${buyer.anonCode}`);
+
+  let isHanging = true;
+  await phone.route('**/api/events/*/feedback', (route) => isHanging || route.continue());
+  await fillFeedback(phone);
+  await sees(phone, '1 waiting to send');
+  expect(await attendeesOf(openHouse)).toMatchObject([{ feedback: null }]);
+  const restartedAt = now();
+  isHanging = false;
+  await phone.reload();
+
+  await expect.poll(() => attendeesOf(openHouse)).toMatchObject([{ feedback: { overall: 4 } }]);
+  expect((await attendeesOf(openHouse))[0].feedback.createdAt < restartedAt).toBe(true);
+  await expect(shown(phone, /waiting to send|not accepted/)).toHaveCount(0);
+});
+
+test('the comment and its button stay in reach with the keyboard up, and typed text is not lost unasked', async ({
+  cast,
+  open,
+}) => {
+  const { event } = await cast.openHouse();
+  const phone = await open(await cast.buyer(), '/buyer/scan');
+  await typeDoorCode(phone, event.checkInCode);
+  await tap(phone, 'Check in anonymously');
+  await type(phone, 'Comment (optional)', 'Half a thought');
+
+  // What a keyboard leaves of a small phone.
+  await phone.setViewportSize({ width: 320, height: 300 });
+  const comment = phone.getByLabel('Comment (optional)');
+  await comment.scrollIntoViewIfNeeded();
+  await expect(comment).toBeInViewport({ ratio: 0.9 });
+  await expect(phone.getByRole('button', { name: 'Send feedback' })).toBeInViewport({ ratio: 1 });
+
+  await tap(phone, 'Later');
+  await sees(phone, 'Discard your changes?');
+  await tap(phone, 'Not now');
+  await expect(comment).toHaveValue('Half a thought');
+});
