@@ -19,7 +19,7 @@ const FIX_TIMEOUT_MS = 15_000;
 // Without `maximumAge`, a browser answers with a position of any age.
 const FRESH = { accuracy: ExpoLocation.Accuracy.High, maximumAge: 0 };
 
-function toFix({ coords, timestamp }: ExpoLocation.LocationObject): Fix {
+export function toFix({ coords, timestamp }: ExpoLocation.LocationObject): Fix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,

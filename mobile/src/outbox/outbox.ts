@@ -9,7 +9,7 @@ import { Observable } from '../api/observable';
 import type { Device } from '../device/device';
 import type { QueuedWrite } from './queued-writes';
 
-export type OutboxEntry = QueuedWrite & {
+export type OutboxEntry<Write = QueuedWrite> = Write & {
   key: string;
   /** What the person reads in the list of things waiting. */
   label: string;
@@ -38,8 +38,8 @@ function isFinal(error: unknown): error is ApiError {
  * One account's unsent writes, stored before they are confirmed and sent in order. Each has a
  * storage key of its own, so two browser tabs cannot overwrite each other's.
  */
-export class Outbox {
-  readonly entries = new Observable<OutboxEntry[]>([]);
+export class Outbox<Write extends object = QueuedWrite> {
+  readonly entries = new Observable<OutboxEntry<Write>[]>([]);
   /** Entries are waiting for more than the moment that sending takes. */
   readonly isBehind = new Observable(false);
   private readonly prefix: string;
@@ -54,13 +54,13 @@ export class Outbox {
   constructor(
     private readonly device: Pick<Device, 'storage' | 'newId'>,
     accountId: string,
-    private readonly send: (write: QueuedWrite) => Promise<void>,
+    private readonly send: (write: Write) => Promise<void>,
   ) {
     this.prefix = `outbox:${accountId}:`;
   }
 
   /** Rejects if it cannot be stored, or if the server refuses it while the form is still open. */
-  async submit(write: QueuedWrite, label: string): Promise<Delivery> {
+  async submit(write: Write, label: string): Promise<Delivery> {
     const key = await this.change(async (entries) => {
       const last = parseInt(entries.at(-1)?.key.slice(this.prefix.length) ?? '0', 10);
       const next = `${this.prefix}${String(last + 1).padStart(9, '0')}:${this.device.newId()}`;
@@ -73,12 +73,12 @@ export class Outbox {
   }
 
   /** Puts a refused entry back in line, as it is or corrected. */
-  async resend(entry: OutboxEntry): Promise<void> {
+  async resend(entry: OutboxEntry<Write>): Promise<void> {
     await this.change(() => this.store({ ...entry, refusal: undefined }));
     await this.flush();
   }
 
-  dismiss({ key }: OutboxEntry): Promise<void> {
+  dismiss({ key }: OutboxEntry<Write>): Promise<void> {
     return this.change(() => this.device.storage.removeItem(key));
   }
 
@@ -136,7 +136,7 @@ export class Outbox {
     }
   }
 
-  private async sendOne(entry: OutboxEntry): Promise<void> {
+  private async sendOne(entry: OutboxEntry<Write>): Promise<void> {
     try {
       await this.send(entry);
       this.tell(entry.key, 'sent');
@@ -150,19 +150,19 @@ export class Outbox {
     await this.dismiss(entry);
   }
 
-  private store(entry: OutboxEntry): Promise<void> {
+  private store(entry: OutboxEntry<Write>): Promise<void> {
     return this.device.storage.setItem(entry.key, JSON.stringify(entry));
   }
 
-  private async load(): Promise<OutboxEntry[]> {
+  private async load(): Promise<OutboxEntry<Write>[]> {
     const { storage } = this.device;
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix)).sort();
     const stored = await Promise.all(keys.map((key) => storage.getItem(key)));
-    return stored.flatMap((json) => (json ? [JSON.parse(json) as OutboxEntry] : []));
+    return stored.flatMap((json) => (json ? [JSON.parse(json) as OutboxEntry<Write>] : []));
   }
 
   /** Steps on storage take turns, and each starts from what is really there. */
-  private change<T>(step: (entries: OutboxEntry[]) => T | Promise<T>): Promise<T> {
+  private change<T>(step: (entries: OutboxEntry<Write>[]) => T | Promise<T>): Promise<T> {
     const result = this.storing.then(async () => {
       const value = await step(await this.load());
       this.entries.set(await this.load());

@@ -1,14 +1,21 @@
 import { ACCOUNT_HEADER, type Credentials } from '@open-house/contract/core/client';
+import { API_PREFIX } from '@open-house/contract/core/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { SESSION_LIFETIME } from '../access/sessions';
 
 export const SESSION_COOKIE = 'session';
 
-export function readCredentials({ headers, cookies, method }: FastifyRequest): Credentials {
+export function readCredentials({
+  headers,
+  cookies,
+  method,
+  routeOptions,
+}: FastifyRequest): Credentials {
   const accountId = headers[ACCOUNT_HEADER]?.toString();
   const bearer = /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1];
-  // Another site can make a browser send the cookie, but not a header of ours.
-  const trustsCookie = method === 'GET' || accountId !== undefined;
+  const opensPage = method === 'GET' && !routeOptions.url?.startsWith(API_PREFIX);
+  // Another site, or a guest at a kiosk's address bar, can send the cookie but not a header of ours.
+  const trustsCookie = opensPage || accountId !== undefined;
   return { accountId, token: bearer ?? (trustsCookie ? cookies[SESSION_COOKIE] : undefined) };
 }
 

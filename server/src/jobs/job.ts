@@ -30,19 +30,29 @@ interface Timing {
   key?: string;
 }
 
-/** The job exists only if the surrounding transaction commits. */
-export async function enqueue<Payload>(
+/** The jobs exist only if the surrounding transaction commits. */
+export async function enqueueEach<Payload>(
   { db, now }: Context,
   job: Job<Payload>,
-  payload: Payload,
+  payloads: Payload[],
   { runAt = now, priority = 0, key }: Timing = {},
 ): Promise<void> {
+  if (payloads.length === 0) return;
   await sql`
-    select graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json,
+    select count(graphile_worker.add_job(
+      ${job.name}, payload,
       run_at => ${runAt}, priority => ${priority}, max_attempts => ${job.maxAttempts ?? null},
       queue_name => ${job.isSerial ? job.name : null},
       job_key => ${key ? `${job.name}:${key}` : null}
-    )
+    )) from json_array_elements(${JSON.stringify(payloads)}::json) as payload
   `.execute(db);
+}
+
+export function enqueue<Payload>(
+  context: Context,
+  job: Job<Payload>,
+  payload: Payload,
+  timing?: Timing,
+): Promise<void> {
+  return enqueueEach(context, job, [payload], timing);
 }

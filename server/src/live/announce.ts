@@ -1,5 +1,6 @@
 import type { LiveMessage, Topic } from '@open-house/contract/core/live';
 import { sql } from 'kysely';
+import { batchesOf } from '../jobs/batches';
 import type { Services } from '../services';
 
 export const LIVE_CHANNEL = 'live';
@@ -19,22 +20,27 @@ export function distinctUsers(audience: Audience): string[] {
   return [...new Set(audience)].filter((userId) => typeof userId === 'string');
 }
 
-/** Reaches these users' open apps, on any server process, when the transaction commits. */
-export async function sendLive(
+/** Reaches the users' open apps, on any server process, when the transaction commits. */
+export async function sendEnvelopes(
   { db }: Pick<Services, 'db'>,
+  envelopes: Envelope[],
+): Promise<void> {
+  if (envelopes.length === 0) return;
+  const texts = envelopes.map((envelope) => JSON.stringify(envelope));
+  await sql`select pg_notify(${LIVE_CHANNEL}, envelope) from unnest(${texts}::text[]) as envelope`.execute(
+    db,
+  );
+}
+
+export function sendLive(
+  context: Pick<Services, 'db'>,
   audience: Audience,
   message: LiveMessage,
 ): Promise<void> {
-  const waiting = distinctUsers(audience);
-  const envelopes: string[] = [];
-  while (waiting.length > 0) {
-    envelopes.push(
-      JSON.stringify({ userIds: waiting.splice(-USERS_PER_ENVELOPE), message } satisfies Envelope),
-    );
-  }
-  if (envelopes.length === 0) return;
-  await sql`select pg_notify(${LIVE_CHANNEL}, envelope) from unnest(${envelopes}::text[]) as envelope`.execute(
-    db,
+  const batches = batchesOf(distinctUsers(audience), USERS_PER_ENVELOPE);
+  return sendEnvelopes(
+    context,
+    batches.map((userIds) => ({ userIds, message })),
   );
 }
 
