@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { object, type InferType, type Schema } from 'yup';
 import { answers } from '../buyers/buyer-profile';
 import { CHOOSE_ONE, id, instant, REQUIRED, text, yesNo } from '../core/fields';
 import { phone } from '../core/phone';
@@ -40,26 +40,40 @@ const queued = {
   sentAt: instant,
 };
 
+const ownPhone = phone.when('textConsent', ([textConsent], schema) =>
+  textConsent ? schema.required('Enter the number that may be texted.') : schema,
+);
+
 /** What every visitor chooses. A phone is kept only for a named visitor who has no agent. */
 export const identity = object({
   anonymous: yesNo.required(CHOOSE_ONE),
   /** The answers to show. When an account leaves this out, its whole profile is copied. */
   answers: answers.default(undefined).optional(),
   textConsent: yesNo,
-  phone: phone.when('textConsent', ([textConsent], schema) =>
-    textConsent ? schema.required('Enter the number that may be texted.') : schema,
-  ),
+  phone: ownPhone,
 });
 export type Identity = InferType<typeof identity>;
 
+const ifReachable = <S extends Schema>(field: S): S =>
+  field.when(['anonymous', 'represented'], ([anonymous, represented], schema) =>
+    anonymous || represented ? schema.strip() : schema,
+  );
+
+const ifRepresented = <S extends Schema>(field: S): S =>
+  field.when('represented', ([represented], schema) => (represented ? schema : schema.strip()));
+
+/** A field that the guest's choices hide is dropped unjudged, whatever was typed into it before. */
 export const guestIdentity = identity.shape({
   guestName: text(80).when('anonymous', ([anonymous], schema) =>
-    anonymous ? schema : schema.required(REQUIRED),
+    anonymous ? schema.strip() : schema.required(REQUIRED),
   ),
   represented: yesNo.required(CHOOSE_ONE),
-  agentName: text(80),
-  agentPhone: phone,
+  agentName: ifRepresented(text(80)),
+  agentPhone: ifRepresented(phone),
+  textConsent: ifReachable(yesNo),
+  phone: ifReachable(ownPhone),
 });
+export type GuestIdentity = InferType<typeof guestIdentity>;
 
 export const checkInInput = identity.shape(queued);
 export type CheckInInput = InferType<typeof checkInInput>;
