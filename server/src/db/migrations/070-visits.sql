@@ -31,6 +31,8 @@ create index on visits (listing_id, checked_in_at, id);
 create index on visits (buyer_id) where buyer_id is not null;
 create index on visits (buyer_agent_id) where buyer_agent_id is not null;
 
+create table removed_visits (id uuid primary key);
+
 -- The only record of whose an anonymous visit is.
 create table visit_owners (
   visit_id uuid primary key references visits on delete cascade,

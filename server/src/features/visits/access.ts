@@ -23,11 +23,16 @@ export async function visitorWithCode(request: AccessRequest): Promise<EventGran
   return { caller, event: event ?? refuse(WRONG_CODE) };
 }
 
-/** The host, even once their verification has lapsed: entries queued at the door must not be lost. */
+/** The host, even once replaced or no longer verified: entries queued at the door must not be lost. */
 export async function doorkeeper(request: AccessRequest): Promise<EventGrant> {
   const { caller } = agent(request);
   const event = await loadEvent(request, param(request, 'eventId'));
-  return [event.hostId, event.agentId].includes(caller.id)
-    ? { caller, event }
-    : refuse(NOT_ALLOWED);
+  if ([event.hostId, event.agentId].includes(caller.id)) return { caller, event };
+  const hosted = await request.db
+    .selectFrom('formerHosts')
+    .select('hostId')
+    .where('eventId', '=', event.id)
+    .where('hostId', '=', caller.id)
+    .executeTakeFirst();
+  return hosted ? { caller, event } : refuse(NOT_ALLOWED);
 }

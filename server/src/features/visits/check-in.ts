@@ -20,6 +20,7 @@ import { ensureBuyerProfile, issueAnonCode } from '../buyers/profiles';
 import { sellingSide, type EventGrant, type GuardedEvent } from '../events/access';
 import { notify } from '../notifications/notify';
 import { buyingSide, claimVisit, findOwnVisit } from './owners';
+import { dropIfRemoved } from './remove-visit';
 import type { VisitRow } from './tables';
 
 interface Proof {
@@ -102,7 +103,7 @@ async function recordBuyerVisit(
       : { outsideAgentName: agent?.name, outsideAgentPhone: agent?.phone }),
   });
   if (!visit) return undefined;
-  await claimVisit(context, visit, caller.id);
+  if (!(await claimVisit(context, visit, caller.id))) refuse(ALREADY_CHECKED_IN);
 
   const informedAgentId = agentId && (await buyingSide(context, visit.id)).agentId;
   if (informedAgentId && informedAgentId !== event.hostId) {
@@ -111,6 +112,7 @@ async function recordBuyerVisit(
       title: `${caller.displayName} checked in`,
       body: `At ${event.address}.`,
       route: `/clients/${caller.id}`,
+      aboutUserId: caller.id,
       data: { listingId: event.listingId, eventId: event.id },
     });
   }
@@ -157,6 +159,7 @@ export function checkInGuest(
         .executeTakeFirst();
       return earlier?.guest && earlier.eventId === event.id ? undefined : refuse(VISIT_ID_TAKEN);
     }
+    if (await dropIfRemoved(context, visit.id)) return undefined;
     await announce(context, 'visits', sellingSide(event));
     return visit;
   });

@@ -1,7 +1,5 @@
 // The only code that knows whose an anonymous visit is.
-import { refuse } from '@open-house/contract/core/errors';
 import type { Instant } from '@open-house/contract/core/time';
-import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Context } from '../../services';
 import { sellingSide, type GuardedEvent } from '../events/access';
@@ -37,14 +35,19 @@ export function clientVisits(agentId: string): RawBuilder<OwnedVisit> {
   )`;
 }
 
-export async function claimVisit({ db }: Context, visit: VisitRow, buyerId: string): Promise<void> {
+/** False when this buyer has a visit to that event already. */
+export async function claimVisit(
+  { db }: Context,
+  visit: VisitRow,
+  buyerId: string,
+): Promise<boolean> {
   const claimed = await db
     .insertInto('visitOwners')
     .values({ visitId: visit.id, eventId: visit.eventId, buyerId })
     .onConflict((conflict) => conflict.constraint('one_visit_per_event').doNothing())
     .returning('visitId')
     .executeTakeFirst();
-  if (!claimed) refuse(ALREADY_CHECKED_IN);
+  return claimed !== undefined;
 }
 
 export function findOwnVisit(
@@ -91,10 +94,11 @@ export async function buyingSide(
   const owner = await db
     .selectFrom('visitOwners')
     .leftJoin('buyerProfiles', 'buyerProfiles.userId', 'visitOwners.buyerId')
-    .select(['buyerId', 'agentId'])
+    .leftJoin('agentProfiles', 'agentProfiles.userId', 'buyerProfiles.agentId')
+    .select(['buyerId', 'agentId', 'status'])
     .where('visitId', '=', visitId)
     .executeTakeFirst();
-  if (!owner?.agentId) return { buyerId: owner?.buyerId };
+  if (!owner?.agentId || owner.status !== 'verified') return { buyerId: owner?.buyerId };
   const known = await db
     .selectFrom(clientVisits(owner.agentId).as('visits'))
     .select('id')

@@ -24,6 +24,7 @@ declare module '../../db/database' {
       checkedInAt: Instant;
       arrivedAt: Instant;
     };
+    removedVisits: { id: string };
     visitOwners: {
       visitId: string;
       eventId: string;

@@ -16,6 +16,7 @@ import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { HOME } from '../../../test/cast';
 import { openLive } from '../../../test/live-client';
+import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 
 const { server, cast } = useTestServer();
@@ -33,13 +34,6 @@ const northOfHome = (metres) => ({
   qrToken: undefined,
   location: { lat: HOME.lat + metres / METRES_PER_DEGREE, lng: HOME.lng },
 });
-const noticesOf = (person, type) =>
-  server.db
-    .selectFrom('notifications')
-    .selectAll()
-    .where('userId', '=', person.id)
-    .where('type', '=', type)
-    .execute();
 
 describe('what the host sees', () => {
   test('an anonymous visit is stored with no buyer, and shows a code and the answers', async () => {
@@ -72,7 +66,15 @@ describe('what the host sees', () => {
     expect(await attendeesFor(agent)).toMatchObject([
       { represented: true, phone: null, buyerAgent: { name: 'Robin Rep', phone: '+14015550111' } },
     ]);
-    expect(await noticesOf(rep, 'client_checked_in')).toHaveLength(1);
+    expect(await noticesOf(server, rep, 'client_checked_in')).toHaveLength(1);
+  });
+
+  test("a buyer's agent who has been rejected hears no more", async () => {
+    const rep = await cast.agent();
+    await buyer.call(buyersApi.saveProfile, { agentCode: rep.agentCode });
+    await cast.setAgentStatus(rep, 'rejected');
+    await cast.checkIn(buyer, event);
+    expect(await noticesOf(server, rep, 'client_checked_in')).toEqual([]);
   });
 
   test("an anonymous visit to the buyer's own agent does not point back at that agent's clients", async () => {
@@ -83,7 +85,7 @@ describe('what the host sees', () => {
     });
     await cast.checkIn(buyer, event);
     expect(await attendeesFor(agent)).toMatchObject([{ represented: true, buyerAgent: null }]);
-    expect(await noticesOf(agent, 'client_checked_in')).toEqual([]);
+    expect(await noticesOf(server, agent, 'client_checked_in')).toEqual([]);
   });
 
   test('held-back answers leave no trace, and later edits change nothing', async () => {
