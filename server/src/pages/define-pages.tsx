@@ -23,7 +23,7 @@ export interface PageRoute {
   /** Such as `links.ecard(':agentCode')`. */
   path: string;
   /** Gives the document, or an address to go to in its place. A refusal becomes an error page. */
-  show: (context: PageContext) => Promise<VNode | string>;
+  show: (context: PageContext) => VNode | Promise<VNode | string>;
   /**
    * Takes the page's form, and gives the address to go on to. On a refusal the page is shown again,
    * with what was typed and each error by its field.
@@ -31,9 +31,11 @@ export interface PageRoute {
   submit?: (context: PageContext, form: FormValues) => Promise<string>;
 }
 
+/** A blank field counts as left out. */
 function parseForm(body: string): FormValues {
   // A browser sends each new line as two characters, which would count double against a limit.
-  return Object.fromEntries(new URLSearchParams(body.replaceAll('%0D%0A', '%0A')));
+  const fields = new URLSearchParams(body.replaceAll('%0D%0A', '%0A'));
+  return Object.fromEntries([...fields].filter(([, value]) => value !== ''));
 }
 
 async function answer({ show, submit }: PageRoute, context: PageContext): Promise<VNode | string> {

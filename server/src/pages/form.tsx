@@ -35,7 +35,7 @@ export function Form({ submitLabel, defaults = {}, children }: FormProps): VNode
       <FormContext.Provider value={sent.refusal ? sent : { values: defaults }}>
         {children}
       </FormContext.Provider>
-      <div class="submit">
+      <div class="pinned">
         <button class="button primary">{submitLabel}</button>
       </div>
     </form>
@@ -76,6 +76,7 @@ const KINDS = {
   text: {},
   paragraph: {},
   words: { autocapitalize: 'words', autocomplete: 'off' },
+  code: { autocapitalize: 'characters', autocomplete: 'off', spellcheck: false },
   name: { autocapitalize: 'words', autocomplete: 'name' },
   email: { inputmode: 'email', autocapitalize: 'none', autocomplete: 'email' },
   phone: { inputmode: 'tel', autocomplete: 'tel' },
@@ -137,6 +138,23 @@ export function CheckboxField({ name, label, hint }: FieldProps): VNode {
       </label>
       {note}
     </div>
+  );
+}
+
+interface MoreFieldsProps {
+  label: string;
+  /** Of the fields inside. It starts open when a refused form had any of them filled. */
+  names: readonly string[];
+  children: ComponentChildren;
+}
+
+export function MoreFields({ label, names, children }: MoreFieldsProps): VNode {
+  const { values, refusal } = useContext(FormContext);
+  return (
+    <details open={refusal && names.some((name) => values[name])}>
+      <summary class="row label">{label}</summary>
+      <div class="stack">{children}</div>
+    </details>
   );
 }
 

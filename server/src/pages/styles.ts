@@ -42,7 +42,9 @@ a{color:var(--action)}
 .prose{white-space:pre-line}
 :focus-visible{outline:2px solid var(--action);outline-offset:2px}
 .card{gap:12px;padding:16px;border:1px solid var(--line);border-radius:${radius.card}px;background:var(--surface)}
-a.card{color:inherit;text-decoration:none}
+a.card{display:flex;align-items:center;justify-content:space-between;color:inherit;text-decoration:none}
+a.card::after,summary::after{content:"";flex:none;width:8px;height:8px;margin-right:6px;border:solid;border-width:0 2px 2px 0}
+a.card::after{color:var(--muted);transform:rotate(-45deg)}
 .photo{display:block;width:100%;aspect-ratio:3/2;object-fit:cover;border-radius:${radius.card}px;background:var(--sunken)}
 .thumbnail{flex:none;width:88px;aspect-ratio:9/7;border-radius:${radius.control}px}
 .avatar{flex:none;display:grid;place-items:center;object-fit:cover;border-radius:50%;font-weight:600}
@@ -56,7 +58,7 @@ a.card{color:inherit;text-decoration:none}
 .button.primary{background:var(--action);color:var(--onAction)}
 .button.danger{background:var(--danger);color:var(--onDanger)}
 .button:active,.chip:active,a.card:active{opacity:.7}
-.submit{position:sticky;bottom:0;margin:-4px -16px;padding:12px 16px max(12px,env(safe-area-inset-bottom));background:var(--ground)}
+.pinned{position:sticky;bottom:0;margin:-4px -16px;padding:12px 16px max(12px,env(safe-area-inset-bottom));background:var(--ground)}
 .field{display:grid;gap:8px;padding:0;border:0}
 .label{padding:0;font-weight:600;${size('small')}}
 legend{margin-bottom:8px}
@@ -68,6 +70,12 @@ legend{margin-bottom:8px}
 .chip:has(:checked){border-color:var(--action);background:var(--action);color:var(--onAction)}
 .chip:has(:focus-visible){outline:2px solid var(--action);outline-offset:2px}
 .chip :checked+span::before{content:"";display:inline-block;width:6px;height:11px;margin:0 10px 1px 2px;border:solid;border-width:0 2px 2px 0;transform:rotate(45deg);pointer-events:none}
+details{border:solid var(--line);border-width:1px 0}
+details>div{padding:4px 0 16px}
+summary{min-height:52px;justify-content:space-between;color:var(--action);cursor:pointer}
+summary::-webkit-details-marker{display:none}
+summary::after{transform:translateY(-3px) rotate(45deg)}
+[open]>summary::after{transform:translateY(3px) rotate(225deg)}
 .checkbox{min-height:${MIN_TARGET}px;cursor:pointer}
 .checkbox input{flex:none;width:24px;height:24px;accent-color:var(--action)}
 `;
