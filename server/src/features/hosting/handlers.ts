@@ -1,4 +1,47 @@
-import { hostingApi } from '@open-house/contract/hosting/endpoints';
+import { refuse } from '@open-house/contract/core/errors';
+import { dayOf } from '@open-house/contract/core/time';
+import { eventStatusAt, isOpen } from '@open-house/contract/events/event';
+import { EVENT_IS_OVER, hostingApi } from '@open-house/contract/hosting/endpoints';
+import { writeCsv } from '../../files/write-csv';
 import { defineFeature } from '../../http/feature';
+import { loadAgentByCode } from '../agents/find-agent';
+import { eventAgent, eventHost } from '../events/access';
+import { summarise } from '../reports/summarise';
+import { allAttendees } from '../visits/attendees';
+import { attendeeColumns } from './attendee-columns';
+import { changeHost } from './change-host';
+import { findHost } from './find-host';
+import { removeGuest } from './remove-guest';
 
-export const hosting = defineFeature(hostingApi, { access: {}, handlers: {} });
+export const hosting = defineFeature(hostingApi, {
+  access: { eventHost, eventAgent },
+  handlers: {
+    async overview(context) {
+      const { id: eventId, hostId, agentId } = context.event;
+      const [figures, standIn = null] = await Promise.all([
+        summarise(context, { eventId }),
+        hostId === agentId ? undefined : findHost(context, hostId),
+      ]);
+      return { figures, standIn };
+    },
+
+    async exportAttendees(context) {
+      const { event } = context;
+      const attendees = await allAttendees(context, { eventId: event.id }, 'agent');
+      return {
+        name: `${event.address} attendees ${dayOf(event.start, event.timeZone)}.csv`,
+        bytes: writeCsv(attendeeColumns(event), attendees),
+      };
+    },
+
+    removeGuest: (context) => removeGuest(context, context.event, context.params.visitId),
+
+    async handOver(context) {
+      const { event, input, now } = context;
+      if (!isOpen({ status: eventStatusAt(event, now) })) refuse(EVENT_IS_OVER);
+      await changeHost(context, (await loadAgentByCode(context, input.agentCode)).id);
+    },
+
+    takeBack: (context) => changeHost(context, context.caller.id),
+  },
+});

@@ -1,0 +1,48 @@
+import { CLOSE_WINDOWS } from '@open-house/contract/buyers/buyer-profile';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { toWallClock } from '@open-house/contract/core/wall-clock';
+import { EVENT_TYPES } from '@open-house/contract/events/event';
+import { INTERESTS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
+import type { Attendee } from '@open-house/contract/visits/attendee';
+import type { CsvColumns } from '../../files/write-csv';
+import type { GuardedEvent } from '../events/access';
+
+function yesOrNo(answer: boolean | null | undefined): string | null {
+  if (answer == null) return null;
+  return answer ? 'Yes' : 'No';
+}
+
+/** The last word is the last name, unless it is the only one. "Buyer #K7M2Q" stays whole. */
+function splitName({ label, anonymous }: Attendee): string[] {
+  return anonymous ? [label] : label.split(/\s+(?=\S+$)/);
+}
+
+/** The first headings are those that CRMs match by themselves. */
+export function attendeeColumns({ type, address, timeZone }: GuardedEvent): CsvColumns<Attendee> {
+  return {
+    'First Name': (attendee) => splitName(attendee)[0],
+    'Last Name': (attendee) => splitName(attendee)[1],
+    Phone: ({ phone }) => phone && formatPhone(phone),
+    'Text Consent': ({ textConsent }) => yesOrNo(textConsent),
+    'Lead Source': () => EVENT_TYPES[type],
+    Property: () => address,
+    'Checked In': ({ checkedInAt }) => toWallClock(checkedInAt, timeZone).replace('T', ' '),
+    Anonymous: ({ anonymous }) => yesOrNo(anonymous),
+    'Has Agent': ({ represented }) => yesOrNo(represented),
+    'Agent Name': ({ buyerAgent }) => buyerAgent?.name,
+    'Agent Brokerage': ({ buyerAgent }) => buyerAgent?.brokerage,
+    'Agent Phone': ({ buyerAgent }) => buyerAgent?.phone && formatPhone(buyerAgent.phone),
+    'Agent Email': ({ buyerAgent }) => buyerAgent?.email,
+    Preapproved: ({ profileSnapshot }) => yesOrNo(profileSnapshot.preapproved),
+    'First-Time Buyer': ({ profileSnapshot }) => yesOrNo(profileSnapshot.firstTime),
+    'Down Payment': ({ profileSnapshot }) => profileSnapshot.downPayment,
+    'Months Searching': ({ profileSnapshot }) => profileSnapshot.monthsSearching,
+    'Close Window': ({ profileSnapshot: { closeWindow } }) =>
+      closeWindow && CLOSE_WINDOWS[closeWindow],
+    'Overall Rating': ({ feedback }) => feedback?.overall,
+    'Condition Rating': ({ feedback }) => feedback?.condition,
+    'Price Opinion': ({ feedback }) => feedback && PRICE_OPINIONS[feedback.priceOpinion],
+    Interest: ({ feedback }) => feedback && INTERESTS[feedback.interest],
+    Notes: ({ feedback }) => feedback?.comment,
+  };
+}

@@ -1,0 +1,41 @@
+import { formatSpan } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { sellingSide, type EventGrant } from '../events/access';
+import { notify } from '../notifications/notify';
+
+/** The caller is the listing's agent, who may name a stand-in or themselves. */
+export function changeHost(request: Context & EventGrant, hostId: string): Promise<void> {
+  return atomically(request, async (context) => {
+    const { db, event, caller } = context;
+    const { hostId: formerId } = await db
+      .selectFrom('events')
+      .select('hostId')
+      .where('id', '=', event.id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    if (formerId === hostId) return;
+
+    await db.updateTable('events').set({ hostId }).where('id', '=', event.id).execute();
+    if (formerId) {
+      await db
+        .insertInto('formerHosts')
+        .values({ eventId: event.id, hostId: formerId })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+
+    const tell = (agentId: string | null, title: string, route: string): Promise<unknown> =>
+      notify(context, agentId === caller.id ? [] : [agentId], {
+        type: 'event_handed_over',
+        title,
+        body: dotted(event.address, formatSpan(event, event.timeZone)),
+        route,
+        data: { listingId: event.listingId, eventId: event.id },
+      });
+    await tell(hostId, `${caller.displayName} asked you to host`, `/events/${event.id}/console`);
+    await tell(formerId, "You're no longer hosting", '/agent');
+    await announce(context, 'events', [...sellingSide(event), formerId, hostId]);
+  });
+}
