@@ -1,4 +1,31 @@
 import { doorApi } from '@open-house/contract/door/endpoints';
 import { defineFeature } from '../../http/feature';
+import { definePages } from '../../pages/define-pages';
+import { eventHost } from '../events/access';
+import { readEvent } from '../events/read-events';
+import { claimGuestVisit } from './claim';
+import { codePage } from './code-page';
+import { doorPage } from './door-page';
+import { guestLinkHolder } from './guest-links';
+import { guestPage } from './guest-page';
+import { invitationPage } from './invitation-page';
+import { listingPage } from './listing-page';
+import { printSign } from './print-sign';
 
-export const door = defineFeature(doorApi, { access: {}, handlers: {} });
+export const door = defineFeature(doorApi, {
+  access: { eventHost, guestLinkHolder },
+  handlers: {
+    sign: (context) => printSign(context, context.event),
+
+    async guestVisit(context) {
+      const { eventId, checkedInAt } = context.link;
+      return { listing: (await readEvent(context, eventId, null)).listing, checkedInAt };
+    },
+
+    async claim(context) {
+      const { link, caller } = context;
+      if (link.visitId) await claimGuestVisit(context, link.visitId, caller.id);
+    },
+  },
+  pages: definePages(codePage, doorPage, guestPage, listingPage, invitationPage),
+});

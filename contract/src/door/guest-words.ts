@@ -1,0 +1,18 @@
+/** What a guest is asked and promised, in the same words on the door page and at the kiosk. */
+export const GUEST_WORDS = {
+  identity: 'How would you like to sign in?',
+  anonymously: 'Anonymously',
+  byName: 'With my name',
+  anonymousPromise:
+    'The host and the seller see a code in place of your name, and only what you answer here.',
+  namedPromise:
+    'The host and the seller see your name and what you answer here. The seller never sees your number.',
+  guestName: 'Name',
+  represented: 'Are you working with an agent?',
+  agentName: "Agent's name (optional)",
+  agentPhone: "Agent's phone (optional)",
+  agentPromise: 'The host follows up with your agent, never with you.',
+  answers: 'About your search (optional)',
+  answersCaution:
+    'Met this host before? Matching answers could tie an anonymous visit to a named one.',
+};

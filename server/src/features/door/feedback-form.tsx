@@ -1,0 +1,89 @@
+import type { Instant } from '@open-house/contract/core/time';
+import {
+  FEEDBACK_LOCKED,
+  INTERESTS,
+  isEditableAt,
+  MAX_COMMENT_CHARACTERS,
+  opinions,
+  PRICE_OPINIONS,
+  type Feedback,
+} from '@open-house/contract/feedback/feedback';
+import type { VNode } from 'preact';
+import { useContext } from 'preact/hooks';
+import { ChoiceField, Form, FormContext, MoreFields, TextField } from '../../pages/form';
+import { Badge } from '../../pages/parts';
+
+const STARS = { 1: '1 star', 2: '2 stars', 3: '3 stars', 4: '4 stars', 5: '5 stars' };
+const STAR =
+  'polygon(50% 0,65% 33%,100% 38%,74% 63%,81% 98%,50% 81%,19% 98%,26% 63%,0 38%,35% 33%)';
+
+// Each choice is drawn as a gold star, hollowed out when it comes after the chosen one.
+export const FEEDBACK_STYLES = `
+.stars .wrap{gap:0}
+.stars .wrap .chip{min-width:48px;padding:0;border:0;background:none;font-size:0}
+.stars .chip::before,.stars .chip::after{content:"";position:absolute;width:34px;height:33px;background:var(--gold);clip-path:${STAR};pointer-events:none}
+.stars .chip::after{background:var(--ground);transform:translateY(.5px) scale(.76)}
+.stars .chip:has(:checked)::after,.stars .chip:has(~.chip :checked)::after,.stars .chip :checked+span::before{display:none}
+`;
+
+interface FeedbackProps {
+  feedback: Feedback | null;
+  isAnonymous: boolean;
+}
+
+function FeedbackForm({ feedback, isAnonymous }: FeedbackProps): VNode {
+  const earlier = Object.entries(feedback ?? {}).map(
+    ([name, value]) => [name, String(value)] as const,
+  );
+  const caution = isAnonymous ? ', so leave out anything that says who you are' : '';
+  return (
+    <Form submitLabel="Send feedback" defaults={Object.fromEntries(earlier)}>
+      <div class="stars stack">
+        <ChoiceField name="overall" label="Overall" options={STARS} />
+        <ChoiceField name="condition" label="Condition" options={STARS} />
+      </div>
+      <ChoiceField name="priceOpinion" label="The price seems" options={PRICE_OPINIONS} />
+      <ChoiceField name="interest" label="Your interest" options={INTERESTS} />
+      <TextField
+        name="comment"
+        kind="paragraph"
+        label="Comment (optional)"
+        hint={`Up to ${MAX_COMMENT_CHARACTERS} characters. The host and the seller read this${caution}.`}
+      />
+    </Form>
+  );
+}
+
+export function FeedbackSection({ now, ...props }: FeedbackProps & { now: Instant }): VNode {
+  const { feedback } = props;
+  const wasRefused = useContext(FormContext).refusal !== undefined;
+  if (!feedback) {
+    return (
+      <>
+        <h2>After your tour, what did you think?</h2>
+        <FeedbackForm {...props} />
+      </>
+    );
+  }
+  return (
+    <>
+      <section class="card">
+        <h2>Thanks! Your feedback is in.</h2>
+        <div class="wrap">
+          <Badge tone="positive" label={`Overall ${feedback.overall} of 5`} />
+          <Badge tone="positive" label={`Condition ${feedback.condition} of 5`} />
+          <Badge label={`Price seems ${feedback.priceOpinion}`} />
+          <Badge label={INTERESTS[feedback.interest]} />
+        </div>
+        {feedback.comment && <p class="prose">“{feedback.comment}”</p>}
+      </section>
+      {isEditableAt(feedback, now) || wasRefused ? (
+        <MoreFields label="Change my feedback" names={Object.keys(opinions.fields)}>
+          <FeedbackForm {...props} />
+        </MoreFields>
+      ) : (
+        <p class="small muted">{FEEDBACK_LOCKED.message}</p>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { links } from '@open-house/contract/core/links';
+import { formatMoney } from '@open-house/contract/core/money';
+import { dotted } from '@open-house/contract/core/words';
+import { formatFacts } from '@open-house/contract/listings/listing';
+import type { VNode } from 'preact';
+import type { LinkPreview } from '../../pages/layout';
+import { Photo } from '../../pages/parts';
+import type { Context } from '../../services';
+import type { ListingRow } from '../listings/tables';
+
+export const GALLERY_STYLES = `
+.gallery{display:flex;gap:8px;margin:0 -16px;padding:0 16px;overflow-x:auto;scroll-snap-type:x mandatory;scroll-padding:16px;scrollbar-width:thin}
+.gallery .photo{flex:1 0 92%;width:92%;scroll-snap-align:start}
+`;
+
+export function Gallery({ photos }: { photos: string[] }): VNode | null {
+  if (photos.length === 0) return null;
+  return (
+    <div class="gallery" role="group" aria-label="Photos" tabindex={0}>
+      {photos.map((photoId, index) => (
+        <Photo photoId={photoId} label={`Photo ${index + 1} of ${photos.length}`} />
+      ))}
+    </div>
+  );
+}
+
+/** The preview of a page about a home: its photo, then any lead-in, its price and its rooms. */
+export function previewOf(
+  { publicUrl }: Context,
+  path: string,
+  listing: ListingRow,
+  leadIn: string | false,
+): LinkPreview {
+  return {
+    url: publicUrl + path,
+    description: dotted(leadIn, formatMoney(listing.price), formatFacts(listing)),
+    imageUrl: listing.coverPhotoId && publicUrl + links.photo(listing.coverPhotoId, 'large'),
+  };
+}

@@ -1,0 +1,79 @@
+import { fillPath } from '@open-house/contract/core/client';
+import { links } from '@open-house/contract/core/links';
+import { formatMoney } from '@open-house/contract/core/money';
+import { formatSpan } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
+import { eventsApi } from '@open-house/contract/events/endpoints';
+import { EVENT_STATUSES, EVENT_TYPES, isOpen } from '@open-house/contract/events/event';
+import { formatAddress, formatFacts } from '@open-house/contract/listings/listing';
+import type { PageRoute } from '../../pages/define-pages';
+import { Layout } from '../../pages/layout';
+import { Badge, LinkButton, Person } from '../../pages/parts';
+import { eventViewer } from '../events/access';
+import { readEvent } from '../events/read-events';
+import { findHost } from '../hosting/find-host';
+import { loadListing } from '../listings/access';
+import { Gallery, GALLERY_STYLES, previewOf } from './home-parts';
+
+const DIRECTIONS = 'https://www.google.com/maps/dir/?api=1&destination=';
+
+export const invitationPage: PageRoute = {
+  path: links.invitation(':eventId'),
+
+  async show(context) {
+    const { id, listingId, hostId } = (await eventViewer(context)).event;
+    const [event, listing, host] = await Promise.all([
+      // Read as a stranger, whoever is looking, so that it cannot hold the QR token.
+      readEvent(context, id, null),
+      loadListing(context, listingId),
+      findHost(context, hostId),
+    ]);
+    const what = `${EVENT_TYPES[event.type]} at ${listing.address}`;
+    const when = formatSpan(event, listing.timeZone);
+    const over = !isOpen(event) && EVENT_STATUSES[event.status];
+    const invitation = event.status === 'live' ? 'Happening now' : "You're invited";
+    return (
+      <Layout
+        // Messages shows only the title and the picture, so the time goes in the title.
+        title={dotted(over, what, when)}
+        preview={previewOf(context, links.invitation(id), listing, formatAddress(listing))}
+        styles={GALLERY_STYLES}
+      >
+        <Gallery photos={listing.photos} />
+        <header class="tight">
+          <div class="wrap">
+            <Badge tone={over ? 'warning' : 'positive'} label={over || invitation} />
+          </div>
+          <h1>{what}</h1>
+          <b>{when}</b>
+        </header>
+        {!over && (
+          <div class="row small">
+            <LinkButton
+              kind="secondary"
+              href={fillPath(eventsApi.calendar.path, { eventId: id }).path}
+              label="Add to calendar"
+            />
+            <LinkButton
+              kind="secondary"
+              href={DIRECTIONS + encodeURIComponent(formatAddress(listing))}
+              label="Directions"
+            />
+          </div>
+        )}
+        <a class="card" href={links.sharedListing(listingId)}>
+          <div>
+            <b>{dotted(formatMoney(listing.price), formatFacts(listing))}</b>
+            <p class="small muted">{formatAddress(listing)}</p>
+          </div>
+        </a>
+        {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
+        {!over && (
+          <div class="pinned">
+            <LinkButton href={`/events/${id}`} label="RSVP" />
+          </div>
+        )}
+      </Layout>
+    );
+  },
+};

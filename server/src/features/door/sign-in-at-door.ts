@@ -1,0 +1,65 @@
+import { refuse } from '@open-house/contract/core/errors';
+import { HOUR } from '@open-house/contract/core/time';
+import { eventStatusAt } from '@open-house/contract/events/event';
+import { NOT_LIVE, timingRefusal } from '@open-house/contract/visits/check-in-rules';
+import type { GuestIdentity } from '@open-house/contract/visits/visit';
+import { sql } from 'kysely';
+import { hashCode } from '../../access/codes';
+import { spendTry, type TryLimit } from '../../access/tries';
+import { atomically } from '../../services';
+import type { GuardedEvent } from '../events/access';
+import { checkInGuest } from '../visits/check-in';
+import { findGuestLink, guestTokenFor, keepBrowserKey, type BrowserContext } from './guest-links';
+import type { Ticket } from './ticket';
+
+/** For one event from one address, which a whole crowd shares on the home's Wi-Fi. */
+const SIGN_INS: TryLimit = { name: 'door-sign-in', tries: 600, per: HOUR };
+
+const ENTRY_REMOVED = {
+  ...NOT_LIVE,
+  message: 'The host removed this sign-in. Scan the QR code to sign in again.',
+};
+
+interface SignIn {
+  guestToken: string;
+  /** This browser had signed in already, with another form. */
+  isRepeat: boolean;
+}
+
+export async function signInAtDoor(
+  request: BrowserContext & { ip: string },
+  event: GuardedEvent,
+  { visitId, openedAt, signature }: Ticket,
+  guest: GuestIdentity,
+): Promise<SignIn> {
+  const { now, ip } = request;
+  await spendTry(request, SIGN_INS, `${event.id}:${ip}`);
+  // A browser that refuses cookies is still known by its form.
+  const browserKey = keepBrowserKey(request, signature);
+  const guestToken = guestTokenFor(request, browserKey, event.id);
+  const tokenHash = hashCode(request, guestToken);
+
+  return atomically(request, async (context) => {
+    // A double tap, or two tabs, take turns.
+    await sql`select pg_advisory_xact_lock(hashtextextended(${tokenHash}, 0))`.execute(context.db);
+    const earlier = await findGuestLink(context, guestToken);
+    if (earlier) return { guestToken, isRepeat: earlier.visitId !== visitId };
+
+    const checkedInAt = eventStatusAt(event, now) === 'live' ? now : openedAt;
+    const refusal = timingRefusal(event, checkedInAt, now);
+    if (refusal) refuse(refusal);
+    if (!(await checkInGuest(context, event, { ...guest, id: visitId, checkedInAt })))
+      refuse(ENTRY_REMOVED);
+    await context.db
+      .insertInto('guestLinks')
+      .values({
+        tokenHash,
+        eventId: event.id,
+        visitId,
+        checkedInAt,
+        browserHash: hashCode(context, browserKey),
+      })
+      .execute();
+    return { guestToken, isRepeat: false };
+  });
+}

@@ -1,0 +1,16 @@
+import type { Instant } from '@open-house/contract/core/time';
+import type { Tables } from '../../db/database';
+
+declare module '../../db/database' {
+  interface Tables {
+    guestLinks: {
+      tokenHash: string;
+      eventId: string;
+      visitId: string | null;
+      checkedInAt: Instant;
+      browserHash: string | null;
+    };
+  }
+}
+
+export type GuestLink = Tables['guestLinks'];
