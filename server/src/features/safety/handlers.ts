@@ -1,4 +1,83 @@
 import { safetyApi } from '@open-house/contract/safety/endpoints';
+import type { SafetyPlan } from '@open-house/contract/safety/plan';
+import { originalTime } from '@open-house/contract/visits/original-time';
+import { agent, signedIn, type SignedIn } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
+import { announce } from '../../live/announce';
+import { definePages } from '../../pages/define-pages';
+import type { Context } from '../../services';
+import { alertRecipient, contactKeeper, trustedHost } from './access';
+import { alertPage } from './alert-page';
+import { addContact } from './emergency-contacts';
+import { forgetPoints, reportPoint } from './points';
+import { raiseFromPhone } from './raise-alert';
+import { readPlan } from './read-plan';
+import { saySafe } from './say-safe';
+import { safetySweep } from './sweep';
+import { setTimer } from './timer';
+import { isOpenAlert } from './watch';
 
-export const safety = defineFeature(safetyApi, { access: {}, handlers: {} });
+/** Each write answers with the whole plan, since a weak signal may not allow a second request. */
+async function changedPlan(context: Context & SignedIn): Promise<SafetyPlan> {
+  await announce(context, 'safety', [context.caller.id]);
+  return readPlan(context, context.caller.id);
+}
+
+export const safety = defineFeature(safetyApi, {
+  access: { agent, signedIn, trustedHost, contactKeeper, alertRecipient },
+  handlers: {
+    plan: (context) => readPlan(context, context.caller.id),
+
+    async addContact(context) {
+      await addContact(context, context.caller.id, context.input);
+      return changedPlan(context);
+    },
+
+    async removeContact(context) {
+      const { db, contactId } = context;
+      await db.deleteFrom('emergencyContacts').where('id', '=', contactId).execute();
+      return changedPlan(context);
+    },
+
+    async setTimer(context) {
+      await setTimer(context, context.caller.id, context.input.isOn);
+      await forgetPoints(context, context.caller.id);
+      return changedPlan(context);
+    },
+
+    async raiseAlert(context) {
+      await raiseFromPhone(context, context.caller.id, context.input);
+      return changedPlan(context);
+    },
+
+    async saySafe(context) {
+      const { saidAt: madeAt, sentAt, ...about } = context.input;
+      await saySafe(context, { ...about, saidAt: originalTime({ madeAt, sentAt }, context.now) });
+      await forgetPoints(context, context.caller.id);
+      return changedPlan(context);
+    },
+
+    reportPoint(context) {
+      const { takenAt: madeAt, sentAt, ...position } = context.input;
+      const takenAt = originalTime({ madeAt, sentAt }, context.now);
+      return reportPoint(context, context.caller.id, { ...position, takenAt });
+    },
+
+    async incoming({ db, now, caller }) {
+      const newest = await db
+        .selectFrom('alertRecipients')
+        .innerJoin('alerts', 'alerts.id', 'alertRecipients.alertId')
+        .select('alertId')
+        .where('userId', '=', caller.id)
+        .where(isOpenAlert(now))
+        .orderBy('firedAt', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+      return newest ?? { alertId: null };
+    },
+
+    alert: ({ alert }) => alert,
+  },
+  jobs: [safetySweep],
+  pages: definePages(alertPage),
+});

@@ -1,0 +1,62 @@
+import { object, type InferType } from 'yup';
+import { reply } from '../core/reply';
+import { MINUTE, type Instant } from '../core/time';
+import { eventStatusAt } from '../events/event';
+import { listingBrief } from '../listings/listing';
+import { ownAlert } from './alert';
+
+export const MAX_EMERGENCY_CONTACTS = 3;
+
+/** Both count from an event's end. */
+export const TIMER_REMINDS_AFTER = 15 * MINUTE;
+export const TIMER_ALERTS_AFTER = 30 * MINUTE;
+
+const emergencyContact = object({
+  id: reply.text,
+  name: reply.text,
+  phone: reply.text,
+  getsPush: reply.flag,
+});
+export type EmergencyContact = InferType<typeof emergencyContact>;
+
+const hostedEvent = object({
+  id: reply.text,
+  start: reply.text,
+  end: reply.text,
+  home: listingBrief,
+  /** When the timer alerts the contacts. Null when it is off, or has been answered or run out. */
+  timerDueAt: reply.textOrNull,
+});
+export type HostedEvent = InferType<typeof hostedEvent>;
+export type TimedEvent = HostedEvent & { timerDueAt: Instant };
+
+/** All that a phone needs to raise an alert with no signal. */
+export const safetyPlan = object({
+  asOf: reply.text,
+  contacts: reply.list(emergencyContact),
+  /** In order of their start. */
+  events: reply.list(hostedEvent),
+  isTimerOn: reply.flag,
+  /** The newest alert that has not been cleared. */
+  alert: ownAlert.nullable(),
+  test: ownAlert.nullable(),
+});
+export type SafetyPlan = InferType<typeof safetyPlan>;
+
+export function liveEvents(events: HostedEvent[], now: Instant): HostedEvent[] {
+  return events.filter((event) => eventStatusAt({ ...event, cancelledAt: null }, now) === 'live');
+}
+
+/** Of the timers that are running, the one that runs out first. */
+export function runningTimer(events: HostedEvent[], now: Instant): TimedEvent | undefined {
+  return events
+    .filter((event): event is TimedEvent => event.timerDueAt !== null && event.start <= now)
+    .sort((a, b) => Date.parse(a.timerDueAt) - Date.parse(b.timerDueAt))[0];
+}
+
+/** Where the agent should be: at the newest event that is still on, else the one that ended last. */
+export function currentEvent(events: HostedEvent[], now: Instant): HostedEvent | undefined {
+  const started = events.filter(({ start }) => start <= now);
+  const newestOn = started.filter(({ end }) => now < end).at(-1);
+  return newestOn ?? started.sort((a, b) => Date.parse(a.end) - Date.parse(b.end)).at(-1);
+}

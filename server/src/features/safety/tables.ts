@@ -1,0 +1,40 @@
+import type { Instant } from '@open-house/contract/core/time';
+import type { AlertKind } from '@open-house/contract/safety/alert';
+import type { Point } from '@open-house/contract/safety/whereabouts';
+import type { Generated } from 'kysely';
+
+interface Contact {
+  slot: number;
+  name: string;
+  phone: string;
+}
+
+declare module '../../db/database' {
+  interface Tables {
+    emergencyContacts: Contact & { id: Generated<string>; agentId: string };
+    safetyTimers: { agentId: string; since: Instant };
+    timerChecks: {
+      agentId: string;
+      eventId: string;
+      eventEnd: Instant;
+      remindedAt: Instant | null;
+      settledAt: Instant | null;
+    };
+    alerts: {
+      id: string;
+      agentId: string;
+      eventId: string | null;
+      kind: AlertKind;
+      token: string;
+      firedAt: Instant;
+      expiresAt: Instant;
+      clearedAt: Instant | null;
+    };
+    alertRecipients: Contact & {
+      alertId: string;
+      userId: string | null;
+      notificationId: string | null;
+    };
+    agentPoints: Point & { agentId: string };
+  }
+}
