@@ -7,7 +7,7 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 declare const APP_FILES: PrecacheEntry[];
 
 const serverPages = Object.values(links).map(
-  (link) => new RegExp(`^/${link('', 'small').split('/')[1]}/`),
+  (link) => new RegExp(`^/${link('', 'small').split('/')[1]}([/?]|$)`),
 );
 
 // A new release waits for the old one's tabs to close, since they may still ask for its screens.

@@ -1,8 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 // Emails, phone numbers, and ids and tokens, which are long and unbroken.
-const PERSONAL =
-  /[^\s<>"']+@[^\s<>"']+|\+?\d[\d ().-]{6,}\d(?![\w-])|(?=[\w-]*[\dA-Z-])[\w-]{20,}/g;
+const PERSONAL = /[^\s<>"']+@[^\s<>"']+|(?=[\w-]*[\dA-Z-])[\w-]{20,}|\+?\d[\d ().-]{6,}\d/g;
 
 /** An error's kind, place and scrubbed message. Its other fields can hold whole rows. */
 export function describeError(error: Error & { code?: string }): {

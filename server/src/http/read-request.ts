@@ -16,6 +16,8 @@ import type { Services } from '../services';
 import { readCredentials } from './credentials';
 
 const MEGABYTE = 1024 * 1024;
+const MAX_DEPTH = 8;
+const MAX_ITEMS = 500;
 
 /** Who is asking, about what and when: all that an access rule needs. */
 export async function readAccessRequest(
@@ -36,7 +38,19 @@ export async function readAccessRequest(
   };
 }
 
+/** yup goes through every item even of a list that is too long, so absurd shapes stop here. */
+function isOversized(value: unknown, depth = 0): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  const parts = Object.values(value);
+  return (
+    depth >= MAX_DEPTH ||
+    parts.length > MAX_ITEMS ||
+    parts.some((part) => isOversized(part, depth + 1))
+  );
+}
+
 export function validate<T>(schema: Schema<T>, value: unknown): T {
+  if (isOversized(value)) refuse(TOO_LARGE);
   try {
     return schema.validateSync(value ?? {}, {
       abortEarly: false,

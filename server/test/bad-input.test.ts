@@ -1,0 +1,162 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { useTestServer } from './test-server';
+import { FEATURES, stage } from './world';
+
+const { server, cast } = useTestServer();
+
+const nested = (depth) => JSON.parse('{"a":'.repeat(depth) + '1' + '}'.repeat(depth));
+
+/** Nothing that any field may hold. */
+const NEVER_VALID = ['a\0b', 'x'.repeat(200_000), nested(1_000), Array(20_000).fill('many')];
+const ODD = [
+  null,
+  '',
+  ' ',
+  true,
+  -1,
+  1e308,
+  0.1,
+  '1e999',
+  '\ud800',
+  "'; --",
+  '%_\\',
+  '0000-00-00',
+  '9999-12-31T23:59:59Z',
+  {},
+  [],
+  [null],
+  [[['deep']]],
+  { toString: 1 },
+];
+
+/** A value that the field takes, so that the bad one beside it reaches as deep as it can. */
+function plausibleValue(schema, description) {
+  if (description.fields) return plausibleInput(schema);
+  if (description.innerType) return [plausibleValue(schema.innerType, description.innerType)];
+  const candidates = [
+    ...(description.oneOf ?? []),
+    '2037-03-09T15:00:00Z',
+    '2037-03-09',
+    crypto.randomUUID(),
+    'a@example.test',
+    '6175550123',
+    '02139',
+    '234567',
+    'BCDFGHJK',
+    3,
+    true,
+  ];
+  return candidates.find((candidate) => isValid(schema, candidate));
+}
+
+function isValid(schema, value) {
+  try {
+    return schema.isValidSync(value);
+  } catch {
+    // A rule that compares fields cannot run on one alone.
+    return true;
+  }
+}
+
+function plausibleInput(schema) {
+  const required = Object.entries(schema.describe().fields).filter(([, { optional }]) => !optional);
+  return Object.fromEntries(
+    required.map(([name, description]) => [name, plausibleValue(schema.fields[name], description)]),
+  );
+}
+
+const asQuery = (input) =>
+  Object.fromEntries(
+    Object.entries(input).map(([name, value]) => [
+      name,
+      (typeof value === 'string' ? value : JSON.stringify(value ?? '')).toWellFormed(),
+    ]),
+  );
+
+function expectClearAnswer(response, what) {
+  expect(response.statusCode, what).toBeLessThan(500);
+  if (response.statusCode < 400) return;
+  expect(response.json(), what).toMatchObject({
+    code: expect.any(String),
+    message: expect.any(String),
+  });
+  expect(response.body.length, `${what}: length of the refusal`).toBeLessThan(5_000);
+}
+
+test.each(FEATURES)(
+  '$feature: bad input is refused clearly, never with a 500',
+  async ({ feature, endpoints }) => {
+    const { send, allowed, inputs, params } = await stage(server, cast, feature);
+
+    for (const endpoint of endpoints.filter(({ method }) => method !== 'DELETE')) {
+      const [caller] = allowed[endpoint.access];
+      const what = `${endpoint.method} ${endpoint.path}`;
+      const attempt = (input) =>
+        send(caller, endpoint, endpoint.method === 'GET' ? asQuery(input) : input);
+
+      for (const name of endpoint.path.match(/(?<=:)\w+/g) ?? []) {
+        const good = params[name];
+        for (params[name] of ['a\0b', 'x'.repeat(90), crypto.randomUUID()])
+          expectClearAnswer(await attempt({}), `${what} ${name}`);
+        params[name] = good;
+      }
+      if (!endpoint.input) continue;
+
+      const good = inputs[endpoint.name] ?? plausibleInput(endpoint.input);
+      for (const field of Object.keys(endpoint.input.fields)) {
+        for (const value of [
+          ...NEVER_VALID,
+          ...fc.sample(fc.constantFrom(...ODD), {
+            numRuns: 5,
+            seed: what.length * 31 + field.length,
+          }),
+        ]) {
+          const response = await attempt({ ...good, [field]: value });
+          const trial = `${what} ${field}=${JSON.stringify(value).slice(0, 30)}`;
+          expectClearAnswer(response, trial);
+          if (NEVER_VALID.includes(value))
+            expect(response.statusCode, trial).toBeGreaterThanOrEqual(400);
+        }
+      }
+    }
+  },
+);
+
+test.each([
+  ['a body over 1 MB', 413, JSON.stringify({ email: 'x'.repeat(2_000_000) })],
+  ['broken JSON', 400, '{"email":'],
+  ['JSON that is no object', 400, '"text"'],
+  ['100,000 levels of nesting', 413, `{"email":${'['.repeat(100_000)}${']'.repeat(100_000)}}`],
+])('%s is refused', async (what, status, payload) => {
+  const response = await server.app.inject({
+    method: 'POST',
+    url: '/api/auth/sign-in',
+    headers: { 'content-type': 'application/json' },
+    payload,
+  });
+  expectClearAnswer(response, what);
+  expect(response.statusCode).toBe(status);
+});
+
+const UPLOADS = FEATURES.flatMap(({ feature, endpoints }) =>
+  endpoints.filter(({ upload }) => upload).map((endpoint) => ({ feature, endpoint })),
+);
+
+test.each(UPLOADS)(
+  '$endpoint.path refuses an empty, a meaningless and an oversized file',
+  async ({ feature, endpoint }) => {
+    const { world, allowed, params } = await stage(server, cast, feature);
+    const [noise] = fc.sample(fc.uint8Array({ minLength: 2_000, maxLength: 2_000 }), 1);
+    for (const bytes of [
+      new Uint8Array(),
+      noise,
+      new Uint8Array(endpoint.upload.maxMegabytes * 2 ** 20 + 1),
+    ]) {
+      const refusal = await world[allowed[endpoint.access][0]]
+        .call(endpoint, { ...params, file: new File([bytes], 'file') })
+        .catch((error) => error);
+      expect([400, 413, 415, 422]).toContain(refusal.status);
+    }
+  },
+);
