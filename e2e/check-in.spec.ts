@@ -135,6 +135,7 @@ test('a check-in link survives signing in first', async ({ cast, open }) => {
   const { event } = await cast.openHouse();
   const buyer = await cast.buyer();
   const phone = await open(null, `/check-in?eventId=${event.id}&qrToken=${event.qrToken}`);
+  await tap(phone, 'Sign in');
   await type(phone, 'Email', buyer.email);
   await type(phone, 'Password', 'open-house-demo');
   await tap(phone, 'Sign in');

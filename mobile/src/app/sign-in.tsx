@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/features/accounts/sign-in-screen';
+export { SignInScreen as default } from '@/features/accounts/sign-in/sign-in-screen';

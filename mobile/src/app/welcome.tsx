@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/features/accounts/sign-in-screen';
+export { WelcomeScreen as default } from '@/features/accounts/welcome/welcome-screen';

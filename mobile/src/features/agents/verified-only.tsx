@@ -1,4 +1,4 @@
-import { VERIFICATION_REQUIRED } from '@open-house/contract/core/errors';
+import { NOT_ALLOWED, VERIFICATION_REQUIRED } from '@open-house/contract/core/errors';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -15,17 +15,26 @@ export function VerifiedOnly({
   title: string;
   children: ReactNode;
 }): ReactNode {
-  if (useUser().agentProfile?.status === 'verified') return children;
+  const { role, agentProfile } = useUser();
+  if (agentProfile?.status === 'verified') return children;
   return (
     <Screen title={title}>
-      <Empty
-        icon={Lock}
-        title={VERIFICATION_REQUIRED.message}
-        hint="Agent tools unlock as soon as your license is verified."
-        action={
-          <Button label="See your verification" onPress={() => router.push('/verification')} />
-        }
-      />
+      {role === 'agent' ? (
+        <Empty
+          icon={Lock}
+          title={VERIFICATION_REQUIRED.message}
+          hint={
+            agentProfile?.status === 'rejected'
+              ? "We couldn't verify your license. See why, and apply again."
+              : 'Agent tools unlock as soon as your license is verified.'
+          }
+          action={
+            <Button label="See your verification" onPress={() => router.push('/verification')} />
+          }
+        />
+      ) : (
+        <Empty icon={Lock} title={NOT_ALLOWED.message} hint="This tool is for verified agents." />
+      )}
     </Screen>
   );
 }

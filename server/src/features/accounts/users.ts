@@ -9,6 +9,7 @@ import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { clientIdsOf, findAgentProfile } from '../agents/profiles';
 import { findBuyerProfile } from '../buyers/profiles';
+import { claimBrowserVisits } from '../door/claim';
 
 export type Named = Pick<User, 'id' | 'displayName'>;
 
@@ -70,6 +71,7 @@ export async function startSession(
   userId: string,
 ): Promise<Session> {
   const user = await readUser(context, userId);
+  await claimBrowserVisits(context, user);
   const token = await issueToken(context, user);
   setSessionCookie(context, token);
   return { token, user };

@@ -67,6 +67,7 @@ export async function saveApplication(
       body: dotted(details.brokerage, details.state),
       route: '/admin/agents',
       data: {},
+      aboutUserId: agentId,
     });
   }
   await announce(context, 'accounts', [agentId, ...(await clientIdsOf(context, agentId))]);

@@ -31,6 +31,7 @@ export function endAgentLink(request: Context, buyerId: string, endedBy: Named):
         : 'They ended the link, and no longer see your activity.',
       route: isByBuyer ? '/agent/clients' : '/link-agent',
       data: {},
+      aboutUserId: buyerId,
     });
     await announce(context, 'clients', [agentId]);
   });
@@ -64,5 +65,6 @@ export async function linkAgent(context: Context, buyer: Named, agentId: string)
     body: 'They linked you with your agent code.',
     route: `/clients/${buyer.id}`,
     data: {},
+    aboutUserId: buyer.id,
   });
 }

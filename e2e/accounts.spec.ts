@@ -1,0 +1,319 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { visitsApi } from '@open-house/contract/visits/endpoints';
+import { PASSWORD } from '../dev/people';
+import { choose, expect, expectAccessible, sees, shown, tap, test, type } from './support/fixtures';
+import { typeDoorCode } from './support/steps';
+
+/** Rows and option cards have a second line, so they are found by their first. */
+const follow = (page, title, role = 'link') =>
+  page.getByRole(role, { name: new RegExp(`^${title}`) }).click();
+
+async function signUp(page, role, name) {
+  await tap(page, 'Create account');
+  await follow(page, role, 'radio');
+  await type(page, 'Full name', name);
+  await type(page, 'Email', `${randomUUID()}@example.test`);
+  await type(page, 'Password', PASSWORD);
+  await tap(page, 'Create account');
+}
+
+async function signIn(page, { email }) {
+  await tap(page, 'Sign in');
+  await type(page, 'Email', email);
+  await type(page, 'Password', PASSWORD);
+  await tap(page, 'Sign in');
+}
+
+async function typeShownCode(page) {
+  const [code] = (await shown(page, 'your code is').textContent()).match(/\d{6}/);
+  await type(page, 'Code', code);
+}
+
+test('an agent signs up, is rejected, applies again, is verified and is unlocked live', async ({
+  cast,
+  open,
+}) => {
+  const name = `Morgan Castellanos-Whitfield ${randomInt(1000)}`;
+  const admin = await open(await cast.admin(), '/buyer/account');
+  await follow(admin, 'Admin');
+  await sees(admin, 'MA, CT, RI');
+  await expectAccessible(admin);
+  await follow(admin, 'Verification queue');
+
+  const phone = await open(null);
+  await sees(phone, 'Free for buyers and sellers');
+  await expectAccessible(phone);
+  // With the server's list out of reach, the built-in one is offered.
+  await phone.route('**/api/settings/agent_regions', (request) => request.abort());
+  await signUp(phone, 'Agent', name);
+  await choose(phone, 'State', 'VT');
+  await type(phone, 'License number', '0820134');
+  await type(phone, 'Listing-service member ID', 'VT2210');
+  await type(phone, 'Brokerage', 'Green Mountain Homes');
+  await type(phone, 'Work phone', '802 555 0133');
+  await expectAccessible(phone);
+  await tap(phone, 'Submit for verification');
+  await sees(phone, "We're checking your license");
+
+  const application = admin.getByRole('group', { name });
+  await expect(application).toContainText('0820134');
+  await expectAccessible(admin);
+  await tap(application, 'Reject');
+  await type(admin, 'Reason', 'That number is a digit short.');
+  await tap(admin, 'Send rejection');
+  await sees(phone.getByRole('main'), 'That number is a digit short.');
+  await expectAccessible(phone);
+
+  await tap(phone, 'Apply again');
+  await type(phone, 'License number', '08201345');
+  await tap(phone, 'Submit for verification');
+  await tap(phone, 'Done');
+  await tap(phone, 'More', 'tab');
+  await sees(phone, 'Pending');
+  await expectAccessible(phone);
+  await follow(phone, 'Seller reports');
+  await sees(phone, 'Verification required');
+
+  await expect(application).toContainText('08201345');
+  await tap(application, 'Verify');
+  await expect(shown(phone, 'Verification required')).toHaveCount(0);
+
+  await tap(admin, 'Back');
+  await follow(admin, 'Agent regions');
+  await tap(admin, 'Wyoming', 'checkbox');
+  await expectAccessible(admin);
+  await tap(admin, 'Save regions');
+  await sees(admin, 'FL, WY');
+
+  await tap(phone, 'Back');
+  await sees(phone, /^Verified$/);
+  await follow(admin, 'People');
+  await type(admin, 'Search people', name.toLowerCase());
+  await follow(admin, name);
+  await choose(admin, 'Role', 'Seller');
+  await sees(admin, 'This withdraws their listings');
+  await expectAccessible(admin);
+  await tap(admin, 'Change role');
+  await expect(phone.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+});
+
+test('a buyer joins by phone, sees an agent before linking, and in the end deletes the account', async ({
+  cast,
+  open,
+}) => {
+  const { agent: host, event } = await cast.openHouse();
+  const { agentCode } = await cast.agent({ displayName: 'Daniel Reyes' });
+  const attendees = async () => (await host.call(visitsApi.attendees, { eventId: event.id })).items;
+  const phone = await open(null, `/check-in?eventId=${event.id}&qrToken=${event.qrToken}`);
+  await tap(phone, 'Create account');
+  await sees(phone, 'Use a phone number');
+  await expectAccessible(phone);
+  await tap(phone, 'Use a phone number');
+  await type(phone, 'Mobile number', `(413) 555-${randomInt(1000, 10_000)}`);
+  await tap(phone, 'Text me a code');
+  await typeShownCode(phone);
+  await expectAccessible(phone);
+  await tap(phone, 'Continue');
+  await follow(phone, 'Buyer', 'radio');
+  await type(phone, 'Full name', 'Priya Shah');
+  await tap(phone, 'Create account');
+
+  await tap(phone, 'Continue');
+  await sees(phone, 'Choose one.');
+  await follow(phone, 'I have an agent code', 'radio');
+  await type(phone, 'Agent code', 'AAAAAA');
+  await sees(phone, 'No verified agent has that code.');
+  await type(phone, 'Agent code', agentCode.toLowerCase());
+  await sees(phone, 'Your favorites, likes, dislikes and notes');
+  await expectAccessible(phone);
+  await tap(phone, 'Link Daniel Reyes');
+  await choose(phone, 'Preapproved for a loan?', 'Yes');
+  await type(phone, 'Down payment', '60k');
+  await expectAccessible(phone);
+  await tap(phone, 'Save');
+
+  await tap(phone, 'With my name', 'radio');
+  await tap(phone, 'Check in with my name');
+  await tap(phone, 'Later');
+  const visit = {
+    profileSnapshot: { preapproved: true, downPayment: '60000' },
+    buyerAgent: { name: 'Daniel Reyes' },
+  };
+  await expect.poll(attendees).toMatchObject([{ ...visit, label: 'Priya Shah' }]);
+
+  await tap(phone, 'Account', 'tab');
+  await sees(phone, '2 of 5 questions answered');
+  await expectAccessible(phone);
+  await follow(phone, 'Anonymous code');
+  const firstCode = await shown(phone, 'Buyer #').textContent();
+  await expectAccessible(phone);
+  await tap(phone, 'Take a new code');
+  await tap(phone, 'Change my code');
+  await expect(shown(phone, 'Buyer #')).not.toHaveText(firstCode);
+  await tap(phone, 'Back');
+
+  await follow(phone, 'Your agent');
+  await sees(phone, 'What they see');
+  await expectAccessible(phone);
+  await tap(phone, 'End the link');
+  await tap(phone, 'End link');
+  await follow(phone, 'Your agent No agent');
+  await follow(phone, "My agent isn't on the app", 'radio');
+  await type(phone, "Agent's name", 'Nora Quinn');
+  await type(phone, "Agent's phone", '781-555-0164');
+  await tap(phone, 'Save');
+  await sees(phone, 'Nora Quinn');
+
+  await follow(phone, 'Settings');
+  await follow(phone, 'Delete account');
+  await sees(phone, "stays in the broker's record");
+  await expectAccessible(phone);
+  await tap(phone, 'Delete my account');
+  await tap(phone, 'Delete for good');
+  await sees(phone, 'Free for buyers and sellers');
+  expect(await attendees()).toMatchObject([{ ...visit, label: 'Former user' }]);
+});
+
+test('a seller signs up, proves a number, edits their details and starts buying', async ({
+  open,
+}) => {
+  const email = `${randomUUID()}@example.test`;
+  const phone = await open(null);
+  await signUp(phone, 'Seller', 'Helen Walsh');
+  await sees(phone, 'Hear what buyers think');
+  await expectAccessible(phone);
+  await tap(phone, "I don't have one yet");
+  await tap(phone, 'Account', 'tab');
+  await sees(phone, 'Link a home');
+  await expectAccessible(phone);
+
+  await follow(phone, 'Switch to buying');
+  await follow(phone, 'No agent', 'radio');
+  await tap(phone, 'Continue');
+  await tap(phone, 'Skip for now');
+  await expect(phone.getByRole('tab', { name: 'Check in' })).toBeVisible();
+  await tap(phone, 'Account', 'tab');
+  await follow(phone, 'Settings');
+
+  await follow(phone, 'Name');
+  await type(phone, 'Full name', 'Helen Walsh-Ortiz');
+  await expectAccessible(phone);
+  await tap(phone, 'Save');
+  await follow(phone, 'Email and password');
+  await type(phone, 'Email', email);
+  await type(phone, 'Current password', PASSWORD);
+  await expectAccessible(phone);
+  await tap(phone, 'Save');
+  await follow(phone, 'Phone number');
+  await type(phone, 'Mobile number', '508.555.0121');
+  await expectAccessible(phone);
+  await tap(phone, 'Text me a code');
+  await typeShownCode(phone);
+  await tap(phone, 'Confirm number');
+  await sees(phone, 'Helen Walsh-Ortiz');
+  await sees(phone, '(508) 555-0121');
+  await expectAccessible(phone);
+
+  await tap(phone, 'Sign out');
+  await tap(phone, 'Sign in');
+  await tap(phone, 'Forgot your password?');
+  await sees(phone, "We'll email you a code");
+  await type(phone, 'Email', email.toUpperCase());
+  await tap(phone, 'Email me a code');
+  await typeShownCode(phone);
+  await type(phone, 'New password', 'a new password');
+  await expectAccessible(phone);
+  await tap(phone, 'Save and sign in');
+  await expect(phone.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+});
+
+test("A signs out with no signal and B signs in: nothing of A's is shown or sent", async ({
+  cast,
+  open,
+}) => {
+  const { agent, event } = await cast.openHouse();
+  const ann = await cast.buyer({ displayName: 'Annika Alder' });
+  const ben = await cast.buyer({ displayName: 'Ben Birch' });
+  const visits = async () => (await agent.call(visitsApi.attendees, { eventId: event.id })).total;
+
+  const phone = await open(null);
+  await signIn(phone, ann);
+  await tap(phone, 'Account', 'tab');
+  await phone.route('**/api/**', (request) => request.abort());
+  await typeDoorCode(phone, event.checkInCode);
+  await tap(phone, 'Check in anonymously');
+  await tap(phone, 'Later');
+  await tap(phone, 'Account', 'tab');
+  await tap(phone, 'Sign out');
+  await sees(phone, '1 entry has not been sent');
+  await tap(phone, 'Sign out anyway');
+
+  await signIn(phone, ben);
+  await sees(phone, "Can't sign in right now");
+  await expectAccessible(phone);
+  await phone.unroute('**/api/**');
+  await tap(phone, 'Try again');
+  await tap(phone, 'Account', 'tab');
+  await expect(ann.call(accountsApi.me)).rejects.toThrow('Sign in to continue.');
+  await sees(phone, 'Ben Birch');
+  await follow(phone, 'Settings');
+  await follow(phone, 'Waiting to send');
+  await sees(phone, 'Everything is sent');
+  const onDevice = await phone.evaluate(
+    () => document.body.innerHTML + JSON.stringify(localStorage),
+  );
+  expect(onDevice).not.toMatch(new RegExp(`Annika|${ann.email}|${ann.anonCode}`));
+  expect(await visits()).toBe(0);
+
+  await tap(phone, 'Back');
+  await tap(phone, 'Sign out');
+  await signIn(phone, ann);
+  await expect.poll(visits).toBe(1);
+});
+
+test('a crash shows a recovery screen, and reaches the admin with no id or name', async ({
+  cast,
+  open,
+}) => {
+  const { agent, event } = await cast.openHouse();
+  const phone = await open(agent, '/agent/account');
+  await phone.route('**/attendees', (request) => request.fulfill({ json: { items: [null] } }));
+  const sent = phone.waitForResponse((reply) => reply.request().postData()?.includes('TypeError'));
+  await phone.goto(`/events/${event.id}/console`);
+  await sees(phone, 'Something went wrong');
+  await expectAccessible(phone);
+  expect((await sent).request().postData()).not.toMatch(new RegExp(`${event.id}|${agent.id}|Alex`));
+  expect(phone.faults.splice(0).join()).toContain('TypeError');
+  await tap(phone, 'Start again');
+  await expect(phone.getByRole('tab', { name: 'Today' })).toBeVisible();
+
+  const admin = await open(await cast.admin(), '/admin');
+  await follow(admin, 'Error log');
+  await expect(
+    admin.getByRole('article').filter({ hasText: '/events/[eventId]/console' }),
+  ).toContainText('TypeError');
+  await expectAccessible(admin);
+  await tap(admin, 'Back');
+  await follow(admin, 'Screen views');
+  await sees(admin, '/events/[eventId]/console');
+  await expectAccessible(admin);
+});
+
+test('with no sender, phone sign-in and password reset are not offered', async ({
+  server,
+  open,
+}) => {
+  const { channels } = server.codeSender;
+  server.codeSender.channels = [];
+  try {
+    const phone = await open(null, '/phone-sign-in');
+    await sees(phone, 'Not available here');
+    await tap(phone, 'Back');
+    await tap(phone, 'Sign in');
+    await sees(phone, 'Welcome back');
+    await expect(shown(phone, /phone number|Forgot/)).toHaveCount(0);
+  } finally {
+    server.codeSender.channels = channels;
+  }
+});

@@ -1,0 +1,1 @@
+export { ErrorLogScreen as default } from '@/features/monitoring/error-log-screen';

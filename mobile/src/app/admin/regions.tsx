@@ -1,0 +1,1 @@
+export { RegionsScreen as default } from '@/features/admin/regions-screen';

@@ -1,0 +1,1 @@
+export { ScreenViewsScreen as default } from '@/features/monitoring/screen-views-screen';

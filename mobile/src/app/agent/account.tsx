@@ -1,0 +1,1 @@
+export { AgentAccountScreen as default } from '@/features/accounts/tabs/agent-tab';

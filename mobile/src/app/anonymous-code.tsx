@@ -1,0 +1,1 @@
+export { AnonCodeScreen as default } from '@/features/buyers/anon-code-screen';

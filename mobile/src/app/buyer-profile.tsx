@@ -1,0 +1,1 @@
+export { BuyerProfileScreen as default } from '@/features/buyers/buyer-profile-screen';

@@ -1,0 +1,1 @@
+export { BuyerAccountScreen as default } from '@/features/accounts/tabs/consumer-tabs';

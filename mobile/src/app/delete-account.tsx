@@ -1,0 +1,1 @@
+export { DeleteAccountScreen as default } from '@/features/accounts/settings/delete-account-screen';

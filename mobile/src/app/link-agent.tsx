@@ -1,0 +1,1 @@
+export { LinkAgentScreen as default } from '@/features/buyers/link-agent-screen';

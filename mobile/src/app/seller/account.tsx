@@ -1,0 +1,1 @@
+export { SellerAccountScreen as default } from '@/features/accounts/tabs/consumer-tabs';

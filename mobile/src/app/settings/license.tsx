@@ -1,0 +1,1 @@
+export { LicenseForm as default } from '@/features/agents/license-form';

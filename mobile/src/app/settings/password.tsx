@@ -1,0 +1,1 @@
+export { CredentialsScreen as default } from '@/features/accounts/settings/credentials-screen';

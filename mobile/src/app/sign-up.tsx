@@ -1,0 +1,1 @@
+export { SignUpScreen as default } from '@/features/accounts/sign-in/sign-up-screen';

@@ -1,0 +1,38 @@
+import { PASSWORD_RULE } from '@open-house/contract/accounts/credentials';
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import type { ReactElement } from 'react';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { FormScreen } from '@/ui/form/form-screen';
+import { TextField } from '@/ui/form/text-field';
+import { useForm } from '@/ui/form/use-form';
+import { goBack } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { PasswordField } from '../password-field';
+
+export function CredentialsScreen(): ReactElement {
+  const { email } = useUser();
+  const save = useWrite(accountsApi.saveCredentials);
+  const form = useForm({
+    schema: accountsApi.saveCredentials.input,
+    defaults: { email: email ?? '' },
+    async onSubmit(values) {
+      await save(values);
+      toast.success(values.newPassword ? 'Password saved.' : 'Email saved.');
+      goBack();
+    },
+  });
+  return (
+    <FormScreen title="Email and password" form={form} submitLabel="Save">
+      <TextField form={form} name="email" kind="email" label="Email" />
+      {email && <PasswordField form={form} name="currentPassword" label="Current password" />}
+      <PasswordField
+        form={form}
+        name="newPassword"
+        label={email ? 'New password (optional)' : 'New password'}
+        hint={`${PASSWORD_RULE} A new password signs out your other devices.`}
+        isNew
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,114 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import Briefcase from 'lucide-react-native/icons/briefcase-business';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import FileText from 'lucide-react-native/icons/file-text';
+import Heart from 'lucide-react-native/icons/heart';
+import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import VenetianMask from 'lucide-react-native/icons/venetian-mask';
+import type { ReactElement } from 'react';
+import { useSession, useUser } from '@/api/session';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+
+const CONSUMER_OUTCOMES = {
+  'What goes': [
+    {
+      icon: UserRound,
+      title: 'Your profile',
+      detail:
+        'With your notifications, your consents to texts, and contacts filed from your visits.',
+    },
+    {
+      icon: Heart,
+      title: 'Your search',
+      detail: 'Favorites, notes, saved searches, RSVPs and showing requests.',
+    },
+    {
+      icon: Briefcase,
+      title: 'Your links',
+      detail: 'To your agent, and to any home that you are selling. Its listing stays up.',
+    },
+  ],
+  'What stays': [
+    {
+      icon: VenetianMask,
+      title: 'Visits and feedback',
+      detail: 'Hosts and sellers keep them, with no name and no tie to you, in past reports too.',
+    },
+    {
+      icon: FileText,
+      title: 'Acknowledged disclosures',
+      detail: "An acknowledgement that you gave by name stays in the broker's record.",
+    },
+  ],
+};
+
+const AGENT_OUTCOMES = {
+  'What goes': [
+    {
+      icon: UserRound,
+      title: 'Your profile',
+      detail: 'With your verification, eCard, client folder and emergency contacts.',
+    },
+    { icon: House, title: 'Your listings', detail: 'They are withdrawn from the market.' },
+    {
+      icon: CalendarX,
+      title: 'Your coming events',
+      detail: "They are canceled, and everyone who RSVP'd is told.",
+    },
+    {
+      icon: Users,
+      title: 'Your client links',
+      detail: 'Each client is told that the link has ended.',
+    },
+  ],
+  'What stays': [
+    {
+      icon: FileText,
+      title: "Your sellers' records",
+      detail: 'They keep past visits, feedback and the reports that you sent.',
+    },
+  ],
+};
+
+export function DeleteAccountScreen(): ReactElement {
+  const outcomes = useUser().role === 'agent' ? AGENT_OUTCOMES : CONSUMER_OUTCOMES;
+  const { connection, switchSession } = useSession();
+  const confirm = useConfirm();
+
+  async function deleteAccount(): Promise<void> {
+    const { outbox, call } = connection;
+    const message = "This can't be undone. You will be signed out on every device.";
+    if (!(await confirm({ title: 'Delete your account?', message, action: 'Delete for good' })))
+      return;
+    // What waits on this device can be sent only while the account exists.
+    await outbox.flush();
+    await call(accountsApi.deleteAccount);
+    for (const entry of outbox.entries.get()) await outbox.dismiss(entry);
+    await switchSession(null);
+    toast.success('Your account has been deleted.');
+  }
+
+  return (
+    <Screen
+      title="Delete account"
+      footer={<Button kind="danger" label="Delete my account" onPress={deleteAccount} />}
+    >
+      {Object.entries(outcomes).map(([title, rows]) => (
+        <Section key={title} title={title}>
+          <RowGroup>
+            {rows.map((row) => (
+              <ListRow key={row.title} {...row} />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

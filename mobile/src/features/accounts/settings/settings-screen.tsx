@@ -1,0 +1,57 @@
+import { formatPhone } from '@open-house/contract/core/phone';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Bell from 'lucide-react-native/icons/bell';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useUser } from '@/api/session';
+import { RowGroup } from '@/ui/list-row';
+import { RouteRow } from '@/ui/route-row';
+import { Screen } from '@/ui/screen';
+import { useSendsCodes } from '../codes/use-sends-codes';
+import { OutboxRow, SignOutButton } from '../tabs/account-parts';
+
+export function SettingsScreen(): ReactElement {
+  const { displayName, email, phone, agentProfile } = useUser();
+  const canProvePhone = useSendsCodes('sms');
+  return (
+    <Screen title="Settings">
+      <RowGroup>
+        <RouteRow route="/settings/profile" icon={UserRound} title="Name" detail={displayName} />
+        <RouteRow
+          route="/settings/password"
+          icon={Mail}
+          title="Email and password"
+          detail={email ?? 'Add another way to sign in'}
+        />
+        {(phone !== null || canProvePhone) && (
+          <RouteRow
+            route="/settings/phone"
+            icon={Smartphone}
+            title="Phone number"
+            detail={phone ? formatPhone(phone) : 'Add one to sign in by text'}
+          />
+        )}
+        {agentProfile && (
+          <RouteRow
+            route="/settings/license"
+            icon={BadgeCheck}
+            title="License and brokerage"
+            detail={agentProfile.brokerage}
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        <RouteRow route="/settings/notifications" icon={Bell} title="Notifications" />
+        <OutboxRow />
+      </RowGroup>
+
+      <RowGroup>
+        <RouteRow route="/delete-account" icon={Trash} title="Delete account" />
+      </RowGroup>
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import type { ReactElement } from 'react';
+import { FormScreen } from '@/ui/form/form-screen';
+import { useForm } from '@/ui/form/use-form';
+import { CodeFields } from '../codes/code-fields';
+import { CodeFlow, type SentCode } from '../codes/code-flow';
+import { PasswordField } from '../password-field';
+import { useEntrance } from './use-entrance';
+
+const TITLE = 'Reset your password';
+
+function NewPasswordStep({ sent }: { sent: SentCode }): ReactElement {
+  const { call, enter, label } = useEntrance();
+  const form = useForm({
+    schema: accountsApi.resetPassword.input,
+    defaults: { email: sent.to },
+    onSubmit: async (values) => enter(await call(accountsApi.resetPassword, values)),
+  });
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel={label('Save and sign in')}>
+      <CodeFields form={form} sent={sent} />
+      <PasswordField form={form} name="password" label="New password" isNew />
+    </FormScreen>
+  );
+}
+
+export function ResetPasswordScreen(): ReactElement {
+  const { call, label } = useEntrance();
+  return (
+    <CodeFlow
+      title={TITLE}
+      channel="email"
+      explanation="We'll email you a code to set a new password. Your other devices are then signed out."
+      sendLabel={label('Email me a code')}
+      send={(email) => call(accountsApi.sendResetCode, { email })}
+    >
+      {(sent) => <NewPasswordStep sent={sent} />}
+    </CodeFlow>
+  );
+}

@@ -1,0 +1,63 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useUserIfAny } from '@/api/session';
+import { withNext } from '@/shell/landing';
+import { Button } from '@/ui/button';
+import { Submit } from '@/ui/form/form-screen';
+import { TextField } from '@/ui/form/text-field';
+import { useForm } from '@/ui/form/use-form';
+import { Screen } from '@/ui/screen';
+import { space } from '@/ui/theme';
+import { useSendsCodes } from '../codes/use-sends-codes';
+import { PasswordField } from '../password-field';
+import { useNext } from '../use-next';
+import { PhoneButton } from './phone-button';
+import { useEntrance } from './use-entrance';
+
+export function SignInScreen(): ReactElement {
+  const { call, enter, label } = useEntrance();
+  const next = useNext();
+  const canReset = useSendsCodes('email');
+  const form = useForm({
+    schema: accountsApi.signIn.input,
+    // Someone whose session has ended is still known on this device.
+    defaults: { email: useUserIfAny()?.email ?? '' },
+    onSubmit: async (values) => enter(await call(accountsApi.signIn, values)),
+  });
+
+  return (
+    <Screen
+      title="Welcome back"
+      actions={
+        <Button
+          kind="quiet"
+          compact
+          label="I'm new here"
+          onPress={() => router.replace(withNext('/sign-up', next))}
+        />
+      }
+      footer={<Submit form={form} label={label('Sign in')} />}
+    >
+      <TextField
+        form={form}
+        name="email"
+        label="Email"
+        kind="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField form={form} name="password" label="Password" />
+      {canReset && (
+        <Button
+          kind="quiet"
+          compact
+          label="Forgot your password?"
+          onPress={() => router.push(withNext('/reset-password', next))}
+          style={{ alignSelf: 'flex-start', paddingHorizontal: 0, marginTop: -space(2) }}
+        />
+      )}
+      <PhoneButton />
+    </Screen>
+  );
+}

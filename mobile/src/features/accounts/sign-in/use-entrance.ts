@@ -1,0 +1,59 @@
+import type { Session } from '@open-house/contract/accounts/user';
+import type { Call } from '@open-house/contract/core/client';
+import { ApiError, isRefusal, SERVER_FAULT, UNREACHABLE } from '@open-house/contract/core/errors';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useSession } from '@/api/session';
+import { useDevice } from '@/device/device';
+import { finishingSignOut } from '../sign-out/unfinished';
+import { useNext } from '../use-next';
+
+const CANNOT_SIGN_IN = {
+  ...UNREACHABLE,
+  message: "Can't sign in right now. Check your connection and try again.",
+};
+
+export interface Entrance {
+  call: Call;
+  /** The submit button's words, which offer a retry after the server did not answer. */
+  label: (usual: string) => string;
+  enter: (session: Session) => Promise<void>;
+  enterNewAccount: (session: Session) => Promise<void>;
+}
+
+function isOutage(error: unknown): boolean {
+  return (
+    isRefusal(error, UNREACHABLE) ||
+    (error instanceof ApiError && error.status >= SERVER_FAULT.status)
+  );
+}
+
+/** What every way of signing in shares. */
+export function useEntrance(): Entrance {
+  const { connection, switchSession } = useSession();
+  const device = useDevice();
+  const next = useNext();
+  const [wasUnanswered, setUnanswered] = useState(false);
+
+  return {
+    async call(endpoint, ...args) {
+      try {
+        // The reply to an earlier sign-out clears the cookie, so it must not come after this one.
+        await connection.queryClient.fetchQuery(finishingSignOut(device));
+        const reply = await connection.call(endpoint, ...args);
+        setUnanswered(false);
+        return reply;
+      } catch (error) {
+        setUnanswered(isOutage(error));
+        throw isOutage(error) ? new ApiError(CANNOT_SIGN_IN) : error;
+      }
+    },
+    label: (usual) => (wasUnanswered ? 'Try again' : usual),
+    enter: switchSession,
+    enterNewAccount(session) {
+      // A seller has nothing that must be filled in, so only this leads them to their introduction.
+      if (session.user.role === 'seller' && !next) router.setParams({ next: '/onboarding' });
+      return switchSession(session);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import FileChart from 'lucide-react-native/icons/file-chart-column';
+import FileUp from 'lucide-react-native/icons/file-up';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import IdCard from 'lucide-react-native/icons/id-card';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactElement } from 'react';
+import { useUser } from '@/api/session';
+import { AgentStatusBadge } from '@/features/agents/agent-status-badge';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { RowGroup } from '@/ui/list-row';
+import { RouteRow } from '@/ui/route-row';
+import { Text } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
+import { AccountTab } from './account-parts';
+
+const TOOLS = [
+  { route: '/contacts', icon: FolderOpen, title: 'Client folder' },
+  { route: '/texting', icon: MessageSquareText, title: 'Texting' },
+  { route: '/report-builder', icon: FileChart, title: 'Seller reports' },
+  { route: '/offer-alert', icon: Megaphone, title: 'Offer alert' },
+  { route: '/ecard', icon: IdCard, title: 'eCard' },
+  { route: '/import-listings', icon: FileUp, title: 'Import listings' },
+];
+
+export function AgentAccountScreen(): ReactElement {
+  const { agentProfile } = useUser();
+  const tile = { flexGrow: 1, flexBasis: useIsWide() ? '30%' : '40%', gap: space(2) } as const;
+  return (
+    <AccountTab title="More">
+      <Row wrap align="stretch">
+        {TOOLS.map(({ route, icon, title }) => (
+          <Card key={route} onPress={() => router.push(route)} style={tile}>
+            <Icon of={icon} size={24} color="action" />
+            <Text bold>{title}</Text>
+          </Card>
+        ))}
+      </Row>
+      <RowGroup>
+        <RouteRow
+          route="/safety"
+          icon={LifeBuoy}
+          title="Safety"
+          detail="Emergency contacts and the timer"
+        />
+        <RouteRow route="/closings" icon={KeyRound} title="Clients' closings" />
+        <RouteRow
+          route="/verification"
+          icon={BadgeCheck}
+          title="Verification"
+          trailing={agentProfile && <AgentStatusBadge status={agentProfile.status} />}
+        />
+      </RowGroup>
+    </AccountTab>
+  );
+}

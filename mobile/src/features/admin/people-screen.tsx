@@ -1,0 +1,60 @@
+import { ROLES } from '@open-house/contract/accounts/user';
+import { adminApi, type ListedUser } from '@open-house/contract/admin/endpoints';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { dotted } from '@open-house/contract/core/words';
+import UserSearch from 'lucide-react-native/icons/user-round-search';
+import { useState, type ReactElement } from 'react';
+import { usePagedRead } from '@/api/queries';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { Input } from '@/ui/form/text-field';
+import { ListRow } from '@/ui/list-row';
+import { ListScreen } from '@/ui/list-screen';
+import { Empty } from '@/ui/states';
+import { RoleSheet } from './role-sheet';
+
+export function PeopleScreen(): ReactElement {
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<ListedUser>();
+  const people = usePagedRead(adminApi.users, { search }, { keepPrevious: true });
+  return (
+    <>
+      <ListScreen
+        title="People"
+        query={people}
+        gap={2}
+        renderItem={(person) => (
+          <Card flush>
+            <ListRow
+              title={person.displayName}
+              detail={dotted(person.email, person.phone && formatPhone(person.phone))}
+              trailing={
+                <Badge
+                  label={dotted(ROLES[person.role], person.isAdmin && 'Admin')}
+                  tone={person.role === 'agent' ? 'positive' : 'neutral'}
+                />
+              }
+              onPress={() => setChosen(person)}
+            />
+          </Card>
+        )}
+        empty={
+          <Empty
+            icon={UserSearch}
+            title="Nobody matches"
+            hint="Type the start of a first name or an email, or a whole phone number."
+          />
+        }
+      >
+        <Input
+          kind="search"
+          label="Search people"
+          placeholder="Name, email or phone"
+          value={search}
+          onChangeText={setSearch}
+        />
+      </ListScreen>
+      {chosen && <RoleSheet person={chosen} onClose={() => setChosen(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { agentsApi } from '@open-house/contract/agents/endpoints';
+import { STATE_NAMES } from '@open-house/contract/core/states';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useRead } from '@/api/queries';
+import { useWrite } from '@/api/writes';
+import { Chip } from '@/ui/chip';
+import { FieldFrame } from '@/ui/form/field';
+import { FormScreen } from '@/ui/form/form-screen';
+import { useForm } from '@/ui/form/use-form';
+import { Row } from '@/ui/layout';
+import { goBack, LoadedScreen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { AdminOnly } from './admin-only';
+
+const TITLE = 'Agent regions';
+
+function RegionsForm({ states: saved }: { states: string[] }): ReactElement {
+  const save = useWrite(agentsApi.saveRegions);
+  const form = useForm({
+    schema: agentsApi.saveRegions.input,
+    defaults: { states: saved },
+    onSubmit: (regions) => save(regions).then(goBack),
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'states' });
+
+  const chips = (isSaved: boolean): ReactElement => (
+    <Row wrap gap={2}>
+      {Object.entries(STATE_NAMES)
+        .filter(([state]) => saved.includes(state) === isSaved)
+        .map(([state, name]) => {
+          const others = field.value.filter((other) => other !== state);
+          const isOn = field.value.includes(state);
+          return (
+            <Chip
+              key={state}
+              label={name}
+              isOn={isOn}
+              onPress={() => field.onChange(isOn ? others : [...others, state])}
+            />
+          );
+        })}
+    </Row>
+  );
+
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel="Save regions">
+      <Text color="muted">
+        Agents can apply from these states. Taking one away leaves its verified agents verified.
+      </Text>
+      <FieldFrame label="Open now" error={fieldState.error?.message}>
+        {chips(true)}
+      </FieldFrame>
+      <FieldFrame label="Other states">{chips(false)}</FieldFrame>
+    </FormScreen>
+  );
+}
+
+export function RegionsScreen(): ReactElement {
+  const regions = useRead(agentsApi.regions, {});
+  return (
+    <AdminOnly>
+      <LoadedScreen title={TITLE} query={regions}>
+        {(loaded) => <RegionsForm {...loaded} />}
+      </LoadedScreen>
+    </AdminOnly>
+  );
+}

@@ -1,0 +1,72 @@
+import { changesLicense } from '@open-house/contract/agents/agent-profile';
+import { agentsApi } from '@open-house/contract/agents/endpoints';
+import { formatPhone } from '@open-house/contract/core/phone';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { ChoiceField } from '@/ui/form/choice-field';
+import { FormScreen } from '@/ui/form/form-screen';
+import { TextField } from '@/ui/form/text-field';
+import { useForm } from '@/ui/form/use-form';
+import { Notice } from '@/ui/notice';
+import { goBack } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useAgentRegions } from './use-agent-regions';
+
+export function LicenseForm({ onSaved = goBack }: { onSaved?: () => void }): ReactElement {
+  const { agentProfile: profile, phone: ownPhone } = useUser();
+  const regions = useAgentRegions();
+  const save = useWrite(agentsApi.saveProfile);
+  const form = useForm({
+    schema: agentsApi.saveProfile.input,
+    defaults: { ...profile, phone: formatPhone(profile?.phone ?? ownPhone ?? '') },
+    onSubmit: (details) => save(details).then(() => onSaved()),
+  });
+  const isVerified = profile?.status === 'verified';
+  const locksTools = useWatch({
+    control: form.control,
+    compute: (typed) => isVerified && changesLicense(profile, typed),
+  });
+  // Their own state stays on offer even if it has since left the list.
+  const states = [...new Set(profile ? [...regions, profile.state] : regions)];
+
+  return (
+    <FormScreen
+      title="Your license"
+      form={form}
+      submitLabel={isVerified && !locksTools ? 'Save' : 'Submit for verification'}
+      footer={
+        locksTools && (
+          <Notice
+            tone="warning"
+            text="A new license number, member ID or state locks your agent tools until it is verified."
+          />
+        )
+      }
+    >
+      {!isVerified && (
+        <Text color="muted">
+          Agent tools are for licensed members of the regional listing service. They unlock once we
+          have checked these details.
+        </Text>
+      )}
+      <ChoiceField
+        form={form}
+        name="state"
+        label="State"
+        options={states.map((state) => [state, state] as const)}
+      />
+      <TextField form={form} name="licenseNo" kind="code" label="License number" />
+      <TextField form={form} name="memberId" kind="code" label="Listing-service member ID" />
+      <TextField form={form} name="brokerage" kind="words" label="Brokerage" />
+      <TextField
+        form={form}
+        name="phone"
+        kind="phone"
+        label="Work phone"
+        hint="Clients and other agents see this number."
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import type { AgentContact } from '@open-house/contract/agents/agent-profile';
+import { buyersApi } from '@open-house/contract/buyers/endpoints';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { dotted } from '@open-house/contract/core/words';
+import { useLocalSearchParams } from 'expo-router';
+import Briefcase from 'lucide-react-native/icons/briefcase-business';
+import { useState, type ReactElement } from 'react';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { AgentCard } from '@/features/agents/agent-card';
+import { ContactAgentButton } from '@/features/visits/contact-agent-button';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { goBack, Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { WhatAgentSees } from './what-agent-sees';
+import { AgentForm } from './agent-form';
+
+const TITLE = 'Your agent';
+
+interface PresentAgentProps {
+  agent: AgentContact;
+  isOnApp: boolean;
+  onChange: () => void;
+}
+
+function PresentAgent({ agent, isOnApp, onChange }: PresentAgentProps): ReactElement {
+  const { name, brokerage, phone } = agent;
+  const save = useWrite(buyersApi.saveProfile);
+  const confirm = useConfirm();
+
+  async function endLink(): Promise<void> {
+    const message = `${name} is told, and stops seeing your activity. Hosts will see that you have no agent.`;
+    if (!(await confirm({ title: 'End this link?', message, action: 'End link' }))) return;
+    await save({ agentCode: null });
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          <Button kind="secondary" label="Change agent" onPress={onChange} />
+          {isOnApp && <Button kind="quiet" label="End the link" onPress={endLink} />}
+        </>
+      }
+    >
+      <AgentCard
+        name={name}
+        detail={brokerage ?? dotted('Not on the app', phone && formatPhone(phone))}
+      >
+        {isOnApp && <WhatAgentSees heading="What they see" />}
+        <ContactAgentButton agent={agent} label="Contact" />
+      </AgentCard>
+      <Text size="small" color="muted">
+        When you check in, hosts are pointed to your agent. They never get your phone or email.
+      </Text>
+    </Screen>
+  );
+}
+
+export function LinkAgentScreen(): ReactElement {
+  const { role, buyerProfile: profile } = useUser();
+  const { code } = useLocalSearchParams<{ code?: string }>();
+  const [isChanging, setChanging] = useState(Boolean(code) || !profile?.agent);
+
+  function leave(): void {
+    toast.success('Saved.');
+    goBack();
+  }
+
+  if (role === 'agent') {
+    return (
+      <Screen title={TITLE}>
+        <Empty
+          icon={Briefcase}
+          title="This link is for buyers"
+          hint="You're signed in as an agent."
+        />
+      </Screen>
+    );
+  }
+  return profile?.agent && !isChanging ? (
+    <PresentAgent
+      agent={profile.agent}
+      isOnApp={profile.agentId !== null}
+      onChange={() => setChanging(true)}
+    />
+  ) : (
+    <AgentForm offeredCode={code} submitLabel="Save" onSaved={leave} />
+  );
+}
