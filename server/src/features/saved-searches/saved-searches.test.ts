@@ -1,0 +1,151 @@
+import { HOUR } from '@open-house/contract/core/time';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { savedSearchesApi } from '@open-house/contract/saved-searches/endpoints';
+import {
+  MAX_SAVED_SEARCHES,
+  TOO_MANY_SEARCHES,
+} from '@open-house/contract/saved-searches/saved-search';
+import { sql } from 'kysely';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { expectRefusal, useTestServer } from '../../../test/test-server';
+import { takeNotices } from '../notifications/notices.test-data';
+import { digestSweep, SEARCHES_PER_RUN } from './digests';
+
+const { server, cast } = useTestServer();
+
+let agent, buyer;
+beforeAll(async () => {
+  agent = await cast.agent();
+});
+beforeEach(async () => {
+  buyer = await cast.buyer();
+});
+
+const save = (filters) => buyer.call(savedSearchesApi.save, filters);
+const saved = async () => (await buyer.call(savedSearchesApi.list)).items;
+const change = ({ id }, facts) => agent.call(listingsApi.update, { listingId: id, ...facts });
+
+async function digestsAfter(milliseconds = 0) {
+  expect(await server.runJobs()).toEqual([]);
+  if (milliseconds > 0) {
+    server.clock.advance(milliseconds);
+    await server.runJob(digestSweep);
+    expect(await server.runJobs()).toEqual([]);
+  }
+  return takeNotices(buyer, 'saved_search_match');
+}
+
+test('ZIP 02139 survives saving, matching and the route that runs the search', async () => {
+  await save({ zip: '02139', maxPrice: '$600,000' });
+  expect(await saved()).toMatchObject([{ zip: '02139', maxPrice: '600000' }]);
+
+  await cast.listing(agent, { zip: '21390' });
+  const { id: listingId } = await cast.listing(agent, { zip: '02139' });
+  expect(await digestsAfter()).toMatchObject([
+    {
+      title: '12 Elm Street, Cambridge · $500,000',
+      body: 'Matches your search: 02139 · Up to $600,000',
+      route: `/listings/${listingId}`,
+      data: { listingId },
+    },
+  ]);
+
+  await Promise.all([cast.listing(agent), cast.listing(agent)]);
+  expect(await digestsAfter(6 * HOUR)).toMatchObject([
+    { route: '/buyer?zip=02139&maxPrice=600000' },
+  ]);
+});
+
+test('the first match goes at once, and later ones wait together for the 6-hour mark', async () => {
+  await save({ city: 'boston', minBeds: 3 });
+  await cast.listing(agent, { city: 'Boston' });
+  expect(await digestsAfter()).toHaveLength(1);
+
+  for (const number of [1, 2, 3, 4]) {
+    await cast.listing(agent, { city: 'Boston', address: `${number} Beacon St` });
+    expect(await digestsAfter(HOUR)).toEqual([]);
+  }
+  expect(await digestsAfter(2 * HOUR - 1)).toEqual([]);
+  expect(await digestsAfter(1)).toMatchObject([
+    {
+      title: '4 homes match: boston · 3+ bd',
+      body: '4 Beacon St · 3 Beacon St · 2 Beacon St and 1 more',
+    },
+  ]);
+
+  expect(await digestsAfter(6 * HOUR)).toEqual([]);
+  await cast.listing(agent, { city: 'Boston' });
+  expect(await digestsAfter()).toHaveLength(1);
+});
+
+test('a home is announced again only for a new price or a return to the market', async () => {
+  await save({ state: 'MA' });
+  const listing = await cast.listing(agent, { status: 'draft' });
+  async function digestsFor(...changes) {
+    for (const facts of changes) await change(listing, facts);
+    return (await digestsAfter(6 * HOUR)).length;
+  }
+  expect(await digestsFor()).toBe(0);
+  expect(await digestsFor({ status: 'active' })).toBe(1);
+  expect(await digestsFor({ description: 'Freshly painted.', price: '500000.00' })).toBe(0);
+  expect(await digestsFor({ price: '490000' })).toBe(1);
+  expect(await digestsFor({ status: 'under_offer' }, { status: 'active' })).toBe(1);
+  expect(await digestsFor({ status: 'withdrawn' })).toBe(0);
+});
+
+test('a corrected fact brings a home to a search that it did not match before', async () => {
+  await save({ minBeds: 4 });
+  const listing = await cast.listing(agent, { beds: null });
+  expect(await digestsAfter()).toEqual([]);
+  await change(listing, { beds: 4 });
+  expect(await digestsAfter()).toHaveLength(1);
+});
+
+test('a home that goes while it waits is left out, and uses up no digest', async () => {
+  await save({});
+  await cast.listing(agent);
+  expect(await digestsAfter()).toHaveLength(1);
+  const gone = await cast.listing(agent);
+  expect(await digestsAfter(HOUR)).toEqual([]);
+  await change(gone, { status: 'withdrawn' });
+  expect(await digestsAfter(5 * HOUR)).toEqual([]);
+
+  const next = await cast.listing(agent);
+  expect(await digestsAfter()).toMatchObject([{ route: `/listings/${next.id}` }]);
+});
+
+test('the same search is kept once, and a deleted one goes quiet', async () => {
+  const { id } = await save({ city: 'St. Albans', maxPrice: '600k' });
+  await save({ city: 'saint albans', maxPrice: '600000.00', minBeds: 0 });
+  expect(await saved()).toMatchObject([{ id }]);
+
+  await cast.listing(agent, { city: 'St. Albans' });
+  await buyer.call(savedSearchesApi.remove, { searchId: id });
+  expect(await saved()).toEqual([]);
+  expect(await digestsAfter()).toEqual([]);
+});
+
+test('one search too many is refused', async () => {
+  for (let minBeds = 1; minBeds <= MAX_SAVED_SEARCHES; minBeds += 1)
+    await save({ minBeds, state: 'AK' });
+  await expectRefusal(save({ state: 'AK' }), TOO_MANY_SEARCHES);
+  expect(await saved()).toHaveLength(MAX_SAVED_SEARCHES);
+});
+
+test('across slices, every matching search is told once, at first and in its digest', async () => {
+  const matching = 2 * SEARCHES_PER_RUN + 7;
+  await sql`
+    insert into saved_searches (buyer_id, city, min_price, created_at)
+    select ${buyer.id}, 'Salem', step, ${server.clock.now()} from generate_series(1, ${matching + 100}) step
+  `.execute(server.db);
+  async function timesTold(milliseconds) {
+    await cast.listing(agent, { city: 'Salem', price: String(matching) });
+    await digestsAfter(milliseconds);
+    const { rows } = await sql`
+      select count(*) from notifications where user_id = ${buyer.id} group by body
+    `.execute(server.db);
+    return rows.map(({ count }) => count);
+  }
+  expect(await timesTold(0)).toEqual(Array(matching).fill(1));
+  expect(await timesTold(6 * HOUR)).toEqual(Array(matching).fill(2));
+});
