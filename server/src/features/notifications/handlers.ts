@@ -9,7 +9,7 @@ import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { recipient } from './access';
 import { notificationPruning } from './pruning';
-import { pushDelivery } from './push';
+import { pushDelivery, urgentPushDelivery } from './push';
 import { registerPushToken } from './push-tokens';
 
 function markRead(request: Context & SignedIn, onlyId?: string): Promise<void> {
@@ -71,5 +71,5 @@ export const notifications = defineFeature(notificationsApi, {
 
     registerPushToken: (context) => registerPushToken(context, context.input.token),
   },
-  jobs: [pushDelivery, notificationPruning],
+  jobs: [pushDelivery, urgentPushDelivery, notificationPruning],
 });

@@ -1,7 +1,7 @@
 import { KIND_OF } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import { sql } from 'kysely';
-import { distinctUsers, sendLive, type Audience, type Envelope } from '../../live/announce';
+import { distinctUsers, sendEnvelopes, type Audience, type Envelope } from '../../live/announce';
 import type { Context } from '../../services';
 import { abridge } from './abridge';
 import { enqueuePushes, type PushOptions } from './push';
@@ -58,8 +58,7 @@ export async function notifyEach(
 ): Promise<NotificationRow[]> {
   if (notices.length === 0) return [];
   const stored = await store(context, notices);
-  for (const { userIds, message } of stored.map(envelopeOf))
-    await sendLive(context, userIds, message);
+  await sendEnvelopes(context, stored.map(envelopeOf));
   await enqueuePushes(context, stored, options);
   return stored;
 }

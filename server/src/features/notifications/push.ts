@@ -1,7 +1,7 @@
 import { KIND_OF } from '@open-house/contract/notifications/kinds';
 import { sql } from 'kysely';
 import { batchesOf } from '../../jobs/batches';
-import { enqueue, type Job } from '../../jobs/job';
+import { enqueueEach, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { abridge } from './abridge';
@@ -10,7 +10,7 @@ import type { NotificationRow } from './tables';
 
 const PUSHES_PER_SEND = 100;
 const RETRIES = 3;
-const AHEAD_OF_ALL = -100;
+const AHEAD_OF_ALL = { priority: -100 };
 
 export interface PushOptions {
   /** Gets a `notifications` hint after each attempt, so their screen can follow `pushStatus`. */
@@ -76,7 +76,9 @@ export const pushDelivery: Job<PushOptions & { notificationIds: string[] }> = {
   },
 };
 
-export async function enqueuePushes(
+export const urgentPushDelivery = { ...pushDelivery, name: 'urgent-push-delivery', isUrgent: true };
+
+export function enqueuePushes(
   context: Context,
   stored: NotificationRow[],
   { watcherId }: PushOptions,
@@ -86,7 +88,7 @@ export async function enqueuePushes(
     notificationIds: batch.map(({ id }) => id),
     watcherId,
   }));
-  const isUrgent = pending.some(({ type }) => KIND_OF[type] === null);
-  for (const payload of payloads)
-    await enqueue(context, pushDelivery, payload, { priority: isUrgent ? AHEAD_OF_ALL : 0 });
+  return pending.some(({ type }) => KIND_OF[type] === null)
+    ? enqueueEach(context, urgentPushDelivery, payloads, AHEAD_OF_ALL)
+    : enqueueEach(context, pushDelivery, payloads);
 }

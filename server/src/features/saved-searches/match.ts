@@ -1,7 +1,7 @@
 import { DIGEST_HOURS } from '@open-house/contract/saved-searches/saved-search';
 import { sql } from 'kysely';
 import { batchesOf } from '../../jobs/batches';
-import { enqueue, type Job } from '../../jobs/job';
+import { enqueue, enqueueEach, type Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
 import { BEHIND_OTHER_JOBS, SEARCHES_PER_RUN, sendDueDigests } from './digests';
 import { isMatch } from './is-match';
@@ -79,5 +79,5 @@ export async function matchListings(context: Context, listingIds: string[]): Pro
   const slices = places.flatMap(({ place, listingIds: all }) =>
     batchesOf(all, LISTINGS_PER_RUN).map((batch) => ({ place, listingIds: batch })),
   );
-  for (const slice of slices) await enqueue(context, searchMatching, slice, BEHIND_OTHER_JOBS);
+  await enqueueEach(context, searchMatching, slices, BEHIND_OTHER_JOBS);
 }
