@@ -11,6 +11,9 @@ import { Text } from './text';
 import { space } from './theme';
 import { useNow } from './use-now';
 
+export const isSameDay = (at: Instant, other: Instant | undefined): boolean =>
+  other !== undefined && dayOf(other) === dayOf(at);
+
 function Heading({ at }: { at: Instant }): ReactElement {
   const [day, today] = [dayOf(at), dayOf(useNow())];
   const format = day.slice(0, 4) === today.slice(0, 4) ? formatDay : formatDate;
@@ -29,5 +32,5 @@ export function DayHeading({
   at: Instant;
   previous: Instant | undefined;
 }): ReactElement | null {
-  return previous && dayOf(previous) === dayOf(at) ? null : <Heading at={at} />;
+  return isSameDay(at, previous) ? null : <Heading at={at} />;
 }

@@ -1,0 +1,1 @@
+export { CompareScreen as default } from '@/features/favorites/compare-screen';
