@@ -1,0 +1,122 @@
+import { formatMoney } from '@open-house/contract/core/money';
+import { formatMoment, formatSpan, formatTime } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
+import { EVENT_STATUSES, EVENT_TYPES } from '@open-house/contract/events/event';
+import type { EntryKind, HistoryEntry } from '@open-house/contract/history/history-entry';
+import { REQUEST_STATUSES } from '@open-house/contract/showings/showing-request';
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Heart from 'lucide-react-native/icons/heart';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement, ReactNode } from 'react';
+import { REACTION_ICONS } from '@/features/favorites/reaction-badge';
+import { FeedbackSummary } from '@/features/feedback/feedback-summary';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { Badge } from '@/ui/badge';
+import { Card } from '@/ui/card';
+import { DayHeading, isSameDay } from '@/ui/day-heading';
+import type { IconType } from '@/ui/icon';
+import { IconLine } from '@/ui/icon-line';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { TimelineStep } from '@/ui/timeline';
+
+const DEEDS: Record<EntryKind, { verb: string; icon: IconType }> = {
+  visit: { verb: 'visited', icon: DoorOpen },
+  feedback: { verb: 'left feedback', icon: Star },
+  rsvp: { verb: "RSVP'd", icon: CalendarCheck },
+  cancelled_rsvp: { verb: "RSVP'd, then cancelled", icon: CalendarX },
+  showing_request: { verb: 'requested a showing', icon: KeyRound },
+  favorite: { verb: 'added a favorite', icon: Heart },
+  like: { verb: 'liked a home', icon: REACTION_ICONS.like },
+  dislike: { verb: 'disliked a home', icon: REACTION_ICONS.dislike },
+  note: { verb: 'wrote a note', icon: NotebookPen },
+};
+
+function routeOf({ id, kind, event, listing }: HistoryEntry): string {
+  if (kind === 'showing_request') return `/showing-requests/${id}`;
+  return kind === 'rsvp' && event ? `/events/${event.id}` : `/listings/${listing.id}`;
+}
+
+function timesOf({ event, showingRequest, listing: { timeZone } }: HistoryEntry): string[] {
+  if (event) return [formatSpan(event, timeZone)];
+  const { suggestedStart, slots = [] } = showingRequest ?? {};
+  return (suggestedStart ? [suggestedStart] : slots).map((slot) => formatMoment(slot, timeZone));
+}
+
+function Outcome({ kind, event, showingRequest }: HistoryEntry): ReactElement | null {
+  if (kind === 'rsvp' && event?.cancelledAt)
+    return <Badge tone="warning" label={EVENT_STATUSES.cancelled} />;
+  if (kind === 'visit' && event?.type === 'private') return <Badge label={EVENT_TYPES.private} />;
+  if (!showingRequest) return null;
+  const { status, suggestedStart } = showingRequest;
+  return status === 'requested' && suggestedStart ? (
+    <Badge tone="warning" label="New time suggested" />
+  ) : (
+    <Badge
+      tone={status === 'confirmed' ? 'positive' : 'neutral'}
+      label={REQUEST_STATUSES[status]}
+    />
+  );
+}
+
+function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
+  const { listing, feedback, note } = entry;
+  return (
+    <Card onPress={() => router.push(routeOf(entry))} style={{ padding: space(3) }}>
+      <HomeHeading home={listing} detail={dotted(formatMoney(listing.price), listing.city)} />
+      {feedback ? (
+        <FeedbackSummary feedback={feedback} />
+      ) : (
+        timesOf(entry).map((time) => <IconLine key={time} icon={Clock} text={time} />)
+      )}
+      <Outcome {...entry} />
+      {note && <Text>“{note}”</Text>}
+    </Card>
+  );
+}
+
+export interface HistoryStepProps {
+  entry: HistoryEntry;
+  /** Where it stands in its list, which decides day headings and the rail. */
+  place: { index: number; items: HistoryEntry[] };
+}
+
+interface Telling {
+  /** Who did it: "You", or a name. */
+  subject: string;
+  action?: ReactNode;
+}
+
+export function HistoryStep({
+  entry,
+  place: { index, items },
+  subject,
+  action,
+}: HistoryStepProps & Telling): ReactElement {
+  const { verb, icon } = DEEDS[entry.kind];
+  const headline = `${subject} ${verb}${entry.visit?.anonymous ? ' anonymously' : ''}`;
+  return (
+    <>
+      <DayHeading at={entry.at} previous={items[index - 1]?.at} />
+      <TimelineStep icon={icon} isLast={!isSameDay(entry.at, items[index + 1]?.at)}>
+        <Row align="baseline">
+          <Text bold grow heading={3}>
+            {headline}
+          </Text>
+          <Text size="caption" color="muted">
+            {formatTime(entry.at)}
+          </Text>
+        </Row>
+        <EntryCard entry={entry} />
+        {action ? <Row>{action}</Row> : null}
+      </TimelineStep>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { DAY, later, MINUTE } from '@open-house/contract/core/time';
+import { favoritesApi } from '@open-house/contract/favorites/endpoints';
+import { historyApi } from '@open-house/contract/history/endpoints';
+import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { expect, test } from 'vitest';
+import { OPINIONS } from '../../../test/cast';
+import { useTestServer } from '../../../test/test-server';
+
+const { server, cast } = useTestServer();
+
+test('all that a buyer did is one timeline, newest first, with a confirmed showing once', async () => {
+  const { agent, listing, event } = await cast.openHouse();
+  const buyer = await cast.buyer();
+  const at = { listingId: listing.id, eventId: event.id };
+  const slot = later(server.clock.now(), DAY);
+  let request;
+  for (const deed of [
+    () => buyer.call(favoritesApi.add, at),
+    () => buyer.call(rsvpsApi.save, at),
+    () => cast.checkIn(buyer, event),
+    () => cast.feedback(buyer, event),
+    () => buyer.call(favoritesApi.react, { ...at, reaction: 'like' }),
+    () => buyer.call(favoritesApi.saveNote, { ...at, note: 'Bring Dad.' }),
+    async () => (request = await buyer.call(showingsApi.request, { ...at, slots: [slot] })),
+    () => agent.call(showingsApi.confirm, { requestId: request.id, slot }),
+  ]) {
+    await deed();
+    server.clock.advance(MINUTE);
+  }
+
+  expect((await buyer.call(historyApi.mine)).items).toMatchObject([
+    {
+      id: request.id,
+      kind: 'showing_request',
+      showingRequest: { status: 'confirmed', slots: [slot] },
+      event: { start: slot },
+    },
+    { kind: 'note', note: 'Bring Dad.' },
+    { kind: 'like' },
+    { kind: 'feedback', feedback: OPINIONS, event: { id: event.id } },
+    { kind: 'visit', visit: { anonymous: true, hasFeedback: true } },
+    { kind: 'rsvp', event: { start: event.start, end: event.end, cancelledAt: null } },
+    { kind: 'favorite', listing: { address: listing.address }, event: null },
+  ]);
+  expect((await (await cast.buyer()).call(historyApi.mine)).items).toEqual([]);
+});
+
+test('a cancelled RSVP says so', async () => {
+  const { event } = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await buyer.call(rsvpsApi.save, { eventId: event.id });
+  await buyer.call(rsvpsApi.cancel, { eventId: event.id });
+  expect((await buyer.call(historyApi.mine)).items).toMatchObject([{ kind: 'cancelled_rsvp' }]);
+});
+
+test('pages skip and repeat nothing, though many kinds share one instant', async () => {
+  const [agent, buyer] = await Promise.all([cast.agent(), cast.buyer()]);
+  for (let home = 0; home < 12; home += 1) {
+    const { id: listingId } = await cast.listing(agent);
+    await buyer.call(favoritesApi.add, { listingId });
+    await buyer.call(favoritesApi.react, { listingId, reaction: 'dislike' });
+    await buyer.call(favoritesApi.saveNote, { listingId, note: 'Torn.' });
+  }
+  const first = await buyer.call(historyApi.mine);
+  const second = await buyer.call(historyApi.mine, { cursor: first.nextCursor });
+  const ids = [...first.items, ...second.items].map(({ id }) => id);
+  expect([ids.length, new Set(ids).size, second.nextCursor]).toEqual([36, 36, null]);
+});

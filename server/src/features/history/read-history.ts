@@ -1,0 +1,89 @@
+import type { Page } from '@open-house/contract/core/reply';
+import type { EntryKind, HistoryEntry } from '@open-house/contract/history/history-entry';
+import { sql, type RawBuilder } from 'kysely';
+import { nestedInstant } from '../../db/nested';
+import { readPage } from '../../db/paging';
+import type { Context } from '../../services';
+import { feedbackOf } from '../feedback/feedback-of';
+import { listingBriefOf } from '../listings/brief';
+import type { OwnedVisit } from '../visits/owners';
+
+/** What one reader may know of. */
+export interface HistoryView {
+  visits: RawBuilder<OwnedVisit>;
+  /** A test of a row named `rsvps`. */
+  showsRsvp: RawBuilder<boolean>;
+}
+
+type Deed = Pick<HistoryEntry, 'id' | 'kind' | 'at' | 'buyerId' | 'note'> & { listingId: string };
+
+/** Only what is needed to sort them. The details are read for one page. */
+function deedsOf(buyerIds: string[], { visits, showsRsvp }: HistoryView): RawBuilder<Deed> {
+  return sql`(
+    with made as (
+      select id, checked_in_at, owner_id, listing_id, event_id, anonymous
+      from ${visits} visits where owner_id = any(${buyerIds})
+    )
+    select id, 'visit' as kind, checked_in_at as at, owner_id as buyer_id, listing_id, event_id,
+      id as visit_id, anonymous, null::text as note
+    from made
+    union all
+    select feedback.id, 'feedback', created_at, owner_id, made.listing_id, event_id, visit_id, null, null
+    from made join feedback on feedback.visit_id = made.id
+    union all
+    select rsvps.id, case when cancelled then 'cancelled_rsvp' else 'rsvp' end, rsvps.created_at,
+      buyer_id, listing_id, event_id, null, null, null
+    from rsvps join events on events.id = rsvps.event_id
+    where buyer_id = any(${buyerIds}) and events.type = 'open_house' and ${showsRsvp}
+    union all
+    select id, 'showing_request', created_at, buyer_id, listing_id, event_id, null, null, null
+    from showing_requests where buyer_id = any(${buyerIds})
+    union all
+    select id, 'favorite', created_at, buyer_id, listing_id, null, null, null, null
+    from favorites where buyer_id = any(${buyerIds})
+    union all
+    select id, reaction, updated_at, buyer_id, listing_id, null, null, null, null
+    from reactions where buyer_id = any(${buyerIds})
+    union all
+    select id, 'note', updated_at, buyer_id, listing_id, null, null, null, note
+    from private_notes where buyer_id = any(${buyerIds})
+  )`;
+}
+
+const DETAILS = [
+  listingBriefOf('deed.listingId').as('listing'),
+  sql<string>`(select display_name from users where id = deed.buyer_id)`.as('buyerName'),
+  sql<HistoryEntry['event']>`(
+    select to_json(held) from (
+      select id, type, ${nestedInstant('start')} as start, ${nestedInstant('end')} as "end",
+        ${nestedInstant('cancelledAt')} as cancelled_at
+      from events where id = deed.event_id
+    ) held
+  )`.as('event'),
+  sql<HistoryEntry['visit']>`case when kind = 'visit' then json_build_object(
+    'anonymous', anonymous,
+    'has_feedback', (select count(*) > 0 from feedback where visit_id = deed.visit_id)
+  ) end`.as('visit'),
+  sql<HistoryEntry['feedback']>`
+    case when kind = 'feedback' then ${feedbackOf('deed.visitId')} end
+  `.as('feedback'),
+  sql<HistoryEntry['showingRequest']>`(
+    select to_json(asked) from (
+      select status, slots, ${nestedInstant('suggestedStart')} as suggested_start
+      from showing_requests where id = deed.id and kind = 'showing_request'
+    ) asked
+  )`.as('showingRequest'),
+] as const;
+
+export function readHistory(
+  { db }: Context,
+  buyerIds: string[],
+  view: HistoryView,
+  { cursor, kind }: { cursor?: string | null; kind?: EntryKind | null },
+): Promise<Page<HistoryEntry>> {
+  const entries = db
+    .selectFrom(deedsOf(buyerIds, view).as('deed'))
+    .select(['deed.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS]);
+  const wanted = kind ? entries.where('kind', '=', kind) : entries;
+  return readPage(wanted, { by: 'deed.at', id: 'deed.id', direction: 'desc', cursor });
+}
