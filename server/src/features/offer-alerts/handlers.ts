@@ -1,4 +1,93 @@
+import { refuse } from '@open-house/contract/core/errors';
+import { dayOf, later } from '@open-house/contract/core/time';
+import { fromWallClock } from '@open-house/contract/core/wall-clock';
+import { isOnMarket } from '@open-house/contract/listings/listing';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
+import {
+  NOT_TAKING_OFFERS,
+  OFFER_ALERT_REACH,
+  OFFER_ALERTS_PER_DAY,
+  TOO_MANY_ALERTS,
+  type AlertPreview,
+} from '@open-house/contract/offer-alerts/offer-alert';
+import { sql } from 'kysely';
+import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
+import { enqueue } from '../../jobs/job';
+import { atomically, type Context } from '../../services';
+import { listingAgent, type ListingGrant } from '../listings/access';
+import { setListingStatus } from '../listings/status';
+import { isInScope } from '../visits/attendees';
+import { alertDelivery, alertFanOut } from './fan-out';
 
-export const offerAlerts = defineFeature(offerAlertsApi, { access: {}, handlers: {} });
+/**
+ * Counts only the names and codes that the sender already sees. The true number of recipients
+ * would show that a code belongs to a named visitor, and would move when a client links or leaves.
+ */
+function countVisitors({
+  db,
+  now,
+  listing,
+}: Context & ListingGrant): Promise<Omit<AlertPreview, 'leftToday'>> {
+  const nameOrCode = sql`coalesce(buyer_id::text, anon_code)`;
+  return db
+    .selectFrom('visits')
+    .select([
+      sql<number>`count(distinct ${nameOrCode}) filter (where not guest)`.as('buyers'),
+      sql<number>`count(*) filter (where guest)`.as('guests'),
+    ])
+    .where(isInScope({ listingId: listing.id, from: later(now, -OFFER_ALERT_REACH) }))
+    .executeTakeFirstOrThrow();
+}
+
+async function alertsLeftToday({ db, now, listing }: Context & ListingGrant): Promise<number> {
+  const { id, timeZone } = listing;
+  const sent = await db
+    .selectFrom('offerAlerts')
+    .select('id')
+    .where('listingId', '=', id)
+    .where('sentAt', '>=', fromWallClock(dayOf(now, timeZone), timeZone))
+    .limit(OFFER_ALERTS_PER_DAY)
+    .execute();
+  return OFFER_ALERTS_PER_DAY - sent.length;
+}
+
+export const offerAlerts = defineFeature(offerAlertsApi, {
+  access: { listingAgent },
+  handlers: {
+    preview: async (context) => ({
+      ...(await countVisitors(context)),
+      leftToday: await alertsLeftToday(context),
+    }),
+
+    send: (request) =>
+      atomically(request, async (context) => {
+        const { db, now, caller, listing, input } = context;
+        const { status } = await db
+          .selectFrom('listings')
+          .select('status')
+          .where('id', '=', listing.id)
+          .forNoKeyUpdate()
+          .executeTakeFirstOrThrow();
+        if (!isOnMarket(status)) refuse(NOT_TAKING_OFFERS);
+        if ((await alertsLeftToday(context)) === 0) refuse(TOO_MANY_ALERTS);
+        const alert = await db
+          .insertInto('offerAlerts')
+          .values({ ...input, listingId: listing.id, senderId: caller.id, sentAt: now })
+          .returningAll()
+          .executeTakeFirstOrThrow();
+        await setListingStatus(context, listing, 'under_offer');
+        await enqueue(context, alertFanOut, { offerAlertId: alert.id });
+        return alert;
+      }),
+
+    sent: ({ db, listing, input: { cursor } }) =>
+      readPage(db.selectFrom('offerAlerts').selectAll().where('listingId', '=', listing.id), {
+        by: 'sentAt',
+        id: 'id',
+        direction: 'desc',
+        cursor,
+      }),
+  },
+  jobs: [alertFanOut, alertDelivery],
+});

@@ -1,0 +1,1 @@
+export { OfferAlertScreen as default } from '@/features/offer-alerts/offer-alert-screen';

@@ -1,0 +1,100 @@
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { isOnMarket, type ListingBrief } from '@open-house/contract/listings/listing';
+import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
+import {
+  NOT_TAKING_OFFERS,
+  TOO_MANY_ALERTS,
+  type AlertPreview,
+  type OfferAlert,
+} from '@open-house/contract/offer-alerts/offer-alert';
+import { router, useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { ListingPicker } from '@/features/listings/listing-picker';
+import { StatusBadge } from '@/features/listings/status-badge';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { goBack, LoadedScreen, Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { AlertForm } from './alert-form';
+import { SentAlerts, TextGuestsButton } from './sent-alerts';
+
+const TITLE = 'Offer alert';
+
+function AlertSteps({
+  home,
+  preview,
+}: {
+  home: ListingBrief;
+  preview: AlertPreview;
+}): ReactElement {
+  const [sent, setSent] = useState<OfferAlert>();
+  const hasGuests = preview.guests > 0;
+  const heading = <HomeHeading home={home} trailing={<StatusBadge status={home.status} />} />;
+  const earlier = <SentAlerts home={home} hasGuests={hasGuests} />;
+
+  if (sent) {
+    return (
+      <Screen title={TITLE} footer={<Button label="Done" onPress={goBack} />}>
+        {heading}
+        <Empty
+          icon={CircleCheck}
+          title="Offer alert sent"
+          hint={`It is on its way to the buyers and their agents.${hasGuests ? ' Guests with no account can get it by text, if they agreed to texts.' : ''}`}
+          action={hasGuests && <TextGuestsButton alert={sent} />}
+        />
+      </Screen>
+    );
+  }
+  const refusal = isOnMarket(home.status)
+    ? preview.leftToday === 0 && TOO_MANY_ALERTS
+    : NOT_TAKING_OFFERS;
+  if (refusal) {
+    return (
+      <Screen title={TITLE}>
+        {heading}
+        <Notice tone="warning" text={refusal.message} />
+        {earlier}
+      </Screen>
+    );
+  }
+  return (
+    <AlertForm title={TITLE} heading={heading} home={home} preview={preview} onSent={setSent}>
+      {earlier}
+    </AlertForm>
+  );
+}
+
+function ListingAlert({ listingId }: { listingId: string }): ReactElement {
+  const listingQuery = useRead(listingsApi.get, { listingId });
+  const previewQuery = useRead(offerAlertsApi.preview, { listingId });
+  return (
+    <LoadedScreen title={TITLE} query={listingQuery}>
+      {(home) => (
+        <LoadedScreen title={TITLE} query={previewQuery}>
+          {(preview) => <AlertSteps home={home} preview={preview} />}
+        </LoadedScreen>
+      )}
+    </LoadedScreen>
+  );
+}
+
+export function OfferAlertScreen(): ReactElement {
+  const { listingId } = useLocalSearchParams<{ listingId?: string }>();
+  return (
+    <VerifiedOnly title={TITLE}>
+      {listingId ? (
+        <ListingAlert key={listingId} listingId={listingId} />
+      ) : (
+        <ListingPicker
+          title={TITLE}
+          prompt="Which home has an offer?"
+          onPick={({ id }) => router.setParams({ listingId: id })}
+        />
+      )}
+    </VerifiedOnly>
+  );
+}

@@ -1,0 +1,62 @@
+import { later } from '@open-house/contract/core/time';
+import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
+import { sql } from 'kysely';
+import { batchesOf } from '../../jobs/batches';
+import { enqueueEach, type Job } from '../../jobs/job';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { notify } from '../notifications/notify';
+import { visitorAgentIds, visitorIds } from '../visits/owners';
+
+const PEOPLE_PER_RUN = 500;
+
+function loadAlert({ db }: Context, offerAlertId: string) {
+  return db
+    .selectFrom('offerAlerts')
+    .innerJoin('listings', 'listings.id', 'offerAlerts.listingId')
+    .select(['listingId', 'address', 'senderId', 'message', 'sentAt'])
+    .where('offerAlerts.id', '=', offerAlertId)
+    .executeTakeFirstOrThrow();
+}
+
+export const alertDelivery: Job<{ offerAlertId: string; userIds: string[] }> = {
+  name: 'offer-alert-delivery',
+  run: (job, { offerAlertId, userIds }) =>
+    atomically(job, async (context) => {
+      const { listingId, address, message } = await loadAlert(context, offerAlertId);
+      const { rows } = await sql<{ userId: string }>`
+        insert into offer_alert_recipients (offer_alert_id, user_id)
+        select ${offerAlertId}, id from users where id = any(${userIds}) order by id for key share
+        on conflict do nothing
+        returning user_id
+      `.execute(context.db);
+      const untold = rows.map(({ userId }) => userId);
+      await notify(context, untold, {
+        type: 'offer_alert',
+        title: `An offer was made on ${address}`,
+        body: message,
+        route: `/listings/${listingId}`,
+        data: { listingId },
+      });
+      await announce(context, 'listings', untold);
+    }),
+};
+
+/** A job, so that not even the time that sending takes tells the sender whom it reached. */
+export const alertFanOut: Job<{ offerAlertId: string }> = {
+  name: 'offer-alert-fan-out',
+  async run(context, { offerAlertId }) {
+    const { listingId, senderId, sentAt } = await loadAlert(context, offerAlertId);
+    const since = later(sentAt, -OFFER_ALERT_REACH);
+    const recipients = [
+      ...(await visitorIds(context, listingId, since)),
+      ...(await visitorAgentIds(context, listingId, since)),
+    ].filter((userId) => userId !== senderId);
+    const batches = batchesOf(recipients, PEOPLE_PER_RUN);
+    await enqueueEach(
+      context,
+      alertDelivery,
+      batches.map((userIds) => ({ offerAlertId, userIds })),
+    );
+  },
+};

@@ -1,0 +1,3 @@
+export const scene = () => ({
+  inputs: { send: { message: 'Best and final by noon.', sellerApproved: true } },
+});
