@@ -4,7 +4,7 @@ import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
 import { REQUIRED } from '../core/fields';
 import { reply } from '../core/reply';
-import { summary } from '../reports/endpoints';
+import { summary } from '../reports/figures';
 
 export const EVENT_IS_OVER = refusal(
   409,
