@@ -5,6 +5,7 @@ import { ctx as routes } from 'expo-router/_ctx';
 import type { ReactElement } from 'react';
 import { DeviceContext } from '@/device/device';
 import { realDevice } from '@/device/real-device';
+import { handleBackgroundFixes } from '@/features/safety/background-fixes';
 
 function App(): ReactElement {
   return (
@@ -14,4 +15,5 @@ function App(): ReactElement {
   );
 }
 
+handleBackgroundFixes(realDevice);
 registerRootComponent(App);

@@ -9,6 +9,7 @@ import { SessionProvider } from '@/api/session';
 import { KioskLock } from '@/features/hosting/kiosk-lock';
 import { Monitored } from '@/features/monitoring/monitored';
 import { NotificationListener } from '@/features/notifications/notification-listener';
+import { IncomingAlert } from '@/features/safety/incoming-alert';
 import { PanicControl } from '@/features/safety/panic-control';
 import { SafetyProvider } from '@/features/safety/safety-provider';
 import { StatusBanner } from '@/outbox/status-banner';
@@ -33,6 +34,7 @@ function Screens(): ReactElement {
               screenLayout={({ route, children }) => <Gate route={route}>{children}</Gate>}
             />
             <NotificationListener />
+            <IncomingAlert />
           </KioskLock>
         </Monitored>
         {panicControl}

@@ -1,1 +1,50 @@
-export const PanicControl = (): null => null;
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useObserved } from '@/api/session';
+import { Column } from '@/ui/layout';
+import { contentWidth, GUTTER } from '@/ui/screen';
+import { space, useColors } from '@/ui/theme';
+import { AlertPanel } from './alert-panel';
+import { HoldButton } from './hold-button';
+import { useSafety, useWatch } from './use-safety';
+import { WatchStatus } from './watch-status';
+
+/**
+ * Drawn under the navigator, the kiosk, the crash screen and each sheet. So it opens no route and
+ * no modal: what follows firing unfolds in place, and iOS keeps its one modal for the composer.
+ */
+export function PanicControl(): ReactElement | null {
+  const { panic } = useSafety();
+  const firing = useObserved(panic.firing);
+  const watch = useWatch();
+  const { ground, line } = useColors();
+  if (!watch) return null;
+  const { plan, isHosting, timer, heldUp } = watch;
+  if (!isHosting && !timer && !plan.alert && !heldUp && !firing?.isPanelOpen) return null;
+
+  function fire(): void {
+    Keyboard.dismiss();
+    void panic.fire(plan);
+  }
+
+  return (
+    <View
+      role="region"
+      aria-label="Your safety"
+      style={{ backgroundColor: ground, borderTopWidth: 1, borderColor: line }}
+    >
+      <Column
+        gap={2}
+        style={[contentWidth(), { paddingHorizontal: GUTTER, paddingVertical: space(2) }]}
+      >
+        {firing?.isPanelOpen ? (
+          <AlertPanel key={firing.alert.id} firing={firing} watch={watch} />
+        ) : (
+          <WatchStatus {...watch} />
+        )}
+        {/* It stays put on firing, so that the lifting finger cannot land on "Call 911". */}
+        <HoldButton onFire={fire} />
+      </Column>
+    </View>
+  );
+}

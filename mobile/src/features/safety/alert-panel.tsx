@@ -1,0 +1,171 @@
+import { ALERT_KINDS, EMERGENCY_NUMBER } from '@open-house/contract/safety/alert';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useDevice } from '@/device/device';
+import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Divider, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { panicText } from './alert-texts';
+import { CallButton } from './call-button';
+import type { Firing, TextOutcome } from './panic';
+import { PushResults } from './push-results';
+import { useSafety, type Watch } from './use-safety';
+import { useWhenSent } from './use-when-sent';
+
+const SHARE_OF_SCREEN = 0.62;
+
+const TEXT_STATES: Record<TextOutcome | 'unknown', [title: string, detail: string]> = {
+  unknown: ['A text needs your tap', "This app can't send one by itself."],
+  opened: ['The text needs your tap', "Tap Send in your messages. This app can't see if it went."],
+  cancelled: ['The text was not sent', 'It was closed before you tapped Send.'],
+  unavailable: ['The text was not sent', "This device couldn't open a text message."],
+};
+
+function TextStep({ firing }: { firing: Firing }): ReactElement {
+  const { panic } = useSafety();
+  const { sharing } = useDevice();
+  const { alert, point, text } = firing;
+  const [title, detail] = TEXT_STATES[text ?? 'unknown'];
+  return (
+    <>
+      <Column gap={0}>
+        <Text bold>{title}</Text>
+        <Text size="small" color="muted">
+          {detail}
+        </Text>
+      </Column>
+      <Row gap={2} wrap>
+        <Button
+          kind="secondary"
+          compact
+          grow
+          icon={MessageSquare}
+          label="Open the text"
+          onPress={() => void panic.text(firing, alert.recipients)}
+        />
+        {text === 'unavailable' && (
+          <Button
+            kind="secondary"
+            compact
+            grow
+            label="Share it another way"
+            onPress={() => sharing.shareText(panicText(panic.sender, alert, point))}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+function PushProblem({
+  firing,
+  isHeldUp,
+}: {
+  firing: Firing;
+  isHeldUp: boolean;
+}): ReactElement | null {
+  const { panic } = useSafety();
+  const whenSent = useWhenSent();
+  const { recipients } = firing.alert;
+  if (recipients.length === 0) {
+    return (
+      <Notice
+        tone="warning"
+        title="No emergency contacts"
+        text="No push was sent. Choose who gets the text."
+      />
+    );
+  }
+  if (isHeldUp && recipients.some(({ push }) => push !== 'none'))
+    return <Notice tone="warning" title="No push sent yet" text={whenSent} />;
+
+  const missed = recipients.filter(({ push }) => push === 'failed');
+  if (missed.length === 0) return null;
+  const names = missed.map(({ name }) => name).join(' and ');
+  return (
+    <Notice
+      tone="danger"
+      text={`The push missed ${names}.`}
+      action={
+        <Button compact label={`Text ${names}`} onPress={() => void panic.text(firing, missed)} />
+      }
+    />
+  );
+}
+
+function AllClear({ firing }: { firing: Firing }): ReactElement {
+  const { panic } = useSafety();
+  const [isAsking, setAsking] = useState(false);
+  if (!isAsking) {
+    return (
+      <Button
+        kind="quiet"
+        compact
+        icon={ShieldCheck}
+        label="I'm safe now"
+        onPress={() => setAsking(true)}
+      />
+    );
+  }
+  return (
+    <Row gap={2}>
+      <Button
+        kind="quiet"
+        compact
+        grow
+        label="Keep the alert on"
+        onPress={() => setAsking(false)}
+      />
+      <Button compact label="Send all-clear" onPress={() => panic.clear(firing)} />
+    </Row>
+  );
+}
+
+/** What was sent and what still needs a tap. It promises nothing beyond that. */
+export function AlertPanel(props: { firing: Firing; watch: Watch }): ReactElement {
+  const { panic } = useSafety();
+  const { height } = useWindowDimensions();
+  const { plan, heldUp } = props.watch;
+  const alert = plan.alert?.id === props.firing.alert.id ? plan.alert : props.firing.alert;
+  const firing = { ...props.firing, alert };
+  const isHeldUp = heldUp === 'raiseAlert';
+  return (
+    <Column gap={1} style={{ maxHeight: height * SHARE_OF_SCREEN }}>
+      <Row>
+        <Column role="alert" gap={0} grow>
+          <Text size="title" heading={2} color="danger">
+            {ALERT_KINDS[alert.kind]}
+          </Text>
+          <Text size="small" color="muted">
+            This app has not called {EMERGENCY_NUMBER}.
+          </Text>
+        </Column>
+        <IconButton
+          label="Hide the alert"
+          icon={ChevronDown}
+          onPress={() => panic.showPanel(alert, false)}
+        />
+      </Row>
+      <ScrollView contentContainerStyle={{ gap: space(3), paddingTop: space(2) }}>
+        <CallButton kind="danger" phone={EMERGENCY_NUMBER} />
+        <PushProblem firing={firing} isHeldUp={isHeldUp} />
+        <Card>
+          <TextStep firing={firing} />
+          {alert.recipients.length > 0 && (
+            <>
+              <Divider />
+              <PushResults recipients={alert.recipients} isHeldUp={isHeldUp} />
+            </>
+          )}
+        </Card>
+      </ScrollView>
+      <AllClear firing={firing} />
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import { createClient } from '@open-house/contract/core/client';
+import { isRefusal, NOT_ALLOWED, SIGNED_OUT } from '@open-house/contract/core/errors';
+import { NOT_WATCHED } from '@open-house/contract/safety/endpoints';
+import { liveEvents } from '@open-house/contract/safety/plan';
+import { loadSession } from '@/api/stored-session';
+import type { Device } from '@/device/device';
+import type { Fix } from '@/device/location';
+import { planTime } from './plan-time';
+import { reportFix } from './points';
+import { loadSafety } from './stored-safety';
+
+const REASONS_TO_STOP = [NOT_WATCHED, SIGNED_OUT, NOT_ALLOWED];
+
+/** Resolves with whether tracking should go on. */
+async function passOn(device: Device, fix: Fix): Promise<boolean> {
+  const session = await loadSession(device);
+  if (!session) return false;
+  const { plan, tracksLocation } = await loadSafety(device.storage, session.user.id);
+  if (!plan || !tracksLocation || liveEvents(plan.events, planTime(plan)).length === 0)
+    return false;
+  try {
+    const call = createClient({ serverUrl: device.serverUrl, token: session.token });
+    return (await reportFix(call, fix))?.isHosting ?? true;
+  } catch (error) {
+    return !REASONS_TO_STOP.some((reason) => isRefusal(error, reason));
+  }
+}
+
+/** Needs no screen: each fix decides from storage alone whether to go on, so tracking ends itself. */
+export function handleBackgroundFixes(device: Device): void {
+  device.tracking.onFix(async (fix) => {
+    if (!(await passOn(device, fix))) await device.tracking.stop();
+  });
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { useObserved } from '@/api/session';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { canPushAnyone, TIMER_REACHES_NOBODY } from './timer-words';
+import { TrackingNotice } from './tracking-notice';
+import { useSafety, useWatch } from './use-safety';
+
+function Gap({ title, text, remedy }: Record<'title' | 'text' | 'remedy', string>): ReactElement {
+  return (
+    <Notice
+      tone="warning"
+      icon={ShieldAlert}
+      title={title}
+      text={text}
+      action={<Button compact label={remedy} onPress={() => router.push('/safety')} />}
+    />
+  );
+}
+
+/** Before and during an event, warns of what would let the agent down in an emergency. */
+export function SafetyPrompt(): ReactElement | null {
+  const watch = useWatch();
+  const trackingProblem = useObserved(useSafety().store.trackingProblem);
+  if (!watch) return null;
+  const { plan, now, isHosting } = watch;
+  if (!isHosting && !plan.events.some(({ start }) => start > now)) return null;
+
+  if (plan.contacts.length === 0) {
+    return (
+      <Gap
+        title="You have no emergency contacts"
+        text="Your panic button has nobody to alert. Add someone before you host."
+        remedy="Add an emergency contact"
+      />
+    );
+  }
+  if (plan.isTimerOn && !canPushAnyone(plan))
+    return <Gap title="Check your safety timer" text={TIMER_REACHES_NOBODY} remedy="Open Safety" />;
+  return trackingProblem && <TrackingNotice problem={trackingProblem} />;
+}

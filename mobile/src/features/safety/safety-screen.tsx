@@ -1,0 +1,46 @@
+import { isRefusal, VERIFICATION_REQUIRED } from '@open-house/contract/core/errors';
+import { EMERGENCY_NUMBER } from '@open-house/contract/safety/alert';
+import { Redirect } from 'expo-router';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactElement } from 'react';
+import { useUser } from '@/api/session';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { ContactsSection } from './contacts-section';
+import { LocationSection } from './location-section';
+import { TimerSection } from './timer-section';
+import { HOLD_SECONDS } from './use-hold';
+import { usePlanRead, useWatch } from './use-safety';
+
+const TITLE = 'Safety';
+
+export function SafetyScreen(): ReactElement {
+  const { role } = useUser();
+  const { error, refetch } = usePlanRead();
+  const watch = useWatch();
+  if (role !== 'agent') return <Redirect href="/" />;
+
+  const screen = (
+    <Screen title={TITLE} onRefresh={refetch}>
+      <Loaded query={{ data: watch, error, refetch }}>
+        {(loaded) => (
+          <>
+            <Notice
+              icon={Siren}
+              title="While you host, a panic button is on every screen"
+              text={`Hold it for ${HOLD_SECONDS} seconds. With no sound, it opens a text to your contacts, pushes your location to those who can get a push, and offers to call ${EMERGENCY_NUMBER}.`}
+            />
+            <ContactsSection {...loaded} />
+            <TimerSection {...loaded} />
+            <LocationSection />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+  // The server decides, since it keeps this open to a host whose verification has lapsed.
+  const isLocked = isRefusal(error, VERIFICATION_REQUIRED);
+  return isLocked ? <VerifiedOnly title={TITLE}>{screen}</VerifiedOnly> : screen;
+}

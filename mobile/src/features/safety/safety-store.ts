@@ -1,0 +1,82 @@
+import { safetyApi } from '@open-house/contract/safety/endpoints';
+import type { SafetyPlan } from '@open-house/contract/safety/plan';
+import type { Connection } from '@/api/connection';
+import { Observable } from '@/api/observable';
+import type { Device } from '@/device/device';
+import type { TrackingProblem } from '@/device/tracking';
+import { Outbox } from '@/outbox/outbox';
+import { isCalledOff, type SafetyWrite } from './safety-writes';
+import { loadSafety, NOTHING_STORED, saveSafety, type StoredSafety } from './stored-safety';
+
+/** What this device knows of one account's safety, and the writes that it owes the server. */
+export class SafetyStore {
+  /** Undefined until storage has been read. */
+  readonly stored = new Observable<StoredSafety | undefined>(undefined);
+  readonly trackingProblem = new Observable<TrackingProblem | null>(null);
+  /** An outbox of its own, so that an alert never waits behind a day of queued sign-ins. */
+  readonly outbox: Outbox<SafetyWrite>;
+  private readonly accountId: string;
+  private restoring = Promise.resolve();
+  private newestAsOf = '';
+  private isStopped = false;
+
+  constructor(
+    private readonly device: Device,
+    private readonly connection: Connection,
+  ) {
+    this.accountId = connection.user.get()?.id ?? 'nobody';
+    this.outbox = new Outbox<SafetyWrite>(device, `safety-${this.accountId}`, (write) =>
+      this.send(write),
+    );
+  }
+
+  /** Gives the function that stops it. */
+  start(): () => void {
+    const { device, connection, outbox } = this;
+    this.restoring = loadSafety(device.storage, this.accountId)
+      .catch(() => NOTHING_STORED)
+      .then((stored) => this.stored.set(stored));
+    void outbox.flush();
+    const cleanUps = [
+      device.network.onChange((isConnected) => isConnected && void outbox.flush()),
+      connection.isOffline.subscribe((isOffline) => isOffline || void outbox.flush()),
+    ];
+    return () => {
+      this.isStopped = true;
+      outbox.stop();
+      for (const cleanUp of cleanUps) cleanUp();
+    };
+  }
+
+  async change(changes: Partial<StoredSafety>): Promise<void> {
+    await this.restoring;
+    if (this.isStopped) return;
+    const stored = { ...NOTHING_STORED, ...this.stored.get(), ...changes };
+    this.stored.set(stored);
+    // With a full disk, what is in memory still serves until the app closes.
+    await saveSafety(this.device.storage, this.accountId, stored).catch(() => {});
+  }
+
+  /** On a weak signal replies overtake each other, and an older one would hide a new alert. */
+  async keepPlan(plan: SafetyPlan): Promise<void> {
+    if (plan.asOf < this.newestAsOf) return;
+    this.newestAsOf = plan.asOf;
+    await this.change({ plan });
+  }
+
+  /** A write that cannot be stored is still tried. */
+  async submit(write: SafetyWrite): Promise<void> {
+    await this.outbox.submit(write, write.kind).catch(() => this.send(write));
+  }
+
+  private async send({ kind, args }: SafetyWrite): Promise<void> {
+    const { call } = this.connection;
+    const sentAt = new Date().toISOString();
+    const unsent = this.outbox.entries.get();
+    await this.keepPlan(
+      kind === 'saySafe'
+        ? await call(safetyApi.saySafe, { ...args, sentAt })
+        : await call(safetyApi.raiseAlert, { ...args, sentAt, isOver: isCalledOff(args, unsent) }),
+    );
+  }
+}

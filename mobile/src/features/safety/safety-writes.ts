@@ -1,0 +1,49 @@
+import type { Args } from '@open-house/contract/core/endpoint';
+import type { Instant } from '@open-house/contract/core/time';
+import type { OwnAlert, PushState } from '@open-house/contract/safety/alert';
+import type { safetyApi } from '@open-house/contract/safety/endpoints';
+import type { SafetyPlan } from '@open-house/contract/safety/plan';
+
+export type Raising = Args<typeof safetyApi.raiseAlert> & { firedAt: Instant };
+type Saying = Args<typeof safetyApi.saySafe> & { saidAt: Instant };
+
+export type SafetyWrite = { kind: 'raiseAlert'; args: Raising } | { kind: 'saySafe'; args: Saying };
+
+/** The alert as the phone knows it, before the server does. */
+export function draftAlert(
+  { contacts, events }: SafetyPlan,
+  { id, token, firedAt, eventId }: Raising,
+  push: PushState = 'sending',
+): OwnAlert {
+  return {
+    id,
+    token,
+    firedAt,
+    kind: 'panic',
+    home: events.find((event) => event.id === eventId)?.home ?? null,
+    recipients: contacts.map(({ name, phone, getsPush }) => ({
+      name,
+      phone,
+      push: getsPush ? push : 'none',
+    })),
+  };
+}
+
+function applyWrite(plan: SafetyPlan, { kind, args }: SafetyWrite): SafetyPlan {
+  if (kind === 'raiseAlert') return { ...plan, alert: draftAlert(plan, args) };
+  const events = plan.events.map((event) =>
+    event.id === args.eventId || event.end <= args.saidAt ? { ...event, timerDueAt: null } : event,
+  );
+  return { ...plan, events, alert: null };
+}
+
+/** The plan as it will be once the waiting writes have arrived. */
+export function withUnsent(plan: SafetyPlan, unsent: SafetyWrite[]): SafetyPlan {
+  return unsent.reduce(applyWrite, plan);
+}
+
+/** Whether "I'm safe" already waits behind this alert. */
+export function isCalledOff({ id }: Raising, unsent: SafetyWrite[]): boolean {
+  const place = unsent.findIndex(({ kind, args }) => kind === 'raiseAlert' && args.id === id);
+  return place >= 0 && unsent.slice(place).some(({ kind }) => kind === 'saySafe');
+}

@@ -1,0 +1,70 @@
+import { formatSpan, MINUTE } from '@open-house/contract/core/time';
+import { safetyApi } from '@open-house/contract/safety/endpoints';
+import { TIMER_ALERTS_AFTER, TIMER_REMINDS_AFTER } from '@open-house/contract/safety/plan';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useWrite } from '@/api/writes';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { IconLine } from '@/ui/icon-line';
+import { Column, Divider, Row, Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { Toggle } from '@/ui/toggle';
+import { canPushAnyone, describeDeadline, TIMER_REACHES_NOBODY } from './timer-words';
+import { useSafety, type Watch } from './use-safety';
+
+function TimedEventSummary({ plan, now, timer }: Watch): ReactElement {
+  const { panic } = useSafety();
+  const event = timer ?? plan.events.find(({ timerDueAt }) => timerDueAt);
+  if (!event) return <IconLine icon={Timer} text="It starts by itself with your next event." />;
+  return (
+    <>
+      <Row align="flex-start">
+        <Column gap={0} grow>
+          <Text bold>{event.home.address}</Text>
+          <Text size="small" color="muted">
+            {formatSpan(event, event.home.timeZone)}
+          </Text>
+        </Column>
+        {timer ? <Badge tone="positive" icon={Timer} label="Running" /> : <Badge label="Next" />}
+      </Row>
+      {timer && canPushAnyone(plan) && <Text size="small">{describeDeadline(plan, timer)}</Text>}
+      {/* After the end, the panic control asks on every screen. */}
+      {timer && now < timer.end && (
+        <Button
+          kind="secondary"
+          compact
+          label="I'm safe, and leaving early"
+          onPress={() => panic.saySafe({ eventId: timer.id })}
+        />
+      )}
+    </>
+  );
+}
+
+export function TimerSection(watch: Watch): ReactElement {
+  const { plan } = watch;
+  const setTimer = useWrite(safetyApi.setTimer);
+  return (
+    <Section title="Safety timer">
+      <Card>
+        <Toggle
+          role="switch"
+          label="Check on me after each event"
+          hint={`If you haven't tapped "I'm safe" ${TIMER_REMINDS_AFTER / MINUTE} minutes after the end, we remind you. At ${TIMER_ALERTS_AFTER / MINUTE} minutes we alert your contacts who can get a push, even if your phone is dead.`}
+          isOn={plan.isTimerOn}
+          onChange={(isOn) => setTimer({ isOn })}
+        />
+        {plan.isTimerOn && (
+          <>
+            {!canPushAnyone(plan) && <Notice tone="warning" text={TIMER_REACHES_NOBODY} />}
+            <Divider />
+            <TimedEventSummary {...watch} />
+          </>
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatTime } from '@open-house/contract/core/time';
+import { ALERT_KINDS } from '@open-house/contract/safety/alert';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import type { Color } from '@/ui/theme';
+import { describeDeadline } from './timer-words';
+import { useWhenSent } from './use-when-sent';
+import { useSafety, type Watch } from './use-safety';
+
+interface StatusProps {
+  title: string;
+  detail: string;
+  color: Color;
+  children?: ReactNode;
+}
+
+function Status({ title, detail, color, children }: StatusProps): ReactElement {
+  return (
+    <Row>
+      <Column role="status" gap={0} grow>
+        <Text size="small" bold color={color}>
+          {title}
+        </Text>
+        <Text size="small" color="muted">
+          {detail}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+/** One line above the panic button, when something waits on the agent or on the signal. */
+export function WatchStatus({ plan, now, timer, heldUp }: Watch): ReactElement | null {
+  const { panic } = useSafety();
+  const whenSent = useWhenSent();
+  const { alert } = plan;
+
+  if (alert) {
+    const since = `On since ${formatTime(alert.firedAt, alert.home?.timeZone)}`;
+    return (
+      <Status
+        color="danger"
+        title={ALERT_KINDS[alert.kind]}
+        detail={heldUp ? `${since}. No push sent yet.` : since}
+      >
+        <Button
+          kind="secondary"
+          compact
+          label="Open alert"
+          onPress={() => panic.showPanel(alert, true)}
+        />
+      </Status>
+    );
+  }
+  if (timer && timer.end <= now) {
+    return (
+      <Status color="warning" title="Are you safe?" detail={describeDeadline(plan, timer)}>
+        <Button compact label="I'm safe" onPress={() => panic.saySafe({ eventId: timer.id })} />
+      </Status>
+    );
+  }
+  if (!heldUp) return null;
+  const risk = plan.isTimerOn ? ' Until then, your timer can still alert your contacts.' : '';
+  return (
+    <Status color="warning" title={`"I'm safe" isn't sent yet`} detail={`${whenSent}${risk}`} />
+  );
+}
