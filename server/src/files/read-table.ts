@@ -6,7 +6,7 @@ import { readDelimited } from './read-delimited';
 import { readWorkbook } from './read-workbook';
 
 const HEADER_WITHIN_LINES = 50;
-const MAX_COLUMNS = 2000;
+export const MAX_COLUMNS = 2000;
 // All that a sheet holds, since some programs save its empty rows too.
 const MAX_LINES = 1_048_577;
 

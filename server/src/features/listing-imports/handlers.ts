@@ -1,4 +1,33 @@
+import { HOUR } from '@open-house/contract/core/time';
 import { listingImportsApi } from '@open-house/contract/listing-imports/endpoints';
+import { verifiedAgent } from '../../access/roles';
+import { spendTry, type TryLimit } from '../../access/tries';
 import { defineFeature } from '../../http/feature';
+import { readAgentRegions } from '../agents/regions';
+import type { ImportRequest } from './batches';
+import { previewImport } from './preview';
+import { readListingFile, type ListingFile } from './read-file';
+import { runImport } from './run-import';
 
-export const listingImports = defineFeature(listingImportsApi, { access: {}, handlers: {} });
+const FILES_READ: TryLimit = { name: 'listing-imports', tries: 600, per: HOUR };
+
+async function readUpload(context: ImportRequest): Promise<ListingFile> {
+  await spendTry(context, FILES_READ, context.caller.id);
+  return readListingFile(context.file.bytes, context.input, await readAgentRegions(context));
+}
+
+export const listingImports = defineFeature(listingImportsApi, {
+  access: { verifiedAgent },
+  handlers: {
+    preview: async (context) => previewImport(context, await readUpload(context)),
+    run: async (context) => runImport(context, await readUpload(context)),
+
+    async progress({ db, caller }) {
+      const running = db
+        .selectFrom('runningImports')
+        .select('share')
+        .where('agentId', '=', caller.id);
+      return (await running.executeTakeFirst()) ?? { share: null };
+    },
+  },
+});

@@ -1,0 +1,89 @@
+import { countOf } from '@open-house/contract/core/words';
+import { listingImportsApi, MAX_IMPORT_ROWS } from '@open-house/contract/listing-imports/endpoints';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactElement } from 'react';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Button } from '@/ui/button';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { ImportFooter } from './import-footer';
+import { OutcomeCard } from './outcome-card';
+import { PreviewStep } from './preview-step';
+import { RowNotes } from './row-notes';
+import { useImport, type Importer } from './use-import';
+
+const TITLE = 'Import listings';
+const LIMITS = `${countOf(MAX_IMPORT_ROWS, 'row')} and ${listingImportsApi.run.upload.maxMegabytes} MB`;
+
+function Introduction(): ReactElement {
+  return (
+    <>
+      <Empty
+        icon={Upload}
+        title="Retype nothing"
+        hint="Export your listings from your listing service, and choose the file here."
+      />
+      <RowGroup>
+        <ListRow
+          icon={FileSpreadsheet}
+          title="CSV, Excel or RESO JSON"
+          detail={`Up to ${LIMITS}`}
+        />
+        <ListRow
+          icon={ListChecks}
+          title="Check it first"
+          detail="Nothing is saved until you say so"
+        />
+        <ListRow
+          icon={RefreshCw}
+          title="Import again any time"
+          detail="Your edits in the app are kept"
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+function Step(importer: Importer): ReactElement {
+  const { picked, preview, outcome, work, choices, choose, chooseFile } = importer;
+  if (!picked || !preview) return <Introduction />;
+  if (work?.step === 'run') return <Empty icon={Upload} title="Importing" hint={picked.name} />;
+  if (outcome) {
+    return (
+      <>
+        <Empty icon={CircleCheck} title="Import finished" hint={picked.name} />
+        <OutcomeCard outcome={outcome} />
+        <RowNotes outcome={outcome} />
+      </>
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon={FileSpreadsheet}
+          title={picked.name}
+          detail="Not saved yet"
+          trailing={<Button kind="quiet" compact label="Change" onPress={chooseFile} />}
+        />
+      </RowGroup>
+      <PreviewStep preview={preview} choices={choices} choose={choose} />
+    </>
+  );
+}
+
+export function ImportScreen(): ReactElement {
+  const importer = useImport();
+  return (
+    <VerifiedOnly title={TITLE}>
+      <Screen title={TITLE} footer={<ImportFooter {...importer} />}>
+        <Step {...importer} />
+      </Screen>
+    </VerifiedOnly>
+  );
+}

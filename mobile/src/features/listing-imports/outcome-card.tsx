@@ -1,0 +1,35 @@
+import { countOf } from '@open-house/contract/core/words';
+import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactElement } from 'react';
+import { Card } from '@/ui/card';
+import { IconLine } from '@/ui/icon-line';
+import { Divider, Row } from '@/ui/layout';
+import { Stat } from '@/ui/stat';
+
+export function OutcomeCard({ outcome }: { outcome: ImportOutcome }): ReactElement {
+  const { created, updated, unchanged, skipped, drafts, events, pastOpenHouses } = outcome;
+  const counts = { New: created, Updated: updated, Same: unchanged, Skipped: skipped.length };
+  return (
+    <Card>
+      <Row gap={0} align="flex-start">
+        {Object.entries(counts).map(([label, count]) => (
+          <Stat key={label} label={label} value={count.toLocaleString('en-US')} />
+        ))}
+      </Row>
+      {drafts + events + pastOpenHouses > 0 && <Divider />}
+      {events > 0 && <IconLine icon={CalendarPlus} text={countOf(events, 'new open house')} />}
+      {pastOpenHouses > 0 && (
+        <IconLine
+          icon={CalendarX}
+          text={`${countOf(pastOpenHouses, 'past open house')} left out`}
+        />
+      )}
+      {drafts > 0 && (
+        <IconLine icon={EyeOff} text={`${countOf(drafts, 'draft')}, which buyers can't see`} />
+      )}
+    </Card>
+  );
+}

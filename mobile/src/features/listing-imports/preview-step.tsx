@@ -1,0 +1,66 @@
+import { countOf, valuesOf } from '@open-house/contract/core/words';
+import { IMPORT_FIELDS, type ImportField } from '@open-house/contract/listing-imports/choices';
+import type { FileCode } from '@open-house/contract/listing-imports/outcome';
+import type { ReactElement } from 'react';
+import { Card } from '@/ui/card';
+import { FirstFew } from '@/ui/first-few';
+import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Toggle } from '@/ui/toggle';
+import { CityRow, CodeRow, ColumnRow, StateRow, type Correcting } from './corrections';
+import { OutcomeCard } from './outcome-card';
+import { PreviewRows } from './preview-rows';
+import { RowNotes } from './row-notes';
+
+export function PreviewStep(correcting: Correcting): ReactElement {
+  const { preview, choices, choose } = correcting;
+  const has = (field: ImportField): boolean => preview.columns.some((one) => one.field === field);
+  const columnRow = (field: ImportField): ReactElement => (
+    <ColumnRow key={field} field={field} {...correcting} />
+  );
+  const codeRow = (fileCode: FileCode): ReactElement => (
+    <CodeRow key={`${fileCode.field}:${fileCode.code}`} fileCode={fileCode} {...correcting} />
+  );
+  const questions = [
+    !has('address') && !has('streetName') && columnRow('address'),
+    !has('price') && columnRow('price'),
+    preview.lacks.city && <CityRow key="city" {...correcting} />,
+    preview.lacks.state && <StateRow key="state" {...correcting} />,
+    ...preview.codes.filter(({ meaning }) => meaning === null).map(codeRow),
+  ].filter(Boolean);
+  const knownCodes = preview.codes.filter(({ meaning }) => meaning !== null);
+
+  return (
+    <>
+      <OutcomeCard outcome={preview} />
+      {preview.conflicts > 0 && (
+        <Card>
+          <Toggle
+            role="switch"
+            label="Replace my edits"
+            hint={`The file differs from what was set in the app on ${countOf(preview.conflicts, 'listing')}.`}
+            isOn={choices.overwrite === true}
+            onChange={(overwrite) => choose({ overwrite })}
+          />
+        </Card>
+      )}
+      {questions.length > 0 && (
+        <Section title="Needs your answer">
+          <RowGroup>{questions}</RowGroup>
+        </Section>
+      )}
+      <PreviewRows title="What would change" rows={preview.changedListings} />
+      <PreviewRows title="New listings" rows={preview.newListings} />
+      <RowNotes outcome={preview} />
+      <Section title="How the file is read">
+        {knownCodes.length > 0 && <RowGroup>{knownCodes.map(codeRow)}</RowGroup>}
+        <Card flush>
+          <ListRow title="Columns" detail="Tap one to correct it." />
+          <FirstFew items={valuesOf(IMPORT_FIELDS)} count={10} noun="field">
+            {columnRow}
+          </FirstFew>
+        </Card>
+      </Section>
+    </>
+  );
+}

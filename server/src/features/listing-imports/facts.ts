@@ -1,0 +1,39 @@
+import type { ListingRow } from '../listings/tables';
+
+export const REQUIRED_FACTS = ['address', 'city', 'state', 'price', 'type'] as const;
+
+/** What an agent can edit in the app, and so what a file can disagree with. */
+export const EDITABLE_FACTS = [
+  ...REQUIRED_FACTS,
+  'zip',
+  'status',
+  'beds',
+  'baths',
+  'description',
+  'squareFeet',
+  'yearBuilt',
+  'hasHoa',
+  'isWaterfront',
+] as const;
+export type EditableFact = (typeof EDITABLE_FACTS)[number];
+
+export const ALL_FACTS = [...EDITABLE_FACTS, 'lat', 'lng'] as const;
+
+/** The part of a listing that an import writes. */
+export type Home = Pick<ListingRow, (typeof ALL_FACTS)[number]>;
+
+/** What a file says about a home. A blank cell says nothing. */
+export type Facts = { [Name in keyof Home]?: NonNullable<Home[Name]> };
+
+export function withoutBlanks(facts: Facts): Facts {
+  return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
+}
+
+type Place = Pick<Facts, 'address' | 'city' | 'state'>;
+
+export const placeKey = ({ address, city, state }: Place): string =>
+  [address, city, state].join('\n').toLowerCase();
+
+/** A home is known by its MLS number, or with none by its address. */
+export const identityOf = (mlsNumber: string | null | undefined, place: Place): string =>
+  mlsNumber?.toLowerCase() ?? placeKey(place);

@@ -1,0 +1,55 @@
+import { isOnMarket } from '@open-house/contract/listings/listing';
+import { EDITABLE_FACTS, placeKey, type EditableFact, type Facts, type Home } from './facts';
+
+export interface Merge {
+  home: Home;
+  /** What imports have now written to it. */
+  imported: Facts;
+  /** Where the file disagrees with an edit made in the app. */
+  conflicts: EditableFact[];
+}
+
+const isEdited = (saved: Home, imported: Facts, name: keyof Home): boolean =>
+  (saved[name] ?? '') !== (imported[name] ?? '');
+
+/** Coordinates belong to an address, and an agent's "I'm at the property" beats a file's. */
+function positionFor(home: Home, saved: Home, imported: Facts, file: Facts): Partial<Home> {
+  const isFilesPlace = file.lat !== undefined && placeKey({ ...home, ...file }) === placeKey(home);
+  const files = { lat: file.lat, lng: file.lng };
+  if (placeKey(home) !== placeKey(saved)) return isFilesPlace ? files : { lat: null, lng: null };
+  return isFilesPlace && (saved.lat === null || !isEdited(saved, imported, 'lat')) ? files : {};
+}
+
+/** A file changes a fact only while it still holds what the last import wrote, unless told to. */
+export function merge(saved: Home, imported: Facts, file: Facts, overwrite: boolean): Merge {
+  const differing = EDITABLE_FACTS.filter((name) => (file[name] ?? saved[name]) !== saved[name]);
+  const conflicts = differing.filter((name) => isEdited(saved, imported, name));
+  const taken = differing.filter((name) => overwrite || !conflicts.includes(name));
+  const written: Facts = Object.fromEntries(taken.map((name) => [name, file[name]]));
+
+  const position = positionFor({ ...saved, ...written }, saved, imported, file);
+  return {
+    home: { ...saved, ...written, ...position },
+    imported: { ...imported, ...written, ...(position.lat && { lat: position.lat }) },
+    conflicts,
+  };
+}
+
+/** Why a home cannot take the status that its row gives it. */
+export function whyStatusWaits(
+  saved: Home | undefined,
+  { status, zip }: Facts,
+  mayShowOnline: boolean,
+): string | undefined {
+  if (saved && isOnMarket(saved.status)) {
+    const isMeantToHide = status === 'draft' || (!mayShowOnline && isOnMarket(status ?? 'active'));
+    return isMeantToHide
+      ? 'It is on the market here, but not public in the file. Withdraw it if need be.'
+      : undefined;
+  }
+  if (!status || status === 'draft') return undefined;
+  if (!mayShowOnline) return 'Not published, because the file says not to show it online.';
+  if (isOnMarket(status) && !(zip ?? saved?.zip))
+    return 'Not published, because it has no ZIP. Once we find one, publish it or import again.';
+  return undefined;
+}

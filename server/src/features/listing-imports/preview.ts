@@ -1,0 +1,98 @@
+import { formatMoney } from '@open-house/contract/core/money';
+import { formatSpan } from '@open-house/contract/core/time';
+import { dotted, valuesOf } from '@open-house/contract/core/words';
+import { IMPORT_FIELDS } from '@open-house/contract/listing-imports/choices';
+import {
+  MAX_PREVIEW_ROWS,
+  type Change,
+  type ImportPreview,
+  type PreviewRow,
+} from '@open-house/contract/listing-imports/outcome';
+import {
+  formatAddress,
+  formatFacts,
+  LISTING_STATUSES,
+  PROPERTY_TYPES,
+} from '@open-house/contract/listings/listing';
+import { mapInTurns } from '../../in-turns';
+import { timeZoneOf } from '../listings/time-zone';
+import { inBatches, planBatch, type ImportRequest } from './batches';
+import { EDITABLE_FACTS, type EditableFact, type Home } from './facts';
+import type { Plan } from './plan';
+import type { ListingFile } from './read-file';
+import { shorten } from './row-reader';
+
+const BLANK = 'blank';
+
+function formatFact(home: Home, name: EditableFact): string {
+  if (name === 'price') return formatMoney(home.price);
+  if (name === 'type') return PROPERTY_TYPES[home.type];
+  if (name === 'status') return LISTING_STATUSES[home.status];
+  const value = home[name];
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  return shorten(String(value ?? '')) || BLANK;
+}
+
+const formatPosition = ({ lat, lng }: Home): string => (lat === null ? BLANK : `${lat}, ${lng}`);
+
+function changesOf({ saved, home, given, conflicts }: Plan): Change[] {
+  if (!saved) return [];
+  const asFileHasIt = { ...saved, ...given.facts };
+  const changes = EDITABLE_FACTS.filter(
+    (name) => home[name] !== saved[name] || conflicts.includes(name),
+  ).map((name) => ({
+    label: IMPORT_FIELDS[name],
+    from: formatFact(saved, name),
+    to: formatFact(asFileHasIt, name),
+    isHeldBack: home[name] === saved[name],
+  }));
+  const [from, to] = [formatPosition(saved), formatPosition(home)];
+  return from === to
+    ? changes
+    : [...changes, { label: 'Map position', from, to, isHeldBack: false }];
+}
+
+function toPreviewRow(plan: Plan): PreviewRow {
+  const { home } = plan;
+  return {
+    row: plan.given.row,
+    address: formatAddress(home),
+    detail: dotted(formatMoney(home.price), formatFacts(home), LISTING_STATUSES[home.status]),
+    changes: changesOf(plan),
+    openHouses: plan.openHouses.map((span) => formatSpan(span, timeZoneOf(home))),
+  };
+}
+
+/** Plans exactly as the import does, and saves nothing. */
+export async function previewImport(
+  context: ImportRequest,
+  file: ListingFile,
+): Promise<ImportPreview> {
+  const { header, columns, codes, homes } = file;
+  const newListings: PreviewRow[] = [];
+  const changedListings: PreviewRow[] = [];
+  const outcome = await inBatches(file, async (some) => {
+    const batch = await planBatch(context, file, some);
+    await mapInTurns(batch.plans, (plan) => {
+      const list = plan.saved ? changedListings : newListings;
+      const isNews = plan.outcome !== 'unchanged' || plan.conflicts.length > 0;
+      if (isNews && list.length < MAX_PREVIEW_ROWS) list.push(toPreviewRow(plan));
+    });
+    return batch;
+  });
+  return {
+    ...outcome,
+    header,
+    codes,
+    columns: valuesOf(IMPORT_FIELDS).flatMap((field) => {
+      const column = columns[field];
+      return column === undefined ? [] : [{ field, column }];
+    }),
+    lacks: {
+      city: homes.some(({ facts }) => !facts.city),
+      state: homes.some(({ facts }) => !facts.state),
+    },
+    newListings,
+    changedListings,
+  };
+}

@@ -1,0 +1,43 @@
+import { IMPORT_FIELDS, type ImportField } from '@open-house/contract/listing-imports/choices';
+import type { Schema } from 'yup';
+import { isBlank } from './cells';
+import type { Columns } from './columns';
+
+const LONGEST_QUOTE = 60;
+
+export function shorten(text: string): string {
+  const start = [...text.slice(0, 2 * LONGEST_QUOTE)].slice(0, LONGEST_QUOTE).join('');
+  return start === text ? text : `${start}…`;
+}
+
+/** One row's cells by field. It remembers those that it could not read. */
+export class RowReader {
+  readonly unread = new Map<ImportField, string>();
+
+  constructor(
+    private readonly cells: string[],
+    private readonly columns: Columns,
+  ) {}
+
+  /** Empty for a blank cell, "N/A" and the like, or a column that the file lacks. */
+  text(field: ImportField): string {
+    const cell = this.cells[this.columns[field] ?? -1] ?? '';
+    if (isBlank(cell)) return '';
+    return (field === 'description' ? cell : cell.replace(/\s+/g, ' ')).normalize();
+  }
+
+  value<Value>(
+    field: ImportField,
+    rule: Schema<Value>,
+    tidy: (cell: string) => unknown = (cell) => cell,
+    cell = this.text(field),
+  ): NonNullable<Value> | undefined {
+    if (!cell) return undefined;
+    try {
+      return rule.validateSync(tidy(cell), { disableStackTrace: true }) ?? undefined;
+    } catch {
+      this.unread.set(field, `${IMPORT_FIELDS[field]} “${shorten(cell)}” can't be used.`);
+      return undefined;
+    }
+  }
+}

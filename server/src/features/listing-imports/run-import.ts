@@ -1,0 +1,40 @@
+import { refuseField } from '@open-house/contract/core/errors';
+import { NO_LISTING_COLUMNS } from '@open-house/contract/listing-imports/endpoints';
+import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
+import { announce } from '../../live/announce';
+import { atomically } from '../../services';
+import { inBatches, planBatch, type ImportRequest } from './batches';
+import type { ListingFile } from './read-file';
+import { savePlans } from './save-plans';
+
+/** The row's lock also makes two imports by one agent take turns. */
+async function recordProgress(context: ImportRequest, share: number): Promise<void> {
+  await context.db
+    .insertInto('runningImports')
+    .values({ agentId: context.caller.id, share })
+    .onConflict((conflict) => conflict.column('agentId').doUpdateSet({ share }))
+    .execute();
+  await announce(context, 'listings', [context.caller.id]);
+}
+
+/**
+ * Each batch commits by itself, so that no lock is held for long. If the import is cut short,
+ * the same file again finishes it and doubles nothing.
+ */
+export async function runImport(request: ImportRequest, file: ListingFile): Promise<ImportOutcome> {
+  const { mlsNumber, address, streetName } = file.columns;
+  if ((mlsNumber ?? address ?? streetName) === undefined) refuseField('file', NO_LISTING_COLUMNS);
+  const agentId = request.caller.id;
+  try {
+    return await inBatches(file, (homes, share) =>
+      atomically(request, async (context) => {
+        await recordProgress(context, share);
+        const batch = await planBatch(context, file, homes);
+        await savePlans(context, agentId, batch.plans);
+        return batch;
+      }),
+    );
+  } finally {
+    await request.db.deleteFrom('runningImports').where('agentId', '=', agentId).execute();
+  }
+}
