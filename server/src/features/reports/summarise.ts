@@ -40,7 +40,7 @@ export function toSummary(tally: SummaryTally): Summary {
   };
 }
 
-export async function readSummary({ db }: Context, listingId: string): Promise<Summary> {
-  const tally = sql<SummaryTally>`(select ${SUMMARY_TALLY} ${fromVisitsIn({ listingId })})`;
+export async function summarise({ db }: Context, scope: VisitScope): Promise<Summary> {
+  const tally = sql<SummaryTally>`(select ${SUMMARY_TALLY} ${fromVisitsIn(scope)})`;
   return toSummary(await db.selectFrom(tally.as('tally')).selectAll().executeTakeFirstOrThrow());
 }
