@@ -7,6 +7,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
+import { BackgroundLocationToggle } from '@/features/safety/background-location-toggle';
+import { Card } from '@/ui/card';
 import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
@@ -47,7 +49,11 @@ export function SettingsScreen(): ReactElement {
         <RouteRow route="/settings/notifications" icon={Bell} title="Notifications" />
         <OutboxRow />
       </RowGroup>
-
+      {agentProfile && (
+        <Card>
+          <BackgroundLocationToggle />
+        </Card>
+      )}
       <RowGroup>
         <RouteRow route="/delete-account" icon={Trash} title="Delete account" />
       </RowGroup>
