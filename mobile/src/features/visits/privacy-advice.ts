@@ -11,7 +11,9 @@ export function reasonToHoldBack(
   if (anonymous && doorstep?.metHostByName) {
     return 'This host has met you by name. Matching answers could give you away, so they start held back.';
   }
-  if (!anonymous && doorstep?.metHostAnonymously) {
+  // The host of a private showing knows who came, whichever way they sign in.
+  const isKnown = !anonymous || doorstep?.event.type === 'private';
+  if (isKnown && doorstep?.metHostAnonymously) {
     return 'You visited this host anonymously before. Matching answers could tie that visit to your name, so they start held back.';
   }
   return isCurrent
