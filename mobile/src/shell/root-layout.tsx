@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SessionProvider } from '@/api/session';
+import { SignOutFinisher } from '@/features/accounts/sign-out/sign-out-finisher';
 import { KioskLock } from '@/features/hosting/kiosk-lock';
 import { Monitored } from '@/features/monitoring/monitored';
 import { NotificationListener } from '@/features/notifications/notification-listener';
@@ -51,6 +52,7 @@ export function RootLayout(): ReactElement | null {
     <ToastHost>
       <StatusBar style="auto" />
       <SessionProvider>
+        <SignOutFinisher />
         <SafetyProvider>
           <AlwaysInReachContext value={panicControl}>
             <ConfirmHost>
