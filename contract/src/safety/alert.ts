@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
-import { DAY, formatMoment, HOUR, millisecondsBetween, MINUTE, type Instant } from '../core/time';
-import { countOf, valuesOf } from '../core/words';
+import { DAY, formatTime, HOUR, millisecondsBetween, MINUTE, type Instant } from '../core/time';
+import { countOf, dotted, valuesOf } from '../core/words';
 import { listingBrief } from '../listings/listing';
 
 export const EMERGENCY_NUMBER = '911';
@@ -59,12 +59,12 @@ export function formatAge(moment: Instant, now: Instant): string {
 }
 
 export function describeFiring({ firedAt, clearedAt, home }: SharedAlert, now: Instant): string {
-  const sent = `Sent ${formatAge(clearedAt ?? firedAt, now)}`;
-  return home ? `${sent} (${formatMoment(firedAt, home.timeZone)})` : sent;
+  const localTime = home && formatTime(firedAt, home.timeZone);
+  return dotted(`Sent ${formatAge(clearedAt ?? firedAt, now)}`, localTime);
 }
 
 export function describePoint({ point, home }: SharedAlert, now: Instant): string {
-  if (point) return `Latest position from their phone, ${formatAge(point.takenAt, now)}`;
+  if (point) return `Their phone was here ${formatAge(point.takenAt, now)}`;
   return home
     ? 'Their phone has sent no position, so the map shows the property.'
     : 'Their phone has sent no position.';

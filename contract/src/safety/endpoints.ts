@@ -104,7 +104,7 @@ export const safetyApi = defineEndpoints({
   incoming: {
     method: 'GET',
     path: '/me/incoming-alert',
-    summary: 'The newest open alert that was sent to you',
+    summary: 'The newest open alert that was sent to you, else a test of the last two minutes',
     access: 'signedIn',
     output: object({ alertId: reply.textOrNull }),
     topics: ['safety'],

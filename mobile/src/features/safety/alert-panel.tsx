@@ -4,9 +4,9 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { useObserved } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { Button, IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -102,6 +102,13 @@ function PushProblem({
 function AllClear({ firing }: { firing: Firing }): ReactElement {
   const { panic } = useSafety();
   const [isAsking, setAsking] = useState(false);
+  if (useObserved(panic.isInStrangersHands)) {
+    return (
+      <Text size="small" color="muted" center>
+        To send an all-clear, leave the kiosk.
+      </Text>
+    );
+  }
   if (!isAsking) {
     return (
       <Button
@@ -131,10 +138,9 @@ function AllClear({ firing }: { firing: Firing }): ReactElement {
 export function AlertPanel(props: { firing: Firing; watch: Watch }): ReactElement {
   const { panic } = useSafety();
   const { height } = useWindowDimensions();
-  const { plan, heldUp } = props.watch;
+  const { plan, isHeldUp } = props.watch;
   const alert = plan.alert?.id === props.firing.alert.id ? plan.alert : props.firing.alert;
   const firing = { ...props.firing, alert };
-  const isHeldUp = heldUp === 'raiseAlert';
   return (
     <Column gap={1} style={{ maxHeight: height * SHARE_OF_SCREEN }}>
       <Row>
@@ -152,19 +158,13 @@ export function AlertPanel(props: { firing: Firing; watch: Watch }): ReactElemen
           onPress={() => panic.showPanel(alert, false)}
         />
       </Row>
-      <ScrollView contentContainerStyle={{ gap: space(3), paddingTop: space(2) }}>
+      <ScrollView contentContainerStyle={{ gap: space(3), paddingVertical: space(2) }}>
         <CallButton kind="danger" phone={EMERGENCY_NUMBER} />
         <PushProblem firing={firing} isHeldUp={isHeldUp} />
-        <Card>
-          <TextStep firing={firing} />
-          {alert.recipients.length > 0 && (
-            <>
-              <Divider />
-              <PushResults recipients={alert.recipients} isHeldUp={isHeldUp} />
-            </>
-          )}
-        </Card>
+        <TextStep firing={firing} />
+        <PushResults recipients={alert.recipients} isHeldUp={isHeldUp} />
       </ScrollView>
+      <Divider />
       <AllClear firing={firing} />
     </Column>
   );

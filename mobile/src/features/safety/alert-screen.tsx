@@ -58,7 +58,7 @@ function Headline({ alert, now }: AlertProps): ReactElement {
       }}
     >
       <Icon of={icon} size={44} color={ink} />
-      <Text role="alert" size="display" center color={ink}>
+      <Text role="alert" size="display" center color={ink} style={{ alignSelf: 'stretch' }}>
         {headline}
       </Text>
       <Text center color={ink}>

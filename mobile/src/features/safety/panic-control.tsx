@@ -17,10 +17,13 @@ export function PanicControl(): ReactElement | null {
   const { panic } = useSafety();
   const firing = useObserved(panic.firing);
   const watch = useWatch();
-  const { ground, line } = useColors();
+  const { ground, line, surface, danger } = useColors();
   if (!watch) return null;
-  const { plan, isHosting, timer, heldUp } = watch;
-  if (!isHosting && !timer && !plan.alert && !heldUp && !firing?.isPanelOpen) return null;
+  const { plan, isHosting, timer, sending } = watch;
+  if (!isHosting && !timer && !plan.alert && !sending && !firing?.isPanelOpen) return null;
+  const look = firing?.isPanelOpen
+    ? { backgroundColor: surface, borderTopWidth: space(1), borderColor: danger }
+    : { backgroundColor: ground, borderTopWidth: 1, borderColor: line };
 
   function fire(): void {
     Keyboard.dismiss();
@@ -28,11 +31,7 @@ export function PanicControl(): ReactElement | null {
   }
 
   return (
-    <View
-      role="region"
-      aria-label="Your safety"
-      style={{ backgroundColor: ground, borderTopWidth: 1, borderColor: line }}
-    >
+    <View role="region" aria-label="Your safety" style={look}>
       <Column
         gap={2}
         style={[contentWidth(), { paddingHorizontal: GUTTER, paddingVertical: space(2) }]}

@@ -5,6 +5,7 @@ import type { Connection } from '@/api/connection';
 import { Observable } from '@/api/observable';
 import type { Composer } from '@/device/composer';
 import type { Device } from '@/device/device';
+import { toast } from '@/ui/toast';
 import { allClearText, panicText, type Sender } from './alert-texts';
 import { planTime } from './plan-time';
 import { lastKnownPoint } from './points';
@@ -28,12 +29,16 @@ export const newAlertToken = (device: Device): string => device.newId().replaceA
 /** The panic button's doings. They are outside React, since the button is drawn in several places. */
 export class Panic {
   readonly firing = new Observable<Firing | null>(null);
+  readonly isInStrangersHands = new Observable(false);
+  private openAlertId?: string;
 
   constructor(
     private readonly device: Device,
     private readonly connection: Connection,
     private readonly store: SafetyStore,
-  ) {}
+  ) {
+    store.stored.subscribe((stored) => this.follow(stored?.plan?.alert?.id));
+  }
 
   get sender(): Sender {
     const name = this.connection.user.get()?.displayName ?? '';
@@ -43,9 +48,10 @@ export class Panic {
   /** The composer comes first, and waits for neither the network nor storage. */
   async fire(plan: SafetyPlan): Promise<void> {
     const raising = await this.describe(plan);
-    const firing = { alert: draftAlert(plan, raising), point: raising.point, isPanelOpen: true };
+    const alert = draftAlert(plan, raising, 'sending');
+    const firing = { alert, point: raising.point, isPanelOpen: true };
     this.firing.set(firing);
-    void this.text(firing, firing.alert.recipients);
+    void this.text(firing, alert.recipients);
     void this.store.change({ firedAlertId: raising.id });
     await this.store
       .submit({ kind: 'raiseAlert', args: raising })
@@ -74,9 +80,17 @@ export class Panic {
     await this.saySafe({ alertId: alert.id });
   }
 
-  saySafe(about: { alertId: string } | { eventId: string }): Promise<void> {
-    const saidAt = new Date().toISOString();
-    return this.store.submit({ kind: 'saySafe', args: { ...about, saidAt } });
+  async saySafe(about: { alertId: string } | { eventId: string }): Promise<void> {
+    const args = { ...about, saidAt: new Date().toISOString() };
+    if ((await this.store.submit({ kind: 'saySafe', args })) === 'sent')
+      toast.success('alertId' in about ? 'The alert is over.' : 'Timer stopped for this event.');
+  }
+
+  /** Lets go of an alert that the server had open and no longer has, as when cleared elsewhere. */
+  private follow(openAlertId: string | undefined): void {
+    const wasShowing = this.firing.get()?.alert.id === this.openAlertId;
+    if (wasShowing && openAlertId !== this.openAlertId) this.firing.set(null);
+    this.openAlertId = openAlertId;
   }
 
   private async describe(plan: SafetyPlan): Promise<Raising & { point: Point | null }> {

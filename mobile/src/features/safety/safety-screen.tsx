@@ -29,8 +29,8 @@ export function SafetyScreen(): ReactElement {
           <>
             <Notice
               icon={Siren}
-              title="While you host, a panic button is on every screen"
-              text={`Hold it for ${HOLD_SECONDS} seconds. With no sound, it opens a text to your contacts, pushes your location to those who can get a push, and offers to call ${EMERGENCY_NUMBER}.`}
+              title="A panic button shows while you host"
+              text={`Hold it for ${HOLD_SECONDS} seconds. It silently opens a text to your contacts, pushes your location and offers to call ${EMERGENCY_NUMBER}.`}
             />
             <ContactsSection {...loaded} />
             <TimerSection {...loaded} />

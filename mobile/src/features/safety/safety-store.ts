@@ -4,7 +4,7 @@ import type { Connection } from '@/api/connection';
 import { Observable } from '@/api/observable';
 import type { Device } from '@/device/device';
 import type { TrackingProblem } from '@/device/tracking';
-import { Outbox } from '@/outbox/outbox';
+import { Outbox, type Delivery } from '@/outbox/outbox';
 import { isCalledOff, type SafetyWrite } from './safety-writes';
 import { loadSafety, NOTHING_STORED, saveSafety, type StoredSafety } from './stored-safety';
 
@@ -64,9 +64,16 @@ export class SafetyStore {
     await this.change({ plan });
   }
 
-  /** A write that cannot be stored is still tried. */
-  async submit(write: SafetyWrite): Promise<void> {
-    await this.outbox.submit(write, write.kind).catch(() => this.send(write));
+  /** It takes the place of any write that was refused. One that cannot be stored is still tried. */
+  async submit(write: SafetyWrite): Promise<Delivery> {
+    const { outbox } = this;
+    try {
+      for (const entry of outbox.entries.get()) if (entry.refusal) await outbox.dismiss(entry);
+      return await outbox.submit(write, write.kind);
+    } catch {
+      await this.send(write);
+      return 'sent';
+    }
   }
 
   private async send({ kind, args }: SafetyWrite): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Args } from '@open-house/contract/core/endpoint';
+import type { Refusal } from '@open-house/contract/core/errors';
 import type { Instant } from '@open-house/contract/core/time';
 import type { OwnAlert, PushState } from '@open-house/contract/safety/alert';
 import type { safetyApi } from '@open-house/contract/safety/endpoints';
@@ -8,12 +9,13 @@ export type Raising = Args<typeof safetyApi.raiseAlert> & { firedAt: Instant };
 type Saying = Args<typeof safetyApi.saySafe> & { saidAt: Instant };
 
 export type SafetyWrite = { kind: 'raiseAlert'; args: Raising } | { kind: 'saySafe'; args: Saying };
+type UnsentWrite = SafetyWrite & { refusal?: Refusal };
 
 /** The alert as the phone knows it, before the server does. */
 export function draftAlert(
   { contacts, events }: SafetyPlan,
   { id, token, firedAt, eventId }: Raising,
-  push: PushState = 'sending',
+  push: PushState,
 ): OwnAlert {
   return {
     id,
@@ -29,8 +31,10 @@ export function draftAlert(
   };
 }
 
-function applyWrite(plan: SafetyPlan, { kind, args }: SafetyWrite): SafetyPlan {
-  if (kind === 'raiseAlert') return { ...plan, alert: draftAlert(plan, args) };
+function applyWrite(plan: SafetyPlan, { kind, args, refusal }: UnsentWrite): SafetyPlan {
+  if (kind === 'raiseAlert')
+    return { ...plan, alert: draftAlert(plan, args, refusal ? 'failed' : 'sending') };
+  if (refusal) return plan;
   const events = plan.events.map((event) =>
     event.id === args.eventId || event.end <= args.saidAt ? { ...event, timerDueAt: null } : event,
   );
@@ -38,7 +42,7 @@ function applyWrite(plan: SafetyPlan, { kind, args }: SafetyWrite): SafetyPlan {
 }
 
 /** The plan as it will be once the waiting writes have arrived. */
-export function withUnsent(plan: SafetyPlan, unsent: SafetyWrite[]): SafetyPlan {
+export function withUnsent(plan: SafetyPlan, unsent: UnsentWrite[]): SafetyPlan {
   return unsent.reduce(applyWrite, plan);
 }
 

@@ -1,6 +1,9 @@
 import { formatSpan, MINUTE } from '@open-house/contract/core/time';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { TIMER_ALERTS_AFTER, TIMER_REMINDS_AFTER } from '@open-house/contract/safety/plan';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Siren from 'lucide-react-native/icons/siren';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
@@ -14,6 +17,12 @@ import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
 import { canPushAnyone, describeDeadline, TIMER_REACHES_NOBODY } from './timer-words';
 import { useSafety, type Watch } from './use-safety';
+
+const STEPS = [
+  { icon: ShieldCheck, text: 'When an event ends, tap "I\'m safe".' },
+  { icon: BellRing, text: `After ${TIMER_REMINDS_AFTER / MINUTE} minutes, we remind you.` },
+  { icon: Siren, text: `After ${TIMER_ALERTS_AFTER / MINUTE}, we alert your contacts by push.` },
+];
 
 function TimedEventSummary({ plan, now, timer }: Watch): ReactElement {
   const { panic } = useSafety();
@@ -53,10 +62,15 @@ export function TimerSection(watch: Watch): ReactElement {
         <Toggle
           role="switch"
           label="Check on me after each event"
-          hint={`If you haven't tapped "I'm safe" ${TIMER_REMINDS_AFTER / MINUTE} minutes after the end, we remind you. At ${TIMER_ALERTS_AFTER / MINUTE} minutes we alert your contacts who can get a push, even if your phone is dead.`}
+          hint="It works even if your phone is dead."
           isOn={plan.isTimerOn}
           onChange={(isOn) => setTimer({ isOn })}
         />
+        <Column gap={2}>
+          {STEPS.map((step) => (
+            <IconLine key={step.text} {...step} />
+          ))}
+        </Column>
         {plan.isTimerOn && (
           <>
             {!canPushAnyone(plan) && <Notice tone="warning" text={TIMER_REACHES_NOBODY} />}

@@ -39,26 +39,30 @@ export interface Watch {
   now: Instant;
   isHosting: boolean;
   timer?: TimedEvent;
-  /** The last write that is held up, by the signal or by an ended session. */
-  heldUp?: SafetyWrite['kind'];
+  /** The last write that has yet to reach the server. */
+  sending?: SafetyWrite['kind'];
+  /** That write is waiting, for a signal or for a session. */
+  isHeldUp: boolean;
 }
 
 /** How things stand by the clock and by what is on this device. It needs no signal. */
 export function useWatch(): Watch | undefined {
   const { stored, outbox } = useSafety().store;
   const known = useObserved(stored)?.plan;
-  const unsent = useObserved(outbox.entries).filter(({ refusal }) => !refusal);
+  const unsent = useObserved(outbox.entries);
   const isBehind = useObserved(outbox.isBehind);
   const clock = useNow(TICK_MS);
   if (!useIsAgent() || !known) return undefined;
 
   const plan = withUnsent(known, unsent);
   const now = planTime(plan, clock);
+  const sending = unsent.filter(({ refusal }) => !refusal).at(-1)?.kind;
   return {
     plan,
     now,
     isHosting: liveEvents(plan.events, now).length > 0,
     timer: runningTimer(plan.events, now),
-    heldUp: isBehind ? unsent.at(-1)?.kind : undefined,
+    sending,
+    isHeldUp: isBehind && sending !== undefined,
   };
 }

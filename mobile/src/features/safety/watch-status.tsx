@@ -1,13 +1,14 @@
 import { formatTime } from '@open-house/contract/core/time';
 import { ALERT_KINDS } from '@open-house/contract/safety/alert';
 import type { ReactElement, ReactNode } from 'react';
+import { useObserved } from '@/api/session';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { Color } from '@/ui/theme';
 import { describeDeadline } from './timer-words';
-import { useWhenSent } from './use-when-sent';
 import { useSafety, type Watch } from './use-safety';
+import { useWhenSent } from './use-when-sent';
 
 interface StatusProps {
   title: string;
@@ -33,18 +34,25 @@ function Status({ title, detail, color, children }: StatusProps): ReactElement {
 }
 
 /** One line above the panic button, when something waits on the agent or on the signal. */
-export function WatchStatus({ plan, now, timer, heldUp }: Watch): ReactElement | null {
+export function WatchStatus({ plan, now, timer, sending, isHeldUp }: Watch): ReactNode {
   const { panic } = useSafety();
+  const isInStrangersHands = useObserved(panic.isInStrangersHands);
   const whenSent = useWhenSent();
   const { alert } = plan;
+  const isOverdue = timer !== undefined && timer.end <= now;
 
+  // A kiosk must not give away an alert that the agent fired silently from their own phone.
+  if (isInStrangersHands) {
+    const detail = 'Leave the kiosk to answer your safety timer.';
+    return isOverdue && <Status color="warning" title="For the host" detail={detail} />;
+  }
   if (alert) {
     const since = `On since ${formatTime(alert.firedAt, alert.home?.timeZone)}`;
     return (
       <Status
         color="danger"
         title={ALERT_KINDS[alert.kind]}
-        detail={heldUp ? `${since}. No push sent yet.` : since}
+        detail={isHeldUp ? `${since}. No push sent yet.` : since}
       >
         <Button
           kind="secondary"
@@ -62,9 +70,8 @@ export function WatchStatus({ plan, now, timer, heldUp }: Watch): ReactElement |
       </Status>
     );
   }
-  if (!heldUp) return null;
+  if (!sending) return null;
   const risk = plan.isTimerOn ? ' Until then, your timer can still alert your contacts.' : '';
-  return (
-    <Status color="warning" title={`"I'm safe" isn't sent yet`} detail={`${whenSent}${risk}`} />
-  );
+  const detail = isHeldUp ? whenSent + risk : 'Sending it now…';
+  return <Status color="warning" title={`"I'm safe" isn't sent yet`} detail={detail} />;
 }

@@ -25,7 +25,6 @@ create table timer_checks (
 );
 create index on timer_checks (event_end);
 
-create index on events (host_id, "end") where cancelled_at is null;
 create index on events ("end") where cancelled_at is null;
 
 create table alerts (
@@ -35,10 +34,12 @@ create table alerts (
   kind text not null check (kind in ('panic', 'timer', 'test')),
   token text not null unique,
   fired_at timestamptz not null,
+  -- An alert that waited for a signal can arrive after one that was fired later.
+  arrival_order bigint generated always as identity,
   expires_at timestamptz not null,
   cleared_at timestamptz
 );
-create index on alerts (agent_id, fired_at);
+create index on alerts (agent_id);
 create index on alerts (expires_at);
 
 -- The contacts as they were when the alert was fired.

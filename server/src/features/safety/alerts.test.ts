@@ -8,7 +8,14 @@ import { beforeEach, expect, test } from 'vitest';
 import { HOME } from '../../../test/cast';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { notifyEach } from '../notifications/notify';
-import { GARDEN, guardedOpenHouse, noticesOf, pushesTo, raise, relative } from './safety.test-data';
+import {
+  GARDEN,
+  guardedOpenHouse,
+  noticesOf,
+  panicsPushedTo,
+  raise,
+  relative,
+} from './safety.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -32,7 +39,7 @@ test('a panic pushes the location, whatever the contact has silenced', async () 
     await dana.call(notificationsApi.setPreference, { kind, push: false });
   const { id } = await raise(agent, event, { point: inGarden() });
   expect(await pushStates()).toEqual(['Dana: sent', 'Lee: none']);
-  expect(pushesTo(server, dana)).toMatchObject([
+  expect(panicsPushedTo(server, dana)).toMatchObject([
     {
       type: 'panic',
       title: 'Alex Agent needs help',
@@ -69,7 +76,7 @@ test('a panic behind 10,000 queued pushes goes first', async () => {
   await server.runJobs();
   expect(server.pushSender.attempts).toHaveLength(10_001);
   expect(server.pushSender.attempts[0]).toMatchObject({
-    deviceToken: dana.deviceToken,
+    deviceToken: dana.id,
     notification: { type: 'panic' },
   });
 });
@@ -126,7 +133,7 @@ test('the link needs no account, follows the position, and expires after a day',
   server.clock.advance(4 * MINUTE);
   const { body, headers } = await openLink(alert);
   expect(body).toContain('42.36581, -71.10432');
-  expect(body).toContain('Latest position from their phone, 4 minutes ago');
+  expect(body).toContain('Their phone was here 4 minutes ago');
   expect(body.match(/tel:[+\d]+/g)).toEqual(['tel:+16175550142', 'tel:911']);
   expect(headers).toMatchObject({ refresh: '30', 'referrer-policy': 'no-referrer' });
 
@@ -170,6 +177,19 @@ test('an all-clear that waited for a signal leaves a later panic on', async () =
   server.clock.advance(MINUTE);
   const { id } = await raise(agent, event);
   expect((await agent.call(safetyApi.saySafe, { saidAt })).alert).toMatchObject({ id });
+});
+
+test("a test takes the contact's screen for two minutes, and never from a real alert", async () => {
+  const incoming = async () => (await dana.call(safetyApi.incoming)).alertId;
+  const { id } = await raise(agent, event, { isTest: true });
+  server.clock.advance(2 * MINUTE - 1);
+  expect(await incoming()).toBe(id);
+  server.clock.advance(1);
+  expect(await incoming()).toBeNull();
+
+  const real = await raise(agent, event);
+  await raise(agent, event, { isTest: true });
+  expect(await incoming()).toBe(real.id);
 });
 
 test('a test says so everywhere, shares no place, and cannot use up real alerts', async () => {

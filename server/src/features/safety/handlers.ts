@@ -13,9 +13,9 @@ import { forgetPoints, reportPoint } from './points';
 import { raiseFromPhone } from './raise-alert';
 import { readPlan } from './read-plan';
 import { saySafe } from './say-safe';
+import { findIncomingAlert } from './shared-alert';
 import { safetySweep } from './sweep';
 import { setTimer } from './timer';
-import { isOpenAlert } from './watch';
 
 /** Each write answers with the whole plan, since a weak signal may not allow a second request. */
 async function changedPlan(context: Context & SignedIn): Promise<SafetyPlan> {
@@ -63,19 +63,7 @@ export const safety = defineFeature(safetyApi, {
       return reportPoint(context, context.caller.id, { ...position, takenAt });
     },
 
-    async incoming({ db, now, caller }) {
-      const newest = await db
-        .selectFrom('alertRecipients')
-        .innerJoin('alerts', 'alerts.id', 'alertRecipients.alertId')
-        .select('alertId')
-        .where('userId', '=', caller.id)
-        .where(isOpenAlert(now))
-        .orderBy('firedAt', 'desc')
-        .limit(1)
-        .executeTakeFirst();
-      return newest ?? { alertId: null };
-    },
-
+    incoming: (context) => findIncomingAlert(context, context.caller.id),
     alert: ({ alert }) => alert,
   },
   jobs: [safetySweep],

@@ -22,7 +22,7 @@ const LIMITS: Record<'panic' | 'test', TryLimit> = {
   test: { name: 'test-alert', tries: 3, per: 10 * MINUTE },
 };
 
-type NewAlert = Omit<Tables['alerts'], 'expiresAt'>;
+type NewAlert = Omit<Tables['alerts'], 'arrivalOrder' | 'expiresAt'>;
 
 function noticeOf(alert: SharedAlert, eventId: string | null): Notice {
   const { headline, advice } = alertWords(alert);

@@ -48,7 +48,7 @@ function readOwnAlerts({ db, now }: Context, agentId: string): Promise<OwnAlert[
     .where('clearedAt', 'is', null)
     .where('expiresAt', '>', now)
     .orderBy(isTest)
-    .orderBy('firedAt', 'desc')
+    .orderBy('arrivalOrder', 'desc')
     .execute();
 }
 

@@ -3,6 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
+import { pushesTo, registerDevice } from '../notifications/notices.test-data';
 
 /** In the garden of the cast's home. */
 export const GARDEN = { lat: 42.36581, lng: -71.10432 };
@@ -15,9 +16,8 @@ export async function relative(cast, { hasDevice = true } = {}) {
   const phone = newNumber();
   const { notice } = await person.call(accountsApi.sendPhoneProof, { phone });
   await person.call(accountsApi.provePhone, { phone, code: /\d{6}/.exec(notice)[0] });
-  const deviceToken = `device-${randomUUID()}`;
-  if (hasDevice) await person.call(notificationsApi.registerPushToken, { token: deviceToken });
-  return { ...person, phone, deviceToken };
+  if (hasDevice) await registerDevice(person);
+  return { ...person, phone };
 }
 
 /** A live open house whose host has two contacts: Dana gets a push, and Lee only a text. */
@@ -39,7 +39,5 @@ export async function raise(agent, event, choices = {}) {
 export const noticesOf = async (person, type) =>
   (await person.call(notificationsApi.list)).items.filter((notice) => notice.type === type);
 
-export const pushesTo = (server, { deviceToken }) =>
-  server.pushSender.attempts
-    .filter((push) => push.deviceToken === deviceToken)
-    .map(({ notification }) => notification);
+export const panicsPushedTo = (server, person) =>
+  pushesTo(server, person.id, 'panic').map(({ notification }) => notification);

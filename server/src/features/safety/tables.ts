@@ -27,6 +27,7 @@ declare module '../../db/database' {
       kind: AlertKind;
       token: string;
       firedAt: Instant;
+      arrivalOrder: Generated<number>;
       expiresAt: Instant;
       clearedAt: Instant | null;
     };

@@ -3,7 +3,7 @@ import { eventsApi } from '@open-house/contract/events/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
-import { GARDEN, guardedOpenHouse, noticesOf, pushesTo, raise } from './safety.test-data';
+import { GARDEN, guardedOpenHouse, noticesOf, panicsPushedTo, raise } from './safety.test-data';
 import { safetySweep } from './sweep';
 
 const { server, cast } = useTestServer();
@@ -40,7 +40,7 @@ test('a silent agent is reminded at 15 minutes, and their contacts are alerted a
   expect(await sweepAfterEnd(HOUR)).toEqual({ reminders: 1, alerts: 1 });
 
   await server.runJobs();
-  expect(pushesTo(server, dana)).toMatchObject([
+  expect(panicsPushedTo(server, dana)).toMatchObject([
     {
       title: 'Alex Agent missed a safety check',
       body: expect.stringContaining('12 Elm Street'),
