@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { instant, REQUIRED } from '../core/fields';
-import { later, type Instant } from '../core/time';
+import { formatSpan, later, type Instant } from '../core/time';
 
 /** From `start` up to, but not including, `end`. */
 export interface Span {
@@ -20,6 +20,15 @@ export const timeSpan = object({
 
 export function spanFrom(start: Instant, milliseconds: number): Span {
   return { start, end: later(start, milliseconds) };
+}
+
+export function isSameSpan(a: Span, b: Span): boolean {
+  return a.start === b.start && a.end === b.end;
+}
+
+/** "12 Elm Street, Sun, Mar 7 · 1–3 PM" */
+export function placeAndTime(home: { address: string; timeZone: string }, span: Span): string {
+  return `${home.address}, ${formatSpan(span, home.timeZone)}`;
 }
 
 /** Back to back is no overlap. */

@@ -18,8 +18,6 @@ create table open_house_proposals (
 create index on open_house_proposals (listing_id, created_at, id);
 create index on open_house_proposals (seller_id);
 create index on open_house_proposals (listing_agent_id, status, start, id);
-create unique index on open_house_proposals (listing_id, seller_id, start, "end")
-  where status = 'proposed';
 
 create table blocked_times (
   id uuid primary key default gen_random_uuid(),

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../services';
+import { declineProposalsFor } from '../proposals/answer-proposals';
+import { declineRequestsFor } from '../showings/decline-for-listings';
 import { cancelEvents } from './cancel-events';
 
 /** Call it in the transaction that takes these listings off the market, after their own update. */
@@ -16,4 +18,6 @@ export async function cancelComingFor(
     .where('cancelledAt', 'is', null)
     .execute();
   await cancelEvents(context, coming);
+  await declineRequestsFor(context, listingIds);
+  await declineProposalsFor(context, listingIds);
 }

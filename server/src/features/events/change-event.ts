@@ -7,6 +7,7 @@ import {
   moveRefusal,
   NOT_STARTED,
 } from '@open-house/contract/events/event-rules';
+import { isSameSpan } from '@open-house/contract/events/span';
 import type { Context } from '../../services';
 import type { EventGrant } from './access';
 import type { EventPlan } from './create-event';
@@ -50,7 +51,7 @@ export async function updateEvent(
   if (problem) refuseField(problem.field, problem.reason);
   if (plan.capacity && plan.capacity < event.rsvpCount) refuseField('capacity', BELOW_RSVPS);
 
-  if (plan.start === event.start && plan.end === event.end) {
+  if (isSameSpan(plan, event)) {
     await store(context, event, plan);
     return announceEvents(context, await loadFollowed(context, [event]));
   }

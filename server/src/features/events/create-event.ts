@@ -26,9 +26,8 @@ function newEvent(home: Home, { type, start, end, capacity }: EventPlan): NewEve
   return { id: randomUUID(), listingId: home.id, hostId: home.agentId, type, start, end, capacity };
 }
 
-/** Stores events with their door codes and timers, and tells their sellers. */
-async function publish(context: Context, events: NewEvent[]): Promise<void> {
-  const { db, now } = context;
+/** Stores events with their door codes and timers. */
+async function store({ db, now }: Context, events: NewEvent[]): Promise<void> {
   const waiting = [...events];
   while (waiting.length > 0) {
     const batch = waiting.splice(-ROWS_PER_INSERT);
@@ -49,28 +48,26 @@ async function publish(context: Context, events: NewEvent[]): Promise<void> {
     const storedIds = new Set(stored.map(({ id }) => id));
     waiting.push(...batch.filter(({ id }) => !storedIds.has(id)));
   }
-  await reportChange(context, events, 'event_scheduled');
 }
 
-/** For an import, whose caller has left out times that are past and sales that are over. */
-export function createOpenHouses(
+/** For an import, which has left out times that are past and sales that are over. Sellers are told. */
+export async function createOpenHouses(
   context: Context,
   plans: (Span & { listing: Home })[],
 ): Promise<void> {
-  return publish(
-    context,
-    plans.map((plan) => newEvent(plan.listing, { ...plan, type: 'open_house' })),
-  );
+  const events = plans.map((plan) => newEvent(plan.listing, { ...plan, type: 'open_house' }));
+  await store(context, events);
+  await reportChange(context, events, 'event_scheduled');
 }
 
-/** Gives the new event's id. */
-export async function createEvent(context: Scheduling, plan: EventPlan): Promise<string> {
+/** The caller tells those involved, in the words that suit how the event came about. */
+export async function createEvent(context: Scheduling, plan: EventPlan): Promise<{ id: string }> {
   const { listing, now } = context;
   refuseIfSaleIsOver(listing);
   if (plan.end <= now) refuseField('end', ALREADY_OVER);
   if (plan.type === 'private') await refuseIfShowingOverlaps(context, plan);
 
   const event = newEvent(listing, plan);
-  await publish(context, [event]);
-  return event.id;
+  await store(context, [event]);
+  return event;
 }

@@ -10,6 +10,7 @@ import { changeEvent, endEvent, updateEvent } from './change-event';
 import { findClashes } from './clashes';
 import { createEvent } from './create-event';
 import { eventCalendar } from './event-calendar';
+import { reportChange } from './followers';
 import { isComing, pageOfEvents, readEvent } from './read-events';
 import { changeSchedule, overlapping } from './schedule';
 import { eventTimer } from './timer';
@@ -18,9 +19,11 @@ export const events = defineFeature(eventsApi, {
   access: { agent, listingAgent, listingSide, eventViewer, eventHost, eventAgent },
   handlers: {
     create: (request) =>
-      changeSchedule(request, request.listing.id, async (context) =>
-        readEvent(context, await createEvent(context, context.input), context.caller),
-      ),
+      changeSchedule(request, request.listing.id, async (context) => {
+        const event = await createEvent(context, context.input);
+        await reportChange(context, [event], 'event_scheduled');
+        return readEvent(context, event.id, context.caller);
+      }),
 
     get: (context) => readEvent(context, context.event.id, context.caller),
     calendar: (context) => eventCalendar(context, context.event.id),

@@ -1,4 +1,39 @@
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
+import { verifiedAgent } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
+import { changeSchedule } from '../events/schedule';
+import { listingSeller, listingSide } from '../listings/access';
+import { proposalAgent, proposer, signedInViewer } from './access';
+import { answerProposal, publishProposed } from './answer-proposals';
+import { blockTime, comingBlockedTimes, unblockTime } from './blocked-times';
+import { propose, withdrawProposal } from './propose';
+import { pageOfOwnProposals, pageOfWaitingProposals, readProposal } from './read-proposals';
 
-export const proposals = defineFeature(proposalsApi, { access: {}, handlers: {} });
+export const proposals = defineFeature(proposalsApi, {
+  access: { verifiedAgent, listingSeller, listingSide, signedInViewer, proposalAgent, proposer },
+  handlers: {
+    propose: (request) =>
+      changeSchedule(request, request.listing.id, async (context) =>
+        readProposal(context, await propose(context, context.input)),
+      ),
+    withdraw: (request) => changeSchedule(request, request.proposal.listingId, withdrawProposal),
+
+    ofListing: (context) => pageOfOwnProposals(context, context.input.cursor),
+    inbox: (context) => pageOfWaitingProposals(context, context.input.cursor),
+
+    accept: (request) => answerProposal(request, publishProposed),
+    decline: (request) =>
+      answerProposal(request, ({ input }) => ({ status: 'declined', declineReason: input.reason })),
+
+    blockedTimes: async (context) => ({
+      items: await comingBlockedTimes(context),
+      nextCursor: null,
+    }),
+    block: (request) =>
+      changeSchedule(request, request.listing.id, (context) => blockTime(context, context.input)),
+    unblock: (request) =>
+      changeSchedule(request, request.listing.id, (context) =>
+        unblockTime(context, context.params.blockedTimeId),
+      ),
+  },
+});

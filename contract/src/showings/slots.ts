@@ -1,0 +1,20 @@
+import { DAY, dayOf, later, type Instant } from '../core/time';
+import { fromWallClock } from '../core/wall-clock';
+
+const FIRST_HOUR = 8;
+const LAST_HOUR = 19;
+
+/** Today in that zone and the days after it, as YYYY-MM-DD. */
+export function comingDays(now: Instant, timeZone: string, count: number): string[] {
+  // Counted in UTC, where every day has 24 hours.
+  const today = `${dayOf(now, timeZone)}T00:00:00.000Z`;
+  return Array.from({ length: count }, (_, step) => later(today, step * DAY).slice(0, 10));
+}
+
+/** The times that the app offers on one day: each half hour of the daytime, by the home's clocks. */
+export function slotsOn(day: string, timeZone: string): Instant[] {
+  const hours = Array.from({ length: LAST_HOUR - FIRST_HOUR + 1 }, (_, step) => FIRST_HOUR + step);
+  return hours.flatMap((hour) =>
+    ['00', '30'].map((minute) => fromWallClock(`${day}T${hour}:${minute}`, timeZone)),
+  );
+}

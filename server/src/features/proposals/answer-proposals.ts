@@ -1,0 +1,78 @@
+import { refuse } from '@open-house/contract/core/errors';
+import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { placeAndTime } from '@open-house/contract/events/span';
+import { PROPOSAL_ANSWERED } from '@open-house/contract/proposals/endpoints';
+import type { Proposal } from '@open-house/contract/proposals/proposal';
+import { sql, type RawBuilder } from 'kysely';
+import { announce } from '../../live/announce';
+import type { Context } from '../../services';
+import { createEvent } from '../events/create-event';
+import { changeSchedule, type Scheduling } from '../events/schedule';
+import { listingBriefOf } from '../listings/brief';
+import { notifyEach } from '../notifications/notify';
+import type { ProposalGrant } from './access';
+import { readProposal } from './read-proposals';
+
+type Answer =
+  { status: 'accepted'; eventId: string } | { status: 'declined'; declineReason: string };
+
+/** Answers those of the proposals that still wait, tells their sellers, and gives their count. */
+async function recordAnswer(
+  context: Context,
+  which: RawBuilder<boolean>,
+  answer: Answer,
+): Promise<number> {
+  const answered = await context.db
+    .updateTable('openHouseProposals')
+    .set(answer)
+    .where(which)
+    .where('status', '=', 'proposed')
+    .returningAll()
+    .returning(listingBriefOf('openHouseProposals.listingId').as('listing'))
+    .execute();
+  await notifyEach(
+    context,
+    answered.map(({ sellerId, listing, eventId, declineReason, ...span }) => ({
+      audience: [sellerId],
+      notice: {
+        type: 'proposal_answered',
+        title: `Your open house time was ${answer.status}`,
+        body: placeAndTime(listing, span) + (declineReason ? `: ${declineReason}` : ''),
+        route: eventId ? `/events/${eventId}` : `/seller/schedule?listingId=${listing.id}`,
+        data: { listingId: listing.id, eventId: eventId ?? undefined },
+      },
+    })),
+  );
+  const parties = answered.flatMap(({ sellerId, listingAgentId }) => [sellerId, listingAgentId]);
+  await announce(context, 'requests', parties);
+  return answered.length;
+}
+
+/** A second answer is refused, which also undoes whatever `decide` made for it. */
+export function answerProposal<C extends Context & ProposalGrant>(
+  request: C,
+  decide: (context: Scheduling<C>) => Answer | Promise<Answer>,
+): Promise<Proposal> {
+  const { id, listingId } = request.proposal;
+  return changeSchedule(request, listingId, async (context) => {
+    const count = await recordAnswer(context, sql`id = ${id}`, await decide(context));
+    return count > 0 ? readProposal(context, id) : refuse(PROPOSAL_ANSWERED);
+  });
+}
+
+export async function publishProposed(context: Scheduling & ProposalGrant): Promise<Answer> {
+  const { proposal, listing } = context;
+  const event = await createEvent(context, { ...proposal, type: 'open_house' });
+  await announce(context, 'events', [listing.agentId, listing.sellerId]);
+  return { status: 'accepted', eventId: event.id };
+}
+
+export async function declineProposalsFor(
+  context: Context,
+  listingIds: readonly string[],
+): Promise<void> {
+  await recordAnswer(context, sql`listing_id = any(${listingIds})`, {
+    status: 'declined',
+    declineReason: OFF_THE_MARKET.message,
+  });
+}

@@ -1,0 +1,70 @@
+import type { Input } from '@open-house/contract/core/endpoint';
+import { refuse, refuseField } from '@open-house/contract/core/errors';
+import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
+import { isSameSpan, placeAndTime } from '@open-house/contract/events/span';
+import {
+  MAX_OPEN_PROPOSALS,
+  PROPOSAL_ANSWERED,
+  TOO_MANY_PROPOSALS,
+  type proposalsApi,
+} from '@open-house/contract/proposals/endpoints';
+import type { SignedIn } from '../../access/roles';
+import { announce } from '../../live/announce';
+import { refuseIfSaleIsOver, type Scheduling } from '../events/schedule';
+import { notify } from '../notifications/notify';
+import type { ProposalGrant } from './access';
+
+/** Gives the proposal's id. The same proposal again gives the first, and tells nobody twice. */
+export async function propose(
+  context: Scheduling & SignedIn,
+  { note: typedNote, ...span }: Input<typeof proposalsApi.propose>,
+): Promise<string> {
+  const { db, now, caller, listing } = context;
+  const note = typedNote ?? '';
+  refuseIfSaleIsOver(listing);
+  if (span.start <= now) refuseField('start', ALREADY_OVER);
+
+  const waiting = await db
+    .selectFrom('openHouseProposals')
+    .select(['id', 'start', 'end', 'note'])
+    .where('listingId', '=', listing.id)
+    .where('sellerId', '=', caller.id)
+    .where('status', '=', 'proposed')
+    .execute();
+  const earlier = waiting.find((proposal) => isSameSpan(proposal, span) && proposal.note === note);
+  if (earlier) return earlier.id;
+  if (waiting.length >= MAX_OPEN_PROPOSALS) refuse(TOO_MANY_PROPOSALS);
+
+  const { id } = await db
+    .insertInto('openHouseProposals')
+    .values({
+      ...span,
+      listingId: listing.id,
+      listingAgentId: listing.agentId,
+      sellerId: caller.id,
+      note,
+      createdAt: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await notify(context, [listing.agentId], {
+    type: 'proposal_received',
+    title: 'Your seller proposed an open house',
+    body: placeAndTime(listing, span),
+    route: '/agent/requests',
+    data: { listingId: listing.id },
+  });
+  await announce(context, 'requests', [listing.agentId, caller.id]);
+  return id;
+}
+
+export async function withdrawProposal(context: Scheduling & ProposalGrant): Promise<void> {
+  const { id, listingAgentId, sellerId } = context.proposal;
+  const { numDeletedRows } = await context.db
+    .deleteFrom('openHouseProposals')
+    .where('id', '=', id)
+    .where('status', '=', 'proposed')
+    .executeTakeFirstOrThrow();
+  if (!numDeletedRows) refuse(PROPOSAL_ANSWERED);
+  await announce(context, 'requests', [listingAgentId, sellerId]);
+}

@@ -1,0 +1,40 @@
+import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
+import type { Updateable } from 'kysely';
+import type { Tables } from '../../db/database';
+import type { Context } from '../../services';
+import { changeSchedule, type Scheduling } from '../events/schedule';
+import type { RequestGrant } from './access';
+import { tellParties, type News } from './notices';
+import { loadRequest, shownTo, type GuardedRequest } from './read-requests';
+
+/** What a step does to a request, and how the others hear of it. */
+export interface Outcome {
+  changes: Updateable<Tables['showingRequests']>;
+  news: News;
+}
+
+type Step<Given> = (
+  context: Scheduling,
+  request: GuardedRequest,
+  input: Given,
+) => Outcome | Promise<Outcome>;
+
+/** Makes a handler of a step. Two steps on one request take turns, and the second sees the first. */
+export function changeRequest<Given>(
+  step: Step<Given>,
+): (asked: Context & RequestGrant & { input: Given }) => Promise<ShowingRequest> {
+  return (asked) =>
+    changeSchedule(asked, asked.showingRequest.listingId, async (context) => {
+      const { db, caller, input } = context;
+      const { id } = context.showingRequest;
+      const { changes, news } = await step(context, await loadRequest(context, id), input);
+      await db
+        .updateTable('showingRequests')
+        .set({ suggestedStart: null, suggestedEnd: null, ...changes })
+        .where('id', '=', id)
+        .execute();
+      const request = await loadRequest(context, id);
+      await tellParties(context, [{ request, actorId: caller.id, news }]);
+      return shownTo(caller, request);
+    });
+}

@@ -1,0 +1,28 @@
+import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { sql } from 'kysely';
+import type { Context } from '../../services';
+import { tellParties } from './notices';
+import { findRequests } from './read-requests';
+import { decline } from './steps';
+
+export async function declineRequestsFor(
+  context: Context,
+  listingIds: readonly string[],
+): Promise<void> {
+  const isOpen = sql<boolean>`request.listing_id = any(${listingIds}) and request.status = 'requested'`;
+  const declineReason = OFF_THE_MARKET.message;
+  const requests = await findRequests(context, isOpen);
+  await context.db
+    .updateTable('showingRequests as request')
+    .set({ status: 'declined', declineReason, suggestedStart: null, suggestedEnd: null })
+    .where(isOpen)
+    .execute();
+  await tellParties(
+    context,
+    requests.map((request) => ({
+      request,
+      actorId: request.listingAgentId,
+      news: decline(context, request, { reason: declineReason }).news,
+    })),
+  );
+}

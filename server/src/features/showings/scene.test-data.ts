@@ -1,0 +1,25 @@
+import { DAY, later } from '@open-house/contract/core/time';
+import { buyersApi } from '@open-house/contract/buyers/endpoints';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { CONSUMERS } from '../../../test/world';
+
+/** A request names its buyer to the listing's agent, so the anonymous buyer makes none. */
+export async function scene({ server, listing, otherBuyer, buyersAgent }) {
+  const slot = later(server.clock.now(), DAY);
+  await otherBuyer.call(buyersApi.saveProfile, { agentCode: buyersAgent.agentCode });
+  const request = await otherBuyer.call(showingsApi.request, {
+    listingId: listing.id,
+    slots: [slot],
+  });
+  return {
+    allowed: {
+      shopper: CONSUMERS,
+      shoppersAgent: ['buyersAgent'],
+      requester: ['otherBuyer', 'buyersAgent'],
+      requestAgent: ['agent'],
+      requestParty: ['agent', 'otherBuyer', 'buyersAgent'],
+    },
+    params: { requestId: request.id, buyerId: otherBuyer.id },
+    inputs: { suggest: { slot: later(slot, DAY) }, confirm: { slot }, decline: {}, withdraw: {} },
+  };
+}
