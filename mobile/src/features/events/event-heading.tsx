@@ -14,13 +14,18 @@ function describeTurnout(event: Event): string | null {
   return spots > 0 ? `${countOf(spots, 'spot')} left` : 'Full';
 }
 
+/** "Open house · 3 RSVPs" */
+export function describeEvent(event: Event): string {
+  return dotted(EVENT_TYPES[event.type], describeTurnout(event));
+}
+
 export function EventHeading({ event }: { event: Event }): ReactElement {
   return (
     <SpanHeading
       span={event}
       timeZone={event.listing.timeZone}
       tone={isOpen(event) ? 'positive' : 'neutral'}
-      detail={dotted(EVENT_TYPES[event.type], describeTurnout(event))}
+      detail={describeEvent(event)}
       badge={<EventStatusBadge status={event.status} />}
     />
   );

@@ -1,9 +1,9 @@
-import { formatSpan } from '@open-house/contract/core/time';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
+import { placeAndTime } from '@open-house/contract/events/span';
 import { sql } from 'kysely';
-import { announce } from '../../live/announce';
+import { announce, distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
-import { notify, type Notice } from '../notifications/notify';
+import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { selectGuardedEvents, sellingSide, type GuardedEvent } from './access';
 
 export interface FollowedEvent extends GuardedEvent {
@@ -23,27 +23,32 @@ export function loadFollowed(context: Context, events: { id: string }[]): Promis
     .execute();
 }
 
+const followersOf = (event: FollowedEvent): Audience => [...sellingSide(event), ...event.guestIds];
+
 export function announceEvents(context: Context, events: FollowedEvent[]): Promise<void> {
-  const followers = events.flatMap((event) => [...sellingSide(event), ...event.guestIds]);
-  return announce(context, 'events', followers);
+  return announce(context, 'events', events.flatMap(followersOf));
 }
 
 const HEADLINES = {
   event_scheduled: 'scheduled',
-  event_moved: 'moved',
+  event_moved: 'has a new time',
   event_cancelled: 'cancelled',
   event_reminder: 'coming up',
 };
 
-function noticeOf(event: FollowedEvent, type: keyof typeof HEADLINES): Notice {
-  const when = formatSpan(event, event.timeZone);
-  return {
+function noticesOf(
+  event: FollowedEvent,
+  type: keyof typeof HEADLINES,
+  audience: Audience,
+): AddressedNotice[] {
+  return distinctUsers(audience).map((userId) => ({
+    userId,
     type,
     title: `${EVENT_TYPES[event.type]} ${HEADLINES[type]}`,
-    body: `${event.address}, ${type === 'event_moved' ? `now ${when}` : when}`,
+    body: placeAndTime(event, event),
     route: `/events/${event.id}`,
     data: { listingId: event.listingId, eventId: event.id },
-  };
+  }));
 }
 
 /** Tells everyone involved but the listing's agent, who made the change or hears of its cause. */
@@ -53,16 +58,18 @@ export async function reportChange(
   type: 'event_scheduled' | 'event_moved' | 'event_cancelled',
 ): Promise<void> {
   const events = await loadFollowed(context, changed);
-  for (const event of events) {
-    const audience = [...sellingSide(event), ...event.guestIds].filter(
-      (id) => id !== event.agentId,
-    );
-    await notify(context, audience, noticeOf(event, type));
-  }
+  const others = (event: FollowedEvent): Audience =>
+    followersOf(event).filter((id) => id !== event.agentId);
+  await notifyEach(
+    context,
+    events.flatMap((event) => noticesOf(event, type, others(event))),
+  );
   await announceEvents(context, events);
 }
 
 export async function remindGuests(context: Context, events: FollowedEvent[]): Promise<void> {
-  for (const event of events)
-    await notify(context, event.guestIds, noticeOf(event, 'event_reminder'));
+  await notifyEach(
+    context,
+    events.flatMap((event) => noticesOf(event, 'event_reminder', event.guestIds)),
+  );
 }

@@ -33,14 +33,12 @@ async function recordAnswer(
   await notifyEach(
     context,
     answered.map(({ sellerId, listing, eventId, declineReason, ...span }) => ({
-      audience: [sellerId],
-      notice: {
-        type: 'proposal_answered',
-        title: `Your open house time was ${answer.status}`,
-        body: placeAndTime(listing, span) + (declineReason ? `: ${declineReason}` : ''),
-        route: eventId ? `/events/${eventId}` : `/seller/schedule?listingId=${listing.id}`,
-        data: { listingId: listing.id, eventId: eventId ?? undefined },
-      },
+      userId: sellerId,
+      type: 'proposal_answered',
+      title: `Your open house time was ${answer.status}`,
+      body: placeAndTime(listing, span) + (declineReason ? `: ${declineReason}` : ''),
+      route: eventId ? `/events/${eventId}` : `/seller/schedule?listingId=${listing.id}`,
+      data: { listingId: listing.id, eventId: eventId ?? undefined },
     })),
   );
   const parties = answered.flatMap(({ sellerId, listingAgentId }) => [sellerId, listingAgentId]);

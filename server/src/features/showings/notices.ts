@@ -1,11 +1,11 @@
-import { announce } from '../../live/announce';
+import { announce, distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { notifyEach, type Notice } from '../notifications/notify';
 import type { GuardedRequest } from './read-requests';
 
 export type News = Pick<Notice, 'type' | 'title' | 'body'>;
 
-const partiesOf = (request: GuardedRequest): (string | null)[] => [
+const partiesOf = (request: GuardedRequest): Audience => [
   request.buyerId,
   request.buyerAgentId,
   request.listingAgentId,
@@ -18,15 +18,17 @@ export async function tellParties(
 ): Promise<void> {
   await notifyEach(
     context,
-    updates.map(({ request, actorId, news }) => ({
-      audience: partiesOf(request).filter((id) => id !== actorId),
-      notice: {
-        ...news,
-        route: `/showing-requests/${request.id}`,
-        data: { listingId: request.listingId, eventId: request.eventId ?? undefined },
-        aboutUserId: request.buyerId,
-      },
-    })),
+    updates.flatMap(({ request, actorId, news }) =>
+      distinctUsers(partiesOf(request))
+        .filter((userId) => userId !== actorId)
+        .map((userId) => ({
+          ...news,
+          userId,
+          route: `/showing-requests/${request.id}`,
+          data: { listingId: request.listingId, eventId: request.eventId ?? undefined },
+          aboutUserId: request.buyerId,
+        })),
+    ),
   );
   const requests = updates.map(({ request }) => request);
   await announce(context, 'requests', requests.flatMap(partiesOf));

@@ -1,6 +1,6 @@
 import { placeAndTime } from '@open-house/contract/events/span';
 import { sql } from 'kysely';
-import { announce } from '../../live/announce';
+import { announce, distinctUsers } from '../../live/announce';
 import type { Context } from '../../services';
 import { cancelEvents } from '../events/cancel-events';
 import { notifyEach } from '../notifications/notify';
@@ -17,16 +17,16 @@ export async function withdrawRequestsOf(context: Context, buyerId: string): Pro
   await cancelEvents(context, showings);
   await notifyEach(
     context,
-    showings.map(({ id, request, ...span }) => ({
-      audience: [request.listingAgentId],
-      notice: {
-        type: 'showing_withdrawn',
+    showings.flatMap(({ id, request, ...span }) =>
+      distinctUsers([request.listingAgentId]).map((userId) => ({
+        userId,
+        type: 'showing_withdrawn' as const,
         title: 'A showing was withdrawn',
         body: placeAndTime(request.listing, span),
         route: `/events/${id}`,
         data: { listingId: request.listingId, eventId: id },
-      },
-    })),
+      })),
+    ),
   );
   await announce(
     context,
