@@ -1,5 +1,6 @@
 import { refusal, type Refusal } from '../core/errors';
 import { HOUR, type Instant } from '../core/time';
+import type { ListingStatus } from '../listings/listing';
 import { eventStatusAt, type EventTimes } from './event';
 import type { Span } from './span';
 
@@ -30,6 +31,11 @@ export const BELOW_RSVPS = refusal(
   'below_rsvps',
   "More people than that have already RSVP'd.",
 );
+
+/** A draft may plan its events ahead; a sale that is over takes no more. */
+export function isSaleOver(status: ListingStatus): boolean {
+  return status === 'closed' || status === 'withdrawn';
+}
 
 /** Why nothing about this event can change any more. */
 export function closedRefusal(event: EventTimes, now: Instant): Refusal | null {

@@ -1,15 +1,8 @@
-import { DAY, dayOf, later, type Instant } from '../core/time';
+import type { Instant } from '../core/time';
 import { fromWallClock } from '../core/wall-clock';
 
 const FIRST_HOUR = 8;
 const LAST_HOUR = 19;
-
-/** Today in that zone and the days after it, as YYYY-MM-DD. */
-export function comingDays(now: Instant, timeZone: string, count: number): string[] {
-  // Counted in UTC, where every day has 24 hours.
-  const today = `${dayOf(now, timeZone)}T00:00:00.000Z`;
-  return Array.from({ length: count }, (_, step) => later(today, step * DAY).slice(0, 10));
-}
 
 /** The times that the app offers on one day: each half hour of the daytime, by the home's clocks. */
 export function slotsOn(day: string, timeZone: string): Instant[] {

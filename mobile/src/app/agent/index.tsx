@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+export { TodayScreen as default } from '@/features/events/today-screen';

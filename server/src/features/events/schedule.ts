@@ -1,5 +1,9 @@
 import { refuse, refuseField } from '@open-house/contract/core/errors';
-import { OFF_THE_MARKET, SHOWING_OVERLAPS } from '@open-house/contract/events/event-rules';
+import {
+  isSaleOver,
+  OFF_THE_MARKET,
+  SHOWING_OVERLAPS,
+} from '@open-house/contract/events/event-rules';
 import type { Span } from '@open-house/contract/events/span';
 import { sql, type RawBuilder } from 'kysely';
 import { atomically, type Context } from '../../services';
@@ -28,9 +32,8 @@ export function changeSchedule<C extends Context, T>(
   });
 }
 
-/** A draft may plan its events ahead; a sale that is over takes no more. */
 export function refuseIfSaleIsOver({ status }: ListingRow): void {
-  if (status === 'closed' || status === 'withdrawn') refuse(OFF_THE_MARKET);
+  if (isSaleOver(status)) refuse(OFF_THE_MARKET);
 }
 
 /** True of a row whose `start` and `end` overlap the span. */

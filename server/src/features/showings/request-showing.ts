@@ -2,6 +2,7 @@ import type { Input } from '@open-house/contract/core/endpoint';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { DAY, formatMoment, type Instant } from '@open-house/contract/core/time';
 import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
 import { slotRefusal } from '@open-house/contract/showings/showing-rules';
@@ -9,7 +10,7 @@ import { sql } from 'kysely';
 import { spendTry, type TryLimit } from '../../access/tries';
 import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
-import { changeSchedule, refuseIfSaleIsOver, type Scheduling } from '../events/schedule';
+import { changeSchedule, type Scheduling } from '../events/schedule';
 import { comingBlockedTimes } from '../proposals/blocked-times';
 import type { ShopperGrant } from './access';
 import { tellParties } from './notices';
@@ -19,8 +20,7 @@ const REQUESTS: TryLimit = { name: 'showing-request', tries: 100, per: DAY };
 
 async function refuseUnlessPickable(context: Scheduling, slots: Instant[]): Promise<void> {
   const { listing, now } = context;
-  refuseIfSaleIsOver(listing);
-  if (listing.status === 'draft') refuse(OFF_THE_MARKET);
+  if (!isOnMarket(listing.status)) refuse(OFF_THE_MARKET);
   const blocked = await comingBlockedTimes(context);
   for (const slot of slots) {
     const problem = slotRefusal(slot, blocked, now);

@@ -1,0 +1,1 @@
+export { ChooseHomeScreen as default } from '@/features/events/new-event-screen';

@@ -1,0 +1,1 @@
+export { BlockedTimesScreen as default } from '@/features/proposals/blocked-times-screen';

@@ -1,0 +1,1 @@
+export { ProposeScreen as default } from '@/features/proposals/propose-screen';

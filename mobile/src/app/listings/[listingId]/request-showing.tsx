@@ -1,0 +1,1 @@
+export { RequestShowingScreen as default } from '@/features/showings/request-showing-screen';

@@ -1,0 +1,39 @@
+import { formatSpan } from '@open-house/contract/core/time';
+import type { Clash } from '@open-house/contract/events/clash';
+import { eventsApi } from '@open-house/contract/events/endpoints';
+import type { Span } from '@open-house/contract/events/span';
+import type { ListingBrief } from '@open-house/contract/listings/listing';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { Notice } from '@/ui/notice';
+
+const WORDS: Record<Clash['kind'], string> = {
+  hosting: "You're hosting at",
+  client: 'Your client has a showing at',
+  blocked: 'Showings are blocked at',
+};
+
+interface ClashWarningProps {
+  listing: ListingBrief;
+  /** As far as it has been filled in. */
+  span: Partial<Span>;
+  exceptEventId?: string;
+}
+
+export function ClashWarning({
+  listing,
+  span: { start, end },
+  exceptEventId,
+}: ClashWarningProps): ReactElement | null {
+  const isWhole = start && end && start < end;
+  const { data } = useRead(
+    eventsApi.clashes,
+    isWhole ? { listingId: listing.id, start, end, exceptEventId } : null,
+  );
+  if (!data?.clashes.length) return null;
+  // All in this home's zone, so that they compare with the time on screen.
+  const lines = data.clashes.map(
+    (clash) => `${WORDS[clash.kind]} ${clash.address}, ${formatSpan(clash, listing.timeZone)}.`,
+  );
+  return <Notice tone="warning" title="This time has a conflict" text={lines.join('\n')} />;
+}

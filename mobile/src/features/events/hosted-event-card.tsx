@@ -1,0 +1,67 @@
+import { formatSpan } from '@open-house/contract/core/time';
+import type { Event } from '@open-house/contract/events/event';
+import { router } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { Photo } from '@/ui/photo';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/theme';
+import { describeEvent } from './event-heading';
+import { EventStatusBadge } from './event-status-badge';
+
+function Facts({ event }: { event: Event }): ReactElement {
+  return (
+    <Text size="small" color="muted">
+      {formatSpan(event, event.listing.timeZone)}
+      {'\n'}
+      {describeEvent(event)}
+    </Text>
+  );
+}
+
+/** A live event leads with its photo; the others are rows. Each opens the console, with no signal too. */
+export function HostedEventCard({ event }: { event: Event }): ReactElement {
+  const { address, coverPhotoId } = event.listing;
+  const openConsole = (): void => router.push(`/events/${event.id}/console`);
+  if (event.status !== 'live') {
+    return (
+      <Card onPress={openConsole} style={styles.row}>
+        <Row>
+          <Photo photoId={coverPhotoId} style={styles.thumbnail} />
+          <Column gap={1} grow>
+            <Text bold>{address}</Text>
+            <Facts event={event} />
+            <EventStatusBadge status={event.status} />
+          </Column>
+        </Row>
+      </Card>
+    );
+  }
+  return (
+    <Card flush role="article" aria-label={address}>
+      <Photo photoId={coverPhotoId} size="large" style={styles.cover} />
+      <View style={styles.badge}>
+        <EventStatusBadge status="live" />
+      </View>
+      <Column style={styles.body}>
+        <Column gap={1}>
+          <Text size="title">{address}</Text>
+          <Facts event={event} />
+        </Column>
+        <Button icon={QrCode} label="Open console" onPress={openConsole} />
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: space(3) },
+  thumbnail: { width: space(20), height: space(18), borderRadius: radius.control },
+  cover: { width: '100%', aspectRatio: 7 / 3 },
+  badge: { position: 'absolute', top: space(3), left: space(3) },
+  body: { padding: space(4) },
+});

@@ -1,0 +1,48 @@
+import { links } from '@open-house/contract/core/links';
+import { formatSpan } from '@open-house/contract/core/time';
+import { EVENT_TYPES, isOpen, type Event } from '@open-house/contract/events/event';
+import { formatAddress } from '@open-house/contract/listings/listing';
+import { router } from 'expo-router';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useDevice } from '@/device/device';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { useShare } from '@/ui/use-share';
+
+/** For the selling side. A showing that a buyer asked for has its guest already. */
+export function InviteButtons({ event }: { event: Event }): ReactElement | null {
+  const { id, type, listing, viewerPart } = event;
+  const { serverUrl } = useDevice();
+  const share = useShare();
+  const isPublic = type === 'open_house' && listing.status !== 'draft';
+  const mayInvite = isPublic ? viewerPart !== 'guest' : viewerPart === 'agent' && !event.requestId;
+  if (!mayInvite || !isOpen(event)) return null;
+
+  const words = `${EVENT_TYPES[type]} at ${formatAddress(listing)}: ${formatSpan(event, listing.timeZone)}.`;
+  // Only a public event's link would open for the person invited.
+  const invitation = isPublic ? `${words} ${serverUrl}${links.invitation(id)}` : words;
+  return (
+    <Row wrap gap={2}>
+      {viewerPart === 'agent' && (
+        <Button
+          compact
+          grow
+          kind={event.status === 'live' ? 'secondary' : 'primary'}
+          icon={MessageSquare}
+          label="Invite by text"
+          onPress={() => router.push(`/texting?listingId=${listing.id}&eventId=${id}`)}
+        />
+      )}
+      <Button
+        kind="secondary"
+        compact
+        grow
+        icon={Share}
+        label="Share invitation"
+        onPress={() => share(invitation)}
+      />
+    </Row>
+  );
+}

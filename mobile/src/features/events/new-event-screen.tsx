@@ -1,0 +1,109 @@
+import type { Input } from '@open-house/contract/core/endpoint';
+import { later, MINUTE } from '@open-house/contract/core/time';
+import { OPEN_HOUSE_LENGTH, usualOpenHouse } from '@open-house/contract/events/days';
+import { eventsApi } from '@open-house/contract/events/endpoints';
+import { EVENT_TYPES, type EventType } from '@open-house/contract/events/event';
+import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { SHOWING_MINUTES } from '@open-house/contract/showings/showing-rules';
+import { router } from 'expo-router';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useWrite } from '@/api/writes';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { ListingPicker } from '@/features/listings/listing-picker';
+import { Button } from '@/ui/button';
+import { Choices } from '@/ui/form/choice-field';
+import { FieldFrame } from '@/ui/form/field';
+import { FormScreen } from '@/ui/form/form-screen';
+import { useForm } from '@/ui/form/use-form';
+import { Notice } from '@/ui/notice';
+import { toast } from '@/ui/toast';
+import { useNow } from '@/ui/use-now';
+import { CapacityField } from './capacity-field';
+import { ClashWarning } from './clash-warning';
+import { RouteListing } from './route-listing';
+import { SpanFields } from './span-fields';
+
+const TITLE = 'New event';
+
+const TYPES: Record<EventType, { length: number; hint: string }> = {
+  open_house: { length: OPEN_HOUSE_LENGTH, hint: 'It shows on the listing, and anyone can RSVP.' },
+  private: { length: SHOWING_MINUTES * MINUTE, hint: 'Only you and the seller see it in the app.' },
+};
+
+function NewEventForm({ listing }: { listing: ListingBrief }): ReactElement {
+  const create = useWrite(eventsApi.create);
+
+  async function publish(plan: Input<typeof eventsApi.create>): Promise<void> {
+    const { id, status } = await create({ listingId: listing.id, ...plan });
+    if (status === 'live') return router.replace(`/events/${id}/console`);
+    toast.success('Published. Now invite people.');
+    router.replace(`/events/${id}`);
+  }
+
+  const form = useForm({
+    schema: eventsApi.create.input,
+    defaults: { type: 'open_house', ...usualOpenHouse(useNow(), listing.timeZone) },
+    onSubmit: publish,
+  });
+  const { control } = form;
+  const [type, start, end] = useWatch({ control, name: ['type', 'start', 'end'] });
+  const { isSubmitting } = useFormState({ control });
+
+  function chooseType(chosen: EventType): void {
+    if (chosen === type) return;
+    form.setValue('type', chosen);
+    form.setValue('capacity', null);
+    if (start) form.setValue('end', later(start, TYPES[chosen].length));
+  }
+
+  function startNow(): Promise<void> {
+    const thisMinute = new Date(new Date().setUTCSeconds(0, 0)).toISOString();
+    form.setValue('start', thisMinute);
+    form.setValue('end', later(thisMinute, TYPES[type].length));
+    return form.submit();
+  }
+
+  return (
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submitLabel="Publish"
+      footer={<Button kind="secondary" icon={DoorOpen} label="Start now" onPress={startNow} />}
+    >
+      <HomeHeading home={listing} />
+      {listing.status === 'draft' && (
+        <Notice text="This listing is a draft. Buyers will see the event once the listing is active." />
+      )}
+      <FieldFrame label="Type" hint={TYPES[type].hint}>
+        <Choices label="Type" options={EVENT_TYPES} value={type} onChange={chooseType} />
+      </FieldFrame>
+      <SpanFields form={form} timeZone={listing.timeZone} offersWeekends={type === 'open_house'} />
+      {/* Once it is saved, the event would clash with itself. */}
+      {!isSubmitting && <ClashWarning listing={listing} span={{ start, end }} />}
+      {type === 'open_house' && <CapacityField form={form} name="capacity" />}
+    </FormScreen>
+  );
+}
+
+export function NewEventScreen(): ReactElement {
+  return (
+    <VerifiedOnly title={TITLE}>
+      <RouteListing title={TITLE}>{(listing) => <NewEventForm listing={listing} />}</RouteListing>
+    </VerifiedOnly>
+  );
+}
+
+export function ChooseHomeScreen(): ReactElement {
+  return (
+    <VerifiedOnly title={TITLE}>
+      <ListingPicker
+        title={TITLE}
+        prompt="Which home are you showing?"
+        onPick={({ id }) => router.replace(`/listings/${id}/new-event`)}
+      />
+    </VerifiedOnly>
+  );
+}

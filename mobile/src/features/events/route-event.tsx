@@ -1,0 +1,24 @@
+import { eventsApi } from '@open-house/contract/events/endpoints';
+import { withStatusAt, type Event } from '@open-house/contract/events/event';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useRead } from '@/api/queries';
+import { LoadedScreen } from '@/ui/screen';
+import { useNow } from '@/ui/use-now';
+
+interface RouteEventProps {
+  title: string;
+  children: (event: Event) => ReactNode;
+}
+
+/** Loads the event that the route names, then draws its screen. */
+export function RouteEvent({ title, children }: RouteEventProps): ReactElement {
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  const query = useRead(eventsApi.get, { eventId }, { keepOffline: true });
+  const now = useNow();
+  return (
+    <LoadedScreen title={title} query={query}>
+      {(event) => children(withStatusAt(event, now))}
+    </LoadedScreen>
+  );
+}

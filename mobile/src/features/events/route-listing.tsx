@@ -1,0 +1,17 @@
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useRead } from '@/api/queries';
+import { LoadedScreen } from '@/ui/screen';
+
+interface RouteListingProps {
+  title: string;
+  children: (listing: ListingBrief) => ReactNode;
+}
+
+/** Loads the home that the route names, then draws its screen. */
+export function RouteListing(screen: RouteListingProps): ReactElement {
+  const { listingId } = useLocalSearchParams<{ listingId: string }>();
+  return <LoadedScreen {...screen} query={useRead(listingsApi.get, { listingId })} />;
+}

@@ -1,0 +1,79 @@
+import { formatDay, later, millisecondsBetween } from '@open-house/contract/core/time';
+import { fromWallClock, toWallClock } from '@open-house/contract/core/wall-clock';
+import { comingWeekendDays, describeZone, usualOpenHouse } from '@open-house/contract/events/days';
+import type { Span } from '@open-house/contract/events/span';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Choices } from '@/ui/form/choice-field';
+import { DateTimeField } from '@/ui/form/date-field';
+import { FieldFrame } from '@/ui/form/field';
+import type { Form } from '@/ui/form/use-form';
+import { useNow } from '@/ui/use-now';
+
+interface SpanFieldsProps<Values extends Span> {
+  form: Form<Values>;
+  timeZone: string;
+  /** Puts the coming Saturdays and Sundays one tap away. */
+  offersWeekends?: boolean;
+}
+
+/** As in a calendar app, a new start takes the end along and keeps the length. */
+function useEndFollowsStart({ control, setValue }: Form<Span>): void {
+  const [start, end] = useWatch({ control, name: ['start', 'end'] });
+  const lastWhole = useRef({ start, end });
+  useEffect(() => {
+    if (!start || !end) return;
+    const before = lastWhole.current;
+    lastWhole.current = { start, end };
+    if (start !== before.start && end === before.end)
+      setValue('end', later(end, millisecondsBetween(before.start, start)), {
+        shouldValidate: true,
+      });
+  }, [start, end, setValue]);
+}
+
+function WeekendChoices({ form, timeZone }: SpanFieldsProps<Span>): ReactElement {
+  const now = useNow();
+  const start = useWatch({ control: form.control, name: 'start' });
+  const [day, time] = toWallClock(start || usualOpenHouse(now, timeZone).start, timeZone).split(
+    'T',
+  );
+  const label = 'Coming weekends';
+  return (
+    <FieldFrame label={label}>
+      <Choices
+        label={label}
+        options={comingWeekendDays(now, timeZone).map(
+          (each) => [each, formatDay(each, 'UTC')] as const,
+        )}
+        value={start ? day : undefined}
+        onChange={(chosen) =>
+          form.setValue('start', fromWallClock(`${chosen}T${time}`, timeZone), {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
+      />
+    </FieldFrame>
+  );
+}
+
+/** A start and an end, by the home's clocks. */
+export function SpanFields<Values extends Span>(props: SpanFieldsProps<Values>): ReactElement {
+  // react-hook-form's types cannot narrow a form to two of its fields.
+  const { form, timeZone, offersWeekends } = props as unknown as SpanFieldsProps<Span>;
+  useEndFollowsStart(form);
+  return (
+    <>
+      {offersWeekends && <WeekendChoices form={form} timeZone={timeZone} />}
+      <DateTimeField form={form} name="start" label="Starts" timeZone={timeZone} />
+      <DateTimeField
+        form={form}
+        name="end"
+        label="Ends"
+        timeZone={timeZone}
+        hint={describeZone(timeZone)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { dayOf, formatDay, type Instant } from '@open-house/contract/core/time';
+import { isOpen, type Event } from '@open-house/contract/events/event';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { refresh } from '@/api/query-cache';
+import { useConnection, useUser } from '@/api/session';
+import { DueSteps } from '@/features/closings/due-steps';
+import { SafetyPrompt } from '@/features/safety/safety-prompt';
+import { WaitingForYou } from '@/features/showings/waiting-for-you';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { useNow } from '@/ui/use-now';
+import { HostedEventCard } from './hosted-event-card';
+import { useHostedEvents } from './use-hosted-events';
+import { VerificationStanding } from './verification-standing';
+
+/** Today's, with what is over last, and the rest of the week's. "Today" is the home's own. */
+function byDay(events: Event[], now: Instant): { today: Event[]; later: Event[] } {
+  const isToday = ({ status, start, listing: { timeZone } }: Event): boolean =>
+    status === 'live' || dayOf(start, timeZone) === dayOf(now, timeZone);
+  const today = events.filter(isToday);
+  return {
+    today: [...today.filter(isOpen), ...today.filter((event) => !isOpen(event))],
+    later: events.filter((event) => isOpen(event) && !isToday(event)),
+  };
+}
+
+const cardsOf = (events: Event[]): ReactElement[] =>
+  events.map((event) => <HostedEventCard key={event.id} event={event} />);
+
+const NOTHING_TODAY = (
+  <RowGroup>
+    <ListRow
+      icon={CalendarDays}
+      title="No events today"
+      detail="Tap New event to plan an open house, or to start one now."
+    />
+  </RowGroup>
+);
+
+export function TodayScreen(): ReactElement {
+  const isVerified = useUser().agentProfile?.status === 'verified';
+  const { queryClient } = useConnection();
+  const hosted = useHostedEvents();
+  const now = useNow();
+  const { today, later } = byDay(hosted.data ?? [], now);
+  const isHosting = today.some(({ status }) => status === 'live');
+
+  return (
+    <Screen
+      title="Today"
+      onRefresh={() => refresh(queryClient)}
+      footer={
+        <Button
+          kind={isVerified && !isHosting ? 'primary' : 'secondary'}
+          compact
+          icon={Plus}
+          label="New event"
+          onPress={() => router.push('/events/new')}
+        />
+      }
+    >
+      <Text bold color="muted">
+        {formatDay(now)}
+      </Text>
+      <VerificationStanding />
+      <Loaded query={hosted}>
+        {() => (today.length > 0 ? cardsOf(today) : isVerified && NOTHING_TODAY)}
+      </Loaded>
+      <SafetyPrompt />
+      {isVerified && <WaitingForYou />}
+      <DueSteps />
+      {later.length > 0 && <Section title="Next 7 days">{cardsOf(later)}</Section>}
+    </Screen>
+  );
+}

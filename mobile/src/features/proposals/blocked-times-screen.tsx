@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { RouteListing } from '@/features/events/route-listing';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { Screen } from '@/ui/screen';
+import { BlockedTimes } from './blocked-times';
+
+const TITLE = 'Blocked times';
+
+/** The agent's way to the seller's list, which also serves a seller who is not on the app. */
+export function BlockedTimesScreen(): ReactElement {
+  return (
+    <VerifiedOnly title={TITLE}>
+      <RouteListing title={TITLE}>
+        {(listing) => (
+          <Screen title={TITLE}>
+            <HomeHeading home={listing} />
+            <BlockedTimes listing={listing} />
+          </Screen>
+        )}
+      </RouteListing>
+    </VerifiedOnly>
+  );
+}

@@ -1,0 +1,48 @@
+import { usualOpenHouse } from '@open-house/contract/events/days';
+import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { proposalsApi } from '@open-house/contract/proposals/endpoints';
+import type { ReactElement } from 'react';
+import { useWrite } from '@/api/writes';
+import { RouteListing } from '@/features/events/route-listing';
+import { SpanFields } from '@/features/events/span-fields';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { FormScreen } from '@/ui/form/form-screen';
+import { TextField } from '@/ui/form/text-field';
+import { useForm } from '@/ui/form/use-form';
+import { goBack } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { useNow } from '@/ui/use-now';
+
+const TITLE = 'Propose open house time';
+
+function ProposeForm({ listing }: { listing: ListingBrief }): ReactElement {
+  const propose = useWrite(proposalsApi.propose);
+  const form = useForm({
+    schema: proposalsApi.propose.input,
+    defaults: usualOpenHouse(useNow(), listing.timeZone),
+    async onSubmit(proposal) {
+      await propose({ listingId: listing.id, ...proposal });
+      toast.success("Sent. You'll hear as soon as your agent answers.");
+      goBack();
+    },
+  });
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel="Send to my agent">
+      <HomeHeading home={listing} />
+      <SpanFields form={form} timeZone={listing.timeZone} offersWeekends />
+      <TextField
+        form={form}
+        name="note"
+        kind="paragraph"
+        label="Note (optional)"
+        hint="The open house is published once your agent accepts."
+      />
+    </FormScreen>
+  );
+}
+
+export function ProposeScreen(): ReactElement {
+  return (
+    <RouteListing title={TITLE}>{(listing) => <ProposeForm listing={listing} />}</RouteListing>
+  );
+}

@@ -1,0 +1,115 @@
+import { eventsApi } from '@open-house/contract/events/endpoints';
+import { isSaleOver, OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactElement } from 'react';
+import { usePagedRead, useRead } from '@/api/queries';
+import { refresh } from '@/api/query-cache';
+import { useConnection } from '@/api/session';
+import { EventHeading } from '@/features/events/event-heading';
+import { InviteButtons } from '@/features/events/invite-buttons';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Choices } from '@/ui/form/choice-field';
+import { Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { PagedItems } from '@/ui/paged-items';
+import { LoadedScreen, Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { BlockedTimes } from './blocked-times';
+import { OwnProposals } from './own-proposals';
+
+const TITLE = 'Schedule';
+
+function ComingEvents({ listingId }: { listingId: string }): ReactElement {
+  return (
+    <Section title="Coming up">
+      <PagedItems
+        query={usePagedRead(eventsApi.ofListing, { listingId }, { keepOffline: true })}
+        empty={<Text color="muted">Nothing is scheduled. Propose a time that suits you.</Text>}
+        renderItem={(event) => (
+          <Card role="article">
+            <EventHeading event={event} />
+            <InviteButtons event={event} />
+          </Card>
+        )}
+      />
+    </Section>
+  );
+}
+
+function HomeSchedule({
+  home,
+  homes,
+}: {
+  home: ListingBrief;
+  homes: ListingBrief[];
+}): ReactElement {
+  const { queryClient } = useConnection();
+  const isOver = isSaleOver(home.status);
+  return (
+    <Screen
+      title={TITLE}
+      onRefresh={() => refresh(queryClient)}
+      footer={
+        !isOver && (
+          <Button
+            compact
+            label="Propose open house time"
+            onPress={() => router.push(`/listings/${home.id}/propose`)}
+          />
+        )
+      }
+    >
+      {homes.length > 1 ? (
+        <Choices
+          label="Home"
+          options={homes.map(({ id, address }) => [id, address] as const)}
+          value={home.id}
+          onChange={(listingId) => router.setParams({ listingId })}
+        />
+      ) : (
+        <HomeHeading home={home} />
+      )}
+      {isOver ? <Notice text={OFF_THE_MARKET.message} /> : <ComingEvents listingId={home.id} />}
+      <OwnProposals listingId={home.id} />
+      {!isOver && (
+        <Section title="Blocked times">
+          <BlockedTimes key={home.id} listing={home} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+const NO_HOME = (
+  <Screen title={TITLE}>
+    <Empty
+      icon={CalendarDays}
+      title="No home yet"
+      hint="Enter your agent's invitation code to see your open houses and showings."
+      action={
+        <Button label="Enter invitation code" onPress={() => router.push('/seller-invite')} />
+      }
+    />
+  </Screen>
+);
+
+export function ScheduleScreen(): ReactElement {
+  const { listingId } = useLocalSearchParams<{ listingId?: string }>();
+  return (
+    <LoadedScreen title={TITLE} query={useRead(listingsApi.mine, {}, { keepOffline: true })}>
+      {({ items: homes }) => {
+        const home =
+          homes.find(({ id }) => id === listingId) ??
+          homes.find(({ status }) => status === 'active') ??
+          homes[0];
+        return home ? <HomeSchedule home={home} homes={homes} /> : NO_HOME;
+      }}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import type { User } from '@open-house/contract/accounts/user';
+import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { proposalsApi } from '@open-house/contract/proposals/endpoints';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { MAX_SLOTS } from '@open-house/contract/showings/showing-rules';
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { RouteListing } from '@/features/events/route-listing';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { FieldFrame } from '@/ui/form/field';
+import { FormScreen } from '@/ui/form/form-screen';
+import { TextField } from '@/ui/form/text-field';
+import { useForm } from '@/ui/form/use-form';
+import { Notice } from '@/ui/notice';
+import { Loaded } from '@/ui/states';
+import { toast } from '@/ui/toast';
+import { RouteClient, type NamedClient } from './route-client';
+import { PickedSlots, SlotPicker } from './slot-picker';
+
+const TITLE = 'Request showing';
+
+function whatIsShared({ role, buyerProfile }: User): string {
+  if (role === 'agent') return "The listing agent sees your client's name, and contacts only you.";
+  return buyerProfile?.agent
+    ? `The listing agent sees your name, but not your phone or email. They contact ${buyerProfile.agent.name}.`
+    : 'The listing agent sees your name, and the phone and email on your account.';
+}
+
+function RequestForm({
+  listing,
+  client,
+}: {
+  listing: ListingBrief;
+  client?: NamedClient;
+}): ReactElement {
+  const { id: listingId, timeZone } = listing;
+  const user = useUser();
+  const blockedTimes = useRead(proposalsApi.blockedTimes, { listingId });
+  const request = useWrite(showingsApi.request);
+  const requestForClient = useWrite(showingsApi.requestForClient);
+  const form = useForm({
+    schema: showingsApi.request.input,
+    defaults: { slots: [] },
+    async onSubmit(wish) {
+      const { id } = await (client
+        ? requestForClient({ listingId, buyerId: client.id, ...wish })
+        : request({ listingId, ...wish }));
+      toast.success('Request sent.');
+      router.replace(`/showing-requests/${id}`);
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'slots' });
+  const picks = { timeZone, slots: field.value, onChange: field.onChange };
+
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel="Send request">
+      <HomeHeading home={listing} detail={client && `For ${client.displayName}`} />
+      <FieldFrame label={`Pick up to ${MAX_SLOTS} times`} error={fieldState.error?.message}>
+        <Loaded query={blockedTimes}>
+          {({ items }) => <SlotPicker {...picks} blocked={items} />}
+        </Loaded>
+        <PickedSlots {...picks} />
+      </FieldFrame>
+      <TextField form={form} name="note" kind="paragraph" label="Note to the agent (optional)" />
+      <Notice icon={ShieldCheck} text={`${whatIsShared(user)} The seller sees only the time.`} />
+    </FormScreen>
+  );
+}
+
+export function RequestShowingScreen(): ReactElement {
+  const formFor = (client?: NamedClient): ReactElement => (
+    <RouteListing title={TITLE}>
+      {(listing) => <RequestForm listing={listing} client={client} />}
+    </RouteListing>
+  );
+  if (useUser().role !== 'agent') return formFor();
+  return (
+    <VerifiedOnly title={TITLE}>
+      <RouteClient title={TITLE}>{formFor}</RouteClient>
+    </VerifiedOnly>
+  );
+}

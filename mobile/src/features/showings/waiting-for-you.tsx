@@ -1,0 +1,49 @@
+import { dotted } from '@open-house/contract/core/words';
+import { proposalsApi } from '@open-house/contract/proposals/endpoints';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+
+const INBOX = '/agent/requests';
+const MOST_OF_EACH = 3;
+
+/** The top of the agent's inbox, for their Today screen. Draws nothing when nobody waits. */
+export function WaitingForYou(): ReactElement | null {
+  const requests = useRead(showingsApi.inbox, {}).data?.items ?? [];
+  const proposals = useRead(proposalsApi.inbox, {}).data?.items ?? [];
+  if (requests.length + proposals.length === 0) return null;
+  return (
+    <Section
+      title="Waiting for you"
+      action={
+        <Button kind="quiet" compact label="All requests" onPress={() => router.navigate(INBOX)} />
+      }
+    >
+      <RowGroup>
+        {requests.slice(0, MOST_OF_EACH).map(({ id, buyerName, listing }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={buyerName} />}
+            title={buyerName}
+            detail={dotted('Showing request', listing.address)}
+            onPress={() => router.push(`/showing-requests/${id}`)}
+          />
+        ))}
+        {proposals.slice(0, MOST_OF_EACH).map(({ id, sellerName, listing }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={sellerName} tone="neutral" />}
+            title={sellerName}
+            detail={dotted('Open house proposal', listing.address)}
+            onPress={() => router.navigate(INBOX)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
