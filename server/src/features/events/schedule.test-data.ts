@@ -1,0 +1,19 @@
+import { HOUR, later } from '@open-house/contract/core/time';
+import { spanFrom } from '@open-house/contract/events/span';
+
+/** A home on the market with an empty schedule, and the people around it. */
+export async function emptySchedule(server, cast, facts) {
+  const [agent, buyer] = await Promise.all([cast.agent(), cast.buyer()]);
+  const listing = await cast.listing(agent, facts);
+  const now = server.clock.now();
+  /** A span that starts so many hours after the home was listed. */
+  const hoursAhead = (hours, length = HOUR) => spanFrom(later(now, hours * HOUR), length);
+  const seller = await cast.seller(agent, listing);
+  return { agent, buyer, seller, listing, listingId: listing.id, hoursAhead };
+}
+
+/** The codes of the calls that were refused, when all of them run at once. */
+export async function refusalsAmong(calls) {
+  const results = await Promise.allSettled(calls);
+  return results.flatMap(({ reason }) => (reason ? [reason.code] : []));
+}
