@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { refresh } from '@/api/query-cache';
 import { useConnection, useUser } from '@/api/session';
 import { DueSteps } from '@/features/closings/due-steps';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { WaitingForYou } from '@/features/showings/waiting-for-you';
 import { Button } from '@/ui/button';
@@ -76,6 +77,7 @@ export function TodayScreen(): ReactElement {
       <SafetyPrompt />
       {isVerified && <WaitingForYou />}
       <DueSteps />
+      <PushPrompt reason="Hear at once when a buyer asks for a showing." />
       {later.length > 0 && <Section title="Next 7 days">{cardsOf(later)}</Section>}
     </Screen>
   );

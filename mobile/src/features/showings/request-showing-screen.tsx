@@ -1,4 +1,5 @@
 import type { User } from '@open-house/contract/accounts/user';
+import type { Client } from '@open-house/contract/clients/endpoints';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
@@ -20,7 +21,7 @@ import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
 import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
-import { RouteClient, type NamedClient } from './route-client';
+import { RouteClient } from './route-client';
 import { PickedSlots, SlotPicker } from './slot-picker';
 
 const TITLE = 'Request showing';
@@ -37,7 +38,7 @@ function RequestForm({
   client,
 }: {
   listing: ListingBrief;
-  client?: NamedClient;
+  client?: Client;
 }): ReactElement {
   const { id: listingId, timeZone } = listing;
   const user = useUser();
@@ -74,7 +75,7 @@ function RequestForm({
 }
 
 export function RequestShowingScreen(): ReactElement {
-  const formFor = (client?: NamedClient): ReactElement => (
+  const formFor = (client?: Client): ReactElement => (
     <RouteListing title={TITLE}>
       {(listing) => <RequestForm listing={listing} client={client} />}
     </RouteListing>

@@ -18,7 +18,7 @@ import { NOT_LIVE } from '@open-house/contract/visits/check-in-rules';
 import { beforeEach, expect, test } from 'vitest';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { takeNotices } from '../notifications/notices.test-data';
-import { emptySchedule, refusalsAmong } from './schedule.test-data';
+import { emptySchedule, noticeTitlesOf, refusalsAmong } from './schedule.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -56,6 +56,13 @@ test('a new capacity tells nobody, and cannot fall below the RSVPs', async () =>
   expect(await update({ capacity: 2 })).toMatchObject({ capacity: 2 });
   expect(await update({ capacity: null })).toMatchObject({ capacity: null });
   expect(await takeNotices(buyer, 'event_moved')).toEqual([]);
+});
+
+test('a private showing may move across its own time, but not onto another', async () => {
+  ({ id: eventId } = await cast.event(agent, listing, { type: 'private', ...hoursAhead(1) }));
+  await cast.event(agent, listing, { type: 'private', ...hoursAhead(3) });
+  await update(hoursAhead(1, 2 * HOUR));
+  await expectRefusal(update(hoursAhead(1, 2 * HOUR + 1)), SHOWING_OVERLAPS);
 });
 
 test('the start can move later until the very moment that the event starts', async () => {
@@ -151,8 +158,10 @@ test.each(['withdrawn', 'closed'])(
       status: 'declined',
     });
     expect((await agent.call(proposalsApi.inbox)).items).toEqual([]);
-    expect(await takeNotices(buyer, 'event_cancelled')).toHaveLength(1);
-    expect(await takeNotices(buyer, 'showing_answered')).toHaveLength(1);
+    expect(await noticeTitlesOf(buyer)).toEqual([
+      'Open house cancelled',
+      'Showing request declined',
+    ]);
     expect(await takeNotices(seller, 'proposal_answered')).toHaveLength(1);
   },
 );

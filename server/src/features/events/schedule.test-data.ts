@@ -1,5 +1,6 @@
 import { HOUR, later } from '@open-house/contract/core/time';
 import { spanFrom } from '@open-house/contract/events/span';
+import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 
 /** A home on the market with an empty schedule, and the people around it. */
 export async function emptySchedule(server, cast, facts) {
@@ -10,6 +11,12 @@ export async function emptySchedule(server, cast, facts) {
   const hoursAhead = (hours, length = HOUR) => spanFrom(later(now, hours * HOUR), length);
   const seller = await cast.seller(agent, listing);
   return { agent, buyer, seller, listing, listingId: listing.id, hoursAhead };
+}
+
+/** All that a person has been told, in alphabetical order. */
+export async function noticeTitlesOf(person) {
+  const { items } = await person.call(notificationsApi.list);
+  return items.map(({ title }) => title).sort();
 }
 
 /** The codes of the calls that were refused, when all of them run at once. */
