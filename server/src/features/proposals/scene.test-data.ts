@@ -11,7 +11,12 @@ export async function scene({ server, seller, listing: { id: listingId }, event 
     ...spanFrom(tomorrow.end, HOUR),
   });
   return {
-    allowed: { proposalAgent: ['agent'], proposer: ['seller'], signedInViewer: SIGNED_IN },
+    allowed: {
+      listingSeller: ['seller'],
+      proposalAgent: ['agent'],
+      proposer: ['seller'],
+      signedInViewer: SIGNED_IN,
+    },
     params: { proposalId: proposal.id, blockedTimeId: blocked.id },
     inputs: { propose: tomorrow, accept: {}, block: { start: event.start, end: event.end } },
   };
