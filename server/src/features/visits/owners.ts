@@ -72,8 +72,9 @@ export async function pastMeetings(
 ): Promise<{ byName: boolean; anonymously: boolean }> {
   const meetings = await db
     .selectFrom(ownedVisits.as('visits'))
+    .innerJoin('events', 'events.id', 'visits.eventId')
     .innerJoin('listings', 'listings.id', 'visits.listingId')
-    .select('visits.anonymous')
+    .select(['visits.anonymous', 'events.type'])
     .distinct()
     .where('ownerId', '=', buyerId)
     .where(
@@ -81,7 +82,8 @@ export async function pastMeetings(
     )
     .execute();
   return {
-    byName: meetings.some(({ anonymous }) => !anonymous),
+    // The host of a private showing knows who came, however they signed in.
+    byName: meetings.some(({ anonymous, type }) => !anonymous || type === 'private'),
     anonymously: meetings.some(({ anonymous }) => anonymous),
   };
 }

@@ -94,11 +94,14 @@ describe('what the host sees', () => {
     expect((await attendeesFor(agent))[0].profileSnapshot).toEqual({ preapproved: true });
   });
 
-  test('a private showing gets a one-off code', async () => {
+  test('a private showing gets a one-off code, and counts as meeting the host by name', async () => {
     const showing = await cast.event(agent, listing, { type: 'private' });
     const { anonCode } = await cast.checkIn(buyer, showing);
     expect(anonCode).toHaveLength(5);
     expect(anonCode).not.toBe(buyer.anonCode);
+    expect(await buyer.call(visitsApi.doorstep, { eventId: event.id })).toMatchObject({
+      metHostByName: true,
+    });
   });
 
   test('the doorstep tells a buyer how this host has met them, at any of their homes', async () => {
