@@ -14,29 +14,26 @@ import { VisitorSummary } from './visitor-summary';
 interface AttendeeCardProps {
   attendee: Attendee;
   timeZone: string;
-  /** More that the viewer may do with this visit. */
-  children?: ReactNode;
+  /** An icon button, for what the viewer may do with this visit. */
+  corner?: ReactNode;
 }
 
-export function AttendeeCard({ attendee, timeZone, children }: AttendeeCardProps): ReactElement {
+export function AttendeeCard({ attendee, timeZone, corner }: AttendeeCardProps): ReactElement {
   const { label, guest, checkedInAt, arrivedAt, arrivedLate, feedback, buyerAgent } = attendee;
   const isAgent = useUser().role === 'agent';
   return (
     <Card role="article" aria-label={label}>
       <VisitorSummary
         visitor={attendee}
+        trailing={corner}
         detail={dotted(formatMoment(checkedInAt, timeZone), guest && 'Guest')}
       />
       {arrivedLate && (
-        <IconLine
-          icon={CloudOff}
-          text={`Arrived late, on ${formatMoment(arrivedAt, timeZone)}: it was made with no signal`}
-        />
+        <IconLine icon={CloudOff} text={`Arrived late, on ${formatMoment(arrivedAt, timeZone)}`} />
       )}
       {feedback && <Divider />}
       {feedback && <FeedbackSummary feedback={feedback} />}
       {isAgent && buyerAgent && <ContactAgentButton agent={buyerAgent} />}
-      {children}
     </Card>
   );
 }

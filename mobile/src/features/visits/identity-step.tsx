@@ -7,6 +7,7 @@ import {
 import type { Position } from '@open-house/contract/core/fields';
 import { parsePhone } from '@open-house/contract/core/phone';
 import { formatSpan } from '@open-house/contract/core/time';
+import { agencyNotice } from '@open-house/contract/door/agency-notice';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { identity, type Identity } from '@open-house/contract/visits/visit';
 import { router } from 'expo-router';
@@ -152,6 +153,11 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
             ))}
           </Column>
         </Section>
+      )}
+      {doorstep && (
+        <Text size="small" color="muted">
+          {agencyNotice(doorstep.event.listing.state)}
+        </Text>
       )}
     </Screen>
   );

@@ -6,7 +6,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import Phone from 'lucide-react-native/icons/phone';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { IconLine } from '@/ui/icon-line';
@@ -25,10 +25,11 @@ interface VisitorSummaryProps {
     | 'textConsent'
   >;
   detail?: string;
+  trailing?: ReactNode;
 }
 
 /** The buyer's preview and the host's list both draw a visitor with this, so they cannot differ. */
-export function VisitorSummary({ visitor, detail }: VisitorSummaryProps): ReactElement {
+export function VisitorSummary({ visitor, detail, trailing }: VisitorSummaryProps): ReactElement {
   const { label, anonymous, profileSnapshot, phone, textConsent } = visitor;
   const answers = describeAnswers(profileSnapshot);
   return (
@@ -47,6 +48,7 @@ export function VisitorSummary({ visitor, detail }: VisitorSummaryProps): ReactE
             </Text>
           )}
         </Column>
+        {trailing}
       </Row>
       {answers.length > 0 && (
         <Row wrap gap={2}>
