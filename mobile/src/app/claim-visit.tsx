@@ -1,0 +1,1 @@
+export { ClaimVisitScreen as default } from '@/features/door/claim-visit-screen';
