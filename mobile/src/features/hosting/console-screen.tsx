@@ -1,54 +1,116 @@
 import { formatSpan } from '@open-house/contract/core/time';
-import { countOf } from '@open-house/contract/core/words';
-import { eventsApi } from '@open-house/contract/events/endpoints';
+import { EVENT_STATUSES, isOpen, type Event } from '@open-house/contract/events/event';
+import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
-import { useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
+import { EventStatusBadge } from '@/features/events/event-status-badge';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { AttendeeCard } from '@/features/visits/attendee-card';
-import { Card } from '@/ui/card';
-import { Section } from '@/ui/layout';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Column, Row, Section } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
-import { QrCode } from '@/ui/qr-code';
-import { LoadedScreen } from '@/ui/screen';
+import { Notice } from '@/ui/notice';
 import { Empty } from '@/ui/states';
-import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
+import { ConsoleFigures } from './console-figures';
+import { ConsoleMenu } from './console-menu';
+import { HostedEvent } from './hosted-event';
+import { LiveSwitcher } from './live-switcher';
+import { QrCard } from './qr-card';
+import { RemoveGuestButton } from './remove-guest-button';
+import { StartKioskButton } from './start-kiosk-button';
+import { WaitingGuests } from './waiting-guests';
+
+const TITLE = 'Event console';
+
+function DoorActions({ event }: { event: Event }): ReactElement {
+  return (
+    <Row gap={2}>
+      {isOpen(event) && <StartKioskButton event={event} />}
+      <Button
+        grow
+        kind={isOpen(event) ? 'primary' : 'secondary'}
+        icon={UserPlus}
+        label="Add guest"
+        onPress={() => router.push(`/events/${event.id}/guest`)}
+      />
+    </Row>
+  );
+}
+
+function Console({ event }: { event: Event }): ReactElement {
+  const { id: eventId, listing, status, viewerPart } = event;
+  const attendees = usePagedRead(visitsApi.attendees, { eventId }, { keepOffline: true });
+  const overview = useRead(hostingApi.overview, { eventId }, { keepOffline: true }).data;
+  const standIn = viewerPart === 'agent' ? overview?.standIn : null;
+  const isWide = useIsWide();
+  const Summary = isWide ? Row : Column;
+
+  return (
+    <ListScreen
+      wide
+      title={TITLE}
+      actions={<ConsoleMenu event={event} />}
+      footer={<DoorActions event={event} />}
+      query={attendees}
+      renderItem={(attendee) => (
+        <AttendeeCard
+          attendee={attendee}
+          timeZone={listing.timeZone}
+          corner={<RemoveGuestButton attendee={attendee} />}
+        />
+      )}
+      empty={
+        isOpen(event) ? (
+          <Empty
+            icon={DoorOpen}
+            title="Nobody yet"
+            hint="Visitors appear here the moment they sign in."
+          />
+        ) : (
+          <Empty
+            icon={DoorOpen}
+            title="Nobody signed in"
+            hint="If you kept a paper sheet, add its guests here."
+          />
+        )
+      }
+    >
+      <LiveSwitcher eventId={eventId} />
+      <Summary gap={isWide ? 4 : 3} align="stretch">
+        <Column grow={isWide} justify="space-between">
+          <HomeHeading
+            home={listing}
+            detail={formatSpan(event, listing.timeZone)}
+            trailing={
+              status === 'scheduled' ? (
+                <Badge label={EVENT_STATUSES.scheduled} />
+              ) : (
+                <EventStatusBadge status={status} />
+              )
+            }
+          />
+          <ConsoleFigures figures={overview?.figures} rsvpCount={event.rsvpCount} />
+        </Column>
+        {isOpen(event) && <QrCard event={event} />}
+      </Summary>
+      {standIn && <Notice text={`Hosted for you by ${standIn.name}, ${standIn.brokerage}.`} />}
+      {isOpen(event) && !standIn && <SafetyPrompt />}
+      <Section title="Attendees">
+        <WaitingGuests event={event} />
+      </Section>
+    </ListScreen>
+  );
+}
 
 export function ConsoleScreen(): ReactElement {
-  const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  const eventQuery = useRead(eventsApi.get, { eventId }, { keepOffline: true });
-  const attendees = usePagedRead(visitsApi.attendees, { eventId });
   return (
-    <LoadedScreen title="Event console" query={eventQuery}>
-      {({ listing, checkInUrl, checkInCode, ...event }) => (
-        <ListScreen
-          title="Event console"
-          query={attendees}
-          renderItem={(attendee) => (
-            <AttendeeCard attendee={attendee} timeZone={listing.timeZone} />
-          )}
-          empty={
-            <Empty
-              icon={DoorOpen}
-              title="Nobody yet"
-              hint="Visitors appear here the moment they sign in."
-            />
-          }
-        >
-          <HomeHeading home={listing} detail={formatSpan(event, listing.timeZone)} />
-          {checkInUrl && (
-            <Card>
-              <QrCode value={checkInUrl} label="Check-in QR code" />
-              <Text size="display" center selectable>
-                {checkInCode}
-              </Text>
-            </Card>
-          )}
-          <Section title={countOf(attendees.data?.pages[0]?.total ?? 0, 'visitor')} />
-        </ListScreen>
-      )}
-    </LoadedScreen>
+    <HostedEvent title={TITLE}>{(event) => <Console key={event.id} event={event} />}</HostedEvent>
   );
 }

@@ -1,0 +1,1 @@
+export { HandOverScreen as default } from '@/features/hosting/hand-over-screen';

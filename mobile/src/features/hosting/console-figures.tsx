@@ -1,0 +1,37 @@
+import { countOf } from '@open-house/contract/core/words';
+import { formatAverage, formatCount, formatPercent } from '@open-house/contract/reports/describe';
+import type { Summary } from '@open-house/contract/reports/figures';
+import type { ReactElement } from 'react';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { Stat } from '@/ui/stat';
+
+interface ConsoleFiguresProps {
+  /** Absent while loading, and with no signal. */
+  figures: Summary | undefined;
+  rsvpCount: number;
+}
+
+export function ConsoleFigures({ figures, rsvpCount }: ConsoleFiguresProps): ReactElement {
+  return (
+    <Card>
+      <Row gap={0} align="flex-start">
+        <Stat
+          label="Visitors"
+          value={formatCount(figures?.visits ?? null)}
+          detail={countOf(rsvpCount, 'RSVP')}
+        />
+        <Stat
+          label="Overall"
+          value={formatAverage(figures?.averageOverall ?? null)}
+          detail={figures && countOf(figures.feedbackCount, 'rating')}
+        />
+        <Stat
+          label="Preapproved"
+          value={formatPercent(figures?.preapprovedPercent)}
+          detail={figures && countOf(figures.preapprovalAnswers, 'answer')}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Event } from '@open-house/contract/events/event';
+import { createContext } from 'react';
+import { useProvided } from '@/ui/use-provided';
+import type { PinLock } from './pin-lock';
+
+/** It holds its own copy of the event, so it needs no signal, no session and no cache. */
+export interface Kiosk {
+  event: Event;
+  lock: PinLock;
+}
+
+/** Null turns the kiosk off. */
+export type SetKiosk = (kiosk: Kiosk | null) => Promise<void>;
+
+export const KioskContext = createContext<SetKiosk | undefined>(undefined);
+
+export const useSetKiosk = (): SetKiosk => useProvided(KioskContext);

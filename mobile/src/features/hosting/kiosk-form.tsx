@@ -1,0 +1,53 @@
+import { agencyNotice } from '@open-house/contract/door/agency-notice';
+import type { Event } from '@open-house/contract/events/event';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/ui/button';
+import { Submit } from '@/ui/form/form-screen';
+import { Notice } from '@/ui/notice';
+import { Screen, TabHeaderContext } from '@/ui/screen';
+import { GuestFields } from './guest-fields';
+import { useAbandonment } from './use-abandonment';
+import { useGuestForm } from './use-guest-form';
+
+interface KioskFormProps {
+  event: Event;
+  onSaved: () => void;
+  onAbandon: () => void;
+}
+
+export function KioskForm({ event, onSaved, onAbandon }: KioskFormProps): ReactElement {
+  const form = useGuestForm(event, { startsAnonymous: true, onSaved });
+  const { isAboutToClear, noteActivity } = useAbandonment(onAbandon);
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: noteActivity }),
+    [subscribe, noteActivity],
+  );
+
+  const accessory = <Button kind="quiet" compact label="Cancel" onPress={onAbandon} />;
+  const footer = (
+    <>
+      {isAboutToClear && (
+        <View role="alert">
+          <Notice
+            tone="warning"
+            title="Still there?"
+            text="Touch the screen, or this form will clear for the next guest."
+          />
+        </View>
+      )}
+      <Submit form={form} label="Sign in" />
+    </>
+  );
+  return (
+    <View style={{ flex: 1 }} onTouchStart={noteActivity} onPointerDown={noteActivity}>
+      <TabHeaderContext value={{ accessory }}>
+        <Screen title="Sign in" footer={footer}>
+          <Notice text={agencyNotice(event.listing.state)} />
+          <GuestFields form={form} />
+        </Screen>
+      </TabHeaderContext>
+    </View>
+  );
+}
