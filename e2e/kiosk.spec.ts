@@ -1,0 +1,166 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { PASSWORD } from '../dev/people';
+import { choose, expect, expectAccessible, sees, tap, test, type } from './support/fixtures';
+
+const PIN = '4711';
+
+const visitsTo = (server, event) =>
+  server.db
+    .selectFrom('visits')
+    .select(['guestName', 'checkedInAt'])
+    .where('eventId', '=', event.id)
+    .orderBy('checkedInAt')
+    .execute();
+
+async function startKiosk(page) {
+  await tap(page, 'Kiosk');
+  await type(page, 'Choose a PIN', PIN);
+  await tap(page, 'Start kiosk');
+  await sees(page, 'Sign in here');
+}
+
+async function tryPin(page, pin) {
+  await expect(page.getByLabel('PIN', { exact: true })).toHaveValue('');
+  await type(page, 'PIN', pin);
+  await tap(page, 'Unlock');
+}
+
+/** Runs in the page, which is far quicker than driving it. Gives when each guest pressed "Sign in". */
+async function signInEach(names) {
+  async function control(name) {
+    for (;;) {
+      const found = [...document.querySelectorAll('[role=button], [role=radio], input')].find(
+        (element) => (element.ariaLabel ?? element.textContent) === name,
+      );
+      if (found) return found;
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  }
+  const setValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set;
+
+  const presses = [];
+  let start = await control('Sign in here');
+  for (const guestName of names) {
+    start.click();
+    for (const choice of ['With my name', 'No']) (await control(choice)).click();
+    const field = await control('Name');
+    setValue.call(field, field.value + guestName);
+    field.dispatchEvent(new Event('input', { bubbles: true }));
+    const from = new Date().toISOString();
+    (await control('Sign in')).click();
+    start = await control('Next guest');
+    presses.push({ from, to: new Date().toISOString() });
+  }
+  return presses;
+}
+
+test('120 sign-ins made offline, with a reload and dropped replies, give 120 visits at their own times', async ({
+  server,
+  cast,
+  open,
+}) => {
+  const { agent, event } = await cast.openHouse();
+  const names = Array.from({ length: 120 }, (_, index) => `Guest ${index + 1}`);
+  const kiosk = await open(agent, `/events/${event.id}/console`);
+  await sees(kiosk, event.checkInCode);
+  await kiosk.route('**/api/**', (route) => route.abort());
+  await startKiosk(kiosk);
+
+  const presses = await kiosk.evaluate(signInEach, names.slice(0, 60));
+  await kiosk.reload();
+  presses.push(...(await kiosk.evaluate(signInEach, names.slice(60))));
+  await sees(kiosk, '120 sign-ins saved on this device');
+  expect(await visitsTo(server, event)).toEqual([]);
+
+  let sent = 0;
+  await kiosk.route('**/api/events/*/guests', async (route) => {
+    sent += 1;
+    if (sent % 15 !== 0) return route.continue();
+    await route.fetch();
+    return route.abort();
+  });
+  await kiosk.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(kiosk.getByText('saved on this device')).toHaveCount(0, { timeout: 60_000 });
+
+  expect(sent).toBeGreaterThanOrEqual(128);
+  const visits = await visitsTo(server, event);
+  expect(visits.map(({ guestName }) => guestName)).toEqual(names);
+  const mistimed = visits.filter(
+    ({ checkedInAt }, index) =>
+      checkedInAt < presses[index].from || checkedInAt > presses[index].to,
+  );
+  expect(mistimed).toEqual([]);
+});
+
+test('it shows nobody, clears when abandoned, and is left only by its PIN, with few tries', async ({
+  cast,
+  open,
+}) => {
+  const { agent, event } = await cast.openHouse();
+  await cast.addGuest(agent, event, { guestName: 'Earlier Guest' });
+  const kiosk = await open(agent, `/events/${event.id}`);
+  await kiosk.clock.install();
+  await tap(kiosk, 'Open console');
+  await sees(kiosk, 'Earlier Guest');
+  await startKiosk(kiosk);
+  await expectAccessible(kiosk);
+
+  await tap(kiosk, 'Sign in here');
+  await tap(kiosk, 'With my name', 'radio');
+  await expectAccessible(kiosk);
+  await kiosk.clock.fastForward(30_000);
+  await type(kiosk, 'Name', 'Walked Away');
+  await kiosk.clock.fastForward(41_000);
+  await sees(kiosk, 'Still there?');
+  await kiosk.clock.fastForward(20_000);
+  await tap(kiosk, 'Sign in here');
+  await tap(kiosk, 'With my name', 'radio');
+  await expect(kiosk.getByLabel('Name', { exact: true })).toHaveValue('');
+  await tap(kiosk, 'Cancel');
+
+  await kiosk.goBack();
+  await tap(kiosk, 'Leave kiosk');
+  for (let guess = 0; guess < 5; guess += 1) await tryPin(kiosk, `000${guess}`);
+  await sees(kiosk, 'Too many tries. Try again in 1 minute.');
+  await kiosk.reload();
+  await tap(kiosk, 'Leave kiosk');
+  await tryPin(kiosk, PIN);
+  await sees(kiosk, 'Too many tries.');
+  await expect(kiosk.locator('body')).not.toContainText('Earlier Guest');
+
+  await kiosk.clock.fastForward(60_000);
+  await tryPin(kiosk, PIN);
+  await sees(kiosk, 'Earlier Guest');
+});
+
+test('with an expired session it still takes guests, and a forgotten PIN loses none of them', async ({
+  server,
+  cast,
+  open,
+}) => {
+  const { agent, event } = await cast.openHouse();
+  const kiosk = await open(agent, `/events/${event.id}/console`);
+  await startKiosk(kiosk);
+  await agent.call(accountsApi.signOut);
+  await kiosk.reload();
+  await tap(kiosk, 'Sign in here');
+  await choose(kiosk, 'Are you working with an agent?', 'No');
+  await tap(kiosk, 'Sign in');
+  await sees(kiosk, '1 sign-in saved on this device');
+
+  await tap(kiosk, 'Leave kiosk');
+  await tap(kiosk, 'Forgot the PIN?');
+  await kiosk.route('**/api/**', (route) => route.abort());
+  await tap(kiosk, 'Sign out');
+  await sees(kiosk, 'This needs a connection.');
+  await kiosk.unrouteAll();
+  await tap(kiosk, 'Sign out');
+  await expect(kiosk).toHaveURL(/welcome/);
+
+  await kiosk.goto('/sign-in');
+  await type(kiosk, 'Email', agent.email);
+  await type(kiosk, 'Password', PASSWORD);
+  await tap(kiosk, 'Sign in');
+  await expect.poll(() => visitsTo(server, event)).toHaveLength(1);
+  await expect(kiosk).toHaveURL(/agent/);
+});
