@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { Toaster } from 'sonner';
 import { radius, space, typeSizes, useColors } from './theme';
 
@@ -8,6 +9,8 @@ const BELOW_HEADER = { top: space(16) };
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const { text, ground } = useColors();
+  // A toast stands out by taking the other theme.
+  const theme = useColorScheme() === 'dark' ? 'light' : 'dark';
   const style = {
     background: text,
     color: ground,
@@ -19,6 +22,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     <>
       {children}
       <Toaster
+        theme={theme}
         position="top-center"
         offset={BELOW_HEADER}
         mobileOffset={BELOW_HEADER}
