@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
 import { dotted, valuesOf } from '../core/words';
@@ -87,6 +88,11 @@ export function formatFacts({
     type === 'land' || !rooms ? PROPERTY_TYPES[type] : rooms,
     squareFeet !== null && `${squareFeet.toLocaleString('en-US')} sq ft`,
   );
+}
+
+/** In whole dollars. */
+export function pricePerSquareFoot({ price, squareFeet }: Listing): string | null {
+  return squareFeet === null ? null : new Big(price).div(squareFeet).toFixed(0);
 }
 
 type Place = Pick<ListingBrief, 'city' | 'state' | 'zip'>;

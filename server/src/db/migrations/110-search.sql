@@ -29,8 +29,10 @@ create index search_city_by_price on listings (city_key, price, id)
 create index search_city_by_layout on listings ((city_key || layout), price, id)
   include (listed_at, beds, baths, type, state, city_key, layout) where status = 'active';
 
-create index search_zip on listings (zip, listed_at, id)
+create index search_zip_by_date on listings (zip, listed_at, id)
   include (price, beds, baths, type, state) where status = 'active';
+create index search_zip_by_price on listings (zip, price, id)
+  include (listed_at, beds, baths, type, state) where status = 'active';
 
 create index search_city_names on listings (city_key, state) where status = 'active';
 

@@ -26,6 +26,7 @@ async function locate({ db, geocoder }: Context, home: Home): Promise<void> {
 export const geocodeListings: Job<{ listingIds: string[] }> = {
   name: 'geocode-listings',
   maxAttempts: 12,
+  isSerial: true,
   async run(context, { listingIds }) {
     const homes = await context.db
       .selectFrom('listings')

@@ -29,7 +29,7 @@ async function checkRules(context: Context, home: ListingInput, saved?: ListingR
     refuseField('state', STATE_NOT_SERVED);
 }
 
-function explainClash(error: unknown): never {
+export function explainClash(error: unknown): never {
   if (violates(error, 'listings_agent_id_mls_number_key'))
     refuseField('mlsNumber', MLS_NUMBER_TAKEN);
   throw error;

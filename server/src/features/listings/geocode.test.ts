@@ -1,0 +1,66 @@
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { useTestServer } from '../../../test/test-server';
+import { timeZoneOf } from './time-zone';
+
+const { server, cast } = useTestServer();
+
+const PALAFOX = { address: '5 Palafox Place', city: 'Pensacola', state: 'FL' };
+const MATCH = { lat: 30.4121, lng: -87.2154, zip: '32502' };
+const UNPLACED = { ...PALAFOX, lat: null, lng: null, zip: null, status: 'draft' };
+
+let agent;
+beforeAll(async () => {
+  agent = await cast.agent();
+  server.geocoder.matches.set(PALAFOX.address, MATCH);
+});
+afterEach(() => vi.restoreAllMocks());
+
+const reread = ({ id }) => agent.call(listingsApi.get, { listingId: id });
+const change = ({ id }, changes) => agent.call(listingsApi.update, { listingId: id, ...changes });
+
+test('a save never waits for the geocoder, which later fills the position, ZIP and zone', async () => {
+  const locate = vi
+    .spyOn(server.geocoder, 'locate')
+    .mockRejectedValueOnce(new Error('It is down.'));
+  const listing = await cast.listing(agent, UNPLACED);
+  expect(locate).not.toHaveBeenCalled();
+
+  expect(await server.runJobs()).toHaveLength(1);
+  expect(await reread(listing)).toMatchObject(UNPLACED);
+  expect(await server.runJobs()).toEqual([]);
+  expect(await reread(listing)).toMatchObject({ ...MATCH, timeZone: 'America/Chicago' });
+});
+
+test('a new address drops the old position, and keeps the ZIP that was typed', async () => {
+  const listing = await cast.listing(agent);
+  expect(await change(listing, { ...PALAFOX, zip: '32501' })).toMatchObject({ lat: null });
+  await server.runJobs();
+  expect(await reread(listing)).toMatchObject({ ...MATCH, zip: '32501' });
+});
+
+test.each([
+  ['"I\'m at the property"', { lat: 30.41, lng: -87.21 }],
+  ['a new address', { address: '9 Unknown Way' }],
+])('a slow answer does not overwrite %s', async (_, meanwhile) => {
+  const listing = await cast.listing(agent, { ...UNPLACED, zip: MATCH.zip });
+  vi.spyOn(server.geocoder, 'locate').mockImplementationOnce(async () => {
+    await change(listing, meanwhile);
+    return MATCH;
+  });
+  await server.runJobs();
+  expect(await reread(listing)).toMatchObject({ lat: null, ...meanwhile });
+});
+
+test.each([
+  ['Pensacola, by position', { lat: 30.42, lng: -87.22 }, 'America/Chicago'],
+  ['Pensacola, by ZIP', { zip: '32501' }, 'America/Chicago'],
+  ['Blountstown, on the line', { zip: '32424', lat: 30.44, lng: -85.05 }, 'America/Chicago'],
+  ['Port St. Joe', { zip: '32456' }, 'America/New_York'],
+  ['Tallahassee', { zip: '32301', lat: 30.44, lng: -84.28 }, 'America/New_York'],
+  ['Lubec, beside Canada', { zip: '04652', lat: 44.86, lng: -66.98 }, 'America/New_York'],
+  ['Austin, by ZIP', { zip: '78701' }, 'America/Chicago'],
+  ['a home with neither', {}, 'America/New_York'],
+])('the time zone of %s', (_, place, zone) => {
+  expect(timeZoneOf(place)).toBe(zone);
+});

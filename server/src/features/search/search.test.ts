@@ -1,0 +1,108 @@
+import { HOUR, later } from '@open-house/contract/core/time';
+import { fromWallClock } from '@open-house/contract/core/wall-clock';
+import { eventsApi } from '@open-house/contract/events/endpoints';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { searchApi } from '@open-house/contract/search/endpoints';
+import { beforeAll, expect, test } from 'vitest';
+import { useTestServer } from '../../../test/test-server';
+
+const { server, cast } = useTestServer();
+
+const HOMES = {
+  cambridge: { price: '500000' },
+  boston: { city: 'Boston', zip: '02116', price: '600000.50', beds: 2, baths: 1.5, type: 'condo' },
+  maine: { city: 'Portland', state: 'ME', zip: '04101', price: '700000', beds: 12, type: 'multi' },
+  lot: {
+    city: 'PORTLAND',
+    state: 'CT',
+    zip: '06480',
+    price: '90000',
+    beds: null,
+    baths: null,
+    type: 'land',
+  },
+  florida: { city: 'St. Petersburg', state: 'FL', zip: '33701', price: '400000', baths: 3 },
+};
+
+let agent;
+const listed = {};
+beforeAll(async () => {
+  agent = await cast.agent();
+  for (const status of ['draft', 'under_offer', 'closed', 'withdrawn'])
+    listed[status] = await cast.listing(agent, { address: status, city: 'Portsmouth', status });
+  for (const [address, facts] of Object.entries(HOMES)) {
+    server.clock.advance(1);
+    listed[address] = await cast.listing(agent, { address, ...facts });
+  }
+});
+
+const search = (filters) => cast.stranger.call(searchApi.listings, filters);
+const found = async (filters) => (await search(filters)).items.map(({ address }) => address);
+
+test.each([
+  [{}, ['florida', 'lot', 'maine', 'boston', 'cambridge']],
+  [{ sort: 'price_asc' }, ['lot', 'florida', 'cambridge', 'boston', 'maine']],
+  [{ sort: 'price_desc', minPrice: '500k' }, ['maine', 'boston', 'cambridge']],
+  [{ zip: '02139', maxPrice: '$600,000' }, ['cambridge']],
+  [{ minPrice: '500000', maxPrice: '600000.49' }, ['cambridge']],
+  [{ city: ' portland ' }, ['lot', 'maine']],
+  [{ city: 'Portland', state: 'me' }, ['maine']],
+  [{ city: 'saint petersburg' }, ['florida']],
+  [{ city: '%' }, []],
+  [{ minBeds: 3 }, ['florida', 'maine', 'cambridge']],
+  [{ minBaths: 1.5, type: 'condo' }, ['boston']],
+  [{ minBeds: 0, type: 'land', zip: '' }, ['lot']],
+])('%j finds %j', async (filters, expected) => {
+  expect(await found(filters)).toEqual(expected);
+});
+
+test.each([
+  [{ minPrice: '2', maxPrice: '1' }, 'The maximum is below the minimum.'],
+  [{ zip: '2139' }, 'ZIP must be 5 digits.'],
+  [{ sort: 'random()' }, 'Choose one.'],
+])('%j is refused', async (filters, message) => {
+  await expect(search(filters)).rejects.toMatchObject({ status: 400, message });
+});
+
+test('cities with active listings are suggested, each with its state', async () => {
+  const suggested = async (startingWith) =>
+    (await cast.stranger.call(searchApi.cities, { startingWith })).items;
+  expect(await suggested('port')).toEqual([
+    { city: 'PORTLAND', state: 'CT' },
+    { city: 'Portland', state: 'ME' },
+  ]);
+  expect(await suggested('Saint P')).toEqual([{ city: 'St. Petersburg', state: 'FL' }]);
+  expect(await suggested('%')).toEqual([]);
+});
+
+test('"open this weekend" means an open house on the coming Saturday or Sunday that is not over', async () => {
+  const at = (reading) => fromWallClock(`2037-03-${reading}`, 'America/New_York');
+  const open = (home, reading, plan) =>
+    cast.event(agent, listed[home], { start: at(reading), ...plan });
+  await open('cambridge', '06T21:00');
+  await open('cambridge', '14T12:00');
+  const saturday = await open('boston', '07T11:00');
+  await open('maine', '08T20:00');
+  await open('lot', '07T11:00', { type: 'private' });
+  await agent.call(eventsApi.cancel, { eventId: (await open('florida', '08T12:00')).id });
+
+  function openAt(instant) {
+    server.clock.set(instant);
+    return found({ openThisWeekend: true });
+  }
+  expect(await openAt(at('02T09:00'))).toEqual(['maine', 'boston']);
+  expect((await search({ zip: '02116', openThisWeekend: true })).items).toMatchObject([
+    { nextOpenHouse: { start: saturday.start, end: saturday.end } },
+  ]);
+  expect((await search({ type: 'land' })).items).toMatchObject([{ nextOpenHouse: null }]);
+  expect(await openAt(later(saturday.end, -1))).toEqual(['maine', 'boston']);
+  expect(await openAt(saturday.end)).toEqual(['maine']);
+  expect(await openAt(at('08T21:00'))).toEqual(['maine']);
+  expect(await openAt(at('09T06:00'))).toEqual(['cambridge']);
+});
+
+test('a draft counts as new from the day that it is published', async () => {
+  server.clock.advance(HOUR);
+  await agent.call(listingsApi.update, { listingId: listed.draft.id, status: 'active' });
+  expect((await found({}))[0]).toBe('draft');
+});
