@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+export { SearchScreen as default } from '@/features/search/search-screen';

@@ -1,0 +1,184 @@
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import sharp from 'sharp';
+import { plainPicture } from '../server/src/features/photos/pictures.test-data';
+import {
+  choose,
+  expect,
+  expectAccessible,
+  outgoingLinks,
+  sees,
+  shown,
+  tap,
+  test,
+  type,
+} from './support/fixtures';
+
+const card = (page, address) => page.getByRole('article', { name: address, exact: true });
+
+test('acceptance 1: a listing at $500,000 in ZIP 02139 is found by that ZIP under $600,000', async ({
+  cast,
+  open,
+  server,
+}) => {
+  const agent = await cast.agent();
+  await cast.listing(agent, { address: '1 Costly Court', price: '600001' });
+  await cast.listing(agent, { address: '2 Faraway Lane', zip: '02140' });
+
+  const desk = await open(agent, '/agent/listings');
+  await expect(card(desk, '1 Costly Court')).toBeVisible();
+  await expectAccessible(desk);
+  await tap(desk, 'New listing');
+  await type(desk, 'Street address', '31 Juniper Street');
+  await type(desk, 'City', 'Cambridge');
+  await type(desk, 'ZIP', '2139');
+  await type(desk, 'Price', '$500,000');
+  await type(desk, 'Beds', '3');
+  await type(desk, 'Baths', '2');
+  await choose(desk, 'Status', 'Draft');
+  await tap(desk, 'Save listing');
+  await sees(desk, 'ZIP must be 5 digits.');
+  await type(desk, 'ZIP', '02139');
+  await tap(desk, 'Save listing');
+  await tap(desk, 'Publish listing');
+  await sees(desk, 'Schedule an event');
+  await expectAccessible(desk);
+
+  const phone = await open(await cast.buyer());
+  await type(phone, 'City or ZIP', '02139');
+  await phone.keyboard.press('Enter');
+  await tap(phone, 'Filters');
+  await type(phone, 'Maximum price', '$600,000');
+  await tap(phone, 'Show homes');
+  await expect(phone).toHaveURL(/zip=02139.*maxPrice=600000/);
+  await expect(card(phone, '31 Juniper Street')).toContainText(/\$500,000.*3 bd · 2 ba.*MA 02139/);
+  await expect(shown(phone, /Costly Court|Faraway Lane/)).toHaveCount(0);
+  await expectAccessible(phone);
+
+  const stored = server.db.selectFrom('listings').select(['zip', 'price']);
+  expect(await stored.where('address', '=', '31 Juniper Street').execute()).toEqual([
+    { zip: '02139', price: '500000' },
+  ]);
+});
+
+test('photos are added, refused with a reason, reordered and shown in the gallery', async ({
+  cast,
+  open,
+  server,
+}) => {
+  const agent = await cast.agent();
+  const { id: listingId } = await cast.listing(agent);
+  const desk = await open(agent, `/listings/${listingId}/manage`);
+  await tap(desk, 'Edit details and photos', 'link');
+  await type(desk, 'Description', 'Bright & <b>airy</b>');
+  await agent.call(listingsApi.update, { listingId, price: '480000' });
+
+  const file = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
+  const picture = async (colour) =>
+    file(`${colour}.jpg`, await plainPicture(colour).jpeg().toBuffer());
+  const chooser = desk.waitForEvent('filechooser');
+  await tap(desk, 'Choose photos');
+  await (
+    await chooser
+  ).setFiles([
+    await picture('red'),
+    file('notes.jpg', Buffer.from('Call the plumber.')),
+    await picture('lime'),
+    file('huge.jpg', Buffer.alloc(10 * 1024 * 1024 + 1)),
+    await picture('blue'),
+  ]);
+  await sees(desk, '3 of 20 photos');
+  await sees(desk, "That file isn't a picture");
+  await sees(desk, 'That file is over 10 MB.');
+
+  await tap(desk, 'Photo 3', 'checkbox');
+  await tap(desk, 'Make cover');
+  await tap(desk, 'Photo 2', 'checkbox');
+  await expectAccessible(desk);
+  await tap(desk, 'Remove photo');
+  await tap(desk, 'Save changes');
+  await sees(desk, 'Changes saved.');
+
+  const visitor = await open(null, `/listings/${listingId}`);
+  await sees(visitor, 'Bright & <b>airy</b>');
+  await sees(visitor, '$480,000');
+  async function colourOf(name) {
+    const source = await visitor.getByRole('img', { name }).getAttribute('src');
+    const bytes = await (await fetch(new URL(source, server.url))).arrayBuffer();
+    const { dominant } = await sharp(bytes).stats();
+    return Object.keys(dominant).find((channel) => dominant[channel] > 200);
+  }
+  expect([await colourOf('Photo 1 of 2'), await colourOf('Photo 2 of 2')]).toEqual(['b', 'g']);
+  await tap(visitor, 'Next photo');
+  await sees(visitor, '2 of 2');
+  await tap(visitor, 'Directions');
+  expect(await outgoingLinks(visitor)).toEqual([expect.stringContaining('12%20Elm%20Street')]);
+  await expectAccessible(visitor);
+});
+
+test('the agent pins the home, links its seller and withdraws it', async ({ cast, open }) => {
+  const agent = await cast.agent();
+  const { id: listingId } = await cast.listing(agent, { lat: null, lng: null });
+  const desk = await open(agent, `/listings/${listingId}/manage`, {
+    geolocation: { latitude: 42.1, longitude: -71.2 },
+  });
+  await tap(desk, "I'm at the property");
+  await expect(shown(desk, 'Not on the map yet')).toHaveCount(0);
+
+  await tap(desk, 'Invite the seller');
+  const code = await shown(desk, /^[A-Z\d]{4} [A-Z\d]{4}$/).textContent();
+  const phone = await open(
+    await cast.signUp('seller', 'Helen Walsh'),
+    `/seller-invite?code=${code}`,
+  );
+  await sees(phone, 'Follow your sale');
+  await expectAccessible(phone);
+  await tap(phone, 'Link my home');
+  await expect(phone).toHaveURL(/\/seller$/);
+  await sees(desk, 'Sees visits and feedback');
+
+  await desk.getByRole('link', { name: /^Status/ }).click();
+  await choose(desk, 'Status', 'Withdrawn');
+  await sees(desk, 'Coming events and open requests are cancelled');
+  await tap(desk, 'Withdraw it');
+  await expect(shown(desk, 'Schedule an event')).toHaveCount(0);
+  expect(await agent.call(listingsApi.get, { listingId })).toMatchObject({
+    lat: 42.1,
+    sellerName: 'Helen Walsh',
+    status: 'withdrawn',
+  });
+});
+
+test('search suggests a city, sorts, pages as it scrolls and keeps its results with no signal', async ({
+  cast,
+  open,
+}) => {
+  const agent = await cast.agent();
+  const stowe = { city: 'Stowe', state: 'VT', zip: '05672' };
+  await Promise.all(
+    Array.from({ length: 23 }, (_, n) =>
+      cast.listing(agent, { ...stowe, address: `${n + 1} Notch Road`, price: `${300 + n}k` }),
+    ),
+  );
+  const phone = await open(await cast.buyer(), '/buyer?zip=05672&minBeds=9');
+  await sees(phone, 'No homes match; widen your filters.');
+  await tap(phone, 'Show all homes');
+  await type(phone, 'City or ZIP', 'sTOw');
+  await tap(phone, 'Stowe, VT', 'link');
+  await tap(phone, 'Sort: Newest');
+  await choose(phone, 'Sort by', 'Lowest price');
+  await expect(card(phone, '1 Notch Road')).toBeInViewport();
+  await phone.mouse.move(200, 500);
+  await expect(async () => {
+    await phone.mouse.wheel(0, 4000);
+    await expect(card(phone, '23 Notch Road')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await phone.waitForFunction(() => JSON.stringify(localStorage).match(/price_asc/g)?.length > 1);
+
+  await phone.route('**/api/**', (request) => request.abort());
+  await phone.goto('/');
+  await sees(phone, 'Offline');
+  await expect(card(phone, '1 Notch Road')).toBeInViewport();
+  await tap(phone, 'Open this weekend', 'checkbox');
+  await sees(phone, 'These are the results of your last one: Stowe, VT.');
+  await expect(card(phone, '1 Notch Road')).toBeVisible();
+});

@@ -1,0 +1,1 @@
+export { OwnListingsScreen as default } from '@/features/listings/own-listings-screen';

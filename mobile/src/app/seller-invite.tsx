@@ -1,0 +1,1 @@
+export { SellerInviteScreen as default } from '@/features/listings/seller-invite-screen';

@@ -1,0 +1,124 @@
+import { formatMoney } from '@open-house/contract/core/money';
+import { listingsApi, ZIP_NEEDED } from '@open-house/contract/listings/endpoints';
+import { formatFacts, formatPlace, isOnMarket } from '@open-house/contract/listings/listing';
+import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import { router } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { refresh } from '@/api/query-cache';
+import { useConnection } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { ListingEvents } from '@/features/events/listing-events';
+import { Button } from '@/ui/button';
+import type { IconType } from '@/ui/icon';
+import { Column, Row, Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Photo } from '@/ui/photo';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/theme';
+import { AtPropertyButton } from './at-property-button';
+import { OwnListing } from './own-listing';
+import { SellerCard } from './seller-card';
+import { ShareListingButton } from './share-listing-button';
+import { StatusRow } from './status-control';
+
+function linkRow(icon: IconType, title: string, route: string): ReactElement {
+  return <ListRow icon={icon} title={title} onPress={() => router.push(route)} />;
+}
+
+function Manage({ listing }: { listing: ListingDetail }): ReactElement {
+  const { id: listingId, status } = listing;
+  const here = `/listings/${listingId}`;
+  const update = useWrite(listingsApi.update);
+  const { queryClient } = useConnection();
+
+  const publish = listing.zip ? (
+    <Button label="Publish listing" onPress={() => update({ listingId, status: 'active' })} />
+  ) : (
+    <Button label="Add the ZIP code" onPress={() => router.push(`${here}/edit`)} />
+  );
+  const schedule = isOnMarket(status) && (
+    <Button
+      icon={CalendarPlus}
+      label="Schedule an event"
+      onPress={() => router.push(`${here}/new-event`)}
+    />
+  );
+
+  return (
+    <Screen
+      title={listing.address}
+      actions={<ShareListingButton listing={listing} />}
+      footer={status === 'draft' ? publish : schedule}
+      onRefresh={() => refresh(queryClient, listingsApi.get.topics)}
+    >
+      <Row gap={4}>
+        <Photo
+          photoId={listing.coverPhotoId}
+          style={{ width: space(30), height: space(22), borderRadius: radius.card }}
+        />
+        <Column gap={0} grow>
+          <Text size="title">{formatMoney(listing.price)}</Text>
+          <Text size="small">{formatFacts(listing)}</Text>
+          <Text size="small" color="muted">
+            {formatPlace(listing)}
+          </Text>
+        </Column>
+      </Row>
+      {status === 'draft' && (
+        <Notice
+          title="Buyers can't see this draft"
+          text={listing.zip ? 'Publish it when it is ready.' : ZIP_NEEDED.message}
+        />
+      )}
+      <RowGroup>
+        <StatusRow listing={listing} />
+        {linkRow(Pencil, 'Edit details and photos', `${here}/edit`)}
+        {linkRow(Eye, 'View as a buyer', here)}
+      </RowGroup>
+      {listing.lat === null && (
+        <Notice
+          icon={MapPin}
+          title="Not on the map yet"
+          text={
+            'Visitors can check in by QR or code. Pin the home to let them tap "I\'m here" too.'
+          }
+          action={<AtPropertyButton onPin={(position) => update({ listingId, ...position })} />}
+        />
+      )}
+      <Section title="Seller">
+        <SellerCard listing={listing} />
+      </Section>
+      <Section title="Tools">
+        <RowGroup>
+          {linkRow(ChartColumn, 'Visits and feedback', `${here}/activity`)}
+          {linkRow(FileText, 'Seller report', `/report-builder?listingId=${listingId}`)}
+          {linkRow(MessageSquareText, 'Text visitors', `/texting?listingId=${listingId}`)}
+          {linkRow(CalendarOff, 'Blocked times', `${here}/blocked-times`)}
+          {linkRow(Megaphone, 'Offer alert', `/offer-alert?listingId=${listingId}`)}
+          {linkRow(ClipboardCheck, 'Disclosures', `${here}/disclosures`)}
+          {linkRow(KeyRound, 'Closing', `${here}/closing`)}
+        </RowGroup>
+      </Section>
+      <Section title="Events">
+        <ListingEvents listingId={listingId} />
+      </Section>
+    </Screen>
+  );
+}
+
+export function ManageScreen(): ReactElement {
+  return <OwnListing title="Listing">{(listing) => <Manage listing={listing} />}</OwnListing>;
+}

@@ -1,0 +1,42 @@
+import { NOT_ALLOWED } from '@open-house/contract/core/errors';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import { useLocalSearchParams } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { LoadedScreen, Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+
+interface OwnListingProps {
+  title: string;
+  children: (listing: ListingDetail) => ReactElement;
+}
+
+/** Wraps a screen that is for the verified agent of the listing in the address. */
+export function OwnListing({ title, children }: OwnListingProps): ReactElement {
+  const { listingId } = useLocalSearchParams<{ listingId: string }>();
+  const query = useRead(listingsApi.get, { listingId }, { keepOffline: true });
+  const user = useUser();
+  return (
+    <VerifiedOnly title={title}>
+      <LoadedScreen title={title} query={query}>
+        {(listing) =>
+          listing.agentId === user.id ? (
+            children(listing)
+          ) : (
+            <Screen title={title}>
+              <Empty
+                icon={Lock}
+                title={NOT_ALLOWED.message}
+                hint="This is another agent's listing."
+              />
+            </Screen>
+          )
+        }
+      </LoadedScreen>
+    </VerifiedOnly>
+  );
+}

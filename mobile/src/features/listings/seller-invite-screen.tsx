@@ -1,0 +1,57 @@
+import { listingsApi, SELLER_CODE_LENGTH } from '@open-house/contract/listings/endpoints';
+import { router, useLocalSearchParams } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { FormScreen } from '@/ui/form/form-screen';
+import { TextField } from '@/ui/form/text-field';
+import { useForm } from '@/ui/form/use-form';
+import { Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { toast } from '@/ui/toast';
+
+const TITLE = 'Link your home';
+
+export function SellerInviteScreen(): ReactElement {
+  const { code } = useLocalSearchParams<{ code?: string }>();
+  const accept = useWrite(listingsApi.acceptInvite);
+  const form = useForm({
+    schema: listingsApi.acceptInvite.input,
+    defaults: { code },
+    async onSubmit(input) {
+      const { listing } = await accept(input);
+      toast.success(`You're linked to ${listing.address}.`);
+      router.dismissTo('/seller');
+    },
+  });
+
+  if (useUser().role === 'agent') {
+    return (
+      <Screen title={TITLE}>
+        <Empty
+          icon={House}
+          title="This invitation is for the seller"
+          hint="You are signed in as an agent. The seller opens it with an account of their own."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel="Link my home">
+      <Empty
+        icon={House}
+        title="Follow your sale"
+        hint="See who visits and what they think, as it happens."
+      />
+      <TextField
+        form={form}
+        name="code"
+        kind="code"
+        label="Invitation code"
+        hint={`Your agent gives you this code of ${SELLER_CODE_LENGTH} letters and digits.`}
+        onSubmitEditing={() => void form.submit()}
+      />
+    </FormScreen>
+  );
+}

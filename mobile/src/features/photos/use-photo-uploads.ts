@@ -1,0 +1,81 @@
+import { refusal, refuse, TOO_LARGE } from '@open-house/contract/core/errors';
+import { MAX_PHOTOS } from '@open-house/contract/listings/listing-input';
+import { MAX_PHOTO_MEGABYTES, photosApi } from '@open-house/contract/photos/endpoints';
+import { useRef, useState } from 'react';
+import { useWrite } from '@/api/writes';
+import type { PickedFile } from '@/device/picker';
+import { messageOf } from '@/ui/use-action';
+
+const TOO_HEAVY = {
+  ...TOO_LARGE,
+  message: `That file is over ${MAX_PHOTO_MEGABYTES} MB. Choose a smaller one.`,
+};
+const NO_ROOM = refusal(422, 'no_room', `A listing holds at most ${MAX_PHOTOS} photos.`);
+const UPLOAD_FAILED = refusal(
+  422,
+  'upload_failed',
+  "A photo wasn't added. Try it again, or save without it.",
+);
+
+export interface Upload {
+  picked: PickedFile;
+  /** How much has been sent, from 0 to 1. */
+  share: number;
+  problem?: string;
+}
+
+export interface PhotoUploads {
+  /** Those on their way, and those that failed. */
+  uploads: Upload[];
+  add: (files: PickedFile[]) => void;
+  dismiss: (picked: PickedFile) => void;
+  /** Waits for those on their way, and rejects if one of them fails. */
+  finish: () => Promise<void>;
+}
+
+interface PhotoList {
+  get: () => string[];
+  set: (photoIds: string[]) => void;
+}
+
+/** Sends photos one at a time, so that they join the list in the order chosen. */
+export function usePhotoUploads(list: PhotoList): PhotoUploads {
+  const upload = useWrite(photosApi.upload);
+  const [uploads, setUploads] = useState<Upload[]>([]);
+  const queue = useRef(Promise.resolve());
+  const failures = useRef(0);
+
+  const dismiss = (picked: PickedFile): void =>
+    setUploads((all) => all.filter((other) => other.picked !== picked));
+
+  async function send(picked: PickedFile): Promise<void> {
+    const report = (news: Partial<Upload>): void =>
+      setUploads((all) => all.map((one) => (one.picked === picked ? { ...one, ...news } : one)));
+    try {
+      if ((picked.bytes ?? 0) > MAX_PHOTO_MEGABYTES * 1024 * 1024) refuse(TOO_HEAVY);
+      if (list.get().length >= MAX_PHOTOS) refuse(NO_ROOM);
+      const { id } = await upload({ file: picked.file }, (share) => report({ share }));
+      list.set([...list.get(), id]);
+      dismiss(picked);
+    } catch (error) {
+      failures.current += 1;
+      report({ problem: messageOf(error) });
+    }
+  }
+
+  function add(files: PickedFile[]): void {
+    for (const picked of files) {
+      dismiss(picked);
+      setUploads((all) => [...all, { picked, share: 0 }]);
+      queue.current = queue.current.then(() => send(picked));
+    }
+  }
+
+  async function finish(): Promise<void> {
+    const failedBefore = failures.current;
+    await queue.current;
+    if (failures.current > failedBefore) refuse(UPLOAD_FAILED);
+  }
+
+  return { uploads, add, dismiss, finish };
+}

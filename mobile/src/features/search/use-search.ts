@@ -1,0 +1,76 @@
+import type { Page } from '@open-house/contract/core/reply';
+import { valuesOf } from '@open-house/contract/core/words';
+import type { ListingCard } from '@open-house/contract/listings/listing';
+import {
+  search as searchSchema,
+  searchApi,
+  type Search,
+} from '@open-house/contract/search/endpoints';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { ValidationError } from 'yup';
+import { usePagedRead, type PagedQuery } from '@/api/queries';
+import { useIsOffline, useUser } from '@/api/session';
+import { accountKey } from '@/api/stored-session';
+import { useDevice } from '@/device/device';
+
+const NAMES = valuesOf<keyof Search>(searchSchema.fields);
+
+interface Searching {
+  search: Search;
+  change: (changes: Search) => void;
+  results: PagedQuery<Page<ListingCard>>;
+  /** Why the address's filters were not used. */
+  problem?: string;
+  /** The earlier search whose results stand in, because this one needs a connection. */
+  standIn?: Search;
+}
+
+function readSearch(params: Record<string, unknown>): { asked?: Search; problem?: string } {
+  const given = NAMES.flatMap((name) => (params[name] ? [[name, params[name]]] : []));
+  if (given.length === 0) return {};
+  try {
+    return { asked: searchSchema.validateSync(Object.fromEntries(given)) };
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return { asked: {}, problem: error.message };
+  }
+}
+
+/** The last search that had an answer, on this device. Undefined until storage has been read. */
+function useLastSearch(): [Search | undefined, (json: string) => void] {
+  const { storage } = useDevice();
+  const key = accountKey(useUser().id, 'last-search');
+  const [json, setJson] = useState<string>();
+  useEffect(() => {
+    if (json) void storage.setItem(key, json);
+    else void storage.getItem(key).then((stored) => setJson((newer) => newer ?? stored ?? '{}'));
+  }, [storage, key, json]);
+  return [json ? (JSON.parse(json) as Search) : undefined, setJson];
+}
+
+/** The search lives in the address, so a link or a saved search can run it. With none, the last one runs. */
+export function useSearch(): Searching {
+  const { asked, problem } = readSearch(useLocalSearchParams());
+  const [last, remember] = useLastSearch();
+  const search = asked ?? last;
+  const wanted = usePagedRead(searchApi.listings, search ?? null, { keepOffline: true });
+  const standIn = useIsOffline() && !wanted.data ? last : undefined;
+  const earlier = usePagedRead(searchApi.listings, standIn ?? null, { keepOffline: true });
+
+  const answered = wanted.data && JSON.stringify(search);
+  useEffect(() => {
+    if (answered) remember(answered);
+  }, [answered, remember]);
+
+  function change(changes: Search): void {
+    // The sort is always named, so that clearing every filter does not bring the last search back.
+    const next: Search = { sort: 'newest', ...search, ...changes };
+    router.setParams(
+      Object.fromEntries(NAMES.map((name) => [name, next[name] ? String(next[name]) : undefined])),
+    );
+  }
+
+  const results = earlier.data ? earlier : wanted;
+  return { search: search ?? {}, change, results, problem, standIn: earlier.data && standIn };
+}
