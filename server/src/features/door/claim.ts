@@ -5,6 +5,7 @@ import { hashCode } from '../../access/codes';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { loadEvent } from '../events/access';
+import { lockVisit } from '../visits/lock-visit';
 import { buyingSide, claimVisit, findOwnVisit } from '../visits/owners';
 import { removeVisit } from '../visits/remove-visit';
 import type { VisitRow } from '../visits/tables';
@@ -21,7 +22,7 @@ async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Pro
   );
   if (guest.anonymous !== own.anonymous || holdsMore) return;
 
-  await db.selectFrom('visits').select('id').where('id', '=', own.id).forNoKeyUpdate().execute();
+  await lockVisit(context, own.id);
   const given = await db
     .selectFrom('feedback')
     .select('id')
@@ -46,18 +47,12 @@ async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Pro
 /** Adds a guest's visit to an account's history, which never holds two visits to one event. */
 export function claimGuestVisit(request: Context, visitId: string, buyerId: string): Promise<void> {
   return atomically(request, async (context) => {
-    const { db } = context;
-    const visit = await db
-      .selectFrom('visits')
-      .selectAll()
-      .where('id', '=', visitId)
-      .forUpdate()
-      .executeTakeFirst();
+    const visit = await lockVisit(context, visitId);
     const owner = await buyingSide(context, visitId);
     if (!visit || owner.buyerId === buyerId) return;
     if (owner.buyerId) refuse(CLAIMED_BY_ANOTHER);
 
-    await db
+    await context.db
       .updateTable('guestLinks')
       .set({ browserHash: null })
       .where('visitId', '=', visitId)

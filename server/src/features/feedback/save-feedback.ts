@@ -3,12 +3,14 @@ import type { Instant } from '@open-house/contract/core/time';
 import {
   FEEDBACK_LOCKED,
   isEditableAt,
+  NOT_CHECKED_IN,
   type Feedback,
   type Opinions,
 } from '@open-house/contract/feedback/feedback';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { sellingSide, type GuardedEvent } from '../events/access';
+import { lockVisit } from '../visits/lock-visit';
 import { buyingSide } from '../visits/owners';
 
 interface Submission {
@@ -25,7 +27,7 @@ export function saveFeedback(
   return atomically(request, async (context) => {
     const { db } = context;
     // The visit's lock makes two submissions take turns, also when neither finds a row.
-    await db.selectFrom('visits').select('id').where('id', '=', visitId).forNoKeyUpdate().execute();
+    if (!(await lockVisit(context, visitId))) refuse(NOT_CHECKED_IN);
     const earlier = await db
       .selectFrom('feedback')
       .selectAll()
