@@ -88,12 +88,12 @@ test('the pages lead to one another, and each is accessible', async ({ cast, ope
   await type(phone, 'Check-in code', event.checkInCode);
   await tap(phone, 'Continue');
   await tap(phone, 'With my name', 'radio');
+  await choose(phone, HAS_AGENT, 'No');
   await tap(phone, 'Sign in');
   await sees(phone, 'Check the fields marked below.');
   await expectAccessible(phone);
 
   await tap(phone, 'Anonymously', 'radio');
-  await choose(phone, HAS_AGENT, 'No');
   await tap(phone, 'Sign in');
   await sees(phone, "You're checked in");
   await expectAccessible(phone);

@@ -23,7 +23,7 @@ interface FormProps {
 export function Form({ submitLabel, defaults = {}, children }: FormProps): VNode {
   const sent = useContext(FormContext);
   return (
-    <form method="post" novalidate>
+    <form method="post">
       {sent.refusal && (
         // Focus is the one way to scroll to the problem with no script.
         <div tabindex={-1} autofocus style="outline:0">
@@ -107,9 +107,11 @@ export function TextField({
 interface ChoiceFieldProps extends FieldProps {
   /** Labels by value. */
   options: Readonly<Record<string, string>>;
+  /** The browser asks for it by itself, which saves a trip on a weak signal. */
+  required?: boolean;
 }
 
-export function ChoiceField({ name, label, hint, options }: ChoiceFieldProps): VNode {
+export function ChoiceField({ name, label, hint, options, required }: ChoiceFieldProps): VNode {
   const { value, note, aria } = useField(name, hint);
   return (
     <fieldset class="field" role="radiogroup" {...aria}>
@@ -117,7 +119,13 @@ export function ChoiceField({ name, label, hint, options }: ChoiceFieldProps): V
       <div class="wrap">
         {Object.entries(options).map(([option, words]) => (
           <label class="chip">
-            <input type="radio" name={name} value={option} checked={option === value} />
+            <input
+              type="radio"
+              name={name}
+              value={option}
+              checked={option === value}
+              required={required}
+            />
             <span>{words}</span>
           </label>
         ))}

@@ -41,15 +41,15 @@ interface PhotoProps {
   photoId: string | null;
   /** Leave it out where the words beside the photo already say what it shows. */
   label?: string;
-  isThumbnail?: boolean;
+  shape?: 'full' | 'banner' | 'thumbnail';
 }
 
-export function Photo({ photoId, label = '', isThumbnail }: PhotoProps): VNode | null {
+export function Photo({ photoId, label = '', shape = 'full' }: PhotoProps): VNode | null {
   if (!photoId) return null;
   return (
     <img
-      class={isThumbnail ? 'photo thumbnail' : 'photo'}
-      src={links.photo(photoId, isThumbnail ? 'small' : 'large')}
+      class={`photo ${shape}`}
+      src={links.photo(photoId, shape === 'full' ? 'large' : 'small')}
       alt={label}
       loading="lazy"
     />
@@ -95,7 +95,7 @@ interface HomeHeadingProps {
 export function HomeHeading({ home, detail = formatPlace(home) }: HomeHeadingProps): VNode {
   return (
     <div class="row">
-      <Photo photoId={home.coverPhotoId} isThumbnail />
+      <Photo photoId={home.coverPhotoId} shape="thumbnail" />
       <div>
         <b>{home.address}</b>
         <p class="small muted">{detail}</p>

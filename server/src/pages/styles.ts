@@ -39,6 +39,7 @@ b{font-weight:600}
 a{color:var(--action)}
 .muted{color:var(--muted)}
 .small{${size('small')}}
+.caption{${size('caption')}}
 .prose{white-space:pre-line}
 :focus-visible{outline:2px solid var(--action);outline-offset:2px}
 .card{gap:12px;padding:16px;border:1px solid var(--line);border-radius:${radius.card}px;background:var(--surface)}
@@ -46,7 +47,8 @@ a.card{display:flex;align-items:center;justify-content:space-between;color:inher
 a.card::after,summary::after{content:"";flex:none;width:8px;height:8px;margin-right:6px;border:solid;border-width:0 2px 2px 0}
 a.card::after{color:var(--muted);transform:rotate(-45deg)}
 .photo{display:block;width:100%;aspect-ratio:3/2;object-fit:cover;border-radius:${radius.card}px;background:var(--sunken)}
-.thumbnail{flex:none;width:88px;aspect-ratio:9/7;border-radius:${radius.control}px}
+.banner{aspect-ratio:11/4}
+.thumbnail{flex:none;width:72px;aspect-ratio:9/7;border-radius:${radius.control}px}
 .avatar{flex:none;display:grid;place-items:center;object-fit:cover;border-radius:50%;font-weight:600}
 .neutral{background:var(--sunken);color:var(--text)}
 .positive,.secondary{background:var(--actionSoft);color:var(--action)}

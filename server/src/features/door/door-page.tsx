@@ -20,13 +20,11 @@ import { readEvent } from '../events/read-events';
 import { findHost } from '../hosting/find-host';
 import { proofRefusal } from '../visits/check-in';
 import { findOwnVisit } from '../visits/owners';
-import { findGuestLink, guestTokenFor, keepBrowserKey } from './guest-links';
 import { claimBrowserVisits } from './claim';
+import { findGuestLink, guestTokenFor, keepBrowserKey } from './guest-links';
 import { signInAtDoor } from './sign-in-at-door';
 import { readSignInForm, SIGN_IN_STYLES, SignInForm } from './sign-in-form';
 import { issueTicket, readTicket, writeTicket } from './ticket';
-
-const STYLES = `.photo{aspect-ratio:5/2}${SIGN_IN_STYLES}`;
 
 const alreadyCheckedIn = (guestToken: string): string => `${links.guestVisit(guestToken)}?again`;
 
@@ -73,29 +71,28 @@ export const doorPage: PageRoute = {
     const closed = form ? null : statusRefusal(event.status);
     const hasAccount = caller !== null && caller.role !== 'agent';
     return (
-      <Layout title={`Sign in at ${listing.address}`} styles={STYLES}>
-        <Photo photoId={listing.coverPhotoId} />
+      <Layout title={`Sign in at ${listing.address}`} styles={SIGN_IN_STYLES}>
+        <Photo photoId={listing.coverPhotoId} shape="banner" />
         <header class="tight">
-          <h1>Welcome to {listing.address}</h1>
-          <p class="muted">{dotted(formatPlace(listing), formatMoney(listing.price))}</p>
+          <h1 class="title">Welcome to {listing.address}</h1>
+          <p class="small muted">{dotted(formatPlace(listing), formatMoney(listing.price))}</p>
         </header>
         <section class="card" aria-label="Your host">
           {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
-          <p class="small muted">{agencyNotice(listing.state)}</p>
+          <p class="caption muted">{agencyNotice(listing.state)}</p>
         </section>
         {closed ? (
           <ClosedDoor event={event} reason={closed.message} />
         ) : (
           <>
-            {hasAccount && <LinkButton href={appCheckIn} label="Check in with my account" />}
-            <SignInForm ticket={writeTicket(issueTicket(context, id))} />
-            {!hasAccount && (
-              <LinkButton
-                kind="quiet"
-                href={appCheckIn}
-                label="Have an account? Check in with it"
-              />
+            {hasAccount ? (
+              <LinkButton href={appCheckIn} label="Check in with my account" />
+            ) : (
+              <p class="small muted">
+                Have an Open House account? <a href={appCheckIn}>Check in with it</a>
+              </p>
             )}
+            <SignInForm ticket={writeTicket(issueTicket(context, id))} />
           </>
         )}
       </Layout>

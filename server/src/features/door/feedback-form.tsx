@@ -39,11 +39,11 @@ function FeedbackForm({ feedback, isAnonymous }: FeedbackProps): VNode {
   return (
     <Form submitLabel="Send feedback" defaults={Object.fromEntries(earlier)}>
       <div class="stars stack">
-        <ChoiceField name="overall" label="Overall" options={STARS} />
-        <ChoiceField name="condition" label="Condition" options={STARS} />
+        <ChoiceField required name="overall" label="Overall" options={STARS} />
+        <ChoiceField required name="condition" label="Condition" options={STARS} />
       </div>
-      <ChoiceField name="priceOpinion" label="The price seems" options={PRICE_OPINIONS} />
-      <ChoiceField name="interest" label="Your interest" options={INTERESTS} />
+      <ChoiceField required name="priceOpinion" label="The price seems" options={PRICE_OPINIONS} />
+      <ChoiceField required name="interest" label="Your interest" options={INTERESTS} />
       <TextField
         name="comment"
         kind="paragraph"
@@ -60,7 +60,7 @@ export function FeedbackSection({ now, ...props }: FeedbackProps & { now: Instan
   if (!feedback) {
     return (
       <>
-        <h2>After your tour, what did you think?</h2>
+        <h2>How was your tour?</h2>
         <FeedbackForm {...props} />
       </>
     );

@@ -1,9 +1,9 @@
+import { refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
 import { formatMoment, later } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
-import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
-import { refuse } from '@open-house/contract/core/errors';
 import { NOT_CHECKED_IN, opinions } from '@open-house/contract/feedback/feedback';
+import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
 import type { VNode } from 'preact';
@@ -77,7 +77,8 @@ export const guestPage: PageRoute = {
           <h1>{title}</h1>
           {visit?.anonCode && (
             <p class="muted">
-              The host and the seller know you only as <b>{anonymousLabel(visit.anonCode)}</b>.
+              The host and the seller know you only as{' '}
+              <b style="white-space:nowrap">{anonymousLabel(visit.anonCode)}</b>.
             </p>
           )}
         </header>

@@ -44,7 +44,7 @@ export const invitationPage: PageRoute = {
           <div class="wrap">
             <Badge tone={over ? 'warning' : 'positive'} label={over || invitation} />
           </div>
-          <h1>{what}</h1>
+          <h1 class="title">{what}</h1>
           <b>{when}</b>
         </header>
         {!over && (

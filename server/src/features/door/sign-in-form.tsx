@@ -51,7 +51,7 @@ export function SignInForm({ ticket }: { ticket: string }): VNode {
         <TextField name="guestName" kind="name" label={GUEST_WORDS.guestName} />
       </div>
 
-      <ChoiceField name="represented" label={GUEST_WORDS.represented} options={YES_NO} />
+      <ChoiceField required name="represented" label={GUEST_WORDS.represented} options={YES_NO} />
       <div class="if-represented stack">
         <TextField name="agentName" kind="words" label={GUEST_WORDS.agentName} />
         <TextField
