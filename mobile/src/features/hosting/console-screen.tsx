@@ -1,4 +1,3 @@
-import { formatSpan } from '@open-house/contract/core/time';
 import { EVENT_STATUSES, isOpen, type Event } from '@open-house/contract/events/event';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
@@ -8,18 +7,16 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
 import { EventStatusBadge } from '@/features/events/event-status-badge';
-import { HomeHeading } from '@/features/listings/home-heading';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { AttendeeCard } from '@/features/visits/attendee-card';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
-import { Column, Row, Section } from '@/ui/layout';
+import { Row, Section } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { Notice } from '@/ui/notice';
 import { Empty } from '@/ui/states';
-import { useIsWide } from '@/ui/theme';
-import { ConsoleFigures } from './console-figures';
 import { ConsoleMenu } from './console-menu';
+import { ConsoleSummary } from './console-summary';
 import { HostedEvent } from './hosted-event';
 import { LiveSwitcher } from './live-switcher';
 import { QrCard } from './qr-card';
@@ -49,14 +46,21 @@ function Console({ event }: { event: Event }): ReactElement {
   const attendees = usePagedRead(visitsApi.attendees, { eventId }, { keepOffline: true });
   const overview = useRead(hostingApi.overview, { eventId }, { keepOffline: true }).data;
   const standIn = viewerPart === 'agent' ? overview?.standIn : null;
-  const isWide = useIsWide();
-  const Summary = isWide ? Row : Column;
 
   return (
     <ListScreen
       wide
       title={TITLE}
-      actions={<ConsoleMenu event={event} />}
+      actions={
+        <>
+          {status === 'scheduled' ? (
+            <Badge label={EVENT_STATUSES.scheduled} />
+          ) : (
+            <EventStatusBadge status={status} />
+          )}
+          <ConsoleMenu event={event} />
+        </>
+      }
       footer={<DoorActions event={event} />}
       query={attendees}
       renderItem={(attendee) => (
@@ -83,23 +87,7 @@ function Console({ event }: { event: Event }): ReactElement {
       }
     >
       <LiveSwitcher eventId={eventId} />
-      <Summary gap={isWide ? 4 : 3} align="stretch">
-        <Column grow={isWide} justify="space-between">
-          <HomeHeading
-            home={listing}
-            detail={formatSpan(event, listing.timeZone)}
-            trailing={
-              status === 'scheduled' ? (
-                <Badge label={EVENT_STATUSES.scheduled} />
-              ) : (
-                <EventStatusBadge status={status} />
-              )
-            }
-          />
-          <ConsoleFigures figures={overview?.figures} rsvpCount={event.rsvpCount} />
-        </Column>
-        {isOpen(event) && <QrCard event={event} />}
-      </Summary>
+      <ConsoleSummary event={event} figures={overview?.figures} />
       {standIn && <Notice text={`Hosted for you by ${standIn.name}, ${standIn.brokerage}.`} />}
       {isOpen(event) && !standIn && <SafetyPrompt />}
       <Section title="Attendees">

@@ -21,7 +21,9 @@ function AccountKiosk({
   useEffect(() => {
     void storage
       .getItem(storageKey)
-      .then((json) => showKiosk(JSON.parse(json ?? 'null') as Kiosk | null));
+      .then((json) => JSON.parse(json ?? 'null') as Kiosk | null)
+      .catch(() => null)
+      .then(showKiosk);
   }, [storage, storageKey]);
 
   const setKiosk: SetKiosk = async (next) => {

@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useStrangersHands } from '@/features/safety/use-strangers-hands';
 import type { Kiosk } from './kiosk-context';
 import { KioskForm } from './kiosk-form';
 import { KioskWelcome } from './kiosk-welcome';
@@ -9,6 +10,7 @@ const THANKS_MS = 6_000;
 
 export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
   const [step, setStep] = useState<'welcome' | 'form' | 'thanks'>('welcome');
+  useStrangersHands();
   useKeepAwake('kiosk', { suppressDeactivateWarnings: true });
 
   useEffect(() => {

@@ -47,7 +47,7 @@ export function QrCard({ event }: { event: Event }): ReactElement | null {
       </Row>
       {isEnlarged && (
         <Sheet title="Scan to sign in" onClose={() => setEnlarged(false)}>
-          {/* Tall enough to cover the attendees, since a visitor is looking at it. */}
+          {/* On a phone it covers the attendees, since a visitor is looking at it. */}
           <Column justify="center" style={{ minHeight: height * 0.8 }}>
             <QrCode
               value={checkInUrl}

@@ -1,6 +1,6 @@
 import type { Event } from '@open-house/contract/events/event';
 import Tablet from 'lucide-react-native/icons/tablet';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -40,6 +40,8 @@ function StartKioskSheet({ event, onClose }: { event: Event; onClose: () => void
 
 export function StartKioskButton({ event }: { event: Event }): ReactElement {
   const [isAsking, setAsking] = useState(false);
+  // A browser fetches the kiosk's code now, while there may still be a signal.
+  useEffect(() => void import('./kiosk-screen').catch(() => {}), []);
   return (
     <>
       <Button grow kind="secondary" icon={Tablet} label="Kiosk" onPress={() => setAsking(true)} />
