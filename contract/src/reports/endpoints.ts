@@ -4,8 +4,6 @@ import { attendee } from '../visits/attendee';
 import { summary } from './figures';
 import { activity, periodInput, report, reportCard, reportContent, reportInput } from './report';
 
-export { summary, type Summary } from './figures';
-
 const COUNTED = ['visits', 'events', 'favorites', 'listings'] as const;
 
 export const reportsApi = defineEndpoints({

@@ -49,7 +49,7 @@ test('with no known name, the header is the first full line', async () => {
 test('a long file loses nothing between its parts', async () => {
   const names = Array.from(
     { length: 9000 },
-    (_, index) => `Ann, "${index}"\n${'x'.repeat(index % 90)}`,
+    (_, index) => `Ann, "${index}"\n${'x'.repeat(1 + (index % 90))}`,
   );
   const lines = names.map((name) => `"${name.replaceAll('"', '""')}","02139"`);
   const { rows } = await read(['Name,ZIP', ...lines].join('\n'));
