@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { TOO_LARGE } from '@open-house/contract/core/errors';
 import { EMPTY_FILE, TOO_MANY_ROWS, UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
 import fc from 'fast-check';
@@ -79,8 +80,9 @@ test('a file that cannot be read whole is refused with the cause', async () => {
   await expect(read('Name,ZIP\nAnn,1\n"Bo,2\nCy,3')).rejects.toThrow('Row 3 has a quotation mark');
 });
 
-test('a small workbook that would unpack to gigabytes is refused unopened', async () => {
-  const workbook = Buffer.from(workbookOf([['Name'], ['Ann']]));
-  workbook.writeUInt32LE(2 ** 31, workbook.indexOf('PK\x01\x02') + 24);
+test('a small workbook that would unpack to over 100 MB is refused unopened', async () => {
+  const workbook = Buffer.from(workbookOf([['Name'], [randomBytes(200_000).toString('hex')]]));
+  const sizeOfLastEntry = workbook.lastIndexOf('PK\x01\x02') + 24;
+  workbook.writeUInt32LE(150_000_000, sizeOfLastEntry);
   await expectRefusal(read(workbook), TOO_LARGE);
 });

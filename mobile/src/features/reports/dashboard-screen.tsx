@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Button, IconButton } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
 import { Empty } from '@/ui/states';
@@ -32,6 +33,8 @@ export function DashboardScreen(): ReactElement {
           action={<Button label="Enter invitation code" onPress={linkHome} />}
         />
       }
-    />
+    >
+      {homeCount > 0 && <PushPrompt reason="Hear at once when your agent sends a report." />}
+    </ListScreen>
   );
 }

@@ -48,8 +48,9 @@ const PRIVATE_NAME =
 /** Where each field is in a row. */
 export type Columns = Partial<Record<ImportField, number>>;
 
-// "Street #" is not "Street".
-const keyOf = (name: string): string => foldName(name.replace('#', 'number'));
+// "Street #" is not "Street", and "$/square feet" is not "Square feet".
+const keyOf = (name: string): string =>
+  foldName(name.replace('#', 'number').replace(/\$\s*\//, 'price per'));
 
 const KNOWN_NAMES = new Set(Object.values(USUAL_NAMES).flat().map(keyOf));
 

@@ -1,5 +1,5 @@
 import { day, instant } from '@open-house/contract/core/fields';
-import type { Instant } from '@open-house/contract/core/time';
+import { DAY, later, MINUTE, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import type { Span } from '@open-house/contract/events/span';
 
@@ -44,7 +44,14 @@ function readTime(cell: string): string | undefined {
   return `${(hour % 12) + (/p/i.test(meridiem) ? 12 : 0)}:${minutes}`;
 }
 
-const dayPartOf = (cell: string): string => cell.replace(NO_DAY, '').replace(TIME, '');
+/** A date cell that lost its format shows its count of days, such as 46448.54. */
+function fromSerial(cell: string): string {
+  if (!/^([4-6]\d{4}([.,]\d+)?|0[.,]\d+)$/.test(cell)) return cell;
+  const minutes = Math.round((Number(cell.replace(',', '.')) * DAY) / MINUTE);
+  return later('1899-12-30', minutes * MINUTE).slice(0, 16);
+}
+
+const dayPartOf = (cell: string): string => fromSerial(cell).replace(NO_DAY, '').replace(TIME, '');
 
 function readInstant(cell: string): Instant | undefined {
   const iso = cell
@@ -70,7 +77,7 @@ export function readSpan(
       dayPartOf(cell) || dayPartOf(cells.start) || dayPartOf(cells.day),
       isDayFirst,
     );
-    const time = readTime(cell);
+    const time = readTime(fromSerial(cell));
     return date && time && fromWallClock(`${date}T${time}`, timeZone);
   });
   return start && end && start < end ? { start, end } : undefined;

@@ -50,7 +50,7 @@ test('each row that cannot be used is listed with its number and reason', async 
     [{ 'MLS #': '7301001' }, 'Row 3 has the same MLS number.'],
     [{ 'MLS #': '7.3E+06' }, "MLS number “7.3E+06” can't be used."],
     [{ 'Property Type': 'Yurt' }, 'Say what the property type “Yurt” means.'],
-    [{ City: 'Cam\0bridge' }, "City “Cam\0bridge” can't be used."],
+    [{ City: 'x'.repeat(81) }, `City “${'x'.repeat(60)}…” can't be used.`],
   ];
   const rows = csvOf({}, ...unusable.map(([cells]) => cells));
   const outcome = await run(`My listings\n${rows}${Object.values(ROW).join()}\n`);

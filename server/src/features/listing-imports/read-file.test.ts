@@ -34,6 +34,8 @@ test.each([
   [{ Address: undefined, 'Street #': '9', Street: 'Oak  Lane' }, { address: '9 Oak Lane' }],
   [{ Address: '9 Oak Lane, Apt 2, Salem, N.H. 03079', City: '', State: '', Zip: '' }, { address: '9 Oak Lane, Apt 2', city: 'Salem', state: 'NH', zip: '03079' }],
   [{ 'Sq Ft': '3,276', 'HOA/Month': '$288' }, { squareFeet: 3276, hasHoa: true }],
+  [{ '$/Square Feet': '650', 'Square Feet': '1076' }, { squareFeet: 1076 }],
+  [{ City: 'Salem\0\0', State: 'ＮＨ' }, { city: 'Salem', state: 'NH' }],
   [{ Latitude: '42,366', Longitude: '−71,104' }, { lat: 42.366, lng: -71.104 }],
 ])('%o is read as %o', async (cells, facts) => {
   const home = await homeOf(cells);
@@ -82,6 +84,7 @@ test.each([
   ['', '08-Mar-2037 13:00', '2037/03/08 14:30:00'],
   ['', '2037-03-08T18:00:00Z', '2037-03-08 15:30:00-0400'],
   ['3/8/2037', '1:00 PM', '2:30 PM'],
+  ['50107', '0.5416667', '50107,6041667'],
   ['2037-03-08T00:00:00', '1899-12-30T13:00:00', '1899-12-30T14:30:00'],
 ])(
   '"%s" "%s" to "%s" is 1–2:30 PM in Pensacola, on the day the clocks change',

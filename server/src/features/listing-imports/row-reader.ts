@@ -4,10 +4,20 @@ import { isBlank } from './cells';
 import type { Columns } from './columns';
 
 const LONGEST_QUOTE = 60;
+const CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
+const FULL_WIDTH_FORMS = /[！-～]+/g;
 
 export function shorten(text: string): string {
   const start = [...text.slice(0, 2 * LONGEST_QUOTE)].slice(0, LONGEST_QUOTE).join('');
   return start === text ? text : `${start}…`;
+}
+
+function clean(cell: string): string {
+  return cell
+    .replace(CONTROL_CHARACTERS, '')
+    .replace(FULL_WIDTH_FORMS, (wide) => wide.normalize('NFKC'))
+    .normalize()
+    .trim();
 }
 
 /** One row's cells by field. It remembers those that it could not read. */
@@ -21,9 +31,9 @@ export class RowReader {
 
   /** Empty for a blank cell, "N/A" and the like, or a column that the file lacks. */
   text(field: ImportField): string {
-    const cell = this.cells[this.columns[field] ?? -1] ?? '';
+    const cell = clean(this.cells[this.columns[field] ?? -1] ?? '');
     if (isBlank(cell)) return '';
-    return (field === 'description' ? cell : cell.replace(/\s+/g, ' ')).normalize();
+    return field === 'description' ? cell : cell.replace(/\s+/g, ' ');
   }
 
   value<Value>(
