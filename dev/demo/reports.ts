@@ -1,3 +1,35 @@
-import type { Demo } from './demo';
+import { DAY, dayOf, HOUR, later } from '@open-house/contract/core/time';
+import { reportsApi } from '@open-house/contract/reports/endpoints';
+import type { Demo, DemoHome } from './demo';
 
-export async function addReports(_demo: Demo): Promise<void> {}
+export async function addReports({ clock, now, homes }: Demo): Promise<void> {
+  async function send(
+    { agent, listing }: DemoHome,
+    ago: number,
+    days: number,
+    note: string,
+  ): Promise<void> {
+    clock.set(later(now, -ago));
+    const from = dayOf(later(clock.now(), (1 - days) * DAY), listing.timeZone);
+    await agent.call(reportsApi.send, { listingId: listing.id, from, note });
+  }
+
+  await send(
+    homes.showcase,
+    9 * DAY,
+    14,
+    'Two weekends in, and more people came the second time. I would hold the price for now.',
+  );
+  await send(
+    homes.inContract,
+    DAY,
+    30,
+    'Here is everyone who came through, for your records. Thank you for keeping the house ready.',
+  );
+  await send(
+    homes.showcase,
+    3 * HOUR,
+    30,
+    "Traffic is steady. Buyers love the kitchen and the garden. The upstairs bath comes up often, so let's talk about a small credit before the next open house.",
+  );
+}

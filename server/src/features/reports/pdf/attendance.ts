@@ -10,7 +10,7 @@ import { drawHeading, drawLegend } from './parts';
 
 const MOST_COLUMNS = 8;
 const BAR = { step: 26, width: 22, tallest: 64 };
-const CHART_HEIGHT = BAR.tallest + 66;
+const CHART_HEIGHT = BAR.tallest + 72;
 
 function drawChart(pdf: Pdf, { summary, listing }: ReportContent): void {
   const { columns, tallest } = attendanceChart(summary.attendance, listing.timeZone, MOST_COLUMNS);
@@ -41,7 +41,9 @@ export async function drawAttendance(pdf: Pdf, report: ReportContent): Promise<v
   const hasEvents = summary.attendance.length > 0;
   drawHeading(pdf, 'Attendance', describeTurnout(summary), hasEvents ? CHART_HEIGHT : 14);
   if (!hasEvents) return pdf.write('No open houses or showings on these days.', { color: 'muted' });
+  const bottom = pdf.doc.y + CHART_HEIGHT;
   drawChart(pdf, report);
+  pdf.doc.y = bottom;
   await writeTable(
     pdf,
     [

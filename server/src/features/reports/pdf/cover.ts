@@ -11,7 +11,7 @@ import { formatPeriod, type ReportContent } from '@open-house/contract/reports/r
 import { CONTENT_WIDTH, MARGIN, PAGE, type Pdf } from '../../../pdf/pdf';
 import { drawFacts } from './parts';
 
-const PHOTO_HEIGHT = 300;
+const PHOTO_HEIGHT = 340;
 const PORTRAIT = 44;
 const BAND_PADDING = 22;
 

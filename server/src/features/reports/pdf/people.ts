@@ -31,8 +31,9 @@ export async function drawBuyersAgents(pdf: Pdf, { buyersAgents }: WholeReport):
   );
 }
 
-function profileOf({ profileSnapshot }: Attendee): string {
-  return dotted(...describeAnswers(profileSnapshot).map(({ text }) => text)) || NO_DATA;
+function profileOf({ profileSnapshot }: Attendee): Paragraph[] {
+  const answers = describeAnswers(profileSnapshot).map(({ text }) => ({ text, size: 8 }));
+  return answers.length > 0 ? answers : [quiet('No answers')];
 }
 
 function feedbackOf({ feedback }: Attendee): Paragraph[] {
@@ -60,7 +61,7 @@ export async function drawVisitors(pdf: Pdf, report: WholeReport): Promise<void>
     pdf,
     [
       { title: 'Visitor', share: 1, cell: whoAndWhen },
-      { title: 'Profile', share: 1, cell: profileOf },
+      { title: 'Profile', share: 0.7, cell: profileOf },
       { title: 'Feedback', share: 1.5, cell: feedbackOf },
     ],
     visitors,

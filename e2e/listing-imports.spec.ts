@@ -1,0 +1,68 @@
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { csvOf, openHouse } from '../server/src/features/listing-imports/files.test-data';
+import { expect, expectAccessible, sees, tap, test } from './support/fixtures';
+
+async function pickFile(page, content) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'Choose a file'),
+  ]);
+  await chooser.setFiles({
+    name: 'export.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
+}
+
+async function answer(page, question, option) {
+  await page.getByRole('link', { name: question }).first().click();
+  await page.getByRole('dialog').getByRole('link', { name: option }).click();
+}
+
+const home = (Address, Wanted, cells) => ({ Address, Wanted, 'List Price': undefined, ...cells });
+
+test('an agent corrects an import in its preview, and a second file keeps their edit until they say', async ({
+  cast,
+  open,
+}) => {
+  const agent = await cast.agent();
+  const page = await open(agent, '/import-listings');
+  await pickFile(page, 'Address,Price\n');
+  await sees(page, 'That file has no rows.');
+
+  const nextYear = new Date().getFullYear() + 1;
+  await pickFile(
+    page,
+    csvOf(
+      home('5 Ash Court', '$610,000', openHouse(`June-14-${nextYear} 01:00 PM`, '3 PM')),
+      home('7 Ash Court', '$640,000', { Status: 'CS', State: '' }),
+      home('Space 12', '$40,000', { 'Property Type': 'Parking' }),
+    ),
+  );
+  await expect(page.getByRole('button', { name: 'Nothing to import' })).toBeDisabled();
+  await answer(page, /^Price/, 'Wanted');
+  await answer(page, 'No state', 'Massachusetts');
+  await answer(page, 'Status “CS”', 'Under offer');
+  await sees(page, '$640,000 · 3 bd · 2 ba · Under offer');
+  await sees(page, /Open house \w+, Jun 14 · 1–3 PM/);
+  await expectAccessible(page);
+  await tap(page, 'Import 2 listings');
+  await sees(page, 'Import finished');
+  await expect(page.getByRole('group', { name: 'Skipped rows' })).toContainText(
+    'A parking space, not a home.Row 4',
+  );
+  await tap(page, 'See your listings');
+  await sees(page, '7 Ash Court');
+
+  const { items } = await agent.call(listingsApi.mine, { matching: '5 Ash' });
+  const listingId = items[0].id;
+  await agent.call(listingsApi.update, { listingId, price: '599000' });
+  await page.goto('/import-listings');
+  await pickFile(page, 'MLS #;Price\n7301001;610000\n7301002;625000\n');
+  await sees(page, 'Price stays $599,000. The file says $610,000.');
+  await sees(page, 'Price: $640,000 → $625,000');
+  await page.getByRole('switch', { name: 'Replace my edits' }).click();
+  await tap(page, 'Import 2 listings');
+  await sees(page, 'Import finished');
+  expect(await agent.call(listingsApi.get, { listingId })).toMatchObject({ price: '610000' });
+});
