@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../services';
 import { createOpenHouses } from '../events/create-event';
 import { afterListingsChange } from '../listings/after-change';
+import { explainClash } from '../listings/save-listing';
 import { timeZoneOf } from '../listings/time-zone';
 import { ALL_FACTS, type Home } from './facts';
 import type { Plan } from './plan';
@@ -43,7 +44,8 @@ export async function savePlans(context: Context, agentId: string, plans: Plan[]
         .column('id')
         .doUpdateSet(fromExcluded([...ALL_FACTS, 'timeZone', 'relistedAt', 'updatedAt'])),
     )
-    .execute();
+    .execute()
+    .catch(explainClash);
 
   const imported = writes.map(({ id, imported, saved, openHouses }) => ({
     listingId: id,
