@@ -237,9 +237,8 @@ test("A signs out with no signal and B signs in: nothing of A's is shown or sent
   const ben = await cast.buyer({ displayName: 'Ben Birch' });
   const visits = async () => (await agent.call(visitsApi.attendees, { eventId: event.id })).total;
 
-  const phone = await open(null);
-  await signIn(phone, ann);
-  await tap(phone, 'Account', 'tab');
+  const phone = await open(ann, '/buyer/account');
+  await sees(phone, 'Annika Alder');
   await phone.route('**/api/**', (request) => request.abort());
   await typeDoorCode(phone, event.checkInCode);
   await tap(phone, 'Check in anonymously');
@@ -277,11 +276,12 @@ test('a crash shows a recovery screen, and reaches the admin with no id or name'
   open,
 }) => {
   const { agent, event } = await cast.openHouse();
-  const phone = await open(agent, '/agent/account');
+  const phone = await open(agent, `/events/${event.id}/console`);
   await phone.route('**/attendees', (request) => request.fulfill({ json: { items: [null] } }));
   const sent = phone.waitForResponse((reply) => reply.request().postData()?.includes('TypeError'));
-  await phone.goto(`/events/${event.id}/console`);
+  await cast.addGuest(agent, event);
   await sees(phone, 'Something went wrong');
+  await expect(phone.getByRole('button', { name: /Panic button/ })).toBeVisible();
   await expectAccessible(phone);
   expect((await sent).request().postData()).not.toMatch(new RegExp(`${event.id}|${agent.id}|Alex`));
   expect(phone.faults.splice(0).join()).toContain('TypeError');

@@ -96,15 +96,29 @@ export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
     await admin.call(agentsApi.setStatus, { userId: id, status: 'verified' });
   await applicant('Peter Lindqvist', 'Green Mountain Homes', 'VT', 802);
   await applicant('Joy Adeyemi', 'Bayside Brokers', 'RI', 401);
+  await admin.call(agentsApi.setStatus, {
+    userId: (await applicant('Russell Tate', 'Nutmeg Realty Group', 'CT', 860)).id,
+    status: 'rejected',
+    reason: 'The listing service has no member with that ID.',
+  });
 
   const buyer = await signUp('buyer', 'Priya Shah', DEMO_EMAILS.buyer);
   const seller = await signUp('seller', 'Helen Walsh', DEMO_EMAILS.seller);
   const otherBuyers = await Promise.all(BUYER_NAMES.map((name) => signUp('buyer', name)));
-  const agentCodes = [buyerAgent.agentCode, undefined, cycle(otherAgents, 0).agentCode, undefined];
+  const agentAnswers = [
+    { agentCode: buyerAgent.agentCode },
+    {},
+    { agentCode: cycle(otherAgents, 0).agentCode },
+    {},
+    { agentCode: buyerAgent.agentCode },
+    {},
+    { outsideAgent: { name: 'Nora Quinn', phone: '781-555-0164' } },
+    {},
+  ];
   for (const [index, person] of [buyer, ...otherBuyers].entries()) {
     await person.call(buyersApi.saveProfile, {
       ...cycle(PROFILES, index),
-      agentCode: cycle(agentCodes, index),
+      ...cycle(agentAnswers, index),
     });
   }
   return { admin, agent, buyerAgent, buyer, seller, otherAgents, otherBuyers };

@@ -11,6 +11,8 @@ export function useEndSession(): () => Promise<void> {
   const device = useDevice();
   return async () => {
     await rememberSignOut(device);
+    // A toast outlives the screens, and may hold this account's notification.
+    toast.dismiss();
     await switchSession(null);
   };
 }

@@ -7,7 +7,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import Link from 'lucide-react-native/icons/link';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { mixed, object, type InferType } from 'yup';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
@@ -65,6 +65,7 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
   const code = answer === 'code' && agentCode.isValidSync(typedCode) && agentCode.cast(typedCode);
   const preview = useRead(agentsApi.preview, code ? { agentCode: code } : null);
   const agent = preview.data;
+  const { errors } = useFormState({ control: form.control });
 
   async function save(given: InferType<typeof agentAnswer>): Promise<void> {
     // Nobody is linked before the buyer has seen who they are and what they will see.
@@ -98,7 +99,9 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
           hint={agent ? undefined : `The ${AGENT_CODE_LENGTH} characters that your agent gave you.`}
         />
       )}
-      {preview.error && !form.problem && <Notice tone="danger" text={messageOf(preview.error)} />}
+      {preview.error && !errors.agentCode && (
+        <Notice tone="danger" text={messageOf(preview.error)} />
+      )}
       {agent && (
         <AgentCard name={agent.name} detail={agent.brokerage} photoId={agent.photoId}>
           <WhatAgentSees heading="What they will see, until either of you ends the link" />

@@ -6,7 +6,7 @@ import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 const SHARED = [
-  'Your name, contact details and profile answers',
+  'Your name, and a notice when you check in',
   'Your favorites, likes, dislikes and notes',
   'Your RSVPs, showing requests, visits and feedback, past and anonymous ones too',
 ];

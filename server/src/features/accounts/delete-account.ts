@@ -5,6 +5,7 @@ import { findAgentProfile } from '../agents/profiles';
 import { retireAgent } from '../agents/retire-agent';
 import { findBuyerProfile } from '../buyers/profiles';
 import { notify } from '../notifications/notify';
+import { withdrawRequestsOf } from '../showings/withdraw-for-buyer';
 import { untieVisits } from '../visits/owners';
 import type { Named } from './users';
 
@@ -25,6 +26,7 @@ async function announceLostName(context: Context, buyerId: string): Promise<void
 async function leaveAsBuyer(context: Context, buyerId: string): Promise<void> {
   await announceLostName(context, buyerId);
   await untieVisits(context, buyerId);
+  await withdrawRequestsOf(context, buyerId);
 
   const agentId = (await findBuyerProfile(context, buyerId))?.agentId;
   await notify(context, [agentId], {

@@ -35,7 +35,13 @@ async function handBackEvents(context: Context, agent: Named): Promise<void> {
     .where('listings.agentId', '<>', agent.id)
     .where('events.cancelledAt', 'is', null)
     .where('events.end', '>', later(context.now, -EVENT_GRACE))
-    .returning('listings.agentId')
+    .returning(['events.id', 'listings.agentId'])
+    .execute();
+  if (events.length === 0) return;
+  await context.db
+    .insertInto('formerHosts')
+    .values(events.map(({ id }) => ({ eventId: id, hostId: agent.id })))
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
   const listingAgentIds = events.map(({ agentId }) => agentId);
   await notify(context, listingAgentIds, {

@@ -67,4 +67,5 @@ export async function linkAgent(context: Context, buyer: Named, agentId: string)
     data: {},
     aboutUserId: buyer.id,
   });
+  await announce(context, 'clients', [agentId]);
 }

@@ -43,19 +43,16 @@ export async function ensureBuyerProfile(context: Context, userId: string): Prom
   return ensureBuyerProfile(context, userId);
 }
 
-/** Also refreshes the buyer's screens and their agent's. */
 export async function updateBuyerProfile(
   context: Context,
   userId: string,
   changes: Updateable<Tables['buyerProfiles']>,
 ): Promise<void> {
-  const profile = await context.db
+  await context.db
     .updateTable('buyerProfiles')
     // With the key, there is something to set even when every answer was skipped.
     .set({ ...changes, userId })
     .where('userId', '=', userId)
-    .returning('agentId')
-    .executeTakeFirst();
+    .execute();
   await announce(context, 'accounts', [userId]);
-  await announce(context, 'clients', [profile?.agentId]);
 }

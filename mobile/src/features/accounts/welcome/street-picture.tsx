@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useColors } from '@/ui/theme';
 import { Brownstone, Colonial, Cottage } from './houses';
@@ -82,16 +82,21 @@ function Sign(place: Place): ReactElement {
   );
 }
 
-/** A street with one door open. It fills its parent, and loses its sides first where that is narrow. */
+const WHOLE_STREET = '0 0 600 450';
+const CLOSE_UP = '82 -250 436 700';
+const TALL_PHONE_RATIO = 1.9;
+
+/** A street with one door open. It fills its parent from the bottom up. */
 export function StreetPicture(): ReactElement {
   const { lawn, leaf, paleLeaf, deepLeaf, glow, coral } = usePaints();
   const { ground } = useColors();
+  const { width, height } = useWindowDimensions();
   const spill = useId();
   return (
     <Svg
       width="100%"
       height="100%"
-      viewBox="0 0 600 450"
+      viewBox={height / width > TALL_PHONE_RATIO ? CLOSE_UP : WHOLE_STREET}
       preserveAspectRatio="xMidYMax slice"
       style={StyleSheet.absoluteFill}
     >
@@ -104,7 +109,7 @@ export function StreetPicture(): ReactElement {
       <Sky />
       <Tree x={22} y={378} />
       <Tree x={576} y={378} size={1.1} />
-      <Tree x={410} y={350} size={1.1} />
+      <Tree x={432} y={352} size={1.05} />
       <Brownstone />
       <Cottage />
       <Path d="M186 250q-24 60-20 126h42q2-66-22-126z" fill={deepLeaf} />

@@ -1,0 +1,45 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { tablesHolding } from './tables-holding';
+import { useTestServer } from './test-server';
+import { FEATURES, MARKED_PHONE, stage } from './world';
+
+const { server, cast } = useTestServer();
+
+const PARTIES = ['buyer', 'buyersAgent', 'seller', 'agent'];
+
+test.each(FEATURES)(
+  '$feature: each party can delete their account, leaving no trace and breaking nothing',
+  async ({ feature, endpoints }) => {
+    for (const order of [PARTIES, PARTIES.toReversed()]) {
+      const { world, send, inputs } = await stage(server, cast, feature);
+      for (const [turn, leaver] of order.entries()) {
+        await world[leaver].call(accountsApi.deleteAccount);
+        for (const reader of order.slice(turn + 1)) {
+          for (const endpoint of endpoints.filter(({ method }) => method === 'GET')) {
+            const { statusCode } = await send(reader, endpoint, inputs[endpoint.name]);
+            expect(statusCode, `${endpoint.path} as ${reader} without ${leaver}`).toBeLessThan(500);
+          }
+        }
+      }
+      const marks = order.flatMap((party) => [world[party].id, world[party].email]);
+      expect(await tablesHolding(server, [...marks, MARKED_PHONE])).toEqual([]);
+    }
+  },
+);
+
+test('the jobs that were waiting for those accounts all finish', async () => {
+  expect(await server.runJobs()).toEqual([]);
+});
+
+test('every reference to an account gives way to its deletion, and has an index to find it by', async () => {
+  const { rows } = await sql`
+    select conname as name, confdeltype in ('c', 'n') as gives_way,
+      exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1]) as is_indexed
+    from pg_constraint
+    where confrelid = any('{users,agent_profiles,buyer_profiles,sessions}'::regclass[])
+  `.execute(server.db);
+  expect(rows.map(({ name }) => name)).toContain('visits_buyer_id_fkey');
+  expect(rows.filter(({ givesWay, isIndexed }) => !givesWay || !isIndexed)).toEqual([]);
+});
