@@ -11,9 +11,8 @@ const isBlank = (slot: unknown): boolean => slot === null || slot === '';
 
 const wish = object({
   slots: array(instant.required(PICK_A_TIME))
-    // One past the limit is enough to refuse a list, however long it is.
     .transform((given: unknown) =>
-      Array.isArray(given) ? given.filter((slot) => !isBlank(slot)).slice(0, MAX_SLOTS + 1) : given,
+      Array.isArray(given) ? given.filter((slot) => !isBlank(slot)) : given,
     )
     .required(PICK_A_TIME)
     .min(1, PICK_A_TIME)

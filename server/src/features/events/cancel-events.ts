@@ -7,12 +7,14 @@ import { reportChange } from './followers';
 export async function cancelEvents(context: Context, events: { id: string }[]): Promise<void> {
   const { db, now } = context;
   const anyOfThem = sql<string>`any(${events.map(({ id }) => id)})`;
-  await db
+  const cancelled = await db
     .updateTable('events')
     .set({ cancelledAt: now, announceAt: null, remindAt: null })
     .where('id', '=', anyOfThem)
+    .where('cancelledAt', 'is', null)
+    .returning('id')
     .execute();
-  await reportChange(context, events, 'event_cancelled');
+  await reportChange(context, cancelled, 'cancelled');
 
   const requests = await db
     .updateTable('showingRequests')

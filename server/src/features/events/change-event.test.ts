@@ -89,7 +89,7 @@ test('ending early keeps a queued check-in, and closes the door 30 minutes on', 
   const { end } = await agent.call(eventsApi.end, { eventId });
   server.clock.advance(10 * MINUTE);
   expect(await agent.call(eventsApi.end, { eventId })).toMatchObject({ end });
-  expect(await takeNotices(buyer, 'event_moved')).toHaveLength(1);
+  expect(await noticeTitlesOf(buyer)).toEqual(['Open house ended early']);
 
   server.clock.advance(21 * MINUTE);
   await expectRefusal(cast.checkIn(buyer, event), NOT_LIVE);

@@ -57,14 +57,16 @@ export async function updateEvent(
   }
   if (event.type === 'private') await refuseIfShowingOverlaps(context, plan, event.id);
   await store(context, event, { ...plan, ...timersFor(plan, context.now) });
-  await reportChange(context, [event], 'event_moved');
+  await reportChange(context, [event], 'moved');
 }
 
-/** Someone who RSVP'd may still be on their way, so this is told like any other move. */
+/** The seller can come home, and someone who RSVP'd may still be on their way, so both are told. */
 export async function endEvent(context: Scheduling, event: Event): Promise<void> {
   const { now } = context;
   if (now < event.start) refuse(NOT_STARTED);
   // The present moment belongs to the event, even when it is the first.
-  if (now < event.end)
-    await updateEvent(context, event, { start: event.start, end: later(now, 1) });
+  const held = { start: event.start, end: later(now, 1) };
+  if (held.end >= event.end) return;
+  await store(context, event, { ...held, ...timersFor(held, now) });
+  await reportChange(context, [event], 'endedEarly');
 }

@@ -57,7 +57,7 @@ export async function createOpenHouses(
 ): Promise<void> {
   const events = plans.map((plan) => newEvent(plan.listing, { ...plan, type: 'open_house' }));
   await store(context, events);
-  await reportChange(context, events, 'event_scheduled');
+  await reportChange(context, events, 'scheduled');
 }
 
 /** The caller tells those involved, in the words that suit how the event came about. */

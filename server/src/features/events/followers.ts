@@ -29,22 +29,24 @@ export function announceEvents(context: Context, events: FollowedEvent[]): Promi
   return announce(context, 'events', events.flatMap(followersOf));
 }
 
-const HEADLINES = {
-  event_scheduled: 'scheduled',
-  event_moved: 'has a new time',
-  event_cancelled: 'cancelled',
-  event_reminder: 'coming up',
-};
+const NEWS = {
+  scheduled: { type: 'event_scheduled', words: 'scheduled' },
+  moved: { type: 'event_moved', words: 'has a new time' },
+  endedEarly: { type: 'event_moved', words: 'ended early' },
+  cancelled: { type: 'event_cancelled', words: 'cancelled' },
+  near: { type: 'event_reminder', words: 'coming up' },
+} as const;
 
 function noticesOf(
   event: FollowedEvent,
-  type: keyof typeof HEADLINES,
+  news: keyof typeof NEWS,
   audience: Audience,
 ): AddressedNotice[] {
+  const { type, words } = NEWS[news];
   return distinctUsers(audience).map((userId) => ({
     userId,
     type,
-    title: `${EVENT_TYPES[event.type]} ${HEADLINES[type]}`,
+    title: `${EVENT_TYPES[event.type]} ${words}`,
     body: placeAndTime(event, event),
     route: `/events/${event.id}`,
     data: { listingId: event.listingId, eventId: event.id },
@@ -55,14 +57,14 @@ function noticesOf(
 export async function reportChange(
   context: Context,
   changed: { id: string }[],
-  type: 'event_scheduled' | 'event_moved' | 'event_cancelled',
+  change: Exclude<keyof typeof NEWS, 'near'>,
 ): Promise<void> {
   const events = await loadFollowed(context, changed);
   const others = (event: FollowedEvent): Audience =>
     followersOf(event).filter((id) => id !== event.agentId);
   await notifyEach(
     context,
-    events.flatMap((event) => noticesOf(event, type, others(event))),
+    events.flatMap((event) => noticesOf(event, change, others(event))),
   );
   await announceEvents(context, events);
 }
@@ -70,6 +72,6 @@ export async function reportChange(
 export async function remindGuests(context: Context, events: FollowedEvent[]): Promise<void> {
   await notifyEach(
     context,
-    events.flatMap((event) => noticesOf(event, 'event_reminder', event.guestIds)),
+    events.flatMap((event) => noticesOf(event, 'near', event.guestIds)),
   );
 }

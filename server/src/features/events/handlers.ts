@@ -21,7 +21,7 @@ export const events = defineFeature(eventsApi, {
     create: (request) =>
       changeSchedule(request, request.listing.id, async (context) => {
         const event = await createEvent(context, context.input);
-        await reportChange(context, [event], 'event_scheduled');
+        await reportChange(context, [event], 'scheduled');
         return readEvent(context, event.id, context.caller);
       }),
 

@@ -38,7 +38,7 @@ async function book(context: Scheduling, request: GuardedRequest, span: Span): P
   await refuseUnlessShowable(context, span);
   const event = await createEvent(context, { type: 'private', ...span });
   // Before the RSVP, so that only the seller gets this notice. It names nobody.
-  await reportChange(context, [event], 'event_scheduled');
+  await reportChange(context, [event], 'scheduled');
   await storeRsvp(context, { eventId: event.id, buyerId: request.buyerId, cancelled: false });
   await announce(context, 'events', [request.buyerId]);
   return {
