@@ -1,11 +1,12 @@
+import { formatSpan } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
-import { EVENT_TYPES, isOpen, type Event } from '@open-house/contract/events/event';
+import { isOpen, type Event } from '@open-house/contract/events/event';
 import { describeZone } from '@open-house/contract/events/days';
 import { isSameSpan } from '@open-house/contract/events/span';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
-import { VerifiedOnly } from '@/features/agents/verified-only';
+import { HostedEvent } from '@/features/hosting/hosted-event';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Card } from '@/ui/card';
 import { DateTimeField } from '@/ui/form/date-field';
@@ -18,7 +19,6 @@ import { toast } from '@/ui/toast';
 import { CapacityField } from './capacity-field';
 import { ClashWarning } from './clash-warning';
 import { EventHeading } from './event-heading';
-import { RouteEvent } from './route-event';
 import { SpanFields } from './span-fields';
 import { StopButtons } from './stop-buttons';
 
@@ -41,7 +41,7 @@ function EditForm({ event }: { event: Event }): ReactElement {
 
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Save changes">
-      <HomeHeading home={listing} detail={EVENT_TYPES[type]} />
+      <HomeHeading home={listing} detail={formatSpan(event, timeZone)} />
       {event.status === 'live' ? (
         <DateTimeField
           form={form}
@@ -85,16 +85,14 @@ function Unchangeable({ event }: { event: Event }): ReactElement {
 
 export function EditEventScreen(): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
-      <RouteEvent title={TITLE}>
-        {(event) =>
-          event.viewerPart === 'agent' && isOpen(event) ? (
-            <EditForm event={event} />
-          ) : (
-            <Unchangeable event={event} />
-          )
-        }
-      </RouteEvent>
-    </VerifiedOnly>
+    <HostedEvent title={TITLE}>
+      {(event) =>
+        event.viewerPart === 'agent' && isOpen(event) ? (
+          <EditForm event={event} />
+        ) : (
+          <Unchangeable event={event} />
+        )
+      }
+    </HostedEvent>
   );
 }

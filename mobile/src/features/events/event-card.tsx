@@ -21,6 +21,7 @@ export function EventCard(props: { event: Event; children?: ReactNode }): ReactE
       <EventHeading event={event} />
       {mayAttend && event.status === 'live' && <ImHereButton eventId={event.id} />}
       {mayAttend && event.type === 'open_house' && <RsvpControl event={event} />}
+      {props.children}
       {event.checkInUrl && (
         <Button
           kind={event.status === 'live' ? 'primary' : 'secondary'}
@@ -30,7 +31,6 @@ export function EventCard(props: { event: Event; children?: ReactNode }): ReactE
           onPress={() => router.push(`/events/${event.id}/console`)}
         />
       )}
-      {props.children}
       {isOpen(event) && <TripButtons event={event} />}
     </Card>
   );

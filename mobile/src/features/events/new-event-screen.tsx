@@ -14,11 +14,11 @@ import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { ListingPicker } from '@/features/listings/listing-picker';
 import { Button } from '@/ui/button';
-import { Choices } from '@/ui/form/choice-field';
 import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
+import { Segments } from '@/ui/segments';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 import { CapacityField } from './capacity-field';
@@ -37,8 +37,8 @@ function NewEventForm({ listing }: { listing: ListingBrief }): ReactElement {
   const create = useWrite(eventsApi.create);
 
   async function publish(plan: Input<typeof eventsApi.create>): Promise<void> {
-    const { id, status } = await create({ listingId: listing.id, ...plan });
-    if (status === 'live') return router.replace(`/events/${id}/console`);
+    const { id } = await create({ listingId: listing.id, ...plan });
+    if (Date.parse(plan.start) <= Date.now()) return router.replace(`/events/${id}/console`);
     toast.success('Published. Now invite people.');
     router.replace(`/events/${id}`);
   }
@@ -71,14 +71,14 @@ function NewEventForm({ listing }: { listing: ListingBrief }): ReactElement {
       title={TITLE}
       form={form}
       submitLabel="Publish"
-      footer={<Button kind="secondary" icon={DoorOpen} label="Start now" onPress={startNow} />}
+      actions={<Button kind="quiet" compact icon={DoorOpen} label="Start now" onPress={startNow} />}
     >
       <HomeHeading home={listing} />
       {listing.status === 'draft' && (
         <Notice text="This listing is a draft. Buyers will see the event once the listing is active." />
       )}
       <FieldFrame label="Type" hint={TYPES[type].hint}>
-        <Choices label="Type" options={EVENT_TYPES} value={type} onChange={chooseType} />
+        <Segments label="Type" options={EVENT_TYPES} value={type} onChange={chooseType} />
       </FieldFrame>
       <SpanFields form={form} timeZone={listing.timeZone} offersWeekends={type === 'open_house'} />
       {/* Once it is saved, the event would clash with itself. */}

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useRead } from '@/api/queries';
 import { LoadedScreen } from '@/ui/screen';
 import { useNow } from '@/ui/use-now';
+import { useHostedEvents } from './use-hosted-events';
 
 interface RouteEventProps {
   title: string;
@@ -14,10 +15,12 @@ interface RouteEventProps {
 /** Loads the event that the route names, then draws its screen. */
 export function RouteEvent({ title, children }: RouteEventProps): ReactElement {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  const query = useRead(eventsApi.get, { eventId }, { keepOffline: true });
+  const { data, error, refetch } = useRead(eventsApi.get, { eventId }, { keepOffline: true });
+  // A host's list is kept offline, so their event opens with no signal even the first time.
+  const hosted = useHostedEvents().data?.find(({ id }) => id === eventId);
   const now = useNow();
   return (
-    <LoadedScreen title={title} query={query}>
+    <LoadedScreen title={title} query={{ data: hosted ?? data, error, refetch }}>
       {(event) => children(withStatusAt(event, now))}
     </LoadedScreen>
   );

@@ -1,14 +1,14 @@
-import { formatDay, later, millisecondsBetween } from '@open-house/contract/core/time';
+import { later, millisecondsBetween } from '@open-house/contract/core/time';
 import { fromWallClock, toWallClock } from '@open-house/contract/core/wall-clock';
 import { comingWeekendDays, describeZone, usualOpenHouse } from '@open-house/contract/events/days';
 import type { Span } from '@open-house/contract/events/span';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Choices } from '@/ui/form/choice-field';
 import { DateTimeField } from '@/ui/form/date-field';
 import { FieldFrame } from '@/ui/form/field';
 import type { Form } from '@/ui/form/use-form';
 import { useNow } from '@/ui/use-now';
+import { DayChoices } from './day-choices';
 
 interface SpanFieldsProps<Values extends Span> {
   form: Form<Values>;
@@ -41,11 +41,9 @@ function WeekendChoices({ form, timeZone }: SpanFieldsProps<Span>): ReactElement
   const label = 'Coming weekends';
   return (
     <FieldFrame label={label}>
-      <Choices
+      <DayChoices
         label={label}
-        options={comingWeekendDays(now, timeZone).map(
-          (each) => [each, formatDay(each, 'UTC')] as const,
-        )}
+        days={comingWeekendDays(now, timeZone)}
         value={start ? day : undefined}
         onChange={(chosen) =>
           form.setValue('start', fromWallClock(`${chosen}T${time}`, timeZone), {

@@ -1,4 +1,4 @@
-import { dayOf, formatDay, type Instant } from '@open-house/contract/core/time';
+import { dayOf, type Instant } from '@open-house/contract/core/time';
 import { isOpen, type Event } from '@open-house/contract/events/event';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -52,24 +52,25 @@ export function TodayScreen(): ReactElement {
   const now = useNow();
   const { today, later } = byDay(hosted.data ?? [], now);
   const isHosting = today.some(({ status }) => status === 'live');
+  // The main action, unless the agent is at a door or still has to be verified.
+  const isMain = isVerified && !isHosting;
+  const newEvent = (
+    <Button
+      kind={isMain ? 'primary' : 'quiet'}
+      compact
+      icon={Plus}
+      label="New event"
+      onPress={() => router.push('/events/new')}
+    />
+  );
 
   return (
     <Screen
       title="Today"
       onRefresh={() => refresh(queryClient)}
-      footer={
-        <Button
-          kind={isVerified && !isHosting ? 'primary' : 'secondary'}
-          compact
-          icon={Plus}
-          label="New event"
-          onPress={() => router.push('/events/new')}
-        />
-      }
+      actions={!isMain && newEvent}
+      footer={isMain && newEvent}
     >
-      <Text bold color="muted">
-        {formatDay(now)}
-      </Text>
       <VerificationStanding />
       <Loaded query={hosted}>
         {() => (today.length > 0 ? cardsOf(today) : isVerified && NOTHING_TODAY)}

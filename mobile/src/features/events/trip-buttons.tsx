@@ -8,18 +8,12 @@ import { useDownload } from '@/api/writes';
 import { useDevice } from '@/device/device';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { toast } from '@/ui/toast';
+import { leaveFor } from '@/ui/leave-for';
 
 /** What gets someone to the door on time. */
 export function TripButtons({ event }: { event: Event }): ReactElement {
   const { otherApps } = useDevice();
   const addToCalendar = useDownload(eventsApi.calendar);
-
-  async function showDirections(): Promise<void> {
-    if ((await otherApps.directions(formatAddress(event.listing))) === 'unavailable')
-      toast.error('This device has no maps app.');
-  }
-
   return (
     <Row wrap gap={0}>
       <Button
@@ -36,7 +30,7 @@ export function TripButtons({ event }: { event: Event }): ReactElement {
         grow
         icon={Navigation}
         label="Directions"
-        onPress={showDirections}
+        onPress={() => leaveFor(otherApps.directions(formatAddress(event.listing)))}
       />
     </Row>
   );

@@ -15,14 +15,14 @@ import { FormButton } from '@/ui/form/form-button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
-import { Row } from '@/ui/layout';
+import { Divider, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 import { BuyerCard } from './buyer-card';
 
-const LENGTHS = [15, 30, 45, 60, 90, 120].map((minutes) => [minutes, `${minutes} min`] as const);
+const LENGTHS = [15, 30, 45, 60].map((minutes) => [minutes, `${minutes} min`] as const);
 
 interface Props {
   request: ShowingRequest;
@@ -123,15 +123,7 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
   return (
     <Screen
       title={title}
-      footer={
-        <>
-          {slots.length > 0 && <Submit form={form} label="Confirm showing" />}
-          <Row wrap gap={2}>
-            <SuggestButton request={request} />
-            <DeclineButton request={request} />
-          </Row>
-        </>
-      }
+      footer={slots.length > 0 && <Submit form={form} label="Confirm showing" />}
     >
       <HomeHeading home={listing} />
       {suggestion && (
@@ -155,6 +147,11 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
       ) : (
         <Notice text="The requested times have passed. Suggest another, or decline." />
       )}
+      <Divider />
+      <Row wrap gap={2}>
+        <SuggestButton request={request} />
+        <DeclineButton request={request} />
+      </Row>
     </Screen>
   );
 }

@@ -4,18 +4,13 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/device/device';
-import type { Opening } from '@/device/other-apps';
 import { ContactAgentButton } from '@/features/visits/contact-agent-button';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
+import { leaveFor } from '@/ui/leave-for';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
 import { PersonHeading } from './request-card';
-
-async function leaveFor(opening: Promise<Opening>): Promise<void> {
-  if ((await opening) === 'unavailable') toast.error('This device has no app for that.');
-}
 
 /** No text button: asking for a showing is not consent to texts. */
 function ContactBuyer({ phone, email }: NonNullable<ShowingRequest['buyerContact']>): ReactElement {

@@ -8,13 +8,13 @@ import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { EventCard } from '@/features/events/event-card';
-import { HomeHeading } from '@/features/listings/home-heading';
+import { HomeCover } from '@/features/events/home-cover';
+import { SpanHeading } from '@/features/events/span-heading';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
-import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
@@ -111,16 +111,22 @@ function RequestStanding({ request }: Props): ReactElement {
   const isBooked = status === 'confirmed' && eventId !== null;
   return (
     <Screen title={TITLE} footer={useNextStep(request)}>
-      <Tappable role="link" onPress={() => router.push(`/listings/${listing.id}`)}>
-        <HomeHeading home={listing} detail={isForClient ? `For ${request.buyerName}` : undefined} />
-      </Tappable>
+      <HomeCover home={listing} person={isForClient && `For ${request.buyerName}`} />
       <Card>
         <RequestStatusBadge request={request} />
         <Text size="title" heading={2}>
           {suggestion ? 'Does this time work instead?' : HEADLINES[status]}
         </Text>
         {declineReason && <Text>{declineReason}</Text>}
-        {!isBooked && <RequestTimes request={request} />}
+        {suggestion ? (
+          <SpanHeading
+            span={suggestion}
+            timeZone={listing.timeZone}
+            detail="From the listing agent"
+          />
+        ) : (
+          !isBooked && <RequestTimes request={request} />
+        )}
         {!mayAnswer && note !== '' && (
           <Text size="small" color="muted">
             Note: {note}

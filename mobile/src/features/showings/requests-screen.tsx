@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { WaitingProposalCard } from '@/features/proposals/waiting-proposal-card';
-import { Choices } from '@/ui/form/choice-field';
 import { Section } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { PagedItems } from '@/ui/paged-items';
+import { Segments } from '@/ui/segments';
 import { Empty } from '@/ui/states';
 import { RequestCard } from './request-card';
 
@@ -40,7 +40,7 @@ function RequestsInbox(): ReactElement {
       renderItem={(request) => <RequestCard request={request} />}
       empty={<Empty icon={Inbox} {...EMPTY[box]} />}
     >
-      <Choices label="Show" options={BOXES} value={box} onChange={setBox} />
+      <Segments label="Show" options={BOXES} value={box} onChange={setBox} />
       {showsProposals && (
         <>
           <Section title="Open house proposals">
