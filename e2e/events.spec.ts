@@ -41,7 +41,7 @@ test('an open house is published, fills up, moves and is cancelled, and each sid
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await type(host, 'Starts', `${NEXT_YEAR}-06-05T11:00`);
-  await expect(host.getByLabel('Ends')).toHaveValue(`${NEXT_YEAR}-06-05T13:00`);
+  await expect(host.getByLabel('Ends', { exact: true })).toHaveValue(`${NEXT_YEAR}-06-05T13:00`);
   await type(host, 'Ends', `${NEXT_YEAR}-06-05T10:00`);
   await tap(host, 'Publish');
   await sees(host, 'End time must be after start time.');
@@ -90,7 +90,7 @@ test('an open house is published, fills up, moves and is cancelled, and each sid
   await expect(phone.getByRole('article')).toContainText('Cancelled');
 });
 
-test('three taps lead from Today to a live QR code, and the event can end early', async ({
+test('three taps lead from Today to a live QR code, and an event can end or start early', async ({
   cast,
   open,
 }) => {
@@ -108,6 +108,12 @@ test('three taps lead from Today to a live QR code, and the event can end early'
   await tap(host, 'End the event');
   await sees(host, 'Check-in closes in 30 minutes.');
   expect(Date.parse((await agent.call(eventsApi.get, { eventId })).end)).toBeLessThan(Date.now());
+
+  const start = later(new Date().toISOString(), 20 * MINUTE);
+  await cast.event(agent, await cast.listing(agent, { address: '9 Oak Lane' }), { start });
+  const next = host.getByRole('article', { name: '9 Oak Lane' });
+  await tap(next, 'Start now');
+  await expect(next).toContainText('Live');
 });
 
 test("with no signal, Today keeps its events and they go live by the phone's clock", async ({

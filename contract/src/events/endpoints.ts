@@ -70,6 +70,14 @@ export const eventsApi = defineEndpoints({
     output: event,
     topics: ['events'],
   },
+  start: {
+    method: 'POST',
+    path: '/events/:eventId/start',
+    summary: 'Open check-in up to an hour early',
+    access: 'eventHost',
+    output: event,
+    topics: ['events'],
+  },
   end: {
     method: 'POST',
     path: '/events/:eventId/end',

@@ -1,7 +1,7 @@
 import { refusal, type Refusal } from '../core/errors';
-import { HOUR, type Instant } from '../core/time';
+import { HOUR, later, type Instant } from '../core/time';
 import type { ListingStatus } from '../listings/listing';
-import { eventStatusAt, type EventTimes } from './event';
+import { eventStatusAt, type Event, type EventTimes } from './event';
 import type { Span } from './span';
 
 /** Those who RSVP'd are reminded this long before the start. */
@@ -14,6 +14,11 @@ export const NOT_STARTED = refusal(
   409,
   'not_started',
   "This event hasn't started yet. Move it or cancel it instead.",
+);
+export const TOO_EARLY = refusal(
+  409,
+  'too_early',
+  'An event can start at most an hour early. Move it instead.',
 );
 export const ALREADY_STARTED = refusal(
   409,
@@ -35,6 +40,10 @@ export const BELOW_RSVPS = refusal(
 /** A draft may plan its events ahead; a sale that is over takes no more. */
 export function isSaleOver(status: ListingStatus): boolean {
   return status === 'closed' || status === 'withdrawn';
+}
+
+export function mayOpenEarly({ status, start }: Event, now: Instant): boolean {
+  return status === 'scheduled' && start <= later(now, HOUR);
 }
 
 /** Why nothing about this event can change any more. */

@@ -1,5 +1,6 @@
 import { formatSpan } from '@open-house/contract/core/time';
 import type { Event } from '@open-house/contract/events/event';
+import { mayOpenEarly } from '@open-house/contract/events/event-rules';
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
@@ -10,8 +11,10 @@ import { Column, Row } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
+import { useNow } from '@/ui/use-now';
 import { describeEvent } from './event-heading';
 import { EventStatusBadge } from './event-status-badge';
+import { OpenEarlyButton } from './open-early-button';
 
 function Facts({ event }: { event: Event }): ReactElement {
   return (
@@ -23,11 +26,12 @@ function Facts({ event }: { event: Event }): ReactElement {
   );
 }
 
-/** A live event leads with its photo; the others are rows. Each opens the console, with no signal too. */
+/** An event that is live or about to be leads with its photo; the others are rows. */
 export function HostedEventCard({ event }: { event: Event }): ReactElement {
   const { address, coverPhotoId } = event.listing;
   const openConsole = (): void => router.push(`/events/${event.id}/console`);
-  if (event.status !== 'live') {
+  const isNear = mayOpenEarly(event, useNow());
+  if (event.status !== 'live' && !isNear) {
     return (
       <Card onPress={openConsole} style={styles.row}>
         <Row>
@@ -45,7 +49,7 @@ export function HostedEventCard({ event }: { event: Event }): ReactElement {
     <Card flush role="article" aria-label={address}>
       <Photo photoId={coverPhotoId} size="large" style={styles.cover} />
       <View style={styles.badge}>
-        <EventStatusBadge status="live" />
+        <EventStatusBadge status={event.status} />
       </View>
       <Column style={styles.body}>
         <Column gap={1}>
@@ -53,6 +57,7 @@ export function HostedEventCard({ event }: { event: Event }): ReactElement {
           <Facts event={event} />
         </Column>
         <Button icon={QrCode} label="Open console" onPress={openConsole} />
+        <OpenEarlyButton event={event} />
       </Column>
     </Card>
   );

@@ -9,6 +9,7 @@ import {
   EVENT_ENDED,
   NOT_STARTED,
   SHOWING_OVERLAPS,
+  TOO_EARLY,
 } from '@open-house/contract/events/event-rules';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
@@ -80,6 +81,21 @@ test('the end of a live event cannot move into the past, but can be extended whi
   await update({ end: later(now, 1) });
   server.clock.advance(30 * MINUTE);
   expect(await update({ end: event.end })).toMatchObject({ status: 'live' });
+});
+
+test('the doors can open up to an hour early, with the same end and no notice', async () => {
+  const start = later(event.start, -HOUR);
+  server.clock.set(later(start, -1));
+  await expectRefusal(agent.call(eventsApi.start, { eventId }), TOO_EARLY);
+  server.clock.set(start);
+  await agent.call(eventsApi.start, { eventId });
+  server.clock.advance(MINUTE);
+  expect(await agent.call(eventsApi.start, { eventId })).toMatchObject({
+    status: 'live',
+    start,
+    end: event.end,
+  });
+  expect(await noticeTitlesOf(buyer)).toEqual([]);
 });
 
 test('ending early keeps a queued check-in, and closes the door 30 minutes on', async () => {

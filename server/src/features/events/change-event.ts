@@ -4,8 +4,10 @@ import type { Event } from '@open-house/contract/events/event';
 import {
   BELOW_RSVPS,
   closedRefusal,
+  mayOpenEarly,
   moveRefusal,
   NOT_STARTED,
+  TOO_EARLY,
 } from '@open-house/contract/events/event-rules';
 import { isSameSpan } from '@open-house/contract/events/span';
 import type { Context } from '../../services';
@@ -16,6 +18,8 @@ import { readEvent } from './read-events';
 import { changeSchedule, refuseIfShowingOverlaps, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
 import { timersFor } from './timer';
+
+type Revision = Omit<EventPlan, 'type'>;
 
 /** The event as it is now. Its times and its RSVPs hold still until the transaction ends. */
 export async function lockEvent(context: Context & EventGrant): Promise<Event> {
@@ -42,10 +46,15 @@ async function store({ db }: Context, { id }: Event, changes: Partial<EventRow>)
   await db.updateTable('events').set(changes).where('id', '=', id).execute();
 }
 
+async function retime(context: Scheduling, event: Event, plan: Revision): Promise<void> {
+  if (event.type === 'private') await refuseIfShowingOverlaps(context, plan, event.id);
+  await store(context, event, { ...plan, ...timersFor(plan, context.now) });
+}
+
 export async function updateEvent(
   context: Scheduling,
   event: Event,
-  plan: Omit<EventPlan, 'type'>,
+  plan: Revision,
 ): Promise<void> {
   const problem = moveRefusal(event, plan, context.now);
   if (problem) refuseField(problem.field, problem.reason);
@@ -55,9 +64,17 @@ export async function updateEvent(
     await store(context, event, plan);
     return announceEvents(context, await loadFollowed(context, [event]));
   }
-  if (event.type === 'private') await refuseIfShowingOverlaps(context, plan, event.id);
-  await store(context, event, { ...plan, ...timersFor(plan, context.now) });
+  await retime(context, event, plan);
   await reportChange(context, [event], 'moved');
+}
+
+/** Nobody's plans change, so nobody is notified. */
+export async function startEvent(context: Scheduling, event: Event): Promise<void> {
+  const { now } = context;
+  if (event.status === 'live') return;
+  if (!mayOpenEarly(event, now)) refuse(TOO_EARLY);
+  await retime(context, event, { start: now, end: event.end });
+  await announceEvents(context, await loadFollowed(context, [event]));
 }
 
 /** The seller can come home, and someone who RSVP'd may still be on their way, so both are told. */
@@ -67,6 +84,6 @@ export async function endEvent(context: Scheduling, event: Event): Promise<void>
   // The present moment belongs to the event, even when it is the first.
   const held = { start: event.start, end: later(now, 1) };
   if (held.end >= event.end) return;
-  await store(context, event, { ...held, ...timersFor(held, now) });
+  await retime(context, event, held);
   await reportChange(context, [event], 'endedEarly');
 }

@@ -6,7 +6,7 @@ import { defineFeature } from '../../http/feature';
 import { listingAgent, listingSide } from '../listings/access';
 import { eventAgent, eventHost, eventViewer } from './access';
 import { cancelEvents } from './cancel-events';
-import { changeEvent, endEvent, updateEvent } from './change-event';
+import { changeEvent, endEvent, startEvent, updateEvent } from './change-event';
 import { findClashes } from './clashes';
 import { createEvent } from './create-event';
 import { eventCalendar } from './event-calendar';
@@ -53,6 +53,7 @@ export const events = defineFeature(eventsApi, {
 
     update: (request) =>
       changeEvent(request, (context, event) => updateEvent(context, event, request.input)),
+    start: (request) => changeEvent(request, startEvent),
     end: (request) => changeEvent(request, endEvent),
     cancel: (request) => changeEvent(request, (context, event) => cancelEvents(context, [event])),
   },
