@@ -41,11 +41,16 @@ export interface Context extends Services {
   now: Instant;
 }
 
+const isDeadlock = ({ code }: Error & { code?: string }): boolean => code === '40P01';
+
 /** Runs the work with `db` as a transaction: its writes, notifications and jobs commit together. */
 export function atomically<C extends Context, T>(
   context: C,
   work: (context: C) => Promise<T>,
 ): Promise<T> {
   if (context.db.isTransaction) return work(context);
-  return context.db.transaction().execute((db) => work({ ...context, db }));
+  const attempt = (): Promise<T> =>
+    context.db.transaction().execute((db) => work({ ...context, db }));
+  // PostgreSQL ends a deadlock by undoing one side, which can then simply go second.
+  return attempt().catch((error: Error) => (isDeadlock(error) ? attempt() : Promise.reject(error)));
 }
