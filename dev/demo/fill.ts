@@ -4,6 +4,7 @@ import { startLocalServer, type LocalServer } from '../local-server';
 import { ManualClock } from '../stand-ins/manual-clock';
 import { addClosing } from './closing';
 import { addDesk } from './desk';
+import { addDoor } from './door';
 import { addHomes } from './homes';
 import { ensureLiveEvent } from './live-event';
 import { addOpenHouses } from './open-houses';
@@ -19,7 +20,15 @@ async function fill(server: LocalServer, clock: ManualClock): Promise<void> {
   const stage = { server, clock, now, people: await addPeople(server) };
   const homes = await addHomes(stage);
   const demo = { ...stage, homes, comingEvents: await addOpenHouses(stage, homes) };
-  for (const addShare of [addShopping, addScheduling, addReports, addDesk, addClosing, addSafety]) {
+  for (const addShare of [
+    addShopping,
+    addScheduling,
+    addDoor,
+    addReports,
+    addDesk,
+    addClosing,
+    addSafety,
+  ]) {
     clock.set(now);
     await addShare(demo);
   }

@@ -5,6 +5,7 @@ import { eventsApi } from '@open-house/contract/events/endpoints';
 import type { Event } from '@open-house/contract/events/event';
 import { feedbackApi } from '@open-house/contract/feedback/endpoints';
 import type { Opinions } from '@open-house/contract/feedback/feedback';
+import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { cycle } from './cycle';
 import type { DemoHome, DemoHomes, DemoStage } from './demo';
@@ -54,6 +55,9 @@ async function holdOpenHouse(
 ): Promise<void> {
   clock.set(later(start, -3 * DAY));
   const { id: eventId, qrToken } = await publish(home, start);
+  for (const number of visitorNumbers.filter((one) => one % 4 !== 0)) {
+    await cycle(people.otherBuyers, number).call(rsvpsApi.save, { eventId });
+  }
   clock.set(start);
   for (const number of visitorNumbers) {
     const visitor = cycle([people.buyer, ...people.otherBuyers], number);
