@@ -1,4 +1,4 @@
-import { distanceInWords, type Day } from '@open-house/contract/closings/days';
+import { distanceInWords, type Day } from '@open-house/contract/core/days';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { Badge } from '@/ui/badge';

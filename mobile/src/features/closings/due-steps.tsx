@@ -1,4 +1,4 @@
-import { dayInWords } from '@open-house/contract/closings/days';
+import { dayInWords } from '@open-house/contract/core/days';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import type { DueStep } from '@open-house/contract/closings/milestone';
 import { dotted } from '@open-house/contract/core/words';

@@ -1,4 +1,4 @@
-import type { Day } from '@open-house/contract/closings/days';
+import type { Day } from '@open-house/contract/core/days';
 import { dayOf, MINUTE } from '@open-house/contract/core/time';
 import { useNow } from '@/ui/use-now';
 

@@ -1,17 +1,26 @@
-import type { Day } from '@open-house/contract/closings/days';
+import type { ClosingStatus } from '@open-house/contract/closings/closing';
+import type { Day } from '@open-house/contract/core/days';
 import type { Milestone } from '@open-house/contract/closings/milestone';
+import type { Mortgage } from '@open-house/contract/closings/mortgage';
 import type { Instant } from '@open-house/contract/core/time';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../db/database';
 
 declare module '../../db/database' {
   interface Tables {
     closings: {
       id: Generated<string>;
       listingId: string;
+      attempt: number;
       agentId: string | null;
       buyerId: string | null;
-      status: Generated<'open' | 'closed' | 'fell_through'>;
+      status: Generated<ClosingStatus>;
+      acceptedOn: Day;
       closingOn: Day;
+      mortgage: Mortgage;
+      inviteHash: string | null;
+      inviteExpiresAt: Instant | null;
+      createdAt: Instant;
     };
     milestones: Omit<Milestone, 'id' | 'done'> & {
       id: Generated<string>;
@@ -20,3 +29,5 @@ declare module '../../db/database' {
     };
   }
 }
+
+export type ClosingRow = Selectable<Tables['closings']>;

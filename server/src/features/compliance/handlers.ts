@@ -1,4 +1,52 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { defineFeature } from '../../http/feature';
+import { consumerOrVerifiedAgent } from '../closings/access';
+import { listingAgent, listingSide } from '../listings/access';
+import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
+import { acknowledge } from './acknowledge';
+import { readChecklist, readItem } from './checklist';
+import { findCopy, pageOfCopies } from './copies';
+import { deliver } from './deliver';
+import { attachDocument, readDocument, versionsOf } from './documents';
+import { addItem, changeItem, removeItem, updateItem, withItem } from './items';
+import { exportRecord } from './record-pdf';
+import { addPaperRecord, pageOfRecords, removePaperRecord } from './records';
 
-export const compliance = defineFeature(complianceApi, { access: {}, handlers: {} });
+export const compliance = defineFeature(complianceApi, {
+  access: {
+    consumerOrVerifiedAgent,
+    listingAgent,
+    listingSide,
+    itemAgent,
+    itemSide,
+    documentReader,
+    documentRecipient,
+  },
+  handlers: {
+    checklist: (context) => readChecklist(context, context.listing),
+    exportRecord,
+
+    addItem,
+    item: async (context) => ({
+      ...(await readItem(context)),
+      listing: context.listing,
+      documents: await versionsOf(context, [context.item.id]),
+    }),
+    setApplicable: (request) =>
+      changeItem(request, (context) => updateItem(context, context.input)),
+    removeItem: (request) => changeItem(request, removeItem),
+
+    attach: (request) => changeItem(request, attachDocument),
+    deliver: (request) => withItem(request, deliver),
+    download: readDocument,
+
+    records: (context) => pageOfRecords(context, context.input.cursor),
+    recordPaper: (request) => changeItem(request, addPaperRecord),
+    removeRecord: (request) => changeItem(request, removePaperRecord),
+
+    myCopies: (context) => pageOfCopies(context, context.input.cursor),
+    myCopy: async (context) => (await findCopy(context, context.documentId)) ?? refuse(NOT_ALLOWED),
+    acknowledge: (request) => withItem(request, acknowledge),
+  },
+});

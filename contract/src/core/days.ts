@@ -1,7 +1,14 @@
-import { DAY, formatDate, formatDay, later, millisecondsBetween, type Instant } from '../core/time';
+import { refusal } from './errors';
+import { DAY, formatDate, formatDay, later, millisecondsBetween, type Instant } from './time';
 
 /** A calendar day, as YYYY-MM-DD, so two of them compare with `<`. It belongs to no zone. */
 export type Day = string;
+
+export const NOT_YET = refusal(
+  422,
+  'not_yet',
+  "That day hasn't come yet. Enter it once it has happened.",
+);
 
 const midnightOf = (day: Day): Instant => `${day}T00:00:00.000Z`;
 

@@ -1,0 +1,96 @@
+import { object, type InferType } from 'yup';
+import { refusal } from '../core/errors';
+import { CHOOSE_ONE, day, yesNo } from '../core/fields';
+import { reply } from '../core/reply';
+import { valuesOf } from '../core/words';
+import { listingBrief } from '../listings/listing';
+import { daysBetween } from '../core/days';
+import { CHOOSE_A_DATE, milestone } from './milestone';
+import { mortgage } from './mortgage';
+
+export const CLOSING_CODE_LENGTH = 8;
+export const INVITATION_DAYS = 14;
+export const MAX_STEPS = 100;
+const LONGEST_SALE_DAYS = 3 * 366;
+
+export const NOT_ON_MARKET = refusal(
+  409,
+  'not_on_market',
+  'Only a listing that is active or under offer can take an accepted offer.',
+);
+export const SALE_UNDER_WAY = refusal(
+  409,
+  'sale_under_way',
+  'This listing already has an accepted offer.',
+);
+export const SALE_ENDED = refusal(
+  409,
+  'sale_ended',
+  'This sale has ended, so its timeline can no longer change.',
+);
+export const TOO_MANY_STEPS = refusal(
+  409,
+  'too_many_steps',
+  `A timeline holds at most ${MAX_STEPS} steps.`,
+);
+export const SET_BY_THE_SALE = refusal(
+  409,
+  'set_by_the_sale',
+  "This step follows the closing date and the loan's dates. Change those instead.",
+);
+export const BUYER_HAS_JOINED = refusal(
+  409,
+  'buyer_has_joined',
+  'A buyer has already joined. Remove them to invite another.',
+);
+export const UNKNOWN_CLOSING_CODE = refusal(
+  422,
+  'unknown_closing_code',
+  'That code is wrong, used or expired. Ask the listing agent for a new one.',
+);
+export const OWN_SALE = refusal(
+  422,
+  'own_sale',
+  'That code is for the buyer. As the seller, you already follow this sale.',
+);
+
+export const CLOSING_STATUSES = {
+  open: 'Under offer',
+  closed: 'Closed',
+  fell_through: 'Fell through',
+};
+export type ClosingStatus = keyof typeof CLOSING_STATUSES;
+
+export const SALE_ROLES = ['agent', 'seller', 'buyer', 'buyer_agent'] as const;
+export type SaleRole = (typeof SALE_ROLES)[number];
+
+/** It never names the buyer's agent, whose name also stands beside their clients' anonymous visits. */
+export const closing = object({
+  id: reply.text,
+  listing: listingBrief,
+  status: reply.oneOf(valuesOf(CLOSING_STATUSES)),
+  acceptedOn: reply.text,
+  closingOn: reply.text,
+  buyerName: reply.textOrNull,
+  yourRole: reply.oneOf(SALE_ROLES),
+  mortgage,
+  milestones: reply.list(milestone),
+});
+export type Closing = InferType<typeof closing>;
+
+export const saleDates = object({
+  acceptedOn: day.required(CHOOSE_A_DATE),
+  closingOn: day.required(CHOOSE_A_DATE).test('order', (closingOn, { parent, createError }) => {
+    const { acceptedOn } = parent as { acceptedOn: unknown };
+    const days = typeof acceptedOn === 'string' ? daysBetween(acceptedOn, closingOn) : 0;
+    if (days < 0)
+      return createError({ message: 'Closing cannot come before the offer was accepted.' });
+    if (days > LONGEST_SALE_DAYS)
+      return createError({ message: 'Choose a closing date within three years of the offer.' });
+    return true;
+  }),
+});
+export type SaleDates = InferType<typeof saleDates>;
+
+export const acceptedOffer = saleDates.shape({ financed: yesNo.required(CHOOSE_ONE) });
+export type AcceptedOffer = InferType<typeof acceptedOffer>;

@@ -1,0 +1,112 @@
+import { object, type InferType } from 'yup';
+import { refusal } from '../core/errors';
+import { reply } from '../core/reply';
+import { valuesOf } from '../core/words';
+import { listingBrief } from '../listings/listing';
+import { disclosureDocument } from './document';
+import { FACT_QUESTIONS } from './facts';
+import { BASES, DUTIES, STAGES } from './rule';
+
+export const MAX_ADDED_ITEMS = 100;
+
+export const TOO_MANY_ITEMS = refusal(
+  409,
+  'too_many_items',
+  `A listing holds at most ${MAX_ADDED_ITEMS} items of your own.`,
+);
+export const ITEM_MUST_STAY = refusal(
+  409,
+  'item_must_stay',
+  'This item stays in the record. Mark it not applicable instead.',
+);
+
+export const NOT_REVIEWED =
+  'No lawyer has reviewed this list, and it may be incomplete. Check it with your broker.';
+
+export const ITEM_STATUSES = {
+  not_delivered: 'Not delivered',
+  not_posted: 'Not posted',
+  with_visitors: 'Delivered to visitors',
+  awaiting: 'Awaiting acknowledgement',
+  acknowledged: 'Acknowledged',
+  declined: 'Declined to sign',
+  posted: 'Posted',
+  sent_by_lender: 'Sent by the lender',
+  not_applicable: 'Not applicable',
+  no_longer_listed: 'No longer applies',
+};
+export type ItemStatus = keyof typeof ITEM_STATUSES;
+
+export const complianceItem = object({
+  id: reply.text,
+  listingId: reply.text,
+  title: reply.text,
+  stage: reply.oneOf(valuesOf(STAGES)),
+  duty: reply.oneOf(DUTIES),
+  /** Null for an item that the agent added. */
+  rule: object({
+    basis: reply.oneOf(BASES),
+    note: reply.text.optional(),
+    citation: reply.text.optional(),
+    source: reply.text.optional(),
+    unconfirmed: reply.text.optional(),
+  }).nullable(),
+  status: reply.oneOf(valuesOf(ITEM_STATUSES)),
+  /** Of the attached PDF. */
+  version: reply.numberOrNull,
+  delivered: reply.flag,
+  /** In alphabetical order, which says nothing of who acknowledged when. */
+  acknowledgedBy: reply.list(reply.text),
+  updatedAt: reply.text,
+});
+export type ComplianceItem = InferType<typeof complianceItem>;
+
+export const itemDetail = complianceItem.shape({
+  listing: listingBrief,
+  /** Newest first. */
+  documents: reply.list(disclosureDocument),
+  acceptedBuyerName: reply.textOrNull,
+});
+export type ItemDetail = InferType<typeof itemDetail>;
+
+export const checklist = object({
+  listing: listingBrief,
+  items: reply.list(complianceItem),
+  missingFacts: reply.list(reply.oneOf(valuesOf(FACT_QUESTIONS))),
+  /** False where only the federal rules are known. */
+  hasStateRules: reply.flag,
+});
+export type Checklist = InferType<typeof checklist>;
+
+export const isOutstanding = ({ status }: ComplianceItem): boolean =>
+  ['not_delivered', 'not_posted', 'with_visitors', 'awaiting'].includes(status);
+
+export const isSetAside = ({ status }: ComplianceItem): boolean =>
+  status === 'not_applicable' || status === 'no_longer_listed';
+
+/** What an item rests on, in a line. */
+export function describeBasis({ rule }: ComplianceItem): string {
+  if (!rule) return 'Added by the agent';
+  if (rule.basis === 'unconfirmed') return 'Commonly required: check with your broker';
+  return rule.citation ?? 'Ask your broker for the citation';
+}
+
+/** "3 of 11 outstanding". It counts, and never judges the sale. */
+export function describeProgress(items: ComplianceItem[]): string {
+  const outstanding = items.filter(isOutstanding).length;
+  const listed = items.filter((item) => !isSetAside(item)).length;
+  return outstanding > 0
+    ? `${outstanding} of ${listed} outstanding`
+    : 'Nothing on this list is outstanding';
+}
+
+/** By when they are due, with those that do not apply last. */
+export function groupItems(items: ComplianceItem[]): { title: string; items: ComplianceItem[] }[] {
+  const byStage = valuesOf(STAGES).map((stage) => ({
+    title: STAGES[stage],
+    items: items.filter((item) => item.stage === stage && !isSetAside(item)),
+  }));
+  return [...byStage, { title: 'Set aside', items: items.filter(isSetAside) }].filter(
+    (group) => group.items.length > 0,
+  );
+}

@@ -1,0 +1,1 @@
+export { ClosingScreen as default } from '@/features/closings/closing-screen';

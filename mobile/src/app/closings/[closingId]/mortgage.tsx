@@ -1,0 +1,1 @@
+export { MortgageScreen as default } from '@/features/closings/mortgage-screen';

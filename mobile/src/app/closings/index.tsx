@@ -1,0 +1,1 @@
+export { ClosingsScreen as default } from '@/features/closings/closings-screen';

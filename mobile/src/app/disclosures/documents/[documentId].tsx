@@ -1,0 +1,1 @@
+export { CopyScreen as default } from '@/features/compliance/copy-screen';

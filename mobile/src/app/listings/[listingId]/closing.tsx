@@ -1,0 +1,1 @@
+export { ListingClosingScreen as default } from '@/features/closings/closing-screen';

@@ -1,0 +1,44 @@
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { Submit } from '@/ui/form/form-screen';
+import { TextField } from '@/ui/form/text-field';
+import { useForm } from '@/ui/form/use-form';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+
+export function JoinSheet({ code, onClose }: { code?: string; onClose: () => void }): ReactElement {
+  const { displayName } = useUser();
+  const join = useWrite(closingsApi.join);
+  const form = useForm({
+    schema: closingsApi.join.input,
+    defaults: { code },
+    async onSubmit(input) {
+      const { id } = await join(input);
+      onClose();
+      router.push(`/closings/${id}`);
+    },
+  });
+  return (
+    <Sheet
+      title="Join your closing"
+      onClose={onClose}
+      footer={<Submit form={form} label="Join by name" />}
+    >
+      <TextField
+        form={form}
+        name="code"
+        kind="code"
+        label="Invitation code"
+        hint="From the listing agent, once your offer is accepted."
+      />
+      <Notice
+        icon={ShieldCheck}
+        text={`The listing agent and the seller will see you as ${displayName}. Nothing tells them which anonymous visits were yours.`}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,142 @@
+import type { Closing } from '@open-house/contract/closings/closing';
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import {
+  CORRECTION_REASONS,
+  LENDER_WEEKS,
+  MAX_CORRECTIONS,
+  mortgage,
+  SENDING_METHODS,
+  type Mortgage,
+} from '@open-house/contract/closings/mortgage';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useWrite } from '@/api/writes';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { CheckboxField, ChoiceField } from '@/ui/form/choice-field';
+import { FormScreen } from '@/ui/form/form-screen';
+import { OptionalDayField } from '@/ui/form/optional-day-field';
+import { useForm, type Form } from '@/ui/form/use-form';
+import { Section } from '@/ui/layout';
+import { goBack } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { FINANCING } from './financing';
+import { WithClosing } from './with-closing';
+
+const TITLE = 'Mortgage clock';
+
+interface PartProps {
+  form: Form<Mortgage>;
+}
+
+function SendingFields({
+  form,
+  path,
+  what,
+}: PartProps & { path: 'disclosure' | `corrections.${number}`; what: string }): ReactElement {
+  const { sentOn, receivedOn } = useWatch({ control: form.control, name: path }) ?? {};
+  return (
+    <>
+      <OptionalDayField form={form} name={`${path}.sentOn`} label={`${what} sent on`} />
+      {(sentOn ?? receivedOn) && (
+        <>
+          <ChoiceField
+            form={form}
+            name={`${path}.method`}
+            label={`${what} sent by`}
+            options={SENDING_METHODS}
+          />
+          <OptionalDayField
+            form={form}
+            name={`${path}.receivedOn`}
+            label={`${what} received on (optional)`}
+            hint="Only with proof. Otherwise, what is not handed over counts as received after 3 business days."
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function Corrections({ form }: PartProps): ReactElement {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'corrections' });
+  return (
+    <Section title="Corrections">
+      <Text size="small" color="muted">
+        Only an inaccurate APR, a changed loan product or an added prepayment penalty restarts the
+        wait. The lender judges the APR.
+      </Text>
+      {fields.map(({ id }, index) => (
+        <Card key={id}>
+          <ChoiceField
+            form={form}
+            name={`corrections.${index}.reason`}
+            label="What changed"
+            options={CORRECTION_REASONS}
+          />
+          <SendingFields form={form} path={`corrections.${index}`} what="Correction" />
+          <Button
+            kind="quiet"
+            compact
+            label="Remove this correction"
+            onPress={() => remove(index)}
+          />
+        </Card>
+      ))}
+      {fields.length < MAX_CORRECTIONS && (
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label="Add a correction"
+          onPress={() => append({ reason: 'apr' })}
+        />
+      )}
+    </Section>
+  );
+}
+
+function MortgageForm({ closing }: { closing: Closing }): ReactElement {
+  const save = useWrite(closingsApi.saveMortgage);
+  const form = useForm({
+    schema: mortgage,
+    defaults: closing.mortgage,
+    onSubmit: (facts) => save({ closingId: closing.id, ...facts }).then(goBack),
+  });
+  const financed = useWatch({ control: form.control, name: 'financed' });
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel="Save">
+      <ChoiceField form={form} name="financed" {...FINANCING} />
+      {financed && (
+        <>
+          <Section title="Loan Estimate" />
+          <OptionalDayField form={form} name="appliedOn" label="Buyer applied on" />
+          <ChoiceField
+            form={form}
+            name="lenderWeek"
+            label="The lender is open"
+            options={LENDER_WEEKS}
+          />
+          <CheckboxField
+            form={form}
+            name="lenderOpensOnHolidays"
+            label="Also on federal holidays"
+          />
+          <OptionalDayField form={form} name="estimateSentOn" label="Estimate sent on" />
+          <Section title="Closing Disclosure" />
+          <SendingFields form={form} path="disclosure" what="Disclosure" />
+          <Corrections form={form} />
+        </>
+      )}
+    </FormScreen>
+  );
+}
+
+export function MortgageScreen(): ReactElement {
+  return (
+    <VerifiedOnly title={TITLE}>
+      <WithClosing title={TITLE}>{(closing) => <MortgageForm closing={closing} />}</WithClosing>
+    </VerifiedOnly>
+  );
+}

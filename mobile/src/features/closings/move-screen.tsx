@@ -1,0 +1,91 @@
+import { saleDates, type Closing, type SaleDates } from '@open-house/contract/closings/closing';
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import { planMove } from '@open-house/contract/closings/plan-move';
+import { dayInWords } from '@open-house/contract/core/days';
+import { day } from '@open-house/contract/core/fields';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useWrite } from '@/api/writes';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { DayField } from '@/ui/form/date-field';
+import { FormScreen } from '@/ui/form/form-screen';
+import { useForm } from '@/ui/form/use-form';
+import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { goBack } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { RiskNotice } from './mortgage-section';
+import { WithClosing } from './with-closing';
+
+const TITLE = 'Move the closing';
+
+function Preview({ closing, dates }: { closing: Closing; dates: SaleDates }): ReactElement {
+  const moves = planMove(closing, dates);
+  const stranded = closing.milestones.filter(
+    ({ done, followsClosing, due }) => !done && !followsClosing && due > dates.closingOn,
+  );
+  return (
+    <Section title="What moves">
+      <RiskNotice closing={{ ...closing, ...dates }} />
+      {moves.length === 0 ? (
+        <Text color="muted">Choose a new closing date to see what moves with it.</Text>
+      ) : (
+        <RowGroup>
+          {moves.map(({ id, title, due, movesTo }) => (
+            <ListRow
+              key={id}
+              title={title}
+              detail={`From ${dayInWords(due)} to ${dayInWords(movesTo)}`}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {stranded.map(({ id, title, due }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          title={title}
+          text={`It stays on ${dayInWords(due)}, which is after this closing date.`}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function MoveForm({ closing }: { closing: Closing }): ReactElement {
+  const { to } = useLocalSearchParams<{ to?: string }>();
+  const move = useWrite(closingsApi.move);
+  const form = useForm({
+    schema: saleDates,
+    defaults: {
+      acceptedOn: closing.acceptedOn,
+      closingOn: to && day.isValidSync(to) ? to : closing.closingOn,
+    },
+    onSubmit: (dates) => move({ closingId: closing.id, ...dates }).then(goBack),
+  });
+  const dates = useWatch({ control: form.control });
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel="Save the dates">
+      <HomeHeading home={closing.listing} detail={`Now closing ${dayInWords(closing.closingOn)}`} />
+      <DayField form={form} name="acceptedOn" label="Acceptance date" />
+      <DayField
+        form={form}
+        name="closingOn"
+        label="Closing date"
+        hint="Everyone who follows this sale is told."
+      />
+      {saleDates.isValidSync(dates) && <Preview closing={closing} dates={dates} />}
+    </FormScreen>
+  );
+}
+
+export function MoveScreen(): ReactElement {
+  return (
+    <VerifiedOnly title={TITLE}>
+      <WithClosing title={TITLE}>{(closing) => <MoveForm closing={closing} />}</WithClosing>
+    </VerifiedOnly>
+  );
+}

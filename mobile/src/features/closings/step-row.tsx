@@ -1,0 +1,101 @@
+import type { Closing } from '@open-house/contract/closings/closing';
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import {
+  DUE_SOON_DAYS,
+  isOverdue,
+  type Milestone,
+  type MilestoneKind,
+} from '@open-house/contract/closings/milestone';
+import { addDays, dayInWords } from '@open-house/contract/core/days';
+import { dotted } from '@open-house/contract/core/words';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import type { ReactElement } from 'react';
+import { useWrite } from '@/api/writes';
+import { IconButton } from '@/ui/button';
+import { Icon, type IconType } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { TimelineStep } from '@/ui/timeline';
+import type { Action } from '@/ui/use-action';
+import { DueBadge } from './due-badge';
+import { useFinishSale } from './end-sale-buttons';
+import { useToday } from './use-today';
+
+const ICONS: Record<MilestoneKind, IconType> = {
+  step: Calendar,
+  loan_estimate: Landmark,
+  closing_disclosure: Landmark,
+  closing: KeyRound,
+};
+
+interface StepRowProps {
+  closing: Closing;
+  step: Milestone;
+  /** Given to the one who may change the step. */
+  onEdit?: Action;
+}
+
+function Tick({ closing, step, onEdit }: Required<StepRowProps>): ReactElement {
+  const { id: milestoneId, closingId, kind, title, done } = step;
+  const tick = useWrite(closingsApi.tickStep);
+  const actions: Record<MilestoneKind, Action> = {
+    step: () => tick({ closingId, milestoneId, done: !done }),
+    // The mortgage clock needs the day and the manner, not just a tick.
+    loan_estimate: onEdit,
+    closing_disclosure: onEdit,
+    closing: useFinishSale(closing),
+  };
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={done}
+      label={title}
+      icon={done ? SquareCheck : Square}
+      color={done ? 'action' : 'outline'}
+      onPress={actions[kind]}
+    />
+  );
+}
+
+export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
+  const { kind, title, due, done } = step;
+  const today = useToday(closing.listing);
+  const isPending = closing.status === 'open' && !done;
+  const isLate = isPending && isOverdue(step, today);
+  const words = (
+    <>
+      <Text bold color={isLate ? 'danger' : 'text'}>
+        {title}
+      </Text>
+      <Row wrap gap={2} style={{ rowGap: 0 }}>
+        <Text size="small" color={isLate ? 'danger' : 'muted'}>
+          {dotted(dayInWords(due), done && 'Done')}
+        </Text>
+        {onEdit && <Icon of={Pencil} size={14} color="muted" />}
+        {isPending && due <= addDays(today, DUE_SOON_DAYS) && <DueBadge due={due} today={today} />}
+      </Row>
+    </>
+  );
+  const waitingTone = isLate ? 'danger' : 'neutral';
+  return (
+    <TimelineStep
+      icon={done ? Check : ICONS[kind]}
+      tone={done ? 'positive' : waitingTone}
+      isLast={step === closing.milestones.at(-1)}
+    >
+      <Row role="group" aria-label={title} align="flex-start" gap={1}>
+        <Column gap={0} grow>
+          {onEdit ? <Tappable onPress={onEdit}>{words}</Tappable> : words}
+        </Column>
+        {onEdit && <Tick closing={closing} step={step} onEdit={onEdit} />}
+      </Row>
+    </TimelineStep>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Closing } from '@open-house/contract/closings/closing';
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useRead } from '@/api/queries';
+import { LoadedScreen } from '@/ui/screen';
+
+interface WithClosingProps {
+  title: string;
+  children: (closing: Closing) => ReactNode;
+}
+
+/** Loads the sale that the route names. */
+export function WithClosing({ title, children }: WithClosingProps): ReactElement {
+  const { closingId } = useLocalSearchParams<{ closingId: string }>();
+  const query = useRead(closingsApi.get, { closingId }, { keepOffline: true });
+  return (
+    <LoadedScreen title={title} query={query}>
+      {children}
+    </LoadedScreen>
+  );
+}

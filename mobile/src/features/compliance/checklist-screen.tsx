@@ -1,0 +1,121 @@
+import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import {
+  describeProgress,
+  groupItems,
+  isOutstanding,
+  isSetAside,
+  NOT_REVIEWED,
+  type Checklist,
+} from '@open-house/contract/compliance/item';
+import { STATE_NAMES } from '@open-house/contract/core/states';
+import { useLocalSearchParams } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { useDownload } from '@/api/writes';
+import { HomeHeading } from '@/features/listings/home-heading';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row, Section } from '@/ui/layout';
+import { RowGroup } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { ProgressBar } from '@/ui/progress-bar';
+import { LoadedScreen, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { AddItemSheet } from './add-item-sheet';
+import { FactsCard } from './facts-card';
+import { ItemRow } from './item-row';
+
+const TITLE = 'Disclosures';
+
+function Summary({ listing, items }: Checklist): ReactElement {
+  const listed = items.filter((item) => !isSetAside(item));
+  const settled = listed.filter((item) => !isOutstanding(item));
+  return (
+    <Card>
+      <HomeHeading home={listing} />
+      <Text size="title">{describeProgress(items)}</Text>
+      <ProgressBar
+        label="Items dealt with"
+        share={listed.length > 0 ? settled.length / listed.length : 1}
+      />
+      <Text size="small" color="muted">
+        {NOT_REVIEWED}
+      </Text>
+    </Card>
+  );
+}
+
+function Actions({ listingId, isAgent }: { listingId: string; isAgent: boolean }): ReactElement {
+  const exportRecord = useDownload(complianceApi.exportRecord);
+  const [isAdding, setAdding] = useState(false);
+  return (
+    <Row gap={2}>
+      {isAgent && (
+        <Button
+          grow
+          compact
+          kind="secondary"
+          icon={Plus}
+          label="Add an item"
+          onPress={() => setAdding(true)}
+        />
+      )}
+      <Button
+        grow
+        compact
+        icon={FileDown}
+        label="Export PDF"
+        onPress={() => exportRecord({ listingId })}
+      />
+      {isAdding && <AddItemSheet listingId={listingId} onClose={() => setAdding(false)} />}
+    </Row>
+  );
+}
+
+export function ChecklistScreen(): ReactElement {
+  const { listingId } = useLocalSearchParams<{ listingId: string }>();
+  const query = useRead(complianceApi.checklist, { listingId });
+  const isAgent = useUser().role === 'agent';
+
+  function content(checklist: Checklist): ReactElement {
+    const { listing, items, missingFacts, hasStateRules } = checklist;
+    const questions = isAgent ? (
+      <FactsCard key={missingFacts.join()} listingId={listingId} facts={missingFacts} />
+    ) : (
+      <Notice text="Your agent has yet to add some facts about the home, so this list may grow." />
+    );
+    return (
+      <Screen
+        title={TITLE}
+        onRefresh={() => query.refetch()}
+        footer={<Actions listingId={listingId} isAgent={isAgent} />}
+      >
+        <Summary {...checklist} />
+        {!hasStateRules && (
+          <Notice
+            tone="warning"
+            text={`Only federal rules are listed. The app has none for ${STATE_NAMES[listing.state]}.`}
+          />
+        )}
+        {missingFacts.length > 0 && questions}
+        {groupItems(items).map((group) => (
+          <Section key={group.title} title={group.title}>
+            <RowGroup>
+              {group.items.map((item) => (
+                <ItemRow key={item.id} item={item} />
+              ))}
+            </RowGroup>
+          </Section>
+        ))}
+      </Screen>
+    );
+  }
+  return (
+    <LoadedScreen title={TITLE} query={query}>
+      {content}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { NO_ACCEPTED_BUYER, NO_DOCUMENT } from '@open-house/contract/compliance/document';
+import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import type { ItemDetail } from '@open-house/contract/compliance/item';
+import { router } from 'expo-router';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Printer from 'lucide-react-native/icons/printer';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useWrite } from '@/api/writes';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+
+interface DeliverSheetProps {
+  item: ItemDetail;
+  onPaper: () => void;
+  onClose: () => void;
+}
+
+export function DeliverSheet({ item, onPaper, onClose }: DeliverSheetProps): ReactElement {
+  const { id: disclosureId, listingId, acceptedBuyerName } = item;
+  const [latest] = item.documents;
+  const deliver = useWrite(complianceApi.deliver);
+
+  async function sendTo(to: 'visitors' | 'buyer'): Promise<void> {
+    onClose();
+    if (to === 'buyer' && !acceptedBuyerName) return router.push(`/listings/${listingId}/closing`);
+    await deliver({ disclosureId, to });
+    toast.success('Delivered.');
+  }
+
+  return (
+    <Sheet title="Deliver" onClose={onClose}>
+      {latest ? (
+        <Text color="muted">
+          In the app, {latest.fileName} goes out at once and can't be taken back.
+        </Text>
+      ) : (
+        <Notice text={NO_DOCUMENT.message} />
+      )}
+      <RowGroup>
+        {latest && (
+          <ListRow
+            icon={Handshake}
+            title="To the accepted buyer"
+            detail={acceptedBuyerName ?? NO_ACCEPTED_BUYER.message}
+            onPress={() => sendTo('buyer')}
+          />
+        )}
+        {latest && (
+          <ListRow
+            icon={Users}
+            title="To visitors"
+            detail="All who have checked in with the app so far. Anonymous buyers stay anonymous."
+            onPress={() => sendTo('visitors')}
+          />
+        )}
+        <ListRow
+          icon={Printer}
+          title="On paper"
+          detail="Record that you handed it over or mailed it"
+          onPress={onPaper}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

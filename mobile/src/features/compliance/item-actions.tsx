@@ -1,0 +1,63 @@
+import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import type { ItemDetail } from '@open-house/contract/compliance/item';
+import type { PaperInput } from '@open-house/contract/compliance/record';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useWrite } from '@/api/writes';
+import { Button, IconButton } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { Row } from '@/ui/layout';
+import { goBack } from '@/ui/screen';
+import { DeliverSheet } from './deliver-sheet';
+import { PaperSheet } from './paper-sheet';
+
+export function ItemActions({ item }: { item: ItemDetail }): ReactElement {
+  const [sheet, setSheet] = useState<'deliver' | PaperInput['kind']>();
+  const close = (): void => setSheet(undefined);
+  if (item.duty !== 'sign' && item.duty !== 'post')
+    return (
+      <Button
+        label="Open the closing tracker"
+        onPress={() => router.push(`/listings/${item.listingId}/closing`)}
+      />
+    );
+
+  return (
+    <Row gap={2}>
+      {item.duty === 'post' ? (
+        <Button grow label="Mark as posted" onPress={() => setSheet('posted')} />
+      ) : (
+        <>
+          <Button
+            grow
+            compact
+            kind="secondary"
+            label="Record a signature"
+            onPress={() => setSheet('signed_on_paper')}
+          />
+          <Button grow compact label="Deliver" onPress={() => setSheet('deliver')} />
+        </>
+      )}
+      {sheet === 'deliver' && (
+        <DeliverSheet item={item} onPaper={() => setSheet('delivered_on_paper')} onClose={close} />
+      )}
+      {sheet && sheet !== 'deliver' && <PaperSheet item={item} kind={sheet} onClose={close} />}
+    </Row>
+  );
+}
+
+export function RemoveItemButton({ item }: { item: ItemDetail }): ReactElement {
+  const removeItem = useWrite(complianceApi.removeItem);
+  const confirm = useConfirm();
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: 'Remove this item?',
+      message: 'It leaves the checklist, with any PDF that you attached.',
+      action: 'Remove',
+    };
+    if (await confirm(question)) await removeItem({ disclosureId: item.id }).then(goBack);
+  }
+  return <IconButton label="Remove this item" icon={Trash} onPress={remove} />;
+}

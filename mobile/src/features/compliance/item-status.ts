@@ -1,0 +1,26 @@
+import type { ItemStatus } from '@open-house/contract/compliance/item';
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Clock from 'lucide-react-native/icons/clock';
+import Minus from 'lucide-react-native/icons/minus';
+import PenOff from 'lucide-react-native/icons/pen-off';
+import type { IconType } from '@/ui/icon';
+import type { Tone } from '@/ui/theme';
+
+const TO_DO = { icon: CircleDashed, tone: 'neutral' } as const;
+const UNDER_WAY = { icon: Clock, tone: 'warning' } as const;
+const DONE = { icon: Check, tone: 'positive' } as const;
+const SET_ASIDE = { icon: Minus, tone: 'neutral' } as const;
+
+export const STATUS_LOOKS: Record<ItemStatus, { icon: IconType; tone: Tone }> = {
+  not_delivered: TO_DO,
+  not_posted: TO_DO,
+  with_visitors: UNDER_WAY,
+  awaiting: UNDER_WAY,
+  acknowledged: DONE,
+  declined: { icon: PenOff, tone: 'warning' },
+  posted: DONE,
+  sent_by_lender: DONE,
+  not_applicable: SET_ASIDE,
+  no_longer_listed: SET_ASIDE,
+};

@@ -1,0 +1,89 @@
+import { addDays, dayInWords, distanceInWords, type Day } from '@open-house/contract/core/days';
+import { HOUR, later, type Instant } from '@open-house/contract/core/time';
+import { fromWallClock } from '@open-house/contract/core/wall-clock';
+import { dotted } from '@open-house/contract/core/words';
+import { sql } from 'kysely';
+import type { Job } from '../../jobs/job';
+import { atomically, type Context } from '../../services';
+import { notifyEach, type AddressedNotice } from '../notifications/notify';
+import { isUnderWay } from './read-closings';
+import { addressToParties, loadSales, todayAt, type Sale } from './sale';
+
+const DAYS_OF_NOTICE = 2;
+const BATCH = 200;
+
+interface Reminder {
+  notices: AddressedNotice[];
+  nextAt: Instant | null;
+}
+
+const SILENCE: Reminder = { notices: [], nextAt: null };
+
+const morningOf = (day: Day, { timeZone }: Sale): Instant =>
+  fromWallClock(`${day}T09:00`, timeZone);
+
+/** A step's date with its first reminder. That waits an hour, for an agent who is still ticking. */
+export function dueOn({ now }: Context, sale: Sale, due: Day): { due: Day; remindAt: Instant } {
+  const planned = morningOf(addDays(due, -DAYS_OF_NOTICE), sale);
+  const soonest = later(now, HOUR);
+  return { due, remindAt: planned > soonest ? planned : soonest };
+}
+
+function reminderOf(
+  context: Context,
+  sale: Sale,
+  { title, due }: { title: string; due: Day },
+): Reminder {
+  const today = todayAt(context, sale);
+  const isMissed = due < today;
+  return {
+    notices: addressToParties(sale, {
+      type: isMissed ? 'milestone_overdue' : 'milestone_due',
+      title: `${isMissed ? 'Overdue' : `Due ${distanceInWords(due, today)}`}: ${title}`,
+      body: dotted(sale.address, dayInWords(due)),
+    }),
+    nextAt: isMissed ? null : morningOf(addDays(due, 1), sale),
+  };
+}
+
+async function remindBatch(context: Context): Promise<number> {
+  const { db, now } = context;
+  const steps = await db
+    .selectFrom('milestones')
+    .innerJoin('closings', 'closings.id', 'milestones.closingId')
+    .innerJoin('listings', 'listings.id', 'closings.listingId')
+    .select(['milestones.id', 'closingId', 'title', 'due', isUnderWay.as('isUnderWay')])
+    .where(sql<boolean>`not done and remind_at <= ${now}`)
+    .limit(BATCH)
+    .forUpdate('milestones')
+    .skipLocked()
+    .execute();
+  const sales = await loadSales(
+    context,
+    steps.flatMap((step) => (step.isUnderWay ? [step.closingId] : [])),
+  );
+  const reminders = steps.map((step) => {
+    const sale = sales.find(({ id }) => id === step.closingId);
+    return sale ? reminderOf(context, sale, step) : SILENCE;
+  });
+  await notifyEach(
+    context,
+    reminders.flatMap(({ notices }) => notices),
+  );
+  await sql`
+    update milestones set remind_at = next.at
+    from unnest(
+      ${steps.map(({ id }) => id)}::uuid[], ${reminders.map(({ nextAt }) => nextAt)}::timestamptz[]
+    ) as next (id, at)
+    where milestones.id = next.id
+  `.execute(db);
+  return steps.length;
+}
+
+export const milestoneReminders: Job<unknown> = {
+  name: 'milestone-reminders',
+  schedule: '*/15 * * * *',
+  async run(context) {
+    while ((await atomically(context, remindBatch)) > 0);
+  },
+};

@@ -1,0 +1,77 @@
+import { MAX_STEPS, SET_BY_THE_SALE, TOO_MANY_STEPS } from '@open-house/contract/closings/closing';
+import type { Milestone, StepInput } from '@open-house/contract/closings/milestone';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import type { Context } from '../../services';
+import type { SaleGrant } from './access';
+import { dueOn } from './reminders';
+import type { Sale } from './sale';
+
+type StepRequest = Context & SaleGrant & { params: { milestoneId: string } };
+
+export type NewMilestone = Pick<Milestone, 'kind' | 'title' | 'due' | 'followsClosing'> & {
+  done?: boolean;
+};
+
+export function milestonesOf({ db }: Context, sale: Sale): Promise<Milestone[]> {
+  return db.selectFrom('milestones').selectAll().where('closingId', '=', sale.id).execute();
+}
+
+export async function insertMilestones(
+  context: Context,
+  sale: Sale,
+  steps: NewMilestone[],
+): Promise<void> {
+  const { id: closingId, listingId } = sale;
+  await context.db
+    .insertInto('milestones')
+    .values(
+      steps.map((step) => ({ ...step, ...dueOn(context, sale, step.due), closingId, listingId })),
+    )
+    .execute();
+}
+
+/** A new date starts its reminders over. */
+export async function updateMilestone(
+  context: Context,
+  sale: Sale,
+  step: Milestone,
+  changes: Partial<NewMilestone>,
+): Promise<void> {
+  const { due = step.due } = changes;
+  await context.db
+    .updateTable('milestones')
+    .set({ ...changes, ...(due !== step.due && dueOn(context, sale, due)) })
+    .where('id', '=', step.id)
+    .execute();
+}
+
+export async function deleteMilestone({ db }: Context, step: Milestone): Promise<void> {
+  await db.deleteFrom('milestones').where('id', '=', step.id).execute();
+}
+
+/** The step that the path names, if it is one that the agent sets. */
+export async function loadStep(context: StepRequest): Promise<Milestone> {
+  const step = await context.db
+    .selectFrom('milestones')
+    .selectAll()
+    .where('id', '=', context.params.milestoneId)
+    .where('closingId', '=', context.sale.id)
+    .executeTakeFirst();
+  return step?.kind === 'step' ? step : refuse(step ? SET_BY_THE_SALE : NOT_FOUND);
+}
+
+export async function addStep(context: Context & SaleGrant & { input: StepInput }): Promise<void> {
+  const { sale, input } = context;
+  if ((await milestonesOf(context, sale)).length >= MAX_STEPS) refuse(TOO_MANY_STEPS);
+  await insertMilestones(context, sale, [
+    { ...input, kind: 'step', followsClosing: input.followsClosing ?? false },
+  ]);
+}
+
+export async function editStep(
+  context: StepRequest & { input: Partial<StepInput> & { done?: boolean } },
+): Promise<void> {
+  const { sale, input } = context;
+  const changes = { ...input, followsClosing: input.followsClosing ?? undefined };
+  await updateMilestone(context, sale, await loadStep(context), changes);
+}

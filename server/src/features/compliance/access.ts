@@ -1,0 +1,66 @@
+import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { consumer, signedIn, verifiedAgent } from '../../access/roles';
+import { param, type AccessRequest } from '../../access/rule';
+import { consumerOrVerifiedAgent } from '../closings/access';
+import { loadListing, sideOf, type ListingGrant } from '../listings/access';
+import { findCopy } from './copies';
+import type { ItemRow } from './tables';
+
+export interface ItemGrant extends ListingGrant {
+  item: ItemRow;
+}
+
+export interface DocumentGrant extends ItemGrant {
+  documentId: string;
+}
+
+async function loadItem(request: AccessRequest, itemId: string): Promise<ItemGrant> {
+  const { caller } = signedIn(request);
+  const item =
+    (await request.db
+      .selectFrom('complianceItems')
+      .selectAll()
+      .where('id', '=', itemId)
+      .executeTakeFirst()) ?? refuse(NOT_FOUND);
+  return { caller, item, listing: await loadListing(request, item.listingId) };
+}
+
+async function loadDocument(request: AccessRequest): Promise<DocumentGrant> {
+  const documentId = param(request, 'documentId');
+  const document = await request.db
+    .selectFrom('disclosureDocuments')
+    .select('itemId')
+    .where('id', '=', documentId)
+    .executeTakeFirst();
+  return { documentId, ...(await loadItem(request, document?.itemId ?? refuse(NOT_FOUND))) };
+}
+
+export async function itemAgent(request: AccessRequest): Promise<ItemGrant> {
+  const { caller } = verifiedAgent(request);
+  const grant = await loadItem(request, param(request, 'disclosureId'));
+  return grant.listing.agentId === caller.id ? grant : refuse(NOT_ALLOWED);
+}
+
+/** The listing's agent or its seller. */
+export async function itemSide(request: AccessRequest): Promise<ItemGrant> {
+  const grant = await loadItem(request, param(request, 'disclosureId'));
+  sideOf(request, grant.listing.sellerId, [grant.listing.agentId]);
+  return grant;
+}
+
+export async function documentRecipient(request: AccessRequest): Promise<DocumentGrant> {
+  const { caller } = consumer(request);
+  const grant = await loadDocument(request);
+  return (await findCopy({ ...request, caller }, grant.documentId)) ? grant : refuse(NOT_ALLOWED);
+}
+
+/** The listing's side, someone to whom this version was delivered, or that person's agent. */
+export async function documentReader(request: AccessRequest): Promise<DocumentGrant> {
+  const { caller } = consumerOrVerifiedAgent(request);
+  const grant = await loadDocument(request);
+  const { agentId, sellerId } = grant.listing;
+  const isAllowed =
+    caller.id === (caller.role === 'agent' ? agentId : sellerId) ||
+    (await findCopy({ ...request, caller }, grant.documentId));
+  return isAllowed ? grant : refuse(NOT_ALLOWED);
+}

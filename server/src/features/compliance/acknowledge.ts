@@ -1,0 +1,57 @@
+import { SIGNATURE_CHANGED, WHY_NOT_ACKNOWLEDGED } from '@open-house/contract/compliance/document';
+import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
+import { dotted } from '@open-house/contract/core/words';
+import type { Context } from '../../services';
+import { findBuyerProfile } from '../buyers/profiles';
+import { findStandingSale } from '../closings/sale';
+import { notify } from '../notifications/notify';
+import { buyingSide } from '../visits/owners';
+import type { DocumentGrant } from './access';
+import { findCopy } from './copies';
+import { announceChecklist } from './items';
+import { addAnonymousRecord, addRecord } from './records';
+
+type Acknowledging = Context & DocumentGrant & { input: { signature: string } };
+
+/** It sends no notification, since one would carry the minute. */
+async function recordByCode(context: Acknowledging, visitId: string): Promise<void> {
+  await addAnonymousRecord(context, { kind: 'acknowledged', person: context.input.signature });
+  const { buyerId, agentId } = await buyingSide(context, visitId);
+  await announceChecklist(context, [buyerId, agentId]);
+}
+
+async function recordByName(context: Acknowledging): Promise<void> {
+  const { caller, item, listing } = context;
+  const sale = await findStandingSale(context, listing.id);
+  const kind = sale?.buyerId === caller.id ? 'acknowledged_by_buyer' : 'acknowledged';
+  await addRecord(context, { kind, person: caller.displayName });
+  await notify(context, [listing.agentId], {
+    type: 'disclosure_acknowledged',
+    title: `${caller.displayName} acknowledged a document`,
+    body: dotted(item.title, listing.address),
+    route: `/disclosures/${item.id}`,
+    data: { listingId: listing.id },
+    aboutUserId: caller.id,
+  });
+  await announceChecklist(context, [
+    caller.id,
+    (await findBuyerProfile(context, caller.id))?.agentId,
+  ]);
+}
+
+export async function acknowledge(context: Acknowledging): Promise<void> {
+  const { db, now, input } = context;
+  const copy = (await findCopy(context, context.documentId)) ?? refuse(NOT_ALLOWED);
+  // A copy by name can arrive while the screen still offers the code.
+  if (copy.signature !== input.signature) refuse(SIGNATURE_CHANGED);
+  if (copy.status === 'acknowledged') return;
+  const refusal = WHY_NOT_ACKNOWLEDGED[copy.status];
+  if (refusal) refuse(refusal);
+
+  await db
+    .updateTable('disclosureCopies')
+    .set({ acknowledgedAt: now })
+    .where('id', '=', copy.id)
+    .execute();
+  await (copy.visitId ? recordByCode(context, copy.visitId) : recordByName(context));
+}

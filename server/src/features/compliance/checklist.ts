@@ -1,0 +1,114 @@
+import type { Mortgage } from '@open-house/contract/closings/mortgage';
+import { awaitedDisclosures } from '@open-house/contract/closings/mortgage-clock';
+import type { Checklist, ComplianceItem, ItemStatus } from '@open-house/contract/compliance/item';
+import type { RecordKind } from '@open-house/contract/compliance/record';
+import type { Duty, Rule } from '@open-house/contract/compliance/rule';
+import { findRule, hasRulesFor, selectRules } from '@open-house/contract/compliance/select-rules';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import type { Context } from '../../services';
+import { findStandingSale } from '../closings/sale';
+import type { ListingRow } from '../listings/tables';
+import type { ItemGrant } from './access';
+import type { ItemRow } from './tables';
+
+const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', 'acknowledged_by_buyer', 'signed_on_paper'];
+
+/** The first kind that is on record gives the status. A visitor's acknowledgement settles nothing. */
+const STATUS_BY_RECORD: [RecordKind, ItemStatus][] = [
+  ['acknowledged_by_buyer', 'acknowledged'],
+  ['signed_on_paper', 'acknowledged'],
+  ['declined', 'declined'],
+  ['posted', 'posted'],
+  ['delivered_to_buyer', 'awaiting'],
+  ['delivered_on_paper', 'awaiting'],
+  ['delivered_to_visitors', 'with_visitors'],
+];
+
+type RecordedItem = ItemRow & {
+  kinds: RecordKind[];
+  acknowledgedBy: string[];
+  hasHistory: boolean;
+};
+
+function selectItems(db: Database) {
+  const records = sql`from disclosure_records where item_id = compliance_items.id`;
+  return db
+    .selectFrom('complianceItems')
+    .selectAll()
+    .select([
+      sql<RecordKind[]>`array(select distinct kind ${records} and lapse is null)`.as('kinds'),
+      sql<string[]>`array(
+        select distinct person ${records} and lapse is null and kind = any(${ACKNOWLEDGEMENTS}) order by person
+      )`.as('acknowledgedBy'),
+      sql<boolean>`(version is not null or exists (select ${records}))`.as('hasHistory'),
+    ]);
+}
+
+function isSentByLender(duty: Duty, mortgage: Mortgage): boolean {
+  if (duty === 'loan_estimate') return Boolean(mortgage.estimateSentOn);
+  return (
+    duty === 'closing_disclosure' && awaitedDisclosures(mortgage).every(({ sentOn }) => sentOn)
+  );
+}
+
+function toItem(row: RecordedItem, listed: Rule[], mortgage: Mortgage | undefined): ComplianceItem {
+  const rule = findRule(row.ruleKey);
+  const { title, stage } = rule ?? row;
+  const duty = rule?.duty ?? 'sign';
+
+  function statusOf(): ItemStatus {
+    if (row.ruleKey && !listed.some(({ key }) => key === row.ruleKey)) return 'no_longer_listed';
+    if (!row.applicable) return 'not_applicable';
+    if (mortgage && isSentByLender(duty, mortgage)) return 'sent_by_lender';
+    const [, recorded] = STATUS_BY_RECORD.find(([kind]) => row.kinds.includes(kind)) ?? [];
+    return recorded ?? (duty === 'post' ? 'not_posted' : 'not_delivered');
+  }
+  const status = statusOf();
+  const delivered = row.kinds.length > 0 || status === 'sent_by_lender';
+  return { ...row, title, stage, duty, status, delivered, rule: rule ?? null };
+}
+
+async function judge(context: Context, listing: ListingRow) {
+  const sale = await findStandingSale(context, listing.id);
+  return { sale, ...selectRules({ ...listing, financed: sale?.mortgage.financed ?? false }) };
+}
+
+/** Rows are added as the list is read, so it follows a change of facts wherever that was made. */
+export async function readChecklist(context: Context, listing: ListingRow): Promise<Checklist> {
+  const { db, now } = context;
+  const { rules, missingFacts, sale } = await judge(context, listing);
+  const rows = await selectItems(db).where('listingId', '=', listing.id).orderBy('title').execute();
+  const lacking = rules.filter(({ key }) => !rows.some(({ ruleKey }) => ruleKey === key));
+  if (lacking.length > 0) {
+    await db
+      .insertInto('complianceItems')
+      .values(
+        lacking.map(({ key, title, stage }) => ({
+          listingId: listing.id,
+          ruleKey: key,
+          title,
+          stage,
+          updatedAt: now,
+        })),
+      )
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return readChecklist(context, listing);
+  }
+  const items = rows.flatMap((row) => {
+    const item = toItem(row, rules, sale?.mortgage);
+    return item.status === 'no_longer_listed' && !row.hasHistory ? [] : [item];
+  });
+  return { listing, items, missingFacts, hasStateRules: hasRulesFor(listing.state) };
+}
+
+export async function readItem(
+  context: Context & ItemGrant,
+): Promise<ComplianceItem & { acceptedBuyerName: string | null }> {
+  const { rules, sale } = await judge(context, context.listing);
+  const row = await selectItems(context.db)
+    .where('id', '=', context.item.id)
+    .executeTakeFirstOrThrow();
+  return { ...toItem(row, rules, sale?.mortgage), acceptedBuyerName: sale?.buyerName ?? null };
+}

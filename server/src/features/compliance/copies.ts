@@ -1,0 +1,108 @@
+// A document as the buying side sees it. Nothing here may reach the listing's side.
+import type { CopyStatus, DeliveredCopy } from '@open-house/contract/compliance/document';
+import type { Page } from '@open-house/contract/core/reply';
+import { DAY, later, type Instant } from '@open-house/contract/core/time';
+import { anonymousLabel } from '@open-house/contract/visits/attendee';
+import { sql, type InferResult, type RawBuilder, type Selectable } from 'kysely';
+import type { SignedIn } from '../../access/roles';
+import type { Caller } from '../../access/sessions';
+import type { Tables } from '../../db/database';
+import { readPage } from '../../db/paging';
+import type { Context } from '../../services';
+import { listingBriefOf } from '../listings/brief';
+import { clientVisits, ownedVisits } from '../visits/owners';
+
+type OwnedCopy = Selectable<Tables['disclosureCopies']> & {
+  ownerId: string;
+  anonCode: string | null;
+};
+
+/** A buyer's own copies, or those of an agent's clients from visits that the agent may know of. */
+function copiesSeenBy({ id, role }: Caller): RawBuilder<OwnedCopy> {
+  const [buyerIds, visits] =
+    role === 'agent'
+      ? [sql`select user_id from buyer_profiles where agent_id = ${id}`, clientVisits(id)]
+      : [sql`${id}`, sql`(select * from ${ownedVisits} visits where owner_id = ${id})`];
+  return sql`(
+    select copies.*, buyer_id as owner_id, null as anon_code
+    from disclosure_copies copies where buyer_id in (${buyerIds})
+    union all
+    select copies.*, owner_id, anon_code
+    from ${visits} visits join disclosure_copies copies on copies.visit_id = visits.id
+  )`;
+}
+
+/**
+ * Two acknowledgements that appear together, one by code and one by name, would tie the two. So
+ * none is taken by code from someone who is dealt with by name on the same home, nor in the same
+ * sitting as a named one for the same agent or seller.
+ */
+function wouldIdentify(now: Instant): RawBuilder<boolean> {
+  return sql`(
+    exists (select from closings where buyer_id = copies.owner_id and listing_id = listings.id)
+    or exists (
+      select from disclosure_copies named
+      join disclosure_documents document on document.id = named.document_id
+      join compliance_items item on item.id = document.item_id
+      join listings home on home.id = item.listing_id
+      where named.buyer_id = copies.owner_id
+        and (home.agent_id = listings.agent_id or home.seller_id = listings.seller_id)
+        and (home.id = listings.id
+          or coalesce(named.acknowledged_at > ${later(now, -DAY)}, document.version = item.version))
+    )
+  )`;
+}
+
+function selectCopies({ db, now, caller }: Context & SignedIn) {
+  const status = sql<CopyStatus>`case
+    when copies.acknowledged_at is not null then 'acknowledged'
+    when documents.version < items.version then 'replaced'
+    when copies.visit_id is not null and ${wouldIdentify(now)} then 'read_only'
+    else 'waiting' end`;
+  return db
+    .selectFrom(copiesSeenBy(caller).as('copies'))
+    .innerJoin('disclosureDocuments as documents', 'documents.id', 'copies.documentId')
+    .innerJoin('complianceItems as items', 'items.id', 'documents.itemId')
+    .innerJoin('listings', 'listings.id', 'items.listingId')
+    .innerJoin('users', 'users.id', 'copies.ownerId')
+    .select(['copies.id', 'documentId', 'visitId', 'anonCode', 'deliveredAt', 'acknowledgedAt'])
+    .select(['title', 'documents.version', 'fileName', 'sha256', 'displayName as buyerName'])
+    .select([status.as('status'), listingBriefOf('items.listingId').as('listing')]);
+}
+
+type CopyRow = InferResult<ReturnType<typeof selectCopies>>[number];
+
+function withSignature(copy: CopyRow): CopyRow & DeliveredCopy {
+  const { anonCode, buyerName } = copy;
+  return {
+    ...copy,
+    anonymous: anonCode !== null,
+    signature: anonCode ? anonymousLabel(anonCode) : buyerName,
+  };
+}
+
+/** Of someone who holds the document both ways, the copy in their name. */
+export async function findCopy(
+  context: Context & SignedIn,
+  documentId: string,
+): Promise<(DeliveredCopy & { visitId: string | null }) | undefined> {
+  const copy = await selectCopies(context)
+    .where('documentId', '=', documentId)
+    .orderBy(sql`copies.buyer_id is null`)
+    .limit(1)
+    .executeTakeFirst();
+  return copy && withSignature(copy);
+}
+
+export async function pageOfCopies(
+  context: Context & SignedIn,
+  cursor?: string | null,
+): Promise<Page<DeliveredCopy>> {
+  const page = await readPage(selectCopies(context), {
+    by: 'deliveredAt',
+    id: 'copies.id',
+    direction: 'desc',
+    cursor,
+  });
+  return { ...page, items: page.items.map(withSignature) };
+}

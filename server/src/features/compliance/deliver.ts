@@ -1,0 +1,100 @@
+import {
+  NO_ACCEPTED_BUYER,
+  NO_DOCUMENT,
+  NO_VISITORS,
+} from '@open-house/contract/compliance/document';
+import { refuse } from '@open-house/contract/core/errors';
+import { sql } from 'kysely';
+import type { Audience } from '../../live/announce';
+import type { Context } from '../../services';
+import { findStandingSale } from '../closings/sale';
+import { notify } from '../notifications/notify';
+import { ownedVisits, visitorAgentIds } from '../visits/owners';
+import type { ItemGrant } from './access';
+import { versionsOf } from './documents';
+import { announceChecklist, updateItem } from './items';
+import { addRecord, hasReachedBuyer } from './records';
+
+interface Reached {
+  buyerIds: Audience;
+  agentIds: Audience;
+}
+
+/**
+ * Someone who has visited by name gets their copy by name, whatever other visits they made, so that
+ * named copies say nothing of anonymous visits. The rest get it under their latest visit's code.
+ */
+async function deliverToVisitors(
+  context: Context & ItemGrant,
+  documentId: string,
+): Promise<Reached> {
+  const { db, now, listing } = context;
+  // Judged by what the host can see already, and not by whose accounts still exist.
+  const anyVisit = await db
+    .selectFrom('visits')
+    .select('id')
+    .where('listingId', '=', listing.id)
+    .where('guest', '=', false)
+    .limit(1)
+    .executeTakeFirst();
+  if (!anyVisit) refuse(NO_VISITORS);
+
+  const { rows } = await sql<{ ownerId: string }>`
+    with visitors as (
+      select distinct on (owner_id) owner_id, visits.id as visit_id, anonymous,
+        bool_or(copies.id is not null) over (partition by owner_id) as has_it_by_code
+      from ${ownedVisits} visits
+      left join disclosure_copies copies on copies.visit_id = visits.id and document_id = ${documentId}
+      where listing_id = ${listing.id}
+      order by owner_id, anonymous, checked_in_at desc
+    ), made as (
+      insert into disclosure_copies (document_id, buyer_id, visit_id, delivered_at)
+      select ${documentId}, case when not anonymous then owner_id end, case when anonymous then visit_id end, ${now}
+      from visitors where not (anonymous and has_it_by_code)
+      on conflict do nothing
+      returning buyer_id, visit_id
+    )
+    select coalesce(buyer_id, owner_id) as owner_id from made left join visitors using (visit_id)
+  `.execute(db);
+  await addRecord(context, { kind: 'delivered_to_visitors' });
+  return {
+    buyerIds: rows.map(({ ownerId }) => ownerId),
+    agentIds: await visitorAgentIds(context, listing.id, '-infinity'),
+  };
+}
+
+async function deliverToBuyer(context: Context & ItemGrant, documentId: string): Promise<Reached> {
+  const { db, now, listing } = context;
+  const sale = await findStandingSale(context, listing.id);
+  if (!sale?.buyerId) refuse(NO_ACCEPTED_BUYER);
+  if (await hasReachedBuyer(context)) return { buyerIds: [], agentIds: [] };
+
+  const fresh = { deliveredAt: now, acknowledgedAt: null };
+  await db
+    .insertInto('disclosureCopies')
+    .values({ documentId, buyerId: sale.buyerId, ...fresh })
+    .onConflict((conflict) => conflict.columns(['buyerId', 'documentId']).doUpdateSet(fresh))
+    .execute();
+  await addRecord(context, { kind: 'delivered_to_buyer', person: sale.buyerName });
+  return { buyerIds: [sale.buyerId], agentIds: [sale.buyerAgentId] };
+}
+
+/** It gives no count: people against visits would show that a named visitor also came by code. */
+export async function deliver(
+  context: Context & ItemGrant & { input: { to: 'visitors' | 'buyer' } },
+): Promise<void> {
+  const { item, listing, input } = context;
+  const [latest] = await versionsOf(context, [item.id]);
+  const documentId = latest?.id ?? refuse(NO_DOCUMENT);
+  const send = input.to === 'buyer' ? deliverToBuyer : deliverToVisitors;
+  const { buyerIds, agentIds } = await send(context, documentId);
+  await updateItem(context);
+  await notify(context, buyerIds, {
+    type: 'disclosure_delivered',
+    title: `A document for ${listing.address}`,
+    body: `Please read: ${item.title}`,
+    route: `/disclosures/documents/${documentId}`,
+    data: { listingId: listing.id },
+  });
+  await announceChecklist(context, [...buyerIds, ...agentIds]);
+}

@@ -1,0 +1,215 @@
+import { createHash } from 'node:crypto';
+import { buyersApi } from '@open-house/contract/buyers/endpoints';
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import {
+  MAX_VERSIONS,
+  NO_ACCEPTED_BUYER,
+  NO_DOCUMENT,
+  NO_VISITORS,
+  NOT_A_PDF,
+  TOO_MANY_VERSIONS,
+  WHY_NOT_ACKNOWLEDGED,
+} from '@open-house/contract/compliance/document';
+import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import { RECORD_MUST_STAY } from '@open-house/contract/compliance/record';
+import { NOT_YET } from '@open-house/contract/core/days';
+import { NOT_ALLOWED, TOO_LARGE } from '@open-house/contract/core/errors';
+import { MINUTE } from '@open-house/contract/core/time';
+import { beforeEach, expect, test } from 'vitest';
+import { noticesOf } from '../../../test/notices';
+import { expectRefusal, useTestServer } from '../../../test/test-server';
+import { acceptOffer, joinAsBuyer } from '../closings/sale.test-data';
+import { acknowledge, paperwork, pdfOf } from './paperwork.test-data';
+
+const { server, cast } = useTestServer();
+
+const ON_PAPER = { person: 'Pat Paper', happenedOn: '2037-02-27' };
+
+let house, agent, item, buyer;
+beforeEach(async () => {
+  [house, buyer] = await Promise.all([cast.openHouse(), cast.buyer()]);
+  ({ agent } = house);
+  item = await paperwork(house);
+});
+
+const open = (person, { documentId } = item) => person.call(complianceApi.download, { documentId });
+
+async function sellTo(person) {
+  const closingId = await acceptOffer(server, house);
+  await joinAsBuyer(person, agent, closingId);
+  await item.deliver('buyer');
+  return closingId;
+}
+
+test('a PDF of up to 20 MB is kept byte for byte, under its hash and a tidy name', async () => {
+  const content = Buffer.alloc(20 * 1024 * 1024 - pdfOf('').size, 'x');
+  await expectRefusal(item.attach(Buffer.concat([content, Buffer.from('x')])), TOO_LARGE);
+  await expectRefusal(
+    item.act(complianceApi.attach, { file: new File(['<html>'], 'page.pdf') }),
+    NOT_A_PDF,
+  );
+
+  const { id, version, sha256 } = await item.attach(content, `Señor ${'a'.repeat(300)}.exe`);
+  const { name, bytes } = await open(house.seller, { documentId: id });
+  expect([version, name]).toEqual([2, `Señor ${'a'.repeat(94)}.pdf`]);
+  expect(createHash('sha256').update(bytes).digest('hex')).toBe(sha256);
+  expect(bytes).toHaveLength(20 * 1024 * 1024);
+});
+
+test('the same file again is no new version, and an item holds twenty', async () => {
+  expect(await item.attach('first', 'renamed.pdf')).toMatchObject({ id: item.documentId });
+  await Promise.all(
+    Array.from({ length: MAX_VERSIONS - 1 }, (_, index) => item.attach(`draft ${index}`)),
+  );
+  await expectRefusal(item.attach('one more'), TOO_MANY_VERSIONS);
+});
+
+test('a delivery needs a PDF and someone to receive it', async () => {
+  await cast.addGuest(agent, house.event);
+  await acceptOffer(server, house);
+  await expectRefusal(item.deliver('visitors'), NO_VISITORS);
+  await expectRefusal(item.deliver('buyer'), NO_ACCEPTED_BUYER);
+  const { id } = await agent.call(complianceApi.addItem, {
+    listingId: house.listing.id,
+    title: 'Survey',
+    stage: 'at_offer',
+  });
+  await expectRefusal(
+    agent.call(complianceApi.deliver, { disclosureId: id, to: 'visitors' }),
+    NO_DOCUMENT,
+  );
+});
+
+test('only those whom a version reached can open it, and their agent while linked', async () => {
+  const [buyersAgent, latecomer] = await Promise.all([cast.agent(), cast.buyer()]);
+  await buyer.call(buyersApi.saveProfile, { agentCode: buyersAgent.agentCode });
+  await cast.checkIn(buyer, house.event);
+  for (const person of [buyer, buyersAgent]) await expectRefusal(open(person), NOT_ALLOWED);
+
+  await item.deliver('visitors');
+  await cast.checkIn(latecomer, house.event, { anonymous: false });
+  await cast.checkIn(buyer, await cast.event(agent, house.listing));
+  await expectRefusal(open(latecomer), NOT_ALLOWED);
+  await item.deliver('visitors');
+  await item.deliver('visitors');
+  for (const person of [buyer, buyersAgent, latecomer])
+    expect((await open(person)).name).toBe('form.pdf');
+  for (const person of [buyer, latecomer])
+    expect(await noticesOf(server, person, 'disclosure_delivered')).toMatchObject([
+      { route: `/disclosures/documents/${item.documentId}` },
+    ]);
+
+  await expectRefusal(open(buyer, { documentId: (await item.attach('second')).id }), NOT_ALLOWED);
+  await buyer.call(buyersApi.saveProfile, { agentCode: null });
+  await expectRefusal(open(buyersAgent), NOT_ALLOWED);
+});
+
+test('an acknowledgement keeps who, when and which version, once', async () => {
+  await sellTo(buyer);
+  expect(await item.status()).toBe('awaiting');
+  server.clock.advance(MINUTE);
+  await Promise.all([acknowledge(buyer, item), acknowledge(buyer, item)]);
+  await item.deliver('buyer');
+
+  const { documents, ...standing } = await item.act(complianceApi.item);
+  expect(standing).toMatchObject({
+    status: 'acknowledged',
+    delivered: true,
+    acknowledgedBy: ['Bea Buyer'],
+  });
+  expect(await item.records()).toMatchObject([
+    {
+      kind: 'acknowledged_by_buyer',
+      person: 'Bea Buyer',
+      happenedAt: server.clock.now(),
+      sha256: documents[0].sha256,
+    },
+    { kind: 'delivered_to_buyer', person: 'Bea Buyer' },
+  ]);
+  expect(await noticesOf(server, agent, 'disclosure_acknowledged')).toHaveLength(1);
+});
+
+test('a new version needs a new acknowledgement, and the old one can no longer be given', async () => {
+  const visitor = await cast.buyer();
+  await cast.checkIn(visitor, house.event);
+  await item.deliver('visitors');
+  await sellTo(buyer);
+  await acknowledge(buyer, item);
+
+  const second = { documentId: (await item.attach('second')).id };
+  expect(await item.act(complianceApi.item)).toMatchObject({
+    status: 'not_delivered',
+    acknowledgedBy: [],
+  });
+  expect((await item.records()).map(({ lapse }) => lapse)).toEqual(Array(3).fill('new_version'));
+  await expectRefusal(acknowledge(visitor, item), WHY_NOT_ACKNOWLEDGED.replaced);
+  await item.deliver('buyer');
+  await acknowledge(buyer, second);
+  expect(await item.status()).toBe('acknowledged');
+});
+
+test("a visitor's acknowledgement settles nothing, even by name: the accepted buyer's does", async () => {
+  await cast.checkIn(buyer, house.event, { anonymous: false });
+  await item.deliver('visitors');
+  await acknowledge(buyer, item);
+  expect(await item.status()).toBe('with_visitors');
+  await sellTo(buyer);
+  expect(await item.status()).toBe('awaiting');
+  await acknowledge(buyer, item);
+  expect(await item.status()).toBe('acknowledged');
+});
+
+test('what one buyer signed stays in the record, and does not count for the next', async () => {
+  const closingId = await sellTo(buyer);
+  await acknowledge(buyer, item);
+  await agent.call(closingsApi.removeBuyer, { closingId });
+  expect(await item.status()).toBe('not_delivered');
+
+  await item.act(complianceApi.recordPaper, { kind: 'signed_on_paper', ...ON_PAPER });
+  await agent.call(closingsApi.fallThrough, { closingId, relist: true });
+  expect(await item.status()).toBe('not_delivered');
+  expect((await item.records()).map(({ lapse }) => lapse)).toEqual(Array(3).fill('buyer_left'));
+});
+
+test('paper is recorded and can be taken back; what happened in the app cannot', async () => {
+  await expectRefusal(
+    item.act(complianceApi.recordPaper, { kind: 'posted', happenedOn: '2037-03-02' }),
+    NOT_YET,
+  );
+  for (const [kind, status] of Object.entries({
+    delivered_on_paper: 'awaiting',
+    declined: 'declined',
+    signed_on_paper: 'acknowledged',
+  })) {
+    await item.act(complianceApi.recordPaper, { kind, ...ON_PAPER });
+    expect(await item.status()).toBe(status);
+  }
+  for (const { id } of await item.records())
+    await item.act(complianceApi.removeRecord, { recordId: id });
+
+  await sellTo(buyer);
+  const records = await item.records();
+  await expectRefusal(
+    item.act(complianceApi.removeRecord, { recordId: records[0].id }),
+    RECORD_MUST_STAY,
+  );
+  expect(await item.records()).toEqual([records[0]]);
+});
+
+test('attaching the scan of what was signed on paper undoes nothing', async () => {
+  const { id: disclosureId } = await agent.call(complianceApi.addItem, {
+    listingId: house.listing.id,
+    title: 'Survey',
+    stage: 'at_offer',
+  });
+  await agent.call(complianceApi.recordPaper, {
+    disclosureId,
+    kind: 'signed_on_paper',
+    ...ON_PAPER,
+  });
+  await agent.call(complianceApi.attach, { disclosureId, file: pdfOf('scan') });
+  expect(await agent.call(complianceApi.item, { disclosureId })).toMatchObject({
+    status: 'acknowledged',
+    version: 1,
+  });
+});

@@ -1,0 +1,90 @@
+import {
+  ITEM_MUST_STAY,
+  MAX_ADDED_ITEMS,
+  TOO_MANY_ITEMS,
+} from '@open-house/contract/compliance/item';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { announce, type Audience } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import type { ListingGrant } from '../listings/access';
+import type { ItemGrant } from './access';
+import type { ItemRow } from './tables';
+
+export function announceChecklist(
+  context: Context & ListingGrant,
+  buyingSide: Audience = [],
+): Promise<void> {
+  const { agentId, sellerId } = context.listing;
+  return announce(context, 'compliance', [agentId, sellerId, ...buyingSide]);
+}
+
+/** Work on one item takes turns, so that nothing is recorded against a version that has just gone. */
+export function withItem<C extends Context & ItemGrant, T>(
+  request: C,
+  work: (context: C) => Promise<T>,
+): Promise<T> {
+  return atomically(request, async (context) => {
+    const item = await context.db
+      .selectFrom('complianceItems')
+      .selectAll()
+      .where('id', '=', request.item.id)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    return work({ ...context, item: item ?? refuse(NOT_FOUND) });
+  });
+}
+
+export async function updateItem(
+  { db, now, item }: Context & ItemGrant,
+  changes: Partial<ItemRow> = {},
+): Promise<void> {
+  await db
+    .updateTable('complianceItems')
+    .set({ ...changes, updatedAt: now })
+    .where('id', '=', item.id)
+    .execute();
+}
+
+/** For what the agent does. A buyer's acknowledgement never moves `updatedAt`, which would time it. */
+export function changeItem<C extends Context & ItemGrant, T>(
+  request: C,
+  change: (context: C) => Promise<T>,
+): Promise<T> {
+  return withItem(request, async (context) => {
+    await updateItem(context);
+    await announceChecklist(context);
+    return change(context);
+  });
+}
+
+export function addItem(
+  request: Context & ListingGrant & { input: Pick<ItemRow, 'title' | 'stage'> },
+): Promise<{ id: string }> {
+  return atomically(request, async (context) => {
+    const { db, now, listing, input } = context;
+    const added = await db
+      .selectFrom('complianceItems')
+      .select('id')
+      .where('listingId', '=', listing.id)
+      .where('ruleKey', 'is', null)
+      .execute();
+    if (added.length >= MAX_ADDED_ITEMS) refuse(TOO_MANY_ITEMS);
+    await announceChecklist(context);
+    return db
+      .insertInto('complianceItems')
+      .values({ ...input, listingId: listing.id, updatedAt: now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+}
+
+export async function removeItem({ db, item }: Context & ItemGrant): Promise<void> {
+  const record = await db
+    .selectFrom('disclosureRecords')
+    .select('id')
+    .where('itemId', '=', item.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (item.ruleKey || record) refuse(ITEM_MUST_STAY);
+  await db.deleteFrom('complianceItems').where('id', '=', item.id).execute();
+}

@@ -1,0 +1,153 @@
+// The only way that the listing's side learns of a delivery or an acknowledgement.
+import { addDays, NOT_YET, type Day } from '@open-house/contract/core/days';
+import {
+  isOnPaper,
+  RECORD_MUST_STAY,
+  type DisclosureRecord,
+  type PaperInput,
+  type RecordKind,
+} from '@open-house/contract/compliance/record';
+import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
+import type { Page } from '@open-house/contract/core/reply';
+import { later, type Instant } from '@open-house/contract/core/time';
+import { fromWallClock } from '@open-house/contract/core/wall-clock';
+import type { Insertable } from 'kysely';
+import type { Database, Tables } from '../../db/database';
+import { readPage } from '../../db/paging';
+import type { Context } from '../../services';
+import { todayAt } from '../closings/sale';
+import type { ItemGrant } from './access';
+
+const OF_THE_BUYERS_ACCOUNT: RecordKind[] = ['delivered_to_buyer', 'acknowledged_by_buyer'];
+const OF_THE_SALE: RecordKind[] = [
+  ...OF_THE_BUYERS_ACCOUNT,
+  'delivered_on_paper',
+  'signed_on_paper',
+  'declined',
+];
+
+type Entry = Partial<Insertable<Tables['disclosureRecords']>> & { kind: RecordKind };
+
+const endOf = (day: Day, timeZone: string): Instant =>
+  later(fromWallClock(addDays(day, 1), timeZone), -1);
+
+/** Of the item's present version, and as of now unless the entry says otherwise. */
+export async function addRecord(context: Context & ItemGrant, entry: Entry): Promise<void> {
+  const { db, now, item, listing } = context;
+  const when = { happenedOn: todayAt(context, listing), happenedAt: now, filedAt: now };
+  await db
+    .insertInto('disclosureRecords')
+    .values({ itemId: item.id, version: item.version, ...when, ...entry })
+    .execute();
+}
+
+/** Neither its time nor its place in the list says more than the day. */
+export function addAnonymousRecord(context: Context & ItemGrant, entry: Entry): Promise<void> {
+  const { listing } = context;
+  return addRecord(context, {
+    ...entry,
+    happenedAt: null,
+    filedAt: endOf(todayAt(context, listing), listing.timeZone),
+  });
+}
+
+export function addPaperRecord(
+  context: Context & ItemGrant & { input: PaperInput },
+): Promise<void> {
+  const { input, listing, now } = context;
+  const today = todayAt(context, listing);
+  if (input.happenedOn > today) refuseField('happenedOn', NOT_YET);
+  const filedAt = input.happenedOn === today ? now : endOf(input.happenedOn, listing.timeZone);
+  return addRecord(context, { ...input, happenedAt: null, filedAt });
+}
+
+export async function removePaperRecord({
+  db,
+  item,
+  params,
+}: Context & ItemGrant & { params: { recordId: string } }): Promise<void> {
+  const removed = await db
+    .deleteFrom('disclosureRecords')
+    .where('id', '=', params.recordId)
+    .where('itemId', '=', item.id)
+    .returning('kind')
+    .executeTakeFirst();
+  // A refusal rolls the deletion back.
+  if (!isOnPaper(removed?.kind ?? refuse(NOT_FOUND))) refuse(RECORD_MUST_STAY);
+}
+
+export async function hasReachedBuyer({ db, item }: Context & ItemGrant): Promise<boolean> {
+  const record = await db
+    .selectFrom('disclosureRecords')
+    .select('id')
+    .where('itemId', '=', item.id)
+    .where('kind', 'in', OF_THE_BUYERS_ACCOUNT)
+    .where('lapse', 'is', null)
+    .executeTakeFirst();
+  return record !== undefined;
+}
+
+function lapseRecords(kinds: RecordKind[]): (context: Context, listingId: string) => Promise<void> {
+  return async ({ db }, listingId) => {
+    await db
+      .updateTable('disclosureRecords')
+      .set({ lapse: 'buyer_left' })
+      .where(
+        'itemId',
+        'in',
+        db.selectFrom('complianceItems').select('id').where('listingId', '=', listingId),
+      )
+      .where('kind', 'in', kinds)
+      .where('lapse', 'is', null)
+      .execute();
+  };
+}
+
+/** What one buyer signed stays in the record, but does not count for the next. */
+export const lapseRecordsOfSale = lapseRecords(OF_THE_SALE);
+
+/** The sale goes on with another account as its buyer, so what was signed on paper still counts. */
+export const lapseRecordsOfAccount = lapseRecords(OF_THE_BUYERS_ACCOUNT);
+
+export async function lapseRecordsOfVersion({ db, item }: Context & ItemGrant): Promise<void> {
+  await db
+    .updateTable('disclosureRecords')
+    .set({ lapse: 'new_version' })
+    .where('itemId', '=', item.id)
+    .where('lapse', 'is', null)
+    .execute();
+}
+
+function selectRecords(db: Database) {
+  return db
+    .selectFrom('disclosureRecords as records')
+    .leftJoin('disclosureDocuments as documents', (join) =>
+      join
+        .onRef('documents.itemId', '=', 'records.itemId')
+        .onRef('documents.version', '=', 'records.version'),
+    )
+    .selectAll('records')
+    .select('sha256');
+}
+
+export function pageOfRecords(
+  { db, item }: Context & ItemGrant,
+  cursor?: string | null,
+): Promise<Page<DisclosureRecord>> {
+  return readPage(selectRecords(db).where('records.itemId', '=', item.id), {
+    by: 'filedAt',
+    id: 'records.id',
+    direction: 'desc',
+    cursor,
+  });
+}
+
+/** Oldest first. */
+export function allRecords({ db }: Context, listingId: string): Promise<DisclosureRecord[]> {
+  return selectRecords(db)
+    .innerJoin('complianceItems as items', 'items.id', 'records.itemId')
+    .where('listingId', '=', listingId)
+    .orderBy('filedAt')
+    .orderBy('records.id')
+    .execute();
+}

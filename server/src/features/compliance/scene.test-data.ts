@@ -1,0 +1,26 @@
+import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import { AGENTS, CONSUMERS } from '../../../test/world';
+import { acknowledge, paperwork } from './paperwork.test-data';
+
+export async function scene(world) {
+  const item = await paperwork(world);
+  await item.act(complianceApi.recordPaper, {
+    kind: 'declined',
+    person: 'Gus Guest',
+    happenedOn: '2020-01-01',
+  });
+  const [{ id: recordId }] = await item.records();
+  await item.deliver('visitors');
+  await acknowledge(world.buyer, item);
+  return {
+    allowed: {
+      consumerOrVerifiedAgent: [...AGENTS, ...CONSUMERS],
+      itemAgent: ['agent'],
+      itemSide: ['agent', 'seller'],
+      documentRecipient: ['buyer'],
+      documentReader: ['agent', 'seller', 'buyer', 'buyersAgent'],
+    },
+    params: { disclosureId: item.disclosureId, documentId: item.documentId, recordId },
+    inputs: { deliver: { to: 'visitors' } },
+  };
+}
