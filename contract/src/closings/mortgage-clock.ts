@@ -69,16 +69,21 @@ function estimateWait(sentOn: Day | null | undefined, today: Day): Wait {
   };
 }
 
+/** The rule counts back from closing. From a Sunday or a holiday, counting forward can differ. */
+function firstClosingAfter(receipt: Day, planned: Day): Day {
+  const allows = (closingOn: Day): boolean => receipt <= disclosureDeadlines(closingOn).receiveBy;
+  let first = addBusinessDays(receipt, WAIT_AFTER_DISCLOSURE);
+  if (!allows(first)) first = addBusinessDays(first, 1);
+  return allows(planned) ? earlierOf(first, planned) : first;
+}
+
 function disclosureWait(sending: Sending & { restart?: string }, closingOn: Day, today: Day): Wait {
   const receipt = receiptOf(sending);
-  const waitedOut = addBusinessDays(receipt ?? today, WAIT_AFTER_DISCLOSURE);
-  // The rule counts back from closing, so a Sunday or holiday just before `waitedOut` also meets it.
-  const isInTime = (receipt ?? today) <= disclosureDeadlines(closingOn).receiveBy;
   const lateness = receipt
     ? `The Closing Disclosure counts as received only on ${dayInWords(receipt)}`
     : 'The Closing Disclosure has not been sent';
   return {
-    endsOn: isInTime ? earlierOf(waitedOut, closingOn) : waitedOut,
+    endsOn: firstClosingAfter(receipt ?? today, closingOn),
     cause: sending.restart ? `${sending.restart} restarted the three-day wait` : lateness,
   };
 }

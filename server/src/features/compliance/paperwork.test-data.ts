@@ -3,7 +3,7 @@ import { complianceApi } from '@open-house/contract/compliance/endpoints';
 export const pdfOf = (content, name = 'form.pdf') => new File(['%PDF-1.7\n', content], name);
 
 /** A listing's first item to sign, with a PDF attached and the agent's ways of working on it. */
-export async function paperwork({ agent, listing }) {
+export async function paperwork({ agent, listing }, firstContent = 'first') {
   const { items } = await agent.call(complianceApi.checklist, { listingId: listing.id });
   const disclosureId = items.find(({ duty }) => duty === 'sign').id;
   const act = (endpoint, args) => agent.call(endpoint, { disclosureId, ...args });
@@ -12,7 +12,7 @@ export async function paperwork({ agent, listing }) {
     act,
     attach,
     disclosureId,
-    documentId: (await attach('first')).id,
+    documentId: (await attach(firstContent)).id,
     deliver: (to) => act(complianceApi.deliver, { to }),
     status: async () => (await act(complianceApi.item)).status,
     records: async () => (await act(complianceApi.records)).items,

@@ -1,9 +1,10 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { AGENTS, CONSUMERS } from '../../../test/world';
+import { renderPdf } from '../../pdf/pdf';
 import { acknowledge, paperwork } from './paperwork.test-data';
 
 export async function scene(world) {
-  const item = await paperwork(world);
+  const item = await paperwork(world, await renderPdf({ title: 'A real PDF' }, () => {}));
   await item.act(complianceApi.recordPaper, {
     kind: 'declined',
     person: 'Gus Guest',
