@@ -3,16 +3,15 @@ import { complianceApi } from '@open-house/contract/compliance/endpoints';
 export const pdfOf = (content, name = 'form.pdf') => new File(['%PDF-1.7\n', content], name);
 
 /** A listing's first item to sign, with a PDF attached and the agent's ways of working on it. */
-export async function paperwork({ agent, listing }, firstContent = 'first') {
+export async function paperwork({ agent, listing }, file = pdfOf('first')) {
   const { items } = await agent.call(complianceApi.checklist, { listingId: listing.id });
   const disclosureId = items.find(({ duty }) => duty === 'sign').id;
   const act = (endpoint, args) => agent.call(endpoint, { disclosureId, ...args });
-  const attach = (content, name) => act(complianceApi.attach, { file: pdfOf(content, name) });
   return {
     act,
-    attach,
     disclosureId,
-    documentId: (await attach(firstContent)).id,
+    documentId: (await act(complianceApi.attach, { file })).id,
+    attach: (content, name) => act(complianceApi.attach, { file: pdfOf(content, name) }),
     deliver: (to) => act(complianceApi.deliver, { to }),
     status: async () => (await act(complianceApi.item)).status,
     records: async () => (await act(complianceApi.records)).items,

@@ -4,7 +4,8 @@ import { renderPdf } from '../../pdf/pdf';
 import { acknowledge, paperwork } from './paperwork.test-data';
 
 export async function scene(world) {
-  const item = await paperwork(world, await renderPdf({ title: 'A real PDF' }, () => {}));
+  const readablePdf = new File([await renderPdf({ title: 'Form' }, () => {})], 'form.pdf');
+  const item = await paperwork(world, readablePdf);
   await item.act(complianceApi.recordPaper, {
     kind: 'declined',
     person: 'Gus Guest',

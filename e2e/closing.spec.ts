@@ -1,0 +1,152 @@
+import { addDays, dayInWords } from '@open-house/contract/core/days';
+import { dayOf } from '@open-house/contract/core/time';
+import { addBusinessDays } from '@open-house/contract/closings/business-days';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { choose, expect, expectAccessible, sees, shown, tap, test, type } from './support/fixtures';
+
+const follow = (page, name) => page.getByRole('link', { name }).click();
+const stepOn = (page, name) => page.getByRole('group', { name, exact: true });
+
+async function downloadedBy(page, press) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press()]);
+  return download.suggestedFilename();
+}
+
+async function attach(page, label, content) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, label)]);
+  await chooser.setFiles({
+    name: 'lead.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(content),
+  });
+}
+
+test('a sale goes from accepted offer to closed, as agent, buyer and seller see it', async ({
+  cast,
+  open,
+}) => {
+  const house = await cast.openHouse();
+  const { id: listingId, timeZone } = house.listing;
+  const today = dayOf(new Date().toISOString(), timeZone);
+  const [agent, seller] = await Promise.all(
+    [house.agent, house.seller].map((person) => open(person, `/listings/${listingId}/closing`)),
+  );
+  await sees(seller, 'No accepted offer yet');
+
+  await type(agent, 'Acceptance date', addDays(today, -9));
+  await type(agent, 'Closing date', addDays(today, 30));
+  await expectAccessible(agent);
+  await tap(agent, 'Offer accepted');
+  await expect(stepOn(seller, 'Home inspection')).toContainText('Overdue');
+
+  await follow(agent, 'Invite the buyer');
+  const code = await shown(agent, /^[A-Z\d]{8}$/).textContent();
+  await tap(agent, 'Close');
+  const buyer = await open(
+    await cast.buyer({ displayName: 'Priya Shah' }),
+    `/closings?code=${code}`,
+  );
+  await tap(buyer, 'Join by name');
+  await sees(seller, 'Buyer: Priya Shah');
+
+  await tap(agent, 'Home inspection', 'checkbox');
+  await tap(agent, 'Add a step');
+  await type(agent, 'Step', 'Appraisal');
+  await type(agent, 'Due date', addDays(today, 2));
+  await tap(agent, 'Save step');
+  await expect(stepOn(buyer, 'Home inspection')).toContainText('Done');
+  await expect(stepOn(buyer, 'Appraisal')).toContainText('Due in 2 days');
+  await expect(buyer.getByRole('checkbox')).toHaveCount(0);
+
+  await stepOn(agent, 'Closing').getByRole('button').click();
+  await type(agent, 'Closing date', addDays(today, 1));
+  await sees(agent, `From ${dayInWords(addDays(today, 29))} to ${dayInWords(today)}`);
+  await sees(agent, 'which is after this closing date');
+  await expectAccessible(agent);
+  await tap(agent, 'Save the dates');
+  await expect(stepOn(seller, 'Final walk-through')).toContainText('Due today');
+
+  await tap(agent, 'Update');
+  await type(agent, 'Estimate sent on', addDays(today, -8));
+  await type(agent, 'Disclosure sent on', today);
+  await tap(agent, 'Save');
+  await sees(agent, 'Choose one.');
+  await choose(agent, 'Disclosure sent by', 'Mail');
+  await expectAccessible(agent);
+  await tap(agent, 'Save');
+  const firstThatWorks = dayInWords(addBusinessDays(today, 6));
+  await sees(buyer, `The first date that works is ${firstThatWorks}.`);
+  await expectAccessible(agent);
+  await tap(agent, `Move to ${firstThatWorks}`);
+  await tap(agent, 'Save the dates');
+  await expect(stepOn(buyer, 'Closing')).toContainText(firstThatWorks);
+  await expect(shown(buyer, 'Closing is at risk')).toHaveCount(0);
+  expect(await downloadedBy(buyer, () => follow(buyer, 'Add the dates to your calendar'))).toBe(
+    'Closing on 12 Elm Street.ics',
+  );
+
+  await tap(agent, 'Finish the closing');
+  await tap(agent, 'Yes, it has closed');
+  for (const page of [agent, buyer, seller])
+    await expect(stepOn(page, 'Closing')).toContainText('Done');
+  expect((await house.agent.call(listingsApi.get, { listingId })).status).toBe('closed');
+});
+
+test('the checklist asks for a fact, and an anonymous visitor acknowledges a PDF by code', async ({
+  cast,
+  open,
+}) => {
+  const house = await cast.openHouse();
+  const visitor = await cast.buyer({ displayName: 'Priya Shah' });
+  const signature = `Buyer #${visitor.anonCode}`;
+  await cast.checkIn(visitor, house.event);
+  const [agent, buyer] = await Promise.all([
+    open(house.agent, `/listings/${house.listing.id}/disclosures`),
+    open(visitor, '/closings'),
+  ]);
+
+  await sees(agent, 'No lawyer has reviewed this list');
+  await type(agent, 'Year built', '1925');
+  await choose(agent, 'Does it have a septic system or cesspool?', 'No');
+  await expectAccessible(agent);
+  await tap(agent, 'Update the checklist');
+  await sees(agent, '10 of 10 outstanding');
+
+  await follow(agent, 'Lead-based paint disclosure');
+  await attach(agent, 'Attach a PDF', 'a letter');
+  await sees(agent, "That file isn't a PDF.");
+  await attach(agent, 'Attach a PDF', '%PDF-1.7');
+  await sees(agent, 'Version 1');
+  await tap(agent, 'Deliver');
+  await follow(agent, 'To visitors');
+
+  await sees(buyer, 'To acknowledge');
+  await expectAccessible(buyer);
+  await follow(buyer, 'Lead-based paint disclosure');
+  expect(await downloadedBy(buyer, () => tap(buyer, 'Read the PDF'))).toBe('lead.pdf');
+  await expectAccessible(buyer);
+  await tap(buyer, `Acknowledge as ${signature}`);
+  await sees(buyer, `Acknowledged as ${signature}`);
+  await expect(agent.getByRole('article', { name: signature })).toContainText('Version 1');
+  await expect(agent.locator('body')).not.toContainText('Priya');
+
+  await tap(agent, 'Record a signature');
+  await choose(agent, 'What happened', 'Declined to sign');
+  await type(agent, 'Name', 'Gus Guest');
+  await tap(agent, 'Add to the record');
+  await expect(agent.getByRole('article', { name: 'Gus Guest' })).toContainText('Declined to sign');
+  await expectAccessible(agent);
+  await tap(agent, 'Back');
+
+  await tap(agent, 'Add an item');
+  await type(agent, 'Title', 'Solar lease');
+  await choose(agent, 'When it is due', 'Before closing');
+  await tap(agent, 'Add to the checklist');
+  await tap(agent, 'Not applicable', 'switch');
+  await tap(agent, 'Back');
+  await expect(agent.getByRole('link', { name: 'Solar lease' })).toContainText('Not applicable');
+  await sees(agent, '9 of 10 outstanding');
+  expect(await downloadedBy(agent, () => tap(agent, 'Export PDF'))).toBe(
+    'Disclosure record for 12 Elm Street.pdf',
+  );
+});
