@@ -123,11 +123,14 @@ test('a buyer joins by phone, sees an agent before linking, and in the end delet
   await sees(phone, 'Choose one.');
   await follow(phone, 'I have an agent code', 'radio');
   await type(phone, 'Agent code', 'AAAAAA');
+  await tap(phone, 'Find my agent');
   await sees(phone, 'No verified agent has that code.');
   await type(phone, 'Agent code', agentCode.toLowerCase());
+  await tap(phone, 'Find my agent');
+  await sees(phone, 'Daniel Reyes');
   await sees(phone, 'Your favorites, likes, dislikes and notes');
   await expectAccessible(phone);
-  await tap(phone, 'Link Daniel Reyes');
+  await tap(phone, 'Link this agent');
   await choose(phone, 'Preapproved for a loan?', 'Yes');
   await type(phone, 'Down payment', '60k');
   await expectAccessible(phone);

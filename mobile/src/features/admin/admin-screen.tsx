@@ -16,9 +16,7 @@ import { AdminOnly } from './admin-only';
 function WaitingCount(): ReactElement | null {
   const queue = useRead(agentsApi.applications, {}).data;
   if (!queue?.items.length) return null;
-  return (
-    <Badge tone="warning" label={`${queue.items.length}${queue.nextCursor ? '+' : ''} waiting`} />
-  );
+  return <Badge tone="warning" label={`${queue.items.length}${queue.nextCursor ? '+' : ''}`} />;
 }
 
 export function AdminScreen(): ReactElement {

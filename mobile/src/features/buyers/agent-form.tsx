@@ -6,20 +6,17 @@ import { valuesOf } from '@open-house/contract/core/words';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import Link from 'lucide-react-native/icons/link';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { mixed, object, type InferType } from 'yup';
-import { useRead } from '@/api/queries';
-import { useUser } from '@/api/session';
+import { useConnection, useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
-import { AgentCard } from '@/features/agents/agent-card';
 import { FormScreen } from '@/ui/form/form-screen';
 import { OptionCardsField } from '@/ui/form/option-cards-field';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
-import { messageOf } from '@/ui/use-action';
-import { WhatAgentSees } from './what-agent-sees';
+import { LinkSheet, type AgentToLink } from './link-sheet';
 
 const ANSWERS = {
   code: { icon: Link, title: 'I have an agent code', detail: 'Your agent follows your search' },
@@ -56,33 +53,31 @@ interface AgentFormProps {
 export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps): ReactElement {
   const profile = useUser().buyerProfile;
   const saveProfile = useWrite(buyersApi.saveProfile);
-  const form = useForm({
-    schema: agentAnswer,
-    defaults: offeredCode ? { answer: 'code', agentCode: offeredCode } : {},
-    onSubmit: (given) => save(given),
-  });
-  const [answer, typedCode] = useWatch({ control: form.control, name: ['answer', 'agentCode'] });
-  const code = answer === 'code' && agentCode.isValidSync(typedCode) && agentCode.cast(typedCode);
-  const preview = useRead(agentsApi.preview, code ? { agentCode: code } : null);
-  const agent = preview.data;
-  const { errors } = useFormState({ control: form.control });
+  const { call } = useConnection();
+  const [found, setFound] = useState<AgentToLink>();
 
-  async function save(given: InferType<typeof agentAnswer>): Promise<void> {
-    // Nobody is linked before the buyer has seen who they are and what they will see.
-    if (given.agentCode && !agent) return void (await preview.refetch({ throwOnError: true }));
-    await saveProfile({
-      agentCode: given.agentCode ?? null,
-      outsideAgent: given.outsideAgent ?? null,
-    });
+  async function submit({
+    agentCode,
+    outsideAgent = null,
+  }: InferType<typeof agentAnswer>): Promise<void> {
+    if (agentCode)
+      return setFound({ agentCode, ...(await call(agentsApi.preview, { agentCode })) });
+    await saveProfile({ agentCode: null, outsideAgent });
     onSaved();
   }
 
-  const codeLabel = agent ? `Link ${agent.name}` : 'Find my agent';
+  const form = useForm({
+    schema: agentAnswer,
+    defaults: offeredCode ? { answer: 'code', agentCode: offeredCode } : {},
+    onSubmit: submit,
+  });
+  const answer = useWatch({ control: form.control, name: 'answer' });
+
   return (
     <FormScreen
       title="Your agent"
       form={form}
-      submitLabel={answer === 'code' ? codeLabel : submitLabel}
+      submitLabel={answer === 'code' ? 'Find my agent' : submitLabel}
     >
       <OptionCardsField
         form={form}
@@ -96,16 +91,9 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
           name="agentCode"
           kind="code"
           label="Agent code"
-          hint={agent ? undefined : `The ${AGENT_CODE_LENGTH} characters that your agent gave you.`}
+          onSubmitEditing={() => void form.submit()}
+          hint={`The ${AGENT_CODE_LENGTH} characters that your agent gave you.`}
         />
-      )}
-      {preview.error && !errors.agentCode && (
-        <Notice tone="danger" text={messageOf(preview.error)} />
-      )}
-      {agent && (
-        <AgentCard name={agent.name} detail={agent.brokerage} photoId={agent.photoId}>
-          <WhatAgentSees heading="What they will see, until either of you ends the link" />
-        </AgentCard>
       )}
       {answer === 'outside' && (
         <>
@@ -119,9 +107,10 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
           />
         </>
       )}
-      {profile?.agentId && profile.agentId !== agent?.id && (
+      {profile?.agentId && answer && answer !== 'code' && (
         <Notice tone="warning" text={`Saving this ends your link with ${profile.agent?.name}.`} />
       )}
+      {found && <LinkSheet agent={found} onLinked={onSaved} onClose={() => setFound(undefined)} />}
     </FormScreen>
   );
 }

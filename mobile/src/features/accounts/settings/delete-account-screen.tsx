@@ -60,7 +60,7 @@ const AGENT_OUTCOMES = {
     {
       icon: CalendarX,
       title: 'Your coming events',
-      detail: "They are canceled, and everyone who RSVP'd is told.",
+      detail: "They are cancelled, and everyone who RSVP'd is told.",
     },
     {
       icon: Users,

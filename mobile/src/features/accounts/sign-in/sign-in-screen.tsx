@@ -37,7 +37,6 @@ export function SignInScreen(): ReactElement {
           onPress={() => router.replace(withNext('/sign-up', next))}
         />
       }
-      footer={<Submit form={form} label={label('Sign in')} />}
     >
       <TextField
         form={form}
@@ -54,9 +53,10 @@ export function SignInScreen(): ReactElement {
           compact
           label="Forgot your password?"
           onPress={() => router.push(withNext('/reset-password', next))}
-          style={{ alignSelf: 'flex-start', paddingHorizontal: 0, marginTop: -space(2) }}
+          style={{ alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -space(2) }}
         />
       )}
+      <Submit form={form} label={label('Sign in')} />
       <PhoneButton />
     </Screen>
   );

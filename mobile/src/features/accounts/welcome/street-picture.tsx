@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { useColors } from '@/ui/theme';
+import { useColors, useIsWide } from '@/ui/theme';
 import { Brownstone, Colonial, Cottage } from './houses';
 import { usePaints } from './paints';
 
@@ -16,9 +16,9 @@ const at = ({ x, y, size = 1 }: Place): string => `translate(${x} ${y}) scale(${
 const CLOUD = 'M0 0a11 11 0 0 1 6-21 20 20 0 0 1 38-7 14 14 0 0 1 22 10 9 9 0 0 1 2 18z';
 const SHRUB = 'M-26 0a13 13 0 0 1 6-22 16 16 0 0 1 28-4 15 15 0 0 1 18 26z';
 const STARS =
-  'M40 120h.1M128 70h.1M168 128h.1M232 92h.1M296 48h.1M322 108h.1M392 62h.1M488 84h.1M560 150h.1';
+  'M40 120h.1M128 70h.1M168 128h.1M232 92h.1M296 48h.1M322 108h.1M392 62h.1M488 84h.1M560 150h.1M150 4h.1M246 -14h.1M352 -30h.1M420 10h.1M492 -8h.1';
 
-function Sky(): ReactElement {
+function Sky({ top }: { top: number }): ReactElement {
   const { horizon, sun, cloud, star, farHill, nearHill } = usePaints();
   const fade = useId();
   return (
@@ -29,7 +29,7 @@ function Sky(): ReactElement {
           <Stop offset="0.8" stopColor={horizon} />
         </LinearGradient>
       </Defs>
-      <Rect width={600} height={380} fill={`url(#${fade})`} />
+      <Rect y={top} width={600} height={380 - top} fill={`url(#${fade})`} />
       <Circle cx={432} cy={124} r={46} fill={sun} opacity={0.16} />
       <Circle cx={432} cy={124} r={30} fill={sun} />
       <Path d={STARS} stroke={star} strokeWidth={2.5} strokeLinecap="round" />
@@ -82,8 +82,11 @@ function Sign(place: Place): ReactElement {
   );
 }
 
-const WHOLE_STREET = '0 0 600 450';
-const CLOSE_UP = '82 -250 436 700';
+const FRAMINGS = {
+  tallPhone: { viewBox: '92 -250 416 700', skyTop: -150 },
+  shortPhone: { viewBox: '0 0 600 450', skyTop: 0 },
+  desk: { viewBox: '0 -100 600 550', skyTop: -700 },
+};
 const TALL_PHONE_RATIO = 1.9;
 
 /** A street with one door open. It fills its parent from the bottom up. */
@@ -91,12 +94,14 @@ export function StreetPicture(): ReactElement {
   const { lawn, leaf, paleLeaf, deepLeaf, glow, coral } = usePaints();
   const { ground } = useColors();
   const { width, height } = useWindowDimensions();
+  const phone = height / width > TALL_PHONE_RATIO ? 'tallPhone' : 'shortPhone';
+  const { viewBox, skyTop } = FRAMINGS[useIsWide() ? 'desk' : phone];
   const spill = useId();
   return (
     <Svg
       width="100%"
       height="100%"
-      viewBox={height / width > TALL_PHONE_RATIO ? CLOSE_UP : WHOLE_STREET}
+      viewBox={viewBox}
       preserveAspectRatio="xMidYMax slice"
       style={StyleSheet.absoluteFill}
     >
@@ -106,7 +111,7 @@ export function StreetPicture(): ReactElement {
           <Stop offset="1" stopColor={glow} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Sky />
+      <Sky top={skyTop} />
       <Tree x={22} y={378} />
       <Tree x={576} y={378} size={1.1} />
       <Tree x={432} y={352} size={1.05} />

@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space, useIsWide } from '@/ui/theme';
+import { radius, space, useIsWide } from '@/ui/theme';
 import { useNext } from '../use-next';
 import { StreetPicture } from './street-picture';
 
@@ -63,16 +63,20 @@ const desk = StyleSheet.create({
   page: {
     flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space(14),
     padding: space(10),
   },
   picture: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: space(85),
     maxWidth: space(160),
-    aspectRatio: 1.2,
-    borderRadius: space(8),
+    aspectRatio: 12 / 11,
+    borderTopLeftRadius: radius.pill,
+    borderTopRightRadius: radius.pill,
     overflow: 'hidden',
   },
   words: { width: space(85) },
