@@ -16,7 +16,7 @@ async function pickFile(page, content) {
 
 async function answer(page, question, option) {
   await page.getByRole('link', { name: question }).first().click();
-  await page.getByRole('dialog').getByRole('link', { name: option }).click();
+  await page.getByRole('radio', { name: option }).click();
 }
 
 const home = (Address, Wanted, cells) => ({ Address, Wanted, 'List Price': undefined, ...cells });

@@ -94,7 +94,7 @@ test('an agent previews, shares and sends a report, and the seller keeps it as i
 
   await tap(page, 'Back');
   await page.getByRole('link', { name: listing.address }).click();
-  await tap(page, 'Sent reports');
+  await tap(page, 'History');
   await sees(page, /1 visit · Sent/);
   await expectAccessible(page);
 });

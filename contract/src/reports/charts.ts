@@ -63,14 +63,16 @@ export const ATTENDANCE_SERIES = [
 
 export type AttendanceColumn = Pick<EventAttendance, 'id' | 'rsvps' | 'visits'> & { label: string };
 
-/** The latest open houses that fit. Private showings, of one visit each, share the last column. */
+/** The open houses that fit, up to the next one. Private showings share the last column. */
 export function attendanceChart(
   attendance: EventAttendance[],
   timeZone: string,
   mostColumns: number,
 ): { columns: AttendanceColumn[]; tallest: number; leftOut: number } {
-  const columns = attendance
-    .filter(({ type }) => type === 'open_house')
+  const openHouses = attendance.filter(({ type }) => type === 'open_house');
+  const next = openHouses.find(({ visits }) => visits === null);
+  const columns = openHouses
+    .filter((event) => event.visits !== null || event === next)
     .map(({ id, start, rsvps, visits }) => {
       const label = formatDay(start, timeZone).replace(', ', '\n');
       return { id, label, rsvps, visits };

@@ -23,7 +23,7 @@ test.each([
   expect(formatPeriod({ from, to })).toBe(words);
 });
 
-test('the attendance chart keeps the latest open houses and pools private showings', () => {
+test('the attendance chart ends at the next open house, and pools private showings', () => {
   const event = (type, day, visits) => ({
     id: day,
     type,
@@ -36,10 +36,13 @@ test('the attendance chart keeps the latest open houses and pools private showin
     event('private', '03', 1),
     event('open_house', '09', 7),
     event('private', '10', null),
+    event('open_house', '16', null),
+    event('open_house', '23', null),
   ];
-  expect(attendanceChart(events, 'America/New_York', 2)).toMatchObject({
+  expect(attendanceChart(events, 'America/New_York', 3)).toMatchObject({
     columns: [
       { label: 'Sun\nMar 8', visits: 7 },
+      { label: 'Sun\nMar 15', visits: null },
       { label: 'Private', rsvps: 2, visits: 1 },
     ],
     tallest: 7,

@@ -77,7 +77,9 @@ test('a file that cannot be read whole is refused with the cause', async () => {
   await expectRefusal(read('Name\nAnn\nBo\nCy', 2), TOO_MANY_ROWS);
   await expectRefusal(read(Buffer.from('Name\nRenée', 'latin1')), UNREADABLE_FILE);
   await expectRefusal(read(workbookOf([['Name'], ['Ann']]).slice(0, 200)), UNREADABLE_FILE);
-  await expect(read('Name,ZIP\nAnn,1\n"Bo,2\nCy,3')).rejects.toThrow('Row 3 has a quotation mark');
+  await expect(read('Name,ZIP\nAnn,1\n"Bo,2\nCy,3')).rejects.toThrow('Row 3 has no clear end');
+  await expect(read(`Name,ZIP\n${','.repeat(1e6)}`)).rejects.toThrow('Row 2 has no clear end');
+  await expectRefusal(read(`Name\nAnn${'\n'.repeat(2e6)}`), TOO_MANY_ROWS);
 });
 
 test('a small workbook that would unpack to over 100 MB is refused unopened', async () => {

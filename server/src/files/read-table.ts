@@ -7,8 +7,6 @@ import { readWorkbook } from './read-workbook';
 
 const HEADER_WITHIN_LINES = 50;
 export const MAX_COLUMNS = 2000;
-// All that a sheet holds, since some programs save its empty rows too.
-const MAX_LINES = 1_048_577;
 
 export interface TableRow {
   /** As a spreadsheet shows it, counting the title, the header and empty rows. */
@@ -33,8 +31,7 @@ export type Cell = string | number | boolean | Date | null;
 /** One way to see a file as lines of cells: a sheet, or text split by one separator. */
 export interface Grid {
   top(count: number): Cell[][];
-  /** It may stop once it is past `mostLines`. */
-  lines(mostLines: number): Promise<Cell[][]>;
+  lines(): Promise<Cell[][]>;
 }
 
 /** "MLS #" and "mls_#" both give "mls", for looking up a column's name or a code. */
@@ -82,8 +79,7 @@ export async function readTable(bytes: Uint8Array, options: TableOptions): Promi
   const isZip = Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
   const grids = isZip ? await readWorkbook(bytes) : readDelimited(bytes);
   const { grid, index } = findHeader(grids, options) ?? refuseField('file', EMPTY_FILE);
-  const lines = await grid.lines(MAX_LINES);
-  if (lines.length > MAX_LINES) limitRows(lines.length, options.maxRows);
+  const lines = await grid.lines();
 
   const header = (lines[index] ?? []).slice(0, MAX_COLUMNS).map(toText);
   const rows: TableRow[] = [];

@@ -1,8 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
+import { Tappable } from '@/ui/tappable';
 
 interface ChoiceRowProps<Value> {
   title: string;
@@ -34,17 +36,24 @@ export function ChoiceRow<Value>({
       <ListRow title={title} detail={detail} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet title={question} onClose={() => setOpen(false)}>
-          <RowGroup>
-            {options.map((option) => (
-              <ListRow
-                key={String(option.value)}
-                title={option.label}
-                detail={option.detail}
-                trailing={option.value === value && <Icon of={Check} color="action" />}
-                onPress={() => pick(option.value)}
-              />
-            ))}
-          </RowGroup>
+          <View role="radiogroup" aria-label={question}>
+            <RowGroup>
+              {options.map((option) => (
+                <Tappable
+                  key={String(option.value)}
+                  role="radio"
+                  aria-checked={option.value === value}
+                  onPress={() => pick(option.value)}
+                >
+                  <ListRow
+                    title={option.label}
+                    detail={option.detail}
+                    trailing={option.value === value && <Icon of={Check} color="action" />}
+                  />
+                </Tappable>
+              ))}
+            </RowGroup>
+          </View>
         </Sheet>
       )}
     </>

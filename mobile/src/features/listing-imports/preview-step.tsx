@@ -28,6 +28,7 @@ export function PreviewStep(correcting: Correcting): ReactElement {
     preview.lacks.state && <StateRow key="state" {...correcting} />,
     ...preview.codes.filter(({ meaning }) => meaning === null).map(codeRow),
   ].filter(Boolean);
+  const foundFirst = valuesOf(IMPORT_FIELDS).sort((a, b) => Number(has(b)) - Number(has(a)));
   const knownCodes = preview.codes.filter(({ meaning }) => meaning !== null);
 
   return (
@@ -56,7 +57,7 @@ export function PreviewStep(correcting: Correcting): ReactElement {
         {knownCodes.length > 0 && <RowGroup>{knownCodes.map(codeRow)}</RowGroup>}
         <Card flush>
           <ListRow title="Columns" detail="Tap one to correct it." />
-          <FirstFew items={valuesOf(IMPORT_FIELDS)} count={10} noun="field">
+          <FirstFew items={foundFirst} count={preview.columns.length} noun="field">
             {columnRow}
           </FirstFew>
         </Card>

@@ -1,10 +1,13 @@
 import { DAY, dayOf, later } from '@open-house/contract/core/time';
+import { valuesOf } from '@open-house/contract/core/words';
 import type { Period, ReportInput } from '@open-house/contract/reports/report';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Choices } from '@/ui/form/choice-field';
 import { DayField } from '@/ui/form/date-field';
 import { FieldFrame } from '@/ui/form/field';
 import type { Form } from '@/ui/form/use-form';
+import { useNow } from '@/ui/use-now';
 
 const RANGES = {
   whole: 'Since listed',
@@ -21,24 +24,30 @@ interface PeriodFieldsProps {
   timeZone: string;
 }
 
-function lastDays(count: number, timeZone: string): Period {
-  const to = dayOf(new Date().toISOString(), timeZone);
-  return { from: later(to, (1 - count) * DAY).slice(0, 10), to };
-}
+const daysUpTo = (to: string, count: number): Period => ({
+  from: later(to, (1 - count) * DAY).slice(0, 10),
+  to,
+});
 
 export function PeriodFields({ form, shown, timeZone }: PeriodFieldsProps): ReactElement {
-  const [range, setRange] = useState<Range>('whole');
+  const [isChoosingDates, setChoosingDates] = useState(false);
+  const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
+  const today = dayOf(useNow(), timeZone);
+  const presets = {
+    whole: { from: null, to: null },
+    week: daysUpTo(today, 7),
+    month: daysUpTo(today, 30),
+  };
+  const preset = valuesOf(presets).find(
+    (one) => presets[one].from === from && presets[one].to === to,
+  );
+  const range: Range = preset && !isChoosingDates ? preset : 'custom';
 
   function choose(chosen: Range): void {
-    const periods = {
-      whole: { from: null, to: null },
-      week: lastDays(7, timeZone),
-      month: lastDays(30, timeZone),
-      custom: shown,
-    };
-    setRange(chosen);
-    form.setValue('from', periods[chosen].from);
-    form.setValue('to', periods[chosen].to);
+    const period = chosen === 'custom' ? shown : presets[chosen];
+    setChoosingDates(chosen === 'custom');
+    form.setValue('from', period.from);
+    form.setValue('to', period.to);
   }
 
   return (

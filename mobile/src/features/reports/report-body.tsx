@@ -1,5 +1,4 @@
 import { formatPhone } from '@open-house/contract/core/phone';
-import { dotted } from '@open-house/contract/core/words';
 import { describeClients } from '@open-house/contract/reports/describe';
 import type { BuyersAgent, ReportContent } from '@open-house/contract/reports/report';
 import type { ReactElement } from 'react';
@@ -36,9 +35,11 @@ function BuyersAgentRow({ agent }: { agent: BuyersAgent }): ReactElement {
       <Avatar name={name} tone="neutral" />
       <Column gap={0} grow>
         <Text bold>{name}</Text>
-        <Text size="small" color="muted">
-          {dotted(brokerage, phone && formatPhone(phone))}
-        </Text>
+        {[brokerage, phone && formatPhone(phone)].filter(Boolean).map((line) => (
+          <Text key={line} size="small" color="muted">
+            {line}
+          </Text>
+        ))}
         <Text size="small">{describeClients(agent)}</Text>
       </Column>
     </Row>

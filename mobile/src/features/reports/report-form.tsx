@@ -75,22 +75,20 @@ export function ReportForm({
           title={title}
           form={form}
           submitLabel="Send to seller"
-          actions={
-            <Button
-              kind="quiet"
-              compact
-              label="Sent"
-              aria-label="Sent reports"
-              onPress={showSent}
-            />
-          }
+          actions={<Button kind="quiet" compact label="History" onPress={showSent} />}
           footer={<Button kind="quiet" compact label="Share as PDF" onPress={sharePdf} />}
         >
           <HomeHeading home={report.listing} />
           {!report.hasSeller && <NoSellerNotice listingId={listingId} />}
           <PeriodFields form={form} shown={report} timeZone={report.listing.timeZone} />
           {!isInOrder && <Notice tone="danger" text={DAYS_OUT_OF_ORDER} />}
-          <TextField form={form} name="note" kind="paragraph" label="Your note (optional)" />
+          <TextField
+            form={form}
+            name="note"
+            kind="paragraph"
+            label="Your note (optional)"
+            placeholder="What the figures mean, and what you advise"
+          />
           <Section
             title="Preview"
             action={

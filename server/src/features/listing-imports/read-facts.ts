@@ -1,4 +1,4 @@
-import { yesNo } from '@open-house/contract/core/fields';
+import { decimal, yesNo } from '@open-house/contract/core/fields';
 import { listingInput } from '@open-house/contract/listings/listing-input';
 import type { Schema } from 'yup';
 import { foldName } from '../../files/read-table';
@@ -21,6 +21,10 @@ import type { RowReader } from './row-reader';
 const RULES = listingInput.fields as unknown as { [Name in keyof Home]: Schema<Home[Name]> } & {
   mlsNumber: Schema<string>;
 };
+
+// Narrower, to catch swapped columns and a longitude that lost its minus sign.
+const US_LATITUDE = decimal(18, 72);
+const US_LONGITUDE = decimal(-180, -66);
 
 const STREET_PARTS = [
   'streetNumber',
@@ -55,8 +59,8 @@ function readPlace(row: RowReader): Facts {
 }
 
 function readPosition(row: RowReader): Facts {
-  const lat = row.value('lat', RULES.lat, unlessZero(toCoordinate));
-  const lng = row.value('lng', RULES.lng, unlessZero(toCoordinate));
+  const lat = row.value('lat', US_LATITUDE, unlessZero(toCoordinate));
+  const lng = row.value('lng', US_LONGITUDE, unlessZero(toCoordinate));
   return lat !== undefined && lng !== undefined ? { lat, lng } : {};
 }
 

@@ -69,6 +69,7 @@ test.each([
   [{ 'Sq Ft': '2.000' }, 'squareFeet'],
   [{ Beds: 'three' }, 'beds'],
   [{ Zip: '21' }, 'zip'],
+  [{ Latitude: '42.36', Longitude: '71.1' }, 'lng'],
   [{ Status: 'CS' }, 'status'],
   [{ 'Property Type': 'Residential', 'Sub Type': 'Houseboat' }, 'type'],
 ])('%o is not guessed at', async (cells, fact) => {
