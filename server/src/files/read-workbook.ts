@@ -15,7 +15,7 @@ const parser = new Piscina<Uint8Array, { data: Cell[][] }[]>({
   maxThreads: 1,
   idleTimeout: 2_000,
   atomics: 'disabled',
-  resourceLimits: { maxOldGenerationSizeMb: 512 },
+  resourceLimits: { maxOldGenerationSizeMb: 256 },
 });
 
 function unpackedSize(archive: Uint8Array): number {

@@ -1,7 +1,6 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { formatAddress } from '@open-house/contract/listings/listing';
 import type { Activity } from '@open-house/contract/reports/report';
-import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -10,8 +9,8 @@ import { Fragment, type ReactElement } from 'react';
 import { StatusBadge } from '@/features/listings/status-badge';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { Photo } from '@/ui/photo';
+import { RouteRow } from '@/ui/route-row';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { AttendanceChart } from './attendance-chart';
@@ -58,11 +57,7 @@ export function DashboardCard({ listing, summary }: Activity): ReactElement {
       {links.map(({ screen, title, icon }) => (
         <Fragment key={screen}>
           <Divider />
-          <ListRow
-            title={title}
-            icon={icon}
-            onPress={() => router.push(`/listings/${listing.id}/${screen}`)}
-          />
+          <RouteRow title={title} icon={icon} route={`/listings/${listing.id}/${screen}`} />
         </Fragment>
       ))}
     </Card>

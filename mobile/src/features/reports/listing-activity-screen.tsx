@@ -9,9 +9,9 @@ import { useUser } from '@/api/session';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { AttendeeCard } from '@/features/visits/attendee-card';
 import { Button } from '@/ui/button';
-import { Choices } from '@/ui/form/choice-field';
 import { ListScreen } from '@/ui/list-screen';
 import { LoadedScreen, Screen } from '@/ui/screen';
+import { Segments } from '@/ui/segments';
 import { Empty } from '@/ui/states';
 import { AllFigures } from './all-figures';
 
@@ -36,7 +36,7 @@ export function ListingActivityScreen(): ReactElement {
         const header = (
           <>
             <HomeHeading home={listing} />
-            <Choices label="Show" options={views} value={view} onChange={setView} />
+            <Segments label="Show" options={views} value={view} onChange={setView} />
           </>
         );
         return view === 'figures' ? (

@@ -1,4 +1,5 @@
-import { DAY, dayOf, later } from '@open-house/contract/core/time';
+import { addDays } from '@open-house/contract/closings/days';
+import { dayOf } from '@open-house/contract/core/time';
 import { valuesOf } from '@open-house/contract/core/words';
 import type { Period, ReportInput } from '@open-house/contract/reports/report';
 import { useState, type ReactElement } from 'react';
@@ -24,10 +25,7 @@ interface PeriodFieldsProps {
   timeZone: string;
 }
 
-const daysUpTo = (to: string, count: number): Period => ({
-  from: later(to, (1 - count) * DAY).slice(0, 10),
-  to,
-});
+const daysUpTo = (to: string, count: number): Period => ({ from: addDays(to, 1 - count), to });
 
 export function PeriodFields({ form, shown, timeZone }: PeriodFieldsProps): ReactElement {
   const [isChoosingDates, setChoosingDates] = useState(false);

@@ -1,4 +1,5 @@
-import { DAY, dayOf, later } from '@open-house/contract/core/time';
+import { addDays } from '@open-house/contract/closings/days';
+import { dayOf } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import type { Period, ReportContent, ReportInput } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
@@ -22,8 +23,7 @@ export function periodOf({ listing, now, input }: DraftRequest): Period {
 }
 
 export function spanOf({ from, to }: Period, timeZone: string): Span {
-  const dayAfter = later(to, DAY).slice(0, 10);
-  return { from: fromWallClock(from, timeZone), until: fromWallClock(dayAfter, timeZone) };
+  return { from: fromWallClock(from, timeZone), until: fromWallClock(addDays(to, 1), timeZone) };
 }
 
 export async function readBranding(
