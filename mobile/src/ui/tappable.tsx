@@ -3,6 +3,7 @@ import {
   Platform,
   Pressable,
   type PressableProps,
+  type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -14,7 +15,14 @@ export interface TappableProps extends Omit<PressableProps, 'onPress' | 'style' 
   children: ReactNode | ((isBusy: boolean) => ReactNode);
 }
 
-const TOGGLES = ['checkbox', 'radio', 'switch', 'tab'];
+/** The key that should press each role, where react-native-web does not see to it. */
+const UNHANDLED_KEYS: Partial<Record<Role, string>> = {
+  checkbox: ' ',
+  radio: ' ',
+  switch: ' ',
+  tab: ' ',
+  link: 'Enter',
+};
 
 /** The base of all that can be pressed. */
 export function Tappable({
@@ -27,9 +35,8 @@ export function Tappable({
 }: TappableProps): ReactElement {
   const { run, isBusy } = useAction(onPress);
 
-  // react-native-web lets the space bar press buttons only.
   function onKeyDown(event: KeyboardEvent): void {
-    if (event.key !== ' ' || disabled) return;
+    if (event.key !== UNHANDLED_KEYS[role] || disabled) return;
     event.preventDefault();
     run();
   }
@@ -37,7 +44,7 @@ export function Tappable({
   return (
     <Pressable
       {...props}
-      {...(Platform.OS === 'web' && TOGGLES.includes(role) && ({ onKeyDown } as object))}
+      {...(Platform.OS === 'web' && ({ onKeyDown } as object))}
       role={role}
       disabled={disabled}
       aria-busy={isBusy}
