@@ -1,4 +1,4 @@
-import { addDays } from '@open-house/contract/closings/days';
+import { addDays } from '@open-house/contract/core/days';
 import { dayOf } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import type { Period, ReportContent, ReportInput } from '@open-house/contract/reports/report';
