@@ -3,11 +3,9 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useRead } from '@/api/queries';
 import { useUserIfAny } from '@/api/session';
-import { useDevice } from '@/device/device';
 
 /** Puts an open alert in front of its contact: as it arrives, or as soon as they open the app. */
 export function IncomingAlert(): null {
-  const { haptics } = useDevice();
   const alertId = useRead(safetyApi.incoming, useUserIfAny() && {}).data?.alertId;
   const pathname = usePathname();
   const shown = useRef(new Set<string>());
@@ -16,9 +14,8 @@ export function IncomingAlert(): null {
     // The start screen is about to redirect, and would replace the alert.
     if (!alertId || shown.current.has(alertId) || pathname === '/') return;
     shown.current.add(alertId);
-    haptics.confirm();
     const route = `/alerts/${alertId}`;
     if (pathname !== route) router.push(route);
-  }, [alertId, pathname, haptics]);
+  }, [alertId, pathname]);
   return null;
 }

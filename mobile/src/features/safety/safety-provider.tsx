@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useConnection } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { Panic } from './panic';
@@ -25,8 +25,7 @@ export function SafetyProvider({ children }: { children: ReactNode }): ReactElem
     const store = new SafetyStore(device, connection);
     return { store, panic: new Panic(device, connection, store) };
   });
-  // A layout effect, so that the store has started before any child's effect writes to it.
-  useLayoutEffect(() => safety.store.start(), [safety]);
+  useEffect(() => safety.store.start(), [safety]);
   return (
     <SafetyContext value={safety}>
       <Duties />

@@ -16,7 +16,7 @@ export class SafetyStore {
   /** An outbox of its own, so that an alert never waits behind a day of queued sign-ins. */
   readonly outbox: Outbox<SafetyWrite>;
   private readonly accountId: string;
-  private restoring = Promise.resolve();
+  private readonly restoring: Promise<void>;
   private newestAsOf = '';
   private isStopped = false;
 
@@ -25,6 +25,9 @@ export class SafetyStore {
     private readonly connection: Connection,
   ) {
     this.accountId = connection.user.get()?.id ?? 'nobody';
+    this.restoring = loadSafety(device.storage, this.accountId)
+      .catch(() => NOTHING_STORED)
+      .then((stored) => this.stored.set(stored));
     this.outbox = new Outbox<SafetyWrite>(device, `safety-${this.accountId}`, (write) =>
       this.send(write),
     );
@@ -33,9 +36,6 @@ export class SafetyStore {
   /** Gives the function that stops it. */
   start(): () => void {
     const { device, connection, outbox } = this;
-    this.restoring = loadSafety(device.storage, this.accountId)
-      .catch(() => NOTHING_STORED)
-      .then((stored) => this.stored.set(stored));
     void outbox.flush();
     const cleanUps = [
       device.network.onChange((isConnected) => isConnected && void outbox.flush()),
