@@ -15,7 +15,7 @@ import { FormButton } from '@/ui/form/form-button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
-import { Divider, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
@@ -125,7 +125,7 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
       title={title}
       footer={slots.length > 0 && <Submit form={form} label="Confirm showing" />}
     >
-      <HomeHeading home={listing} />
+      <HomeHeading home={listing} detail={`For ${request.buyerName}`} />
       {suggestion && (
         <Notice
           tone="warning"
@@ -133,7 +133,6 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
           text={`You suggested ${formatSpan(suggestion, listing.timeZone)}.`}
         />
       )}
-      <BuyerCard request={request} />
       {slots.length > 0 ? (
         <>
           <ChoiceField
@@ -147,11 +146,11 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
       ) : (
         <Notice text="The requested times have passed. Suggest another, or decline." />
       )}
-      <Divider />
       <Row wrap gap={2}>
         <SuggestButton request={request} />
         <DeclineButton request={request} />
       </Row>
+      <BuyerCard request={request} />
     </Screen>
   );
 }

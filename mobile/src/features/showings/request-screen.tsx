@@ -111,7 +111,6 @@ function RequestStanding({ request }: Props): ReactElement {
   const isBooked = status === 'confirmed' && eventId !== null;
   return (
     <Screen title={TITLE} footer={useNextStep(request)}>
-      <HomeCover home={listing} person={isForClient && `For ${request.buyerName}`} />
       <Card>
         <RequestStatusBadge request={request} />
         <Text size="title" heading={2}>
@@ -135,6 +134,7 @@ function RequestStanding({ request }: Props): ReactElement {
       </Card>
       {isBooked && <BookedShowing eventId={eventId} />}
       {mayAnswer && <BuyerCard request={request} />}
+      <HomeCover home={listing} person={isForClient && `For ${request.buyerName}`} />
     </Screen>
   );
 }

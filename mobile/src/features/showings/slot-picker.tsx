@@ -11,7 +11,7 @@ import { MAX_SLOTS, slotRefusal } from '@open-house/contract/showings/showing-ru
 import { slotsOn } from '@open-house/contract/showings/slots';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChoiceTile } from '@/features/events/choice-tile';
 import { DayChoices } from '@/features/events/day-choices';
 import { Chip } from '@/ui/chip';
@@ -22,6 +22,7 @@ import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 
 const DAYS_OFFERED = 28;
+const WIDTH_FOR_FOUR_TIMES = 360;
 
 interface SlotsProps {
   timeZone: string;
@@ -36,6 +37,8 @@ export function SlotPicker({
   slots,
   onChange,
 }: SlotsProps & { blocked: Span[] }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width < WIDTH_FOR_FOUR_TIMES * fontScale ? '33.3%' : '25%';
   const now = useNow();
   const days = useMemo(() => {
     const [today = '', ...others] = comingDays(now, timeZone, DAYS_OFFERED);
@@ -67,7 +70,7 @@ export function SlotPicker({
         {offered.map((slot) => {
           const isBlocked = slotRefusal(slot, blocked, now) !== null;
           return (
-            <View key={slot} style={styles.cell}>
+            <View key={slot} style={[styles.cell, { minWidth }]}>
               <ChoiceTile
                 role="checkbox"
                 isOn={slots.includes(slot)}
@@ -113,6 +116,6 @@ export function PickedSlots({ timeZone, slots, onChange }: SlotsProps): ReactEle
 const styles = StyleSheet.create({
   strip: { paddingBottom: space(2) },
   grid: { margin: -space(1) },
-  cell: { minWidth: '25%', padding: space(1) },
+  cell: { padding: space(1) },
   blocked: { textDecorationLine: 'line-through' },
 });
