@@ -1,7 +1,6 @@
 import { formatSpan } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { isOpen, type Event } from '@open-house/contract/events/event';
-import { describeZone } from '@open-house/contract/events/days';
 import { isSameSpan } from '@open-house/contract/events/span';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,7 +8,6 @@ import { useWrite } from '@/api/writes';
 import { HostedEvent } from '@/features/hosting/hosted-event';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Card } from '@/ui/card';
-import { DateTimeField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Divider } from '@/ui/layout';
@@ -19,6 +17,7 @@ import { toast } from '@/ui/toast';
 import { CapacityField } from './capacity-field';
 import { ClashWarning } from './clash-warning';
 import { EventHeading } from './event-heading';
+import { HomeTimeField } from './home-time-field';
 import { SpanFields } from './span-fields';
 import { StopButtons } from './stop-buttons';
 
@@ -43,13 +42,7 @@ function EditForm({ event }: { event: Event }): ReactElement {
     <FormScreen title={TITLE} form={form} submitLabel="Save changes">
       <HomeHeading home={listing} detail={formatSpan(event, timeZone)} />
       {event.status === 'live' ? (
-        <DateTimeField
-          form={form}
-          name="end"
-          label="Ends"
-          timeZone={timeZone}
-          hint={describeZone(timeZone)}
-        />
+        <HomeTimeField form={form} name="end" label="Ends" timeZone={timeZone} />
       ) : (
         <SpanFields form={form} timeZone={timeZone} offersWeekends={type === 'open_house'} />
       )}

@@ -1,6 +1,6 @@
 import { later, millisecondsBetween } from '@open-house/contract/core/time';
 import { fromWallClock, toWallClock } from '@open-house/contract/core/wall-clock';
-import { comingWeekendDays, describeZone, usualOpenHouse } from '@open-house/contract/events/days';
+import { comingWeekendDays, usualOpenHouse } from '@open-house/contract/events/days';
 import type { Span } from '@open-house/contract/events/span';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,6 +9,7 @@ import { FieldFrame } from '@/ui/form/field';
 import type { Form } from '@/ui/form/use-form';
 import { useNow } from '@/ui/use-now';
 import { DayChoices } from './day-choices';
+import { HomeTimeField } from './home-time-field';
 
 interface SpanFieldsProps<Values extends Span> {
   form: Form<Values>;
@@ -65,13 +66,7 @@ export function SpanFields<Values extends Span>(props: SpanFieldsProps<Values>):
     <>
       {offersWeekends && <WeekendChoices form={form} timeZone={timeZone} />}
       <DateTimeField form={form} name="start" label="Starts" timeZone={timeZone} />
-      <DateTimeField
-        form={form}
-        name="end"
-        label="Ends"
-        timeZone={timeZone}
-        hint={describeZone(timeZone)}
-      />
+      <HomeTimeField form={form} name="end" label="Ends" timeZone={timeZone} />
     </>
   );
 }

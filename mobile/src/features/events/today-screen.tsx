@@ -15,7 +15,6 @@ import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
-import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
 import { HostedEventCard } from './hosted-event-card';
 import { useHostedEvents } from './use-hosted-events';

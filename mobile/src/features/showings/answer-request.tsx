@@ -1,6 +1,6 @@
 import type { Input } from '@open-house/contract/core/endpoint';
 import { formatMoment, formatSpan } from '@open-house/contract/core/time';
-import { describeZone, usualOpenHouse } from '@open-house/contract/events/days';
+import { usualOpenHouse } from '@open-house/contract/events/days';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
 import { SHOWING_MINUTES, showingSpan } from '@open-house/contract/showings/showing-rules';
@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
 import { ClashWarning } from '@/features/events/clash-warning';
+import { HomeTimeField } from '@/features/events/home-time-field';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { ChoiceField } from '@/ui/form/choice-field';
-import { DateTimeField } from '@/ui/form/date-field';
 import { FormButton } from '@/ui/form/form-button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -65,13 +65,7 @@ function SuggestButton({ request }: Props): ReactElement {
     >
       {(form) => (
         <>
-          <DateTimeField
-            form={form}
-            name="slot"
-            label="Starts"
-            timeZone={timeZone}
-            hint={describeZone(timeZone)}
-          />
+          <HomeTimeField form={form} name="slot" label="Starts" timeZone={timeZone} />
           <LengthField request={request} form={form} />
         </>
       )}

@@ -15,7 +15,7 @@ const TONES = {
 export function RequestStatusBadge({
   request: { status, suggestion },
 }: {
-  request: ShowingRequest;
+  request: Pick<ShowingRequest, 'status' | 'suggestion'>;
 }): ReactElement {
   return (
     <Badge

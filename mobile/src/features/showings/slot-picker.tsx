@@ -1,10 +1,4 @@
-import {
-  dayOf,
-  formatDay,
-  formatMoment,
-  formatTime,
-  type Instant,
-} from '@open-house/contract/core/time';
+import { dayOf, formatMoment, formatTime, type Instant } from '@open-house/contract/core/time';
 import { comingDays, describeZone } from '@open-house/contract/events/days';
 import type { Span } from '@open-house/contract/events/span';
 import { MAX_SLOTS, slotRefusal } from '@open-house/contract/showings/showing-rules';
