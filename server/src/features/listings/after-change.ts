@@ -1,3 +1,4 @@
+import { isSaleOver } from '@open-house/contract/events/event-rules';
 import { sql } from 'kysely';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
@@ -15,7 +16,7 @@ export async function afterListingsChange(context: Context, listingIds: string[]
   const ended: string[] = [];
   const unlocated: string[] = [];
   for (const { id, status, lat, zip } of changed) {
-    if (status === 'closed' || status === 'withdrawn') ended.push(id);
+    if (isSaleOver(status)) ended.push(id);
     else if (lat === null || zip === null) unlocated.push(id);
   }
 

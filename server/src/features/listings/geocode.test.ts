@@ -5,7 +5,7 @@ import { timeZoneOf } from './time-zone';
 
 const { server, cast } = useTestServer();
 
-const PALAFOX = { address: '5 Palafox Place', city: 'Pensacola', state: 'FL' };
+const PALAFOX = { address: '5 Palafox Place', city: 'Downtown Pensacola', state: 'FL' };
 const MATCH = { lat: 30.4121, lng: -87.2154, zip: '32502' };
 const UNPLACED = { ...PALAFOX, lat: null, lng: null, zip: null, status: 'draft' };
 
@@ -27,7 +27,7 @@ test('a save never waits for the geocoder, which later fills the position, ZIP a
   expect(locate).not.toHaveBeenCalled();
 
   expect(await server.runJobs()).toHaveLength(1);
-  expect(await reread(listing)).toMatchObject(UNPLACED);
+  expect(await reread(listing)).toMatchObject({ ...UNPLACED, timeZone: 'America/New_York' });
   expect(await server.runJobs()).toEqual([]);
   expect(await reread(listing)).toMatchObject({ ...MATCH, timeZone: 'America/Chicago' });
 });
@@ -56,6 +56,7 @@ test.each([
   ['Pensacola, by position', { lat: 30.42, lng: -87.22 }, 'America/Chicago'],
   ['Pensacola, by ZIP', { zip: '32501' }, 'America/Chicago'],
   ['Blountstown, on the line', { zip: '32424', lat: 30.44, lng: -85.05 }, 'America/Chicago'],
+  ['Pensacola, by name', { city: 'PENSACOLA', state: 'FL' }, 'America/Chicago'],
   ['Port St. Joe', { zip: '32456' }, 'America/New_York'],
   ['Tallahassee', { zip: '32301', lat: 30.44, lng: -84.28 }, 'America/New_York'],
   ['Lubec, beside Canada', { zip: '04652', lat: 44.86, lng: -66.98 }, 'America/New_York'],

@@ -4,35 +4,56 @@ import type * as Zipcodes from 'zipcodes';
 
 const EASTERN = 'America/New_York';
 const US_ZONES = /\/(New_York|Chicago|Denver|Boise|Phoenix|Los_Angeles|Anchorage|Juneau|Honolulu)$/;
+const WHOLLY_EASTERN_STATES = ['MA', 'CT', 'RI', 'NH', 'VT', 'ME', 'NY'];
 
 /** Florida west of the Apalachicola River, except Port St. Joe. */
 const CENTRAL_FLORIDA_ZIPS = /^(?!3245[67])32[45]/;
 const EAST_COAST_ZIPS = /^([012]|3[0-4])/;
 
-// The lookup's borders are a few miles out, which would put Lubec, Maine on Canada's Atlantic time.
+interface Whereabouts {
+  city?: string | null;
+  state?: string | null;
+  zip?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+}
+
+// The table takes 30 MB, so it is loaded only for the rare home that needs it.
+const zipTable = (): typeof Zipcodes =>
+  createRequire(import.meta.url)('zipcodes') as typeof Zipcodes;
+
+const zipsByStateAndCity = new Map<string, Map<string, string>>();
+
+function anyZipIn({ city, state }: Whereabouts): string | undefined {
+  if (!city || !state || WHOLLY_EASTERN_STATES.includes(state)) return undefined;
+  const byCity =
+    zipsByStateAndCity.get(state) ??
+    new Map(
+      zipTable()
+        .lookupByState(state)
+        .map((area) => [area.city.toLowerCase(), area.zip]),
+    );
+  zipsByStateAndCity.set(state, byCity);
+  return byCity.get(city.toLowerCase());
+}
+
+// The lookup's borders are a few miles out, which could put a border town on Canadian time.
 function usZoneAt(lat?: number | null, lng?: number | null): string | undefined {
   const zone = lat != null && lng != null ? tzLookup(lat, lng) : '';
   return US_ZONES.test(zone) ? zone : undefined;
 }
 
-function zoneOfZip(zip: string): string | undefined {
-  if (EAST_COAST_ZIPS.test(zip)) return EASTERN;
-  // The table takes 30 MB, and is needed only once an admin opens a state further west.
-  const centre = (createRequire(import.meta.url)('zipcodes') as typeof Zipcodes).lookup(zip);
-  return usZoneAt(centre?.latitude, centre?.longitude);
+function zoneOfZip(zip: string | undefined): string {
+  if (zip && CENTRAL_FLORIDA_ZIPS.test(zip)) return 'America/Chicago';
+  if (!zip || EAST_COAST_ZIPS.test(zip)) return EASTERN;
+  const centre = zipTable().lookup(zip);
+  return usZoneAt(centre?.latitude, centre?.longitude) ?? EASTERN;
 }
 
-/** A home's zone, by its coordinates or else its ZIP. With neither, Eastern. */
-export function timeZoneOf({
-  zip,
-  lat,
-  lng,
-}: {
-  zip?: string | null;
-  lat?: number | null;
-  lng?: number | null;
-}): string {
-  // Along Florida's line the ZIP is the surer of the two.
-  if (zip && CENTRAL_FLORIDA_ZIPS.test(zip)) return 'America/Chicago';
-  return usZoneAt(lat, lng) ?? (zip ? zoneOfZip(zip) : undefined) ?? EASTERN;
+/** A home's zone: by its coordinates, else its ZIP, else its city. With none of them, Eastern. */
+export function timeZoneOf(home: Whereabouts): string {
+  const { zip, lat, lng } = home;
+  // Along Florida's line the ZIP is surer than the coordinates.
+  if (zip && CENTRAL_FLORIDA_ZIPS.test(zip)) return zoneOfZip(zip);
+  return usZoneAt(lat, lng) ?? zoneOfZip(zip ?? anyZipIn(home));
 }

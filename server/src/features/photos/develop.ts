@@ -7,15 +7,13 @@ import { decodeHeic } from './decode-heic';
 const FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
 const LONGEST_EDGE: Record<PhotoSize, number> = { small: 900, large: 1800 };
 
-// A JPEG shrinks as it is read, so a 200-megapixel phone's is no burden. Others are read whole.
-const MAX_JPEG_PIXELS = 210e6;
-const MAX_PIXELS = 55e6;
+// More than a camera fits into 10 MB.
+const MAX_PIXELS = 70e6;
 
 async function open(bytes: Uint8Array): Promise<Sharp> {
   const header = await sharp(bytes, { limitInputPixels: false }).metadata();
   if (!FORMATS.includes(header.format)) refuseField('file', NOT_A_PICTURE);
-  if (header.width * header.height > (header.format === 'jpeg' ? MAX_JPEG_PIXELS : MAX_PIXELS))
-    refuseField('file', TOO_MANY_PIXELS);
+  if (header.width * header.height > MAX_PIXELS) refuseField('file', TOO_MANY_PIXELS);
   // Some phones write JPEGs that draw a warning and look fine.
   if (header.compression !== 'hevc') return sharp(bytes, { autoOrient: true, failOn: 'error' });
   const { data, width, height } = await decodeHeic(bytes);
