@@ -45,7 +45,6 @@ test('acceptance 1: a listing at $500,000 in ZIP 02139 is found by that ZIP unde
 
   const phone = await open(await cast.buyer());
   await type(phone, 'City or ZIP', '02139');
-  await phone.keyboard.press('Enter');
   await tap(phone, 'Filters');
   await type(phone, 'Maximum price', '$600,000');
   await tap(phone, 'Show homes');
@@ -162,6 +161,9 @@ test('search suggests a city, sorts, pages as it scrolls and keeps its results w
   const phone = await open(await cast.buyer(), '/buyer?zip=05672&minBeds=9');
   await sees(phone, 'No homes match; widen your filters.');
   await tap(phone, 'Show all homes');
+  await type(phone, 'City or ZIP', '5672');
+  await phone.keyboard.press('Enter');
+  await sees(phone, 'ZIP must be 5 digits.');
   await type(phone, 'City or ZIP', 'sTOw');
   await tap(phone, 'Stowe, VT', 'link');
   await tap(phone, 'Sort: Newest');

@@ -34,7 +34,7 @@ export const DEMO_AGENT_HOMES: HomeEntry[] = [
 
 // prettier-ignore
 export const OTHER_HOMES: HomeEntry[] = [
-  [['64 Pemberly Street', 'Boston', 'MA', '02130', 42.3112, -71.1141], [1190, 6, 3, 3310, 1905], ['tripleDecker', 'street', 'autumn', 'golden', '#c9a24e', '#29473f']],
+  [['76 Heron Key Drive', 'Sarasota', 'FL', '34236', 27.3312, -82.5391], [1795, 4, 3.5, 2980, 2021], ['modern', 'tropics', 'summer', 'golden', '#f7f4ee', '#1f6f78']],
   [['27 Quill Lane', 'Salem', 'MA', '01970', 42.5192, -70.8981], [739, 3, 2.5, 1920, 1798], ['colonial', 'garden', 'winter', 'dusk', '#b04a3c', '#27343f']],
   [['118 Seagrape Circle', 'Pensacola', 'FL', '32503', 30.4452, -87.1983], [389, 3, 2, 1710, 1987], ['ranch', 'tropics', 'summer', 'noon', '#f8e3c0', '#2b8f9b']],
   [['9 Halyard Way', 'Chatham', 'MA', '02633', 41.6831, -69.9612], [1250, 3, 2, 1650, 1938], ['cape', 'harbor', 'summer', 'noon', '#b9ad9b', '#2d5d8a']],
@@ -42,7 +42,7 @@ export const OTHER_HOMES: HomeEntry[] = [
   [['52 Sugarhouse Road', 'Stowe', 'VT', '05672', 44.4712, -72.6903], [985, 4, 3, 2540, 2008], ['farmhouse', 'garden', 'winter', 'morning', '#a63d33', '#2a2f35']],
   [['331 Halsted Place', 'Brooklyn', 'NY', '11215', 40.6681, -73.9802], [2895, 5, 3.5, 3400, 1899], ['brownstone', 'street', 'autumn', 'golden', '#8f5f4a', '#22303c']],
   [['14 Spinnaker Hill', 'Portland', 'ME', '04101', 43.6662, -70.2471], [815, 4, 2, 2380, 1889], ['victorian', 'harbor', 'summer', 'morning', '#6f93b8', '#e0a63a']],
-  [['76 Heron Key Drive', 'Sarasota', 'FL', '34236', 27.3312, -82.5391], [1795, 4, 3.5, 2980, 2021], ['modern', 'tropics', 'summer', 'golden', '#f7f4ee', '#1f6f78']],
+  [['64 Pemberly Street', 'Boston', 'MA', '02130', 42.3112, -71.1141], [1190, 6, 3, 3310, 1905], ['tripleDecker', 'street', 'autumn', 'golden', '#c9a24e', '#29473f']],
   [['5 Cooper’s Green', 'West Hartford', 'CT', '06107', 41.7561, -72.7512], [574, 4, 2.5, 2260, 1941], ['colonial', 'garden', 'autumn', 'noon', '#f6f3ec', '#b3302a']],
   [['Lot 4, Bobolink Road', 'Woodstock', 'VT', '05091', 43.6312, -72.5341], [165], ['land', 'meadow', 'autumn', 'morning', '', '']],
   [['83 Lantern Street', 'Providence', 'RI', '02906', 41.8372, -71.3951], [799, 5, 2.5, 2890, 1891], ['victorian', 'village', 'spring', 'noon', '#b79ac0', '#4b3566']],

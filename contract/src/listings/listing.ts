@@ -91,7 +91,10 @@ export function formatFacts({
 }
 
 /** In whole dollars. */
-export function pricePerSquareFoot({ price, squareFeet }: Listing): string | null {
+export function pricePerSquareFoot({
+  price,
+  squareFeet,
+}: Pick<Listing, 'price' | 'squareFeet'>): string | null {
   return squareFeet === null ? null : new Big(price).div(squareFeet).toFixed(0);
 }
 

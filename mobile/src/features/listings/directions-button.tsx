@@ -3,7 +3,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/device/device';
 import { Button } from '@/ui/button';
-import { toast } from '@/ui/toast';
+import { leaveFor } from '@/ui/leave-for';
 
 export function DirectionsButton({
   home,
@@ -13,13 +13,14 @@ export function DirectionsButton({
   grow?: boolean;
 }): ReactElement {
   const { otherApps } = useDevice();
-
-  async function open(): Promise<void> {
-    if ((await otherApps.directions(formatAddress(home))) === 'unavailable')
-      toast.error('This device has no maps app.');
-  }
-
   return (
-    <Button kind="quiet" compact grow={grow} icon={Navigation} label="Directions" onPress={open} />
+    <Button
+      kind="quiet"
+      compact
+      grow={grow}
+      icon={Navigation}
+      label="Directions"
+      onPress={() => leaveFor(otherApps.directions(formatAddress(home)))}
+    />
   );
 }

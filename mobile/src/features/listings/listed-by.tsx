@@ -6,6 +6,7 @@ import { useDevice } from '@/device/device';
 import { Avatar } from '@/ui/avatar';
 import { IconButton } from '@/ui/button';
 import { Section } from '@/ui/layout';
+import { leaveFor } from '@/ui/leave-for';
 import { ListRow, RowGroup } from '@/ui/list-row';
 
 export function ListedBy({ agent }: Pick<ListingDetail, 'agent'>): ReactElement | null {
@@ -24,7 +25,7 @@ export function ListedBy({ agent }: Pick<ListingDetail, 'agent'>): ReactElement 
               label={`Call ${name}`}
               icon={Phone}
               color="action"
-              onPress={() => otherApps.dial(phone)}
+              onPress={() => leaveFor(otherApps.dial(phone))}
             />
           }
         />

@@ -11,9 +11,6 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-const inWords = (fact: boolean | null): string | null =>
-  fact === null ? null : fact ? 'Yes' : 'No';
-
 export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
   const unitPrice = pricePerSquareFoot(listing);
   const facts = Object.entries({
@@ -21,12 +18,12 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
     'Year built': listing.yearBuilt,
     'Price per sq ft': unitPrice && formatMoney(unitPrice),
     Listed: listing.status === 'draft' ? null : formatDate(listing.listedAt, listing.timeZone),
-    'Condo or HOA': inWords(listing.hasHoa),
-    Waterfront: inWords(listing.isWaterfront),
-    'Septic system': inWords(listing.hasSeptic),
-    'Private well': inWords(listing.hasWell),
+    'Condo or HOA': listing.hasHoa && 'Yes',
+    Waterfront: listing.isWaterfront && 'Yes',
+    'Septic system': listing.hasSeptic && 'Yes',
+    'Private well': listing.hasWell && 'Yes',
     'MLS number': listing.mlsNumber,
-  }).filter(([, value]) => value !== null);
+  }).filter(([, value]) => value);
 
   return (
     <Card>

@@ -61,10 +61,14 @@ export function AddressFields({ form }: FieldsProps): ReactElement {
   return (
     <Section title="Address">
       <TextField form={form} name="address" kind="words" label="Street address" />
-      <SideBySide>
-        <TextField form={form} name="city" kind="words" label="City" />
-        <TextField form={form} name="zip" kind="zip" autoComplete="off" label="ZIP" />
-      </SideBySide>
+      <Row align="flex-start">
+        <Column style={{ flex: 2 }}>
+          <TextField form={form} name="city" kind="words" label="City" />
+        </Column>
+        <Column grow>
+          <TextField form={form} name="zip" kind="zip" autoComplete="off" label="ZIP" />
+        </Column>
+      </Row>
       <ChoiceField
         form={form}
         name="state"

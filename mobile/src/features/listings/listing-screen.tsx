@@ -1,6 +1,6 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
-import { formatAddress, formatFacts, isOnMarket } from '@open-house/contract/listings/listing';
+import { formatFacts, formatPlace, isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -34,9 +34,9 @@ function Headline({ listing }: PartProps): ReactElement {
         {listing.status !== 'active' && <StatusBadge status={listing.status} />}
       </Row>
       <Text bold>{formatFacts(listing)}</Text>
-      <Row gap={1} style={styles.address}>
-        <Text color="muted" grow selectable>
-          {formatAddress(listing)}
+      <Row wrap gap={0} justify="space-between" style={styles.address}>
+        <Text color="muted" selectable>
+          {`${listing.address}\n${formatPlace(listing)}`}
         </Text>
         <DirectionsButton home={listing} />
       </Row>
@@ -141,6 +141,6 @@ export function ListingScreen(): ReactElement {
 const styles = StyleSheet.create({
   fullBleed: { marginHorizontal: -GUTTER, marginTop: -space(2) },
   framed: { borderRadius: radius.card },
-  address: { marginRight: -space(3) },
+  address: { marginTop: space(1), marginRight: -space(3) },
   aside: { width: space(88) },
 });

@@ -20,11 +20,11 @@ import { useConnection } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { ListingEvents } from '@/features/events/listing-events';
 import { Button } from '@/ui/button';
-import type { IconType } from '@/ui/icon';
 import { Column, Row, Section } from '@/ui/layout';
-import { ListRow, RowGroup } from '@/ui/list-row';
+import { RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Photo } from '@/ui/photo';
+import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
@@ -33,10 +33,6 @@ import { OwnListing } from './own-listing';
 import { SellerCard } from './seller-card';
 import { ShareListingButton } from './share-listing-button';
 import { StatusRow } from './status-control';
-
-function linkRow(icon: IconType, title: string, route: string): ReactElement {
-  return <ListRow icon={icon} title={title} onPress={() => router.push(route)} />;
-}
 
 function Manage({ listing }: { listing: ListingDetail }): ReactElement {
   const { id: listingId, status } = listing;
@@ -85,8 +81,8 @@ function Manage({ listing }: { listing: ListingDetail }): ReactElement {
       )}
       <RowGroup>
         <StatusRow listing={listing} />
-        {linkRow(Pencil, 'Edit details and photos', `${here}/edit`)}
-        {linkRow(Eye, 'View as a buyer', here)}
+        <RouteRow icon={Pencil} title="Edit details and photos" route={`${here}/edit`} />
+        <RouteRow icon={Eye} title="View as a buyer" route={here} />
       </RowGroup>
       {listing.lat === null && (
         <Notice
@@ -103,13 +99,25 @@ function Manage({ listing }: { listing: ListingDetail }): ReactElement {
       </Section>
       <Section title="Tools">
         <RowGroup>
-          {linkRow(ChartColumn, 'Visits and feedback', `${here}/activity`)}
-          {linkRow(FileText, 'Seller report', `/report-builder?listingId=${listingId}`)}
-          {linkRow(MessageSquareText, 'Text visitors', `/texting?listingId=${listingId}`)}
-          {linkRow(CalendarOff, 'Blocked times', `${here}/blocked-times`)}
-          {linkRow(Megaphone, 'Offer alert', `/offer-alert?listingId=${listingId}`)}
-          {linkRow(ClipboardCheck, 'Disclosures', `${here}/disclosures`)}
-          {linkRow(KeyRound, 'Closing', `${here}/closing`)}
+          <RouteRow icon={ChartColumn} title="Visits and feedback" route={`${here}/activity`} />
+          <RouteRow
+            icon={FileText}
+            title="Seller report"
+            route={`/report-builder?listingId=${listingId}`}
+          />
+          <RouteRow
+            icon={MessageSquareText}
+            title="Text visitors"
+            route={`/texting?listingId=${listingId}`}
+          />
+          <RouteRow icon={CalendarOff} title="Blocked times" route={`${here}/blocked-times`} />
+          <RouteRow
+            icon={Megaphone}
+            title="Offer alert"
+            route={`/offer-alert?listingId=${listingId}`}
+          />
+          <RouteRow icon={ClipboardCheck} title="Disclosures" route={`${here}/disclosures`} />
+          <RouteRow icon={KeyRound} title="Closing" route={`${here}/closing`} />
         </RowGroup>
       </Section>
       <Section title="Events">

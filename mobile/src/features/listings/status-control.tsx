@@ -18,7 +18,7 @@ import { messageOf } from '@/ui/use-action';
 import { StatusBadge } from './status-badge';
 
 const CANCELS =
-  "Coming events and open requests are cancelled, and the people involved are told. That can't be undone.";
+  'Coming events and open requests are cancelled for good, and the people involved are told.';
 
 const EFFECTS: Record<ListingStatus, { action: string; effect: string; isGrave?: true }> = {
   draft: { action: 'Make it a draft', effect: 'Only you and the seller can see it.' },

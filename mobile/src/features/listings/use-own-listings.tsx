@@ -22,7 +22,9 @@ const NONE_YET = (
     icon={House}
     title="No listings yet"
     hint="List a home, then open its doors."
-    action={<Button label="List a home" onPress={() => router.push('/listings/new')} />}
+    action={
+      <Button kind="secondary" label="List a home" onPress={() => router.push('/listings/new')} />
+    }
   />
 );
 

@@ -1,7 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { Photo } from '@/ui/photo';
@@ -17,7 +24,7 @@ interface GalleryProps {
 /** Photos to swipe through, with arrows for a mouse or a keyboard. */
 export function Gallery({ photoIds, style }: GalleryProps): ReactElement {
   const pager = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [current, setCurrent] = useState(0);
   const turn = (steps: number): void => pager.current?.scrollTo({ x: (current + steps) * width });
   const count = photoIds.length;

@@ -18,11 +18,8 @@ export const NO_FILTERS = {
   type: null,
 };
 
-const ANY = [null, 'Any'] as const;
-const atLeast = (counts: number[]): (readonly [number | null, string])[] => [
-  ANY,
-  ...counts.map((count) => [count, `${count}+`] as const),
-];
+const atLeast = (counts: number[]): [number, string][] =>
+  counts.map((count) => [count, `${count}+`]);
 
 interface FilterSheetProps {
   filters: SearchFilters;
@@ -31,7 +28,7 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): ReactElement {
-  const { minPrice, maxPrice, minBeds = null, minBaths = null, type = null } = filters;
+  const { minPrice, maxPrice, minBeds, minBaths, type } = filters;
   const form = useForm({
     schema: searchFilters,
     defaults: {
@@ -43,6 +40,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
     },
     onSubmit: onApply,
   });
+  const choice = { form, optional: true };
   const price = { form, kind: 'whole', onSubmitEditing: () => void form.submit() } as const;
   return (
     <Sheet
@@ -63,14 +61,9 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
           <TextField {...price} name="maxPrice" label="Maximum price" placeholder="No maximum" />
         </Column>
       </Row>
-      <ChoiceField form={form} name="minBeds" label="Beds" options={atLeast([1, 2, 3, 4, 5])} />
-      <ChoiceField form={form} name="minBaths" label="Baths" options={atLeast([1, 1.5, 2, 3])} />
-      <ChoiceField
-        form={form}
-        name="type"
-        label="Property type"
-        options={[ANY, ...Object.entries(PROPERTY_TYPES)]}
-      />
+      <ChoiceField {...choice} name="minBeds" label="Beds" options={atLeast([1, 2, 3, 4, 5])} />
+      <ChoiceField {...choice} name="minBaths" label="Baths" options={atLeast([1, 1.5, 2, 3, 4])} />
+      <ChoiceField {...choice} name="type" label="Property type" options={PROPERTY_TYPES} />
     </Sheet>
   );
 }

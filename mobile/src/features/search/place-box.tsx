@@ -1,51 +1,36 @@
-import { zip } from '@open-house/contract/core/fields';
 import { searchApi } from '@open-house/contract/search/endpoints';
 import { describePlace, type SearchFilters } from '@open-house/contract/search/filters';
-import { ANYWHERE, parsePlace, type Place } from '@open-house/contract/search/place';
+import { ANYWHERE, type Place } from '@open-house/contract/search/place';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRead } from '@/api/queries';
-import { useAgentRegions } from '@/features/agents/use-agent-regions';
 import { IconButton } from '@/ui/button';
 import { FieldFrame } from '@/ui/form/field';
 import { Input } from '@/ui/form/text-field';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { radius, space } from '@/ui/theme';
+import type { PlaceDraft } from './use-place-draft';
 
 interface PlaceBoxProps {
   filters: SearchFilters;
-  onChoose: (place: Place) => void;
+  draft: PlaceDraft;
+  /** With no place, searches for what the box holds. */
+  onSearch: (place?: Place) => void;
 }
 
-export function PlaceBox({ filters, onChoose }: PlaceBoxProps): ReactElement {
-  // Null while the box shows the place that was searched.
-  const [draft, setDraft] = useState<string | null>(null);
-  const [error, setError] = useState<string>();
-  const typed = parsePlace(draft ?? '', useAgentRegions());
+export function PlaceBox({ filters, draft, onSearch }: PlaceBoxProps): ReactElement {
+  const { place, error } = draft;
   // "Ma" may be the start of Manchester as well as a state.
-  const startingWith = typed.zip ? null : (typed.city ?? draft?.trim());
+  const startingWith = place && !place.zip && (place.city ?? draft.text?.trim());
   const cities = useRead(searchApi.cities, startingWith ? { startingWith } : null, {
     keepPrevious: true,
   });
   const suggestions = startingWith ? (cities.data?.items ?? []) : [];
-  const text = draft ?? describePlace(filters);
-
-  function edit(value: string | null): void {
-    setDraft(value);
-    setError(undefined);
-  }
-
-  function choose(place: Place): void {
-    if (!zip.isValidSync(place.zip)) return setError('ZIP must be 5 digits.');
-    edit(null);
-    Keyboard.dismiss();
-    onChoose(place);
-  }
-
-  const submit = (): void => (draft === null ? undefined : choose(typed));
+  const text = draft.text ?? describePlace(filters);
+  const submit = (): void => onSearch();
 
   return (
     <FieldFrame error={error}>
@@ -57,7 +42,7 @@ export function PlaceBox({ filters, onChoose }: PlaceBoxProps): ReactElement {
           maxLength={80}
           value={text}
           isInvalid={Boolean(error)}
-          onChangeText={edit}
+          onChangeText={draft.setText}
           onSubmitEditing={submit}
           style={styles.input}
         />
@@ -67,7 +52,7 @@ export function PlaceBox({ filters, onChoose }: PlaceBoxProps): ReactElement {
             label="Clear the place"
             icon={X}
             color="muted"
-            onPress={() => choose(ANYWHERE)}
+            onPress={() => onSearch(ANYWHERE)}
             style={styles.clear}
           />
         )}
@@ -79,7 +64,7 @@ export function PlaceBox({ filters, onChoose }: PlaceBoxProps): ReactElement {
               key={describePlace(city)}
               icon={MapPin}
               title={describePlace(city)}
-              onPress={() => choose({ ...city, zip: null })}
+              onPress={() => onSearch({ ...city, zip: null })}
             />
           ))}
         </RowGroup>

@@ -1,3 +1,4 @@
+import type { Search } from '@open-house/contract/search/endpoints';
 import { describeFilters } from '@open-house/contract/search/filters';
 import { ANYWHERE } from '@open-house/contract/search/place';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -13,11 +14,20 @@ import { Empty } from '@/ui/states';
 import { FilterBar } from './filter-bar';
 import { NO_FILTERS } from './filter-sheet';
 import { PlaceBox } from './place-box';
+import { usePlaceDraft } from './use-place-draft';
 import { useSearch } from './use-search';
 
 export function SearchScreen(): ReactElement {
   const { search, change, results, problem, standIn } = useSearch();
-  const showAll = (): void => change({ ...ANYWHERE, ...NO_FILTERS, openThisWeekend: null });
+  const draft = usePlaceDraft();
+
+  // A place that was typed counts with the next change of any filter, submitted or not.
+  function apply(changes: Search, place = draft.place): void {
+    draft.settle(place);
+    change({ ...changes, ...place });
+  }
+  const showAll = (): void => apply({ ...NO_FILTERS, openThisWeekend: null }, ANYWHERE);
+
   return (
     <ListScreen
       wide
@@ -37,7 +47,7 @@ export function SearchScreen(): ReactElement {
       }
     >
       <LiveRsvpPrompt />
-      <PlaceBox filters={search} onChoose={change} />
+      <PlaceBox filters={search} draft={draft} onSearch={(place) => apply({}, place)} />
       {problem && <Notice tone="warning" title="This link's filters weren't used" text={problem} />}
       {standIn && (
         <Notice
@@ -47,7 +57,7 @@ export function SearchScreen(): ReactElement {
           text={`These are the results of your last one: ${describeFilters(standIn)}.`}
         />
       )}
-      <FilterBar search={search} onChange={change} />
+      <FilterBar search={{ ...search, ...draft.place }} onChange={apply} />
     </ListScreen>
   );
 }

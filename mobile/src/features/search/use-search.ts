@@ -37,6 +37,12 @@ function readSearch(params: Record<string, unknown>): { asked?: Search; problem?
   }
 }
 
+function toParams(search: Search): Record<string, string | undefined> {
+  return Object.fromEntries(
+    NAMES.map((name) => [name, search[name] ? String(search[name]) : undefined]),
+  );
+}
+
 /** The last search that had an answer, on this device. Undefined until storage has been read. */
 function useLastSearch(): [Search | undefined, (json: string) => void] {
   const { storage } = useDevice();
@@ -65,10 +71,10 @@ export function useSearch(): Searching {
 
   function change(changes: Search): void {
     // The sort is always named, so that clearing every filter does not bring the last search back.
-    const next: Search = { sort: 'newest', ...search, ...changes };
-    router.setParams(
-      Object.fromEntries(NAMES.map((name) => [name, next[name] ? String(next[name]) : undefined])),
-    );
+    const params = toParams({ sort: 'newest', ...search, ...changes });
+    const isSame = JSON.stringify(params) === JSON.stringify(toParams(search ?? {}));
+    if (isSame) void wanted.refetch();
+    router.setParams(params);
   }
 
   const results = earlier.data ? earlier : wanted;
