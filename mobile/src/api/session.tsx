@@ -20,7 +20,10 @@ interface SessionControls {
   /** Someone has signed in or out since the app started. */
   hasSwitched: boolean;
   /** Makes this the device's session, or with null leaves it with none. */
-  switchSession: (session: Session | null) => Promise<void>;
+  switchSession: (session: Session | null, next?: string) => Promise<void>;
+  /** Where that switch leads on to. No route can carry it, since switching resets the navigator. */
+  next: string | undefined;
+  forgetNext: () => void;
 }
 
 const SessionContext = createContext<SessionControls | undefined>(undefined);
@@ -29,6 +32,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const device = useDevice();
   const [connection, setConnection] = useState<Connection>();
   const [hasSwitched, setSwitched] = useState(false);
+  const [next, setNext] = useState<string>();
 
   useEffect(() => {
     void loadSession(device)
@@ -45,17 +49,22 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
 
   if (!connection) return null;
 
-  const switchSession: SessionControls['switchSession'] = async (session) => {
+  const switchSession: SessionControls['switchSession'] = async (session, wanted) => {
     const leaving = connection.user.get();
     connection.close();
     if (leaving && leaving.id !== session?.user.id) await eraseSession(device, leaving.id);
     if (session) await saveSession(device, session);
     setConnection(await Connection.open(device, session));
     setSwitched(true);
+    setNext(wanted);
   };
+  const forgetNext = (): void => setNext(undefined);
 
   return (
-    <SessionContext key={connection.id} value={{ connection, hasSwitched, switchSession }}>
+    <SessionContext
+      key={connection.id}
+      value={{ connection, hasSwitched, switchSession, next, forgetNext }}
+    >
       <QueryClientProvider client={connection.queryClient}>{children}</QueryClientProvider>
     </SessionContext>
   );

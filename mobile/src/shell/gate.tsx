@@ -1,5 +1,6 @@
+import type { User } from '@open-house/contract/accounts/user';
 import { Redirect, router, useFocusEffect, useUnstableGlobalHref } from 'expo-router';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useConnection, useObserved, useSession, useUserIfAny } from '@/api/session';
 import { landingFor, ownRoute, withNext } from './landing';
 
@@ -29,6 +30,13 @@ function ToWelcome(): ReactElement {
   return <StartOver href={withNext('/welcome', hasSwitched ? undefined : wanted)} />;
 }
 
+function ToLanding({ user, fallback }: { user: User; fallback?: string }): ReactElement {
+  const { next, forgetNext } = useSession();
+  const [wanted] = useState(next ?? fallback);
+  useEffect(forgetNext, [forgetNext]);
+  return <StartOver href={landingFor(user, wanted)} />;
+}
+
 interface GateProps {
   route: { name: string; params?: { next?: unknown } };
   children: ReactNode;
@@ -39,16 +47,12 @@ export function Gate({ route, children }: GateProps): ReactNode {
   const user = useUserIfAny();
   const isExpired = useObserved(useConnection().isExpired);
   if (SIGN_IN_ROUTES.includes(route.name)) {
-    return user && !isExpired ? (
-      <StartOver href={landingFor(user, ownRoute(route.params?.next))} />
-    ) : (
-      children
-    );
+    return user && !isExpired ? <ToLanding user={user} fallback={ownRoute(route.params?.next)} /> : children;
   }
   return user || PUBLIC_ROUTES.includes(route.name) ? children : <ToWelcome />;
 }
 
 export function StartScreen(): ReactElement {
   const user = useUserIfAny();
-  return <Redirect href={user ? landingFor(user) : '/welcome'} />;
+  return user ? <ToLanding user={user} /> : <Redirect href="/welcome" />;
 }

@@ -1,7 +1,6 @@
 import type { Session } from '@open-house/contract/accounts/user';
 import type { Call } from '@open-house/contract/core/client';
 import { ApiError, isRefusal, SERVER_FAULT, UNREACHABLE } from '@open-house/contract/core/errors';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useSession } from '@/api/session';
 import { useDevice } from '@/device/device';
@@ -49,11 +48,9 @@ export function useEntrance(): Entrance {
       }
     },
     label: (usual) => (wasUnanswered ? 'Try again' : usual),
-    enter: switchSession,
-    enterNewAccount(session) {
-      // A seller has nothing that must be filled in, so only this leads them to their introduction.
-      if (session.user.role === 'seller' && !next) router.setParams({ next: '/onboarding' });
-      return switchSession(session);
-    },
+    enter: (session) => switchSession(session, next),
+    // A seller has nothing that must be filled in, so only this leads them to their introduction.
+    enterNewAccount: (session) =>
+      switchSession(session, next ?? (session.user.role === 'seller' ? '/onboarding' : undefined)),
   };
 }
