@@ -126,6 +126,7 @@ test('a buyer joins by phone, sees an agent before linking, and in the end delet
   await tap(phone, 'Find my agent');
   await sees(phone, 'No verified agent has that code.');
   await type(phone, 'Agent code', agentCode.toLowerCase());
+  await expect(phone.getByRole('alert')).toHaveCount(0);
   await tap(phone, 'Find my agent');
   await sees(phone, 'Daniel Reyes');
   await sees(phone, 'Your favorites, likes, dislikes and notes');

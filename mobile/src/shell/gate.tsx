@@ -47,7 +47,11 @@ export function Gate({ route, children }: GateProps): ReactNode {
   const user = useUserIfAny();
   const isExpired = useObserved(useConnection().isExpired);
   if (SIGN_IN_ROUTES.includes(route.name)) {
-    return user && !isExpired ? <ToLanding user={user} fallback={ownRoute(route.params?.next)} /> : children;
+    return user && !isExpired ? (
+      <ToLanding user={user} fallback={ownRoute(route.params?.next)} />
+    ) : (
+      children
+    );
   }
   return user || PUBLIC_ROUTES.includes(route.name) ? children : <ToWelcome />;
 }

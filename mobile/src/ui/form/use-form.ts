@@ -14,7 +14,7 @@ import { messageOf } from '../use-action';
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: () => Promise<void>;
-  /** Why the last submission failed. */
+  /** Why the last submission failed, until the fields that it marked are corrected. */
   problem: string | null;
   isSaving: RefObject<boolean>;
 }
@@ -36,27 +36,30 @@ export function useForm<Values extends FieldValues>({
     resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
     defaultValues: defaults,
   });
-  const [problem, setProblem] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ message: string; isInFields: boolean }>();
   const isSaving = useRef(false);
 
   async function save(values: Values): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
-    setProblem(null);
+    setFailure(undefined);
     try {
       await onSubmit(values);
       form.reset(form.getValues(), { keepValues: true });
     } catch (error) {
-      const fields = error instanceof ApiError ? error.fields : undefined;
-      for (const [name, message] of Object.entries(fields ?? {}))
-        form.setError(name as Path<Values>, { message });
-      setProblem(messageOf(error));
+      const fields = error instanceof ApiError ? Object.entries(error.fields ?? {}) : [];
+      for (const [name, message] of fields) form.setError(name as Path<Values>, { message });
+      setFailure({ message: messageOf(error), isInFields: fields.length > 0 });
     } finally {
       isSaving.current = false;
     }
   }
 
   const submit = (): Promise<void> =>
-    form.handleSubmit(save, () => setProblem('Check the fields marked above.'))();
+    form.handleSubmit(save, () =>
+      setFailure({ message: 'Check the fields marked above.', isInFields: true }),
+    )();
+  const hasMarkedFields = Object.keys(form.formState.errors).length > 0;
+  const problem = failure && (hasMarkedFields || !failure.isInFields) ? failure.message : null;
   return { ...form, submit, problem, isSaving };
 }
