@@ -10,6 +10,7 @@ import { VerifiedOnly } from '@/features/agents/verified-only';
 import { FavoriteCard } from '@/features/favorites/favorite-card';
 import { HistoryStep } from '@/features/history/history-step';
 import { IconButton } from '@/ui/button';
+import { ChipRail } from '@/ui/chip-rail';
 import { useConfirm } from '@/ui/confirm';
 import { Choices } from '@/ui/form/choice-field';
 import { ListScreen } from '@/ui/list-screen';
@@ -31,9 +32,7 @@ const VIEWS = {
   note: 'Notes',
 };
 
-const NOTHING_YET = (
-  <Empty icon={Clock} title="Nothing yet" hint="It appears here as they shop, with no reload." />
-);
+const NOTHING_YET = <Empty icon={Clock} title="Nothing yet" hint="This fills in as they shop." />;
 
 type ClientListProps = ScreenProps & { buyerId: string };
 
@@ -42,6 +41,7 @@ function ClientFavorites({ buyerId, ...screen }: ClientListProps): ReactElement 
   return (
     <ListScreen
       {...screen}
+      wide
       gap={6}
       query={favorites}
       renderItem={(favorite) => (
@@ -107,8 +107,12 @@ function ClientViews({ client }: { client: Client }): ReactElement {
     actions: <RemoveClientButton {...client} />,
     children: (
       <>
-        <Text color="muted">{describeClient(client)}</Text>
-        <Choices label="Show" options={VIEWS} value={view} onChange={setView} />
+        <Text size="small" color="muted">
+          {describeClient(client)}
+        </Text>
+        <ChipRail>
+          <Choices label="Show" options={VIEWS} value={view} onChange={setView} />
+        </ChipRail>
       </>
     ),
   };

@@ -31,7 +31,7 @@ function ClientList({ children }: { children: ReactNode }): ReactElement {
           <ListRow
             leading={<Avatar name={client.displayName} />}
             title={client.displayName}
-            detail={describeClient(client)}
+            detail={describeClient(client, ['visits', 'favorites'])}
             onPress={() => router.push(`/clients/${client.id}`)}
           />
         </Card>

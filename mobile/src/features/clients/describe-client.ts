@@ -1,15 +1,10 @@
 import type { Client } from '@open-house/contract/clients/endpoints';
-import { countOf, dotted } from '@open-house/contract/core/words';
+import { countOf, dotted, valuesOf } from '@open-house/contract/core/words';
+
+const NOUNS = { visits: 'visit', favorites: 'favorite', likes: 'like', dislikes: 'dislike' };
 
 /** "3 visits · 2 favorites · 1 like" */
-export function describeClient({ visits, favorites, likes, dislikes }: Client): string {
-  const counts = Object.entries({
-    visit: visits,
-    favorite: favorites,
-    like: likes,
-    dislike: dislikes,
-  });
-  return (
-    dotted(...counts.map(([noun, count]) => count > 0 && countOf(count, noun))) || 'No visits yet'
-  );
+export function describeClient(client: Client, figures = valuesOf(NOUNS)): string {
+  const counts = figures.map((name) => client[name] > 0 && countOf(client[name], NOUNS[name]));
+  return dotted(...counts) || 'Just getting started';
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StatusBadge } from '@/features/listings/status-badge';
 import { Badge } from '@/ui/badge';
-import { IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
 import { GUTTER } from '@/ui/screen';
@@ -30,26 +30,30 @@ function useColumnWidth(count: number): number {
 function HomesRow({ favorites, onSetAside }: TableProps): ReactElement {
   const width = useColumnWidth(favorites.length);
   return (
-    <Row role="row" align="flex-start" style={{ paddingBottom: space(3) }}>
+    <Row role="row" align="stretch" style={{ paddingBottom: space(2) }}>
       {favorites.map((favorite) => {
         const { id, coverPhotoId, address, city, state, status } = favorite.listing;
         return (
           <View key={id} role="columnheader" style={{ width }}>
             <Tappable role="link" onPress={() => router.push(`/listings/${id}`)}>
               <Photo photoId={coverPhotoId} style={styles.photo} />
-              <Text bold>{address}</Text>
+              <Text bold numberOfLines={2}>
+                {address}
+              </Text>
               <Text size="small" color="muted">
                 {city}, {state}
               </Text>
               {status !== 'active' && <StatusBadge status={status} />}
             </Tappable>
             {favorites.length > 2 && (
-              <IconButton
-                raised
-                label={`Set aside ${address}`}
+              <Button
+                kind="quiet"
+                compact
                 icon={X}
+                label="Set aside"
+                aria-label={`Set aside ${address}`}
                 onPress={() => onSetAside(favorite)}
-                style={styles.corner}
+                style={styles.setAside}
               />
             )}
           </View>
@@ -101,7 +105,7 @@ export function ComparisonTable(table: TableProps): ReactElement {
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -GUTTER, flexShrink: 0 },
   photo: { aspectRatio: 4 / 3, borderRadius: radius.control, marginBottom: space(2) },
-  corner: { position: 'absolute', top: space(1), right: space(1) },
+  setAside: { alignSelf: 'flex-start', marginTop: 'auto', paddingHorizontal: 0 },
   facts: { borderTopWidth: 1, paddingVertical: space(2) },
   value: { minHeight: space(6), rowGap: 0 },
 });

@@ -45,9 +45,9 @@ function routeOf({ id, kind, event, listing }: HistoryEntry): string {
 }
 
 function timesOf({ event, showingRequest, listing: { timeZone } }: HistoryEntry): string[] {
-  if (event) return [formatSpan(event, timeZone)];
-  const { suggestedStart, slots = [] } = showingRequest ?? {};
-  return (suggestedStart ? [suggestedStart] : slots).map((slot) => formatMoment(slot, timeZone));
+  const span = event ?? showingRequest?.suggestion;
+  if (span) return [formatSpan(span, timeZone)];
+  return showingRequest?.slots.map((slot) => formatMoment(slot, timeZone)) ?? [];
 }
 
 function Outcome({ kind, event, showingRequest }: HistoryEntry): ReactElement | null {
@@ -55,8 +55,8 @@ function Outcome({ kind, event, showingRequest }: HistoryEntry): ReactElement | 
     return <Badge tone="warning" label={EVENT_STATUSES.cancelled} />;
   if (kind === 'visit' && event?.type === 'private') return <Badge label={EVENT_TYPES.private} />;
   if (!showingRequest) return null;
-  const { status, suggestedStart } = showingRequest;
-  return status === 'requested' && suggestedStart ? (
+  const { status, suggestion } = showingRequest;
+  return suggestion ? (
     <Badge tone="warning" label="New time suggested" />
   ) : (
     <Badge

@@ -14,6 +14,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
 import { PushPrompt } from './push-prompt';
 import { usePushPermission } from './use-push';
@@ -49,7 +50,7 @@ export function PreferencesScreen(): ReactElement {
       <Text color="muted">Choose what interrupts you. Everything still shows in Activity.</Text>
       <Loaded query={preferences}>
         {({ silenced }) => (
-          <Card>
+          <Card style={{ gap: space(5) }}>
             {offered.map(({ kind, ...words }) => (
               <Toggle
                 key={kind}
@@ -62,7 +63,7 @@ export function PreferencesScreen(): ReactElement {
           </Card>
         )}
       </Loaded>
-      <IconLine icon={Shield} text="Panic alerts and safety reminders can't be turned off here." />
+      <IconLine icon={Shield} text="Panic alerts and safety reminders stay on." />
     </Screen>
   );
 }

@@ -8,8 +8,8 @@ import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { withTheirAgents } from '../clients/buyers-agents';
 import { loadListing } from '../listings/access';
+import { shopper } from '../showings/access';
 import { ownedVisits } from '../visits/owners';
-import { shopper } from './access';
 import { readFavorites } from './read-favorites';
 
 type AtListing = Context & SignedIn & { params: { listingId: string } };

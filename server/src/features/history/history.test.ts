@@ -46,6 +46,17 @@ test('all that a buyer did is one timeline, newest first, with a confirmed showi
   expect((await (await cast.buyer()).call(historyApi.mine)).items).toEqual([]);
 });
 
+test('a request shows the time that the agent suggested', async () => {
+  const [agent, buyer] = await Promise.all([cast.agent(), cast.buyer()]);
+  const { id: listingId } = await cast.listing(agent);
+  const [asked, slot] = [DAY, 2 * DAY].map((wait) => later(server.clock.now(), wait));
+  const { id: requestId } = await buyer.call(showingsApi.request, { listingId, slots: [asked] });
+  const { suggestion } = await agent.call(showingsApi.suggest, { requestId, slot });
+  expect((await buyer.call(historyApi.mine)).items).toMatchObject([
+    { showingRequest: { suggestion: { ...suggestion, start: slot } } },
+  ]);
+});
+
 test('a cancelled RSVP says so', async () => {
   const { event } = await cast.openHouse();
   const buyer = await cast.buyer();

@@ -69,7 +69,9 @@ const DETAILS = [
   `.as('feedback'),
   sql<HistoryEntry['showingRequest']>`(
     select to_json(asked) from (
-      select status, slots, ${nestedInstant('suggestedStart')} as suggested_start
+      select status, slots, case when suggested_start is not null then json_build_object(
+        'start', ${nestedInstant('suggestedStart')}, 'end', ${nestedInstant('suggestedEnd')}
+      ) end as suggestion
       from showing_requests where id = deed.id and kind = 'showing_request'
     ) asked
   )`.as('showingRequest'),

@@ -74,7 +74,8 @@ export async function matchListings(context: Context, listingIds: string[]): Pro
     from changed, unnest(array[zip, city_key, state, '']) as named(place)
     where status = 'active'
     group by place
-    having exists (select from saved_searches where saved_searches.place = named.place)
+    -- Unlike exists, min() takes the index even when a few cities hold nearly every search.
+    having place = (select min(place) from saved_searches where place >= named.place)
   `.execute(context.db);
   const slices = places.flatMap(({ place, listingIds: all }) =>
     batchesOf(all, LISTINGS_PER_RUN).map((batch) => ({ place, listingIds: batch })),

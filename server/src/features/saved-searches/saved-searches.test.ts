@@ -5,6 +5,8 @@ import {
   MAX_SAVED_SEARCHES,
   TOO_MANY_SEARCHES,
 } from '@open-house/contract/saved-searches/saved-search';
+import { searchApi } from '@open-house/contract/search/endpoints';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
@@ -123,6 +125,42 @@ test('the same search is kept once, and a deleted one goes quiet', async () => {
   await buyer.call(savedSearchesApi.remove, { searchId: id });
   expect(await saved()).toEqual([]);
   expect(await digestsAfter()).toEqual([]);
+});
+
+test('a search is told of exactly the new homes that running it finds', async () => {
+  const traits = {
+    city: fc.constantFrom('St. Johnsbury', 'saint johnsbury', 'Lyme'),
+    zip: fc.constantFrom('05819', '03768'),
+    type: fc.constantFrom('single', 'condo'),
+  };
+  const price = fc.constantFrom('99999.99', '100000', '900000');
+  const [beds, baths] = [fc.constantFrom(null, 0, 2, 3), fc.constantFrom(null, 0, 1, 1.5)];
+  const wish = { ...traits, minBeds: beds, minBaths: baths };
+  const wishes = [{ minPrice: price }, { maxPrice: price }].flatMap((bound) =>
+    fc.sample(fc.record({ ...wish, ...bound }), 10),
+  );
+  // Two filters each, so that most searches find some homes and miss others.
+  const pairs = fc.sample(
+    fc.shuffledSubarray([0, 1, 2, 3, 4, 5], { minLength: 2, maxLength: 2 }),
+    20,
+  );
+  const searches = [];
+  for (const [index, all] of wishes.entries()) {
+    const filters = Object.fromEntries(pairs[index].map((at) => Object.entries(all)[at]));
+    searches.push({ filters, ...(await save({ ...filters, state: 'VT' })) });
+  }
+  for (const facts of fc.sample(fc.record({ ...traits, price, beds, baths }), 12))
+    await cast.listing(agent, { ...facts, state: 'VT' });
+  expect(await digestsAfter()).not.toEqual([]);
+
+  for (const { id, filters } of searches) {
+    const { items } = await buyer.call(searchApi.listings, { ...filters, state: 'VT' });
+    const { rows } =
+      await sql`select listing_id from search_matches where search_id = ${id}`.execute(server.db);
+    expect(new Set(rows.map(({ listingId }) => listingId)), JSON.stringify(filters)).toEqual(
+      new Set(items.map((home) => home.id)),
+    );
+  }
 });
 
 test('one search too many is refused', async () => {
