@@ -29,7 +29,8 @@ create table listing_editions (
   listing_id uuid primary key references listings on delete cascade,
   edition integer not null default 1,
   -- Null while it is off the market.
-  asking_price dollars
+  asking_price dollars,
+  former_price dollars
 );
 
 -- A search hears of each edition once.

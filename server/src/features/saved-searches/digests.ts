@@ -17,18 +17,20 @@ interface Home {
   address: string;
   city: string;
   price: string;
+  formerPrice: string | null;
 }
 
 type Digest = SavedSearchRow & { count: number; newest: [Home, ...Home[]] };
 
 function toNotice({ count, newest, ...search }: Digest): AddressedNotice {
-  const [{ id: listingId, address, city, price }] = newest;
+  const [{ id: listingId, address, city, price, formerPrice }] = newest;
+  const was = formerPrice ? `, was ${formatMoney(formerPrice)}` : '';
   const unnamed = count > newest.length ? ` and ${count - newest.length} more` : '';
   const words =
     count === 1
       ? {
-          title: dotted(`${address}, ${city}`, formatMoney(price)),
-          body: `Matches your search: ${describeFilters(search)}`,
+          title: `${formerPrice ? 'New price' : 'New match'}: ${address}, ${city}`,
+          body: `${formatMoney(price)}${was}. Matches your search: ${describeFilters(search)}`,
           route: `/listings/${listingId}`,
         }
       : {
@@ -45,10 +47,12 @@ async function takeDigests({ db, now }: Context, searchIds: string[]): Promise<D
     with waiting as (
       select search_id, listing_id, home.updated_at, ${isMatch} is true as still_matches,
         json_build_object(
-          'id', home.id, 'address', home.address, 'city', home.city, 'price', home.price::text
+          'id', home.id, 'address', home.address, 'city', home.city,
+          'price', home.price::text, 'former_price', former_price::text
         ) as summary
       from search_matches
       join saved_searches search on search.id = search_id
+      join listing_editions using (listing_id)
       join listings home on home.id = listing_id
       where search_id = any(${searchIds}) and search.id = any(${searchIds}) and is_waiting
     ), settled as (

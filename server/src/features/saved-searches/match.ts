@@ -67,7 +67,8 @@ export async function matchListings(context: Context, listingIds: string[]): Pro
       insert into listing_editions as last (listing_id, asking_price)
       select id, case when status = 'active' then price end from changed order by id
       on conflict (listing_id) do update
-        set asking_price = excluded.asking_price, edition = last.edition + 1
+        set asking_price = excluded.asking_price, former_price = last.asking_price,
+          edition = last.edition + 1
         where last.asking_price is distinct from excluded.asking_price
     )
     select place, array_agg(id) as listing_ids
