@@ -1,0 +1,82 @@
+import { favoritesApi } from '@open-house/contract/favorites/endpoints';
+import { choose, expect, expectAccessible, sees, shown, tap, test, type } from './support/fixtures';
+import { fillFeedback } from './support/steps';
+
+test('a buyer weighs homes and compares them, while their agent follows live', async ({
+  server,
+  cast,
+  open,
+}) => {
+  const { agent, event } = await cast.openHouse({ address: '3 Quince Lane' });
+  const cheaper = await cast.listing(agent, { address: '5 Medlar Court', price: '450000' });
+  const ownAgent = await cast.agent({ displayName: 'Daniel Reyes' });
+  const buyer = await cast.buyer({ displayName: 'Priya Shah', agentCode: ownAgent.agentCode });
+  await buyer.call(favoritesApi.add, { listingId: cheaper.id });
+
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const desk = await open(ownAgent, '/agent/clients', { permissions });
+  await sees(desk, '1 favorite');
+  await expectAccessible(desk);
+  await tap(desk, 'Share code');
+  await sees(desk, 'Copied');
+  expect(await desk.evaluate(() => navigator.clipboard.readText())).toContain(
+    `${server.url}/link-agent?code=${ownAgent.agentCode}`,
+  );
+  await desk.getByRole('radio', { name: 'Live feed' }).press('Space');
+
+  await cast.checkIn(buyer, event);
+  await cast.feedback(buyer, event, { overall: 3 });
+  await sees(desk, 'Priya Shah visited anonymously');
+
+  const phone = await open(buyer, '/buyer/history');
+  await sees(phone, 'You left feedback');
+  await expectAccessible(phone);
+  await tap(phone, 'Edit feedback');
+  await fillFeedback(phone, { stars: 5, comment: 'It grew on us.' });
+  await sees(desk, 'It grew on us.');
+  await phone.getByRole('link', { name: 'It grew on us.' }).click();
+
+  await tap(phone, 'Favorite', 'checkbox');
+  await tap(phone, 'Like', 'checkbox');
+  await tap(phone, 'Add note');
+  await type(phone, 'Note', 'Ask about the roof.');
+  await tap(phone, 'Save note');
+  await sees(phone, 'Your private note');
+  await sees(phone, 'Only you and Daniel Reyes see these.');
+  await sees(desk, 'Ask about the roof.');
+  await expect(desk.locator('body')).not.toContainText(buyer.anonCode);
+
+  await tap(phone, 'Back');
+  await tap(phone, 'Saved', 'tab');
+  await expect(phone.getByRole('article', { name: '3 Quince Lane' })).toContainText('Liked');
+  await expectAccessible(phone);
+  await tap(phone, 'Compare');
+  const cells = (label) => phone.getByRole('cell', { name: new RegExp(`^${label}`) });
+  await expect(cells('Price')).toHaveText(['Price$500,000', 'Price$450,000Lowest']);
+  await expect(cells('Your rating').first().getByRole('img')).toHaveAccessibleName(/5 out of 5/);
+  await expectAccessible(phone);
+
+  await choose(desk, 'Show', 'All clients');
+  await desk.getByRole('link', { name: 'Priya Shah 1 visit · 2 favorites' }).click();
+  await choose(desk, 'Show', 'Likes');
+  await expect(shown(desk, /^Priya [a-z]/)).toHaveText(['Priya liked a home']);
+  await expectAccessible(desk);
+  await choose(desk, 'Show', 'Favorites');
+  await tap(desk.getByRole('article', { name: '5 Medlar Court' }), 'Request a showing');
+  await expect(desk).toHaveURL(`/listings/${cheaper.id}/request-showing?buyerId=${buyer.id}`);
+  await desk.goBack();
+  await tap(desk, 'Remove client');
+  await tap(desk, 'Remove');
+  await sees(desk, 'No clients yet');
+  await sees(phone, 'Daniel Reyes is no longer your agent');
+});
+
+test('signed out, the heart leads to signing in, and remembers the home', async ({
+  cast,
+  open,
+}) => {
+  const route = `/listings/${(await cast.listing(await cast.agent())).id}`;
+  const phone = await open(null, route);
+  await tap(phone, 'Favorite', 'checkbox');
+  await expect(phone).toHaveURL(`/welcome?next=${encodeURIComponent(route)}`);
+});

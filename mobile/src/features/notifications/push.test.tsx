@@ -1,0 +1,55 @@
+import { notificationsApi } from '@open-house/contract/notifications/endpoints';
+import { act, screen } from '@testing-library/react-native';
+import { fakeDevice } from '../../../test/fake-device';
+import { fakePush } from '../../../test/fake-push';
+import { cast, renderApp } from '../../../test/render-app';
+import { eventually, press, sees } from '../../../test/steps';
+
+async function newClientNotice(agent, displayName) {
+  await cast.buyer({ displayName, agentCode: agent.agentCode });
+  return (await agent.call(notificationsApi.list)).items[0];
+}
+
+test('permission is asked for only on a press, and the token is then registered', async () => {
+  const requests = jest.spyOn(globalThis, 'fetch');
+  const { push } = await renderApp(await cast.buyer(), '/settings/notifications');
+  await sees('Turn on notifications');
+  expect(push.askPermission).not.toHaveBeenCalled();
+  expect(push.token).not.toHaveBeenCalled();
+
+  await press('Turn on notifications');
+  const body = JSON.stringify({ token: await push.token() });
+  await eventually(() =>
+    expect(requests).toHaveBeenCalledWith(
+      expect.stringContaining(notificationsApi.registerPushToken.path),
+      expect.objectContaining({ body }),
+    ),
+  );
+  requests.mockRestore();
+});
+
+test("a refusal leads to the phone's settings, and registers nothing", async () => {
+  const device = { ...fakeDevice(), push: fakePush({ answer: 'denied' }) };
+  await renderApp(await cast.buyer(), '/settings/notifications', device);
+  await press('Turn on notifications');
+  await eventually(() => screen.getByRole('button', { name: 'Open phone settings' }));
+  expect(device.push.token).not.toHaveBeenCalled();
+});
+
+test('a tap on a system notification opens its subject, from a cold start and while running', async () => {
+  const agent = await cast.agent();
+  const first = await newClientNotice(agent, 'Priya Shah');
+  const second = await newClientNotice(agent, 'Omar Haddad');
+  const device = fakeDevice();
+
+  device.push.tap(first);
+  await renderApp(agent, '/', device);
+  await eventually(() => screen.getByRole('heading', { name: 'Priya Shah' }));
+
+  act(() => device.push.tap(second));
+  await eventually(() => screen.getByRole('heading', { name: 'Omar Haddad' }));
+  await eventually(async () => {
+    const { items } = await agent.call(notificationsApi.list);
+    expect(items.filter(({ readAt }) => readAt).map(({ id }) => id)).toEqual([second.id, first.id]);
+  });
+});
