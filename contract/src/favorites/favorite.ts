@@ -1,10 +1,9 @@
-import Big from 'big.js';
 import { object, type InferType } from 'yup';
 import { refusal } from '../core/errors';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { feedback } from '../feedback/feedback';
-import { listingCard, type ListingCard } from '../listings/listing';
+import { listingCard } from '../listings/listing';
 
 export const MAX_FAVORITES = 1000;
 export const MAX_NOTE_CHARACTERS = 2000;
@@ -36,8 +35,3 @@ export const favorite = thoughts.shape({
   feedback: ownFeedback.nullable(),
 });
 export type Favorite = InferType<typeof favorite>;
-
-/** In whole dollars. */
-export function pricePerSquareFoot({ price, squareFeet }: ListingCard): string | null {
-  return squareFeet === null ? null : new Big(price).div(squareFeet).toFixed(0);
-}

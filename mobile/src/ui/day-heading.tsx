@@ -1,11 +1,5 @@
-import {
-  DAY,
-  dayOf,
-  formatDate,
-  formatDay,
-  millisecondsBetween,
-  type Instant,
-} from '@open-house/contract/core/time';
+import { daysBetween } from '@open-house/contract/core/days';
+import { dayOf, formatDate, formatDay, type Instant } from '@open-house/contract/core/time';
 import type { ReactElement } from 'react';
 import { Text } from './text';
 import { space } from './theme';
@@ -19,7 +13,7 @@ function Heading({ at }: { at: Instant }): ReactElement {
   const format = day.slice(0, 4) === today.slice(0, 4) ? formatDay : formatDate;
   return (
     <Text size="small" bold color="muted" heading={2} style={{ paddingBottom: space(3) }}>
-      {['Today', 'Yesterday'][millisecondsBetween(day, today) / DAY] ?? format(at)}
+      {['Today', 'Yesterday'][daysBetween(day, today)] ?? format(at)}
     </Text>
   );
 }

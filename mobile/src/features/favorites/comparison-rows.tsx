@@ -1,8 +1,8 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { formatSpan } from '@open-house/contract/core/time';
-import { pricePerSquareFoot, type Favorite } from '@open-house/contract/favorites/favorite';
+import type { Favorite } from '@open-house/contract/favorites/favorite';
 import { INTERESTS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
-import { PROPERTY_TYPES } from '@open-house/contract/listings/listing';
+import { pricePerSquareFoot, PROPERTY_TYPES } from '@open-house/contract/listings/listing';
 import type { ReactNode } from 'react';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';

@@ -3,7 +3,6 @@ import { formatMoment, formatSpan, formatTime } from '@open-house/contract/core/
 import { dotted } from '@open-house/contract/core/words';
 import { EVENT_STATUSES, EVENT_TYPES } from '@open-house/contract/events/event';
 import type { EntryKind, HistoryEntry } from '@open-house/contract/history/history-entry';
-import { REQUEST_STATUSES } from '@open-house/contract/showings/showing-request';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -17,6 +16,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { REACTION_ICONS } from '@/features/favorites/reaction-badge';
 import { FeedbackSummary } from '@/features/feedback/feedback-summary';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { RequestStatusBadge } from '@/features/showings/request-status-badge';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { DayHeading, isSameDay } from '@/ui/day-heading';
@@ -54,16 +54,7 @@ function Outcome({ kind, event, showingRequest }: HistoryEntry): ReactElement | 
   if (kind === 'rsvp' && event?.cancelledAt)
     return <Badge tone="warning" label={EVENT_STATUSES.cancelled} />;
   if (kind === 'visit' && event?.type === 'private') return <Badge label={EVENT_TYPES.private} />;
-  if (!showingRequest) return null;
-  const { status, suggestion } = showingRequest;
-  return suggestion ? (
-    <Badge tone="warning" label="New time suggested" />
-  ) : (
-    <Badge
-      tone={status === 'confirmed' ? 'positive' : 'neutral'}
-      label={REQUEST_STATUSES[status]}
-    />
-  );
+  return showingRequest && <RequestStatusBadge request={showingRequest} />;
 }
 
 function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
