@@ -1,3 +1,4 @@
+import { addBusinessDays } from '@open-house/contract/closings/business-days';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { newMortgage } from '@open-house/contract/closings/mortgage';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
@@ -6,7 +7,6 @@ import { STAGES, type Stage } from '@open-house/contract/compliance/rule';
 import { addDays, weekdayOf, type Day } from '@open-house/contract/core/days';
 import { DAY, dayOf, HOUR, later } from '@open-house/contract/core/time';
 import { valuesOf } from '@open-house/contract/core/words';
-import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { formatAddress } from '@open-house/contract/listings/listing';
 import { renderPdf } from '../../server/src/pdf/pdf';
 import type { Person } from '../people';
@@ -96,8 +96,8 @@ async function addSale(demo: Demo): Promise<void> {
   await agent.call(closingsApi.saveMortgage, {
     closingId,
     ...newMortgage(true),
-    appliedOn: addDays(acceptedOn, 1),
-    estimateSentOn: addDays(acceptedOn, 3),
+    appliedOn: addBusinessDays(acceptedOn, 1),
+    estimateSentOn: addBusinessDays(acceptedOn, 2),
   });
 }
 
@@ -116,11 +116,6 @@ async function deliverToVisitors({ homes: { showcase }, people, clock, now }: De
 }
 
 export async function addClosing(demo: Demo): Promise<void> {
-  for (const { agent, listing } of [demo.homes.inContract, demo.homes.showcase]) {
-    // Old enough for lead paint.
-    const yearBuilt = Math.min(listing.yearBuilt ?? Infinity, 1962);
-    await agent.call(listingsApi.update, { listingId: listing.id, yearBuilt, hasSeptic: false });
-  }
   await addSale(demo);
   await deliverToVisitors(demo);
 }

@@ -50,45 +50,29 @@ export function newMortgage(financed: boolean): Mortgage {
   return { financed, lenderWeek: 'five_days', disclosure: {}, corrections: [] };
 }
 
-function dayFault(
-  given: Day | null | undefined,
-  today: Day,
-  ...[earliest, words]: Bound
-): string | null {
-  if (!given) return null;
-  if (given > today) return NOT_YET.message;
-  return earliest && given < earliest ? `That is before ${words}.` : null;
-}
-type Bound = [] | [earliest: Day | null | undefined, words: string];
+type MaybeDay = Day | null | undefined;
 
 /** What cannot have happened as told, by field. */
 export function mortgageFaults(facts: Mortgage, today: Day): FieldErrors {
   const { appliedOn, estimateSentOn, disclosure, corrections } = facts;
-  const faults: Record<string, string | null> = {
-    appliedOn: dayFault(appliedOn, today),
-    estimateSentOn: dayFault(estimateSentOn, today, appliedOn, 'the application'),
-  };
+  const faults: FieldErrors = {};
 
-  function checkSending(
-    path: string,
-    { sentOn, method, receivedOn }: Sending,
-    ...bound: Bound
-  ): void {
-    faults[`${path}.sentOn`] =
-      receivedOn && !sentOn ? 'Say when it was sent.' : dayFault(sentOn, today, ...bound);
-    faults[`${path}.method`] = sentOn && !method ? CHOOSE_ONE : null;
-    faults[`${path}.receivedOn`] = dayFault(receivedOn, today, sentOn, 'it was sent');
+  function checkDay(field: string, given: MaybeDay, earliest?: MaybeDay, what?: string): void {
+    if (given && given > today) faults[field] = NOT_YET.message;
+    else if (given && earliest && given < earliest) faults[field] = `That is before ${what}.`;
   }
+
+  function checkSending(path: string, sent: Sending, earliest: MaybeDay, what: string): void {
+    checkDay(`${path}.sentOn`, sent.sentOn, earliest, what);
+    checkDay(`${path}.receivedOn`, sent.receivedOn, sent.sentOn, 'it was sent');
+    if (sent.sentOn && !sent.method) faults[`${path}.method`] = CHOOSE_ONE;
+    if (sent.receivedOn && !sent.sentOn) faults[`${path}.sentOn`] = 'Say when it was sent.';
+  }
+
+  checkDay('appliedOn', appliedOn);
+  checkDay('estimateSentOn', estimateSentOn, appliedOn, 'the application');
   checkSending('disclosure', disclosure, estimateSentOn, 'the Loan Estimate');
-  corrections.forEach((correction, index) =>
-    checkSending(
-      `corrections.${index}`,
-      correction,
-      disclosure.sentOn,
-      'the first Closing Disclosure',
-    ),
-  );
-  return Object.fromEntries(
-    Object.entries(faults).flatMap(([field, fault]) => (fault ? [[field, fault]] : [])),
-  );
+  for (const [index, correction] of corrections.entries())
+    checkSending(`corrections.${index}`, correction, disclosure.sentOn, 'the first disclosure');
+  return faults;
 }

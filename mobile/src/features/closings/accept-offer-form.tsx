@@ -8,7 +8,6 @@ import { usualDaysToClose } from '@open-house/contract/closings/usual-steps';
 import { addDays, dateInWords } from '@open-house/contract/core/days';
 import { dotted } from '@open-house/contract/core/words';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
@@ -16,8 +15,9 @@ import { ChoiceField } from '@/ui/form/choice-field';
 import { DayField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
-import { ListRow, RowGroup } from '@/ui/list-row';
+import { RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { RouteRow } from '@/ui/route-row';
 import { FINANCING } from './financing';
 import { useToday } from './use-today';
 
@@ -40,13 +40,13 @@ export function AcceptOfferForm({ listing, lastSale }: AcceptOfferFormProps): Re
       <HomeHeading home={listing} />
       {lastSale && (
         <RowGroup>
-          <ListRow
+          <RouteRow
             title="The last sale"
             detail={dotted(
               `Accepted ${dateInWords(lastSale.acceptedOn)}`,
               CLOSING_STATUSES[lastSale.status],
             )}
-            onPress={() => router.push(`/closings/${lastSale.id}`)}
+            route={`/closings/${lastSale.id}`}
           />
         </RowGroup>
       )}

@@ -1,7 +1,8 @@
 import type { Closing } from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { isOnMarket } from '@open-house/contract/listings/listing';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Handshake from 'lucide-react-native/icons/handshake';
@@ -10,10 +11,11 @@ import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useDownload } from '@/api/writes';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { RouteRow } from '@/ui/route-row';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { AcceptOfferForm } from './accept-offer-form';
-import { BuyerCard } from './buyer-card';
+import { InviteBuyerCard, RemoveBuyerRow } from './buyer-rows';
 import { ClosingCard } from './closing-card';
 import { EndSaleButtons } from './end-sale-buttons';
 import { MortgageSection, RiskNotice } from './mortgage-section';
@@ -23,7 +25,7 @@ import { WithClosing } from './with-closing';
 const TITLE = 'Closing tracker';
 
 function Tracker({ closing }: { closing: Closing }): ReactElement {
-  const { id: closingId, listing, status, yourRole } = closing;
+  const { id: closingId, listing, status, yourRole, buyerName } = closing;
   const exportDates = useDownload(closingsApi.calendar);
   const isOpen = status === 'open';
   const canEdit = isOpen && yourRole === 'agent';
@@ -32,16 +34,14 @@ function Tracker({ closing }: { closing: Closing }): ReactElement {
     <Screen title={TITLE}>
       <ClosingCard closing={closing} />
       {isOpen && <RiskNotice closing={closing} offersMove={canEdit} />}
-      {canEdit && <BuyerCard closing={closing} />}
+      {canEdit && !buyerName && <InviteBuyerCard closing={closing} />}
       <StepsSection closing={closing} canEdit={canEdit} />
       {isOpen && <MortgageSection closing={closing} canEdit={canEdit} />}
       <RowGroup>
-        <ListRow
+        <RouteRow
           icon={FileCheck}
           title={isSelling ? 'Disclosures' : 'Documents'}
-          onPress={() =>
-            router.push(isSelling ? `/listings/${listing.id}/disclosures` : '/closings')
-          }
+          route={isSelling ? `/listings/${listing.id}/disclosures` : '/closings'}
         />
         {isOpen && (
           <ListRow
@@ -50,6 +50,14 @@ function Tracker({ closing }: { closing: Closing }): ReactElement {
             onPress={() => exportDates({ closingId })}
           />
         )}
+        {canEdit && (
+          <RouteRow
+            icon={CalendarClock}
+            title="Move the closing date"
+            route={`/closings/${closingId}/move`}
+          />
+        )}
+        {canEdit && buyerName && <RemoveBuyerRow closingId={closingId} name={buyerName} />}
       </RowGroup>
       {canEdit && <EndSaleButtons closing={closing} />}
     </Screen>

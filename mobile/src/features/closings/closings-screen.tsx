@@ -6,6 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useUser } from '@/api/session';
+import { VerifiedOnly } from '@/features/agents/verified-only';
 import { CopyCard } from '@/features/compliance/copy-card';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
@@ -15,6 +16,8 @@ import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { ClosingCard } from './closing-card';
 import { JoinSheet } from './join-sheet';
+
+const TITLE = 'Closings';
 
 const EMPTY_HINTS = {
   agent: {
@@ -28,9 +31,8 @@ const EMPTY_HINTS = {
   },
 };
 
-export function ClosingsScreen(): ReactElement {
+function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
   const { code } = useLocalSearchParams<{ code?: string }>();
-  const isAgent = useUser().role === 'agent';
   const closings = usePagedRead(closingsApi.mine, {}, { keepOffline: true });
   const copies = usePagedRead(complianceApi.myCopies, {});
   const [isTypingCode, setTypingCode] = useState(false);
@@ -43,7 +45,7 @@ export function ClosingsScreen(): ReactElement {
 
   return (
     <Screen
-      title="Closings"
+      title={TITLE}
       onRefresh={() => Promise.all([closings.refetch(), copies.refetch()])}
       footer={
         !isAgent && (
@@ -75,4 +77,10 @@ export function ClosingsScreen(): ReactElement {
       {!isAgent && (isTypingCode || code) && <JoinSheet code={code} onClose={stopJoining} />}
     </Screen>
   );
+}
+
+export function ClosingsScreen(): ReactElement {
+  const isAgent = useUser().role === 'agent';
+  const screen = <ClosingsAndDocuments isAgent={isAgent} />;
+  return isAgent ? <VerifiedOnly title={TITLE}>{screen}</VerifiedOnly> : screen;
 }

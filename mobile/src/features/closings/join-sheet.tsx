@@ -37,7 +37,7 @@ export function JoinSheet({ code, onClose }: { code?: string; onClose: () => voi
       />
       <Notice
         icon={ShieldCheck}
-        text={`The listing agent and the seller will see you as ${displayName}. Nothing tells them which anonymous visits were yours.`}
+        text={`The listing agent and the seller will see you as ${displayName}. Joining doesn't tell them which anonymous visits were yours.`}
       />
     </Sheet>
   );

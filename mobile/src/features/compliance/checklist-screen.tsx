@@ -8,15 +8,15 @@ import {
   type Checklist,
 } from '@open-house/contract/compliance/item';
 import { STATE_NAMES } from '@open-house/contract/core/states';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useDownload } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
@@ -24,7 +24,7 @@ import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { AddItemSheet } from './add-item-sheet';
+import { AddItemButton } from './add-item-button';
 import { FactsCard } from './facts-card';
 import { ItemRow } from './item-row';
 
@@ -48,36 +48,10 @@ function Summary({ listing, items }: Checklist): ReactElement {
   );
 }
 
-function Actions({ listingId, isAgent }: { listingId: string; isAgent: boolean }): ReactElement {
-  const exportRecord = useDownload(complianceApi.exportRecord);
-  const [isAdding, setAdding] = useState(false);
-  return (
-    <Row gap={2}>
-      {isAgent && (
-        <Button
-          grow
-          compact
-          kind="secondary"
-          icon={Plus}
-          label="Add an item"
-          onPress={() => setAdding(true)}
-        />
-      )}
-      <Button
-        grow
-        compact
-        icon={FileDown}
-        label="Export PDF"
-        onPress={() => exportRecord({ listingId })}
-      />
-      {isAdding && <AddItemSheet listingId={listingId} onClose={() => setAdding(false)} />}
-    </Row>
-  );
-}
-
 export function ChecklistScreen(): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
   const query = useRead(complianceApi.checklist, { listingId });
+  const exportRecord = useDownload(complianceApi.exportRecord);
   const isAgent = useUser().role === 'agent';
 
   function content(checklist: Checklist): ReactElement {
@@ -91,7 +65,28 @@ export function ChecklistScreen(): ReactElement {
       <Screen
         title={TITLE}
         onRefresh={() => query.refetch()}
-        footer={<Actions listingId={listingId} isAgent={isAgent} />}
+        actions={
+          isAgent && (
+            <IconButton
+              label="Edit the home's facts"
+              icon={Pencil}
+              onPress={() => router.push(`/listings/${listingId}/edit`)}
+            />
+          )
+        }
+        footer={
+          <Row gap={2}>
+            {/* The key empties the form for the next item. */}
+            {isAgent && <AddItemButton key={items.length} listingId={listingId} />}
+            <Button
+              grow
+              compact
+              icon={FileDown}
+              label="Export PDF"
+              onPress={() => exportRecord({ listingId })}
+            />
+          </Row>
+        }
       >
         <Summary {...checklist} />
         {!hasStateRules && (

@@ -60,7 +60,7 @@ export function DeliverSheet({ item, onPaper, onClose }: DeliverSheetProps): Rea
         <ListRow
           icon={Printer}
           title="On paper"
-          detail="Record that you handed it over or mailed it"
+          detail="You handed it over or mailed it"
           onPress={onPaper}
         />
       </RowGroup>

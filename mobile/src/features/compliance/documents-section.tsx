@@ -1,18 +1,19 @@
 import { MAX_DOCUMENT_MEGABYTES } from '@open-house/contract/compliance/document';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import type { ItemDetail } from '@open-house/contract/compliance/item';
+import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactElement } from 'react';
 import { useDownload, useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
 import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
 import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { messageOf } from '@/ui/use-action';
-import { useConfirm } from '@/ui/confirm';
 import { DocumentRow } from './document-row';
 
 const NEW_VERSION = {
@@ -31,7 +32,10 @@ function Attach({ item }: { item: ItemDetail }): ReactElement {
 
   async function choose(): Promise<void> {
     const [picked] = await picker.chooseDocument(['application/pdf']);
-    if (!picked || (item.version && item.delivered && !(await confirm(NEW_VERSION)))) return;
+    if (!picked) return;
+    if ((picked.bytes ?? 0) > MAX_DOCUMENT_MEGABYTES * MEGABYTE)
+      return setProblem(fileOver(MAX_DOCUMENT_MEGABYTES).message);
+    if (item.version && item.delivered && !(await confirm(NEW_VERSION))) return;
     setProblem(undefined);
     await attach({ disclosureId: item.id, file: picked.file }, setProgress).catch((error) =>
       setProblem(messageOf(error)),

@@ -123,6 +123,10 @@ test('moving the closing moves what depends on it, and tells the others', async 
     route: `/closings/${closingId}`,
   });
   expect(await noticesOf(server, agent, 'closing_changed')).toEqual([]);
+  await expectRefusal(
+    change(closingsApi.move, { acceptedOn: '2037-03-03', closingOn: '2037-05-27' }),
+    NOT_YET,
+  );
 });
 
 test("the loan's dates keep the lender's steps, and a restart warns the others once", async () => {

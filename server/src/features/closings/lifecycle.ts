@@ -4,7 +4,7 @@ import {
   type AcceptedOffer,
   type SaleDates,
 } from '@open-house/contract/closings/closing';
-import { dayInWords, NOT_YET } from '@open-house/contract/core/days';
+import { dayInWords, earlierOf, laterOf, NOT_YET, type Day } from '@open-house/contract/core/days';
 import { newMortgage } from '@open-house/contract/closings/mortgage';
 import { planMove } from '@open-house/contract/closings/plan-move';
 import { usualSteps } from '@open-house/contract/closings/usual-steps';
@@ -18,6 +18,10 @@ import type { SaleGrant } from './access';
 import { lenderSteps, riskOf } from './mortgage';
 import { announceSale, loadSale, notifyOthers, todayAt, updateSale, type Sale } from './sale';
 import { insertMilestones, milestonesOf, updateMilestone } from './steps';
+
+function checkAcceptance({ acceptedOn }: SaleDates, today: Day): void {
+  if (acceptedOn > today) refuseField('acceptedOn', NOT_YET);
+}
 
 async function insertSale(
   context: Context & ListingGrant,
@@ -48,7 +52,7 @@ export function acceptOffer(
 ): Promise<Sale> {
   const { listing, input } = request;
   if (!isOnMarket(listing.status)) refuse(NOT_ON_MARKET);
-  if (input.acceptedOn > todayAt(request, listing)) refuseField('acceptedOn', NOT_YET);
+  checkAcceptance(input, todayAt(request, listing));
   return atomically(request, async (context) => {
     const sale = await insertSale(context, input);
     await insertMilestones(context, sale, [
@@ -74,6 +78,7 @@ async function setDates(context: Context, sale: Sale, dates: SaleDates): Promise
 }
 
 export async function moveSale(context: Context & SaleGrant & { input: SaleDates }): Promise<void> {
+  checkAcceptance(context.input, todayAt(context, context.sale));
   const moved = await setDates(context, context.sale, context.input);
   if (moved.closingOn === context.sale.closingOn) return;
   await notifyOthers(context, moved, {
@@ -84,9 +89,9 @@ export async function moveSale(context: Context & SaleGrant & { input: SaleDates
 
 export async function finishSale(context: Context & SaleGrant): Promise<void> {
   const { db, sale } = context;
-  const today = todayAt(context, sale);
-  if (today < sale.closingOn)
-    await setDates(context, sale, { acceptedOn: sale.acceptedOn, closingOn: today });
+  const { acceptedOn } = sale;
+  const closingOn = laterOf(acceptedOn, earlierOf(sale.closingOn, todayAt(context, sale)));
+  await setDates(context, sale, { acceptedOn, closingOn });
   await updateSale(context, sale, { status: 'closed' });
   await db
     .updateTable('milestones')

@@ -1,3 +1,4 @@
+import type { DeliveredCopy } from '@open-house/contract/compliance/document';
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { consumer, signedIn, verifiedAgent } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
@@ -48,10 +49,13 @@ export async function itemSide(request: AccessRequest): Promise<ItemGrant> {
   return grant;
 }
 
-export async function documentRecipient(request: AccessRequest): Promise<DocumentGrant> {
+export async function documentRecipient(
+  request: AccessRequest,
+): Promise<DocumentGrant & { copy: DeliveredCopy }> {
   const { caller } = consumer(request);
   const grant = await loadDocument(request);
-  return (await findCopy({ ...request, caller }, grant.documentId)) ? grant : refuse(NOT_ALLOWED);
+  const copy = await findCopy({ ...request, caller }, grant.documentId);
+  return { ...grant, copy: copy ?? refuse(NOT_ALLOWED) };
 }
 
 /** The listing's side, someone to whom this version was delivered, or that person's agent. */

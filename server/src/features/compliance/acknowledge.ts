@@ -41,6 +41,7 @@ async function recordByName(context: Acknowledging): Promise<void> {
 
 export async function acknowledge(context: Acknowledging): Promise<void> {
   const { db, now, input } = context;
+  // Read again under the item's lock, so that two taps make one entry.
   const copy = (await findCopy(context, context.documentId)) ?? refuse(NOT_ALLOWED);
   // A copy by name can arrive while the screen still offers the code.
   if (copy.signature !== input.signature) refuse(SIGNATURE_CHANGED);

@@ -50,7 +50,9 @@ async function deliverToVisitors(
     ), made as (
       insert into disclosure_copies (document_id, buyer_id, visit_id, delivered_at)
       select ${documentId}, case when not anonymous then owner_id end, case when anonymous then visit_id end, ${now}
-      from visitors where not (anonymous and has_it_by_code)
+      from visitors join users on users.id = owner_id
+      where not (anonymous and has_it_by_code)
+      for key share of users
       on conflict do nothing
       returning buyer_id, visit_id
     )

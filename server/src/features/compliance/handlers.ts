@@ -1,12 +1,11 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
-import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { defineFeature } from '../../http/feature';
 import { consumerOrVerifiedAgent } from '../closings/access';
 import { listingAgent, listingSide } from '../listings/access';
 import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
 import { acknowledge } from './acknowledge';
 import { readChecklist, readItem } from './checklist';
-import { findCopy, pageOfCopies } from './copies';
+import { pageOfCopies } from './copies';
 import { deliver } from './deliver';
 import { attachDocument, readDocument, versionsOf } from './documents';
 import { addItem, changeItem, removeItem, updateItem, withItem } from './items';
@@ -46,7 +45,7 @@ export const compliance = defineFeature(complianceApi, {
     removeRecord: (request) => changeItem(request, removePaperRecord),
 
     myCopies: (context) => pageOfCopies(context, context.input.cursor),
-    myCopy: async (context) => (await findCopy(context, context.documentId)) ?? refuse(NOT_ALLOWED),
+    myCopy: ({ copy }) => copy,
     acknowledge: (request) => withItem(request, acknowledge),
   },
 });

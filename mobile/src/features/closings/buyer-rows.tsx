@@ -6,8 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import UserX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
-import { Avatar } from '@/ui/avatar';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
@@ -15,12 +14,12 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useShare } from '@/ui/use-share';
 
-function InviteRow({ closing }: { closing: Closing }): ReactElement {
+export function InviteBuyerCard({ closing }: { closing: Closing }): ReactElement {
   const inviteBuyer = useWrite(closingsApi.inviteBuyer);
   const share = useShare();
   const [invitation, setInvitation] = useState<Output<typeof closingsApi.inviteBuyer>>();
   return (
-    <>
+    <Card flush>
       <ListRow
         icon={UserPlus}
         title="Invite the buyer"
@@ -37,14 +36,14 @@ function InviteRow({ closing }: { closing: Closing }): ReactElement {
               label="Share the invitation"
               onPress={() =>
                 share(
-                  `Follow your purchase of ${closing.listing.address} on Open House: ${invitation.url}`,
+                  `Follow your purchase of ${closing.listing.address} on Open House. Your code is ${invitation.code}, or open ${invitation.url}`,
                 )
               }
             />
           }
         >
           <Card>
-            <Text size="display" center selectable>
+            <Text size="display" center selectable style={{ letterSpacing: 3 }}>
               {invitation.code}
             </Text>
           </Card>
@@ -54,11 +53,17 @@ function InviteRow({ closing }: { closing: Closing }): ReactElement {
           </Text>
         </Sheet>
       )}
-    </>
+    </Card>
   );
 }
 
-function BuyerRow({ closingId, name }: { closingId: string; name: string }): ReactElement {
+export function RemoveBuyerRow({
+  closingId,
+  name,
+}: {
+  closingId: string;
+  name: string;
+}): ReactElement {
   const removeBuyer = useWrite(closingsApi.removeBuyer);
   const confirm = useConfirm();
 
@@ -71,21 +76,5 @@ function BuyerRow({ closingId, name }: { closingId: string; name: string }): Rea
     });
     if (isConfirmed) await removeBuyer({ closingId });
   }
-  return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={name}
-      detail="Follows this timeline"
-      trailing={<IconButton label="Remove the buyer" icon={UserX} color="muted" onPress={remove} />}
-    />
-  );
-}
-
-export function BuyerCard({ closing }: { closing: Closing }): ReactElement {
-  const { id, buyerName } = closing;
-  return (
-    <Card flush>
-      {buyerName ? <BuyerRow closingId={id} name={buyerName} /> : <InviteRow closing={closing} />}
-    </Card>
-  );
+  return <ListRow icon={UserX} title="Remove the buyer" detail={name} onPress={remove} />;
 }
