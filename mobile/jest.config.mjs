@@ -16,6 +16,22 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/**/*.test.tsx'],
   testEnvironment: '<rootDir>/test/environment.mjs',
   setupFilesAfterEnv: ['<rootDir>/test/native-doubles.ts'],
+  // renderRouter fakes timers for the first render. StatusBar later hands such a fake to Node's
+  // clearImmediate, which then stops running immediates, and with them React.
+  fakeTimers: {
+    doNotFake: [
+      'setImmediate',
+      'clearImmediate',
+      'setTimeout',
+      'clearTimeout',
+      'setInterval',
+      'clearInterval',
+      'nextTick',
+      'queueMicrotask',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
+    ],
+  },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: {
     '\\.m?[jt]sx?$': [
@@ -30,4 +46,10 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_MODULES.join('|')})`],
 });
 
-export default { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 180_000 };
+export default {
+  projects: ['ios', 'android'].map(project),
+  // The query cache sets timers that are days long.
+  forceExit: true,
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

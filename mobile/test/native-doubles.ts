@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
 
 // The libraries' own doubles for their native halves. None of our code is replaced.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -20,6 +21,8 @@ class PhoneWebSocket extends NodeWebSocket {
 for (const [name, value] of Object.entries({ ...http, WebSocket: PhoneWebSocket })) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
+
+configure({ asyncUtilTimeout: 30_000 });
 
 // A real server answers when it likes, so updates cannot all be wrapped in act().
 beforeEach(() => {

@@ -1,23 +1,6 @@
-import { setTimeout } from 'node:timers/promises';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-const PATIENCE_MS = 30_000;
-
-/**
- * Use this in place of `findBy` and `waitFor`. They poll on a fixed interval, and one query of the
- * whole app outlasts it, which leaves React no turn to render.
- */
-export async function eventually(check) {
-  const deadline = Date.now() + PATIENCE_MS;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await setTimeout(50);
-    }
-  }
-}
+export const eventually = (check) => waitFor(check, { interval: 100 });
 
 export const sees = (text) => eventually(() => screen.getAllByText(text));
 
