@@ -80,7 +80,7 @@ async function readUpload(
   const limits = { fileSize: maxMegabytes * MEGABYTE, files: 1, fields: 20 };
   try {
     for await (const part of request.parts({ limits })) {
-      if (part.type === 'file') file = { name: part.filename, bytes: await part.toBuffer() };
+      if (part.type === 'file') file = { name: part.filename ?? '', bytes: await part.toBuffer() };
       else fields[part.fieldname] = part.value;
     }
   } catch (error) {
