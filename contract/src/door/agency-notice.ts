@@ -1,5 +1,5 @@
 const WHOM_THE_HOST_SERVES =
-  'The agent hosting this event works for the seller, not for you, and may tell the seller what you say. You may have an agent of your own.';
+  'The host works for the seller, not for you, and may tell the seller what you say. You may have your own agent.';
 
 /** What each state adds. No lawyer has reviewed these, and none replaces the state's own form. */
 const STATE_ADDITIONS: Readonly<Record<string, string>> = {

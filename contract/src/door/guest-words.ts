@@ -3,10 +3,9 @@ export const GUEST_WORDS = {
   identity: 'How would you like to sign in?',
   anonymously: 'Anonymously',
   byName: 'With my name',
-  anonymousPromise:
-    'The host and the seller see a code in place of your name, and only what you answer here.',
+  anonymousPromise: 'The host and seller see a code and your answers.',
   namedPromise:
-    'The host and the seller see your name and what you answer here. The seller never sees your number.',
+    'The host and seller see your name and your answers. The seller never sees your number.',
   guestName: 'Name',
   represented: 'Are you working with an agent?',
   agentName: "Agent's name (optional)",
