@@ -1,4 +1,4 @@
-import { object, type InferType, type Schema } from 'yup';
+import { mixed, object, type InferType, type Schema } from 'yup';
 import { answers } from '../buyers/buyer-profile';
 import { CHOOSE_ONE, id, instant, REQUIRED, text, yesNo } from '../core/fields';
 import { phone } from '../core/phone';
@@ -54,18 +54,20 @@ export const identity = object({
 });
 export type Identity = InferType<typeof identity>;
 
+const dropped = mixed().strip();
+
 const ifReachable = <S extends Schema>(field: S): S =>
   field.when(['anonymous', 'represented'], ([anonymous, represented], schema) =>
-    anonymous || represented ? schema.strip() : schema,
+    anonymous || represented ? dropped : schema,
   );
 
 const ifRepresented = <S extends Schema>(field: S): S =>
-  field.when('represented', ([represented], schema) => (represented ? schema : schema.strip()));
+  field.when('represented', ([represented], schema) => (represented ? schema : dropped));
 
 /** A field that the guest's choices hide is dropped unjudged, whatever was typed into it before. */
 export const guestIdentity = identity.shape({
   guestName: text(80).when('anonymous', ([anonymous], schema) =>
-    anonymous ? schema.strip() : schema.required(REQUIRED),
+    anonymous ? dropped : schema.required(REQUIRED),
   ),
   represented: yesNo.required(CHOOSE_ONE),
   agentName: ifRepresented(text(80)),
