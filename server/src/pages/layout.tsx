@@ -15,8 +15,6 @@ interface LayoutProps {
   title: string;
   /** A page with none is private, and asks search engines to leave it out. */
   preview?: LinkPreview;
-  /** Reloads the page this often. */
-  refreshSeconds?: number;
   /** This page's own CSS. It is not escaped, so it must be a constant. */
   styles?: string;
   children: ComponentChildren;
@@ -52,13 +50,7 @@ function Logo(): VNode {
 }
 
 /** A whole document, with no script and nothing to fetch but its pictures. */
-export function Layout({
-  title,
-  preview,
-  refreshSeconds,
-  styles = '',
-  children,
-}: LayoutProps): VNode {
+export function Layout({ title, preview, styles = '', children }: LayoutProps): VNode {
   return (
     <html lang="en">
       <head>
@@ -72,7 +64,6 @@ export function Layout({
         ) : (
           <meta name="robots" content="noindex" />
         )}
-        {refreshSeconds && <meta http-equiv="refresh" content={String(refreshSeconds)} />}
         <style dangerouslySetInnerHTML={{ __html: STYLES + styles }} />
       </head>
       <body>
