@@ -7,6 +7,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
 import { EventStatusBadge } from '@/features/events/event-status-badge';
+import { OpenEarlyButton } from '@/features/events/open-early-button';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { AttendeeCard } from '@/features/visits/attendee-card';
 import { Badge } from '@/ui/badge';
@@ -19,7 +20,6 @@ import { ConsoleMenu } from './console-menu';
 import { ConsoleSummary } from './console-summary';
 import { HostedEvent } from './hosted-event';
 import { LiveSwitcher } from './live-switcher';
-import { QrCard } from './qr-card';
 import { RemoveGuestButton } from './remove-guest-button';
 import { StartKioskButton } from './start-kiosk-button';
 import { WaitingGuests } from './waiting-guests';
@@ -88,6 +88,7 @@ function Console({ event }: { event: Event }): ReactElement {
     >
       <LiveSwitcher eventId={eventId} />
       <ConsoleSummary event={event} figures={overview?.figures} />
+      <OpenEarlyButton event={event} />
       {standIn && <Notice text={`Hosted for you by ${standIn.name}, ${standIn.brokerage}.`} />}
       {isOpen(event) && !standIn && <SafetyPrompt />}
       <Section title="Attendees">

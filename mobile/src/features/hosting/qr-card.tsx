@@ -11,7 +11,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-const SPACED = { letterSpacing: 1.5 };
+const SPACED = { letterSpacing: 0.5 };
 
 export function QrCard({ event }: { event: Event }): ReactElement | null {
   const { checkInUrl, checkInCode, status, start, listing } = event;
