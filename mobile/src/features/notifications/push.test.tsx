@@ -53,3 +53,11 @@ test('a tap on a system notification opens its subject, from a cold start and wh
     expect(items.filter(({ readAt }) => readAt).map(({ id }) => id)).toEqual([second.id, first.id]);
   });
 });
+
+test('signing out makes the device give up its token', async () => {
+  const { push } = await renderApp(await cast.buyer(), '/buyer/account');
+  await sees('Sign out');
+  expect(push.forget).not.toHaveBeenCalled();
+  await press('Sign out');
+  await eventually(() => expect(push.forget).toHaveBeenCalled());
+});
