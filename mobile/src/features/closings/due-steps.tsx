@@ -6,19 +6,20 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useUser } from '@/api/session';
+import { BadgedRow } from '@/ui/badged-row';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
-import { ListRow, RowGroup } from '@/ui/list-row';
+import { RowGroup } from '@/ui/list-row';
 import { DueBadge } from './due-badge';
 import { useToday } from './use-today';
 
 function DueStepRow({ step: { title, due, listing, closingId } }: { step: DueStep }): ReactElement {
   return (
-    <ListRow
+    <BadgedRow
       title={title}
       detail={dotted(listing.address, dayInWords(due))}
-      trailing={<DueBadge due={due} today={useToday(listing)} />}
-      onPress={() => router.push(`/closings/${closingId}`)}
+      badge={<DueBadge due={due} today={useToday(listing)} />}
+      route={`/closings/${closingId}`}
     />
   );
 }

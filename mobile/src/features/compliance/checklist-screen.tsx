@@ -1,5 +1,6 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import {
+  describeBasis,
   describeProgress,
   groupItems,
   isOutstanding,
@@ -16,6 +17,7 @@ import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useDownload } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { BadgedRow } from '@/ui/badged-row';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Section } from '@/ui/layout';
@@ -26,7 +28,7 @@ import { LoadedScreen, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { AddItemButton } from './add-item-button';
 import { FactsCard } from './facts-card';
-import { ItemRow } from './item-row';
+import { ItemBadge } from './item-badge';
 
 const TITLE = 'Disclosures';
 
@@ -100,7 +102,13 @@ export function ChecklistScreen(): ReactElement {
           <Section key={group.title} title={group.title}>
             <RowGroup>
               {group.items.map((item) => (
-                <ItemRow key={item.id} item={item} />
+                <BadgedRow
+                  key={item.id}
+                  title={item.title}
+                  detail={describeBasis(item)}
+                  badge={<ItemBadge item={item} />}
+                  route={`/disclosures/${item.id}`}
+                />
               ))}
             </RowGroup>
           </Section>

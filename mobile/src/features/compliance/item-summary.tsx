@@ -13,7 +13,7 @@ import { IconLine } from '@/ui/icon-line';
 import { Column, Divider } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
-import { ItemBadge } from './item-row';
+import { ItemBadge } from './item-badge';
 
 export function ItemSummary({
   item,

@@ -1,9 +1,16 @@
-import type { ItemStatus } from '@open-house/contract/compliance/item';
+import {
+  ITEM_STATUSES,
+  type ComplianceItem,
+  type ItemStatus,
+} from '@open-house/contract/compliance/item';
+import { dotted } from '@open-house/contract/core/words';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import Minus from 'lucide-react-native/icons/minus';
 import PenOff from 'lucide-react-native/icons/pen-off';
+import type { ReactElement } from 'react';
+import { Badge } from '@/ui/badge';
 import type { IconType } from '@/ui/icon';
 import type { Tone } from '@/ui/theme';
 
@@ -12,7 +19,7 @@ const UNDER_WAY = { icon: Clock, tone: 'warning' } as const;
 const DONE = { icon: Check, tone: 'positive' } as const;
 const SET_ASIDE = { icon: Minus, tone: 'neutral' } as const;
 
-export const STATUS_LOOKS: Record<ItemStatus, { icon: IconType; tone: Tone }> = {
+const STATUS_LOOKS: Record<ItemStatus, { icon: IconType; tone: Tone }> = {
   not_delivered: TO_DO,
   not_posted: TO_DO,
   with_visitors: UNDER_WAY,
@@ -24,3 +31,15 @@ export const STATUS_LOOKS: Record<ItemStatus, { icon: IconType; tone: Tone }> = 
   not_applicable: SET_ASIDE,
   no_longer_listed: SET_ASIDE,
 };
+
+export function ItemBadge({
+  item: { status, acknowledgedBy },
+}: {
+  item: ComplianceItem;
+}): ReactElement {
+  const tally =
+    status === 'with_visitors' &&
+    acknowledgedBy.length > 0 &&
+    `${acknowledgedBy.length} acknowledged`;
+  return <Badge {...STATUS_LOOKS[status]} label={dotted(ITEM_STATUSES[status], tally)} />;
+}
