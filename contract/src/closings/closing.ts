@@ -61,7 +61,7 @@ export const CLOSING_STATUSES = {
 };
 export type ClosingStatus = keyof typeof CLOSING_STATUSES;
 
-export const SALE_ROLES = ['agent', 'seller', 'buyer', 'buyer_agent'] as const;
+const SALE_ROLES = ['agent', 'seller', 'buyer', 'buyer_agent'] as const;
 export type SaleRole = (typeof SALE_ROLES)[number];
 
 /** It never names the buyer's agent, whose name also stands beside their clients' anonymous visits. */

@@ -14,7 +14,7 @@ export const RECORD_MUST_STAY = refusal(
 );
 
 /** What the agent can say happened outside the app. */
-export const PAPER_KINDS = ['delivered_on_paper', 'signed_on_paper', 'declined', 'posted'] as const;
+const PAPER_KINDS = ['delivered_on_paper', 'signed_on_paper', 'declined', 'posted'] as const;
 
 export const RECORD_KINDS = {
   delivered_to_visitors: 'Delivered to visitors in the app',
@@ -32,7 +32,6 @@ export const LAPSES = {
   new_version: 'A newer version followed',
   buyer_left: 'For an earlier buyer',
 };
-export type Lapse = keyof typeof LAPSES;
 
 export const disclosureRecord = object({
   id: reply.text,
