@@ -1,5 +1,6 @@
 import { HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
+import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
@@ -79,6 +80,14 @@ test('the timer follows an event that is extended after its reminder', async () 
   expect(await sweepAfterEnd(HOUR)).toEqual({ reminders: 1, alerts: 0 });
   expect(await sweepAfterEnd(HOUR + 15 * MINUTE)).toEqual({ reminders: 2, alerts: 0 });
   expect(await sweepAfterEnd(HOUR + 30 * MINUTE)).toEqual({ reminders: 2, alerts: 1 });
+});
+
+test('the timer follows the event to the agent who takes it over', async () => {
+  const standIn = await cast.agent();
+  await standIn.call(safetyApi.setTimer, { isOn: true });
+  await agent.call(hostingApi.handOver, { eventId: event.id, agentCode: standIn.agentCode });
+  expect(await runItsCourse()).toEqual({ reminders: 0, alerts: 0 });
+  expect((await standIn.call(safetyApi.plan)).alert).toMatchObject({ home: { id: listing.id } });
 });
 
 test('after an outage the reminder still comes first, with ten minutes to answer', async () => {
