@@ -1,8 +1,9 @@
 import { DAY, dayOf, HOUR, later } from '@open-house/contract/core/time';
+import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import type { Demo, DemoHome } from './demo';
 
-export async function addReports({ clock, now, homes }: Demo): Promise<void> {
+export async function addReports({ clock, now, homes, people }: Demo): Promise<void> {
   async function send(
     { agent, listing }: DemoHome,
     ago: number,
@@ -12,6 +13,12 @@ export async function addReports({ clock, now, homes }: Demo): Promise<void> {
     clock.set(later(now, -ago));
     const from = dayOf(later(clock.now(), (1 - days) * DAY), listing.timeZone);
     await agent.call(reportsApi.send, { listingId: listing.id, from, note });
+  }
+
+  for (const [index, buyer] of people.otherBuyers.entries()) {
+    const { listing } = index % 3 === 0 ? homes.inContract : homes.showcase;
+    clock.set(later(now, -(index + 2) * DAY));
+    await buyer.call(favoritesApi.add, { listingId: listing.id });
   }
 
   await send(
