@@ -1,21 +1,21 @@
-import { DAY, dayOf, HOUR, later, type Instant } from '../core/time';
+import { addDays, weekdayOf, type Day } from '../core/days';
+import { dayOf, HOUR, type Instant } from '../core/time';
 import { fromWallClock } from '../core/wall-clock';
 import { spanFrom, type Span } from './span';
 
 export const OPEN_HOUSE_LENGTH = 2 * HOUR;
 
-/** Today in that zone and the days after it, as YYYY-MM-DD. */
-export function comingDays(now: Instant, timeZone: string, count: number): string[] {
-  // Counted in UTC, where every day has 24 hours.
-  const today = `${dayOf(now, timeZone)}T00:00:00.000Z`;
-  return Array.from({ length: count }, (_, step) => later(today, step * DAY).slice(0, 10));
+/** Today in that zone and the days after it. */
+export function comingDays(now: Instant, timeZone: string, count: number): Day[] {
+  const today = dayOf(now, timeZone);
+  return Array.from({ length: count }, (_, step) => addDays(today, step));
 }
 
 /** The next two Saturdays and Sundays after today. */
-export function comingWeekendDays(now: Instant, timeZone: string): string[] {
+export function comingWeekendDays(now: Instant, timeZone: string): Day[] {
   return comingDays(now, timeZone, 15)
     .slice(1)
-    .filter((day) => [0, 6].includes(new Date(day).getUTCDay()));
+    .filter((day) => [0, 6].includes(weekdayOf(day)));
 }
 
 /** What a form starts with: the next weekend day, from 1 PM. */

@@ -1,4 +1,4 @@
-import { formatDay } from '@open-house/contract/core/time';
+import { dayInWords, type Day } from '@open-house/contract/core/days';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/ui/layout';
@@ -8,12 +8,11 @@ import { ChoiceTile } from './choice-tile';
 
 interface DayChoicesProps {
   label: string;
-  /** As YYYY-MM-DD. */
-  days: string[];
+  days: Day[];
   /** Those that get a dot. */
-  marked?: string[];
-  value: string | undefined;
-  onChange: (day: string) => void;
+  marked?: Day[];
+  value: Day | undefined;
+  onChange: (day: Day) => void;
 }
 
 export function DayChoices({
@@ -27,7 +26,7 @@ export function DayChoices({
   return (
     <Row role="radiogroup" aria-label={label} gap={2}>
       {days.map((day) => {
-        const words = formatDay(day, 'UTC');
+        const words = dayInWords(day);
         const [weekday, month, number] = words.split(/,? /);
         const isOn = day === value;
         return (

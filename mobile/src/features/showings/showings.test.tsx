@@ -2,11 +2,8 @@ import { formatDay } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { comingDays } from '@open-house/contract/events/days';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+import { eventually, press, sees } from '../../../test/steps';
 
 test("a requested showing is confirmed live, and goes to the phone's calendar and maps", async () => {
   const agent = await cast.agent();
@@ -19,7 +16,7 @@ test("a requested showing is confirmed live, and goes to the phone's calendar an
   await press(formatDay(day, 'UTC'), 'radio');
   await press('2 PM', 'checkbox');
   await press('Send request');
-  await screen.findByText('Waiting for the listing agent');
+  await sees('Waiting for the listing agent');
 
   const [request] = (await agent.call(showingsApi.inbox)).items;
   await agent.call(showingsApi.confirm, {
@@ -29,7 +26,7 @@ test("a requested showing is confirmed live, and goes to the phone's calendar an
   await press('Directions');
   expect(otherApps.directions).toHaveBeenCalledWith('12 Elm Street, Cambridge, MA 02139');
   await press('Add to calendar');
-  await waitFor(() =>
+  await eventually(() =>
     expect(sharing.shareFile).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'Private showing at 12 Elm Street.ics' }),
       'text/calendar',
