@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -9,7 +8,7 @@ import { features } from './features';
 import { sendError } from './http/errors';
 import { describeError, logRequests } from './http/logging';
 import { mountFeature } from './http/mount';
-import { SECURITY_HEADERS } from './http/security-headers';
+import { addSecurityHeaders } from './http/security-headers';
 import { mountSystemRoutes } from './http/system-routes';
 import type { WebApp } from './http/web-app';
 import { startWorker } from './jobs/worker';
@@ -40,7 +39,7 @@ export async function createServer(
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse(NOT_FOUND));
 
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook('onRequest', addSecurityHeaders);
   await app.register(cookie);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 4096 } });

@@ -1,8 +1,11 @@
+import { hash } from 'node:crypto';
 import type { Role, User } from '@open-house/contract/accounts/user';
 import type { AgentStatus } from '@open-house/contract/agents/agent-profile';
 import type { Credentials } from '@open-house/contract/core/client';
 import { DAY, later } from '@open-house/contract/core/time';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
+import { lookUp } from '../db/look-up';
 import type { Context } from '../services';
 
 export const SESSION_LIFETIME = 180 * DAY;
@@ -45,15 +48,39 @@ export async function issueToken({ db, now, secret }: Context, user: User): Prom
     .sign(await signingKey(secret));
 }
 
+// A signature that held once always holds. Whether its session still does is read each time.
+const sessionIdByToken = new LRUCache<string, string>({ max: 20_000 });
+
 async function readSessionId({ now, secret }: Context, token: string): Promise<string | undefined> {
+  const key = hash('sha256', secret + token, 'base64');
+  if (sessionIdByToken.has(key)) return sessionIdByToken.get(key);
   try {
     const options = { algorithms: ['HS256'], currentDate: new Date(now) };
-    return (await jwtVerify(token, await signingKey(secret), options)).payload.jti;
+    const { jti } = (await jwtVerify(token, await signingKey(secret), options)).payload;
+    sessionIdByToken.set(key, jti);
+    return jti;
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
     throw error;
   }
 }
+
+const findSession = lookUp((wanted, db) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('agentProfiles', 'agentProfiles.userId', 'users.id')
+    .select([
+      'sessions.id',
+      'sessions.userId',
+      'expiresAt',
+      'role',
+      'displayName',
+      'isAdmin',
+      'status as agentStatus',
+    ])
+    .where('sessions.id', '=', wanted),
+);
 
 /** Role and status are reread each time, so sign-out, rejection and deletion apply at once. */
 export async function findCaller(
@@ -61,20 +88,10 @@ export async function findCaller(
   { token, accountId }: Credentials,
 ): Promise<Caller | null> {
   const sessionId = token && (await readSessionId(context, token));
-  if (!sessionId) return null;
-  const caller = await context.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('agentProfiles', 'agentProfiles.userId', 'users.id')
-    .select([
-      'users.id',
-      'sessions.id as sessionId',
-      'role',
-      'displayName',
-      'isAdmin',
-      'agentProfiles.status as agentStatus',
-    ])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
-  return caller && (accountId ?? caller.id) === caller.id ? caller : null;
+  const session = sessionId && (await findSession(context, sessionId));
+  if (!session || session.expiresAt <= context.now) return null;
+  const { userId: id, role, displayName, isAdmin, agentStatus } = session;
+  return (accountId ?? id) === id
+    ? { id, sessionId: session.id, role, displayName, isAdmin, agentStatus }
+    : null;
 }

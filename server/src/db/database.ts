@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { NamingClient } from './named-statements';
 
 /** Each feature adds its tables to this interface, in its own `tables.ts`. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -34,7 +35,12 @@ export function createPool(connectionString: string, config: pg.PoolConfig = {})
 
 export function openDatabase(url: string, maxConnections = 10): Database {
   // Compiling a query to machine code costs more than any of ours takes to run.
-  const pool = createPool(url, { types, max: maxConnections, options: '-c jit=off' });
+  const pool = createPool(url, {
+    Client: NamingClient,
+    types,
+    max: maxConnections,
+    options: '-c jit=off',
+  });
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],

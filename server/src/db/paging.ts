@@ -9,45 +9,67 @@ export interface Paging {
   /** The UUID column that breaks ties. */
   id: string;
   direction: 'asc' | 'desc';
-  cursor: string | null | undefined;
   size?: number;
 }
 
+const PAGE_SIZE = 30;
 const UUID_LENGTH = 36;
 
-function readCursor(cursor: string): { id: string; key: string } {
+/** The row that a page comes after. The first page has none. */
+export interface Place {
+  afterId?: string;
+  afterKey?: string;
+}
+
+type Placed<Row> = Row & { pagePlace: string };
+
+export function readCursor(cursor: string | null | undefined): Place {
+  if (!cursor) return {};
   const place = Buffer.from(cursor, 'base64url').toString();
-  const id = place.slice(0, UUID_LENGTH);
-  return UUID.test(id) ? { id, key: place.slice(UUID_LENGTH) } : refuseField('cursor', INVALID);
+  const afterId = place.slice(0, UUID_LENGTH);
+  if (!UUID.test(afterId)) refuseField('cursor', INVALID);
+  return { afterId, afterKey: place.slice(UUID_LENGTH) };
 }
 
 const sortKey = ({ by }: Paging): Expression<unknown> =>
   typeof by === 'string' ? sql.ref(by) : by;
 
-export function isPastCursor(paging: Paging): RawBuilder<boolean> {
-  if (!paging.cursor) return sql`true`;
-  const after = readCursor(paging.cursor);
-  const beyond = sql.raw(paging.direction === 'asc' ? '>' : '<');
-  return sql`(${sortKey(paging)}, ${sql.ref(paging.id)}) ${beyond} (${after.key}, ${after.id})`;
+export function isPastCursor(paging: Paging & Place): RawBuilder<boolean> {
+  const { id, direction, afterId, afterKey } = paging;
+  if (!afterId) return sql`true`;
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  return sql`(${sortKey(paging)}, ${sql.ref(id)}) ${beyond} (${afterKey}, ${afterId})`;
 }
 
-/** Pages by key, not by offset, so that a deep page is as quick as the first and skips no row. */
-export async function readPage<DB, TB extends keyof DB, Row>(
+/** One page, and one row more to tell whether another follows. */
+export function selectPage<DB, TB extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, TB, Row>,
-  paging: Paging,
-): Promise<Page<Row>> {
-  const { id, direction, size = 30 } = paging;
+  paging: Paging & Place,
+): SelectQueryBuilder<DB, TB, Placed<Row>> {
+  const { id, direction, size = PAGE_SIZE } = paging;
   const key = sortKey(paging);
-  const rows = (await query
+  return query
     .where(isPastCursor(paging))
     .select(sql`${sql.ref(id)}::text || (${key})::text`.as('pagePlace'))
     .orderBy(key, direction)
     .orderBy(sql.ref(id), direction)
     .limit(sql.lit(size + 1))
-    .execute()) as (Row & { pagePlace: string })[];
+    .$castTo();
+}
+
+export function toPage<Row>(rows: Placed<Row>[], size = PAGE_SIZE): Page<Row> {
   const last = rows.length > size ? rows[size - 1] : undefined;
   return {
     items: rows.slice(0, size),
     nextCursor: last ? Buffer.from(last.pagePlace).toString('base64url') : null,
   };
+}
+
+/** Pages by key, not by offset, so that a deep page is as quick as the first and skips no row. */
+export async function readPage<DB, TB extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  { cursor, ...paging }: Paging & { cursor: string | null | undefined },
+): Promise<Page<Row>> {
+  const rows = await selectPage(query, { ...paging, ...readCursor(cursor) }).execute();
+  return toPage(rows as Placed<Row>[], paging.size);
 }

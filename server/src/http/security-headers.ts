@@ -1,8 +1,10 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
-export const SECURITY_HEADERS: FastifyHelmetOptions = {
+// Built once. Fastify's own plugin would build it again for each request.
+const setHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -19,4 +21,7 @@ export const SECURITY_HEADERS: FastifyHelmetOptions = {
   },
   // Private links never leave as a referrer, and our own form posts keep their Origin header.
   referrerPolicy: { policy: 'same-origin' },
-};
+});
+
+export const addSecurityHeaders: onRequestHookHandler = (request, response, done) =>
+  setHeaders(request.raw, response.raw, () => done());

@@ -1,5 +1,6 @@
 import type { LiveMessage, Topic } from '@open-house/contract/core/live';
 import { sql } from 'kysely';
+import { prepare } from '../db/prepare';
 import { batchesOf } from '../jobs/batches';
 import type { Services } from '../services';
 
@@ -20,6 +21,11 @@ export function distinctUsers(audience: Audience): string[] {
   return [...new Set(audience)].filter((userId) => typeof userId === 'string');
 }
 
+const publish = prepare(
+  ({ texts }: { texts: string[] }) =>
+    sql`select count(pg_notify(${LIVE_CHANNEL}, envelope)) from unnest(${texts}::text[]) as envelope`,
+);
+
 /** Reaches the users' open apps, on any server process, when the transaction commits. */
 export async function sendEnvelopes(
   { db }: Pick<Services, 'db'>,
@@ -27,9 +33,7 @@ export async function sendEnvelopes(
 ): Promise<void> {
   if (envelopes.length === 0) return;
   const texts = envelopes.map((envelope) => JSON.stringify(envelope));
-  await sql`select pg_notify(${LIVE_CHANNEL}, envelope) from unnest(${texts}::text[]) as envelope`.execute(
-    db,
-  );
+  await publish(db, { texts });
 }
 
 export function sendLive(

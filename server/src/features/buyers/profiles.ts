@@ -3,6 +3,7 @@ import type { Updateable } from 'kysely';
 import { claimUniqueCode } from '../../access/codes';
 import type { Tables } from '../../db/database';
 import { announce } from '../../live/announce';
+import { lookUp } from '../../db/look-up';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 
@@ -18,17 +19,19 @@ export async function issueAnonCode({ db }: Context): Promise<string> {
   return issued.code;
 }
 
-export async function findBuyerProfile(
-  { db }: Context,
-  userId: string,
-): Promise<BuyerProfile | null> {
-  const profile = await db
+const findProfile = lookUp((wanted, db) =>
+  db
     .selectFrom('buyerProfiles')
     .selectAll()
-    .select(agentContactOf('buyerProfiles.agentId').as('agent'))
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return profile ?? null;
+    .select(['userId as id', agentContactOf('buyerProfiles.agentId').as('agent')])
+    .where('userId', '=', wanted),
+);
+
+export async function findBuyerProfile(
+  context: Context,
+  userId: string,
+): Promise<BuyerProfile | null> {
+  return (await findProfile(context, userId)) ?? null;
 }
 
 /** Someone can reach a door before profile setup; they then get a profile with no answers. */

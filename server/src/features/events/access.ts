@@ -5,6 +5,7 @@ import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { Caller } from '../../access/sessions';
 import type { Tables } from '../../db/database';
+import { lookUp } from '../../db/look-up';
 import type { Context } from '../../services';
 import { sideOf, type Side } from '../listings/access';
 import type { EventRow } from './tables';
@@ -26,7 +27,7 @@ export interface EventGrant extends SignedIn {
 
 export function selectGuardedEvents({
   db,
-}: Context): SelectQueryBuilder<Tables, 'events' | 'listings', GuardedEvent> {
+}: Pick<Context, 'db'>): SelectQueryBuilder<Tables, 'events' | 'listings', GuardedEvent> {
   return db
     .selectFrom('events')
     .innerJoin('listings', 'listings.id', 'events.listingId')
@@ -50,8 +51,12 @@ export function findEvent(
   return selectGuardedEvents(context).where(`events.${by}`, '=', value).executeTakeFirst();
 }
 
+const findById = lookUp((wanted, db) =>
+  selectGuardedEvents({ db }).where('events.id', '=', wanted),
+);
+
 export async function loadEvent(context: Context, eventId: string): Promise<GuardedEvent> {
-  return (await findEvent(context, 'id', eventId)) ?? refuse(NOT_FOUND);
+  return (await findById(context, eventId)) ?? refuse(NOT_FOUND);
 }
 
 /** Those who watch an event from the selling side. */

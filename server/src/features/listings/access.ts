@@ -2,6 +2,7 @@ import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors
 import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { Caller } from '../../access/sessions';
+import { lookUp } from '../../db/look-up';
 import type { Context } from '../../services';
 import type { ListingRow } from './tables';
 
@@ -12,11 +13,12 @@ export interface ListingGrant extends SignedIn {
 /** Whose eyes a reply is for. A seller sees less of a visitor than an agent does. */
 export type Side = 'agent' | 'seller';
 
-export async function loadListing({ db }: Context, listingId: string): Promise<ListingRow> {
-  return (
-    (await db.selectFrom('listings').selectAll().where('id', '=', listingId).executeTakeFirst()) ??
-    refuse(NOT_FOUND)
-  );
+const findListing = lookUp((wanted, db) =>
+  db.selectFrom('listings').selectAll().where('id', '=', wanted),
+);
+
+export async function loadListing(context: Context, listingId: string): Promise<ListingRow> {
+  return (await findListing(context, listingId)) ?? refuse(NOT_FOUND);
 }
 
 export async function listingAgent(request: AccessRequest): Promise<ListingGrant> {

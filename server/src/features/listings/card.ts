@@ -25,7 +25,7 @@ function nextOpenHouse(now: Instant): RawBuilder<ListingCard['nextOpenHouse']> {
 export function selectCards({
   db,
   now,
-}: Context): SelectQueryBuilder<Tables, 'listings', ListingCard> {
+}: Pick<Context, 'db' | 'now'>): SelectQueryBuilder<Tables, 'listings', ListingCard> {
   return db
     .selectFrom('listings')
     .select([...COLUMNS, 'price', nextOpenHouse(now).as('nextOpenHouse')]);

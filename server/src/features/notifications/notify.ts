@@ -1,6 +1,7 @@
 import { KIND_OF } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import { sql } from 'kysely';
+import { prepare } from '../../db/prepare';
 import { distinctUsers, sendEnvelopes, type Audience, type Envelope } from '../../live/announce';
 import type { Context } from '../../services';
 import { abridge } from './abridge';
@@ -14,30 +15,44 @@ export interface Notice extends Pick<Notification, 'type' | 'title' | 'body' | '
 
 export type AddressedNotice = Notice & { userId: string };
 
-async function store(
-  { db, now, pushSender }: Context,
-  notices: AddressedNotice[],
-): Promise<NotificationRow[]> {
-  const records = notices.map((notice) => ({ ...notice, kind: KIND_OF[notice.type] }));
-  // The lock passes over an account that is being deleted, which would fail the whole insert.
-  const { rows } = await sql<NotificationRow>`
+// The lock passes over an account that is being deleted, which would fail the whole insert.
+const insertNotices = prepare(
+  ({
+    records,
+    now,
+    canPush,
+  }: {
+    records: string;
+    now: string;
+    canPush: boolean;
+  }) => sql<NotificationRow>`
     insert into notifications
       (user_id, about_user_id, type, title, body, route, data, created_at, push_status)
     select users.id, "aboutUserId", type, title, body, route, data, ${now}, case
       when exists (select from silenced_kinds where user_id = users.id and kind = notice.kind)
         then 'silenced'
-      when ${pushSender !== undefined} and exists (select from push_tokens where user_id = users.id)
+      when ${canPush} and exists (select from push_tokens where user_id = users.id)
         then 'pending'
       else 'no_device' end
-    from jsonb_to_recordset(${JSON.stringify(records)}) as notice(
+    from jsonb_to_recordset(${records}) as notice(
       "userId" uuid, "aboutUserId" uuid, kind text,
       type text, title text, body text, route text, data jsonb
     )
-    join users on users.id = notice."userId"
-    for key share of users
+    cross join lateral (select id from users where id = notice."userId" for key share) users
     returning *
-  `.execute(db);
-  return rows;
+  `,
+);
+
+function store(
+  { db, now, pushSender }: Context,
+  notices: AddressedNotice[],
+): Promise<NotificationRow[]> {
+  const records = notices.map((notice) => ({ ...notice, kind: KIND_OF[notice.type] }));
+  return insertNotices(db, {
+    records: JSON.stringify(records),
+    now,
+    canPush: pushSender !== undefined,
+  });
 }
 
 function envelopeOf(stored: NotificationRow): Envelope {

@@ -11,14 +11,14 @@ import { draftReport, periodOf, spanOf } from './draft';
 import { printReport } from './pdf/print-report';
 import { sendReport } from './send-report';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
-import { summarise } from './summarise';
+import { summariseListing } from './summarise';
 
 const REPORTS_MADE: TryLimit = { name: 'reports', tries: 600, per: HOUR };
 
 export const reports = defineFeature(reportsApi, {
   access: { consumer, listingAgent, listingSide, reportReader },
   handlers: {
-    summary: (context) => summarise(context, { listingId: context.listing.id }),
+    summary: (context) => summariseListing(context, context.listing.id),
     activity: (context) => readActivity(context, context.listing.id),
     dashboard: (context) => readDashboard(context, context.caller.id, context.input.cursor),
 

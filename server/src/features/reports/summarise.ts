@@ -1,6 +1,8 @@
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { ByPriceOpinion, Summary } from '@open-house/contract/reports/figures';
 import { average, percent, split } from '@open-house/contract/reports/formulas';
 import { sql, type RawBuilder } from 'kysely';
+import { lookUp } from '../../db/look-up';
 import type { Context } from '../../services';
 import { isInScope, type VisitScope } from '../visits/attendees';
 
@@ -43,4 +45,17 @@ export function toSummary(tally: SummaryTally): Summary {
 export async function summarise({ db }: Context, scope: VisitScope): Promise<Summary> {
   const tally = sql<SummaryTally>`(select ${SUMMARY_TALLY} ${fromVisitsIn(scope)})`;
   return toSummary(await db.selectFrom(tally.as('tally')).selectAll().executeTakeFirstOrThrow());
+}
+
+const tallyListing = lookUp(
+  (wanted) => sql<SummaryTally & { id: string }>`
+    select listings.id, tally.* from listings, lateral (
+      select ${SUMMARY_TALLY} from visits left join feedback on feedback.visit_id = visits.id
+      where visits.listing_id = listings.id
+    ) tally where listings.id = ${wanted}
+  `,
+);
+
+export async function summariseListing(context: Context, listingId: string): Promise<Summary> {
+  return toSummary((await tallyListing(context, listingId)) ?? refuse(NOT_FOUND));
 }

@@ -11,11 +11,12 @@ function stepsFrom(least: number | null | undefined, top: number): number[] {
   return Array.from({ length: top - first + 1 }, (_, step) => first + step);
 }
 
-/** Every value of `listings.layout` that a matching home could have. */
-export function layoutsFor({ type, minBeds, minBaths }: SearchFilters): string[] {
-  return (type ? [type] : valuesOf(PROPERTY_TYPES)).flatMap((kind) =>
+/** Every value of `listings.layout` that a matching home could have, separated by commas. */
+export function layoutsFor({ type, minBeds, minBaths }: SearchFilters): string {
+  const layouts = (type ? [type] : valuesOf(PROPERTY_TYPES)).flatMap((kind) =>
     stepsFrom(minBeds, TOP_BEDS).flatMap((beds) =>
       stepsFrom(minBaths, TOP_BATHS).map((baths) => `${kind}${beds}${baths}`),
     ),
   );
+  return layouts.join();
 }

@@ -1,6 +1,6 @@
 import type { SearchFilters } from '@open-house/contract/search/filters';
 import { sql, type RawBuilder } from 'kysely';
-import { isPastCursor, type Paging } from '../../db/paging';
+import { isPastCursor, type Paging, type Place } from '../../db/paging';
 import {
   allOf,
   hasFacts,
@@ -10,14 +10,15 @@ import {
   matchesAll,
   type Condition,
 } from './conditions';
-import { layoutsFor } from './layouts';
 import { hasEvent } from './weekend';
 
 /** How many homes a search looks at in order before it treats its matches as rare. */
 export const LONGEST_WALK = 5000;
 const WALK = sql.lit(LONGEST_WALK);
 
-type SearchPaging = Paging & { by: 'listedAt' | 'price'; size: number };
+export type Wanted = SearchFilters & { layouts: string };
+
+type SearchPaging = Paging & Place & { by: 'listedAt' | 'price'; size: number };
 
 function orderOf({ by, direction }: SearchPaging): RawBuilder<unknown> {
   return sql`order by ${sql.ref(by)} ${sql.raw(direction)}, id ${sql.raw(direction)}`;
@@ -38,7 +39,7 @@ function hasWantedLayout({ city, state }: SearchFilters): Condition {
  * unfilled looks its few matches up by layout and price. `offset 0` keeps a step as it is written.
  */
 export function shortlist(
-  filters: SearchFilters,
+  filters: Wanted,
   paging: SearchPaging,
   lastCheck: Condition = sql`true`,
 ): RawBuilder<string[]> {
@@ -55,7 +56,7 @@ export function shortlist(
     ), found as (
       select id from walked listings where ${matches} and ${lastCheck} limit ${enough}
     ), rare as (
-      select id from unnest(${layoutsFor(filters)}::text[]) wanted, lateral (
+      select id from string_to_table(${filters.layouts}, ',') wanted, lateral (
         select id, price, listed_at from listings
         where ${allOf(remains, hasWantedLayout(filters), matches)}
         ${isByPrice ? sql`and ${lastCheck} ${inOrder} limit ${enough}` : sql`offset 0`}
@@ -74,7 +75,7 @@ export function shortlist(
 
 /** The same, of homes with such an event. While those events are few, it starts from them. */
 export function shortlistWithEvent(
-  filters: SearchFilters,
+  filters: Wanted,
   paging: SearchPaging,
   isWanted: Condition,
 ): RawBuilder<string[]> {

@@ -7,15 +7,28 @@ import type { Condition } from './conditions';
 const FIRST_ZONE = 'America/New_York';
 const LAST_ZONE = 'America/Chicago';
 
-/** True of a row named `events` that is an open house this Saturday or Sunday, and not yet over. */
-export function isWeekendOpenHouse(now: Instant): Condition {
+export interface Weekend {
+  now: Instant;
+  saturday?: Instant;
+  monday?: Instant;
+}
+
+export function weekendOf(now: Instant): Weekend {
   const today = `${dayOf(now, LAST_ZONE)}T00:00:00.000Z`;
   const daysToSunday = (7 - new Date(today).getUTCDay()) % 7;
   const midnight = (daysAhead: number, zone: string): Instant =>
     fromWallClock(later(today, daysAhead * DAY).slice(0, 10), zone);
+  return {
+    now,
+    saturday: midnight(daysToSunday - 1, FIRST_ZONE),
+    monday: midnight(daysToSunday + 1, LAST_ZONE),
+  };
+}
+
+/** True of a row named `events` that is an open house that weekend, and not yet over. */
+export function isWeekendOpenHouse({ now, saturday, monday }: Weekend): Condition {
   return sql`events.type = 'open_house' and cancelled_at is null and "end" > ${now}
-    and start >= ${midnight(daysToSunday - 1, FIRST_ZONE)}
-    and start < ${midnight(daysToSunday + 1, LAST_ZONE)}`;
+    and start >= ${saturday} and start < ${monday}`;
 }
 
 /** True of a row named `listings`. Unlike `exists`, it is never planned as a join of whole tables. */

@@ -14,12 +14,13 @@ import {
 import { originalTime } from '@open-house/contract/visits/original-time';
 import type { CheckInInput, GuestInput } from '@open-house/contract/visits/visit';
 import { isSameToken } from '../../access/codes';
+import { violates } from '../../db/database';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { ensureBuyerProfile, issueAnonCode } from '../buyers/profiles';
 import { sellingSide, type EventGrant, type GuardedEvent } from '../events/access';
-import { notify } from '../notifications/notify';
-import { buyingSide, claimVisit, findOwnVisit } from './owners';
+import { findOwnVisit } from './owners';
+import { recordBuyerVisit } from './record-visits';
 import { dropIfRemoved } from './remove-visit';
 import type { VisitRow } from './tables';
 
@@ -28,7 +29,7 @@ interface Proof {
   location?: Position;
 }
 
-/** All that is known of a visitor. `recordVisit` stores only what their choices allow. */
+/** All that is known of a visitor. `draftVisit` keeps only what their choices allow. */
 type Visitor = Pick<VisitRow, 'represented' | 'profileSnapshot'> &
   Partial<
     Pick<
@@ -52,72 +53,62 @@ function timeOf({ checkedInAt, sentAt }: CheckInInput, now: Instant): Instant {
   return originalTime({ madeAt: checkedInAt, sentAt }, now);
 }
 
-/** Every way in ends here. Gives nothing when a visit with this id exists already. */
-async function recordVisit(
+/** Every way in passes here. */
+async function draftVisit(
   context: Context,
   event: GuardedEvent,
   input: CheckInInput,
   visitor: Visitor,
-): Promise<VisitRow | undefined> {
+): Promise<VisitRow> {
   const { id, anonymous } = input;
-  const { buyerId, guestName, anonCode, represented, profileSnapshot, ...agent } = visitor;
-  const phone = anonymous || represented ? null : input.phone;
-  return context.db
-    .insertInto('visits')
-    .values({
-      id,
-      eventId: event.id,
-      listingId: event.listingId,
-      guest: !buyerId,
-      anonymous,
-      ...(anonymous
-        ? { anonCode: anonCode ?? (await issueAnonCode(context)) }
-        : { buyerId, guestName }),
-      represented,
-      ...(represented && agent),
-      profileSnapshot: pickAnswers(profileSnapshot),
-      phone,
-      consentWording: phone && input.textConsent ? TEXT_CONSENT_WORDING : null,
-      checkedInAt: timeOf(input, context.now),
-      arrivedAt: context.now,
-    })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  const { represented } = visitor;
+  const onlyIf = (isAllowed: boolean, fact?: string | null): string | null =>
+    isAllowed ? (fact ?? null) : null;
+  const phone = onlyIf(!anonymous && !represented, input.phone);
+  return {
+    id,
+    eventId: event.id,
+    listingId: event.listingId,
+    guest: !visitor.buyerId,
+    anonymous,
+    anonCode: anonymous ? (visitor.anonCode ?? (await issueAnonCode(context))) : null,
+    buyerId: onlyIf(!anonymous, visitor.buyerId),
+    guestName: onlyIf(!anonymous, visitor.guestName),
+    represented,
+    buyerAgentId: onlyIf(represented, visitor.buyerAgentId),
+    outsideAgentName: onlyIf(represented, visitor.outsideAgentName),
+    outsideAgentPhone: onlyIf(represented, visitor.outsideAgentPhone),
+    profileSnapshot: pickAnswers(visitor.profileSnapshot),
+    phone,
+    consentWording: phone && input.textConsent ? TEXT_CONSENT_WORDING : null,
+    checkedInAt: timeOf(input, context.now),
+    arrivedAt: context.now,
+  };
 }
 
-async function recordBuyerVisit(
+async function admitBuyer(
   context: Context & EventGrant,
   input: CheckInInput,
 ): Promise<VisitRow | undefined> {
   const { event, caller } = context;
-  const { anonCode, agentId, agent, ...answers } = await ensureBuyerProfile(context, caller.id);
-  const visit = await recordVisit(context, event, input, {
+  const profile = await ensureBuyerProfile(context, caller.id);
+  const { anonCode, agentId, agent } = profile;
+  const visit = await draftVisit(context, event, input, {
     buyerId: caller.id,
     // The host of a private showing knows who is coming, and would learn whose the usual code is.
     anonCode: event.type === 'private' ? null : anonCode,
-    profileSnapshot: input.answers ?? answers,
+    profileSnapshot: input.answers ?? profile,
     represented: agent !== null,
     ...(agentId
       ? { buyerAgentId: agentId }
       : { outsideAgentName: agent?.name, outsideAgentPhone: agent?.phone }),
   });
-  if (!visit) return undefined;
-  if (!(await claimVisit(context, visit, caller.id))) refuse(ALREADY_CHECKED_IN);
-
-  const informedAgentId = agentId && (await buyingSide(context, visit.id)).agentId;
-  if (informedAgentId && informedAgentId !== event.hostId) {
-    await notify(context, [informedAgentId], {
-      type: 'client_checked_in',
-      title: `${caller.displayName} checked in`,
-      body: `At ${event.address}.`,
-      route: `/clients/${caller.id}`,
-      aboutUserId: caller.id,
-      data: { listingId: event.listingId, eventId: event.id },
-    });
+  try {
+    return (await recordBuyerVisit(context, { event, caller, visit })) ? visit : undefined;
+  } catch (error) {
+    if (violates(error, 'visits_pkey')) return undefined;
+    throw error;
   }
-  await announce(context, 'visits', [...sellingSide(event), caller.id, informedAgentId]);
-  return visit;
 }
 
 /** The same id again gives the first success, since a phone resends when a reply is lost. */
@@ -128,9 +119,7 @@ export async function checkInBuyer(
 ): Promise<VisitRow> {
   const { event, caller, now } = request;
   const refusal = proofRefusal(event, proof) ?? timingRefusal(event, timeOf(input, now), now);
-  const recorded = refusal
-    ? undefined
-    : await atomically(request, (context) => recordBuyerVisit(context, input));
+  const recorded = refusal ? undefined : await admitBuyer(request, input);
   if (recorded) return recorded;
   const earlier =
     (await findOwnVisit(request, event.id, caller.id)) ?? refuse(refusal ?? VISIT_ID_TAKEN);
@@ -144,13 +133,19 @@ export function checkInGuest(
   input: GuestInput,
 ): Promise<VisitRow | undefined> {
   return atomically(request, async (context) => {
-    const visit = await recordVisit(context, event, input, {
+    const draft = await draftVisit(context, event, input, {
       guestName: input.guestName,
       profileSnapshot: input.answers ?? {},
       represented: input.represented,
       outsideAgentName: input.agentName,
       outsideAgentPhone: input.agentPhone,
     });
+    const visit = await context.db
+      .insertInto('visits')
+      .values(draft)
+      .onConflict((conflict) => conflict.column('id').doNothing())
+      .returningAll()
+      .executeTakeFirst();
     if (!visit) {
       const earlier = await context.db
         .selectFrom('visits')

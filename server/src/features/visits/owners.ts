@@ -1,6 +1,7 @@
 // The only code that knows whose an anonymous visit is.
 import type { Instant } from '@open-house/contract/core/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { prepare } from '../../db/prepare';
 import type { Context } from '../../services';
 import { sellingSide, type GuardedEvent } from '../events/access';
 import { agentsOfEvent } from '../hosting/event-agents';
@@ -33,6 +34,42 @@ export function clientVisits(agentId: string): RawBuilder<OwnedVisit> {
     join buyer_profiles on buyer_profiles.user_id = visits.owner_id
     where buyer_profiles.agent_id = ${agentId} and not ${isHiddenFrom(agentId)}
   )`;
+}
+
+// An id given twice, or one that exists with no owner, fails the statement: it never gains an owner.
+const insertOwnedVisits = prepare(
+  ({ records }: { records: string }) => sql<{ id: string; agentId: string | null }>`
+    with given as (
+      select jsonb_populate_record(null::visits, record) as visit, (record ->> 'owner_id')::uuid as owner_id
+      from jsonb_array_elements(${records}) as record
+    ), claimed as (
+      insert into visit_owners (visit_id, event_id, buyer_id)
+      select (visit).id, (visit).event_id, owner_id from given
+      on conflict do nothing returning visit_id
+    )
+    insert into visits select (visit).* from given join claimed on visit_id = (visit).id
+    returning id, (
+      select user_id from agent_profiles
+      where user_id = buyer_agent_id and status = 'verified'
+        and not ${isHiddenFrom(sql.ref('visits.buyerAgentId'))}
+    ) as agent_id
+  `,
+);
+
+function toRecord(visit: OwnedVisit): object {
+  const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
+  return Object.fromEntries(
+    Object.entries(visit).map(([field, value]) => [columnOf(field), value]),
+  );
+}
+
+/** Stores those that are new. Gives each one's id, with the buyer's agent if that agent may know. */
+export async function storeOwnedVisits(
+  { db }: Context,
+  visits: OwnedVisit[],
+): Promise<Map<string, string | null>> {
+  const stored = await insertOwnedVisits(db, { records: JSON.stringify(visits.map(toRecord)) });
+  return new Map(stored.map(({ id, agentId }) => [id, agentId]));
 }
 
 /** False when this buyer has a visit to that event already. */
