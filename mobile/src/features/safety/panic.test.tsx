@@ -1,0 +1,128 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { safetyApi } from '@open-house/contract/safety/endpoints';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  GARDEN,
+  guardedOpenHouse,
+  noticesOf,
+  raise,
+} from '../../../../server/src/features/safety/safety.test-data';
+import { cast, renderApp } from '../../../test/render-app';
+import { eventually, press, sees } from '../../../test/steps';
+
+const panicButton = () => eventually(() => screen.getByLabelText(/^Panic button/));
+
+async function hold(milliseconds) {
+  const button = await panicButton();
+  const held = sleep(milliseconds);
+  fireEvent(button, 'pressIn');
+  await held;
+  fireEvent(button, 'pressOut');
+}
+
+const fireByScreenReader = async () =>
+  fireEvent(await panicButton(), 'accessibilityAction', { nativeEvent: { actionName: 'panic' } });
+
+const firstText = ({ composer }) =>
+  eventually(() => {
+    expect(composer.open).toHaveBeenCalled();
+    const [phones, body] = composer.open.mock.calls[0];
+    return { phones, body };
+  });
+
+afterEach(() => jest.restoreAllMocks());
+
+test('acceptance 11: a 2-second hold pushes the location and opens the composer, and 1.5 seconds does nothing', async () => {
+  const { agent, dana, lee } = await guardedOpenHouse(cast);
+  const device = await renderApp(agent, '/safety');
+  const takenAt = new Date().toISOString();
+  device.location.lastKnown.mockResolvedValue({ ...GARDEN, accuracyMetres: 12, takenAt });
+
+  await sees('Push and text');
+  await hold(1_500);
+  await sleep(1_000);
+  expect(device.haptics.tick).toHaveBeenCalled();
+  expect(device.composer.open).not.toHaveBeenCalled();
+  expect((await agent.call(safetyApi.plan)).alert).toBeNull();
+
+  await hold(2_100);
+  const { phones, body } = await firstText(device);
+  expect(phones).toEqual([dana.phone, lee.phone]);
+  expect(body).toMatch(/Alex Agent, \w{3}, \w{3} \d+ at [\d:]+ [AP]M/);
+  expect(body).toContain('12 Elm Street, Cambridge, MA 02139');
+  expect(body).toContain('query=42.36581,-71.10432');
+  await sees('Push sent');
+  expect(await noticesOf(dana, 'panic')).toMatchObject([{ data: { location: GARDEN } }]);
+
+  await press('Call 911');
+  expect(device.otherApps.dial).toHaveBeenCalledWith('911');
+});
+
+test('after a relaunch with no signal and a hung GPS, the composer opens, and the alert follows once', async () => {
+  const { agent, dana } = await guardedOpenHouse(cast);
+  const device = await renderApp(agent, '/outbox');
+  await panicButton();
+  screen.unmount();
+
+  await device.storage.removeItem(`account:${agent.id}:queries`);
+  device.location.lastKnown.mockReturnValue(new Promise(() => {}));
+  const noSignal = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('No signal'));
+  await renderApp(null, '/outbox', device);
+  await fireByScreenReader();
+  const { body } = await firstText(device);
+  expect(body).toContain('query=42.36560,-71.10400');
+  await sees('No push sent yet');
+  screen.unmount();
+
+  noSignal.mockRestore();
+  await renderApp(null, '/outbox', device);
+  await press('Open alert');
+  await sees('Push sent');
+  expect(await noticesOf(dana, 'panic')).toHaveLength(1);
+  const page = await fetch(/Latest position: (.+)/.exec(body)[1]);
+  expect(await page.text()).toContain('Alex Agent needs help');
+});
+
+test('with lapsed verification and an ended session, the composer and the dialer still work', async () => {
+  const { agent } = await guardedOpenHouse(cast);
+  await cast.setAgentStatus(agent, 'pending');
+  const device = await renderApp(agent, '/outbox');
+  await panicButton();
+  await agent.call(accountsApi.signOut);
+
+  device.composer.open.mockResolvedValue('cancelled');
+  await fireByScreenReader();
+  expect((await firstText(device)).body).toContain('12 Elm Street');
+  await sees('The text was not sent');
+  await sees(/Your session has ended, so it goes out once you sign in again/);
+  await press('Call 911');
+  expect(device.otherApps.dial).toHaveBeenCalledWith('911');
+});
+
+test('a tablet that cannot text, call or store anything says so, and still pushes', async () => {
+  const { agent } = await guardedOpenHouse(cast);
+  const device = await renderApp(agent, '/outbox');
+  await panicButton();
+  device.composer.open.mockResolvedValue('unavailable');
+  device.otherApps.dial.mockResolvedValue('unavailable');
+  const { setItem } = device.storage;
+  device.storage.setItem = (key, value) =>
+    key.includes('safety') ? Promise.reject(new Error('The disk is full')) : setItem(key, value);
+
+  await fireByScreenReader();
+  await sees('Push sent');
+  await press('Share it another way');
+  expect(device.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('I need help'));
+  await press('Call 911');
+  await sees("This device can't make calls. Dial 911 on a phone.");
+});
+
+test('a contact who opens the app during an alert is taken straight to it', async () => {
+  const { agent, event, dana } = await guardedOpenHouse(cast);
+  await raise(agent, event);
+  const { otherApps } = await renderApp(dana);
+  await sees('Alex Agent needs help');
+  await press('Call Alex Agent');
+  expect(otherApps.dial).toHaveBeenCalledWith('+16175550142');
+});
