@@ -8,6 +8,7 @@ import {
   type FieldErrors,
 } from '@open-house/contract/core/errors';
 import { UUID } from '@open-house/contract/core/fields';
+import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import type { FastifyRequest } from 'fastify';
 import { ValidationError, type Schema } from 'yup';
 import type { AccessRequest } from '../access/rule';
@@ -15,7 +16,6 @@ import { findCaller } from '../access/sessions';
 import type { Services } from '../services';
 import { readCredentials } from './credentials';
 
-const MEGABYTE = 1024 * 1024;
 const MAX_DEPTH = 8;
 const MAX_ITEMS = 500;
 
@@ -85,8 +85,7 @@ async function readUpload(
     }
   } catch (error) {
     const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    const message = `That file is over ${maxMegabytes} MB. Choose a smaller one.`;
-    refuseField('file', isTooLarge ? { ...TOO_LARGE, message } : INVALID);
+    refuseField('file', isTooLarge ? fileOver(maxMegabytes) : INVALID);
   }
   return { fields, file: file ?? refuseField('file', { ...INVALID, message: 'Choose a file.' }) };
 }

@@ -2,6 +2,7 @@ create table events (
   id uuid primary key default gen_random_uuid(),
   listing_id uuid not null references listings,
   host_id uuid references users on delete set null,
+  handed_over_at timestamptz,
   type text not null check (type in ('open_house', 'private')),
   start timestamptz not null,
   "end" timestamptz not null,

@@ -9,6 +9,7 @@ declare module '../../db/database' {
       id: Generated<string>;
       listingId: string;
       hostId: string | null;
+      handedOverAt: Instant | null;
       type: EventType;
       start: Instant;
       end: Instant;

@@ -17,7 +17,11 @@ export function changeHost(request: Context & EventGrant, hostId: string): Promi
       .executeTakeFirstOrThrow();
     if (formerId === hostId) return;
 
-    await db.updateTable('events').set({ hostId }).where('id', '=', event.id).execute();
+    await db
+      .updateTable('events')
+      .set({ hostId, handedOverAt: context.now })
+      .where('id', '=', event.id)
+      .execute();
     if (formerId) {
       await db
         .insertInto('formerHosts')

@@ -7,7 +7,7 @@ import { defineFeature } from '../../http/feature';
 import { loadAgentByCode } from '../agents/find-agent';
 import { eventAgent, eventHost } from '../events/access';
 import { summarise } from '../reports/summarise';
-import { allAttendees } from '../visits/attendees';
+import { allAttendees, eventScopeFor } from '../visits/attendees';
 import { attendeeColumns } from './attendee-columns';
 import { changeHost } from './change-host';
 import { findHost } from './find-host';
@@ -17,9 +17,9 @@ export const hosting = defineFeature(hostingApi, {
   access: { eventHost, eventAgent },
   handlers: {
     async overview(context) {
-      const { id: eventId, hostId, agentId } = context.event;
+      const { hostId, agentId } = context.event;
       const [figures, standIn = null] = await Promise.all([
-        summarise(context, { eventId }),
+        summarise(context, eventScopeFor(context)),
         hostId === agentId ? undefined : findHost(context, hostId),
       ]);
       return { figures, standIn };
@@ -27,7 +27,7 @@ export const hosting = defineFeature(hostingApi, {
 
     async exportAttendees(context) {
       const { event } = context;
-      const attendees = await allAttendees(context, { eventId: event.id }, 'agent');
+      const attendees = await allAttendees(context, eventScopeFor(context), 'agent');
       return {
         name: `${event.address} attendees ${dayOf(event.start, event.timeZone)}.csv`,
         bytes: writeCsv(attendeeColumns(event), attendees),

@@ -31,6 +31,21 @@ beforeEach(async () => {
 
 const attendeesFor = async (person) => (await person.call(visitsApi.attendees, { eventId })).items;
 
+test("a stand-in cannot match their client's earlier anonymous visit to a code", async () => {
+  const standIn = await cast.agent();
+  const client = await cast.buyer({ agentCode: standIn.agentCode });
+  await cast.checkIn(client, event);
+  await cast.checkIn(await cast.buyer(), event);
+  await cast.addGuest(agent, event, { guestName: 'Gus Guest' });
+  server.clock.advance(MINUTE);
+  await agent.call(hostingApi.handOver, { eventId, agentCode: standIn.agentCode });
+
+  expect(await attendeesFor(standIn)).toMatchObject([{ label: 'Gus Guest' }]);
+  const { bytes } = await standIn.call(hostingApi.exportAttendees, { eventId });
+  expect(Buffer.from(bytes).toString()).not.toContain(client.anonCode);
+  expect(await attendeesFor(agent)).toHaveLength(3);
+});
+
 describe('handing over', () => {
   let standIn;
   const handTo = ({ agentCode }) => agent.call(hostingApi.handOver, { eventId, agentCode });

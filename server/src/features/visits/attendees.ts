@@ -7,6 +7,7 @@ import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
+import type { EventGrant } from '../events/access';
 import { feedbackOf } from '../feedback/feedback-of';
 import type { Side } from '../listings/access';
 
@@ -16,10 +17,23 @@ const BY_ARRIVAL = { by: 'visits.checkedInAt', id: 'visits.id' };
 
 /** One event's visits, or a listing's from an instant up to but not including another. */
 export type VisitScope =
-  { eventId: string } | { listingId: string | Expression<string>; from?: Instant; until?: Instant };
+  | { eventId: string; standInSince?: Instant | null }
+  | { listingId: string | Expression<string>; from?: Instant; until?: Instant };
+
+/**
+ * A stand-in host sees no anonymous visit from before they took over. One could be their client's,
+ * of which they have heard by name, and leaving out only that one would give it away too.
+ */
+export function eventScopeFor({ event, caller }: EventGrant): VisitScope {
+  const isStandIn = ![event.agentId, event.sellerId].includes(caller.id);
+  return { eventId: event.id, standInSince: isStandIn ? event.handedOverAt : null };
+}
 
 export function isInScope(scope: VisitScope): RawBuilder<boolean> {
-  if ('eventId' in scope) return sql`visits.event_id = ${scope.eventId}`;
+  if ('eventId' in scope) {
+    const since = scope.standInSince ?? '-infinity';
+    return sql`(visits.event_id = ${scope.eventId} and (not visits.anonymous or visits.arrived_at >= ${since}))`;
+  }
   const { listingId, from = '-infinity', until = 'infinity' } = scope;
   return sql`(visits.listing_id = ${listingId} and visits.checked_in_at >= ${from} and visits.checked_in_at < ${until})`;
 }

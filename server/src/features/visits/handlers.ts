@@ -4,7 +4,7 @@ import { defineFeature } from '../../http/feature';
 import { eventSide } from '../events/access';
 import { listingSide } from '../listings/access';
 import { doorkeeper, visitor, visitorWithCode } from './access';
-import { pageOfAttendees } from './attendees';
+import { eventScopeFor, pageOfAttendees } from './attendees';
 import { checkInBuyer, checkInGuest } from './check-in';
 import { readDoorstep } from './doorstep';
 import { findNearestDoor } from './nearest-door';
@@ -25,7 +25,7 @@ export const visits = defineFeature(visitsApi, {
     },
 
     attendees: (context) =>
-      pageOfAttendees(context, { eventId: context.event.id }, context.side, context.input.cursor),
+      pageOfAttendees(context, eventScopeFor(context), context.side, context.input.cursor),
     visitors: (context) =>
       pageOfAttendees(
         context,
