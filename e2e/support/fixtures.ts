@@ -15,23 +15,22 @@ export { expect };
 // Chromium logs each refused or cut request, and tests cause those on purpose.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
+export async function serveEmptyDatabase({}, use) {
+  const databaseUrl = await createScratchDatabase();
+  await migrate(databaseUrl);
+  const server = await startLocalServer({
+    databaseUrl,
+    runsJobs: true,
+    webApp: exportedWebApp(WEB_APP_FOLDER),
+  });
+  await use({ ...server, databaseUrl });
+  await server.close();
+  await dropDatabase(databaseUrl);
+}
+
 export const test = base.extend({
   /** A worker's tests share it, so each makes its own people and homes. */
-  server: [
-    async ({}, use) => {
-      const databaseUrl = await createScratchDatabase();
-      await migrate(databaseUrl);
-      const server = await startLocalServer({
-        databaseUrl,
-        runsJobs: true,
-        webApp: exportedWebApp(WEB_APP_FOLDER),
-      });
-      await use({ ...server, databaseUrl });
-      await server.close();
-      await dropDatabase(databaseUrl);
-    },
-    { scope: 'worker' },
-  ],
+  server: [serveEmptyDatabase, { scope: 'worker' }],
 
   cast: [({ server }, use) => use(castOf(server)), { scope: 'worker' }],
 
@@ -82,6 +81,9 @@ export const test = base.extend({
 /** Presses a control by its exact name. */
 export const tap = (within, name, role = 'button') =>
   within.getByRole(role, { name, exact: true }).click();
+
+/** Rows and option cards say more than their title, so they are found by a part of their name. */
+export const follow = (within, name, role = 'link') => within.getByRole(role, { name }).click();
 
 /** Picks one option of a labelled group of choices. */
 export const choose = (within, group, option) =>

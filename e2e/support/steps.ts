@@ -1,4 +1,48 @@
-import { choose, tap, type } from './fixtures';
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { PASSWORD } from '../../dev/people';
+import { choose, follow, sees, tap, type } from './fixtures';
+
+/** From the Welcome screen. Gives the new account's email. */
+export async function signUp(page, role, name) {
+  const email = `${randomUUID()}@example.test`;
+  await tap(page, 'Create account');
+  await follow(page, new RegExp(`^${role}`), 'radio');
+  await type(page, 'Full name', name);
+  await type(page, 'Email', email);
+  await type(page, 'Password', PASSWORD);
+  await tap(page, 'Create account');
+  return email;
+}
+
+export async function signIn(page, { email }) {
+  await tap(page, 'Sign in');
+  await type(page, 'Email', email);
+  await type(page, 'Password', PASSWORD);
+  await tap(page, 'Sign in');
+}
+
+export const qrCodeOn = (page) => page.getByRole('img', { name: 'Check-in QR code' });
+
+export const KIOSK_PIN = '4711';
+
+export async function startKiosk(page) {
+  await tap(page, 'Kiosk');
+  await type(page, 'Choose a PIN', KIOSK_PIN);
+  await tap(page, 'Start kiosk');
+  await sees(page, 'Sign in here');
+}
+
+export async function pickFiles(page, button, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
+  await chooser.setFiles(files);
+}
+
+/** Presses a control, and gives the file that it saves. */
+export async function download(page, name, role) {
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, name, role)]);
+  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
+}
 
 export async function fillFeedback(page, { stars = 4, comment } = {}) {
   await choose(page, 'Overall', `${stars} stars`);
