@@ -1,6 +1,6 @@
 import type { CompiledQuery, RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Database } from './database';
+import { forPrepared, type Database } from './database';
 import { nameStatement } from './named-statements';
 
 type Build<Args, Row> = (args: Args, db: Database) => Pick<RawBuilder<Row>, 'compile'>;
@@ -14,7 +14,7 @@ export function prepare<Args extends object, Row>(
   build: Build<Args, Row>,
   fixed: (keyof Args)[] = [],
 ): (db: Database, args: Args) => Promise<Row[]> {
-  const byPattern = new LRUCache<string, CompiledQuery<Row>>({ max: 500 });
+  const byPattern = new LRUCache<string, CompiledQuery<Row>>({ max: 1_000 });
   const isOpen = ([name, value]: [string, unknown]): boolean =>
     Boolean(value) && !fixed.includes(name as keyof Args);
 
@@ -33,6 +33,6 @@ export function prepare<Args extends object, Row>(
     const parameters = query.parameters.map((value) =>
       typeof value === 'symbol' ? args[value.description as keyof Args] : value,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await forPrepared(db).executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

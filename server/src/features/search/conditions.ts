@@ -16,18 +16,16 @@ export function isInCity({ city }: SearchFilters): Condition {
   return allOf(city && sql`city_key = city_key(${city})`);
 }
 
+// These read the same whichever filters are given, so that searches share a few prepared plans.
 export function isInPriceRange({ minPrice, maxPrice }: SearchFilters): Condition {
-  return allOf(minPrice && sql`price >= ${minPrice}`, maxPrice && sql`price <= ${maxPrice}`);
+  return sql`price between coalesce(${minPrice}::numeric, 0) and coalesce(${maxPrice}::numeric, 'infinity')`;
 }
 
 /** A minimum of 0 asks for nothing, so it also finds a home whose rooms are unknown. */
 export function hasFacts({ state, type, minBeds, minBaths }: SearchFilters): Condition {
-  return allOf(
-    state && sql`state = ${state}`,
-    type && sql`type = ${type}`,
-    minBeds && sql`beds >= ${minBeds}`,
-    minBaths && sql`baths >= ${minBaths}`,
-  );
+  return sql`state = coalesce(${state}, state) and type = coalesce(${type}, type)
+    and coalesce(beds, 0) >= coalesce(${minBeds}::int, 0)
+    and coalesce(baths, 0) >= coalesce(${minBaths}::float8, 0)`;
 }
 
 export function matchesAll(filters: SearchFilters): Condition {

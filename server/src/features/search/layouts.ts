@@ -6,17 +6,23 @@ import type { SearchFilters } from '@open-house/contract/search/filters';
 const TOP_BEDS = 8;
 const TOP_BATHS = 6;
 
-function stepsFrom(least: number | null | undefined, top: number): number[] {
-  const first = Math.min(Math.floor(least ?? 0), top);
-  return Array.from({ length: top - first + 1 }, (_, step) => first + step);
-}
+const stepOf = (least: number | null | undefined, top: number): number =>
+  Math.min(Math.floor(least ?? 0), top);
+const range = (first: number, last: number): number[] =>
+  Array.from({ length: last - first + 1 }, (_, step) => first + step);
+
+const known = new Map<string, string>();
 
 /** Every value of `listings.layout` that a matching home could have, separated by commas. */
 export function layoutsFor({ type, minBeds, minBaths }: SearchFilters): string {
-  const layouts = (type ? [type] : valuesOf(PROPERTY_TYPES)).flatMap((kind) =>
-    stepsFrom(minBeds, TOP_BEDS).flatMap((beds) =>
-      stepsFrom(minBaths, TOP_BATHS).map((baths) => `${kind}${beds}${baths}`),
-    ),
-  );
-  return layouts.join();
+  const [leastBeds, leastBaths] = [stepOf(minBeds, TOP_BEDS), stepOf(minBaths, TOP_BATHS)];
+  const key = `${type}${leastBeds}${leastBaths}`;
+  const layouts =
+    known.get(key) ??
+    (type ? [type] : valuesOf(PROPERTY_TYPES))
+      .flatMap((kind) => range(leastBeds, TOP_BEDS).map((beds) => kind + beds))
+      .flatMap((start) => range(leastBaths, TOP_BATHS).map((baths) => start + baths))
+      .join();
+  known.set(key, layouts);
+  return layouts;
 }

@@ -1,4 +1,5 @@
-import { DAY, dayOf, later, type Instant } from '@open-house/contract/core/time';
+import { addDays, weekdayOf } from '@open-house/contract/core/days';
+import { dayOf, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { sql } from 'kysely';
 import type { Condition } from './conditions';
@@ -14,10 +15,10 @@ export interface Weekend {
 }
 
 export function weekendOf(now: Instant): Weekend {
-  const today = `${dayOf(now, LAST_ZONE)}T00:00:00.000Z`;
-  const daysToSunday = (7 - new Date(today).getUTCDay()) % 7;
+  const today = dayOf(now, LAST_ZONE);
+  const daysToSunday = (7 - weekdayOf(today)) % 7;
   const midnight = (daysAhead: number, zone: string): Instant =>
-    fromWallClock(later(today, daysAhead * DAY).slice(0, 10), zone);
+    fromWallClock(addDays(today, daysAhead), zone);
   return {
     now,
     saturday: midnight(daysToSunday - 1, FIRST_ZONE),
