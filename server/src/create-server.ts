@@ -40,6 +40,14 @@ export async function createServer(
   app.setNotFoundHandler(() => refuse(NOT_FOUND));
 
   app.addHook('onRequest', addSecurityHeaders);
+  // Many clients name JSON on every request, also on one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body: string, done) => void parseJson(request, body || '{}', done),
+  );
+
   await app.register(cookie);
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: 4096 } });

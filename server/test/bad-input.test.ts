@@ -160,3 +160,11 @@ test.each(UPLOADS)(
     }
   },
 );
+
+test('an empty body is fine where nothing is needed, even if it is called JSON', async () => {
+  const headers = {
+    authorization: `Bearer ${(await cast.buyer()).token}`,
+    'content-type': 'application/json',
+  };
+  expect((await fetch(`${server.url}/api/me`, { method: 'DELETE', headers })).status).toBe(204);
+});

@@ -36,6 +36,7 @@ export function changeHost(request: Context & EventGrant, hostId: string): Promi
         title,
         body: dotted(event.address, formatSpan(event, event.timeZone)),
         route,
+        aboutUserId: caller.id,
         data: { listingId: event.listingId, eventId: event.id },
       });
     await tell(hostId, `${caller.displayName} asked you to host`, `/events/${event.id}/console`);

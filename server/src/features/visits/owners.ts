@@ -4,7 +4,7 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import { prepare } from '../../db/prepare';
 import type { Context } from '../../services';
 import { sellingSide, type GuardedEvent } from '../events/access';
-import { agentsOfEvent } from '../hosting/event-agents';
+import { watchersOfEvent } from '../hosting/event-watchers';
 import type { VisitRow } from './tables';
 
 export type OwnedVisit = VisitRow & { ownerId: string };
@@ -19,7 +19,7 @@ type AgentId = string | Expression<unknown>;
 
 /** True of an event at this agent's own listing, or one that they host or once hosted. */
 export function isOwnEvent(agentId: AgentId, eventIdColumn: string): RawBuilder<boolean> {
-  return sql`(array[${agentId}]::uuid[] && ${agentsOfEvent(eventIdColumn)})`;
+  return sql`(array[${agentId}]::uuid[] && ${watchersOfEvent(eventIdColumn)})`;
 }
 
 /** True of a row named `visits` that was made anonymously at this agent's own event. */
@@ -114,9 +114,7 @@ export async function pastMeetings(
     .select(['visits.anonymous', 'events.type'])
     .distinct()
     .where('ownerId', '=', buyerId)
-    .where(
-      sql<boolean>`(${agentsOfEvent('visits.eventId')} || listings.seller_id) && ${sellingSide(event)}::uuid[]`,
-    )
+    .where(sql<boolean>`${watchersOfEvent('visits.eventId')} && ${sellingSide(event)}::uuid[]`)
     .execute();
   return {
     // The host of a private showing knows who came, however they signed in.
