@@ -1,7 +1,13 @@
+import {
+  isRefusal,
+  NOT_ALLOWED,
+  NOT_FOUND,
+  VERIFICATION_REQUIRED,
+} from '@open-house/contract/core/errors';
 import type { Topic } from '@open-house/contract/core/live';
 import { DAY } from '@open-house/contract/core/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { Storage } from '@/device/storage';
 
@@ -16,10 +22,19 @@ export const OFFLINE_LIFETIME = 14 * DAY;
 // The outbox shares this storage, and must always find room in it.
 const MAX_KEPT_CHARACTERS = 1_000_000;
 
+const ACCESS_ENDED = [NOT_ALLOWED, NOT_FOUND, VERIFICATION_REQUIRED];
+
 export function createQueryClient(): QueryClient {
+  const queryCache = new QueryCache({
+    // An earlier reply outlasts a lost signal, but not a loss of access.
+    onError(error, query) {
+      if (ACCESS_ENDED.some((reason) => isRefusal(error, reason)))
+        query.setState({ data: undefined });
+    },
+  });
   // Always try: the phone's own idea of being online is wrong just where the signal is weak.
   const always = { networkMode: 'always', retry: false } as const;
-  return new QueryClient({ defaultOptions: { queries: always, mutations: always } });
+  return new QueryClient({ queryCache, defaultOptions: { queries: always, mutations: always } });
 }
 
 /** Refetches what depends on these topics, or everything. */

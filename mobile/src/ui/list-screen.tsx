@@ -5,7 +5,7 @@ import type { PagedQuery } from '@/api/queries';
 import { Button } from './button';
 import { Column } from './layout';
 import { contentWidth, GUTTER, ScreenFrame, usePullToRefresh, type ScreenProps } from './screen';
-import { dataOf, Loaded } from './states';
+import { Loaded } from './states';
 import { space } from './theme';
 
 const MIN_COLUMN_WIDTH = 270;
@@ -33,7 +33,7 @@ export function ListScreen<Item extends { id: string }>({
 }: ListScreenProps<Item>): ReactElement {
   const [width, setWidth] = useState(0);
   const refreshControl = usePullToRefresh(() => query.refetch());
-  const pages = dataOf(query)?.pages;
+  const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   const columns = frame.wide ? Math.min(MAX_COLUMNS, Math.floor(width / MIN_COLUMN_WIDTH)) || 1 : 1;
   const loadMore = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });

@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
-import { dataOf, Loaded, type Loadable } from './states';
+import { Loaded, type Loadable } from './states';
 import { Text } from './text';
 import { space, useColors } from './theme';
 import { useAction, type Action } from './use-action';
@@ -103,8 +103,7 @@ interface LoadedScreenProps<T> {
 
 /** For a screen whose header, footer or form needs the data: `children` draws all of it. */
 export function LoadedScreen<T>({ title, query, children }: LoadedScreenProps<T>): ReactNode {
-  const data = dataOf(query);
-  if (data !== undefined) return children(data);
+  if (query.data !== undefined) return children(query.data);
   return (
     <Screen title={title}>
       <Loaded query={query}>{children}</Loaded>

@@ -1,10 +1,4 @@
-import {
-  isRefusal,
-  NOT_ALLOWED,
-  NOT_FOUND,
-  UNREACHABLE,
-  VERIFICATION_REQUIRED,
-} from '@open-house/contract/core/errors';
+import { isRefusal, UNREACHABLE } from '@open-house/contract/core/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -79,13 +73,6 @@ export interface Loadable<T> {
   refetch: () => Promise<unknown>;
 }
 
-const ACCESS_ENDED = [NOT_ALLOWED, NOT_FOUND, VERIFICATION_REQUIRED];
-
-/** An earlier reply outlasts a lost signal, but not a loss of access. */
-export function dataOf<T>({ data, error }: Loadable<T>): T | undefined {
-  return ACCESS_ENDED.some((reason) => isRefusal(error, reason)) ? undefined : data;
-}
-
 /** Shows a skeleton, then the content, or why it failed with a retry. */
 export function Loaded<T>({
   query,
@@ -94,8 +81,7 @@ export function Loaded<T>({
   query: Loadable<T>;
   children: (data: T) => ReactNode;
 }): ReactNode {
-  const data = dataOf(query);
-  if (data !== undefined) return children(data);
+  if (query.data !== undefined) return children(query.data);
   return query.error ? (
     <Failed error={query.error} onRetry={() => query.refetch()} />
   ) : (
