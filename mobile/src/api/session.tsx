@@ -3,17 +3,19 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,
   useEffect,
+  useEffectEvent,
   useState,
   useSyncExternalStore,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { useDevice } from '@/device/device';
+import { toast } from '@/ui/toast';
 import { useProvided } from '@/ui/use-provided';
 import { Connection } from './connection';
 import type { Subscribable } from './observable';
-import { eraseSession, loadSession, saveSession } from './stored-session';
+import { eraseSession, loadSession, saveSession, type StoredSession } from './stored-session';
 
 interface SessionControls {
   connection: Connection;
@@ -34,14 +36,35 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const [hasSwitched, setSwitched] = useState(false);
   const [next, setNext] = useState<string>();
 
+  async function switchSession(session: StoredSession | null, wanted?: string): Promise<void> {
+    const leaving = connection?.user.get();
+    connection?.close();
+    if (leaving && leaving.id !== session?.user.id) {
+      // A toast outlives the screens, and may hold this account's notification.
+      toast.dismiss();
+      await eraseSession(device, leaving.id);
+    }
+    if (session) await saveSession(device, session);
+    setConnection(await Connection.open(device, session));
+    setSwitched(true);
+    setNext(wanted);
+  }
+
+  // Tabs share one session, so a tab left open must not go on showing someone who has signed out.
+  const followOtherTabs = useEffectEvent(async () => {
+    const session = await loadSession(device);
+    if (connection && session?.user.id !== connection.user.get()?.id) await switchSession(session);
+  });
+
   useEffect(() => {
     void loadSession(device)
       .catch(() => null)
       .then((session) => Connection.open(device, session))
       .then(setConnection);
-    const foreground = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const foreground = AppState.addEventListener('change', (state) => {
+      focusManager.setFocused(state === 'active');
+      if (state === 'active' && Platform.OS === 'web') void followOtherTabs();
+    });
     return () => foreground.remove();
   }, [device]);
 
@@ -49,15 +72,6 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
 
   if (!connection) return null;
 
-  const switchSession: SessionControls['switchSession'] = async (session, wanted) => {
-    const leaving = connection.user.get();
-    connection.close();
-    if (leaving && leaving.id !== session?.user.id) await eraseSession(device, leaving.id);
-    if (session) await saveSession(device, session);
-    setConnection(await Connection.open(device, session));
-    setSwitched(true);
-    setNext(wanted);
-  };
   const forgetNext = (): void => setNext(undefined);
 
   return (
