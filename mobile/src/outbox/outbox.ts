@@ -61,8 +61,8 @@ export class Outbox<Write extends object = QueuedWrite> {
 
   /** Rejects if it cannot be stored, or if the server refuses it while the form is still open. */
   async submit(write: Write, label: string): Promise<Delivery> {
-    const key = await this.change(async (entries) => {
-      const last = parseInt(entries.at(-1)?.key.slice(this.prefix.length) ?? '0', 10);
+    const key = await this.change(async () => {
+      const last = parseInt((await this.keys()).at(-1)?.slice(this.prefix.length) ?? '0', 10);
       const next = `${this.prefix}${String(last + 1).padStart(9, '0')}:${this.device.newId()}`;
       await this.store({ ...write, key: next, label, queuedAt: new Date().toISOString() });
       return next;
@@ -128,8 +128,9 @@ export class Outbox<Write extends object = QueuedWrite> {
   }
 
   private async sendAll(): Promise<void> {
+    await this.change(() => Promise.resolve());
     for (;;) {
-      const entry = await this.change((entries) => entries.find(({ refusal }) => !refusal));
+      const entry = this.entries.get().find(({ refusal }) => !refusal);
       if (!entry || this.isStopped) return this.isBehind.set(false);
       await this.sendOne(entry);
       this.failures = 0;
@@ -154,17 +155,21 @@ export class Outbox<Write extends object = QueuedWrite> {
     return this.device.storage.setItem(entry.key, JSON.stringify(entry));
   }
 
+  private async keys(): Promise<string[]> {
+    const allKeys = await this.device.storage.getAllKeys();
+    return allKeys.filter((key) => key.startsWith(this.prefix)).sort();
+  }
+
   private async load(): Promise<OutboxEntry<Write>[]> {
     const { storage } = this.device;
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.prefix)).sort();
-    const stored = await Promise.all(keys.map((key) => storage.getItem(key)));
+    const stored = await Promise.all((await this.keys()).map((key) => storage.getItem(key)));
     return stored.flatMap((json) => (json ? [JSON.parse(json) as OutboxEntry<Write>] : []));
   }
 
-  /** Steps on storage take turns, and each starts from what is really there. */
-  private change<T>(step: (entries: OutboxEntry<Write>[]) => T | Promise<T>): Promise<T> {
+  /** Steps on storage take turns, and after each `entries` holds what is really there. */
+  private change<T>(step: () => Promise<T>): Promise<T> {
     const result = this.storing.then(async () => {
-      const value = await step(await this.load());
+      const value = await step();
       this.entries.set(await this.load());
       return value;
     });
