@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { ApiError } from '@open-house/contract/core/errors';
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import {
   useForm as useHookForm,
   type DefaultValues,
@@ -10,6 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
+import { toast } from '../toast';
 import { messageOf } from '../use-action';
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -38,6 +39,12 @@ export function useForm<Values extends FieldValues>({
   });
   const [failure, setFailure] = useState<{ message: string; isInFields: boolean }>();
   const isSaving = useRef(false);
+  const isShown = useRef(false);
+
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
 
   async function save(values: Values): Promise<void> {
     if (isSaving.current) return;
@@ -47,6 +54,8 @@ export function useForm<Values extends FieldValues>({
       await onSubmit(values);
       form.reset(form.getValues(), { keepValues: true });
     } catch (error) {
+      // On a weak signal, people leave a form before its save has failed.
+      if (!isShown.current) toast.error(`Not saved. ${messageOf(error)}`);
       const fields = error instanceof ApiError ? Object.entries(error.fields ?? {}) : [];
       for (const [name, message] of fields) form.setError(name as Path<Values>, { message });
       setFailure({ message: messageOf(error), isInFields: fields.length > 0 });
