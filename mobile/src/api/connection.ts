@@ -1,6 +1,6 @@
 import type { User } from '@open-house/contract/accounts/user';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
-import { createClient, type Call, type ClientOptions } from '@open-house/contract/core/client';
+import { createClient, type Call } from '@open-house/contract/core/client';
 import { isRefusal, SIGNED_OUT, UNREACHABLE } from '@open-house/contract/core/errors';
 import type { LiveMessage } from '@open-house/contract/core/live';
 import type { Notification } from '@open-house/contract/notifications/notification';
@@ -12,6 +12,7 @@ import { keepLiveSocket } from './live-socket';
 import { Observable } from './observable';
 import { createQueryClient, keepOnDisk, refresh } from './query-cache';
 import { accountKey, saveSession, type StoredSession } from './stored-session';
+import { fetchTransport, type Transport } from './transports';
 
 const PROBE_EVERY_MS = 5_000;
 
@@ -37,7 +38,7 @@ export class Connection {
   ) {
     this.id = device.newId();
     this.user = new Observable(session?.user ?? null);
-    this.call = this.callThrough();
+    this.call = this.callThrough(fetchTransport);
     this.outbox = new Outbox(device, session?.user.id ?? NOBODY, async (write) => {
       await sendQueuedWrite(this.call, write);
       void refresh(this.queryClient, ['visits']);
@@ -58,7 +59,7 @@ export class Connection {
   }
 
   /** Every call's outcome tells whether the server is in reach and the session is alive. */
-  callThrough(transport?: ClientOptions['transport']): Call {
+  callThrough(transport: Transport): Call {
     const { device, session } = this;
     const call = createClient({
       serverUrl: device.serverUrl,
@@ -113,9 +114,7 @@ export class Connection {
       await keepOnDisk(queryClient, device.storage, accountKey(user.id, 'queries')),
       me.subscribe(({ data }) => data && this.user.set(data)),
       this.user.subscribe((latest) => latest && void saveSession(device, { user: latest })),
-      keepLiveSocket(device.serverUrl, { accountId: user.id, token }, (message) =>
-        this.hear(message),
-      ),
+      keepLiveSocket(device, { accountId: user.id, token }, (message) => this.hear(message)),
     );
     void this.outbox.flush();
   }

@@ -4,12 +4,13 @@ import {
   type LiveGreeting,
   type LiveMessage,
 } from '@open-house/contract/core/live';
+import type { Device } from '@/device/device';
 
 const LONGEST_RETRY_MS = 15_000;
 
 /** Keeps one socket open, through drops and silence. Gives the function that closes it. */
 export function keepLiveSocket(
-  serverUrl: string,
+  { serverUrl, network }: Pick<Device, 'serverUrl' | 'network'>,
   greeting: LiveGreeting,
   onMessage: (message: LiveMessage) => void,
 ): () => void {
@@ -46,5 +47,10 @@ export function keepLiveSocket(
   }
 
   open();
-  return close;
+  // A move between Wi-Fi and the cell network kills a socket with no sign.
+  const stopListening = network.onChange((isConnected) => isConnected && open());
+  return () => {
+    stopListening();
+    close();
+  };
 }

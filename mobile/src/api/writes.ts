@@ -4,7 +4,7 @@ import { toast } from '@/ui/toast';
 import { callWith } from './queries';
 import { refresh } from './query-cache';
 import { useConnection } from './session';
-import { uploadTransport, type OnProgress } from './upload-transport';
+import { uploadTransport, type OnProgress } from './transports';
 
 /**
  * Gives a function that sends a write and refreshes its topics. It rejects on a refusal, which
