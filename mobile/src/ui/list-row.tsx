@@ -14,6 +14,8 @@ interface ListRowProps {
   icon?: IconType;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Goes under the words, which then keep a small phone's whole width. */
+  badge?: ReactElement;
   onPress?: Action;
 }
 
@@ -23,6 +25,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  badge,
   onPress,
 }: ListRowProps): ReactElement {
   const content = (
@@ -35,6 +38,7 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
+        {badge && <Column style={{ marginTop: space(2) }}>{badge}</Column>}
       </Column>
       {trailing}
       {onPress && <Icon of={ChevronRight} color="muted" />}

@@ -8,7 +8,7 @@ import { Tappable } from './tappable';
 import { Text } from './text';
 import { MIN_TARGET, radius, space, useColors } from './theme';
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string;
   hint?: string;
   isOn: boolean;

@@ -6,16 +6,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { BadgedRow } from '@/ui/badged-row';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
+import { RouteRow } from '@/ui/route-row';
 import { DueBadge } from './due-badge';
 import { useToday } from './use-today';
 
 function DueStepRow({ step: { title, due, listing, closingId } }: { step: DueStep }): ReactElement {
   return (
-    <BadgedRow
+    <RouteRow
       title={title}
       detail={dotted(listing.address, dayInWords(due))}
       badge={<DueBadge due={due} today={useToday(listing)} />}

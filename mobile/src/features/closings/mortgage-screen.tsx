@@ -16,8 +16,8 @@ import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { CheckboxField, ChoiceField } from '@/ui/form/choice-field';
+import { DayField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
-import { OptionalDayField } from '@/ui/form/optional-day-field';
 import { useForm, type Form } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { goBack } from '@/ui/screen';
@@ -39,7 +39,7 @@ function SendingFields({
   const { sentOn, receivedOn } = useWatch({ control: form.control, name: path }) ?? {};
   return (
     <>
-      <OptionalDayField form={form} name={`${path}.sentOn`} label={`${what} sent on`} />
+      <DayField optional form={form} name={`${path}.sentOn`} label={`${what} sent on`} />
       {(sentOn ?? receivedOn) && (
         <>
           <ChoiceField
@@ -48,7 +48,8 @@ function SendingFields({
             label={`${what} sent by`}
             options={SENDING_METHODS}
           />
-          <OptionalDayField
+          <DayField
+            optional
             form={form}
             name={`${path}.receivedOn`}
             label={`${what} received on (optional)`}
@@ -111,7 +112,7 @@ function MortgageForm({ closing }: { closing: Closing }): ReactElement {
       {financed && (
         <>
           <Section title="Loan Estimate" />
-          <OptionalDayField form={form} name="appliedOn" label="Buyer applied on" />
+          <DayField optional form={form} name="appliedOn" label="Buyer applied on" />
           <ChoiceField
             form={form}
             name="lenderWeek"
@@ -123,7 +124,7 @@ function MortgageForm({ closing }: { closing: Closing }): ReactElement {
             name="lenderOpensOnHolidays"
             label="Also on federal holidays"
           />
-          <OptionalDayField form={form} name="estimateSentOn" label="Estimate sent on" />
+          <DayField optional form={form} name="estimateSentOn" label="Estimate sent on" />
           <Section title="Closing Disclosure" />
           <SendingFields form={form} path="disclosure" what="Disclosure" />
           <Corrections form={form} />

@@ -17,13 +17,13 @@ import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useDownload } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
-import { BadgedRow } from '@/ui/badged-row';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
+import { RouteRow } from '@/ui/route-row';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { AddItemButton } from './add-item-button';
@@ -102,7 +102,7 @@ export function ChecklistScreen(): ReactElement {
           <Section key={group.title} title={group.title}>
             <RowGroup>
               {group.items.map((item) => (
-                <BadgedRow
+                <RouteRow
                   key={item.id}
                   title={item.title}
                   detail={describeBasis(item)}

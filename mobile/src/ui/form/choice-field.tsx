@@ -6,7 +6,7 @@ import { Toggle } from '../toggle';
 import { FieldFrame, type FieldProps } from './field';
 
 /** An enum's labels by value, or pairs where the values are not strings. */
-export type Options<Value> =
+type Options<Value> =
   Readonly<Record<Value & string, string>> | readonly (readonly [Value, string])[];
 
 export const YES_NO = [

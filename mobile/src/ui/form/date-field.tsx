@@ -1,6 +1,9 @@
 import { fromWallClock, toWallClock } from '@open-house/contract/core/wall-clock';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { IconButton } from '../button';
+import { Column, Row } from '../layout';
 import { FieldFrame, type FieldProps } from './field';
 import { WallClockPicker } from './wall-clock-picker';
 
@@ -25,17 +28,35 @@ export function DateTimeField<Values extends FieldValues>({
   );
 }
 
+interface DayFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+  /** Adds a button that empties it again, which a phone's own picker does not offer. */
+  optional?: boolean;
+}
+
 /** Holds a calendar day, as YYYY-MM-DD. */
 export function DayField<Values extends FieldValues>({
   form,
   name,
   label,
   hint,
-}: FieldProps<Values>): ReactElement {
+  optional,
+}: DayFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <WallClockPicker label={label} reading={field.value ?? null} onChange={field.onChange} />
+      <Row gap={1}>
+        <Column grow>
+          <WallClockPicker label={label} reading={field.value ?? null} onChange={field.onChange} />
+        </Column>
+        {optional && field.value && (
+          <IconButton
+            label={`Clear: ${label}`}
+            icon={X}
+            color="muted"
+            onPress={() => field.onChange(null)}
+          />
+        )}
+      </Row>
     </FieldFrame>
   );
 }
