@@ -3,7 +3,7 @@ import { listingImportsApi } from '@open-house/contract/listing-imports/endpoint
 import type { ImportOutcome, ImportPreview } from '@open-house/contract/listing-imports/outcome';
 import { useRef, useState } from 'react';
 import { useRead } from '@/api/queries';
-import type { OnProgress } from '@/api/upload-transport';
+import type { OnProgress } from '@/api/transports';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
 import type { PickedFile } from '@/device/picker';
