@@ -4,7 +4,6 @@ const SHIPPED_AS_MODULES = [
   'standard-navigation',
   'sonner-native',
   'lucide-react-native',
-  '@shopify/flash-list',
 ];
 
 // Neither UTC nor Eastern, so code that leans on the machine's zone fails.

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { PagedQuery } from '@/api/queries';
 import { Button } from './button';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { contentWidth, GUTTER, ScreenFrame, usePullToRefresh, type ScreenProps } from './screen';
 import { Loaded } from './states';
 import { space } from './theme';
@@ -11,8 +10,7 @@ import { space } from './theme';
 const MIN_COLUMN_WIDTH = 270;
 const MAX_COLUMNS = 3;
 const HALF_GUTTER = { paddingHorizontal: GUTTER / 2 };
-// The list would otherwise hold its place, and push a new first item out of sight.
-const SHOW_NEW_ITEMS = { disabled: true };
+const SCREENS_KEPT_DRAWN = 7;
 
 interface ListScreenProps<Item> extends ScreenProps {
   query: PagedQuery<{ items: Item[] }>;
@@ -38,22 +36,26 @@ export function ListScreen<Item extends { id: string }>({
   const columns = frame.wide ? Math.min(MAX_COLUMNS, Math.floor(width / MIN_COLUMN_WIDTH)) || 1 : 1;
   const loadMore = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
 
+  // The list's own columns cannot change in number without losing what was typed in its header.
+  const renderRow = (first: number): ReactElement => (
+    <Row gap={0} align="stretch" style={{ paddingBottom: space(gap) }}>
+      {items.slice(first, first + columns).map((item, column) => (
+        <View key={item.id} style={[HALF_GUTTER, { width: `${100 / columns}%` }]}>
+          {renderItem(item, { index: first + column, items })}
+        </View>
+      ))}
+    </Row>
+  );
+
   return (
     <ScreenFrame {...frame}>
       <View
         style={[{ flex: 1 }, contentWidth(frame.wide)]}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
-        <FlashList
-          data={items}
-          numColumns={columns}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            // The key keeps one item's state from being recycled into another's.
-            <View key={item.id} style={[HALF_GUTTER, { paddingBottom: space(gap) }]}>
-              {renderItem(item, { index, items })}
-            </View>
-          )}
+        <FlatList
+          data={items.filter((_, index) => index % columns === 0)}
+          renderItem={({ index }) => renderRow(index * columns)}
           ListHeaderComponent={
             children ? (
               <Column gap={4} style={[HALF_GUTTER, { paddingBottom: space(4) }]}>
@@ -71,7 +73,7 @@ export function ListScreen<Item extends { id: string }>({
           }
           onEndReached={() => query.hasNextPage && void loadMore()}
           onEndReachedThreshold={1.5}
-          maintainVisibleContentPosition={SHOW_NEW_ITEMS}
+          windowSize={SCREENS_KEPT_DRAWN}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           refreshControl={refreshControl}

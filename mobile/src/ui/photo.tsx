@@ -1,9 +1,9 @@
 import { links, type PhotoSize } from '@open-house/contract/core/links';
-import { Image } from 'expo-image';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useDevice } from '@/device/device';
+import { CoverImage } from './cover-image';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { useColors } from './theme';
@@ -28,12 +28,7 @@ export function Photo({ photoId, size = 'small', label = '', style }: PhotoProps
     >
       <Icon of={House} size={24} color="outline" />
       {photoId && (
-        <Image
-          source={serverUrl + links.photo(photoId, size)}
-          recyclingKey={photoId}
-          accessibilityLabel={label}
-          style={StyleSheet.absoluteFill}
-        />
+        <CoverImage key={photoId} url={serverUrl + links.photo(photoId, size)} label={label} />
       )}
     </Column>
   );

@@ -1,8 +1,13 @@
 import { light } from '@open-house/contract/core/theme';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import QRCodeSvg from 'react-native-qrcode-svg';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { radius, space } from './theme';
+
+// Kept out of everyone's first screen, and fetched as soon as a screen that shows a code is.
+const encoder = import('react-native-qrcode-svg');
+const QRCodeSvg = lazy(() => encoder);
+
+const QUIET_ZONE = space(4);
 
 /** Dark on white in both themes, since some scanners cannot read an inverted code. */
 export function QrCode({
@@ -14,19 +19,19 @@ export function QrCode({
   label: string;
   size?: number;
 }): ReactElement {
+  const frame: ViewStyle = {
+    alignSelf: 'center',
+    width: size + 2 * QUIET_ZONE,
+    height: size + 2 * QUIET_ZONE,
+    padding: QUIET_ZONE,
+    borderRadius: radius.control,
+    backgroundColor: light.surface,
+  };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={{
-        alignSelf: 'center',
-        padding: space(4),
-        borderRadius: radius.control,
-        backgroundColor: light.surface,
-      }}
-    >
-      <QRCodeSvg value={value} size={size} color={light.text} backgroundColor={light.surface} />
-    </View>
+    <Suspense fallback={<View style={frame} />}>
+      <View accessible role="img" aria-label={label} style={frame}>
+        <QRCodeSvg value={value} size={size} color={light.text} backgroundColor={light.surface} />
+      </View>
+    </Suspense>
   );
 }

@@ -1,4 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { ApiError } from '@open-house/contract/core/errors';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import {
@@ -34,7 +34,7 @@ export function useForm<Values extends FieldValues>({
   onSubmit,
 }: FormOptions<Values>): Form<Values> {
   const form = useHookForm<Values>({
-    resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
+    resolver: standardSchemaResolver(schema as AnyObjectSchema) as Resolver<Values>,
     defaultValues: defaults,
   });
   const [failure, setFailure] = useState<{ message: string; isInFields: boolean }>();
