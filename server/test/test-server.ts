@@ -3,6 +3,7 @@ import { createScratchDatabase, dropDatabase } from '../../dev/databases';
 import { startLocalServer } from '../../dev/local-server';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
 import { castOf } from './cast';
+import { insertAccount } from './insert-account';
 import { runDueJobs } from './run-due-jobs';
 
 /** A Sunday, 1 PM in Boston, a week before the clocks change, and far ahead of PostgreSQL's own clock. */
@@ -32,7 +33,7 @@ export function useTestServer(options = {}) {
     await dropDatabase(server.databaseUrl);
   });
 
-  return { server, cast: castOf(server) };
+  return { server, cast: castOf(server, (account) => insertAccount(server, account)) };
 }
 
 export function expectRefusal(call, { code, status }) {
