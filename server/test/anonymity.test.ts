@@ -45,11 +45,18 @@ function marksOf({ id, email }) {
   return new RegExp([...MARKED_NAME.split(' '), id, email, phone].join('|'), 'i');
 }
 
+const holdsCode = (text, { anonCode }) => new RegExp(`(#|")${anonCode}\\b`).test(text);
+
 test.each(FEATURES)(
-  "$feature: nothing sent to the host or the seller holds an anonymous buyer's mark",
+  "$feature: the host and the seller never get an anonymous buyer's mark, nor their agent the code",
   async ({ feature, endpoints }) => {
     const staged = await stage(server, cast, feature);
     const { buyer } = staged.world;
+    const reads = endpoints.filter(({ method }) => method === 'GET');
+    const toTheirAgent = await everythingSentTo('buyersAgent', staged, reads);
+    expect(toTheirAgent.filter(([, text]) => holdsCode(text, buyer))).toEqual([]);
+    expect(toTheirAgent.some(([, text]) => marksOf(buyer).test(text))).toBe(true);
+
     for (const caller of ['agent', 'seller']) {
       const live = await openLive(server, staged.world[caller]);
       const texts = await everythingSentTo(caller, staged, endpoints);
@@ -57,7 +64,7 @@ test.each(FEATURES)(
       live.close();
 
       expect(texts.filter(([, text]) => marksOf(buyer).test(text))).toEqual([]);
-      expect(texts.some(([, text]) => text.includes(`Buyer #${buyer.anonCode}`))).toBe(true);
+      expect(texts.some(([, text]) => holdsCode(text, buyer))).toBe(true);
     }
   },
 );

@@ -17,17 +17,28 @@ type OwnedCopy = Selectable<Tables['disclosureCopies']> & {
   anonCode: string | null;
 };
 
-/** A buyer's own copies, or those of an agent's clients from visits that the agent may know of. */
+/**
+ * A buyer's own copies, or those of an agent's clients from visits that the agent may know of. An
+ * agent never gets a client's code, by which they would know that client at their own door.
+ */
 function copiesSeenBy({ id, role }: Caller): RawBuilder<OwnedCopy> {
-  const [buyerIds, visits] =
+  const [buyerIds, visits, anonCode] =
     role === 'agent'
-      ? [sql`select user_id from buyer_profiles where agent_id = ${id}`, clientVisits(id)]
-      : [sql`${id}`, sql`(select * from ${ownedVisits} visits where owner_id = ${id})`];
+      ? [
+          sql`select user_id from buyer_profiles where agent_id = ${id}`,
+          clientVisits(id),
+          sql`null`,
+        ]
+      : [
+          sql`${id}`,
+          sql`(select * from ${ownedVisits} visits where owner_id = ${id})`,
+          sql`anon_code`,
+        ];
   return sql`(
     select copies.*, buyer_id as owner_id, null as anon_code
     from disclosure_copies copies where buyer_id in (${buyerIds})
     union all
-    select copies.*, owner_id, anon_code
+    select copies.*, owner_id, ${anonCode}
     from ${visits} visits join disclosure_copies copies on copies.visit_id = visits.id
   )`;
 }
@@ -73,12 +84,10 @@ function selectCopies({ db, now, caller }: Context & SignedIn) {
 type CopyRow = InferResult<ReturnType<typeof selectCopies>>[number];
 
 function withSignature(copy: CopyRow): CopyRow & DeliveredCopy {
-  const { anonCode, buyerName } = copy;
-  return {
-    ...copy,
-    anonymous: anonCode !== null,
-    signature: anonCode ? anonymousLabel(anonCode) : buyerName,
-  };
+  const { visitId, anonCode, buyerName } = copy;
+  const anonymous = visitId !== null;
+  const byCode = anonCode ? anonymousLabel(anonCode) : 'Anonymous';
+  return { ...copy, anonymous, signature: anonymous ? byCode : buyerName };
 }
 
 /** Of someone who holds the document both ways, the copy in their name. */
