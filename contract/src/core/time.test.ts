@@ -26,6 +26,16 @@ test.each([
   expect(formatSpan({ start, end }, zone)).toBe(words);
 });
 
+test.each([
+  ['2027-03-14', '2027-03-14T05:00:00.000Z'],
+  ['2027-03-14T02:30', '2027-03-14T07:30:00.000Z'],
+  ['2027-03-14T13:00', '2027-03-14T17:00:00.000Z'],
+  ['2027-11-07T01:30', '2027-11-07T05:30:00.000Z'],
+  ['2027-11-07T13:00', '2027-11-07T18:00:00.000Z'],
+])('on the day of a clock change, %s in Boston is %s', (reading, instant) => {
+  expect(fromWallClock(reading, 'America/New_York')).toBe(instant);
+});
+
 test('a wall-clock reading survives the trip through an instant, all year, in both zones', () => {
   fc.assert(
     fc.property(

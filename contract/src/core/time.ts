@@ -47,6 +47,9 @@ export const formatMoment: Format = (instant, timeZone) =>
 export const dayOf: Format = (instant, timeZone) =>
   numericDay(instant, timeZone).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
 
+/** The time in a zone, as HH:mm. */
+export const timeOfDay = format({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
+
 /** "Sun, Mar 7 · 1–3 PM" */
 export function formatSpan(
   { start, end }: { start: Instant; end: Instant },
