@@ -1,3 +1,5 @@
+import { anyOf, idsOf } from '../src/db/any-of';
+
 /** A person's stored notifications of one type, oldest first. */
 export const noticesOf = (server, person, type) =>
   server.db
@@ -7,3 +9,13 @@ export const noticesOf = (server, person, type) =>
     .where('type', '=', type)
     .orderBy('createdAt')
     .execute();
+
+/** Those that have come since the last call. */
+export async function takeNotices(server, person, type) {
+  const notices = await noticesOf(server, person, type);
+  await server.db
+    .deleteFrom('notifications')
+    .where('id', '=', anyOf(idsOf(notices)))
+    .execute();
+  return notices;
+}

@@ -16,7 +16,7 @@ import { OPINIONS } from '../../../test/cast';
 import { noticesOf } from '../../../test/notices';
 import { tablesHolding } from '../../../test/tables-holding';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { registerDevice } from '../notifications/notices.test-data';
+import { registerDevice } from '../notifications/pushes.test-data';
 
 const { server, cast } = useTestServer();
 

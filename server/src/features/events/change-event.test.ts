@@ -17,8 +17,8 @@ import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { NOT_LIVE } from '@open-house/contract/visits/check-in-rules';
 import { beforeEach, expect, test } from 'vitest';
+import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { takeNotices } from '../notifications/notices.test-data';
 import { emptySchedule, noticeTitlesOf, refusalsAmong } from './schedule.test-data';
 
 const { server, cast } = useTestServer();
@@ -44,11 +44,11 @@ test("a move tells the seller and those who RSVP'd, but not one who backed out",
     qrToken: event.qrToken,
   });
   for (const person of [buyer, seller])
-    expect(await takeNotices(person, 'event_moved')).toMatchObject([
+    expect(await noticesOf(server, person, 'event_moved')).toMatchObject([
       { data: { listingId, eventId } },
     ]);
   for (const person of [fickle, agent])
-    expect(await takeNotices(person, 'event_moved')).toEqual([]);
+    expect(await noticesOf(server, person, 'event_moved')).toEqual([]);
 });
 
 test('a new capacity tells nobody, and cannot fall below the RSVPs', async () => {
@@ -56,7 +56,7 @@ test('a new capacity tells nobody, and cannot fall below the RSVPs', async () =>
   await expectRefusal(update({ capacity: 1 }), BELOW_RSVPS);
   expect(await update({ capacity: 2 })).toMatchObject({ capacity: 2 });
   expect(await update({ capacity: null })).toMatchObject({ capacity: null });
-  expect(await takeNotices(buyer, 'event_moved')).toEqual([]);
+  expect(await noticesOf(server, buyer, 'event_moved')).toEqual([]);
 });
 
 test('a private showing may move across its own time, but not onto another', async () => {
@@ -117,7 +117,7 @@ test("cancelling tells those who RSVP'd once, and keeps a check-in made before i
   const cancel = () => agent.call(eventsApi.cancel, { eventId });
   expect(await refusalsAmong([cancel(), cancel()])).toEqual([EVENT_CANCELLED.code]);
   for (const person of [buyer, seller])
-    expect(await takeNotices(person, 'event_cancelled')).toMatchObject([
+    expect(await noticesOf(server, person, 'event_cancelled')).toMatchObject([
       { data: { listingId, eventId } },
     ]);
 
@@ -148,7 +148,7 @@ test('another agent who hosts it hears of a move and may end it, but not move or
     .where('id', '=', eventId)
     .execute();
   await update(hoursAhead(0));
-  expect(await takeNotices(host, 'event_moved')).toHaveLength(1);
+  expect(await noticesOf(server, host, 'event_moved')).toHaveLength(1);
   await expectRefusal(update({}, host), NOT_ALLOWED);
   await expectRefusal(host.call(eventsApi.cancel, { eventId }), NOT_ALLOWED);
   expect(await host.call(eventsApi.end, { eventId })).toMatchObject({ viewerPart: 'host' });
@@ -178,7 +178,7 @@ test.each(['withdrawn', 'closed'])(
       'Open house cancelled',
       'Showing request declined',
     ]);
-    expect(await takeNotices(seller, 'proposal_answered')).toHaveLength(1);
+    expect(await noticesOf(server, seller, 'proposal_answered')).toHaveLength(1);
   },
 );
 

@@ -11,8 +11,8 @@ import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
+import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { takeNotices } from '../notifications/notices.test-data';
 import { emptySchedule } from './schedule.test-data';
 
 const { server, cast } = useTestServer();
@@ -48,7 +48,7 @@ test('it may start in the past if it has not ended, and must end after it starts
 
 test('the seller is told of it, and only the host gets the ways in at the door', async () => {
   const event = await publish(hoursAhead(24));
-  expect(await takeNotices(seller, 'event_scheduled')).toMatchObject([
+  expect(await noticesOf(server, seller, 'event_scheduled')).toMatchObject([
     { data: { listingId, eventId: event.id } },
   ]);
   expect(event.checkInUrl).toContain(event.qrToken);

@@ -3,9 +3,9 @@ import { eventsApi } from '@open-house/contract/events/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
+import { takeNotices } from '../../../test/notices';
 import { useTestServer } from '../../../test/test-server';
 import { announce } from '../../live/announce';
-import { takeNotices } from '../notifications/notices.test-data';
 import { emptySchedule } from './schedule.test-data';
 import { eventTimer } from './timer';
 
@@ -27,7 +27,7 @@ function tickAt(moment) {
 
 async function remindersAt(moment) {
   await Promise.all([tickAt(moment), tickAt(moment)]);
-  return (await takeNotices(buyer, 'event_reminder')).length;
+  return (await takeNotices(server, buyer, 'event_reminder')).length;
 }
 
 test('open screens hear once when an event goes live, and once when it ends', async () => {

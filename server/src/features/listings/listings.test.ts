@@ -14,8 +14,8 @@ import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { HOME } from '../../../test/cast';
+import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { takeNotices } from '../notifications/notices.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -110,7 +110,7 @@ describe('with an RSVP to a coming open house', () => {
 
   const outcome = async () => [
     (await buyer.call(eventsApi.get, { eventId })).status,
-    (await takeNotices(buyer, 'event_cancelled')).length,
+    (await noticesOf(server, buyer, 'event_cancelled')).length,
   ];
 
   test.each([
@@ -161,7 +161,7 @@ describe("a seller's invitation", () => {
       accept(`${code.slice(0, 4)} ${code.slice(4)}`, await cast.buyer()),
     ]);
     expect(tries.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
-    expect(await takeNotices(agent, 'seller_linked')).toHaveLength(1);
+    expect(await noticesOf(server, agent, 'seller_linked')).toHaveLength(1);
   });
 
   test('lasts 14 days, or until the next is made', async () => {

@@ -8,7 +8,7 @@ import { PASSWORD } from '../../../../dev/people';
 import { openLive } from '../../../test/live-client';
 import { useTestServer } from '../../../test/test-server';
 import { atomically } from '../../services';
-import { pushesTo, registerDevice, takeNotices } from './notices.test-data';
+import { pushesTo, registerDevice } from './pushes.test-data';
 import { notify, notifyEach } from './notify';
 import { NOTIFICATION_LIFETIME, notificationPruning } from './pruning';
 
@@ -49,7 +49,7 @@ test('a notice reaches the list, the open app and the device, once each', async 
   const live = await openLive(server, buyer);
   await tell();
   await server.runJobs();
-  const notices = await takeNotices(buyer, OFFER.type);
+  const { items: notices } = await buyer.call(notificationsApi.list);
   expect(notices).toMatchObject([OFFER]);
   expect(pushesTo(server, buyer.id, OFFER.type)).toMatchObject([{ notification: notices[0] }]);
   await expect
@@ -170,7 +170,7 @@ test('a long notice is cut for the device, and whole in the list', async () => {
   await server.runJobs();
   const [{ notification }] = pushesTo(server, buyer.id, OFFER.type);
   expect(Buffer.byteLength(JSON.stringify(notification))).toBeLessThan(4096);
-  expect(await takeNotices(buyer, OFFER.type)).toMatchObject([{ body }]);
+  expect((await buyer.call(notificationsApi.list)).items).toMatchObject([{ body }]);
 });
 
 test('the unread count follows reading one, then all', async () => {

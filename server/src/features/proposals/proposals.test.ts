@@ -10,9 +10,9 @@ import {
   TOO_MANY_PROPOSALS,
 } from '@open-house/contract/proposals/endpoints';
 import { beforeEach, expect, test } from 'vitest';
+import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { emptySchedule, refusalsAmong } from '../events/schedule.test-data';
-import { takeNotices } from '../notifications/notices.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -30,7 +30,7 @@ const itemsOf = async (person, endpoint) => (await person.call(endpoint, { listi
 test('accepting a proposal creates one open house, even when it is done twice at once', async () => {
   const proposalId = await propose();
   expect(await propose()).toBe(proposalId);
-  expect(await takeNotices(agent, 'proposal_received')).toHaveLength(1);
+  expect(await noticesOf(server, agent, 'proposal_received')).toHaveLength(1);
   expect(await itemsOf(agent, proposalsApi.inbox)).toMatchObject([{ sellerName: 'Sam Seller' }]);
 
   expect(await refusalsAmong([accept(proposalId), accept(proposalId)])).toEqual([
@@ -38,7 +38,7 @@ test('accepting a proposal creates one open house, even when it is done twice at
   ]);
   const events = await itemsOf(seller, eventsApi.ofListing);
   expect(events).toMatchObject([{ type: 'open_house', ...hoursAhead(24) }]);
-  expect(await takeNotices(seller, 'proposal_answered')).toMatchObject([
+  expect(await noticesOf(server, seller, 'proposal_answered')).toMatchObject([
     { data: { eventId: events[0].id } },
   ]);
   expect(await itemsOf(agent, proposalsApi.inbox)).toEqual([]);
@@ -55,7 +55,7 @@ test('declining needs a reason, which the seller reads', async () => {
   expect(await itemsOf(seller, proposalsApi.ofListing)).toMatchObject([
     { status: 'declined', declineReason: 'The marathon closes your street.' },
   ]);
-  expect((await takeNotices(seller, 'proposal_answered'))[0].body).toContain('marathon');
+  expect((await noticesOf(server, seller, 'proposal_answered'))[0].body).toContain('marathon');
   await expectRefusal(accept(proposalId), PROPOSAL_ANSWERED);
   expect(await itemsOf(seller, eventsApi.ofListing)).toEqual([]);
 });
@@ -98,7 +98,7 @@ test('blocking a time that has an event keeps the event and tells the agent', as
   const event = await cast.event(agent, listing, hoursAhead(24));
   expect(await block(hoursAhead(25))).toMatchObject({ coversEvent: false });
   expect(await block(hoursAhead(24))).toMatchObject({ coversEvent: true });
-  expect(await takeNotices(agent, 'proposal_received')).toMatchObject([
+  expect(await noticesOf(server, agent, 'proposal_received')).toMatchObject([
     { route: `/events/${event.id}/edit` },
   ]);
   expect(await itemsOf(seller, eventsApi.ofListing)).toHaveLength(1);

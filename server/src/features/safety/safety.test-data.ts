@@ -3,7 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
-import { pushesTo, registerDevice } from '../notifications/notices.test-data';
+import { pushesTo, registerDevice } from '../notifications/pushes.test-data';
 
 /** In the garden of the cast's home. */
 export const GARDEN = { lat: 42.36581, lng: -71.10432 };

@@ -9,8 +9,8 @@ import { searchApi } from '@open-house/contract/search/endpoints';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { takeNotices } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { takeNotices } from '../notifications/notices.test-data';
 import { digestSweep, SEARCHES_PER_RUN } from './digests';
 
 const { server, cast } = useTestServer();
@@ -34,7 +34,7 @@ async function digestsAfter(milliseconds = 0) {
     await server.runJob(digestSweep);
     expect(await server.runJobs()).toEqual([]);
   }
-  return takeNotices(buyer, 'saved_search_match');
+  return takeNotices(server, buyer, 'saved_search_match');
 }
 
 test('ZIP 02139 survives saving, matching and the route that runs the search', async () => {

@@ -7,9 +7,9 @@ import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { TIME_BLOCKED } from '@open-house/contract/showings/showing-rules';
 import { beforeEach, expect, test } from 'vitest';
+import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { emptySchedule } from '../events/schedule.test-data';
-import { takeNotices } from '../notifications/notices.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -39,7 +39,7 @@ test("a request reaches the agent's inbox once, however often it is sent", async
     },
   ]);
   expect(await inbox('answered')).toEqual([]);
-  expect(await takeNotices(agent, 'showing_requested')).toMatchObject([
+  expect(await noticesOf(server, agent, 'showing_requested')).toMatchObject([
     { route: `/showing-requests/${request.id}` },
   ]);
 });
@@ -109,12 +109,12 @@ test("a buyer's agent asks for their client, and their view ends with the link",
     mayAnswer: false,
   });
   for (const person of [client, agent])
-    expect(await takeNotices(person, 'showing_requested')).toHaveLength(1);
+    expect(await noticesOf(server, person, 'showing_requested')).toHaveLength(1);
 
   await client.call(buyersApi.saveProfile, { agentCode: null });
   await expectRefusal(robin.call(showingsApi.get, { requestId }), NOT_ALLOWED);
   await agent.call(showingsApi.decline, { requestId });
-  expect(await takeNotices(robin, 'showing_answered')).toEqual([]);
+  expect(await noticesOf(server, robin, 'showing_answered')).toEqual([]);
 });
 
 const PENSACOLA = { city: 'Pensacola', state: 'FL', zip: '32501', lat: 30.42, lng: -87.22 };
@@ -125,7 +125,7 @@ test.each([
 ])("a notice gives %s's own time on both sides of a clock change", async (_, place, slots) => {
   ({ id: listingId } = await cast.listing(agent, place));
   await ask(slots);
-  expect(await takeNotices(agent, 'showing_requested')).toMatchObject([
+  expect(await noticesOf(server, agent, 'showing_requested')).toMatchObject([
     { body: '12 Elm Street, Sat, Mar 13 · 2 PM or Sun, Mar 14 · 2 PM or Sun, Nov 7 · 2 PM' },
   ]);
 });

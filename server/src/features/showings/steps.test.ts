@@ -15,9 +15,9 @@ import {
   TIME_BLOCKED,
 } from '@open-house/contract/showings/showing-rules';
 import { beforeEach, expect, test } from 'vitest';
+import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { emptySchedule, noticeTitlesOf, refusalsAmong } from '../events/schedule.test-data';
-import { takeNotices } from '../notifications/notices.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -43,7 +43,7 @@ test("a confirmed slot becomes a private event of 30 minutes, and the buyer's RS
     { id: eventId, type: 'private', ...spanFrom(slot, 30 * MINUTE), requestId },
   ]);
   for (const person of [buyer, buyersAgent]) {
-    expect(await takeNotices(person, 'showing_answered')).toMatchObject([
+    expect(await noticesOf(server, person, 'showing_answered')).toMatchObject([
       { data: { listingId, eventId } },
     ]);
     expect(await person.call(eventsApi.get, { eventId })).not.toHaveProperty('qrToken');
@@ -104,7 +104,7 @@ test('a slot can be confirmed until it would be over, unless it has since been b
 test('declining gives the buyer and their agent the reason, and is final', async () => {
   await agent.call(showingsApi.decline, { requestId, reason: 'The floors are being done.' });
   for (const person of [buyer, buyersAgent]) {
-    expect(await takeNotices(person, 'showing_answered')).toMatchObject([
+    expect(await noticesOf(server, person, 'showing_answered')).toMatchObject([
       { body: '12 Elm Street: The floors are being done.' },
     ]);
   }
@@ -131,7 +131,7 @@ test('a suggested time is booked when the buyer accepts it, and only the latest 
     showing: hoursAhead(6),
     suggestion: null,
   });
-  expect(await takeNotices(agent, 'showing_answered')).toMatchObject([
+  expect(await noticesOf(server, agent, 'showing_answered')).toMatchObject([
     { title: 'Showing confirmed' },
   ]);
 });
@@ -144,7 +144,7 @@ test('a showing can be withdrawn until it starts', async () => {
   expect(await withdraw()).toMatchObject({ status: 'withdrawn', declineReason: null });
   expect(await comingEvents()).toEqual([]);
   for (const person of [agent, buyersAgent])
-    expect(await takeNotices(person, 'showing_withdrawn')).toHaveLength(1);
+    expect(await noticesOf(server, person, 'showing_withdrawn')).toHaveLength(1);
 });
 
 test("the request follows when the agent moves or cancels its event, and the buyer's agent hears", async () => {
