@@ -1,6 +1,6 @@
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
-import { pushesTo, registerDevice } from '../server/src/features/notifications/notices.test-data';
+import { pushesTo, registerDevice } from '../server/src/features/notifications/pushes.test-data';
 import { choose, expect, expectAccessible, sees, shown, tap, test, type } from './support/fixtures';
 
 test('acceptance 8: an offer alert is pushed to three visitors and their agents, and the home is under offer', async ({

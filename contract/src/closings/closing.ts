@@ -1,11 +1,11 @@
 import { object, type InferType } from 'yup';
 import { refusal } from '../core/errors';
-import { CHOOSE_ONE, day, yesNo } from '../core/fields';
+import { CHOOSE_A_DATE, CHOOSE_ONE, day, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { listingBrief } from '../listings/listing';
 import { daysBetween } from '../core/days';
-import { CHOOSE_A_DATE, milestone } from './milestone';
+import { milestone } from './milestone';
 import { mortgage } from './mortgage';
 
 export const CLOSING_CODE_LENGTH = 8;

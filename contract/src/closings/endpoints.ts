@@ -1,10 +1,11 @@
 import { object } from 'yup';
+import { consumerOrVerifiedAgent } from '../../../server/src/access/roles';
 import { defineEndpoints } from '../core/endpoint';
-import { CHOOSE_ONE, day, REQUIRED, shortCode, yesNo } from '../core/fields';
+import { CHOOSE_A_DATE, CHOOSE_ONE, day, newId, REQUIRED, shortCode, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { listingBrief } from '../listings/listing';
 import { acceptedOffer, closing, CLOSING_CODE_LENGTH, saleDates } from './closing';
-import { CHOOSE_A_DATE, dueStep, stepInput } from './milestone';
+import { dueStep, stepInput } from './milestone';
 import { mortgage } from './mortgage';
 
 const reading = { method: 'GET', topics: ['closings', 'listings', 'clients'] } as const;
@@ -101,7 +102,7 @@ export const closingsApi = defineEndpoints({
     method: 'POST',
     path: '/closings/:closingId/milestones',
     summary: 'Add a step',
-    input: stepInput,
+    input: stepInput.shape({ id: newId }),
   },
   editStep: {
     ...changing,

@@ -1,10 +1,9 @@
 import { object, type InferType } from 'yup';
-import { day, REQUIRED, text, yesNo } from '../core/fields';
+import { CHOOSE_A_DATE, day, REQUIRED, text, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { listingBrief } from '../listings/listing';
 import type { Day } from '../core/days';
 
-export const CHOOSE_A_DATE = 'Choose a date.';
 export const DUE_SOON_DAYS = 7;
 
 /** The agent sets a `step`. The others take their date and tick from the closing and its loan. */

@@ -1,6 +1,7 @@
 import { object } from 'yup';
+import { consumerOrVerifiedAgent } from '../../../server/src/access/roles';
 import { defineEndpoints } from '../core/endpoint';
-import { choice, CHOOSE_ONE, REQUIRED, text, yesNo } from '../core/fields';
+import { choice, CHOOSE_ONE, newId, REQUIRED, text, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { deliveredCopy, disclosureDocument, MAX_DOCUMENT_MEGABYTES } from './document';
@@ -36,6 +37,7 @@ export const complianceApi = defineEndpoints({
     summary: 'Add an item of your own',
     access: 'listingAgent',
     input: object({
+      id: newId,
       title: text(120).required(REQUIRED),
       stage: choice(valuesOf(STAGES)).required(CHOOSE_ONE),
     }),
@@ -90,7 +92,7 @@ export const complianceApi = defineEndpoints({
     method: 'POST',
     path: '/disclosures/:disclosureId/records',
     summary: 'Record what happened outside the app',
-    input: paperInput,
+    input: paperInput.shape({ id: newId }),
   },
   removeRecord: {
     ...changing,

@@ -37,7 +37,7 @@ export const ITEM_STATUSES = {
 };
 export type ItemStatus = keyof typeof ITEM_STATUSES;
 
-export const complianceItem = object({
+const complianceItem = object({
   id: reply.text,
   listingId: reply.text,
   title: reply.text,

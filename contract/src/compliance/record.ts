@@ -1,8 +1,7 @@
 import { object, type InferType } from 'yup';
 import { dateInWords } from '../core/days';
-import { CHOOSE_A_DATE } from '../closings/milestone';
 import { refusal } from '../core/errors';
-import { choice, CHOOSE_ONE, day, REQUIRED, text } from '../core/fields';
+import { choice, CHOOSE_A_DATE, CHOOSE_ONE, day, REQUIRED, text } from '../core/fields';
 import { reply } from '../core/reply';
 import { formatTime } from '../core/time';
 import { dotted, valuesOf } from '../core/words';

@@ -1,4 +1,5 @@
-import type { Schema } from 'yup';
+import { ObjectSchema, type Schema } from 'yup';
+import { newId } from './fields';
 import type { Topic } from './live';
 
 export const API_PREFIX = '/api';
@@ -26,6 +27,10 @@ export type Endpoints = Readonly<Record<string, Endpoint>>;
 
 export function defineEndpoints<const T extends Endpoints>(endpoints: T): T {
   return endpoints;
+}
+
+export function takesNewId({ input }: Endpoint): boolean {
+  return input instanceof ObjectSchema && input.fields.id === newId;
 }
 
 type ParamNames<Path extends string> = Path extends `${string}:${infer Name}/${infer Rest}`

@@ -56,6 +56,7 @@ export const NOT_FOUND = refusal(
   'not_found',
   "We couldn't find that. It may have been removed.",
 );
+export const ID_TAKEN = refusal(409, 'id_taken', 'That id is in use. Send a new one.');
 export const TOO_LARGE = refusal(413, 'too_large', 'That is too large to send.');
 export const TOO_MANY_TRIES = refusal(
   429,

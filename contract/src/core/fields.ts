@@ -11,6 +11,7 @@ import { parseMoney } from './money';
 
 export const REQUIRED = 'Fill this in.';
 export const CHOOSE_ONE = 'Choose one.';
+export const CHOOSE_A_DATE = 'Choose a date.';
 
 type OptionalString = StringSchema<string | null | undefined>;
 type OptionalNumber = NumberSchema<number | null | undefined>;
@@ -94,10 +95,13 @@ export const instant = typed((value) =>
   isInstant(value) ? new Date(value).toISOString() : value,
 ).test('instant', 'Choose a date and time.', (value) => !value || isInstant(value));
 
-export const day = typed().test('day', 'Choose a date.', (value) => !value || isRealDay(value));
+export const day = typed().test('day', CHOOSE_A_DATE, (value) => !value || isRealDay(value));
 
 export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 export const id = typed((value) => value.toLowerCase()).matches(UUID, 'Send a UUID.');
+
+/** The caller may name what a write creates. The same id again then gives the first result. */
+export const newId = id.nonNullable('Send a UUID.');
 
 export const yesNo = boolean().nullable().typeError('Answer yes or no.');
 

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { choice, CHOOSE_ONE, id, wholeNumber } from '../core/fields';
+import { choice, CHOOSE_ONE, id, newId, wholeNumber } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { clash } from './clash';
@@ -15,7 +15,10 @@ export const eventsApi = defineEndpoints({
     path: '/listings/:listingId/events',
     summary: 'Publish an open house or a private showing',
     access: 'listingAgent',
-    input: timesAndCapacity.shape({ type: choice(valuesOf(EVENT_TYPES)).required(CHOOSE_ONE) }),
+    input: timesAndCapacity.shape({
+      id: newId,
+      type: choice(valuesOf(EVENT_TYPES)).required(CHOOSE_ONE),
+    }),
     output: event,
     topics: ['events'],
   },

@@ -22,7 +22,6 @@ export const thoughts = object({
   reaction: reply.oneOf(valuesOf(REACTIONS)).nullable(),
   note: reply.textOrNull,
 });
-export type Thoughts = InferType<typeof thoughts>;
 
 /** Feedback without the ids by which a host knows the visit. */
 export const ownFeedback = feedback.omit(['id', 'visitId', 'listingId']);

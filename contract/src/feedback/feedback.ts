@@ -18,7 +18,6 @@ export const PRICE_OPINIONS = { low: 'Low', fair: 'Fair', high: 'High' };
 export type PriceOpinion = keyof typeof PRICE_OPINIONS;
 
 export const INTERESTS = { none: 'Not interested', maybe: 'Maybe', strong: 'Strong interest' };
-export type Interest = keyof typeof INTERESTS;
 
 const rating = wholeNumber(1, 5).required('Choose from 1 to 5 stars.');
 

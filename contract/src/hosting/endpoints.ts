@@ -17,7 +17,7 @@ export const GUEST_LEFT_FEEDBACK = refusal(
   'This guest has left feedback, so their entry stays.',
 );
 
-export const host = object({ name: reply.text, brokerage: reply.text, photoId: reply.textOrNull });
+const host = object({ name: reply.text, brokerage: reply.text, photoId: reply.textOrNull });
 export type Host = InferType<typeof host>;
 
 export const hostingApi = defineEndpoints({

@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
-import { choice, REQUIRED, shortCode, text } from '../core/fields';
+import { choice, newId, REQUIRED, shortCode, text } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { listing, LISTING_STATUSES, listingBrief, listingCard } from './listing';
@@ -43,7 +43,7 @@ export const listingsApi = defineEndpoints({
     path: '/listings',
     summary: 'List a home',
     access: 'verifiedAgent',
-    input: listingInput,
+    input: listingInput.shape({ id: newId }),
     output: listing,
     topics: ['listings'],
   },

@@ -44,7 +44,7 @@ export const NOTIFICATION_KINDS = {
   },
   closing: {
     label: 'Disclosures and closing',
-    hints: { consumer: 'Documents to read and due dates', agent: 'Acknowledgments and due dates' },
+    hints: { consumer: 'Documents to read and due dates', agent: 'Acknowledgements and due dates' },
   },
   account: {
     label: 'Your account',

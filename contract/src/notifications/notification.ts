@@ -1,7 +1,7 @@
 import { object, string, type InferType } from 'yup';
 import { reply } from '../core/reply';
 
-export const NOTIFICATION_TYPES = [
+const NOTIFICATION_TYPES = [
   'saved_search_match',
   'offer_alert',
   'report_ready',

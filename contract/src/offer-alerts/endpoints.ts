@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { REQUIRED, text, yesNo } from '../core/fields';
+import { newId, REQUIRED, text, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { alertPreview, MAX_ALERT_CHARACTERS, offerAlert } from './offer-alert';
 
@@ -21,6 +21,7 @@ export const offerAlertsApi = defineEndpoints({
     summary: "Tell the last 90 days' visitors and their agents, and set the home to under_offer",
     access: 'listingAgent',
     input: object({
+      id: newId,
       message: text(MAX_ALERT_CHARACTERS).required(REQUIRED),
       sellerApproved: yesNo.required(APPROVAL_NEEDED).oneOf([true], APPROVAL_NEEDED),
     }),

@@ -1,4 +1,5 @@
 import { defineEndpoints } from '../core/endpoint';
+import { newId } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { attendee } from '../visits/attendee';
 import { summary } from './figures';
@@ -63,7 +64,7 @@ export const reportsApi = defineEndpoints({
     path: '/listings/:listingId/reports',
     summary: 'Freeze a report and send it to the seller',
     access: 'listingAgent',
-    input: reportInput,
+    input: reportInput.shape({ id: newId }),
     output: report,
     topics: ['reports'],
   },

@@ -1,9 +1,9 @@
 import { object, type InferType } from 'yup';
 import { agentContact } from '../agents/agent-profile';
+import { dateInWords } from '../core/days';
 import { refusal } from '../core/errors';
 import { day, text } from '../core/fields';
 import { reply } from '../core/reply';
-import { formatDate } from '../core/time';
 import { listingBrief } from '../listings/listing';
 import { figures, summary } from './figures';
 
@@ -60,7 +60,7 @@ export type ReportCard = InferType<typeof reportCard>;
 
 /** "Mar 1 – Mar 7, 2027" */
 export function formatPeriod({ from, to }: Period): string {
-  const [first, last] = [formatDate(from, 'UTC'), formatDate(to, 'UTC')];
+  const [first, last] = [dateInWords(from), dateInWords(to)];
   if (from === to) return last;
   return `${first.replace(`, ${to.slice(0, 4)}`, '')} – ${last}`;
 }

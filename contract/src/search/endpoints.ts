@@ -9,7 +9,6 @@ import { searchFilters } from './filters';
 export const SEARCH_PAGE_SIZE = 20;
 
 export const SORTS = { newest: 'Newest', price_asc: 'Lowest price', price_desc: 'Highest price' };
-export type Sort = keyof typeof SORTS;
 
 export const search = searchFilters.shape({
   openThisWeekend: yesNo,

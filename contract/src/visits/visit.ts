@@ -20,7 +20,6 @@ export const visit = object({
   profileSnapshot: answers,
   checkedInAt: reply.text,
 });
-export type Visit = InferType<typeof visit>;
 
 /** What a buyer must know at the door to choose how to sign in. */
 export const doorstep = object({

@@ -1,4 +1,11 @@
-import type { Args, Endpoint, FileContent, Output } from '@open-house/contract/core/endpoint';
+import {
+  takesNewId,
+  type Args,
+  type Endpoint,
+  type FileContent,
+  type Output,
+} from '@open-house/contract/core/endpoint';
+import { useState } from 'react';
 import { useDevice } from '@/device/device';
 import { toast } from '@/ui/toast';
 import { callWith } from './queries';
@@ -14,11 +21,18 @@ export function useWrite<E extends Endpoint>(
   endpoint: E,
 ): (args: Args<E>, onProgress?: OnProgress) => Promise<Output<E>> {
   const connection = useConnection();
+  const device = useDevice();
+  // A write whose reply was lost may have been saved, so trying it again keeps its id.
+  const [unansweredIds] = useState(() => new Map<string, string>());
   return async (args, onProgress) => {
+    const attempt = JSON.stringify(args);
+    const id = takesNewId(endpoint) ? (unansweredIds.get(attempt) ?? device.newId()) : undefined;
+    if (id) unansweredIds.set(attempt, id);
     const call = endpoint.upload
       ? connection.callThrough(uploadTransport(onProgress))
       : connection.call;
-    const reply = await callWith(call, endpoint, args);
+    const reply = await callWith(call, endpoint, id ? { ...args, id } : args);
+    unansweredIds.delete(attempt);
     await refresh(connection.queryClient, endpoint.topics ?? []);
     return reply;
   };

@@ -42,3 +42,7 @@ export function verifiedAgent(request: AccessRequest): SignedIn {
   const { caller } = agent(request);
   return isVerifiedAgent(caller) ? { caller } : refuse(VERIFICATION_REQUIRED);
 }
+
+export function consumerOrVerifiedAgent(request: AccessRequest): SignedIn {
+  return request.caller?.role === 'agent' ? verifiedAgent(request) : consumer(request);
+}

@@ -1,11 +1,12 @@
+import { addDays, type Day } from '@open-house/contract/core/days';
 import type { FileContent } from '@open-house/contract/core/endpoint';
-import { DAY, later, MINUTE } from '@open-house/contract/core/time';
+import { MINUTE } from '@open-house/contract/core/time';
 import type { Span } from '@open-house/contract/events/span';
 import ical, { ICalAlarmType, type ICalEventData } from 'ical-generator';
 import type { Context } from '../services';
 
-/** Timed, or all of one day given as YYYY-MM-DD. */
-type When = Span | { day: string };
+/** Timed, or all of one day. */
+type When = Span | { day: Day };
 
 export type CalendarEntry = When & {
   /** Stable, so that adding an entry again replaces the earlier copy. */
@@ -20,8 +21,7 @@ export type CalendarEntry = When & {
 
 function timesOf(when: When): Pick<ICalEventData, 'start' | 'end' | 'allDay'> {
   if (!('day' in when)) return { start: when.start, end: when.end };
-  const start = `${when.day}T00:00:00.000Z`;
-  return { allDay: true, start, end: later(start, DAY) };
+  return { allDay: true, start: when.day, end: addDays(when.day, 1) };
 }
 
 /** For an endpoint whose `download` is `text/calendar`. The name takes no extension. */

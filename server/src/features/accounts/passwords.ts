@@ -74,11 +74,12 @@ export async function signIn(context: HandlerContext<typeof accountsApi.signIn>)
   return startSession(context, userId ?? refuse(WRONG_PASSWORD));
 }
 
-export function resetPassword(
+export async function resetPassword(
   request: HandlerContext<typeof accountsApi.resetPassword>,
 ): Promise<Session> {
   const { email, code, password } = request.input;
-  return redeemCode(request, { purpose: 'resetPassword', to: email, code }, async (context) => {
+  const use = { purpose: 'resetPassword', to: email, code } as const;
+  const userId = await redeemCode(request, use, async (context) => {
     const account = await context.db
       .selectFrom('users')
       .select('id')
@@ -87,8 +88,9 @@ export function resetPassword(
     // Codes go to any address, so that only the mailbox's owner learns this.
     if (!account) refuse(UNKNOWN_EMAIL);
     await setPassword(context, account, password);
-    return startSession(context, account.id);
+    return account.id;
   });
+  return startSession(request, userId);
 }
 
 export async function saveCredentials(

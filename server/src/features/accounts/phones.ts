@@ -6,8 +6,8 @@ import {
 import type { accountsApi } from '@open-house/contract/accounts/endpoints';
 import type { Session } from '@open-house/contract/accounts/user';
 import { refuse } from '@open-house/contract/core/errors';
-import { sql } from 'kysely';
 import type { SignedIn } from '../../access/roles';
+import { lockName } from '../../db/locks';
 import type { HandlerContext } from '../../http/feature';
 import type { Context } from '../../services';
 import { redeemCode } from './one-time-codes';
@@ -15,32 +15,34 @@ import { readUser, startSession, updateUser } from './users';
 
 /** The account that has this number. Claims to it take turns, also while no row holds it. */
 async function lockNumber(
-  { db }: Context,
+  context: Context,
   phone: string,
 ): Promise<{ id: string; email: string | null } | undefined> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${phone}, 0))`.execute(db);
-  return db
+  await lockName(context, phone);
+  return context.db
     .selectFrom('users')
     .select(['id', 'email'])
     .where('phone', '=', phone)
     .executeTakeFirst();
 }
 
-export function signInByPhone(
+export async function signInByPhone(
   request: HandlerContext<typeof accountsApi.signInByPhone>,
 ): Promise<Session> {
   const { phone, code, role, displayName } = request.input;
-  return redeemCode(request, { purpose: 'signIn', to: phone, code }, async (context) => {
+  const use = { purpose: 'signIn', to: phone, code } as const;
+  const userId = await redeemCode(request, use, async (context) => {
     const holder = await lockNumber(context, phone);
-    if (holder) return startSession(context, holder.id);
+    if (holder) return holder.id;
     if (!role || !displayName) refuse(ACCOUNT_DETAILS_NEEDED);
     const created = await context.db
       .insertInto('users')
       .values({ phone, role, displayName, createdAt: context.now })
       .returning('id')
       .executeTakeFirstOrThrow();
-    return startSession(context, created.id);
+    return created.id;
   });
+  return startSession(request, userId);
 }
 
 /** Numbers change hands, so the latest proof wins, unless that would lock an account for good. */

@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 import type { Selectable, Updateable } from 'kysely';
 import { issueToken } from '../../access/sessions';
 import type { Tables } from '../../db/database';
+import { lockRow } from '../../db/locks';
 import { setSessionCookie } from '../../http/credentials';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
@@ -41,16 +42,10 @@ export async function readUser(context: Context, userId: string): Promise<User> 
 
 /** Changes to one account take turns, until the transaction ends. */
 export async function lockUser(
-  { db }: Context,
+  context: Context,
   userId: string,
 ): Promise<Selectable<Tables['users']>> {
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  return user ?? refuse(NOT_FOUND);
+  return (await lockRow(context, 'users', userId)) ?? refuse(NOT_FOUND);
 }
 
 /** Also refreshes the screens that show this account: its own, its agent's and its clients'. */
@@ -66,6 +61,7 @@ export function updateUser(
   });
 }
 
+/** It sets a cookie, which no rollback takes back, so call it outside a transaction. */
 export async function startSession(
   context: Context & { response: FastifyReply },
   userId: string,

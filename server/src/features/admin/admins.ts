@@ -1,9 +1,10 @@
+import { idsOf } from '../../db/any-of';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 
 export async function adminIds({ db }: Context): Promise<string[]> {
   const admins = await db.selectFrom('users').select('id').where('isAdmin', '=', true).execute();
-  return admins.map(({ id }) => id);
+  return idsOf(admins);
 }
 
 export async function announceToAdmins(context: Context): Promise<void> {

@@ -16,12 +16,24 @@ export interface FoundAgent {
   photoId: string | null;
 }
 
-/** The verified agent who has this code, in any letter case. */
-export function findAgentByCode({ db }: Context, code: string): Promise<FoundAgent | undefined> {
+function selectAgents({ db }: Context) {
   return db
     .selectFrom('agentProfiles')
     .innerJoin('users', 'users.id', 'agentProfiles.userId')
-    .select(['id', 'displayName as name', 'brokerage', 'agentProfiles.phone', 'email', 'photoId'])
+    .select(['id', 'displayName as name', 'brokerage', 'agentProfiles.phone', 'email', 'photoId']);
+}
+
+/** Nobody, once their account is deleted. */
+export async function findAgent(
+  context: Context,
+  agentId: string | null,
+): Promise<FoundAgent | null> {
+  return (await selectAgents(context).where('userId', '=', agentId).executeTakeFirst()) ?? null;
+}
+
+/** The verified agent who has this code, in any letter case. */
+export function findAgentByCode(context: Context, code: string): Promise<FoundAgent | undefined> {
+  return selectAgents(context)
     .where('agentCode', '=', code.toUpperCase())
     .where('status', '=', 'verified')
     .executeTakeFirst();

@@ -31,7 +31,7 @@ export function endAgentLink(request: Context, buyerId: string, endedBy: Named):
         : 'They ended the link, and no longer see your activity.',
       route: isByBuyer ? '/agent/clients' : '/link-agent',
       data: {},
-      aboutUserId: buyerId,
+      aboutUserId: endedBy.id,
     });
     await announce(context, 'clients', [agentId]);
   });

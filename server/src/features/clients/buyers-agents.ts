@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import { distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
 
@@ -7,7 +7,7 @@ export async function withTheirAgents({ db }: Context, buyerIds: Audience): Prom
   const links = await db
     .selectFrom('buyerProfiles')
     .select('agentId')
-    .where('userId', '=', sql<string>`any(${distinctUsers(buyerIds)})`)
+    .where('userId', '=', anyOf(distinctUsers(buyerIds)))
     .execute();
   return [...buyerIds, ...links.map(({ agentId }) => agentId)];
 }

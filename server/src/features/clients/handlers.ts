@@ -2,6 +2,7 @@ import { clientsApi, type Client } from '@open-house/contract/clients/endpoints'
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { verifiedAgent, type SignedIn } from '../../access/roles';
+import { idsOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
@@ -56,7 +57,7 @@ export const clients = defineFeature(clientsApi, {
 
     async feed(context) {
       const linked = await selectClients(context).clearSelect().select('id').execute();
-      const buyerIds = linked.map(({ id }) => id);
+      const buyerIds = idsOf(linked);
       return readHistory(context, buyerIds, viewOf(context), context.input);
     },
 

@@ -1,14 +1,10 @@
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
-import { consumer, verifiedAgent, type SignedIn } from '../../access/roles';
+import { consumerOrVerifiedAgent, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import { loadSale, type Sale } from './sale';
 
 export interface SaleGrant extends SignedIn {
   sale: Sale;
-}
-
-export function consumerOrVerifiedAgent(request: AccessRequest): SignedIn {
-  return request.caller?.role === 'agent' ? verifiedAgent(request) : consumer(request);
 }
 
 /** The listing's agent, who alone changes a sale. */

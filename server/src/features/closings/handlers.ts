@@ -1,10 +1,10 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { disclosureDeadlines } from '@open-house/contract/closings/mortgage-clock';
-import { anyone, consumer, verifiedAgent } from '../../access/roles';
+import { anyone, consumer, consumerOrVerifiedAgent, verifiedAgent } from '../../access/roles';
 import { calendarFile } from '../../calendar/calendar-file';
 import { defineFeature } from '../../http/feature';
 import { listingAgent, listingSide } from '../listings/access';
-import { closingAgent, closingParty, consumerOrVerifiedAgent } from './access';
+import { closingAgent, closingParty } from './access';
 import { inviteBuyer, joinSale, removeBuyer } from './buyer-invites';
 import { acceptOffer, fallThrough, finishSale, moveSale } from './lifecycle';
 import { saveMortgage } from './mortgage';

@@ -13,10 +13,12 @@ import { isOnMarket } from '@open-house/contract/listings/listing';
 import { atomically, type Context } from '../../services';
 import { lapseRecordsOfSale } from '../compliance/records';
 import { loadListing, type ListingGrant } from '../listings/access';
+import { lockListing } from '../listings/lock-listing';
 import { setListingStatus } from '../listings/status';
+import { todayAt } from '../listings/today-at';
 import type { SaleGrant } from './access';
 import { lenderSteps, riskOf } from './mortgage';
-import { announceSale, loadSale, notifyOthers, todayAt, updateSale, type Sale } from './sale';
+import { announceSale, loadSale, notifyOthers, updateSale, type Sale } from './sale';
 import { insertMilestones, milestonesOf, updateMilestone } from './steps';
 
 function checkAcceptance({ acceptedOn }: SaleDates, today: Day): void {
@@ -51,9 +53,10 @@ export function acceptOffer(
   request: Context & ListingGrant & { input: AcceptedOffer },
 ): Promise<Sale> {
   const { listing, input } = request;
-  if (!isOnMarket(listing.status)) refuse(NOT_ON_MARKET);
   checkAcceptance(input, todayAt(request, listing));
   return atomically(request, async (context) => {
+    const { status } = await lockListing(context, listing.id);
+    if (!isOnMarket(status)) refuse(NOT_ON_MARKET);
     const sale = await insertSale(context, input);
     await insertMilestones(context, sale, [
       ...usualSteps(listing.state, input).map((step) => ({ ...step, kind: 'step' as const })),

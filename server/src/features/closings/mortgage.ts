@@ -7,8 +7,9 @@ import {
 } from '@open-house/contract/closings/mortgage-clock';
 import { INVALID, refuse } from '@open-house/contract/core/errors';
 import type { Context } from '../../services';
+import { todayAt } from '../listings/today-at';
 import type { SaleGrant } from './access';
-import { notifyOthers, todayAt, updateSale, type Sale } from './sale';
+import { notifyOthers, updateSale, type Sale } from './sale';
 import {
   deleteMilestone,
   insertMilestones,

@@ -3,11 +3,14 @@ import { HOUR, later, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { dotted } from '@open-house/contract/core/words';
 import { sql } from 'kysely';
+import { idsOf } from '../../db/any-of';
+import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
-import { atomically, type Context } from '../../services';
+import type { Context } from '../../services';
+import { todayAt } from '../listings/today-at';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { isUnderWay } from './read-closings';
-import { addressToParties, loadSales, todayAt, type Sale } from './sale';
+import { addressToParties, loadSales, type Sale } from './sale';
 
 const DAYS_OF_NOTICE = 2;
 const BATCH = 200;
@@ -73,7 +76,7 @@ async function remindBatch(context: Context): Promise<number> {
   await sql`
     update milestones set remind_at = next.at
     from unnest(
-      ${steps.map(({ id }) => id)}::uuid[], ${reminders.map(({ nextAt }) => nextAt)}::timestamptz[]
+      ${idsOf(steps)}::uuid[], ${reminders.map(({ nextAt }) => nextAt)}::timestamptz[]
     ) as next (id, at)
     where milestones.id = next.id
   `.execute(db);
@@ -83,7 +86,5 @@ async function remindBatch(context: Context): Promise<number> {
 export const milestoneReminders: Job<unknown> = {
   name: 'milestone-reminders',
   schedule: '*/15 * * * *',
-  async run(context) {
-    while ((await atomically(context, remindBatch)) > 0);
-  },
+  run: (context) => drain(context, remindBatch),
 };

@@ -1,8 +1,8 @@
 import { SALE_ENDED } from '@open-house/contract/closings/closing';
-import type { Day } from '@open-house/contract/core/days';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { dayOf } from '@open-house/contract/core/time';
 import type { SignedIn } from '../../access/roles';
+import { anyOf } from '../../db/any-of';
+import { lockRow } from '../../db/locks';
 import { announce, distinctUsers } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notifyEach, type AddressedNotice, type Notice } from '../notifications/notify';
@@ -43,18 +43,13 @@ export async function findStandingSale(
 }
 
 export function loadSales(context: Context, closingIds: string[]): Promise<Sale[]> {
-  return selectSales(context)
-    .where((eb) => eb('closings.id', '=', eb.fn.any(eb.val(closingIds))))
-    .execute();
+  return selectSales(context).where('closings.id', '=', anyOf(closingIds)).execute();
 }
 
 export async function loadSale(context: Context, closingId: string): Promise<Sale> {
   const [sale] = await loadSales(context, [closingId]);
   return sale ?? refuse(NOT_FOUND);
 }
-
-export const todayAt = ({ now }: Context, { timeZone }: { timeZone: string }): Day =>
-  dayOf(now, timeZone);
 
 function partiesOf({ agentId, sellerId, buyerId, buyerAgentId }: Sale): (string | null)[] {
   return [agentId, sellerId, buyerId, buyerAgentId];
@@ -95,12 +90,7 @@ export function changeSale<C extends Context & { sale: Sale }, T>(
 ): Promise<T> {
   return atomically(request, async (context) => {
     const { id } = request.sale;
-    await context.db
-      .selectFrom('closings')
-      .select('id')
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .execute();
+    await lockRow(context, 'closings', id);
     const sale = await loadSale(context, id);
     if (sale.status !== 'open') refuse(SALE_ENDED);
     await announceSale(context, sale);

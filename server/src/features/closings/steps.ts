@@ -1,6 +1,7 @@
 import { MAX_STEPS, SET_BY_THE_SALE, TOO_MANY_STEPS } from '@open-house/contract/closings/closing';
 import type { Milestone, StepInput } from '@open-house/contract/closings/milestone';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { findCreated } from '../../db/find-created';
 import type { Context } from '../../services';
 import type { SaleGrant } from './access';
 import { dueOn } from './reminders';
@@ -60,8 +61,11 @@ export async function loadStep(context: StepRequest): Promise<Milestone> {
   return step?.kind === 'step' ? step : refuse(step ? SET_BY_THE_SALE : NOT_FOUND);
 }
 
-export async function addStep(context: Context & SaleGrant & { input: StepInput }): Promise<void> {
+export async function addStep(
+  context: Context & SaleGrant & { input: StepInput & { id?: string } },
+): Promise<void> {
   const { sale, input } = context;
+  if (await findCreated(context, 'milestones', input.id, { closingId: sale.id })) return;
   if ((await milestonesOf(context, sale)).length >= MAX_STEPS) refuse(TOO_MANY_STEPS);
   await insertMilestones(context, sale, [
     { ...input, kind: 'step', followsClosing: input.followsClosing ?? false },

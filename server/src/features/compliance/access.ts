@@ -1,8 +1,7 @@
 import type { DeliveredCopy } from '@open-house/contract/compliance/document';
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { consumer, signedIn, verifiedAgent } from '../../access/roles';
+import { consumer, consumerOrVerifiedAgent, signedIn, verifiedAgent } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
-import { consumerOrVerifiedAgent } from '../closings/access';
 import { loadListing, sideOf, type ListingGrant } from '../listings/access';
 import { findCopy } from './copies';
 import type { ItemRow } from './tables';

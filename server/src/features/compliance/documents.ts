@@ -6,6 +6,7 @@ import {
 } from '@open-house/contract/compliance/document';
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
+import { anyOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import type { DocumentGrant, ItemGrant } from './access';
 import { updateItem } from './items';
@@ -31,7 +32,7 @@ export function versionsOf(
   return db
     .selectFrom('disclosureDocuments')
     .select(FIELDS)
-    .where((eb) => eb('itemId', '=', eb.fn.any(eb.val(itemIds))))
+    .where('itemId', '=', anyOf(itemIds))
     .orderBy('version', 'desc')
     .execute();
 }

@@ -1,6 +1,6 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import { consumerOrVerifiedAgent } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
-import { consumerOrVerifiedAgent } from '../closings/access';
 import { listingAgent, listingSide } from '../listings/access';
 import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
 import { acknowledge } from './acknowledge';

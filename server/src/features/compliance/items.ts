@@ -4,9 +4,12 @@ import {
   TOO_MANY_ITEMS,
 } from '@open-house/contract/compliance/item';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { findCreated } from '../../db/find-created';
+import { lockRow } from '../../db/locks';
 import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import type { ListingGrant } from '../listings/access';
+import { lockListing } from '../listings/lock-listing';
 import type { ItemGrant } from './access';
 import type { ItemRow } from './tables';
 
@@ -24,12 +27,7 @@ export function withItem<C extends Context & ItemGrant, T>(
   work: (context: C) => Promise<T>,
 ): Promise<T> {
   return atomically(request, async (context) => {
-    const item = await context.db
-      .selectFrom('complianceItems')
-      .selectAll()
-      .where('id', '=', request.item.id)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const item = await lockRow(context, 'complianceItems', request.item.id);
     return work({ ...context, item: item ?? refuse(NOT_FOUND) });
   });
 }
@@ -58,10 +56,15 @@ export function changeItem<C extends Context & ItemGrant, T>(
 }
 
 export function addItem(
-  request: Context & ListingGrant & { input: Pick<ItemRow, 'title' | 'stage'> },
+  request: Context & ListingGrant & { input: Pick<ItemRow, 'title' | 'stage'> & { id?: string } },
 ): Promise<{ id: string }> {
   return atomically(request, async (context) => {
     const { db, now, listing, input } = context;
+    const earlier = await findCreated(context, 'complianceItems', input.id, {
+      listingId: listing.id,
+    });
+    if (earlier) return earlier;
+    await lockListing(context, listing.id);
     const added = await db
       .selectFrom('complianceItems')
       .select('id')

@@ -21,6 +21,7 @@ import type { FileContent } from '@open-house/contract/core/endpoint';
 import { formatDate, formatTime } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { formatAddress } from '@open-house/contract/listings/listing';
+import { idsOf } from '../../db/any-of';
 import { renderPdf, type Pdf } from '../../pdf/pdf';
 import { writeTable, type TableColumn } from '../../pdf/table';
 import type { Context } from '../../services';
@@ -105,12 +106,7 @@ export async function exportRecord(context: Context & ListingGrant): Promise<Fil
   const { timeZone } = listing;
   const checklist = await readChecklist(context, listing);
   const items = groupItems(checklist.items).flatMap((group) => group.items);
-  const documents = (
-    await versionsOf(
-      context,
-      items.map(({ id }) => id),
-    )
-  ).reverse();
+  const documents = (await versionsOf(context, idsOf(items))).reverse();
   const records = await allRecords(context, listing.id);
   const footer = dotted(TITLE, formatAddress(listing));
 

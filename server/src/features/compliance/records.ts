@@ -13,9 +13,10 @@ import { later, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../../db/database';
+import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
-import { todayAt } from '../closings/sale';
+import { todayAt } from '../listings/today-at';
 import type { ItemGrant } from './access';
 
 const OF_THE_BUYERS_ACCOUNT: RecordKind[] = ['delivered_to_buyer', 'acknowledged_by_buyer'];
@@ -51,14 +52,15 @@ export function addAnonymousRecord(context: Context & ItemGrant, entry: Entry): 
   });
 }
 
-export function addPaperRecord(
-  context: Context & ItemGrant & { input: PaperInput },
+export async function addPaperRecord(
+  context: Context & ItemGrant & { input: PaperInput & { id?: string } },
 ): Promise<void> {
-  const { input, listing, now } = context;
+  const { input, item, listing, now } = context;
+  if (await findCreated(context, 'disclosureRecords', input.id, { itemId: item.id })) return;
   const today = todayAt(context, listing);
   if (input.happenedOn > today) refuseField('happenedOn', NOT_YET);
   const filedAt = input.happenedOn === today ? now : endOf(input.happenedOn, listing.timeZone);
-  return addRecord(context, { ...input, happenedAt: null, filedAt });
+  await addRecord(context, { ...input, happenedAt: null, filedAt });
 }
 
 export async function removePaperRecord({

@@ -10,7 +10,7 @@ import { validate } from '../../http/read-request';
 import type { PageRoute } from '../../pages/define-pages';
 import { Form, TextField } from '../../pages/form';
 import { Layout } from '../../pages/layout';
-import { findEvent } from '../events/access';
+import { findEventByCode } from '../events/access';
 
 /** By address, so it allows for a crowd's typing mistakes. Only a live event's code is a hit. */
 const CODE_GUESSES: TryLimit = { name: 'door-code', tries: 40, per: 10 * MINUTE };
@@ -38,7 +38,7 @@ export const codePage: PageRoute = {
   async submit(context, form) {
     const { code } = validate(typedCode, form);
     const event = await limitGuesses(context, CODE_GUESSES, context.ip, async () => {
-      const found = await findEvent(context, 'checkInCode', code);
+      const found = await findEventByCode(context, code);
       return found && eventStatusAt(found, context.now) === 'live' ? found : undefined;
     });
     return event ? links.door(event.id, event.qrToken) : refuseField('code', WRONG_CODE);

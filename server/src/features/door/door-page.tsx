@@ -15,9 +15,9 @@ import { SESSION_COOKIE } from '../../http/credentials';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
 import { Layout } from '../../pages/layout';
 import { LinkButton, Notice, Person, Photo } from '../../pages/parts';
+import { findAgent } from '../agents/find-agent';
 import { loadEvent, type GuardedEvent } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { findHost } from '../hosting/find-host';
 import { proofRefusal } from '../visits/check-in';
 import { findOwnVisit } from '../visits/owners';
 import { claimBrowserVisits } from './claim';
@@ -65,7 +65,7 @@ export const doorPage: PageRoute = {
 
     const [event, host] = await Promise.all([
       readEvent(context, id, null),
-      findHost(context, hostId),
+      findAgent(context, hostId),
     ]);
     const { listing } = event;
     const closed = form ? null : statusRefusal(event.status);

@@ -9,9 +9,9 @@ import { formatAddress, formatFacts } from '@open-house/contract/listings/listin
 import type { PageRoute } from '../../pages/define-pages';
 import { Layout } from '../../pages/layout';
 import { Badge, LinkButton, Person } from '../../pages/parts';
+import { findAgent } from '../agents/find-agent';
 import { eventViewer } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { findHost } from '../hosting/find-host';
 import { loadListing } from '../listings/access';
 import { Gallery, GALLERY_STYLES, previewOf } from './home-parts';
 
@@ -26,7 +26,7 @@ export const invitationPage: PageRoute = {
       // Read as a stranger, whoever is looking, so that it cannot hold the QR token.
       readEvent(context, id, null),
       loadListing(context, listingId),
-      findHost(context, hostId),
+      findAgent(context, hostId),
     ]);
     const what = `${EVENT_TYPES[event.type]} at ${listing.address}`;
     const when = formatSpan(event, listing.timeZone);

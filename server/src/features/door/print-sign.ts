@@ -11,9 +11,9 @@ import { formatPlace } from '@open-house/contract/listings/listing';
 import QRCode from 'qrcode';
 import { CONTENT_WIDTH, MARGIN, renderPdf, type Box, type Pdf } from '../../pdf/pdf';
 import type { Context } from '../../services';
+import { findAgent, type FoundAgent } from '../agents/find-agent';
 import type { GuardedEvent } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { findHost, type ReachableHost } from '../hosting/find-host';
 import { readPhoto } from '../photos/read-photo';
 import { codePage } from './code-page';
 
@@ -72,7 +72,7 @@ function drawWaysIn(pdf: Pdf, checkInCode: string, publicUrl: string): void {
   pdf.write(checkInCode, { ...code, x, y: box.y + 8 });
 }
 
-function drawHost(pdf: Pdf, host: ReachableHost, portrait: Buffer | undefined): void {
+function drawHost(pdf: Pdf, host: FoundAgent, portrait: Buffer | undefined): void {
   if (portrait) pdf.photo(portrait, PORTRAIT, PORTRAIT.width / 2);
   const x = portrait ? MARGIN + PORTRAIT.width + 12 : MARGIN;
   pdf.write(`Hosted by ${host.name}`, { face: 'bold', size: 14, x, y: PORTRAIT.y + 3, lines: 1 });
@@ -83,7 +83,7 @@ function drawHost(pdf: Pdf, host: ReachableHost, portrait: Buffer | undefined): 
 /** One US Letter page for the door or the kitchen counter. */
 export async function printSign(context: Context, door: GuardedEvent): Promise<FileContent> {
   const event = await readEvent(context, door.id, null);
-  const host = await findHost(context, door.hostId);
+  const host = await findAgent(context, door.hostId);
   const photo = await readPhoto(context, event.listing.coverPhotoId, 'large');
   const portrait = await readPhoto(context, host?.photoId ?? null, 'small');
   const title = `Sign for ${door.address}`;

@@ -3,9 +3,9 @@ import { HOUR } from '@open-house/contract/core/time';
 import { eventStatusAt } from '@open-house/contract/events/event';
 import { NOT_LIVE, timingRefusal } from '@open-house/contract/visits/check-in-rules';
 import type { GuestIdentity } from '@open-house/contract/visits/visit';
-import { sql } from 'kysely';
 import { hashCode } from '../../access/codes';
 import { spendTry, type TryLimit } from '../../access/tries';
+import { lockName } from '../../db/locks';
 import { atomically } from '../../services';
 import type { GuardedEvent } from '../events/access';
 import { checkInGuest } from '../visits/check-in';
@@ -41,7 +41,7 @@ export async function signInAtDoor(
 
   return atomically(request, async (context) => {
     // A double tap, or two tabs, take turns.
-    await sql`select pg_advisory_xact_lock(hashtextextended(${tokenHash}, 0))`.execute(context.db);
+    await lockName(context, tokenHash);
     const earlier = await findGuestLink(context, guestToken);
     if (earlier) return { guestToken, isRepeat: earlier.visitId !== visitId };
 

@@ -43,20 +43,19 @@ export function selectGuardedEvents({
     ]);
 }
 
-export function findEvent(
+export function findEventByCode(
   context: Context,
-  by: 'id' | 'checkInCode',
-  value: string,
+  checkInCode: string,
 ): Promise<GuardedEvent | undefined> {
-  return selectGuardedEvents(context).where(`events.${by}`, '=', value).executeTakeFirst();
+  return selectGuardedEvents(context).where('checkInCode', '=', checkInCode).executeTakeFirst();
 }
 
-const findById = lookUp((wanted, db) =>
+export const findEvent = lookUp((wanted, db) =>
   selectGuardedEvents({ db }).where('events.id', '=', wanted),
 );
 
 export async function loadEvent(context: Context, eventId: string): Promise<GuardedEvent> {
-  return (await findById(context, eventId)) ?? refuse(NOT_FOUND);
+  return (await findEvent(context, eventId)) ?? refuse(NOT_FOUND);
 }
 
 /** Those who watch an event from the selling side. */

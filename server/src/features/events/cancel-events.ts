@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { anyOf, idsOf } from '../../db/any-of';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { reportChange } from './followers';
@@ -6,7 +6,7 @@ import { reportChange } from './followers';
 /** Check-ins made before this moment still count, whenever they arrive. */
 export async function cancelEvents(context: Context, events: { id: string }[]): Promise<void> {
   const { db, now } = context;
-  const anyOfThem = sql<string>`any(${events.map(({ id }) => id)})`;
+  const anyOfThem = anyOf(idsOf(events));
   const cancelled = await db
     .updateTable('events')
     .set({ cancelledAt: now, announceAt: null, remindAt: null })

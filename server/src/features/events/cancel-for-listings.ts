@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { declineProposalsFor } from '../proposals/answer-proposals';
 import { declineRequestsFor } from '../showings/decline-for-listings';
@@ -13,7 +13,7 @@ export async function cancelComingFor(
   const coming = await context.db
     .selectFrom('events')
     .select('id')
-    .where('listingId', '=', sql<string>`any(${listingIds})`)
+    .where('listingId', '=', anyOf(listingIds))
     .where('end', '>', context.now)
     .where('cancelledAt', 'is', null)
     .execute();

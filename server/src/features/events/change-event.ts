@@ -10,6 +10,7 @@ import {
   TOO_EARLY,
 } from '@open-house/contract/events/event-rules';
 import { isSameSpan } from '@open-house/contract/events/span';
+import { lockRow } from '../../db/locks';
 import type { Context } from '../../services';
 import type { EventGrant } from './access';
 import type { EventPlan } from './create-event';
@@ -23,8 +24,8 @@ type Revision = Omit<EventPlan, 'type'>;
 
 /** The event as it is now. Its times and its RSVPs hold still until the transaction ends. */
 export async function lockEvent(context: Context & EventGrant): Promise<Event> {
-  const { db, event, caller } = context;
-  await db.selectFrom('events').select('id').where('id', '=', event.id).forNoKeyUpdate().execute();
+  const { event, caller } = context;
+  await lockRow(context, 'events', event.id);
   return readEvent(context, event.id, caller);
 }
 

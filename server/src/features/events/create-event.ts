@@ -4,6 +4,7 @@ import { CHECK_IN_CODE_LENGTH, type EventType } from '@open-house/contract/event
 import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
 import type { Span } from '@open-house/contract/events/span';
 import { randomCode, randomToken } from '../../access/codes';
+import { idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import type { ListingRow } from '../listings/tables';
 import { reportChange } from './followers';
@@ -22,8 +23,12 @@ type NewEvent = EventPlan & Pick<EventRow, 'id' | 'listingId' | 'hostId'>;
 // A statement takes at most 65,535 parameters.
 const ROWS_PER_INSERT = 1000;
 
-function newEvent(home: Home, { type, start, end, capacity }: EventPlan): NewEvent {
-  return { id: randomUUID(), listingId: home.id, hostId: home.agentId, type, start, end, capacity };
+function newEvent(
+  home: Home,
+  { type, start, end, capacity }: EventPlan,
+  id: string = randomUUID(),
+): NewEvent {
+  return { id, listingId: home.id, hostId: home.agentId, type, start, end, capacity };
 }
 
 /** Stores events with their door codes and timers. */
@@ -45,7 +50,7 @@ async function store({ db, now }: Context, events: NewEvent[]): Promise<void> {
       .returning('id')
       .execute();
     // One whose code was taken goes round again, with another.
-    const storedIds = new Set(stored.map(({ id }) => id));
+    const storedIds = new Set(idsOf(stored));
     waiting.push(...batch.filter(({ id }) => !storedIds.has(id)));
   }
 }
@@ -61,13 +66,17 @@ export async function createOpenHouses(
 }
 
 /** The caller tells those involved, in the words that suit how the event came about. */
-export async function createEvent(context: Scheduling, plan: EventPlan): Promise<{ id: string }> {
+export async function createEvent(
+  context: Scheduling,
+  plan: EventPlan,
+  id?: string,
+): Promise<{ id: string }> {
   const { listing, now } = context;
   refuseIfSaleIsOver(listing);
   if (plan.end <= now) refuseField('end', ALREADY_OVER);
   if (plan.type === 'private') await refuseIfShowingOverlaps(context, plan);
 
-  const event = newEvent(listing, plan);
+  const event = newEvent(listing, plan, id);
   await store(context, [event]);
   return event;
 }

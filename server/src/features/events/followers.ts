@@ -1,6 +1,7 @@
 import { EVENT_TYPES } from '@open-house/contract/events/event';
 import { placeAndTime } from '@open-house/contract/events/span';
 import { sql } from 'kysely';
+import { anyOf, idsOf } from '../../db/any-of';
 import { announce, distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
@@ -19,7 +20,7 @@ export function loadFollowed(context: Context, events: { id: string }[]): Promis
   )`;
   return selectGuardedEvents(context)
     .select(guestIds.as('guestIds'))
-    .where('events.id', '=', sql<string>`any(${events.map(({ id }) => id)})`)
+    .where('events.id', '=', anyOf(idsOf(events)))
     .execute();
 }
 
@@ -37,7 +38,7 @@ const NEWS = {
   near: { type: 'event_reminder', words: 'coming up' },
 } as const;
 
-function noticesOf(
+function addressNews(
   event: FollowedEvent,
   news: keyof typeof NEWS,
   audience: Audience,
@@ -64,7 +65,7 @@ export async function reportChange(
     followersOf(event).filter((id) => id !== event.agentId);
   await notifyEach(
     context,
-    events.flatMap((event) => noticesOf(event, change, others(event))),
+    events.flatMap((event) => addressNews(event, change, others(event))),
   );
   await announceEvents(context, events);
 }
@@ -72,6 +73,6 @@ export async function reportChange(
 export async function remindGuests(context: Context, events: FollowedEvent[]): Promise<void> {
   await notifyEach(
     context,
-    events.flatMap((event) => noticesOf(event, 'near', event.guestIds)),
+    events.flatMap((event) => addressNews(event, 'near', event.guestIds)),
   );
 }

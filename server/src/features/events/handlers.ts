@@ -2,6 +2,7 @@ import { DAY, HOUR, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { sql } from 'kysely';
 import { agent } from '../../access/roles';
+import { findCreated } from '../../db/find-created';
 import { defineFeature } from '../../http/feature';
 import { listingAgent, listingSide } from '../listings/access';
 import { eventAgent, eventHost, eventViewer } from './access';
@@ -20,9 +21,12 @@ export const events = defineFeature(eventsApi, {
   handlers: {
     create: (request) =>
       changeSchedule(request, request.listing.id, async (context) => {
-        const event = await createEvent(context, context.input);
+        const { caller, listing, input } = context;
+        const earlier = await findCreated(context, 'events', input.id, { listingId: listing.id });
+        if (earlier) return readEvent(context, earlier.id, caller);
+        const event = await createEvent(context, input, input.id);
         await reportChange(context, [event], 'scheduled');
-        return readEvent(context, event.id, context.caller);
+        return readEvent(context, event.id, caller);
       }),
 
     get: (context) => readEvent(context, context.event.id, context.caller),

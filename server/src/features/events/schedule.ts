@@ -7,6 +7,7 @@ import {
 import type { Span } from '@open-house/contract/events/span';
 import { sql, type RawBuilder } from 'kysely';
 import { atomically, type Context } from '../../services';
+import { lockListing } from '../listings/lock-listing';
 import type { ListingRow } from '../listings/tables';
 
 /** A transaction that holds its listing's lock, with the listing as it is now. */
@@ -21,15 +22,9 @@ export function changeSchedule<C extends Context, T>(
   listingId: string,
   work: (context: Scheduling<C>) => Promise<T>,
 ): Promise<T> {
-  return atomically(request, async (context) => {
-    const listing = await context.db
-      .selectFrom('listings')
-      .selectAll()
-      .where('id', '=', listingId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
-    return work({ ...context, listing });
-  });
+  return atomically(request, async (context) =>
+    work({ ...context, listing: await lockListing(context, listingId) }),
+  );
 }
 
 export function refuseIfSaleIsOver({ status }: ListingRow): void {

@@ -3,8 +3,9 @@ import { EVENT_GRACE } from '@open-house/contract/events/event';
 import { REMINDER_LEAD } from '@open-house/contract/events/event-rules';
 import type { Span } from '@open-house/contract/events/span';
 import { sql, type RawBuilder } from 'kysely';
+import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
-import { atomically, type Context } from '../../services';
+import type { Context } from '../../services';
 import { announceEvents, loadFollowed, remindGuests, type FollowedEvent } from './followers';
 import type { EventRow } from './tables';
 
@@ -70,7 +71,7 @@ export const eventTimer: Job<unknown> = {
   name: 'event-timer',
   schedule: '* * * * *',
   async run(context) {
-    while ((await atomically(context, announceBatch)) === BATCH_SIZE);
-    while ((await atomically(context, remindBatch)) === BATCH_SIZE);
+    await drain(context, announceBatch);
+    await drain(context, remindBatch);
   },
 };

@@ -6,6 +6,7 @@ import { consumer, type SignedIn } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
 import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import { lockUser } from '../accounts/users';
 import { withTheirAgents } from '../clients/buyers-agents';
 import { loadListing } from '../listings/access';
 import { shopper } from '../showings/access';
@@ -48,7 +49,8 @@ export const favorites = defineFeature(favoritesApi, {
 
     add: (request) =>
       atomically(request, async (context) => {
-        const { db, now, listing } = context;
+        const { db, now, caller, listing } = context;
+        await lockUser(context, caller.id);
         await db
           .insertInto('favorites')
           .values({ ...keyOf(context), createdAt: now })

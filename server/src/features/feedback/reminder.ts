@@ -1,23 +1,26 @@
 import { HOUR, later } from '@open-house/contract/core/time';
+import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
-import { atomically, type Context } from '../../services';
-import { notify } from '../notifications/notify';
+import type { Context } from '../../services';
+import { notifyEach } from '../notifications/notify';
 import { takeVisitsToRemind } from '../visits/owners';
 
 const REMIND_AFTER = 2 * HOUR;
 
 async function remindBatch(context: Context): Promise<number> {
   const visits = await takeVisitsToRemind(context, later(context.now, -REMIND_AFTER));
-  for (const { ownerId, eventId, listingId, address, hasFeedback } of visits) {
-    if (hasFeedback) continue;
-    await notify(context, [ownerId], {
+  const unrated = visits.filter(({ hasFeedback }) => !hasFeedback);
+  await notifyEach(
+    context,
+    unrated.map(({ ownerId, eventId, listingId, address }) => ({
+      userId: ownerId,
       type: 'feedback_reminder',
       title: `What did you think of ${address}?`,
       body: 'Feedback takes half a minute, and helps you compare homes later.',
       route: `/feedback?eventId=${eventId}`,
       data: { listingId, eventId },
-    });
-  }
+    })),
+  );
   return visits.length;
 }
 
@@ -25,7 +28,5 @@ async function remindBatch(context: Context): Promise<number> {
 export const feedbackReminder: Job<unknown> = {
   name: 'feedback-reminder',
   schedule: '*/10 * * * *',
-  async run(context) {
-    while ((await atomically(context, remindBatch)) > 0);
-  },
+  run: (context) => drain(context, remindBatch),
 };

@@ -1,7 +1,7 @@
 import type { Page } from '@open-house/contract/core/reply';
 import type { EntryKind, HistoryEntry } from '@open-house/contract/history/history-entry';
 import { sql, type RawBuilder } from 'kysely';
-import { nestedInstant } from '../../db/nested';
+import { nestedInstant, nestedRow } from '../../db/nested';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { feedbackOf } from '../feedback/feedback-of';
@@ -53,13 +53,11 @@ function deedsOf(buyerIds: string[], { visits, showsRsvp }: HistoryView): RawBui
 const DETAILS = [
   listingBriefOf('deed.listingId').as('listing'),
   sql<string>`(select display_name from users where id = deed.buyer_id)`.as('buyerName'),
-  sql<HistoryEntry['event']>`(
-    select to_json(held) from (
-      select id, type, ${nestedInstant('start')} as start, ${nestedInstant('end')} as "end",
-        ${nestedInstant('cancelledAt')} as cancelled_at
-      from events where id = deed.event_id
-    ) held
-  )`.as('event'),
+  nestedRow<HistoryEntry['event']>(sql`
+    select id, type, ${nestedInstant('start')} as start, ${nestedInstant('end')} as "end",
+      ${nestedInstant('cancelledAt')} as cancelled_at
+    from events where id = deed.event_id
+  `).as('event'),
   sql<HistoryEntry['visit']>`case when kind = 'visit' then json_build_object(
     'anonymous', anonymous,
     'has_feedback', (select count(*) > 0 from feedback where visit_id = deed.visit_id)
@@ -67,14 +65,12 @@ const DETAILS = [
   sql<HistoryEntry['feedback']>`
     case when kind = 'feedback' then ${feedbackOf('deed.visitId')} end
   `.as('feedback'),
-  sql<HistoryEntry['showingRequest']>`(
-    select to_json(asked) from (
-      select status, slots, case when suggested_start is not null then json_build_object(
-        'start', ${nestedInstant('suggestedStart')}, 'end', ${nestedInstant('suggestedEnd')}
-      ) end as suggestion
-      from showing_requests where id = deed.id and kind = 'showing_request'
-    ) asked
-  )`.as('showingRequest'),
+  nestedRow<HistoryEntry['showingRequest']>(sql`
+    select status, slots, case when suggested_start is not null then json_build_object(
+      'start', ${nestedInstant('suggestedStart')}, 'end', ${nestedInstant('suggestedEnd')}
+    ) end as suggestion
+    from showing_requests where id = deed.id and kind = 'showing_request'
+  `).as('showingRequest'),
 ] as const;
 
 export function readHistory(

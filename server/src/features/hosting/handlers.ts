@@ -4,13 +4,12 @@ import { eventStatusAt, isOpen } from '@open-house/contract/events/event';
 import { EVENT_IS_OVER, hostingApi } from '@open-house/contract/hosting/endpoints';
 import { writeCsv } from '../../files/write-csv';
 import { defineFeature } from '../../http/feature';
-import { loadAgentByCode } from '../agents/find-agent';
+import { findAgent, loadAgentByCode } from '../agents/find-agent';
 import { eventAgent, eventHost } from '../events/access';
 import { summarise } from '../reports/summarise';
 import { allAttendees, eventScopeFor } from '../visits/attendees';
 import { attendeeColumns } from './attendee-columns';
 import { changeHost } from './change-host';
-import { findHost } from './find-host';
 import { removeGuest } from './remove-guest';
 
 export const hosting = defineFeature(hostingApi, {
@@ -20,7 +19,7 @@ export const hosting = defineFeature(hostingApi, {
       const { hostId, agentId } = context.event;
       const [figures, standIn = null] = await Promise.all([
         summarise(context, eventScopeFor(context)),
-        hostId === agentId ? undefined : findHost(context, hostId),
+        hostId === agentId ? undefined : findAgent(context, hostId),
       ]);
       return { figures, standIn };
     },

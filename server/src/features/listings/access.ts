@@ -1,5 +1,10 @@
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
+import {
+  consumerOrVerifiedAgent,
+  signedIn,
+  verifiedAgent,
+  type SignedIn,
+} from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { Caller } from '../../access/sessions';
 import { lookUp } from '../../db/look-up';
@@ -51,10 +56,8 @@ export async function listingViewer(
 export function listingOwner(
   request: AccessRequest,
 ): SignedIn & { ownerColumn: 'agentId' | 'sellerId' } {
-  const { caller } = signedIn(request);
-  return caller.role === 'agent'
-    ? { ...verifiedAgent(request), ownerColumn: 'agentId' }
-    : { caller, ownerColumn: 'sellerId' };
+  const { caller } = consumerOrVerifiedAgent(request);
+  return { caller, ownerColumn: caller.role === 'agent' ? 'agentId' : 'sellerId' };
 }
 
 /** The caller's side of a sale: its seller, or one of its agents while they are verified. */

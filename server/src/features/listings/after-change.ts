@@ -1,5 +1,5 @@
 import { isSaleOver } from '@open-house/contract/events/event-rules';
-import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { cancelComingFor } from '../events/cancel-for-listings';
@@ -11,7 +11,7 @@ export async function afterListingsChange(context: Context, listingIds: string[]
   const changed = await context.db
     .selectFrom('listings')
     .select(['id', 'status', 'agentId', 'sellerId', 'lat', 'zip'])
-    .where(sql<boolean>`id = any(${listingIds})`)
+    .where('id', '=', anyOf(listingIds))
     .execute();
   const ended: string[] = [];
   const unlocated: string[] = [];
@@ -21,7 +21,7 @@ export async function afterListingsChange(context: Context, listingIds: string[]
   }
 
   await matchListings(context, listingIds);
-  if (ended.length > 0) await cancelComingFor(context, ended);
+  await cancelComingFor(context, ended);
   await geocodeLater(context, unlocated);
   const owners = changed.flatMap(({ agentId, sellerId }) => [agentId, sellerId]);
   await announce(context, 'listings', owners);

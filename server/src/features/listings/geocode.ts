@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import { batchesOf } from '../../jobs/batches';
 import { enqueue, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
@@ -31,7 +31,8 @@ export const geocodeListings: Job<{ listingIds: string[] }> = {
     const homes = await context.db
       .selectFrom('listings')
       .select(['id', 'address', 'city', 'state', 'zip', 'lat', 'lng', 'agentId'])
-      .where(sql<boolean>`id = any(${listingIds}) and (lat is null or zip is null)`)
+      .where('id', '=', anyOf(listingIds))
+      .where((eb) => eb.or({ lat: null, zip: null }))
       .execute();
     for (const home of homes) await locate(context, home);
     await announce(

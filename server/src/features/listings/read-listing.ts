@@ -1,6 +1,7 @@
 import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
 import type { Caller } from '../../access/sessions';
 import type { Context } from '../../services';
+import { findAgent } from '../agents/find-agent';
 import { comingEventsOf } from '../events/read-events';
 import { isInvolved } from './access';
 import type { ListingRow } from './tables';
@@ -14,12 +15,7 @@ export async function readListingDetail(
   const sellerId = isInvolved(listing, viewer) ? listing.sellerId : null;
   const [events, agent = null, seller] = await Promise.all([
     comingEventsOf(context, listing.id, viewer),
-    db
-      .selectFrom('agentProfiles')
-      .innerJoin('users', 'users.id', 'agentProfiles.userId')
-      .select(['displayName as name', 'brokerage', 'agentProfiles.phone', 'photoId'])
-      .where('userId', '=', listing.agentId)
-      .executeTakeFirst(),
+    findAgent(context, listing.agentId),
     sellerId === null
       ? undefined
       : db.selectFrom('users').select('displayName').where('id', '=', sellerId).executeTakeFirst(),

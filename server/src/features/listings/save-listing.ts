@@ -9,10 +9,12 @@ import {
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingInput } from '@open-house/contract/listings/listing-input';
 import { violates } from '../../db/database';
+import { findCreated } from '../../db/find-created';
 import { atomically, type Context } from '../../services';
 import { readAgentRegions } from '../agents/regions';
 import { holdPhotos } from '../photos/prune';
 import { afterListingsChange } from './after-change';
+import { lockListing } from './lock-listing';
 import type { ListingRow } from './tables';
 import { timeZoneOf } from './time-zone';
 
@@ -50,10 +52,12 @@ async function toColumns<Input extends Partial<ListingInput>>(
 export function createListing(
   request: Context,
   agentId: string,
-  input: ListingInput,
+  input: ListingInput & { id?: string },
 ): Promise<ListingRow> {
   return atomically(request, async (context) => {
     const { db, now } = context;
+    const earlier = await findCreated(context, 'listings', input.id, { agentId });
+    if (earlier) return earlier;
     await checkRules(context, input);
     const columns = await toColumns(context, input);
     const listing = await db
@@ -74,12 +78,7 @@ export function updateListing(
 ): Promise<ListingRow> {
   return atomically(request, async (context) => {
     const { db, now } = context;
-    const saved = await db
-      .selectFrom('listings')
-      .selectAll()
-      .where('id', '=', listingId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
+    const saved = await lockListing(context, listingId);
     // The old coordinates would let people check in at the wrong house.
     const hasMoved = ADDRESS_PARTS.some((part) => (input[part] ?? saved[part]) !== saved[part]);
     const changes = { ...(hasMoved && { lat: null, lng: null }), ...input };

@@ -7,7 +7,7 @@ import { spendTry, type TryLimit } from '../../access/tries';
 import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
-import { loadListing } from './access';
+import { lockListing } from './lock-listing';
 import type { ListingRow } from './tables';
 
 const INVITATION_LIFETIME = 14 * DAY;
@@ -55,7 +55,7 @@ export async function acceptInvite(
       .returning('listingId')
       .executeTakeFirst();
     const listingId = invite?.listingId ?? refuseField('code', UNKNOWN_INVITATION);
-    const listing = await loadListing(context, listingId);
+    const listing = await lockListing(context, listingId);
     await setSeller(context, listing, seller.id);
     await notify(context, [listing.agentId], {
       type: 'seller_linked',
@@ -63,6 +63,7 @@ export async function acceptInvite(
       body: `They now see the visits, feedback and reports for ${listing.address}.`,
       route: `/listings/${listingId}/manage`,
       data: { listingId },
+      aboutUserId: seller.id,
     });
     return listing;
   });
@@ -71,6 +72,6 @@ export async function acceptInvite(
 export function unlinkSeller(request: Context, listing: ListingRow): Promise<void> {
   return atomically(request, async (context) => {
     await context.db.deleteFrom('sellerInvites').where('listingId', '=', listing.id).execute();
-    await setSeller(context, listing, null);
+    await setSeller(context, await lockListing(context, listing.id), null);
   });
 }

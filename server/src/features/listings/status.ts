@@ -1,4 +1,5 @@
 import type { ListingStatus } from '@open-house/contract/listings/listing';
+import { idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { cancelComingFor } from '../events/cancel-for-listings';
 import { afterListingsChange } from './after-change';
@@ -24,10 +25,7 @@ export async function withdrawListingsOf(context: Context, agentId: string): Pro
     .where('status', 'in', ['active', 'under_offer'])
     .returning('id')
     .execute();
-  await afterListingsChange(
-    context,
-    withdrawn.map(({ id }) => id),
-  );
+  await afterListingsChange(context, idsOf(withdrawn));
   // Drafts stay drafts, since anyone can open a withdrawn home's page.
   const drafts = await db
     .selectFrom('listings')
@@ -35,8 +33,5 @@ export async function withdrawListingsOf(context: Context, agentId: string): Pro
     .where('agentId', '=', agentId)
     .where('status', '=', 'draft')
     .execute();
-  await cancelComingFor(
-    context,
-    drafts.map(({ id }) => id),
-  );
+  await cancelComingFor(context, idsOf(drafts));
 }

@@ -1,5 +1,6 @@
 import { KIND_OF } from '@open-house/contract/notifications/kinds';
 import { sql } from 'kysely';
+import { anyOf, idsOf } from '../../db/any-of';
 import { batchesOf } from '../../jobs/batches';
 import { enqueueEach, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
@@ -25,7 +26,7 @@ function readUnsent({ db }: Context, notificationIds: string[]): Promise<UnsentP
     .innerJoin('pushTokens', 'pushTokens.userId', 'notifications.userId')
     .selectAll('notifications')
     .select(['token', 'sessionId'])
-    .where('id', '=', sql<string>`any(${notificationIds})`)
+    .where('id', '=', anyOf(notificationIds))
     .where('sessionId', '<>', sql<string>`all(pushed_to)`)
     .execute();
 }
@@ -44,7 +45,7 @@ async function send({ db }: Context, sender: PushSender, pushes: UnsentPush[]): 
     ), reached as (
       select id, array_agg(session_id) as session_ids
       from unnest(
-        ${accepted.map(({ id }) => id)}::uuid[], ${accepted.map(({ sessionId }) => sessionId)}::uuid[]
+        ${idsOf(accepted)}::uuid[], ${accepted.map(({ sessionId }) => sessionId)}::uuid[]
       ) as push(id, session_id)
       group by id
     )
@@ -67,7 +68,7 @@ export const pushDelivery: Job<PushOptions & { notificationIds: string[] }> = {
     await db
       .updateTable('notifications')
       .set({ pushStatus: 'failed' })
-      .where('id', '=', sql<string>`any(${notificationIds})`)
+      .where('id', '=', anyOf(notificationIds))
       .where('pushStatus', '=', 'pending')
       .execute();
     await announce(context, 'notifications', [watcherId]);
@@ -85,7 +86,7 @@ export function enqueuePushes(
 ): Promise<void> {
   const pending = stored.filter(({ pushStatus }) => pushStatus === 'pending');
   const payloads = batchesOf(pending, PUSHES_PER_SEND).map((batch) => ({
-    notificationIds: batch.map(({ id }) => id),
+    notificationIds: idsOf(batch),
     watcherId,
   }));
   return pending.some(({ type }) => KIND_OF[type] === null)

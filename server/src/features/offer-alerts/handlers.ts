@@ -11,11 +11,13 @@ import {
   type AlertPreview,
 } from '@open-house/contract/offer-alerts/offer-alert';
 import { sql } from 'kysely';
+import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { enqueue } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
 import { listingAgent, type ListingGrant } from '../listings/access';
+import { lockListing } from '../listings/lock-listing';
 import { setListingStatus } from '../listings/status';
 import { isInScope } from '../visits/attendees';
 import { alertDelivery, alertFanOut } from './fan-out';
@@ -63,12 +65,11 @@ export const offerAlerts = defineFeature(offerAlertsApi, {
     send: (request) =>
       atomically(request, async (context) => {
         const { db, now, caller, listing, input } = context;
-        const { status } = await db
-          .selectFrom('listings')
-          .select('status')
-          .where('id', '=', listing.id)
-          .forNoKeyUpdate()
-          .executeTakeFirstOrThrow();
+        const earlier = await findCreated(context, 'offerAlerts', input.id, {
+          listingId: listing.id,
+        });
+        if (earlier) return earlier;
+        const { status } = await lockListing(context, listing.id);
         if (!isOnMarket(status)) refuse(NOT_TAKING_OFFERS);
         if ((await alertsLeftToday(context)) === 0) refuse(TOO_MANY_ALERTS);
         const alert = await db

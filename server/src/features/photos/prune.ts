@@ -2,8 +2,10 @@ import { refuseField } from '@open-house/contract/core/errors';
 import { DAY, later } from '@open-house/contract/core/time';
 import { PHOTO_GONE } from '@open-house/contract/photos/endpoints';
 import { sql } from 'kysely';
+import { anyOf, idsOf } from '../../db/any-of';
+import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
-import { atomically, type Context } from '../../services';
+import type { Context } from '../../services';
 
 /** Time to finish the form that a photo was uploaded in. */
 export const FIRST_REVIEW_AFTER = 2 * DAY;
@@ -15,7 +17,7 @@ export async function holdPhotos({ db }: Context, field: string, ids: string[]):
   const held = await db
     .selectFrom('photos')
     .select('id')
-    .where(sql<boolean>`id = any(${ids})`)
+    .where('id', '=', anyOf(ids))
     .forKeyShare()
     .execute();
   if (held.length < new Set(ids).size) refuseField(field, PHOTO_GONE);
@@ -30,7 +32,7 @@ async function reviewBatch({ db, now }: Context): Promise<number> {
     .forUpdate()
     .skipLocked()
     .execute();
-  const isDue = sql<boolean>`id = any(${due.map(({ id }) => id)})`;
+  const isDue = sql<boolean>`id = any(${idsOf(due)})`;
   await sql`
     delete from photos photo where ${isDue}
       and (select count(*) from listings where photos @> array[photo.id]) = 0
@@ -48,7 +50,5 @@ async function reviewBatch({ db, now }: Context): Promise<number> {
 export const prunePhotos: Job<unknown> = {
   name: 'prune-photos',
   schedule: '17 * * * *',
-  async run(context) {
-    while ((await atomically(context, reviewBatch)) > 0);
-  },
+  run: (context) => drain(context, reviewBatch),
 };

@@ -4,19 +4,19 @@ import { sql, type InferResult } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
-import { ALL_TIME, tallyOfListing, toFigures, type Span } from './figures';
+import { ALL_TIME, tallyOfListing, toFigures, type TimeRange } from './figures';
 
 const ON_THE_MARKET_FIRST = sql`
   array_position('{active, under_offer, draft, closed, withdrawn}', listings.status)
 `;
 
-function selectActivity({ db, now }: Context, span: Span) {
+function selectActivity({ db, now }: Context, range: TimeRange) {
   return db
     .selectFrom('listings')
     .select([
       'listings.id',
       listingBriefOf('listings.id').as('listing'),
-      tallyOfListing(span, now).as('tally'),
+      tallyOfListing(range, now).as('tally'),
     ]);
 }
 
@@ -27,9 +27,9 @@ function toActivity(row: InferResult<ReturnType<typeof selectActivity>>[number])
 export async function readActivity(
   context: Context,
   listingId: string,
-  span: Span = ALL_TIME,
+  range: TimeRange = ALL_TIME,
 ): Promise<Activity> {
-  const query = selectActivity(context, span).where('listings.id', '=', listingId);
+  const query = selectActivity(context, range).where('listings.id', '=', listingId);
   return toActivity(await query.executeTakeFirstOrThrow());
 }
 

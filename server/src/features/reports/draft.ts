@@ -4,11 +4,12 @@ import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import type { Period, ReportContent, ReportInput } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../services';
+import { findAgent } from '../agents/find-agent';
 import type { ListingGrant } from '../listings/access';
 import { allAttendees } from '../visits/attendees';
 import { readActivity } from './activity';
 import { buyersAgentsOf } from './buyers-agents';
-import type { Span } from './figures';
+import type { TimeRange } from './figures';
 
 /** A report with every visitor, as the seller sees them, whoever is asking. */
 export type WholeReport = ReportContent & { visitors: Attendee[] };
@@ -22,40 +23,27 @@ export function periodOf({ listing, now, input }: DraftRequest): Period {
   return { from, to: input.to ?? (from > today ? from : today) };
 }
 
-export function spanOf({ from, to }: Period, timeZone: string): Span {
+export function rangeOf({ from, to }: Period, timeZone: string): TimeRange {
   return { from: fromWallClock(from, timeZone), until: fromWallClock(addDays(to, 1), timeZone) };
-}
-
-export async function readBranding(
-  { db }: Context,
-  agentId: string | null,
-): Promise<ReportContent['agent']> {
-  const agent = await db
-    .selectFrom('agentProfiles')
-    .innerJoin('users', 'users.id', 'agentProfiles.userId')
-    .select(['displayName as name', 'brokerage', 'agentProfiles.phone', 'email', 'photoId'])
-    .where('userId', '=', agentId)
-    .executeTakeFirst();
-  return agent ?? null;
 }
 
 /** Read in one snapshot, so that the figures and the visitors agree while a door is open. */
 export function draftReport(request: DraftRequest): Promise<WholeReport> {
   const { id: listingId, agentId, timeZone } = request.listing;
   const period = periodOf(request);
-  const span = spanOf(period, timeZone);
+  const range = rangeOf(period, timeZone);
   const snapshot = request.db.transaction().setIsolationLevel('repeatable read');
   return snapshot.execute(async (db) => {
     const context = { ...request, db };
-    const { listing, summary } = await readActivity(context, listingId, span);
-    const visitors = await allAttendees(context, { listingId, ...span }, 'seller');
+    const { listing, summary } = await readActivity(context, listingId, range);
+    const visitors = await allAttendees(context, { listingId, ...range }, 'seller');
     return {
       ...period,
       listing,
       summary,
       visitors,
       buyersAgents: buyersAgentsOf(visitors),
-      agent: await readBranding(context, agentId),
+      agent: await findAgent(context, agentId),
       note: request.input.note ?? '',
     };
   });

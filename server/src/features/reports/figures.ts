@@ -5,17 +5,17 @@ import { INTERESTS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedbac
 import type { Figures, Summary } from '@open-house/contract/reports/figures';
 import { average } from '@open-house/contract/reports/formulas';
 import { sql, type RawBuilder } from 'kysely';
-import { nestedInstant } from '../../db/nested';
+import { nestedInstant, nestedRow } from '../../db/nested';
 import { isInScope, type VisitScope } from '../visits/attendees';
 import { fromVisitsIn, SUMMARY_TALLY, toSummary, type SummaryTally } from './summarise';
 
 /** From an instant up to but not including another. */
-export interface Span {
+export interface TimeRange {
   from: Instant;
   until: Instant;
 }
 
-export const ALL_TIME: Span = { from: '-infinity', until: 'infinity' };
+export const ALL_TIME: TimeRange = { from: '-infinity', until: 'infinity' };
 
 type Tally = SummaryTally &
   Omit<Figures, keyof Summary | 'rsvps' | 'averageMonthsSearching'> & {
@@ -25,7 +25,7 @@ type Tally = SummaryTally &
 
 type Sql = RawBuilder<unknown>;
 
-const scopeOf = (span: Span): VisitScope => ({ listingId: sql.ref('listings.id'), ...span });
+const scopeOf = (range: TimeRange): VisitScope => ({ listingId: sql.ref('listings.id'), ...range });
 
 /** An object with a count for each of an enum's values. */
 function countEach(value: Sql, labels: object, among: Sql = sql`true`): Sql {
@@ -60,7 +60,7 @@ const BUYER_TALLY = sql`
   ) / 2)::text as median_down_payment
 `;
 
-function attendanceIn(span: Span, now: Instant): Sql {
+function attendanceIn(range: TimeRange, now: Instant): Sql {
   return sql`(
     select coalesce(json_agg(held order by start, id), '[]') from (
       select events.id, events.type,
@@ -68,28 +68,26 @@ function attendanceIn(span: Span, now: Instant): Sql {
         (select count(*) from rsvps where event_id = events.id and not cancelled) as rsvps,
         case when events.start <= ${now} or came.count > 0 then came.count end as visits
       from events, lateral (
-        select count(*) from visits where event_id = events.id and ${isInScope(scopeOf(span))}
+        select count(*) from visits where event_id = events.id and ${isInScope(scopeOf(range))}
       ) came
       where events.listing_id = listings.id and (
         came.count > 0
-        or cancelled_at is null and events.start >= ${span.from} and events.start < ${span.until}
+        or cancelled_at is null and events.start >= ${range.from} and events.start < ${range.until}
       )
     ) held
   )`;
 }
 
 /** To select beside a row of `listings`, and hand to `toFigures`. */
-export function tallyOfListing(span: Span, now: Instant): RawBuilder<Tally> {
-  return sql`(
-    select to_json(tally) from (
-      select ${SUMMARY_TALLY}, ${BUYER_TALLY}, ${attendanceIn(span, now)} as attendance,
-        (
-          select count(*) from favorites
-          where favorites.listing_id = listings.id and favorites.created_at < ${span.until}
-        ) as favorites
-      ${fromVisitsIn(scopeOf(span))}
-    ) tally
-  )`;
+export function tallyOfListing(range: TimeRange, now: Instant): RawBuilder<Tally> {
+  return nestedRow(sql`
+    select ${SUMMARY_TALLY}, ${BUYER_TALLY}, ${attendanceIn(range, now)} as attendance,
+      (
+        select count(*) from favorites
+        where favorites.listing_id = listings.id and favorites.created_at < ${range.until}
+      ) as favorites
+    ${fromVisitsIn(scopeOf(range))}
+  `);
 }
 
 export function toFigures(tally: Tally): Figures {

@@ -7,7 +7,7 @@ import { listingAgent, listingSide } from '../listings/access';
 import { pageOfAttendees } from '../visits/attendees';
 import { reportReader } from './access';
 import { readActivity, readDashboard } from './activity';
-import { draftReport, periodOf, spanOf } from './draft';
+import { draftReport, periodOf, rangeOf } from './draft';
 import { printReport } from './pdf/print-report';
 import { sendReport } from './send-report';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
@@ -28,7 +28,7 @@ export const reports = defineFeature(reportsApi, {
 
     previewVisitors(context) {
       const { listing, input } = context;
-      const scope = { listingId: listing.id, ...spanOf(periodOf(context), listing.timeZone) };
+      const scope = { listingId: listing.id, ...rangeOf(periodOf(context), listing.timeZone) };
       return pageOfAttendees(context, scope, 'seller', input.cursor);
     },
 

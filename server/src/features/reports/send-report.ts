@@ -3,10 +3,12 @@ import { countOf, dotted } from '@open-house/contract/core/words';
 import { formatPeriod, NO_SELLER, type Report } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import { sql } from 'kysely';
+import { findCreated } from '../../db/find-created';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { draftReport, type DraftRequest } from './draft';
+import { readSentReport } from './sent-reports';
 
 async function freezeVisits(
   { db }: Context,
@@ -23,14 +25,18 @@ async function freezeVisits(
   `.execute(db);
 }
 
-export async function sendReport(request: DraftRequest): Promise<Report> {
+export async function sendReport(
+  request: DraftRequest & { input: { id?: string } },
+): Promise<Report> {
   const { id: listingId, agentId, sellerId } = request.listing;
   if (!sellerId) refuse(NO_SELLER);
   const draft = await draftReport(request);
   const { from, to, note, summary, listing } = draft;
 
   return atomically(request, async (context) => {
-    const sent = { listingId, agentId, sellerId, sentAt: context.now };
+    const earlier = await findCreated(context, 'reports', context.input.id, { listingId });
+    if (earlier) return readSentReport({ ...context, report: earlier });
+    const sent = { id: context.input.id, listingId, agentId, sellerId, sentAt: context.now };
     const { id } = await context.db
       .insertInto('reports')
       .values({

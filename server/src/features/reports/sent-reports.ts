@@ -1,19 +1,20 @@
 import type { Page } from '@open-house/contract/core/reply';
 import type { Report, ReportCard } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
-import { sql } from 'kysely';
+import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
+import { findAgent } from '../agents/find-agent';
 import { listingBriefOf } from '../listings/brief';
 import { allAttendees, pageOfAttendees, type VisitScope } from '../visits/attendees';
 import type { ReportGrant } from './access';
 import { buyersAgentsOf } from './buyers-agents';
-import { readBranding, spanOf, type WholeReport } from './draft';
+import { rangeOf, type WholeReport } from './draft';
 
 type ReportRequest = Context & ReportGrant;
 
 function scopeOf({ report }: ReportRequest): VisitScope {
-  return { listingId: report.listingId, ...spanOf(report, report.timeZone) };
+  return { listingId: report.listingId, ...rangeOf(report, report.timeZone) };
 }
 
 /** Those of these visitors whom the report held, with their feedback as it was then. */
@@ -22,7 +23,7 @@ async function asSent({ db, report }: ReportRequest, visitors: Attendee[]): Prom
     .selectFrom('reportVisits')
     .select(['visitId', 'feedback'])
     .where('reportId', '=', report.id)
-    .where('visitId', '=', sql<string>`any(${visitors.map(({ id }) => id)})`)
+    .where('visitId', '=', anyOf(idsOf(visitors)))
     .execute();
   const feedbackByVisit = new Map(frozen.map(({ visitId, feedback }) => [visitId, feedback]));
   return visitors.flatMap((visitor) => {
@@ -37,7 +38,7 @@ export async function readSentReport(context: ReportRequest): Promise<Report & W
   return {
     ...report,
     listing: { ...listing, price: report.price, timeZone: report.timeZone },
-    agent: await readBranding(context, report.agentId),
+    agent: await findAgent(context, report.agentId),
     visitors,
     buyersAgents: buyersAgentsOf(visitors),
   };

@@ -5,6 +5,7 @@ import { MAX_EMERGENCY_CONTACTS, type EmergencyContact } from '@open-house/contr
 import { sql } from 'kysely';
 import { spendTry, type TryLimit } from '../../access/tries';
 import { atomically, type Context } from '../../services';
+import { lockUser } from '../accounts/users';
 
 // Adding a number tells whether it can get a push, so nobody may try many.
 const NEW_NUMBERS: TryLimit = { name: 'emergency-contact', tries: 12, per: 7 * DAY };
@@ -54,8 +55,7 @@ export async function addContact(
   });
   await atomically(request, async (context) => {
     const { db } = context;
-    // The account's lock makes two additions take turns.
-    await db.selectFrom('users').select('id').where('id', '=', agentId).forNoKeyUpdate().execute();
+    await lockUser(context, agentId);
     await db
       .insertInto('emergencyContacts')
       .values({ agentId, name, phone, slot: slotFor(phone, await readContacts(context, agentId)) })

@@ -72,7 +72,7 @@ async function ownEventId(
   agentId: string,
   eventId: string,
 ): Promise<string | null> {
-  const event = await findEvent(context, 'id', eventId);
+  const event = await findEvent(context, eventId);
   return event && [event.hostId, event.agentId].includes(agentId) ? eventId : null;
 }
 

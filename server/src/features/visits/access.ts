@@ -4,7 +4,7 @@ import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import { agent, consumer } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import { limitGuesses, type TryLimit } from '../../access/tries';
-import { findEvent, loadEvent, type EventGrant } from '../events/access';
+import { findEventByCode, loadEvent, type EventGrant } from '../events/access';
 
 const CODE_GUESSES: TryLimit = { name: 'check-in-code', tries: 10, per: 10 * MINUTE };
 
@@ -18,7 +18,7 @@ export async function visitorWithCode(request: AccessRequest): Promise<EventGran
   const { caller } = consumer(request);
   const code = param(request, 'checkInCode').toUpperCase();
   const event = await limitGuesses(request, CODE_GUESSES, caller.id, () =>
-    findEvent(request, 'checkInCode', code),
+    findEventByCode(request, code),
   );
   return { caller, event: event ?? refuse(WRONG_CODE) };
 }
