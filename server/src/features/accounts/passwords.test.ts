@@ -91,9 +91,10 @@ describe('limits', () => {
   });
 
   test('one email can be tried at sign-up ten times', async () => {
-    for (let tries = 1; tries < 10; tries += 1)
-      await expectRefusal(register(buyer.email), EMAIL_TAKEN);
-    await expectRefusal(register(buyer.email), TOO_MANY_TRIES);
+    const email = freshEmail();
+    await register(email);
+    for (let tries = 1; tries < 10; tries += 1) await expectRefusal(register(email), EMAIL_TAKEN);
+    await expectRefusal(register(email), TOO_MANY_TRIES);
   });
 
   test('two hundred people on one address can each mistype, ask for a code and sign up', async () => {
