@@ -11,8 +11,6 @@ export function useEndSession(): () => Promise<void> {
   const device = useDevice();
   return async () => {
     await rememberSignOut(device);
-    // A toast outlives the screens, and may hold this account's notification.
-    toast.dismiss();
     await switchSession(null);
   };
 }

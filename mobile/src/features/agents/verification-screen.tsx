@@ -2,6 +2,7 @@ import type { AgentStatus } from '@open-house/contract/agents/agent-profile';
 import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Divider, Row } from '@/ui/layout';
@@ -42,6 +43,7 @@ export function VerificationScreen(): ReactElement {
       }
     >
       <Empty {...STATUS_LOOKS[status]} {...HEADLINES[status]} />
+      {status === 'pending' && <PushPrompt reason="Hear the moment that you're verified." />}
       {rejectionReason && <Notice tone="danger" title="The reason" text={rejectionReason} />}
       <Card>
         <Row>

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useDownload } from '@/api/writes';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { LoadedScreen, Screen } from '@/ui/screen';
@@ -35,6 +36,7 @@ function Tracker({ closing }: { closing: Closing }): ReactElement {
       <ClosingCard closing={closing} />
       {isOpen && <RiskNotice closing={closing} offersMove={canEdit} />}
       {canEdit && !buyerName && <InviteBuyerCard closing={closing} />}
+      {isOpen && <PushPrompt reason="Get a reminder before each deadline." />}
       <StepsSection closing={closing} canEdit={canEdit} />
       {isOpen && <MortgageSection closing={closing} canEdit={canEdit} />}
       <RowGroup>

@@ -11,6 +11,7 @@ import { ListScreen } from '@/ui/list-screen';
 import { Empty } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
 import { HistoryStep, type HistoryStepProps } from './history-step';
+import { WaitingVisits } from './waiting-visits';
 
 function OwnStep(step: HistoryStepProps): ReactElement {
   const { event, visit, feedback } = step.entry;
@@ -45,6 +46,7 @@ export function HistoryScreen(): ReactElement {
         />
       }
     >
+      <WaitingVisits />
       {hasVisited && <PushPrompt reason="Hear at once if a home that you visited gets an offer." />}
     </ListScreen>
   );

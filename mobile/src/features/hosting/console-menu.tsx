@@ -67,7 +67,9 @@ export function ConsoleMenu({ event }: { event: Event }): ReactElement {
                 `/texting?listingId=${listingId}&eventId=${eventId}`,
               )}
             {row(FileSpreadsheet, 'Export attendees (CSV)', () => downloadAttendees({ eventId }))}
-            {isListingAgent && link(KeyRound, 'Change the host', `/events/${eventId}/hand-over`)}
+            {isListingAgent &&
+              isComing &&
+              link(KeyRound, 'Change the host', `/events/${eventId}/hand-over`)}
             {(isListingAgent ? isComing : event.status === 'live') &&
               link(
                 CalendarCog,

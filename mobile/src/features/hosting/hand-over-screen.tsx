@@ -4,6 +4,7 @@ import { formatSpan } from '@open-house/contract/core/time';
 import type { Event } from '@open-house/contract/events/event';
 import { hostingApi, type Host } from '@open-house/contract/hosting/endpoints';
 import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
@@ -92,6 +93,10 @@ function HandOverForm({ event, standIn }: { event: Event; standIn: Host | null }
         {agent && (
           <HostCard host={agent}>
             <IconLine icon={KeyRound} text="They get this event's QR code, kiosk and attendees." />
+            <IconLine
+              icon={EyeOff}
+              text="They don't see anonymous visits from before they took over."
+            />
             <IconLine icon={Lock} text="They get nothing else of this listing, or of yours." />
             <IconLine icon={Eye} text="You keep the console, and can take the event back." />
           </HostCard>

@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useUserIfAny } from '@/api/session';
 import { useWrite } from '@/api/writes';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { withNext } from '@/shell/landing';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -41,7 +42,14 @@ export function RsvpControl({ event }: { event: Event }): ReactElement | null {
     toast.success('See you there. The host sees a count, not your name.');
   }
 
-  if (event.hasRsvp) return <Going eventId={event.id} />;
+  if (event.hasRsvp) {
+    return (
+      <>
+        <Going eventId={event.id} />
+        <PushPrompt reason="Get a reminder, and hear if it moves or is cancelled." />
+      </>
+    );
+  }
   if (problem) return problem === EVENT_FULL ? <Notice text={problem.message} /> : null;
   const kind = event.status === 'live' ? 'secondary' : 'primary';
   return <Button kind={kind} compact label="RSVP" onPress={rsvp} />;

@@ -5,6 +5,7 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShopper } from '@/features/favorites/use-shopper';
 import { SaveSearchButton } from '@/features/saved-searches/save-search-button';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
@@ -22,6 +23,7 @@ interface FilterBarProps {
 
 export function FilterBar({ search, onChange }: FilterBarProps): ReactElement {
   const [sheet, setSheet] = useState<'filters' | 'sort'>();
+  const { isAgent } = useShopper();
   const { openThisWeekend, sort, ...filters } = search;
   const inForce = [
     describePrice(filters),
@@ -57,7 +59,7 @@ export function FilterBar({ search, onChange }: FilterBarProps): ReactElement {
           label={`Sort: ${SORTS[sort ?? 'newest']}`}
           onPress={() => setSheet('sort')}
         />
-        <SaveSearchButton filters={filters} />
+        {!isAgent && <SaveSearchButton filters={filters} />}
       </Row>
       {sheet === 'filters' && <FilterSheet filters={filters} onApply={apply} onClose={close} />}
       {sheet === 'sort' && (

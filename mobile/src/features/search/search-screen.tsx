@@ -5,6 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
+import { useShopper } from '@/features/favorites/use-shopper';
 import { ListingCard } from '@/features/listings/listing-card';
 import { LiveRsvpPrompt } from '@/features/rsvps/live-rsvp-prompt';
 import { Button } from '@/ui/button';
@@ -20,6 +21,7 @@ import { useSearch } from './use-search';
 export function SearchScreen(): ReactElement {
   const { search, change, results, problem, standIn } = useSearch();
   const draft = usePlaceDraft();
+  const { isAgent } = useShopper();
 
   // A place that was typed counts with the next change of any filter, submitted or not.
   function apply(changes: Search, place = draft.place): void {
@@ -41,7 +43,7 @@ export function SearchScreen(): ReactElement {
         <Empty
           icon={SearchX}
           title="No homes match; widen your filters."
-          hint="Or save this search, and we'll tell you when one does."
+          hint={isAgent ? undefined : "Or save this search, and we'll tell you when one does."}
           action={<Button kind="secondary" label="Show all homes" onPress={showAll} />}
         />
       }

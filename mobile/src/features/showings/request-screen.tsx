@@ -10,6 +10,7 @@ import { useWrite } from '@/api/writes';
 import { EventCard } from '@/features/events/event-card';
 import { HomeCover } from '@/features/events/home-cover';
 import { SpanHeading } from '@/features/events/span-heading';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
@@ -132,6 +133,9 @@ function RequestStanding({ request }: Props): ReactElement {
           </Text>
         )}
       </Card>
+      {status === 'requested' && (
+        <PushPrompt reason="Hear at once when this request is answered." />
+      )}
       {isBooked && <BookedShowing eventId={eventId} />}
       {mayAnswer && <BuyerCard request={request} />}
       <HomeCover home={listing} person={isForClient && `For ${request.buyerName}`} />

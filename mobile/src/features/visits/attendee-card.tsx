@@ -29,7 +29,10 @@ export function AttendeeCard({ attendee, timeZone, corner }: AttendeeCardProps):
         detail={dotted(formatMoment(checkedInAt, timeZone), guest && 'Guest')}
       />
       {arrivedLate && (
-        <IconLine icon={CloudOff} text={`Arrived late, on ${formatMoment(arrivedAt, timeZone)}`} />
+        <IconLine
+          icon={CloudOff}
+          text={`Check-in arrived late, on ${formatMoment(arrivedAt, timeZone)}`}
+        />
       )}
       {feedback && <Divider />}
       {feedback && <FeedbackSummary feedback={feedback} />}

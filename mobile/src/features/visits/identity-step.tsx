@@ -63,6 +63,8 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
   const answers = pickAnswers(profile ?? {}, shown);
   const agent = profile?.agent ?? null;
   const isShowing = doorstep?.event.type === 'private';
+  const hasMetOtherwise = anonymous ? doorstep?.metHostByName : doorstep?.metHostAnonymously;
+  const agentLinksVisits = agent !== null && !doorstep?.hostIsOwnAgent && hasMetOtherwise;
 
   function chooseIdentity(isAnonymous: boolean): void {
     form.reset({ anonymous: isAnonymous });
@@ -132,6 +134,13 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
             ? 'The seller sees the same. Neither ever gets your name, phone or email.'
             : 'The seller sees the same, but never a phone number.'}
         </Text>
+        {agentLinksVisits && (
+          <Notice
+            icon={EyeOff}
+            tone="warning"
+            text="Your agent's name also shows on your earlier visit, so this host could guess that both are yours."
+          />
+        )}
       </Section>
 
       {!anonymous && !agent && <PhoneConsentFields form={form} />}

@@ -13,7 +13,7 @@ import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { useSendsCodes } from '../codes/use-sends-codes';
-import { OutboxRow, SignOutButton } from '../tabs/account-parts';
+import { AlertPushPrompt, OutboxRow, SignOutButton } from '../tabs/account-parts';
 
 export function SettingsScreen(): ReactElement {
   const { displayName, email, phone, agentProfile } = useUser();
@@ -45,6 +45,7 @@ export function SettingsScreen(): ReactElement {
           />
         )}
       </RowGroup>
+      <AlertPushPrompt />
       <RowGroup>
         <RouteRow route="/settings/notifications" icon={Bell} title="Notifications" />
         <OutboxRow />

@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useConnection, useObserved, useUser } from '@/api/session';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -24,6 +25,15 @@ export function OutboxRow(): ReactElement {
       title="Waiting to send"
       trailing={length > 0 && <Badge tone="warning" label={String(length)} />}
     />
+  );
+}
+
+/** A confirmed number is what lets an agent's panic alert reach this account. */
+export function AlertPushPrompt(): ReactNode {
+  return (
+    useUser().phone !== null && (
+      <PushPrompt reason="Get the alert if an agent lists your number as an emergency contact." />
+    )
   );
 }
 
@@ -51,6 +61,7 @@ export function AccountTab({
           </Text>
         </Column>
       </Row>
+      <AlertPushPrompt />
       {isAdmin && (
         <RowGroup>
           <RouteRow

@@ -8,6 +8,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { AgentStatusBadge } from '@/features/agents/agent-status-badge';
@@ -43,6 +44,12 @@ export function AgentAccountScreen(): ReactElement {
         ))}
       </Row>
       <RowGroup>
+        <RouteRow
+          route="/search"
+          icon={Search}
+          title="Find homes"
+          detail="And request a showing for a client"
+        />
         <RouteRow
           route="/safety"
           icon={LifeBuoy}

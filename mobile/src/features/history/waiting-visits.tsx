@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { useConnection, useObserved } from '@/api/session';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+
+/** Check-ins that are still on this device, so that feedback need not wait for a signal. */
+export function WaitingVisits(): ReactNode {
+  return useObserved(useConnection().outbox.entries).map((entry) => {
+    if (entry.refusal || (entry.kind !== 'checkIn' && entry.kind !== 'checkInByCode')) return null;
+    const params =
+      entry.kind === 'checkIn'
+        ? { eventId: entry.args.eventId }
+        : { checkInCode: entry.args.checkInCode };
+    return (
+      <Notice
+        key={entry.key}
+        icon={CloudUpload}
+        title={entry.label}
+        text="Waiting for a signal."
+        action={
+          <Button
+            compact
+            label="Leave feedback"
+            onPress={() => router.push({ pathname: '/feedback', params })}
+          />
+        }
+      />
+    );
+  });
+}
