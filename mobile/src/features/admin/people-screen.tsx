@@ -7,9 +7,9 @@ import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
-import { Input } from '@/ui/form/text-field';
 import { ListRow } from '@/ui/list-row';
 import { ListScreen } from '@/ui/list-screen';
+import { SearchBox } from '@/ui/search-box';
 import { Empty } from '@/ui/states';
 import { RoleSheet } from './role-sheet';
 
@@ -46,8 +46,7 @@ export function PeopleScreen(): ReactElement {
           />
         }
       >
-        <Input
-          kind="search"
+        <SearchBox
           label="Search people"
           placeholder="Name, email or phone"
           value={search}

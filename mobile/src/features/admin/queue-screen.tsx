@@ -3,8 +3,8 @@ import { agentsApi } from '@open-house/contract/agents/endpoints';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
-import { Choices } from '@/ui/form/choice-field';
 import { ListScreen } from '@/ui/list-screen';
+import { Segments } from '@/ui/segments';
 import { Empty } from '@/ui/states';
 import { ApplicationCard } from './application-card';
 import { RejectionSheet, type Rejecting } from './rejection-sheet';
@@ -31,7 +31,7 @@ export function QueueScreen(): ReactElement {
           />
         }
       >
-        <Choices label="Status" options={AGENT_STATUSES} value={status} onChange={setStatus} />
+        <Segments label="Status" options={AGENT_STATUSES} value={status} onChange={setStatus} />
       </ListScreen>
       {rejecting && (
         <RejectionSheet application={rejecting} onClose={() => setRejecting(undefined)} />

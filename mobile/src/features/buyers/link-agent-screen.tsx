@@ -11,8 +11,8 @@ import { AgentCard } from '@/features/agents/agent-card';
 import { ContactAgentButton } from '@/features/visits/contact-agent-button';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { MessageScreen } from '@/ui/message-screen';
 import { goBack, Screen } from '@/ui/screen';
-import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { WhatAgentSees } from './what-agent-sees';
@@ -74,13 +74,12 @@ export function LinkAgentScreen(): ReactElement {
 
   if (role === 'agent') {
     return (
-      <Screen title={TITLE}>
-        <Empty
-          icon={Briefcase}
-          title="This link is for buyers"
-          hint="You're signed in as an agent."
-        />
-      </Screen>
+      <MessageScreen
+        title={TITLE}
+        icon={Briefcase}
+        headline="This link is for buyers"
+        hint="You're signed in as an agent."
+      />
     );
   }
   return profile?.agent && !isChanging ? (

@@ -5,6 +5,7 @@ import { useDevice } from '@/device/device';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
+import { ShortCode } from '@/ui/short-code';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { useShare } from '@/ui/use-share';
@@ -23,9 +24,7 @@ export function AgentCodeCard(): ReactElement | null {
           <Text size="small" color="action">
             Your agent code
           </Text>
-          <Text size="title" selectable style={{ letterSpacing: 2 }}>
-            {code}
-          </Text>
+          <ShortCode code={code} />
         </Column>
         <Button compact icon={Share} label="Share code" onPress={() => share(invitation)} />
       </Row>

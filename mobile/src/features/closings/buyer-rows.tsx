@@ -11,6 +11,7 @@ import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
+import { ShortCode } from '@/ui/short-code';
 import { Text } from '@/ui/text';
 import { useShare } from '@/ui/use-share';
 
@@ -43,9 +44,7 @@ export function InviteBuyerCard({ closing }: { closing: Closing }): ReactElement
           }
         >
           <Card>
-            <Text size="display" center selectable style={{ letterSpacing: 3 }}>
-              {invitation.code}
-            </Text>
+            <ShortCode large code={invitation.code} />
           </Card>
           <Text color="muted">
             If the buyer has an agent, send it through that agent. It works once, for{' '}

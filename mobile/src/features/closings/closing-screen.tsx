@@ -12,9 +12,9 @@ import { useUser } from '@/api/session';
 import { useDownload } from '@/api/writes';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { MessageScreen } from '@/ui/message-screen';
 import { RouteRow } from '@/ui/route-row';
 import { LoadedScreen, Screen } from '@/ui/screen';
-import { Empty } from '@/ui/states';
 import { AcceptOfferForm } from './accept-offer-form';
 import { InviteBuyerCard, RemoveBuyerRow } from './buyer-rows';
 import { ClosingCard } from './closing-card';
@@ -84,9 +84,12 @@ export function ListingClosingScreen(): ReactElement {
           ? 'Once this listing is on the market, you can record an accepted offer here.'
           : 'When your agent records an accepted offer, every step to closing shows here.';
         return (
-          <Screen title={TITLE}>
-            <Empty icon={Handshake} title="No accepted offer yet" hint={hint} />
-          </Screen>
+          <MessageScreen
+            title={TITLE}
+            icon={Handshake}
+            headline="No accepted offer yet"
+            hint={hint}
+          />
         );
       }}
     </LoadedScreen>

@@ -9,10 +9,9 @@ import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
+import { MessageScreen } from '@/ui/message-screen';
 import { Notice } from '@/ui/notice';
 import { LoadedScreen, Screen } from '@/ui/screen';
-import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 
@@ -32,9 +31,8 @@ function ClaimVisit({ guestToken }: { guestToken: string }): ReactElement {
     <LoadedScreen title={TITLE} query={visitQuery}>
       {({ listing, checkedInAt }) => (
         <Screen title={TITLE} footer={<Button label="Add to my history" onPress={addToHistory} />}>
-          <Card>
-            <HomeHeading home={listing} detail={formatMoment(checkedInAt, listing.timeZone)} />
-          </Card>
+          <HomeHeading home={listing} detail={formatMoment(checkedInAt, listing.timeZone)} />
+
           <Text>
             If it was you who signed in at this door, add the visit and its feedback to your
             history.
@@ -53,13 +51,12 @@ export function ClaimVisitScreen(): ReactElement {
   const { guestToken } = useLocalSearchParams<{ guestToken?: string }>();
   if (useUser().role === 'agent') {
     return (
-      <Screen title={TITLE}>
-        <Empty
-          icon={DoorClosed}
-          title="Only buyers keep a history"
-          hint="You're signed in as an agent. The visit's own link keeps working."
-        />
-      </Screen>
+      <MessageScreen
+        title={TITLE}
+        icon={DoorClosed}
+        headline="Only buyers keep a history"
+        hint="You're signed in as an agent. The visit's own link keeps working."
+      />
     );
   }
   return guestToken ? <ClaimVisit guestToken={guestToken} /> : <Redirect href="/" />;

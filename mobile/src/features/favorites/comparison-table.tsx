@@ -70,7 +70,7 @@ function FactRow({ row, favorites }: { row: ComparisonRow; favorites: Favorite[]
   return (
     <Row role="row" align="flex-start" style={[styles.facts, { borderColor: useColors().line }]}>
       {favorites.map((favorite) => {
-        const value = row.show(favorite) ?? '–';
+        const value = row.show(favorite) ?? '—';
         return (
           <Column key={favorite.id} role="cell" gap={0.5} style={{ width }}>
             <Text size="caption" color="muted">

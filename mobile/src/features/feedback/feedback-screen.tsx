@@ -25,9 +25,9 @@ import { FormScreen } from '@/ui/form/form-screen';
 import { StarsField } from '@/ui/form/stars-field';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
+import { MessageScreen } from '@/ui/message-screen';
 import { Notice } from '@/ui/notice';
 import { goBack, LoadedScreen, Screen } from '@/ui/screen';
-import { Empty } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 import { FeedbackSummary } from './feedback-summary';
@@ -141,9 +141,12 @@ export function FeedbackScreen(): ReactElement {
     const { doorstep, isCurrent, unsent } = arrival;
     if (isCurrent && !justArrived && !doorstep?.visit && unsent.length === 0) {
       return (
-        <Screen title={TITLE}>
-          <Empty icon={DoorClosed} title="No visit yet" hint={NOT_CHECKED_IN.message} />
-        </Screen>
+        <MessageScreen
+          title={TITLE}
+          icon={DoorClosed}
+          headline="No visit yet"
+          hint={NOT_CHECKED_IN.message}
+        />
       );
     }
     if (doorstep?.feedback && !isEditableAt(doorstep.feedback, now)) {

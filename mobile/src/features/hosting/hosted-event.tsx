@@ -4,8 +4,7 @@ import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ReactElement, ReactNode } from 'react';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { RouteEvent } from '@/features/events/route-event';
-import { Screen } from '@/ui/screen';
-import { Empty } from '@/ui/states';
+import { MessageScreen } from '@/ui/message-screen';
 
 interface HostedEventProps {
   title: string;
@@ -15,14 +14,13 @@ interface HostedEventProps {
 /** Loads the route's event, for a screen that is only for its host and its listing's agent. */
 export function HostedEvent({ title, children }: HostedEventProps): ReactElement {
   const notTheirs = (
-    <Screen title={title}>
-      <Empty
-        icon={DoorClosed}
-        tone="warning"
-        title={NOT_ALLOWED.message}
-        hint="Another agent is hosting this event."
-      />
-    </Screen>
+    <MessageScreen
+      title={title}
+      icon={DoorClosed}
+      tone="warning"
+      headline={NOT_ALLOWED.message}
+      hint="Another agent is hosting this event."
+    />
   );
   return (
     <VerifiedOnly title={title}>

@@ -8,16 +8,15 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { QrCode } from '@/ui/qr-code';
 import { Sheet } from '@/ui/sheet';
+import { ShortCode } from '@/ui/short-code';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-
-const SPACED = { letterSpacing: 0.5 };
 
 export function QrCard({ event }: { event: Event }): ReactElement | null {
   const { checkInUrl, checkInCode, status, start, listing } = event;
   const [isEnlarged, setEnlarged] = useState(false);
   const { width, height } = useWindowDimensions();
-  if (!checkInUrl) return null;
+  if (!checkInUrl || !checkInCode) return null;
 
   return (
     <Card style={{ padding: space(2) }}>
@@ -33,9 +32,7 @@ export function QrCard({ event }: { event: Event }): ReactElement | null {
               ? 'Scan or type to sign in'
               : `Opens ${formatMoment(start, listing.timeZone)}`}
           </Text>
-          <Text size="title" selectable style={SPACED}>
-            {checkInCode}
-          </Text>
+          <ShortCode code={checkInCode} />
           <Button
             kind="secondary"
             compact
@@ -54,9 +51,7 @@ export function QrCard({ event }: { event: Event }): ReactElement | null {
               label="Enlarged QR code"
               size={Math.min(width - space(16), height / 2)}
             />
-            <Text size="display" center style={SPACED}>
-              {checkInCode}
-            </Text>
+            <ShortCode large code={checkInCode} />
             <Text color="muted" center>
               Use your phone's camera. You need no app, and you can stay anonymous.
             </Text>

@@ -108,7 +108,7 @@ function mainAction(
     <Button label={label} onPress={() => router.push(`/listings/${id}/${screen}`)} />
   );
   if (userId === agentId) return link('Manage listing', 'manage');
-  if (userId === sellerId) return link('Visits and feedback', 'activity');
+  if (userId === sellerId) return link('Visitors and feedback', 'activity');
   return isOnMarket(status) ? link('Request showing', 'request-showing') : null;
 }
 

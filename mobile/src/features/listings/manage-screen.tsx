@@ -5,15 +5,15 @@ import type { ListingDetail } from '@open-house/contract/listings/listing-detail
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Eye from 'lucide-react-native/icons/eye';
-import FileText from 'lucide-react-native/icons/file-text';
+import FileChart from 'lucide-react-native/icons/file-chart-column';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { refresh } from '@/api/query-cache';
 import { useConnection } from '@/api/session';
@@ -99,9 +99,9 @@ function Manage({ listing }: { listing: ListingDetail }): ReactElement {
       </Section>
       <Section title="Tools">
         <RowGroup>
-          <RouteRow icon={ChartColumn} title="Visits and feedback" route={`${here}/activity`} />
+          <RouteRow icon={Users} title="Visitors and feedback" route={`${here}/activity`} />
           <RouteRow
-            icon={FileText}
+            icon={FileChart}
             title="Seller report"
             route={`/report-builder?listingId=${listingId}`}
           />
@@ -116,7 +116,7 @@ function Manage({ listing }: { listing: ListingDetail }): ReactElement {
             title="Offer alert"
             route={`/offer-alert?listingId=${listingId}`}
           />
-          <RouteRow icon={ClipboardCheck} title="Disclosures" route={`${here}/disclosures`} />
+          <RouteRow icon={FileCheck} title="Disclosures" route={`${here}/disclosures`} />
           <RouteRow icon={KeyRound} title="Closing" route={`${here}/closing`} />
         </RowGroup>
       </Section>

@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
-import { LoadedScreen, Screen } from '@/ui/screen';
-import { Empty } from '@/ui/states';
+import { MessageScreen } from '@/ui/message-screen';
+import { LoadedScreen } from '@/ui/screen';
 
 interface OwnListingProps {
   title: string;
@@ -27,13 +27,12 @@ export function OwnListing({ title, children }: OwnListingProps): ReactElement {
           listing.agentId === user.id ? (
             children(listing)
           ) : (
-            <Screen title={title}>
-              <Empty
-                icon={Lock}
-                title={NOT_ALLOWED.message}
-                hint="This is another agent's listing."
-              />
-            </Screen>
+            <MessageScreen
+              title={title}
+              icon={Lock}
+              headline={NOT_ALLOWED.message}
+              hint="This is another agent's listing."
+            />
           )
         }
       </LoadedScreen>

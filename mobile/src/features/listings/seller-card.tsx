@@ -12,6 +12,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { ShortCode } from '@/ui/short-code';
 import { Text } from '@/ui/text';
 import { useShare } from '@/ui/use-share';
 
@@ -41,9 +42,7 @@ function Invitation({ listing }: { listing: ListingDetail }): ReactElement {
   const message = `Follow the sale of ${listing.address} on Open House. Your code is ${spaced}, or open ${serverUrl}/seller-invite?code=${code}`;
   return (
     <Card>
-      <Text size="display" center selectable style={{ letterSpacing: 3 }}>
-        {spaced}
-      </Text>
+      <ShortCode large code={spaced} />
       <Text size="small" color="muted" center>
         Give this code to the seller only. It works once, until {formatDay(expiresAt)}.
       </Text>

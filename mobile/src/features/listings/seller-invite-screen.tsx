@@ -7,7 +7,7 @@ import { useWrite } from '@/api/writes';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
-import { Screen } from '@/ui/screen';
+import { MessageScreen } from '@/ui/message-screen';
 import { Empty } from '@/ui/states';
 import { toast } from '@/ui/toast';
 
@@ -28,13 +28,12 @@ export function SellerInviteScreen(): ReactElement {
 
   if (useUser().role === 'agent') {
     return (
-      <Screen title={TITLE}>
-        <Empty
-          icon={House}
-          title="This invitation is for the seller"
-          hint="You are signed in as an agent. The seller opens it with an account of their own."
-        />
-      </Screen>
+      <MessageScreen
+        title={TITLE}
+        icon={House}
+        headline="This invitation is for the seller"
+        hint="You're signed in as an agent. The seller opens it with an account of their own."
+      />
     );
   }
   return (

@@ -7,7 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead, type PagedQuery } from '@/api/queries';
 import { Button } from '@/ui/button';
-import { Input } from '@/ui/form/text-field';
+import { SearchBox } from '@/ui/search-box';
 import { Empty } from '@/ui/states';
 
 interface OwnListings {
@@ -42,8 +42,7 @@ export function useOwnListings(status?: ListingStatus): OwnListings {
     query,
     empty: isNarrowed ? <Empty icon={SearchX} title="None of your listings match" /> : NONE_YET,
     finder: hasAny ? (
-      <Input
-        kind="search"
+      <SearchBox
         label="Find a listing"
         placeholder="Address, city or MLS number"
         maxLength={200}

@@ -15,10 +15,10 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Choices } from '@/ui/form/choice-field';
 import { Section } from '@/ui/layout';
+import { MessageScreen } from '@/ui/message-screen';
 import { Notice } from '@/ui/notice';
 import { PagedItems } from '@/ui/paged-items';
 import { LoadedScreen, Screen } from '@/ui/screen';
-import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { BlockedTimes } from './blocked-times';
 import { OwnProposals } from './own-proposals';
@@ -58,7 +58,6 @@ function HomeSchedule({
       footer={
         !isOver && (
           <Button
-            compact
             label="Propose open house time"
             onPress={() => router.push(`/listings/${home.id}/propose`)}
           />
@@ -87,16 +86,13 @@ function HomeSchedule({
 }
 
 const NO_HOME = (
-  <Screen title={TITLE}>
-    <Empty
-      icon={CalendarDays}
-      title="No home yet"
-      hint="Enter your agent's invitation code to see your open houses and showings."
-      action={
-        <Button label="Enter invitation code" onPress={() => router.push('/seller-invite')} />
-      }
-    />
-  </Screen>
+  <MessageScreen
+    title={TITLE}
+    icon={CalendarDays}
+    headline="No home yet"
+    hint="Enter your agent's invitation code to see your open houses and showings."
+    action={<Button label="Enter invitation code" onPress={() => router.push('/seller-invite')} />}
+  />
 );
 
 export function ScheduleScreen(): ReactElement {

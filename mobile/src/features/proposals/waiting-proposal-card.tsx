@@ -36,7 +36,6 @@ export function WaitingProposalCard({ proposal }: { proposal: Proposal }): React
       <Text size="small">{note ? `${sellerName}: “${note}”` : `Proposed by ${sellerName}`}</Text>
       <ClashWarning listing={listing} span={proposal} />
       <Row wrap gap={2}>
-        <Button compact grow label="Accept and publish" onPress={publish} />
         <FormButton
           label="Decline"
           title="Decline this time?"
@@ -57,6 +56,7 @@ export function WaitingProposalCard({ proposal }: { proposal: Proposal }): React
             />
           )}
         </FormButton>
+        <Button compact grow label="Accept and publish" onPress={publish} />
       </Row>
     </Card>
   );

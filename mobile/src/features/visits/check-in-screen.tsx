@@ -12,6 +12,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { Button } from '@/ui/button';
+import { MessageScreen } from '@/ui/message-screen';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { messageOf } from '@/ui/use-action';
@@ -71,11 +72,7 @@ function PositionStep(props: Arrival & { onConfirm: () => void }): ReactElement 
   const problem = position && home ? distanceRefusal(position, home)?.message : found.problem;
   if (problem) return <TurnedAway reason={problem} />;
   if (position) return <IdentityStep {...props} position={position} />;
-  return (
-    <Screen title={TITLE}>
-      <Empty icon={MapPin} title="Finding where you are…" />
-    </Screen>
-  );
+  return <MessageScreen title={TITLE} icon={MapPin} headline="Finding where you are…" />;
 }
 
 function Steps(arrival: Arrival): ReactElement {
@@ -95,13 +92,12 @@ export function CheckInScreen(): ReactElement {
   const arrival = useArrival();
   if (useUser().role === 'agent') {
     return (
-      <Screen title={TITLE}>
-        <Empty
-          icon={DoorClosed}
-          title="Check-in is for buyers"
-          hint="You're signed in as an agent. Ask the host to add you as a guest."
-        />
-      </Screen>
+      <MessageScreen
+        title={TITLE}
+        icon={DoorClosed}
+        headline="Check-in is for buyers"
+        hint="You're signed in as an agent. Ask the host to add you as a guest."
+      />
     );
   }
   if (arrival.error) return <TurnedAway reason={messageOf(arrival.error)} />;
