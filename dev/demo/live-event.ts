@@ -1,14 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
-import { createClient } from '@open-house/contract/core/client';
+import { createClient, type Call } from '@open-house/contract/core/client';
 import { HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
+import type { Event } from '@open-house/contract/events/event';
+import { feedbackApi } from '@open-house/contract/feedback/endpoints';
+import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import type { LocalServer } from '../local-server';
 import { PASSWORD } from '../people';
-import { DEMO_EMAILS } from './people';
+import { OPINIONS } from './open-houses';
+import { BUYER_NAMES, DEMO_EMAILS, emailOf } from './people';
 
 const HALF_HOUR = 30 * MINUTE;
+
+async function signIn(serverUrl: string, email: string): Promise<Call> {
+  const credentials = { email, password: PASSWORD };
+  const { token } = await createClient({ serverUrl })(accountsApi.signIn, credentials);
+  return createClient({ serverUrl, token });
+}
+
+/** Five say that they are coming, and two of them have been round already. */
+async function addVisitors(serverUrl: string, { id: eventId, qrToken }: Event): Promise<void> {
+  for (const [index, name] of BUYER_NAMES.slice(0, 5).entries()) {
+    const call = await signIn(serverUrl, emailOf(name));
+    await call(rsvpsApi.save, { eventId });
+    const opinions = index < 2 && OPINIONS[index];
+    if (!opinions) continue;
+    await call(visitsApi.checkIn, { id: randomUUID(), eventId, qrToken, anonymous: index > 0 });
+    await call(feedbackApi.save, { eventId, ...opinions });
+  }
+}
 
 /** Opens the doors of the demo agent's first home, unless they will be open for an hour yet. */
 export async function ensureLiveEvent({ db, clock, url: serverUrl }: LocalServer): Promise<void> {
@@ -28,13 +50,9 @@ export async function ensureLiveEvent({ db, clock, url: serverUrl }: LocalServer
   );
   if (!listingId || isOpen) return;
 
-  const { token } = await createClient({ serverUrl })(accountsApi.signIn, {
-    email: DEMO_EMAILS.agent,
-    password: PASSWORD,
-  });
-  const call = createClient({ serverUrl, token });
+  const call = await signIn(serverUrl, DEMO_EMAILS.agent);
   const start = later(now, -(Date.parse(now) % HALF_HOUR) - HALF_HOUR);
-  const { id: eventId } = await call(eventsApi.create, {
+  const event = await call(eventsApi.create, {
     listingId,
     type: 'open_house',
     start,
@@ -60,9 +78,10 @@ export async function ensureLiveEvent({ db, clock, url: serverUrl }: LocalServer
   for (const [index, guest] of guests.entries()) {
     await call(visitsApi.addGuest, {
       id: randomUUID(),
-      eventId,
+      eventId: event.id,
       ...guest,
       checkedInAt: later(now, (index - 1) * MINUTE),
     });
   }
+  await addVisitors(serverUrl, event);
 }

@@ -11,7 +11,7 @@ import { cycle } from './cycle';
 import type { DemoHome, DemoHomes, DemoStage } from './demo';
 
 // prettier-ignore
-const OPINIONS: (Opinions | null)[] = [
+export const OPINIONS: (Opinions | null)[] = [
   { overall: 5, condition: 4, priceOpinion: 'fair', interest: 'strong', comment: 'The light in the kitchen is wonderful. We would like a second look.' },
   { overall: 4, condition: 4, priceOpinion: 'high', interest: 'maybe', comment: 'Great street, but a little above what similar homes sold for.' },
   null,

@@ -17,7 +17,7 @@ export const DEMO_EMAILS = {
 };
 
 // prettier-ignore
-const BUYER_NAMES = [
+export const BUYER_NAMES = [
   'Linh Nguyễn', 'Omar Haddad', 'Grace Kim', 'Tomás Rivera', 'Hannah Weiss', 'Devon Clarke', 'Aoife Byrne',
   'Nikos Pappas', 'Imani Brooks', 'Will Thornton', 'Sofia Marchetti', 'Arjun Mehta', 'Renée Gagnon', 'Caleb Stone',
 ];
@@ -42,16 +42,17 @@ const PROFILES: Answers[] = [
   { firstTime: false, closeWindow: '12+' },
 ];
 
+export function emailOf(name: string): string {
+  const letters = name.normalize('NFD').replace(/[^a-z ]/gi, '');
+  return `${letters.replace(' ', '.')}@demo.test`;
+}
+
 export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
   let accounts = 0;
 
   function signUp(role: Role, displayName: string, email?: string): Promise<Person> {
     accounts += 1;
-    const mailbox = displayName
-      .normalize('NFD')
-      .replace(/[^a-z ]/gi, '')
-      .replace(' ', '.');
-    return register(url, { role, displayName, email: email ?? `${mailbox}@demo.test` });
+    return register(url, { role, displayName, email: email ?? emailOf(displayName) });
   }
 
   async function applicant(
