@@ -1,9 +1,11 @@
 // Jest cannot load the server's ES modules, so the server runs here and Jest in a child process.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
 import { createScratchDatabase, dropDatabase } from '../../dev/databases';
 import { startLocalServer } from '../../dev/local-server';
+import { setScene, startDemoServer } from '../../e2e/support/tour-scene';
 import { migrate } from '../../server/src/db/migrate';
 import { castOf } from '../../server/test/cast';
 
@@ -12,16 +14,32 @@ await migrate(databaseUrl);
 const server = await startLocalServer({ databaseUrl, runsJobs: true });
 const admin = await castOf(server).admin();
 
+// Acting out the demo is slow, so it waits until a test asks for its scene.
+let demoServer, demoScene;
+const sceneServer = createServer(async (_, response) => {
+  demoServer ??= startDemoServer();
+  demoScene ??= demoServer.then(setScene);
+  response.end(JSON.stringify(await demoScene));
+});
+await once(sceneServer.listen(0, '127.0.0.1'), 'listening');
+
 const jest = spawn(
   process.execPath,
   [createRequire(import.meta.url).resolve('jest/bin/jest'), ...process.argv.slice(2)],
   {
     stdio: 'inherit',
-    env: { ...process.env, TEST_SERVER_URL: server.url, TEST_ADMIN_TOKEN: admin.token },
+    env: {
+      ...process.env,
+      TEST_SERVER_URL: server.url,
+      TEST_ADMIN_TOKEN: admin.token,
+      TEST_SCENE_URL: `http://127.0.0.1:${sceneServer.address().port}`,
+    },
   },
 );
 const [exitCode] = await once(jest, 'exit');
 
+sceneServer.close();
+await (await demoServer)?.close();
 await server.close();
 await dropDatabase(databaseUrl);
 process.exitCode = exitCode ?? 1;

@@ -1,0 +1,54 @@
+import { readdirSync } from 'node:fs';
+import { exportedWebApp } from '../server/src/http/web-app';
+import { WEB_APP_FOLDER } from './support/export-web-app';
+import { test as base, expect, expectAccessible, sees, shown } from './support/fixtures';
+import { addressOf, FAILED_STATE, personOf, TOUR } from './support/tour';
+import { setScene, startDemoServer } from './support/tour-scene';
+
+const ONCE = { scope: 'worker', timeout: 180_000 };
+
+const test = base.extend({
+  server: [
+    async ({}, use) => {
+      const server = await startDemoServer({ webApp: exportedWebApp(WEB_APP_FOLDER) });
+      await use(server);
+      await server.close();
+    },
+    ONCE,
+  ],
+  scene: [async ({ server }, use) => use(await setScene(server)), ONCE],
+});
+
+// In one worker, so that the demo is acted out only once.
+test.describe.configure({ mode: 'default' });
+
+/** Moves as the browser's history does, which spares a start of the app for each screen. */
+function goInApp(address) {
+  history.pushState(null, '', address);
+  dispatchEvent(new PopStateEvent('popstate'));
+}
+
+test('the tour takes in every route', () => {
+  const routes = readdirSync(new URL('../mobile/src/app', import.meta.url), { recursive: true })
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+    .map((file) => `/${file.replaceAll('\\', '/').replace(/(\/?index)?\.tsx$/, '')}`);
+  const toured = Object.values(TOUR).flatMap(Object.keys);
+  expect(new Set(toured.map((route) => route.split('?')[0]))).toEqual(new Set(routes));
+});
+
+for (const [name, stops] of Object.entries(TOUR)) {
+  test(`each screen of the ${name} loads and is accessible`, async ({ open, scene }) => {
+    test.slow();
+    const [start] = Object.keys(stops);
+    const page = await open(personOf(name, scene), addressOf(start, scene));
+    for (const [route, words] of Object.entries(stops)) {
+      await test.step(route, async () => {
+        if (route !== start) await page.evaluate(goInApp, addressOf(route, scene));
+        await sees(page, words);
+        await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+        await expect(shown(page, FAILED_STATE)).toHaveCount(0);
+        await expectAccessible(page);
+      });
+    }
+  });
+}

@@ -1,0 +1,75 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { safetyApi } from '@open-house/contract/safety/endpoints';
+import { createScratchDatabase, dropDatabase } from '../../dev/databases';
+import { fillIfEmpty } from '../../dev/demo/fill';
+import { DEMO_EMAILS } from '../../dev/demo/people';
+import { startLocalServer } from '../../dev/local-server';
+import { PASSWORD } from '../../dev/people';
+import { migrate } from '../../server/src/db/migrate';
+import { browserOf } from '../../server/src/features/door/browser.test-data';
+import { raise, relative } from '../../server/src/features/safety/safety.test-data';
+import { castOf } from '../../server/test/cast';
+
+/** One of each thing that the demo's people can open. */
+async function findParams({ db, clock }, { agent, buyer }) {
+  const first = (table, facts) =>
+    db
+      .selectFrom(table)
+      .selectAll()
+      .where((eb) => eb.and(facts))
+      .executeTakeFirstOrThrow();
+  const event = await db
+    .selectFrom('events')
+    .selectAll()
+    .where('hostId', '=', agent.id)
+    .where('start', '<=', clock.now())
+    .orderBy('end', 'desc')
+    .executeTakeFirstOrThrow();
+  const request = await first('showingRequests', { buyerId: buyer.id, status: 'confirmed' });
+  const closing = await first('closings', { buyerId: buyer.id });
+  const { documentId } = await first('disclosureCopies', { buyerId: buyer.id });
+  return {
+    listingId: request.listingId,
+    eventId: event.id,
+    qrToken: event.qrToken,
+    visitedId: (await first('visitOwners', { buyerId: buyer.id })).eventId,
+    requestId: request.id,
+    buyerId: buyer.id,
+    reportId: (await first('reports', { listingId: request.listingId })).id,
+    closingId: closing.id,
+    documentId,
+    disclosureId: (await first('disclosureDocuments', { id: documentId })).itemId,
+  };
+}
+
+/** Signs the demo's people in, and adds what the demo lacks. Gives plain data. */
+export async function setScene(server) {
+  const cast = castOf(server);
+  const people = {};
+  for (const [name, email] of Object.entries(DEMO_EMAILS)) {
+    const session = await cast.stranger.call(accountsApi.signIn, { email, password: PASSWORD });
+    people[name] = { id: session.user.id, token: session.token };
+  }
+  people.newcomer = await cast.signUp('buyer', 'Noor Newcomer');
+  people.relative = await relative(cast);
+
+  const { agent, event } = await cast.openHouse({ state: 'ME', city: 'Bath', zip: '04530' });
+  const { guestToken } = await browserOf(server).checkIn(event);
+  await agent.call(safetyApi.addContact, { name: 'Dana', phone: people.relative.phone });
+  const { id: alertId } = await raise(agent, event);
+
+  return {
+    serverUrl: server.url,
+    tokens: Object.fromEntries(Object.entries(people).map(([name, { token }]) => [name, token])),
+    params: { ...(await findParams(server, people)), guestToken, alertId },
+  };
+}
+
+/** A server with the demo data, on a database of its own. */
+export async function startDemoServer(options) {
+  const databaseUrl = await createScratchDatabase();
+  await migrate(databaseUrl);
+  await fillIfEmpty(databaseUrl);
+  const server = await startLocalServer({ databaseUrl, ...options });
+  return { ...server, close: () => server.close().then(() => dropDatabase(databaseUrl)) };
+}

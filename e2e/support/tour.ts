@@ -1,0 +1,110 @@
+import { createClient } from '@open-house/contract/core/client';
+
+/**
+ * Every screen: who opens it, its address, and words that show once it has loaded.
+ * The scene fills in each `[name]`.
+ */
+export const TOUR = {
+  stranger: {
+    '/': 'Come on in.',
+    '/welcome': 'Come on in.',
+    '/sign-in': 'Forgot your password?',
+    '/sign-up': 'Your role',
+    '/phone-sign-in': 'Text me a code',
+    '/reset-password': 'Email me a code',
+    '/+not-found': 'Go to the start',
+  },
+  newcomer: { '/onboarding': 'I have an agent code' },
+  relative: { '/alerts/[alertId]': 'Alex Agent needs help' },
+  buyer: {
+    '/buyer': '$500,000',
+    '/buyer/saved': '15 Tamarack Terrace',
+    '/buyer/scan': "I'm here",
+    '/buyer/history': 'You requested a showing',
+    '/buyer/account': '5 of 5 questions answered',
+    '/listings/[listingId]': 'Come and see it',
+    '/listings/[listingId]/request-showing': 'Pick up to 3 times',
+    '/showing-requests/[requestId]': 'The showing is booked',
+    '/events/[eventId]': 'Hosted by Maya Okafor',
+    '/check-in?eventId=[eventId]&qrToken=[qrToken]': 'What the host will see',
+    '/feedback?eventId=[visitedId]': 'The price seems',
+    '/claim-visit?guestToken=[guestToken]': 'Add to my history',
+    '/compare': 'Set aside',
+    '/activity': 'An offer was made on 7 Alder Court',
+    '/closings': 'steps done',
+    '/disclosures/documents/[documentId]': 'Fingerprint',
+    '/buyer-profile': 'First-time buyer?',
+    '/anonymous-code': 'Buyer #',
+    '/link-agent': 'Northlight Homes',
+    '/outbox': 'Everything is sent',
+    '/settings': 'Email and password',
+    '/settings/profile': 'Full name',
+    '/settings/phone': 'Mobile number',
+    '/settings/password': 'Current password',
+    '/settings/notifications': 'Saved searches',
+    '/delete-account': 'What goes',
+  },
+  seller: {
+    '/seller': 'Price opinion',
+    '/seller/schedule': 'Coming up',
+    '/seller/reports': 'visits · Sent',
+    '/seller/account': 'Switch to buying',
+    '/seller-invite': 'Link my home',
+    '/reports/[reportId]': 'Maya Okafor',
+    '/listings/[listingId]/activity': 'Jordan Ellis',
+    '/listings/[listingId]/propose': 'Coming weekends',
+  },
+  agent: {
+    '/agent': 'Open console',
+    '/agent/listings': '212 Wexford Street',
+    '/agent/requests': 'Open house proposals',
+    '/agent/account': 'Client folder',
+    '/search': '$500,000',
+    '/listings/new': 'Street address',
+    '/listings/[listingId]/manage': 'Helen Walsh',
+    '/listings/[listingId]/edit': '4 of 20 photos',
+    '/listings/[listingId]/new-event': 'Coming weekends',
+    '/listings/[listingId]/blocked-times': '48 Linden Row',
+    '/listings/[listingId]/reports': 'visits · Sent',
+    '/listings/[listingId]/disclosures': 'outstanding',
+    '/listings/[listingId]/closing': 'Acceptance date',
+    '/disclosures/[disclosureId]': 'Version 1',
+    '/closings/[closingId]': 'steps done',
+    '/closings/[closingId]/mortgage': 'Buyer applied on',
+    '/closings/[closingId]/move': 'Now closing',
+    '/events/new': '212 Wexford Street',
+    '/events/[eventId]/console': 'Scan or type to sign in',
+    '/events/[eventId]/guest': 'How would you like to sign in?',
+    '/events/[eventId]/edit': 'Capacity (optional)',
+    '/events/[eventId]/hand-over': 'Hand it to another agent',
+    '/report-builder?listingId=[listingId]': 'Date range',
+    '/offer-alert?listingId=[listingId]': 'visited in the last 90 days',
+    '/import-listings': 'Retype nothing',
+    '/safety': 'Chidi Okafor',
+    '/verification': 'Every agent tool is open to you.',
+    '/settings/license': 'License number',
+  },
+  buyerAgent: {
+    '/agent/clients': 'Arjun Mehta',
+    '/clients/[buyerId]': 'Priya requested a showing',
+  },
+  admin: {
+    '/admin': 'Verify or reject agents',
+    '/admin/agents': 'Peter Lindqvist',
+    '/admin/people': 'Noor Newcomer',
+    '/admin/regions': 'Connecticut',
+    '/admin/errors': 'No errors',
+    '/admin/screen-views': 'The last 30 days',
+  },
+};
+
+export const FAILED_STATE = /^(This didn't load|No connection|Not allowed)$/;
+
+export const addressOf = (route, { params }) =>
+  route.replace(/\[(\w+)\]/g, (_, name) => params[name]);
+
+/** Null for the stranger. */
+export function personOf(name, { serverUrl, tokens }) {
+  const token = tokens[name];
+  return token ? { token, call: createClient({ serverUrl, token }) } : null;
+}
