@@ -1,5 +1,4 @@
 import { object } from 'yup';
-import { consumerOrVerifiedAgent } from '../../../server/src/access/roles';
 import { defineEndpoints } from '../core/endpoint';
 import { CHOOSE_A_DATE, CHOOSE_ONE, day, newId, REQUIRED, shortCode, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';

@@ -1,5 +1,4 @@
 import { object } from 'yup';
-import { consumerOrVerifiedAgent } from '../../../server/src/access/roles';
 import { defineEndpoints } from '../core/endpoint';
 import { choice, CHOOSE_ONE, newId, REQUIRED, text, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
