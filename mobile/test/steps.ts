@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
-export const eventually = (check) => waitFor(check, { interval: 100 });
-
-export const sees = (text) => eventually(() => screen.getAllByText(text));
+export const sees = (text) => screen.findAllByText(text);
 
 export const press = async (name, role = 'button') =>
-  fireEvent.press(await eventually(() => screen.getByRole(role, { name })));
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const choose = (group, name) =>
   fireEvent.press(within(screen.getByLabelText(group)).getByRole('radio', { name }));

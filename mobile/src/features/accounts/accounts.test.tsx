@@ -1,11 +1,10 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { createClient } from '@open-house/contract/core/client';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { PASSWORD } from '../../../../dev/people';
 import { cast, renderApp } from '../../../test/render-app';
+import { press, sees, type } from '../../../test/steps';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const everythingIn = (store) => [...store.items.values()].join();
 
 test('the token lives in the keychain alone, and signing out ends it there and on the server', async () => {
@@ -15,7 +14,7 @@ test('the token lives in the keychain alone, and signing out ends it there and o
   await type('Email', buyer.email);
   await type('Password', PASSWORD);
   await press('Sign in');
-  await screen.findByText('Bea Buyer');
+  await sees('Bea Buyer');
 
   const token = everythingIn(secrets);
   const call = createClient({ serverUrl, token });
@@ -23,7 +22,7 @@ test('the token lives in the keychain alone, and signing out ends it there and o
   expect(everythingIn(storage)).not.toContain(token);
 
   await press('Sign out');
-  await screen.findByText('Come on in.');
+  await sees('Come on in.');
   await waitFor(() => expect(everythingIn(secrets)).toBe(''));
   await expect(call(accountsApi.me)).rejects.toMatchObject({ code: 'signed_out' });
   expect(everythingIn(storage)).not.toContain(buyer.email);
@@ -34,7 +33,7 @@ test('deleting the account leaves nothing of it on the phone', async () => {
   const { secrets, storage } = await renderApp(buyer, '/delete-account');
   await press('Delete my account');
   await press('Delete for good');
-  await screen.findByText('Come on in.');
+  await sees('Come on in.');
   await expect(buyer.call(accountsApi.me)).rejects.toMatchObject({ code: 'signed_out' });
   expect(everythingIn(secrets)).toBe('');
   expect(JSON.stringify([...storage.items])).not.toContain(buyer.id);

@@ -1,7 +1,8 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import { waitFor } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
-import { eventually, press, sees } from '../../../test/steps';
+import { press, sees } from '../../../test/steps';
 
 test('an agent accepts an offer, ticks a step and records a correction', async () => {
   const { agent, listing } = await cast.openHouse();
@@ -13,7 +14,7 @@ test('an agent accepts an offer, ticks a step and records a correction', async (
   await press('Changed loan product', 'radio');
   await press('Save');
 
-  await eventually(async () => {
+  await waitFor(async () => {
     const { closing } = await agent.call(closingsApi.ofListing, { listingId: listing.id });
     expect(closing.milestones[0]).toMatchObject({ title: 'Home inspection', done: true });
     expect(closing.mortgage.corrections).toEqual([{ reason: 'product' }]);
@@ -30,7 +31,7 @@ test('a PDF over 20 MB is refused before it is sent, and a notice is marked as p
 
   await press('Mark as posted');
   await press('Add to the record');
-  await eventually(async () => {
+  await waitFor(async () => {
     const { items } = await agent.call(complianceApi.checklist, { listingId: listing.id });
     expect(items.filter(({ delivered }) => delivered)).toMatchObject([{ status: 'posted' }]);
   });

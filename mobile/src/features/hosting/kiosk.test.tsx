@@ -1,10 +1,7 @@
 import { visitsApi } from '@open-house/contract/visits/endpoints';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
-import { choose, eventually, press, sees } from '../../../test/steps';
-
-const type = async (label, text) =>
-  fireEvent.changeText(await eventually(() => screen.getByLabelText(label)), text);
+import { choose, press, sees, type } from '../../../test/steps';
 
 test('the kiosk takes a guest, outlasts a relaunch, and its PIN leads back to the console', async () => {
   const { agent, event } = await cast.openHouse();

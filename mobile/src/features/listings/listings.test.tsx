@@ -2,9 +2,7 @@ import { links } from '@open-house/contract/core/links';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+import { press, sees } from '../../../test/steps';
 
 test('an agent lists a home, pinned only by an exact position', async () => {
   const agent = await cast.agent();
@@ -14,17 +12,17 @@ test('an agent lists a home, pinned only by an exact position', async () => {
     fireEvent.changeText(await screen.findByLabelText(label), text);
 
   await press('Take photo');
-  await screen.findByText(/Camera access is off/);
+  await sees(/Camera access is off/);
 
   location.current.mockResolvedValue({ lat: 42, lng: -70, accuracyMetres: 3000 });
   await press("I'm at the property");
-  await screen.findByText(/too rough to pin/);
+  await sees(/too rough to pin/);
   location.current.mockResolvedValue({ lat: 42.52, lng: -70.89, accuracyMetres: 8 });
   await press("I'm at the property");
-  await screen.findByText(/pinned where you are standing/);
+  await sees(/pinned where you are standing/);
 
   await press('Save listing');
-  await screen.findByText('Invite the seller');
+  await sees('Invite the seller');
   expect((await agent.call(listingsApi.mine)).items).toMatchObject([
     { zip: '01970', price: '725000', lat: 42.52, status: 'active' },
   ]);

@@ -1,9 +1,9 @@
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeDevice } from '../../../test/fake-device';
 import { fakePush } from '../../../test/fake-push';
 import { cast, renderApp } from '../../../test/render-app';
-import { eventually, press, sees } from '../../../test/steps';
+import { press, sees } from '../../../test/steps';
 
 async function newClientNotice(agent, displayName) {
   await cast.buyer({ displayName, agentCode: agent.agentCode });
@@ -19,7 +19,7 @@ test('permission is asked for only on a press, and the token is then registered'
 
   await press('Turn on notifications');
   const body = JSON.stringify({ token: await push.token() });
-  await eventually(() =>
+  await waitFor(() =>
     expect(requests).toHaveBeenCalledWith(
       expect.stringContaining(notificationsApi.registerPushToken.path),
       expect.objectContaining({ body }),
@@ -32,7 +32,7 @@ test("a refusal leads to the phone's settings, and registers nothing", async () 
   const device = { ...fakeDevice(), push: fakePush({ answer: 'denied' }) };
   await renderApp(await cast.buyer(), '/settings/notifications', device);
   await press('Turn on notifications');
-  await eventually(() => screen.getByRole('button', { name: 'Open phone settings' }));
+  await screen.findByRole('button', { name: 'Open phone settings' });
   expect(device.push.token).not.toHaveBeenCalled();
 });
 
@@ -44,11 +44,11 @@ test('a tap on a system notification opens its subject, from a cold start and wh
 
   device.push.tap(first);
   await renderApp(agent, '/', device);
-  await eventually(() => screen.getByRole('heading', { name: 'Priya Shah' }));
+  await screen.findByRole('heading', { name: 'Priya Shah' });
 
   act(() => device.push.tap(second));
-  await eventually(() => screen.getByRole('heading', { name: 'Omar Haddad' }));
-  await eventually(async () => {
+  await screen.findByRole('heading', { name: 'Omar Haddad' });
+  await waitFor(async () => {
     const { items } = await agent.call(notificationsApi.list);
     expect(items.filter(({ readAt }) => readAt).map(({ id }) => id)).toEqual([second.id, first.id]);
   });
@@ -59,5 +59,5 @@ test('signing out makes the device give up its token', async () => {
   await sees('Sign out');
   expect(push.forget).not.toHaveBeenCalled();
   await press('Sign out');
-  await eventually(() => expect(push.forget).toHaveBeenCalled());
+  await waitFor(() => expect(push.forget).toHaveBeenCalled());
 });

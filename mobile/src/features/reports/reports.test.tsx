@@ -1,6 +1,7 @@
 import { reportsApi } from '@open-house/contract/reports/endpoints';
+import { waitFor } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
-import { eventually, press, sees } from '../../../test/steps';
+import { press, sees } from '../../../test/steps';
 
 test("a seller sees the dashboard's figures, and hands a report's PDF to the share sheet", async () => {
   const { agent, seller, listing, event } = await cast.openHouse();
@@ -15,7 +16,7 @@ test("a seller sees the dashboard's figures, and hands a report's PDF to the sha
   await press(/1 visit · Sent/, 'link');
   await press('Share as PDF');
 
-  await eventually(() => expect(sharing.shareFile).toHaveBeenCalled());
+  await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
   const [[{ name, bytes }, mediaType]] = sharing.shareFile.mock.calls;
   expect(name).toMatch(/^Seller report for 12 Elm Street .*\.pdf$/);
   expect(String.fromCharCode(...bytes.slice(0, 4))).toBe('%PDF');

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   GARDEN,
   guardedOpenHouse,
@@ -9,9 +9,9 @@ import {
   raise,
 } from '../../../../server/src/features/safety/safety.test-data';
 import { cast, renderApp } from '../../../test/render-app';
-import { eventually, press, sees } from '../../../test/steps';
+import { press, sees } from '../../../test/steps';
 
-const panicButton = () => eventually(() => screen.getByLabelText(/^Panic button/));
+const panicButton = () => screen.findByLabelText(/^Panic button/);
 
 async function hold(milliseconds) {
   const button = await panicButton();
@@ -25,7 +25,7 @@ const fireByScreenReader = async () =>
   fireEvent(await panicButton(), 'accessibilityAction', { nativeEvent: { actionName: 'panic' } });
 
 const firstText = ({ composer }) =>
-  eventually(() => {
+  waitFor(() => {
     expect(composer.open).toHaveBeenCalled();
     const [phones, body] = composer.open.mock.calls[0];
     return { phones, body };

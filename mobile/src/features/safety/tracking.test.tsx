@@ -2,7 +2,7 @@ import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { HOUR } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { eraseSession } from '@/api/stored-session';
 import {
   GARDEN,
@@ -10,12 +10,12 @@ import {
   raise,
 } from '../../../../server/src/features/safety/safety.test-data';
 import { cast, renderApp } from '../../../test/render-app';
-import { eventually, press, sees } from '../../../test/steps';
+import { press, sees } from '../../../test/steps';
 import { handleBackgroundFixes } from './background-fixes';
 
 const flipToggle = () => press(/^Background location/, 'switch');
 const expectRunning = ({ tracking }, isRunning) =>
-  eventually(() => expect(tracking.isRunning).toBe(isRunning));
+  waitFor(() => expect(tracking.isRunning).toBe(isRunning));
 const deliverFix = ({ tracking }) =>
   tracking.deliver({ ...GARDEN, accuracyMetres: 10, takenAt: new Date().toISOString() });
 const cutSignal = () =>
@@ -47,7 +47,7 @@ test('tracking needs the permission, the toggle and a live event', async () => {
   await flipToggle();
   await sees("Allow location for Open House in your phone's settings.");
   await flipToggle();
-  await eventually(() => screen.getByRole('switch', { checked: true }));
+  await screen.findByRole('switch', { checked: true });
   expect(device.tracking.start).not.toHaveBeenCalled();
 
   const listing = await cast.listing(agent);

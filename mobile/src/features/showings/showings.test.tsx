@@ -2,8 +2,9 @@ import { formatDay } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { comingDays } from '@open-house/contract/events/days';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { waitFor } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
-import { eventually, press, sees } from '../../../test/steps';
+import { press, sees } from '../../../test/steps';
 
 test("a requested showing is confirmed live, and goes to the phone's calendar and maps", async () => {
   const agent = await cast.agent();
@@ -26,7 +27,7 @@ test("a requested showing is confirmed live, and goes to the phone's calendar an
   await press('Directions');
   expect(otherApps.directions).toHaveBeenCalledWith('12 Elm Street, Cambridge, MA 02139');
   await press('Add to calendar');
-  await eventually(() =>
+  await waitFor(() =>
     expect(sharing.shareFile).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'Private showing at 12 Elm Street.ics' }),
       'text/calendar',

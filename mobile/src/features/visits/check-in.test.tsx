@@ -1,9 +1,9 @@
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
-import { choose, eventually, press, sees } from '../../../test/steps';
+import { choose, press, sees } from '../../../test/steps';
 
-const viewfinder = () => eventually(() => screen.getByTestId('viewfinder'));
+const viewfinder = () => screen.findByTestId('viewfinder');
 const attendeesOf = async ({ agent, event }) =>
   (await agent.call(visitsApi.attendees, { eventId: event.id })).items;
 
