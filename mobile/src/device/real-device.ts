@@ -1,11 +1,10 @@
-import { getRandomBytes } from 'expo-crypto';
 import { Platform } from 'react-native';
-import { v4 as uuid } from 'uuid';
 import { composer } from './composer';
 import type { Device } from './device';
 import { haptics } from './haptics';
 import { location } from './location';
 import { network } from './network';
+import { newId } from './new-id';
 import { otherApps } from './other-apps';
 import { picker } from './picker';
 import { push } from './push';
@@ -23,8 +22,7 @@ function serverUrl(): string {
 
 export const realDevice: Device = {
   serverUrl: serverUrl(),
-  // A browser offers randomUUID over HTTPS only, and random bytes everywhere.
-  newId: () => uuid({ random: getRandomBytes(16) }),
+  newId,
   composer,
   haptics,
   location,

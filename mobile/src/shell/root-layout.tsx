@@ -1,9 +1,7 @@
-import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
-import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Platform } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SessionProvider } from '@/api/session';
 import { SignOutFinisher } from '@/features/accounts/sign-out/sign-out-finisher';
@@ -19,6 +17,7 @@ import { AlwaysInReachContext } from '@/ui/sheet';
 import { HEADING_FONT, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { Gate } from './gate';
+import { useHeadingFont } from './use-heading-font';
 
 const panicControl = <PanicControl />;
 
@@ -45,9 +44,8 @@ function Screens(): ReactElement {
 }
 
 export function RootLayout(): ReactElement | null {
-  const [hasFont, fontError] = useFonts({ [HEADING_FONT]: Fraunces_600SemiBold });
-  // A browser swaps the font in when it arrives; a phone would keep the wrong one.
-  if (Platform.OS !== 'web' && !hasFont && !fontError) return null;
+  const canDrawText = useHeadingFont();
+  if (!canDrawText) return null;
   return (
     <ToastHost>
       <StatusBar style="auto" />
