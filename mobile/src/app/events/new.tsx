@@ -1,1 +1,1 @@
-export { ChooseHomeScreen as default } from '@/features/events/new-event-screen';
+export { ChooseHomeScreen as default } from '@/features/events/choose-home-screen';

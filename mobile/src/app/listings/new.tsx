@@ -1,1 +1,1 @@
-export { NewListingScreen as default } from '@/features/listings/listing-form-screens';
+export { NewListingScreen as default } from '@/features/listings/new-listing-screen';

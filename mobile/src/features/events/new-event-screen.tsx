@@ -12,7 +12,6 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HomeHeading } from '@/features/listings/home-heading';
-import { ListingPicker } from '@/features/listings/listing-picker';
 import { Button } from '@/ui/button';
 import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
@@ -92,18 +91,6 @@ export function NewEventScreen(): ReactElement {
   return (
     <VerifiedOnly title={TITLE}>
       <RouteListing title={TITLE}>{(listing) => <NewEventForm listing={listing} />}</RouteListing>
-    </VerifiedOnly>
-  );
-}
-
-export function ChooseHomeScreen(): ReactElement {
-  return (
-    <VerifiedOnly title={TITLE}>
-      <ListingPicker
-        title={TITLE}
-        prompt="Which home are you showing?"
-        onPick={({ id }) => router.replace(`/listings/${id}/new-event`)}
-      />
     </VerifiedOnly>
   );
 }

@@ -1,1 +1,1 @@
-export { ListingClosingScreen as default } from '@/features/closings/closing-screen';
+export { ListingClosingScreen as default } from '@/features/closings/listing-closing-screen';

@@ -1,1 +1,1 @@
-export { EditListingScreen as default } from '@/features/listings/listing-form-screens';
+export { EditListingScreen as default } from '@/features/listings/edit-listing-screen';

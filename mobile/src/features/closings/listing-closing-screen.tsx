@@ -1,0 +1,37 @@
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import { isOnMarket } from '@open-house/contract/listings/listing';
+import { useLocalSearchParams } from 'expo-router';
+import Handshake from 'lucide-react-native/icons/handshake';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { MessageScreen } from '@/ui/message-screen';
+import { LoadedScreen } from '@/ui/screen';
+import { AcceptOfferForm } from './accept-offer-form';
+import { Tracker, TRACKER_TITLE } from './tracker';
+
+export function ListingClosingScreen(): ReactElement {
+  const { listingId } = useLocalSearchParams<{ listingId: string }>();
+  const query = useRead(closingsApi.ofListing, { listingId }, { keepOffline: true });
+  const isAgent = useUser().role === 'agent';
+  return (
+    <LoadedScreen title={TRACKER_TITLE} query={query}>
+      {({ listing, closing }) => {
+        if (isAgent && isOnMarket(listing.status) && closing?.status !== 'open')
+          return <AcceptOfferForm listing={listing} lastSale={closing} />;
+        if (closing) return <Tracker closing={closing} />;
+        const hint = isAgent
+          ? 'Once this listing is on the market, you can record an accepted offer here.'
+          : 'When your agent records an accepted offer, every step to closing shows here.';
+        return (
+          <MessageScreen
+            title={TRACKER_TITLE}
+            icon={Handshake}
+            headline="No accepted offer yet"
+            hint={hint}
+          />
+        );
+      }}
+    </LoadedScreen>
+  );
+}
