@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 // The libraries' own doubles for their native halves. None of our code is replaced.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -7,6 +8,21 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 Object.assign(jest.requireActual('react-native-reanimated/mock'), { useReducedMotion: () => true });
+
+// Android's date and time dialogs, for which their library ships no native double.
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  NativeModules[`RNC${dialog}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+
+// Hermes lacks these parts of Intl, so code that leans on them must fail here too.
+for (const part of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+])
+  delete Intl[part];
 
 const { WebSocket: NodeWebSocket, ...http } = globalThis.nodeNetwork;
 

@@ -13,12 +13,11 @@ test('an agent accepts an offer, ticks a step and records a correction', async (
   await press('Add a correction');
   await press('Changed loan product', 'radio');
   await press('Save');
+  await sees('Closing tracker');
 
-  await waitFor(async () => {
-    const { closing } = await agent.call(closingsApi.ofListing, { listingId: listing.id });
-    expect(closing.milestones[0]).toMatchObject({ title: 'Home inspection', done: true });
-    expect(closing.mortgage.corrections).toEqual([{ reason: 'product' }]);
-  });
+  const { closing } = await agent.call(closingsApi.ofListing, { listingId: listing.id });
+  expect(closing.milestones[0]).toMatchObject({ title: 'Home inspection', done: true });
+  expect(closing.mortgage.corrections).toEqual([{ reason: 'product' }]);
 });
 
 test('a PDF over 20 MB is refused before it is sent, and a notice is marked as posted', async () => {
