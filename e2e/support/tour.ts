@@ -30,7 +30,7 @@ export const TOUR = {
     '/feedback?eventId=[visitedId]': 'The price seems',
     '/claim-visit?guestToken=[guestToken]': 'Add to my history',
     '/compare': 'Set aside',
-    '/activity': 'An offer was made on 7 Alder Court',
+    '/activity': 'Showing confirmed',
     '/closings': 'steps done',
     '/disclosures/documents/[documentId]': 'Fingerprint',
     '/buyer-profile': 'First-time buyer?',
