@@ -17,7 +17,7 @@ export function AgentCard({ name, detail, photoId, children }: AgentCardProps): 
       <Row>
         <Avatar name={name} photoId={photoId} size={52} />
         <Column gap={0} grow>
-          <Text size="title">{name}</Text>
+          <Text bold>{name}</Text>
           <Text size="small" color="muted">
             {detail}
           </Text>

@@ -11,8 +11,15 @@ import { useNow } from '@/ui/use-now';
 import { EventHeading } from './event-heading';
 import { TripButtons } from './trip-buttons';
 
+interface EventCardProps {
+  event: Event;
+  /** False where the screen already has them. */
+  offersDirections?: boolean;
+  children?: ReactNode;
+}
+
 /** An event's time, with what its reader can do about it: RSVP and check in, or keep the door. */
-export function EventCard(props: { event: Event; children?: ReactNode }): ReactElement {
+export function EventCard({ offersDirections = true, ...props }: EventCardProps): ReactElement {
   const event = withStatusAt(props.event, useNow());
   const isAgent = useUserIfAny()?.role === 'agent';
   const mayAttend = event.viewerPart === 'guest' && !isAgent && isOpen(event);
@@ -31,7 +38,7 @@ export function EventCard(props: { event: Event; children?: ReactNode }): ReactE
           onPress={() => router.push(`/events/${event.id}/console`)}
         />
       )}
-      {isOpen(event) && <TripButtons event={event} />}
+      {isOpen(event) && <TripButtons event={event} offersDirections={offersDirections} />}
     </Card>
   );
 }

@@ -56,7 +56,7 @@ export function TodayScreen(): ReactElement {
   const newEvent = (
     <Button
       kind={isMain ? 'primary' : 'quiet'}
-      compact
+      compact={!isMain}
       icon={Plus}
       label="New event"
       onPress={() => router.push('/events/new')}
@@ -67,7 +67,7 @@ export function TodayScreen(): ReactElement {
     <Screen
       title="Today"
       onRefresh={() => refresh(queryClient)}
-      actions={!isMain && newEvent}
+      actions={isVerified && !isMain && newEvent}
       footer={isMain && newEvent}
     >
       <VerificationStanding />

@@ -7,8 +7,13 @@ import { DirectionsButton } from '@/features/listings/directions-button';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 
+interface TripButtonsProps {
+  event: Event;
+  offersDirections: boolean;
+}
+
 /** What gets someone to the door on time. */
-export function TripButtons({ event }: { event: Event }): ReactElement {
+export function TripButtons({ event, offersDirections }: TripButtonsProps): ReactElement {
   const addToCalendar = useDownload(eventsApi.calendar);
   return (
     <Row wrap gap={0}>
@@ -20,7 +25,7 @@ export function TripButtons({ event }: { event: Event }): ReactElement {
         label="Add to calendar"
         onPress={() => addToCalendar({ eventId: event.id })}
       />
-      <DirectionsButton grow home={event.listing} />
+      {offersDirections && <DirectionsButton grow home={event.listing} />}
     </Row>
   );
 }

@@ -17,7 +17,7 @@ interface ListingPickerProps {
 /** The first screen of a tool that works on one of the agent's listings. */
 export function ListingPicker({
   title,
-  prompt = 'Choose a listing.',
+  prompt = 'Which home is it for?',
   onPick,
 }: ListingPickerProps): ReactElement {
   const { finder, ...list } = useOwnListings();
@@ -35,7 +35,7 @@ export function ListingPicker({
         </Card>
       )}
     >
-      <Text color="muted">{prompt}</Text>
+      {finder && <Text color="muted">{prompt}</Text>}
       {finder}
     </ListScreen>
   );

@@ -34,8 +34,8 @@ function Headline({ listing }: PartProps): ReactElement {
         {listing.status !== 'active' && <StatusBadge status={listing.status} />}
       </Row>
       <Text bold>{formatFacts(listing)}</Text>
-      <Row wrap gap={0} justify="space-between" style={styles.address}>
-        <Text color="muted" selectable>
+      <Row gap={0} style={styles.address}>
+        <Text color="muted" grow selectable>
           {`${listing.address}\n${formatPlace(listing)}`}
         </Text>
         <DirectionsButton home={listing} />
@@ -49,7 +49,7 @@ function ComingEvents({ listing: { events, status } }: PartProps): ReactElement 
   return (
     <Section title="Come and see it">
       {events.map((event) => (
-        <EventCard key={event.id} event={event} />
+        <EventCard key={event.id} event={event} offersDirections={false} />
       ))}
       {events.length === 0 && (
         <Text color="muted">No open house is planned yet. Showings are by request.</Text>

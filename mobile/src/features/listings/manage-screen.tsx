@@ -1,6 +1,6 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { listingsApi, ZIP_NEEDED } from '@open-house/contract/listings/endpoints';
-import { formatFacts, formatPlace, isOnMarket } from '@open-house/contract/listings/listing';
+import { formatAddress, formatFacts, isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -69,7 +69,7 @@ function Manage({ listing }: { listing: ListingDetail }): ReactElement {
           <Text size="title">{formatMoney(listing.price)}</Text>
           <Text size="small">{formatFacts(listing)}</Text>
           <Text size="small" color="muted">
-            {formatPlace(listing)}
+            {formatAddress(listing)}
           </Text>
         </Column>
       </Row>
