@@ -41,6 +41,7 @@ for (const [name, stops] of Object.entries(TOUR)) {
     test.slow();
     const [start] = Object.keys(stops);
     const page = await open(personOf(name, scene), addressOf(start, scene));
+    page.on('response', (reply) => reply.status() >= 500 && page.faults.push(reply.url()));
     for (const [route, words] of Object.entries(stops)) {
       await test.step(route, async () => {
         if (route !== start) await page.evaluate(goInApp, addressOf(route, scene));

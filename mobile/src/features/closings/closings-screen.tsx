@@ -51,7 +51,7 @@ function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
         !isAgent && (
           <Button
             kind="secondary"
-            label="Enter an invitation code"
+            label="Enter invitation code"
             onPress={() => setTypingCode(true)}
           />
         )
