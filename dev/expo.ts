@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
-import proxy from '@fastify/http-proxy';
 import { startExpo } from '../build/expo-cli';
 import type { WebApp } from '../server/src/http/web-app';
 import { SetupError } from './databases';
 import { freePort } from './free-port';
+import { proxyTo } from './proxy';
 
 export interface Bundler {
   port: number;
@@ -41,17 +41,5 @@ export async function startBundler(publicUrl: string, servesPhones: boolean): Pr
     throw new SetupError('Expo stopped before it was ready.');
   }
 
-  const webApp: WebApp = async (app) => {
-    await app.register(proxy, {
-      upstream,
-      websocket: true,
-      httpMethods: ['GET'],
-      // Reloading works by `eval`, which the production policy forbids.
-      preHandler(_, response, done) {
-        response.raw.removeHeader('content-security-policy');
-        done();
-      },
-    });
-  };
-  return { port, webApp, ready };
+  return { port, webApp: proxyTo(upstream), ready };
 }
