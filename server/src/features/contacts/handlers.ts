@@ -1,4 +1,96 @@
+import {
+  NUMBER_ON_FILE,
+  splitTags,
+  type ContactInput,
+} from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
+import { HOUR } from '@open-house/contract/core/time';
+import { verifiedAgent } from '../../access/roles';
+import { spendTry, type TryLimit } from '../../access/tries';
+import { violates } from '../../db/database';
+import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
+import { readStanding } from '../texting/standing';
+import { contactOwner } from './access';
+import { exportContacts } from './export-contacts';
+import { changeFolder } from './file-contacts';
+import { visitorFiling } from './file-visitors';
+import { importContacts } from './import-contacts';
+import { BY_NAME, commonTags, selectContacts, withSearchKeys } from './search';
+import type { ContactDetails } from './tables';
 
-export const contacts = defineFeature(contactsApi, { access: {}, handlers: {} });
+const IMPORTS: TryLimit = { name: 'contact-import', tries: 200, per: HOUR };
+
+function detailsOf({
+  name,
+  phone = null,
+  email = null,
+  tags = [],
+  notes,
+}: ContactInput): ContactDetails {
+  return { name, phone, email, tags: splitTags(tags.join()), notes: notes ?? '' };
+}
+
+function refuseIfNumberOnFile(error: unknown): never {
+  if (violates(error, 'one_contact_per_number')) refuseField('phone', NUMBER_ON_FILE);
+  throw error;
+}
+
+export const contacts = defineFeature(contactsApi, {
+  access: { verifiedAgent, contactOwner },
+  handlers: {
+    list: (context) =>
+      readPage(selectContacts(context, context.input), {
+        ...BY_NAME,
+        cursor: context.input.cursor,
+      }),
+
+    tags: async (context) => ({ tags: await commonTags(context) }),
+
+    exportAll: async (context) => ({ name: 'Contacts.csv', bytes: await exportContacts(context) }),
+
+    async importFile(context) {
+      await spendTry(context, IMPORTS, context.caller.id);
+      return importContacts(context, context.caller.id, context.file.bytes);
+    },
+
+    create: (request) =>
+      changeFolder(request, request.caller.id, ({ db, now, caller, input }) =>
+        db
+          .insertInto('contacts')
+          .values({
+            ...withSearchKeys(detailsOf(input)),
+            agentId: caller.id,
+            source: 'manual',
+            createdAt: now,
+          })
+          .returningAll()
+          .executeTakeFirstOrThrow(),
+      ).catch(refuseIfNumberOnFile),
+
+    get: async (context) => ({
+      ...context.contact,
+      texting: await readStanding(context, context.contact.phone),
+    }),
+
+    async update(request) {
+      const updated = await changeFolder(request, request.caller.id, ({ db, contact, input }) =>
+        db
+          .updateTable('contacts')
+          .set(withSearchKeys(detailsOf(input)))
+          .where('id', '=', contact.id)
+          .returningAll()
+          .executeTakeFirst(),
+      ).catch(refuseIfNumberOnFile);
+      return updated ?? refuse(NOT_FOUND);
+    },
+
+    async remove(request) {
+      await changeFolder(request, request.caller.id, ({ db, contact }) =>
+        db.deleteFrom('contacts').where('id', '=', contact.id).execute(),
+      );
+    },
+  },
+  jobs: [visitorFiling],
+});

@@ -1,4 +1,95 @@
+import { refuse } from '@open-house/contract/core/errors';
+import { RECORDED_CONSENT_WORDING, TEXT_BLOCKS } from '@open-house/contract/texting/consent';
 import { textingApi } from '@open-house/contract/texting/endpoints';
+import { CANNOT_BE_TEXTED, MAX_RECIPIENTS } from '@open-house/contract/texting/run';
+import { sql } from 'kysely';
+import { verifiedAgent } from '../../access/roles';
+import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
+import { announce } from '../../live/announce';
+import { atomically } from '../../services';
+import { contactOwner } from '../contacts/access';
+import { listingCardOf } from '../listings/card';
+import { runOwner, subjectAgent } from './access';
+import { storeConsent, storeOptOut } from './consents';
+import { everyoneTextable, pageOfRecipients } from './recipients';
+import { readRun, startRun } from './runs';
+import { readStanding } from './standing';
+import { describeSubject } from './subject';
 
-export const texting = defineFeature(textingApi, { access: {}, handlers: {} });
+const WAITING = sql<number>`(
+  select count(*) from text_turns where run_id = text_runs.id and state = 'waiting'
+)`;
+
+export const texting = defineFeature(textingApi, {
+  access: { verifiedAgent, subjectAgent, runOwner, contactOwner },
+  handlers: {
+    subject: describeSubject,
+    recipients: (context) => pageOfRecipients(context, context.input),
+
+    async everyone(context) {
+      const textable = await everyoneTextable(context, context.input);
+      return { recipients: textable.slice(0, MAX_RECIPIENTS), total: textable.length };
+    },
+
+    start: (context) => startRun(context, context.params.subjectId, context.input),
+
+    unfinished: ({ db, now, caller, input: { cursor } }) =>
+      readPage(
+        db
+          .selectFrom('textRuns')
+          .select([
+            'id',
+            'kind',
+            listingCardOf('textRuns.listingId', now).as('listing'),
+            WAITING.as('waiting'),
+          ])
+          .where('agentId', '=', caller.id)
+          .where(WAITING, '>', 0),
+        { by: 'createdAt', id: 'id', direction: 'desc', cursor },
+      ),
+
+    run: readRun,
+
+    mark: (request) =>
+      atomically(request, async (context) => {
+        const { db, run, input } = context;
+        await db
+          .updateTable('textTurns')
+          .set({ state: input.state })
+          .where('runId', '=', run.id)
+          .where('recipientId', '=', input.recipientId)
+          .execute();
+        await announce(context, 'texting', [run.agentId]);
+      }),
+
+    discard: (request) =>
+      atomically(request, async (context) => {
+        await context.db.deleteFrom('textRuns').where('id', '=', context.run.id).execute();
+        await announce(context, 'texting', [context.run.agentId]);
+      }),
+
+    async saveTemplate({ db, caller, input }) {
+      await db
+        .insertInto('textTemplates')
+        .values({ ...input, agentId: caller.id })
+        .onConflict((conflict) => conflict.columns(['agentId', 'kind']).doUpdateSet(input))
+        .execute();
+    },
+
+    async recordConsent(context) {
+      const { agentId, phone } = context.contact;
+      const { block } = await readStanding(context, phone);
+      if (phone && block === 'no_consent')
+        await storeConsent(context, {
+          agentId,
+          phone,
+          wording: RECORDED_CONSENT_WORDING,
+          byAgent: true,
+        });
+      else if (block) refuse({ ...CANNOT_BE_TEXTED, message: `${TEXT_BLOCKS[block]}.` });
+    },
+
+    optOut: (context) => storeOptOut(context, context.caller.id, context.input.phone),
+  },
+});

@@ -1,0 +1,78 @@
+import { object, type InferType } from 'yup';
+import { refusal } from '../core/errors';
+import { reply } from '../core/reply';
+import { valuesOf } from '../core/words';
+import { listingBrief } from '../listings/listing';
+import { textStanding } from './consent';
+import { firstNameOf, TEMPLATES, type Fillings } from './message';
+
+export const MAX_RECIPIENTS = 500;
+
+export const AUDIENCES = { visitors: 'Visitors', contacts: 'Client folder' };
+export type TextAudience = keyof typeof AUDIENCES;
+
+/** There is no "sent": a phone does not say whether the agent went on to send it. */
+export const TURN_STATES = {
+  waiting: 'Waiting',
+  opened: 'Opened',
+  copied: 'Copied',
+  skipped: 'Skipped',
+};
+export type TurnState = keyof typeof TURN_STATES;
+
+export const CANNOT_BE_TEXTED = refusal(
+  422,
+  'cannot_be_texted',
+  "Someone you chose can't be texted. Choose the people again.",
+);
+export const NOTHING_TO_FILL = refusal(422, 'nothing_to_fill', 'Take it out of the message.');
+
+/** A visit or a contact. */
+export const recipient = object({
+  id: reply.text,
+  name: reply.text,
+  phone: reply.textOrNull,
+  /** Of the event that a visitor came to. */
+  eventTime: reply.textOrNull,
+}).concat(textStanding.pick(['block']));
+export type Recipient = InferType<typeof recipient>;
+
+const facts = object({
+  address: reply.text,
+  eventTime: reply.textOrNull,
+  price: reply.text,
+  link: reply.text,
+  agentName: reply.text,
+  alert: reply.textOrNull,
+});
+export type TextFacts = InferType<typeof facts>;
+
+export function fillingsFor(
+  shared: TextFacts,
+  { name, eventTime }: Pick<Recipient, 'name' | 'eventTime'>,
+): Fillings {
+  return { ...shared, firstName: firstNameOf(name), eventTime: shared.eventTime ?? eventTime };
+}
+
+const kind = reply.oneOf(valuesOf(TEMPLATES));
+
+/** What texts are about: a listing, one of its events or one of its offer alerts. */
+export const textSubject = object({
+  listing: listingBrief,
+  facts,
+  /** In both lists, the likeliest comes first. */
+  templates: reply.list(object({ kind, message: reply.text })),
+  audiences: reply.list(reply.oneOf(valuesOf(AUDIENCES))),
+});
+export type TextSubject = InferType<typeof textSubject>;
+
+const turn = recipient.shape({ state: reply.oneOf(valuesOf(TURN_STATES)) });
+export type Turn = InferType<typeof turn>;
+
+const runBasics = object({ id: reply.text, kind, listing: listingBrief });
+
+export const unfinishedRun = runBasics.shape({ waiting: reply.number });
+
+/** One message, taken to each person in turn. */
+export const textRun = runBasics.shape({ message: reply.text, facts, turns: reply.list(turn) });
+export type TextRun = InferType<typeof textRun>;

@@ -1,0 +1,48 @@
+import { CONTACT_SOURCES, type Contact } from '@open-house/contract/contacts/contact';
+import { formatPhone } from '@open-house/contract/core/phone';
+import type { Page } from '@open-house/contract/core/reply';
+import type { SignedIn } from '../../access/roles';
+import { readPage } from '../../db/paging';
+import { writeCsv, type CsvColumns } from '../../files/write-csv';
+import type { Context } from '../../services';
+import { readStandings } from '../texting/standing';
+import { BY_NAME, selectContacts } from './search';
+
+const nameParts = ({ name }: Contact): string[] => name.split(/\s+(?=\S+$)/);
+
+function describeConsent({ texting: { block } }: Contact): string {
+  if (block === 'opted_out') return 'Opted out';
+  return block ? 'No' : 'Yes';
+}
+
+const COLUMNS: CsvColumns<Contact> = {
+  'First Name': (contact) => nameParts(contact)[0],
+  'Last Name': (contact) => nameParts(contact)[1],
+  Phone: ({ phone }) => phone,
+  Email: ({ email }) => email,
+  Tags: ({ tags }) => tags.join(', '),
+  Notes: ({ notes }) => notes,
+  'Lead Source': ({ source }) => CONTACT_SOURCES[source],
+  'Text Consent': describeConsent,
+  'Consent Time': ({ texting }) => texting.consent?.givenAt,
+  'Consent Wording': ({ texting }) => texting.consent?.wording,
+};
+
+export async function exportContacts(context: Context & SignedIn): Promise<Uint8Array> {
+  const everyone = selectContacts(context).select(['notes', 'source', 'createdAt']);
+  const rows: Contact[] = [];
+  let cursor: string | null = null;
+  // Page by page, so that a large folder does not hold up other requests.
+  do {
+    const page: Page<Omit<Contact, 'texting'>> = await readPage(everyone, {
+      ...BY_NAME,
+      cursor,
+      size: 500,
+    });
+    const standingOf = await readStandings(context, page.items);
+    for (const { phone, ...contact } of page.items)
+      rows.push({ ...contact, phone: phone && formatPhone(phone), texting: standingOf(phone) });
+    cursor = page.nextCursor;
+  } while (cursor);
+  return writeCsv(COLUMNS, rows);
+}

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { MAX_NOTES_CHARACTERS, MAX_TAGS } from '@open-house/contract/contacts/contact';
+import { countCharacters } from '@open-house/contract/core/fields';
+import { sql } from 'kysely';
+import { mapInTurns } from '../../in-turns';
+import { batchesOf } from '../../jobs/batches';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { KnownPeople, mergeDetails } from './merge';
+import { sortNameOf, withSearchKeys } from './search';
+import type { ContactDetails, ContactRow } from './tables';
+
+const PEOPLE_PER_BATCH = 250;
+
+type Origin = Pick<ContactRow, 'agentId' | 'source'> & { visitId?: string };
+
+export interface Filing {
+  contactId: string;
+  /** `full` when the contact on file has no room for the new notes or tags. */
+  outcome: 'created' | 'updated' | 'unchanged' | 'full';
+}
+
+/** Changes to one agent's folder take turns, so that nobody is filed twice. */
+export function changeFolder<C extends Context, T>(
+  request: C,
+  agentId: string,
+  change: (context: C) => Promise<T>,
+): Promise<T> {
+  return atomically(request, async (context) => {
+    await sql`select pg_advisory_xact_lock(hashtext('contacts'), hashtext(${agentId}))`.execute(
+      context.db,
+    );
+    await announce(context, 'contacts', [agentId]);
+    return change(context);
+  });
+}
+
+async function loadKnown(
+  { db }: Context,
+  agentId: string,
+  people: ContactDetails[],
+): Promise<KnownPeople<ContactRow>> {
+  const having = (column: string, values: (string | null)[]) => sql`
+    select found.* from unnest(${values}::text[]) wanted, lateral (
+      select * from contacts where agent_id = ${agentId} and ${sql.ref(column)} = wanted limit 100
+    ) found`;
+  const bare = people.filter(({ phone, email }) => !phone && !email);
+  const { rows } = await sql<ContactRow>`
+    ${having(
+      'phone',
+      people.map(({ phone }) => phone),
+    )}
+    union ${having(
+      'email',
+      people.map(({ email }) => email),
+    )}
+    union ${having(
+      'sortName',
+      bare.map(({ name }) => sortNameOf(name)),
+    )}
+    order by created_at, id
+  `.execute(db);
+  const known = new KnownPeople<ContactRow>();
+  for (const row of rows) known.add(row);
+  return known;
+}
+
+async function saveAll({ db }: Context, contacts: ContactRow[]): Promise<void> {
+  if (contacts.length === 0) return;
+  const changing = ['name', 'phone', 'email', 'tags', 'notes', 'sortName', 'searchText'];
+  const changes = Object.fromEntries(changing.map((name) => [name, sql.ref(`excluded.${name}`)]));
+  await db
+    .insertInto('contacts')
+    .values(contacts)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
+    .execute();
+}
+
+async function fileBatch(
+  context: Context,
+  origin: Origin,
+  people: ContactDetails[],
+): Promise<Filing[]> {
+  const known = await loadKnown(context, origin.agentId, people);
+  const changed = new Set<ContactRow>();
+
+  function keep(contact: ContactRow, outcome: Filing['outcome']): Filing {
+    known.add(contact);
+    changed.add(contact);
+    return { contactId: contact.id, outcome };
+  }
+
+  const filings = await mapInTurns(people, (person): Filing => {
+    const found = known.find(person);
+    if (!found) {
+      const fresh = { id: randomUUID(), visitId: null, createdAt: context.now, ...origin };
+      return keep({ ...fresh, ...withSearchKeys(person) }, 'created');
+    }
+    const merged = { ...found, ...mergeDetails(found, person) };
+    if (isDeepStrictEqual(merged, { ...found }))
+      return { contactId: found.id, outcome: 'unchanged' };
+    if (merged.tags.length > MAX_TAGS || countCharacters(merged.notes) > MAX_NOTES_CHARACTERS)
+      return { contactId: found.id, outcome: 'full' };
+    return keep(Object.assign(found, withSearchKeys(merged)), 'updated');
+  });
+  await saveAll(context, [...changed]);
+  return filings;
+}
+
+/** Adds each person to an agent's folder, or to the contact that they have there already. */
+export function fileContacts(
+  request: Context,
+  origin: Origin,
+  people: ContactDetails[],
+): Promise<Filing[]> {
+  return changeFolder(request, origin.agentId, async (context) => {
+    const filings: Filing[] = [];
+    for (const batch of batchesOf(people, PEOPLE_PER_BATCH))
+      filings.push(...(await fileBatch(context, origin, batch)));
+    return filings;
+  });
+}

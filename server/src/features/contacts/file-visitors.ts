@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import { enqueue, type Job } from '../../jobs/job';
+import { announce, distinctUsers } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { visitorNumbers } from '../visits/attendees';
+import { lockVisit } from '../visits/lock-visit';
+import type { VisitRow } from '../visits/tables';
+import { fileContacts } from './file-contacts';
+
+/** A job, so that a sign-in never waits for the folder or fails with it. */
+export const visitorFiling: Job<{ visitId: string }> = {
+  name: 'file-visitor',
+  run: (job, { visitId }) =>
+    atomically(job, async (context) => {
+      await lockVisit(context, visitId);
+      const visit = await context.db
+        .selectFrom(visitorNumbers.as('visits'))
+        .selectAll()
+        .where('id', '=', visitId)
+        .executeTakeFirst();
+      if (!visit?.consentWording) return;
+      const { name, phone, address, agentIds } = visit;
+      const visitor = { name, phone, email: null, tags: ['Visitor'], notes: `Visited ${address}` };
+      for (const agentId of distinctUsers(agentIds).sort())
+        await fileContacts(context, { agentId, source: 'visit', visitId }, [visitor]);
+    }),
+};
+
+export async function fileIfConsenting(context: Context, visit: VisitRow): Promise<void> {
+  if (visit.consentWording) await enqueue(context, visitorFiling, { visitId: visit.id });
+}
+
+/** Before a visit is removed: its contacts stay only if another visit would have filed them too. */
+export async function refileFromOtherVisits({ db }: Context, visitId: string): Promise<void> {
+  await sql`
+    update contacts set visit_id = other.id from ${visitorNumbers} other
+    where contacts.visit_id = ${visitId} and other.id <> ${visitId}
+      and other.phone = contacts.phone and other.consent_wording is not null
+      and contacts.agent_id = any(other.agent_ids)
+  `.execute(db);
+}
+
+/** For a deleted account, whose visits stay: all that was filed from them goes. */
+export async function unfileVisitors(context: Context, visitIds: string[]): Promise<void> {
+  const isTheirs = sql<boolean>`visit_id = any(${visitIds})`;
+  const { db } = context;
+  await db.deleteFrom('textTurns').where(isTheirs).execute();
+  const gone = await db.deleteFrom('contacts').where(isTheirs).returning('agentId').execute();
+  await announce(
+    context,
+    'contacts',
+    gone.map(({ agentId }) => agentId),
+  );
+}

@@ -1,0 +1,27 @@
+import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { verifiedAgent, type SignedIn } from '../../access/roles';
+import { param, type AccessRequest } from '../../access/rule';
+import { loadSubject, type Subject } from './subject';
+import type { RunRow } from './tables';
+
+export interface RunGrant extends SignedIn {
+  run: RunRow;
+}
+
+/** The listing's agent or, where the subject is one event, its host. */
+export async function subjectAgent(request: AccessRequest): Promise<SignedIn & Subject> {
+  const { caller } = verifiedAgent(request);
+  const subject = await loadSubject(request, param(request, 'subjectId'));
+  const isTheirs = [subject.listing.agentId, subject.event?.hostId].includes(caller.id);
+  return isTheirs ? { caller, ...subject } : refuse(NOT_ALLOWED);
+}
+
+export async function runOwner(request: AccessRequest): Promise<RunGrant> {
+  const { caller } = verifiedAgent(request);
+  const run = await request.db
+    .selectFrom('textRuns')
+    .selectAll()
+    .where('id', '=', param(request, 'runId'))
+    .executeTakeFirst();
+  return run?.agentId === caller.id ? { caller, run } : refuse(NOT_FOUND);
+}

@@ -1,0 +1,129 @@
+import type { ContactFilter } from '@open-house/contract/contacts/contact';
+import type { Page } from '@open-house/contract/core/reply';
+import { later } from '@open-house/contract/core/time';
+import { eventStatusAt } from '@open-house/contract/events/event';
+import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
+import type { Recipient, TextAudience } from '@open-house/contract/texting/run';
+import type { Attendee } from '@open-house/contract/visits/attendee';
+import { sql } from 'kysely';
+import { readPage } from '../../db/paging';
+import { BY_NAME, selectContacts } from '../contacts/search';
+import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
+import { readStandings, selectVisitorNumbers } from './standing';
+import { eventTimeOf, type SubjectContext } from './subject';
+
+type Wanted = ContactFilter & { audience?: TextAudience | null };
+
+export type KnownRecipient = Recipient & { audience: TextAudience };
+
+/** The visits that may be texted about the subject, of those that the caller may see. */
+const reachOf = ({ listing, alert }: SubjectContext): VisitScope => ({
+  listingId: listing.id,
+  from: alert && later(alert.sentAt, -OFFER_ALERT_REACH),
+});
+
+/** The visits to offer. A coming event has none yet, so its agent gets the home's earlier ones. */
+function scopeOf(context: SubjectContext): VisitScope {
+  const { now, caller, event } = context;
+  const invitesBack = event?.agentId === caller.id && eventStatusAt(event, now) === 'scheduled';
+  return event && !invitesBack ? { eventId: event.id } : reachOf(context);
+}
+
+async function numbersToldInApp(context: SubjectContext): Promise<Set<string | null>> {
+  if (!context.alert) return new Set();
+  const told = await selectVisitorNumbers(context)
+    .select('phone')
+    .where(isInScope(reachOf(context)))
+    .where('checkedInAt', '<=', context.alert.sentAt)
+    .where('hasAccount', '=', true)
+    .execute();
+  return new Set(told.map(({ phone }) => phone));
+}
+
+/** The caller's contacts and numbered visits among these ids, in that order, as they stand now. */
+export async function readRecipients(
+  context: SubjectContext,
+  ids: string[],
+): Promise<KnownRecipient[]> {
+  const isWanted = sql<boolean>`id = any(${ids})`;
+  const [visits, contacts, told] = await Promise.all([
+    selectVisitorNumbers(context)
+      .select(['id', 'name', 'phone', 'start', 'end'])
+      .where(isWanted)
+      .where(isInScope(reachOf(context)))
+      .execute(),
+    // The seller agreed to tell the home's visitors of an offer, and nobody else.
+    context.alert ? [] : selectContacts(context).where(isWanted).execute(),
+    numbersToldInApp(context),
+  ]);
+  const people = [
+    ...visits.map((visit) => ({
+      ...visit,
+      audience: 'visitors' as const,
+      eventTime: eventTimeOf(visit, context.listing.timeZone),
+    })),
+    ...contacts.map((contact) => ({ ...contact, audience: 'contacts' as const, eventTime: null })),
+  ];
+  const standingOf = await readStandings(context, people);
+  const byId = new Map(people.map((person) => [person.id, person]));
+  return ids
+    .flatMap((id) => byId.get(id) ?? [])
+    .map((person) => ({
+      ...person,
+      block: told.has(person.phone) ? 'told_in_app' : standingOf(person.phone).block,
+    }));
+}
+
+const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
+function withoutNumber({ id, label, anonymous, represented }: Attendee): Recipient {
+  const ifNamed = represented ? 'represented' : 'no_phone';
+  return {
+    id,
+    name: label,
+    phone: null,
+    eventTime: null,
+    block: anonymous ? 'anonymous' : ifNamed,
+  };
+}
+
+export async function pageOfRecipients(
+  context: SubjectContext,
+  { audience, cursor, ...filter }: Wanted & { cursor?: string | null },
+): Promise<Page<Recipient>> {
+  if (audience === 'contacts') {
+    const page = await readPage(selectContacts(context, filter), { ...BY_NAME, cursor });
+    return { ...page, items: await readRecipients(context, idsOf(page.items)) };
+  }
+  const page = await pageOfAttendees(context, scopeOf(context), 'agent', cursor);
+  const numbered = await readRecipients(context, idsOf(page.items));
+  const items = page.items.map(
+    (attendee) => numbered.find(({ id }) => id === attendee.id) ?? withoutNumber(attendee),
+  );
+  return { ...page, items };
+}
+
+/** Someone who came twice, or is a contact too, gets one text. */
+export function oncePerNumber<Person extends Recipient>(people: Person[]): Person[] {
+  const seen = new Set<string | null>();
+  return people.filter(({ phone }) => !seen.has(phone) && seen.add(phone));
+}
+
+export async function everyoneTextable(
+  context: SubjectContext,
+  { audience, ...filter }: Wanted,
+): Promise<Recipient[]> {
+  const numbered =
+    audience === 'contacts'
+      ? selectContacts(context, filter)
+          .clearSelect()
+          .select('id')
+          .where('phone', 'is not', null)
+          .orderBy('sortName')
+      : selectVisitorNumbers(context)
+          .select('id')
+          .where(isInScope(scopeOf(context)))
+          .orderBy('checkedInAt', 'desc');
+  const people = await readRecipients(context, idsOf(await numbered.execute()));
+  return oncePerNumber(people.filter(({ block }) => !block));
+}

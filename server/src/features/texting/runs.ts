@@ -1,0 +1,84 @@
+import type { Input } from '@open-house/contract/core/endpoint';
+import { refuseField } from '@open-house/contract/core/errors';
+import { TEXT_BLOCKS } from '@open-house/contract/texting/consent';
+import type { textingApi } from '@open-house/contract/texting/endpoints';
+import { findUnfilled } from '@open-house/contract/texting/message';
+import {
+  CANNOT_BE_TEXTED,
+  fillingsFor,
+  NOTHING_TO_FILL,
+  type Recipient,
+  type TextFacts,
+  type TextRun,
+} from '@open-house/contract/texting/run';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import type { RunGrant } from './access';
+import { oncePerNumber, readRecipients } from './recipients';
+import { factsOf, loadSubject, type SubjectContext } from './subject';
+
+function refuseUnlessReady(person: Recipient, text: string, facts: TextFacts): void {
+  if (person.block) {
+    const message = `${person.name} can't be texted. ${TEXT_BLOCKS[person.block]}.`;
+    refuseField('recipientIds', { ...CANNOT_BE_TEXTED, message });
+  }
+  const unfilled = findUnfilled(text, fillingsFor(facts, person));
+  if (unfilled) {
+    const message = `There is no ${unfilled} for ${person.name}. ${NOTHING_TO_FILL.message}`;
+    refuseField('message', { ...NOTHING_TO_FILL, message });
+  }
+}
+
+export async function startRun(
+  request: SubjectContext,
+  subjectId: string,
+  { kind, message, recipientIds }: Input<typeof textingApi.start>,
+): Promise<{ id: string }> {
+  const chosen = await readRecipients(request, recipientIds);
+  if (chosen.length < recipientIds.length) refuseField('recipientIds', CANNOT_BE_TEXTED);
+  const facts = factsOf(request);
+  for (const person of chosen) refuseUnlessReady(person, message, facts);
+
+  return atomically(request, async (context) => {
+    const { db, now, caller, listing } = context;
+    const run = await db
+      .insertInto('textRuns')
+      .values({
+        agentId: caller.id,
+        listingId: listing.id,
+        subjectId,
+        kind,
+        message,
+        createdAt: now,
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    const turns = oncePerNumber(chosen).map(({ id, audience }, position) => ({
+      runId: run.id,
+      position,
+      ...(audience === 'visitors' ? { visitId: id } : { contactId: id }),
+    }));
+    await db.insertInto('textTurns').values(turns).execute();
+    await announce(context, 'texting', [caller.id]);
+    return run;
+  });
+}
+
+export async function readRun(request: Context & RunGrant): Promise<TextRun> {
+  const { db, run } = request;
+  const context = { ...request, ...(await loadSubject(request, run.subjectId)) };
+  const turns = await db
+    .selectFrom('textTurns')
+    .select(['recipientId', 'state'])
+    .where('runId', '=', run.id)
+    .orderBy('position')
+    .execute();
+  const states = new Map(turns.map(({ recipientId, state }) => [recipientId, state]));
+  const people = await readRecipients(context, [...states.keys()]);
+  return {
+    ...run,
+    listing: context.listing,
+    facts: factsOf(context),
+    turns: people.map((person) => ({ ...person, state: states.get(person.id) ?? 'waiting' })),
+  };
+}

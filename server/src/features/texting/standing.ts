@@ -1,0 +1,87 @@
+import type { Instant } from '@open-house/contract/core/time';
+import type { TextStanding } from '@open-house/contract/texting/consent';
+import { sql } from 'kysely';
+import type { SignedIn } from '../../access/roles';
+import type { Context } from '../../services';
+import { visitorNumbers } from '../visits/attendees';
+import { digestOf } from './consents';
+import type { Consent } from './tables';
+
+/** All that one agent has heard from one number. */
+interface Answers {
+  consents: Consent[];
+  leftBoxUnticked?: boolean;
+  hasAgentNow?: boolean;
+  optedOutAt?: Instant;
+}
+
+const NO_PHONE: TextStanding = { block: 'no_phone', consent: null, optedOutAt: null };
+
+function judge({ consents, leftBoxUnticked, hasAgentNow, optedOutAt }: Answers): TextStanding {
+  // The agent's word counts only where the person has not answered for themselves.
+  const hasSaidNo = leftBoxUnticked || optedOutAt !== undefined;
+  const [consent = null] = consents
+    .filter(({ byAgent, givenAt }) => !(byAgent && hasSaidNo) && givenAt > (optedOutAt ?? ''))
+    .sort((a, b) => b.givenAt.localeCompare(a.givenAt));
+  if (optedOutAt && !consent) return { block: 'opted_out', consent, optedOutAt };
+  if (hasAgentNow) return { block: 'represented', consent, optedOutAt: null };
+  const lack = leftBoxUnticked ? 'declined' : 'no_consent';
+  return { block: consent ? null : lack, consent, optedOutAt: null };
+}
+
+/** The visits with a phone number that the caller may see. */
+export function selectVisitorNumbers({ db, caller }: Context & SignedIn) {
+  return db
+    .selectFrom(visitorNumbers.as('visits'))
+    .where(sql<boolean>`${caller.id} = any(agent_ids)`);
+}
+
+/** Consent belongs to a number, not to a contact, so deleting or importing one changes nothing. */
+export async function readStandings(
+  context: Context & SignedIn,
+  people: readonly { phone: string | null }[],
+): Promise<(phone: string | null) => TextStanding> {
+  const { db, caller } = context;
+  const phones = people.flatMap(({ phone }) => phone ?? []);
+  const byPhone = new Map(phones.map((phone): [string, Answers] => [phone, { consents: [] }]));
+  const phoneByDigest = new Map(phones.map((phone) => [digestOf(caller.id, phone), phone]));
+  const answersOf = (phone = ''): Answers => byPhone.get(phone) ?? { consents: [] };
+  const isWanted = sql<boolean>`phone = any(${phones}::text[])`;
+
+  const [visits, consents, optOuts] = await Promise.all([
+    selectVisitorNumbers(context)
+      .select(['phone', 'consentWording as wording', 'checkedInAt as givenAt', 'hasAgentNow'])
+      .where(isWanted)
+      .execute(),
+    db
+      .selectFrom('textConsents')
+      .selectAll()
+      .where('agentId', '=', caller.id)
+      .where(isWanted)
+      .execute(),
+    db
+      .selectFrom('textOptOuts')
+      .selectAll()
+      .where('agentId', '=', caller.id)
+      .where(sql<boolean>`phone_digest = any(${[...phoneByDigest.keys()]})`)
+      .execute(),
+  ]);
+
+  for (const { phone, wording, givenAt, hasAgentNow } of visits) {
+    const answers = answersOf(phone);
+    answers.hasAgentNow ||= hasAgentNow;
+    if (wording) answers.consents.push({ wording, givenAt, byAgent: false });
+    else answers.leftBoxUnticked = true;
+  }
+  for (const consent of consents) answersOf(consent.phone).consents.push(consent);
+  for (const { phoneDigest, optedOutAt } of optOuts)
+    answersOf(phoneByDigest.get(phoneDigest)).optedOutAt = optedOutAt;
+  return (phone) => (phone ? judge(answersOf(phone)) : NO_PHONE);
+}
+
+export async function readStanding(
+  context: Context & SignedIn,
+  phone: string | null,
+): Promise<TextStanding> {
+  return (await readStandings(context, [{ phone }]))(phone);
+}

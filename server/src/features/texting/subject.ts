@@ -1,0 +1,87 @@
+import { links } from '@open-house/contract/core/links';
+import { formatMoney } from '@open-house/contract/core/money';
+import { formatSpan, type Instant } from '@open-house/contract/core/time';
+import { eventStatusAt } from '@open-house/contract/events/event';
+import { STANDARD_MESSAGES, type TemplateKind } from '@open-house/contract/texting/message';
+import type { TextFacts, TextSubject } from '@open-house/contract/texting/run';
+import type { SignedIn } from '../../access/roles';
+import type { Context } from '../../services';
+import { findEvent, type GuardedEvent } from '../events/access';
+import { loadListing } from '../listings/access';
+import type { ListingRow } from '../listings/tables';
+
+export interface Subject {
+  listing: ListingRow;
+  event?: GuardedEvent;
+  alert?: { message: string; sentAt: Instant };
+}
+
+export type SubjectContext = Context & SignedIn & Subject;
+
+const USUAL_KINDS: TemplateKind[] = ['thank_you', 'follow_up', 'price_change'];
+
+export async function loadSubject(context: Context, subjectId: string): Promise<Subject> {
+  const [event, alert] = await Promise.all([
+    findEvent(context, 'id', subjectId),
+    context.db.selectFrom('offerAlerts').selectAll().where('id', '=', subjectId).executeTakeFirst(),
+  ]);
+  return {
+    listing: await loadListing(context, (event ?? alert)?.listingId ?? subjectId),
+    event,
+    alert,
+  };
+}
+
+/** "Sun, Mar 7, 1-3 PM". A dot or a long dash would halve what one SMS holds. */
+export const eventTimeOf = (span: { start: Instant; end: Instant }, timeZone: string): string =>
+  formatSpan(span, timeZone).replaceAll(' ·', ',').replaceAll('–', '-');
+
+/** Empty where the page would not open for the person texted. */
+function linkOf({ publicUrl, listing, event }: SubjectContext): string {
+  if (listing.status === 'draft') return '';
+  return (
+    publicUrl +
+    (event?.type === 'open_house' ? links.invitation(event.id) : links.sharedListing(listing.id))
+  );
+}
+
+export function factsOf(context: SubjectContext): TextFacts {
+  const { caller, listing, event, alert } = context;
+  return {
+    address: listing.address,
+    eventTime: event ? eventTimeOf(event, listing.timeZone) : null,
+    price: formatMoney(listing.price),
+    link: linkOf(context),
+    agentName: caller.displayName,
+    alert: alert?.message ?? null,
+  };
+}
+
+function choicesFor({
+  now,
+  event,
+  alert,
+}: SubjectContext): Pick<TextSubject, 'audiences'> & { kinds: TemplateKind[] } {
+  if (alert) return { kinds: ['offer_alert'], audiences: ['visitors'] };
+  const status = event && eventStatusAt(event, now);
+  if (status === 'scheduled') return { kinds: ['invitation'], audiences: ['contacts', 'visitors'] };
+  return {
+    kinds: status === 'live' ? [...USUAL_KINDS, 'invitation'] : USUAL_KINDS,
+    audiences: ['visitors', 'contacts'],
+  };
+}
+
+export async function describeSubject(context: SubjectContext): Promise<TextSubject> {
+  const { db, caller, listing } = context;
+  const own = await db
+    .selectFrom('textTemplates')
+    .selectAll()
+    .where('agentId', '=', caller.id)
+    .execute();
+  const { kinds, audiences } = choicesFor(context);
+  const templates = kinds.map(
+    (kind) =>
+      own.find((saved) => saved.kind === kind) ?? { kind, message: STANDARD_MESSAGES[kind] },
+  );
+  return { listing, facts: factsOf(context), templates, audiences };
+}
