@@ -1,6 +1,6 @@
 import { array, object } from 'yup';
 import { contactFilter } from '../contacts/contact';
-import { defineEndpoints } from '../core/endpoint';
+import { defineEndpoints, type Input } from '../core/endpoint';
 import { choice, CHOOSE_ONE, id, REQUIRED } from '../core/fields';
 import { phone } from '../core/phone';
 import { pageInput, reply } from '../core/reply';
@@ -124,3 +124,5 @@ export const textingApi = defineEndpoints({
     topics: ['contacts'],
   },
 });
+
+export type RunPlan = Input<typeof textingApi.start>;

@@ -37,6 +37,12 @@ export const recipient = object({
 }).concat(textStanding.pick(['block']));
 export type Recipient = InferType<typeof recipient>;
 
+/** Someone who came twice, or is a contact too, gets one text. */
+export function oncePerNumber<Person extends Recipient>(people: Person[]): Person[] {
+  const seen = new Set<string | null>();
+  return people.filter(({ phone }) => !seen.has(phone) && seen.add(phone));
+}
+
 const facts = object({
   address: reply.text,
   eventTime: reply.textOrNull,
@@ -72,6 +78,7 @@ export type Turn = InferType<typeof turn>;
 const runBasics = object({ id: reply.text, kind, listing: listingBrief });
 
 export const unfinishedRun = runBasics.shape({ waiting: reply.number });
+export type UnfinishedRun = InferType<typeof unfinishedRun>;
 
 /** One message, taken to each person in turn. */
 export const textRun = runBasics.shape({ message: reply.text, facts, turns: reply.list(turn) });

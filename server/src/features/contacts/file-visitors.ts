@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { enqueue, type Job } from '../../jobs/job';
-import { announce, distinctUsers } from '../../live/announce';
+import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import { loadListing } from '../listings/access';
 import { visitorNumbers } from '../visits/attendees';
 import { lockVisit } from '../visits/lock-visit';
 import type { VisitRow } from '../visits/tables';
@@ -19,10 +20,11 @@ export const visitorFiling: Job<{ visitId: string }> = {
         .where('id', '=', visitId)
         .executeTakeFirst();
       if (!visit?.consentWording) return;
-      const { name, phone, address, agentIds } = visit;
+      const { name, phone, address, listingId } = visit;
+      // A host who stands in gets the event's console and nothing else.
+      const { agentId } = await loadListing(context, listingId);
       const visitor = { name, phone, email: null, tags: ['Visitor'], notes: `Visited ${address}` };
-      for (const agentId of distinctUsers(agentIds).sort())
-        await fileContacts(context, { agentId, source: 'visit', visitId }, [visitor]);
+      if (agentId) await fileContacts(context, { agentId, source: 'visit', visitId }, [visitor]);
     }),
 };
 

@@ -9,7 +9,7 @@ import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { contactOwner } from '../contacts/access';
-import { listingCardOf } from '../listings/card';
+import { listingBriefOf } from '../listings/brief';
 import { runOwner, subjectAgent } from './access';
 import { storeConsent, storeOptOut } from './consents';
 import { everyoneTextable, pageOfRecipients } from './recipients';
@@ -34,14 +34,14 @@ export const texting = defineFeature(textingApi, {
 
     start: (context) => startRun(context, context.params.subjectId, context.input),
 
-    unfinished: ({ db, now, caller, input: { cursor } }) =>
+    unfinished: ({ db, caller, input: { cursor } }) =>
       readPage(
         db
           .selectFrom('textRuns')
           .select([
             'id',
             'kind',
-            listingCardOf('textRuns.listingId', now).as('listing'),
+            listingBriefOf('textRuns.listingId').as('listing'),
             WAITING.as('waiting'),
           ])
           .where('agentId', '=', caller.id)

@@ -3,7 +3,7 @@ import type { Page } from '@open-house/contract/core/reply';
 import { later } from '@open-house/contract/core/time';
 import { eventStatusAt } from '@open-house/contract/events/event';
 import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
-import type { Recipient, TextAudience } from '@open-house/contract/texting/run';
+import { oncePerNumber, type Recipient, type TextAudience } from '@open-house/contract/texting/run';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import { sql } from 'kysely';
 import { readPage } from '../../db/paging';
@@ -101,12 +101,6 @@ export async function pageOfRecipients(
     (attendee) => numbered.find(({ id }) => id === attendee.id) ?? withoutNumber(attendee),
   );
   return { ...page, items };
-}
-
-/** Someone who came twice, or is a contact too, gets one text. */
-export function oncePerNumber<Person extends Recipient>(people: Person[]): Person[] {
-  const seen = new Set<string | null>();
-  return people.filter(({ phone }) => !seen.has(phone) && seen.add(phone));
 }
 
 export async function everyoneTextable(

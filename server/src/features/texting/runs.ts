@@ -1,12 +1,12 @@
-import type { Input } from '@open-house/contract/core/endpoint';
 import { refuseField } from '@open-house/contract/core/errors';
 import { TEXT_BLOCKS } from '@open-house/contract/texting/consent';
-import type { textingApi } from '@open-house/contract/texting/endpoints';
+import type { RunPlan } from '@open-house/contract/texting/endpoints';
 import { findUnfilled } from '@open-house/contract/texting/message';
 import {
   CANNOT_BE_TEXTED,
   fillingsFor,
   NOTHING_TO_FILL,
+  oncePerNumber,
   type Recipient,
   type TextFacts,
   type TextRun,
@@ -14,7 +14,7 @@ import {
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import type { RunGrant } from './access';
-import { oncePerNumber, readRecipients } from './recipients';
+import { readRecipients } from './recipients';
 import { factsOf, loadSubject, type SubjectContext } from './subject';
 
 function refuseUnlessReady(person: Recipient, text: string, facts: TextFacts): void {
@@ -32,7 +32,7 @@ function refuseUnlessReady(person: Recipient, text: string, facts: TextFacts): v
 export async function startRun(
   request: SubjectContext,
   subjectId: string,
-  { kind, message, recipientIds }: Input<typeof textingApi.start>,
+  { kind, message, recipientIds }: RunPlan,
 ): Promise<{ id: string }> {
   const chosen = await readRecipients(request, recipientIds);
   if (chosen.length < recipientIds.length) refuseField('recipientIds', CANNOT_BE_TEXTED);

@@ -1,0 +1,1 @@
+export { ImportContactsScreen as default } from '@/features/contacts/import-contacts-screen';

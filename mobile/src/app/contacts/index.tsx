@@ -1,0 +1,1 @@
+export { FolderScreen as default } from '@/features/contacts/folder-screen';

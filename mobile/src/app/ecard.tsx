@@ -1,0 +1,1 @@
+export { EcardScreen as default } from '@/features/ecards/ecard-screen';

@@ -1,0 +1,1 @@
+export { TextingScreen as default } from '@/features/texting/texting-screen';

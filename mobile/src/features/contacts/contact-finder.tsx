@@ -1,0 +1,43 @@
+import type { ContactFilter } from '@open-house/contract/contacts/contact';
+import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { Chip } from '@/ui/chip';
+import { ChipRail } from '@/ui/chip-rail';
+import { Input } from '@/ui/form/text-field';
+import { Column } from '@/ui/layout';
+
+interface ContactFinderProps {
+  filter: ContactFilter;
+  onChange: (filter: ContactFilter) => void;
+}
+
+export function ContactFinder({ filter, onChange }: ContactFinderProps): ReactElement {
+  const used = useRead(contactsApi.tags, {}).data?.tags ?? [];
+  // The chosen tag stays even once nobody has it, or it could not be turned off.
+  const tags = filter.tag && !used.includes(filter.tag) ? [filter.tag, ...used] : used;
+  return (
+    <Column>
+      <Input
+        kind="search"
+        label="Search contacts"
+        placeholder="Name, phone, email, tag or note"
+        maxLength={200}
+        value={filter.matching ?? ''}
+        onChangeText={(matching) => onChange({ ...filter, matching })}
+      />
+      {tags.length > 0 && (
+        <ChipRail>
+          {tags.map((tag) => (
+            <Chip
+              key={tag}
+              label={tag}
+              isOn={tag === filter.tag}
+              onPress={() => onChange({ ...filter, tag: tag === filter.tag ? null : tag })}
+            />
+          ))}
+        </ChipRail>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,113 @@
+import { CONTACT_SOURCES, type Contact } from '@open-house/contract/contacts/contact';
+import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { formatDate } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useWrite } from '@/api/writes';
+import { useDevice } from '@/device/device';
+import { StandingCard } from '@/features/texting/standing-card';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Button, IconButton } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { Column, Row, Section } from '@/ui/layout';
+import { leaveFor } from '@/ui/leave-for';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { goBack, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { CONTACT_TITLE, RouteContact } from './route-contact';
+
+function DeleteButton({ id, name }: Contact): ReactElement {
+  const confirm = useConfirm();
+  const remove = useWrite(contactsApi.remove);
+  const question = {
+    title: `Delete ${name}?`,
+    message: 'Their details, tags and notes go for good. An opt-out from texts stays in force.',
+    action: 'Delete',
+  };
+  return (
+    <IconButton
+      label="Delete contact"
+      icon={Trash}
+      onPress={async () => (await confirm(question)) && remove({ contactId: id }).then(goBack)}
+    />
+  );
+}
+
+function ContactDetails({ contact }: { contact: Contact }): ReactElement {
+  const { id, name, phone, email, tags, notes, source, createdAt } = contact;
+  const { otherApps } = useDevice();
+  return (
+    <Screen
+      title={CONTACT_TITLE}
+      actions={<DeleteButton {...contact} />}
+      footer={
+        <Button
+          kind="secondary"
+          icon={Pencil}
+          label="Edit contact"
+          onPress={() => router.push(`/contacts/${id}/edit`)}
+        />
+      }
+    >
+      <Row gap={4}>
+        <Avatar name={name} size={64} />
+        <Column gap={0} grow>
+          <Text size="title" heading={2}>
+            {name}
+          </Text>
+          <Text size="small" color="muted">
+            {dotted(CONTACT_SOURCES[source], formatDate(createdAt))}
+          </Text>
+        </Column>
+      </Row>
+      {tags.length > 0 && (
+        <Row wrap gap={2}>
+          {tags.map((tag) => (
+            <Badge key={tag} label={tag} />
+          ))}
+        </Row>
+      )}
+      {(phone ?? email) && (
+        <RowGroup>
+          {phone && (
+            <ListRow
+              icon={Phone}
+              title={formatPhone(phone)}
+              detail="Call"
+              onPress={() => leaveFor(otherApps.dial(phone))}
+            />
+          )}
+          {email && (
+            <ListRow
+              icon={Mail}
+              title={email}
+              detail="Email"
+              onPress={() => leaveFor(otherApps.email(email))}
+            />
+          )}
+        </RowGroup>
+      )}
+      <Section title="Notes">
+        <Text selectable color={notes ? 'text' : 'muted'}>
+          {notes || 'No notes yet.'}
+        </Text>
+      </Section>
+      {phone && (
+        <Section title="Texts">
+          <StandingCard contactId={id} name={name} phone={phone} {...contact.texting} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export function ContactScreen(): ReactElement {
+  return <RouteContact>{(contact) => <ContactDetails contact={contact} />}</RouteContact>;
+}

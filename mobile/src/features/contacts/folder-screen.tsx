@@ -1,0 +1,102 @@
+import type { ContactFilter, ListedContact } from '@open-house/contract/contacts/contact';
+import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { dotted } from '@open-house/contract/core/words';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { usePagedRead } from '@/api/queries';
+import { useDownload } from '@/api/writes';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { ListScreen } from '@/ui/list-screen';
+import { RouteRow } from '@/ui/route-row';
+import { Empty } from '@/ui/states';
+import { ContactFinder } from './contact-finder';
+
+const TITLE = 'Client folder';
+
+function ContactRow({ id, name, phone, email, tags }: ListedContact): ReactElement {
+  const address = phone ? formatPhone(phone) : email;
+  return (
+    <Card flush>
+      <RouteRow
+        leading={<Avatar name={name} />}
+        title={name}
+        detail={dotted(address !== name && address, tags.slice(0, 3).join(', '))}
+        route={`/contacts/${id}`}
+      />
+    </Card>
+  );
+}
+
+function Folder(): ReactElement {
+  const [filter, setFilter] = useState<ContactFilter>({});
+  const contacts = usePagedRead(contactsApi.list, filter, { keepPrevious: true });
+  const exportAll = useDownload(contactsApi.exportAll);
+  const isNarrowed = Boolean(filter.matching || filter.tag);
+  const hasAny =
+    isNarrowed || contacts.isPlaceholderData || Boolean(contacts.data?.pages[0]?.items.length);
+  return (
+    <ListScreen
+      title={TITLE}
+      gap={2}
+      query={contacts}
+      renderItem={(contact) => <ContactRow {...contact} />}
+      actions={
+        hasAny && (
+          <Button
+            kind="quiet"
+            compact
+            icon={Download}
+            label="Export"
+            onPress={() => exportAll({})}
+          />
+        )
+      }
+      empty={
+        hasAny ? (
+          <Empty icon={SearchX} title="Nobody matches" hint="Try fewer letters or digits." />
+        ) : (
+          <Empty
+            icon={FolderOpen}
+            title="No contacts yet"
+            hint="Visitors who agree to texts and leads from your eCard are filed here for you. You can add or import your own too."
+          />
+        )
+      }
+      footer={
+        <Row wrap gap={2}>
+          <Button
+            kind="secondary"
+            grow
+            label="Import"
+            onPress={() => router.push('/contacts/import')}
+          />
+          <Button
+            grow
+            icon={UserPlus}
+            label="Add contact"
+            onPress={() => router.push('/contacts/new')}
+          />
+        </Row>
+      }
+    >
+      {hasAny && <ContactFinder filter={filter} onChange={setFilter} />}
+    </ListScreen>
+  );
+}
+
+export function FolderScreen(): ReactElement {
+  return (
+    <VerifiedOnly title={TITLE}>
+      <Folder />
+    </VerifiedOnly>
+  );
+}

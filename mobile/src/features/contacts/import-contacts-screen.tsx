@@ -1,0 +1,142 @@
+import { MAX_IMPORTED_CONTACTS, type ContactImport } from '@open-house/contract/contacts/contact';
+import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import { refuse } from '@open-house/contract/core/errors';
+import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
+import { countOf } from '@open-house/contract/core/words';
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Upload from 'lucide-react-native/icons/upload';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useWrite } from '@/api/writes';
+import { useDevice } from '@/device/device';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { FirstFew } from '@/ui/first-few';
+import { Row } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Stat } from '@/ui/stat';
+import { Empty } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { messageOf } from '@/ui/use-action';
+
+const TITLE = 'Import contacts';
+const { maxMegabytes } = contactsApi.importFile.upload;
+
+function Introduction(): ReactElement {
+  return (
+    <>
+      <Empty
+        icon={Upload}
+        title="Bring your contacts"
+        hint="Export them from Google, Outlook or your phone, and choose the file here."
+      />
+      <RowGroup>
+        <ListRow
+          icon={FileSpreadsheet}
+          title="CSV, Excel or vCard"
+          detail={`Up to ${countOf(MAX_IMPORTED_CONTACTS, 'contact')} and ${maxMegabytes} MB`}
+        />
+        <ListRow
+          icon={Users}
+          title="Nobody is filed twice"
+          detail="Your own tags and notes are kept"
+        />
+        <ListRow
+          icon={MessageSquareText}
+          title="Texts need consent"
+          detail="Record it on a contact once they agree"
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+function EntryNotes({
+  title,
+  notes,
+}: {
+  title: string;
+  notes: ContactImport['skipped'];
+}): ReactElement | null {
+  if (notes.length === 0) return null;
+  return (
+    <Card role="group" aria-label={title}>
+      <Text bold>{title}</Text>
+      <FirstFew items={notes} count={5} noun="note">
+        {({ place, reason }) => <Text size="small">{`${place}: ${reason}`}</Text>}
+      </FirstFew>
+    </Card>
+  );
+}
+
+function Outcome({
+  fileName,
+  created,
+  updated,
+  unchanged,
+  skipped,
+  warnings,
+}: ContactImport & { fileName: string }): ReactElement {
+  const counts = { Added: created, Updated: updated, Unchanged: unchanged };
+  return (
+    <>
+      <Empty icon={CircleCheck} title="Import finished" hint={fileName} />
+      <Card>
+        <Row align="flex-start" gap={1}>
+          {Object.entries(counts).map(([label, count]) => (
+            <Stat key={label} label={label} value={count.toLocaleString('en-US')} />
+          ))}
+        </Row>
+      </Card>
+      <EntryNotes title="Skipped" notes={skipped} />
+      <EntryNotes title="To check" notes={warnings} />
+    </>
+  );
+}
+
+export function ImportContactsScreen(): ReactElement {
+  const { picker } = useDevice();
+  const importFile = useWrite(contactsApi.importFile);
+  const [outcome, setOutcome] = useState<ContactImport & { fileName: string }>();
+  const [problem, setProblem] = useState<string>();
+
+  async function chooseFile(): Promise<void> {
+    const [picked] = await picker.chooseDocument();
+    if (!picked) return;
+    setOutcome(undefined);
+    setProblem(undefined);
+    try {
+      if ((picked.bytes ?? 0) > maxMegabytes * MEGABYTE) refuse(fileOver(maxMegabytes));
+      setOutcome({ ...(await importFile({ file: picked.file })), fileName: picked.name });
+    } catch (error) {
+      setProblem(messageOf(error));
+    }
+  }
+
+  const footer = (
+    <>
+      {problem && <Notice tone="danger" text={problem} />}
+      {outcome && (
+        <Button label="See your contacts" onPress={() => router.dismissTo('/contacts')} />
+      )}
+      <Button
+        kind={outcome ? 'quiet' : 'primary'}
+        label={outcome ? 'Import another file' : 'Choose a file'}
+        onPress={chooseFile}
+      />
+    </>
+  );
+  return (
+    <VerifiedOnly title={TITLE}>
+      <Screen title={TITLE} footer={footer}>
+        {outcome ? <Outcome {...outcome} /> : <Introduction />}
+      </Screen>
+    </VerifiedOnly>
+  );
+}

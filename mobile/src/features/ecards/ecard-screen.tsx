@@ -1,0 +1,113 @@
+import type { AgentProfile } from '@open-house/contract/agents/agent-profile';
+import { links } from '@open-house/contract/core/links';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { ecardsApi } from '@open-house/contract/ecards/endpoints';
+import Contact from 'lucide-react-native/icons/contact';
+import Globe from 'lucide-react-native/icons/globe';
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useUser } from '@/api/session';
+import { useDownload } from '@/api/writes';
+import { useDevice } from '@/device/device';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Section } from '@/ui/layout';
+import { leaveFor } from '@/ui/leave-for';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { QrCode } from '@/ui/qr-code';
+import { RouteRow } from '@/ui/route-row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { radius, space, useColors } from '@/ui/theme';
+import { useShare } from '@/ui/use-share';
+import { PortraitButtons } from './portrait-buttons';
+
+const TITLE = 'eCard';
+const PORTRAIT = space(26);
+
+type Ecard = AgentProfile & { name: string; url: string };
+
+function CardFace({ name, photoId, brokerage, phone, url }: Ecard): ReactElement {
+  const { action, surface } = useColors();
+  const ring = { padding: space(1), borderRadius: radius.pill, backgroundColor: surface };
+  return (
+    <Card flush role="group" aria-label="Your eCard">
+      <View style={{ height: space(18), backgroundColor: action }} />
+      <Column style={{ marginTop: -PORTRAIT / 2, padding: space(4), paddingTop: 0 }}>
+        <View style={[ring, { alignSelf: 'center' }]}>
+          <Avatar name={name} photoId={photoId} size={PORTRAIT} />
+        </View>
+        <Column gap={1}>
+          <Text size="display" heading={2} center>
+            {name}
+          </Text>
+          <Text color="muted" center>
+            {brokerage}
+          </Text>
+          <Text bold center color="action">
+            {formatPhone(phone)}
+          </Text>
+        </Column>
+        <QrCode value={url} label="QR code of your eCard" size={168} />
+        <Text size="small" color="muted" center>
+          Scan to save my contact and see my listings
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+function OwnEcard({ name, profile }: { name: string; profile: AgentProfile }): ReactElement {
+  const { agentCode, brokerage, photoId } = profile;
+  const { serverUrl, otherApps } = useDevice();
+  const share = useShare();
+  const sharePicture = useDownload(ecardsApi.picture);
+  const shareVcard = useDownload(ecardsApi.vcard);
+  const url = serverUrl + links.ecard(agentCode);
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button icon={Share} label="Share eCard" onPress={() => sharePicture({ agentCode })} />
+      }
+    >
+      <CardFace {...profile} name={name} url={url} />
+      <PortraitButtons hasPhoto={photoId !== null} />
+      <Section title="More">
+        <RowGroup>
+          <ListRow
+            icon={Link}
+            title="Share the link"
+            onPress={() => share(`${name}, ${brokerage}: ${url}`)}
+          />
+          <ListRow
+            icon={Contact}
+            title="Share as a contact"
+            onPress={() => shareVcard({ agentCode })}
+          />
+          <ListRow
+            icon={Globe}
+            title="See your public page"
+            detail="Those who write there are filed in your client folder"
+            onPress={() => leaveFor(otherApps.browse(url))}
+          />
+          <RouteRow icon={Pencil} title="Change brokerage or phone" route="/settings/license" />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}
+
+export function EcardScreen(): ReactElement {
+  const { displayName, agentProfile } = useUser();
+  return (
+    <VerifiedOnly title={TITLE}>
+      {agentProfile && <OwnEcard name={displayName} profile={agentProfile} />}
+    </VerifiedOnly>
+  );
+}
