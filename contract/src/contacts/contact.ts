@@ -90,3 +90,6 @@ export const contactImport = object({
   warnings: entryNotes,
 });
 export type ContactImport = InferType<typeof contactImport>;
+
+/** The last word is the last name, unless it is the only one. */
+export const splitName = (name: string): string[] => name.split(/\s+(?=\S+$)/);

@@ -4,6 +4,7 @@ import { announceToAdmins } from '../admin/admins';
 import { findAgentProfile } from '../agents/profiles';
 import { retireAgent } from '../agents/retire-agent';
 import { findBuyerProfile } from '../buyers/profiles';
+import { unfileVisitors } from '../contacts/file-visitors';
 import { notify } from '../notifications/notify';
 import { withdrawRequestsOf } from '../showings/withdraw-for-buyer';
 import { untieVisits } from '../visits/owners';
@@ -25,7 +26,7 @@ async function announceLostName(context: Context, buyerId: string): Promise<void
 
 async function leaveAsBuyer(context: Context, buyerId: string): Promise<void> {
   await announceLostName(context, buyerId);
-  await untieVisits(context, buyerId);
+  await unfileVisitors(context, await untieVisits(context, buyerId));
   await withdrawRequestsOf(context, buyerId);
 
   const agentId = (await findBuyerProfile(context, buyerId))?.agentId;

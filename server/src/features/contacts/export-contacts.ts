@@ -1,4 +1,4 @@
-import { CONTACT_SOURCES, type Contact } from '@open-house/contract/contacts/contact';
+import { CONTACT_SOURCES, splitName, type Contact } from '@open-house/contract/contacts/contact';
 import { formatPhone } from '@open-house/contract/core/phone';
 import type { Page } from '@open-house/contract/core/reply';
 import type { SignedIn } from '../../access/roles';
@@ -8,16 +8,14 @@ import type { Context } from '../../services';
 import { readStandings } from '../texting/standing';
 import { BY_NAME, selectContacts } from './search';
 
-const nameParts = ({ name }: Contact): string[] => name.split(/\s+(?=\S+$)/);
-
 function describeConsent({ texting: { block } }: Contact): string {
   if (block === 'opted_out') return 'Opted out';
   return block ? 'No' : 'Yes';
 }
 
 const COLUMNS: CsvColumns<Contact> = {
-  'First Name': (contact) => nameParts(contact)[0],
-  'Last Name': (contact) => nameParts(contact)[1],
+  'First Name': ({ name }) => splitName(name)[0],
+  'Last Name': ({ name }) => splitName(name)[1],
   Phone: ({ phone }) => phone,
   Email: ({ email }) => email,
   Tags: ({ tags }) => tags.join(', '),

@@ -97,7 +97,9 @@ async function fileBatch(
       const fresh = { id: randomUUID(), visitId: null, createdAt: context.now, ...origin };
       return keep({ ...fresh, ...withSearchKeys(person) }, 'created');
     }
-    const merged = { ...found, ...mergeDetails(found, person) };
+    // A visitor's name must go with their account, so it joins no contact that would outlast it.
+    const added = origin.visitId ? { ...person, name: found.name } : person;
+    const merged = { ...found, ...mergeDetails(found, added) };
     if (isDeepStrictEqual(merged, { ...found }))
       return { contactId: found.id, outcome: 'unchanged' };
     if (merged.tags.length > MAX_TAGS || countCharacters(merged.notes) > MAX_NOTES_CHARACTERS)

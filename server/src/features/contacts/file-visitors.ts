@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { enqueue, type Job } from '../../jobs/job';
+import { enqueueEach, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { loadListing } from '../listings/access';
 import { visitorNumbers } from '../visits/attendees';
 import { lockVisit } from '../visits/lock-visit';
 import type { VisitRow } from '../visits/tables';
@@ -20,16 +19,21 @@ export const visitorFiling: Job<{ visitId: string }> = {
         .where('id', '=', visitId)
         .executeTakeFirst();
       if (!visit?.consentWording) return;
-      const { name, phone, address, listingId } = visit;
-      // A host who stands in gets the event's console and nothing else.
-      const { agentId } = await loadListing(context, listingId);
+      // Only for the listing's agent: a host who stands in gets the console and nothing else.
+      const { name, phone, address, agentId } = visit;
       const visitor = { name, phone, email: null, tags: ['Visitor'], notes: `Visited ${address}` };
       if (agentId) await fileContacts(context, { agentId, source: 'visit', visitId }, [visitor]);
     }),
 };
 
-export async function fileIfConsenting(context: Context, visit: VisitRow): Promise<void> {
-  if (visit.consentWording) await enqueue(context, visitorFiling, { visitId: visit.id });
+/** It makes no query unless one of them agreed to texts. */
+export function fileConsenting(context: Context, visits: VisitRow[]): Promise<void> {
+  const consenting = visits.filter(({ consentWording }) => consentWording);
+  return enqueueEach(
+    context,
+    visitorFiling,
+    consenting.map(({ id }) => ({ visitId: id })),
+  );
 }
 
 /** Before a visit is removed: its contacts stay only if another visit would have filed them too. */
@@ -38,7 +42,7 @@ export async function refileFromOtherVisits({ db }: Context, visitId: string): P
     update contacts set visit_id = other.id from ${visitorNumbers} other
     where contacts.visit_id = ${visitId} and other.id <> ${visitId}
       and other.phone = contacts.phone and other.consent_wording is not null
-      and contacts.agent_id = any(other.agent_ids)
+      and contacts.agent_id = other.agent_id
   `.execute(db);
 }
 

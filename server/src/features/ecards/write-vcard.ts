@@ -1,3 +1,4 @@
+import { splitName } from '@open-house/contract/contacts/contact';
 import type { Ecard } from './access';
 
 const escape = (text: string): string =>
@@ -9,7 +10,7 @@ const fold = (line: string): string =>
 
 /** Version 3.0, which both iPhones and Android phones open. */
 export function writeVcard({ name, brokerage, phone, url }: Ecard, portrait?: Buffer): Buffer {
-  const [first = '', last = ''] = name.split(/\s+(?=\S+$)/).map(escape);
+  const [first = '', last = ''] = splitName(name).map(escape);
   const lines = [
     'BEGIN:VCARD',
     'VERSION:3.0',

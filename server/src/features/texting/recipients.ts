@@ -8,7 +8,7 @@ import type { Attendee } from '@open-house/contract/visits/attendee';
 import { sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import { BY_NAME, selectContacts } from '../contacts/search';
-import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
+import { eventScopeFor, isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
 import { readStandings, selectVisitorNumbers } from './standing';
 import { eventTimeOf, type SubjectContext } from './subject';
 
@@ -26,7 +26,7 @@ const reachOf = ({ listing, alert }: SubjectContext): VisitScope => ({
 function scopeOf(context: SubjectContext): VisitScope {
   const { now, caller, event } = context;
   const invitesBack = event?.agentId === caller.id && eventStatusAt(event, now) === 'scheduled';
-  return event && !invitesBack ? { eventId: event.id } : reachOf(context);
+  return event && !invitesBack ? eventScopeFor({ event, caller }) : reachOf(context);
 }
 
 async function numbersToldInApp(context: SubjectContext): Promise<Set<string | null>> {

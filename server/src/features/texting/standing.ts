@@ -33,7 +33,7 @@ function judge({ consents, leftBoxUnticked, hasAgentNow, optedOutAt }: Answers):
 export function selectVisitorNumbers({ db, caller }: Context & SignedIn) {
   return db
     .selectFrom(visitorNumbers.as('visits'))
-    .where(sql<boolean>`${caller.id} = any(agent_ids)`);
+    .where(sql<boolean>`${caller.id} in (host_id, agent_id)`);
 }
 
 /** Consent belongs to a number, not to a contact, so deleting or importing one changes nothing. */

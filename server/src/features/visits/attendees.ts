@@ -10,6 +10,8 @@ import { agentContactOf } from '../agents/agent-contact';
 import type { EventGrant } from '../events/access';
 import { feedbackOf } from '../feedback/feedback-of';
 import type { Side } from '../listings/access';
+import { ownedVisits } from './owners';
+import type { VisitRow } from './tables';
 
 const LATE_AFTER = 2 * MINUTE;
 const DELETED_ACCOUNT_LABEL = 'Former user';
@@ -122,3 +124,35 @@ export async function allAttendees(
   } while (cursor);
   return attendees;
 }
+
+export interface VisitorNumber extends Pick<
+  VisitRow,
+  'id' | 'eventId' | 'listingId' | 'consentWording' | 'checkedInAt'
+> {
+  name: string;
+  phone: string;
+  hasAccount: boolean;
+  hasAgentNow: boolean;
+  address: string;
+  start: Instant;
+  end: Instant;
+  hostId: string | null;
+  agentId: string | null;
+}
+
+/** Named visits with a phone number, to select from. Only `hostId` and `agentId` may see each. */
+export const visitorNumbers: RawBuilder<VisitorNumber> = sql`(
+  select visits.id, visits.event_id, visits.listing_id, visits.consent_wording, visits.checked_in_at,
+    coalesce(visits.guest_name, buyer.display_name) as name, visits.phone,
+    exists (select from ${ownedVisits} owned where owned.id = visits.id) as has_account,
+    exists (
+      select from ${ownedVisits} owned join buyer_profiles profile on user_id = owner_id
+      where owned.id = visits.id and num_nonnulls(profile.agent_id, profile.outside_agent_name) > 0
+    ) as has_agent_now,
+    listings.address, events.start, events."end", events.host_id, listings.agent_id
+  from visits
+  join events on events.id = visits.event_id
+  join listings on listings.id = visits.listing_id
+  left join users buyer on buyer.id = visits.buyer_id
+  where visits.phone is not null and not visits.anonymous
+)`;

@@ -18,6 +18,7 @@ import { violates } from '../../db/database';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { ensureBuyerProfile, issueAnonCode } from '../buyers/profiles';
+import { fileConsenting } from '../contacts/file-visitors';
 import { sellingSide, type EventGrant, type GuardedEvent } from '../events/access';
 import { findOwnVisit } from './owners';
 import { recordBuyerVisit } from './record-visits';
@@ -155,6 +156,7 @@ export function checkInGuest(
       return earlier?.guest && earlier.eventId === event.id ? undefined : refuse(VISIT_ID_TAKEN);
     }
     if (await dropIfRemoved(context, visit.id)) return undefined;
+    await fileConsenting(context, [visit]);
     await announce(context, 'visits', sellingSide(event));
     return visit;
   });

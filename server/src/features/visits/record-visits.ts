@@ -1,6 +1,7 @@
 import { gather } from '../../db/gather';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
+import { fileConsenting } from '../contacts/file-visitors';
 import { sellingSide, type EventGrant } from '../events/access';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { storeOwnedVisits } from './owners';
@@ -37,6 +38,10 @@ export const recordBuyerVisit = gather((request, arrivals: Arrival[]) =>
         const agentId = agentByVisit.get(arrival.visit.id);
         return agentId && agentId !== arrival.event.hostId ? [noticeFor(agentId, arrival)] : [];
       }),
+    );
+    await fileConsenting(
+      context,
+      stored.map(({ visit }) => visit),
     );
     const watchers = stored.flatMap(({ event, caller }) => [...sellingSide(event), caller.id]);
     await announce(context, 'visits', [...watchers, ...agentByVisit.values()]);

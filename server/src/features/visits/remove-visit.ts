@@ -1,5 +1,6 @@
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
+import { refileFromOtherVisits } from '../contacts/file-visitors';
 import { sellingSide, type GuardedEvent } from '../events/access';
 
 /** Its id is remembered, since the phone or the form that made it may yet send it again. */
@@ -8,6 +9,7 @@ export async function removeVisit(
   event: GuardedEvent,
   visitId: string,
 ): Promise<void> {
+  await refileFromOtherVisits(context, visitId);
   await context.db.deleteFrom('visits').where('id', '=', visitId).execute();
   await context.db
     .insertInto('removedVisits')
