@@ -1,0 +1,179 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { buyersApi } from '@open-house/contract/buyers/endpoints';
+import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import { NOT_ALLOWED } from '@open-house/contract/core/errors';
+import { DAY, later, MINUTE } from '@open-house/contract/core/time';
+import { hostingApi } from '@open-house/contract/hosting/endpoints';
+import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
+import { textingApi } from '@open-house/contract/texting/endpoints';
+import { CANNOT_BE_TEXTED, NOTHING_TO_FILL } from '@open-house/contract/texting/run';
+import { expect, test } from 'vitest';
+import { expectRefusal, useTestServer } from '../../../test/test-server';
+import { consenting, folderOf, importFile } from '../contacts/folder.test-data';
+
+const { server, cast } = useTestServer();
+
+const GUS = consenting('Gus Guest', '617-555-0131');
+const wait = (time) => server.clock.set(later(server.clock.now(), time));
+
+const peopleOf = async (agent, { id }, audience) =>
+  (await agent.call(textingApi.recipients, { subjectId: id, audience })).items;
+const blocksOf = async (...args) =>
+  Object.fromEntries((await peopleOf(...args)).map(({ name, block }) => [name, block]));
+const start = (agent, { id: subjectId }, people, message = 'Hi {firstName}') =>
+  agent.call(textingApi.start, {
+    subjectId,
+    kind: 'thank_you',
+    message,
+    recipientIds: people.map(({ id }) => id),
+  });
+
+test('the picker says why each visitor cannot be texted, and no run takes them', async () => {
+  const { agent, event } = await cast.openHouse();
+  const [hidden, linking] = [await cast.buyer(), await cast.buyer({ displayName: 'Lin Later' })];
+  await cast.checkIn(hidden, event, { phone: '617-555-0132', textConsent: true });
+  await cast.checkIn(linking, event, consenting(undefined, '617-555-0133'));
+  await cast.addGuest(agent, event, GUS);
+  await cast.addGuest(agent, event, { guestName: 'Rae Rep', represented: true });
+  await cast.addGuest(agent, event, { guestName: 'Nia None' });
+  await cast.addGuest(agent, event, { guestName: 'Una Unticked', phone: '617-555-0134' });
+  await linking.call(buyersApi.saveProfile, { agentCode: (await cast.agent()).agentCode });
+  await server.runJobs();
+
+  expect(await blocksOf(agent, event)).toEqual({
+    [`Buyer #${hidden.anonCode}`]: 'anonymous',
+    'Lin Later': 'represented',
+    'Gus Guest': null,
+    'Rae Rep': 'represented',
+    'Nia None': 'no_phone',
+    'Una Unticked': 'declined',
+  });
+  expect(await blocksOf(agent, event, 'contacts')).toEqual({
+    'Gus Guest': null,
+    'Lin Later': 'represented',
+  });
+  expect(await agent.call(textingApi.everyone, { subjectId: event.id })).toMatchObject({
+    recipients: [{ name: 'Gus Guest' }],
+  });
+  for (const person of (await peopleOf(agent, event)).filter(({ block }) => block))
+    await expectRefusal(start(agent, event, [person]), CANNOT_BE_TEXTED);
+});
+
+test("an opt-out outlasts deletion, import, the agent's word and a late sign-in, until they opt in", async () => {
+  const { agent, event } = await cast.openHouse();
+  const before = server.clock.now();
+  await cast.addGuest(agent, event, GUS);
+  await server.runJobs();
+  await agent.call(textingApi.optOut, { phone: '(617) 555-0131' });
+  wait(MINUTE);
+
+  await agent.call(contactsApi.remove, { contactId: (await folderOf(agent))[0].id });
+  await importFile(agent, 'Name,Phone,Text Consent\nGus Again,6175550131,Yes');
+  const contactId = (await folderOf(agent))[0].id;
+  await expectRefusal(agent.call(textingApi.recordConsent, { contactId }), CANNOT_BE_TEXTED);
+  await cast.addGuest(agent, event, { ...GUS, checkedInAt: before });
+  expect(await blocksOf(agent, event, 'contacts')).toEqual({ 'Gus Again': 'opted_out' });
+
+  await cast.addGuest(agent, event, GUS);
+  expect(await blocksOf(agent, event, 'contacts')).toEqual({ 'Gus Again': null });
+});
+
+test("an agent may record their own contact's consent, but not against an unticked box", async () => {
+  const { agent, event, listing } = await cast.openHouse();
+  const cora = await agent.call(contactsApi.create, { name: 'Cora', phone: '617-555-0135' });
+  expect(await blocksOf(agent, listing, 'contacts')).toEqual({ Cora: 'no_consent' });
+  await agent.call(textingApi.recordConsent, { contactId: cora.id });
+  expect(await blocksOf(agent, listing, 'contacts')).toEqual({ Cora: null });
+  await expectRefusal(start(agent, listing, [cora], 'On {eventTime}'), NOTHING_TO_FILL);
+
+  await cast.addGuest(agent, event, { guestName: 'Cora', phone: cora.phone });
+  expect(await blocksOf(agent, listing, 'contacts')).toEqual({ Cora: 'declined' });
+});
+
+test("consent to one agent is not another's, who cannot borrow their people either", async () => {
+  const [own, other] = [await cast.openHouse(), await cast.openHouse()];
+  await cast.addGuest(own.agent, own.event, GUS);
+  await server.runJobs();
+  await other.agent.call(contactsApi.create, { name: 'Gus', phone: GUS.phone });
+  expect(await blocksOf(other.agent, other.event, 'contacts')).toEqual({ Gus: 'no_consent' });
+  for (const audience of ['visitors', 'contacts'])
+    await expectRefusal(
+      start(other.agent, other.event, await peopleOf(own.agent, own.event, audience)),
+      CANNOT_BE_TEXTED,
+    );
+});
+
+test('a run has each number once, keeps its place, and follows opt-outs and deletions', async () => {
+  const { agent, event } = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await cast.checkIn(buyer, event, consenting(undefined, '617-555-0136'));
+  for (const guest of [GUS, GUS, consenting('Opal Out', '617-555-0137')])
+    await cast.addGuest(agent, event, guest);
+  const people = (await peopleOf(agent, event)).sort((a, b) => a.name.localeCompare(b.name));
+  const { id: runId } = await start(agent, event, people);
+
+  await expect(
+    agent.call(textingApi.mark, { runId, recipientId: people[1].id, state: 'sent' }),
+  ).rejects.toMatchObject({ status: 400 });
+  await agent.call(textingApi.mark, { runId, recipientId: people[1].id, state: 'opened' });
+  expect((await agent.call(textingApi.unfinished)).items).toMatchObject([
+    { id: runId, waiting: 2 },
+  ]);
+
+  await buyer.call(accountsApi.deleteAccount);
+  await agent.call(textingApi.optOut, { phone: '617-555-0137' });
+  expect((await agent.call(textingApi.run, { runId })).turns).toMatchObject([
+    { name: 'Gus Guest', state: 'opened', block: null },
+    { name: 'Opal Out', block: 'opted_out' },
+  ]);
+  await agent.call(textingApi.discard, { runId });
+  expect((await agent.call(textingApi.unfinished)).items).toEqual([]);
+});
+
+test("an invitation has the agent's wording and the public link, and offers the home's past visitors", async () => {
+  const { agent, listing, event } = await cast.openHouse();
+  await cast.addGuest(agent, event, GUS);
+  const coming = await cast.event(agent, listing, { start: '2037-03-08T17:00:00.000Z' });
+  await agent.call(textingApi.saveTemplate, { kind: 'invitation', message: 'Come! {link}' });
+  expect(await agent.call(textingApi.subject, { subjectId: coming.id })).toMatchObject({
+    templates: [{ kind: 'invitation', message: 'Come! {link}' }],
+    facts: { eventTime: 'Sun, Mar 8, 1-3 PM', link: `${server.url}/invitation/${coming.id}` },
+  });
+  expect(await blocksOf(agent, coming)).toEqual({ 'Gus Guest': null });
+});
+
+test("a stand-in host texts that event's visitors, and sees no more of them than the console shows", async () => {
+  const { agent, listing, event } = await cast.openHouse();
+  const host = await cast.agent();
+  await cast.addGuest(agent, event, GUS);
+  await cast.checkIn(await cast.buyer(), event);
+  wait(MINUTE);
+  await agent.call(hostingApi.handOver, { eventId: event.id, agentCode: host.agentCode });
+  expect(await blocksOf(host, event)).toEqual({ 'Gus Guest': null });
+  await expectRefusal(peopleOf(host, listing), NOT_ALLOWED);
+});
+
+test('an offer alert is texted only to guests of the last 90 days who have no account', async () => {
+  const { agent, listing, event: old } = await cast.openHouse();
+  await cast.addGuest(agent, old, consenting('Olive Old', '617-555-0138'));
+  wait(1);
+  await cast.addGuest(agent, old, GUS);
+  wait(90 * DAY);
+  await cast.checkIn(
+    await cast.buyer(),
+    await cast.event(agent, listing),
+    consenting(undefined, '617-555-0139'),
+  );
+  const alert = await agent.call(offerAlertsApi.send, {
+    listingId: listing.id,
+    message: 'By noon.',
+    sellerApproved: true,
+  });
+  await server.runJobs();
+
+  expect(await blocksOf(agent, alert)).toEqual({ 'Gus Guest': null, 'Bea Buyer': 'told_in_app' });
+  expect(await peopleOf(agent, alert, 'contacts')).toEqual([]);
+  expect((await agent.call(textingApi.subject, { subjectId: alert.id })).facts.alert).toBe(
+    'By noon.',
+  );
+});
