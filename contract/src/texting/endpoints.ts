@@ -31,6 +31,7 @@ export const textingApi = defineEndpoints({
     path: '/texting/:subjectId',
     summary: 'Templates and facts for texts about a listing, an event or an offer alert, by its id',
     access: 'subjectAgent',
+    input: object({ template: choice(valuesOf(TEMPLATES)) }),
     output: textSubject,
     topics: ['texting', 'listings', 'events'],
   },

@@ -1,5 +1,6 @@
 import { contactInput, splitTags, type ContactInput } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import { formatPhone } from '@open-house/contract/core/phone';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -94,7 +95,7 @@ export function EditContactScreen(): ReactElement {
       {({ id: contactId, name, phone, email, tags, notes }) => (
         <ContactForm
           title="Edit contact"
-          defaults={{ name, phone, email, tags, notes }}
+          defaults={{ name, phone: phone && formatPhone(phone), email, tags, notes }}
           onSubmit={(details) => update({ contactId, ...details }).then(goBack)}
         />
       )}

@@ -32,7 +32,9 @@ export function InviteButtons({ event }: { event: Event }): ReactElement | null 
           kind={event.status === 'live' ? 'secondary' : 'primary'}
           icon={MessageSquare}
           label="Invite by text"
-          onPress={() => router.push(`/texting?listingId=${listing.id}&eventId=${id}`)}
+          onPress={() =>
+            router.push(`/texting?listingId=${listing.id}&eventId=${id}&template=invitation`)
+          }
         />
       )}
       <Button

@@ -1,19 +1,25 @@
 import { formatTime } from '@open-house/contract/core/time';
-import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { isTextingHour } from '@open-house/contract/texting/message';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { Notice } from '@/ui/notice';
 import { useNow } from '@/ui/use-now';
 
-export function LateHourWarning({ city, timeZone }: ListingBrief): ReactElement | null {
+/** By the home's clock or, with no home, by this device's. */
+export function LateHourWarning({
+  city,
+  timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone,
+}: {
+  city?: string;
+  timeZone?: string;
+}): ReactElement | null {
   const now = useNow();
   if (isTextingHour(now, timeZone)) return null;
   return (
     <Notice
       tone="warning"
       icon={Moon}
-      text={`It's ${formatTime(now, timeZone)} in ${city}. Texts should go out between 9 AM and 8 PM.`}
+      text={`It's ${formatTime(now, timeZone)}${city ? ` in ${city}` : ''}. Texts should go out between 9 AM and 8 PM.`}
     />
   );
 }

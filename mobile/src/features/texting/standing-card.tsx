@@ -17,6 +17,7 @@ import { useConfirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
 import { leaveFor } from '@/ui/leave-for';
 import { Text } from '@/ui/text';
+import { LateHourWarning } from './late-hour-warning';
 import { useOptOut } from './use-opt-out';
 
 interface StandingCardProps extends TextStanding {
@@ -65,6 +66,7 @@ export function StandingCard({
       <Text size="small" color="muted">
         {explain(standing)}
       </Text>
+      {!block && <LateHourWarning />}
       {block !== 'opted_out' && (
         <Row wrap gap={2}>
           {!block && (

@@ -1,6 +1,6 @@
 import { countOf, dotted } from '@open-house/contract/core/words';
 import { textingApi } from '@open-house/contract/texting/endpoints';
-import { TEMPLATES } from '@open-house/contract/texting/message';
+import { TEMPLATES, type TemplateKind } from '@open-house/contract/texting/message';
 import type { UnfinishedRun } from '@open-house/contract/texting/run';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -26,7 +26,8 @@ function ResumeButton({ id }: UnfinishedRun): ReactElement {
 }
 
 function SubjectTexts({ subjectId }: { subjectId: string }): ReactElement {
-  const query = useRead(textingApi.subject, { subjectId });
+  const { template } = useLocalSearchParams<{ template?: TemplateKind }>();
+  const query = useRead(textingApi.subject, { subjectId, template });
   const runs = usePagedRead(textingApi.unfinished, {}).data?.pages[0]?.items ?? [];
   return (
     <LoadedScreen title={TEXTING_TITLE} query={query}>

@@ -8,12 +8,11 @@ export interface RunGrant extends SignedIn {
   run: RunRow;
 }
 
-/** The listing's agent or, where the subject is one event, its host. */
+/** The agent of the listing that the subject belongs to. */
 export async function subjectAgent(request: AccessRequest): Promise<SignedIn & Subject> {
   const { caller } = verifiedAgent(request);
   const subject = await loadSubject(request, param(request, 'subjectId'));
-  const isTheirs = [subject.listing.agentId, subject.event?.hostId].includes(caller.id);
-  return isTheirs ? { caller, ...subject } : refuse(NOT_ALLOWED);
+  return subject.listing.agentId === caller.id ? { caller, ...subject } : refuse(NOT_ALLOWED);
 }
 
 export async function runOwner(request: AccessRequest): Promise<RunGrant> {

@@ -24,7 +24,7 @@ const WAITING = sql<number>`(
 export const texting = defineFeature(textingApi, {
   access: { verifiedAgent, subjectAgent, runOwner, contactOwner },
   handlers: {
-    subject: describeSubject,
+    subject: (context) => describeSubject(context, context.input.template),
     recipients: (context) => pageOfRecipients(context, context.input),
 
     async everyone(context) {

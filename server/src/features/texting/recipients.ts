@@ -8,7 +8,7 @@ import type { Attendee } from '@open-house/contract/visits/attendee';
 import { sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import { BY_NAME, selectContacts } from '../contacts/search';
-import { eventScopeFor, isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
+import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
 import { readStandings, selectVisitorNumbers } from './standing';
 import { eventTimeOf, type SubjectContext } from './subject';
 
@@ -16,7 +16,7 @@ type Wanted = ContactFilter & { audience?: TextAudience | null };
 
 export type KnownRecipient = Recipient & { audience: TextAudience };
 
-/** The visits that may be texted about the subject, of those that the caller may see. */
+/** The visits that may be texted about the subject. */
 const reachOf = ({ listing, alert }: SubjectContext): VisitScope => ({
   listingId: listing.id,
   from: alert && later(alert.sentAt, -OFFER_ALERT_REACH),
@@ -24,9 +24,10 @@ const reachOf = ({ listing, alert }: SubjectContext): VisitScope => ({
 
 /** The visits to offer. A coming event has none yet, so its agent gets the home's earlier ones. */
 function scopeOf(context: SubjectContext): VisitScope {
-  const { now, caller, event } = context;
-  const invitesBack = event?.agentId === caller.id && eventStatusAt(event, now) === 'scheduled';
-  return event && !invitesBack ? eventScopeFor({ event, caller }) : reachOf(context);
+  const { now, event } = context;
+  return event && eventStatusAt(event, now) !== 'scheduled'
+    ? { eventId: event.id }
+    : reachOf(context);
 }
 
 async function numbersToldInApp(context: SubjectContext): Promise<Set<string | null>> {

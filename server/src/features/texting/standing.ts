@@ -31,9 +31,7 @@ function judge({ consents, leftBoxUnticked, hasAgentNow, optedOutAt }: Answers):
 
 /** The visits with a phone number that the caller may see. */
 export function selectVisitorNumbers({ db, caller }: Context & SignedIn) {
-  return db
-    .selectFrom(visitorNumbers.as('visits'))
-    .where(sql<boolean>`${caller.id} in (host_id, agent_id)`);
+  return db.selectFrom(visitorNumbers.as('visits')).where('agentId', '=', caller.id);
 }
 
 /** Consent belongs to a number, not to a contact, so deleting or importing one changes nothing. */

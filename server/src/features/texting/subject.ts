@@ -22,7 +22,7 @@ const USUAL_KINDS: TemplateKind[] = ['thank_you', 'follow_up', 'price_change'];
 
 export async function loadSubject(context: Context, subjectId: string): Promise<Subject> {
   const [event, alert] = await Promise.all([
-    findEvent(context, 'id', subjectId),
+    findEvent(context, subjectId),
     context.db.selectFrom('offerAlerts').selectAll().where('id', '=', subjectId).executeTakeFirst(),
   ]);
   return {
@@ -57,28 +57,27 @@ export function factsOf(context: SubjectContext): TextFacts {
   };
 }
 
-function choicesFor({
-  now,
-  event,
-  alert,
-}: SubjectContext): Pick<TextSubject, 'audiences'> & { kinds: TemplateKind[] } {
+type Choices = Pick<TextSubject, 'audiences'> & { kinds: TemplateKind[] };
+
+function choicesFor({ now, event, alert }: SubjectContext, wanted?: TemplateKind | null): Choices {
   if (alert) return { kinds: ['offer_alert'], audiences: ['visitors'] };
   const status = event && eventStatusAt(event, now);
-  if (status === 'scheduled') return { kinds: ['invitation'], audiences: ['contacts', 'visitors'] };
-  return {
-    kinds: status === 'live' ? [...USUAL_KINDS, 'invitation'] : USUAL_KINDS,
-    audiences: ['visitors', 'contacts'],
-  };
+  return status === 'scheduled' || (status === 'live' && wanted === 'invitation')
+    ? { kinds: ['invitation'], audiences: ['contacts', 'visitors'] }
+    : { kinds: USUAL_KINDS, audiences: ['visitors', 'contacts'] };
 }
 
-export async function describeSubject(context: SubjectContext): Promise<TextSubject> {
+export async function describeSubject(
+  context: SubjectContext,
+  wanted?: TemplateKind | null,
+): Promise<TextSubject> {
   const { db, caller, listing } = context;
   const own = await db
     .selectFrom('textTemplates')
     .selectAll()
     .where('agentId', '=', caller.id)
     .execute();
-  const { kinds, audiences } = choicesFor(context);
+  const { kinds, audiences } = choicesFor(context, wanted);
   const templates = kinds.map(
     (kind) =>
       own.find((saved) => saved.kind === kind) ?? { kind, message: STANDARD_MESSAGES[kind] },

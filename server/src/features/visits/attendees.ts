@@ -136,20 +136,19 @@ export interface VisitorNumber extends Pick<
   address: string;
   start: Instant;
   end: Instant;
-  hostId: string | null;
   agentId: string | null;
 }
 
-/** Named visits with a phone number, to select from. Only `hostId` and `agentId` may see each. */
+/** Named visits with a phone number, to select from. Each is only for its listing's `agentId`. */
 export const visitorNumbers: RawBuilder<VisitorNumber> = sql`(
   select visits.id, visits.event_id, visits.listing_id, visits.consent_wording, visits.checked_in_at,
-    coalesce(visits.guest_name, buyer.display_name) as name, visits.phone,
+    coalesce(visits.guest_name, buyer.display_name) as name, visits.phone, visits.anonymous,
     exists (select from ${ownedVisits} owned where owned.id = visits.id) as has_account,
     exists (
       select from ${ownedVisits} owned join buyer_profiles profile on user_id = owner_id
       where owned.id = visits.id and num_nonnulls(profile.agent_id, profile.outside_agent_name) > 0
     ) as has_agent_now,
-    listings.address, events.start, events."end", events.host_id, listings.agent_id
+    listings.address, events.start, events."end", listings.agent_id
   from visits
   join events on events.id = visits.event_id
   join listings on listings.id = visits.listing_id
