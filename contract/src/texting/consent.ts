@@ -11,6 +11,7 @@ export const TEXT_BLOCKS = {
   declined: "Didn't agree to texts at sign-in",
   opted_out: 'Opted out of texts',
   told_in_app: 'Gets this alert in the app',
+  too_late: 'Not invited: the event is over or was cancelled',
 };
 export type TextBlock = keyof typeof TEXT_BLOCKS;
 

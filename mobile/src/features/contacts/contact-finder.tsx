@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-rail';
-import { Input } from '@/ui/form/text-field';
 import { Column } from '@/ui/layout';
+import { SearchBox } from '@/ui/search-box';
 
 interface ContactFinderProps {
   filter: ContactFilter;
@@ -18,10 +18,9 @@ export function ContactFinder({ filter, onChange }: ContactFinderProps): ReactEl
   const tags = filter.tag && !used.includes(filter.tag) ? [filter.tag, ...used] : used;
   return (
     <Column>
-      <Input
-        kind="search"
+      <SearchBox
         label="Search contacts"
-        placeholder="Name, phone, email, tag or note"
+        placeholder="Name, phone, email or note"
         maxLength={200}
         value={filter.matching ?? ''}
         onChangeText={(matching) => onChange({ ...filter, matching })}

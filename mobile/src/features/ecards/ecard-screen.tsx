@@ -43,7 +43,7 @@ function CardFace({ name, photoId, brokerage, phone, url }: Ecard): ReactElement
           <Avatar name={name} photoId={photoId} size={PORTRAIT} />
         </View>
         <Column gap={1}>
-          <Text size="display" heading={2} center>
+          <Text size="title" heading={2} center>
             {name}
           </Text>
           <Text color="muted" center>

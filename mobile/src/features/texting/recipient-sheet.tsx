@@ -1,6 +1,6 @@
 import type { ContactFilter } from '@open-house/contract/contacts/contact';
 import { formatPhone } from '@open-house/contract/core/phone';
-import { countOf, dotted } from '@open-house/contract/core/words';
+import { countOf } from '@open-house/contract/core/words';
 import { TEXT_BLOCKS } from '@open-house/contract/texting/consent';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import {
@@ -81,13 +81,13 @@ export function RecipientSheet({
   }
 
   function renderPerson(person: Recipient): ReactElement {
-    const { name, phone, eventTime, block } = person;
+    const { name, phone, block } = person;
     if (block) return <BlockedRow name={name} reason={TEXT_BLOCKS[block]} />;
     const others = chosen.filter((other) => other.phone !== phone);
     return (
       <Toggle
         label={name}
-        hint={dotted(phone && formatPhone(phone), eventTime)}
+        hint={phone ? formatPhone(phone) : undefined}
         isOn={others.length < chosen.length}
         onChange={(isOn) => onChange(isOn ? [...others, person] : others)}
       />

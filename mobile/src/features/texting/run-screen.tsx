@@ -52,7 +52,7 @@ function Run({ run }: { run: TextRun }): ReactElement {
         <Empty
           icon={CircleCheck}
           title="That's everyone"
-          hint={`${tally(turns)}\nYour messages app shows which went out.`}
+          hint={`${tally(turns)}\nYour messages app shows which went out.`.trim()}
         />
         <TurnList run={run} />
       </Screen>

@@ -28,7 +28,9 @@ const STYLES = `
 header.card{justify-items:center;padding-top:32px;text-align:center;background:linear-gradient(var(--action) 96px,var(--surface) 0)}
 header .avatar{box-shadow:0 0 0 4px var(--surface)}
 header .row{width:100%}
-a.home{color:inherit;text-decoration:none}
+a.card.home{display:grid;justify-content:normal;gap:4px;padding:12px}
+a.card.home::after{display:none}
+section{margin-top:12px}
 a.home .photo{margin-bottom:4px}
 .pinned{position:static}
 `;
@@ -58,7 +60,7 @@ function Homes({ items, nextCursor }: Page<ListingCard>): VNode | null {
     <section id="listings" class="stack">
       <h2>My listings</h2>
       {items.map((home) => (
-        <a class="home tight" href={links.sharedListing(home.id)}>
+        <a class="card home" href={links.sharedListing(home.id)}>
           <Photo photoId={home.coverPhotoId} shape="banner" />
           <div class="row">
             <span class="title">{formatMoney(home.price)}</span>

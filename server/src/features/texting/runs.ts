@@ -1,4 +1,5 @@
 import { refuseField } from '@open-house/contract/core/errors';
+import { eventStatusAt } from '@open-house/contract/events/event';
 import { TEXT_BLOCKS } from '@open-house/contract/texting/consent';
 import type { RunPlan } from '@open-house/contract/texting/endpoints';
 import { findUnfilled } from '@open-house/contract/texting/message';
@@ -10,6 +11,7 @@ import {
   type Recipient,
   type TextFacts,
   type TextRun,
+  type Turn,
 } from '@open-house/contract/texting/run';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
@@ -75,10 +77,22 @@ export async function readRun(request: Context & RunGrant): Promise<TextRun> {
     .execute();
   const states = new Map(turns.map(({ recipientId, state }) => [recipientId, state]));
   const people = await readRecipients(context, [...states.keys()]);
+  const status = context.event && eventStatusAt(context.event, context.now);
+  const isTooLate = run.kind === 'invitation' && (status === 'ended' || status === 'cancelled');
+
+  function toTurn(person: Recipient): Turn {
+    const state = states.get(person.id) ?? 'waiting';
+    return {
+      ...person,
+      state,
+      block: isTooLate && state === 'waiting' ? 'too_late' : person.block,
+    };
+  }
+
   return {
     ...run,
     listing: context.listing,
     facts: factsOf(context),
-    turns: people.map((person) => ({ ...person, state: states.get(person.id) ?? 'waiting' })),
+    turns: people.map(toTurn),
   };
 }

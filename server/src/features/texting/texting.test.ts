@@ -3,6 +3,7 @@ import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { NOT_ALLOWED } from '@open-house/contract/core/errors';
 import { DAY, later, MINUTE } from '@open-house/contract/core/time';
+import { eventsApi } from '@open-house/contract/events/endpoints';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { textingApi } from '@open-house/contract/texting/endpoints';
@@ -147,6 +148,23 @@ test("an invitation has the agent's wording and the public link, and offers the 
     'thank_you',
     'invitation',
   ]);
+});
+
+test('a resumed invitation stops once its event is cancelled', async () => {
+  const { agent, listing, event } = await cast.openHouse();
+  await cast.addGuest(agent, event, GUS);
+  const coming = await cast.event(agent, listing, { start: later(server.clock.now(), DAY) });
+  const recipientIds = (await peopleOf(agent, coming)).map(({ id }) => id);
+  const run = await agent.call(textingApi.start, {
+    subjectId: coming.id,
+    kind: 'invitation',
+    message: 'Come!',
+    recipientIds,
+  });
+  const turns = async () => (await agent.call(textingApi.run, { runId: run.id })).turns;
+  expect(await turns()).toMatchObject([{ block: null }]);
+  await agent.call(eventsApi.cancel, { eventId: coming.id });
+  expect(await turns()).toMatchObject([{ block: 'too_late' }]);
 });
 
 test("a stand-in host gets no texting with the event's console", async () => {
