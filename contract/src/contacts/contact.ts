@@ -91,5 +91,14 @@ export const contactImport = object({
 });
 export type ContactImport = InferType<typeof contactImport>;
 
-/** The last word is the last name, unless it is the only one. */
-export const splitName = (name: string): string[] => name.split(/\s+(?=\S+$)/);
+const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|esq|md|phd)\.?$/i;
+
+/** The last word is the last name, with any "Jr.", unless it is the only one. */
+export function splitName(name: string): [first: string, last: string] {
+  const words = name.split(/\s+/);
+  const lastAt = Math.max(
+    1,
+    words.findLastIndex((word) => !NAME_SUFFIX.test(word)),
+  );
+  return [words.slice(0, lastAt).join(' '), words.slice(lastAt).join(' ')];
+}

@@ -69,7 +69,8 @@ export function understand(entry: Entry): Usable | Unusable {
     (entry.name || company).replace(/\s+/g, ' ').normalize() ||
     email ||
     (phone && formatPhone(phone));
-  if (!name) return { place, reason: 'No name, phone number or email.' };
+  if (!name || !(phone || email || /[\p{L}\p{N}]/u.test(name)))
+    return { place, reason: 'No name, phone number or email.' };
 
   const groups = entry.groups.flatMap(splitTags).map((group) => group.replace(/^\*\s/, ''));
   const tags = distinctTags(groups.filter((group) => !EVERYONE_GROUP.test(group)));

@@ -82,9 +82,9 @@ test('what cannot be used is listed by its place, and spoils nothing else', asyn
   const agent = await cast.agent();
   const rows = await importFile(
     agent,
-    'Name,Phone,Notes\nAl,555-0101,\n,,Just a note\nCy,,a,b\nDi,6.17555E+09,\nE\0d,,',
+    'Name,Phone,Notes\nAl,555-0101,\n,,Just a note\nCy,,a,b\nDi,6.17555E+09,\nE\0d,,\n-----',
   );
-  expect(rows.skipped.map(({ place }) => place)).toEqual(['Row 3', 'Row 4', 'Row 6']);
+  expect(rows.skipped.map(({ place }) => place)).toEqual(['Row 3', 'Row 4', 'Row 6', 'Row 7']);
   expect(rows.warnings.map(({ place }) => place)).toEqual(['Row 2', 'Row 5']);
   const cards = await importFile(
     agent,
@@ -120,11 +120,16 @@ test('a folder of several batches is imported, searched and exported whole', asy
 
 test('an export runs no formula, and carries details and opt-outs to another folder', async () => {
   const [agent, successor] = [await cast.agent(), await cast.agent()];
-  const details = { name: '=1+1 @Sum', phone: '+442079460958', tags: ['-x', 'y'], notes: '+cmd' };
+  const details = {
+    name: '=1+1 @Sum Jr.',
+    phone: '+442079460958',
+    tags: ['-x', 'y'],
+    notes: '+cmd',
+  };
   await agent.call(contactsApi.create, details);
   await agent.call(textingApi.optOut, { phone: details.phone });
   const csv = await exported(agent);
-  expect(csv).toContain(`'=1+1,'@Sum,'+44 20 7946 0958,,"'-x, y",'+cmd,Added by you,Opted out`);
+  expect(csv).toContain(`'=1+1,'@Sum Jr.,'+44 20 7946 0958,,"'-x, y",'+cmd,Added by you,Opted out`);
   await importFile(successor, csv);
   expect(await folderOf(successor)).toMatchObject([
     { ...details, texting: { block: 'opted_out' } },
