@@ -1,1 +1,1 @@
-export { NewContactScreen as default } from '@/features/contacts/contact-form-screens';
+export { NewContactScreen as default } from '@/features/contacts/new-contact-screen';

@@ -1,1 +1,1 @@
-export { EditContactScreen as default } from '@/features/contacts/contact-form-screens';
+export { EditContactScreen as default } from '@/features/contacts/edit-contact-screen';

@@ -1,21 +1,15 @@
 import { contactInput, splitTags, type ContactInput } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
-import { formatPhone } from '@open-house/contract/core/phone';
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useRead } from '@/api/queries';
-import { useWrite } from '@/api/writes';
-import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-rail';
 import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { Input, TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
-import { goBack } from '@/ui/screen';
-import { RouteContact } from './route-contact';
 
 function TagsField({ form }: { form: Form<ContactInput> }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'tags' });
@@ -55,7 +49,7 @@ interface ContactFormProps {
   onSubmit: (details: ContactInput) => Promise<void>;
 }
 
-function ContactForm({ title, ...options }: ContactFormProps): ReactElement {
+export function ContactForm({ title, ...options }: ContactFormProps): ReactElement {
   const form = useForm({ schema: contactInput, ...options });
   return (
     <FormScreen title={title} form={form} submitLabel="Save contact">
@@ -71,34 +65,5 @@ function ContactForm({ title, ...options }: ContactFormProps): ReactElement {
         hint="Only you can read these."
       />
     </FormScreen>
-  );
-}
-
-export function NewContactScreen(): ReactElement {
-  const title = 'New contact';
-  const create = useWrite(contactsApi.create);
-  return (
-    <VerifiedOnly title={title}>
-      <ContactForm
-        title={title}
-        defaults={{ name: '', tags: [] }}
-        onSubmit={async (details) => router.replace(`/contacts/${(await create(details)).id}`)}
-      />
-    </VerifiedOnly>
-  );
-}
-
-export function EditContactScreen(): ReactElement {
-  const update = useWrite(contactsApi.update);
-  return (
-    <RouteContact>
-      {({ id: contactId, name, phone, email, tags, notes }) => (
-        <ContactForm
-          title="Edit contact"
-          defaults={{ name, phone: phone && formatPhone(phone), email, tags, notes }}
-          onSubmit={(details) => update({ contactId, ...details }).then(goBack)}
-        />
-      )}
-    </RouteContact>
   );
 }
