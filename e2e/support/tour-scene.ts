@@ -37,6 +37,8 @@ async function findParams({ db, clock }, { agent, buyer }) {
     buyerId: buyer.id,
     reportId: (await first('reports', { listingId: request.listingId })).id,
     closingId: closing.id,
+    contactId: (await first('contacts', { name: 'Amélie Fournier' })).id,
+    runId: (await first('textRuns', { agentId: agent.id })).id,
     documentId,
     disclosureId: (await first('disclosureDocuments', { id: documentId })).itemId,
   };
