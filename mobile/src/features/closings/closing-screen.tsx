@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { Tracker, TRACKER_TITLE } from './tracker';
+import { Tracker, TRACKER_TITLE } from './lazy-tracker';
 import { WithClosing } from './with-closing';
 
 export function ClosingScreen(): ReactElement {
   return (
-    <WithClosing title={TRACKER_TITLE}>{(closing) => <Tracker closing={closing} />}</WithClosing>
+    <WithClosing title={TRACKER_TITLE}>
+      {(closing) => <Tracker title={TRACKER_TITLE} closing={closing} />}
+    </WithClosing>
   );
 }

@@ -8,7 +8,7 @@ import { useUser } from '@/api/session';
 import { MessageScreen } from '@/ui/message-screen';
 import { LoadedScreen } from '@/ui/screen';
 import { AcceptOfferForm } from './accept-offer-form';
-import { Tracker, TRACKER_TITLE } from './tracker';
+import { Tracker, TRACKER_TITLE } from './lazy-tracker';
 
 export function ListingClosingScreen(): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
@@ -19,7 +19,7 @@ export function ListingClosingScreen(): ReactElement {
       {({ listing, closing }) => {
         if (isAgent && isOnMarket(listing.status) && closing?.status !== 'open')
           return <AcceptOfferForm listing={listing} lastSale={closing} />;
-        if (closing) return <Tracker closing={closing} />;
+        if (closing) return <Tracker title={TRACKER_TITLE} closing={closing} />;
         const hint = isAgent
           ? 'Once this listing is on the market, you can record an accepted offer here.'
           : 'When your agent records an accepted offer, every step to closing shows here.';

@@ -15,16 +15,14 @@ import { EndSaleButtons } from './end-sale-buttons';
 import { MortgageSection, RiskNotice } from './mortgage-section';
 import { StepsSection } from './steps-section';
 
-export const TRACKER_TITLE = 'Closing tracker';
-
-export function Tracker({ closing }: { closing: Closing }): ReactElement {
+export function Tracker({ title, closing }: { title: string; closing: Closing }): ReactElement {
   const { id: closingId, listing, status, yourRole, buyerName } = closing;
   const exportDates = useDownload(closingsApi.calendar);
   const isOpen = status === 'open';
   const canEdit = isOpen && yourRole === 'agent';
   const isSelling = yourRole === 'agent' || yourRole === 'seller';
   return (
-    <Screen title={TRACKER_TITLE}>
+    <Screen title={title}>
       <ClosingCard closing={closing} />
       {isOpen && <RiskNotice closing={closing} offersMove={canEdit} />}
       {canEdit && !buyerName && <InviteBuyerCard closing={closing} />}

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { goBack } from '@/ui/screen';
 import { toast } from '@/ui/toast';
-import { ListingForm, NOT_PINNED } from './listing-form';
+import { ListingForm, NOT_PINNED } from './lazy-listing-form';
 import { OwnListing } from './own-listing';
 
 const TITLE = 'Edit listing';

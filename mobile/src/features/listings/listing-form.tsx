@@ -10,9 +10,6 @@ import { useForm } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { AddressFields, HomeFields, OptionalFactFields } from './listing-fields';
 
-// The form's coordinates are only ever those of "I'm at the property".
-export const NOT_PINNED = { lat: null, lng: null };
-
 const FIRST_STATUSES = { active: LISTING_STATUSES.active, draft: LISTING_STATUSES.draft };
 
 interface ListingFormProps {

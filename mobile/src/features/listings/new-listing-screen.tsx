@@ -6,7 +6,7 @@ import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { toast } from '@/ui/toast';
-import { ListingForm, NOT_PINNED } from './listing-form';
+import { ListingForm, NOT_PINNED } from './lazy-listing-form';
 
 const TITLE = 'New listing';
 
