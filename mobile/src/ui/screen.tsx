@@ -112,7 +112,12 @@ export function LoadedScreen<T>({ title, query, children }: LoadedScreenProps<T>
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: space(14), paddingLeft: space(1), paddingRight: space(2) },
+  header: {
+    minHeight: space(14),
+    paddingVertical: space(1),
+    paddingLeft: space(1),
+    paddingRight: space(2),
+  },
   tabHeader: { minHeight: space(17), paddingLeft: GUTTER, paddingTop: space(2) },
   content: {
     flexGrow: 1,

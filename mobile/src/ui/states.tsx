@@ -32,12 +32,12 @@ export function Empty({ icon, title, hint, tone, action }: EmptyProps): ReactEle
           {hint}
         </Text>
       )}
-      {action}
+      {action && <View style={{ marginTop: space(2), maxWidth: '100%' }}>{action}</View>}
     </Column>
   );
 }
 
-export function Failed({ error, onRetry }: { error: unknown; onRetry: Action }): ReactElement {
+function Failed({ error, onRetry }: { error: unknown; onRetry: Action }): ReactElement {
   const look = isRefusal(error, UNREACHABLE)
     ? ({ icon: CloudOff, tone: 'warning', title: 'No connection' } as const)
     : ({ icon: CircleAlert, tone: 'danger', title: "This didn't load" } as const);
