@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import type { PagedQuery } from '@/api/queries';
 import { Button } from './button';
@@ -31,8 +31,7 @@ export function ListScreen<Item extends { id: string }>({
 }: ListScreenProps<Item>): ReactElement {
   const [width, setWidth] = useState(0);
   const refreshControl = usePullToRefresh(() => query.refetch());
-  const pages = query.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
   const columns = frame.wide ? Math.min(MAX_COLUMNS, Math.floor(width / MIN_COLUMN_WIDTH)) || 1 : 1;
   const loadMore = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
 
@@ -55,6 +54,7 @@ export function ListScreen<Item extends { id: string }>({
       >
         <FlatList
           data={items.filter((_, index) => index % columns === 0)}
+          keyExtractor={({ id }) => id}
           renderItem={({ index }) => renderRow(index * columns)}
           ListHeaderComponent={
             children ? (
