@@ -142,7 +142,8 @@ export interface VisitorNumber extends Pick<
 /** Named visits with a phone number, to select from. Each is only for its listing's `agentId`. */
 export const visitorNumbers: RawBuilder<VisitorNumber> = sql`(
   select visits.id, visits.event_id, visits.listing_id, visits.consent_wording, visits.checked_in_at,
-    coalesce(visits.guest_name, buyer.display_name) as name, visits.phone, visits.anonymous,
+    visits.anonymous, visits.arrived_at, visits.phone,
+    coalesce(visits.guest_name, buyer.display_name) as name,
     exists (select from ${ownedVisits} owned where owned.id = visits.id) as has_account,
     exists (
       select from ${ownedVisits} owned join buyer_profiles profile on user_id = owner_id
