@@ -14,7 +14,7 @@ import { SafetyProvider } from '@/features/safety/safety-provider';
 import { StatusBanner } from '@/outbox/status-banner';
 import { ConfirmHost } from '@/ui/confirm';
 import { AlwaysInReachContext } from '@/ui/sheet';
-import { HEADING_FONT, useColors } from '@/ui/theme';
+import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { Gate } from './gate';
 import { useHeadingFont } from './use-heading-font';
