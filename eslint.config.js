@@ -58,7 +58,7 @@ export default defineConfig(
     ['mobile/src/**/*.{ts,tsx}'],
     { regex: '(^|/)server(/|$)', message: 'Share it through the contract.' },
     {
-      regex: '^(lucide-react-native|date-fns|@open-house/contract/api)$',
+      regex: '^(lucide-react-native|@open-house/contract/api)$',
       allowTypeImports: true,
       message: 'Import the one part that you use, to keep the bundle small.',
     },
