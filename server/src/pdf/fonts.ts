@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { valuesOf } from '@open-house/contract/core/words';
 import { create, type Font } from 'fontkit';
 
 const FILES = {
@@ -8,6 +9,7 @@ const FILES = {
   heading: '@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
 };
 export type Face = keyof typeof FILES;
+export const FACES = valuesOf(FILES);
 
 const PLACEHOLDER = '\uFFFD';
 const INVISIBLE = /(?!\n)[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
