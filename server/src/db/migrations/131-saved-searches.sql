@@ -17,7 +17,8 @@ create table saved_searches (
   last_notified_at timestamptz,
   -- Set while matches wait.
   digest_due_at timestamptz
-);
+  -- Room in each page lets last_notified_at change with no write to the indexes.
+) with (fillfactor = 85);
 create unique index on saved_searches
   (buyer_id, city_key, state, zip, min_price, max_price, min_beds, min_baths, type)
   nulls not distinct;

@@ -1,14 +1,18 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { countOf, dotted } from '@open-house/contract/core/words';
-import { describeFilters, searchRoute } from '@open-house/contract/search/filters';
+import {
+  describeFilters,
+  searchRoute,
+  type SearchFilters,
+} from '@open-house/contract/search/filters';
 import { sql } from 'kysely';
+import { idsOf } from '../../db/any-of';
 import { enqueue, type Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { isMatch } from './is-match';
-import type { SavedSearchRow } from './tables';
 
-export const SEARCHES_PER_RUN = 500;
+export const SEARCHES_PER_RUN = 200;
 export const BEHIND_OTHER_JOBS = { priority: 10 };
 const HOMES_NAMED = 3;
 
@@ -20,7 +24,7 @@ interface Home {
   formerPrice: string | null;
 }
 
-type Digest = SavedSearchRow & { count: number; newest: [Home, ...Home[]] };
+type Digest = SearchFilters & { buyerId: string; count: number; newest: [Home, ...Home[]] };
 
 function toNotice({ count, newest, ...search }: Digest): AddressedNotice {
   const [{ id: listingId, address, city, price, formerPrice }] = newest;
@@ -69,25 +73,29 @@ async function takeDigests({ db, now }: Context, searchIds: string[]): Promise<D
       where id = any(${searchIds})
       returning *
     )
-    select searches.*, count, newest from searches join digests on search_id = id
+    select buyer_id, city, state, zip, min_price, max_price, min_beds, min_baths, type, count, newest
+    from searches join digests on search_id = id
   `.execute(db);
   return rows;
 }
 
-/** Sends a batch of the digests that are due, of all searches or only of these. Gives its size. */
-export async function sendDueDigests(context: Context, onlyIds?: string[]): Promise<number> {
+/** The caller's transaction must hold the searches' locks. */
+export async function sendDigests(context: Context, searchIds: string[]): Promise<void> {
+  if (searchIds.length === 0) return;
+  await notifyEach(context, (await takeDigests(context, searchIds)).map(toNotice));
+}
+
+/** Sends a batch of the digests that are due, and gives its size. */
+async function sendDueDigests(context: Context): Promise<number> {
   const due = await context.db
     .selectFrom('savedSearches')
     .select('id')
     .where('digestDueAt', '<=', context.now)
-    .$if(onlyIds !== undefined, (all) => all.where('id', '=', sql<string>`any(${onlyIds})`))
     .limit(SEARCHES_PER_RUN)
     .forNoKeyUpdate()
     .skipLocked()
     .execute();
-  if (due.length === 0) return 0;
-  const dueIds = due.map(({ id }) => id);
-  await notifyEach(context, (await takeDigests(context, dueIds)).map(toNotice));
+  await sendDigests(context, idsOf(due));
   return due.length;
 }
 

@@ -10,6 +10,7 @@ import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
+import { lockUser } from '../accounts/users';
 import { searchOwner } from './access';
 import { digestSweep } from './digests';
 import { searchMatching } from './match';
@@ -22,6 +23,7 @@ export const savedSearches = defineFeature(savedSearchesApi, {
     save: (request) =>
       atomically(request, async (context) => {
         const { db, now, caller, input } = context;
+        await lockUser(context, caller.id);
         const saved = await db
           .insertInto('savedSearches')
           .values({

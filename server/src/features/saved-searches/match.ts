@@ -1,9 +1,10 @@
 import { DIGEST_HOURS } from '@open-house/contract/saved-searches/saved-search';
 import { sql } from 'kysely';
+import { idsOf } from '../../db/any-of';
 import { batchesOf } from '../../jobs/batches';
 import { enqueue, enqueueEach, type Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
-import { BEHIND_OTHER_JOBS, SEARCHES_PER_RUN, sendDueDigests } from './digests';
+import { BEHIND_OTHER_JOBS, SEARCHES_PER_RUN, sendDigests } from './digests';
 import { isMatch } from './is-match';
 
 const LISTINGS_PER_RUN = 50;
@@ -14,12 +15,13 @@ interface Slice {
   afterSearchId?: string;
 }
 
-/** Gives the searches that gained a match. */
+/** Gives the searches that gained a match and may be told now. The others wait for their digest. */
 async function recordMatches(
   { db, now }: Context,
   searchIds: string[],
   listingIds: string[],
 ): Promise<string[]> {
+  const quietUntil = sql`last_notified_at + make_interval(hours => ${DIGEST_HOURS})`;
   const { rows } = await sql<{ id: string }>`
     with found as (
       select search.id, listing_id, edition
@@ -31,13 +33,14 @@ async function recordMatches(
       on conflict (listing_id, search_id) do update set edition = excluded.edition, is_waiting = true
         where search_matches.edition < excluded.edition
       returning search_id
+    ), held as (
+      update saved_searches set digest_due_at = ${quietUntil}
+      where id = any(array(select search_id from fresh)) and ${quietUntil} > ${now}
+      returning id
     )
-    update saved_searches
-    set digest_due_at = greatest(${now}, last_notified_at + make_interval(hours => ${DIGEST_HOURS}))
-    where id = any(array(select search_id from fresh))
-    returning id
+    select search_id as id from fresh except select id from held
   `.execute(db);
-  return rows.map(({ id }) => id);
+  return idsOf(rows);
 }
 
 /** One short slice a run, so that a city's worth of searches never holds a worker or a lock long. */
@@ -50,8 +53,8 @@ export const searchMatching: Job<Slice> = {
         .orderBy('id')
         .limit(SEARCHES_PER_RUN)
         .execute();
-      const searchIds = searches.map(({ id }) => id);
-      await sendDueDigests(context, await recordMatches(context, searchIds, listingIds));
+      const searchIds = idsOf(searches);
+      await sendDigests(context, await recordMatches(context, searchIds, listingIds));
       if (searchIds.length < SEARCHES_PER_RUN) return;
       const rest = { place, listingIds, afterSearchId: searchIds.at(-1) };
       await enqueue(context, searchMatching, rest, BEHIND_OTHER_JOBS);

@@ -1,7 +1,6 @@
 import type { Instant } from '@open-house/contract/core/time';
 import type { PropertyType } from '@open-house/contract/listings/listing';
-import type { Generated, GeneratedAlways, Selectable } from 'kysely';
-import type { Tables } from '../../db/database';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 declare module '../../db/database' {
   interface Tables {
@@ -23,5 +22,3 @@ declare module '../../db/database' {
     };
   }
 }
-
-export type SavedSearchRow = Selectable<Tables['savedSearches']>;
