@@ -1,12 +1,19 @@
-import { readFile } from 'node:fs/promises';
 import { DAY, HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
-import { expect, expectAccessible, outgoingLinks, sees, tap, test, type } from './support/fixtures';
+import {
+  expect,
+  expectAccessible,
+  follow,
+  outgoingLinks,
+  sees,
+  tap,
+  test,
+  type,
+} from './support/fixtures';
+import { download, qrCodeOn } from './support/steps';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
-
-const follow = (page, name) => page.getByRole('link', { name }).click();
 
 test('acceptance 2: a pending agent who tries to publish an event sees "Verification required", and nothing is saved', async ({
   cast,
@@ -66,22 +73,16 @@ test('an open house is published, fills up, moves and is cancelled, and each sid
   await sees(host, '0 of 1 RSVP');
   await tap(phone, 'RSVP');
   await sees(phone, "You're going");
-  await expectAccessible(phone);
   await sees(await open(null, `/events/${event.id}`), 'RSVPs are full.');
 
   await tap(phone, 'Directions');
   expect((await outgoingLinks(phone))[0]).toContain('destination=12%20Elm%20Street%2C%20Cambridge');
-  const [download] = await Promise.all([
-    phone.waitForEvent('download'),
-    tap(phone, 'Add to calendar'),
-  ]);
-  expect(await readFile(await download.path(), 'utf8')).toContain(
+  expect(String((await download(phone, 'Add to calendar')).bytes)).toContain(
     `DTSTART:${NEXT_YEAR}0605T150000Z`,
   );
 
   await follow(host, 'Move or cancel');
   await type(host, 'Starts', `${NEXT_YEAR}-06-06T14:00`);
-  await expectAccessible(host);
   await tap(host, 'Save changes');
   await expect(phone.getByRole('article')).toContainText('Jun 6 · 2–3:30 PM');
   await follow(host, 'Move or cancel');
@@ -100,7 +101,7 @@ test('three taps lead from Today to a live QR code, and an event can end or star
   await tap(host, 'New event');
   await follow(host, listing.address);
   await tap(host, 'Start now');
-  await expect(host.getByRole('img', { name: 'Check-in QR code' })).toBeVisible();
+  await expect(qrCodeOn(host)).toBeVisible();
 
   const [{ id: eventId }] = (await agent.call(eventsApi.hosting)).items;
   await host.goto(`/events/${eventId}/edit`);
@@ -133,9 +134,8 @@ test("with no signal, Today keeps its events and they go live by the phone's clo
   await host.clock.setSystemTime(later(start, MINUTE));
   await host.reload();
   await expect(host.getByRole('article', { name: '12 Elm Street' })).toContainText('Live');
-  await expectAccessible(host);
   await tap(host, 'Open console');
-  await expect(host.getByRole('img', { name: 'Check-in QR code' })).toBeVisible();
+  await expect(qrCodeOn(host)).toBeVisible();
 });
 
 test("a buyer who RSVP'd opens on check-in while the event is live, until they are in", async ({

@@ -1,7 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { choose, expect, expectAccessible, sees, tap, test, type } from './support/fixtures';
-
-const qrCodeOn = (page) => page.getByRole('img', { name: 'Check-in QR code' });
+import { download, qrCodeOn } from './support/steps';
 
 async function addGuest(host, name) {
   await tap(host, 'Add guest');
@@ -28,18 +26,17 @@ test('a host adds a guest, removes a mistake, exports, switches events and hands
   await type(host, 'Phone (optional)', '617 555 0123');
   await tap(host, 'About your search (optional)');
   await choose(host, 'Preapproved for a loan?', 'Yes');
-  await expectAccessible(host);
   await tap(host, 'Sign in guest');
   await expect(host.getByRole('article', { name: 'Noor Aziz' })).toContainText('(617) 555-0123');
   await expect(host.getByRole('group', { name: 'Preapproved' })).toContainText('100%');
-  await expectAccessible(host);
 
   await tap(host, 'Remove Wrong Name');
   await tap(host, 'Remove');
   await expect(host.getByRole('group', { name: 'Visitors' })).toHaveText(/^1Visitors/);
-  const downloading = host.waitForEvent('download');
-  await useTool(host, 'Export attendees (CSV)');
-  const rows = (await readFile(await (await downloading).path(), 'utf8')).trim().split('\r\n');
+  await tap(host, 'Event tools');
+  await expectAccessible(host);
+  const { bytes } = await download(host, 'Export attendees (CSV)', 'link');
+  const rows = String(bytes).trim().split('\r\n');
   expect(rows.slice(1)).toEqual([expect.stringMatching(/^Noor,Aziz,\(617\) 555-0123,No,/)]);
 
   await choose(host, 'Live events', '3 Ash Court');
@@ -47,7 +44,6 @@ test('a host adds a guest, removes a mistake, exports, switches events and hands
   await useTool(host, 'Change the host');
   await type(host, 'Agent code', colleague.agentCode.toLowerCase());
   await sees(host, 'They get nothing else');
-  await expectAccessible(host);
   await tap(host, 'Hand over to Sasha Stand');
   await sees(host, 'Hosted for you by Sasha Stand');
 

@@ -1,8 +1,6 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
-import { PASSWORD } from '../dev/people';
 import { choose, expect, expectAccessible, sees, tap, test, type } from './support/fixtures';
-
-const PIN = '4711';
+import { KIOSK_PIN, signIn, startKiosk } from './support/steps';
 
 const visitsTo = (server, event) =>
   server.db
@@ -11,13 +9,6 @@ const visitsTo = (server, event) =>
     .where('eventId', '=', event.id)
     .orderBy('checkedInAt')
     .execute();
-
-async function startKiosk(page) {
-  await tap(page, 'Kiosk');
-  await type(page, 'Choose a PIN', PIN);
-  await tap(page, 'Start kiosk');
-  await sees(page, 'Sign in here');
-}
 
 async function tryPin(page, pin) {
   await expect(page.getByLabel('PIN', { exact: true })).toHaveValue('');
@@ -124,12 +115,12 @@ test('it shows nobody, clears when abandoned, and is left only by its PIN, with 
   await sees(kiosk, 'Too many tries. Try again in 1 minute.');
   await kiosk.reload();
   await tap(kiosk, 'Leave kiosk');
-  await tryPin(kiosk, PIN);
+  await tryPin(kiosk, KIOSK_PIN);
   await sees(kiosk, 'Too many tries.');
   await expect(kiosk.locator('body')).not.toContainText('Earlier Guest');
 
   await kiosk.clock.fastForward(60_000);
-  await tryPin(kiosk, PIN);
+  await tryPin(kiosk, KIOSK_PIN);
   await sees(kiosk, 'Earlier Guest');
 });
 
@@ -157,10 +148,7 @@ test('with an expired session it still takes guests, and a forgotten PIN loses n
   await tap(kiosk, 'Sign out');
   await expect(kiosk).toHaveURL(/welcome/);
 
-  await kiosk.goto('/sign-in');
-  await type(kiosk, 'Email', agent.email);
-  await type(kiosk, 'Password', PASSWORD);
-  await tap(kiosk, 'Sign in');
+  await signIn(kiosk, agent);
   await expect.poll(() => visitsTo(server, event)).toHaveLength(1);
   await expect(kiosk).toHaveURL(/agent/);
 });

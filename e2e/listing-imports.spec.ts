@@ -1,18 +1,14 @@
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { csvOf, openHouse } from '../server/src/features/listing-imports/files.test-data';
 import { expect, expectAccessible, sees, tap, test } from './support/fixtures';
+import { pickFiles } from './support/steps';
 
-async function pickFile(page, content) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(page, 'Choose a file'),
-  ]);
-  await chooser.setFiles({
+const pickFile = (page, content) =>
+  pickFiles(page, 'Choose a file', {
     name: 'export.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(content),
   });
-}
 
 async function answer(page, question, option) {
   await page.getByRole('link', { name: question }).first().click();
