@@ -14,6 +14,7 @@ import { decodeJwt } from 'jose';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { PASSWORD } from '../../../../dev/people';
 import { openLive } from '../../../test/live-client';
+import { overtake } from '../../../test/overtake';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { SESSION_LIFETIME } from '../../access/sessions';
 import { pruneExpired } from './prune';
@@ -68,6 +69,12 @@ describe('signing in and out', () => {
       role: 'buyer',
       isAdmin: false,
     });
+  });
+
+  test('a sign-in that a change of password overtakes gets no session', async () => {
+    const changePassword = (db) =>
+      db.updateTable('users').set({ passwordHash: 'new' }).where('id', '=', buyer.id);
+    await expectRefusal(overtake(server, signIn, changePassword), WRONG_PASSWORD);
   });
 
   test('signing out ends that session and its live connection, and no other', async () => {

@@ -23,20 +23,25 @@ const GUESSES_BY_ADDRESS: TryLimit = { name: 'password-address', tries: 2_000, p
 const SIGN_UPS_BY_EMAIL: TryLimit = { name: 'sign-up', tries: 10, per: 15 * MINUTE };
 const SIGN_UPS_BY_ADDRESS: TryLimit = { name: 'sign-up-address', tries: 20_000, per: HOUR };
 
-/** Gives the id of the account that this email and password open. */
+interface Account {
+  id: string;
+  passwordHash: string | null;
+}
+
+/** Gives the account that this email and password open. */
 function checkPassword(
   context: Context & { ip: string },
   email: string,
   password: string,
-): Promise<string | undefined> {
-  async function guess(): Promise<string | undefined> {
+): Promise<Account | undefined> {
+  async function guess(): Promise<Account | undefined> {
     const account = await context.db
       .selectFrom('users')
       .select(['id', 'passwordHash'])
       .where('email', '=', email)
       .executeTakeFirst();
     const isRight = account?.passwordHash && (await verify(account.passwordHash, password));
-    return isRight ? account.id : undefined;
+    return isRight ? account : undefined;
   }
   return limitGuesses(context, GUESSES_BY_ADDRESS, context.ip, () =>
     limitGuesses(context, GUESSES_BY_EMAIL, email, guess),
@@ -70,8 +75,9 @@ export async function register(
 }
 
 export async function signIn(context: HandlerContext<typeof accountsApi.signIn>): Promise<Session> {
-  const userId = await checkPassword(context, context.input.email, context.input.password);
-  return startSession(context, userId ?? refuse(WRONG_PASSWORD));
+  const { email, password } = context.input;
+  const account = (await checkPassword(context, email, password)) ?? refuse(WRONG_PASSWORD);
+  return startSession(context, account.id, account.passwordHash);
 }
 
 export async function resetPassword(

@@ -1,3 +1,4 @@
+import { WRONG_PASSWORD } from '@open-house/contract/accounts/credentials';
 import type { Session, User } from '@open-house/contract/accounts/user';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { FastifyReply } from 'fastify';
@@ -61,14 +62,22 @@ export function updateUser(
   });
 }
 
-/** It sets a cookie, which no rollback takes back, so call it outside a transaction. */
+/**
+ * It sets a cookie, which no rollback takes back, so call it outside a transaction. `provedHash` is
+ * of the password that was checked, which a reset may have replaced since.
+ */
 export async function startSession(
-  context: Context & { response: FastifyReply },
+  request: Context & { response: FastifyReply },
   userId: string,
+  provedHash?: string | null,
 ): Promise<Session> {
-  const user = await readUser(context, userId);
-  await claimBrowserVisits(context, user);
-  const token = await issueToken(context, user);
-  setSessionCookie(context, token);
-  return { token, user };
+  const session = await atomically(request, async (context) => {
+    const { passwordHash } = await lockUser(context, userId);
+    if (provedHash && provedHash !== passwordHash) refuse(WRONG_PASSWORD);
+    const user = await readUser(context, userId);
+    await claimBrowserVisits(context, user);
+    return { token: await issueToken(context, user), user };
+  });
+  setSessionCookie(request, session.token);
+  return session;
 }
