@@ -8,7 +8,7 @@ import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { recipient } from './access';
-import { notificationPruning } from './pruning';
+import { pruneNotifications } from './prune';
 import { pushDelivery, urgentPushDelivery } from './push';
 import { registerPushToken } from './push-tokens';
 
@@ -71,5 +71,5 @@ export const notifications = defineFeature(notificationsApi, {
 
     registerPushToken: (context) => registerPushToken(context, context.input.token),
   },
-  jobs: [pushDelivery, urgentPushDelivery, notificationPruning],
+  jobs: [pushDelivery, urgentPushDelivery, pruneNotifications],
 });

@@ -10,7 +10,7 @@ import { useTestServer } from '../../../test/test-server';
 import { atomically } from '../../services';
 import { pushesTo, registerDevice } from './pushes.test-data';
 import { notify, notifyEach } from './notify';
-import { NOTIFICATION_LIFETIME, notificationPruning } from './pruning';
+import { NOTIFICATION_LIFETIME, pruneNotifications } from './prune';
 
 const { server, cast } = useTestServer();
 
@@ -185,7 +185,7 @@ test('a notice is kept for 180 days', async () => {
   await tell();
   async function keptAfter(milliseconds) {
     server.clock.advance(milliseconds);
-    await server.runJob(notificationPruning);
+    await server.runJob(pruneNotifications);
     return server.db
       .selectFrom('notifications')
       .select('id')
