@@ -1,8 +1,7 @@
-import { later } from '@open-house/contract/core/time';
-import { EVENT_GRACE } from '@open-house/contract/events/event';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import type { Named } from '../accounts/users';
+import { isComing } from '../events/read-events';
 import { withdrawListingsOf } from '../listings/status';
 import { notify } from '../notifications/notify';
 
@@ -33,8 +32,7 @@ async function handBackEvents(context: Context, agent: Named): Promise<void> {
     .whereRef('listings.id', '=', 'events.listingId')
     .where('events.hostId', '=', agent.id)
     .where('listings.agentId', '<>', agent.id)
-    .where('events.cancelledAt', 'is', null)
-    .where('events.end', '>', later(context.now, -EVENT_GRACE))
+    .where(isComing(context.now))
     .returning(['events.id', 'listings.agentId'])
     .execute();
   if (events.length === 0) return;

@@ -18,6 +18,7 @@ import { DAY } from '@open-house/contract/core/time';
 import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
+import { overtake } from '../../../test/overtake';
 import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
 import { acceptOffer, joinAsBuyer } from './sale.test-data';
 
@@ -74,6 +75,14 @@ test('an offer needs a listing on the market and dates that can be true, and two
   expect(await refusalsOf([acceptOffer(server, next), acceptOffer(server, next)])).toEqual([
     SALE_UNDER_WAY.code,
   ]);
+});
+
+test('an offer accepted as the home is withdrawn does not bring it back', async () => {
+  const home = await cast.listing(agent);
+  const accept = () => acceptOffer(server, { agent, listing: home });
+  const withdraw = (db) =>
+    db.updateTable('listings').set({ status: 'withdrawn' }).where('id', '=', home.id);
+  await expectRefusal(overtake(server, accept, withdraw), NOT_ON_MARKET);
 });
 
 test('steps are added, edited, ticked and removed, live, and only on their own sale', async () => {
@@ -203,6 +212,16 @@ test('the buyer follows the sale until removed, and their agent for as long as t
   await expectRefusal(read(buyersAgent), NOT_ALLOWED);
   await change(closingsApi.removeBuyer);
   await expectRefusal(read(buyer), NOT_ALLOWED);
+});
+
+test("a buyer's agent hears of the sale only while verified", async () => {
+  const rep = await cast.agent();
+  await joinAsBuyer(await cast.buyer({ agentCode: rep.agentCode }), agent, closingId);
+  await cast.setAgentStatus(rep, 'rejected');
+  await change(closingsApi.finish);
+  expect(await noticesOf(server, rep, 'closing_changed')).toMatchObject([
+    { title: 'Bea Buyer joined the closing' },
+  ]);
 });
 
 test('the dates export to a calendar as all-day entries', async () => {

@@ -5,6 +5,7 @@ import { anyOf } from '../../db/any-of';
 import { lockRow } from '../../db/locks';
 import { announce, distinctUsers } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import { verifiedAgentOf } from '../clients/buyers-agents';
 import { notifyEach, type AddressedNotice, type Notice } from '../notifications/notify';
 import type { ClosingRow } from './tables';
 
@@ -22,10 +23,9 @@ function selectSales({ db }: Context) {
     .selectFrom('closings')
     .innerJoin('listings', 'listings.id', 'closings.listingId')
     .leftJoin('users', 'users.id', 'closings.buyerId')
-    .leftJoin('buyerProfiles', 'buyerProfiles.userId', 'closings.buyerId')
     .selectAll('closings')
     .select(['sellerId', 'address', 'timeZone'])
-    .select(['displayName as buyerName', 'buyerProfiles.agentId as buyerAgentId']);
+    .select(['displayName as buyerName', verifiedAgentOf('closings.buyerId').as('buyerAgentId')]);
 }
 
 /** The listing's latest sale, unless it fell through. It cannot change until the transaction ends. */

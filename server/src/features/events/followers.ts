@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import { announce, distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
+import { verifiedAgentOf } from '../clients/buyers-agents';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { selectGuardedEvents, sellingSide, type GuardedEvent } from './access';
 
@@ -14,9 +15,10 @@ export interface FollowedEvent extends GuardedEvent {
 
 export function loadFollowed(context: Context, events: { id: string }[]): Promise<FollowedEvent[]> {
   const guestIds = sql<FollowedEvent['guestIds']>`array(
-    select unnest(array[buyer_id, case when events.type = 'private' then profile.agent_id end])
-    from rsvps left join buyer_profiles profile on profile.user_id = buyer_id
-    where event_id = events.id and not cancelled
+    select unnest(array[
+      buyer_id, case when events.type = 'private' then ${verifiedAgentOf('rsvps.buyerId')} end
+    ])
+    from rsvps where event_id = events.id and not cancelled
   )`;
   return selectGuardedEvents(context)
     .select(guestIds.as('guestIds'))

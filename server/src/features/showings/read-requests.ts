@@ -10,6 +10,7 @@ import type { SignedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
+import { verifiedAgentOf } from '../clients/buyers-agents';
 import { listingBriefOf } from '../listings/brief';
 
 /** A request with the people who may know of it. */
@@ -24,18 +25,13 @@ function selectRequests({ db }: Context) {
     .selectFrom('showingRequests as request')
     .innerJoin('users as buyer', 'buyer.id', 'request.buyerId')
     .leftJoin('buyerProfiles', 'buyerProfiles.userId', 'request.buyerId')
-    .leftJoin('agentProfiles as linked', (join) =>
-      join
-        .onRef('linked.userId', '=', 'buyerProfiles.agentId')
-        .on('linked.status', '=', 'verified'),
-    )
     .leftJoin('events', 'events.id', 'request.eventId')
     .selectAll('request')
     .select([
       'buyer.displayName as buyerName',
       'buyer.phone',
       'buyer.email',
-      'linked.userId as buyerAgentId',
+      verifiedAgentOf('request.buyerId').as('buyerAgentId'),
       'events.start',
       'events.end',
       agentContactOf('buyerProfiles.agentId').as('buyerAgent'),
