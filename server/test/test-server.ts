@@ -39,3 +39,9 @@ export function useTestServer(options = {}) {
 export function expectRefusal(call, { code, status }) {
   return expect(call).rejects.toMatchObject({ code, status });
 }
+
+/** The codes of the calls that were refused, when all of them run at once. */
+export async function refusalsAmong(calls) {
+  const results = await Promise.allSettled(calls);
+  return results.flatMap(({ reason }) => (reason ? [reason.code] : []));
+}

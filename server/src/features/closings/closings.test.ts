@@ -19,7 +19,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
 import { overtake } from '../../../test/overtake';
-import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
+import { expectRefusal, refusalsAmong, TEST_START, useTestServer } from '../../../test/test-server';
 import { acceptOffer, joinAsBuyer } from './sale.test-data';
 
 const { server, cast } = useTestServer();
@@ -40,8 +40,6 @@ const timeline = async () =>
 const idOf = async (title) => (await read()).milestones.find((step) => step.title === title).id;
 const saveMortgage = (facts) =>
   change(closingsApi.saveMortgage, { ...newMortgage(true), ...facts });
-const refusalsOf = async (calls) =>
-  (await Promise.allSettled(calls)).flatMap(({ reason }) => reason?.code ?? []);
 
 test('anyone can ask for the disclosure dates of a closing', async () => {
   const ask = (closing) => cast.stranger.call(closingsApi.dates, { closing });
@@ -72,7 +70,7 @@ test('an offer needs a listing on the market and dates that can be true, and two
   await expectRefusal(acceptOffer(server, next, { acceptedOn: '2037-03-02' }), NOT_YET);
   for (const closingOn of ['2037-02-28', '2041-01-01', 'soon'])
     await expectRefusal(acceptOffer(server, next, { closingOn }), INVALID);
-  expect(await refusalsOf([acceptOffer(server, next), acceptOffer(server, next)])).toEqual([
+  expect(await refusalsAmong([acceptOffer(server, next), acceptOffer(server, next)])).toEqual([
     SALE_UNDER_WAY.code,
   ]);
 });
@@ -109,7 +107,7 @@ test('a timeline holds a hundred steps', async () => {
   const adding = Array.from({ length: room + 1 }, () =>
     change(closingsApi.addStep, { title: 'Call', due: '2037-03-20' }),
   );
-  expect(await refusalsOf(adding)).toEqual([TOO_MANY_STEPS.code]);
+  expect(await refusalsAmong(adding)).toEqual([TOO_MANY_STEPS.code]);
 });
 
 test('moving the closing moves what depends on it, and tells the others', async () => {
@@ -190,7 +188,7 @@ test('an invitation works once, for 14 days, and not for the seller', async () =
   const joining = [buyer, late].map((person) =>
     person.call(closingsApi.join, { code: code.toLowerCase() }),
   );
-  expect(await refusalsOf(joining)).toEqual([UNKNOWN_CLOSING_CODE.code]);
+  expect(await refusalsAmong(joining)).toEqual([UNKNOWN_CLOSING_CODE.code]);
   await expectRefusal(change(closingsApi.inviteBuyer), BUYER_HAS_JOINED);
 });
 

@@ -18,8 +18,8 @@ import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { NOT_LIVE } from '@open-house/contract/visits/check-in-rules';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
-import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { emptySchedule, noticeTitlesOf, refusalsAmong } from './schedule.test-data';
+import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
+import { emptySchedule, noticeTitlesOf } from './schedule.test-data';
 
 const { server, cast } = useTestServer();
 

@@ -18,9 +18,3 @@ export async function noticeTitlesOf(person) {
   const { items } = await person.call(notificationsApi.list);
   return items.map(({ title }) => title).sort();
 }
-
-/** The codes of the calls that were refused, when all of them run at once. */
-export async function refusalsAmong(calls) {
-  const results = await Promise.allSettled(calls);
-  return results.flatMap(({ reason }) => (reason ? [reason.code] : []));
-}

@@ -8,7 +8,7 @@ import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { NOT_TAKING_OFFERS, TOO_MANY_ALERTS } from '@open-house/contract/offer-alerts/offer-alert';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
-import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
+import { expectRefusal, refusalsAmong, TEST_START, useTestServer } from '../../../test/test-server';
 import { alertFanOut } from './fan-out';
 
 const { server, cast } = useTestServer();
@@ -94,10 +94,8 @@ test.each([
 
 test('of alerts that race, exactly five are sent', async () => {
   const buyer = await visitor();
-  const outcomes = await Promise.allSettled(Array.from({ length: 9 }, () => send()));
-  expect(outcomes.flatMap(({ reason }) => reason?.code ?? [])).toEqual(
-    Array(4).fill(TOO_MANY_ALERTS.code),
-  );
+  const refusals = await refusalsAmong(Array.from({ length: 9 }, () => send()));
+  expect(refusals).toEqual(Array(4).fill(TOO_MANY_ALERTS.code));
   expect(await timesTold(buyer)).toEqual([5]);
 });
 

@@ -11,8 +11,8 @@ import {
 } from '@open-house/contract/proposals/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
-import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { emptySchedule, refusalsAmong } from '../events/schedule.test-data';
+import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
+import { emptySchedule } from '../events/schedule.test-data';
 
 const { server, cast } = useTestServer();
 

@@ -6,8 +6,8 @@ import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { BY_REQUEST_ONLY, EVENT_FULL } from '@open-house/contract/rsvps/rsvp-rules';
 import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
-import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { emptySchedule, refusalsAmong } from '../events/schedule.test-data';
+import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
+import { emptySchedule } from '../events/schedule.test-data';
 
 const { server, cast } = useTestServer();
 

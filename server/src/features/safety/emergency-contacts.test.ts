@@ -3,7 +3,7 @@ import { VERIFICATION_REQUIRED } from '@open-house/contract/core/errors';
 import { DAY } from '@open-house/contract/core/time';
 import { CONTACTS_FULL, safetyApi, TOO_MANY_NUMBERS } from '@open-house/contract/safety/endpoints';
 import { expect, test } from 'vitest';
-import { expectRefusal, useTestServer } from '../../../test/test-server';
+import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
 import { readContacts } from './emergency-contacts';
 import { guardedOpenHouse, newNumber, raise, relative } from './safety.test-data';
 
@@ -47,13 +47,8 @@ test('one number in two spellings is one contact, and a short one is explained',
 
 test('five additions at once leave three contacts', async () => {
   const agent = await cast.agent();
-  const outcomes = await Promise.allSettled(
-    Array.from({ length: 5 }, () => add(agent, newNumber())),
-  );
-  expect(outcomes.flatMap(({ reason }) => reason?.code ?? [])).toEqual([
-    CONTACTS_FULL.code,
-    CONTACTS_FULL.code,
-  ]);
+  const refusals = await refusalsAmong(Array.from({ length: 5 }, () => add(agent, newNumber())));
+  expect(refusals).toEqual([CONTACTS_FULL.code, CONTACTS_FULL.code]);
   expect(await reachOf(agent)).toHaveLength(3);
 });
 

@@ -16,8 +16,8 @@ import {
 } from '@open-house/contract/showings/showing-rules';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
-import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { emptySchedule, noticeTitlesOf, refusalsAmong } from '../events/schedule.test-data';
+import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
+import { emptySchedule, noticeTitlesOf } from '../events/schedule.test-data';
 
 const { server, cast } = useTestServer();
 
