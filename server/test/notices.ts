@@ -14,8 +14,9 @@ export const noticesOf = (server, person, type) =>
 export async function takeNotices(server, person, type) {
   const notices = await noticesOf(server, person, type);
   await server.db
-    .deleteFrom('notifications')
+    .updateTable('notifications')
+    .set({ readAt: server.clock.now() })
     .where('id', '=', anyOf(idsOf(notices)))
     .execute();
-  return notices;
+  return notices.filter(({ readAt }) => !readAt);
 }
