@@ -66,6 +66,16 @@ function plausibleInput(schema) {
   );
 }
 
+/** The input, with one yes or no turned round if its answers would drop this field unjudged. */
+function showing(field, schema, input) {
+  const turned = Object.keys(input)
+    .filter((name) => typeof input[name] === 'boolean')
+    .map((name) => ({ ...input, [name]: !input[name] }));
+  return [input, ...turned].find(
+    (each) => field in schema.cast({ ...each, [field]: null }, { assert: false }),
+  );
+}
+
 const asQuery = (input) =>
   Object.fromEntries(
     Object.entries(input).map(([name, value]) => [
@@ -103,8 +113,9 @@ test.each(FEATURES)(
       }
       if (!endpoint.input) continue;
 
-      const good = inputs[endpoint.name] ?? plausibleInput(endpoint.input);
+      const usual = inputs[endpoint.name] ?? plausibleInput(endpoint.input);
       for (const field of Object.keys(endpoint.input.fields)) {
+        const good = showing(field, endpoint.input, usual);
         for (const value of [
           ...NEVER_VALID,
           ...fc.sample(fc.constantFrom(...ODD), {
