@@ -2,7 +2,7 @@ import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { useTestServer } from './test-server';
 import { openLive } from './live-client';
-import { FEATURES, MARKED_NAME, MARKED_PHONE, stage } from './world';
+import { FEATURES, MARKED_NAME, MARKED_PHONE, SCENES, stage } from './world';
 
 const { server, cast } = useTestServer();
 
@@ -47,7 +47,7 @@ function marksOf({ id, email }) {
 
 const holdsCode = (text, { anonCode }) => new RegExp(`(#|")${anonCode}\\b`).test(text);
 
-test.each(FEATURES)(
+test.each(SCENES)(
   "$feature: the host and the seller never get an anonymous buyer's mark, nor their agent the code",
   async ({ feature, endpoints }) => {
     const staged = await stage(server, cast, feature);

@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { tablesHolding } from './tables-holding';
 import { useTestServer } from './test-server';
-import { FEATURES, MARKED_PHONE, stage } from './world';
+import { MARKED_PHONE, SCENES, stage } from './world';
 
 const { server, cast } = useTestServer();
 
 const PARTIES = ['buyer', 'buyersAgent', 'seller', 'agent'];
 
-test.each(FEATURES)(
+test.each(SCENES)(
   '$feature: each party can delete their account, leaving no trace and breaking nothing',
   async ({ feature, endpoints }) => {
     for (const order of [PARTIES, PARTIES.toReversed()]) {

@@ -28,6 +28,11 @@ const SHARED_RULES = {
 
 const scenes = import.meta.glob('../src/features/*/scene.test-data.ts');
 
+function sceneLoaderOf(feature) {
+  const folder = feature.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+  return scenes[`../src/features/${folder}/scene.test-data.ts`];
+}
+
 /** A live open house, where a marked, represented buyer has checked in anonymously. */
 async function buildWorld(server, cast) {
   const [{ agent, seller, listing, event }, other, buyersAgent, pendingAgent, otherBuyer, admin] =
@@ -74,8 +79,7 @@ async function buildWorld(server, cast) {
  */
 export async function stage(server, cast, feature) {
   const world = await buildWorld(server, cast);
-  const folder = feature.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
-  const module = await scenes[`../src/features/${folder}/scene.test-data.ts`]?.();
+  const module = await sceneLoaderOf(feature)?.();
   const scene = (await module?.scene(world)) ?? {};
   const { listing, event } = world;
   const params = {
@@ -110,3 +114,14 @@ export const FEATURES = Object.entries(api).map(([feature, endpoints]) => ({
   feature,
   endpoints: Object.entries(endpoints).map(([name, endpoint]) => ({ name, ...endpoint })),
 }));
+
+/** `FEATURES`, with all those that add nothing to the world sharing one. */
+export const SCENES = [
+  ...FEATURES.filter(({ feature }) => sceneLoaderOf(feature)),
+  {
+    feature: 'the rest',
+    endpoints: FEATURES.flatMap(({ feature, endpoints }) =>
+      sceneLoaderOf(feature) ? [] : endpoints,
+    ),
+  },
+];
