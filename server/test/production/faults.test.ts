@@ -17,6 +17,7 @@ import { useProduction } from './processes';
 
 const [BUYERS, EVENTS] = [125, 16];
 const PATIENT = { timeout: 120_000 };
+const STEADY_NETWORK = { onChange: () => () => {} };
 
 const production = useProduction();
 const times = (count, make) => Promise.all(Array.from({ length: count }, make));
@@ -46,7 +47,7 @@ function openConsole({ url: serverUrl }, { id, token }, eventId) {
       await createClient({ serverUrl, token })(visitsApi.attendees, { eventId }),
     );
   onTestFinished(
-    keepLiveSocket(serverUrl, { accountId: id, token }, ({ type }) => {
+    keepLiveSocket({ serverUrl, network: STEADY_NETWORK }, { accountId: id, token }, ({ type }) => {
       if (type === 'heartbeat' || screen.isStale) return;
       screen.isStale = true;
       refetching = refetching
