@@ -1,13 +1,13 @@
 import { formatSpan, type Instant } from '@open-house/contract/core/time';
+import { isSaleOver } from '@open-house/contract/events/event-rules';
 import { overlaps, type Span } from '@open-house/contract/events/span';
-import { timeZoneOf } from '../listings/time-zone';
+import { timeZoneOf, WHOLLY_EASTERN_STATES } from '../listings/time-zone';
 import { readSpan, type OpenHouseCells } from './dates';
 import type { Home } from './facts';
 import { shorten } from './row-reader';
 import type { SavedHome } from './saved-homes';
 
 const MAX_NEW_PER_HOME = 50;
-const WHOLLY_EASTERN = ['CT', 'MA', 'ME', 'NH', 'NY', 'RI', 'VT'];
 
 export interface OpenHousePlan {
   openHouses: Span[];
@@ -16,8 +16,8 @@ export interface OpenHousePlan {
 }
 
 function whyNoEvent({ status, state, zip, lat }: Home, planned: Span[]): string | undefined {
-  if (status === 'closed' || status === 'withdrawn') return 'the home is off the market';
-  if (!zip && lat === null && !WHOLLY_EASTERN.includes(state))
+  if (isSaleOver(status)) return 'the home is off the market';
+  if (!zip && lat === null && !WHOLLY_EASTERN_STATES.includes(state))
     return 'its time zone is not known yet';
   return planned.length < MAX_NEW_PER_HOME
     ? undefined

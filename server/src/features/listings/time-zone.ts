@@ -4,7 +4,7 @@ import type * as Zipcodes from 'zipcodes';
 
 const EASTERN = 'America/New_York';
 const US_ZONES = /\/(New_York|Chicago|Denver|Boise|Phoenix|Los_Angeles|Anchorage|Juneau|Honolulu)$/;
-const WHOLLY_EASTERN_STATES = ['MA', 'CT', 'RI', 'NH', 'VT', 'ME', 'NY'];
+export const WHOLLY_EASTERN_STATES = ['MA', 'CT', 'RI', 'NH', 'VT', 'ME', 'NY'];
 
 /** Florida west of the Apalachicola River, except Port St. Joe. */
 const CENTRAL_FLORIDA_ZIPS = /^(?!3245[67])32[45]/;
