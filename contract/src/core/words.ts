@@ -12,3 +12,9 @@ export function valuesOf<T extends string>(labels: Readonly<Record<T, unknown>>)
 export function dotted(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "Maria Elena Ortiz" gives "MO". */
+export function initialsOf(name: string): string {
+  const [first = '', ...others] = name.split(/\s+/).map((word) => [...word][0]);
+  return (first + (others.at(-1) ?? '')).toUpperCase();
+}

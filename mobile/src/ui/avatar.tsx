@@ -1,3 +1,4 @@
+import { initialsOf } from '@open-house/contract/core/words';
 import type { ReactElement } from 'react';
 import { Icon, type IconType } from './icon';
 import { Column } from './layout';
@@ -12,11 +13,6 @@ interface AvatarProps {
   name?: string;
   size?: number;
   tone?: Tone;
-}
-
-function initialsOf(name: string): string {
-  const [first = '', ...others] = name.split(/\s+/).map((word) => [...word][0]);
-  return (first + (others.at(-1) ?? '')).toUpperCase();
 }
 
 export function Avatar({

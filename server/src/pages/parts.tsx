@@ -1,4 +1,5 @@
 import { links } from '@open-house/contract/core/links';
+import { initialsOf } from '@open-house/contract/core/words';
 import { formatPlace, type ListingBrief } from '@open-house/contract/listings/listing';
 import type { ComponentChildren, VNode } from 'preact';
 
@@ -68,7 +69,7 @@ export function Avatar({ name, photoId, size = 44 }: AvatarProps): VNode {
     <img class="avatar" style={style} src={links.photo(photoId, 'small')} alt="" />
   ) : (
     <span class="avatar positive" style={style} aria-hidden="true">
-      {[...name][0]?.toUpperCase()}
+      {initialsOf(name)}
     </span>
   );
 }

@@ -1,5 +1,6 @@
 import { formatPhone } from '@open-house/contract/core/phone';
 import { light } from '@open-house/contract/core/theme';
+import { initialsOf } from '@open-house/contract/core/words';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 import { typeset, type Face } from '../../pdf/fonts';
@@ -35,7 +36,7 @@ function avatar(name: string, portrait?: Buffer): string {
       <image clip-path="url(#disc)" x="${MIDDLE - radius}" y="${BAND_HEIGHT - radius}"
         width="${PORTRAIT_PIXELS}" height="${PORTRAIT_PIXELS}"
         href="data:image/jpeg;base64,${portrait.toString('base64')}"/>`
-    : line([...name][0]?.toUpperCase() ?? '', 'heading', 170, BAND_HEIGHT + 60, light.action);
+    : line(initialsOf(name), 'heading', 140, BAND_HEIGHT + 50, light.action);
   return `<circle ${disc} fill="${light.actionSoft}" stroke="${light.ground}" stroke-width="24" paint-order="stroke"/>${face}`;
 }
 
