@@ -15,10 +15,12 @@ const CREATIONS = {
   'closings.addStep': ['milestones', { title: 'Survey', due: '2037-03-20' }],
   'compliance.addItem': ['complianceItems', { title: 'Survey', stage: 'at_offer' }],
   'compliance.recordPaper': ['disclosureRecords', { kind: 'posted', happenedOn: '2037-02-01' }],
+  'contacts.create': ['contacts'],
   'events.create': ['events', { type: 'private', ...spanFrom(later(TEST_START, DAY), HOUR) }],
   'listings.create': ['listings', { ...HOME, mlsNumber: '7100' }],
   'offerAlerts.send': ['offerAlerts'],
   'reports.send': ['reports'],
+  'texting.start': ['textRuns'],
 };
 
 const RETRIED = FEATURES.flatMap(({ feature, endpoints }) =>

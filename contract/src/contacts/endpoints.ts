@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
+import { newId } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { contact, contactFilter, contactImport, contactInput, listedContact } from './contact';
 
@@ -45,7 +46,7 @@ export const contactsApi = defineEndpoints({
     path: '/contacts',
     summary: 'Add a contact',
     access: 'verifiedAgent',
-    input: contactInput,
+    input: contactInput.shape({ id: newId }),
     output: listedContact,
     topics: ['contacts'],
   },

@@ -1,7 +1,7 @@
 import { array, object } from 'yup';
 import { contactFilter } from '../contacts/contact';
 import { defineEndpoints, type Input } from '../core/endpoint';
-import { choice, CHOOSE_ONE, id, REQUIRED } from '../core/fields';
+import { choice, CHOOSE_ONE, id, newId, REQUIRED } from '../core/fields';
 import { phone } from '../core/phone';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
@@ -58,6 +58,7 @@ export const textingApi = defineEndpoints({
     summary: 'Start a run: one message, to be opened for each person in turn',
     access: 'subjectAgent',
     input: template.shape({
+      id: newId,
       recipientIds: array(id.required(REQUIRED))
         .min(1, CHOOSE_SOMEONE)
         .max(MAX_RECIPIENTS, `Choose at most ${MAX_RECIPIENTS} people at a time.`)

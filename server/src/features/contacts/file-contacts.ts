@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { MAX_NOTES_CHARACTERS, MAX_TAGS } from '@open-house/contract/contacts/contact';
 import { countCharacters } from '@open-house/contract/core/fields';
 import { sql } from 'kysely';
+import { lockName } from '../../db/locks';
 import { mapInTurns } from '../../in-turns';
 import { batchesOf } from '../../jobs/batches';
 import { announce } from '../../live/announce';
@@ -28,9 +29,7 @@ export function changeFolder<C extends Context, T>(
   change: (context: C) => Promise<T>,
 ): Promise<T> {
   return atomically(request, async (context) => {
-    await sql`select pg_advisory_xact_lock(hashtext('contacts'), hashtext(${agentId}))`.execute(
-      context.db,
-    );
+    await lockName(context, `contacts:${agentId}`);
     await announce(context, 'contacts', [agentId]);
     return change(context);
   });

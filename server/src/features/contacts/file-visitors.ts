@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import { enqueueEach, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
@@ -48,10 +49,13 @@ export async function refileFromOtherVisits({ db }: Context, visitId: string): P
 
 /** For a deleted account, whose visits stay: all that was filed from them goes. */
 export async function unfileVisitors(context: Context, visitIds: string[]): Promise<void> {
-  const isTheirs = sql<boolean>`visit_id = any(${visitIds})`;
   const { db } = context;
-  await db.deleteFrom('textTurns').where(isTheirs).execute();
-  const gone = await db.deleteFrom('contacts').where(isTheirs).returning('agentId').execute();
+  await db.deleteFrom('textTurns').where('visitId', '=', anyOf(visitIds)).execute();
+  const gone = await db
+    .deleteFrom('contacts')
+    .where('visitId', '=', anyOf(visitIds))
+    .returning('agentId')
+    .execute();
   await announce(
     context,
     'contacts',

@@ -9,6 +9,7 @@ import { HOUR } from '@open-house/contract/core/time';
 import { verifiedAgent } from '../../access/roles';
 import { spendTry, type TryLimit } from '../../access/tries';
 import { violates } from '../../db/database';
+import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { readStanding } from '../texting/standing';
@@ -56,18 +57,22 @@ export const contacts = defineFeature(contactsApi, {
     },
 
     create: (request) =>
-      changeFolder(request, request.caller.id, ({ db, now, caller, input }) =>
-        db
+      changeFolder(request, request.caller.id, async (context) => {
+        const { db, now, caller, input } = context;
+        const earlier = await findCreated(context, 'contacts', input.id, { agentId: caller.id });
+        if (earlier) return earlier;
+        return db
           .insertInto('contacts')
           .values({
+            id: input.id,
             ...withSearchKeys(detailsOf(input)),
             agentId: caller.id,
             source: 'manual',
             createdAt: now,
           })
           .returningAll()
-          .executeTakeFirstOrThrow(),
-      ).catch(refuseIfNumberOnFile),
+          .executeTakeFirstOrThrow();
+      }).catch(refuseIfNumberOnFile),
 
     get: async (context) => ({
       ...context.contact,

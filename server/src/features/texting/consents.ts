@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
@@ -6,9 +6,7 @@ import type { Consent } from './tables';
 
 /** Not keyed by the server's secret: changing that must not forget who opted out. */
 export const digestOf = (agentId: string, phone: string): string =>
-  createHash('sha256')
-    .update(agentId + phone)
-    .digest('base64url');
+  hash('sha256', agentId + phone, 'base64url');
 
 export function storeConsent(
   request: Context,

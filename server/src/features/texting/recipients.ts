@@ -5,7 +5,7 @@ import { eventStatusAt } from '@open-house/contract/events/event';
 import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
 import { oncePerNumber, type Recipient, type TextAudience } from '@open-house/contract/texting/run';
 import type { Attendee } from '@open-house/contract/visits/attendee';
-import { sql } from 'kysely';
+import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import { BY_NAME, selectContacts } from '../contacts/search';
 import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
@@ -46,15 +46,14 @@ export async function readRecipients(
   context: SubjectContext,
   ids: string[],
 ): Promise<KnownRecipient[]> {
-  const isWanted = sql<boolean>`id = any(${ids})`;
   const [visits, contacts, told] = await Promise.all([
     selectVisitorNumbers(context)
       .select(['id', 'name', 'phone', 'start', 'end'])
-      .where(isWanted)
+      .where('id', '=', anyOf(ids))
       .where(isInScope(reachOf(context)))
       .execute(),
     // The seller agreed to tell the home's visitors of an offer, and nobody else.
-    context.alert ? [] : selectContacts(context).where(isWanted).execute(),
+    context.alert ? [] : selectContacts(context).where('id', '=', anyOf(ids)).execute(),
     numbersToldInApp(context),
   ]);
   const people = [
@@ -74,8 +73,6 @@ export async function readRecipients(
       block: told.has(person.phone) ? 'told_in_app' : standingOf(person.phone).block,
     }));
 }
-
-const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 function withoutNumber({ id, label, anonymous, represented }: Attendee): Recipient {
   const ifNamed = represented ? 'represented' : 'no_phone';

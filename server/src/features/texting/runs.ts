@@ -13,6 +13,7 @@ import {
   type TextRun,
   type Turn,
 } from '@open-house/contract/texting/run';
+import { findCreated } from '../../db/find-created';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import type { RunGrant } from './access';
@@ -34,7 +35,7 @@ function refuseUnlessReady(person: Recipient, text: string, facts: TextFacts): v
 export async function startRun(
   request: SubjectContext,
   subjectId: string,
-  { kind, message, recipientIds }: RunPlan,
+  { id: runId, kind, message, recipientIds }: RunPlan,
 ): Promise<{ id: string }> {
   const chosen = await readRecipients(request, recipientIds);
   if (chosen.length < recipientIds.length) refuseField('recipientIds', CANNOT_BE_TEXTED);
@@ -43,9 +44,12 @@ export async function startRun(
 
   return atomically(request, async (context) => {
     const { db, now, caller, listing } = context;
+    const earlier = await findCreated(context, 'textRuns', runId, { agentId: caller.id });
+    if (earlier) return earlier;
     const run = await db
       .insertInto('textRuns')
       .values({
+        id: runId,
         agentId: caller.id,
         listingId: listing.id,
         subjectId,

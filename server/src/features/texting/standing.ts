@@ -1,7 +1,7 @@
 import type { Instant } from '@open-house/contract/core/time';
 import type { TextStanding } from '@open-house/contract/texting/consent';
-import { sql } from 'kysely';
 import type { SignedIn } from '../../access/roles';
+import { anyOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { visitorNumbers } from '../visits/attendees';
 import { digestOf } from './consents';
@@ -44,24 +44,23 @@ export async function readStandings(
   const byPhone = new Map(phones.map((phone): [string, Answers] => [phone, { consents: [] }]));
   const phoneByDigest = new Map(phones.map((phone) => [digestOf(caller.id, phone), phone]));
   const answersOf = (phone = ''): Answers => byPhone.get(phone) ?? { consents: [] };
-  const isWanted = sql<boolean>`phone = any(${phones}::text[])`;
 
   const [visits, consents, optOuts] = await Promise.all([
     selectVisitorNumbers(context)
       .select(['phone', 'consentWording as wording', 'checkedInAt as givenAt', 'hasAgentNow'])
-      .where(isWanted)
+      .where('phone', '=', anyOf(phones))
       .execute(),
     db
       .selectFrom('textConsents')
       .selectAll()
       .where('agentId', '=', caller.id)
-      .where(isWanted)
+      .where('phone', '=', anyOf(phones))
       .execute(),
     db
       .selectFrom('textOptOuts')
       .selectAll()
       .where('agentId', '=', caller.id)
-      .where(sql<boolean>`phone_digest = any(${[...phoneByDigest.keys()]})`)
+      .where('phoneDigest', '=', anyOf([...phoneByDigest.keys()]))
       .execute(),
   ]);
 
