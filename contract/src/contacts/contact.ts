@@ -7,7 +7,7 @@ import { valuesOf } from '../core/words';
 import { textStanding } from '../texting/consent';
 
 export const MAX_TAGS = 30;
-export const MAX_TAG_CHARACTERS = 60;
+const MAX_TAG_CHARACTERS = 60;
 export const MAX_NOTES_CHARACTERS = 20_000;
 export const MAX_IMPORTED_CONTACTS = 25_000;
 

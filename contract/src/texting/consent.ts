@@ -13,7 +13,6 @@ export const TEXT_BLOCKS = {
   told_in_app: 'Gets this alert in the app',
   too_late: 'Not invited: the event is over or was cancelled',
 };
-export type TextBlock = keyof typeof TEXT_BLOCKS;
 
 export const RECORDED_CONSENT_WORDING = 'This person told me that I may text them at this number.';
 

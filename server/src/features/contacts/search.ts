@@ -14,7 +14,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 
 /** "O’Brien-Nguyễn (617) 555-0123" gives "obrien nguyen 6175550123". */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,4 +1,5 @@
 import { CLOSE_WINDOWS } from '@open-house/contract/buyers/buyer-profile';
+import { splitName } from '@open-house/contract/contacts/contact';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { toWallClock } from '@open-house/contract/core/wall-clock';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
@@ -12,16 +13,16 @@ function yesOrNo(answer: boolean | null | undefined): string | null {
   return answer ? 'Yes' : 'No';
 }
 
-/** The last word is the last name, unless it is the only one. "Buyer #K7M2Q" stays whole. */
-function splitName({ label, anonymous }: Attendee): string[] {
-  return anonymous ? [label] : label.split(/\s+(?=\S+$)/);
+/** "Buyer #K7M2Q" stays whole. */
+function namePartsOf({ label, anonymous }: Attendee): string[] {
+  return anonymous ? [label] : splitName(label);
 }
 
 /** The first headings are those that CRMs match by themselves. */
 export function attendeeColumns({ type, address, timeZone }: GuardedEvent): CsvColumns<Attendee> {
   return {
-    'First Name': (attendee) => splitName(attendee)[0],
-    'Last Name': (attendee) => splitName(attendee)[1],
+    'First Name': (attendee) => namePartsOf(attendee)[0],
+    'Last Name': (attendee) => namePartsOf(attendee)[1],
     Phone: ({ phone }) => phone && formatPhone(phone),
     'Text Consent': ({ textConsent }) => yesOrNo(textConsent),
     'Lead Source': () => EVENT_TYPES[type],
