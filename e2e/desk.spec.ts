@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { links } from '@open-house/contract/core/links';
 import { dayOf } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
@@ -8,6 +7,7 @@ import {
   choose,
   expect,
   expectAccessible,
+  follow,
   outgoingLinks,
   sees,
   shown,
@@ -15,18 +15,9 @@ import {
   test,
   type,
 } from './support/fixtures';
+import { download, pickFiles } from './support/steps';
 
-const follow = (page, name) => page.getByRole('link', { name }).click();
-
-async function pickFile(page, button, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
-  await chooser.setFiles(file);
-}
-
-async function download(page, control, role) {
-  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, control, role)]);
-  return readFile(await file.path(), 'utf8');
-}
+const downloadText = async (...control) => (await download(...control)).bytes.toString();
 
 test('an agent texts visitors one by one, and resumes after a restart', async ({ cast, open }) => {
   const { agent, listing, event } = await cast.openHouse({ address: '5 Ash & Oak Court #4' });
@@ -87,6 +78,14 @@ test('an agent texts visitors one by one, and resumes after a restart', async ({
   await expectAccessible(page);
   await tap(page, 'Done');
   await sees(page, 'Which home are the texts about?');
+
+  await page.goto(`/texting?listingId=${listing.id}&eventId=${event.id}&template=invitation`);
+  await follow(page, 'Choose people');
+  await sees(page, 'Opted out of texts');
+  await tap(page, 'Select all');
+  await sees(page, '2 chosen');
+  await tap(page, 'Done');
+  await sees(page, links.invitation(event.id));
 });
 
 test('an agent imports, finds, edits and exports contacts, and a visitor files themselves', async ({
@@ -103,7 +102,7 @@ test('an agent imports, finds, edits and exports contacts, and a visitor files t
   const buffer = Buffer.from(
     'Name,Mobile Phone,Email,Categories\nLinh Nguyễn,617.555.0161,linh@example.test,Past client\nSam Short,555-0162,,',
   );
-  await pickFile(page, 'Choose a file', { name: 'outlook.csv', mimeType: 'text/csv', buffer });
+  await pickFiles(page, 'Choose a file', { name: 'outlook.csv', mimeType: 'text/csv', buffer });
   await sees(page, "Row 3: “555-0162” isn't a whole phone number");
   await expectAccessible(page);
   await tap(page, 'See your contacts');
@@ -129,7 +128,7 @@ test('an agent imports, finds, edits and exports contacts, and a visitor files t
   await tap(page, 'Save contact');
   await tap(page, 'Delete contact');
   await tap(page, 'Delete');
-  const csv = await download(page, 'Export');
+  const csv = await downloadText(page, 'Export');
   expect(csv).toContain(
     'Linh,Nguyễn,(617) 555-0161,linh@example.test,"Past client, Visitor",Wants a porch,Imported,Yes',
   );
@@ -144,15 +143,15 @@ test('an agent shares their eCard, and a stranger saves it and becomes a lead', 
   await cast.event(agent, await cast.listing(agent));
   const page = await open(agent, '/ecard');
   const buffer = await plainPicture().jpeg().toBuffer();
-  await pickFile(page, 'Choose photo', { name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  await pickFiles(page, 'Choose photo', { name: 'me.jpg', mimeType: 'image/jpeg', buffer });
   await sees(page, 'Remove photo');
   await expect(page.getByRole('img', { name: 'QR code of your eCard' })).toBeVisible();
   await expectAccessible(page);
-  expect((await download(page, 'Share eCard')).slice(1, 4)).toBe('PNG');
+  expect((await downloadText(page, 'Share eCard')).slice(1, 4)).toBe('PNG');
 
   const card = await open(null, links.ecard(agent.agentCode));
   await sees(card, '12 Elm Street');
-  expect(await download(card, 'Save contact', 'link')).toContain('TEL;TYPE=CELL:+16175550142');
+  expect(await downloadText(card, 'Save contact', 'link')).toContain('TEL;TYPE=CELL:+16175550142');
   await expectAccessible(card);
   await tap(card, 'Message', 'link');
   await type(card, 'Your name', 'Lea <i>Lead');

@@ -47,7 +47,10 @@ function entryReader(header: string[]): (cells: string[]) => Omit<Entry, 'place'
     refuseField('file', NO_CONTACT_COLUMNS);
 
   return (cells) => {
-    const read = (wanted: Column, isLabelWanted = (_label: string) => true): string[] =>
+    const read = (
+      wanted: Column,
+      isLabelWanted: (label: string) => boolean = () => true,
+    ): string[] =>
       known
         .filter(({ column, labelAt }) => column === wanted && isLabelWanted(cells[labelAt] ?? ''))
         .map(({ index }) => unguard(cells[index]))

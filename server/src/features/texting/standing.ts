@@ -1,9 +1,11 @@
 import type { Instant } from '@open-house/contract/core/time';
 import type { TextStanding } from '@open-house/contract/texting/consent';
+import type { SelectQueryBuilder } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import { anyOf } from '../../db/any-of';
+import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
-import { visitorNumbers } from '../visits/attendees';
+import { visitorNumbers, type VisitorNumber } from '../visits/attendees';
 import { digestOf } from './consents';
 import type { Consent } from './tables';
 
@@ -30,7 +32,10 @@ function judge({ consents, leftBoxUnticked, hasAgentNow, optedOutAt }: Answers):
 }
 
 /** The visits with a phone number that the caller may see. */
-export function selectVisitorNumbers({ db, caller }: Context & SignedIn) {
+export function selectVisitorNumbers({
+  db,
+  caller,
+}: Context & SignedIn): SelectQueryBuilder<Tables & { visits: VisitorNumber }, 'visits', object> {
   return db.selectFrom(visitorNumbers.as('visits')).where('agentId', '=', caller.id);
 }
 
