@@ -12,6 +12,26 @@ const executablePath =
   NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
 if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to it.');
 
+const DISABLED_FEATURES = [
+  // Even headless, each new context would spend about a second drawing an address bar's menus.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // This switch replaces Playwright's, which keeps these off for a quiet and steady browser.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const CHROMIUM = {
   executablePath,
   // Every other name fails to resolve, so no test can reach an outside address.
@@ -19,6 +39,7 @@ export const CHROMIUM = {
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--no-proxy-server',
     '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 };
 
