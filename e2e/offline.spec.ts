@@ -31,6 +31,9 @@ test('acceptance 10: feedback made offline survives a restart, and is stored wit
   await sees(phone, 'your answers start held back');
   await tap(phone, 'Check in anonymously');
   await sees(phone, 'Check-in saved on this phone');
+  await tap(phone, 'Later');
+  await tap(phone, 'History', 'tab');
+  await tap(phone, 'Leave feedback');
   const before = now();
   await fillFeedback(phone, { stars: 5, comment: 'No signal in the cellar.' });
   await sees(phone, 'Offline · 2 waiting to send');

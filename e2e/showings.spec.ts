@@ -73,13 +73,16 @@ test("a buyer's agent asks for a client; the listing agent sees a clash and sugg
   cast,
   open,
 }) => {
-  const { agent, requestPath } = await homeForSale(cast);
+  const { agent } = await homeForSale(cast, { address: '6 Birch Road' });
   await cast.event(agent, await cast.listing(agent, { address: '9 Oak Lane' }), {
     start: fromWallClock(`${FIRST_DAY}T09:00`, BOSTON),
   });
   const daniel = await cast.agent({ displayName: 'Daniel Reyes' });
   await cast.buyer({ displayName: 'Omar Haddad', agentCode: daniel.agentCode });
-  const phone = await open(daniel, requestPath);
+  const phone = await open(daniel, '/agent/account');
+  await follow(phone, 'Find homes');
+  await follow(phone, '6 Birch Road');
+  await tap(phone, 'Request showing');
   await tap(phone, 'Omar Haddad', 'link');
   await pick(phone, FIRST_DAY, '10 AM');
   await tap(phone, 'Send request');
