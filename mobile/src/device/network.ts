@@ -6,7 +6,7 @@ export interface Network {
   onChange(listener: (isConnected: boolean) => void): () => void;
 }
 
-const phoneNetwork: Network = {
+export const network: Network = {
   onChange(listener) {
     const subscription = addNetworkStateListener(({ isConnected }) =>
       listener(isConnected !== false),
@@ -14,17 +14,3 @@ const phoneNetwork: Network = {
     return () => subscription.remove();
   },
 };
-
-const browserNetwork: Network = {
-  onChange(listener) {
-    const listening = new AbortController();
-    for (const change of ['online', 'offline']) {
-      window.addEventListener(change, () => listener(navigator.onLine), {
-        signal: listening.signal,
-      });
-    }
-    return () => listening.abort();
-  },
-};
-
-export const network = Platform.OS === 'web' ? browserNetwork : phoneNetwork;
