@@ -1,5 +1,4 @@
 import { addNetworkStateListener } from 'expo-network';
-import { Platform } from 'react-native';
 
 export interface Network {
   /** Gives the function that stops listening. Connected does not mean that requests get through. */
