@@ -144,3 +144,18 @@ test("at the same agent's other home, a code signs only a day after the name has
   await acknowledge(buyer, item);
   expect((await item.records())[0].person).toBe(`Buyer #${buyer.anonCode}`);
 });
+
+test("the usual code does not sign in the same sitting as a private showing's one-off code", async () => {
+  await cast.checkIn(buyer, house.event);
+  await item.deliver('visitors');
+  const shown = { agent, listing: await cast.listing(agent) };
+  await cast.checkIn(buyer, await cast.event(agent, shown.listing, { type: 'private' }));
+  const afterShowing = await paperwork(shown);
+  await afterShowing.deliver('visitors');
+
+  await acknowledge(buyer, afterShowing);
+  await expectRefusal(acknowledge(buyer, item), WHY_NOT_ACKNOWLEDGED.read_only);
+  server.clock.advance(DAY);
+  await acknowledge(buyer, item);
+  expect((await item.records())[0].person).toBe(`Buyer #${buyer.anonCode}`);
+});

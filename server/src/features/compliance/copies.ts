@@ -43,6 +43,18 @@ function copiesSeenBy({ id, role }: Caller): RawBuilder<OwnedCopy> {
   )`;
 }
 
+/** The same owner's copies whose signer the agent knows: by name, or from a private showing. */
+const KNOWN_COPIES = sql`(
+  with showings as (
+    select visits.id from ${ownedVisits} visits join events on events.id = visits.event_id
+    where visits.owner_id = copies.owner_id and events.type = 'private'
+  )
+  select * from disclosure_copies where buyer_id = copies.owner_id
+  union all
+  select * from disclosure_copies
+  where visit_id in (select id from showings) and copies.visit_id not in (select id from showings)
+)`;
+
 /**
  * Two acknowledgements that appear together, one by code and one by name, would tie the two. So
  * none is taken by code from someone who is dealt with by name on the same home, nor in the same
@@ -52,12 +64,11 @@ function wouldIdentify(now: Instant): RawBuilder<boolean> {
   return sql`(
     exists (select from closings where buyer_id = copies.owner_id and listing_id = listings.id)
     or exists (
-      select from disclosure_copies named
+      select from ${KNOWN_COPIES} named
       join disclosure_documents document on document.id = named.document_id
       join compliance_items item on item.id = document.item_id
       join listings home on home.id = item.listing_id
-      where named.buyer_id = copies.owner_id
-        and (home.agent_id = listings.agent_id or home.seller_id = listings.seller_id)
+      where (home.agent_id = listings.agent_id or home.seller_id = listings.seller_id)
         and (home.id = listings.id
           or coalesce(named.acknowledged_at > ${later(now, -DAY)}, document.version = item.version))
     )
