@@ -43,6 +43,13 @@ create table visit_owners (
 );
 create index on visit_owners (visit_id) where awaits_reminder;
 
+-- A guest visit claimed by an account that had one already. Kept only to untie it on deletion.
+create table spare_visit_owners (
+  visit_id uuid primary key references visits on delete cascade,
+  buyer_id uuid not null references users on delete cascade
+);
+create index on spare_visit_owners (buyer_id);
+
 create table feedback (
   id uuid primary key default gen_random_uuid(),
   visit_id uuid not null unique references visits on delete cascade,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { createClient } from '@open-house/contract/core/client';
 import { DAY } from '@open-house/contract/core/time';
 import { CLAIMED_BY_ANOTHER, doorApi } from '@open-house/contract/door/endpoints';
@@ -150,5 +151,16 @@ describe('when the account has a visit to that event already', () => {
     await signIn(buyer);
     expect(await attendees()).toEqual(before);
     expect((await doorstepOf(buyer)).visit.id).toBe(id);
+  });
+});
+
+test('deleting the account also unties a claimed visit that stayed apart from its own', async () => {
+  await browser.checkIn(event, { ...BY_NAME, phone: '6175550100' });
+  await cast.checkIn(buyer, event);
+  await signIn(buyer);
+  await buyer.call(accountsApi.deleteAccount);
+  expect((await attendees()).find(({ guest }) => guest)).toMatchObject({
+    label: 'Former user',
+    phone: null,
   });
 });

@@ -84,6 +84,10 @@ export async function claimVisit(
     .onConflict((conflict) => conflict.constraint('one_visit_per_event').doNothing())
     .returning('visitId')
     .executeTakeFirst();
+  if (!claimed)
+    await sql`insert into spare_visit_owners values (${visit.id}, ${buyerId}) on conflict do nothing`.execute(
+      db,
+    );
   return claimed !== undefined;
 }
 
@@ -177,11 +181,10 @@ export async function visitorAgentIds(
 
 /** For a deleted account: its visits stay, with nothing that leads back to it. Gives their ids. */
 export async function untieVisits({ db }: Context, buyerId: string): Promise<string[]> {
-  const owned = await db
-    .deleteFrom('visitOwners')
-    .where('buyerId', '=', buyerId)
-    .returning('visitId')
-    .execute();
+  const { rows: owned } = await sql<{ visitId: string }>`
+    with own as (delete from visit_owners where buyer_id = ${buyerId} returning visit_id)
+    select visit_id from own union all select visit_id from spare_visit_owners where buyer_id = ${buyerId}
+  `.execute(db);
   const visitIds = owned.map(({ visitId }) => visitId);
   await db
     .updateTable('visits')
