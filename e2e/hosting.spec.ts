@@ -32,7 +32,7 @@ test('a host adds a guest, removes a mistake, exports, switches events and hands
 
   await tap(host, 'Remove Wrong Name');
   await tap(host, 'Remove');
-  await expect(host.getByRole('group', { name: 'Visitors' })).toHaveText(/^1Visitors/);
+  await expect(host.getByRole('group', { name: 'Visitor' })).toHaveText(/^1Visitor/);
   await tap(host, 'Event tools');
   await expectAccessible(host);
   const { bytes } = await download(host, 'Export attendees (CSV)', 'link');

@@ -17,7 +17,7 @@ export function ConsoleFigures({ figures, rsvpCount }: ConsoleFiguresProps): Rea
     <Card>
       <Row gap={0} align="flex-start">
         <Stat
-          label="Visitors"
+          label={figures?.visits === 1 ? 'Visitor' : 'Visitors'}
           value={formatCount(figures?.visits ?? null)}
           detail={countOf(rsvpCount, 'RSVP')}
         />

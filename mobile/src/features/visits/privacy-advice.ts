@@ -6,7 +6,7 @@ export function reasonToHoldBack(
   anonymous: boolean,
 ): string | null {
   if (anonymous && doorstep?.hostIsOwnAgent) {
-    return 'This home or event is your own agent’s, and they could know you by your answers, so those start held back. The visit stays out of their client list.';
+    return 'This home or event is your own agent’s, and they could know you by your answers, so those start held back. The visit stays out of their client list, but they may guess that it was a client’s.';
   }
   if (anonymous && doorstep?.metHostByName) {
     return 'This host has met you by name. Matching answers could give you away, so they start held back.';
