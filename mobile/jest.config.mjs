@@ -50,5 +50,6 @@ export default {
   // The query cache sets timers that are days long.
   forceExit: true,
   maxWorkers: 2,
+  testSequencer: './test/sequencer.mjs',
   testTimeout: 180_000,
 };
