@@ -19,6 +19,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'WebUIOmniboxPopup',
+  // Each context has one page, so a renderer kept ready for a second would never be used.
+  'SpareRendererForSitePerProcess',
   // This switch replaces Playwright's, which keeps these off for a quiet and steady browser.
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',

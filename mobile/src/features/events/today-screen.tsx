@@ -67,7 +67,7 @@ export function TodayScreen(): ReactElement {
     <Screen
       title="Today"
       onRefresh={() => refresh(queryClient)}
-      actions={isVerified && !isMain && newEvent}
+      actions={!isMain && newEvent}
       footer={isMain && newEvent}
     >
       <VerificationStanding />
