@@ -33,7 +33,7 @@ create index on visits (buyer_agent_id) where buyer_agent_id is not null;
 
 create table removed_visits (id uuid primary key);
 
--- The only record of whose an anonymous visit is.
+-- With spare_visit_owners, the only record of whose an anonymous visit is.
 create table visit_owners (
   visit_id uuid primary key references visits on delete cascade,
   event_id uuid not null,
