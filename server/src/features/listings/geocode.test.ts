@@ -1,5 +1,6 @@
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { HOME } from '../../../test/cast';
 import { useTestServer } from '../../../test/test-server';
 import { timeZoneOf } from './time-zone';
 
@@ -37,6 +38,14 @@ test('a new address drops the old position, and keeps the ZIP that was typed', a
   expect(await change(listing, { ...PALAFOX, zip: '32501' })).toMatchObject({ lat: null });
   await server.runJobs();
   expect(await reread(listing)).toMatchObject({ ...MATCH, zip: '32501' });
+});
+
+test.each([
+  ['another ZIP drops', {}, { zip: '02140' }, null],
+  ['a first ZIP keeps', { zip: null, status: 'draft' }, { zip: '02140' }, HOME.lat],
+  ['other capitals keep', {}, { address: HOME.address.toUpperCase() }, HOME.lat],
+])('%s the position', async (_, facts, changes, lat) => {
+  expect(await change(await cast.listing(agent, facts), changes)).toMatchObject({ lat });
 });
 
 test.each([

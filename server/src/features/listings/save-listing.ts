@@ -18,7 +18,15 @@ import { lockListing } from './lock-listing';
 import type { ListingRow } from './tables';
 import { timeZoneOf } from './time-zone';
 
-const ADDRESS_PARTS = ['address', 'city', 'state'] as const;
+// Boston has several Washington Streets, which only the ZIP tells apart.
+const ADDRESS_PARTS = ['address', 'city', 'state', 'zip'] as const;
+
+/** A missing ZIP filled in, or a change of letter case, is still the same house. */
+function hasMoved(saved: ListingRow, input: Partial<ListingInput>): boolean {
+  return ADDRESS_PARTS.some(
+    (part) => saved[part] && input[part] && saved[part].toLowerCase() !== input[part].toLowerCase(),
+  );
+}
 
 async function checkRules(context: Context, home: ListingInput, saved?: ListingRow): Promise<void> {
   const wasOnMarket = saved !== undefined && isOnMarket(saved.status);
@@ -80,8 +88,7 @@ export function updateListing(
     const { db, now } = context;
     const saved = await lockListing(context, listingId);
     // The old coordinates would let people check in at the wrong house.
-    const hasMoved = ADDRESS_PARTS.some((part) => (input[part] ?? saved[part]) !== saved[part]);
-    const changes = { ...(hasMoved && { lat: null, lng: null }), ...input };
+    const changes = { ...(hasMoved(saved, input) && { lat: null, lng: null }), ...input };
     const home = { ...saved, ...changes };
     await checkRules(context, home, saved);
     const listing = await db
