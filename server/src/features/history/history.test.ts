@@ -57,6 +57,14 @@ test('a request shows the time that the agent suggested', async () => {
   ]);
 });
 
+test('it narrows to one home', async () => {
+  const [agent, buyer] = await Promise.all([cast.agent(), cast.buyer()]);
+  const homes = await Promise.all([cast.listing(agent), cast.listing(agent)]);
+  for (const { id } of homes) await buyer.call(favoritesApi.add, { listingId: id });
+  const { items } = await buyer.call(historyApi.mine, { listingId: homes[0].id });
+  expect(items).toMatchObject([{ listing: { id: homes[0].id } }]);
+});
+
 test('a cancelled RSVP says so', async () => {
   const { event } = await cast.openHouse();
   const buyer = await cast.buyer();

@@ -73,15 +73,22 @@ const DETAILS = [
   `).as('showingRequest'),
 ] as const;
 
+interface Narrowing {
+  cursor?: string | null;
+  kind?: EntryKind | null;
+  listingId?: string | null;
+}
+
 export function readHistory(
   { db }: Context,
   buyerIds: string[],
   view: HistoryView,
-  { cursor, kind }: { cursor?: string | null; kind?: EntryKind | null },
+  { cursor, kind, listingId }: Narrowing,
 ): Promise<Page<HistoryEntry>> {
-  const entries = db
+  let entries = db
     .selectFrom(deedsOf(buyerIds, view).as('deed'))
     .select(['deed.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS]);
-  const wanted = kind ? entries.where('kind', '=', kind) : entries;
-  return readPage(wanted, { by: 'deed.at', id: 'deed.id', direction: 'desc', cursor });
+  if (kind) entries = entries.where('kind', '=', kind);
+  if (listingId) entries = entries.where('listingId', '=', listingId);
+  return readPage(entries, { by: 'deed.at', id: 'deed.id', direction: 'desc', cursor });
 }
