@@ -1,7 +1,7 @@
 import { IRON, SHADOW, SLATE, SNOW, STONE, TRIM, type Scene } from './scene';
 import { across, at, box, darker, dot, fade, line, shape, texture, times, type Svg } from './svg';
 
-export type Siding = 'clapboard' | 'shingle' | 'brick' | 'batten' | 'stucco';
+type Siding = 'clapboard' | 'shingle' | 'brick' | 'batten' | 'stucco';
 
 export const MATERIALS: Svg = [
   texture('clapboard', 40, 10, box(0, 8, 40, 2, '#14202e1c')),

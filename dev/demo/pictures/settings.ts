@@ -17,7 +17,7 @@ import {
 } from './svg';
 
 /** Draws what lies behind and in front of a building. */
-export type Setting = (scene: Scene, building: Svg) => Svg;
+type Setting = (scene: Scene, building: Svg) => Svg;
 
 const EDGE = 620;
 const ground = (top: number, fill = 'url(#lawn)'): Svg => box(-EDGE, top, 2 * EDGE, 300, fill);

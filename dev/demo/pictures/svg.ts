@@ -79,7 +79,7 @@ export function chanceFrom(seed: number): Chance {
 }
 
 export const WIDTH = 1200;
-export const HEIGHT = 800;
+const HEIGHT = 800;
 
 export const picture = (...parts: Svg[]): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">${join(parts)}</svg>`;
