@@ -36,6 +36,11 @@ export const ALREADY_PUBLISHED = refusal(
   'already_published',
   "A home that is on the market can't go back to draft. Withdraw it first.",
 );
+export const NOT_DELETABLE = refusal(
+  409,
+  'not_deletable',
+  'Only a draft with no events, requests or records can be deleted. Withdraw this listing instead.',
+);
 
 export const listingsApi = defineEndpoints({
   create: {
@@ -55,6 +60,13 @@ export const listingsApi = defineEndpoints({
     input: listingInput.partial(),
     output: listing,
     topics: ['listings', 'events', 'requests', 'compliance'],
+  },
+  deleteDraft: {
+    method: 'DELETE',
+    path: '/listings/:listingId',
+    summary: 'Delete a draft that nothing has happened to',
+    access: 'listingAgent',
+    topics: ['listings'],
   },
   get: {
     method: 'GET',
@@ -83,6 +95,7 @@ export const listingsApi = defineEndpoints({
     summary: 'Make a one-time code that links the seller. It replaces any earlier code.',
     access: 'listingAgent',
     output: object({ code: reply.text, expiresAt: reply.text }),
+    topics: ['listings'],
   },
   acceptInvite: {
     method: 'POST',

@@ -14,5 +14,7 @@ export const listingDetail = listing.shape({
   }).nullable(),
   /** Null for everyone but the listing's agent and its seller. */
   sellerName: reply.textOrNull,
+  /** When the seller's unused invitation runs out. Null for everyone but the listing's agent. */
+  invitedUntil: reply.textOrNull,
 });
 export type ListingDetail = InferType<typeof listingDetail>;

@@ -5,6 +5,7 @@ import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { listingAgent, listingOwner, listingViewer } from './access';
 import { selectCards } from './card';
+import { deleteDraft } from './delete-draft';
 import { geocodeListings } from './geocode';
 import { readListingDetail } from './read-listing';
 import { createListing, updateListing } from './save-listing';
@@ -17,6 +18,7 @@ export const listings = defineFeature(listingsApi, {
   handlers: {
     create: (context) => createListing(context, context.caller.id, context.input),
     update: (context) => updateListing(context, context.listing.id, context.input),
+    deleteDraft: (context) => deleteDraft(context, context.listing.id),
     get: (context) => readListingDetail(context, context.listing, context.caller),
 
     mine(context) {

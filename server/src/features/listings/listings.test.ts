@@ -6,6 +6,7 @@ import {
   ALREADY_PUBLISHED,
   listingsApi,
   MLS_NUMBER_TAKEN,
+  NOT_DELETABLE,
   STATE_NOT_SERVED,
   UNKNOWN_INVITATION,
   ZIP_NEEDED,
@@ -84,6 +85,20 @@ test('a draft is seen only by its agent and seller, and needs a ZIP to be publis
   await change(draft, { status: 'active', zip: HOME.zip });
   expect(await view(cast.stranger, draft)).toMatchObject({ status: 'active' });
   await expectRefusal(change(draft, { status: 'draft' }), ALREADY_PUBLISHED);
+});
+
+test('a draft can be deleted, but not a published home or one that has had an event', async () => {
+  const remove = ({ id }) => agent.call(listingsApi.deleteDraft, { listingId: id });
+  const draft = await cast.listing(agent, { status: 'draft' });
+  await remove(draft);
+  await expectRefusal(view(agent, draft), NOT_FOUND);
+
+  const visited = await cast.listing(agent);
+  await expectRefusal(remove(visited), NOT_DELETABLE);
+  await cast.checkIn(await cast.buyer(), await cast.event(agent, visited));
+  for (const status of ['withdrawn', 'draft']) await change(visited, { status });
+  await expectRefusal(remove(visited), NOT_DELETABLE);
+  expect((await agent.call(visitsApi.visitors, { listingId: visited.id })).items).toHaveLength(1);
 });
 
 test('anyone sees the agent and coming open houses, but not the seller, a showing or the way in', async () => {
@@ -172,6 +187,15 @@ describe("a seller's invitation", () => {
     const fresh = await invite();
     server.clock.advance(14 * DAY - 1);
     expect(await accept(fresh)).toMatchObject({ listing: { id: listingId } });
+  });
+
+  test('shows as waiting to the agent alone, until it is used', async () => {
+    const invitedUntil = async (person) => (await view(person, { id: listingId })).invitedUntil;
+    const code = await invite();
+    expect(await invitedUntil(agent)).toBe(later(server.clock.now(), 14 * DAY));
+    expect(await invitedUntil(cast.stranger)).toBeNull();
+    await accept(code);
+    expect(await invitedUntil(agent)).toBeNull();
   });
 
   test("unlinking ends the seller's view", async () => {

@@ -4,6 +4,7 @@ import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import { comingEventsOf } from '../events/read-events';
 import { isInvolved } from './access';
+import { readInvitedUntil } from './seller-link';
 import type { ListingRow } from './tables';
 
 export async function readListingDetail(
@@ -13,12 +14,14 @@ export async function readListingDetail(
 ): Promise<ListingDetail> {
   const { db } = context;
   const sellerId = isInvolved(listing, viewer) ? listing.sellerId : null;
-  const [events, agent = null, seller] = await Promise.all([
+  const [events, agent = null, seller, invitedUntil] = await Promise.all([
     comingEventsOf(context, listing.id, viewer),
     findAgent(context, listing.agentId),
     sellerId === null
       ? undefined
       : db.selectFrom('users').select('displayName').where('id', '=', sellerId).executeTakeFirst(),
+    viewer?.id === listing.agentId ? readInvitedUntil(context, listing.id) : null,
   ]);
-  return { ...listing, events, agent, sellerId, sellerName: seller?.displayName ?? null };
+  const sellerName = seller?.displayName ?? null;
+  return { ...listing, events, agent, sellerId, sellerName, invitedUntil };
 }

@@ -41,6 +41,20 @@ export async function inviteSeller(
   return { code, expiresAt };
 }
 
+/** When the listing's unused invitation runs out, if it has one. */
+export async function readInvitedUntil(
+  { db, now }: Context,
+  listingId: string,
+): Promise<Instant | null> {
+  const invite = await db
+    .selectFrom('sellerInvites')
+    .select('expiresAt')
+    .where('listingId', '=', listingId)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  return invite?.expiresAt ?? null;
+}
+
 export async function acceptInvite(
   request: Context,
   seller: Caller,

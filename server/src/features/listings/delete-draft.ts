@@ -1,0 +1,24 @@
+import { refuse } from '@open-house/contract/core/errors';
+import { NOT_DELETABLE } from '@open-house/contract/listings/endpoints';
+import pg from 'pg';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { lockListing } from './lock-listing';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** Events, visits, reports and the broker's records hold their listing by a foreign key. */
+export function deleteDraft(request: Context, listingId: string): Promise<void> {
+  return atomically(request, async (context) => {
+    const { status, agentId, sellerId } = await lockListing(context, listingId);
+    if (status !== 'draft') refuse(NOT_DELETABLE);
+    try {
+      await context.db.deleteFrom('listings').where('id', '=', listingId).execute();
+    } catch (error) {
+      if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION)
+        refuse(NOT_DELETABLE);
+      throw error;
+    }
+    await announce(context, 'listings', [agentId, sellerId]);
+  });
+}
