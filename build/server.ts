@@ -17,7 +17,11 @@ const FOR_NODE: BuildOptions = {
 
 export async function bundleServer(outdir: string): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
-  await build({ ...FOR_NODE, entryPoints: ['server/src/main.ts'], outdir });
+  await build({
+    ...FOR_NODE,
+    entryPoints: ['server/src/main.ts', 'server/src/thread/thread.ts'],
+    outdir,
+  });
   await cp(join(ROOT, 'server/src/db/migrations'), join(outdir, 'migrations'), { recursive: true });
 }
 

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { createServer, type ServerOptions } from '../server/src/create-server';
 import { openDatabase } from '../server/src/db/database';
 import { systemClock, type Clock, type Services } from '../server/src/services';
+import { startThreads, type OffThread } from '../server/src/thread/off-thread';
 import { FakeCodeSender } from './stand-ins/fake-code-sender';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
 import { FakePushSender } from './stand-ins/fake-push-sender';
@@ -26,6 +27,12 @@ interface LocalOptions extends Partial<ServerOptions> {
   hasSenders?: boolean;
 }
 
+let threads: OffThread | undefined;
+
+// Started at the first task, which most tests never reach, and shared by a process's servers.
+const offThread: OffThread = (name, ...args) =>
+  (threads ??= startThreads(new URL('thread.mjs', import.meta.url)))(name, ...args);
+
 /** The real server, listening, with stand-ins for the outside services. */
 export async function startLocalServer({
   clock = systemClock,
@@ -41,6 +48,7 @@ export async function startLocalServer({
     db: openDatabase(options.databaseUrl),
     clock,
     geocoder: new FakeGeocoder(),
+    offThread,
     ...(hasSenders && senders),
     publicUrl,
     secret: 'for development and tests only, and never for production',

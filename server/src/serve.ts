@@ -5,9 +5,9 @@ import { openDatabase } from './db/database';
 import { censusGeocoder } from './features/listings/census-geocoder';
 import { mountAppLinks } from './http/app-links';
 import { exportedWebApp } from './http/web-app';
-import { warmUpPdf } from './pdf/warm-up';
 import { systemClock, type Senders } from './services';
 import { StartUpError, type Settings } from './settings';
+import { startThreads } from './thread/off-thread';
 
 const WEB_APP = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 const SHUTDOWN_DEADLINE_MS = 25_000;
@@ -34,6 +34,7 @@ export async function serve(settings: Settings): Promise<void> {
       db,
       clock: systemClock,
       geocoder: censusGeocoder(settings.GEOCODER_URL),
+      offThread: startThreads(new URL('thread.js', import.meta.url)),
       publicUrl: settings.PUBLIC_URL,
       secret: settings.SECRET,
     },
@@ -51,7 +52,6 @@ export async function serve(settings: Settings): Promise<void> {
   if (!senders.pushSender)
     app.log.warn('SENDERS gives no push sender, so notifications show only inside the app.');
 
-  await warmUpPdf();
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
     throw new StartUpError(`Cannot listen at HOST and PORT: ${error.message}`);

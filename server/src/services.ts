@@ -3,6 +3,7 @@ import type { Instant } from '@open-house/contract/core/time';
 import type { Database } from './db/database';
 import type { CodeSender } from './features/accounts/code-sender';
 import type { PushSender } from './features/notifications/push-sender';
+import type { OffThread } from './thread/off-thread';
 
 export interface Clock {
   now(): Instant;
@@ -30,6 +31,7 @@ export interface Services extends Senders {
   db: Database;
   clock: Clock;
   geocoder: Geocoder;
+  offThread: OffThread;
   /** Where people reach this server, with no trailing slash. Links and QR codes start with it. */
   publicUrl: string;
   /** Signs session tokens and keys the hashes of one-time codes. */

@@ -5,8 +5,8 @@ import type { Grid } from './read-table';
 import { readText } from './read-text';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const CHARACTERS_PER_TURN = 100_000;
-const MAX_TURNS_PER_ROW = 5;
+const HEADER_WITHIN_CHARACTERS = 100_000;
+const MAX_ROW_CHARACTERS = 500_000;
 // All that a sheet holds, since some programs save its empty rows too.
 const MAX_LINES = 1_048_577;
 const MAX_CELLS = 10_000_000;
@@ -21,49 +21,31 @@ const endlessRow = (number: number): Refusal => ({
   message: `Row ${number} has no clear end. Look for a quotation mark without its pair.`,
 });
 
-function parseInTurns(text: string, delimiter: string): Promise<string[][] | Refusal> {
-  const lines: string[][] = [];
-  let cells = 0;
-  let turnsOnRow = 0;
-
-  function take({ data, errors }: Papa.ParseResult<string[]>): Refusal | null {
-    // An error past the last whole row comes from the cut between two turns.
-    const broken = errors.find(({ row = 0 }) => row < data.length);
-    turnsOnRow = data.length > 0 ? 0 : turnsOnRow + 1;
-    if (broken || turnsOnRow > MAX_TURNS_PER_ROW)
-      return endlessRow(lines.length + (broken?.row ?? 0) + 1);
-    for (const line of data) {
-      lines.push(line);
-      cells += line.length;
-    }
-    return lines.length > MAX_LINES || cells > MAX_CELLS ? TOO_MANY_CELLS : null;
-  }
-
-  return new Promise((resolve) => {
-    Papa.parse<string[]>(text, {
-      delimiter,
-      newline: '\n',
-      chunkSize: CHARACTERS_PER_TURN,
-      chunk(part: Papa.ParseResult<string[]>, parser: Papa.Parser) {
-        const refusal = take(part);
-        parser.pause();
-        if (refusal) resolve(refusal);
-        else setImmediate(() => parser.resume());
-      },
-      complete: () => resolve(lines),
-    });
-  });
+function splitBy(text: string, delimiter: string): Grid {
+  return {
+    top: (preview) =>
+      Papa.parse<string[]>(text.slice(0, HEADER_WITHIN_CHARACTERS), { delimiter, preview }).data,
+    forEachLine(take) {
+      const read = { lines: 0, cells: 0, characters: 0 };
+      Papa.parse<string[]>(text, {
+        delimiter,
+        newline: '\n',
+        step({ data, errors, meta: { cursor } }) {
+          if (errors.length > 0 || cursor - read.characters > MAX_ROW_CHARACTERS)
+            refuseField('file', endlessRow(read.lines + 1));
+          take(data, read.lines);
+          read.lines += 1;
+          read.cells += data.length;
+          read.characters = cursor;
+          if (read.lines > MAX_LINES || read.cells > MAX_CELLS) refuseField('file', TOO_MANY_CELLS);
+        },
+      });
+    },
+  };
 }
 
 /** The text as each separator would split it. */
 export function readDelimited(bytes: Uint8Array): Grid[] {
   const text = readText(bytes).replace(/\r\r?\n|\r/g, '\n');
-  const start = text.slice(0, CHARACTERS_PER_TURN);
-  return SEPARATORS.map((delimiter) => ({
-    top: (preview) => Papa.parse<string[]>(start, { delimiter, preview }).data,
-    async lines() {
-      const parsed = await parseInTurns(text, delimiter);
-      return Array.isArray(parsed) ? parsed : refuseField('file', parsed);
-    },
-  }));
+  return SEPARATORS.map((separator) => splitBy(text, separator));
 }

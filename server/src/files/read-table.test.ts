@@ -47,7 +47,7 @@ test('with no known name, the header is the first full line', async () => {
   expect((await read('Liste\nNom;Ville\nAnn;Lyon')).header).toEqual(['Nom', 'Ville']);
 });
 
-test('a long file loses nothing between its parts', async () => {
+test('a long file of quoted, many-line cells loses nothing', async () => {
   const names = Array.from(
     { length: 9000 },
     (_, index) => `Ann, "${index}"\n${'x'.repeat(1 + (index % 90))}`,

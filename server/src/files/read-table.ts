@@ -1,7 +1,6 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import { EMPTY_FILE, TOO_MANY_ROWS } from '@open-house/contract/core/file-errors';
 import { countOf } from '@open-house/contract/core/words';
-import { mapInTurns } from '../in-turns';
 import { readDelimited } from './read-delimited';
 import { readWorkbook } from './read-workbook';
 
@@ -31,7 +30,7 @@ export type Cell = string | number | boolean | Date | null;
 /** One way to see a file as lines of cells: a sheet, or text split by one separator. */
 export interface Grid {
   top(count: number): Cell[][];
-  lines(): Promise<Cell[][]>;
+  forEachLine(take: (line: Cell[], index: number) => void): void;
 }
 
 /** "MLS #" and "mls_#" both give "mls", for looking up a column's name or a code. */
@@ -79,15 +78,14 @@ export async function readTable(bytes: Uint8Array, options: TableOptions): Promi
   const isZip = Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
   const grids = isZip ? await readWorkbook(bytes) : readDelimited(bytes);
   const { grid, index } = findHeader(grids, options) ?? refuseField('file', EMPTY_FILE);
-  const lines = await grid.lines();
 
-  const header = (lines[index] ?? []).slice(0, MAX_COLUMNS).map(toText);
+  const header = (grid.top(index + 1)[index] ?? []).slice(0, MAX_COLUMNS).map(toText);
   const rows: TableRow[] = [];
-  await mapInTurns(lines.slice(index + 1), (line, offset) => {
+  grid.forEachLine((line, lineIndex) => {
     const cells = toCells(line);
     const isEmptyOrHeader = cells.every((cell, column) => cell === header[column]);
-    if (!isEmptyOrHeader)
-      limitRows(rows.push({ number: index + offset + 2, cells }), options.maxRows);
+    if (lineIndex > index && !isEmptyOrHeader)
+      limitRows(rows.push({ number: lineIndex + 1, cells }), options.maxRows);
   });
   limitRows(rows.length, options.maxRows);
   return { header, rows };

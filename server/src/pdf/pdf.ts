@@ -96,9 +96,13 @@ export class Pdf {
   }
 
   /** Crops a JPEG to cover the box. */
-  photo(jpeg: Buffer, { x, y, width, height }: Box, radius = 0): void {
+  photo(jpeg: Uint8Array, { x, y, width, height }: Box, radius = 0): void {
     this.doc.save().roundedRect(x, y, width, height, radius).clip();
-    this.doc.image(jpeg, x, y, { cover: [width, height], align: 'center', valign: 'center' });
+    this.doc.image(Buffer.from(jpeg), x, y, {
+      cover: [width, height],
+      align: 'center',
+      valign: 'center',
+    });
     this.doc.restore();
   }
 
@@ -126,13 +130,10 @@ export class Pdf {
   }
 }
 
-export async function renderPdf(
-  options: PdfOptions,
-  draw: (pdf: Pdf) => void | Promise<void>,
-): Promise<Buffer> {
+export function renderPdf(options: PdfOptions, draw: (pdf: Pdf) => void): Promise<Uint8Array> {
   const pdf = new Pdf(options);
   const bytes = buffer(pdf.doc);
-  await draw(pdf);
+  draw(pdf);
   pdf.doc.end();
   return bytes;
 }

@@ -1,4 +1,3 @@
-import { mapInTurns } from '../in-turns';
 import { CONTENT_WIDTH, MARGIN, type Pdf, type TextStyle } from './pdf';
 
 const COLUMN_GAP = 12;
@@ -51,21 +50,17 @@ function writeRow(pdf: Pdf, cells: Cell[], height: number): void {
   pdf.rule();
 }
 
-/** Rows stay whole, and the titles repeat on each page. Other requests are served meanwhile. */
-export async function writeTable<Row>(
-  pdf: Pdf,
-  columns: TableColumn<Row>[],
-  rows: readonly Row[],
-): Promise<void> {
+/** Rows stay whole, and the titles repeat on each page. */
+export function writeTable<Row>(pdf: Pdf, columns: TableColumn<Row>[], rows: readonly Row[]): void {
   const titles = layOut(columns, ({ title }) => [
     { text: title, face: 'bold', size: 8, color: 'muted' },
   ]);
   const titlesHeight = heightOfRow(pdf, titles);
-  await mapInTurns(rows, (row, index) => {
+  for (const [index, row] of rows.entries()) {
     const cells = layOut(columns, ({ cell }) => cell(row));
     const height = heightOfRow(pdf, cells);
     const isOnNewPage = pdf.makeRoom(height + (index === 0 ? titlesHeight : 0));
     if (isOnNewPage || index === 0) writeRow(pdf, titles, titlesHeight);
     writeRow(pdf, cells, height);
-  });
+  }
 }

@@ -9,7 +9,7 @@ import { pageOfCopies } from './copies';
 import { deliver } from './deliver';
 import { attachDocument, readDocument, versionsOf } from './documents';
 import { addItem, changeItem, removeItem, updateItem, withItem } from './items';
-import { exportRecord } from './record-pdf';
+import { printRecord } from './print-record';
 import { addPaperRecord, pageOfRecords, removePaperRecord } from './records';
 
 export const compliance = defineFeature(complianceApi, {
@@ -24,7 +24,7 @@ export const compliance = defineFeature(complianceApi, {
   },
   handlers: {
     checklist: (context) => readChecklist(context, context.listing),
-    exportRecord,
+    exportRecord: printRecord,
 
     addItem,
     item: async (context) => ({

@@ -4,15 +4,14 @@ import { MAX_NOTES_CHARACTERS, MAX_TAGS } from '@open-house/contract/contacts/co
 import { countCharacters } from '@open-house/contract/core/fields';
 import { sql } from 'kysely';
 import { lockName } from '../../db/locks';
-import { mapInTurns } from '../../in-turns';
-import { batchesOf } from '../../jobs/batches';
+import { saveRows } from '../../db/save-rows';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { KnownPeople, mergeDetails } from './merge';
 import { sortNameOf, withSearchKeys } from './search';
 import type { ContactDetails, ContactRow } from './tables';
 
-const PEOPLE_PER_BATCH = 250;
+const CHANGING = ['name', 'phone', 'email', 'tags', 'notes', 'sortName', 'searchText'] as const;
 
 type Origin = Pick<ContactRow, 'agentId' | 'source'> & { visitId?: string };
 
@@ -65,18 +64,7 @@ async function loadKnown(
   return known;
 }
 
-async function saveAll({ db }: Context, contacts: ContactRow[]): Promise<void> {
-  if (contacts.length === 0) return;
-  const changing = ['name', 'phone', 'email', 'tags', 'notes', 'sortName', 'searchText'];
-  const changes = Object.fromEntries(changing.map((name) => [name, sql.ref(`excluded.${name}`)]));
-  await db
-    .insertInto('contacts')
-    .values(contacts)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
-    .execute();
-}
-
-async function fileBatch(
+async function fileEach(
   context: Context,
   origin: Origin,
   people: ContactDetails[],
@@ -90,7 +78,7 @@ async function fileBatch(
     return { contactId: contact.id, outcome };
   }
 
-  const filings = await mapInTurns(people, (person): Filing => {
+  const filings = people.map((person): Filing => {
     const found = known.find(person);
     if (!found) {
       const fresh = { id: randomUUID(), visitId: null, createdAt: context.now, ...origin };
@@ -105,7 +93,7 @@ async function fileBatch(
       return { contactId: found.id, outcome: 'full' };
     return keep(Object.assign(found, withSearchKeys(merged)), 'updated');
   });
-  await saveAll(context, [...changed]);
+  await saveRows(context, 'contacts', [...changed], { key: 'id', changing: CHANGING });
   return filings;
 }
 
@@ -115,10 +103,5 @@ export function fileContacts(
   origin: Origin,
   people: ContactDetails[],
 ): Promise<Filing[]> {
-  return changeFolder(request, origin.agentId, async (context) => {
-    const filings: Filing[] = [];
-    for (const batch of batchesOf(people, PEOPLE_PER_BATCH))
-      filings.push(...(await fileBatch(context, origin, batch)));
-    return filings;
-  });
+  return changeFolder(request, origin.agentId, (context) => fileEach(context, origin, people));
 }

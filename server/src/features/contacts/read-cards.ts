@@ -2,7 +2,6 @@ import { MAX_IMPORTED_CONTACTS } from '@open-house/contract/contacts/contact';
 import VCard from 'vcf';
 import { limitRows } from '../../files/read-table';
 import { readText } from '../../files/read-text';
-import { mapInTurns } from '../../in-turns';
 import type { Entry, Unusable } from './entry';
 
 const CARD_START = /^[\uFEFF \t]{0,8}BEGIN:VCARD/im;
@@ -87,12 +86,12 @@ function readOrExplain(card: string): Omit<Entry, 'place'> | Omit<Unusable, 'pla
 }
 
 /** vCard 2.1, 3.0 and 4.0. A card that cannot be read spoils no other. */
-export function readCards(bytes: Uint8Array): Promise<(Entry | Unusable)[]> {
+export function readCards(bytes: Uint8Array): (Entry | Unusable)[] {
   const [, ...cards] = readText(bytes)
     .replace(/(END:VCARD)(?=\uFEFF?BEGIN)/gi, '$1\n')
     .split(CARD_START, MAX_IMPORTED_CONTACTS + 2);
   limitRows(cards.length, MAX_IMPORTED_CONTACTS);
-  return mapInTurns(cards, (card, index) => ({
+  return cards.map((card, index) => ({
     place: `Card ${index + 1}`,
     ...readOrExplain(card),
   }));

@@ -1,7 +1,6 @@
 import { MAX_IMPORTED_CONTACTS, NO_CONTACT_COLUMNS } from '@open-house/contract/contacts/contact';
 import { refuseField } from '@open-house/contract/core/errors';
 import { foldName, readTable } from '../../files/read-table';
-import { mapInTurns } from '../../in-turns';
 import type { Entry, Unusable } from './entry';
 
 /** Folded headings, as Google (old and new), Outlook, CRMs and our own export spell them. */
@@ -89,7 +88,7 @@ export async function readRows(bytes: Uint8Array): Promise<(Entry | Unusable)[]>
     maxRows: MAX_IMPORTED_CONTACTS,
   });
   const readEntry = entryReader(header);
-  return mapInTurns(rows, ({ number, cells }) => ({
+  return rows.map(({ number, cells }) => ({
     place: `Row ${number}`,
     ...(cells.length > header.length
       ? { reason: 'More cells than the header has. Look for a stray separator.' }

@@ -2,14 +2,12 @@ import type { FileContent } from '@open-house/contract/core/endpoint';
 import type { ImportChoices } from '@open-house/contract/listing-imports/choices';
 import type { ImportOutcome, RowNote } from '@open-house/contract/listing-imports/outcome';
 import type { SignedIn } from '../../access/roles';
-import { mapInTurns } from '../../in-turns';
 import type { Context } from '../../services';
+import { unpack } from '../../thread/parcels';
 import { planHome, type Plan } from './plan';
 import type { ListingFile } from './read-file';
 import type { FileHome } from './read-row';
 import { findSavedHomes } from './saved-homes';
-
-const BATCH_SIZE = 200;
 
 export type ImportRequest = Context & SignedIn & { input: ImportChoices; file: FileContent };
 
@@ -26,7 +24,7 @@ export async function planBatch(
   const matchesOf = await findSavedHomes(context, context.caller.id, homes);
   const planning = { now: context.now, isDayFirst, overwrite: context.input.overwrite === true };
   const rowByListing = new Map<string, number>();
-  const rows = await mapInTurns(homes, (home): Plan | RowNote => {
+  const rows = homes.map((home): Plan | RowNote => {
     const plan = planHome(home, matchesOf(home), planning);
     if ('reason' in plan || !plan.saved) return plan;
     // One row can name a listing by its number, and another by its address.
@@ -66,9 +64,8 @@ export async function inBatches(
     skipped: [...skipped],
     warnings: [],
   };
-  for (let first = 0; first < homes.length; first += BATCH_SIZE) {
-    const end = Math.min(first + BATCH_SIZE, homes.length);
-    const batch = await work(homes.slice(first, end), end / homes.length);
+  for (const [index, parcel] of homes.entries()) {
+    const batch = await work(unpack(parcel), (index + 1) / homes.length);
     for (const plan of batch.plans) count(outcome, plan);
     outcome.skipped.push(...batch.skipped);
   }

@@ -14,7 +14,6 @@ import {
   LISTING_STATUSES,
   PROPERTY_TYPES,
 } from '@open-house/contract/listings/listing';
-import { mapInTurns } from '../../in-turns';
 import { timeZoneOf } from '../listings/time-zone';
 import { inBatches, planBatch, type ImportRequest } from './batches';
 import { EDITABLE_FACTS, type EditableFact, type Home } from './facts';
@@ -68,16 +67,16 @@ export async function previewImport(
   context: ImportRequest,
   file: ListingFile,
 ): Promise<ImportPreview> {
-  const { header, columns, codes, homes } = file;
+  const { header, columns, codes, lacks } = file;
   const newListings: PreviewRow[] = [];
   const changedListings: PreviewRow[] = [];
   const outcome = await inBatches(file, async (some) => {
     const batch = await planBatch(context, file, some);
-    await mapInTurns(batch.plans, (plan) => {
+    for (const plan of batch.plans) {
       const list = plan.saved ? changedListings : newListings;
       const isNews = plan.outcome !== 'unchanged' || plan.conflicts.length > 0;
       if (isNews && list.length < MAX_PREVIEW_ROWS) list.push(toPreviewRow(plan));
-    });
+    }
     return batch;
   });
   return {
@@ -88,10 +87,7 @@ export async function previewImport(
       const column = columns[field];
       return column === undefined ? [] : [{ field, column }];
     }),
-    lacks: {
-      city: homes.some(({ facts }) => !facts.city),
-      state: homes.some(({ facts }) => !facts.state),
-    },
+    lacks,
     newListings,
     changedListings,
   };

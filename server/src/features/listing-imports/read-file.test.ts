@@ -1,12 +1,15 @@
 import { DEFAULT_AGENT_REGIONS } from '@open-house/contract/agents/regions';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { unpack } from '../../thread/parcels';
 import { readSpan } from './dates';
 import { csvOf, openHouse } from './files.test-data';
 import { readListingFile } from './read-file';
 
-const read = (text, choices = {}) =>
-  readListingFile(Buffer.from(text), choices, DEFAULT_AGENT_REGIONS);
+async function read(text, choices = {}) {
+  const file = await readListingFile(Buffer.from(text), choices, DEFAULT_AGENT_REGIONS);
+  return { ...file, homes: file.homes.flatMap(unpack) };
+}
 const homeOf = async (cells) => (await read(csvOf(cells))).homes[0];
 
 // prettier-ignore

@@ -1,8 +1,12 @@
 import type { ImportChoices } from '@open-house/contract/listing-imports/choices';
 import { MAX_IMPORT_ROWS } from '@open-house/contract/listing-imports/endpoints';
-import type { FileCode, RowNote } from '@open-house/contract/listing-imports/outcome';
+import type {
+  FileCode,
+  ImportPreview,
+  RowNote,
+} from '@open-house/contract/listing-imports/outcome';
 import { readTable } from '../../files/read-table';
-import { mapInTurns } from '../../in-turns';
+import { pack, type Parcel } from '../../thread/parcels';
 import { CodeBook } from './codes';
 import { isKnownColumn, isPrivateColumn, matchColumns, type Columns } from './columns';
 import { showsDayFirst } from './dates';
@@ -12,14 +16,16 @@ import { readRow, type FileHome } from './read-row';
 import { shorten } from './row-reader';
 
 const EXAMPLES_WITHIN_ROWS = 20;
+const HOMES_PER_BATCH = 50;
 
 export interface ListingFile {
   header: { name: string; example: string }[];
   columns: Columns;
   codes: FileCode[];
   isDayFirst: boolean;
+  lacks: ImportPreview['lacks'];
   /** No two are the same home. */
-  homes: FileHome[];
+  homes: Parcel<FileHome>[];
   skipped: RowNote[];
 }
 
@@ -34,16 +40,14 @@ function withExamples({ header, rows }: ListingTable): ListingFile['header'] {
   });
 }
 
-async function sortOut(
-  rows: (FileHome | RowNote)[],
-): Promise<Pick<ListingFile, 'homes' | 'skipped'>> {
+function sortOut(rows: (FileHome | RowNote)[]): { homes: FileHome[]; skipped: RowNote[] } {
   const homes = new Map<string, FileHome>();
   const skipped: RowNote[] = [];
   const numberedByPlace = new Map<string, FileHome>();
-  await mapInTurns(rows, (home) => {
+  rows.forEach((home) => {
     if ('facts' in home && home.mlsNumber) numberedByPlace.set(placeKey(home.filledIn), home);
   });
-  await mapInTurns(rows, (home) => {
+  rows.forEach((home) => {
     if ('reason' in home) return skipped.push(home);
     const key = identityOf(home.mlsNumber, home.filledIn);
     const first = homes.get(key) ?? numberedByPlace.get(key);
@@ -64,14 +68,12 @@ export async function readListingFile(
   regions: string[],
 ): Promise<ListingFile> {
   const table = looksLikeJson(bytes)
-    ? await readReso(bytes)
+    ? readReso(bytes)
     : await readTable(bytes, { isKnownColumn, maxRows: MAX_IMPORT_ROWS });
   const columns = matchColumns(table.header, choices.columns);
   const codeBook = new CodeBook(choices.codes);
   const reading = { width: table.header.length, columns, codeBook, choices, regions };
-  const { homes, skipped } = await sortOut(
-    await mapInTurns(table.rows, (row) => readRow(row, reading)),
-  );
+  const { homes, skipped } = sortOut(table.rows.map((row) => readRow(row, reading)));
   return {
     header: withExamples(table),
     columns,
@@ -79,7 +81,11 @@ export async function readListingFile(
     isDayFirst: homes.some((home) =>
       home.openHouses.some(({ day, start }) => showsDayFirst(day || start)),
     ),
-    homes,
+    lacks: {
+      city: homes.some(({ facts }) => !facts.city),
+      state: homes.some(({ facts }) => !facts.state),
+    },
+    homes: pack(homes, HOMES_PER_BATCH),
     skipped,
   };
 }

@@ -3,7 +3,6 @@ import { UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
 import { MAX_IMPORT_ROWS } from '@open-house/contract/listing-imports/endpoints';
 import { limitRows, MAX_COLUMNS, type Table, type TableRow } from '../../files/read-table';
 import { readText } from '../../files/read-text';
-import { mapInTurns } from '../../in-turns';
 
 const MAX_OPEN_HOUSES = 100;
 
@@ -34,7 +33,7 @@ function readRecords(text: string): unknown[] | undefined {
 }
 
 /** A reply's properties as a table, with a column for each field that any of them has. */
-export async function readReso(bytes: Uint8Array): Promise<ListingTable> {
+export function readReso(bytes: Uint8Array): ListingTable {
   const records = readRecords(readText(bytes)) ?? refuseField('file', NOT_RESO);
   limitRows(records.length, MAX_IMPORT_ROWS);
   const columns = new Map<string, number>();
@@ -50,7 +49,7 @@ export async function readReso(bytes: Uint8Array): Promise<ListingTable> {
     return cells;
   }
 
-  const rows = await mapInTurns(records, (record, index) => {
+  const rows = records.map((record, index) => {
     const expanded = isFields(record) && (record.OpenHouse ?? record.OpenHouses);
     return {
       number: index + 1,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isOnMarket } from '@open-house/contract/listings/listing';
-import { sql } from 'kysely';
+import { saveRows } from '../../db/save-rows';
 import type { Context } from '../../services';
 import { createOpenHouses } from '../events/create-event';
 import { afterListingsChange } from '../listings/after-change';
@@ -9,15 +9,12 @@ import { timeZoneOf } from '../listings/time-zone';
 import { ALL_FACTS, type Home } from './facts';
 import type { Plan } from './plan';
 
-const fromExcluded = (columns: string[]): object =>
-  Object.fromEntries(columns.map((column) => [column, sql.ref(`excluded.${column}`)]));
-
 const factsOf = (home: Home): Home =>
   Object.fromEntries(ALL_FACTS.map((name) => [name, home[name]])) as Home;
 
 /** The same few statements, however many listings there are. */
 export async function savePlans(context: Context, agentId: string, plans: Plan[]): Promise<void> {
-  const { db, now } = context;
+  const { now } = context;
   const writes = plans
     .filter(({ outcome }) => outcome !== 'unchanged')
     .map((plan) => ({ ...plan, id: plan.saved?.id ?? randomUUID() }));
@@ -36,32 +33,20 @@ export async function savePlans(context: Context, agentId: string, plans: Plan[]
       updatedAt: now,
     };
   });
-  await db
-    .insertInto('listings')
-    .values(listings)
-    .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet(fromExcluded([...ALL_FACTS, 'timeZone', 'relistedAt', 'updatedAt'])),
-    )
-    .execute()
-    .catch(explainClash);
+  await saveRows(context, 'listings', listings, {
+    key: 'id',
+    changing: [...ALL_FACTS, 'timeZone', 'relistedAt', 'updatedAt'],
+  }).catch(explainClash);
 
   const imported = writes.map(({ id, imported, saved, openHouses }) => ({
     listingId: id,
-    facts: JSON.stringify(imported),
-    openHouses: JSON.stringify([
-      ...(saved?.importedOpenHouses ?? []),
-      ...openHouses.map(({ start }) => start),
-    ]),
+    facts: imported,
+    openHouses: [...(saved?.importedOpenHouses ?? []), ...openHouses.map(({ start }) => start)],
   }));
-  await db
-    .insertInto('importedFacts')
-    .values(imported)
-    .onConflict((conflict) =>
-      conflict.column('listingId').doUpdateSet(fromExcluded(['facts', 'openHouses'])),
-    )
-    .execute();
+  await saveRows(context, 'importedFacts', imported, {
+    key: 'listingId',
+    changing: ['facts', 'openHouses'],
+  });
 
   await createOpenHouses(
     context,

@@ -36,7 +36,7 @@ function drawChart(pdf: Pdf, { summary, listing }: ReportContent): void {
   }
 }
 
-export async function drawAttendance(pdf: Pdf, report: ReportContent): Promise<void> {
+export function drawAttendance(pdf: Pdf, report: ReportContent): void {
   const { summary, listing } = report;
   const hasEvents = summary.attendance.length > 0;
   drawHeading(pdf, 'Attendance', describeTurnout(summary), hasEvents ? CHART_HEIGHT : 14);
@@ -44,7 +44,7 @@ export async function drawAttendance(pdf: Pdf, report: ReportContent): Promise<v
   const bottom = pdf.doc.y + CHART_HEIGHT;
   drawChart(pdf, report);
   pdf.doc.y = bottom;
-  await writeTable(
+  writeTable(
     pdf,
     [
       { title: 'When', share: 4, cell: (event) => formatSpan(event, listing.timeZone) },

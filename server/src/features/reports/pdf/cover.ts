@@ -15,7 +15,12 @@ const PHOTO_HEIGHT = 340;
 const PORTRAIT = 44;
 const BAND_PADDING = 22;
 
-function drawTitle(pdf: Pdf, report: ReportContent, photo?: Buffer): void {
+export interface CoverPhotos {
+  home?: Uint8Array;
+  agent?: Uint8Array;
+}
+
+function drawTitle(pdf: Pdf, report: ReportContent, photo?: Uint8Array): void {
   const { listing } = report;
   const address = { face: 'heading', size: 27, color: 'onAction', lines: 3 } as const;
   const y = photo ? PHOTO_HEIGHT + BAND_PADDING : 72;
@@ -33,7 +38,7 @@ function drawTitle(pdf: Pdf, report: ReportContent, photo?: Buffer): void {
   pdf.doc.y = bottom;
 }
 
-function drawAgent(pdf: Pdf, { agent }: ReportContent, portrait?: Buffer): void {
+function drawAgent(pdf: Pdf, { agent }: ReportContent, portrait?: Uint8Array): void {
   if (!agent) return;
   const y = pdf.doc.y + 24;
   const indent = portrait ? PORTRAIT + 12 : 0;
@@ -52,11 +57,7 @@ function drawAgent(pdf: Pdf, { agent }: ReportContent, portrait?: Buffer): void 
   pdf.rule();
 }
 
-export function drawCover(
-  pdf: Pdf,
-  report: ReportContent,
-  photos: { home?: Buffer; agent?: Buffer },
-): void {
+export function drawCover(pdf: Pdf, report: ReportContent, photos: CoverPhotos): void {
   const { summary, note } = report;
   drawTitle(pdf, report, photos.home);
   pdf.skip(24);

@@ -13,10 +13,10 @@ import { drawHeading } from './parts';
 const strong = (text: string): Paragraph => ({ text, face: 'bold' });
 const quiet = (text: string | null): Paragraph => ({ text: text ?? '', size: 8.5, color: 'muted' });
 
-export async function drawBuyersAgents(pdf: Pdf, { buyersAgents }: WholeReport): Promise<void> {
+export function drawBuyersAgents(pdf: Pdf, { buyersAgents }: WholeReport): void {
   if (buyersAgents.length === 0) return;
   drawHeading(pdf, 'Buyers’ agents', countOf(buyersAgents.length, 'agent'), 100);
-  await writeTable(
+  writeTable(
     pdf,
     [
       { title: 'Agent', share: 1, cell: ({ name, brokerage }) => [strong(name), quiet(brokerage)] },
@@ -49,7 +49,7 @@ function feedbackOf({ feedback }: Attendee): Paragraph[] {
   ];
 }
 
-export async function drawVisitors(pdf: Pdf, report: WholeReport): Promise<void> {
+export function drawVisitors(pdf: Pdf, report: WholeReport): void {
   const { visitors, listing, summary } = report;
   const whoAndWhen = (visitor: Attendee): Paragraph[] => [
     strong(visitor.label),
@@ -57,7 +57,7 @@ export async function drawVisitors(pdf: Pdf, report: WholeReport): Promise<void>
     quiet(describeAgent(visitor)),
   ];
   drawHeading(pdf, 'Visitors and feedback', describeResponses(summary), 120);
-  await writeTable(
+  writeTable(
     pdf,
     [
       { title: 'Visitor', share: 1, cell: whoAndWhen },

@@ -18,20 +18,24 @@ import {
 } from '@open-house/contract/compliance/record';
 import { STAGES } from '@open-house/contract/compliance/rule';
 import type { FileContent } from '@open-house/contract/core/endpoint';
-import { formatDate, formatTime } from '@open-house/contract/core/time';
+import { formatDate, formatTime, type Instant } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
-import { formatAddress } from '@open-house/contract/listings/listing';
-import { idsOf } from '../../db/any-of';
+import { formatAddress, type ListingBrief } from '@open-house/contract/listings/listing';
 import { renderPdf, type Pdf } from '../../pdf/pdf';
 import { writeTable, type TableColumn } from '../../pdf/table';
-import type { Context } from '../../services';
-import type { ListingGrant } from '../listings/access';
-import { readChecklist } from './checklist';
-import { versionsOf } from './documents';
-import { allRecords } from './records';
 
 const TITLE = 'Disclosure record';
 const SMALL_PRINT = { size: 8, color: 'muted' } as const;
+
+interface BrokersRecord {
+  listing: ListingBrief;
+  checklist: Checklist;
+  /** Oldest first. */
+  documents: (DisclosureDocument & { itemId: string })[];
+  records: DisclosureRecord[];
+  exportedBy: string;
+  now: Instant;
+}
 
 const ITEM_COLUMNS: TableColumn<ComplianceItem>[] = [
   {
@@ -76,7 +80,7 @@ function writeHeading(pdf: Pdf, text: string, size: number): void {
   pdf.skip(4);
 }
 
-async function writeChecklist(pdf: Pdf, { items, missingFacts }: Checklist): Promise<void> {
+function writeChecklist(pdf: Pdf, { items, missingFacts }: Checklist): void {
   writeHeading(pdf, describeProgress(items), 15);
   pdf.write(NOT_REVIEWED, { size: 9, color: 'muted' });
   for (const fact of missingFacts)
@@ -85,7 +89,7 @@ async function writeChecklist(pdf: Pdf, { items, missingFacts }: Checklist): Pro
       color: 'warning',
     });
   pdf.skip(4);
-  await writeTable(pdf, ITEM_COLUMNS, items);
+  writeTable(pdf, ITEM_COLUMNS, items);
 }
 
 function writeVersion(
@@ -101,24 +105,27 @@ function writeVersion(
   pdf.skip(3);
 }
 
-export async function exportRecord(context: Context & ListingGrant): Promise<FileContent> {
-  const { listing, now, caller } = context;
+export async function drawRecord({
+  listing,
+  checklist,
+  documents,
+  records,
+  exportedBy,
+  now,
+}: BrokersRecord): Promise<FileContent> {
   const { timeZone } = listing;
-  const checklist = await readChecklist(context, listing);
   const items = groupItems(checklist.items).flatMap((group) => group.items);
-  const documents = (await versionsOf(context, idsOf(items))).reverse();
-  const records = await allRecords(context, listing.id);
   const footer = dotted(TITLE, formatAddress(listing));
 
-  const bytes = await renderPdf({ title: footer, footer }, async (pdf) => {
+  const bytes = await renderPdf({ title: footer, footer }, (pdf) => {
     pdf.write(TITLE, { face: 'bold', size: 11, color: 'action' });
     pdf.write(formatAddress(listing), { face: 'heading', size: 21 });
     pdf.skip(4);
     pdf.write(
-      `Exported by ${caller.displayName} on ${formatDate(now, timeZone)} at ${formatTime(now, timeZone)}. Times are local to the home.`,
+      `Exported by ${exportedBy} on ${formatDate(now, timeZone)} at ${formatTime(now, timeZone)}. Times are local to the home.`,
       { size: 9, color: 'muted' },
     );
-    await writeChecklist(pdf, { ...checklist, items });
+    writeChecklist(pdf, { ...checklist, items });
 
     for (const { id, title } of items) {
       const versions = documents.filter(({ itemId }) => itemId === id);
@@ -126,7 +133,7 @@ export async function exportRecord(context: Context & ListingGrant): Promise<Fil
       if (versions.length + history.length === 0) continue;
       writeHeading(pdf, title, 12);
       for (const version of versions) writeVersion(pdf, version, timeZone);
-      await writeTable(pdf, recordColumns(timeZone), history);
+      writeTable(pdf, recordColumns(timeZone), history);
     }
   });
   return { name: `${TITLE} for ${listing.address}.pdf`, bytes };

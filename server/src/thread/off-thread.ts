@@ -1,0 +1,44 @@
+import { refuse, TOO_LARGE, type ApiError } from '@open-house/contract/core/errors';
+import { Piscina } from 'piscina';
+import type { Tasks } from './tasks';
+
+export type OffThread = <Name extends keyof Tasks>(
+  name: Name,
+  ...args: Parameters<Tasks[Name]>
+) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
+
+export interface Call {
+  name: keyof Tasks;
+  args: unknown[];
+}
+
+export interface Outcome {
+  result?: unknown;
+  refusal?: ApiError;
+}
+
+const TOO_MUCH_AT_ONCE = { ...TOO_LARGE, message: 'That is too much at once. Try it in parts.' };
+
+function explainExhaustion(error: NodeJS.ErrnoException): never {
+  if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') refuse(TOO_MUCH_AT_ONCE);
+  throw error;
+}
+
+/** `entry` is thread.ts, in a form that Node can load. */
+export function startThreads(entry: URL): OffThread {
+  const pool = new Piscina<Call, Outcome>({
+    filename: entry.href,
+    // The second comes and goes, so that a door's sign need not wait for a long report.
+    minThreads: 1,
+    maxThreads: 2,
+    idleTimeout: 10_000,
+    niceIncrement: 10,
+    // A thread that waits on atomics cannot collect its garbage between tasks.
+    atomics: 'disabled',
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },
+  });
+  return async (name, ...args) => {
+    const { result, refusal } = await pool.run({ name, args }).catch(explainExhaustion);
+    return refusal ? refuse(refusal, refusal.fields) : (result as never);
+  };
+}
