@@ -10,10 +10,11 @@ export function withNext(route: string, next: string | undefined): string {
   return next ? `${route}?next=${encodeURIComponent(next)}` : route;
 }
 
+export function isSetUp({ role, agentProfile, buyerProfile }: User): boolean {
+  return { agent: agentProfile !== null, buyer: buyerProfile !== null, seller: true }[role];
+}
+
 /** Where someone goes once they are signed in. */
-export function landingFor({ role, agentProfile, buyerProfile }: User, next?: string): string {
-  const isSetUp = { agent: agentProfile !== null, buyer: buyerProfile !== null, seller: true }[
-    role
-  ];
-  return isSetUp ? (next ?? `/${role}`) : withNext('/onboarding', next);
+export function landingFor(user: User, next?: string): string {
+  return isSetUp(user) ? (next ?? `/${user.role}`) : withNext('/onboarding', next);
 }

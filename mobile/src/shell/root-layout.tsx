@@ -13,10 +13,12 @@ import { PanicControl } from '@/features/safety/panic-control';
 import { SafetyProvider } from '@/features/safety/safety-provider';
 import { StatusBanner } from '@/outbox/status-banner';
 import { ConfirmHost } from '@/ui/confirm';
+import { Row } from '@/ui/layout';
 import { AlwaysInReachContext } from '@/ui/sheet';
 import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { Gate } from './gate';
+import { SideBar } from './side-bar';
 import { useHeadingFont } from './use-heading-font';
 
 const panicControl = <PanicControl />;
@@ -29,10 +31,13 @@ function Screens(): ReactElement {
         <Monitored>
           <KioskLock>
             <StatusBanner />
-            <Stack
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
-              screenLayout={({ route, children }) => <Gate route={route}>{children}</Gate>}
-            />
+            <Row grow gap={0} align="stretch">
+              <SideBar />
+              <Stack
+                screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+                screenLayout={({ route, children }) => <Gate route={route}>{children}</Gate>}
+              />
+            </Row>
             <NotificationListener />
             <IncomingAlert />
           </KioskLock>

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { FooterRowContext } from './footer';
 import { Icon, type IconType } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { MIN_TARGET, radius, space, useColors, type Color } from './theme';
+import { useEqualShare } from './use-equal-share';
 
 type Kind = 'primary' | 'secondary' | 'quiet' | 'danger';
 
@@ -19,7 +21,7 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: Kind;
   icon?: IconType;
   compact?: boolean;
-  /** Shares a row's width with its neighbours. */
+  /** Shares a row's width equally with its neighbors. */
   grow?: boolean;
 }
 
@@ -33,6 +35,8 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const equalShare = useEqualShare('fit-content');
+  const isInFooterRow = useContext(FooterRowContext);
   const { ink, fill } = KINDS[kind];
   return (
     <Tappable
@@ -40,7 +44,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        grow && styles.grow,
+        isInFooterRow ? fill && styles.inFooterRow : grow && equalShare,
         fill && { backgroundColor: colors[fill] },
         style,
       ]}
@@ -104,7 +108,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   compact: { minHeight: MIN_TARGET, paddingHorizontal: space(3) },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  inFooterRow: { minWidth: space(44) },
   icon: {
     width: MIN_TARGET,
     height: MIN_TARGET,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconType } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
-import { MIN_TARGET, radius, space, useColors } from './theme';
+import { MIN_TARGET, space, useColors } from './theme';
 import type { Action } from './use-action';
 
 interface ChipProps {
@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET,
     maxWidth: '100%',
     paddingHorizontal: space(4),
-    borderRadius: radius.pill,
+    paddingVertical: space(1),
+    borderRadius: MIN_TARGET / 2,
     borderWidth: 1,
     flexDirection: 'row',
     alignItems: 'center',

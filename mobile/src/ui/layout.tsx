@@ -59,8 +59,8 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <Column style={{ marginTop: space(2) }}>
-      <Row>
-        <Text size="title" heading={2} grow>
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+        <Text size="title" heading={2}>
           {title}
         </Text>
         {action}

@@ -10,6 +10,7 @@ import { space } from './theme';
 const MIN_COLUMN_WIDTH = 270;
 const MAX_COLUMNS = 3;
 const HALF_GUTTER = { paddingHorizontal: GUTTER / 2 };
+const CONTENT = { ...HALF_GUTTER, paddingTop: space(2), paddingBottom: space(6) };
 const SCREENS_KEPT_DRAWN = 7;
 
 interface ListScreenProps<Item> extends ScreenProps {
@@ -49,7 +50,7 @@ export function ListScreen<Item extends { id: string }>({
   return (
     <ScreenFrame {...frame}>
       <View
-        style={[{ flex: 1 }, contentWidth(frame.wide)]}
+        style={{ flex: 1 }}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
         <FlatList
@@ -77,7 +78,7 @@ export function ListScreen<Item extends { id: string }>({
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           refreshControl={refreshControl}
-          contentContainerStyle={{ ...HALF_GUTTER, paddingTop: space(2), paddingBottom: space(6) }}
+          contentContainerStyle={[CONTENT, contentWidth(frame.wide)]}
         />
       </View>
     </ScreenFrame>

@@ -10,9 +10,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { IconButton } from './button';
-import { Column, Row } from './layout';
+import { Footer } from './footer';
+import { Row } from './layout';
 import { Loaded, type Loadable } from './states';
-import { Text } from './text';
+import { BAR_TEXT_GROWTH, Text } from './text';
 import { space, useColors } from './theme';
 import { useAction, type Action } from './use-action';
 
@@ -57,7 +58,13 @@ export function ScreenFrame({ title, actions, footer, wide, children }: ScreenPr
     <View role="main" style={{ flex: 1, backgroundColor: ground }}>
       <Row gap={1} style={[styles.header, tab && styles.tabHeader, contentWidth(wide)]}>
         {!tab && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
-        <Text size={tab ? 'display' : 'title'} heading={1} grow numberOfLines={2}>
+        <Text
+          size={tab ? 'display' : 'title'}
+          heading={1}
+          grow
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+        >
           {title}
         </Text>
         {actions}
@@ -66,9 +73,7 @@ export function ScreenFrame({ title, actions, footer, wide, children }: ScreenPr
       {children}
       {footer ? (
         <View style={{ borderTopWidth: 1, borderColor: line }}>
-          <Column gap={2} style={[styles.footer, contentWidth()]}>
-            {footer}
-          </Column>
+          <Footer style={[styles.footer, contentWidth(wide)]}>{footer}</Footer>
         </View>
       ) : null}
     </View>

@@ -5,6 +5,7 @@ import { Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { MIN_TARGET, radius, space, useColors } from './theme';
+import { useEqualShare } from './use-equal-share';
 
 interface SegmentsProps<Value extends string> {
   label: string;
@@ -21,11 +22,14 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   const { sunken, surface, outline } = useColors();
+  const equalShare = useEqualShare('min-content');
   return (
     <Row
       role="radiogroup"
       aria-label={label}
       gap={0}
+      align="stretch"
+      wrap
       style={[styles.track, { backgroundColor: sunken }]}
     >
       {valuesOf(options).map((option) => {
@@ -36,7 +40,11 @@ export function Segments<Value extends string>({
             role="radio"
             aria-checked={isOn}
             onPress={() => onChange(option)}
-            style={[styles.segment, isOn && { backgroundColor: surface, borderColor: outline }]}
+            style={[
+              styles.segment,
+              equalShare,
+              isOn && { backgroundColor: surface, borderColor: outline },
+            ]}
           >
             <Text size="small" bold center color={isOn ? 'text' : 'muted'}>
               {options[option]}
@@ -51,7 +59,6 @@ export function Segments<Value extends string>({
 const styles = StyleSheet.create({
   track: { borderRadius: radius.control, maxWidth: space(105) },
   segment: {
-    flex: 1,
     minHeight: MIN_TARGET,
     paddingHorizontal: space(2),
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { Footer } from './footer';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { space, useColors, useIsWide } from './theme';
@@ -49,11 +50,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
-            {footer ? (
-              <Column gap={2} style={styles.footer}>
-                {footer}
-              </Column>
-            ) : null}
+            {footer ? <Footer style={styles.footer}>{footer}</Footer> : null}
           </View>
         </Column>
         <View style={{ backgroundColor: ground, paddingBottom: insets.bottom }}>

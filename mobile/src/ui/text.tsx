@@ -2,6 +2,12 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { HEADING_FONT, typeSizes, useColors, type Color } from './theme';
 
+/** As in the phone's own type styles, what is already large grows least with the text size setting. */
+const GROWTH = { display: 1.3, title: 1.6, body: 2, small: 2, caption: 2 };
+
+/** For words in a bar, which never scrolls away. */
+export const BAR_TEXT_GROWTH = 1.2;
+
 interface TextProps extends NativeTextProps {
   size?: keyof typeof typeSizes;
   color?: Color;
@@ -27,6 +33,7 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={GROWTH[size]}
       {...props}
       style={[
         typeSizes[size],

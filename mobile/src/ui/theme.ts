@@ -8,7 +8,9 @@ export type Tone = 'neutral' | 'positive' | 'warning' | 'danger';
 
 export const HEADING_FONT = 'Fraunces';
 
+const SMALLEST_PHONE_WIDTH = 320;
 const TABLET_WIDTH = 768;
+const DESK_WIDTH = 1024;
 
 const TONES: Record<Tone, [ink: Color, fill: Color]> = {
   neutral: ['text', 'sunken'],
@@ -20,6 +22,14 @@ const TONES: Record<Tone, [ink: Color, fill: Color]> = {
 export const useColors = (): Palette => (useColorScheme() === 'dark' ? dark : light);
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= TABLET_WIDTH;
+
+export const useIsDesk = (): boolean => useWindowDimensions().width >= DESK_WIDTH;
+
+/** Large text leaves words less room than the smallest phone gives them at the usual size. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < SMALLEST_PHONE_WIDTH;
+}
 
 export function useTone(tone: Tone): { ink: Color; fill: string } {
   const [ink, fill] = TONES[tone];

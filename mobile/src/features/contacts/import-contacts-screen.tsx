@@ -20,7 +20,7 @@ import { Row } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { Stat } from '@/ui/stat';
+import { Stat, Stats } from '@/ui/stat';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { messageOf } from '@/ui/use-action';
@@ -88,11 +88,11 @@ function Outcome({
     <>
       <Empty icon={CircleCheck} title="Import finished" hint={fileName} />
       <Card>
-        <Row align="flex-start" gap={1}>
+        <Stats>
           {Object.entries(counts).map(([label, count]) => (
             <Stat key={label} label={label} value={count.toLocaleString('en-US')} />
           ))}
-        </Row>
+        </Stats>
       </Card>
       <EntryNotes title="Skipped" notes={skipped} />
       <EntryNotes title="To check" notes={warnings} />

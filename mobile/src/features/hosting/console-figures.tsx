@@ -3,8 +3,7 @@ import { formatAverage, formatCount, formatPercent } from '@open-house/contract/
 import type { Summary } from '@open-house/contract/reports/figures';
 import type { ReactElement } from 'react';
 import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
-import { Stat } from '@/ui/stat';
+import { Stat, Stats } from '@/ui/stat';
 
 interface ConsoleFiguresProps {
   /** Absent while loading, and with no signal. */
@@ -15,7 +14,7 @@ interface ConsoleFiguresProps {
 export function ConsoleFigures({ figures, rsvpCount }: ConsoleFiguresProps): ReactElement {
   return (
     <Card>
-      <Row gap={0} align="flex-start">
+      <Stats>
         <Stat
           label={figures?.visits === 1 ? 'Visitor' : 'Visitors'}
           value={formatCount(figures?.visits ?? null)}
@@ -31,7 +30,7 @@ export function ConsoleFigures({ figures, rsvpCount }: ConsoleFiguresProps): Rea
           value={formatPercent(figures?.preapprovedPercent)}
           detail={figures && countOf(figures.preapprovalAnswers, 'answer')}
         />
-      </Row>
+      </Stats>
     </Card>
   );
 }

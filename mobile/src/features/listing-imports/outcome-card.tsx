@@ -6,19 +6,19 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
-import { Divider, Row } from '@/ui/layout';
-import { Stat } from '@/ui/stat';
+import { Divider } from '@/ui/layout';
+import { Stat, Stats } from '@/ui/stat';
 
 export function OutcomeCard({ outcome }: { outcome: ImportOutcome }): ReactElement {
   const { created, updated, unchanged, skipped, drafts, events, pastOpenHouses } = outcome;
   const counts = { New: created, Updated: updated, Same: unchanged, Skipped: skipped.length };
   return (
     <Card>
-      <Row gap={0} align="flex-start">
+      <Stats>
         {Object.entries(counts).map(([label, count]) => (
           <Stat key={label} label={label} value={count.toLocaleString('en-US')} />
         ))}
-      </Row>
+      </Stats>
       {drafts + events + pastOpenHouses > 0 && <Divider />}
       {events > 0 && <IconLine icon={CalendarPlus} text={countOf(events, 'new open house')} />}
       {pastOpenHouses > 0 && (

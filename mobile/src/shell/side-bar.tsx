@@ -1,0 +1,87 @@
+import type { User } from '@open-house/contract/accounts/user';
+import { router, useSegments } from 'expo-router';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useUserIfAny } from '@/api/session';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Tappable } from '@/ui/tappable';
+import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
+import { radius, space, useColors, useIsDesk, useIsWide } from '@/ui/theme';
+import { isSetUp } from './landing';
+import { TABS } from './tabs';
+
+interface Place {
+  group: User['role'];
+  route: string;
+}
+
+/** The open tab, or the one that the screens above it were opened from. */
+function useLastTab(): { lastTab: Place | undefined; isOnTop: boolean } {
+  const [group = '', route = 'index']: string[] = useSegments();
+  const [lastTab, setLastTab] = useState<Place>();
+  const isOnTop = group in TABS;
+  if (isOnTop && (lastTab?.group !== group || lastTab.route !== route))
+    setLastTab({ group: group as Place['group'], route });
+  return { lastTab, isOnTop };
+}
+
+/** The tabs, from tablet width up. At a desk there is room to keep them beside every screen. */
+export function SideBar(): ReactElement | null {
+  const user = useUserIfAny();
+  const { line, actionSoft } = useColors();
+  const [isWide, isDesk] = [useIsWide(), useIsDesk()];
+  const { lastTab, isOnTop } = useLastTab();
+  if (!user || !(isOnTop ? isWide : isDesk && isSetUp(user))) return null;
+
+  const group = lastTab?.group ?? user.role;
+  function open(route: string): void {
+    const href = route === 'index' ? `/${group}` : `/${group}/${route}`;
+    if (isOnTop) router.navigate(href);
+    else router.dismissTo(href);
+  }
+
+  return (
+    <View role="navigation" style={[styles.bar, { borderColor: line }]}>
+      <Row gap={2} style={styles.brand}>
+        <Icon of={DoorOpen} size={26} color="action" />
+        <Text size="title" color="action" allowFontScaling={false}>
+          Open House
+        </Text>
+      </Row>
+      <Column role="tablist" gap={1}>
+        {TABS[group].map(({ route, label, icon }) => {
+          const isOpen = lastTab?.route === route;
+          const ink = isOpen ? 'action' : 'muted';
+          return (
+            <Tappable
+              key={route}
+              role="tab"
+              aria-selected={isOpen}
+              onPress={() => open(route)}
+              style={[styles.tab, isOpen && { backgroundColor: actionSoft }]}
+            >
+              <Icon of={icon} size={22} color={ink} />
+              <Text bold={isOpen} color={ink} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { width: space(54), borderRightWidth: 1, padding: space(3) },
+  brand: { padding: space(3), marginBottom: space(3) },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(3),
+    padding: space(3),
+    borderRadius: radius.control,
+  },
+});
