@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { typed } from './fields';
 
-/** A number as people type it, in E.164. Null when it cannot be dialled. */
+/** A number as people type it, in E.164. Null when it cannot be dialed. */
 export function parsePhone(value: string): string | null {
   const parsed = parsePhoneNumberFromString(value, 'US');
   // The library lets a seven-digit North American number pass, though it lacks its area code.
@@ -9,10 +9,12 @@ export function parsePhone(value: string): string | null {
   return parsed?.isPossible() && !lacksAreaCode ? parsed.number : null;
 }
 
+const NORTH_AMERICAN = /^\+1(\d{3})(\d{3})(\d{4})$/;
+
 export function formatPhone(e164: string): string {
-  const parsed = parsePhoneNumberFromString(e164);
-  if (!parsed) return e164;
-  return parsed.countryCallingCode === '1' ? parsed.formatNational() : parsed.formatInternational();
+  // The library first tries such a number against 25 countries, too slowly for a long list.
+  if (NORTH_AMERICAN.test(e164)) return e164.replace(NORTH_AMERICAN, '($1) $2-$3');
+  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
 }
 
 export const phone = typed((value) => parsePhone(value) ?? value).test(

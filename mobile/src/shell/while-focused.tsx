@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
+import { webStyle } from '@/ui/web-style';
 
 // Unlike `display: none`, this keeps the tab's layout and its scroll position.
-const HIDDEN = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+const HIDDEN = webStyle({ visibility: 'hidden' });
 
 /** A browser stacks the other tabs behind the open one, where the keyboard would still reach them. */
 export function WhileFocused({ children }: { children: ReactNode }): ReactElement {

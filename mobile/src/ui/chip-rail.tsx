@@ -1,10 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { Row } from './layout';
 import { GUTTER } from './screen';
-import { space } from './theme';
+import { space, useIsWide } from './theme';
 
-/** One line of chips, which scrolls sideways to the screen's edges. */
+/** One line of chips, which scrolls sideways to the screen's edges. A mouse cannot, so at a desk they wrap. */
 export function ChipRail({ children }: { children: ReactNode }): ReactElement {
+  if (useIsWide())
+    return (
+      <Row wrap gap={2}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal

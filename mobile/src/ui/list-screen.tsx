@@ -1,86 +1,13 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
-import type { PagedQuery } from '@/api/queries';
-import { Button } from './button';
-import { Column, Row } from './layout';
-import { contentWidth, GUTTER, ScreenFrame, usePullToRefresh, type ScreenProps } from './screen';
-import { Loaded } from './states';
-import { space } from './theme';
+import type { ReactElement } from 'react';
+import { PagedList, type PagedListProps } from './paged-list';
+import { ScreenFrame, type ScreenProps } from './screen';
 
-const MIN_COLUMN_WIDTH = 270;
-const MAX_COLUMNS = 3;
-const HALF_GUTTER = { paddingHorizontal: GUTTER / 2 };
-const CONTENT = { ...HALF_GUTTER, paddingTop: space(2), paddingBottom: space(6) };
-const SCREENS_KEPT_DRAWN = 7;
-
-interface ListScreenProps<Item> extends ScreenProps {
-  query: PagedQuery<{ items: Item[] }>;
-  renderItem: (item: Item, place: { index: number; items: Item[] }) => ReactNode;
-  empty: ReactElement;
-  /** Between items, in steps of the spacing scale. */
-  gap?: number;
-}
-
-/** A list that pages as it scrolls, under `children`. With `wide`, it is a grid where there is room. */
-export function ListScreen<Item extends { id: string }>({
-  query,
-  renderItem,
-  empty,
-  gap = 3,
-  children,
-  ...frame
-}: ListScreenProps<Item>): ReactElement {
-  const [width, setWidth] = useState(0);
-  const refreshControl = usePullToRefresh(() => query.refetch());
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const columns = frame.wide ? Math.min(MAX_COLUMNS, Math.floor(width / MIN_COLUMN_WIDTH)) || 1 : 1;
-  const loadMore = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
-
-  // The list's own columns cannot change in number without losing what was typed in its header.
-  const renderRow = (first: number): ReactElement => (
-    <Row gap={0} align="stretch" style={{ paddingBottom: space(gap) }}>
-      {items.slice(first, first + columns).map((item, column) => (
-        <View key={item.id} style={[HALF_GUTTER, { width: `${100 / columns}%` }]}>
-          {renderItem(item, { index: first + column, items })}
-        </View>
-      ))}
-    </Row>
-  );
-
+export function ListScreen<Item extends { id: string }>(
+  props: ScreenProps & PagedListProps<Item>,
+): ReactElement {
   return (
-    <ScreenFrame {...frame}>
-      <View
-        style={{ flex: 1 }}
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      >
-        <FlatList
-          data={items.filter((_, index) => index % columns === 0)}
-          keyExtractor={({ id }) => id}
-          renderItem={({ index }) => renderRow(index * columns)}
-          ListHeaderComponent={
-            children ? (
-              <Column gap={4} style={[HALF_GUTTER, { paddingBottom: space(4) }]}>
-                {children}
-              </Column>
-            ) : null
-          }
-          ListEmptyComponent={
-            <View style={HALF_GUTTER}>
-              <Loaded query={query}>{() => empty}</Loaded>
-            </View>
-          }
-          ListFooterComponent={
-            query.hasNextPage ? <Button kind="quiet" label="Show more" onPress={loadMore} /> : null
-          }
-          onEndReached={() => query.hasNextPage && void loadMore()}
-          onEndReachedThreshold={1.5}
-          windowSize={SCREENS_KEPT_DRAWN}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          refreshControl={refreshControl}
-          contentContainerStyle={[CONTENT, contentWidth(frame.wide)]}
-        />
-      </View>
+    <ScreenFrame {...props}>
+      <PagedList {...props} />
     </ScreenFrame>
   );
 }

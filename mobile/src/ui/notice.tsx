@@ -35,7 +35,12 @@ export function Notice({
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
       align="flex-start"
-      style={{ backgroundColor: fill, borderRadius: radius.control, padding: space(3) }}
+      style={{
+        width: '100%',
+        backgroundColor: fill,
+        borderRadius: radius.control,
+        padding: space(3),
+      }}
     >
       <Icon of={icon} color={ink} />
       <Column gap={1} grow>

@@ -1,15 +1,20 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Column } from './layout';
 import { TabHeaderContext } from './screen';
-import { useIsDesk, useIsWide } from './theme';
+import { space, useIsDesk, useIsWide } from './theme';
+import { webStyle } from './web-style';
 
 const SIDE_BY_SIDE: ViewStyle = { flexDirection: 'row', alignItems: 'flex-start' };
+const PINNED = webStyle({ position: 'sticky', top: space(2) });
 
-/** On a tablet, a tab's side bar leaves room for only one. */
+const InPaneContext = createContext(false);
+
+/** There is no room for two inside a pane, or beside a tablet's side bar. */
 export function useHasTwoPanes(): boolean {
   const [isWide, isDesk] = [useIsWide(), useIsDesk()];
-  return useContext(TabHeaderContext) ? isDesk : isWide;
+  const isTab = useContext(TabHeaderContext) !== null;
+  return !useContext(InPaneContext) && (isTab ? isDesk : isWide);
 }
 
 /** In a `wide` screen: stacks its panes on a phone, and sets them side by side where there is room. */
@@ -22,17 +27,18 @@ export function Panes({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** `share` is its part of the width, against its neighbor's. */
-export function Pane({
-  share = 1,
-  children,
-}: {
+interface PaneProps {
+  /** Its part of the width, against its neighbor's. */
   share?: number;
+  /** In a browser, it stays in view while its neighbor scrolls. */
+  pinned?: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function Pane({ share = 1, pinned, children }: PaneProps): ReactElement {
   return (
-    <Column gap={4} style={useHasTwoPanes() && { flex: share }}>
-      {children}
+    <Column gap={4} style={useHasTwoPanes() && [{ flex: share }, pinned && PINNED]}>
+      <InPaneContext value>{children}</InPaneContext>
     </Column>
   );
 }

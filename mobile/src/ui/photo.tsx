@@ -3,7 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useDevice } from '@/device/device';
-import { CoverImage } from './cover-image';
+import { CoverImage, type CoverImageProps } from './cover-image';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { useColors } from './theme';
@@ -13,22 +13,36 @@ interface PhotoProps {
   size?: PhotoSize;
   /** Leave it out where the words beside the photo already say what it shows. */
   label?: string;
+  /** `contain` shows the whole photo, with nothing behind it. */
+  fit?: CoverImageProps['fit'];
   style: StyleProp<ViewStyle>;
 }
 
-export function Photo({ photoId, size = 'small', label = '', style }: PhotoProps): ReactElement {
+export function Photo({
+  photoId,
+  size = 'small',
+  label = '',
+  fit = 'cover',
+  style,
+}: PhotoProps): ReactElement {
   const { serverUrl } = useDevice();
   const { sunken } = useColors();
+  const hasBackdrop = fit === 'cover';
   return (
     <Column
       aria-hidden={!label}
       align="center"
       justify="center"
-      style={[{ backgroundColor: sunken, overflow: 'hidden' }, style]}
+      style={[{ overflow: 'hidden' }, hasBackdrop && { backgroundColor: sunken }, style]}
     >
-      <Icon of={House} size={24} color="outline" />
+      {hasBackdrop && <Icon of={House} size={24} color="outline" />}
       {photoId && (
-        <CoverImage key={photoId} url={serverUrl + links.photo(photoId, size)} label={label} />
+        <CoverImage
+          key={photoId}
+          url={serverUrl + links.photo(photoId, size)}
+          label={label}
+          fit={fit}
+        />
       )}
     </Column>
   );

@@ -24,6 +24,8 @@ export const TabHeaderContext = createContext<{ accessory: ReactNode } | null>(n
 
 export interface ScreenProps {
   title: string;
+  /** Takes the title's place, for all but screen readers. */
+  heading?: ReactElement;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
   /** The main action, pinned in thumb's reach. */
@@ -51,7 +53,14 @@ export function usePullToRefresh(
 }
 
 /** A header and a footer around content that does its own scrolling. */
-export function ScreenFrame({ title, actions, footer, wide, children }: ScreenProps): ReactElement {
+export function ScreenFrame({
+  title,
+  heading,
+  actions,
+  footer,
+  wide,
+  children,
+}: ScreenProps): ReactElement {
   const { ground, line } = useColors();
   const tab = useContext(TabHeaderContext);
   return (
@@ -64,9 +73,11 @@ export function ScreenFrame({ title, actions, footer, wide, children }: ScreenPr
           grow
           numberOfLines={2}
           maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+          style={heading && styles.onlySpoken}
         >
           {title}
         </Text>
+        {heading && <View style={{ flex: 1 }}>{heading}</View>}
         {actions}
         {tab?.accessory}
       </Row>
@@ -124,6 +135,7 @@ const styles = StyleSheet.create({
     paddingRight: space(2),
   },
   tabHeader: { minHeight: space(17), paddingLeft: GUTTER, paddingTop: space(2) },
+  onlySpoken: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   content: {
     flexGrow: 1,
     gap: space(4),

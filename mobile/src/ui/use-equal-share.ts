@@ -1,5 +1,6 @@
-import { Platform, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useIsCramped } from './theme';
+import { webStyle } from './web-style';
 
 /**
  * The style of things that share a row equally, until their words need more. A browser can tell
@@ -10,6 +11,6 @@ export function useEqualShare(least: 'fit-content' | 'min-content'): ViewStyle {
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: useIsCramped() ? 'auto' : 0,
-    ...(Platform.OS === 'web' && ({ minWidth: least } as object)),
+    ...webStyle({ minWidth: least }),
   };
 }

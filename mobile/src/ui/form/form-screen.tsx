@@ -4,27 +4,36 @@ import type { ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '../button';
 import { useConfirm } from '../confirm';
+import { Row } from '../layout';
 import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screen';
 import type { Form } from './use-form';
 
+interface SubmitProps<Values extends FieldValues> {
+  form: Form<Values>;
+  label: string;
+  /** A second button, with `grow`, that shares the line. */
+  beside?: ReactElement;
+}
+
 export function Submit<Values extends FieldValues>({
   form,
   label,
-}: {
-  form: Form<Values>;
-  label: string;
-}): ReactElement {
+  beside,
+}: SubmitProps<Values>): ReactElement {
   return (
     <>
       {form.problem && <Notice tone="danger" text={form.problem} />}
-      <Button label={label} onPress={form.submit} />
+      <Row wrap gap={2}>
+        {beside}
+        <Button grow label={label} onPress={form.submit} />
+      </Row>
     </>
   );
 }
 
-interface FormScreenProps<Values extends FieldValues> extends ScreenProps {
-  form: Form<Values>;
+interface FormScreenProps<Values extends FieldValues>
+  extends ScreenProps, Omit<SubmitProps<Values>, 'label'> {
   submitLabel: string;
 }
 
@@ -32,6 +41,7 @@ interface FormScreenProps<Values extends FieldValues> extends ScreenProps {
 export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
+  beside,
   footer,
   ...screen
 }: FormScreenProps<Values>): ReactElement {
@@ -53,7 +63,7 @@ export function FormScreen<Values extends FieldValues>({
       {...screen}
       footer={
         <>
-          <Submit form={form} label={submitLabel} />
+          <Submit form={form} label={submitLabel} beside={beside} />
           {footer}
         </>
       }

@@ -1,7 +1,9 @@
+import { formatMoney, parseMoney } from '@open-house/contract/core/money';
 import type { ReactElement, Ref } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, space, typeSizes, useColors } from '../theme';
+import { webStyle } from '../web-style';
 import { FieldFrame, type FieldProps } from './field';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -21,6 +23,7 @@ const KINDS = {
   zip: { inputMode: 'numeric', autoComplete: 'postal-code' },
   whole: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
+  money: { inputMode: 'decimal' },
   search: { autoCorrect: false, autoComplete: 'off', inputMode: 'search', enterKeyHint: 'search' },
 } satisfies Record<string, TextInputProps>;
 
@@ -65,13 +68,22 @@ export function TextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control: form.control, name });
+  const text = String(value ?? '');
+
+  function leave(): void {
+    // With its commas, an amount shows a missing zero.
+    const amount = input.kind === 'money' && fieldState.isDirty && parseMoney(text);
+    if (amount) onChange(formatMoney(amount));
+    onBlur();
+  }
+
   return (
     <FieldFrame label={input.label} hint={hint} error={fieldState.error?.message}>
       <Input
         ref={ref}
-        value={String(value ?? '')}
+        value={text}
         onChangeText={onChange}
-        onBlur={onBlur}
+        onBlur={leave}
         isInvalid={fieldState.invalid}
         {...input}
       />
@@ -88,5 +100,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     fontSize: typeSizes.body.fontSize,
   },
-  paragraph: { minHeight: space(26) },
+  paragraph: { minHeight: space(26), ...webStyle({ fieldSizing: 'content' }) },
 });
