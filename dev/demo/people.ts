@@ -63,12 +63,12 @@ export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
     email?: string,
   ): Promise<DemoAgent> {
     const person = await signUp('agent', name, email);
-    const licence = {
+    const license = {
       licenseNo: String(9_540_000 + accounts * 1_373),
       memberId: `${state}${20_400 + accounts * 17}`,
     };
     const { agentCode } = await person.call(agentsApi.saveProfile, {
-      ...licence,
+      ...license,
       state,
       brokerage,
       phone: `${areaCode}-555-01${10 + accounts}`,

@@ -25,7 +25,7 @@ export const HOME = {
   lng: -71.104,
 };
 
-export const LICENCE = {
+export const LICENSE = {
   licenseNo: '9501234',
   memberId: 'CN20417',
   state: 'MA',
@@ -60,9 +60,9 @@ export function castOf(server, addAccount = (account) => register(server.url, ac
       return admin;
     },
 
-    async agent({ displayName = 'Alex Agent', status = 'verified', ...licence } = {}) {
+    async agent({ displayName = 'Alex Agent', status = 'verified', ...license } = {}) {
       const agent = await signUp('agent', displayName);
-      const { agentCode } = await agent.call(agentsApi.saveProfile, { ...LICENCE, ...licence });
+      const { agentCode } = await agent.call(agentsApi.saveProfile, { ...LICENSE, ...license });
       if (status !== 'pending') await cast.setAgentStatus(agent, status);
       return { ...agent, agentCode };
     },

@@ -8,7 +8,7 @@ import { DEFAULT_AGENT_REGIONS } from '@open-house/contract/agents/regions';
 import { INVALID, NOT_FOUND, VERIFICATION_REQUIRED } from '@open-house/contract/core/errors';
 import { MINUTE } from '@open-house/contract/core/time';
 import { beforeEach, expect, test } from 'vitest';
-import { LICENCE } from '../../../test/cast';
+import { LICENSE } from '../../../test/cast';
 import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
@@ -22,7 +22,7 @@ beforeEach(async () => {
   agent = await cast.agent({ status: 'pending' });
 });
 
-const save = (changes) => agent.call(agentsApi.saveProfile, { ...LICENCE, ...changes });
+const save = (changes) => agent.call(agentsApi.saveProfile, { ...LICENSE, ...changes });
 const answer = (status, more) =>
   admin.call(agentsApi.setStatus, { userId: agent.id, status, ...more });
 const applications = async (status) => (await admin.call(agentsApi.applications, { status })).items;
