@@ -13,7 +13,11 @@ export function fakeDevice() {
     newId: randomUUID,
     composer: { open: answering('opened') },
     haptics: { tick: jest.fn(), confirm: jest.fn() },
-    location: { current: answering('denied'), lastKnown: answering(null) },
+    location: {
+      current: answering('denied'),
+      withoutAsking: answering(null),
+      lastKnown: answering(null),
+    },
     network: { onChange: jest.fn(() => () => {}) },
     otherApps: {
       dial: answering('opened'),

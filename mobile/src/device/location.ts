@@ -10,6 +10,8 @@ export interface Fix extends Position {
 export interface Location {
   /** Asks for permission if need be, and waits for a fresh fix. */
   current(): Promise<Fix | 'denied' | 'unavailable'>;
+  /** Waits for a fresh fix, but shows no dialog of any kind. */
+  withoutAsking(): Promise<Fix | null>;
   /** Never asks and never waits for a fix. */
   lastKnown(): Promise<Fix | null>;
 }
@@ -28,17 +30,31 @@ export function toFix({ coords, timestamp }: ExpoLocation.LocationObject): Fix {
   };
 }
 
+/** Whether a position can be had without asking. */
+export const isPermitted = (): Promise<boolean> =>
+  ExpoLocation.getForegroundPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
+
+function freshFix(options?: ExpoLocation.LocationOptions): Promise<Fix | null> {
+  const fix = ExpoLocation.getCurrentPositionAsync({ ...FRESH, ...options }).then(toFix);
+  const tooSlow = new Promise<null>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, null));
+  return Promise.race([fix.catch(() => null), tooSlow]);
+}
+
 export const location: Location = {
   async current() {
     try {
       if (!(await ExpoLocation.requestForegroundPermissionsAsync()).granted) return 'denied';
-      const tooSlow = new Promise<'unavailable'>((resolve) =>
-        setTimeout(() => resolve('unavailable'), FIX_TIMEOUT_MS),
-      );
-      return await Promise.race([ExpoLocation.getCurrentPositionAsync(FRESH).then(toFix), tooSlow]);
+      return (await freshFix()) ?? 'unavailable';
     } catch {
       return 'unavailable';
     }
+  },
+
+  async withoutAsking() {
+    return (await isPermitted()) ? freshFix({ mayShowUserSettingsDialog: false }) : null;
   },
 
   async lastKnown() {

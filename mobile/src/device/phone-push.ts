@@ -1,16 +1,19 @@
+import type { NotificationType } from '@open-house/contract/notifications/notification';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { Push } from './push';
 
-const { AndroidImportance } = Notifications;
+const { AndroidImportance, PermissionStatus } = Notifications;
 
-// The open app shows its own toast, so the system adds a banner and a sound only to a panic alert.
+// The open app shows its own toast, so the system adds a banner and a sound only to these.
+const LOUD_TYPES: unknown[] = ['panic', 'safety_reminder'] satisfies NotificationType[];
+
 Notifications.setNotificationHandler({
   handleNotification({ request }) {
-    const isPanic = request.content.data?.type === 'panic';
+    const isLoud = LOUD_TYPES.includes(request.content.data?.type);
     return Promise.resolve({
-      shouldShowBanner: isPanic,
-      shouldPlaySound: isPanic,
+      shouldShowBanner: isLoud,
+      shouldPlaySound: isLoud,
       shouldShowList: true,
       shouldSetBadge: false,
     });
@@ -32,9 +35,10 @@ async function createChannels(): Promise<void> {
 
 export const phonePush: Push = {
   async permission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'unasked' : 'denied';
+    const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === PermissionStatus.GRANTED) return 'granted';
+    // Android can hold the permission while notifications are off, which only its settings can undo.
+    return canAskAgain && !granted ? 'unasked' : 'denied';
   },
 
   async askPermission() {

@@ -1,7 +1,7 @@
 import * as ExpoLocation from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { toFix, type Fix } from './location';
+import { isPermitted, toFix, type Fix } from './location';
 
 export type TrackingProblem = 'denied' | 'unavailable';
 
@@ -22,7 +22,8 @@ const FIX_EVERY_MS = 60_000;
 const OPTIONS: ExpoLocation.LocationTaskOptions = {
   accuracy: ExpoLocation.Accuracy.High,
   timeInterval: FIX_EVERY_MS,
-  deferredUpdatesInterval: FIX_EVERY_MS,
+  // Shorter, or Android would hold back a fix that came a moment early until the next one.
+  deferredUpdatesInterval: FIX_EVERY_MS * 0.8,
   // A phone that lies still must get fixes too, since a fix is its chance to notice the event's end.
   distanceInterval: 0,
   pausesUpdatesAutomatically: false,
@@ -36,12 +37,6 @@ const OPTIONS: ExpoLocation.LocationTaskOptions = {
 // A browser reports the background permission as granted, and then throws.
 const IS_SUPPORTED = Platform.OS !== 'web';
 
-const isPermitted = (): Promise<boolean> =>
-  ExpoLocation.getForegroundPermissionsAsync().then(
-    ({ granted }) => granted,
-    () => false,
-  );
-
 async function askPermission(): Promise<'granted' | 'denied'> {
   if (!(await ExpoLocation.requestForegroundPermissionsAsync()).granted) return 'denied';
   // "Always" lets the system revive the task. It runs without that too, so a no is not a failure.
@@ -49,8 +44,10 @@ async function askPermission(): Promise<'granted' | 'denied'> {
   return 'granted';
 }
 
-async function start(): Promise<'started' | 'denied'> {
+async function start(): Promise<'started' | TrackingProblem> {
   if (!(await isPermitted())) return 'denied';
+  // Android would start all the same, get no fix, and so never notice the event's end.
+  if (!(await ExpoLocation.hasServicesEnabledAsync())) return 'unavailable';
   await ExpoLocation.startLocationUpdatesAsync(TASK, OPTIONS);
   return 'started';
 }

@@ -32,7 +32,7 @@ export function useBackgroundTracking(): void {
 
 /** Keeps an open alert's position fresh, but not from the laptop that was left at the office. */
 export function useAlertFixes(): void {
-  const { location, tracking } = useDevice();
+  const { location } = useDevice();
   const { call } = useConnection();
   const stored = useObserved(useSafety().store.stored);
   const alertId = stored?.plan?.alert?.id;
@@ -41,14 +41,13 @@ export function useAlertFixes(): void {
   useEffect(() => {
     if (!alertId || !isWithAgent) return;
     async function report(): Promise<void> {
-      // A permission dialog now would cover the composer.
-      if (!(await tracking.isPermitted())) return;
-      const fix = await location.current();
+      // A dialog now would cover the composer.
+      const fix = await location.withoutAsking();
       // A fix that is lost or late is made good by the next.
-      if (typeof fix !== 'string') await reportFix(call, fix).catch(() => {});
+      if (fix) await reportFix(call, fix).catch(() => {});
     }
     void report();
     const repeating = setInterval(() => void report(), ALERT_FIX_EVERY_MS);
     return () => clearInterval(repeating);
-  }, [alertId, isWithAgent, call, location, tracking]);
+  }, [alertId, isWithAgent, call, location]);
 }
