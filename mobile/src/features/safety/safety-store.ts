@@ -1,11 +1,10 @@
-import { safetyApi } from '@open-house/contract/safety/endpoints';
 import type { SafetyPlan } from '@open-house/contract/safety/plan';
 import type { Connection } from '@/api/connection';
 import { Observable } from '@/api/observable';
 import type { Device } from '@/device/device';
 import type { TrackingProblem } from '@/device/tracking';
 import { Outbox, type Delivery } from '@/outbox/outbox';
-import { isCalledOff, type SafetyWrite } from './safety-writes';
+import { safetyLineOf, sendSafetyWrite, type SafetyWrite } from './safety-writes';
 import { loadSafety, NOTHING_STORED, saveSafety, type StoredSafety } from './stored-safety';
 
 /** What this device knows of one account's safety, and the writes that it owes the server. */
@@ -13,7 +12,6 @@ export class SafetyStore {
   /** Undefined until storage has been read. */
   readonly stored = new Observable<StoredSafety | undefined>(undefined);
   readonly trackingProblem = new Observable<TrackingProblem | null>(null);
-  /** An outbox of its own, so that an alert never waits behind a day of queued sign-ins. */
   readonly outbox: Outbox<SafetyWrite>;
   private readonly accountId: string;
   private readonly restoring: Promise<void>;
@@ -28,7 +26,7 @@ export class SafetyStore {
     this.restoring = loadSafety(device.storage, this.accountId)
       .catch(() => NOTHING_STORED)
       .then((stored) => this.stored.set(stored));
-    this.outbox = new Outbox<SafetyWrite>(device, `safety-${this.accountId}`, (write) =>
+    this.outbox = new Outbox<SafetyWrite>(device, safetyLineOf(this.accountId), (write) =>
       this.send(write),
     );
   }
@@ -76,14 +74,8 @@ export class SafetyStore {
     }
   }
 
-  private async send({ kind, args }: SafetyWrite): Promise<void> {
-    const { call } = this.connection;
-    const sentAt = new Date().toISOString();
-    const unsent = this.outbox.entries.get();
-    await this.keepPlan(
-      kind === 'saySafe'
-        ? await call(safetyApi.saySafe, { ...args, sentAt })
-        : await call(safetyApi.raiseAlert, { ...args, sentAt, isOver: isCalledOff(args, unsent) }),
-    );
+  private async send(write: SafetyWrite): Promise<void> {
+    const { connection, outbox } = this;
+    await this.keepPlan(await sendSafetyWrite(connection.call, write, outbox.entries.get()));
   }
 }

@@ -1,8 +1,9 @@
+import type { Call } from '@open-house/contract/core/client';
 import type { Args } from '@open-house/contract/core/endpoint';
 import type { Refusal } from '@open-house/contract/core/errors';
 import type { Instant } from '@open-house/contract/core/time';
 import type { OwnAlert, PushState } from '@open-house/contract/safety/alert';
-import type { safetyApi } from '@open-house/contract/safety/endpoints';
+import { safetyApi } from '@open-house/contract/safety/endpoints';
 import type { SafetyPlan } from '@open-house/contract/safety/plan';
 
 export type Raising = Args<typeof safetyApi.raiseAlert> & { firedAt: Instant };
@@ -10,6 +11,9 @@ type Saying = Args<typeof safetyApi.saySafe> & { saidAt: Instant };
 
 export type SafetyWrite = { kind: 'raiseAlert'; args: Raising } | { kind: 'saySafe'; args: Saying };
 type UnsentWrite = SafetyWrite & { refusal?: Refusal };
+
+/** An outbox of its own, so that an alert never waits behind a day of queued sign-ins. */
+export const safetyLineOf = (accountId: string): string => `safety-${accountId}`;
 
 /** The alert as the phone knows it, before the server does. */
 export function draftAlert(
@@ -50,4 +54,15 @@ export function withUnsent(plan: SafetyPlan, unsent: UnsentWrite[]): SafetyPlan 
 export function isCalledOff({ id }: Raising, unsent: SafetyWrite[]): boolean {
   const place = unsent.findIndex(({ kind, args }) => kind === 'raiseAlert' && args.id === id);
   return place >= 0 && unsent.slice(place).some(({ kind }) => kind === 'saySafe');
+}
+
+export function sendSafetyWrite(
+  call: Call,
+  { kind, args }: SafetyWrite,
+  unsent: SafetyWrite[],
+): Promise<SafetyPlan> {
+  const sentAt = new Date().toISOString();
+  return kind === 'saySafe'
+    ? call(safetyApi.saySafe, { ...args, sentAt })
+    : call(safetyApi.raiseAlert, { ...args, sentAt, isOver: isCalledOff(args, unsent) });
 }

@@ -2,11 +2,12 @@ import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { HOUR } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { eraseSession } from '@/api/stored-session';
 import {
   GARDEN,
   guardedOpenHouse,
+  noticesOf,
   raise,
 } from '../../../../server/src/features/safety/safety.test-data';
 import { cast, renderApp } from '../../../test/render-app';
@@ -76,6 +77,23 @@ test('with the app closed, fixes reach the server, outlast a lost signal and sto
   await agent.call(eventsApi.cancel, { eventId: event.id });
   await deliverFix(device);
   expect(device.tracking.isRunning).toBe(false);
+});
+
+test('an alert fired with no signal goes out with a later fix, though the app stays closed', async () => {
+  const { dana, device } = await trackedOpenHouse();
+  const noSignal = cutSignal();
+  fireEvent(screen.getByLabelText(/^Panic button/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'panic' },
+  });
+  await sees('No push sent yet');
+  screen.unmount();
+  await deliverFix(device);
+  noSignal.mockRestore();
+  expect(await noticesOf(dana, 'panic')).toEqual([]);
+
+  await deliverFix(device);
+  await deliverFix(device);
+  expect(await noticesOf(dana, 'panic')).toHaveLength(1);
 });
 
 test.each([
