@@ -12,8 +12,8 @@ import {
 } from './support/fixtures';
 import { fillFeedback, qrCodeOn, signIn, typeDoorCode } from './support/steps';
 
-const northOfHome = (home, metres) => ({
-  latitude: home.lat + metres / 111_195,
+const northOfHome = (home, meters) => ({
+  latitude: home.lat + meters / 111_195,
   longitude: home.lng,
 });
 

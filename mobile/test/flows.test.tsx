@@ -60,10 +60,10 @@ test('an agent lists a home, pinned only by an exact position', async () => {
   await press('Take photo');
   await sees(/Camera access is off/);
 
-  location.current.mockResolvedValue({ lat: 42, lng: -70, accuracyMetres: 3000 });
+  location.current.mockResolvedValue({ lat: 42, lng: -70, accuracyMeters: 3000 });
   await press("I'm at the property");
   await sees(/too rough to pin/);
-  location.current.mockResolvedValue({ lat: 42.52, lng: -70.89, accuracyMetres: 8 });
+  location.current.mockResolvedValue({ lat: 42.52, lng: -70.89, accuracyMeters: 8 });
   await press("I'm at the property");
   await sees(/pinned where you are standing/);
 

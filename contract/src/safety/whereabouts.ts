@@ -29,7 +29,7 @@ export function bestPosition({ point: phone, home }: Whereabouts): Position | nu
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-/** To the metre, as a dispatcher or a map takes it. */
+/** To the meter, as a dispatcher or a map takes it. */
 export function formatPosition({ lat, lng }: Position, separator = ', '): string {
   return lat.toFixed(5) + separator + lng.toFixed(5);
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { REQUEST_TIMEOUT_MS } from '../core/client';
 import { DAY, later, millisecondsBetween } from '../core/time';
-import { metresBetween } from './check-in-rules';
+import { metersBetween } from './check-in-rules';
 import { originalTime } from './original-time';
 
 const THEN = '2027-03-07T18:00:00.000Z';
@@ -12,16 +12,16 @@ const clockError = fc.integer({ min: -20 * DAY, max: 20 * DAY });
 
 test('Boston is 306 km from New York', () => {
   expect(
-    metresBetween({ lat: 42.3601, lng: -71.0589 }, { lat: 40.7128, lng: -74.006 }) / 1000,
+    metersBetween({ lat: 42.3601, lng: -71.0589 }, { lat: 40.7128, lng: -74.006 }) / 1000,
   ).toBeCloseTo(306, 0);
 });
 
 test('distance is the same both ways, and no detour is shorter', () => {
   fc.assert(
     fc.property(place, place, place, (a, b, c) => {
-      expect(metresBetween(a, b)).toBeCloseTo(metresBetween(b, a), 0);
-      expect(metresBetween(a, c)).toBeLessThanOrEqual(
-        metresBetween(a, b) + metresBetween(b, c) + 1,
+      expect(metersBetween(a, b)).toBeCloseTo(metersBetween(b, a), 0);
+      expect(metersBetween(a, c)).toBeLessThanOrEqual(
+        metersBetween(a, b) + metersBetween(b, c) + 1,
       );
     }),
   );

@@ -3,8 +3,8 @@ import type { Position } from '../core/fields';
 import { DAY, later, type Instant } from '../core/time';
 import { eventStatusAt, type EventStatus, type EventTimes } from '../events/event';
 
-export const CHECK_IN_RADIUS_METRES = 200;
-const EARTH_RADIUS_METRES = 6_371_000;
+export const CHECK_IN_RADIUS_METERS = 200;
+const EARTH_RADIUS_METERS = 6_371_000;
 const LONGEST_WAIT_IN_OUTBOX = 90 * DAY;
 
 export const TEXT_CONSENT_WORDING =
@@ -29,7 +29,7 @@ export const PROOF_NEEDED = refusal(
 export const TOO_FAR = refusal(
   422,
   'too_far',
-  `Get within ${CHECK_IN_RADIUS_METRES} m, or scan the QR code at the door.`,
+  `Get within ${CHECK_IN_RADIUS_METERS} m, or scan the QR code at the door.`,
 );
 export const HOME_NOT_LOCATED = refusal(
   422,
@@ -50,13 +50,13 @@ const WHY_NOT_LIVE = {
 };
 
 /** The haversine formula. */
-export function metresBetween(a: Position, b: Position): number {
+export function metersBetween(a: Position, b: Position): number {
   const radians = (degrees: number): number => (degrees * Math.PI) / 180;
   const haversine = (degrees: number): number => Math.sin(radians(degrees) / 2) ** 2;
   const angle =
     haversine(b.lat - a.lat) +
     Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * haversine(b.lng - a.lng);
-  return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(angle)));
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, Math.sqrt(angle)));
 }
 
 export function distanceRefusal(
@@ -64,9 +64,9 @@ export function distanceRefusal(
   { lat, lng }: { lat: number | null; lng: number | null },
 ): Refusal | null {
   if (lat === null || lng === null) return HOME_NOT_LOCATED;
-  const metres = metresBetween(visitor, { lat, lng });
-  if (metres <= CHECK_IN_RADIUS_METRES) return null;
-  const distance = metres < 950 ? `${Math.ceil(metres)} m` : `${(metres / 1000).toFixed(1)} km`;
+  const meters = metersBetween(visitor, { lat, lng });
+  if (meters <= CHECK_IN_RADIUS_METERS) return null;
+  const distance = meters < 950 ? `${Math.ceil(meters)} m` : `${(meters / 1000).toFixed(1)} km`;
   return { ...TOO_FAR, message: `You're ${distance} away from this home. ${TOO_FAR.message}` };
 }
 

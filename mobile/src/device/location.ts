@@ -3,7 +3,7 @@ import type { Instant } from '@open-house/contract/core/time';
 import * as ExpoLocation from 'expo-location';
 
 export interface Fix extends Position {
-  accuracyMetres: number | null;
+  accuracyMeters: number | null;
   takenAt: Instant;
 }
 
@@ -25,7 +25,7 @@ export function toFix({ coords, timestamp }: ExpoLocation.LocationObject): Fix {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    accuracyMetres: coords.accuracy,
+    accuracyMeters: coords.accuracy,
     takenAt: new Date(timestamp).toISOString(),
   };
 }

@@ -67,7 +67,7 @@ test("the system's task passes on the newest fix of a burst, and outlasts an err
 
   await waitFor(() => expect(tasks.notifyTaskFinishedAsync).toHaveBeenCalledTimes(3));
   expect(listener.mock.calls).toEqual([
-    [{ lat: 42, lng: -71, accuracyMetres: 9, takenAt: TAKEN_AT }],
+    [{ lat: 42, lng: -71, accuracyMeters: 9, takenAt: TAKEN_AT }],
   ]);
 });
 

@@ -1,5 +1,5 @@
 import type { Position } from '@open-house/contract/core/fields';
-import { CHECK_IN_RADIUS_METRES } from '@open-house/contract/visits/check-in-rules';
+import { CHECK_IN_RADIUS_METERS } from '@open-house/contract/visits/check-in-rules';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/device/device';
@@ -19,7 +19,7 @@ export function AtPropertyButton({ onPin }: { onPin: (here: Position) => unknown
   async function pin(): Promise<unknown> {
     const fix = await location.current();
     if (typeof fix === 'string') return toast.error(WHY_NOT_PINNED[fix]);
-    const isRough = (fix.accuracyMetres ?? 0) > CHECK_IN_RADIUS_METRES / 2;
+    const isRough = (fix.accuracyMeters ?? 0) > CHECK_IN_RADIUS_METERS / 2;
     return isRough
       ? toast.error(WHY_NOT_PINNED.approximate)
       : onPin({ lat: fix.lat, lng: fix.lng });

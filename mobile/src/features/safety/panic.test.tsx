@@ -37,7 +37,7 @@ test('acceptance 11: a 2-second hold pushes the location and opens the composer,
   const { agent, dana, lee } = await guardedOpenHouse(cast);
   const device = await renderApp(agent, '/safety');
   const takenAt = new Date().toISOString();
-  device.location.lastKnown.mockResolvedValue({ ...GARDEN, accuracyMetres: 12, takenAt });
+  device.location.lastKnown.mockResolvedValue({ ...GARDEN, accuracyMeters: 12, takenAt });
 
   await sees('Push and text');
   await hold(1_500);

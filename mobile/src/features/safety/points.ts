@@ -4,11 +4,11 @@ import type { Point } from '@open-house/contract/safety/whereabouts';
 import type { Fix, Location } from '@/device/location';
 
 /** Past this, as with an "approximate" permission, the property's own position says more. */
-const COARSEST_METRES = 500;
+const COARSEST_METERS = 500;
 const LAST_KNOWN_PATIENCE_MS = 250;
 
-function toPoint({ accuracyMetres, ...point }: Fix): Point | null {
-  return (accuracyMetres ?? 0) <= COARSEST_METRES ? point : null;
+function toPoint({ accuracyMeters, ...point }: Fix): Point | null {
+  return (accuracyMeters ?? 0) <= COARSEST_METERS ? point : null;
 }
 
 /** Answers at once, even if the phone's location service hangs. */

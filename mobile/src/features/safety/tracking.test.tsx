@@ -18,7 +18,7 @@ const flipToggle = () => press(/^Background location/, 'switch');
 const expectRunning = ({ tracking }, isRunning) =>
   waitFor(() => expect(tracking.isRunning).toBe(isRunning));
 const deliverFix = ({ tracking }) =>
-  tracking.deliver({ ...GARDEN, accuracyMetres: 10, takenAt: new Date().toISOString() });
+  tracking.deliver({ ...GARDEN, accuracyMeters: 10, takenAt: new Date().toISOString() });
 const cutSignal = () =>
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('No signal'));
 

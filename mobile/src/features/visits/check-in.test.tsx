@@ -59,11 +59,11 @@ test('"I\'m here" refuses an approximate position and takes an exact one', async
   const openHouse = await cast.openHouse(place);
   const { location } = await renderApp(await cast.buyer(), '/buyer/scan');
 
-  location.current.mockResolvedValue({ ...place, accuracyMetres: 3000 });
+  location.current.mockResolvedValue({ ...place, accuracyMeters: 3000 });
   await press("I'm here");
   await sees(/only approximate/);
 
-  location.current.mockResolvedValue({ ...place, accuracyMetres: 10 });
+  location.current.mockResolvedValue({ ...place, accuracyMeters: 10 });
   await press("I'm here");
   await press('Check in anonymously');
   await sees(/You're checked in/);

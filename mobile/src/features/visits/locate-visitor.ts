@@ -1,6 +1,6 @@
 import { refuse } from '@open-house/contract/core/errors';
 import type { Position } from '@open-house/contract/core/fields';
-import { CHECK_IN_RADIUS_METRES, PROOF_NEEDED } from '@open-house/contract/visits/check-in-rules';
+import { CHECK_IN_RADIUS_METERS, PROOF_NEEDED } from '@open-house/contract/visits/check-in-rules';
 import type { Location } from '@/device/location';
 
 const WHY_NO_POSITION = {
@@ -20,6 +20,6 @@ function giveUp(reason: keyof typeof WHY_NO_POSITION): never {
 export async function locateVisitor(location: Location): Promise<Position> {
   const fix = await location.current();
   if (typeof fix === 'string') giveUp(fix);
-  if ((fix.accuracyMetres ?? 0) > 2 * CHECK_IN_RADIUS_METRES) giveUp('approximate');
+  if ((fix.accuracyMeters ?? 0) > 2 * CHECK_IN_RADIUS_METERS) giveUp('approximate');
   return { lat: fix.lat, lng: fix.lng };
 }

@@ -6,7 +6,7 @@ import { HOME } from '../../../test/cast';
 import { useTestServer } from '../../../test/test-server';
 
 const { server, cast } = useTestServer();
-const METRES_PER_DEGREE = 111_195;
+const METERS_PER_DEGREE = 111_195;
 const NONE_LIVE = 'No open house is live near you.';
 
 let agent, buyer;
@@ -20,11 +20,11 @@ beforeEach(() => {
   street += 0.1;
 });
 
-const upTheStreet = (metres) => ({ lat: street + metres / METRES_PER_DEGREE, lng: HOME.lng });
-const doorAt = async (metres, plan, facts) =>
-  cast.event(agent, await cast.listing(agent, { ...upTheStreet(metres), ...facts }), plan);
-const nearestTo = async (metres, person = buyer) =>
-  (await person.call(visitsApi.nearestDoor, upTheStreet(metres))).eventId;
+const upTheStreet = (meters) => ({ lat: street + meters / METERS_PER_DEGREE, lng: HOME.lng });
+const doorAt = async (meters, plan, facts) =>
+  cast.event(agent, await cast.listing(agent, { ...upTheStreet(meters), ...facts }), plan);
+const nearestTo = async (meters, person = buyer) =>
+  (await person.call(visitsApi.nearestDoor, upTheStreet(meters))).eventId;
 
 test('of two open houses on one street, it is the nearer', async () => {
   const [first, second] = [await doorAt(0), await doorAt(150)];

@@ -4,7 +4,7 @@ import { later } from '@open-house/contract/core/time';
 import { EVENT_GRACE } from '@open-house/contract/events/event';
 import {
   distanceRefusal,
-  metresBetween,
+  metersBetween,
   TOO_FAR,
 } from '@open-house/contract/visits/check-in-rules';
 import { sql } from 'kysely';
@@ -38,7 +38,7 @@ export async function findNearestDoor(
     .$narrowType<Position>()
     .execute();
   const [nearest = refuse(NONE_NEARBY)] = doors.sort(
-    (a, b) => metresBetween(here, a) - metresBetween(here, b),
+    (a, b) => metersBetween(here, a) - metersBetween(here, b),
   );
   const tooFar = distanceRefusal(here, nearest);
   return tooFar ? refuse(tooFar) : nearest;

@@ -20,7 +20,7 @@ import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 
 const { server, cast } = useTestServer();
-const METRES_PER_DEGREE = 111_195;
+const METERS_PER_DEGREE = 111_195;
 
 let agent, seller, listing, event, buyer;
 beforeEach(async () => {
@@ -30,9 +30,9 @@ beforeEach(async () => {
 
 const attendeesFor = async (person) =>
   (await person.call(visitsApi.attendees, { eventId: event.id })).items;
-const northOfHome = (metres) => ({
+const northOfHome = (meters) => ({
   qrToken: undefined,
-  location: { lat: HOME.lat + metres / METRES_PER_DEGREE, lng: HOME.lng },
+  location: { lat: HOME.lat + meters / METERS_PER_DEGREE, lng: HOME.lng },
 });
 
 describe('what the host sees', () => {
