@@ -53,3 +53,8 @@ for (const [name, stops] of Object.entries(TOUR)) {
     }
   });
 }
+
+test('the same check finds a nameless button and faint text', async ({ page }) => {
+  await page.setContent('<button></button><p style="color: #ddd">Faint words</p>');
+  await expect(expectAccessible(page)).rejects.toThrow(/button-name[^]*color-contrast/);
+});

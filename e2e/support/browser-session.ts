@@ -18,6 +18,19 @@ export async function signedInState(serverUrl, { token, call }) {
   return { cookies: [cookie], origins: [{ origin: serverUrl, localStorage }] };
 }
 
+/** Spares the page that Playwright's `storageState` opens only to fill the storage. */
+export async function visitSignedIn(page, serverUrl, person, path) {
+  const { cookies, origins } = await signedInState(serverUrl, person);
+  await page.context().addCookies(cookies);
+  const filling = await page.addInitScript(
+    (items) => items.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    origins[0].localStorage,
+  );
+  await page.goto(path);
+  // A reload must find the storage as the app left it.
+  await filling.dispose();
+}
+
 /** Runs in the page. Notes each link to another app or site, in place of following it. */
 export function catchOutgoingLinks() {
   window.outgoingLinks = [];

@@ -1,31 +1,25 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
-import { createScratchDatabase, dropDatabase } from '../../dev/databases';
-import { startLocalServer } from '../../dev/local-server';
-import { migrate } from '../../server/src/db/migrate';
 import { exportedWebApp } from '../../server/src/http/web-app';
 import { castOf } from '../../server/test/cast';
-import { catchOutgoingLinks, signedInState } from './browser-session';
+import { createTestDatabase, serveTestDatabase } from '../../server/test/test-database';
+import { catchOutgoingLinks, visitSignedIn } from './browser-session';
 import { launchWithCamera } from './camera';
 import { PHONE } from './chromium';
 import { WEB_APP_FOLDER } from './export-web-app';
 
 export { expect };
+export { expectAccessible } from './accessibility';
 
 // Chromium logs each refused or cut request, and tests cause those on purpose.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
 export async function serveEmptyDatabase({}, use) {
-  const databaseUrl = await createScratchDatabase();
-  await migrate(databaseUrl);
-  const server = await startLocalServer({
-    databaseUrl,
+  const server = await serveTestDatabase(await createTestDatabase(), {
     runsJobs: true,
     webApp: exportedWebApp(WEB_APP_FOLDER),
   });
-  await use({ ...server, databaseUrl });
+  await use(server);
   await server.close();
-  await dropDatabase(databaseUrl);
 }
 
 export const test = base.extend({
@@ -49,7 +43,6 @@ export const test = base.extend({
       const context = await (ownBrowser ?? browser).newContext({
         ...PHONE,
         baseURL: server.url,
-        storageState: person ? await signedInState(server.url, person) : undefined,
         permissions: [camera && 'camera', options.geolocation && 'geolocation'].filter(Boolean),
         ...options,
       });
@@ -69,7 +62,7 @@ export const test = base.extend({
       );
       await context.addInitScript(catchOutgoingLinks);
       const page = Object.assign(await context.newPage(), { faults });
-      await page.goto(path);
+      await (person ? visitSignedIn(page, server.url, person, path) : page.goto(path));
       return page;
     });
 
@@ -99,24 +92,3 @@ export const sees = (within, text) => expect(shown(within, text).first()).toBeVi
 
 /** The `sms:`, `tel:` and outside links that the page has tried to open. */
 export const outgoingLinks = (page) => page.evaluate(() => window.outgoingLinks);
-
-export async function expectAccessible(page) {
-  await page.evaluate(() =>
-    Promise.allSettled(
-      document
-        .getAnimations()
-        .filter((motion) => motion.effect.getTiming().iterations !== Infinity)
-        .map((motion) => motion.finished),
-    ),
-  );
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .exclude('[data-sonner-toaster]')
-    .analyze();
-  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  expect(
-    serious.map(({ id, nodes }) => [id, nodes.map(({ html }) => html.slice(0, 200))]),
-    page.url(),
-  ).toEqual([]);
-}

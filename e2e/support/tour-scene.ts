@@ -1,14 +1,12 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
-import { createScratchDatabase, dropDatabase } from '../../dev/databases';
 import { fillIfEmpty } from '../../dev/demo/fill';
 import { DEMO_EMAILS } from '../../dev/demo/people';
-import { startLocalServer } from '../../dev/local-server';
 import { PASSWORD } from '../../dev/people';
-import { migrate } from '../../server/src/db/migrate';
 import { browserOf } from '../../server/src/features/door/browser.test-data';
 import { raise, relative } from '../../server/src/features/safety/safety.test-data';
 import { castOf } from '../../server/test/cast';
+import { createTestDatabase, serveTestDatabase } from '../../server/test/test-database';
 
 /** One of each thing that the demo's people can open. */
 async function findParams({ db, clock }, { agent, buyer }) {
@@ -69,9 +67,7 @@ export async function setScene(server) {
 
 /** A server with the demo data, on a database of its own. */
 export async function startDemoServer(options) {
-  const databaseUrl = await createScratchDatabase();
-  await migrate(databaseUrl);
+  const databaseUrl = await createTestDatabase();
   await fillIfEmpty(databaseUrl);
-  const server = await startLocalServer({ databaseUrl, ...options });
-  return { ...server, close: () => server.close().then(() => dropDatabase(databaseUrl)) };
+  return serveTestDatabase(databaseUrl, options);
 }

@@ -10,7 +10,7 @@ import { fakeDevice } from './fake-device';
 const serverUrl = process.env.TEST_SERVER_URL;
 const token = process.env.TEST_ADMIN_TOKEN;
 
-export const admin = { token, call: createClient({ serverUrl, token }) };
+const admin = { token, call: createClient({ serverUrl, token }) };
 export const cast = castOf({ url: serverUrl, clock: systemClock, admin });
 
 /** Starts the whole app as this person, or with whatever session the device has. Gives the device. */

@@ -3,15 +3,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
-import { createScratchDatabase, dropDatabase } from '../../dev/databases';
-import { startLocalServer } from '../../dev/local-server';
 import { setScene, startDemoServer } from '../../e2e/support/tour-scene';
-import { migrate } from '../../server/src/db/migrate';
 import { castOf } from '../../server/test/cast';
+import { createTestDatabase, serveTestDatabase } from '../../server/test/test-database';
 
-const databaseUrl = await createScratchDatabase();
-await migrate(databaseUrl);
-const server = await startLocalServer({ databaseUrl, runsJobs: true });
+const server = await serveTestDatabase(await createTestDatabase(), { runsJobs: true });
 const admin = await castOf(server).admin();
 
 // Acting out the demo is slow, so it waits until a test asks for its scene.
@@ -41,5 +37,4 @@ const [exitCode] = await once(jest, 'exit');
 sceneServer.close();
 await (await demoServer)?.close();
 await server.close();
-await dropDatabase(databaseUrl);
 process.exitCode = exitCode ?? 1;

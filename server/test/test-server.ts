@@ -1,25 +1,12 @@
-import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, inject } from 'vitest';
-import { createScratchDatabase, dropDatabase } from '../../dev/databases';
-import { startLocalServer } from '../../dev/local-server';
 import { ManualClock } from '../../dev/stand-ins/manual-clock';
-import { openDatabase } from '../src/db/database';
 import { castOf } from './cast';
 import { insertAccount } from './insert-account';
 import { runDueJobs } from './run-due-jobs';
+import { createTestDatabase, serveTestDatabase } from './test-database';
 
 /** A Sunday, 1 PM in Boston, a week before the clocks change, and far ahead of PostgreSQL's own clock. */
 export const TEST_START = '2037-03-01T18:00:00.000Z';
-
-/** A test's database need not outlive a crash, so its commits do not wait for the disk. */
-async function createTestDatabase() {
-  const url = await createScratchDatabase(inject('templateUrl'));
-  const db = openDatabase(url);
-  const name = sql.raw(new URL(url).pathname.slice(1));
-  await sql`alter database ${name} set synchronous_commit = off`.execute(db);
-  await db.destroy();
-  return url;
-}
 
 /** Gives a test file its own database and a listening server whose clock the tests move. */
 export function useTestServer(options = {}) {
@@ -32,18 +19,11 @@ export function useTestServer(options = {}) {
   };
 
   beforeAll(async () => {
-    const databaseUrl = await createTestDatabase();
-    Object.assign(
-      server,
-      { databaseUrl },
-      await startLocalServer({ databaseUrl, clock: server.clock, ...options }),
-    );
+    const databaseUrl = await createTestDatabase(inject('templateUrl'));
+    const { clock } = server;
+    Object.assign(server, await serveTestDatabase(databaseUrl, { clock, ...options }));
   });
-
-  afterAll(async () => {
-    await server.close();
-    await dropDatabase(server.databaseUrl);
-  });
+  afterAll(() => server.close());
 
   return { server, cast: castOf(server, (account) => insertAccount(server, account)) };
 }
