@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { createPool } from '../server/src/db/database';
+import { SetupError } from './setup-error';
 
 export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost:5432/open_house';
 
 const NO_SUCH_DATABASE = '3D000';
-
-/** Its message is all that the person needs, so it is printed without a stack. */
-export class SetupError extends Error {
-  override stack = this.message;
-}
 
 const nameOf = (url: string): string =>
   pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));

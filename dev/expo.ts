@@ -1,11 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 import { startExpo } from '../build/expo-cli';
 import type { WebApp } from '../server/src/http/web-app';
-import { SetupError } from './databases';
 import { freePort } from './free-port';
 import { proxyTo } from './proxy';
+import { SetupError } from './setup-error';
 
-export interface Bundler {
+interface Bundler {
   port: number;
   /** Passes requests on to Expo, so that the web app and the API share one address. */
   webApp: WebApp;

@@ -1,12 +1,13 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { migrate } from '../server/src/db/migrate';
-import { createDatabaseIfMissing, DATABASE_URL, SetupError } from './databases';
+import { createDatabaseIfMissing, DATABASE_URL } from './databases';
 import { DEMO_EMAILS } from './demo/people';
 import { fillIfEmpty } from './demo/fill';
 import { startBundler } from './expo';
 import { startLocalServer } from './local-server';
 import { PASSWORD } from './people';
+import { SetupError } from './setup-error';
 
 function networkAddress(): string {
   const found = Object.values(networkInterfaces())
