@@ -9,7 +9,7 @@ import type { ByPriceOpinion, EventAttendance, Figures } from './figures';
 
 type Color = keyof Palette;
 
-export interface Bar {
+interface Bar {
   label: string;
   size: number;
 }

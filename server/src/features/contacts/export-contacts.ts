@@ -1,46 +1,56 @@
-import { CONTACT_SOURCES, splitName, type Contact } from '@open-house/contract/contacts/contact';
+import { CONTACT_SOURCES, splitName } from '@open-house/contract/contacts/contact';
 import { formatPhone } from '@open-house/contract/core/phone';
 import type { Page } from '@open-house/contract/core/reply';
+import type { TextStanding } from '@open-house/contract/texting/consent';
 import type { SignedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import { writeCsv, type CsvColumns } from '../../files/write-csv';
 import type { Context } from '../../services';
 import { readStandings } from '../texting/standing';
 import { BY_NAME, selectContacts } from './search';
+import type { ContactRow } from './tables';
 
-function describeConsent({ texting: { block } }: Contact): string {
+const EXPORTED = ['name', 'phone', 'email', 'tags', 'notes', 'source'] as const;
+
+interface Line {
+  contact: Pick<ContactRow, (typeof EXPORTED)[number]>;
+  names: [first: string, last: string];
+  standing: TextStanding;
+}
+
+function describeConsent({ standing: { block } }: Line): string {
   if (block === 'opted_out') return 'Opted out';
   return block ? 'No' : 'Yes';
 }
 
-const COLUMNS: CsvColumns<Contact> = {
-  'First Name': ({ name }) => splitName(name)[0],
-  'Last Name': ({ name }) => splitName(name)[1],
-  Phone: ({ phone }) => phone,
-  Email: ({ email }) => email,
-  Tags: ({ tags }) => tags.join(', '),
-  Notes: ({ notes }) => notes,
-  'Lead Source': ({ source }) => CONTACT_SOURCES[source],
+const COLUMNS: CsvColumns<Line> = {
+  'First Name': ({ names }) => names[0],
+  'Last Name': ({ names }) => names[1],
+  Phone: ({ contact }) => contact.phone && formatPhone(contact.phone),
+  Email: ({ contact }) => contact.email,
+  Tags: ({ contact }) => contact.tags.join(', '),
+  Notes: ({ contact }) => contact.notes,
+  'Lead Source': ({ contact }) => CONTACT_SOURCES[contact.source],
   'Text Consent': describeConsent,
-  'Consent Time': ({ texting }) => texting.consent?.givenAt,
-  'Consent Wording': ({ texting }) => texting.consent?.wording,
+  'Consent Time': ({ standing }) => standing.consent?.givenAt,
+  'Consent Wording': ({ standing }) => standing.consent?.wording,
 };
 
 export async function exportContacts(context: Context & SignedIn): Promise<Uint8Array> {
-  const everyone = selectContacts(context).select(['notes', 'source', 'createdAt']);
-  const rows: Contact[] = [];
+  const everyone = selectContacts(context).clearSelect().select(EXPORTED);
+  const lines: Line[] = [];
   let cursor: string | null = null;
   // Page by page, so that a large folder does not hold up other requests.
   do {
-    const page: Page<Omit<Contact, 'texting'>> = await readPage(everyone, {
+    const page: Page<Line['contact']> = await readPage(everyone, {
       ...BY_NAME,
       cursor,
-      size: 500,
+      size: 1000,
     });
     const standingOf = await readStandings(context, page.items);
-    for (const { phone, ...contact } of page.items)
-      rows.push({ ...contact, phone: phone && formatPhone(phone), texting: standingOf(phone) });
+    for (const contact of page.items)
+      lines.push({ contact, names: splitName(contact.name), standing: standingOf(contact.phone) });
     cursor = page.nextCursor;
   } while (cursor);
-  return writeCsv(COLUMNS, rows);
+  return writeCsv(COLUMNS, lines);
 }

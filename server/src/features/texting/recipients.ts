@@ -14,7 +14,7 @@ import { eventTimeOf, type SubjectContext } from './subject';
 
 type Wanted = ContactFilter & { audience?: TextAudience | null };
 
-export type KnownRecipient = Recipient & { audience: TextAudience };
+type KnownRecipient = Recipient & { audience: TextAudience };
 
 /** The visits that may be texted about the subject. */
 const reachOf = ({ listing, alert }: SubjectContext): VisitScope => ({

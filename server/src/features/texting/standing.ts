@@ -57,7 +57,7 @@ export async function readStandings(
       .execute(),
     db
       .selectFrom('textConsents')
-      .selectAll()
+      .select(['phone', 'wording', 'givenAt', 'byAgent'])
       .where('agentId', '=', caller.id)
       .where('phone', '=', anyOf(phones))
       .execute(),
