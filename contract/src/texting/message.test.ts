@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fillMessage, firstNameOf, isTextingHour, STANDARD_MESSAGES, textMessage } from './message';
+import {
+  fillMessage,
+  isTextingHour,
+  previewMessage,
+  STANDARD_MESSAGES,
+  textMessage,
+} from './message';
+import { fillingsFor } from './run';
 
 test('whatever fills a placeholder comes out as it is', () => {
   const filling = fc.oneof(fc.string(), fc.constantFrom('$&', '{address}', '{firstName}'));
@@ -10,6 +17,13 @@ test('whatever fills a placeholder comes out as it is', () => {
         `${firstName}|${address}`,
       );
     }),
+  );
+});
+
+test('a preview labels what it cannot fill yet, and takes no plain word for a placeholder', () => {
+  const parts = previewMessage('Price {price}, {firstName}', { price: '$5', firstName: null });
+  expect(parts.map(({ words, isBlank }) => (isBlank ? `<${words}>` : words)).join('')).toBe(
+    'Price $5, <First name>',
   );
 });
 
@@ -28,8 +42,10 @@ test.each([
   ['Ruiz, Ana', 'Ana'],
   ['Mr. and Mrs. Ruiz', 'Mr. and Mrs. Ruiz'],
   ['Ana', 'Ana'],
+  ['(617) 555-0123', 'there'],
+  ['ana@example.test', 'there'],
 ])('%s is greeted as %s', (name, greeting) => {
-  expect(firstNameOf(name)).toBe(greeting);
+  expect(fillingsFor({}, { name }).firstName).toBe(greeting);
 });
 
 test("texting hours run from 9 AM until 8 PM in the home's zone", () => {

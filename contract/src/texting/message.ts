@@ -34,7 +34,7 @@ export const PLACEHOLDERS = {
 export type Placeholder = keyof typeof PLACEHOLDERS;
 export type Fillings = Record<Placeholder, string | null>;
 
-const BRACED = /\{{1,2}[^{}\n]{1,30}\}{1,2}/g;
+const BRACED = /(\{{1,2}[^{}\n]{1,30}\}{1,2})/g;
 
 /** "{First name}" and "{{first_name}}" are `firstName` too. */
 function placeholderOf(braced: string): Placeholder | undefined {
@@ -52,6 +52,18 @@ export function fillMessage(message: string, fillings: Fillings): string {
   return message.replace(BRACED, (braced) => fillingOf(braced, fillings) ?? braced);
 }
 
+/** The message in parts. A placeholder with nothing to fill it yet is a blank, under its label. */
+export function previewMessage(
+  message: string,
+  fillings: Fillings,
+): { words: string; isBlank: boolean }[] {
+  return message.split(BRACED).map((part, index) => {
+    const name = index % 2 === 1 ? placeholderOf(part) : undefined;
+    if (!name) return { words: part, isBlank: false };
+    return { words: fillings[name] ?? PLACEHOLDERS[name], isBlank: fillings[name] === null };
+  });
+}
+
 export function findUnfilled(message: string, fillings: Fillings): string | undefined {
   return message.match(BRACED)?.find((braced) => fillingOf(braced, fillings) === null);
 }
@@ -66,7 +78,9 @@ export const textMessage = text(1000)
 const TITLE = /^(mr|mrs|ms|mx|miss|dr|prof|rev)\.?$/i;
 
 /** "Dr. Ana Ruiz" and "Ruiz, Ana" give "Ana". "Dr. Ruiz" stays whole. */
-export function firstNameOf(name: string): string {
+export function firstNameOf(name: string): string | null {
+  // A contact who came with no name is filed under their number or their email.
+  if (!/\p{L}/u.test(name) || name.includes('@')) return null;
   const words = name.split(/\s+/).filter((word) => !TITLE.test(word) && !/^(&|and)$/i.test(word));
   const [first, second] = words;
   if (!first || !second) return name;

@@ -57,7 +57,8 @@ export function fillingsFor(
   shared: TextFacts,
   { name, eventTime }: Pick<Recipient, 'name' | 'eventTime'>,
 ): Fillings {
-  return { ...shared, firstName: firstNameOf(name), eventTime: shared.eventTime ?? eventTime };
+  const firstName = firstNameOf(name) ?? 'there';
+  return { ...shared, firstName, eventTime: shared.eventTime ?? eventTime };
 }
 
 const kind = reply.oneOf(valuesOf(TEMPLATES));

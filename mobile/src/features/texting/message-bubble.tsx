@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
-export function MessageBubble({ body }: { body: string }): ReactElement {
+export function MessageBubble({ children }: { children: ReactNode }): ReactElement {
   return (
     <View
       role="group"
@@ -18,7 +18,7 @@ export function MessageBubble({ body }: { body: string }): ReactElement {
         paddingVertical: space(3),
       }}
     >
-      <Text selectable>{body}</Text>
+      <Text selectable>{children}</Text>
     </View>
   );
 }

@@ -1,14 +1,13 @@
 import { valuesOf } from '@open-house/contract/core/words';
 import { textingApi, type RunPlan } from '@open-house/contract/texting/endpoints';
 import {
-  fillMessage,
   PLACEHOLDERS,
   STANDARD_MESSAGES,
   TEMPLATES,
   type Placeholder,
   type TemplateKind,
 } from '@open-house/contract/texting/message';
-import { fillingsFor, type Recipient, type TextSubject } from '@open-house/contract/texting/run';
+import type { Recipient, TextSubject } from '@open-house/contract/texting/run';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -23,9 +22,7 @@ import type { Form } from '@/ui/form/use-form';
 import { Column, Row } from '@/ui/layout';
 import { space } from '@/ui/theme';
 import { toast } from '@/ui/toast';
-import { MessageBubble } from './message-bubble';
-
-const ANYONE = { name: '{firstName}', eventTime: '{eventTime}' };
+import { MessagePreview } from './message-preview';
 
 interface MessageFieldsProps {
   form: Form<RunPlan>;
@@ -45,7 +42,9 @@ export function MessageFields({
   const savedAs = (wanted: TemplateKind): string =>
     templates.find((template) => template.kind === wanted)?.message ?? STANDARD_MESSAGES[wanted];
   const isEdited = message.trim() !== savedAs(kind);
-  const offered = valuesOf(PLACEHOLDERS).filter((name) => fillingsFor(facts, ANYONE)[name]);
+  const offered = valuesOf(PLACEHOLDERS).filter(
+    (name) => name === 'firstName' || name === 'eventTime' || facts[name],
+  );
 
   function write(words: string, place = Infinity): void {
     form.setValue('message', words, { shouldDirty: true, shouldValidate: true });
@@ -116,9 +115,9 @@ export function MessageFields({
           )}
         </Row>
       </Column>
-      <FieldFrame label={previewFor ? `Preview for ${previewFor.name}` : 'Preview'}>
-        <MessageBubble body={fillMessage(message, fillingsFor(facts, previewFor ?? ANYONE))} />
-      </FieldFrame>
+      {message.trim() !== '' && (
+        <MessagePreview message={message} facts={facts} person={previewFor} />
+      )}
     </>
   );
 }

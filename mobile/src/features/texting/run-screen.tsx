@@ -14,10 +14,12 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
+import { Pane, Panes } from '@/ui/panes';
 import { ProgressBar } from '@/ui/progress-bar';
-import { goBack, LoadedScreen, Screen } from '@/ui/screen';
+import { LoadedScreen, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { LateHourWarning } from './late-hour-warning';
 import { MessageBubble } from './message-bubble';
 import { TEXTING_TITLE } from './text-form';
@@ -37,6 +39,7 @@ function tally(turns: Turn[]): string {
 
 function Run({ run }: { run: TextRun }): ReactElement {
   const { id: runId, kind, listing, message, facts, turns } = run;
+  const { goBack } = useScreenRouter();
   const confirm = useConfirm();
   const discard = useWrite(textingApi.discard);
   const [turn, ...later] = turns.filter(isDue);
@@ -69,6 +72,7 @@ function Run({ run }: { run: TextRun }): ReactElement {
   return (
     <Screen
       title={TEMPLATES[kind]}
+      wide
       actions={
         <Button
           kind="quiet"
@@ -85,22 +89,28 @@ function Run({ run }: { run: TextRun }): ReactElement {
         </Text>
         <ProgressBar label="Progress" share={(place - 1) / turns.length} />
       </Column>
-      <LateHourWarning {...listing} />
-      <Card>
-        <Row>
-          <Avatar name={turn.name} />
-          <Column gap={0} grow>
-            <Text size="title" heading={2}>
-              {turn.name}
-            </Text>
-            <Text selectable color="muted">
-              {formatPhone(turn.phone)}
-            </Text>
-          </Column>
-        </Row>
-        <MessageBubble body={body} />
-      </Card>
-      <TurnList run={run} />
+      <Panes>
+        <Pane share={3} pinned>
+          <Card>
+            <Row>
+              <Avatar name={turn.name} />
+              <Column gap={0} grow>
+                <Text size="title" heading={2}>
+                  {turn.name}
+                </Text>
+                <Text selectable color="muted">
+                  {formatPhone(turn.phone)}
+                </Text>
+              </Column>
+            </Row>
+            <MessageBubble>{body}</MessageBubble>
+          </Card>
+          <LateHourWarning {...listing} />
+        </Pane>
+        <Pane share={2}>
+          <TurnList run={run} currentId={turn.id} />
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

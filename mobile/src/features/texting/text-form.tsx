@@ -1,20 +1,17 @@
-import { countOf } from '@open-house/contract/core/words';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import type { TemplateKind } from '@open-house/contract/texting/message';
 import type { Recipient, TextSubject } from '@open-house/contract/texting/run';
-import { router } from 'expo-router';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
-import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
-import { ListRow, RowGroup } from '@/ui/list-row';
+import { Pane, Panes } from '@/ui/panes';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { LateHourWarning } from './late-hour-warning';
 import { MessageFields } from './message-fields';
-import { RecipientSheet } from './recipient-sheet';
+import { RecipientsField } from './recipients-field';
 
 export const TEXTING_TITLE = 'Texting';
 
@@ -22,15 +19,6 @@ const TITLES: Partial<Record<TemplateKind, string>> = {
   invitation: 'Invite by text',
   offer_alert: 'Text the offer alert',
 };
-const NAMES_SHOWN = 3;
-
-function listNames(people: Recipient[]): string {
-  const names = people
-    .slice(0, NAMES_SHOWN)
-    .map(({ name }) => name)
-    .join(', ');
-  return people.length > NAMES_SHOWN ? `${names} and ${people.length - NAMES_SHOWN} more` : names;
-}
 
 interface TextFormProps {
   subjectId: string;
@@ -45,14 +33,13 @@ export function TextForm({ subjectId, subject, children }: TextFormProps): React
     audiences,
     templates: [template],
   } = subject;
+  const { replace } = useScreenRouter();
   const start = useWrite(textingApi.start);
   const [chosen, setChosen] = useState<Recipient[]>([]);
-  const [isChoosing, setChoosing] = useState(false);
   const form = useForm({
     schema: textingApi.start.input,
     defaults: { ...template, recipientIds: [] },
-    onSubmit: async (plan) =>
-      router.replace(`/texting/${(await start({ subjectId, ...plan })).id}`),
+    onSubmit: async (plan) => replace(`/texting/${(await start({ subjectId, ...plan })).id}`),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'recipientIds' });
 
@@ -64,32 +51,27 @@ export function TextForm({ subjectId, subject, children }: TextFormProps): React
   return (
     <FormScreen
       title={(template && TITLES[template.kind]) ?? TEXTING_TITLE}
+      wide
       form={form}
       submitLabel="Start texting"
     >
-      <HomeHeading home={listing} detail={facts.eventTime ?? undefined} />
-      {children}
-      <LateHourWarning {...listing} />
-      <FieldFrame label="To" error={fieldState.error?.message}>
-        <RowGroup>
-          <ListRow
-            icon={Users}
-            title={chosen.length > 0 ? countOf(chosen.length, 'person', 'people') : 'Choose people'}
-            detail={listNames(chosen) || 'Each gets a text of their own'}
-            onPress={() => setChoosing(true)}
+      <Panes>
+        <Pane>
+          <HomeHeading home={listing} detail={facts.eventTime ?? undefined} />
+          {children}
+          <RecipientsField
+            subjectId={subjectId}
+            audiences={audiences}
+            chosen={chosen}
+            onChange={choose}
+            error={fieldState.error?.message}
           />
-        </RowGroup>
-      </FieldFrame>
-      <MessageFields form={form} subject={subject} previewFor={chosen[0]} />
-      {isChoosing && (
-        <RecipientSheet
-          subjectId={subjectId}
-          audiences={audiences}
-          chosen={chosen}
-          onChange={choose}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+        </Pane>
+        <Pane>
+          <MessageFields form={form} subject={subject} previewFor={chosen[0]} />
+          <LateHourWarning {...listing} />
+        </Pane>
+      </Panes>
     </FormScreen>
   );
 }

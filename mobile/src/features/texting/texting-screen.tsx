@@ -14,6 +14,7 @@ import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { PagedItems } from '@/ui/paged-items';
 import { LoadedScreen, Screen } from '@/ui/screen';
+import { useIsWide } from '@/ui/theme';
 import { TextForm, TEXTING_TITLE } from './text-form';
 
 const describeRun = ({ kind, waiting }: UnfinishedRun): string =>
@@ -52,6 +53,7 @@ function SubjectTexts({ subjectId }: { subjectId: string }): ReactElement {
 
 function ResumeOrStart(): ReactElement {
   const runs = usePagedRead(textingApi.unfinished, {});
+  const isWide = useIsWide();
   const [isStarting, setStarting] = useState(false);
   if (isStarting || runs.data?.pages[0]?.items.length === 0) {
     return (
@@ -74,8 +76,12 @@ function ResumeOrStart(): ReactElement {
               query={runs}
               renderItem={(run) => (
                 <Card>
-                  <HomeHeading home={run.listing} detail={describeRun(run)} />
-                  <ResumeButton {...run} />
+                  <HomeHeading
+                    home={run.listing}
+                    detail={describeRun(run)}
+                    trailing={isWide && <ResumeButton {...run} />}
+                  />
+                  {!isWide && <ResumeButton {...run} />}
                 </Card>
               )}
             />

@@ -51,7 +51,11 @@ export function TurnButtons({ runId, turn, body }: TurnButtonsProps): ReactEleme
     );
   return (
     <>
-      <Button icon={MessageSquareText} label={`Text ${firstNameOf(turn.name)}`} onPress={compose} />
+      <Button
+        icon={MessageSquareText}
+        label={`Text ${firstNameOf(turn.name) ?? 'them'}`}
+        onPress={compose}
+      />
       <Row wrap gap={2}>
         <Button kind="secondary" compact grow icon={Copy} label="Copy message" onPress={copy} />
         <Button

@@ -14,7 +14,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useOptOut } from './use-opt-out';
 
-export function TurnList({ run }: { run: TextRun }): ReactElement {
+export function TurnList({ run, currentId }: { run: TextRun; currentId?: string }): ReactElement {
   const mark = useWrite(textingApi.mark);
   const optOut = useOptOut();
   return (
@@ -26,11 +26,14 @@ export function TurnList({ run }: { run: TextRun }): ReactElement {
         {({ id, name, phone, state, block }) => (
           <Row role="group" aria-label={name} gap={0}>
             <Column gap={0} grow>
-              <Text>{name}</Text>
+              <Text bold={id === currentId}>{name}</Text>
               <Text size="small" color="muted">
                 {block
                   ? TEXT_BLOCKS[block]
-                  : dotted(TURN_STATES[state], phone && formatPhone(phone))}
+                  : dotted(
+                      id === currentId ? 'Up now' : TURN_STATES[state],
+                      phone && formatPhone(phone),
+                    )}
               </Text>
             </Column>
             {!block && state !== 'waiting' && (

@@ -10,20 +10,19 @@ import {
   type TextAudience,
 } from '@open-house/contract/texting/run';
 import Users from 'lucide-react-native/icons/users';
-import Ban from 'lucide-react-native/icons/ban';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useConnection } from '@/api/session';
 import { ContactFinder } from '@/features/contacts/contact-finder';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
+import { FirstFew } from '@/ui/first-few';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { PagedItems } from '@/ui/paged-items';
 import { Segments } from '@/ui/segments';
-import { Sheet } from '@/ui/sheet';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
 
 const NOBODY = {
@@ -31,17 +30,25 @@ const NOBODY = {
   contacts: { title: 'No contacts found', hint: 'Add or import them in your client folder.' },
 };
 
-function BlockedRow({ name, reason }: { name: string; reason: string }): ReactElement {
+function LeftOut({ people }: { people: Recipient[] }): ReactElement | null {
+  const reasons = people.flatMap(({ name, block }) => (block ? { name, block } : []));
+  if (reasons.length === 0) return null;
   return (
-    <Row role="group" aria-label={name}>
-      <Icon of={Ban} size={24} color="outline" />
-      <Column gap={0} grow>
-        <Text color="muted">{name}</Text>
-        <Text size="small" color="muted">
-          {reason}
-        </Text>
-      </Column>
-    </Row>
+    <Column gap={2} style={{ marginTop: space(2) }}>
+      <Text size="small" bold>
+        Can't be texted
+      </Text>
+      <FirstFew items={reasons} count={4} noun="name">
+        {({ name, block }) => (
+          <Column role="group" aria-label={name} gap={0}>
+            <Text size="small">{name}</Text>
+            <Text size="small" color="muted">
+              {TEXT_BLOCKS[block]}
+            </Text>
+          </Column>
+        )}
+      </FirstFew>
+    </Column>
   );
 }
 
@@ -52,21 +59,19 @@ function shortfallOf(taken: number, total: number): string | undefined {
   return undefined;
 }
 
-interface RecipientSheetProps {
+export interface RecipientPickerProps {
   subjectId: string;
   audiences: TextAudience[];
   chosen: Recipient[];
   onChange: (chosen: Recipient[]) => void;
-  onClose: () => void;
 }
 
-export function RecipientSheet({
+export function RecipientPicker({
   subjectId,
   audiences,
   chosen,
   onChange,
-  onClose,
-}: RecipientSheetProps): ReactElement {
+}: RecipientPickerProps): ReactElement {
   const { call } = useConnection();
   const [audience, setAudience] = useState(audiences[0] ?? 'visitors');
   const [filter, setFilter] = useState<ContactFilter>({});
@@ -80,9 +85,9 @@ export function RecipientSheet({
     onChange(oncePerNumber([...chosen, ...recipients]));
   }
 
-  function renderPerson(person: Recipient): ReactElement {
+  function renderChoice(person: Recipient): ReactElement | null {
     const { name, phone, block } = person;
-    if (block) return <BlockedRow name={name} reason={TEXT_BLOCKS[block]} />;
+    if (block) return null;
     const others = chosen.filter((other) => other.phone !== phone);
     return (
       <Toggle
@@ -95,11 +100,7 @@ export function RecipientSheet({
   }
 
   return (
-    <Sheet
-      title="Choose people"
-      onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
-    >
+    <Column>
       {audiences.length > 1 && (
         <Segments label="From" options={AUDIENCES} value={audience} onChange={setAudience} />
       )}
@@ -116,9 +117,10 @@ export function RecipientSheet({
       {shortfalls[audience] && <Notice tone="warning" text={shortfalls[audience]} />}
       <PagedItems
         query={people}
-        renderItem={renderPerson}
+        renderItem={renderChoice}
         empty={<Empty icon={Users} {...NOBODY[audience]} />}
       />
-    </Sheet>
+      <LeftOut key={audience} people={people.data?.pages.flatMap(({ items }) => items) ?? []} />
+    </Column>
   );
 }
