@@ -8,9 +8,10 @@ import type { ReactElement } from 'react';
 import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
 import { Column, Divider } from '@/ui/layout';
+import { Pane, Panes } from '@/ui/panes';
 import { Text } from '@/ui/text';
 import { AttendanceChart } from './attendance-chart';
-import { BuyerProfiles } from './buyer-profiles';
+import { BuyerBreakdowns, BuyerProfiles } from './buyer-profiles';
 import { StackedBar } from './chart-parts';
 import { HeadlineFigures } from './headline-figures';
 import { PriceSplit } from './price-split';
@@ -24,36 +25,41 @@ export function AllFigures({
 }): ReactElement {
   const byReadiness = describePriceByReadiness(summary);
   return (
-    <>
-      <Card>
-        <HeadlineFigures summary={summary} />
-      </Card>
-      <Card>
-        <PriceSplit summary={summary} />
-        {byReadiness.length > 0 && <Divider />}
-        {byReadiness.map(({ sentence, counts }) => (
-          <Column key={sentence} gap={1}>
-            <Text size="small">{sentence}</Text>
-            <StackedBar thin segments={priceSegments(counts)} />
-          </Column>
-        ))}
-      </Card>
-      <Card>
-        <AttendanceChart summary={summary} timeZone={timeZone} />
-        <FirstFew items={[...summary.attendance].reverse()} count={3} noun="event">
-          {(event) => (
-            <Column gap={0}>
-              <Text size="small" bold>
-                {formatSpan(event, timeZone)}
-              </Text>
-              <Text size="small" color="muted">
-                {dotted(EVENT_TYPES[event.type], describeTurnout(event))}
-              </Text>
+    <Panes>
+      <Pane>
+        <Card>
+          <HeadlineFigures summary={summary} />
+        </Card>
+        <Card>
+          <PriceSplit summary={summary} />
+          {byReadiness.length > 0 && <Divider />}
+          {byReadiness.map(({ sentence, counts }) => (
+            <Column key={sentence} gap={1}>
+              <Text size="small">{sentence}</Text>
+              <StackedBar thin segments={priceSegments(counts)} />
             </Column>
-          )}
-        </FirstFew>
-      </Card>
-      {summary.visits > 0 && <BuyerProfiles summary={summary} />}
-    </>
+          ))}
+        </Card>
+        {summary.visits > 0 && <BuyerProfiles summary={summary} />}
+      </Pane>
+      <Pane>
+        <Card>
+          <AttendanceChart summary={summary} timeZone={timeZone} />
+          <FirstFew items={[...summary.attendance].reverse()} count={3} noun="event">
+            {(event) => (
+              <Column gap={0}>
+                <Text size="small" bold>
+                  {formatSpan(event, timeZone)}
+                </Text>
+                <Text size="small" color="muted">
+                  {dotted(EVENT_TYPES[event.type], describeTurnout(event))}
+                </Text>
+              </Column>
+            )}
+          </FirstFew>
+        </Card>
+        {summary.visits > 0 && <BuyerBreakdowns summary={summary} />}
+      </Pane>
+    </Panes>
   );
 }

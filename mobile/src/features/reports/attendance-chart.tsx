@@ -9,14 +9,21 @@ import type { Figures } from '@open-house/contract/reports/figures';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { space, useColors } from '@/ui/theme';
+import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
+import { space, useColors, useIsDesk } from '@/ui/theme';
 import { Chart, Legend } from './chart-parts';
 
-const MOST_COLUMNS = 5;
-const TALLEST_BAR = space(18);
+const ON_A_PHONE = { mostColumns: 5, height: space(18) };
+const AT_A_DESK = { mostColumns: 7, height: space(30) };
+const ROOM_FOR_COUNT = space(5);
 
-function Bars({ column, tallest }: { column: AttendanceColumn; tallest: number }): ReactElement {
+interface BarsProps {
+  column: AttendanceColumn;
+  tallest: number;
+  fullHeight: number;
+}
+
+function Bars({ column, tallest, fullHeight }: BarsProps): ReactElement {
   const colors = useColors();
   const spoken = `${column.label.replace('\n', ' ')}: ${describeTurnout(column)}`;
   return (
@@ -25,15 +32,20 @@ function Bars({ column, tallest }: { column: AttendanceColumn; tallest: number }
         gap={0.5}
         align="flex-end"
         justify="center"
-        style={[styles.plot, { borderColor: colors.line }]}
+        style={{
+          height: fullHeight + ROOM_FOR_COUNT,
+          borderBottomWidth: 1,
+          borderColor: colors.line,
+        }}
       >
         {ATTENDANCE_SERIES.map(({ key, fill, edge }) => {
-          const height = (TALLEST_BAR * (column[key] ?? 0)) / tallest;
+          const height = (fullHeight * (column[key] ?? 0)) / tallest;
           const look = { height, backgroundColor: colors[fill], borderColor: colors[edge] };
           return (
             <Column key={key} gap={0} align="center">
               <Text
                 size="caption"
+                maxFontSizeMultiplier={BAR_TEXT_GROWTH}
                 bold={key === 'visits'}
                 color={key === 'visits' ? 'text' : 'muted'}
               >
@@ -44,7 +56,7 @@ function Bars({ column, tallest }: { column: AttendanceColumn; tallest: number }
           );
         })}
       </Row>
-      <Text size="caption" color="muted" center>
+      <Text size="caption" color="muted" center maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
         {column.label}
       </Text>
     </Column>
@@ -58,13 +70,14 @@ export function AttendanceChart({
   summary: Figures;
   timeZone: string;
 }): ReactElement {
-  const { columns, tallest, leftOut } = attendanceChart(summary.attendance, timeZone, MOST_COLUMNS);
+  const { mostColumns, height } = useIsDesk() ? AT_A_DESK : ON_A_PHONE;
+  const { columns, tallest, leftOut } = attendanceChart(summary.attendance, timeZone, mostColumns);
   if (columns.length === 0) return <Chart title="Attendance" detail="No events" />;
   return (
     <Chart title="Attendance" detail={countOf(summary.attendance.length, 'event')}>
       <Row gap={0} align="flex-start">
         {columns.map((column) => (
-          <Bars key={column.id} column={column} tallest={tallest} />
+          <Bars key={column.id} column={column} tallest={tallest} fullHeight={height} />
         ))}
       </Row>
       <Row wrap gap={1} justify="space-between">
@@ -80,7 +93,6 @@ export function AttendanceChart({
 }
 
 const styles = StyleSheet.create({
-  plot: { height: TALLEST_BAR + space(5), borderBottomWidth: 1 },
   slot: { width: space(5) },
   bar: {
     borderWidth: 1,

@@ -22,9 +22,16 @@ export function BuyerProfiles({ summary }: { summary: Figures }): ReactElement {
           ))}
         </Row>
       </Chart>
-      {buyerBreakdowns(summary).map(({ title, total, bars }) => (
+    </Card>
+  );
+}
+
+export function BuyerBreakdowns({ summary }: { summary: Figures }): ReactElement {
+  return (
+    <Card>
+      {buyerBreakdowns(summary).map(({ title, total, bars }, index) => (
         <Fragment key={title}>
-          <Divider />
+          {index > 0 && <Divider />}
           <Chart title={title}>
             {bars.map(({ label, size }) => (
               <Row key={label} gap={2}>

@@ -1,65 +1,97 @@
 import { formatMoney } from '@open-house/contract/core/money';
-import { formatAddress } from '@open-house/contract/listings/listing';
+import { isSaleOver } from '@open-house/contract/events/event-rules';
+import { formatAddress, type ListingBrief } from '@open-house/contract/listings/listing';
 import type { Activity } from '@open-house/contract/reports/report';
+import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { StatusBadge } from '@/features/listings/status-badge';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
+import { useHasTwoPanes } from '@/ui/panes';
 import { Photo } from '@/ui/photo';
 import { RouteRow } from '@/ui/route-row';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { AttendanceChart } from './attendance-chart';
 import { HeadlineFigures } from './headline-figures';
 import { PriceSplit } from './price-split';
 
-const LINKS = [
-  { screen: 'activity', title: 'Visitors and feedback', icon: Users },
-  {
-    screen: 'propose',
-    title: 'Propose open house time',
-    icon: CalendarPlus,
-    onlyWhile: ['draft', 'active', 'under_offer'],
-  },
-  { screen: 'closing', title: 'Closing', icon: KeyRound, onlyWhile: ['under_offer', 'closed'] },
-  { screen: 'disclosures', title: 'Disclosures', icon: FileCheck },
-];
+const PADDED = { padding: space(4) };
+
+function HomeLinks({ id, status }: ListingBrief): ReactNode {
+  const links = [
+    !isSaleOver(status) && {
+      screen: 'propose',
+      title: 'Propose open house time',
+      icon: CalendarPlus,
+    },
+    ['under_offer', 'closed'].includes(status) && {
+      screen: 'closing',
+      title: 'Closing',
+      icon: KeyRound,
+    },
+    { screen: 'disclosures', title: 'Disclosures', icon: FileCheck },
+  ].filter((link) => link !== false);
+  return links.map(({ screen, ...row }) => (
+    <Fragment key={screen}>
+      <Divider />
+      <RouteRow {...row} route={`/listings/${id}/${screen}`} />
+    </Fragment>
+  ));
+}
 
 export function DashboardCard({ listing, summary }: Activity): ReactElement {
-  const links = LINKS.filter(({ onlyWhile }) => onlyWhile?.includes(listing.status) ?? true);
+  const { line } = useColors();
+  const isSplit = useHasTwoPanes();
   return (
-    <Card flush role="article" aria-label={listing.address}>
-      {listing.coverPhotoId && (
-        <Photo photoId={listing.coverPhotoId} style={{ aspectRatio: 2.2 }} />
-      )}
-      <Column gap={4} style={{ padding: space(4) }}>
-        <Column gap={0}>
-          <Row>
-            <Text size="title" grow>
-              {formatMoney(listing.price)}
+    <Card
+      flush
+      role="article"
+      aria-label={listing.address}
+      style={isSplit && { flexDirection: 'row' }}
+    >
+      <Column gap={0} grow={isSplit}>
+        {listing.coverPhotoId && (
+          <Photo
+            photoId={listing.coverPhotoId}
+            size={isSplit ? 'large' : 'small'}
+            style={{ aspectRatio: 2.2 }}
+          />
+        )}
+        <Column gap={4} style={PADDED}>
+          <Column gap={0}>
+            <Row wrap gap={1} justify="space-between">
+              <Text size="title">{formatMoney(listing.price)}</Text>
+              <StatusBadge status={listing.status} />
+            </Row>
+            <Text size="small" color="muted">
+              {formatAddress(listing)}
             </Text>
-            <StatusBadge status={listing.status} />
-          </Row>
-          <Text size="small" color="muted">
-            {formatAddress(listing)}
-          </Text>
+          </Column>
+          <HeadlineFigures summary={summary} />
+          <Button
+            role="link"
+            icon={Users}
+            label="Visitors and feedback"
+            onPress={() => router.push(`/listings/${listing.id}/activity`)}
+          />
         </Column>
-        <HeadlineFigures summary={summary} />
-        <Divider />
-        <PriceSplit summary={summary} />
-        <Divider />
-        <AttendanceChart summary={summary} timeZone={listing.timeZone} />
       </Column>
-      {links.map(({ screen, title, icon }) => (
-        <Fragment key={screen}>
+      <View style={{ minWidth: 1, minHeight: 1, backgroundColor: line }} />
+      <Column gap={0} grow={isSplit}>
+        <Column gap={4} justify="space-around" style={[PADDED, { flexGrow: 1 }]}>
+          <PriceSplit summary={summary} />
           <Divider />
-          <RouteRow title={title} icon={icon} route={`/listings/${listing.id}/${screen}`} />
-        </Fragment>
-      ))}
+          <AttendanceChart summary={summary} timeZone={listing.timeZone} />
+        </Column>
+        <HomeLinks {...listing} />
+      </Column>
     </Card>
   );
 }

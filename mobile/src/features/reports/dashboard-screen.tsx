@@ -14,14 +14,13 @@ const linkHome = (): void => router.push('/seller-invite');
 
 export function DashboardScreen(): ReactElement {
   const homes = usePagedRead(reportsApi.dashboard, {}, { keepOffline: true });
-  const homeCount = homes.data?.pages[0]?.items.length ?? 0;
+  const hasHome = Boolean(homes.data?.pages[0]?.items.length);
   return (
     <ListScreen
       title="Dashboard"
-      wide={homeCount > 1}
-      actions={
-        homeCount > 0 && <IconButton label="Link another home" icon={Plus} onPress={linkHome} />
-      }
+      wide
+      maxColumns={1}
+      actions={hasHome && <IconButton label="Link another home" icon={Plus} onPress={linkHome} />}
       query={homes}
       gap={4}
       renderItem={(activity) => <DashboardCard {...activity} />}
@@ -34,7 +33,7 @@ export function DashboardScreen(): ReactElement {
         />
       }
     >
-      {homeCount > 0 && <PushPrompt reason="Hear at once when your agent sends a report." />}
+      {hasHome && <PushPrompt reason="Hear at once when your agent sends a report." />}
     </ListScreen>
   );
 }

@@ -40,13 +40,14 @@ export function ListingActivityScreen(): ReactElement {
           </>
         );
         return view === 'figures' ? (
-          <Screen title={TITLE} footer={footer} onRefresh={() => activity.refetch()}>
+          <Screen title={TITLE} wide footer={footer} onRefresh={() => activity.refetch()}>
             {header}
             <AllFigures summary={summary} timeZone={listing.timeZone} />
           </Screen>
         ) : (
           <ListScreen
             title={TITLE}
+            wide
             footer={footer}
             query={visitors}
             renderItem={(visitor) => (

@@ -21,7 +21,7 @@ type Range = keyof typeof RANGES;
 interface PeriodFieldsProps {
   form: Form<ReportInput>;
   /** The days that the preview covers now, which chosen dates start from. */
-  shown: Period;
+  shown: Period | undefined;
   timeZone: string;
 }
 
@@ -42,7 +42,7 @@ export function PeriodFields({ form, shown, timeZone }: PeriodFieldsProps): Reac
   const range: Range = preset && !isChoosingDates ? preset : 'custom';
 
   function choose(chosen: Range): void {
-    const period = chosen === 'custom' ? shown : presets[chosen];
+    const period = chosen === 'custom' ? (shown ?? presets.month) : presets[chosen];
     setChoosingDates(chosen === 'custom');
     form.setValue('from', period.from);
     form.setValue('to', period.to);

@@ -9,25 +9,6 @@ import { Column, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { AllFigures } from './all-figures';
 
-function AgentNote({ agent, note }: ReportContent): ReactElement {
-  return (
-    <Card>
-      {agent && (
-        <Row>
-          <Avatar name={agent.name} photoId={agent.photoId} />
-          <Column gap={0} grow>
-            <Text bold>{agent.name}</Text>
-            <Text size="small" color="muted">
-              {agent.brokerage}
-            </Text>
-          </Column>
-        </Row>
-      )}
-      {note ? <Text>{note}</Text> : null}
-    </Card>
-  );
-}
-
 function BuyersAgentRow({ agent }: { agent: BuyersAgent }): ReactElement {
   const { name, brokerage, phone } = agent;
   return (
@@ -50,12 +31,11 @@ export function NoVisitors(): ReactElement {
   return <Text color="muted">Nobody visited on these days.</Text>;
 }
 
-/** A report down to its list of visitors. The preview and the seller's copy both draw this. */
+/** From a report's figures down to its list of visitors, in the preview and in the seller's copy. */
 export function ReportBody({ report }: { report: ReportContent }): ReactElement {
-  const { agent, note, summary, listing, buyersAgents } = report;
+  const { summary, listing, buyersAgents } = report;
   return (
     <>
-      {agent || note ? <AgentNote {...report} /> : null}
       <AllFigures summary={summary} timeZone={listing.timeZone} />
       {buyersAgents.length > 0 && (
         <Card>

@@ -1,3 +1,4 @@
+import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import {
   DAYS_OUT_OF_ORDER,
@@ -10,7 +11,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useRead } from '@/api/queries';
+import { usePagedRead, useRead } from '@/api/queries';
 import { useDownload, useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Button } from '@/ui/button';
@@ -19,12 +20,14 @@ import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { Pane, Panes } from '@/ui/panes';
 import { LoadedScreen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { PeriodFields } from './period-fields';
-import { PreviewVisitors } from './preview-visitors';
-import { ReportBody } from './report-body';
+import { ReportPreview } from './report-preview';
 
 function NoSellerNotice({ listingId }: { listingId: string }): ReactElement {
   const invite = (): void => router.push(`/listings/${listingId}/manage`);
@@ -44,13 +47,14 @@ export function ReportForm({
   title: string;
   listingId: string;
 }): ReactElement {
+  const { replace } = useScreenRouter();
   const sendReport = useWrite(reportsApi.send);
   const downloadPdf = useDownload(reportsApi.previewPdf);
 
   async function send(input: ReportInput): Promise<void> {
     const { id } = await sendReport({ listingId, ...input });
     toast.success('Report sent to the seller.');
-    router.replace(`/reports/${id}`);
+    replace(`/reports/${id}`);
   }
 
   const form = useForm({
@@ -64,41 +68,50 @@ export function ReportForm({
 
   const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
   const isInOrder = periodInput.isValidSync({ from, to });
-  const preview = useRead(reportsApi.preview, isInOrder ? { listingId, from, to } : null, {
-    keepPrevious: true,
-  });
+  const period = isInOrder ? { listingId, from, to } : null;
+  const home = useRead(listingsApi.get, { listingId });
+  const preview = useRead(reportsApi.preview, period, { keepPrevious: true });
+  const visitors = usePagedRead(reportsApi.previewVisitors, period, { keepPrevious: true });
 
   return (
-    <LoadedScreen title={title} query={preview}>
-      {(report) => (
+    <LoadedScreen title={title} query={home}>
+      {(listing) => (
         <FormScreen
           title={title}
+          wide
           form={form}
           submitLabel="Send to seller"
           actions={<Button kind="quiet" compact label="History" onPress={showSent} />}
-          footer={<Button kind="quiet" compact label="Share as PDF" onPress={sharePdf} />}
+          beside={<Button kind="secondary" grow label="Share as PDF" onPress={sharePdf} />}
         >
-          <HomeHeading home={report.listing} />
-          {!report.hasSeller && <NoSellerNotice listingId={listingId} />}
-          <PeriodFields form={form} shown={report} timeZone={report.listing.timeZone} />
-          {!isInOrder && <Notice tone="danger" text={DAYS_OUT_OF_ORDER} />}
-          <TextField
-            form={form}
-            name="note"
-            kind="paragraph"
-            label="Your note (optional)"
-            placeholder="What the figures mean, and what you advise"
-          />
-          <Section
-            title="Preview"
-            action={
-              <Text size="small" color="muted">
-                {formatPeriod(report)}
-              </Text>
-            }
-          />
-          <ReportBody report={report} />
-          <PreviewVisitors report={report} />
+          <Panes>
+            <Pane share={2} pinned>
+              <HomeHeading home={listing} />
+              {preview.data?.hasSeller === false && <NoSellerNotice listingId={listingId} />}
+              <PeriodFields form={form} shown={preview.data} timeZone={listing.timeZone} />
+              {!isInOrder && <Notice tone="danger" text={DAYS_OUT_OF_ORDER} />}
+              <TextField
+                form={form}
+                name="note"
+                kind="paragraph"
+                label="Your note (optional)"
+                placeholder="What the figures mean, and what you advise"
+              />
+            </Pane>
+            <Pane share={3}>
+              <Section
+                title="Preview"
+                action={
+                  <Text size="small" color="muted">
+                    {preview.data && formatPeriod(preview.data)}
+                  </Text>
+                }
+              />
+              <Loaded query={preview}>
+                {(report) => <ReportPreview form={form} report={report} visitors={visitors} />}
+              </Loaded>
+            </Pane>
+          </Panes>
         </FormScreen>
       )}
     </LoadedScreen>

@@ -10,6 +10,7 @@ import { AttendeeCard } from '@/features/visits/attendee-card';
 import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
 import { LoadedScreen } from '@/ui/screen';
+import { AgentNote } from './agent-note';
 import { NoVisitors, ReportBody } from './report-body';
 
 const TITLE = 'Seller report';
@@ -24,6 +25,7 @@ export function ReportScreen(): ReactElement {
       {(report) => (
         <ListScreen
           title={TITLE}
+          wide
           footer={
             <Button label="Share as PDF" icon={Share} onPress={() => sharePdf({ reportId })} />
           }
@@ -34,6 +36,7 @@ export function ReportScreen(): ReactElement {
           empty={<NoVisitors />}
         >
           <HomeHeading home={report.listing} detail={formatPeriod(report)} />
+          <AgentNote {...report} />
           <ReportBody report={report} />
         </ListScreen>
       )}

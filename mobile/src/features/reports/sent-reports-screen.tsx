@@ -17,6 +17,7 @@ export function SentReportsScreen(): ReactElement {
     <VerifiedOnly title={TITLE}>
       <ListScreen
         title={TITLE}
+        wide
         query={reports}
         renderItem={(report) => <ReportLink report={report} />}
         empty={
