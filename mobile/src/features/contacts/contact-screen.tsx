@@ -15,15 +15,19 @@ import { StandingCard } from '@/features/texting/standing-card';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
-import { Column, Row, Section } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { leaveFor } from '@/ui/leave-for';
 import { ListRow, RowGroup } from '@/ui/list-row';
-import { goBack, Screen } from '@/ui/screen';
+import { Pane, Panes } from '@/ui/panes';
+import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { CONTACT_TITLE, RouteContact } from './route-contact';
 
 function DeleteButton({ id, name }: Contact): ReactElement {
+  const { goBack } = useScreenRouter();
   const confirm = useConfirm();
   const remove = useWrite(contactsApi.remove);
   const question = {
@@ -46,6 +50,7 @@ function ContactDetails({ contact }: { contact: Contact }): ReactElement {
   return (
     <Screen
       title={CONTACT_TITLE}
+      wide
       actions={<DeleteButton {...contact} />}
       footer={
         <Button
@@ -74,36 +79,44 @@ function ContactDetails({ contact }: { contact: Contact }): ReactElement {
           ))}
         </Row>
       )}
-      {(phone ?? email) && (
-        <RowGroup>
-          {phone && (
-            <ListRow
-              icon={Phone}
-              title={formatPhone(phone)}
-              detail="Call"
-              onPress={() => leaveFor(otherApps.dial(phone))}
-            />
+      <Panes>
+        <Pane>
+          {(phone ?? email) && (
+            <RowGroup>
+              {phone && (
+                <ListRow
+                  icon={Phone}
+                  title={formatPhone(phone)}
+                  detail="Call"
+                  onPress={() => leaveFor(otherApps.dial(phone))}
+                />
+              )}
+              {email && (
+                <ListRow
+                  icon={Mail}
+                  title={email}
+                  detail="Email"
+                  onPress={() => leaveFor(otherApps.email(email))}
+                />
+              )}
+            </RowGroup>
           )}
-          {email && (
-            <ListRow
-              icon={Mail}
-              title={email}
-              detail="Email"
-              onPress={() => leaveFor(otherApps.email(email))}
-            />
-          )}
-        </RowGroup>
-      )}
-      <Section title="Notes">
-        <Text selectable color={notes ? 'text' : 'muted'}>
-          {notes || 'No notes yet.'}
-        </Text>
-      </Section>
-      {phone && (
-        <Section title="Texts">
-          <StandingCard contactId={id} name={name} phone={phone} {...contact.texting} />
-        </Section>
-      )}
+
+          <Card>
+            <Text bold heading={3}>
+              Notes
+            </Text>
+            <Text selectable color={notes ? 'text' : 'muted'}>
+              {notes || 'None yet. Edit the contact to add some.'}
+            </Text>
+          </Card>
+        </Pane>
+        {phone && (
+          <Pane>
+            <StandingCard contactId={id} name={name} phone={phone} {...contact.texting} />
+          </Pane>
+        )}
+      </Panes>
     </Screen>
   );
 }

@@ -2,11 +2,12 @@ import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { formatPhone } from '@open-house/contract/core/phone';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
-import { goBack } from '@/ui/screen';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { ContactForm } from './contact-form';
 import { RouteContact } from './route-contact';
 
 export function EditContactScreen(): ReactElement {
+  const { goBack } = useScreenRouter();
   const update = useWrite(contactsApi.update);
   return (
     <RouteContact>

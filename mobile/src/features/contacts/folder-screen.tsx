@@ -1,7 +1,5 @@
-import type { ContactFilter, ListedContact } from '@open-house/contract/contacts/contact';
+import type { ContactFilter } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
-import { formatPhone } from '@open-house/contract/core/phone';
-import { dotted } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -11,30 +9,14 @@ import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useDownload } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
-import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
-import { RouteRow } from '@/ui/route-row';
 import { Empty } from '@/ui/states';
 import { ContactFinder } from './contact-finder';
+import { ContactRow } from './contact-row';
 
 const TITLE = 'Client folder';
-
-function ContactRow({ id, name, phone, email, tags }: ListedContact): ReactElement {
-  const address = phone ? formatPhone(phone) : email;
-  return (
-    <Card flush>
-      <RouteRow
-        leading={<Avatar name={name} />}
-        title={name}
-        detail={dotted(address !== name && address, tags.slice(0, 3).join(', '))}
-        route={`/contacts/${id}`}
-      />
-    </Card>
-  );
-}
 
 function Folder(): ReactElement {
   const [filter, setFilter] = useState<ContactFilter>({});
@@ -46,9 +28,11 @@ function Folder(): ReactElement {
   return (
     <ListScreen
       title={TITLE}
+      wide
+      maxColumns={1}
       gap={2}
       query={contacts}
-      renderItem={(contact) => <ContactRow {...contact} />}
+      renderItem={(contact) => <ContactRow contact={contact} />}
       actions={
         hasAny && (
           <Button

@@ -83,7 +83,7 @@ function Outcome({
   skipped,
   warnings,
 }: ContactImport & { fileName: string }): ReactElement {
-  const counts = { Added: created, Updated: updated, Unchanged: unchanged };
+  const counts = { New: created, Updated: updated, Unchanged: unchanged, Skipped: skipped.length };
   return (
     <>
       <Empty icon={CircleCheck} title="Import finished" hint={fileName} />
@@ -94,8 +94,8 @@ function Outcome({
           ))}
         </Stats>
       </Card>
-      <EntryNotes title="Skipped" notes={skipped} />
-      <EntryNotes title="To check" notes={warnings} />
+      <EntryNotes title="What was skipped" notes={skipped} />
+      <EntryNotes title="What to check" notes={warnings} />
     </>
   );
 }
