@@ -144,7 +144,7 @@ test('an agent shares their eCard, and a stranger saves it and becomes a lead', 
   const page = await open(agent, '/ecard');
   const buffer = await plainPicture().jpeg().toBuffer();
   await pickFiles(page, 'Choose photo', { name: 'me.jpg', mimeType: 'image/jpeg', buffer });
-  await sees(page, 'Remove photo');
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'QR code of your eCard' })).toBeVisible();
   await expectAccessible(page);
   expect((await downloadText(page, 'Share eCard')).slice(1, 4)).toBe('PNG');

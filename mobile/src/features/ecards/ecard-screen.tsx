@@ -7,6 +7,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/api/session';
@@ -19,6 +20,7 @@ import { Card } from '@/ui/card';
 import { Column, Section } from '@/ui/layout';
 import { leaveFor } from '@/ui/leave-for';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { Pane, Panes } from '@/ui/panes';
 import { QrCode } from '@/ui/qr-code';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
@@ -72,33 +74,43 @@ function OwnEcard({ name, profile }: { name: string; profile: AgentProfile }): R
   return (
     <Screen
       title={TITLE}
+      wide
       footer={
         <Button icon={Share} label="Share eCard" onPress={() => sharePicture({ agentCode })} />
       }
     >
-      <CardFace {...profile} name={name} url={url} />
-      <PortraitButtons hasPhoto={photoId !== null} />
-      <Section title="More">
-        <RowGroup>
-          <ListRow
-            icon={Link}
-            title="Share the link"
-            onPress={() => share(`${name}, ${brokerage}: ${url}`)}
-          />
-          <ListRow
-            icon={Contact}
-            title="Share as a contact"
-            onPress={() => shareVcard({ agentCode })}
-          />
-          <ListRow
-            icon={Globe}
-            title="See your public page"
-            detail="Those who write there are filed in your client folder"
-            onPress={() => leaveFor(otherApps.browse(url))}
-          />
-          <RouteRow icon={Pencil} title="Change brokerage or phone" route="/settings/license" />
-        </RowGroup>
-      </Section>
+      <Panes>
+        <Pane>
+          <CardFace {...profile} name={name} url={url} />
+        </Pane>
+        <Pane>
+          <RowGroup>
+            <ListRow
+              icon={Link}
+              title="Share the link"
+              onPress={() => share(`${name}, ${brokerage}: ${url}`)}
+            />
+            <ListRow
+              icon={Contact}
+              title="Share as a contact"
+              onPress={() => shareVcard({ agentCode })}
+            />
+            <ListRow
+              icon={Globe}
+              title="See your public page"
+              detail="Those who write there are filed in your client folder"
+              onPress={() => leaveFor(otherApps.browse(url))}
+            />
+          </RowGroup>
+          <Section title="Edit your card">
+            <PortraitButtons hasPhoto={photoId !== null} />
+            <RowGroup>
+              <RouteRow icon={UserRound} title="Your name" route="/settings/profile" />
+              <RouteRow icon={Pencil} title="Brokerage and phone" route="/settings/license" />
+            </RowGroup>
+          </Section>
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

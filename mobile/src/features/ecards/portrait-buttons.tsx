@@ -4,16 +4,25 @@ import { ecardsApi } from '@open-house/contract/ecards/endpoints';
 import { MAX_PHOTO_MEGABYTES, photosApi } from '@open-house/contract/photos/endpoints';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
 import type { PickedFile } from '@/device/picker';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
 import { toast } from '@/ui/toast';
 
+const REMOVE = {
+  title: 'Remove your photo?',
+  message: 'Your eCard and your reports will show your initials instead.',
+  action: 'Remove',
+};
+
 export function PortraitButtons({ hasPhoto }: { hasPhoto: boolean }): ReactElement {
   const { picker } = useDevice();
+  const confirm = useConfirm();
   const upload = useWrite(photosApi.upload);
   const setPhoto = useWrite(ecardsApi.setPhoto);
   const look = { kind: 'secondary', compact: true, grow: true } as const;
@@ -40,11 +49,11 @@ export function PortraitButtons({ hasPhoto }: { hasPhoto: boolean }): ReactEleme
       />
       <Button {...look} icon={Camera} label="Take photo" onPress={takePhoto} />
       {hasPhoto && (
-        <Button
-          {...look}
-          kind="quiet"
+        <IconButton
+          icon={Trash}
+          color="muted"
           label="Remove photo"
-          onPress={() => setPhoto({ photoId: null })}
+          onPress={async () => (await confirm(REMOVE)) && setPhoto({ photoId: null })}
         />
       )}
     </Row>

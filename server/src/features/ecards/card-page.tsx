@@ -28,11 +28,17 @@ const STYLES = `
 header.card{justify-items:center;padding-top:32px;text-align:center;background:linear-gradient(var(--action) 96px,var(--surface) 0)}
 header .avatar{box-shadow:0 0 0 4px var(--surface)}
 header .row{width:100%}
-a.card.home{display:grid;justify-content:normal;gap:4px;padding:12px}
+a.card.home{display:grid;place-content:start normal;gap:4px;padding:12px}
 a.card.home::after{display:none}
 section{margin-top:12px}
-a.home .photo{margin-bottom:4px}
+a.home .photo{margin-bottom:4px;aspect-ratio:2}
+.homes{grid-template-columns:repeat(auto-fill,minmax(min(100%,250px),1fr))}
 .pinned{position:static}
+@media (min-width:900px){
+main{max-width:1080px;grid-template-columns:340px 1fr;align-items:start;gap:32px;padding-top:32px}
+.agent{position:sticky;top:32px}
+section:first-child{margin-top:0}
+}
 `;
 
 function Face({ card }: { card: Ecard }): VNode {
@@ -59,27 +65,29 @@ function Homes({ items, nextCursor }: Page<ListingCard>): VNode | null {
   return (
     <section id="listings" class="stack">
       <h2>My listings</h2>
-      {items.map((home) => (
-        <a class="card home" href={links.sharedListing(home.id)}>
-          <Photo photoId={home.coverPhotoId} shape="banner" />
-          <div class="row">
-            <span class="title">{formatMoney(home.price)}</span>
-            {home.status !== 'active' && (
-              <Badge tone="warning" label={LISTING_STATUSES[home.status]} />
+      <div class="stack homes">
+        {items.map((home) => (
+          <a class="card home" href={links.sharedListing(home.id)}>
+            <Photo photoId={home.coverPhotoId} shape="banner" />
+            <div class="row">
+              <span class="title">{formatMoney(home.price)}</span>
+              {home.status !== 'active' && (
+                <Badge tone="warning" label={LISTING_STATUSES[home.status]} />
+              )}
+            </div>
+            <b class="small">{formatFacts(home)}</b>
+            <p class="small muted">{formatAddress(home)}</p>
+            {home.nextOpenHouse && (
+              <p>
+                <Badge
+                  tone="positive"
+                  label={`Open ${formatSpan(home.nextOpenHouse, home.timeZone)}`}
+                />
+              </p>
             )}
-          </div>
-          <b class="small">{formatFacts(home)}</b>
-          <p class="small muted">{formatAddress(home)}</p>
-          {home.nextOpenHouse && (
-            <p>
-              <Badge
-                tone="positive"
-                label={`Open ${formatSpan(home.nextOpenHouse, home.timeZone)}`}
-              />
-            </p>
-          )}
-        </a>
-      ))}
+          </a>
+        ))}
+      </div>
       {nextCursor && (
         <LinkButton
           kind="secondary"
@@ -134,20 +142,24 @@ export const cardPage: PageRoute = {
     };
     return (
       <Layout title={name} preview={preview} styles={STYLES}>
-        {'sent' in query && !form && (
-          <Notice tone="positive" title="Thank you">
-            {name} has your details and will be in touch.
-          </Notice>
-        )}
-        <Face card={card} />
-        <a class="card" href={`/link-agent?code=${agentCode}`}>
-          <div>
-            <b>Link me as your agent</b>
-            <p class="small muted">My agent code is {agentCode}</p>
-          </div>
-        </a>
-        <Homes {...homes} />
-        <LeadForm agentName={name} />
+        <div class="stack agent">
+          {'sent' in query && !form && (
+            <Notice tone="positive" title="Thank you">
+              {name} has your details and will be in touch.
+            </Notice>
+          )}
+          <Face card={card} />
+          <a class="card" href={`/link-agent?code=${agentCode}`}>
+            <div>
+              <b>Link me as your agent</b>
+              <p class="small muted">My agent code is {agentCode}</p>
+            </div>
+          </a>
+        </div>
+        <div class="stack">
+          <Homes {...homes} />
+          <LeadForm agentName={name} />
+        </div>
       </Layout>
     );
   },
