@@ -8,6 +8,8 @@ export const OFFER_ALERT_REACH = 90 * DAY;
 export const OFFER_ALERTS_PER_DAY = 5;
 export const MAX_ALERT_CHARACTERS = 500;
 
+export const alertTitle = (address: string): string => `An offer was made on ${address}`;
+
 export const TOO_MANY_ALERTS = refusal(
   429,
   'too_many_alerts',

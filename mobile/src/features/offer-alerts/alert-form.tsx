@@ -1,47 +1,44 @@
-import { DAY } from '@open-house/contract/core/time';
 import { countOf } from '@open-house/contract/core/words';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import {
-  OFFER_ALERT_REACH,
+  alertTitle,
   OFFER_ALERTS_PER_DAY,
   type AlertPreview,
   type OfferAlert,
 } from '@open-house/contract/offer-alerts/offer-alert';
-import MessageSquare from 'lucide-react-native/icons/message-square';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
+import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { CheckboxField } from '@/ui/form/choice-field';
+import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
-import { IconLine } from '@/ui/icon-line';
-import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
+import { Pane, Panes } from '@/ui/panes';
+import { AlertReach } from './alert-reach';
 
 const LEAVES_SEARCH = 'The home will be marked Under offer and leave search.';
 
-function Recipients({ buyers, guests }: AlertPreview): ReactElement {
+function AsBuyersSeeIt({ address, message }: { address: string; message: string }): ReactElement {
+  const label = 'What buyers will see';
   return (
-    <Card role="group" aria-label="Recipients">
-      <Column gap={0}>
-        <Text size="display">{countOf(buyers, 'buyer')}</Text>
-        <Text color="muted">
-          visited in the last {OFFER_ALERT_REACH / DAY} days.
-          {buyers > 0 && ' They and their agents get this alert, once each.'}
-        </Text>
-      </Column>
-      {guests > 0 && (
-        <IconLine
-          icon={MessageSquare}
-          text={`${countOf(guests, 'guest')} came with no account. Afterward, you can text any who agreed to texts.`}
+    <FieldFrame label={label}>
+      <Card flush role="group" aria-label={label}>
+        <ListRow
+          leading={<Avatar icon={BellRing} tone="warning" />}
+          title={alertTitle(address)}
+          detail={message}
         />
-      )}
-    </Card>
+      </Card>
+    </FieldFrame>
   );
 }
 
@@ -72,10 +69,14 @@ export function AlertForm({
     },
     onSubmit: async (alert) => onSent(await send({ listingId: home.id, ...alert })),
   });
+  const message = useWatch({ control: form.control, name: 'message' });
 
   async function askThenSubmit(): Promise<void> {
     const question = {
-      title: `Alert ${countOf(preview.buyers, 'buyer')} and their agents?`,
+      title:
+        preview.buyers > 0
+          ? `Alert ${countOf(preview.buyers, 'buyer')} and their agents?`
+          : 'Send it anyway?',
       message: `${isInSearch ? `${LEAVES_SEARCH} ` : ''}An alert can't be taken back.`,
       action: 'Send now',
     };
@@ -87,31 +88,39 @@ export function AlertForm({
   return (
     <FormScreen
       title={title}
+      wide
       form={{ ...form, submit: askThenSubmit }}
       submitLabel="Send offer alert"
     >
-      {heading}
-      <Recipients {...preview} />
-      <TextField
-        form={form}
-        name="message"
-        kind="paragraph"
-        label="Message"
-        hint={`${preview.leftToday} of ${OFFER_ALERTS_PER_DAY} alerts left today for this home.`}
-      />
-      <CheckboxField
-        form={form}
-        name="sellerApproved"
-        label="The seller agreed to disclose this offer"
-      />
-      {isInSearch && (
-        <Notice
-          tone="warning"
-          icon={SearchX}
-          text={`${LEAVES_SEARCH} Its page and events stay, and you can make it active again.`}
-        />
-      )}
-      {children}
+      <Panes>
+        <Pane>
+          {heading}
+          <AlertReach {...preview} />
+          <TextField
+            form={form}
+            name="message"
+            kind="paragraph"
+            label="Message"
+            hint={`${preview.leftToday} of ${OFFER_ALERTS_PER_DAY} alerts left today for this home.`}
+          />
+          <CheckboxField
+            form={form}
+            name="sellerApproved"
+            label="The seller agreed to disclose this offer"
+          />
+        </Pane>
+        <Pane>
+          {isInSearch && (
+            <Notice
+              tone="warning"
+              icon={SearchX}
+              text={`${LEAVES_SEARCH} Its page and events stay, and you can make it active again.`}
+            />
+          )}
+          <AsBuyersSeeIt address={home.address} message={message} />
+          {children}
+        </Pane>
+      </Panes>
     </FormScreen>
   );
 }

@@ -17,12 +17,23 @@ import { ListingPicker } from '@/features/listings/listing-picker';
 import { StatusBadge } from '@/features/listings/status-badge';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { goBack, LoadedScreen, Screen } from '@/ui/screen';
+import { LoadedScreen, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { AlertForm } from './alert-form';
 import { SentAlerts, TextGuestsButton } from './sent-alerts';
 
 const TITLE = 'Offer alert';
+
+function describeSending({ buyers, guests }: AlertPreview): string {
+  const told =
+    buyers > 0
+      ? 'It is on its way to the buyers and their agents.'
+      : 'The home is marked Under offer.';
+  return guests > 0
+    ? `${told} Guests with no account can get it by text, if they agreed to texts.`
+    : told;
+}
 
 function AlertSteps({
   home,
@@ -31,6 +42,7 @@ function AlertSteps({
   home: ListingBrief;
   preview: AlertPreview;
 }): ReactElement {
+  const { goBack } = useScreenRouter();
   const [sent, setSent] = useState<OfferAlert>();
   const hasGuests = preview.guests > 0;
   const heading = <HomeHeading home={home} trailing={<StatusBadge status={home.status} />} />;
@@ -43,7 +55,7 @@ function AlertSteps({
         <Empty
           icon={CircleCheck}
           title="Offer alert sent"
-          hint={`It is on its way to the buyers and their agents.${hasGuests ? ' Guests with no account can get it by text, if they agreed to texts.' : ''}`}
+          hint={describeSending(preview)}
           action={hasGuests && <TextGuestsButton alert={sent} />}
         />
       </Screen>
