@@ -16,7 +16,7 @@ function Progress({ step, sent, saved }: Work & { saved: number }): ReactElement
   };
   const progress = sent < 1 ? { label: 'Sending the file', share: sent } : onServer[step];
   return (
-    <Column gap={2} justify="center" style={{ minHeight: space(13) }}>
+    <Column gap={2} justify="center" style={{ width: '100%', minHeight: space(13) }}>
       <Text aria-live="polite" size="small" bold>
         {progress.label}…
       </Text>
@@ -33,8 +33,14 @@ function NextAction({
   choose,
   run,
 }: Importer): ReactElement {
-  if (outcome)
-    return <Button label="See your listings" onPress={() => router.dismissTo('/agent/listings')} />;
+  if (outcome) {
+    return (
+      <>
+        <Button label="See your listings" onPress={() => router.dismissTo('/agent/listings')} />
+        <Button kind="quiet" label="Import another file" onPress={chooseFile} />
+      </>
+    );
+  }
   if (!preview) return <Button label="Choose a file" onPress={chooseFile} />;
   // The preview on screen is of earlier choices, so it cannot be confirmed.
   if (failure?.step === 'preview') return <Button label="Try again" onPress={() => choose({})} />;

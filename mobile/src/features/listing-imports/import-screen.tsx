@@ -67,8 +67,8 @@ function Step(importer: Importer): ReactElement {
       <RowGroup>
         <ListRow
           icon={FileSpreadsheet}
-          title={picked.name}
-          detail="Not saved yet"
+          title="Not saved yet"
+          detail={picked.name}
           trailing={<Button kind="quiet" compact label="Change" onPress={chooseFile} />}
         />
       </RowGroup>
@@ -79,9 +79,11 @@ function Step(importer: Importer): ReactElement {
 
 export function ImportScreen(): ReactElement {
   const importer = useImport();
+  const { preview, outcome, work } = importer;
+  const isPreviewing = preview && !outcome && work?.step !== 'run';
   return (
     <VerifiedOnly title={TITLE}>
-      <Screen title={TITLE} footer={<ImportFooter {...importer} />}>
+      <Screen title={TITLE} wide={isPreviewing} footer={<ImportFooter {...importer} />}>
         <Step {...importer} />
       </Screen>
     </VerifiedOnly>

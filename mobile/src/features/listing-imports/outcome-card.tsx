@@ -11,7 +11,7 @@ import { Stat, Stats } from '@/ui/stat';
 
 export function OutcomeCard({ outcome }: { outcome: ImportOutcome }): ReactElement {
   const { created, updated, unchanged, skipped, drafts, events, pastOpenHouses } = outcome;
-  const counts = { New: created, Updated: updated, Same: unchanged, Skipped: skipped.length };
+  const counts = { New: created, Updated: updated, Unchanged: unchanged, Skipped: skipped.length };
   return (
     <Card>
       <Stats>

@@ -6,11 +6,14 @@ import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { Pane, Panes } from '@/ui/panes';
 import { Toggle } from '@/ui/toggle';
 import { CityRow, CodeRow, ColumnRow, StateRow, type Correcting } from './corrections';
 import { OutcomeCard } from './outcome-card';
 import { PreviewRows } from './preview-rows';
 import { RowNotes } from './row-notes';
+
+const COLUMNS_AT_FIRST = 6;
 
 export function PreviewStep(correcting: Correcting): ReactElement {
   const { preview, choices, choose } = correcting;
@@ -32,36 +35,40 @@ export function PreviewStep(correcting: Correcting): ReactElement {
   const knownCodes = preview.codes.filter(({ meaning }) => meaning !== null);
 
   return (
-    <>
-      <OutcomeCard outcome={preview} />
-      {preview.conflicts > 0 && (
-        <Card>
-          <Toggle
-            role="switch"
-            label="Replace my edits"
-            hint={`The file differs from what was set in the app on ${countOf(preview.conflicts, 'listing')}.`}
-            isOn={choices.overwrite === true}
-            onChange={(overwrite) => choose({ overwrite })}
-          />
-        </Card>
-      )}
-      {questions.length > 0 && (
-        <Section title="Needs your answer">
-          <RowGroup>{questions}</RowGroup>
+    <Panes>
+      <Pane share={3}>
+        <OutcomeCard outcome={preview} />
+        {preview.conflicts > 0 && (
+          <Card>
+            <Toggle
+              role="switch"
+              label="Replace my edits"
+              hint={`The file differs from what was set in the app on ${countOf(preview.conflicts, 'listing')}.`}
+              isOn={choices.overwrite === true}
+              onChange={(overwrite) => choose({ overwrite })}
+            />
+          </Card>
+        )}
+        {questions.length > 0 && (
+          <Section title="Needs your answer">
+            <RowGroup>{questions}</RowGroup>
+          </Section>
+        )}
+        <PreviewRows title="What would change" rows={preview.changedListings} />
+        <PreviewRows title="New listings" rows={preview.newListings} />
+        <RowNotes outcome={preview} />
+      </Pane>
+      <Pane share={2}>
+        <Section title="How the file is read">
+          {knownCodes.length > 0 && <RowGroup>{knownCodes.map(codeRow)}</RowGroup>}
+          <Card flush>
+            <ListRow title="Columns" detail="Choose one to correct it." />
+            <FirstFew items={foundFirst} count={COLUMNS_AT_FIRST} noun="field">
+              {columnRow}
+            </FirstFew>
+          </Card>
         </Section>
-      )}
-      <PreviewRows title="What would change" rows={preview.changedListings} />
-      <PreviewRows title="New listings" rows={preview.newListings} />
-      <RowNotes outcome={preview} />
-      <Section title="How the file is read">
-        {knownCodes.length > 0 && <RowGroup>{knownCodes.map(codeRow)}</RowGroup>}
-        <Card flush>
-          <ListRow title="Columns" detail="Tap one to correct it." />
-          <FirstFew items={foundFirst} count={preview.columns.length} noun="field">
-            {columnRow}
-          </FirstFew>
-        </Card>
-      </Section>
-    </>
+      </Pane>
+    </Panes>
   );
 }

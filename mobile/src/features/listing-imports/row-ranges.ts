@@ -1,4 +1,6 @@
-/** "Row 4", "Rows 2–5, 9". The numbers come in order. */
+import { countOf } from '@open-house/contract/core/words';
+
+/** "Row 4", "5 rows: 2–5, 9". The numbers come in order. */
 export function formatRows(rows: number[]): string {
   const runs: { first: number; last: number }[] = [];
   for (const row of rows) {
@@ -7,5 +9,6 @@ export function formatRows(rows: number[]): string {
     else runs.push({ first: row, last: row });
   }
   const ranges = runs.map(({ first, last }) => (first === last ? first : `${first}–${last}`));
-  return `${rows[0] === rows.at(-1) ? 'Row' : 'Rows'} ${ranges.join(', ')}`;
+  const { size } = new Set(rows);
+  return `${size === 1 ? 'Row' : `${countOf(size, 'row')}:`} ${ranges.join(', ')}`;
 }
