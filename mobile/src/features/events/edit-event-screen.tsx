@@ -12,8 +12,9 @@ import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Divider } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { CapacityField } from './capacity-field';
 import { ClashWarning } from './clash-warning';
 import { EventHeading } from './event-heading';
@@ -26,6 +27,7 @@ const TITLE = 'Edit event';
 function EditForm({ event }: { event: Event }): ReactElement {
   const { id: eventId, listing, type, capacity } = event;
   const { timeZone } = listing;
+  const { goBack } = useScreenRouter();
   const update = useWrite(eventsApi.update);
   const form = useForm({
     schema: eventsApi.update.input,

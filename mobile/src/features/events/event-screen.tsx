@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { RowGroup } from '@/ui/list-row';
+import { Pane, Panes } from '@/ui/panes';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { EventCard } from './event-card';
@@ -14,25 +15,35 @@ function EventDetail({ event }: { event: Event }): ReactElement {
   const { id, listing, hostName, requestId } = event;
   const mayChange = event.viewerPart === 'agent' && isOpen(event);
   return (
-    <Screen title={EVENT_TYPES[event.type]}>
-      <HomeCover home={listing} person={hostName && `Hosted by ${hostName}`} />
-      <EventCard event={event}>
-        <InviteButtons event={event} />
-      </EventCard>
-      {(mayChange || requestId) && (
-        <RowGroup>
-          {mayChange && (
-            <RouteRow icon={CalendarClock} title="Move or cancel" route={`/events/${id}/edit`} />
+    <Screen title={EVENT_TYPES[event.type]} wide>
+      <Panes>
+        <Pane share={4}>
+          <HomeCover home={listing} person={hostName && `Hosted by ${hostName}`} />
+        </Pane>
+        <Pane share={3}>
+          <EventCard event={event}>
+            <InviteButtons event={event} />
+          </EventCard>
+          {(mayChange || requestId) && (
+            <RowGroup>
+              {mayChange && (
+                <RouteRow
+                  icon={CalendarClock}
+                  title="Move or cancel"
+                  route={`/events/${id}/edit`}
+                />
+              )}
+              {requestId && (
+                <RouteRow
+                  icon={Inbox}
+                  title="See the request"
+                  route={`/showing-requests/${requestId}`}
+                />
+              )}
+            </RowGroup>
           )}
-          {requestId && (
-            <RouteRow
-              icon={Inbox}
-              title="See the request"
-              route={`/showing-requests/${requestId}`}
-            />
-          )}
-        </RowGroup>
-      )}
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

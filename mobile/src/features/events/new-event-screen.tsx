@@ -3,9 +3,9 @@ import { later, MINUTE } from '@open-house/contract/core/time';
 import { OPEN_HOUSE_LENGTH, usualOpenHouse } from '@open-house/contract/events/days';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { EVENT_TYPES, type EventType } from '@open-house/contract/events/event';
+import { isSaleOver } from '@open-house/contract/events/event-rules';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { SHOWING_MINUTES } from '@open-house/contract/showings/showing-rules';
-import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -20,8 +20,10 @@ import { Notice } from '@/ui/notice';
 import { Segments } from '@/ui/segments';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { CapacityField } from './capacity-field';
 import { ClashWarning } from './clash-warning';
+import { OffTheMarket } from './off-the-market';
 import { RouteListing } from './route-listing';
 import { SpanFields } from './span-fields';
 
@@ -33,13 +35,14 @@ const TYPES: Record<EventType, { length: number; hint: string }> = {
 };
 
 function NewEventForm({ listing }: { listing: ListingBrief }): ReactElement {
+  const { replace } = useScreenRouter();
   const create = useWrite(eventsApi.create);
 
   async function publish(plan: Input<typeof eventsApi.create>): Promise<void> {
     const { id } = await create({ listingId: listing.id, ...plan });
-    if (Date.parse(plan.start) <= Date.now()) return router.replace(`/events/${id}/console`);
+    if (Date.parse(plan.start) <= Date.now()) return replace(`/events/${id}/console`);
     toast.success('Published. Now invite people.');
-    router.replace(`/events/${id}`);
+    replace(`/events/${id}`);
   }
 
   const form = useForm({
@@ -90,7 +93,15 @@ function NewEventForm({ listing }: { listing: ListingBrief }): ReactElement {
 export function NewEventScreen(): ReactElement {
   return (
     <VerifiedOnly title={TITLE}>
-      <RouteListing title={TITLE}>{(listing) => <NewEventForm listing={listing} />}</RouteListing>
+      <RouteListing title={TITLE}>
+        {(listing) =>
+          isSaleOver(listing.status) ? (
+            <OffTheMarket title={TITLE} listing={listing} />
+          ) : (
+            <NewEventForm listing={listing} />
+          )
+        }
+      </RouteListing>
     </VerifiedOnly>
   );
 }

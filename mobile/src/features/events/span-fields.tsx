@@ -4,12 +4,17 @@ import { comingWeekendDays, usualOpenHouse } from '@open-house/contract/events/d
 import type { Span } from '@open-house/contract/events/span';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { DateTimeField } from '@/ui/form/date-field';
 import { FieldFrame } from '@/ui/form/field';
 import type { Form } from '@/ui/form/use-form';
+import { Row } from '@/ui/layout';
+import { space } from '@/ui/theme';
 import { useNow } from '@/ui/use-now';
 import { DayChoices } from './day-choices';
 import { HomeTimeField } from './home-time-field';
+
+const SIDE_BY_SIDE_IF_ROOM = { flexGrow: 1, flexShrink: 1, flexBasis: space(70) };
 
 interface SpanFieldsProps<Values extends Span> {
   form: Form<Values>;
@@ -65,8 +70,14 @@ export function SpanFields<Values extends Span>(props: SpanFieldsProps<Values>):
   return (
     <>
       {offersWeekends && <WeekendChoices form={form} timeZone={timeZone} />}
-      <DateTimeField form={form} name="start" label="Starts" timeZone={timeZone} />
-      <HomeTimeField form={form} name="end" label="Ends" timeZone={timeZone} />
+      <Row wrap gap={4} align="flex-start">
+        <View style={SIDE_BY_SIDE_IF_ROOM}>
+          <DateTimeField form={form} name="start" label="Starts" timeZone={timeZone} />
+        </View>
+        <View style={SIDE_BY_SIDE_IF_ROOM}>
+          <HomeTimeField form={form} name="end" label="Ends" timeZone={timeZone} />
+        </View>
+      </Row>
     </>
   );
 }

@@ -7,9 +7,9 @@ import { useWrite } from '@/api/writes';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
-import { goBack } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 const END = {
   title: 'End this event now?',
@@ -25,6 +25,7 @@ const CANCEL = {
 
 /** A host may end an event early. Only the listing's agent may cancel it. */
 export function StopButtons({ event }: { event: Event }): ReactElement {
+  const { goBack } = useScreenRouter();
   const confirm = useConfirm();
   const end = useWrite(eventsApi.end);
   const cancel = useWrite(eventsApi.cancel);

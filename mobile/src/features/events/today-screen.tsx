@@ -13,9 +13,11 @@ import { WaitingForYou } from '@/features/showings/waiting-for-you';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { Pane, Panes, useHasTwoPanes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
+import { FollowUpTools } from './follow-up-tools';
 import { HostedEventCard } from './hosted-event-card';
 import { useHostedEvents } from './use-hosted-events';
 import { VerificationStanding } from './verification-standing';
@@ -53,32 +55,44 @@ export function TodayScreen(): ReactElement {
   const isHosting = today.some(({ status }) => status === 'live');
   // The main action, unless the agent is at a door or still has to be verified.
   const isMain = isVerified && !isHosting;
+  const hasTwoPanes = useHasTwoPanes();
+  const isPinned = isMain && !hasTwoPanes;
   const newEvent = (
     <Button
       kind={isMain ? 'primary' : 'quiet'}
-      compact={!isMain}
+      compact={!isPinned}
       icon={Plus}
       label="New event"
       onPress={() => router.push('/events/new')}
     />
   );
+  const week = later.length > 0 && <Section title="Next 7 days">{cardsOf(later)}</Section>;
 
   return (
     <Screen
       title="Today"
+      wide
       onRefresh={() => refresh(queryClient)}
-      actions={!isMain && newEvent}
-      footer={isMain && newEvent}
+      actions={!isPinned && newEvent}
+      footer={isPinned && newEvent}
     >
       <VerificationStanding />
-      <Loaded query={hosted}>
-        {() => (today.length > 0 ? cardsOf(today) : isVerified && NOTHING_TODAY)}
-      </Loaded>
-      <SafetyPrompt />
-      {isVerified && <WaitingForYou />}
-      <DueSteps />
-      <PushPrompt reason="Hear at once when a buyer asks for a showing." />
-      {later.length > 0 && <Section title="Next 7 days">{cardsOf(later)}</Section>}
+      <Panes>
+        <Pane share={5}>
+          <Loaded query={hosted}>
+            {() => (today.length > 0 ? cardsOf(today) : isVerified && NOTHING_TODAY)}
+          </Loaded>
+          <SafetyPrompt />
+          {hasTwoPanes && week}
+        </Pane>
+        <Pane share={4}>
+          {isVerified && <WaitingForYou />}
+          <DueSteps />
+          <PushPrompt reason="Hear at once when a buyer asks for a showing." />
+          {!hasTwoPanes && week}
+          {isVerified && <FollowUpTools />}
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

@@ -1,21 +1,24 @@
 import { usualOpenHouse } from '@open-house/contract/events/days';
+import { isSaleOver } from '@open-house/contract/events/event-rules';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
+import { OffTheMarket } from '@/features/events/off-the-market';
 import { RouteListing } from '@/features/events/route-listing';
 import { SpanFields } from '@/features/events/span-fields';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
-import { goBack } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 const TITLE = 'Propose open house time';
 
 function ProposeForm({ listing }: { listing: ListingBrief }): ReactElement {
+  const { goBack } = useScreenRouter();
   const propose = useWrite(proposalsApi.propose);
   const form = useForm({
     schema: proposalsApi.propose.input,
@@ -43,6 +46,14 @@ function ProposeForm({ listing }: { listing: ListingBrief }): ReactElement {
 
 export function ProposeScreen(): ReactElement {
   return (
-    <RouteListing title={TITLE}>{(listing) => <ProposeForm listing={listing} />}</RouteListing>
+    <RouteListing title={TITLE}>
+      {(listing) =>
+        isSaleOver(listing.status) ? (
+          <OffTheMarket title={TITLE} listing={listing} />
+        ) : (
+          <ProposeForm listing={listing} />
+        )
+      }
+    </RouteListing>
   );
 }

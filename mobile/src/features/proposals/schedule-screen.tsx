@@ -18,6 +18,7 @@ import { Section } from '@/ui/layout';
 import { MessageScreen } from '@/ui/message-screen';
 import { Notice } from '@/ui/notice';
 import { PagedItems } from '@/ui/paged-items';
+import { Pane, Panes } from '@/ui/panes';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { BlockedTimes } from './blocked-times';
@@ -54,6 +55,7 @@ function HomeSchedule({
   return (
     <Screen
       title={TITLE}
+      wide
       onRefresh={() => refresh(queryClient)}
       footer={
         !isOver && (
@@ -74,13 +76,19 @@ function HomeSchedule({
       ) : (
         <HomeHeading home={home} />
       )}
-      {isOver ? <Notice text={OFF_THE_MARKET.message} /> : <ComingEvents listingId={home.id} />}
-      <OwnProposals listingId={home.id} />
-      {!isOver && (
-        <Section title="Blocked times">
-          <BlockedTimes key={home.id} listing={home} />
-        </Section>
-      )}
+      <Panes>
+        <Pane>
+          {isOver ? <Notice text={OFF_THE_MARKET.message} /> : <ComingEvents listingId={home.id} />}
+        </Pane>
+        <Pane>
+          <OwnProposals listingId={home.id} />
+          {!isOver && (
+            <Section title="Blocked times">
+              <BlockedTimes key={home.id} listing={home} />
+            </Section>
+          )}
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import type { Proposal } from '@open-house/contract/proposals/proposal';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { ClashWarning } from '@/features/events/clash-warning';
@@ -10,19 +9,24 @@ import { Card } from '@/ui/card';
 import { FormButton } from '@/ui/form/form-button';
 import { TextField } from '@/ui/form/text-field';
 import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { useNow } from '@/ui/use-now';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 /** A seller's proposal, for their agent to answer. */
 export function WaitingProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
   const { id: proposalId, listing, sellerName, note } = proposal;
+  const { push } = useScreenRouter();
   const accept = useWrite(proposalsApi.accept);
   const decline = useWrite(proposalsApi.decline);
+  const hasPassed = proposal.end <= useNow();
 
   async function publish(): Promise<void> {
     const { eventId } = await accept({ proposalId });
     toast.success('Published. Now invite people.');
-    router.push(`/events/${eventId}`);
+    push(`/events/${eventId}`);
   }
 
   return (
@@ -34,7 +38,11 @@ export function WaitingProposalCard({ proposal }: { proposal: Proposal }): React
         detail={listing.address}
       />
       <Text size="small">{note ? `${sellerName}: “${note}”` : `Proposed by ${sellerName}`}</Text>
-      <ClashWarning listing={listing} span={proposal} />
+      {hasPassed ? (
+        <Notice tone="warning" text="This time has passed. Decline it, and ask for another." />
+      ) : (
+        <ClashWarning listing={listing} span={proposal} />
+      )}
       <Row wrap gap={2}>
         <FormButton
           label="Decline"
@@ -56,7 +64,7 @@ export function WaitingProposalCard({ proposal }: { proposal: Proposal }): React
             />
           )}
         </FormButton>
-        <Button compact grow label="Accept and publish" onPress={publish} />
+        {!hasPassed && <Button compact grow label="Accept and publish" onPress={publish} />}
       </Row>
     </Card>
   );

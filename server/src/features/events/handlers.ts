@@ -39,7 +39,7 @@ export const events = defineFeature(eventsApi, {
       return pageOfEvents(context, caller, {
         where: sql`events.listing_id = ${listing.id} and ${isWanted}`,
         cursor: input.cursor,
-        ...(!wantsComing && { direction: 'desc', size: 5 }),
+        ...(!wantsComing && { direction: 'desc', size: 3 }),
       });
     },
 
