@@ -22,6 +22,18 @@
         overflow: hidden;
         background: light-dark(#faf7f2, #131512);
       }
+      /* Shows until the app has loaded and covers it. */
+      body::before {
+        content: '';
+        position: fixed;
+        z-index: -1;
+        inset: 0;
+        margin: auto;
+        width: 88px;
+        height: 88px;
+        border-radius: 20px;
+        background: #14533c url('/icon-192.png') center / cover;
+      }
       #root {
         display: flex;
       }

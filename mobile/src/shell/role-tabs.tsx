@@ -6,6 +6,7 @@ import { useUser } from '@/api/session';
 import { ActivityBell } from '@/features/notifications/activity-bell';
 import { TabHeaderContext } from '@/ui/screen';
 import { useColors, useIsWide } from '@/ui/theme';
+import { OverSkeleton } from './over-skeleton';
 import { TabBar } from './tab-bar';
 import { TABS } from './tabs';
 import { WhileFocused } from './while-focused';
@@ -22,7 +23,11 @@ function tabGroup(group: User['role']): () => ReactElement {
       <TabHeaderContext value={TAB_HEADER}>
         <Tabs
           tabBar={(bar) => !hasSideBar && <TabBar {...bar} tabs={TABS[group]} />}
-          screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+          screenLayout={({ children }) => (
+            <WhileFocused>
+              <OverSkeleton>{children}</OverSkeleton>
+            </WhileFocused>
+          )}
           screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: ground } }}
         />
       </TabHeaderContext>

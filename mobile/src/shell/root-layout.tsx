@@ -18,6 +18,7 @@ import { AlwaysInReachContext } from '@/ui/sheet';
 import { useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { Gate } from './gate';
+import { OverSkeleton } from './over-skeleton';
 import { SideBar } from './side-bar';
 import { useHeadingFont } from './use-heading-font';
 
@@ -35,7 +36,11 @@ function Screens(): ReactElement {
               <SideBar />
               <Stack
                 screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
-                screenLayout={({ route, children }) => <Gate route={route}>{children}</Gate>}
+                screenLayout={({ route, children }) => (
+                  <OverSkeleton>
+                    <Gate route={route}>{children}</Gate>
+                  </OverSkeleton>
+                )}
               />
             </Row>
             <NotificationListener />

@@ -50,7 +50,8 @@ function Failed({ error, onRetry }: { error: unknown; onRetry: Action }): ReactE
   );
 }
 
-export function Skeleton(): ReactElement {
+/** A skeleton's shapes, which say nothing to a screen reader. */
+export function Bones(): ReactElement {
   const { sunken } = useColors();
   const bone = (width: DimensionValue, steps: number): ReactElement => (
     <View
@@ -58,12 +59,20 @@ export function Skeleton(): ReactElement {
     />
   );
   return (
-    <Column accessible role="progressbar" aria-label="Loading">
+    <Column>
       {bone('100%', 36)}
       {bone('45%', 6)}
       {bone('75%', 4)}
       {bone('100%', 20)}
     </Column>
+  );
+}
+
+export function Skeleton(): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label="Loading">
+      <Bones />
+    </View>
   );
 }
 

@@ -52,6 +52,6 @@ const EVENING: typeof AFTERNOON = {
   coral: '#D0805F',
 };
 
-/** The Welcome picture's own colours: an afternoon in the light theme, an evening in the dark. */
+/** The Welcome picture's own colors: an afternoon in the light theme, an evening in the dark. */
 export const usePaints = (): typeof AFTERNOON =>
   useColorScheme() === 'dark' ? EVENING : AFTERNOON;

@@ -119,7 +119,7 @@ export function StreetPicture(): ReactElement {
       <Cottage />
       <Path d="M186 250q-24 60-20 126h42q2-66-22-126z" fill={deepLeaf} />
       <Path d="M0 372h600v44q-300 44-600 0z" fill={lawn} />
-      {/* The path is the colour of the page, so it leads from the words to the door. */}
+      {/* The path is the color of the page, so it leads from the words to the door. */}
       <Path d="M272 386h56l46 64H226z" fill={ground} />
       <Path d="M272 386h56l46 64H226z" fill={`url(#${spill})`} />
       <Colonial />

@@ -7,15 +7,16 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { radius, space, useIsWide } from '@/ui/theme';
+import { radius, space, useColors, useIsWide } from '@/ui/theme';
 import { useNext } from '../use-next';
 import { StreetPicture } from './street-picture';
 
 export function WelcomeScreen(): ReactElement {
   const next = useNext();
+  const { ground } = useColors();
   const styles = useIsWide() ? desk : phone;
   return (
-    <ScrollView role="main" contentContainerStyle={styles.page}>
+    <ScrollView role="main" style={{ backgroundColor: ground }} contentContainerStyle={styles.page}>
       <View aria-hidden style={styles.picture}>
         <StreetPicture />
       </View>
