@@ -3,7 +3,7 @@ import { isRefusal, refusal, refuse, SIGNED_OUT } from '@open-house/contract/cor
 import { countOf } from '@open-house/contract/core/words';
 import { useState, type ReactElement } from 'react';
 import { useConnection } from '@/api/session';
-import { useEndSession } from '@/features/accounts/use-sign-out';
+import { useEndSession } from '@/features/accounts/sign-out/use-sign-out';
 import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';

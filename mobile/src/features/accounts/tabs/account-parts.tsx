@@ -14,7 +14,7 @@ import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useSignOut } from '../use-sign-out';
+import { useSignOut } from '../sign-out/use-sign-out';
 
 export function OutboxRow(): ReactElement {
   const { length } = useObserved(useConnection().outbox.entries);

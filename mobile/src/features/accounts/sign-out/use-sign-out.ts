@@ -1,9 +1,10 @@
 import { countOf } from '@open-house/contract/core/words';
 import { useConnection, useSession } from '@/api/session';
 import { useDevice } from '@/device/device';
+import { useSafetyWarnings } from '@/features/safety/use-safety-warnings';
 import { useConfirm } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
-import { rememberSignOut } from './sign-out/unfinished';
+import { rememberSignOut } from './unfinished';
 
 /** Gives a function that signs out with no question, and with or without a signal. */
 export function useEndSession(): () => Promise<void> {
@@ -15,20 +16,20 @@ export function useEndSession(): () => Promise<void> {
   };
 }
 
-/** The same, after a warning if anything is unsent. */
+const unsentWarning = (count: number): string =>
+  `${countOf(count, 'entry has', 'entries have')} not been sent. Sign-ins and feedback stay on this device, and go out only after you sign in here again.`;
+
+/** The same, after a warning if it would leave anything unsent or anyone unprotected. */
 export function useSignOut(): () => Promise<void> {
   const { outbox, isOffline } = useConnection();
+  const safetyWarnings = useSafetyWarnings();
   const endSession = useEndSession();
   const confirm = useConfirm();
   return async () => {
     const unsent = outbox.entries.get().length;
-    const question = {
-      title: `${countOf(unsent, 'entry has', 'entries have')} not been sent`,
-      message:
-        'Unsent sign-ins and feedback stay on this device, and go out only after you sign in here again.',
-      action: 'Sign out anyway',
-    };
-    if (unsent > 0 && !(await confirm(question))) return;
+    const message = safetyWarnings.concat(unsent > 0 ? unsentWarning(unsent) : []).join('\n\n');
+    if (message && !(await confirm({ title: 'Sign out?', message, action: 'Sign out anyway' })))
+      return;
     await endSession();
     if (isOffline.get()) toast.info("Signed out. Notifications stop once there's a signal.");
   };
