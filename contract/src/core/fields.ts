@@ -19,17 +19,17 @@ type OptionalNumber = NumberSchema<number | null | undefined>;
 export const countCharacters = (value: string): number => [...value].length;
 
 /**
- * Something that a person typed: trimmed, null when blank, then normalised. Anything but a string
+ * Something that a person typed: trimmed, null when blank, then normalized. Anything but a string
  * is refused, since yup would cast 2139 or 0.1 + 0.2 into a ZIP or a price.
  */
-export function typed(normalise: (value: string) => string = (value) => value): OptionalString {
+export function typed(normalize: (value: string) => string = (value) => value): OptionalString {
   return string()
     .nullable()
     .typeError('Send this as text.')
     .transform((_, original: unknown) => {
       if (typeof original !== 'string') return original;
       const trimmed = original.trim();
-      return trimmed ? normalise(trimmed) : null;
+      return trimmed ? normalize(trimmed) : null;
     })
     .test(
       'storable',

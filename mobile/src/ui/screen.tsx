@@ -16,6 +16,7 @@ import { Loaded, type Loadable } from './states';
 import { BAR_TEXT_GROWTH, Text } from './text';
 import { space, useColors } from './theme';
 import { useAction, type Action } from './use-action';
+import { useScreenRouter } from './use-screen-router';
 
 export const GUTTER = space(4);
 
@@ -52,6 +53,10 @@ export function usePullToRefresh(
   return onRefresh && <RefreshControl refreshing={isBusy} onRefresh={run} tintColor={action} />;
 }
 
+function BackButton(): ReactElement {
+  return <IconButton label="Back" icon={ArrowLeft} onPress={useScreenRouter().goBack} />;
+}
+
 /** A header and a footer around content that does its own scrolling. */
 export function ScreenFrame({
   title,
@@ -66,7 +71,7 @@ export function ScreenFrame({
   return (
     <View role="main" style={{ flex: 1, backgroundColor: ground }}>
       <Row gap={1} style={[styles.header, tab && styles.tabHeader, contentWidth(wide)]}>
-        {!tab && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
+        {!tab && <BackButton />}
         <Text
           size={tab ? 'display' : 'title'}
           heading={1}

@@ -9,14 +9,16 @@ import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Row } from '@/ui/layout';
-import { goBack, LoadedScreen } from '@/ui/screen';
+import { LoadedScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { AdminOnly } from './admin-only';
 
 const TITLE = 'Agent regions';
 
 function RegionsForm({ states: saved }: { states: string[] }): ReactElement {
   const save = useWrite(agentsApi.saveRegions);
+  const { goBack } = useScreenRouter();
   const form = useForm({
     schema: agentsApi.saveRegions.input,
     defaults: { states: saved },

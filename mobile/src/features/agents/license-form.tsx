@@ -10,18 +10,20 @@ import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
-import { goBack } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { useAgentRegions } from './use-agent-regions';
 
-export function LicenseForm({ onSaved = goBack }: { onSaved?: () => void }): ReactElement {
+/** Once it is saved, it goes on to `next`, or else back. */
+export function LicenseForm({ next }: { next?: string }): ReactElement {
   const { agentProfile: profile, phone: ownPhone } = useUser();
   const regions = useAgentRegions();
   const save = useWrite(agentsApi.saveProfile);
+  const { goBack, replace } = useScreenRouter();
   const form = useForm({
     schema: agentsApi.saveProfile.input,
     defaults: { ...profile, phone: formatPhone(profile?.phone ?? ownPhone ?? '') },
-    onSubmit: (details) => save(details).then(() => onSaved()),
+    onSubmit: (details) => save(details).then(() => (next ? replace(next) : goBack())),
   });
   const isVerified = profile?.status === 'verified';
   const locksTools = useWatch({

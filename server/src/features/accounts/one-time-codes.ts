@@ -30,7 +30,7 @@ const PURPOSES = {
 } as const;
 
 /** A code is good only for the purpose, the recipient and the account that it was sent for. */
-export interface CodeUse {
+interface CodeUse {
   purpose: keyof typeof PURPOSES;
   to: string;
   userId?: string;

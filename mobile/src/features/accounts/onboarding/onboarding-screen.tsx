@@ -6,6 +6,7 @@ import { LicenseForm } from '@/features/agents/license-form';
 import { BuyerSetup } from '@/features/buyers/buyer-setup';
 import { IconButton } from '@/ui/button';
 import { TabHeaderContext } from '@/ui/screen';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { useNext } from '../use-next';
 import { SellerIntroduction } from './seller-introduction';
 
@@ -18,6 +19,7 @@ const HEADER = {
 
 export function OnboardingScreen(): ReactElement {
   const { role } = useUser();
+  const { replace } = useScreenRouter();
   const next = useNext();
   const [, invitingAgentCode] = /^\/link-agent\?code=(\w+)/.exec(next ?? '') ?? [];
   return (
@@ -25,11 +27,11 @@ export function OnboardingScreen(): ReactElement {
       {role === 'buyer' && (
         <BuyerSetup
           agentCode={invitingAgentCode}
-          onDone={() => router.replace(next && !invitingAgentCode ? next : '/buyer')}
+          onDone={() => replace(next && !invitingAgentCode ? next : '/buyer')}
         />
       )}
       {role === 'seller' && <SellerIntroduction />}
-      {role === 'agent' && <LicenseForm onSaved={() => router.replace(next ?? '/verification')} />}
+      {role === 'agent' && <LicenseForm next={next ?? '/verification'} />}
     </TabHeaderContext>
   );
 }

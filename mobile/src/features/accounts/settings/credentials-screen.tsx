@@ -6,13 +6,14 @@ import { useWrite } from '@/api/writes';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
-import { goBack } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { PasswordField } from '../password-field';
 
 export function CredentialsScreen(): ReactElement {
   const { email } = useUser();
   const save = useWrite(accountsApi.saveCredentials);
+  const { goBack } = useScreenRouter();
   const form = useForm({
     schema: accountsApi.saveCredentials.input,
     defaults: { email: email ?? '' },

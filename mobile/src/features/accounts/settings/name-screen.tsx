@@ -5,11 +5,12 @@ import { useWrite } from '@/api/writes';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
-import { goBack } from '@/ui/screen';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 export function NameScreen(): ReactElement {
   const { displayName, role } = useUser();
   const rename = useWrite(accountsApi.rename);
+  const { goBack } = useScreenRouter();
   const form = useForm({
     schema: accountsApi.rename.input,
     defaults: { displayName },

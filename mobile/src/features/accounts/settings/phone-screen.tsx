@@ -9,8 +9,9 @@ import { useConfirm } from '@/ui/confirm';
 import { Submit } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { ListRow, RowGroup } from '@/ui/list-row';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { CodeFields } from '../codes/code-fields';
 import { CodeFlow, type SentCode } from '../codes/code-flow';
 
@@ -43,6 +44,7 @@ function ProvedNumber(): ReactElement | null {
 
 function ProofStep({ sent }: { sent: SentCode }): ReactElement {
   const prove = useWrite(accountsApi.provePhone);
+  const { goBack } = useScreenRouter();
   const form = useForm({
     schema: accountsApi.provePhone.input,
     defaults: { phone: sent.to },
