@@ -5,6 +5,8 @@ import {
   type FileContent,
   type Output,
 } from '@open-house/contract/core/endpoint';
+import { refuse } from '@open-house/contract/core/errors';
+import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import { useState } from 'react';
 import { useDevice } from '@/device/device';
 import { toast } from '@/ui/toast';
@@ -12,6 +14,12 @@ import { callWith } from './queries';
 import { refresh } from './query-cache';
 import { useConnection } from './session';
 import { uploadTransport, type OnProgress } from './transports';
+
+/** The server would say the same, but only after the wait for the upload. */
+function checkFileSize({ upload }: Endpoint, { file }: { file?: Blob }): void {
+  if (upload && file && file.size > upload.maxMegabytes * MEGABYTE)
+    refuse(fileOver(upload.maxMegabytes));
+}
 
 /**
  * Gives a function that sends a write and refreshes its topics. It rejects on a refusal, which
@@ -25,6 +33,7 @@ export function useWrite<E extends Endpoint>(
   // A write whose reply was lost may have been saved, so trying it again keeps its id.
   const [unansweredIds] = useState(() => new Map<string, string>());
   return async (args, onProgress) => {
+    checkFileSize(endpoint, args as object);
     const attempt = JSON.stringify(args);
     const id = takesNewId(endpoint) ? (unansweredIds.get(attempt) ?? device.newId()) : undefined;
     if (id) unansweredIds.set(attempt, id);

@@ -30,7 +30,12 @@ function toPicked(
   bytes: number | undefined,
 ): PickedFile {
   // React Native's FormData streams a file that is described like this.
-  return { name, uri, bytes, file: file ?? ({ uri, name, type: mimeType } as unknown as Blob) };
+  return {
+    name,
+    uri,
+    bytes,
+    file: file ?? ({ uri, name, size: bytes, type: mimeType } as unknown as Blob),
+  };
 }
 
 function toPhotos({ assets }: ImagePickerResult): PickedFile[] {
