@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Icon, type IconType } from './icon';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
-import type { Color } from './theme';
+import { typeSizes, type Color } from './theme';
 
 /** One small fact, led by its icon. */
 export function IconLine({
@@ -14,9 +15,12 @@ export function IconLine({
   text: string;
   color?: Color;
 }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row gap={2}>
-      <Icon of={icon} size={16} color={color} />
+    <Row gap={2} align="flex-start">
+      <Column justify="center" style={{ height: typeSizes.small.lineHeight * fontScale }}>
+        <Icon of={icon} size={16} color={color} />
+      </Column>
       <Text size="small" color={color}>
         {text}
       </Text>

@@ -3,7 +3,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { MIN_TARGET, radius, space, useColors } from './theme';
@@ -35,17 +35,19 @@ export function Toggle({
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      {role === 'checkbox' && (
-        <Icon of={isOn ? SquareCheck : Square} size={24} color={isOn ? 'action' : 'outline'} />
-      )}
-      <Column gap={0} grow>
-        <Text>{label}</Text>
-        {hint && (
-          <Text size="small" color="muted">
-            {hint}
-          </Text>
+      <Row grow align="flex-start">
+        {role === 'checkbox' && (
+          <Icon of={isOn ? SquareCheck : Square} size={24} color={isOn ? 'action' : 'outline'} />
         )}
-      </Column>
+        <Column gap={0} grow>
+          <Text>{label}</Text>
+          {hint && (
+            <Text size="small" color="muted">
+              {hint}
+            </Text>
+          )}
+        </Column>
+      </Row>
       {role === 'switch' && (
         <Column
           align={isOn ? 'flex-end' : 'flex-start'}

@@ -1,13 +1,11 @@
 import { valuesOf } from '@open-house/contract/core/words';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { NOTIFICATION_KINDS, type KindWords } from '@open-house/contract/notifications/kinds';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
-import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { Notice } from '@/ui/notice';
@@ -20,20 +18,10 @@ import { PushPrompt } from './push-prompt';
 import { usePushPermission } from './use-push';
 
 function DeviceNotice(): ReactElement {
-  const { permission, ask } = usePushPermission();
+  const { permission } = usePushPermission();
   if (permission === 'unavailable')
     return <Notice text="On this device, notifications appear only while Open House is open." />;
-  if (permission === 'denied') {
-    return (
-      <Notice
-        tone="warning"
-        icon={BellOff}
-        text="Notifications for Open House are off in this phone's settings."
-        action={<Button compact label="Open phone settings" onPress={ask} />}
-      />
-    );
-  }
-  return <PushPrompt reason="This phone isn't getting notifications yet." />;
+  return <PushPrompt isVital reason="You hear of these only while the app is open." />;
 }
 
 export function PreferencesScreen(): ReactElement {

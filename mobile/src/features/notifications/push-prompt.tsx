@@ -1,12 +1,30 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { usePushPermission } from './use-push';
 
+interface PushPromptProps {
+  reason: string;
+  /** Shows after a refusal too, and then leads to the phone's settings. */
+  isVital?: boolean;
+}
+
 /** The system asks only once, so we ask where a push has a plain use, and say which. */
-export function PushPrompt({ reason }: { reason: string }): ReactElement | null {
+export function PushPrompt({ reason, isVital }: PushPromptProps): ReactElement | null {
   const { permission, ask } = usePushPermission();
+  if (permission === 'denied' && isVital) {
+    return (
+      <Notice
+        tone="warning"
+        icon={BellOff}
+        title="Notifications for Open House are off in this phone's settings."
+        text={reason}
+        action={<Button compact label="Open phone settings" onPress={ask} />}
+      />
+    );
+  }
   if (permission !== 'unasked') return null;
   return (
     <Notice
