@@ -10,7 +10,7 @@ import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { leaveFor } from '@/ui/leave-for';
 import { Text } from '@/ui/text';
-import { PersonHeading } from './request-card';
+import { PersonHeading } from './person-heading';
 
 /** No text button: asking for a showing is not consent to texts. */
 function ContactBuyer({ phone, email }: NonNullable<ShowingRequest['buyerContact']>): ReactElement {

@@ -1,33 +1,33 @@
 import { eventsApi } from '@open-house/contract/events/endpoints';
-import { isOnMarket } from '@open-house/contract/listings/listing';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
+import { standingAt, type Standing } from '@open-house/contract/showings/standing';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { useWrite } from '@/api/writes';
 import { EventCard } from '@/features/events/event-card';
 import { HomeCover } from '@/features/events/home-cover';
 import { SpanHeading } from '@/features/events/span-heading';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { useConfirm } from '@/ui/confirm';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 import { AnswerRequest } from './answer-request';
 import { BuyerCard } from './buyer-card';
-import { RequestTimes } from './request-card';
 import { RequestStatusBadge } from './request-status-badge';
+import { RequestTimes } from './request-times';
+import { useNextStep } from './use-next-step';
 
 const TITLE = 'Showing request';
 
-const HEADLINES = {
+const HEADLINES: Record<Standing, string> = {
   requested: 'Waiting for the listing agent',
+  suggested: 'Does this time work instead?',
+  lapsed: 'No showing was booked in time',
   confirmed: 'The showing is booked',
   declined: "This showing won't go ahead",
   withdrawn: 'This request was withdrawn',
@@ -56,66 +56,19 @@ function BookedShowing({ eventId }: { eventId: string }): ReactElement {
   );
 }
 
-function OpenRequestButtons({
-  request: { id: requestId, suggestion, showing },
-}: Props): ReactElement {
-  const confirm = useConfirm();
-  const accept = useWrite(showingsApi.accept);
-  const withdraw = useWrite(showingsApi.withdraw);
-
-  async function askToWithdraw(): Promise<void> {
-    const message = showing
-      ? 'The showing will be cancelled, and the agent told.'
-      : 'The agent will be told. You can ask again for other times.';
-    if (!(await confirm({ title: 'Withdraw this request?', message, action: 'Withdraw' }))) return;
-    await withdraw({ requestId });
-    toast.success('Request withdrawn.');
-  }
-
-  return (
-    <>
-      {suggestion && (
-        <Button
-          label="Accept this time"
-          onPress={() => accept({ requestId, slot: suggestion.start })}
-        />
-      )}
-      <Button
-        kind={suggestion ? 'quiet' : 'secondary'}
-        label="Withdraw request"
-        onPress={askToWithdraw}
-      />
-    </>
-  );
-}
-
-/** What the buyer or their agent can do next, if anything. */
-function useNextStep(request: ShowingRequest): ReactElement | null {
-  const { status, showing, listing, buyerId } = request;
-  const forClient = useUser().id === buyerId ? '' : `?buyerId=${buyerId}`;
-  const now = useNow();
-  if (request.mayAnswer || (status === 'confirmed' && showing && showing.start <= now)) return null;
-  if (status === 'requested' || status === 'confirmed')
-    return <OpenRequestButtons request={request} />;
-  if (!isOnMarket(listing.status)) return null;
-  return (
-    <Button
-      label="Ask for other times"
-      onPress={() => router.replace(`/listings/${listing.id}/request-showing${forClient}`)}
-    />
-  );
-}
-
 function RequestStanding({ request }: Props): ReactElement {
   const { listing, status, suggestion, declineReason, eventId, note, mayAnswer } = request;
   const isForClient = useUser().id !== request.buyerId && !mayAnswer;
+  const now = useNow();
+  const standing = standingAt(request, now);
   const isBooked = status === 'confirmed' && eventId !== null;
+  const isOver = isBooked && request.showing !== null && request.showing.end <= now;
   return (
     <Screen title={TITLE} footer={useNextStep(request)}>
       <Card>
         <RequestStatusBadge request={request} />
         <Text size="title" heading={2}>
-          {suggestion ? 'Does this time work instead?' : HEADLINES[status]}
+          {isOver ? 'The showing is over' : HEADLINES[standing]}
         </Text>
         {declineReason && <Text>{declineReason}</Text>}
         {suggestion ? (
@@ -125,7 +78,7 @@ function RequestStanding({ request }: Props): ReactElement {
             detail="From the listing agent"
           />
         ) : (
-          !isBooked && <RequestTimes request={request} />
+          !isBooked && <RequestTimes {...request} />
         )}
         {!mayAnswer && note !== '' && (
           <Text size="small" color="muted">
@@ -133,7 +86,7 @@ function RequestStanding({ request }: Props): ReactElement {
           </Text>
         )}
       </Card>
-      {status === 'requested' && (
+      {standing === 'requested' && (
         <PushPrompt reason="Hear at once when this request is answered." />
       )}
       {isBooked && <BookedShowing eventId={eventId} />}

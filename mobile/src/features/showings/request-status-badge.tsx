@@ -1,26 +1,24 @@
 import {
-  REQUEST_STATUSES,
-  type ShowingRequest,
-} from '@open-house/contract/showings/showing-request';
+  standingAt,
+  STANDINGS,
+  type RequestState,
+  type Standing,
+} from '@open-house/contract/showings/standing';
 import type { ReactElement } from 'react';
 import { Badge } from '@/ui/badge';
+import type { Tone } from '@/ui/theme';
+import { useNow } from '@/ui/use-now';
 
-const TONES = {
+const TONES: Record<Standing, Tone> = {
   requested: 'warning',
+  suggested: 'warning',
   confirmed: 'positive',
+  lapsed: 'neutral',
   declined: 'neutral',
   withdrawn: 'neutral',
-} as const;
+};
 
-export function RequestStatusBadge({
-  request: { status, suggestion },
-}: {
-  request: Pick<ShowingRequest, 'status' | 'suggestion'>;
-}): ReactElement {
-  return (
-    <Badge
-      tone={TONES[status]}
-      label={suggestion ? 'New time suggested' : REQUEST_STATUSES[status]}
-    />
-  );
+export function RequestStatusBadge({ request }: { request: RequestState }): ReactElement {
+  const standing = standingAt(request, useNow());
+  return <Badge tone={TONES[standing]} label={STANDINGS[standing]} />;
 }

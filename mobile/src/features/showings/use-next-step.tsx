@@ -1,0 +1,55 @@
+import { isOnMarket } from '@open-house/contract/listings/listing';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
+import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
+import { standingAt } from '@open-house/contract/showings/standing';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { toast } from '@/ui/toast';
+import { useNow } from '@/ui/use-now';
+
+/** The buttons for what the buyer or their agent can do next, if anything. */
+export function useNextStep(request: ShowingRequest): ReactNode {
+  const { id: requestId, suggestion, showing, listing, buyerId } = request;
+  const forClient = useUser().id === buyerId ? '' : `?buyerId=${buyerId}`;
+  const confirm = useConfirm();
+  const accept = useWrite(showingsApi.accept);
+  const withdraw = useWrite(showingsApi.withdraw);
+  const now = useNow();
+  const standing = standingAt(request, now);
+
+  async function askToWithdraw(): Promise<void> {
+    const message = showing
+      ? 'The showing will be cancelled, and the agent told.'
+      : 'The agent will be told. You can ask again for other times.';
+    if (!(await confirm({ title: 'Withdraw this request?', message, action: 'Withdraw' }))) return;
+    await withdraw({ requestId });
+    toast.success('Request withdrawn.');
+  }
+
+  const askAgain = isOnMarket(listing.status) && (
+    <Button
+      label="Ask for other times"
+      onPress={() => router.replace(`/listings/${listing.id}/request-showing${forClient}`)}
+    />
+  );
+
+  if (request.mayAnswer) return null;
+  if (standing === 'declined' || standing === 'withdrawn') return askAgain;
+  if (showing && showing.start <= now) return null;
+  return (
+    <>
+      {standing === 'lapsed' && askAgain}
+      {standing === 'suggested' && suggestion && (
+        <Button
+          label="Accept this time"
+          onPress={() => accept({ requestId, slot: suggestion.start })}
+        />
+      )}
+      <Button kind="quiet" label="Withdraw request" onPress={askToWithdraw} />
+    </>
+  );
+}
