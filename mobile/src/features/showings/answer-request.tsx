@@ -119,7 +119,8 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
       title={title}
       footer={slots.length > 0 && <Submit form={form} label="Confirm showing" />}
     >
-      <HomeHeading home={listing} detail={`For ${request.buyerName}`} />
+      <HomeHeading home={listing} />
+      <BuyerCard request={request} />
       {suggestion && (
         <Notice
           tone="warning"
@@ -144,7 +145,6 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
         <SuggestButton request={request} />
         <DeclineButton request={request} />
       </Row>
-      <BuyerCard request={request} />
     </Screen>
   );
 }

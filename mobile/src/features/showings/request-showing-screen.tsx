@@ -4,7 +4,6 @@ import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { MAX_SLOTS } from '@open-house/contract/showings/showing-rules';
-import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -21,8 +20,10 @@ import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
 import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
+import { PickedSlots } from './picked-slots';
 import { RouteClient } from './route-client';
-import { PickedSlots, SlotPicker } from './slot-picker';
+import { SlotPicker } from './slot-picker';
 
 const TITLE = 'Request showing';
 
@@ -41,6 +42,7 @@ function RequestForm({
   client?: Client;
 }): ReactElement {
   const { id: listingId, timeZone } = listing;
+  const { replace } = useScreenRouter();
   const user = useUser();
   const blockedTimes = useRead(proposalsApi.blockedTimes, { listingId });
   const request = useWrite(showingsApi.request);
@@ -53,7 +55,7 @@ function RequestForm({
         ? requestForClient({ listingId, buyerId: client.id, ...wish })
         : request({ listingId, ...wish }));
       toast.success('Request sent.');
-      router.replace(`/showing-requests/${id}`);
+      replace(`/showing-requests/${id}`);
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'slots' });
@@ -63,11 +65,11 @@ function RequestForm({
     <FormScreen title={TITLE} form={form} submitLabel="Send request">
       <HomeHeading home={listing} detail={client && `For ${client.displayName}`} />
       <FieldFrame label={`Pick up to ${MAX_SLOTS} times`} error={fieldState.error?.message}>
-        <Loaded query={blockedTimes}>
-          {({ items }) => <SlotPicker {...picks} blocked={items} />}
-        </Loaded>
         <PickedSlots {...picks} />
       </FieldFrame>
+      <Loaded query={blockedTimes}>
+        {({ items }) => <SlotPicker {...picks} blocked={items} />}
+      </Loaded>
       <TextField form={form} name="note" kind="paragraph" label="Note to the agent (optional)" />
       <Notice icon={ShieldCheck} text={`${whatIsShared(user)} The seller sees only the time.`} />
     </FormScreen>

@@ -1,15 +1,14 @@
-import { dayOf, formatMoment, formatTime, type Instant } from '@open-house/contract/core/time';
+import { dayOf, formatTime, type Instant } from '@open-house/contract/core/time';
 import { comingDays, describeZone } from '@open-house/contract/events/days';
 import type { Span } from '@open-house/contract/events/span';
 import { MAX_SLOTS, slotRefusal } from '@open-house/contract/showings/showing-rules';
 import { slotsOn } from '@open-house/contract/showings/slots';
-import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChoiceTile } from '@/features/events/choice-tile';
 import { DayChoices } from '@/features/events/day-choices';
-import { Chip } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
+import { GUTTER } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { toast } from '@/ui/toast';
@@ -18,7 +17,7 @@ import { useNow } from '@/ui/use-now';
 const DAYS_OFFERED = 28;
 const WIDTH_FOR_FOUR_TIMES = 360;
 
-interface SlotsProps {
+export interface SlotsProps {
   timeZone: string;
   slots: Instant[];
   onChange: (slots: Instant[]) => void;
@@ -51,7 +50,7 @@ export function SlotPicker({
 
   return (
     <Column>
-      <ScrollView horizontal contentContainerStyle={styles.strip}>
+      <ScrollView horizontal style={styles.edgeToEdge} contentContainerStyle={styles.strip}>
         <DayChoices
           label="Day"
           days={days}
@@ -90,25 +89,9 @@ export function SlotPicker({
   );
 }
 
-/** The picks so far, from any day. A tap takes one back. */
-export function PickedSlots({ timeZone, slots, onChange }: SlotsProps): ReactElement {
-  return (
-    <Row wrap gap={2}>
-      {slots.map((slot) => (
-        <Chip
-          key={slot}
-          isOn
-          icon={X}
-          label={formatMoment(slot, timeZone)}
-          onPress={() => onChange(slots.filter((other) => other !== slot))}
-        />
-      ))}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  strip: { paddingBottom: space(2) },
+  edgeToEdge: { marginHorizontal: -GUTTER },
+  strip: { paddingHorizontal: GUTTER, paddingBottom: space(1) },
   grid: { margin: -space(1) },
   cell: { padding: space(1) },
   blocked: { textDecorationLine: 'line-through' },
