@@ -34,13 +34,14 @@ test('a buyer weighs homes and compares them, while their agent follows live', a
   await sees(desk, 'It grew on us.');
   await follow(phone, 'It grew on us.');
 
+  await sees(phone, /^You visited on/);
   await tap(phone, 'Favorite', 'checkbox');
   await tap(phone, 'Like', 'checkbox');
   await tap(phone, 'Add note');
   await type(phone, 'Note', 'Ask about the roof.');
   await tap(phone, 'Save note');
   await sees(phone, 'Your private note');
-  await sees(phone, 'Only you and Daniel Reyes see these.');
+  await sees(phone, 'Only you and Daniel Reyes see your likes and notes.');
   await sees(desk, 'Ask about the roof.');
   await expect(desk.locator('body')).not.toContainText(buyer.anonCode);
 

@@ -86,7 +86,7 @@ export function formatFacts({
   );
   return dotted(
     type === 'land' || !rooms ? PROPERTY_TYPES[type] : rooms,
-    squareFeet !== null && `${squareFeet.toLocaleString('en-US')} sq ft`,
+    squareFeet !== null && `${squareFeet.toLocaleString('en-US')}\u00a0sq\u00a0ft`,
   );
 }
 

@@ -14,10 +14,11 @@ import { ChipRail } from '@/ui/chip-rail';
 import { useConfirm } from '@/ui/confirm';
 import { Choices } from '@/ui/form/choice-field';
 import { ListScreen } from '@/ui/list-screen';
-import { goBack, LoadedScreen, type ScreenProps } from '@/ui/screen';
+import { LoadedScreen, type ScreenProps } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { describeClient } from './describe-client';
 import { RequestShowingButton } from './request-showing-button';
 
@@ -68,12 +69,9 @@ function ClientTimeline({
       renderItem={(entry, place) => {
         const isKeen = entry.kind === 'like' || entry.feedback?.interest === 'strong';
         return (
-          <HistoryStep
-            entry={entry}
-            place={place}
-            subject={entry.buyerName.replace(/\s.*/s, '')}
-            action={isKeen && <RequestShowingButton buyerId={buyerId} listing={entry.listing} />}
-          />
+          <HistoryStep entry={entry} place={place} subject={entry.buyerName.replace(/\s.*/s, '')}>
+            {isKeen && <RequestShowingButton buyerId={buyerId} listing={entry.listing} />}
+          </HistoryStep>
         );
       }}
       empty={NOTHING_YET}
@@ -82,6 +80,7 @@ function ClientTimeline({
 }
 
 function RemoveClientButton({ id, displayName }: Client): ReactElement {
+  const { goBack } = useScreenRouter();
   const confirm = useConfirm();
   const remove = useWrite(clientsApi.remove);
   async function askToRemove(): Promise<void> {

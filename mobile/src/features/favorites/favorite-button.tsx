@@ -8,7 +8,13 @@ import { useWrite } from '@/api/writes';
 import { IconButton } from '@/ui/button';
 import { useShopper } from './use-shopper';
 
-export function FavoriteButton({ listingId }: { listingId: string }): ReactElement | null {
+interface FavoriteButtonProps {
+  listingId: string;
+  /** For a heart that sits on a photo. */
+  raised?: boolean;
+}
+
+export function FavoriteButton({ listingId, raised }: FavoriteButtonProps): ReactElement | null {
   const { isAgent, isBuyer, onceSignedIn } = useShopper();
   const { call } = useConnection();
   // Every heart shares this read. A change renews it; a card that scrolls in does not.
@@ -27,7 +33,7 @@ export function FavoriteButton({ listingId }: { listingId: string }): ReactEleme
     : (favorites.data?.listingIds.includes(listingId) ?? false);
   return (
     <IconButton
-      raised
+      raised={raised}
       role="checkbox"
       aria-checked={isFavorite}
       label="Favorite"

@@ -14,13 +14,12 @@ import { NoteSheet } from './note-sheet';
 import { REACTION_ICONS } from './reaction-badge';
 import { useShopper } from './use-shopper';
 
-export function Reactions({ listingId }: { listingId: string }): ReactElement | null {
-  const { isAgent, isBuyer, onceSignedIn } = useShopper();
+export function Reactions({ listingId }: { listingId: string }): ReactElement {
+  const { isBuyer, onceSignedIn } = useShopper();
   const profile = useUserIfAny()?.buyerProfile;
   const thoughts = useRead(favoritesApi.thoughts, isBuyer ? { listingId } : null);
   const react = useWrite(favoritesApi.react);
   const [isWriting, setWriting] = useState(false);
-  if (isAgent) return null;
 
   const { reaction, note = null } = thoughts.data ?? {};
   const readers = profile?.agentId ? `you and ${profile.agent?.name}` : 'you';
@@ -55,7 +54,7 @@ export function Reactions({ listingId }: { listingId: string }): ReactElement | 
         />
       </Row>
       {note && <Notice icon={NotebookPen} title="Your private note" text={note} />}
-      <IconLine icon={Lock} text={`Only ${readers} see these.`} />
+      <IconLine icon={Lock} text={`Only ${readers} see your likes and notes.`} />
       {isWriting && (
         <NoteSheet listingId={listingId} note={note} onClose={() => setWriting(false)} />
       )}

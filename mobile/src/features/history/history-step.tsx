@@ -1,5 +1,5 @@
 import { formatMoney } from '@open-house/contract/core/money';
-import { formatMoment, formatSpan, formatTime } from '@open-house/contract/core/time';
+import { formatSpan, formatTime } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { EVENT_STATUSES, EVENT_TYPES } from '@open-house/contract/events/event';
 import type { EntryKind, HistoryEntry } from '@open-house/contract/history/history-entry';
@@ -17,6 +17,7 @@ import { REACTION_ICONS } from '@/features/favorites/reaction-badge';
 import { FeedbackSummary } from '@/features/feedback/feedback-summary';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { RequestStatusBadge } from '@/features/showings/request-status-badge';
+import { RequestTimes } from '@/features/showings/request-times';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { DayHeading, isSameDay } from '@/ui/day-heading';
@@ -44,10 +45,10 @@ function routeOf({ id, kind, event, listing }: HistoryEntry): string {
   return kind === 'rsvp' && event ? `/events/${event.id}` : `/listings/${listing.id}`;
 }
 
-function timesOf({ event, showingRequest, listing: { timeZone } }: HistoryEntry): string[] {
-  const span = event ?? showingRequest?.suggestion;
-  if (span) return [formatSpan(span, timeZone)];
-  return showingRequest?.slots.map((slot) => formatMoment(slot, timeZone)) ?? [];
+function Details({ event, feedback, showingRequest, listing }: HistoryEntry): ReactElement | null {
+  if (feedback) return <FeedbackSummary feedback={feedback} />;
+  if (showingRequest) return <RequestTimes {...showingRequest} showing={event} listing={listing} />;
+  return event && <IconLine icon={Clock} color="text" text={formatSpan(event, listing.timeZone)} />;
 }
 
 function Outcome({ kind, event, showingRequest }: HistoryEntry): ReactElement | null {
@@ -58,39 +59,33 @@ function Outcome({ kind, event, showingRequest }: HistoryEntry): ReactElement | 
 }
 
 function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { listing, feedback, note } = entry;
+  const { listing, note } = entry;
   return (
     <Card onPress={() => router.push(routeOf(entry))} style={{ padding: space(3) }}>
       <HomeHeading home={listing} detail={dotted(formatMoney(listing.price), listing.city)} />
-      {feedback ? (
-        <FeedbackSummary feedback={feedback} />
-      ) : (
-        timesOf(entry).map((time) => <IconLine key={time} icon={Clock} text={time} />)
-      )}
+      <Details {...entry} />
       <Outcome {...entry} />
       {note && <Text>“{note}”</Text>}
     </Card>
   );
 }
 
-export interface HistoryStepProps {
+interface HistoryStepProps {
   entry: HistoryEntry;
   /** Where it stands in its list, which decides day headings and the rail. */
   place: { index: number; items: HistoryEntry[] };
-}
-
-interface Telling {
   /** Who did it: "You", or a name. */
   subject: string;
-  action?: ReactNode;
+  /** What the reader can do about it. */
+  children?: ReactNode;
 }
 
 export function HistoryStep({
   entry,
   place: { index, items },
   subject,
-  action,
-}: HistoryStepProps & Telling): ReactElement {
+  children,
+}: HistoryStepProps): ReactElement {
   const { verb, icon } = DEEDS[entry.kind];
   const headline = `${subject} ${verb}${entry.visit?.anonymous ? ' anonymously' : ''}`;
   return (
@@ -106,7 +101,7 @@ export function HistoryStep({
           </Text>
         </Row>
         <EntryCard entry={entry} />
-        {action ? <Row>{action}</Row> : null}
+        {children}
       </TimelineStep>
     </>
   );

@@ -3,7 +3,7 @@ import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { EVENT_FULL, rsvpRefusal } from '@open-house/contract/rsvps/rsvp-rules';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useUserIfAny } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { PushPrompt } from '@/features/notifications/push-prompt';
@@ -31,17 +31,25 @@ function Going({ eventId }: { eventId: string }): ReactElement {
   );
 }
 
-export function RsvpControl({ event }: { event: Event }): ReactElement | null {
+interface RsvpButtonProps extends Pick<ComponentProps<typeof Button>, 'kind' | 'grow'> {
+  eventId: string;
+}
+
+export function RsvpButton({ eventId, ...look }: RsvpButtonProps): ReactElement {
   const user = useUserIfAny();
   const save = useWrite(rsvpsApi.save);
-  const problem = rsvpRefusal(event, useNow());
 
   async function rsvp(): Promise<void> {
-    if (!user) return router.push(withNext('/welcome', `/events/${event.id}`));
-    await save({ eventId: event.id });
+    if (!user) return router.push(withNext('/welcome', `/events/${eventId}`));
+    await save({ eventId });
     toast.success('See you there. The host sees a count, not your name.');
   }
 
+  return <Button {...look} compact label="RSVP" onPress={rsvp} />;
+}
+
+export function RsvpControl({ event }: { event: Event }): ReactElement | null {
+  const problem = rsvpRefusal(event, useNow());
   if (event.hasRsvp) {
     return (
       <>
@@ -51,6 +59,5 @@ export function RsvpControl({ event }: { event: Event }): ReactElement | null {
     );
   }
   if (problem) return problem === EVENT_FULL ? <Notice text={problem.message} /> : null;
-  const kind = event.status === 'live' ? 'secondary' : 'primary';
-  return <Button kind={kind} compact label="RSVP" onPress={rsvp} />;
+  return <RsvpButton eventId={event.id} kind={event.status === 'live' ? 'secondary' : 'primary'} />;
 }

@@ -1,0 +1,161 @@
+import { formatMoney } from '@open-house/contract/core/money';
+import {
+  formatFacts,
+  formatPlace,
+  isOnMarket,
+  type ListingStatus,
+} from '@open-house/contract/listings/listing';
+import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useUserIfAny } from '@/api/session';
+import { FavoriteButton } from '@/features/favorites/favorite-button';
+import { Reactions } from '@/features/favorites/reactions';
+import { LastVisit } from '@/features/history/last-visit';
+import { Gallery, type GalleryProps } from '@/features/photos/gallery';
+import { Mosaic } from '@/features/photos/mosaic';
+import { Button } from '@/ui/button';
+import { Column, Row, Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Pane, Panes, useHasTwoPanes } from '@/ui/panes';
+import { GUTTER, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/theme';
+import type { Action } from '@/ui/use-action';
+import { Description } from './description';
+import { DirectionsButton } from './directions-button';
+import { ListedBy } from './listed-by';
+import { ListingFacts } from './listing-facts';
+import { ShareListingButton } from './share-listing-button';
+import { StatusBadge } from './status-badge';
+import { WaysToVisit } from './ways-to-visit';
+
+const STATUS_NOTES: Record<Exclude<ListingStatus, 'active'>, string> = {
+  draft: 'Only the agent and the seller can see this draft.',
+  under_offer: 'The seller has an offer. The home can still be visited.',
+  closed: 'This home has been sold.',
+  withdrawn: 'This home is no longer for sale.',
+};
+
+interface PartProps {
+  listing: ListingDetail;
+}
+
+function Headline({ listing }: PartProps): ReactElement {
+  const { status } = listing;
+  return (
+    <>
+      <Column gap={0}>
+        <Row wrap style={styles.price}>
+          <Text size="display">{formatMoney(listing.price)}</Text>
+          {status !== 'active' && <StatusBadge status={status} />}
+        </Row>
+        <Text bold>{formatFacts(listing)}</Text>
+        <Row gap={0} style={styles.address}>
+          <Text color="muted" grow selectable>
+            {`${listing.address}\n${formatPlace(listing)}`}
+          </Text>
+          <DirectionsButton home={listing} />
+        </Row>
+      </Column>
+      {status !== 'active' && <Notice text={STATUS_NOTES[status]} />}
+    </>
+  );
+}
+
+function About({ listing }: PartProps): ReactElement {
+  const user = useUserIfAny();
+  const isShopping = user?.role !== 'agent' && user?.id !== listing.sellerId;
+  return (
+    <>
+      <Section title="About this home">
+        {listing.description !== '' && <Description text={listing.description} />}
+        <ListingFacts listing={listing} />
+      </Section>
+      {isShopping && (
+        <Section title="Your take">
+          <LastVisit listingId={listing.id} />
+          <Reactions listingId={listing.id} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+function photosOf({ id, photos }: ListingDetail): GalleryProps {
+  return { photoIds: photos, onOpen: (index) => router.push(`/listings/${id}?photo=${index + 1}`) };
+}
+
+function PhoneBody({ listing }: PartProps): ReactElement {
+  return (
+    <>
+      <Gallery {...photosOf(listing)} style={styles.fullBleed} />
+      <Headline listing={listing} />
+      <WaysToVisit listing={listing} />
+      <About listing={listing} />
+      <ListedBy agent={listing.agent} />
+    </>
+  );
+}
+
+function WideBody({ listing, action }: PartProps & { action: ReactElement | null }): ReactElement {
+  const hasSeveralPhotos = listing.photos.length > 1;
+  return (
+    <>
+      {hasSeveralPhotos && <Mosaic {...photosOf(listing)} />}
+      <Panes>
+        <Pane share={3}>
+          {!hasSeveralPhotos && <Gallery {...photosOf(listing)} style={styles.framed} />}
+          <Headline listing={listing} />
+          <About listing={listing} />
+        </Pane>
+        <Pane share={2}>
+          <WaysToVisit listing={listing}>{action}</WaysToVisit>
+          <ListedBy agent={listing.agent} />
+        </Pane>
+      </Panes>
+    </>
+  );
+}
+
+function useMainAction({ id, agentId, sellerId, status }: ListingDetail): ReactElement | null {
+  const userId = useUserIfAny()?.id;
+  const link = (label: string, screen: string): ReactElement => (
+    <Button label={label} onPress={() => router.push(`/listings/${id}/${screen}`)} />
+  );
+  if (userId === agentId) return link('Manage listing', 'manage');
+  if (userId === sellerId) return link('Visitors and feedback', 'activity');
+  return isOnMarket(status) ? link('Request showing', 'request-showing') : null;
+}
+
+export function ListingPage({
+  listing,
+  onRefresh,
+}: PartProps & { onRefresh: Action }): ReactElement {
+  const action = useMainAction(listing);
+  const isWide = useHasTwoPanes();
+  return (
+    <Screen
+      wide
+      title={listing.address}
+      actions={
+        <>
+          <ShareListingButton listing={listing} />
+          <FavoriteButton listingId={listing.id} />
+        </>
+      }
+      footer={!isWide && action}
+      onRefresh={onRefresh}
+    >
+      {isWide ? <WideBody listing={listing} action={action} /> : <PhoneBody listing={listing} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullBleed: { marginHorizontal: -GUTTER, marginTop: -space(2) },
+  framed: { borderRadius: radius.card },
+  price: { rowGap: 0 },
+  address: { marginTop: space(1), marginRight: -space(3) },
+});

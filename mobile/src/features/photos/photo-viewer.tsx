@@ -1,0 +1,78 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { IconButton } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Photo } from '@/ui/photo';
+import { GUTTER, ScreenFrame } from '@/ui/screen';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { radius, space, useColors } from '@/ui/theme';
+import { PhotoPager } from './photo-pager';
+
+interface ControlsProps {
+  photoIds: string[];
+  current: number;
+  turnTo: (index: number) => void;
+}
+
+function Controls({ photoIds, current, turnTo }: ControlsProps): ReactElement {
+  const { action } = useColors();
+  const count = photoIds.length;
+  const turn = (steps: number): void => turnTo((current + steps + count) % count);
+  return (
+    <>
+      <Row justify="center" style={styles.arrows}>
+        <IconButton label="Previous photo" icon={ChevronLeft} onPress={() => turn(-1)} />
+        <Text size="small" bold aria-live="polite">
+          {current + 1} of {count}
+        </Text>
+        <IconButton label="Next photo" icon={ChevronRight} onPress={() => turn(1)} />
+      </Row>
+      <ScrollView horizontal style={styles.rail} contentContainerStyle={styles.thumbnails}>
+        {photoIds.map((photoId, index) => (
+          <Tappable
+            key={photoId}
+            aria-label={`Show photo ${index + 1}`}
+            onPress={() => turnTo(index)}
+            style={[styles.ring, index === current && { borderColor: action }]}
+          >
+            <Photo photoId={photoId} style={styles.thumbnail} />
+          </Tappable>
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+interface PhotoViewerProps {
+  title: string;
+  photoIds: string[];
+  start: number;
+}
+
+/** A screen that shows each photo whole. */
+export function PhotoViewer({ title, photoIds, start }: PhotoViewerProps): ReactElement {
+  return (
+    <ScreenFrame wide title={title}>
+      <PhotoPager
+        photoIds={photoIds}
+        start={start}
+        renderPhoto={(photo) => <Photo {...photo} size="large" fit="contain" style={{ flex: 1 }} />}
+      >
+        {(current, turnTo) =>
+          photoIds.length > 1 && <Controls photoIds={photoIds} current={current} turnTo={turnTo} />
+        }
+      </PhotoPager>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  arrows: { paddingVertical: space(1) },
+  rail: { flexGrow: 0, flexShrink: 0, alignSelf: 'center', maxWidth: '100%' },
+  thumbnails: { gap: space(1), paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.control },
+  thumbnail: { width: space(15), height: space(11), borderRadius: space(2) },
+});
