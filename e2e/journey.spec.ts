@@ -61,7 +61,7 @@ test('from an empty database, by tapping alone: an agent opens the doors, and an
     await type(host, 'City', 'Cambridge');
     await type(host, 'ZIP', '02139');
     await type(host, 'Price', '$850,000');
-    await tap(host, 'Save listing');
+    await tap(host, 'Publish listing');
     await tap(host, 'Invite the seller');
     const code = await shown(host, /^[A-Z\d]{4} [A-Z\d]{4}$/).textContent();
 

@@ -8,6 +8,7 @@ import {
   follow,
   outgoingLinks,
   sees,
+  serveEmptyDatabase,
   shown,
   tap,
   test,
@@ -17,47 +18,52 @@ import { pickFiles } from './support/steps';
 
 const card = (page, address) => page.getByRole('article', { name: address, exact: true });
 
-test('acceptance 1: a listing at $500,000 in ZIP 02139 is found by that ZIP under $600,000', async ({
-  cast,
-  open,
-  server,
-}) => {
-  const agent = await cast.agent();
-  await cast.listing(agent, { address: '1 Costly Court', price: '600001' });
-  await cast.listing(agent, { address: '2 Faraway Lane', zip: '02140' });
+const testAlone = test.extend({ server: [serveEmptyDatabase, { scope: 'worker' }] });
 
-  const desk = await open(agent, '/agent/listings');
-  await expect(card(desk, '1 Costly Court')).toBeVisible();
-  await tap(desk, 'New listing');
-  await type(desk, 'Street address', '31 Juniper Street');
-  await type(desk, 'City', 'Cambridge');
-  await type(desk, 'ZIP', '2139');
-  await type(desk, 'Price', '$500,000');
-  await type(desk, 'Beds', '3');
-  await type(desk, 'Baths', '2');
-  await choose(desk, 'Status', 'Draft');
-  await tap(desk, 'Save listing');
-  await sees(desk, 'ZIP must be 5 digits.');
-  await type(desk, 'ZIP', '02139');
-  await tap(desk, 'Save listing');
-  await tap(desk, 'Publish listing');
-  await sees(desk, 'Schedule an event');
+testAlone(
+  'acceptance 1: a listing at $500,000 in ZIP 02139 is found by that ZIP under $600,000',
+  async ({ cast, open, server }) => {
+    expect(await server.db.selectFrom('users').select('id').execute()).toEqual([]);
+    const agent = await cast.agent();
 
-  const phone = await open(await cast.buyer());
-  await type(phone, 'City or ZIP', '02139');
-  await tap(phone, 'Filters');
-  await type(phone, 'Maximum price', '$600,000');
-  await expectAccessible(phone);
-  await tap(phone, 'Show homes');
-  await expect(phone).toHaveURL(/zip=02139.*maxPrice=600000/);
-  await expect(card(phone, '31 Juniper Street')).toContainText(/\$500,000.*3 bd · 2 ba.*MA 02139/);
-  await expect(shown(phone, /Costly Court|Faraway Lane/)).toHaveCount(0);
+    const desk = await open(agent, '/agent/listings');
+    await sees(desk, 'No listings yet');
+    await tap(desk, 'New listing');
+    await type(desk, 'Street address', '31 Juniper Street');
+    await type(desk, 'City', 'Cambridge');
+    await type(desk, 'ZIP', '2139');
+    await type(desk, 'Price', '$500,000');
+    await type(desk, 'Beds', '3');
+    await type(desk, 'Baths', '2');
+    await tap(desk, 'Save draft');
+    await sees(desk, 'ZIP must be 5 digits.');
+    await type(desk, 'ZIP', '02139');
+    await tap(desk, 'Save draft');
+    await sees(desk, "Buyers can't see this draft");
+    await tap(desk, 'Publish listing');
+    await sees(desk, 'Schedule an event');
 
-  const stored = server.db.selectFrom('listings').select(['zip', 'price']);
-  expect(await stored.where('address', '=', '31 Juniper Street').execute()).toEqual([
-    { zip: '02139', price: '500000' },
-  ]);
-});
+    await cast.listing(agent, { address: '1 Costly Court', price: '600001' });
+    await cast.listing(agent, { address: '2 Faraway Lane', zip: '02140' });
+    const phone = await open(await cast.buyer());
+    await expect(shown(phone, /Costly Court|Faraway Lane/)).toHaveCount(2);
+    await type(phone, 'City or ZIP', '02139');
+    await tap(phone, 'Filters');
+    await type(phone, 'Maximum price', '$600,000');
+    await expectAccessible(phone);
+    await tap(phone, 'Show homes');
+    await expect(phone).toHaveURL(/zip=02139.*maxPrice=600000/);
+    await expect(card(phone, '31 Juniper Street')).toContainText(
+      /\$500,000.*3 bd · 2 ba.*MA 02139/,
+    );
+    await expect(shown(phone, /Costly Court|Faraway Lane/)).toHaveCount(0);
+
+    const stored = server.db.selectFrom('listings').select(['zip', 'price']);
+    expect(await stored.where('address', '=', '31 Juniper Street').execute()).toEqual([
+      { zip: '02139', price: '500000' },
+    ]);
+  },
+);
 
 test('photos are added, refused with a reason, reordered and shown in the gallery', async ({
   cast,
@@ -72,8 +78,8 @@ test('photos are added, refused with a reason, reordered and shown in the galler
   await agent.call(listingsApi.update, { listingId, price: '480000' });
 
   const file = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
-  const picture = async (colour) =>
-    file(`${colour}.jpg`, await plainPicture(colour).jpeg().toBuffer());
+  const picture = async (color) =>
+    file(`${color}.jpg`, await plainPicture(color).jpeg().toBuffer());
   await pickFiles(desk, 'Choose photos', [
     await picture('red'),
     file('notes.jpg', Buffer.from('Call the plumber.')),
@@ -85,9 +91,9 @@ test('photos are added, refused with a reason, reordered and shown in the galler
   await sees(desk, "That file isn't a picture");
   await sees(desk, 'That file is over 10 MB.');
 
-  await tap(desk, 'Photo 3', 'checkbox');
-  await tap(desk, 'Make cover');
-  await tap(desk, 'Photo 2', 'checkbox');
+  await tap(desk, 'Photo 3');
+  await choose(desk, 'Move it to', 'Cover');
+  await tap(desk, 'Photo 2');
   await expectAccessible(desk);
   await tap(desk, 'Remove photo');
   await tap(desk, 'Save changes');
@@ -96,15 +102,17 @@ test('photos are added, refused with a reason, reordered and shown in the galler
   const visitor = await open(null, `/listings/${listingId}`);
   await sees(visitor, 'Bright & <b>airy</b>');
   await sees(visitor, '$480,000');
-  async function colourOf(name) {
+  async function colorOf(name) {
     const source = await visitor.getByRole('img', { name }).getAttribute('src');
     const bytes = await (await fetch(new URL(source, server.url))).arrayBuffer();
     const { dominant } = await sharp(bytes).stats();
     return Object.keys(dominant).find((channel) => dominant[channel] > 200);
   }
-  expect([await colourOf('Photo 1 of 2'), await colourOf('Photo 2 of 2')]).toEqual(['b', 'g']);
+  expect([await colorOf('Photo 1 of 2'), await colorOf('Photo 2 of 2')]).toEqual(['b', 'g']);
+  await tap(visitor, 'Photo 1 of 2', 'link');
   await tap(visitor, 'Next photo');
   await sees(visitor, '2 of 2');
+  await tap(visitor, 'Back');
   await tap(visitor, 'Directions');
   expect(await outgoingLinks(visitor)).toEqual([expect.stringContaining('12%20Elm%20Street')]);
 });

@@ -50,10 +50,10 @@ test('deleting the account leaves nothing of it on the phone', async () => {
   expect(JSON.stringify([...storage.items])).not.toContain(buyer.id);
 });
 
-test('an agent lists a home, pinned only by an exact position', async () => {
+test('an agent lists a home in the state of its ZIP, pinned only by an exact position', async () => {
   const agent = await cast.agent();
   const { location } = await renderApp(agent, '/listings/new');
-  const typed = { 'Street address': '4 Quince Way', City: 'Salem', ZIP: '01970', Price: '725k' };
+  const typed = { 'Street address': '4 Quince Way', City: 'Salem', ZIP: '03079', Price: '725k' };
   for (const [label, text] of Object.entries(typed))
     fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -67,10 +67,10 @@ test('an agent lists a home, pinned only by an exact position', async () => {
   await press("I'm at the property");
   await sees(/pinned where you are standing/);
 
-  await press('Save listing');
+  await press('Publish listing');
   await sees('Invite the seller');
   expect((await agent.call(listingsApi.mine)).items).toMatchObject([
-    { zip: '01970', price: '725000', lat: 42.52, status: 'active' },
+    { zip: '03079', state: 'NH', price: '725000', lat: 42.52, status: 'active' },
   ]);
 });
 

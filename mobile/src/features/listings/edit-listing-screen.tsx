@@ -4,8 +4,8 @@ import type { Listing } from '@open-house/contract/listings/listing';
 import { listingInput, type ListingInput } from '@open-house/contract/listings/listing-input';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
-import { goBack } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { ListingForm, NOT_PINNED } from './lazy-listing-form';
 import { OwnListing } from './own-listing';
 
@@ -21,6 +21,7 @@ function changesFrom(before: ListingInput, after: ListingInput): Partial<Listing
 }
 
 function EditForm({ listing }: { listing: Listing }): ReactElement {
+  const { goBack } = useScreenRouter();
   const update = useWrite(listingsApi.update);
   const [opened] = useState(() =>
     listingInput.cast({ ...listing, ...NOT_PINNED }, { stripUnknown: true }),

@@ -1,10 +1,10 @@
-import { PROPERTY_TYPES } from '@open-house/contract/listings/listing';
 import type { ListingInput } from '@open-house/contract/listings/listing-input';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { stateOfZip } from '@open-house/contract/listings/state-of-zip';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAgentRegions } from '@/features/agents/use-agent-regions';
 import { Button } from '@/ui/button';
-import { ChoiceField, YES_NO } from '@/ui/form/choice-field';
+import { YES_NO } from '@/ui/form/choice-field';
 import { FieldFrame } from '@/ui/form/field';
 import { TextField } from '@/ui/form/text-field';
 import type { Form } from '@/ui/form/use-form';
@@ -12,19 +12,11 @@ import { Column, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { AtPropertyButton } from './at-property-button';
+import { SideBySide } from './side-by-side';
+import { PROPERTY_TILES, TileField } from './tile-field';
 
 interface FieldsProps {
   form: Form<ListingInput>;
-}
-
-function SideBySide({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Row align="flex-start">
-      {Children.map(children, (field) => (
-        <Column grow>{field}</Column>
-      ))}
-    </Row>
-  );
 }
 
 function PinField({ form }: FieldsProps): ReactElement {
@@ -49,15 +41,42 @@ function PinField({ form }: FieldsProps): ReactElement {
       }
     />
   ) : (
-    <FieldFrame hint="Optional. We find the home from its address; pinning it at the door is more exact.">
+    <FieldFrame hint="Optional. We find the home by its address, but a pin at the door is more exact.">
       <AtPropertyButton onPin={setPin} />
     </FieldFrame>
   );
 }
 
-export function AddressFields({ form }: FieldsProps): ReactElement {
-  const chosen = useWatch({ control: form.control, name: 'state' });
+/** Follows a typed ZIP, since a state left at the agent's own would bring the wrong disclosures. */
+function StateField({ form }: FieldsProps): ReactElement {
+  const { control, subscribe, setValue } = form;
+  const chosen = useWatch({ control, name: 'state' });
   const states = [...new Set([...useAgentRegions(), chosen])].filter(Boolean);
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          const state = name === 'zip' && stateOfZip(values.zip?.trim().slice(0, 5) ?? '');
+          if (state) setValue('state', state, { shouldDirty: true });
+        },
+      }),
+    [subscribe, setValue],
+  );
+
+  return (
+    <TileField
+      form={form}
+      name="state"
+      label="State"
+      columns={4}
+      tiles={states.map((state) => [state, state])}
+    />
+  );
+}
+
+export function AddressFields({ form }: FieldsProps): ReactElement {
   return (
     <Section title="Address">
       <TextField form={form} name="address" kind="words" label="Street address" />
@@ -69,12 +88,7 @@ export function AddressFields({ form }: FieldsProps): ReactElement {
           <TextField form={form} name="zip" kind="zip" autoComplete="off" label="ZIP" />
         </Column>
       </Row>
-      <ChoiceField
-        form={form}
-        name="state"
-        label="State"
-        options={states.map((state) => [state, state] as const)}
-      />
+      <StateField form={form} />
       <PinField form={form} />
     </Section>
   );
@@ -83,8 +97,8 @@ export function AddressFields({ form }: FieldsProps): ReactElement {
 export function HomeFields({ form }: FieldsProps): ReactElement {
   return (
     <Section title="The home">
-      <TextField form={form} name="price" kind="decimal" label="Price" placeholder="$" />
-      <ChoiceField form={form} name="type" label="Property type" options={PROPERTY_TYPES} />
+      <TextField form={form} name="price" kind="money" label="Price" placeholder="$" />
+      <TileField form={form} name="type" label="Property type" columns={2} tiles={PROPERTY_TILES} />
       <SideBySide>
         <TextField form={form} name="beds" kind="whole" label="Beds" />
         <TextField form={form} name="baths" kind="decimal" label="Baths" />
@@ -96,7 +110,7 @@ export function HomeFields({ form }: FieldsProps): ReactElement {
 }
 
 export function OptionalFactFields({ form }: FieldsProps): ReactElement {
-  const fact = { form, options: YES_NO, optional: true };
+  const fact = { form, tiles: YES_NO, optional: true };
   return (
     <Section title="More facts">
       <Text size="small" color="muted">
@@ -107,12 +121,12 @@ export function OptionalFactFields({ form }: FieldsProps): ReactElement {
         <TextField form={form} name="mlsNumber" kind="code" label="MLS number" />
       </SideBySide>
       <SideBySide>
-        <ChoiceField {...fact} name="hasHoa" label="Condo or HOA" />
-        <ChoiceField {...fact} name="isWaterfront" label="Waterfront" />
+        <TileField {...fact} name="hasHoa" label="Condo or HOA" />
+        <TileField {...fact} name="isWaterfront" label="Waterfront" />
       </SideBySide>
       <SideBySide>
-        <ChoiceField {...fact} name="hasSeptic" label="Septic system" />
-        <ChoiceField {...fact} name="hasWell" label="Private well" />
+        <TileField {...fact} name="hasSeptic" label="Septic system" />
+        <TileField {...fact} name="hasWell" label="Private well" />
       </SideBySide>
     </Section>
   );

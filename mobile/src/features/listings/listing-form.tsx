@@ -1,28 +1,26 @@
-import { LISTING_STATUSES } from '@open-house/contract/listings/listing';
 import { listingInput, type ListingInput } from '@open-house/contract/listings/listing-input';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { PhotosEditor } from '@/features/photos/photos-editor';
 import { usePhotoUploads } from '@/features/photos/use-photo-uploads';
-import { ChoiceField } from '@/ui/form/choice-field';
+import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
+import { Pane, Panes } from '@/ui/panes';
 import { AddressFields, HomeFields, OptionalFactFields } from './listing-fields';
-
-const FIRST_STATUSES = { active: LISTING_STATUSES.active, draft: LISTING_STATUSES.draft };
 
 interface ListingFormProps {
   title: string;
   submitLabel: string;
-  defaults: Partial<ListingInput>;
-  asksStatus?: boolean;
+  defaults: Partial<ListingInput> & Pick<ListingInput, 'status'>;
+  offersDraft?: true;
   onSave: (listing: ListingInput) => Promise<void>;
 }
 
 export function ListingForm({
   defaults,
-  asksStatus,
+  offersDraft,
   onSave,
   ...screen
 }: ListingFormProps): ReactElement {
@@ -36,28 +34,38 @@ export function ListingForm({
     await onSave({ ...listing, photos: photoIds() });
   }
 
+  async function saveDraft(): Promise<void> {
+    form.setValue('status', 'draft');
+    await form.submit();
+    form.setValue('status', defaults.status);
+  }
+
   return (
-    <FormScreen {...screen} form={form}>
-      <Section title="Photos">
-        <PhotosEditor
-          {...uploads}
-          photoIds={field.value ?? []}
-          error={fieldState.error?.message}
-          onChange={field.onChange}
-        />
-      </Section>
-      <AddressFields form={form} />
-      <HomeFields form={form} />
-      {asksStatus && (
-        <ChoiceField
-          form={form}
-          name="status"
-          label="Status"
-          hint="Buyers find an active listing in search. Only you and the seller see a draft."
-          options={FIRST_STATUSES}
-        />
-      )}
-      <OptionalFactFields form={form} />
+    <FormScreen
+      {...screen}
+      wide
+      form={form}
+      beside={
+        offersDraft && <Button grow kind="secondary" label="Save draft" onPress={saveDraft} />
+      }
+    >
+      <Panes>
+        <Pane>
+          <Section title="Photos">
+            <PhotosEditor
+              {...uploads}
+              photoIds={field.value ?? []}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          </Section>
+        </Pane>
+        <Pane>
+          <AddressFields form={form} />
+          <HomeFields form={form} />
+          <OptionalFactFields form={form} />
+        </Pane>{' '}
+      </Panes>
     </FormScreen>
   );
 }

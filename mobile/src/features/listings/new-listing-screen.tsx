@@ -1,31 +1,32 @@
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import type { ListingInput } from '@open-house/contract/listings/listing-input';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { ListingForm, NOT_PINNED } from './lazy-listing-form';
 
 const TITLE = 'New listing';
 
 export function NewListingScreen(): ReactElement {
+  const { replace } = useScreenRouter();
   const create = useWrite(listingsApi.create);
   const state = useUser().agentProfile?.state;
 
   async function save(input: ListingInput): Promise<void> {
     const { id, status } = await create(input);
     toast.success(status === 'draft' ? 'Draft saved.' : 'Your listing is live.');
-    router.replace(`/listings/${id}/manage`);
+    replace(`/listings/${id}/manage`);
   }
 
   return (
     <VerifiedOnly title={TITLE}>
       <ListingForm
-        asksStatus
+        offersDraft
         title={TITLE}
-        submitLabel="Save listing"
+        submitLabel="Publish listing"
         defaults={{ ...NOT_PINNED, state, type: 'single', status: 'active', photos: [] }}
         onSave={save}
       />

@@ -1,13 +1,18 @@
 import { MAX_PHOTOS } from '@open-house/contract/listings/listing-input';
 import { MAX_PHOTO_MEGABYTES } from '@open-house/contract/photos/endpoints';
 import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useDevice } from '@/device/device';
 import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { FieldFrame } from '@/ui/form/field';
-import { Row } from '@/ui/layout';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { space, useColors } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { PhotoGrid } from './photo-grid';
 import type { PhotoUploads } from './use-photo-uploads';
@@ -16,6 +21,23 @@ const NO_CAMERA = {
   denied: 'Camera access is off. Allow it in Settings, or choose from your photos.',
   unavailable: "The camera isn't available. Choose from your photos.",
 };
+
+function FirstPhotos({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card style={{ borderStyle: 'dashed', borderColor: useColors().outline }}>
+      <Column gap={1} align="center" style={{ paddingVertical: space(2) }}>
+        <Icon of={ImagePlus} size={32} color="action" />
+        <Text bold center>
+          The first photo is the cover
+        </Text>
+        <Text size="small" color="muted" center>
+          Up to {MAX_PHOTOS} photos, of {MAX_PHOTO_MEGABYTES} MB each.
+        </Text>
+      </Column>
+      {children}
+    </Card>
+  );
+}
 
 interface PhotosEditorProps extends Omit<PhotoUploads, 'finish'> {
   photoIds: string[];
@@ -42,14 +64,36 @@ export function PhotosEditor({
     else add(taken);
   }
 
+  async function choosePhotos(): Promise<void> {
+    // A browser's picker takes no limit.
+    const chosen = await picker.choosePhotos(room);
+    add(chosen.slice(0, room));
+    if (chosen.length > room)
+      toast.warning(`A listing holds ${MAX_PHOTOS} photos, so ${chosen.length - room} didn't fit.`);
+  }
+
+  const sources = (
+    <Row wrap gap={2}>
+      <Button {...source} icon={Images} label="Choose photos" onPress={choosePhotos} />
+      <Button {...source} icon={Camera} label="Take photo" onPress={takePhoto} />
+    </Row>
+  );
+
   return (
-    <FieldFrame
-      error={error}
-      hint={`${photoIds.length} of ${MAX_PHOTOS} photos, up to ${MAX_PHOTO_MEGABYTES} MB each.`}
-    >
-      {room < MAX_PHOTOS && <PhotoGrid photoIds={photoIds} sending={sending} onChange={onChange} />}
+    <FieldFrame error={error}>
+      {room === MAX_PHOTOS ? (
+        <FirstPhotos>{sources}</FirstPhotos>
+      ) : (
+        <>
+          <PhotoGrid photoIds={photoIds} sending={sending} onChange={onChange} />
+          <Text size="small" color="muted">
+            {photoIds.length} of {MAX_PHOTOS} photos. Tap one to move or remove it.
+          </Text>
+          {sources}
+        </>
+      )}
       {uploads.map(
-        ({ picked, problem }) =>
+        ({ picked, problem, mayRetry }) =>
           problem && (
             <Notice
               key={picked.uri}
@@ -58,22 +102,15 @@ export function PhotosEditor({
               text={problem}
               action={
                 <>
-                  <Button kind="quiet" compact label="Try again" onPress={() => add([picked])} />
+                  {mayRetry && room > 0 && (
+                    <Button kind="quiet" compact label="Try again" onPress={() => add([picked])} />
+                  )}
                   <Button kind="quiet" compact label="Dismiss" onPress={() => dismiss(picked)} />
                 </>
               }
             />
           ),
       )}
-      <Row wrap gap={2}>
-        <Button
-          {...source}
-          icon={Images}
-          label="Choose photos"
-          onPress={async () => add(await picker.choosePhotos(room))}
-        />
-        <Button {...source} icon={Camera} label="Take photo" onPress={takePhoto} />
-      </Row>
     </FieldFrame>
   );
 }

@@ -1,6 +1,10 @@
-import { refusal, refuse, TOO_LARGE } from '@open-house/contract/core/errors';
-import { MAX_PHOTOS } from '@open-house/contract/listings/listing-input';
-import { MAX_PHOTO_MEGABYTES, photosApi } from '@open-house/contract/photos/endpoints';
+import { isRefusal, refusal, refuse, TOO_LARGE } from '@open-house/contract/core/errors';
+import {
+  MAX_PHOTO_MEGABYTES,
+  NOT_A_PICTURE,
+  photosApi,
+  TOO_MANY_PIXELS,
+} from '@open-house/contract/photos/endpoints';
 import { useRef, useState } from 'react';
 import { useWrite } from '@/api/writes';
 import type { PickedFile } from '@/device/picker';
@@ -10,7 +14,7 @@ const TOO_HEAVY = {
   ...TOO_LARGE,
   message: `That file is over ${MAX_PHOTO_MEGABYTES} MB. Choose a smaller one.`,
 };
-const NO_ROOM = refusal(422, 'no_room', `A listing holds at most ${MAX_PHOTOS} photos.`);
+const FAULTS_OF_THE_FILE = [TOO_HEAVY, NOT_A_PICTURE, TOO_MANY_PIXELS];
 const UPLOAD_FAILED = refusal(
   422,
   'upload_failed',
@@ -22,6 +26,7 @@ export interface Upload {
   /** How much has been sent, from 0 to 1. */
   share: number;
   problem?: string;
+  mayRetry?: boolean;
 }
 
 export interface PhotoUploads {
@@ -53,13 +58,13 @@ export function usePhotoUploads(list: PhotoList): PhotoUploads {
       setUploads((all) => all.map((one) => (one.picked === picked ? { ...one, ...news } : one)));
     try {
       if ((picked.bytes ?? 0) > MAX_PHOTO_MEGABYTES * 1024 * 1024) refuse(TOO_HEAVY);
-      if (list.get().length >= MAX_PHOTOS) refuse(NO_ROOM);
       const { id } = await upload({ file: picked.file }, (share) => report({ share }));
       list.set([...list.get(), id]);
       dismiss(picked);
     } catch (error) {
       failures.current += 1;
-      report({ problem: messageOf(error) });
+      const mayRetry = !FAULTS_OF_THE_FILE.some((fault) => isRefusal(error, fault));
+      report({ problem: messageOf(error), mayRetry });
     }
   }
 
