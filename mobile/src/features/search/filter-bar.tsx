@@ -1,20 +1,49 @@
+import { valuesOf } from '@open-house/contract/core/words';
 import { PROPERTY_TYPES } from '@open-house/contract/listings/listing';
-import { SORTS, type Search } from '@open-house/contract/search/endpoints';
+import type { Search } from '@open-house/contract/search/endpoints';
 import { describePrice, describeRooms } from '@open-house/contract/search/filters';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useShopper } from '@/features/favorites/use-shopper';
-import { SaveSearchButton } from '@/features/saved-searches/save-search-button';
-import { Button } from '@/ui/button';
+import { PROPERTY_ICONS } from '@/features/listings/property-icons';
 import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-rail';
-import { Choices } from '@/ui/form/choice-field';
-import { Column, Row } from '@/ui/layout';
-import { Sheet } from '@/ui/sheet';
-import { space } from '@/ui/theme';
+import type { IconType } from '@/ui/icon';
 import { FilterSheet } from './filter-sheet';
+
+const WEEKEND = 'Open this weekend';
+
+interface Shortcut {
+  label: string;
+  icon: IconType;
+  isOn?: true;
+  changes: Search;
+}
+
+/** The filters in force, which a tap lifts, then those that one tap can set. */
+function shortcutsFor(search: Search): Shortcut[] {
+  const inForce = (label: string, changes: Search): Shortcut => ({
+    label,
+    changes,
+    icon: X,
+    isOn: true,
+  });
+  const types = valuesOf(PROPERTY_TYPES).map((type) => ({
+    label: PROPERTY_TYPES[type],
+    icon: PROPERTY_ICONS[type],
+    changes: { type },
+  }));
+  return [
+    inForce(describePrice(search), { minPrice: null, maxPrice: null }),
+    inForce(describeRooms(search), { minBeds: null, minBaths: null }),
+    inForce(search.type ? PROPERTY_TYPES[search.type] : '', { type: null }),
+    search.openThisWeekend
+      ? inForce(WEEKEND, { openThisWeekend: null })
+      : { label: WEEKEND, icon: DoorOpen, changes: { openThisWeekend: true } },
+    ...(search.type ? [] : types),
+  ].filter(({ label }) => label);
+}
 
 interface FilterBarProps {
   search: Search;
@@ -22,61 +51,29 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ search, onChange }: FilterBarProps): ReactElement {
-  const [sheet, setSheet] = useState<'filters' | 'sort'>();
-  const { isAgent } = useShopper();
-  const { openThisWeekend, sort, ...filters } = search;
-  const inForce = [
-    describePrice(filters),
-    describeRooms(filters),
-    filters.type ? PROPERTY_TYPES[filters.type] : '',
-  ].filter(Boolean);
-  const close = (): void => setSheet(undefined);
-  const opensFilters = { role: 'button', onPress: () => setSheet('filters') } as const;
+  const [isEditing, setEditing] = useState(false);
 
   function apply(changes: Search): void {
-    close();
+    setEditing(false);
     onChange(changes);
   }
 
   return (
-    <Column gap={1} style={styles.bar}>
+    <>
       <ChipRail>
-        <Chip {...opensFilters} icon={SlidersHorizontal} label="Filters" />
-        {inForce.map((label) => (
-          <Chip key={label} {...opensFilters} isOn label={label} />
-        ))}
         <Chip
-          label="Open this weekend"
-          isOn={openThisWeekend === true}
-          onPress={() => onChange({ openThisWeekend: !openThisWeekend })}
+          role="button"
+          icon={SlidersHorizontal}
+          label="Filters"
+          onPress={() => setEditing(true)}
         />
+        {shortcutsFor(search).map(({ changes, ...chip }) => (
+          <Chip key={chip.label} {...chip} onPress={() => onChange(changes)} />
+        ))}
       </ChipRail>
-      <Row wrap gap={0} justify="space-between" style={styles.actions}>
-        <Button
-          kind="quiet"
-          compact
-          icon={ArrowUpDown}
-          label={`Sort: ${SORTS[sort ?? 'newest']}`}
-          onPress={() => setSheet('sort')}
-        />
-        {!isAgent && <SaveSearchButton filters={filters} />}
-      </Row>
-      {sheet === 'filters' && <FilterSheet filters={filters} onApply={apply} onClose={close} />}
-      {sheet === 'sort' && (
-        <Sheet title="Sort by" onClose={close}>
-          <Choices
-            label="Sort by"
-            options={SORTS}
-            value={sort ?? 'newest'}
-            onChange={(chosen) => apply({ sort: chosen })}
-          />
-        </Sheet>
+      {isEditing && (
+        <FilterSheet filters={search} onApply={apply} onClose={() => setEditing(false)} />
       )}
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { marginTop: -space(1), marginBottom: -space(3) },
-  actions: { marginHorizontal: -space(3) },
-});

@@ -1,13 +1,12 @@
 import { formatMoney } from '@open-house/contract/core/money';
-import { PROPERTY_TYPES } from '@open-house/contract/listings/listing';
 import { searchFilters, type SearchFilters } from '@open-house/contract/search/filters';
 import type { ReactElement } from 'react';
+import { SideBySide } from '@/features/listings/side-by-side';
+import { PROPERTY_TILES, TileField, type Tile } from '@/features/listings/tile-field';
 import { Button } from '@/ui/button';
-import { ChoiceField } from '@/ui/form/choice-field';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
-import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 
 export const NO_FILTERS = {
@@ -18,8 +17,10 @@ export const NO_FILTERS = {
   type: null,
 };
 
-const atLeast = (counts: number[]): [number, string][] =>
-  counts.map((count) => [count, `${count}+`]);
+const atLeast = (counts: number[]): Tile[] => [
+  [null, 'Any'],
+  ...counts.map((count): Tile => [count, `${count}+`]),
+];
 
 interface FilterSheetProps {
   filters: SearchFilters;
@@ -40,30 +41,40 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
     },
     onSubmit: onApply,
   });
-  const choice = { form, optional: true };
-  const price = { form, kind: 'whole', onSubmitEditing: () => void form.submit() } as const;
+  const price = { form, kind: 'money', onSubmitEditing: () => void form.submit() } as const;
   return (
     <Sheet
       title="Filters"
       onClose={onClose}
       footer={
-        <>
-          <Submit form={form} label="Show homes" />
-          <Button kind="quiet" compact label="Clear filters" onPress={() => onApply(NO_FILTERS)} />
-        </>
+        <Submit
+          form={form}
+          label="Show homes"
+          beside={
+            <Button
+              grow
+              kind="secondary"
+              label="Clear filters"
+              onPress={() => onApply(NO_FILTERS)}
+            />
+          }
+        />
       }
     >
-      <Row align="flex-start">
-        <Column grow>
-          <TextField {...price} name="minPrice" label="Minimum price" placeholder="No minimum" />
-        </Column>
-        <Column grow>
-          <TextField {...price} name="maxPrice" label="Maximum price" placeholder="No maximum" />
-        </Column>
-      </Row>
-      <ChoiceField {...choice} name="minBeds" label="Beds" options={atLeast([1, 2, 3, 4, 5])} />
-      <ChoiceField {...choice} name="minBaths" label="Baths" options={atLeast([1, 1.5, 2, 3, 4])} />
-      <ChoiceField {...choice} name="type" label="Property type" options={PROPERTY_TYPES} />
+      <SideBySide>
+        <TextField {...price} name="minPrice" label="Minimum price" placeholder="Any" />
+        <TextField {...price} name="maxPrice" label="Maximum price" placeholder="Any" />
+      </SideBySide>
+      <TileField form={form} name="minBeds" label="Beds" tiles={atLeast([1, 2, 3, 4, 5])} />
+      <TileField form={form} name="minBaths" label="Baths" tiles={atLeast([1, 1.5, 2, 3, 4])} />
+      <TileField
+        form={form}
+        name="type"
+        label="Property type"
+        optional
+        columns={2}
+        tiles={PROPERTY_TILES}
+      />
     </Sheet>
   );
 }

@@ -1,20 +1,27 @@
 import type { Search } from '@open-house/contract/search/endpoints';
-import { describeFilters } from '@open-house/contract/search/filters';
+import { describeFilters, describePlace } from '@open-house/contract/search/filters';
 import { ANYWHERE } from '@open-house/contract/search/place';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
 import { useShopper } from '@/features/favorites/use-shopper';
 import { ListingCard } from '@/features/listings/listing-card';
 import { LiveRsvpPrompt } from '@/features/rsvps/live-rsvp-prompt';
+import { SaveSearchButton } from '@/features/saved-searches/save-search-button';
 import { Button } from '@/ui/button';
-import { ListScreen } from '@/ui/list-screen';
+import { Column, Divider, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { PagedList } from '@/ui/paged-list';
+import { contentWidth, GUTTER, ScreenFrame } from '@/ui/screen';
+import { SearchBox } from '@/ui/search-box';
 import { Empty } from '@/ui/states';
+import { space, useIsDesk } from '@/ui/theme';
+import { CitySuggestions } from './city-suggestions';
 import { FilterBar } from './filter-bar';
 import { NO_FILTERS } from './filter-sheet';
-import { PlaceBox } from './place-box';
+import { SortButton } from './sort-button';
 import { usePlaceDraft } from './use-place-draft';
 import { useSearch } from './use-search';
 
@@ -22,6 +29,8 @@ export function SearchScreen(): ReactElement {
   const { search, change, results, problem, standIn } = useSearch();
   const draft = usePlaceDraft();
   const { isAgent } = useShopper();
+  const isDesk = useIsDesk();
+  const onScreen = { ...search, ...draft.place };
 
   // A place that was typed counts with the next change of any filter, submitted or not.
   function apply(changes: Search, place = draft.place): void {
@@ -30,36 +39,84 @@ export function SearchScreen(): ReactElement {
   }
   const showAll = (): void => apply({ ...NO_FILTERS, openThisWeekend: null }, ANYWHERE);
 
+  const sortAndSave = (
+    <Row wrap gap={0} justify="space-between" style={isDesk ? styles.beside : styles.above}>
+      <SortButton sort={search.sort ?? 'newest'} onChange={(sort) => apply({ sort })} />
+      {!isAgent && <SaveSearchButton filters={onScreen} />}
+    </Row>
+  );
+
   return (
-    <ListScreen
+    <ScreenFrame
       wide
       title="Find a home"
-      query={results}
-      gap={6}
-      renderItem={(home) => (
-        <ListingCard home={home} corner={<FavoriteButton listingId={home.id} />} />
-      )}
-      empty={
-        <Empty
-          icon={SearchX}
-          title="No homes match; widen your filters."
-          hint={isAgent ? undefined : "Or save this search, and we'll tell you when one does."}
-          action={<Button kind="secondary" label="Show all homes" onPress={showAll} />}
+      heading={
+        <SearchBox
+          label="City or ZIP"
+          placeholder="City or ZIP"
+          maxLength={80}
+          value={draft.text ?? describePlace(search)}
+          isInvalid={Boolean(draft.error)}
+          onChangeText={draft.setText}
+          onSubmit={() => apply({})}
+          onClear={() => apply({}, ANYWHERE)}
         />
       }
     >
-      <LiveRsvpPrompt />
-      <PlaceBox filters={search} draft={draft} onSearch={(place) => apply({}, place)} />
-      {problem && <Notice tone="warning" title="This link's filters weren't used" text={problem} />}
-      {standIn && (
-        <Notice
-          tone="warning"
-          icon={CloudOff}
-          title="A new search needs a connection"
-          text={`These are the results of your last one: ${describeFilters(standIn)}.`}
-        />
-      )}
-      <FilterBar search={{ ...search, ...draft.place }} onChange={apply} />
-    </ListScreen>
+      <Column gap={2} style={[contentWidth(true), styles.pinned]}>
+        {draft.error && <Notice tone="danger" text={draft.error} />}
+        <CitySuggestions draft={draft} onChoose={(place) => apply({}, place)} />
+        <Row gap={6}>
+          <Column grow>
+            <FilterBar search={onScreen} onChange={apply} />
+          </Column>
+          {isDesk && sortAndSave}
+        </Row>
+      </Column>
+      <Divider />
+      <PagedList
+        // A new search starts at the top.
+        key={JSON.stringify(search)}
+        wide
+        query={results}
+        gap={6}
+        renderItem={(home) => (
+          <ListingCard home={home} corner={<FavoriteButton raised listingId={home.id} />} />
+        )}
+        empty={
+          <Empty
+            icon={SearchX}
+            title="No homes match; widen your filters."
+            hint={isAgent ? undefined : "Or save this search, and we'll tell you when one does."}
+            action={<Button kind="secondary" label="Show all homes" onPress={showAll} />}
+          />
+        }
+      >
+        <LiveRsvpPrompt />
+        {problem && (
+          <Notice tone="warning" title="This link's filters weren't used" text={problem} />
+        )}
+        {standIn && (
+          <Notice
+            tone="warning"
+            icon={CloudOff}
+            title="A new search needs a connection"
+            text={`These are the results of your last one: ${describeFilters(standIn)}.`}
+          />
+        )}
+        {!isDesk && sortAndSave}
+      </PagedList>
+    </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  pinned: {
+    flexShrink: 1,
+    paddingHorizontal: GUTTER,
+    paddingVertical: space(2),
+    paddingTop: space(1),
+  },
+  above: { margin: -space(3), marginTop: -space(2) },
+  beside: { marginRight: -space(3) },
+});
