@@ -1,132 +1,122 @@
-import { formatMoney } from '@open-house/contract/core/money';
 import { listingsApi, ZIP_NEEDED } from '@open-house/contract/listings/endpoints';
-import { formatAddress, formatFacts, isOnMarket } from '@open-house/contract/listings/listing';
+import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
 import { router } from 'expo-router';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Eye from 'lucide-react-native/icons/eye';
-import FileChart from 'lucide-react-native/icons/file-chart-column';
-import FileCheck from 'lucide-react-native/icons/file-check';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Megaphone from 'lucide-react-native/icons/megaphone';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { refresh } from '@/api/query-cache';
 import { useConnection } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { ListingEvents } from '@/features/events/listing-events';
 import { Button } from '@/ui/button';
-import { Column, Row, Section } from '@/ui/layout';
+import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
-import { Photo } from '@/ui/photo';
+import { Pane, Panes } from '@/ui/panes';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { radius, space } from '@/ui/theme';
+import { toast } from '@/ui/toast';
 import { AtPropertyButton } from './at-property-button';
+import { DeleteDraftButton } from './delete-draft-button';
+import { ListingSummary } from './listing-summary';
+import { ListingTools } from './listing-tools';
 import { OwnListing } from './own-listing';
 import { SellerCard } from './seller-card';
 import { ShareListingButton } from './share-listing-button';
 import { StatusRow } from './status-control';
+import { TurnoutCard } from './turnout-card';
 
-function Manage({ listing }: { listing: ListingDetail }): ReactElement {
-  const { id: listingId, status } = listing;
-  const here = `/listings/${listingId}`;
+const TITLE = 'Manage listing';
+
+interface PartProps {
+  listing: ListingDetail;
+}
+
+function useMainAction({ id: listingId, status, zip }: ListingDetail): ReactElement | null {
   const update = useWrite(listingsApi.update);
-  const { queryClient } = useConnection();
+  const open = (screen: string) => (): void => router.push(`/listings/${listingId}/${screen}`);
 
-  const publish = listing.zip ? (
-    <Button label="Publish listing" onPress={() => update({ listingId, status: 'active' })} />
+  async function publish(): Promise<void> {
+    await update({ listingId, status: 'active' });
+    toast.success('Your listing is live.');
+  }
+
+  if (isOnMarket(status))
+    return <Button icon={CalendarPlus} label="Schedule an event" onPress={open('new-event')} />;
+  if (status !== 'draft') return null;
+  return zip ? (
+    <Button label="Publish listing" onPress={publish} />
   ) : (
-    <Button label="Add the ZIP code" onPress={() => router.push(`${here}/edit`)} />
+    <Button label="Add the ZIP code" onPress={open('edit')} />
   );
-  const schedule = isOnMarket(status) && (
-    <Button
-      icon={CalendarPlus}
-      label="Schedule an event"
-      onPress={() => router.push(`${here}/new-event`)}
+}
+
+function PinPrompt({ listing }: PartProps): ReactElement | null {
+  const update = useWrite(listingsApi.update);
+  if (listing.lat !== null || !isOnMarket(listing.status)) return null;
+  return (
+    <Notice
+      icon={MapPin}
+      title="Not on the map yet"
+      text={'Visitors can check in by QR or code. Pin the home to let them tap "I\'m here" too.'}
+      action={
+        <AtPropertyButton onPin={(position) => update({ listingId: listing.id, ...position })} />
+      }
     />
   );
+}
 
+function Manage({ listing }: PartProps): ReactElement {
+  const { id: listingId } = listing;
+  const here = `/listings/${listingId}`;
+  const isDraft = listing.status === 'draft';
+  const { queryClient } = useConnection();
   return (
     <Screen
-      title={listing.address}
-      actions={<ShareListingButton listing={listing} />}
-      footer={status === 'draft' ? publish : schedule}
+      wide
+      title={TITLE}
+      actions={
+        isDraft ? <DeleteDraftButton listing={listing} /> : <ShareListingButton listing={listing} />
+      }
+      footer={useMainAction(listing)}
       onRefresh={() => refresh(queryClient, listingsApi.get.topics)}
     >
-      <Row gap={4}>
-        <Photo
-          photoId={listing.coverPhotoId}
-          style={{ width: space(30), height: space(22), borderRadius: radius.card }}
-        />
-        <Column gap={0} grow>
-          <Text size="title">{formatMoney(listing.price)}</Text>
-          <Text size="small">{formatFacts(listing)}</Text>
-          <Text size="small" color="muted">
-            {formatAddress(listing)}
-          </Text>
-        </Column>
-      </Row>
-      {status === 'draft' && (
-        <Notice
-          title="Buyers can't see this draft"
-          text={listing.zip ? 'Publish it when it is ready.' : ZIP_NEEDED.message}
-        />
-      )}
-      <RowGroup>
-        <StatusRow listing={listing} />
-        <RouteRow icon={Pencil} title="Edit details and photos" route={`${here}/edit`} />
-        <RouteRow icon={Eye} title="View as a buyer" route={here} />
-      </RowGroup>
-      {listing.lat === null && (
-        <Notice
-          icon={MapPin}
-          title="Not on the map yet"
-          text={
-            'Visitors can check in by QR or code. Pin the home to let them tap "I\'m here" too.'
-          }
-          action={<AtPropertyButton onPin={(position) => update({ listingId, ...position })} />}
-        />
-      )}
-      <Section title="Seller">
-        <SellerCard listing={listing} />
-      </Section>
-      <Section title="Tools">
-        <RowGroup>
-          <RouteRow icon={Users} title="Visitors and feedback" route={`${here}/activity`} />
-          <RouteRow
-            icon={FileChart}
-            title="Seller report"
-            route={`/report-builder?listingId=${listingId}`}
-          />
-          <RouteRow
-            icon={MessageSquareText}
-            title="Text visitors"
-            route={`/texting?listingId=${listingId}`}
-          />
-          <RouteRow icon={CalendarOff} title="Blocked times" route={`${here}/blocked-times`} />
-          <RouteRow
-            icon={Megaphone}
-            title="Offer alert"
-            route={`/offer-alert?listingId=${listingId}`}
-          />
-          <RouteRow icon={FileCheck} title="Disclosures" route={`${here}/disclosures`} />
-          <RouteRow icon={KeyRound} title="Closing" route={`${here}/closing`} />
-        </RowGroup>
-      </Section>
-      <Section title="Events">
-        <ListingEvents listingId={listingId} />
-      </Section>
+      <Panes>
+        <Pane>
+          {' '}
+          <ListingSummary home={listing} />
+          {isDraft && (
+            <Notice
+              title="Buyers can't see this draft"
+              text={listing.zip ? 'Publish it when it is ready.' : ZIP_NEEDED.message}
+            />
+          )}
+          <RowGroup>
+            <StatusRow listing={listing} />
+            <RouteRow icon={Pencil} title="Edit details and photos" route={`${here}/edit`} />
+            <RouteRow icon={Eye} title="View as a buyer" route={here} />
+          </RowGroup>
+          <PinPrompt listing={listing} />
+          <TurnoutCard listingId={listingId} />
+          <ListingTools listingId={listingId} />
+        </Pane>
+        <Pane>
+          {' '}
+          <Section title="Seller">
+            <SellerCard listing={listing} />
+          </Section>
+          <Section title="Events">
+            <ListingEvents listingId={listingId} />
+          </Section>
+        </Pane>{' '}
+      </Panes>
     </Screen>
   );
 }
 
 export function ManageScreen(): ReactElement {
-  return <OwnListing title="Listing">{(listing) => <Manage listing={listing} />}</OwnListing>;
+  return <OwnListing title={TITLE}>{(listing) => <Manage listing={listing} />}</OwnListing>;
 }

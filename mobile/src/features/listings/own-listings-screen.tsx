@@ -1,18 +1,42 @@
 import { valuesOf } from '@open-house/contract/core/words';
-import { LISTING_STATUSES, type ListingStatus } from '@open-house/contract/listings/listing';
+import {
+  LISTING_STATUSES,
+  type ListingCard,
+  type ListingStatus,
+} from '@open-house/contract/listings/listing';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-rail';
+import { Row } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
-import { ListingCard } from './listing-card';
+import { space } from '@/ui/theme';
+import { ListingSummary } from './listing-summary';
+import { NextOpenHouse } from './next-open-house';
+import { StatusBadge } from './status-badge';
 import { useOwnListings } from './use-own-listings';
 
 const TITLE = 'Listings';
+
+function OwnListingCard({ home }: { home: ListingCard }): ReactElement {
+  return (
+    <Card
+      onPress={() => router.push(`/listings/${home.id}/manage`)}
+      style={{ flexGrow: 1, justifyContent: 'space-between', padding: space(3) }}
+    >
+      <ListingSummary home={home} />
+      <Row wrap style={{ rowGap: space(1) }}>
+        <StatusBadge status={home.status} />
+        <NextOpenHouse {...home} />
+      </Row>
+    </Card>
+  );
+}
 
 function OwnListings(): ReactElement {
   const [status, setStatus] = useState<ListingStatus>();
@@ -22,7 +46,6 @@ function OwnListings(): ReactElement {
       {...list}
       wide
       title={TITLE}
-      gap={6}
       actions={
         <Button
           kind="quiet"
@@ -35,9 +58,7 @@ function OwnListings(): ReactElement {
       footer={
         <Button icon={Plus} label="New listing" onPress={() => router.push('/listings/new')} />
       }
-      renderItem={(home) => (
-        <ListingCard home={home} onPress={() => router.push(`/listings/${home.id}/manage`)} />
-      )}
+      renderItem={(home) => <OwnListingCard home={home} />}
     >
       {finder && (
         <>

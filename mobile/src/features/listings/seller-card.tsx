@@ -23,14 +23,19 @@ function Invitation({ listing }: { listing: ListingDetail }): ReactElement {
   const [invitation, setInvitation] = useState<Output<typeof listingsApi.inviteSeller>>();
 
   if (!invitation) {
+    const { invitedUntil } = listing;
     return (
       <Card>
-        <Text color="muted">Once linked, the seller sees visits and feedback as they come in.</Text>
+        <Text color="muted">
+          {invitedUntil
+            ? `Your invitation works until ${formatDay(invitedUntil)}, and hasn't been used yet. A new code would end it.`
+            : 'Once linked, the seller sees visits and feedback as they come in.'}
+        </Text>
         <Button
           kind="secondary"
           compact
           icon={UserPlus}
-          label="Invite the seller"
+          label={invitedUntil ? 'Make a new code' : 'Invite the seller'}
           onPress={async () => setInvitation(await invite({ listingId: listing.id }))}
         />
       </Card>

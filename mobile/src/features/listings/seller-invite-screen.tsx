@@ -1,5 +1,5 @@
 import { listingsApi, SELLER_CODE_LENGTH } from '@open-house/contract/listings/endpoints';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
@@ -10,11 +10,13 @@ import { useForm } from '@/ui/form/use-form';
 import { MessageScreen } from '@/ui/message-screen';
 import { Empty } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 const TITLE = 'Link your home';
 
 export function SellerInviteScreen(): ReactElement {
   const { code } = useLocalSearchParams<{ code?: string }>();
+  const { dismissTo } = useScreenRouter();
   const accept = useWrite(listingsApi.acceptInvite);
   const form = useForm({
     schema: listingsApi.acceptInvite.input,
@@ -22,7 +24,7 @@ export function SellerInviteScreen(): ReactElement {
     async onSubmit(input) {
       const { listing } = await accept(input);
       toast.success(`You're linked to ${listing.address}.`);
-      router.dismissTo('/seller');
+      dismissTo('/seller');
     },
   });
 

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import FileChart from 'lucide-react-native/icons/file-chart-column';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/ui/card';
+import { Icon, type IconType } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space, useIsCramped } from '@/ui/theme';
+
+export function ListingTools({ listingId }: { listingId: string }): ReactElement {
+  const here = `/listings/${listingId}`;
+  const flexBasis = useIsCramped() ? '45%' : '30%';
+  const tools: [icon: IconType, name: string, route: string][] = [
+    [FileChart, 'Seller report', `/report-builder?listingId=${listingId}`],
+    [MessageSquareText, 'Text visitors', `/texting?listingId=${listingId}`],
+    [CalendarOff, 'Blocked times', `${here}/blocked-times`],
+    [Megaphone, 'Offer alert', `/offer-alert?listingId=${listingId}`],
+    [FileCheck, 'Disclosures', `${here}/disclosures`],
+    [KeyRound, 'Closing', `${here}/closing`],
+  ];
+  return (
+    <Row wrap gap={2} align="stretch">
+      {tools.map(([icon, name, route]) => (
+        <Card key={name} onPress={() => router.push(route)} style={[styles.tool, { flexBasis }]}>
+          <Icon of={icon} color="action" />
+          <Text size="small" bold center>
+            {name}
+          </Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tool: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space(1),
+    paddingVertical: space(3),
+    paddingHorizontal: space(1),
+  },
+});
