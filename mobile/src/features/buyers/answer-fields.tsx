@@ -26,7 +26,7 @@ export function AnswerFields<Values extends FieldValues>({
     <>
       <ChoiceField {...asking('firstTime')} options={YES_NO} optional />
       <ChoiceField {...asking('preapproved')} options={YES_NO} optional />
-      <TextField {...asking('downPayment')} kind="decimal" placeholder="$" autoComplete="off" />
+      <TextField {...asking('downPayment')} kind="money" placeholder="$" autoComplete="off" />
       <TextField {...asking('monthsSearching')} kind="whole" autoComplete="off" />
       <ChoiceField {...asking('closeWindow')} options={CLOSE_WINDOWS} optional />
     </>

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useNext } from '@/features/accounts/use-next';
-import { goBack } from '@/ui/screen';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { AnswersForm } from './answers-form';
 import { BuyerSetup } from './buyer-setup';
 
@@ -10,6 +9,7 @@ export function BuyerProfileScreen(): ReactElement {
   // A seller who starts buying has no profile yet. Setup's first step makes one, and must go on.
   const [isFirstTime] = useState(useUser().buyerProfile === null);
   const next = useNext();
-  const leave = next ? () => router.replace(next) : goBack;
+  const { goBack, replace } = useScreenRouter();
+  const leave = next ? () => replace(next) : goBack;
   return isFirstTime ? <BuyerSetup onDone={leave} /> : <AnswersForm onSaved={leave} />;
 }

@@ -12,11 +12,12 @@ import { ContactAgentButton } from '@/features/visits/contact-agent-button';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { MessageScreen } from '@/ui/message-screen';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { WhatAgentSees } from './what-agent-sees';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { AgentForm } from './agent-form';
+import { WhatAgentSees } from './what-agent-sees';
 
 const TITLE = 'Your agent';
 
@@ -29,6 +30,7 @@ interface PresentAgentProps {
 function PresentAgent({ agent, isOnApp, onChange }: PresentAgentProps): ReactElement {
   const { name, brokerage, phone } = agent;
   const save = useWrite(buyersApi.saveProfile);
+  const { goBack } = useScreenRouter();
   const confirm = useConfirm();
 
   async function endLink(): Promise<void> {
@@ -65,6 +67,7 @@ function PresentAgent({ agent, isOnApp, onChange }: PresentAgentProps): ReactEle
 export function LinkAgentScreen(): ReactElement {
   const { role, buyerProfile: profile } = useUser();
   const { code } = useLocalSearchParams<{ code?: string }>();
+  const { goBack } = useScreenRouter();
   const [isChanging, setChanging] = useState(Boolean(code) || !profile?.agent);
 
   function leave(): void {
