@@ -64,7 +64,7 @@ export const TOUR = {
     '/listings/[listingId]/manage': 'Helen Walsh',
     '/listings/[listingId]/edit': '4 of 20 photos',
     '/listings/[listingId]/new-event': 'Coming weekends',
-    '/listings/[listingId]/blocked-times': '48 Linden Row',
+    '/listings/[listingId]/blocked-times': '8–10 AM',
     '/listings/[listingId]/reports': 'visits · Sent',
     '/listings/[listingId]/disclosures': 'outstanding',
     '/listings/[listingId]/closing': 'Acceptance date',
