@@ -62,8 +62,8 @@ export function sash({ hour }: Scene, x: number, sill: number, style: Sash = {})
     frame = TRIM,
     shutters,
   } = style;
-  const shutter = (left: number, colour: string): Svg => [
-    box(left, -h - 3, 14, h + 6, colour),
+  const shutter = (left: number, color: string): Svg => [
+    box(left, -h - 3, 14, h + 6, color),
     [2 - h, 2 - h / 2].map((top) => box(left + 3, top, 8, h / 2 - 4, '#ffffff1c')),
   ];
   return at(
@@ -117,7 +117,7 @@ interface Roof {
   rise: number;
   /** How far the ridge stops short of the eaves at each end. */
   hip?: number;
-  colour?: string;
+  color?: string;
   siding?: Siding;
 }
 
@@ -129,31 +129,31 @@ export function roof(
   eaves: number,
   style: Roof,
 ): Svg {
-  const { rise, hip = 26, colour = SLATE, siding = 'shingle' } = style;
+  const { rise, hip = 26, color = SLATE, siding = 'shingle' } = style;
   const [from, to] = [left - 16, right + 16];
   const outline = `M${from} ${-eaves}l${hip} ${-rise}H${to - hip}L${to} ${-eaves}Z`;
   return [
     box(from + 3, -eaves, to - from - 6, 9, TRIM),
     season === 'winter'
       ? [
-          line(`M${from} ${4 - eaves}H${to}`, colour, 5),
+          line(`M${from} ${4 - eaves}H${to}`, color, 5),
           clad(outline, SNOW, 'stucco'),
           line(outline, SNOW, 6),
         ]
-      : [clad(outline, colour, siding), line(outline, darker(colour), 2.5)],
+      : [clad(outline, color, siding), line(outline, darker(color), 2.5)],
   ];
 }
 
 /** A gable end that faces the viewer. */
 export function gable(scene: Scene, left: number, right: number, eaves: number, style: Roof): Svg {
-  const { rise, colour = scene.paint, siding = 'clapboard' } = style;
+  const { rise, color = scene.paint, siding = 'clapboard' } = style;
   const half = (right - left) / 2;
   const rake = (lift: number): string =>
     `M${left - 10} ${-eaves + (10 * rise) / half - lift}L${left + half} ${-eaves - rise - lift}L${right + 10} ${-eaves + (10 * rise) / half - lift}`;
   return [
     clad(
       `M${left + 9} ${36 - eaves}V${-eaves}H${left}l${half} ${-rise}L${right} ${-eaves}h-9v36Z`,
-      colour,
+      color,
       siding,
     ),
     line(
@@ -174,12 +174,12 @@ export function chimney(x: number, top: number): Svg {
   ];
 }
 
-export function railing(left: number, right: number, floor: number, colour = TRIM): Svg {
+export function railing(left: number, right: number, floor: number, color = TRIM): Svg {
   return [
     across(left, right - 3, Math.round((right - left) / 10), (x) =>
-      box(x, -floor - 36, 3, 36, colour),
+      box(x, -floor - 36, 3, 36, color),
     ),
-    [40, 8].map((height) => box(left, -floor - height, right - left, 4.5, colour)),
+    [40, 8].map((height) => box(left, -floor - height, right - left, 4.5, color)),
   ];
 }
 

@@ -3,11 +3,11 @@ import { border, shrub } from './plants';
 import { IRON, SHADOW, TRIM, type Scene } from './scene';
 import { across, at, box, darker, lighter, line, mix, times, type Svg } from './svg';
 
-function cornice(left: number, right: number, height: number, colour: string): Svg {
+function cornice(left: number, right: number, height: number, color: string): Svg {
   return [
-    box(left, -height, right - left, 22, darker(colour, 0.12)),
-    across(left + 4, right - 12, 12, (x) => box(x, -height, 8, 18, colour)),
-    box(left - 12, -height - 13, right - left + 24, 14, colour),
+    box(left, -height, right - left, 22, darker(color, 0.12)),
+    across(left + 4, right - 12, 12, (x) => box(x, -height, 8, 18, color)),
+    box(left - 12, -height - 13, right - left + 24, 14, color),
   ];
 }
 
@@ -24,19 +24,19 @@ function bay(scene: Scene, x: number, sills: number[], frame: string): Svg {
   ];
 }
 
-function withNeighbours(
+function withNeighbors(
   scene: Scene,
   paints: string[],
   apart: number,
   draw: (scene: Scene) => Svg,
 ): Svg {
-  const neighbour = (paint: string, side: number): Svg =>
+  const neighbor = (paint: string, side: number): Svg =>
     at((side * 2 - 1) * apart, 0, 0.95, draw({ ...scene, paint, accent: darker(paint, 0.6) }));
-  return [paints.map(neighbour), draw(scene)];
+  return [paints.map(neighbor), draw(scene)];
 }
 
 export function tripleDecker(street: Scene): Svg {
-  return withNeighbours(street, ['#d9d2c0', '#b4c1c4'], 392, (scene) => [
+  return withNeighbors(street, ['#d9d2c0', '#b4c1c4'], 392, (scene) => [
     wall(-165, 165, 440, scene.paint, 'clapboard'),
     bay(scene, 80, [56, 188, 320], TRIM),
     [164, 296].map((floor) => [
@@ -68,7 +68,7 @@ export function brownstone(street: Scene): Svg {
     ];
   };
   return [
-    withNeighbours(street, ['#7d5546', '#b9795a'], 361, house),
+    withNeighbors(street, ['#7d5546', '#b9795a'], 361, house),
     at(
       232,
       44,

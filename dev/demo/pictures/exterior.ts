@@ -64,10 +64,10 @@ export function drawExterior(exterior: Exterior, seed: number): string {
   const scene = { ...exterior, chance: chanceFrom(seed) };
   const light = HOURS[scene.hour];
   const { lawn } = SEASONS[scene.season];
-  // The hour tints every hex colour. What gives its own light is written another way.
+  // The hour tints every hex color. What gives its own light is written another way.
   const lit = (...parts: Svg[]): Svg =>
-    join(parts).replace(/#[0-9a-f]{6}/g, (colour) =>
-      combine(colour, light.tint, (a, b) => (a * b) / 255),
+    join(parts).replace(/#[0-9a-f]{6}/g, (color) =>
+      combine(color, light.tint, (a, b) => (a * b) / 255),
     );
   const land = SETTINGS[scene.setting](scene, BUILDINGS[scene.building](scene));
   const view = join([sky(scene), at(WIDTH / 2, HORIZON, 1.12, lit(land))]);

@@ -8,10 +8,10 @@ export const LINEN = '#f3ecdf';
 /** Each piece is drawn around the middle of its bottom edge. */
 export function gardenWindow(width: number, height: number): Svg {
   const left = -width / 2;
-  const treetops = (y: number, colour: string): Svg =>
+  const treetops = (y: number, color: string): Svg =>
     shape(
       `M${left} 0V${y}${`q${width / 10} -46 ${width / 5} -8q${width / 15} -26 ${width / 7.5} 8`.repeat(3)}V0Z`,
-      colour,
+      color,
     );
   return [
     box(left - 14, -height - 14, width + 28, height + 28, TRIM),
@@ -56,7 +56,7 @@ export function lamp(stem: number): Svg {
   ];
 }
 
-export function painting(width: number, height: number, colour: string): Svg {
+export function painting(width: number, height: number, color: string): Svg {
   const [left, w, h] = [-width / 2 + 18, width - 36, height - 36];
   return [
     box(4 - width / 2, 6 - height, width, height, SHADOW),
@@ -70,20 +70,20 @@ export function painting(width: number, height: number, colour: string): Svg {
     ],
     shape(
       `M${left} -18v${-h * 0.4}q${w * 0.25} ${-h * 0.35} ${w * 0.55} 0t${w * 0.45} 0V-18Z`,
-      lighter(colour, 0.35),
+      lighter(color, 0.35),
     ),
-    shape(`M${left} -18v${-h * 0.15}q${w * 0.6} ${-h * 0.3} ${w} ${-h * 0.05}V-18Z`, colour),
+    shape(`M${left} -18v${-h * 0.15}q${w * 0.6} ${-h * 0.3} ${w} ${-h * 0.05}V-18Z`, color),
   ];
 }
 
-export function sofa(colour: string): Svg {
+export function sofa(color: string): Svg {
   return [
     oval(0, 0, 270, 14, SHADOW),
     [-215, 205].map((x) => box(x, -28, 10, 28, darker(OAK))),
-    [-212, 2].map((x) => box(x, -190, 210, 120, darker(colour, 0.1), 26)),
-    box(-230, -66, 460, 42, darker(colour, 0.16), 10),
-    [-204, 2].map((x) => box(x, -100, 202, 46, lighter(colour, 0.08), 16)),
-    [-252, 200].map((x) => box(x, -134, 52, 110, colour, 22)),
+    [-212, 2].map((x) => box(x, -190, 210, 120, darker(color, 0.1), 26)),
+    box(-230, -66, 460, 42, darker(color, 0.16), 10),
+    [-204, 2].map((x) => box(x, -100, 202, 46, lighter(color, 0.08), 16)),
+    [-252, 200].map((x) => box(x, -134, 52, 110, color, 22)),
     [
       at(-150, -96, 1, cushion(LINEN)),
       at(-92, -96, 0.8, cushion('#dba24a')),
@@ -92,16 +92,16 @@ export function sofa(colour: string): Svg {
   ];
 }
 
-export const cushion = (colour: string): Svg =>
-  shape('M-42 0Q-34 -38 -42 -78Q0 -70 42 -78Q34 -38 42 0Q0 -4 -42 0', colour);
+export const cushion = (color: string): Svg =>
+  shape('M-42 0Q-34 -38 -42 -78Q0 -70 42 -78Q34 -38 42 0Q0 -4 -42 0', color);
 
-export function cabinets(count: number, height: number, colour: string): Svg {
+export function cabinets(count: number, height: number, color: string): Svg {
   return times(count, (n) => {
     const left = (n - count / 2) * 100;
     return [
-      box(left, -height, 100, height, darker(colour, 0.16)),
-      box(left + 1.5, 1.5 - height, 97, height - 3, colour),
-      box(left + 14, 14 - height, 72, height - 28, darker(colour, 0.06)),
+      box(left, -height, 100, height, darker(color, 0.16)),
+      box(left + 1.5, 1.5 - height, 97, height - 3, color),
+      box(left + 14, 14 - height, 72, height - 28, darker(color, 0.06)),
       box(left + (n % 2 ? 5 : 91), -height / 2 - 16, 4, 32, BRASS, 2),
     ];
   });

@@ -14,11 +14,11 @@ function walk(x: number): Svg {
   });
 }
 
-function garage(x: number, colour: string): Svg {
+function garage(x: number, color: string): Svg {
   return [
     shape(`M${x - 80} 0h160l150 220h-300Z`, '#d9d4ca'),
-    box(x - 80, -110, 160, 110, darker(colour, 0.12)),
-    box(x - 74, -104, 148, 104, colour),
+    box(x - 80, -110, 160, 110, darker(color, 0.12)),
+    box(x - 74, -104, 148, 104, color),
     across(-78, -26, 3, (y) => box(x - 74, y, 148, 2, SHADOW)),
     across(x - 66, x + 38, 4, (left) => box(left, -98, 28, 14, 'url(#glass)')),
   ];
@@ -57,14 +57,14 @@ export function cape(scene: Scene): Svg {
       -186,
       1,
       clad('M-40 0V-76H40V0Z', TRIM, 'stucco'),
-      gable(scene, -40, 40, 76, { rise: 36, colour: TRIM, siding: 'stucco' }),
+      gable(scene, -40, 40, 76, { rise: 36, color: TRIM, siding: 'stucco' }),
       sash(scene, 0, 10, { width: 40, height: 54, panes: [3, 3] }),
     );
   return [
     walk(0),
     chimney(0, 376),
     wall(-270, 270, 162, scene.paint, 'shingle'),
-    roof(scene, -270, 270, 162, { rise: 160, colour: '#6b6863' }),
+    roof(scene, -270, 270, 162, { rise: 160, color: '#6b6863' }),
     [-160, 0, 160].map(dormer),
     [-210, -112, 112, 210].map((x) =>
       sash(scene, x, 58, { panes: [3, 4], shutters: scene.accent }),
@@ -75,7 +75,7 @@ export function cape(scene: Scene): Svg {
 }
 
 export function farmhouse(scene: Scene): Svg {
-  const metal = { colour: '#3b424b', siding: 'batten' } as const;
+  const metal = { color: '#3b424b', siding: 'batten' } as const;
   const style = { frame: IRON, width: 38, height: 72 };
   return [
     walk(20),
@@ -112,7 +112,7 @@ export function victorian(scene: Scene): Svg {
     roof(scene, -200, 170, 300, { rise: 96, hip: 90 }),
     gable(scene, -240, -30, 300, {
       rise: 128,
-      colour: lighter(scene.paint, 0.45),
+      color: lighter(scene.paint, 0.45),
       siding: 'shingle',
     }),
     [
@@ -168,7 +168,7 @@ export function modern(scene: Scene): Svg {
 }
 
 export function ranch(scene: Scene): Svg {
-  const tile = { colour: '#c9694a', siding: 'batten' } as const;
+  const tile = { color: '#c9694a', siding: 'batten' } as const;
   const style = { width: 62, panes: [3, 2] as [number, number], shutters: scene.accent };
   return [
     walk(10),
@@ -179,7 +179,7 @@ export function ranch(scene: Scene): Svg {
     [-275, -145].map((x) => sash(scene, x, 54, style)),
     wall(-66, 86, 205, lighter(scene.paint, 0.45), 'stucco'),
     shape('M-46 0V-130a56 50 0 0 1 112 0V0Z', darker(scene.paint, 0.18)),
-    roof(scene, -70, 90, 205, { ...tile, rise: 50, hip: 96, colour: '#d97b57' }),
+    roof(scene, -70, 90, 205, { ...tile, rise: 50, hip: 96, color: '#d97b57' }),
     door(scene, 10, 16),
     border(scene, -350, -130),
     [-88, 112].map((x) => at(x, -14, 0.36, fronds(scene, 1.2))),

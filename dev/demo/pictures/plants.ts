@@ -5,10 +5,10 @@ import { across, at, darker, dots, lighter, line, oval, shape, times, type Svg }
 const BARK = '#5b4536';
 
 /** Dabs within an oval, dark first, with the light ones gathered toward the sun. */
-function foliage({ chance }: Scene, rx: number, ry: number, colour: string, dabs: number): Svg {
-  const tones = [darker(colour, 0.24), darker(colour, 0.1), colour, lighter(colour, 0.2)];
+function foliage({ chance }: Scene, rx: number, ry: number, color: string, dabs: number): Svg {
+  const tones = [darker(color, 0.24), darker(color, 0.1), color, lighter(color, 0.2)];
   return [
-    oval(0, 0, rx * 0.92, ry * 0.92, darker(colour, 0.24)),
+    oval(0, 0, rx * 0.92, ry * 0.92, darker(color, 0.24)),
     tones.map((tone, layer) =>
       dots(dabs, tone, () => {
         const [angle, reach] = [chance(0, 7), Math.sqrt(chance(0, 1)) * (1 - layer * 0.11)];
@@ -39,9 +39,9 @@ export function tree(scene: Scene, variety: number): Svg {
       branch(scene, 0, 0, 0, 7),
       shape('M-18 9Q-8 0 -8 -40H8Q8 0 18 9Z', BARK),
     ];
-  const colour = cycle(SEASONS[scene.season].leaves, variety);
+  const color = cycle(SEASONS[scene.season].leaves, variety);
   const bough = (x: number, y: number, size: number): Svg =>
-    at(x, y, size, foliage(scene, 78, 62, colour, 34));
+    at(x, y, size, foliage(scene, 78, 62, color, 34));
   return [
     shade,
     shape('M-17 2Q-7 -20 -7 -220H7Q7 -20 17 2Z', BARK),
@@ -64,7 +64,7 @@ export function pine({ season }: Scene): Svg {
   ];
 }
 
-function frond(angle: number, length: number, colour: string): Svg {
+function frond(angle: number, length: number, color: string): Svg {
   const point = (t: number): [number, number] => [
     Math.sin(angle) * length * t,
     -Math.cos(angle) * length * t + length * 0.5 * t * t,
@@ -76,7 +76,7 @@ function frond(angle: number, length: number, colour: string): Svg {
     const spread = (Math.sin(t * 2.7 + 0.3) * 22) / Math.hypot(dx, dy);
     return `M${nextX - dy * spread} ${nextY + dx * spread + 8}L${x} ${y}L${nextX + dy * spread} ${nextY - dx * spread + 8}`;
   });
-  return line(leaflets.join(''), colour, 3.6);
+  return line(leaflets.join(''), color, 3.6);
 }
 
 export function fronds({ chance }: Scene, widest = 1.9): Svg {

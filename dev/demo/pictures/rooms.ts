@@ -34,12 +34,12 @@ import {
 
 const FLOOR = 600;
 
-const rug = (colour: string): Svg => [
+const rug = (color: string): Svg => [
   shape('M250 650H950L1080 775H120Z', LINEN),
-  line('M266 662H934L1036 762H164Z', lighter(colour, 0.45), 5),
+  line('M266 662H934L1036 762H164Z', lighter(color, 0.45), 5),
 ];
 
-function living(colour: string): Svg {
+function living(color: string): Svg {
   return [
     [at(420, 450, 1, gardenWindow(380, 310)), at(420, 590, 1, curtains(450, 485))],
     [
@@ -52,11 +52,11 @@ function living(colour: string): Svg {
       shape('M920 592q-10 -34 16 -56q2 18 12 20q-4 -30 14 -48q4 30 22 44q14 20 4 40Z', '#f7a63c'),
       line('M912 596h86', '#5b4536', 12),
     ],
-    [box(804, 366, 302, 18, OAK, 3), at(955, 330, 1, painting(220, 170, colour))],
+    [box(804, 366, 302, 18, OAK, 3), at(955, 330, 1, painting(220, 170, color))],
     [
-      rug(colour),
+      rug(color),
       at(745, 640, 1, lamp(290)),
-      at(430, 668, 1, sofa(colour)),
+      at(430, 668, 1, sofa(color)),
       at(95, 670, 1.1, plant()),
     ],
     [oval(610, 752, 140, 10, SHADOW), line('M520 690l-14 60M690 690l14 60', darker(OAK), 9)],
@@ -69,7 +69,7 @@ function living(colour: string): Svg {
   ];
 }
 
-function kitchen(colour: string): Svg {
+function kitchen(color: string): Svg {
   const pendant = (x: number): Svg => [
     [line(`M${x} 0V170`, IRON, 3), dot(x, 225, 110, 'url(#lamplight)'), dot(x, 214, 13, '#fff6d8')],
     shape(`M${x - 46} 214a46 46 0 0 1 92 0Z`, BRASS),
@@ -98,13 +98,13 @@ function kitchen(colour: string): Svg {
     ],
     [
       box(70, 350, 64, 94, OAK, 14),
-      box(150, 392, 42, 52, colour, 6),
+      box(150, 392, 42, 52, color, 6),
       box(204, 406, 36, 38, LINEN, 6),
       at(910, 444, 0.42, plant()),
     ],
     [
       oval(600, 730, 350, 14, SHADOW),
-      at(590, 728, 1, cabinets(6, 190, colour)),
+      at(590, 728, 1, cabinets(6, 190, color)),
       box(290, 538, 600, 22, SHADOW),
     ],
     [
@@ -120,7 +120,7 @@ function kitchen(colour: string): Svg {
   ];
 }
 
-function bedroom(colour: string): Svg {
+function bedroom(color: string): Svg {
   const nightstand = (x: number): Svg =>
     at(
       x,
@@ -141,19 +141,19 @@ function bedroom(colour: string): Svg {
   return [
     [at(1010, 450, 1, gardenWindow(220, 310)), at(1010, 590, 1, curtains(270, 485))],
     [
-      rug(colour),
-      [395, 565].map((x) => at(x, 290, 1, painting(140, 160, colour))),
+      rug(color),
+      [395, 565].map((x) => at(x, 290, 1, painting(140, 160, color))),
       [170, 790].map(nightstand),
     ],
-    [box(255, 335, 450, 240, colour, 30), across(330, 630, 5, (x) => box(x, 340, 2, 200, SHADOW))],
+    [box(255, 335, 450, 240, color, 30), across(330, 630, 5, (x) => box(x, 340, 2, 200, SHADOW))],
     [285, 487].map((x) => box(x, 430, 188, 90, '#ffffff', 28)),
-    [at(430, 524, 0.95, cushion('#dba24a')), at(528, 524, 0.95, cushion(lighter(colour, 0.5)))],
+    [at(430, 524, 0.95, cushion('#dba24a')), at(528, 524, 0.95, cushion(lighter(color, 0.5)))],
     [oval(480, 738, 320, 14, SHADOW), [215, 731].map((x) => box(x, 700, 14, 38, darker(OAK)))],
     shape('M262 512H698Q770 590 770 630V712H190V630Q190 590 262 512', '#fdfbf6'),
     shape('M262 512H698L724 544H236Z', '#e9e3d6'),
     [
-      shape('M208 580H752Q776 612 776 634H184Q184 612 208 580', lighter(colour, 0.3)),
-      box(184, 632, 592, 56, lighter(colour, 0.14), 4),
+      shape('M208 580H752Q776 612 776 634H184Q184 612 208 580', lighter(color, 0.3)),
+      box(184, 632, 592, 56, lighter(color, 0.14), 4),
     ],
     at(1120, 730, 1, plant()),
   ];
@@ -161,8 +161,8 @@ function bedroom(colour: string): Svg {
 
 export const ROOMS = [living, kitchen, bedroom];
 
-export function drawRoom(furnish: (colour: string) => Svg, colour: string): string {
-  const paint = mix('#f1eadc', colour, 0.13);
+export function drawRoom(furnish: (color: string) => Svg, color: string): string {
+  const paint = mix('#f1eadc', color, 0.13);
   return picture(
     [
       fade('paint', [lighter(paint, 0.4), darker(paint, 0.05)], [1, 1]),
@@ -177,6 +177,6 @@ export function drawRoom(furnish: (colour: string) => Svg, colour: string): stri
     ],
     [box(0, FLOOR - 28, WIDTH, 28, TRIM), box(0, FLOOR, WIDTH, 200, 'url(#boards)')],
     across(-600, 600, 25, (x) => line(`M${600 + x} ${FLOOR}l${x * 0.6} 200`, '#14202e18', 1.5)),
-    furnish(colour),
+    furnish(color),
   );
 }

@@ -36,12 +36,12 @@ function hills({ hour, season, chance }: Scene, height: number): Svg {
 function woods({ hour, season, chance }: Scene, height: number): Svg {
   return [0.42, 0.16].map((haze, layer) => {
     const top = height * (1 - layer * 0.45);
-    const colour = mix(darker(SEASONS[season].woods, 0.15), HOURS[hour].haze, haze);
+    const color = mix(darker(SEASONS[season].woods, 0.15), HOURS[hour].haze, haze);
     const crown = (x: number): Svg =>
       season === 'winter' || chance(0, 1) < 0.2
-        ? shape(`M${x - 30} -10L${x} ${-top - chance(20, 70)}L${x + 30} -10Z`, colour)
-        : dot(x, -top + chance(0, 34), chance(22, 40), colour);
-    return [across(-EDGE, EDGE, 56, crown), box(-EDGE, 20 - top, 2 * EDGE, top, colour)];
+        ? shape(`M${x - 30} -10L${x} ${-top - chance(20, 70)}L${x + 30} -10Z`, color)
+        : dot(x, -top + chance(0, 34), chance(22, 40), color);
+    return [across(-EDGE, EDGE, 56, crown), box(-EDGE, 20 - top, 2 * EDGE, top, color)];
   });
 }
 

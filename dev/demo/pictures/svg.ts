@@ -43,14 +43,14 @@ export const across = (
   draw: (place: number) => Svg,
 ): Svg => times(count, (index) => draw(from + ((to - from) * index) / (count - 1)));
 
-const stops = (colours: string[]): Svg =>
-  colours.map((colour, n) => `<stop offset="${n / (colours.length - 1)}" stop-color="${colour}"/>`);
+const stops = (colors: string[]): Svg =>
+  colors.map((color, n) => `<stop offset="${n / (colors.length - 1)}" stop-color="${color}"/>`);
 
-export const fade = (id: string, colours: string[], [x, y] = [0, 1]): Svg =>
-  `<linearGradient id="${id}" x2="${x}" y2="${y}">${join(stops(colours))}</linearGradient>`;
+export const fade = (id: string, colors: string[], [x, y] = [0, 1]): Svg =>
+  `<linearGradient id="${id}" x2="${x}" y2="${y}">${join(stops(colors))}</linearGradient>`;
 
-export const halo = (id: string, colour: string): Svg =>
-  `<radialGradient id="${id}">${join(stops(['e0', '60', '20', '00'].map((alpha) => colour + alpha)))}</radialGradient>`;
+export const halo = (id: string, color: string): Svg =>
+  `<radialGradient id="${id}">${join(stops(['e0', '60', '20', '00'].map((alpha) => color + alpha)))}</radialGradient>`;
 
 export const texture = (id: string, w: number, h: number, ...parts: Svg[]): Svg =>
   `<pattern id="${id}" width="${w}" height="${h}" patternUnits="userSpaceOnUse">${join(parts)}</pattern>`;
@@ -63,8 +63,8 @@ export function combine(a: string, b: string, rule: (a: number, b: number) => nu
 export const mix = (a: string, b: string, share: number): string =>
   combine(a, b, (from, to) => from + (to - from) * share);
 
-export const darker = (colour: string, share = 0.2): string => mix(colour, '#14202e', share);
-export const lighter = (colour: string, share = 0.2): string => mix(colour, '#fffbe8', share);
+export const darker = (color: string, share = 0.2): string => mix(color, '#14202e', share);
+export const lighter = (color: string, share = 0.2): string => mix(color, '#fffbe8', share);
 
 /** Gives a number between two others. */
 export type Chance = (low: number, high: number) => number;

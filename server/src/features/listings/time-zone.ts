@@ -46,8 +46,8 @@ function usZoneAt(lat?: number | null, lng?: number | null): string | undefined 
 function zoneOfZip(zip: string | undefined): string {
   if (zip && CENTRAL_FLORIDA_ZIPS.test(zip)) return 'America/Chicago';
   if (!zip || EAST_COAST_ZIPS.test(zip)) return EASTERN;
-  const centre = zipTable().lookup(zip);
-  return usZoneAt(centre?.latitude, centre?.longitude) ?? EASTERN;
+  const center = zipTable().lookup(zip);
+  return usZoneAt(center?.latitude, center?.longitude) ?? EASTERN;
 }
 
 /** A home's zone: by its coordinates, else its ZIP, else its city. With none of them, Eastern. */

@@ -26,11 +26,11 @@ async function look(photoId, size) {
   const picture = sharp(await (await download(photoId, size)).arrayBuffer());
   const { format, width, height, exif } = await picture.metadata();
   const pixels = await picture.raw().toBuffer();
-  const colourAt = (row) => {
+  const colorAt = (row) => {
     const [, green, blue] = pixels.subarray(row * width * 3);
     return blue > green ? 'sky' : 'grass';
   };
-  return { format, width, height, exif, top: colourAt(0), bottom: colourAt(height - 1) };
+  return { format, width, height, exif, top: colorAt(0), bottom: colorAt(height - 1) };
 }
 
 const UPRIGHT_AND_BARE = { format: 'jpeg', exif: undefined, top: 'sky', bottom: 'grass' };
