@@ -1,20 +1,11 @@
 import { isRefusal, refusal, refuse, TOO_LARGE } from '@open-house/contract/core/errors';
-import {
-  MAX_PHOTO_MEGABYTES,
-  NOT_A_PICTURE,
-  photosApi,
-  TOO_MANY_PIXELS,
-} from '@open-house/contract/photos/endpoints';
+import { NOT_A_PICTURE, photosApi, TOO_MANY_PIXELS } from '@open-house/contract/photos/endpoints';
 import { useRef, useState } from 'react';
 import { useWrite } from '@/api/writes';
 import type { PickedFile } from '@/device/picker';
 import { messageOf } from '@/ui/use-action';
 
-const TOO_HEAVY = {
-  ...TOO_LARGE,
-  message: `That file is over ${MAX_PHOTO_MEGABYTES} MB. Choose a smaller one.`,
-};
-const FAULTS_OF_THE_FILE = [TOO_HEAVY, NOT_A_PICTURE, TOO_MANY_PIXELS];
+const FAULTS_OF_THE_FILE = [TOO_LARGE, NOT_A_PICTURE, TOO_MANY_PIXELS];
 const UPLOAD_FAILED = refusal(
   422,
   'upload_failed',
@@ -57,7 +48,6 @@ export function usePhotoUploads(list: PhotoList): PhotoUploads {
     const report = (news: Partial<Upload>): void =>
       setUploads((all) => all.map((one) => (one.picked === picked ? { ...one, ...news } : one)));
     try {
-      if ((picked.bytes ?? 0) > MAX_PHOTO_MEGABYTES * 1024 * 1024) refuse(TOO_HEAVY);
       const { id } = await upload({ file: picked.file }, (share) => report({ share }));
       list.set([...list.get(), id]);
       dismiss(picked);
