@@ -1,10 +1,10 @@
 import { object, type InferType } from 'yup';
+import { daysBetween } from '../core/days';
 import { refusal } from '../core/errors';
 import { CHOOSE_A_DATE, CHOOSE_ONE, day, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
-import { listingBrief } from '../listings/listing';
-import { daysBetween } from '../core/days';
+import { isOnMarket, listingBrief } from '../listings/listing';
 import { milestone } from './milestone';
 import { mortgage } from './mortgage';
 
@@ -72,11 +72,17 @@ export const closing = object({
   acceptedOn: reply.text,
   closingOn: reply.text,
   buyerName: reply.textOrNull,
+  /** Until when the last invitation works. */
+  inviteExpiresAt: reply.textOrNull,
   yourRole: reply.oneOf(SALE_ROLES),
   mortgage,
   milestones: reply.list(milestone),
 });
 export type Closing = InferType<typeof closing>;
+
+/** An open sale is on hold while its listing is withdrawn or closed. */
+export const isUnderWay = ({ status, listing }: Closing): boolean =>
+  status === 'open' && isOnMarket(listing.status);
 
 export const saleDates = object({
   acceptedOn: day.required(CHOOSE_A_DATE),

@@ -40,7 +40,7 @@ export const closingsApi = defineEndpoints({
   mine: {
     ...reading,
     path: '/me/closings',
-    summary: 'The sales that you have a part in, latest closing date first',
+    summary: 'The sales that you have a part in, the next to close first and ended ones last',
     access: 'consumerOrVerifiedAgent',
     input: pageInput,
     output: reply.page(closing),
@@ -107,8 +107,8 @@ export const closingsApi = defineEndpoints({
     ...changing,
     method: 'PUT',
     path: '/closings/:closingId/milestones/:milestoneId',
-    summary: 'Rename a step or change its date',
-    input: stepInput,
+    summary: 'Rename any step, or change the date of one that the agent sets',
+    input: stepInput.shape({ due: day }),
   },
   tickStep: {
     ...changing,

@@ -44,7 +44,7 @@ export function disclosureDeadlines(closingOn: Day): { receiveBy: Day; mailBy: D
 }
 
 /** The Closing Disclosures that closing must wait for: the first, and each that restarts the wait. */
-export function awaitedDisclosures({
+function awaitedDisclosures({
   disclosure,
   corrections,
 }: Mortgage): (Sending & { restart?: string })[] {
@@ -52,6 +52,14 @@ export function awaitedDisclosures({
     reason === 'other' ? [] : [{ ...sending, restart: RESTART_CAUSES[reason] }],
   );
   return [disclosure, ...restarts];
+}
+
+export type LenderForm = 'loan_estimate' | 'closing_disclosure';
+
+export function hasSent(facts: Mortgage, form: LenderForm): boolean {
+  return form === 'loan_estimate'
+    ? Boolean(facts.estimateSentOn)
+    : awaitedDisclosures(facts).every(({ sentOn }) => sentOn);
 }
 
 interface Wait {
@@ -88,7 +96,7 @@ function disclosureWait(sending: Sending & { restart?: string }, closingOn: Day,
   };
 }
 
-export interface MortgageClock {
+interface MortgageClock {
   /** From what has happened, with all that is unsent taken as handed over today. */
   earliestClosing: Day;
   isAllSent: boolean;
@@ -97,16 +105,13 @@ export interface MortgageClock {
 }
 
 export function readMortgageClock(facts: Mortgage, closingOn: Day, today: Day): MortgageClock {
-  const disclosures = awaitedDisclosures(facts);
-  const { endsOn, cause } = disclosures
+  const { endsOn, cause } = awaitedDisclosures(facts)
     .map((sending) => disclosureWait(sending, closingOn, today))
     .reduce(
       (longest, wait) => (wait.endsOn >= longest.endsOn ? wait : longest),
       estimateWait(facts.estimateSentOn, today),
     );
-  const isAllSent = [facts.estimateSentOn, ...disclosures.map(({ sentOn }) => sentOn)].every(
-    Boolean,
-  );
+  const isAllSent = hasSent(facts, 'loan_estimate') && hasSent(facts, 'closing_disclosure');
   const proviso = isAllSent ? '' : ', if the buyer is handed what is missing today';
   const risk = `${cause}, so the sale cannot close on ${dayInWords(closingOn)}. The first date that works is ${dayInWords(endsOn)}${proviso}.`;
   return {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { DEFAULT_AGENT_REGIONS } from '../agents/regions';
 import { addDays, daysBetween } from '../core/days';
 import { anyDay } from './days.test-data';
-import { usualDaysToClose, usualSteps } from './usual-steps';
+import { usualClosingDay, usualDaysToClose, usualSteps } from './usual-steps';
 
 test.each([
   ['MA', [7, 12, 35, 41], [7, 12, 41]],
@@ -33,4 +33,12 @@ test('however quick the sale, every step falls between acceptance and closing', 
       },
     ),
   );
+});
+
+test.each([
+  ['a Friday', '2027-01-08', '2027-02-19'],
+  ['a Saturday', '2027-01-09', '2027-02-22'],
+  ['the Saturday before a Monday holiday', '2027-01-02', '2027-02-16'],
+])('when six weeks end on %s, closing is offered on a day that banks open', (_, accepted, day) => {
+  expect(usualClosingDay('MA', accepted)).toBe(day);
 });

@@ -1,4 +1,6 @@
-import { addDays, earlierOf, laterOf, type Day } from '../core/days';
+import { addDays, earlierOf, laterOf, weekdayOf, type Day } from '../core/days';
+import { addBusinessDays, isBusinessDay } from './business-days';
+import type { AcceptedOffer, SaleDates } from './closing';
 import type { Milestone } from './milestone';
 
 type UsualStep = { title: string; needsLoan?: true } & (
@@ -48,25 +50,44 @@ const ELSEWHERE: Custom = {
   ],
 };
 
+const SATURDAY = 6;
+
 const WALK_THROUGH: UsualStep = { title: 'Final walk-through', beforeClosing: 1 };
 
 const customOf = (state: string): Custom => CUSTOMS[state] ?? ELSEWHERE;
 
 export const usualDaysToClose = (state: string): number => customOf(state).daysToClose;
 
+/** Banks and registries are shut at weekends and on federal holidays. */
+export const isBankingDay = (day: Day): boolean =>
+  isBusinessDay(day) && weekdayOf(day) !== SATURDAY;
+
+/** The first banking day once the state's usual time has passed. */
+export function usualClosingDay(state: string, acceptedOn: Day): Day {
+  return addBusinessDays(addDays(acceptedOn, usualDaysToClose(state) - 1), 1, isBankingDay);
+}
+
+type DatedStep = Pick<Milestone, 'title' | 'due' | 'followsClosing'>;
+
 /** In a quick sale, a step that would fall after the eve of closing is brought forward to it. */
-export function usualSteps(
-  state: string,
-  { acceptedOn, closingOn, financed }: { acceptedOn: Day; closingOn: Day; financed: boolean },
-): Pick<Milestone, 'title' | 'due' | 'followsClosing'>[] {
-  const eve = addDays(closingOn, -1);
+function dated(step: UsualStep, { acceptedOn, closingOn }: SaleDates): DatedStep {
+  const followsClosing = 'beforeClosing' in step;
+  const usual = followsClosing
+    ? addDays(closingOn, -step.beforeClosing)
+    : addDays(acceptedOn, step.afterAcceptance);
+  const due = laterOf(acceptedOn, earlierOf(usual, addDays(closingOn, -1)));
+  return { title: step.title, due, followsClosing };
+}
+
+export function usualSteps(state: string, offer: AcceptedOffer): DatedStep[] {
   return [...customOf(state).steps, WALK_THROUGH]
-    .filter(({ needsLoan }) => financed || !needsLoan)
-    .map((step) => {
-      const followsClosing = 'beforeClosing' in step;
-      const usual = followsClosing
-        ? addDays(closingOn, -step.beforeClosing)
-        : addDays(acceptedOn, step.afterAcceptance);
-      return { title: step.title, due: laterOf(acceptedOn, earlierOf(usual, eve)), followsClosing };
-    });
+    .filter(({ needsLoan }) => offer.financed || !needsLoan)
+    .map((step) => dated(step, offer));
+}
+
+/** Those that a cash sale goes without. */
+export function usualLoanSteps(state: string, dates: SaleDates): DatedStep[] {
+  return customOf(state)
+    .steps.filter(({ needsLoan }) => needsLoan)
+    .map((step) => dated(step, dates));
 }

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { choice, CHOOSE_ONE, newId, REQUIRED, text, yesNo } from '../core/fields';
+import { choice, CHOOSE_ONE, id, newId, REQUIRED, text, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { deliveredCopy, disclosureDocument, MAX_DOCUMENT_MEGABYTES } from './document';
@@ -111,7 +111,7 @@ export const complianceApi = defineEndpoints({
     path: '/me/disclosures',
     summary: 'The documents delivered to you, or for an agent to your clients, newest first',
     access: 'consumerOrVerifiedAgent',
-    input: pageInput,
+    input: pageInput.shape({ listingId: id }),
     output: reply.page(deliveredCopy),
   },
   myCopy: {

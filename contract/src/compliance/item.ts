@@ -55,6 +55,8 @@ const complianceItem = object({
   /** Of the attached PDF. */
   version: reply.numberOrNull,
   delivered: reply.flag,
+  /** The accepted buyer has this version in the app. */
+  hasReachedBuyer: reply.flag,
   /** In alphabetical order, which says nothing of who acknowledged when. */
   acknowledgedBy: reply.list(reply.text),
   updatedAt: reply.text,
@@ -75,6 +77,7 @@ export const checklist = object({
   missingFacts: reply.list(reply.oneOf(valuesOf(FACT_QUESTIONS))),
   /** False where only the federal rules are known. */
   hasStateRules: reply.flag,
+  acceptedBuyerName: reply.textOrNull,
 });
 export type Checklist = InferType<typeof checklist>;
 

@@ -1,3 +1,5 @@
+import type { LenderForm } from '../closings/mortgage-clock';
+
 /** When a disclosure is due, in the order of a sale. */
 export const STAGES = {
   standing: 'At all times',
@@ -24,6 +26,8 @@ export const BASES = ['official', 'secondary', 'unconfirmed'] as const;
 /** How an item is met: the buyer signs it, it is put on display, or the lender sends it. */
 export const DUTIES = ['sign', 'post', 'loan_estimate', 'closing_disclosure'] as const;
 export type Duty = (typeof DUTIES)[number];
+
+export const isLenders = (duty: Duty): duty is LenderForm => duty !== 'sign' && duty !== 'post';
 
 export type Condition =
   | 'building'

@@ -37,16 +37,21 @@ export async function joinSale(
   const { caller, input, now } = request;
   await spendTry(request, CODE_GUESSES, caller.id);
   return atomically(request, async (context) => {
-    const joined = await context.db
-      .updateTable('closings')
-      .set({ buyerId: caller.id, inviteHash: null, inviteExpiresAt: null })
+    const invited = await context.db
+      .selectFrom('closings')
+      .select('id')
       .where('inviteHash', '=', hashCode(context, input.code))
-      .where('inviteExpiresAt', '>', now)
-      .where('status', '=', 'open')
-      .returning('id')
+      .forNoKeyUpdate()
       .executeTakeFirst();
-    const sale = await loadSale(context, joined?.id ?? refuseField('code', UNKNOWN_CLOSING_CODE));
-    if (sale.sellerId === caller.id) refuseField('code', OWN_SALE);
+    const found = await loadSale(context, invited?.id ?? refuseField('code', UNKNOWN_CLOSING_CODE));
+    // Buyers keep the invitation as their way in, and a reply can be lost.
+    if (found.buyerId === caller.id) return found;
+    if (found.status !== 'open' || found.buyerId || (found.inviteExpiresAt ?? now) <= now)
+      refuseField('code', UNKNOWN_CLOSING_CODE);
+    if (found.sellerId === caller.id) refuseField('code', OWN_SALE);
+
+    await updateSale(context, found, { buyerId: caller.id, inviteExpiresAt: now });
+    const sale = await loadSale(context, found.id);
     // An earlier buyer may have left by deleting their account.
     await lapseRecordsOfAccount(context, sale.listingId);
     await notifyOthers(context, sale, {

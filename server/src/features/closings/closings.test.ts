@@ -102,6 +102,48 @@ test('steps are added, edited, ticked and removed, live, and only on their own s
   await expectRefusal(change(closingsApi.removeStep, { milestoneId }), NOT_FOUND);
 });
 
+test("the closing and the lender's steps take any name and keep it, but no date or tick", async () => {
+  const [closingStep, disclosureStep] = await Promise.all(
+    ['Closing', 'Closing Disclosure to the buyer'].map(idOf),
+  );
+  await change(closingsApi.editStep, { milestoneId: closingStep, title: 'Settlement, 10 AM' });
+  await change(closingsApi.editStep, { milestoneId: disclosureStep, title: 'CD from the bank' });
+  await saveMortgage({ disclosure: { sentOn: '2037-03-01', method: 'hand' } });
+  await change(closingsApi.move, { acceptedOn: '2037-03-01', closingOn: '2037-04-16' });
+  expect((await timeline()).slice(3)).toEqual([
+    '04-13 CD from the bank ✓',
+    '04-15 Final walk-through',
+    '04-16 Settlement, 10 AM',
+  ]);
+
+  for (const milestoneId of [closingStep, disclosureStep]) {
+    for (const timing of [{ due: '2037-04-01' }, { followsClosing: false }])
+      await expectRefusal(
+        change(closingsApi.editStep, { milestoneId, title: 'Sooner', ...timing }),
+        SET_BY_THE_SALE,
+      );
+    await expectRefusal(change(closingsApi.tickStep, { milestoneId, done: true }), SET_BY_THE_SALE);
+  }
+});
+
+test('a buyer who turns to cash loses the loan steps, and gets them back with a loan', async () => {
+  const financed = await timeline();
+  await saveMortgage({ financed: false });
+  expect(await timeline()).toEqual(financed.filter((line) => !/Mortgage|Disclosure/.test(line)));
+  await saveMortgage({ financed: true });
+  expect(await timeline()).toEqual(financed);
+});
+
+test('sales under way come first, the next to close on top, and then the rest from the latest', async () => {
+  for (const day of ['05', '25', '10', '20']) {
+    const home = { agent, listing: await cast.listing(agent) };
+    const id = await acceptOffer(server, home, { closingOn: `2037-04-${day}` });
+    if (day.endsWith('0')) await change(closingsApi.fallThrough, { closingId: id, relist: true });
+  }
+  const { items } = await agent.call(closingsApi.mine);
+  expect(items.map(({ closingOn }) => closingOn.slice(8))).toEqual(['05', '12', '25', '20', '10']);
+});
+
 test('a timeline holds a hundred steps', async () => {
   const room = MAX_STEPS - (await timeline()).length;
   const adding = Array.from({ length: room + 1 }, () =>
@@ -190,6 +232,18 @@ test('an invitation works once, for 14 days, and not for the seller', async () =
   );
   expect(await refusalsAmong(joining)).toEqual([UNKNOWN_CLOSING_CODE.code]);
   await expectRefusal(change(closingsApi.inviteBuyer), BUYER_HAS_JOINED);
+});
+
+test('a used invitation leads its buyer back to the sale, and admits nobody once they have gone', async () => {
+  const [buyer, other] = await Promise.all([cast.buyer(), cast.buyer()]);
+  const invitation = await change(closingsApi.inviteBuyer);
+  for (let time = 0; time < 2; time += 1)
+    expect(await buyer.call(closingsApi.join, invitation)).toEqual({ id: closingId });
+  expect(await noticesOf(server, agent, 'closing_changed')).toHaveLength(1);
+
+  await change(closingsApi.removeBuyer);
+  for (const person of [buyer, other])
+    await expectRefusal(person.call(closingsApi.join, invitation), UNKNOWN_CLOSING_CODE);
 });
 
 test('the buyer follows the sale until removed, and their agent for as long as they are linked', async () => {

@@ -11,7 +11,7 @@ import { saveMortgage } from './mortgage';
 import { findLatestClosing, pageOfClosings, pageOfDueSteps, readClosing } from './read-closings';
 import { milestoneReminders } from './reminders';
 import { changeSale } from './sale';
-import { addStep, deleteMilestone, editStep, loadStep, milestonesOf } from './steps';
+import { addStep, editStep, milestonesOf, removeStep, tickStep } from './steps';
 
 export const closings = defineFeature(closingsApi, {
   access: {
@@ -53,9 +53,8 @@ export const closings = defineFeature(closingsApi, {
 
     addStep: (request) => changeSale(request, addStep),
     editStep: (request) => changeSale(request, editStep),
-    tickStep: (request) => changeSale(request, editStep),
-    removeStep: (request) =>
-      changeSale(request, async (context) => deleteMilestone(context, await loadStep(context))),
+    tickStep: (request) => changeSale(request, tickStep),
+    removeStep: (request) => changeSale(request, removeStep),
 
     inviteBuyer: (request) => changeSale(request, inviteBuyer),
     join: joinSale,

@@ -18,7 +18,14 @@ import { setListingStatus } from '../listings/status';
 import { todayAt } from '../listings/today-at';
 import type { SaleGrant } from './access';
 import { lenderSteps, riskOf } from './mortgage';
-import { announceSale, loadSale, notifyOthers, updateSale, type Sale } from './sale';
+import {
+  announceSale,
+  findStandingSale,
+  loadSale,
+  notifyOthers,
+  updateSale,
+  type Sale,
+} from './sale';
 import { insertMilestones, milestonesOf, updateMilestone } from './steps';
 
 function checkAcceptance({ acceptedOn }: SaleDates, today: Day): void {
@@ -57,7 +64,10 @@ export function acceptOffer(
   return atomically(request, async (context) => {
     const { status } = await lockListing(context, listing.id);
     if (!isOnMarket(status)) refuse(NOT_ON_MARKET);
+    const earlier = await findStandingSale(context, listing.id);
     const sale = await insertSale(context, input);
+    // A home that closed can return to the market.
+    if (earlier) await lapseRecordsOfSale(context, listing.id, earlier.closingOn);
     await insertMilestones(context, sale, [
       ...usualSteps(listing.state, input).map((step) => ({ ...step, kind: 'step' as const })),
       ...lenderSteps(sale),
@@ -114,7 +124,7 @@ export async function fallThrough(
 ): Promise<void> {
   const { sale, input } = context;
   await updateSale(context, sale, { status: 'fell_through' });
-  await lapseRecordsOfSale(context, sale.listingId);
+  await lapseRecordsOfSale(context, sale.listingId, todayAt(context, sale));
   if (input.relist)
     await setListingStatus(context, await loadListing(context, sale.listingId), 'active');
   await notifyOthers(context, sale, {

@@ -8,26 +8,35 @@ import type { Page } from '@open-house/contract/core/reply';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SignedIn } from '../../access/roles';
+import type { Caller } from '../../access/sessions';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
 
+const CLOSINGS_PER_PAGE = 10;
 const STEPS_PER_PAGE = 5;
 
 /** A listing can be withdrawn or closed without a word to its tracker, which then falls silent. */
 export const isUnderWay = sql<boolean>`(closings.status = 'open' and listings.status in ('active', 'under_offer'))`;
 
-/** The ids of the closings that someone runs, buys in, sells in, or has a client in. */
-function closingsOf(userId: string): RawBuilder<string> {
-  return sql`any(array(
-    select id from closings where agent_id = ${userId} or buyer_id = ${userId}
-    union all
-    select closings.id from listings join closings on closings.listing_id = listings.id
-    where seller_id = ${userId}
-    union all
-    select closings.id from buyer_profiles join closings on closings.buyer_id = user_id
-    where buyer_profiles.agent_id = ${userId}
-  ))`;
+/** Negative for a sale under way, the soonest first. Positive for the rest, the latest first. */
+const NEXT_TO_CLOSE = sql`(date '9999-12-31' - closing_on) * case when ${isUnderWay} then -1 else 1 end`;
+
+/** The ids of the closings that an agent runs or has a client in, or that anyone else buys or sells in. */
+function closingsOf({ id, role }: Caller): RawBuilder<string> {
+  return role === 'agent'
+    ? sql`any(array(
+        select id from closings where agent_id = ${id}
+        union all
+        select closings.id from buyer_profiles join closings on closings.buyer_id = user_id
+        where buyer_profiles.agent_id = ${id}
+      ))`
+    : sql`any(array(
+        select id from closings where buyer_id = ${id}
+        union all
+        select closings.id from listings join closings on closings.listing_id = listings.id
+        where seller_id = ${id}
+      ))`;
 }
 
 function selectClosings({ db, caller }: Context & SignedIn) {
@@ -40,6 +49,7 @@ function selectClosings({ db, caller }: Context & SignedIn) {
     .leftJoin('users as buyer', 'buyer.id', 'closings.buyerId')
     .select(['closings.id', 'closings.status', 'acceptedOn', 'closingOn', 'mortgage'])
     .select((eb) => [
+      'inviteExpiresAt',
       'buyer.displayName as buyerName',
       role.as('yourRole'),
       listingBriefOf('closings.listingId').as('listing'),
@@ -76,16 +86,13 @@ export function pageOfClosings(
   context: Context & SignedIn,
   cursor?: string | null,
 ): Promise<Page<Closing>> {
-  return readPage(
-    selectClosings(context).where('closings.id', '=', closingsOf(context.caller.id)),
-    {
-      by: 'closingOn',
-      id: 'closings.id',
-      direction: 'desc',
-      cursor,
-      size: 10,
-    },
-  );
+  return readPage(selectClosings(context).where('closings.id', '=', closingsOf(context.caller)), {
+    by: NEXT_TO_CLOSE,
+    id: 'closings.id',
+    direction: 'asc',
+    cursor,
+    size: CLOSINGS_PER_PAGE,
+  });
 }
 
 export function pageOfDueSteps(
@@ -100,7 +107,7 @@ export function pageOfDueSteps(
       .innerJoin('milestones', 'milestones.closingId', 'closings.id')
       .selectAll('milestones')
       .select(listingBriefOf('closings.listingId').as('listing'))
-      .where('closings.id', '=', closingsOf(caller.id))
+      .where('closings.id', '=', closingsOf(caller))
       .where(isUnderWay)
       .where('done', '=', false)
       .where('due', '<=', horizon),

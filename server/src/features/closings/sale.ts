@@ -15,6 +15,7 @@ export interface Sale extends ClosingRow {
   buyerName: string | null;
   buyerAgentId: string | null;
   address: string;
+  state: string;
   timeZone: string;
 }
 
@@ -24,7 +25,7 @@ function selectSales({ db }: Context) {
     .innerJoin('listings', 'listings.id', 'closings.listingId')
     .leftJoin('users', 'users.id', 'closings.buyerId')
     .selectAll('closings')
-    .select(['sellerId', 'address', 'timeZone'])
+    .select(['sellerId', 'address', 'state', 'timeZone'])
     .select(['displayName as buyerName', verifiedAgentOf('closings.buyerId').as('buyerAgentId')]);
 }
 

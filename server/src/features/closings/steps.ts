@@ -1,5 +1,7 @@
 import { MAX_STEPS, SET_BY_THE_SALE, TOO_MANY_STEPS } from '@open-house/contract/closings/closing';
+import type { closingsApi } from '@open-house/contract/closings/endpoints';
 import type { Milestone, StepInput } from '@open-house/contract/closings/milestone';
+import type { Input } from '@open-house/contract/core/endpoint';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { findCreated } from '../../db/find-created';
 import type { Context } from '../../services';
@@ -50,15 +52,19 @@ export async function deleteMilestone({ db }: Context, step: Milestone): Promise
   await db.deleteFrom('milestones').where('id', '=', step.id).execute();
 }
 
-/** The step that the path names, if it is one that the agent sets. */
-export async function loadStep(context: StepRequest): Promise<Milestone> {
-  const step = await context.db
+async function loadStep({ db, params, sale }: StepRequest): Promise<Milestone> {
+  const step = await db
     .selectFrom('milestones')
     .selectAll()
-    .where('id', '=', context.params.milestoneId)
-    .where('closingId', '=', context.sale.id)
+    .where('id', '=', params.milestoneId)
+    .where('closingId', '=', sale.id)
     .executeTakeFirst();
-  return step?.kind === 'step' ? step : refuse(step ? SET_BY_THE_SALE : NOT_FOUND);
+  return step ?? refuse(NOT_FOUND);
+}
+
+/** Of the closing and the lender's steps, the agent sets only the name. */
+function setByAgent(step: Milestone): Milestone {
+  return step.kind === 'step' ? step : refuse(SET_BY_THE_SALE);
 }
 
 export async function addStep(
@@ -73,9 +79,24 @@ export async function addStep(
 }
 
 export async function editStep(
-  context: StepRequest & { input: Partial<StepInput> & { done?: boolean } },
+  context: StepRequest & { input: Input<typeof closingsApi.editStep> },
 ): Promise<void> {
   const { sale, input } = context;
-  const changes = { ...input, followsClosing: input.followsClosing ?? undefined };
-  await updateMilestone(context, sale, await loadStep(context), changes);
+  const step = await loadStep(context);
+  const due = input.due ?? step.due;
+  const followsClosing = input.followsClosing ?? step.followsClosing;
+  const isRescheduled = due !== step.due || followsClosing !== step.followsClosing;
+  await updateMilestone(context, sale, isRescheduled ? setByAgent(step) : step, {
+    title: input.title,
+    due,
+    followsClosing,
+  });
+}
+
+export async function tickStep(context: StepRequest & { input: { done: boolean } }): Promise<void> {
+  await updateMilestone(context, context.sale, setByAgent(await loadStep(context)), context.input);
+}
+
+export async function removeStep(context: StepRequest): Promise<void> {
+  await deleteMilestone(context, setByAgent(await loadStep(context)));
 }

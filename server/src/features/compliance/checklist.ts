@@ -1,8 +1,8 @@
 import type { Mortgage } from '@open-house/contract/closings/mortgage';
-import { awaitedDisclosures } from '@open-house/contract/closings/mortgage-clock';
+import { hasSent } from '@open-house/contract/closings/mortgage-clock';
 import type { Checklist, ComplianceItem, ItemStatus } from '@open-house/contract/compliance/item';
 import type { RecordKind } from '@open-house/contract/compliance/record';
-import type { Duty, Rule } from '@open-house/contract/compliance/rule';
+import { isLenders, type Rule } from '@open-house/contract/compliance/rule';
 import { findRule, hasRulesFor, selectRules } from '@open-house/contract/compliance/select-rules';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
@@ -10,6 +10,7 @@ import type { Context } from '../../services';
 import { findStandingSale } from '../closings/sale';
 import type { ListingRow } from '../listings/tables';
 import type { ItemGrant } from './access';
+import { OF_THE_BUYERS_ACCOUNT } from './records';
 import type { ItemRow } from './tables';
 
 const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', 'acknowledged_by_buyer', 'signed_on_paper'];
@@ -45,13 +46,6 @@ function selectItems(db: Database) {
     ]);
 }
 
-function isSentByLender(duty: Duty, mortgage: Mortgage): boolean {
-  if (duty === 'loan_estimate') return Boolean(mortgage.estimateSentOn);
-  return (
-    duty === 'closing_disclosure' && awaitedDisclosures(mortgage).every(({ sentOn }) => sentOn)
-  );
-}
-
 function toItem(row: RecordedItem, listed: Rule[], mortgage: Mortgage | undefined): ComplianceItem {
   const rule = findRule(row.ruleKey);
   const { title, stage } = rule ?? row;
@@ -60,13 +54,14 @@ function toItem(row: RecordedItem, listed: Rule[], mortgage: Mortgage | undefine
   function statusOf(): ItemStatus {
     if (row.ruleKey && !listed.some(({ key }) => key === row.ruleKey)) return 'no_longer_listed';
     if (!row.applicable) return 'not_applicable';
-    if (mortgage && isSentByLender(duty, mortgage)) return 'sent_by_lender';
+    if (mortgage && isLenders(duty) && hasSent(mortgage, duty)) return 'sent_by_lender';
     const [, recorded] = STATUS_BY_RECORD.find(([kind]) => row.kinds.includes(kind)) ?? [];
     return recorded ?? (duty === 'post' ? 'not_posted' : 'not_delivered');
   }
   const status = statusOf();
   const delivered = row.kinds.length > 0 || status === 'sent_by_lender';
-  return { ...row, title, stage, duty, status, delivered, rule: rule ?? null };
+  const hasReachedBuyer = row.kinds.some((kind) => OF_THE_BUYERS_ACCOUNT.includes(kind));
+  return { ...row, title, stage, duty, status, delivered, hasReachedBuyer, rule: rule ?? null };
 }
 
 async function judge(context: Context, listing: ListingRow) {
@@ -100,7 +95,13 @@ export async function readChecklist(context: Context, listing: ListingRow): Prom
     const item = toItem(row, rules, sale?.mortgage);
     return item.status === 'no_longer_listed' && !row.hasHistory ? [] : [item];
   });
-  return { listing, items, missingFacts, hasStateRules: hasRulesFor(listing.state) };
+  return {
+    listing,
+    items,
+    missingFacts,
+    hasStateRules: hasRulesFor(listing.state),
+    acceptedBuyerName: sale?.buyerName ?? null,
+  };
 }
 
 export async function readItem(

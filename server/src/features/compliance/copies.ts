@@ -1,5 +1,7 @@
 // A document as the buying side sees it. Nothing here may reach the listing's side.
 import type { CopyStatus, DeliveredCopy } from '@open-house/contract/compliance/document';
+import type { complianceApi } from '@open-house/contract/compliance/endpoints';
+import type { Input } from '@open-house/contract/core/endpoint';
 import type { Page } from '@open-house/contract/core/reply';
 import { DAY, later, type Instant } from '@open-house/contract/core/time';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
@@ -115,10 +117,11 @@ export async function findCopy(
 }
 
 export async function pageOfCopies(
-  context: Context & SignedIn,
-  cursor?: string | null,
+  context: Context & SignedIn & { input: Input<typeof complianceApi.myCopies> },
 ): Promise<Page<DeliveredCopy>> {
-  const page = await readPage(selectCopies(context), {
+  const { listingId, cursor } = context.input;
+  const copies = selectCopies(context);
+  const page = await readPage(listingId ? copies.where('listings.id', '=', listingId) : copies, {
     by: 'deliveredAt',
     id: 'copies.id',
     direction: 'desc',

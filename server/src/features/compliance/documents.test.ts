@@ -14,10 +14,11 @@ import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { RECORD_MUST_STAY } from '@open-house/contract/compliance/record';
 import { NOT_YET } from '@open-house/contract/core/days';
 import { NOT_ALLOWED, TOO_LARGE } from '@open-house/contract/core/errors';
-import { MINUTE } from '@open-house/contract/core/time';
+import { DAY, dayOf, MINUTE } from '@open-house/contract/core/time';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
-import { expectRefusal, useTestServer } from '../../../test/test-server';
+import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
 import { acceptOffer, joinAsBuyer } from '../closings/sale.test-data';
 import { acknowledge, paperwork, pdfOf } from './paperwork.test-data';
 
@@ -27,6 +28,7 @@ const ON_PAPER = { person: 'Pat Paper', happenedOn: '2037-02-27' };
 
 let house, agent, item, buyer;
 beforeEach(async () => {
+  server.clock.set(TEST_START);
   [house, buyer] = await Promise.all([cast.openHouse(), cast.buyer()]);
   ({ agent } = house);
   item = await paperwork(house);
@@ -169,6 +171,34 @@ test('what one buyer signed stays in the record, and does not count for the next
   await agent.call(closingsApi.fallThrough, { closingId, relist: true });
   expect(await item.status()).toBe('not_delivered');
   expect((await item.records()).map(({ lapse }) => lapse)).toEqual(Array(3).fill('buyer_left'));
+});
+
+test('a home that closed and is sold again counts only what was signed since', async () => {
+  const closingId = await sellTo(buyer);
+  await acknowledge(buyer, item);
+  await item.act(complianceApi.recordPaper, { kind: 'signed_on_paper', ...ON_PAPER });
+  await agent.call(closingsApi.finish, { closingId });
+
+  server.clock.advance(DAY);
+  await agent.call(listingsApi.update, { listingId: house.listing.id, status: 'active' });
+  await item.act(complianceApi.recordPaper, {
+    kind: 'delivered_on_paper',
+    person: 'Nia Next',
+    happenedOn: dayOf(server.clock.now(), house.listing.timeZone),
+  });
+  await acceptOffer(server, house);
+  expect(await item.act(complianceApi.item)).toMatchObject({
+    status: 'awaiting',
+    acknowledgedBy: [],
+    hasReachedBuyer: false,
+  });
+});
+
+test("a buyer's documents can be narrowed to one home", async () => {
+  await sellTo(buyer);
+  const countAt = async ({ id: listingId }) =>
+    (await buyer.call(complianceApi.myCopies, { listingId })).items.length;
+  expect([await countAt(house.listing), await countAt(await cast.listing(agent))]).toEqual([1, 0]);
 });
 
 test('paper is recorded and can be taken back; what happened in the app cannot', async () => {

@@ -44,7 +44,7 @@ export const compliance = defineFeature(complianceApi, {
     recordPaper: (request) => changeItem(request, addPaperRecord),
     removeRecord: (request) => changeItem(request, removePaperRecord),
 
-    myCopies: (context) => pageOfCopies(context, context.input.cursor),
+    myCopies: pageOfCopies,
     myCopy: ({ copy }) => copy,
     acknowledge: (request) => withItem(request, acknowledge),
   },

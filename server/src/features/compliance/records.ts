@@ -19,13 +19,8 @@ import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
 import type { ItemGrant } from './access';
 
-const OF_THE_BUYERS_ACCOUNT: RecordKind[] = ['delivered_to_buyer', 'acknowledged_by_buyer'];
-const OF_THE_SALE: RecordKind[] = [
-  ...OF_THE_BUYERS_ACCOUNT,
-  'delivered_on_paper',
-  'signed_on_paper',
-  'declined',
-];
+export const OF_THE_BUYERS_ACCOUNT: RecordKind[] = ['delivered_to_buyer', 'acknowledged_by_buyer'];
+const OF_THE_BUYER_ON_PAPER: RecordKind[] = ['delivered_on_paper', 'signed_on_paper', 'declined'];
 
 type Entry = Partial<Insertable<Tables['disclosureRecords']>> & { kind: RecordKind };
 
@@ -89,27 +84,32 @@ export async function hasReachedBuyer({ db, item }: Context & ItemGrant): Promis
   return record !== undefined;
 }
 
-function lapseRecords(kinds: RecordKind[]): (context: Context, listingId: string) => Promise<void> {
-  return async ({ db }, listingId) => {
-    await db
-      .updateTable('disclosureRecords')
-      .set({ lapse: 'buyer_left' })
-      .where(
-        'itemId',
-        'in',
-        db.selectFrom('complianceItems').select('id').where('listingId', '=', listingId),
-      )
-      .where('kind', 'in', kinds)
-      .where('lapse', 'is', null)
-      .execute();
-  };
+function lapseForBuyer({ db }: Context, listingId: string, kinds: RecordKind[]) {
+  const items = db.selectFrom('complianceItems').select('id').where('listingId', '=', listingId);
+  return db
+    .updateTable('disclosureRecords')
+    .set({ lapse: 'buyer_left' })
+    .where('itemId', 'in', items)
+    .where('kind', 'in', kinds)
+    .where('lapse', 'is', null);
+}
+
+/** The sale goes on with another account as its buyer, so what was signed on paper still counts. */
+export async function lapseRecordsOfAccount(context: Context, listingId: string): Promise<void> {
+  await lapseForBuyer(context, listingId, OF_THE_BUYERS_ACCOUNT).execute();
 }
 
 /** What one buyer signed stays in the record, but does not count for the next. */
-export const lapseRecordsOfSale = lapseRecords(OF_THE_SALE);
-
-/** The sale goes on with another account as its buyer, so what was signed on paper still counts. */
-export const lapseRecordsOfAccount = lapseRecords(OF_THE_BUYERS_ACCOUNT);
+export async function lapseRecordsOfSale(
+  context: Context,
+  listingId: string,
+  endedOn: Day,
+): Promise<void> {
+  await lapseRecordsOfAccount(context, listingId);
+  await lapseForBuyer(context, listingId, OF_THE_BUYER_ON_PAPER)
+    .where('happenedOn', '<=', endedOn)
+    .execute();
+}
 
 export async function lapseRecordsOfVersion({ db, item }: Context & ItemGrant): Promise<void> {
   await db
