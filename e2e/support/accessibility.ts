@@ -26,5 +26,7 @@ async function seriousViolations() {
 export async function expectAccessible(page) {
   // Loading axe costs more than running it, so a page loads it once.
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
+  // react-native-web gives a sheet its role only once it has faded in.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   expect(await page.evaluate(seriousViolations), page.url()).toEqual([]);
 }
