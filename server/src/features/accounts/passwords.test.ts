@@ -10,7 +10,7 @@ import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { createClient } from '@open-house/contract/core/client';
 import { SIGNED_OUT, TOO_MANY_TRIES } from '@open-house/contract/core/errors';
 import { MINUTE } from '@open-house/contract/core/time';
-import { decodeJwt } from 'jose';
+import { createDecoder } from 'fast-jwt';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { PASSWORD } from '../../../../dev/people';
 import { openLive } from '../../../test/live-client';
@@ -55,7 +55,7 @@ describe('signing in and out', () => {
       payload: { email, password: PASSWORD },
     });
     const { token } = response.json();
-    expect(decodeJwt(token)).toMatchObject({ role: 'agent', agentStatus: 'verified' });
+    expect(createDecoder()(token)).toMatchObject({ role: 'agent', agentStatus: 'verified' });
     expect(response.cookies).toMatchObject([{ value: token, httpOnly: true, sameSite: 'Lax' }]);
   });
 
