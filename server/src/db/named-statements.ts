@@ -1,12 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-
-/** Each holds memory in every connection that has run it. */
-const MOST_NAMED = 400;
 
 const names = new Map<unknown, string>();
 
+/** A new name each time, under which every connection prepares it afresh. */
 export function nameStatement(text: string): void {
-  if (names.size < MOST_NAMED && !names.has(text)) names.set(text, `statement_${names.size}`);
+  names.set(text, randomUUID());
 }
 
 /** Kysely passes pg only a query's text. This adds its name, so that PostgreSQL keeps its plan. */

@@ -17,8 +17,8 @@ const UUID_LENGTH = 36;
 
 /** The row that a page comes after. The first page has none. */
 export interface Place {
-  afterId?: string;
-  afterKey?: string;
+  afterId?: string | Expression<unknown>;
+  afterKey?: string | Expression<unknown>;
 }
 
 type Placed<Row> = Row & { pagePlace: string };

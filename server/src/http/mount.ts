@@ -5,7 +5,7 @@ import type { Feature } from './feature';
 import { readAccessRequest, readInput } from './read-request';
 import { routeSchema } from './route-schema';
 
-export function sendFile(
+function sendFile(
   response: FastifyReply,
   mediaType: string,
   { name, bytes }: FileContent,
@@ -37,7 +37,7 @@ export function mountFeature(app: FastifyInstance, services: Services, feature: 
         const asked = await readAccessRequest(services, request);
         const granted = await guard(asked);
         const given = await readInput(endpoint, request);
-        const result = await handle({ ...asked, ...granted, ...given, response });
+        const result = await handle({ response, ...asked, ...granted, ...given });
         if (endpoint.download) return sendFile(response, endpoint.download, result as FileContent);
         return endpoint.output ? result : response.status(204).send();
       },

@@ -28,7 +28,11 @@ export function selectCards({
 }: Pick<Context, 'db' | 'now'>): SelectQueryBuilder<Tables, 'listings', ListingCard> {
   return db
     .selectFrom('listings')
-    .select([...COLUMNS, 'price', nextOpenHouse(now).as('nextOpenHouse')]);
+    .select([
+      ...COLUMNS,
+      sql<string>`price::text`.as('price'),
+      nextOpenHouse(now).as('nextOpenHouse'),
+    ]);
 }
 
 /** The card of the home that a row points to, to select beside it. */

@@ -1,55 +1,71 @@
 import type { Page } from '@open-house/contract/core/reply';
 import type { ListingCard } from '@open-house/contract/listings/listing';
 import { SEARCH_PAGE_SIZE, type Search } from '@open-house/contract/search/endpoints';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { gather } from '../../db/gather';
 import { readCursor, selectPage, toPage, type Place } from '../../db/paging';
 import { prepare } from '../../db/prepare';
 import type { Context } from '../../services';
 import { selectCards } from '../listings/card';
-import { allOf } from './conditions';
-import { layoutsFor } from './layouts';
-import { shortlist, shortlistInZip, shortlistWithEvent, type Wanted } from './shortlist';
-import { hasEvent, isWeekendOpenHouse, weekendOf, type Weekend } from './weekend';
+import { askedFrom, type Area } from './conditions';
+import { shortlist, shortlistWithEvent, type SearchPaging } from './shortlist';
+import { isWeekendOpenHouse, weekendOf, type Weekend } from './weekend';
 
 const ORDERS = {
-  newest: { by: 'listedAt', direction: 'desc' },
-  price_asc: { by: 'price', direction: 'asc' },
-  price_desc: { by: 'price', direction: 'desc' },
+  newest: { by: 'listedAt', direction: 'desc', afterKey: sql`after_key::timestamptz` },
+  price_asc: { by: 'price', direction: 'asc', afterKey: sql`after_key::numeric` },
+  price_desc: { by: 'price', direction: 'desc', afterKey: sql`after_key::numeric` },
 } as const;
 
-type Question = Search & Wanted & Place & Weekend;
+/** Searches of one kind differ only in their values, so one statement answers many at once. */
+interface Kind {
+  area: Area;
+  sort: keyof typeof ORDERS;
+  isFirstPage: boolean;
+  openThisWeekend: boolean;
+}
 
-const selectListings = prepare(
-  (search: Question, db) => {
-    const { sort, afterId, afterKey, now } = search;
-    const paging = {
-      ...ORDERS[sort ?? 'newest'],
-      id: 'id',
-      afterId,
-      afterKey,
-      size: SEARCH_PAGE_SIZE,
-    };
-    const openHouse = search.openThisWeekend && isWeekendOpenHouse(search);
+type Finder = (context: Context, search: Search & Place) => Promise<Page<ListingCard>>;
 
-    function candidates(): RawBuilder<string[]> {
-      if (search.zip)
-        return shortlistInZip(search, paging, allOf(openHouse && hasEvent(openHouse)));
-      return openHouse ? shortlistWithEvent(search, paging, openHouse) : shortlist(search, paging);
-    }
-    return selectPage(
-      selectCards({ db, now }).where(sql<boolean>`id = any(${candidates()})`),
-      paging,
-    );
-  },
-  ['sort'],
-);
+function finderOf({ area, sort, isFirstPage, openThisWeekend }: Kind): Finder {
+  const paging: SearchPaging = {
+    ...ORDERS[sort],
+    id: 'id',
+    afterId: isFirstPage ? undefined : sql`after_id`,
+    size: SEARCH_PAGE_SIZE,
+  };
+  const readPages = prepare(({ searches, ...weekend }: Weekend & { searches: string }, db) => {
+    const ids = openThisWeekend
+      ? shortlistWithEvent(area, paging, isWeekendOpenHouse(weekend))
+      : shortlist(area, paging);
+    const cards = selectCards({ db, now: weekend.now }).where(sql<boolean>`id = any(${ids})`);
+    const page = selectPage(cards, { ...paging, by: `listings.${paging.by}` });
+    return db.selectFrom(askedFrom(searches).as('asked')).select(jsonArrayFrom(page).as('cards'));
+  });
 
-export async function findListings(
-  { db, now }: Context,
+  return gather(async ({ db, now }, searches) => {
+    const weekend = openThisWeekend ? weekendOf(now) : { now };
+    const pages = await readPages(db, { searches: JSON.stringify(searches), ...weekend });
+    return pages.map(({ cards }) => toPage<ListingCard>(cards, SEARCH_PAGE_SIZE));
+  });
+}
+
+const finders = new Map<string, Finder>();
+
+export function findListings(
+  context: Context,
   search: Search,
   cursor: string | null | undefined,
 ): Promise<Page<ListingCard>> {
-  const weekend = search.openThisWeekend ? weekendOf(now) : { now };
-  const question = { ...search, ...readCursor(cursor), ...weekend, layouts: layoutsFor(search) };
-  return toPage<ListingCard>(await selectListings(db, question), SEARCH_PAGE_SIZE);
+  const kind: Kind = {
+    area: (['zip', 'city', 'state'] as const).find((name) => search[name]) ?? 'anywhere',
+    sort: search.sort ?? 'newest',
+    isFirstPage: !cursor,
+    openThisWeekend: search.openThisWeekend === true,
+  };
+  const key = Object.values(kind).join();
+  const find = finders.get(key) ?? finderOf(kind);
+  finders.set(key, find);
+  return find(context, Object.assign(readCursor(cursor), search));
 }

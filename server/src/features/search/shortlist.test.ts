@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
-import { LONGEST_WALK } from './shortlist';
+import { WALK } from './shortlist';
 
 const { server, cast } = useTestServer();
 
@@ -16,7 +16,7 @@ beforeAll(async () => {
   await sql`
     insert into listings (address, city, state, zip, time_zone, status, price, beds, baths, type, created_at, updated_at)
     select n, 'Boston', 'MA', '02116', 'America/New_York', 'active', 100, 1, 1, 'condo', ${now}::timestamptz, now()
-    from generate_series(1, ${LONGEST_WALK + 10}) n
+    from generate_series(1, ${WALK.anywhere * 1.5}) n
     union all
     select -n, (array['Boston', 'Salem'])[1 + n % 2], (array['MA', 'MA', 'NH'])[1 + n % 3], '01970',
       'America/New_York', 'active', 200 + n % 7 * 100, nullif(n % 13, 0), nullif(n % 17, 0) / 2.0,

@@ -1,34 +1,33 @@
-import type { SearchFilters } from '@open-house/contract/search/filters';
 import { sql, type RawBuilder } from 'kysely';
 import { isPastCursor, type Paging, type Place } from '../../db/paging';
 import {
   allOf,
-  hasFacts,
+  HAS_FACTS,
   IS_ACTIVE,
-  isInCity,
-  isInPriceRange,
+  IS_IN_CITY,
+  IS_IN_PRICE_RANGE,
   matchesAll,
+  type Area,
   type Condition,
+  type SortKey,
 } from './conditions';
 import { hasEvent } from './weekend';
 
-/** How many homes a search looks at in order before it treats its matches as rare. */
-export const LONGEST_WALK = 5000;
-const WALK = sql.lit(LONGEST_WALK);
+/** About how many homes a search looks at in order before it treats its matches as rare. */
+export const WALK = { city: 2_500, state: 20_000, anywhere: 20_000 };
+/** Few homes pass a last check, so a search with one walks this many times as far. */
+const FARTHER = 3;
+const HOMES_PER_LANDMARK = 256;
+const FEW_EVENTS = 5_000;
 
-export type Wanted = SearchFilters & { layouts: string };
+export type SearchPaging = Paging & Place & { by: SortKey; size: number };
 
-type SearchPaging = Paging & Place & { by: 'listedAt' | 'price'; size: number };
-
-function orderOf({ by, direction }: SearchPaging): RawBuilder<unknown> {
-  return sql`order by ${sql.ref(by)} ${sql.raw(direction)}, id ${sql.raw(direction)}`;
-}
-
-// Spelled as its index is, and so that no other index can serve it.
-function hasWantedLayout({ city, state }: SearchFilters): Condition {
-  if (city) return sql`city_key || layout = city_key(${city}) || wanted`;
-  return state ? sql`state || layout = ${state} || wanted` : sql`layout = wanted`;
-}
+// Each is spelled as its index is, and so that no other index can serve it.
+const HAS_WANTED_LAYOUT = {
+  city: sql`city_key || layout = asked.city_key || wanted`,
+  state: sql`state || layout = asked.state || wanted`,
+  anywhere: sql`layout = wanted`,
+};
 
 /**
  * The ids that one page is among, found with about the same work however many listings there are.
@@ -39,35 +38,47 @@ function hasWantedLayout({ city, state }: SearchFilters): Condition {
  * unfilled looks its few matches up by layout and price. `offset 0` keeps a step as it is written.
  */
 export function shortlist(
-  filters: Wanted,
+  area: Area,
   paging: SearchPaging,
-  lastCheck: Condition = sql`true`,
+  lastCheck?: Condition,
 ): RawBuilder<string[]> {
-  const inOrder = orderOf(paging);
-  const enough = sql.lit(paging.size + 1);
-  const isByPrice = paging.by === 'price';
+  const { by } = paging;
+  const [key, direction, enough] = [
+    sql.ref(by),
+    sql.raw(paging.direction),
+    sql.lit(paging.size + 1),
+  ];
+  const inOrder = sql`order by ${key} ${direction}, id ${direction}`;
   const remains = allOf(IS_ACTIVE, isPastCursor(paging));
-  const matches = allOf(isInPriceRange(filters), hasFacts(filters));
+  const walk = (isOnWalk?: Condition): RawBuilder<unknown> => sql`
+    select id from listings where ${allOf(remains, matchesAll(area, by), isOnWalk, lastCheck)}
+    ${inOrder} limit ${enough}`;
+  // A ZIP holds few enough homes to walk them all.
+  if (area === 'zip') return sql`array(${walk()})`;
+
+  const landmarks = Math.round((WALK[area] * (lastCheck ? FARTHER : 1)) / HOMES_PER_LANDMARK);
+  const isOnWalk: Condition =
+    paging.direction === 'asc'
+      ? sql`${key} <= coalesce((table walk_end), 'infinity')`
+      : sql`${key} >= coalesce((table walk_end), '-infinity')`;
   return sql`array(
-    with walked as materialized (
-      select id, price, beds, baths, type, state from listings
-      where ${allOf(remains, isInCity(filters), isByPrice && isInPriceRange(filters))}
-      ${inOrder} limit ${WALK}
-    ), found as (
-      select id from walked listings where ${matches} and ${lastCheck} limit ${enough}
-    ), rare as (
-      select id from string_to_table(${filters.layouts}, ',') wanted, lateral (
+    with walk_end as (
+      select ${key} from listings
+      where ${allOf(remains, area === 'city' && IS_IN_CITY, by === 'price' && IS_IN_PRICE_RANGE.price)}
+        and is_landmark(id)
+      ${inOrder} offset ${sql.lit(landmarks)} limit 1
+    ), found as (${walk(isOnWalk)}), rare as (
+      select id from layouts_from(asked.type, min_beds, min_baths) wanted, lateral (
         select id, price, listed_at from listings
-        where ${allOf(remains, hasWantedLayout(filters), matches)}
-        ${isByPrice ? sql`and ${lastCheck} ${inOrder} limit ${enough}` : sql`offset 0`}
+        where ${allOf(remains, HAS_WANTED_LAYOUT[area], IS_IN_PRICE_RANGE.price, HAS_FACTS)}
+        ${by === 'price' ? sql`and ${allOf(lastCheck)} ${inOrder} limit ${enough}` : sql`offset 0`}
       ) listings
       ${inOrder} offset 0
     )
     select id from found
     union all (
       select id from rare listings
-      where (select count(*) from found) < ${enough} and (select count(*) from walked) = ${WALK}
-        and ${lastCheck}
+      where (select count(*) from found) < ${enough} and exists (table walk_end) and ${allOf(lastCheck)}
       limit ${enough}
     )
   )`;
@@ -75,29 +86,19 @@ export function shortlist(
 
 /** The same, of homes with such an event. While those events are few, it starts from them. */
 export function shortlistWithEvent(
-  filters: Wanted,
+  area: Area,
   paging: SearchPaging,
   isWanted: Condition,
 ): RawBuilder<string[]> {
+  const byWalking = shortlist(area, paging, hasEvent(isWanted));
+  if (area === 'zip') return byWalking;
   return sql`case
-    when exists (select from events where ${isWanted} order by start offset ${WALK})
-    then ${shortlist(filters, paging, hasEvent(isWanted))}
+    when exists (select from events where ${isWanted} order by start offset ${sql.lit(FEW_EVENTS)})
+    then ${byWalking}
     else array(
       select home.id from events, lateral (
-        select id from listings where id = listing_id and ${matchesAll(filters)} offset 0
+        select id from listings where id = listing_id and ${matchesAll(area, paging.by)} offset 0
       ) home where ${isWanted}
     )
   end`;
-}
-
-/** A ZIP holds few enough homes to walk them all. */
-export function shortlistInZip(
-  filters: SearchFilters,
-  paging: SearchPaging,
-  lastCheck: Condition,
-): RawBuilder<string[]> {
-  return sql`array(
-    select id from listings where ${allOf(matchesAll(filters), isPastCursor(paging), lastCheck)}
-    ${orderOf(paging)} limit ${sql.lit(paging.size + 1)}
-  )`;
 }
