@@ -9,7 +9,9 @@ import type {
 /** Expo takes 600 pushes a second, and a request holds up to 100. */
 const REQUESTS_A_SECOND = 6;
 
-const isPanic = ({ notification }: Push): boolean => notification.type === 'panic';
+// A dozing phone would get an ordinary "Are you safe?" after the timer had alerted the contacts.
+const isUrgent = ({ notification }: Push): boolean =>
+  ['panic', 'safety_reminder'].includes(notification.type);
 const isUnregistered = (answer?: ExpoPushReceipt): boolean =>
   answer?.status === 'error' && answer.details?.error === 'DeviceNotRegistered';
 
@@ -22,7 +24,7 @@ function toMessage(push: Push): ExpoPushMessage {
     data: { ...data, id, type, route },
     sound: 'default',
     channelId: 'default',
-    ...(isPanic(push) && {
+    ...(isUrgent(push) && {
       channelId: 'panic',
       priority: 'high',
       interruptionLevel: 'time-sensitive',
@@ -45,7 +47,7 @@ export function expoPushSender(accessToken: string, receiptDelayMs = 15 * 60_000
 
   return {
     async send(pushes) {
-      const tickets = await (pushes.some(isPanic) ? sendNow : sendInTurn)(pushes);
+      const tickets = await (pushes.some(isUrgent) ? sendNow : sendInTurn)(pushes);
       const tokenByTicket = new Map<string, string>();
       const outcomes = pushes.map(({ deviceToken }, index): PushOutcome => {
         const ticket = tickets[index];
