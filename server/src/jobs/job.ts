@@ -2,7 +2,7 @@ import type { Instant } from '@open-house/contract/core/time';
 import { sql } from 'kysely';
 import type { Context } from '../services';
 
-export interface JobContext extends Context {
+interface JobContext extends Context {
   /** No retry follows if this attempt throws. */
   isLastAttempt: boolean;
 }
@@ -15,6 +15,8 @@ export interface Job<Payload> {
   maxAttempts?: number;
   /** Jobs of this kind run one at a time, so that slow ones cannot take every worker. */
   isSerial?: boolean;
+  /** A short slice of heavy work. A process runs one at a time, to leave room for requests. */
+  isBulk?: boolean;
   /** Runs on workers that are kept free for safety alerts. */
   isUrgent?: boolean;
   run: (context: JobContext, payload: Payload) => Promise<void>;

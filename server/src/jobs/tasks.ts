@@ -7,12 +7,16 @@ export const ALL_JOBS = Object.values(features).flatMap((feature) => feature.job
 
 export function taskList(services: Services, jobs = ALL_JOBS): TaskList {
   const tasks: TaskList = {};
+  let lastBulkRun = Promise.resolve();
   for (const job of jobs) {
-    tasks[job.name] = (payload, { job: { attempts, max_attempts } }) =>
-      job.run(
-        { ...services, now: services.clock.now(), isLastAttempt: attempts >= max_attempts },
-        payload as never,
-      );
+    tasks[job.name] = (payload, { job: { attempts, max_attempts } }) => {
+      const run = (): Promise<void> =>
+        job.run(
+          { now: services.clock.now(), isLastAttempt: attempts >= max_attempts, ...services },
+          payload as never,
+        );
+      return job.isBulk ? (lastBulkRun = lastBulkRun.then(run, run)) : run();
+    };
   }
   return tasks;
 }

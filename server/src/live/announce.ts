@@ -22,8 +22,8 @@ export function distinctUsers(audience: Audience): string[] {
 }
 
 const publish = prepare(
-  ({ texts }: { texts: string[] }) =>
-    sql`select count(pg_notify(${LIVE_CHANNEL}, envelope)) from unnest(${texts}::text[]) as envelope`,
+  ({ envelopes }: { envelopes: string }) =>
+    sql`select count(pg_notify(${LIVE_CHANNEL}, value::text)) from json_array_elements(${envelopes})`,
 );
 
 /** Reaches the users' open apps, on any server process, when the transaction commits. */
@@ -32,11 +32,10 @@ export async function sendEnvelopes(
   envelopes: Envelope[],
 ): Promise<void> {
   if (envelopes.length === 0) return;
-  const texts = envelopes.map((envelope) => JSON.stringify(envelope));
-  await publish(db, { texts });
+  await publish(db, { envelopes: JSON.stringify(envelopes) });
 }
 
-export function sendLive(
+function sendLive(
   context: Pick<Services, 'db'>,
   audience: Audience,
   message: LiveMessage,

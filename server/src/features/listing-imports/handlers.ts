@@ -6,14 +6,15 @@ import { defineFeature } from '../../http/feature';
 import { readAgentRegions } from '../agents/regions';
 import type { ImportRequest } from './batches';
 import { previewImport } from './preview';
-import { readListingFile, type ListingFile } from './read-file';
+import type { ListingFile } from './read-file';
 import { runImport } from './run-import';
 
 const FILES_READ: TryLimit = { name: 'listing-imports', tries: 600, per: HOUR };
 
 async function readUpload(context: ImportRequest): Promise<ListingFile> {
   await spendTry(context, FILES_READ, context.caller.id);
-  return readListingFile(context.file.bytes, context.input, await readAgentRegions(context));
+  const regions = await readAgentRegions(context);
+  return context.offThread('readListingFile', context.file.bytes, context.input, regions);
 }
 
 export const listingImports = defineFeature(listingImportsApi, {

@@ -16,7 +16,7 @@ export interface Plan extends Merge, OpenHousePlan {
   saved: SavedHome | undefined;
 }
 
-export interface Planning {
+interface Planning {
   now: Instant;
   isDayFirst: boolean;
   overwrite: boolean;

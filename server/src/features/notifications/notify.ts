@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { KIND_OF } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import { sql } from 'kysely';
@@ -15,47 +16,52 @@ export interface Notice extends Pick<Notification, 'type' | 'title' | 'body' | '
 
 export type AddressedNotice = Notice & { userId: string };
 
+type StoredNotice = Notification & Pick<NotificationRow, 'userId' | 'pushStatus'>;
+
 // The lock passes over an account that is being deleted, which would fail the whole insert.
 const insertNotices = prepare(
-  ({
-    records,
-    now,
-    canPush,
-  }: {
-    records: string;
-    now: string;
-    canPush: boolean;
-  }) => sql<NotificationRow>`
+  ({ records, now, canPush }: { records: string; now: string; canPush: boolean }) => sql<
+    Pick<NotificationRow, 'id' | 'pushStatus'>
+  >`
     insert into notifications
-      (user_id, about_user_id, type, title, body, route, data, created_at, push_status)
-    select users.id, "aboutUserId", type, title, body, route, data, ${now}, case
+      (id, user_id, about_user_id, type, title, body, route, data, created_at, push_status)
+    select notice.id, users.id, "aboutUserId", type, title, body, route, data, ${now}, case
       when exists (select from silenced_kinds where user_id = users.id and kind = notice.kind)
         then 'silenced'
       when ${canPush} and exists (select from push_tokens where user_id = users.id)
         then 'pending'
       else 'no_device' end
     from jsonb_to_recordset(${records}) as notice(
-      "userId" uuid, "aboutUserId" uuid, kind text,
+      id uuid, "userId" uuid, "aboutUserId" uuid, kind text,
       type text, title text, body text, route text, data jsonb
     )
     cross join lateral (select id from users where id = notice."userId" for key share) users
-    returning *
+    returning id, push_status
   `,
 );
 
-function store(
+async function store(
   { db, now, pushSender }: Context,
   notices: AddressedNotice[],
-): Promise<NotificationRow[]> {
-  const records = notices.map((notice) => ({ ...notice, kind: KIND_OF[notice.type] }));
-  return insertNotices(db, {
+): Promise<StoredNotice[]> {
+  const records = notices.map((notice) => ({
+    id: randomUUID(),
+    kind: KIND_OF[notice.type],
+    ...notice,
+  }));
+  const rows = await insertNotices(db, {
     records: JSON.stringify(records),
     now,
     canPush: pushSender !== undefined,
   });
+  const statusById = new Map(rows.map(({ id, pushStatus }) => [id, pushStatus]));
+  return records.flatMap((record) => {
+    const pushStatus = statusById.get(record.id);
+    return pushStatus ? { pushStatus, createdAt: now, readAt: null, ...record } : [];
+  });
 }
 
-function envelopeOf(stored: NotificationRow): Envelope {
+function envelopeOf(stored: StoredNotice): Envelope {
   return {
     userIds: [stored.userId],
     message:
@@ -70,7 +76,7 @@ export async function notifyEach(
   context: Context,
   notices: AddressedNotice[],
   options: PushOptions = {},
-): Promise<NotificationRow[]> {
+): Promise<StoredNotice[]> {
   if (notices.length === 0) return [];
   const stored = await store(context, notices);
   await sendEnvelopes(context, stored.map(envelopeOf));
@@ -84,7 +90,7 @@ export function notify(
   audience: Audience,
   notice: Notice,
   options?: PushOptions,
-): Promise<NotificationRow[]> {
-  const notices = distinctUsers(audience).map((userId) => ({ ...notice, userId }));
+): Promise<StoredNotice[]> {
+  const notices = distinctUsers(audience).map((userId) => ({ userId, ...notice }));
   return notifyEach(context, notices, options);
 }

@@ -81,7 +81,7 @@ export const urgentPushDelivery = { ...pushDelivery, name: 'urgent-push-delivery
 
 export function enqueuePushes(
   context: Context,
-  stored: NotificationRow[],
+  stored: Pick<NotificationRow, 'id' | 'type' | 'pushStatus'>[],
   { watcherId }: PushOptions,
 ): Promise<void> {
   const pending = stored.filter(({ pushStatus }) => pushStatus === 'pending');

@@ -4,7 +4,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
 
 /** `accepted` once any device has. `failed` from the first attempt on, until a retry succeeds. */
-export type PushStatus = 'silenced' | 'no_device' | 'pending' | 'accepted' | 'failed';
+type PushStatus = 'silenced' | 'no_device' | 'pending' | 'accepted' | 'failed';
 
 declare module '../../db/database' {
   interface Tables {

@@ -8,7 +8,7 @@ import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { visitorAgentIds, visitorIds } from '../visits/owners';
 
-const PEOPLE_PER_RUN = 500;
+const PEOPLE_PER_RUN = 100;
 
 function loadAlert({ db }: Context, offerAlertId: string) {
   return db
@@ -21,6 +21,7 @@ function loadAlert({ db }: Context, offerAlertId: string) {
 
 export const alertDelivery: Job<{ offerAlertId: string; userIds: string[] }> = {
   name: 'offer-alert-delivery',
+  isBulk: true,
   run: (job, { offerAlertId, userIds }) =>
     atomically(job, async (context) => {
       const { listingId, address, message } = await loadAlert(context, offerAlertId);

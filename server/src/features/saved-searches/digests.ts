@@ -12,7 +12,7 @@ import { atomically, type Context } from '../../services';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { isMatch } from './is-match';
 
-export const SEARCHES_PER_RUN = 200;
+export const SEARCHES_PER_RUN = 100;
 export const BEHIND_OTHER_JOBS = { priority: 10 };
 const HOMES_NAMED = 3;
 
@@ -42,7 +42,7 @@ function toNotice({ count, newest, ...search }: Digest): AddressedNotice {
           body: dotted(...newest.map((home) => home.address)) + unnamed,
           route: searchRoute(search),
         };
-  return { ...words, userId: search.buyerId, type: 'saved_search_match', data: { listingId } };
+  return { userId: search.buyerId, type: 'saved_search_match', data: { listingId }, ...words };
 }
 
 /** A home that has left the market or the search while it waited is passed over, as never told. */
@@ -102,6 +102,7 @@ async function sendDueDigests(context: Context): Promise<number> {
 export const digestSweep: Job<object> = {
   name: 'digest-sweep',
   schedule: '* * * * *',
+  isBulk: true,
   async run(context) {
     if ((await atomically(context, sendDueDigests)) === SEARCHES_PER_RUN)
       await enqueue(context, digestSweep, {}, BEHIND_OTHER_JOBS);

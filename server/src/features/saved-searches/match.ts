@@ -9,10 +9,30 @@ import { isMatch } from './is-match';
 
 const LISTINGS_PER_RUN = 50;
 
+const BEFORE_ANY_ID = '00000000-0000-0000-0000-000000000000';
+
+/** The listings are still to be tried against the searches of these places, in this order. */
 interface Slice {
-  place: string;
   listingIds: string[];
+  places: string[];
+  /** How far the first place has got. */
   afterSearchId?: string;
+}
+
+async function nextSearches(
+  { db }: Context,
+  { places, afterSearchId = BEFORE_ANY_ID }: Slice,
+): Promise<{ id: string; place: string }[]> {
+  const { rows } = await sql<{ id: string; place: string }>`
+    select id, place from unnest(${places}::text[]) with ordinality as wanted(place, turn), lateral (
+      select id from saved_searches
+      where place = wanted.place
+        and id > case turn when 1 then ${afterSearchId}::uuid else ${BEFORE_ANY_ID} end
+      order by id limit ${SEARCHES_PER_RUN}
+    ) search
+    order by turn, id limit ${SEARCHES_PER_RUN}
+  `.execute(db);
+  return rows;
 }
 
 /** Gives the searches that gained a match and may be told now. The others wait for their digest. */
@@ -23,11 +43,14 @@ async function recordMatches(
 ): Promise<string[]> {
   const quietUntil = sql`last_notified_at + make_interval(hours => ${DIGEST_HOURS})`;
   const { rows } = await sql<{ id: string }>`
-    with found as (
-      select search.id, listing_id, edition
-      from saved_searches search, listings home join listing_editions on listing_id = home.id
-      where search.id = any(${searchIds}) and home.id = any(${listingIds}) and ${isMatch}
-      order by search.id for no key update of search
+    with search as (
+      select * from saved_searches where id = any(${searchIds}) order by id for no key update
+    ), home as materialized (
+      select id, status, city_key, state, zip, price, beds, baths, type,
+        (select edition from listing_editions where listing_id = listings.id)
+      from listings where id = any(${listingIds})
+    ), found as (
+      select search.id, home.id as listing_id, edition from search, home where ${isMatch}
     ), fresh as (
       insert into search_matches (search_id, listing_id, edition) select * from found
       on conflict (listing_id, search_id) do update set edition = excluded.edition, is_waiting = true
@@ -46,26 +69,25 @@ async function recordMatches(
 /** One short slice a run, so that a city's worth of searches never holds a worker or a lock long. */
 export const searchMatching: Job<Slice> = {
   name: 'search-matching',
-  run: (job, { place, listingIds, afterSearchId }) =>
+  isBulk: true,
+  run: (job, slice) =>
     atomically(job, async (context) => {
-      const here = context.db.selectFrom('savedSearches').select('id').where('place', '=', place);
-      const searches = await (afterSearchId ? here.where('id', '>', afterSearchId) : here)
-        .orderBy('id')
-        .limit(SEARCHES_PER_RUN)
-        .execute();
-      const searchIds = idsOf(searches);
-      await sendDigests(context, await recordMatches(context, searchIds, listingIds));
-      if (searchIds.length < SEARCHES_PER_RUN) return;
-      const rest = { place, listingIds, afterSearchId: searchIds.at(-1) };
-      await enqueue(context, searchMatching, rest, BEHIND_OTHER_JOBS);
+      const { listingIds, places } = slice;
+      const searches = await nextSearches(context, slice);
+      await sendDigests(context, await recordMatches(context, idsOf(searches), listingIds));
+      const last = searches[SEARCHES_PER_RUN - 1];
+      if (!last) return;
+      const rest = { places: places.slice(places.indexOf(last.place)), afterSearchId: last.id };
+      await enqueue(context, searchMatching, { listingIds, ...rest }, BEHIND_OTHER_JOBS);
     }),
 };
 
 /** Call it in the transaction of any write to listings, also one that takes them off the market. */
 export async function matchListings(context: Context, listingIds: string[]): Promise<void> {
-  const { rows: places } = await sql<Slice>`
+  const { rows: slices } = await sql<Slice>`
     with changed as (
-      select id, status, price, city_key, state, zip from listings where id = any(${listingIds})
+      select id, status, price, city_key, state, zip, row_number() over () - 1 as turn
+      from listings where id = any(${listingIds})
     ), editions as (
       insert into listing_editions as last (listing_id, asking_price)
       select id, case when status = 'active' then price end from changed order by id
@@ -74,15 +96,12 @@ export async function matchListings(context: Context, listingIds: string[]): Pro
           edition = last.edition + 1
         where last.asking_price is distinct from excluded.asking_price
     )
-    select place, array_agg(id) as listing_ids
+    select array_agg(distinct id) as listing_ids, array_agg(distinct place) as places
     from changed, unnest(array[zip, city_key, state, '']) as named(place)
-    where status = 'active'
-    group by place
     -- Unlike exists, min() takes the index even when a few cities hold nearly every search.
-    having place = (select min(place) from saved_searches where place >= named.place)
+    where status = 'active'
+      and place = (select min(place) from saved_searches where place >= named.place)
+    group by turn / ${LISTINGS_PER_RUN}
   `.execute(context.db);
-  const slices = places.flatMap(({ place, listingIds: all }) =>
-    batchesOf(all, LISTINGS_PER_RUN).map((batch) => ({ place, listingIds: batch })),
-  );
   await enqueueEach(context, searchMatching, slices, BEHIND_OTHER_JOBS);
 }
