@@ -10,11 +10,10 @@ export interface Tables {}
 export type Database = Kysely<Tables>;
 
 const { builtins } = pg.types;
-const parseDate = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
 
 // Rows come back in the contract's own forms: instants and days as strings, counts as numbers.
 const types = new pg.TypeOverrides();
-types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseDate(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
 types.setTypeParser(builtins.DATE, (text: string) => text);
 types.setTypeParser(builtins.INT8, Number);
 

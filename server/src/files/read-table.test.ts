@@ -79,6 +79,11 @@ test('a file that cannot be read whole is refused with the cause', async () => {
   await expectRefusal(read(workbookOf([['Name'], ['Ann']]).slice(0, 200)), UNREADABLE_FILE);
   await expect(read('Name,ZIP\nAnn,1\n"Bo,2\nCy,3')).rejects.toThrow('Row 3 has no clear end');
   await expect(read(`Name,ZIP\n${','.repeat(1e6)}`)).rejects.toThrow('Row 2 has no clear end');
+  await expect(read(`Name\n"Ann${'\nBo'.repeat(5e6)}`)).rejects.toThrow('Row 2 has no clear end');
+  await expectRefusal(
+    read(Buffer.from(`Name${'\nAnn Lee'.repeat(9e3)}é`, 'latin1')),
+    UNREADABLE_FILE,
+  );
   await expectRefusal(read(`Name\nAnn${'\n'.repeat(2e6)}`), TOO_MANY_ROWS);
 });
 

@@ -27,10 +27,12 @@ interface TableOptions {
 
 export type Cell = string | number | boolean | Date | null;
 
+export type TakeLine = (line: Cell[], index: number) => void;
+
 /** One way to see a file as lines of cells: a sheet, or text split by one separator. */
 export interface Grid {
   top(count: number): Cell[][];
-  forEachLine(take: (line: Cell[], index: number) => void): void;
+  forEachLine(take: TakeLine): Promise<unknown> | void;
 }
 
 /** "MLS #" and "mls_#" both give "mls", for looking up a column's name or a code. */
@@ -81,7 +83,7 @@ export async function readTable(bytes: Uint8Array, options: TableOptions): Promi
 
   const header = (grid.top(index + 1)[index] ?? []).slice(0, MAX_COLUMNS).map(toText);
   const rows: TableRow[] = [];
-  grid.forEachLine((line, lineIndex) => {
+  await grid.forEachLine((line, lineIndex) => {
     const cells = toCells(line);
     const isEmptyOrHeader = cells.every((cell, column) => cell === header[column]);
     if (lineIndex > index && !isEmptyOrHeader)

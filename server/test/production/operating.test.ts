@@ -2,8 +2,13 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { api } from '@open-house/contract/api';
-import { expect, test } from 'vitest';
+import { EMPTY_FILE } from '@open-house/contract/core/file-errors';
+import { extractText } from 'unpdf';
+import { expect, onTestFinished, test } from 'vitest';
 import { PASSWORD, register } from '../../../dev/people';
+import { openDatabase } from '../../src/db/database';
+import { systemClock } from '../../src/services';
+import { castOf } from '../cast';
 import { useProduction } from './processes';
 
 const production = useProduction();
@@ -69,6 +74,19 @@ test('two processes start together on an empty database, and work as one server'
   await expect.poll(() => one.output).toContain('"route":"/api/listings/:listingId"');
   for (const secret of [ada.id, ada.email, ada.token, PASSWORD, 'Quixotic', 'Secretville'])
     expect(one.output + two.output).not.toContain(secret);
+});
+
+test('its worker thread draws a PDF, and refuses a file with the cause', async () => {
+  const { url } = await production.serve();
+  const db = openDatabase(production.databaseUrl);
+  onTestFinished(() => db.destroy());
+  const { agent, event } = await castOf({ url, db, clock: systemClock }).openHouse();
+
+  const { bytes } = await agent.call(api.door.sign, { eventId: event.id });
+  expect((await extractText(bytes)).text.join()).toContain(event.checkInCode);
+  await expect(
+    agent.call(api.listingImports.run, { file: new File(['Address'], 'homes.csv') }),
+  ).rejects.toMatchObject({ ...EMPTY_FILE, fields: { file: EMPTY_FILE.message } });
 });
 
 test('told to stop, it finishes the request in hand and exits cleanly', async () => {

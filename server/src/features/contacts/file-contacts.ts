@@ -8,7 +8,7 @@ import { saveRows } from '../../db/save-rows';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { KnownPeople, mergeDetails } from './merge';
-import { sortNameOf, withSearchKeys } from './search';
+import { sortNameOf, withSearchKeys } from './search-keys';
 import type { ContactDetails, ContactRow } from './tables';
 
 const CHANGING = ['name', 'phone', 'email', 'tags', 'notes', 'sortName', 'searchText'] as const;

@@ -18,7 +18,8 @@ import { exportContacts } from './export-contacts';
 import { changeFolder } from './file-contacts';
 import { visitorFiling } from './file-visitors';
 import { importContacts } from './import-contacts';
-import { BY_NAME, commonTags, selectContacts, withSearchKeys } from './search';
+import { BY_NAME, commonTags, selectContacts } from './search';
+import { withSearchKeys } from './search-keys';
 import type { ContactDetails } from './tables';
 
 const IMPORTS: TryLimit = { name: 'contact-import', tries: 200, per: HOUR };

@@ -1,6 +1,6 @@
 import { distinctTags } from '@open-house/contract/contacts/contact';
 import { formatPhone } from '@open-house/contract/core/phone';
-import { sortNameOf } from './search';
+import { sortNameOf } from './search-keys';
 import type { ContactDetails } from './tables';
 
 export const otherPhoneNote = (phone: string): string => `Other phone: ${formatPhone(phone)}`;

@@ -3,39 +3,9 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
-import type { ContactDetails, ContactRow } from './tables';
+import { foldText } from './search-keys';
 
 export const BY_NAME = { by: 'sortName', id: 'id', direction: 'asc' } as const;
-
-// Unicode does not take these apart into a letter and an accent.
-// prettier-ignore
-const PLAIN_LETTERS: Record<string, string> = {
-  đ: 'd', ð: 'd', ı: 'i', ł: 'l', ø: 'o', æ: 'ae', œ: 'oe', ß: 'ss', þ: 'th', ς: 'σ',
-};
-
-/** "O’Brien-Nguyễn (617) 555-0123" gives "obrien nguyen 6175550123". */
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’ʻʼ]/gu, '')
-    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .replace(/(?<=\d) (?=\d)/g, '')
-    .trim();
-}
-
-/** Short enough for an index entry and a page's cursor, in any script. */
-export const sortNameOf = (name: string): string =>
-  [...(foldText(name) || name)].slice(0, 100).join('');
-
-export function withSearchKeys<Details extends ContactDetails>(
-  details: Details,
-): Details & Pick<ContactRow, 'sortName' | 'searchText'> {
-  const { name, phone, email, tags, notes } = details;
-  const fields = [name, phone ?? '', email ?? '', ...tags, notes];
-  return { ...details, sortName: sortNameOf(name), searchText: fields.map(foldText).join('\n') };
-}
 
 export function selectContacts(
   { db, caller }: Context & SignedIn,

@@ -2,16 +2,15 @@ import { formatPhone } from '@open-house/contract/core/phone';
 import { light } from '@open-house/contract/core/theme';
 import { initialsOf } from '@open-house/contract/core/words';
 import QRCode from 'qrcode';
-import sharp from 'sharp';
 import { typeset, type Face } from '../../pdf/fonts';
 import type { Ecard } from './access';
-import { PORTRAIT_PIXELS } from './portrait';
 
 const WIDTH = 1080;
 const HEIGHT = 1440;
 const MIDDLE = WIDTH / 2;
 const TEXT_WIDTH = 940;
 const BAND_HEIGHT = 280;
+const PORTRAIT_SIZE = 360;
 const QR_SIZE = 440;
 
 /** One centered line that shrinks to fit. It is drawn as outlines, so the host needs no fonts. */
@@ -28,27 +27,27 @@ function line(words: string, face: Face, size: number, baseline: number, color: 
   return `<g fill="${color}" transform="translate(${MIDDLE} ${baseline}) scale(${scale} ${-scale})">${outlines.join('')}</g>`;
 }
 
-function avatar(name: string, portrait?: Buffer): string {
-  const radius = PORTRAIT_PIXELS / 2;
+function avatar(name: string, portrait?: Uint8Array): string {
+  const radius = PORTRAIT_SIZE / 2;
   const disc = `cx="${MIDDLE}" cy="${BAND_HEIGHT}" r="${radius}"`;
   const face = portrait
     ? `<clipPath id="disc"><circle ${disc}/></clipPath>
       <image clip-path="url(#disc)" x="${MIDDLE - radius}" y="${BAND_HEIGHT - radius}"
-        width="${PORTRAIT_PIXELS}" height="${PORTRAIT_PIXELS}"
-        href="data:image/jpeg;base64,${portrait.toString('base64')}"/>`
+        width="${PORTRAIT_SIZE}" height="${PORTRAIT_SIZE}"
+        href="data:image/jpeg;base64,${Buffer.from(portrait).toString('base64')}"/>`
     : line(initialsOf(name), 'heading', 140, BAND_HEIGHT + 50, light.action);
   return `<circle ${disc} fill="${light.actionSoft}" stroke="${light.ground}" stroke-width="24" paint-order="stroke"/>${face}`;
 }
 
-/** The eCard as a PNG, which every messaging app shows in place. */
-export async function drawCard(card: Ecard, portrait?: Buffer): Promise<Buffer> {
+/** The eCard as SVG. */
+export async function drawCard(card: Ecard, portrait?: Uint8Array): Promise<string> {
   const qrCode = await QRCode.toString(card.url, {
     type: 'svg',
     width: QR_SIZE,
     margin: 2,
     color: { dark: light.text, light: light.ground },
   });
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
     <rect width="100%" height="100%" fill="${light.ground}"/>
     <rect width="100%" height="${BAND_HEIGHT}" fill="${light.action}"/>
     ${avatar(card.name, portrait)}
@@ -58,5 +57,4 @@ export async function drawCard(card: Ecard, portrait?: Buffer): Promise<Buffer> 
     <g transform="translate(${MIDDLE - QR_SIZE / 2} 835)">${qrCode}</g>
     ${line('Scan to save my contact and see my listings', 'regular', 34, 1335, light.muted)}
   </svg>`;
-  return sharp(Buffer.from(svg)).png().toBuffer();
 }

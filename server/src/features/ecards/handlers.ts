@@ -1,5 +1,6 @@
 import { HOUR } from '@open-house/contract/core/time';
 import { ecardsApi } from '@open-house/contract/ecards/endpoints';
+import sharp from 'sharp';
 import { verifiedAgent } from '../../access/roles';
 import { spendTry, type TryLimit } from '../../access/tries';
 import { defineFeature } from '../../http/feature';
@@ -9,7 +10,6 @@ import { atomically } from '../../services';
 import { holdPhotos } from '../photos/prune';
 import { cardViewer } from './access';
 import { cardPage } from './card-page';
-import { drawCard } from './draw-card';
 import { readPortrait } from './portrait';
 import { writeVcard } from './write-vcard';
 
@@ -28,9 +28,11 @@ export const ecards = defineFeature(ecardsApi, {
 
     async picture({ card, ...context }) {
       await spendTry(context, DRAWINGS, context.ip);
+      const svg = await context.offThread('drawCard', card, await readPortrait(context, card));
+      // As a PNG, which every messaging app shows in place.
       return {
         name: `${card.name} eCard.png`,
-        bytes: await drawCard(card, await readPortrait(context, card)),
+        bytes: await sharp(Buffer.from(svg)).png().toBuffer(),
       };
     },
 

@@ -3,7 +3,7 @@ import type { Context } from '../../services';
 import { readPhoto } from '../photos/read-photo';
 import type { Ecard } from './access';
 
-export const PORTRAIT_PIXELS = 360;
+const PORTRAIT_PIXELS = 360;
 
 /** The card's photo as a square JPEG. */
 export async function readPortrait(context: Context, card: Ecard): Promise<Buffer | undefined> {

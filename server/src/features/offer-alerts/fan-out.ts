@@ -1,5 +1,5 @@
 import { later } from '@open-house/contract/core/time';
-import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
+import { alertTitle, OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
 import { sql } from 'kysely';
 import { batchesOf } from '../../jobs/batches';
 import { enqueueEach, type Job } from '../../jobs/job';
@@ -34,7 +34,7 @@ export const alertDelivery: Job<{ offerAlertId: string; userIds: string[] }> = {
       const untold = rows.map(({ userId }) => userId);
       await notify(context, untold, {
         type: 'offer_alert',
-        title: `An offer was made on ${address}`,
+        title: alertTitle(address),
         body: message,
         route: `/listings/${listingId}`,
         data: { listingId },

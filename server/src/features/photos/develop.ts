@@ -10,6 +10,9 @@ const LONGEST_EDGE: Record<PhotoSize, number> = { small: 900, large: 1800 };
 // More than a camera fits into 10 MB.
 const MAX_PIXELS = 70e6;
 
+// No picture is developed twice, so the cache would only hold memory.
+sharp.cache(false);
+
 async function open(bytes: Uint8Array): Promise<Sharp> {
   const header = await sharp(bytes, { limitInputPixels: false }).metadata();
   if (!FORMATS.includes(header.format)) refuseField('file', NOT_A_PICTURE);

@@ -169,11 +169,12 @@ test('one search too many is refused', async () => {
   expect(await saved()).toHaveLength(MAX_SAVED_SEARCHES);
 });
 
-test('across slices, every matching search is told once, at first and in its digest', async () => {
+test('across slices and places, every matching search is told once, at first and in its digest', async () => {
   const matching = 2 * SEARCHES_PER_RUN + 7;
   await sql`
-    insert into saved_searches (buyer_id, city, min_price, created_at)
-    select ${buyer.id}, 'Salem', step, ${server.clock.now()} from generate_series(1, ${matching + 100}) step
+    insert into saved_searches (buyer_id, city, zip, min_price, created_at)
+    select ${buyer.id}, 'Salem', case when step % 3 = 0 then '02139' end, step, ${server.clock.now()}
+    from generate_series(1, ${matching + 100}) step
   `.execute(server.db);
   for (const wait of [0, 6 * HOUR]) {
     await cast.listing(agent, { city: 'Salem', price: String(matching) });
