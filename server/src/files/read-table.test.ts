@@ -7,11 +7,15 @@ import { expectRefusal } from '../../test/test-server';
 import { foldName, readTable } from './read-table';
 import { workbookOf } from './workbook.test-data';
 
-const read = (content, maxRows = 10_000) =>
-  readTable(Buffer.from(content), {
+async function read(content, maxRows = 10_000) {
+  const { header, forEachRow } = await readTable(Buffer.from(content), {
     maxRows,
     isKnownColumn: (name) => ['name', 'zip'].includes(foldName(name)),
   });
+  const rows = [];
+  await forEachRow((row) => rows.push(row));
+  return { header, rows };
+}
 
 test('any cells survive any separator, line end, byte-order mark and title', async () => {
   const cell = fc.string({ unit: fc.constantFrom(...'aé ,;|\t"\n') }).map((text) => `<${text}>`);

@@ -14,9 +14,9 @@ export interface TableRow {
   cells: string[];
 }
 
-export interface Table {
+export interface Table<Row = TableRow> {
   header: string[];
-  rows: TableRow[];
+  forEachRow: (take: (row: Row) => void) => Promise<void> | void;
 }
 
 interface TableOptions {
@@ -82,13 +82,18 @@ export async function readTable(bytes: Uint8Array, options: TableOptions): Promi
   const { grid, index } = findHeader(grids, options) ?? refuseField('file', EMPTY_FILE);
 
   const header = (grid.top(index + 1)[index] ?? []).slice(0, MAX_COLUMNS).map(toText);
-  const rows: TableRow[] = [];
-  await grid.forEachLine((line, lineIndex) => {
-    const cells = toCells(line);
-    const isEmptyOrHeader = cells.every((cell, column) => cell === header[column]);
-    if (lineIndex > index && !isEmptyOrHeader)
-      limitRows(rows.push({ number: lineIndex + 1, cells }), options.maxRows);
-  });
-  limitRows(rows.length, options.maxRows);
-  return { header, rows };
+  return {
+    header,
+    async forEachRow(take) {
+      let count = 0;
+      await grid.forEachLine((line, lineIndex) => {
+        const cells = toCells(line);
+        const isEmptyOrHeader = cells.every((cell, column) => cell === header[column]);
+        if (lineIndex <= index || isEmptyOrHeader) return;
+        limitRows((count += 1), options.maxRows);
+        take({ number: lineIndex + 1, cells });
+      });
+      limitRows(count, options.maxRows);
+    },
+  };
 }

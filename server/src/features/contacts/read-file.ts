@@ -1,4 +1,5 @@
 import type { ContactImport } from '@open-house/contract/contacts/contact';
+import { batchesOf } from '../../jobs/batches';
 import { pack, type Parcel } from '../../thread/parcels';
 import { understand, type Usable } from './entry';
 import { isCardFile, readCards } from './read-cards';
@@ -15,7 +16,7 @@ export async function readContactFile(bytes: Uint8Array): Promise<ContactFile> {
   const read = entries.map((entry) => ('reason' in entry ? entry : understand(entry)));
   const usable = read.filter((entry) => 'details' in entry);
   return {
-    people: pack(usable, PEOPLE_PER_PARCEL),
+    people: batchesOf(usable, PEOPLE_PER_PARCEL).map(pack),
     skipped: read.filter((entry) => 'reason' in entry),
     warnings: usable.flatMap(({ place, warnings }) =>
       warnings.map((reason) => ({ place, reason })),

@@ -83,15 +83,19 @@ function entryReader(header: string[]): (cells: string[]) => Omit<Entry, 'place'
 }
 
 export async function readRows(bytes: Uint8Array): Promise<(Entry | Unusable)[]> {
-  const { header, rows } = await readTable(bytes, {
+  const { header, forEachRow } = await readTable(bytes, {
     isKnownColumn: (heading) => columnOf(heading) !== undefined,
     maxRows: MAX_IMPORTED_CONTACTS,
   });
   const readEntry = entryReader(header);
-  return rows.map(({ number, cells }) => ({
-    place: `Row ${number}`,
-    ...(cells.length > header.length
-      ? { reason: 'More cells than the header has. Look for a stray separator.' }
-      : readEntry(cells)),
-  }));
+  const entries: (Entry | Unusable)[] = [];
+  await forEachRow(({ number, cells }) =>
+    entries.push({
+      place: `Row ${number}`,
+      ...(cells.length > header.length
+        ? { reason: 'More cells than the header has. Look for a stray separator.' }
+        : readEntry(cells)),
+    }),
+  );
+  return entries;
 }

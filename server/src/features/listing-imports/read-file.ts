@@ -5,18 +5,18 @@ import type {
   ImportPreview,
   RowNote,
 } from '@open-house/contract/listing-imports/outcome';
-import { readTable } from '../../files/read-table';
-import { pack, type Parcel } from '../../thread/parcels';
+import { readTable, type Table, type TableRow } from '../../files/read-table';
+import { pack, unpack, type Parcel } from '../../thread/parcels';
 import { CodeBook } from './codes';
 import { isKnownColumn, isPrivateColumn, matchColumns, type Columns } from './columns';
 import { showsDayFirst } from './dates';
-import { identityOf, placeKey } from './facts';
-import { looksLikeJson, readReso, type ListingTable } from './read-reso';
-import { readRow, type FileHome } from './read-row';
+import { looksLikeJson, readReso } from './read-reso';
+import { readRow, type FileHome, type Reading } from './read-row';
+import { Repeats } from './repeats';
 import { shorten } from './row-reader';
 
 const EXAMPLES_WITHIN_ROWS = 20;
-const HOMES_PER_BATCH = 50;
+const ROWS_PER_BATCH = 50;
 
 export interface ListingFile {
   header: { name: string; example: string }[];
@@ -29,8 +29,7 @@ export interface ListingFile {
   skipped: RowNote[];
 }
 
-function withExamples({ header, rows }: ListingTable): ListingFile['header'] {
-  const top = rows.slice(0, EXAMPLES_WITHIN_ROWS);
+function withExamples(header: string[], top: TableRow[]): ListingFile['header'] {
   return header.map((name, column) => {
     const example = top.map(({ cells }) => cells[column]).find(Boolean) ?? '';
     return {
@@ -40,26 +39,30 @@ function withExamples({ header, rows }: ListingTable): ListingFile['header'] {
   });
 }
 
-function sortOut(rows: (FileHome | RowNote)[]): { homes: FileHome[]; skipped: RowNote[] } {
-  const homes = new Map<string, FileHome>();
-  const skipped: RowNote[] = [];
-  const numberedByPlace = new Map<string, FileHome>();
-  rows.forEach((home) => {
-    if ('facts' in home && home.mlsNumber) numberedByPlace.set(placeKey(home.filledIn), home);
+/** Packs the rows as they come, so that a long file's homes are never all in memory. */
+async function readRows(table: Table, reading: Reading, repeats: Repeats) {
+  const top: TableRow[] = [];
+  const parcels: Parcel<FileHome | RowNote>[] = [];
+  const batch: (FileHome | RowNote)[] = [];
+  await table.forEachRow((row) => {
+    if (top.length < EXAMPLES_WITHIN_ROWS) top.push(row);
+    if (batch.length === ROWS_PER_BATCH) parcels.push(pack(batch.splice(0)));
+    const read = readRow(row, reading);
+    if ('facts' in read) repeats.note(read);
+    batch.push(read);
   });
-  rows.forEach((home) => {
-    if ('reason' in home) return skipped.push(home);
-    const key = identityOf(home.mlsNumber, home.filledIn);
-    const first = homes.get(key) ?? numberedByPlace.get(key);
-    if (!first) return homes.set(key, home);
-    // Some exports repeat a listing for each of its open houses.
-    if (home.mlsNumber) first.openHouses.push(...home.openHouses);
-    const reason = home.mlsNumber
-      ? `Row ${first.row} has the same MLS number.`
-      : `Row ${first.row} has the same address, and no MLS number tells them apart.`;
-    return skipped.push({ row: home.row, reason });
-  });
-  return { homes: [...homes.values()], skipped };
+  return { top, parcels: [...parcels, pack(batch)] };
+}
+
+function addRows(file: ListingFile, rows: (FileHome | RowNote)[]): void {
+  const homes = rows.filter((row) => 'facts' in row);
+  file.skipped.push(...rows.filter((row) => 'reason' in row));
+  if (homes.length > 0) file.homes.push(pack(homes));
+  for (const { facts, openHouses } of homes) {
+    file.lacks.city ||= !facts.city;
+    file.lacks.state ||= !facts.state;
+    file.isDayFirst ||= openHouses.some(({ day, start }) => showsDayFirst(day || start));
+  }
 }
 
 export async function readListingFile(
@@ -71,21 +74,23 @@ export async function readListingFile(
     ? readReso(bytes)
     : await readTable(bytes, { isKnownColumn, maxRows: MAX_IMPORT_ROWS });
   const columns = matchColumns(table.header, choices.columns);
-  const codeBook = new CodeBook(choices.codes);
+  const [codeBook, repeats] = [new CodeBook(choices.codes), new Repeats()];
   const reading = { width: table.header.length, columns, codeBook, choices, regions };
-  const { homes, skipped } = sortOut(table.rows.map((row) => readRow(row, reading)));
-  return {
-    header: withExamples(table),
+  const { top, parcels } = await readRows(table, reading, repeats);
+
+  const file: ListingFile = {
+    header: withExamples(table.header, top),
     columns,
     codes: codeBook.commonestFirst(),
-    isDayFirst: homes.some((home) =>
-      home.openHouses.some(({ day, start }) => showsDayFirst(day || start)),
-    ),
-    lacks: {
-      city: homes.some(({ facts }) => !facts.city),
-      state: homes.some(({ facts }) => !facts.state),
-    },
-    homes: pack(homes, HOMES_PER_BATCH),
-    skipped,
+    isDayFirst: false,
+    lacks: { city: false, state: false },
+    homes: [],
+    skipped: [],
   };
+  for (const parcel of parcels)
+    addRows(
+      file,
+      unpack(parcel).map((row) => ('facts' in row ? repeats.settle(row) : row)),
+    );
+  return file;
 }

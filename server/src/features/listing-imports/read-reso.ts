@@ -13,9 +13,9 @@ const NOT_RESO = {
 
 type Fields = Record<string, unknown>;
 
-export interface ListingTable extends Table {
-  /** Each of a row's open houses is a further list of cells under the same header. */
-  rows: (TableRow & { openHouses?: string[][] })[];
+export interface FileRow extends TableRow {
+  /** Each is a further list of cells under the same header. */
+  openHouses?: string[][];
 }
 
 const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
@@ -33,7 +33,7 @@ function readRecords(text: string): unknown[] | undefined {
 }
 
 /** A reply's properties as a table, with a column for each field that any of them has. */
-export function readReso(bytes: Uint8Array): ListingTable {
+export function readReso(bytes: Uint8Array): Table<FileRow> {
   const records = readRecords(readText(bytes)) ?? refuseField('file', NOT_RESO);
   limitRows(records.length, MAX_IMPORT_ROWS);
   const columns = new Map<string, number>();
@@ -57,5 +57,5 @@ export function readReso(bytes: Uint8Array): ListingTable {
       openHouses: expanded ? [expanded].flat().slice(-MAX_OPEN_HOUSES).map(toCells) : [],
     };
   });
-  return { header: [...columns.keys()], rows };
+  return { header: [...columns.keys()], forEachRow: (take) => rows.forEach(take) };
 }

@@ -7,7 +7,7 @@ import type { Columns } from './columns';
 import type { OpenHouseCells } from './dates';
 import { withoutBlanks, type Facts } from './facts';
 import { readFacts, readMayShowOnline, readMlsNumber } from './read-facts';
-import type { ListingTable } from './read-reso';
+import type { FileRow } from './read-reso';
 import { RowReader, shorten } from './row-reader';
 
 /** A row that describes a home for sale. */
@@ -57,7 +57,7 @@ function publicOpenHouse(row: RowReader): OpenHouseCells[] {
 }
 
 export function readRow(
-  { number, cells, openHouses = [] }: ListingTable['rows'][number],
+  { number, cells, openHouses = [] }: FileRow,
   { width, columns, codeBook, choices, regions }: Reading,
 ): FileHome | RowNote {
   const skip = (reason: string): RowNote => ({ row: number, reason });
