@@ -27,7 +27,7 @@ const endlessRow = (number: number): Refusal => ({
 function* partsOf(bytes: Uint8Array): Generator<string> {
   for (let start = 0, end; start < bytes.length; start = end) {
     end = bytes.indexOf(LINE_FEED, start + BYTES_PER_PART) + 1 || bytes.length;
-    yield readText(bytes.subarray(start, end)).replace(/\r\r?\n|\r/g, '\n');
+    yield readText(bytes.subarray(start, end));
   }
 }
 

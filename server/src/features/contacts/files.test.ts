@@ -24,6 +24,18 @@ const IPHONE = card(
   'NOTE:Yard\\, porch\\nNo stairs',
 );
 
+const ANDROID = card(
+  'VERSION:2.1',
+  'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:Roy;Ren=C3=',
+  '=A9e;;;',
+  'TEL;HOME:6175550112',
+  'TEL;CELL;PREF:6175550111',
+  'NOTE;ENCODING=QUOTED-PRINTABLE:Yard, porch=0D=0ANo stairs=',
+  '',
+  'EMAIL;PREF:renee@example.test',
+  'CATEGORIES:Buyer',
+);
+
 test.each(
   Object.entries({
     "Google's CSV": `First Name,Last Name,Notes,Labels,E-mail 1 - Value,Phone 1 - Label,Phone 1 - Value,Phone 2 - Label,Phone 2 - Value
@@ -34,17 +46,8 @@ Renée Roy,Renée,Roy,"Yard, porch\nNo stairs",* My Contacts ::: Buyer,renee@exa
 Renée;Roy;6175550100;6175550112;6175550111.0;Renee@example.test;Renée (renee@example.test);Buyer;"Yard, porch\nNo stairs"`,
     "an iPhone's vCard": IPHONE,
     'a vCard with bare line feeds': IPHONE.replaceAll('\r', ''),
-    "Android's vCard": card(
-      'VERSION:2.1',
-      'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:Roy;Ren=C3=',
-      '=A9e;;;',
-      'TEL;HOME:6175550112',
-      'TEL;CELL;PREF:6175550111',
-      'NOTE;ENCODING=QUOTED-PRINTABLE:Yard, porch=0D=0ANo stairs=',
-      '',
-      'EMAIL;PREF:renee@example.test',
-      'CATEGORIES:Buyer',
-    ),
+    "Android's vCard": ANDROID,
+    'an Android card with CR line ends and stray spaces': ANDROID.replaceAll('\r\n', '  \r'),
   }),
 )('%s gives the same contact, and importing it again changes nothing', async (_, content) => {
   const agent = await cast.agent();

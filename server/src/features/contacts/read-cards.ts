@@ -17,7 +17,7 @@ export const isCardFile = (bytes: Uint8Array): boolean =>
 function unfold(card: string): string[] {
   const lines: string[][] = [];
   let isBroken = false;
-  for (const part of card.split(/[\r\n]+/)) {
+  for (const part of card.split(/\n+/)) {
     const line = lines.at(-1);
     const isFolded = /^[ \t]/.test(part);
     const pieces: string[] = line && (isBroken || isFolded) ? line : [];
@@ -74,7 +74,7 @@ function readOrExplain(card: string): Omit<Entry, 'place'> | Omit<Unusable, 'pla
   const end = card.search(CARD_END);
   if (end < 0) return { reason: 'The card is cut off before its end.' };
   // A soft break before an empty line ends the value. Long blanks slow the library quadratically.
-  const lines = unfold(card.slice(0, end).replace(/=(?=\r?\n\r?\n)/g, ''))
+  const lines = unfold(card.slice(0, end).replace(/=[ \t]{0,8}\n[ \t]{0,8}(?=\n)/g, ''))
     .join('\r\n')
     .replace(/[^\S\r\n]{20,}/g, ' ');
   if (lines.length > MAX_CARD_CHARACTERS) return { reason: 'The card holds too much text.' };
