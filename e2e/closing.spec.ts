@@ -1,7 +1,10 @@
 import { addDays, dayInWords } from '@open-house/contract/core/days';
 import { dayOf } from '@open-house/contract/core/time';
 import { addBusinessDays } from '@open-house/contract/closings/business-days';
+import { usualClosingDay } from '@open-house/contract/closings/usual-steps';
+import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { pdfOf } from '../server/src/features/compliance/paperwork.test-data';
 import {
   choose,
   expect,
@@ -37,6 +40,9 @@ test('a sale goes from accepted offer to closed, as agent, buyer and seller see 
   await sees(seller, 'No accepted offer yet');
 
   await type(agent, 'Acceptance date', addDays(today, -9));
+  await expect(agent.getByLabel('Closing date')).toHaveValue(
+    usualClosingDay('MA', addDays(today, -9)),
+  );
   await type(agent, 'Closing date', addDays(today, 30));
   await tap(agent, 'Offer accepted');
   await expect(stepOn(seller, 'Home inspection')).toContainText('Overdue');
@@ -61,6 +67,8 @@ test('a sale goes from accepted offer to closed, as agent, buyer and seller see 
   await expect(buyer.getByRole('checkbox')).toHaveCount(0);
 
   await stepOn(agent, 'Closing').getByRole('button').click();
+  await type(agent, 'Step', 'Settlement');
+  await follow(agent.getByRole('dialog'), 'Move the closing date');
   await type(agent, 'Closing date', addDays(today, 1));
   await sees(agent, `From ${dayInWords(addDays(today, 29))} to ${dayInWords(today)}`);
   await sees(agent, 'which is after this closing date');
@@ -70,7 +78,8 @@ test('a sale goes from accepted offer to closed, as agent, buyer and seller see 
 
   await tap(agent, 'Update');
   await type(agent, 'Estimate sent on', addDays(today, -8));
-  await type(agent, 'Disclosure sent on', today);
+  await tap(agent, 'Save');
+  await tap(agent, 'Closing Disclosure to the buyer', 'checkbox');
   await tap(agent, 'Save');
   await sees(agent, 'Choose one.');
   await choose(agent, 'Disclosure sent by', 'Mail');
@@ -79,16 +88,32 @@ test('a sale goes from accepted offer to closed, as agent, buyer and seller see 
   await sees(buyer, `The first date that works is ${firstThatWorks}.`);
   await tap(agent, `Move to ${firstThatWorks}`);
   await tap(agent, 'Save the dates');
-  await expect(stepOn(buyer, 'Closing')).toContainText(firstThatWorks);
+  await expect(stepOn(buyer, 'Settlement')).toContainText(firstThatWorks);
   await expect(shown(buyer, 'Closing is at risk')).toHaveCount(0);
   expect((await download(buyer, 'Add the dates to your calendar', 'link')).name).toBe(
     'Closing on 12 Elm Street.ics',
   );
 
+  const { items } = await house.agent.call(complianceApi.checklist, { listingId });
+  for (const { id } of items.filter(({ duty }) => duty === 'sign').slice(0, 2))
+    await house.agent.call(complianceApi.attach, { disclosureId: id, file: pdfOf(id) });
+  await follow(agent, 'Disclosures');
+  await tap(agent, 'Deliver 2 PDFs to the buyer');
+  await tap(agent, 'Deliver');
+  await expect(shown(buyer, 'To acknowledge')).toHaveCount(2);
+  await shown(buyer, 'To acknowledge').first().click();
+  for (const onward of ['Next document', 'Done']) {
+    await tap(buyer, 'Read the PDF');
+    await tap(buyer, 'Acknowledge as Priya Shah');
+    await tap(buyer, onward);
+  }
+  await tap(agent, 'Back');
+  await sees(seller, `${items.length - 4} of ${items.length} outstanding`);
+
   await tap(agent, 'Finish the closing');
   await tap(agent, 'Yes, it has closed');
   for (const page of [agent, buyer, seller])
-    await expect(stepOn(page, 'Closing')).toContainText('Done');
+    await expect(stepOn(page, 'Settlement')).toContainText('Done');
   expect((await house.agent.call(listingsApi.get, { listingId })).status).toBe('closed');
 });
 

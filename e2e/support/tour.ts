@@ -32,7 +32,7 @@ export const TOUR = {
     '/compare': 'Set aside',
     '/activity': 'Showing confirmed',
     '/closings': 'steps done',
-    '/disclosures/documents/[documentId]': 'Fingerprint',
+    '/disclosures/documents/[documentId]': 'Version 1',
     '/buyer-profile': 'First-time buyer?',
     '/anonymous-code': 'Buyer #',
     '/link-agent': 'Northlight Homes',

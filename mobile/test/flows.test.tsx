@@ -176,7 +176,7 @@ test('an agent accepts an offer, ticks a step and records a correction', async (
 test('a PDF over 20 MB is refused before it is sent, and a notice is marked as posted', async () => {
   const { agent, listing } = await cast.openHouse();
   const { picker } = await renderApp(agent, `/listings/${listing.id}/disclosures`);
-  picker.chooseDocument.mockResolvedValue([{ name: 'scan.pdf', bytes: 21 * 1024 * 1024 }]);
+  picker.chooseDocument.mockResolvedValue([{ name: 'scan.pdf', file: { size: 21 * 1024 * 1024 } }]);
   await press(/Agency notice on display/, 'link');
   await press('Attach a PDF');
   await sees(/That file is over 20 MB/);

@@ -59,8 +59,7 @@ const customOf = (state: string): Custom => CUSTOMS[state] ?? ELSEWHERE;
 export const usualDaysToClose = (state: string): number => customOf(state).daysToClose;
 
 /** Banks and registries are shut at weekends and on federal holidays. */
-export const isBankingDay = (day: Day): boolean =>
-  isBusinessDay(day) && weekdayOf(day) !== SATURDAY;
+const isBankingDay = (day: Day): boolean => isBusinessDay(day) && weekdayOf(day) !== SATURDAY;
 
 /** The first banking day once the state's usual time has passed. */
 export function usualClosingDay(state: string, acceptedOn: Day): Day {

@@ -84,6 +84,10 @@ export type Checklist = InferType<typeof checklist>;
 export const isOutstanding = ({ status }: ComplianceItem): boolean =>
   ['not_delivered', 'not_posted', 'with_visitors', 'awaiting'].includes(status);
 
+/** It has a PDF for the accepted buyer to acknowledge, which they do not hold yet. */
+export const isReadyForBuyer = (item: ComplianceItem): boolean =>
+  item.duty === 'sign' && item.version !== null && isOutstanding(item) && !item.hasReachedBuyer;
+
 export const isSetAside = ({ status }: ComplianceItem): boolean =>
   status === 'not_applicable' || status === 'no_longer_listed';
 

@@ -1,38 +1,61 @@
-import { CLOSING_STATUSES, type Closing } from '@open-house/contract/closings/closing';
+import { CLOSING_STATUSES, isUnderWay, type Closing } from '@open-house/contract/closings/closing';
 import { isOverdue } from '@open-house/contract/closings/milestone';
-import { dateInWords, dayInWords, distanceInWords } from '@open-house/contract/core/days';
-import { dotted } from '@open-house/contract/core/words';
+import { dateInWords, dayInWords, distanceInWords, type Day } from '@open-house/contract/core/days';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
+import { IconLine } from '@/ui/icon-line';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import type { Action } from '@/ui/use-action';
 import { useToday } from './use-today';
 
-export function ClosingCard({
-  closing,
-  onPress,
-}: {
-  closing: Closing;
-  onPress?: Action;
-}): ReactElement {
-  const { listing, status, closingOn, milestones, buyerName, yourRole } = closing;
-  const today = useToday(listing);
-  const done = milestones.filter((step) => step.done).length;
-  const overdue =
-    status === 'open' ? milestones.filter((step) => isOverdue(step, today)).length : 0;
-  const [lead, headline] = {
-    open: [
+function standingOf(closing: Closing, today: Day): [lead: string, headline: string] {
+  const { status, closingOn } = closing;
+  if (isUnderWay(closing))
+    return [
       `Closing ${closingOn < today ? 'was due ' : ''}${distanceInWords(closingOn, today)}`,
       dayInWords(closingOn),
-    ],
-    closed: [dateInWords(closingOn), CLOSING_STATUSES.closed],
-    fell_through: [`Was to close ${dateInWords(closingOn)}`, CLOSING_STATUSES.fell_through],
-  }[status];
+    ];
+  return [
+    `${status === 'closed' ? '' : 'Was to close '}${dateInWords(closingOn)}`,
+    status === 'open' ? 'On hold' : CLOSING_STATUSES[status],
+  ];
+}
+
+function Progress({ closing, today }: { closing: Closing; today: Day }): ReactElement {
+  const { milestones } = closing;
+  const done = milestones.filter((step) => step.done).length;
+  const overdue = milestones.filter((step) => isOverdue(step, today)).length;
+  return (
+    <Column gap={2}>
+      <ProgressBar label="Steps done" share={done / milestones.length} />
+      <Row wrap justify="space-between" gap={2}>
+        <Text size="small" color="muted">
+          {done} of {milestones.length} steps done
+        </Text>
+        {overdue > 0 && <Badge tone="danger" icon={CircleAlert} label={`${overdue} overdue`} />}
+      </Row>
+    </Column>
+  );
+}
+
+interface ClosingCardProps {
+  closing: Closing;
+  /** In a list, where the card also names the next step. */
+  onPress?: Action;
+}
+
+export function ClosingCard({ closing, onPress }: ClosingCardProps): ReactElement {
+  const { listing, milestones, buyerName, yourRole } = closing;
+  const today = useToday(listing);
+  const [lead, headline] = standingOf(closing, today);
+  const next = onPress && isUnderWay(closing) && milestones.find(({ done }) => !done);
   return (
     <Card onPress={onPress}>
       <HomeHeading home={listing} />
@@ -42,16 +65,11 @@ export function ClosingCard({
         </Text>
         <Text size="display">{headline}</Text>
       </Column>
-      <ProgressBar label="Steps done" share={done / milestones.length} />
-      <Row wrap justify="space-between" gap={2}>
-        <Text size="small" color="muted">
-          {dotted(
-            `${done} of ${milestones.length} steps done`,
-            yourRole !== 'buyer' && buyerName && `Buyer: ${buyerName}`,
-          )}
-        </Text>
-        {overdue > 0 && <Badge tone="danger" icon={CircleAlert} label={`${overdue} overdue`} />}
-      </Row>
+      {isUnderWay(closing) && <Progress closing={closing} today={today} />}
+      {next && <IconLine icon={CalendarClock} color="text" text={`Next: ${next.title}`} />}
+      {yourRole !== 'buyer' && buyerName && (
+        <IconLine icon={Handshake} color="text" text={`Buyer: ${buyerName}`} />
+      )}
     </Card>
   );
 }

@@ -5,7 +5,9 @@ import { WithClosing } from './with-closing';
 export function ClosingScreen(): ReactElement {
   return (
     <WithClosing title={TRACKER_TITLE}>
-      {(closing) => <Tracker title={TRACKER_TITLE} closing={closing} />}
+      {(closing, refresh) => (
+        <Tracker title={TRACKER_TITLE} closing={closing} onRefresh={refresh} />
+      )}
     </WithClosing>
   );
 }

@@ -9,9 +9,11 @@ import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { CopyCard } from '@/features/compliance/copy-card';
 import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { PagedItems } from '@/ui/paged-items';
+import { Pane, Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { ClosingCard } from './closing-card';
@@ -22,7 +24,7 @@ const TITLE = 'Closings';
 const EMPTY_HINTS = {
   agent: {
     closings:
-      "Record an accepted offer from a listing's closing tracker. Your clients' purchases show here too.",
+      "Open a listing and tap Closing to record an accepted offer. Your clients' purchases show here too.",
     documents: 'Disclosures delivered to your clients show here.',
   },
   consumer: {
@@ -46,34 +48,46 @@ function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
   return (
     <Screen
       title={TITLE}
+      wide
       onRefresh={() => Promise.all([closings.refetch(), copies.refetch()])}
-      footer={
-        !isAgent && (
-          <Button
-            kind="secondary"
-            label="Enter invitation code"
-            onPress={() => setTypingCode(true)}
-          />
-        )
-      }
     >
       {isAgent && code && (
         <Notice text="That invitation is for the buyer. Pass it on, and their closing shows here once they join." />
       )}
-      <PagedItems
-        query={closings}
-        renderItem={(closing) => (
-          <ClosingCard closing={closing} onPress={() => router.push(`/closings/${closing.id}`)} />
-        )}
-        empty={<Empty icon={KeyRound} title="No closing yet" hint={hints.closings} />}
-      />
-      <Section title={isAgent ? "Clients' documents" : 'Documents'}>
-        <PagedItems
-          query={copies}
-          renderItem={(copy) => <CopyCard copy={copy} />}
-          empty={<Notice icon={FileText} text={hints.documents} />}
-        />
-      </Section>
+      <Panes>
+        <Pane>
+          <PagedItems
+            query={closings}
+            renderItem={(closing) => (
+              <ClosingCard
+                closing={closing}
+                onPress={() => router.push(`/closings/${closing.id}`)}
+              />
+            )}
+            empty={
+              <Card flush>
+                <Empty icon={KeyRound} title="No closing yet" hint={hints.closings} />
+              </Card>
+            }
+          />
+          {!isAgent && (
+            <Button
+              kind="secondary"
+              label="Enter invitation code"
+              onPress={() => setTypingCode(true)}
+            />
+          )}
+        </Pane>
+        <Pane>
+          <Section title={isAgent ? "Clients' documents" : 'Documents'}>
+            <PagedItems
+              query={copies}
+              renderItem={(copy) => <CopyCard copy={copy} />}
+              empty={<Notice icon={FileText} text={hints.documents} />}
+            />
+          </Section>
+        </Pane>
+      </Panes>
       {!isAgent && (isTypingCode || code) && <JoinSheet code={code} onClose={stopJoining} />}
     </Screen>
   );

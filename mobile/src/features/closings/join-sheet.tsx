@@ -1,5 +1,4 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
-import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
@@ -9,17 +8,19 @@ import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 export function JoinSheet({ code, onClose }: { code?: string; onClose: () => void }): ReactElement {
   const { displayName } = useUser();
   const join = useWrite(closingsApi.join);
+  const { push } = useScreenRouter();
   const form = useForm({
     schema: closingsApi.join.input,
     defaults: { code },
     async onSubmit(input) {
       const { id } = await join(input);
       onClose();
-      router.push(`/closings/${id}`);
+      push(`/closings/${id}`);
     },
   });
   return (

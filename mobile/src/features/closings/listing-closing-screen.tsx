@@ -19,7 +19,10 @@ export function ListingClosingScreen(): ReactElement {
       {({ listing, closing }) => {
         if (isAgent && isOnMarket(listing.status) && closing?.status !== 'open')
           return <AcceptOfferForm listing={listing} lastSale={closing} />;
-        if (closing) return <Tracker title={TRACKER_TITLE} closing={closing} />;
+        if (closing)
+          return (
+            <Tracker title={TRACKER_TITLE} closing={closing} onRefresh={() => query.refetch()} />
+          );
         const hint = isAgent
           ? 'Once this listing is on the market, you can record an accepted offer here.'
           : 'When your agent records an accepted offer, every step to closing shows here.';

@@ -8,21 +8,27 @@ import {
   SENDING_METHODS,
   type Mortgage,
 } from '@open-house/contract/closings/mortgage';
+import type { LenderForm } from '@open-house/contract/closings/mortgage-clock';
+import { dayInWords } from '@open-house/contract/core/days';
+import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
+import { HomeHeading } from '@/features/listings/home-heading';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { CheckboxField, ChoiceField } from '@/ui/form/choice-field';
 import { DayField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm, type Form } from '@/ui/form/use-form';
-import { Section } from '@/ui/layout';
-import { goBack } from '@/ui/screen';
+import { Column, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { FINANCING } from './financing';
+import { markSent } from './mark-sent';
+import { useToday } from './use-today';
 import { WithClosing } from './with-closing';
 
 const TITLE = 'Mortgage clock';
@@ -98,21 +104,15 @@ function Corrections({ form }: PartProps): ReactElement {
   );
 }
 
-function MortgageForm({ closing }: { closing: Closing }): ReactElement {
-  const save = useWrite(closingsApi.saveMortgage);
-  const form = useForm({
-    schema: mortgage,
-    defaults: closing.mortgage,
-    onSubmit: (facts) => save({ closingId: closing.id, ...facts }).then(goBack),
-  });
-  const financed = useWatch({ control: form.control, name: 'financed' });
+function EstimateFields({ form }: PartProps): ReactElement {
+  const appliedOn = useWatch({ control: form.control, name: 'appliedOn' });
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Save">
-      <ChoiceField form={form} name="financed" {...FINANCING} />
-      {financed && (
-        <>
-          <Section title="Loan Estimate" />
-          <DayField optional form={form} name="appliedOn" label="Buyer applied on" />
+    <>
+      <Section title="Loan Estimate" />
+      <DayField optional form={form} name="appliedOn" label="Buyer applied on" />
+      <DayField optional form={form} name="estimateSentOn" label="Estimate sent on" />
+      {appliedOn && (
+        <Column gap={1}>
           <ChoiceField
             form={form}
             name="lenderWeek"
@@ -124,7 +124,31 @@ function MortgageForm({ closing }: { closing: Closing }): ReactElement {
             name="lenderOpensOnHolidays"
             label="Also on federal holidays"
           />
-          <DayField optional form={form} name="estimateSentOn" label="Estimate sent on" />
+        </Column>
+      )}
+    </>
+  );
+}
+
+function MortgageForm({ closing }: { closing: Closing }): ReactElement {
+  // A tick on the timeline names the form that was sent.
+  const { sent } = useLocalSearchParams<{ sent?: LenderForm }>();
+  const save = useWrite(closingsApi.saveMortgage);
+  const { goBack } = useScreenRouter();
+  const today = useToday(closing.listing);
+  const form = useForm({
+    schema: mortgage,
+    defaults: sent ? markSent(closing.mortgage, sent, today) : closing.mortgage,
+    onSubmit: (facts) => save({ closingId: closing.id, ...facts }).then(goBack),
+  });
+  const financed = useWatch({ control: form.control, name: 'financed' });
+  return (
+    <FormScreen title={TITLE} form={form} submitLabel="Save">
+      <HomeHeading home={closing.listing} detail={`Closing ${dayInWords(closing.closingOn)}`} />
+      {!sent && <ChoiceField form={form} name="financed" {...FINANCING} />}
+      {financed && (
+        <>
+          {sent !== 'closing_disclosure' && <EstimateFields form={form} />}
           <Section title="Closing Disclosure" />
           <SendingFields form={form} path="disclosure" what="Disclosure" />
           <Corrections form={form} />

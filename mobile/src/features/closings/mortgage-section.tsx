@@ -1,4 +1,4 @@
-import type { Closing } from '@open-house/contract/closings/closing';
+import { isUnderWay, type Closing } from '@open-house/contract/closings/closing';
 import { CORRECTION_REASONS, type Sending } from '@open-house/contract/closings/mortgage';
 import {
   disclosureDeadlines,
@@ -6,56 +6,15 @@ import {
   readMortgageClock,
   receiptOf,
 } from '@open-house/contract/closings/mortgage-clock';
-import { dayInWords, type Day } from '@open-house/contract/core/days';
+import { dayInWords } from '@open-house/contract/core/days';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Divider, Row, Section } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
+import { Column, Divider, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { DateLine } from './date-line';
 import { useToday } from './use-today';
-
-export function RiskNotice({
-  closing,
-  offersMove,
-}: {
-  closing: Closing;
-  offersMove?: boolean;
-}): ReactElement | null {
-  const { id, listing, mortgage, closingOn } = closing;
-  const { risk, earliestClosing } = readMortgageClock(mortgage, closingOn, useToday(listing));
-  if (!risk) return null;
-  return (
-    <Notice
-      tone="warning"
-      title="Closing is at risk"
-      text={risk}
-      action={
-        offersMove && (
-          <Button
-            compact
-            label={`Move to ${dayInWords(earliestClosing)}`}
-            onPress={() => router.push(`/closings/${id}/move?to=${earliestClosing}`)}
-          />
-        )
-      }
-    />
-  );
-}
-
-function DateLine({ label, day }: { label: string; day: Day | null | undefined }): ReactElement {
-  return (
-    <Row accessible role="group" aria-label={label} align="flex-start">
-      <Text size="small" color="muted" grow>
-        {label}
-      </Text>
-      <Text size="small" bold={Boolean(day)} color={day ? 'text' : 'muted'}>
-        {day ? dayInWords(day) : 'Not recorded'}
-      </Text>
-    </Row>
-  );
-}
 
 function SendingLines({ sending }: { sending: Sending }): ReactElement {
   return (
@@ -66,14 +25,26 @@ function SendingLines({ sending }: { sending: Sending }): ReactElement {
   );
 }
 
-function ClockCard({
-  closing: { listing, mortgage, closingOn },
-}: {
-  closing: Closing;
-}): ReactElement {
+function EarliestClosing({ closing }: { closing: Closing }): ReactElement {
+  const { listing, mortgage, closingOn } = closing;
+  const { earliestClosing, isAllSent } = readMortgageClock(mortgage, closingOn, useToday(listing));
+  return (
+    <Column gap={0}>
+      <Text bold>Earliest lawful closing</Text>
+      <Text size="title">{dayInWords(earliestClosing)}</Text>
+      <Text size="small" color="muted">
+        {isAllSent
+          ? 'By the dates recorded here. The lender has the last word.'
+          : 'If the buyer is handed what is missing today.'}
+      </Text>
+    </Column>
+  );
+}
+
+function ClockCard({ closing }: { closing: Closing }): ReactElement {
+  const { mortgage, closingOn } = closing;
   const { appliedOn, estimateSentOn, disclosure, corrections } = mortgage;
   const { receiveBy, mailBy } = disclosureDeadlines(closingOn);
-  const { earliestClosing, isAllSent } = readMortgageClock(mortgage, closingOn, useToday(listing));
   const estimateDue = appliedOn && estimateDueOn(appliedOn, mortgage);
   const wasLate = estimateDue && estimateSentOn && estimateSentOn > estimateDue;
   return (
@@ -94,14 +65,12 @@ function ClockCard({
           <SendingLines sending={correction} />
         </Fragment>
       ))}
-      <Notice
-        title={`Earliest lawful closing: ${dayInWords(earliestClosing)}`}
-        text={
-          isAllSent
-            ? 'By the dates recorded here. The lender has the last word.'
-            : 'If the buyer is handed what is missing today.'
-        }
-      />
+      {isUnderWay(closing) && (
+        <>
+          <Divider />
+          <EarliestClosing closing={closing} />
+        </>
+      )}
     </Card>
   );
 }
@@ -114,7 +83,7 @@ export function MortgageSection({
   canEdit: boolean;
 }): ReactElement | null {
   const { financed } = closing.mortgage;
-  if (!financed && !canEdit) return null;
+  if (!canEdit && (!financed || closing.status === 'fell_through')) return null;
   return (
     <Section
       title="Mortgage clock"

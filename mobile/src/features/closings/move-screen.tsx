@@ -15,9 +15,10 @@ import { useForm } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
-import { goBack } from '@/ui/screen';
+import { Pane, Panes } from '@/ui/panes';
 import { Text } from '@/ui/text';
-import { RiskNotice } from './mortgage-section';
+import { useScreenRouter } from '@/ui/use-screen-router';
+import { RiskNotice } from './risk-notice';
 import { WithClosing } from './with-closing';
 
 const TITLE = 'Move the closing';
@@ -58,6 +59,7 @@ function Preview({ closing, dates }: { closing: Closing; dates: SaleDates }): Re
 function MoveForm({ closing }: { closing: Closing }): ReactElement {
   const { to } = useLocalSearchParams<{ to?: string }>();
   const move = useWrite(closingsApi.move);
+  const { goBack } = useScreenRouter();
   const form = useForm({
     schema: saleDates,
     defaults: {
@@ -68,16 +70,23 @@ function MoveForm({ closing }: { closing: Closing }): ReactElement {
   });
   const dates = useWatch({ control: form.control });
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Save the dates">
-      <HomeHeading home={closing.listing} detail={`Now closing ${dayInWords(closing.closingOn)}`} />
-      <DayField form={form} name="acceptedOn" label="Acceptance date" />
-      <DayField
-        form={form}
-        name="closingOn"
-        label="Closing date"
-        hint="Everyone who follows this sale is told."
-      />
-      {saleDates.isValidSync(dates) && <Preview closing={closing} dates={dates} />}
+    <FormScreen title={TITLE} wide form={form} submitLabel="Save the dates">
+      <Panes>
+        <Pane>
+          <HomeHeading
+            home={closing.listing}
+            detail={`Now closing ${dayInWords(closing.closingOn)}`}
+          />
+          <DayField
+            form={form}
+            name="closingOn"
+            label="Closing date"
+            hint="Everyone who follows this sale is told."
+          />
+          <DayField form={form} name="acceptedOn" label="Acceptance date" />
+        </Pane>
+        <Pane>{saleDates.isValidSync(dates) && <Preview closing={closing} dates={dates} />}</Pane>
+      </Panes>
     </FormScreen>
   );
 }

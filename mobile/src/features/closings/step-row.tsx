@@ -1,4 +1,4 @@
-import type { Closing } from '@open-house/contract/closings/closing';
+import { isUnderWay, type Closing } from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import {
   DUE_SOON_DAYS,
@@ -8,24 +8,24 @@ import {
 } from '@open-house/contract/closings/milestone';
 import { addDays, dayInWords } from '@open-house/contract/core/days';
 import { dotted } from '@open-house/contract/core/words';
+import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { IconButton } from '@/ui/button';
-import { Icon, type IconType } from '@/ui/icon';
+import type { IconType } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { TimelineStep } from '@/ui/timeline';
 import type { Action } from '@/ui/use-action';
 import { DueBadge } from './due-badge';
-import { useFinishSale } from './end-sale-buttons';
+import { useFinishSale } from './use-finish-sale';
 import { useToday } from './use-today';
 
 const ICONS: Record<MilestoneKind, IconType> = {
@@ -42,16 +42,22 @@ interface StepRowProps {
   onEdit?: Action;
 }
 
-function Tick({ closing, step, onEdit }: Required<StepRowProps>): ReactElement {
-  const { id: milestoneId, closingId, kind, title, done } = step;
-  const tick = useWrite(closingsApi.tickStep);
-  const actions: Record<MilestoneKind, Action> = {
-    step: () => tick({ closingId, milestoneId, done: !done }),
+function Tick({ closing, step }: StepRowProps): ReactElement {
+  const { id: milestoneId, closingId, kind, title } = step;
+  const tickStep = useWrite(closingsApi.tickStep);
+  const finishSale = useFinishSale(closing);
+  // On a weak signal, the box would otherwise seem not to have felt the tap.
+  const [saving, setSaving] = useState<{ done: boolean }>();
+  const { done } = saving ?? step;
+
+  async function tick(): Promise<void> {
+    if (kind === 'closing') return finishSale();
     // The mortgage clock needs the day and the manner, not just a tick.
-    loan_estimate: onEdit,
-    closing_disclosure: onEdit,
-    closing: useFinishSale(closing),
-  };
+    if (kind !== 'step') return router.push(`/closings/${closingId}/mortgage?sent=${kind}`);
+    setSaving({ done: !done });
+    await tickStep({ closingId, milestoneId, done: !done }).finally(() => setSaving(undefined));
+  }
+
   return (
     <IconButton
       role="checkbox"
@@ -59,7 +65,7 @@ function Tick({ closing, step, onEdit }: Required<StepRowProps>): ReactElement {
       label={title}
       icon={done ? SquareCheck : Square}
       color={done ? 'action' : 'outline'}
-      onPress={actions[kind]}
+      onPress={tick}
     />
   );
 }
@@ -67,7 +73,7 @@ function Tick({ closing, step, onEdit }: Required<StepRowProps>): ReactElement {
 export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
   const { kind, title, due, done } = step;
   const today = useToday(closing.listing);
-  const isPending = closing.status === 'open' && !done;
+  const isPending = isUnderWay(closing) && !done;
   const isLate = isPending && isOverdue(step, today);
   const words = (
     <>
@@ -78,7 +84,6 @@ export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
         <Text size="small" color={isLate ? 'danger' : 'muted'}>
           {dotted(dayInWords(due), done && 'Done')}
         </Text>
-        {onEdit && <Icon of={Pencil} size={14} color="muted" />}
         {isPending && due <= addDays(today, DUE_SOON_DAYS) && <DueBadge due={due} today={today} />}
       </Row>
     </>

@@ -1,5 +1,7 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { stepInput, type Milestone, type StepInput } from '@open-house/contract/closings/milestone';
+import { dayInWords } from '@open-house/contract/core/days';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { Button } from '@/ui/button';
@@ -9,7 +11,16 @@ import { DayField } from '@/ui/form/date-field';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
+import { ListRow, RowGroup } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
+import { useScreenRouter } from '@/ui/use-screen-router';
+
+/** Where the date of each step that the agent does not set is changed. */
+const DATE_SOURCES = {
+  closing: { screen: 'move', title: 'Move the closing date' },
+  closing_disclosure: { screen: 'move', title: 'Follows the closing date' },
+  loan_estimate: { screen: 'mortgage', title: 'Follows the loan application' },
+};
 
 interface StepSheetProps {
   closingId: string;
@@ -23,12 +34,25 @@ export function StepSheet({ closingId, step, onClose }: StepSheetProps): ReactEl
   const editStep = useWrite(closingsApi.editStep);
   const removeStep = useWrite(closingsApi.removeStep);
   const confirm = useConfirm();
+  const { push } = useScreenRouter();
+  const source = step && step.kind !== 'step' && DATE_SOURCES[step.kind];
 
-  async function save(input: StepInput): Promise<void> {
+  async function save({ title, due, followsClosing }: StepInput): Promise<void> {
+    const timing = { due, followsClosing };
     await (step
-      ? editStep({ ...input, closingId, milestoneId: step.id })
-      : addStep({ ...input, closingId }));
+      ? editStep({ closingId, milestoneId: step.id, title, ...(!source && timing) })
+      : addStep({ closingId, title, ...timing }));
     onClose();
+  }
+  const form = useForm({ schema: stepInput, defaults: step, onSubmit: save });
+
+  async function changeDate(screen: string): Promise<void> {
+    const open = (): void => push(`/closings/${closingId}/${screen}`);
+    // A name that was typed is saved on the way.
+    if (form.getValues('title') !== step?.title)
+      return form.handleSubmit((input) => save(input).then(open))();
+    onClose();
+    open();
   }
 
   async function remove({ id: milestoneId, title }: Milestone): Promise<void> {
@@ -41,7 +65,6 @@ export function StepSheet({ closingId, step, onClose }: StepSheetProps): ReactEl
     if (await confirm(question)) await removeStep({ closingId, milestoneId });
   }
 
-  const form = useForm({ schema: stepInput, defaults: step, onSubmit: save });
   return (
     <Sheet
       title={step ? 'Edit step' : 'Add a step'}
@@ -49,13 +72,28 @@ export function StepSheet({ closingId, step, onClose }: StepSheetProps): ReactEl
       footer={
         <>
           <Submit form={form} label="Save step" />
-          {step && <Button kind="quiet" label="Remove step" onPress={() => remove(step)} />}
+          {step && !source && (
+            <Button kind="quiet" label="Remove step" onPress={() => remove(step)} />
+          )}
         </>
       }
     >
-      <TextField form={form} name="title" label="Step" />
-      <DayField form={form} name="due" label="Due date" />
-      <CheckboxField form={form} name="followsClosing" label="Moves with the closing date" />
+      <TextField form={form} name="title" label="Step" autoFocus={!step} />
+      {source ? (
+        <RowGroup>
+          <ListRow
+            icon={CalendarClock}
+            title={source.title}
+            detail={`Due ${dayInWords(step.due)}`}
+            onPress={() => changeDate(source.screen)}
+          />
+        </RowGroup>
+      ) : (
+        <>
+          <DayField form={form} name="due" label="Due date" />
+          <CheckboxField form={form} name="followsClosing" label="Moves with the closing date" />
+        </>
+      )}
     </Sheet>
   );
 }

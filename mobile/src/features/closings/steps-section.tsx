@@ -1,7 +1,6 @@
 import type { Closing } from '@open-house/contract/closings/closing';
 import type { Milestone } from '@open-house/contract/closings/milestone';
 import { dayInWords } from '@open-house/contract/core/days';
-import { router } from 'expo-router';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -22,11 +21,6 @@ export function StepsSection({
   const { id, acceptedOn, milestones } = closing;
   const [editing, setEditing] = useState<{ step?: Milestone }>();
 
-  function edit(step: Milestone): void {
-    if (step.kind === 'step') setEditing({ step });
-    else router.push(`/closings/${id}/${step.kind === 'closing' ? 'move' : 'mortgage'}`);
-  }
-
   return (
     <Section
       title="Timeline"
@@ -42,6 +36,11 @@ export function StepsSection({
         )
       }
     >
+      {canEdit && (
+        <Text size="small" color="muted">
+          Tick a step once it is done, or tap it to change it.
+        </Text>
+      )}
       <Column gap={0}>
         <TimelineStep icon={Handshake}>
           <Column gap={0}>
@@ -56,7 +55,7 @@ export function StepsSection({
             key={step.id}
             closing={closing}
             step={step}
-            onEdit={canEdit ? () => edit(step) : undefined}
+            onEdit={canEdit ? () => setEditing({ step }) : undefined}
           />
         ))}
       </Column>

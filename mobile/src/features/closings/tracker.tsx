@@ -1,57 +1,76 @@
-import type { Closing } from '@open-house/contract/closings/closing';
-import { closingsApi } from '@open-house/contract/closings/endpoints';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import FileCheck from 'lucide-react-native/icons/file-check';
+import { isUnderWay, type Closing } from '@open-house/contract/closings/closing';
+import { LISTING_STATUSES } from '@open-house/contract/listings/listing';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { useDownload } from '@/api/writes';
 import { PushPrompt } from '@/features/notifications/push-prompt';
-import { ListRow, RowGroup } from '@/ui/list-row';
-import { RouteRow } from '@/ui/route-row';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Pane, Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
-import { InviteBuyerCard, RemoveBuyerRow } from './buyer-rows';
+import type { Action } from '@/ui/use-action';
 import { ClosingCard } from './closing-card';
-import { EndSaleButtons } from './end-sale-buttons';
-import { MortgageSection, RiskNotice } from './mortgage-section';
+import { InviteBuyerCard } from './invite-buyer-card';
+import { MortgageSection } from './mortgage-section';
+import { PaperworkSection } from './paperwork-section';
+import { RiskNotice } from './risk-notice';
+import { SaleRows } from './sale-rows';
 import { StepsSection } from './steps-section';
+import { useFinishSale } from './use-finish-sale';
+import { useToday } from './use-today';
 
-export function Tracker({ title, closing }: { title: string; closing: Closing }): ReactElement {
-  const { id: closingId, listing, status, yourRole, buyerName } = closing;
-  const exportDates = useDownload(closingsApi.calendar);
-  const isOpen = status === 'open';
-  const canEdit = isOpen && yourRole === 'agent';
-  const isSelling = yourRole === 'agent' || yourRole === 'seller';
+interface TrackerProps {
+  title: string;
+  closing: Closing;
+  onRefresh: Action;
+}
+
+function OnHoldNotice({ closing: { listing, yourRole } }: { closing: Closing }): ReactElement {
+  const wayOut = yourRole === 'agent' ? ' Finish the closing or end the sale, below.' : '';
   return (
-    <Screen title={title}>
-      <ClosingCard closing={closing} />
-      {isOpen && <RiskNotice closing={closing} offersMove={canEdit} />}
-      {canEdit && !buyerName && <InviteBuyerCard closing={closing} />}
-      {isOpen && <PushPrompt reason="Get a reminder before each deadline." />}
-      <StepsSection closing={closing} canEdit={canEdit} />
-      {isOpen && <MortgageSection closing={closing} canEdit={canEdit} />}
-      <RowGroup>
-        <RouteRow
-          icon={FileCheck}
-          title={isSelling ? 'Disclosures' : 'Documents'}
-          route={isSelling ? `/listings/${listing.id}/disclosures` : '/closings'}
-        />
-        {isOpen && (
-          <ListRow
-            icon={CalendarPlus}
-            title="Add the dates to your calendar"
-            onPress={() => exportDates({ closingId })}
-          />
-        )}
-        {canEdit && (
-          <RouteRow
-            icon={CalendarClock}
-            title="Move the closing date"
-            route={`/closings/${closingId}/move`}
-          />
-        )}
-        {canEdit && buyerName && <RemoveBuyerRow closingId={closingId} name={buyerName} />}
-      </RowGroup>
-      {canEdit && <EndSaleButtons closing={closing} />}
+    <Notice
+      tone="warning"
+      title={`The listing is marked ${LISTING_STATUSES[listing.status].toLowerCase()}`}
+      text={`Nobody is reminded of these dates while it is off the market.${wayOut}`}
+    />
+  );
+}
+
+export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
+  const { listing, status, closingOn, yourRole, buyerName } = closing;
+  const finishSale = useFinishSale(closing);
+  const canEdit = status === 'open' && yourRole === 'agent';
+  const isDue = closingOn <= useToday(listing);
+  const finishButton = canEdit && (
+    <Button
+      kind={isDue ? 'primary' : 'secondary'}
+      icon={KeyRound}
+      label="Finish the closing"
+      onPress={finishSale}
+    />
+  );
+  return (
+    <Screen {...screen} wide footer={isDue && finishButton}>
+      <Panes>
+        <Pane share={4}>
+          <ClosingCard closing={closing} />
+          {isUnderWay(closing) ? (
+            <>
+              <RiskNotice closing={closing} offersMove={canEdit} />
+              {canEdit && !buyerName && <InviteBuyerCard closing={closing} />}
+              <PushPrompt reason="Get a reminder before each deadline." />
+            </>
+          ) : (
+            status === 'open' && <OnHoldNotice closing={closing} />
+          )}
+          <StepsSection closing={closing} canEdit={canEdit} />
+        </Pane>
+        <Pane share={3}>
+          <PaperworkSection closing={closing} />
+          <MortgageSection closing={closing} canEdit={canEdit} />
+          <SaleRows closing={closing} canEdit={canEdit} />
+          {!isDue && finishButton}
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

@@ -4,10 +4,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useRead } from '@/api/queries';
 import { LoadedScreen } from '@/ui/screen';
+import type { Action } from '@/ui/use-action';
 
 interface WithClosingProps {
   title: string;
-  children: (closing: Closing) => ReactNode;
+  children: (closing: Closing, refresh: Action) => ReactNode;
 }
 
 /** Loads the sale that the route names. */
@@ -16,7 +17,7 @@ export function WithClosing({ title, children }: WithClosingProps): ReactElement
   const query = useRead(closingsApi.get, { closingId }, { keepOffline: true });
   return (
     <LoadedScreen title={title} query={query}>
-      {children}
+      {(closing) => children(closing, () => query.refetch())}
     </LoadedScreen>
   );
 }

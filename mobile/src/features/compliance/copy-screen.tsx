@@ -1,19 +1,23 @@
 import { WHY_NOT_ACKNOWLEDGED, type DeliveredCopy } from '@open-house/contract/compliance/document';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { formatDate, formatTime } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
 import { useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
-import { useRead } from '@/api/queries';
+import { usePagedRead, useRead } from '@/api/queries';
 import { useDownload, useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
-import { Section } from '@/ui/layout';
-import { RowGroup } from '@/ui/list-row';
+import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
 import { LoadedScreen, Screen } from '@/ui/screen';
-import { DocumentRow } from './document-row';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 const TITLE = 'Document';
 
@@ -36,34 +40,60 @@ function Standing({ copy }: { copy: DeliveredCopy }): ReactElement {
   );
 }
 
+/** Disclosures come several at a time, so one leads on to the next. */
+function OnwardButton({ copy }: { copy: DeliveredCopy }): ReactElement {
+  const { data } = usePagedRead(complianceApi.myCopies, { listingId: copy.listing.id });
+  const { goBack, replace } = useScreenRouter();
+  const next = data?.pages[0]?.items.find(
+    ({ documentId, status }) => status === 'waiting' && documentId !== copy.documentId,
+  );
+  return next ? (
+    <Button
+      label="Next document"
+      onPress={() => replace(`/disclosures/documents/${next.documentId}`)}
+    />
+  ) : (
+    <Button kind="secondary" label="Done" onPress={goBack} />
+  );
+}
+
 function CopyDetails({ copy }: { copy: DeliveredCopy }): ReactElement {
-  const { documentId, title, listing, signature, status } = copy;
+  const { documentId, title, version, deliveredAt, listing, signature, status } = copy;
   const download = useDownload(complianceApi.download);
   const acknowledge = useWrite(complianceApi.acknowledge);
   const [hasOpened, setOpened] = useState(false);
+  const isUnread = status === 'waiting' && !hasOpened;
 
   async function read(): Promise<void> {
     await download({ documentId });
     setOpened(true);
   }
 
-  const nextStep = hasOpened ? (
-    <Button
-      label={`Acknowledge as ${signature}`}
-      onPress={() => acknowledge({ documentId, signature })}
-    />
-  ) : (
-    <Button label="Read the PDF" onPress={read} />
-  );
+  function nextStep(): ReactElement {
+    if (isUnread) return <Button label="Read the PDF" onPress={read} />;
+    if (status !== 'waiting') return <OnwardButton copy={copy} />;
+    return (
+      <Button
+        label={`Acknowledge as ${signature}`}
+        onPress={() => acknowledge({ documentId, signature })}
+      />
+    );
+  }
+
   return (
-    <Screen title={TITLE} footer={status === 'waiting' && nextStep}>
+    <Screen title={TITLE} footer={nextStep()}>
       <HomeHeading home={listing} />
-      <Section title={title}>
-        <RowGroup>
-          <DocumentRow document={copy} onPress={read} />
-        </RowGroup>
-        <Standing copy={copy} />
-      </Section>
+      <Card style={{ alignItems: 'center', paddingVertical: space(6) }}>
+        <Avatar icon={FileText} tone="neutral" size={64} />
+        <Text size="title" heading={2} center style={{ maxWidth: '100%' }}>
+          {title}
+        </Text>
+        <Text size="small" color="muted" center>
+          {dotted(`Version ${version}`, `Delivered ${formatDate(deliveredAt, listing.timeZone)}`)}
+        </Text>
+        {!isUnread && <Button kind="secondary" compact label="Open the PDF" onPress={read} />}
+      </Card>
+      <Standing copy={copy} />
     </Screen>
   );
 }

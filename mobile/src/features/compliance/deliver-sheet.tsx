@@ -8,10 +8,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { ListRow, RowGroup } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { AttachButton } from './attach-button';
 
 interface DeliverSheetProps {
   item: ItemDetail;
@@ -20,7 +20,7 @@ interface DeliverSheetProps {
 }
 
 export function DeliverSheet({ item, onPaper, onClose }: DeliverSheetProps): ReactElement {
-  const { id: disclosureId, listingId, acceptedBuyerName } = item;
+  const { id: disclosureId, listingId, acceptedBuyerName, hasReachedBuyer } = item;
   const [latest] = item.documents;
   const deliver = useWrite(complianceApi.deliver);
 
@@ -35,18 +35,21 @@ export function DeliverSheet({ item, onPaper, onClose }: DeliverSheetProps): Rea
     <Sheet title="Deliver" onClose={onClose}>
       {latest ? (
         <Text color="muted">
-          In the app, {latest.fileName} goes out at once and can't be taken back.
+          In the app, version {latest.version} goes out at once and can't be taken back.
         </Text>
       ) : (
-        <Notice text={NO_DOCUMENT.message} />
+        <>
+          <Text color="muted">{NO_DOCUMENT.message}</Text>
+          <AttachButton item={item} />
+        </>
       )}
       <RowGroup>
         {latest && (
           <ListRow
             icon={Handshake}
-            title="To the accepted buyer"
+            title={hasReachedBuyer ? 'The accepted buyer has it' : 'To the accepted buyer'}
             detail={acceptedBuyerName ?? NO_ACCEPTED_BUYER.message}
-            onPress={() => sendTo('buyer')}
+            onPress={hasReachedBuyer ? undefined : () => sendTo('buyer')}
           />
         )}
         {latest && (

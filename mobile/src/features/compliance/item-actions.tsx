@@ -1,6 +1,7 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
-import type { ItemDetail } from '@open-house/contract/compliance/item';
+import { isOutstanding, type ItemDetail } from '@open-house/contract/compliance/item';
 import type { PaperInput } from '@open-house/contract/compliance/record';
+import { isLenders } from '@open-house/contract/compliance/rule';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -8,14 +9,14 @@ import { useWrite } from '@/api/writes';
 import { Button, IconButton } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
-import { goBack } from '@/ui/screen';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { DeliverSheet } from './deliver-sheet';
 import { PaperSheet } from './paper-sheet';
 
 export function ItemActions({ item }: { item: ItemDetail }): ReactElement {
   const [sheet, setSheet] = useState<'deliver' | PaperInput['kind']>();
   const close = (): void => setSheet(undefined);
-  if (item.duty !== 'sign' && item.duty !== 'post')
+  if (isLenders(item.duty))
     return (
       <Button
         label="Open the closing tracker"
@@ -23,10 +24,11 @@ export function ItemActions({ item }: { item: ItemDetail }): ReactElement {
       />
     );
 
+  const mainKind = isOutstanding(item) ? 'primary' : 'secondary';
   return (
-    <Row gap={2}>
+    <Row wrap gap={2}>
       {item.duty === 'post' ? (
-        <Button grow label="Mark as posted" onPress={() => setSheet('posted')} />
+        <Button grow kind={mainKind} label="Mark as posted" onPress={() => setSheet('posted')} />
       ) : (
         <>
           <Button
@@ -36,7 +38,13 @@ export function ItemActions({ item }: { item: ItemDetail }): ReactElement {
             label="Record a signature"
             onPress={() => setSheet('signed_on_paper')}
           />
-          <Button grow compact label="Deliver" onPress={() => setSheet('deliver')} />
+          <Button
+            grow
+            compact
+            kind={mainKind}
+            label="Deliver"
+            onPress={() => setSheet('deliver')}
+          />
         </>
       )}
       {sheet === 'deliver' && (
@@ -50,6 +58,7 @@ export function ItemActions({ item }: { item: ItemDetail }): ReactElement {
 export function RemoveItemButton({ item }: { item: ItemDetail }): ReactElement {
   const removeItem = useWrite(complianceApi.removeItem);
   const confirm = useConfirm();
+  const { goBack } = useScreenRouter();
 
   async function remove(): Promise<void> {
     const question = {

@@ -4,9 +4,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { Section } from '@/ui/layout';
-import { ListScreen } from '@/ui/list-screen';
-import { LoadedScreen } from '@/ui/screen';
+import { Column, Section } from '@/ui/layout';
+import { PagedItems } from '@/ui/paged-items';
+import { Pane, Panes } from '@/ui/panes';
+import { LoadedScreen, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { DocumentsSection } from './documents-section';
 import { ItemActions, RemoveItemButton } from './item-actions';
@@ -20,30 +21,45 @@ export function ItemScreen(): ReactElement {
   const query = useRead(complianceApi.item, { disclosureId });
   const records = usePagedRead(complianceApi.records, { disclosureId });
   const isAgent = useUser().role === 'agent';
-  const hasNoRecord = records.data?.pages[0]?.items.length === 0;
+  const lastRecord = records.data?.pages.at(-1)?.items.at(-1);
 
   function content(item: ItemDetail): ReactElement {
+    const isRemovable = isAgent && !item.rule && records.isSuccess && !lastRecord;
     return (
-      <ListScreen
+      <Screen
         title={TITLE}
-        actions={isAgent && !item.rule && hasNoRecord && <RemoveItemButton item={item} />}
+        wide
+        onRefresh={() => Promise.all([query.refetch(), records.refetch()])}
+        actions={isRemovable && <RemoveItemButton item={item} />}
         footer={isAgent && item.status !== 'not_applicable' && <ItemActions item={item} />}
-        query={records}
-        gap={0}
-        renderItem={(record, { index, items }) => (
-          <RecordStep
-            record={record}
-            timeZone={item.listing.timeZone}
-            isLast={index === items.length - 1}
-            canEdit={isAgent}
-          />
-        )}
-        empty={<Text color="muted">Each delivery and acknowledgement will be kept here.</Text>}
       >
-        <ItemSummary item={item} canEdit={isAgent} />
-        <DocumentsSection item={item} canEdit={isAgent} />
-        <Section title="Record" />
-      </ListScreen>
+        <Panes>
+          <Pane pinned>
+            <ItemSummary item={item} canEdit={isAgent} />
+          </Pane>
+          <Pane>
+            <DocumentsSection item={item} canEdit={isAgent} />
+            <Section title="Record">
+              <Column gap={0}>
+                <PagedItems
+                  query={records}
+                  renderItem={(record) => (
+                    <RecordStep
+                      record={record}
+                      timeZone={item.listing.timeZone}
+                      isLast={record === lastRecord}
+                      canEdit={isAgent}
+                    />
+                  )}
+                  empty={
+                    <Text color="muted">Each delivery and acknowledgement will be kept here.</Text>
+                  }
+                />
+              </Column>
+            </Section>
+          </Pane>
+        </Panes>
+      </Screen>
     );
   }
   return (

@@ -8,12 +8,13 @@ import Scale from 'lucide-react-native/icons/scale';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
+import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { Column, Divider } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
-import { ItemBadge } from './item-badge';
+import { standingOf } from './item-standing';
 
 export function ItemSummary({
   item,
@@ -26,7 +27,7 @@ export function ItemSummary({
   const setApplicable = useWrite(complianceApi.setApplicable);
   return (
     <Card>
-      <ItemBadge item={item} />
+      <Badge {...standingOf(item)} />
       <Text size="title" heading={2}>
         {title}
       </Text>

@@ -20,13 +20,12 @@ import { useWrite } from '@/api/writes';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
-import type { IconType } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import type { Tone } from '@/ui/theme';
 import { TimelineStep } from '@/ui/timeline';
+import type { Look } from './item-standing';
 
-const LOOKS: Record<RecordKind, { icon: IconType; tone: Tone }> = {
+const LOOKS: Record<RecordKind, Look> = {
   delivered_to_visitors: { icon: Send, tone: 'neutral' },
   delivered_to_buyer: { icon: Send, tone: 'neutral' },
   delivered_on_paper: { icon: Printer, tone: 'neutral' },

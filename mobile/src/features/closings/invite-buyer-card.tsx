@@ -1,9 +1,9 @@
 import { INVITATION_DAYS, type Closing } from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import type { Output } from '@open-house/contract/core/endpoint';
+import { formatDay, MINUTE } from '@open-house/contract/core/time';
 import Share from 'lucide-react-native/icons/share';
 import UserPlus from 'lucide-react-native/icons/user-round-plus';
-import UserX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { Button } from '@/ui/button';
@@ -13,19 +13,39 @@ import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { ShortCode } from '@/ui/short-code';
 import { Text } from '@/ui/text';
+import { useNow } from '@/ui/use-now';
 import { useShare } from '@/ui/use-share';
 
+const NEW_CODE = {
+  title: 'Make a new invitation?',
+  message: 'The code and link that you made before will stop working.',
+  action: 'Make a new one',
+};
+
 export function InviteBuyerCard({ closing }: { closing: Closing }): ReactElement {
+  const { id: closingId, listing, inviteExpiresAt } = closing;
+  const confirm = useConfirm();
   const inviteBuyer = useWrite(closingsApi.inviteBuyer);
   const share = useShare();
   const [invitation, setInvitation] = useState<Output<typeof closingsApi.inviteBuyer>>();
+  const now = useNow(MINUTE);
+  const isInvited = inviteExpiresAt && inviteExpiresAt > now;
+
+  async function invite(): Promise<void> {
+    if (!isInvited || (await confirm(NEW_CODE))) setInvitation(await inviteBuyer({ closingId }));
+  }
+
   return (
     <Card flush>
       <ListRow
         icon={UserPlus}
-        title="Invite the buyer"
-        detail="They and their agent can follow this timeline"
-        onPress={async () => setInvitation(await inviteBuyer({ closingId: closing.id }))}
+        title={isInvited ? 'Waiting for the buyer to join' : 'Invite the buyer'}
+        detail={
+          isInvited
+            ? `The invitation works until ${formatDay(inviteExpiresAt, listing.timeZone)}`
+            : 'They and their agent can follow this timeline'
+        }
+        onPress={invite}
       />
       {invitation && (
         <Sheet
@@ -37,7 +57,7 @@ export function InviteBuyerCard({ closing }: { closing: Closing }): ReactElement
               label="Share the invitation"
               onPress={() =>
                 share(
-                  `Follow your purchase of ${closing.listing.address} on Open House. Your code is ${invitation.code}, or open ${invitation.url}`,
+                  `Follow your purchase of ${listing.address} on Open House. Your code is ${invitation.code}, or open ${invitation.url}`,
                 )
               }
             />
@@ -48,32 +68,10 @@ export function InviteBuyerCard({ closing }: { closing: Closing }): ReactElement
           </Card>
           <Text color="muted">
             If the buyer has an agent, send it through that agent. It works once, for{' '}
-            {INVITATION_DAYS} days, and replaces any earlier code.
+            {INVITATION_DAYS} days.
           </Text>
         </Sheet>
       )}
     </Card>
   );
-}
-
-export function RemoveBuyerRow({
-  closingId,
-  name,
-}: {
-  closingId: string;
-  name: string;
-}): ReactElement {
-  const removeBuyer = useWrite(closingsApi.removeBuyer);
-  const confirm = useConfirm();
-
-  async function remove(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Remove ${name}?`,
-      message:
-        'They and their agent lose this timeline. What they acknowledged stays in the record, but no longer counts.',
-      action: 'Remove',
-    });
-    if (isConfirmed) await removeBuyer({ closingId });
-  }
-  return <ListRow icon={UserX} title="Remove the buyer" detail={name} onPress={remove} />;
 }

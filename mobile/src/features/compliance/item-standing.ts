@@ -9,17 +9,20 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import Minus from 'lucide-react-native/icons/minus';
 import PenOff from 'lucide-react-native/icons/pen-off';
-import type { ReactElement } from 'react';
-import { Badge } from '@/ui/badge';
 import type { IconType } from '@/ui/icon';
 import type { Tone } from '@/ui/theme';
+
+export interface Look {
+  icon: IconType;
+  tone: Tone;
+}
 
 const TO_DO = { icon: CircleDashed, tone: 'neutral' } as const;
 const UNDER_WAY = { icon: Clock, tone: 'warning' } as const;
 const DONE = { icon: Check, tone: 'positive' } as const;
 const SET_ASIDE = { icon: Minus, tone: 'neutral' } as const;
 
-const STATUS_LOOKS: Record<ItemStatus, { icon: IconType; tone: Tone }> = {
+const STATUS_LOOKS: Record<ItemStatus, Look> = {
   not_delivered: TO_DO,
   not_posted: TO_DO,
   with_visitors: UNDER_WAY,
@@ -32,14 +35,11 @@ const STATUS_LOOKS: Record<ItemStatus, { icon: IconType; tone: Tone }> = {
   no_longer_listed: SET_ASIDE,
 };
 
-export function ItemBadge({
-  item: { status, acknowledgedBy },
-}: {
-  item: ComplianceItem;
-}): ReactElement {
+/** How an item's status is drawn and worded. */
+export function standingOf({ status, acknowledgedBy }: ComplianceItem): Look & { label: string } {
   const tally =
     status === 'with_visitors' &&
     acknowledgedBy.length > 0 &&
     `${acknowledgedBy.length} acknowledged`;
-  return <Badge {...STATUS_LOOKS[status]} label={dotted(ITEM_STATUSES[status], tally)} />;
+  return { ...STATUS_LOOKS[status], label: dotted(ITEM_STATUSES[status], tally) };
 }
