@@ -100,8 +100,8 @@ test('a sale goes from accepted offer to closed, as agent, buyer and seller see 
   await follow(agent, 'Disclosures');
   await tap(agent, 'Deliver 2 PDFs to the buyer');
   await tap(agent, 'Deliver');
-  await expect(shown(buyer, 'To acknowledge')).toHaveCount(2);
-  await shown(buyer, 'To acknowledge').first().click();
+  await sees(buyer, '2 documents to acknowledge');
+  await tap(buyer, 'Read now');
   for (const onward of ['Next document', 'Done']) {
     await tap(buyer, 'Read the PDF');
     await tap(buyer, 'Acknowledge as Priya Shah');

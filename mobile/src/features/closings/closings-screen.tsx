@@ -82,7 +82,7 @@ function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
           <Section title={isAgent ? "Clients' documents" : 'Documents'}>
             <PagedItems
               query={copies}
-              renderItem={(copy) => <CopyCard copy={copy} />}
+              renderItem={(copy) => <CopyCard copy={copy} namesHome />}
               empty={<Notice icon={FileText} text={hints.documents} />}
             />
           </Section>

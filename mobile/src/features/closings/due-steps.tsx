@@ -17,7 +17,7 @@ function DueStepRow({ step: { title, due, listing, closingId } }: { step: DueSte
   return (
     <RouteRow
       title={title}
-      detail={dotted(listing.address, dayInWords(due))}
+      detail={dotted(dayInWords(due), listing.address)}
       badge={<DueBadge due={due} today={useToday(listing)} />}
       route={`/closings/${closingId}`}
     />

@@ -5,6 +5,7 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
 import { CopyCard } from '@/features/compliance/copy-card';
+import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { PagedItems } from '@/ui/paged-items';
@@ -26,11 +27,15 @@ function ChecklistRow({ listingId }: { listingId: string }): ReactElement {
 
 function Copies({ listingId }: { listingId: string }): ReactElement {
   return (
-    <PagedItems
-      query={usePagedRead(complianceApi.myCopies, { listingId })}
-      renderItem={(copy) => <CopyCard copy={copy} />}
-      empty={<Notice icon={FileCheck} text="Disclosures from the listing agent will show here." />}
-    />
+    <Section title="Documents">
+      <PagedItems
+        query={usePagedRead(complianceApi.myCopies, { listingId })}
+        renderItem={(copy) => <CopyCard copy={copy} />}
+        empty={
+          <Notice icon={FileCheck} text="Disclosures from the listing agent will show here." />
+        }
+      />
+    </Section>
   );
 }
 

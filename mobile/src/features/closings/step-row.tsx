@@ -73,6 +73,7 @@ function Tick({ closing, step }: StepRowProps): ReactElement {
 export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
   const { kind, title, due, done } = step;
   const today = useToday(closing.listing);
+  const day = dayInWords(due);
   const isPending = isUnderWay(closing) && !done;
   const isLate = isPending && isOverdue(step, today);
   const words = (
@@ -82,7 +83,7 @@ export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
       </Text>
       <Row wrap gap={2} style={{ rowGap: 0 }}>
         <Text size="small" color={isLate ? 'danger' : 'muted'}>
-          {dotted(dayInWords(due), done && 'Done')}
+          {done ? dotted('Done', kind === 'closing' ? day : `Was due ${day}`) : day}
         </Text>
         {isPending && due <= addDays(today, DUE_SOON_DAYS) && <DueBadge due={due} today={today} />}
       </Row>

@@ -38,7 +38,7 @@ export function StepsSection({
     >
       {canEdit && (
         <Text size="small" color="muted">
-          Tick a step once it is done, or tap it to change it.
+          Tap a step to change its name or date.
         </Text>
       )}
       <Column gap={0}>

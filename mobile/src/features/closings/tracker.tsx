@@ -2,6 +2,7 @@ import { isUnderWay, type Closing } from '@open-house/contract/closings/closing'
 import { LISTING_STATUSES } from '@open-house/contract/listings/listing';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
+import { WaitingNotice } from '@/features/compliance/waiting-notice';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -57,6 +58,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
             <>
               <RiskNotice closing={closing} offersMove={canEdit} />
               {canEdit && !buyerName && <InviteBuyerCard closing={closing} />}
+              {yourRole === 'buyer' && <WaitingNotice listingId={listing.id} />}
               <PushPrompt reason="Get a reminder before each deadline." />
             </>
           ) : (

@@ -42,7 +42,7 @@ export function ChecklistScreen(): ReactElement {
         }
       >
         <Panes>
-          <Pane share={2} pinned>
+          <Pane share={2} pinned={missingFacts.length === 0}>
             <ChecklistSummary checklist={checklist} canEdit={isAgent} />
             {!hasStateRules && (
               <Notice
@@ -50,9 +50,9 @@ export function ChecklistScreen(): ReactElement {
                 text={`Only federal rules are listed. The app has none for ${STATE_NAMES[listing.state]}.`}
               />
             )}
+            {missingFacts.length > 0 && questions}
           </Pane>
           <Pane share={3}>
-            {missingFacts.length > 0 && questions}
             {groupItems(items).map((group) => (
               <ItemGroup key={group.title} {...group} />
             ))}

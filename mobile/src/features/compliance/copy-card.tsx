@@ -5,7 +5,6 @@ import {
 } from '@open-house/contract/compliance/document';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { formatDate } from '@open-house/contract/core/time';
-import { dotted } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
@@ -26,10 +25,17 @@ const TONES: Record<CopyStatus, Tone> = {
 };
 
 /** A buyer goes on to acknowledge it. Their agent has only the PDF to open. */
-export function CopyCard({ copy }: { copy: DeliveredCopy }): ReactElement {
+export function CopyCard({
+  copy,
+  namesHome,
+}: {
+  copy: DeliveredCopy;
+  namesHome?: boolean;
+}): ReactElement {
   const { documentId, title, listing, buyerName, deliveredAt, status } = copy;
   const isAgent = useUser().role === 'agent';
   const openPdf = useDownload(complianceApi.download);
+  const about = [...(isAgent ? [buyerName] : []), ...(namesHome ? [listing.address] : [])];
   return (
     <Card
       onPress={() =>
@@ -40,14 +46,17 @@ export function CopyCard({ copy }: { copy: DeliveredCopy }): ReactElement {
         <Avatar icon={FileText} tone={TONES[status]} />
         <Column gap={1} grow>
           <Text bold>{title}</Text>
-          <Text size="small" color="muted">
-            {dotted(
-              isAgent && buyerName,
-              listing.address,
-              formatDate(deliveredAt, listing.timeZone),
-            )}
-          </Text>
-          <Badge tone={TONES[status]} label={COPY_STATUSES[status]} />
+          {about.map((line) => (
+            <Text key={line} size="small" color="muted" numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
+          <Row wrap gap={2}>
+            <Badge tone={TONES[status]} label={COPY_STATUSES[status]} />
+            <Text size="small" color="muted">
+              {formatDate(deliveredAt, listing.timeZone)}
+            </Text>
+          </Row>
         </Column>
       </Row>
     </Card>

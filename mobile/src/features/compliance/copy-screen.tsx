@@ -7,7 +7,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
-import { usePagedRead, useRead } from '@/api/queries';
+import { useRead } from '@/api/queries';
 import { useDownload, useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Avatar } from '@/ui/avatar';
@@ -18,6 +18,7 @@ import { LoadedScreen, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useScreenRouter } from '@/ui/use-screen-router';
+import { useWaitingCopies } from './use-waiting-copies';
 
 const TITLE = 'Document';
 
@@ -42,11 +43,8 @@ function Standing({ copy }: { copy: DeliveredCopy }): ReactElement {
 
 /** Disclosures come several at a time, so one leads on to the next. */
 function OnwardButton({ copy }: { copy: DeliveredCopy }): ReactElement {
-  const { data } = usePagedRead(complianceApi.myCopies, { listingId: copy.listing.id });
   const { goBack, replace } = useScreenRouter();
-  const next = data?.pages[0]?.items.find(
-    ({ documentId, status }) => status === 'waiting' && documentId !== copy.documentId,
-  );
+  const next = useWaitingCopies(copy.listing.id).find(({ id }) => id !== copy.id);
   return next ? (
     <Button
       label="Next document"

@@ -1,4 +1,5 @@
 import { describeBasis, type ComplianceItem } from '@open-house/contract/compliance/item';
+import { dotted } from '@open-house/contract/core/words';
 import type { ReactElement } from 'react';
 import { Avatar } from '@/ui/avatar';
 import { Column } from '@/ui/layout';
@@ -13,7 +14,7 @@ function ItemRow({ item }: { item: ComplianceItem }): ReactElement {
     <RouteRow
       leading={<Avatar {...look} size={36} />}
       title={item.title}
-      detail={`${label}\n${describeBasis(item)}`}
+      detail={dotted(label, describeBasis(item))}
       route={`/disclosures/${item.id}`}
     />
   );

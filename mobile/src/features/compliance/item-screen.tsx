@@ -1,5 +1,6 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import type { ItemDetail } from '@open-house/contract/compliance/item';
+import { isLenders } from '@open-house/contract/compliance/rule';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
@@ -39,24 +40,28 @@ export function ItemScreen(): ReactElement {
           </Pane>
           <Pane>
             <DocumentsSection item={item} canEdit={isAgent} />
-            <Section title="Record">
-              <Column gap={0}>
-                <PagedItems
-                  query={records}
-                  renderItem={(record) => (
-                    <RecordStep
-                      record={record}
-                      timeZone={item.listing.timeZone}
-                      isLast={record === lastRecord}
-                      canEdit={isAgent}
-                    />
-                  )}
-                  empty={
-                    <Text color="muted">Each delivery and acknowledgement will be kept here.</Text>
-                  }
-                />
-              </Column>
-            </Section>
+            {!isLenders(item.duty) && (
+              <Section title="Record">
+                <Column gap={0}>
+                  <PagedItems
+                    query={records}
+                    renderItem={(record) => (
+                      <RecordStep
+                        record={record}
+                        timeZone={item.listing.timeZone}
+                        isLast={record === lastRecord}
+                        canEdit={isAgent}
+                      />
+                    )}
+                    empty={
+                      <Text color="muted">
+                        Each delivery and acknowledgement will be kept here.
+                      </Text>
+                    }
+                  />
+                </Column>
+              </Section>
+            )}
           </Pane>
         </Panes>
       </Screen>

@@ -5,8 +5,8 @@ import {
 } from '@open-house/contract/compliance/item';
 import { dotted } from '@open-house/contract/core/words';
 import Check from 'lucide-react-native/icons/check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import Minus from 'lucide-react-native/icons/minus';
 import PenOff from 'lucide-react-native/icons/pen-off';
 import type { IconType } from '@/ui/icon';
@@ -17,7 +17,7 @@ export interface Look {
   tone: Tone;
 }
 
-const TO_DO = { icon: CircleDashed, tone: 'neutral' } as const;
+const TO_DO = { icon: FileText, tone: 'neutral' } as const;
 const UNDER_WAY = { icon: Clock, tone: 'warning' } as const;
 const DONE = { icon: Check, tone: 'positive' } as const;
 const SET_ASIDE = { icon: Minus, tone: 'neutral' } as const;

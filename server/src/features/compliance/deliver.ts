@@ -4,6 +4,7 @@ import {
   NO_VISITORS,
 } from '@open-house/contract/compliance/document';
 import { refuse } from '@open-house/contract/core/errors';
+import { dotted } from '@open-house/contract/core/words';
 import { sql } from 'kysely';
 import type { Audience } from '../../live/announce';
 import type { Context } from '../../services';
@@ -93,8 +94,8 @@ export async function deliver(
   await updateItem(context);
   await notify(context, buyerIds, {
     type: 'disclosure_delivered',
-    title: `A document for ${listing.address}`,
-    body: `Please read: ${item.title}`,
+    title: 'A document to read',
+    body: dotted(item.title, listing.address),
     route: `/disclosures/documents/${documentId}`,
     data: { listingId: listing.id },
   });
