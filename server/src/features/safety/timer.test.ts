@@ -68,6 +68,12 @@ test.each([
   expect(await runItsCourse()).toEqual({ reminders: 0, alerts: 0 });
 });
 
+test("during a panic alert the timer still alerts the contacts, but never rings the agent's phone", async () => {
+  await raise(agent, event);
+  expect(await runItsCourse()).toEqual({ reminders: 0, alerts: 2 });
+  expect(await noticesOf(agent, 'safety_reminder')).toEqual([]);
+});
+
 test('the all-clear of a panic in mid-event leaves the timer running', async () => {
   await agent.call(safetyApi.saySafe, { alertId: (await raise(agent, event)).id });
   expect(await runItsCourse()).toEqual({ reminders: 1, alerts: 2 });

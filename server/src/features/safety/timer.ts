@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { randomToken } from '../../access/codes';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { notify, notifyEach } from '../notifications/notify';
+import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { raiseAlert } from './raise-alert';
-import { openTimers, type OpenTimer } from './watch';
+import { isOpenAlert, openTimers, type OpenTimer } from './watch';
 
 /** However late a reminder goes out, as after an outage, the agent has this long to answer it. */
 const LEAST_NOTICE = 10 * MINUTE;
@@ -24,6 +24,21 @@ export async function setTimer(
         .onConflict((conflict) => conflict.doNothing())
     : db.deleteFrom('safetyTimers').where('agentId', '=', agentId);
   await change.execute();
+}
+
+/** An agent whose panic alert is open may be hiding, so their phone is not made to ring. */
+async function tellAgents(context: Context, notices: AddressedNotice[]): Promise<void> {
+  if (notices.length === 0) return;
+  const inDanger = await context.db
+    .selectFrom('alerts')
+    .select('agentId')
+    .where('kind', '=', 'panic')
+    .where(isOpenAlert(context.now))
+    .execute();
+  await notifyEach(
+    context,
+    notices.filter(({ userId }) => inDanger.every(({ agentId }) => agentId !== userId)),
+  );
 }
 
 export async function remindOverdueAgents(context: Context): Promise<void> {
@@ -44,7 +59,7 @@ export async function remindOverdueAgents(context: Context): Promise<void> {
   `.execute(db);
   const earliest = later(now, LEAST_NOTICE);
   const deadline = (dueAt: Instant): Instant => (dueAt > earliest ? dueAt : earliest);
-  await notifyEach(
+  await tellAgents(
     context,
     rows.map(({ agentId, listingId, eventId, address, timeZone, dueAt }) => ({
       userId: agentId,
@@ -77,15 +92,18 @@ async function runOut(context: Context, timer: OpenTimer): Promise<void> {
     firedAt: context.now,
     clearedAt: null,
   });
-  await notify(context, [agentId], {
-    type: 'safety_reminder',
-    title: 'Your safety timer ran out',
-    body: contacts.some(({ getsPush }) => getsPush)
-      ? "An alert is going to your contacts who can get a push. Send an all-clear if you're safe."
-      : 'None of your emergency contacts can get a push, so none was sent. Text them if you need help.',
-    route: '/safety',
-    data: { listingId, eventId },
-  });
+  await tellAgents(context, [
+    {
+      userId: agentId,
+      type: 'safety_reminder',
+      title: 'Your safety timer ran out',
+      body: contacts.some(({ getsPush }) => getsPush)
+        ? "An alert is going to your contacts who can get a push. Send an all-clear if you're safe."
+        : 'None of your emergency contacts can get a push, so none was sent. Text them if you need help.',
+      route: '/safety',
+      data: { listingId, eventId },
+    },
+  ]);
   await announce(context, 'safety', [agentId]);
 }
 
