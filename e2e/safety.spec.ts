@@ -91,7 +91,7 @@ test('acceptance 11: a 2-second hold pushes the location to the contacts and ope
 
   const lee = await open(null, /Latest position: (.+)/.exec(body)[1]);
   await sees(lee, 'Their phone was here less than a minute ago');
-  await tap(lee, 'Call Alex Agent', 'link');
+  await tap(lee, 'Call Alex', 'link');
   await tap(lee, 'Call 911', 'link');
   expect(await outgoingLinks(lee)).toEqual(['tel:+16175550142', 'tel:911']);
   await expectAccessible(lee);

@@ -70,6 +70,9 @@ export function describePoint({ point, home }: SharedAlert, now: Instant): strin
     : 'Their phone has sent no position.';
 }
 
+/** A headline past this many characters is set smaller, so that the call buttons stay in view. */
+export const LONG_HEADLINE = 32;
+
 /** The words that a contact reads, in the push, the app and the page alike. */
 export function alertWords({
   kind,

@@ -1,3 +1,4 @@
+import { formatAddress } from '@open-house/contract/listings/listing';
 import { ALERT_KINDS, EMERGENCY_NUMBER } from '@open-house/contract/safety/alert';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -18,7 +19,7 @@ import { PushResults } from './push-results';
 import { useSafety, type Watch } from './use-safety';
 import { useWhenSent } from './use-when-sent';
 
-const SHARE_OF_SCREEN = 0.62;
+const SHARE_OF_SCREEN = 0.72;
 
 const TEXT_STATES: Record<TextOutcome | 'unknown', [title: string, detail: string]> = {
   unknown: ['A text needs your tap', "This app can't send one by itself."],
@@ -34,12 +35,6 @@ function TextStep({ firing }: { firing: Firing }): ReactElement {
   const [title, detail] = TEXT_STATES[text ?? 'unknown'];
   return (
     <>
-      <Column gap={0}>
-        <Text bold>{title}</Text>
-        <Text size="small" color="muted">
-          {detail}
-        </Text>
-      </Column>
       <Row gap={2} wrap>
         <Button
           kind="secondary"
@@ -59,6 +54,12 @@ function TextStep({ firing }: { firing: Firing }): ReactElement {
           />
         )}
       </Row>
+      <Column gap={0}>
+        <Text bold>{title}</Text>
+        <Text size="small" color="muted">
+          {detail}
+        </Text>
+      </Column>
     </>
   );
 }
@@ -121,7 +122,7 @@ function AllClear({ firing }: { firing: Firing }): ReactElement {
     );
   }
   return (
-    <Row gap={2}>
+    <Row wrap gap={2}>
       <Button
         kind="quiet"
         compact
@@ -129,7 +130,7 @@ function AllClear({ firing }: { firing: Firing }): ReactElement {
         label="Keep the alert on"
         onPress={() => setAsking(false)}
       />
-      <Button compact label="Send all-clear" onPress={() => panic.clear(firing)} />
+      <Button compact grow label="Send all-clear" onPress={() => panic.clear(firing)} />
     </Row>
   );
 }
@@ -160,8 +161,17 @@ export function AlertPanel(props: { firing: Firing; watch: Watch }): ReactElemen
       </Row>
       <ScrollView contentContainerStyle={{ gap: space(3), paddingVertical: space(2) }}>
         <CallButton kind="danger" phone={EMERGENCY_NUMBER} />
-        <PushProblem firing={firing} isHeldUp={isHeldUp} />
+        {/* A dispatcher asks for it first, and an agent does not know each house by heart. */}
+        {alert.home && (
+          <Text size="small" center>
+            Your event is at{' '}
+            <Text size="small" bold>
+              {formatAddress(alert.home)}
+            </Text>
+          </Text>
+        )}
         <TextStep firing={firing} />
+        <PushProblem firing={firing} isHeldUp={isHeldUp} />
         <PushResults recipients={alert.recipients} isHeldUp={isHeldUp} />
       </ScrollView>
       <Divider />

@@ -1,4 +1,5 @@
 import { isRefusal, NOT_FOUND } from '@open-house/contract/core/errors';
+import { formatPhone } from '@open-house/contract/core/phone';
 import type { Instant } from '@open-house/contract/core/time';
 import { formatPlace } from '@open-house/contract/listings/listing';
 import {
@@ -8,10 +9,12 @@ import {
   describePoint,
   EMERGENCY_NUMBER,
   isEmergency,
+  LONG_HEADLINE,
   type SharedAlert,
 } from '@open-house/contract/safety/alert';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { formatPosition, mapLink } from '@open-house/contract/safety/whereabouts';
+import { firstNameOf } from '@open-house/contract/texting/message';
 import { useLocalSearchParams } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -58,7 +61,13 @@ function Headline({ alert, now }: AlertProps): ReactElement {
       }}
     >
       <Icon of={icon} size={44} color={ink} />
-      <Text role="alert" size="display" center color={ink} style={{ alignSelf: 'stretch' }}>
+      <Text
+        role="alert"
+        size={headline.length > LONG_HEADLINE ? 'title' : 'display'}
+        center
+        color={ink}
+        style={{ alignSelf: 'stretch' }}
+      >
         {headline}
       </Text>
       <Text center color={ink}>
@@ -116,13 +125,20 @@ function AlertDetails({ alert }: { alert: SharedAlert }): ReactElement {
       title={alert.clearedAt ? 'All clear' : ALERT_KINDS[alert.kind]}
       footer={
         <>
-          {alert.agentPhone && <CallButton phone={alert.agentPhone} name={alert.agentName} />}
+          {alert.agentPhone && (
+            <CallButton phone={alert.agentPhone} name={firstNameOf(alert.agentName)} />
+          )}
           {isUrgent && <CallButton kind="danger" phone={EMERGENCY_NUMBER} />}
         </>
       }
     >
       <Headline alert={alert} now={now} />
       {isUrgent && <Whereabouts alert={alert} now={now} />}
+      {alert.agentPhone && (
+        <Text size="small" color="muted" center selectable>
+          Their number is {formatPhone(alert.agentPhone)}.
+        </Text>
+      )}
     </Screen>
   );
 }

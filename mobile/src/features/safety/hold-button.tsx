@@ -4,8 +4,8 @@ import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useDevice } from '@/device/device';
 import { Icon } from '@/ui/icon';
-import { Column } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Column, Row } from '@/ui/layout';
+import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
 import { radius, space, useColors, type Color } from '@/ui/theme';
 import { HOLD_SECONDS, useHold } from './use-hold';
 
@@ -72,12 +72,14 @@ export function HoldButton({ onFire }: { onFire: () => void }): ReactElement {
         style={[styles.button, { backgroundColor: isHeld ? danger : dangerSoft }]}
       >
         <Ring progress={progress ?? 0} color={ink} />
-        <Text bold grow color={ink} maxFontSizeMultiplier={1.4}>
-          Panic button
-        </Text>
-        <Text size="small" color={ink} maxFontSizeMultiplier={1.4}>
-          {isHeld ? 'Let go to cancel' : `Hold for ${HOLD_SECONDS} seconds`}
-        </Text>
+        <Row grow wrap gap={0} justify="space-between" style={{ columnGap: space(2) }}>
+          <Text bold color={ink} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+            Panic button
+          </Text>
+          <Text size="small" color={ink} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+            {isHeld ? 'Let go to cancel' : `Hold for ${HOLD_SECONDS} seconds`}
+          </Text>
+        </Row>
       </Pressable>
       {/* A browser has no custom actions, and its screen readers click where others would hold. */}
       {Platform.OS === 'web' && (

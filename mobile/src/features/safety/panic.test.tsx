@@ -61,6 +61,7 @@ test('acceptance 11: a 2-second hold pushes the location and opens the composer,
 
 test('after a relaunch with no signal and a hung GPS, the composer opens, and the alert follows once', async () => {
   const { agent, dana } = await guardedOpenHouse(cast);
+  await agent.call(safetyApi.setTimer, { isOn: true });
   const device = await renderApp(agent, '/outbox');
   await panicButton();
   screen.unmount();
@@ -68,11 +69,14 @@ test('after a relaunch with no signal and a hung GPS, the composer opens, and th
   await device.storage.removeItem(`account:${agent.id}:queries`);
   device.location.lastKnown.mockReturnValue(new Promise(() => {}));
   const noSignal = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('No signal'));
-  await renderApp(null, '/outbox', device);
+  await renderApp(null, '/settings', device);
   await fireByScreenReader();
   const { body } = await firstText(device);
   expect(body).toContain('query=42.36560,-71.10400');
   await sees('No push sent yet');
+  await sees('12 Elm Street, Cambridge, MA 02139');
+  await press('Sign out');
+  await sees(/has not been pushed to anyone yet.*timer keeps running.*no panic button/s);
   screen.unmount();
 
   noSignal.mockRestore();
@@ -123,6 +127,6 @@ test('a contact who opens the app during an alert is taken straight to it', asyn
   await raise(agent, event);
   const { otherApps } = await renderApp(dana);
   await sees('Alex Agent needs help');
-  await press('Call Alex Agent');
+  await press('Call Alex');
   expect(otherApps.dial).toHaveBeenCalledWith('+16175550142');
 });

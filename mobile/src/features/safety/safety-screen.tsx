@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Notice } from '@/ui/notice';
+import { Pane, Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { ContactsSection } from './contacts-section';
@@ -23,7 +24,7 @@ export function SafetyScreen(): ReactElement {
   if (role !== 'agent') return <Redirect href="/" />;
 
   const screen = (
-    <Screen title={TITLE} onRefresh={refetch}>
+    <Screen wide title={TITLE} onRefresh={refetch}>
       <Loaded query={{ data: watch, error, refetch }}>
         {(loaded) => (
           <>
@@ -32,9 +33,15 @@ export function SafetyScreen(): ReactElement {
               title="A panic button shows while you host"
               text={`Hold it for ${HOLD_SECONDS} seconds. It silently opens a text to your contacts, pushes your location and offers to call ${EMERGENCY_NUMBER}.`}
             />
-            <ContactsSection {...loaded} />
-            <TimerSection {...loaded} />
-            <LocationSection />
+            <Panes>
+              <Pane>
+                <ContactsSection {...loaded} />
+              </Pane>
+              <Pane>
+                <TimerSection {...loaded} />
+                <LocationSection />
+              </Pane>
+            </Panes>
           </>
         )}
       </Loaded>

@@ -7,6 +7,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
+import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -74,6 +75,10 @@ export function TimerSection(watch: Watch): ReactElement {
         {plan.isTimerOn && (
           <>
             {!canPushAnyone(plan) && <Notice tone="warning" text={TIMER_REACHES_NOBODY} />}
+            <PushPrompt
+              isVital
+              reason="Without notifications you get no reminder, and may raise a false alarm."
+            />
             <Divider />
             <TimedEventSummary {...watch} />
           </>

@@ -1,4 +1,5 @@
 import { links } from '@open-house/contract/core/links';
+import { formatPhone } from '@open-house/contract/core/phone';
 import type { Instant } from '@open-house/contract/core/time';
 import { formatPlace } from '@open-house/contract/listings/listing';
 import {
@@ -8,9 +9,11 @@ import {
   describePoint,
   EMERGENCY_NUMBER,
   isEmergency,
+  LONG_HEADLINE,
   type SharedAlert,
 } from '@open-house/contract/safety/alert';
 import { formatPosition, mapLink } from '@open-house/contract/safety/whereabouts';
+import { firstNameOf } from '@open-house/contract/texting/message';
 import type { VNode } from 'preact';
 import { param } from '../../access/rule';
 import type { PageRoute } from '../../pages/define-pages';
@@ -63,18 +66,24 @@ function AlertPage({ alert, now }: AlertProps): VNode {
     <Layout title={headline} styles={STYLES}>
       <header class={isUrgent ? 'emergency' : 'positive'}>
         <b class="small">{alert.clearedAt ? 'All clear' : ALERT_KINDS[alert.kind]}</b>
-        <h1>{headline}</h1>
+        <h1 class={headline.length > LONG_HEADLINE ? 'title' : 'display'}>{headline}</h1>
         <p class="small">{describeFiring(alert, now)}</p>
       </header>
       <p>{advice}</p>
       {alert.agentPhone && (
-        <LinkButton href={`tel:${alert.agentPhone}`} label={`Call ${alert.agentName}`} />
+        <LinkButton
+          href={`tel:${alert.agentPhone}`}
+          label={`Call ${firstNameOf(alert.agentName)}`}
+        />
       )}
       {isUrgent && (
         <>
           <CallEmergency />
           <Whereabouts alert={alert} now={now} />
-          <p class="small muted">This page updates every {REFRESH_SECONDS} seconds.</p>
+          <p class="small muted">
+            {alert.agentPhone && `Their number is ${formatPhone(alert.agentPhone)}. `}This page
+            updates every {REFRESH_SECONDS} seconds.
+          </p>
         </>
       )}
     </Layout>
