@@ -104,12 +104,13 @@ test('with camera and location denied, a wrong code is explained and the right o
   const phone = await open(await cast.buyer({ displayName: 'Noor Aziz' }), '/buyer/scan');
   await sees(phone, 'type the code instead');
   await tap(phone, "I'm here");
-  await sees(phone, 'Location access is off. Scan the QR code at the door instead.');
+  await sees(phone, 'Location access is off. Scan or type the code at the door instead.');
   await typeDoorCode(phone, 'AAA-AAA');
   await sees(phone, "That code doesn't match an open house.");
-  await tap(phone, 'Scan or type the code');
+  await expect(phone.getByRole('textbox', { name: 'Check-in code' })).toHaveValue('AAAAAA');
 
-  await typeDoorCode(phone, event.checkInCode);
+  await type(phone, 'Check-in code', event.checkInCode);
+  await tap(phone, 'Continue');
   await tap(phone, 'With my name', 'radio');
   await expect(phone.getByRole('checkbox', { name: 'The agent may text me' })).not.toBeChecked();
   await type(phone, 'Phone (optional)', '617.555.0123');

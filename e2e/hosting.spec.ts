@@ -23,12 +23,22 @@ test('a host adds a guest, removes a mistake, exports, switches events and hands
   const host = await open(agent, `/events/${event.id}/console`);
 
   await addGuest(host, 'Noor Aziz');
+  await tap(host, 'Back');
+  await sees(host, 'Discard your changes?');
+  await tap(host, 'Close');
   await type(host, 'Phone (optional)', '617 555 0123');
   await tap(host, 'About your search (optional)');
   await choose(host, 'Preapproved for a loan?', 'Yes');
   await tap(host, 'Sign in guest');
   await expect(host.getByRole('article', { name: 'Noor Aziz' })).toContainText('(617) 555-0123');
   await expect(host.getByRole('group', { name: 'Preapproved' })).toContainText('100%');
+
+  await tap(host, 'Enlarge');
+  const upright = host.viewportSize();
+  await host.setViewportSize({ width: upright.height, height: upright.width });
+  await expect(host.getByText('Noor Aziz')).toHaveCount(0);
+  await tap(host, 'Close');
+  await host.setViewportSize(upright);
 
   await tap(host, 'Remove Wrong Name');
   await tap(host, 'Remove');
@@ -44,14 +54,14 @@ test('a host adds a guest, removes a mistake, exports, switches events and hands
   await useTool(host, 'Change the host');
   await type(host, 'Agent code', colleague.agentCode.toLowerCase());
   await sees(host, 'They get nothing else');
-  await tap(host, 'Hand over to Sasha Stand');
+  await tap(host, 'Hand over to Sasha');
   await sees(host, 'Hosted for you by Sasha Stand');
 
   const standIn = await open(colleague, `/events/${second.id}/console`);
   await expect(qrCodeOn(standIn)).toBeVisible();
   await tap(standIn, 'Event tools');
   await sees(standIn, 'Print the door sign');
-  await expect(standIn.getByText(/Change the host|by text|cancel/)).toHaveCount(0);
+  await expect(standIn.getByText(/Change the host|Text visitors|cancel/)).toHaveCount(0);
   await useTool(host, 'Change the host');
   await tap(host, 'Take the event back');
   await sees(standIn, 'Another agent is hosting this event.');

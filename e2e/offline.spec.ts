@@ -86,7 +86,7 @@ test('on a weak signal, a lost reply makes one visit and a request cut by a rest
   await expect(shown(phone, /waiting to send|not accepted/)).toHaveCount(0);
 });
 
-test('the comment and its button stay in reach with the keyboard up, and typed text is not lost unasked', async ({
+test('the comment and its button stay in reach with the keyboard up, and typed text is not lost', async ({
   cast,
   open,
 }) => {
@@ -104,7 +104,7 @@ test('the comment and its button stay in reach with the keyboard up, and typed t
   await expect(phone.getByRole('button', { name: 'Send feedback' })).toBeInViewport({ ratio: 1 });
 
   await tap(phone, 'Later');
-  await sees(phone, 'Discard your changes?');
-  await tap(phone, 'Not now');
+  await sees(phone, 'Kept as a draft');
+  await tap(phone, 'Leave feedback');
   await expect(comment).toHaveValue('Half a thought');
 });

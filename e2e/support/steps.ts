@@ -48,7 +48,7 @@ export async function fillFeedback(page, { stars = 4, comment } = {}) {
   await choose(page, 'Overall', `${stars} stars`);
   await choose(page, 'Condition', '4 stars');
   await choose(page, 'The price seems', 'Fair');
-  await choose(page, 'Your interest', 'Strong interest');
+  await choose(page, 'Your interest', 'Strong');
   if (comment) await type(page, 'Comment (optional)', comment);
   await tap(page, 'Send feedback');
 }

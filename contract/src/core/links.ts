@@ -4,6 +4,7 @@ export type PhotoSize = 'small' | 'large';
 export const links = {
   photo: (photoId: string, size: PhotoSize): string => `/api/photos/${photoId}/${size}`,
   door: (eventId: string, qrToken: string): string => `/door/${eventId}/${qrToken}`,
+  doorCode: (): string => '/door',
   guestVisit: (guestToken: string): string => `/guest/${guestToken}`,
   sharedListing: (listingId: string): string => `/homes/${listingId}`,
   invitation: (eventId: string): string => `/invitation/${eventId}`,

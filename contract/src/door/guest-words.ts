@@ -11,7 +11,15 @@ export const GUEST_WORDS = {
   agentName: "Agent's name (optional)",
   agentPhone: "Agent's phone (optional)",
   agentPromise: 'The host follows up with your agent, never with you.',
+  phone: 'Phone (optional)',
+  textConsent: 'The agent may text me',
   answers: 'About your search (optional)',
   answersCaution:
     'Met this host before? Matching answers could tie an anonymous visit to a named one.',
 };
+
+/** By whether the visit is anonymous. */
+export const IDENTITIES = [
+  [true, GUEST_WORDS.anonymously],
+  [false, GUEST_WORDS.byName],
+] as const;

@@ -17,7 +17,11 @@ export const NOT_CHECKED_IN = refusal(409, 'not_checked_in', 'Check in before yo
 export const PRICE_OPINIONS = { low: 'Low', fair: 'Fair', high: 'High' };
 export type PriceOpinion = keyof typeof PRICE_OPINIONS;
 
-export const INTERESTS = { none: 'Not interested', maybe: 'Maybe', strong: 'Strong interest' };
+export const INTERESTS = {
+  none: 'Not interested',
+  maybe: 'Maybe interested',
+  strong: 'Strong interest',
+};
 
 const rating = wholeNumber(1, 5).required('Choose from 1 to 5 stars.');
 

@@ -56,6 +56,7 @@ test("another site's form, a huge one and one that is no form are each refused w
   ]);
   expect(replies.map(({ statusCode }) => statusCode)).toEqual([403, 413, 415, 404]);
   for (const { body } of replies) expect(body).toMatch(/^<!doctype html>/);
+  expect(replies[1].body).toContain('Back button to return to what you entered');
 });
 
 test('a page is compressed for a browser that accepts it', async () => {

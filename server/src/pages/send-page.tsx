@@ -24,13 +24,18 @@ export function sendErrorPage(
 ): FastifyReply {
   const { status, message } = toApiError(error);
   if (status >= 500) request.log.error({ err: error }, 'page failed');
-  const title = "This page didn't open";
+  const wasForm = request.method === 'POST';
+  const title = wasForm ? "That wasn't saved" : "This page didn't open";
   return sendPage(
     response.status(status),
     <Layout title={title}>
       <h1 style="margin-top:48px">{title}</h1>
       <p class="muted">{message}</p>
-      <LinkButton kind="secondary" href="/" label="Go to Open House" />
+      {wasForm ? (
+        <p>Use your browser's Back button to return to what you entered.</p>
+      ) : (
+        <LinkButton kind="secondary" href="/" label="Go to Open House" />
+      )}
     </Layout>,
   );
 }

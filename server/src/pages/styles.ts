@@ -56,7 +56,7 @@ a.card::after{color:var(--muted);transform:rotate(-45deg)}
 .danger{background:var(--dangerSoft);color:var(--danger)}
 .notice{padding:12px;border-radius:${radius.control}px}
 .badge{padding:4px 8px;border-radius:${radius.control}px;font-weight:600;${size('caption')}}
-.button{display:flex;align-items:center;justify-content:center;width:100%;min-height:52px;padding:8px 20px;border:0;border-radius:${radius.control}px;font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
+.button{display:flex;align-items:center;justify-content:center;width:100%;min-height:52px;padding:8px 12px;border:0;border-radius:${radius.control}px;font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
 .button.primary{background:var(--action);color:var(--onAction)}
 .button.danger{background:var(--danger);color:var(--onDanger)}
 .button:active,.chip:active,a.card:active{opacity:.7}
@@ -67,7 +67,7 @@ legend{margin-bottom:8px}
 .error{color:var(--danger)}
 .input{width:100%;min-height:48px;padding:12px;border:1px solid var(--outline);border-radius:${radius.control}px;background:var(--surface);color:inherit;font:inherit;resize:vertical}
 .input[aria-invalid=true]{border-color:var(--danger)}
-.chip{position:relative;display:flex;align-items:center;justify-content:center;gap:8px;min-width:64px;min-height:${MIN_TARGET}px;padding:0 16px;border:1px solid var(--outline);border-radius:${radius.pill}px;background:var(--surface);font-weight:600;${size('small')}}
+.chip{position:relative;display:flex;align-items:center;justify-content:center;min-width:72px;min-height:${MIN_TARGET}px;padding:0 12px;border:1px solid var(--outline);border-radius:${radius.pill}px;background:var(--surface);font-weight:600;${size('small')}}
 .chip input{position:absolute;inset:0;width:100%;height:100%;opacity:0;cursor:pointer}
 .chip:has(:checked){border-color:var(--action);background:var(--action);color:var(--onAction)}
 .chip:has(:focus-visible){outline:2px solid var(--action);outline-offset:2px}

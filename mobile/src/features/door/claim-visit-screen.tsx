@@ -1,6 +1,6 @@
 import { formatMoment } from '@open-house/contract/core/time';
 import { doorApi } from '@open-house/contract/door/endpoints';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
@@ -14,17 +14,19 @@ import { Notice } from '@/ui/notice';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 const TITLE = 'Keep your visit';
 
 function ClaimVisit({ guestToken }: { guestToken: string }): ReactElement {
   const visitQuery = useRead(doorApi.guestVisit, { guestToken });
   const claim = useWrite(doorApi.claim);
+  const { replace } = useScreenRouter();
 
   async function addToHistory(): Promise<void> {
     await claim({ guestToken });
     toast.success('This visit is in your history.');
-    router.replace('/buyer/history');
+    replace('/buyer/history');
   }
 
   return (
@@ -32,7 +34,6 @@ function ClaimVisit({ guestToken }: { guestToken: string }): ReactElement {
       {({ listing, checkedInAt }) => (
         <Screen title={TITLE} footer={<Button label="Add to my history" onPress={addToHistory} />}>
           <HomeHeading home={listing} detail={formatMoment(checkedInAt, listing.timeZone)} />
-
           <Text>
             If it was you who signed in at this door, add the visit and its feedback to your
             history.

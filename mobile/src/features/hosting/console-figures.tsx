@@ -2,7 +2,6 @@ import { countOf } from '@open-house/contract/core/words';
 import { formatAverage, formatCount, formatPercent } from '@open-house/contract/reports/describe';
 import type { Summary } from '@open-house/contract/reports/figures';
 import type { ReactElement } from 'react';
-import { Card } from '@/ui/card';
 import { Stat, Stats } from '@/ui/stat';
 
 interface ConsoleFiguresProps {
@@ -13,24 +12,22 @@ interface ConsoleFiguresProps {
 
 export function ConsoleFigures({ figures, rsvpCount }: ConsoleFiguresProps): ReactElement {
   return (
-    <Card>
-      <Stats>
-        <Stat
-          label={figures?.visits === 1 ? 'Visitor' : 'Visitors'}
-          value={formatCount(figures?.visits ?? null)}
-          detail={countOf(rsvpCount, 'RSVP')}
-        />
-        <Stat
-          label="Overall"
-          value={formatAverage(figures?.averageOverall ?? null)}
-          detail={figures && countOf(figures.feedbackCount, 'rating')}
-        />
-        <Stat
-          label="Preapproved"
-          value={formatPercent(figures?.preapprovedPercent)}
-          detail={figures && countOf(figures.preapprovalAnswers, 'answer')}
-        />
-      </Stats>
-    </Card>
+    <Stats>
+      <Stat
+        label={figures?.visits === 1 ? 'Visitor' : 'Visitors'}
+        value={formatCount(figures?.visits ?? null)}
+        detail={countOf(rsvpCount, 'RSVP')}
+      />
+      <Stat
+        label="Overall"
+        value={formatAverage(figures?.averageOverall ?? null)}
+        detail={figures && countOf(figures.feedbackCount, 'rating')}
+      />
+      <Stat
+        label="Preapproved"
+        value={formatPercent(figures?.preapprovedPercent)}
+        detail={figures && countOf(figures.preapprovalAnswers, 'answer')}
+      />
+    </Stats>
   );
 }

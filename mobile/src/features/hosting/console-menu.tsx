@@ -1,9 +1,9 @@
-import { links } from '@open-house/contract/core/links';
 import { doorApi } from '@open-house/contract/door/endpoints';
 import { isOpen, type Event } from '@open-house/contract/events/event';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { router } from 'expo-router';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -12,24 +12,21 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useDownload } from '@/api/writes';
-import { useDevice } from '@/device/device';
 import { IconButton } from '@/ui/button';
 import type { IconType } from '@/ui/icon';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import type { Action } from '@/ui/use-action';
-import { useShare } from '@/ui/use-share';
 
 const TITLE = 'Event tools';
 
 export function ConsoleMenu({ event }: { event: Event }): ReactElement {
   const { id: eventId, listingId } = event;
   const [isShown, setShown] = useState(false);
-  const { serverUrl } = useDevice();
-  const share = useShare();
   const downloadSign = useDownload(doorApi.sign);
   const downloadAttendees = useDownload(hostingApi.exportAttendees);
   const isComing = isOpen(event);
+  const isPublic = event.type === 'open_house' && event.listing.status !== 'draft';
   const isListingAgent = event.viewerPart === 'agent';
 
   const row = (icon: IconType, title: string, action: Action): ReactElement => (
@@ -55,17 +52,13 @@ export function ConsoleMenu({ event }: { event: Event }): ReactElement {
         <Sheet title={TITLE} onClose={() => setShown(false)}>
           <RowGroup>
             {isComing && row(Printer, 'Print the door sign', () => downloadSign({ eventId }))}
-            {isComing &&
-              event.type === 'open_house' &&
-              row(Share, 'Share the invitation', () =>
-                share(serverUrl + links.invitation(eventId)),
-              )}
+            {isComing && isPublic && link(Share, 'Invite people', `/events/${eventId}`)}
             {isListingAgent &&
-              link(
-                MessageSquare,
-                isComing ? 'Invite by text' : 'Text visitors',
-                `/texting?listingId=${listingId}&eventId=${eventId}`,
-              )}
+              event.status !== 'scheduled' &&
+              link(MessageSquare, 'Text visitors', `/texting?eventId=${eventId}`)}
+            {isListingAgent &&
+              !isComing &&
+              link(ChartColumn, 'Build a report', `/report-builder?listingId=${listingId}`)}
             {row(FileSpreadsheet, 'Export attendees (CSV)', () => downloadAttendees({ eventId }))}
             {isListingAgent &&
               isComing &&

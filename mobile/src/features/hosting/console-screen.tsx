@@ -1,23 +1,24 @@
-import { EVENT_STATUSES, isOpen, type Event } from '@open-house/contract/events/event';
+import { isOpen, type Event } from '@open-house/contract/events/event';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
 import { EventStatusBadge } from '@/features/events/event-status-badge';
 import { OpenEarlyButton } from '@/features/events/open-early-button';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { AttendeeCard } from '@/features/visits/attendee-card';
-import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Row, Section } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { ConsoleMenu } from './console-menu';
 import { ConsoleSummary } from './console-summary';
+import { DoorCodeSheet } from './door-code-sheet';
 import { HostedEvent } from './hosted-event';
 import { LiveSwitcher } from './live-switcher';
 import { RemoveGuestButton } from './remove-guest-button';
@@ -28,7 +29,7 @@ const TITLE = 'Event console';
 
 function DoorActions({ event }: { event: Event }): ReactElement {
   return (
-    <Row gap={2}>
+    <Row wrap gap={2}>
       {isOpen(event) && <StartKioskButton event={event} />}
       <Button
         grow
@@ -46,18 +47,23 @@ function Console({ event }: { event: Event }): ReactElement {
   const attendees = usePagedRead(visitsApi.attendees, { eventId }, { keepOffline: true });
   const overview = useRead(hostingApi.overview, { eventId }, { keepOffline: true }).data;
   const standIn = viewerPart === 'agent' ? overview?.standIn : null;
+  const [isEnlarged, setEnlarged] = useState(false);
 
+  // A visitor is looking, so no attendee may show around the sheet.
+  if (isEnlarged) {
+    return (
+      <Screen wide title={TITLE}>
+        <DoorCodeSheet event={event} onClose={() => setEnlarged(false)} />
+      </Screen>
+    );
+  }
   return (
     <ListScreen
       wide
       title={TITLE}
       actions={
         <>
-          {status === 'scheduled' ? (
-            <Badge label={EVENT_STATUSES.scheduled} />
-          ) : (
-            <EventStatusBadge status={status} />
-          )}
+          <EventStatusBadge status={status} />
           <ConsoleMenu event={event} />
         </>
       }
@@ -87,7 +93,11 @@ function Console({ event }: { event: Event }): ReactElement {
       }
     >
       <LiveSwitcher eventId={eventId} />
-      <ConsoleSummary event={event} figures={overview?.figures} />
+      <ConsoleSummary
+        event={event}
+        figures={overview?.figures}
+        onEnlarge={() => setEnlarged(true)}
+      />
       <OpenEarlyButton event={event} />
       {standIn && <Notice text={`Hosted for you by ${standIn.name}, ${standIn.brokerage}.`} />}
       {isOpen(event) && !standIn && <SafetyPrompt />}

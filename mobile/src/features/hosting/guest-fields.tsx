@@ -1,4 +1,4 @@
-import { GUEST_WORDS } from '@open-house/contract/door/guest-words';
+import { GUEST_WORDS, IDENTITIES } from '@open-house/contract/door/guest-words';
 import type { GuestIdentity } from '@open-house/contract/visits/visit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -11,11 +11,6 @@ import { TextField } from '@/ui/form/text-field';
 import type { Form } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
-
-const IDENTITIES = [
-  [true, GUEST_WORDS.anonymously],
-  [false, GUEST_WORDS.byName],
-] as const;
 
 // Autofill and the keyboard's suggestions would offer one guest's details to the next.
 const FORGETFUL = { autoComplete: 'off', autoCorrect: false } as const;

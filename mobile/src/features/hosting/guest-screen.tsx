@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { HomeHeading } from '@/features/listings/home-heading';
 import type { Delivery } from '@/outbox/outbox';
 import { FormScreen } from '@/ui/form/form-screen';
-import { goBack } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { GuestFields } from './guest-fields';
 import { HostedEvent } from './hosted-event';
 import { useGuestForm } from './use-guest-form';
@@ -17,6 +17,7 @@ const SAVED: Record<Delivery, string> = {
 };
 
 function GuestEntry({ event }: { event: Event }): ReactElement {
+  const { goBack } = useScreenRouter();
   const form = useGuestForm(event, {
     startsAnonymous: false,
     onSaved(delivery) {

@@ -1,8 +1,8 @@
 import { agentCode } from '@open-house/contract/agents/agent-profile';
 import { agentsApi } from '@open-house/contract/agents/endpoints';
-import { formatSpan } from '@open-house/contract/core/time';
 import type { Event } from '@open-house/contract/events/event';
 import { hostingApi, type Host } from '@open-house/contract/hosting/endpoints';
+import { firstNameOf } from '@open-house/contract/texting/message';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -12,7 +12,7 @@ import { useWatch } from 'react-hook-form';
 import { useRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { AgentCard } from '@/features/agents/agent-card';
-import { HomeHeading } from '@/features/listings/home-heading';
+import { EventHome } from '@/features/visits/event-home';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -20,9 +20,10 @@ import { useForm } from '@/ui/form/use-form';
 import { IconLine } from '@/ui/icon-line';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { goBack, LoadedScreen } from '@/ui/screen';
+import { LoadedScreen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { messageOf } from '@/ui/use-action';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { HostedEvent } from './hosted-event';
 
 const TITLE = 'Change the host';
@@ -36,6 +37,7 @@ function HostCard({ host, children }: { host: Host; children: ReactNode }): Reac
 }
 
 function PresentStandIn({ eventId, standIn }: { eventId: string; standIn: Host }): ReactElement {
+  const { goBack } = useScreenRouter();
   const takeBack = useWrite(hostingApi.takeBack);
 
   async function hostItMyself(): Promise<void> {
@@ -54,7 +56,8 @@ function PresentStandIn({ eventId, standIn }: { eventId: string; standIn: Host }
 }
 
 function HandOverForm({ event, standIn }: { event: Event; standIn: Host | null }): ReactElement {
-  const { id: eventId, listing } = event;
+  const { id: eventId } = event;
+  const { goBack } = useScreenRouter();
   const handOver = useWrite(hostingApi.handOver);
   const form = useForm({ schema: hostingApi.handOver.input, onSubmit: (given) => save(given) });
   const typed = useWatch({ control: form.control, name: 'agentCode' });
@@ -77,9 +80,11 @@ function HandOverForm({ event, standIn }: { event: Event; standIn: Host | null }
     <FormScreen
       title={TITLE}
       form={form}
-      submitLabel={agent ? `Hand over to ${agent.name}` : 'Find the agent'}
+      submitLabel={
+        agent ? `Hand over to ${firstNameOf(agent.name) ?? agent.name}` : 'Find the agent'
+      }
     >
-      <HomeHeading home={listing} detail={formatSpan(event, listing.timeZone)} />
+      <EventHome event={event} />
       {standIn && <PresentStandIn eventId={eventId} standIn={standIn} />}
       <Section title="Hand it to another agent">
         <TextField

@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/form-screen';
 import { Notice } from '@/ui/notice';
-import { Screen, TabHeaderContext } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { GuestFields } from './guest-fields';
+import { KioskFrame } from './kiosk-frame';
 import { useAbandonment } from './use-abandonment';
 import { useGuestForm } from './use-guest-form';
 
@@ -19,6 +21,7 @@ interface KioskFormProps {
 export function KioskForm({ event, onSaved, onAbandon }: KioskFormProps): ReactElement {
   const form = useGuestForm(event, { startsAnonymous: true, onSaved });
   const { isAboutToClear, noteActivity } = useAbandonment(onAbandon);
+  const isWide = useIsWide();
   const { subscribe } = form;
   useEffect(
     () => subscribe({ formState: { values: true }, callback: noteActivity }),
@@ -42,12 +45,12 @@ export function KioskForm({ event, onSaved, onAbandon }: KioskFormProps): ReactE
   );
   return (
     <View style={{ flex: 1 }} onTouchStart={noteActivity} onPointerDown={noteActivity}>
-      <TabHeaderContext value={{ accessory }}>
-        <Screen title="Sign in" footer={footer}>
-          <Notice text={agencyNotice(event.listing.state)} />
-          <GuestFields form={form} />
-        </Screen>
-      </TabHeaderContext>
+      <KioskFrame event={event} title="Sign in" accessory={accessory} footer={footer}>
+        <Text size={isWide ? 'small' : 'caption'} color="muted">
+          {agencyNotice(event.listing.state)}
+        </Text>
+        <GuestFields form={form} />
+      </KioskFrame>
     </View>
   );
 }

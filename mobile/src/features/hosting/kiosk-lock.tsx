@@ -1,12 +1,21 @@
 import { router } from 'expo-router';
 import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useUserIfAny } from '@/api/session';
 import { accountKey } from '@/api/stored-session';
 import { useDevice } from '@/device/device';
+import { GUTTER } from '@/ui/screen';
+import { Skeleton } from '@/ui/states';
 import { KioskContext, type Kiosk, type SetKiosk } from './kiosk-context';
 
 // Its forms and its QR code would weigh on everyone's first screen.
 const KioskScreen = lazy(async () => ({ default: (await import('./kiosk-screen')).KioskScreen }));
+
+const loading = (
+  <View style={{ padding: GUTTER }}>
+    <Skeleton />
+  </View>
+);
 
 function AccountKiosk({
   storageKey,
@@ -39,7 +48,7 @@ function AccountKiosk({
   return (
     <KioskContext value={setKiosk}>
       {kiosk ? (
-        <Suspense>
+        <Suspense fallback={loading}>
           <KioskScreen kiosk={kiosk} />
         </Suspense>
       ) : (

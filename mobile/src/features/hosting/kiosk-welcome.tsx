@@ -5,51 +5,51 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useConnection, useObserved } from '@/api/session';
 import { Button, IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
-import { QrCode } from '@/ui/qr-code';
-import { Screen, TabHeaderContext } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { radius, space } from '@/ui/theme';
+import { radius, space, useIsWide } from '@/ui/theme';
+import { DoorCodeCard } from './door-code-card';
 import type { Kiosk } from './kiosk-context';
+import { KioskFrame } from './kiosk-frame';
 import { LeaveKioskSheet } from './leave-kiosk-sheet';
 
 function Invitation({
   event: { listing, hostName, checkInUrl },
 }: Pick<Kiosk, 'event'>): ReactElement {
+  const isWide = useIsWide();
   return (
-    <>
-      <Photo
-        photoId={listing.coverPhotoId}
-        size="large"
-        style={{ flexGrow: 1, minHeight: space(30), borderRadius: radius.card }}
-      />
+    <Column gap={4} justify="center" style={{ flexGrow: 1 }}>
+      {!isWide && listing.coverPhotoId && (
+        <Photo
+          photoId={listing.coverPhotoId}
+          size="large"
+          style={{ flexGrow: 1, minHeight: space(18), borderRadius: radius.card }}
+        />
+      )}
       <Column gap={1}>
-        <Text size="title" heading={2}>
+        <Text size={isWide ? 'display' : 'title'} heading={2}>
           {listing.address}
         </Text>
         <Text color="muted">{dotted(formatPlace(listing), formatMoney(listing.price))}</Text>
         {hostName && <Text color="muted">Hosted by {hostName}</Text>}
       </Column>
       {checkInUrl && (
-        <Card style={{ padding: space(2) }}>
-          <Row gap={2}>
-            <QrCode value={checkInUrl} label="Check-in QR code" size={space(26)} />
-            <Column gap={1} grow>
-              <Text bold>Prefer your own phone?</Text>
-              <Text size="small" color="muted">
-                Scan this instead, and leave feedback after your tour.
-              </Text>
-            </Column>
-          </Row>
-        </Card>
+        <View>
+          <DoorCodeCard checkInUrl={checkInUrl}>
+            <Text bold>Prefer your phone?</Text>
+            <Text size="small" color="muted">
+              Scan to sign in and leave feedback.
+            </Text>
+          </DoorCodeCard>
+        </View>
       )}
-    </>
+    </Column>
   );
 }
 
@@ -73,21 +73,21 @@ export function KioskWelcome({ kiosk, isThanking, onStart }: KioskWelcomeProps):
     <IconButton label="Leave kiosk" icon={Lock} color="muted" onPress={() => setLeaving(true)} />
   );
   return (
-    <TabHeaderContext value={{ accessory }}>
-      <Screen
-        title={isThanking ? 'Thank you' : 'Welcome'}
-        footer={<Button label={isThanking ? 'Next guest' : 'Sign in here'} onPress={onStart} />}
-      >
-        {isThanking ? (
-          <Column grow justify="center" role="status">
-            <Empty icon={CircleCheck} title="You're signed in" hint="Enjoy the tour." />
-          </Column>
-        ) : (
-          <Invitation event={kiosk.event} />
-        )}
-        <UnsentCount />
-        {isLeaving && <LeaveKioskSheet kiosk={kiosk} onClose={() => setLeaving(false)} />}
-      </Screen>
-    </TabHeaderContext>
+    <KioskFrame
+      event={kiosk.event}
+      accessory={accessory}
+      title={isThanking ? 'Thank you' : 'Welcome'}
+      footer={<Button label={isThanking ? 'Next guest' : 'Sign in here'} onPress={onStart} />}
+    >
+      {isThanking ? (
+        <Column grow justify="center" role="status">
+          <Empty icon={CircleCheck} title="You're signed in" hint="Enjoy the tour." />
+        </Column>
+      ) : (
+        <Invitation event={kiosk.event} />
+      )}
+      <UnsentCount />
+      {isLeaving && <LeaveKioskSheet kiosk={kiosk} onClose={() => setLeaving(false)} />}
+    </KioskFrame>
   );
 }

@@ -4,6 +4,7 @@ import { countOf } from '@open-house/contract/core/words';
 import { useState, type ReactElement } from 'react';
 import { useConnection } from '@/api/session';
 import { useEndSession } from '@/features/accounts/sign-out/use-sign-out';
+import { useSafety } from '@/features/safety/use-safety';
 import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -18,6 +19,7 @@ const WRONG_PIN = refusal(403, 'wrong_pin', "That isn't the PIN.");
 /** Signing out shows a guest nothing, so it needs no PIN. */
 function ForgottenPin(): ReactElement {
   const { call, outbox } = useConnection();
+  const { store } = useSafety();
   const endSession = useEndSession();
   const [isExplained, setExplained] = useState(false);
 
@@ -26,7 +28,7 @@ function ForgottenPin(): ReactElement {
     await call(accountsApi.me).catch((error: unknown) => {
       if (!isRefusal(error, SIGNED_OUT)) throw error;
     });
-    await outbox.flush();
+    await Promise.all([store.outbox.flush(), outbox.flush()]);
     await endSession();
   }
 
@@ -38,7 +40,7 @@ function ForgottenPin(): ReactElement {
     <Notice
       title="Sign out, then sign in again"
       text="That ends the kiosk, and no guest's entry is lost. It needs a connection."
-      action={<Button compact label="Sign out" onPress={signOut} />}
+      action={<Button kind="secondary" compact label="Sign out" onPress={signOut} />}
     />
   );
 }
@@ -73,6 +75,7 @@ export function LeaveKioskSheet({ kiosk, onClose }: LeaveKioskSheetProps): React
         label="PIN"
         maxLength={PIN_LENGTH}
         secureTextEntry
+        autoFocus
         autoComplete="off"
         onSubmitEditing={() => void form.submit()}
       />

@@ -30,6 +30,7 @@ function StartKioskSheet({ event, onClose }: { event: Event; onClose: () => void
         label="Choose a PIN"
         hint={`${PIN_LENGTH} digits, just for today. You need them to leave the kiosk.`}
         maxLength={PIN_LENGTH}
+        autoFocus
         autoComplete="off"
         onSubmitEditing={() => void form.submit()}
       />

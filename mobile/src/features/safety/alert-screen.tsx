@@ -126,7 +126,10 @@ function AlertDetails({ alert }: { alert: SharedAlert }): ReactElement {
       footer={
         <>
           {alert.agentPhone && (
-            <CallButton phone={alert.agentPhone} name={firstNameOf(alert.agentName)} />
+            <CallButton
+              phone={alert.agentPhone}
+              name={firstNameOf(alert.agentName) ?? alert.agentName}
+            />
           )}
           {isUrgent && <CallButton kind="danger" phone={EMERGENCY_NUMBER} />}
         </>

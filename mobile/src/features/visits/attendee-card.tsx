@@ -22,7 +22,7 @@ export function AttendeeCard({ attendee, timeZone, corner }: AttendeeCardProps):
   const { label, guest, checkedInAt, arrivedAt, arrivedLate, feedback, buyerAgent } = attendee;
   const isAgent = useUser().role === 'agent';
   return (
-    <Card role="article" aria-label={label}>
+    <Card role="article" aria-label={label} style={{ flexGrow: 1 }}>
       <VisitorSummary
         visitor={attendee}
         trailing={corner}

@@ -1,10 +1,13 @@
+import { isRefusal } from '@open-house/contract/core/errors';
 import type { Position } from '@open-house/contract/core/fields';
+import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import {
   ALREADY_CHECKED_IN,
   distanceRefusal,
   statusRefusal,
+  WRONG_CODE,
 } from '@open-house/contract/visits/check-in-rules';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,41 +18,32 @@ import { Button } from '@/ui/button';
 import { MessageScreen } from '@/ui/message-screen';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
-import { messageOf } from '@/ui/use-action';
+import { messageOf, type Action } from '@/ui/use-action';
+import { EventHome } from './event-home';
 import { IdentityStep } from './identity-step';
 import { locateVisitor } from './locate-visitor';
+import { MistypedCode, TurnedAway } from './turned-away';
 import { useArrival, type Arrival } from './use-arrival';
 
 const TITLE = 'Check in';
 
-function TurnedAway({ reason }: { reason: string }): ReactElement {
-  return (
-    <Screen
-      title={TITLE}
-      footer={
-        <Button label="Scan or type the code" onPress={() => router.dismissTo('/buyer/scan')} />
-      }
-    >
-      <Empty icon={DoorClosed} tone="warning" title="Not checked in" hint={reason} />
-    </Screen>
-  );
-}
-
-function AlreadyIn({ door }: Arrival): ReactElement {
+function AlreadyIn({ door, doorstep }: Arrival): ReactElement {
+  const anonCode = doorstep?.visit?.anonCode;
   return (
     <Screen
       title={TITLE}
       footer={
         <Button
-          label="Leave feedback"
+          label={doorstep?.feedback ? 'Edit feedback' : 'Leave feedback'}
           onPress={() => router.replace({ pathname: '/feedback', params: door })}
         />
       }
     >
+      {doorstep && <EventHome event={doorstep.event} />}
       <Empty
         icon={CircleCheck}
         title={ALREADY_CHECKED_IN.message}
-        hint="Once is enough. Enjoy the tour."
+        hint={anonCode ? `You're here as ${anonymousLabel(anonCode)}.` : 'Enjoy the tour.'}
       />
     </Screen>
   );
@@ -58,24 +52,25 @@ function AlreadyIn({ door }: Arrival): ReactElement {
 /** With no scan and no code, the proof is being within reach of the home. */
 function PositionStep(props: Arrival & { onConfirm: () => void }): ReactElement {
   const { location } = useDevice();
-  const [found, setFound] = useState<{ position?: Position; problem?: string }>({});
+  const [found, setFound] = useState<{ position?: Position; problem?: string }>();
 
   useEffect(() => {
+    if (found) return;
     locateVisitor(location).then(
       (position) => setFound({ position }),
       (error: unknown) => setFound({ problem: messageOf(error) }),
     );
-  }, [location]);
+  }, [location, found]);
 
-  const { position } = found;
+  const position = found?.position;
   const home = props.doorstep?.event.listing;
-  const problem = position && home ? distanceRefusal(position, home)?.message : found.problem;
-  if (problem) return <TurnedAway reason={problem} />;
+  const problem = position && home ? distanceRefusal(position, home)?.message : found?.problem;
+  if (problem) return <TurnedAway reason={problem} onRetry={() => setFound(undefined)} />;
   if (position) return <IdentityStep {...props} position={position} />;
   return <MessageScreen title={TITLE} icon={MapPin} headline="Finding where you are…" />;
 }
 
-function Steps(arrival: Arrival): ReactElement {
+function Steps({ onRetry, ...arrival }: Arrival & { onRetry: Action }): ReactElement {
   const { door, doorstep, isCurrent, unsent } = arrival;
   // The visit that this screen makes must not turn it into "Already checked in".
   const [hasConfirmed, setConfirmed] = useState(false);
@@ -83,13 +78,23 @@ function Steps(arrival: Arrival): ReactElement {
   const closed = isCurrent && doorstep ? statusRefusal(doorstep.event.status) : null;
 
   if (isIn && !hasConfirmed) return <AlreadyIn {...arrival} />;
-  if (closed) return <TurnedAway reason={closed.message} />;
+  if (closed) {
+    const isEarly = doorstep?.event.status === 'scheduled';
+    return (
+      <TurnedAway
+        reason={closed.message}
+        event={doorstep?.event}
+        onRetry={isEarly ? onRetry : undefined}
+      />
+    );
+  }
   const Step = 'eventId' in door && !door.qrToken ? PositionStep : IdentityStep;
   return <Step {...arrival} onConfirm={() => setConfirmed(true)} />;
 }
 
 export function CheckInScreen(): ReactElement {
   const arrival = useArrival();
+  const { checkInCode } = useLocalSearchParams<{ checkInCode?: string }>();
   if (useUser().role === 'agent') {
     return (
       <MessageScreen
@@ -100,10 +105,12 @@ export function CheckInScreen(): ReactElement {
       />
     );
   }
+  if (checkInCode && isRefusal(arrival.error, WRONG_CODE))
+    return <MistypedCode code={checkInCode} reason={WRONG_CODE.message} />;
   if (arrival.error) return <TurnedAway reason={messageOf(arrival.error)} />;
   return (
     <LoadedScreen title={TITLE} query={arrival}>
-      {(loaded) => <Steps {...loaded} />}
+      {(loaded) => <Steps {...loaded} onRetry={() => arrival.refetch()} />}
     </LoadedScreen>
   );
 }

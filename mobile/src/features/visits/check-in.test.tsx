@@ -1,7 +1,7 @@
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
-import { choose, press, sees } from '../../../test/steps';
+import { choose, press, sees, type } from '../../../test/steps';
 
 const viewfinder = () => screen.findByTestId('viewfinder');
 const attendeesOf = async ({ agent, event }) =>
@@ -14,10 +14,23 @@ async function holdUpToCamera(text) {
   });
 }
 
-test('thirty scans make one anonymous visit, after a refused code, and feedback follows', async () => {
+/** Gives the function that lets them go. */
+function holdRequests() {
+  const { fetch } = globalThis;
+  const held = [];
+  const spy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((...args) => new Promise((go) => held.push(go)).then(() => fetch(...args)));
+  return () => {
+    spy.mockRestore();
+    for (const go of held) go();
+  };
+}
+
+test('thirty scans make one anonymous visit, after a refused code, and its feedback outlasts a restart', async () => {
   const openHouse = await cast.openHouse();
   const buyer = await cast.buyer({ preapproved: true });
-  await renderApp(buyer, '/buyer/scan');
+  const device = await renderApp(buyer, '/buyer/scan');
 
   await holdUpToCamera(`${openHouse.event.checkInUrl}-stale`);
   await sees(/That code doesn't match/);
@@ -28,30 +41,48 @@ test('thirty scans make one anonymous visit, after a refused code, and feedback 
   await sees(`You're checked in as Buyer #${buyer.anonCode}`);
 
   choose('Overall', '5 stars');
+  await type('Comment (optional)', 'Written on the stairs');
+  screen.unmount();
+
+  await renderApp(null, '/buyer/history', device);
+  await press('Leave feedback');
+  await sees(/This is your draft/);
   choose('Condition', '3 stars');
   choose('The price seems', 'High');
   choose('Your interest', 'Maybe');
   await press('Send feedback');
-  await viewfinder();
+  await sees('Edit feedback');
+  expect([...device.storage.items.keys()].join()).not.toContain('feedback-draft');
 
   expect(await attendeesOf(openHouse)).toMatchObject([
     {
       label: `Buyer #${buyer.anonCode}`,
       profileSnapshot: { preapproved: true },
-      feedback: { overall: 5, condition: 3, priceOpinion: 'high' },
+      feedback: {
+        overall: 5,
+        condition: 3,
+        priceOpinion: 'high',
+        comment: 'Written on the stairs',
+      },
     },
   ]);
 });
 
-test('a denied camera falls back to the typed code', async () => {
+test('a denied camera falls back to the typed code, and a returning signal shares no answer', async () => {
   const openHouse = await cast.openHouse();
-  await renderApp(await cast.buyer(), '/buyer/scan');
+  await renderApp(await cast.buyer({ preapproved: true }), '/buyer/scan');
   fireEvent(await viewfinder(), 'blocked', 'denied');
   fireEvent.changeText(screen.getByLabelText('Check-in code'), openHouse.event.checkInCode);
+  const signalReturns = holdRequests();
   await press('Continue');
+  await sees(/With no signal we couldn't tell/);
+  signalReturns();
+  await sees('12 Elm Street');
   await press('Check in anonymously');
   await sees(/You're checked in/);
-  expect(await attendeesOf(openHouse)).toHaveLength(1);
+  expect((await attendeesOf(openHouse)).map(({ profileSnapshot }) => profileSnapshot)).toEqual([
+    {},
+  ]);
 });
 
 test('"I\'m here" refuses an approximate position and takes an exact one', async () => {

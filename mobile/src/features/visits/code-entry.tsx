@@ -12,10 +12,16 @@ const typedCode = object({ code: shortCode(CHECK_IN_CODE_LENGTH).required(REQUIR
 interface CodeEntryProps {
   onCode: (checkInCode: string) => unknown;
   autoFocus?: boolean;
+  /** An earlier try, to correct. */
+  typed?: string;
 }
 
-export function CodeEntry({ onCode, autoFocus }: CodeEntryProps): ReactElement {
-  const form = useForm({ schema: typedCode, onSubmit: ({ code }) => onCode(code) });
+export function CodeEntry({ onCode, autoFocus, typed }: CodeEntryProps): ReactElement {
+  const form = useForm({
+    schema: typedCode,
+    defaults: { code: typed },
+    onSubmit: ({ code }) => onCode(code),
+  });
   return (
     <>
       <TextField
@@ -23,7 +29,7 @@ export function CodeEntry({ onCode, autoFocus }: CodeEntryProps): ReactElement {
         name="code"
         kind="code"
         label="Check-in code"
-        hint={`The ${CHECK_IN_CODE_LENGTH} characters under the host's QR code.`}
+        hint={`The ${CHECK_IN_CODE_LENGTH} characters beside the host's QR code.`}
         autoFocus={autoFocus}
         onSubmitEditing={() => void form.submit()}
       />

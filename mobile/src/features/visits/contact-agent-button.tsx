@@ -6,10 +6,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '@/device/device';
 import { Button } from '@/ui/button';
+import { leaveFor } from '@/ui/leave-for';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
 
 export function ContactAgentButton({
   agent,
@@ -23,11 +23,9 @@ export function ContactAgentButton({
   const { name, brokerage, phone, email } = agent;
   if (!phone && !email) return null;
 
-  async function leaveFor(opening: Promise<string>): Promise<void> {
-    const outcome = await opening;
-    setOpen(false);
-    if (outcome === 'unavailable') toast.error('This device has no app for that.');
-  }
+  // On iOS the composer stands on this sheet, and would close with it.
+  const reach = (opening: Promise<string>): Promise<void> =>
+    leaveFor(opening.finally(() => setOpen(false)));
 
   return (
     <>
@@ -41,7 +39,7 @@ export function ContactAgentButton({
                 icon={Phone}
                 title="Call"
                 detail={formatPhone(phone)}
-                onPress={() => leaveFor(otherApps.dial(phone))}
+                onPress={() => reach(otherApps.dial(phone))}
               />
             )}
             {phone && (
@@ -49,7 +47,7 @@ export function ContactAgentButton({
                 icon={MessageSquare}
                 title="Text"
                 detail={formatPhone(phone)}
-                onPress={() => leaveFor(composer.open([phone], ''))}
+                onPress={() => reach(composer.open([phone], ''))}
               />
             )}
             {email && (
@@ -57,7 +55,7 @@ export function ContactAgentButton({
                 icon={Mail}
                 title="Email"
                 detail={email}
-                onPress={() => leaveFor(otherApps.email(email))}
+                onPress={() => reach(otherApps.email(email))}
               />
             )}
           </RowGroup>

@@ -6,17 +6,16 @@ import {
 } from '@open-house/contract/buyers/buyer-profile';
 import type { Position } from '@open-house/contract/core/fields';
 import { parsePhone } from '@open-house/contract/core/phone';
-import { formatSpan } from '@open-house/contract/core/time';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
+import { IDENTITIES } from '@open-house/contract/door/guest-words';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { identity, type Identity } from '@open-house/contract/visits/visit';
-import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useConnection, useUser } from '@/api/session';
 import { useDevice } from '@/device/device';
-import { HomeHeading } from '@/features/listings/home-heading';
 import { Card } from '@/ui/card';
 import { Choices } from '@/ui/form/choice-field';
 import { Submit } from '@/ui/form/form-screen';
@@ -26,15 +25,12 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
+import { useScreenRouter } from '@/ui/use-screen-router';
+import { EventHome } from './event-home';
 import { PhoneConsentFields } from './phone-consent-fields';
-import { reasonToHoldBack } from './privacy-advice';
+import { cautions, describeSellersView, reasonToHoldBack } from './privacy-advice';
 import type { Arrival } from './use-arrival';
 import { VisitorSummary } from './visitor-summary';
-
-const IDENTITIES = [
-  [true, 'Anonymously'],
-  [false, 'With my name'],
-] as const;
 
 interface IdentityStepProps extends Arrival {
   position?: Position;
@@ -43,9 +39,12 @@ interface IdentityStepProps extends Arrival {
 
 export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepProps): ReactElement {
   const { door, doorstep } = arrival;
+  // A signal that returns must not add answers to a preview that the buyer has already read.
+  const [isCurrent] = useState(arrival.isCurrent);
   const { displayName, buyerProfile: profile } = useUser();
   const { outbox } = useConnection();
   const device = useDevice();
+  const { replace } = useScreenRouter();
   const [chosenQuestions, setChosenQuestions] = useState<Question[]>();
 
   const form = useForm({
@@ -58,18 +57,18 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
     name: ['anonymous', 'phone', 'textConsent'],
   });
   const answered = describeAnswers(profile ?? {});
-  const holdBackReason = reasonToHoldBack(arrival, anonymous);
+  const agent = profile?.agent ?? null;
+  const circumstances = { doorstep, isCurrent, anonymous, hasAgent: agent !== null };
+  const holdBackReason = reasonToHoldBack(circumstances);
   const shown = chosenQuestions ?? (holdBackReason ? [] : QUESTIONS);
   const answers = pickAnswers(profile ?? {}, shown);
-  const agent = profile?.agent ?? null;
   const isShowing = doorstep?.event.type === 'private';
-  const hasMetOtherwise = anonymous ? doorstep?.metHostByName : doorstep?.metHostAnonymously;
-  const agentLinksVisits = agent !== null && !doorstep?.hostIsOwnAgent && hasMetOtherwise;
 
   function chooseIdentity(isAnonymous: boolean): void {
     form.reset({ anonymous: isAnonymous });
     // A choice made under one identity may give the other away.
-    if (reasonToHoldBack(arrival, isAnonymous)) setChosenQuestions(undefined);
+    if (reasonToHoldBack({ ...circumstances, anonymous: isAnonymous }))
+      setChosenQuestions(undefined);
   }
 
   async function checkIn(choices: Identity): Promise<void> {
@@ -80,14 +79,14 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
       id: device.newId(),
       checkedInAt: new Date().toISOString(),
     };
-    const delivery = await outbox.submit(
+    await outbox.submit(
       'eventId' in door
         ? { kind: 'checkIn', args: { ...visit, ...door, location: position } }
         : { kind: 'checkInByCode', args: { ...visit, ...door } },
       `Check-in at ${doorstep?.event.listing.address ?? 'an open house'}`,
     );
     device.haptics.confirm();
-    router.replace({ pathname: '/feedback', params: { ...door, checkIn: delivery } });
+    replace({ pathname: '/feedback', params: { ...door, newVisitId: visit.id } });
   }
 
   return (
@@ -97,21 +96,16 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
         <Submit form={form} label={anonymous ? 'Check in anonymously' : 'Check in with my name'} />
       }
     >
-      {doorstep && (
-        <HomeHeading
-          home={doorstep.event.listing}
-          detail={formatSpan(doorstep.event, doorstep.event.listing.timeZone)}
-        />
-      )}
+      {doorstep && <EventHome event={doorstep.event} />}
       <Choices
         label="How to sign in"
         options={IDENTITIES}
         value={anonymous}
         onChange={chooseIdentity}
       />
-      {anonymous && isShowing && (
-        <Notice text="The agent knows who asked for this showing; the seller doesn't. You get a one-off code, so your other visits stay anonymous." />
-      )}
+      {cautions(circumstances).map((text) => (
+        <Notice key={text} icon={Eye} tone="warning" text={text} />
+      ))}
 
       <Section title="What the host will see">
         <Card role="group" aria-label="What the host will see">
@@ -130,23 +124,14 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
           />
         </Card>
         <Text size="small" color="muted">
-          {anonymous
-            ? 'The seller sees the same. Neither ever gets your name, phone or email.'
-            : 'The seller sees the same, but never a phone number.'}
+          {describeSellersView(circumstances)}
         </Text>
-        {agentLinksVisits && (
-          <Notice
-            icon={EyeOff}
-            tone="warning"
-            text="Your agent's name also shows on your earlier visit, so this host could guess that both are yours."
-          />
-        )}
       </Section>
 
       {!anonymous && !agent && <PhoneConsentFields form={form} />}
       {answered.length > 0 && (
         <Section title="Answers to share">
-          {holdBackReason && <Notice icon={EyeOff} tone="warning" text={holdBackReason} />}
+          {holdBackReason && <Notice icon={EyeOff} text={holdBackReason} />}
           <Column gap={0}>
             {answered.map(({ question, text }) => (
               <Toggle

@@ -12,7 +12,7 @@ const WHY_NO_POSITION = {
 function giveUp(reason: keyof typeof WHY_NO_POSITION): never {
   refuse({
     ...PROOF_NEEDED,
-    message: `${WHY_NO_POSITION[reason]} Scan the QR code at the door instead.`,
+    message: `${WHY_NO_POSITION[reason]} Scan or type the code at the door instead.`,
   });
 }
 

@@ -1,3 +1,4 @@
+import { GUEST_WORDS } from '@open-house/contract/door/guest-words';
 import { TEXT_CONSENT_WORDING } from '@open-house/contract/visits/check-in-rules';
 import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
@@ -27,13 +28,13 @@ export function PhoneConsentFields<Values extends Reachable>({
         form={form}
         name={'phone' as Path<Values>}
         kind="phone"
-        label="Phone (optional)"
+        label={GUEST_WORDS.phone}
         autoComplete={isSharedDevice ? 'off' : 'tel'}
       />
       <CheckboxField
         form={form}
         name={'textConsent' as Path<Values>}
-        label="The agent may text me"
+        label={GUEST_WORDS.textConsent}
         hint={TEXT_CONSENT_WORDING}
       />
     </>

@@ -1,22 +1,59 @@
-import type { Arrival } from './use-arrival';
+import type { Doorstep } from '@open-house/contract/visits/visit';
+
+interface Circumstances {
+  doorstep: Doorstep | null;
+  isCurrent: boolean;
+  anonymous: boolean;
+  hasAgent: boolean;
+}
+
+/** The host of a private showing knows who came, whichever way they sign in. */
+const isKnown = ({ doorstep, anonymous }: Circumstances): boolean =>
+  !anonymous || doorstep?.event.type === 'private';
+
+/** How an earlier visit to this host could be matched with this one. */
+function earlierVisit(at: Circumstances): 'named' | 'anonymous' | null {
+  if (at.anonymous && at.doorstep?.metHostByName) return 'named';
+  return isKnown(at) && at.doorstep?.metHostAnonymously ? 'anonymous' : null;
+}
+
+const WHY_HELD_BACK = {
+  named:
+    'This host has met you by name. Matching answers could give you away, so they start held back.',
+  anonymous:
+    'You visited this host anonymously before. Matching answers could tie that visit to your name, so they start held back.',
+};
 
 /** Why the answers start held back: matching answers would tie a named visit to an anonymous one. */
-export function reasonToHoldBack(
-  { doorstep, isCurrent }: Arrival,
-  anonymous: boolean,
-): string | null {
-  if (anonymous && doorstep?.hostIsOwnAgent) {
-    return 'This home or event is your own agent’s, and they could know you by your answers, so those start held back. The visit stays out of their client list, but they may guess that it was a client’s.';
-  }
-  if (anonymous && doorstep?.metHostByName) {
-    return 'This host has met you by name. Matching answers could give you away, so they start held back.';
-  }
-  // The host of a private showing knows who came, whichever way they sign in.
-  const isKnown = !anonymous || doorstep?.event.type === 'private';
-  if (isKnown && doorstep?.metHostAnonymously) {
-    return 'You visited this host anonymously before. Matching answers could tie that visit to your name, so they start held back.';
-  }
-  return isCurrent
+export function reasonToHoldBack(at: Circumstances): string | null {
+  const earlier = earlierVisit(at);
+  if (earlier) return WHY_HELD_BACK[earlier];
+  return at.isCurrent
     ? null
-    : 'With no signal we can’t tell whether this host has met you before, so your answers start held back.';
+    : "With no signal we couldn't tell whether this host has met you, so your answers start held back.";
+}
+
+/** What the host can work out even with every answer held back. */
+export function cautions(at: Circumstances): string[] {
+  const { doorstep, anonymous, hasAgent } = at;
+  const isOwnAgent = doorstep?.hostIsOwnAgent ?? false;
+  return [
+    anonymous &&
+      isKnown(at) &&
+      "The agent knows who asked for this showing; the seller doesn't. You get a one-off code in place of your usual one.",
+    anonymous &&
+      isOwnAgent &&
+      "This is your own agent's home or event. The visit stays out of their client list, but they may guess that it was a client's.",
+    hasAgent &&
+      !isOwnAgent &&
+      earlierVisit(at) !== null &&
+      "Your agent's name may also show on your earlier visit, so this host could guess that both are yours.",
+  ].filter((caution) => caution !== false);
+}
+
+export function describeSellersView(at: Circumstances): string {
+  if (!at.anonymous) return 'The seller sees the same, but never a phone number.';
+  return isKnown(at)
+    ? 'The seller sees the same, and never gets your name, phone or email.'
+    : 'The seller sees the same. Neither ever gets your name, phone or email.';
 }

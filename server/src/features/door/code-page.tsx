@@ -19,7 +19,7 @@ const typedCode = object({ code: shortCode(CHECK_IN_CODE_LENGTH).required(REQUIR
 
 /** The way to the door page for a guest whose camera will not scan. */
 export const codePage: PageRoute = {
-  path: '/door',
+  path: links.doorCode(),
 
   show: () => (
     <Layout title="Sign in at an open house">

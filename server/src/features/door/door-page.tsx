@@ -89,7 +89,7 @@ export const doorPage: PageRoute = {
               <LinkButton href={appCheckIn} label="Check in with my account" />
             ) : (
               <p class="small muted">
-                Have an Open House account? <a href={appCheckIn}>Check in with it</a>
+                Have an account? <a href={appCheckIn}>Check in with it</a>
               </p>
             )}
             <SignInForm ticket={writeTicket(issueTicket(context, id))} />

@@ -8,6 +8,12 @@ import {
   PRICE_OPINIONS,
   type Feedback,
 } from '@open-house/contract/feedback/feedback';
+import {
+  describeReaders,
+  FEEDBACK_THANKS,
+  INTEREST_CHOICES,
+  OPINION_LABELS,
+} from '@open-house/contract/feedback/feedback-words';
 import type { VNode } from 'preact';
 import { useContext } from 'preact/hooks';
 import { ChoiceField, Form, FormContext, MoreFields, TextField } from '../../pages/form';
@@ -19,7 +25,7 @@ const STAR =
 
 // Each choice is drawn as a gold star, hollowed out when it comes after the chosen one.
 export const FEEDBACK_STYLES = `
-.stars .wrap{gap:0}
+.stars .wrap{gap:0;margin-left:-7px}
 .stars .wrap .chip{min-width:48px;padding:0;border:0;background:none;font-size:0}
 .stars .chip::before,.stars .chip::after{content:"";position:absolute;width:34px;height:33px;background:var(--gold);clip-path:${STAR};pointer-events:none}
 .stars .chip::after{background:var(--ground);transform:translateY(.5px) scale(.76)}
@@ -35,20 +41,29 @@ function FeedbackForm({ feedback, isAnonymous }: FeedbackProps): VNode {
   const earlier = Object.entries(feedback ?? {}).map(
     ([name, value]) => [name, String(value)] as const,
   );
-  const caution = isAnonymous ? ', so leave out anything that says who you are' : '';
   return (
     <Form submitLabel="Send feedback" defaults={Object.fromEntries(earlier)}>
       <div class="stars stack">
-        <ChoiceField required name="overall" label="Overall" options={STARS} />
-        <ChoiceField required name="condition" label="Condition" options={STARS} />
+        <ChoiceField required name="overall" label={OPINION_LABELS.overall} options={STARS} />
+        <ChoiceField required name="condition" label={OPINION_LABELS.condition} options={STARS} />
       </div>
-      <ChoiceField required name="priceOpinion" label="The price seems" options={PRICE_OPINIONS} />
-      <ChoiceField required name="interest" label="Your interest" options={INTERESTS} />
+      <ChoiceField
+        required
+        name="priceOpinion"
+        label={OPINION_LABELS.priceOpinion}
+        options={PRICE_OPINIONS}
+      />
+      <ChoiceField
+        required
+        name="interest"
+        label={OPINION_LABELS.interest}
+        options={INTEREST_CHOICES}
+      />
       <TextField
         name="comment"
         kind="paragraph"
-        label="Comment (optional)"
-        hint={`Up to ${MAX_COMMENT_CHARACTERS} characters. The host and the seller read this${caution}.`}
+        label={OPINION_LABELS.comment}
+        hint={`Up to ${MAX_COMMENT_CHARACTERS} characters. ${describeReaders(isAnonymous)}`}
       />
     </Form>
   );
@@ -68,7 +83,7 @@ export function FeedbackSection({ now, ...props }: FeedbackProps & { now: Instan
   return (
     <>
       <section class="card">
-        <h2>Thanks! Your feedback is in.</h2>
+        <h2>{FEEDBACK_THANKS}</h2>
         <div class="wrap">
           <Badge tone="positive" label={`Overall ${feedback.overall} of 5`} />
           <Badge tone="positive" label={`Condition ${feedback.condition} of 5`} />

@@ -11,6 +11,13 @@ import type { ListingRow } from '../listings/tables';
 export const GALLERY_STYLES = `
 .gallery{display:flex;gap:8px;margin:0 -16px;padding:0 16px;overflow-x:auto;scroll-snap-type:x mandatory;scroll-padding:16px;scrollbar-width:thin}
 .gallery .photo{flex:1 0 92%;width:92%;scroll-snap-align:start}
+@media (min-width:768px){
+main:has(.gallery){max-width:1160px;grid-template-columns:3fr 2fr;gap:32px;align-items:start;padding:32px}
+.gallery{display:grid;grid-template-columns:1fr 1fr;margin:0;padding:0}
+.gallery .photo{width:100%}
+.gallery :first-child,.gallery :last-child:nth-child(even){grid-column:span 2}
+.gallery+.stack{position:sticky;top:32px}
+}
 `;
 
 export function Gallery({ photos }: { photos: string[] }): VNode | null {

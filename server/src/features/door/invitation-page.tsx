@@ -31,7 +31,9 @@ export const invitationPage: PageRoute = {
     const what = `${EVENT_TYPES[event.type]} at ${listing.address}`;
     const when = formatSpan(event, listing.timeZone);
     const over = !isOpen(event) && EVENT_STATUSES[event.status];
-    const invitation = event.status === 'live' ? 'Happening now' : "You're invited";
+    const isLive = event.status === 'live';
+    const invitation = isLive ? 'Happening now' : "You're invited";
+    const directions = DIRECTIONS + encodeURIComponent(formatAddress(listing));
     return (
       <Layout
         // Messages shows only the title and the picture, so the time goes in the title.
@@ -40,39 +42,44 @@ export const invitationPage: PageRoute = {
         styles={GALLERY_STYLES}
       >
         <Gallery photos={listing.photos} />
-        <header class="tight">
-          <div class="wrap">
-            <Badge tone={over ? 'warning' : 'positive'} label={over || invitation} />
-          </div>
-          <h1 class="title">{what}</h1>
-          <b>{when}</b>
-        </header>
-        {!over && (
-          <div class="row small">
-            <LinkButton
-              kind="secondary"
-              href={fillPath(eventsApi.calendar.path, { eventId: id }).path}
-              label="Add to calendar"
-            />
-            <LinkButton
-              kind="secondary"
-              href={DIRECTIONS + encodeURIComponent(formatAddress(listing))}
-              label="Directions"
-            />
-          </div>
-        )}
-        <a class="card" href={links.sharedListing(listingId)}>
-          <div>
-            <b>{dotted(formatMoney(listing.price), formatFacts(listing))}</b>
-            <p class="small muted">{formatAddress(listing)}</p>
-          </div>
-        </a>
-        {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
-        {!over && (
-          <div class="pinned">
-            <LinkButton href={`/events/${id}`} label="RSVP" />
-          </div>
-        )}
+        <div class="stack">
+          <header class="tight">
+            <div class="wrap">
+              <Badge tone={over ? 'warning' : 'positive'} label={over || invitation} />
+            </div>
+            <h1 class="title">{what}</h1>
+            <b>{when}</b>
+          </header>
+          {isLive && (
+            <LinkButton kind="secondary" href={links.doorCode()} label="At the door? Sign in" />
+          )}
+          {event.status === 'scheduled' && (
+            <div class="row small">
+              <LinkButton
+                kind="secondary"
+                href={fillPath(eventsApi.calendar.path, { eventId: id }).path}
+                label="Add to calendar"
+              />
+              <LinkButton kind="secondary" href={directions} label="Directions" />
+            </div>
+          )}
+          <a class="card" href={links.sharedListing(listingId)}>
+            <div>
+              <b>{dotted(formatMoney(listing.price), formatFacts(listing))}</b>
+              <p class="small muted">{formatAddress(listing)}</p>
+            </div>
+          </a>
+          {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
+          {!over && (
+            <div class="pinned">
+              {isLive ? (
+                <LinkButton href={directions} label="Directions" />
+              ) : (
+                <LinkButton href={`/events/${id}`} label="RSVP" />
+              )}
+            </div>
+          )}
+        </div>
       </Layout>
     );
   },

@@ -30,32 +30,34 @@ export const listingPage: PageRoute = {
         styles={GALLERY_STYLES}
       >
         <Gallery photos={listing.photos} />
-        <header class="tight">
-          <div class="row">
-            <h1>{formatMoney(listing.price)}</h1>
-            {unusualStatus && <Badge tone="warning" label={unusualStatus} />}
-          </div>
-          <b>{formatFacts(listing)}</b>
-          <p class="muted">{formatAddress(listing)}</p>
-        </header>
-        {events.map((event) => (
-          <a class="card" href={links.invitation(event.id)}>
-            <div>
-              <b>{formatSpan(event, timeZone)}</b>
-              <p class="small muted">
-                {dotted(EVENT_TYPES[event.type], event.status === 'live' && 'Happening now')}
-              </p>
+        <div class="stack">
+          <header class="tight">
+            <div class="row">
+              <h1>{formatMoney(listing.price)}</h1>
+              {unusualStatus && <Badge tone="warning" label={unusualStatus} />}
             </div>
-          </a>
-        ))}
-        {listing.description && <p class="prose">{listing.description}</p>}
-        {agent && <Person {...agent} detail={dotted('Listing agent', agent.brokerage)} />}
-        <div class="pinned">
-          {isOnMarket(status) ? (
-            <LinkButton href={`/listings/${id}`} label="Save it or request a showing" />
-          ) : (
-            <LinkButton href="/" label="Find other homes" />
-          )}
+            <b>{formatFacts(listing)}</b>
+            <p class="muted">{formatAddress(listing)}</p>
+          </header>
+          {events.map((event) => (
+            <a class="card" href={links.invitation(event.id)}>
+              <div>
+                <b>{formatSpan(event, timeZone)}</b>
+                <p class="small muted">
+                  {dotted(EVENT_TYPES[event.type], event.status === 'live' && 'Happening now')}
+                </p>
+              </div>
+            </a>
+          ))}
+          {listing.description && <p class="prose">{listing.description}</p>}
+          {agent && <Person {...agent} detail={dotted('Listing agent', agent.brokerage)} />}
+          <div class="pinned">
+            {isOnMarket(status) ? (
+              <LinkButton href={`/listings/${id}`} label="Save it or request a showing" />
+            ) : (
+              <LinkButton href="/" label="Find other homes" />
+            )}
+          </div>
         </div>
       </Layout>
     );

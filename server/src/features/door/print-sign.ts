@@ -5,7 +5,6 @@ import { findAgent } from '../agents/find-agent';
 import type { GuardedEvent } from '../events/access';
 import { readEvent } from '../events/read-events';
 import { readPhoto } from '../photos/read-photo';
-import { codePage } from './code-page';
 
 export async function printSign(context: Context, door: GuardedEvent): Promise<FileContent> {
   const event = await readEvent(context, door.id, null);
@@ -17,6 +16,6 @@ export async function printSign(context: Context, door: GuardedEvent): Promise<F
     portrait: await readPhoto(context, host?.photoId ?? null, 'small'),
     checkInUrl: context.publicUrl + links.door(door.id, door.qrToken),
     checkInCode: door.checkInCode,
-    codePageAddress: new URL(context.publicUrl).host + codePage.path,
+    codePageAddress: new URL(context.publicUrl).host + links.doorCode(),
   });
 }

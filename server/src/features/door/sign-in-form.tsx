@@ -62,10 +62,10 @@ export function SignInForm({ ticket }: { ticket: string }): VNode {
         />
       </div>
       <div class="if-named if-unrepresented stack">
-        <TextField name="phone" kind="phone" label="Phone (optional)" />
+        <TextField name="phone" kind="phone" label={GUEST_WORDS.phone} />
         <CheckboxField
           name="textConsent"
-          label="The agent may text me"
+          label={GUEST_WORDS.textConsent}
           hint={TEXT_CONSENT_WORDING}
         />
       </div>

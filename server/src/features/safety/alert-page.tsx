@@ -73,7 +73,7 @@ function AlertPage({ alert, now }: AlertProps): VNode {
       {alert.agentPhone && (
         <LinkButton
           href={`tel:${alert.agentPhone}`}
-          label={`Call ${firstNameOf(alert.agentName)}`}
+          label={`Call ${firstNameOf(alert.agentName) ?? alert.agentName}`}
         />
       )}
       {isUrgent && (

@@ -1,0 +1,150 @@
+import { countCharacters } from '@open-house/contract/core/fields';
+import {
+  MAX_COMMENT_CHARACTERS,
+  opinions,
+  PRICE_OPINIONS,
+  type Opinions,
+} from '@open-house/contract/feedback/feedback';
+import {
+  describeReaders,
+  FEEDBACK_THANKS,
+  INTEREST_CHOICES,
+  OPINION_LABELS,
+} from '@open-house/contract/feedback/feedback-words';
+import { anonymousLabel } from '@open-house/contract/visits/attendee';
+import { useNavigation } from 'expo-router';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useEffect, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useConnection } from '@/api/session';
+import { HomeHeading } from '@/features/listings/home-heading';
+import type { Arrival } from '@/features/visits/use-arrival';
+import type { Delivery } from '@/outbox/outbox';
+import { Button } from '@/ui/button';
+import { ChoiceField } from '@/ui/form/choice-field';
+import type { FieldProps } from '@/ui/form/field';
+import { Submit } from '@/ui/form/form-screen';
+import { StarsField } from '@/ui/form/stars-field';
+import { TextField } from '@/ui/form/text-field';
+import { useForm, type Form } from '@/ui/form/use-form';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { useScreenRouter } from '@/ui/use-screen-router';
+import { useDraft } from './use-draft';
+
+export const FEEDBACK_TITLE = 'Your feedback';
+
+const THANKS: Record<Delivery, string> = {
+  sent: FEEDBACK_THANKS,
+  queued: "Feedback saved. It will be sent when there's a signal.",
+};
+
+interface FeedbackFormProps extends Arrival {
+  /** The visit that was made a moment ago, when check-in led here. */
+  newVisitId?: string;
+}
+
+/** The visit's id where it is known, which is the same by a typed code and from the history. */
+function visitKeyOf({ door, doorstep, unsent, newVisitId }: FeedbackFormProps): string {
+  const [unsentId] = unsent.flatMap(({ args }) => ('id' in args ? [args.id] : []));
+  const doorKey = 'eventId' in door ? door.eventId : door.checkInCode;
+  return newVisitId ?? doorstep?.visit?.id ?? unsentId ?? doorKey;
+}
+
+function CheckedInNotice({ doorstep, unsent }: Arrival): ReactElement {
+  const anonCode = doorstep?.visit?.anonCode;
+  if (unsent.length > 0 && !doorstep?.visit) {
+    return (
+      <Notice
+        tone="positive"
+        title="Check-in saved on this phone"
+        text="It goes to the host, with this time, when there's a signal. Feedback will wait with it."
+      />
+    );
+  }
+  return (
+    <Notice
+      tone="positive"
+      title={anonCode ? `You're checked in as ${anonymousLabel(anonCode)}` : "You're checked in"}
+      text="Have a look around, then say what you think."
+    />
+  );
+}
+
+/** Leaving asks no question, since nothing is lost, but it must not pass for sending. */
+function useUnsentReminder({ control, isSaving }: Form<Opinions>): void {
+  const navigation = useNavigation();
+  const hasChanges = Object.keys(useFormState({ control }).dirtyFields).length > 0;
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (hasChanges && !isSaving.current) toast.info('Kept as a draft. Send it from History.');
+      }),
+    [navigation, hasChanges, isSaving],
+  );
+}
+
+export function FeedbackForm(props: FeedbackFormProps): ReactElement {
+  const { door, doorstep, unsent, newVisitId } = props;
+  const { outbox } = useConnection();
+  const { goBack, dismissTo } = useScreenRouter();
+  // Behind a check-in lies the scanner, which would only read the same code again.
+  const leave = newVisitId ? () => dismissTo('/buyer/history') : goBack;
+  const unsentOpinions = unsent.flatMap(({ args }) => ('overall' in args ? [args] : [])).at(-1);
+  const form = useForm({
+    schema: opinions,
+    defaults: unsentOpinions ?? doorstep?.feedback ?? {},
+    onSubmit: (values) => send(values),
+  });
+  const draft = useDraft(form, visitKeyOf(props));
+  useUnsentReminder(form);
+
+  async function send(values: Opinions): Promise<void> {
+    const given = {
+      ...opinions.cast(values, { stripUnknown: true }),
+      createdAt: new Date().toISOString(),
+    };
+    const delivery = await outbox.submit(
+      'eventId' in door
+        ? { kind: 'feedback', args: { ...given, eventId: door.eventId } }
+        : { kind: 'feedbackByCode', args: { ...given, ...door } },
+      `Feedback on ${doorstep?.event.listing.address ?? 'an open house'}`,
+    );
+    await draft.forget();
+    toast.success(THANKS[delivery]);
+    leave();
+  }
+
+  const comment = useWatch({ control: form.control, name: 'comment' }) ?? '';
+  const readers = describeReaders(doorstep?.visit?.anonymous ?? true);
+  const field = (name: keyof Opinions): FieldProps<Opinions> => ({
+    form,
+    name,
+    label: OPINION_LABELS[name],
+  });
+
+  return (
+    <Screen
+      title={FEEDBACK_TITLE}
+      actions={newVisitId && <Button kind="quiet" compact label="Later" onPress={leave} />}
+      footer={<Submit form={form} label="Send feedback" />}
+    >
+      {draft.isRestored ? (
+        <Notice icon={PencilLine} text="This is your draft. It hasn't been sent yet." />
+      ) : (
+        newVisitId && <CheckedInNotice {...props} />
+      )}
+      {doorstep && <HomeHeading home={doorstep.event.listing} />}
+      <StarsField {...field('overall')} />
+      <StarsField {...field('condition')} />
+      <ChoiceField {...field('priceOpinion')} options={PRICE_OPINIONS} />
+      <ChoiceField {...field('interest')} options={INTEREST_CHOICES} />
+      <TextField
+        {...field('comment')}
+        kind="paragraph"
+        hint={`${countCharacters(comment)} of ${MAX_COMMENT_CHARACTERS}. ${readers}`}
+      />
+    </Screen>
+  );
+}

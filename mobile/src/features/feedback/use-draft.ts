@@ -1,0 +1,35 @@
+import type { Opinions } from '@open-house/contract/feedback/feedback';
+import { useEffect, useState } from 'react';
+import { useUser } from '@/api/session';
+import { accountKey } from '@/api/stored-session';
+import { useDevice } from '@/device/device';
+import type { Form } from '@/ui/form/use-form';
+
+interface Draft {
+  isRestored: boolean;
+  forget: () => Promise<void>;
+}
+
+/** Keeps the form on the device as it is filled, since a phone may close the app during the tour. */
+export function useDraft({ reset, subscribe }: Form<Opinions>, visitKey: string): Draft {
+  const { storage } = useDevice();
+  const key = accountKey(useUser().id, `feedback-draft:${visitKey}`);
+  const [isRestored, setRestored] = useState(false);
+
+  useEffect(() => {
+    void storage.getItem(key).then((json) => {
+      if (!json) return;
+      reset(JSON.parse(json) as Partial<Opinions>, { keepDefaultValues: true });
+      setRestored(true);
+    });
+    return subscribe({
+      formState: { values: true },
+      callback({ type, values }) {
+        // A full disk is reported when the feedback is sent.
+        if (type === 'change') storage.setItem(key, JSON.stringify(values)).catch(() => {});
+      },
+    });
+  }, [storage, key, reset, subscribe]);
+
+  return { isRestored, forget: () => storage.removeItem(key) };
+}
