@@ -1,4 +1,6 @@
+import type { DocumentPickerOptions } from 'expo-document-picker';
 import type { ImagePickerOptions, ImagePickerResult } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export interface PickedFile {
   name: string;
@@ -42,8 +44,17 @@ function toPhotos({ assets }: ImagePickerResult): PickedFile[] {
   return (assets ?? []).map((asset) => toPicked(asset, asset.fileName ?? 'Photo', asset.fileSize));
 }
 
+async function chooseFiles(options: DocumentPickerOptions): Promise<PickedFile[]> {
+  const { getDocumentAsync } = await import('expo-document-picker');
+  const { assets } = await getDocumentAsync({ ...options, base64: false });
+  return (assets ?? []).map((asset) => toPicked(asset, asset.name, asset.size));
+}
+
 export const picker: Picker = {
   async choosePhotos(selectionLimit) {
+    // In a browser, the image picker drops a whole selection for one file of unknown type, as HEIC is.
+    if (Platform.OS === 'web')
+      return chooseFiles({ type: ['image/*', '.heic', '.heif'], multiple: selectionLimit > 1 });
     const { launchImageLibraryAsync } = await import('expo-image-picker');
     return toPhotos(
       await launchImageLibraryAsync({
@@ -60,9 +71,5 @@ export const picker: Picker = {
     return launchCameraAsync(PHOTOS).then(toPhotos, () => 'unavailable');
   },
 
-  async chooseDocument(type = ['*/*']) {
-    const { getDocumentAsync } = await import('expo-document-picker');
-    const { assets } = await getDocumentAsync({ type, base64: false });
-    return (assets ?? []).map((asset) => toPicked(asset, asset.name, asset.size));
-  },
+  chooseDocument: (type = ['*/*']) => chooseFiles({ type }),
 };
