@@ -15,6 +15,8 @@ import {
 } from './support/fixtures';
 import { signIn, signUp, typeDoorCode } from './support/steps';
 
+const ABOVE_A_SHEET = [10, 10];
+
 async function typeShownCode(page) {
   const [code] = (await shown(page, 'your code is').textContent()).match(/\d{6}/);
   await type(page, 'Code', code);
@@ -47,6 +49,7 @@ test('an agent signs up, is rejected, applies again, is verified and is unlocked
   await expect(application).toContainText('0820134');
   await tap(application, 'Reject');
   await type(admin, 'Reason', 'That number is a digit short.');
+  await admin.mouse.click(...ABOVE_A_SHEET);
   await tap(admin, 'Send rejection');
   await sees(phone.getByRole('main'), 'That number is a digit short.');
   await expectAccessible(phone);
@@ -179,8 +182,18 @@ test('a seller signs up, proves a number, edits their details and starts buying'
 
   await follow(phone, /^Name/);
   await type(phone, 'Full name', 'Helen Walsh-Ortiz');
+  // She moves on before a slow save is answered, which must not close her next screen.
+  const slowSave = new Promise((hold) =>
+    phone.route('**/api/me', (route) =>
+      route.request().method() === 'PATCH' ? hold(route) : route.continue(),
+    ),
+  );
   await tap(phone, 'Save');
+  const request = await slowSave;
+  await tap(phone, 'Back');
   await follow(phone, 'Email and password');
+  await request.continue();
+  await expect(phone.getByText('Helen Walsh-Ortiz').first()).toBeAttached();
   await type(phone, 'Email', email);
   await type(phone, 'Current password', PASSWORD);
   await tap(phone, 'Save');

@@ -2,6 +2,11 @@ import { expect, sees, shown, tap, test } from './support/fixtures';
 
 /** What a 375 by 667 phone has left under its status bar and above its keyboard. */
 const ABOVE_KEYBOARD = { width: 375, height: 387 };
+const DESK = { width: 1280, height: 800 };
+
+/** Runs in the page. */
+const showsBones = () =>
+  document.elementFromPoint(innerWidth / 2, 120).closest('[data-testid=bones]') !== null;
 
 test('a tab left open stops showing someone who signed out in another', async ({ cast, open }) => {
   const forgotten = await open(await cast.buyer(), '/buyer/account');
@@ -15,6 +20,31 @@ test('a tab left open stops showing someone who signed out in another', async ({
   await forgotten.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await sees(forgotten, 'Come on in.');
   await expect(shown(forgotten, 'Bea Buyer')).toHaveCount(0);
+});
+
+test("at a desk, a skeleton stands in for a screen's script, beside the tabs", async ({
+  cast,
+  open,
+}) => {
+  const desk = await open(await cast.buyer(), '/buyer/account', { viewport: DESK });
+  const slowScript = new Promise((hold) => desk.route('**/activity-*.js', hold));
+  await tap(desk, 'Activity');
+  const script = await slowScript;
+  await expect.poll(() => desk.evaluate(showsBones)).toBe(true);
+  await script.continue();
+  await sees(desk, 'Nothing yet');
+  expect(await desk.evaluate(showsBones)).toBe(false);
+  await tap(desk, 'History', 'tab');
+  await expect(desk).toHaveURL('/buyer/history');
+});
+
+test('each icon that the manifest names is served', async ({ server, request }) => {
+  const { icons } = await (await request.get(`${server.url}/manifest.json`)).json();
+  const replies = await Promise.all(icons.map(({ src }) => request.get(server.url + src)));
+  expect(replies.map((reply) => reply.headers()['content-type'])).toEqual([
+    'image/png',
+    'image/png',
+  ]);
 });
 
 test('with the keyboard up, the field, Submit and the panic button all fit, in a sheet too', async ({

@@ -37,6 +37,9 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline-color: light-dark(#14533c, #86d2ab);
+      }
     </style>
   </head>
   <body>

@@ -1,14 +1,14 @@
 import type { User } from '@open-house/contract/accounts/user';
 import { router, useSegments } from 'expo-router';
-import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUserIfAny } from '@/api/session';
 import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
 import { radius, space, useColors, useIsDesk, useIsWide } from '@/ui/theme';
+import { Brand } from './brand';
 import { isSetUp } from './landing';
 import { TABS } from './tabs';
 
@@ -44,12 +44,7 @@ export function SideBar(): ReactElement | null {
 
   return (
     <View role="navigation" style={[styles.bar, { borderColor: line }]}>
-      <Row gap={2} style={styles.brand}>
-        <Icon of={DoorOpen} size={26} color="action" />
-        <Text size="title" color="action" allowFontScaling={false}>
-          Open House
-        </Text>
-      </Row>
+      <Brand style={styles.brand} />
       <Column role="tablist" gap={1}>
         {TABS[group].map(({ route, label, icon }) => {
           const isOpen = lastTab?.route === route;
@@ -58,6 +53,7 @@ export function SideBar(): ReactElement | null {
             <Tappable
               key={route}
               role="tab"
+              tintsOnHover
               aria-selected={isOpen}
               onPress={() => open(route)}
               style={[styles.tab, isOpen && { backgroundColor: actionSoft }]}

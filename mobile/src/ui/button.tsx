@@ -41,6 +41,7 @@ export function Button({
   return (
     <Tappable
       {...props}
+      tintsOnHover
       style={[
         styles.button,
         compact && styles.compact,
@@ -87,6 +88,7 @@ export function IconButton({
   return (
     <Tappable
       {...props}
+      tintsOnHover
       aria-label={label}
       style={[styles.icon, raised && { backgroundColor: surface }, style]}
     >

@@ -28,7 +28,7 @@ export function Card({ onPress, flush, style, children, ...props }: CardProps): 
       </View>
     );
   return (
-    <Tappable role="link" {...props} onPress={onPress} style={[look, style]}>
+    <Tappable role="link" tintsOnHover {...props} onPress={onPress} style={[look, style]}>
       {children}
     </Tappable>
   );

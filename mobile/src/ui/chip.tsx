@@ -31,6 +31,7 @@ export function Chip({
   return (
     <Tappable
       {...props}
+      tintsOnHover
       role={role}
       aria-checked={role === 'button' ? undefined : isOn}
       style={[styles.chip, look]}

@@ -11,6 +11,8 @@ import type { Action } from './use-action';
 interface ListRowProps {
   title: string;
   detail?: string | null;
+  /** Like `detail`, but cut to one line, since the row leads to the whole of it. */
+  value?: string | null;
   icon?: IconType;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   detail,
+  value,
   icon,
   leading,
   trailing,
@@ -38,6 +41,11 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
+        {value ? (
+          <Text size="small" color="muted" numberOfLines={1}>
+            {value}
+          </Text>
+        ) : null}
         {badge && <Column style={{ marginTop: space(2) }}>{badge}</Column>}
       </Column>
       {trailing}
@@ -45,7 +53,7 @@ export function ListRow({
     </Row>
   );
   return onPress ? (
-    <Tappable role="link" onPress={onPress}>
+    <Tappable role="link" tintsOnHover onPress={onPress}>
       {content}
     </Tappable>
   ) : (

@@ -59,8 +59,10 @@ export function PagedList<Item extends { id: string }>({
         renderItem={({ index }) => renderRow(index * columns)}
         ListHeaderComponent={
           children ? (
-            <Column gap={4} style={[HALF_GUTTER, { paddingBottom: space(4) }]}>
+            <Column gap={4} style={HALF_GUTTER}>
               {children}
+              {/* Makes the gap below, only if the children draw something. */}
+              <View />
             </Column>
           ) : null
         }

@@ -13,8 +13,8 @@ import { IconButton } from './button';
 import { Footer } from './footer';
 import { Row } from './layout';
 import { Loaded, type Loadable } from './states';
-import { BAR_TEXT_GROWTH, Text } from './text';
-import { space, useColors } from './theme';
+import { InBarContext, Text } from './text';
+import { space, useColors, useIsDesk } from './theme';
 import { useAction, type Action } from './use-action';
 import { useScreenRouter } from './use-screen-router';
 
@@ -69,27 +69,28 @@ export function ScreenFrame({
   const { ground, line } = useColors();
   const tab = useContext(TabHeaderContext);
   return (
-    <View role="main" style={{ flex: 1, backgroundColor: ground }}>
+    <View role="main" style={{ flexGrow: 1, flexShrink: 1, backgroundColor: ground }}>
       <Row gap={1} style={[styles.header, tab && styles.tabHeader, contentWidth(wide)]}>
-        {!tab && <BackButton />}
-        <Text
-          size={tab ? 'display' : 'title'}
-          heading={1}
-          grow
-          numberOfLines={2}
-          maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-          style={heading && styles.onlySpoken}
-        >
-          {title}
-        </Text>
-        {heading && <View style={{ flex: 1 }}>{heading}</View>}
-        {actions}
-        {tab?.accessory}
+        <InBarContext value>
+          {!tab && <BackButton />}
+          <Text
+            size={tab ? 'display' : 'title'}
+            heading={1}
+            grow
+            numberOfLines={2}
+            style={heading && styles.onlySpoken}
+          >
+            {title}
+          </Text>
+          {heading && <View style={{ flex: 1 }}>{heading}</View>}
+          {actions}
+          {tab?.accessory}
+        </InBarContext>
       </Row>
       {children}
       {footer ? (
-        <View style={{ borderTopWidth: 1, borderColor: line }}>
-          <Footer style={[styles.footer, contentWidth(wide)]}>{footer}</Footer>
+        <View style={[{ borderTopWidth: 1, borderColor: line }, contentWidth(wide)]}>
+          <Footer style={styles.footer}>{footer}</Footer>
         </View>
       ) : null}
     </View>
@@ -102,12 +103,16 @@ export function Screen({
   ...frame
 }: ScreenProps & { onRefresh?: Action }): ReactElement {
   const refreshControl = usePullToRefresh(onRefresh);
+  const isTab = useContext(TabHeaderContext) !== null;
+  // At a desk, a short form's button follows it instead of sinking to the bottom of the window.
+  const hugsContent = useIsDesk() && !isTab && Boolean(frame.footer);
   return (
     <ScreenFrame {...frame}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        style={hugsContent && { flexGrow: 0 }}
         contentContainerStyle={[styles.content, contentWidth(frame.wide)]}
       >
         {children}

@@ -1,15 +1,26 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Footer } from './footer';
+import { Footer, FooterRowContext } from './footer';
 import { Column, Row } from './layout';
-import { Text } from './text';
+import { BAR_TEXT_GROWTH, InBarContext, Text } from './text';
 import { space, useColors, useIsWide } from './theme';
 
 /** What must stay in reach on every screen. A sheet covers the app, so it draws this again. */
 export const AlwaysInReachContext = createContext<ReactNode>(null);
+
+/** A form tells its sheet when it holds typed text, which a stray tap outside must not discard. */
+export const HoldSheetContext = createContext<(isHeld: boolean) => void>(() => {});
 
 interface SheetProps {
   title: string;
@@ -24,6 +35,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const alwaysInReach = useContext(AlwaysInReachContext);
+  const [isHeld, setHeld] = useState(false);
   return (
     <Modal
       transparent
@@ -39,18 +51,36 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           justify={isWide ? 'center' : 'flex-end'}
           style={{ paddingTop: insets.top + space(6) }}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={isHeld ? () => Keyboard.dismiss() : onClose}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={[styles.panel, isWide && styles.floating, { backgroundColor: ground }]}>
             <Row style={styles.header}>
-              <Text size="title" heading={2} grow>
+              <Text
+                size="title"
+                heading={2}
+                grow
+                numberOfLines={3}
+                maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+              >
                 {title}
               </Text>
               <IconButton label="Close" icon={X} onPress={onClose} />
             </Row>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+              {/* It may have been opened from a header or a footer. */}
+              <InBarContext value={false}>
+                <FooterRowContext value={false}>{children}</FooterRowContext>
+              </InBarContext>
             </ScrollView>
-            {footer ? <Footer style={styles.footer}>{footer}</Footer> : null}
+            {footer ? (
+              <Footer style={styles.footer}>
+                <HoldSheetContext value={setHeld}>{footer}</HoldSheetContext>
+              </Footer>
+            ) : null}
           </View>
         </Column>
         <View style={{ backgroundColor: ground, paddingBottom: insets.bottom }}>

@@ -10,6 +10,9 @@ import { Column } from './layout';
 import { Text } from './text';
 import { radius, space, useColors, type Tone } from './theme';
 import { messageOf, type Action } from './use-action';
+import { webStyle } from './web-style';
+
+const EVEN_LINES = webStyle({ textWrap: 'balance' });
 
 interface EmptyProps {
   icon: IconType;
@@ -24,11 +27,11 @@ export function Empty({ icon, title, hint, tone, action }: EmptyProps): ReactEle
   return (
     <Column align="center" style={{ paddingVertical: space(10), paddingHorizontal: space(4) }}>
       <Avatar icon={icon} tone={tone} size={64} />
-      <Text size="title" center>
+      <Text size="title" center style={EVEN_LINES}>
         {title}
       </Text>
       {hint && (
-        <Text color="muted" center style={{ maxWidth: space(90) }}>
+        <Text color="muted" center style={[{ maxWidth: space(90) }, EVEN_LINES]}>
           {hint}
         </Text>
       )}
@@ -59,7 +62,7 @@ export function Bones(): ReactElement {
     />
   );
   return (
-    <Column>
+    <Column testID="bones">
       {bone('100%', 36)}
       {bone('45%', 6)}
       {bone('75%', 4)}

@@ -11,6 +11,8 @@ import { useAction, type Action } from './use-action';
 
 export interface TappableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: Action;
+  /** For what has a shape of its own to tint under a mouse. */
+  tintsOnHover?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode | ((isBusy: boolean) => ReactNode);
 }
@@ -24,11 +26,21 @@ const UNHANDLED_KEYS: Partial<Record<Role, string>> = {
   link: 'Enter',
 };
 
+/** react-native-web adds `hovered`. */
+interface PressState {
+  pressed: boolean;
+  hovered?: boolean;
+}
+
+// A mid gray darkens a light fill and lightens a dark one.
+const TINT: ViewStyle = { boxShadow: 'inset 0 0 0 999px #80808018' };
+
 /** The base of all that can be pressed. */
 export function Tappable({
   onPress,
   role = 'button',
   disabled,
+  tintsOnHover,
   style,
   children,
   ...props
@@ -49,7 +61,12 @@ export function Tappable({
       disabled={disabled}
       aria-busy={isBusy}
       onPress={run}
-      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.45 }]}
+      style={({ pressed, hovered }: PressState) => [
+        style,
+        hovered && tintsOnHover && TINT,
+        pressed && { opacity: 0.7 },
+        disabled && { opacity: 0.45 },
+      ]}
     >
       {typeof children === 'function' ? children(isBusy) : children}
     </Pressable>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { HEADING_FONT, typeSizes, useColors, type Color } from './theme';
 
@@ -7,6 +7,12 @@ const GROWTH = { display: 1.3, title: 1.6, body: 2, small: 2, caption: 2 };
 
 /** For words in a bar, which never scrolls away. */
 export const BAR_TEXT_GROWTH = 1.2;
+
+/** True inside a screen's header, where all words grow as a bar's do. */
+export const InBarContext = createContext(false);
+
+/** So that a line never ends between "9" and "AM". */
+const keepTimesWhole = (words: string): string => words.replace(/(\d) ([AP]M)\b/g, '$1\u00A0$2');
 
 interface TextProps extends NativeTextProps {
   size?: keyof typeof typeSizes;
@@ -26,6 +32,7 @@ export function Text({
   grow,
   heading,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
@@ -33,7 +40,7 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={GROWTH[size]}
+      maxFontSizeMultiplier={useContext(InBarContext) ? BAR_TEXT_GROWTH : GROWTH[size]}
       {...props}
       style={[
         typeSizes[size],
@@ -43,6 +50,8 @@ export function Text({
         grow && { flex: 1 },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? keepTimesWhole(children) : children}
+    </NativeText>
   );
 }

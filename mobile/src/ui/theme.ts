@@ -8,6 +8,9 @@ export type Tone = 'neutral' | 'positive' | 'warning' | 'danger';
 
 export const HEADING_FONT = 'Fraunces';
 
+/** What react-native-web gives all text, for the few elements that it does not draw. */
+export const WEB_BODY_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif';
+
 const SMALLEST_PHONE_WIDTH = 320;
 const TABLET_WIDTH = 768;
 const DESK_WIDTH = 1024;

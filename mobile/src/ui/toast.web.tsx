@@ -1,11 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { Toaster } from 'sonner';
-import { radius, space, typeSizes, useColors } from './theme';
+import { MIN_TARGET, radius, space, typeSizes, useColors, WEB_BODY_FONT } from './theme';
 
 export { toast } from 'sonner';
 
 const BELOW_HEADER = { top: space(16) };
+const ACTION = {
+  height: MIN_TARGET,
+  paddingInline: space(3),
+  borderRadius: radius.control,
+  fontSize: typeSizes.small.fontSize,
+  fontWeight: 600,
+};
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const { text, ground } = useColors();
@@ -16,7 +23,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     color: ground,
     border: 0,
     borderRadius: radius.control,
-    fontSize: typeSizes.small.fontSize,
+    font: `${typeSizes.small.fontSize}px ${WEB_BODY_FONT}`,
   };
   return (
     <>
@@ -26,7 +33,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
         position="top-center"
         offset={BELOW_HEADER}
         mobileOffset={BELOW_HEADER}
-        toastOptions={{ style }}
+        toastOptions={{ style, actionButtonStyle: ACTION }}
       />
     </>
   );

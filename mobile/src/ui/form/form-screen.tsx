@@ -1,13 +1,18 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '../button';
 import { useConfirm } from '../confirm';
 import { Row } from '../layout';
 import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screen';
+import { HoldSheetContext } from '../sheet';
 import type { Form } from './use-form';
+
+function useHasChanges<Values extends FieldValues>({ control }: Form<Values>): boolean {
+  return Object.keys(useFormState({ control }).dirtyFields).length > 0;
+}
 
 interface SubmitProps<Values extends FieldValues> {
   form: Form<Values>;
@@ -21,6 +26,9 @@ export function Submit<Values extends FieldValues>({
   label,
   beside,
 }: SubmitProps<Values>): ReactElement {
+  const holdSheet = useContext(HoldSheetContext);
+  const hasChanges = useHasChanges(form);
+  useEffect(() => holdSheet(hasChanges), [holdSheet, hasChanges]);
   return (
     <>
       {form.problem && <Notice tone="danger" text={form.problem} />}
@@ -47,9 +55,8 @@ export function FormScreen<Values extends FieldValues>({
 }: FormScreenProps<Values>): ReactElement {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { dirtyFields } = useFormState({ control: form.control });
 
-  usePreventRemove(Object.keys(dirtyFields).length > 0, ({ data: { action } }) => {
+  usePreventRemove(useHasChanges(form), ({ data: { action } }) => {
     if (form.isSaving.current) return navigation.dispatch(action);
     void confirm({
       title: 'Discard your changes?',

@@ -1,6 +1,6 @@
 import { formatMoney, parseMoney } from '@open-house/contract/core/money';
 import type { ReactElement, Ref } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { radius, space, typeSizes, useColors } from '../theme';
 import { webStyle } from '../web-style';
@@ -58,12 +58,18 @@ export function Input({
   );
 }
 
+interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
+  /** Where the Enter key leads. */
+  next?: Path<NoInfer<Values>> | 'submit';
+}
+
 export function TextField<Values extends FieldValues>({
   form,
   name,
   hint,
+  next,
   ...input
-}: FieldProps<Values> & InputProps): ReactElement {
+}: TextFieldProps<Values>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -85,6 +91,10 @@ export function TextField<Values extends FieldValues>({
         onChangeText={onChange}
         onBlur={leave}
         isInvalid={fieldState.invalid}
+        {...(next && {
+          enterKeyHint: next === 'submit' ? 'done' : 'next',
+          onSubmitEditing: () => (next === 'submit' ? void form.submit() : form.setFocus(next)),
+        })}
         {...input}
       />
     </FieldFrame>

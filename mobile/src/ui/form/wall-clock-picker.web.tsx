@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { radius, space, typeSizes, useColors } from '../theme';
+import { radius, space, typeSizes, useColors, WEB_BODY_FONT } from '../theme';
 import type { WallClockPickerProps } from './wall-clock-picker';
 
 const HAS_WHOLE_YEAR = /^(19|2\d)\d\d-/;
@@ -39,7 +39,7 @@ export function WallClockPicker({
         background: colors.surface,
         color: colors.text,
         colorScheme: scheme === 'dark' ? 'dark' : 'light',
-        font: `${typeSizes.body.fontSize}px -apple-system, "Segoe UI", Roboto, sans-serif`,
+        font: `${typeSizes.body.fontSize}px ${WEB_BODY_FONT}`,
       }}
     />
   );
