@@ -1,7 +1,9 @@
 import { PASSWORD_RULE } from '@open-house/contract/accounts/credentials';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { FieldFrame, type FieldProps } from '@/ui/form/field';
 import { Input } from '@/ui/form/text-field';
 import { Column } from '@/ui/layout';
@@ -31,14 +33,14 @@ export function PasswordField<Values extends FieldValues>({
           onChangeText={onChange}
           onSubmitEditing={() => void form.submit()}
           isInvalid={fieldState.invalid}
-          style={{ paddingRight: space(18) }}
+          style={{ paddingRight: space(12) }}
         />
-        <Button
-          kind="quiet"
-          compact
-          label={isShown ? 'Hide' : 'Show'}
+        <IconButton
+          icon={isShown ? EyeOff : Eye}
+          color="muted"
+          label={isShown ? 'Hide what you typed' : 'Show what you typed'}
           onPress={() => setShown(!isShown)}
-          style={{ position: 'absolute', right: 0 }}
+          style={{ position: 'absolute', right: space(1) }}
         />
       </Column>
     </FieldFrame>

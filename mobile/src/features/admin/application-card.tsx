@@ -40,7 +40,7 @@ export function ApplicationCard({
       {application.rejectionReason && (
         <Notice title="The reason" text={application.rejectionReason} />
       )}
-      <Row gap={2}>
+      <Row wrap gap={2}>
         {status !== 'rejected' && (
           <Button grow compact kind="secondary" label="Reject" onPress={onReject} />
         )}

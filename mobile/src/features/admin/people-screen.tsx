@@ -5,7 +5,7 @@ import { dotted } from '@open-house/contract/core/words';
 import UserSearch from 'lucide-react-native/icons/user-round-search';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
-import { Badge } from '@/ui/badge';
+import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { ListScreen } from '@/ui/list-screen';
@@ -27,13 +27,18 @@ export function PeopleScreen(): ReactElement {
           <Card flush>
             <ListRow
               title={person.displayName}
-              detail={dotted(person.email, person.phone && formatPhone(person.phone))}
-              trailing={
-                <Badge
-                  label={dotted(ROLES[person.role], person.isAdmin && 'Admin')}
+              leading={
+                <Avatar
+                  name={person.displayName}
                   tone={person.role === 'agent' ? 'positive' : 'neutral'}
+                  size={36}
                 />
               }
+              value={dotted(
+                ROLES[person.role],
+                person.isAdmin && 'Admin',
+                person.email ?? (person.phone && formatPhone(person.phone)),
+              )}
               onPress={() => setChosen(person)}
             />
           </Card>

@@ -1,16 +1,20 @@
 import { ROLES } from '@open-house/contract/accounts/user';
 import { adminApi, type ListedUser } from '@open-house/contract/admin/endpoints';
+import { formatPhone } from '@open-house/contract/core/phone';
 import { formatDate } from '@open-house/contract/core/time';
-import { dotted } from '@open-house/contract/core/words';
+import Clock from 'lucide-react-native/icons/clock';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { Submit } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
+import { IconLine } from '@/ui/icon-line';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 
 const LEAVING_AGENCY =
   "This withdraws their listings, cancels their coming events and unlinks their clients. Changing the role back doesn't undo that.";
@@ -38,7 +42,11 @@ export function RoleSheet({
       onClose={onClose}
       footer={<Submit form={form} label="Change role" />}
     >
-      <Text color="muted">{dotted(person.email, `Joined ${formatDate(person.createdAt)}`)}</Text>
+      <Column gap={1}>
+        {person.email && <IconLine icon={Mail} text={person.email} />}
+        {person.phone && <IconLine icon={Smartphone} text={formatPhone(person.phone)} />}
+        <IconLine icon={Clock} text={`Joined ${formatDate(person.createdAt)}`} />
+      </Column>
       <ChoiceField form={form} name="role" label="Role" options={ROLES} />
       {wasAgent !== willBeAgent && (
         <Notice tone="warning" text={wasAgent ? LEAVING_AGENCY : JOINING_AGENCY} />

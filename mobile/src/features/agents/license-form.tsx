@@ -59,14 +59,21 @@ export function LicenseForm({ next }: { next?: string }): ReactElement {
         label="State"
         options={states.map((state) => [state, state] as const)}
       />
-      <TextField form={form} name="licenseNo" kind="code" label="License number" />
-      <TextField form={form} name="memberId" kind="code" label="Listing-service member ID" />
-      <TextField form={form} name="brokerage" kind="words" label="Brokerage" />
+      <TextField form={form} name="licenseNo" kind="code" label="License number" next="memberId" />
+      <TextField
+        form={form}
+        name="memberId"
+        kind="code"
+        label="Listing-service member ID"
+        next="brokerage"
+      />
+      <TextField form={form} name="brokerage" kind="words" label="Brokerage" next="phone" />
       <TextField
         form={form}
         name="phone"
         kind="phone"
         label="Work phone"
+        next="submit"
         hint="Clients and other agents see this number."
       />
     </FormScreen>

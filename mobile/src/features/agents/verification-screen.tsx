@@ -7,9 +7,10 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Divider, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { AgentStatusBadge, STATUS_LOOKS } from './agent-status-badge';
 import { LicenseFacts } from './license-facts';
 
@@ -26,6 +27,7 @@ const editLicense = (): void => router.push('/settings/license');
 
 export function VerificationScreen(): ReactElement {
   const profile = useUser().agentProfile;
+  const { goBack } = useScreenRouter();
   if (!profile) return <Redirect href="/" />;
   const { status, rejectionReason, brokerage } = profile;
   return (
@@ -35,10 +37,10 @@ export function VerificationScreen(): ReactElement {
         status === 'rejected' ? (
           <Button label="Apply again" onPress={editLicense} />
         ) : (
-          <>
-            <Button label="Done" onPress={goBack} />
-            <Button kind="quiet" label="Edit details" onPress={editLicense} />
-          </>
+          <Row wrap gap={2}>
+            <Button grow kind="secondary" label="Edit details" onPress={editLicense} />
+            <Button grow label="Done" onPress={goBack} />
+          </Row>
         )
       }
     >
@@ -46,10 +48,8 @@ export function VerificationScreen(): ReactElement {
       {status === 'pending' && <PushPrompt reason="Hear the moment that you're verified." />}
       {rejectionReason && <Notice tone="danger" title="The reason" text={rejectionReason} />}
       <Card>
-        <Row>
-          <Text bold grow>
-            {brokerage}
-          </Text>
+        <Row wrap gap={2} justify="space-between">
+          <Text bold>{brokerage}</Text>
           <AgentStatusBadge status={status} />
         </Row>
         <Divider />

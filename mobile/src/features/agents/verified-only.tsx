@@ -4,8 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useUser } from '@/api/session';
 import { Button } from '@/ui/button';
-import { Screen } from '@/ui/screen';
-import { Empty } from '@/ui/states';
+import { MessageScreen } from '@/ui/message-screen';
 
 /** Wraps an agent tool's screen. It unlocks by itself the moment an admin verifies the agent. */
 export function VerifiedOnly({
@@ -17,24 +16,26 @@ export function VerifiedOnly({
 }): ReactNode {
   const { role, agentProfile } = useUser();
   if (agentProfile?.status === 'verified') return children;
+  if (role !== 'agent')
+    return (
+      <MessageScreen
+        title={title}
+        icon={Lock}
+        headline={NOT_ALLOWED.message}
+        hint="This tool is for verified agents."
+      />
+    );
   return (
-    <Screen title={title}>
-      {role === 'agent' ? (
-        <Empty
-          icon={Lock}
-          title={VERIFICATION_REQUIRED.message}
-          hint={
-            agentProfile?.status === 'rejected'
-              ? "We couldn't verify your license. See why, and apply again."
-              : 'Agent tools unlock as soon as your license is verified.'
-          }
-          action={
-            <Button label="See your verification" onPress={() => router.push('/verification')} />
-          }
-        />
-      ) : (
-        <Empty icon={Lock} title={NOT_ALLOWED.message} hint="This tool is for verified agents." />
-      )}
-    </Screen>
+    <MessageScreen
+      title={title}
+      icon={Lock}
+      headline={VERIFICATION_REQUIRED.message}
+      hint={
+        agentProfile?.status === 'rejected'
+          ? "We couldn't verify your license. See why, and apply again."
+          : 'Agent tools unlock as soon as your license is verified.'
+      }
+      action={<Button label="See your verification" onPress={() => router.push('/verification')} />}
+    />
   );
 }

@@ -36,7 +36,7 @@ export function CodeFields<Values extends { code: string }>({
         label="Code"
         hint={`${ONE_TIME_CODE_LENGTH} digits. It lasts ${ONE_TIME_CODE_MINUTES} minutes.`}
         autoFocus
-        onSubmitEditing={() => void form.submit()}
+        next="submit"
         style={{ fontSize: typeSizes.title.fontSize, letterSpacing: space(2), textAlign: 'center' }}
       />
       <Row wrap gap={2}>

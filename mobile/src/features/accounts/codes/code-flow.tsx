@@ -79,7 +79,7 @@ export function CodeFlow({
     <Screen title={title} footer={<Submit form={form} label={sendLabel} />}>
       {header}
       <Text color="muted">{explanation}</Text>
-      <TextField form={form} name="to" {...field} onSubmitEditing={() => void form.submit()} />
+      <TextField form={form} name="to" {...field} autoFocus={!header} next="submit" />
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ const STEPS = [
 export function SellerIntroduction(): ReactElement {
   return (
     <Screen
-      title="Selling your home"
+      title="Your sale"
       footer={
         <>
           <Button
@@ -50,7 +50,7 @@ export function SellerIntroduction(): ReactElement {
         </>
       }
     >
-      <Text color="muted">See how the sale is going without having to ask.</Text>
+      <Text color="muted">See how it is going without having to ask.</Text>
       <Steps steps={STEPS} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import House from 'lucide-react-native/icons/house';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
@@ -54,7 +55,12 @@ const AGENT_OUTCOMES = {
     {
       icon: UserRound,
       title: 'Your profile',
-      detail: 'With your verification, eCard, client folder and emergency contacts.',
+      detail: 'With your verification, eCard and client folder.',
+    },
+    {
+      icon: LifeBuoy,
+      title: 'Your safety plan',
+      detail: 'Your emergency contacts, a running timer and any open alert.',
     },
     { icon: House, title: 'Your listings', detail: 'They are withdrawn from the market.' },
     {

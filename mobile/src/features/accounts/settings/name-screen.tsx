@@ -28,7 +28,7 @@ export function NameScreen(): ReactElement {
             ? 'It shows on your listings, reports and eCard.'
             : 'It never shows on an anonymous check-in.'
         }
-        onSubmitEditing={() => void form.submit()}
+        next="submit"
       />
     </FormScreen>
   );

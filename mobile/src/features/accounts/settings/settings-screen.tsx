@@ -21,12 +21,13 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title="Settings">
       <RowGroup>
-        <RouteRow route="/settings/profile" icon={UserRound} title="Name" detail={displayName} />
+        <RouteRow route="/settings/profile" icon={UserRound} title="Name" value={displayName} />
         <RouteRow
           route="/settings/password"
           icon={Mail}
           title="Email and password"
-          detail={email ?? 'Add another way to sign in'}
+          value={email}
+          detail={email ? null : 'Add another way to sign in'}
         />
         {(phone !== null || canProvePhone) && (
           <RouteRow
@@ -41,7 +42,7 @@ export function SettingsScreen(): ReactElement {
             route="/settings/license"
             icon={BadgeCheck}
             title="License and brokerage"
-            detail={agentProfile.brokerage}
+            value={agentProfile.brokerage}
           />
         )}
       </RowGroup>

@@ -9,15 +9,17 @@ import { TextField } from '@/ui/form/text-field';
 import type { Form } from '@/ui/form/use-form';
 
 const ROLE_CARDS: Record<Role, OptionCard> = {
-  buyer: { icon: Search, title: ROLES.buyer, detail: 'Find homes and tour them privately' },
-  seller: { icon: House, title: ROLES.seller, detail: 'Follow visits and feedback, live' },
-  agent: { icon: Briefcase, title: ROLES.agent, detail: 'List homes, host and guide clients' },
+  buyer: { icon: Search, title: ROLES.buyer, detail: 'Tour homes privately' },
+  seller: { icon: House, title: ROLES.seller, detail: 'Follow your sale, live' },
+  agent: { icon: Briefcase, title: ROLES.agent, detail: 'List, host and close' },
 };
 
 export function NewcomerFields<Values extends { role: Role; displayName: string }>({
   form,
+  next,
 }: {
   form: Form<Values>;
+  next: Path<Values> | 'submit';
 }): ReactElement {
   return (
     <>
@@ -27,7 +29,13 @@ export function NewcomerFields<Values extends { role: Role; displayName: string 
         label="Your role"
         options={ROLE_CARDS}
       />
-      <TextField form={form} name={'displayName' as Path<Values>} kind="name" label="Full name" />
+      <TextField
+        form={form}
+        name={'displayName' as Path<Values>}
+        kind="name"
+        label="Full name"
+        next={next}
+      />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { CodeFields } from '../codes/code-fields';
 import { CodeFlow, type SentCode } from '../codes/code-flow';
+import { StreetFrame } from '../welcome/street-frame';
 import { NewcomerFields } from './newcomer-fields';
 import { useEntrance } from './use-entrance';
 
@@ -34,7 +35,7 @@ function NewAccountStep({ sent, proof }: { sent: SentCode; proof: Proof }): Reac
         No account has {sent.shownTo} yet. If you have one under your email, sign in with that and
         add this number in Settings.
       </Text>
-      <NewcomerFields form={form} />
+      <NewcomerFields form={form} next="submit" />
       {(errors.code ?? dirtyFields.code) && <CodeFields form={form} sent={sent} />}
     </FormScreen>
   );
@@ -69,14 +70,16 @@ function CodeStep({ sent }: { sent: SentCode }): ReactElement {
 export function PhoneSignInScreen(): ReactElement {
   const { call, label } = useEntrance();
   return (
-    <CodeFlow
-      title={TITLE}
-      channel="sms"
-      explanation="We'll text you a code to sign in, or to start a new account."
-      sendLabel={label('Text me a code')}
-      send={(phone) => call(accountsApi.sendSignInCode, { phone })}
-    >
-      {(sent) => <CodeStep sent={sent} />}
-    </CodeFlow>
+    <StreetFrame>
+      <CodeFlow
+        title={TITLE}
+        channel="sms"
+        explanation="We'll text you a code to sign in, or to start a new account."
+        sendLabel={label('Text me a code')}
+        send={(phone) => call(accountsApi.sendSignInCode, { phone })}
+      >
+        {(sent) => <CodeStep sent={sent} />}
+      </CodeFlow>
+    </StreetFrame>
   );
 }

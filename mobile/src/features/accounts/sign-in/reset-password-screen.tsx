@@ -5,6 +5,7 @@ import { useForm } from '@/ui/form/use-form';
 import { CodeFields } from '../codes/code-fields';
 import { CodeFlow, type SentCode } from '../codes/code-flow';
 import { PasswordField } from '../password-field';
+import { StreetFrame } from '../welcome/street-frame';
 import { useEntrance } from './use-entrance';
 
 const TITLE = 'Reset your password';
@@ -27,14 +28,16 @@ function NewPasswordStep({ sent }: { sent: SentCode }): ReactElement {
 export function ResetPasswordScreen(): ReactElement {
   const { call, label } = useEntrance();
   return (
-    <CodeFlow
-      title={TITLE}
-      channel="email"
-      explanation="We'll email you a code to set a new password. Your other devices are then signed out."
-      sendLabel={label('Email me a code')}
-      send={(email) => call(accountsApi.sendResetCode, { email })}
-    >
-      {(sent) => <NewPasswordStep sent={sent} />}
-    </CodeFlow>
+    <StreetFrame>
+      <CodeFlow
+        title={TITLE}
+        channel="email"
+        explanation="We'll email you a code to set a new password. Your other devices are then signed out."
+        sendLabel={label('Email me a code')}
+        send={(email) => call(accountsApi.sendResetCode, { email })}
+      >
+        {(sent) => <NewPasswordStep sent={sent} />}
+      </CodeFlow>
+    </StreetFrame>
   );
 }

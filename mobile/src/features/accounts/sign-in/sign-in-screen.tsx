@@ -12,6 +12,7 @@ import { space } from '@/ui/theme';
 import { useSendsCodes } from '../codes/use-sends-codes';
 import { PasswordField } from '../password-field';
 import { useNext } from '../use-next';
+import { StreetFrame } from '../welcome/street-frame';
 import { PhoneButton } from './phone-button';
 import { useEntrance } from './use-entrance';
 
@@ -27,37 +28,27 @@ export function SignInScreen(): ReactElement {
   });
 
   return (
-    <Screen
-      title="Welcome back"
-      actions={
+    <StreetFrame>
+      <Screen title="Welcome back">
+        <TextField form={form} name="email" label="Email" kind="email" next="password" />
+        <PasswordField form={form} name="password" label="Password" />
+        {canReset && (
+          <Button
+            kind="quiet"
+            compact
+            label="Forgot your password?"
+            onPress={() => router.push(withNext('/reset-password', next))}
+            style={{ alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -space(2) }}
+          />
+        )}
+        <Submit form={form} label={label('Sign in')} />
+        <PhoneButton />
         <Button
           kind="quiet"
-          compact
-          label="I'm new here"
+          label="New here? Create an account"
           onPress={() => router.replace(withNext('/sign-up', next))}
         />
-      }
-    >
-      <TextField
-        form={form}
-        name="email"
-        label="Email"
-        kind="email"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField form={form} name="password" label="Password" />
-      {canReset && (
-        <Button
-          kind="quiet"
-          compact
-          label="Forgot your password?"
-          onPress={() => router.push(withNext('/reset-password', next))}
-          style={{ alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -space(2) }}
-        />
-      )}
-      <Submit form={form} label={label('Sign in')} />
-      <PhoneButton />
-    </Screen>
+      </Screen>
+    </StreetFrame>
   );
 }

@@ -8,6 +8,7 @@ import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { PasswordField } from '../password-field';
 import { useNext } from '../use-next';
+import { StreetFrame } from '../welcome/street-frame';
 import { NewcomerFields } from './newcomer-fields';
 import { PhoneButton } from './phone-button';
 import { useEntrance } from './use-entrance';
@@ -21,23 +22,25 @@ export function SignUpScreen(): ReactElement {
   });
 
   return (
-    <FormScreen
-      title="Create account"
-      actions={
-        <Button
-          kind="quiet"
-          compact
-          label="Sign in"
-          onPress={() => router.replace(withNext('/sign-in', next))}
-        />
-      }
-      form={form}
-      submitLabel={label('Create account')}
-    >
-      <NewcomerFields form={form} />
-      <TextField form={form} name="email" label="Email" kind="email" />
-      <PasswordField form={form} name="password" label="Password" isNew />
-      <PhoneButton />
-    </FormScreen>
+    <StreetFrame>
+      <FormScreen
+        title="Create account"
+        actions={
+          <Button
+            kind="quiet"
+            compact
+            label="Sign in"
+            onPress={() => router.replace(withNext('/sign-in', next))}
+          />
+        }
+        form={form}
+        submitLabel={label('Create account')}
+      >
+        <PhoneButton before />
+        <NewcomerFields form={form} next="email" />
+        <TextField form={form} name="email" label="Email" kind="email" next="password" />
+        <PasswordField form={form} name="password" label="Password" isNew />
+      </FormScreen>
+    </StreetFrame>
   );
 }

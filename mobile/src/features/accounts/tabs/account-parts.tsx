@@ -55,7 +55,9 @@ export function AccountTab({
       <Row gap={4}>
         <Avatar name={displayName} photoId={agentProfile?.photoId} size={60} />
         <Column gap={0} grow>
-          <Text size="title">{displayName}</Text>
+          <Text size="title" numberOfLines={2}>
+            {displayName}
+          </Text>
           <Text size="small" color="muted" numberOfLines={1}>
             {agentProfile?.brokerage ?? email ?? (phone && formatPhone(phone))}
           </Text>

@@ -18,7 +18,7 @@ import { Row } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Text } from '@/ui/text';
-import { space, useIsWide } from '@/ui/theme';
+import { space, useIsDesk } from '@/ui/theme';
 import { AccountTab } from './account-parts';
 
 const TOOLS = [
@@ -26,13 +26,20 @@ const TOOLS = [
   { route: '/texting', icon: MessageSquareText, title: 'Texting' },
   { route: '/report-builder', icon: FileChart, title: 'Seller reports' },
   { route: '/offer-alert', icon: Megaphone, title: 'Offer alert' },
+  { route: '/closings', icon: KeyRound, title: 'Closings' },
+  { route: '/search', icon: Search, title: 'Find homes' },
   { route: '/ecard', icon: IdCard, title: 'eCard' },
   { route: '/import-listings', icon: FileUp, title: 'Import listings' },
 ];
 
 export function AgentAccountScreen(): ReactElement {
   const { agentProfile } = useUser();
-  const tile = { flexGrow: 1, flexBasis: useIsWide() ? '30%' : '40%', gap: space(2) } as const;
+  const tile = {
+    flexGrow: 1,
+    flexBasis: useIsDesk() ? '20%' : '40%',
+    gap: space(2),
+    paddingRight: space(2),
+  } as const;
   return (
     <AccountTab title="More">
       <Row wrap align="stretch">
@@ -45,18 +52,11 @@ export function AgentAccountScreen(): ReactElement {
       </Row>
       <RowGroup>
         <RouteRow
-          route="/search"
-          icon={Search}
-          title="Find homes"
-          detail="And request a showing for a client"
-        />
-        <RouteRow
           route="/safety"
           icon={LifeBuoy}
           title="Safety"
-          detail="Emergency contacts and the timer"
+          detail="Emergency contacts, timer"
         />
-        <RouteRow route="/closings" icon={KeyRound} title="Clients' closings" />
         <RouteRow
           route="/verification"
           icon={BadgeCheck}
