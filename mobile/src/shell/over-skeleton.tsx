@@ -25,8 +25,8 @@ const styles = StyleSheet.create({
   underneath: {
     position: 'absolute',
     top: space(12),
-    bottom: 0,
     padding: GUTTER,
+    maxHeight: '75%',
     overflow: 'hidden',
   },
 });

@@ -31,7 +31,7 @@ interface SheetProps {
 
 /** Open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
-  const { ground, scrim } = useColors();
+  const { ground, line, scrim } = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const alwaysInReach = useContext(AlwaysInReachContext);
@@ -57,7 +57,13 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
             onPress={isHeld ? () => Keyboard.dismiss() : onClose}
             style={StyleSheet.absoluteFill}
           />
-          <View style={[styles.panel, isWide && styles.floating, { backgroundColor: ground }]}>
+          <View
+            style={[
+              styles.panel,
+              isWide && styles.floating,
+              { backgroundColor: ground, borderColor: line },
+            ]}
+          >
             <Row style={styles.header}>
               <Text
                 size="title"
@@ -98,7 +104,14 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: space(6),
     borderTopRightRadius: space(6),
   },
-  floating: { maxWidth: 520, alignSelf: 'center', borderRadius: space(6), marginBottom: space(6) },
+  floating: {
+    maxWidth: 520,
+    borderWidth: 1,
+    padding: space(2),
+    alignSelf: 'center',
+    borderRadius: space(6),
+    marginBottom: space(6),
+  },
   header: { paddingLeft: space(4), paddingRight: space(2), paddingTop: space(3) },
   content: { gap: space(4), padding: space(4), paddingTop: space(2) },
   footer: { padding: space(4), paddingTop: space(2) },

@@ -13,6 +13,8 @@ import type { AnyObjectSchema } from 'yup';
 import { toast } from '../toast';
 import { messageOf } from '../use-action';
 
+const CHECK_THE_FIELDS = 'Check the fields marked above.';
+
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: () => Promise<void>;
   /** Why the last submission failed, until the fields that it marked are corrected. */
@@ -46,6 +48,20 @@ export function useForm<Values extends FieldValues>({
     return () => void (isShown.current = false);
   }, []);
 
+  function showRefusal(error: unknown): void {
+    const fields = Object.entries((error instanceof ApiError && error.fields) || {}) as [
+      Path<Values>,
+      string,
+    ][];
+    for (const [name, message] of fields) form.setError(name, { message }, { shouldFocus: true });
+    // A text field has now come into view with the reason under it. Any other may be out of sight.
+    const isInView = fields.some(([name]) => form.getFieldState(name).error?.ref?.focus);
+    setFailure({
+      message: isInView ? CHECK_THE_FIELDS : messageOf(error),
+      isInFields: fields.length > 0,
+    });
+  }
+
   async function save(values: Values): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
@@ -56,18 +72,14 @@ export function useForm<Values extends FieldValues>({
     } catch (error) {
       // On a weak signal, people leave a form before its save has failed.
       if (!isShown.current) toast.error(`Not saved. ${messageOf(error)}`);
-      const fields = error instanceof ApiError ? Object.entries(error.fields ?? {}) : [];
-      for (const [name, message] of fields) form.setError(name as Path<Values>, { message });
-      setFailure({ message: messageOf(error), isInFields: fields.length > 0 });
+      showRefusal(error);
     } finally {
       isSaving.current = false;
     }
   }
 
   const submit = (): Promise<void> =>
-    form.handleSubmit(save, () =>
-      setFailure({ message: 'Check the fields marked above.', isInFields: true }),
-    )();
+    form.handleSubmit(save, () => setFailure({ message: CHECK_THE_FIELDS, isInFields: true }))();
   const hasMarkedFields = Object.keys(form.formState.errors).length > 0;
   const problem = failure && (hasMarkedFields || !failure.isInFields) ? failure.message : null;
   return { ...form, submit, problem, isSaving };

@@ -6,12 +6,15 @@ import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
+import { useSendsCodes } from '../codes/use-sends-codes';
 import { useNext } from '../use-next';
 import { Street, StreetFrame } from './street-frame';
 
 export function WelcomeScreen(): ReactElement {
   const next = useNext();
   const isWide = useIsWide();
+  // Asked early, so that the next screen opens with its phone button already in place.
+  useSendsCodes('sms');
   return (
     <StreetFrame>
       <ScrollView role="main" contentContainerStyle={{ flexGrow: 1 }}>
