@@ -62,14 +62,14 @@ export function describeBuyers(figures: Figures): Fact[] {
     shareOf('First-time buyers', figures.firstTime, figures.firstTimeAnswers),
     shareOf('With an agent', figures.represented, visits, visits === 1 ? 'visit' : 'visits'),
     {
-      label: 'Down payment',
-      value: medianDownPayment === null ? NO_DATA : formatMoney(medianDownPayment),
-      detail: 'Median',
-    },
-    {
       label: 'Months looking',
       value: formatAverage(figures.averageMonthsSearching),
       detail: 'Average',
+    },
+    {
+      label: 'Down payment',
+      value: medianDownPayment === null ? NO_DATA : formatMoney(medianDownPayment),
+      detail: 'Median',
     },
   ];
 }

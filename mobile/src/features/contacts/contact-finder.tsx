@@ -20,7 +20,7 @@ export function ContactFinder({ filter, onChange }: ContactFinderProps): ReactEl
     <Column>
       <SearchBox
         label="Search contacts"
-        placeholder="Name, phone, email or note"
+        placeholder="Name, phone or note"
         maxLength={200}
         value={filter.matching ?? ''}
         onChangeText={(matching) => onChange({ ...filter, matching })}

@@ -41,7 +41,9 @@ function InLines({ name, phone, email, tags }: ListedContact): ReactElement {
   const detail = dotted(address !== name && address, tags.join(', '));
   return (
     <Column gap={0} grow>
-      <Text bold>{name}</Text>
+      <Text bold numberOfLines={2}>
+        {name}
+      </Text>
       {detail ? (
         <Text size="small" color="muted" numberOfLines={1}>
           {detail}

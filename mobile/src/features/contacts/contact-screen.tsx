@@ -86,16 +86,16 @@ function ContactDetails({ contact }: { contact: Contact }): ReactElement {
               {phone && (
                 <ListRow
                   icon={Phone}
-                  title={formatPhone(phone)}
-                  detail="Call"
+                  title="Call"
+                  detail={formatPhone(phone)}
                   onPress={() => leaveFor(otherApps.dial(phone))}
                 />
               )}
               {email && (
                 <ListRow
                   icon={Mail}
-                  title={email}
-                  detail="Email"
+                  title="Email"
+                  detail={email}
                   onPress={() => leaveFor(otherApps.email(email))}
                 />
               )}

@@ -1,7 +1,5 @@
 import { MAX_IMPORTED_CONTACTS, type ContactImport } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
-import { refuse } from '@open-house/contract/core/errors';
-import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import { countOf } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -16,7 +14,6 @@ import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
-import { Row } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -112,7 +109,6 @@ export function ImportContactsScreen(): ReactElement {
     setOutcome(undefined);
     setProblem(undefined);
     try {
-      if ((picked.bytes ?? 0) > maxMegabytes * MEGABYTE) refuse(fileOver(maxMegabytes));
       setOutcome({ ...(await importFile({ file: picked.file })), fileName: picked.name });
     } catch (error) {
       setProblem(messageOf(error));

@@ -1,7 +1,5 @@
-import { refuse } from '@open-house/contract/core/errors';
-import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import { ecardsApi } from '@open-house/contract/ecards/endpoints';
-import { MAX_PHOTO_MEGABYTES, photosApi } from '@open-house/contract/photos/endpoints';
+import { photosApi } from '@open-house/contract/photos/endpoints';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -9,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
 import type { PickedFile } from '@/device/picker';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
 import { toast } from '@/ui/toast';
@@ -29,7 +27,6 @@ export function PortraitButtons({ hasPhoto }: { hasPhoto: boolean }): ReactEleme
 
   async function putOnCard([picked]: PickedFile[]): Promise<void> {
     if (!picked) return;
-    if ((picked.bytes ?? 0) > MAX_PHOTO_MEGABYTES * MEGABYTE) refuse(fileOver(MAX_PHOTO_MEGABYTES));
     await setPhoto({ photoId: (await upload({ file: picked.file })).id });
   }
 
@@ -49,9 +46,9 @@ export function PortraitButtons({ hasPhoto }: { hasPhoto: boolean }): ReactEleme
       />
       <Button {...look} icon={Camera} label="Take photo" onPress={takePhoto} />
       {hasPhoto && (
-        <IconButton
+        <Button
+          {...look}
           icon={Trash}
-          color="muted"
           label="Remove photo"
           onPress={async () => (await confirm(REMOVE)) && setPhoto({ photoId: null })}
         />

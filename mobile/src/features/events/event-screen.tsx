@@ -8,22 +8,24 @@ import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { EventCard } from './event-card';
 import { HomeCover } from './home-cover';
-import { InviteButtons } from './invite-buttons';
+import { InviteButtons, mayInviteTo } from './invite-buttons';
 import { RouteEvent } from './route-event';
 
 function EventDetail({ event }: { event: Event }): ReactElement {
   const { id, listing, hostName, requestId } = event;
   const mayChange = event.viewerPart === 'agent' && isOpen(event);
   return (
-    <Screen title={EVENT_TYPES[event.type]} wide>
+    <Screen
+      title={EVENT_TYPES[event.type]}
+      wide
+      footer={mayInviteTo(event) && <InviteButtons event={event} />}
+    >
       <Panes>
         <Pane share={4}>
           <HomeCover home={listing} person={hostName && `Hosted by ${hostName}`} />
         </Pane>
         <Pane share={3}>
-          <EventCard event={event}>
-            <InviteButtons event={event} />
-          </EventCard>
+          <EventCard event={event} />
           {(mayChange || requestId) && (
             <RowGroup>
               {mayChange && (

@@ -11,18 +11,25 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { useShare } from '@/ui/use-share';
 
-/** For the selling side. A showing that a buyer asked for has its guest already. */
+const isPublic = ({ type, listing }: Event): boolean =>
+  type === 'open_house' && listing.status !== 'draft';
+
+/** Only the selling side may. A showing that a buyer asked for has its guest already. */
+export function mayInviteTo(event: Event): boolean {
+  const { viewerPart, requestId } = event;
+  if (!isOpen(event)) return false;
+  return isPublic(event) ? viewerPart !== 'guest' : viewerPart === 'agent' && !requestId;
+}
+
 export function InviteButtons({ event }: { event: Event }): ReactElement | null {
   const { id, type, listing, viewerPart } = event;
   const { serverUrl } = useDevice();
   const share = useShare();
-  const isPublic = type === 'open_house' && listing.status !== 'draft';
-  const mayInvite = isPublic ? viewerPart !== 'guest' : viewerPart === 'agent' && !event.requestId;
-  if (!mayInvite || !isOpen(event)) return null;
+  if (!mayInviteTo(event)) return null;
 
   const words = `${EVENT_TYPES[type]} at ${formatAddress(listing)}: ${formatSpan(event, listing.timeZone)}.`;
   // Only a public event's link would open for the person invited.
-  const invitation = isPublic ? `${words} ${serverUrl}${links.invitation(id)}` : words;
+  const invitation = isPublic(event) ? `${words} ${serverUrl}${links.invitation(id)}` : words;
   return (
     <Row wrap gap={2}>
       {viewerPart === 'agent' && (
@@ -32,9 +39,7 @@ export function InviteButtons({ event }: { event: Event }): ReactElement | null 
           kind={event.status === 'live' ? 'secondary' : 'primary'}
           icon={MessageSquare}
           label="Invite by text"
-          onPress={() =>
-            router.push(`/texting?listingId=${listing.id}&eventId=${id}&template=invitation`)
-          }
+          onPress={() => router.push(`/texting?eventId=${id}&template=invitation`)}
         />
       )}
       <Button

@@ -6,6 +6,7 @@ import { useDownload } from '@/api/writes';
 import { DirectionsButton } from '@/features/listings/directions-button';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
+import { space } from '@/ui/theme';
 
 interface TripButtonsProps {
   event: Event;
@@ -16,7 +17,7 @@ interface TripButtonsProps {
 export function TripButtons({ event, offersDirections }: TripButtonsProps): ReactElement {
   const addToCalendar = useDownload(eventsApi.calendar);
   return (
-    <Row wrap gap={0}>
+    <Row wrap gap={0} style={{ marginHorizontal: -space(3), marginBottom: -space(2) }}>
       <Button
         kind="quiet"
         compact

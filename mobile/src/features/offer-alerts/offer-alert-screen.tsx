@@ -45,7 +45,12 @@ function AlertSteps({
   const { goBack } = useScreenRouter();
   const [sent, setSent] = useState<OfferAlert>();
   const hasGuests = preview.guests > 0;
-  const heading = <HomeHeading home={home} trailing={<StatusBadge status={home.status} />} />;
+  const heading = (
+    <HomeHeading
+      home={home}
+      trailing={home.status !== 'active' && <StatusBadge status={home.status} />}
+    />
+  );
   const earlier = <SentAlerts home={home} hasGuests={hasGuests} />;
 
   if (sent) {

@@ -11,7 +11,7 @@ import { Column, Divider } from '@/ui/layout';
 import { Pane, Panes } from '@/ui/panes';
 import { Text } from '@/ui/text';
 import { AttendanceChart } from './attendance-chart';
-import { BuyerBreakdowns, BuyerProfiles } from './buyer-profiles';
+import { BuyerProfiles } from './buyer-profiles';
 import { StackedBar } from './chart-parts';
 import { HeadlineFigures } from './headline-figures';
 import { PriceSplit } from './price-split';
@@ -31,19 +31,6 @@ export function AllFigures({
           <HeadlineFigures summary={summary} />
         </Card>
         <Card>
-          <PriceSplit summary={summary} />
-          {byReadiness.length > 0 && <Divider />}
-          {byReadiness.map(({ sentence, counts }) => (
-            <Column key={sentence} gap={1}>
-              <Text size="small">{sentence}</Text>
-              <StackedBar thin segments={priceSegments(counts)} />
-            </Column>
-          ))}
-        </Card>
-        {summary.visits > 0 && <BuyerProfiles summary={summary} />}
-      </Pane>
-      <Pane>
-        <Card>
           <AttendanceChart summary={summary} timeZone={timeZone} />
           <FirstFew items={[...summary.attendance].reverse()} count={3} noun="event">
             {(event) => (
@@ -58,7 +45,19 @@ export function AllFigures({
             )}
           </FirstFew>
         </Card>
-        {summary.visits > 0 && <BuyerBreakdowns summary={summary} />}
+      </Pane>
+      <Pane>
+        <Card>
+          <PriceSplit summary={summary} />
+          {byReadiness.length > 0 && <Divider />}
+          {byReadiness.map(({ sentence, counts }) => (
+            <Column key={sentence} gap={1}>
+              <Text size="small">{sentence}</Text>
+              <StackedBar thin segments={priceSegments(counts)} />
+            </Column>
+          ))}
+        </Card>
+        {summary.visits > 0 && <BuyerProfiles summary={summary} />}
       </Pane>
     </Panes>
   );

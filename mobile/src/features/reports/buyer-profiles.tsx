@@ -5,33 +5,27 @@ import { Fragment, type ReactElement } from 'react';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
-import { Stat } from '@/ui/stat';
+import { Stat, Stats } from '@/ui/stat';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Chart } from './chart-parts';
 
 export function BuyerProfiles({ summary }: { summary: Figures }): ReactElement {
+  const facts = describeBuyers(summary);
   return (
     <Card>
       <Chart title="Buyer profiles">
-        <Row wrap gap={0} align="flex-start" style={{ rowGap: space(3) }}>
-          {describeBuyers(summary).map((fact) => (
-            <Row key={fact.label} style={{ width: '50%' }}>
-              <Stat {...fact} />
-            </Row>
-          ))}
-        </Row>
+        {[facts.slice(0, 2), facts.slice(2)].map((pair, line) => (
+          <Stats key={line}>
+            {pair.map((fact) => (
+              <Stat key={fact.label} {...fact} />
+            ))}
+          </Stats>
+        ))}
       </Chart>
-    </Card>
-  );
-}
-
-export function BuyerBreakdowns({ summary }: { summary: Figures }): ReactElement {
-  return (
-    <Card>
-      {buyerBreakdowns(summary).map(({ title, total, bars }, index) => (
+      {buyerBreakdowns(summary).map(({ title, total, bars }) => (
         <Fragment key={title}>
-          {index > 0 && <Divider />}
+          <Divider />
           <Chart title={title}>
             {bars.map(({ label, size }) => (
               <Row key={label} gap={2}>

@@ -91,6 +91,7 @@ function Run({ run }: { run: TextRun }): ReactElement {
       </Column>
       <Panes>
         <Pane share={3} pinned>
+          <LateHourWarning {...listing} />
           <Card>
             <Row>
               <Avatar name={turn.name} />
@@ -105,7 +106,6 @@ function Run({ run }: { run: TextRun }): ReactElement {
             </Row>
             <MessageBubble>{body}</MessageBubble>
           </Card>
-          <LateHourWarning {...listing} />
         </Pane>
         <Pane share={2}>
           <TurnList run={run} currentId={turn.id} />

@@ -59,6 +59,7 @@ export function TextForm({ subjectId, subject, children }: TextFormProps): React
         <Pane>
           <HomeHeading home={listing} detail={facts.eventTime ?? undefined} />
           {children}
+          <LateHourWarning {...listing} />
           <RecipientsField
             subjectId={subjectId}
             audiences={audiences}
@@ -69,7 +70,6 @@ export function TextForm({ subjectId, subject, children }: TextFormProps): React
         </Pane>
         <Pane>
           <MessageFields form={form} subject={subject} previewFor={chosen[0]} />
-          <LateHourWarning {...listing} />
         </Pane>
       </Panes>
     </FormScreen>
