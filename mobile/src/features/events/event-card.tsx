@@ -13,13 +13,11 @@ import { TripButtons } from './trip-buttons';
 
 interface EventCardProps {
   event: Event;
-  /** False where the screen already has them. */
-  offersDirections?: boolean;
   children?: ReactNode;
 }
 
 /** An event's time, with what its reader can do about it: RSVP and check in, or keep the door. */
-export function EventCard({ offersDirections = true, ...props }: EventCardProps): ReactElement {
+export function EventCard(props: EventCardProps): ReactElement {
   const event = withStatusAt(props.event, useNow());
   const isAgent = useUserIfAny()?.role === 'agent';
   const mayAttend = event.viewerPart === 'guest' && !isAgent && isOpen(event);
@@ -38,7 +36,7 @@ export function EventCard({ offersDirections = true, ...props }: EventCardProps)
           onPress={() => router.push(`/events/${event.id}/console`)}
         />
       )}
-      {isOpen(event) && <TripButtons event={event} offersDirections={offersDirections} />}
+      {isOpen(event) && <TripButtons event={event} />}
     </Card>
   );
 }

@@ -15,10 +15,10 @@ import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Pane, Panes, useHasTwoPanes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
+import { Empty, Loaded } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
-import { FollowUpTools } from './follow-up-tools';
 import { HostedEventCard } from './hosted-event-card';
+import { Shortcuts } from './shortcuts';
 import { useHostedEvents } from './use-hosted-events';
 import { VerificationStanding } from './verification-standing';
 
@@ -36,15 +36,15 @@ function byDay(events: Event[], now: Instant): { today: Event[]; later: Event[] 
 const cardsOf = (events: Event[]): ReactElement[] =>
   events.map((event) => <HostedEventCard key={event.id} event={event} />);
 
-const NOTHING_TODAY = (
-  <RowGroup>
-    <ListRow
-      icon={CalendarDays}
-      title="No events today"
-      detail="Tap New event to plan an open house, or to start one now."
-    />
-  </RowGroup>
-);
+function NothingToday({ isRoomy }: { isRoomy: boolean }): ReactElement {
+  const words = { icon: CalendarDays, title: 'No events today' };
+  const hint = 'Choose New event to plan an open house, or to start one now.';
+  return (
+    <RowGroup>
+      {isRoomy ? <Empty {...words} hint={hint} /> : <ListRow {...words} detail={hint} />}
+    </RowGroup>
+  );
+}
 
 export function TodayScreen(): ReactElement {
   const isVerified = useUser().agentProfile?.status === 'verified';
@@ -80,7 +80,11 @@ export function TodayScreen(): ReactElement {
       <Panes>
         <Pane share={5}>
           <Loaded query={hosted}>
-            {() => (today.length > 0 ? cardsOf(today) : isVerified && NOTHING_TODAY)}
+            {() =>
+              today.length > 0
+                ? cardsOf(today)
+                : isVerified && <NothingToday isRoomy={hasTwoPanes} />
+            }
           </Loaded>
           <SafetyPrompt />
           {hasTwoPanes && week}
@@ -90,7 +94,7 @@ export function TodayScreen(): ReactElement {
           <DueSteps />
           <PushPrompt reason="Hear at once when a buyer asks for a showing." />
           {!hasTwoPanes && week}
-          {isVerified && <FollowUpTools />}
+          {isVerified && <Shortcuts />}
         </Pane>
       </Panes>
     </Screen>

@@ -8,13 +8,8 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { space } from '@/ui/theme';
 
-interface TripButtonsProps {
-  event: Event;
-  offersDirections: boolean;
-}
-
 /** What gets someone to the door on time. */
-export function TripButtons({ event, offersDirections }: TripButtonsProps): ReactElement {
+export function TripButtons({ event }: { event: Event }): ReactElement {
   const addToCalendar = useDownload(eventsApi.calendar);
   return (
     <Row wrap gap={0} style={{ marginHorizontal: -space(3), marginBottom: -space(2) }}>
@@ -26,7 +21,7 @@ export function TripButtons({ event, offersDirections }: TripButtonsProps): Reac
         label="Add to calendar"
         onPress={() => addToCalendar({ eventId: event.id })}
       />
-      {offersDirections && <DirectionsButton grow home={event.listing} />}
+      <DirectionsButton grow home={event.listing} />
     </Row>
   );
 }
