@@ -5,6 +5,7 @@ import type { Span } from '@open-house/contract/events/span';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import type { BlockedTime } from '@open-house/contract/proposals/proposal';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -76,22 +77,25 @@ function BlockedRow({ listing, time }: Props & { time: BlockedTime }): ReactElem
 }
 
 export function BlockedTimes({ listing }: Props): ReactElement {
-  const query = useRead(proposalsApi.blockedTimes, { listingId: listing.id });
+  const query = useRead(
+    proposalsApi.blockedTimes,
+    { listingId: listing.id },
+    { keepOffline: true },
+  );
   return (
     <Column>
       <Text color="muted">
         Buyers can't request a showing at a blocked time. They never see why.
       </Text>
       <Loaded query={query}>
-        {({ items }) =>
-          items.length > 0 && (
-            <RowGroup>
-              {items.map((time) => (
-                <BlockedRow key={time.id} listing={listing} time={time} />
-              ))}
-            </RowGroup>
-          )
-        }
+        {({ items }) => (
+          <RowGroup>
+            {items.length === 0 && <ListRow icon={CalendarCheck} title="Nothing is blocked" />}
+            {items.map((time) => (
+              <BlockedRow key={time.id} listing={listing} time={time} />
+            ))}
+          </RowGroup>
+        )}
       </Loaded>
       <BlockButton listing={listing} />
     </Column>

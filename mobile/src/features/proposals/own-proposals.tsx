@@ -49,7 +49,7 @@ function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
 
 /** A seller's proposals with their answers. Draws nothing until they have made one. */
 export function OwnProposals({ listingId }: { listingId: string }): ReactElement | null {
-  const proposals = usePagedRead(proposalsApi.ofListing, { listingId });
+  const proposals = usePagedRead(proposalsApi.ofListing, { listingId }, { keepOffline: true });
   if (!proposals.data?.pages[0]?.items.length) return null;
   return (
     <Section title="Your proposals">

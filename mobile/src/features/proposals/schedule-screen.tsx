@@ -15,12 +15,12 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Choices } from '@/ui/form/choice-field';
 import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
 import { MessageScreen } from '@/ui/message-screen';
 import { Notice } from '@/ui/notice';
 import { PagedItems } from '@/ui/paged-items';
 import { Pane, Panes } from '@/ui/panes';
 import { LoadedScreen, Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { BlockedTimes } from './blocked-times';
 import { OwnProposals } from './own-proposals';
 
@@ -31,7 +31,15 @@ function ComingEvents({ listingId }: { listingId: string }): ReactElement {
     <Section title="Coming up">
       <PagedItems
         query={usePagedRead(eventsApi.ofListing, { listingId }, { keepOffline: true })}
-        empty={<Text color="muted">Nothing is scheduled. Propose a time that suits you.</Text>}
+        empty={
+          <RowGroup>
+            <ListRow
+              icon={CalendarDays}
+              title="Nothing is scheduled"
+              detail="Propose a time that suits you."
+            />
+          </RowGroup>
+        }
         renderItem={(event) => (
           <Card role="article">
             <EventHeading event={event} />
@@ -97,8 +105,8 @@ const NO_HOME = (
   <MessageScreen
     title={TITLE}
     icon={CalendarDays}
-    headline="No home yet"
-    hint="Enter your agent's invitation code to see your open houses and showings."
+    headline="Link your home"
+    hint="Enter the code from your agent to see your open houses and showings."
     action={<Button label="Enter invitation code" onPress={() => router.push('/seller-invite')} />}
   />
 );
