@@ -42,6 +42,7 @@ test.each([
   ['Ruiz, Ana', 'Ana'],
   ['Mr. and Mrs. Ruiz', 'Mr. and Mrs. Ruiz'],
   ['Ana', 'Ana'],
+  ['élise roy', 'Élise'],
   ['(617) 555-0123', 'there'],
   ['ana@example.test', 'there'],
 ])('%s is greeted as %s', (name, greeting) => {

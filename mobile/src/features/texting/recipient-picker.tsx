@@ -78,6 +78,7 @@ export function RecipientPicker({
   const [shortfalls, setShortfalls] = useState<Partial<Record<TextAudience, string>>>({});
   const wanted = { subjectId, audience, ...filter };
   const people = usePagedRead(textingApi.recipients, wanted, { keepPrevious: true });
+  const listed = people.data?.pages.flatMap(({ items }) => items) ?? [];
 
   async function selectAll(): Promise<void> {
     const { recipients, total } = await call(textingApi.everyone, wanted);
@@ -112,7 +113,13 @@ export function RecipientPicker({
         {chosen.length > 0 && (
           <Button kind="quiet" compact label="Clear" onPress={() => onChange([])} />
         )}
-        <Button kind="secondary" compact label="Select all" onPress={selectAll} />
+        <Button
+          kind="secondary"
+          compact
+          label="Select all"
+          disabled={listed.length === 0}
+          onPress={selectAll}
+        />
       </Row>
       {shortfalls[audience] && <Notice tone="warning" text={shortfalls[audience]} />}
       <PagedItems
@@ -120,7 +127,7 @@ export function RecipientPicker({
         renderItem={renderChoice}
         empty={<Empty icon={Users} {...NOBODY[audience]} />}
       />
-      <LeftOut key={audience} people={people.data?.pages.flatMap(({ items }) => items) ?? []} />
+      <LeftOut key={audience} people={listed} />
     </Column>
   );
 }
