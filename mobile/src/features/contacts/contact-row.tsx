@@ -17,7 +17,7 @@ const TAGS_SHOWN = 2;
 function InColumns({ name, phone, email, tags }: ListedContact): ReactElement {
   return (
     <>
-      <Text bold style={{ flex: 5 }}>
+      <Text bold numberOfLines={2} style={{ flex: 5 }}>
         {name}
       </Text>
       <Text size="small" style={{ flex: 4 }}>

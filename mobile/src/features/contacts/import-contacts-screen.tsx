@@ -80,7 +80,7 @@ function Outcome({
   skipped,
   warnings,
 }: ContactImport & { fileName: string }): ReactElement {
-  const counts = { New: created, Updated: updated, Unchanged: unchanged, Skipped: skipped.length };
+  const counts = { New: created, Updated: updated, Skipped: skipped.length, Unchanged: unchanged };
   return (
     <>
       <Empty icon={CircleCheck} title="Import finished" hint={fileName} />

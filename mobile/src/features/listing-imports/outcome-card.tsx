@@ -11,7 +11,7 @@ import { Stat, Stats } from '@/ui/stat';
 
 export function OutcomeCard({ outcome }: { outcome: ImportOutcome }): ReactElement {
   const { created, updated, unchanged, skipped, drafts, events, pastOpenHouses } = outcome;
-  const counts = { New: created, Updated: updated, Unchanged: unchanged, Skipped: skipped.length };
+  const counts = { New: created, Updated: updated, Skipped: skipped.length, Unchanged: unchanged };
   return (
     <Card>
       <Stats>

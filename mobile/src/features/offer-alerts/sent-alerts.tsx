@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Section } from '@/ui/layout';
+import { Column, Row, Section } from '@/ui/layout';
 import { PagedItems } from '@/ui/paged-items';
 import { Text } from '@/ui/text';
 
@@ -38,11 +38,17 @@ export function SentAlerts({ home, hasGuests }: SentAlertsProps): ReactElement |
         query={alerts}
         renderItem={(alert) => (
           <Card>
-            <Text size="small" color="muted">
-              {formatMoment(alert.sentAt, home.timeZone)}
-            </Text>
-            <Text>{alert.message}</Text>
-            {hasGuests && <TextGuestsButton alert={alert} />}
+            <Column gap={1}>
+              <Text size="small" color="muted">
+                {formatMoment(alert.sentAt, home.timeZone)}
+              </Text>
+              <Text>{alert.message}</Text>
+            </Column>
+            {hasGuests && (
+              <Row>
+                <TextGuestsButton alert={alert} />
+              </Row>
+            )}
           </Card>
         )}
       />
