@@ -1,5 +1,6 @@
 import { DAY, HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import {
   expect,
@@ -36,6 +37,9 @@ test('acceptance 2: a pending agent who tries to publish an event sees "Verifica
   await cast.setAgentStatus(agent, 'verified');
   await expect(page.getByRole('button', { name: 'Publish' })).toBeVisible();
   expect((await agent.call(eventsApi.ofListing, { listingId: listing.id })).items).toEqual([]);
+
+  await agent.call(listingsApi.update, { listingId: listing.id, status: 'withdrawn' });
+  await sees(page, 'This home is not on the market.');
 });
 
 test('an open house is published, fills up, moves and is cancelled, and each side sees it happen', async ({
@@ -86,6 +90,8 @@ test('an open house is published, fills up, moves and is cancelled, and each sid
   await tap(host, 'Save changes');
   await expect(phone.getByRole('article')).toContainText('Jun 6 · 2–3:30 PM');
   await follow(host, 'Move or cancel');
+  await agent.call(eventsApi.update, { eventId: event.id, start: event.start, end: event.end });
+  await expect(host.getByLabel('Starts', { exact: true })).toHaveValue(`${NEXT_YEAR}-06-05T11:00`);
   await tap(host, 'Cancel event');
   await tap(host, 'Cancel the event');
   await expect(phone.getByRole('article')).toContainText('Cancelled');

@@ -83,7 +83,8 @@ export function EditEventScreen(): ReactElement {
     <HostedEvent title={TITLE}>
       {(event) =>
         event.viewerPart === 'agent' && isOpen(event) ? (
-          <EditForm event={event} />
+          // A copy kept offline may be stale, and saving its times would move the event back.
+          <EditForm key={[event.start, event.end, event.capacity].join()} event={event} />
         ) : (
           <Unchangeable event={event} />
         )
