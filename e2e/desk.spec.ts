@@ -38,6 +38,7 @@ test('an agent texts visitors one by one, and resumes after a restart', async ({
   await follow(page, 'Texting');
   await follow(page, '5 Ash & Oak');
   await sees(page, 'Texts should go out between 9 AM and 8 PM.');
+  await sees(page, 'Hi First name, thank you for visiting 5 Ash & Oak Court #4 on Event time.');
   await follow(page, 'Choose people');
   await sees(page, 'Signed in anonymously');
   await sees(page, "Didn't agree to texts at sign-in");
@@ -79,12 +80,11 @@ test('an agent texts visitors one by one, and resumes after a restart', async ({
   await tap(page, 'Done');
   await sees(page, 'Which home are the texts about?');
 
-  await page.goto(`/texting?listingId=${listing.id}&eventId=${event.id}&template=invitation`);
-  await follow(page, 'Choose people');
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto(`/texting?eventId=${event.id}&template=invitation`);
   await sees(page, 'Opted out of texts');
   await tap(page, 'Select all');
   await sees(page, '2 chosen');
-  await tap(page, 'Done');
   await sees(page, links.invitation(event.id));
 });
 

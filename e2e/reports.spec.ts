@@ -68,6 +68,7 @@ test('an agent previews, shares and sends a report, and the seller keeps it as i
   const buyer = await cast.buyer({ displayName: 'Linh Nguyễn', preapproved: true, agentCode });
   await cast.checkIn(buyer, event, { anonymous: false });
   await cast.feedback(buyer, event, { priceOpinion: 'high', interest: 'strong' });
+  for (const guestName of ['Gil', 'Gus', 'Guy']) await cast.addGuest(agent, event, { guestName });
   const sellersPhone = await open(seller, '/seller/reports');
   await sees(sellersPhone, 'No reports yet');
 
@@ -76,12 +77,15 @@ test('an agent previews, shares and sends a report, and the seller keeps it as i
   await sees(page, '1 of 1 preapproved visitor says the price is high');
   await sees(page, '1 visit · 1 with strong interest');
   await type(page, 'Your note (optional)', 'Time to talk price.');
+  await expect(figure(page, "Agent's note")).toContainText('Time to talk price.');
   await choose(page, 'Date range', 'Choose dates');
   await type(page, 'Last day', '2020-01-31');
   await sees(page, "The last day can't be before the first.");
   await type(page, 'First day', '2020-01-01');
   await sees(page, 'Nobody visited on these days.');
   await choose(page, 'Date range', 'Last 7 days');
+  await expect(page.getByRole('article')).toHaveCount(3);
+  await tap(page, 'Show more');
   await sees(page, 'Linh Nguyễn');
   expect(await sharedPdf(page)).toMatch(/Time to talk price.*Linh Nguyễn/s);
   await tap(page, 'Send to seller');
@@ -89,14 +93,14 @@ test('an agent previews, shares and sends a report, and the seller keeps it as i
 
   await cast.addGuest(agent, event);
   const report = sellersPhone.getByRole('link', { name: listing.address });
-  await expect(report).toContainText('1 visit');
+  await expect(report).toContainText('4 visits');
   await report.click();
   await sees(sellersPhone, 'Time to talk price.');
-  await expect(figure(sellersPhone, 'Visit')).toHaveText('1Visit');
+  await expect(figure(sellersPhone, 'Visits')).toHaveText('4Visits');
   expect(await sharedPdf(sellersPhone)).toContain('Daniel Reyes');
 
   await tap(page, 'Back');
   await follow(page, listing.address);
   await tap(page, 'History');
-  await sees(page, /1 visit · Sent/);
+  await sees(page, /4 visits · Sent/);
 });

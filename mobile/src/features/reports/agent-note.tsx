@@ -11,7 +11,7 @@ export function AgentNote({
 }: Pick<ReportContent, 'agent' | 'note'>): ReactElement | null {
   if (!agent && !note) return null;
   return (
-    <Card>
+    <Card role="group" aria-label="Agent's note">
       {agent && (
         <Row>
           <Avatar name={agent.name} photoId={agent.photoId} />
