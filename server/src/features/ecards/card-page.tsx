@@ -36,10 +36,12 @@ a.home .photo{margin-bottom:4px;aspect-ratio:2}
 .pinned{position:static}
 @media (min-width:900px){
 main{max-width:1080px;grid-template-columns:340px 1fr;align-items:start;gap:32px;padding-top:32px}
-.agent{position:sticky;top:32px}
 section:first-child{margin-top:0}
 }
+@media (min-width:900px) and (min-height:700px){.agent{position:sticky;top:32px}}
 `;
+
+const LONG_NAME = 28;
 
 function Face({ card }: { card: Ecard }): VNode {
   const { name, photoId, brokerage, phone, agentCode } = card;
@@ -47,7 +49,7 @@ function Face({ card }: { card: Ecard }): VNode {
     <header class="card">
       <Avatar name={name} photoId={photoId} size={128} />
       <div class="tight">
-        <h1>{name}</h1>
+        <h1 class={name.length > LONG_NAME ? 'title' : undefined}>{name}</h1>
         <p class="muted">{brokerage}</p>
         <b>{formatPhone(phone)}</b>
       </div>
