@@ -42,6 +42,7 @@ export function ChoiceRow<Value>({
                 <Tappable
                   key={String(option.value)}
                   role="radio"
+                  tintsOnHover
                   aria-checked={option.value === value}
                   onPress={() => pick(option.value)}
                 >

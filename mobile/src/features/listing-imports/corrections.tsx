@@ -112,6 +112,7 @@ export function CityRow({ choices, choose }: Correcting): ReactElement {
             name="city"
             kind="words"
             label="City"
+            next="submit"
             hint="For every row that has none."
           />
         </Sheet>

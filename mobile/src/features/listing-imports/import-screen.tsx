@@ -68,7 +68,7 @@ function Step(importer: Importer): ReactElement {
         <ListRow
           icon={FileSpreadsheet}
           title="Not saved yet"
-          detail={picked.name}
+          value={picked.name}
           trailing={<Button kind="quiet" compact label="Change" onPress={chooseFile} />}
         />
       </RowGroup>

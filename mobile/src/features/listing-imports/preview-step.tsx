@@ -55,8 +55,8 @@ export function PreviewStep(correcting: Correcting): ReactElement {
           </Section>
         )}
         <PreviewRows title="What would change" rows={preview.changedListings} />
-        <PreviewRows title="New listings" rows={preview.newListings} />
         <RowNotes outcome={preview} />
+        <PreviewRows title="New listings" rows={preview.newListings} />
       </Pane>
       <Pane share={2}>
         <Section title="How the file is read">
