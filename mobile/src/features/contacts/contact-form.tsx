@@ -53,8 +53,15 @@ export function ContactForm({ title, ...options }: ContactFormProps): ReactEleme
   const form = useForm({ schema: contactInput, ...options });
   return (
     <FormScreen title={title} form={form} submitLabel="Save contact">
-      <TextField form={form} name="name" kind="words" label="Name" />
-      <TextField form={form} name="phone" kind="phone" autoComplete="off" label="Phone" />
+      <TextField form={form} name="name" kind="words" label="Name" next="phone" />
+      <TextField
+        form={form}
+        name="phone"
+        kind="phone"
+        autoComplete="off"
+        label="Phone"
+        next="email"
+      />
       <TextField form={form} name="email" kind="email" autoComplete="off" label="Email" />
       <TagsField form={form} />
       <TextField

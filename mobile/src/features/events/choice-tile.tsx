@@ -13,7 +13,7 @@ export function ChoiceTile({ isOn, style, children, ...props }: ChoiceTileProps)
   const { action, surface, outline } = useColors();
   const look = { backgroundColor: isOn ? action : surface, borderColor: isOn ? action : outline };
   return (
-    <Tappable {...props} aria-checked={isOn} style={[styles.tile, look, style]}>
+    <Tappable {...props} tintsOnHover aria-checked={isOn} style={[styles.tile, look, style]}>
       {children(isOn ? 'onAction' : 'text')}
     </Tappable>
   );
