@@ -22,7 +22,7 @@ import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { LateHourWarning } from './late-hour-warning';
 import { MessageBubble } from './message-bubble';
-import { TEXTING_TITLE } from './text-form';
+import { TEXTING_TITLE } from './title';
 import { TurnButtons } from './turn-buttons';
 import { TurnList } from './turn-list';
 

@@ -12,8 +12,7 @@ import { useScreenRouter } from '@/ui/use-screen-router';
 import { LateHourWarning } from './late-hour-warning';
 import { MessageFields } from './message-fields';
 import { RecipientsField } from './recipients-field';
-
-export const TEXTING_TITLE = 'Texting';
+import { TEXTING_TITLE } from './title';
 
 const TITLES: Partial<Record<TemplateKind, string>> = {
   invitation: 'Invite by text',

@@ -15,7 +15,8 @@ import { ListRow } from '@/ui/list-row';
 import { PagedItems } from '@/ui/paged-items';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
-import { TextForm, TEXTING_TITLE } from './text-form';
+import { TextForm } from './text-form';
+import { TEXTING_TITLE } from './title';
 
 const describeRun = ({ kind, waiting }: UnfinishedRun): string =>
   dotted(TEMPLATES[kind], `${countOf(waiting, 'person', 'people')} left`);

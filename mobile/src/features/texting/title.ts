@@ -1,0 +1,1 @@
+export const TEXTING_TITLE = 'Texting';
