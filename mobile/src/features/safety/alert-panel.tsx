@@ -121,17 +121,12 @@ function AllClear({ firing }: { firing: Firing }): ReactElement {
       />
     );
   }
+  // In this order a double tap lands on "Keep the alert on".
   return (
-    <Row wrap gap={2}>
-      <Button
-        kind="quiet"
-        compact
-        grow
-        label="Keep the alert on"
-        onPress={() => setAsking(false)}
-      />
-      <Button compact grow label="Send all-clear" onPress={() => panic.clear(firing)} />
-    </Row>
+    <>
+      <Button compact label="Send all-clear" onPress={() => panic.clear(firing)} />
+      <Button kind="quiet" compact label="Keep the alert on" onPress={() => setAsking(false)} />
+    </>
   );
 }
 
