@@ -14,7 +14,7 @@ import {
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { useNavigation } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useConnection } from '@/api/session';
 import { HomeHeading } from '@/features/listings/home-heading';
@@ -100,6 +100,15 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
   const draft = useDraft(form, visitKeyOf(props));
   useUnsentReminder(form);
 
+  // On a weak signal the form opens before the earlier feedback, which must not be blanked, arrives.
+  const earlier = doorstep?.feedback;
+  const fillIn = useEffectEvent((saved: Opinions) => {
+    if (!unsentOpinions) form.reset(saved, { keepDirtyValues: true });
+  });
+  useEffect(() => {
+    if (earlier) fillIn(earlier);
+  }, [earlier]);
+
   async function send(values: Opinions): Promise<void> {
     const given = {
       ...opinions.cast(values, { stripUnknown: true }),
@@ -134,6 +143,12 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
         <Notice icon={PencilLine} text="This is your draft. It hasn't been sent yet." />
       ) : (
         newVisitId && <CheckedInNotice {...props} />
+      )}
+      {!doorstep && !newVisitId && unsent.length === 0 && (
+        <Notice
+          tone="warning"
+          text="With no signal we can't show any feedback that you sent before. This replaces it."
+        />
       )}
       {doorstep && <HomeHeading home={doorstep.event.listing} />}
       <StarsField {...field('overall')} />

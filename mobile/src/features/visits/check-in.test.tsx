@@ -100,3 +100,22 @@ test('"I\'m here" refuses an approximate position and takes an exact one', async
   await sees(/You're checked in/);
   expect(await attendeesOf(openHouse)).toHaveLength(1);
 });
+
+test('an edit begun before the earlier feedback has loaded keeps what it did not change', async () => {
+  const openHouse = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await cast.checkIn(buyer, openHouse.event);
+  const { comment } = await cast.feedback(buyer, openHouse.event, { overall: 4 });
+  await renderApp(buyer, '/buyer/history');
+  await sees('Edit feedback');
+
+  const signalReturns = holdRequests();
+  await press('Edit feedback');
+  await sees(/This replaces it/);
+  choose('Overall', '2 stars');
+  signalReturns();
+  await screen.findByDisplayValue(comment);
+  await press('Send feedback');
+  await sees('Edit feedback');
+  expect(await attendeesOf(openHouse)).toMatchObject([{ feedback: { overall: 2, comment } }]);
+});
