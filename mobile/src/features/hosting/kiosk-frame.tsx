@@ -5,7 +5,7 @@ import { FooterRowContext } from '@/ui/footer';
 import { Column } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
 import { Screen, TabHeaderContext } from '@/ui/screen';
-import { useIsWide } from '@/ui/theme';
+import { space, useIsWide } from '@/ui/theme';
 
 interface KioskFrameProps {
   event: Event;
@@ -26,7 +26,7 @@ export function KioskFrame({ event, accessory, footer, ...screen }: KioskFramePr
       {photoId && (
         <Photo photoId={photoId} size="large" style={{ flex: isLandscape ? 1.2 : 0.75 }} />
       )}
-      <View style={{ flex: 1 }}>
+      <View style={{ flex: 1, marginHorizontal: photoId && isLandscape ? space(6) : 0 }}>
         <TabHeaderContext value={{ accessory }}>
           <Screen
             {...screen}

@@ -77,7 +77,7 @@ export function LeaveKioskSheet({ kiosk, onClose }: LeaveKioskSheetProps): React
         secureTextEntry
         autoFocus
         autoComplete="off"
-        onSubmitEditing={() => void form.submit()}
+        next="submit"
       />
       <ForgottenPin />
     </Sheet>

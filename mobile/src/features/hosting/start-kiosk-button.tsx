@@ -32,7 +32,7 @@ function StartKioskSheet({ event, onClose }: { event: Event; onClose: () => void
         maxLength={PIN_LENGTH}
         autoFocus
         autoComplete="off"
-        onSubmitEditing={() => void form.submit()}
+        next="submit"
       />
       <Notice text="The PIN locks only this app. To lock the device too, turn on Guided Access or app pinning." />
     </Sheet>

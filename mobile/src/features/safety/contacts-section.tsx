@@ -68,7 +68,7 @@ function NewContactSheet({ onClose }: { onClose: () => void }): ReactElement {
       onClose={onClose}
       footer={<Submit form={form} label="Save contact" />}
     >
-      <TextField form={form} name="name" kind="words" label="Name" />
+      <TextField form={form} name="name" kind="words" label="Name" next="phone" />
       <TextField
         form={form}
         name="phone"
@@ -76,7 +76,7 @@ function NewContactSheet({ onClose }: { onClose: () => void }): ReactElement {
         autoComplete="off"
         label="Mobile number"
         hint="Choose someone who picks up on weekends, and tell them."
-        onSubmitEditing={() => void form.submit()}
+        next="submit"
       />
     </Sheet>
   );

@@ -31,7 +31,7 @@ export function CodeEntry({ onCode, autoFocus, typed }: CodeEntryProps): ReactEl
         label="Check-in code"
         hint={`The ${CHECK_IN_CODE_LENGTH} characters beside the host's QR code.`}
         autoFocus={autoFocus}
-        onSubmitEditing={() => void form.submit()}
+        next="submit"
       />
       <Button label="Continue" onPress={form.submit} />
     </>

@@ -38,7 +38,7 @@ export function DoorScanner({ onDoor, onBlocked }: DoorScannerProps): ReactEleme
       <Text center color={sawOtherCode ? 'warning' : 'muted'} aria-live="polite">
         {sawOtherCode
           ? "That isn't an Open House check-in code."
-          : 'Point the camera at the QR code by the door.'}
+          : 'Point the camera at the QR code.'}
       </Text>
     </>
   );
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   window: {
     flexGrow: 1,
     minHeight: space(56),
-    maxHeight: space(120),
+    maxHeight: space(136),
     borderRadius: space(6),
     overflow: 'hidden',
     backgroundColor: dark.sunken,

@@ -50,13 +50,21 @@ export function ScanScreen(): ReactElement {
         {!cameraBlock && (
           <Button
             grow
+            compact
             kind="secondary"
             icon={Keyboard}
             label="Type the code"
             onPress={() => setTyping(true)}
           />
         )}
-        <Button grow kind="secondary" icon={MapPin} label="I'm here" onPress={enterNearest} />
+        <Button
+          grow
+          compact
+          kind="secondary"
+          icon={MapPin}
+          label="I'm here"
+          onPress={enterNearest}
+        />
       </Row>
     </>
   );
