@@ -33,6 +33,7 @@ export function JoinSheet({ code, onClose }: { code?: string; onClose: () => voi
         form={form}
         name="code"
         kind="code"
+        next="submit"
         label="Invitation code"
         hint="From the listing agent, once your offer is accepted."
       />
