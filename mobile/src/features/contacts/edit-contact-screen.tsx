@@ -1,23 +1,29 @@
+import type { Contact } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { formatPhone } from '@open-house/contract/core/phone';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { useScreenRouter } from '@/ui/use-screen-router';
+import { applyEdits } from './apply-edits';
 import { ContactForm } from './contact-form';
 import { RouteContact } from './route-contact';
 
-export function EditContactScreen(): ReactElement {
+function EditContact({ latest }: { latest: Contact }): ReactElement {
   const { goBack } = useScreenRouter();
   const update = useWrite(contactsApi.update);
+  const [loaded] = useState(latest);
+  const { id: contactId, name, phone, email, tags, notes } = loaded;
   return (
-    <RouteContact>
-      {({ id: contactId, name, phone, email, tags, notes }) => (
-        <ContactForm
-          title="Edit contact"
-          defaults={{ name, phone: phone && formatPhone(phone), email, tags, notes }}
-          onSubmit={(details) => update({ contactId, ...details }).then(goBack)}
-        />
-      )}
-    </RouteContact>
+    <ContactForm
+      title="Edit contact"
+      defaults={{ name, phone: phone && formatPhone(phone), email, tags, notes }}
+      onSubmit={(edited) =>
+        update({ contactId, ...applyEdits(loaded, edited, latest) }).then(goBack)
+      }
+    />
   );
+}
+
+export function EditContactScreen(): ReactElement {
+  return <RouteContact>{(contact) => <EditContact latest={contact} />}</RouteContact>;
 }
