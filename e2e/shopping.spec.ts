@@ -58,7 +58,7 @@ test('a buyer weighs homes and compares them, while their agent follows live', a
   await choose(desk, 'Show', 'Likes');
   await expect(shown(desk, /^Priya [a-z]/)).toHaveText(['Priya liked a home']);
   await choose(desk, 'Show', 'Favorites');
-  await tap(desk.getByRole('article', { name: '5 Medlar Court' }), 'Request a showing');
+  await tap(desk.getByRole('article', { name: '5 Medlar Court' }), 'Request showing');
   await expect(desk).toHaveURL(`/listings/${cheaper.id}/request-showing?buyerId=${buyer.id}`);
   await desk.goBack();
   await tap(desk, 'Remove client');

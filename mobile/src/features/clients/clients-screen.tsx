@@ -1,8 +1,9 @@
-import { clientsApi } from '@open-house/contract/clients/endpoints';
+import { clientsApi, type Client } from '@open-house/contract/clients/endpoints';
+import { countOf, dotted } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HistoryStep } from '@/features/history/history-step';
@@ -10,20 +11,27 @@ import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
-import { ListScreen } from '@/ui/list-screen';
-import { Segments } from '@/ui/segments';
+import { PagedList } from '@/ui/paged-list';
 import { Empty } from '@/ui/states';
+import { TwoListsScreen } from '@/ui/two-lists-screen';
 import { AgentCodeCard } from './agent-code-card';
-import { describeClient } from './describe-client';
 
 const TITLE = 'Clients';
-const VIEWS = { people: 'All clients', feed: 'Live feed' };
 
-function ClientList({ children }: { children: ReactNode }): ReactElement {
+/** "3 visits · 2 favorites" */
+function describeClient({ visits, favorites }: Client): string {
+  return (
+    dotted(
+      visits > 0 && countOf(visits, 'visit'),
+      favorites > 0 && countOf(favorites, 'favorite'),
+    ) || 'Just getting started'
+  );
+}
+
+function ClientList(): ReactElement {
   const clients = usePagedRead(clientsApi.list, {});
   return (
-    <ListScreen
-      title={TITLE}
+    <PagedList
       gap={2}
       query={clients}
       renderItem={(client) => (
@@ -31,7 +39,7 @@ function ClientList({ children }: { children: ReactNode }): ReactElement {
           <ListRow
             leading={<Avatar name={client.displayName} />}
             title={client.displayName}
-            detail={describeClient(client, ['visits', 'favorites'])}
+            detail={describeClient(client)}
             onPress={() => router.push(`/clients/${client.id}`)}
           />
         </Card>
@@ -44,18 +52,16 @@ function ClientList({ children }: { children: ReactNode }): ReactElement {
         />
       }
     >
-      {children}
       <AgentCodeCard />
       <PushPrompt reason="Hear at once when a client checks in without you." />
-    </ListScreen>
+    </PagedList>
   );
 }
 
-function ClientFeed({ children }: { children: ReactNode }): ReactElement {
+function ClientFeed(): ReactElement {
   const feed = usePagedRead(clientsApi.feed, {});
   return (
-    <ListScreen
-      title={TITLE}
+    <PagedList
       gap={0}
       query={feed}
       renderItem={(entry, place) => (
@@ -68,20 +74,17 @@ function ClientFeed({ children }: { children: ReactNode }): ReactElement {
           hint="Your clients' visits, favorites and feedback appear here as they happen."
         />
       }
-    >
-      {children}
-    </ListScreen>
+    />
   );
 }
 
 export function ClientsScreen(): ReactElement {
-  const [view, setView] = useState<keyof typeof VIEWS>('people');
-  const List = view === 'feed' ? ClientFeed : ClientList;
   return (
     <VerifiedOnly title={TITLE}>
-      <List>
-        <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
-      </List>
+      <TwoListsScreen
+        title={TITLE}
+        lists={{ 'All clients': <ClientList />, 'Live feed': <ClientFeed /> }}
+      />
     </VerifiedOnly>
   );
 }

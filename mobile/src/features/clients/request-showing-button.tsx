@@ -19,7 +19,7 @@ export function RequestShowingButton({
       kind="secondary"
       compact
       icon={KeyRound}
-      label="Request a showing"
+      label="Request showing"
       onPress={() => router.push(`/listings/${listing.id}/request-showing?buyerId=${buyerId}`)}
     />
   );

@@ -1,0 +1,60 @@
+import { clientsApi } from '@open-house/contract/clients/endpoints';
+import type { EntryKind } from '@open-house/contract/history/history-entry';
+import Clock from 'lucide-react-native/icons/clock';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement, ReactNode } from 'react';
+import { usePagedRead } from '@/api/queries';
+import { FavoriteCard } from '@/features/favorites/favorite-card';
+import { HistoryStep } from '@/features/history/history-step';
+import { PagedList } from '@/ui/paged-list';
+import { Empty } from '@/ui/states';
+import { RequestShowingButton } from './request-showing-button';
+
+const FILLS_IN = 'This fills in as they shop.';
+
+interface ClientListProps {
+  buyerId: string;
+  children: ReactNode;
+}
+
+export function ClientFavorites({ buyerId, children }: ClientListProps): ReactElement {
+  return (
+    <PagedList
+      wide
+      gap={6}
+      query={usePagedRead(clientsApi.favorites, { buyerId })}
+      renderItem={(favorite) => (
+        <FavoriteCard favorite={favorite}>
+          <RequestShowingButton buyerId={buyerId} listing={favorite.listing} />
+        </FavoriteCard>
+      )}
+      empty={<Empty icon={Heart} title="No favorites yet" hint={FILLS_IN} />}
+    >
+      {children}
+    </PagedList>
+  );
+}
+
+export function ClientTimeline({
+  buyerId,
+  kind,
+  children,
+}: ClientListProps & { kind: EntryKind | null }): ReactElement {
+  return (
+    <PagedList
+      gap={0}
+      query={usePagedRead(clientsApi.timeline, { buyerId, kind })}
+      renderItem={(entry, place) => {
+        const isKeen = entry.kind === 'like' || entry.feedback?.interest === 'strong';
+        return (
+          <HistoryStep entry={entry} place={place} subject={entry.buyerName.replace(/\s.*/s, '')}>
+            {isKeen && <RequestShowingButton buyerId={buyerId} listing={entry.listing} />}
+          </HistoryStep>
+        );
+      }}
+      empty={<Empty icon={Clock} title="Nothing yet" hint={FILLS_IN} />}
+    >
+      {children}
+    </PagedList>
+  );
+}
