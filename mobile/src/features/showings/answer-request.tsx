@@ -10,14 +10,17 @@ import { useWrite } from '@/api/writes';
 import { ClashWarning } from '@/features/events/clash-warning';
 import { HomeTimeField } from '@/features/events/home-time-field';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { TileField } from '@/features/listings/tile-field';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { FormButton } from '@/ui/form/form-button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { Pane, Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 import { BuyerCard } from './buyer-card';
@@ -28,10 +31,9 @@ interface Props {
   request: ShowingRequest;
 }
 
-function LengthField({
-  request,
-  form,
-}: Props & { form: Form<Input<typeof showingsApi.confirm>> }): ReactElement {
+type TimeProps = Props & { form: Form<Input<typeof showingsApi.confirm>> };
+
+function LengthField({ request, form }: TimeProps): ReactElement {
   const { control } = form;
   const { slot, minutes } = useWatch({ control });
   // Once it is booked, the showing would clash with itself.
@@ -41,8 +43,23 @@ function LengthField({
       {slot && !isSubmitting && (
         <ClashWarning listing={request.listing} span={showingSpan(slot, minutes)} />
       )}
-      <ChoiceField form={form} name="minutes" label="Length" options={LENGTHS} />
+      <TileField form={form} name="minutes" label="Length" tiles={LENGTHS} />
     </>
+  );
+}
+
+/** Repeats the time, since on a small phone the choice can be out of view. */
+function ConfirmButton({ request, form }: TimeProps): ReactElement {
+  const { slot, minutes } = useWatch({ control: form.control });
+  return (
+    <Column gap={2}>
+      {slot && (
+        <Text size="small" bold center>
+          {formatSpan(showingSpan(slot, minutes), request.listing.timeZone)}
+        </Text>
+      )}
+      <Submit form={form} label="Confirm showing" />
+    </Column>
   );
 }
 
@@ -116,35 +133,42 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
 
   return (
     <Screen
+      wide
       title={title}
-      footer={slots.length > 0 && <Submit form={form} label="Confirm showing" />}
+      footer={slots.length > 0 && <ConfirmButton request={request} form={form} />}
     >
-      <HomeHeading home={listing} />
-      <BuyerCard request={request} />
-      {suggestion && (
-        <Notice
-          tone="warning"
-          title="Waiting for the buyer"
-          text={`You suggested ${formatSpan(suggestion, listing.timeZone)}.`}
-        />
-      )}
-      {slots.length > 0 ? (
-        <>
-          <ChoiceField
-            form={form}
-            name="slot"
-            label="Requested times"
-            options={slots.map((slot) => [slot, formatMoment(slot, listing.timeZone)] as const)}
-          />
-          <LengthField request={request} form={form} />
-        </>
-      ) : (
-        <Notice text="The requested times have passed. Suggest another, or decline." />
-      )}
-      <Row wrap gap={2}>
-        <SuggestButton request={request} />
-        <DeclineButton request={request} />
-      </Row>
+      <Panes>
+        <Pane>
+          <HomeHeading home={listing} />
+          <BuyerCard request={request} />
+        </Pane>
+        <Pane>
+          {suggestion && (
+            <Notice
+              tone="warning"
+              title="Waiting for the buyer"
+              text={`You suggested ${formatSpan(suggestion, listing.timeZone)}.`}
+            />
+          )}
+          {slots.length > 0 ? (
+            <>
+              <ChoiceField
+                form={form}
+                name="slot"
+                label="Requested times"
+                options={slots.map((slot) => [slot, formatMoment(slot, listing.timeZone)] as const)}
+              />
+              <LengthField request={request} form={form} />
+            </>
+          ) : (
+            <Notice text="The requested times have passed. Suggest another, or decline." />
+          )}
+          <Row wrap gap={2}>
+            <SuggestButton request={request} />
+            <DeclineButton request={request} />
+          </Row>
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { SpanHeading } from '@/features/events/span-heading';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Pane, Panes } from '@/ui/panes';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -64,34 +65,40 @@ function RequestStanding({ request }: Props): ReactElement {
   const isBooked = status === 'confirmed' && eventId !== null;
   const isOver = isBooked && request.showing !== null && request.showing.end <= now;
   return (
-    <Screen title={TITLE} footer={useNextStep(request)}>
-      <Card>
-        <RequestStatusBadge request={request} />
-        <Text size="title" heading={2}>
-          {isOver ? 'The showing is over' : HEADLINES[standing]}
-        </Text>
-        {declineReason && <Text>{declineReason}</Text>}
-        {suggestion ? (
-          <SpanHeading
-            span={suggestion}
-            timeZone={listing.timeZone}
-            detail="From the listing agent"
-          />
-        ) : (
-          !isBooked && <RequestTimes {...request} />
-        )}
-        {!mayAnswer && note !== '' && (
-          <Text size="small" color="muted">
-            Note: {note}
-          </Text>
-        )}
-      </Card>
-      {standing === 'requested' && (
-        <PushPrompt reason="Hear at once when this request is answered." />
-      )}
-      {isBooked && <BookedShowing eventId={eventId} />}
-      {mayAnswer && <BuyerCard request={request} />}
-      <HomeCover home={listing} person={isForClient && `For ${request.buyerName}`} />
+    <Screen wide title={TITLE} footer={useNextStep(request)}>
+      <Panes>
+        <Pane>
+          <Card>
+            <RequestStatusBadge request={request} />
+            <Text size="title" heading={2}>
+              {isOver ? 'The showing is over' : HEADLINES[standing]}
+            </Text>
+            {declineReason && <Text>{declineReason}</Text>}
+            {suggestion ? (
+              <SpanHeading
+                span={suggestion}
+                timeZone={listing.timeZone}
+                detail="From the listing agent"
+              />
+            ) : (
+              !isBooked && <RequestTimes {...request} />
+            )}
+            {!mayAnswer && note !== '' && (
+              <Text size="small" color="muted">
+                Note: {note}
+              </Text>
+            )}
+          </Card>
+          {standing === 'requested' && (
+            <PushPrompt reason="Hear at once when this request is answered." />
+          )}
+          {isBooked && <BookedShowing eventId={eventId} />}
+          {mayAnswer && <BuyerCard request={request} />}
+        </Pane>
+        <Pane>
+          <HomeCover home={listing} person={isForClient && `For ${request.buyerName}`} />
+        </Pane>
+      </Panes>
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
 import type { User } from '@open-house/contract/accounts/user';
 import type { Client } from '@open-house/contract/clients/endpoints';
-import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { isOnMarket, type ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { MAX_SLOTS } from '@open-house/contract/showings/showing-rules';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useRead } from '@/api/queries';
@@ -17,7 +19,9 @@ import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
-import { Notice } from '@/ui/notice';
+import { IconLine } from '@/ui/icon-line';
+import { MessageScreen } from '@/ui/message-screen';
+import { Pane, Panes } from '@/ui/panes';
 import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { useScreenRouter } from '@/ui/use-screen-router';
@@ -62,16 +66,30 @@ function RequestForm({
   const picks = { timeZone, slots: field.value, onChange: field.onChange };
 
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Send request">
-      <HomeHeading home={listing} detail={client && `For ${client.displayName}`} />
-      <FieldFrame label={`Pick up to ${MAX_SLOTS} times`} error={fieldState.error?.message}>
-        <PickedSlots {...picks} />
-      </FieldFrame>
-      <Loaded query={blockedTimes}>
-        {({ items }) => <SlotPicker {...picks} blocked={items} />}
-      </Loaded>
-      <TextField form={form} name="note" kind="paragraph" label="Note to the agent (optional)" />
-      <Notice icon={ShieldCheck} text={`${whatIsShared(user)} The seller sees only the time.`} />
+    <FormScreen wide title={TITLE} form={form} submitLabel="Send request">
+      <Panes>
+        <Pane share={2}>
+          <HomeHeading home={listing} detail={client && `For ${client.displayName}`} />
+          <IconLine
+            icon={ShieldCheck}
+            text={`${whatIsShared(user)} The seller sees only the time.`}
+          />
+          <FieldFrame label={`Pick up to ${MAX_SLOTS} times`} error={fieldState.error?.message}>
+            <PickedSlots {...picks} />
+          </FieldFrame>
+        </Pane>
+        <Pane share={3}>
+          <Loaded query={blockedTimes}>
+            {({ items }) => <SlotPicker {...picks} blocked={items} />}
+          </Loaded>
+          <TextField
+            form={form}
+            name="note"
+            kind="paragraph"
+            label="Note to the agent (optional)"
+          />
+        </Pane>
+      </Panes>{' '}
     </FormScreen>
   );
 }
@@ -79,7 +97,18 @@ function RequestForm({
 export function RequestShowingScreen(): ReactElement {
   const formFor = (client?: Client): ReactElement => (
     <RouteListing title={TITLE}>
-      {(listing) => <RequestForm listing={listing} client={client} />}
+      {(listing) =>
+        isOnMarket(listing.status) ? (
+          <RequestForm listing={listing} client={client} />
+        ) : (
+          <MessageScreen
+            title={TITLE}
+            icon={Signpost}
+            headline={OFF_THE_MARKET.message}
+            hint="You can ask for a showing if it comes back."
+          />
+        )
+      }
     </RouteListing>
   );
   if (useUser().role !== 'agent') return formFor();

@@ -10,12 +10,16 @@ import { DayChoices } from '@/features/events/day-choices';
 import { Column, Row } from '@/ui/layout';
 import { GUTTER } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { space, useIsWide } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 
 const DAYS_OFFERED = 28;
 const WIDTH_FOR_FOUR_TIMES = 360;
+const EDGE_TO_EDGE = {
+  style: { marginHorizontal: -GUTTER },
+  contentContainerStyle: { paddingHorizontal: GUTTER, paddingBottom: space(1) },
+};
 
 export interface SlotsProps {
   timeZone: string;
@@ -32,6 +36,7 @@ export function SlotPicker({
 }: SlotsProps & { blocked: Span[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const minWidth = width < WIDTH_FOR_FOUR_TIMES * fontScale ? '33.3%' : '25%';
+  const isWide = useIsWide();
   const now = useNow();
   const days = useMemo(() => {
     const [today = '', ...others] = comingDays(now, timeZone, DAYS_OFFERED);
@@ -50,7 +55,7 @@ export function SlotPicker({
 
   return (
     <Column>
-      <ScrollView horizontal style={styles.edgeToEdge} contentContainerStyle={styles.strip}>
+      <ScrollView horizontal {...(!isWide && EDGE_TO_EDGE)}>
         <DayChoices
           label="Day"
           days={days}
@@ -69,6 +74,7 @@ export function SlotPicker({
                 isOn={slots.includes(slot)}
                 disabled={isBlocked}
                 onPress={() => toggle(slot)}
+                style={styles.time}
               >
                 {(ink) => (
                   <Text size="small" bold color={ink} style={isBlocked && styles.blocked}>
@@ -90,9 +96,8 @@ export function SlotPicker({
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -GUTTER },
-  strip: { paddingHorizontal: GUTTER, paddingBottom: space(1) },
   grid: { margin: -space(1) },
   cell: { padding: space(1) },
+  time: { paddingHorizontal: space(1) },
   blocked: { textDecorationLine: 'line-through' },
 });
