@@ -29,7 +29,7 @@ export const TOUR = {
     '/check-in?eventId=[eventId]&qrToken=[qrToken]': 'What the host will see',
     '/feedback?eventId=[visitedId]': 'The price seems',
     '/claim-visit?guestToken=[guestToken]': 'Add to my history',
-    '/compare': 'Set aside',
+    '/compare': 'Per square foot',
     '/activity': 'Showing confirmed',
     '/closings': 'steps done',
     '/disclosures/documents/[documentId]': 'Version 1',

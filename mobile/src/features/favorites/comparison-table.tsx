@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StatusBadge } from '@/features/listings/status-badge';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
 import { GUTTER } from '@/ui/screen';
@@ -46,12 +46,10 @@ function HomesRow({ favorites, onSetAside }: TableProps): ReactElement {
               {status !== 'active' && <StatusBadge status={status} />}
             </Tappable>
             {favorites.length > 2 && (
-              <Button
-                kind="quiet"
-                compact
+              <IconButton
+                raised
                 icon={X}
-                label="Set aside"
-                aria-label={`Set aside ${address}`}
+                label={`Set aside ${address}`}
                 onPress={() => onSetAside(favorite)}
                 style={styles.setAside}
               />
@@ -105,7 +103,7 @@ export function ComparisonTable(table: TableProps): ReactElement {
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -GUTTER, flexShrink: 0 },
   photo: { aspectRatio: 4 / 3, borderRadius: radius.control, marginBottom: space(2) },
-  setAside: { alignSelf: 'flex-start', marginTop: 'auto', paddingHorizontal: 0 },
+  setAside: { position: 'absolute', top: space(1), right: space(1) },
   facts: { borderTopWidth: 1, paddingVertical: space(2) },
   value: { minHeight: space(6), rowGap: 0 },
 });

@@ -6,15 +6,23 @@ import { readOptions } from '@/api/queries';
 import { useConnection } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { IconButton } from '@/ui/button';
+import { toast } from '@/ui/toast';
+import { useAction } from '@/ui/use-action';
 import { useShopper } from './use-shopper';
 
 interface FavoriteButtonProps {
   listingId: string;
   /** For a heart that sits on a photo. */
   raised?: boolean;
+  /** For a list that the home then leaves. */
+  offersUndo?: boolean;
 }
 
-export function FavoriteButton({ listingId, raised }: FavoriteButtonProps): ReactElement | null {
+export function FavoriteButton({
+  listingId,
+  raised,
+  offersUndo,
+}: FavoriteButtonProps): ReactElement | null {
   const { isAgent, isBuyer, onceSignedIn } = useShopper();
   const { call } = useConnection();
   // Every heart shares this read. A change renews it; a card that scrolls in does not.
@@ -26,11 +34,19 @@ export function FavoriteButton({ listingId, raised }: FavoriteButtonProps): Reac
   const change = useMutation({
     mutationFn: (isWanted: boolean) => (isWanted ? add : remove)({ listingId }),
   });
+  const undo = useAction(() => add({ listingId }));
   if (isAgent) return null;
 
   const isFavorite = change.isPending
     ? change.variables
     : (favorites.data?.listingIds.includes(listingId) ?? false);
+
+  async function toggle(): Promise<void> {
+    await change.mutateAsync(!isFavorite);
+    if (isFavorite && offersUndo)
+      toast('Removed from favorites.', { action: { label: 'Undo', onClick: undo.run } });
+  }
+
   return (
     <IconButton
       raised={raised}
@@ -40,7 +56,7 @@ export function FavoriteButton({ listingId, raised }: FavoriteButtonProps): Reac
       icon={Heart}
       filled={isFavorite}
       color={isFavorite ? 'action' : 'text'}
-      onPress={onceSignedIn(() => change.mutateAsync(!isFavorite))}
+      onPress={onceSignedIn(toggle)}
     />
   );
 }

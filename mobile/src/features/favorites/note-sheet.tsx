@@ -28,10 +28,11 @@ export function NoteSheet({ listingId, note, onClose }: NoteSheetProps): ReactEl
       title="Private note"
       onClose={keepAndClose}
       footer={
-        <>
-          <Submit form={form} label="Save note" />
-          <Button kind="quiet" label="Discard changes" onPress={onClose} />
-        </>
+        <Submit
+          form={form}
+          label="Save note"
+          beside={<Button grow kind="secondary" label="Discard" onPress={onClose} />}
+        />
       }
     >
       <TextField

@@ -36,7 +36,7 @@ function FavoriteList({ title, children }: { title: string; children: ReactNode 
       renderItem={(favorite) => (
         <FavoriteCard
           favorite={favorite}
-          corner={<FavoriteButton raised listingId={favorite.listing.id} />}
+          corner={<FavoriteButton raised offersUndo listingId={favorite.listing.id} />}
         />
       )}
       empty={
