@@ -33,8 +33,16 @@ export function describePlace({ city, state, zip }: SearchFilters): string {
   return [town, zip].filter(Boolean).join(' ');
 }
 
+/** "$400K" or "$1.25M", where that is exact. */
+function formatRoundMoney(amount: string): string {
+  const dollars = new Big(amount);
+  const [unit, step, letter] = dollars.gte(1e6) ? [1e6, 1e4, 'M'] : [1e3, 1e3, 'K'];
+  const isRound = dollars.gte(unit) && dollars.mod(step).eq(0);
+  return isRound ? `$${dollars.div(unit).toString()}${letter}` : formatMoney(amount);
+}
+
 export function describePrice({ minPrice, maxPrice }: SearchFilters): string {
-  if (minPrice && maxPrice) return `${formatMoney(minPrice)}–${formatMoney(maxPrice)}`;
+  if (minPrice && maxPrice) return `${formatRoundMoney(minPrice)}–${formatRoundMoney(maxPrice)}`;
   if (minPrice) return `From ${formatMoney(minPrice)}`;
   return maxPrice ? `Up to ${formatMoney(maxPrice)}` : '';
 }

@@ -30,6 +30,8 @@ export function SearchScreen(): ReactElement {
   const draft = usePlaceDraft();
   const { isAgent } = useShopper();
   const isDesk = useIsDesk();
+  const { sort, ...narrowing } = search;
+  const isNarrowed = Object.values(narrowing).some(Boolean);
   const onScreen = { ...search, ...draft.place };
 
   // A place that was typed counts with the next change of any filter, submitted or not.
@@ -41,7 +43,7 @@ export function SearchScreen(): ReactElement {
 
   const sortAndSave = (
     <Row wrap gap={0} justify="space-between" style={isDesk ? styles.beside : styles.above}>
-      <SortButton sort={search.sort ?? 'newest'} onChange={(sort) => apply({ sort })} />
+      <SortButton sort={sort ?? 'newest'} onChange={(chosen) => apply({ sort: chosen })} />
       {!isAgent && <SaveSearchButton filters={onScreen} />}
     </Row>
   );
@@ -88,7 +90,9 @@ export function SearchScreen(): ReactElement {
             icon={SearchX}
             title="No homes match; widen your filters."
             hint={isAgent ? undefined : "Or save this search, and we'll tell you when one does."}
-            action={<Button kind="secondary" label="Show all homes" onPress={showAll} />}
+            action={
+              isNarrowed && <Button kind="secondary" label="Show all homes" onPress={showAll} />
+            }
           />
         }
       >
