@@ -91,13 +91,20 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
           name="agentCode"
           kind="code"
           label="Agent code"
+          autoFocus={!offeredCode}
           onSubmitEditing={() => void form.submit()}
           hint={`The ${AGENT_CODE_LENGTH} characters that your agent gave you.`}
         />
       )}
       {answer === 'outside' && (
         <>
-          <TextField form={form} name="outsideAgent.name" kind="words" label="Agent's name" />
+          <TextField
+            form={form}
+            name="outsideAgent.name"
+            kind="words"
+            label="Agent's name"
+            autoFocus
+          />
           <TextField
             form={form}
             name="outsideAgent.phone"

@@ -2,7 +2,7 @@ import { answers, pickAnswers } from '@open-house/contract/buyers/buyer-profile'
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { formatMoney } from '@open-house/contract/core/money';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { FormScreen } from '@/ui/form/form-screen';
@@ -12,10 +12,10 @@ import { AnswerFields } from './answer-fields';
 
 export function AnswersForm({
   onSaved,
-  footer,
+  beside,
 }: {
   onSaved: () => void;
-  footer?: ReactNode;
+  beside?: ReactElement;
 }): ReactElement {
   const saved = pickAnswers(useUser().buyerProfile ?? {});
   const save = useWrite(buyersApi.saveProfile);
@@ -25,7 +25,7 @@ export function AnswersForm({
     onSubmit: (given) => save(given).then(() => onSaved()),
   });
   return (
-    <FormScreen title="Buyer profile" form={form} submitLabel="Save" footer={footer}>
+    <FormScreen title="Buyer profile" form={form} submitLabel="Save" beside={beside}>
       <Notice
         icon={EyeOff}
         text="Skip any of these. Hosts and sellers see them when you check in, and you can hold any back at the door."

@@ -15,7 +15,7 @@ export function BuyerSetup({
   return hasAnswered ? (
     <AnswersForm
       onSaved={onDone}
-      footer={<Button kind="quiet" label="Skip for now" onPress={onDone} />}
+      beside={<Button grow kind="secondary" label="Skip for now" onPress={onDone} />}
     />
   ) : (
     <AgentForm offeredCode={agentCode} submitLabel="Continue" onSaved={() => setAnswered(true)} />

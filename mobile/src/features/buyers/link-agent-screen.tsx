@@ -11,6 +11,7 @@ import { AgentCard } from '@/features/agents/agent-card';
 import { ContactAgentButton } from '@/features/visits/contact-agent-button';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { Row } from '@/ui/layout';
 import { MessageScreen } from '@/ui/message-screen';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -44,10 +45,10 @@ function PresentAgent({ agent, isOnApp, onChange }: PresentAgentProps): ReactEle
     <Screen
       title={TITLE}
       footer={
-        <>
-          <Button kind="secondary" label="Change agent" onPress={onChange} />
-          {isOnApp && <Button kind="quiet" label="End the link" onPress={endLink} />}
-        </>
+        <Row wrap gap={2}>
+          {isOnApp && <Button grow kind="quiet" label="End the link" onPress={endLink} />}
+          <Button grow kind="secondary" label="Change agent" onPress={onChange} />
+        </Row>
       }
     >
       <AgentCard
