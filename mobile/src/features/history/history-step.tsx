@@ -62,7 +62,11 @@ function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
   const { listing, note } = entry;
   return (
     <Card onPress={() => router.push(routeOf(entry))} style={{ padding: space(3) }}>
-      <HomeHeading home={listing} detail={dotted(formatMoney(listing.price), listing.city)} />
+      <HomeHeading
+        compact
+        home={listing}
+        detail={dotted(formatMoney(listing.price), listing.city)}
+      />
       <Details {...entry} />
       <Outcome {...entry} />
       {note && <Text>“{note}”</Text>}

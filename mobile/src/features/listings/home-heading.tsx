@@ -3,32 +3,42 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column, Row } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
-import { radius, space } from '@/ui/theme';
+import { radius, space, useIsCramped } from '@/ui/theme';
 
 interface HomeHeadingProps {
   home: Pick<ListingBrief, 'address' | 'city' | 'state' | 'zip' | 'coverPhotoId'>;
   /** In place of the city line. */
   detail?: string;
+  /** Goes under the words, which then keep a small phone's whole width. */
+  badge?: ReactElement | false;
   trailing?: ReactNode;
+  /** For a narrow card in a long list: a smaller photo, and two lines of the address at most. */
+  compact?: boolean;
 }
 
 /** Says which home a screen or a card is about. */
 export function HomeHeading({
   home,
   detail = formatPlace(home),
+  badge,
   trailing,
+  compact,
 }: HomeHeadingProps): ReactElement {
+  const [width, height] = useIsCramped() || compact ? [11, 11] : [18, 14];
   return (
     <Row>
       <Photo
         photoId={home.coverPhotoId}
-        style={{ width: space(18), height: space(14), borderRadius: radius.control }}
+        style={{ width: space(width), height: space(height), borderRadius: radius.control }}
       />
       <Column gap={0} grow>
-        <Text bold>{home.address}</Text>
+        <Text bold size={compact ? 'small' : 'body'} numberOfLines={compact ? 2 : undefined}>
+          {home.address}
+        </Text>
         <Text size="small" color="muted">
           {detail}
         </Text>
+        {badge && <Column style={{ marginTop: space(1) }}>{badge}</Column>}
       </Column>
       {trailing}
     </Row>

@@ -44,8 +44,16 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
   const width = isCramped ? '100%' : isWide ? '33.3%' : '50%';
   return (
     <Row wrap gap={0} align="flex-start" style={{ rowGap: space(4), marginVertical: space(1) }}>
-      {factsOf(listing).map(([icon, label, value]) => (
-        <Row key={label} style={{ width, minWidth: space(36), paddingRight: space(1) }}>
+      {factsOf(listing).map(([icon, label, value], index, facts) => (
+        <Row
+          key={label}
+          style={{
+            width,
+            minWidth: space(36),
+            paddingRight: space(1),
+            flexGrow: index === facts.length - 1 ? 1 : 0,
+          }}
+        >
           <Icon of={icon} size={22} color="action" />
           <Column gap={0} grow>
             <Text size="small" color="muted">

@@ -50,7 +50,7 @@ export function ListingForm({
       }
     >
       <Panes>
-        <Pane>
+        <Pane pinned>
           <Section title="Photos">
             <PhotosEditor
               {...uploads}

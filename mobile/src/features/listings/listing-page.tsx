@@ -52,8 +52,8 @@ function Headline({ listing }: PartProps): ReactElement {
           {status !== 'active' && <StatusBadge status={status} />}
         </Row>
         <Text bold>{formatFacts(listing)}</Text>
-        <Row gap={0} style={styles.address}>
-          <Text color="muted" grow selectable>
+        <Row wrap gap={0} justify="space-between" style={styles.place}>
+          <Text color="muted" selectable style={styles.address}>
             {`${listing.address}\n${formatPlace(listing)}`}
           </Text>
           <DirectionsButton home={listing} />
@@ -157,5 +157,7 @@ const styles = StyleSheet.create({
   fullBleed: { marginHorizontal: -GUTTER, marginTop: -space(2) },
   framed: { borderRadius: radius.card },
   price: { rowGap: 0 },
-  address: { marginTop: space(1), marginRight: -space(3) },
+  // The button's words line up with the page's edges, beside the address or under a long one.
+  place: { marginTop: space(1), marginHorizontal: -space(3) },
+  address: { paddingHorizontal: space(3) },
 });

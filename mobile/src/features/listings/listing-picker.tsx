@@ -30,7 +30,7 @@ export function ListingPicker({
         <Card onPress={() => onPick(home)} style={{ padding: space(3) }}>
           <HomeHeading
             home={home}
-            trailing={home.status !== 'active' && <StatusBadge status={home.status} />}
+            badge={home.status !== 'active' && <StatusBadge status={home.status} />}
           />
         </Card>
       )}

@@ -6,7 +6,6 @@ import {
 } from '@open-house/contract/listings/listing';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Button } from '@/ui/button';
@@ -17,6 +16,7 @@ import { Row } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { space } from '@/ui/theme';
 import { ListingSummary } from './listing-summary';
+import { NewListingButton } from './new-listing-button';
 import { NextOpenHouse } from './next-open-house';
 import { StatusBadge } from './status-badge';
 import { useOwnListings } from './use-own-listings';
@@ -55,9 +55,7 @@ function OwnListings(): ReactElement {
           onPress={() => router.push('/import-listings')}
         />
       }
-      footer={
-        <Button icon={Plus} label="New listing" onPress={() => router.push('/listings/new')} />
-      }
+      footer={finder && <NewListingButton />}
       renderItem={(home) => <OwnListingCard home={home} />}
     >
       {finder && (

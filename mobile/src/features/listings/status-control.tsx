@@ -28,7 +28,11 @@ const EFFECTS: Record<ListingStatus, { action: string; effect: string; isGrave?:
     effect: 'It leaves search, but keeps its page and its events.',
   },
   closed: { action: 'Mark closed', effect: `The sale is done. ${CANCELS}`, isGrave: true },
-  withdrawn: { action: 'Withdraw it', effect: `It leaves the market. ${CANCELS}`, isGrave: true },
+  withdrawn: {
+    action: 'Withdraw it',
+    effect: `It leaves the market, though its link still opens. ${CANCELS}`,
+    isGrave: true,
+  },
 };
 
 function StatusSheet({

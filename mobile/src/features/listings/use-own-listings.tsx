@@ -1,14 +1,13 @@
 import type { Page } from '@open-house/contract/core/reply';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import type { ListingCard, ListingStatus } from '@open-house/contract/listings/listing';
-import { router } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead, type PagedQuery } from '@/api/queries';
-import { Button } from '@/ui/button';
 import { SearchBox } from '@/ui/search-box';
 import { Empty } from '@/ui/states';
+import { NewListingButton } from './new-listing-button';
 
 interface OwnListings {
   query: PagedQuery<Page<ListingCard>>;
@@ -22,9 +21,7 @@ const NONE_YET = (
     icon={House}
     title="No listings yet"
     hint="List a home, then open its doors."
-    action={
-      <Button kind="secondary" label="List a home" onPress={() => router.push('/listings/new')} />
-    }
+    action={<NewListingButton />}
   />
 );
 

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -10,6 +10,8 @@ import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
 import { PhotoPager } from './photo-pager';
+
+const THUMBNAIL_WIDTH = space(18);
 
 interface ControlsProps {
   photoIds: string[];
@@ -21,6 +23,11 @@ function Controls({ photoIds, current, turnTo }: ControlsProps): ReactElement {
   const { action } = useColors();
   const count = photoIds.length;
   const turn = (steps: number): void => turnTo((current + steps + count) % count);
+  const rail = useRef<ScrollView>(null);
+  useEffect(() => {
+    rail.current?.scrollTo({ x: Math.max(0, current - 2) * THUMBNAIL_WIDTH });
+  }, [current]);
+
   return (
     <>
       <Row justify="center" style={styles.arrows}>
@@ -30,7 +37,12 @@ function Controls({ photoIds, current, turnTo }: ControlsProps): ReactElement {
         </Text>
         <IconButton label="Next photo" icon={ChevronRight} onPress={() => turn(1)} />
       </Row>
-      <ScrollView horizontal style={styles.rail} contentContainerStyle={styles.thumbnails}>
+      <ScrollView
+        ref={rail}
+        horizontal
+        style={styles.rail}
+        contentContainerStyle={styles.thumbnails}
+      >
         {photoIds.map((photoId, index) => (
           <Tappable
             key={photoId}
@@ -72,7 +84,13 @@ export function PhotoViewer({ title, photoIds, start }: PhotoViewerProps): React
 const styles = StyleSheet.create({
   arrows: { paddingVertical: space(1) },
   rail: { flexGrow: 0, flexShrink: 0, alignSelf: 'center', maxWidth: '100%' },
-  thumbnails: { gap: space(1), paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.control },
-  thumbnail: { width: space(15), height: space(11), borderRadius: space(2) },
+  thumbnails: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  ring: {
+    width: THUMBNAIL_WIDTH,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  thumbnail: { height: space(11), borderRadius: space(2) },
 });

@@ -1,10 +1,10 @@
-import { formatSpan } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
-import { HomeHeading } from '@/features/listings/home-heading';
+import { SpanHeading } from '@/features/events/span-heading';
 import { Card } from '@/ui/card';
 import { Column } from '@/ui/layout';
 import { PagedItems } from '@/ui/paged-items';
@@ -24,9 +24,10 @@ export function ComingUp(): ReactElement | null {
         query={events}
         renderItem={({ id, type, listing, ...span }) => (
           <Card onPress={() => router.push(`/events/${id}`)} style={{ padding: space(3) }}>
-            <HomeHeading
-              home={listing}
-              detail={`${EVENT_TYPES[type]}\n${formatSpan(span, listing.timeZone)}`}
+            <SpanHeading
+              span={span}
+              timeZone={listing.timeZone}
+              detail={dotted(EVENT_TYPES[type], listing.address)}
             />
           </Card>
         )}

@@ -6,8 +6,8 @@ import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement, ReactNode } from 'react';
 import { useRead } from '@/api/queries';
-import { useUserIfAny } from '@/api/session';
 import { EventStatusBadge } from '@/features/events/event-status-badge';
+import { useShopper } from '@/features/favorites/use-shopper';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -25,7 +25,7 @@ function Prompt({ event }: { event: Event }): ReactElement | null {
       <HomeHeading
         home={listing}
         detail={`${EVENT_TYPES[type]} until ${formatTime(end, listing.timeZone)}`}
-        trailing={<EventStatusBadge status="live" />}
+        badge={<EventStatusBadge status="live" />}
       />
       <Row wrap gap={2}>
         <ImHereButton grow eventId={eventId} />
@@ -44,9 +44,8 @@ function Prompt({ event }: { event: Event }): ReactElement | null {
 
 /** Offers check-in at each live event that the buyer RSVP'd to, until they have checked in. */
 export function LiveRsvpPrompt(): ReactNode {
-  const user = useUserIfAny();
-  const mayRsvp = user !== null && user.role !== 'agent';
-  const { data } = useRead(rsvpsApi.mine, mayRsvp ? {} : null, { keepOffline: true });
+  const { isBuyer } = useShopper();
+  const { data } = useRead(rsvpsApi.mine, isBuyer ? {} : null, { keepOffline: true });
   const now = useNow();
   return data?.items
     .filter((event) => withStatusAt(event, now).status === 'live')
