@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { describePrice } from './filters';
+import { describePlace, describePrice } from './filters';
+
+test.each([
+  ['st. augustine', 'St. Augustine'],
+  ['Lauderdale-by-the-Sea', 'Lauderdale-by-the-Sea'],
+])('%s reads %s', (city, words) => {
+  expect(describePlace({ city, state: 'FL' })).toBe(`${words}, FL`);
+});
 
 test.each([
   ['400000', '1250000', '$400K–$1.25M'],

@@ -27,9 +27,18 @@ export const searchFilters = object({
 });
 export type SearchFilters = InferType<typeof searchFilters>;
 
+/** Only a name typed with no capitals gets them, since "Manchester-by-the-Sea" is right as it is. */
+function capitalized(city: string): string {
+  return city === city.toLowerCase()
+    ? city.replace(/(^| )[a-z]/g, (first) => first.toUpperCase())
+    : city;
+}
+
 /** "Portland, ME", "02139" or "Maine". Empty when no place is named. */
 export function describePlace({ city, state, zip }: SearchFilters): string {
-  const town = city ? [city, state].filter(Boolean).join(', ') : state && STATE_NAMES[state];
+  const town = city
+    ? [capitalized(city), state].filter(Boolean).join(', ')
+    : state && STATE_NAMES[state];
   return [town, zip].filter(Boolean).join(' ');
 }
 

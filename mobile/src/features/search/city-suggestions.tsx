@@ -6,23 +6,26 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useRead } from '@/api/queries';
 import { ListRow, RowGroup } from '@/ui/list-row';
-import type { PlaceDraft } from './use-place-draft';
 
 interface CitySuggestionsProps {
-  draft: PlaceDraft;
+  startingWith: string;
+  /** The place that was searched in vain, which is no use to suggest. */
+  tried?: Partial<Place>;
   onChoose: (place: Place) => void;
 }
 
 export function CitySuggestions({
-  draft: { place, text },
+  startingWith,
+  tried,
   onChoose,
 }: CitySuggestionsProps): ReactElement | null {
-  // "Ma" may be the start of Manchester as well as a state.
-  const startingWith = place && !place.zip && (place.city ?? text?.trim());
-  const cities = useRead(searchApi.cities, startingWith ? { startingWith } : null, {
-    keepPrevious: true,
-  }).data?.items;
-  if (!startingWith || !cities?.length) return null;
+  const found =
+    useRead(searchApi.cities, { startingWith }, { keepPrevious: true }).data?.items ?? [];
+  const cities = found.filter(
+    ({ city, state }) =>
+      city.toLowerCase() !== tried?.city?.toLowerCase() || state !== (tried.state ?? state),
+  );
+  if (cities.length === 0) return null;
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <RowGroup>

@@ -41,7 +41,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
     },
     onSubmit: onApply,
   });
-  const price = { form, kind: 'money', onSubmitEditing: () => void form.submit() } as const;
+  const price = { form, kind: 'money', placeholder: 'Any', next: 'submit' } as const;
   return (
     <Sheet
       title="Filters"
@@ -62,8 +62,8 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
       }
     >
       <SideBySide>
-        <TextField {...price} name="minPrice" label="Minimum price" placeholder="Any" />
-        <TextField {...price} name="maxPrice" label="Maximum price" placeholder="Any" />
+        <TextField {...price} name="minPrice" label="Minimum price" />
+        <TextField {...price} name="maxPrice" label="Maximum price" />
       </SideBySide>
       <TileField form={form} name="minBeds" label="Beds" tiles={atLeast([1, 2, 3, 4, 5])} />
       <TileField form={form} name="minBaths" label="Baths" tiles={atLeast([1, 1.5, 2, 3, 4])} />

@@ -33,6 +33,10 @@ export function SearchScreen(): ReactElement {
   const { sort, ...narrowing } = search;
   const isNarrowed = Object.values(narrowing).some(Boolean);
   const onScreen = { ...search, ...draft.place };
+  // Half a name and Enter finds nothing, so the suggestions stay.
+  const tried =
+    draft.text === undefined && results.data?.pages[0]?.items.length === 0 ? search : undefined;
+  const cityStart = tried?.city ?? draft.cityStart;
 
   // A place that was typed counts with the next change of any filter, submitted or not.
   function apply(changes: Search, place = draft.place): void {
@@ -67,7 +71,13 @@ export function SearchScreen(): ReactElement {
     >
       <Column gap={2} style={[contentWidth(true), styles.pinned]}>
         {draft.error && <Notice tone="danger" text={draft.error} />}
-        <CitySuggestions draft={draft} onChoose={(place) => apply({}, place)} />
+        {cityStart && (
+          <CitySuggestions
+            startingWith={cityStart}
+            tried={tried}
+            onChoose={(place) => apply({}, place)}
+          />
+        )}
         <Row gap={6}>
           <Column grow>
             <FilterBar search={onScreen} onChange={apply} />
