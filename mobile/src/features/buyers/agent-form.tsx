@@ -92,7 +92,7 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
           kind="code"
           label="Agent code"
           autoFocus={!offeredCode}
-          onSubmitEditing={() => void form.submit()}
+          next="submit"
           hint={`The ${AGENT_CODE_LENGTH} characters that your agent gave you.`}
         />
       )}
@@ -103,6 +103,7 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
             name="outsideAgent.name"
             kind="words"
             label="Agent's name"
+            next="outsideAgent.phone"
             autoFocus
           />
           <TextField
@@ -110,6 +111,7 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
             name="outsideAgent.phone"
             kind="phone"
             label="Agent's phone"
+            next="submit"
             autoComplete="off"
           />
         </>

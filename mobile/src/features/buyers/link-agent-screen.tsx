@@ -53,7 +53,7 @@ function PresentAgent({ agent, isOnApp, onChange }: PresentAgentProps): ReactEle
     >
       <AgentCard
         name={name}
-        detail={brokerage ?? dotted('Not on the app', phone && formatPhone(phone))}
+        detail={brokerage ?? dotted(phone && formatPhone(phone), 'Not on the app')}
       >
         {isOnApp && <WhatAgentSees heading="What they see" />}
         <ContactAgentButton agent={agent} label="Contact" />

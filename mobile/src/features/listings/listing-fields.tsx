@@ -79,13 +79,20 @@ function StateField({ form }: FieldsProps): ReactElement {
 export function AddressFields({ form }: FieldsProps): ReactElement {
   return (
     <Section title="Address">
-      <TextField form={form} name="address" kind="words" label="Street address" />
+      <TextField form={form} name="address" kind="words" label="Street address" next="city" />
       <Row align="flex-start">
         <Column style={{ flex: 2 }}>
-          <TextField form={form} name="city" kind="words" label="City" />
+          <TextField form={form} name="city" kind="words" label="City" next="zip" />
         </Column>
         <Column grow>
-          <TextField form={form} name="zip" kind="zip" autoComplete="off" label="ZIP" />
+          <TextField
+            form={form}
+            name="zip"
+            kind="zip"
+            autoComplete="off"
+            label="ZIP"
+            next="price"
+          />
         </Column>
       </Row>
       <StateField form={form} />
@@ -97,11 +104,11 @@ export function AddressFields({ form }: FieldsProps): ReactElement {
 export function HomeFields({ form }: FieldsProps): ReactElement {
   return (
     <Section title="The home">
-      <TextField form={form} name="price" kind="money" label="Price" placeholder="$" />
+      <TextField form={form} name="price" kind="money" label="Price" next="beds" placeholder="$" />
       <TileField form={form} name="type" label="Property type" columns={2} tiles={PROPERTY_TILES} />
       <SideBySide>
-        <TextField form={form} name="beds" kind="whole" label="Beds" />
-        <TextField form={form} name="baths" kind="decimal" label="Baths" />
+        <TextField form={form} name="beds" kind="whole" label="Beds" next="baths" />
+        <TextField form={form} name="baths" kind="decimal" label="Baths" next="squareFeet" />
         <TextField form={form} name="squareFeet" kind="whole" label="Sq ft" />
       </SideBySide>
       <TextField form={form} name="description" kind="paragraph" label="Description" />
@@ -117,7 +124,7 @@ export function OptionalFactFields({ form }: FieldsProps): ReactElement {
         All optional. They decide which disclosures go on this listing's checklist.
       </Text>
       <SideBySide>
-        <TextField form={form} name="yearBuilt" kind="whole" label="Year built" />
+        <TextField form={form} name="yearBuilt" kind="whole" label="Year built" next="mlsNumber" />
         <TextField form={form} name="mlsNumber" kind="code" label="MLS number" />
       </SideBySide>
       <SideBySide>

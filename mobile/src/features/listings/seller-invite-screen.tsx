@@ -51,7 +51,7 @@ export function SellerInviteScreen(): ReactElement {
         kind="code"
         label="Invitation code"
         hint={`Your agent gives you this code of ${SELLER_CODE_LENGTH} letters and digits.`}
-        onSubmitEditing={() => void form.submit()}
+        next="submit"
       />
     </FormScreen>
   );
