@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import sharp from 'sharp';
 import { plainPicture } from '../server/src/features/photos/pictures.test-data';
@@ -15,6 +16,11 @@ import {
   type,
 } from './support/fixtures';
 import { pickFiles } from './support/steps';
+
+const HEIC = new URL(
+  '../server/src/features/photos/sky-over-grass.test-data.heic',
+  import.meta.url,
+);
 
 const card = (page, address) => page.getByRole('article', { name: address, exact: true });
 
@@ -86,8 +92,9 @@ test('photos are added, refused with a reason, reordered and shown in the galler
     await picture('lime'),
     file('huge.jpg', Buffer.alloc(10 * 1024 * 1024 + 1)),
     await picture('blue'),
+    { name: 'IMG_0042.HEIC', mimeType: 'application/octet-stream', buffer: readFileSync(HEIC) },
   ]);
-  await sees(desk, '3 of 20 photos');
+  await sees(desk, '4 of 20 photos');
   await sees(desk, "That file isn't a picture");
   await sees(desk, 'That file is over 10 MB.');
 
@@ -108,10 +115,10 @@ test('photos are added, refused with a reason, reordered and shown in the galler
     const { dominant } = await sharp(bytes).stats();
     return Object.keys(dominant).find((channel) => dominant[channel] > 200);
   }
-  expect([await colorOf('Photo 1 of 2'), await colorOf('Photo 2 of 2')]).toEqual(['b', 'g']);
-  await tap(visitor, 'Photo 1 of 2', 'link');
+  expect([await colorOf('Photo 1 of 3'), await colorOf('Photo 2 of 3')]).toEqual(['b', 'g']);
+  await tap(visitor, 'Photo 1 of 3', 'link');
   await tap(visitor, 'Next photo');
-  await sees(visitor, '2 of 2');
+  await sees(visitor, '2 of 3');
   await tap(visitor, 'Back');
   await tap(visitor, 'Directions');
   expect(await outgoingLinks(visitor)).toEqual([expect.stringContaining('12%20Elm%20Street')]);
@@ -167,6 +174,9 @@ test('search suggests a city, sorts, pages as it scrolls and keeps its results w
   await phone.keyboard.press('Enter');
   await sees(phone, 'ZIP must be 5 digits.');
   await type(phone, 'City or ZIP', 'sTOw');
+  await sees(phone, /^Stowe, VT$/);
+  await phone.keyboard.press('Enter');
+  await sees(phone, 'No homes match');
   await tap(phone, 'Stowe, VT', 'link');
   await tap(phone, 'Sort: Newest');
   await choose(phone, 'Sort by', 'Lowest price');

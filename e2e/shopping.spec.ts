@@ -48,6 +48,9 @@ test('a buyer weighs homes and compares them, while their agent follows live', a
   await tap(phone, 'Back');
   await tap(phone, 'Saved', 'tab');
   await expect(phone.getByRole('article', { name: '3 Quince Lane' })).toContainText('Liked');
+  await tap(phone.getByRole('article', { name: '3 Quince Lane' }), 'Favorite', 'checkbox');
+  await expect(shown(phone, 'Compare')).toHaveCount(0);
+  await tap(phone, 'Undo');
   await tap(phone, 'Compare');
   const cells = (label) => phone.getByRole('cell', { name: new RegExp(`^${label}`) });
   await expect(cells('Price')).toHaveText(['Price$500,000', 'Price$450,000Lowest']);
