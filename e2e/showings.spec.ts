@@ -170,7 +170,8 @@ for (const [city, place, weekends] of TWO_PM) {
     open,
   }) => {
     const { agent, requestPath } = await homeForSale(cast, place);
-    const phone = await open(await cast.buyer(), 'about:blank');
+    // Any page of the site signs the browser in, and the app must start with the clock already set.
+    const phone = await open(await cast.buyer(), '/api/health');
     for (const hours of weekends) {
       const slots = hours.map((hour) => `${hour}:00:00.000Z`);
       const days = hours.map((hour) => hour.slice(0, 10));
