@@ -70,7 +70,7 @@ test('the first match goes at once, and later ones wait together for the 6-hour 
   expect(await digestsAfter(2 * HOUR - 1)).toEqual([]);
   expect(await digestsAfter(1)).toMatchObject([
     {
-      title: '4 homes match: boston · 3+ bd',
+      title: '4 homes match: Boston · 3+ bd',
       body: '4 Beacon St · 3 Beacon St · 2 Beacon St and 1 more',
     },
   ]);
