@@ -97,6 +97,8 @@ export class Connection {
     }, PROBE_EVERY_MS);
     this.cleanUps.push(
       () => clearInterval(probe),
+      // Any answer shows that the signal is back, so the outbox need not wait for its next try.
+      this.isOffline.subscribe((isOffline) => isOffline || void this.outbox.flush()),
       this.device.network.onChange((isConnected) =>
         isConnected ? this.catchUp() : this.isOffline.set(true),
       ),

@@ -12,6 +12,7 @@ import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
 import type { OutboxEntry } from './outbox';
 
 const typedCodeOf = ({ args }: OutboxEntry): string | undefined =>
@@ -60,10 +61,16 @@ export function OutboxScreen(): ReactElement {
   const { outbox } = useConnection();
   const entries = useObserved(outbox.entries);
   const isWaiting = entries.some(({ refusal }) => !refusal);
+
+  async function sendNow(): Promise<void> {
+    await outbox.flush();
+    if (outbox.isBehind.get()) toast.info("It didn't get through yet. We'll keep trying.");
+  }
+
   return (
     <Screen
       title="Waiting to send"
-      footer={isWaiting && <Button label="Send now" onPress={() => outbox.flush()} />}
+      footer={isWaiting && <Button label="Send now" onPress={sendNow} />}
     >
       {entries.length === 0 && (
         <Empty
@@ -80,18 +87,18 @@ export function OutboxScreen(): ReactElement {
       )}
       {entries.map((entry) => (
         <Card key={entry.key}>
-          <Row align="flex-start">
-            <Column gap={0} grow>
-              <Text bold>{entry.label}</Text>
+          <Column gap={1}>
+            <Text bold>{entry.label}</Text>
+            <Row wrap gap={2} justify="space-between">
               <Text size="small" color="muted">
                 {formatMoment(entry.queuedAt)}
               </Text>
-            </Column>
-            <Badge
-              tone={entry.refusal ? 'danger' : 'warning'}
-              label={entry.refusal ? 'Not accepted' : 'Waiting'}
-            />
-          </Row>
+              <Badge
+                tone={entry.refusal ? 'danger' : 'warning'}
+                label={entry.refusal ? 'Not accepted' : 'Waiting'}
+              />
+            </Row>
+          </Column>
           {'comment' in entry.args && entry.args.comment ? (
             <Text>“{entry.args.comment}”</Text>
           ) : null}
