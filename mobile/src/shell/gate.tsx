@@ -1,5 +1,5 @@
 import type { User } from '@open-house/contract/accounts/user';
-import { Redirect, router, useFocusEffect, useUnstableGlobalHref } from 'expo-router';
+import { Redirect, router, useFocusEffect, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useConnection, useObserved, useSession, useUserIfAny } from '@/api/session';
 import { landingFor, ownRoute, withNext } from './landing';
@@ -30,6 +30,11 @@ function ToWelcome(): ReactElement {
   return <StartOver href={withNext('/welcome', hasSwitched ? undefined : wanted)} />;
 }
 
+/** After a move inside the app, the address is still the last screen's for one render. */
+function OnceAt({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  return `${useSegments().join('/')}/index`.startsWith(name) && children;
+}
+
 function ToLanding({ user, fallback }: { user: User; fallback?: string }): ReactElement {
   const { next, forgetNext } = useSession();
   const [wanted] = useState(next ?? fallback);
@@ -53,7 +58,12 @@ export function Gate({ route, children }: GateProps): ReactNode {
       children
     );
   }
-  return user || PUBLIC_ROUTES.includes(route.name) ? children : <ToWelcome />;
+  if (user || PUBLIC_ROUTES.includes(route.name)) return children;
+  return (
+    <OnceAt name={route.name}>
+      <ToWelcome />
+    </OnceAt>
+  );
 }
 
 export function StartScreen(): ReactElement {
