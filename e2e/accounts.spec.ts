@@ -117,6 +117,10 @@ test('a buyer joins by phone, sees an agent before linking, and in the end delet
   await sees(phone, 'Daniel Reyes');
   await sees(phone, 'Your favorites, likes, dislikes and notes');
   await expectAccessible(phone);
+  await phone.context().setOffline(true);
+  await tap(phone, 'Link this agent');
+  await sees(phone.getByRole('dialog'), 'This needs a connection.');
+  await phone.context().setOffline(false);
   await tap(phone, 'Link this agent');
   await choose(phone, 'Preapproved for a loan?', 'Yes');
   await type(phone, 'Down payment', '60k');
@@ -182,6 +186,9 @@ test('a seller signs up, proves a number, edits their details and starts buying'
 
   await follow(phone, /^Name/);
   await type(phone, 'Full name', 'Helen Walsh-Ortiz');
+  const leaving = phone.goBack();
+  await sees(phone, 'Discard your changes?');
+  await tap(phone, 'Not now');
   // She moves on before a slow save is answered, which must not close her next screen.
   const slowSave = new Promise((hold) =>
     phone.route('**/api/me', (route) =>
@@ -191,6 +198,7 @@ test('a seller signs up, proves a number, edits their details and starts buying'
   await tap(phone, 'Save');
   const request = await slowSave;
   await tap(phone, 'Back');
+  await leaving;
   await follow(phone, 'Email and password');
   await request.continue();
   await expect(phone.getByText('Helen Walsh-Ortiz').first()).toBeAttached();

@@ -40,6 +40,21 @@
       :focus-visible {
         outline-color: light-dark(#14533c, #86d2ab);
       }
+      [aria-invalid='true']:focus-visible {
+        outline-color: light-dark(#b3261e, #ff9c92);
+      }
+      @media (hover: hover) and (min-width: 768px) {
+        /* A mid gray darkens a light fill and lightens a dark one. */
+        [data-tints-on-hover]:hover {
+          box-shadow: inset 0 0 0 999px #80808018;
+        }
+      }
+      [data-sonner-toast] [data-description] {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        -webkit-line-clamp: 2;
+        overflow: hidden;
+      }
     </style>
   </head>
   <body>

@@ -17,7 +17,7 @@ export function IconLine({
 }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Row gap={2} align="flex-start">
+    <Row gap={2} align="flex-start" style={{ maxWidth: '100%' }}>
       <Column justify="center" style={{ height: typeSizes.small.lineHeight * fontScale }}>
         <Icon of={icon} size={16} color={color} />
       </Column>

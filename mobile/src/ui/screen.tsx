@@ -78,7 +78,7 @@ export function ScreenFrame({
             heading={1}
             grow
             numberOfLines={2}
-            style={heading && styles.onlySpoken}
+            style={heading ? styles.onlySpoken : { minWidth: 0 }}
           >
             {title}
           </Text>
@@ -121,17 +121,16 @@ export function Screen({
   );
 }
 
-interface LoadedScreenProps<T> {
-  title: string;
+interface LoadedScreenProps<T> extends Pick<ScreenProps, 'title' | 'wide'> {
   query: Loadable<T>;
   children: (data: T) => ReactNode;
 }
 
 /** For a screen whose header, footer or form needs the data: `children` draws all of it. */
-export function LoadedScreen<T>({ title, query, children }: LoadedScreenProps<T>): ReactNode {
+export function LoadedScreen<T>({ query, children, ...frame }: LoadedScreenProps<T>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   return (
-    <Screen title={title}>
+    <Screen {...frame}>
       <Loaded query={query}>{children}</Loaded>
     </Screen>
   );

@@ -13,8 +13,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Footer, FooterRowContext } from './footer';
 import { Column, Row } from './layout';
+import { Notice } from './notice';
 import { BAR_TEXT_GROWTH, InBarContext, Text } from './text';
 import { space, useColors, useIsWide } from './theme';
+import { ShowProblemContext, toastProblem, type ShowProblem } from './use-action';
+import { useIsMounted } from './use-is-mounted';
 
 /** What must stay in reach on every screen. A sheet covers the app, so it draws this again. */
 export const AlwaysInReachContext = createContext<ReactNode>(null);
@@ -29,13 +32,35 @@ interface SheetProps {
   children?: ReactNode;
 }
 
+/** A toast would be hidden behind the sheet, so a press that fails says so in here. */
+function Contents({ footer, children }: Pick<SheetProps, 'footer' | 'children'>): ReactElement {
+  const [problem, setProblem] = useState<string | null>(null);
+  const isOpen = useIsMounted();
+  const showProblem: ShowProblem = (message) =>
+    (isOpen.current ? setProblem : toastProblem)(message);
+  return (
+    <ShowProblemContext value={showProblem}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FooterRowContext value={false}>{children}</FooterRowContext>
+      </ScrollView>
+      {footer || problem ? (
+        <Footer style={styles.footer}>
+          {problem && <Notice tone="danger" text={problem} />}
+          {footer}
+        </Footer>
+      ) : null}
+    </ShowProblemContext>
+  );
+}
+
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, ...contents }: SheetProps): ReactElement {
   const { ground, line, scrim } = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const alwaysInReach = useContext(AlwaysInReachContext);
   const [isHeld, setHeld] = useState(false);
+  const paint = { backgroundColor: ground, borderColor: line };
   return (
     <Modal
       transparent
@@ -57,36 +82,18 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
             onPress={isHeld ? () => Keyboard.dismiss() : onClose}
             style={StyleSheet.absoluteFill}
           />
-          <View
-            style={[
-              styles.panel,
-              isWide && styles.floating,
-              { backgroundColor: ground, borderColor: line },
-            ]}
-          >
+          <View style={[styles.panel, isWide && styles.floating, paint]}>
             <Row style={styles.header}>
-              <Text
-                size="title"
-                heading={2}
-                grow
-                numberOfLines={3}
-                maxFontSizeMultiplier={BAR_TEXT_GROWTH}
-              >
+              <Text size="title" heading={2} grow maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
                 {title}
               </Text>
               <IconButton label="Close" icon={X} onPress={onClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {/* It may have been opened from a header or a footer. */}
+            <HoldSheetContext value={setHeld}>
               <InBarContext value={false}>
-                <FooterRowContext value={false}>{children}</FooterRowContext>
+                <Contents {...contents} />
               </InBarContext>
-            </ScrollView>
-            {footer ? (
-              <Footer style={styles.footer}>
-                <HoldSheetContext value={setHeld}>{footer}</HoldSheetContext>
-              </Footer>
-            ) : null}
+            </HoldSheetContext>
           </View>
         </Column>
         <View style={{ backgroundColor: ground, paddingBottom: insets.bottom }}>

@@ -11,7 +11,7 @@ import { useAction, type Action } from './use-action';
 
 export interface TappableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: Action;
-  /** For what has a shape of its own to tint under a mouse. */
+  /** For what has a shape of its own to tint under a mouse. The rule is in index.html. */
   tintsOnHover?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode | ((isBusy: boolean) => ReactNode);
@@ -25,15 +25,6 @@ const UNHANDLED_KEYS: Partial<Record<Role, string>> = {
   tab: ' ',
   link: 'Enter',
 };
-
-/** react-native-web adds `hovered`. */
-interface PressState {
-  pressed: boolean;
-  hovered?: boolean;
-}
-
-// A mid gray darkens a light fill and lightens a dark one.
-const TINT: ViewStyle = { boxShadow: 'inset 0 0 0 999px #80808018' };
 
 /** The base of all that can be pressed. */
 export function Tappable({
@@ -56,17 +47,12 @@ export function Tappable({
   return (
     <Pressable
       {...props}
-      {...(Platform.OS === 'web' && ({ onKeyDown } as object))}
+      {...(Platform.OS === 'web' && ({ onKeyDown, dataSet: { tintsOnHover } } as object))}
       role={role}
       disabled={disabled}
       aria-busy={isBusy}
       onPress={run}
-      style={({ pressed, hovered }: PressState) => [
-        style,
-        hovered && tintsOnHover && TINT,
-        pressed && { opacity: 0.7 },
-        disabled && { opacity: 0.45 },
-      ]}
+      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.45 }]}
     >
       {typeof children === 'function' ? children(isBusy) : children}
     </Pressable>

@@ -14,6 +14,9 @@ export const InBarContext = createContext(false);
 /** So that a line never ends between "9" and "AM". */
 const keepTimesWhole = (words: string): string => words.replace(/(\d) ([AP]M)\b/g, '$1\u00A0$2');
 
+// In a row, a browser never narrows text below its longest word, which an email may overflow.
+const LONG_WORD = /\S{20}/;
+
 interface TextProps extends NativeTextProps {
   size?: keyof typeof typeSizes;
   color?: Color;
@@ -37,6 +40,7 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useColors();
   const isSerif = size === 'display' || size === 'title';
+  const words = typeof children === 'string' ? keepTimesWhole(children) : undefined;
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
@@ -48,10 +52,11 @@ export function Text({
         isSerif ? { fontFamily: HEADING_FONT, letterSpacing: -0.3 } : bold && { fontWeight: '600' },
         center && { textAlign: 'center' },
         grow && { flex: 1 },
+        LONG_WORD.test(words ?? '') && { minWidth: 0 },
         style,
       ]}
     >
-      {typeof children === 'string' ? keepTimesWhole(children) : children}
+      {words ?? children}
     </NativeText>
   );
 }

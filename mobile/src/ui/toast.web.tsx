@@ -6,12 +6,12 @@ import { MIN_TARGET, radius, space, typeSizes, useColors, WEB_BODY_FONT } from '
 export { toast } from 'sonner';
 
 const BELOW_HEADER = { top: space(16) };
+const FONT = `${typeSizes.small.fontSize}px ${WEB_BODY_FONT}`;
 const ACTION = {
   height: MIN_TARGET,
   paddingInline: space(3),
   borderRadius: radius.control,
-  fontSize: typeSizes.small.fontSize,
-  fontWeight: 600,
+  font: `600 ${FONT}`,
 };
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
@@ -23,7 +23,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     color: ground,
     border: 0,
     borderRadius: radius.control,
-    font: `${typeSizes.small.fontSize}px ${WEB_BODY_FONT}`,
+    font: FONT,
   };
   return (
     <>

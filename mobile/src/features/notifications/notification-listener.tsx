@@ -12,8 +12,9 @@ export function NotificationListener(): null {
   const { latestNotification } = useConnection();
   const open = useOpenNotification();
   const isSignedIn = useUserIfAny() !== null;
+  const openRoute = usePathname();
   // The start screen's redirect would replace whatever a tap had opened before it.
-  const hasLanded = usePathname() !== '/';
+  const hasLanded = openRoute !== '/';
   usePushRegistration();
 
   const onTap = useEffectEvent(open);
@@ -25,9 +26,10 @@ export function NotificationListener(): null {
   const onArrival = useEffectEvent((notification: Notification | null) => {
     // A panic alert takes the whole screen instead.
     if (!notification || notification.type === 'panic') return;
+    const showMe = { label: 'Show me', onClick: () => open(notification) };
     toast(notification.title, {
       description: notification.body,
-      action: { label: 'Show me', onClick: () => open(notification) },
+      action: notification.route === openRoute ? undefined : showMe,
     });
   });
   useEffect(

@@ -1,14 +1,12 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useContext, useEffect, type ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '../button';
-import { useConfirm } from '../confirm';
 import { Row } from '../layout';
 import { Notice } from '../notice';
 import { Screen, type ScreenProps } from '../screen';
 import { HoldSheetContext } from '../sheet';
 import type { Form } from './use-form';
+import { useLeaveGuard } from './use-leave-guard';
 
 function useHasChanges<Values extends FieldValues>({ control }: Form<Values>): boolean {
   return Object.keys(useFormState({ control }).dirtyFields).length > 0;
@@ -53,18 +51,7 @@ export function FormScreen<Values extends FieldValues>({
   footer,
   ...screen
 }: FormScreenProps<Values>): ReactElement {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-
-  usePreventRemove(useHasChanges(form), ({ data: { action } }) => {
-    if (form.isSaving.current) return navigation.dispatch(action);
-    void confirm({
-      title: 'Discard your changes?',
-      message: "What you entered here hasn't been saved.",
-      action: 'Discard',
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(action));
-  });
-
+  useLeaveGuard(useHasChanges(form), form.isSaving);
   return (
     <Screen
       {...screen}

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { ApiError } from '@open-house/contract/core/errors';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import {
   useForm as useHookForm,
   type DefaultValues,
@@ -12,6 +12,7 @@ import {
 import type { AnyObjectSchema } from 'yup';
 import { toast } from '../toast';
 import { messageOf } from '../use-action';
+import { useIsMounted } from '../use-is-mounted';
 
 const CHECK_THE_FIELDS = 'Check the fields marked above.';
 
@@ -41,12 +42,7 @@ export function useForm<Values extends FieldValues>({
   });
   const [failure, setFailure] = useState<{ message: string; isInFields: boolean }>();
   const isSaving = useRef(false);
-  const isShown = useRef(false);
-
-  useEffect(() => {
-    isShown.current = true;
-    return () => void (isShown.current = false);
-  }, []);
+  const isShown = useIsMounted();
 
   function showRefusal(error: unknown): void {
     const fields = Object.entries((error instanceof ApiError && error.fields) || {}) as [
@@ -55,7 +51,9 @@ export function useForm<Values extends FieldValues>({
     ][];
     for (const [name, message] of fields) form.setError(name, { message }, { shouldFocus: true });
     // A text field has now come into view with the reason under it. Any other may be out of sight.
-    const isInView = fields.some(([name]) => form.getFieldState(name).error?.ref?.focus);
+    const isInView = fields.some(
+      ([name]) => 'focus' in (form.getFieldState(name).error?.ref ?? {}),
+    );
     setFailure({
       message: isInView ? CHECK_THE_FIELDS : messageOf(error),
       isInFields: fields.length > 0,
