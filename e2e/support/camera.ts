@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { CHROMIUM } from './chromium';
 
 const [WIDTH, HEIGHT] = [640, 480];
-const NO_COLOUR = 128;
+const NO_COLOR = 128;
 
 /** A Chromium whose camera looks at this picture, played from a one-frame video. */
 export async function launchWithCamera(picture, videoPath) {
@@ -17,7 +17,7 @@ export async function launchWithCamera(picture, videoPath) {
   const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
   await writeFile(
     videoPath,
-    Buffer.concat([header, brightness, Buffer.alloc(brightness.length / 2, NO_COLOUR)]),
+    Buffer.concat([header, brightness, Buffer.alloc(brightness.length / 2, NO_COLOR)]),
   );
   const camera = [
     '--use-fake-device-for-media-stream',

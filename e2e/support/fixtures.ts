@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { exportedWebApp } from '../../server/src/http/web-app';
 import { castOf } from '../../server/test/cast';
+import { insertAccount } from '../../server/test/insert-account';
 import { createTestDatabase, serveTestDatabase } from '../../server/test/test-database';
 import { catchOutgoingLinks, visitSignedIn } from './browser-session';
 import { launchWithCamera } from './camera';
@@ -26,7 +27,7 @@ export const test = base.extend({
   /** A worker's tests share it, so each makes its own people and homes. */
   server: [serveEmptyDatabase, { scope: 'worker' }],
 
-  cast: [({ server }, use) => use(castOf(server)), { scope: 'worker' }],
+  cast: [({ server }, use) => use(castOf(server, insertAccount)), { scope: 'worker' }],
 
   /**
    * `open(person, path, options)` gives a page in a browser context of that person's own; null is
@@ -78,7 +79,7 @@ export const tap = (within, name, role = 'button') =>
 /** Rows and option cards say more than their title, so they are found by a part of their name. */
 export const follow = (within, name, role = 'link') => within.getByRole(role, { name }).click();
 
-/** Picks one option of a labelled group of choices. */
+/** Picks one option of a labeled group of choices. */
 export const choose = (within, group, option) =>
   tap(within.getByRole('radiogroup', { name: group, exact: true }), option, 'radio');
 

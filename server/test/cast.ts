@@ -42,9 +42,9 @@ export const OPINIONS = {
 };
 
 /** Makes people and things through the API, for server, native and browser tests alike. */
-export function castOf(server, addAccount = (account) => register(server.url, account)) {
+export function castOf(server, addAccount = ({ url }, account) => register(url, account)) {
   const signUp = (role, displayName) =>
-    addAccount({ role, displayName, email: `${role}-${randomUUID()}@example.test` });
+    addAccount(server, { role, displayName, email: `${role}-${randomUUID()}@example.test` });
   // One a month, since a session expires when a test moves the clock far enough.
   const adminByMonth = {};
 

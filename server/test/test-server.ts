@@ -25,7 +25,7 @@ export function useTestServer(options = {}) {
   });
   afterAll(() => server.close());
 
-  return { server, cast: castOf(server, (account) => insertAccount(server, account)) };
+  return { server, cast: castOf(server, insertAccount) };
 }
 
 export function expectRefusal(call, { code, status }) {
