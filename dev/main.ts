@@ -9,6 +9,13 @@ import { startLocalServer } from './local-server';
 import { PASSWORD } from './people';
 import { SetupError } from './setup-error';
 
+let filling = Promise.resolve();
+
+/** Waits for the demo data: half of it would stay, since only an empty database is filled. */
+function exit(code: number): void {
+  void filling.finally(() => process.exit(code));
+}
+
 function networkAddress(): string {
   const found = Object.values(networkInterfaces())
     .flat()
@@ -30,7 +37,8 @@ async function main(): Promise<void> {
   await migrate(DATABASE_URL);
   console.log('Starting Open House. The first run compiles the app, which takes a minute or two.');
   const bundler = flags['no-expo'] ? undefined : await startBundler(publicUrl, flags.phone);
-  await Promise.all([fillIfEmpty(DATABASE_URL), bundler?.ready()]);
+  filling = fillIfEmpty(DATABASE_URL);
+  await Promise.all([filling, bundler?.ready()]);
   await startLocalServer({
     databaseUrl: DATABASE_URL,
     host: flags.phone ? '0.0.0.0' : 'localhost',
@@ -57,9 +65,9 @@ async function main(): Promise<void> {
 `);
 }
 
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => exit(0));
 
 main().catch((error: unknown) => {
   console.error(error instanceof SetupError ? error.message : error);
-  process.exit(1);
+  exit(1);
 });
