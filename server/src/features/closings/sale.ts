@@ -60,6 +60,15 @@ export function announceSale(context: Context, sale: Sale): Promise<void> {
   return announce(context, 'closings', partiesOf(sale));
 }
 
+/** A sale shows its listing's address, and goes on hold by its status. */
+export async function announceSalesOf(context: Context, listingIds: string[]): Promise<void> {
+  const sales = await selectSales(context)
+    .where('listingId', '=', anyOf(listingIds))
+    .where('closings.status', '=', 'open')
+    .execute();
+  await announce(context, 'closings', sales.flatMap(partiesOf));
+}
+
 type SaleNotice = Pick<Notice, 'title' | 'body'> & Partial<Notice>;
 
 /** One notice for each who follows the sale. A tap opens its timeline. */
