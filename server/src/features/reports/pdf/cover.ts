@@ -45,15 +45,16 @@ function drawAgent(pdf: Pdf, { agent }: ReportContent, portrait?: Uint8Array): v
   if (portrait)
     pdf.photo(portrait, { x: MARGIN, y, width: PORTRAIT, height: PORTRAIT }, PORTRAIT / 2);
 
-  const left = { x: MARGIN + indent, width: CONTENT_WIDTH * 0.6 - indent, lines: 1 };
+  const left = { x: MARGIN + indent, width: CONTENT_WIDTH * 0.66 - indent, lines: 2 };
   pdf.write('Prepared by', { ...left, y, size: 8, color: 'muted' });
   pdf.write(agent.name, { ...left, face: 'heading', size: 15 });
   pdf.write(agent.brokerage ?? '', { ...left, face: 'bold', color: 'action' });
+  const bottom = Math.max(pdf.doc.y, y + PORTRAIT);
 
-  const right = { x: left.x + left.width + 8, align: 'right', color: 'muted', lines: 1 } as const;
+  const right = { x: left.x + left.width + 8, align: 'right', color: 'muted', lines: 2 } as const;
   pdf.write(agent.phone ? formatPhone(agent.phone) : '', { ...right, y: y + 15 });
   pdf.write(agent.email ?? '', right);
-  pdf.doc.y = y + PORTRAIT + 14;
+  pdf.doc.y = bottom + 14;
   pdf.rule();
 }
 

@@ -43,7 +43,7 @@ function drawBreakdown(pdf: Pdf, { title, total, bars }: Breakdown, x: number, t
   pdf.write(title, { x, y: top, face: 'bold', size: 9.5 });
   for (const [index, { label, size }] of bars.entries()) {
     const line = { x, y: top + 19 + index * 17, width: BREAKDOWN.width, size: 9, lines: 1 };
-    const track = { x: x + 78, y: line.y + 3, width: BREAKDOWN.width - 110, height: 7 };
+    const track = { x: x + 86, y: line.y + 3, width: BREAKDOWN.width - 118, height: 7 };
     pdf.write(label, line);
     pdf.write(formatCount(total > 0 ? size : null), { ...line, face: 'bold', align: 'right' });
     pdf.fill(track, 'sunken', 4);

@@ -30,6 +30,13 @@ function drawStars({ doc }: Pdf, rating: number, x: number, y: number): void {
   }
 }
 
+/** A figure that lost its last digits would be a wrong one, so a long one is set smaller. */
+function sizeToFit(pdf: Pdf, figure: string, width: number, size = 20): number {
+  const style = { face: 'heading', size, width } as const;
+  const isOneLine = pdf.heightOf(figure, style) < 2 * size;
+  return isOneLine ? size : sizeToFit(pdf, figure, width, size - 1);
+}
+
 /** A row of tiles, each with one figure. */
 export function drawFacts(pdf: Pdf, facts: (Fact & { rating?: number | null })[]): void {
   const { y } = pdf.doc;
@@ -39,7 +46,12 @@ export function drawFacts(pdf: Pdf, facts: (Fact & { rating?: number | null })[]
     const line = { x: tile.x + 11, width: tile.width - 14, lines: 1 };
     pdf.fill(tile, 'ground', 8);
     pdf.write(label, { ...line, y: y + 9, face: 'bold', size: 8.5, color: 'muted' });
-    pdf.write(value, { ...line, y: y + 23, face: 'heading', size: 20 });
+    pdf.write(value, {
+      ...line,
+      y: y + 23,
+      face: 'heading',
+      size: sizeToFit(pdf, value, line.width),
+    });
     pdf.write(detail, { ...line, y: y + 51, size: 7.5, color: 'muted' });
     if (rating) drawStars(pdf, rating, line.x, y + 51);
   }
