@@ -1,6 +1,7 @@
 import { array, object, type InferType } from 'yup';
 import { refusal } from '../core/errors';
 import { countCharacters, email, REQUIRED, text, typed } from '../core/fields';
+import { UNREADABLE_FILE } from '../core/file-errors';
 import { phone } from '../core/phone';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
@@ -24,6 +25,11 @@ export const NUMBER_ON_FILE = refusal(
   'number_on_file',
   'Another of your contacts has this number.',
 );
+export const UNREADABLE_CONTACTS = {
+  ...UNREADABLE_FILE,
+  message:
+    "That file can't be read. Export your contacts as vCard (.vcf), “CSV UTF-8” or an Excel workbook (.xlsx), and try again.",
+};
 export const NO_CONTACT_COLUMNS = refusal(
   422,
   'no_contact_columns',

@@ -104,6 +104,7 @@ test('what cannot be used is listed by its place, and spoils nothing else', asyn
 test('a file of something else, or of too many contacts, is refused', async () => {
   const agent = await cast.agent();
   await expectRefusal(importFile(agent, 'Address,Price\n5 Ash Court,1'), NO_CONTACT_COLUMNS);
+  await expect(importFile(agent, Uint8Array.of(0xff, 0xd8, 0xff, 0xe0))).rejects.toThrow('vCard');
   await expectRefusal(
     importFile(agent, card('FN:A').repeat(MAX_IMPORTED_CONTACTS + 1)),
     TOO_MANY_ROWS,
