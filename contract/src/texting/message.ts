@@ -75,21 +75,6 @@ export const textMessage = text(1000)
     return !unknown || createError({ message: () => `${unknown} isn't a placeholder.` });
   });
 
-const TITLE = /^(mr|mrs|ms|mx|miss|dr|prof|rev)\.?$/i;
-
-const capitalized = (name: string): string =>
-  name.replace(/^./u, (initial) => initial.toUpperCase());
-
-/** "Dr. Ana Ruiz" and "Ruiz, Ana" give "Ana". "Dr. Ruiz" stays whole. */
-export function firstNameOf(name: string): string | null {
-  // A contact who came with no name is filed under their number or their email.
-  if (!/\p{L}/u.test(name) || name.includes('@')) return null;
-  const words = name.split(/\s+/).filter((word) => !TITLE.test(word) && !/^(&|and)$/i.test(word));
-  const [first, second] = words;
-  if (!first || !second) return capitalized(name);
-  return capitalized(first.endsWith(',') ? second : first);
-}
-
 /** From 9 AM until 8 PM. */
 export function isTextingHour(now: Instant, timeZone: string): boolean {
   const time = toWallClock(now, timeZone).slice(11);

@@ -1,10 +1,11 @@
 import { object, type InferType } from 'yup';
+import { firstNameOf, standsInForName } from '../contacts/first-name';
 import { refusal } from '../core/errors';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { listingBrief } from '../listings/listing';
 import { textStanding } from './consent';
-import { firstNameOf, TEMPLATES, type Fillings } from './message';
+import { TEMPLATES, type Fillings } from './message';
 
 export const MAX_RECIPIENTS = 500;
 
@@ -57,7 +58,7 @@ export function fillingsFor(
   shared: TextFacts,
   { name, eventTime }: Pick<Recipient, 'name' | 'eventTime'>,
 ): Fillings {
-  const firstName = firstNameOf(name) ?? 'there';
+  const firstName = standsInForName(name) ? 'there' : firstNameOf(name);
   return { ...shared, firstName, eventTime: shared.eventTime ?? eventTime };
 }
 

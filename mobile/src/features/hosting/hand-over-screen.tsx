@@ -1,8 +1,8 @@
 import { agentCode } from '@open-house/contract/agents/agent-profile';
 import { agentsApi } from '@open-house/contract/agents/endpoints';
+import { firstNameOf } from '@open-house/contract/contacts/first-name';
 import type { Event } from '@open-house/contract/events/event';
 import { hostingApi, type Host } from '@open-house/contract/hosting/endpoints';
-import { firstNameOf } from '@open-house/contract/texting/message';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -80,9 +80,7 @@ function HandOverForm({ event, standIn }: { event: Event; standIn: Host | null }
     <FormScreen
       title={TITLE}
       form={form}
-      submitLabel={
-        agent ? `Hand over to ${firstNameOf(agent.name) ?? agent.name}` : 'Find the agent'
-      }
+      submitLabel={agent ? `Hand over to ${firstNameOf(agent.name)}` : 'Find the agent'}
     >
       <EventHome event={event} />
       {standIn && <PresentStandIn eventId={eventId} standIn={standIn} />}

@@ -1,3 +1,4 @@
+import { firstNameOf } from '@open-house/contract/contacts/first-name';
 import { isRefusal, NOT_FOUND } from '@open-house/contract/core/errors';
 import { formatPhone } from '@open-house/contract/core/phone';
 import type { Instant } from '@open-house/contract/core/time';
@@ -14,7 +15,6 @@ import {
 } from '@open-house/contract/safety/alert';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { formatPosition, mapLink } from '@open-house/contract/safety/whereabouts';
-import { firstNameOf } from '@open-house/contract/texting/message';
 import { useLocalSearchParams } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -126,10 +126,7 @@ function AlertDetails({ alert }: { alert: SharedAlert }): ReactElement {
       footer={
         <>
           {alert.agentPhone && (
-            <CallButton
-              phone={alert.agentPhone}
-              name={firstNameOf(alert.agentName) ?? alert.agentName}
-            />
+            <CallButton phone={alert.agentPhone} name={firstNameOf(alert.agentName)} />
           )}
           {isUrgent && <CallButton kind="danger" phone={EMERGENCY_NUMBER} />}
         </>

@@ -1,5 +1,5 @@
+import { firstNameOf } from '@open-house/contract/contacts/first-name';
 import { textingApi } from '@open-house/contract/texting/endpoints';
-import { firstNameOf } from '@open-house/contract/texting/message';
 import type { Turn, TurnState } from '@open-house/contract/texting/run';
 import Copy from 'lucide-react-native/icons/copy';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -51,11 +51,7 @@ export function TurnButtons({ runId, turn, body }: TurnButtonsProps): ReactEleme
     );
   return (
     <>
-      <Button
-        icon={MessageSquareText}
-        label={`Text ${firstNameOf(turn.name) ?? 'them'}`}
-        onPress={compose}
-      />
+      <Button icon={MessageSquareText} label={`Text ${firstNameOf(turn.name)}`} onPress={compose} />
       <Row wrap gap={2}>
         <Button kind="secondary" compact grow icon={Copy} label="Copy message" onPress={copy} />
         <Button

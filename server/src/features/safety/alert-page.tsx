@@ -1,3 +1,4 @@
+import { firstNameOf } from '@open-house/contract/contacts/first-name';
 import { links } from '@open-house/contract/core/links';
 import { formatPhone } from '@open-house/contract/core/phone';
 import type { Instant } from '@open-house/contract/core/time';
@@ -13,7 +14,6 @@ import {
   type SharedAlert,
 } from '@open-house/contract/safety/alert';
 import { formatPosition, mapLink } from '@open-house/contract/safety/whereabouts';
-import { firstNameOf } from '@open-house/contract/texting/message';
 import type { VNode } from 'preact';
 import { param } from '../../access/rule';
 import type { PageRoute } from '../../pages/define-pages';
@@ -73,7 +73,7 @@ function AlertPage({ alert, now }: AlertProps): VNode {
       {alert.agentPhone && (
         <LinkButton
           href={`tel:${alert.agentPhone}`}
-          label={`Call ${firstNameOf(alert.agentName) ?? alert.agentName}`}
+          label={`Call ${firstNameOf(alert.agentName)}`}
         />
       )}
       {isUrgent && (
