@@ -38,6 +38,13 @@ test("at a desk, a skeleton stands in for a screen's script, beside the tabs", a
   await expect(desk).toHaveURL('/buyer/history');
 });
 
+test('the sign-in gate remembers the screen that was asked for', async ({ cast, open }) => {
+  const { listing } = await cast.openHouse();
+  const phone = await open(null, `/listings/${listing.id}`);
+  await tap(phone, 'Request showing');
+  await expect(phone).toHaveURL(/welcome\?next=.*request-showing$/);
+});
+
 test('each icon that the manifest names is served', async ({ server, request }) => {
   const { icons } = await (await request.get(`${server.url}/manifest.json`)).json();
   const replies = await Promise.all(icons.map(({ src }) => request.get(server.url + src)));
