@@ -31,7 +31,11 @@ const project = (platform) => ({
       'cancelAnimationFrame',
     ],
   },
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+'^@/(.*)$': '<rootDir>/src/$1',
+// The smaller build is an ES module only, which Jest cannot require.
+'^libphonenumber-js/min/es6$': 'libphonenumber-js/min',
+},
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',

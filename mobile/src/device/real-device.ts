@@ -9,8 +9,9 @@ import { otherApps } from './other-apps';
 import { picker } from './picker';
 import { push } from './push';
 import { scanner } from './scanner';
+import { secrets } from './secrets';
 import { sharing } from './sharing';
-import { secrets, storage } from './storage';
+import { storage } from './storage';
 import { tracking } from './tracking';
 
 function serverUrl(): string {

@@ -1,7 +1,6 @@
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import { setStringAsync } from 'expo-clipboard';
-import { Platform, Share } from 'react-native';
-import { followLink } from './other-apps';
+import { Share } from 'react-native';
 
 export interface Sharing {
   /** Copies the text where there is no share sheet. */
@@ -11,31 +10,8 @@ export interface Sharing {
   copy(text: string): Promise<'copied' | 'unavailable'>;
 }
 
-const DOWNLOAD_GRACE_MS = 60_000;
-
-const copy: Sharing['copy'] = async (text) =>
-  (await setStringAsync(text)) ? 'copied' : 'unavailable';
-
-const browserSharing: Sharing = {
-  copy,
-  async shareText(text) {
-    try {
-      await navigator.share({ text });
-      return 'offered';
-    } catch (error) {
-      return (error as Error).name === 'AbortError' ? 'offered' : copy(text);
-    }
-  },
-  shareFile({ name, bytes }, type) {
-    const href = URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
-    followLink({ href, download: name });
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
-    return Promise.resolve('offered');
-  },
-};
-
-const phoneSharing: Sharing = {
-  copy,
+export const sharing: Sharing = {
+  copy: async (text) => ((await setStringAsync(text)) ? 'copied' : 'unavailable'),
   shareText: (message) =>
     Share.share({ message }).then(
       () => 'offered',
@@ -55,5 +31,3 @@ const phoneSharing: Sharing = {
     );
   },
 };
-
-export const sharing = Platform.OS === 'web' ? browserSharing : phoneSharing;

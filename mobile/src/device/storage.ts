@@ -1,6 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
 
 export interface Secrets {
   getItem(key: string): Promise<string | null>;
@@ -13,21 +11,3 @@ export interface Storage extends Secrets {
 }
 
 export const storage: Storage = AsyncStorage;
-
-// A background task reads the token while the phone is locked.
-const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
-
-const keychain: Secrets = {
-  getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN),
-  removeItem: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN),
-};
-
-// A browser's session is in an HttpOnly cookie, so that no script holds it.
-const nothingKept: Secrets = {
-  getItem: () => Promise.resolve(null),
-  setItem: () => Promise.resolve(),
-  removeItem: () => Promise.resolve(),
-};
-
-export const secrets = Platform.OS === 'web' ? nothingKept : keychain;
