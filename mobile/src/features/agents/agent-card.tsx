@@ -1,28 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Avatar } from '@/ui/avatar';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Card } from '@/ui/card';
-import { Column, Divider, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Divider } from '@/ui/layout';
+import { PersonHeading } from '@/ui/person-heading';
 
-interface AgentCardProps {
-  name: string;
-  detail: string;
-  photoId?: string | null;
-  children: ReactNode;
-}
-
-export function AgentCard({ name, detail, photoId, children }: AgentCardProps): ReactElement {
+export function AgentCard({
+  children,
+  ...agent
+}: ComponentProps<typeof PersonHeading> & { children: ReactNode }): ReactElement {
   return (
-    <Card role="group" aria-label={name}>
-      <Row>
-        <Avatar name={name} photoId={photoId} size={52} />
-        <Column gap={0} grow>
-          <Text bold>{name}</Text>
-          <Text size="small" color="muted">
-            {detail}
-          </Text>
-        </Column>
-      </Row>
+    <Card role="group" aria-label={agent.name}>
+      <PersonHeading {...agent} />
       <Divider />
       {children}
     </Card>

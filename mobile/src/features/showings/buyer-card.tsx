@@ -9,8 +9,8 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { leaveFor } from '@/ui/leave-for';
+import { PersonHeading } from '@/ui/person-heading';
 import { Text } from '@/ui/text';
-import { PersonHeading } from './person-heading';
 
 /** No text button: asking for a showing is not consent to texts. */
 function ContactBuyer({ phone, email }: NonNullable<ShowingRequest['buyerContact']>): ReactElement {

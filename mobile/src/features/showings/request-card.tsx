@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
+import { PersonHeading } from '@/ui/person-heading';
 import { useNow } from '@/ui/use-now';
-import { PersonHeading } from './person-heading';
 import { RequestStatusBadge } from './request-status-badge';
 import { RequestTimes } from './request-times';
 
