@@ -1,1 +1,1 @@
-export { ReportBuilderScreen as default } from '@/features/reports/report-builder-screen';
+export { ReportBuilderRoute as default } from '@/features/reports/routes';

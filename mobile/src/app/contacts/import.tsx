@@ -1,1 +1,1 @@
-export { ImportContactsScreen as default } from '@/features/contacts/import-contacts-screen';
+export { ImportContactsRoute as default } from '@/features/contacts/routes';

@@ -1,1 +1,1 @@
-export { FolderScreen as default } from '@/features/contacts/folder-screen';
+export { FolderRoute as default } from '@/features/contacts/routes';

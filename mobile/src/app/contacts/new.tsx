@@ -1,1 +1,1 @@
-export { NewContactScreen as default } from '@/features/contacts/new-contact-screen';
+export { NewContactRoute as default } from '@/features/contacts/routes';

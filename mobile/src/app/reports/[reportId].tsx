@@ -1,1 +1,1 @@
-export { ReportScreen as default } from '@/features/reports/report-screen';
+export { ReportRoute as default } from '@/features/reports/routes';

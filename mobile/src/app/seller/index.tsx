@@ -1,1 +1,1 @@
-export { DashboardScreen as default } from '@/features/reports/dashboard-screen';
+export { DashboardRoute as default } from '@/features/reports/routes';

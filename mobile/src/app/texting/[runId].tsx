@@ -1,1 +1,1 @@
-export { RunScreen as default } from '@/features/texting/run-screen';
+export { RunRoute as default } from '@/features/contacts/routes';

@@ -1,1 +1,1 @@
-export { TextingScreen as default } from '@/features/texting/texting-screen';
+export { TextingRoute as default } from '@/features/contacts/routes';

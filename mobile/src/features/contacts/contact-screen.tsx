@@ -24,7 +24,7 @@ import { Pane, Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
-import { CONTACT_TITLE, RouteContact } from './route-contact';
+import { RouteContact } from './route-contact';
 
 function DeleteButton({ id, name }: Contact): ReactElement {
   const { goBack } = useScreenRouter();
@@ -44,12 +44,12 @@ function DeleteButton({ id, name }: Contact): ReactElement {
   );
 }
 
-function ContactDetails({ contact }: { contact: Contact }): ReactElement {
+function ContactDetails({ title, contact }: { title: string; contact: Contact }): ReactElement {
   const { id, name, phone, email, tags, notes, source, createdAt } = contact;
   const { otherApps } = useDevice();
   return (
     <Screen
-      title={CONTACT_TITLE}
+      title={title}
       wide
       actions={<DeleteButton {...contact} />}
       footer={
@@ -121,6 +121,10 @@ function ContactDetails({ contact }: { contact: Contact }): ReactElement {
   );
 }
 
-export function ContactScreen(): ReactElement {
-  return <RouteContact>{(contact) => <ContactDetails contact={contact} />}</RouteContact>;
+export function ContactScreen({ title }: { title: string }): ReactElement {
+  return (
+    <RouteContact title={title} wide>
+      {(contact) => <ContactDetails title={title} contact={contact} />}
+    </RouteContact>
+  );
 }

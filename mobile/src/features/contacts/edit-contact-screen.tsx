@@ -8,14 +8,14 @@ import { applyEdits } from './apply-edits';
 import { ContactForm } from './contact-form';
 import { RouteContact } from './route-contact';
 
-function EditContact({ latest }: { latest: Contact }): ReactElement {
+function EditContact({ title, latest }: { title: string; latest: Contact }): ReactElement {
   const { goBack } = useScreenRouter();
   const update = useWrite(contactsApi.update);
   const [loaded] = useState(latest);
   const { id: contactId, name, phone, email, tags, notes } = loaded;
   return (
     <ContactForm
-      title="Edit contact"
+      title={title}
       defaults={{ name, phone: phone && formatPhone(phone), email, tags, notes }}
       onSubmit={(edited) =>
         update({ contactId, ...applyEdits(loaded, edited, latest) }).then(goBack)
@@ -24,6 +24,10 @@ function EditContact({ latest }: { latest: Contact }): ReactElement {
   );
 }
 
-export function EditContactScreen(): ReactElement {
-  return <RouteContact>{(contact) => <EditContact latest={contact} />}</RouteContact>;
+export function EditContactScreen({ title }: { title: string }): ReactElement {
+  return (
+    <RouteContact title={title}>
+      {(contact) => <EditContact title={title} latest={contact} />}
+    </RouteContact>
+  );
 }

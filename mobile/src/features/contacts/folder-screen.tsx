@@ -16,9 +16,7 @@ import { Empty } from '@/ui/states';
 import { ContactFinder } from './contact-finder';
 import { ContactRow } from './contact-row';
 
-const TITLE = 'Client folder';
-
-function Folder(): ReactElement {
+function Folder({ title }: { title: string }): ReactElement {
   const [filter, setFilter] = useState<ContactFilter>({});
   const contacts = usePagedRead(contactsApi.list, filter, { keepPrevious: true });
   const exportAll = useDownload(contactsApi.exportAll);
@@ -27,7 +25,7 @@ function Folder(): ReactElement {
     isNarrowed || contacts.isPlaceholderData || Boolean(contacts.data?.pages[0]?.items.length);
   return (
     <ListScreen
-      title={TITLE}
+      title={title}
       wide
       maxColumns={1}
       gap={2}
@@ -77,10 +75,10 @@ function Folder(): ReactElement {
   );
 }
 
-export function FolderScreen(): ReactElement {
+export function FolderScreen({ title }: { title: string }): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
-      <Folder />
+    <VerifiedOnly title={title}>
+      <Folder title={title} />
     </VerifiedOnly>
   );
 }

@@ -22,7 +22,6 @@ import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { messageOf } from '@/ui/use-action';
 
-const TITLE = 'Import contacts';
 const { maxMegabytes } = contactsApi.importFile.upload;
 
 function Introduction(): ReactElement {
@@ -97,7 +96,7 @@ function Outcome({
   );
 }
 
-export function ImportContactsScreen(): ReactElement {
+export function ImportContactsScreen({ title }: { title: string }): ReactElement {
   const { picker } = useDevice();
   const importFile = useWrite(contactsApi.importFile);
   const [outcome, setOutcome] = useState<ContactImport & { fileName: string }>();
@@ -129,8 +128,8 @@ export function ImportContactsScreen(): ReactElement {
     </>
   );
   return (
-    <VerifiedOnly title={TITLE}>
-      <Screen title={TITLE} footer={footer}>
+    <VerifiedOnly title={title}>
+      <Screen title={title} footer={footer}>
         {outcome ? <Outcome {...outcome} /> : <Introduction />}
       </Screen>
     </VerifiedOnly>

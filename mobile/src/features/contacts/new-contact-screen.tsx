@@ -5,8 +5,7 @@ import { VerifiedOnly } from '@/features/agents/verified-only';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { ContactForm } from './contact-form';
 
-export function NewContactScreen(): ReactElement {
-  const title = 'New contact';
+export function NewContactScreen({ title }: { title: string }): ReactElement {
   const { replace } = useScreenRouter();
   const create = useWrite(contactsApi.create);
   return (

@@ -6,21 +6,19 @@ import { useRead } from '@/api/queries';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { LoadedScreen } from '@/ui/screen';
 
-export const CONTACT_TITLE = 'Contact';
-
-/** Wraps a screen that is about the contact in the address. */
-export function RouteContact({
-  children,
-}: {
+interface RouteContactProps {
+  title: string;
+  wide?: boolean;
   children: (contact: Contact) => ReactElement;
-}): ReactElement {
+}
+
+/** Loads the contact that the route names, then draws its screen. */
+export function RouteContact(screen: RouteContactProps): ReactElement {
   const { contactId } = useLocalSearchParams<{ contactId: string }>();
   const query = useRead(contactsApi.get, { contactId });
   return (
-    <VerifiedOnly title={CONTACT_TITLE}>
-      <LoadedScreen title={CONTACT_TITLE} query={query}>
-        {children}
-      </LoadedScreen>
+    <VerifiedOnly title={screen.title}>
+      <LoadedScreen {...screen} query={query} />
     </VerifiedOnly>
   );
 }

@@ -51,5 +51,9 @@ function EventDetail({ event }: { event: Event }): ReactElement {
 }
 
 export function EventScreen(): ReactElement {
-  return <RouteEvent title="Event">{(event) => <EventDetail event={event} />}</RouteEvent>;
+  return (
+    <RouteEvent title="Event" wide>
+      {(event) => <EventDetail event={event} />}
+    </RouteEvent>
+  );
 }

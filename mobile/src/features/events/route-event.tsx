@@ -9,18 +9,19 @@ import { useHostedEvents } from './use-hosted-events';
 
 interface RouteEventProps {
   title: string;
+  wide?: boolean;
   children: (event: Event) => ReactNode;
 }
 
 /** Loads the event that the route names, then draws its screen. */
-export function RouteEvent({ title, children }: RouteEventProps): ReactElement {
+export function RouteEvent({ children, ...frame }: RouteEventProps): ReactElement {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
   const { data, error, refetch } = useRead(eventsApi.get, { eventId }, { keepOffline: true });
   // A host's list is kept offline, so their event opens with no signal even the first time.
   const hosted = useHostedEvents().data?.find(({ id }) => id === eventId);
   const now = useNow();
   return (
-    <LoadedScreen title={title} query={{ data: hosted ?? data, error, refetch }}>
+    <LoadedScreen {...frame} query={{ data: hosted ?? data, error, refetch }}>
       {(event) => children(withStatusAt(event, now))}
     </LoadedScreen>
   );

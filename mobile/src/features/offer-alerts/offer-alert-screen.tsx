@@ -89,9 +89,9 @@ function ListingAlert({ listingId }: { listingId: string }): ReactElement {
   const listingQuery = useRead(listingsApi.get, { listingId });
   const previewQuery = useRead(offerAlertsApi.preview, { listingId });
   return (
-    <LoadedScreen title={TITLE} query={listingQuery}>
+    <LoadedScreen title={TITLE} wide query={listingQuery}>
       {(home) => (
-        <LoadedScreen title={TITLE} query={previewQuery}>
+        <LoadedScreen title={TITLE} wide query={previewQuery}>
           {(preview) => <AlertSteps home={home} preview={preview} />}
         </LoadedScreen>
       )}

@@ -114,7 +114,7 @@ const NO_HOME = (
 export function ScheduleScreen(): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId?: string }>();
   return (
-    <LoadedScreen title={TITLE} query={useRead(listingsApi.mine, {}, { keepOffline: true })}>
+    <LoadedScreen title={TITLE} wide query={useRead(listingsApi.mine, {}, { keepOffline: true })}>
       {({ items: homes }) => {
         const home =
           homes.find(({ id }) => id === listingId) ??

@@ -12,12 +12,12 @@ import { DashboardCard } from './dashboard-card';
 
 const linkHome = (): void => router.push('/seller-invite');
 
-export function DashboardScreen(): ReactElement {
+export function DashboardScreen({ title }: { title: string }): ReactElement {
   const homes = usePagedRead(reportsApi.dashboard, {}, { keepOffline: true });
   const hasHome = Boolean(homes.data?.pages[0]?.items.length);
   return (
     <ListScreen
-      title="Dashboard"
+      title={title}
       wide
       maxColumns={1}
       actions={hasHome && <IconButton label="Link another home" icon={Plus} onPress={linkHome} />}

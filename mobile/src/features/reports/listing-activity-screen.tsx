@@ -15,9 +15,7 @@ import { Segments } from '@/ui/segments';
 import { Empty } from '@/ui/states';
 import { AllFigures } from './all-figures';
 
-const TITLE = 'Visitors and feedback';
-
-export function ListingActivityScreen(): ReactElement {
+export function ListingActivityScreen({ title }: { title: string }): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
   const [view, setView] = useState<'visitors' | 'figures'>('visitors');
   const activity = useRead(reportsApi.activity, { listingId });
@@ -30,7 +28,7 @@ export function ListingActivityScreen(): ReactElement {
   );
 
   return (
-    <LoadedScreen title={TITLE} query={activity}>
+    <LoadedScreen title={title} wide query={activity}>
       {({ listing, summary }) => {
         const views = { visitors: countOf(summary.visits, 'visit'), figures: 'Charts' };
         const header = (
@@ -40,13 +38,13 @@ export function ListingActivityScreen(): ReactElement {
           </>
         );
         return view === 'figures' ? (
-          <Screen title={TITLE} wide footer={footer} onRefresh={() => activity.refetch()}>
+          <Screen title={title} wide footer={footer} onRefresh={() => activity.refetch()}>
             {header}
             <AllFigures summary={summary} timeZone={listing.timeZone} />
           </Screen>
         ) : (
           <ListScreen
-            title={TITLE}
+            title={title}
             wide
             footer={footer}
             query={visitors}

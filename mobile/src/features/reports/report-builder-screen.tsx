@@ -4,17 +4,15 @@ import { VerifiedOnly } from '@/features/agents/verified-only';
 import { ListingPicker } from '@/features/listings/listing-picker';
 import { ReportForm } from './report-form';
 
-const TITLE = 'Report builder';
-
-export function ReportBuilderScreen(): ReactElement {
+export function ReportBuilderScreen({ title }: { title: string }): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId?: string }>();
   return (
-    <VerifiedOnly title={TITLE}>
+    <VerifiedOnly title={title}>
       {listingId ? (
-        <ReportForm key={listingId} title={TITLE} listingId={listingId} />
+        <ReportForm key={listingId} title={title} listingId={listingId} />
       ) : (
         <ListingPicker
-          title={TITLE}
+          title={title}
           onPick={({ id }) => router.push(`/report-builder?listingId=${id}`)}
         />
       )}

@@ -74,7 +74,7 @@ export function ReportForm({
   const visitors = usePagedRead(reportsApi.previewVisitors, period, { keepPrevious: true });
 
   return (
-    <LoadedScreen title={title} query={home}>
+    <LoadedScreen title={title} wide query={home}>
       {(listing) => (
         <FormScreen
           title={title}

@@ -13,18 +13,16 @@ import { LoadedScreen } from '@/ui/screen';
 import { AgentNote } from './agent-note';
 import { NoVisitors, ReportBody } from './report-body';
 
-const TITLE = 'Seller report';
-
-export function ReportScreen(): ReactElement {
+export function ReportScreen({ title }: { title: string }): ReactElement {
   const { reportId } = useLocalSearchParams<{ reportId: string }>();
   const reportQuery = useRead(reportsApi.get, { reportId });
   const visitors = usePagedRead(reportsApi.visitors, { reportId });
   const sharePdf = useDownload(reportsApi.pdf);
   return (
-    <LoadedScreen title={TITLE} query={reportQuery}>
+    <LoadedScreen title={title} wide query={reportQuery}>
       {(report) => (
         <ListScreen
-          title={TITLE}
+          title={title}
           wide
           footer={
             <Button label="Share as PDF" icon={Share} onPress={() => sharePdf({ reportId })} />

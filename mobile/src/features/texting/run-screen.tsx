@@ -22,7 +22,6 @@ import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { LateHourWarning } from './late-hour-warning';
 import { MessageBubble } from './message-bubble';
-import { TEXTING_TITLE } from './title';
 import { TurnButtons } from './turn-buttons';
 import { TurnList } from './turn-list';
 
@@ -115,12 +114,12 @@ function Run({ run }: { run: TextRun }): ReactElement {
   );
 }
 
-export function RunScreen(): ReactElement {
+export function RunScreen({ title }: { title: string }): ReactElement {
   const { runId } = useLocalSearchParams<{ runId: string }>();
   const query = useRead(textingApi.run, { runId });
   return (
-    <VerifiedOnly title={TEXTING_TITLE}>
-      <LoadedScreen title={TEXTING_TITLE} query={query}>
+    <VerifiedOnly title={title}>
+      <LoadedScreen title={title} wide query={query}>
         {(run) => <Run run={run} />}
       </LoadedScreen>
     </VerifiedOnly>

@@ -12,7 +12,6 @@ import { useScreenRouter } from '@/ui/use-screen-router';
 import { LateHourWarning } from './late-hour-warning';
 import { MessageFields } from './message-fields';
 import { RecipientsField } from './recipients-field';
-import { TEXTING_TITLE } from './title';
 
 const TITLES: Partial<Record<TemplateKind, string>> = {
   invitation: 'Invite by text',
@@ -20,12 +19,13 @@ const TITLES: Partial<Record<TemplateKind, string>> = {
 };
 
 interface TextFormProps {
+  title: string;
   subjectId: string;
   subject: TextSubject;
   children: ReactNode;
 }
 
-export function TextForm({ subjectId, subject, children }: TextFormProps): ReactElement {
+export function TextForm({ title, subjectId, subject, children }: TextFormProps): ReactElement {
   const {
     listing,
     facts,
@@ -49,7 +49,7 @@ export function TextForm({ subjectId, subject, children }: TextFormProps): React
 
   return (
     <FormScreen
-      title={(template && TITLES[template.kind]) ?? TEXTING_TITLE}
+      title={(template && TITLES[template.kind]) ?? title}
       wide
       form={form}
       submitLabel="Start texting"

@@ -16,7 +16,6 @@ import { PagedItems } from '@/ui/paged-items';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
 import { TextForm } from './text-form';
-import { TEXTING_TITLE } from './title';
 
 const describeRun = ({ kind, waiting }: UnfinishedRun): string =>
   dotted(TEMPLATES[kind], `${countOf(waiting, 'person', 'people')} left`);
@@ -27,14 +26,14 @@ function ResumeButton({ id }: UnfinishedRun): ReactElement {
   );
 }
 
-function SubjectTexts({ subjectId }: { subjectId: string }): ReactElement {
+function SubjectTexts({ title, subjectId }: { title: string; subjectId: string }): ReactElement {
   const { template } = useLocalSearchParams<{ template?: TemplateKind }>();
   const query = useRead(textingApi.subject, { subjectId, template });
   const runs = usePagedRead(textingApi.unfinished, {}).data?.pages[0]?.items ?? [];
   return (
-    <LoadedScreen title={TEXTING_TITLE} query={query}>
+    <LoadedScreen title={title} wide query={query}>
       {(subject) => (
-        <TextForm subjectId={subjectId} subject={subject}>
+        <TextForm title={title} subjectId={subjectId} subject={subject}>
           {runs
             .filter(({ listing }) => listing.id === subject.listing.id)
             .map((run) => (
@@ -52,24 +51,24 @@ function SubjectTexts({ subjectId }: { subjectId: string }): ReactElement {
   );
 }
 
-function ResumeOrStart(): ReactElement {
+function ResumeOrStart({ title }: { title: string }): ReactElement {
   const runs = usePagedRead(textingApi.unfinished, {});
   const isWide = useIsWide();
   const [isStarting, setStarting] = useState(false);
   if (isStarting || runs.data?.pages[0]?.items.length === 0) {
     return (
       <ListingPicker
-        title={TEXTING_TITLE}
+        title={title}
         prompt="Which home are the texts about?"
         onPick={({ id }) => router.setParams({ listingId: id })}
       />
     );
   }
   return (
-    <LoadedScreen title={TEXTING_TITLE} query={runs}>
+    <LoadedScreen title={title} query={runs}>
       {() => (
         <Screen
-          title={TEXTING_TITLE}
+          title={title}
           footer={<Button label="New text" onPress={() => setStarting(true)} />}
         >
           <Section title="Pick up where you left off">
@@ -93,7 +92,7 @@ function ResumeOrStart(): ReactElement {
   );
 }
 
-export function TextingScreen(): ReactElement {
+export function TextingScreen({ title }: { title: string }): ReactElement {
   const { listingId, eventId, offerAlertId } = useLocalSearchParams<{
     listingId?: string;
     eventId?: string;
@@ -101,8 +100,12 @@ export function TextingScreen(): ReactElement {
   }>();
   const subjectId = offerAlertId || eventId || listingId;
   return (
-    <VerifiedOnly title={TEXTING_TITLE}>
-      {subjectId ? <SubjectTexts key={subjectId} subjectId={subjectId} /> : <ResumeOrStart />}
+    <VerifiedOnly title={title}>
+      {subjectId ? (
+        <SubjectTexts key={subjectId} title={title} subjectId={subjectId} />
+      ) : (
+        <ResumeOrStart title={title} />
+      )}
     </VerifiedOnly>
   );
 }

@@ -1,1 +1,1 @@
-export { EditContactScreen as default } from '@/features/contacts/edit-contact-screen';
+export { EditContactRoute as default } from '@/features/contacts/routes';

@@ -1,1 +1,1 @@
-export { ContactScreen as default } from '@/features/contacts/contact-screen';
+export { ContactRoute as default } from '@/features/contacts/routes';

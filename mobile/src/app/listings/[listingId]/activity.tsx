@@ -1,1 +1,1 @@
-export { ListingActivityScreen as default } from '@/features/reports/listing-activity-screen';
+export { ListingActivityRoute as default } from '@/features/reports/routes';

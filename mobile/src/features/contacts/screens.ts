@@ -1,0 +1,8 @@
+export { ContactScreen } from './contact-screen';
+export { EditContactScreen } from './edit-contact-screen';
+export { FolderScreen } from './folder-screen';
+export { ImportContactsScreen } from './import-contacts-screen';
+export { NewContactScreen } from './new-contact-screen';
+// Texting picks from the folder, and a contact shows its standing with texts.
+export { RunScreen } from '@/features/texting/run-screen';
+export { TextingScreen } from '@/features/texting/texting-screen';

@@ -1,1 +1,0 @@
-export const TEXTING_TITLE = 'Texting';
