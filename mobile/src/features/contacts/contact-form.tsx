@@ -11,12 +11,14 @@ import { FormScreen } from '@/ui/form/form-screen';
 import { Input, TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
 
+const TAGS_OFFERED = 10;
+
 function TagsField({ form }: { form: Form<ContactInput> }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'tags' });
   const tags = field.value ?? [];
   const [typed, setTyped] = useState(tags.join(', '));
   const used = useRead(contactsApi.tags, {}).data?.tags ?? [];
-  const offered = used.filter((tag) => !tags.includes(tag));
+  const offered = used.filter((tag) => !tags.includes(tag)).slice(0, TAGS_OFFERED);
 
   function change(text: string): void {
     setTyped(text);

@@ -29,7 +29,7 @@ export function BuyerProfiles({ summary }: { summary: Figures }): ReactElement {
           <Chart title={title}>
             {bars.map(({ label, size }) => (
               <Row key={label} gap={2}>
-                <Text size="small" style={{ width: space(27) }}>
+                <Text size="small" style={{ width: space(30) }}>
                   {label}
                 </Text>
                 <Column aria-hidden grow>

@@ -6,23 +6,32 @@ import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
 import { Column, Row, Section } from '@/ui/layout';
+import { useHasTwoPanes } from '@/ui/panes';
 import { Text } from '@/ui/text';
 import { AllFigures } from './all-figures';
 
 function BuyersAgentRow({ agent }: { agent: BuyersAgent }): ReactElement {
   const { name, brokerage, phone } = agent;
+  const inColumns = useHasTwoPanes();
+  const Facts = inColumns ? Row : Column;
   return (
     <Row>
       <Avatar name={name} tone="neutral" />
-      <Column gap={0} grow>
-        <Text bold>{name}</Text>
-        {[brokerage, phone && formatPhone(phone)].filter(Boolean).map((line) => (
-          <Text key={line} size="small" color="muted">
-            {line}
-          </Text>
-        ))}
-        <Text size="small">{describeClients(agent)}</Text>
-      </Column>
+      <Facts gap={inColumns ? 4 : 0} grow>
+        <Text bold grow={inColumns}>
+          {name}
+        </Text>
+        <Column gap={0} grow={inColumns}>
+          {[brokerage, phone && formatPhone(phone)].filter(Boolean).map((line) => (
+            <Text key={line} size="small" color="muted">
+              {line}
+            </Text>
+          ))}
+        </Column>
+        <Text size="small" grow={inColumns}>
+          {describeClients(agent)}
+        </Text>
+      </Facts>
     </Row>
   );
 }
