@@ -14,11 +14,11 @@ import { addSafety } from './safety';
 import { addScheduling } from './scheduling';
 import { addShopping } from './shopping';
 
-async function fill(server: LocalServer, clock: ManualClock): Promise<void> {
+async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: number): Promise<void> {
   const now = clock.now();
   clock.set(later(now, -40 * DAY));
   const stage = { server, clock, now, people: await addPeople(server) };
-  const homes = await addHomes(stage);
+  const homes = await addHomes(stage, pictureWidth);
   const demo = { ...stage, homes, comingEvents: await addOpenHouses(stage, homes) };
   for (const addShare of [
     addShopping,
@@ -36,12 +36,15 @@ async function fill(server: LocalServer, clock: ManualClock): Promise<void> {
 }
 
 /** Acts out the demo through the API of a server whose clock can be turned back. */
-export async function fillIfEmpty(databaseUrl: string): Promise<void> {
+export async function fillIfEmpty(
+  databaseUrl: string,
+  { pictureWidth }: { pictureWidth?: number } = {},
+): Promise<void> {
   const clock = new ManualClock(systemClock.now());
   const server = await startLocalServer({ databaseUrl, clock });
   try {
     const anyUser = await server.db.selectFrom('users').select('id').limit(1).executeTakeFirst();
-    if (!anyUser) await fill(server, clock);
+    if (!anyUser) await fill(server, clock, pictureWidth);
     // The demo agent may have been changed or deleted since, which should not stop the server.
     await ensureLiveEvent(server).catch((error: Error) =>
       console.warn(`No demo open house is live: ${error.message}`),

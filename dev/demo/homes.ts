@@ -46,8 +46,8 @@ function agentOf(home: HomeEntry, { agent, otherAgents }: DemoPeople): DemoAgent
     : cycle(otherAgents, ['NY', 'FL'].indexOf(state) + 1);
 }
 
-async function upload(agent: DemoAgent, svg: string): Promise<string> {
-  const jpeg = await sharp(Buffer.from(svg)).jpeg({ quality: 95 }).toBuffer();
+async function upload(agent: DemoAgent, svg: string, width?: number): Promise<string> {
+  const jpeg = await sharp(Buffer.from(svg)).resize(width).jpeg({ quality: 95 }).toBuffer();
   const file = new File([new Uint8Array(jpeg)], 'home.jpg');
   return (await agent.call(photosApi.upload, { file })).id;
 }
@@ -59,13 +59,18 @@ function coverOf(
   return drawExterior({ building, setting, season, hour, paint, accent }, seed);
 }
 
-export async function addHomes({ people, clock }: DemoStage): Promise<DemoHomes> {
+export async function addHomes(
+  { people, clock }: DemoStage,
+  pictureWidth?: number,
+): Promise<DemoHomes> {
   const { agent, seller } = people;
   const interiors = await Promise.all(
-    DECORS.map((decor) => Promise.all(ROOMS.map((room) => upload(agent, drawRoom(room, decor))))),
+    DECORS.map((decor) =>
+      Promise.all(ROOMS.map((room) => upload(agent, drawRoom(room, decor), pictureWidth))),
+    ),
   );
   const covers = await Promise.all(
-    HOMES.map((home, index) => upload(agentOf(home, people), coverOf(home, index))),
+    HOMES.map((home, index) => upload(agentOf(home, people), coverOf(home, index), pictureWidth)),
   );
 
   const all: DemoHome[] = [];

@@ -68,6 +68,7 @@ export async function setScene(server) {
 /** A server with the demo data, on a database of its own. */
 export async function startDemoServer(options) {
   const databaseUrl = await createTestDatabase();
-  await fillIfEmpty(databaseUrl);
+  // At full size, the homes' pictures take longer than all the rest.
+  await fillIfEmpty(databaseUrl, { pictureWidth: 150 });
   return serveTestDatabase(databaseUrl, options);
 }
