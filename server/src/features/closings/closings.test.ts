@@ -1,6 +1,7 @@
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import {
   BUYER_HAS_JOINED,
+  isUnderWay,
   MAX_STEPS,
   NOT_ON_MARKET,
   OWN_SALE,
@@ -15,6 +16,7 @@ import { newMortgage } from '@open-house/contract/closings/mortgage';
 import { NOT_YET } from '@open-house/contract/core/days';
 import { INVALID, NOT_ALLOWED, NOT_FOUND } from '@open-house/contract/core/errors';
 import { DAY } from '@open-house/contract/core/time';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
@@ -264,6 +266,16 @@ test('the buyer follows the sale until removed, and their agent for as long as t
   await expectRefusal(read(buyersAgent), NOT_ALLOWED);
   await change(closingsApi.removeBuyer);
   await expectRefusal(read(buyer), NOT_ALLOWED);
+});
+
+test("the buyer's timeline hears at once that the home was withdrawn", async () => {
+  const buyer = await cast.buyer();
+  await joinAsBuyer(buyer, agent, closingId);
+  const live = await openLive(server, buyer);
+  await agent.call(listingsApi.update, { listingId: listing.id, status: 'withdrawn' });
+  await expect.poll(() => live.messages).toContainEqual({ type: 'changed', topic: 'closings' });
+  live.close();
+  expect(isUnderWay(await read(buyer))).toBe(false);
 });
 
 test("a buyer's agent hears of the sale only while verified", async () => {

@@ -2,6 +2,7 @@ import { isSaleOver } from '@open-house/contract/events/event-rules';
 import { anyOf } from '../../db/any-of';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
+import { announceSalesOf } from '../closings/sale';
 import { cancelComingFor } from '../events/cancel-for-listings';
 import { matchListings } from '../saved-searches/match';
 import { geocodeLater } from './geocode';
@@ -25,4 +26,5 @@ export async function afterListingsChange(context: Context, listingIds: string[]
   await geocodeLater(context, unlocated);
   const owners = changed.flatMap(({ agentId, sellerId }) => [agentId, sellerId]);
   await announce(context, 'listings', owners);
+  await announceSalesOf(context, listingIds);
 }
