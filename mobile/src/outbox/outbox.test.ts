@@ -10,7 +10,7 @@ import {
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { memoryStorage } from '../../test/memory-storage';
-import { Outbox } from './outbox';
+import { eraseOutboxes, Outbox } from './outbox';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -135,4 +135,15 @@ test("one account never sees or sends another's entries", async () => {
   expect([others.entries.get(), send.mock.calls]).toEqual([[], []]);
   await new Outbox(phone, 'ann', send).flush();
   expect(send).toHaveBeenCalledOnce();
+});
+
+test("deleting an account erases each of its lines, and nobody else's", async () => {
+  const phone = { storage: memoryStorage(), newId: randomUUID };
+  for (const line of ['ann', 'safety-ann', 'ben']) {
+    const stopped = new Outbox(phone, line, () => Promise.reject(new ApiError(UNREACHABLE)));
+    await stopped.submit({}, line);
+    stopped.stop();
+  }
+  await eraseOutboxes(phone, 'ann');
+  expect(await phone.storage.getAllKeys()).toEqual([expect.stringMatching(/^outbox:ben:/)]);
 });

@@ -34,6 +34,15 @@ function isFinal(error: unknown): error is ApiError {
   );
 }
 
+/** For a deleted account: what waits in any of its lines can never be sent. */
+export async function eraseOutboxes(
+  { storage }: Pick<Device, 'storage'>,
+  accountId: string,
+): Promise<void> {
+  for (const key of await storage.getAllKeys())
+    if (key.startsWith('outbox:') && key.includes(`${accountId}:`)) await storage.removeItem(key);
+}
+
 /**
  * One account's unsent writes, stored before they are confirmed and sent in order. Each has a
  * storage key of its own, so two browser tabs cannot overwrite each other's.

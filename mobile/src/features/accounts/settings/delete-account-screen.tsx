@@ -10,6 +10,8 @@ import Users from 'lucide-react-native/icons/users';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactElement } from 'react';
 import { useSession, useUser } from '@/api/session';
+import { useDevice } from '@/device/device';
+import { eraseOutboxes } from '@/outbox/outbox';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Section } from '@/ui/layout';
@@ -84,7 +86,9 @@ const AGENT_OUTCOMES = {
 };
 
 export function DeleteAccountScreen(): ReactElement {
-  const outcomes = useUser().role === 'agent' ? AGENT_OUTCOMES : CONSUMER_OUTCOMES;
+  const { id, role } = useUser();
+  const device = useDevice();
+  const outcomes = role === 'agent' ? AGENT_OUTCOMES : CONSUMER_OUTCOMES;
   const { connection, switchSession } = useSession();
   const confirm = useConfirm();
 
@@ -96,7 +100,7 @@ export function DeleteAccountScreen(): ReactElement {
     // What waits on this device can be sent only while the account exists.
     await outbox.flush();
     await call(accountsApi.deleteAccount);
-    for (const entry of outbox.entries.get()) await outbox.dismiss(entry);
+    await eraseOutboxes(device, id);
     await switchSession(null);
     toast.success('Your account has been deleted.');
   }
