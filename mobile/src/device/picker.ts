@@ -6,7 +6,6 @@ export interface PickedFile {
   name: string;
   /** For a preview on this device. */
   uri: string;
-  bytes: number | undefined;
   /** What to pass as an upload's `file`. */
   file: Blob;
 }
@@ -29,14 +28,13 @@ const PHOTOS: ImagePickerOptions = { mediaTypes: 'images', quality: 0.9 };
 function toPicked(
   { uri, mimeType = 'application/octet-stream', file }: Asset,
   name: string,
-  bytes: number | undefined,
+  size: number | undefined,
 ): PickedFile {
   // React Native's FormData streams a file that is described like this.
   return {
     name,
     uri,
-    bytes,
-    file: file ?? ({ uri, name, size: bytes, type: mimeType } as unknown as Blob),
+    file: file ?? ({ uri, name, size, type: mimeType } as unknown as Blob),
   };
 }
 

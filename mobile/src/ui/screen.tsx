@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
@@ -34,11 +33,6 @@ export interface ScreenProps {
   /** Uses a desk's whole width, for grids. */
   wide?: boolean;
   children?: ReactNode;
-}
-
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function contentWidth(wide?: boolean): ViewStyle {
