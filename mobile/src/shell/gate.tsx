@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState, type ReactElement, type ReactNode } f
 import { useConnection, useObserved, useSession, useUserIfAny } from '@/api/session';
 import { landingFor, ownRoute, withNext } from './landing';
 
-const SIGN_IN_ROUTES = ['welcome', 'sign-in', 'sign-up', 'phone-sign-in', 'reset-password'];
+export const SIGN_IN_ROUTES = ['welcome', 'sign-in', 'sign-up', 'phone-sign-in', 'reset-password'];
 const PUBLIC_ROUTES = [
   'index',
   '+not-found',

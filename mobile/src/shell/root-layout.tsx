@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, useColorScheme } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SessionProvider } from '@/api/session';
 import { SignOutFinisher } from '@/features/accounts/sign-out/sign-out-finisher';
@@ -15,7 +15,7 @@ import { StatusBanner } from '@/outbox/status-banner';
 import { ConfirmHost } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
 import { AlwaysInReachContext } from '@/ui/sheet';
-import { useColors } from '@/ui/theme';
+import { IsDarkContext, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { Gate } from './gate';
 import { OverSkeleton } from './over-skeleton';
@@ -55,20 +55,23 @@ function Screens(): ReactElement {
 
 export function RootLayout(): ReactElement | null {
   const canDrawText = useHeadingFont();
+  const isDark = useColorScheme() === 'dark';
   if (!canDrawText) return null;
   return (
-    <ToastHost>
-      <StatusBar style="auto" />
-      <SessionProvider>
-        <SignOutFinisher />
-        <SafetyProvider>
-          <AlwaysInReachContext value={panicControl}>
-            <ConfirmHost>
-              <Screens />
-            </ConfirmHost>
-          </AlwaysInReachContext>
-        </SafetyProvider>
-      </SessionProvider>
-    </ToastHost>
+    <IsDarkContext value={isDark}>
+      <ToastHost>
+        <StatusBar style="auto" />
+        <SessionProvider>
+          <SignOutFinisher />
+          <SafetyProvider>
+            <AlwaysInReachContext value={panicControl}>
+              <ConfirmHost>
+                <Screens />
+              </ConfirmHost>
+            </AlwaysInReachContext>
+          </SafetyProvider>
+        </SessionProvider>
+      </ToastHost>
+    </IsDarkContext>
   );
 }

@@ -9,6 +9,7 @@ import { Tappable } from '@/ui/tappable';
 import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
 import { radius, space, useColors, useIsDesk, useIsWide } from '@/ui/theme';
 import { Brand } from './brand';
+import { SIGN_IN_ROUTES } from './gate';
 import { isSetUp } from './landing';
 import { TABS } from './tabs';
 
@@ -33,7 +34,8 @@ export function SideBar(): ReactElement | null {
   const { line, actionSoft } = useColors();
   const [isWide, isDesk] = [useIsWide(), useIsDesk()];
   const { lastTab, isOnTop } = useLastTab();
-  if (!user || !(isOnTop ? isWide : isDesk && isSetUp(user))) return null;
+  const isSigningIn = SIGN_IN_ROUTES.includes(useSegments()[0]);
+  if (!user || isSigningIn || !(isOnTop ? isWide : isDesk && isSetUp(user))) return null;
 
   const group = lastTab?.group ?? user.role;
   function open(route: string): void {

@@ -1,5 +1,6 @@
 import { dark, light, type Palette } from '@open-house/contract/core/theme';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 export { MIN_TARGET, radius, space, typeSizes } from '@open-house/contract/core/theme';
 
@@ -22,7 +23,12 @@ const TONES: Record<Tone, [ink: Color, fill: Color]> = {
   danger: ['danger', 'dangerSoft'],
 };
 
-export const useColors = (): Palette => (useColorScheme() === 'dark' ? dark : light);
+/** Read from the system once, at the root. Parts that each ask can disagree while it changes. */
+export const IsDarkContext = createContext(false);
+
+export const useIsDark = (): boolean => useContext(IsDarkContext);
+
+export const useColors = (): Palette => (useIsDark() ? dark : light);
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= TABLET_WIDTH;
 

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { Toaster } from 'sonner';
-import { MIN_TARGET, radius, space, typeSizes, useColors, WEB_BODY_FONT } from './theme';
+import { MIN_TARGET, radius, space, typeSizes, useColors, useIsDark, WEB_BODY_FONT } from './theme';
 
 export { toast } from 'sonner';
 
@@ -17,7 +16,7 @@ const ACTION = {
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   const { text, ground } = useColors();
   // A toast stands out by taking the other theme.
-  const theme = useColorScheme() === 'dark' ? 'light' : 'dark';
+  const theme = useIsDark() ? 'light' : 'dark';
   const style = {
     background: text,
     color: ground,

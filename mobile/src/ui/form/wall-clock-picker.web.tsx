@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
-import { radius, space, typeSizes, useColors, WEB_BODY_FONT } from '../theme';
+import { radius, space, typeSizes, useColors, useIsDark, WEB_BODY_FONT } from '../theme';
 import type { WallClockPickerProps } from './wall-clock-picker';
 
 const HAS_WHOLE_YEAR = /^(19|2\d)\d\d-/;
@@ -12,7 +11,7 @@ export function WallClockPicker({
   onChange,
 }: WallClockPickerProps): ReactElement {
   const colors = useColors();
-  const scheme = useColorScheme();
+  const isDark = useIsDark();
   // Typing 2027 passes through 0002 and 0020, which must stay on screen but not reach the form.
   const [unfinished, setUnfinished] = useState('');
 
@@ -38,7 +37,7 @@ export function WallClockPicker({
         borderRadius: radius.control,
         background: colors.surface,
         color: colors.text,
-        colorScheme: scheme === 'dark' ? 'dark' : 'light',
+        colorScheme: isDark ? 'dark' : 'light',
         font: `${typeSizes.body.fontSize}px ${WEB_BODY_FONT}`,
       }}
     />

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useIsDark } from '@/ui/theme';
 
 const AFTERNOON = {
   horizon: '#F8DFBA',
@@ -53,5 +53,4 @@ const EVENING: typeof AFTERNOON = {
 };
 
 /** The Welcome picture's own colors: an afternoon in the light theme, an evening in the dark. */
-export const usePaints = (): typeof AFTERNOON =>
-  useColorScheme() === 'dark' ? EVENING : AFTERNOON;
+export const usePaints = (): typeof AFTERNOON => (useIsDark() ? EVENING : AFTERNOON);
