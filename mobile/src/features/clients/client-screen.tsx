@@ -70,7 +70,7 @@ export function ClientScreen(): ReactElement {
   const query = useRead(clientsApi.get, { buyerId });
   return (
     <VerifiedOnly title={TITLE}>
-      <LoadedScreen title={TITLE} query={query}>
+      <LoadedScreen wide title={TITLE} query={query}>
         {(client) => <ClientViews client={client} />}
       </LoadedScreen>
     </VerifiedOnly>

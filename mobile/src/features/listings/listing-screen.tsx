@@ -12,7 +12,7 @@ export function ListingScreen(): ReactElement {
   const query = useRead(listingsApi.get, { listingId }, { keepOffline: true });
   const start = Number(photo) - 1;
   return (
-    <LoadedScreen title="Listing" query={query}>
+    <LoadedScreen wide title="Listing" query={query}>
       {(listing) =>
         listing.photos[start] ? (
           <PhotoViewer title={listing.address} photoIds={listing.photos} start={start} />

@@ -22,7 +22,7 @@ export function OwnListing({ title, children }: OwnListingProps): ReactElement {
   const user = useUser();
   return (
     <VerifiedOnly title={title}>
-      <LoadedScreen title={title} query={query}>
+      <LoadedScreen wide title={title} query={query}>
         {(listing) =>
           listing.agentId === user.id ? (
             children(listing)

@@ -106,7 +106,7 @@ function RequestStanding({ request }: Props): ReactElement {
 export function RequestScreen(): ReactElement {
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
   return (
-    <LoadedScreen title={TITLE} query={useRead(showingsApi.get, { requestId })}>
+    <LoadedScreen wide title={TITLE} query={useRead(showingsApi.get, { requestId })}>
       {(request) =>
         request.mayAnswer && request.status === 'requested' ? (
           <AnswerRequest title={TITLE} request={request} />
