@@ -24,6 +24,7 @@ export const TOUR = {
     '/buyer/account': '5 of 5 questions answered',
     '/listings/[listingId]': 'Come and see it',
     '/listings/[listingId]/request-showing': 'Pick up to 3 times',
+    '/listings/[listingId]?photo=2': '2 of 4',
     '/showing-requests/[requestId]': 'The showing is booked',
     '/events/[eventId]': 'Hosted by Maya Okafor',
     '/check-in?eventId=[eventId]&qrToken=[qrToken]': 'What the host will see',
