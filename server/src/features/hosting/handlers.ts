@@ -6,7 +6,7 @@ import { writeCsv } from '../../files/write-csv';
 import { defineFeature } from '../../http/feature';
 import { findAgent, loadAgentByCode } from '../agents/find-agent';
 import { eventAgent, eventHost } from '../events/access';
-import { summarise } from '../reports/summarise';
+import { summarize } from '../reports/summarize';
 import { allAttendees, eventScopeFor } from '../visits/attendees';
 import { attendeeColumns } from './attendee-columns';
 import { changeHost } from './change-host';
@@ -18,7 +18,7 @@ export const hosting = defineFeature(hostingApi, {
     async overview(context) {
       const { hostId, agentId } = context.event;
       const [figures, standIn = null] = await Promise.all([
-        summarise(context, eventScopeFor(context)),
+        summarize(context, eventScopeFor(context)),
         hostId === agentId ? undefined : findAgent(context, hostId),
       ]);
       return { figures, standIn };

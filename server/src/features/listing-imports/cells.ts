@@ -1,5 +1,5 @@
 // Each of these puts a cell in the form that the listing's own input rules take. A cell that it
-// does not recognise passes through, and those rules refuse it.
+// does not recognize passes through, and those rules refuse it.
 import { parseState } from '@open-house/contract/core/states';
 
 const FRACTIONS: Record<string, string> = {

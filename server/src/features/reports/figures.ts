@@ -7,7 +7,7 @@ import { average } from '@open-house/contract/reports/formulas';
 import { sql, type RawBuilder } from 'kysely';
 import { nestedInstant, nestedRow } from '../../db/nested';
 import { isInScope, type VisitScope } from '../visits/attendees';
-import { fromVisitsIn, SUMMARY_TALLY, toSummary, type SummaryTally } from './summarise';
+import { fromVisitsIn, SUMMARY_TALLY, toSummary, type SummaryTally } from './summarize';
 
 /** From an instant up to but not including another. */
 export interface TimeRange {

@@ -11,14 +11,14 @@ import { draftReport, periodOf, rangeOf } from './draft';
 import { printReport } from './pdf/print-report';
 import { sendReport } from './send-report';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
-import { summariseListing } from './summarise';
+import { summarizeListing } from './summarize';
 
 const REPORTS_MADE: TryLimit = { name: 'reports', tries: 600, per: HOUR };
 
 export const reports = defineFeature(reportsApi, {
   access: { consumer, listingAgent, listingSide, reportReader },
   handlers: {
-    summary: (context) => summariseListing(context, context.listing.id),
+    summary: (context) => summarizeListing(context, context.listing.id),
     activity: (context) => readActivity(context, context.listing.id),
     dashboard: (context) => readDashboard(context, context.caller.id, context.input.cursor),
 

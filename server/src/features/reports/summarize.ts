@@ -42,7 +42,7 @@ export function toSummary(tally: SummaryTally): Summary {
   };
 }
 
-export async function summarise({ db }: Context, scope: VisitScope): Promise<Summary> {
+export async function summarize({ db }: Context, scope: VisitScope): Promise<Summary> {
   const tally = sql<SummaryTally>`(select ${SUMMARY_TALLY} ${fromVisitsIn(scope)})`;
   return toSummary(await db.selectFrom(tally.as('tally')).selectAll().executeTakeFirstOrThrow());
 }
@@ -56,6 +56,6 @@ const tallyListing = lookUp(
   `,
 );
 
-export async function summariseListing(context: Context, listingId: string): Promise<Summary> {
+export async function summarizeListing(context: Context, listingId: string): Promise<Summary> {
   return toSummary((await tallyListing(context, listingId)) ?? refuse(NOT_FOUND));
 }
