@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { PagedQuery } from '@/api/queries';
 import { Button } from './button';
 import { Column, Row } from './layout';
@@ -7,7 +7,7 @@ import { contentWidth, GUTTER, usePullToRefresh, type ScreenProps } from './scre
 import { Loaded } from './states';
 import { space } from './theme';
 
-const MIN_COLUMN_WIDTH = 270;
+const MIN_COLUMN_WIDTH = 290;
 const HALF_GUTTER = { paddingHorizontal: GUTTER / 2 };
 const CONTENT = { ...HALF_GUTTER, paddingTop: space(2), paddingBottom: space(6) };
 const SCREENS_KEPT_DRAWN = 7;
@@ -34,7 +34,8 @@ export function PagedList<Item extends { id: string }>({
   const [width, setWidth] = useState(0);
   const refreshControl = usePullToRefresh(() => query.refetch());
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const columns = wide ? Math.min(maxColumns, Math.floor(width / MIN_COLUMN_WIDTH)) || 1 : 1;
+  const roomFor = Math.floor(width / (MIN_COLUMN_WIDTH * useWindowDimensions().fontScale));
+  const columns = wide ? Math.min(maxColumns, roomFor) || 1 : 1;
   const loadMore = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
 
   // The list's own columns cannot change in number without losing what was typed in its header.
