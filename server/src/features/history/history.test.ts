@@ -1,6 +1,7 @@
 import { DAY, later, MINUTE } from '@open-house/contract/core/time';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { historyApi } from '@open-house/contract/history/endpoints';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { expect, test } from 'vitest';
@@ -63,6 +64,16 @@ test('it narrows to one home', async () => {
   for (const { id } of homes) await buyer.call(favoritesApi.add, { listingId: id });
   const { items } = await buyer.call(historyApi.mine, { listingId: homes[0].id });
   expect(items).toMatchObject([{ listing: { id: homes[0].id } }]);
+});
+
+test('a home that goes back to draft keeps its visit, but a favorite no longer shows it', async () => {
+  const { agent, listing, event } = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await buyer.call(favoritesApi.add, { listingId: listing.id });
+  await cast.checkIn(buyer, event);
+  for (const status of ['withdrawn', 'draft'])
+    await agent.call(listingsApi.update, { listingId: listing.id, status });
+  expect((await buyer.call(historyApi.mine)).items).toMatchObject([{ kind: 'visit' }]);
 });
 
 test('a cancelled RSVP says so', async () => {

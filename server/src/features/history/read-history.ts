@@ -79,7 +79,11 @@ interface Narrowing {
   listingId?: string | null;
 }
 
-export function readHistory(
+/** A home that has gone back to draft is hidden from those who only marked it, as in their favorites. */
+const isShown = ({ listing, event, showingRequest }: HistoryEntry): boolean =>
+  listing.status !== 'draft' || event !== null || showingRequest !== null;
+
+export async function readHistory(
   { db }: Context,
   buyerIds: string[],
   view: HistoryView,
@@ -90,5 +94,6 @@ export function readHistory(
     .select(['deed.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS]);
   if (kind) entries = entries.where('kind', '=', kind);
   if (listingId) entries = entries.where('listingId', '=', listingId);
-  return readPage(entries, { by: 'deed.at', id: 'deed.id', direction: 'desc', cursor });
+  const page = await readPage(entries, { by: 'deed.at', id: 'deed.id', direction: 'desc', cursor });
+  return { ...page, items: page.items.filter(isShown) };
 }
