@@ -4,22 +4,17 @@ import type { Span } from '@open-house/contract/events/span';
 import { MAX_SLOTS, slotRefusal } from '@open-house/contract/showings/showing-rules';
 import { slotsOn } from '@open-house/contract/showings/slots';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChoiceTile } from '@/features/events/choice-tile';
-import { DayChoices } from '@/features/events/day-choices';
 import { Column, Row } from '@/ui/layout';
-import { GUTTER } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { space, useIsWide } from '@/ui/theme';
+import { space } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
+import { DayStrip } from './day-strip';
 
-const DAYS_OFFERED = 28;
+const DAYS_OFFERED = 30;
 const WIDTH_FOR_FOUR_TIMES = 360;
-const EDGE_TO_EDGE = {
-  style: { marginHorizontal: -GUTTER },
-  contentContainerStyle: { paddingHorizontal: GUTTER, paddingBottom: space(1) },
-};
 
 export interface SlotsProps {
   timeZone: string;
@@ -36,7 +31,6 @@ export function SlotPicker({
 }: SlotsProps & { blocked: Span[] }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const minWidth = width < WIDTH_FOR_FOUR_TIMES * fontScale ? '33.3%' : '25%';
-  const isWide = useIsWide();
   const now = useNow();
   const days = useMemo(() => {
     const [today = '', ...others] = comingDays(now, timeZone, DAYS_OFFERED);
@@ -55,15 +49,13 @@ export function SlotPicker({
 
   return (
     <Column>
-      <ScrollView horizontal {...(!isWide && EDGE_TO_EDGE)}>
-        <DayChoices
-          label="Day"
-          days={days}
-          marked={slots.map((slot) => dayOf(slot, timeZone))}
-          value={day}
-          onChange={setDay}
-        />
-      </ScrollView>
+      <DayStrip
+        days={days}
+        marked={slots.map((slot) => dayOf(slot, timeZone))}
+        value={day}
+        onChange={setDay}
+      />
+
       <Row role="group" aria-label="Time" wrap gap={0} style={styles.grid}>
         {offered.map((slot) => {
           const isBlocked = slotRefusal(slot, blocked, now) !== null;
