@@ -5,7 +5,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement, ReactNode } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { FavoriteCard } from '@/features/favorites/favorite-card';
-import { HistoryStep } from '@/features/history/lazy-history-step';
+import { HistoryStep } from '@/features/history/history-step';
 import { PagedList } from '@/ui/paged-list';
 import { Empty } from '@/ui/states';
 import { RequestShowingButton } from './request-showing-button';

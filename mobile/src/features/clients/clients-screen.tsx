@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { VerifiedOnly } from '@/features/agents/verified-only';
-import { HistoryStep } from '@/features/history/lazy-history-step';
+import { HistoryStep } from '@/features/history/history-step';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';

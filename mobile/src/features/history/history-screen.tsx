@@ -8,7 +8,7 @@ import { ComingUp } from '@/features/rsvps/coming-up';
 import { ListScreen } from '@/ui/list-screen';
 import { Empty } from '@/ui/states';
 import { FeedbackButton } from './feedback-button';
-import { HistoryStep } from './lazy-history-step';
+import { HistoryStep } from './history-step';
 import { WaitingVisits } from './waiting-visits';
 
 export function HistoryScreen(): ReactElement {
