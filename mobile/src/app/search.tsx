@@ -1,4 +1,1 @@
-import { lazy } from 'react';
-
-// Importing the screen from a second route would put it into everyone's first download.
-export default lazy(() => import('./buyer/index'));
+export { SearchScreen as default } from '@/features/search/search-screen';
