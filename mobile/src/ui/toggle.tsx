@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Tappable } from './tappable';
@@ -35,26 +35,36 @@ export function Toggle({
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <Row grow align="flex-start">
-        {role === 'checkbox' && (
-          <Icon of={isOn ? SquareCheck : Square} size={24} color={isOn ? 'action' : 'outline'} />
-        )}
-        <Column gap={0} grow>
-          <Text>{label}</Text>
-          {hint && (
-            <Text size="small" color="muted">
-              {hint}
-            </Text>
+      {(isBusy) => (
+        <>
+          <Row grow align="flex-start">
+            {role === 'checkbox' && (
+              <Icon
+                of={isOn ? SquareCheck : Square}
+                size={24}
+                color={isOn ? 'action' : 'outline'}
+              />
+            )}
+            <Column gap={0} grow>
+              <Text>{label}</Text>
+              {hint && (
+                <Text size="small" color="muted">
+                  {hint}
+                </Text>
+              )}
+            </Column>
+          </Row>
+          {role === 'switch' && (
+            <Column
+              align={isOn ? 'flex-end' : 'flex-start'}
+              style={[styles.track, { backgroundColor: isOn ? action : outline }]}
+            >
+              <View style={[styles.thumb, { backgroundColor: surface }]}>
+                {isBusy && <ActivityIndicator aria-hidden color={action} />}
+              </View>
+            </Column>
           )}
-        </Column>
-      </Row>
-      {role === 'switch' && (
-        <Column
-          align={isOn ? 'flex-end' : 'flex-start'}
-          style={[styles.track, { backgroundColor: isOn ? action : outline }]}
-        >
-          <View style={[styles.thumb, { backgroundColor: surface }]} />
-        </Column>
+        </>
       )}
     </Tappable>
   );
@@ -63,5 +73,5 @@ export function Toggle({
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: space(3) },
   track: { width: space(13), padding: space(1), borderRadius: radius.pill },
-  thumb: { width: space(6), height: space(6), borderRadius: radius.pill },
+  thumb: { justifyContent: 'center', width: space(6), height: space(6), borderRadius: radius.pill },
 });
