@@ -13,7 +13,7 @@ import { Footer } from './footer';
 import { Row } from './layout';
 import { Loaded, type Loadable } from './states';
 import { InBarContext, Text } from './text';
-import { space, useColors, useIsDesk } from './theme';
+import { space, useColors, useIsCramped, useIsDesk } from './theme';
 import { useAction, type Action } from './use-action';
 import { useScreenRouter } from './use-screen-router';
 
@@ -62,13 +62,14 @@ export function ScreenFrame({
 }: ScreenProps): ReactElement {
   const { ground, line } = useColors();
   const tab = useContext(TabHeaderContext);
+  const isCramped = useIsCramped();
   return (
     <View role="main" style={{ flexGrow: 1, flexShrink: 1, backgroundColor: ground }}>
       <Row gap={1} style={[styles.header, tab && styles.tabHeader, contentWidth(wide)]}>
         <InBarContext value>
           {!tab && <BackButton />}
           <Text
-            size={tab ? 'display' : 'title'}
+            size={tab && !isCramped ? 'display' : 'title'}
             heading={1}
             grow
             numberOfLines={2}

@@ -1,6 +1,7 @@
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import Check from 'lucide-react-native/icons/check';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
@@ -9,21 +10,29 @@ import { Button, IconButton } from '@/ui/button';
 import { DayHeading } from '@/ui/day-heading';
 import { ListScreen } from '@/ui/list-screen';
 import { Empty } from '@/ui/states';
+import { useIsCramped } from '@/ui/theme';
 import { NotificationCard } from './notification-card';
 import { PushPrompt } from './push-prompt';
+
+function MarkAllButton(): ReactElement {
+  const markAllRead = useWrite(notificationsApi.markAllRead);
+  const press = { label: 'Mark all read', onPress: () => markAllRead({}) };
+  return useIsCramped() ? (
+    <IconButton icon={Check} {...press} />
+  ) : (
+    <Button kind="quiet" compact {...press} />
+  );
+}
 
 export function ActivityScreen(): ReactElement {
   const notifications = usePagedRead(notificationsApi.list, {}, { keepOffline: true });
   const hasUnread = Boolean(useRead(notificationsApi.unread, {}).data?.count);
-  const markAllRead = useWrite(notificationsApi.markAllRead);
   return (
     <ListScreen
       title="Activity"
       actions={
         <>
-          {hasUnread && (
-            <Button kind="quiet" compact label="Mark all read" onPress={() => markAllRead({})} />
-          )}
+          {hasUnread && <MarkAllButton />}
           <IconButton
             label="Notification settings"
             icon={Settings}
