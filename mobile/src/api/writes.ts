@@ -33,7 +33,7 @@ export function useWrite<E extends Endpoint>(
   // A write whose reply was lost may have been saved, so trying it again keeps its id.
   const [unansweredIds] = useState(() => new Map<string, string>());
   return async (args, onProgress) => {
-    checkFileSize(endpoint, args as object);
+    checkFileSize(endpoint, args);
     const attempt = JSON.stringify(args);
     const id = takesNewId(endpoint) ? (unansweredIds.get(attempt) ?? device.newId()) : undefined;
     if (id) unansweredIds.set(attempt, id);
