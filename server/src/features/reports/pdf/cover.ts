@@ -14,6 +14,7 @@ import { drawFacts } from './parts';
 const PHOTO_HEIGHT = 340;
 const PORTRAIT = 44;
 const BAND_PADDING = 22;
+const LONG_ADDRESS = 40;
 
 export interface CoverPhotos {
   home?: Uint8Array;
@@ -22,7 +23,12 @@ export interface CoverPhotos {
 
 function drawTitle(pdf: Pdf, report: ReportContent, photo?: Uint8Array): void {
   const { listing } = report;
-  const address = { face: 'heading', size: 27, color: 'onAction', lines: 3 } as const;
+  const address = {
+    face: 'heading',
+    size: listing.address.length > LONG_ADDRESS ? 21 : 27,
+    color: 'onAction',
+    lines: 3,
+  } as const;
   const y = photo ? PHOTO_HEIGHT + BAND_PADDING : 72;
   const bottom = y + pdf.heightOf(listing.address, address) + 33 + BAND_PADDING;
   const page = { x: 0, y: 0, width: PAGE.width };
@@ -45,16 +51,16 @@ function drawAgent(pdf: Pdf, { agent }: ReportContent, portrait?: Uint8Array): v
   if (portrait)
     pdf.photo(portrait, { x: MARGIN, y, width: PORTRAIT, height: PORTRAIT }, PORTRAIT / 2);
 
-  const left = { x: MARGIN + indent, width: CONTENT_WIDTH * 0.66 - indent, lines: 2 };
+  const left = { x: MARGIN + indent, width: CONTENT_WIDTH * 0.66 - indent, lines: 3 };
   pdf.write('Prepared by', { ...left, y, size: 8, color: 'muted' });
   pdf.write(agent.name, { ...left, face: 'heading', size: 15 });
   pdf.write(agent.brokerage ?? '', { ...left, face: 'bold', color: 'action' });
-  const bottom = Math.max(pdf.doc.y, y + PORTRAIT);
+  const underName = pdf.doc.y;
 
   const right = { x: left.x + left.width + 8, align: 'right', color: 'muted', lines: 2 } as const;
   pdf.write(agent.phone ? formatPhone(agent.phone) : '', { ...right, y: y + 15 });
   pdf.write(agent.email ?? '', right);
-  pdf.doc.y = bottom + 14;
+  pdf.doc.y = Math.max(y + PORTRAIT, underName, pdf.doc.y) + 14;
   pdf.rule();
 }
 
