@@ -168,6 +168,8 @@ test('the checklist asks for a fact, and an anonymous visitor acknowledges a PDF
   await tap(agent, 'Back');
   await expect(agent.getByRole('link', { name: 'Solar lease' })).toContainText('Not applicable');
   await sees(agent, '9 of 10 outstanding');
+  await choose(agent, 'Show', 'Outstanding');
+  await expect(shown(agent, 'Solar lease')).toHaveCount(0);
   expect((await download(agent, 'Export PDF')).name).toBe(
     'Disclosure record for 12 Elm Street.pdf',
   );

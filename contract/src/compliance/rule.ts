@@ -25,7 +25,7 @@ export const BASES = ['official', 'secondary', 'unconfirmed'] as const;
 
 /** How an item is met: the buyer signs it, it is put on display, or the lender sends it. */
 export const DUTIES = ['sign', 'post', 'loan_estimate', 'closing_disclosure'] as const;
-export type Duty = (typeof DUTIES)[number];
+type Duty = (typeof DUTIES)[number];
 
 export const isLenders = (duty: Duty): duty is LenderForm => duty !== 'sign' && duty !== 'post';
 

@@ -1,24 +1,45 @@
 import type { Closing } from '@open-house/contract/closings/closing';
 import type { Milestone } from '@open-house/contract/closings/milestone';
 import { dayInWords } from '@open-house/contract/core/days';
+import { router } from 'expo-router';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Column, Section } from '@/ui/layout';
+import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { TimelineStep } from '@/ui/timeline';
 import { StepRow } from './step-row';
 import { StepSheet } from './step-sheet';
 
-export function StepsSection({
-  closing,
-  canEdit,
-}: {
+interface StepsProps {
   closing: Closing;
   canEdit: boolean;
-}): ReactElement {
-  const { id, acceptedOn, milestones } = closing;
+}
+
+function AcceptanceStep({ closing: { id, acceptedOn }, canEdit }: StepsProps): ReactElement {
+  const words = (
+    <Column gap={0}>
+      <Text bold>Offer accepted</Text>
+      <Text size="small" color="muted">
+        {dayInWords(acceptedOn)}
+      </Text>
+    </Column>
+  );
+  return (
+    <TimelineStep icon={Handshake}>
+      {canEdit ? (
+        <Tappable onPress={() => router.push(`/closings/${id}/move`)}>{words}</Tappable>
+      ) : (
+        words
+      )}
+    </TimelineStep>
+  );
+}
+
+export function StepsSection({ closing, canEdit }: StepsProps): ReactElement {
+  const { id, milestones } = closing;
   const [editing, setEditing] = useState<{ step?: Milestone }>();
 
   return (
@@ -42,14 +63,7 @@ export function StepsSection({
         </Text>
       )}
       <Column gap={0}>
-        <TimelineStep icon={Handshake}>
-          <Column gap={0}>
-            <Text bold>Offer accepted</Text>
-            <Text size="small" color="muted">
-              {dayInWords(acceptedOn)}
-            </Text>
-          </Column>
-        </TimelineStep>
+        <AcceptanceStep closing={closing} canEdit={canEdit} />
         {milestones.map((step) => (
           <StepRow
             key={step.id}

@@ -1,5 +1,5 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
-import { groupItems, isReadyForBuyer, type Checklist } from '@open-house/contract/compliance/item';
+import { isReadyForBuyer, type Checklist } from '@open-house/contract/compliance/item';
 import { STATE_NAMES } from '@open-house/contract/core/states';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -14,7 +14,7 @@ import { LoadedScreen, Screen } from '@/ui/screen';
 import { ChecklistSummary } from './checklist-summary';
 import { DeliverAllButton } from './deliver-all-button';
 import { FactsCard } from './facts-card';
-import { ItemGroup } from './item-group';
+import { ItemList } from './item-list';
 
 const TITLE = 'Disclosures';
 
@@ -53,9 +53,7 @@ export function ChecklistScreen(): ReactElement {
             {missingFacts.length > 0 && questions}
           </Pane>
           <Pane share={3}>
-            {groupItems(items).map((group) => (
-              <ItemGroup key={group.title} {...group} />
-            ))}
+            <ItemList items={items} />
             {isAgent && (
               <RowGroup>
                 <RouteRow
