@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { ctx as routes } from 'expo-router/_ctx';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { DeviceContext } from '@/device/device';
 import { realDevice } from '@/device/real-device';
 import { handleBackgroundFixes } from '@/features/safety/background-fixes';
@@ -16,4 +17,8 @@ function App(): ReactElement {
 }
 
 handleBackgroundFixes(realDevice);
-registerRootComponent(App);
+
+const start = (): void => registerRootComponent(App);
+// React holds back whatever has suspended for 300 ms, so a browser fetches the root layout first.
+if (Platform.OS === 'web') void Promise.resolve(routes('./_layout.tsx')).finally(start);
+else start();
