@@ -86,6 +86,13 @@ test('an agent texts visitors one by one, and resumes after a restart', async ({
   await tap(page, 'Select all');
   await sees(page, '2 chosen');
   await sees(page, links.invitation(event.id));
+
+  await tap(page, 'Clear');
+  await type(page, 'Message', 'Come by! {link}');
+  await tap(page, 'Save as my template');
+  await sees(page, 'Template saved.');
+  await tap(page, 'Back');
+  await sees(page, 'Text your visitors');
 });
 
 test('an agent imports, finds, edits and exports contacts, and a visitor files themselves', async ({

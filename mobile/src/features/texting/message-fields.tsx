@@ -66,7 +66,10 @@ export function MessageFields({
   async function save(): Promise<void> {
     if (!(await form.trigger('message'))) return;
     await saveTemplate({ kind, message });
-    toast.success('Template saved');
+    // Or leaving would warn that it is not saved.
+    if (form.getValues('message') === message)
+      form.resetField('message', { defaultValue: message });
+    toast.success('Template saved.');
   }
 
   return (
