@@ -8,6 +8,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { HOME } from '../../../test/cast';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { notifyEach } from '../notifications/notify';
+import { pushesTo, registerDevice } from '../notifications/pushes.test-data';
 import {
   GARDEN,
   guardedOpenHouse,
@@ -56,6 +57,29 @@ test("with no point, or one from hours ago, the push holds the property's positi
   await raise(agent, event, { point: inGarden(3 * HOUR) });
   const property = { data: { location: { lat: HOME.lat, lng: HOME.lng } } };
   expect(await noticesOf(dana, 'panic')).toMatchObject([property, property]);
+});
+
+test("while a panic alert is open, the agent's notices are stored but only a panic is pushed", async () => {
+  await registerDevice(agent);
+  async function pushesAfter(type) {
+    const notice = { type, title: '', body: '', route: '/', data: {} };
+    await notifyEach(
+      { ...server, now: server.clock.now() },
+      [agent, dana].map(({ id }) => ({ userId: id, ...notice })),
+    );
+    await server.runJobs();
+    return [agent, dana].map(({ id }) => pushesTo(server, id, type).length);
+  }
+  await raise(agent, event, { isTest: true });
+  expect(await pushesAfter('offer_alert')).toEqual([1, 1]);
+
+  const { id: alertId } = await raise(agent, event);
+  expect(await pushesAfter('offer_alert')).toEqual([1, 2]);
+  expect(await noticesOf(agent, 'offer_alert')).toHaveLength(2);
+  expect((await pushesAfter('panic'))[0]).toBe(1);
+
+  await agent.call(safetyApi.saySafe, { alertId });
+  expect(await pushesAfter('offer_alert')).toEqual([2, 3]);
 });
 
 test('a panic behind 10,000 queued pushes goes first', async () => {

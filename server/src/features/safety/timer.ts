@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { randomToken } from '../../access/codes';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { notifyEach, type AddressedNotice } from '../notifications/notify';
+import { notifyEach } from '../notifications/notify';
 import { raiseAlert } from './raise-alert';
-import { isOpenAlert, openTimers, type OpenTimer } from './watch';
+import { openTimers, type OpenTimer } from './watch';
 
 /** However late a reminder goes out, as after an outage, the agent has this long to answer it. */
 const LEAST_NOTICE = 10 * MINUTE;
@@ -24,21 +24,6 @@ export async function setTimer(
         .onConflict((conflict) => conflict.doNothing())
     : db.deleteFrom('safetyTimers').where('agentId', '=', agentId);
   await change.execute();
-}
-
-/** An agent whose panic alert is open may be hiding, so their phone is not made to ring. */
-async function tellAgents(context: Context, notices: AddressedNotice[]): Promise<void> {
-  if (notices.length === 0) return;
-  const inDanger = await context.db
-    .selectFrom('alerts')
-    .select('agentId')
-    .where('kind', '=', 'panic')
-    .where(isOpenAlert(context.now))
-    .execute();
-  await notifyEach(
-    context,
-    notices.filter(({ userId }) => inDanger.every(({ agentId }) => agentId !== userId)),
-  );
 }
 
 export async function remindOverdueAgents(context: Context): Promise<void> {
@@ -59,7 +44,7 @@ export async function remindOverdueAgents(context: Context): Promise<void> {
   `.execute(db);
   const earliest = later(now, LEAST_NOTICE);
   const deadline = (dueAt: Instant): Instant => (dueAt > earliest ? dueAt : earliest);
-  await tellAgents(
+  await notifyEach(
     context,
     rows.map(({ agentId, listingId, eventId, address, timeZone, dueAt }) => ({
       userId: agentId,
@@ -92,7 +77,7 @@ async function runOut(context: Context, timer: OpenTimer): Promise<void> {
     firedAt: context.now,
     clearedAt: null,
   });
-  await tellAgents(context, [
+  await notifyEach(context, [
     {
       userId: agentId,
       type: 'safety_reminder',
