@@ -14,6 +14,11 @@ const reading = {
 } as const;
 const changing = { access: 'itemAgent', topics: ['compliance'] } as const;
 
+const ownItem = object({
+  title: text(120).required(REQUIRED),
+  stage: choice(valuesOf(STAGES)).required(CHOOSE_ONE),
+});
+
 export const complianceApi = defineEndpoints({
   checklist: {
     ...reading,
@@ -35,11 +40,7 @@ export const complianceApi = defineEndpoints({
     path: '/listings/:listingId/disclosures',
     summary: 'Add an item of your own',
     access: 'listingAgent',
-    input: object({
-      id: newId,
-      title: text(120).required(REQUIRED),
-      stage: choice(valuesOf(STAGES)).required(CHOOSE_ONE),
-    }),
+    input: ownItem.shape({ id: newId }),
     output: object({ id: reply.text }),
   },
   item: {
@@ -56,6 +57,13 @@ export const complianceApi = defineEndpoints({
     access: 'itemSide',
     input: pageInput,
     output: reply.page(disclosureRecord),
+  },
+  editItem: {
+    ...changing,
+    method: 'PUT',
+    path: '/disclosures/:disclosureId',
+    summary: 'Change when an item of your own is due, or its title until it has a record',
+    input: ownItem,
   },
   setApplicable: {
     ...changing,

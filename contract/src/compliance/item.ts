@@ -19,6 +19,11 @@ export const ITEM_MUST_STAY = refusal(
   'item_must_stay',
   'This item stays in the record. Mark it not applicable instead.',
 );
+export const TITLE_MUST_STAY = refusal(
+  409,
+  'title_must_stay',
+  'The record says what was delivered or signed under this title, so it stays.',
+);
 
 export const NOT_REVIEWED =
   'No lawyer has reviewed this list, and it may be incomplete. Check it with your broker.';

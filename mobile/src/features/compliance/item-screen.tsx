@@ -11,6 +11,7 @@ import { Pane, Panes } from '@/ui/panes';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { DocumentsSection } from './documents-section';
+import { EditItemButton } from './edit-item-button';
 import { ItemActions, RemoveItemButton } from './item-actions';
 import { ItemSummary } from './item-summary';
 import { RecordStep } from './record-step';
@@ -25,13 +26,20 @@ export function ItemScreen(): ReactElement {
   const lastRecord = records.data?.pages.at(-1)?.items.at(-1);
 
   function content(item: ItemDetail): ReactElement {
-    const isRemovable = isAgent && !item.rule && records.isSuccess && !lastRecord;
+    const isOwn = isAgent && !item.rule;
     return (
       <Screen
         title={TITLE}
         wide
         onRefresh={() => Promise.all([query.refetch(), records.refetch()])}
-        actions={isRemovable && <RemoveItemButton item={item} />}
+        actions={
+          isOwn && (
+            <>
+              <EditItemButton item={item} />
+              {records.isSuccess && !lastRecord && <RemoveItemButton item={item} />}
+            </>
+          )
+        }
         footer={isAgent && item.status !== 'not_applicable' && <ItemActions item={item} />}
       >
         <Panes>

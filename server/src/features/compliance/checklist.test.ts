@@ -1,7 +1,7 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { newMortgage } from '@open-house/contract/closings/mortgage';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
-import { ITEM_MUST_STAY } from '@open-house/contract/compliance/item';
+import { ITEM_MUST_STAY, TITLE_MUST_STAY } from '@open-house/contract/compliance/item';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
@@ -81,6 +81,21 @@ test('the agent adds items and sets any aside, but removes only their own with n
     await agent.call(complianceApi.setApplicable, { ...solar, applicable });
     expect(await find('Solar lease')).toMatchObject({ status, rule: null });
   }
+});
+
+test('the agent edits only their own items, and a title only until it has a record', async () => {
+  const typo = { listingId, title: 'Sloar lease', stage: 'at_closing' };
+  const { id } = await agent.call(complianceApi.addItem, typo);
+  const solar = { disclosureId: id, title: 'Solar lease', stage: 'at_closing' };
+  const edit = (changes) => agent.call(complianceApi.editItem, { ...solar, ...changes });
+  await edit({});
+  await agent.call(complianceApi.recordPaper, { disclosureId: id, ...SIGNED });
+  await expectRefusal(edit({ title: 'Radon report' }), TITLE_MUST_STAY);
+  await edit({ stage: 'before_offer' });
+  expect(await find('Solar lease')).toMatchObject({ id, stage: 'before_offer' });
+
+  const listed = await find('Agency notice on display');
+  await expectRefusal(edit({ disclosureId: listed.id }), ITEM_MUST_STAY);
 });
 
 test("the lender's items come with a financed sale, and follow its mortgage clock", async () => {

@@ -8,7 +8,7 @@ import { readChecklist, readItem } from './checklist';
 import { pageOfCopies } from './copies';
 import { deliver } from './deliver';
 import { attachDocument, readDocument, versionsOf } from './documents';
-import { addItem, changeItem, removeItem, updateItem, withItem } from './items';
+import { addItem, changeItem, editItem, removeItem, updateItem, withItem } from './items';
 import { printRecord } from './print-record';
 import { addPaperRecord, pageOfRecords, removePaperRecord } from './records';
 
@@ -32,6 +32,7 @@ export const compliance = defineFeature(complianceApi, {
       listing: context.listing,
       documents: await versionsOf(context, [context.item.id]),
     }),
+    editItem: (request) => changeItem(request, editItem),
     setApplicable: (request) =>
       changeItem(request, (context) => updateItem(context, context.input)),
     removeItem: (request) => changeItem(request, removeItem),

@@ -1,9 +1,10 @@
 import {
   ITEM_MUST_STAY,
   MAX_ADDED_ITEMS,
+  TITLE_MUST_STAY,
   TOO_MANY_ITEMS,
 } from '@open-house/contract/compliance/item';
-import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
 import { findCreated } from '../../db/find-created';
 import { lockRow } from '../../db/locks';
 import { announce, type Audience } from '../../live/announce';
@@ -81,13 +82,29 @@ export function addItem(
   });
 }
 
-export async function removeItem({ db, item }: Context & ItemGrant): Promise<void> {
+async function hasRecord({ db, item }: Context & ItemGrant): Promise<boolean> {
   const record = await db
     .selectFrom('disclosureRecords')
     .select('id')
     .where('itemId', '=', item.id)
     .limit(1)
     .executeTakeFirst();
-  if (item.ruleKey || record) refuse(ITEM_MUST_STAY);
+  return record !== undefined;
+}
+
+export async function editItem(
+  context: Context & ItemGrant & { input: Pick<ItemRow, 'title' | 'stage'> },
+): Promise<void> {
+  const { item, input } = context;
+  if (item.ruleKey) refuse(ITEM_MUST_STAY);
+  // A new title would change what a buyer is on record as having acknowledged.
+  if (input.title !== item.title && (await hasRecord(context)))
+    refuseField('title', TITLE_MUST_STAY);
+  await updateItem(context, input);
+}
+
+export async function removeItem(context: Context & ItemGrant): Promise<void> {
+  const { db, item } = context;
+  if (item.ruleKey || (await hasRecord(context))) refuse(ITEM_MUST_STAY);
   await db.deleteFrom('complianceItems').where('id', '=', item.id).execute();
 }
