@@ -13,10 +13,13 @@ import {
 } from '../core/fields';
 import { state } from '../core/states';
 import { valuesOf } from '../core/words';
+import { withoutFraction } from './fractions';
 import { LISTING_STATUSES, PROPERTY_TYPES } from './listing';
 
 export const MAX_PHOTOS = 20;
 export const MAX_ROOMS = 200;
+
+const rooms = decimal(0, MAX_ROOMS);
 
 export const listingInput = object({
   address: text(200).required(REQUIRED),
@@ -26,7 +29,9 @@ export const listingInput = object({
   zip,
   price: money.required(REQUIRED).notOneOf(['0'], 'Price must be greater than 0.'),
   beds: wholeNumber(0, MAX_ROOMS),
-  baths: decimal(0, MAX_ROOMS),
+  baths: rooms.transform((value: unknown, typed: unknown) =>
+    typeof typed === 'string' ? rooms.cast(withoutFraction(typed), { assert: false }) : value,
+  ),
   type: choice(valuesOf(PROPERTY_TYPES)).required(CHOOSE_ONE),
   description: text(5000),
   status: choice(valuesOf(LISTING_STATUSES)).required(CHOOSE_ONE),

@@ -1,15 +1,7 @@
 // Each of these puts a cell in the form that the listing's own input rules take. A cell that it
 // does not recognize passes through, and those rules refuse it.
 import { parseState } from '@open-house/contract/core/states';
-
-const FRACTIONS: Record<string, string> = {
-  '½': '.5',
-  '1/2': '.5',
-  '¼': '.25',
-  '1/4': '.25',
-  '¾': '.75',
-  '3/4': '.75',
-};
+import { withoutFraction } from '@open-house/contract/listings/fractions';
 
 export const isBlank = (cell: string): boolean =>
   /^([-–—?]*|#?n\/?a|null|nan|unknown|tbd)$/i.test(cell);
@@ -39,13 +31,7 @@ export function toBaths(cell: string): string {
   const [, full, half] =
     /^(\d+) ?f(?:ull)?\W*(?:(\d+) ?h(?:alf)?)?$/i.exec(cell) ?? /^(\d+)\.([12])$/.exec(cell) ?? [];
   if (full) return String(Number(full) + Number(half ?? 0) / 2);
-  const count = cell.replace(/ ?(bath(room)?s?|ba)$/i, '');
-  return plainNumber(
-    count.replace(
-      /(?: ?([½¼¾])|[ -](\d\/\d))$/,
-      (all, sign?: string, spelled?: string) => FRACTIONS[sign ?? spelled ?? ''] ?? all,
-    ),
-  );
+  return plainNumber(withoutFraction(cell.replace(/ ?(bath(room)?s?|ba)$/i, '')));
 }
 
 /** A spreadsheet takes an identifier for a number: 72439340 becomes "72,439,340" or "72439340.0". */
