@@ -34,7 +34,7 @@ export const MLS_NUMBER_TAKEN = refusal(
 export const ALREADY_PUBLISHED = refusal(
   409,
   'already_published',
-  "A home that is on the market can't go back to draft. Withdraw it first.",
+  "A published home can't go back to draft. Withdraw it instead.",
 );
 export const NOT_DELETABLE = refusal(
   409,

@@ -1,7 +1,6 @@
 import { valuesOf } from '@open-house/contract/core/words';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import {
-  isOnMarket,
   LISTING_STATUSES,
   type Listing,
   type ListingStatus,
@@ -21,7 +20,7 @@ const CANCELS =
   'Coming events and open requests are cancelled for good, and the people involved are told.';
 
 const EFFECTS: Record<ListingStatus, { action: string; effect: string; isGrave?: true }> = {
-  draft: { action: 'Make it a draft', effect: 'Only you and the seller can see it.' },
+  draft: { action: 'Keep it a draft', effect: 'Only you and the seller can see it.' },
   active: { action: 'Make it active', effect: 'Buyers can find it in search.' },
   under_offer: {
     action: 'Mark under offer',
@@ -47,7 +46,7 @@ function StatusSheet({
   const [problem, setProblem] = useState<string>();
   const { action, effect, isGrave } = EFFECTS[status];
   const options = valuesOf(LISTING_STATUSES)
-    .filter((option) => option !== 'draft' || !isOnMarket(listing.status))
+    .filter((option) => option !== 'draft' || listing.status === 'draft')
     .map((option) => [option, LISTING_STATUSES[option]] as const);
   const isChanged = status !== listing.status;
   const save = (): Promise<void> =>

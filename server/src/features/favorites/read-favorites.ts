@@ -38,8 +38,7 @@ export function readFavorites(
       listingCardOf('favorites.listingId', now).as('listing'),
       latestFeedback.as('feedback'),
     ])
-    .where('favorites.buyerId', '=', buyerId)
-    .where('listings.status', '<>', 'draft');
+    .where('favorites.buyerId', '=', buyerId);
   return readPage(favorites, {
     by: 'favorites.createdAt',
     id: 'favorites.id',

@@ -1,12 +1,12 @@
 import { DAY, later, MINUTE } from '@open-house/contract/core/time';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { historyApi } from '@open-house/contract/history/endpoints';
-import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { ALREADY_PUBLISHED, listingsApi } from '@open-house/contract/listings/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { expect, test } from 'vitest';
 import { OPINIONS } from '../../../test/cast';
-import { useTestServer } from '../../../test/test-server';
+import { expectRefusal, useTestServer } from '../../../test/test-server';
 
 const { server, cast } = useTestServer();
 
@@ -66,15 +66,23 @@ test('it narrows to one home', async () => {
   expect(items).toMatchObject([{ listing: { id: homes[0].id } }]);
 });
 
-test('a home that goes back to draft keeps its visit, but a favorite no longer shows it', async () => {
-  const { agent, listing, event } = await cast.openHouse();
-  const buyer = await cast.buyer();
-  await buyer.call(favoritesApi.add, { listingId: listing.id });
-  await cast.checkIn(buyer, event);
-  for (const status of ['withdrawn', 'draft'])
-    await agent.call(listingsApi.update, { listingId: listing.id, status });
-  expect((await buyer.call(historyApi.mine)).items).toMatchObject([{ kind: 'visit' }]);
-});
+test.each(['withdrawn', 'closed'])(
+  'a %s home cannot become a draft, so its link in a history opens',
+  async (status) => {
+    const { agent, listing, event } = await cast.openHouse();
+    const buyer = await cast.buyer();
+    await cast.checkIn(buyer, event);
+    const at = { listingId: listing.id };
+    await agent.call(listingsApi.update, { ...at, status });
+    await expectRefusal(
+      agent.call(listingsApi.update, { ...at, status: 'draft', price: '1' }),
+      ALREADY_PUBLISHED,
+    );
+    const home = { status, price: listing.price };
+    expect((await buyer.call(historyApi.mine)).items).toMatchObject([{ listing: home }]);
+    expect(await buyer.call(listingsApi.get, at)).toMatchObject(home);
+  },
+);
 
 test('a cancelled RSVP says so', async () => {
   const { event } = await cast.openHouse();

@@ -79,11 +79,7 @@ interface Narrowing {
   listingId?: string | null;
 }
 
-/** A home that has gone back to draft is hidden from those who only marked it, as in their favorites. */
-const isShown = ({ listing, event, showingRequest }: HistoryEntry): boolean =>
-  listing.status !== 'draft' || event !== null || showingRequest !== null;
-
-export async function readHistory(
+export function readHistory(
   { db }: Context,
   buyerIds: string[],
   view: HistoryView,
@@ -94,6 +90,5 @@ export async function readHistory(
     .select(['deed.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS]);
   if (kind) entries = entries.where('kind', '=', kind);
   if (listingId) entries = entries.where('listingId', '=', listingId);
-  const page = await readPage(entries, { by: 'deed.at', id: 'deed.id', direction: 'desc', cursor });
-  return { ...page, items: page.items.filter(isShown) };
+  return readPage(entries, { by: 'deed.at', id: 'deed.id', direction: 'desc', cursor });
 }

@@ -91,12 +91,16 @@ test('files carry a sale to its end, which cancels the coming open house', async
   expect(await events()).toMatchObject([{ cancelledAt: server.clock.now() }]);
 });
 
-test('a home on the market does not go back to draft, and the agent is told', async () => {
-  expect(await run(csvOf({ Status: 'Coming Soon' }))).toMatchObject({
-    unchanged: 1,
-    warnings: [{ row: 2 }],
-  });
-});
+test.each(['Active', 'Withdrawn'])(
+  'a home that is %s does not go back to draft, and the agent is told',
+  async (Status) => {
+    await run(csvOf({ Status }));
+    expect(await run(csvOf({ Status: 'Coming Soon' }))).toMatchObject({
+      unchanged: 1,
+      warnings: [{ row: 2 }],
+    });
+  },
+);
 
 test('a listing typed in the app gains only what it lacks', async () => {
   await cast.listing(agent, { mlsNumber: 'a900', price: '610000' });

@@ -47,6 +47,8 @@ export function whyStatusWaits(
       ? 'It is on the market here, but not public in the file. Withdraw it if need be.'
       : undefined;
   }
+  if (saved && saved.status !== 'draft' && status === 'draft')
+    return "It stays off the market, since a published home can't go back to draft.";
   if (!status || status === 'draft') return undefined;
   if (!mayShowOnline) return 'Not published, because the file says not to show it online.';
   if (isOnMarket(status) && !(zip ?? saved?.zip))

@@ -31,7 +31,8 @@ function hasMoved(saved: ListingRow, input: Partial<ListingInput>): boolean {
 async function checkRules(context: Context, home: ListingInput, saved?: ListingRow): Promise<void> {
   const wasOnMarket = saved !== undefined && isOnMarket(saved.status);
   if (isOnMarket(home.status) && !home.zip) refuseField('zip', ZIP_NEEDED);
-  if (wasOnMarket && home.status === 'draft') refuseField('status', ALREADY_PUBLISHED);
+  if (saved && saved.status !== 'draft' && home.status === 'draft')
+    refuseField('status', ALREADY_PUBLISHED);
   if ((home.lat == null) !== (home.lng == null)) refuseField('lat', HALF_A_POSITION);
   // A sale that is under way can finish, though an admin has since closed its state.
   const isArriving = home.state !== saved?.state || (isOnMarket(home.status) && !wasOnMarket);
