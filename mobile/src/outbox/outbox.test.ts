@@ -126,6 +126,17 @@ test('a refusal goes to the open form; a later one stays until dismissed and blo
   expect(phone.storage.items.size).toBe(0);
 });
 
+test('a prompt refusal stays too, if its form has closed meanwhile', async () => {
+  let isFormOpen = true;
+  const outbox = new Outbox(newPhone(), 'bea', () => {
+    isFormOpen = false;
+    return failWith(NOT_ALLOWED)();
+  });
+  await expect(outbox.submit(guest(1), 'Guest', () => isFormOpen)).rejects.toThrow('Not allowed');
+  await outbox.flush();
+  expect(outbox.entries.get()).toMatchObject([{ label: 'Guest', refusal: NOT_ALLOWED }]);
+});
+
 test("one account never sees or sends another's entries", async () => {
   const phone = newPhone();
   await new Outbox(phone, 'ann', failWith(SIGNED_OUT)).submit(guest(1), 'Guest');

@@ -52,7 +52,7 @@ export class Outbox<Write extends object = QueuedWrite> {
   /** Entries are waiting for more than the moment that sending takes. */
   readonly isBehind = new Observable(false);
   private readonly prefix: string;
-  private readonly watchers = new Map<string, (outcome: Delivery | ApiError) => void>();
+  private readonly watchers = new Map<string, (outcome: Delivery | ApiError) => boolean>();
   private sending = Promise.resolve();
   private nextRound?: Promise<void>;
   private storing: Promise<unknown> = Promise.resolve();
@@ -68,15 +68,15 @@ export class Outbox<Write extends object = QueuedWrite> {
     this.prefix = `outbox:${accountId}:`;
   }
 
-  /** Rejects if it cannot be stored, or if the server refuses it while the form is still open. */
-  async submit(write: Write, label: string): Promise<Delivery> {
+  /** Rejects if it cannot be stored or is refused at once. Only a form still open takes it back. */
+  async submit(write: Write, label: string, isFormOpen = (): boolean => true): Promise<Delivery> {
     const key = await this.change(async () => {
       const last = parseInt((await this.keys()).at(-1)?.slice(this.prefix.length) ?? '0', 10);
       const next = `${this.prefix}${String(last + 1).padStart(9, '0')}:${this.device.newId()}`;
       await this.store({ ...write, key: next, label, queuedAt: new Date().toISOString() });
       return next;
     });
-    const outcome = this.isBehind.get() ? 'queued' : this.watch(key);
+    const outcome = this.isBehind.get() ? 'queued' : this.watch(key, isFormOpen);
     void this.flush();
     return outcome;
   }
@@ -106,10 +106,13 @@ export class Outbox<Write extends object = QueuedWrite> {
     clearTimeout(this.retry);
   }
 
-  private async watch(key: string): Promise<Delivery> {
+  private async watch(key: string, isFormOpen: () => boolean): Promise<Delivery> {
     const patience = setTimeout(() => this.releaseWatchers(), PATIENCE_MS);
     const outcome = await new Promise<Delivery | ApiError>((resolve) =>
-      this.watchers.set(key, resolve),
+      this.watchers.set(key, (heard) => {
+        resolve(heard);
+        return isFormOpen();
+      }),
     );
     clearTimeout(patience);
     if (outcome instanceof ApiError) throw outcome;
@@ -118,8 +121,9 @@ export class Outbox<Write extends object = QueuedWrite> {
 
   /** False when no screen is waiting to hear. */
   private tell(key: string, outcome: Delivery | ApiError): boolean {
-    this.watchers.get(key)?.(outcome);
-    return this.watchers.delete(key);
+    const isHeard = this.watchers.get(key)?.(outcome) ?? false;
+    this.watchers.delete(key);
+    return isHeard;
   }
 
   private releaseWatchers(): void {

@@ -16,10 +16,10 @@ import { useNavigation } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useConnection } from '@/api/session';
 import { HomeHeading } from '@/features/listings/home-heading';
 import type { Arrival } from '@/features/visits/use-arrival';
 import type { Delivery } from '@/outbox/outbox';
+import { useQueuedWrite } from '@/outbox/use-queued-write';
 import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/form/choice-field';
 import type { FieldProps } from '@/ui/form/field';
@@ -87,7 +87,7 @@ function useUnsentReminder({ control, isSaving }: Form<Opinions>): void {
 
 export function FeedbackForm(props: FeedbackFormProps): ReactElement {
   const { door, doorstep, unsent, newVisitId } = props;
-  const { outbox } = useConnection();
+  const queue = useQueuedWrite();
   const { goBack, dismissTo } = useScreenRouter();
   // Behind a check-in lies the scanner, which would only read the same code again.
   const leave = newVisitId ? () => dismissTo('/buyer/history') : goBack;
@@ -114,7 +114,7 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
       ...opinions.cast(values, { stripUnknown: true }),
       createdAt: new Date().toISOString(),
     };
-    const delivery = await outbox.submit(
+    const delivery = await queue(
       'eventId' in door
         ? { kind: 'feedback', args: { ...given, eventId: door.eventId } }
         : { kind: 'feedbackByCode', args: { ...given, ...door } },

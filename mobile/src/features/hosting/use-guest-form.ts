@@ -1,8 +1,8 @@
 import type { Event } from '@open-house/contract/events/event';
 import { guestIdentity, type GuestIdentity } from '@open-house/contract/visits/visit';
-import { useConnection } from '@/api/session';
 import { useDevice } from '@/device/device';
 import type { Delivery } from '@/outbox/outbox';
+import { useQueuedWrite } from '@/outbox/use-queued-write';
 import { useForm, type Form } from '@/ui/form/use-form';
 
 export const nameOfGuest = ({ guestName }: GuestIdentity): string => guestName ?? 'Anonymous guest';
@@ -17,7 +17,7 @@ export function useGuestForm(
   { id: eventId, listing }: Event,
   { startsAnonymous, onSaved }: GuestFormOptions,
 ): Form<GuestIdentity> {
-  const { outbox } = useConnection();
+  const queue = useQueuedWrite();
   const device = useDevice();
   return useForm({
     schema: guestIdentity,
@@ -25,7 +25,7 @@ export function useGuestForm(
     async onSubmit(guest) {
       const args = { ...guest, eventId, id: device.newId(), checkedInAt: new Date().toISOString() };
       const label = `${nameOfGuest(guest)} at ${listing.address}`;
-      const delivery = await outbox.submit({ kind: 'guest', args }, label);
+      const delivery = await queue({ kind: 'guest', args }, label);
       device.haptics.confirm();
       onSaved(delivery);
     },

@@ -14,8 +14,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useConnection, useUser } from '@/api/session';
+import { useUser } from '@/api/session';
 import { useDevice } from '@/device/device';
+import { useQueuedWrite } from '@/outbox/use-queued-write';
 import { Card } from '@/ui/card';
 import { Choices } from '@/ui/form/choice-field';
 import { Submit } from '@/ui/form/form-screen';
@@ -42,7 +43,7 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
   // A signal that returns must not add answers to a preview that the buyer has already read.
   const [isCurrent] = useState(arrival.isCurrent);
   const { displayName, buyerProfile: profile } = useUser();
-  const { outbox } = useConnection();
+  const queue = useQueuedWrite();
   const device = useDevice();
   const { replace } = useScreenRouter();
   const [chosenQuestions, setChosenQuestions] = useState<Question[]>();
@@ -79,7 +80,7 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
       id: device.newId(),
       checkedInAt: new Date().toISOString(),
     };
-    await outbox.submit(
+    await queue(
       'eventId' in door
         ? { kind: 'checkIn', args: { ...visit, ...door, location: position } }
         : { kind: 'checkInByCode', args: { ...visit, ...door } },
