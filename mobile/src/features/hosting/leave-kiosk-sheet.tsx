@@ -1,49 +1,16 @@
-import { accountsApi } from '@open-house/contract/accounts/endpoints';
-import { isRefusal, refusal, refuse, SIGNED_OUT } from '@open-house/contract/core/errors';
+import { refusal, refuse } from '@open-house/contract/core/errors';
 import { countOf } from '@open-house/contract/core/words';
 import { useState, type ReactElement } from 'react';
-import { useConnection } from '@/api/session';
-import { useEndSession } from '@/features/accounts/sign-out/use-sign-out';
-import { useSafety } from '@/features/safety/use-safety';
 import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
-import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { ForgottenPinSheet } from './forgotten-pin-sheet';
 import { useSetKiosk, type Kiosk } from './kiosk-context';
 import { minutesToWait, PIN_LENGTH, pinInput, tryPin } from './pin-lock';
 
 const WRONG_PIN = refusal(403, 'wrong_pin', "That isn't the PIN.");
-
-/** Signing out shows a guest nothing, so it needs no PIN. */
-function ForgottenPin(): ReactElement {
-  const { call, outbox } = useConnection();
-  const { store } = useSafety();
-  const endSession = useEndSession();
-  const [isExplained, setExplained] = useState(false);
-
-  async function signOut(): Promise<void> {
-    // With no signal the host could not sign in again, and would be left with no panic button.
-    await call(accountsApi.me).catch((error: unknown) => {
-      if (!isRefusal(error, SIGNED_OUT)) throw error;
-    });
-    await Promise.all([store.outbox.flush(), outbox.flush()]);
-    await endSession();
-  }
-
-  if (!isExplained)
-    return (
-      <Button kind="quiet" compact label="Forgot the PIN?" onPress={() => setExplained(true)} />
-    );
-  return (
-    <Notice
-      title="Sign out, then sign in again"
-      text="That ends the kiosk, and no guest's entry is lost. It needs a connection."
-      action={<Button kind="secondary" compact label="Sign out" onPress={signOut} />}
-    />
-  );
-}
 
 interface LeaveKioskSheetProps {
   kiosk: Kiosk;
@@ -52,6 +19,7 @@ interface LeaveKioskSheetProps {
 
 export function LeaveKioskSheet({ kiosk, onClose }: LeaveKioskSheetProps): ReactElement {
   const setKiosk = useSetKiosk();
+  const [isForgotten, setForgotten] = useState(false);
   const form = useForm({ schema: pinInput, onSubmit: ({ pin }) => unlock(pin) });
 
   async function unlock(pin: string): Promise<void> {
@@ -66,6 +34,7 @@ export function LeaveKioskSheet({ kiosk, onClose }: LeaveKioskSheetProps): React
     refuse(wait > 0 ? { ...WRONG_PIN, message } : WRONG_PIN);
   }
 
+  if (isForgotten) return <ForgottenPinSheet eventId={kiosk.event.id} onClose={onClose} />;
   return (
     <Sheet title="For the host" onClose={onClose} footer={<Submit form={form} label="Unlock" />}>
       <TextField
@@ -79,7 +48,7 @@ export function LeaveKioskSheet({ kiosk, onClose }: LeaveKioskSheetProps): React
         autoComplete="off"
         next="submit"
       />
-      <ForgottenPin />
+      <Button kind="quiet" compact label="Forgot the PIN?" onPress={() => setForgotten(true)} />
     </Sheet>
   );
 }

@@ -6,31 +6,23 @@ import { useConfirm } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
 import { rememberSignOut } from './unfinished';
 
-/** Gives a function that signs out with no question, and with or without a signal. */
-export function useEndSession(): () => Promise<void> {
-  const { switchSession } = useSession();
-  const device = useDevice();
-  return async () => {
-    await rememberSignOut(device);
-    await switchSession(null);
-  };
-}
-
 const unsentWarning = (count: number): string =>
   `${countOf(count, 'entry has', 'entries have')} not been sent. Sign-ins and feedback stay on this device, and go out only after you sign in here again.`;
 
-/** The same, after a warning if it would leave anything unsent or anyone unprotected. */
+/** Works with no signal too. It first warns if it would leave anything unsent or anyone unprotected. */
 export function useSignOut(): () => Promise<void> {
   const { outbox, isOffline } = useConnection();
   const safetyWarnings = useSafetyWarnings();
-  const endSession = useEndSession();
+  const { switchSession } = useSession();
+  const device = useDevice();
   const confirm = useConfirm();
   return async () => {
     const unsent = outbox.entries.get().length;
     const message = safetyWarnings.concat(unsent > 0 ? unsentWarning(unsent) : []).join('\n\n');
     if (message && !(await confirm({ title: 'Sign out?', message, action: 'Sign out anyway' })))
       return;
-    await endSession();
+    await rememberSignOut(device);
+    await switchSession(null);
     if (isOffline.get()) toast.info("Signed out. Notifications stop once there's a signal.");
   };
 }
