@@ -6,6 +6,8 @@ import { currentEvent, liveEvents, runningTimer, TIMER_ALERTS_AFTER } from './pl
 const at = (minutes) => later('2037-03-01T18:00:00.000Z', minutes * MINUTE);
 
 const event = (from, length, isTimed = false) => ({
+  id: `${from} for ${length}`,
+  home: { lat: null, lng: null },
   start: at(from),
   end: at(from + length),
   timerDueAt: isTimed ? later(at(from + length), TIMER_ALERTS_AFTER) : null,
@@ -40,4 +42,16 @@ test('a short showing inside a long open house is named only while it lasts', ()
   const [openHouse, showing] = [event(0, 180), event(30, 30)];
   const named = [29, 30, 60, 200].map((minute) => currentEvent([openHouse, showing], at(minute)));
   expect(named).toEqual([openHouse, showing, openHouse, openHouse]);
+});
+
+test('of two events that are on, the position names one, and else the screen does', () => {
+  const earlier = { ...event(0, 180), home: { lat: 42.36, lng: -71.1 } };
+  const newer = { ...event(30, 60), home: { lat: 42.4, lng: -71.1 } };
+  const named = (clues, minute = 45) => currentEvent([earlier, newer], at(minute), clues);
+  const pointAt = ({ home }, minute) => ({ ...home, takenAt: at(minute) });
+
+  expect(named({ point: pointAt(earlier, 40), shownEventId: newer.id })).toBe(earlier);
+  expect(named({ point: pointAt(earlier, 29) })).toBe(newer);
+  expect(named({ shownEventId: earlier.id })).toBe(earlier);
+  expect(named({ shownEventId: newer.id }, 90)).toBe(earlier);
 });

@@ -3,9 +3,12 @@ import { reply } from '../core/reply';
 import { MINUTE, type Instant } from '../core/time';
 import { eventStatusAt } from '../events/event';
 import { listingBrief } from '../listings/listing';
+import { metersBetween } from '../visits/check-in-rules';
 import { ownAlert } from './alert';
+import type { Point } from './whereabouts';
 
 export const MAX_EMERGENCY_CONTACTS = 3;
+const NEAR_METERS = 500;
 
 /** Both count from an event's end. */
 export const TIMER_REMINDS_AFTER = 15 * MINUTE;
@@ -54,9 +57,33 @@ export function runningTimer(events: HostedEvent[], now: Instant): TimedEvent | 
     .sort((a, b) => Date.parse(a.timerDueAt) - Date.parse(b.timerDueAt))[0];
 }
 
-/** Where the agent should be: at the newest event that is still on, else the one that ended last. */
-export function currentEvent(events: HostedEvent[], now: Instant): HostedEvent | undefined {
+interface Clues {
+  point?: Point | null;
+  /** The event whose console or kiosk is open. */
+  shownEventId?: string | null;
+}
+
+/**
+ * Where the agent should be: at an event that is still on, else the one that ended last. Among
+ * several, the phone's position decides, then the screen, then the later start.
+ */
+export function currentEvent(
+  events: HostedEvent[],
+  now: Instant,
+  { point, shownEventId }: Clues = {},
+): HostedEvent | undefined {
   const started = events.filter(({ start }) => start <= now);
-  const newestOn = started.filter(({ end }) => now < end).at(-1);
-  return newestOn ?? started.sort((a, b) => Date.parse(a.end) - Date.parse(b.end)).at(-1);
+  const on = started.filter(({ end }) => now < end);
+  // A point from before the newest start may be at the home that they have left since.
+  const here = point && on.every(({ start }) => start <= point.takenAt) ? point : null;
+  const near = on.filter(
+    ({ home: { lat, lng } }) =>
+      here && lat !== null && lng !== null && metersBetween(here, { lat, lng }) <= NEAR_METERS,
+  );
+  const likely = near.length > 0 ? near : on;
+  return (
+    likely.find(({ id }) => id === shownEventId) ??
+    likely.at(-1) ??
+    started.sort((a, b) => Date.parse(a.end) - Date.parse(b.end)).at(-1)
+  );
 }

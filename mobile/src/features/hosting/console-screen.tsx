@@ -9,6 +9,7 @@ import { usePagedRead, useRead } from '@/api/queries';
 import { EventStatusBadge } from '@/features/events/event-status-badge';
 import { OpenEarlyButton } from '@/features/events/open-early-button';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
+import { useShownEvent } from '@/features/safety/use-shown-event';
 import { AttendeeCard } from '@/features/visits/attendee-card';
 import { Button } from '@/ui/button';
 import { Row, Section } from '@/ui/layout';
@@ -48,6 +49,7 @@ function Console({ event }: { event: Event }): ReactElement {
   const overview = useRead(hostingApi.overview, { eventId }, { keepOffline: true }).data;
   const standIn = viewerPart === 'agent' ? overview?.standIn : null;
   const [isEnlarged, setEnlarged] = useState(false);
+  useShownEvent(eventId);
 
   // A visitor is looking, so no attendee may show around the sheet.
   if (isEnlarged) {
@@ -100,6 +102,9 @@ function Console({ event }: { event: Event }): ReactElement {
       />
       <OpenEarlyButton event={event} />
       {standIn && <Notice text={`Hosted for you by ${standIn.name}, ${standIn.brokerage}.`} />}
+      {viewerPart === 'host' && (
+        <Notice text="You're standing in for the listing's agent. Anonymous visits from before you took over aren't shown." />
+      )}
       {isOpen(event) && !standIn && <SafetyPrompt />}
       <Section title="Attendees">
         <WaitingGuests event={event} />

@@ -151,6 +151,7 @@ export function AlertScreen(): ReactElement {
       <Screen title={TITLE}>
         <Empty
           icon={Hourglass}
+          tone="neutral"
           title="This alert has expired"
           hint="An alert is kept for a day. If you haven't heard from the sender, call them."
         />

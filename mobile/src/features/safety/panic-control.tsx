@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useObserved } from '@/api/session';
 import { Column } from '@/ui/layout';
@@ -16,12 +16,15 @@ import { WatchStatus } from './watch-status';
 export function PanicControl(): ReactElement | null {
   const { panic } = useSafety();
   const firing = useObserved(panic.firing);
+  // A sheet opened during an alert starts with the panel folded, or it would have no room.
+  const [earlier] = useState(firing);
+  const isPanelOpen = firing !== null && firing.isPanelOpen && firing !== earlier;
   const watch = useWatch();
   const { ground, line, surface, danger } = useColors();
   if (!watch) return null;
   const { plan, isHosting, timer, sending } = watch;
   if (!isHosting && !timer && !plan.alert && !sending && !firing?.isPanelOpen) return null;
-  const look = firing?.isPanelOpen
+  const look = isPanelOpen
     ? { backgroundColor: surface, borderTopWidth: space(1), borderColor: danger }
     : { backgroundColor: ground, borderTopWidth: 1, borderColor: line };
 
@@ -36,7 +39,7 @@ export function PanicControl(): ReactElement | null {
         gap={2}
         style={[contentWidth(), { paddingHorizontal: GUTTER, paddingVertical: space(2) }]}
       >
-        {firing?.isPanelOpen ? (
+        {isPanelOpen ? (
           <AlertPanel key={firing.alert.id} firing={firing} watch={watch} />
         ) : (
           <WatchStatus {...watch} />

@@ -59,6 +59,28 @@ test('acceptance 11: a 2-second hold pushes the location and opens the composer,
   expect(device.otherApps.dial).toHaveBeenCalledWith('911');
 });
 
+test('with two events on and no position, the alert names the home whose console is open', async () => {
+  const { agent, event } = await guardedOpenHouse(cast);
+  await cast.event(agent, await cast.listing(agent, { address: '7 Quay Lane' }));
+  const device = await renderApp(agent, `/events/${event.id}/console`);
+  await sees('7 Quay Lane');
+  await fireByScreenReader();
+  expect((await firstText(device)).body).toContain('12 Elm Street');
+  await sees('Push sent');
+});
+
+test('a sheet opened during an alert keeps its room, with the panel one tap away', async () => {
+  const { agent, event } = await guardedOpenHouse(cast);
+  await renderApp(agent, `/events/${event.id}/console`);
+  await fireByScreenReader();
+  await sees('Push sent');
+  await press('Kiosk');
+  await sees('Choose a PIN');
+  expect(screen.getAllByText('Call 911')).toHaveLength(1);
+  await press('Open alert');
+  expect(screen.getAllByText('Call 911')).toHaveLength(2);
+});
+
 test('after a relaunch with no signal and a hung GPS, the composer opens, and the alert follows once', async () => {
   const { agent, dana } = await guardedOpenHouse(cast);
   await agent.call(safetyApi.setTimer, { isOn: true });

@@ -30,6 +30,7 @@ export const newAlertToken = (device: Device): string => device.newId().replaceA
 export class Panic {
   readonly firing = new Observable<Firing | null>(null);
   readonly isInStrangersHands = new Observable(false);
+  readonly shownEventId = new Observable<string | null>(null);
   private openAlertId?: string;
 
   constructor(
@@ -95,8 +96,9 @@ export class Panic {
 
   private async describe(plan: SafetyPlan): Promise<Raising & { point: Point | null }> {
     const firedAt = new Date().toISOString();
-    const event = currentEvent(plan.events, planTime(plan));
     const known = await lastKnownPoint(this.device.location);
+    const clues = { point: known, shownEventId: this.shownEventId.get() };
+    const event = currentEvent(plan.events, planTime(plan), clues);
     return {
       id: this.device.newId(),
       token: newAlertToken(this.device),
