@@ -70,11 +70,11 @@ export const textingApi = defineEndpoints({
   unfinished: {
     method: 'GET',
     path: '/text-runs',
-    summary: 'Your runs in which someone is still waiting, newest first',
+    summary: 'Your runs in which someone can still be texted, newest first',
     access: 'verifiedAgent',
     input: pageInput,
     output: reply.page(unfinishedRun),
-    topics: ['texting'],
+    topics: [...PEOPLE_TOPICS, 'events'],
   },
   run: {
     method: 'GET',

@@ -77,6 +77,9 @@ export type TextSubject = InferType<typeof textSubject>;
 const turn = recipient.shape({ state: reply.oneOf(valuesOf(TURN_STATES)) });
 export type Turn = InferType<typeof turn>;
 
+export const isDue = (turn: Turn): turn is Turn & { phone: string } =>
+  turn.state === 'waiting' && !turn.block && turn.phone !== null;
+
 const runBasics = object({ id: reply.text, kind, listing: listingBrief });
 
 export const unfinishedRun = runBasics.shape({ waiting: reply.number });

@@ -2,7 +2,7 @@ import { formatPhone } from '@open-house/contract/core/phone';
 import { dotted } from '@open-house/contract/core/words';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import { fillMessage, TEMPLATES } from '@open-house/contract/texting/message';
-import { fillingsFor, type TextRun, type Turn } from '@open-house/contract/texting/run';
+import { fillingsFor, isDue, type TextRun, type Turn } from '@open-house/contract/texting/run';
 import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -24,9 +24,6 @@ import { LateHourWarning } from './late-hour-warning';
 import { MessageBubble } from './message-bubble';
 import { TurnButtons } from './turn-buttons';
 import { TurnList } from './turn-list';
-
-const isDue = (turn: Turn): turn is Turn & { phone: string } =>
-  turn.state === 'waiting' && !turn.block && turn.phone !== null;
 
 function tally(turns: Turn[]): string {
   const counts = (['opened', 'copied', 'skipped'] as const).map((wanted) => {

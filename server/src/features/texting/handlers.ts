@@ -2,24 +2,17 @@ import { refuse } from '@open-house/contract/core/errors';
 import { RECORDED_CONSENT_WORDING, TEXT_BLOCKS } from '@open-house/contract/texting/consent';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import { CANNOT_BE_TEXTED, MAX_RECIPIENTS } from '@open-house/contract/texting/run';
-import { sql } from 'kysely';
 import { verifiedAgent } from '../../access/roles';
-import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { contactOwner } from '../contacts/access';
-import { listingBriefOf } from '../listings/brief';
 import { runOwner, subjectAgent } from './access';
 import { storeConsent, storeOptOut } from './consents';
 import { everyoneTextable, pageOfRecipients } from './recipients';
-import { readRun, startRun } from './runs';
+import { pageOfUnfinished, readRun, startRun } from './runs';
 import { readStanding } from './standing';
 import { describeSubject } from './subject';
-
-const WAITING = sql<number>`(
-  select count(*) from text_turns where run_id = text_runs.id and state = 'waiting'
-)`;
 
 export const texting = defineFeature(textingApi, {
   access: { verifiedAgent, subjectAgent, runOwner, contactOwner },
@@ -34,21 +27,7 @@ export const texting = defineFeature(textingApi, {
 
     start: (context) => startRun(context, context.params.subjectId, context.input),
 
-    unfinished: ({ db, caller, input: { cursor } }) =>
-      readPage(
-        db
-          .selectFrom('textRuns')
-          .select([
-            'id',
-            'kind',
-            listingBriefOf('textRuns.listingId').as('listing'),
-            WAITING.as('waiting'),
-          ])
-          .where('agentId', '=', caller.id)
-          .where(WAITING, '>', 0),
-        { by: 'createdAt', id: 'id', direction: 'desc', cursor },
-      ),
-
+    unfinished: (context) => pageOfUnfinished(context, context.input.cursor),
     run: readRun,
 
     mark: (request) =>

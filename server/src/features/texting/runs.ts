@@ -1,4 +1,5 @@
 import { refuseField } from '@open-house/contract/core/errors';
+import type { Page } from '@open-house/contract/core/reply';
 import { eventStatusAt } from '@open-house/contract/events/event';
 import { TEXT_BLOCKS } from '@open-house/contract/texting/consent';
 import type { RunPlan } from '@open-house/contract/texting/endpoints';
@@ -6,14 +7,18 @@ import { findUnfilled } from '@open-house/contract/texting/message';
 import {
   CANNOT_BE_TEXTED,
   fillingsFor,
+  isDue,
   NOTHING_TO_FILL,
   oncePerNumber,
   type Recipient,
   type TextFacts,
   type TextRun,
   type Turn,
+  type UnfinishedRun,
 } from '@open-house/contract/texting/run';
+import type { SignedIn } from '../../access/roles';
 import { findCreated } from '../../db/find-created';
+import { readPage } from '../../db/paging';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import type { RunGrant } from './access';
@@ -99,4 +104,25 @@ export async function readRun(request: Context & RunGrant): Promise<TextRun> {
     facts: factsOf(context),
     turns: people.map(toTurn),
   };
+}
+
+export async function pageOfUnfinished(
+  context: Context & SignedIn,
+  cursor?: string | null,
+): Promise<Page<UnfinishedRun>> {
+  const { db, caller } = context;
+  const runs = db
+    .selectFrom('textRuns')
+    .selectAll()
+    .where('agentId', '=', caller.id)
+    .where('id', 'in', db.selectFrom('textTurns').select('runId').where('state', '=', 'waiting'));
+  const page = await readPage(runs, { by: 'createdAt', id: 'id', direction: 'desc', cursor });
+  const items: UnfinishedRun[] = [];
+  // Each is read whole, since someone who still waits may have opted out or taken an agent.
+  for (const run of page.items) {
+    const { id, kind, listing, turns } = await readRun({ ...context, run });
+    const waiting = turns.filter(isDue).length;
+    if (waiting > 0) items.push({ id, kind, listing, waiting });
+  }
+  return { ...page, items };
 }
