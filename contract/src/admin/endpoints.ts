@@ -13,7 +13,8 @@ export const adminApi = defineEndpoints({
   users: {
     method: 'GET',
     path: '/admin/users',
-    summary: 'Accounts, newest first, by the start of a name or an email, or by a phone number',
+    summary:
+      'Accounts, newest first, by the start of a name, a surname or an email, or by a phone number',
     access: 'admin',
     input: pageInput.shape({ search: text(254) }),
     output: reply.page(listedUser),

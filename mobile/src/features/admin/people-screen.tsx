@@ -47,7 +47,7 @@ export function PeopleScreen(): ReactElement {
           <Empty
             icon={UserSearch}
             title="Nobody matches"
-            hint="Type the start of a first name or an email, or a whole phone number."
+            hint="Type the start of a name, a surname or an email, or a whole phone number."
           />
         }
       >

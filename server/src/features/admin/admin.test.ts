@@ -29,6 +29,13 @@ test('people are found by the start of a name or an email, or by a number, with 
   expect(JSON.stringify(await find())).not.toContain('anonCode');
 });
 
+test('people are found by the start of any part of their name', async () => {
+  const { id } = await cast.buyer({ displayName: "Renée O'Hara-Quintero Jr." });
+  for (const search of ['quint', "o'har", 'Hara-Qui', 'quintero renée'])
+    expect(await find(search)).toMatchObject([{ id }]);
+  for (const search of ['uintero', "\\' & !"]) expect(await find(search)).toEqual([]);
+});
+
 test('a buyer made an agent starts unverified, and is no longer a client', async () => {
   const agent = await cast.agent();
   const buyer = await cast.buyer({ agentCode: agent.agentCode, preapproved: true });

@@ -11,8 +11,11 @@ import { endAgentLink } from '../buyers/agent-link';
 import { announceToAdmins } from './admins';
 
 function matches(search: string): RawBuilder<boolean> {
+  const words = search.replaceAll('-', ' ');
+  const wordsSoFar = sql`(nullif(plainto_tsquery('simple', ${words})::text, '') || ':*')::tsquery`;
   return sql`(
     starts_with(lower(display_name), lower(${search}))
+    or to_tsvector('simple', replace(display_name, '-', ' ')) @@ ${wordsSoFar}
     or starts_with(email, ${search.toLowerCase()})
     or phone = ${parsePhone(search)}
   )`;

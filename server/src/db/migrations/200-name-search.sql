@@ -1,0 +1,1 @@
+create index on users using gin (to_tsvector('simple', replace(display_name, '-', ' ')));
