@@ -13,6 +13,9 @@ interface FormState {
 
 export const FormContext = createContext<FormState>({ values: {} });
 
+// Focus is the one way to scroll to a problem with no script. The first on the page gets it.
+const IN_VIEW = { tabindex: -1, autofocus: true, style: 'outline:0' };
+
 interface FormProps {
   submitLabel: ComponentChildren;
   defaults?: FormValues;
@@ -25,8 +28,7 @@ export function Form({ submitLabel, defaults = {}, children }: FormProps): VNode
   return (
     <form method="post">
       {sent.refusal && (
-        // Focus is the one way to scroll to the problem with no script.
-        <div tabindex={-1} autofocus style="outline:0">
+        <div {...(!sent.refusal.fields && IN_VIEW)}>
           <Notice tone="danger">
             {sent.refusal.fields ? 'Check the fields marked below.' : sent.refusal.message}
           </Notice>
@@ -63,7 +65,7 @@ function useField(name: string, hint?: string): Field {
   return {
     value: values[name],
     note: text ? (
-      <p id={noteId} class={error ? 'small error' : 'small muted'}>
+      <p id={noteId} class={error ? 'small error' : 'small muted'} {...(error ? IN_VIEW : {})}>
         {text}
       </p>
     ) : undefined,

@@ -74,12 +74,12 @@ export const doorPage: PageRoute = {
       <Layout title={`Sign in at ${listing.address}`} styles={SIGN_IN_STYLES}>
         <Photo photoId={listing.coverPhotoId} shape="banner" />
         <header class="tight">
-          <h1 class="title">Welcome to {listing.address}</h1>
+          <h1 class="title">{closed ? listing.address : `Welcome to ${listing.address}`}</h1>
           <p class="small muted">{dotted(formatPlace(listing), formatMoney(listing.price))}</p>
         </header>
         <section class="card" aria-label="Your host">
           {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
-          <p class="caption muted">{agencyNotice(listing.state)}</p>
+          {!closed && <p class="caption muted">{agencyNotice(listing.state)}</p>}
         </section>
         {closed ? (
           <ClosedDoor event={event} reason={closed.message} />

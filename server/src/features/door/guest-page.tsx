@@ -1,7 +1,6 @@
 import { refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
 import { formatMoment, later } from '@open-house/contract/core/time';
-import { dotted } from '@open-house/contract/core/words';
 import { NOT_CHECKED_IN, opinions } from '@open-house/contract/feedback/feedback';
 import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
@@ -86,11 +85,10 @@ export const guestPage: PageRoute = {
           <HomeHeading home={listing} detail={formatMoment(checkedInAt, listing.timeZone)} />
         </a>
         {alerts.map(({ message, sentAt }) => (
-          <Notice
-            tone="warning"
-            title={dotted('An offer was made', formatMoment(sentAt, listing.timeZone))}
-          >
+          <Notice tone="warning" title="An offer was made">
             {message}
+            <br />
+            <span class="caption">{formatMoment(sentAt, listing.timeZone)}</span>
           </Notice>
         ))}
         {(visit ?? form) && (
