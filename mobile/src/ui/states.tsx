@@ -1,4 +1,4 @@
-import { isRefusal, UNREACHABLE } from '@open-house/contract/core/errors';
+import { isRefusal, NOT_ALLOWED, UNREACHABLE } from '@open-house/contract/core/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -41,6 +41,10 @@ export function Empty({ icon, title, hint, tone, action }: EmptyProps): ReactEle
 }
 
 function Failed({ error, onRetry }: { error: unknown; onRetry: Action }): ReactElement {
+  if (isRefusal(error, NOT_ALLOWED)) {
+    const hint = "This isn't open to your account.";
+    return <Empty icon={CircleAlert} tone="neutral" title={NOT_ALLOWED.message} hint={hint} />;
+  }
   const look = isRefusal(error, UNREACHABLE)
     ? ({ icon: CloudOff, tone: 'warning', title: 'No connection' } as const)
     : ({ icon: CircleAlert, tone: 'danger', title: "This didn't load" } as const);

@@ -1,5 +1,5 @@
 import { listingsApi } from '@open-house/contract/listings/endpoints';
-import type { ListingBrief } from '@open-house/contract/listings/listing';
+import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useRead } from '@/api/queries';
@@ -7,7 +7,7 @@ import { LoadedScreen } from '@/ui/screen';
 
 interface RouteListingProps {
   title: string;
-  children: (listing: ListingBrief) => ReactNode;
+  children: (listing: ListingDetail) => ReactNode;
 }
 
 /** Loads the home that the route names, then draws its screen. */

@@ -60,12 +60,17 @@ function Outcome({ kind, event, showingRequest }: HistoryEntry): ReactElement | 
 
 function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
   const { listing, note } = entry;
+  // Someone may visit a home before it is published, and its page would refuse them.
+  const isPublished = listing.status !== 'draft';
   return (
-    <Card onPress={() => router.push(routeOf(entry))} style={{ padding: space(3) }}>
+    <Card
+      onPress={isPublished ? () => router.push(routeOf(entry)) : undefined}
+      style={{ padding: space(3) }}
+    >
       <HomeHeading
         compact
         home={listing}
-        detail={dotted(formatMoney(listing.price), listing.city)}
+        detail={dotted(isPublished && formatMoney(listing.price), listing.city)}
       />
       <Details {...entry} />
       <Outcome {...entry} />

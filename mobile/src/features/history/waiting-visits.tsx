@@ -18,7 +18,7 @@ export function WaitingVisits(): ReactNode {
         key={entry.key}
         icon={CloudUpload}
         title={entry.label}
-        text="Waiting for a signal."
+        text="Saved on this device, and waiting for a signal."
         action={
           <Button
             compact

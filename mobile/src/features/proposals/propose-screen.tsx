@@ -2,7 +2,9 @@ import { usualOpenHouse } from '@open-house/contract/events/days';
 import { isSaleOver } from '@open-house/contract/events/event-rules';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { OffTheMarket } from '@/features/events/off-the-market';
 import { RouteListing } from '@/features/events/route-listing';
@@ -45,15 +47,15 @@ function ProposeForm({ listing }: { listing: ListingBrief }): ReactElement {
 }
 
 export function ProposeScreen(): ReactElement {
+  const isAgent = useUser().role === 'agent';
   return (
     <RouteListing title={TITLE}>
-      {(listing) =>
-        isSaleOver(listing.status) ? (
-          <OffTheMarket title={TITLE} listing={listing} />
-        ) : (
-          <ProposeForm listing={listing} />
-        )
-      }
+      {(listing) => {
+        const isSeller = !isAgent && listing.sellerName !== null;
+        if (!isSeller) return <Redirect href={`/listings/${listing.id}`} />;
+        if (isSaleOver(listing.status)) return <OffTheMarket title={TITLE} listing={listing} />;
+        return <ProposeForm listing={listing} />;
+      }}
     </RouteListing>
   );
 }

@@ -69,7 +69,7 @@ function RequestStanding({ request }: Props): ReactElement {
       <Panes>
         <Pane>
           <Card>
-            <RequestStatusBadge request={request} />
+            {!isOver && <RequestStatusBadge request={request} />}
             <Text size="title" heading={2}>
               {isOver ? 'The showing is over' : HEADLINES[standing]}
             </Text>

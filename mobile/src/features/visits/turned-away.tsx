@@ -23,7 +23,14 @@ export function TurnedAway({ reason, event, onRetry }: TurnedAwayProps): ReactEl
     <Screen
       title={TITLE}
       footer={
-        <Button label="Scan or type the code" onPress={() => router.dismissTo('/buyer/scan')} />
+        event && event.listing.status !== 'draft' ? (
+          <Button
+            label="See this home"
+            onPress={() => router.replace(`/listings/${event.listingId}`)}
+          />
+        ) : (
+          <Button label="Scan or type the code" onPress={() => router.dismissTo('/buyer/scan')} />
+        )
       }
     >
       {event && <EventHome event={event} />}
