@@ -8,7 +8,7 @@ import type { Context } from '../services';
 /** Timed, or all of one day. */
 type When = Span | { day: Day };
 
-export type CalendarEntry = When & {
+type CalendarEntry = When & {
   /** Stable, so that adding an entry again replaces the earlier copy. */
   id: string;
   title: string;

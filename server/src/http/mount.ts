@@ -10,7 +10,7 @@ function sendFile(
   mediaType: string,
   { name, bytes }: FileContent,
 ): FastifyReply {
-  const safeName = encodeURIComponent(name.replace(/[^\p{L}\p{N} ._-]+/gu, ' ').trim());
+  const safeName = encodeURIComponent(name.replace(/[^\p{L}\p{N}._-]+/gu, ' ').trim());
   const disposition = mediaType.startsWith('image/') ? 'inline' : 'attachment';
   return response
     .type(mediaType)
