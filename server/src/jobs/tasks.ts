@@ -1,13 +1,13 @@
 import { parseCronItems, type ParsedCronItem, type TaskList } from 'graphile-worker';
 import { features } from '../features';
 import type { Services } from '../services';
+import { inBulkTurn } from './bulk';
 import type { AnyJob } from './job';
 
 export const ALL_JOBS = Object.values(features).flatMap((feature) => feature.jobs ?? []);
 
 export function taskList(services: Services, jobs = ALL_JOBS): TaskList {
   const tasks: TaskList = {};
-  let lastBulkRun = Promise.resolve();
   for (const job of jobs) {
     tasks[job.name] = (payload, { job: { attempts, max_attempts } }) => {
       const run = (): Promise<void> =>
@@ -15,7 +15,7 @@ export function taskList(services: Services, jobs = ALL_JOBS): TaskList {
           { now: services.clock.now(), isLastAttempt: attempts >= max_attempts, ...services },
           payload as never,
         );
-      return job.isBulk ? (lastBulkRun = lastBulkRun.then(run, run)) : run();
+      return job.isBulk ? inBulkTurn(run) : run();
     };
   }
   return tasks;

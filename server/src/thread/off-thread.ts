@@ -2,6 +2,7 @@ import { refuse, TOO_LARGE, type ApiError } from '@open-house/contract/core/erro
 import { Piscina } from 'piscina';
 import type { Tasks } from './tasks';
 
+/** Bytes given as an argument are moved, not copied, so the caller cannot read them again. */
 export type OffThread = <Name extends keyof Tasks>(
   name: Name,
   ...args: Parameters<Tasks[Name]>
@@ -18,6 +19,9 @@ export interface Outcome {
 }
 
 const TOO_MUCH_AT_ONCE = { ...TOO_LARGE, message: 'That is too much at once. Try it in parts.' };
+
+const isWholeBuffer = (arg: unknown): arg is Uint8Array<ArrayBuffer> =>
+  arg instanceof Uint8Array && arg.byteLength === arg.buffer.byteLength;
 
 function explainExhaustion(error: NodeJS.ErrnoException): never {
   if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') refuse(TOO_MUCH_AT_ONCE);
@@ -38,7 +42,10 @@ export function startThreads(entry: URL): OffThread {
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },
   });
   return async (name, ...args) => {
-    const { result, refusal } = await pool.run({ name, args }).catch(explainExhaustion);
+    const transferList = (args as unknown[]).filter(isWholeBuffer).map(({ buffer }) => buffer);
+    const { result, refusal } = await pool
+      .run({ name, args }, { transferList })
+      .catch(explainExhaustion);
     return refusal ? refuse(refusal, refusal.fields) : (result as never);
   };
 }

@@ -59,11 +59,11 @@ export function planHome(
   if (!saved && !facts.status && !unread.has('status'))
     warnings.push('Not published, because it has no status.');
   return {
+    given,
+    saved,
     ...merged,
     ...events,
     warnings,
-    given,
-    saved,
     outcome: saved ? (hasChanged ? 'updated' : 'unchanged') : 'created',
   };
 }

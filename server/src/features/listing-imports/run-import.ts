@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { refuseField } from '@open-house/contract/core/errors';
 import { NO_LISTING_COLUMNS } from '@open-house/contract/listing-imports/endpoints';
 import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
@@ -30,6 +31,8 @@ export async function runImport(request: ImportRequest, file: ListingFile): Prom
       atomically(request, async (context) => {
         await recordProgress(context, share);
         const batch = await planBatch(context, file, homes);
+        // Planning and saving each hold the thread for a few milliseconds.
+        await setTimeout();
         await savePlans(context, agentId, batch.plans);
         return batch;
       }),

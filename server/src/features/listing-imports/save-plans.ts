@@ -17,15 +17,15 @@ export async function savePlans(context: Context, agentId: string, plans: Plan[]
   const { now } = context;
   const writes = plans
     .filter(({ outcome }) => outcome !== 'unchanged')
-    .map((plan) => ({ ...plan, id: plan.saved?.id ?? randomUUID() }));
+    .map((plan) => ({ id: plan.saved?.id ?? randomUUID(), ...plan }));
   if (writes.length === 0) return;
 
   const listings = writes.map(({ id, home, saved, given }) => {
     const isRelisted = saved && isOnMarket(home.status) && !isOnMarket(saved.status);
     return {
-      ...factsOf(home),
       id,
       agentId,
+      ...factsOf(home),
       mlsNumber: saved?.mlsNumber ?? given.mlsNumber ?? null,
       timeZone: timeZoneOf(home),
       relistedAt: isRelisted ? now : (saved?.relistedAt ?? null),

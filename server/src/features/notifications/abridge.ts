@@ -1,6 +1,7 @@
 import type { Notification } from '@open-house/contract/notifications/notification';
 
 function cut(text: string, mostCharacters: number): string {
+  if (text.length <= mostCharacters) return text;
   const characters = [...text];
   return characters.length > mostCharacters
     ? `${characters.slice(0, mostCharacters - 1).join('')}…`

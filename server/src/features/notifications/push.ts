@@ -1,4 +1,5 @@
 import { KIND_OF } from '@open-house/contract/notifications/kinds';
+import type { Notification } from '@open-house/contract/notifications/notification';
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import { batchesOf } from '../../jobs/batches';
@@ -18,13 +19,13 @@ export interface PushOptions {
   watcherId?: string;
 }
 
-type UnsentPush = NotificationRow & { token: string; sessionId: string };
+type UnsentPush = Notification & { token: string; sessionId: string };
 
 function readUnsent({ db }: Context, notificationIds: string[]): Promise<UnsentPush[]> {
   return db
     .selectFrom('notifications')
     .innerJoin('pushTokens', 'pushTokens.userId', 'notifications.userId')
-    .selectAll('notifications')
+    .select(['id', 'type', 'title', 'body', 'route', 'data', 'createdAt', 'readAt'])
     .select(['token', 'sessionId'])
     .where('id', '=', anyOf(notificationIds))
     .where('sessionId', '<>', sql<string>`all(pushed_to)`)

@@ -4,9 +4,11 @@ import { formatPeriod, NO_SELLER, type Report } from '@open-house/contract/repor
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import { sql } from 'kysely';
 import { findCreated } from '../../db/find-created';
+import { batchesOf } from '../../jobs/batches';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
+import { VISITS_PER_STEP } from '../visits/attendees';
 import { draftReport, type DraftRequest } from './draft';
 import { readSentReport } from './sent-reports';
 
@@ -50,7 +52,8 @@ export async function sendReport(
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await freezeVisits(context, id, draft.visitors);
+    for (const some of batchesOf(draft.visitors, VISITS_PER_STEP))
+      await freezeVisits(context, id, some);
     await notify(context, [sellerId], {
       type: 'report_ready',
       title: `Your report on ${listing.address} is ready`,

@@ -3,10 +3,16 @@ import type { Report, ReportCard } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
+import { batchesOf } from '../../jobs/batches';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import { listingBriefOf } from '../listings/brief';
-import { allAttendees, pageOfAttendees, type VisitScope } from '../visits/attendees';
+import {
+  allAttendees,
+  pageOfAttendees,
+  VISITS_PER_STEP,
+  type VisitScope,
+} from '../visits/attendees';
 import type { ReportGrant } from './access';
 import { buyersAgentsOf } from './buyers-agents';
 import { rangeOf, type WholeReport } from './draft';
@@ -34,7 +40,10 @@ async function asSent({ db, report }: ReportRequest, visitors: Attendee[]): Prom
 
 export async function readSentReport(context: ReportRequest): Promise<Report & WholeReport> {
   const { report, listing } = context;
-  const visitors = await asSent(context, await allAttendees(context, scopeOf(context), 'seller'));
+  const everyone = await allAttendees(context, scopeOf(context), 'seller');
+  const visitors: Attendee[] = [];
+  for (const some of batchesOf(everyone, VISITS_PER_STEP))
+    visitors.push(...(await asSent(context, some)));
   return {
     ...report,
     listing: { ...listing, price: report.price, timeZone: report.timeZone },

@@ -13,6 +13,8 @@ import type { Side } from '../listings/access';
 import { ownedVisits } from './owners';
 import type { VisitRow } from './tables';
 
+/** Of a long list, how many are worked on before other requests get their turn. */
+export const VISITS_PER_STEP = 100;
 const LATE_AFTER = 2 * MINUTE;
 const DELETED_ACCOUNT_LABEL = 'Former user';
 const BY_ARRIVAL = { by: 'visits.checkedInAt', id: 'visits.id' };
@@ -111,13 +113,12 @@ export async function allAttendees(
 ): Promise<Attendee[]> {
   const attendees: Attendee[] = [];
   let cursor: string | null = null;
-  // Page by page, so that a large report does not hold up other requests.
   do {
     const page: Page<VisitToShow> = await readPage(selectVisits(db, scope), {
       ...BY_ARRIVAL,
       direction: 'asc',
       cursor,
-      size: 200,
+      size: VISITS_PER_STEP,
     });
     attendees.push(...page.items.map((visit) => toAttendee(visit, side)));
     cursor = page.nextCursor;
