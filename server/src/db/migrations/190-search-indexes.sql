@@ -15,6 +15,22 @@ alter table listings
   add layout text collate "C" not null
     generated always as (type || room_step(beds)::text || room_step(baths)::text) stored;
 
+-- No open house of the home ends later. It spares a search from looking up most homes' events.
+alter table listings add open_until timestamptz;
+update listings set open_until = last_end
+from (select listing_id, max("end") as last_end from events where type = 'open_house' group by 1) open
+where id = listing_id;
+
+create function extend_open_until() returns trigger language plpgsql as $$
+begin
+  update listings set open_until = new."end"
+  where id = new.listing_id and (open_until is null or open_until < new."end");
+  return null;
+end $$;
+
+create trigger extend_open_until after insert or update of "end", type on events
+for each row when (new.type = 'open_house') execute function extend_open_until();
+
 -- Every layout that has this type, if one is given, and could have this many rooms or more.
 create function layouts_from(wanted text, beds int, baths float8) returns setof text
 language plpgsql immutable as $$
@@ -29,26 +45,26 @@ end $$;
 -- Every filter is a key, since an index tests its keys many times as fast as included columns.
 -- Those by date hold the price as cents, so that the planner cannot swap one order for the other.
 create index search_by_date on listings
-  (listed_at, id, cents, bed_count, bath_count, type, state) where status = 'active';
+  (listed_at, id, cents, bed_count, bath_count, type, state, open_until) where status = 'active';
 create index search_by_price on listings
-  (price, id, bed_count, bath_count, type, state) where status = 'active';
+  (price, id, bed_count, bath_count, type, state, open_until) where status = 'active';
 create index search_city_by_date on listings
-  (city_key, listed_at, id, cents, bed_count, bath_count, type, state) where status = 'active';
+  (city_key, listed_at, id, cents, bed_count, bath_count, type, state, open_until) where status = 'active';
 create index search_city_by_price on listings
-  (city_key, price, id, bed_count, bath_count, type, state) where status = 'active';
+  (city_key, price, id, bed_count, bath_count, type, state, open_until) where status = 'active';
 create index search_zip_by_date on listings
-  (zip, listed_at, id, cents, bed_count, bath_count, type, state) where status = 'active';
+  (zip, listed_at, id, cents, bed_count, bath_count, type, state, open_until) where status = 'active';
 create index search_zip_by_price on listings
-  (zip, price, id, bed_count, bath_count, type, state) where status = 'active';
+  (zip, price, id, bed_count, bath_count, type, state, open_until) where status = 'active';
 
 create index search_by_layout on listings
-  (layout, price, id, bed_count, bath_count, type, state)
+  (layout, price, id, bed_count, bath_count, type, state, open_until)
   include (listed_at) where status = 'active';
 create index search_state_by_layout on listings
-  ((state || layout), price, id, bed_count, bath_count, type, state)
+  ((state || layout), price, id, bed_count, bath_count, type, state, open_until)
   include (listed_at, layout) where status = 'active';
 create index search_city_by_layout on listings
-  ((city_key || layout), price, id, bed_count, bath_count, type, state)
+  ((city_key || layout), price, id, bed_count, bath_count, type, state, open_until)
   include (listed_at, layout, city_key) where status = 'active';
 
 -- One home in 256. Counting these finds a place far down an order without going there.

@@ -9,8 +9,8 @@ import { prepare } from '../../db/prepare';
 import type { Context } from '../../services';
 import { selectCards } from '../listings/card';
 import { askedFrom, type Area } from './conditions';
-import { shortlist, shortlistWithEvent, type SearchPaging } from './shortlist';
-import { isWeekendOpenHouse, weekendOf, type Weekend } from './weekend';
+import { shortlist, shortlistOpenOn, type SearchPaging } from './shortlist';
+import { weekendOf, type Weekend } from './weekend';
 
 const ORDERS = {
   newest: { by: 'listedAt', direction: 'desc', afterKey: sql`after_key::timestamptz` },
@@ -36,12 +36,13 @@ function finderOf({ area, sort, isFirstPage, openThisWeekend }: Kind): Finder {
     size: SEARCH_PAGE_SIZE,
   };
   const readPages = prepare(({ searches, ...weekend }: Weekend & { searches: string }, db) => {
-    const ids = openThisWeekend
-      ? shortlistWithEvent(area, paging, isWeekendOpenHouse(weekend))
-      : shortlist(area, paging);
-    const cards = selectCards({ db, now: weekend.now }).where(sql<boolean>`id = any(${ids})`);
+    const ids = openThisWeekend ? shortlistOpenOn(area, paging, weekend) : shortlist(area, paging);
+    const cards = selectCards({ db, now: weekend.now }).where(sql<boolean>`id = any(picked.ids)`);
     const page = selectPage(cards, { ...paging, by: `listings.${paging.by}` });
-    return db.selectFrom(askedFrom(searches).as('asked')).select(jsonArrayFrom(page).as('cards'));
+    return db
+      .selectFrom(askedFrom(searches).as('asked'))
+      .crossJoinLateral(sql`(select ${ids} as ids offset 0)`.as('picked'))
+      .select(jsonArrayFrom(page).as('cards'));
   });
 
   return gather(async ({ db, now }, searches) => {

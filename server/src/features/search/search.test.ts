@@ -82,7 +82,8 @@ test('"open this weekend" means an open house on the coming Saturday or Sunday t
   await open('cambridge', '06T21:00');
   await open('cambridge', '14T12:00');
   const saturday = await open('boston', '07T11:00');
-  await open('maine', '08T20:00');
+  const moved = { start: at('08T20:00'), end: at('08T22:00') };
+  await agent.call(eventsApi.update, { eventId: (await open('maine', '03T12:00')).id, ...moved });
   await open('lot', '07T11:00', { type: 'private' });
   await agent.call(eventsApi.cancel, { eventId: (await open('florida', '08T12:00')).id });
 

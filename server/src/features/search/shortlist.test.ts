@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
+import { findListings } from './find-listings';
 import { WALK } from './shortlist';
 
 const { server, cast } = useTestServer();
@@ -60,6 +61,15 @@ function byHand({
 
 const perhaps = (...values) => fc.option(fc.constantFrom(...values), { freq: 2 });
 
+test('searches that arrive together each get their own homes', async () => {
+  const searches = [0, 2, 8, 11, 20].map((minBeds) => ({ city: 'Salem', minBeds }));
+  const context = { ...server, now: server.clock.now() };
+  const pages = await Promise.all(searches.map((search) => findListings(context, search)));
+  expect(pages.map(({ items }) => items.map(({ id }) => id))).toEqual(
+    searches.map((search) => byHand(search).slice(0, SEARCH_PAGE_SIZE)),
+  );
+});
+
 test('two pages of any search, common or rare, are what filtering every home gives', async () => {
   const searches = fc.record({
     place: fc.constantFrom(
@@ -68,6 +78,7 @@ test('two pages of any search, common or rare, are what filtering every home giv
       { city: 'Boston', state: 'NH' },
       { state: 'NH' },
       { zip: '01970' },
+      { zip: '01970', city: 'Salem' },
     ),
     type: perhaps('single', 'condo', 'land'),
     minPrice: perhaps('100', '300'),

@@ -11,7 +11,7 @@ import {
   type Condition,
   type SortKey,
 } from './conditions';
-import { hasEvent } from './weekend';
+import { isOpenOn, isWeekendOpenHouse, type Weekend } from './weekend';
 
 /** About how many homes a search looks at in order before it treats its matches as rare. */
 export const WALK = { city: 2_500, state: 20_000, anywhere: 20_000 };
@@ -84,21 +84,22 @@ export function shortlist(
   )`;
 }
 
-/** The same, of homes with such an event. While those events are few, it starts from them. */
-export function shortlistWithEvent(
+/** The same, of homes that are open that weekend. While its open houses are few, it starts from them. */
+export function shortlistOpenOn(
   area: Area,
   paging: SearchPaging,
-  isWanted: Condition,
+  weekend: Weekend,
 ): RawBuilder<string[]> {
-  const byWalking = shortlist(area, paging, hasEvent(isWanted));
+  const byWalking = shortlist(area, paging, isOpenOn(weekend));
   if (area === 'zip') return byWalking;
+  const isWanted = isWeekendOpenHouse(weekend);
   return sql`case
     when exists (select from events where ${isWanted} order by start offset ${sql.lit(FEW_EVENTS)})
     then ${byWalking}
     else array(
-      select home.id from events, lateral (
-        select id from listings where id = listing_id and ${matchesAll(area, paging.by)} offset 0
-      ) home where ${isWanted}
+      select id from (select listing_id from events where ${isWanted}) open,
+        lateral (select * from listings where id = listing_id offset 0) listings
+      where ${matchesAll(area, paging.by)}
     )
   end`;
 }

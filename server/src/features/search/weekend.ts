@@ -33,6 +33,8 @@ export function isWeekendOpenHouse({ now, saturday, monday }: Weekend): Conditio
 }
 
 /** True of a row named `listings`. Unlike `exists`, it is never planned as a join of whole tables. */
-export function hasEvent(isWanted: Condition): Condition {
-  return sql`(select true from events where listing_id = listings.id and ${isWanted} limit 1)`;
+export function isOpenOn(weekend: Weekend): Condition {
+  return sql`open_until > greatest(${weekend.now}::timestamptz, ${weekend.saturday}) and (
+    select true from events where listing_id = listings.id and ${isWeekendOpenHouse(weekend)} limit 1
+  )`;
 }
