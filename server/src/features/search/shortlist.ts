@@ -68,8 +68,8 @@ export function shortlist(
         and is_landmark(id)
       ${inOrder} offset ${sql.lit(landmarks)} limit 1
     ), found as (${walk(isOnWalk)}), rare as (
-      select id from layouts_from(asked.type, min_beds, min_baths) wanted, lateral (
-        select id, price, listed_at from listings
+      select listings.* from layouts_from(asked.type, min_beds, min_baths) wanted, lateral (
+        select id, price, listed_at, open_until from listings
         where ${allOf(remains, HAS_WANTED_LAYOUT[area], IS_IN_PRICE_RANGE.price, HAS_FACTS)}
         ${by === 'price' ? sql`and ${allOf(lastCheck)} ${inOrder} limit ${enough}` : sql`offset 0`}
       ) listings
