@@ -23,6 +23,9 @@ export interface Place {
 
 type Placed<Row> = Row & { pagePlace: string };
 
+export const toCursor = (place: string | null | undefined): string | null =>
+  place ? Buffer.from(place).toString('base64url') : null;
+
 export function readCursor(cursor: string | null | undefined): Place {
   if (!cursor) return {};
   const place = Buffer.from(cursor, 'base64url').toString();
@@ -57,19 +60,13 @@ export function selectPage<DB, TB extends keyof DB, Row>(
     .$castTo();
 }
 
-export function toPage<Row>(rows: Placed<Row>[], size = PAGE_SIZE): Page<Row> {
-  const last = rows.length > size ? rows[size - 1] : undefined;
-  return {
-    items: rows.slice(0, size),
-    nextCursor: last ? Buffer.from(last.pagePlace).toString('base64url') : null,
-  };
-}
-
 /** Pages by key, not by offset, so that a deep page is as quick as the first and skips no row. */
 export async function readPage<DB, TB extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, TB, Row>,
   { cursor, ...paging }: Paging & { cursor: string | null | undefined },
 ): Promise<Page<Row>> {
+  const { size = PAGE_SIZE } = paging;
   const rows = await selectPage(query, { ...paging, ...readCursor(cursor) }).execute();
-  return toPage(rows as Placed<Row>[], paging.size);
+  const items = rows.slice(0, size) as Placed<Row>[];
+  return { items, nextCursor: rows.length > size ? toCursor(items.at(-1)?.pagePlace) : null };
 }

@@ -6,8 +6,10 @@ import type {
   Output,
   Params,
 } from '@open-house/contract/core/endpoint';
+import type { Page } from '@open-house/contract/core/reply';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { AccessRule } from '../access/rule';
+import type { WrittenPage } from '../db/written-page';
 import type { AnyJob } from '../jobs/job';
 import type { Context, Services } from '../services';
 
@@ -19,12 +21,14 @@ export type HandlerContext<E extends Endpoint> = Context & {
   response: FastifyReply;
 } & (E extends { upload: object } ? { file: FileContent } : object);
 
+type Result<Reply> = Reply | (Reply extends Page<infer Item> ? WrittenPage<Item> : never);
+
 type RulesFor<Api extends Endpoints> = Record<Api[keyof Api]['access'], AccessRule>;
 
 type Handlers<Api extends Endpoints, Rules extends RulesFor<Api>> = {
   [Name in keyof Api]: (
     context: HandlerContext<Api[Name]> & Awaited<ReturnType<Rules[Api[Name]['access']]>>,
-  ) => Output<Api[Name]> | Promise<Output<Api[Name]>>;
+  ) => Result<Output<Api[Name]>> | Promise<Result<Output<Api[Name]>>>;
 };
 
 interface Extras {

@@ -1,11 +1,10 @@
-import type { Page } from '@open-house/contract/core/reply';
-import type { ListingCard } from '@open-house/contract/listings/listing';
+import { listingCard, type ListingCard } from '@open-house/contract/listings/listing';
 import { SEARCH_PAGE_SIZE, type Search } from '@open-house/contract/search/endpoints';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { gather } from '../../db/gather';
-import { readCursor, selectPage, toPage, type Place } from '../../db/paging';
+import { readCursor, type Place } from '../../db/paging';
 import { prepare } from '../../db/prepare';
+import { selectPageText, WrittenPage } from '../../db/written-page';
 import type { Context } from '../../services';
 import { selectCards } from '../listings/card';
 import { askedFrom, type Area } from './conditions';
@@ -26,7 +25,7 @@ interface Kind {
   openThisWeekend: boolean;
 }
 
-type Finder = (context: Context, search: Search & Place) => Promise<Page<ListingCard>>;
+type Finder = (context: Context, search: Search & Place) => Promise<WrittenPage<ListingCard>>;
 
 function finderOf({ area, sort, isFirstPage, openThisWeekend }: Kind): Finder {
   const paging: SearchPaging = {
@@ -38,17 +37,18 @@ function finderOf({ area, sort, isFirstPage, openThisWeekend }: Kind): Finder {
   const readPages = prepare(({ searches, ...weekend }: Weekend & { searches: string }, db) => {
     const ids = openThisWeekend ? shortlistOpenOn(area, paging, weekend) : shortlist(area, paging);
     const cards = selectCards({ db, now: weekend.now }).where(sql<boolean>`id = any(picked.ids)`);
-    const page = selectPage(cards, { ...paging, by: `listings.${paging.by}` });
+    const page = selectPageText(cards, { ...paging, by: `listings.${paging.by}` }, listingCard);
     return db
       .selectFrom(askedFrom(searches).as('asked'))
       .crossJoinLateral(sql`(select ${ids} as ids offset 0)`.as('picked'))
-      .select(jsonArrayFrom(page).as('cards'));
+      .crossJoinLateral(page.as('found'))
+      .selectAll('found');
   });
 
   return gather(async ({ db, now }, searches) => {
     const weekend = openThisWeekend ? weekendOf(now) : { now };
     const pages = await readPages(db, { searches: JSON.stringify(searches), ...weekend });
-    return pages.map(({ cards }) => toPage<ListingCard>(cards, SEARCH_PAGE_SIZE));
+    return pages.map((page) => new WrittenPage(page));
   });
 }
 
@@ -58,7 +58,7 @@ export function findListings(
   context: Context,
   search: Search,
   cursor: string | null | undefined,
-): Promise<Page<ListingCard>> {
+): Promise<WrittenPage<ListingCard>> {
   const kind: Kind = {
     area: (['zip', 'city', 'state'] as const).find((name) => search[name]) ?? 'anywhere',
     sort: search.sort ?? 'newest',

@@ -2,6 +2,7 @@ import { HOUR, later } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { listingCard } from '@open-house/contract/listings/listing';
 import { searchApi } from '@open-house/contract/search/endpoints';
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
@@ -100,6 +101,15 @@ test('"open this weekend" means an open house on the coming Saturday or Sunday t
   expect(await openAt(saturday.end)).toEqual(['maine']);
   expect(await openAt(at('08T21:00'))).toEqual(['maine']);
   expect(await openAt(at('09T06:00'))).toEqual(['cambridge']);
+});
+
+test("a result has a card's fields and no others, and its text stays text", async () => {
+  const address = '1 "Quay" \\ Ñ </script>';
+  await cast.listing(agent, { address, zip: '02999', price: '500000.50' });
+  const [card] = (await search({ zip: '02999' })).items;
+  expect(card).toMatchObject({ address, price: '500000.50' });
+  expect(listingCard.noUnknown().validateSync(card, { strict: true })).toBe(card);
+  await agent.call(listingsApi.update, { listingId: card.id, status: 'withdrawn' });
 });
 
 test('a draft counts as new from the day that it is published', async () => {

@@ -65,7 +65,7 @@ test('searches that arrive together each get their own homes', async () => {
   const searches = [0, 2, 8, 11, 20].map((minBeds) => ({ city: 'Salem', minBeds }));
   const context = { ...server, now: server.clock.now() };
   const pages = await Promise.all(searches.map((search) => findListings(context, search)));
-  expect(pages.map(({ items }) => items.map(({ id }) => id))).toEqual(
+  expect(pages.map(({ json }) => JSON.parse(json).items.map(({ id }) => id))).toEqual(
     searches.map((search) => byHand(search).slice(0, SEARCH_PAGE_SIZE)),
   );
 });
