@@ -108,10 +108,13 @@ test('a listing typed in the app gains only what it lacks', async () => {
   expect((await listings())[1]).toMatchObject({ price: '610000', yearBuilt: 1910, lat: 42.3656 });
 });
 
-test('a corrected address does not keep the coordinates of the wrong house', async () => {
-  await run(csvOf({ Address: '120 Elm Street' }));
-  expect(await listings()).toMatchObject([{ address: '120 Elm Street', lat: null, lng: null }]);
-});
+test.each([{ Address: '120 Elm Street' }, { Zip: '02141' }])(
+  'a home corrected to %o does not keep the coordinates of the wrong house',
+  async (cells) => {
+    expect(await run(csvOf(cells))).toMatchObject({ updated: 1 });
+    expect(await listings()).toMatchObject([{ lat: null, lng: null }]);
+  },
+);
 
 test('an open house that was moved or cancelled in the app does not come back', async () => {
   const [{ id: eventId, start, end }] = await events();

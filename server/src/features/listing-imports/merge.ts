@@ -1,5 +1,6 @@
 import { isOnMarket } from '@open-house/contract/listings/listing';
-import { EDITABLE_FACTS, placeKey, type EditableFact, type Facts, type Home } from './facts';
+import { hasMoved } from '../listings/has-moved';
+import { EDITABLE_FACTS, type EditableFact, type Facts, type Home } from './facts';
 
 export interface Merge {
   home: Home;
@@ -14,9 +15,9 @@ const isEdited = (saved: Home, imported: Facts, name: keyof Home): boolean =>
 
 /** Coordinates belong to an address, and an agent's "I'm at the property" beats a file's. */
 function positionFor(home: Home, saved: Home, imported: Facts, file: Facts): Partial<Home> {
-  const isFilesPlace = file.lat !== undefined && placeKey({ ...home, ...file }) === placeKey(home);
+  const isFilesPlace = file.lat !== undefined && !hasMoved(home, file);
   const files = { lat: file.lat, lng: file.lng };
-  if (placeKey(home) !== placeKey(saved)) return isFilesPlace ? files : { lat: null, lng: null };
+  if (hasMoved(saved, home)) return isFilesPlace ? files : { lat: null, lng: null };
   return isFilesPlace && (saved.lat === null || !isEdited(saved, imported, 'lat')) ? files : {};
 }
 

@@ -14,19 +14,10 @@ import { atomically, type Context } from '../../services';
 import { readAgentRegions } from '../agents/regions';
 import { holdPhotos } from '../photos/prune';
 import { afterListingsChange } from './after-change';
+import { hasMoved } from './has-moved';
 import { lockListing } from './lock-listing';
 import type { ListingRow } from './tables';
 import { timeZoneOf } from './time-zone';
-
-// Boston has several Washington Streets, which only the ZIP tells apart.
-const ADDRESS_PARTS = ['address', 'city', 'state', 'zip'] as const;
-
-/** A missing ZIP filled in, or a change of letter case, is still the same house. */
-function hasMoved(saved: ListingRow, input: Partial<ListingInput>): boolean {
-  return ADDRESS_PARTS.some(
-    (part) => saved[part] && input[part] && saved[part].toLowerCase() !== input[part].toLowerCase(),
-  );
-}
 
 async function checkRules(context: Context, home: ListingInput, saved?: ListingRow): Promise<void> {
   const wasOnMarket = saved !== undefined && isOnMarket(saved.status);
