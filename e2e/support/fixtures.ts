@@ -63,6 +63,10 @@ export const test = base.extend({
       );
       await context.addInitScript(catchOutgoingLinks);
       const page = Object.assign(await context.newPage(), { faults });
+      // A toast stays for as long as the pointer rests on it.
+      await page.addLocatorHandler(page.locator('[data-sonner-toaster]:hover li').first(), () =>
+        page.mouse.move(0, 0),
+      );
       await (person ? visitSignedIn(page, server.url, person, path) : page.goto(path));
       return page;
     });
