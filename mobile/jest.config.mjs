@@ -32,10 +32,10 @@ const project = (platform) => ({
     ],
   },
   moduleNameMapper: {
-'^@/(.*)$': '<rootDir>/src/$1',
-// The smaller build is an ES module only, which Jest cannot require.
-'^libphonenumber-js/min/es6$': 'libphonenumber-js/min',
-},
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The smaller build is an ES module only, which Jest cannot require.
+    '^libphonenumber-js/min/es6$': 'libphonenumber-js/min',
+  },
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',

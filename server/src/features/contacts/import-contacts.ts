@@ -7,11 +7,7 @@ import { fileContacts, type Filing } from './file-contacts';
 
 const NO_ROOM = 'Already on file, with no room for more notes or tags.';
 
-async function filePeople(
-  context: Context,
-  agentId: string,
-  people: Usable[],
-): Promise<Filing[]> {
+async function filePeople(context: Context, agentId: string, people: Usable[]): Promise<Filing[]> {
   const stopped = people.flatMap(
     ({ hasOptedOut, details }) => (hasOptedOut && details.phone) || [],
   );
