@@ -2,7 +2,7 @@ import { performance, type EventLoopUtilization } from 'node:perf_hooks';
 import { setTimeout } from 'node:timers/promises';
 
 /** Past this share of the thread's time, requests begin to queue. */
-const BUSY = 0.4;
+const BUSY = 0.45;
 const REST_MS = 10;
 const MOST_RESTS = 10;
 

@@ -4,11 +4,10 @@ import { formatPeriod, NO_SELLER, type Report } from '@open-house/contract/repor
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import { sql } from 'kysely';
 import { findCreated } from '../../db/find-created';
-import { batchesOf } from '../../jobs/batches';
+import { inSteps } from '../../jobs/steps';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
-import { VISITS_PER_STEP } from '../visits/attendees';
 import { draftReport, type DraftRequest } from './draft';
 import { readSentReport } from './sent-reports';
 
@@ -52,8 +51,7 @@ export async function sendReport(
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    for (const some of batchesOf(draft.visitors, VISITS_PER_STEP))
-      await freezeVisits(context, id, some);
+    for await (const some of inSteps(draft.visitors)) await freezeVisits(context, id, some);
     await notify(context, [sellerId], {
       type: 'report_ready',
       title: `Your report on ${listing.address} is ready`,

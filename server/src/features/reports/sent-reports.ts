@@ -3,16 +3,11 @@ import type { Report, ReportCard } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
-import { batchesOf } from '../../jobs/batches';
+import { inSteps } from '../../jobs/steps';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import { listingBriefOf } from '../listings/brief';
-import {
-  allAttendees,
-  pageOfAttendees,
-  VISITS_PER_STEP,
-  type VisitScope,
-} from '../visits/attendees';
+import { allAttendees, pageOfAttendees, type VisitScope } from '../visits/attendees';
 import type { ReportGrant } from './access';
 import { buyersAgentsOf } from './buyers-agents';
 import { rangeOf, type WholeReport } from './draft';
@@ -42,8 +37,7 @@ export async function readSentReport(context: ReportRequest): Promise<Report & W
   const { report, listing } = context;
   const everyone = await allAttendees(context, scopeOf(context), 'seller');
   const visitors: Attendee[] = [];
-  for (const some of batchesOf(everyone, VISITS_PER_STEP))
-    visitors.push(...(await asSent(context, some)));
+  for await (const some of inSteps(everyone)) visitors.push(...(await asSent(context, some)));
   return {
     ...report,
     listing: { ...listing, price: report.price, timeZone: report.timeZone },

@@ -5,6 +5,7 @@ import { anonymousLabel, type Attendee } from '@open-house/contract/visits/atten
 import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
+import { letOthersPass, ROWS_PER_STEP } from '../../jobs/steps';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 import type { EventGrant } from '../events/access';
@@ -13,8 +14,6 @@ import type { Side } from '../listings/access';
 import { ownedVisits } from './owners';
 import type { VisitRow } from './tables';
 
-/** Of a long list, how many are worked on before other requests get their turn. */
-export const VISITS_PER_STEP = 100;
 const LATE_AFTER = 2 * MINUTE;
 const DELETED_ACCOUNT_LABEL = 'Former user';
 const BY_ARRIVAL = { by: 'visits.checkedInAt', id: 'visits.id' };
@@ -114,11 +113,12 @@ export async function allAttendees(
   const attendees: Attendee[] = [];
   let cursor: string | null = null;
   do {
+    if (cursor) await letOthersPass();
     const page: Page<VisitToShow> = await readPage(selectVisits(db, scope), {
       ...BY_ARRIVAL,
       direction: 'asc',
       cursor,
-      size: VISITS_PER_STEP,
+      size: ROWS_PER_STEP,
     });
     attendees.push(...page.items.map((visit) => toAttendee(visit, side)));
     cursor = page.nextCursor;
