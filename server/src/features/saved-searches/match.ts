@@ -1,7 +1,6 @@
 import { DIGEST_HOURS } from '@open-house/contract/saved-searches/saved-search';
 import { sql } from 'kysely';
 import { idsOf } from '../../db/any-of';
-import { batchesOf } from '../../jobs/batches';
 import { enqueue, enqueueEach, type Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
 import { BEHIND_OTHER_JOBS, SEARCHES_PER_RUN, sendDigests } from './digests';
