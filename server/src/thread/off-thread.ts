@@ -2,7 +2,7 @@ import { refuse, TOO_LARGE, type ApiError } from '@open-house/contract/core/erro
 import { Piscina } from 'piscina';
 import type { Tasks } from './tasks';
 
-/** Bytes given as an argument are moved, not copied, so the caller cannot read them again. */
+/** An upload given as the first argument is moved, not copied, so it cannot be read again. */
 export type OffThread = <Name extends keyof Tasks>(
   name: Name,
   ...args: Parameters<Tasks[Name]>
@@ -42,7 +42,7 @@ export function startThreads(entry: URL): OffThread {
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },
   });
   return async (name, ...args) => {
-    const transferList = (args as unknown[]).filter(isWholeBuffer).map(({ buffer }) => buffer);
+    const transferList = isWholeBuffer(args[0]) ? [args[0].buffer] : [];
     const { result, refusal } = await pool
       .run({ name, args }, { transferList })
       .catch(explainExhaustion);
