@@ -29,7 +29,7 @@ async function attachSample(
   const bytes = await renderPdf({ title }, (pdf) => {
     pdf.write(title, { face: 'heading', size: 21 });
     pdf.write(formatAddress(listing), { color: 'muted' });
-    pdf.skip(16);
+    pdf.addSpace(16);
     pdf.write('A sample for the demo. An agent would attach the real form here.');
   });
   await agent.call(complianceApi.attach, {

@@ -73,8 +73,7 @@ export class Pdf {
     return Math.min(tallest, this.doc.heightOfString(printable, options));
   }
 
-  /** Moves down the page. */
-  skip(height: number): void {
+  addSpace(height: number): void {
     this.doc.y += height;
   }
 

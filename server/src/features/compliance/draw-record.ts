@@ -74,10 +74,10 @@ function recordColumns(timeZone: string): TableColumn<DisclosureRecord>[] {
 }
 
 function writeHeading(pdf: Pdf, text: string, size: number): void {
-  pdf.skip(20);
+  pdf.addSpace(20);
   pdf.makeRoom(110);
   pdf.write(text, { face: 'heading', size });
-  pdf.skip(4);
+  pdf.addSpace(4);
 }
 
 function writeChecklist(pdf: Pdf, { items, missingFacts }: Checklist): void {
@@ -88,7 +88,7 @@ function writeChecklist(pdf: Pdf, { items, missingFacts }: Checklist): void {
       size: 9,
       color: 'warning',
     });
-  pdf.skip(4);
+  pdf.addSpace(4);
   writeTable(pdf, ITEM_COLUMNS, items);
 }
 
@@ -102,7 +102,7 @@ function writeVersion(
     { size: 9 },
   );
   pdf.write(`SHA-256 ${sha256}`, SMALL_PRINT);
-  pdf.skip(3);
+  pdf.addSpace(3);
 }
 
 export async function drawRecord({
@@ -120,7 +120,7 @@ export async function drawRecord({
   const bytes = await renderPdf({ title: footer, footer }, (pdf) => {
     pdf.write(TITLE, { face: 'bold', size: 11, color: 'action' });
     pdf.write(formatAddress(listing), { face: 'heading', size: 21 });
-    pdf.skip(4);
+    pdf.addSpace(4);
     pdf.write(
       `Exported by ${exportedBy} on ${formatDate(now, timeZone)} at ${formatTime(now, timeZone)}. Times are local to the home.`,
       { size: 9, color: 'muted' },

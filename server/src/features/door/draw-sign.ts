@@ -55,12 +55,12 @@ function drawHome(pdf: Pdf, event: Event, photo: Uint8Array | undefined): void {
 function drawWaysIn(pdf: Pdf, { checkInCode, codePageAddress }: Sign): void {
   const x = QR_CODE.x + QR_CODE.width + 32;
   pdf.write('Scan to sign in', { face: 'heading', size: 30, x, y: QR_CODE.y - 6 });
-  pdf.skip(6);
+  pdf.addSpace(6);
   pdf.write("Point your phone's camera at the code. You need no app and no account.", {
     size: 13,
     x,
   });
-  pdf.skip(6);
+  pdf.addSpace(6);
   pdf.write('You can stay anonymous.', { face: 'bold', size: 13, color: 'action', x });
 
   const box = {

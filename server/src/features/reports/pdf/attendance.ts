@@ -16,7 +16,7 @@ function drawChart(pdf: Pdf, { summary, listing }: ReportContent): void {
   const { columns, tallest } = attendanceChart(summary.attendance, listing.timeZone, MOST_COLUMNS);
   const width = CONTENT_WIDTH / columns.length;
   drawLegend(pdf, ATTENDANCE_SERIES);
-  pdf.skip(BAR.tallest + 22);
+  pdf.addSpace(BAR.tallest + 22);
   pdf.rule();
   const floor = pdf.doc.y;
   const caption = { size: 8, align: 'center', lines: 2 } as const;

@@ -37,7 +37,7 @@ function drawTitle(pdf: Pdf, report: ReportContent, photo?: Uint8Array): void {
 
   const quiet = { color: 'actionSoft', lines: 1 } as const;
   pdf.write(dotted('Seller report', formatPeriod(report)), { ...quiet, y, face: 'bold' });
-  pdf.skip(3);
+  pdf.addSpace(3);
   pdf.write(listing.address, address);
   const price = `Listed at ${formatMoney(listing.price)}`;
   pdf.write(dotted(formatPlace(listing), price), { ...quiet, size: 11 });
@@ -67,7 +67,7 @@ function drawAgent(pdf: Pdf, { agent }: ReportContent, portrait?: Uint8Array): v
 export function drawCover(pdf: Pdf, report: ReportContent, photos: CoverPhotos): void {
   const { summary, note } = report;
   drawTitle(pdf, report, photos.home);
-  pdf.skip(24);
+  pdf.addSpace(24);
   const reach = dotted(countOf(summary.rsvps, 'RSVP'), countOf(summary.favorites, 'favorite'));
   drawFacts(pdf, [
     { label: 'Visits', value: formatCount(summary.visits), detail: reach },
@@ -76,6 +76,6 @@ export function drawCover(pdf: Pdf, report: ReportContent, photos: CoverPhotos):
   ]);
   drawAgent(pdf, report, photos.agent);
   if (!note) return;
-  pdf.skip(12);
+  pdf.addSpace(12);
   pdf.write(note, { size: 10.5 });
 }

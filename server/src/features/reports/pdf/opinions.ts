@@ -25,14 +25,14 @@ export function drawPriceOpinion(pdf: Pdf, { summary }: ReportContent): void {
 
   const segments = priceSegments(summary.priceSplit);
   drawStackedBar(pdf, segments, { x: MARGIN, y: pdf.doc.y, width: CONTENT_WIDTH, height: 14 });
-  pdf.skip(21);
+  pdf.addSpace(21);
   drawLegend(pdf, priceLegend(summary.priceSplit));
 
   for (const { sentence, counts } of groups) {
     pdf.makeRoom(SENTENCE_HEIGHT);
-    pdf.skip(7);
+    pdf.addSpace(7);
     pdf.rule();
-    pdf.skip(7);
+    pdf.addSpace(7);
     const bar = { x: MARGIN + CONTENT_WIDTH - 96, y: pdf.doc.y + 4, width: 96, height: 7 };
     drawStackedBar(pdf, priceSegments(counts), bar);
     pdf.write(sentence, { width: CONTENT_WIDTH - bar.width - 12 });

@@ -10,11 +10,11 @@ const STAR_STEP = 11;
 
 /** Starts a section, on a new page unless `keepWith` points of it fit under the title. */
 export function drawHeading(pdf: Pdf, title: string, detail: string, keepWith: number): void {
-  if (!pdf.makeRoom(52 + keepWith)) pdf.skip(22);
+  if (!pdf.makeRoom(52 + keepWith)) pdf.addSpace(22);
   const { y } = pdf.doc;
   pdf.write(detail, { y: y + 5, size: 9, color: 'muted', align: 'right' });
   pdf.write(title, { y, face: 'heading', size: 16 });
-  pdf.skip(10);
+  pdf.addSpace(10);
 }
 
 function drawStars({ doc }: Pdf, rating: number, x: number, y: number): void {
