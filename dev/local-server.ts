@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { createServer, type ServerOptions } from '../server/src/create-server';
 import { openDatabase } from '../server/src/db/database';
 import { systemClock, type Clock, type Services } from '../server/src/services';
-import { startThreads, type OffThread } from '../server/src/thread/off-thread';
+import { startThread, type OffThread } from '../server/src/thread/off-thread';
 import { FakeCodeSender } from './stand-ins/fake-code-sender';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
 import { FakePushSender } from './stand-ins/fake-push-sender';
@@ -27,11 +27,11 @@ interface LocalOptions extends Partial<ServerOptions> {
   hasSenders?: boolean;
 }
 
-let threads: OffThread | undefined;
+let thread: OffThread | undefined;
 
 // Started at the first task, which most tests never reach, and shared by a process's servers.
 const offThread: OffThread = (name, ...args) =>
-  (threads ??= startThreads(new URL('thread.mjs', import.meta.url)))(name, ...args);
+  (thread ??= startThread(new URL('thread.mjs', import.meta.url)))(name, ...args);
 
 /** The real server, listening, with stand-ins for the outside services. */
 export async function startLocalServer({

@@ -7,7 +7,7 @@ import { mountAppLinks } from './http/app-links';
 import { exportedWebApp } from './http/web-app';
 import { systemClock, type Senders } from './services';
 import { StartUpError, type Settings } from './settings';
-import { startThreads } from './thread/off-thread';
+import { startThread } from './thread/off-thread';
 
 const WEB_APP = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 const SHUTDOWN_DEADLINE_MS = 25_000;
@@ -34,7 +34,7 @@ export async function serve(settings: Settings): Promise<void> {
       db,
       clock: systemClock,
       geocoder: censusGeocoder(settings.GEOCODER_URL),
-      offThread: startThreads(new URL('thread.js', import.meta.url)),
+      offThread: startThread(new URL('thread.js', import.meta.url)),
       publicUrl: settings.PUBLIC_URL,
       secret: settings.SECRET,
     },

@@ -1,22 +1,20 @@
 import { performance, type EventLoopUtilization } from 'node:perf_hooks';
 import { setTimeout } from 'node:timers/promises';
 
-/** Past this share of the thread's time, requests begin to queue. */
-const BUSY = 0.45;
-const REST_MS = 10;
-const MOST_RESTS = 10;
+const REST_PER_BUSY_MS = 3;
+const LONGEST_REST_MS = 100;
 
 let lastTurn = Promise.resolve();
 
-async function restWhileBusy(since: EventLoopUtilization): Promise<void> {
-  const isBusy = (): boolean => performance.eventLoopUtilization(since).utilization > BUSY;
-  for (let rests = 0; rests < MOST_RESTS && isBusy(); rests += 1) await setTimeout(REST_MS);
+function rest(since: EventLoopUtilization): Promise<void> {
+  const { active } = performance.eventLoopUtilization(since);
+  return setTimeout(Math.min(active * REST_PER_BUSY_MS, LONGEST_REST_MS));
 }
 
-/** Runs a short slice of heavy work. A process takes one at a time, and fewer while it is busy. */
+/** Runs a short slice of heavy work. A process takes one at a time, and rests more when it is busy. */
 export function inBulkTurn(slice: () => Promise<void>): Promise<void> {
   const start = lastTurn.then(() => performance.eventLoopUtilization());
   const done = start.then(slice);
-  lastTurn = done.catch(() => {}).then(async () => restWhileBusy(await start));
+  lastTurn = done.catch(() => {}).then(async () => rest(await start));
   return done;
 }

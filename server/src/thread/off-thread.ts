@@ -29,13 +29,12 @@ function explainExhaustion(error: NodeJS.ErrnoException): never {
 }
 
 /** `entry` is thread.ts, in a form that Node can load. */
-export function startThreads(entry: URL): OffThread {
+export function startThread(entry: URL): OffThread {
   const pool = new Piscina<Call, Outcome>({
     filename: entry.href,
-    // The second comes and goes, so that a door's sign need not wait for a long report.
+    // One, so that large files take turns and their memory does not add up.
     minThreads: 1,
-    maxThreads: 2,
-    idleTimeout: 10_000,
+    maxThreads: 1,
     niceIncrement: 10,
     // A thread that waits on atomics cannot collect its garbage between tasks.
     atomics: 'disabled',

@@ -152,15 +152,16 @@ export async function buyingSide(
 export async function visitorIds(
   { db }: Context,
   listingId: string,
-  since?: Instant,
+  since: Instant,
 ): Promise<string[]> {
-  const everyone = db
+  // As one value, since thousands of rows would hold up other requests.
+  const { ids } = await db
     .selectFrom(ownedVisits.as('visits'))
-    .select('ownerId')
-    .distinct()
-    .where('listingId', '=', listingId);
-  const visitors = await (since ? everyone.where('checkedInAt', '>=', since) : everyone).execute();
-  return visitors.map(({ ownerId }) => ownerId);
+    .select(sql<string[] | null>`json_agg(distinct owner_id)`.as('ids'))
+    .where('listingId', '=', listingId)
+    .where('checkedInAt', '>=', since)
+    .executeTakeFirstOrThrow();
+  return ids ?? [];
 }
 
 /** The present agents of those visitors, but for any who may not know of the visit. */
