@@ -43,7 +43,7 @@ export function openDatabase(url: string, maxConnections = 8): Database {
   const general = createPool(url, { ...config, max: maxConnections });
   const prepared = createPool(url, {
     ...config,
-    max: Math.floor(maxConnections / 2),
+    max: Math.ceil(maxConnections / 2),
     // A connection's plans go with it.
     idleTimeoutMillis: 600_000,
     // A plan that is kept must hold at any size, so it takes an index wherever one serves.

@@ -7,6 +7,9 @@ interface JobContext extends Context {
   isLastAttempt: boolean;
 }
 
+/** `urgent` is for safety alerts, and `bulk` for short slices of heavy work. */
+export type Lane = 'everyday' | 'urgent' | 'bulk';
+
 /** A job may run twice, after a crash, so it must be safe to repeat. */
 export interface Job<Payload> {
   name: string;
@@ -15,10 +18,7 @@ export interface Job<Payload> {
   maxAttempts?: number;
   /** Jobs of this kind run one at a time, so that slow ones cannot take every worker. */
   isSerial?: boolean;
-  /** A short slice of heavy work. A process runs one at a time, to leave room for requests. */
-  isBulk?: boolean;
-  /** Runs on workers that are kept free for safety alerts. */
-  isUrgent?: boolean;
+  lane?: Lane;
   run: (context: JobContext, payload: Payload) => Promise<void>;
 }
 

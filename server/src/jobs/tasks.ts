@@ -1,7 +1,6 @@
 import { parseCronItems, type ParsedCronItem, type TaskList } from 'graphile-worker';
 import { features } from '../features';
 import type { Services } from '../services';
-import { inBulkTurn } from './bulk';
 import type { AnyJob } from './job';
 
 export const ALL_JOBS = Object.values(features).flatMap((feature) => feature.jobs ?? []);
@@ -9,14 +8,11 @@ export const ALL_JOBS = Object.values(features).flatMap((feature) => feature.job
 export function taskList(services: Services, jobs = ALL_JOBS): TaskList {
   const tasks: TaskList = {};
   for (const job of jobs) {
-    tasks[job.name] = (payload, { job: { attempts, max_attempts } }) => {
-      const run = (): Promise<void> =>
-        job.run(
-          { now: services.clock.now(), isLastAttempt: attempts >= max_attempts, ...services },
-          payload as never,
-        );
-      return job.isBulk ? inBulkTurn(run) : run();
-    };
+    tasks[job.name] = (payload, { job: { attempts, max_attempts } }) =>
+      job.run(
+        { now: services.clock.now(), isLastAttempt: attempts >= max_attempts, ...services },
+        payload as never,
+      );
   }
   return tasks;
 }

@@ -2,24 +2,28 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import type pg from 'pg';
 import { createPool, openDatabase } from '../db/database';
 import type { Services } from '../services';
 import { beat, HEARTBEAT_EVERY_MS } from './heartbeat';
+import type { Lane } from './job';
 import { ALL_JOBS, schedules, taskList } from './tasks';
 
 const RESTART_MS = 1_000;
 
-/** Urgent jobs have workers and connections of their own, so no backlog or hang delays them. */
-const LANES = [
-  { concurrency: 4, jobs: ALL_JOBS.filter(({ isUrgent }) => !isUrgent) },
-  { concurrency: 2, jobs: ALL_JOBS.filter(({ isUrgent }) => isUrgent) },
+/** Each has workers and connections of its own, so no backlog or hang in one delays another. */
+const LANES: { name: Lane; concurrency: number }[] = [
+  { name: 'everyday', concurrency: 4 },
+  { name: 'urgent', concurrency: 2 },
+  // One slice at a time leaves room for requests.
+  { name: 'bulk', concurrency: 1 },
 ];
 
 // graphile-worker's own messages quote payloads and errors whole. Failures are logged below.
 const SILENT = new Logger(() => () => {});
 
 interface Supervision {
-  db: Services['db'];
+  pgPool: pg.Pool;
   log: FastifyBaseLogger;
   stopping: AbortSignal;
 }
@@ -27,7 +31,7 @@ interface Supervision {
 /** Runs until told to stop, or until a lost connection may have left a job locked but not running. */
 async function runUntilInDoubt(
   options: RunnerOptions,
-  { db, log, stopping }: Supervision,
+  { pgPool, log, stopping }: Supervision,
 ): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
   let heartbeat: NodeJS.Timeout | undefined;
@@ -35,7 +39,7 @@ async function runUntilInDoubt(
     log.error({ job: job.task_identifier, err: error }, 'job failed'),
   );
   events.once('pool:create', ({ workerPool }) => {
-    const signOfLife = (): void => void beat(db, workerPool.id).catch(() => {});
+    const signOfLife = (): void => void beat(pgPool, workerPool.id).catch(() => {});
     signOfLife();
     heartbeat = setInterval(signOfLife, HEARTBEAT_EVERY_MS);
   });
@@ -73,16 +77,18 @@ export function startWorker(
   log: FastifyBaseLogger,
 ): () => Promise<void> {
   const stop = new AbortController();
-  const lanes = LANES.map(async ({ concurrency, jobs }) => {
-    const pgPool = createPool(databaseUrl, { max: concurrency });
-    const db = openDatabase(databaseUrl, concurrency + 1);
+  const lanes = LANES.map(async ({ name, concurrency }) => {
+    const jobs = ALL_JOBS.filter(({ lane = 'everyday' }) => lane === name);
+    // One connection listens for new jobs, and the workers share the others.
+    const pgPool = createPool(databaseUrl, { max: 1 + Math.ceil(concurrency / 2) });
+    const db = openDatabase(databaseUrl, concurrency);
     const options = {
       pgPool,
       concurrency,
       taskList: taskList({ ...services, db }, jobs),
       parsedCronItems: schedules(jobs),
     };
-    await keepRunning(options, { db, log, stopping: stop.signal });
+    await keepRunning(options, { pgPool, log, stopping: stop.signal });
     await Promise.all([pgPool.end(), db.destroy()]);
   });
   return async () => {

@@ -78,7 +78,7 @@ export const pushDelivery: Job<PushOptions & { notificationIds: string[] }> = {
   },
 };
 
-export const urgentPushDelivery = { ...pushDelivery, name: 'urgent-push-delivery', isUrgent: true };
+export const urgentPushDelivery: typeof pushDelivery = { ...pushDelivery, name: 'urgent-push-delivery', lane: 'urgent' };
 
 export function enqueuePushes(
   context: Context,

@@ -21,7 +21,7 @@ function loadAlert({ db }: Context, offerAlertId: string) {
 
 export const alertDelivery: Job<{ offerAlertId: string; userIds: string[] }> = {
   name: 'offer-alert-delivery',
-  isBulk: true,
+  lane: 'bulk',
   run: (job, { offerAlertId, userIds }) =>
     atomically(job, async (context) => {
       const { listingId, address, message } = await loadAlert(context, offerAlertId);

@@ -9,7 +9,7 @@ import { TIMER_LIFETIME } from './watch';
 export const safetySweep: Job<unknown> = {
   name: 'safety-sweep',
   schedule: '* * * * *',
-  isUrgent: true,
+  lane: 'urgent',
   async run(context) {
     const { db, now } = context;
     await alertForSilentAgents(context);

@@ -102,7 +102,7 @@ async function sendDueDigests(context: Context): Promise<number> {
 export const digestSweep: Job<object> = {
   name: 'digest-sweep',
   schedule: '* * * * *',
-  isBulk: true,
+  lane: 'bulk',
   async run(context) {
     if ((await atomically(context, sendDueDigests)) === SEARCHES_PER_RUN)
       await enqueue(context, digestSweep, {}, BEHIND_OTHER_JOBS);

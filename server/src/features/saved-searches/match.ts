@@ -68,7 +68,7 @@ async function recordMatches(
 /** One short slice a run, so that a city's worth of searches never holds a worker or a lock long. */
 export const searchMatching: Job<Slice> = {
   name: 'search-matching',
-  isBulk: true,
+  lane: 'bulk',
   run: (job, slice) =>
     atomically(job, async (context) => {
       const { listingIds, places } = slice;
