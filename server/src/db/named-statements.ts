@@ -10,8 +10,11 @@ export function nameStatement(text: string): void {
 
 /** Kysely passes pg only a query's text. This adds its name, so that PostgreSQL keeps its plan. */
 export class NamingClient extends pg.Client {
-  override query(text: unknown, ...rest: unknown[]): never {
-    const name = names.get(text);
-    return super.query(...([name ? { name, text } : text, ...rest] as [string])) as never;
+  override query(text: unknown, values?: unknown): never {
+    const query = { name: names.get(text), text, values } as pg.QueryConfig;
+    // The promise that pg makes by itself keeps every result alive until a full garbage collection.
+    return new Promise((resolve, reject) => {
+      super.query(query, (error, result) => (error ? reject(error) : resolve(result)));
+    }) as never;
   }
 }
