@@ -1,5 +1,4 @@
-import type { Instant } from '@open-house/contract/core/time';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../services';
 
 interface JobContext extends Context {
@@ -24,37 +23,50 @@ export interface Job<Payload> {
 
 export type AnyJob = Job<never>;
 
-interface Timing {
-  runAt?: Instant;
+interface Rank {
   /** Lower runs first. */
   priority?: number;
-  /** A waiting job with the same key is replaced. */
-  key?: string;
 }
 
-/** The jobs exist only if the surrounding transaction commits. */
-export async function enqueueEach<Payload>(
+/**
+ * Queues a job for each row of a query, which gives its `payload` and `priority`. The jobs exist
+ * only if the surrounding transaction commits.
+ */
+export async function enqueueRows(
   { db, now }: Context,
+  { name, isSerial, maxAttempts }: AnyJob,
+  rows: RawBuilder<unknown>,
+): Promise<void> {
+  await sql`
+    with wanted as (
+      select array_agg((
+        ${name}, payload, ${isSerial ? name : null}, ${now}, ${maxAttempts ?? null}, null, priority, null
+      )::graphile_worker.job_spec) as specs
+      from (${rows}) given having count(*) > 0
+    )
+    select count(*) from wanted, graphile_worker.add_jobs(specs)
+  `.execute(db);
+}
+
+export async function enqueueEach<Payload>(
+  context: Context,
   job: Job<Payload>,
   payloads: Payload[],
-  { runAt = now, priority = 0, key }: Timing = {},
+  { priority = 0 }: Rank = {},
 ): Promise<void> {
   if (payloads.length === 0) return;
-  await sql`
-    select count(graphile_worker.add_job(
-      ${job.name}, payload,
-      run_at => ${runAt}, priority => ${priority}, max_attempts => ${job.maxAttempts ?? null},
-      queue_name => ${job.isSerial ? job.name : null},
-      job_key => ${key ? `${job.name}:${key}` : null}
-    )) from json_array_elements(${JSON.stringify(payloads)}::json) as payload
-  `.execute(db);
+  const rows = sql`
+    select payload, ${priority}::int as priority
+    from json_array_elements(${JSON.stringify(payloads)}) as payload
+  `;
+  await enqueueRows(context, job, rows);
 }
 
 export function enqueue<Payload>(
   context: Context,
   job: Job<Payload>,
   payload: Payload,
-  timing?: Timing,
+  rank?: Rank,
 ): Promise<void> {
-  return enqueueEach(context, job, [payload], timing);
+  return enqueueEach(context, job, [payload], rank);
 }

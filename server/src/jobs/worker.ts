@@ -4,6 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
 import { createPool, openDatabase } from '../db/database';
+import { STEADY_PLANS } from '../db/steady-plans';
 import type { Services } from '../services';
 import { beat, HEARTBEAT_EVERY_MS } from './heartbeat';
 import type { Lane } from './job';
@@ -80,7 +81,7 @@ export function startWorker(
   const lanes = LANES.map(async ({ name, concurrency }) => {
     const jobs = ALL_JOBS.filter(({ lane = 'everyday' }) => lane === name);
     // One connection listens for new jobs, and the workers share the others.
-    const pgPool = createPool(databaseUrl, { max: 1 + Math.ceil(concurrency / 2) });
+    const pgPool = createPool(databaseUrl, { max: 1 + Math.ceil(concurrency / 2), options: STEADY_PLANS });
     const db = openDatabase(databaseUrl, concurrency);
     const options = {
       pgPool,

@@ -6,6 +6,7 @@ import {
 import { refuse } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
 import { sql } from 'kysely';
+import { idsOf } from '../../db/any-of';
 import type { Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { findStandingSale } from '../closings/sale';
@@ -60,10 +61,8 @@ async function deliverToVisitors(
     select coalesce(buyer_id, owner_id) as owner_id from made left join visitors using (visit_id)
   `.execute(db);
   await addRecord(context, { kind: 'delivered_to_visitors' });
-  return {
-    buyerIds: rows.map(({ ownerId }) => ownerId),
-    agentIds: await visitorAgentIds(context, listing.id, '-infinity'),
-  };
+  const agents = await visitorAgentIds(listing.id, '-infinity').execute(db);
+  return { buyerIds: rows.map(({ ownerId }) => ownerId), agentIds: idsOf(agents.rows) };
 }
 
 async function deliverToBuyer(context: Context & ItemGrant, documentId: string): Promise<Reached> {

@@ -1,14 +1,12 @@
 import { later } from '@open-house/contract/core/time';
 import { alertTitle, OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
 import { sql } from 'kysely';
-import { batchesOf } from '../../jobs/batches';
-import { enqueueEach, type Job } from '../../jobs/job';
+import { fanOut } from '../../jobs/fan-out';
+import type { Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { visitorAgentIds, visitorIds } from '../visits/owners';
-
-const PEOPLE_PER_RUN = 100;
 
 function loadAlert({ db }: Context, offerAlertId: string) {
   return db
@@ -49,15 +47,13 @@ export const alertFanOut: Job<{ offerAlertId: string }> = {
   async run(context, { offerAlertId }) {
     const { listingId, senderId, sentAt } = await loadAlert(context, offerAlertId);
     const since = later(sentAt, -OFFER_ALERT_REACH);
-    const recipients = [
-      ...(await visitorIds(context, listingId, since)),
-      ...(await visitorAgentIds(context, listingId, since)),
-    ].filter((userId) => userId !== senderId);
-    const batches = batchesOf(recipients, PEOPLE_PER_RUN);
-    await enqueueEach(
-      context,
-      alertDelivery,
-      batches.map((userIds) => ({ offerAlertId, userIds })),
-    );
+    await fanOut(context, alertDelivery, {
+      ids: sql`
+        ${visitorIds(listingId, since)} union ${visitorAgentIds(listingId, since)}
+        except select ${senderId}::uuid
+      `,
+      as: 'userIds',
+      alongWith: { offerAlertId },
+    });
   },
 };

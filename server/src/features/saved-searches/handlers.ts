@@ -13,7 +13,7 @@ import { atomically } from '../../services';
 import { lockUser } from '../accounts/users';
 import { searchOwner } from './access';
 import { digestSweep } from './digests';
-import { searchMatching } from './match';
+import { matchDelivery, searchMatching } from './match';
 
 const SAME_SEARCH = sql`buyer_id, city_key, state, zip, min_price, max_price, min_beds, min_baths, type`;
 
@@ -65,5 +65,5 @@ export const savedSearches = defineFeature(savedSearchesApi, {
         await announce(context, 'saved-searches', [caller.id]);
       }),
   },
-  jobs: [searchMatching, digestSweep],
+  jobs: [searchMatching, matchDelivery, digestSweep],
 });

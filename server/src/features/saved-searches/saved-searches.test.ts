@@ -11,7 +11,8 @@ import { sql } from 'kysely';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { takeNotices } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { digestSweep, SEARCHES_PER_RUN } from './digests';
+import { IDS_PER_JOB } from '../../jobs/fan-out';
+import { digestSweep } from './digests';
 
 const { server, cast } = useTestServer();
 
@@ -170,7 +171,7 @@ test('one search too many is refused', async () => {
 });
 
 test('across slices and places, every matching search is told once, at first and in its digest', async () => {
-  const matching = 2 * SEARCHES_PER_RUN + 7;
+  const matching = 2 * IDS_PER_JOB + 7;
   await sql`
     insert into saved_searches (buyer_id, city, zip, min_price, created_at)
     select ${buyer.id}, 'Salem', case when step % 3 = 0 then '02139' end, step, ${server.clock.now()}

@@ -148,36 +148,23 @@ export async function buyingSide(
   return { buyerId: owner.buyerId, agentId: known && owner.agentId };
 }
 
-/** Everyone with an account who visited since then. For fan-out: never show it to anyone. */
-export async function visitorIds(
-  { db }: Context,
-  listingId: string,
-  since: Instant,
-): Promise<string[]> {
-  // As one value, since thousands of rows would hold up other requests.
-  const { ids } = await db
-    .selectFrom(ownedVisits.as('visits'))
-    .select(sql<string[] | null>`json_agg(distinct owner_id)`.as('ids'))
-    .where('listingId', '=', listingId)
-    .where('checkedInAt', '>=', since)
-    .executeTakeFirstOrThrow();
-  return ids ?? [];
+/** A query of everyone with an account who visited since then. For fan-out: never show it. */
+export function visitorIds(listingId: string, since: Instant): RawBuilder<{ id: string }> {
+  return sql`
+    select owner_id as id from ${ownedVisits} visits
+    where listing_id = ${listingId} and checked_in_at >= ${since}
+  `;
 }
 
-/** The present agents of those visitors, but for any who may not know of the visit. */
-export async function visitorAgentIds(
-  { db }: Context,
-  listingId: string,
-  since: Instant,
-): Promise<string[]> {
-  const { rows } = await sql<{ agentId: string }>`
-    select distinct buyer_profiles.agent_id from ${ownedVisits} visits
+/** A query of those visitors' present agents, but for any who may not know of the visit. */
+export function visitorAgentIds(listingId: string, since: Instant): RawBuilder<{ id: string }> {
+  return sql`
+    select distinct buyer_profiles.agent_id as id from ${ownedVisits} visits
     join buyer_profiles on buyer_profiles.user_id = visits.owner_id
     where visits.listing_id = ${listingId} and visits.checked_in_at >= ${since}
       and buyer_profiles.agent_id is not null
       and not ${isHiddenFrom(sql.ref('buyerProfiles.agentId'))}
-  `.execute(db);
-  return rows.map(({ agentId }) => agentId);
+  `;
 }
 
 /** For a deleted account: its visits stay, with nothing that leads back to it. Gives their ids. */
