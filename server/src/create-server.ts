@@ -11,6 +11,7 @@ import { mountFeature } from './http/mount';
 import { addSecurityHeaders } from './http/security-headers';
 import { mountSystemRoutes } from './http/system-routes';
 import type { WebApp } from './http/web-app';
+import { noteRequest } from './jobs/give-way';
 import { startWorker } from './jobs/worker';
 import { mountLiveSockets } from './live/sockets';
 import type { Services } from './services';
@@ -36,6 +37,7 @@ export async function createServer(
     frameworkErrors: sendError,
   });
   logRequests(app);
+  app.server.on('request', noteRequest);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse(NOT_FOUND));
 

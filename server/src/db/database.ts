@@ -1,5 +1,11 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type KyselyPlugin,
+  type PostgresPool,
+} from 'kysely';
 import pg from 'pg';
 import { NamingClient } from './named-statements';
 import { STEADY_PLANS } from './steady-plans';
@@ -26,6 +32,8 @@ export function createPool(connectionString: string, config: pg.PoolConfig = {})
     connectionString,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
+    // Jobs that run every minute find theirs still open.
+    idleTimeoutMillis: 90_000,
     ...config,
   });
   // A cut connection fails its query and leaves the pool. Unheard, its event would end the process.
@@ -59,6 +67,13 @@ export function openDatabase(url: string, maxConnections = 8): Database {
 
 /** Connections that plan a statement once, whatever its values. A transaction keeps to its own. */
 export const forPrepared = (db: Database): Database => preparedPools.get(db) ?? db;
+
+/** As Kysely's own, but prepared statements keep their connections. */
+export function withPlugin(db: Database, plugin: KyselyPlugin): Database {
+  const extended = db.withPlugin(plugin);
+  preparedPools.set(extended, forPrepared(db).withPlugin(plugin));
+  return extended;
+}
 
 export function violates(error: unknown, constraint: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraint;

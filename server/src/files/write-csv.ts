@@ -1,4 +1,12 @@
-import { stringify } from 'csv-stringify/sync';
+import { stringify, type Options } from 'csv-stringify/sync';
+import { inSteps } from '../jobs/steps';
+
+const FORMAT: Options = {
+  escape_formulas: true,
+  // A spreadsheet that also splits at semicolons or tabs would otherwise start a cell there.
+  quoted_match: /[;\t\r\n]/,
+  record_delimiter: 'windows',
+};
 
 type Cell = string | number | null | undefined;
 
@@ -9,17 +17,13 @@ export type CsvColumns<Row> = Readonly<Record<string, (row: Row) => Cell>>;
  * A cell that would run as a formula gets a leading apostrophe. "+1617…" is one, so pass phone
  * numbers through `formatPhone`.
  */
-export function writeCsv<Row>(columns: CsvColumns<Row>, rows: readonly Row[]): Uint8Array {
-  const readers = Object.values(columns);
-  const records = rows.map((row) => readers.map((read) => read(row)));
-  return Buffer.from(
-    stringify([Object.keys(columns), ...records], {
-      // Without the mark, Excel reads "Nguyễn" in a legacy encoding.
-      bom: true,
-      escape_formulas: true,
-      // A spreadsheet that also splits at semicolons or tabs would otherwise start a cell there.
-      quoted_match: /[;\t\r\n]/,
-      record_delimiter: 'windows',
-    }),
-  );
+export async function writeCsv<Row>(
+  columns: CsvColumns<Row>,
+  rows: readonly Row[],
+): Promise<Uint8Array> {
+  const cellsOf = (row: Row): Cell[] => Object.values(columns).map((read) => read(row));
+  // Without the mark, Excel reads "Nguyễn" in a legacy encoding.
+  let text = stringify([Object.keys(columns)], { bom: true, ...FORMAT });
+  for await (const some of inSteps(rows)) text += stringify(some.map(cellsOf), FORMAT);
+  return Buffer.from(text);
 }

@@ -1,14 +1,34 @@
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { atomically, type Context } from '../services';
 import { batchesOf } from './batches';
+import { giveWay, givingWay } from './give-way';
 
 export const ROWS_PER_STEP = 50;
 
-/** Between the steps of a long request: enough for a short one that is under way to finish. */
-export const letOthersPass = (): Promise<void> => setTimeout(2);
-
 export async function* inSteps<Row>(rows: readonly Row[]): AsyncGenerator<Row[]> {
-  for (const [index, batch] of batchesOf(rows, ROWS_PER_STEP).entries()) {
-    if (index > 0) await letOthersPass();
+  for (const batch of batchesOf(rows, ROWS_PER_STEP)) {
     yield batch;
+    await setImmediate().then(giveWay);
   }
+}
+
+/** Runs a query once, and hands its rows to `digest` a few at a time. Gives all that it made. */
+export function readInSteps<DB, TB extends keyof DB, Row, Item, C extends Context>(
+  request: C,
+  query: SelectQueryBuilder<DB, TB, Row>,
+  digest: (rows: Row[], context: C) => Item[] | Promise<Item[]>,
+  size = ROWS_PER_STEP,
+): Promise<Item[]> {
+  return atomically(givingWay(request), async (context) => {
+    const items: Item[] = [];
+    await sql`declare steps no scroll cursor for ${query}`.execute(context.db);
+    for (let hasMore = true; hasMore;) {
+      const { rows } = await sql<Row>`fetch ${sql.lit(size)} from steps`.execute(context.db);
+      items.push(...(await digest(rows, context)));
+      hasMore = rows.length === size;
+    }
+    await sql`close steps`.execute(context.db);
+    return items;
+  });
 }

@@ -6,19 +6,15 @@ import type pg from 'pg';
 import { createPool, openDatabase } from '../db/database';
 import { STEADY_PLANS } from '../db/steady-plans';
 import type { Services } from '../services';
+import { givingWay } from './give-way';
 import { beat, HEARTBEAT_EVERY_MS } from './heartbeat';
 import type { Lane } from './job';
 import { ALL_JOBS, schedules, taskList } from './tasks';
 
 const RESTART_MS = 1_000;
 
-/** Each has workers and connections of its own, so no backlog or hang in one delays another. */
-const LANES: { name: Lane; concurrency: number }[] = [
-  { name: 'everyday', concurrency: 4 },
-  { name: 'urgent', concurrency: 2 },
-  // One slice at a time leaves room for requests.
-  { name: 'bulk', concurrency: 1 },
-];
+/** Each lane has workers and connections of its own, so no backlog or hang in one delays another. */
+const WORKERS: Record<Lane, number> = { everyday: 4, urgent: 2, bulk: 1 };
 
 // graphile-worker's own messages quote payloads and errors whole. Failures are logged below.
 const SILENT = new Logger(() => () => {});
@@ -78,15 +74,19 @@ export function startWorker(
   log: FastifyBaseLogger,
 ): () => Promise<void> {
   const stop = new AbortController();
-  const lanes = LANES.map(async ({ name, concurrency }) => {
+  const lanes = Object.entries(WORKERS).map(async ([name, concurrency]) => {
     const jobs = ALL_JOBS.filter(({ lane = 'everyday' }) => lane === name);
     // One connection listens for new jobs, and the workers share the others.
-    const pgPool = createPool(databaseUrl, { max: 1 + Math.ceil(concurrency / 2), options: STEADY_PLANS });
+    const pgPool = createPool(databaseUrl, {
+      max: 1 + Math.ceil(concurrency / 2),
+      options: STEADY_PLANS,
+    });
     const db = openDatabase(databaseUrl, concurrency);
+    const own = { ...services, db };
     const options = {
       pgPool,
       concurrency,
-      taskList: taskList({ ...services, db }, jobs),
+      taskList: taskList(name === 'urgent' ? own : givingWay(own), jobs),
       parsedCronItems: schedules(jobs),
     };
     await keepRunning(options, { pgPool, log, stopping: stop.signal });

@@ -54,6 +54,7 @@ export async function mountLiveSockets(
   }
 
   function deliver({ userIds, message }: Envelope): void {
+    if (!userIds.some((userId) => socketsByUser.has(userId))) return;
     const text = JSON.stringify(message);
     const accountChanged = message.type === 'changed' && message.topic === 'accounts';
     for (const userId of userIds) {

@@ -35,7 +35,7 @@ export function startThread(entry: URL): OffThread {
     // One, so that large files take turns and their memory does not add up.
     minThreads: 1,
     maxThreads: 1,
-    niceIncrement: 10,
+    niceIncrement: 19,
     // A thread that waits on atomics cannot collect its garbage between tasks.
     atomics: 'disabled',
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },

@@ -1,15 +1,15 @@
 import { CONTACT_SOURCES, splitName } from '@open-house/contract/contacts/contact';
 import { formatPhone } from '@open-house/contract/core/phone';
-import type { Page } from '@open-house/contract/core/reply';
 import type { TextStanding } from '@open-house/contract/texting/consent';
 import type { SignedIn } from '../../access/roles';
-import { readPage } from '../../db/paging';
 import { writeCsv, type CsvColumns } from '../../files/write-csv';
+import { readInSteps } from '../../jobs/steps';
 import type { Context } from '../../services';
 import { readStandings } from '../texting/standing';
 import { BY_NAME, selectContacts } from './search';
 import type { ContactRow } from './tables';
 
+const CONTACTS_PER_STEP = 250;
 const EXPORTED = ['name', 'phone', 'email', 'tags', 'notes', 'source'] as const;
 
 interface Line {
@@ -36,21 +36,20 @@ const COLUMNS: CsvColumns<Line> = {
   'Consent Wording': ({ standing }) => standing.consent?.wording,
 };
 
+async function toLines(contacts: Line['contact'][], context: Context & SignedIn): Promise<Line[]> {
+  const standingOf = await readStandings(context, contacts);
+  return contacts.map((contact) => ({
+    contact,
+    names: splitName(contact.name),
+    standing: standingOf(contact.phone),
+  }));
+}
+
 export async function exportContacts(context: Context & SignedIn): Promise<Uint8Array> {
-  const everyone = selectContacts(context).clearSelect().select(EXPORTED);
-  const lines: Line[] = [];
-  let cursor: string | null = null;
-  // Page by page, so that a large folder does not hold up other requests.
-  do {
-    const page: Page<Line['contact']> = await readPage(everyone, {
-      ...BY_NAME,
-      cursor,
-      size: 1000,
-    });
-    const standingOf = await readStandings(context, page.items);
-    for (const contact of page.items)
-      lines.push({ contact, names: splitName(contact.name), standing: standingOf(contact.phone) });
-    cursor = page.nextCursor;
-  } while (cursor);
-  return writeCsv(COLUMNS, lines);
+  const everyone = selectContacts(context)
+    .clearSelect()
+    .select(EXPORTED)
+    .orderBy(BY_NAME.by)
+    .orderBy(BY_NAME.id);
+  return writeCsv(COLUMNS, await readInSteps(context, everyone, toLines, CONTACTS_PER_STEP));
 }

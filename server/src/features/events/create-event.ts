@@ -60,6 +60,7 @@ export async function createOpenHouses(
   context: Context,
   plans: (Span & { listing: Home })[],
 ): Promise<void> {
+  if (plans.length === 0) return;
   const events = plans.map((plan) => newEvent(plan.listing, { ...plan, type: 'open_house' }));
   await store(context, events);
   await reportChange(context, events, 'scheduled');

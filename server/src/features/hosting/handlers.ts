@@ -29,7 +29,7 @@ export const hosting = defineFeature(hostingApi, {
       const attendees = await allAttendees(context, eventScopeFor(context), 'agent');
       return {
         name: `${event.address} attendees ${dayOf(event.start, event.timeZone)}.csv`,
-        bytes: writeCsv(attendeeColumns(event), attendees),
+        bytes: await writeCsv(attendeeColumns(event), attendees),
       };
     },
 

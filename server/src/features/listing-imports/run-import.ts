@@ -1,7 +1,6 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import { NO_LISTING_COLUMNS } from '@open-house/contract/listing-imports/endpoints';
 import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
-import { letOthersPass } from '../../jobs/steps';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { inBatches, planBatch, type ImportRequest } from './batches';
@@ -31,7 +30,6 @@ export async function runImport(request: ImportRequest, file: ListingFile): Prom
       atomically(request, async (context) => {
         await recordProgress(context, share);
         const batch = await planBatch(context, file, homes);
-        await letOthersPass();
         await savePlans(context, agentId, batch.plans);
         return batch;
       }),

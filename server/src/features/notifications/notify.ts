@@ -20,6 +20,7 @@ export type AddressedNotice = Notice & { userId: string };
 type StoredNotice = Notification & Pick<NotificationRow, 'userId' | 'pushStatus'>;
 
 // The lock passes over an account that is being deleted, which would fail the whole insert.
+// `exists` would let the planner read all of push_tokens for one notice.
 const insertNotices = prepare(
   ({ records, now, canPush }: { records: string; now: string; canPush: boolean }) => sql<
     Pick<NotificationRow, 'id' | 'pushStatus'>
@@ -27,10 +28,10 @@ const insertNotices = prepare(
     insert into notifications
       (id, user_id, about_user_id, type, title, body, route, data, created_at, push_status)
     select notice.id, users.id, "aboutUserId", type, title, body, route, data, ${now}, case
-      when exists (select from silenced_kinds where user_id = users.id and kind = notice.kind)
+      when (select true from silenced_kinds where user_id = users.id and kind = notice.kind)
         or type <> 'panic' and users.id in ${agentsInHiding(now)}
         then 'silenced'
-      when ${canPush} and exists (select from push_tokens where user_id = users.id)
+      when ${canPush} and (select true from push_tokens where user_id = users.id limit 1)
         then 'pending'
       else 'no_device' end
     from jsonb_to_recordset(${records}) as notice(

@@ -2,6 +2,7 @@ import { KIND_OF } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
+import { prepare } from '../../db/prepare';
 import { batchesOf } from '../../jobs/batches';
 import { enqueueEach, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
@@ -21,16 +22,15 @@ export interface PushOptions {
 
 type UnsentPush = Notification & { token: string; sessionId: string };
 
-function readUnsent({ db }: Context, notificationIds: string[]): Promise<UnsentPush[]> {
-  return db
+const readUnsent = prepare(({ notificationIds }: { notificationIds: string[] }, db) =>
+  db
     .selectFrom('notifications')
     .innerJoin('pushTokens', 'pushTokens.userId', 'notifications.userId')
     .select(['id', 'type', 'title', 'body', 'route', 'data', 'createdAt', 'readAt'])
     .select(['token', 'sessionId'])
     .where('id', '=', anyOf(notificationIds))
-    .where('sessionId', '<>', sql<string>`all(pushed_to)`)
-    .execute();
-}
+    .where('sessionId', '<>', sql<string>`all(pushed_to)`),
+);
 
 /** Records what was accepted, then throws if anything failed. */
 async function send({ db }: Context, sender: PushSender, pushes: UnsentPush[]): Promise<void> {
@@ -63,7 +63,7 @@ export const pushDelivery: Job<PushOptions & { notificationIds: string[] }> = {
   maxAttempts: 1 + RETRIES,
   async run(context, { notificationIds, watcherId }) {
     const { db, pushSender, isLastAttempt } = context;
-    const batches = batchesOf(await readUnsent(context, notificationIds), PUSHES_PER_SEND);
+    const batches = batchesOf(await readUnsent(db, { notificationIds }), PUSHES_PER_SEND);
     const sendings = pushSender ? batches.map((pushes) => send(context, pushSender, pushes)) : [];
     await Promise.allSettled(sendings);
     await db
@@ -78,7 +78,11 @@ export const pushDelivery: Job<PushOptions & { notificationIds: string[] }> = {
   },
 };
 
-export const urgentPushDelivery: typeof pushDelivery = { ...pushDelivery, name: 'urgent-push-delivery', lane: 'urgent' };
+export const urgentPushDelivery: typeof pushDelivery = {
+  ...pushDelivery,
+  name: 'urgent-push-delivery',
+  lane: 'urgent',
+};
 
 export function enqueuePushes(
   context: Context,

@@ -13,6 +13,7 @@ import { takeNotices } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { IDS_PER_JOB } from '../../jobs/fan-out';
 import { digestSweep } from './digests';
+import { matchDelivery, searchMatching } from './match';
 
 const { server, cast } = useTestServer();
 
@@ -183,4 +184,16 @@ test('across slices and places, every matching search is told once, at first and
     expect(bodies).toHaveLength(matching);
     expect(new Set(bodies).size).toBe(matching);
   }
+});
+
+test('the searches that a home does not match cost no job', async () => {
+  await sql`
+    insert into saved_searches (buyer_id, city, min_price, created_at)
+    select ${buyer.id}, 'Lenox', step, now() from generate_series(1, ${10 * IDS_PER_JOB}) step
+  `.execute(server.db);
+  const home = await cast.listing(agent, { city: 'Lenox', price: '3' });
+  await server.runJob(searchMatching, { listingIds: [home.id], places: ['lenox'] });
+  const queued = sql`select from graphile_worker.jobs where task_identifier = ${matchDelivery.name}`;
+  expect((await queued.execute(server.db)).rows).toHaveLength(1);
+  expect(await digestsAfter()).toHaveLength(3);
 });

@@ -5,7 +5,7 @@ import { anonymousLabel, type Attendee } from '@open-house/contract/visits/atten
 import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
-import { letOthersPass, ROWS_PER_STEP } from '../../jobs/steps';
+import { readInSteps } from '../../jobs/steps';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 import type { EventGrant } from '../events/access';
@@ -16,7 +16,6 @@ import type { VisitRow } from './tables';
 
 const LATE_AFTER = 2 * MINUTE;
 const DELETED_ACCOUNT_LABEL = 'Former user';
-const BY_ARRIVAL = { by: 'visits.checkedInAt', id: 'visits.id' };
 
 /** One event's visits, or a listing's from an instant up to but not including another. */
 export type VisitScope =
@@ -91,7 +90,8 @@ export async function pageOfAttendees(
   cursor?: string | null,
 ): Promise<Page<Attendee> & { total: number }> {
   const page = await readPage(selectVisits(db, scope), {
-    ...BY_ARRIVAL,
+    by: 'visits.checkedInAt',
+    id: 'visits.id',
     direction: 'desc',
     cursor,
     size: 50,
@@ -105,25 +105,9 @@ export async function pageOfAttendees(
 }
 
 /** In order of arrival at the door, for a report or an export. */
-export async function allAttendees(
-  { db }: Context,
-  scope: VisitScope,
-  side: Side,
-): Promise<Attendee[]> {
-  const attendees: Attendee[] = [];
-  let cursor: string | null = null;
-  do {
-    if (cursor) await letOthersPass();
-    const page: Page<VisitToShow> = await readPage(selectVisits(db, scope), {
-      ...BY_ARRIVAL,
-      direction: 'asc',
-      cursor,
-      size: ROWS_PER_STEP,
-    });
-    attendees.push(...page.items.map((visit) => toAttendee(visit, side)));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return attendees;
+export function allAttendees(context: Context, scope: VisitScope, side: Side): Promise<Attendee[]> {
+  const visits = selectVisits(context.db, scope).orderBy('visits.checkedInAt').orderBy('visits.id');
+  return readInSteps(context, visits, (some) => some.map((visit) => toAttendee(visit, side)));
 }
 
 export interface VisitorNumber extends Pick<
