@@ -15,7 +15,7 @@ function nextOpenHouse(now: Instant): RawBuilder<ListingCard['nextOpenHouse']> {
   return sql`(
     select json_build_object('start', ${nestedInstant('coming.start')}, 'end', ${nestedInstant('coming.end')})
     from events coming
-    where coming.listing_id = listings.id and coming.type = 'open_house'
+    where listings.open_until > ${now} and coming.listing_id = listings.id and coming.type = 'open_house'
       and coming.cancelled_at is null and coming."end" > ${now}
     order by coming.start limit 1
   )`;

@@ -35,12 +35,14 @@ function finderOf({ area, sort, isFirstPage, openThisWeekend }: Kind): Finder {
     size: SEARCH_PAGE_SIZE,
   };
   const readPages = prepare(({ searches, ...weekend }: Weekend & { searches: string }, db) => {
-    const ids = openThisWeekend ? shortlistOpenOn(area, paging, weekend) : shortlist(area, paging);
-    const cards = selectCards({ db, now: weekend.now }).where(sql<boolean>`id = any(picked.ids)`);
+    const rows = openThisWeekend ? shortlistOpenOn(area, paging, weekend) : shortlist(area, paging);
+    const cards = selectCards({ db, now: weekend.now }).where(
+      sql<boolean>`ctid = any(picked.rows)`,
+    );
     const page = selectPageText(cards, { ...paging, by: `listings.${paging.by}` }, listingCard);
     return db
       .selectFrom(askedFrom(searches).as('asked'))
-      .crossJoinLateral(sql`(select ${ids} as ids offset 0)`.as('picked'))
+      .crossJoinLateral(sql`(select ${rows} as rows offset 0)`.as('picked'))
       .crossJoinLateral(page.as('found'))
       .selectAll('found');
   });

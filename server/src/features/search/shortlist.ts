@@ -29,8 +29,11 @@ const HAS_WANTED_LAYOUT = {
   anywhere: sql`layout = wanted`,
 };
 
+// For steps that turn many homes down. Naming `ctid` there would fetch each one's row.
+const ROW_BY_ID = sql`(select ctid from listings whole where whole.id = listings.id)`;
+
 /**
- * The ids that one page is among, found with about the same work however many listings there are.
+ * The rows that one page is among, found with about the same work however many listings there are.
  *
  * Most searches fill their page within a short walk down the sort order. One that does not would
  * walk the whole table, and the planner cannot tell the two apart: cheap homes are common and so
@@ -51,7 +54,8 @@ export function shortlist(
   const inOrder = sql`order by ${key} ${direction}, id ${direction}`;
   const remains = allOf(IS_ACTIVE, isPastCursor(paging));
   const walk = (isOnWalk?: Condition): RawBuilder<unknown> => sql`
-    select id from listings where ${allOf(remains, matchesAll(area, by), isOnWalk, lastCheck)}
+    select ${lastCheck ? ROW_BY_ID : sql`ctid`} as row from listings
+    where ${allOf(remains, matchesAll(area, by), isOnWalk, lastCheck)}
     ${inOrder} limit ${enough}`;
   // A ZIP holds few enough homes to walk them all.
   if (area === 'zip') return sql`array(${walk()})`;
@@ -75,9 +79,9 @@ export function shortlist(
       ) listings
       ${inOrder} offset 0
     )
-    select id from found
+    table found
     union all (
-      select id from rare listings
+      select ${ROW_BY_ID} from rare listings
       where (select count(*) from found) < ${enough} and exists (table walk_end) and ${allOf(lastCheck)}
       limit ${enough}
     )
@@ -97,8 +101,8 @@ export function shortlistOpenOn(
     when exists (select from events where ${isWanted} order by start offset ${sql.lit(FEW_EVENTS)})
     then ${byWalking}
     else array(
-      select id from (select listing_id from events where ${isWanted}) open,
-        lateral (select * from listings where id = listing_id offset 0) listings
+      select ctid from (select listing_id from events where ${isWanted}) open,
+        lateral (select ctid, * from listings where id = listing_id offset 0) listings
       where ${matchesAll(area, paging.by)}
     )
   end`;

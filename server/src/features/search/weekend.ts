@@ -35,6 +35,9 @@ export function isWeekendOpenHouse({ now, saturday, monday }: Weekend): Conditio
 /** True of a row named `listings`. Unlike `exists`, it is never planned as a join of whole tables. */
 export function isOpenOn(weekend: Weekend): Condition {
   return sql`open_until > greatest(${weekend.now}::timestamptz, ${weekend.saturday}) and (
-    select true from events where listing_id = listings.id and ${isWeekendOpenHouse(weekend)} limit 1
+    select true from events
+    where week_of(start) = week_of(${weekend.saturday}) and listing_id = listings.id
+      and ${isWeekendOpenHouse(weekend)}
+    limit 1
   )`;
 }
