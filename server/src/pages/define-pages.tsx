@@ -10,6 +10,7 @@ import { FormContext, type FormValues } from './form';
 import { sendErrorPage, sendPage } from './send-page';
 
 const MAX_FORM_BYTES = 100_000;
+const SENT_WHOLE_BYTES = 32_768;
 
 export interface PageContext extends AccessRequest {
   query: Readonly<Record<string, unknown>>;
@@ -61,7 +62,10 @@ export function definePages(
     void app.register(async (pages) => {
       pages.setErrorHandler(sendErrorPage).removeAllContentTypeParsers();
       await pages.register(formbody, { parser: parseForm, bodyLimit: MAX_FORM_BYTES });
-      await pages.register(compress, { globalDecompression: false });
+      await pages.register(compress, {
+        globalDecompression: false,
+        syncThreshold: SENT_WHOLE_BYTES,
+      });
       for (const route of routes) {
         pages.route({
           method: route.submit ? ['GET', 'POST'] : 'GET',

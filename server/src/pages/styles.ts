@@ -21,6 +21,9 @@ const size = (name: keyof typeof typeSizes): string => {
 const SERIF =
   'font-family:ui-serif,Georgia,"Noto Serif",serif;font-weight:600;letter-spacing:-.3px';
 
+// Chromium would otherwise lay them out before it first paints the page.
+const SKIP_CLOSED_FIELDS = 'details:not([open])>div{display:none}';
+
 export const STYLES = `
 :root{color-scheme:light dark;${variables(light)}}
 @media (prefers-color-scheme:dark){:root{${variables(dark)}}}
@@ -74,6 +77,7 @@ legend{margin-bottom:8px}
 .chip :checked+span::before{content:"";display:inline-block;width:6px;height:11px;margin:0 10px 1px 2px;border:solid;border-width:0 2px 2px 0;transform:rotate(45deg);pointer-events:none}
 details{border:solid var(--line);border-width:1px 0}
 details>div{padding:4px 0 16px}
+${SKIP_CLOSED_FIELDS}
 summary{min-height:52px;justify-content:space-between;color:var(--action);cursor:pointer}
 summary::-webkit-details-marker{display:none}
 summary::after{transform:translateY(-3px) rotate(45deg)}
