@@ -7,8 +7,9 @@ import { constants, deflateSync, inflateSync } from 'node:zlib';
  */
 export type Parcel<Item> = Uint8Array & { readonly holds?: Item };
 
+// Copied, since zlib's result is a view of a much larger buffer, which would travel with it.
 export const pack = <Item>(items: Item[]): Parcel<Item> =>
-  deflateSync(serialize(items), { level: constants.Z_BEST_SPEED });
+  new Uint8Array(deflateSync(serialize(items), { level: constants.Z_BEST_SPEED }));
 
 export const unpack = <Item>(parcel: Parcel<Item>): Item[] =>
   deserialize(inflateSync(parcel)) as Item[];

@@ -1,7 +1,8 @@
 import type { Page } from '@open-house/contract/core/reply';
 import type { Report, ReportCard } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
-import { anyOf, idsOf } from '../../db/any-of';
+import { sql } from 'kysely';
+import { idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import { inSteps } from '../../jobs/steps';
 import type { Context } from '../../services';
@@ -20,12 +21,12 @@ function scopeOf({ report }: ReportRequest): VisitScope {
 
 /** Those of these visitors whom the report held, with their feedback as it was then. */
 async function asSent({ db, report }: ReportRequest, visitors: Attendee[]): Promise<Attendee[]> {
-  const frozen = await db
-    .selectFrom('reportVisits')
-    .select(['visitId', 'feedback'])
-    .where('reportId', '=', report.id)
-    .where('visitId', '=', anyOf(idsOf(visitors)))
-    .execute();
+  // One by one, or the planner would read the whole report for each few visitors.
+  const { rows: frozen } = await sql<{ visitId: string } & Pick<Attendee, 'feedback'>>`
+    select visit_id, feedback from unnest(${idsOf(visitors)}::uuid[]) wanted, lateral (
+      select * from report_visits where report_id = ${report.id} and visit_id = wanted offset 0
+    ) frozen
+  `.execute(db);
   const feedbackByVisit = new Map(frozen.map(({ visitId, feedback }) => [visitId, feedback]));
   return visitors.flatMap((visitor) => {
     const feedback = feedbackByVisit.get(visitor.id);
