@@ -13,11 +13,13 @@ export async function* inSteps<Row>(rows: readonly Row[]): AsyncGenerator<Row[]>
   }
 }
 
+export type Digest<Row, Item, C = Context> = (rows: Row[], context: C) => Item[] | Promise<Item[]>;
+
 /** Runs a query once, and hands its rows to `digest` a few at a time. Gives all that it made. */
 export function readInSteps<DB, TB extends keyof DB, Row, Item, C extends Context>(
   request: C,
   query: SelectQueryBuilder<DB, TB, Row>,
-  digest: (rows: Row[], context: C) => Item[] | Promise<Item[]>,
+  digest: Digest<Row, Item, C>,
   size = ROWS_PER_STEP,
 ): Promise<Item[]> {
   return atomically(givingWay(request), async (context) => {

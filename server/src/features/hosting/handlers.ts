@@ -7,7 +7,7 @@ import { defineFeature } from '../../http/feature';
 import { findAgent, loadAgentByCode } from '../agents/find-agent';
 import { eventAgent, eventHost } from '../events/access';
 import { summarize } from '../reports/summarize';
-import { allAttendees, eventScopeFor } from '../visits/attendees';
+import { attendeesInSteps, eventScopeFor } from '../visits/attendees';
 import { attendeeColumns } from './attendee-columns';
 import { changeHost } from './change-host';
 import { removeGuest } from './remove-guest';
@@ -26,7 +26,8 @@ export const hosting = defineFeature(hostingApi, {
 
     async exportAttendees(context) {
       const { event } = context;
-      const attendees = await allAttendees(context, eventScopeFor(context), 'agent');
+      const scope = eventScopeFor(context);
+      const attendees = await attendeesInSteps(context, scope, 'agent', (some) => some);
       return {
         name: `${event.address} attendees ${dayOf(event.start, event.timeZone)}.csv`,
         bytes: await writeCsv(attendeeColumns(event), attendees),

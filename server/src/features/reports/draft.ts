@@ -6,12 +6,10 @@ import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import type { ListingGrant } from '../listings/access';
-import { allAttendees } from '../visits/attendees';
 import { readActivity } from './activity';
-import { buyersAgentsOf } from './buyers-agents';
 import type { TimeRange } from './figures';
+import { readVisitors, type Keep, type Visitors } from './read-visitors';
 
-/** A report with every visitor, as the seller sees them, whoever is asking. */
 export type WholeReport = ReportContent & { visitors: Attendee[] };
 
 export type DraftRequest = Context & ListingGrant & { input: ReportInput };
@@ -28,7 +26,10 @@ export function rangeOf({ from, to }: Period, timeZone: string): TimeRange {
 }
 
 /** Read in one snapshot, so that the figures and the visitors agree while a door is open. */
-export function draftReport(request: DraftRequest): Promise<WholeReport> {
+export function draftReport<Kept>(
+  request: DraftRequest,
+  keep: Keep<Kept>,
+): Promise<ReportContent & Visitors<Kept>> {
   const { id: listingId, agentId, timeZone } = request.listing;
   const period = periodOf(request);
   const range = rangeOf(period, timeZone);
@@ -36,13 +37,11 @@ export function draftReport(request: DraftRequest): Promise<WholeReport> {
   return snapshot.execute(async (db) => {
     const context = { ...request, db };
     const { listing, summary } = await readActivity(context, listingId, range);
-    const visitors = await allAttendees(context, { listingId, ...range }, 'seller');
     return {
       ...period,
       listing,
       summary,
-      visitors,
-      buyersAgents: buyersAgentsOf(visitors),
+      ...(await readVisitors(context, { listingId, ...range }, keep)),
       agent: await findAgent(context, agentId),
       note: request.input.note ?? '',
     };

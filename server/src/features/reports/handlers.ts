@@ -3,12 +3,14 @@ import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { consumer } from '../../access/roles';
 import { spendTry, type TryLimit } from '../../access/tries';
 import { defineFeature } from '../../http/feature';
+import { pack } from '../../thread/parcels';
 import { listingAgent, listingSide } from '../listings/access';
 import { pageOfAttendees } from '../visits/attendees';
 import { reportReader } from './access';
 import { readActivity, readDashboard } from './activity';
 import { draftReport, periodOf, rangeOf } from './draft';
 import { printReport } from './pdf/print-report';
+import { keepNothing } from './read-visitors';
 import { sendReport } from './send-report';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
 import { summarizeListing } from './summarize';
@@ -23,7 +25,8 @@ export const reports = defineFeature(reportsApi, {
     dashboard: (context) => readDashboard(context, context.caller.id, context.input.cursor),
 
     async preview(context) {
-      return { ...(await draftReport(context)), hasSeller: context.listing.sellerId !== null };
+      const draft = await draftReport(context, keepNothing);
+      return { ...draft, hasSeller: context.listing.sellerId !== null };
     },
 
     previewVisitors(context) {
@@ -34,7 +37,7 @@ export const reports = defineFeature(reportsApi, {
 
     async previewPdf(context) {
       await spendTry(context, REPORTS_MADE, context.caller.id);
-      return printReport(context, await draftReport(context));
+      return printReport(context, await draftReport(context, pack));
     },
 
     async send(context) {
@@ -47,12 +50,12 @@ export const reports = defineFeature(reportsApi, {
     received: (context) =>
       pageOfReports(context, { sellerId: context.caller.id }, context.input.cursor),
 
-    get: readSentReport,
+    get: (context) => readSentReport(context, keepNothing),
     visitors: (context) => pageOfSentVisitors(context, context.input.cursor),
 
     async pdf(context) {
       await spendTry(context, REPORTS_MADE, context.caller.id);
-      return printReport(context, await readSentReport(context));
+      return printReport(context, await readSentReport(context, pack));
     },
   },
 });

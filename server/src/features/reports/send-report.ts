@@ -1,22 +1,20 @@
 import { refuse } from '@open-house/contract/core/errors';
 import { countOf, dotted } from '@open-house/contract/core/words';
 import { formatPeriod, NO_SELLER, type Report } from '@open-house/contract/reports/report';
-import type { Attendee } from '@open-house/contract/visits/attendee';
 import { sql } from 'kysely';
 import { findCreated } from '../../db/find-created';
-import { inSteps } from '../../jobs/steps';
+import { givingWay } from '../../jobs/give-way';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { draftReport, type DraftRequest } from './draft';
+import { keepNothing, type Keep } from './read-visitors';
 import { readSentReport } from './sent-reports';
 
-async function freezeVisits(
-  { db }: Context,
-  reportId: string,
-  visitors: Attendee[],
-): Promise<void> {
-  const frozen = JSON.stringify(visitors.map(({ id, feedback }) => ({ id, feedback })));
+const toFrozenJson: Keep<string> = (visitors) =>
+  JSON.stringify(visitors.map(({ id, feedback }) => ({ id, feedback })));
+
+async function freezeVisits({ db }: Context, reportId: string, frozen: string): Promise<void> {
   // The join leaves out a guest entry that the host has removed in the meantime.
   await sql`
     insert into report_visits (report_id, visit_id, feedback)
@@ -31,12 +29,12 @@ export async function sendReport(
 ): Promise<Report> {
   const { id: listingId, agentId, sellerId } = request.listing;
   if (!sellerId) refuse(NO_SELLER);
-  const draft = await draftReport(request);
+  const draft = await draftReport(request, toFrozenJson);
   const { from, to, note, summary, listing } = draft;
 
-  return atomically(request, async (context) => {
+  return atomically(givingWay(request), async (context) => {
     const earlier = await findCreated(context, 'reports', context.input.id, { listingId });
-    if (earlier) return readSentReport({ ...context, report: earlier });
+    if (earlier) return readSentReport({ ...context, report: earlier }, keepNothing);
     const sent = { id: context.input.id, listingId, agentId, sellerId, sentAt: context.now };
     const { id } = await context.db
       .insertInto('reports')
@@ -51,7 +49,7 @@ export async function sendReport(
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    for await (const some of inSteps(draft.visitors)) await freezeVisits(context, id, some);
+    for (const some of draft.visitors) await freezeVisits(context, id, some);
     await notify(context, [sellerId], {
       type: 'report_ready',
       title: `Your report on ${listing.address} is ready`,

@@ -4,14 +4,13 @@ import type { Attendee } from '@open-house/contract/visits/attendee';
 import { sql } from 'kysely';
 import { idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
-import { inSteps } from '../../jobs/steps';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import { listingBriefOf } from '../listings/brief';
-import { allAttendees, pageOfAttendees, type VisitScope } from '../visits/attendees';
+import { pageOfAttendees, type VisitScope } from '../visits/attendees';
 import type { ReportGrant } from './access';
-import { buyersAgentsOf } from './buyers-agents';
-import { rangeOf, type WholeReport } from './draft';
+import { rangeOf } from './draft';
+import { readVisitors, type Keep, type Visitors } from './read-visitors';
 
 type ReportRequest = Context & ReportGrant;
 
@@ -20,11 +19,15 @@ function scopeOf({ report }: ReportRequest): VisitScope {
 }
 
 /** Those of these visitors whom the report held, with their feedback as it was then. */
-async function asSent({ db, report }: ReportRequest, visitors: Attendee[]): Promise<Attendee[]> {
+async function asSent(
+  { db }: Context,
+  reportId: string,
+  visitors: Attendee[],
+): Promise<Attendee[]> {
   // One by one, or the planner would read the whole report for each few visitors.
   const { rows: frozen } = await sql<{ visitId: string } & Pick<Attendee, 'feedback'>>`
     select visit_id, feedback from unnest(${idsOf(visitors)}::uuid[]) wanted, lateral (
-      select * from report_visits where report_id = ${report.id} and visit_id = wanted offset 0
+      select * from report_visits where report_id = ${reportId} and visit_id = wanted offset 0
     ) frozen
   `.execute(db);
   const feedbackByVisit = new Map(frozen.map(({ visitId, feedback }) => [visitId, feedback]));
@@ -34,17 +37,19 @@ async function asSent({ db, report }: ReportRequest, visitors: Attendee[]): Prom
   });
 }
 
-export async function readSentReport(context: ReportRequest): Promise<Report & WholeReport> {
-  const { report, listing } = context;
-  const everyone = await allAttendees(context, scopeOf(context), 'seller');
-  const visitors: Attendee[] = [];
-  for await (const some of inSteps(everyone)) visitors.push(...(await asSent(context, some)));
+export async function readSentReport<Kept>(
+  request: ReportRequest,
+  keep: Keep<Kept>,
+): Promise<Report & Visitors<Kept>> {
+  const { report, listing } = request;
+  const visitors = await readVisitors(request, scopeOf(request), keep, (context, some) =>
+    asSent(context, report.id, some),
+  );
   return {
     ...report,
+    ...visitors,
     listing: { ...listing, price: report.price, timeZone: report.timeZone },
-    agent: await findAgent(context, report.agentId),
-    visitors,
-    buyersAgents: buyersAgentsOf(visitors),
+    agent: await findAgent(request, report.agentId),
   };
 }
 
@@ -53,7 +58,7 @@ export async function pageOfSentVisitors(
   cursor?: string | null,
 ): Promise<Page<Attendee>> {
   const { items, nextCursor } = await pageOfAttendees(context, scopeOf(context), 'seller', cursor);
-  const visitors = await asSent(context, items);
+  const visitors = await asSent(context, context.report.id, items);
   // A whole page of visitors can have come after the report was sent.
   if (visitors.length === 0 && nextCursor) return pageOfSentVisitors(context, nextCursor);
   return { items: visitors, nextCursor };

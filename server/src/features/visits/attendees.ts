@@ -5,7 +5,7 @@ import { anonymousLabel, type Attendee } from '@open-house/contract/visits/atten
 import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
-import { readInSteps } from '../../jobs/steps';
+import { readInSteps, type Digest } from '../../jobs/steps';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 import type { EventGrant } from '../events/access';
@@ -105,9 +105,15 @@ export async function pageOfAttendees(
 }
 
 /** In order of arrival at the door, for a report or an export. */
-export function allAttendees(context: Context, scope: VisitScope, side: Side): Promise<Attendee[]> {
-  const visits = selectVisits(context.db, scope).orderBy('visits.checkedInAt').orderBy('visits.id');
-  return readInSteps(context, visits, (some) => some.map((visit) => toAttendee(visit, side)));
+export function attendeesInSteps<Item>(
+  request: Context,
+  scope: VisitScope,
+  side: Side,
+  digest: Digest<Attendee, Item>,
+): Promise<Item[]> {
+  const visits = selectVisits(request.db, scope).orderBy('visits.checkedInAt').orderBy('visits.id');
+  const show = (visit: VisitToShow): Attendee => toAttendee(visit, side);
+  return readInSteps(request, visits, (some, context) => digest(some.map(show), context));
 }
 
 export interface VisitorNumber extends Pick<

@@ -1,17 +1,16 @@
 import type { FileContent } from '@open-house/contract/core/endpoint';
-import { inSteps } from '../../../jobs/steps';
+import type { ReportContent } from '@open-house/contract/reports/report';
+import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../../services';
-import { pack } from '../../../thread/parcels';
+import type { Parcel } from '../../../thread/parcels';
 import { readPhoto } from '../../photos/read-photo';
-import type { WholeReport } from '../draft';
+import type { Visitors } from '../read-visitors';
 
 export async function printReport(
   context: Context,
-  { visitors, ...report }: WholeReport,
+  { visitors, ...report }: ReportContent & Visitors<Parcel<Attendee>>,
 ): Promise<FileContent> {
-  const parcels = [];
-  for await (const some of inSteps(visitors)) parcels.push(pack(some));
-  return context.offThread('drawReport', report, parcels, {
+  return context.offThread('drawReport', report, visitors, {
     home: await readPhoto(context, report.listing.coverPhotoId, 'large'),
     agent: await readPhoto(context, report.agent?.photoId ?? null, 'small'),
   });
