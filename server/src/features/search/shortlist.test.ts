@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
 import { findListings } from './find-listings';
-import { WALK } from './shortlist';
+import { MANY_MATCHES, WALK } from './shortlist';
 
 const { server, cast } = useTestServer();
 
@@ -24,6 +24,10 @@ beforeAll(async () => {
       (array['single', 'single', 'condo', 'multi', 'land'])[1 + n % 5],
       ${now}::timestamptz - (1 + n % 19) * interval '1 day', now()
     from generate_series(1, 1200) n
+    union all
+    select -1200 - n, 'Boston', 'MA', '02116', 'America/New_York', 'active', 500, 3, 1, 'single',
+      ${now}::timestamptz - n * interval '1 hour', now()
+    from generate_series(1, ${MANY_MATCHES * 1.2}) n
   `.execute(server.db);
   await sql`
     insert into events (listing_id, type, start, "end", qr_token, check_in_code)
@@ -68,6 +72,13 @@ test('searches that arrive together each get their own homes', async () => {
   expect(pages.map(({ json }) => JSON.parse(json).items.map(({ id }) => id))).toEqual(
     searches.map((search) => byHand(search).slice(0, SEARCH_PAGE_SIZE)),
   );
+});
+
+test('a common kind of home is found behind a long run of others', async () => {
+  const search = { type: 'single', minBeds: 3, maxPrice: '500', minPrice: '500' };
+  const { items } = await cast.stranger.call(searchApi.listings, search);
+  expect(byHand(search).length).toBeGreaterThan(MANY_MATCHES);
+  expect(items.map(({ id }) => id)).toEqual(byHand(search).slice(0, SEARCH_PAGE_SIZE));
 });
 
 test('two pages of any search, common or rare, are what filtering every home gives', async () => {

@@ -17,6 +17,7 @@ import { isOpenOn, isWeekendOpenHouse, type Weekend } from './weekend';
 export const WALK = { city: 2_500, state: 20_000, anywhere: 20_000 };
 /** Few homes pass a last check, so a search with one walks this many times as far. */
 const FARTHER = 3;
+export const MANY_MATCHES = 5_000;
 const HOMES_PER_LANDMARK = 256;
 const FEW_EVENTS = 5_000;
 
@@ -38,7 +39,8 @@ const ROW_BY_ID = sql`(select ctid from listings whole where whole.id = listings
  * Most searches fill their page within a short walk down the sort order. One that does not would
  * walk the whole table, and the planner cannot tell the two apart: cheap homes are common and so
  * are large ones, but not both at once. So the walk is cut short, and a search that is still
- * unfilled looks its few matches up by layout and price. `offset 0` keeps a step as it is written.
+ * unfilled looks its few matches up by layout and price. If they prove many, a run of like homes
+ * was in the way, as after a large import, and the walk goes on. `offset 0` keeps a step as written.
  */
 export function shortlist(
   area: Area,
@@ -65,26 +67,31 @@ export function shortlist(
     paging.direction === 'asc'
       ? sql`${key} <= coalesce((table walk_end), 'infinity')`
       : sql`${key} >= coalesce((table walk_end), '-infinity')`;
+  const isUnfilled: Condition = sql`(select count(*) from found) < ${enough} and exists (table walk_end)`;
+  // By price, each layout gives one page at most, so there are never too many.
+  const tooMany = sql.lit(by === 'price' ? null : MANY_MATCHES * (lastCheck ? FARTHER ** 2 : 1));
+  const isCommon: Condition = sql`((select count(*) from matches) = ${tooMany}) is true`;
   return sql`array(
     with walk_end as (
       select ${key} from listings
       where ${allOf(remains, area === 'city' && IS_IN_CITY, by === 'price' && IS_IN_PRICE_RANGE.price)}
         and is_landmark(id)
       ${inOrder} offset ${sql.lit(landmarks)} limit 1
-    ), found as (${walk(isOnWalk)}), rare as (
+    ), found as (${walk(isOnWalk)}), matches as materialized (
       select listings.* from layouts_from(asked.type, min_beds, min_baths) wanted, lateral (
         select id, price, listed_at, open_until from listings
         where ${allOf(remains, HAS_WANTED_LAYOUT[area], IS_IN_PRICE_RANGE.price, HAS_FACTS)}
         ${by === 'price' ? sql`and ${allOf(lastCheck)} ${inOrder} limit ${enough}` : sql`offset 0`}
       ) listings
-      ${inOrder} offset 0
+      limit ${tooMany}
     )
     table found
     union all (
-      select ${ROW_BY_ID} from rare listings
-      where (select count(*) from found) < ${enough} and exists (table walk_end) and ${allOf(lastCheck)}
+      select ${ROW_BY_ID} from (table matches ${inOrder} offset 0) listings
+      where ${allOf(isUnfilled, sql`not ${isCommon}`, lastCheck)}
       limit ${enough}
     )
+    union all (${walk(allOf(isUnfilled, isCommon, sql`not ${isOnWalk}`))})
   )`;
 }
 
