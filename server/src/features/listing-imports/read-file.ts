@@ -16,7 +16,7 @@ import { Repeats } from './repeats';
 import { shorten } from './row-reader';
 
 const EXAMPLES_WITHIN_ROWS = 20;
-const ROWS_PER_BATCH = 25;
+const ROWS_PER_BATCH = 50;
 
 export interface ListingFile {
   header: { name: string; example: string }[];
