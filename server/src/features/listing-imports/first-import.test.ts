@@ -224,8 +224,8 @@ test('a RESO reply gives listings and public open houses, and nothing private', 
 });
 
 test('a long import shows its progress, and the same file sent twice at once doubles nothing', async () => {
-  const file = csvOf(...Array(50).fill({}));
-  const { id } = await cast.listing(agent, { mlsNumber: '7301050', lat: null, lng: null });
+  const file = csvOf(...Array(100).fill({}));
+  const { id } = await cast.listing(agent, { mlsNumber: '7301100', lat: null, lng: null });
   const share = async () => (await agent.call(listingImportsApi.progress)).share;
 
   // A lock on the last row's listing holds both imports halfway.
@@ -236,7 +236,7 @@ test('a long import shows its progress, and the same file sent twice at once dou
     return { both };
   });
   const [first, second] = await both;
-  expect(first.created + second.created).toBe(49);
-  expect(await listings()).toHaveLength(50);
+  expect(first.created + second.created).toBe(99);
+  expect(await listings()).toHaveLength(100);
   expect(await share()).toBeNull();
 });
