@@ -3,18 +3,17 @@ import {
   INVALID,
   NOT_FOUND,
   refuse,
-  refuseField,
   TOO_LARGE,
   type FieldErrors,
 } from '@open-house/contract/core/errors';
 import { UUID } from '@open-house/contract/core/fields';
-import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import type { FastifyRequest } from 'fastify';
 import { ValidationError, type Schema } from 'yup';
 import type { AccessRequest } from '../access/rule';
 import { findCaller } from '../access/sessions';
 import type { Services } from '../services';
 import { readCredentials } from './credentials';
+import { readUpload } from './read-upload';
 
 const MAX_DEPTH = 8;
 const MAX_ITEMS = 500;
@@ -66,25 +65,6 @@ export function validate<T>(schema: Schema<T>, value: unknown): T {
     const [only, ...others] = Object.values(fields);
     refuse({ ...INVALID, message: only && others.length === 0 ? only : INVALID.message }, fields);
   }
-}
-
-async function readUpload(
-  request: FastifyRequest,
-  maxMegabytes: number,
-): Promise<{ fields: object; file: FileContent }> {
-  const fields: Record<string, unknown> = {};
-  let file: FileContent | undefined;
-  const limits = { fileSize: maxMegabytes * MEGABYTE, files: 1, fields: 20 };
-  try {
-    for await (const part of request.parts({ limits })) {
-      if (part.type === 'file') file = { name: part.filename ?? '', bytes: await part.toBuffer() };
-      else fields[part.fieldname] = part.value;
-    }
-  } catch (error) {
-    const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    refuseField('file', isTooLarge ? fileOver(maxMegabytes) : INVALID);
-  }
-  return { fields, file: file ?? refuseField('file', { ...INVALID, message: 'Choose a file.' }) };
 }
 
 export async function readInput(

@@ -6,10 +6,12 @@ import { giveWay, givingWay } from './give-way';
 
 export const ROWS_PER_STEP = 50;
 
+export const endStep = (): Promise<void> => setImmediate().then(giveWay);
+
 export async function* inSteps<Row>(rows: readonly Row[]): AsyncGenerator<Row[]> {
   for (const batch of batchesOf(rows, ROWS_PER_STEP)) {
     yield batch;
-    await setImmediate().then(giveWay);
+    await endStep();
   }
 }
 

@@ -20,9 +20,6 @@ export interface Outcome {
 
 const TOO_MUCH_AT_ONCE = { ...TOO_LARGE, message: 'That is too much at once. Try it in parts.' };
 
-const isWholeBuffer = (arg: unknown): arg is Uint8Array<ArrayBuffer> =>
-  arg instanceof Uint8Array && arg.byteLength === arg.buffer.byteLength;
-
 function explainExhaustion(error: NodeJS.ErrnoException): never {
   if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') refuse(TOO_MUCH_AT_ONCE);
   throw error;
@@ -41,7 +38,7 @@ export function startThread(entry: URL): OffThread {
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 },
   });
   return async (name, ...args) => {
-    const transferList = isWholeBuffer(args[0]) ? [args[0].buffer] : [];
+    const transferList = args[0] instanceof Uint8Array ? [args[0].buffer as ArrayBuffer] : [];
     const { result, refusal } = await pool
       .run({ name, args }, { transferList })
       .catch(explainExhaustion);
