@@ -1,11 +1,19 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import { EMPTY_FILE, TOO_MANY_ROWS } from '@open-house/contract/core/file-errors';
 import { countOf } from '@open-house/contract/core/words';
+import { MAX_COLUMNS, type Grid } from './grid';
 import { readDelimited } from './read-delimited';
-import { readWorkbook } from './read-workbook';
+import { readWorkbook } from './workbook/read-workbook';
 
 const HEADER_WITHIN_LINES = 50;
-export const MAX_COLUMNS = 2000;
+// All that a sheet holds, since some programs save its empty rows too.
+const MAX_LINES = 1_048_577;
+const MAX_CELLS = 10_000_000;
+
+const TOO_MANY_CELLS = {
+  ...TOO_MANY_ROWS,
+  message: `That file has too many cells. ${TOO_MANY_ROWS.message}`,
+};
 
 export interface TableRow {
   /** As a spreadsheet shows it, counting the title, the header and empty rows. */
@@ -25,47 +33,32 @@ interface TableOptions {
   maxRows: number;
 }
 
-export type Cell = string | number | boolean | Date | null;
-
-export type TakeLine = (line: Cell[], index: number) => void;
-
-/** One way to see a file as lines of cells: a sheet, or text split by one separator. */
-export interface Grid {
-  top(count: number): Cell[][];
-  forEachLine(take: TakeLine): Promise<unknown> | void;
-}
-
 /** "MLS #" and "mls_#" both give "mls", for looking up a column's name or a code. */
 export const foldName = (name: string): string => name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 
-function toText(cell: Cell): string {
-  // A sheet's dates have no zone, and are fractions of a day that can fall just short of a second.
-  if (cell instanceof Date) return new Date(cell.getTime() + 500).toJSON()?.slice(0, 19) ?? '';
-  if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
-  // ="02139" is how an export keeps Excel from dropping the zero.
-  return String(cell ?? '')
-    .trim()
-    .replace(/^="(.*)"$/, '$1');
-}
+// ="02139" is how an export keeps Excel from dropping the zero.
+const tidy = (cell: string): string => cell.trim().replace(/^="(.*)"$/, '$1');
 
-function toCells(line: Cell[]): string[] {
-  const cells = line.slice(0, MAX_COLUMNS).map(toText);
+function toCells(line: string[]): string[] {
+  const cells = line.slice(0, MAX_COLUMNS).map(tidy);
   return cells.slice(0, cells.findLastIndex(Boolean) + 1);
 }
 
-function findHeader(
+async function findHeader(
   grids: Grid[],
   { isKnownColumn }: TableOptions,
-): { grid: Grid; index: number } | undefined {
-  const lines = grids.flatMap((grid) =>
-    grid.top(HEADER_WITHIN_LINES).map((line, index) => {
+): Promise<{ grid: Grid; index: number; line: string[] }> {
+  const candidates = [];
+  for (const grid of grids) {
+    const lines = (await grid.top(HEADER_WITHIN_LINES)).map((line, index) => {
       const names = toCells(line).filter(Boolean);
-      return { grid, index, width: names.length, known: new Set(names.filter(isKnownColumn)).size };
-    }),
-  );
-  return lines
-    .filter(({ width }) => width > 0)
-    .sort((a, b) => b.known - a.known || b.width - a.width)[0];
+      const known = new Set(names.filter(isKnownColumn)).size;
+      return { grid, index, line, known, width: names.length };
+    });
+    candidates.push(...lines.filter(({ width }) => width > 0));
+    candidates.sort((a, b) => b.known - a.known || b.width - a.width).splice(1);
+  }
+  return candidates[0] ?? refuseField('file', EMPTY_FILE);
 }
 
 export function limitRows(count: number, maxRows: number): void {
@@ -79,21 +72,23 @@ export function limitRows(count: number, maxRows: number): void {
 export async function readTable(bytes: Uint8Array, options: TableOptions): Promise<Table> {
   const isZip = Buffer.from('PK\x03\x04').equals(bytes.subarray(0, 4));
   const grids = isZip ? await readWorkbook(bytes) : readDelimited(bytes);
-  const { grid, index } = findHeader(grids, options) ?? refuseField('file', EMPTY_FILE);
+  const { grid, index, line: names } = await findHeader(grids, options);
 
-  const header = (grid.top(index + 1)[index] ?? []).slice(0, MAX_COLUMNS).map(toText);
+  const header = names.slice(0, MAX_COLUMNS).map(tidy);
   return {
     header,
     async forEachRow(take) {
-      let count = 0;
+      const count = { rows: 0, cells: 0 };
       await grid.forEachLine((line, lineIndex) => {
+        count.cells += line.length;
+        if (lineIndex >= MAX_LINES || count.cells > MAX_CELLS) refuseField('file', TOO_MANY_CELLS);
         const cells = toCells(line);
         const isEmptyOrHeader = cells.every((cell, column) => cell === header[column]);
         if (lineIndex <= index || isEmptyOrHeader) return;
-        limitRows((count += 1), options.maxRows);
+        limitRows((count.rows += 1), options.maxRows);
         take({ number: lineIndex + 1, cells });
       });
-      limitRows(count, options.maxRows);
+      limitRows(count.rows, options.maxRows);
     },
   };
 }

@@ -13,3 +13,24 @@ export const pack = <Item>(items: Item[]): Parcel<Item> =>
 
 export const unpack = <Item>(parcel: Parcel<Item>): Item[] =>
   deserialize(inflateSync(parcel)) as Item[];
+
+/** Packs items as they come, so that they are never all in memory. */
+export class Packer<Item> {
+  private readonly parcels: Parcel<Item>[] = [];
+  private readonly loose: Item[] = [];
+
+  constructor(private readonly itemsPerParcel: number) {}
+
+  add(item: Item): void {
+    if (this.loose.push(item) === this.itemsPerParcel) this.packLoose();
+  }
+
+  finish(): Parcel<Item>[] {
+    if (this.loose.length > 0) this.packLoose();
+    return this.parcels;
+  }
+
+  private packLoose(): void {
+    this.parcels.push(pack(this.loose.splice(0)));
+  }
+}

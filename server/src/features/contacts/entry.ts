@@ -23,6 +23,8 @@ export interface Unusable {
   reason: string;
 }
 
+export type TakeEntry = (entry: Entry | Unusable) => void;
+
 export interface Usable extends Pick<Entry, 'place' | 'hasOptedOut'> {
   details: ContactDetails;
   warnings: string[];

@@ -111,6 +111,16 @@ test('a file of something else, or of too many contacts, is refused', async () =
   );
 });
 
+test('cards with large photos lose nothing that comes after the photo', async () => {
+  const agent = await cast.agent();
+  const photo = `PHOTO;ENCODING=b:${`${'A'.repeat(74)}\r\n `.repeat(1500)}A`;
+  const cards = ['Ann', 'Bo', 'Cy'].map((name, n) =>
+    card(`TEL:617555011${n}`, photo, `FN:${name}`),
+  );
+  expect(await importFile(agent, cards.join(''))).toMatchObject({ created: 3, skipped: [] });
+  expect(await namesIn(agent, { matching: '555-011' })).toEqual(['Ann', 'Bo', 'Cy']);
+});
+
 test('a folder of several batches is imported, searched and exported whole', async () => {
   const agent = await cast.agent();
   const rows = Array.from({ length: 1200 }, (_, n) => `Person ${n},617556${1000 + n}`);

@@ -1,8 +1,8 @@
 import { MAX_IMPORTED_CONTACTS } from '@open-house/contract/contacts/contact';
 import VCard from 'vcf';
 import { limitRows } from '../../files/read-table';
-import { readText } from '../../files/read-text';
-import type { Entry, Unusable } from './entry';
+import { readTextInParts } from '../../files/read-text';
+import type { Entry, TakeEntry, Unusable } from './entry';
 
 const CARD_START = /^[\uFEFF \t]{0,8}BEGIN:VCARD/im;
 const CARD_END = /^[ \t]{0,8}END:VCARD/im;
@@ -85,14 +85,24 @@ function readOrExplain(card: string): Omit<Entry, 'place'> | Omit<Unusable, 'pla
   }
 }
 
+function* cardsOf(bytes: Uint8Array): Generator<string> {
+  let unfinished: string | undefined;
+  for (const part of readTextInParts(bytes)) {
+    const [rest, ...cards] = part
+      .replace(/(END:VCARD)(?=\uFEFF?BEGIN)/gi, '$1\n')
+      .split(CARD_START);
+    if (unfinished !== undefined) cards.unshift(unfinished + rest);
+    unfinished = cards.pop();
+    yield* cards;
+  }
+  if (unfinished !== undefined) yield unfinished;
+}
+
 /** vCard 2.1, 3.0 and 4.0. A card that cannot be read spoils no other. */
-export function readCards(bytes: Uint8Array): (Entry | Unusable)[] {
-  const [, ...cards] = readText(bytes)
-    .replace(/(END:VCARD)(?=\uFEFF?BEGIN)/gi, '$1\n')
-    .split(CARD_START, MAX_IMPORTED_CONTACTS + 2);
-  limitRows(cards.length, MAX_IMPORTED_CONTACTS);
-  return cards.map((card, index) => ({
-    place: `Card ${index + 1}`,
-    ...readOrExplain(card),
-  }));
+export function readCards(bytes: Uint8Array, take: TakeEntry): void {
+  let number = 0;
+  for (const card of cardsOf(bytes)) {
+    limitRows((number += 1), MAX_IMPORTED_CONTACTS);
+    take({ place: `Card ${number}`, ...readOrExplain(card) });
+  }
 }

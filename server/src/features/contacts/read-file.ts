@@ -1,9 +1,8 @@
 import { UNREADABLE_CONTACTS, type ContactImport } from '@open-house/contract/contacts/contact';
 import { isRefusal, refuseField } from '@open-house/contract/core/errors';
 import { UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
-import { batchesOf } from '../../jobs/batches';
-import { pack, type Parcel } from '../../thread/parcels';
-import { understand, type Usable } from './entry';
+import { Packer, type Parcel } from '../../thread/parcels';
+import { understand, type TakeEntry, type Usable } from './entry';
 import { isCardFile, readCards } from './read-cards';
 import { readRows } from './read-rows';
 
@@ -19,16 +18,16 @@ function suggestCardsToo(error: unknown): never {
 }
 
 export async function readContactFile(bytes: Uint8Array): Promise<ContactFile> {
-  const entries = isCardFile(bytes)
-    ? readCards(bytes)
-    : await readRows(bytes).catch(suggestCardsToo);
-  const read = entries.map((entry) => ('reason' in entry ? entry : understand(entry)));
-  const usable = read.filter((entry) => 'details' in entry);
-  return {
-    people: batchesOf(usable, PEOPLE_PER_PARCEL).map(pack),
-    skipped: read.filter((entry) => 'reason' in entry),
-    warnings: usable.flatMap(({ place, warnings }) =>
-      warnings.map((reason) => ({ place, reason })),
-    ),
+  const people = new Packer<Usable>(PEOPLE_PER_PARCEL);
+  const notes: Omit<ContactFile, 'people'> = { skipped: [], warnings: [] };
+
+  const take: TakeEntry = (entry) => {
+    const read = 'reason' in entry ? entry : understand(entry);
+    if ('reason' in read) return void notes.skipped.push(read);
+    people.add(read);
+    notes.warnings.push(...read.warnings.map((reason) => ({ place: read.place, reason })));
   };
+  if (isCardFile(bytes)) readCards(bytes, take);
+  else await readRows(bytes, take).catch(suggestCardsToo);
+  return { people: people.finish(), ...notes };
 }

@@ -1,7 +1,7 @@
 import { MAX_IMPORTED_CONTACTS, NO_CONTACT_COLUMNS } from '@open-house/contract/contacts/contact';
 import { refuseField } from '@open-house/contract/core/errors';
 import { foldName, readTable } from '../../files/read-table';
-import type { Entry, Unusable } from './entry';
+import type { Entry, TakeEntry } from './entry';
 
 /** Folded headings, as Google (old and new), Outlook, CRMs and our own export spell them. */
 const COLUMNS = {
@@ -82,20 +82,18 @@ function entryReader(header: string[]): (cells: string[]) => Omit<Entry, 'place'
   };
 }
 
-export async function readRows(bytes: Uint8Array): Promise<(Entry | Unusable)[]> {
+export async function readRows(bytes: Uint8Array, take: TakeEntry): Promise<void> {
   const { header, forEachRow } = await readTable(bytes, {
     isKnownColumn: (heading) => columnOf(heading) !== undefined,
     maxRows: MAX_IMPORTED_CONTACTS,
   });
   const readEntry = entryReader(header);
-  const entries: (Entry | Unusable)[] = [];
   await forEachRow(({ number, cells }) =>
-    entries.push({
+    take({
       place: `Row ${number}`,
       ...(cells.length > header.length
         ? { reason: 'More cells than the header has. Look for a stray separator.' }
         : readEntry(cells)),
     }),
   );
-  return entries;
 }

@@ -5,8 +5,8 @@ import {
 } from '@open-house/contract/listing-imports/endpoints';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { workbookOf } from '../../files/workbook.test-data';
 import { csvOf, importerFor, openHouse, ROW } from './files.test-data';
 
 const { server, cast } = useTestServer();
@@ -145,7 +145,8 @@ test("coming open houses become events, in each home's own zone", async () => {
 test('a workbook is read as its CSV would be', async () => {
   const times = openHouse(new Date('2037-03-07T13:00Z'), new Date('2037-03-07T14:30Z'));
   const row = { ...ROW, 'MLS #': 7301001, Zip: 2139, 'List Price': 499999.99, ...times };
-  await run(workbookOf([['March export'], Object.keys(row), Object.values(row)]));
+  const sheet = [['March export'], Object.keys(row), Object.values(row)];
+  await run(await writeWorkbook(sheet, { dateFormat: 'm/d/yy h:mm' }).toBuffer());
   expect(await listings()).toMatchObject([
     { mlsNumber: '7301001', zip: '02139', price: '499999.99' },
   ]);

@@ -6,13 +6,14 @@ import type {
   RowNote,
 } from '@open-house/contract/listing-imports/outcome';
 import { readTable, type Table, type TableRow } from '../../files/read-table';
-import { pack, unpack, type Parcel } from '../../thread/parcels';
+import { pack, Packer, unpack, type Parcel } from '../../thread/parcels';
 import { CodeBook } from './codes';
 import { isKnownColumn, isPrivateColumn, matchColumns, type Columns } from './columns';
 import { showsDayFirst } from './dates';
-import { looksLikeJson, readReso } from './read-reso';
+import { readReso } from './read-reso';
 import { readRow, type FileHome, type Reading } from './read-row';
 import { Repeats } from './repeats';
+import { looksLikeJson } from './reso-records';
 import { shorten } from './row-reader';
 
 const EXAMPLES_WITHIN_ROWS = 20;
@@ -39,19 +40,16 @@ function withExamples(header: string[], top: TableRow[]): ListingFile['header'] 
   });
 }
 
-/** Packs the rows as they come, so that a long file's homes are never all in memory. */
 async function readRows(table: Table, reading: Reading, repeats: Repeats) {
   const top: TableRow[] = [];
-  const parcels: Parcel<FileHome | RowNote>[] = [];
-  const batch: (FileHome | RowNote)[] = [];
+  const rows = new Packer<FileHome | RowNote>(ROWS_PER_BATCH);
   await table.forEachRow((row) => {
     if (top.length < EXAMPLES_WITHIN_ROWS) top.push(row);
-    if (batch.length === ROWS_PER_BATCH) parcels.push(pack(batch.splice(0)));
     const read = readRow(row, reading);
     if ('facts' in read) repeats.note(read);
-    batch.push(read);
+    rows.add(read);
   });
-  return { top, parcels: [...parcels, pack(batch)] };
+  return { top, parcels: rows.finish() };
 }
 
 function addRows(file: ListingFile, rows: (FileHome | RowNote)[]): void {

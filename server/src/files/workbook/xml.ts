@@ -1,0 +1,51 @@
+import { SaxesParser } from 'saxes';
+
+const MAX_DEPTH = 100;
+const MAX_ELEMENT_CHARACTERS = 10_000_000;
+
+export interface XmlElement {
+  /** Without its namespace prefix, which differs from one program to the next. */
+  name: string;
+  attributes: Partial<Record<string, string>>;
+  text: string;
+  children: XmlElement[];
+}
+
+export const isTrue = (value?: string): boolean => value === '1' || value === 'true';
+
+/** The elements with these names, each as soon as it ends. The rest of the document is not kept. */
+export async function* elementsOf(
+  document: AsyncIterable<string>,
+  names: string[],
+): AsyncGenerator<XmlElement> {
+  const parser = new SaxesParser();
+  const open: (XmlElement | null)[] = [];
+  const ended: XmlElement[] = [];
+  let heldSince = 0;
+
+  parser.on('opentag', ({ name: prefixed, attributes }) => {
+    const name = prefixed.slice(prefixed.indexOf(':') + 1);
+    const isKept = open.at(-1) ?? names.includes(name);
+    open.push(isKept ? { name, attributes, text: '', children: [] } : null);
+  });
+  for (const event of ['text', 'cdata'] as const)
+    parser.on(event, (text) => {
+      const element = open.at(-1);
+      if (element) element.text += text;
+    });
+  parser.on('closetag', () => {
+    const [element, parent] = [open.pop(), open.at(-1)];
+    if (element) (parent?.children ?? ended).push(element);
+    if (!parent) heldSince = parser.position;
+  });
+
+  let length = 0;
+  for await (const part of document) {
+    parser.write(part);
+    length += part.length;
+    if (open.length > MAX_DEPTH || length - heldSince > MAX_ELEMENT_CHARACTERS)
+      throw new RangeError('An element is too deep or too long.');
+    yield* ended.splice(0);
+  }
+  parser.close();
+}
