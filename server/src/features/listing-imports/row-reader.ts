@@ -31,7 +31,9 @@ export class RowReader {
 
   /** Empty for a blank cell, "N/A" and the like, or a column that the file lacks. */
   text(field: ImportField): string {
-    const cell = clean(this.cells[this.columns[field] ?? -1] ?? '');
+    const column = this.columns[field];
+    if (column === undefined) return '';
+    const cell = clean(this.cells[column] ?? '');
     if (isBlank(cell)) return '';
     return field === 'description' ? cell : cell.replace(/\s+/g, ' ');
   }
