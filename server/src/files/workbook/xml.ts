@@ -1,4 +1,4 @@
-import { SaxesParser } from 'saxes';
+import { Parser, type Handler } from 'htmlparser2';
 
 const MAX_DEPTH = 100;
 const MAX_ELEMENT_CHARACTERS = 10_000_000;
@@ -18,34 +18,34 @@ export async function* elementsOf(
   document: AsyncIterable<string>,
   names: string[],
 ): AsyncGenerator<XmlElement> {
-  const parser = new SaxesParser();
   const open: (XmlElement | null)[] = [];
   const ended: XmlElement[] = [];
-  let heldSince = 0;
+  let heldCharacters = 0;
 
-  parser.on('opentag', ({ name: prefixed, attributes }) => {
-    const name = prefixed.slice(prefixed.indexOf(':') + 1);
-    const isKept = open.at(-1) ?? names.includes(name);
-    open.push(isKept ? { name, attributes, text: '', children: [] } : null);
-  });
-  for (const event of ['text', 'cdata'] as const)
-    parser.on(event, (text) => {
+  const handler: Partial<Handler> = {
+    onopentag(prefixed, attributes) {
+      const name = prefixed.slice(prefixed.indexOf(':') + 1);
+      const isKept = open.at(-1) ?? names.includes(name);
+      open.push(isKept ? { name, attributes, text: '', children: [] } : null);
+    },
+    ontext(text) {
       const element = open.at(-1);
       if (element) element.text += text;
-    });
-  parser.on('closetag', () => {
-    const [element, parent] = [open.pop(), open.at(-1)];
-    if (element) (parent?.children ?? ended).push(element);
-    if (!parent) heldSince = parser.position;
-  });
+    },
+    onclosetag() {
+      const [element, parent] = [open.pop(), open.at(-1)];
+      if (element) (parent?.children ?? ended).push(element);
+      if (!parent) heldCharacters = 0;
+    },
+  };
 
-  let length = 0;
+  const parser = new Parser(handler, { xmlMode: true });
   for await (const part of document) {
+    heldCharacters += part.length;
     parser.write(part);
-    length += part.length;
-    if (open.length > MAX_DEPTH || length - heldSince > MAX_ELEMENT_CHARACTERS)
+    if (open.length > MAX_DEPTH || heldCharacters > MAX_ELEMENT_CHARACTERS)
       throw new RangeError('An element is too deep or too long.');
     yield* ended.splice(0);
   }
-  parser.close();
+  if (open.length > 0) throw new SyntaxError('The document is cut off.');
 }
