@@ -1,10 +1,12 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import { NO_LISTING_COLUMNS } from '@open-house/contract/listing-imports/endpoints';
 import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
+import { takeTurn } from '../../jobs/turns';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
-import { inBatches, planBatch, type ImportRequest } from './batches';
+import { inBatches, planBatch, type Batch, type ImportRequest } from './batches';
 import type { ListingFile } from './read-file';
+import type { FileHome } from './read-row';
 import { savePlans } from './save-plans';
 
 /** The row's lock also makes two imports by one agent take turns. */
@@ -17,6 +19,20 @@ async function recordProgress(context: ImportRequest, share: number): Promise<vo
   await announce(context, 'listings', [context.caller.id]);
 }
 
+function importBatch(
+  request: ImportRequest,
+  file: ListingFile,
+  homes: FileHome[],
+  share: number,
+): Promise<Batch> {
+  return atomically(request, async (context) => {
+    await recordProgress(context, share);
+    const batch = await planBatch(context, file, homes);
+    await savePlans(context, context.caller.id, batch.plans);
+    return batch;
+  });
+}
+
 /**
  * Each batch commits by itself, so that no lock is held for long. If the import is cut short,
  * the same file again finishes it and doubles nothing.
@@ -27,12 +43,7 @@ export async function runImport(request: ImportRequest, file: ListingFile): Prom
   const agentId = request.caller.id;
   try {
     return await inBatches(file, (homes, share) =>
-      atomically(request, async (context) => {
-        await recordProgress(context, share);
-        const batch = await planBatch(context, file, homes);
-        await savePlans(context, agentId, batch.plans);
-        return batch;
-      }),
+      takeTurn(() => importBatch(request, file, homes, share)),
     );
   } finally {
     await request.db.deleteFrom('runningImports').where('agentId', '=', agentId).execute();
