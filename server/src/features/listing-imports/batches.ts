@@ -1,9 +1,8 @@
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import type { ImportChoices } from '@open-house/contract/listing-imports/choices';
-import type { ImportOutcome, RowNote } from '@open-house/contract/listing-imports/outcome';
+import type { RowNote } from '@open-house/contract/listing-imports/outcome';
 import type { SignedIn } from '../../access/roles';
 import type { Context } from '../../services';
-import { unpack } from '../../thread/parcels';
 import { planHome, type Plan } from './plan';
 import type { ListingFile } from './read-file';
 import type { FileHome } from './read-row';
@@ -37,38 +36,4 @@ export async function planBatch(
     plans: rows.filter((row) => 'outcome' in row),
     skipped: rows.filter((row) => 'reason' in row),
   };
-}
-
-function count(outcome: ImportOutcome, plan: Plan): void {
-  outcome[plan.outcome] += 1;
-  if (!plan.saved && plan.home.status === 'draft') outcome.drafts += 1;
-  if (plan.conflicts.length > 0) outcome.conflicts += 1;
-  outcome.events += plan.openHouses.length;
-  outcome.pastOpenHouses += plan.pastOpenHouses;
-  for (const reason of plan.warnings) outcome.warnings.push({ row: plan.given.row, reason });
-}
-
-/** Hands the file's homes over a batch at a time, with the share done after it, and adds them up. */
-export async function inBatches(
-  { homes, skipped }: ListingFile,
-  work: (homes: FileHome[], share: number) => Promise<Batch>,
-): Promise<ImportOutcome> {
-  const outcome: ImportOutcome = {
-    created: 0,
-    updated: 0,
-    unchanged: 0,
-    drafts: 0,
-    conflicts: 0,
-    events: 0,
-    pastOpenHouses: 0,
-    skipped: [...skipped],
-    warnings: [],
-  };
-  for (const [index, parcel] of homes.entries()) {
-    const batch = await work(unpack(parcel), (index + 1) / homes.length);
-    for (const plan of batch.plans) count(outcome, plan);
-    outcome.skipped.push(...batch.skipped);
-  }
-  outcome.skipped.sort((a, b) => a.row - b.row);
-  return outcome;
 }

@@ -3,6 +3,7 @@ import {
   listingImportsApi,
   NO_LISTING_COLUMNS,
 } from '@open-house/contract/listing-imports/endpoints';
+import { savedSearchesApi } from '@open-house/contract/saved-searches/endpoints';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -240,4 +241,26 @@ test('a long import shows its progress, and the same file sent twice at once dou
   expect(first.created + second.created).toBe(99);
   expect(await listings()).toHaveLength(100);
   expect(await share()).toBeNull();
+});
+
+test('a file so long that batches share a commit is saved, counted and matched whole', async () => {
+  const buyer = await cast.buyer();
+  await buyer.call(savedSearchesApi.save, { zip: '01970' });
+  const rows = Array.from({ length: 2510 }, (_, index) => ({
+    Zip: index % 50 === 0 ? '01970' : '02139',
+    Beds: index % 1250 === 0 ? 'many' : '3',
+    'List Price': index === 70 ? '' : '500000',
+    Latitude: 42.52,
+    Longitude: -70.9,
+  }));
+  expect(await run(csvOf(...rows))).toMatchObject({
+    created: 2509,
+    skipped: [{ row: 72 }],
+    warnings: [{ row: 2 }, { row: 1252 }, { row: 2502 }],
+  });
+  expect(await listings()).toHaveLength(2509);
+  await server.runJobs();
+  expect(await server.db.selectFrom('searchMatches').select('listingId').execute()).toHaveLength(
+    51,
+  );
 });

@@ -5,6 +5,7 @@ import { IMPORT_FIELDS } from '@open-house/contract/listing-imports/choices';
 import {
   MAX_PREVIEW_ROWS,
   type Change,
+  type ImportOutcome,
   type ImportPreview,
   type PreviewRow,
 } from '@open-house/contract/listing-imports/outcome';
@@ -14,9 +15,11 @@ import {
   LISTING_STATUSES,
   PROPERTY_TYPES,
 } from '@open-house/contract/listings/listing';
+import { unpack } from '../../thread/parcels';
 import { timeZoneOf } from '../listings/time-zone';
-import { inBatches, planBatch, type ImportRequest } from './batches';
+import { planBatch, type ImportRequest } from './batches';
 import { EDITABLE_FACTS, type EditableFact, type Home } from './facts';
+import { outcomeOf, totalOf } from './outcome';
 import type { Plan } from './plan';
 import type { ListingFile } from './read-file';
 import { shorten } from './row-reader';
@@ -70,17 +73,18 @@ export async function previewImport(
   const { header, columns, codes, lacks } = file;
   const newListings: PreviewRow[] = [];
   const changedListings: PreviewRow[] = [];
-  const outcome = await inBatches(file, async (some) => {
-    const batch = await planBatch(context, file, some);
+  const outcomes: ImportOutcome[] = [];
+  for (const parcel of file.homes) {
+    const batch = await planBatch(context, file, unpack(parcel));
     for (const plan of batch.plans) {
       const list = plan.saved ? changedListings : newListings;
       const isNews = plan.outcome !== 'unchanged' || plan.conflicts.length > 0;
       if (isNews && list.length < MAX_PREVIEW_ROWS) list.push(toPreviewRow(plan));
     }
-    return batch;
-  });
+    outcomes.push(outcomeOf(batch));
+  }
   return {
-    ...outcome,
+    ...totalOf(file, outcomes),
     header,
     codes,
     columns: valuesOf(IMPORT_FIELDS).flatMap((field) => {

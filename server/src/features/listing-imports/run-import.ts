@@ -1,13 +1,19 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import { NO_LISTING_COLUMNS } from '@open-house/contract/listing-imports/endpoints';
 import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
+import { batchesOf } from '../../jobs/batches';
 import { takeTurn } from '../../jobs/turns';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
-import { inBatches, planBatch, type Batch, type ImportRequest } from './batches';
+import { unpack } from '../../thread/parcels';
+import { afterListingsChange } from '../listings/after-change';
+import { planBatch, type ImportRequest } from './batches';
+import { outcomeOf, totalOf } from './outcome';
 import type { ListingFile } from './read-file';
-import type { FileHome } from './read-row';
 import { savePlans } from './save-plans';
+
+// Enough for a smooth progress bar. Each part costs a commit, and a refetch in the agent's app.
+const MAX_PARTS = 50;
 
 /** The row's lock also makes two imports by one agent take turns. */
 async function recordProgress(context: ImportRequest, share: number): Promise<void> {
@@ -19,32 +25,41 @@ async function recordProgress(context: ImportRequest, share: number): Promise<vo
   await announce(context, 'listings', [context.caller.id]);
 }
 
-function importBatch(
+function importPart(
   request: ImportRequest,
-  file: ListingFile,
-  homes: FileHome[],
+  part: ListingFile,
   share: number,
-): Promise<Batch> {
+): Promise<ImportOutcome[]> {
   return atomically(request, async (context) => {
     await recordProgress(context, share);
-    const batch = await planBatch(context, file, homes);
-    await savePlans(context, context.caller.id, batch.plans);
-    return batch;
+    const outcomes: ImportOutcome[] = [];
+    const listingIds: string[] = [];
+    for (const parcel of part.homes) {
+      const batch = await planBatch(context, part, unpack(parcel));
+      listingIds.push(...(await savePlans(context, context.caller.id, batch.plans)));
+      outcomes.push(outcomeOf(batch));
+    }
+    if (listingIds.length > 0) await afterListingsChange(context, listingIds);
+    return outcomes;
   });
 }
 
 /**
- * Each batch commits by itself, so that no lock is held for long. If the import is cut short,
+ * Each part commits by itself, so that no lock is held for long. If the import is cut short,
  * the same file again finishes it and doubles nothing.
  */
 export async function runImport(request: ImportRequest, file: ListingFile): Promise<ImportOutcome> {
   const { mlsNumber, address, streetName } = file.columns;
   if ((mlsNumber ?? address ?? streetName) === undefined) refuseField('file', NO_LISTING_COLUMNS);
   const agentId = request.caller.id;
+  const parts = batchesOf(file.homes, Math.ceil(file.homes.length / MAX_PARTS) || 1);
+  const outcomes: ImportOutcome[] = [];
   try {
-    return await inBatches(file, (homes, share) =>
-      takeTurn(() => importBatch(request, file, homes, share)),
-    );
+    for (const [index, homes] of parts.entries()) {
+      const share = (index + 1) / parts.length;
+      outcomes.push(...(await takeTurn(() => importPart(request, { ...file, homes }, share))));
+    }
+    return totalOf(file, outcomes);
   } finally {
     await request.db.deleteFrom('runningImports').where('agentId', '=', agentId).execute();
   }

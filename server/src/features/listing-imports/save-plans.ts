@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { isOnMarket } from '@open-house/contract/listings/listing';
+import { idsOf } from '../../db/any-of';
 import { saveRows } from '../../db/save-rows';
 import type { Context } from '../../services';
 import { createOpenHouses } from '../events/create-event';
-import { afterListingsChange } from '../listings/after-change';
 import { explainClash } from '../listings/save-listing';
 import { timeZoneOf } from '../listings/time-zone';
 import { ALL_FACTS, type Home } from './facts';
@@ -12,13 +12,17 @@ import type { Plan } from './plan';
 const factsOf = (home: Home): Home =>
   Object.fromEntries(ALL_FACTS.map((name) => [name, home[name]])) as Home;
 
-/** The same few statements, however many listings there are. */
-export async function savePlans(context: Context, agentId: string, plans: Plan[]): Promise<void> {
+/** The same few statements, however many listings there are. Gives the ids of those written. */
+export async function savePlans(
+  context: Context,
+  agentId: string,
+  plans: Plan[],
+): Promise<string[]> {
   const { now } = context;
   const writes = plans
     .filter(({ outcome }) => outcome !== 'unchanged')
     .map((plan) => ({ id: plan.saved?.id ?? randomUUID(), ...plan }));
-  if (writes.length === 0) return;
+  if (writes.length === 0) return [];
 
   const listings = writes.map(({ id, home, saved, given }) => {
     const isRelisted = saved && isOnMarket(home.status) && !isOnMarket(saved.status);
@@ -54,8 +58,5 @@ export async function savePlans(context: Context, agentId: string, plans: Plan[]
       openHouses.map((span) => ({ ...span, listing: { id, agentId } })),
     ),
   );
-  await afterListingsChange(
-    context,
-    writes.map(({ id }) => id),
-  );
+  return idsOf(writes);
 }
