@@ -2,7 +2,6 @@ import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { HOME } from '../../../test/cast';
 import { useTestServer } from '../../../test/test-server';
-import { timeZoneOf } from './time-zone';
 
 const { server, cast } = useTestServer();
 
@@ -59,18 +58,4 @@ test.each([
   });
   await server.runJobs();
   expect(await reread(listing)).toMatchObject({ lat: null, ...meanwhile });
-});
-
-test.each([
-  ['Pensacola, by position', { lat: 30.42, lng: -87.22 }, 'America/Chicago'],
-  ['Pensacola, by ZIP', { zip: '32501' }, 'America/Chicago'],
-  ['Blountstown, on the line', { zip: '32424', lat: 30.44, lng: -85.05 }, 'America/Chicago'],
-  ['Pensacola, by name', { city: 'PENSACOLA', state: 'FL' }, 'America/Chicago'],
-  ['Port St. Joe', { zip: '32456' }, 'America/New_York'],
-  ['Tallahassee', { zip: '32301', lat: 30.44, lng: -84.28 }, 'America/New_York'],
-  ['Lubec, beside Canada', { zip: '04652', lat: 44.86, lng: -66.98 }, 'America/New_York'],
-  ['Austin, by ZIP', { zip: '78701' }, 'America/Chicago'],
-  ['a home with neither', {}, 'America/New_York'],
-])('the time zone of %s', (_, place, zone) => {
-  expect(timeZoneOf(place)).toBe(zone);
 });

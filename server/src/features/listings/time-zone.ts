@@ -1,13 +1,12 @@
 import { createRequire } from 'node:module';
 import tzLookup from '@photostructure/tz-lookup';
 import type * as Zipcodes from 'zipcodes';
+import { isWestFloridaTown, WEST_FLORIDA_ZIPS } from './west-florida';
 
 const EASTERN = 'America/New_York';
+const CENTRAL = 'America/Chicago';
 const US_ZONES = /\/(New_York|Chicago|Denver|Boise|Phoenix|Los_Angeles|Anchorage|Juneau|Honolulu)$/;
 export const WHOLLY_EASTERN_STATES = ['MA', 'CT', 'RI', 'NH', 'VT', 'ME', 'NY'];
-
-/** Florida west of the Apalachicola River, except Port St. Joe. */
-const CENTRAL_FLORIDA_ZIPS = /^(?!3245[67])32[45]/;
 const EAST_COAST_ZIPS = /^([012]|3[0-4])/;
 
 interface Whereabouts {
@@ -18,14 +17,14 @@ interface Whereabouts {
   lng?: number | null;
 }
 
-// The table takes 30 MB, so it is loaded only for the rare home that needs it.
+// The table takes 30 MB, so it is loaded only for a home outside the usual eight states.
 const zipTable = (): typeof Zipcodes =>
   createRequire(import.meta.url)('zipcodes') as typeof Zipcodes;
 
 const zipsByStateAndCity = new Map<string, Map<string, string>>();
 
 function anyZipIn({ city, state }: Whereabouts): string | undefined {
-  if (!city || !state || WHOLLY_EASTERN_STATES.includes(state)) return undefined;
+  if (!city || !state) return undefined;
   const byCity =
     zipsByStateAndCity.get(state) ??
     new Map(
@@ -43,8 +42,11 @@ function usZoneAt(lat?: number | null, lng?: number | null): string | undefined 
   return US_ZONES.test(zone) ? zone : undefined;
 }
 
-function zoneOfZip(zip: string | undefined): string {
-  if (zip && CENTRAL_FLORIDA_ZIPS.test(zip)) return 'America/Chicago';
+function zoneOfAddress(home: Whereabouts): string {
+  if (WHOLLY_EASTERN_STATES.includes(home.state ?? '')) return EASTERN;
+  if (home.state === 'FL')
+    return !home.zip && isWestFloridaTown(home.city ?? '') ? CENTRAL : EASTERN;
+  const zip = home.zip ?? anyZipIn(home);
   if (!zip || EAST_COAST_ZIPS.test(zip)) return EASTERN;
   const center = zipTable().lookup(zip);
   return usZoneAt(center?.latitude, center?.longitude) ?? EASTERN;
@@ -54,6 +56,6 @@ function zoneOfZip(zip: string | undefined): string {
 export function timeZoneOf(home: Whereabouts): string {
   const { zip, lat, lng } = home;
   // Along Florida's line the ZIP is surer than the coordinates.
-  if (zip && CENTRAL_FLORIDA_ZIPS.test(zip)) return zoneOfZip(zip);
-  return usZoneAt(lat, lng) ?? zoneOfZip(zip ?? anyZipIn(home));
+  if (zip && WEST_FLORIDA_ZIPS.test(zip)) return CENTRAL;
+  return usZoneAt(lat, lng) ?? zoneOfAddress(home);
 }
