@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { crc32 } from 'node:zlib';
-import { TOO_LARGE } from '@open-house/contract/core/errors';
+import { INVALID, TOO_LARGE } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
 import { DAY } from '@open-house/contract/core/time';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
@@ -75,6 +75,23 @@ test('10 MB is taken, and one byte more is not', async () => {
   const padded = async (length) => Buffer.concat([await plainPicture().jpeg().toBuffer()], length);
   await uploadPhoto(agent, await padded(10 * MEGABYTE));
   await expectRefusal(uploadPhoto(agent, await padded(10 * MEGABYTE + 1)), TOO_LARGE);
+});
+
+test('an upload that does not state its length is taken, unless it is cut off', async () => {
+  const form = new FormData();
+  form.set('file', new File([await plainPicture().jpeg().toBuffer(), 'x'.repeat(200)], 'a.jpg'));
+  const whole = new Response(form);
+  const type = whole.headers.get('content-type');
+  const bytes = await whole.blob();
+  const stream = (blob) =>
+    fetch(`${server.url}/api/photos`, {
+      method: 'POST',
+      headers: { 'content-type': type, authorization: `Bearer ${agent.token}` },
+      body: blob.stream(),
+      duplex: 'half',
+    });
+  expect((await stream(bytes)).status).toBe(200);
+  expect((await stream(bytes.slice(0, -100))).status).toBe(INVALID.status);
 });
 
 test('enormous dimensions are refused from the header alone', async () => {
