@@ -44,21 +44,27 @@ function toCells(line: string[]): string[] {
   return cells.slice(0, cells.findLastIndex(Boolean) + 1);
 }
 
-async function findHeader(
-  grids: Grid[],
-  { isKnownColumn }: TableOptions,
-): Promise<{ grid: Grid; index: number; line: string[] }> {
-  const candidates = [];
+interface Candidate {
+  grid: Grid;
+  index: number;
+  line: string[];
+  known: number;
+  width: number;
+}
+
+async function findHeader(grids: Grid[], { isKnownColumn }: TableOptions): Promise<Candidate> {
+  let best: Candidate | undefined;
   for (const grid of grids) {
     const lines = (await grid.top(HEADER_WITHIN_LINES)).map((line, index) => {
       const names = toCells(line).filter(Boolean);
       const known = new Set(names.filter(isKnownColumn)).size;
       return { grid, index, line, known, width: names.length };
     });
-    candidates.push(...lines.filter(({ width }) => width > 0));
-    candidates.sort((a, b) => b.known - a.known || b.width - a.width).splice(1);
+    [best] = (best ? [best, ...lines] : lines).sort(
+      (a, b) => b.known - a.known || b.width - a.width,
+    );
   }
-  return candidates[0] ?? refuseField('file', EMPTY_FILE);
+  return best?.width ? best : refuseField('file', EMPTY_FILE);
 }
 
 export function limitRows(count: number, maxRows: number): void {
@@ -82,7 +88,8 @@ export async function readTable(bytes: Uint8Array, options: TableOptions): Promi
       await grid.forEachLine((line, lineIndex) => {
         count.cells += line.length;
         if (lineIndex >= MAX_LINES || count.cells > MAX_CELLS) refuseField('file', TOO_MANY_CELLS);
-        const cells = toCells(line);
+        // A sheet has no separator to go astray, so what stands beside its table spoils no row.
+        const cells = toCells(isZip ? line.slice(0, header.length) : line);
         const isEmptyOrHeader = cells.every((cell, column) => cell === header[column]);
         if (lineIndex <= index || isEmptyOrHeader) return;
         limitRows((count.rows += 1), options.maxRows);

@@ -1,9 +1,10 @@
 import { DEFAULT_AGENT_REGIONS } from '@open-house/contract/agents/regions';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
 import { unpack } from '../../thread/parcels';
 import { readSpan } from './dates';
-import { csvOf, openHouse } from './files.test-data';
+import { csvOf, openHouse, ROW } from './files.test-data';
 import { readListingFile } from './read-file';
 
 async function read(text, choices = {}) {
@@ -116,4 +117,17 @@ test("one date with its day first settles the order of the file's others", async
   expect((await read(csvOf(ambiguous, openHouse('15/03/2037 13:00', '15:00')))).isDayFirst).toBe(
     true,
   );
+});
+
+test("notes beside a workbook's table cost no row, and their column can be chosen", async () => {
+  const rows = Array.from({ length: 60 }, (_, n) =>
+    Object.values({ ...ROW, 'MLS #': 7301001 + n }),
+  );
+  const column = rows[0].push('Call first') - 1;
+  rows[59].push(null, null, 'Checked');
+  const workbook = await writeWorkbook([Object.keys(ROW), ...rows]).toBuffer();
+  const { homes, skipped } = await read(workbook, { columns: [{ field: 'description', column }] });
+  expect(skipped).toEqual([]);
+  expect(homes).toHaveLength(60);
+  expect(homes[0].facts.description).toBe('Call first');
 });

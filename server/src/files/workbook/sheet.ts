@@ -69,7 +69,9 @@ export function readSheet(sheet: Part, book: Book): Grid {
         if (index >= count) break;
         lines[index] = readCells(row, book);
       }
-      return lines;
+      // Equally wide, so that a column with no heading is still a column.
+      const length = Math.max(...lines.map((cells) => cells.length));
+      return lines.map((cells) => Array.from({ length }, (_, column) => cells[column] ?? ''));
     },
     async forEachLine(take) {
       for await (const [row, index] of rowsOf(sheet)) take(readCells(row, book), index);
