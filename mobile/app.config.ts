@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { asyncRoutes: { web: 'production' } }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -70,7 +70,7 @@ export function describeFilters(filters: SearchFilters): string {
 }
 
 /** The app's route that runs this search. */
-export function searchRoute(filters: SearchFilters): string {
+export function searchRoute(filters: SearchFilters): `/buyer?${string}` {
   const given = valuesOf<keyof SearchFilters>(searchFilters.fields).flatMap((name) =>
     filters[name] == null ? [] : [`${name}=${encodeURIComponent(filters[name])}`],
   );

@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { AppState, Platform } from 'react-native';
 import { useDevice } from '@/device/device';
+import type { Route } from '@/shell/route';
 import { toast } from '@/ui/toast';
 import { useProvided } from '@/ui/use-provided';
 import { Connection } from './connection';
@@ -22,9 +23,9 @@ interface SessionControls {
   /** Someone has signed in or out since the app started. */
   hasSwitched: boolean;
   /** Makes this the device's session, or with null leaves it with none. */
-  switchSession: (session: Session | null, next?: string) => Promise<void>;
+  switchSession: (session: Session | null, next?: Route) => Promise<void>;
   /** Where that switch leads on to. No route can carry it, since switching resets the navigator. */
-  next: string | undefined;
+  next: Route | undefined;
   forgetNext: () => void;
 }
 
@@ -34,9 +35,9 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const device = useDevice();
   const [connection, setConnection] = useState<Connection>();
   const [hasSwitched, setSwitched] = useState(false);
-  const [next, setNext] = useState<string>();
+  const [next, setNext] = useState<Route>();
 
-  async function switchSession(session: StoredSession | null, wanted?: string): Promise<void> {
+  async function switchSession(session: StoredSession | null, wanted?: Route): Promise<void> {
     const leaving = connection?.user.get();
     connection?.close();
     if (leaving && leaving.id !== session?.user.id) {

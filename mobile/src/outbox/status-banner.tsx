@@ -7,6 +7,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useConnection, useIsOffline, useObserved } from '@/api/session';
+import type { Route } from '@/shell/route';
 import { Icon, type IconType } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
@@ -17,7 +18,7 @@ interface BannerProps {
   icon: IconType;
   tone: Tone;
   text: string;
-  route?: string;
+  route?: Route;
 }
 
 function Banner({ icon, tone, text, route }: BannerProps): ReactElement {

@@ -3,6 +3,7 @@ import { Redirect, router, useFocusEffect, useSegments, useUnstableGlobalHref } 
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useConnection, useObserved, useSession, useUserIfAny } from '@/api/session';
 import { landingFor, ownRoute, withNext } from './landing';
+import type { Route } from './route';
 
 export const SIGN_IN_ROUTES = ['welcome', 'sign-in', 'sign-up', 'phone-sign-in', 'reset-password'];
 const PUBLIC_ROUTES = [
@@ -13,7 +14,7 @@ const PUBLIC_ROUTES = [
 ];
 
 /** A redirect that leaves no screen behind it to go back to. */
-function StartOver({ href }: { href: string }): null {
+function StartOver({ href }: { href: Route }): null {
   useFocusEffect(
     useCallback(() => {
       if (router.canDismiss()) router.dismissAll();
@@ -24,7 +25,7 @@ function StartOver({ href }: { href: string }): null {
 }
 
 function ToWelcome(): ReactElement {
-  const [wanted] = useState(useUnstableGlobalHref());
+  const [wanted] = useState(ownRoute(useUnstableGlobalHref()));
   // Whoever signs in after a sign-out should not land on the last person's screen.
   const { hasSwitched } = useSession();
   return <StartOver href={withNext('/welcome', hasSwitched ? undefined : wanted)} />;
@@ -35,7 +36,7 @@ function OnceAt({ name, children }: { name: string; children: ReactNode }): Reac
   return `${useSegments().join('/')}/index`.startsWith(name) && children;
 }
 
-function ToLanding({ user, fallback }: { user: User; fallback?: string }): ReactElement {
+function ToLanding({ user, fallback }: { user: User; fallback?: Route }): ReactElement {
   const { next, forgetNext } = useSession();
   const [wanted] = useState(next ?? fallback);
   useEffect(forgetNext, [forgetNext]);

@@ -1,12 +1,14 @@
 import type { User } from '@open-house/contract/accounts/user';
+import type { RoutePath } from 'expo-router';
+import type { Route } from './route';
 
 /** Only an address inside the app, so that a crafted link cannot lead away after sign-in. */
-export function ownRoute(next: unknown): string | undefined {
-  return typeof next === 'string' && /^\/\w/.test(next) ? next : undefined;
+export function ownRoute(next: unknown): Route | undefined {
+  return typeof next === 'string' && /^\/\w/.test(next) ? (next as Route) : undefined;
 }
 
 /** The route, remembering where to go on to afterwards. */
-export function withNext(route: string, next: string | undefined): string {
+export function withNext(route: Route & RoutePath, next: Route | undefined): Route {
   return next ? `${route}?next=${encodeURIComponent(next)}` : route;
 }
 
@@ -15,6 +17,6 @@ export function isSetUp({ role, agentProfile, buyerProfile }: User): boolean {
 }
 
 /** Where someone goes once they are signed in. */
-export function landingFor(user: User, next?: string): string {
+export function landingFor(user: User, next?: Route): Route {
   return isSetUp(user) ? (next ?? `/${user.role}`) : withNext('/onboarding', next);
 }

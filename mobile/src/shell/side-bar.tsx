@@ -11,6 +11,7 @@ import { radius, space, useColors, useIsDesk, useIsWide } from '@/ui/theme';
 import { Brand } from './brand';
 import { SIGN_IN_ROUTES } from './gate';
 import { isSetUp } from './landing';
+import type { Route } from './route';
 import { TABS } from './tabs';
 
 interface Place {
@@ -39,7 +40,7 @@ export function SideBar(): ReactElement | null {
 
   const group = lastTab?.group ?? user.role;
   function open(route: string): void {
-    const href = route === 'index' ? `/${group}` : `/${group}/${route}`;
+    const href = (route === 'index' ? `/${group}` : `/${group}/${route}`) as Route;
     if (isOnTop) router.navigate(href);
     else router.dismissTo(href);
   }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
+import type { Route } from '@/shell/route';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -15,7 +16,7 @@ import { useScreenRouter } from '@/ui/use-screen-router';
 import { useAgentRegions } from './use-agent-regions';
 
 /** Once it is saved, it goes on to `next`, or else back. */
-export function LicenseForm({ next }: { next?: string }): ReactElement {
+export function LicenseForm({ next }: { next?: Route }): ReactElement {
   const { agentProfile: profile, phone: ownPhone } = useUser();
   const regions = useAgentRegions();
   const save = useWrite(agentsApi.saveProfile);

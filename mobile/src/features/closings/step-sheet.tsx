@@ -20,7 +20,7 @@ const DATE_SOURCES = {
   closing: { screen: 'move', title: 'Move the closing date' },
   closing_disclosure: { screen: 'move', title: 'Follows the closing date' },
   loan_estimate: { screen: 'mortgage', title: 'Follows the loan application' },
-};
+} as const;
 
 interface StepSheetProps {
   closingId: string;
@@ -46,8 +46,9 @@ export function StepSheet({ closingId, step, onClose }: StepSheetProps): ReactEl
   }
   const form = useForm({ schema: stepInput, defaults: step, onSubmit: save });
 
-  async function changeDate(screen: string): Promise<void> {
-    const open = (): void => push(`/closings/${closingId}/${screen}`);
+  async function changeDate(screen: 'move' | 'mortgage'): Promise<void> {
+    const open = (): void =>
+      push(screen === 'move' ? `/closings/${closingId}/move` : `/closings/${closingId}/mortgage`);
     // A name that was typed is saved on the way.
     if (form.getValues('title') !== step?.title)
       return form.handleSubmit((input) => save(input).then(open))();

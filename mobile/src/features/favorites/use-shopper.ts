@@ -1,6 +1,6 @@
 import { router, useUnstableGlobalHref } from 'expo-router';
 import { useUserIfAny } from '@/api/session';
-import { withNext } from '@/shell/landing';
+import { ownRoute, withNext } from '@/shell/landing';
 import type { Action } from '@/ui/use-action';
 
 interface Shopper {
@@ -13,7 +13,7 @@ interface Shopper {
 
 export function useShopper(): Shopper {
   const user = useUserIfAny();
-  const here = useUnstableGlobalHref();
+  const here = ownRoute(useUnstableGlobalHref());
   const isAgent = user?.role === 'agent';
   return {
     isAgent,

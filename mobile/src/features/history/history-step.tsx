@@ -18,6 +18,7 @@ import { FeedbackSummary } from '@/features/feedback/feedback-summary';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { RequestStatusBadge } from '@/features/showings/request-status-badge';
 import { RequestTimes } from '@/features/showings/request-times';
+import type { Route } from '@/shell/route';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { DayHeading, isSameDay } from '@/ui/day-heading';
@@ -40,7 +41,7 @@ const DEEDS: Record<EntryKind, { verb: string; icon: IconType }> = {
   note: { verb: 'wrote a note', icon: NotebookPen },
 };
 
-function routeOf({ id, kind, event, listing }: HistoryEntry): string {
+function routeOf({ id, kind, event, listing }: HistoryEntry): Route {
   if (kind === 'showing_request') return `/showing-requests/${id}`;
   return kind === 'rsvp' && event ? `/events/${event.id}` : `/listings/${listing.id}`;
 }

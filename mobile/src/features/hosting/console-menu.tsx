@@ -12,6 +12,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useDownload } from '@/api/writes';
+import type { Route } from '@/shell/route';
 import { IconButton } from '@/ui/button';
 import type { IconType } from '@/ui/icon';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -42,7 +43,7 @@ export function ConsoleMenu({ event }: { event: Event }): ReactElement {
       }}
     />
   );
-  const link = (icon: IconType, title: string, route: string): ReactElement =>
+  const link = (icon: IconType, title: string, route: Route): ReactElement =>
     row(icon, title, () => router.push(route));
 
   return (

@@ -15,6 +15,7 @@ import { Reactions } from '@/features/favorites/reactions';
 import { LastVisit } from '@/features/history/last-visit';
 import { Gallery, type GalleryProps } from '@/features/photos/gallery';
 import { Mosaic } from '@/features/photos/mosaic';
+import type { Route } from '@/shell/route';
 import { Button } from '@/ui/button';
 import { Column, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -121,12 +122,12 @@ function WideBody({ listing, action }: PartProps & { action: ReactElement | null
 
 function useMainAction({ id, agentId, sellerId, status }: ListingDetail): ReactElement | null {
   const userId = useUserIfAny()?.id;
-  const link = (label: string, screen: string): ReactElement => (
-    <Button label={label} onPress={() => router.push(`/listings/${id}/${screen}`)} />
+  const link = (label: string, route: Route): ReactElement => (
+    <Button label={label} onPress={() => router.push(route)} />
   );
-  if (userId === agentId) return link('Manage listing', 'manage');
-  if (userId === sellerId) return link('Visitors and feedback', 'activity');
-  return isOnMarket(status) ? link('Request showing', 'request-showing') : null;
+  if (userId === agentId) return link('Manage listing', `/listings/${id}/manage`);
+  if (userId === sellerId) return link('Visitors and feedback', `/listings/${id}/activity`);
+  return isOnMarket(status) ? link('Request showing', `/listings/${id}/request-showing`) : null;
 }
 
 export function ListingPage({

@@ -7,6 +7,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Route } from '@/shell/route';
 import { Card } from '@/ui/card';
 import { Icon, type IconType } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -14,15 +15,14 @@ import { Text } from '@/ui/text';
 import { space, useIsCramped } from '@/ui/theme';
 
 export function ListingTools({ listingId }: { listingId: string }): ReactElement {
-  const here = `/listings/${listingId}`;
   const flexBasis = useIsCramped() ? '45%' : '30%';
-  const tools: [icon: IconType, name: string, route: string][] = [
+  const tools: [icon: IconType, name: string, route: Route][] = [
     [FileChart, 'Seller report', `/report-builder?listingId=${listingId}`],
     [MessageSquareText, 'Text visitors', `/texting?listingId=${listingId}`],
-    [CalendarOff, 'Blocked times', `${here}/blocked-times`],
+    [CalendarOff, 'Blocked times', `/listings/${listingId}/blocked-times`],
     [Megaphone, 'Offer alert', `/offer-alert?listingId=${listingId}`],
-    [FileCheck, 'Disclosures', `${here}/disclosures`],
-    [KeyRound, 'Closing', `${here}/closing`],
+    [FileCheck, 'Disclosures', `/listings/${listingId}/disclosures`],
+    [KeyRound, 'Closing', `/listings/${listingId}/closing`],
   ];
   return (
     <Row wrap gap={2} align="stretch">

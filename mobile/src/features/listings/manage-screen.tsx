@@ -37,7 +37,6 @@ interface PartProps {
 
 function useMainAction({ id: listingId, status, zip }: ListingDetail): ReactElement | null {
   const update = useWrite(listingsApi.update);
-  const open = (screen: string) => (): void => router.push(`/listings/${listingId}/${screen}`);
 
   async function publish(): Promise<void> {
     await update({ listingId, status: 'active' });
@@ -45,12 +44,18 @@ function useMainAction({ id: listingId, status, zip }: ListingDetail): ReactElem
   }
 
   if (isOnMarket(status))
-    return <Button icon={CalendarPlus} label="Schedule an event" onPress={open('new-event')} />;
+    return (
+      <Button
+        icon={CalendarPlus}
+        label="Schedule an event"
+        onPress={() => router.push(`/listings/${listingId}/new-event`)}
+      />
+    );
   if (status !== 'draft') return null;
   return zip ? (
     <Button label="Publish listing" onPress={publish} />
   ) : (
-    <Button label="Add the ZIP code" onPress={open('edit')} />
+    <Button label="Add the ZIP code" onPress={() => router.push(`/listings/${listingId}/edit`)} />
   );
 }
 
@@ -71,7 +76,6 @@ function PinPrompt({ listing }: PartProps): ReactElement | null {
 
 function Manage({ listing }: PartProps): ReactElement {
   const { id: listingId } = listing;
-  const here = `/listings/${listingId}`;
   const isDraft = listing.status === 'draft';
   const { queryClient } = useConnection();
   return (
@@ -96,8 +100,12 @@ function Manage({ listing }: PartProps): ReactElement {
           )}
           <RowGroup>
             <StatusRow listing={listing} />
-            <RouteRow icon={Pencil} title="Edit details and photos" route={`${here}/edit`} />
-            <RouteRow icon={Eye} title="View as a buyer" route={here} />
+            <RouteRow
+              icon={Pencil}
+              title="Edit details and photos"
+              route={`/listings/${listingId}/edit`}
+            />
+            <RouteRow icon={Eye} title="View as a buyer" route={`/listings/${listingId}`} />
           </RowGroup>
           <PinPrompt listing={listing} />
           <TurnoutCard listingId={listingId} />

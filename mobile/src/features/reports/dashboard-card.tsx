@@ -27,21 +27,21 @@ const PADDED = { padding: space(4) };
 function HomeLinks({ id, status }: ListingBrief): ReactNode {
   const links = [
     !isSaleOver(status) && {
-      screen: 'propose',
+      route: `/listings/${id}/propose` as const,
       title: 'Propose open house time',
       icon: CalendarPlus,
     },
     ['under_offer', 'closed'].includes(status) && {
-      screen: 'closing',
+      route: `/listings/${id}/closing` as const,
       title: 'Closing',
       icon: KeyRound,
     },
-    { screen: 'disclosures', title: 'Disclosures', icon: FileCheck },
+    { route: `/listings/${id}/disclosures` as const, title: 'Disclosures', icon: FileCheck },
   ].filter((link) => link !== false);
-  return links.map(({ screen, ...row }) => (
-    <Fragment key={screen}>
+  return links.map((row) => (
+    <Fragment key={row.route}>
       <Divider />
-      <RouteRow {...row} route={`/listings/${id}/${screen}`} />
+      <RouteRow {...row} />
     </Fragment>
   ));
 }

@@ -14,7 +14,7 @@ export function IncomingAlert(): null {
     // The start screen is about to redirect, and would replace the alert.
     if (!alertId || shown.current.has(alertId) || pathname === '/') return;
     shown.current.add(alertId);
-    const route = `/alerts/${alertId}`;
+    const route = `/alerts/${alertId}` as const;
     if (pathname !== route) router.push(route);
   }, [alertId, pathname]);
   return null;

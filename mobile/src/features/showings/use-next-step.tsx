@@ -14,7 +14,7 @@ import { useNow } from '@/ui/use-now';
 /** The buttons for what the buyer or their agent can do next, if anything. */
 export function useNextStep(request: ShowingRequest): ReactNode {
   const { id: requestId, suggestion, showing, listing, buyerId } = request;
-  const forClient = useUser().id === buyerId ? '' : `?buyerId=${buyerId}`;
+  const forClient = useUser().id === buyerId ? {} : { buyerId };
   const confirm = useConfirm();
   const accept = useWrite(showingsApi.accept);
   const withdraw = useWrite(showingsApi.withdraw);
@@ -33,7 +33,12 @@ export function useNextStep(request: ShowingRequest): ReactNode {
   const askAgain = isOnMarket(listing.status) && (
     <Button
       label="Ask for other times"
-      onPress={() => router.replace(`/listings/${listing.id}/request-showing${forClient}`)}
+      onPress={() =>
+        router.replace({
+          pathname: '/listings/[listingId]/request-showing',
+          params: { listingId: listing.id, ...forClient },
+        })
+      }
     />
   );
 

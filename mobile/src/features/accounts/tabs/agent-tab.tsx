@@ -30,7 +30,7 @@ const TOOLS = [
   { route: '/search', icon: Search, title: 'Find homes' },
   { route: '/ecard', icon: IdCard, title: 'eCard' },
   { route: '/import-listings', icon: FileUp, title: 'Import listings' },
-];
+] as const;
 
 export function AgentAccountScreen(): ReactElement {
   const { agentProfile } = useUser();
