@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useShownEvent } from '@/features/safety/use-shown-event';
-import { useStrangersHands } from '@/features/safety/use-strangers-hands';
+import { useKioskMode } from '@/features/safety/use-kiosk-mode';
 import type { Kiosk } from './kiosk-context';
 import { KioskForm } from './kiosk-form';
 import { KioskWelcome } from './kiosk-welcome';
@@ -11,7 +11,7 @@ const THANKS_MS = 6_000;
 
 export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
   const [step, setStep] = useState<'welcome' | 'form' | 'thanks'>('welcome');
-  useStrangersHands();
+  useKioskMode();
   useShownEvent(kiosk.event.id);
   useKeepAwake('kiosk', { suppressDeactivateWarnings: true });
 

@@ -103,7 +103,7 @@ function PushProblem({
 function AllClear({ firing }: { firing: Firing }): ReactElement {
   const { panic } = useSafety();
   const [isAsking, setAsking] = useState(false);
-  if (useObserved(panic.isInStrangersHands)) {
+  if (useObserved(panic.isKioskMode)) {
     return (
       <Text size="small" color="muted" center>
         To send an all-clear, leave the kiosk.

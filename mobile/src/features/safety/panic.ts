@@ -29,7 +29,7 @@ export const newAlertToken = (device: Device): string => device.newId().replaceA
 /** The panic button's doings. They are outside React, since the button is drawn in several places. */
 export class Panic {
   readonly firing = new Observable<Firing | null>(null);
-  readonly isInStrangersHands = new Observable(false);
+  readonly isKioskMode = new Observable(false);
   readonly shownEventId = new Observable<string | null>(null);
   private openAlertId?: string;
 

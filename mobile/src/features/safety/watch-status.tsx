@@ -36,13 +36,13 @@ function Status({ title, detail, color, children }: StatusProps): ReactElement {
 /** One line above the panic button, when something waits on the agent or on the signal. */
 export function WatchStatus({ plan, now, timer, sending, isHeldUp }: Watch): ReactNode {
   const { panic } = useSafety();
-  const isInStrangersHands = useObserved(panic.isInStrangersHands);
+  const isKioskMode = useObserved(panic.isKioskMode);
   const whenSent = useWhenSent();
   const { alert } = plan;
   const isOverdue = timer !== undefined && timer.end <= now;
 
   // A kiosk must not give away an alert that the agent fired silently from their own phone.
-  if (isInStrangersHands) {
+  if (isKioskMode) {
     const detail = 'Leave the kiosk to answer your safety timer.';
     return isOverdue && <Status color="warning" title="For the host" detail={detail} />;
   }
