@@ -11,19 +11,19 @@ import { mortgage } from './mortgage';
 export const CLOSING_CODE_LENGTH = 8;
 export const INVITATION_DAYS = 14;
 export const MAX_STEPS = 100;
-const LONGEST_SALE_DAYS = 3 * 366;
+const LONGEST_CLOSING_DAYS = 3 * 366;
 
 export const NOT_ON_MARKET = refusal(
   409,
   'not_on_market',
   'Only a listing that is active or under offer can take an accepted offer.',
 );
-export const SALE_UNDER_WAY = refusal(
+export const CLOSING_UNDER_WAY = refusal(
   409,
   'sale_under_way',
   'This listing already has an accepted offer.',
 );
-export const SALE_ENDED = refusal(
+export const CLOSING_ENDED = refusal(
   409,
   'sale_ended',
   'This sale has ended, so its timeline can no longer change.',
@@ -33,7 +33,7 @@ export const TOO_MANY_STEPS = refusal(
   'too_many_steps',
   `A timeline holds at most ${MAX_STEPS} steps.`,
 );
-export const SET_BY_THE_SALE = refusal(
+export const SET_BY_THE_CLOSING = refusal(
   409,
   'set_by_the_sale',
   "This step follows the closing date and the loan's dates. Change those instead.",
@@ -48,7 +48,7 @@ export const UNKNOWN_CLOSING_CODE = refusal(
   'unknown_closing_code',
   'That code is wrong, used or expired. Ask the listing agent for a new one.',
 );
-export const OWN_SALE = refusal(
+export const OWN_CLOSING = refusal(
   422,
   'own_sale',
   'That code is for the buyer. As the seller, you already follow this sale.',
@@ -61,8 +61,8 @@ export const CLOSING_STATUSES = {
 };
 export type ClosingStatus = keyof typeof CLOSING_STATUSES;
 
-const SALE_ROLES = ['agent', 'seller', 'buyer', 'buyer_agent'] as const;
-export type SaleRole = (typeof SALE_ROLES)[number];
+const CLOSING_ROLES = ['agent', 'seller', 'buyer', 'buyer_agent'] as const;
+export type ClosingRole = (typeof CLOSING_ROLES)[number];
 
 /** It never names the buyer's agent, whose name also stands beside their clients' anonymous visits. */
 export const closing = object({
@@ -74,7 +74,7 @@ export const closing = object({
   buyerName: reply.textOrNull,
   /** Until when the last invitation works. */
   inviteExpiresAt: reply.textOrNull,
-  yourRole: reply.oneOf(SALE_ROLES),
+  yourRole: reply.oneOf(CLOSING_ROLES),
   mortgage,
   milestones: reply.list(milestone),
 });
@@ -84,19 +84,19 @@ export type Closing = InferType<typeof closing>;
 export const isUnderWay = ({ status, listing }: Closing): boolean =>
   status === 'open' && isOnMarket(listing.status);
 
-export const saleDates = object({
+export const closingDates = object({
   acceptedOn: day.required(CHOOSE_A_DATE),
   closingOn: day.required(CHOOSE_A_DATE).test('order', (closingOn, { parent, createError }) => {
     const { acceptedOn } = parent as { acceptedOn: unknown };
     const days = typeof acceptedOn === 'string' ? daysBetween(acceptedOn, closingOn) : 0;
     if (days < 0)
       return createError({ message: 'Closing cannot come before the offer was accepted.' });
-    if (days > LONGEST_SALE_DAYS)
+    if (days > LONGEST_CLOSING_DAYS)
       return createError({ message: 'Choose a closing date within three years of the offer.' });
     return true;
   }),
 });
-export type SaleDates = InferType<typeof saleDates>;
+export type ClosingDates = InferType<typeof closingDates>;
 
-export const acceptedOffer = saleDates.shape({ financed: yesNo.required(CHOOSE_ONE) });
+export const acceptedOffer = closingDates.shape({ financed: yesNo.required(CHOOSE_ONE) });
 export type AcceptedOffer = InferType<typeof acceptedOffer>;

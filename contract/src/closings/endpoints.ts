@@ -3,7 +3,7 @@ import { defineEndpoints } from '../core/endpoint';
 import { CHOOSE_A_DATE, CHOOSE_ONE, day, newId, REQUIRED, shortCode, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { listingBrief } from '../listings/listing';
-import { acceptedOffer, closing, CLOSING_CODE_LENGTH, saleDates } from './closing';
+import { acceptedOffer, closing, CLOSING_CODE_LENGTH, closingDates } from './closing';
 import { dueStep, stepInput } from './milestone';
 import { mortgage } from './mortgage';
 
@@ -74,7 +74,7 @@ export const closingsApi = defineEndpoints({
     method: 'PUT',
     path: '/closings/:closingId/dates',
     summary: 'Move the closing date, and the steps that depend on it',
-    input: saleDates,
+    input: closingDates,
   },
   saveMortgage: {
     ...changing,

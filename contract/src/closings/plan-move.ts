@@ -1,4 +1,4 @@
-import type { Closing, SaleDates } from './closing';
+import type { Closing, ClosingDates } from './closing';
 import { addDays, daysBetween, laterOf, type Day } from '../core/days';
 import type { Milestone } from './milestone';
 import { disclosureDeadlines } from './mortgage-clock';
@@ -8,7 +8,7 @@ export type Move = Milestone & { movesTo: Day };
 /** The steps that a new closing date moves. The preview and the server both go by this. */
 export function planMove(
   closing: Pick<Closing, 'closingOn' | 'milestones'>,
-  { acceptedOn, closingOn }: SaleDates,
+  { acceptedOn, closingOn }: ClosingDates,
 ): Move[] {
   const shift = daysBetween(closing.closingOn, closingOn);
 

@@ -1,6 +1,6 @@
 import { addDays, earlierOf, laterOf, weekdayOf, type Day } from '../core/days';
 import { addBusinessDays, isBusinessDay } from './business-days';
-import type { AcceptedOffer, SaleDates } from './closing';
+import type { AcceptedOffer, ClosingDates } from './closing';
 import type { Milestone } from './milestone';
 
 type UsualStep = { title: string; needsLoan?: true } & (
@@ -69,7 +69,7 @@ export function usualClosingDay(state: string, acceptedOn: Day): Day {
 type DatedStep = Pick<Milestone, 'title' | 'due' | 'followsClosing'>;
 
 /** In a quick sale, a step that would fall after the eve of closing is brought forward to it. */
-function dated(step: UsualStep, { acceptedOn, closingOn }: SaleDates): DatedStep {
+function dated(step: UsualStep, { acceptedOn, closingOn }: ClosingDates): DatedStep {
   const followsClosing = 'beforeClosing' in step;
   const usual = followsClosing
     ? addDays(closingOn, -step.beforeClosing)
@@ -85,7 +85,7 @@ export function usualSteps(state: string, offer: AcceptedOffer): DatedStep[] {
 }
 
 /** Those that a cash sale goes without. */
-export function usualLoanSteps(state: string, dates: SaleDates): DatedStep[] {
+export function usualLoanSteps(state: string, dates: ClosingDates): DatedStep[] {
   return customOf(state)
     .steps.filter(({ needsLoan }) => needsLoan)
     .map((step) => dated(step, dates));

@@ -5,7 +5,7 @@ import { UNREADABLE_FILE } from '../core/file-errors';
 import { phone } from '../core/phone';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
-import { textStanding } from '../texting/consent';
+import { textPermission } from '../texting/consent';
 
 export const MAX_TAGS = 30;
 const MAX_TAG_CHARACTERS = 60;
@@ -81,7 +81,7 @@ export const contact = listedContact.shape({
   notes: reply.text,
   source: reply.oneOf(valuesOf(CONTACT_SOURCES)),
   createdAt: reply.text,
-  texting: textStanding,
+  texting: textPermission,
 });
 export type Contact = InferType<typeof contact>;
 

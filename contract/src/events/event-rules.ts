@@ -38,7 +38,7 @@ export const BELOW_RSVPS = refusal(
 );
 
 /** A draft may plan its events ahead; a sale that is over takes no more. */
-export function isSaleOver(status: ListingStatus): boolean {
+export function hasLeftMarket(status: ListingStatus): boolean {
   return status === 'closed' || status === 'withdrawn';
 }
 

@@ -17,9 +17,9 @@ export const TEXT_BLOCKS = {
 export const RECORDED_CONSENT_WORDING = 'This person told me that I may text them at this number.';
 
 /** Where one phone number stands with one agent. */
-export const textStanding = object({
+export const textPermission = object({
   block: reply.oneOf(valuesOf(TEXT_BLOCKS)).nullable(),
   consent: object({ wording: reply.text, givenAt: reply.text, byAgent: reply.flag }).nullable(),
   optedOutAt: reply.textOrNull,
 });
-export type TextStanding = InferType<typeof textStanding>;
+export type TextPermission = InferType<typeof textPermission>;

@@ -4,7 +4,7 @@ import { refusal } from '../core/errors';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { listingBrief } from '../listings/listing';
-import { textStanding } from './consent';
+import { textPermission } from './consent';
 import { TEMPLATES, type Fillings } from './message';
 
 export const MAX_RECIPIENTS = 500;
@@ -35,7 +35,7 @@ export const recipient = object({
   phone: reply.textOrNull,
   /** Of the event that a visitor came to. */
   eventTime: reply.textOrNull,
-}).concat(textStanding.pick(['block']));
+}).concat(textPermission.pick(['block']));
 export type Recipient = InferType<typeof recipient>;
 
 /** Someone who came twice, or is a contact too, gets one text. */

@@ -8,7 +8,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import { NamingClient } from './named-statements';
-import { STEADY_PLANS } from './steady-plans';
+import { PREFER_INDEXES } from './prefer-indexes';
 
 /** Each feature adds its tables to this interface, in its own `tables.ts`. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -55,7 +55,7 @@ export function openDatabase(url: string, maxConnections = 8): Database {
     max: Math.ceil(maxConnections / 2),
     // A connection's plans go with it.
     idleTimeoutMillis: 600_000,
-    options: STEADY_PLANS,
+    options: PREFER_INDEXES,
   });
   const db = toKysely({
     connect: () => general.connect(),

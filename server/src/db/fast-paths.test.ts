@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { useTestServer } from '../../test/test-server';
-import { gather } from './gather';
+import { batchCalls } from './batch-calls';
 import { prepare } from './prepare';
 
 const { server } = useTestServer();
@@ -24,7 +24,7 @@ test('a prepared query outlives a migration that adds a column', async () => {
 
 test('calls made together travel together, and one that fails takes no other with it', async () => {
   const work = vi.fn(async (_, items) => items.map((item) => item.toUpperCase()));
-  const shout = gather(work);
+  const shout = batchCalls(work);
   expect(await Promise.all(['a', 'b'].map((item) => shout(server, item)))).toEqual(['A', 'B']);
   expect(work).toHaveBeenCalledOnce();
   const outcomes = await Promise.allSettled(['c', null, 'd'].map((item) => shout(server, item)));

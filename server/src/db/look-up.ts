@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../services';
 import type { Database } from './database';
-import { gather } from './gather';
+import { batchCalls } from './batch-calls';
 import { prepare } from './prepare';
 
 /** A prepared and gathered read of one row by its UUID. Compare the id's column with `wanted`. */
@@ -12,7 +12,7 @@ export function lookUp<Row extends { id: string }>(
   const read = prepare(({ ids }: { ids: string[] }, db) =>
     build(sql`any((select ${ids}::uuid[])::uuid[])`, db),
   );
-  return gather(async ({ db }, ids) => {
+  return batchCalls(async ({ db }, ids) => {
     const rows = new Map((await read(db, { ids })).map((row) => [row.id, row]));
     return ids.map((id) => rows.get(id.toLowerCase()));
   });

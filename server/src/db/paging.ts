@@ -16,28 +16,28 @@ const PAGE_SIZE = 30;
 const UUID_LENGTH = 36;
 
 /** The row that a page comes after. The first page has none. */
-export interface Place {
+export interface Cursor {
   afterId?: string | Expression<unknown>;
   afterKey?: string | Expression<unknown>;
 }
 
-type Placed<Row> = Row & { pagePlace: string };
+type WithCursor<Row> = Row & { rowCursor: string };
 
-export const toCursor = (place: string | null | undefined): string | null =>
-  place ? Buffer.from(place).toString('base64url') : null;
+export const toCursor = (decoded: string | null | undefined): string | null =>
+  decoded ? Buffer.from(decoded).toString('base64url') : null;
 
-export function readCursor(cursor: string | null | undefined): Place {
+export function readCursor(cursor: string | null | undefined): Cursor {
   if (!cursor) return {};
-  const place = Buffer.from(cursor, 'base64url').toString();
-  const afterId = place.slice(0, UUID_LENGTH);
+  const decoded = Buffer.from(cursor, 'base64url').toString();
+  const afterId = decoded.slice(0, UUID_LENGTH);
   if (!UUID.test(afterId)) refuseField('cursor', INVALID);
-  return { afterId, afterKey: place.slice(UUID_LENGTH) };
+  return { afterId, afterKey: decoded.slice(UUID_LENGTH) };
 }
 
 const sortKey = ({ by }: Paging): Expression<unknown> =>
   typeof by === 'string' ? sql.ref(by) : by;
 
-export function isPastCursor(paging: Paging & Place): RawBuilder<boolean> {
+export function isPastCursor(paging: Paging & Cursor): RawBuilder<boolean> {
   const { id, direction, afterId, afterKey } = paging;
   if (!afterId) return sql`true`;
   const beyond = sql.raw(direction === 'asc' ? '>' : '<');
@@ -47,13 +47,13 @@ export function isPastCursor(paging: Paging & Place): RawBuilder<boolean> {
 /** One page, and one row more to tell whether another follows. */
 export function selectPage<DB, TB extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, TB, Row>,
-  paging: Paging & Place,
-): SelectQueryBuilder<DB, TB, Placed<Row>> {
+  paging: Paging & Cursor,
+): SelectQueryBuilder<DB, TB, WithCursor<Row>> {
   const { id, direction, size = PAGE_SIZE } = paging;
   const key = sortKey(paging);
   return query
     .where(isPastCursor(paging))
-    .select(sql`${sql.ref(id)}::text || (${key})::text`.as('pagePlace'))
+    .select(sql`${sql.ref(id)}::text || (${key})::text`.as('rowCursor'))
     .orderBy(key, direction)
     .orderBy(sql.ref(id), direction)
     .limit(sql.lit(size + 1))
@@ -67,6 +67,6 @@ export async function readPage<DB, TB extends keyof DB, Row>(
 ): Promise<Page<Row>> {
   const { size = PAGE_SIZE } = paging;
   const rows = await selectPage(query, { ...paging, ...readCursor(cursor) }).execute();
-  const items = rows.slice(0, size) as Placed<Row>[];
-  return { items, nextCursor: rows.length > size ? toCursor(items.at(-1)?.pagePlace) : null };
+  const items = rows.slice(0, size) as WithCursor<Row>[];
+  return { items, nextCursor: rows.length > size ? toCursor(items.at(-1)?.rowCursor) : null };
 }

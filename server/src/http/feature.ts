@@ -9,7 +9,7 @@ import type {
 import type { Page } from '@open-house/contract/core/reply';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { AccessRule } from '../access/rule';
-import type { WrittenPage } from '../db/written-page';
+import type { SerializedPage } from '../db/serialized-page';
 import type { AnyJob } from '../jobs/job';
 import type { Context, Services } from '../services';
 
@@ -21,7 +21,7 @@ export type HandlerContext<E extends Endpoint> = Context & {
   response: FastifyReply;
 } & (E extends { upload: object } ? { file: FileContent } : object);
 
-type Result<Reply> = Reply | (Reply extends Page<infer Item> ? WrittenPage<Item> : never);
+type Result<Reply> = Reply | (Reply extends Page<infer Item> ? SerializedPage<Item> : never);
 
 type RulesFor<Api extends Endpoints> = Record<Api[keyof Api]['access'], AccessRule>;
 

@@ -1,6 +1,6 @@
 import { API_PREFIX, type FileContent } from '@open-house/contract/core/endpoint';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import { WrittenPage } from '../db/written-page';
+import { SerializedPage } from '../db/serialized-page';
 import type { Services } from '../services';
 import type { Feature } from './feature';
 import { readAccessRequest, readInput } from './read-request';
@@ -40,7 +40,7 @@ export function mountFeature(app: FastifyInstance, services: Services, feature: 
         const given = await readInput(endpoint, request);
         const result = await handle({ response, ...asked, ...granted, ...given });
         if (endpoint.download) return sendFile(response, endpoint.download, result as FileContent);
-        if (result instanceof WrittenPage)
+        if (result instanceof SerializedPage)
           return response.type('application/json').send(result.json);
         return endpoint.output ? result : response.status(204).send();
       },

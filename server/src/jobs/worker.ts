@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
 import { createPool, openDatabase } from '../db/database';
-import { STEADY_PLANS } from '../db/steady-plans';
+import { PREFER_INDEXES } from '../db/prefer-indexes';
 import type { Services } from '../services';
 import { givingWay } from './give-way';
 import { beat, HEARTBEAT_EVERY_MS } from './heartbeat';
@@ -79,7 +79,7 @@ export function startWorker(
     // One connection listens for new jobs, and the workers share the others.
     const pgPool = createPool(databaseUrl, {
       max: 1 + Math.ceil(concurrency / 2),
-      options: STEADY_PLANS,
+      options: PREFER_INDEXES,
     });
     const db = openDatabase(databaseUrl, concurrency);
     const own = { ...services, db };

@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import type { Action } from '@/ui/use-action';
 import { useToday } from './use-today';
 
-function standingOf(closing: Closing, today: Day): [lead: string, headline: string] {
+function headlineOf(closing: Closing, today: Day): [lead: string, headline: string] {
   const { status, closingOn } = closing;
   if (isUnderWay(closing))
     return [
@@ -54,7 +54,7 @@ interface ClosingCardProps {
 export function ClosingCard({ closing, onPress }: ClosingCardProps): ReactElement {
   const { listing, milestones, buyerName, yourRole } = closing;
   const today = useToday(listing);
-  const [lead, headline] = standingOf(closing, today);
+  const [lead, headline] = headlineOf(closing, today);
   const next = onPress && isUnderWay(closing) && milestones.find(({ done }) => !done);
   return (
     <Card onPress={onPress}>

@@ -1,4 +1,8 @@
-import { saleDates, type Closing, type SaleDates } from '@open-house/contract/closings/closing';
+import {
+  closingDates,
+  type Closing,
+  type ClosingDates,
+} from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { planMove } from '@open-house/contract/closings/plan-move';
 import { dayInWords } from '@open-house/contract/core/days';
@@ -23,7 +27,7 @@ import { WithClosing } from './with-closing';
 
 const TITLE = 'Move the closing';
 
-function Preview({ closing, dates }: { closing: Closing; dates: SaleDates }): ReactElement {
+function Preview({ closing, dates }: { closing: Closing; dates: ClosingDates }): ReactElement {
   const moves = planMove(closing, dates);
   const stranded = closing.milestones.filter(
     ({ done, followsClosing, due }) => !done && !followsClosing && due > dates.closingOn,
@@ -61,7 +65,7 @@ function MoveForm({ closing }: { closing: Closing }): ReactElement {
   const move = useWrite(closingsApi.move);
   const { goBack } = useScreenRouter();
   const form = useForm({
-    schema: saleDates,
+    schema: closingDates,
     defaults: {
       acceptedOn: closing.acceptedOn,
       closingOn: to && day.isValidSync(to) ? to : closing.closingOn,
@@ -85,7 +89,9 @@ function MoveForm({ closing }: { closing: Closing }): ReactElement {
           />
           <DayField form={form} name="acceptedOn" label="Acceptance date" />
         </Pane>
-        <Pane>{saleDates.isValidSync(dates) && <Preview closing={closing} dates={dates} />}</Pane>
+        <Pane>
+          {closingDates.isValidSync(dates) && <Preview closing={closing} dates={dates} />}
+        </Pane>
       </Panes>
     </FormScreen>
   );

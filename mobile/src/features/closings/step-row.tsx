@@ -25,7 +25,7 @@ import { Text } from '@/ui/text';
 import { TimelineStep } from '@/ui/timeline';
 import type { Action } from '@/ui/use-action';
 import { DueBadge } from './due-badge';
-import { useFinishSale } from './use-finish-sale';
+import { useFinishClosing } from './use-finish-closing';
 import { useToday } from './use-today';
 
 const ICONS: Record<MilestoneKind, IconType> = {
@@ -45,13 +45,13 @@ interface StepRowProps {
 function Tick({ closing, step }: StepRowProps): ReactElement {
   const { id: milestoneId, closingId, kind, title } = step;
   const tickStep = useWrite(closingsApi.tickStep);
-  const finishSale = useFinishSale(closing);
+  const finishClosing = useFinishClosing(closing);
   // On a weak signal, the box would otherwise seem not to have felt the tap.
   const [saving, setSaving] = useState<{ done: boolean }>();
   const { done } = saving ?? step;
 
   async function tick(): Promise<void> {
-    if (kind === 'closing') return finishSale();
+    if (kind === 'closing') return finishClosing();
     // The mortgage clock needs the day and the manner, not just a tick.
     if (kind !== 'step') return router.push(`/closings/${closingId}/mortgage?sent=${kind}`);
     setSaving({ done: !done });

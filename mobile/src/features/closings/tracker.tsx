@@ -14,9 +14,9 @@ import { InviteBuyerCard } from './invite-buyer-card';
 import { MortgageSection } from './mortgage-section';
 import { PaperworkSection } from './paperwork-section';
 import { RiskNotice } from './risk-notice';
-import { SaleRows } from './sale-rows';
+import { ClosingRows } from './closing-rows';
 import { StepsSection } from './steps-section';
-import { useFinishSale } from './use-finish-sale';
+import { useFinishClosing } from './use-finish-closing';
 import { useToday } from './use-today';
 
 interface TrackerProps {
@@ -38,7 +38,7 @@ function OnHoldNotice({ closing: { listing, yourRole } }: { closing: Closing }):
 
 export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
   const { listing, status, closingOn, yourRole, buyerName } = closing;
-  const finishSale = useFinishSale(closing);
+  const finishClosing = useFinishClosing(closing);
   const canEdit = status === 'open' && yourRole === 'agent';
   const isDue = closingOn <= useToday(listing);
   const finishButton = canEdit && (
@@ -46,7 +46,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
       kind={isDue ? 'primary' : 'secondary'}
       icon={KeyRound}
       label="Finish the closing"
-      onPress={finishSale}
+      onPress={finishClosing}
     />
   );
   return (
@@ -69,7 +69,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
         <Pane share={3}>
           <PaperworkSection closing={closing} />
           <MortgageSection closing={closing} canEdit={canEdit} />
-          <SaleRows closing={closing} canEdit={canEdit} />
+          <ClosingRows closing={closing} canEdit={canEdit} />
           {!isDue && finishButton}
         </Pane>
       </Panes>

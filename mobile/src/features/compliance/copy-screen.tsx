@@ -22,7 +22,7 @@ import { useWaitingCopies } from './use-waiting-copies';
 
 const TITLE = 'Document';
 
-function Standing({ copy }: { copy: DeliveredCopy }): ReactElement {
+function CopyStatusNotice({ copy }: { copy: DeliveredCopy }): ReactElement {
   const { status, signature, anonymous, acknowledgedAt } = copy;
   const { timeZone } = copy.listing;
   if (acknowledgedAt) {
@@ -91,7 +91,7 @@ function CopyDetails({ copy }: { copy: DeliveredCopy }): ReactElement {
         </Text>
         {!isUnread && <Button kind="secondary" compact label="Open the PDF" onPress={read} />}
       </Card>
-      <Standing copy={copy} />
+      <CopyStatusNotice copy={copy} />
     </Screen>
   );
 }

@@ -12,12 +12,12 @@ import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Segments } from '@/ui/segments';
 import { Text } from '@/ui/text';
-import { standingOf } from './item-standing';
+import { badgeOf } from './item-badge';
 
 const VIEWS = { all: 'All', outstanding: 'Outstanding' };
 
 function ItemRow({ item }: { item: ComplianceItem }): ReactElement {
-  const { label, ...look } = standingOf(item);
+  const { label, ...look } = badgeOf(item);
   return (
     <RouteRow
       leading={<Avatar {...look} size={36} />}

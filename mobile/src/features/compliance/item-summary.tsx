@@ -14,7 +14,7 @@ import { IconLine } from '@/ui/icon-line';
 import { Column, Divider } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
-import { standingOf } from './item-standing';
+import { badgeOf } from './item-badge';
 
 export function ItemSummary({
   item,
@@ -27,7 +27,7 @@ export function ItemSummary({
   const setApplicable = useWrite(complianceApi.setApplicable);
   return (
     <Card>
-      <Badge {...standingOf(item)} />
+      <Badge {...badgeOf(item)} />
       <Text size="title" heading={2}>
         {title}
       </Text>

@@ -23,7 +23,7 @@ import { useConfirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { TimelineStep } from '@/ui/timeline';
-import type { Look } from './item-standing';
+import type { Look } from './item-badge';
 
 const LOOKS: Record<RecordKind, Look> = {
   delivered_to_visitors: { icon: Send, tone: 'neutral' },

@@ -11,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
-import { StandingCard } from '@/features/texting/standing-card';
+import { PermissionCard } from '@/features/texting/permission-card';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
@@ -113,7 +113,7 @@ function ContactDetails({ title, contact }: { title: string; contact: Contact })
         </Pane>
         {phone && (
           <Pane>
-            <StandingCard contactId={id} name={name} phone={phone} {...contact.texting} />
+            <PermissionCard contactId={id} name={name} phone={phone} {...contact.texting} />
           </Pane>
         )}
       </Panes>

@@ -3,6 +3,6 @@ export { EditContactScreen } from './edit-contact-screen';
 export { FolderScreen } from './folder-screen';
 export { ImportContactsScreen } from './import-contacts-screen';
 export { NewContactScreen } from './new-contact-screen';
-// Texting picks from the folder, and a contact shows its standing with texts.
+// Texting picks from the folder, and a contact shows whether it can be texted.
 export { RunScreen } from '@/features/texting/run-screen';
 export { TextingScreen } from '@/features/texting/texting-screen';

@@ -3,7 +3,7 @@ import { later, MINUTE } from '@open-house/contract/core/time';
 import { OPEN_HOUSE_LENGTH, usualOpenHouse } from '@open-house/contract/events/days';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { EVENT_TYPES, type EventType } from '@open-house/contract/events/event';
-import { isSaleOver } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { SHOWING_MINUTES } from '@open-house/contract/showings/showing-rules';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -95,7 +95,7 @@ export function NewEventScreen(): ReactElement {
     <VerifiedOnly title={TITLE}>
       <RouteListing title={TITLE}>
         {(listing) =>
-          isSaleOver(listing.status) ? (
+          hasLeftMarket(listing.status) ? (
             <OffTheMarket title={TITLE} listing={listing} />
           ) : (
             <NewEventForm listing={listing} />

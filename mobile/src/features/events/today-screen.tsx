@@ -20,7 +20,7 @@ import { useNow } from '@/ui/use-now';
 import { HostedEventCard } from './hosted-event-card';
 import { Shortcuts } from './shortcuts';
 import { useHostedEvents } from './use-hosted-events';
-import { VerificationStanding } from './verification-standing';
+import { VerificationCard } from './verification-card';
 
 /** Today's, with what is over last, and the rest of the week's. "Today" is the home's own. */
 function byDay(events: Event[], now: Instant): { today: Event[]; later: Event[] } {
@@ -76,7 +76,7 @@ export function TodayScreen(): ReactElement {
       actions={!isPinned && newEvent}
       footer={isPinned && newEvent}
     >
-      <VerificationStanding />
+      <VerificationCard />
       <Panes>
         <Pane share={5}>
           <Loaded query={hosted}>

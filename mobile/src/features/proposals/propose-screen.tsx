@@ -1,5 +1,5 @@
 import { usualOpenHouse } from '@open-house/contract/events/days';
-import { isSaleOver } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { Redirect } from 'expo-router';
@@ -53,7 +53,7 @@ export function ProposeScreen(): ReactElement {
       {(listing) => {
         const isSeller = !isAgent && listing.sellerName !== null;
         if (!isSeller) return <Redirect href={`/listings/${listing.id}`} />;
-        if (isSaleOver(listing.status)) return <OffTheMarket title={TITLE} listing={listing} />;
+        if (hasLeftMarket(listing.status)) return <OffTheMarket title={TITLE} listing={listing} />;
         return <ProposeForm listing={listing} />;
       }}
     </RouteListing>

@@ -1,5 +1,5 @@
 import { eventsApi } from '@open-house/contract/events/endpoints';
-import { isSaleOver, OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket, OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -59,7 +59,7 @@ function HomeSchedule({
   homes: ListingBrief[];
 }): ReactElement {
   const { queryClient } = useConnection();
-  const isOver = isSaleOver(home.status);
+  const isOver = hasLeftMarket(home.status);
   return (
     <Screen
       title={TITLE}

@@ -1,5 +1,5 @@
 import { formatMoney } from '@open-house/contract/core/money';
-import { isSaleOver } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { formatAddress, type ListingBrief } from '@open-house/contract/listings/listing';
 import type { Activity } from '@open-house/contract/reports/report';
 import { router } from 'expo-router';
@@ -26,7 +26,7 @@ const PADDED = { padding: space(4) };
 
 function HomeLinks({ id, status }: ListingBrief): ReactNode {
   const links = [
-    !isSaleOver(status) && {
+    !hasLeftMarket(status) && {
       route: `/listings/${id}/propose` as const,
       title: 'Propose open house time',
       icon: CalendarPlus,

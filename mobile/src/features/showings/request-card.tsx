@@ -1,5 +1,5 @@
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
-import { standingAt } from '@open-house/contract/showings/standing';
+import { displayStatusAt } from '@open-house/contract/showings/display-status';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -13,7 +13,7 @@ import { RequestTimes } from './request-times';
 
 /** A request in the agent's inbox. */
 export function RequestCard({ request }: { request: ShowingRequest }): ReactElement {
-  const waitsForAgent = standingAt(request, useNow()) === 'requested';
+  const waitsForAgent = displayStatusAt(request, useNow()) === 'requested';
   return (
     <Card onPress={() => router.push(`/showing-requests/${request.id}`)}>
       <Row>

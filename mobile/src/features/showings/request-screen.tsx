@@ -1,7 +1,7 @@
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
-import { standingAt, type Standing } from '@open-house/contract/showings/standing';
+import { displayStatusAt, type DisplayStatus } from '@open-house/contract/showings/display-status';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
@@ -25,7 +25,7 @@ import { useNextStep } from './use-next-step';
 
 const TITLE = 'Showing request';
 
-const HEADLINES: Record<Standing, string> = {
+const HEADLINES: Record<DisplayStatus, string> = {
   requested: 'Waiting for the listing agent',
   suggested: 'Does this time work instead?',
   lapsed: 'No showing was booked in time',
@@ -57,11 +57,11 @@ function BookedShowing({ eventId }: { eventId: string }): ReactElement {
   );
 }
 
-function RequestStanding({ request }: Props): ReactElement {
+function RequestProgress({ request }: Props): ReactElement {
   const { listing, status, suggestion, declineReason, eventId, note, mayAnswer } = request;
   const isForClient = useUser().id !== request.buyerId && !mayAnswer;
   const now = useNow();
-  const standing = standingAt(request, now);
+  const displayStatus = displayStatusAt(request, now);
   const isBooked = status === 'confirmed' && eventId !== null;
   const isOver = isBooked && request.showing !== null && request.showing.end <= now;
   return (
@@ -71,7 +71,7 @@ function RequestStanding({ request }: Props): ReactElement {
           <Card>
             {!isOver && <RequestStatusBadge request={request} />}
             <Text size="title" heading={2}>
-              {isOver ? 'The showing is over' : HEADLINES[standing]}
+              {isOver ? 'The showing is over' : HEADLINES[displayStatus]}
             </Text>
             {declineReason && <Text>{declineReason}</Text>}
             {suggestion ? (
@@ -89,7 +89,7 @@ function RequestStanding({ request }: Props): ReactElement {
               </Text>
             )}
           </Card>
-          {standing === 'requested' && (
+          {displayStatus === 'requested' && (
             <PushPrompt reason="Hear at once when this request is answered." />
           )}
           {isBooked && <BookedShowing eventId={eventId} />}
@@ -111,7 +111,7 @@ export function RequestScreen(): ReactElement {
         request.mayAnswer && request.status === 'requested' ? (
           <AnswerRequest title={TITLE} request={request} />
         ) : (
-          <RequestStanding request={request} />
+          <RequestProgress request={request} />
         )
       }
     </LoadedScreen>

@@ -1,15 +1,15 @@
 import {
-  standingAt,
-  STANDINGS,
+  displayStatusAt,
+  DISPLAY_STATUSES,
   type RequestState,
-  type Standing,
-} from '@open-house/contract/showings/standing';
+  type DisplayStatus,
+} from '@open-house/contract/showings/display-status';
 import type { ReactElement } from 'react';
 import { Badge } from '@/ui/badge';
 import type { Tone } from '@/ui/theme';
 import { useNow } from '@/ui/use-now';
 
-const TONES: Record<Standing, Tone> = {
+const TONES: Record<DisplayStatus, Tone> = {
   requested: 'warning',
   suggested: 'warning',
   confirmed: 'positive',
@@ -19,6 +19,6 @@ const TONES: Record<Standing, Tone> = {
 };
 
 export function RequestStatusBadge({ request }: { request: RequestState }): ReactElement {
-  const standing = standingAt(request, useNow());
-  return <Badge tone={TONES[standing]} label={STANDINGS[standing]} />;
+  const displayStatus = displayStatusAt(request, useNow());
+  return <Badge tone={TONES[displayStatus]} label={DISPLAY_STATUSES[displayStatus]} />;
 }

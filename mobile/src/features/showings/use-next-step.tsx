@@ -1,7 +1,7 @@
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
-import { standingAt } from '@open-house/contract/showings/standing';
+import { displayStatusAt } from '@open-house/contract/showings/display-status';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUser } from '@/api/session';
@@ -19,7 +19,7 @@ export function useNextStep(request: ShowingRequest): ReactNode {
   const accept = useWrite(showingsApi.accept);
   const withdraw = useWrite(showingsApi.withdraw);
   const now = useNow();
-  const standing = standingAt(request, now);
+  const displayStatus = displayStatusAt(request, now);
 
   async function askToWithdraw(): Promise<void> {
     const message = showing
@@ -43,12 +43,12 @@ export function useNextStep(request: ShowingRequest): ReactNode {
   );
 
   if (request.mayAnswer) return null;
-  if (standing === 'declined' || standing === 'withdrawn') return askAgain;
+  if (displayStatus === 'declined' || displayStatus === 'withdrawn') return askAgain;
   if (showing && showing.start <= now) return null;
   return (
     <>
-      {standing === 'lapsed' && askAgain}
-      {standing === 'suggested' && suggestion && (
+      {displayStatus === 'lapsed' && askAgain}
+      {displayStatus === 'suggested' && suggestion && (
         <Button
           label="Accept this time"
           onPress={() => accept({ requestId, slot: suggestion.start })}

@@ -11,13 +11,13 @@ import { DAY, HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import type { FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 import { hashCode, randomCode } from '../../access/codes';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { atomically, type Context } from '../../services';
 
 const TRIES_PER_CODE = 5;
 
-const SENDS_BY_ADDRESS: TryLimit = { name: 'code-address', tries: 3_000, per: HOUR };
-const SENDS_BY_RECIPIENT: TryLimit[] = [
+const SENDS_BY_ADDRESS: RateLimit = { name: 'code-address', tries: 3_000, per: HOUR };
+const SENDS_BY_RECIPIENT: RateLimit[] = [
   { name: 'code-burst', tries: 5, per: 15 * MINUTE },
   // Each new code brings new tries, so this is what bounds guessing.
   { name: 'code-day', tries: 20, per: DAY },
@@ -47,8 +47,8 @@ export async function sendCode(
   const { codeSender: sender } = context;
   const { channel, action } = PURPOSES[use.purpose];
   if (!sender?.channels.includes(channel)) refuse(CODES_UNAVAILABLE);
-  await spendTry(context, SENDS_BY_ADDRESS, context.ip);
-  for (const limit of SENDS_BY_RECIPIENT) await spendTry(context, limit, use.to);
+  await rateLimit(context, SENDS_BY_ADDRESS, context.ip);
+  for (const limit of SENDS_BY_RECIPIENT) await rateLimit(context, limit, use.to);
 
   const key = keyOf(context, use);
   const code = randomCode(ONE_TIME_CODE_LENGTH, '0123456789');

@@ -11,17 +11,17 @@ import { INVALID, refuse, refuseField } from '@open-house/contract/core/errors';
 import { REQUIRED } from '@open-house/contract/core/fields';
 import { HOUR, MINUTE } from '@open-house/contract/core/time';
 import type { SignedIn } from '../../access/roles';
-import { limitGuesses, spendTry, type TryLimit } from '../../access/tries';
+import { limitGuesses, rateLimit, type RateLimit } from '../../access/rate-limit';
 import { violates } from '../../db/database';
 import type { HandlerContext } from '../../http/feature';
 import { atomically, type Context } from '../../services';
 import { redeemCode } from './one-time-codes';
 import { readUser, startSession, updateUser } from './users';
 
-const GUESSES_BY_EMAIL: TryLimit = { name: 'password', tries: 10, per: 15 * MINUTE };
-const GUESSES_BY_ADDRESS: TryLimit = { name: 'password-address', tries: 2_000, per: 15 * MINUTE };
-const SIGN_UPS_BY_EMAIL: TryLimit = { name: 'sign-up', tries: 10, per: 15 * MINUTE };
-const SIGN_UPS_BY_ADDRESS: TryLimit = { name: 'sign-up-address', tries: 20_000, per: HOUR };
+const GUESSES_BY_EMAIL: RateLimit = { name: 'password', tries: 10, per: 15 * MINUTE };
+const GUESSES_BY_ADDRESS: RateLimit = { name: 'password-address', tries: 2_000, per: 15 * MINUTE };
+const SIGN_UPS_BY_EMAIL: RateLimit = { name: 'sign-up', tries: 10, per: 15 * MINUTE };
+const SIGN_UPS_BY_ADDRESS: RateLimit = { name: 'sign-up-address', tries: 20_000, per: HOUR };
 
 interface Account {
   id: string;
@@ -63,8 +63,8 @@ export async function register(
   context: HandlerContext<typeof accountsApi.register>,
 ): Promise<Session> {
   const { password, ...account } = context.input;
-  await spendTry(context, SIGN_UPS_BY_ADDRESS, context.ip);
-  await spendTry(context, SIGN_UPS_BY_EMAIL, account.email);
+  await rateLimit(context, SIGN_UPS_BY_ADDRESS, context.ip);
+  await rateLimit(context, SIGN_UPS_BY_EMAIL, account.email);
   const created = await context.db
     .insertInto('users')
     .values({ ...account, passwordHash: await hash(password), createdAt: context.now })

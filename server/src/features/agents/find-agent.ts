@@ -2,10 +2,10 @@ import { UNKNOWN_AGENT_CODE } from '@open-house/contract/buyers/endpoints';
 import { refuseField } from '@open-house/contract/core/errors';
 import { MINUTE } from '@open-house/contract/core/time';
 import type { SignedIn } from '../../access/roles';
-import { limitGuesses, type TryLimit } from '../../access/tries';
+import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import type { Context } from '../../services';
 
-const CODE_GUESSES: TryLimit = { name: 'agent-code', tries: 20, per: 15 * MINUTE };
+const CODE_GUESSES: RateLimit = { name: 'agent-code', tries: 20, per: 15 * MINUTE };
 
 export interface FoundAgent {
   id: string;

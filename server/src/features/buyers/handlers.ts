@@ -1,7 +1,7 @@
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { DAY } from '@open-house/contract/core/time';
 import { consumer } from '../../access/roles';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
 import { loadAgentByCode } from '../agents/find-agent';
@@ -9,7 +9,7 @@ import { endAgentLink, linkAgent, nameOutsideAgent } from './agent-link';
 import { ensureBuyerProfile, issueAnonCode, updateBuyerProfile } from './profiles';
 
 // No code is ever handed out twice, so one account must not be able to use them all up.
-const NEW_ANON_CODES: TryLimit = { name: 'anon-code', tries: 100, per: DAY };
+const NEW_ANON_CODES: RateLimit = { name: 'anon-code', tries: 100, per: DAY };
 
 export const buyers = defineFeature(buyersApi, {
   access: { consumer },
@@ -30,7 +30,7 @@ export const buyers = defineFeature(buyersApi, {
 
     async renewAnonCode(request) {
       const buyerId = request.caller.id;
-      await spendTry(request, NEW_ANON_CODES, buyerId);
+      await rateLimit(request, NEW_ANON_CODES, buyerId);
       return atomically(request, async (context) => {
         await ensureBuyerProfile(context, buyerId);
         const anonCode = await issueAnonCode(context);

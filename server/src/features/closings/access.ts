@@ -1,24 +1,26 @@
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { consumerOrVerifiedAgent, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
-import { loadSale, type Sale } from './sale';
+import { loadClosing, type GuardedClosing } from './guarded-closing';
 
-export interface SaleGrant extends SignedIn {
-  sale: Sale;
+export interface ClosingGrant extends SignedIn {
+  closing: GuardedClosing;
 }
 
 /** The listing's agent, who alone changes a sale. */
-export async function closingAgent(request: AccessRequest): Promise<SaleGrant> {
+export async function closingAgent(request: AccessRequest): Promise<ClosingGrant> {
   const { caller } = verifiedAgent(request);
-  const sale = await loadSale(request, param(request, 'closingId'));
-  return sale.agentId === caller.id ? { caller, sale } : refuse(NOT_ALLOWED);
+  const closing = await loadClosing(request, param(request, 'closingId'));
+  return closing.agentId === caller.id ? { caller, closing } : refuse(NOT_ALLOWED);
 }
 
 /** The seller, the buyer, or the present agent of either. */
-export async function closingParty(request: AccessRequest): Promise<SaleGrant> {
+export async function closingParty(request: AccessRequest): Promise<ClosingGrant> {
   const { caller } = consumerOrVerifiedAgent(request);
-  const sale = await loadSale(request, param(request, 'closingId'));
+  const closing = await loadClosing(request, param(request, 'closingId'));
   const parties =
-    caller.role === 'agent' ? [sale.agentId, sale.buyerAgentId] : [sale.sellerId, sale.buyerId];
-  return parties.includes(caller.id) ? { caller, sale } : refuse(NOT_ALLOWED);
+    caller.role === 'agent'
+      ? [closing.agentId, closing.buyerAgentId]
+      : [closing.sellerId, closing.buyerId];
+  return parties.includes(caller.id) ? { caller, closing } : refuse(NOT_ALLOWED);
 }

@@ -4,10 +4,10 @@ import {
   isUnderWay,
   MAX_STEPS,
   NOT_ON_MARKET,
-  OWN_SALE,
-  SALE_ENDED,
-  SALE_UNDER_WAY,
-  SET_BY_THE_SALE,
+  OWN_CLOSING,
+  CLOSING_ENDED,
+  CLOSING_UNDER_WAY,
+  SET_BY_THE_CLOSING,
   TOO_MANY_STEPS,
   UNKNOWN_CLOSING_CODE,
 } from '@open-house/contract/closings/closing';
@@ -22,7 +22,7 @@ import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
 import { overtake } from '../../../test/overtake';
 import { expectRefusal, refusalsAmong, TEST_START, useTestServer } from '../../../test/test-server';
-import { acceptOffer, joinAsBuyer } from './sale.test-data';
+import { acceptOffer, joinAsBuyer } from './closing.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -73,7 +73,7 @@ test('an offer needs a listing on the market and dates that can be true, and two
   for (const closingOn of ['2037-02-28', '2041-01-01', 'soon'])
     await expectRefusal(acceptOffer(server, next, { closingOn }), INVALID);
   expect(await refusalsAmong([acceptOffer(server, next), acceptOffer(server, next)])).toEqual([
-    SALE_UNDER_WAY.code,
+    CLOSING_UNDER_WAY.code,
   ]);
 });
 
@@ -98,7 +98,7 @@ test('steps are added, edited, ticked and removed, live, and only on their own s
 
   await expectRefusal(
     change(closingsApi.removeStep, { milestoneId: await idOf('Closing') }),
-    SET_BY_THE_SALE,
+    SET_BY_THE_CLOSING,
   );
   closingId = await acceptOffer(server, { agent, listing: await cast.listing(agent) });
   await expectRefusal(change(closingsApi.removeStep, { milestoneId }), NOT_FOUND);
@@ -122,9 +122,12 @@ test("the closing and the lender's steps take any name and keep it, but no date 
     for (const timing of [{ due: '2037-04-01' }, { followsClosing: false }])
       await expectRefusal(
         change(closingsApi.editStep, { milestoneId, title: 'Sooner', ...timing }),
-        SET_BY_THE_SALE,
+        SET_BY_THE_CLOSING,
       );
-    await expectRefusal(change(closingsApi.tickStep, { milestoneId, done: true }), SET_BY_THE_SALE);
+    await expectRefusal(
+      change(closingsApi.tickStep, { milestoneId, done: true }),
+      SET_BY_THE_CLOSING,
+    );
   }
 });
 
@@ -228,7 +231,7 @@ test('an invitation works once, for 14 days, and not for the seller', async () =
 
   const { code } = await change(closingsApi.inviteBuyer);
   server.clock.advance(14 * DAY - 1);
-  await expectRefusal(seller.call(closingsApi.join, { code }), OWN_SALE);
+  await expectRefusal(seller.call(closingsApi.join, { code }), OWN_CLOSING);
   const joining = [buyer, late].map((person) =>
     person.call(closingsApi.join, { code: code.toLowerCase() }),
   );
@@ -310,7 +313,7 @@ test('finishing closes the listing, as of today if that is early, and freezes th
     listing: { status: 'closed' },
   });
   expect((await timeline()).at(-1)).toBe('04-10 Closing ✓');
-  await expectRefusal(change(closingsApi.fallThrough, { relist: true }), SALE_ENDED);
+  await expectRefusal(change(closingsApi.fallThrough, { relist: true }), CLOSING_ENDED);
 });
 
 test.each([

@@ -5,12 +5,12 @@ import { calendarFile } from '../../calendar/calendar-file';
 import { defineFeature } from '../../http/feature';
 import { listingAgent, listingSide } from '../listings/access';
 import { closingAgent, closingParty } from './access';
-import { inviteBuyer, joinSale, removeBuyer } from './buyer-invites';
-import { acceptOffer, fallThrough, finishSale, moveSale } from './lifecycle';
+import { inviteBuyer, joinClosing, removeBuyer } from './buyer-invites';
+import { acceptOffer, fallThrough, finishClosing, moveClosing } from './lifecycle';
 import { saveMortgage } from './mortgage';
 import { findLatestClosing, pageOfClosings, pageOfDueSteps, readClosing } from './read-closings';
 import { milestoneReminders } from './reminders';
-import { changeSale } from './sale';
+import { changeClosing } from './guarded-closing';
 import { addStep, editStep, milestonesOf, removeStep, tickStep } from './steps';
 
 export const closings = defineFeature(closingsApi, {
@@ -30,35 +30,35 @@ export const closings = defineFeature(closingsApi, {
       listing: context.listing,
       closing: await findLatestClosing(context, context.listing.id),
     }),
-    get: (context) => readClosing(context, context.sale.id),
+    get: (context) => readClosing(context, context.closing.id),
     mine: (context) => pageOfClosings(context, context.input.cursor),
     dueSteps: (context) => pageOfDueSteps(context, context.input.cursor),
 
     async calendar(context) {
-      const { sale, publicUrl } = context;
-      const entries = (await milestonesOf(context, sale)).map(({ id, title, due }) => ({
+      const { closing, publicUrl } = context;
+      const entries = (await milestonesOf(context, closing)).map(({ id, title, due }) => ({
         id,
-        title: `${title}: ${sale.address}`,
+        title: `${title}: ${closing.address}`,
         day: due,
-        url: `${publicUrl}/closings/${sale.id}`,
+        url: `${publicUrl}/closings/${closing.id}`,
       }));
-      return calendarFile(context, `Closing on ${sale.address}`, entries);
+      return calendarFile(context, `Closing on ${closing.address}`, entries);
     },
 
     acceptOffer,
-    move: (request) => changeSale(request, moveSale),
-    saveMortgage: (request) => changeSale(request, saveMortgage),
-    finish: (request) => changeSale(request, finishSale),
-    fallThrough: (request) => changeSale(request, fallThrough),
+    move: (request) => changeClosing(request, moveClosing),
+    saveMortgage: (request) => changeClosing(request, saveMortgage),
+    finish: (request) => changeClosing(request, finishClosing),
+    fallThrough: (request) => changeClosing(request, fallThrough),
 
-    addStep: (request) => changeSale(request, addStep),
-    editStep: (request) => changeSale(request, editStep),
-    tickStep: (request) => changeSale(request, tickStep),
-    removeStep: (request) => changeSale(request, removeStep),
+    addStep: (request) => changeClosing(request, addStep),
+    editStep: (request) => changeClosing(request, editStep),
+    tickStep: (request) => changeClosing(request, tickStep),
+    removeStep: (request) => changeClosing(request, removeStep),
 
-    inviteBuyer: (request) => changeSale(request, inviteBuyer),
-    join: joinSale,
-    removeBuyer: (request) => changeSale(request, removeBuyer),
+    inviteBuyer: (request) => changeClosing(request, inviteBuyer),
+    join: joinClosing,
+    removeBuyer: (request) => changeClosing(request, removeBuyer),
   },
   jobs: [milestoneReminders],
 });

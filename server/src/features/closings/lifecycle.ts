@@ -1,8 +1,8 @@
 import {
   NOT_ON_MARKET,
-  SALE_UNDER_WAY,
+  CLOSING_UNDER_WAY,
   type AcceptedOffer,
-  type SaleDates,
+  type ClosingDates,
 } from '@open-house/contract/closings/closing';
 import { dayInWords, earlierOf, laterOf, NOT_YET, type Day } from '@open-house/contract/core/days';
 import { newMortgage } from '@open-house/contract/closings/mortgage';
@@ -11,31 +11,31 @@ import { usualSteps } from '@open-house/contract/closings/usual-steps';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { atomically, type Context } from '../../services';
-import { lapseRecordsOfSale } from '../compliance/records';
+import { lapseRecordsOfClosing } from '../compliance/records';
 import { loadListing, type ListingGrant } from '../listings/access';
 import { lockListing } from '../listings/lock-listing';
 import { setListingStatus } from '../listings/status';
 import { todayAt } from '../listings/today-at';
-import type { SaleGrant } from './access';
+import type { ClosingGrant } from './access';
 import { lenderSteps, riskOf } from './mortgage';
 import {
-  announceSale,
-  findStandingSale,
-  loadSale,
+  announceClosing,
+  findCurrentClosing,
+  loadClosing,
   notifyOthers,
-  updateSale,
-  type Sale,
-} from './sale';
+  updateClosing,
+  type GuardedClosing,
+} from './guarded-closing';
 import { insertMilestones, milestonesOf, updateMilestone } from './steps';
 
-function checkAcceptance({ acceptedOn }: SaleDates, today: Day): void {
+function checkAcceptance({ acceptedOn }: ClosingDates, today: Day): void {
   if (acceptedOn > today) refuseField('acceptedOn', NOT_YET);
 }
 
-async function insertSale(
+async function insertClosing(
   context: Context & ListingGrant,
   { financed, ...dates }: AcceptedOffer,
-): Promise<Sale> {
+): Promise<GuardedClosing> {
   const { db, now, listing } = context;
   const inserted = await db
     .insertInto('closings')
@@ -53,82 +53,88 @@ async function insertSale(
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  return loadSale(context, inserted?.id ?? refuse(SALE_UNDER_WAY));
+  return loadClosing(context, inserted?.id ?? refuse(CLOSING_UNDER_WAY));
 }
 
 export function acceptOffer(
   request: Context & ListingGrant & { input: AcceptedOffer },
-): Promise<Sale> {
+): Promise<GuardedClosing> {
   const { listing, input } = request;
   checkAcceptance(input, todayAt(request, listing));
   return atomically(request, async (context) => {
     const { status } = await lockListing(context, listing.id);
     if (!isOnMarket(status)) refuse(NOT_ON_MARKET);
-    const earlier = await findStandingSale(context, listing.id);
-    const sale = await insertSale(context, input);
+    const earlier = await findCurrentClosing(context, listing.id);
+    const closing = await insertClosing(context, input);
     // A home that closed can return to the market.
-    if (earlier) await lapseRecordsOfSale(context, listing.id, earlier.closingOn);
-    await insertMilestones(context, sale, [
+    if (earlier) await lapseRecordsOfClosing(context, listing.id, earlier.closingOn);
+    await insertMilestones(context, closing, [
       ...usualSteps(listing.state, input).map((step) => ({ ...step, kind: 'step' as const })),
-      ...lenderSteps(sale),
-      { kind: 'closing', title: 'Closing', due: sale.closingOn, followsClosing: true },
+      ...lenderSteps(closing),
+      { kind: 'closing', title: 'Closing', due: closing.closingOn, followsClosing: true },
     ]);
     await setListingStatus(context, listing, 'under_offer');
-    await notifyOthers(context, sale, {
-      title: `Offer accepted on ${sale.address}`,
-      body: `Closing is set for ${dayInWords(sale.closingOn)}. You can follow every step.`,
+    await notifyOthers(context, closing, {
+      title: `Offer accepted on ${closing.address}`,
+      body: `Closing is set for ${dayInWords(closing.closingOn)}. You can follow every step.`,
     });
-    await announceSale(context, sale);
-    return sale;
+    await announceClosing(context, closing);
+    return closing;
   });
 }
 
-async function setDates(context: Context, sale: Sale, dates: SaleDates): Promise<Sale> {
-  const milestones = await milestonesOf(context, sale);
-  for (const move of planMove({ ...sale, milestones }, dates))
-    await updateMilestone(context, sale, move, { due: move.movesTo });
-  return updateSale(context, sale, dates);
+async function setDates(
+  context: Context,
+  closing: GuardedClosing,
+  dates: ClosingDates,
+): Promise<GuardedClosing> {
+  const milestones = await milestonesOf(context, closing);
+  for (const move of planMove({ ...closing, milestones }, dates))
+    await updateMilestone(context, closing, move, { due: move.movesTo });
+  return updateClosing(context, closing, dates);
 }
 
-export async function moveSale(context: Context & SaleGrant & { input: SaleDates }): Promise<void> {
-  checkAcceptance(context.input, todayAt(context, context.sale));
-  const moved = await setDates(context, context.sale, context.input);
-  if (moved.closingOn === context.sale.closingOn) return;
+export async function moveClosing(
+  context: Context & ClosingGrant & { input: ClosingDates },
+): Promise<void> {
+  checkAcceptance(context.input, todayAt(context, context.closing));
+  const moved = await setDates(context, context.closing, context.input);
+  if (moved.closingOn === context.closing.closingOn) return;
   await notifyOthers(context, moved, {
     title: `Closing on ${moved.address} moved to ${dayInWords(moved.closingOn)}`,
-    body: riskOf(context, moved) ?? `It was ${dayInWords(context.sale.closingOn)}.`,
+    body: riskOf(context, moved) ?? `It was ${dayInWords(context.closing.closingOn)}.`,
   });
 }
 
-export async function finishSale(context: Context & SaleGrant): Promise<void> {
-  const { db, sale } = context;
-  const { acceptedOn } = sale;
-  const closingOn = laterOf(acceptedOn, earlierOf(sale.closingOn, todayAt(context, sale)));
-  await setDates(context, sale, { acceptedOn, closingOn });
-  await updateSale(context, sale, { status: 'closed' });
+export async function finishClosing(context: Context & ClosingGrant): Promise<void> {
+  const { db, closing } = context;
+  const { acceptedOn } = closing;
+  const closingOn = laterOf(acceptedOn, earlierOf(closing.closingOn, todayAt(context, closing)));
+  await setDates(context, closing, { acceptedOn, closingOn });
+  await updateClosing(context, closing, { status: 'closed' });
   await db
     .updateTable('milestones')
     .set({ done: true })
-    .where('closingId', '=', sale.id)
+    .where('closingId', '=', closing.id)
     .where('kind', '=', 'closing')
     .execute();
-  await setListingStatus(context, await loadListing(context, sale.listingId), 'closed');
-  await notifyOthers(context, sale, {
-    title: `${sale.address} has closed`,
+  await setListingStatus(context, await loadListing(context, closing.listingId), 'closed');
+  await notifyOthers(context, closing, {
+    title: `${closing.address} has closed`,
     body: 'Congratulations! The sale is complete.',
   });
 }
 
 export async function fallThrough(
-  context: Context & SaleGrant & { input: { relist: boolean } },
+  context: Context & ClosingGrant & { input: { relist: boolean } },
 ): Promise<void> {
-  const { sale, input } = context;
-  await updateSale(context, sale, { status: 'fell_through' });
-  await lapseRecordsOfSale(context, sale.listingId, todayAt(context, sale));
+  const { closing, input } = context;
+  await updateClosing(context, closing, { status: 'fell_through' });
+  await lapseRecordsOfClosing(context, closing.listingId, todayAt(context, closing));
   if (input.relist)
-    await setListingStatus(context, await loadListing(context, sale.listingId), 'active');
-  await notifyOthers(context, sale, {
-    title: `The sale of ${sale.address} fell through`,
+    await setListingStatus(context, await loadListing(context, closing.listingId), 'active');
+  await notifyOthers(context, closing, {
+    title: `The sale of ${closing.address} fell through`,
     body: input.relist ? 'The home is back on the market.' : 'Its remaining dates no longer apply.',
   });
 }

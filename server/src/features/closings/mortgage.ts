@@ -9,8 +9,8 @@ import { usualLoanSteps } from '@open-house/contract/closings/usual-steps';
 import { INVALID, refuse } from '@open-house/contract/core/errors';
 import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
-import type { SaleGrant } from './access';
-import { notifyOthers, updateSale, type Sale } from './sale';
+import type { ClosingGrant } from './access';
+import { notifyOthers, updateClosing, type GuardedClosing } from './guarded-closing';
 import {
   deleteMilestone,
   insertMilestones,
@@ -20,7 +20,7 @@ import {
 } from './steps';
 
 /** The lender's deadlines as steps, so that they get the same reminders and calendar as the rest. */
-export function lenderSteps({ mortgage, closingOn }: Sale): NewMilestone[] {
+export function lenderSteps({ mortgage, closingOn }: GuardedClosing): NewMilestone[] {
   if (!mortgage.financed) return [];
   const disclosure: NewMilestone = {
     kind: 'closing_disclosure',
@@ -40,45 +40,48 @@ export function lenderSteps({ mortgage, closingOn }: Sale): NewMilestone[] {
   return [estimate, disclosure];
 }
 
-async function syncLenderSteps(context: Context, sale: Sale): Promise<void> {
-  const present = await milestonesOf(context, sale);
+async function syncLenderSteps(context: Context, closing: GuardedClosing): Promise<void> {
+  const present = await milestonesOf(context, closing);
   for (const kind of ['loan_estimate', 'closing_disclosure']) {
     const step = present.find((each) => each.kind === kind);
-    const wanted = lenderSteps(sale).find((each) => each.kind === kind);
+    const wanted = lenderSteps(closing).find((each) => each.kind === kind);
     if (step && wanted)
-      await updateMilestone(context, sale, step, { ...wanted, title: step.title });
+      await updateMilestone(context, closing, step, { ...wanted, title: step.title });
     else if (step) await deleteMilestone(context, step);
-    else if (wanted) await insertMilestones(context, sale, [wanted]);
+    else if (wanted) await insertMilestones(context, closing, [wanted]);
   }
 }
 
 /** A usual step that the agent has ticked or renamed is theirs, and stays. */
-async function followFinancing(context: Context, sale: Sale): Promise<void> {
-  const present = await milestonesOf(context, sale);
-  for (const usual of usualLoanSteps(sale.state, sale)) {
+async function followFinancing(context: Context, closing: GuardedClosing): Promise<void> {
+  const present = await milestonesOf(context, closing);
+  for (const usual of usualLoanSteps(closing.state, closing)) {
     const step = present.find(({ kind, title }) => kind === 'step' && title === usual.title);
-    if (sale.mortgage.financed && !step)
-      await insertMilestones(context, sale, [{ ...usual, kind: 'step' }]);
-    if (!sale.mortgage.financed && step && !step.done) await deleteMilestone(context, step);
+    if (closing.mortgage.financed && !step)
+      await insertMilestones(context, closing, [{ ...usual, kind: 'step' }]);
+    if (!closing.mortgage.financed && step && !step.done) await deleteMilestone(context, step);
   }
 }
 
-export function riskOf(context: Context, sale: Sale): string | null {
-  return readMortgageClock(sale.mortgage, sale.closingOn, todayAt(context, sale)).risk;
+export function riskOf(context: Context, closing: GuardedClosing): string | null {
+  return readMortgageClock(closing.mortgage, closing.closingOn, todayAt(context, closing)).risk;
 }
 
 export async function saveMortgage(
-  context: Context & SaleGrant & { input: Mortgage },
+  context: Context & ClosingGrant & { input: Mortgage },
 ): Promise<void> {
-  const faults = mortgageFaults(context.input, todayAt(context, context.sale));
+  const faults = mortgageFaults(context.input, todayAt(context, context.closing));
   const [firstFault] = Object.values(faults);
   if (firstFault) refuse({ ...INVALID, message: firstFault }, faults);
 
-  const sale = await updateSale(context, context.sale, { mortgage: context.input });
-  await syncLenderSteps(context, sale);
-  if (sale.mortgage.financed !== context.sale.mortgage.financed)
-    await followFinancing(context, sale);
-  const risk = riskOf(context, sale);
-  if (risk && risk !== riskOf(context, context.sale))
-    await notifyOthers(context, sale, { title: `Closing at risk: ${sale.address}`, body: risk });
+  const closing = await updateClosing(context, context.closing, { mortgage: context.input });
+  await syncLenderSteps(context, closing);
+  if (closing.mortgage.financed !== context.closing.mortgage.financed)
+    await followFinancing(context, closing);
+  const risk = riskOf(context, closing);
+  if (risk && risk !== riskOf(context, context.closing))
+    await notifyOthers(context, closing, {
+      title: `Closing at risk: ${closing.address}`,
+      body: risk,
+    });
 }

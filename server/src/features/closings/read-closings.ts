@@ -1,4 +1,4 @@
-import type { Closing, SaleRole } from '@open-house/contract/closings/closing';
+import type { Closing, ClosingRole } from '@open-house/contract/closings/closing';
 import {
   DUE_SOON_DAYS,
   MILESTONE_KINDS,
@@ -40,7 +40,7 @@ function closingsOf({ id, role }: Caller): RawBuilder<string> {
 }
 
 function selectClosings({ db, caller }: Context & SignedIn) {
-  const role = sql<SaleRole>`case ${caller.id}::uuid
+  const role = sql<ClosingRole>`case ${caller.id}::uuid
     when closings.agent_id then 'agent' when seller_id then 'seller' when buyer_id then 'buyer'
     else 'buyer_agent' end`;
   return db

@@ -5,7 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { TEST_START, useTestServer } from '../../../test/test-server';
 import { milestoneReminders } from './reminders';
-import { acceptOffer, joinAsBuyer } from './sale.test-data';
+import { acceptOffer, joinAsBuyer } from './closing.test-data';
 
 const { server, cast } = useTestServer();
 

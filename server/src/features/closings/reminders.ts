@@ -10,7 +10,7 @@ import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { isUnderWay } from './read-closings';
-import { addressToParties, loadSales, type Sale } from './sale';
+import { addressToParties, loadClosings, type GuardedClosing } from './guarded-closing';
 
 const DAYS_OF_NOTICE = 2;
 const BATCH = 200;
@@ -22,30 +22,34 @@ interface Reminder {
 
 const SILENCE: Reminder = { notices: [], nextAt: null };
 
-const morningOf = (day: Day, { timeZone }: Sale): Instant =>
+const morningOf = (day: Day, { timeZone }: GuardedClosing): Instant =>
   fromWallClock(`${day}T09:00`, timeZone);
 
 /** A step's date with its first reminder. That waits an hour, for an agent who is still ticking. */
-export function dueOn({ now }: Context, sale: Sale, due: Day): { due: Day; remindAt: Instant } {
-  const planned = morningOf(addDays(due, -DAYS_OF_NOTICE), sale);
+export function dueOn(
+  { now }: Context,
+  closing: GuardedClosing,
+  due: Day,
+): { due: Day; remindAt: Instant } {
+  const planned = morningOf(addDays(due, -DAYS_OF_NOTICE), closing);
   const soonest = later(now, HOUR);
   return { due, remindAt: planned > soonest ? planned : soonest };
 }
 
 function reminderOf(
   context: Context,
-  sale: Sale,
+  closing: GuardedClosing,
   { title, due }: { title: string; due: Day },
 ): Reminder {
-  const today = todayAt(context, sale);
+  const today = todayAt(context, closing);
   const isMissed = due < today;
   return {
-    notices: addressToParties(sale, {
+    notices: addressToParties(closing, {
       type: isMissed ? 'milestone_overdue' : 'milestone_due',
       title: `${isMissed ? 'Overdue' : `Due ${distanceInWords(due, today)}`}: ${title}`,
-      body: dotted(sale.address, dayInWords(due)),
+      body: dotted(closing.address, dayInWords(due)),
     }),
-    nextAt: isMissed ? null : morningOf(addDays(due, 1), sale),
+    nextAt: isMissed ? null : morningOf(addDays(due, 1), closing),
   };
 }
 
@@ -61,13 +65,13 @@ async function remindBatch(context: Context): Promise<number> {
     .forUpdate('milestones')
     .skipLocked()
     .execute();
-  const sales = await loadSales(
+  const closings = await loadClosings(
     context,
     steps.flatMap((step) => (step.isUnderWay ? [step.closingId] : [])),
   );
   const reminders = steps.map((step) => {
-    const sale = sales.find(({ id }) => id === step.closingId);
-    return sale ? reminderOf(context, sale, step) : SILENCE;
+    const closing = closings.find(({ id }) => id === step.closingId);
+    return closing ? reminderOf(context, closing, step) : SILENCE;
   });
   await notifyEach(
     context,

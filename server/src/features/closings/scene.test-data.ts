@@ -1,7 +1,7 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { AGENTS, CONSUMERS } from '../../../test/world';
-import { acceptOffer, joinAsBuyer } from './sale.test-data';
+import { acceptOffer, joinAsBuyer } from './closing.test-data';
 
 export async function scene(world) {
   const { server, agent, otherBuyer, buyersAgent } = world;

@@ -1,34 +1,43 @@
-import { MAX_STEPS, SET_BY_THE_SALE, TOO_MANY_STEPS } from '@open-house/contract/closings/closing';
+import {
+  MAX_STEPS,
+  SET_BY_THE_CLOSING,
+  TOO_MANY_STEPS,
+} from '@open-house/contract/closings/closing';
 import type { closingsApi } from '@open-house/contract/closings/endpoints';
 import type { Milestone, StepInput } from '@open-house/contract/closings/milestone';
 import type { Input } from '@open-house/contract/core/endpoint';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { findCreated } from '../../db/find-created';
 import type { Context } from '../../services';
-import type { SaleGrant } from './access';
+import type { ClosingGrant } from './access';
 import { dueOn } from './reminders';
-import type { Sale } from './sale';
+import type { GuardedClosing } from './guarded-closing';
 
-type StepRequest = Context & SaleGrant & { params: { milestoneId: string } };
+type StepRequest = Context & ClosingGrant & { params: { milestoneId: string } };
 
 export type NewMilestone = Pick<Milestone, 'kind' | 'title' | 'due' | 'followsClosing'> & {
   done?: boolean;
 };
 
-export function milestonesOf({ db }: Context, sale: Sale): Promise<Milestone[]> {
-  return db.selectFrom('milestones').selectAll().where('closingId', '=', sale.id).execute();
+export function milestonesOf({ db }: Context, closing: GuardedClosing): Promise<Milestone[]> {
+  return db.selectFrom('milestones').selectAll().where('closingId', '=', closing.id).execute();
 }
 
 export async function insertMilestones(
   context: Context,
-  sale: Sale,
+  closing: GuardedClosing,
   steps: NewMilestone[],
 ): Promise<void> {
-  const { id: closingId, listingId } = sale;
+  const { id: closingId, listingId } = closing;
   await context.db
     .insertInto('milestones')
     .values(
-      steps.map((step) => ({ ...step, ...dueOn(context, sale, step.due), closingId, listingId })),
+      steps.map((step) => ({
+        ...step,
+        ...dueOn(context, closing, step.due),
+        closingId,
+        listingId,
+      })),
     )
     .execute();
 }
@@ -36,14 +45,14 @@ export async function insertMilestones(
 /** A new date starts its reminders over. */
 export async function updateMilestone(
   context: Context,
-  sale: Sale,
+  closing: GuardedClosing,
   step: Milestone,
   changes: Partial<NewMilestone>,
 ): Promise<void> {
   const { due = step.due } = changes;
   await context.db
     .updateTable('milestones')
-    .set({ ...changes, ...(due !== step.due && dueOn(context, sale, due)) })
+    .set({ ...changes, ...(due !== step.due && dueOn(context, closing, due)) })
     .where('id', '=', step.id)
     .execute();
 }
@@ -52,28 +61,28 @@ export async function deleteMilestone({ db }: Context, step: Milestone): Promise
   await db.deleteFrom('milestones').where('id', '=', step.id).execute();
 }
 
-async function loadStep({ db, params, sale }: StepRequest): Promise<Milestone> {
+async function loadStep({ db, params, closing }: StepRequest): Promise<Milestone> {
   const step = await db
     .selectFrom('milestones')
     .selectAll()
     .where('id', '=', params.milestoneId)
-    .where('closingId', '=', sale.id)
+    .where('closingId', '=', closing.id)
     .executeTakeFirst();
   return step ?? refuse(NOT_FOUND);
 }
 
 /** Of the closing and the lender's steps, the agent sets only the name. */
 function setByAgent(step: Milestone): Milestone {
-  return step.kind === 'step' ? step : refuse(SET_BY_THE_SALE);
+  return step.kind === 'step' ? step : refuse(SET_BY_THE_CLOSING);
 }
 
 export async function addStep(
-  context: Context & SaleGrant & { input: StepInput & { id?: string } },
+  context: Context & ClosingGrant & { input: StepInput & { id?: string } },
 ): Promise<void> {
-  const { sale, input } = context;
-  if (await findCreated(context, 'milestones', input.id, { closingId: sale.id })) return;
-  if ((await milestonesOf(context, sale)).length >= MAX_STEPS) refuse(TOO_MANY_STEPS);
-  await insertMilestones(context, sale, [
+  const { closing, input } = context;
+  if (await findCreated(context, 'milestones', input.id, { closingId: closing.id })) return;
+  if ((await milestonesOf(context, closing)).length >= MAX_STEPS) refuse(TOO_MANY_STEPS);
+  await insertMilestones(context, closing, [
     { ...input, kind: 'step', followsClosing: input.followsClosing ?? false },
   ]);
 }
@@ -81,12 +90,12 @@ export async function addStep(
 export async function editStep(
   context: StepRequest & { input: Input<typeof closingsApi.editStep> },
 ): Promise<void> {
-  const { sale, input } = context;
+  const { closing, input } = context;
   const step = await loadStep(context);
   const due = input.due ?? step.due;
   const followsClosing = input.followsClosing ?? step.followsClosing;
   const isRescheduled = due !== step.due || followsClosing !== step.followsClosing;
-  await updateMilestone(context, sale, isRescheduled ? setByAgent(step) : step, {
+  await updateMilestone(context, closing, isRescheduled ? setByAgent(step) : step, {
     title: input.title,
     due,
     followsClosing,
@@ -94,7 +103,12 @@ export async function editStep(
 }
 
 export async function tickStep(context: StepRequest & { input: { done: boolean } }): Promise<void> {
-  await updateMilestone(context, context.sale, setByAgent(await loadStep(context)), context.input);
+  await updateMilestone(
+    context,
+    context.closing,
+    setByAgent(await loadStep(context)),
+    context.input,
+  );
 }
 
 export async function removeStep(context: StepRequest): Promise<void> {

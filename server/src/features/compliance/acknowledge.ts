@@ -3,7 +3,7 @@ import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
 import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
-import { findStandingSale } from '../closings/sale';
+import { findCurrentClosing } from '../closings/guarded-closing';
 import { notify } from '../notifications/notify';
 import { buyingSide } from '../visits/owners';
 import type { DocumentGrant } from './access';
@@ -22,8 +22,8 @@ async function recordByCode(context: Acknowledging, visitId: string): Promise<vo
 
 async function recordByName(context: Acknowledging): Promise<void> {
   const { caller, item, listing } = context;
-  const sale = await findStandingSale(context, listing.id);
-  const kind = sale?.buyerId === caller.id ? 'acknowledged_by_buyer' : 'acknowledged';
+  const closing = await findCurrentClosing(context, listing.id);
+  const kind = closing?.buyerId === caller.id ? 'acknowledged_by_buyer' : 'acknowledged';
   await addRecord(context, { kind, person: caller.displayName });
   await notify(context, [listing.agentId], {
     type: 'disclosure_acknowledged',

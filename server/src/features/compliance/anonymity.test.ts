@@ -9,7 +9,7 @@ import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
-import { acceptOffer, joinAsBuyer } from '../closings/sale.test-data';
+import { acceptOffer, joinAsBuyer } from '../closings/closing.test-data';
 import { acknowledge, paperwork } from './paperwork.test-data';
 
 const { server, cast } = useTestServer();

@@ -6,7 +6,7 @@ import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { acceptOffer, joinAsBuyer } from '../closings/sale.test-data';
+import { acceptOffer, joinAsBuyer } from '../closings/closing.test-data';
 import { acknowledge, paperwork } from './paperwork.test-data';
 
 const { server, cast } = useTestServer();

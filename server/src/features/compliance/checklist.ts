@@ -7,7 +7,7 @@ import { findRule, hasRulesFor, selectRules } from '@open-house/contract/complia
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Context } from '../../services';
-import { findStandingSale } from '../closings/sale';
+import { findCurrentClosing } from '../closings/guarded-closing';
 import type { ListingRow } from '../listings/tables';
 import type { ItemGrant } from './access';
 import { OF_THE_BUYERS_ACCOUNT } from './records';
@@ -65,14 +65,14 @@ function toItem(row: RecordedItem, listed: Rule[], mortgage: Mortgage | undefine
 }
 
 async function judge(context: Context, listing: ListingRow) {
-  const sale = await findStandingSale(context, listing.id);
-  return { sale, ...selectRules({ ...listing, financed: sale?.mortgage.financed ?? false }) };
+  const closing = await findCurrentClosing(context, listing.id);
+  return { closing, ...selectRules({ ...listing, financed: closing?.mortgage.financed ?? false }) };
 }
 
 /** Rows are added as the list is read, so it follows a change of facts wherever that was made. */
 export async function readChecklist(context: Context, listing: ListingRow): Promise<Checklist> {
   const { db, now } = context;
-  const { rules, missingFacts, sale } = await judge(context, listing);
+  const { rules, missingFacts, closing } = await judge(context, listing);
   const rows = await selectItems(db).where('listingId', '=', listing.id).orderBy('title').execute();
   const lacking = rules.filter(({ key }) => !rows.some(({ ruleKey }) => ruleKey === key));
   if (lacking.length > 0) {
@@ -92,7 +92,7 @@ export async function readChecklist(context: Context, listing: ListingRow): Prom
     return readChecklist(context, listing);
   }
   const items = rows.flatMap((row) => {
-    const item = toItem(row, rules, sale?.mortgage);
+    const item = toItem(row, rules, closing?.mortgage);
     return item.status === 'no_longer_listed' && !row.hasHistory ? [] : [item];
   });
   return {
@@ -100,16 +100,19 @@ export async function readChecklist(context: Context, listing: ListingRow): Prom
     items,
     missingFacts,
     hasStateRules: hasRulesFor(listing.state),
-    acceptedBuyerName: sale?.buyerName ?? null,
+    acceptedBuyerName: closing?.buyerName ?? null,
   };
 }
 
 export async function readItem(
   context: Context & ItemGrant,
 ): Promise<ComplianceItem & { acceptedBuyerName: string | null }> {
-  const { rules, sale } = await judge(context, context.listing);
+  const { rules, closing } = await judge(context, context.listing);
   const row = await selectItems(context.db)
     .where('id', '=', context.item.id)
     .executeTakeFirstOrThrow();
-  return { ...toItem(row, rules, sale?.mortgage), acceptedBuyerName: sale?.buyerName ?? null };
+  return {
+    ...toItem(row, rules, closing?.mortgage),
+    acceptedBuyerName: closing?.buyerName ?? null,
+  };
 }

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { idsOf } from '../../db/any-of';
 import type { Audience } from '../../live/announce';
 import type { Context } from '../../services';
-import { findStandingSale } from '../closings/sale';
+import { findCurrentClosing } from '../closings/guarded-closing';
 import { notify } from '../notifications/notify';
 import { ownedVisits, visitorAgentIds } from '../visits/owners';
 import type { ItemGrant } from './access';
@@ -67,18 +67,18 @@ async function deliverToVisitors(
 
 async function deliverToBuyer(context: Context & ItemGrant, documentId: string): Promise<Reached> {
   const { db, now, listing } = context;
-  const sale = await findStandingSale(context, listing.id);
-  if (!sale?.buyerId) refuse(NO_ACCEPTED_BUYER);
+  const closing = await findCurrentClosing(context, listing.id);
+  if (!closing?.buyerId) refuse(NO_ACCEPTED_BUYER);
   if (await hasReachedBuyer(context)) return { buyerIds: [], agentIds: [] };
 
   const fresh = { deliveredAt: now, acknowledgedAt: null };
   await db
     .insertInto('disclosureCopies')
-    .values({ documentId, buyerId: sale.buyerId, ...fresh })
+    .values({ documentId, buyerId: closing.buyerId, ...fresh })
     .onConflict((conflict) => conflict.columns(['buyerId', 'documentId']).doUpdateSet(fresh))
     .execute();
-  await addRecord(context, { kind: 'delivered_to_buyer', person: sale.buyerName });
-  return { buyerIds: [sale.buyerId], agentIds: [sale.buyerAgentId] };
+  await addRecord(context, { kind: 'delivered_to_buyer', person: closing.buyerName });
+  return { buyerIds: [closing.buyerId], agentIds: [closing.buyerAgentId] };
 }
 
 /** It gives no count: people against visits would show that a named visitor also came by code. */

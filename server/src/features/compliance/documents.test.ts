@@ -19,7 +19,7 @@ import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
-import { acceptOffer, joinAsBuyer } from '../closings/sale.test-data';
+import { acceptOffer, joinAsBuyer } from '../closings/closing.test-data';
 import { acknowledge, paperwork, pdfOf } from './paperwork.test-data';
 
 const { server, cast } = useTestServer();
@@ -113,8 +113,8 @@ test('an acknowledgement keeps who, when and which version, once', async () => {
   await Promise.all([acknowledge(buyer, item), acknowledge(buyer, item)]);
   await item.deliver('buyer');
 
-  const { documents, ...standing } = await item.act(complianceApi.item);
-  expect(standing).toMatchObject({
+  const { documents, ...summary } = await item.act(complianceApi.item);
+  expect(summary).toMatchObject({
     status: 'acknowledged',
     delivered: true,
     acknowledgedBy: ['Bea Buyer'],

@@ -100,7 +100,7 @@ export async function lapseRecordsOfAccount(context: Context, listingId: string)
 }
 
 /** What one buyer signed stays in the record, but does not count for the next. */
-export async function lapseRecordsOfSale(
+export async function lapseRecordsOfClosing(
   context: Context,
   listingId: string,
   endedOn: Day,

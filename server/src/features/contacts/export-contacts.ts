@@ -1,11 +1,11 @@
 import { CONTACT_SOURCES, splitName } from '@open-house/contract/contacts/contact';
 import { formatPhone } from '@open-house/contract/core/phone';
-import type { TextStanding } from '@open-house/contract/texting/consent';
+import type { TextPermission } from '@open-house/contract/texting/consent';
 import type { SignedIn } from '../../access/roles';
 import { writeCsv, type CsvColumns } from '../../files/write-csv';
 import { readInSteps } from '../../jobs/steps';
 import type { Context } from '../../services';
-import { readStandings } from '../texting/standing';
+import { readTextPermissions } from '../texting/text-permission';
 import { BY_NAME, selectContacts } from './search';
 import type { ContactRow } from './tables';
 
@@ -15,10 +15,10 @@ const EXPORTED = ['name', 'phone', 'email', 'tags', 'notes', 'source'] as const;
 interface Line {
   contact: Pick<ContactRow, (typeof EXPORTED)[number]>;
   names: [first: string, last: string];
-  standing: TextStanding;
+  permission: TextPermission;
 }
 
-function describeConsent({ standing: { block } }: Line): string {
+function describeConsent({ permission: { block } }: Line): string {
   if (block === 'opted_out') return 'Opted out';
   return block ? 'No' : 'Yes';
 }
@@ -32,16 +32,16 @@ const COLUMNS: CsvColumns<Line> = {
   Notes: ({ contact }) => contact.notes,
   'Lead Source': ({ contact }) => CONTACT_SOURCES[contact.source],
   'Text Consent': describeConsent,
-  'Consent Time': ({ standing }) => standing.consent?.givenAt,
-  'Consent Wording': ({ standing }) => standing.consent?.wording,
+  'Consent Time': ({ permission }) => permission.consent?.givenAt,
+  'Consent Wording': ({ permission }) => permission.consent?.wording,
 };
 
 async function toLines(contacts: Line['contact'][], context: Context & SignedIn): Promise<Line[]> {
-  const standingOf = await readStandings(context, contacts);
+  const permissionOf = await readTextPermissions(context, contacts);
   return contacts.map((contact) => ({
     contact,
     names: splitName(contact.name),
-    standing: standingOf(contact.phone),
+    permission: permissionOf(contact.phone),
   }));
 }
 

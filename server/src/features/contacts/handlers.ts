@@ -7,12 +7,12 @@ import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
 import { HOUR } from '@open-house/contract/core/time';
 import { verifiedAgent } from '../../access/roles';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { violates } from '../../db/database';
 import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
-import { readStanding } from '../texting/standing';
+import { readTextPermission } from '../texting/text-permission';
 import { contactOwner } from './access';
 import { exportContacts } from './export-contacts';
 import { changeFolder } from './file-contacts';
@@ -22,7 +22,7 @@ import { BY_NAME, commonTags, selectContacts } from './search';
 import { withSearchKeys } from './search-keys';
 import type { ContactDetails } from './tables';
 
-const IMPORTS: TryLimit = { name: 'contact-import', tries: 200, per: HOUR };
+const IMPORTS: RateLimit = { name: 'contact-import', tries: 200, per: HOUR };
 
 function detailsOf({
   name,
@@ -53,7 +53,7 @@ export const contacts = defineFeature(contactsApi, {
     exportAll: async (context) => ({ name: 'Contacts.csv', bytes: await exportContacts(context) }),
 
     async importFile(context) {
-      await spendTry(context, IMPORTS, context.caller.id);
+      await rateLimit(context, IMPORTS, context.caller.id);
       return importContacts(context, context.caller.id, context.file.bytes);
     },
 
@@ -77,7 +77,7 @@ export const contacts = defineFeature(contactsApi, {
 
     get: async (context) => ({
       ...context.contact,
-      texting: await readStanding(context, context.contact.phone),
+      texting: await readTextPermission(context, context.contact.phone),
     }),
 
     async update(request) {

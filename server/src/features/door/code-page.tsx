@@ -5,7 +5,7 @@ import { MINUTE } from '@open-house/contract/core/time';
 import { CHECK_IN_CODE_LENGTH, eventStatusAt } from '@open-house/contract/events/event';
 import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import { object } from 'yup';
-import { limitGuesses, type TryLimit } from '../../access/tries';
+import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import { validate } from '../../http/read-request';
 import type { PageRoute } from '../../pages/define-pages';
 import { Form, TextField } from '../../pages/form';
@@ -13,7 +13,7 @@ import { Layout } from '../../pages/layout';
 import { findEventByCode } from '../events/access';
 
 /** By address, so it allows for a crowd's typing mistakes. Only a live event's code is a hit. */
-const CODE_GUESSES: TryLimit = { name: 'door-code', tries: 40, per: 10 * MINUTE };
+const CODE_GUESSES: RateLimit = { name: 'door-code', tries: 40, per: 10 * MINUTE };
 
 const typedCode = object({ code: shortCode(CHECK_IN_CODE_LENGTH).required(REQUIRED) });
 

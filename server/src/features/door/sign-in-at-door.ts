@@ -4,7 +4,7 @@ import { eventStatusAt } from '@open-house/contract/events/event';
 import { NOT_LIVE, timingRefusal } from '@open-house/contract/visits/check-in-rules';
 import type { GuestIdentity } from '@open-house/contract/visits/visit';
 import { hashCode } from '../../access/codes';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { lockName } from '../../db/locks';
 import { atomically } from '../../services';
 import type { GuardedEvent } from '../events/access';
@@ -13,7 +13,7 @@ import { findGuestLink, guestTokenFor, keepBrowserKey, type BrowserContext } fro
 import type { Ticket } from './ticket';
 
 /** For one event from one address, which a whole crowd shares on the home's Wi-Fi. */
-const SIGN_INS: TryLimit = { name: 'door-sign-in', tries: 600, per: HOUR };
+const SIGN_INS: RateLimit = { name: 'door-sign-in', tries: 600, per: HOUR };
 
 const ENTRY_REMOVED = {
   ...NOT_LIVE,
@@ -33,7 +33,7 @@ export async function signInAtDoor(
   guest: GuestIdentity,
 ): Promise<SignIn> {
   const { now, ip } = request;
-  await spendTry(request, SIGN_INS, `${event.id}:${ip}`);
+  await rateLimit(request, SIGN_INS, `${event.id}:${ip}`);
   // A browser that refuses cookies is still known by its form.
   const browserKey = keepBrowserKey(request, signature);
   const guestToken = guestTokenFor(request, browserKey, event.id);

@@ -2,10 +2,10 @@ import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
 import { MINUTE } from '@open-house/contract/core/time';
 import { param, type AccessRequest } from '../../access/rule';
-import { limitGuesses, type TryLimit } from '../../access/tries';
+import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import { findAgentByCode, type FoundAgent } from '../agents/find-agent';
 
-const CARD_GUESSES: TryLimit = { name: 'ecard-code', tries: 300, per: 15 * MINUTE };
+const CARD_GUESSES: RateLimit = { name: 'ecard-code', tries: 300, per: 15 * MINUTE };
 
 /** It leaves out the email, which is what the agent signs in with. */
 export interface Ecard extends Omit<FoundAgent, 'email'> {

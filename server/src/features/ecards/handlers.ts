@@ -2,7 +2,7 @@ import { HOUR } from '@open-house/contract/core/time';
 import { ecardsApi } from '@open-house/contract/ecards/endpoints';
 import sharp from 'sharp';
 import { verifiedAgent } from '../../access/roles';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { definePages } from '../../pages/define-pages';
@@ -13,7 +13,7 @@ import { cardPage } from './card-page';
 import { readPortrait } from './portrait';
 import { writeVcard } from './write-vcard';
 
-const DRAWINGS: TryLimit = { name: 'ecard-picture', tries: 600, per: HOUR };
+const DRAWINGS: RateLimit = { name: 'ecard-picture', tries: 600, per: HOUR };
 
 export const ecards = defineFeature(ecardsApi, {
   access: { verifiedAgent, cardViewer },
@@ -27,7 +27,7 @@ export const ecards = defineFeature(ecardsApi, {
       }),
 
     async picture({ card, ...context }) {
-      await spendTry(context, DRAWINGS, context.ip);
+      await rateLimit(context, DRAWINGS, context.ip);
       const svg = await context.offThread('drawCard', card, await readPortrait(context, card));
       // As a PNG, which every messaging app shows in place.
       return {

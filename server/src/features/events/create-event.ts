@@ -8,7 +8,7 @@ import { idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import type { ListingRow } from '../listings/tables';
 import { reportChange } from './followers';
-import { refuseIfSaleIsOver, refuseIfShowingOverlaps, type Scheduling } from './schedule';
+import { refuseIfOffMarket, refuseIfShowingOverlaps, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
 import { timersFor } from './timer';
 
@@ -73,7 +73,7 @@ export async function createEvent(
   id?: string,
 ): Promise<{ id: string }> {
   const { listing, now } = context;
-  refuseIfSaleIsOver(listing);
+  refuseIfOffMarket(listing);
   if (plan.end <= now) refuseField('end', ALREADY_OVER);
   if (plan.type === 'private') await refuseIfShowingOverlaps(context, plan);
 

@@ -1,6 +1,6 @@
 import { refuse, refuseField } from '@open-house/contract/core/errors';
 import {
-  isSaleOver,
+  hasLeftMarket,
   OFF_THE_MARKET,
   SHOWING_OVERLAPS,
 } from '@open-house/contract/events/event-rules';
@@ -27,8 +27,8 @@ export function changeSchedule<C extends Context, T>(
   );
 }
 
-export function refuseIfSaleIsOver({ status }: ListingRow): void {
-  if (isSaleOver(status)) refuse(OFF_THE_MARKET);
+export function refuseIfOffMarket({ status }: ListingRow): void {
+  if (hasLeftMarket(status)) refuse(OFF_THE_MARKET);
 }
 
 /** True of a row whose `start` and `end` overlap the span. */

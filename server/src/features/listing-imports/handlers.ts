@@ -1,7 +1,7 @@
 import { HOUR } from '@open-house/contract/core/time';
 import { listingImportsApi } from '@open-house/contract/listing-imports/endpoints';
 import { verifiedAgent } from '../../access/roles';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { defineFeature } from '../../http/feature';
 import { givingWay } from '../../jobs/give-way';
 import { readAgentRegions } from '../agents/regions';
@@ -10,10 +10,10 @@ import { previewImport } from './preview';
 import type { ListingFile } from './read-file';
 import { runImport } from './run-import';
 
-const FILES_READ: TryLimit = { name: 'listing-imports', tries: 600, per: HOUR };
+const FILES_READ: RateLimit = { name: 'listing-imports', tries: 600, per: HOUR };
 
 async function readUpload(context: ImportRequest): Promise<ListingFile> {
-  await spendTry(context, FILES_READ, context.caller.id);
+  await rateLimit(context, FILES_READ, context.caller.id);
   const regions = await readAgentRegions(context);
   return context.offThread('readListingFile', context.file.bytes, context.input, regions);
 }

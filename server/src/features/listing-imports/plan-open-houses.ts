@@ -1,5 +1,5 @@
 import { formatSpan, type Instant } from '@open-house/contract/core/time';
-import { isSaleOver } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { overlaps, type Span } from '@open-house/contract/events/span';
 import { timeZoneOf, WHOLLY_EASTERN_STATES } from '../listings/time-zone';
 import { readSpan, type OpenHouseCells } from './dates';
@@ -16,7 +16,7 @@ export interface OpenHousePlan {
 }
 
 function whyNoEvent({ status, state, zip, lat }: Home, planned: Span[]): string | undefined {
-  if (isSaleOver(status)) return 'the home is off the market';
+  if (hasLeftMarket(status)) return 'the home is off the market';
   if (!zip && lat === null && !WHOLLY_EASTERN_STATES.includes(state))
     return 'its time zone is not known yet';
   return planned.length < MAX_NEW_PER_HOME

@@ -1,8 +1,8 @@
-import { isSaleOver } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { anyOf } from '../../db/any-of';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
-import { announceSalesOf } from '../closings/sale';
+import { announceClosingsOf } from '../closings/guarded-closing';
 import { cancelComingFor } from '../events/cancel-for-listings';
 import { matchListings } from '../saved-searches/match';
 import { geocodeLater } from './geocode';
@@ -17,7 +17,7 @@ export async function afterListingsChange(context: Context, listingIds: string[]
   const ended: string[] = [];
   const unlocated: string[] = [];
   for (const { id, status, lat, zip } of changed) {
-    if (isSaleOver(status)) ended.push(id);
+    if (hasLeftMarket(status)) ended.push(id);
     else if (lat === null || zip === null) unlocated.push(id);
   }
 
@@ -26,5 +26,5 @@ export async function afterListingsChange(context: Context, listingIds: string[]
   await geocodeLater(context, unlocated);
   const owners = changed.flatMap(({ agentId, sellerId }) => [agentId, sellerId]);
   await announce(context, 'listings', owners);
-  await announceSalesOf(context, listingIds);
+  await announceClosingsOf(context, listingIds);
 }

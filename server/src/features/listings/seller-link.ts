@@ -3,7 +3,7 @@ import { DAY, later, MINUTE, type Instant } from '@open-house/contract/core/time
 import { SELLER_CODE_LENGTH, UNKNOWN_INVITATION } from '@open-house/contract/listings/endpoints';
 import { hashCode, randomCode } from '../../access/codes';
 import type { Caller } from '../../access/sessions';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
@@ -11,7 +11,7 @@ import { lockListing } from './lock-listing';
 import type { ListingRow } from './tables';
 
 const INVITATION_LIFETIME = 14 * DAY;
-const INVITATION_GUESSES: TryLimit = { name: 'seller-invite', tries: 20, per: 15 * MINUTE };
+const INVITATION_GUESSES: RateLimit = { name: 'seller-invite', tries: 20, per: 15 * MINUTE };
 
 /** What a seller's open screens show of their home. */
 const SELLER_TOPICS = ['listings', 'events', 'visits', 'reports', 'closings'] as const;
@@ -60,7 +60,7 @@ export async function acceptInvite(
   seller: Caller,
   code: string,
 ): Promise<ListingRow> {
-  await spendTry(request, INVITATION_GUESSES, seller.id);
+  await rateLimit(request, INVITATION_GUESSES, seller.id);
   return atomically(request, async (context) => {
     const invite = await context.db
       .deleteFrom('sellerInvites')

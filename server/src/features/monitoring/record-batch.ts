@@ -3,14 +3,14 @@ import { dayOf, HOUR, MINUTE } from '@open-house/contract/core/time';
 import type { monitoringApi } from '@open-house/contract/monitoring/endpoints';
 import { framesOf, scrubMessage } from '@open-house/contract/monitoring/scrub';
 import { sql } from 'kysely';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import type { Context } from '../../services';
 import { announceToAdmins } from '../admin/admins';
 
 type Batch = Input<typeof monitoringApi.record>;
 
-const BATCHES_BY_ADDRESS: TryLimit = { name: 'log-batch', tries: 5_000, per: MINUTE };
-const ERROR_BATCHES_BY_ADDRESS: TryLimit = { name: 'error-batch', tries: 5_000, per: HOUR };
+const BATCHES_BY_ADDRESS: RateLimit = { name: 'log-batch', tries: 5_000, per: MINUTE };
+const ERROR_BATCHES_BY_ADDRESS: RateLimit = { name: 'error-batch', tries: 5_000, per: HOUR };
 
 // Both inserts are ordered, so that two batches lock their shared rows in the same order.
 
@@ -44,9 +44,9 @@ async function countErrors({ db, now }: Context, { platform, entries }: Batch): 
 }
 
 export async function recordBatch(context: Context & { ip: string }, batch: Batch): Promise<void> {
-  await spendTry(context, BATCHES_BY_ADDRESS, context.ip);
+  await rateLimit(context, BATCHES_BY_ADDRESS, context.ip);
   if (batch.entries.some(({ error }) => error)) {
-    await spendTry(context, ERROR_BATCHES_BY_ADDRESS, context.ip);
+    await rateLimit(context, ERROR_BATCHES_BY_ADDRESS, context.ip);
     await countErrors(context, batch);
     await announceToAdmins(context);
   }

@@ -1,7 +1,7 @@
 import { later } from '@open-house/contract/core/time';
 import { alertTitle, OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
 import { sql } from 'kysely';
-import { steadyPlans } from '../../db/steady-plans';
+import { preferIndexes } from '../../db/prefer-indexes';
 import { fanOut } from '../../jobs/fan-out';
 import type { Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
@@ -23,7 +23,7 @@ export const alertDelivery: Job<{ offerAlertId: string; userIds: string[] }> = {
   lane: 'bulk',
   run: (job, { offerAlertId, userIds }) =>
     atomically(job, async (context) => {
-      await steadyPlans(context.db);
+      await preferIndexes(context.db);
       const { listingId, address, message } = await loadAlert(context, offerAlertId);
       const { rows } = await sql<{ userId: string }>`
         insert into offer_alert_recipients (offer_alert_id, user_id)

@@ -10,7 +10,7 @@ import {
 } from '@open-house/contract/proposals/endpoints';
 import type { SignedIn } from '../../access/roles';
 import { announce } from '../../live/announce';
-import { refuseIfSaleIsOver, type Scheduling } from '../events/schedule';
+import { refuseIfOffMarket, type Scheduling } from '../events/schedule';
 import { notify } from '../notifications/notify';
 import type { ProposalGrant } from './access';
 
@@ -21,7 +21,7 @@ export async function propose(
 ): Promise<string> {
   const { db, now, caller, listing } = context;
   const note = typedNote ?? '';
-  refuseIfSaleIsOver(listing);
+  refuseIfOffMarket(listing);
   if (span.start <= now) refuseField('start', ALREADY_OVER);
 
   const waiting = await db

@@ -1,7 +1,7 @@
 import { HOUR } from '@open-house/contract/core/time';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { consumer } from '../../access/roles';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { defineFeature } from '../../http/feature';
 import { pack } from '../../thread/parcels';
 import { listingAgent, listingSide } from '../listings/access';
@@ -15,7 +15,7 @@ import { sendReport } from './send-report';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
 import { summarizeListing } from './summarize';
 
-const REPORTS_MADE: TryLimit = { name: 'reports', tries: 600, per: HOUR };
+const REPORTS_MADE: RateLimit = { name: 'reports', tries: 600, per: HOUR };
 
 export const reports = defineFeature(reportsApi, {
   access: { consumer, listingAgent, listingSide, reportReader },
@@ -36,12 +36,12 @@ export const reports = defineFeature(reportsApi, {
     },
 
     async previewPdf(context) {
-      await spendTry(context, REPORTS_MADE, context.caller.id);
+      await rateLimit(context, REPORTS_MADE, context.caller.id);
       return printReport(context, await draftReport(context, pack));
     },
 
     async send(context) {
-      await spendTry(context, REPORTS_MADE, context.caller.id);
+      await rateLimit(context, REPORTS_MADE, context.caller.id);
       return sendReport(context);
     },
 
@@ -54,7 +54,7 @@ export const reports = defineFeature(reportsApi, {
     visitors: (context) => pageOfSentVisitors(context, context.input.cursor),
 
     async pdf(context) {
-      await spendTry(context, REPORTS_MADE, context.caller.id);
+      await rateLimit(context, REPORTS_MADE, context.caller.id);
       return printReport(context, await readSentReport(context, pack));
     },
   },

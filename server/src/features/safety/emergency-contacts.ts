@@ -3,12 +3,12 @@ import { DAY } from '@open-house/contract/core/time';
 import { CONTACTS_FULL, TOO_MANY_NUMBERS } from '@open-house/contract/safety/endpoints';
 import { MAX_EMERGENCY_CONTACTS, type EmergencyContact } from '@open-house/contract/safety/plan';
 import { sql } from 'kysely';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { atomically, type Context } from '../../services';
 import { lockUser } from '../accounts/users';
 
 // Adding a number tells whether it can get a push, so nobody may try many.
-const NEW_NUMBERS: TryLimit = { name: 'emergency-contact', tries: 12, per: 7 * DAY };
+const NEW_NUMBERS: RateLimit = { name: 'emergency-contact', tries: 12, per: 7 * DAY };
 
 const SLOTS = Array.from({ length: MAX_EMERGENCY_CONTACTS }, (_, index) => index + 1);
 
@@ -49,7 +49,7 @@ export async function addContact(
   agentId: string,
   { name, phone }: Pick<EmergencyContact, 'name' | 'phone'>,
 ): Promise<void> {
-  await spendTry(request, NEW_NUMBERS, agentId).catch((error: unknown) => {
+  await rateLimit(request, NEW_NUMBERS, agentId).catch((error: unknown) => {
     if (isRefusal(error, TOO_MANY_TRIES)) refuse(TOO_MANY_NUMBERS);
     throw error;
   });

@@ -6,7 +6,7 @@ import { ALERT_LIFETIME, alertWords, type SharedAlert } from '@open-house/contra
 import { ALERT_TAKEN, type safetyApi } from '@open-house/contract/safety/endpoints';
 import { bestPosition } from '@open-house/contract/safety/whereabouts';
 import { originalTime } from '@open-house/contract/visits/original-time';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import type { Tables } from '../../db/database';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
@@ -17,7 +17,7 @@ import { keepPoint } from './points';
 import { findSharedAlert } from './shared-alert';
 
 // Counted apart, so that no number of tests can use up a real alert.
-const LIMITS: Record<'panic' | 'test', TryLimit> = {
+const LIMITS: Record<'panic' | 'test', RateLimit> = {
   panic: { name: 'panic-alert', tries: 30, per: 5 * MINUTE },
   test: { name: 'test-alert', tries: 3, per: 10 * MINUTE },
 };
@@ -92,7 +92,7 @@ export async function raiseFromPhone(
   if (earlier) refuse(ALERT_TAKEN);
 
   const kind = isTest ? 'test' : 'panic';
-  await spendTry(request, LIMITS[kind], agentId);
+  await rateLimit(request, LIMITS[kind], agentId);
   const { point, eventId } = isTest || isOver ? { point: null, eventId: null } : input;
   await atomically(request, async (context) => {
     if (point) {

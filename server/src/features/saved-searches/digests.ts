@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import { idsOf } from '../../db/any-of';
 import { prepare } from '../../db/prepare';
-import { steadyPlans } from '../../db/steady-plans';
+import { preferIndexes } from '../../db/prefer-indexes';
 import { IDS_PER_JOB } from '../../jobs/fan-out';
 import { enqueue, type Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
@@ -87,7 +87,7 @@ export async function sendDigests(context: Context, searchIds: string[]): Promis
 
 /** Sends a batch of the digests that are due, and gives its size. */
 async function sendDueDigests(context: Context): Promise<number> {
-  await steadyPlans(context.db);
+  await preferIndexes(context.db);
   const due = await context.db
     .selectFrom('savedSearches')
     .select('id')

@@ -2,7 +2,7 @@ import { DIGEST_HOURS } from '@open-house/contract/saved-searches/saved-search';
 import { sql, type RawBuilder } from 'kysely';
 import { idsOf } from '../../db/any-of';
 import { prepare } from '../../db/prepare';
-import { steadyPlans } from '../../db/steady-plans';
+import { preferIndexes } from '../../db/prefer-indexes';
 import { fanOut } from '../../jobs/fan-out';
 import { enqueueEach, type Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
@@ -57,7 +57,7 @@ export const matchDelivery: Job<Candidates> = {
   run: (job, candidates) =>
     atomically(job, async (context) => {
       const { db, now } = context;
-      await steadyPlans(db);
+      await preferIndexes(db);
       await sendDigests(context, idsOf(await recordMatches(db, { now, ...candidates })));
     }),
 };

@@ -1,10 +1,10 @@
 import { listingCard, type ListingCard } from '@open-house/contract/listings/listing';
 import { SEARCH_PAGE_SIZE, type Search } from '@open-house/contract/search/endpoints';
 import { sql } from 'kysely';
-import { gather } from '../../db/gather';
-import { readCursor, type Place } from '../../db/paging';
+import { batchCalls } from '../../db/batch-calls';
+import { readCursor, type Cursor } from '../../db/paging';
 import { prepare } from '../../db/prepare';
-import { selectPageText, WrittenPage } from '../../db/written-page';
+import { selectPageText, SerializedPage } from '../../db/serialized-page';
 import type { Context } from '../../services';
 import { selectCards } from '../listings/card';
 import { askedFrom, type Area } from './conditions';
@@ -25,7 +25,7 @@ interface Kind {
   openThisWeekend: boolean;
 }
 
-type Finder = (context: Context, search: Search & Place) => Promise<WrittenPage<ListingCard>>;
+type Finder = (context: Context, search: Search & Cursor) => Promise<SerializedPage<ListingCard>>;
 
 function finderOf({ area, sort, isFirstPage, openThisWeekend }: Kind): Finder {
   const paging: SearchPaging = {
@@ -47,10 +47,10 @@ function finderOf({ area, sort, isFirstPage, openThisWeekend }: Kind): Finder {
       .selectAll('found');
   });
 
-  return gather(async ({ db, now }, searches) => {
+  return batchCalls(async ({ db, now }, searches) => {
     const weekend = openThisWeekend ? weekendOf(now) : { now };
     const pages = await readPages(db, { searches: JSON.stringify(searches), ...weekend });
-    return pages.map((page) => new WrittenPage(page));
+    return pages.map((page) => new SerializedPage(page));
   });
 }
 
@@ -60,7 +60,7 @@ export function findListings(
   context: Context,
   search: Search,
   cursor: string | null | undefined,
-): Promise<WrittenPage<ListingCard>> {
+): Promise<SerializedPage<ListingCard>> {
   const kind: Kind = {
     area: (['zip', 'city', 'state'] as const).find((name) => search[name]) ?? 'anywhere',
     sort: search.sort ?? 'newest',

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { isPastCursor, type Paging, type Place } from '../../db/paging';
+import { isPastCursor, type Paging, type Cursor } from '../../db/paging';
 import {
   allOf,
   HAS_FACTS,
@@ -21,7 +21,7 @@ export const MANY_MATCHES = 5_000;
 const HOMES_PER_LANDMARK = 256;
 const FEW_EVENTS = 5_000;
 
-export type SearchPaging = Paging & Place & { by: SortKey; size: number };
+export type SearchPaging = Paging & Cursor & { by: SortKey; size: number };
 
 // Each is spelled as its index is, and so that no other index can serve it.
 const HAS_WANTED_LAYOUT = {

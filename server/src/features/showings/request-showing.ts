@@ -7,7 +7,7 @@ import type { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
 import { slotRefusal } from '@open-house/contract/showings/showing-rules';
 import { sql } from 'kysely';
-import { spendTry, type TryLimit } from '../../access/tries';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
 import { changeSchedule, type Scheduling } from '../events/schedule';
@@ -16,7 +16,7 @@ import type { ShopperGrant } from './access';
 import { tellParties } from './notices';
 import { findRequests, loadRequest, shownTo } from './read-requests';
 
-const REQUESTS: TryLimit = { name: 'showing-request', tries: 100, per: DAY };
+const REQUESTS: RateLimit = { name: 'showing-request', tries: 100, per: DAY };
 
 async function refuseUnlessPickable(context: Scheduling, slots: Instant[]): Promise<void> {
   const { listing, now } = context;
@@ -34,7 +34,7 @@ async function refuseUnlessPickable(context: Scheduling, slots: Instant[]): Prom
 export async function requestShowing(
   asked: Context & ShopperGrant & { input: Input<typeof showingsApi.request> },
 ): Promise<ShowingRequest> {
-  await spendTry(asked, REQUESTS, asked.caller.id);
+  await rateLimit(asked, REQUESTS, asked.caller.id);
   return changeSchedule(asked, asked.listing.id, async (context) => {
     const { db, now, caller, listing, buyerId, input } = context;
     await refuseUnlessPickable(context, input.slots);

@@ -5,7 +5,7 @@ import { atomically, type Context } from '../../services';
 import type { Consent } from './tables';
 
 /** Not keyed by the server's secret: changing that must not forget who opted out. */
-export const digestOf = (agentId: string, phone: string): string =>
+export const hashPhone = (agentId: string, phone: string): string =>
   hash('sha256', agentId + phone, 'base64url');
 
 export function storeConsent(
@@ -26,9 +26,9 @@ export function storeOptOut(request: Context, agentId: string, phone: string): P
     const { db, now: optedOutAt } = context;
     await db
       .insertInto('textOptOuts')
-      .values({ agentId, phoneDigest: digestOf(agentId, phone), optedOutAt })
+      .values({ agentId, phoneHash: hashPhone(agentId, phone), optedOutAt })
       .onConflict((conflict) =>
-        conflict.columns(['agentId', 'phoneDigest']).doUpdateSet({ optedOutAt }),
+        conflict.columns(['agentId', 'phoneHash']).doUpdateSet({ optedOutAt }),
       )
       .execute();
     await announce(context, 'contacts', [agentId]);
@@ -42,8 +42,8 @@ export async function adoptOptOuts(
   phones: string[],
 ): Promise<void> {
   await sql`
-    insert into text_opt_outs (agent_id, phone_digest, opted_out_at)
-    select ${agentId}, unnest(${phones.map((phone) => digestOf(agentId, phone))}::text[]), ${now}
+    insert into text_opt_outs (agent_id, phone_hash, opted_out_at)
+    select ${agentId}, unnest(${phones.map((phone) => hashPhone(agentId, phone))}::text[]), ${now}
     on conflict do nothing
   `.execute(db);
 }

@@ -11,7 +11,7 @@ import { runOwner, subjectAgent } from './access';
 import { storeConsent, storeOptOut } from './consents';
 import { everyoneTextable, pageOfRecipients } from './recipients';
 import { pageOfUnfinished, readRun, startRun } from './runs';
-import { readStanding } from './standing';
+import { readTextPermission } from './text-permission';
 import { describeSubject } from './subject';
 
 export const texting = defineFeature(textingApi, {
@@ -58,7 +58,7 @@ export const texting = defineFeature(textingApi, {
 
     async recordConsent(context) {
       const { agentId, phone } = context.contact;
-      const { block } = await readStanding(context, phone);
+      const { block } = await readTextPermission(context, phone);
       if (phone && block === 'no_consent')
         await storeConsent(context, {
           agentId,

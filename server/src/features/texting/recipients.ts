@@ -9,7 +9,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import { BY_NAME, selectContacts } from '../contacts/search';
 import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
-import { readStandings, selectVisitorNumbers } from './standing';
+import { readTextPermissions, selectVisitorNumbers } from './text-permission';
 import { eventTimeOf, type SubjectContext } from './subject';
 
 type Wanted = ContactFilter & { audience?: TextAudience | null };
@@ -64,13 +64,13 @@ export async function readRecipients(
     })),
     ...contacts.map((contact) => ({ ...contact, audience: 'contacts' as const, eventTime: null })),
   ];
-  const standingOf = await readStandings(context, people);
+  const permissionOf = await readTextPermissions(context, people);
   const byId = new Map(people.map((person) => [person.id, person]));
   return ids
     .flatMap((id) => byId.get(id) ?? [])
     .map((person) => ({
       ...person,
-      block: told.has(person.phone) ? 'told_in_app' : standingOf(person.phone).block,
+      block: told.has(person.phone) ? 'told_in_app' : permissionOf(person.phone).block,
     }));
 }
 

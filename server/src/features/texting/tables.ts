@@ -13,7 +13,7 @@ export interface Consent {
 declare module '../../db/database' {
   interface Tables {
     textConsents: Consent & { id: Generated<string>; agentId: string; phone: string };
-    textOptOuts: { agentId: string; phoneDigest: string; optedOutAt: Instant };
+    textOptOuts: { agentId: string; phoneHash: string; optedOutAt: Instant };
     textTemplates: { agentId: string; kind: TemplateKind; message: string };
     textRuns: {
       id: Generated<string>;

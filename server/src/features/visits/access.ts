@@ -3,10 +3,10 @@ import { MINUTE } from '@open-house/contract/core/time';
 import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import { agent, consumer } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
-import { limitGuesses, type TryLimit } from '../../access/tries';
+import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import { findEventByCode, loadEvent, type EventGrant } from '../events/access';
 
-const CODE_GUESSES: TryLimit = { name: 'check-in-code', tries: 10, per: 10 * MINUTE };
+const CODE_GUESSES: RateLimit = { name: 'check-in-code', tries: 10, per: 10 * MINUTE };
 
 /** Any buyer may knock. The handler asks for proof that they are at the door. */
 export async function visitor(request: AccessRequest): Promise<EventGrant> {
@@ -24,7 +24,7 @@ export async function visitorWithCode(request: AccessRequest): Promise<EventGran
 }
 
 /** The host, even once replaced or no longer verified: entries queued at the door must not be lost. */
-export async function doorkeeper(request: AccessRequest): Promise<EventGrant> {
+export async function presentOrFormerHost(request: AccessRequest): Promise<EventGrant> {
   const { caller } = agent(request);
   const event = await loadEvent(request, param(request, 'eventId'));
   if ([event.hostId, event.agentId].includes(caller.id)) return { caller, event };

@@ -3,14 +3,14 @@ import { consumer } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
 import { eventSide } from '../events/access';
 import { listingSide } from '../listings/access';
-import { doorkeeper, visitor, visitorWithCode } from './access';
+import { presentOrFormerHost, visitor, visitorWithCode } from './access';
 import { eventScopeFor, pageOfAttendees } from './attendees';
 import { checkInBuyer, checkInGuest } from './check-in';
 import { readDoorstep } from './doorstep';
 import { findNearestDoor } from './nearest-door';
 
 export const visits = defineFeature(visitsApi, {
-  access: { consumer, visitor, visitorWithCode, doorkeeper, eventSide, listingSide },
+  access: { consumer, visitor, visitorWithCode, presentOrFormerHost, eventSide, listingSide },
   handlers: {
     doorstep: (context) => readDoorstep(context, context.input.qrToken),
     doorstepByCode: (context) => readDoorstep(context, context.event.qrToken),

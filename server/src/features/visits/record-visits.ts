@@ -1,4 +1,4 @@
-import { gather } from '../../db/gather';
+import { batchCalls } from '../../db/batch-calls';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { fileConsenting } from '../contacts/file-visitors';
@@ -25,7 +25,7 @@ function noticeFor(agentId: string, { caller, event }: Arrival): AddressedNotice
  * False when the visit's id is taken, or the buyer has a visit to that event. Check-ins that come
  * together commit together, since PostgreSQL lets commits that notify through only one at a time.
  */
-export const recordBuyerVisit = gather((request, arrivals: Arrival[]) =>
+export const recordBuyerVisit = batchCalls((request, arrivals: Arrival[]) =>
   atomically(request, async (context) => {
     const agentByVisit = await storeOwnedVisits(
       context,

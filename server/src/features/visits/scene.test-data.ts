@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 export const scene = () => ({
-  allowed: { doorkeeper: ['agent'] },
+  allowed: { presentOrFormerHost: ['agent'] },
   inputs: {
     addGuest: { id: randomUUID(), anonymous: false, guestName: 'Gus Guest', represented: false },
   },

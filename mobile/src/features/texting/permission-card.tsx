@@ -2,7 +2,7 @@ import { formatDate, formatTime } from '@open-house/contract/core/time';
 import {
   RECORDED_CONSENT_WORDING,
   TEXT_BLOCKS,
-  type TextStanding,
+  type TextPermission,
 } from '@open-house/contract/texting/consent';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -20,13 +20,13 @@ import { Text } from '@/ui/text';
 import { LateHourWarning } from './late-hour-warning';
 import { useOptOut } from './use-opt-out';
 
-interface StandingCardProps extends TextStanding {
+interface PermissionCardProps extends TextPermission {
   contactId: string;
   name: string;
   phone: string;
 }
 
-function explain({ block, consent, optedOutAt }: TextStanding): string {
+function explain({ block, consent, optedOutAt }: TextPermission): string {
   if (optedOutAt) return `Since ${formatDate(optedOutAt)}. Only they can opt in again.`;
   if (block === 'represented') return 'They have taken an agent since their visit.';
   if (!consent) return 'They can agree when they sign in at an open house, or on your eCard.';
@@ -34,13 +34,13 @@ function explain({ block, consent, optedOutAt }: TextStanding): string {
   return `${byAgent ? 'You recorded' : 'They ticked'} on ${formatDate(givenAt)} at ${formatTime(givenAt)}: “${wording}”`;
 }
 
-export function StandingCard({
+export function PermissionCard({
   contactId,
   name,
   phone,
-  ...standing
-}: StandingCardProps): ReactElement {
-  const { block } = standing;
+  ...permission
+}: PermissionCardProps): ReactElement {
+  const { block } = permission;
   const { composer } = useDevice();
   const confirm = useConfirm();
   const optOut = useOptOut();
@@ -64,7 +64,7 @@ export function StandingCard({
         <Badge tone="positive" icon={CircleCheck} label="Agreed to texts" />
       )}
       <Text size="small" color="muted">
-        {explain(standing)}
+        {explain(permission)}
       </Text>
       {!block && <LateHourWarning />}
       {block !== 'opted_out' && (

@@ -1,12 +1,12 @@
 import type { Instant } from '@open-house/contract/core/time';
-import type { TextStanding } from '@open-house/contract/texting/consent';
+import type { TextPermission } from '@open-house/contract/texting/consent';
 import type { SelectQueryBuilder } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
 import { visitorNumbers, type VisitorNumber } from '../visits/attendees';
-import { digestOf } from './consents';
+import { hashPhone } from './consents';
 import type { Consent } from './tables';
 
 /** All that one agent has heard from one number. */
@@ -17,9 +17,9 @@ interface Answers {
   optedOutAt?: Instant;
 }
 
-const NO_PHONE: TextStanding = { block: 'no_phone', consent: null, optedOutAt: null };
+const NO_PHONE: TextPermission = { block: 'no_phone', consent: null, optedOutAt: null };
 
-function judge({ consents, leftBoxUnticked, hasAgentNow, optedOutAt }: Answers): TextStanding {
+function judge({ consents, leftBoxUnticked, hasAgentNow, optedOutAt }: Answers): TextPermission {
   // The agent's word counts only where the person has not answered for themselves.
   const hasSaidNo = leftBoxUnticked || optedOutAt !== undefined;
   const [consent = null] = consents
@@ -40,14 +40,14 @@ export function selectVisitorNumbers({
 }
 
 /** Consent belongs to a number, not to a contact, so deleting or importing one changes nothing. */
-export async function readStandings(
+export async function readTextPermissions(
   context: Context & SignedIn,
   people: readonly { phone: string | null }[],
-): Promise<(phone: string | null) => TextStanding> {
+): Promise<(phone: string | null) => TextPermission> {
   const { db, caller } = context;
   const phones = people.flatMap(({ phone }) => phone ?? []);
   const byPhone = new Map(phones.map((phone): [string, Answers] => [phone, { consents: [] }]));
-  const phoneByDigest = new Map(phones.map((phone) => [digestOf(caller.id, phone), phone]));
+  const phoneByHash = new Map(phones.map((phone) => [hashPhone(caller.id, phone), phone]));
   const answersOf = (phone = ''): Answers => byPhone.get(phone) ?? { consents: [] };
 
   const [visits, consents, optOuts] = await Promise.all([
@@ -65,7 +65,7 @@ export async function readStandings(
       .selectFrom('textOptOuts')
       .selectAll()
       .where('agentId', '=', caller.id)
-      .where('phoneDigest', '=', anyOf([...phoneByDigest.keys()]))
+      .where('phoneHash', '=', anyOf([...phoneByHash.keys()]))
       .execute(),
   ]);
 
@@ -76,14 +76,14 @@ export async function readStandings(
     else answers.leftBoxUnticked = true;
   }
   for (const consent of consents) answersOf(consent.phone).consents.push(consent);
-  for (const { phoneDigest, optedOutAt } of optOuts)
-    answersOf(phoneByDigest.get(phoneDigest)).optedOutAt = optedOutAt;
+  for (const { phoneHash, optedOutAt } of optOuts)
+    answersOf(phoneByHash.get(phoneHash)).optedOutAt = optedOutAt;
   return (phone) => (phone ? judge(answersOf(phone)) : NO_PHONE);
 }
 
-export async function readStanding(
+export async function readTextPermission(
   context: Context & SignedIn,
   phone: string | null,
-): Promise<TextStanding> {
-  return (await readStandings(context, [{ phone }]))(phone);
+): Promise<TextPermission> {
+  return (await readTextPermissions(context, [{ phone }]))(phone);
 }

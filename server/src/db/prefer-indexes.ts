@@ -14,9 +14,9 @@ const SETTINGS = [
 ];
 
 /** As a connection's options. */
-export const STEADY_PLANS = SETTINGS.map((setting) => `-c ${setting}`).join(' ');
+export const PREFER_INDEXES = SETTINGS.map((setting) => `-c ${setting}`).join(' ');
 
 /** Holds until the transaction ends. */
-export async function steadyPlans(transaction: Database): Promise<void> {
+export async function preferIndexes(transaction: Database): Promise<void> {
   await sql.raw(SETTINGS.map((setting) => `set local ${setting}`).join(';')).execute(transaction);
 }

@@ -8,7 +8,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Empty } from '@/ui/states';
 
-const STANDINGS = {
+const WORDS_BY_STATUS = {
   none: {
     icon: BadgeCheck,
     tone: 'positive',
@@ -33,10 +33,10 @@ const STANDINGS = {
 } as const;
 
 /** For an agent who is not verified. */
-export function VerificationStanding(): ReactElement | null {
+export function VerificationCard(): ReactElement | null {
   const { status = 'none', rejectionReason } = useUser().agentProfile ?? {};
   if (status === 'verified') return null;
-  const { action, hint, ...look } = STANDINGS[status];
+  const { action, hint, ...look } = WORDS_BY_STATUS[status];
   return (
     <Card flush>
       <Empty

@@ -4,21 +4,25 @@ import { sql } from 'kysely';
 import type { Context } from '../services';
 import { hashCode } from './codes';
 
-export interface TryLimit {
+export interface RateLimit {
   name: string;
   tries: number;
   /** Milliseconds. */
   per: number;
 }
 
-const keyOf = (context: Context, limit: TryLimit, subject: string): string =>
+const keyOf = (context: Context, limit: RateLimit, subject: string): string =>
   hashCode(context, `${limit.name}:${subject}`);
 
 /**
  * Counts one try by an account, number or address, and refuses past the limit. The count is in
  * PostgreSQL, so all processes share it. Call it outside a transaction, or a refusal undoes it.
  */
-export async function spendTry(context: Context, limit: TryLimit, subject: string): Promise<void> {
+export async function rateLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   const { db, now } = context;
   const expiresAt = later(now, limit.per);
   const { count } = await db
@@ -38,11 +42,11 @@ export async function spendTry(context: Context, limit: TryLimit, subject: strin
 /** Limits wrong guesses only. The try is spent first, so parallel guesses cannot outrun it. */
 export async function limitGuesses<T>(
   context: Context,
-  limit: TryLimit,
+  limit: RateLimit,
   subject: string,
   guess: () => Promise<T | undefined>,
 ): Promise<T | undefined> {
-  await spendTry(context, limit, subject);
+  await rateLimit(context, limit, subject);
   const found = await guess();
   if (found !== undefined) {
     await context.db

@@ -12,7 +12,7 @@ const OPTIONS = {
  * Requests that arrive in the same turn of the event loop share one trip to the database. Nothing
  * is cached and nobody waits for company. `work` gives one result for each item, in order.
  */
-export function gather<Item, Result>(
+export function batchCalls<Item, Result>(
   work: (context: Context, items: Item[]) => Promise<Result[]>,
 ): (context: Context, item: Item) => Promise<Result> {
   type Call = { context: Context; item: Item };

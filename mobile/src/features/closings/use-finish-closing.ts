@@ -8,7 +8,7 @@ import { toast } from '@/ui/toast';
 import { useToday } from './use-today';
 
 /** Gives a function that asks first, then closes the sale. */
-export function useFinishSale({
+export function useFinishClosing({
   id: closingId,
   listing,
   mortgage,

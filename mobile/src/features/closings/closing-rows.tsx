@@ -68,7 +68,7 @@ function FellThroughRow({ closing }: { closing: Closing }): ReactElement {
   );
 }
 
-export function SaleRows({
+export function ClosingRows({
   closing,
   canEdit,
 }: {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { standingAt } from './standing';
+import { displayStatusAt } from './display-status';
 
 const at = (time) => `2027-03-06T${time}:00.000Z`;
 const OPEN = { status: 'requested', slots: [at('14:00'), at('10:00')], suggestion: null };
@@ -11,6 +11,6 @@ test.each([
   ['17:44', 'suggested', SUGGESTED],
   ['17:45', 'lapsed', SUGGESTED],
   ['23:00', 'confirmed', { ...OPEN, status: 'confirmed' }],
-])('at %s the request is %s', (time, standing, request) => {
-  expect(standingAt(request, at(time))).toBe(standing);
+])('at %s the request is %s', (time, displayStatus, request) => {
+  expect(displayStatusAt(request, at(time))).toBe(displayStatus);
 });

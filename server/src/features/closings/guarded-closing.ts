@@ -1,4 +1,4 @@
-import { SALE_ENDED } from '@open-house/contract/closings/closing';
+import { CLOSING_ENDED } from '@open-house/contract/closings/closing';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { SignedIn } from '../../access/roles';
 import { anyOf } from '../../db/any-of';
@@ -10,7 +10,7 @@ import { notifyEach, type AddressedNotice, type Notice } from '../notifications/
 import type { ClosingRow } from './tables';
 
 /** A closing, with everyone who follows it and the facts of its listing that rules turn on. */
-export interface Sale extends ClosingRow {
+export interface GuardedClosing extends ClosingRow {
   sellerId: string | null;
   buyerName: string | null;
   buyerAgentId: string | null;
@@ -19,7 +19,7 @@ export interface Sale extends ClosingRow {
   timeZone: string;
 }
 
-function selectSales({ db }: Context) {
+function selectGuardedClosings({ db }: Context) {
   return db
     .selectFrom('closings')
     .innerJoin('listings', 'listings.id', 'closings.listingId')
@@ -30,11 +30,11 @@ function selectSales({ db }: Context) {
 }
 
 /** The listing's latest sale, unless it fell through. It cannot change until the transaction ends. */
-export async function findStandingSale(
+export async function findCurrentClosing(
   context: Context,
   listingId: string,
-): Promise<Sale | undefined> {
-  const latest = await selectSales(context)
+): Promise<GuardedClosing | undefined> {
+  const latest = await selectGuardedClosings(context)
     .where('listingId', '=', listingId)
     .orderBy('attempt', 'desc')
     .limit(1)
@@ -43,76 +43,84 @@ export async function findStandingSale(
   return latest?.status === 'fell_through' ? undefined : latest;
 }
 
-export function loadSales(context: Context, closingIds: string[]): Promise<Sale[]> {
-  return selectSales(context).where('closings.id', '=', anyOf(closingIds)).execute();
+export function loadClosings(context: Context, closingIds: string[]): Promise<GuardedClosing[]> {
+  return selectGuardedClosings(context).where('closings.id', '=', anyOf(closingIds)).execute();
 }
 
-export async function loadSale(context: Context, closingId: string): Promise<Sale> {
-  const [sale] = await loadSales(context, [closingId]);
-  return sale ?? refuse(NOT_FOUND);
+export async function loadClosing(context: Context, closingId: string): Promise<GuardedClosing> {
+  const [closing] = await loadClosings(context, [closingId]);
+  return closing ?? refuse(NOT_FOUND);
 }
 
-function partiesOf({ agentId, sellerId, buyerId, buyerAgentId }: Sale): (string | null)[] {
+function partiesOf({
+  agentId,
+  sellerId,
+  buyerId,
+  buyerAgentId,
+}: GuardedClosing): (string | null)[] {
   return [agentId, sellerId, buyerId, buyerAgentId];
 }
 
-export function announceSale(context: Context, sale: Sale): Promise<void> {
-  return announce(context, 'closings', partiesOf(sale));
+export function announceClosing(context: Context, closing: GuardedClosing): Promise<void> {
+  return announce(context, 'closings', partiesOf(closing));
 }
 
 /** A sale shows its listing's address, and goes on hold by its status. */
-export async function announceSalesOf(context: Context, listingIds: string[]): Promise<void> {
-  const sales = await selectSales(context)
+export async function announceClosingsOf(context: Context, listingIds: string[]): Promise<void> {
+  const closings = await selectGuardedClosings(context)
     .where('listingId', '=', anyOf(listingIds))
     .where('closings.status', '=', 'open')
     .execute();
-  await announce(context, 'closings', sales.flatMap(partiesOf));
+  await announce(context, 'closings', closings.flatMap(partiesOf));
 }
 
-type SaleNotice = Pick<Notice, 'title' | 'body'> & Partial<Notice>;
+type ClosingNotice = Pick<Notice, 'title' | 'body'> & Partial<Notice>;
 
 /** One notice for each who follows the sale. A tap opens its timeline. */
-export function addressToParties(sale: Sale, notice: SaleNotice): AddressedNotice[] {
-  return distinctUsers(partiesOf(sale)).map((userId) => ({
+export function addressToParties(
+  closing: GuardedClosing,
+  notice: ClosingNotice,
+): AddressedNotice[] {
+  return distinctUsers(partiesOf(closing)).map((userId) => ({
     userId,
     type: 'closing_changed',
-    route: `/closings/${sale.id}`,
-    data: { listingId: sale.listingId },
+    route: `/closings/${closing.id}`,
+    data: { listingId: closing.listingId },
     ...notice,
   }));
 }
 
 export async function notifyOthers(
   context: Context & SignedIn,
-  sale: Sale,
-  notice: SaleNotice,
+  closing: GuardedClosing,
+  notice: ClosingNotice,
 ): Promise<void> {
-  const notices = addressToParties(sale, notice).filter(
+  const notices = addressToParties(closing, notice).filter(
     ({ userId }) => userId !== context.caller.id,
   );
   await notifyEach(context, notices);
 }
 
 /** Changes to one sale take turns. Each gets the sale as it now is, and only while it is open. */
-export function changeSale<C extends Context & { sale: Sale }, T>(
+export function changeClosing<C extends Context & { closing: GuardedClosing }, T>(
   request: C,
   change: (context: C) => Promise<T>,
 ): Promise<T> {
   return atomically(request, async (context) => {
-    const { id } = request.sale;
+    const { id } = request.closing;
     await lockRow(context, 'closings', id);
-    const sale = await loadSale(context, id);
-    if (sale.status !== 'open') refuse(SALE_ENDED);
-    await announceSale(context, sale);
-    return change({ ...context, sale });
+    const closing = await loadClosing(context, id);
+    if (closing.status !== 'open') refuse(CLOSING_ENDED);
+    await announceClosing(context, closing);
+    return change({ ...context, closing });
   });
 }
 
-export async function updateSale(
+export async function updateClosing(
   { db }: Context,
-  sale: Sale,
+  closing: GuardedClosing,
   changes: Partial<ClosingRow>,
-): Promise<Sale> {
-  await db.updateTable('closings').set(changes).where('id', '=', sale.id).execute();
-  return { ...sale, ...changes };
+): Promise<GuardedClosing> {
+  await db.updateTable('closings').set(changes).where('id', '=', closing.id).execute();
+  return { ...closing, ...changes };
 }

@@ -1,13 +1,13 @@
 import type { Page } from '@open-house/contract/core/reply';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { ObjectSchema } from 'yup';
-import { selectPage, toCursor, type Paging, type Place } from './paging';
+import { selectPage, toCursor, type Paging, type Cursor } from './paging';
 
 type JsonOf<Value> = string & { readonly holds?: Value };
 
 interface PageText<Item> {
   items: JsonOf<Item[]>;
-  lastPlace: string | null;
+  lastCursor: string | null;
 }
 
 /**
@@ -16,23 +16,23 @@ interface PageText<Item> {
  */
 export function selectPageText<DB, TB extends keyof DB, Item extends object>(
   query: SelectQueryBuilder<DB, TB, Item>,
-  paging: Paging & Place & { size: number },
+  paging: Paging & Cursor & { size: number },
   { fields }: ObjectSchema<Item>,
 ): RawBuilder<PageText<Item>> {
   const size = sql.lit(paging.size);
   const columns = Object.keys(fields).map((name) => sql`${sql.ref(name)} as "${sql.raw(name)}"`);
   return sql`(
     select coalesce(to_json((array_agg(item))[:${size}])::text, '[]') as items,
-      case when count(*) > ${size} then (array_agg(page_place))[${size}] end as last_place
+      case when count(*) > ${size} then (array_agg(row_cursor))[${size}] end as last_cursor
     from ${selectPage(query, paging)} page, lateral (select ${sql.join(columns)}) item
   )`;
 }
 
 /** A reply that is sent as it is. */
-export class WrittenPage<Item> {
+export class SerializedPage<Item> {
   readonly json: JsonOf<Page<Item>>;
 
-  constructor({ items, lastPlace }: PageText<Item>) {
-    this.json = `{"items":${items},"nextCursor":${JSON.stringify(toCursor(lastPlace))}}`;
+  constructor({ items, lastCursor }: PageText<Item>) {
+    this.json = `{"items":${items},"nextCursor":${JSON.stringify(toCursor(lastCursor))}}`;
   }
 }

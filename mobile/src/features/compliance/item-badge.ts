@@ -36,7 +36,7 @@ const STATUS_LOOKS: Record<ItemStatus, Look> = {
 };
 
 /** How an item's status is drawn and worded. */
-export function standingOf({ status, acknowledgedBy }: ComplianceItem): Look & { label: string } {
+export function badgeOf({ status, acknowledgedBy }: ComplianceItem): Look & { label: string } {
   const tally =
     status === 'with_visitors' &&
     acknowledgedBy.length > 0 &&
