@@ -1,3 +1,4 @@
+import { escape, unescape } from 'node:querystring';
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import { INVALID, refuseField } from '@open-house/contract/core/errors';
 import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
@@ -15,6 +16,12 @@ async function receive(chunks: AsyncIterable<Buffer>, maxBytes: number): Promise
   return bytes.subarray(0, length);
 }
 
+/** React Native percent-encodes a file's name. A browser does not, so "5%20 off" must stay as it is. */
+function decodeName(sent: string): string {
+  const decoded = unescape(sent);
+  return escape(decoded) === sent ? decoded : sent;
+}
+
 export async function readUpload(
   request: FastifyRequest,
   maxMegabytes: number,
@@ -26,7 +33,8 @@ export async function readUpload(
   try {
     for await (const part of request.parts({ limits })) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else file = { name: part.filename ?? '', bytes: await receive(part.file, maxBytes) };
+      else
+        file = { name: decodeName(part.filename ?? ''), bytes: await receive(part.file, maxBytes) };
     }
   } catch (error) {
     const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
