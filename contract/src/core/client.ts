@@ -1,4 +1,4 @@
-import { API_PREFIX, type Args, type Endpoint, type Output } from './endpoint';
+import { API_PREFIX, type Args, type Endpoint, type FileContent, type Output } from './endpoint';
 import { ApiError, UNREACHABLE, type FieldErrors } from './errors';
 
 export const ACCOUNT_HEADER = 'x-account-id';
@@ -61,6 +61,8 @@ function toRequest(
   const headers = {
     ...(token && { authorization: `Bearer ${token}` }),
     ...(accountId && { [ACCOUNT_HEADER]: accountId }),
+    // A proxy that compressed a file would drop its length, by which a cut is noticed.
+    ...(endpoint.download && { 'accept-encoding': 'identity' }),
   };
   if (method === 'GET') return { method, headers };
   if (endpoint.upload) return { method, headers, body: toForm(input) };
@@ -71,15 +73,19 @@ function toRequest(
   };
 }
 
+async function readFile(response: Response): Promise<FileContent> {
+  const { headers } = response;
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  // Expo's fetch on Android gives what came before a cut as the whole body.
+  if (!headers.has('content-encoding') && bytes.length < Number(headers.get('content-length')))
+    throw new ApiError(UNREACHABLE);
+  const name = /filename\*=UTF-8''(.+)$/.exec(headers.get('content-disposition') ?? '');
+  return { name: decodeURIComponent(name?.[1] ?? ''), bytes };
+}
+
 async function readReply(endpoint: Endpoint, response: Response): Promise<unknown> {
   if (response.status === 204) return undefined;
-  if (response.ok && endpoint.download) {
-    const name = /filename\*=UTF-8''(.+)$/.exec(response.headers.get('content-disposition') ?? '');
-    return {
-      name: decodeURIComponent(name?.[1] ?? ''),
-      bytes: new Uint8Array(await response.arrayBuffer()),
-    };
-  }
+  if (response.ok && endpoint.download) return readFile(response);
   const reply: unknown = await response.json();
   if (response.ok) return reply;
   const { code, message, fields } = reply as {
