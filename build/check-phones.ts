@@ -7,6 +7,15 @@ const IOS_PERMISSIONS = {
   NSPhotoLibraryUsageDescription: 'listing and eCard photos',
   NSLocationWhenInUseUsageDescription: '"I\'m here", and a panic alert',
   NSLocationAlwaysAndWhenInUseUsageDescription: 'background location while hosting',
+  NSCalendarsFullAccessUsageDescription: "adding a closing's dates, and moving them",
+  NSCalendarsUsageDescription: 'adding to the calendar before iOS 17',
+};
+
+// The app never asks for these, but Apple refuses an upload that links them and gives no text.
+const IOS_LINKED_ONLY = {
+  NSMotionUsageDescription: 'expo-location',
+  NSRemindersFullAccessUsageDescription: 'expo-calendar',
+  NSRemindersUsageDescription: 'expo-calendar',
 };
 
 const IOS_BACKGROUND_MODES = {
@@ -18,6 +27,7 @@ const ANDROID_PERMISSIONS = {
   INTERNET: 'the server',
   VIBRATE: 'haptics',
   CAMERA: 'scanning the door code, and listing photos',
+  WRITE_EXTERNAL_STORAGE: 'taking a photo on Android 7 to 9',
   ACCESS_COARSE_LOCATION: 'asked together with fine location',
   ACCESS_FINE_LOCATION: '"I\'m here", and a panic alert',
   ACCESS_BACKGROUND_LOCATION: 'background location while hosting',
@@ -51,7 +61,7 @@ const { ios, _internal } = JSON.parse(
 
 expectOnly(
   Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
-  IOS_PERMISSIONS,
+  { ...IOS_PERMISSIONS, ...IOS_LINKED_ONLY },
 );
 expectOnly(ios.infoPlist.UIBackgroundModes, IOS_BACKGROUND_MODES);
 expectOnly(

@@ -3,7 +3,12 @@ import type { ExpoConfig } from 'expo/config';
 const CAMERA = 'Open House uses the camera to scan check-in codes and to photograph homes.';
 const LOCATION = 'Open House uses your location to check you in at a home, and in a panic alert.';
 const BACKGROUND_LOCATION =
-  'While you host an event, Open House keeps your latest location ready for your emergency contacts.';
+  'While you host an event, Open House keeps your latest location ready for your emergency contacts, even when the app is closed.';
+const CALENDAR =
+  'Open House adds the dates that you choose to your calendar, and moves the ones that it added before.';
+
+/** Apple refuses an upload that links an API and gives no text for it, used or not. */
+const neverAskedFor = (data: string): string => `Open House does not use your ${data}.`;
 
 const APP_ID = 'app.openhouse';
 const host = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_SERVER_URL ?? '')?.[1];
@@ -36,9 +41,11 @@ const config: ExpoConfig = {
           },
         ]
       : [],
+    // The camera needs WRITE_EXTERNAL_STORAGE on Android 7 to 9, so that one stays.
     blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -65,13 +72,17 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION,
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: neverAskedFor('motion activity'),
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    'expo-notifications',
+    [
+      'expo-calendar',
+      { calendarPermission: CALENDAR, remindersPermission: neverAskedFor('reminders') },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#14533C' }],
     '@react-native-community/datetimepicker',
   ],
 };
