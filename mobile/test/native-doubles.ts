@@ -13,6 +13,8 @@ Object.assign(jest.requireActual('react-native-reanimated/mock'), { useReducedMo
 for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
   NativeModules[`RNC${dialog}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
 
+globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
+
 // Hermes lacks these parts of Intl, so code that leans on them must fail here too.
 for (const part of [
   'DisplayNames',

@@ -3,6 +3,13 @@ import { Platform } from 'react-native';
 /** Gives the function that stops listening. */
 type Watch = (record: (error: unknown) => Promise<void>) => () => void;
 
+interface RejectionTracker {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled: (id: number, reason: unknown) => void;
+  }): void;
+}
+
 const watchBrowser: Watch = (record) => {
   const listening = new AbortController();
   const { signal } = listening;
@@ -17,6 +24,11 @@ const watchPhone: Watch = (record) => {
   ErrorUtils.setGlobalHandler(
     (error, isFatal) => void record(error).then(() => usual(error, isFatal)),
   );
+  // React Native tracks rejections only in development.
+  (HermesInternal as RejectionTracker).enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_, reason) => ErrorUtils.getGlobalHandler()(reason, false),
+  });
   return () => ErrorUtils.setGlobalHandler(usual);
 };
 
