@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useConnection, useSession, useUser } from '@/api/session';
 import { CodeFields } from '@/features/accounts/codes/code-fields';
 import type { SentCode } from '@/features/accounts/codes/code-flow';
+import { TextConsent } from '@/features/accounts/codes/text-consent';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
@@ -107,6 +108,7 @@ function PhoneProof(props: ProofProps): ReactElement {
         autoComplete="off"
         next="submit"
       />
+      <TextConsent />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { useForm } from '@/ui/form/use-form';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { TextConsent } from './text-consent';
 import { useSendsCodes } from './use-sends-codes';
 
 const RECIPIENTS = {
@@ -80,6 +81,7 @@ export function CodeFlow({
       {header}
       <Text color="muted">{explanation}</Text>
       <TextField form={form} name="to" {...field} autoFocus={!header} next="submit" />
+      {channel === 'sms' && <TextConsent />}
     </Screen>
   );
 }
