@@ -1,6 +1,7 @@
 /** `isRunning` outlives the app, as the system's task does. `deliver` plays the system's part. */
 export function fakeTracking() {
   const tracking = {
+    isSupported: true,
     isRunning: false,
     deliver: undefined,
     onFix: (listener) => void (tracking.deliver = listener),

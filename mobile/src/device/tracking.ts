@@ -6,6 +6,7 @@ import { isPermitted, toFix, type Fix } from './location';
 export type TrackingProblem = 'denied' | 'unavailable';
 
 export interface Tracking {
+  isSupported: boolean;
   /** Call it at the top level of the entry file: the system may wake the app with no screen. */
   onFix(listener: (fix: Fix) => Promise<void>): void;
   /** Whether a position can be had without asking. */
@@ -68,6 +69,7 @@ function inTurn<T>(step: () => Promise<T>): Promise<T | 'unavailable'> {
 }
 
 export const tracking: Tracking = {
+  isSupported: IS_SUPPORTED,
   onFix(listener) {
     let heardAt = 0;
     defineTask<{ locations?: ExpoLocation.LocationObject[] } | null>(TASK, async ({ data }) => {

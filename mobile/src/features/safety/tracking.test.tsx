@@ -15,6 +15,10 @@ import { press, sees } from '../../../test/steps';
 import { handleBackgroundFixes } from './background-fixes';
 
 const flipToggle = () => press(/^Background location/, 'switch');
+async function turnOn() {
+  await flipToggle();
+  await press('Agree and continue');
+}
 const expectRunning = ({ tracking }, isRunning) =>
   waitFor(() => expect(tracking.isRunning).toBe(isRunning));
 const deliverFix = ({ tracking }) =>
@@ -28,7 +32,7 @@ async function trackedOpenHouse() {
   handleBackgroundFixes(device);
   await sees('GPS in the background can drain your battery.');
   expect(device.tracking.start).not.toHaveBeenCalled();
-  await flipToggle();
+  await turnOn();
   await expectRunning(device, true);
   return { ...openHouse, device };
 }
@@ -41,13 +45,24 @@ function letEventEnd({ storage: { items } }) {
 
 afterEach(() => jest.restoreAllMocks());
 
+test('the system asks only once the person has agreed to tracking with the app closed', async () => {
+  const { tracking } = await renderApp(await cast.agent(), '/safety');
+  await flipToggle();
+  await sees(/collects your location .* even when the app is closed or not in use/);
+  await press('Not now');
+  await screen.findByRole('switch', { name: /^Background location/, checked: false });
+  expect(tracking.askPermission).not.toHaveBeenCalled();
+  await turnOn();
+  await waitFor(() => expect(tracking.askPermission).toHaveBeenCalledTimes(1));
+});
+
 test('tracking needs the permission, the toggle and a live event', async () => {
   const agent = await cast.agent();
   const device = await renderApp(agent, '/safety');
   device.tracking.askPermission.mockResolvedValueOnce('denied');
-  await flipToggle();
+  await turnOn();
   await sees("Allow location for Open House in your phone's settings.");
-  await flipToggle();
+  await turnOn();
   await screen.findByRole('switch', { checked: true });
   expect(device.tracking.start).not.toHaveBeenCalled();
 
