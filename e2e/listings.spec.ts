@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { photosApi } from '@open-house/contract/photos/endpoints';
 import sharp from 'sharp';
 import { plainPicture } from '../server/src/features/photos/pictures.test-data';
 import {
@@ -70,6 +71,37 @@ testAlone(
     ]);
   },
 );
+
+test('a large photo is shrunk before it is sent, and stays upright and unblackened', async ({
+  cast,
+  open,
+}) => {
+  const agent = await cast.agent();
+  const { id: listingId } = await cast.listing(agent);
+  const desk = await open(agent, `/listings/${listingId}/edit`);
+  const sideways = await plainPicture('red', 4000, 3000)
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  const tooLargeToSend = Buffer.concat([sideways, Buffer.alloc(10 * 1024 * 1024)]);
+  const transparent = await plainPicture('black', 3000, 1500).ensureAlpha(0).png().toBuffer();
+  await pickFiles(desk, 'Choose photos', [
+    { name: 'porch.jpg', mimeType: 'image/jpeg', buffer: tooLargeToSend },
+    { name: 'plan.png', mimeType: 'image/png', buffer: transparent },
+  ]);
+  await sees(desk, '2 of 20 photos');
+  await tap(desk, 'Save changes');
+  await sees(desk, 'Changes saved.');
+
+  const { photoIds } = await agent.call(listingsApi.get, { listingId });
+  const [porch, plan] = await Promise.all(
+    photoIds.map(async (photoId) =>
+      sharp((await agent.call(photosApi.get, { photoId, size: 'large' })).bytes),
+    ),
+  );
+  expect(await porch.metadata()).toMatchObject({ width: 1350, height: 1800 });
+  expect((await plan.stats()).channels[0].min).toBeGreaterThan(250);
+});
 
 test('photos are added, refused with a reason, reordered and shown in the gallery', async ({
   cast,

@@ -11,6 +11,7 @@ export function fakeDevice() {
   return {
     serverUrl: process.env.TEST_SERVER_URL,
     newId: randomUUID,
+    calendar: { add: answering('added') },
     composer: { open: answering('opened') },
     haptics: { tick: jest.fn(), confirm: jest.fn() },
     location: {
@@ -29,6 +30,7 @@ export function fakeDevice() {
       choosePhotos: answering([]),
       takePhoto: answering('denied'),
       chooseDocument: answering([]),
+      shrink: jest.fn(async ({ file }) => file),
     },
     push: fakePush(),
     scanner: { Viewfinder: (handlers) => <View testID="viewfinder" {...handlers} /> },
@@ -36,6 +38,7 @@ export function fakeDevice() {
     sharing: {
       shareText: answering('offered'),
       shareFile: answering('offered'),
+      openFile: answering('offered'),
       copy: answering('copied'),
     },
     storage: memoryStorage(),

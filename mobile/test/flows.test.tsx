@@ -88,7 +88,7 @@ test("a requested showing is confirmed live, and goes to the phone's calendar an
   const agent = await cast.agent();
   const { id, timeZone } = await cast.listing(agent);
   const [, , day] = comingDays(new Date().toISOString(), timeZone, 3);
-  const { sharing, otherApps } = await renderApp(
+  const { calendar, otherApps } = await renderApp(
     await cast.buyer(),
     `/listings/${id}/request-showing`,
   );
@@ -106,11 +106,11 @@ test("a requested showing is confirmed live, and goes to the phone's calendar an
   expect(otherApps.directions).toHaveBeenCalledWith('12 Elm Street, Cambridge, MA 02139');
   await press('Add to calendar');
   await waitFor(() =>
-    expect(sharing.shareFile).toHaveBeenCalledWith(
+    expect(calendar.add).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'Private showing at 12 Elm Street.ics' }),
-      'text/calendar',
     ),
   );
+  await sees('Added to your calendar.');
 });
 
 test('the kiosk takes a guest, outlasts a relaunch, and its PIN leads back to the console', async () => {

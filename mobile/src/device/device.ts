@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 import { useProvided } from '@/ui/use-provided';
+import type { Calendar } from './calendar';
 import type { Composer } from './composer';
 import type { Haptics } from './haptics';
 import type { Location } from './location';
@@ -16,6 +17,7 @@ import type { Tracking } from './tracking';
 export interface Device {
   serverUrl: string;
   newId(): string;
+  calendar: Calendar;
   composer: Composer;
   haptics: Haptics;
   location: Location;

@@ -7,9 +7,14 @@ export interface Network {
 
 export const network: Network = {
   onChange(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) =>
-      listener(isConnected !== false),
-    );
+    let lastState: string | undefined;
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      // Android reports the same state again at every change of bandwidth or signal strength.
+      const state = [type, isConnected, isInternetReachable].join();
+      if (state === lastState) return;
+      lastState = state;
+      listener(isConnected !== false);
+    });
     return () => subscription.remove();
   },
 };

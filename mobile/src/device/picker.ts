@@ -1,20 +1,16 @@
 import type { DocumentPickerOptions } from 'expo-document-picker';
 import type { ImagePickerOptions, ImagePickerResult } from 'expo-image-picker';
 import { Platform } from 'react-native';
-
-export interface PickedFile {
-  name: string;
-  /** For a preview on this device. */
-  uri: string;
-  /** What to pass as an upload's `file`. */
-  file: Blob;
-}
+import { fileOnPhone, type PickedFile } from './picked-file';
+import { shrinkPhoto } from './shrink-photo';
 
 /** Cancelling gives an empty list. */
 export interface Picker {
   choosePhotos(limit: number): Promise<PickedFile[]>;
   takePhoto(): Promise<PickedFile[] | 'denied' | 'unavailable'>;
   chooseDocument(mediaTypes?: string[]): Promise<PickedFile[]>;
+  /** Gives what to upload for a photo. Each takes much memory, so shrink one at a time. */
+  shrink(photo: PickedFile): Promise<Blob>;
 }
 
 interface Asset {
@@ -30,12 +26,7 @@ function toPicked(
   name: string,
   size: number | undefined,
 ): PickedFile {
-  // React Native's FormData streams a file that is described like this.
-  return {
-    name,
-    uri,
-    file: file ?? ({ uri, name, size, type: mimeType } as unknown as Blob),
-  };
+  return { name, uri, file: file ?? fileOnPhone({ uri, name, size, type: mimeType }) };
 }
 
 function toPhotos({ assets }: ImagePickerResult): PickedFile[] {
@@ -66,8 +57,14 @@ export const picker: Picker = {
   async takePhoto() {
     const { launchCameraAsync, requestCameraPermissionsAsync } = await import('expo-image-picker');
     if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
-    return launchCameraAsync(PHOTOS).then(toPhotos, () => 'unavailable');
+    // Android 7 to 9 ask for storage too, as the camera starts.
+    return launchCameraAsync(PHOTOS).then(toPhotos, ({ code }: { code?: string }) =>
+      code === 'ERR_USER_REJECTED_PERMISSIONS' ? 'denied' : 'unavailable',
+    );
   },
 
   chooseDocument: (type = ['*/*']) => chooseFiles({ type }),
+
+  // The server reads more kinds of picture than a device does, and says what is wrong with the rest.
+  shrink: (photo) => shrinkPhoto(photo).catch(() => photo.file),
 };

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { calendar } from './calendar';
 import { composer } from './composer';
 import type { Device } from './device';
 import { haptics } from './haptics';
@@ -24,6 +25,7 @@ function serverUrl(): string {
 export const realDevice: Device = {
   serverUrl: serverUrl(),
   newId,
+  calendar,
   composer,
   haptics,
   location,

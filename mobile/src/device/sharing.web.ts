@@ -12,6 +12,13 @@ const copy: Sharing['copy'] = async (text) => {
   }
 };
 
+const download: Sharing['shareFile'] = ({ name, bytes }, type) => {
+  const href = URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
+  followLink({ href, download: name });
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+  return Promise.resolve('offered');
+};
+
 export const sharing: Sharing = {
   copy,
   async shareText(text) {
@@ -22,10 +29,6 @@ export const sharing: Sharing = {
       return (error as Error).name === 'AbortError' ? 'offered' : copy(text);
     }
   },
-  shareFile({ name, bytes }, type) {
-    const href = URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
-    followLink({ href, download: name });
-    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
-    return Promise.resolve('offered');
-  },
+  shareFile: download,
+  openFile: download,
 };

@@ -5,7 +5,8 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Undo from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
-import { useDownload, useWrite } from '@/api/writes';
+import { useWrite } from '@/api/writes';
+import { useAddToCalendar } from '@/features/events/use-add-to-calendar';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -75,7 +76,7 @@ export function ClosingRows({
   closing: Closing;
   canEdit: boolean;
 }): ReactElement | null {
-  const exportDates = useDownload(closingsApi.calendar);
+  const exportDates = useAddToCalendar(closingsApi.calendar);
   if (!canEdit && !isUnderWay(closing)) return null;
   return (
     <RowGroup>

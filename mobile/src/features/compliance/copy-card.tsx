@@ -3,19 +3,18 @@ import {
   type CopyStatus,
   type DeliveredCopy,
 } from '@open-house/contract/compliance/document';
-import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { formatDate } from '@open-house/contract/core/time';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
-import { useDownload } from '@/api/writes';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
+import { useOpenDocument } from './use-open-document';
 
 const TONES: Record<CopyStatus, Tone> = {
   waiting: 'warning',
@@ -34,12 +33,12 @@ export function CopyCard({
 }): ReactElement {
   const { documentId, title, listing, buyerName, deliveredAt, status } = copy;
   const isAgent = useUser().role === 'agent';
-  const openPdf = useDownload(complianceApi.download);
+  const openPdf = useOpenDocument();
   const about = [...(isAgent ? [buyerName] : []), ...(namesHome ? [listing.address] : [])];
   return (
     <Card
       onPress={() =>
-        isAgent ? openPdf({ documentId }) : router.push(`/disclosures/documents/${documentId}`)
+        isAgent ? openPdf(documentId) : router.push(`/disclosures/documents/${documentId}`)
       }
     >
       <Row align="flex-start">

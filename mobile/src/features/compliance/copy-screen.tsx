@@ -8,7 +8,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useRead } from '@/api/queries';
-import { useDownload, useWrite } from '@/api/writes';
+import { useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
@@ -19,6 +19,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { useWaitingCopies } from './use-waiting-copies';
+import { useOpenDocument } from './use-open-document';
 
 const TITLE = 'Document';
 
@@ -57,14 +58,13 @@ function OnwardButton({ copy }: { copy: DeliveredCopy }): ReactElement {
 
 function CopyDetails({ copy }: { copy: DeliveredCopy }): ReactElement {
   const { documentId, title, version, deliveredAt, listing, signature, status } = copy;
-  const download = useDownload(complianceApi.download);
+  const openPdf = useOpenDocument();
   const acknowledge = useWrite(complianceApi.acknowledge);
   const [hasOpened, setOpened] = useState(false);
   const isUnread = status === 'waiting' && !hasOpened;
 
   async function read(): Promise<void> {
-    await download({ documentId });
-    setOpened(true);
+    if (await openPdf(documentId)) setOpened(true);
   }
 
   function nextStep(): ReactElement {

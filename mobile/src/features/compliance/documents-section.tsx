@@ -1,15 +1,14 @@
 import { MAX_DOCUMENT_MEGABYTES } from '@open-house/contract/compliance/document';
-import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import type { ItemDetail } from '@open-house/contract/compliance/item';
 import { formatDate } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { useDownload } from '@/api/writes';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { AttachButton } from './attach-button';
+import { useOpenDocument } from './use-open-document';
 
 export function DocumentsSection({
   item,
@@ -18,7 +17,7 @@ export function DocumentsSection({
   item: ItemDetail;
   canEdit: boolean;
 }): ReactElement {
-  const openPdf = useDownload(complianceApi.download);
+  const openPdf = useOpenDocument();
   return (
     <Section title="Document">
       {item.documents.length > 0 ? (
@@ -33,7 +32,7 @@ export function DocumentsSection({
                 formatDate(attachedAt, item.listing.timeZone),
                 version !== item.version && 'Replaced',
               )}
-              onPress={() => openPdf({ documentId: id })}
+              onPress={() => openPdf(id)}
             />
           ))}
         </RowGroup>

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
-import type { PickedFile } from '@/device/picker';
+import type { PickedFile } from '@/device/picked-file';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
@@ -27,7 +27,8 @@ export function PortraitButtons({ hasPhoto }: { hasPhoto: boolean }): ReactEleme
 
   async function putOnCard([picked]: PickedFile[]): Promise<void> {
     if (!picked) return;
-    await setPhoto({ photoId: (await upload({ file: picked.file })).id });
+    const { id } = await upload({ file: await picker.shrink(picked) });
+    await setPhoto({ photoId: id });
   }
 
   async function takePhoto(): Promise<void> {

@@ -6,7 +6,7 @@ import { useRead } from '@/api/queries';
 import type { OnProgress } from '@/api/transports';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
-import type { PickedFile } from '@/device/picker';
+import type { PickedFile } from '@/device/picked-file';
 import { messageOf } from '@/ui/use-action';
 
 export interface Work {

@@ -2,7 +2,8 @@ import { isRefusal, refusal, refuse, TOO_LARGE } from '@open-house/contract/core
 import { NOT_A_PICTURE, photosApi, TOO_MANY_PIXELS } from '@open-house/contract/photos/endpoints';
 import { useRef, useState } from 'react';
 import { useWrite } from '@/api/writes';
-import type { PickedFile } from '@/device/picker';
+import { useDevice } from '@/device/device';
+import type { PickedFile } from '@/device/picked-file';
 import { messageOf } from '@/ui/use-action';
 
 const FAULTS_OF_THE_FILE = [TOO_LARGE, NOT_A_PICTURE, TOO_MANY_PIXELS];
@@ -36,6 +37,7 @@ interface PhotoList {
 
 /** Sends photos one at a time, so that they join the list in the order chosen. */
 export function usePhotoUploads(list: PhotoList): PhotoUploads {
+  const { picker } = useDevice();
   const upload = useWrite(photosApi.upload);
   const [uploads, setUploads] = useState<Upload[]>([]);
   const queue = useRef(Promise.resolve());
@@ -48,7 +50,8 @@ export function usePhotoUploads(list: PhotoList): PhotoUploads {
     const report = (news: Partial<Upload>): void =>
       setUploads((all) => all.map((one) => (one.picked === picked ? { ...one, ...news } : one)));
     try {
-      const { id } = await upload({ file: picked.file }, (share) => report({ share }));
+      const file = await picker.shrink(picked);
+      const { id } = await upload({ file }, (share) => report({ share }));
       list.set([...list.get(), id]);
       dismiss(picked);
     } catch (error) {
