@@ -11,9 +11,12 @@ export function startExpo(
   args: string[],
   env: NodeJS.ProcessEnv = {},
 ): ChildProcessByStdio<null, Readable, null> {
+  // Expo Go on an iPhone opens a project only from a CLI that is signed in, which takes the internet.
+  const servesPhones = args[0] === 'start' && !args.includes('--localhost');
+  const network = servesPhones ? { EXPO_NO_DEPENDENCY_VALIDATION: '1' } : { EXPO_OFFLINE: '1' };
   return spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: MOBILE,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, ...network, EXPO_NO_TELEMETRY: '1', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
