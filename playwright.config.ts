@@ -1,15 +1,15 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM, PHONE } from './e2e/support/chromium';
 
-const TOURS = /(journey|screens)\.spec/;
+const JOURNEY = /journey\.spec/;
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/export-web-app.ts',
-  // The longest go first, so that neither worker idles at the end.
+  // The longest goes first, so that neither worker idles at the end.
   projects: [
-    { name: 'tours', testMatch: TOURS },
-    { name: 'flows', testIgnore: TOURS },
+    { name: 'journey', testMatch: JOURNEY },
+    { name: 'flows', testIgnore: JOURNEY },
   ],
   // A shared machine can stall a real two-second hold. A test that needed it is listed as flaky.
   retries: process.env.CI ? 1 : 0,

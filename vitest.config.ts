@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     // The app's `.test.tsx` files render screens, and run under jest-expo instead.
-    include: ['{contract,server,mobile,dev,deploy}/**/*.test.ts'],
+    include: ['{contract,server,mobile,build,dev,deploy}/**/*.test.ts'],
     globalSetup: 'server/test/template-database.ts',
     setupFiles: 'server/test/seed-properties.ts',
     // Neither UTC nor Eastern, so code that leans on the machine's zone fails.

@@ -1,11 +1,8 @@
 import { resolve } from 'node:path';
 import { bundleModule, bundleServer } from './server';
-import { exportWebApp, precompress } from './web-app';
-
-const webApp = resolve('mobile/dist/web');
+import { buildWebApp } from './web-app';
 
 await bundleServer(resolve('server/dist'));
 await bundleModule('deploy/senders.ts', resolve('deploy/dist'));
-await exportWebApp(webApp);
-await precompress(webApp);
+await buildWebApp();
 console.log('Built. Start it with npm start.');

@@ -1,11 +1,28 @@
 import { hash } from 'node:crypto';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { QR_READER_PATH } from '@open-house/contract/core/links';
 import { build } from 'esbuild';
 import { runExpo } from './expo-cli';
+import { sourceHash } from './source-hash';
+
+const ROOT = join(import.meta.dirname, '..');
+
+/** What the browser tests serve, and what a build copies. */
+export const WEB_EXPORT = join(ROOT, 'mobile/dist/export');
+const EXPORTED_FROM = `${WEB_EXPORT}.hash`;
+
+const EXPORT_SOURCES = [
+  'mobile',
+  'contract',
+  'build',
+  'tsconfig.base.json',
+  'node_modules/.package-lock.json',
+];
+const EXPORT_SETTINGS = /^(EXPO_PUBLIC_|EAS_|NODE_ENV$)/;
 
 async function filesIn(folder: string): Promise<string[]> {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
@@ -36,7 +53,7 @@ async function addServiceWorker(folder: string): Promise<void> {
   );
   const qrReader = { url: QR_READER_PATH, revision: hash('sha1', JSON.stringify(appFiles)) };
   await build({
-    entryPoints: [join(import.meta.dirname, '../mobile/service-worker.ts')],
+    entryPoints: [join(ROOT, 'mobile/service-worker.ts')],
     outdir: folder,
     bundle: true,
     minify: true,
@@ -44,12 +61,25 @@ async function addServiceWorker(folder: string): Promise<void> {
   });
 }
 
-export async function exportWebApp(folder: string): Promise<void> {
-  await runExpo(['export', '--platform', 'web', '--output-dir', folder]);
-  await addServiceWorker(folder);
+async function hashOfInputs(): Promise<string> {
+  const settings = Object.entries(process.env).filter(([name]) => EXPORT_SETTINGS.test(name));
+  return hash('sha256', JSON.stringify([await sourceHash(ROOT, EXPORT_SOURCES), settings.sort()]));
 }
 
-export async function precompress(folder: string): Promise<void> {
+/** Does nothing if the last export was made from the very same inputs. */
+export async function exportWebApp(): Promise<void> {
+  const inputs = await hashOfInputs();
+  const exportedFrom = await readFile(EXPORTED_FROM, 'utf8').catch(() => null);
+  if (inputs === exportedFrom && existsSync(WEB_EXPORT)) return;
+
+  await rm(EXPORTED_FROM, { force: true });
+  await runExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT]);
+  await addServiceWorker(WEB_EXPORT);
+  // After an edit in the meantime, there is no telling which version went in.
+  if (inputs === (await hashOfInputs())) await writeFile(EXPORTED_FROM, inputs);
+}
+
+async function precompress(folder: string): Promise<void> {
   const compressible = (await filesIn(folder)).filter((file) =>
     /\.(js|html|css|json|ttf)$/.test(file),
   );
@@ -60,4 +90,13 @@ export async function precompress(folder: string): Promise<void> {
       await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
     }),
   );
+}
+
+/** Puts the web app where the production server looks for it. */
+export async function buildWebApp(): Promise<void> {
+  const folder = join(ROOT, 'mobile/dist/web');
+  await exportWebApp();
+  await rm(folder, { recursive: true, force: true });
+  await cp(WEB_EXPORT, folder, { recursive: true });
+  await precompress(folder);
 }

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { WEB_EXPORT } from '../../build/web-app';
 import { exportedWebApp } from '../../server/src/http/web-app';
 import { castOf } from '../../server/test/cast';
 import { insertAccount } from '../../server/test/insert-account';
@@ -6,7 +7,6 @@ import { createTestDatabase, serveTestDatabase } from '../../server/test/test-da
 import { catchOutgoingLinks, visitSignedIn } from './browser-session';
 import { launchWithCamera } from './camera';
 import { PHONE } from './chromium';
-import { WEB_APP_FOLDER } from './export-web-app';
 
 export { expect };
 export { expectAccessible } from './accessibility';
@@ -17,7 +17,7 @@ const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 export async function serveEmptyDatabase({}, use) {
   const server = await serveTestDatabase(await createTestDatabase(), {
     runsJobs: true,
-    webApp: exportedWebApp(WEB_APP_FOLDER),
+    webApp: exportedWebApp(WEB_EXPORT),
   });
   await use(server);
   await server.close();

@@ -2,11 +2,11 @@ import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { fillIfEmpty } from '../../dev/demo/fill';
 import { DEMO_EMAILS } from '../../dev/demo/people';
+import { startLocalServer } from '../../dev/local-server';
 import { PASSWORD } from '../../dev/people';
 import { browserOf } from '../../server/src/features/door/browser.test-data';
 import { raise, relative } from '../../server/src/features/safety/safety.test-data';
 import { castOf } from '../../server/test/cast';
-import { createTestDatabase, serveTestDatabase } from '../../server/test/test-database';
 
 /** One of each thing that the demo's people can open. */
 async function findParams({ db, clock }, { agent, buyer }) {
@@ -43,7 +43,7 @@ async function findParams({ db, clock }, { agent, buyer }) {
 }
 
 /** Signs the demo's people in, and adds what the demo lacks. Gives plain data. */
-export async function setScene(server) {
+async function setScene(server) {
   const cast = castOf(server);
   const people = {};
   for (const [name, email] of Object.entries(DEMO_EMAILS)) {
@@ -59,16 +59,15 @@ export async function setScene(server) {
   const { id: alertId } = await raise(agent, event);
 
   return {
-    serverUrl: server.url,
     tokens: Object.fromEntries(Object.entries(people).map(([name, { token }]) => [name, token])),
     params: { ...(await findParams(server, people)), guestToken, alertId },
   };
 }
 
-/** A server with the demo data, on a database of its own. */
-export async function startDemoServer(options) {
-  const databaseUrl = await createTestDatabase();
+/** Fills a database for the tours to copy, and gives its scene. */
+export async function seedTour(databaseUrl) {
   // At full size, the homes' pictures take longer than all the rest.
   await fillIfEmpty(databaseUrl, { pictureWidth: 150 });
-  return serveTestDatabase(databaseUrl, options);
+  const server = await startLocalServer({ databaseUrl });
+  return setScene(server).finally(server.close);
 }

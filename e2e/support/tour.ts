@@ -109,6 +109,9 @@ export const TOUR = {
 
 export const FAILED_STATE = /^(This didn't load|No connection|Not allowed)$/;
 
+/** The scene that `npm run test:tours` has seeded, on a server that holds a copy of it. */
+export const sceneAt = (serverUrl) => ({ ...JSON.parse(process.env.TOUR_SCENE), serverUrl });
+
 export const addressOf = (route, { params }) =>
   route.replace(/\[(\w+)\]/g, (_, name) => params[name]);
 

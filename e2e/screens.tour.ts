@@ -1,26 +1,22 @@
 import { readdirSync } from 'node:fs';
+import { WEB_EXPORT } from '../build/web-app';
 import { exportedWebApp } from '../server/src/http/web-app';
-import { WEB_APP_FOLDER } from './support/export-web-app';
+import { createTestDatabase, serveTestDatabase } from '../server/test/test-database';
 import { test as base, expect, expectAccessible, sees, shown } from './support/fixtures';
-import { addressOf, FAILED_STATE, personOf, TOUR } from './support/tour';
-import { setScene, startDemoServer } from './support/tour-scene';
-
-const ONCE = { scope: 'worker', timeout: 180_000 };
+import { addressOf, FAILED_STATE, personOf, sceneAt, TOUR } from './support/tour';
 
 const test = base.extend({
   server: [
     async ({}, use) => {
-      const server = await startDemoServer({ webApp: exportedWebApp(WEB_APP_FOLDER) });
+      const copy = await createTestDatabase(process.env.TOUR_TEMPLATE_URL);
+      const server = await serveTestDatabase(copy, { webApp: exportedWebApp(WEB_EXPORT) });
       await use(server);
       await server.close();
     },
-    ONCE,
+    { scope: 'worker' },
   ],
-  scene: [async ({ server }, use) => use(await setScene(server)), ONCE],
+  scene: ({ server }, use) => use(sceneAt(server.url)),
 });
-
-// In one worker, so that the demo is acted out only once.
-test.describe.configure({ mode: 'default' });
 
 /** Moves as the browser's history does, which spares a start of the app for each screen. */
 function goInApp(address) {

@@ -1,17 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addressOf, FAILED_STATE, personOf, TOUR } from '../../e2e/support/tour';
-import { fakeDevice } from './fake-device';
+import { addressOf, FAILED_STATE, personOf, sceneAt, TOUR } from '../../e2e/support/tour';
 import { renderApp } from './render-app';
 
-let scene;
-beforeAll(async () => {
-  scene = await (await fetch(process.env.TEST_SCENE_URL)).json();
-});
+const scene = sceneAt(process.env.TEST_SERVER_URL);
 
 describe.each(Object.entries(TOUR))('the %s', (name, stops) => {
   test.each(Object.entries(stops))('opens %s', async (route, words) => {
-    const device = { ...fakeDevice(), serverUrl: scene.serverUrl };
-    await renderApp(personOf(name, scene), addressOf(route, scene), device);
+    await renderApp(personOf(name, scene), addressOf(route, scene));
     await waitFor(() => {
       screen.getAllByText(words, { exact: false });
       expect(screen.queryAllByLabelText('Loading').length).toBe(0);
