@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import features from './build/eslint-layers.js';
 
 const TESTS = ['**/*.test.*', '**/*.test-data.*', '**/test/**', 'e2e/**', '*.config.*'];
 
@@ -63,6 +64,12 @@ export default defineConfig(
       message: 'Import the one part that you use, to keep the bundle small.',
     },
   ),
+  {
+    files: ['server/src/features/*/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { features },
+    rules: { 'features/layers': 'error' },
+  },
   {
     files: ['server/src/**/*.{ts,tsx}'],
     ignores: [...TESTS, 'server/src/features/visits/owners.ts'],

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { createPool } from '../server/src/db/database';
+import { createPool } from '../server/src/db/connections';
 import { SetupError } from './setup-error';
 
 export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost:5432/open_house';

@@ -1,8 +1,10 @@
 import type { FastifyInstance } from 'fastify';
+import type { LevelWithSilent } from 'pino';
 import { createServer, type ServerOptions } from '../server/src/create-server';
 import { openDatabase } from '../server/src/db/database';
 import { systemClock, type Clock, type Services } from '../server/src/services';
-import { startThread, type OffThread } from '../server/src/thread/off-thread';
+import { startWorker } from '../server/src/start-worker';
+import { LOCAL_API_POOL, LOCAL_WORKER_POOL, localServices } from './local-services';
 import { FakeCodeSender } from './stand-ins/fake-code-sender';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
 import { FakePushSender } from './stand-ins/fake-push-sender';
@@ -25,13 +27,10 @@ interface LocalOptions extends Partial<ServerOptions> {
   log?: (line: string) => void;
   /** False runs as a deployment with no senders module does. */
   hasSenders?: boolean;
+  logLevel?: LevelWithSilent;
+  /** Runs every job in this process, where a test's clock and fakes reach them. */
+  runsJobs?: boolean;
 }
-
-let thread: OffThread | undefined;
-
-// Started at the first task, which most tests never reach, and shared by a process's servers.
-const offThread: OffThread = (name, ...args) =>
-  (thread ??= startThread(new URL('thread.mjs', import.meta.url)))(name, ...args);
 
 /** The real server, listening, with stand-ins for the outside services. */
 export async function startLocalServer({
@@ -41,26 +40,28 @@ export async function startLocalServer({
   publicUrl = '',
   log,
   hasSenders = true,
+  logLevel,
+  runsJobs = false,
   ...options
 }: LocalOptions): Promise<LocalServer> {
   const senders = { codeSender: new FakeCodeSender(log), pushSender: new FakePushSender() };
-  const services = {
-    db: openDatabase(options.databaseUrl),
-    clock,
-    geocoder: new FakeGeocoder(),
-    offThread,
-    ...(hasSenders && senders),
-    publicUrl,
-    secret: 'for development and tests only, and never for production',
-  };
-  const app = await createServer(services, { runsJobs: false, logLevel: 'error', ...options });
+  const geocoder = new FakeGeocoder();
+  const { databaseUrl } = options;
+  const db = openDatabase(databaseUrl, LOCAL_API_POOL);
+  const services = localServices(
+    { db, clock, geocoder, publicUrl, ...(hasSenders && senders) },
+    logLevel,
+  );
+  const app = await createServer(services, { runsSafetyJobs: runsJobs, ...options });
   app.server.prependOnceListener('listening', () => (services.publicUrl ||= app.listeningOrigin));
   const url = await app.listen({ host, port });
+  const workerDb = openDatabase(databaseUrl, LOCAL_WORKER_POOL);
+  const stopWorker = runsJobs ? startWorker({ ...services, db: workerDb }, databaseUrl) : undefined;
 
   async function close(): Promise<void> {
     app.server.closeAllConnections();
-    await app.close();
-    await services.db.destroy();
+    await Promise.all([app.close(), stopWorker?.()]);
+    await Promise.all([db.destroy(), workerDb.destroy()]);
   }
-  return { ...services, ...senders, app, url, close };
+  return { ...services, ...senders, geocoder, app, url, close };
 }

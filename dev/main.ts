@@ -1,9 +1,10 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { migrate } from '../server/src/db/migrate';
+import { keepChildRunning } from '../server/src/keep-child-running';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases';
-import { DEMO_EMAILS } from './demo/people';
 import { fillIfEmpty } from './demo/fill';
+import { DEMO_EMAILS } from './demo/people';
 import { startBundler } from './expo';
 import { startLocalServer } from './local-server';
 import { PASSWORD } from './people';
@@ -44,7 +45,7 @@ async function main(): Promise<void> {
     host: flags.phone ? '0.0.0.0' : 'localhost',
     port,
     publicUrl,
-    runsJobs: true,
+    runsSafetyJobs: true,
     webApp: bundler?.webApp,
     log: console.log,
   }).catch((error: NodeJS.ErrnoException) => {
@@ -52,6 +53,8 @@ async function main(): Promise<void> {
       ? new SetupError(`Port ${port} is in use: stop what holds it, or set PORT.`)
       : error;
   });
+
+  keepChildRunning(new URL('worker.ts', import.meta.url), [publicUrl]);
 
   const onPhone =
     bundler && flags.phone

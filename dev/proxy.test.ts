@@ -25,7 +25,9 @@ test('the bundler, the API and live updates share one address', async () => {
   const { agent, event } = await cast.openHouse();
   const { messages } = await openLive(server, agent);
   await cast.addGuest(agent, event);
-  await expect.poll(() => messages).toContainEqual({ type: 'changed', topic: 'visits' });
+  await expect
+    .poll(() => messages)
+    .toContainEqual({ type: 'changed', topic: 'visits', id: expect.any(String) });
 });
 
 test("the bundler's own socket stays open, or the page would keep reloading", async () => {

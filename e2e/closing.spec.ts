@@ -1,9 +1,9 @@
-import { addDays, dayInWords } from '@open-house/contract/core/days';
-import { dayOf } from '@open-house/contract/core/time';
 import { addBusinessDays } from '@open-house/contract/closings/business-days';
 import { usualClosingDay } from '@open-house/contract/closings/usual-steps';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
-import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { addDays, dayInWords } from '@open-house/contract/core/days';
+import { dayOf } from '@open-house/contract/core/time';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { pdfOf } from '../server/src/features/compliance/paperwork.test-data';
 import {
   choose,
@@ -114,7 +114,7 @@ test('a sale goes from accepted offer to closed, as agent, buyer and seller see 
   await tap(agent, 'Yes, it has closed');
   for (const page of [agent, buyer, seller])
     await expect(stepOn(page, 'Settlement')).toContainText('Done');
-  expect((await house.agent.call(listingsApi.get, { listingId })).status).toBe('closed');
+  expect((await house.agent.call(listingDetailsApi.get, { listingId })).status).toBe('closed');
 });
 
 test('the checklist asks for a fact, and an anonymous visitor acknowledges a PDF by code', async ({

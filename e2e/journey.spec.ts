@@ -1,4 +1,4 @@
-import { grantAdmin } from '../server/src/features/admin/grant-admin';
+import { grantAdmin } from '../server/src/features/accounts/grant-admin';
 import {
   choose,
   expect,

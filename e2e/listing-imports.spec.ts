@@ -1,3 +1,4 @@
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { csvOf, openHouse } from '../server/src/features/listing-imports/files.test-data';
 import { expect, expectAccessible, sees, tap, test } from './support/fixtures';
@@ -60,5 +61,5 @@ test('an agent corrects an import in its preview, and a second file keeps their 
   await page.getByRole('switch', { name: 'Replace my edits' }).click();
   await tap(page, 'Import 2 listings');
   await sees(page, 'Import finished');
-  expect(await agent.call(listingsApi.get, { listingId })).toMatchObject({ price: '610000' });
+  expect(await agent.call(listingDetailsApi.get, { listingId })).toMatchObject({ price: '610000' });
 });

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { photosApi } from '@open-house/contract/photos/endpoints';
 import sharp from 'sharp';
@@ -181,7 +182,7 @@ test('the agent pins the home, links its seller and withdraws it', async ({ cast
   await sees(desk, 'Coming events and open requests are cancelled');
   await tap(desk, 'Withdraw it');
   await expect(shown(desk, 'Schedule an event')).toHaveCount(0);
-  expect(await agent.call(listingsApi.get, { listingId })).toMatchObject({
+  expect(await agent.call(listingDetailsApi.get, { listingId })).toMatchObject({
     lat: 42.1,
     sellerName: 'Helen Walsh',
     status: 'withdrawn',

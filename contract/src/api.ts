@@ -13,6 +13,7 @@ import { favoritesApi } from './favorites/endpoints';
 import { feedbackApi } from './feedback/endpoints';
 import { historyApi } from './history/endpoints';
 import { hostingApi } from './hosting/endpoints';
+import { listingDetailsApi } from './listing-details/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
 import { listingsApi } from './listings/endpoints';
 import { monitoringApi } from './monitoring/endpoints';
@@ -46,6 +47,7 @@ export const api = {
   feedback: feedbackApi,
   history: historyApi,
   hosting: hostingApi,
+  listingDetails: listingDetailsApi,
   listingImports: listingImportsApi,
   listings: listingsApi,
   monitoring: monitoringApi,

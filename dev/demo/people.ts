@@ -2,7 +2,7 @@ import type { Role } from '@open-house/contract/accounts/user';
 import { agentsApi } from '@open-house/contract/agents/endpoints';
 import type { Answers } from '@open-house/contract/buyers/buyer-profile';
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
-import { grantAdmin } from '../../server/src/features/admin/grant-admin';
+import { grantAdmin } from '../../server/src/features/accounts/grant-admin';
 import type { LocalServer } from '../local-server';
 import { register, type Person } from '../people';
 import type { DemoAgent, DemoPeople } from './demo';

@@ -3,24 +3,25 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import Fastify, { LogController, type FastifyInstance, type LogLevel } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { createPool } from './db/connections';
+import { databaseOn } from './db/database';
+import { SAFETY_POOL } from './db/pool-limits';
 import { features } from './features';
 import { sendError } from './http/errors';
-import { describeError, logRequests } from './http/logging';
+import { logRequests } from './http/logging';
 import { mountFeature } from './http/mount';
 import { addSecurityHeaders } from './http/security-headers';
 import { mountSystemRoutes } from './http/system-routes';
 import type { WebApp } from './http/web-app';
-import { noteRequest } from './jobs/give-way';
-import { startWorker } from './jobs/worker';
+import { runLanes } from './jobs/lanes';
 import { mountLiveSockets } from './live/sockets';
 import type { Services } from './services';
 
 export interface ServerOptions {
-  /** For the connections that LISTEN and that run jobs, which are kept apart from `db`. */
+  /** For the connections that LISTEN and for safety's own, which are kept apart from `db`. */
   databaseUrl: string;
-  runsJobs: boolean;
-  logLevel: LogLevel;
+  runsSafetyJobs: boolean;
   /** The proxies whose X-Forwarded-For is believed, separated by commas. */
   trustProxy?: string;
   webApp?: WebApp;
@@ -31,13 +32,13 @@ export async function createServer(
   options: ServerOptions,
 ): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: options.logLevel, serializers: { err: describeError } },
+    loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy,
     frameworkErrors: sendError,
   });
   logRequests(app);
-  app.server.on('request', noteRequest);
+
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse(NOT_FOUND));
 
@@ -62,16 +63,27 @@ export async function createServer(
     },
   });
 
+  // Kept open, so that a panic gets through when PostgreSQL has no connection to spare.
+  const { general: max, queryDeadlineMs } = SAFETY_POOL;
+  const safetyPool = createPool(options.databaseUrl, {
+    max,
+    queryDeadlineMs,
+    idleTimeoutMillis: 0,
+  });
+  const urgent = { ...services, db: databaseOn(safetyPool) };
+
   mountSystemRoutes(app, services);
-  for (const feature of Object.values(features)) mountFeature(app, services, feature);
+  for (const feature of Object.values(features))
+    mountFeature(app, { ordinary: services, urgent }, feature);
   await mountLiveSockets(app, services, options.databaseUrl);
   await options.webApp?.(app);
-  if (options.runsJobs) {
-    let stopWorker: (() => Promise<void>) | undefined;
-    app.server.once('listening', () => {
-      stopWorker = startWorker(options.databaseUrl, services, app.log);
-    });
-    app.addHook('onClose', async () => stopWorker?.());
-  }
+
+  let stopSafetyJobs: (() => Promise<void>) | undefined;
+  if (options.runsSafetyJobs)
+    app.server.once('listening', () => (stopSafetyJobs = runLanes(['urgent'], urgent, safetyPool)));
+  app.addHook('onClose', async () => {
+    await stopSafetyJobs?.();
+    await safetyPool.end();
+  });
   return app;
 }

@@ -1,8 +1,8 @@
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
-import { grantAdmin } from './features/admin/grant-admin';
-import { serve } from './serve';
-import { readSettings, StartUpError } from './settings';
+import { grantAdmin } from './features/accounts/grant-admin';
+import { serveApi, serveBoth, serveJobs } from './serve';
+import { readSettings, StartUpError, type Settings } from './settings';
 
 async function migrateDatabase(): Promise<string> {
   const { DATABASE_URL } = readSettings(process.env, ['DATABASE_URL']);
@@ -12,12 +12,16 @@ async function migrateDatabase(): Promise<string> {
   return DATABASE_URL;
 }
 
+const afterMigrating = (run: (settings: Settings) => Promise<void>) => async (): Promise<void> => {
+  const settings = readSettings(process.env);
+  await migrateDatabase();
+  await run(settings);
+};
+
 const commands: Record<string, (argument?: string) => Promise<void>> = {
-  async serve() {
-    const settings = readSettings(process.env);
-    await migrateDatabase();
-    await serve(settings);
-  },
+  serve: afterMigrating(serveBoth),
+  api: afterMigrating(serveApi),
+  worker: afterMigrating(serveJobs),
 
   async migrate() {
     await migrateDatabase();

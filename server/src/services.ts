@@ -1,6 +1,9 @@
 import type { Position } from '@open-house/contract/core/fields';
 import type { Instant } from '@open-house/contract/core/time';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Caller } from './access/sessions';
 import type { Database } from './db/database';
+import type { Subscription } from './domain-events';
 import type { CodeSender } from './features/accounts/code-sender';
 import type { PushSender } from './features/notifications/push-sender';
 import type { OffThread } from './thread/off-thread';
@@ -27,7 +30,7 @@ export interface Senders {
 }
 
 /** All that an entry point hands in. */
-export interface Services extends Senders {
+export interface Dependencies extends Senders {
   db: Database;
   clock: Clock;
   geocoder: Geocoder;
@@ -38,9 +41,16 @@ export interface Services extends Senders {
   secret: string;
 }
 
+export interface Services extends Dependencies {
+  log: FastifyBaseLogger;
+  subscriptions: readonly Subscription[];
+}
+
 /** What one request or job works with. It reads the clock once, so its writes agree on the time. */
 export interface Context extends Services {
   now: Instant;
+  /** Who is acting. A job has nobody. */
+  caller?: Caller | null;
 }
 
 const isDeadlock = ({ code }: Error & { code?: string }): boolean => code === '40P01';

@@ -8,7 +8,7 @@ import { feedbackApi } from '@open-house/contract/feedback/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { register } from '../../dev/people';
-import { grantAdmin } from '../src/features/admin/grant-admin';
+import { grantAdmin } from '../src/features/accounts/grant-admin';
 
 export const HOME = {
   address: '12 Elm Street',

@@ -9,7 +9,6 @@ import { milestone } from './milestone';
 import { mortgage } from './mortgage';
 
 export const CLOSING_CODE_LENGTH = 8;
-export const INVITATION_DAYS = 14;
 export const MAX_STEPS = 100;
 const LONGEST_CLOSING_DAYS = 3 * 366;
 

@@ -31,5 +31,5 @@ export type LiveMessage =
   /** Hints flow from here on. Earlier ones may have been missed, so everything is refetched. */
   | { type: 'ready' }
   | { type: 'heartbeat' }
-  | { type: 'changed'; topic: Topic }
+  | { type: 'changed'; topic: Topic; id?: string }
   | { type: 'notification'; notification: Notification };

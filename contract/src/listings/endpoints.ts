@@ -1,20 +1,12 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
-import { choice, newId, REQUIRED, shortCode, text } from '../core/fields';
+import { choice, newId, text } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
+import { invitationInput, newInvitation } from '../invitations/invitation';
 import { listing, LISTING_STATUSES, listingBrief, listingCard } from './listing';
-import { listingDetail } from './listing-detail';
 import { listingInput } from './listing-input';
-
-export const SELLER_CODE_LENGTH = 8;
-
-export const UNKNOWN_INVITATION = refusal(
-  422,
-  'unknown_invitation',
-  'That code is wrong, used or expired. Ask your agent for a new one.',
-);
 export const STATE_NOT_SERVED = refusal(
   422,
   'state_not_served',
@@ -68,19 +60,11 @@ export const listingsApi = defineEndpoints({
     access: 'listingAgent',
     topics: ['listings'],
   },
-  get: {
-    method: 'GET',
-    path: '/listings/:listingId',
-    summary: 'One listing, with its agent and its coming events',
-    access: 'listingViewer',
-    output: listingDetail,
-    topics: ['listings', 'events'],
-  },
   mine: {
     method: 'GET',
     path: '/me/listings',
     summary: "An agent's or a seller's own listings, newest first",
-    access: 'listingOwner',
+    access: 'consumerOrVerifiedAgent',
     input: pageInput.shape({
       status: choice(valuesOf(LISTING_STATUSES)),
       /** Part of the address, city, ZIP or MLS number. */
@@ -92,9 +76,9 @@ export const listingsApi = defineEndpoints({
   inviteSeller: {
     method: 'POST',
     path: '/listings/:listingId/seller-invites',
-    summary: 'Make a one-time code that links the seller. It replaces any earlier code.',
+    summary: 'Make a one-time code that links one seller',
     access: 'listingAgent',
-    output: object({ code: reply.text, expiresAt: reply.text }),
+    output: newInvitation,
     topics: ['listings'],
   },
   acceptInvite: {
@@ -102,15 +86,15 @@ export const listingsApi = defineEndpoints({
     path: '/me/seller-links',
     summary: "Become a listing's seller",
     access: 'consumer',
-    input: object({ code: shortCode(SELLER_CODE_LENGTH).required(REQUIRED) }),
+    input: invitationInput,
     output: object({ listing: listingBrief }),
     topics: ['listings'],
   },
   unlinkSeller: {
     method: 'DELETE',
     path: '/listings/:listingId/seller',
-    summary: "End the seller's link to a listing",
-    access: 'listingAgent',
+    summary: "End every seller's link to a listing",
+    access: 'listingLead',
     topics: ['listings'],
   },
 });

@@ -57,3 +57,7 @@ export async function limitGuesses<T>(
   }
   return found;
 }
+
+export async function pruneRateLimits({ db, now }: Context): Promise<void> {
+  await db.deleteFrom('tries').where('expiresAt', '<=', now).execute();
+}

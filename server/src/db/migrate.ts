@@ -15,13 +15,19 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 export async function migrate(databaseUrl: string): Promise<void> {
-  const db = openDatabase(databaseUrl);
+  const db = openDatabase(databaseUrl, { general: 2, queryDeadlineMs: 0 });
   try {
     await db.transaction().execute(async (turn) => {
       // Processes that start together take turns.
       await sql`select pg_advisory_xact_lock(hashtext('migrate'))`.execute(turn);
       await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
-      const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+      // Work done side by side can add a migration that sorts before one already applied.
+      const migrator = new Migrator({
+        db,
+        provider: { getMigrations },
+        allowUnorderedMigrations: true,
+      });
+      const { error } = await migrator.migrateToLatest();
       if (error) throw error as Error;
     });
   } finally {

@@ -1,6 +1,6 @@
 import type { CompiledQuery, RawBuilder } from 'kysely';
 import { forPrepared, type Database } from './database';
-import { nameStatement } from './named-statements';
+import { nameStatement } from './driver';
 
 type Build<Args, Row> = (args: Args, db: Database) => Pick<RawBuilder<Row>, 'compile'>;
 

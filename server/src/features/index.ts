@@ -15,11 +15,14 @@ import { favorites } from './favorites/handlers';
 import { feedback } from './feedback/handlers';
 import { history } from './history/handlers';
 import { hosting } from './hosting/handlers';
+import { invitations } from './invitations/handlers';
+import { listingDetails } from './listing-details/handlers';
 import { listingImports } from './listing-imports/handlers';
 import { listings } from './listings/handlers';
 import { monitoring } from './monitoring/handlers';
 import { notifications } from './notifications/handlers';
 import { offerAlerts } from './offer-alerts/handlers';
+import { parties } from './parties/handlers';
 import { photos } from './photos/handlers';
 import { proposals } from './proposals/handlers';
 import { reports } from './reports/handlers';
@@ -31,7 +34,10 @@ import { showings } from './showings/handlers';
 import { texting } from './texting/handlers';
 import { visits } from './visits/handlers';
 
-export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]> } = {
+export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]> } & Record<
+  string,
+  Feature
+> = {
   accounts,
   admin,
   agents,
@@ -47,11 +53,14 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   feedback,
   history,
   hosting,
+  invitations,
+  listingDetails,
   listingImports,
   listings,
   monitoring,
   notifications,
   offerAlerts,
+  parties,
   photos,
   proposals,
   reports,

@@ -1,5 +1,4 @@
 import { stringify, type Options } from 'csv-stringify/sync';
-import { inSteps } from '../jobs/steps';
 
 const FORMAT: Options = {
   escape_formulas: true,
@@ -17,13 +16,10 @@ export type CsvColumns<Row> = Readonly<Record<string, (row: Row) => Cell>>;
  * A cell that would run as a formula gets a leading apostrophe. "+1617…" is one, so pass phone
  * numbers through `formatPhone`.
  */
-export async function writeCsv<Row>(
-  columns: CsvColumns<Row>,
-  rows: readonly Row[],
-): Promise<Uint8Array> {
+export function writeCsv<Row>(columns: CsvColumns<Row>, rows: readonly Row[]): Uint8Array {
   const cellsOf = (row: Row): Cell[] => Object.values(columns).map((read) => read(row));
   // Without the mark, Excel reads "Nguyễn" in a legacy encoding.
-  let text = stringify([Object.keys(columns)], { bom: true, ...FORMAT });
-  for await (const some of inSteps(rows)) text += stringify(some.map(cellsOf), FORMAT);
-  return Buffer.from(text);
+  return Buffer.from(
+    stringify([Object.keys(columns), ...rows.map(cellsOf)], { bom: true, ...FORMAT }),
+  );
 }

@@ -10,6 +10,7 @@ import type { Page } from '@open-house/contract/core/reply';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { AccessRule } from '../access/rule';
 import type { SerializedPage } from '../db/serialized-page';
+import type { Subscription } from '../domain-events';
 import type { AnyJob } from '../jobs/job';
 import type { Context, Services } from '../services';
 
@@ -33,12 +34,16 @@ type Handlers<Api extends Endpoints, Rules extends RulesFor<Api>> = {
 
 interface Extras {
   jobs?: readonly AnyJob[];
+  /** What it does when a feature below it says that something happened. */
+  subscriptions?: readonly Subscription[];
   /** Mounts server-rendered pages, which live outside the API. */
   pages?: (app: FastifyInstance, services: Services) => void;
 }
 
 export interface Feature<Api extends Endpoints = Endpoints> extends Extras {
   api: Api;
+  /** The endpoints that use safety's own connections. */
+  urgent?: readonly string[];
   access: Readonly<Record<string, AccessRule>>;
   handlers: Readonly<Record<string, (context: never) => unknown>>;
 }
@@ -46,7 +51,11 @@ export interface Feature<Api extends Endpoints = Endpoints> extends Extras {
 /** A missing rule, a missing handler or a wrong reply fails to compile. */
 export function defineFeature<Api extends Endpoints, Rules extends RulesFor<Api>>(
   api: Api,
-  parts: Extras & { access: Rules; handlers: NoInfer<Handlers<Api, Rules>> },
+  parts: Extras & {
+    access: Rules;
+    handlers: NoInfer<Handlers<Api, Rules>>;
+    urgent?: readonly (keyof Api & string)[];
+  },
 ): Feature<Api> {
   return { api, ...parts };
 }

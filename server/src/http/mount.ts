@@ -20,8 +20,13 @@ function sendFile(
 }
 
 /** Every endpoint takes the same road: access rule, then input, then handler, then whitelist. */
-export function mountFeature(app: FastifyInstance, services: Services, feature: Feature): void {
+export function mountFeature(
+  app: FastifyInstance,
+  { ordinary, urgent }: Record<'ordinary' | 'urgent', Services>,
+  feature: Feature,
+): void {
   for (const [name, endpoint] of Object.entries(feature.api)) {
+    const services = feature.urgent?.includes(name) ? urgent : ordinary;
     const guard = feature.access[endpoint.access];
     const handle = feature.handlers[name] as ((context: object) => unknown) | undefined;
     if (!guard || !handle)
@@ -46,5 +51,5 @@ export function mountFeature(app: FastifyInstance, services: Services, feature: 
       },
     });
   }
-  feature.pages?.(app, services);
+  feature.pages?.(app, ordinary);
 }

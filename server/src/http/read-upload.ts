@@ -3,7 +3,6 @@ import type { FileContent } from '@open-house/contract/core/endpoint';
 import { INVALID, refuseField } from '@open-house/contract/core/errors';
 import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import type { FastifyRequest } from 'fastify';
-import { endStep } from '../jobs/steps';
 
 /** Joining the chunks at the end would hold the file twice, and hold up every other request. */
 async function receive(chunks: AsyncIterable<Buffer>, maxBytes: number): Promise<Uint8Array> {
@@ -11,7 +10,6 @@ async function receive(chunks: AsyncIterable<Buffer>, maxBytes: number): Promise
   let length = 0;
   for await (const chunk of chunks) {
     length += chunk.copy(bytes, length);
-    await endStep();
   }
   return bytes.subarray(0, length);
 }

@@ -6,7 +6,7 @@ interface JobContext extends Context {
   isLastAttempt: boolean;
 }
 
-/** `urgent` is for safety alerts. `bulk` is for heavy work, in short slices that take turns. */
+/** `urgent` is for safety, and runs in API processes. `bulk` is for fan-outs and other long work. */
 export type Lane = 'everyday' | 'urgent' | 'bulk';
 
 /** A job may run twice, after a crash, so it must be safe to repeat. */

@@ -35,23 +35,48 @@ export async function sendEnvelopes(
   await publish(db, { envelopes: JSON.stringify(envelopes) });
 }
 
-function sendLive(
-  context: Pick<Services, 'db'>,
-  audience: Audience,
-  message: LiveMessage,
-): Promise<void> {
-  const batches = batchesOf(distinctUsers(audience), USERS_PER_ENVELOPE);
-  return sendEnvelopes(
-    context,
-    batches.map((userIds) => ({ userIds, message })),
-  );
+export interface Hint {
+  audience: Audience;
+  listingId?: string;
 }
 
-/** Hints that a topic changed. The app refetches through the API, so access is checked there. */
+/** `announce` for many listings at once. Each person gets one hint, which names no one else's listing. */
+export function announceEach(
+  context: Pick<Services, 'db'>,
+  topic: Topic,
+  hints: readonly Hint[],
+): Promise<void> {
+  const idByUser = new Map<string, string | undefined>();
+  for (const { audience, listingId } of hints) {
+    for (const userId of distinctUsers(audience)) {
+      const hasSeveral = idByUser.has(userId) && idByUser.get(userId) !== listingId;
+      idByUser.set(userId, hasSeveral ? undefined : listingId);
+    }
+  }
+  const usersById = new Map<string | undefined, string[]>();
+  for (const [userId, id] of idByUser) {
+    const userIds = usersById.get(id) ?? [];
+    userIds.push(userId);
+    usersById.set(id, userIds);
+  }
+  const envelopes = [...usersById].flatMap(([id, users]) =>
+    batchesOf(users, USERS_PER_ENVELOPE).map((userIds): Envelope => ({
+      userIds,
+      message: { type: 'changed', topic, id },
+    })),
+  );
+  return sendEnvelopes(context, envelopes);
+}
+
+/**
+ * Hints that a topic changed. The app refetches through the API, so access is checked there. With a
+ * listing's id, it refetches only what is about that listing.
+ */
 export function announce(
   context: Pick<Services, 'db'>,
   topic: Topic,
   audience: Audience,
+  listingId?: string,
 ): Promise<void> {
-  return sendLive(context, audience, { type: 'changed', topic });
+  return announceEach(context, topic, [{ audience, listingId }]);
 }

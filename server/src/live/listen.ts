@@ -1,4 +1,6 @@
 import pg from 'pg';
+import { connectionConfig, watchForFailover } from '../db/connections';
+import { API_POOL } from '../db/pool-limits';
 import { LIVE_CHANNEL, type Envelope } from './announce';
 
 const RECONNECT_MS = 500;
@@ -19,11 +21,7 @@ export async function listen(
   let isStopped = false;
 
   async function connect(): Promise<void> {
-    const attempt = new pg.Client({
-      connectionString,
-      keepAlive: true,
-      connectionTimeoutMillis: 5_000,
-    });
+    const attempt = new pg.Client(connectionConfig(connectionString, API_POOL.queryDeadlineMs));
     const hangUp = (): void => void attempt.end();
     client = attempt;
     attempt.on('error', hangUp);
@@ -43,8 +41,10 @@ export async function listen(
   }
 
   await connect();
+  const stopWatching = watchForFailover(connectionString, () => client.query('select'));
   return async () => {
     isStopped = true;
+    stopWatching();
     clearTimeout(retry);
     await client.end();
   };

@@ -39,9 +39,9 @@ export function useProduction() {
     return running;
   }
 
-  async function serve(env = {}) {
+  async function serve(env = {}, command = 'serve') {
     const PORT = env.PORT ?? (await freePort());
-    const running = Object.assign(run(['serve'], { ...env, PORT }), {
+    const running = Object.assign(run([command], { ...env, PORT }), {
       PORT,
       url: `http://127.0.0.1:${PORT}`,
     });

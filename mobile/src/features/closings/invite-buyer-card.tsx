@@ -1,4 +1,5 @@
-import { INVITATION_DAYS, type Closing } from '@open-house/contract/closings/closing';
+import type { Closing } from '@open-house/contract/closings/closing';
+import { INVITATION_DAYS } from '@open-house/contract/invitations/invitation';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import type { Output } from '@open-house/contract/core/endpoint';
 import { formatDay, MINUTE } from '@open-house/contract/core/time';

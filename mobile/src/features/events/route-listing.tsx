@@ -1,5 +1,5 @@
-import { listingsApi } from '@open-house/contract/listings/endpoints';
-import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useRead } from '@/api/queries';
@@ -13,5 +13,5 @@ interface RouteListingProps {
 /** Loads the home that the route names, then draws its screen. */
 export function RouteListing(screen: RouteListingProps): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
-  return <LoadedScreen {...screen} query={useRead(listingsApi.get, { listingId })} />;
+  return <LoadedScreen {...screen} query={useRead(listingDetailsApi.get, { listingId })} />;
 }

@@ -1,5 +1,5 @@
 import { formatPhone } from '@open-house/contract/core/phone';
-import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/device/device';

@@ -5,7 +5,7 @@ import {
   isOnMarket,
   type ListingStatus,
 } from '@open-house/contract/listings/listing';
-import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -67,7 +67,7 @@ function Headline({ listing }: PartProps): ReactElement {
 
 function About({ listing }: PartProps): ReactElement {
   const user = useUserIfAny();
-  const isShopping = user?.role !== 'agent' && user?.id !== listing.sellerId;
+  const isShopping = user?.role !== 'agent' && listing.yourPart !== 'seller';
   return (
     <>
       <Section title="About this home">

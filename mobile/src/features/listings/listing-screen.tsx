@@ -1,4 +1,4 @@
-import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
@@ -9,7 +9,7 @@ import { ListingPage } from './listing-page';
 /** With a photo's number in the address, it shows the photos alone. */
 export function ListingScreen(): ReactElement {
   const { listingId, photo } = useLocalSearchParams<{ listingId: string; photo?: string }>();
-  const query = useRead(listingsApi.get, { listingId }, { keepOffline: true });
+  const query = useRead(listingDetailsApi.get, { listingId }, { keepOffline: true });
   const start = Number(photo) - 1;
   return (
     <LoadedScreen wide title="Listing" query={query}>

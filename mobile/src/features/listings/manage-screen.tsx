@@ -1,6 +1,7 @@
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { listingsApi, ZIP_NEEDED } from '@open-house/contract/listings/endpoints';
 import { isOnMarket } from '@open-house/contract/listings/listing';
-import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Eye from 'lucide-react-native/icons/eye';
@@ -86,7 +87,7 @@ function Manage({ listing }: PartProps): ReactElement {
         isDraft ? <DeleteDraftButton listing={listing} /> : <ShareListingButton listing={listing} />
       }
       footer={useMainAction(listing)}
-      onRefresh={() => refresh(queryClient, listingsApi.get.topics)}
+      onRefresh={() => refresh(queryClient, listingDetailsApi.get.topics)}
     >
       <Panes>
         <Pane>

@@ -1,6 +1,6 @@
 import { NOT_ALLOWED } from '@open-house/contract/core/errors';
-import { listingsApi } from '@open-house/contract/listings/endpoints';
-import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ interface OwnListingProps {
 /** Wraps a screen that is for the verified agent of the listing in the address. */
 export function OwnListing({ title, children }: OwnListingProps): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
-  const query = useRead(listingsApi.get, { listingId }, { keepOffline: true });
+  const query = useRead(listingDetailsApi.get, { listingId }, { keepOffline: true });
   const user = useUser();
   return (
     <VerifiedOnly title={title}>

@@ -1,7 +1,7 @@
 import type { Output } from '@open-house/contract/core/endpoint';
 import { formatDay } from '@open-house/contract/core/time';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
-import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import Share from 'lucide-react-native/icons/share';
 import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';

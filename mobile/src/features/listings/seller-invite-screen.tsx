@@ -1,4 +1,5 @@
-import { listingsApi, SELLER_CODE_LENGTH } from '@open-house/contract/listings/endpoints';
+import { INVITATION_CODE_LENGTH } from '@open-house/contract/invitations/invitation';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { useLocalSearchParams } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
@@ -50,7 +51,7 @@ export function SellerInviteScreen(): ReactElement {
         name="code"
         kind="code"
         label="Invitation code"
-        hint={`Your agent gives you this code of ${SELLER_CODE_LENGTH} letters and digits.`}
+        hint={`Your agent gives you this code of ${INVITATION_CODE_LENGTH} letters and digits.`}
         next="submit"
       />
     </FormScreen>

@@ -1,6 +1,6 @@
 import { withStatusAt, type Event } from '@open-house/contract/events/event';
 import { isOnMarket } from '@open-house/contract/listings/listing';
-import type { ListingDetail } from '@open-house/contract/listings/listing-detail';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { rsvpRefusal } from '@open-house/contract/rsvps/rsvp-rules';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

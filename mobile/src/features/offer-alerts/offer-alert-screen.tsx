@@ -1,4 +1,4 @@
-import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { isOnMarket, type ListingBrief } from '@open-house/contract/listings/listing';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import {
@@ -86,7 +86,7 @@ function AlertSteps({
 }
 
 function ListingAlert({ listingId }: { listingId: string }): ReactElement {
-  const listingQuery = useRead(listingsApi.get, { listingId });
+  const listingQuery = useRead(listingDetailsApi.get, { listingId });
   const previewQuery = useRead(offerAlertsApi.preview, { listingId });
   return (
     <LoadedScreen title={TITLE} wide query={listingQuery}>

@@ -1,4 +1,4 @@
-import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import {
   DAYS_OUT_OF_ORDER,
@@ -69,7 +69,7 @@ export function ReportForm({
   const [from, to] = useWatch({ control: form.control, name: ['from', 'to'] });
   const isInOrder = periodInput.isValidSync({ from, to });
   const period = isInOrder ? { listingId, from, to } : null;
-  const home = useRead(listingsApi.get, { listingId });
+  const home = useRead(listingDetailsApi.get, { listingId });
   const preview = useRead(reportsApi.preview, period, { keepPrevious: true });
   const visitors = usePagedRead(reportsApi.previewVisitors, period, { keepPrevious: true });
 

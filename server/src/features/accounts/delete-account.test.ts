@@ -5,7 +5,7 @@ import { DAY, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
-import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { savedSearchesApi } from '@open-house/contract/saved-searches/endpoints';
@@ -83,7 +83,7 @@ test('the session ends at once, and the email is free for a new, empty account',
 
 test("a seller's listing stays on the market, unlinked", async () => {
   await deleteAccount(seller);
-  expect(await agent.call(listingsApi.get, { listingId })).toMatchObject({
+  expect(await agent.call(listingDetailsApi.get, { listingId })).toMatchObject({
     status: 'active',
     sellerName: null,
   });
@@ -114,6 +114,6 @@ test("an event that was handed to the agent goes back to the listing's agent, an
     hostName: 'Alex Agent',
   });
   expect(await noticesOf(server, agent, 'event_handed_over')).toMatchObject([
-    { title: 'Stan Din can no longer host for you' },
+    { title: 'You are the host again' },
   ]);
 });

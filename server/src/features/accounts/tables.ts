@@ -16,6 +16,5 @@ declare module '../../db/database' {
     };
     sessions: { id: Generated<string>; userId: string; expiresAt: Instant };
     oneTimeCodes: { key: string; codeHash: string; triesLeft: number; expiresAt: Instant };
-    tries: { key: string; count: number; expiresAt: Instant };
   }
 }

@@ -2,18 +2,17 @@ import { WRONG_PASSWORD } from '@open-house/contract/accounts/credentials';
 import type { Session, User } from '@open-house/contract/accounts/user';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { FastifyReply } from 'fastify';
-import type { Selectable, Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import { issueToken } from '../../access/sessions';
+import { lockUser } from '../../access/users';
 import type { Tables } from '../../db/database';
-import { lockRow } from '../../db/locks';
+import { emit } from '../../domain-events';
 import { setSessionCookie } from '../../http/credentials';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { clientIdsOf, findAgentProfile } from '../agents/profiles';
 import { findBuyerProfile } from '../buyers/profiles';
-import { claimBrowserVisits } from '../door/claim';
-
-export type Named = Pick<User, 'id' | 'displayName'>;
+import { sessionStarted } from './domain-events';
 
 export const ACCOUNT_COLUMNS = [
   'id',
@@ -39,14 +38,6 @@ export async function readUser(context: Context, userId: string): Promise<User> 
     agentProfile: isAgent ? ((await findAgentProfile(context, userId)) ?? null) : null,
     buyerProfile: isAgent ? null : await findBuyerProfile(context, userId),
   };
-}
-
-/** Changes to one account take turns, until the transaction ends. */
-export async function lockUser(
-  context: Context,
-  userId: string,
-): Promise<Selectable<Tables['users']>> {
-  return (await lockRow(context, 'users', userId)) ?? refuse(NOT_FOUND);
 }
 
 /** Also refreshes the screens that show this account: its own, its agent's and its clients'. */
@@ -75,7 +66,7 @@ export async function startSession(
     const { passwordHash } = await lockUser(context, userId);
     if (provedHash && provedHash !== passwordHash) refuse(WRONG_PASSWORD);
     const user = await readUser(context, userId);
-    await claimBrowserVisits(context, user);
+    await emit(context, sessionStarted, { user, response: context.response });
     return { token: await issueToken(context, user), user };
   });
   setSessionCookie(request, session.token);

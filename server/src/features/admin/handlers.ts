@@ -1,14 +1,15 @@
 import { adminApi } from '@open-house/contract/admin/endpoints';
 import { parsePhone } from '@open-house/contract/core/phone';
 import { sql, type RawBuilder } from 'kysely';
+import { announceToAdmins } from '../../access/admins';
 import * as roles from '../../access/roles';
+import { lockUser } from '../../access/users';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
-import { ACCOUNT_COLUMNS, lockUser, updateUser } from '../accounts/users';
+import { ACCOUNT_COLUMNS, updateUser } from '../accounts/users';
 import { retireAgent } from '../agents/retire-agent';
 import { endAgentLink } from '../buyers/agent-link';
-import { announceToAdmins } from './admins';
 
 function matches(search: string): RawBuilder<boolean> {
   const words = search.replaceAll('-', ' ');

@@ -4,7 +4,7 @@ import { admin, agent, anyone, signedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
-import { announceToAdmins } from '../admin/admins';
+import { announceToAdmins } from '../../access/admins';
 import { loadAgentByCode } from './find-agent';
 import { readAgentRegions, saveAgentRegions } from './regions';
 import { answerApplication, saveApplication } from './verification';

@@ -1,6 +1,8 @@
 import type { Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
-import type { Context } from '../../services';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { holdPhotos } from '../photos/prune';
 
 export function findAgentProfile(
   { db }: Context,
@@ -16,4 +18,20 @@ export async function clientIdsOf({ db }: Context, agentId: string): Promise<str
     .where('agentId', '=', agentId)
     .execute();
   return clients.map(({ userId }) => userId);
+}
+
+export function setAgentPhoto(
+  request: Context,
+  agentId: string,
+  photoId: string | null,
+): Promise<void> {
+  return atomically(request, async (context) => {
+    if (photoId) await holdPhotos(context, 'photoId', [photoId]);
+    await context.db
+      .updateTable('agentProfiles')
+      .set({ photoId })
+      .where('userId', '=', agentId)
+      .execute();
+    await announce(context, 'accounts', [agentId]);
+  });
 }

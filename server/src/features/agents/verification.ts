@@ -12,11 +12,11 @@ import {
 import type { Input } from '@open-house/contract/core/endpoint';
 import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
+import { adminIds, announceToAdmins } from '../../access/admins';
 import { claimUniqueCode } from '../../access/codes';
+import { lockUser } from '../../access/users';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
-import { lockUser } from '../accounts/users';
-import { adminIds, announceToAdmins } from '../admin/admins';
 import { notify } from '../notifications/notify';
 import { clientIdsOf, findAgentProfile } from './profiles';
 import { readAgentRegions } from './regions';

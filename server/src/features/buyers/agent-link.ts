@@ -1,7 +1,7 @@
 import type { OutsideAgent } from '@open-house/contract/buyers/endpoints';
+import type { Named } from '../../access/users';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import type { Named } from '../accounts/users';
 import { notify } from '../notifications/notify';
 import { updateBuyerProfile } from './profiles';
 
@@ -66,6 +66,37 @@ export async function linkAgent(context: Context, buyer: Named, agentId: string)
     route: `/clients/${buyer.id}`,
     data: {},
     aboutUserId: buyer.id,
+  });
+  await announce(context, 'clients', [agentId]);
+}
+
+export async function releaseClients(context: Context, agent: Named): Promise<void> {
+  const clients = await context.db
+    .updateTable('buyerProfiles')
+    .set({ agentId: null })
+    .where('agentId', '=', agent.id)
+    .returning('userId')
+    .execute();
+  const clientIds = clients.map(({ userId }) => userId);
+  await notify(context, clientIds, {
+    type: 'agent_link_changed',
+    title: `${agent.displayName} is no longer an agent on Open House`,
+    body: 'Your link has ended. Hosts see that you have no agent until you name one.',
+    route: '/link-agent',
+    data: {},
+  });
+  await announce(context, 'accounts', clientIds);
+}
+
+/** Names nobody, since the account is about to go. */
+export async function tellAgentOfDeletion(context: Context, buyerId: string): Promise<void> {
+  const agentId = await lockLink(context, buyerId);
+  await notify(context, [agentId], {
+    type: 'agent_link_changed',
+    title: 'A client deleted their account',
+    body: 'They no longer show among your clients.',
+    route: '/agent/clients',
+    data: {},
   });
   await announce(context, 'clients', [agentId]);
 }

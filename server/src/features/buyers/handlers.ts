@@ -1,11 +1,13 @@
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { DAY } from '@open-house/contract/core/time';
-import { consumer } from '../../access/roles';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { consumer } from '../../access/roles';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
+import { agentRetired } from '../agents/domain-events';
 import { loadAgentByCode } from '../agents/find-agent';
-import { endAgentLink, linkAgent, nameOutsideAgent } from './agent-link';
+import { endAgentLink, linkAgent, nameOutsideAgent, releaseClients } from './agent-link';
 import { ensureBuyerProfile, issueAnonCode, updateBuyerProfile } from './profiles';
 
 // No code is ever handed out twice, so one account must not be able to use them all up.
@@ -39,4 +41,5 @@ export const buyers = defineFeature(buyersApi, {
       });
     },
   },
+  subscriptions: [on(agentRetired, (context, { agent }) => releaseClients(context, agent))],
 });

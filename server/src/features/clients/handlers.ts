@@ -7,11 +7,12 @@ import type { Tables } from '../../db/database';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import type { Context } from '../../services';
+import { buyersAgent } from '../buyers/access';
 import { endAgentLink } from '../buyers/agent-link';
 import { readFavorites } from '../favorites/read-favorites';
 import { readHistory, type HistoryView } from '../history/read-history';
-import { clientVisits, isOwnEvent } from '../visits/owners';
-import { buyersAgent } from './access';
+import { isOnSellingSide } from '../parties/selling-side';
+import { clientVisits } from '../visits/owners';
 
 /**
  * No RSVP to the agent's own event ever shows. One that showed, and then vanished with an
@@ -20,7 +21,7 @@ import { buyersAgent } from './access';
 function viewOf({ caller }: SignedIn): HistoryView {
   return {
     visits: clientVisits(caller.id),
-    showsRsvp: sql`not ${isOwnEvent(caller.id, 'rsvps.eventId')}`,
+    showsRsvp: sql`not ${isOnSellingSide(caller.id, sql.ref('events.listingId'))}`,
   };
 }
 

@@ -1,26 +1,26 @@
-import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
-import { consumerOrVerifiedAgent, verifiedAgent, type SignedIn } from '../../access/roles';
+import { signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
+import { buyingSideOf } from '../parties/closing-parties';
+import { requireRight, whoMay } from '../parties/parties';
 import { loadClosing, type GuardedClosing } from './guarded-closing';
 
 export interface ClosingGrant extends SignedIn {
   closing: GuardedClosing;
 }
 
-/** The listing's agent, who alone changes a sale. */
+/** The listing's agents, who alone change a closing. */
 export async function closingAgent(request: AccessRequest): Promise<ClosingGrant> {
-  const { caller } = verifiedAgent(request);
+  const { caller } = signedIn(request);
   const closing = await loadClosing(request, param(request, 'closingId'));
-  return closing.agentId === caller.id ? { caller, closing } : refuse(NOT_ALLOWED);
+  requireRight(request, closing, 'manage');
+  return { caller, closing };
 }
 
-/** The seller, the buyer, or the present agent of either. */
+/** The sellers, the buyers, and those who work for either now. */
 export async function closingParty(request: AccessRequest): Promise<ClosingGrant> {
-  const { caller } = consumerOrVerifiedAgent(request);
+  const { caller } = signedIn(request);
   const closing = await loadClosing(request, param(request, 'closingId'));
-  const parties =
-    caller.role === 'agent'
-      ? [closing.agentId, closing.buyerAgentId]
-      : [closing.sellerId, closing.buyerId];
-  return parties.includes(caller.id) ? { caller, closing } : refuse(NOT_ALLOWED);
+  if (![...buyingSideOf(closing), ...whoMay(closing, 'sell')].includes(caller.id))
+    requireRight(request, closing, 'prepare');
+  return { caller, closing };
 }

@@ -1,18 +1,22 @@
 import {
   BUYER_HAS_JOINED,
   CLOSING_CODE_LENGTH,
-  INVITATION_DAYS,
   OWN_CLOSING,
   UNKNOWN_CLOSING_CODE,
 } from '@open-house/contract/closings/closing';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { DAY, later, MINUTE } from '@open-house/contract/core/time';
+import { INVITATION_DAYS } from '@open-house/contract/invitations/invitation';
 import { hashCode, randomCode } from '../../access/codes';
-import type { SignedIn } from '../../access/roles';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import type { SignedIn } from '../../access/roles';
+import { idsOf } from '../../db/any-of';
+import { emit } from '../../domain-events';
 import { atomically, type Context } from '../../services';
-import { lapseRecordsOfAccount } from '../compliance/records';
+import { addBuyer, removeBuyers } from '../parties/closing-parties';
+import { partOf } from '../parties/parties';
 import type { ClosingGrant } from './access';
+import { buyersReplaced } from './domain-events';
 import {
   announceClosing,
   loadClosing,
@@ -28,7 +32,7 @@ export async function inviteBuyer(
   context: Context & ClosingGrant,
 ): Promise<{ code: string; url: string }> {
   const { closing, now, publicUrl } = context;
-  if (closing.buyerId) refuse(BUYER_HAS_JOINED);
+  if (closing.buyers.length > 0) refuse(BUYER_HAS_JOINED);
   const code = randomCode(CLOSING_CODE_LENGTH);
   await updateClosing(context, closing, {
     inviteHash: hashCode(context, code),
@@ -54,15 +58,16 @@ export async function joinClosing(
       invited?.id ?? refuseField('code', UNKNOWN_CLOSING_CODE),
     );
     // Buyers keep the invitation as their way in, and a reply can be lost.
-    if (found.buyerId === caller.id) return found;
-    if (found.status !== 'open' || found.buyerId || (found.inviteExpiresAt ?? now) <= now)
+    if (idsOf(found.buyers).includes(caller.id)) return found;
+    if (found.status !== 'open' || found.buyers.length > 0 || (found.inviteExpiresAt ?? now) <= now)
       refuseField('code', UNKNOWN_CLOSING_CODE);
-    if (found.sellerId === caller.id) refuseField('code', OWN_CLOSING);
+    if (partOf(found, caller, 'sell')) refuseField('code', OWN_CLOSING);
 
-    await updateClosing(context, found, { buyerId: caller.id, inviteExpiresAt: now });
+    await updateClosing(context, found, { inviteExpiresAt: now });
+    await addBuyer(context, found.id, caller.id);
     const closing = await loadClosing(context, found.id);
     // An earlier buyer may have left by deleting their account.
-    await lapseRecordsOfAccount(context, closing.listingId);
+    await emit(context, buyersReplaced, closing);
     await notifyOthers(context, closing, {
       title: `${caller.displayName} joined the closing`,
       body: `They now follow the timeline for ${closing.address}.`,
@@ -74,6 +79,7 @@ export async function joinClosing(
 }
 
 export async function removeBuyer(context: Context & ClosingGrant): Promise<void> {
-  await updateClosing(context, context.closing, { buyerId: null });
-  await lapseRecordsOfAccount(context, context.closing.listingId);
+  const { closing } = context;
+  await removeBuyers(context, closing.id, idsOf(closing.buyers));
+  await emit(context, buyersReplaced, closing);
 }

@@ -93,7 +93,9 @@ test('steps are added, edited, ticked and removed, live, and only on their own s
   await change(closingsApi.tickStep, { milestoneId, done: true });
   await change(closingsApi.removeStep, { milestoneId: await idOf('Purchase and sale agreement') });
   expect((await timeline()).slice(0, 2)).toEqual(['03-09 Radon test ✓', '03-20 Appraisal']);
-  await expect.poll(() => live.messages).toContainEqual({ type: 'changed', topic: 'closings' });
+  await expect
+    .poll(() => live.messages)
+    .toContainEqual({ type: 'changed', topic: 'closings', id: expect.any(String) });
   live.close();
 
   await expectRefusal(
@@ -276,7 +278,9 @@ test("the buyer's timeline hears at once that the home was withdrawn", async () 
   await joinAsBuyer(buyer, agent, closingId);
   const live = await openLive(server, buyer);
   await agent.call(listingsApi.update, { listingId: listing.id, status: 'withdrawn' });
-  await expect.poll(() => live.messages).toContainEqual({ type: 'changed', topic: 'closings' });
+  await expect
+    .poll(() => live.messages)
+    .toContainEqual({ type: 'changed', topic: 'closings', id: expect.any(String) });
   live.close();
   expect(isUnderWay(await read(buyer))).toBe(false);
 });

@@ -3,17 +3,16 @@ import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { SignedIn } from '../../access/roles';
 import { anyOf } from '../../db/any-of';
 import { lockRow } from '../../db/locks';
-import { announce, distinctUsers } from '../../live/announce';
+import { announceEach, distinctUsers, type Hint } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { verifiedAgentOf } from '../clients/buyers-agents';
 import { notifyEach, type AddressedNotice, type Notice } from '../notifications/notify';
+import { buyersOf, buyingSideOf, type ClosingBuyer } from '../parties/closing-parties';
+import { partiesOf, whoAnswers, whoMay, type WithParties } from '../parties/parties';
 import type { ClosingRow } from './tables';
 
 /** A closing, with everyone who follows it and the facts of its listing that rules turn on. */
-export interface GuardedClosing extends ClosingRow {
-  sellerId: string | null;
-  buyerName: string | null;
-  buyerAgentId: string | null;
+export interface GuardedClosing extends ClosingRow, WithParties {
+  buyers: ClosingBuyer[];
   address: string;
   state: string;
   timeZone: string;
@@ -23,10 +22,10 @@ function selectGuardedClosings({ db }: Context) {
   return db
     .selectFrom('closings')
     .innerJoin('listings', 'listings.id', 'closings.listingId')
-    .leftJoin('users', 'users.id', 'closings.buyerId')
+
     .selectAll('closings')
-    .select(['sellerId', 'address', 'state', 'timeZone'])
-    .select(['displayName as buyerName', verifiedAgentOf('closings.buyerId').as('buyerAgentId')]);
+    .select(['address', 'state', 'timeZone'])
+    .select([partiesOf('listings.id').as('parties'), buyersOf('closings.id').as('buyers')]);
 }
 
 /** The listing's latest sale, unless it fell through. It cannot change until the transaction ends. */
@@ -52,17 +51,17 @@ export async function loadClosing(context: Context, closingId: string): Promise<
   return closing ?? refuse(NOT_FOUND);
 }
 
-function partiesOf({
-  agentId,
-  sellerId,
-  buyerId,
-  buyerAgentId,
-}: GuardedClosing): (string | null)[] {
-  return [agentId, sellerId, buyerId, buyerAgentId];
+function followersOf(closing: GuardedClosing): string[] {
+  return [...whoAnswers(closing), ...whoMay(closing, 'sell'), ...buyingSideOf(closing)];
 }
 
+const hintOf = (closing: GuardedClosing): Hint => ({
+  listingId: closing.listingId,
+  audience: [...followersOf(closing), ...whoMay(closing, 'prepare')],
+});
+
 export function announceClosing(context: Context, closing: GuardedClosing): Promise<void> {
-  return announce(context, 'closings', partiesOf(closing));
+  return announceEach(context, 'closings', [hintOf(closing)]);
 }
 
 /** A sale shows its listing's address, and goes on hold by its status. */
@@ -71,7 +70,7 @@ export async function announceClosingsOf(context: Context, listingIds: string[])
     .where('listingId', '=', anyOf(listingIds))
     .where('closings.status', '=', 'open')
     .execute();
-  await announce(context, 'closings', closings.flatMap(partiesOf));
+  await announceEach(context, 'closings', closings.map(hintOf));
 }
 
 type ClosingNotice = Pick<Notice, 'title' | 'body'> & Partial<Notice>;
@@ -81,7 +80,7 @@ export function addressToParties(
   closing: GuardedClosing,
   notice: ClosingNotice,
 ): AddressedNotice[] {
-  return distinctUsers(partiesOf(closing)).map((userId) => ({
+  return distinctUsers(followersOf(closing)).map((userId) => ({
     userId,
     type: 'closing_changed',
     route: `/closings/${closing.id}`,

@@ -2,15 +2,17 @@ import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { disclosureDeadlines } from '@open-house/contract/closings/mortgage-clock';
 import { anyone, consumer, consumerOrVerifiedAgent, verifiedAgent } from '../../access/roles';
 import { calendarFile } from '../../calendar/calendar-file';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { listingAgent, listingSide } from '../listings/access';
+import { listingsChanged } from '../listings/domain-events';
 import { closingAgent, closingParty } from './access';
 import { inviteBuyer, joinClosing, removeBuyer } from './buyer-invites';
+import { announceClosingsOf, changeClosing } from './guarded-closing';
 import { acceptOffer, fallThrough, finishClosing, moveClosing } from './lifecycle';
 import { saveMortgage } from './mortgage';
 import { findLatestClosing, pageOfClosings, pageOfDueSteps, readClosing } from './read-closings';
 import { milestoneReminders } from './reminders';
-import { changeClosing } from './guarded-closing';
 import { addStep, editStep, milestonesOf, removeStep, tickStep } from './steps';
 
 export const closings = defineFeature(closingsApi, {
@@ -61,4 +63,7 @@ export const closings = defineFeature(closingsApi, {
     removeBuyer: (request) => changeClosing(request, removeBuyer),
   },
   jobs: [milestoneReminders],
+  subscriptions: [
+    on(listingsChanged, (context, { listingIds }) => announceClosingsOf(context, listingIds)),
+  ],
 });

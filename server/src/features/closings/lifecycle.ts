@@ -1,23 +1,23 @@
 import {
-  NOT_ON_MARKET,
   CLOSING_UNDER_WAY,
+  NOT_ON_MARKET,
   type AcceptedOffer,
   type ClosingDates,
 } from '@open-house/contract/closings/closing';
-import { dayInWords, earlierOf, laterOf, NOT_YET, type Day } from '@open-house/contract/core/days';
 import { newMortgage } from '@open-house/contract/closings/mortgage';
 import { planMove } from '@open-house/contract/closings/plan-move';
 import { usualSteps } from '@open-house/contract/closings/usual-steps';
+import { dayInWords, earlierOf, laterOf, NOT_YET, type Day } from '@open-house/contract/core/days';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { isOnMarket } from '@open-house/contract/listings/listing';
+import { emit } from '../../domain-events';
 import { atomically, type Context } from '../../services';
-import { lapseRecordsOfClosing } from '../compliance/records';
-import { loadListing, type ListingGrant } from '../listings/access';
-import { lockListing } from '../listings/lock-listing';
+import type { ListingGrant } from '../listings/access';
+import { loadListing, lockListing } from '../listings/load-listing';
 import { setListingStatus } from '../listings/status';
 import { todayAt } from '../listings/today-at';
 import type { ClosingGrant } from './access';
-import { lenderSteps, riskOf } from './mortgage';
+import { closingSuperseded } from './domain-events';
 import {
   announceClosing,
   findCurrentClosing,
@@ -26,6 +26,7 @@ import {
   updateClosing,
   type GuardedClosing,
 } from './guarded-closing';
+import { lenderSteps, riskOf } from './mortgage';
 import { insertMilestones, milestonesOf, updateMilestone } from './steps';
 
 function checkAcceptance({ acceptedOn }: ClosingDates, today: Day): void {
@@ -46,7 +47,7 @@ async function insertClosing(
         .selectFrom('closings')
         .select((earlier) => earlier(earlier.fn.countAll<number>(), '+', 1).as('next'))
         .where('listingId', '=', listing.id),
-      agentId: listing.agentId,
+
       mortgage: newMortgage(financed),
       createdAt: now,
     }))
@@ -67,7 +68,8 @@ export function acceptOffer(
     const earlier = await findCurrentClosing(context, listing.id);
     const closing = await insertClosing(context, input);
     // A home that closed can return to the market.
-    if (earlier) await lapseRecordsOfClosing(context, listing.id, earlier.closingOn);
+    if (earlier)
+      await emit(context, closingSuperseded, { listingId: listing.id, endedOn: earlier.closingOn });
     await insertMilestones(context, closing, [
       ...usualSteps(listing.state, input).map((step) => ({ ...step, kind: 'step' as const })),
       ...lenderSteps(closing),
@@ -130,7 +132,10 @@ export async function fallThrough(
 ): Promise<void> {
   const { closing, input } = context;
   await updateClosing(context, closing, { status: 'fell_through' });
-  await lapseRecordsOfClosing(context, closing.listingId, todayAt(context, closing));
+  await emit(context, closingSuperseded, {
+    listingId: closing.listingId,
+    endedOn: todayAt(context, closing),
+  });
   if (input.relist)
     await setListingStatus(context, await loadListing(context, closing.listingId), 'active');
   await notifyOthers(context, closing, {

@@ -5,13 +5,14 @@ import {
   type DueStep,
 } from '@open-house/contract/closings/milestone';
 import type { Page } from '@open-house/contract/core/reply';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SignedIn } from '../../access/roles';
-import type { Caller } from '../../access/sessions';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
+import { closingsOf } from '../parties/closing-parties';
+import { listingsWhere } from '../parties/parties';
 
 const CLOSINGS_PER_PAGE = 10;
 const STEPS_PER_PAGE = 5;
@@ -22,35 +23,24 @@ export const isUnderWay = sql<boolean>`(closings.status = 'open' and listings.st
 /** Negative for a sale under way, the soonest first. Positive for the rest, the latest first. */
 const NEXT_TO_CLOSE = sql`(date '9999-12-31' - closing_on) * case when ${isUnderWay} then -1 else 1 end`;
 
-/** The ids of the closings that an agent runs or has a client in, or that anyone else buys or sells in. */
-function closingsOf({ id, role }: Caller): RawBuilder<string> {
-  return role === 'agent'
-    ? sql`any(array(
-        select id from closings where agent_id = ${id}
-        union all
-        select closings.id from buyer_profiles join closings on closings.buyer_id = user_id
-        where buyer_profiles.agent_id = ${id}
-      ))`
-    : sql`any(array(
-        select id from closings where buyer_id = ${id}
-        union all
-        select closings.id from listings join closings on closings.listing_id = listings.id
-        where seller_id = ${id}
-      ))`;
-}
-
 function selectClosings({ db, caller }: Context & SignedIn) {
-  const role = sql<ClosingRole>`case ${caller.id}::uuid
-    when closings.agent_id then 'agent' when seller_id then 'seller' when buyer_id then 'buyer'
+  const buyers = sql`from closing_parties party join users on users.id = user_id
+    where closing_id = closings.id and left_at is null`;
+  const role = sql<ClosingRole>`case
+    when listings.id = ${listingsWhere(caller.id, 'sell')} then 'seller'
+    when exists (select ${buyers} and user_id = ${caller.id}) then 'buyer'
+    when listings.id = ${listingsWhere(caller.id, 'prepare')} then 'agent'
     else 'buyer_agent' end`;
   return db
     .selectFrom('closings')
     .innerJoin('listings', 'listings.id', 'closings.listingId')
-    .leftJoin('users as buyer', 'buyer.id', 'closings.buyerId')
+
     .select(['closings.id', 'closings.status', 'acceptedOn', 'closingOn', 'mortgage'])
     .select((eb) => [
       'inviteExpiresAt',
-      'buyer.displayName as buyerName',
+      sql<string | null>`(select string_agg(display_name, ' and ' order by party.id) ${buyers})`.as(
+        'buyerName',
+      ),
       role.as('yourRole'),
       listingBriefOf('closings.listingId').as('listing'),
       jsonArrayFrom(
@@ -86,13 +76,16 @@ export function pageOfClosings(
   context: Context & SignedIn,
   cursor?: string | null,
 ): Promise<Page<Closing>> {
-  return readPage(selectClosings(context).where('closings.id', '=', closingsOf(context.caller)), {
-    by: NEXT_TO_CLOSE,
-    id: 'closings.id',
-    direction: 'asc',
-    cursor,
-    size: CLOSINGS_PER_PAGE,
-  });
+  return readPage(
+    selectClosings(context).where('closings.id', '=', closingsOf(context.caller.id)),
+    {
+      by: NEXT_TO_CLOSE,
+      id: 'closings.id',
+      direction: 'asc',
+      cursor,
+      size: CLOSINGS_PER_PAGE,
+    },
+  );
 }
 
 export function pageOfDueSteps(
@@ -107,7 +100,7 @@ export function pageOfDueSteps(
       .innerJoin('milestones', 'milestones.closingId', 'closings.id')
       .selectAll('milestones')
       .select(listingBriefOf('closings.listingId').as('listing'))
-      .where('closings.id', '=', closingsOf(caller))
+      .where('closings.id', '=', closingsOf(caller.id))
       .where(isUnderWay)
       .where('done', '=', false)
       .where('due', '<=', horizon),

@@ -12,8 +12,7 @@ declare module '../../db/database' {
       id: Generated<string>;
       listingId: string;
       attempt: number;
-      agentId: string | null;
-      buyerId: string | null;
+
       status: Generated<ClosingStatus>;
       acceptedOn: Day;
       closingOn: Day;

@@ -1,8 +1,10 @@
 import type { DeliveredCopy } from '@open-house/contract/compliance/document';
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { consumer, consumerOrVerifiedAgent, signedIn, verifiedAgent } from '../../access/roles';
+import { consumer, consumerOrVerifiedAgent, signedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
-import { loadListing, sideOf, type ListingGrant } from '../listings/access';
+import type { ListingGrant } from '../listings/access';
+import { loadListing } from '../listings/load-listing';
+import { actingPartOf, requireRight } from '../parties/parties';
 import { findCopy } from './copies';
 import type { ItemRow } from './tables';
 
@@ -36,15 +38,15 @@ async function loadDocument(request: AccessRequest): Promise<DocumentGrant> {
 }
 
 export async function itemAgent(request: AccessRequest): Promise<ItemGrant> {
-  const { caller } = verifiedAgent(request);
   const grant = await loadItem(request, param(request, 'disclosureId'));
-  return grant.listing.agentId === caller.id ? grant : refuse(NOT_ALLOWED);
+  requireRight(request, grant.listing, 'manage');
+  return grant;
 }
 
-/** The listing's agent or its seller. */
+/** The listing's agents and sellers. */
 export async function itemSide(request: AccessRequest): Promise<ItemGrant> {
   const grant = await loadItem(request, param(request, 'disclosureId'));
-  sideOf(request, grant.listing.sellerId, [grant.listing.agentId]);
+  requireRight(request, grant.listing, 'follow');
   return grant;
 }
 
@@ -61,9 +63,9 @@ export async function documentRecipient(
 export async function documentReader(request: AccessRequest): Promise<DocumentGrant> {
   const { caller } = consumerOrVerifiedAgent(request);
   const grant = await loadDocument(request);
-  const { agentId, sellerId } = grant.listing;
+
   const isAllowed =
-    caller.id === (caller.role === 'agent' ? agentId : sellerId) ||
+    actingPartOf(grant.listing, caller, 'follow') ||
     (await findCopy({ ...request, caller }, grant.documentId));
   return isAllowed ? grant : refuse(NOT_ALLOWED);
 }

@@ -1,10 +1,12 @@
 import { SIGNATURE_CHANGED, WHY_NOT_ACKNOWLEDGED } from '@open-house/contract/compliance/document';
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
+import { idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
 import { findCurrentClosing } from '../closings/guarded-closing';
 import { notify } from '../notifications/notify';
+import { whoMay } from '../parties/parties';
 import { buyingSide } from '../visits/owners';
 import type { DocumentGrant } from './access';
 import { findCopy } from './copies';
@@ -23,9 +25,11 @@ async function recordByCode(context: Acknowledging, visitId: string): Promise<vo
 async function recordByName(context: Acknowledging): Promise<void> {
   const { caller, item, listing } = context;
   const closing = await findCurrentClosing(context, listing.id);
-  const kind = closing?.buyerId === caller.id ? 'acknowledged_by_buyer' : 'acknowledged';
+  const kind = idsOf(closing?.buyers ?? []).includes(caller.id)
+    ? 'acknowledged_by_buyer'
+    : 'acknowledged';
   await addRecord(context, { kind, person: caller.displayName });
-  await notify(context, [listing.agentId], {
+  await notify(context, whoMay(listing, 'manage'), {
     type: 'disclosure_acknowledged',
     title: `${caller.displayName} acknowledged a document`,
     body: dotted(item.title, listing.address),

@@ -66,13 +66,18 @@ function toItem(row: RecordedItem, listed: Rule[], mortgage: Mortgage | undefine
 
 async function judge(context: Context, listing: ListingRow) {
   const closing = await findCurrentClosing(context, listing.id);
-  return { closing, ...selectRules({ ...listing, financed: closing?.mortgage.financed ?? false }) };
+  const buyerNames = closing?.buyers.map(({ name }) => name).join(' and ') || null;
+  return {
+    closing,
+    buyerNames,
+    ...selectRules({ ...listing, financed: closing?.mortgage.financed ?? false }),
+  };
 }
 
 /** Rows are added as the list is read, so it follows a change of facts wherever that was made. */
 export async function readChecklist(context: Context, listing: ListingRow): Promise<Checklist> {
   const { db, now } = context;
-  const { rules, missingFacts, closing } = await judge(context, listing);
+  const { rules, missingFacts, closing, buyerNames } = await judge(context, listing);
   const rows = await selectItems(db).where('listingId', '=', listing.id).orderBy('title').execute();
   const lacking = rules.filter(({ key }) => !rows.some(({ ruleKey }) => ruleKey === key));
   if (lacking.length > 0) {
@@ -100,19 +105,19 @@ export async function readChecklist(context: Context, listing: ListingRow): Prom
     items,
     missingFacts,
     hasStateRules: hasRulesFor(listing.state),
-    acceptedBuyerName: closing?.buyerName ?? null,
+    acceptedBuyerName: buyerNames,
   };
 }
 
 export async function readItem(
   context: Context & ItemGrant,
 ): Promise<ComplianceItem & { acceptedBuyerName: string | null }> {
-  const { rules, closing } = await judge(context, context.listing);
+  const { rules, closing, buyerNames } = await judge(context, context.listing);
   const row = await selectItems(context.db)
     .where('id', '=', context.item.id)
     .executeTakeFirstOrThrow();
   return {
     ...toItem(row, rules, closing?.mortgage),
-    acceptedBuyerName: closing?.buyerName ?? null,
+    acceptedBuyerName: buyerNames,
   };
 }

@@ -12,6 +12,7 @@ import type { Tables } from '../../db/database';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
+import { sellingSideOf } from '../parties/selling-side';
 import { clientVisits, ownedVisits } from '../visits/owners';
 
 type OwnedCopy = Selectable<Tables['disclosureCopies']> & {
@@ -60,17 +61,20 @@ const KNOWN_COPIES = sql`(
 /**
  * Two acknowledgements that appear together, one by code and one by name, would tie the two. So
  * none is taken by code from someone who is dealt with by name on the same home, nor in the same
- * sitting as a named one for the same agent or seller.
+ * sitting as a named one for anyone on the same selling side.
  */
 function wouldIdentify(now: Instant): RawBuilder<boolean> {
   return sql`(
-    exists (select from closings where buyer_id = copies.owner_id and listing_id = listings.id)
+    exists (
+      select from closing_parties join closings on closings.id = closing_id
+      where user_id = copies.owner_id and listing_id = listings.id
+    )
     or exists (
       select from ${KNOWN_COPIES} named
       join disclosure_documents document on document.id = named.document_id
       join compliance_items item on item.id = document.item_id
       join listings home on home.id = item.listing_id
-      where (home.agent_id = listings.agent_id or home.seller_id = listings.seller_id)
+      where ${sellingSideOf(sql.ref('home.id'))} && ${sellingSideOf(sql.ref('listings.id'))}
         and (home.id = listings.id
           or coalesce(named.acknowledged_at > ${later(now, -DAY)}, document.version = item.version))
     )

@@ -67,18 +67,19 @@ async function deliverToVisitors(
 
 async function deliverToBuyer(context: Context & ItemGrant, documentId: string): Promise<Reached> {
   const { db, now, listing } = context;
-  const closing = await findCurrentClosing(context, listing.id);
-  if (!closing?.buyerId) refuse(NO_ACCEPTED_BUYER);
+  const buyers = (await findCurrentClosing(context, listing.id))?.buyers ?? [];
+  if (buyers.length === 0) refuse(NO_ACCEPTED_BUYER);
   if (await hasReachedBuyer(context)) return { buyerIds: [], agentIds: [] };
 
   const fresh = { deliveredAt: now, acknowledgedAt: null };
   await db
     .insertInto('disclosureCopies')
-    .values({ documentId, buyerId: closing.buyerId, ...fresh })
+    .values(buyers.map(({ id }) => ({ documentId, buyerId: id, ...fresh })))
     .onConflict((conflict) => conflict.columns(['buyerId', 'documentId']).doUpdateSet(fresh))
     .execute();
-  await addRecord(context, { kind: 'delivered_to_buyer', person: closing.buyerName });
-  return { buyerIds: [closing.buyerId], agentIds: [closing.buyerAgentId] };
+  for (const { name } of buyers)
+    await addRecord(context, { kind: 'delivered_to_buyer', person: name });
+  return { buyerIds: idsOf(buyers), agentIds: buyers.map(({ agentId }) => agentId) };
 }
 
 /** It gives no count: people against visits would show that a named visitor also came by code. */

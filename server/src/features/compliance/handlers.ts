@@ -1,6 +1,8 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { consumerOrVerifiedAgent } from '../../access/roles';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
+import { buyersReplaced, closingSuperseded } from '../closings/domain-events';
 import { listingAgent, listingSide } from '../listings/access';
 import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
 import { acknowledge } from './acknowledge';
@@ -10,7 +12,13 @@ import { deliver } from './deliver';
 import { attachDocument, readDocument, versionsOf } from './documents';
 import { addItem, changeItem, editItem, removeItem, updateItem, withItem } from './items';
 import { printRecord } from './print-record';
-import { addPaperRecord, pageOfRecords, removePaperRecord } from './records';
+import {
+  addPaperRecord,
+  lapseRecordsOfAccount,
+  lapseRecordsOfClosing,
+  pageOfRecords,
+  removePaperRecord,
+} from './records';
 
 export const compliance = defineFeature(complianceApi, {
   access: {
@@ -49,4 +57,10 @@ export const compliance = defineFeature(complianceApi, {
     myCopy: ({ copy }) => copy,
     acknowledge: (request) => withItem(request, acknowledge),
   },
+  subscriptions: [
+    on(buyersReplaced, (context, { listingId }) => lapseRecordsOfAccount(context, listingId)),
+    on(closingSuperseded, (context, { listingId, endedOn }) =>
+      lapseRecordsOfClosing(context, listingId, endedOn),
+    ),
+  ],
 });

@@ -10,7 +10,8 @@ import { lockRow } from '../../db/locks';
 import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import type { ListingGrant } from '../listings/access';
-import { lockListing } from '../listings/lock-listing';
+import { lockListing } from '../listings/load-listing';
+import { whoMay } from '../parties/parties';
 import type { ItemGrant } from './access';
 import type { ItemRow } from './tables';
 
@@ -18,8 +19,8 @@ export function announceChecklist(
   context: Context & ListingGrant,
   buyingSide: Audience = [],
 ): Promise<void> {
-  const { agentId, sellerId } = context.listing;
-  return announce(context, 'compliance', [agentId, sellerId, ...buyingSide]);
+  const { listing } = context;
+  return announce(context, 'compliance', [...whoMay(listing, 'follow'), ...buyingSide], listing.id);
 }
 
 /** Work on one item takes turns, so that nothing is recorded against a version that has just gone. */

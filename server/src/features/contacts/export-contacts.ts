@@ -3,13 +3,11 @@ import { formatPhone } from '@open-house/contract/core/phone';
 import type { TextPermission } from '@open-house/contract/texting/consent';
 import type { SignedIn } from '../../access/roles';
 import { writeCsv, type CsvColumns } from '../../files/write-csv';
-import { readInSteps } from '../../jobs/steps';
+import { readInBatches } from '../../db/read-in-batches';
 import type { Context } from '../../services';
-import { readTextPermissions } from '../texting/text-permission';
+import { readTextPermissions } from '../consents/text-permission';
 import { BY_NAME, selectContacts } from './search';
 import type { ContactRow } from './tables';
-
-const CONTACTS_PER_STEP = 250;
 const EXPORTED = ['name', 'phone', 'email', 'tags', 'notes', 'source'] as const;
 
 interface Line {
@@ -51,5 +49,5 @@ export async function exportContacts(context: Context & SignedIn): Promise<Uint8
     .select(EXPORTED)
     .orderBy(BY_NAME.by)
     .orderBy(BY_NAME.id);
-  return writeCsv(COLUMNS, await readInSteps(context, everyone, toLines, CONTACTS_PER_STEP));
+  return writeCsv(COLUMNS, await readInBatches(context, everyone, toLines));
 }

@@ -50,7 +50,7 @@ export async function refileFromOtherVisits({ db }: Context, visitId: string): P
 /** For a deleted account, whose visits stay: all that was filed from them goes. */
 export async function unfileVisitors(context: Context, visitIds: string[]): Promise<void> {
   const { db } = context;
-  await db.deleteFrom('textTurns').where('visitId', '=', anyOf(visitIds)).execute();
+
   const gone = await db
     .deleteFrom('contacts')
     .where('visitId', '=', anyOf(visitIds))

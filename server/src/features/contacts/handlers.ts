@@ -6,17 +6,24 @@ import {
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
 import { HOUR } from '@open-house/contract/core/time';
-import { verifiedAgent } from '../../access/roles';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { verifiedAgent } from '../../access/roles';
 import { violates } from '../../db/database';
 import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
-import { readTextPermission } from '../texting/text-permission';
+import { readTextPermission } from '../consents/text-permission';
+import { visitRemoved, visitsRecorded, visitsUntied } from '../visits/domain-events';
 import { contactOwner } from './access';
 import { exportContacts } from './export-contacts';
 import { changeFolder } from './file-contacts';
-import { visitorFiling } from './file-visitors';
+import {
+  fileConsenting,
+  refileFromOtherVisits,
+  unfileVisitors,
+  visitorFiling,
+} from './file-visitors';
 import { importContacts } from './import-contacts';
 import { BY_NAME, commonTags, selectContacts } from './search';
 import { withSearchKeys } from './search-keys';
@@ -99,4 +106,9 @@ export const contacts = defineFeature(contactsApi, {
     },
   },
   jobs: [visitorFiling],
+  subscriptions: [
+    on(visitsRecorded, (context, { visits }) => fileConsenting(context, visits)),
+    on(visitRemoved, (context, { visitId }) => refileFromOtherVisits(context, visitId)),
+    on(visitsUntied, (context, { visitIds }) => unfileVisitors(context, visitIds)),
+  ],
 });

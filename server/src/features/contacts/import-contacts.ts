@@ -1,7 +1,7 @@
 import type { ContactImport } from '@open-house/contract/contacts/contact';
 import { atomically, type Context } from '../../services';
 import { unpack } from '../../thread/parcels';
-import { adoptOptOuts } from '../texting/consents';
+import { adoptOptOuts } from '../consents/consents';
 import type { Usable } from './entry';
 import { fileContacts, type Filing } from './file-contacts';
 

@@ -5,6 +5,7 @@ import { hashCode } from '../../access/codes';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { loadEvent } from '../events/access';
+import { moveFeedback } from '../feedback/save-feedback';
 import { lockVisit } from '../visits/lock-visit';
 import { buyingSide, claimVisit, findOwnVisit } from '../visits/owners';
 import { removeVisit } from '../visits/remove-visit';
@@ -30,11 +31,7 @@ async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Pro
     .execute();
   if (given.length > 1) return;
 
-  await db
-    .updateTable('feedback')
-    .set({ visitId: own.id })
-    .where('visitId', '=', guest.id)
-    .execute();
+  await moveFeedback(context, guest.id, own.id);
   // The link must not lead to the account's visit: whoever holds it has not signed in.
   await db
     .updateTable('guestLinks')

@@ -13,7 +13,7 @@ import { Layout } from '../../pages/layout';
 import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
 import { loadEvent } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { feedbackOf } from '../feedback/feedback-of';
+import { feedbackOf } from '../visits/feedback-of';
 import { saveFeedback } from '../feedback/save-feedback';
 import { FEEDBACK_STYLES, FeedbackSection } from './feedback-form';
 import { loadGuestLink } from './guest-links';

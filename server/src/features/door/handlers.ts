@@ -1,9 +1,11 @@
 import { doorApi } from '@open-house/contract/door/endpoints';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { definePages } from '../../pages/define-pages';
+import { sessionStarted } from '../accounts/domain-events';
 import { eventHost } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { claimGuestVisit } from './claim';
+import { claimBrowserVisits, claimGuestVisit } from './claim';
 import { codePage } from './code-page';
 import { doorPage } from './door-page';
 import { guestLinkHolder } from './guest-links';
@@ -28,4 +30,9 @@ export const door = defineFeature(doorApi, {
     },
   },
   pages: definePages(codePage, doorPage, guestPage, listingPage, invitationPage),
+  subscriptions: [
+    on(sessionStarted, (context, { user, response }) =>
+      claimBrowserVisits({ ...context, response }, user),
+    ),
+  ],
 });

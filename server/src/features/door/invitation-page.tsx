@@ -12,7 +12,7 @@ import { Badge, LinkButton, Person } from '../../pages/parts';
 import { findAgent } from '../agents/find-agent';
 import { eventViewer } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { loadListing } from '../listings/access';
+import { loadListing } from '../listings/load-listing';
 import { Gallery, GALLERY_STYLES, previewOf } from './home-parts';
 
 const DIRECTIONS = 'https://www.google.com/maps/dir/?api=1&destination=';

@@ -12,8 +12,8 @@ import {
 import type { PageRoute } from '../../pages/define-pages';
 import { Layout } from '../../pages/layout';
 import { Badge, LinkButton, Person } from '../../pages/parts';
+import { readListingDetail } from '../listing-details/read-listing-detail';
 import { listingViewer } from '../listings/access';
-import { readListingDetail } from '../listings/read-listing';
 import { Gallery, GALLERY_STYLES, previewOf } from './home-parts';
 
 export const listingPage: PageRoute = {

@@ -1,13 +1,11 @@
 import { HOUR } from '@open-house/contract/core/time';
 import { ecardsApi } from '@open-house/contract/ecards/endpoints';
 import sharp from 'sharp';
-import { verifiedAgent } from '../../access/roles';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { verifiedAgent } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
-import { announce } from '../../live/announce';
 import { definePages } from '../../pages/define-pages';
-import { atomically } from '../../services';
-import { holdPhotos } from '../photos/prune';
+import { setAgentPhoto } from '../agents/profiles';
 import { cardViewer } from './access';
 import { cardPage } from './card-page';
 import { readPortrait } from './portrait';
@@ -18,13 +16,7 @@ const DRAWINGS: RateLimit = { name: 'ecard-picture', tries: 600, per: HOUR };
 export const ecards = defineFeature(ecardsApi, {
   access: { verifiedAgent, cardViewer },
   handlers: {
-    setPhoto: (request) =>
-      atomically(request, async (context) => {
-        const { db, caller, input } = context;
-        if (input.photoId) await holdPhotos(context, 'photoId', [input.photoId]);
-        await db.updateTable('agentProfiles').set(input).where('userId', '=', caller.id).execute();
-        await announce(context, 'accounts', [caller.id]);
-      }),
+    setPhoto: (context) => setAgentPhoto(context, context.caller.id, context.input.photoId ?? null),
 
     async picture({ card, ...context }) {
       await rateLimit(context, DRAWINGS, context.ip);

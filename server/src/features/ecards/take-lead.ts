@@ -7,7 +7,7 @@ import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { atomically } from '../../services';
 import { fileContacts } from '../contacts/file-contacts';
 import { notify } from '../notifications/notify';
-import { storeConsent } from '../texting/consents';
+import { storeConsent } from '../consents/consents';
 import type { Ecard } from './access';
 
 const FROM_ONE_PERSON: RateLimit = { name: 'lead-sender', tries: 5, per: HOUR };

@@ -1,19 +1,28 @@
-import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { ListingStatus } from '@open-house/contract/listings/listing';
+import type { Part, Right } from '@open-house/contract/parties/parts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
+import { isVerifiedAgent, signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { Caller } from '../../access/sessions';
 import type { Tables } from '../../db/database';
 import { lookUp } from '../../db/look-up';
+import type { Audience } from '../../live/announce';
 import type { Context } from '../../services';
-import { sideOf, type Side } from '../listings/access';
+import {
+  partiesOf,
+  partOf,
+  requireRight,
+  takesPart,
+  whoMay,
+  type WithParties,
+} from '../parties/parties';
 import type { EventRow } from './tables';
 
 /** An event with the facts of its listing that rules turn on. */
-export interface GuardedEvent extends EventRow {
+export interface GuardedEvent extends EventRow, WithParties {
+  /** The listing's lead agent. */
   agentId: string | null;
-  sellerId: string | null;
   listingStatus: ListingStatus;
   address: string;
   timeZone: string;
@@ -34,7 +43,7 @@ export function selectGuardedEvents({
     .selectAll('events')
     .select([
       'agentId',
-      'sellerId',
+      partiesOf('listings.id').as('parties'),
       'listings.status as listingStatus',
       'address',
       'timeZone',
@@ -58,9 +67,9 @@ export async function loadEvent(context: Context, eventId: string): Promise<Guar
   return (await findEvent(context, eventId)) ?? refuse(NOT_FOUND);
 }
 
-/** Those who watch an event from the selling side. */
-export function sellingSide({ hostId, agentId, sellerId }: GuardedEvent): (string | null)[] {
-  return [hostId, agentId, sellerId];
+/** Those who see the event's visitors now. */
+export function watchersOf(event: GuardedEvent): Audience {
+  return [event.hostId, ...whoMay(event, 'follow')];
 }
 
 /**
@@ -71,7 +80,8 @@ export function isVisibleTo(viewer: Caller | null): RawBuilder<boolean> {
   const isPublic = sql<boolean>`(events.type = 'open_house' and listings.status <> 'draft')`;
   if (!viewer) return isPublic;
   return sql`(${isPublic}
-    or ${viewer.id} in (events.host_id, listings.agent_id, listings.seller_id)
+    or events.host_id = ${viewer.id} or ${takesPart(viewer.id, 'listings.id')}
+   
     or exists (
       select from rsvps left join buyer_profiles on user_id = rsvps.buyer_id
       where rsvps.event_id = events.id and ${viewer.id} in (rsvps.buyer_id, buyer_profiles.agent_id)
@@ -100,24 +110,22 @@ export async function eventViewer(
   return (await maySeeEvent(request, event, caller)) ? { caller, event } : refuse(NOT_FOUND);
 }
 
-/** The agent of the event's listing, whoever hosts it. */
-export async function eventAgent(request: AccessRequest): Promise<EventGrant> {
-  const { caller, event } = await eventHost(request);
-  return event.agentId === caller.id ? { caller, event } : refuse(NOT_ALLOWED);
+/** Lets in those who have the right on the event's listing and, if asked, the event's host. */
+export function eventRight(
+  right: Right,
+  { orHost = false } = {},
+): (request: AccessRequest) => Promise<EventGrant & { part: Part | 'host' }> {
+  return async (request) => {
+    const { caller } = signedIn(request);
+    const event = await loadEvent(request, param(request, 'eventId'));
+    const isHost = orHost && event.hostId === caller.id && isVerifiedAgent(caller);
+    const part = isHost
+      ? (partOf(event, caller, right) ?? 'host')
+      : requireRight(request, event, right);
+    return { caller, event, part };
+  };
 }
 
-/** The agent at the door, or the listing's agent who handed the event to them. */
-export async function eventHost(request: AccessRequest): Promise<EventGrant> {
-  const { caller } = verifiedAgent(request);
-  const event = await loadEvent(request, param(request, 'eventId'));
-  return [event.hostId, event.agentId].includes(caller.id)
-    ? { caller, event }
-    : refuse(NOT_ALLOWED);
-}
-
-/** The event's host, the listing's agent or its seller. */
-export async function eventSide(request: AccessRequest): Promise<EventGrant & { side: Side }> {
-  const { caller } = signedIn(request);
-  const event = await loadEvent(request, param(request, 'eventId'));
-  return { caller, event, side: sideOf(request, event.sellerId, [event.hostId, event.agentId]) };
-}
+export const eventAgent = eventRight('manage');
+export const eventHost = eventRight('manage', { orHost: true });
+export const eventSide = eventRight('follow', { orHost: true });

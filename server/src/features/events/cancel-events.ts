@@ -1,31 +1,35 @@
 import { anyOf, idsOf } from '../../db/any-of';
-import { announce } from '../../live/announce';
+import { emit } from '../../domain-events';
 import type { Context } from '../../services';
+import { eventsCancelled } from './domain-events';
 import { reportChange } from './followers';
 
 /** Check-ins made before this moment still count, whenever they arrive. */
 export async function cancelEvents(context: Context, events: { id: string }[]): Promise<void> {
   const { db, now } = context;
-  const anyOfThem = anyOf(idsOf(events));
+
   const cancelled = await db
     .updateTable('events')
     .set({ cancelledAt: now, announceAt: null, remindAt: null })
-    .where('id', '=', anyOfThem)
+    .where('id', '=', anyOf(idsOf(events)))
     .where('cancelledAt', 'is', null)
     .returning('id')
     .execute();
   await reportChange(context, cancelled, 'cancelled');
 
-  const requests = await db
-    .updateTable('showingRequests')
-    .set({ status: 'declined', declineReason: 'The showing was cancelled.' })
-    .where('eventId', '=', anyOfThem)
-    .where('status', '=', 'confirmed')
-    .returning('buyerId')
+  await emit(context, eventsCancelled, { eventIds: idsOf(cancelled) });
+}
+
+export async function cancelComingFor(
+  context: Context,
+  listingIds: readonly string[],
+): Promise<void> {
+  const coming = await context.db
+    .selectFrom('events')
+    .select('id')
+    .where('listingId', '=', anyOf(listingIds))
+    .where('end', '>', context.now)
+    .where('cancelledAt', 'is', null)
     .execute();
-  await announce(
-    context,
-    'requests',
-    requests.map(({ buyerId }) => buyerId),
-  );
+  await cancelEvents(context, coming);
 }

@@ -7,6 +7,7 @@ import {
   SHOWING_OVERLAPS,
 } from '@open-house/contract/events/event-rules';
 import { spanFrom } from '@open-house/contract/events/span';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
@@ -53,7 +54,10 @@ test('the seller is told of it, and only the host gets the ways in at the door',
   ]);
   expect(event.checkInUrl).toContain(event.qrToken);
   for (const reader of [seller, buyer, cast.stranger]) {
-    const replies = [await read(reader, event), await reader.call(listingsApi.get, { listingId })];
+    const replies = [
+      await read(reader, event),
+      await reader.call(listingDetailsApi.get, { listingId }),
+    ];
     expect(JSON.stringify(replies)).not.toMatch(/qrToken|checkIn/);
   }
 });
@@ -65,7 +69,7 @@ test("private showings, and a draft's events, are seen only by those involved", 
     await expectRefusal(read(buyer, event), NOT_FOUND);
     await expectRefusal(cast.stranger.call(eventsApi.calendar, { eventId: event.id }), NOT_FOUND);
   }
-  expect((await buyer.call(listingsApi.get, { listingId })).events).toEqual([]);
+  expect((await buyer.call(listingDetailsApi.get, { listingId })).events).toEqual([]);
   expect(await read(seller, showing)).toMatchObject({ viewerPart: 'seller' });
 });
 

@@ -2,11 +2,12 @@ import { EVENT_TYPES } from '@open-house/contract/events/event';
 import { placeAndTime } from '@open-house/contract/events/span';
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
-import { announce, distinctUsers, type Audience } from '../../live/announce';
+import { announceEach, distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
-import { verifiedAgentOf } from '../clients/buyers-agents';
+import { verifiedAgentOf } from '../buyers/buyers-agents';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
-import { selectGuardedEvents, sellingSide, type GuardedEvent } from './access';
+import { partOf, whoMay } from '../parties/parties';
+import { selectGuardedEvents, watchersOf, type GuardedEvent } from './access';
 
 export interface FollowedEvent extends GuardedEvent {
   /** Those who RSVP'd, and for a private showing their agent too. For fan-out: never show it. */
@@ -26,10 +27,17 @@ export function loadFollowed(context: Context, events: { id: string }[]): Promis
     .execute();
 }
 
-const followersOf = (event: FollowedEvent): Audience => [...sellingSide(event), ...event.guestIds];
+const followersOf = (event: FollowedEvent): Audience => [...watchersOf(event), ...event.guestIds];
 
 export function announceEvents(context: Context, events: FollowedEvent[]): Promise<void> {
-  return announce(context, 'events', events.flatMap(followersOf));
+  return announceEach(
+    context,
+    'events',
+    events.map((event) => ({
+      listingId: event.listingId,
+      audience: [...followersOf(event), ...whoMay(event, 'view')],
+    })),
+  );
 }
 
 const NEWS = {
@@ -56,7 +64,13 @@ function addressNews(
   }));
 }
 
-/** Tells everyone involved but the listing's agent, who made the change or hears of its cause. */
+/** A change from outside, such as a withdrawn showing, reaches the agents as news of its cause. */
+function whoKnows({ caller }: Context, event: FollowedEvent): Audience {
+  const isFromInside = caller && (caller.id === event.hostId || partOf(event, caller, 'prepare'));
+  return isFromInside ? [caller.id] : whoMay(event, 'manage');
+}
+
+/** Tells everyone involved who does not know already. */
 export async function reportChange(
   context: Context,
   changed: { id: string }[],
@@ -64,7 +78,7 @@ export async function reportChange(
 ): Promise<void> {
   const events = await loadFollowed(context, changed);
   const others = (event: FollowedEvent): Audience =>
-    followersOf(event).filter((id) => id !== event.agentId);
+    followersOf(event).filter((id) => !whoKnows(context, event).includes(id));
   await notifyEach(
     context,
     events.flatMap((event) => addressNews(event, change, others(event))),

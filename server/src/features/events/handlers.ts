@@ -3,10 +3,14 @@ import { eventsApi } from '@open-house/contract/events/endpoints';
 import { sql } from 'kysely';
 import { agent } from '../../access/roles';
 import { findCreated } from '../../db/find-created';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
+import { agentRetired } from '../agents/domain-events';
 import { listingAgent, listingSide } from '../listings/access';
+import { listingsEnded } from '../listings/domain-events';
+import { partiesChanged } from '../parties/domain-events';
 import { eventAgent, eventHost, eventViewer } from './access';
-import { cancelEvents } from './cancel-events';
+import { cancelComingFor, cancelEvents } from './cancel-events';
 import { changeEvent, endEvent, startEvent, updateEvent } from './change-event';
 import { findClashes } from './clashes';
 import { createEvent } from './create-event';
@@ -14,6 +18,7 @@ import { eventCalendar } from './event-calendar';
 import { reportChange } from './followers';
 import { isComing, pageOfEvents, readEvent } from './read-events';
 import { changeSchedule, overlapping } from './schedule';
+import { handBackEvents } from './set-host';
 import { eventTimer } from './timer';
 
 export const events = defineFeature(eventsApi, {
@@ -62,4 +67,9 @@ export const events = defineFeature(eventsApi, {
     cancel: (request) => changeEvent(request, (context, event) => cancelEvents(context, [event])),
   },
   jobs: [eventTimer],
+  subscriptions: [
+    on(listingsEnded, (context, { listingIds }) => cancelComingFor(context, listingIds)),
+    on(agentRetired, (context, { agent }) => handBackEvents(context, [agent.id])),
+    on(partiesChanged, (context, { left, listingId }) => handBackEvents(context, left, listingId)),
+  ],
 });

@@ -8,6 +8,7 @@ import type { Caller } from '../../access/sessions';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
+import { actingPartOf, partiesOf, partOf } from '../parties/parties';
 import { isVisibleTo } from './access';
 
 /** True of a row named `events` that is scheduled or live. */
@@ -28,8 +29,7 @@ function selectEvents({ db }: Context, viewer: Caller | null) {
     .leftJoin('showingRequests as request', 'request.eventId', 'events.id')
     .selectAll('events')
     .select([
-      'listings.agentId',
-      'listings.sellerId',
+      partiesOf('listings.id').as('parties'),
       'host.displayName as hostName',
       'request.id as requestId',
       'request.buyerId as requesterId',
@@ -43,17 +43,16 @@ function selectEvents({ db }: Context, viewer: Caller | null) {
 
 type SelectedEvent = InferResult<ReturnType<typeof selectEvents>>[number];
 
-function partOf(viewer: Caller | null, row: SelectedEvent): Event['viewerPart'] {
-  if (viewer?.id === row.sellerId) return 'seller';
-  if (!isVerifiedAgent(viewer)) return 'guest';
-  if (viewer?.id === row.agentId) return 'agent';
-  return viewer?.id === row.hostId ? 'host' : 'guest';
+function viewerPartOf(viewer: Caller | null, row: SelectedEvent): Event['viewerPart'] {
+  if (partOf(row, viewer, 'sell')) return 'seller';
+  if (actingPartOf(row, viewer, 'manage')) return 'agent';
+  return isVerifiedAgent(viewer) && viewer?.id === row.hostId ? 'host' : 'guest';
 }
 
 /** The one place that decides who gets an event's QR token and short code. */
 function toEvent({ now, publicUrl }: Context, row: SelectedEvent, viewer: Caller | null): Event {
   const { qrToken, checkInCode, requestId, requesterId, ...event } = row;
-  const viewerPart = partOf(viewer, row);
+  const viewerPart = viewerPartOf(viewer, row);
   const keepsDoor = viewerPart === 'agent' || viewerPart === 'host';
   return {
     ...event,

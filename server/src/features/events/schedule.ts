@@ -7,11 +7,11 @@ import {
 import type { Span } from '@open-house/contract/events/span';
 import { sql, type RawBuilder } from 'kysely';
 import { atomically, type Context } from '../../services';
-import { lockListing } from '../listings/lock-listing';
+import { lockListing, type GuardedListing } from '../listings/load-listing';
 import type { ListingRow } from '../listings/tables';
 
 /** A transaction that holds its listing's lock, with the listing as it is now. */
-export type Scheduling<C extends Context = Context> = C & { listing: ListingRow };
+export type Scheduling<C extends Context = Context> = C & { listing: GuardedListing };
 
 /**
  * Changes to one home's events, requests, proposals and blocked times take turns, with each other

@@ -20,13 +20,6 @@ declare module '../../db/database' {
       announceAt: Instant | null;
       remindAt: Instant | null;
     };
-    rsvps: {
-      id: Generated<string>;
-      eventId: string;
-      buyerId: string;
-      cancelled: Generated<boolean>;
-      createdAt: Instant;
-    };
   }
 }
 

@@ -3,13 +3,14 @@ import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { MAX_FAVORITES, TOO_MANY_FAVORITES } from '@open-house/contract/favorites/favorite';
 import { sql, type RawBuilder } from 'kysely';
 import { consumer, type SignedIn } from '../../access/roles';
+import { lockUser } from '../../access/users';
 import { defineFeature } from '../../http/feature';
 import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { lockUser } from '../accounts/users';
-import { withTheirAgents } from '../clients/buyers-agents';
-import { loadListing } from '../listings/access';
-import { shopper } from '../showings/access';
+import { withTheirAgents } from '../buyers/buyers-agents';
+import { shopper } from '../listings/access';
+import { loadListing } from '../listings/load-listing';
+import { whoMay } from '../parties/parties';
 import { ownedVisits } from '../visits/owners';
 import { readFavorites } from './read-favorites';
 
@@ -57,14 +58,14 @@ export const favorites = defineFeature(favoritesApi, {
           .onConflict((conflict) => conflict.columns(ONE_EACH).doNothing())
           .execute();
         if ((await favoriteIds(context)).length > MAX_FAVORITES) refuse(TOO_MANY_FAVORITES);
-        await announceChange(context, [listing.agentId, listing.sellerId]);
+        await announceChange(context, whoMay(listing, 'follow'));
       }),
 
     remove: (request) =>
       atomically(request, async (context) => {
         const listing = await loadListing(context, context.params.listingId);
         await context.db.deleteFrom('favorites').where(isTheirs(context)).execute();
-        await announceChange(context, [listing.agentId, listing.sellerId]);
+        await announceChange(context, whoMay(listing, 'follow'));
       }),
 
     thoughts: (context) =>

@@ -3,7 +3,7 @@ import type { Favorite } from '@open-house/contract/favorites/favorite';
 import { sql, type RawBuilder } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
-import { feedbackOf } from '../feedback/feedback-of';
+import { feedbackOf } from '../visits/feedback-of';
 import { listingCardOf } from '../listings/card';
 import type { OwnedVisit } from '../visits/owners';
 

@@ -9,7 +9,7 @@ import {
 } from '@open-house/contract/feedback/feedback';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { sellingSide, type GuardedEvent } from '../events/access';
+import { watchersOf, type GuardedEvent } from '../events/access';
 import { lockVisit } from '../visits/lock-visit';
 import { buyingSide } from '../visits/owners';
 
@@ -44,7 +44,19 @@ export function saveFeedback(
       .returningAll()
       .executeTakeFirstOrThrow();
     const { buyerId, agentId } = await buyingSide(context, visitId);
-    await announce(context, 'visits', [...sellingSide(event), buyerId, agentId]);
+    await announce(context, 'visits', [...watchersOf(event), buyerId, agentId], event.listingId);
     return saved;
   });
+}
+
+export async function moveFeedback(
+  { db }: Context,
+  fromVisitId: string,
+  toVisitId: string,
+): Promise<void> {
+  await db
+    .updateTable('feedback')
+    .set({ visitId: toVisitId })
+    .where('visitId', '=', fromVisitId)
+    .execute();
 }

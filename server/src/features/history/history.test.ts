@@ -1,6 +1,7 @@
 import { DAY, later, MINUTE } from '@open-house/contract/core/time';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { historyApi } from '@open-house/contract/history/endpoints';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { ALREADY_PUBLISHED, listingsApi } from '@open-house/contract/listings/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
@@ -80,7 +81,7 @@ test.each(['withdrawn', 'closed'])(
     );
     const home = { status, price: listing.price };
     expect((await buyer.call(historyApi.mine)).items).toMatchObject([{ listing: home }]);
-    expect(await buyer.call(listingsApi.get, at)).toMatchObject(home);
+    expect(await buyer.call(listingDetailsApi.get, at)).toMatchObject(home);
   },
 );
 

@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { nestedInstant, nestedRow } from '../../db/nested';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
-import { feedbackOf } from '../feedback/feedback-of';
+import { feedbackOf } from '../visits/feedback-of';
 import { listingBriefOf } from '../listings/brief';
 import type { OwnedVisit } from '../visits/owners';
 

@@ -2,10 +2,12 @@ import { formatSpan } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { sellingSide, type EventGrant } from '../events/access';
+import type { EventGrant } from '../events/access';
+import { setHost } from '../events/set-host';
 import { notify } from '../notifications/notify';
+import { whoMay } from '../parties/parties';
 
-/** The caller is the listing's agent, who may name a stand-in or themselves. */
+/** The caller is one of the listing's agents, who may name a stand-in or themselves. */
 export function changeHost(request: Context & EventGrant, hostId: string): Promise<void> {
   return atomically(request, async (context) => {
     const { db, event, caller } = context;
@@ -17,18 +19,7 @@ export function changeHost(request: Context & EventGrant, hostId: string): Promi
       .executeTakeFirstOrThrow();
     if (formerId === hostId) return;
 
-    await db
-      .updateTable('events')
-      .set({ hostId, handedOverAt: context.now })
-      .where('id', '=', event.id)
-      .execute();
-    if (formerId) {
-      await db
-        .insertInto('formerHosts')
-        .values({ eventId: event.id, hostId: formerId })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
+    await setHost(context, event, hostId);
 
     const tell = (agentId: string | null, title: string, route: string): Promise<unknown> =>
       notify(context, agentId === caller.id ? [] : [agentId], {
@@ -41,6 +32,11 @@ export function changeHost(request: Context & EventGrant, hostId: string): Promi
       });
     await tell(hostId, `${caller.displayName} asked you to host`, `/events/${event.id}/console`);
     await tell(formerId, "You're no longer hosting", '/agent');
-    await announce(context, 'events', [...sellingSide(event), formerId, hostId]);
+    await announce(
+      context,
+      'events',
+      [...whoMay(event, 'view'), formerId, hostId],
+      event.listingId,
+    );
   });
 }

@@ -7,7 +7,7 @@ import { defineFeature } from '../../http/feature';
 import { findAgent, loadAgentByCode } from '../agents/find-agent';
 import { eventAgent, eventHost } from '../events/access';
 import { summarize } from '../reports/summarize';
-import { attendeesInSteps, eventScopeFor } from '../visits/attendees';
+import { attendeesInBatches, viewerOf } from '../visits/attendees';
 import { attendeeColumns } from './attendee-columns';
 import { changeHost } from './change-host';
 import { removeGuest } from './remove-guest';
@@ -18,7 +18,7 @@ export const hosting = defineFeature(hostingApi, {
     async overview(context) {
       const { hostId, agentId } = context.event;
       const [figures, standIn = null] = await Promise.all([
-        summarize(context, eventScopeFor(context)),
+        summarize(context, { eventId: context.event.id }),
         hostId === agentId ? undefined : findAgent(context, hostId),
       ]);
       return { figures, standIn };
@@ -26,11 +26,11 @@ export const hosting = defineFeature(hostingApi, {
 
     async exportAttendees(context) {
       const { event } = context;
-      const scope = eventScopeFor(context);
-      const attendees = await attendeesInSteps(context, scope, 'agent', (some) => some);
+      const scope = { eventId: context.event.id };
+      const attendees = await attendeesInBatches(context, scope, viewerOf(context), (some) => some);
       return {
         name: `${event.address} attendees ${dayOf(event.start, event.timeZone)}.csv`,
-        bytes: await writeCsv(attendeeColumns(event), attendees),
+        bytes: writeCsv(attendeeColumns(event), attendees),
       };
     },
 

@@ -1,9 +1,8 @@
 import { HOUR } from '@open-house/contract/core/time';
 import { listingImportsApi } from '@open-house/contract/listing-imports/endpoints';
-import { verifiedAgent } from '../../access/roles';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { verifiedAgent } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
-import { givingWay } from '../../jobs/give-way';
 import { readAgentRegions } from '../agents/regions';
 import type { ImportRequest } from './batches';
 import { previewImport } from './preview';
@@ -21,8 +20,8 @@ async function readUpload(context: ImportRequest): Promise<ListingFile> {
 export const listingImports = defineFeature(listingImportsApi, {
   access: { verifiedAgent },
   handlers: {
-    preview: async (context) => previewImport(givingWay(context), await readUpload(context)),
-    run: async (context) => runImport(givingWay(context), await readUpload(context)),
+    preview: async (context) => previewImport(context, await readUpload(context)),
+    run: async (context) => runImport(context, await readUpload(context)),
 
     async progress({ db, caller }) {
       const running = db

@@ -2,7 +2,6 @@ import { refuseField } from '@open-house/contract/core/errors';
 import { NO_LISTING_COLUMNS } from '@open-house/contract/listing-imports/endpoints';
 import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
 import { batchesOf } from '../../jobs/batches';
-import { takeTurn } from '../../jobs/turns';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { unpack } from '../../thread/parcels';
@@ -57,7 +56,7 @@ export async function runImport(request: ImportRequest, file: ListingFile): Prom
   try {
     for (const [index, homes] of parts.entries()) {
       const share = (index + 1) / parts.length;
-      outcomes.push(...(await takeTurn(() => importPart(request, { ...file, homes }, share))));
+      outcomes.push(...(await importPart(request, { ...file, homes }, share)));
     }
     return totalOf(file, outcomes);
   } finally {

@@ -4,7 +4,7 @@ import { idsOf } from '../../db/any-of';
 import { saveRows } from '../../db/save-rows';
 import type { Context } from '../../services';
 import { createOpenHouses } from '../events/create-event';
-import { explainClash } from '../listings/save-listing';
+import { saveListingRows } from '../listings/save-listing';
 import { timeZoneOf } from '../listings/time-zone';
 import { ALL_FACTS, type Home } from './facts';
 import type { Plan } from './plan';
@@ -37,10 +37,7 @@ export async function savePlans(
       updatedAt: now,
     };
   });
-  await saveRows(context, 'listings', listings, {
-    key: 'id',
-    changing: [...ALL_FACTS, 'timeZone', 'relistedAt', 'updatedAt'],
-  }).catch(explainClash);
+  await saveListingRows(context, listings, [...ALL_FACTS, 'timeZone', 'relistedAt', 'updatedAt']);
 
   const imported = writes.map(({ id, imported, saved, openHouses }) => ({
     listingId: id,

@@ -1,17 +1,17 @@
 import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { anyOf } from '../../db/any-of';
-import { announce } from '../../live/announce';
+import { emit } from '../../domain-events';
+import { announceEach } from '../../live/announce';
 import type { Context } from '../../services';
-import { announceClosingsOf } from '../closings/guarded-closing';
-import { cancelComingFor } from '../events/cancel-for-listings';
-import { matchListings } from '../saved-searches/match';
+import { partiesOf, whoMay } from '../parties/parties';
+import { listingsChanged, listingsEnded } from './domain-events';
 import { geocodeLater } from './geocode';
 
 /** All that follows from creating or changing listings. Call it in the write's transaction. */
 export async function afterListingsChange(context: Context, listingIds: string[]): Promise<void> {
   const changed = await context.db
     .selectFrom('listings')
-    .select(['id', 'status', 'agentId', 'sellerId', 'lat', 'zip'])
+    .select(['id', 'status', 'lat', 'zip', partiesOf('listings.id').as('parties')])
     .where('id', '=', anyOf(listingIds))
     .execute();
   const ended: string[] = [];
@@ -21,10 +21,12 @@ export async function afterListingsChange(context: Context, listingIds: string[]
     else if (lat === null || zip === null) unlocated.push(id);
   }
 
-  await matchListings(context, listingIds);
-  await cancelComingFor(context, ended);
+  await emit(context, listingsChanged, { listingIds });
+  if (ended.length > 0) await emit(context, listingsEnded, { listingIds: ended });
   await geocodeLater(context, unlocated);
-  const owners = changed.flatMap(({ agentId, sellerId }) => [agentId, sellerId]);
-  await announce(context, 'listings', owners);
-  await announceClosingsOf(context, listingIds);
+  await announceEach(
+    context,
+    'listings',
+    changed.map((listing) => ({ listingId: listing.id, audience: whoMay(listing, 'view') })),
+  );
 }

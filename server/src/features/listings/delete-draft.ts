@@ -3,15 +3,17 @@ import { NOT_DELETABLE } from '@open-house/contract/listings/endpoints';
 import pg from 'pg';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { lockListing } from './lock-listing';
+import { cancelInvitations } from '../invitations/invitations';
+import { whoMay } from '../parties/parties';
+import { lockListing } from './load-listing';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Events, visits, reports and the broker's records hold their listing by a foreign key. */
 export function deleteDraft(request: Context, listingId: string): Promise<void> {
   return atomically(request, async (context) => {
-    const { status, agentId, sellerId } = await lockListing(context, listingId);
-    if (status !== 'draft') refuse(NOT_DELETABLE);
+    const listing = await lockListing(context, listingId);
+    if (listing.status !== 'draft') refuse(NOT_DELETABLE);
     try {
       await context.db.deleteFrom('listings').where('id', '=', listingId).execute();
     } catch (error) {
@@ -19,6 +21,7 @@ export function deleteDraft(request: Context, listingId: string): Promise<void> 
         refuse(NOT_DELETABLE);
       throw error;
     }
-    await announce(context, 'listings', [agentId, sellerId]);
+    await cancelInvitations(context, { subjectId: listingId });
+    await announce(context, 'listings', whoMay(listing, 'view'), listingId);
   });
 }

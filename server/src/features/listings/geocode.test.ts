@@ -1,3 +1,4 @@
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { HOME } from '../../../test/cast';
@@ -16,7 +17,7 @@ beforeAll(async () => {
 });
 afterEach(() => vi.restoreAllMocks());
 
-const reread = ({ id }) => agent.call(listingsApi.get, { listingId: id });
+const reread = ({ id }) => agent.call(listingDetailsApi.get, { listingId: id });
 const change = ({ id }, changes) => agent.call(listingsApi.update, { listingId: id, ...changes });
 
 test('a save never waits for the geocoder, which later fills the position, ZIP and zone', async () => {

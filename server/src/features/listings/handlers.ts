@@ -1,39 +1,45 @@
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { sql } from 'kysely';
-import { consumer, verifiedAgent } from '../../access/roles';
+import { consumer, consumerOrVerifiedAgent, verifiedAgent } from '../../access/roles';
 import { readPage } from '../../db/paging';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
-import { listingAgent, listingOwner, listingViewer } from './access';
+import { agentRetired } from '../agents/domain-events';
+import { invite, redeemInvitation } from '../invitations/invitations';
+import { listingsWhere } from '../parties/parties';
+import { listingAgent, listingLead } from './access';
 import { selectCards } from './card';
 import { deleteDraft } from './delete-draft';
 import { geocodeListings } from './geocode';
-import { readListingDetail } from './read-listing';
 import { createListing, updateListing } from './save-listing';
-import { acceptInvite, inviteSeller, unlinkSeller } from './seller-link';
+import { joinAsSeller, unlinkSellers } from './seller-link';
+import { withdrawListingsOf } from './status';
 
 const FINDABLE_TEXT = sql`lower(concat(address, ', ', city, ', ', state, ' ', zip, ' ', mls_number))`;
 
 export const listings = defineFeature(listingsApi, {
-  access: { verifiedAgent, listingAgent, listingViewer, listingOwner, consumer },
+  access: { verifiedAgent, listingLead, listingAgent, consumerOrVerifiedAgent, consumer },
   handlers: {
     create: (context) => createListing(context, context.caller.id, context.input),
     update: (context) => updateListing(context, context.listing.id, context.input),
     deleteDraft: (context) => deleteDraft(context, context.listing.id),
-    get: (context) => readListingDetail(context, context.listing, context.caller),
 
     mine(context) {
       const { status, matching, cursor } = context.input;
-      let own = selectCards(context).where(context.ownerColumn, '=', context.caller.id);
+      let own = selectCards(context).where(
+        'listings.id',
+        '=',
+        listingsWhere(context.caller.id, 'follow'),
+      );
       if (status) own = own.where('status', '=', status);
       if (matching) own = own.where(sql<boolean>`strpos(${FINDABLE_TEXT}, lower(${matching})) > 0`);
       return readPage(own, { by: 'createdAt', id: 'listings.id', direction: 'desc', cursor });
     },
 
-    inviteSeller: (context) => inviteSeller(context, context.listing.id),
-    acceptInvite: async (context) => ({
-      listing: await acceptInvite(context, context.caller, context.input.code),
-    }),
-    unlinkSeller: (context) => unlinkSeller(context, context.listing),
+    inviteSeller: (context) => invite(context, { kind: 'seller', subjectId: context.listing.id }),
+    acceptInvite: (context) => redeemInvitation(context, ['seller'], joinAsSeller),
+    unlinkSeller: (context) => unlinkSellers(context, context.listing.id),
   },
   jobs: [geocodeListings],
+  subscriptions: [on(agentRetired, (context, { agent }) => withdrawListingsOf(context, agent.id))],
 });

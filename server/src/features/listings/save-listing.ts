@@ -8,14 +8,16 @@ import {
 } from '@open-house/contract/listings/endpoints';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingInput } from '@open-house/contract/listings/listing-input';
-import { violates } from '../../db/database';
+import type { Insertable } from 'kysely';
+import { violates, type Tables } from '../../db/database';
 import { findCreated } from '../../db/find-created';
+import { saveRows } from '../../db/save-rows';
 import { atomically, type Context } from '../../services';
 import { readAgentRegions } from '../agents/regions';
 import { holdPhotos } from '../photos/prune';
 import { afterListingsChange } from './after-change';
 import { hasMoved } from './has-moved';
-import { lockListing } from './lock-listing';
+import { loadListing, lockListing, type GuardedListing } from './load-listing';
 import type { ListingRow } from './tables';
 import { timeZoneOf } from './time-zone';
 
@@ -31,7 +33,7 @@ async function checkRules(context: Context, home: ListingInput, saved?: ListingR
     refuseField('state', STATE_NOT_SERVED);
 }
 
-export function explainClash(error: unknown): never {
+function explainClash(error: unknown): never {
   if (violates(error, 'listings_agent_id_mls_number_key'))
     refuseField('mlsNumber', MLS_NUMBER_TAKEN);
   throw error;
@@ -53,21 +55,21 @@ export function createListing(
   request: Context,
   agentId: string,
   input: ListingInput & { id?: string },
-): Promise<ListingRow> {
+): Promise<GuardedListing> {
   return atomically(request, async (context) => {
     const { db, now } = context;
     const earlier = await findCreated(context, 'listings', input.id, { agentId });
-    if (earlier) return earlier;
+    if (earlier) return loadListing(context, earlier.id);
     await checkRules(context, input);
     const columns = await toColumns(context, input);
     const listing = await db
       .insertInto('listings')
       .values({ ...columns, timeZone: timeZoneOf(input), agentId, createdAt: now, updatedAt: now })
-      .returningAll()
+      .returning('id')
       .executeTakeFirstOrThrow()
       .catch(explainClash);
     await afterListingsChange(context, [listing.id]);
-    return listing;
+    return loadListing(context, listing.id);
   });
 }
 
@@ -75,7 +77,7 @@ export function updateListing(
   request: Context,
   listingId: string,
   input: Partial<ListingInput>,
-): Promise<ListingRow> {
+): Promise<GuardedListing> {
   return atomically(request, async (context) => {
     const { db, now } = context;
     const saved = await lockListing(context, listingId);
@@ -92,10 +94,19 @@ export function updateListing(
         updatedAt: now,
       })
       .where('id', '=', listingId)
-      .returningAll()
+      .returning('id')
       .executeTakeFirstOrThrow()
       .catch(explainClash);
     await afterListingsChange(context, [listingId]);
-    return listing;
+    return loadListing(context, listing.id);
   });
+}
+
+/** Many at once, already checked. One whose id exists takes the `changing` columns. */
+export function saveListingRows(
+  context: Context,
+  rows: Insertable<Tables['listings']>[],
+  changing: readonly (keyof ListingRow)[],
+): Promise<void> {
+  return saveRows(context, 'listings', rows, { key: 'id', changing }).catch(explainClash);
 }

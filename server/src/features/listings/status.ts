@@ -1,8 +1,9 @@
 import type { ListingStatus } from '@open-house/contract/listings/listing';
 import { idsOf } from '../../db/any-of';
+import { emit } from '../../domain-events';
 import type { Context } from '../../services';
-import { cancelComingFor } from '../events/cancel-for-listings';
 import { afterListingsChange } from './after-change';
+import { listingsEnded } from './domain-events';
 import { updateListing } from './save-listing';
 import type { ListingRow } from './tables';
 
@@ -33,5 +34,5 @@ export async function withdrawListingsOf(context: Context, agentId: string): Pro
     .where('agentId', '=', agentId)
     .where('status', '=', 'draft')
     .execute();
-  await cancelComingFor(context, idsOf(drafts));
+  await emit(context, listingsEnded, { listingIds: idsOf(drafts) });
 }

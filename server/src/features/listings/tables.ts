@@ -7,8 +7,9 @@ declare module '../../db/database' {
   interface Tables {
     listings: {
       id: Generated<string>;
+      /** The lead agent. */
       agentId: string | null;
-      sellerId: string | null;
+      teamId: string | null;
       address: string;
       city: string;
       state: string;
@@ -36,7 +37,6 @@ declare module '../../db/database' {
       createdAt: Instant;
       updatedAt: Instant;
     };
-    sellerInvites: { listingId: string; codeHash: string; expiresAt: Instant };
   }
 }
 

@@ -5,7 +5,7 @@ import { framesOf, scrubMessage } from '@open-house/contract/monitoring/scrub';
 import { sql } from 'kysely';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import type { Context } from '../../services';
-import { announceToAdmins } from '../admin/admins';
+import { announceToAdmins } from '../../access/admins';
 
 type Batch = Input<typeof monitoringApi.record>;
 

@@ -5,7 +5,6 @@ import { sql } from 'kysely';
 import { prepare } from '../../db/prepare';
 import { distinctUsers, sendEnvelopes, type Audience, type Envelope } from '../../live/announce';
 import type { Context } from '../../services';
-import { agentsInHiding } from '../safety/watch';
 import { abridge } from './abridge';
 import { enqueuePushes, type PushOptions } from './push';
 import type { NotificationRow } from './tables';
@@ -29,7 +28,7 @@ const insertNotices = prepare(
       (id, user_id, about_user_id, type, title, body, route, data, created_at, push_status)
     select notice.id, users.id, "aboutUserId", type, title, body, route, data, ${now}, case
       when (select true from silenced_kinds where user_id = users.id and kind = notice.kind)
-        or type <> 'panic' and users.id in ${agentsInHiding(now)}
+        or type <> 'panic' and exists (select from push_pauses where user_id = users.id and until > ${now})
         then 'silenced'
       when ${canPush} and (select true from push_tokens where user_id = users.id limit 1)
         then 'pending'

@@ -1,4 +1,5 @@
 import { DAY, later } from '@open-house/contract/core/time';
+import { sql, type RawBuilder } from 'kysely';
 import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
 import type { Context } from '../../services';
@@ -25,3 +26,14 @@ export const pruneNotifications: Job<unknown> = {
   schedule: '17 * * * *',
   run: (context) => drain(context, deleteBatch),
 };
+
+/** Takes the position out of every notification but those whose ids the query gives. */
+export async function forgetLocations(
+  { db }: Context,
+  keptIds: RawBuilder<unknown>,
+): Promise<void> {
+  await sql`
+    update notifications set data = data - 'location'
+    where data ? 'location' and not exists (select from (${keptIds}) kept (id) where kept.id = notifications.id)
+  `.execute(db);
+}

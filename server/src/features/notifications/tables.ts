@@ -1,3 +1,4 @@
+import type { Instant } from '@open-house/contract/core/time';
 import type { NotificationKind } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import type { Generated, Selectable } from 'kysely';
@@ -16,6 +17,7 @@ declare module '../../db/database' {
       pushedTo: Generated<string[]>;
     };
     pushTokens: { token: string; sessionId: string; userId: string };
+    pushPauses: { causeId: string; userId: string; until: Instant };
     silencedKinds: { userId: string; kind: NotificationKind };
   }
 }

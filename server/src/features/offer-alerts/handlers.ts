@@ -17,7 +17,7 @@ import { defineFeature } from '../../http/feature';
 import { enqueue } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
 import { listingAgent, type ListingGrant } from '../listings/access';
-import { lockListing } from '../listings/lock-listing';
+import { lockListing } from '../listings/load-listing';
 import { setListingStatus } from '../listings/status';
 import { isInScope } from '../visits/attendees';
 import { alertDelivery, alertFanOut } from './fan-out';

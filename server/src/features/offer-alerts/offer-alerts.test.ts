@@ -3,6 +3,7 @@ import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { clientsApi } from '@open-house/contract/clients/endpoints';
 import { DAY, later } from '@open-house/contract/core/time';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { NOT_TAKING_OFFERS, TOO_MANY_ALERTS } from '@open-house/contract/offer-alerts/offer-alert';
@@ -55,7 +56,7 @@ test('each visitor and each present agent is told once, and the home goes under 
   expect(await noticesOf(server, twice, 'offer_alert')).toMatchObject([
     { body: MESSAGE, route: `/listings/${listing.id}`, data: { listingId: listing.id } },
   ]);
-  expect(await atListing(listingsApi.get)).toMatchObject({ status: 'under_offer' });
+  expect(await atListing(listingDetailsApi.get)).toMatchObject({ status: 'under_offer' });
   expect((await atListing(offerAlertsApi.sent)).items).toMatchObject([{ id: offerAlertId }]);
 });
 
@@ -106,7 +107,7 @@ test("nothing is sent without the seller's approval, or for a home off the marke
       fields: { sellerApproved: expect.stringContaining("seller's approval") },
     });
   }
-  expect(await atListing(listingsApi.get)).toMatchObject({ status: 'active' });
+  expect(await atListing(listingDetailsApi.get)).toMatchObject({ status: 'active' });
   await atListing(listingsApi.update, { status: 'withdrawn' });
   await expectRefusal(send(), NOT_TAKING_OFFERS);
   expect(await timesTold(buyer)).toEqual([0]);

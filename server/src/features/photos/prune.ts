@@ -52,3 +52,8 @@ export const prunePhotos: Job<unknown> = {
   schedule: '17 * * * *',
   run: (context) => drain(context, reviewBatch),
 };
+
+/** The next pruning takes it, unless something else shows it too. */
+export async function releasePhoto({ db, now }: Context, photoId: string | null): Promise<void> {
+  await db.updateTable('photos').set({ reviewAt: now }).where('id', '=', photoId).execute();
+}

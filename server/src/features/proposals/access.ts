@@ -1,33 +1,31 @@
-import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import type { Right } from '@open-house/contract/parties/parts';
+import { signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import { listingViewer, type ListingGrant } from '../listings/access';
+import { loadListing } from '../listings/load-listing';
+import { requireRight } from '../parties/parties';
 import type { ProposalRow } from './tables';
 
 export interface ProposalGrant extends SignedIn {
   proposal: ProposalRow;
 }
 
-async function grantProposal(
-  request: AccessRequest,
-  { caller }: SignedIn,
-  part: 'listingAgentId' | 'sellerId',
-): Promise<ProposalGrant> {
-  const [proposal = refuse(NOT_FOUND)] = await request.db
-    .selectFrom('openHouseProposals')
-    .selectAll()
-    .where('id', '=', param(request, 'proposalId'))
-    .execute();
-  return proposal[part] === caller.id ? { caller, proposal } : refuse(NOT_ALLOWED);
+function proposalRight(right: Right): (request: AccessRequest) => Promise<ProposalGrant> {
+  return async (request) => {
+    const { caller } = signedIn(request);
+    const [proposal = refuse(NOT_FOUND)] = await request.db
+      .selectFrom('openHouseProposals')
+      .selectAll()
+      .where('id', '=', param(request, 'proposalId'))
+      .execute();
+    requireRight(request, await loadListing(request, proposal.listingId), right);
+    return { caller, proposal };
+  };
 }
 
-export function proposalAgent(request: AccessRequest): Promise<ProposalGrant> {
-  return grantProposal(request, verifiedAgent(request), 'listingAgentId');
-}
-
-export function proposer(request: AccessRequest): Promise<ProposalGrant> {
-  return grantProposal(request, signedIn(request), 'sellerId');
-}
+export const proposalAgent = proposalRight('prepare');
+export const proposer = proposalRight('sell');
 
 /** Blocked times hint at a household's comings and goings, so they need an account. */
 export async function signedInViewer(request: AccessRequest): Promise<ListingGrant> {

@@ -10,6 +10,7 @@ import { createEvent } from '../events/create-event';
 import { changeSchedule, type Scheduling } from '../events/schedule';
 import { listingBriefOf } from '../listings/brief';
 import { notifyEach } from '../notifications/notify';
+import { partiesOf, whoMay } from '../parties/parties';
 import type { ProposalGrant } from './access';
 import { readProposal } from './read-proposals';
 
@@ -29,6 +30,7 @@ async function recordAnswer(
     .where('status', '=', 'proposed')
     .returningAll()
     .returning(listingBriefOf('openHouseProposals.listingId').as('listing'))
+    .returning(partiesOf('openHouseProposals.listingId').as('parties'))
     .execute();
   await notifyEach(
     context,
@@ -41,7 +43,7 @@ async function recordAnswer(
       data: { listingId: listing.id, eventId: eventId ?? undefined },
     })),
   );
-  const parties = answered.flatMap(({ sellerId, listingAgentId }) => [sellerId, listingAgentId]);
+  const parties = answered.flatMap((proposal) => whoMay(proposal, 'view'));
   await announce(context, 'requests', parties);
   return answered.length;
 }
@@ -61,7 +63,7 @@ export function answerProposal<C extends Context & ProposalGrant>(
 export async function publishProposed(context: Scheduling & ProposalGrant): Promise<Answer> {
   const { proposal, listing } = context;
   const event = await createEvent(context, { ...proposal, type: 'open_house' });
-  await announce(context, 'events', [listing.agentId, listing.sellerId]);
+  await announce(context, 'events', whoMay(listing, 'view'), listing.id);
   return { status: 'accepted', eventId: event.id };
 }
 

@@ -11,6 +11,7 @@ import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { overlapping, type Scheduling } from '../events/schedule';
 import { notify } from '../notifications/notify';
+import { partOf, whoAnswers, whoMay } from '../parties/parties';
 
 export function comingBlockedTimes({
   db,
@@ -55,8 +56,8 @@ export async function blockTime(
     .values({ ...span, listingId: listing.id })
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (covered && caller.id !== listing.agentId) {
-    await notify(context, [listing.agentId], {
+  if (covered && partOf(listing, caller, 'sell')) {
+    await notify(context, whoAnswers(listing), {
       type: 'proposal_received',
       title: 'Your seller blocked a time that has an event',
       body: placeAndTime(listing, span),
@@ -64,7 +65,7 @@ export async function blockTime(
       data: { listingId: listing.id, eventId: covered.id },
     });
   }
-  await announce(context, 'requests', [listing.agentId, listing.sellerId]);
+  await announce(context, 'requests', whoMay(listing, 'view'), listing.id);
   return { ...blocked, coversEvent };
 }
 
@@ -75,5 +76,5 @@ export async function unblockTime(context: Scheduling, blockedTimeId: string): P
     .where('id', '=', blockedTimeId)
     .where('listingId', '=', listing.id)
     .execute();
-  await announce(context, 'requests', [listing.agentId, listing.sellerId]);
+  await announce(context, 'requests', whoMay(listing, 'view'), listing.id);
 }

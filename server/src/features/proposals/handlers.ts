@@ -1,10 +1,12 @@
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { verifiedAgent } from '../../access/roles';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { changeSchedule } from '../events/schedule';
 import { listingSeller, listingSide } from '../listings/access';
+import { listingsEnded } from '../listings/domain-events';
 import { proposalAgent, proposer, signedInViewer } from './access';
-import { answerProposal, publishProposed } from './answer-proposals';
+import { answerProposal, declineProposalsFor, publishProposed } from './answer-proposals';
 import { blockTime, comingBlockedTimes, unblockTime } from './blocked-times';
 import { propose, withdrawProposal } from './propose';
 import { pageOfOwnProposals, pageOfWaitingProposals, readProposal } from './read-proposals';
@@ -36,4 +38,7 @@ export const proposals = defineFeature(proposalsApi, {
         unblockTime(context, context.params.blockedTimeId),
       ),
   },
+  subscriptions: [
+    on(listingsEnded, (context, { listingIds }) => declineProposalsFor(context, listingIds)),
+  ],
 });

@@ -12,6 +12,7 @@ import type { SignedIn } from '../../access/roles';
 import { announce } from '../../live/announce';
 import { refuseIfOffMarket, type Scheduling } from '../events/schedule';
 import { notify } from '../notifications/notify';
+import { whoAnswers, whoMay } from '../parties/parties';
 import type { ProposalGrant } from './access';
 
 /** Gives the proposal's id. The same proposal again gives the first, and tells nobody twice. */
@@ -40,31 +41,31 @@ export async function propose(
     .values({
       ...span,
       listingId: listing.id,
-      listingAgentId: listing.agentId,
+
       sellerId: caller.id,
       note,
       createdAt: now,
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await notify(context, [listing.agentId], {
+  await notify(context, whoAnswers(listing), {
     type: 'proposal_received',
     title: 'Your seller proposed an open house',
     body: placeAndTime(listing, span),
     route: '/agent/requests',
     data: { listingId: listing.id },
   });
-  await announce(context, 'requests', [listing.agentId, caller.id]);
+  await announce(context, 'requests', whoMay(listing, 'view'), listing.id);
   return id;
 }
 
 export async function withdrawProposal(context: Scheduling & ProposalGrant): Promise<void> {
-  const { id, listingAgentId, sellerId } = context.proposal;
+  const { id, listingId } = context.proposal;
   const { numDeletedRows } = await context.db
     .deleteFrom('openHouseProposals')
     .where('id', '=', id)
     .where('status', '=', 'proposed')
     .executeTakeFirstOrThrow();
   if (!numDeletedRows) refuse(PROPOSAL_ANSWERED);
-  await announce(context, 'requests', [listingAgentId, sellerId]);
+  await announce(context, 'requests', whoMay(context.listing, 'view'), listingId);
 }

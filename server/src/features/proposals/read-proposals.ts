@@ -5,6 +5,7 @@ import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import type { ListingGrant } from '../listings/access';
 import { listingBriefOf } from '../listings/brief';
+import { listingsWhere } from '../parties/parties';
 
 function selectProposals({ db }: Context) {
   return db
@@ -25,12 +26,13 @@ export function pageOfOwnProposals(
   context: Context & ListingGrant,
   cursor?: string | null,
 ): Promise<Page<Proposal>> {
-  return readPage(
-    selectProposals(context)
-      .where('listingId', '=', context.listing.id)
-      .where('sellerId', '=', context.caller.id),
-    { by: 'proposal.createdAt', id: 'proposal.id', direction: 'desc', cursor, size: 5 },
-  );
+  return readPage(selectProposals(context).where('listingId', '=', context.listing.id), {
+    by: 'proposal.createdAt',
+    id: 'proposal.id',
+    direction: 'desc',
+    cursor,
+    size: 5,
+  });
 }
 
 export function pageOfWaitingProposals(
@@ -39,7 +41,7 @@ export function pageOfWaitingProposals(
 ): Promise<Page<Proposal>> {
   return readPage(
     selectProposals(context)
-      .where('listingAgentId', '=', context.caller.id)
+      .where('listingId', '=', listingsWhere(context.caller.id, 'prepare'))
       .where('status', '=', 'proposed'),
     { by: 'proposal.start', id: 'proposal.id', direction: 'asc', cursor },
   );

@@ -9,7 +9,7 @@ declare module '../../db/database' {
     openHouseProposals: Span & {
       id: Generated<string>;
       listingId: string;
-      listingAgentId: string | null;
+
       sellerId: string;
       note: string;
       status: Generated<ProposalStatus>;

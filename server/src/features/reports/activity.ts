@@ -4,6 +4,7 @@ import { sql, type InferResult } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
+import { listingsWhere } from '../parties/parties';
 import { ALL_TIME, tallyOfListing, toFigures, type TimeRange } from './figures';
 
 const ON_THE_MARKET_FIRST = sql`
@@ -38,12 +39,15 @@ export async function readDashboard(
   sellerId: string,
   cursor?: string | null,
 ): Promise<Page<Activity>> {
-  const page = await readPage(selectActivity(context, ALL_TIME).where('sellerId', '=', sellerId), {
-    by: ON_THE_MARKET_FIRST,
-    id: 'listings.id',
-    direction: 'asc',
-    cursor,
-    size: 6,
-  });
+  const page = await readPage(
+    selectActivity(context, ALL_TIME).where('listings.id', '=', listingsWhere(sellerId, 'sell')),
+    {
+      by: ON_THE_MARKET_FIRST,
+      id: 'listings.id',
+      direction: 'asc',
+      cursor,
+      size: 6,
+    },
+  );
   return { ...page, items: page.items.map(toActivity) };
 }

@@ -6,6 +6,8 @@ import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import type { ListingGrant } from '../listings/access';
+import type { Viewer } from '../visits/attendees';
+import { reportViewerOf } from './access';
 import { readActivity } from './activity';
 import type { TimeRange } from './figures';
 import { readVisitors, type Keep, type Visitors } from './read-visitors';
@@ -29,6 +31,7 @@ export function rangeOf({ from, to }: Period, timeZone: string): TimeRange {
 export function draftReport<Kept>(
   request: DraftRequest,
   keep: Keep<Kept>,
+  viewer: Viewer = reportViewerOf(request),
 ): Promise<ReportContent & Visitors<Kept>> {
   const { id: listingId, agentId, timeZone } = request.listing;
   const period = periodOf(request);
@@ -41,7 +44,7 @@ export function draftReport<Kept>(
       ...period,
       listing,
       summary,
-      ...(await readVisitors(context, { listingId, ...range }, keep)),
+      ...(await readVisitors(context, { listingId, ...range }, viewer, keep)),
       agent: await findAgent(context, agentId),
       note: request.input.note ?? '',
     };

@@ -1,12 +1,12 @@
 import { HOUR } from '@open-house/contract/core/time';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
-import { consumer } from '../../access/roles';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { consumer } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
 import { pack } from '../../thread/parcels';
 import { listingAgent, listingSide } from '../listings/access';
 import { pageOfAttendees } from '../visits/attendees';
-import { reportReader } from './access';
+import { reportReader, reportViewerOf } from './access';
 import { readActivity, readDashboard } from './activity';
 import { draftReport, periodOf, rangeOf } from './draft';
 import { printReport } from './pdf/print-report';
@@ -32,7 +32,7 @@ export const reports = defineFeature(reportsApi, {
     previewVisitors(context) {
       const { listing, input } = context;
       const scope = { listingId: listing.id, ...rangeOf(periodOf(context), listing.timeZone) };
-      return pageOfAttendees(context, scope, 'seller', input.cursor);
+      return pageOfAttendees(context, scope, reportViewerOf(context), input.cursor);
     },
 
     async previewPdf(context) {

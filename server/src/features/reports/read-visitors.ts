@@ -1,7 +1,7 @@
 import type { BuyersAgent } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../services';
-import { attendeesInSteps, type VisitScope } from '../visits/attendees';
+import { attendeesInBatches, type Viewer, type VisitScope } from '../visits/attendees';
 import { BuyersAgents } from './buyers-agents';
 
 /** What to keep of each few visitors. Thousands kept whole would slow every other request. */
@@ -16,15 +16,15 @@ export interface Visitors<Kept> {
 
 type Narrow = (context: Context, visitors: Attendee[]) => Promise<Attendee[]> | Attendee[];
 
-/** As the seller sees them, whoever is asking. */
 export async function readVisitors<Kept>(
   request: Context,
   scope: VisitScope,
+  viewer: Viewer,
   keep: Keep<Kept>,
   narrow: Narrow = (_, everyone) => everyone,
 ): Promise<Visitors<Kept>> {
   const agents = new BuyersAgents();
-  const visitors = await attendeesInSteps(request, scope, 'seller', async (some, context) => {
+  const visitors = await attendeesInBatches(request, scope, viewer, async (some, context) => {
     const included = await narrow(context, some);
     agents.count(included);
     return [keep(included)];

@@ -3,10 +3,11 @@ import { countOf, dotted } from '@open-house/contract/core/words';
 import { formatPeriod, NO_SELLER, type Report } from '@open-house/contract/reports/report';
 import { sql } from 'kysely';
 import { findCreated } from '../../db/find-created';
-import { givingWay } from '../../jobs/give-way';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
+import { whoMay } from '../parties/parties';
+import { SELLERS } from '../visits/attendees';
 import { draftReport, type DraftRequest } from './draft';
 import { keepNothing, type Keep } from './read-visitors';
 import { readSentReport } from './sent-reports';
@@ -29,14 +30,14 @@ export async function sendReport(
 ): Promise<Report> {
   const { id: listingId, agentId, sellerId } = request.listing;
   if (!sellerId) refuse(NO_SELLER);
-  const draft = await draftReport(request, toFrozenJson);
+  const draft = await draftReport(request, toFrozenJson, SELLERS);
   const { from, to, note, summary, listing } = draft;
 
-  return atomically(givingWay(request), async (context) => {
+  return atomically(request, async (context) => {
     const earlier = await findCreated(context, 'reports', context.input.id, { listingId });
     if (earlier) return readSentReport({ ...context, report: earlier }, keepNothing);
     const sent = { id: context.input.id, listingId, agentId, sellerId, sentAt: context.now };
-    const { id } = await context.db
+    const report = await context.db
       .insertInto('reports')
       .values({
         ...sent,
@@ -47,17 +48,18 @@ export async function sendReport(
         price: listing.price,
         timeZone: listing.timeZone,
       })
-      .returning('id')
+      .returningAll()
       .executeTakeFirstOrThrow();
+    const { id } = report;
     for (const some of draft.visitors) await freezeVisits(context, id, some);
-    await notify(context, [sellerId], {
+    await notify(context, whoMay(request.listing, 'sell'), {
       type: 'report_ready',
       title: `Your report on ${listing.address} is ready`,
       body: dotted(formatPeriod(draft), countOf(summary.visits, 'visit')),
       route: `/reports/${id}`,
       data: { listingId },
     });
-    await announce(context, 'reports', [agentId, sellerId]);
-    return { ...draft, ...sent, id };
+    await announce(context, 'reports', whoMay(request.listing, 'follow'), listingId);
+    return readSentReport({ ...context, report }, keepNothing);
   });
 }

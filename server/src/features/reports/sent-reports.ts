@@ -7,8 +7,9 @@ import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import { listingBriefOf } from '../listings/brief';
+import { listingsWhere } from '../parties/parties';
 import { pageOfAttendees, type VisitScope } from '../visits/attendees';
-import type { ReportGrant } from './access';
+import { isForSeller, reportViewerOf, type ReportGrant } from './access';
 import { rangeOf } from './draft';
 import { readVisitors, type Keep, type Visitors } from './read-visitors';
 
@@ -42,8 +43,12 @@ export async function readSentReport<Kept>(
   keep: Keep<Kept>,
 ): Promise<Report & Visitors<Kept>> {
   const { report, listing } = request;
-  const visitors = await readVisitors(request, scopeOf(request), keep, (context, some) =>
-    asSent(context, report.id, some),
+  const visitors = await readVisitors(
+    request,
+    scopeOf(request),
+    reportViewerOf(request),
+    keep,
+    (context, some) => asSent(context, report.id, some),
   );
   return {
     ...report,
@@ -57,7 +62,12 @@ export async function pageOfSentVisitors(
   context: ReportRequest,
   cursor?: string | null,
 ): Promise<Page<Attendee>> {
-  const { items, nextCursor } = await pageOfAttendees(context, scopeOf(context), 'seller', cursor);
+  const { items, nextCursor } = await pageOfAttendees(
+    context,
+    scopeOf(context),
+    reportViewerOf(context),
+    cursor,
+  );
   const visitors = await asSent(context, context.report.id, items);
   // A whole page of visitors can have come after the report was sent.
   if (visitors.length === 0 && nextCursor) return pageOfSentVisitors(context, nextCursor);
@@ -71,14 +81,14 @@ export function pageOfReports(
 ): Promise<Page<ReportCard>> {
   const reports = db
     .selectFrom('reports')
-    .innerJoin('listings', 'listings.id', 'reports.listingId')
+
     .selectAll('reports')
     .select(listingBriefOf('reports.listingId').as('listing'));
   const theirs =
     'listingId' in whose
       ? reports.where('listingId', '=', whose.listingId)
       : reports
-          .where('reports.sellerId', '=', whose.sellerId)
-          .where('listings.sellerId', '=', whose.sellerId);
+          .where('listingId', '=', listingsWhere(whose.sellerId, 'sell'))
+          .where(isForSeller(whose.sellerId));
   return readPage(theirs, { by: 'reports.sentAt', id: 'reports.id', direction: 'desc', cursor });
 }

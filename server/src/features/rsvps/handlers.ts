@@ -1,7 +1,7 @@
 import { refuse } from '@open-house/contract/core/errors';
+import { closedRefusal } from '@open-house/contract/events/event-rules';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { BY_REQUEST_ONLY, rsvpRefusal } from '@open-house/contract/rsvps/rsvp-rules';
-import { closedRefusal } from '@open-house/contract/events/event-rules';
 import { sql } from 'kysely';
 import { consumer } from '../../access/roles';
 import type { AccessRequest } from '../../access/rule';
@@ -9,9 +9,11 @@ import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
-import { eventViewer, sellingSide, type EventGrant } from '../events/access';
+import { eventViewer, type EventGrant } from '../events/access';
 import { lockEvent } from '../events/change-event';
 import { hasRsvpFrom, isComing, pageOfEvents } from '../events/read-events';
+import { whoMay } from '../parties/parties';
+import { readSellingSide } from '../parties/selling-side';
 import { storeRsvp } from './store-rsvp';
 
 async function eventGuest(request: AccessRequest): Promise<EventGrant> {
@@ -22,10 +24,15 @@ async function eventGuest(request: AccessRequest): Promise<EventGrant> {
 async function answer(context: Context & EventGrant, isGoing: boolean): Promise<void> {
   const { event, caller } = context;
   await storeRsvp(context, { eventId: event.id, buyerId: caller.id, cancelled: !isGoing });
-  await announce(context, 'events', [...sellingSide(event), caller.id]);
+  await announce(
+    context,
+    'events',
+    [event.hostId, ...whoMay(event, 'view'), caller.id],
+    event.listingId,
+  );
   // To the buyer's own agent as host, even a hint would say that a client is behind the count.
   const agentId = (await findBuyerProfile(context, caller.id))?.agentId;
-  if (agentId && !sellingSide(event).includes(agentId))
+  if (agentId && !(await readSellingSide(context, event.listingId)).includes(agentId))
     await announce(context, 'clients', [agentId]);
 }
 

@@ -26,7 +26,9 @@ test('an RSVP counts once, and the selling side sees the count change but not wh
   const live = await openLive(server, seller);
   await rsvp(buyer);
   await rsvp(buyer);
-  await expect.poll(() => live.messages).toContainEqual({ type: 'changed', topic: 'events' });
+  await expect
+    .poll(() => live.messages)
+    .toContainEqual({ type: 'changed', topic: 'events', id: expect.any(String) });
   live.close();
 
   expect((await buyer.call(rsvpsApi.mine)).items).toMatchObject([{ id: eventId, hasRsvp: true }]);

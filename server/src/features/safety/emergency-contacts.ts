@@ -4,8 +4,8 @@ import { CONTACTS_FULL, TOO_MANY_NUMBERS } from '@open-house/contract/safety/end
 import { MAX_EMERGENCY_CONTACTS, type EmergencyContact } from '@open-house/contract/safety/plan';
 import { sql } from 'kysely';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { lockUser } from '../../access/users';
 import { atomically, type Context } from '../../services';
-import { lockUser } from '../accounts/users';
 
 // Adding a number tells whether it can get a push, so nobody may try many.
 const NEW_NUMBERS: RateLimit = { name: 'emergency-contact', tries: 12, per: 7 * DAY };

@@ -68,4 +68,5 @@ export const safety = defineFeature(safetyApi, {
   },
   jobs: [safetySweep],
   pages: definePages(alertPage),
+  urgent: ['raiseAlert', 'saySafe', 'reportPoint', 'alert'],
 });

@@ -4,6 +4,7 @@ import type { Point } from '@open-house/contract/safety/whereabouts';
 import { sql } from 'kysely';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import { forgetLocations } from '../notifications/prune';
 import { isHosting, isOpenAlert, isWatched } from './watch';
 
 /** False when a newer point is already kept. */
@@ -51,16 +52,14 @@ export function reportPoint(
 }
 
 /** Deletes the points of those no longer watched over, and the copies that their pushes held. */
-export async function forgetPoints({ db, now }: Context, onlyAgentId?: string): Promise<void> {
+export async function forgetPoints(context: Context, onlyAgentId?: string): Promise<void> {
+  const { db, now } = context;
   const unwatched = db
     .deleteFrom('agentPoints')
     .where((eb) => eb.not(isWatched(eb.ref('agentPoints.agentId'), now)));
   await (onlyAgentId ? unwatched.where('agentId', '=', onlyAgentId) : unwatched).execute();
-  await sql`
-    update notifications set data = data - 'location'
-    where data ? 'location' and not exists (
-      select from alert_recipients join alerts on alerts.id = alert_id
-      where notification_id = notifications.id and ${isOpenAlert(now)}
-    )
-  `.execute(db);
+  await forgetLocations(
+    context,
+    sql`select notification_id from alert_recipients join alerts on alerts.id = alert_id where ${isOpenAlert(now)}`,
+  );
 }

@@ -12,6 +12,8 @@ import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { findEvent } from '../events/access';
 import { notify, type Notice } from '../notifications/notify';
+import { pausePushes } from '../notifications/push-pauses';
+import { whoMay } from '../parties/parties';
 import { readContacts, type ReachableContact } from './emergency-contacts';
 import { keepPoint } from './points';
 import { findSharedAlert } from './shared-alert';
@@ -45,13 +47,17 @@ function noticeOf(alert: SharedAlert, eventId: string | null): Notice {
 /** Stores the alert and tells the contacts, unless it is already over. Gives those contacts. */
 export async function raiseAlert(context: Context, fired: NewAlert): Promise<ReachableContact[]> {
   const { id: alertId, agentId, eventId } = fired;
+  const expiresAt = later(fired.firedAt, ALERT_LIFETIME);
   const inserted = await context.db
     .insertInto('alerts')
-    .values({ ...fired, expiresAt: later(fired.firedAt, ALERT_LIFETIME) })
+    .values({ ...fired, expiresAt })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
   const alert = inserted && (await findSharedAlert(context, 'id', alertId));
+  // They may be hiding.
+  if (alert?.kind === 'panic' && !alert.clearedAt)
+    await pausePushes(context, { causeId: alertId, userId: agentId, until: expiresAt });
   const contacts = await readContacts(context, agentId);
   if (!alert || alert.clearedAt || contacts.length === 0) return [];
 
@@ -73,7 +79,7 @@ async function ownEventId(
   eventId: string,
 ): Promise<string | null> {
   const event = await findEvent(context, eventId);
-  return event && [event.hostId, event.agentId].includes(agentId) ? eventId : null;
+  return event && [event.hostId, ...whoMay(event, 'view')].includes(agentId) ? eventId : null;
 }
 
 export async function raiseFromPhone(

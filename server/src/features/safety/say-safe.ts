@@ -2,9 +2,11 @@ import type { Instant } from '@open-house/contract/core/time';
 import { alertWords } from '@open-house/contract/safety/alert';
 import { sql } from 'kysely';
 import type { SignedIn } from '../../access/roles';
+import { anyOf, idsOf } from '../../db/any-of';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notifyEach } from '../notifications/notify';
+import { resumePushes } from '../notifications/push-pauses';
 import { isOpenAlert, openTimers } from './watch';
 
 interface Saying {
@@ -31,23 +33,25 @@ async function answerTimers(
 
 /** Gives each account that was alerted, with the newest alert that it got. */
 async function clearAlerts(
-  { db, now, caller }: Context & SignedIn,
+  context: Context & SignedIn,
   { saidAt, alertId = null, eventId = null }: Saying,
 ): Promise<{ userId: string; alertId: string }[]> {
-  const { rows } = await sql<{ userId: string; alertId: string }>`
-    with cleared as (
-      update alerts set cleared_at = ${now}
-      where agent_id = ${caller.id} and ${isOpenAlert(now)} and (
-        id = ${alertId} or fired_at <= ${saidAt} or kind = 'timer' and (
-          event_id = ${eventId} or (select "end" from events where id = event_id) <= ${saidAt}
-        )
+  const { db, now, caller } = context;
+  const { rows: cleared } = await sql<{ id: string }>`
+    update alerts set cleared_at = ${now}
+    where agent_id = ${caller.id} and ${isOpenAlert(now)} and (
+      id = ${alertId} or fired_at <= ${saidAt}
+      or kind = 'timer' and (
+        event_id = ${eventId} or (select "end" from events where id = event_id) <= ${saidAt}
       )
-      returning id, fired_at
     )
+    returning id
+  `.execute(db);
+  await resumePushes(context, idsOf(cleared));
+  const { rows } = await sql<{ userId: string; alertId: string }>`
     select distinct on (user_id) user_id, alert_id
-    from cleared join alert_recipients on alert_id = cleared.id
-    where user_id is not null
-    order by user_id, fired_at desc
+    from alerts join alert_recipients on alert_id = alerts.id
+    where alerts.id = ${anyOf(idsOf(cleared))} and user_id is not null order by user_id, fired_at desc
   `.execute(db);
   return rows;
 }

@@ -1,6 +1,8 @@
 import { later } from '@open-house/contract/core/time';
+import { idsOf } from '../../db/any-of';
 import type { Job } from '../../jobs/job';
 import { atomically } from '../../services';
+import { resumePushes } from '../notifications/push-pauses';
 import { forgetPoints } from './points';
 import { alertForSilentAgents, remindOverdueAgents } from './timer';
 import { TIMER_LIFETIME } from './watch';
@@ -15,7 +17,12 @@ export const safetySweep: Job<unknown> = {
     await alertForSilentAgents(context);
     await atomically(context, remindOverdueAgents);
     await forgetPoints(context);
-    await db.deleteFrom('alerts').where('expiresAt', '<=', now).execute();
+    const expired = await db
+      .deleteFrom('alerts')
+      .where('expiresAt', '<=', now)
+      .returning('id')
+      .execute();
+    await resumePushes(context, idsOf(expired));
     await db
       .deleteFrom('timerChecks')
       .where('eventEnd', '<', later(now, -TIMER_LIFETIME))

@@ -43,11 +43,6 @@ export function isOpenAlert(now: Instant): RawBuilder<boolean> {
   return sql`(alerts.kind <> 'test' and alerts.cleared_at is null and alerts.expires_at > ${now})`;
 }
 
-/** Those whose panic alert is open. They may be hiding, so their phones must not be made to sound. */
-export function agentsInHiding(now: Instant): RawBuilder<string> {
-  return sql`(select agent_id from alerts where alerts.kind = 'panic' and ${isOpenAlert(now)})`;
-}
-
 export function isHosting(agentId: AgentId, now: Instant): RawBuilder<boolean> {
   return sql`exists (
     select from events where host_id = ${agentId} and cancelled_at is null

@@ -6,14 +6,16 @@ import {
 } from '@open-house/contract/saved-searches/saved-search';
 import { sql } from 'kysely';
 import { consumer } from '../../access/roles';
+import { lockUser } from '../../access/users';
 import { readPage } from '../../db/paging';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
-import { lockUser } from '../accounts/users';
+import { listingsChanged } from '../listings/domain-events';
 import { searchOwner } from './access';
 import { digestSweep } from './digests';
-import { matchDelivery, searchMatching } from './match';
+import { matchDelivery, matchListings, searchMatching } from './match';
 
 const SAME_SEARCH = sql`buyer_id, city_key, state, zip, min_price, max_price, min_beds, min_baths, type`;
 
@@ -66,4 +68,7 @@ export const savedSearches = defineFeature(savedSearchesApi, {
       }),
   },
   jobs: [searchMatching, matchDelivery, digestSweep],
+  subscriptions: [
+    on(listingsChanged, (context, { listingIds }) => matchListings(context, listingIds)),
+  ],
 });

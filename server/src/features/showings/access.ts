@@ -1,22 +1,12 @@
-import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
-import { consumer, signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
+import { signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
-import { buyersAgent } from '../clients/access';
-import { listingViewer, type ListingGrant } from '../listings/access';
+import { buyersAgent } from '../buyers/access';
+import { listingViewer, type ShopperGrant } from '../listings/access';
+import { requireRight } from '../parties/parties';
 import { loadRequest, type GuardedRequest } from './read-requests';
-
-export interface ShopperGrant extends ListingGrant {
-  buyerId: string;
-}
 
 export interface RequestGrant extends SignedIn {
   showingRequest: GuardedRequest;
-}
-
-/** A buyer who can see the home. */
-export async function shopper(request: AccessRequest): Promise<ShopperGrant> {
-  const { caller } = consumer(request);
-  return { ...(await listingViewer(request)), caller, buyerId: caller.id };
 }
 
 /** That buyer's agent, acting for them. */
@@ -25,19 +15,24 @@ export async function shoppersAgent(request: AccessRequest): Promise<ShopperGran
   return { ...(await listingViewer(request)), caller, buyerId: param(request, 'buyerId') };
 }
 
-/** Lets in the request's buyer, if listed, and its listed agents while they are verified. */
-function oneOf(
-  ...parties: ('buyerId' | 'buyerAgentId' | 'listingAgentId')[]
+/** Lets in the request's buyer and their agent, those who answer for the listing, or both. */
+function sides(
+  ...allowed: ('buying' | 'listing')[]
 ): (request: AccessRequest) => Promise<RequestGrant> {
   return async (request) => {
     const { caller } = signedIn(request);
     const showingRequest = await loadRequest(request, param(request, 'requestId'));
-    const party = parties.find((name) => showingRequest[name] === caller.id) ?? refuse(NOT_ALLOWED);
-    if (party !== 'buyerId') verifiedAgent(request);
+    const isBuying = [showingRequest.buyerId, showingRequest.buyerAgentId].includes(caller.id);
+    if (!(isBuying && allowed.includes('buying')))
+      requireRight(
+        request,
+        allowed.includes('listing') ? showingRequest : { parties: [] },
+        'prepare',
+      );
     return { caller, showingRequest };
   };
 }
 
-export const requester = oneOf('buyerId', 'buyerAgentId');
-export const requestAgent = oneOf('listingAgentId');
-export const requestParty = oneOf('buyerId', 'buyerAgentId', 'listingAgentId');
+export const requester = sides('buying');
+export const requestAgent = sides('listing');
+export const requestParty = sides('buying', 'listing');

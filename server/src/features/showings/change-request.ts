@@ -34,7 +34,7 @@ export function changeRequest<Given>(
         .where('id', '=', id)
         .execute();
       const request = await loadRequest(context, id);
-      await tellParties(context, [{ request, actorId: caller.id, news }]);
+      await tellParties(context, [{ request, news }]);
       return shownTo(caller, request);
     });
 }

@@ -1,11 +1,18 @@
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { verifiedAgent } from '../../access/roles';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
-import { requestAgent, requester, requestParty, shopper, shoppersAgent } from './access';
+import { accountDeleted } from '../accounts/domain-events';
+import { eventsCancelled } from '../events/domain-events';
+import { shopper } from '../listings/access';
+import { listingsEnded } from '../listings/domain-events';
+import { requestAgent, requester, requestParty, shoppersAgent } from './access';
 import { changeRequest } from './change-request';
+import { cancelRequestsFor, declineRequestsFor } from './end-requests';
 import { pageOfInbox, shownTo } from './read-requests';
 import { requestShowing } from './request-showing';
 import { accept, confirm, decline, suggest, withdraw } from './steps';
+import { withdrawRequestsOf } from './withdraw-for-buyer';
 
 export const showings = defineFeature(showingsApi, {
   access: { shopper, shoppersAgent, verifiedAgent, requestParty, requestAgent, requester },
@@ -22,4 +29,9 @@ export const showings = defineFeature(showingsApi, {
     accept: changeRequest(accept),
     withdraw: changeRequest(withdraw),
   },
+  subscriptions: [
+    on(listingsEnded, (context, { listingIds }) => declineRequestsFor(context, listingIds)),
+    on(eventsCancelled, (context, { eventIds }) => cancelRequestsFor(context, eventIds)),
+    on(accountDeleted, (context, { user }) => withdrawRequestsOf(context, user.id)),
+  ],
 });

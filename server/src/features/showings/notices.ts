@@ -1,26 +1,27 @@
-import { announce, distinctUsers, type Audience } from '../../live/announce';
+import { announce, announceEach, distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { notifyEach, type Notice } from '../notifications/notify';
+import { whoAnswers, whoMay } from '../parties/parties';
 import type { GuardedRequest } from './read-requests';
 
 export type News = Pick<Notice, 'type' | 'title' | 'body'>;
 
-const partiesOf = (request: GuardedRequest): Audience => [
+const followersOf = (request: GuardedRequest): Audience => [
   request.buyerId,
   request.buyerAgentId,
-  request.listingAgentId,
+  ...whoAnswers(request),
 ];
 
-/** Tells the buyer and both agents, except whoever acted. The seller is never among them. */
+/** Tells the buyer and both sides' agents, except whoever acted. The seller is never among them. */
 export async function tellParties(
   context: Context,
-  updates: { request: GuardedRequest; actorId: string | null; news: News }[],
+  updates: { request: GuardedRequest; news: News }[],
 ): Promise<void> {
   await notifyEach(
     context,
-    updates.flatMap(({ request, actorId, news }) =>
-      distinctUsers(partiesOf(request))
-        .filter((userId) => userId !== actorId)
+    updates.flatMap(({ request, news }) =>
+      distinctUsers(followersOf(request))
+        .filter((userId) => userId !== context.caller?.id)
         .map((userId) => ({
           ...news,
           userId,
@@ -31,7 +32,14 @@ export async function tellParties(
     ),
   );
   const requests = updates.map(({ request }) => request);
-  await announce(context, 'requests', requests.flatMap(partiesOf));
+  await announceEach(
+    context,
+    'requests',
+    requests.map((request) => ({
+      listingId: request.listingId,
+      audience: [...followersOf(request), ...whoMay(request, 'prepare')],
+    })),
+  );
   await announce(
     context,
     'clients',

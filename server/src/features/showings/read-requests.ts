@@ -10,12 +10,12 @@ import type { SignedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
-import { verifiedAgentOf } from '../clients/buyers-agents';
+import { verifiedAgentOf } from '../buyers/buyers-agents';
 import { listingBriefOf } from '../listings/brief';
+import { listingsWhere, partiesOf, partOf, type WithParties } from '../parties/parties';
 
 /** A request with the people who may know of it. */
-export interface GuardedRequest extends Omit<ShowingRequest, 'mayAnswer'> {
-  listingAgentId: string | null;
+export interface GuardedRequest extends Omit<ShowingRequest, 'mayAnswer'>, WithParties {
   /** The agent linked now, while they are verified. */
   buyerAgentId: string | null;
 }
@@ -32,6 +32,7 @@ function selectRequests({ db }: Context) {
       'buyer.phone',
       'buyer.email',
       verifiedAgentOf('request.buyerId').as('buyerAgentId'),
+      partiesOf('request.listingId').as('parties'),
       'events.start',
       'events.end',
       agentContactOf('buyerProfiles.agentId').as('buyerAgent'),
@@ -57,7 +58,7 @@ function toRequest({
 }
 
 export function shownTo(viewer: { id: string }, request: GuardedRequest): ShowingRequest {
-  return { ...request, mayAnswer: viewer.id === request.listingAgentId };
+  return { ...request, mayAnswer: partOf(request, viewer, 'prepare') !== null };
 }
 
 /** Takes a condition on a row named `request`. */
@@ -81,7 +82,7 @@ export async function pageOfInbox(
   const wantsAnswered = box === 'answered';
   const page = await readPage(
     selectRequests(context)
-      .where('listingAgentId', '=', context.caller.id)
+      .where('request.listingId', '=', listingsWhere(context.caller.id, 'prepare'))
       .where(wantsAnswered ? sql<boolean>`not ${waits}` : waits),
     {
       by: 'request.createdAt',

@@ -11,8 +11,8 @@ import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
 import { changeSchedule, type Scheduling } from '../events/schedule';
+import type { ShopperGrant } from '../listings/access';
 import { comingBlockedTimes } from '../proposals/blocked-times';
-import type { ShopperGrant } from './access';
 import { tellParties } from './notices';
 import { findRequests, loadRequest, shownTo } from './read-requests';
 
@@ -52,7 +52,7 @@ export async function requestShowing(
       .insertInto('showingRequests')
       .values({
         listingId: listing.id,
-        listingAgentId: listing.agentId,
+
         buyerId,
         sharesContact: !(await findBuyerProfile(context, buyerId))?.agent,
         slots,
@@ -68,7 +68,7 @@ export async function requestShowing(
       title: `${caller.displayName} requested a showing`,
       body: `${listing.address}, ${times.join(' or ')}`,
     } as const;
-    await tellParties(context, [{ request, actorId: caller.id, news }]);
+    await tellParties(context, [{ request, news }]);
     return shownTo(caller, request);
   });
 }

@@ -7,7 +7,7 @@ declare module '../../db/database' {
     showingRequests: {
       id: Generated<string>;
       listingId: string;
-      listingAgentId: string | null;
+
       buyerId: string;
       sharesContact: Generated<boolean>;
       slots: JSONColumnType<Instant[]>;

@@ -1,9 +1,10 @@
 import { placeAndTime } from '@open-house/contract/events/span';
 import { sql } from 'kysely';
-import { announce, distinctUsers } from '../../live/announce';
+import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { cancelEvents } from '../events/cancel-events';
 import { notifyEach } from '../notifications/notify';
+import { whoAnswers, whoMay } from '../parties/parties';
 import { findRequests } from './read-requests';
 
 /** Just before an account is deleted, so that no agent waits at a door for it. Nobody is named. */
@@ -18,7 +19,7 @@ export async function withdrawRequestsOf(context: Context, buyerId: string): Pro
   await notifyEach(
     context,
     showings.flatMap(({ id, request, ...span }) =>
-      distinctUsers([request.listingAgentId]).map((userId) => ({
+      whoAnswers(request).map((userId) => ({
         userId,
         type: 'showing_withdrawn' as const,
         title: 'A showing was withdrawn',
@@ -31,6 +32,6 @@ export async function withdrawRequestsOf(context: Context, buyerId: string): Pro
   await announce(
     context,
     'requests',
-    requests.map(({ listingAgentId }) => listingAgentId),
+    requests.flatMap((request) => whoMay(request, 'prepare')),
   );
 }

@@ -1,6 +1,7 @@
-import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { verifiedAgent, type SignedIn } from '../../access/roles';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
+import { requireRight } from '../parties/parties';
 import { loadSubject, type Subject } from './subject';
 import type { RunRow } from './tables';
 
@@ -8,11 +9,12 @@ export interface RunGrant extends SignedIn {
   run: RunRow;
 }
 
-/** The agent of the listing that the subject belongs to. */
+/** An agent of the listing that the subject belongs to. */
 export async function subjectAgent(request: AccessRequest): Promise<SignedIn & Subject> {
-  const { caller } = verifiedAgent(request);
+  const { caller } = signedIn(request);
   const subject = await loadSubject(request, param(request, 'subjectId'));
-  return subject.listing.agentId === caller.id ? { caller, ...subject } : refuse(NOT_ALLOWED);
+  requireRight(request, subject.listing, 'manage');
+  return { caller, ...subject };
 }
 
 export async function runOwner(request: AccessRequest): Promise<RunGrant> {

@@ -3,15 +3,18 @@ import { RECORDED_CONSENT_WORDING, TEXT_BLOCKS } from '@open-house/contract/text
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import { CANNOT_BE_TEXTED, MAX_RECIPIENTS } from '@open-house/contract/texting/run';
 import { verifiedAgent } from '../../access/roles';
+import { anyOf } from '../../db/any-of';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
+import { storeConsent, storeOptOut } from '../consents/consents';
+import { readTextPermission } from '../consents/text-permission';
 import { contactOwner } from '../contacts/access';
+import { visitsUntied } from '../visits/domain-events';
 import { runOwner, subjectAgent } from './access';
-import { storeConsent, storeOptOut } from './consents';
 import { everyoneTextable, pageOfRecipients } from './recipients';
 import { pageOfUnfinished, readRun, startRun } from './runs';
-import { readTextPermission } from './text-permission';
 import { describeSubject } from './subject';
 
 export const texting = defineFeature(textingApi, {
@@ -71,4 +74,9 @@ export const texting = defineFeature(textingApi, {
 
     optOut: (context) => storeOptOut(context, context.caller.id, context.input.phone),
   },
+  subscriptions: [
+    on(visitsUntied, ({ db }, { visitIds }) =>
+      db.deleteFrom('textTurns').where('visitId', '=', anyOf(visitIds)).execute(),
+    ),
+  ],
 });

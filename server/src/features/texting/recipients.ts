@@ -9,7 +9,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import { BY_NAME, selectContacts } from '../contacts/search';
 import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
-import { readTextPermissions, selectVisitorNumbers } from './text-permission';
+import { readTextPermissions, selectVisitorNumbers } from '../consents/text-permission';
 import { eventTimeOf, type SubjectContext } from './subject';
 
 type Wanted = ContactFilter & { audience?: TextAudience | null };
@@ -93,7 +93,12 @@ export async function pageOfRecipients(
     const page = await readPage(selectContacts(context, filter), { ...BY_NAME, cursor });
     return { ...page, items: await readRecipients(context, idsOf(page.items)) };
   }
-  const page = await pageOfAttendees(context, scopeOf(context), 'agent', cursor);
+  const page = await pageOfAttendees(
+    context,
+    scopeOf(context),
+    { agentId: context.caller.id, seesContact: true },
+    cursor,
+  );
   const numbered = await readRecipients(context, idsOf(page.items));
   const items = page.items.map(
     (attendee) => numbered.find(({ id }) => id === attendee.id) ?? withoutNumber(attendee),

@@ -7,11 +7,10 @@ import type { TextFacts, TextSubject } from '@open-house/contract/texting/run';
 import type { SignedIn } from '../../access/roles';
 import type { Context } from '../../services';
 import { findEvent, type GuardedEvent } from '../events/access';
-import { loadListing } from '../listings/access';
-import type { ListingRow } from '../listings/tables';
+import { loadListing, type GuardedListing } from '../listings/load-listing';
 
 export interface Subject {
-  listing: ListingRow;
+  listing: GuardedListing;
   event?: GuardedEvent;
   alert?: { message: string; sentAt: Instant };
 }

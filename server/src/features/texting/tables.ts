@@ -4,16 +4,8 @@ import type { TurnState } from '@open-house/contract/texting/run';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
 
-export interface Consent {
-  wording: string;
-  givenAt: Instant;
-  byAgent: boolean;
-}
-
 declare module '../../db/database' {
   interface Tables {
-    textConsents: Consent & { id: Generated<string>; agentId: string; phone: string };
-    textOptOuts: { agentId: string; phoneHash: string; optedOutAt: Instant };
     textTemplates: { agentId: string; kind: TemplateKind; message: string };
     textRuns: {
       id: Generated<string>;

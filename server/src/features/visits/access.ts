@@ -1,10 +1,11 @@
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { MINUTE } from '@open-house/contract/core/time';
 import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
+import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import { agent, consumer } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
-import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import { findEventByCode, loadEvent, type EventGrant } from '../events/access';
+import { couldHaveHosted } from '../parties/listing-parties';
 
 const CODE_GUESSES: RateLimit = { name: 'check-in-code', tries: 10, per: 10 * MINUTE };
 
@@ -27,12 +28,7 @@ export async function visitorWithCode(request: AccessRequest): Promise<EventGran
 export async function presentOrFormerHost(request: AccessRequest): Promise<EventGrant> {
   const { caller } = agent(request);
   const event = await loadEvent(request, param(request, 'eventId'));
-  if ([event.hostId, event.agentId].includes(caller.id)) return { caller, event };
-  const hosted = await request.db
-    .selectFrom('formerHosts')
-    .select('hostId')
-    .where('eventId', '=', event.id)
-    .where('hostId', '=', caller.id)
-    .executeTakeFirst();
-  return hosted ? { caller, event } : refuse(NOT_ALLOWED);
+  return (await couldHaveHosted(request, event, caller.id))
+    ? { caller, event }
+    : refuse(NOT_ALLOWED);
 }

@@ -1,16 +1,17 @@
 // The only way that a host or a seller sees a visit.
 import type { Page } from '@open-house/contract/core/reply';
 import { millisecondsBetween, MINUTE, type Instant } from '@open-house/contract/core/time';
+import type { Part } from '@open-house/contract/parties/parts';
 import { anonymousLabel, type Attendee } from '@open-house/contract/visits/attendee';
 import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
+import type { SignedIn } from '../../access/roles';
 import type { Database } from '../../db/database';
 import { readPage } from '../../db/paging';
-import { readInSteps, type Digest } from '../../jobs/steps';
+import { readInBatches, type MapBatch } from '../../db/read-in-batches';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
-import type { EventGrant } from '../events/access';
-import { feedbackOf } from '../feedback/feedback-of';
-import type { Side } from '../listings/access';
+import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
+import { feedbackOf } from './feedback-of';
 import { ownedVisits } from './owners';
 import type { VisitRow } from './tables';
 
@@ -19,48 +20,70 @@ const DELETED_ACCOUNT_LABEL = 'Former user';
 
 /** One event's visits, or a listing's from an instant up to but not including another. */
 export type VisitScope =
-  | { eventId: string; standInSince?: Instant | null }
-  | { listingId: string | Expression<string>; from?: Instant; until?: Instant };
-
-/**
- * A stand-in host sees no anonymous visit from before they took over. One could be their client's,
- * of which they have heard by name, and leaving out only that one would give it away too.
- */
-export function eventScopeFor({ event, caller }: EventGrant): VisitScope {
-  const isStandIn = ![event.agentId, event.sellerId].includes(caller.id);
-  return { eventId: event.id, standInSince: isStandIn ? event.handedOverAt : null };
-}
+  { eventId: string } | { listingId: string | Expression<string>; from?: Instant; until?: Instant };
 
 export function isInScope(scope: VisitScope): RawBuilder<boolean> {
-  if ('eventId' in scope) {
-    const since = scope.standInSince ?? '-infinity';
-    return sql`(visits.event_id = ${scope.eventId} and (not visits.anonymous or visits.arrived_at >= ${since}))`;
-  }
+  if ('eventId' in scope) return sql`visits.event_id = ${scope.eventId}`;
   const { listingId, from = '-infinity', until = 'infinity' } = scope;
   return sql`(visits.listing_id = ${listingId} and visits.checked_in_at >= ${from} and visits.checked_in_at < ${until})`;
 }
 
-function selectVisits(db: Database, scope: VisitScope) {
+/** Whose eyes a reply is for. */
+export interface Viewer {
+  /** An agent, who may have joined late. Null for the sellers, who see every visit. */
+  agentId: string | null;
+  seesContact: boolean;
+}
+
+export const SELLERS: Viewer = { agentId: null, seesContact: false };
+
+export function viewerOf({ caller, part }: SignedIn & { part: Part | 'host' }): Viewer {
+  return part === 'seller' ? SELLERS : { agentId: caller.id, seesContact: true };
+}
+
+/**
+ * An agent sees no anonymous visit from before they joined the selling side. One could be their
+ * client's, of which they have heard by name, and leaving out only that one would give it away too.
+ */
+export function isShownTo(
+  { agentId }: Pick<Viewer, 'agentId'>,
+  scope: VisitScope,
+): RawBuilder<boolean> {
+  if (!agentId) return sql`true`;
+  const since =
+    'eventId' in scope
+      ? sql`(
+          select least(
+            ${onSellingSideSince(agentId, sql.ref('own.listingId'))},
+            case when own.host_id = ${agentId} then own.handed_over_at end
+          ) from events own where own.id = ${scope.eventId}
+        )`
+      : onSellingSideSince(agentId, scope.listingId);
+  return sql`(not visits.anonymous or visits.arrived_at >= ${since})`;
+}
+
+function selectVisits(db: Database, scope: VisitScope, viewer: Viewer) {
   return db
     .selectFrom('visits')
-    .innerJoin('events', 'events.id', 'visits.eventId')
-    .innerJoin('listings', 'listings.id', 'visits.listingId')
+
     .leftJoin('users as buyer', 'buyer.id', 'visits.buyerId')
     .selectAll('visits')
     .select([
       'buyer.displayName as buyerName',
       agentContactOf('visits.buyerAgentId').as('buyerAgent'),
-      sql<boolean | null>`visits.buyer_agent_id in (events.host_id, listings.agent_id)`.as(
-        'isHostsClient',
+      sql<boolean>`visits.anonymous and visits.buyer_agent_id is not null
+        and ${isOnSellingSide(sql.ref('visits.buyerAgentId'), sql.ref('visits.listingId'))}`.as(
+        'hidesAgent',
       ),
       feedbackOf('visits.id').as('feedback'),
     ])
-    .where(isInScope(scope));
+    .where(isInScope(scope))
+    .where(isShownTo(viewer, scope));
 }
 
 type VisitToShow = InferResult<ReturnType<typeof selectVisits>>[number];
 
-function toAttendee(visit: VisitToShow, side: Side): Attendee {
+function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
   return {
     id: visit.id,
     eventId: visit.eventId,
@@ -72,9 +95,9 @@ function toAttendee(visit: VisitToShow, side: Side): Attendee {
     profileSnapshot: visit.profileSnapshot,
     represented: visit.represented,
     // "Your own client" would all but name an anonymous buyer to an agent with few clients.
-    buyerAgent: visit.anonymous && visit.isHostsClient ? null : visit.buyerAgent,
-    phone: side === 'agent' ? visit.phone : null,
-    textConsent: side === 'agent' && visit.consentWording !== null,
+    buyerAgent: visit.hidesAgent ? null : visit.buyerAgent,
+    phone: viewer.seesContact ? visit.phone : null,
+    textConsent: viewer.seesContact && visit.consentWording !== null,
     guest: visit.guest,
     checkedInAt: visit.checkedInAt,
     arrivedAt: visit.arrivedAt,
@@ -86,10 +109,10 @@ function toAttendee(visit: VisitToShow, side: Side): Attendee {
 export async function pageOfAttendees(
   { db }: Context,
   scope: VisitScope,
-  side: Side,
+  viewer: Viewer,
   cursor?: string | null,
 ): Promise<Page<Attendee> & { total: number }> {
-  const page = await readPage(selectVisits(db, scope), {
+  const page = await readPage(selectVisits(db, scope, viewer), {
     by: 'visits.checkedInAt',
     id: 'visits.id',
     direction: 'desc',
@@ -100,20 +123,23 @@ export async function pageOfAttendees(
     .selectFrom('visits')
     .select(sql<number>`count(*)`.as('total'))
     .where(isInScope(scope))
+    .where(isShownTo(viewer, scope))
     .executeTakeFirstOrThrow();
-  return { ...page, total, items: page.items.map((visit) => toAttendee(visit, side)) };
+  return { ...page, total, items: page.items.map((visit) => toAttendee(visit, viewer)) };
 }
 
 /** In order of arrival at the door, for a report or an export. */
-export function attendeesInSteps<Item>(
+export function attendeesInBatches<Item>(
   request: Context,
   scope: VisitScope,
-  side: Side,
-  digest: Digest<Attendee, Item>,
+  viewer: Viewer,
+  map: MapBatch<Attendee, Item>,
 ): Promise<Item[]> {
-  const visits = selectVisits(request.db, scope).orderBy('visits.checkedInAt').orderBy('visits.id');
-  const show = (visit: VisitToShow): Attendee => toAttendee(visit, side);
-  return readInSteps(request, visits, (some, context) => digest(some.map(show), context));
+  const visits = selectVisits(request.db, scope, viewer)
+    .orderBy('visits.checkedInAt')
+    .orderBy('visits.id');
+  const show = (visit: VisitToShow): Attendee => toAttendee(visit, viewer);
+  return readInBatches(request, visits, (some, context) => map(some.map(show), context));
 }
 
 export interface VisitorNumber extends Pick<

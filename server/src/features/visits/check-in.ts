@@ -15,11 +15,12 @@ import { originalTime } from '@open-house/contract/visits/original-time';
 import type { CheckInInput, GuestInput } from '@open-house/contract/visits/visit';
 import { isSameToken } from '../../access/codes';
 import { violates } from '../../db/database';
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { ensureBuyerProfile, issueAnonCode } from '../buyers/profiles';
-import { fileConsenting } from '../contacts/file-visitors';
-import { sellingSide, type EventGrant, type GuardedEvent } from '../events/access';
+import { watchersOf, type EventGrant, type GuardedEvent } from '../events/access';
+import { visitsRecorded } from './domain-events';
 import { findOwnVisit } from './owners';
 import { recordBuyerVisit } from './record-visits';
 import { dropIfRemoved } from './remove-visit';
@@ -156,8 +157,8 @@ export function checkInGuest(
       return earlier?.guest && earlier.eventId === event.id ? undefined : refuse(VISIT_ID_TAKEN);
     }
     if (await dropIfRemoved(context, visit.id)) return undefined;
-    await fileConsenting(context, [visit]);
-    await announce(context, 'visits', sellingSide(event));
+    await emit(context, visitsRecorded, { visits: [visit] });
+    await announce(context, 'visits', watchersOf(event), event.listingId);
     return visit;
   });
 }

@@ -4,8 +4,9 @@ import type { Doorstep } from '@open-house/contract/visits/visit';
 import { isSameToken } from '../../access/codes';
 import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
-import { maySeeEvent, sellingSide, type EventGrant } from '../events/access';
+import { maySeeEvent, type EventGrant } from '../events/access';
 import { readEvent } from '../events/read-events';
+import { readSellingSide } from '../parties/selling-side';
 import { findOwnVisit, pastMeetings } from './owners';
 
 export async function readDoorstep(
@@ -17,14 +18,15 @@ export async function readDoorstep(
   const visit = await findOwnVisit(context, event.id, caller.id);
   if (!qrToken && !visit && !(await maySeeEvent(context, event, caller))) refuse(NOT_FOUND);
 
-  const [shown, profile, met, feedback] = await Promise.all([
+  const [shown, profile, met, sellingSide, feedback] = await Promise.all([
     readEvent(context, event.id, caller),
     findBuyerProfile(context, caller.id),
-    pastMeetings(context, event, caller.id),
+    pastMeetings(context, event.listingId, caller.id),
+    readSellingSide(context, event.listingId),
     visit &&
       db.selectFrom('feedback').selectAll().where('visitId', '=', visit.id).executeTakeFirst(),
   ]);
-  const hostIsOwnAgent = profile?.agentId != null && sellingSide(event).includes(profile.agentId);
+  const hostIsOwnAgent = profile?.agentId != null && sellingSide.includes(profile.agentId);
   return {
     event: shown,
     visit: visit ?? null,

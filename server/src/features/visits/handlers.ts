@@ -1,12 +1,15 @@
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { consumer } from '../../access/roles';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
+import { accountDeleted } from '../accounts/domain-events';
 import { eventSide } from '../events/access';
 import { listingSide } from '../listings/access';
 import { presentOrFormerHost, visitor, visitorWithCode } from './access';
-import { eventScopeFor, pageOfAttendees } from './attendees';
+import { pageOfAttendees, viewerOf } from './attendees';
 import { checkInBuyer, checkInGuest } from './check-in';
 import { readDoorstep } from './doorstep';
+import { forgetVisitor } from './forget-visitor';
 import { findNearestDoor } from './nearest-door';
 
 export const visits = defineFeature(visitsApi, {
@@ -25,13 +28,19 @@ export const visits = defineFeature(visitsApi, {
     },
 
     attendees: (context) =>
-      pageOfAttendees(context, eventScopeFor(context), context.side, context.input.cursor),
+      pageOfAttendees(
+        context,
+        { eventId: context.event.id },
+        viewerOf(context),
+        context.input.cursor,
+      ),
     visitors: (context) =>
       pageOfAttendees(
         context,
         { listingId: context.listing.id },
-        context.side,
+        viewerOf(context),
         context.input.cursor,
       ),
   },
+  subscriptions: [on(accountDeleted, (context, { user }) => forgetVisitor(context, user.id))],
 });

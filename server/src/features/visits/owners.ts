@@ -3,8 +3,7 @@ import type { Instant } from '@open-house/contract/core/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { prepare } from '../../db/prepare';
 import type { Context } from '../../services';
-import { sellingSide, type GuardedEvent } from '../events/access';
-import { watchersOfEvent } from '../hosting/event-watchers';
+import { isOnSellingSide, sellingSideOf } from '../parties/selling-side';
 import type { VisitRow } from './tables';
 
 export type OwnedVisit = VisitRow & { ownerId: string };
@@ -17,14 +16,9 @@ export const ownedVisits: RawBuilder<OwnedVisit> = sql`(
 
 type AgentId = string | Expression<unknown>;
 
-/** True of an event at this agent's own listing, or one that they host or once hosted. */
-export function isOwnEvent(agentId: AgentId, eventIdColumn: string): RawBuilder<boolean> {
-  return sql`(array[${agentId}]::uuid[] && ${watchersOfEvent(eventIdColumn)})`;
-}
-
-/** True of a row named `visits` that was made anonymously at this agent's own event. */
+/** True of a row named `visits` that was made anonymously at a home on whose selling side this agent is. */
 function isHiddenFrom(agentId: AgentId): RawBuilder<boolean> {
-  return sql`(visits.anonymous and ${isOwnEvent(agentId, 'visits.eventId')})`;
+  return sql`(visits.anonymous and ${isOnSellingSide(agentId, sql.ref('visits.listingId'))})`;
 }
 
 /** The visits of an agent's present clients that the agent may know of, to select from. */
@@ -105,20 +99,21 @@ export function findOwnVisit(
     .executeTakeFirst();
 }
 
-/** How this buyer has already appeared to anyone who will see this event's attendees. */
+/** How this buyer has already appeared to anyone on this home's selling side. */
 export async function pastMeetings(
   { db }: Context,
-  event: GuardedEvent,
+  listingId: string,
   buyerId: string,
 ): Promise<{ byName: boolean; anonymously: boolean }> {
   const meetings = await db
     .selectFrom(ownedVisits.as('visits'))
     .innerJoin('events', 'events.id', 'visits.eventId')
-    .innerJoin('listings', 'listings.id', 'visits.listingId')
     .select(['visits.anonymous', 'events.type'])
     .distinct()
     .where('ownerId', '=', buyerId)
-    .where(sql<boolean>`${watchersOfEvent('visits.eventId')} && ${sellingSide(event)}::uuid[]`)
+    .where(
+      sql<boolean>`${sellingSideOf(sql.ref('visits.listingId'))} && ${sellingSideOf(listingId)}`,
+    )
     .execute();
   return {
     // The host of a private showing knows who came, however they signed in.

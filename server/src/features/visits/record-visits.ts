@@ -1,9 +1,10 @@
 import { batchCalls } from '../../db/batch-calls';
-import { announce } from '../../live/announce';
+import { emit } from '../../domain-events';
+import { announceEach } from '../../live/announce';
 import { atomically } from '../../services';
-import { fileConsenting } from '../contacts/file-visitors';
-import { sellingSide, type EventGrant } from '../events/access';
+import { watchersOf, type EventGrant } from '../events/access';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
+import { visitsRecorded } from './domain-events';
 import { storeOwnedVisits } from './owners';
 import type { VisitRow } from './tables';
 
@@ -36,15 +37,19 @@ export const recordBuyerVisit = batchCalls((request, arrivals: Arrival[]) =>
       context,
       stored.flatMap((arrival) => {
         const agentId = agentByVisit.get(arrival.visit.id);
-        return agentId && agentId !== arrival.event.hostId ? [noticeFor(agentId, arrival)] : [];
+        return agentId ? [noticeFor(agentId, arrival)] : [];
       }),
     );
-    await fileConsenting(
+    const visits = stored.map(({ visit }) => visit);
+    await emit(context, visitsRecorded, { visits });
+    await announceEach(
       context,
-      stored.map(({ visit }) => visit),
+      'visits',
+      stored.map(({ event, caller, visit }) => ({
+        listingId: event.listingId,
+        audience: [...watchersOf(event), caller.id, agentByVisit.get(visit.id)],
+      })),
     );
-    const watchers = stored.flatMap(({ event, caller }) => [...sellingSide(event), caller.id]);
-    await announce(context, 'visits', [...watchers, ...agentByVisit.values()]);
     return arrivals.map((arrival) => stored.includes(arrival));
   }),
 );

@@ -1,7 +1,8 @@
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
-import { refileFromOtherVisits } from '../contacts/file-visitors';
-import { sellingSide, type GuardedEvent } from '../events/access';
+import { watchersOf, type GuardedEvent } from '../events/access';
+import { visitRemoved } from './domain-events';
 
 /** Its id is remembered, since the phone or the form that made it may yet send it again. */
 export async function removeVisit(
@@ -9,14 +10,14 @@ export async function removeVisit(
   event: GuardedEvent,
   visitId: string,
 ): Promise<void> {
-  await refileFromOtherVisits(context, visitId);
+  await emit(context, visitRemoved, { visitId });
   await context.db.deleteFrom('visits').where('id', '=', visitId).execute();
   await context.db
     .insertInto('removedVisits')
     .values({ id: visitId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await announce(context, 'visits', sellingSide(event));
+  await announce(context, 'visits', watchersOf(event), event.listingId);
 }
 
 /** Call it after the insert, which has by then waited for any removal that was under way. */

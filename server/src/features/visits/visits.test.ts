@@ -121,7 +121,9 @@ describe('what the host sees', () => {
     const sockets = [await openLive(server, agent), await openLive(server, seller)];
     await cast.checkIn(buyer, event);
     for (const { messages } of sockets)
-      await expect.poll(() => messages).toContainEqual({ type: 'changed', topic: 'visits' });
+      await expect
+        .poll(() => messages)
+        .toContainEqual({ type: 'changed', topic: 'visits', id: expect.any(String) });
   });
 });
 

@@ -1,7 +1,9 @@
 import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
+import { valuesOf } from '../core/words';
 import { event } from '../events/event';
-import { listing } from './listing';
+import { listing } from '../listings/listing';
+import { PARTS } from '../parties/parts';
 
 export const listingDetail = listing.shape({
   /** The coming events that this viewer may see, soonest first. */
@@ -12,7 +14,9 @@ export const listingDetail = listing.shape({
     phone: reply.text,
     photoId: reply.textOrNull,
   }).nullable(),
-  /** Null for everyone but the listing's agent and its seller. */
+  /** Null for someone who takes no part in it. */
+  yourPart: reply.oneOf(valuesOf(PARTS)).nullable(),
+  /** The first seller's. Null for someone who takes no part. */
   sellerName: reply.textOrNull,
   /** When the seller's unused invitation runs out. Null for everyone but the listing's agent. */
   invitedUntil: reply.textOrNull,

@@ -1,5 +1,7 @@
 import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
+import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { tellParties } from './notices';
 import { findRequests } from './read-requests';
@@ -21,8 +23,23 @@ export async function declineRequestsFor(
     context,
     requests.map((request) => ({
       request,
-      actorId: request.listingAgentId,
+
       news: decline(context, request, { reason: declineReason }).news,
     })),
+  );
+}
+
+export async function cancelRequestsFor(context: Context, eventIds: string[]): Promise<void> {
+  const requests = await context.db
+    .updateTable('showingRequests')
+    .set({ status: 'declined', declineReason: 'The showing was cancelled.' })
+    .where('eventId', '=', anyOf(eventIds))
+    .where('status', '=', 'confirmed')
+    .returning('buyerId')
+    .execute();
+  await announce(
+    context,
+    'requests',
+    requests.map(({ buyerId }) => buyerId),
   );
 }

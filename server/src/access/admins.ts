@@ -1,6 +1,6 @@
-import { idsOf } from '../../db/any-of';
-import { announce } from '../../live/announce';
-import type { Context } from '../../services';
+import { idsOf } from '../db/any-of';
+import { announce } from '../live/announce';
+import type { Context } from '../services';
 
 export async function adminIds({ db }: Context): Promise<string[]> {
   const admins = await db.selectFrom('users').select('id').where('isAdmin', '=', true).execute();

@@ -1,27 +1,23 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
-import { createPool, openDatabase } from '../db/database';
-import { PREFER_INDEXES } from '../db/prefer-indexes';
 import type { Services } from '../services';
-import { givingWay } from './give-way';
 import { beat, HEARTBEAT_EVERY_MS } from './heartbeat';
 import type { Lane } from './job';
 import { ALL_JOBS, schedules, taskList } from './tasks';
 
 const RESTART_MS = 1_000;
 
-/** Each lane has workers and connections of its own, so no backlog or hang in one delays another. */
-const WORKERS: Record<Lane, number> = { everyday: 4, urgent: 2, bulk: 1 };
+/** How many of a lane's jobs one process runs at once. No backlog in one lane delays another. */
+const CONCURRENCY: Record<Lane, number> = { urgent: 4, everyday: 4, bulk: 1 };
 
 // graphile-worker's own messages quote payloads and errors whole. Failures are logged below.
 const SILENT = new Logger(() => () => {});
 
 interface Supervision {
   pgPool: pg.Pool;
-  log: FastifyBaseLogger;
+  log: Services['log'];
   stopping: AbortSignal;
 }
 
@@ -67,33 +63,25 @@ async function keepRunning(options: RunnerOptions, supervision: Supervision): Pr
   }
 }
 
-/** Gives the function that stops it. */
-export function startWorker(
-  databaseUrl: string,
+/** Each lane holds one of `pgPool`'s connections, to listen. Gives the function that stops them. */
+export function runLanes(
+  lanes: readonly Lane[],
   services: Services,
-  log: FastifyBaseLogger,
+  pgPool: pg.Pool,
 ): () => Promise<void> {
   const stop = new AbortController();
-  const lanes = Object.entries(WORKERS).map(async ([name, concurrency]) => {
+  const running = lanes.map((name) => {
     const jobs = ALL_JOBS.filter(({ lane = 'everyday' }) => lane === name);
-    // One connection listens for new jobs, and the workers share the others.
-    const pgPool = createPool(databaseUrl, {
-      max: 1 + Math.ceil(concurrency / 2),
-      options: PREFER_INDEXES,
-    });
-    const db = openDatabase(databaseUrl, concurrency);
-    const own = { ...services, db };
     const options = {
       pgPool,
-      concurrency,
-      taskList: taskList(name === 'urgent' ? own : givingWay(own), jobs),
+      concurrency: CONCURRENCY[name],
+      taskList: taskList(services, jobs),
       parsedCronItems: schedules(jobs),
     };
-    await keepRunning(options, { pgPool, log, stopping: stop.signal });
-    await Promise.all([pgPool.end(), db.destroy()]);
+    return keepRunning(options, { pgPool, log: services.log, stopping: stop.signal });
   });
   return async () => {
     stop.abort();
-    await Promise.all(lanes);
+    await Promise.all(running);
   };
 }

@@ -1,0 +1,13 @@
+// The worker process of `npm run dev`.
+import { openDatabase } from '../server/src/db/database';
+import { exitWithParent } from '../server/src/keep-child-running';
+import { startWorker } from '../server/src/start-worker';
+import { DATABASE_URL } from './databases';
+import { LOCAL_WORKER_POOL, localServices } from './local-services';
+import { FakePushSender } from './stand-ins/fake-push-sender';
+
+const [publicUrl = ''] = process.argv.slice(2);
+const db = openDatabase(DATABASE_URL, LOCAL_WORKER_POOL);
+
+exitWithParent();
+startWorker(localServices({ db, publicUrl, pushSender: new FakePushSender() }), DATABASE_URL);

@@ -1,0 +1,18 @@
+import { pino, type LevelWithSilent } from 'pino';
+import { features } from './features/index';
+import layers from './features/layers.json';
+import { describeError } from './http/logging';
+import type { Dependencies, Services } from './services';
+
+const camelCase = (folder: string): string =>
+  folder.replace(/-./g, (pair) => pair.charAt(1).toUpperCase());
+
+const HIGHEST_FIRST = Object.values(layers).flat().map(camelCase).reverse();
+
+export function createServices(dependencies: Dependencies, logLevel: LevelWithSilent): Services {
+  return {
+    ...dependencies,
+    log: pino({ level: logLevel, serializers: { err: describeError } }),
+    subscriptions: HIGHEST_FIRST.flatMap((name) => features[name]?.subscriptions ?? []),
+  };
+}

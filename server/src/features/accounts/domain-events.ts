@@ -1,0 +1,11 @@
+import type { User } from '@open-house/contract/accounts/user';
+import type { FastifyReply } from 'fastify';
+import type { Named } from '../../access/users';
+import type { DomainEvent } from '../../domain-events';
+
+/** The row is removed once every subscriber has run. */
+export const accountDeleted: DomainEvent<{ user: Named }> = { name: 'accountDeleted' };
+
+export const sessionStarted: DomainEvent<{ user: User; response: FastifyReply }> = {
+  name: 'sessionStarted',
+};

@@ -1,0 +1,5 @@
+import type { Named } from '../../access/users';
+import type { DomainEvent } from '../../domain-events';
+
+/** The agent's account or role is about to go. What they hold is still theirs. */
+export const agentRetired: DomainEvent<{ agent: Named }> = { name: 'agentRetired' };

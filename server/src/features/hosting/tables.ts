@@ -1,7 +1,0 @@
-export {};
-
-declare module '../../db/database' {
-  interface Tables {
-    formerHosts: { eventId: string; hostId: string };
-  }
-}

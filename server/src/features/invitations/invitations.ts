@@ -1,0 +1,83 @@
+// One-time codes by which people join a listing, a team, a household or a closing.
+import { refuse, refuseField } from '@open-house/contract/core/errors';
+import { DAY, later, MINUTE, type Instant } from '@open-house/contract/core/time';
+import {
+  INVITATION_CODE_LENGTH,
+  INVITATION_DAYS,
+  MAX_OPEN_INVITATIONS,
+  TOO_MANY_INVITATIONS,
+  UNKNOWN_INVITATION,
+  type NewInvitation,
+} from '@open-house/contract/invitations/invitation';
+import { hashCode, randomCode } from '../../access/codes';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import type { SignedIn } from '../../access/roles';
+import { anyOf } from '../../db/any-of';
+import { atomically, type Context } from '../../services';
+
+const GUESSES: RateLimit = { name: 'invitation', tries: 20, per: 15 * MINUTE };
+
+export interface Invitation<Kind extends string = string> {
+  kind: Kind;
+  subjectId: string;
+}
+
+/** The unused ones, the latest first. */
+export function openInvitations(
+  { db, now }: Context,
+  subjectId: string,
+): Promise<{ id: string; kind: string; expiresAt: Instant }[]> {
+  return db
+    .selectFrom('invitations')
+    .select(['id', 'kind', 'expiresAt'])
+    .where('subjectId', '=', subjectId)
+    .where('expiresAt', '>', now)
+    .orderBy('expiresAt', 'desc')
+    .execute();
+}
+
+export async function invite(context: Context, invitation: Invitation): Promise<NewInvitation> {
+  const open = await openInvitations(context, invitation.subjectId);
+  if (open.length >= MAX_OPEN_INVITATIONS) refuse(TOO_MANY_INVITATIONS);
+  const code = randomCode(INVITATION_CODE_LENGTH);
+  const expiresAt = later(context.now, INVITATION_DAYS * DAY);
+  await context.db
+    .insertInto('invitations')
+    .values({ ...invitation, codeHash: hashCode(context, code), expiresAt })
+    .execute();
+  return { code, expiresAt };
+}
+
+/** Uses the typed code up, together with the joining. If that is refused, the code stays good. */
+export async function redeemInvitation<
+  C extends Context & SignedIn & { input: { code: string } },
+  const Kind extends string,
+  T,
+>(
+  request: C,
+  kinds: readonly Kind[],
+  join: (context: C, invitation: Invitation<Kind>) => Promise<T>,
+): Promise<T> {
+  await rateLimit(request, GUESSES, request.caller.id);
+  return atomically(request, async (context) => {
+    const invitation = await context.db
+      .deleteFrom('invitations')
+      .where('codeHash', '=', hashCode(context, context.input.code))
+      .where('kind', '=', anyOf(kinds))
+      .where('expiresAt', '>', context.now)
+      .returning(['kind', 'subjectId'])
+      .$castTo<Invitation<Kind>>()
+      .executeTakeFirst();
+    return join(context, invitation ?? refuseField('code', UNKNOWN_INVITATION));
+  });
+}
+
+export async function cancelInvitations(
+  { db }: Context,
+  which: { subjectId: string; kind?: string; id?: string },
+): Promise<void> {
+  await db
+    .deleteFrom('invitations')
+    .where((eb) => eb.and(which))
+    .execute();
+}

@@ -1,0 +1,14 @@
+import type { Instant } from '@open-house/contract/core/time';
+import type { Generated } from 'kysely';
+
+declare module '../../db/database' {
+  interface Tables {
+    invitations: {
+      id: Generated<string>;
+      codeHash: string;
+      kind: string;
+      subjectId: string;
+      expiresAt: Instant;
+    };
+  }
+}

@@ -1,0 +1,7 @@
+import type { DomainEvent } from '../../domain-events';
+
+/** Created or changed in any way. */
+export const listingsChanged: DomainEvent<{ listingIds: string[] }> = { name: 'listingsChanged' };
+
+/** Nothing more can be held at them: they are closed, withdrawn, or drafts with no agent. */
+export const listingsEnded: DomainEvent<{ listingIds: string[] }> = { name: 'listingsEnded' };

@@ -1,0 +1,110 @@
+// The lead agent is whoever the listing's own row names. A trigger keeps that history.
+import { refuse } from '@open-house/contract/core/errors';
+import { ALREADY_A_PARTY, MAX_PARTIES, TOO_MANY_PARTIES } from '@open-house/contract/parties/parts';
+import { sql } from 'kysely';
+import { anyOf, idsOf } from '../../db/any-of';
+import { emit } from '../../domain-events';
+import { announce } from '../../live/announce';
+import type { Context } from '../../services';
+import { partiesChanged } from './domain-events';
+import { listingsWhere, whoMay, type WithParties } from './parties';
+
+type InvitedPart = keyof typeof MAX_PARTIES;
+
+/** A listing whose lock the transaction holds. */
+type LockedListing = WithParties & { id: string };
+
+/** All that someone's open screens can show of a home. */
+const TOPICS = [
+  'listings',
+  'events',
+  'visits',
+  'requests',
+  'reports',
+  'closings',
+  'compliance',
+] as const;
+
+async function afterChange(
+  context: Context,
+  listing: LockedListing,
+  change: { joined: string[]; left: string[] },
+): Promise<void> {
+  const audience = [...whoMay(listing, 'view'), ...change.joined];
+  for (const topic of TOPICS) await announce(context, topic, audience, listing.id);
+  await emit(context, partiesChanged, { listingId: listing.id, ...change });
+}
+
+export async function joinListing(
+  context: Context,
+  listing: LockedListing,
+  userId: string,
+  part: InvitedPart,
+): Promise<void> {
+  if (whoMay(listing, 'follow').includes(userId)) refuse(ALREADY_A_PARTY);
+  if (listing.parties.filter((party) => party.part === part).length >= MAX_PARTIES[part])
+    refuse(TOO_MANY_PARTIES);
+  await context.db
+    .insertInto('listingParties')
+    .values({ listingId: listing.id, userId, part, joinedAt: context.now })
+    .execute();
+  await afterChange(context, listing, { joined: [userId], left: [] });
+}
+
+export async function leaveListing(
+  context: Context,
+  listing: LockedListing,
+  userIds: string[],
+): Promise<void> {
+  const gone = await context.db
+    .updateTable('listingParties')
+    .set({ leftAt: context.now })
+    .where('listingId', '=', listing.id)
+    .where('userId', '=', anyOf(userIds))
+    .where('part', 'in', ['co_agent', 'seller'])
+    .where('leftAt', 'is', null)
+    .returning('userId')
+    .execute();
+  await afterChange(context, listing, { joined: [], left: gone.map(({ userId }) => userId) });
+}
+
+/** Takes the place of the event's earlier host. */
+export async function recordHost(
+  { db, now }: Context,
+  { id: eventId, listingId }: { id: string; listingId: string },
+  userId: string,
+): Promise<void> {
+  await db
+    .updateTable('listingParties')
+    .set({ leftAt: now })
+    .where((eb) => eb.and({ listingId, eventId, leftAt: null }))
+    .execute();
+  await db
+    .insertInto('listingParties')
+    .values({ listingId, eventId, userId, part: 'host', joinedAt: now })
+    .execute();
+}
+
+/** True of whoever hosted the event, or was one of its listing's agents, at any time. */
+export async function couldHaveHosted(
+  { db }: Context,
+  event: { id: string; listingId: string },
+  userId: string,
+): Promise<boolean> {
+  const found = await db
+    .selectFrom('listingParties')
+    .select('id')
+    .where((eb) => eb.and({ listingId: event.listingId, userId }))
+    .where((eb) => eb('eventId', '=', event.id).or('part', 'in', ['lead', 'co_agent']))
+    .executeTakeFirst();
+  return found !== undefined;
+}
+
+/** Tells those who share a listing with someone whose account is going. */
+export async function announceDeparture(context: Context, userId: string): Promise<void> {
+  const { rows } = await sql<{ id: string }>`
+    select distinct user_id as id from present_parties where listing_id = ${listingsWhere(userId, 'follow')}
+  `.execute(context.db);
+  for (const topic of ['listings', 'requests'] as const)
+    await announce(context, topic, idsOf(rows));
+}

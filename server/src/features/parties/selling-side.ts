@@ -1,0 +1,30 @@
+// Who could ever have seen a home's visitors. Nobody leaves a selling side.
+import type { Instant } from '@open-house/contract/core/time';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Context } from '../../services';
+
+type Id = string | Expression<unknown>;
+
+/** All of them, as an array. */
+export function sellingSideOf(listingId: Id): RawBuilder<string[]> {
+  return sql`array(select side.user_id from selling_sides side where side.listing_id = ${listingId})`;
+}
+
+export function isOnSellingSide(userId: Id, listingId: Id): RawBuilder<boolean> {
+  return sql`(array[${userId}]::uuid[] && ${sellingSideOf(listingId)})`;
+}
+
+/** When someone first joined it. A seller counts as always there. Null for an outsider. */
+export function onSellingSideSince(userId: Id, listingId: Id): RawBuilder<Instant | null> {
+  return sql`(
+    select min(side.since) from selling_sides side
+    where side.listing_id = ${listingId} and side.user_id = ${userId}
+  )`;
+}
+
+export async function readSellingSide({ db }: Context, listingId: string): Promise<string[]> {
+  const { ids } = await db
+    .selectNoFrom(sellingSideOf(listingId).as('ids'))
+    .executeTakeFirstOrThrow();
+  return ids;
+}

@@ -1,0 +1,12 @@
+import type { Membership } from '../../db/membership';
+
+declare module '../../db/database' {
+  interface Tables {
+    listingParties: Membership & {
+      listingId: string;
+      part: 'lead' | 'co_agent' | 'seller' | 'host';
+      eventId: string | null;
+    };
+    closingParties: Membership & { closingId: string; part: 'buyer' };
+  }
+}

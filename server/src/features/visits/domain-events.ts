@@ -1,0 +1,10 @@
+import type { DomainEvent } from '../../domain-events';
+import type { VisitRow } from './tables';
+
+export const visitsRecorded: DomainEvent<{ visits: VisitRow[] }> = { name: 'visitsRecorded' };
+
+/** The row is removed once every subscriber has run. */
+export const visitRemoved: DomainEvent<{ visitId: string }> = { name: 'visitRemoved' };
+
+/** Their owner's account is going. The visits stay, and nothing may lead back from them. */
+export const visitsUntied: DomainEvent<{ visitIds: string[] }> = { name: 'visitsUntied' };

@@ -1,0 +1,32 @@
+import { pathToFileURL } from 'node:url';
+import { createServices } from './create-services';
+import { openDatabase } from './db/database';
+import type { PoolLimits } from './db/pool-limits';
+import { censusGeocoder } from './features/listings/census-geocoder';
+import { systemClock, type Senders, type Services } from './services';
+import { StartUpError, type Settings } from './settings';
+import { startThread } from './thread/off-thread';
+
+async function loadSenders(path: string): Promise<Senders> {
+  try {
+    const module = (await import(pathToFileURL(path).href)) as {
+      default: (env: NodeJS.ProcessEnv) => Senders;
+    };
+    return module.default(process.env);
+  } catch (error) {
+    throw new StartUpError(`SENDERS (${path}) could not be used: ${(error as Error).message}`);
+  }
+}
+
+export async function productionServices(settings: Settings, pool: PoolLimits): Promise<Services> {
+  const dependencies = {
+    ...(settings.SENDERS ? await loadSenders(settings.SENDERS) : {}),
+    db: openDatabase(settings.DATABASE_URL, pool),
+    clock: systemClock,
+    geocoder: censusGeocoder(settings.GEOCODER_URL),
+    offThread: startThread(new URL('thread.js', import.meta.url)),
+    publicUrl: settings.PUBLIC_URL,
+    secret: settings.SECRET,
+  };
+  return createServices(dependencies, settings.LOG_LEVEL);
+}

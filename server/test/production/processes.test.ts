@@ -1,0 +1,86 @@
+import { notificationsApi } from '@open-house/contract/notifications/endpoints';
+import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../../src/db/database';
+import { systemClock } from '../../src/services';
+import { castOf } from '../cast';
+import { openLive } from '../live-client';
+import { databaseCable } from './database-cable';
+import { useProduction } from './processes';
+
+const production = useProduction();
+
+async function connectTo(server) {
+  const db = openDatabase(production.databaseUrl);
+  onTestFinished(() => db.destroy());
+  const cast = castOf({ url: server.url, db, clock: systemClock });
+  const { agent, listing, event } = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await cast.checkIn(buyer, event);
+  return {
+    db,
+    cast,
+    agent,
+    event,
+    sendAlert: () =>
+      agent.call(offerAlertsApi.send, {
+        listingId: listing.id,
+        message: 'An offer is in.',
+        sellerApproved: true,
+      }),
+    alertsReceived: async () => (await buyer.call(notificationsApi.list)).items.length,
+  };
+}
+
+test('an API process leaves long jobs to a worker that runs apart', async () => {
+  const { db, sendAlert, alertsReceived } = await connectTo(await production.serve({}, 'api'));
+  await sendAlert();
+  const { rows } =
+    await sql`select attempts from graphile_worker.jobs where task_identifier = 'offer-alert-fan-out'`.execute(
+      db,
+    );
+  expect(rows).toEqual([{ attempts: 0 }]);
+
+  production.run(['worker']);
+  await expect.poll(alertsReceived, { timeout: 50_000 }).toBe(1);
+});
+
+test('serve starts its worker again when it dies', async () => {
+  const server = await production.serve();
+  const { sendAlert, alertsReceived } = await connectTo(server);
+  const workerPids = () =>
+    [...server.output.matchAll(/"pid":(\d+).*Worker started/g)].map(([, pid]) => Number(pid));
+  await expect.poll(workerPids).toHaveLength(1);
+  process.kill(workerPids()[0], 'SIGKILL');
+
+  await sendAlert();
+  await expect.poll(alertsReceived, { timeout: 50_000 }).toBe(1);
+  expect(workerPids()).toHaveLength(2);
+});
+
+test('a process opens at most 12 connections, however busy it is', async () => {
+  const server = await production.serve({ PGAPPNAME: 'counted' }, 'api');
+  const { db, cast, agent, event } = await connectTo(server);
+  await Promise.all(Array.from({ length: 100 }, () => cast.addGuest(agent, event)));
+  const { rows } =
+    await sql`select from pg_stat_activity where datname = current_database() and application_name = 'counted'`.execute(
+      db,
+    );
+  expect(rows.length).toBeGreaterThan(6);
+  expect(rows.length).toBeLessThanOrEqual(12);
+});
+
+test('requests, hints and jobs all resume after a failover leaves the connections silent', async () => {
+  const cable = await databaseCable(production.databaseUrl);
+  const server = await production.serve({ DATABASE_URL: cable.url });
+  const { agent, sendAlert, alertsReceived } = await connectTo(server);
+  await expect.poll(() => server.output).toContain('Worker started');
+  const { messages: heard } = await openLive(server, agent);
+
+  cable.silence();
+  await expect.poll(() => heard.filter(({ type }) => type === 'ready')).toHaveLength(2);
+  await sendAlert();
+  await expect.poll(() => heard.map(({ topic }) => topic)).toContain('listings');
+  await expect.poll(alertsReceived).toBe(1);
+});
