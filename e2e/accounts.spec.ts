@@ -96,6 +96,7 @@ test('a buyer joins by phone, sees an agent before linking, and in the end delet
   await tap(phone, 'Create account');
   await sees(phone, 'Use a phone number');
   await tap(phone, 'Use a phone number');
+  await sees(phone, /you agree to get it by text .* STOP to opt out/);
   await type(phone, 'Mobile number', `(413) 555-${randomInt(1000, 10_000)}`);
   await tap(phone, 'Text me a code');
   await typeShownCode(phone);

@@ -94,9 +94,9 @@ test('a large photo is shrunk before it is sent, and stays upright and unblacken
   await tap(desk, 'Save changes');
   await sees(desk, 'Changes saved.');
 
-  const { photoIds } = await agent.call(listingsApi.get, { listingId });
+  const { photos } = await agent.call(listingsApi.get, { listingId });
   const [porch, plan] = await Promise.all(
-    photoIds.map(async (photoId) =>
+    photos.map(async (photoId) =>
       sharp((await agent.call(photosApi.get, { photoId, size: 'large' })).bytes),
     ),
   );
