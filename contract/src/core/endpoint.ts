@@ -21,6 +21,8 @@ export interface Endpoint {
   readonly download?: string;
   /** What a GET depends on, or what a write changes. */
   readonly topics?: readonly Topic[];
+  /** A GET that is about one listing, but whose reply a change to another can alter. */
+  readonly spansListings?: boolean;
 }
 
 export type Endpoints = Readonly<Record<string, Endpoint>>;

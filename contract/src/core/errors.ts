@@ -28,6 +28,14 @@ export function isRefusal(error: unknown, { code }: Refusal): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+const REQUEST_TIMEOUT_STATUS = 408;
+
+/** No answer, a fault or a rate limit: the same request may work later. */
+export function isTemporary(error: unknown): boolean {
+  const passing = [UNREACHABLE.status, REQUEST_TIMEOUT_STATUS, TOO_MANY_TRIES.status];
+  return error instanceof ApiError && (error.status >= 500 || passing.includes(error.status));
+}
+
 /** Throws, and reads well after `??`. */
 export function refuse(reason: Refusal, fields?: FieldErrors): never {
   throw new ApiError(reason, fields);

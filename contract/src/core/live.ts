@@ -21,6 +21,18 @@ export type Topic =
   | 'texting'
   | 'visits';
 
+/** A hint on one of these may give the id of the listing that changed. No id means any. */
+export const LISTING_TOPICS: readonly Topic[] = [
+  'closings',
+  'compliance',
+  'events',
+  'favorites',
+  'listings',
+  'reports',
+  'requests',
+  'visits',
+];
+
 /** The app's first and only message. A browser sends no token: its cookie holds it. */
 export interface LiveGreeting {
   accountId: string;

@@ -63,6 +63,7 @@ export const eventsApi = defineEndpoints({
     input: timeSpan.shape({ exceptEventId: id }),
     output: object({ clashes: reply.list(clash) }),
     topics: ['events', 'requests'],
+    spansListings: true,
   },
   update: {
     method: 'PUT',

@@ -43,6 +43,7 @@ export const textingApi = defineEndpoints({
     input: audienceFilter.concat(pageInput),
     output: reply.page(recipient),
     topics: ['contacts', 'visits'],
+    spansListings: true,
   },
   everyone: {
     method: 'GET',
@@ -83,6 +84,7 @@ export const textingApi = defineEndpoints({
     access: 'runOwner',
     output: textRun,
     topics: [...PEOPLE_TOPICS, 'listings', 'events'],
+    spansListings: true,
   },
   mark: {
     method: 'PATCH',

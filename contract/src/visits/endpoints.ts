@@ -17,6 +17,7 @@ export const visitsApi = defineEndpoints({
     input: object({ qrToken }),
     output: doorstep,
     topics: ['visits', 'events'],
+    spansListings: true,
   },
   doorstepByCode: {
     method: 'GET',
@@ -25,6 +26,7 @@ export const visitsApi = defineEndpoints({
     access: 'visitorWithCode',
     output: doorstep,
     topics: ['visits', 'events'],
+    spansListings: true,
   },
   nearestDoor: {
     method: 'GET',

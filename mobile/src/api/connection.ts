@@ -4,17 +4,19 @@ import { createClient, type Call } from '@open-house/contract/core/client';
 import { isRefusal, SIGNED_OUT, UNREACHABLE } from '@open-house/contract/core/errors';
 import type { LiveMessage } from '@open-house/contract/core/live';
 import type { Notification } from '@open-house/contract/notifications/notification';
-import { QueryObserver } from '@tanstack/react-query';
+import { notifyManager, QueryObserver, type Query } from '@tanstack/react-query';
 import type { Device } from '@/device/device';
 import { Outbox } from '@/outbox/outbox';
 import { sendQueuedWrite } from '@/outbox/queued-writes';
+import { followHint } from './hints';
 import { keepLiveSocket } from './live-socket';
 import { Observable } from './observable';
-import { createQueryClient, keepOnDisk, refresh } from './query-cache';
+import { createQueryClient, isOutOfDate, keepOnDisk, refresh } from './query-cache';
 import { accountKey, saveSession, type StoredSession } from './stored-session';
 import { fetchTransport, type Transport } from './transports';
 
 const PROBE_EVERY_MS = 5_000;
+const READ_CHANGES = ['updated', 'observerAdded', 'observerRemoved'];
 
 /** Named when signed out, so that a cookie left by a sign-out with no signal counts for nothing. */
 const NOBODY = 'nobody';
@@ -25,6 +27,8 @@ export class Connection {
   readonly queryClient = createQueryClient();
   readonly user: Observable<User | null>;
   readonly isOffline = new Observable(false);
+  /** Something on show could not be refreshed. It is tried again until it can be. */
+  readonly isOutOfDate = new Observable(false);
   /** The server no longer knows this session. What is on the phone keeps working meanwhile. */
   readonly isExpired = new Observable(false);
   readonly latestNotification = new Observable<Notification | null>(null);
@@ -48,6 +52,7 @@ export class Connection {
   static async open(device: Device, session: StoredSession | null): Promise<Connection> {
     const connection = new Connection(device, session);
     connection.watchSignal();
+    connection.watchRefreshes();
     if (session) await connection.follow(session);
     return connection;
   }
@@ -87,8 +92,8 @@ export class Connection {
 
   private watchSignal(): void {
     const probe = setInterval(() => {
-      const unanswered = ({ state }: { state: { error: unknown } }): boolean =>
-        isRefusal(state.error, UNREACHABLE);
+      const unanswered = (query: Query): boolean =>
+        isOutOfDate(query) || isRefusal(query.state.error, UNREACHABLE);
       const worthAsking = this.isOffline.get() ? {} : { predicate: unanswered };
       void this.queryClient.refetchQueries(
         { type: 'active', ...worthAsking },
@@ -103,6 +108,15 @@ export class Connection {
         isConnected ? this.catchUp() : this.isOffline.set(true),
       ),
     );
+  }
+
+  private watchRefreshes(): void {
+    const reads = this.queryClient.getQueryCache();
+    // Batched, so that screens hear of it in the same render as of the reply.
+    const check = notifyManager.batchCalls(() =>
+      this.isOutOfDate.set(reads.getAll().some(isOutOfDate)),
+    );
+    this.cleanUps.push(reads.subscribe(({ type }) => READ_CHANGES.includes(type) && check()));
   }
 
   private async follow({ user, token }: StoredSession): Promise<void> {
@@ -123,7 +137,7 @@ export class Connection {
 
   private hear(message: LiveMessage): void {
     if (message.type === 'ready') this.catchUp();
-    if (message.type === 'changed') void refresh(this.queryClient, [message.topic]);
+    if (message.type === 'changed') void followHint(this.queryClient, message);
     if (message.type === 'notification') {
       this.latestNotification.set(message.notification);
       void refresh(this.queryClient, ['notifications']);

@@ -1,5 +1,7 @@
+import type { Endpoint } from '@open-house/contract/core/endpoint';
 import {
   isRefusal,
+  isTemporary,
   NOT_ALLOWED,
   NOT_FOUND,
   VERIFICATION_REQUIRED,
@@ -7,13 +9,17 @@ import {
 import type { Topic } from '@open-house/contract/core/live';
 import { DAY } from '@open-house/contract/core/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { Storage } from '@/device/storage';
+import type { ReadPage } from './renew-pages';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { topics?: readonly Topic[]; keepOffline?: boolean };
+    queryMeta: Pick<Endpoint, 'topics' | 'spansListings'> & {
+      keepOffline?: boolean;
+      readPage?: ReadPage;
+    };
   }
 }
 
@@ -37,18 +43,35 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({ queryCache, defaultOptions: { queries: always, mutations: always } });
 }
 
-/** Refetches what depends on these topics, or everything. */
-export async function refresh(queryClient: QueryClient, topics?: readonly Topic[]): Promise<void> {
-  const affected: QueryFilters = {
-    predicate: ({ meta }) => !topics || topics.some((topic) => meta?.topics?.includes(topic)),
-  };
-  // A read that is under way may predate the change. Waiting for it, where cancelling would
-  // restart it, lets a screen keep up under a steady stream of hints.
-  await queryClient.refetchQueries(
-    { ...affected, fetchStatus: 'fetching' },
+/** A read on show whose refresh failed, in a way that another try may mend. */
+export function isOutOfDate(query: Query): boolean {
+  return query.state.data !== undefined && isTemporary(query.state.error) && query.isActive();
+}
+
+type QueryTest = (query: Query) => boolean;
+
+/**
+ * A read that is under way may predate a change. Waiting for it, where cancelling would restart it,
+ * lets a screen keep up under a steady stream of hints.
+ */
+export function finishReads(queryClient: QueryClient, predicate: QueryTest): Promise<void> {
+  return queryClient.refetchQueries(
+    { predicate, fetchStatus: 'fetching' },
     { cancelRefetch: false },
   );
-  await queryClient.invalidateQueries(affected, { cancelRefetch: false });
+}
+
+export async function refetchWhere(queryClient: QueryClient, predicate: QueryTest): Promise<void> {
+  await finishReads(queryClient, predicate);
+  await queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
+
+/** Refetches what depends on these topics, or everything. */
+export function refresh(queryClient: QueryClient, topics?: readonly Topic[]): Promise<void> {
+  return refetchWhere(
+    queryClient,
+    ({ meta }) => !topics || topics.some((topic) => meta?.topics?.includes(topic)),
+  );
 }
 
 function serializeNewest(cache: PersistedClient): string {

@@ -10,8 +10,8 @@ import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import { useState } from 'react';
 import { useDevice } from '@/device/device';
 import { toast } from '@/ui/toast';
-import { callWith } from './queries';
 import { refresh } from './query-cache';
+import { callWith } from './read-options';
 import { useConnection } from './session';
 import { uploadTransport, type OnProgress } from './transports';
 

@@ -1,9 +1,4 @@
-import {
-  ApiError,
-  SIGNED_OUT,
-  TOO_MANY_TRIES,
-  type Refusal,
-} from '@open-house/contract/core/errors';
+import { ApiError, isTemporary, SIGNED_OUT, type Refusal } from '@open-house/contract/core/errors';
 import type { Instant } from '@open-house/contract/core/time';
 import { Observable } from '../api/observable';
 import type { Device } from '../device/device';
@@ -22,16 +17,9 @@ export type Delivery = 'sent' | 'queued';
 /** How long a screen waits on the server before it moves on and says "saved on this phone". */
 const PATIENCE_MS = 3_000;
 const LONGEST_RETRY_MS = 30_000;
-const REQUEST_TIMEOUT_STATUS = 408;
 
 function isFinal(error: unknown): error is ApiError {
-  const worthRetrying = [SIGNED_OUT.status, REQUEST_TIMEOUT_STATUS, TOO_MANY_TRIES.status];
-  return (
-    error instanceof ApiError &&
-    error.status >= 400 &&
-    error.status < 500 &&
-    !worthRetrying.includes(error.status)
-  );
+  return error instanceof ApiError && !isTemporary(error) && error.status !== SIGNED_OUT.status;
 }
 
 /** For a deleted account: what waits in any of its lines can never be sent. */

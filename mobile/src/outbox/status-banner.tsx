@@ -4,12 +4,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useConnection, useIsOffline, useObserved } from '@/api/session';
 import type { Route } from '@/shell/route';
 import { Icon, type IconType } from '@/ui/icon';
 import { Row } from '@/ui/layout';
+import { useLiveRegion } from '@/ui/live-region';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { MIN_TARGET, space, useTone, type Tone } from '@/ui/theme';
@@ -23,6 +25,7 @@ interface BannerProps {
 
 function Banner({ icon, tone, text, route }: BannerProps): ReactElement {
   const { ink, fill } = useTone(tone);
+  const liveRegion = useLiveRegion(text);
   const content = (
     <Row
       gap={2}
@@ -37,7 +40,7 @@ function Banner({ icon, tone, text, route }: BannerProps): ReactElement {
     </Row>
   );
   return (
-    <View role="status" style={{ backgroundColor: fill }}>
+    <View {...liveRegion} style={{ backgroundColor: fill }}>
       {route ? (
         <Tappable role="link" onPress={() => router.navigate(route)}>
           {content}
@@ -49,11 +52,12 @@ function Banner({ icon, tone, text, route }: BannerProps): ReactElement {
   );
 }
 
-/** Says on every screen when the app is offline, signed out, or holding something unsent. */
+/** Says on every screen when the app is offline, out of date, signed out, or holding something unsent. */
 export function StatusBanner(): ReactElement | null {
-  const { outbox, isExpired: expiry } = useConnection();
+  const { outbox, isExpired: expiry, isOutOfDate: staleness } = useConnection();
   const isOffline = useIsOffline();
   const isExpired = useObserved(expiry);
+  const isOutOfDate = useObserved(staleness);
   const isBehind = useObserved(outbox.isBehind);
   const entries = useObserved(outbox.entries);
   const refusedCount = entries.filter(({ refusal }) => refusal).length;
@@ -70,9 +74,11 @@ export function StatusBanner(): ReactElement | null {
         route="/sign-in"
       />
     );
-  const text = dotted(isOffline && 'Offline', waiting, refused);
+  const outOfDate = isOffline ? 'May be out of date' : 'This screen may be out of date. Retrying…';
+  const text = dotted(isOffline && 'Offline', waiting, refused, isOutOfDate && outOfDate);
   if (!text) return null;
-  const icon = isOffline ? CloudOff : CloudUpload;
+  const onlineIcon = waiting ? CloudUpload : RefreshCw;
+  const icon = isOffline ? CloudOff : onlineIcon;
   return (
     <Banner
       icon={refused ? CircleAlert : icon}

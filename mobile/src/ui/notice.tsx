@@ -1,3 +1,4 @@
+import { dotted } from '@open-house/contract/core/words';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -5,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { Icon, type IconType } from './icon';
 import { Column, Row } from './layout';
+import { useLiveRegion } from './live-region';
 import { Text } from './text';
 import { radius, space, useTone, type Tone } from './theme';
 
@@ -20,6 +22,8 @@ interface NoticeProps {
   title?: string;
   tone?: Tone;
   icon?: IconType;
+  /** A screen reader reads it out as it appears. */
+  interrupts?: boolean;
   action?: ReactNode;
 }
 
@@ -28,12 +32,14 @@ export function Notice({
   title,
   tone = 'neutral',
   icon = ICONS[tone],
+  interrupts = tone === 'danger',
   action,
 }: NoticeProps): ReactElement {
   const { ink, fill } = useTone(tone);
+  const liveRegion = useLiveRegion(interrupts && dotted(title, text), 'alert');
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : undefined}
+      {...liveRegion}
       align="flex-start"
       style={{
         width: '100%',

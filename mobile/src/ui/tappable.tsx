@@ -2,17 +2,21 @@ import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import {
   Platform,
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { isSecondTap, notePointer } from './double-tap';
 import { useAction, type Action } from './use-action';
 
 export interface TappableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: Action;
   /** For what has a shape of its own to tint under a mouse. The rule is in index.html. */
   tintsOnHover?: boolean;
+  /** For a stepper, where each of several quick taps counts. Elsewhere a double tap acts once. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode | ((isBusy: boolean) => ReactNode);
 }
@@ -32,11 +36,16 @@ export function Tappable({
   role = 'button',
   disabled,
   tintsOnHover,
+  repeats,
   style,
   children,
   ...props
 }: TappableProps): ReactElement {
   const { run, isBusy } = useAction(onPress);
+
+  function press(event?: GestureResponderEvent): void {
+    if (repeats || !event || !isSecondTap(event)) run();
+  }
 
   function onKeyDown(event: KeyboardEvent): void {
     if (event.key !== UNHANDLED_KEYS[role] || disabled) return;
@@ -47,11 +56,12 @@ export function Tappable({
   return (
     <Pressable
       {...props}
-      {...(Platform.OS === 'web' && ({ onKeyDown, dataSet: { tintsOnHover } } as object))}
+      {...(Platform.OS === 'web' &&
+        ({ onKeyDown, onPointerDown: notePointer, dataSet: { tintsOnHover } } as object))}
       role={role}
       disabled={disabled}
       aria-busy={isBusy}
-      onPress={run}
+      onPress={press}
       style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.45 }]}
     >
       {typeof children === 'function' ? children(isBusy) : children}

@@ -1,8 +1,25 @@
+import { dotted } from '@open-house/contract/core/words';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Toaster } from 'sonner-native';
+import { toast as sonner, Toaster } from 'sonner-native';
+import { announceOnIos } from './live-region';
 
-export { toast } from 'sonner-native';
+type Show = typeof sonner.info;
+
+const spoken =
+  (show: Show): Show =>
+  (message, options) => {
+    announceOnIos(dotted(message, options?.description));
+    return show(message, options);
+  };
+
+export const toast = Object.assign(spoken(sonner), {
+  info: spoken(sonner.info),
+  success: spoken(sonner.success),
+  warning: spoken(sonner.warning),
+  error: spoken(sonner.error),
+  dismiss: sonner.dismiss,
+});
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   return (

@@ -15,7 +15,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useOptimisticValue } from '@/api/use-optimistic-value';
 import { useWrite } from '@/api/writes';
 import { IconButton } from '@/ui/button';
 import type { IconType } from '@/ui/icon';
@@ -42,36 +43,26 @@ interface StepRowProps {
   onEdit?: Action;
 }
 
-function Tick({ closing, step }: StepRowProps): ReactElement {
-  const { id: milestoneId, closingId, kind, title } = step;
+function useTick(closing: Closing, step: Milestone): { done: boolean; tick: Action } {
+  const { id: milestoneId, closingId, kind } = step;
   const tickStep = useWrite(closingsApi.tickStep);
   const finishClosing = useFinishClosing(closing);
-  // On a weak signal, the box would otherwise seem not to have felt the tap.
-  const [saving, setSaving] = useState<{ done: boolean }>();
-  const { done } = saving ?? step;
+  const [done, setDone] = useOptimisticValue(step.done, (isDone) =>
+    tickStep({ closingId, milestoneId, done: isDone }),
+  );
 
-  async function tick(): Promise<void> {
+  function tick(): unknown {
     if (kind === 'closing') return finishClosing();
     // The mortgage clock needs the day and the manner, not just a tick.
     if (kind !== 'step') return router.push(`/closings/${closingId}/mortgage?sent=${kind}`);
-    setSaving({ done: !done });
-    await tickStep({ closingId, milestoneId, done: !done }).finally(() => setSaving(undefined));
+    return setDone(!done);
   }
-
-  return (
-    <IconButton
-      role="checkbox"
-      aria-checked={done}
-      label={title}
-      icon={done ? SquareCheck : Square}
-      color={done ? 'action' : 'outline'}
-      onPress={tick}
-    />
-  );
+  return { done, tick };
 }
 
 export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
-  const { kind, title, due, done } = step;
+  const { kind, title, due } = step;
+  const { done, tick } = useTick(closing, step);
   const today = useToday(closing.listing);
   const day = dayInWords(due);
   const isPending = isUnderWay(closing) && !done;
@@ -100,7 +91,16 @@ export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
         <Column gap={0} grow>
           {onEdit ? <Tappable onPress={onEdit}>{words}</Tappable> : words}
         </Column>
-        {onEdit && <Tick closing={closing} step={step} onEdit={onEdit} />}
+        {onEdit && (
+          <IconButton
+            role="checkbox"
+            aria-checked={done}
+            label={title}
+            icon={done ? SquareCheck : Square}
+            color={done ? 'action' : 'outline'}
+            onPress={tick}
+          />
+        )}
       </Row>
     </TimelineStep>
   );

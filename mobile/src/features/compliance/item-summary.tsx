@@ -12,8 +12,8 @@ import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { Column, Divider } from '@/ui/layout';
+import { SavedSwitch } from '@/ui/saved-switch';
 import { Text } from '@/ui/text';
-import { Toggle } from '@/ui/toggle';
 import { badgeOf } from './item-badge';
 
 export function ItemSummary({
@@ -49,11 +49,10 @@ export function ItemSummary({
       {canEdit && status !== 'no_longer_listed' && (
         <>
           <Divider />
-          <Toggle
-            role="switch"
+          <SavedSwitch
             label="Not applicable"
             isOn={status === 'not_applicable'}
-            onChange={(isOn) => setApplicable({ disclosureId, applicable: !isOn })}
+            save={(isOn) => setApplicable({ disclosureId, applicable: !isOn })}
           />
         </>
       )}

@@ -1,5 +1,5 @@
 import type { Args, Endpoint, FileContent } from '@open-house/contract/core/endpoint';
-import { callWith } from '@/api/queries';
+import { callWith } from '@/api/read-options';
 import { useConnection } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { toast } from '@/ui/toast';

@@ -1,9 +1,10 @@
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
-import { readOptions } from '@/api/queries';
+import { readOptions } from '@/api/read-options';
 import { useConnection } from '@/api/session';
+import { useOptimisticValue } from '@/api/use-optimistic-value';
 import { useWrite } from '@/api/writes';
 import { IconButton } from '@/ui/button';
 import { toast } from '@/ui/toast';
@@ -31,21 +32,16 @@ export function FavoriteButton({
     staleTime: Infinity,
   });
   const [add, remove] = [useWrite(favoritesApi.add), useWrite(favoritesApi.remove)];
-  const change = useMutation({
-    mutationFn: (isWanted: boolean) => (isWanted ? add : remove)({ listingId }),
-  });
   const undo = useAction(() => add({ listingId }));
+  const [isFavorite, setFavorite] = useOptimisticValue(
+    favorites.data?.listingIds.includes(listingId) ?? false,
+    async (isWanted) => {
+      await (isWanted ? add : remove)({ listingId });
+      if (!isWanted && offersUndo)
+        toast('Removed from favorites.', { action: { label: 'Undo', onClick: undo.run } });
+    },
+  );
   if (isAgent) return null;
-
-  const isFavorite = change.isPending
-    ? change.variables
-    : (favorites.data?.listingIds.includes(listingId) ?? false);
-
-  async function toggle(): Promise<void> {
-    await change.mutateAsync(!isFavorite);
-    if (isFavorite && offersUndo)
-      toast('Removed from favorites.', { action: { label: 'Undo', onClick: undo.run } });
-  }
 
   return (
     <IconButton
@@ -56,7 +52,7 @@ export function FavoriteButton({
       icon={Heart}
       filled={isFavorite}
       color={isFavorite ? 'action' : 'text'}
-      onPress={onceSignedIn(toggle)}
+      onPress={onceSignedIn(() => setFavorite(!isFavorite))}
     />
   );
 }

@@ -5,6 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUserIfAny } from '@/api/session';
+import { useOptimisticValue } from '@/api/use-optimistic-value';
 import { useWrite } from '@/api/writes';
 import { Chip } from '@/ui/chip';
 import { IconLine } from '@/ui/icon-line';
@@ -21,7 +22,10 @@ export function Reactions({ listingId }: { listingId: string }): ReactElement {
   const react = useWrite(favoritesApi.react);
   const [isWriting, setWriting] = useState(false);
 
-  const { reaction, note = null } = thoughts.data ?? {};
+  const note = thoughts.data?.note ?? null;
+  const [reaction, setReaction] = useOptimisticValue(thoughts.data?.reaction ?? null, (chosen) =>
+    react({ listingId, reaction: chosen }),
+  );
   const readers = profile?.agentId ? `you and ${profile.agent?.name}` : 'you';
 
   async function startWriting(): Promise<void> {
@@ -35,9 +39,7 @@ export function Reactions({ listingId }: { listingId: string }): ReactElement {
       label={label}
       icon={REACTION_ICONS[choice]}
       isOn={reaction === choice}
-      onPress={onceSignedIn(() =>
-        react({ listingId, reaction: reaction === choice ? null : choice }),
-      )}
+      onPress={onceSignedIn(() => setReaction(reaction === choice ? null : choice))}
     />
   );
 

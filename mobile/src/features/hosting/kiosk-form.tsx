@@ -32,13 +32,12 @@ export function KioskForm({ event, onSaved, onAbandon }: KioskFormProps): ReactE
   const footer = (
     <>
       {isAboutToClear && (
-        <View role="alert">
-          <Notice
-            tone="warning"
-            title="Still there?"
-            text="Touch the screen, or this form will clear for the next guest."
-          />
-        </View>
+        <Notice
+          interrupts
+          tone="warning"
+          title="Still there?"
+          text="Touch the screen, or this form will clear for the next guest."
+        />
       )}
       <Submit form={form} label="Sign in" />
     </>

@@ -10,6 +10,7 @@ import { useConnection, useObserved } from '@/api/session';
 import { Button, IconButton } from '@/ui/button';
 import { IconLine } from '@/ui/icon-line';
 import { Column } from '@/ui/layout';
+import { useLiveRegion } from '@/ui/live-region';
 import { Photo } from '@/ui/photo';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -60,6 +61,8 @@ function UnsentCount(): ReactElement | null {
   return <IconLine icon={CloudOff} text={`${countOf(length, 'sign-in')} saved on this device`} />;
 }
 
+const SIGNED_IN = "You're signed in";
+
 interface KioskWelcomeProps {
   kiosk: Kiosk;
   /** A guest has just signed in. */
@@ -69,6 +72,7 @@ interface KioskWelcomeProps {
 
 export function KioskWelcome({ kiosk, isThanking, onStart }: KioskWelcomeProps): ReactElement {
   const [isLeaving, setLeaving] = useState(false);
+  const liveRegion = useLiveRegion(isThanking && SIGNED_IN);
   const accessory = (
     <IconButton label="Leave kiosk" icon={Lock} color="muted" onPress={() => setLeaving(true)} />
   );
@@ -80,8 +84,8 @@ export function KioskWelcome({ kiosk, isThanking, onStart }: KioskWelcomeProps):
       footer={<Button label={isThanking ? 'Next guest' : 'Sign in here'} onPress={onStart} />}
     >
       {isThanking ? (
-        <Column grow justify="center" role="status">
-          <Empty icon={CircleCheck} title="You're signed in" hint="Enjoy the tour." />
+        <Column grow justify="center" {...liveRegion}>
+          <Empty icon={CircleCheck} title={SIGNED_IN} hint="Enjoy the tour." />
         </Column>
       ) : (
         <Invitation event={kiosk.event} />

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
+import { LiveText } from '@/ui/live-text';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import type { Importer, Work } from './use-import';
 
@@ -17,9 +17,9 @@ function Progress({ step, sent, saved }: Work & { saved: number }): ReactElement
   const progress = sent < 1 ? { label: 'Sending the file', share: sent } : onServer[step];
   return (
     <Column gap={2} justify="center" style={{ width: '100%', minHeight: space(13) }}>
-      <Text aria-live="polite" size="small" bold>
-        {progress.label}…
-      </Text>
+      <LiveText size="small" bold>
+        {`${progress.label}…`}
+      </LiveText>
       <ProgressBar {...progress} />
     </Column>
   );

@@ -1,7 +1,6 @@
 import { withStatusAt, type Event } from '@open-house/contract/events/event';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
-import { rsvpRefusal } from '@open-house/contract/rsvps/rsvp-rules';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -12,8 +11,10 @@ import { EventHeading } from '@/features/events/event-heading';
 import { useShopper } from '@/features/favorites/use-shopper';
 import { useHistoryOf } from '@/features/history/use-history-of';
 import { ImHereButton } from '@/features/rsvps/im-here-button';
-import { RsvpButton, RsvpControl } from '@/features/rsvps/rsvp-control';
+import { Going } from '@/features/rsvps/rsvp-control';
+import { useRsvp } from '@/features/rsvps/use-rsvp';
 import { RequestStatusBadge } from '@/features/showings/request-status-badge';
+import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { IconLine } from '@/ui/icon-line';
 import { Column, Row, Section } from '@/ui/layout';
@@ -27,9 +28,10 @@ import { useNow } from '@/ui/use-now';
 function EventRow({ isCheckedIn, ...given }: { event: Event; isCheckedIn: boolean }): ReactElement {
   const now = useNow();
   const event = withStatusAt(given.event, now);
-  const { id, type, status, hasRsvp } = event;
+  const { id, type, status } = event;
+  const { isGoing, refusal, go, cancel } = useRsvp(event);
   const mayAttend = !useShopper().isAgent && event.viewerPart === 'guest' && !isCheckedIn;
-  const mayRsvp = mayAttend && !hasRsvp && !rsvpRefusal(event, now);
+  const mayRsvp = mayAttend && !isGoing && !refusal;
   const mayCheckIn = mayAttend && status === 'live';
   return (
     <Column role="article" style={styles.event}>
@@ -43,11 +45,11 @@ function EventRow({ isCheckedIn, ...given }: { event: Event; isCheckedIn: boolea
         {(mayRsvp || mayCheckIn) && (
           <Row gap={2} style={styles.buttons}>
             {mayCheckIn && <ImHereButton grow eventId={id} />}
-            {mayRsvp && <RsvpButton grow kind="secondary" eventId={id} />}
+            {mayRsvp && <Button grow compact kind="secondary" label="RSVP" onPress={go} />}
           </Row>
         )}
       </Row>
-      {mayAttend && hasRsvp && type === 'open_house' && <RsvpControl event={event} />}
+      {mayAttend && isGoing && type === 'open_house' && <Going onCancel={cancel} />}
       {isCheckedIn && <IconLine icon={CircleCheck} color="action" text="You checked in" />}
     </Column>
   );

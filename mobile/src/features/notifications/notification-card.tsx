@@ -1,6 +1,7 @@
 import { formatTime } from '@open-house/contract/core/time';
 import { KIND_OF, type NotificationKind } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleUser from 'lucide-react-native/icons/circle-user-round';
@@ -31,15 +32,21 @@ const ICONS: Record<NotificationKind, IconType> = {
   account: CircleUser,
 };
 
+function iconOf(type: Notification['type']): IconType {
+  // A newer server sends types that this version has never heard of.
+  if (!(type in KIND_OF)) return Bell;
+  const kind = KIND_OF[type];
+  return kind ? ICONS[kind] : Shield;
+}
+
 export function NotificationCard({ notification }: { notification: Notification }): ReactElement {
   const { type, title, body, createdAt, readAt } = notification;
   const open = useOpenNotification();
-  const kind = KIND_OF[type];
   const unreadTone = type === 'panic' ? 'danger' : 'positive';
   return (
     <Card onPress={() => open(notification)}>
       <Row align="flex-start">
-        <Avatar icon={kind ? ICONS[kind] : Shield} tone={readAt ? 'neutral' : unreadTone} />
+        <Avatar icon={iconOf(type)} tone={readAt ? 'neutral' : unreadTone} />
         <Column gap={1} grow>
           <Text bold={!readAt}>{title}</Text>
           <Text size="small" color="muted">

@@ -9,11 +9,11 @@ import { useWrite } from '@/api/writes';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { Notice } from '@/ui/notice';
+import { SavedSwitch } from '@/ui/saved-switch';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { Toggle } from '@/ui/toggle';
 import { PushPrompt } from './push-prompt';
 import { usePushPermission } from './use-push';
 
@@ -40,12 +40,12 @@ export function PreferencesScreen(): ReactElement {
         {({ silenced }) => (
           <Card style={{ gap: space(5) }}>
             {offered.map(({ kind, ...words }) => (
-              <Toggle
+              <SavedSwitch
                 key={kind}
                 {...words}
-                role="switch"
+
                 isOn={!silenced.includes(kind)}
-                onChange={(push) => setPreference({ kind, push })}
+                save={(push) => setPreference({ kind, push })}
               />
             ))}
           </Card>

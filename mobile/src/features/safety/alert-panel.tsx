@@ -9,6 +9,7 @@ import { useObserved } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Divider, Row } from '@/ui/layout';
+import { useLiveRegion } from '@/ui/live-region';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -137,15 +138,17 @@ export function AlertPanel(props: { firing: Firing; watch: Watch }): ReactElemen
   const { plan, isHeldUp } = props.watch;
   const alert = plan.alert?.id === props.firing.alert.id ? plan.alert : props.firing.alert;
   const firing = { ...props.firing, alert };
+  const caveat = `This app has not called ${EMERGENCY_NUMBER}.`;
+  const liveRegion = useLiveRegion(`${ALERT_KINDS[alert.kind]}. ${caveat}`, 'alert');
   return (
     <Column gap={1} style={{ maxHeight: height * SHARE_OF_SCREEN }}>
       <Row>
-        <Column role="alert" gap={0} grow>
+        <Column {...liveRegion} gap={0} grow>
           <Text size="title" heading={2} color="danger">
             {ALERT_KINDS[alert.kind]}
           </Text>
           <Text size="small" color="muted">
-            This app has not called {EMERGENCY_NUMBER}.
+            {caveat}
           </Text>
         </Column>
         <IconButton

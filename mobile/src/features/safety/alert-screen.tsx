@@ -27,6 +27,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
+import { useLiveRegion } from '@/ui/live-region';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -47,6 +48,7 @@ interface AlertProps {
 function Headline({ alert, now }: AlertProps): ReactElement {
   const colors = useColors();
   const { headline, advice } = alertWords(alert);
+  const liveRegion = useLiveRegion(headline, 'alert');
   const { icon, ink, fill } = isEmergency(alert) ? URGENT : CALM;
   return (
     <Column
@@ -62,7 +64,7 @@ function Headline({ alert, now }: AlertProps): ReactElement {
     >
       <Icon of={icon} size={44} color={ink} />
       <Text
-        role="alert"
+        {...liveRegion}
         size={headline.length > LONG_HEADLINE ? 'title' : 'display'}
         center
         color={ink}

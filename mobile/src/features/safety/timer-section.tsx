@@ -14,8 +14,8 @@ import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { Column, Divider, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { SavedSwitch } from '@/ui/saved-switch';
 import { Text } from '@/ui/text';
-import { Toggle } from '@/ui/toggle';
 import { canPushAnyone, describeDeadline, TIMER_REACHES_NOBODY } from './timer-words';
 import { useSafety, type Watch } from './use-safety';
 
@@ -60,12 +60,11 @@ export function TimerSection(watch: Watch): ReactElement {
   return (
     <Section title="Safety timer">
       <Card>
-        <Toggle
-          role="switch"
+        <SavedSwitch
           label="Check on me after each event"
           hint="It works even if your phone is dead."
           isOn={plan.isTimerOn}
-          onChange={(isOn) => setTimer({ isOn })}
+          save={(isOn) => setTimer({ isOn })}
         />
         <Column gap={2}>
           {STEPS.map((step) => (

@@ -1,9 +1,11 @@
 import { formatTime } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
 import { ALERT_KINDS } from '@open-house/contract/safety/alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useObserved } from '@/api/session';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
+import { useLiveRegion } from '@/ui/live-region';
 import { Text } from '@/ui/text';
 import type { Color } from '@/ui/theme';
 import { describeDeadline } from './timer-words';
@@ -18,9 +20,10 @@ interface StatusProps {
 }
 
 function Status({ title, detail, color, children }: StatusProps): ReactElement {
+  const liveRegion = useLiveRegion(dotted(title, detail));
   return (
     <Row>
-      <Column role="status" gap={0} grow>
+      <Column {...liveRegion} gap={0} grow>
         <Text size="small" bold color={color}>
           {title}
         </Text>

@@ -29,6 +29,7 @@ function DaysByArrows({ days, ...choice }: DayStripProps): ReactElement {
       <IconButton
         label="Earlier days"
         icon={ChevronLeft}
+        repeats
         {...turningTo(days[start - DAYS_AT_ONCE])}
       />
       <Column grow>
@@ -37,6 +38,7 @@ function DaysByArrows({ days, ...choice }: DayStripProps): ReactElement {
       <IconButton
         label="Later days"
         icon={ChevronRight}
+        repeats
         {...turningTo(days[start + DAYS_AT_ONCE])}
       />
     </Row>

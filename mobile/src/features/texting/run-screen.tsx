@@ -14,6 +14,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
+import { LiveText } from '@/ui/live-text';
 import { Pane, Panes } from '@/ui/panes';
 import { ProgressBar } from '@/ui/progress-bar';
 import { LoadedScreen, Screen } from '@/ui/screen';
@@ -80,9 +81,9 @@ function Run({ run }: { run: TextRun }): ReactElement {
       footer={<TurnButtons key={turn.id} runId={runId} turn={turn} body={body} />}
     >
       <Column gap={2}>
-        <Text size="small" color="muted" aria-live="polite">
+        <LiveText size="small" color="muted">
           {dotted(`Person ${place} of ${turns.length}`, listing.address)}
-        </Text>
+        </LiveText>
         <ProgressBar label="Progress" share={(place - 1) / turns.length} />
       </Column>
       <Panes>

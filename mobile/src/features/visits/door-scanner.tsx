@@ -4,7 +4,7 @@ import { Suspense, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '@/device/device';
 import type { ViewfinderProps } from '@/device/scanner';
-import { Text } from '@/ui/text';
+import { LiveText } from '@/ui/live-text';
 import { space } from '@/ui/theme';
 import type { Door } from './use-arrival';
 
@@ -35,11 +35,11 @@ export function DoorScanner({ onDoor, onBlocked }: DoorScannerProps): ReactEleme
         </Suspense>
         <View style={styles.target} />
       </View>
-      <Text center color={sawOtherCode ? 'warning' : 'muted'} aria-live="polite">
+      <LiveText center color={sawOtherCode ? 'warning' : 'muted'}>
         {sawOtherCode
           ? "That isn't an Open House check-in code."
           : 'Point the camera at the QR code.'}
-      </Text>
+      </LiveText>
     </>
   );
 }

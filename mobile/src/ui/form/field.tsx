@@ -1,6 +1,8 @@
+import { dotted } from '@open-house/contract/core/words';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 import { Column } from '../layout';
+import { useLiveRegion } from '../live-region';
 import { Text } from '../text';
 import type { Form } from './use-form';
 
@@ -19,6 +21,7 @@ interface FieldFrameProps {
 }
 
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps): ReactElement {
+  const liveRegion = useLiveRegion(error && dotted(label, error), 'alert');
   return (
     <Column gap={2}>
       {label && (
@@ -28,7 +31,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
       )}
       {children}
       {error ? (
-        <Text role="alert" size="small" color="danger">
+        <Text {...liveRegion} size="small" color="danger">
           {error}
         </Text>
       ) : (

@@ -1,0 +1,38 @@
+import type { Refusal } from '@open-house/contract/core/errors';
+import type { Event } from '@open-house/contract/events/event';
+import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
+import { rsvpRefusal } from '@open-house/contract/rsvps/rsvp-rules';
+import { router } from 'expo-router';
+import { useUserIfAny } from '@/api/session';
+import { useOptimisticValue } from '@/api/use-optimistic-value';
+import { useWrite } from '@/api/writes';
+import { withNext } from '@/shell/landing';
+import { toast } from '@/ui/toast';
+import { useNow } from '@/ui/use-now';
+
+interface Rsvp {
+  isGoing: boolean;
+  /** Why someone who is not going cannot RSVP. */
+  refusal: Refusal | null;
+  go: () => void;
+  cancel: () => void;
+}
+
+export function useRsvp(event: Event): Rsvp {
+  const { id: eventId, hasRsvp } = event;
+  const now = useNow();
+  const user = useUserIfAny();
+  const [save, cancel] = [useWrite(rsvpsApi.save), useWrite(rsvpsApi.cancel)];
+  const [isGoing, setGoing] = useOptimisticValue(hasRsvp, async (wantsToGo) => {
+    if (!wantsToGo) return cancel({ eventId });
+    await save({ eventId });
+    toast.success('See you there. The host sees a count, not your name.');
+  });
+  const rsvpCount = event.rsvpCount - Number(hasRsvp);
+  return {
+    isGoing,
+    refusal: rsvpRefusal({ ...event, rsvpCount }, now),
+    go: () => (user ? setGoing(true) : router.push(withNext('/welcome', `/events/${eventId}`))),
+    cancel: () => setGoing(false),
+  };
+}
