@@ -9,8 +9,9 @@ import {
   UNKNOWN_INVITATION,
   type NewInvitation,
 } from '@open-house/contract/invitations/invitation';
+import { sql, type RawBuilder } from 'kysely';
 import { hashCode, randomCode } from '../../access/codes';
-import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { limitGuesses, rateLimit, type RateLimit } from '../../access/rate-limit';
 import type { SignedIn } from '../../access/roles';
 import { anyOf } from '../../db/any-of';
 import { atomically, type Context } from '../../services';
@@ -48,12 +49,31 @@ export async function invite(context: Context, invitation: Invitation): Promise<
   return { code, expiresAt };
 }
 
+type TypedCode = Context & SignedIn & { input: { code: string } };
+
+function isTyped(context: TypedCode, kinds: readonly string[]): RawBuilder<boolean> {
+  return sql`(code_hash = ${hashCode(context, context.input.code)}
+    and kind = ${anyOf(kinds)} and expires_at > ${context.now})`;
+}
+
+/** What the typed code invites to, so that someone can look before they join. */
+export async function previewInvitation<const Kind extends string>(
+  context: TypedCode,
+  kinds: readonly Kind[],
+): Promise<Invitation<Kind>> {
+  const invitation = await limitGuesses(context, GUESSES, context.caller.id, () =>
+    context.db
+      .selectFrom('invitations')
+      .select(['kind', 'subjectId'])
+      .where(isTyped(context, kinds))
+      .$castTo<Invitation<Kind>>()
+      .executeTakeFirst(),
+  );
+  return invitation ?? refuseField('code', UNKNOWN_INVITATION);
+}
+
 /** Uses the typed code up, together with the joining. If that is refused, the code stays good. */
-export async function redeemInvitation<
-  C extends Context & SignedIn & { input: { code: string } },
-  const Kind extends string,
-  T,
->(
+export async function redeemInvitation<C extends TypedCode, const Kind extends string, T>(
   request: C,
   kinds: readonly Kind[],
   join: (context: C, invitation: Invitation<Kind>) => Promise<T>,
@@ -62,9 +82,7 @@ export async function redeemInvitation<
   return atomically(request, async (context) => {
     const invitation = await context.db
       .deleteFrom('invitations')
-      .where('codeHash', '=', hashCode(context, context.input.code))
-      .where('kind', '=', anyOf(kinds))
-      .where('expiresAt', '>', context.now)
+      .where(isTyped(context, kinds))
       .returning(['kind', 'subjectId'])
       .$castTo<Invitation<Kind>>()
       .executeTakeFirst();

@@ -4,10 +4,10 @@ import { ALREADY_A_PARTY, MAX_PARTIES, TOO_MANY_PARTIES } from '@open-house/cont
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import { emit } from '../../domain-events';
-import { announce } from '../../live/announce';
+import { announce, announceEach } from '../../live/announce';
 import type { Context } from '../../services';
 import { partiesChanged } from './domain-events';
-import { listingsWhere, whoMay, type WithParties } from './parties';
+import { listingsWhere, partiesOf, whoMay, type WithParties } from './parties';
 
 type InvitedPart = keyof typeof MAX_PARTIES;
 
@@ -25,13 +25,30 @@ const TOPICS = [
   'compliance',
 ] as const;
 
-async function afterChange(
+/** Refreshes the screens of these listings' present parties, and of those who come or go. */
+export async function announceParties(
+  context: Context,
+  listingIds: string[],
+  others: string[],
+): Promise<void> {
+  const listings = await context.db
+    .selectFrom('listings')
+    .select(['id', partiesOf('listings.id').as('parties')])
+    .where('id', '=', anyOf(listingIds))
+    .execute();
+  const hints = listings.map((listing) => ({
+    listingId: listing.id,
+    audience: [...whoMay(listing, 'view'), ...others],
+  }));
+  for (const topic of TOPICS) await announceEach(context, topic, hints);
+}
+
+export async function afterPartiesChange(
   context: Context,
   listing: LockedListing,
   change: { joined: string[]; left: string[] },
 ): Promise<void> {
-  const audience = [...whoMay(listing, 'view'), ...change.joined];
-  for (const topic of TOPICS) await announce(context, topic, audience, listing.id);
+  await announceParties(context, [listing.id], change.left);
   await emit(context, partiesChanged, { listingId: listing.id, ...change });
 }
 
@@ -48,7 +65,7 @@ export async function joinListing(
     .insertInto('listingParties')
     .values({ listingId: listing.id, userId, part, joinedAt: context.now })
     .execute();
-  await afterChange(context, listing, { joined: [userId], left: [] });
+  await afterPartiesChange(context, listing, { joined: [userId], left: [] });
 }
 
 export async function leaveListing(
@@ -65,7 +82,10 @@ export async function leaveListing(
     .where('leftAt', 'is', null)
     .returning('userId')
     .execute();
-  await afterChange(context, listing, { joined: [], left: gone.map(({ userId }) => userId) });
+  await afterPartiesChange(context, listing, {
+    joined: [],
+    left: gone.map(({ userId }) => userId),
+  });
 }
 
 /** Takes the place of the event's earlier host. */
