@@ -20,6 +20,7 @@ import { monitoringApi } from './monitoring/endpoints';
 import { notificationsApi } from './notifications/endpoints';
 import { offerAlertsApi } from './offer-alerts/endpoints';
 import { photosApi } from './photos/endpoints';
+import { privateLinksApi } from './private-links/endpoints';
 import { proposalsApi } from './proposals/endpoints';
 import { reportsApi } from './reports/endpoints';
 import { rsvpsApi } from './rsvps/endpoints';
@@ -54,6 +55,7 @@ export const api = {
   notifications: notificationsApi,
   offerAlerts: offerAlertsApi,
   photos: photosApi,
+  privateLinks: privateLinksApi,
   proposals: proposalsApi,
   reports: reportsApi,
   rsvps: rsvpsApi,

@@ -14,6 +14,7 @@ export type Topic =
   | 'favorites'
   | 'listings'
   | 'notifications'
+  | 'private-links'
   | 'reports'
   | 'requests'
   | 'safety'

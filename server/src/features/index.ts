@@ -24,6 +24,7 @@ import { notifications } from './notifications/handlers';
 import { offerAlerts } from './offer-alerts/handlers';
 import { parties } from './parties/handlers';
 import { photos } from './photos/handlers';
+import { privateLinks } from './private-links/handlers';
 import { proposals } from './proposals/handlers';
 import { reports } from './reports/handlers';
 import { rsvps } from './rsvps/handlers';
@@ -62,6 +63,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   offerAlerts,
   parties,
   photos,
+  privateLinks,
   proposals,
   reports,
   rsvps,

@@ -10,7 +10,7 @@ export function sendPage(response: FastifyReply, page: VNode): FastifyReply {
     .type('text/html; charset=utf-8')
     .headers({
       // Not `no-store`: Back must bring a filled form up again when the signal failed on sending.
-      'cache-control': 'private, no-cache',
+      'cache-control': response.getHeader('cache-control') ?? 'private, no-cache',
       // Several pages have a secret in their address.
       'referrer-policy': 'no-referrer',
     })

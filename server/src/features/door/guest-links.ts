@@ -1,4 +1,5 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { links } from '@open-house/contract/core/links';
 import { DAY } from '@open-house/contract/core/time';
 import type { FastifyReply } from 'fastify';
 import { hashCode } from '../../access/codes';
@@ -6,12 +7,20 @@ import { consumer, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import { setPrivateCookie } from '../../http/credentials';
 import type { Context } from '../../services';
+import { findLink, openLink, type PrivateLink } from '../private-links/open-link';
+import type { LinkPurpose } from '../private-links/purpose';
 import type { GuestLink } from './tables';
 
 const BROWSER_COOKIE = 'guest';
 const BROWSER_MEMORY = 180 * DAY;
 /** 132 bits. */
 const TOKEN_LENGTH = 22;
+
+export const GUEST_VISIT: LinkPurpose = {
+  name: 'guest-visit',
+  path: links.guestVisit,
+  lasts: null,
+};
 
 export type BrowserContext = Context & { response: FastifyReply };
 
@@ -32,24 +41,31 @@ export function guestTokenFor(context: Context, browserKey: string, eventId: str
   return hashCode(context, `guest-link:${eventId}:${browserKey}`).slice(0, TOKEN_LENGTH);
 }
 
-export function findGuestLink(
-  context: Context,
-  guestToken: string,
-): Promise<GuestLink | undefined> {
-  return context.db
+function guestLinkOf({ db }: Context, link: PrivateLink): Promise<GuestLink | undefined> {
+  return db
     .selectFrom('guestLinks')
     .selectAll()
-    .where('tokenHash', '=', hashCode(context, guestToken))
+    .where('id', '=', link.subjectId)
     .executeTakeFirst();
 }
 
-export async function loadGuestLink(request: AccessRequest): Promise<GuestLink> {
-  return (await findGuestLink(request, param(request, 'guestToken'))) ?? refuse(NOT_FOUND);
+export async function findGuestLink(
+  context: Context,
+  guestToken: string,
+): Promise<GuestLink | undefined> {
+  const link = await findLink(context, GUEST_VISIT, guestToken);
+  return link && guestLinkOf(context, link);
+}
+
+export async function loadGuestLink(context: Context, link: PrivateLink): Promise<GuestLink> {
+  return (await guestLinkOf(context, link)) ?? refuse(NOT_FOUND);
 }
 
 /** A buyer or a seller who has a guest's private link. */
 export async function guestLinkHolder(
   request: AccessRequest,
 ): Promise<SignedIn & { link: GuestLink }> {
-  return { ...consumer(request), link: await loadGuestLink(request) };
+  const { caller } = consumer(request);
+  const link = await openLink(request, GUEST_VISIT, param(request, 'guestToken'));
+  return { caller, link: await loadGuestLink(request, link) };
 }

@@ -6,17 +6,16 @@ import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
 import type { VNode } from 'preact';
-import { param } from '../../access/rule';
 import { validate } from '../../http/read-request';
-import type { PageRoute } from '../../pages/define-pages';
 import { Layout } from '../../pages/layout';
 import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
 import { loadEvent } from '../events/access';
 import { readEvent } from '../events/read-events';
 import { feedbackOf } from '../visits/feedback-of';
 import { saveFeedback } from '../feedback/save-feedback';
+import { linkPage } from '../private-links/link-page';
 import { FEEDBACK_STYLES, FeedbackSection } from './feedback-form';
-import { loadGuestLink } from './guest-links';
+import { GUEST_VISIT, loadGuestLink } from './guest-links';
 
 const MOST_ALERTS_SHOWN = 10;
 
@@ -46,12 +45,13 @@ function KeepThisVisit({ guestToken, url }: { guestToken: string; url: string })
 }
 
 /** A guest's private link to their visit. */
-export const guestPage: PageRoute = {
-  path: links.guestVisit(':guestToken'),
-
+export const guestPage = linkPage(GUEST_VISIT, {
   async show(context) {
     const { db, now, query, form, publicUrl } = context;
-    const { eventId, visitId, checkedInAt, browserHash } = await loadGuestLink(context);
+    const { eventId, visitId, checkedInAt, browserHash } = await loadGuestLink(
+      context,
+      context.link,
+    );
     const { listing } = await readEvent(context, eventId, null);
     const visit = await db
       .selectFrom('visits')
@@ -68,7 +68,7 @@ export const guestPage: PageRoute = {
       .limit(MOST_ALERTS_SHOWN)
       .execute();
 
-    const guestToken = param(context, 'guestToken');
+    const guestToken = context.link.token;
     const title = 'again' in query ? ALREADY_CHECKED_IN.message : "You're checked in";
     return (
       <Layout title={`Your visit to ${listing.address}`} styles={FEEDBACK_STYLES}>
@@ -108,13 +108,13 @@ export const guestPage: PageRoute = {
   },
 
   async submit(context, form) {
-    const { eventId, visitId } = await loadGuestLink(context);
+    const { eventId, visitId } = await loadGuestLink(context, context.link);
     await saveFeedback(context, {
       event: await loadEvent(context, eventId),
       visitId: visitId ?? refuse(MOVED_TO_ACCOUNT),
       opinions: validate(opinions, form),
       writtenAt: context.now,
     });
-    return links.guestVisit(param(context, 'guestToken'));
+    return links.guestVisit(context.link.token);
   },
-};
+});

@@ -8,8 +8,15 @@ import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { lockName } from '../../db/locks';
 import { atomically } from '../../services';
 import type { GuardedEvent } from '../events/access';
+import { issueLink } from '../private-links/issue-link';
 import { checkInGuest } from '../visits/check-in';
-import { findGuestLink, guestTokenFor, keepBrowserKey, type BrowserContext } from './guest-links';
+import {
+  findGuestLink,
+  GUEST_VISIT,
+  guestTokenFor,
+  keepBrowserKey,
+  type BrowserContext,
+} from './guest-links';
 import type { Ticket } from './ticket';
 
 /** For one event from one address, which a whole crowd shares on the home's Wi-Fi. */
@@ -37,11 +44,10 @@ export async function signInAtDoor(
   // A browser that refuses cookies is still known by its form.
   const browserKey = keepBrowserKey(request, signature);
   const guestToken = guestTokenFor(request, browserKey, event.id);
-  const tokenHash = hashCode(request, guestToken);
 
   return atomically(request, async (context) => {
     // A double tap, or two tabs, take turns.
-    await lockName(context, tokenHash);
+    await lockName(context, hashCode(context, guestToken));
     const earlier = await findGuestLink(context, guestToken);
     if (earlier) return { guestToken, isRepeat: earlier.visitId !== visitId };
 
@@ -53,13 +59,14 @@ export async function signInAtDoor(
     await context.db
       .insertInto('guestLinks')
       .values({
-        tokenHash,
+        id: visitId,
         eventId: event.id,
         visitId,
         checkedInAt,
         browserHash: hashCode(context, browserKey),
       })
       .execute();
+    await issueLink(context, GUEST_VISIT, { subjectId: visitId, token: guestToken });
     return { guestToken, isRepeat: false };
   });
 }

@@ -4,7 +4,7 @@ import type { Tables } from '../../db/database';
 declare module '../../db/database' {
   interface Tables {
     guestLinks: {
-      tokenHash: string;
+      id: string;
       eventId: string;
       visitId: string | null;
       checkedInAt: Instant;

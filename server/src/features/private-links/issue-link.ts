@@ -1,0 +1,64 @@
+import { HOUR, later, type Instant } from '@open-house/contract/core/time';
+import type { LinkRequest, NewLink } from '@open-house/contract/private-links/private-link';
+import { hashCode, randomToken } from '../../access/codes';
+import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import type { SignedIn } from '../../access/roles';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import type { LinkPurpose, SharedLinkPurpose } from './purpose';
+
+const SHARED_LINKS: RateLimit = { name: 'private-link', tries: 200, per: HOUR };
+
+interface LinkTerms {
+  subjectId: string;
+  /** In place of the purpose's usual span. */
+  expiresAt?: Instant;
+}
+
+/**
+ * A link that the app itself gives out, which no agent sees or revokes. A caller that must find the
+ * address again derives the `token` from a secret. Issuing that token again renews its link.
+ */
+export async function issueLink(
+  context: Context,
+  { name, path, lasts }: LinkPurpose,
+  { subjectId, token = randomToken(), ...terms }: LinkTerms & { token?: string },
+): Promise<Omit<NewLink, 'message'>> {
+  const { db, now, publicUrl } = context;
+  const expiresAt = terms.expiresAt ?? (lasts === null ? null : later(now, lasts));
+  const link = { purpose: name, subjectId, issuedAt: now, expiresAt, revokedAt: null };
+  const { id } = await db
+    .insertInto('privateLinks')
+    .values({ ...link, tokenHash: hashCode(context, token) })
+    .onConflict((conflict) => conflict.column('tokenHash').doUpdateSet(link))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, url: publicUrl + path(token), expiresAt };
+}
+
+interface Sharing extends LinkTerms {
+  listingId: string | null;
+  /** The sentence that goes before the address. */
+  introduction: string;
+}
+
+/** The handler of an endpoint that takes `linkRequest` and gives `newLink`. */
+export async function shareLink(
+  request: Context & SignedIn & { input: LinkRequest },
+  purpose: SharedLinkPurpose,
+  { listingId, introduction, ...terms }: Sharing,
+): Promise<NewLink> {
+  const { caller, input } = request;
+  const { title, issuerRight } = purpose;
+  await rateLimit(request, SHARED_LINKS, caller.id);
+  return atomically(request, async (context) => {
+    const link = await issueLink(context, purpose, terms);
+    await context.db
+      .updateTable('privateLinks')
+      .set({ issuerId: caller.id, listingId, issuerRight, title, recipient: input.recipient })
+      .where('id', '=', link.id)
+      .execute();
+    await announce(context, 'private-links', [caller.id]);
+    return { ...link, message: `${introduction} ${link.url}` };
+  });
+}

@@ -1,0 +1,28 @@
+import type { Instant } from '@open-house/contract/core/time';
+import type { LinkStatus } from '@open-house/contract/private-links/private-link';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../db/database';
+import { partiesOf, whoMay, type WithParties } from '../parties/parties';
+
+type JudgedLink = Selectable<Tables['privateLinks']> & WithParties & { isIssuerRejected: boolean };
+
+/** Links, with all that `statusOf` needs. */
+export function selectLinks(db: Database): SelectQueryBuilder<Tables, 'privateLinks', JudgedLink> {
+  return db
+    .selectFrom('privateLinks')
+    .selectAll('privateLinks')
+    .select([
+      partiesOf('privateLinks.listingId').as('parties'),
+      sql<boolean>`exists (
+        select from agent_profiles where user_id = private_links.issuer_id and status = 'rejected'
+      )`.as('isIssuerRejected'),
+    ]);
+}
+
+/** Judged at each use, so that no way of leaving a listing can leave a link behind. */
+export function statusOf(link: JudgedLink, now: Instant): LinkStatus {
+  const { issuerId, issuerRight, expiresAt } = link;
+  const hasIssuerLeft = issuerRight && !whoMay(link, issuerRight).some((id) => id === issuerId);
+  if (link.revokedAt || link.isIssuerRejected || hasIssuerLeft) return 'revoked';
+  return expiresAt && expiresAt <= now ? 'expired' : 'active';
+}

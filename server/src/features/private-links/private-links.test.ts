@@ -1,0 +1,95 @@
+import cookie from '@fastify/cookie';
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { privateLinksApi } from '@open-house/contract/private-links/endpoints';
+import Fastify from 'fastify';
+import { h } from 'preact';
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { tablesHolding } from '../../../test/tables-holding';
+import { useTestServer } from '../../../test/test-server';
+import { definePages } from '../../pages/define-pages';
+import { issueLink } from './issue-link';
+import { linkPage } from './link-page';
+import { NOTE, shareNote } from './scene.test-data';
+
+const { server, cast } = useTestServer();
+
+const VOTE = { name: 'vote', path: (token) => `/vote/${token}`, lasts: 1_000 };
+
+const pages = Fastify().register(cookie);
+const votes = [];
+beforeAll(() => {
+  const show = ({ link }) => h('p', null, link.subjectId);
+  const submit = async (_, { vote }) => `/thanks/${votes.push(vote)}`;
+  definePages(linkPage(NOTE, { show }), linkPage(VOTE, { show, submit }))(pages, server);
+});
+
+let agent, listing, link;
+beforeEach(async () => {
+  agent = await cast.agent();
+  listing = await cast.listing(agent);
+  link = await shareNote(server, agent, listing);
+});
+
+const listed = async (filter) => (await agent.call(privateLinksApi.list, filter)).items;
+const issueVote = () =>
+  issueLink({ ...server, now: server.clock.now() }, VOTE, { subjectId: listing.id });
+
+test('a link opens its own page alone, uncached and unindexed, and its token is stored nowhere', async () => {
+  expect(await pages.inject(link.url)).toMatchObject({
+    body: expect.stringContaining(listing.id),
+    headers: { 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' },
+  });
+  expect((await pages.inject(link.url.replace('/note/', '/vote/'))).statusCode).toBe(404);
+  expect(await tablesHolding(server, [link.url.split('/').at(-1)])).toEqual([]);
+});
+
+test('it works until it expires, and then says so', async () => {
+  server.clock.advance(NOTE.lasts - 1);
+  expect((await pages.inject(link.url)).statusCode).toBe(200);
+  server.clock.advance(1);
+  expect((await pages.inject(link.url)).body).toContain('This link has expired.');
+  expect(await listed()).toMatchObject([{ status: 'expired' }]);
+});
+
+test('a form that was left open does nothing once its link has stopped', async () => {
+  const { url } = await issueVote();
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  const vote = (choice) => pages.inject({ method: 'POST', url, headers, body: `vote=${choice}` });
+  await vote('early');
+  server.clock.advance(VOTE.lasts);
+  expect((await vote('late')).statusCode).toBe(410);
+  expect(votes).toEqual(['early']);
+});
+
+test('an agent sees the links that they issued, and no others', async () => {
+  const [second, other] = await Promise.all([cast.listing(agent), cast.agent()]);
+  await shareNote(server, other, await cast.listing(other));
+  await issueVote();
+  expect(await listed()).toMatchObject([
+    { title: 'A note', recipient: 'Olive Owner', address: listing.address, status: 'active' },
+  ]);
+  expect(await listed({ subjectId: second.id })).toEqual([]);
+  expect(await listed({ purpose: VOTE.name })).toEqual([]);
+});
+
+test.each([
+  ['revokes it', () => agent.call(privateLinksApi.revoke, { linkId: link.id })],
+  ['is rejected', () => cast.setAgentStatus(agent, 'rejected')],
+  ['deletes their account', () => agent.call(accountsApi.deleteAccount)],
+  [
+    'leaves the listing',
+    async () => {
+      const { id: agentId } = await cast.agent();
+      await server.db
+        .updateTable('listings')
+        .set({ agentId })
+        .where('id', '=', listing.id)
+        .execute();
+    },
+  ],
+])('it is turned off when its issuer %s', async (_, act) => {
+  await act();
+  const { statusCode, body } = await pages.inject(link.url);
+  expect(statusCode).toBe(410);
+  expect(body).toContain('This link has been turned off.');
+});
