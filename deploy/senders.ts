@@ -1,8 +1,10 @@
 import twilio from 'twilio';
-import type { CodeSender } from '../server/src/features/accounts/code-sender';
+import type { MessageSender } from '../server/src/senders/message-sender';
 import type { Senders } from '../server/src/services';
+import { codesThrough } from './codes';
 import { expoPushSender } from './expo-push';
 import { smtpEmail } from './smtp-email';
+import { REQUEST_TIMEOUT_MS } from './timeout';
 import { twilioTexts } from './twilio-texts';
 
 /** All of a service's settings, or nothing when none is set. Half of them is a mistake. */
@@ -16,25 +18,32 @@ function together<Name extends string>(
   return env as Record<Name, string>;
 }
 
-function byChannel(senders: CodeSender[]): CodeSender {
+function messageSenderFor(env: NodeJS.ProcessEnv): MessageSender | undefined {
+  const texts = together(env, 'TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_FROM');
+  const smtp = together(env, 'SMTP_URL', 'SMTP_FROM');
+  if (!texts && !smtp) return undefined;
+  const by = {
+    sms:
+      texts &&
+      twilioTexts(
+        twilio(texts.TWILIO_ACCOUNT_SID, texts.TWILIO_AUTH_TOKEN, { timeout: REQUEST_TIMEOUT_MS }),
+        texts.TWILIO_FROM,
+      ),
+    email: smtp && smtpEmail(smtp.SMTP_URL, smtp.SMTP_FROM),
+  };
   return {
-    channels: senders.flatMap(({ channels }) => channels),
+    channels: (['sms', 'email'] as const).filter((channel) => by[channel]),
     send: (message) =>
-      senders.find(({ channels }) => channels.includes(message.channel))?.send(message) ??
+      (message.channel === 'sms' ? by.sms?.(message) : by.email?.(message)) ??
       Promise.reject(new Error(`Nothing sends ${message.channel}.`)),
   };
 }
 
 export default function createSenders(env: NodeJS.ProcessEnv): Senders {
-  const texts = together(env, 'TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_FROM');
-  const email = together(env, 'SMTP_URL', 'SMTP_FROM');
-  const codeSenders = [
-    texts &&
-      twilioTexts(twilio(texts.TWILIO_ACCOUNT_SID, texts.TWILIO_AUTH_TOKEN), texts.TWILIO_FROM),
-    email && smtpEmail(email.SMTP_URL, email.SMTP_FROM),
-  ].filter((sender) => sender !== undefined);
+  const messageSender = messageSenderFor(env);
   return {
-    codeSender: codeSenders.length > 0 ? byChannel(codeSenders) : undefined,
+    messageSender,
+    codeSender: messageSender && codesThrough(messageSender),
     pushSender: env.EXPO_ACCESS_TOKEN ? expoPushSender(env.EXPO_ACCESS_TOKEN) : undefined,
   };
 }

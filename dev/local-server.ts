@@ -5,13 +5,11 @@ import { openDatabase } from '../server/src/db/database';
 import { systemClock, type Clock, type Services } from '../server/src/services';
 import { startWorker } from '../server/src/start-worker';
 import { LOCAL_API_POOL, LOCAL_WORKER_POOL, localServices } from './local-services';
-import { FakeCodeSender } from './stand-ins/fake-code-sender';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
-import { FakePushSender } from './stand-ins/fake-push-sender';
+import { fakeSenders, type FakeSenders } from './stand-ins/fake-senders';
+import type { OnSent } from './stand-ins/sent';
 
-export interface LocalServer extends Services {
-  codeSender: FakeCodeSender;
-  pushSender: FakePushSender;
+export interface LocalServer extends Omit<Services, keyof FakeSenders>, FakeSenders {
   geocoder: FakeGeocoder;
   app: FastifyInstance;
   url: string;
@@ -24,7 +22,7 @@ interface LocalOptions extends Partial<ServerOptions> {
   host?: string;
   port?: number;
   publicUrl?: string;
-  log?: (line: string) => void;
+  onSent?: OnSent;
   /** False runs as a deployment with no senders module does. */
   hasSenders?: boolean;
   logLevel?: LevelWithSilent;
@@ -38,13 +36,13 @@ export async function startLocalServer({
   host = '127.0.0.1',
   port = 0,
   publicUrl = '',
-  log,
+  onSent,
   hasSenders = true,
   logLevel,
   runsJobs = false,
   ...options
 }: LocalOptions): Promise<LocalServer> {
-  const senders = { codeSender: new FakeCodeSender(log), pushSender: new FakePushSender() };
+  const senders = fakeSenders(onSent);
   const geocoder = new FakeGeocoder();
   const { databaseUrl } = options;
   const db = openDatabase(databaseUrl, LOCAL_API_POOL);

@@ -8,6 +8,7 @@ import { DEMO_EMAILS } from './demo/people';
 import { startBundler } from './expo';
 import { startLocalServer } from './local-server';
 import { PASSWORD } from './people';
+import { SENT_PATH, sentPage } from './sent-page';
 import { SetupError } from './setup-error';
 
 let filling = Promise.resolve();
@@ -40,21 +41,27 @@ async function main(): Promise<void> {
   const bundler = flags['no-expo'] ? undefined : await startBundler(publicUrl, flags.phone);
   filling = fillIfEmpty(DATABASE_URL);
   await Promise.all([filling, bundler?.ready()]);
+  const sent = sentPage();
   await startLocalServer({
     databaseUrl: DATABASE_URL,
     host: flags.phone ? '0.0.0.0' : 'localhost',
     port,
     publicUrl,
     runsSafetyJobs: true,
-    webApp: bundler?.webApp,
-    log: console.log,
+    async webApp(app) {
+      sent.mount(app);
+      await bundler?.webApp(app);
+    },
+    onSent: sent.add,
   }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'EADDRINUSE'
       ? new SetupError(`Port ${port} is in use: stop what holds it, or set PORT.`)
       : error;
   });
 
-  keepChildRunning(new URL('worker.ts', import.meta.url), [publicUrl]);
+  keepChildRunning(new URL('worker.ts', import.meta.url), [publicUrl], (worker) =>
+    worker.on('message', sent.add),
+  );
 
   const onPhone =
     bundler && flags.phone
@@ -65,6 +72,7 @@ async function main(): Promise<void> {
   On a phone   ${onPhone}
   Sign in as   ${Object.values(DEMO_EMAILS).join(', ')}
   Password     ${PASSWORD}
+  Mail, texts  http://localhost:${port}${SENT_PATH}
 `);
 }
 

@@ -4,10 +4,11 @@ import { exitWithParent } from '../server/src/keep-child-running';
 import { startWorker } from '../server/src/start-worker';
 import { DATABASE_URL } from './databases';
 import { LOCAL_WORKER_POOL, localServices } from './local-services';
-import { FakePushSender } from './stand-ins/fake-push-sender';
+import { fakeSenders } from './stand-ins/fake-senders';
 
 const [publicUrl = ''] = process.argv.slice(2);
 const db = openDatabase(DATABASE_URL, LOCAL_WORKER_POOL);
+const senders = fakeSenders((sent) => process.send?.(sent));
 
 exitWithParent();
-startWorker(localServices({ db, publicUrl, pushSender: new FakePushSender() }), DATABASE_URL);
+startWorker(localServices({ db, publicUrl, ...senders }), DATABASE_URL);

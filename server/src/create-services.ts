@@ -2,6 +2,7 @@ import { pino, type LevelWithSilent } from 'pino';
 import { features } from './features/index';
 import layers from './features/layers.json';
 import { describeError } from './http/logging';
+import { withDeadlines } from './senders/deadline';
 import type { Dependencies, Services } from './services';
 
 const camelCase = (folder: string): string =>
@@ -12,6 +13,7 @@ const HIGHEST_FIRST = Object.values(layers).flat().map(camelCase).reverse();
 export function createServices(dependencies: Dependencies, logLevel: LevelWithSilent): Services {
   return {
     ...dependencies,
+    ...withDeadlines(dependencies),
     log: pino({ level: logLevel, serializers: { err: describeError } }),
     subscriptions: HIGHEST_FIRST.flatMap((name) => features[name]?.subscriptions ?? []),
   };

@@ -32,6 +32,8 @@ export async function serveApi(settings: Settings): Promise<void> {
     app.log.warn('SENDERS gives no code sender, so phone sign-in and password reset are hidden.');
   if (!services.pushSender)
     app.log.warn('SENDERS gives no push sender, so notifications show only inside the app.');
+  if (!services.messageSender)
+    app.log.warn('SENDERS gives no message sender, so only codes are ever emailed or texted.');
 
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
     throw new StartUpError(`Cannot listen at HOST and PORT: ${error.message}`);

@@ -6,6 +6,7 @@ import type { Database } from './db/database';
 import type { Subscription } from './domain-events';
 import type { CodeSender } from './features/accounts/code-sender';
 import type { PushSender } from './features/notifications/push-sender';
+import type { MessageSender } from './senders/message-sender';
 import type { OffThread } from './thread/off-thread';
 
 export interface Clock {
@@ -27,6 +28,7 @@ export interface Geocoder {
 export interface Senders {
   codeSender?: CodeSender;
   pushSender?: PushSender;
+  messageSender?: MessageSender;
 }
 
 /** All that an entry point hands in. */

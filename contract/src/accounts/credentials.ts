@@ -50,6 +50,11 @@ export const CODE_NOT_SENT = refusal(
   'code_not_sent',
   "We couldn't send a code there. Check what you typed, or try again soon.",
 );
+export const TEXTS_STOPPED = refusal(
+  422,
+  'texts_stopped',
+  'This number replied STOP to our texts. Reply START to the last one, then ask for a code again.',
+);
 export const CODES_UNAVAILABLE = refusal(
   409,
   'codes_unavailable',

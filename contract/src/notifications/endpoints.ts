@@ -11,7 +11,17 @@ export const MOST_UNREAD_COUNTED = 100;
 
 const KINDS = valuesOf(NOTIFICATION_KINDS);
 
+const CHANNELS = ['push', 'sms', 'email'] as const;
+export type Channel = (typeof CHANNELS)[number];
+
 export const notificationsApi = defineEndpoints({
+  channels: {
+    method: 'GET',
+    path: '/channels',
+    summary: 'The ways in which this server can reach people, one-time codes aside',
+    access: 'anyone',
+    output: object({ channels: reply.list(reply.oneOf(CHANNELS)) }),
+  },
   list: {
     method: 'GET',
     path: '/notifications',

@@ -13,6 +13,9 @@ export interface CodeMessage {
 export interface CodeSender {
   /** The app hides whatever needs a channel that is not here. */
   readonly channels: readonly CodeChannel[];
-  /** Resolves with a notice for the screen, such as "We texted you a code." */
+  /**
+   * Resolves with a notice for the screen, such as "We texted you a code." For a number that
+   * replied STOP, it rejects with an error whose `code` is `opted_out`.
+   */
   send(message: CodeMessage): Promise<{ notice: string }>;
 }

@@ -4,6 +4,7 @@ import {
   ONE_TIME_CODE_LENGTH,
   ONE_TIME_CODE_MINUTES,
   ONE_TIME_CODE_SPENT,
+  TEXTS_STOPPED,
   WRONG_ONE_TIME_CODE,
 } from '@open-house/contract/accounts/credentials';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
@@ -69,6 +70,7 @@ export async function sendCode(
   } catch (error) {
     // A provider's message can quote the recipient, so only its code is logged.
     const reason = (error as { code?: unknown }).code;
+    if (reason === 'opted_out') refuse(TEXTS_STOPPED);
     context.response.log.error({ channel, reason }, 'a one-time code was not sent');
     refuse(CODE_NOT_SENT);
   }

@@ -2,7 +2,7 @@ import {
   MOST_UNREAD_COUNTED,
   notificationsApi,
 } from '@open-house/contract/notifications/endpoints';
-import { signedIn, type SignedIn } from '../../access/roles';
+import { anyone, signedIn, type SignedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
@@ -26,8 +26,12 @@ function markRead(request: Context & SignedIn, onlyId?: string): Promise<void> {
 }
 
 export const notifications = defineFeature(notificationsApi, {
-  access: { signedIn, recipient },
+  access: { anyone, signedIn, recipient },
   handlers: {
+    channels: ({ pushSender, messageSender }) => ({
+      channels: [...(pushSender ? (['push'] as const) : []), ...(messageSender?.channels ?? [])],
+    }),
+
     list: ({ db, caller, input: { cursor } }) =>
       readPage(db.selectFrom('notifications').selectAll().where('userId', '=', caller.id), {
         by: 'createdAt',
