@@ -94,7 +94,7 @@ test('a large photo is shrunk before it is sent, and stays upright and unblacken
   await tap(desk, 'Save changes');
   await sees(desk, 'Changes saved.');
 
-  const { photos } = await agent.call(listingsApi.get, { listingId });
+  const { photos } = await agent.call(listingDetailsApi.get, { listingId });
   const [porch, plan] = await Promise.all(
     photos.map(async (photoId) =>
       sharp((await agent.call(photosApi.get, { photoId, size: 'large' })).bytes),

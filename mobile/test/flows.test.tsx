@@ -13,6 +13,7 @@ import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PASSWORD } from '../../dev/people';
+import { paperwork } from '../../server/src/features/compliance/paperwork.test-data';
 import { cast, renderApp } from './render-app';
 import { choose, press, sees, type } from './steps';
 
@@ -171,6 +172,21 @@ test('an agent accepts an offer, ticks a step and records a correction', async (
   const { closing } = await agent.call(closingsApi.ofListing, { listingId: listing.id });
   expect(closing.milestones[0]).toMatchObject({ title: 'Home inspection', done: true });
   expect(closing.mortgage.corrections).toEqual([{ reason: 'product' }]);
+});
+
+test('a visitor can acknowledge a disclosure only once its PDF has opened', async () => {
+  const [house, buyer] = await Promise.all([cast.openHouse(), cast.buyer()]);
+  const { documentId, deliver } = await paperwork(house);
+  await cast.checkIn(buyer, house.event);
+  await deliver('visitors');
+
+  const { sharing } = await renderApp(buyer, `/disclosures/documents/${documentId}`);
+  sharing.openFile.mockResolvedValueOnce('unavailable');
+  await press('Read the PDF');
+  await sees("This device can't open that PDF.");
+  await press('Read the PDF');
+  await sees(/^Acknowledge as/);
+  expect(sharing.openFile.mock.lastCall).toMatchObject([{ name: 'form.pdf' }, 'application/pdf']);
 });
 
 test('a PDF over 20 MB is refused before it is sent, and a notice is marked as posted', async () => {

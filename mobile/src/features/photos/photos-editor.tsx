@@ -1,5 +1,4 @@
 import { MAX_PHOTOS } from '@open-house/contract/listings/listing-input';
-import { MAX_PHOTO_MEGABYTES } from '@open-house/contract/photos/endpoints';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
@@ -31,7 +30,7 @@ function FirstPhotos({ children }: { children: ReactNode }): ReactElement {
           The first photo is the cover
         </Text>
         <Text size="small" color="muted" center>
-          Up to {MAX_PHOTOS} photos, of {MAX_PHOTO_MEGABYTES} MB each.
+          Up to {MAX_PHOTOS} photos. Large ones are shrunk for you.
         </Text>
       </Column>
       {children}
