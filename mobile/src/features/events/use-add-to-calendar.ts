@@ -1,4 +1,4 @@
-import type { Args, Endpoint, FileContent } from '@open-house/contract/core/endpoint';
+import type { Args, Endpoint } from '@open-house/contract/core/endpoint';
 import { callWith } from '@/api/read-options';
 import { useConnection } from '@/api/session';
 import { useDevice } from '@/device/device';
@@ -11,7 +11,7 @@ export function useAddToCalendar<E extends Endpoint & { download: 'text/calendar
   const { call } = useConnection();
   const { calendar } = useDevice();
   return async (args) => {
-    const outcome = await calendar.add((await callWith(call, endpoint, args)) as FileContent);
+    const outcome = await calendar.add(await callWith(call, endpoint, args));
     if (outcome === 'added') toast.success('Added to your calendar.');
     if (outcome === 'denied')
       toast.error("Allow full calendar access for Open House in your phone's settings.");
