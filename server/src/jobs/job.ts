@@ -1,3 +1,4 @@
+import type { Instant } from '@open-house/contract/core/time';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../services';
 
@@ -26,6 +27,8 @@ export type AnyJob = Job<never>;
 interface Rank {
   /** Lower runs first. */
   priority?: number;
+  /** Not before this. */
+  runAt?: Instant;
 }
 
 /**
@@ -52,14 +55,14 @@ export async function enqueueEach<Payload>(
   context: Context,
   job: Job<Payload>,
   payloads: Payload[],
-  { priority = 0 }: Rank = {},
+  { priority = 0, runAt = context.now }: Rank = {},
 ): Promise<void> {
   if (payloads.length === 0) return;
   const rows = sql`
     select payload, ${priority}::int as priority
     from json_array_elements(${JSON.stringify(payloads)}) as payload
   `;
-  await enqueueRows(context, job, rows);
+  await enqueueRows({ ...context, now: runAt }, job, rows);
 }
 
 export function enqueue<Payload>(

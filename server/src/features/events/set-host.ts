@@ -1,11 +1,13 @@
 import { placeAndTime } from '@open-house/contract/events/span';
 import { anyOf } from '../../db/any-of';
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { recordHost } from '../parties/listing-parties';
 import { whoMay } from '../parties/parties';
 import { selectGuardedEvents } from './access';
+import { hostChanging } from './domain-events';
 import { isComing } from './read-events';
 
 /** The only way that an event changes hands, so that every host joins the home's selling side. */
@@ -14,6 +16,7 @@ export async function setHost(
   event: { id: string; listingId: string },
   hostId: string,
 ): Promise<void> {
+  await emit(context, hostChanging, { eventId: event.id, hostId });
   await context.db
     .updateTable('events')
     .set({ hostId, handedOverAt: context.now })
