@@ -1,6 +1,7 @@
 import { api } from '@open-house/contract/api';
 import { fillPath } from '@open-house/contract/core/client';
 import { expect } from 'vitest';
+import { takeSnapshot } from './snapshot';
 
 export const MARKED_NAME = 'Zebulon Quixotic';
 export const MARKED_PHONE = '+16175550199';
@@ -53,11 +54,6 @@ async function buildWorld(server, cast) {
   });
   await server.db
     .updateTable('users')
-    .set({ phone: null })
-    .where('phone', '=', MARKED_PHONE)
-    .execute();
-  await server.db
-    .updateTable('users')
     .set({ phone: MARKED_PHONE })
     .where('id', '=', buyer.id)
     .execute();
@@ -72,18 +68,41 @@ async function buildWorld(server, cast) {
   };
 }
 
+const builtOn = new WeakMap();
+
+/** Builds once on each server. Later calls put the whole database back as that build left it. */
+export async function buildOnce(server, name, build) {
+  if (!builtOn.has(server)) builtOn.set(server, new Map());
+  const built = builtOn.get(server);
+  if (built.has(name)) await built.get(name).snapshot.restore();
+  else built.set(name, { result: await build(), snapshot: await takeSnapshot(server) });
+  return built.get(name).result;
+}
+
+/** The world as it was built, and nothing else. */
+export async function freshWorld(server, cast) {
+  return { ...(await buildOnce(server, 'world', () => buildWorld(server, cast))) };
+}
+
+/** A fresh world with one feature's scene. It takes the place of whatever was staged before. */
+export function stage(server, cast, feature) {
+  const name = `scene of ${sceneLoaderOf(feature) ? feature : 'the rest'}`;
+  return buildOnce(server, name, async () => addScene(await freshWorld(server, cast), feature));
+}
+
+export const paramsOf = (path) => path.match(/(?<=:)\w+/g) ?? [];
+
 /**
- * The world, with one feature's share. A feature's `scene.test-data.ts` exports `scene(world)`,
+ * Adds one feature's share to the world. A feature's `scene.test-data.ts` exports `scene(world)`,
  * which makes its rows and gives any of:
  * - `allowed`: for each access rule of its own, the people of the world who pass it
  * - `params`: a value for each path parameter of its own
  * - `inputs`: by endpoint name, the input that the anonymity test sends
  */
-export async function stage(server, cast, feature) {
-  const world = await buildWorld(server, cast);
+export async function addScene(world, feature) {
   const module = await sceneLoaderOf(feature)?.();
   const scene = (await module?.scene(world)) ?? {};
-  const { listing, event } = world;
+  const { server, listing, event } = world;
   const params = {
     listingId: listing.id,
     eventId: event.id,
@@ -92,7 +111,7 @@ export async function stage(server, cast, feature) {
   };
 
   function send(callerName, endpoint, input = {}) {
-    const missing = endpoint.path.match(/(?<=:)\w+/g)?.filter((name) => !params[name]) ?? [];
+    const missing = paramsOf(endpoint.path).filter((name) => !params[name]);
     expect(missing, `parameters of ${endpoint.path} that the scene lacks`).toEqual([]);
     const { method } = endpoint;
     const { token } = world[callerName];
