@@ -6,6 +6,7 @@ import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { beforeEach, expect, test } from 'vitest';
+import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 
@@ -66,21 +67,37 @@ test("an RSVP, an anonymous visit and its feedback at the agent's own listing ch
   expect(await allSeenBy(agent)).toEqual(before);
 });
 
+test('nor do a favorite, a reaction and a note there, which send that agent no hint of their own', async () => {
+  const listingId = listing.id;
+  await buyer.call(favoritesApi.remove, { listingId });
+  await link(agent);
+  const before = await allSeenBy(agent);
+  const { messages } = await openLive(server, agent);
+  await buyer.call(favoritesApi.react, { listingId, reaction: 'dislike' });
+  await buyer.call(favoritesApi.saveNote, { listingId, note: 'Too dark.' });
+  await cast.checkIn(buyer, event);
+  const topics = () => messages.map(({ topic }) => topic);
+  await expect.poll(topics).toContain('visits');
+  expect(topics()).not.toContain('favorites');
+  await buyer.call(favoritesApi.add, { listingId });
+  expect(await allSeenBy(agent)).toEqual(before);
+});
+
 test('they stay hidden when the buyer links afterwards', async () => {
   await attend({ anonymous: true });
   await link(agent);
   expect(await allSeenBy(agent)).toMatchObject({
-    feed: { items: [{ kind: 'favorite' }] },
-    get: { visits: 0 },
-    favorites: { items: [{ feedback: null }] },
+    feed: { items: [] },
+    get: { visits: 0, favorites: 0 },
+    favorites: { items: [] },
   });
 });
 
 test('they stay hidden from a stand-in host, also once the event is taken back', async () => {
   const standIn = await cast.agent();
   await link(standIn);
-  const before = await allSeenBy(standIn);
   await agent.call(hostingApi.handOver, { eventId: event.id, agentCode: standIn.agentCode });
+  const before = await allSeenBy(standIn);
   await attend({ anonymous: true });
   await agent.call(hostingApi.takeBack, { eventId: event.id });
   expect(await allSeenBy(standIn)).toEqual(before);
@@ -89,10 +106,11 @@ test('they stay hidden from a stand-in host, also once the event is taken back',
 test("a named visit to the agent's own listing shows", async () => {
   await link(agent);
   await attend({ anonymous: false });
-  expect(kindsIn(await agent.call(clientsApi.feed))).toEqual(['feedback', 'visit', 'favorite']);
+  expect(kindsIn(await agent.call(clientsApi.feed))).toEqual(['feedback', 'visit']);
 });
 
 test('the feed merges all clients, and a timeline narrows to one client and kind', async () => {
+  agent = await cast.agent();
   await link(agent);
   const other = await cast.buyer({ displayName: 'ana Lima', agentCode: agent.agentCode });
   server.clock.advance(MINUTE);

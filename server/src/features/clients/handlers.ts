@@ -10,25 +10,16 @@ import type { Context } from '../../services';
 import { buyersAgent } from '../buyers/access';
 import { endAgentLink } from '../buyers/agent-link';
 import { readFavorites } from '../favorites/read-favorites';
-import { readHistory, type HistoryView } from '../history/read-history';
-import { isOnSellingSide } from '../parties/selling-side';
-import { clientVisits } from '../visits/owners';
-
-/**
- * No RSVP to the agent's own event ever shows. One that showed, and then vanished with an
- * anonymous check-in, would give that visit away.
- */
-function viewOf({ caller }: SignedIn): HistoryView {
-  return {
-    visits: clientVisits(caller.id),
-    showsRsvp: sql`not ${isOnSellingSide(caller.id, sql.ref('events.listingId'))}`,
-  };
-}
+import { readHistory } from '../history/read-history';
+import { agentsView } from '../visits/activity-view';
 
 function selectClients({
   db,
   caller,
 }: Context & SignedIn): SelectQueryBuilder<Tables, 'buyerProfiles' | 'users', Client> {
+  const { visits, showsHome } = agentsView(caller.id);
+  const shown = (table: 'favorites' | 'reactions'): RawBuilder<unknown> =>
+    sql`${sql.table(table)} where buyer_id = users.id and ${showsHome(`${table}.listingId`)}`;
   const count = (rows: RawBuilder<unknown>): RawBuilder<number> =>
     sql`(select count(*) from ${rows})`;
   return db
@@ -37,10 +28,10 @@ function selectClients({
     .select([
       'id',
       'displayName',
-      count(sql`${clientVisits(caller.id)} visits where owner_id = users.id`).as('visits'),
-      count(sql`favorites where buyer_id = users.id`).as('favorites'),
-      count(sql`reactions where buyer_id = users.id and reaction = 'like'`).as('likes'),
-      count(sql`reactions where buyer_id = users.id and reaction = 'dislike'`).as('dislikes'),
+      count(sql`${visits} visits where owner_id = users.id`).as('visits'),
+      count(shown('favorites')).as('favorites'),
+      count(sql`${shown('reactions')} and reaction = 'like'`).as('likes'),
+      count(sql`${shown('reactions')} and reaction = 'dislike'`).as('dislikes'),
     ])
     .where('agentId', '=', caller.id);
 }
@@ -59,7 +50,7 @@ export const clients = defineFeature(clientsApi, {
     async feed(context) {
       const linked = await selectClients(context).clearSelect().select('id').execute();
       const buyerIds = idsOf(linked);
-      return readHistory(context, buyerIds, viewOf(context), context.input);
+      return readHistory(context, buyerIds, agentsView(context.caller.id), context.input);
     },
 
     get: async (context) =>
@@ -67,10 +58,14 @@ export const clients = defineFeature(clientsApi, {
       refuse(NOT_ALLOWED),
 
     timeline: (context) =>
-      readHistory(context, [context.client.id], viewOf(context), context.input),
+      readHistory(context, [context.client.id], agentsView(context.caller.id), context.input),
 
     favorites: (context) =>
-      readFavorites(context, { ...context.input, ...viewOf(context), buyerId: context.client.id }),
+      readFavorites(context, {
+        ...context.input,
+        ...agentsView(context.caller.id),
+        buyerId: context.client.id,
+      }),
 
     remove: (context) => endAgentLink(context, context.client.id, context.caller),
   },

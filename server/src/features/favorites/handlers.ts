@@ -7,11 +7,11 @@ import { lockUser } from '../../access/users';
 import { defineFeature } from '../../http/feature';
 import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { withTheirAgents } from '../buyers/buyers-agents';
 import { shopper } from '../listings/access';
 import { loadListing } from '../listings/load-listing';
 import { whoMay } from '../parties/parties';
-import { ownedVisits } from '../visits/owners';
+import { agentToTell } from '../parties/selling-side';
+import { OWN_VIEW } from '../visits/activity-view';
 import { readFavorites } from './read-favorites';
 
 type AtListing = Context & SignedIn & { params: { listingId: string } };
@@ -27,8 +27,9 @@ function isTheirs({ caller, params }: AtListing): RawBuilder<boolean> {
 }
 
 async function announceChange(context: AtListing, alsoTo: Audience = []): Promise<void> {
-  const buyingSide = await withTheirAgents(context, [context.caller.id]);
-  await announce(context, 'favorites', [...buyingSide, ...alsoTo]);
+  const { buyerId, listingId } = keyOf(context);
+  const agentId = await agentToTell(context, buyerId, listingId);
+  await announce(context, 'favorites', [buyerId, agentId, ...alsoTo]);
 }
 
 async function favoriteIds({ db, caller }: Context & SignedIn): Promise<string[]> {
@@ -44,7 +45,7 @@ export const favorites = defineFeature(favoritesApi, {
   access: { consumer, shopper },
   handlers: {
     list: (context) =>
-      readFavorites(context, { ...context.input, buyerId: context.caller.id, visits: ownedVisits }),
+      readFavorites(context, { ...context.input, ...OWN_VIEW, buyerId: context.caller.id }),
 
     listingIds: async (context) => ({ listingIds: await favoriteIds(context) }),
 

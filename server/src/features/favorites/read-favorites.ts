@@ -1,22 +1,20 @@
 import type { Page } from '@open-house/contract/core/reply';
 import type { Favorite } from '@open-house/contract/favorites/favorite';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { feedbackOf } from '../visits/feedback-of';
 import { listingCardOf } from '../listings/card';
-import type { OwnedVisit } from '../visits/owners';
+import type { ActivityView } from '../visits/activity-view';
 
-interface FavoritesView {
+interface FavoritesView extends ActivityView {
   buyerId: string;
-  /** The visits that the reader may know of. Ratings come from no others. */
-  visits: RawBuilder<OwnedVisit>;
   cursor?: string | null;
 }
 
 export function readFavorites(
   { db, now }: Context,
-  { buyerId, visits, cursor }: FavoritesView,
+  { buyerId, visits, showsHome, cursor }: FavoritesView,
 ): Promise<Page<Favorite>> {
   const latestFeedback = sql<Favorite['feedback']>`(
     select ${feedbackOf('visits.id')}
@@ -38,7 +36,8 @@ export function readFavorites(
       listingCardOf('favorites.listingId', now).as('listing'),
       latestFeedback.as('feedback'),
     ])
-    .where('favorites.buyerId', '=', buyerId);
+    .where('favorites.buyerId', '=', buyerId)
+    .where(showsHome('favorites.listingId'));
   return readPage(favorites, {
     by: 'favorites.createdAt',
     id: 'favorites.id',

@@ -1,11 +1,8 @@
 import { historyApi } from '@open-house/contract/history/endpoints';
-import { sql } from 'kysely';
 import { consumer } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
-import { ownedVisits } from '../visits/owners';
-import { readHistory, type HistoryView } from './read-history';
-
-const OWN_VIEW: HistoryView = { visits: ownedVisits, showsRsvp: sql`true` };
+import { OWN_VIEW } from '../visits/activity-view';
+import { readHistory } from './read-history';
 
 export const history = defineFeature(historyApi, {
   access: { consumer },

@@ -6,19 +6,12 @@ import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { feedbackOf } from '../visits/feedback-of';
 import { listingBriefOf } from '../listings/brief';
-import type { OwnedVisit } from '../visits/owners';
-
-/** What one reader may know of. */
-export interface HistoryView {
-  visits: RawBuilder<OwnedVisit>;
-  /** A test of a row named `rsvps`. */
-  showsRsvp: RawBuilder<boolean>;
-}
+import type { ActivityView } from '../visits/activity-view';
 
 type Deed = Pick<HistoryEntry, 'id' | 'kind' | 'at' | 'buyerId' | 'note'> & { listingId: string };
 
 /** Only what is needed to sort them. The details are read for one page. */
-function deedsOf(buyerIds: string[], { visits, showsRsvp }: HistoryView): RawBuilder<Deed> {
+function deedsOf(buyerIds: string[], { visits, showsHome }: ActivityView): RawBuilder<Deed> {
   return sql`(
     with made as (
       select id, checked_in_at, owner_id, listing_id, event_id, anonymous
@@ -34,19 +27,19 @@ function deedsOf(buyerIds: string[], { visits, showsRsvp }: HistoryView): RawBui
     select rsvps.id, case when cancelled then 'cancelled_rsvp' else 'rsvp' end, rsvps.created_at,
       buyer_id, listing_id, event_id, null, null, null
     from rsvps join events on events.id = rsvps.event_id
-    where buyer_id = any(${buyerIds}) and events.type = 'open_house' and ${showsRsvp}
+    where buyer_id = any(${buyerIds}) and events.type = 'open_house' and ${showsHome('events.listingId')}
     union all
     select id, 'showing_request', created_at, buyer_id, listing_id, event_id, null, null, null
     from showing_requests where buyer_id = any(${buyerIds})
     union all
     select id, 'favorite', created_at, buyer_id, listing_id, null, null, null, null
-    from favorites where buyer_id = any(${buyerIds})
+    from favorites where buyer_id = any(${buyerIds}) and ${showsHome('favorites.listingId')}
     union all
     select id, reaction, updated_at, buyer_id, listing_id, null, null, null, null
-    from reactions where buyer_id = any(${buyerIds})
+    from reactions where buyer_id = any(${buyerIds}) and ${showsHome('reactions.listingId')}
     union all
     select id, 'note', updated_at, buyer_id, listing_id, null, null, null, note
-    from private_notes where buyer_id = any(${buyerIds})
+    from private_notes where buyer_id = any(${buyerIds}) and ${showsHome('privateNotes.listingId')}
   )`;
 }
 
@@ -82,7 +75,7 @@ interface Narrowing {
 export function readHistory(
   { db }: Context,
   buyerIds: string[],
-  view: HistoryView,
+  view: ActivityView,
   { cursor, kind, listingId }: Narrowing,
 ): Promise<Page<HistoryEntry>> {
   let entries = db

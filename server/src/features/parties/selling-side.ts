@@ -14,6 +14,30 @@ export function isOnSellingSide(userId: Id, listingId: Id): RawBuilder<boolean> 
   return sql`(array[${userId}]::uuid[] && ${sellingSideOf(listingId)})`;
 }
 
+/**
+ * Whether someone who follows a buyer, such as their agent, may see what that buyer does about this
+ * home. On its selling side, a like or a note would put a name to the anonymous visit beside it. It
+ * covers lists, counts, hints and notices, but not what the buyer addresses to that side by name.
+ */
+export function maySeeActivity(viewerId: Id, listingId: Id): RawBuilder<boolean> {
+  return sql`(not ${isOnSellingSide(viewerId, listingId)})`;
+}
+
+/** The buyer's present agent, if they may see what that buyer does about this home. */
+export async function agentToTell(
+  { db }: Context,
+  buyerId: string,
+  listingId: string,
+): Promise<string | null | undefined> {
+  const link = await db
+    .selectFrom('buyerProfiles')
+    .select('agentId')
+    .where('userId', '=', buyerId)
+    .where(maySeeActivity(sql.ref('buyerProfiles.agentId'), listingId))
+    .executeTakeFirst();
+  return link?.agentId;
+}
+
 /** When someone first joined it. A seller counts as always there. Null for an outsider. */
 export function onSellingSideSince(userId: Id, listingId: Id): RawBuilder<Instant | null> {
   return sql`(

@@ -8,12 +8,11 @@ import type { AccessRequest } from '../../access/rule';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { findBuyerProfile } from '../buyers/profiles';
 import { eventViewer, type EventGrant } from '../events/access';
 import { lockEvent } from '../events/change-event';
 import { hasRsvpFrom, isComing, pageOfEvents } from '../events/read-events';
 import { whoMay } from '../parties/parties';
-import { readSellingSide } from '../parties/selling-side';
+import { agentToTell } from '../parties/selling-side';
 import { storeRsvp } from './store-rsvp';
 
 async function eventGuest(request: AccessRequest): Promise<EventGrant> {
@@ -30,10 +29,7 @@ async function answer(context: Context & EventGrant, isGoing: boolean): Promise<
     [event.hostId, ...whoMay(event, 'view'), caller.id],
     event.listingId,
   );
-  // To the buyer's own agent as host, even a hint would say that a client is behind the count.
-  const agentId = (await findBuyerProfile(context, caller.id))?.agentId;
-  if (agentId && !(await readSellingSide(context, event.listingId)).includes(agentId))
-    await announce(context, 'clients', [agentId]);
+  await announce(context, 'clients', [await agentToTell(context, caller.id, event.listingId)]);
 }
 
 export const rsvps = defineFeature(rsvpsApi, {

@@ -3,7 +3,7 @@ import type { Instant } from '@open-house/contract/core/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { prepare } from '../../db/prepare';
 import type { Context } from '../../services';
-import { isOnSellingSide, sellingSideOf } from '../parties/selling-side';
+import { maySeeActivity, sellingSideOf } from '../parties/selling-side';
 import type { VisitRow } from './tables';
 
 export type OwnedVisit = VisitRow & { ownerId: string };
@@ -18,7 +18,7 @@ type AgentId = string | Expression<unknown>;
 
 /** True of a row named `visits` that was made anonymously at a home on whose selling side this agent is. */
 function isHiddenFrom(agentId: AgentId): RawBuilder<boolean> {
-  return sql`(visits.anonymous and ${isOnSellingSide(agentId, sql.ref('visits.listingId'))})`;
+  return sql`(visits.anonymous and not ${maySeeActivity(agentId, sql.ref('visits.listingId'))})`;
 }
 
 /** The visits of an agent's present clients that the agent may know of, to select from. */
