@@ -90,6 +90,7 @@ export const TOUR = {
     '/ecard': 'See your public page',
     '/import-listings': 'Retype nothing',
     '/safety': 'Chidi Okafor',
+    '/private-links': 'Private links',
     '/verification': 'Every agent tool is open to you.',
     '/settings/license': 'License number',
   },

@@ -1,6 +1,7 @@
 import { object, type InferType } from 'yup';
 import { NOT_FOUND, refusal } from '../core/errors';
-import { REQUIRED, text } from '../core/fields';
+import { email, REQUIRED, text, typed } from '../core/fields';
+import { parsePhone, phone } from '../core/phone';
 import { reply } from '../core/reply';
 
 const ASK_AGAIN = 'Ask whoever sent it for a new one.';
@@ -19,8 +20,17 @@ export const LINK_REVOKED = refusal(
 export const LINK_STATUSES = ['active', 'expired', 'revoked'] as const;
 export type LinkStatus = (typeof LINK_STATUSES)[number];
 
+const emailOrPhone = typed((value) =>
+  value.includes('@') ? value.toLowerCase() : (parsePhone(value) ?? value),
+).test('reachable', 'Enter an email address, or a phone number with its area code.', (value) =>
+  (String(value).includes('@') ? email : phone).isValidSync(value),
+);
+
 /** The input of every endpoint by which an agent issues a link. */
-export const linkRequest = object({ recipient: text(100).required(REQUIRED) });
+export const linkRequest = object({
+  recipient: text(100).required(REQUIRED),
+  sendTo: emailOrPhone,
+});
 export type LinkRequest = InferType<typeof linkRequest>;
 
 /** Their output. The address is given this once, since only its hash is kept. */
@@ -30,6 +40,8 @@ export const newLink = object({
   /** What to send, with the address in it. */
   message: reply.text,
   expiresAt: reply.textOrNull,
+  /** It went to `sendTo`. Otherwise the agent shares it from their own device. */
+  isSent: reply.flag,
 });
 export type NewLink = InferType<typeof newLink>;
 

@@ -6,8 +6,9 @@ import type { SignedIn } from '../../access/roles';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import type { LinkPurpose, SharedLinkPurpose } from './purpose';
+import { sendLink } from './send-link';
 
-const SHARED_LINKS: RateLimit = { name: 'private-link', tries: 200, per: HOUR };
+const SHARED_LINKS: RateLimit = { name: 'private-link', tries: 100, per: HOUR };
 
 interface LinkTerms {
   subjectId: string;
@@ -23,7 +24,7 @@ export async function issueLink(
   context: Context,
   { name, path, lasts }: LinkPurpose,
   { subjectId, token = randomToken(), ...terms }: LinkTerms & { token?: string },
-): Promise<Omit<NewLink, 'message'>> {
+): Promise<Pick<NewLink, 'id' | 'url' | 'expiresAt'>> {
   const { db, now, publicUrl } = context;
   const expiresAt = terms.expiresAt ?? (lasts === null ? null : later(now, lasts));
   const link = { purpose: name, subjectId, issuedAt: now, expiresAt, revokedAt: null };
@@ -42,7 +43,7 @@ interface Sharing extends LinkTerms {
   introduction: string;
 }
 
-/** The handler of an endpoint that takes `linkRequest` and gives `newLink`. */
+/** Answers an endpoint that takes `linkRequest`. It may send, so call it outside a transaction. */
 export async function shareLink(
   request: Context & SignedIn & { input: LinkRequest },
   purpose: SharedLinkPurpose,
@@ -51,14 +52,19 @@ export async function shareLink(
   const { caller, input } = request;
   const { title, issuerRight } = purpose;
   await rateLimit(request, SHARED_LINKS, caller.id);
-  return atomically(request, async (context) => {
-    const link = await issueLink(context, purpose, terms);
+  const link = await atomically(request, async (context) => {
+    const issued = await issueLink(context, purpose, terms);
     await context.db
       .updateTable('privateLinks')
       .set({ issuerId: caller.id, listingId, issuerRight, title, recipient: input.recipient })
-      .where('id', '=', link.id)
+      .where('id', '=', issued.id)
       .execute();
     await announce(context, 'private-links', [caller.id]);
-    return { ...link, message: `${introduction} ${link.url}` };
+    return issued;
   });
+  const text = `${introduction} ${link.url}`;
+  const isSent = input.sendTo
+    ? await sendLink(request, input.sendTo, { subject: title, text })
+    : false;
+  return { ...link, message: text, isSent };
 }

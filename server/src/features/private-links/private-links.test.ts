@@ -1,6 +1,7 @@
 import cookie from '@fastify/cookie';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { privateLinksApi } from '@open-house/contract/private-links/endpoints';
+import { linkRequest } from '@open-house/contract/private-links/private-link';
 import Fastify from 'fastify';
 import { h } from 'preact';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
@@ -59,6 +60,25 @@ test('a form that was left open does nothing once its link has stopped', async (
   server.clock.advance(VOTE.lasts);
   expect((await vote('late')).statusCode).toBe(410);
   expect(votes).toEqual(['early']);
+});
+
+test.each([
+  [' Olive@Example.test', 'olive@example.test', 'email'],
+  ['(617) 555-0100', '+16175550100', 'sms'],
+])('the server sends it to %s', async (typed, to, channel) => {
+  const input = linkRequest.validateSync({ recipient: 'Olive', sendTo: typed });
+  const { url, isSent } = await shareNote(server, agent, listing, input);
+  expect(isSent).toBe(true);
+  expect(server.messageSender.sentTo(to)).toMatchObject([
+    { channel, text: expect.stringContaining(url) },
+  ]);
+});
+
+test('when sending fails, the agent is given a working link to share', async () => {
+  server.messageSender.outcomeOf = ({ to }) => (to.startsWith('down') ? 'try_again' : 'accepted');
+  const { url, isSent } = await shareNote(server, agent, listing, { sendTo: 'down@example.test' });
+  expect(isSent).toBe(false);
+  expect((await pages.inject(url)).statusCode).toBe(200);
 });
 
 test('an agent sees the links that they issued, and no others', async () => {

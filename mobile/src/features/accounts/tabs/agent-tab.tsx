@@ -6,6 +6,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Link from 'lucide-react-native/icons/link';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Search from 'lucide-react-native/icons/search';
@@ -57,6 +58,7 @@ export function AgentAccountScreen(): ReactElement {
           title="Safety"
           detail="Emergency contacts, timer"
         />
+        <RouteRow route="/private-links" icon={Link} title="Private links" />
         <RouteRow
           route="/verification"
           icon={BadgeCheck}

@@ -1,0 +1,1 @@
+export { PrivateLinksScreen as default } from '@/features/private-links/private-links-screen';
