@@ -11,11 +11,6 @@ export const EVENT_IS_OVER = refusal(
   'event_is_over',
   'This event is over, so it cannot be handed to anyone.',
 );
-export const GUEST_LEFT_FEEDBACK = refusal(
-  409,
-  'guest_left_feedback',
-  'This guest has left feedback, so their entry stays.',
-);
 
 const host = object({ name: reply.text, brokerage: reply.text, photoId: reply.textOrNull });
 export type Host = InferType<typeof host>;

@@ -19,8 +19,10 @@ export const attendee = object({
   /** Only an agent sees it, and only of a named visitor who has no agent. */
   phone: reply.textOrNull,
   textConsent: reply.flag,
-  /** Entered with no account. */
+  /** Entered on the host's own device. Nothing tells an app's visit from the door page's. */
   guest: reply.flag,
+  /** An agent took it for junk, so it is listed but not counted. */
+  leftOut: reply.flag,
   checkedInAt: reply.text,
   arrivedAt: reply.text,
   arrivedLate: reply.flag,

@@ -1,7 +1,7 @@
 import { refuse } from '@open-house/contract/core/errors';
 import { HOUR } from '@open-house/contract/core/time';
 import { eventStatusAt } from '@open-house/contract/events/event';
-import { NOT_LIVE, timingRefusal } from '@open-house/contract/visits/check-in-rules';
+import { timingRefusal } from '@open-house/contract/visits/check-in-rules';
 import type { GuestIdentity } from '@open-house/contract/visits/visit';
 import { hashCode } from '../../access/codes';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
@@ -21,11 +21,6 @@ import type { Ticket } from './ticket';
 
 /** For one event from one address, which a whole crowd shares on the home's Wi-Fi. */
 const SIGN_INS: RateLimit = { name: 'door-sign-in', tries: 600, per: HOUR };
-
-const ENTRY_REMOVED = {
-  ...NOT_LIVE,
-  message: 'The host removed this sign-in. Scan the QR code to sign in again.',
-};
 
 interface SignIn {
   guestToken: string;
@@ -54,8 +49,12 @@ export async function signInAtDoor(
     const checkedInAt = eventStatusAt(event, now) === 'live' ? now : openedAt;
     const refusal = timingRefusal(event, checkedInAt, now);
     if (refusal) refuse(refusal);
-    if (!(await checkInGuest(context, event, { ...guest, id: visitId, checkedInAt })))
-      refuse(ENTRY_REMOVED);
+    await checkInGuest(context, event, {
+      ...guest,
+      id: visitId,
+      checkedInAt,
+      enteredByHost: false,
+    });
     await context.db
       .insertInto('guestLinks')
       .values({

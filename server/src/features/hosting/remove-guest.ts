@@ -1,21 +1,14 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { GUEST_LEFT_FEEDBACK } from '@open-house/contract/hosting/endpoints';
 import { atomically, type Context } from '../../services';
 import type { GuardedEvent } from '../events/access';
 import { lockVisit } from '../visits/lock-visit';
 import { removeVisit } from '../visits/remove-visit';
 
-/** An entry with feedback was no mistake, and a host must not keep an opinion from the seller. */
+/** Only what the host's own device entered. A visitor's own sign-in is never theirs to erase. */
 export function removeGuest(request: Context, event: GuardedEvent, visitId: string): Promise<void> {
   return atomically(request, async (context) => {
     const entry = await lockVisit(context, visitId);
-    if (!entry?.guest || entry.eventId !== event.id) refuse(NOT_FOUND);
-    const feedback = await context.db
-      .selectFrom('feedback')
-      .select('id')
-      .where('visitId', '=', visitId)
-      .executeTakeFirst();
-    if (feedback) refuse(GUEST_LEFT_FEEDBACK);
+    if (!entry?.enteredByHost || entry.eventId !== event.id) refuse(NOT_FOUND);
     await removeVisit(context, event, visitId);
   });
 }

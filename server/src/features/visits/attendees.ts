@@ -16,7 +16,7 @@ import { ownedVisits } from './owners';
 import type { VisitRow } from './tables';
 
 const LATE_AFTER = 2 * MINUTE;
-const DELETED_ACCOUNT_LABEL = 'Former user';
+export const DELETED_ACCOUNT_LABEL = 'Former user';
 
 /** One event's visits, or a listing's from an instant up to but not including another. */
 export type VisitScope =
@@ -98,7 +98,8 @@ function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
     buyerAgent: visit.hidesAgent ? null : visit.buyerAgent,
     phone: viewer.seesContact ? visit.phone : null,
     textConsent: viewer.seesContact && visit.consentWording !== null,
-    guest: visit.guest,
+    guest: visit.enteredByHost,
+    leftOut: visit.leftOut,
     checkedInAt: visit.checkedInAt,
     arrivedAt: visit.arrivedAt,
     arrivedLate: millisecondsBetween(visit.checkedInAt, visit.arrivedAt) > LATE_AFTER,

@@ -32,7 +32,7 @@ interface Proof {
 }
 
 /** All that is known of a visitor. `draftVisit` keeps only what their choices allow. */
-type Visitor = Pick<VisitRow, 'represented' | 'profileSnapshot'> &
+type Visitor = Pick<VisitRow, 'represented' | 'profileSnapshot' | 'enteredByHost'> &
   Partial<
     Pick<
       VisitRow,
@@ -72,6 +72,8 @@ async function draftVisit(
     eventId: event.id,
     listingId: event.listingId,
     guest: !visitor.buyerId,
+    enteredByHost: visitor.enteredByHost,
+    leftOut: false,
     anonymous,
     anonCode: anonymous ? (visitor.anonCode ?? (await issueAnonCode(context))) : null,
     buyerId: onlyIf(!anonymous, visitor.buyerId),
@@ -97,6 +99,7 @@ async function admitBuyer(
   const { anonCode, agentId, agent } = profile;
   const visit = await draftVisit(context, event, input, {
     buyerId: caller.id,
+    enteredByHost: false,
     // The host of a private showing knows who is coming, and would learn whose the usual code is.
     anonCode: event.type === 'private' ? null : anonCode,
     profileSnapshot: input.answers ?? profile,
@@ -132,10 +135,11 @@ export async function checkInBuyer(
 export function checkInGuest(
   request: Context,
   event: GuardedEvent,
-  input: GuestInput,
+  input: GuestInput & Pick<VisitRow, 'enteredByHost'>,
 ): Promise<VisitRow | undefined> {
   return atomically(request, async (context) => {
     const draft = await draftVisit(context, event, input, {
+      enteredByHost: input.enteredByHost,
       guestName: input.guestName,
       profileSnapshot: input.answers ?? {},
       represented: input.represented,
@@ -151,10 +155,12 @@ export function checkInGuest(
     if (!visit) {
       const earlier = await context.db
         .selectFrom('visits')
-        .select(['eventId', 'guest'])
+        .select(['eventId', 'enteredByHost'])
         .where('id', '=', input.id)
         .executeTakeFirst();
-      return earlier?.guest && earlier.eventId === event.id ? undefined : refuse(VISIT_ID_TAKEN);
+      const isResend =
+        earlier?.eventId === event.id && earlier.enteredByHost === input.enteredByHost;
+      return isResend ? undefined : refuse(VISIT_ID_TAKEN);
     }
     if (await dropIfRemoved(context, visit.id)) return undefined;
     await emit(context, visitsRecorded, { visits: [visit] });

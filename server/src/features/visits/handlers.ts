@@ -24,7 +24,7 @@ export const visits = defineFeature(visitsApi, {
       checkInBuyer(context, context.input, { qrToken: context.event.qrToken }),
 
     async addGuest(context) {
-      await checkInGuest(context, context.event, context.input);
+      await checkInGuest(context, context.event, { ...context.input, enteredByHost: true });
     },
 
     attendees: (context) =>

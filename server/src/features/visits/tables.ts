@@ -10,7 +10,10 @@ declare module '../../db/database' {
       eventId: string;
       listingId: string;
       buyerId: string | null;
+      /** Made with no account, which the selling side must never learn. */
       guest: boolean;
+      enteredByHost: boolean;
+      leftOut: boolean;
       guestName: string | null;
       anonymous: boolean;
       anonCode: string | null;
