@@ -19,7 +19,9 @@ export async function bundleServer(outdir: string): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
   await build({
     ...FOR_NODE,
-    entryPoints: ['server/src/main.ts', 'server/src/thread/thread.ts'],
+    entryPoints: ['server/src/main.ts', 'server/src/task-thread.ts'],
+    // What only tasks import stays in files of its own, which an API process never loads.
+    splitting: true,
     outdir,
   });
   await cp(join(ROOT, 'server/src/db/migrations'), join(outdir, 'migrations'), { recursive: true });

@@ -4,6 +4,8 @@ import { createServer, type ServerOptions } from '../server/src/create-server';
 import { openDatabase } from '../server/src/db/database';
 import { systemClock, type Clock, type Services } from '../server/src/services';
 import { startWorker } from '../server/src/start-worker';
+import { perform } from '../server/src/tasks/perform';
+import { serveTasks } from '../server/src/tasks/serve-tasks';
 import { LOCAL_API_POOL, LOCAL_WORKER_POOL, localServices } from './local-services';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
 import { fakeSenders, type FakeSenders } from './stand-ins/fake-senders';
@@ -28,6 +30,8 @@ interface LocalOptions extends Partial<ServerOptions> {
   logLevel?: LevelWithSilent;
   /** Runs every job in this process, where a test's clock and fakes reach them. */
   runsJobs?: boolean;
+  /** False leaves the tasks that requests wait for to a worker process. */
+  runsTasks?: boolean;
 }
 
 /** The real server, listening, with stand-ins for the outside services. */
@@ -40,6 +44,7 @@ export async function startLocalServer({
   hasSenders = true,
   logLevel,
   runsJobs = false,
+  runsTasks = true,
   ...options
 }: LocalOptions): Promise<LocalServer> {
   const senders = fakeSenders(onSent);
@@ -54,11 +59,15 @@ export async function startLocalServer({
   app.server.prependOnceListener('listening', () => (services.publicUrl ||= app.listeningOrigin));
   const url = await app.listen({ host, port });
   const workerDb = openDatabase(databaseUrl, LOCAL_WORKER_POOL);
-  const stopWorker = runsJobs ? startWorker({ ...services, db: workerDb }, databaseUrl) : undefined;
+  const worker = { ...services, db: workerDb };
+  const stopWorker = runsJobs ? startWorker(worker, databaseUrl) : undefined;
+  const stopTasks = runsTasks
+    ? await serveTasks(worker, databaseUrl, (call) => perform(worker, call))
+    : undefined;
 
   async function close(): Promise<void> {
     app.server.closeAllConnections();
-    await Promise.all([app.close(), stopWorker?.()]);
+    await Promise.all([app.close(), stopWorker?.(), stopTasks?.()]);
     await Promise.all([db.destroy(), workerDb.destroy()]);
   }
   return { ...services, ...senders, geocoder, app, url, close };

@@ -1,19 +1,13 @@
 import type { LevelWithSilent } from 'pino';
 import { createServices } from '../server/src/create-services';
 import { API_POOL, WORKER_POOL, type PoolLimits } from '../server/src/db/pool-limits';
+import { postgresStore } from '../server/src/files/store/postgres-store';
 import { systemClock, type Dependencies, type Services } from '../server/src/services';
-import { startThread, type OffThread } from '../server/src/thread/off-thread';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
 
 /** Smaller than production's, so that `npm run dev` opens at most 16 connections in all. */
 export const LOCAL_API_POOL: PoolLimits = { ...API_POOL, general: 4, prepared: 1 };
 export const LOCAL_WORKER_POOL: PoolLimits = { ...WORKER_POOL, general: 3, prepared: 0 };
-
-let thread: OffThread | undefined;
-
-// Started at the first task, which most tests never reach, and shared by a process's servers.
-const offThread: OffThread = (name, ...args) =>
-  (thread ??= startThread(new URL('thread.mjs', import.meta.url)))(name, ...args);
 
 export function localServices(
   given: Pick<Dependencies, 'db' | 'publicUrl'> & Partial<Dependencies>,
@@ -21,7 +15,13 @@ export function localServices(
 ): Services {
   const secret = 'for development and tests only, and never for production';
   return createServices(
-    { clock: systemClock, geocoder: new FakeGeocoder(), offThread, secret, ...given },
+    {
+      clock: systemClock,
+      geocoder: new FakeGeocoder(),
+      fileStore: postgresStore,
+      secret,
+      ...given,
+    },
     logLevel,
   );
 }

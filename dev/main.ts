@@ -48,6 +48,7 @@ async function main(): Promise<void> {
     port,
     publicUrl,
     runsSafetyJobs: true,
+    runsTasks: false,
     async webApp(app) {
       sent.mount(app);
       await bundler?.webApp(app);

@@ -2,6 +2,8 @@
 import { openDatabase } from '../server/src/db/database';
 import { exitWithParent } from '../server/src/keep-child-running';
 import { startWorker } from '../server/src/start-worker';
+import { perform } from '../server/src/tasks/perform';
+import { serveTasks } from '../server/src/tasks/serve-tasks';
 import { DATABASE_URL } from './databases';
 import { LOCAL_WORKER_POOL, localServices } from './local-services';
 import { fakeSenders } from './stand-ins/fake-senders';
@@ -9,6 +11,8 @@ import { fakeSenders } from './stand-ins/fake-senders';
 const [publicUrl = ''] = process.argv.slice(2);
 const db = openDatabase(DATABASE_URL, LOCAL_WORKER_POOL);
 const senders = fakeSenders((sent) => process.send?.(sent));
+const services = localServices({ db, publicUrl, ...senders });
 
 exitWithParent();
-startWorker(localServices({ db, publicUrl, ...senders }), DATABASE_URL);
+startWorker(services, DATABASE_URL);
+await serveTasks(services, DATABASE_URL, (call) => perform(services, call));

@@ -140,7 +140,7 @@ test('the checklist asks for a fact, and an anonymous visitor acknowledges a PDF
   await follow(agent, 'Lead-based paint disclosure');
   await attach(agent, 'Attach a PDF', 'a letter');
   await sees(agent, "That file isn't a PDF.");
-  await attach(agent, 'Attach a PDF', '%PDF-1.7');
+  await attach(agent, 'Attach a PDF', await pdfOf('a form').text());
   await sees(agent, 'Version 1');
   await tap(agent, 'Deliver');
   await follow(agent, 'To visitors');

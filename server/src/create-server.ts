@@ -8,6 +8,7 @@ import { createPool } from './db/connections';
 import { databaseOn } from './db/database';
 import { SAFETY_POOL } from './db/pool-limits';
 import { features } from './features';
+import { endStalls } from './http/end-stalls';
 import { sendError } from './http/errors';
 import { logRequests } from './http/logging';
 import { mountFeature } from './http/mount';
@@ -17,6 +18,8 @@ import type { WebApp } from './http/web-app';
 import { runLanes } from './jobs/lanes';
 import { mountLiveSockets } from './live/sockets';
 import type { Services } from './services';
+import { wakeRequest } from './tasks/run-task';
+import { TASK_DONE } from './tasks/task';
 
 export interface ServerOptions {
   /** For the connections that LISTEN and for safety's own, which are kept apart from `db`. */
@@ -39,6 +42,7 @@ export async function createServer(
   });
   logRequests(app);
 
+  app.server.on('request', endStalls);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse(NOT_FOUND));
 
@@ -75,7 +79,7 @@ export async function createServer(
   mountSystemRoutes(app, services);
   for (const feature of Object.values(features))
     mountFeature(app, { ordinary: services, urgent }, feature);
-  await mountLiveSockets(app, services, options.databaseUrl);
+  await mountLiveSockets(app, services, options.databaseUrl, { [TASK_DONE]: wakeRequest });
   await options.webApp?.(app);
 
   let stopSafetyJobs: (() => Promise<void>) | undefined;

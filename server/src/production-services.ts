@@ -3,9 +3,9 @@ import { createServices } from './create-services';
 import { openDatabase } from './db/database';
 import type { PoolLimits } from './db/pool-limits';
 import { censusGeocoder } from './features/listings/census-geocoder';
+import { postgresStore } from './files/store/postgres-store';
 import { systemClock, type Senders, type Services } from './services';
 import { StartUpError, type Settings } from './settings';
-import { startThread } from './thread/off-thread';
 
 async function loadSenders(path: string): Promise<Senders> {
   try {
@@ -24,7 +24,7 @@ export async function productionServices(settings: Settings, pool: PoolLimits): 
     db: openDatabase(settings.DATABASE_URL, pool),
     clock: systemClock,
     geocoder: censusGeocoder(settings.GEOCODER_URL),
-    offThread: startThread(new URL('thread.js', import.meta.url)),
+    fileStore: postgresStore,
     publicUrl: settings.PUBLIC_URL,
     secret: settings.SECRET,
   };

@@ -7,8 +7,10 @@ import { exitWithParent, keepChildRunning } from './keep-child-running';
 import { productionServices } from './production-services';
 import { StartUpError, type Settings } from './settings';
 import { startWorker } from './start-worker';
+import { serveTasks } from './tasks/serve-tasks';
 
 const WEB_APP = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
+const TASK_THREAD = new URL('task-thread.js', import.meta.url);
 const SHUTDOWN_DEADLINE_MS = 25_000;
 
 async function stopSignal(): Promise<void> {
@@ -50,15 +52,22 @@ export async function serveJobs(settings: Settings): Promise<void> {
   exitWithParent();
   const services = await productionServices(settings, WORKER_POOL);
   const stopWorker = startWorker(services, settings.DATABASE_URL);
+  const { performOnThreads } = await import('./tasks/threads');
+  const stopTasks = await serveTasks(
+    services,
+    settings.DATABASE_URL,
+    performOnThreads(TASK_THREAD),
+  );
   services.log.info('Worker started');
 
   await stopped;
-  await stopWorker();
+  await Promise.all([stopWorker(), stopTasks()]);
   await services.db.destroy();
 }
 
 /** The API in this process, and a worker as its child. */
 export async function serveBoth(settings: Settings): Promise<void> {
   const stopWorker = keepChildRunning(new URL(import.meta.url), ['worker']);
-  await Promise.all([serveApi(settings), stopSignal().then(stopWorker)]);
+  // The requests in hand may still need the worker.
+  await serveApi(settings).finally(stopWorker);
 }

@@ -6,8 +6,8 @@ import type { Database } from './db/database';
 import type { Subscription } from './domain-events';
 import type { CodeSender } from './features/accounts/code-sender';
 import type { PushSender } from './features/notifications/push-sender';
+import type { FileStore } from './files/store/file-store';
 import type { MessageSender } from './senders/message-sender';
-import type { OffThread } from './thread/off-thread';
 
 export interface Clock {
   now(): Instant;
@@ -36,7 +36,7 @@ export interface Dependencies extends Senders {
   db: Database;
   clock: Clock;
   geocoder: Geocoder;
-  offThread: OffThread;
+  fileStore: FileStore;
   /** Where people reach this server, with no trailing slash. Links and QR codes start with it. */
   publicUrl: string;
   /** Signs session tokens and keys the hashes of one-time codes. */

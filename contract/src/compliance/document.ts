@@ -7,11 +7,6 @@ import { listingBrief } from '../listings/listing';
 export const MAX_DOCUMENT_MEGABYTES = 20;
 export const MAX_VERSIONS = 20;
 
-export const NOT_A_PDF = refusal(
-  422,
-  'not_a_pdf',
-  "That file isn't a PDF. Save it as one and try again.",
-);
 export const TOO_MANY_VERSIONS = refusal(
   409,
   'too_many_versions',

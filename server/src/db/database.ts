@@ -26,9 +26,13 @@ export function databaseOn(pool: pg.Pool, ...endedWithIt: pg.Pool[]): Database {
 
 export function openDatabase(
   url: string,
-  { general, prepared, queryDeadlineMs }: PoolLimits = API_POOL,
+  { general, prepared, queryDeadlineMs, idleMs }: PoolLimits = API_POOL,
 ): Database {
-  const generalPool = createPool(url, { max: general, queryDeadlineMs });
+  const generalPool = createPool(url, {
+    max: general,
+    queryDeadlineMs,
+    ...(idleMs && { idleTimeoutMillis: idleMs }),
+  });
   if (!prepared) return databaseOn(generalPool);
   const preparedPool = createPool(url, {
     max: prepared,

@@ -25,5 +25,7 @@ export function toApiError(error: unknown): ApiError {
 export function sendError(error: unknown, request: FastifyRequest, response: FastifyReply): void {
   const { status, code, message, fields } = toApiError(error);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
+  // A photo's handler has already allowed caching when its file turns out not to be readable.
+  response.header('cache-control', 'no-store');
   response.status(status).type('application/json').send({ code, message, fields });
 }

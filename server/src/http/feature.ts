@@ -11,8 +11,11 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { AccessRule } from '../access/rule';
 import type { SerializedPage } from '../db/serialized-page';
 import type { Subscription } from '../domain-events';
+import type { StoredFile } from '../files/store/stored-files';
 import type { AnyJob } from '../jobs/job';
 import type { Context, Services } from '../services';
+import type { AnyTask } from '../tasks/task';
+import type { Upload } from './read-upload';
 
 export type HandlerContext<E extends Endpoint> = Context & {
   params: Params<E>;
@@ -20,9 +23,12 @@ export type HandlerContext<E extends Endpoint> = Context & {
   ip: string;
   /** For headers and cookies only: the handler's result is the reply. */
   response: FastifyReply;
-} & (E extends { upload: object } ? { file: FileContent } : object);
+} & (E extends { upload: object } ? { file: Upload } : object);
 
-type Result<Reply> = Reply | (Reply extends Page<infer Item> ? SerializedPage<Item> : never);
+type Result<Reply> =
+  | Reply
+  | (Reply extends Page<infer Item> ? SerializedPage<Item> : never)
+  | (Reply extends FileContent ? StoredFile : never);
 
 type RulesFor<Api extends Endpoints> = Record<Api[keyof Api]['access'], AccessRule>;
 
@@ -34,6 +40,7 @@ type Handlers<Api extends Endpoints, Rules extends RulesFor<Api>> = {
 
 interface Extras {
   jobs?: readonly AnyJob[];
+  tasks?: readonly AnyTask[];
   /** What it does when a feature below it says that something happened. */
   subscriptions?: readonly Subscription[];
   /** Mounts server-rendered pages, which live outside the API. */

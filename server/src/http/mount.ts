@@ -1,23 +1,12 @@
-import { API_PREFIX, type FileContent } from '@open-house/contract/core/endpoint';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import { API_PREFIX } from '@open-house/contract/core/endpoint';
+import type { FastifyInstance } from 'fastify';
 import { SerializedPage } from '../db/serialized-page';
 import type { Services } from '../services';
 import type { Feature } from './feature';
-import { readAccessRequest, readInput } from './read-request';
+import { readAccessRequest, sentFields, validate } from './read-request';
+import { withUpload, type Upload } from './read-upload';
 import { routeSchema } from './route-schema';
-
-function sendFile(
-  response: FastifyReply,
-  mediaType: string,
-  { name, bytes }: FileContent,
-): FastifyReply {
-  const safeName = encodeURIComponent(name.replace(/[^\p{L}\p{N}._-]+/gu, ' ').trim());
-  const disposition = mediaType.startsWith('image/') ? 'inline' : 'attachment';
-  return response
-    .type(mediaType)
-    .header('content-disposition', `${disposition}; filename*=UTF-8''${safeName}`)
-    .send(bytes);
-}
+import { sendFile, type Download } from './send-file';
 
 /** Every endpoint takes the same road: access rule, then input, then handler, then whitelist. */
 export function mountFeature(
@@ -42,9 +31,15 @@ export function mountFeature(
         response.header('cache-control', 'no-store');
         const asked = await readAccessRequest(services, request);
         const granted = await guard(asked);
-        const given = await readInput(endpoint, request);
-        const result = await handle({ response, ...asked, ...granted, ...given });
-        if (endpoint.download) return sendFile(response, endpoint.download, result as FileContent);
+        const answer = async (fields: unknown, file?: Upload): Promise<unknown> => {
+          const input: unknown = endpoint.input ? validate(endpoint.input, fields) : {};
+          return await handle({ response, ...asked, ...granted, input, file });
+        };
+        const result = await (endpoint.upload
+          ? withUpload(asked, request, endpoint.upload.maxMegabytes, answer)
+          : answer(sentFields(endpoint, request)));
+        if (endpoint.download)
+          return sendFile(asked, response, endpoint.download, result as Download);
         if (result instanceof SerializedPage)
           return response.type('application/json').send(result.json);
         return endpoint.output ? result : response.status(204).send();

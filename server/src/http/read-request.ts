@@ -1,4 +1,4 @@
-import type { Endpoint, FileContent } from '@open-house/contract/core/endpoint';
+import type { Endpoint } from '@open-house/contract/core/endpoint';
 import {
   INVALID,
   NOT_FOUND,
@@ -13,7 +13,6 @@ import type { AccessRequest } from '../access/rule';
 import { findCaller } from '../access/sessions';
 import type { Services } from '../services';
 import { readCredentials } from './credentials';
-import { readUpload } from './read-upload';
 
 const MAX_DEPTH = 8;
 const MAX_ITEMS = 500;
@@ -67,12 +66,7 @@ export function validate<T>(schema: Schema<T>, value: unknown): T {
   }
 }
 
-export async function readInput(
-  endpoint: Endpoint,
-  request: FastifyRequest,
-): Promise<{ input: unknown; file?: FileContent }> {
-  const upload = endpoint.upload && (await readUpload(request, endpoint.upload.maxMegabytes));
-  const given =
-    upload?.fields ?? (endpoint.method === 'GET' ? { ...(request.query as object) } : request.body);
-  return { input: endpoint.input ? validate(endpoint.input, given) : {}, file: upload?.file };
+/** Of a request with no file. */
+export function sentFields({ method }: Endpoint, request: FastifyRequest): unknown {
+  return method === 'GET' ? { ...(request.query as object) } : request.body;
 }

@@ -1,18 +1,13 @@
 import { escape, unescape } from 'node:querystring';
-import type { FileContent } from '@open-house/contract/core/endpoint';
 import { INVALID, refuseField } from '@open-house/contract/core/errors';
 import { fileOver, MEGABYTE } from '@open-house/contract/core/file-size';
 import type { FastifyRequest } from 'fastify';
+import { tidyAway } from '../files/store/prune-files';
+import { storeStream, type StoredFile, type Written } from '../files/store/stored-files';
+import type { Context } from '../services';
 
-/** Joining the chunks at the end would hold the file twice, and hold up every other request. */
-async function receive(chunks: AsyncIterable<Buffer>, maxBytes: number): Promise<Uint8Array> {
-  const bytes = Buffer.alloc(maxBytes);
-  let length = 0;
-  for await (const chunk of chunks) {
-    length += chunk.copy(bytes, length);
-  }
-  return bytes.subarray(0, length);
-}
+/** Already in the file store. It stays only if the handler saves a row that refers to it. */
+export type Upload = StoredFile & Written;
 
 /** React Native percent-encodes a file's name. A browser does not, so "5%20 off" must stay as it is. */
 function decodeName(sent: string): string {
@@ -20,23 +15,44 @@ function decodeName(sent: string): string {
   return escape(decoded) === sent ? decoded : sent;
 }
 
-export async function readUpload(
+/** Streams the request's file into the store, and hands it to `use` with the other fields. */
+export async function withUpload<T>(
+  context: Context,
   request: FastifyRequest,
   maxMegabytes: number,
-): Promise<{ fields: object; file: FileContent }> {
-  const fields: Record<string, unknown> = {};
-  let file: FileContent | undefined;
+  use: (fields: object, file: Upload) => Promise<T>,
+): Promise<T> {
+  /** What fails while reading is the sender's fault, unlike what fails while storing. */
+  async function* received<Item>(items: () => AsyncIterable<Item>): AsyncGenerator<Item> {
+    try {
+      yield* items();
+    } catch (error) {
+      const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+      refuseField('file', isTooLarge ? fileOver(maxMegabytes) : INVALID);
+    }
+  }
+
   const limits = { fileSize: maxMegabytes * MEGABYTE, files: 1, fields: 20 };
   const maxBytes = Math.min(limits.fileSize, Number(request.headers['content-length'] ?? Infinity));
+  const ownerId = context.caller?.id ?? null;
+  const fields: Record<string, unknown> = {};
+  let file: Upload | undefined;
   try {
-    for await (const part of request.parts({ limits })) {
+    for await (const part of received(() => request.parts({ limits }))) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else
-        file = { name: decodeName(part.filename ?? ''), bytes: await receive(part.file, maxBytes) };
+      else {
+        const chunks = received<Uint8Array>(() => part.file);
+        const written = await storeStream(context, chunks, { ownerId, maxBytes });
+        file = { name: decodeName(part.filename ?? ''), ...written };
+      }
     }
-  } catch (error) {
-    const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    refuseField('file', isTooLarge ? fileOver(maxMegabytes) : INVALID);
+    return await use(
+      fields,
+      file ?? refuseField('file', { ...INVALID, message: 'Choose a file.' }),
+    );
+  } finally {
+    // A browser reads no refusal until it has sent everything.
+    request.raw.unpipe().resume();
+    if (file) await tidyAway(context, file.fileId);
   }
-  return { fields, file: file ?? refuseField('file', { ...INVALID, message: 'Choose a file.' }) };
 }

@@ -1,9 +1,14 @@
 import { parseCronItems, type ParsedCronItem, type TaskList } from 'graphile-worker';
 import { features } from '../features';
+import { pruneFiles, removeFromBucket } from '../files/store/prune-files';
 import type { Services } from '../services';
 import type { AnyJob } from './job';
 
-export const ALL_JOBS = Object.values(features).flatMap((feature) => feature.jobs ?? []);
+export const ALL_JOBS: AnyJob[] = [
+  ...Object.values(features).flatMap((feature) => feature.jobs ?? []),
+  pruneFiles,
+  removeFromBucket,
+];
 
 export function taskList(services: Services, jobs = ALL_JOBS): TaskList {
   const tasks: TaskList = {};

@@ -1,12 +1,11 @@
 import pg from 'pg';
 import { connectionConfig, watchForFailover } from '../db/connections';
 import { API_POOL } from '../db/pool-limits';
-import { LIVE_CHANNEL, type Envelope } from './announce';
 
 const RECONNECT_MS = 500;
 
-interface Listener {
-  onEnvelope(envelope: Envelope): void;
+export interface Listener {
+  channels: Record<string, (payload: string) => void>;
   /** The connection is back, and whatever was sent meanwhile is gone. */
   onResumed(): void;
 }
@@ -28,12 +27,13 @@ export async function listen(
     attempt.once('end', () => {
       if (!isStopped) retry = setTimeout(() => void connect(), RECONNECT_MS);
     });
-    attempt.on('notification', ({ payload = '' }) =>
-      listener.onEnvelope(JSON.parse(payload) as Envelope),
+    attempt.on('notification', ({ channel, payload = '' }) =>
+      listener.channels[channel]?.(payload),
     );
     try {
       await attempt.connect();
-      await attempt.query(`listen ${LIVE_CHANNEL}`);
+      for (const channel of Object.keys(listener.channels))
+        await attempt.query(`listen ${channel}`);
       listener.onResumed();
     } catch {
       hangUp();

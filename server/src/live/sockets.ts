@@ -10,8 +10,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findCaller } from '../access/sessions';
 import { SESSION_COOKIE } from '../http/credentials';
 import type { Services } from '../services';
-import type { Envelope } from './announce';
-import { listen } from './listen';
+import { LIVE_CHANNEL, type Envelope } from './announce';
+import { listen, type Listener } from './listen';
 
 const GREETING_TIMEOUT_MS = 10_000;
 
@@ -22,10 +22,12 @@ function readGreeting(data: Buffer, { headers, host, cookies }: FastifyRequest):
   return { accountId, token: token ?? (isOwnPage ? cookies[SESSION_COOKIE] : undefined) };
 }
 
+/** `otherChannels` share the process's one connection that listens. */
 export async function mountLiveSockets(
   app: FastifyInstance,
   services: Services,
   databaseUrl: string,
+  otherChannels: Listener['channels'],
 ): Promise<void> {
   const socketsByUser = new Map<string, Map<WebSocket, Credentials>>();
 
@@ -68,7 +70,10 @@ export async function mountLiveSockets(
   const broadcast = (message: LiveMessage): void =>
     deliver({ userIds: [...socketsByUser.keys()], message });
   const stopListening = await listen(databaseUrl, {
-    onEnvelope: deliver,
+    channels: {
+      [LIVE_CHANNEL]: (payload) => deliver(JSON.parse(payload) as Envelope),
+      ...otherChannels,
+    },
     onResumed: () => broadcast({ type: 'ready' }),
   });
   const heartbeat = setInterval(() => broadcast({ type: 'heartbeat' }), HEARTBEAT_MS);

@@ -6,7 +6,6 @@ import {
   NO_ACCEPTED_BUYER,
   NO_DOCUMENT,
   NO_VISITORS,
-  NOT_A_PDF,
   TOO_MANY_VERSIONS,
   WHY_NOT_ACKNOWLEDGED,
 } from '@open-house/contract/compliance/document';
@@ -14,6 +13,7 @@ import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { RECORD_MUST_STAY } from '@open-house/contract/compliance/record';
 import { NOT_YET } from '@open-house/contract/core/days';
 import { NOT_ALLOWED, TOO_LARGE } from '@open-house/contract/core/errors';
+import { NOT_A_PDF } from '@open-house/contract/core/file-errors';
 import { DAY, dayOf, MINUTE } from '@open-house/contract/core/time';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';

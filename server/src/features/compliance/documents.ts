@@ -1,12 +1,12 @@
 import {
   MAX_VERSIONS,
-  NOT_A_PDF,
   TOO_MANY_VERSIONS,
   type DisclosureDocument,
 } from '@open-house/contract/compliance/document';
-import type { FileContent } from '@open-house/contract/core/endpoint';
-import { refuse, refuseField } from '@open-house/contract/core/errors';
+import { refuse } from '@open-house/contract/core/errors';
 import { anyOf } from '../../db/any-of';
+import type { StoredFile } from '../../files/store/stored-files';
+import type { Upload } from '../../http/read-upload';
 import type { Context } from '../../services';
 import type { DocumentGrant, ItemGrant } from './access';
 import { updateItem } from './items';
@@ -14,10 +14,6 @@ import { lapseRecordsOfVersion } from './records';
 
 const FIELDS = ['id', 'itemId', 'version', 'fileName', 'sha256', 'attachedAt'] as const;
 const LONGEST_NAME = 100;
-
-// Readers accept a PDF whose header lies anywhere in its first kilobyte.
-const isPdf = (bytes: Uint8Array): boolean =>
-  Buffer.from(bytes.subarray(0, 1024)).includes('%PDF-');
 
 function tidyName(name: string): string {
   const stem = name.replace(/\p{C}|\.pdf$/giu, '').trim();
@@ -38,13 +34,10 @@ export function versionsOf(
 }
 
 export async function attachDocument(
-  context: Context & ItemGrant & { file: FileContent },
+  context: Context & ItemGrant & { file: Upload },
 ): Promise<DisclosureDocument> {
   const { db, now, item, file } = context;
-  if (!isPdf(file.bytes)) refuseField('file', NOT_A_PDF);
-  const sha256 = Buffer.from(
-    await crypto.subtle.digest('SHA-256', file.bytes as BufferSource),
-  ).toString('hex');
+  const { fileId, sha256 } = file;
   const [latest] = await versionsOf(context, [item.id]);
   if (latest?.sha256 === sha256) return latest;
 
@@ -60,17 +53,17 @@ export async function attachDocument(
       version,
       fileName: tidyName(file.name),
       sha256,
-      bytes: file.bytes,
+      fileId,
       attachedAt: now,
     })
     .returning(FIELDS)
     .executeTakeFirstOrThrow();
 }
 
-export function readDocument({ db, documentId }: Context & DocumentGrant): Promise<FileContent> {
+export function readDocument({ db, documentId }: Context & DocumentGrant): Promise<StoredFile> {
   return db
     .selectFrom('disclosureDocuments')
-    .select(['fileName as name', 'bytes'])
+    .select(['fileName as name', 'fileId'])
     .where('id', '=', documentId)
     .executeTakeFirstOrThrow();
 }

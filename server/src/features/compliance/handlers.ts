@@ -1,7 +1,9 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { consumerOrVerifiedAgent } from '../../access/roles';
 import { on } from '../../domain-events';
+import { requirePdf } from '../../files/require-pdf';
 import { defineFeature } from '../../http/feature';
+import { runTask } from '../../tasks/run-task';
 import { buyersReplaced, closingSuperseded } from '../closings/domain-events';
 import { listingAgent, listingSide } from '../listings/access';
 import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
@@ -11,7 +13,6 @@ import { pageOfCopies } from './copies';
 import { deliver } from './deliver';
 import { attachDocument, readDocument, versionsOf } from './documents';
 import { addItem, changeItem, editItem, removeItem, updateItem, withItem } from './items';
-import { printRecord } from './print-record';
 import {
   addPaperRecord,
   lapseRecordsOfAccount,
@@ -19,6 +20,7 @@ import {
   pageOfRecords,
   removePaperRecord,
 } from './records';
+import { brokersRecord } from './tasks';
 
 export const compliance = defineFeature(complianceApi, {
   access: {
@@ -32,7 +34,7 @@ export const compliance = defineFeature(complianceApi, {
   },
   handlers: {
     checklist: (context) => readChecklist(context, context.listing),
-    exportRecord: printRecord,
+    exportRecord: (context) => runTask(context, brokersRecord, { listing: context.listing }),
 
     addItem,
     item: async (context) => ({
@@ -45,7 +47,10 @@ export const compliance = defineFeature(complianceApi, {
       changeItem(request, (context) => updateItem(context, context.input)),
     removeItem: (request) => changeItem(request, removeItem),
 
-    attach: (request) => changeItem(request, attachDocument),
+    async attach(request) {
+      await requirePdf(request, request.file);
+      return changeItem(request, attachDocument);
+    },
     deliver: (request) => withItem(request, deliver),
     download: readDocument,
 
@@ -57,6 +62,7 @@ export const compliance = defineFeature(complianceApi, {
     myCopy: ({ copy }) => copy,
     acknowledge: (request) => withItem(request, acknowledge),
   },
+  tasks: [brokersRecord],
   subscriptions: [
     on(buyersReplaced, (context, { listingId }) => lapseRecordsOfAccount(context, listingId)),
     on(closingSuperseded, (context, { listingId, endedOn }) =>

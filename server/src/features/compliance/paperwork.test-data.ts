@@ -1,6 +1,7 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import { pdfOf } from '../../files/pdf.test-data';
 
-export const pdfOf = (content, name = 'form.pdf') => new File(['%PDF-1.7\n', content], name);
+export { pdfOf };
 
 /** A listing's first item to sign, with a PDF attached and the agent's ways of working on it. */
 export async function paperwork({ agent, listing }, file = pdfOf('first')) {

@@ -20,7 +20,7 @@ declare module '../../db/database' {
     disclosureDocuments: Omit<DisclosureDocument, 'id'> & {
       id: Generated<string>;
       itemId: string;
-      bytes: Uint8Array;
+      fileId: string;
     };
     disclosureCopies: {
       id: Generated<string>;

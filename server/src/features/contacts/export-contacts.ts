@@ -1,4 +1,5 @@
 import { CONTACT_SOURCES, splitName } from '@open-house/contract/contacts/contact';
+import type { FileContent } from '@open-house/contract/core/endpoint';
 import { formatPhone } from '@open-house/contract/core/phone';
 import type { TextPermission } from '@open-house/contract/texting/consent';
 import type { SignedIn } from '../../access/roles';
@@ -43,11 +44,12 @@ async function toLines(contacts: Line['contact'][], context: Context & SignedIn)
   }));
 }
 
-export async function exportContacts(context: Context & SignedIn): Promise<Uint8Array> {
+export async function exportContacts(context: Context & SignedIn): Promise<FileContent> {
   const everyone = selectContacts(context)
     .clearSelect()
     .select(EXPORTED)
     .orderBy(BY_NAME.by)
     .orderBy(BY_NAME.id);
-  return writeCsv(COLUMNS, await readInBatches(context, everyone, toLines));
+  const lines = await readInBatches(context, everyone, toLines);
+  return { name: 'Contacts.csv', bytes: writeCsv(COLUMNS, lines) };
 }

@@ -13,10 +13,10 @@ import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
+import { runTask } from '../../tasks/run-task';
 import { readTextPermission } from '../consents/text-permission';
 import { visitRemoved, visitsRecorded, visitsUntied } from '../visits/domain-events';
 import { contactOwner } from './access';
-import { exportContacts } from './export-contacts';
 import { changeFolder } from './file-contacts';
 import {
   fileConsenting,
@@ -24,10 +24,10 @@ import {
   unfileVisitors,
   visitorFiling,
 } from './file-visitors';
-import { importContacts } from './import-contacts';
 import { BY_NAME, commonTags, selectContacts } from './search';
 import { withSearchKeys } from './search-keys';
 import type { ContactDetails } from './tables';
+import { contactExport, contactImport } from './tasks';
 
 const IMPORTS: RateLimit = { name: 'contact-import', tries: 200, per: HOUR };
 
@@ -57,11 +57,11 @@ export const contacts = defineFeature(contactsApi, {
 
     tags: async (context) => ({ tags: await commonTags(context) }),
 
-    exportAll: async (context) => ({ name: 'Contacts.csv', bytes: await exportContacts(context) }),
+    exportAll: (context) => runTask(context, contactExport, {}),
 
     async importFile(context) {
       await rateLimit(context, IMPORTS, context.caller.id);
-      return importContacts(context, context.caller.id, context.file.bytes);
+      return runTask(context, contactImport, { file: context.file });
     },
 
     create: (request) =>
@@ -106,6 +106,7 @@ export const contacts = defineFeature(contactsApi, {
     },
   },
   jobs: [visitorFiling],
+  tasks: [contactImport, contactExport],
   subscriptions: [
     on(visitsRecorded, (context, { visits }) => fileConsenting(context, visits)),
     on(visitRemoved, (context, { visitId }) => refileFromOtherVisits(context, visitId)),

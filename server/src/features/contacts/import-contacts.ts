@@ -1,10 +1,14 @@
 import type { ContactImport } from '@open-house/contract/contacts/contact';
+import type { SignedIn } from '../../access/roles';
+import { readBytes, type StoredFile } from '../../files/store/stored-files';
+import { batchesOf } from '../../jobs/batches';
 import { atomically, type Context } from '../../services';
-import { unpack } from '../../thread/parcels';
 import { adoptOptOuts } from '../consents/consents';
 import type { Usable } from './entry';
 import { fileContacts, type Filing } from './file-contacts';
+import { readContactFile } from './read-file';
 
+const PEOPLE_PER_BATCH = 500;
 const NO_ROOM = 'Already on file, with no room for more notes or tags.';
 
 async function filePeople(context: Context, agentId: string, people: Usable[]): Promise<Filing[]> {
@@ -19,21 +23,22 @@ async function filePeople(context: Context, agentId: string, people: Usable[]): 
   );
 }
 
+/**
+ * Each batch commits by itself, so that the folder is never locked for long. If the import is cut
+ * short, the same file again finishes it and doubles nobody.
+ */
 export async function importContacts(
-  request: Context,
-  agentId: string,
-  bytes: Uint8Array,
+  request: Context & SignedIn & { file: StoredFile },
 ): Promise<ContactImport> {
-  const { people, skipped, warnings } = await request.offThread('readContactFile', bytes);
-  return atomically(request, async (context) => {
-    const done = { created: 0, updated: 0, unchanged: 0, skipped: [...skipped], warnings };
-    for (const parcel of people) {
-      const some = unpack(parcel);
-      const filings = await filePeople(context, agentId, some);
-      for (const { outcome } of filings) if (outcome !== 'full') done[outcome] += 1;
-      const full = some.filter((_, index) => filings[index]?.outcome === 'full');
-      done.skipped.push(...full.map(({ place }) => ({ place, reason: NO_ROOM })));
-    }
-    return done;
-  });
+  const { people, ...notes } = await readContactFile(await readBytes(request, request.file.fileId));
+  const done = { created: 0, updated: 0, unchanged: 0, ...notes };
+  for (const some of batchesOf(people, PEOPLE_PER_BATCH)) {
+    const filings = await atomically(request, (context) =>
+      filePeople(context, context.caller.id, some),
+    );
+    for (const { outcome } of filings) if (outcome !== 'full') done[outcome] += 1;
+    const full = some.filter((_, index) => filings[index]?.outcome === 'full');
+    done.skipped.push(...full.map(({ place }) => ({ place, reason: NO_ROOM })));
+  }
+  return done;
 }

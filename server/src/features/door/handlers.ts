@@ -2,6 +2,7 @@ import { doorApi } from '@open-house/contract/door/endpoints';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { definePages } from '../../pages/define-pages';
+import { runTask } from '../../tasks/run-task';
 import { sessionStarted } from '../accounts/domain-events';
 import { eventHost } from '../events/access';
 import { readEvent } from '../events/read-events';
@@ -12,12 +13,12 @@ import { guestLinkHolder } from './guest-links';
 import { guestPage } from './guest-page';
 import { invitationPage } from './invitation-page';
 import { listingPage } from './listing-page';
-import { printSign } from './print-sign';
+import { doorSign } from './tasks';
 
 export const door = defineFeature(doorApi, {
   access: { eventHost, guestLinkHolder },
   handlers: {
-    sign: (context) => printSign(context, context.event),
+    sign: (context) => runTask(context, doorSign, { door: context.event }),
 
     async guestVisit(context) {
       const { eventId, checkedInAt } = context.link;
@@ -29,6 +30,7 @@ export const door = defineFeature(doorApi, {
       if (link.visitId) await claimGuestVisit(context, link.visitId, caller.id);
     },
   },
+  tasks: [doorSign],
   pages: definePages(codePage, doorPage, guestPage, listingPage, invitationPage),
   subscriptions: [
     on(sessionStarted, (context, { user, response }) =>

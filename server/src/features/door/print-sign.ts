@@ -5,11 +5,13 @@ import { findAgent } from '../agents/find-agent';
 import type { GuardedEvent } from '../events/access';
 import { readEvent } from '../events/read-events';
 import { readPhoto } from '../photos/read-photo';
+import { drawSign } from './draw-sign';
 
-export async function printSign(context: Context, door: GuardedEvent): Promise<FileContent> {
+export async function printSign(context: Context & { door: GuardedEvent }): Promise<FileContent> {
+  const { door } = context;
   const event = await readEvent(context, door.id, null);
   const host = await findAgent(context, door.hostId);
-  return context.offThread('drawSign', {
+  return drawSign({
     event,
     host,
     photo: await readPhoto(context, event.listing.coverPhotoId, 'large'),

@@ -1,16 +1,15 @@
 import { refuse } from '@open-house/contract/core/errors';
-import { dayOf } from '@open-house/contract/core/time';
 import { eventStatusAt, isOpen } from '@open-house/contract/events/event';
 import { EVENT_IS_OVER, hostingApi } from '@open-house/contract/hosting/endpoints';
-import { writeCsv } from '../../files/write-csv';
 import { defineFeature } from '../../http/feature';
+import { runTask } from '../../tasks/run-task';
 import { findAgent, loadAgentByCode } from '../agents/find-agent';
 import { eventAgent, eventHost } from '../events/access';
 import { summarize } from '../reports/summarize';
-import { attendeesInBatches, viewerOf } from '../visits/attendees';
-import { attendeeColumns } from './attendee-columns';
+import { viewerOf } from '../visits/attendees';
 import { changeHost } from './change-host';
 import { removeGuest } from './remove-guest';
+import { attendeeExport } from './tasks';
 
 export const hosting = defineFeature(hostingApi, {
   access: { eventHost, eventAgent },
@@ -24,15 +23,8 @@ export const hosting = defineFeature(hostingApi, {
       return { figures, standIn };
     },
 
-    async exportAttendees(context) {
-      const { event } = context;
-      const scope = { eventId: context.event.id };
-      const attendees = await attendeesInBatches(context, scope, viewerOf(context), (some) => some);
-      return {
-        name: `${event.address} attendees ${dayOf(event.start, event.timeZone)}.csv`,
-        bytes: writeCsv(attendeeColumns(event), attendees),
-      };
-    },
+    exportAttendees: (context) =>
+      runTask(context, attendeeExport, { event: context.event, viewer: viewerOf(context) }),
 
     removeGuest: (context) => removeGuest(context, context.event, context.params.visitId),
 
@@ -44,4 +36,5 @@ export const hosting = defineFeature(hostingApi, {
 
     takeBack: (context) => changeHost(context, context.caller.id),
   },
+  tasks: [attendeeExport],
 });

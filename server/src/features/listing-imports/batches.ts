@@ -1,18 +1,27 @@
-import type { FileContent } from '@open-house/contract/core/endpoint';
 import type { ImportChoices } from '@open-house/contract/listing-imports/choices';
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
 import type { SignedIn } from '../../access/roles';
+import { readBytes, type StoredFile } from '../../files/store/stored-files';
 import type { Context } from '../../services';
+import { readAgentRegions } from '../agents/regions';
 import { planHome, type Plan } from './plan';
-import type { ListingFile } from './read-file';
+import { readListingFile, type ListingFile } from './read-file';
 import type { FileHome } from './read-row';
 import { findSavedHomes } from './saved-homes';
 
-export type ImportRequest = Context & SignedIn & { input: ImportChoices; file: FileContent };
+export const HOMES_PER_BATCH = 50;
+
+export type ImportRequest = Context &
+  SignedIn & { input: ImportChoices; file: Pick<StoredFile, 'fileId'> };
 
 export interface Batch {
   plans: Plan[];
   skipped: RowNote[];
+}
+
+export async function openFile(context: ImportRequest): Promise<ListingFile> {
+  const bytes = await readBytes(context, context.file.fileId);
+  return readListingFile(bytes, context.input, await readAgentRegions(context));
 }
 
 export async function planBatch(

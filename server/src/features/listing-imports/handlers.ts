@@ -3,25 +3,23 @@ import { listingImportsApi } from '@open-house/contract/listing-imports/endpoint
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { verifiedAgent } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
-import { readAgentRegions } from '../agents/regions';
+import { runTask } from '../../tasks/run-task';
+import type { Task } from '../../tasks/task';
 import type { ImportRequest } from './batches';
-import { previewImport } from './preview';
-import type { ListingFile } from './read-file';
-import { runImport } from './run-import';
+import { importPreview, listingImport } from './tasks';
 
 const FILES_READ: RateLimit = { name: 'listing-imports', tries: 600, per: HOUR };
 
-async function readUpload(context: ImportRequest): Promise<ListingFile> {
+async function inWorker<Result>(context: ImportRequest, task: Task<ImportRequest, Result>) {
   await rateLimit(context, FILES_READ, context.caller.id);
-  const regions = await readAgentRegions(context);
-  return context.offThread('readListingFile', context.file.bytes, context.input, regions);
+  return runTask(context, task, { file: context.file, input: context.input });
 }
 
 export const listingImports = defineFeature(listingImportsApi, {
   access: { verifiedAgent },
   handlers: {
-    preview: async (context) => previewImport(context, await readUpload(context)),
-    run: async (context) => runImport(context, await readUpload(context)),
+    preview: (context) => inWorker(context, importPreview),
+    run: (context) => inWorker(context, listingImport),
 
     async progress({ db, caller }) {
       const running = db
@@ -31,4 +29,5 @@ export const listingImports = defineFeature(listingImportsApi, {
       return (await running.executeTakeFirst()) ?? { share: null };
     },
   },
+  tasks: [importPreview, listingImport],
 });

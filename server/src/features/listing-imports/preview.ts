@@ -15,13 +15,12 @@ import {
   LISTING_STATUSES,
   PROPERTY_TYPES,
 } from '@open-house/contract/listings/listing';
-import { unpack } from '../../thread/parcels';
+import { batchesOf } from '../../jobs/batches';
 import { timeZoneOf } from '../listings/time-zone';
-import { planBatch, type ImportRequest } from './batches';
+import { HOMES_PER_BATCH, openFile, planBatch, type ImportRequest } from './batches';
 import { EDITABLE_FACTS, type EditableFact, type Home } from './facts';
 import { outcomeOf, totalOf } from './outcome';
 import type { Plan } from './plan';
-import type { ListingFile } from './read-file';
 import { shorten } from './row-reader';
 
 const BLANK = 'blank';
@@ -66,16 +65,14 @@ function toPreviewRow(plan: Plan): PreviewRow {
 }
 
 /** Plans exactly as the import does, and saves nothing. */
-export async function previewImport(
-  context: ImportRequest,
-  file: ListingFile,
-): Promise<ImportPreview> {
+export async function previewImport(context: ImportRequest): Promise<ImportPreview> {
+  const file = await openFile(context);
   const { header, columns, codes, lacks } = file;
   const newListings: PreviewRow[] = [];
   const changedListings: PreviewRow[] = [];
   const outcomes: ImportOutcome[] = [];
-  for (const parcel of file.homes) {
-    const batch = await planBatch(context, file, unpack(parcel));
+  for (const homes of batchesOf(file.homes, HOMES_PER_BATCH)) {
+    const batch = await planBatch(context, file, homes);
     for (const plan of batch.plans) {
       const list = plan.saved ? changedListings : newListings;
       const isNews = plan.outcome !== 'unchanged' || plan.conflicts.length > 0;

@@ -2,15 +2,12 @@ import { DEFAULT_AGENT_REGIONS } from '@open-house/contract/agents/regions';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { unpack } from '../../thread/parcels';
 import { readSpan } from './dates';
 import { csvOf, openHouse, ROW } from './files.test-data';
 import { readListingFile } from './read-file';
 
-async function read(text, choices = {}) {
-  const file = await readListingFile(Buffer.from(text), choices, DEFAULT_AGENT_REGIONS);
-  return { ...file, homes: file.homes.flatMap(unpack) };
-}
+const read = (text, choices = {}) =>
+  readListingFile(Buffer.from(text), choices, DEFAULT_AGENT_REGIONS);
 const homeOf = async (cells) => (await read(csvOf(cells))).homes[0];
 
 // prettier-ignore

@@ -6,7 +6,6 @@ import type {
   RowNote,
 } from '@open-house/contract/listing-imports/outcome';
 import { readTable, type Table, type TableRow } from '../../files/read-table';
-import { pack, Packer, unpack, type Parcel } from '../../thread/parcels';
 import { CodeBook } from './codes';
 import { isKnownColumn, isPrivateColumn, matchColumns, type Columns } from './columns';
 import { showsDayFirst } from './dates';
@@ -17,7 +16,6 @@ import { looksLikeJson } from './reso-records';
 import { shorten } from './row-reader';
 
 const EXAMPLES_WITHIN_ROWS = 20;
-const ROWS_PER_BATCH = 50;
 
 export interface ListingFile {
   header: { name: string; example: string }[];
@@ -26,7 +24,7 @@ export interface ListingFile {
   isDayFirst: boolean;
   lacks: ImportPreview['lacks'];
   /** No two are the same home. */
-  homes: Parcel<FileHome>[];
+  homes: FileHome[];
   skipped: RowNote[];
 }
 
@@ -40,27 +38,20 @@ function withExamples(header: string[], top: TableRow[]): ListingFile['header'] 
   });
 }
 
-async function readRows(table: Table, reading: Reading, repeats: Repeats) {
+async function readRows(
+  table: Table,
+  reading: Reading,
+): Promise<{ top: TableRow[]; rows: (FileHome | RowNote)[] }> {
+  const repeats = new Repeats();
   const top: TableRow[] = [];
-  const rows = new Packer<FileHome | RowNote>(ROWS_PER_BATCH);
+  const rows: (FileHome | RowNote)[] = [];
   await table.forEachRow((row) => {
     if (top.length < EXAMPLES_WITHIN_ROWS) top.push(row);
     const read = readRow(row, reading);
     if ('facts' in read) repeats.note(read);
-    rows.add(read);
+    rows.push(read);
   });
-  return { top, parcels: rows.finish() };
-}
-
-function addRows(file: ListingFile, rows: (FileHome | RowNote)[]): void {
-  const homes = rows.filter((row) => 'facts' in row);
-  file.skipped.push(...rows.filter((row) => 'reason' in row));
-  if (homes.length > 0) file.homes.push(pack(homes));
-  for (const { facts, openHouses } of homes) {
-    file.lacks.city ||= !facts.city;
-    file.lacks.state ||= !facts.state;
-    file.isDayFirst ||= openHouses.some(({ day, start }) => showsDayFirst(day || start));
-  }
+  return { top, rows: rows.map((row) => ('facts' in row ? repeats.settle(row) : row)) };
 }
 
 export async function readListingFile(
@@ -72,23 +63,21 @@ export async function readListingFile(
     ? readReso(bytes)
     : await readTable(bytes, { isKnownColumn, maxRows: MAX_IMPORT_ROWS });
   const columns = matchColumns(table.header, choices.columns);
-  const [codeBook, repeats] = [new CodeBook(choices.codes), new Repeats()];
+  const codeBook = new CodeBook(choices.codes);
   const reading = { width: table.header.length, columns, codeBook, choices, regions };
-  const { top, parcels } = await readRows(table, reading, repeats);
-
-  const file: ListingFile = {
+  const { top, rows } = await readRows(table, reading);
+  const homes = rows.filter((row) => 'facts' in row);
+  const openHouses = homes.flatMap((home) => home.openHouses);
+  return {
     header: withExamples(table.header, top),
     columns,
     codes: codeBook.commonestFirst(),
-    isDayFirst: false,
-    lacks: { city: false, state: false },
-    homes: [],
-    skipped: [],
+    isDayFirst: openHouses.some(({ day, start }) => showsDayFirst(day || start)),
+    lacks: {
+      city: homes.some(({ facts }) => !facts.city),
+      state: homes.some(({ facts }) => !facts.state),
+    },
+    homes,
+    skipped: rows.filter((row) => 'reason' in row),
   };
-  for (const parcel of parcels)
-    addRows(
-      file,
-      unpack(parcel).map((row) => ('facts' in row ? repeats.settle(row) : row)),
-    );
-  return file;
 }

@@ -1,11 +1,9 @@
 import { MAX_IMPORT_ROWS } from '@open-house/contract/listing-imports/endpoints';
 import { MAX_COLUMNS } from '../../files/grid';
 import { limitRows, type Table, type TableRow } from '../../files/read-table';
-import { Packer, unpack } from '../../thread/parcels';
 import { forEachRecord, type Fields } from './reso-records';
 
 const MAX_OPEN_HOUSES = 100;
-const ROWS_PER_PARCEL = 50;
 
 export interface FileRow extends TableRow {
   /** Each is a further list of cells under the same header. */
@@ -29,12 +27,12 @@ export function readReso(bytes: Uint8Array): Table<FileRow> {
     return cells;
   }
 
-  const rows = new Packer<FileRow>(ROWS_PER_PARCEL);
+  const rows: FileRow[] = [];
   let number = 0;
   forEachRecord(bytes, (record) => {
     limitRows((number += 1), MAX_IMPORT_ROWS);
     const expanded = isFields(record) && (record.OpenHouse ?? record.OpenHouses);
-    rows.add({
+    rows.push({
       number,
       cells: toCells(record),
       openHouses: expanded ? [expanded].flat().slice(-MAX_OPEN_HOUSES).map(toCells) : [],
@@ -43,6 +41,6 @@ export function readReso(bytes: Uint8Array): Table<FileRow> {
   limitRows(number, MAX_IMPORT_ROWS);
   return {
     header: [...columns.keys()],
-    forEachRow: (take) => rows.finish().forEach((parcel) => unpack(parcel).forEach(take)),
+    forEachRow: (take) => rows.forEach(take),
   };
 }

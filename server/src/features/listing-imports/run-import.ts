@@ -4,9 +4,8 @@ import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome
 import { batchesOf } from '../../jobs/batches';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
-import { unpack } from '../../thread/parcels';
 import { afterListingsChange } from '../listings/after-change';
-import { planBatch, type ImportRequest } from './batches';
+import { HOMES_PER_BATCH, openFile, planBatch, type ImportRequest } from './batches';
 import { outcomeOf, totalOf } from './outcome';
 import type { ListingFile } from './read-file';
 import { savePlans } from './save-plans';
@@ -33,8 +32,8 @@ function importPart(
     await recordProgress(context, share);
     const outcomes: ImportOutcome[] = [];
     const listingIds: string[] = [];
-    for (const parcel of part.homes) {
-      const batch = await planBatch(context, part, unpack(parcel));
+    for (const homes of batchesOf(part.homes, HOMES_PER_BATCH)) {
+      const batch = await planBatch(context, part, homes);
       listingIds.push(...(await savePlans(context, context.caller.id, batch.plans)));
       outcomes.push(outcomeOf(batch));
     }
@@ -47,11 +46,15 @@ function importPart(
  * Each part commits by itself, so that no lock is held for long. If the import is cut short,
  * the same file again finishes it and doubles nothing.
  */
-export async function runImport(request: ImportRequest, file: ListingFile): Promise<ImportOutcome> {
+export async function runImport(request: ImportRequest): Promise<ImportOutcome> {
+  const file = await openFile(request);
   const { mlsNumber, address, streetName } = file.columns;
   if ((mlsNumber ?? address ?? streetName) === undefined) refuseField('file', NO_LISTING_COLUMNS);
   const agentId = request.caller.id;
-  const parts = batchesOf(file.homes, Math.ceil(file.homes.length / MAX_PARTS) || 1);
+  const parts = batchesOf(
+    file.homes,
+    Math.max(HOMES_PER_BATCH, Math.ceil(file.homes.length / MAX_PARTS)),
+  );
   const outcomes: ImportOutcome[] = [];
   try {
     for (const [index, homes] of parts.entries()) {

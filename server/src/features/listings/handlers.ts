@@ -11,6 +11,7 @@ import { listingAgent, listingLead } from './access';
 import { selectCards } from './card';
 import { deleteDraft } from './delete-draft';
 import { geocodeListings } from './geocode';
+import { keepListedPhotos } from './keep-photos';
 import { createListing, updateListing } from './save-listing';
 import { joinAsSeller, unlinkSellers } from './seller-link';
 import { withdrawListingsOf } from './status';
@@ -41,5 +42,8 @@ export const listings = defineFeature(listingsApi, {
     unlinkSeller: (context) => unlinkSellers(context, context.listing.id),
   },
   jobs: [geocodeListings],
-  subscriptions: [on(agentRetired, (context, { agent }) => withdrawListingsOf(context, agent.id))],
+  subscriptions: [
+    keepListedPhotos,
+    on(agentRetired, (context, { agent }) => withdrawListingsOf(context, agent.id)),
+  ],
 });

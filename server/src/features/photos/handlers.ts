@@ -1,12 +1,13 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { HOUR, later } from '@open-house/contract/core/time';
+import { HOUR } from '@open-house/contract/core/time';
 import { photosApi } from '@open-house/contract/photos/endpoints';
 import { anyone, verifiedAgent } from '../../access/roles';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { defineFeature } from '../../http/feature';
-import { developPhoto } from './develop';
-import { FIRST_REVIEW_AFTER, prunePhotos } from './prune';
-import { readPhoto } from './read-photo';
+import { runTask } from '../../tasks/run-task';
+import { prunePhotos } from './prune';
+import { findPhotoFile } from './read-photo';
+import { photoUpload } from './tasks';
 
 const UPLOADS: RateLimit = { name: 'photo-upload', tries: 1000, per: HOUR };
 
@@ -14,22 +15,18 @@ export const photos = defineFeature(photosApi, {
   access: { anyone, verifiedAgent },
   handlers: {
     async upload(context) {
-      const { db, now, caller, file } = context;
-      await rateLimit(context, UPLOADS, caller.id);
-      return db
-        .insertInto('photos')
-        .values({ ...(await developPhoto(file.bytes)), reviewAt: later(now, FIRST_REVIEW_AFTER) })
-        .returning('id')
-        .executeTakeFirstOrThrow();
+      await rateLimit(context, UPLOADS, context.caller.id);
+      return runTask(context, photoUpload, { file: context.file });
     },
 
     async get(context) {
       const { photoId, size } = context.params;
       if (size !== 'small' && size !== 'large') refuse(NOT_FOUND);
-      const bytes = (await readPhoto(context, photoId, size)) ?? refuse(NOT_FOUND);
+      const fileId = (await findPhotoFile(context, photoId, size)) ?? refuse(NOT_FOUND);
       context.response.header('cache-control', 'public, max-age=31536000, immutable');
-      return { name: `${photoId}.jpg`, bytes };
+      return { name: `${photoId}.jpg`, fileId };
     },
   },
   jobs: [prunePhotos],
+  tasks: [photoUpload],
 });

@@ -1,11 +1,14 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import { DAY, later } from '@open-house/contract/core/time';
 import { PHOTO_GONE } from '@open-house/contract/photos/endpoints';
-import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
+import { isUnreferenced } from '../../db/is-unreferenced';
+import { emit } from '../../domain-events';
+import { removeUnusedFiles } from '../../files/store/prune-files';
 import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
 import type { Context } from '../../services';
+import { photosUnderReview } from './domain-events';
 
 /** Time to finish the form that a photo was uploaded in. */
 export const FIRST_REVIEW_AFTER = 2 * DAY;
@@ -23,7 +26,24 @@ export async function holdPhotos({ db }: Context, field: string, ids: string[]):
   if (held.length < new Set(ids).size) refuseField(field, PHOTO_GONE);
 }
 
-async function reviewBatch({ db, now }: Context): Promise<number> {
+async function removeUnusedPhotos(context: Context, photoIds: string[]): Promise<void> {
+  const unclaimed = new Set(photoIds);
+  const keep = (used: string[]): void => used.forEach((id) => unclaimed.delete(id));
+  await emit(context, photosUnderReview, { photoIds, keep });
+  const removed = await context.db
+    .deleteFrom('photos')
+    .where('id', '=', anyOf([...unclaimed]))
+    .where(await isUnreferenced(context, 'photos'))
+    .returning(['small', 'large'])
+    .execute();
+  await removeUnusedFiles(
+    context,
+    removed.flatMap(({ small, large }) => [small, large]),
+  );
+}
+
+async function reviewBatch(context: Context): Promise<number> {
+  const { db, now } = context;
   const due = await db
     .selectFrom('photos')
     .select('id')
@@ -32,21 +52,16 @@ async function reviewBatch({ db, now }: Context): Promise<number> {
     .forUpdate()
     .skipLocked()
     .execute();
-  const isDue = sql<boolean>`id = any(${idsOf(due)})`;
-  await sql`
-    delete from photos photo where ${isDue}
-      and (select count(*) from listings where photos @> array[photo.id]) = 0
-      and not exists (select from agent_profiles where photo_id = photo.id)
-  `.execute(db);
+  await removeUnusedPhotos(context, idsOf(due));
   await db
     .updateTable('photos')
     .set({ reviewAt: later(now, NEXT_REVIEW_AFTER) })
-    .where(isDue)
+    .where('id', '=', anyOf(idsOf(due)))
     .execute();
   return due.length;
 }
 
-/** Deletes the photos that no listing and no agent shows. */
+/** Deletes the photos that nothing shows. */
 export const prunePhotos: Job<unknown> = {
   name: 'prune-photos',
   schedule: '17 * * * *',

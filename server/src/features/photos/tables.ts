@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 
 declare module '../../db/database' {
   interface Tables {
-    /** Both sizes are JPEG, which PDFs and link previews take as well as screens. */
-    photos: { id: Generated<string>; small: Buffer; large: Buffer; reviewAt: Instant };
+    /** Each size is the id of a JPEG file, which PDFs and link previews take as well as screens. */
+    photos: { id: Generated<string>; small: string; large: string; reviewAt: Instant };
   }
 }

@@ -3,17 +3,17 @@ import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { consumer } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
-import { pack } from '../../thread/parcels';
+import { runTask } from '../../tasks/run-task';
 import { listingAgent, listingSide } from '../listings/access';
 import { pageOfAttendees } from '../visits/attendees';
 import { reportReader, reportViewerOf } from './access';
 import { readActivity, readDashboard } from './activity';
 import { draftReport, periodOf, rangeOf } from './draft';
-import { printReport } from './pdf/print-report';
 import { keepNothing } from './read-visitors';
 import { sendReport } from './send-report';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
 import { summarizeListing } from './summarize';
+import { draftReportPdf, sentReportPdf } from './tasks';
 
 const REPORTS_MADE: RateLimit = { name: 'reports', tries: 600, per: HOUR };
 
@@ -37,7 +37,7 @@ export const reports = defineFeature(reportsApi, {
 
     async previewPdf(context) {
       await rateLimit(context, REPORTS_MADE, context.caller.id);
-      return printReport(context, await draftReport(context, pack));
+      return runTask(context, draftReportPdf, { listing: context.listing, input: context.input });
     },
 
     async send(context) {
@@ -55,7 +55,8 @@ export const reports = defineFeature(reportsApi, {
 
     async pdf(context) {
       await rateLimit(context, REPORTS_MADE, context.caller.id);
-      return printReport(context, await readSentReport(context, pack));
+      return runTask(context, sentReportPdf, { listing: context.listing, report: context.report });
     },
   },
+  tasks: [draftReportPdf, sentReportPdf],
 });

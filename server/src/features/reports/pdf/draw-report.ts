@@ -1,20 +1,14 @@
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import { dotted } from '@open-house/contract/core/words';
-import { formatPeriod, type ReportContent } from '@open-house/contract/reports/report';
-import type { Attendee } from '@open-house/contract/visits/attendee';
+import { formatPeriod } from '@open-house/contract/reports/report';
 import { renderPdf } from '../../../pdf/pdf';
-import { unpack, type Parcel } from '../../../thread/parcels';
+import type { WholeReport } from '../draft';
 import { drawAttendance } from './attendance';
 import { drawCover, type CoverPhotos } from './cover';
 import { drawBuyers, drawPriceOpinion } from './opinions';
 import { drawBuyersAgents, drawVisitors } from './people';
 
-export async function drawReport(
-  content: ReportContent,
-  visitors: Parcel<Attendee>[],
-  photos: CoverPhotos,
-): Promise<FileContent> {
-  const report = { ...content, visitors: visitors.flatMap(unpack) };
+export async function drawReport(report: WholeReport, photos: CoverPhotos): Promise<FileContent> {
   const { listing, agent } = report;
   const title = `Seller report for ${listing.address}`;
   const footer = dotted(listing.address, formatPeriod(report), agent?.name, agent?.brokerage);

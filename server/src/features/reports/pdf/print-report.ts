@@ -2,16 +2,30 @@ import type { FileContent } from '@open-house/contract/core/endpoint';
 import type { ReportContent } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../../services';
-import type { Parcel } from '../../../thread/parcels';
 import { readPhoto } from '../../photos/read-photo';
-import type { Visitors } from '../read-visitors';
+import type { ReportGrant } from '../access';
+import { draftReport, type DraftRequest } from '../draft';
+import type { Keep, Visitors } from '../read-visitors';
+import { readSentReport } from '../sent-reports';
+import { drawReport } from './draw-report';
 
-export async function printReport(
+const keepAll: Keep<Attendee[]> = (visitors) => visitors;
+
+async function printReport(
   context: Context,
-  { visitors, ...report }: ReportContent & Visitors<Parcel<Attendee>>,
+  { visitors, ...report }: ReportContent & Visitors<Attendee[]>,
 ): Promise<FileContent> {
-  return context.offThread('drawReport', report, visitors, {
+  const whole = { ...report, visitors: visitors.flat() };
+  return drawReport(whole, {
     home: await readPhoto(context, report.listing.coverPhotoId, 'large'),
     agent: await readPhoto(context, report.agent?.photoId ?? null, 'small'),
   });
+}
+
+export async function printDraft(context: DraftRequest): Promise<FileContent> {
+  return printReport(context, await draftReport(context, keepAll));
+}
+
+export async function printSent(context: Context & ReportGrant): Promise<FileContent> {
+  return printReport(context, await readSentReport(context, keepAll));
 }
