@@ -13,6 +13,7 @@ import { favoritesApi } from './favorites/endpoints';
 import { feedbackApi } from './feedback/endpoints';
 import { historyApi } from './history/endpoints';
 import { hostingApi } from './hosting/endpoints';
+import { householdsApi } from './households/endpoints';
 import { listingDetailsApi } from './listing-details/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
 import { listingsApi } from './listings/endpoints';
@@ -48,6 +49,7 @@ export const api = {
   feedback: feedbackApi,
   history: historyApi,
   hosting: hostingApi,
+  households: householdsApi,
   listingDetails: listingDetailsApi,
   listingImports: listingImportsApi,
   listings: listingsApi,

@@ -1,12 +1,13 @@
-import { object, type InferType } from 'yup';
+import type { InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { choice } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { favorite } from '../favorites/favorite';
 import { ENTRY_KINDS, HISTORY_TOPICS, historyEntry } from '../history/history-entry';
+import { household } from '../households/household';
 
 /** No profile answers: they would pick this client out among the agent's own anonymous visitors. */
-const client = object({
+const client = household.shape({
   id: reply.text,
   displayName: reply.text,
   visits: reply.number,
@@ -22,7 +23,7 @@ export const clientsApi = defineEndpoints({
   list: {
     ...reading,
     path: '/clients',
-    summary: 'The buyers who are linked to you, by name',
+    summary: 'The buyers who are linked to you, by name. A household is one client.',
     access: 'verifiedAgent',
     input: pageInput,
     output: reply.page(client),

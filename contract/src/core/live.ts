@@ -12,6 +12,7 @@ export type Topic =
   | 'contacts'
   | 'events'
   | 'favorites'
+  | 'households'
   | 'listings'
   | 'notifications'
   | 'private-links'

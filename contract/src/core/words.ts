@@ -13,6 +13,11 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
+/** "Ann", "Ann and Bo", "Ann, Bo and Cy" */
+export function listOf(names: readonly string[]): string {
+  return [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' and ');
+}
+
 /** "Maria Elena Ortiz" gives "MO". */
 export function initialsOf(name: string): string {
   const [first = '', ...others] = name.split(/\s+/).map((word) => [...word][0]);

@@ -1,19 +1,19 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { choice, text } from '../core/fields';
+import { choice, text, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
-import { favorite, MAX_NOTE_CHARACTERS, REACTIONS, thoughts } from './favorite';
+import { favorite, MAX_NOTE_CHARACTERS, REACTIONS, sharedThoughts } from './favorite';
 
 export const favoritesApi = defineEndpoints({
   list: {
     method: 'GET',
     path: '/me/favorites',
-    summary: 'Your favorites, newest first, with your own ratings and notes',
+    summary: "Your household's favorites, newest first, with votes, notes and your own ratings",
     access: 'consumer',
     input: pageInput,
     output: reply.page(favorite),
-    topics: ['favorites', 'listings', 'visits'],
+    topics: ['favorites', 'listings', 'events', 'visits'],
   },
   listingIds: {
     method: 'GET',
@@ -40,9 +40,9 @@ export const favoritesApi = defineEndpoints({
   thoughts: {
     method: 'GET',
     path: '/listings/:listingId/thoughts',
-    summary: 'Your like or dislike of a home, and your private note',
+    summary: 'Your vote and note on a home, and those of your household',
     access: 'shopper',
-    output: thoughts,
+    output: sharedThoughts,
     topics: ['favorites'],
   },
   react: {
@@ -56,9 +56,10 @@ export const favoritesApi = defineEndpoints({
   saveNote: {
     method: 'PUT',
     path: '/listings/:listingId/note',
-    summary: 'Save a note that only you and your agent see. A blank one erases it.',
+    summary:
+      'Save a note for your household and your agent. A blank one erases it. One from before someone joined reaches them only with `share`.',
     access: 'shopper',
-    input: object({ note: text(MAX_NOTE_CHARACTERS) }),
+    input: object({ note: text(MAX_NOTE_CHARACTERS), share: yesNo }),
     topics: ['favorites'],
   },
 });

@@ -48,7 +48,10 @@ export const NOTIFICATION_KINDS = {
   },
   account: {
     label: 'Your account',
-    hints: { consumer: 'Your link with an agent', agent: 'Verification, and who links with you' },
+    hints: {
+      consumer: 'Your agent and your household',
+      agent: 'Verification, and who links with you',
+    },
   },
 } satisfies Record<string, KindWords>;
 
@@ -81,6 +84,7 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   milestone_due: 'closing',
   milestone_overdue: 'closing',
   agent_link_changed: 'account',
+  household_changed: 'account',
   seller_linked: 'account',
   verification_requested: 'account',
   verification_answered: 'account',

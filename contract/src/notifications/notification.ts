@@ -21,6 +21,7 @@ const NOTIFICATION_TYPES = [
   'feedback_reminder',
   'client_checked_in',
   'agent_link_changed',
+  'household_changed',
   'seller_linked',
   'verification_requested',
   'verification_answered',

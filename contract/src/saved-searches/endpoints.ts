@@ -16,7 +16,7 @@ export const savedSearchesApi = defineEndpoints({
   list: {
     method: 'GET',
     path: '/saved-searches',
-    summary: 'Your saved searches, newest first',
+    summary: "Your household's saved searches, newest first",
     access: 'consumer',
     input: pageInput,
     output: reply.page(savedSearch),
@@ -25,7 +25,7 @@ export const savedSearchesApi = defineEndpoints({
   remove: {
     method: 'DELETE',
     path: '/saved-searches/:searchId',
-    summary: 'Delete a saved search',
+    summary: 'Delete a saved search, for the whole household',
     access: 'searchOwner',
     topics: ['saved-searches'],
   },

@@ -24,7 +24,7 @@ export const searchApi = defineEndpoints({
     access: 'anyone',
     input: search.concat(pageInput),
     output: reply.page(listingCard),
-    topics: ['listings'],
+    topics: ['listings', 'events'],
   },
   cities: {
     method: 'GET',

@@ -15,6 +15,7 @@ import { favorites } from './favorites/handlers';
 import { feedback } from './feedback/handlers';
 import { history } from './history/handlers';
 import { hosting } from './hosting/handlers';
+import { households } from './households/handlers';
 import { invitations } from './invitations/handlers';
 import { listingDetails } from './listing-details/handlers';
 import { listingImports } from './listing-imports/handlers';
@@ -54,6 +55,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   feedback,
   history,
   hosting,
+  households,
   invitations,
   listingDetails,
   listingImports,

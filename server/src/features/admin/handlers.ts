@@ -10,6 +10,7 @@ import { atomically } from '../../services';
 import { ACCOUNT_COLUMNS, updateUser } from '../accounts/users';
 import { retireAgent } from '../agents/retire-agent';
 import { endAgentLink } from '../buyers/agent-link';
+import { leaveHousehold } from '../households/membership';
 
 function matches(search: string): RawBuilder<boolean> {
   const words = search.replaceAll('-', ' ');
@@ -41,8 +42,11 @@ export const admin = defineFeature(adminApi, {
         const user = await lockUser(context, context.params.userId);
         if (user.role === role) return;
         if (user.role === 'agent') await retireAgent(context, user);
-        // An agent has no screen on which to end the link that they made as a buyer.
-        if (role === 'agent') await endAgentLink(context, user.id, user);
+        // An agent has no screen on which to end the links that they made as a buyer.
+        if (role === 'agent') {
+          await leaveHousehold(context, user);
+          await endAgentLink(context, user.id, user);
+        }
         await updateUser(context, user.id, { role });
         await announceToAdmins(context);
       }),

@@ -2,7 +2,7 @@ import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 
-interface ClientGrant extends SignedIn {
+export interface ClientGrant extends SignedIn {
   client: { id: string; displayName: string };
 }
 

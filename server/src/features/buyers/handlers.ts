@@ -2,12 +2,14 @@ import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { DAY } from '@open-house/contract/core/time';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { consumer } from '../../access/roles';
-import { on } from '../../domain-events';
+import { emit, on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
 import { agentRetired } from '../agents/domain-events';
 import { loadAgentByCode } from '../agents/find-agent';
-import { endAgentLink, linkAgent, nameOutsideAgent, releaseClients } from './agent-link';
+import { releaseClients } from './agent-link';
+import { chooseAgent } from './choose-agent';
+import { agentChosen } from './domain-events';
 import { ensureBuyerProfile, issueAnonCode, updateBuyerProfile } from './profiles';
 
 // No code is ever handed out twice, so one account must not be able to use them all up.
@@ -19,13 +21,14 @@ export const buyers = defineFeature(buyersApi, {
     async saveProfile(request) {
       const { caller } = request;
       const { agentCode, outsideAgent, ...answers } = request.input;
-      const agent = agentCode && (await loadAgentByCode(request, agentCode));
+      const agentId = agentCode && (await loadAgentByCode(request, agentCode)).id;
+      const choice = { agentId, outsideAgent };
       return atomically(request, async (context) => {
+        if (agentId !== undefined || outsideAgent !== undefined)
+          await emit(context, agentChosen, { buyer: caller, choice });
         await ensureBuyerProfile(context, caller.id);
         await updateBuyerProfile(context, caller.id, answers);
-        if (agent) await linkAgent(context, caller, agent.id);
-        if (agent === null) await endAgentLink(context, caller.id, caller);
-        if (outsideAgent !== undefined) await nameOutsideAgent(context, caller, outsideAgent);
+        await chooseAgent(context, caller, choice);
         return ensureBuyerProfile(context, caller.id);
       });
     },

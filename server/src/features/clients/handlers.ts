@@ -1,51 +1,77 @@
 import { clientsApi, type Client } from '@open-house/contract/clients/endpoints';
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { listOf } from '@open-house/contract/core/words';
+import { sql, type RawBuilder } from 'kysely';
 import { verifiedAgent, type SignedIn } from '../../access/roles';
 import { idsOf } from '../../db/any-of';
-import type { Tables } from '../../db/database';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
-import type { Context } from '../../services';
-import { buyersAgent } from '../buyers/access';
+import { atomically, type Context } from '../../services';
+import { buyersAgent, type ClientGrant } from '../buyers/access';
 import { endAgentLink } from '../buyers/agent-link';
+import { clientsHousemates } from '../favorites/housemates';
 import { readFavorites } from '../favorites/read-favorites';
 import { readHistory } from '../history/read-history';
+import { householdOf } from '../households/members';
+import { lockHousehold } from '../households/membership';
 import { agentsView } from '../visits/activity-view';
 
-function selectClients({
-  db,
-  caller,
-}: Context & SignedIn): SelectQueryBuilder<Tables, 'buyerProfiles' | 'users', Client> {
+/** One row for each linked buyer, with the figures of all in their household who are linked too. */
+function selectClients({ db, caller }: Context & SignedIn) {
   const { visits, showsHome } = agentsView(caller.id);
-  const shown = (table: 'favorites' | 'reactions'): RawBuilder<unknown> =>
-    sql`${sql.table(table)} where buyer_id = users.id and ${showsHome(`${table}.listingId`)}`;
-  const count = (rows: RawBuilder<unknown>): RawBuilder<number> =>
-    sql`(select count(*) from ${rows})`;
-  return db
+  const memberIds = sql<string[]>`array(
+    select user_id from unnest(${householdOf(sql.ref('users.id'))}) with ordinality as member(user_id, position)
+    join buyer_profiles link using (user_id) where link.agent_id = ${caller.id} order by position
+  )`;
+  const linked = db
     .selectFrom('buyerProfiles')
     .innerJoin('users', 'users.id', 'buyerProfiles.userId')
-    .select([
-      'id',
-      'displayName',
-      count(sql`${visits} visits where owner_id = users.id`).as('visits'),
-      count(shown('favorites')).as('favorites'),
-      count(sql`${shown('reactions')} and reaction = 'like'`).as('likes'),
-      count(sql`${shown('reactions')} and reaction = 'dislike'`).as('dislikes'),
-    ])
+    .select(['id', 'displayName', memberIds.as('memberIds')])
     .where('agentId', '=', caller.id);
+  const shown = (table: 'favorites' | 'reactions'): RawBuilder<unknown> =>
+    sql`${sql.table(table)} where buyer_id = any(member_ids) and ${showsHome(`${table}.listingId`)}`;
+  const count = (rows: RawBuilder<unknown>, of = sql`*`): RawBuilder<number> =>
+    sql`(select count(${of}) from ${rows})`;
+  return db.selectFrom(linked.as('clients')).select([
+    'id',
+    'memberIds',
+    sql<Client['members']>`to_json(array(
+      select json_build_object('id', id, 'display_name', display_name) from users
+      where id = any(member_ids) order by array_position(member_ids, id)
+    ))`.as('members'),
+    count(sql`${visits} visits where owner_id = any(member_ids)`).as('visits'),
+    count(shown('favorites'), sql`distinct listing_id`).as('favorites'),
+    count(sql`${shown('reactions')} and reaction = 'like'`).as('likes'),
+    count(sql`${shown('reactions')} and reaction = 'dislike'`).as('dislikes'),
+  ]);
+}
+
+const toClient = (row: Omit<Client, 'displayName'>): Client => ({
+  ...row,
+  displayName: listOf(row.members.map(({ displayName }) => displayName)),
+});
+
+async function memberIdsOf(context: Context & ClientGrant): Promise<string[]> {
+  const client = await selectClients(context)
+    .clearSelect()
+    .select('memberIds')
+    .where('id', '=', context.client.id)
+    .executeTakeFirst();
+  return client?.memberIds ?? refuse(NOT_ALLOWED);
 }
 
 export const clients = defineFeature(clientsApi, {
   access: { verifiedAgent, buyersAgent },
   handlers: {
-    list: (context) =>
-      readPage(selectClients(context), {
+    async list(context) {
+      const page = await readPage(selectClients(context).where(sql<boolean>`id = member_ids[1]`), {
         by: sql`lower(display_name)`,
         id: 'id',
         direction: 'asc',
         cursor: context.input.cursor,
-      }),
+      });
+      return { ...page, items: page.items.map(toClient) };
+    },
 
     async feed(context) {
       const linked = await selectClients(context).clearSelect().select('id').execute();
@@ -53,20 +79,37 @@ export const clients = defineFeature(clientsApi, {
       return readHistory(context, buyerIds, agentsView(context.caller.id), context.input);
     },
 
-    get: async (context) =>
-      (await selectClients(context).where('id', '=', context.client.id).executeTakeFirst()) ??
-      refuse(NOT_ALLOWED),
+    async get(context) {
+      const client = await selectClients(context)
+        .where('id', '=', context.client.id)
+        .executeTakeFirst();
+      return toClient(client ?? refuse(NOT_ALLOWED));
+    },
 
-    timeline: (context) =>
-      readHistory(context, [context.client.id], agentsView(context.caller.id), context.input),
+    timeline: async (context) =>
+      readHistory(
+        context,
+        await memberIdsOf(context),
+        agentsView(context.caller.id),
+        context.input,
+      ),
 
-    favorites: (context) =>
-      readFavorites(context, {
-        ...context.input,
-        ...agentsView(context.caller.id),
-        buyerId: context.client.id,
+    async favorites(context) {
+      const { caller, client, input } = context;
+      const otherIds = (await memberIdsOf(context)).filter((id) => id !== client.id);
+      return readFavorites(context, {
+        ...input,
+        ...agentsView(caller.id),
+        buyerId: client.id,
+        housemates: clientsHousemates(caller.id, otherIds),
+      });
+    },
+
+    remove: (request) =>
+      atomically(request, async (context) => {
+        await lockHousehold(context, context.client.id);
+        for (const memberId of await memberIdsOf(context))
+          await endAgentLink(context, memberId, context.caller);
       }),
-
-    remove: (context) => endAgentLink(context, context.client.id, context.caller),
   },
 });

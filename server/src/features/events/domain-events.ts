@@ -6,3 +6,8 @@ export const eventsCancelled: DomainEvent<{ eventIds: string[] }> = { name: 'eve
 export const hostChanging: DomainEvent<{ eventId: string; hostId: string }> = {
   name: 'hostChanging',
 };
+
+/** What anyone can see of these homes' open houses: their times, status or room for RSVPs. */
+export const openHousesChanged: DomainEvent<{ listingIds: string[] }> = {
+  name: 'openHousesChanged',
+};

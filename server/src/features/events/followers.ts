@@ -2,12 +2,14 @@ import { EVENT_TYPES } from '@open-house/contract/events/event';
 import { placeAndTime } from '@open-house/contract/events/span';
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
+import { emit } from '../../domain-events';
 import { announceEach, distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { verifiedAgentOf } from '../buyers/buyers-agents';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { partOf, whoMay } from '../parties/parties';
 import { selectGuardedEvents, watchersOf, type GuardedEvent } from './access';
+import { openHousesChanged } from './domain-events';
 
 export interface FollowedEvent extends GuardedEvent {
   /** Those who RSVP'd, and for a private showing their agent too. For fan-out: never show it. */
@@ -29,8 +31,12 @@ export function loadFollowed(context: Context, events: { id: string }[]): Promis
 
 const followersOf = (event: FollowedEvent): Audience => [...watchersOf(event), ...event.guestIds];
 
-export function announceEvents(context: Context, events: FollowedEvent[]): Promise<void> {
-  return announceEach(
+export async function announceEvents(context: Context, events: FollowedEvent[]): Promise<void> {
+  const listingIds = events.flatMap(({ type, listingId }) =>
+    type === 'open_house' ? listingId : [],
+  );
+  if (listingIds.length > 0) await emit(context, openHousesChanged, { listingIds });
+  await announceEach(
     context,
     'events',
     events.map((event) => ({

@@ -4,14 +4,20 @@ import { MAX_FAVORITES, TOO_MANY_FAVORITES } from '@open-house/contract/favorite
 import { sql, type RawBuilder } from 'kysely';
 import { consumer, type SignedIn } from '../../access/roles';
 import { lockUser } from '../../access/users';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import { openHousesChanged } from '../events/domain-events';
+import { householdAbout, newestMembershipOf } from '../households/members';
 import { shopper } from '../listings/access';
+import { listingsChanged } from '../listings/domain-events';
 import { loadListing } from '../listings/load-listing';
 import { whoMay } from '../parties/parties';
 import { agentToTell } from '../parties/selling-side';
 import { OWN_VIEW } from '../visits/activity-view';
+import { announceToShortlists } from './announce-to-shortlists';
+import { isNoteSharedWith, ownHousemates, thoughtsOf } from './housemates';
 import { readFavorites } from './read-favorites';
 
 type AtListing = Context & SignedIn & { params: { listingId: string } };
@@ -29,7 +35,10 @@ function isTheirs({ caller, params }: AtListing): RawBuilder<boolean> {
 async function announceChange(context: AtListing, alsoTo: Audience = []): Promise<void> {
   const { buyerId, listingId } = keyOf(context);
   const agentId = await agentToTell(context, buyerId, listingId);
-  await announce(context, 'favorites', [buyerId, agentId, ...alsoTo]);
+  const { memberIds } = await context.db
+    .selectNoFrom(householdAbout(buyerId, listingId).as('memberIds'))
+    .executeTakeFirstOrThrow();
+  await announce(context, 'favorites', [...memberIds, agentId, ...alsoTo]);
 }
 
 async function favoriteIds({ db, caller }: Context & SignedIn): Promise<string[]> {
@@ -44,8 +53,13 @@ async function favoriteIds({ db, caller }: Context & SignedIn): Promise<string[]
 export const favorites = defineFeature(favoritesApi, {
   access: { consumer, shopper },
   handlers: {
-    list: (context) =>
-      readFavorites(context, { ...context.input, ...OWN_VIEW, buyerId: context.caller.id }),
+    list: async (context) =>
+      readFavorites(context, {
+        ...context.input,
+        ...OWN_VIEW,
+        buyerId: context.caller.id,
+        housemates: await ownHousemates(context, context.caller.id),
+      }),
 
     listingIds: async (context) => ({ listingIds: await favoriteIds(context) }),
 
@@ -69,13 +83,21 @@ export const favorites = defineFeature(favoritesApi, {
         await announceChange(context, whoMay(listing, 'follow'));
       }),
 
-    thoughts: (context) =>
-      context.db
+    async thoughts(context) {
+      const housemates = await ownHousemates(context, context.caller.id);
+      const isNoteWithheld = sql<boolean>`exists (
+        select from private_notes written, unnest(${housemates.ids}::uuid[]) housemate_id
+        where ${isTheirs(context)} and not ${isNoteSharedWith(sql.ref('housemateId'))}
+      )`;
+      return context.db
         .selectNoFrom((from) => [
           from.selectFrom('reactions').select('reaction').where(isTheirs(context)).as('reaction'),
           from.selectFrom('privateNotes').select('note').where(isTheirs(context)).as('note'),
+          isNoteWithheld.as('isNoteWithheld'),
+          thoughtsOf(housemates, context.listing.id).as('housemates'),
         ])
-        .executeTakeFirstOrThrow(),
+        .executeTakeFirstOrThrow();
+    },
 
     react: (request) =>
       atomically(request, async (context) => {
@@ -94,15 +116,26 @@ export const favorites = defineFeature(favoritesApi, {
     saveNote: (request) =>
       atomically(request, async (context) => {
         const { db, now: updatedAt } = context;
-        const { note } = context.input;
+        const { note, share } = context.input;
+        const sharing = { sharedUpTo: newestMembershipOf(context.caller.id) };
         const change = note
           ? db
               .insertInto('privateNotes')
-              .values({ ...keyOf(context), note, updatedAt })
-              .onConflict((same) => same.columns(ONE_EACH).doUpdateSet({ note, updatedAt }))
+              .values({ ...keyOf(context), note, updatedAt, ...sharing })
+              .onConflict((same) =>
+                same.columns(ONE_EACH).doUpdateSet({ note, updatedAt, ...(share && sharing) }),
+              )
           : db.deleteFrom('privateNotes').where(isTheirs(context));
         await change.execute();
         await announceChange(context);
       }),
   },
+  subscriptions: [
+    on(listingsChanged, (context, { listingIds }) =>
+      announceToShortlists(context, 'listings', listingIds),
+    ),
+    on(openHousesChanged, (context, { listingIds }) =>
+      announceToShortlists(context, 'events', listingIds),
+    ),
+  ],
 });

@@ -1,29 +1,47 @@
 import type { Page } from '@open-house/contract/core/reply';
 import type { Favorite } from '@open-house/contract/favorites/favorite';
 import { sql } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { feedbackOf } from '../visits/feedback-of';
 import { listingCardOf } from '../listings/card';
+import { maySeeActivity } from '../parties/selling-side';
 import type { ActivityView } from '../visits/activity-view';
+import { thoughtsOf, type Housemates } from './housemates';
 
 interface FavoritesView extends ActivityView {
   buyerId: string;
+  housemates: Housemates;
   cursor?: string | null;
 }
 
+/** The household's shortlist: each home that any of them saved, as of when the first did. */
 export function readFavorites(
   { db, now }: Context,
-  { buyerId, visits, showsHome, cursor }: FavoritesView,
+  { buyerId, housemates, visits, showsHome, cursor }: FavoritesView,
 ): Promise<Page<Favorite>> {
+  const memberIds = [buyerId, ...housemates.ids];
   const latestFeedback = sql<Favorite['feedback']>`(
     select ${feedbackOf('visits.id')}
     from ${visits} visits join feedback rated on rated.visit_id = visits.id
-    where visits.owner_id = ${buyerId} and visits.listing_id = favorites.listing_id
+    where visits.owner_id = ${anyOf(housemates.showsVisits ? memberIds : [buyerId])}
+      and visits.listing_id = favorites.listing_id
     order by visits.checked_in_at desc limit 1
   )`;
-  const favorites = db
+  const listingId = sql.ref('favorites.listingId');
+  const shortlist = db
     .selectFrom('favorites')
+    .distinctOn('listingId')
+    .select(['id', 'listingId', 'createdAt'])
+    .where('buyerId', '=', anyOf(memberIds))
+    .where(
+      sql<boolean>`case when buyer_id = ${buyerId} then ${showsHome('favorites.listingId')}
+        else ${maySeeActivity(housemates.readerId, listingId)} end`,
+    )
+    .orderBy(sql`listing_id, created_at, id`);
+  const favorites = db
+    .selectFrom(shortlist.as('favorites'))
     .innerJoin('listings', 'listings.id', 'favorites.listingId')
     .leftJoin('reactions', (join) =>
       join.onRef('reactions.listingId', '=', 'listings.id').on('reactions.buyerId', '=', buyerId),
@@ -35,9 +53,8 @@ export function readFavorites(
     .select([
       listingCardOf('favorites.listingId', now).as('listing'),
       latestFeedback.as('feedback'),
-    ])
-    .where('favorites.buyerId', '=', buyerId)
-    .where(showsHome('favorites.listingId'));
+      thoughtsOf(housemates, listingId).as('housemates'),
+    ]);
   return readPage(favorites, {
     by: 'favorites.createdAt',
     id: 'favorites.id',

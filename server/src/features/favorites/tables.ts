@@ -12,6 +12,6 @@ declare module '../../db/database' {
   interface Tables {
     favorites: Mark & { createdAt: Instant };
     reactions: Mark & { reaction: Reaction; updatedAt: Instant };
-    privateNotes: Mark & { note: string; updatedAt: Instant };
+    privateNotes: Mark & { note: string; updatedAt: Instant; sharedUpTo: number | null };
   }
 }

@@ -24,8 +24,8 @@ function deedsOf(buyerIds: string[], { visits, showsHome }: ActivityView): RawBu
     select feedback.id, 'feedback', created_at, owner_id, made.listing_id, event_id, visit_id, null, null
     from made join feedback on feedback.visit_id = made.id
     union all
-    select rsvps.id, case when cancelled then 'cancelled_rsvp' else 'rsvp' end, rsvps.created_at,
-      buyer_id, listing_id, event_id, null, null, null
+    select rsvps.id, case when cancelled then 'cancelled_rsvp' else 'rsvp' end,
+      coalesce(rsvps.changed_at, rsvps.created_at), buyer_id, listing_id, event_id, null, null, null
     from rsvps join events on events.id = rsvps.event_id
     where buyer_id = any(${buyerIds}) and events.type = 'open_house' and ${showsHome('events.listingId')}
     union all

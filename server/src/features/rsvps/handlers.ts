@@ -1,15 +1,18 @@
 import { refuse } from '@open-house/contract/core/errors';
+import type { Event } from '@open-house/contract/events/event';
 import { closedRefusal } from '@open-house/contract/events/event-rules';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { BY_REQUEST_ONLY, rsvpRefusal } from '@open-house/contract/rsvps/rsvp-rules';
 import { sql } from 'kysely';
 import { consumer } from '../../access/roles';
 import type { AccessRequest } from '../../access/rule';
+import { emit } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { eventViewer, type EventGrant } from '../events/access';
 import { lockEvent } from '../events/change-event';
+import { openHousesChanged } from '../events/domain-events';
 import { hasRsvpFrom, isComing, pageOfEvents } from '../events/read-events';
 import { whoMay } from '../parties/parties';
 import { agentToTell } from '../parties/selling-side';
@@ -20,7 +23,11 @@ async function eventGuest(request: AccessRequest): Promise<EventGrant> {
   return { ...(await eventViewer(request)), caller };
 }
 
-async function answer(context: Context & EventGrant, isGoing: boolean): Promise<void> {
+async function answer(
+  context: Context & EventGrant,
+  { capacity, rsvpCount }: Pick<Event, 'capacity' | 'rsvpCount'>,
+  isGoing: boolean,
+): Promise<void> {
   const { event, caller } = context;
   await storeRsvp(context, { eventId: event.id, buyerId: caller.id, cancelled: !isGoing });
   await announce(
@@ -30,6 +37,8 @@ async function answer(context: Context & EventGrant, isGoing: boolean): Promise<
     event.listingId,
   );
   await announce(context, 'clients', [await agentToTell(context, caller.id, event.listingId)]);
+  const isLastPlace = capacity === rsvpCount + Number(isGoing);
+  if (isLastPlace) await emit(context, openHousesChanged, { listingIds: [event.listingId] });
 }
 
 export const rsvps = defineFeature(rsvpsApi, {
@@ -47,7 +56,7 @@ export const rsvps = defineFeature(rsvpsApi, {
         if (event.hasRsvp && !event.cancelledAt) return;
         const problem = rsvpRefusal(event, context.now);
         if (problem) refuse(problem);
-        await answer(context, true);
+        await answer(context, event, true);
       }),
 
     cancel: (request) =>
@@ -57,7 +66,7 @@ export const rsvps = defineFeature(rsvpsApi, {
         if (event.type === 'private') refuse(BY_REQUEST_ONLY);
         const closed = closedRefusal(event, context.now);
         if (closed) refuse(closed);
-        await answer(context, false);
+        await answer(context, event, false);
       }),
   },
 });

@@ -12,7 +12,9 @@ export async function storeRsvp({ db, now }: Context, rsvp: Rsvp): Promise<void>
     .insertInto('rsvps')
     .values({ ...rsvp, createdAt: now })
     .onConflict((conflict) =>
-      conflict.columns(['eventId', 'buyerId']).doUpdateSet({ cancelled: rsvp.cancelled }),
+      conflict
+        .columns(['eventId', 'buyerId'])
+        .doUpdateSet({ cancelled: rsvp.cancelled, changedAt: now }),
     )
     .execute();
 }

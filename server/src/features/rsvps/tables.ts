@@ -9,6 +9,7 @@ declare module '../../db/database' {
       buyerId: string;
       cancelled: Generated<boolean>;
       createdAt: Instant;
+      changedAt: Instant | null;
     };
   }
 }

@@ -12,7 +12,9 @@ import { preferIndexes } from '../../db/prefer-indexes';
 import { IDS_PER_JOB } from '../../jobs/fan-out';
 import { enqueue, type Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
-import { notifyEach, type AddressedNotice } from '../notifications/notify';
+import { householdOf } from '../households/members';
+import { notifyEach, type Notice } from '../notifications/notify';
+import { addressMatches, type Matches } from './households';
 import { isMatch } from './is-match';
 
 export const BEHIND_OTHER_JOBS = { priority: 1000 };
@@ -26,9 +28,9 @@ interface Home {
   formerPrice: string | null;
 }
 
-type Digest = SearchFilters & { buyerId: string; count: number; newest: [Home, ...Home[]] };
+type Digest = SearchFilters & Matches & { count: number; newest: [Home, ...Home[]] };
 
-function toNotice({ count, newest, ...search }: Digest): AddressedNotice {
+function toNotice({ count, newest, ...search }: Digest): Notice {
   const [{ id: listingId, address, city, price, formerPrice }] = newest;
   const was = formerPrice ? `, was ${formatMoney(formerPrice)}` : '';
   const unnamed = count > newest.length ? ` and ${count - newest.length} more` : '';
@@ -44,7 +46,7 @@ function toNotice({ count, newest, ...search }: Digest): AddressedNotice {
           body: dotted(...newest.map((home) => home.address)) + unnamed,
           route: searchRoute(search),
         };
-  return { userId: search.buyerId, type: 'saved_search_match', data: { listingId }, ...words };
+  return { type: 'saved_search_match', data: { listingId }, ...words };
 }
 
 /** A home that has left the market or the search while it waited is passed over, as never told. */
@@ -58,7 +60,7 @@ const takeDigests = prepare(
       where search_id = any(${searchIds}) and is_waiting
       returning *
     ), digests as (
-      select search_id, count(*),
+      select search_id, count(*), array_agg(listing_id) as listing_ids,
         (array_agg(to_json(home) order by updated_at desc))[:${sql.lit(HOMES_NAMED)}] as newest
       from settled, lateral (
         select id, address, city, price::text, former_price::text, updated_at
@@ -72,8 +74,8 @@ const takeDigests = prepare(
       where id = any(${searchIds})
       returning *
     )
-    select buyer_id, city, state, zip, min_price, max_price, min_beds, min_baths, type, count,
-      to_json(newest) as newest
+    select search_id, city, state, zip, min_price, max_price, min_beds, min_baths, type, count,
+      to_json(newest) as newest, listing_ids, ${householdOf(sql.ref('searches.buyerId'))} as member_ids
     from searches join digests on search_id = id
   `,
 );
@@ -82,7 +84,11 @@ const takeDigests = prepare(
 export async function sendDigests(context: Context, searchIds: string[]): Promise<void> {
   if (searchIds.length === 0) return;
   const digests = await takeDigests(context.db, { searchIds, now: context.now });
-  await notifyEach(context, digests.map(toNotice));
+  const addressed = await addressMatches(context, digests);
+  await notifyEach(
+    context,
+    addressed.map(({ userId, digest }) => ({ userId, ...toNotice(digest) })),
+  );
 }
 
 /** Sends a batch of the digests that are due, and gives its size. */

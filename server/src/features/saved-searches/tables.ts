@@ -4,6 +4,7 @@ import type { Generated, GeneratedAlways } from 'kysely';
 
 declare module '../../db/database' {
   interface Tables {
+    householdMatches: { userId: string; listingId: string; edition: number };
     savedSearches: {
       id: Generated<string>;
       buyerId: string;
