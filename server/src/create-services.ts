@@ -1,6 +1,6 @@
 import { pino, type LevelWithSilent } from 'pino';
 import { features } from './features/index';
-import layers from './features/layers.json';
+import layers from './features/layers.json' with { type: 'json' };
 import { describeError } from './http/logging';
 import { withDeadlines } from './senders/deadline';
 import type { Dependencies, Services } from './services';
