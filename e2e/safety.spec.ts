@@ -97,6 +97,7 @@ test('acceptance 11: a 2-second hold pushes the location to the contacts and ope
   await expectAccessible(lee);
 
   await host.getByRole('button', { name: "I'm safe now" }).dblclick();
+  await tap(host, 'Keep the alert on');
   await tap(host, "I'm safe now");
   await tap(host, 'Send all-clear');
   await sees(contact, 'They sent an all-clear.');
