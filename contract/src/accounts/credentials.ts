@@ -10,6 +10,11 @@ export const ONE_TIME_CODE_MINUTES = 10;
 export const PASSWORD_RULE = 'Use at least 8 characters.';
 
 export const EMAIL_TAKEN = refusal(409, 'email_taken', 'That email already has an account.');
+export const NO_EMAIL_TO_PROVE = refusal(
+  409,
+  'no_email_to_prove',
+  'No email of yours is waiting to be confirmed.',
+);
 export const UNKNOWN_EMAIL = refusal(
   422,
   'unknown_email',

@@ -1,10 +1,11 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { choice, CHOOSE_ONE, email, REQUIRED, text } from '../core/fields';
+import { choice, CHOOSE_ONE, email, REQUIRED, text, yesNo } from '../core/fields';
 import { phone } from '../core/phone';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { CODE_CHANNELS, newPassword, oneTimeCode, password } from './credentials';
+import { pausedLink } from './paused-link';
 import { ROLES, session, user } from './user';
 
 export const newcomer = object({
@@ -99,12 +100,44 @@ export const accountsApi = defineEndpoints({
   saveCredentials: {
     method: 'PUT',
     path: '/me/credentials',
-    summary: 'Set your email, and a new password if given, which ends every other session',
+    summary:
+      'Set your email, which waits for its code, and any new password, which ends every other session',
     access: 'signedIn',
     input: byEmail.shape({
       currentPassword: password.optional().transform(blankAsAbsent),
       newPassword: newPassword.optional().transform(blankAsAbsent),
     }),
+    topics: ['accounts'],
+  },
+  sendEmailProof: {
+    method: 'POST',
+    path: '/me/email-codes',
+    summary: 'Email a code to your address that is not yet proved',
+    access: 'signedIn',
+    output: codeSent,
+  },
+  proveEmail: {
+    method: 'PUT',
+    path: '/me/email',
+    summary: 'Prove that address with its emailed code',
+    access: 'signedIn',
+    input: object({ code: oneTimeCode }),
+    topics: ['accounts'],
+  },
+  pausedLinks: {
+    method: 'GET',
+    path: '/me/paused-links',
+    summary: 'What a password reset through an unproved address has paused',
+    access: 'signedIn',
+    output: object({ links: reply.list(pausedLink) }),
+    topics: ['accounts'],
+  },
+  answerPausedLink: {
+    method: 'PUT',
+    path: '/me/paused-links/:pausedLinkId',
+    summary: 'Keep a paused link, which turns it back on, or remove it',
+    access: 'pausedLinkOwner',
+    input: object({ keep: yesNo.required(CHOOSE_ONE) }),
     topics: ['accounts'],
   },
   sendPhoneProof: {

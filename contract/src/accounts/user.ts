@@ -13,6 +13,9 @@ export const user = object({
   role: reply.oneOf(valuesOf(ROLES)),
   displayName: reply.text,
   email: reply.textOrNull,
+  /** A new address that waits for its code, or else the present one if no code has proved it. */
+  emailToProve: reply.textOrNull,
+  hasPausedLinks: reply.flag,
   phone: reply.textOrNull,
   isAdmin: reply.flag,
   createdAt: reply.text,

@@ -9,3 +9,10 @@ export const accountDeleted: DomainEvent<{ user: Named }> = { name: 'accountDele
 export const sessionStarted: DomainEvent<{ user: User; response: FastifyReply }> = {
   name: 'sessionStarted',
 };
+
+/** A reset came through an address that no code had proved. Subscribe with `pausableLink`. */
+export const accountReclaimed: DomainEvent<{ user: Named }> = { name: 'accountReclaimed' };
+
+export const pausedLinkKept: DomainEvent<{ user: Named; kind: string; subject: string }> = {
+  name: 'pausedLinkKept',
+};

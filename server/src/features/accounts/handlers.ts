@@ -5,14 +5,17 @@ import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { deleteAccount } from './delete-account';
+import { proveEmail, sendEmailProof } from './emails';
 import { sendCode } from './one-time-codes';
 import { register, resetPassword, saveCredentials, signIn } from './passwords';
+import { answerPausedLink, pausedLinkOwner, readPausedLinks } from './paused-links';
 import { provePhone, removePhone, signInByPhone } from './phones';
 import { pruneExpired } from './prune';
+import { agentLink, phoneLink } from './reclaim';
 import { readUser, updateUser } from './users';
 
 export const accounts = defineFeature(accountsApi, {
-  access: { anyone, signedIn },
+  access: { anyone, signedIn, pausedLinkOwner },
   handlers: {
     options: ({ codeSender }) => ({ codeChannels: [...(codeSender?.channels ?? [])] }),
 
@@ -22,6 +25,10 @@ export const accounts = defineFeature(accountsApi, {
       sendCode(context, { purpose: 'resetPassword', to: context.input.email }),
     resetPassword,
     saveCredentials,
+    sendEmailProof,
+    proveEmail,
+    pausedLinks: async (context) => ({ links: await readPausedLinks(context) }),
+    answerPausedLink,
 
     sendSignInCode: (context) => sendCode(context, { purpose: 'signIn', to: context.input.phone }),
     signInByPhone,
@@ -52,4 +59,5 @@ export const accounts = defineFeature(accountsApi, {
     },
   },
   jobs: [pruneExpired],
+  subscriptions: [...phoneLink, ...agentLink],
 });

@@ -27,6 +27,7 @@ const SENDS_BY_RECIPIENT: RateLimit[] = [
 const PURPOSES = {
   signIn: { channel: 'sms', action: 'sign in' },
   provePhone: { channel: 'sms', action: 'add this number to your account' },
+  proveEmail: { channel: 'email', action: 'confirm this address for your account' },
   resetPassword: { channel: 'email', action: 'reset your password' },
 } as const;
 

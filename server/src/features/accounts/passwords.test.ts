@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   EMAIL_TAKEN,
+  NO_EMAIL_TO_PROVE,
   ONE_TIME_CODE_SPENT,
   UNKNOWN_EMAIL,
   WRONG_CURRENT_PASSWORD,
@@ -11,12 +12,13 @@ import { createClient } from '@open-house/contract/core/client';
 import { SIGNED_OUT, TOO_MANY_TRIES } from '@open-house/contract/core/errors';
 import { MINUTE } from '@open-house/contract/core/time';
 import { createDecoder } from 'fast-jwt';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { PASSWORD } from '../../../../dev/people';
 import { openLive } from '../../../test/live-client';
 import { overtake } from '../../../test/overtake';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { SESSION_LIFETIME } from '../../access/sessions';
+import { codeIn, proveEmail, resetPassword } from './codes.test-data';
 import { pruneExpired } from './prune';
 
 const { server, cast } = useTestServer();
@@ -97,6 +99,29 @@ describe('limits', () => {
     expect((await signIn()).user.id).toBe(buyer.id);
   });
 
+  async function signInFrom(remoteAddress, password, times = 1) {
+    const payload = { email: buyer.email, password };
+    const replies = await Promise.all(
+      Array.from({ length: times }, () =>
+        server.app.inject({ method: 'POST', url: '/api/auth/sign-in', payload, remoteAddress }),
+      ),
+    );
+    return Math.max(...replies.map(({ statusCode }) => statusCode));
+  }
+
+  test('however often someone guesses from one address, the owner gets in from another', async () => {
+    expect(await signInFrom('127.0.0.2', 'guess', 110)).toBe(429);
+    expect(await signInFrom('127.0.0.3', PASSWORD)).toBe(200);
+  });
+
+  test('a hundred guesses from many addresses close the email, until a reset clears every count', async () => {
+    for (let host = 1; host <= 10; host += 1)
+      expect(await signInFrom(`127.0.1.${host}`, 'guess', 10)).toBe(401);
+    expect(await signInFrom('127.0.1.11', PASSWORD)).toBe(429);
+    await resetPassword(server, buyer, PASSWORD);
+    expect(await signInFrom('127.0.1.1', PASSWORD)).toBe(200);
+  });
+
   test('one email can be tried at sign-up ten times', async () => {
     const email = freshEmail();
     await register(email);
@@ -170,9 +195,46 @@ describe('changing the email or the password', () => {
     await expectRefusal(save({ currentPassword: 'a guess' }), WRONG_CURRENT_PASSWORD);
     await expectRefusal(save({ currentPassword: undefined }), WRONG_CURRENT_PASSWORD);
     await expectRefusal(save({ email: (await cast.buyer()).email }), EMAIL_TAKEN);
+  });
+
+  test('a new address takes effect only once its own code has proved it', async () => {
     const email = freshEmail();
+    const oldAddressCode = codeIn(await buyer.call(accountsApi.sendEmailProof));
     await save({ email, newPassword: '' });
-    expect((await signIn(PASSWORD, email)).user.id).toBe(buyer.id);
+    await expectRefusal(
+      buyer.call(accountsApi.proveEmail, { code: oldAddressCode }),
+      ONE_TIME_CODE_SPENT,
+    );
+    await expectRefusal(signIn(PASSWORD, email), WRONG_PASSWORD);
+    expect((await signIn()).user).toMatchObject({ email: buyer.email, emailToProve: email });
+
+    await proveEmail(buyer);
+    expect(server.codeSender.sent.at(-1).to).toBe(email);
+    expect((await signIn(PASSWORD, email)).user).toMatchObject({
+      id: buyer.id,
+      emailToProve: null,
+    });
+    await expectRefusal(proveEmail(buyer), NO_EMAIL_TO_PROVE);
+  });
+
+  test('an address that waits is not reserved, and saving the present one ends the wait', async () => {
+    await proveEmail(buyer);
+    const email = freshEmail();
+    await save({ email });
+    expect((await register(email)).user.emailToProve).toBe(email);
+    await expectRefusal(proveEmail(buyer), EMAIL_TAKEN);
+    await save();
+    expect(await meWith(buyer)).toMatchObject({ email: buyer.email, emailToProve: null });
+  });
+
+  test('where no email can be sent, a new address takes effect at once, as unproved', async () => {
+    await proveEmail(buyer);
+    const { channels } = server.codeSender;
+    onTestFinished(() => void (server.codeSender.channels = channels));
+    server.codeSender.channels = ['sms'];
+    const email = freshEmail();
+    await save({ email });
+    expect(await meWith(buyer)).toMatchObject({ email, emailToProve: email });
   });
 
   test('a new password ends every session but this one', async () => {

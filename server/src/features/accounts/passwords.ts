@@ -12,39 +12,37 @@ import { REQUIRED } from '@open-house/contract/core/fields';
 import { HOUR, MINUTE } from '@open-house/contract/core/time';
 import type { SignedIn } from '../../access/roles';
 import { limitGuesses, rateLimit, type RateLimit } from '../../access/rate-limit';
-import { violates } from '../../db/database';
+import { lockOwnAccount, lockUser } from '../../access/users';
 import type { HandlerContext } from '../../http/feature';
 import { atomically, type Context } from '../../services';
+import { changeEmail } from './emails';
 import { redeemCode } from './one-time-codes';
-import { readUser, startSession, updateUser } from './users';
+import { reclaimAccount } from './reclaim';
+import { findByEmail, readUser, startSession, updateUser, type Account } from './users';
 
-const GUESSES_BY_EMAIL: RateLimit = { name: 'password', tries: 10, per: 15 * MINUTE };
+// One guesser runs out long before the email does, and so cannot lock its owner out.
+const GUESSES_BY_EMAIL_AND_ADDRESS: RateLimit = { name: 'password', tries: 10, per: 15 * MINUTE };
+const GUESSES_BY_EMAIL: RateLimit = { name: 'password-email', tries: 100, per: 15 * MINUTE };
 const GUESSES_BY_ADDRESS: RateLimit = { name: 'password-address', tries: 2_000, per: 15 * MINUTE };
 const SIGN_UPS_BY_EMAIL: RateLimit = { name: 'sign-up', tries: 10, per: 15 * MINUTE };
 const SIGN_UPS_BY_ADDRESS: RateLimit = { name: 'sign-up-address', tries: 20_000, per: HOUR };
 
-interface Account {
-  id: string;
-  passwordHash: string | null;
-}
-
 /** Gives the account that this email and password open. */
-function checkPassword(
+async function checkPassword(
   context: Context & { ip: string },
   email: string,
   password: string,
 ): Promise<Account | undefined> {
-  async function guess(): Promise<Account | undefined> {
-    const account = await context.db
-      .selectFrom('users')
-      .select(['id', 'passwordHash'])
-      .where('email', '=', email)
-      .executeTakeFirst();
-    const isRight = account?.passwordHash && (await verify(account.passwordHash, password));
-    return isRight ? account : undefined;
-  }
-  return limitGuesses(context, GUESSES_BY_ADDRESS, context.ip, () =>
-    limitGuesses(context, GUESSES_BY_EMAIL, email, guess),
+  const { ip } = context;
+  const account = await findByEmail(context, email);
+  const guess = async (): Promise<Account | undefined> =>
+    account?.passwordHash && (await verify(account.passwordHash, password)) ? account : undefined;
+  // Guesses count against one password, so a reset clears them.
+  const target = `${email}:${account?.passwordHash}`;
+  return limitGuesses(context, GUESSES_BY_ADDRESS, ip, () =>
+    limitGuesses(context, GUESSES_BY_EMAIL_AND_ADDRESS, `${target}:${ip}`, () =>
+      limitGuesses(context, GUESSES_BY_EMAIL, target, guess),
+    ),
   );
 }
 
@@ -77,7 +75,9 @@ export async function register(
 export async function signIn(context: HandlerContext<typeof accountsApi.signIn>): Promise<Session> {
   const { email, password } = context.input;
   const account = (await checkPassword(context, email, password)) ?? refuse(WRONG_PASSWORD);
-  return startSession(context, account.id, account.passwordHash);
+  return startSession(context, account.id, ({ passwordHash }) => {
+    if (passwordHash !== account.passwordHash) refuse(WRONG_PASSWORD);
+  });
 }
 
 export async function resetPassword(
@@ -86,15 +86,14 @@ export async function resetPassword(
   const { email, code, password } = request.input;
   const use = { purpose: 'resetPassword', to: email, code } as const;
   const userId = await redeemCode(request, use, async (context) => {
-    const account = await context.db
-      .selectFrom('users')
-      .select('id')
-      .where('email', '=', email)
-      .executeTakeFirst();
     // Codes go to any address, so that only the mailbox's owner learns this.
-    if (!account) refuse(UNKNOWN_EMAIL);
+    const { id } = (await findByEmail(context, email)) ?? refuse(UNKNOWN_EMAIL);
+    const account = await lockUser(context, id);
+    if (account.email !== email) refuse(UNKNOWN_EMAIL);
     await setPassword(context, account, password);
-    return account.id;
+    await updateUser(context, id, { emailProvedAt: context.now, pendingEmail: null });
+    if (!account.emailProvedAt) await reclaimAccount(context, account);
+    return id;
   });
   return startSession(request, userId);
 }
@@ -110,13 +109,9 @@ export async function saveCredentials(
   if (currentEmail && !(await checkPassword(request, currentEmail, currentPassword)))
     refuseField('currentPassword', WRONG_CURRENT_PASSWORD);
 
-  try {
-    await atomically(request, async (context) => {
-      await updateUser(context, caller.id, { email });
-      if (newPassword) await setPassword(context, caller, newPassword);
-    });
-  } catch (error) {
-    if (violates(error, 'users_email_key')) refuseField('email', EMAIL_TAKEN);
-    throw error;
-  }
+  await atomically(request, async (context) => {
+    await lockOwnAccount(context);
+    await changeEmail(context, email);
+    if (newPassword) await setPassword(context, caller, newPassword);
+  });
 }

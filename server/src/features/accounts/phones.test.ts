@@ -13,6 +13,7 @@ import { INVALID, TOO_MANY_TRIES } from '@open-house/contract/core/errors';
 import { DAY, MINUTE } from '@open-house/contract/core/time';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
+import { proveEmail } from './codes.test-data';
 
 const { server, cast } = useTestServer();
 const { call } = cast.stranger;
@@ -149,6 +150,7 @@ describe('proving a number', () => {
     const email = 'nia@example.test';
     await expectRefusal(owner.call(accountsApi.saveCredentials, { email }), INVALID);
     await owner.call(accountsApi.saveCredentials, { email, newPassword: 'long enough' });
+    await proveEmail(owner);
     await owner.call(accountsApi.removePhone);
     const { user } = await call(accountsApi.signIn, { email, password: 'long enough' });
     expect(user).toMatchObject({ ...NEWCOMER, phone: null });

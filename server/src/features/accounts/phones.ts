@@ -1,12 +1,14 @@
 import {
   ACCOUNT_DETAILS_NEEDED,
   LAST_WAY_IN,
+  ONE_TIME_CODE_SPENT,
   PHONE_TAKEN,
 } from '@open-house/contract/accounts/credentials';
 import type { accountsApi } from '@open-house/contract/accounts/endpoints';
 import type { Session } from '@open-house/contract/accounts/user';
 import { refuse } from '@open-house/contract/core/errors';
 import type { SignedIn } from '../../access/roles';
+import { lockOwnAccount } from '../../access/users';
 import { lockName } from '../../db/locks';
 import type { HandlerContext } from '../../http/feature';
 import type { Context } from '../../services';
@@ -14,7 +16,7 @@ import { redeemCode } from './one-time-codes';
 import { readUser, startSession, updateUser } from './users';
 
 /** The account that has this number. Claims to it take turns, also while no row holds it. */
-async function lockNumber(
+export async function lockNumber(
   context: Context,
   phone: string,
 ): Promise<{ id: string; email: string | null } | undefined> {
@@ -42,7 +44,9 @@ export async function signInByPhone(
       .executeTakeFirstOrThrow();
     return created.id;
   });
-  return startSession(request, userId);
+  return startSession(request, userId, (account) => {
+    if (account.phone !== phone) refuse(ONE_TIME_CODE_SPENT);
+  });
 }
 
 /** Numbers change hands, so the latest proof wins, unless that would lock an account for good. */
@@ -55,6 +59,7 @@ export function provePhone(
     request,
     { purpose: 'provePhone', to: phone, userId, code },
     async (context) => {
+      await lockOwnAccount(context);
       const holder = await lockNumber(context, phone);
       if (holder && holder.id !== userId) {
         if (!holder.email) refuse(PHONE_TAKEN);

@@ -1,8 +1,7 @@
-import { WRONG_PASSWORD } from '@open-house/contract/accounts/credentials';
 import type { Session, User } from '@open-house/contract/accounts/user';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { FastifyReply } from 'fastify';
-import type { Updateable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import { issueToken } from '../../access/sessions';
 import { lockUser } from '../../access/users';
 import type { Tables } from '../../db/database';
@@ -24,10 +23,24 @@ export const ACCOUNT_COLUMNS = [
   'createdAt',
 ] as const;
 
+export type Account = Selectable<Tables['users']>;
+
+export function findByEmail({ db }: Context, email: string): Promise<Account | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
 export async function readUser(context: Context, userId: string): Promise<User> {
   const account = await context.db
     .selectFrom('users')
     .select(ACCOUNT_COLUMNS)
+    .select([
+      sql<
+        string | null
+      >`coalesce(pending_email, case when email_proved_at is null then email end)`.as(
+        'emailToProve',
+      ),
+      sql<boolean>`exists (select from paused_links where user_id = users.id)`.as('hasPausedLinks'),
+    ])
     .where('id', '=', userId)
     .executeTakeFirst();
   if (!account) refuse(NOT_FOUND);
@@ -54,17 +67,17 @@ export function updateUser(
 }
 
 /**
- * It sets a cookie, which no rollback takes back, so call it outside a transaction. `provedHash` is
- * of the password that was checked, which a reset may have replaced since.
+ * It sets a cookie, which no rollback takes back, so call it outside a transaction. `recheck`
+ * refuses if a reset has since replaced the password or the number that was proved.
  */
 export async function startSession(
   request: Context & { response: FastifyReply },
   userId: string,
-  provedHash?: string | null,
+  recheck?: (account: Account) => void,
 ): Promise<Session> {
   const session = await atomically(request, async (context) => {
-    const { passwordHash } = await lockUser(context, userId);
-    if (provedHash && provedHash !== passwordHash) refuse(WRONG_PASSWORD);
+    const account = await lockUser(context, userId);
+    recheck?.(account);
     const user = await readUser(context, userId);
     await emit(context, sessionStarted, { user, response: context.response });
     return { token: await issueToken(context, user), user };

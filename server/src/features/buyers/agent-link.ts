@@ -1,8 +1,10 @@
 import type { OutsideAgent } from '@open-house/contract/buyers/endpoints';
 import type { Named } from '../../access/users';
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
+import { agentLinksEnded } from './domain-events';
 import { updateBuyerProfile } from './profiles';
 
 /** Changes to one buyer's link take turns from here on. Gives the agent who is linked now. */
@@ -16,12 +18,25 @@ async function lockLink({ db }: Context, buyerId: string): Promise<string | null
   return profile?.agentId ?? null;
 }
 
+async function unlink(context: Context, buyerId: string, agentId: string): Promise<void> {
+  await updateBuyerProfile(context, buyerId, { agentId: null });
+  await emit(context, agentLinksEnded, { agentId, buyerIds: [buyerId] });
+  await announce(context, 'clients', [agentId]);
+}
+
+/** Sends no notice, since most such links are back within a minute. Gives the agent, if any. */
+export async function pauseAgentLink(context: Context, buyerId: string): Promise<string | null> {
+  const agentId = await lockLink(context, buyerId);
+  if (agentId) await unlink(context, buyerId, agentId);
+  return agentId;
+}
+
 /** The buyer or their agent ends the link, and the other is told. Anyone else ends nothing. */
 export function endAgentLink(request: Context, buyerId: string, endedBy: Named): Promise<void> {
   return atomically(request, async (context) => {
     const agentId = await lockLink(context, buyerId);
     if (!agentId || ![buyerId, agentId].includes(endedBy.id)) return;
-    await updateBuyerProfile(context, buyerId, { agentId: null });
+    await unlink(context, buyerId, agentId);
     const isByBuyer = endedBy.id === buyerId;
     await notify(context, [isByBuyer ? agentId : buyerId], {
       type: 'agent_link_changed',
@@ -33,7 +48,6 @@ export function endAgentLink(request: Context, buyerId: string, endedBy: Named):
       data: {},
       aboutUserId: endedBy.id,
     });
-    await announce(context, 'clients', [agentId]);
   });
 }
 
@@ -59,6 +73,11 @@ export async function linkAgent(context: Context, buyer: Named, agentId: string)
     outsideAgentName: null,
     outsideAgentPhone: null,
   });
+  await context.db
+    .insertInto('agentsEverLinked')
+    .values({ buyerId: buyer.id, agentId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   await notify(context, [agentId], {
     type: 'agent_link_changed',
     title: `${buyer.displayName} is now your client`,
@@ -78,6 +97,7 @@ export async function releaseClients(context: Context, agent: Named): Promise<vo
     .returning('userId')
     .execute();
   const clientIds = clients.map(({ userId }) => userId);
+  await emit(context, agentLinksEnded, { agentId: agent.id, buyerIds: clientIds });
   await notify(context, clientIds, {
     type: 'agent_link_changed',
     title: `${agent.displayName} is no longer an agent on Open House`,

@@ -6,3 +6,7 @@ import type { AgentChoice } from './choose-agent';
 export const agentChosen: DomainEvent<{ buyer: Named; choice: AgentChoice }> = {
   name: 'agentChosen',
 };
+
+export const agentLinksEnded: DomainEvent<{ agentId: string; buyerIds: string[] }> = {
+  name: 'agentLinksEnded',
+};

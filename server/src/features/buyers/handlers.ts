@@ -2,6 +2,7 @@ import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { DAY } from '@open-house/contract/core/time';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { consumer } from '../../access/roles';
+import { lockOwnAccount } from '../../access/users';
 import { emit, on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
@@ -10,7 +11,7 @@ import { loadAgentByCode } from '../agents/find-agent';
 import { releaseClients } from './agent-link';
 import { chooseAgent } from './choose-agent';
 import { agentChosen } from './domain-events';
-import { ensureBuyerProfile, issueAnonCode, updateBuyerProfile } from './profiles';
+import { ensureBuyerProfile, renewAnonCode, updateBuyerProfile } from './profiles';
 
 // No code is ever handed out twice, so one account must not be able to use them all up.
 const NEW_ANON_CODES: RateLimit = { name: 'anon-code', tries: 100, per: DAY };
@@ -26,6 +27,7 @@ export const buyers = defineFeature(buyersApi, {
       return atomically(request, async (context) => {
         if (agentId !== undefined || outsideAgent !== undefined)
           await emit(context, agentChosen, { buyer: caller, choice });
+        if (agentId) await lockOwnAccount(context);
         await ensureBuyerProfile(context, caller.id);
         await updateBuyerProfile(context, caller.id, answers);
         await chooseAgent(context, caller, choice);
@@ -38,9 +40,7 @@ export const buyers = defineFeature(buyersApi, {
       await rateLimit(request, NEW_ANON_CODES, buyerId);
       return atomically(request, async (context) => {
         await ensureBuyerProfile(context, buyerId);
-        const anonCode = await issueAnonCode(context);
-        await updateBuyerProfile(context, buyerId, { anonCode });
-        return { anonCode };
+        return { anonCode: await renewAnonCode(context, buyerId) };
       });
     },
   },

@@ -59,3 +59,9 @@ export async function updateBuyerProfile(
     .execute();
   await announce(context, 'accounts', [userId]);
 }
+
+export async function renewAnonCode(context: Context, userId: string): Promise<string> {
+  const anonCode = await issueAnonCode(context);
+  await updateBuyerProfile(context, userId, { anonCode });
+  return anonCode;
+}

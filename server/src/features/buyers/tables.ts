@@ -3,6 +3,7 @@ import type { CloseWindow } from '@open-house/contract/buyers/buyer-profile';
 declare module '../../db/database' {
   interface Tables {
     anonCodes: { code: string };
+    agentsEverLinked: { buyerId: string; agentId: string };
     buyerProfiles: {
       userId: string;
       firstTime: boolean | null;

@@ -1,10 +1,12 @@
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { clientsApi } from '@open-house/contract/clients/endpoints';
 import { NOT_ALLOWED } from '@open-house/contract/core/errors';
-import { MINUTE } from '@open-house/contract/core/time';
+import { DAY, later, MINUTE } from '@open-house/contract/core/time';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
+import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
@@ -137,4 +139,29 @@ test("removing a client ends the agent's view, and the buyer is told", async () 
   await expectRefusal(agent.call(clientsApi.timeline, { buyerId: buyer.id }), NOT_ALLOWED);
   expect((await agent.call(clientsApi.feed)).items).toEqual([]);
   expect(await noticesOf(server, buyer, 'agent_link_changed')).toHaveLength(1);
+});
+
+test("the agent's notices of a client's visits and requests go with the link, but for those addressed to them", async () => {
+  const own = await cast.openHouse({ address: '9 Oak Lane' });
+  const slots = [later(server.clock.now(), DAY)];
+  await link(own.agent);
+  for (const home of [{ listing, event }, own]) {
+    await cast.checkIn(buyer, home.event, { anonymous: false });
+    await buyer.call(showingsApi.request, { listingId: home.listing.id, slots });
+  }
+  await buyer.call(buyersApi.saveProfile, { agentCode: null });
+  const { items } = await own.agent.call(notificationsApi.list);
+  expect(
+    items.filter(({ title, data }) => title.includes('Priya') && data.listingId),
+  ).toMatchObject([
+    { route: expect.stringContaining('/showing-requests/'), data: { listingId: own.listing.id } },
+  ]);
+});
+
+test("an agent who is asked to host loses the notice of a client's earlier visit there", async () => {
+  const standIn = await cast.agent();
+  await link(standIn);
+  await attend({ anonymous: true });
+  await agent.call(hostingApi.handOver, { eventId: event.id, agentCode: standIn.agentCode });
+  expect(await allSeenBy(standIn)).toMatchObject({ notices: [], feed: { items: [] } });
 });

@@ -5,16 +5,21 @@ import { sql, type RawBuilder } from 'kysely';
 import { verifiedAgent, type SignedIn } from '../../access/roles';
 import { idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { atomically, type Context } from '../../services';
 import { buyersAgent, type ClientGrant } from '../buyers/access';
 import { endAgentLink } from '../buyers/agent-link';
+import { agentLinksEnded } from '../buyers/domain-events';
+import { hostChanging } from '../events/domain-events';
 import { clientsHousemates } from '../favorites/housemates';
 import { readFavorites } from '../favorites/read-favorites';
 import { readHistory } from '../history/read-history';
 import { householdOf } from '../households/members';
 import { lockHousehold } from '../households/membership';
+import { partiesChanged } from '../parties/domain-events';
 import { agentsView } from '../visits/activity-view';
+import { withdrawNoticesOfClients, withdrawNoticesOfVisits } from './client-notices';
 
 /** One row for each linked buyer, with the figures of all in their household who are linked too. */
 function selectClients({ db, caller }: Context & SignedIn) {
@@ -112,4 +117,17 @@ export const clients = defineFeature(clientsApi, {
           await endAgentLink(context, memberId, context.caller);
       }),
   },
+  subscriptions: [
+    on(agentLinksEnded, withdrawNoticesOfClients),
+    on(partiesChanged, (context, { listingId, joined }) =>
+      withdrawNoticesOfVisits(context, joined, listingId),
+    ),
+    on(hostChanging, (context, { eventId, hostId }) =>
+      withdrawNoticesOfVisits(
+        context,
+        [hostId],
+        sql`(select listing_id from events where id = ${eventId})`,
+      ),
+    ),
+  ],
 });
