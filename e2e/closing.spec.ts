@@ -118,6 +118,7 @@ test('a sale goes from accepted offer to closed, as agent, buyer and seller see 
 });
 
 test('the checklist asks for a fact, and an anonymous visitor acknowledges a PDF by code', async ({
+  server,
   cast,
   open,
 }) => {
@@ -150,6 +151,20 @@ test('the checklist asks for a fact, and an anonymous visitor acknowledges a PDF
   expect((await download(buyer, 'Read the PDF')).name).toBe('lead.pdf');
   await tap(buyer, `Acknowledge as ${signature}`);
   await sees(buyer, `Acknowledged as ${signature}`);
+  async function lookAgain() {
+    await tap(agent, 'Back');
+    await follow(agent, 'Lead-based paint disclosure');
+  }
+  await lookAgain();
+  await sees(agent, 'Version 1');
+  await expect(shown(agent, signature)).toHaveCount(0);
+  // The server's clock is the real one, so the end of the day is brought forward.
+  await server.db
+    .updateTable('disclosureRecords')
+    .set({ filedAt: server.clock.now() })
+    .where('person', '=', signature)
+    .execute();
+  await lookAgain();
   await expect(agent.getByRole('article', { name: signature })).toContainText('Version 1');
   await expect(agent.locator('body')).not.toContainText('Priya');
 

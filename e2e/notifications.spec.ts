@@ -16,13 +16,19 @@ test('acceptance 8: an offer alert is pushed to three visitors and their agents,
     buyers.map((buyer, index) => cast.checkIn(buyer, event, { anonymous: index < 2 })),
   );
   await Promise.all(everyone.map((person) => registerDevice(person)));
-  await cast.addGuest(agent, event, { guestName: 'Gus Guest' });
+  await cast.addGuest(agent, event, {
+    guestName: 'Gus Guest',
+    phone: '617-555-0131',
+    textConsent: true,
+  });
 
   const phone = await open(buyers[0], '/buyer/history');
   await sees(phone, 'You visited anonymously');
   const desk = await open(agent, '/offer-alert');
   await follow(desk, '8 Offer Way');
-  await expect(desk.getByRole('group', { name: 'Recipients' })).toContainText(/3 buyers.*1 guest/);
+  await expect(desk.getByRole('group', { name: 'Recipients' })).toContainText(
+    /4 visitors.*1 agreed to texts/,
+  );
   await sees(desk, 'will be marked Under offer and leave search');
   await type(desk, 'Message', 'Best and final by noon.');
   await tap(desk, 'Send offer alert');

@@ -17,11 +17,7 @@ export const NO_DOCUMENT = refusal(
   'no_document',
   'Attach a PDF before you deliver it in the app.',
 );
-export const NO_VISITORS = refusal(
-  409,
-  'no_visitors',
-  'Nobody has checked in here with the app yet.',
-);
+export const NO_VISITORS = refusal(409, 'no_visitors', 'Nobody has checked in here yet.');
 export const NO_ACCEPTED_BUYER = refusal(
   409,
   'no_accepted_buyer',

@@ -30,10 +30,10 @@ export const offerAlert = object({
 export type OfferAlert = InferType<typeof offerAlert>;
 
 export const alertPreview = object({
-  /** The different names and codes among visitors with an account. Their agents are told too. */
-  buyers: reply.number,
-  /** Sign-ins with no account, whom a push cannot reach. */
-  guests: reply.number,
+  /** The different names and codes, with or without an account. */
+  visitors: reply.number,
+  /** Those of them who gave a number that may be texted. */
+  agreedToTexts: reply.number,
   leftToday: reply.number,
 });
 export type AlertPreview = InferType<typeof alertPreview>;

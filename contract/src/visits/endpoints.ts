@@ -3,7 +3,7 @@ import { defineEndpoints } from '../core/endpoint';
 import { position, text } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { attendee } from './attendee';
-import { checkInInput, doorstep, guestInput, visit } from './visit';
+import { checkInInput, doorstep, guestInput, meetings, visit } from './visit';
 
 const qrToken = text(100);
 const attendees = reply.page(attendee).shape({ total: reply.number });
@@ -26,6 +26,15 @@ export const visitsApi = defineEndpoints({
     access: 'visitorWithCode',
     output: doorstep,
     topics: ['visits', 'events'],
+    spansListings: true,
+  },
+  meetings: {
+    method: 'GET',
+    path: '/listings/:listingId/meetings',
+    summary: "Whether anyone on a home's selling side has met you, by name or anonymously",
+    access: 'shopper',
+    output: meetings,
+    topics: ['visits', 'accounts'],
     spansListings: true,
   },
   nearestDoor: {

@@ -21,14 +21,19 @@ export const visit = object({
   checkedInAt: reply.text,
 });
 
-/** What a buyer must know at the door to choose how to sign in. */
-export const doorstep = object({
-  event,
-  visit: visit.nullable(),
-  feedback: feedback.nullable(),
+/** How a buyer is already known to a home's selling side. Anyone on it counts as the host. */
+export const meetings = object({
   hostIsOwnAgent: reply.flag,
   metHostByName: reply.flag,
   metHostAnonymously: reply.flag,
+});
+export type Meetings = InferType<typeof meetings>;
+
+/** What a buyer must know at the door to choose how to sign in. */
+export const doorstep = meetings.shape({
+  event,
+  visit: visit.nullable(),
+  feedback: feedback.nullable(),
 });
 export type Doorstep = InferType<typeof doorstep>;
 

@@ -32,7 +32,9 @@ function CopyStatusNotice({ copy }: { copy: DeliveredCopy }): ReactElement {
   }
   const hindrance = WHY_NOT_ACKNOWLEDGED[status];
   if (hindrance) return <Notice text={hindrance.message} />;
-  const seen = anonymous ? 'your code and the day, never your name' : 'your name and the time';
+  const seen = anonymous
+    ? 'your code once the day is over, never your name'
+    : 'your name and the time';
   return (
     <Notice
       icon={anonymous ? ShieldCheck : PenLine}

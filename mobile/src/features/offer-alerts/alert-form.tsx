@@ -74,8 +74,8 @@ export function AlertForm({
   async function askThenSubmit(): Promise<void> {
     const question = {
       title:
-        preview.buyers > 0
-          ? `Alert ${countOf(preview.buyers, 'buyer')} and their agents?`
+        preview.visitors > 0
+          ? `Alert ${countOf(preview.visitors, 'visitor')} and their agents?`
           : 'Send it anyway?',
       message: `${isInSearch ? `${LEAVES_SEARCH} ` : ''}An alert can't be taken back.`,
       action: 'Send now',

@@ -11,22 +11,22 @@ import { IconLine } from '@/ui/icon-line';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-export function AlertReach({ buyers, guests }: AlertPreview): ReactElement {
+export function AlertReach({ visitors, agreedToTexts }: AlertPreview): ReactElement {
   const lately = `visited in the last ${OFFER_ALERT_REACH / DAY} days`;
   return (
     <Card role="group" aria-label="Recipients">
       <Column gap={0}>
-        <Text size="display">{buyers > 0 ? countOf(buyers, 'buyer') : 'No buyers'}</Text>
+        <Text size="display">{visitors > 0 ? countOf(visitors, 'visitor') : 'Nobody'}</Text>
         <Text color="muted">
-          {buyers > 0
-            ? `${lately}. They and their agents get this alert, once each.`
-            : `with an account ${lately}.`}
+          {visitors > 0
+            ? `${lately}. Those who use the app, and their agents, get this alert once each. It also shows on the page of anyone who signed in by browser.`
+            : `${lately}.`}
         </Text>
       </Column>
-      {guests > 0 && (
+      {agreedToTexts > 0 && (
         <IconLine
           icon={MessageSquare}
-          text={`${countOf(guests, 'guest')} came with no account. Afterward, you can text any who agreed to texts.`}
+          text={`${agreedToTexts} agreed to texts. Afterward, you can text any whom the app did not tell.`}
         />
       )}
     </Card>

@@ -25,12 +25,12 @@ import { SentAlerts, TextGuestsButton } from './sent-alerts';
 
 const TITLE = 'Offer alert';
 
-function describeSending({ buyers, guests }: AlertPreview): string {
+function describeSending({ visitors, agreedToTexts }: AlertPreview): string {
   const told =
-    buyers > 0
-      ? 'It is on its way to the buyers and their agents.'
+    visitors > 0
+      ? 'It is on its way to the visitors and their agents.'
       : 'The home is marked Under offer.';
-  return guests > 0
+  return agreedToTexts > 0
     ? `${told} Guests with no account can get it by text, if they agreed to texts.`
     : told;
 }
@@ -44,14 +44,14 @@ function AlertSteps({
 }): ReactElement {
   const { goBack } = useScreenRouter();
   const [sent, setSent] = useState<OfferAlert>();
-  const hasGuests = preview.guests > 0;
+  const canText = preview.agreedToTexts > 0;
   const heading = (
     <HomeHeading
       home={home}
       trailing={home.status !== 'active' && <StatusBadge status={home.status} />}
     />
   );
-  const earlier = <SentAlerts home={home} hasGuests={hasGuests} />;
+  const earlier = <SentAlerts home={home} canText={canText} />;
 
   if (sent) {
     return (
@@ -61,7 +61,7 @@ function AlertSteps({
           icon={CircleCheck}
           title="Offer alert sent"
           hint={describeSending(preview)}
-          action={hasGuests && <TextGuestsButton alert={sent} />}
+          action={canText && <TextGuestsButton alert={sent} />}
         />
       </Screen>
     );

@@ -26,10 +26,10 @@ export function TextGuestsButton({ alert }: { alert: OfferAlert }): ReactElement
 
 interface SentAlertsProps {
   home: ListingBrief;
-  hasGuests: boolean;
+  canText: boolean;
 }
 
-export function SentAlerts({ home, hasGuests }: SentAlertsProps): ReactElement | null {
+export function SentAlerts({ home, canText }: SentAlertsProps): ReactElement | null {
   const alerts = usePagedRead(offerAlertsApi.sent, { listingId: home.id });
   if (!alerts.data?.pages[0]?.items.length) return null;
   return (
@@ -44,7 +44,7 @@ export function SentAlerts({ home, hasGuests }: SentAlertsProps): ReactElement |
               </Text>
               <Text>{alert.message}</Text>
             </Column>
-            {hasGuests && (
+            {canText && (
               <Row>
                 <TextGuestsButton alert={alert} />
               </Row>

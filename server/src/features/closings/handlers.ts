@@ -10,6 +10,7 @@ import { closingAgent, closingParty } from './access';
 import { inviteBuyer, joinClosing, removeBuyer } from './buyer-invites';
 import { announceClosingsOf, changeClosing } from './guarded-closing';
 import { acceptOffer, fallThrough, finishClosing, moveClosing } from './lifecycle';
+import { meetingsAtClosings } from './meetings';
 import { saveMortgage } from './mortgage';
 import { findLatestClosing, pageOfClosings, pageOfDueSteps, readClosing } from './read-closings';
 import { milestoneReminders } from './reminders';
@@ -64,6 +65,7 @@ export const closings = defineFeature(closingsApi, {
   },
   jobs: [milestoneReminders],
   subscriptions: [
+    meetingsAtClosings,
     on(listingsChanged, (context, { listingIds }) => announceClosingsOf(context, listingIds)),
   ],
 });

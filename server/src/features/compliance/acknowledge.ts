@@ -2,9 +2,12 @@ import { SIGNATURE_CHANGED, WHY_NOT_ACKNOWLEDGED } from '@open-house/contract/co
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
 import { idsOf } from '../../db/any-of';
+import { enqueue, type Job } from '../../jobs/job';
+import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
 import { findCurrentClosing } from '../closings/guarded-closing';
+import { loadListing } from '../listings/load-listing';
 import { notify } from '../notifications/notify';
 import { whoMay } from '../parties/parties';
 import { buyingSide } from '../visits/owners';
@@ -15,11 +18,23 @@ import { addAnonymousRecord, addRecord } from './records';
 
 type Acknowledging = Context & DocumentGrant & { input: { signature: string } };
 
-/** It sends no notification, since one would carry the minute. */
+export const anonymousRecordFiled: Job<{ listingId: string }> = {
+  name: 'anonymous-record-filed',
+  async run(context, { listingId }) {
+    await announceChecklist({ ...context, listing: await loadListing(context, listingId) });
+  },
+};
+
+/** The selling side hears nothing until the day is over, since even a hint would carry the minute. */
 async function recordByCode(context: Acknowledging, visitId: string): Promise<void> {
-  await addAnonymousRecord(context, { kind: 'acknowledged', person: context.input.signature });
+  const listingId = context.listing.id;
+  const runAt = await addAnonymousRecord(context, {
+    kind: 'acknowledged',
+    person: context.input.signature,
+  });
+  await enqueue(context, anonymousRecordFiled, { listingId }, { runAt });
   const { buyerId, agentId } = await buyingSide(context, visitId);
-  await announceChecklist(context, [buyerId, agentId]);
+  await announce(context, 'compliance', [buyerId, agentId], listingId);
 }
 
 async function recordByName(context: Acknowledging): Promise<void> {

@@ -3,7 +3,7 @@ import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { SIGNATURE_CHANGED, WHY_NOT_ACKNOWLEDGED } from '@open-house/contract/compliance/document';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
-import { DAY, MINUTE } from '@open-house/contract/core/time';
+import { DAY, later, MINUTE } from '@open-house/contract/core/time';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
@@ -13,6 +13,8 @@ import { acceptOffer, joinAsBuyer } from '../closings/closing.test-data';
 import { acknowledge, paperwork } from './paperwork.test-data';
 
 const { server, cast } = useTestServer();
+
+const END_OF_DAY = '2037-03-02T04:59:59.999Z';
 
 let house, agent, item, buyer;
 async function setUp() {
@@ -77,7 +79,7 @@ test.each([
   },
 );
 
-test('an anonymous acknowledgement bears the code of its visit and its day, but no time or place in line', async () => {
+test('an anonymous acknowledgement bears the code of its visit and its day, and appears only as that day ends', async () => {
   const named = await cast.buyer({ displayName: 'Nate Named' });
   await cast.checkIn(named, house.event, { anonymous: false });
   const { anonCode } = await cast.checkIn(buyer, house.event);
@@ -88,9 +90,14 @@ test('an anonymous acknowledgement bears the code of its visit and its day, but 
     server.clock.advance(MINUTE);
     await acknowledge(person, item);
   }
+  const namedAt = server.clock.now();
+  server.clock.set(later(END_OF_DAY, -1));
+  expect(JSON.stringify(await sellingSideSees())).not.toContain('Buyer #…');
+
+  server.clock.set(END_OF_DAY);
   expect(await item.records()).toMatchObject([
     { person: `Buyer #${anonCode}`, happenedOn: '2037-03-01', happenedAt: null },
-    { person: 'Nate Named', happenedAt: server.clock.now() },
+    { person: 'Nate Named', happenedAt: namedAt },
     { kind: 'delivered_to_visitors', person: null },
   ]);
   expect(await item.act(complianceApi.item)).toMatchObject({ updatedAt });
@@ -108,6 +115,7 @@ test('the accepted buyer acknowledges afresh by name, and both entries outlive t
   expect(await item.status()).toBe('awaiting');
   await acknowledge(buyer, item);
 
+  server.clock.advance(DAY);
   const records = await item.records();
   await buyer.call(accountsApi.deleteAccount);
   expect(await item.records()).toEqual(records);
@@ -142,6 +150,7 @@ test("at the same agent's other home, a code signs only a day after the name has
   await expectRefusal(acknowledge(buyer, item), WHY_NOT_ACKNOWLEDGED.read_only);
   server.clock.advance(1);
   await acknowledge(buyer, item);
+  server.clock.advance(DAY);
   expect((await item.records())[0].person).toBe(`Buyer #${buyer.anonCode}`);
 });
 
@@ -157,5 +166,6 @@ test("the usual code does not sign in the same sitting as a private showing's on
   await expectRefusal(acknowledge(buyer, item), WHY_NOT_ACKNOWLEDGED.read_only);
   server.clock.advance(DAY);
   await acknowledge(buyer, item);
+  server.clock.advance(DAY);
   expect((await item.records())[0].person).toBe(`Buyer #${buyer.anonCode}`);
 });

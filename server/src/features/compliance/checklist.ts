@@ -5,12 +5,11 @@ import type { RecordKind } from '@open-house/contract/compliance/record';
 import { isLenders, type Rule } from '@open-house/contract/compliance/rule';
 import { findRule, hasRulesFor, selectRules } from '@open-house/contract/compliance/select-rules';
 import { sql } from 'kysely';
-import type { Database } from '../../db/database';
 import type { Context } from '../../services';
 import { findCurrentClosing } from '../closings/guarded-closing';
 import type { ListingRow } from '../listings/tables';
 import type { ItemGrant } from './access';
-import { OF_THE_BUYERS_ACCOUNT } from './records';
+import { isFiledBy, OF_THE_BUYERS_ACCOUNT } from './records';
 import type { ItemRow } from './tables';
 
 const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', 'acknowledged_by_buyer', 'signed_on_paper'];
@@ -32,8 +31,8 @@ type RecordedItem = ItemRow & {
   hasHistory: boolean;
 };
 
-function selectItems(db: Database) {
-  const records = sql`from disclosure_records where item_id = compliance_items.id`;
+function selectItems({ db, now }: Context) {
+  const records = sql`from disclosure_records where item_id = compliance_items.id and ${isFiledBy(now)}`;
   return db
     .selectFrom('complianceItems')
     .selectAll()
@@ -78,7 +77,10 @@ async function judge(context: Context, listing: ListingRow) {
 export async function readChecklist(context: Context, listing: ListingRow): Promise<Checklist> {
   const { db, now } = context;
   const { rules, missingFacts, closing, buyerNames } = await judge(context, listing);
-  const rows = await selectItems(db).where('listingId', '=', listing.id).orderBy('title').execute();
+  const rows = await selectItems(context)
+    .where('listingId', '=', listing.id)
+    .orderBy('title')
+    .execute();
   const lacking = rules.filter(({ key }) => !rows.some(({ ruleKey }) => ruleKey === key));
   if (lacking.length > 0) {
     await db
@@ -113,7 +115,7 @@ export async function readItem(
   context: Context & ItemGrant,
 ): Promise<ComplianceItem & { acceptedBuyerName: string | null }> {
   const { rules, closing, buyerNames } = await judge(context, context.listing);
-  const row = await selectItems(context.db)
+  const row = await selectItems(context)
     .where('id', '=', context.item.id)
     .executeTakeFirstOrThrow();
   return {

@@ -31,12 +31,11 @@ async function deliverToVisitors(
   documentId: string,
 ): Promise<Reached> {
   const { db, now, listing } = context;
-  // Judged by what the host can see already, and not by whose accounts still exist.
+  // Judged by what the host can see already, and not by who has an account.
   const anyVisit = await db
     .selectFrom('visits')
     .select('id')
     .where('listingId', '=', listing.id)
-    .where('guest', '=', false)
     .limit(1)
     .executeTakeFirst();
   if (!anyVisit) refuse(NO_VISITORS);

@@ -67,7 +67,6 @@ test('the same file again is no new version, and an item holds twenty', async ()
 });
 
 test('a delivery needs a PDF and someone to receive it', async () => {
-  await cast.addGuest(agent, house.event);
   await acceptOffer(server, house);
   await expectRefusal(item.deliver('visitors'), NO_VISITORS);
   await expectRefusal(item.deliver('buyer'), NO_ACCEPTED_BUYER);

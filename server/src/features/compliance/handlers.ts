@@ -7,7 +7,7 @@ import { runTask } from '../../tasks/run-task';
 import { buyersReplaced, closingSuperseded } from '../closings/domain-events';
 import { listingAgent, listingSide } from '../listings/access';
 import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
-import { acknowledge } from './acknowledge';
+import { acknowledge, anonymousRecordFiled } from './acknowledge';
 import { readChecklist, readItem } from './checklist';
 import { pageOfCopies } from './copies';
 import { deliver } from './deliver';
@@ -62,6 +62,7 @@ export const compliance = defineFeature(complianceApi, {
     myCopy: ({ copy }) => copy,
     acknowledge: (request) => withItem(request, acknowledge),
   },
+  jobs: [anonymousRecordFiled],
   tasks: [brokersRecord],
   subscriptions: [
     on(buyersReplaced, (context, { listingId }) => lapseRecordsOfAccount(context, listingId)),

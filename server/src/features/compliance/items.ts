@@ -16,7 +16,7 @@ import type { ItemGrant } from './access';
 import type { ItemRow } from './tables';
 
 export function announceChecklist(
-  context: Context & ListingGrant,
+  context: Context & Pick<ListingGrant, 'listing'>,
   buyingSide: Audience = [],
 ): Promise<void> {
   const { listing } = context;

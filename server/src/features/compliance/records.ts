@@ -11,8 +11,8 @@ import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors
 import type { Page } from '@open-house/contract/core/reply';
 import { later, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
-import type { Insertable } from 'kysely';
-import type { Database, Tables } from '../../db/database';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
+import type { Tables } from '../../db/database';
 import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
@@ -37,15 +37,19 @@ export async function addRecord(context: Context & ItemGrant, entry: Entry): Pro
     .execute();
 }
 
-/** Neither its time nor its place in the list says more than the day. */
-export function addAnonymousRecord(context: Context & ItemGrant, entry: Entry): Promise<void> {
+/** It is filed as its day ends, so that nothing says more than the day. Gives when that is. */
+export async function addAnonymousRecord(
+  context: Context & ItemGrant,
+  entry: Entry,
+): Promise<Instant> {
   const { listing } = context;
-  return addRecord(context, {
-    ...entry,
-    happenedAt: null,
-    filedAt: endOf(todayAt(context, listing), listing.timeZone),
-  });
+  const filedAt = endOf(todayAt(context, listing), listing.timeZone);
+  await addRecord(context, { ...entry, happenedAt: null, filedAt });
+  return filedAt;
 }
+
+/** No read shows a record before this is true of it. */
+export const isFiledBy = (now: Instant): RawBuilder<boolean> => sql`filed_at <= ${now}`;
 
 export async function addPaperRecord(
   context: Context & ItemGrant & { input: PaperInput & { id?: string } },
@@ -120,7 +124,7 @@ export async function lapseRecordsOfVersion({ db, item }: Context & ItemGrant): 
     .execute();
 }
 
-function selectRecords(db: Database) {
+function selectRecords({ db, now }: Context) {
   return db
     .selectFrom('disclosureRecords as records')
     .leftJoin('disclosureDocuments as documents', (join) =>
@@ -129,14 +133,15 @@ function selectRecords(db: Database) {
         .onRef('documents.version', '=', 'records.version'),
     )
     .selectAll('records')
-    .select('sha256');
+    .select('sha256')
+    .where(isFiledBy(now));
 }
 
 export function pageOfRecords(
-  { db, item }: Context & ItemGrant,
+  context: Context & ItemGrant,
   cursor?: string | null,
 ): Promise<Page<DisclosureRecord>> {
-  return readPage(selectRecords(db).where('records.itemId', '=', item.id), {
+  return readPage(selectRecords(context).where('records.itemId', '=', context.item.id), {
     by: 'filedAt',
     id: 'records.id',
     direction: 'desc',
@@ -145,8 +150,8 @@ export function pageOfRecords(
 }
 
 /** Oldest first. */
-export function allRecords({ db }: Context, listingId: string): Promise<DisclosureRecord[]> {
-  return selectRecords(db)
+export function allRecords(context: Context, listingId: string): Promise<DisclosureRecord[]> {
+  return selectRecords(context)
     .innerJoin('complianceItems as items', 'items.id', 'records.itemId')
     .where('listingId', '=', listingId)
     .orderBy('filedAt')

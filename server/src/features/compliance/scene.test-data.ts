@@ -3,8 +3,9 @@ import { AGENTS, CONSUMERS } from '../../../test/world';
 import { renderPdf } from '../../pdf/pdf';
 import { acknowledge, paperwork } from './paperwork.test-data';
 
+export const readablePdf = new File([await renderPdf({ title: 'Form' }, () => {})], 'form.pdf');
+
 export async function scene(world) {
-  const readablePdf = new File([await renderPdf({ title: 'Form' }, () => {})], 'form.pdf');
   const item = await paperwork(world, readablePdf);
   await item.act(complianceApi.recordPaper, {
     kind: 'declined',

@@ -8,6 +8,7 @@ import { runTask } from '../../tasks/run-task';
 import { setAgentPhoto } from '../agents/profiles';
 import { cardViewer } from './access';
 import { cardPage } from './card-page';
+import { meetingsByEcard } from './meetings';
 import { cardPicture, cardVcard } from './tasks';
 
 const DRAWINGS: RateLimit = { name: 'ecard-picture', tries: 600, per: HOUR };
@@ -26,4 +27,5 @@ export const ecards = defineFeature(ecardsApi, {
   },
   tasks: [cardPicture, cardVcard],
   pages: definePages(cardPage),
+  subscriptions: [meetingsByEcard],
 });

@@ -24,19 +24,21 @@ import { alertDelivery, alertFanOut } from './fan-out';
 
 /**
  * Counts only the names and codes that the sender already sees. The true number of recipients
- * would show that a code belongs to a named visitor, and would move when a client links or leaves.
+ * would show who has an account, or that a code belongs to a named visitor.
  */
 function countVisitors({
   db,
   now,
   listing,
 }: Context & ListingGrant): Promise<Omit<AlertPreview, 'leftToday'>> {
-  const nameOrCode = sql`coalesce(buyer_id::text, anon_code)`;
+  const nameOrCode = sql`coalesce(buyer_id::text, anon_code, lower(guest_name), id::text)`;
   return db
     .selectFrom('visits')
     .select([
-      sql<number>`count(distinct ${nameOrCode}) filter (where not guest)`.as('buyers'),
-      sql<number>`count(*) filter (where guest)`.as('guests'),
+      sql<number>`count(distinct ${nameOrCode})`.as('visitors'),
+      sql<number>`count(distinct phone) filter (where consent_wording is not null)`.as(
+        'agreedToTexts',
+      ),
     ])
     .where(isInScope({ listingId: listing.id, from: later(now, -OFFER_ALERT_REACH) }))
     .executeTakeFirstOrThrow();

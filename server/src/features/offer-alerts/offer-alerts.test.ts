@@ -46,8 +46,8 @@ test('each visitor and each present agent is told once, and the home goes under 
   const switched = await visitor(former);
   await cast.checkIn(twice, await cast.event(agent, listing));
   await switched.call(buyersApi.saveProfile, { agentCode: present.agentCode });
-  await cast.addGuest(agent, event);
-  expect(await preview()).toEqual({ buyers: 3, guests: 1, leftToday: 5 });
+  await cast.addGuest(agent, event, { guestName: 'Gus', phone: '617-555-0131', textConsent: true });
+  expect(await preview()).toEqual({ visitors: 4, agreedToTexts: 1, leftToday: 5 });
 
   const { id: offerAlertId } = await send();
   await server.runJob(alertFanOut, { offerAlertId });
@@ -65,7 +65,7 @@ test('a visit counts for 90 days before the sending, however late the job runs',
   server.clock.advance(1);
   const inside = await visitor();
   server.clock.advance(90 * DAY);
-  expect(await preview()).toMatchObject({ buyers: 1 });
+  expect(await preview()).toMatchObject({ visitors: 1 });
   await send();
   server.clock.advance(DAY);
   expect(await timesTold(inside, outside)).toEqual([1, 0]);
@@ -116,7 +116,7 @@ test("nothing is sent without the seller's approval, or for a home off the marke
 test('the count does not show that a code belongs to a named visitor', async () => {
   const client = await visitor({ ...agent, anonymous: false });
   await cast.checkIn(client, await cast.event(agent, listing));
-  expect(await preview()).toMatchObject({ buyers: 2 });
+  expect(await preview()).toMatchObject({ visitors: 2 });
   await send();
   expect(await timesTold(client, agent)).toEqual([1, 0]);
 });

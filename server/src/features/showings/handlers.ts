@@ -9,6 +9,7 @@ import { listingsEnded } from '../listings/domain-events';
 import { requestAgent, requester, requestParty, shoppersAgent } from './access';
 import { changeRequest } from './change-request';
 import { cancelRequestsFor, declineRequestsFor } from './end-requests';
+import { meetingsByRequest } from './meetings';
 import { pageOfInbox, shownTo } from './read-requests';
 import { requestShowing } from './request-showing';
 import { accept, confirm, decline, suggest, withdraw } from './steps';
@@ -30,6 +31,7 @@ export const showings = defineFeature(showingsApi, {
     withdraw: changeRequest(withdraw),
   },
   subscriptions: [
+    meetingsByRequest,
     on(listingsEnded, (context, { listingIds }) => declineRequestsFor(context, listingIds)),
     on(eventsCancelled, (context, { eventIds }) => cancelRequestsFor(context, eventIds)),
     on(accountDeleted, (context, { user }) => withdrawRequestsOf(context, user.id)),

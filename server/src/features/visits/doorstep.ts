@@ -3,11 +3,10 @@ import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import type { Doorstep } from '@open-house/contract/visits/visit';
 import { isSameToken } from '../../access/codes';
 import type { Context } from '../../services';
-import { findBuyerProfile } from '../buyers/profiles';
 import { maySeeEvent, type EventGrant } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { readSellingSide } from '../parties/selling-side';
-import { findOwnVisit, pastMeetings } from './owners';
+import { readMeetings } from '../parties/meetings';
+import { findOwnVisit } from './owners';
 
 export async function readDoorstep(
   context: Context & EventGrant,
@@ -18,21 +17,16 @@ export async function readDoorstep(
   const visit = await findOwnVisit(context, event.id, caller.id);
   if (!qrToken && !visit && !(await maySeeEvent(context, event, caller))) refuse(NOT_FOUND);
 
-  const [shown, profile, met, sellingSide, feedback] = await Promise.all([
+  const [shown, meetings, feedback] = await Promise.all([
     readEvent(context, event.id, caller),
-    findBuyerProfile(context, caller.id),
-    pastMeetings(context, event.listingId, caller.id),
-    readSellingSide(context, event.listingId),
+    readMeetings(context, caller.id, event.listingId),
     visit &&
       db.selectFrom('feedback').selectAll().where('visitId', '=', visit.id).executeTakeFirst(),
   ]);
-  const hostIsOwnAgent = profile?.agentId != null && sellingSide.includes(profile.agentId);
   return {
     event: shown,
     visit: visit ?? null,
     feedback: feedback ?? null,
-    hostIsOwnAgent,
-    metHostByName: met.byName || hostIsOwnAgent,
-    metHostAnonymously: met.anonymously,
+    ...meetings,
   };
 }

@@ -4,19 +4,30 @@ import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { accountDeleted } from '../accounts/domain-events';
 import { eventSide } from '../events/access';
-import { listingSide } from '../listings/access';
+import { listingSide, shopper } from '../listings/access';
+import { readMeetings } from '../parties/meetings';
 import { presentOrFormerHost, visitor, visitorWithCode } from './access';
 import { pageOfAttendees, viewerOf } from './attendees';
 import { checkInBuyer, checkInGuest } from './check-in';
 import { readDoorstep } from './doorstep';
 import { forgetVisitor } from './forget-visitor';
 import { findNearestDoor } from './nearest-door';
+import { meetingsAtVisits } from './owners';
 
 export const visits = defineFeature(visitsApi, {
-  access: { consumer, visitor, visitorWithCode, presentOrFormerHost, eventSide, listingSide },
+  access: {
+    consumer,
+    shopper,
+    visitor,
+    visitorWithCode,
+    presentOrFormerHost,
+    eventSide,
+    listingSide,
+  },
   handlers: {
     doorstep: (context) => readDoorstep(context, context.input.qrToken),
     doorstepByCode: (context) => readDoorstep(context, context.event.qrToken),
+    meetings: (context) => readMeetings(context, context.caller.id, context.listing.id),
     nearestDoor: (context) => findNearestDoor(context, context.caller.id, context.input),
 
     checkIn: (context) => checkInBuyer(context, context.input, context.input),
@@ -42,5 +53,8 @@ export const visits = defineFeature(visitsApi, {
         context.input.cursor,
       ),
   },
-  subscriptions: [on(accountDeleted, (context, { user }) => forgetVisitor(context, user.id))],
+  subscriptions: [
+    ...meetingsAtVisits,
+    on(accountDeleted, (context, { user }) => forgetVisitor(context, user.id)),
+  ],
 });

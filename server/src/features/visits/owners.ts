@@ -3,7 +3,8 @@ import type { Instant } from '@open-house/contract/core/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { prepare } from '../../db/prepare';
 import type { Context } from '../../services';
-import { maySeeActivity, sellingSideOf } from '../parties/selling-side';
+import { isSoldByAny, wayToMeet } from '../parties/meetings';
+import { maySeeActivity } from '../parties/selling-side';
 import type { VisitRow } from './tables';
 
 export type OwnedVisit = VisitRow & { ownerId: string };
@@ -99,28 +100,21 @@ export function findOwnVisit(
     .executeTakeFirst();
 }
 
-/** How this buyer has already appeared to anyone on this home's selling side. */
-export async function pastMeetings(
-  { db }: Context,
-  listingId: string,
-  buyerId: string,
-): Promise<{ byName: boolean; anonymously: boolean }> {
-  const meetings = await db
-    .selectFrom(ownedVisits.as('visits'))
-    .innerJoin('events', 'events.id', 'visits.eventId')
-    .select(['visits.anonymous', 'events.type'])
-    .distinct()
-    .where('ownerId', '=', buyerId)
-    .where(
-      sql<boolean>`${sellingSideOf(sql.ref('visits.listingId'))} && ${sellingSideOf(listingId)}`,
-    )
-    .execute();
-  return {
-    // The host of a private showing knows who came, however they signed in.
-    byName: meetings.some(({ anonymous, type }) => !anonymous || type === 'private'),
-    anonymously: meetings.some(({ anonymous }) => anonymous),
-  };
-}
+const hasVisited =
+  (how: RawBuilder<boolean>) =>
+  (buyerId: string, peopleIds: string[]): RawBuilder<boolean> => sql`exists (
+    select from visits join events on events.id = visits.event_id
+    where ${how} and ${isSoldByAny(peopleIds, 'visits.listingId')} and visits.id = any(array(
+      select visit_id from visit_owners where buyer_id = ${buyerId}
+      union all select visit_id from spare_visit_owners where buyer_id = ${buyerId}
+    ))
+  )`;
+
+export const meetingsAtVisits = [
+  // The host of a private showing knows who came, however they signed in.
+  wayToMeet('byName', hasVisited(sql`(not visits.anonymous or events.type = 'private')`)),
+  wayToMeet('anonymously', hasVisited(sql`visits.anonymous`)),
+];
 
 /** Who follows a visit from the buying side: its owner, and their agent if that agent may know. */
 export async function buyingSide(

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { CONSUMERS } from '../../../test/world';
 
 export const scene = () => ({
-  allowed: { presentOrFormerHost: ['agent'] },
+  allowed: { shopper: CONSUMERS, presentOrFormerHost: ['agent'] },
   inputs: {
     addGuest: { id: randomUUID(), anonymous: false, guestName: 'Gus Guest', represented: false },
   },
