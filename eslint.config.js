@@ -10,6 +10,14 @@ const STAND_INS = {
   message: 'Entry points hand stand-ins in; the source never imports them.',
 };
 
+const NOT_TEXT = ":matches(JSXElement[openingElement.name.name!='Text'], JSXFragment)";
+const RAW_TEXT = [
+  // JSX drops white space only where it holds a line break.
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer[expression.value=type(string)]',
+  "JSXExpressionContainer[expression.type='TemplateLiteral']",
+];
+
 const forbidImports = (files, ...patterns) => ({
   files,
   ignores: TESTS,
@@ -69,6 +77,22 @@ export default defineConfig(
     ignores: TESTS,
     plugins: { features },
     rules: { 'features/layers': 'error' },
+  },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${NOT_TEXT} > :matches(${RAW_TEXT.join()})`,
+          message: 'A phone cannot draw text outside <Text>, not even a space.',
+        },
+        {
+          selector: "JSXOpeningElement[name.name='Modal']",
+          message: 'Use a Sheet or a screen. A modal covers the panic control and a safety alert.',
+        },
+      ],
+    },
   },
   {
     files: ['server/src/**/*.{ts,tsx}'],

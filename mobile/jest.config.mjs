@@ -14,7 +14,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   testEnvironment: '<rootDir>/test/environment.mjs',
-  setupFilesAfterEnv: ['<rootDir>/test/native-doubles.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/native-doubles.ts', '<rootDir>/test/motion-doubles.ts'],
   // renderRouter fakes timers for the first render. StatusBar later hands such a fake to Node's
   // clearImmediate, which then stops running immediates, and with them React.
   fakeTimers: {

@@ -1,6 +1,15 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 export const sees = (text) => screen.findAllByText(text);
+
+/** The titles in the phone's own headers, which are not text. The top screen's comes last. */
+export const headerTitles = () =>
+  screen
+    .UNSAFE_queryAllByType('RNSScreenStackHeaderConfig')
+    .filter(({ props }) => !props.hidden)
+    .map(({ props }) => props.title);
+
+export const seesTitle = (title) => waitFor(() => expect(headerTitles().at(-1)).toBe(title));
 
 export const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));

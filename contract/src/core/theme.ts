@@ -60,3 +60,6 @@ export const radius = { control: 12, card: 16, pill: 999 };
 export const space = (steps: number): number => steps * 4;
 
 export const MIN_TARGET = 44;
+
+/** The blank margin that the QR standard asks for on each side, in modules. */
+export const QR_QUIET_ZONE = 4;

@@ -4,6 +4,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { ActivityBell } from '@/features/notifications/activity-bell';
+import { EdgesTaken } from '@/ui/safe-area';
 import { TabHeaderContext } from '@/ui/screen';
 import { useColors, useIsWide } from '@/ui/theme';
 import { OverSkeleton } from './over-skeleton';
@@ -25,7 +26,9 @@ function tabGroup(group: User['role']): () => ReactElement {
           tabBar={(bar) => !hasSideBar && <TabBar {...bar} tabs={TABS[group]} />}
           screenLayout={({ children }) => (
             <WhileFocused>
-              <OverSkeleton>{children}</OverSkeleton>
+              <EdgesTaken edges={hasSideBar ? [] : ['bottom']}>
+                <OverSkeleton>{children}</OverSkeleton>
+              </EdgesTaken>
             </WhileFocused>
           )}
           screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: ground } }}

@@ -1,8 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, useColorScheme } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useColorScheme, View } from 'react-native';
 import { SessionProvider } from '@/api/session';
 import { SignOutFinisher } from '@/features/accounts/sign-out/sign-out-finisher';
 import { KioskLock } from '@/features/hosting/kiosk-lock';
@@ -13,13 +12,15 @@ import { PanicControl } from '@/features/safety/panic-control';
 import { SafetyProvider } from '@/features/safety/safety-provider';
 import { StatusBanner } from '@/outbox/status-banner';
 import { ConfirmHost } from '@/ui/confirm';
-import { Row } from '@/ui/layout';
-import { AlwaysInReachContext } from '@/ui/sheet';
+import { KeyboardProvider } from '@/ui/keyboard';
+import { AlwaysInReachContext } from '@/ui/sheets/panel';
+import { SheetLayer } from '@/ui/sheets/sheet-layer';
 import { IsDarkContext, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
+import { WithBottomBar, WithTopBar } from './edge-bars';
 import { Gate } from './gate';
 import { OverSkeleton } from './over-skeleton';
-import { SideBar } from './side-bar';
+import { WithSideBar } from './side-bar';
 import { useHeadingFont } from './use-heading-font';
 
 const panicControl = <PanicControl />;
@@ -27,29 +28,37 @@ const panicControl = <PanicControl />;
 function Screens(): ReactElement {
   const backgroundColor = useColors().ground;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor }}>
-      <SafeAreaView style={{ flex: 1 }}>
+    <WithTopBar bar={<StatusBanner />}>
+      <WithSideBar>
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+          screenLayout={({ route, children }) => (
+            <OverSkeleton>
+              <Gate route={route}>{children}</Gate>
+            </OverSkeleton>
+          )}
+        />
+      </WithSideBar>
+    </WithTopBar>
+  );
+}
+
+/** The panic control stands under all else, so no sheet, kiosk or crash takes it away. */
+function Window(): ReactElement {
+  return (
+    <View style={{ flex: 1, backgroundColor: useColors().ground }}>
+      <WithBottomBar bar={panicControl}>
         <Monitored>
-          <KioskLock>
-            <StatusBanner />
-            <Row grow gap={0} align="stretch">
-              <SideBar />
-              <Stack
-                screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
-                screenLayout={({ route, children }) => (
-                  <OverSkeleton>
-                    <Gate route={route}>{children}</Gate>
-                  </OverSkeleton>
-                )}
-              />
-            </Row>
-            <NotificationListener />
-            <IncomingAlert />
-          </KioskLock>
+          <SheetLayer>
+            <KioskLock>
+              <Screens />
+              <NotificationListener />
+              <IncomingAlert />
+            </KioskLock>
+          </SheetLayer>
         </Monitored>
-        {panicControl}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </WithBottomBar>
+    </View>
   );
 }
 
@@ -66,7 +75,9 @@ export function RootLayout(): ReactElement | null {
           <SafetyProvider>
             <AlwaysInReachContext value={panicControl}>
               <ConfirmHost>
-                <Screens />
+                <KeyboardProvider>
+                  <Window />
+                </KeyboardProvider>
               </ConfirmHost>
             </AlwaysInReachContext>
           </SafetyProvider>

@@ -1,10 +1,11 @@
 import type { User } from '@open-house/contract/accounts/user';
-import { router, useSegments } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useGlobalSearchParams, useSegments } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUserIfAny } from '@/api/session';
 import { Icon } from '@/ui/icon';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
+import { EdgesTaken, SafeArea } from '@/ui/safe-area';
 import { Tappable } from '@/ui/tappable';
 import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
 import { radius, space, useColors, useIsDesk, useIsWide } from '@/ui/theme';
@@ -19,8 +20,13 @@ interface Place {
   route: string;
 }
 
-/** The open tab, or the one that the screens above it were opened from. */
-function useLastTab(): { lastTab: Place | undefined; isOnTop: boolean } {
+interface LastTab {
+  /** The open tab, or the one that the screens above it were opened from. */
+  lastTab: Place | undefined;
+  isOnTop: boolean;
+}
+
+function useLastTab(): LastTab {
   const [group = '', route = 'index']: string[] = useSegments();
   const [lastTab, setLastTab] = useState<Place>();
   const isOnTop = group in TABS;
@@ -29,15 +35,8 @@ function useLastTab(): { lastTab: Place | undefined; isOnTop: boolean } {
   return { lastTab, isOnTop };
 }
 
-/** The tabs, from tablet width up. At a desk there is room to keep them beside every screen. */
-export function SideBar(): ReactElement | null {
-  const user = useUserIfAny();
+function SideBar({ user, lastTab, isOnTop }: LastTab & { user: User }): ReactElement {
   const { line, actionSoft } = useColors();
-  const [isWide, isDesk] = [useIsWide(), useIsDesk()];
-  const { lastTab, isOnTop } = useLastTab();
-  const isSigningIn = SIGN_IN_ROUTES.includes(useSegments()[0]);
-  if (!user || isSigningIn || !(isOnTop ? isWide : isDesk && isSetUp(user))) return null;
-
   const group = lastTab?.group ?? user.role;
   function open(route: string): void {
     const href = (route === 'index' ? `/${group}` : `/${group}/${route}`) as Route;
@@ -46,35 +45,54 @@ export function SideBar(): ReactElement | null {
   }
 
   return (
-    <View role="navigation" style={[styles.bar, { borderColor: line }]}>
-      <Brand style={styles.brand} />
-      <Column role="tablist" gap={1}>
-        {TABS[group].map(({ route, label, icon }) => {
-          const isOpen = lastTab?.route === route;
-          const ink = isOpen ? 'action' : 'muted';
-          return (
-            <Tappable
-              key={route}
-              role="tab"
-              tintsOnHover
-              aria-selected={isOpen}
-              onPress={() => open(route)}
-              style={[styles.tab, isOpen && { backgroundColor: actionSoft }]}
-            >
-              <Icon of={icon} size={22} color={ink} />
-              <Text bold={isOpen} color={ink} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
-                {label}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </Column>
-    </View>
+    <SafeArea edges={['top', 'bottom', 'left']} style={{ borderRightWidth: 1, borderColor: line }}>
+      <View role="navigation" style={styles.bar}>
+        <Brand style={styles.brand} />
+        <Column role="tablist" gap={1}>
+          {TABS[group].map(({ route, label, icon }) => {
+            const isOpen = lastTab?.route === route;
+            const ink = isOpen ? 'action' : 'muted';
+            return (
+              <Tappable
+                key={route}
+                role="tab"
+                tintsOnHover
+                aria-selected={isOpen}
+                onPress={() => open(route)}
+                style={[styles.tab, isOpen && { backgroundColor: actionSoft }]}
+              >
+                <Icon of={icon} size={22} color={ink} />
+                <Text bold={isOpen} color={ink} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+                  {label}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </Column>
+      </View>
+    </SafeArea>
+  );
+}
+
+/** The tabs, from tablet width up. At a desk there is room to keep them beside every screen. */
+export function WithSideBar({ children }: { children: ReactNode }): ReactElement {
+  const user = useUserIfAny();
+  const [isWide, isDesk] = [useIsWide(), useIsDesk()];
+  const tab = useLastTab();
+  const isSigningIn = SIGN_IN_ROUTES.includes(useSegments()[0]);
+  const isInGallery = 'photo' in useGlobalSearchParams();
+  const isShown =
+    user && !isSigningIn && !isInGallery && (tab.isOnTop ? isWide : isDesk && isSetUp(user));
+  return (
+    <Row grow gap={0} align="stretch">
+      {isShown && <SideBar user={user} {...tab} />}
+      <EdgesTaken edges={isShown ? ['left'] : []}>{children}</EdgesTaken>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { width: space(54), borderRightWidth: 1, padding: space(3) },
+  bar: { width: space(54), padding: space(3) },
   brand: { padding: space(3), marginBottom: space(3) },
   tab: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
+import { SafeArea } from '@/ui/safe-area';
 import { Tappable } from '@/ui/tappable';
 import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
@@ -16,7 +17,8 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
   const { ground, line, actionSoft } = useColors();
   return (
-    <View
+    <SafeArea
+      edges={['left', 'right', 'bottom']}
       role="navigation"
       style={{ backgroundColor: ground, borderColor: line, borderTopWidth: 1 }}
     >
@@ -48,7 +50,7 @@ export function TabBar({
           );
         })}
       </Row>
-    </View>
+    </SafeArea>
   );
 }
 

@@ -1,4 +1,12 @@
-import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -15,8 +23,36 @@ type Confirm = (question: Question) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm | undefined>(undefined);
 
-/** iOS shows one modal at a time, so close a sheet before you ask. */
 export const useConfirm = (): Confirm => useProvided(ConfirmContext);
+
+function QuestionSheet({
+  title,
+  message,
+  action,
+  answer,
+}: Question & { answer: (isConfirmed: boolean) => void }): ReactElement {
+  const pathname = usePathname();
+  const [askedAt] = useState(pathname);
+  // It must not stand over a screen that has opened since, such as a safety alert.
+  useEffect(() => {
+    if (pathname !== askedAt) answer(false);
+  }, [pathname, askedAt, answer]);
+
+  return (
+    <Sheet
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <Button label={action} onPress={() => answer(true)} />
+          <Button kind="quiet" label="Not now" onPress={() => answer(false)} />
+        </>
+      }
+    >
+      <Text color="muted">{message}</Text>
+    </Sheet>
+  );
+}
 
 export function ConfirmHost({ children }: { children: ReactNode }): ReactElement {
   const [asked, setAsked] = useState<Question & { resolve: (isConfirmed: boolean) => void }>();
@@ -33,20 +69,7 @@ export function ConfirmHost({ children }: { children: ReactNode }): ReactElement
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {asked && (
-        <Sheet
-          title={asked.title}
-          onClose={() => answer(false)}
-          footer={
-            <>
-              <Button label={asked.action} onPress={() => answer(true)} />
-              <Button kind="quiet" label="Not now" onPress={() => answer(false)} />
-            </>
-          }
-        >
-          <Text color="muted">{asked.message}</Text>
-        </Sheet>
-      )}
+      {asked && <QuestionSheet {...asked} answer={answer} />}
     </ConfirmContext>
   );
 }

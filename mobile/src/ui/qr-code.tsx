@@ -1,36 +1,36 @@
 import { light } from '@open-house/contract/core/theme';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { radius, space } from './theme';
+import { radius } from './theme';
 
 // Kept out of everyone's first screen, and fetched as soon as a screen that shows a code is.
-const encoder = import('react-native-qrcode-svg');
-const QRCodeSvg = lazy(() => encoder);
-
-const QUIET_ZONE = space(4);
+const loading = import('./qr-symbol');
+const QrSymbol = lazy(async () => ({ default: (await loading).QrSymbol }));
 
 /** Dark on white in both themes, since some scanners cannot read an inverted code. */
 export function QrCode({
   value,
   label,
-  size = 200,
+  size,
 }: {
   value: string;
   label: string;
-  size?: number;
+  /** With its blank margin. */
+  size: number;
 }): ReactElement {
   const frame: ViewStyle = {
     alignSelf: 'center',
-    width: size + 2 * QUIET_ZONE,
-    height: size + 2 * QUIET_ZONE,
-    padding: QUIET_ZONE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: size,
+    height: size,
     borderRadius: radius.control,
     backgroundColor: light.surface,
   };
   return (
     <Suspense fallback={<View style={frame} />}>
       <View accessible role="img" aria-label={label} style={frame}>
-        <QRCodeSvg value={value} size={size} color={light.text} backgroundColor={light.surface} />
+        <QrSymbol value={value} room={size} />
       </View>
     </Suspense>
   );

@@ -1,37 +1,36 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
   RefreshControl,
-  ScrollView,
   StyleSheet,
   View,
   type RefreshControlProps,
   type ViewStyle,
 } from 'react-native';
-import { IconButton } from './button';
+import type { Edge } from 'react-native-safe-area-context';
 import { Footer } from './footer';
-import { Row } from './layout';
+import { AboveKeyboard, FieldScrollView } from './keyboard';
+import { PinnedBelow } from './pinned-below';
+import { EdgesTaken, SafeArea } from './safe-area';
+import { ScreenHeader, type HeaderProps } from './screen-header';
 import { Loaded, type Loadable } from './states';
-import { InBarContext, Text } from './text';
-import { space, useColors, useIsCramped, useIsDesk } from './theme';
+import { space, useColors, useIsDesk } from './theme';
 import { useAction, type Action } from './use-action';
-import { useScreenRouter } from './use-screen-router';
+import { useHeight } from './use-height';
 
 export const GUTTER = space(4);
 
 /** Set inside a tab group. A tab's screen has a large title and this accessory, and no way back. */
 export const TabHeaderContext = createContext<{ accessory: ReactNode } | null>(null);
 
-export interface ScreenProps {
-  title: string;
-  /** Takes the title's place, for all but screen readers. */
-  heading?: ReactElement;
-  /** Icon buttons at the end of the header. */
-  actions?: ReactNode;
+export interface ScreenProps extends HeaderProps {
   /** The main action, pinned in thumb's reach. */
   footer?: ReactNode;
   /** Uses a desk's whole width, for grids. */
   wide?: boolean;
+  /** The edges that the content keeps clear of. A map names none, and puts its buttons in a `SafeArea`. */
+  clearOf?: Exclude<Edge, 'top'>[];
+  /** The keyboard lifts the screen's foot, as a form or a composer needs, or covers it, as suits a map. */
+  keyboard?: 'lifts' | 'covers';
   children?: ReactNode;
 }
 
@@ -47,10 +46,6 @@ export function usePullToRefresh(
   return onRefresh && <RefreshControl refreshing={isBusy} onRefresh={run} tintColor={action} />;
 }
 
-function BackButton(): ReactElement {
-  return <IconButton label="Back" icon={ArrowLeft} onPress={useScreenRouter().goBack} />;
-}
-
 /** A header and a footer around content that does its own scrolling. */
 export function ScreenFrame({
   title,
@@ -58,37 +53,32 @@ export function ScreenFrame({
   actions,
   footer,
   wide,
+  clearOf = ['left', 'right', 'bottom'],
+  keyboard = 'lifts',
   children,
 }: ScreenProps): ReactElement {
   const { ground, line } = useColors();
   const tab = useContext(TabHeaderContext);
-  const isCramped = useIsCramped();
+  const [footerHeight, measureFooter] = useHeight();
+  const Main = keyboard === 'lifts' ? AboveKeyboard : View;
   return (
-    <View role="main" style={{ flexGrow: 1, flexShrink: 1, backgroundColor: ground }}>
-      <Row gap={1} style={[styles.header, tab && styles.tabHeader, contentWidth(wide)]}>
-        <InBarContext value>
-          {!tab && <BackButton />}
-          <Text
-            size={tab && !isCramped ? 'display' : 'title'}
-            heading={1}
-            grow
-            numberOfLines={2}
-            style={heading ? styles.onlySpoken : { minWidth: 0 }}
+    <Main role="main" style={[styles.fill, { backgroundColor: ground }]}>
+      <ScreenHeader {...{ title, heading, actions, tab }} style={contentWidth(wide)} />
+      <SafeArea edges={clearOf} style={styles.fill}>
+        <EdgesTaken edges={footer ? ['top', 'bottom'] : ['top']}>
+          <PinnedBelow height={footer ? footerHeight : 0}>{children}</PinnedBelow>
+        </EdgesTaken>
+        {footer ? (
+          <SafeArea
+            edges={['left', 'right', 'bottom']}
+            onLayout={measureFooter}
+            style={[{ borderTopWidth: 1, borderColor: line }, contentWidth(wide)]}
           >
-            {title}
-          </Text>
-          {heading && <View style={{ flex: 1 }}>{heading}</View>}
-          {actions}
-          {tab?.accessory}
-        </InBarContext>
-      </Row>
-      {children}
-      {footer ? (
-        <View style={[{ borderTopWidth: 1, borderColor: line }, contentWidth(wide)]}>
-          <Footer style={styles.footer}>{footer}</Footer>
-        </View>
-      ) : null}
-    </View>
+            <Footer style={styles.footer}>{footer}</Footer>
+          </SafeArea>
+        ) : null}
+      </SafeArea>
+    </Main>
   );
 }
 
@@ -103,7 +93,7 @@ export function Screen({
   const hugsContent = useIsDesk() && !isTab && Boolean(frame.footer);
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
+      <FieldScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
@@ -111,7 +101,7 @@ export function Screen({
         contentContainerStyle={[styles.content, contentWidth(frame.wide)]}
       >
         {children}
-      </ScrollView>
+      </FieldScrollView>
     </ScreenFrame>
   );
 }
@@ -132,14 +122,7 @@ export function LoadedScreen<T>({ query, children, ...frame }: LoadedScreenProps
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: space(14),
-    paddingVertical: space(1),
-    paddingLeft: space(1),
-    paddingRight: space(2),
-  },
-  tabHeader: { minHeight: space(17), paddingLeft: GUTTER, paddingTop: space(2) },
-  onlySpoken: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+  fill: { flexGrow: 1, flexShrink: 1 },
   content: {
     flexGrow: 1,
     gap: space(4),

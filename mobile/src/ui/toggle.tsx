@@ -1,12 +1,13 @@
+import { light } from '@open-house/contract/core/theme';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, Switch, View } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
-import { MIN_TARGET, radius, space, useColors } from './theme';
+import { MIN_TARGET, space, useColors } from './theme';
 
 interface ToggleProps {
   label: string;
@@ -18,6 +19,22 @@ interface ToggleProps {
   onChange: (isOn: boolean) => unknown;
 }
 
+/** The platform's switch, to look at. Its row is the control, so that the words can be tapped too. */
+function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
+  const { action, outline } = useColors();
+  const isWeb = Platform.OS === 'web';
+  return (
+    <View aria-hidden {...(isWeb && { inert: true })} style={{ pointerEvents: 'none' }}>
+      <Switch
+        value={isOn}
+        trackColor={{ false: outline, true: action }}
+        thumbColor={Platform.OS === 'ios' ? undefined : light.surface}
+        {...(isWeb && { activeThumbColor: light.surface, style: { height: space(6) } })}
+      />
+    </View>
+  );
+}
+
 export function Toggle({
   label,
   hint,
@@ -26,7 +43,7 @@ export function Toggle({
   disabled,
   onChange,
 }: ToggleProps): ReactElement {
-  const { action, outline, surface } = useColors();
+  const { action } = useColors();
   return (
     <Tappable
       role={role}
@@ -54,16 +71,8 @@ export function Toggle({
               )}
             </Column>
           </Row>
-          {role === 'switch' && (
-            <Column
-              align={isOn ? 'flex-end' : 'flex-start'}
-              style={[styles.track, { backgroundColor: isOn ? action : outline }]}
-            >
-              <View style={[styles.thumb, { backgroundColor: surface }]}>
-                {isBusy && <ActivityIndicator aria-hidden color={action} />}
-              </View>
-            </Column>
-          )}
+          {role === 'switch' && isBusy && <ActivityIndicator aria-hidden color={action} />}
+          {role === 'switch' && <SwitchMark isOn={isOn} />}
         </>
       )}
     </Tappable>
@@ -72,6 +81,4 @@ export function Toggle({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: space(3) },
-  track: { width: space(13), padding: space(1), borderRadius: radius.pill },
-  thumb: { justifyContent: 'center', width: space(6), height: space(6), borderRadius: radius.pill },
 });

@@ -55,7 +55,7 @@ function CardFace({ name, photoId, brokerage, phone, url }: Ecard): ReactElement
             {formatPhone(phone)}
           </Text>
         </Column>
-        <QrCode value={url} label="QR code of your eCard" size={168} />
+        <QrCode value={url} label="QR code of your eCard" size={space(50)} />
         <Text size="small" color="muted" center>
           Scan to save my contact and see my listings
         </Text>

@@ -13,7 +13,7 @@ interface DoorCodeCardProps {
 
 /** The door's QR code, with its white ground running to the card's edge, and words beside it. */
 export function DoorCodeCard({ checkInUrl, children }: DoorCodeCardProps): ReactElement {
-  const size = Math.min(useWindowDimensions().width / 3, space(36));
+  const size = Math.min(useWindowDimensions().width / 3 + space(8), space(44));
   return (
     <Card flush style={{ flexDirection: useIsCramped() ? 'column' : 'row', flexGrow: 1 }}>
       <Column justify="center" style={{ backgroundColor: light.surface }}>

@@ -27,7 +27,7 @@ export function DoorCodeSheet({ event, onClose }: DoorCodeSheetProps): ReactElem
       <QrCode
         value={checkInUrl}
         label="Enlarged QR code"
-        size={Math.min(width - space(16), height * 0.38)}
+        size={Math.min(width - space(8), height * 0.42)}
       />
       <Column gap={0}>
         <Text size="small" color="muted" center>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useUserIfAny } from '@/api/session';
 import { accountKey } from '@/api/stored-session';
 import { useDevice } from '@/device/device';
+import { SafeArea } from '@/ui/safe-area';
 import { GUTTER } from '@/ui/screen';
 import { Skeleton } from '@/ui/states';
 import { KioskContext, type Kiosk, type SetKiosk } from './kiosk-context';
@@ -12,9 +12,9 @@ import { KioskContext, type Kiosk, type SetKiosk } from './kiosk-context';
 const KioskScreen = lazy(async () => ({ default: (await import('./kiosk-screen')).KioskScreen }));
 
 const loading = (
-  <View style={{ padding: GUTTER }}>
+  <SafeArea style={{ margin: GUTTER }}>
     <Skeleton />
-  </View>
+  </SafeArea>
 );
 
 function AccountKiosk({

@@ -64,7 +64,7 @@ export function ListingForm({
           <AddressFields form={form} />
           <HomeFields form={form} />
           <OptionalFactFields form={form} />
-        </Pane>{' '}
+        </Pane>
       </Panes>
     </FormScreen>
   );

@@ -91,7 +91,6 @@ function Manage({ listing }: PartProps): ReactElement {
     >
       <Panes>
         <Pane>
-          {' '}
           <ListingSummary home={listing} />
           {isDraft && (
             <Notice
@@ -113,14 +112,13 @@ function Manage({ listing }: PartProps): ReactElement {
           <ListingTools listingId={listingId} />
         </Pane>
         <Pane>
-          {' '}
           <Section title="Seller">
             <SellerCard listing={listing} />
           </Section>
           <Section title="Events">
             <ListingEvents listingId={listingId} />
           </Section>
-        </Pane>{' '}
+        </Pane>
       </Panes>
     </Screen>
   );

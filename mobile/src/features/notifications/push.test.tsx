@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { fakeDevice } from '../../../test/fake-device';
 import { fakePush } from '../../../test/fake-push';
 import { cast, renderApp } from '../../../test/render-app';
-import { press, sees } from '../../../test/steps';
+import { press, sees, seesTitle } from '../../../test/steps';
 
 async function newClientNotice(agent, displayName) {
   await cast.buyer({ displayName, agentCode: agent.agentCode });
@@ -44,10 +44,10 @@ test('a tap on a system notification opens its subject, from a cold start and wh
 
   device.push.tap(first);
   await renderApp(agent, '/', device);
-  await screen.findByRole('heading', { name: 'Priya Shah' });
+  await seesTitle('Priya Shah');
 
   act(() => device.push.tap(second));
-  await screen.findByRole('heading', { name: 'Omar Haddad' });
+  await seesTitle('Omar Haddad');
   await waitFor(async () => {
     const { items } = await agent.call(notificationsApi.list);
     expect(items.filter(({ readAt }) => readAt).map(({ id }) => id)).toEqual([second.id, first.id]);

@@ -6,6 +6,7 @@ import { Tappable } from '@/ui/tappable';
 import { space } from '@/ui/theme';
 import { NoPhotos } from './no-photos';
 import { PhotoPager } from './photo-pager';
+import { photoLabel, usePager } from './photo-pages';
 
 export interface GalleryProps {
   photoIds: string[];
@@ -17,6 +18,7 @@ export function Gallery({
   onOpen,
   style,
 }: GalleryProps & { style: StyleProp<ViewStyle> }): ReactElement {
+  const pager = usePager(photoIds);
   const [coverId] = photoIds;
   if (!coverId) return <NoPhotos style={[styles.empty, style]} />;
   return (
@@ -24,21 +26,26 @@ export function Gallery({
       {/* The list has already fetched this size, so it shows at once. */}
       <Photo photoId={coverId} style={StyleSheet.absoluteFill} />
       <PhotoPager
-        photoIds={photoIds}
-        renderPhoto={(photo, index) => (
-          <Tappable role="link" onPress={() => onOpen(index)} style={styles.fill}>
-            <Photo {...photo} size="large" style={styles.fill} />
-          </Tappable>
-        )}
-      >
-        {(current) =>
-          photoIds.length > 1 && (
-            <View style={styles.counter}>
-              <Badge label={`${current + 1} of ${photoIds.length}`} />
-            </View>
-          )
-        }
-      </PhotoPager>
+        {...pager}
+        renderPhoto={(photoId) => {
+          const index = photoIds.indexOf(photoId);
+          return (
+            <Tappable role="link" onPress={() => onOpen(index)} style={styles.fill}>
+              <Photo
+                photoId={photoId}
+                label={photoLabel(index, photoIds)}
+                size="large"
+                style={styles.fill}
+              />
+            </Tappable>
+          );
+        }}
+      />
+      {photoIds.length > 1 && (
+        <View style={styles.counter}>
+          <Badge label={`${pager.current + 1} of ${photoIds.length}`} />
+        </View>
+      )}
     </View>
   );
 }

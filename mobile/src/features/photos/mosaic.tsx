@@ -7,6 +7,7 @@ import { Photo } from '@/ui/photo';
 import { Tappable } from '@/ui/tappable';
 import { radius, space } from '@/ui/theme';
 import type { GalleryProps } from './gallery';
+import { photoLabel } from './photo-pages';
 
 /** Which photos stand in each column beside the cover. */
 function columnsFor(count: number): number[][] {
@@ -22,7 +23,7 @@ export function Mosaic({ photoIds, onOpen }: GalleryProps): ReactElement {
       <Photo
         photoId={photoIds[index] ?? null}
         size={index === 0 ? 'large' : 'small'}
-        label={`Photo ${index + 1} of ${count}`}
+        label={photoLabel(index, photoIds)}
         style={styles.fill}
       />
     </Tappable>

@@ -6,6 +6,7 @@ import { FieldFrame } from '@/ui/form/field';
 import { Photo } from '@/ui/photo';
 import { Sheet } from '@/ui/sheet';
 import { radius } from '@/ui/theme';
+import { photoLabel } from './photo-pages';
 
 const MOVE = 'Move it to';
 
@@ -33,7 +34,7 @@ export function PhotoSheet({
 
   return (
     <Sheet
-      title={`Photo ${place + 1} of ${photoIds.length}`}
+      title={photoLabel(place, photoIds)}
       onClose={onClose}
       footer={
         <Button

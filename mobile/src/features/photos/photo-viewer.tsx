@@ -1,28 +1,25 @@
+import { Stack, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
+import { LiveText } from '@/ui/live-text';
 import { Photo } from '@/ui/photo';
 import { GUTTER, ScreenFrame } from '@/ui/screen';
 import { Tappable } from '@/ui/tappable';
-import { Text } from '@/ui/text';
-import { radius, space, useColors } from '@/ui/theme';
-import { PhotoPager } from './photo-pager';
+import { IsDarkContext, radius, space, useColors } from '@/ui/theme';
+import { usePager, type PagerProps } from './photo-pages';
+import { ZoomPager } from './zoom-pager';
 
 const THUMBNAIL_WIDTH = space(18);
 
-interface ControlsProps {
-  photoIds: string[];
-  current: number;
-  turnTo: (index: number) => void;
-}
-
-function Controls({ photoIds, current, turnTo }: ControlsProps): ReactElement {
+function Controls({ photoIds, current, onTurn }: PagerProps): ReactElement {
   const { action } = useColors();
   const count = photoIds.length;
-  const turn = (steps: number): void => turnTo((current + steps + count) % count);
+  const turn = (steps: number): void => onTurn((current + steps + count) % count);
   const rail = useRef<ScrollView>(null);
   useEffect(() => {
     rail.current?.scrollTo({ x: Math.max(0, current - 2) * THUMBNAIL_WIDTH });
@@ -31,11 +28,9 @@ function Controls({ photoIds, current, turnTo }: ControlsProps): ReactElement {
   return (
     <>
       <Row justify="center" style={styles.arrows}>
-        <IconButton label="Previous photo" icon={ChevronLeft} onPress={() => turn(-1)} />
-        <Text size="small" bold aria-live="polite">
-          {current + 1} of {count}
-        </Text>
-        <IconButton label="Next photo" icon={ChevronRight} onPress={() => turn(1)} />
+        <IconButton repeats label="Previous photo" icon={ChevronLeft} onPress={() => turn(-1)} />
+        <LiveText size="small" bold>{`${current + 1} of ${count}`}</LiveText>
+        <IconButton repeats label="Next photo" icon={ChevronRight} onPress={() => turn(1)} />
       </Row>
       <ScrollView
         ref={rail}
@@ -47,7 +42,7 @@ function Controls({ photoIds, current, turnTo }: ControlsProps): ReactElement {
           <Tappable
             key={photoId}
             aria-label={`Show photo ${index + 1}`}
-            onPress={() => turnTo(index)}
+            onPress={() => onTurn(index)}
             style={[styles.ring, index === current && { borderColor: action }]}
           >
             <Photo photoId={photoId} style={styles.thumbnail} />
@@ -64,20 +59,21 @@ interface PhotoViewerProps {
   start: number;
 }
 
-/** A screen that shows each photo whole. */
+/** A screen, not a modal, so the panic control stays in reach and a safety alert opens over it. */
 export function PhotoViewer({ title, photoIds, start }: PhotoViewerProps): ReactElement {
+  const pager = usePager(photoIds, start);
   return (
-    <ScreenFrame wide title={title}>
-      <PhotoPager
-        photoIds={photoIds}
-        start={start}
-        renderPhoto={(photo) => <Photo {...photo} size="large" fit="contain" style={{ flex: 1 }} />}
-      >
-        {(current, turnTo) =>
-          photoIds.length > 1 && <Controls photoIds={photoIds} current={current} turnTo={turnTo} />
-        }
-      </PhotoPager>
-    </ScreenFrame>
+    <IsDarkContext value>
+      {useIsFocused() && <StatusBar style="light" />}
+      {/* A swipe across a photo turns it, so only one from the edge goes back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <ScreenFrame wide title={title} clearOf={['bottom']}>
+        <View style={{ flex: 1 }}>
+          <ZoomPager {...pager} />
+        </View>
+        {photoIds.length > 1 && <Controls {...pager} />}
+      </ScreenFrame>
+    </IsDarkContext>
   );
 }
 

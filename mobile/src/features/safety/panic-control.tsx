@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { useObserved } from '@/api/session';
 import { Column } from '@/ui/layout';
 import { contentWidth, GUTTER } from '@/ui/screen';
+import { useTopSheetId } from '@/ui/sheets/sheet-layer';
 import { space, useColors } from '@/ui/theme';
 import { AlertPanel } from './alert-panel';
 import { HoldButton } from './hold-button';
@@ -10,15 +11,17 @@ import { useSafety, useWatch } from './use-safety';
 import { WatchStatus } from './watch-status';
 
 /**
- * Drawn under the navigator, the kiosk, the crash screen and each sheet. So it opens no route and
- * no modal: what follows firing unfolds in place, and iOS keeps its one modal for the composer.
+ * It stands under the navigator, the kiosk, the crash screen and each sheet. So it opens no route
+ * and no sheet: what follows firing unfolds in place.
  */
 export function PanicControl(): ReactElement | null {
   const { panic } = useSafety();
   const firing = useObserved(panic.firing);
   // A sheet opened during an alert starts with the panel folded, or it would have no room.
-  const [earlier] = useState(firing);
-  const isPanelOpen = firing !== null && firing.isPanelOpen && firing !== earlier;
+  const sheetId = useTopSheetId();
+  const [earlier, setEarlier] = useState({ sheetId, firing });
+  if (earlier.sheetId !== sheetId) setEarlier({ sheetId, firing: sheetId ? firing : null });
+  const isPanelOpen = firing !== null && firing.isPanelOpen && firing !== earlier.firing;
   const watch = useWatch();
   const { ground, line, surface, danger } = useColors();
   if (!watch) return null;

@@ -89,7 +89,7 @@ function RequestForm({
             label="Note to the agent (optional)"
           />
         </Pane>
-      </Panes>{' '}
+      </Panes>
     </FormScreen>
   );
 }

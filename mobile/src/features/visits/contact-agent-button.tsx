@@ -23,7 +23,6 @@ export function ContactAgentButton({
   const { name, brokerage, phone, email } = agent;
   if (!phone && !email) return null;
 
-  // On iOS the composer stands on this sheet, and would close with it.
   const reach = (opening: Promise<string>): Promise<void> =>
     leaveFor(opening.finally(() => setOpen(false)));
 

@@ -12,7 +12,8 @@ import { CONTENT_WIDTH, MARGIN, renderPdf, type Box, type Pdf } from '../../pdf/
 import type { FoundAgent } from '../agents/find-agent';
 
 const PHOTO: Box = { x: MARGIN, y: MARGIN, width: CONTENT_WIDTH, height: 216 };
-const QR_CODE: Box = { x: MARGIN, y: 392, width: 228, height: 228 };
+/** Its quiet zone of 4 modules needs 25 blank points on each side. */
+const QR_CODE: Box = { x: MARGIN, y: 394, width: 226, height: 226 };
 const PORTRAIT: Box = { x: MARGIN, y: 662, width: 44, height: 44 };
 
 interface Sign {

@@ -1,5 +1,5 @@
 import { formatPhone } from '@open-house/contract/core/phone';
-import { light } from '@open-house/contract/core/theme';
+import { light, QR_QUIET_ZONE } from '@open-house/contract/core/theme';
 import { initialsOf } from '@open-house/contract/core/words';
 import QRCode from 'qrcode';
 import { typeset, type Face } from '../../pdf/fonts';
@@ -44,7 +44,7 @@ export async function drawCard(card: Ecard, portrait?: Uint8Array): Promise<stri
   const qrCode = await QRCode.toString(card.url, {
     type: 'svg',
     width: QR_SIZE,
-    margin: 2,
+    margin: QR_QUIET_ZONE,
     color: { dark: light.text, light: light.ground },
   });
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">

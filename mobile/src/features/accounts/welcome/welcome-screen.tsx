@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { withNext } from '@/shell/landing';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
+import { SafeArea } from '@/ui/safe-area';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
 import { useSendsCodes } from '../codes/use-sends-codes';
@@ -17,34 +18,36 @@ export function WelcomeScreen(): ReactElement {
   useSendsCodes('sms');
   return (
     <StreetFrame>
-      <ScrollView role="main" contentContainerStyle={{ flexGrow: 1 }}>
-        {!isWide && <Street style={styles.picture} />}
-        <Column gap={6} style={styles.words}>
-          <Column gap={2}>
-            <Text size="display" heading={1}>
-              Come on in.
-            </Text>
-            <Text color="muted">
-              Tour homes without giving your name. Keep sellers and agents in step, from the first
-              visit to the closing.
-            </Text>
+      <SafeArea style={{ flexGrow: 1, flexShrink: 1 }}>
+        <ScrollView role="main" contentContainerStyle={{ flexGrow: 1 }}>
+          {!isWide && <Street style={styles.picture} />}
+          <Column gap={6} style={styles.words}>
+            <Column gap={2}>
+              <Text size="display" heading={1}>
+                Come on in.
+              </Text>
+              <Text color="muted">
+                Tour homes without giving your name. Keep sellers and agents in step, from the first
+                visit to the closing.
+              </Text>
+            </Column>
+            <Column gap={2}>
+              <Button
+                label="Create account"
+                onPress={() => router.push(withNext('/sign-up', next))}
+              />
+              <Button
+                kind="secondary"
+                label="Sign in"
+                onPress={() => router.push(withNext('/sign-in', next))}
+              />
+              <Text size="small" color="muted" center style={{ marginTop: space(1) }}>
+                Free for buyers and sellers
+              </Text>
+            </Column>
           </Column>
-          <Column gap={2}>
-            <Button
-              label="Create account"
-              onPress={() => router.push(withNext('/sign-up', next))}
-            />
-            <Button
-              kind="secondary"
-              label="Sign in"
-              onPress={() => router.push(withNext('/sign-in', next))}
-            />
-            <Text size="small" color="muted" center style={{ marginTop: space(1) }}>
-              Free for buyers and sellers
-            </Text>
-          </Column>
-        </Column>
-      </ScrollView>
+        </ScrollView>
+      </SafeArea>
     </StreetFrame>
   );
 }
