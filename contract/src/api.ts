@@ -14,10 +14,12 @@ import { feedbackApi } from './feedback/endpoints';
 import { historyApi } from './history/endpoints';
 import { hostingApi } from './hosting/endpoints';
 import { householdsApi } from './households/endpoints';
+import { leadsApi } from './leads/endpoints';
 import { listingDetailsApi } from './listing-details/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
 import { listingsApi } from './listings/endpoints';
 import { monitoringApi } from './monitoring/endpoints';
+import { monthsApi } from './months/endpoints';
 import { notificationsApi } from './notifications/endpoints';
 import { offerAlertsApi } from './offer-alerts/endpoints';
 import { photosApi } from './photos/endpoints';
@@ -29,6 +31,8 @@ import { safetyApi } from './safety/endpoints';
 import { savedSearchesApi } from './saved-searches/endpoints';
 import { searchApi } from './search/endpoints';
 import { showingsApi } from './showings/endpoints';
+import { teamsApi } from './teams/endpoints';
+import { teamworkApi } from './teamwork/endpoints';
 import { textingApi } from './texting/endpoints';
 import { visitsApi } from './visits/endpoints';
 
@@ -50,10 +54,12 @@ export const api = {
   history: historyApi,
   hosting: hostingApi,
   households: householdsApi,
+  leads: leadsApi,
   listingDetails: listingDetailsApi,
   listingImports: listingImportsApi,
   listings: listingsApi,
   monitoring: monitoringApi,
+  months: monthsApi,
   notifications: notificationsApi,
   offerAlerts: offerAlertsApi,
   photos: photosApi,
@@ -65,6 +71,8 @@ export const api = {
   savedSearches: savedSearchesApi,
   search: searchApi,
   showings: showingsApi,
+  teams: teamsApi,
+  teamwork: teamworkApi,
   texting: textingApi,
   visits: visitsApi,
 };

@@ -6,6 +6,7 @@ import { HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { feedbackApi } from '@open-house/contract/feedback/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { register } from '../../dev/people';
 import { grantAdmin } from '../src/features/accounts/grant-admin';
@@ -83,6 +84,27 @@ export function castOf(server, addAccount = ({ url }, account) => register(url, 
       const { code } = await agent.call(listingsApi.inviteSeller, { listingId: listing.id });
       await seller.call(listingsApi.acceptInvite, { code });
       return seller;
+    },
+
+    async joinTeam(lead, teamId, person, seat = 'agent') {
+      const { code } = await lead.call(teamsApi.invite, { teamId, seat });
+      await person.call(teamsApi.join, { code });
+      return person;
+    },
+
+    /** Its lead, two agents in the order in which they joined, and an assistant with no license. */
+    async team() {
+      const [teamLead, agent, teamAgent, assistant] = await Promise.all([
+        cast.agent({ displayName: 'Lee Leader' }),
+        cast.agent(),
+        cast.agent({ displayName: 'Tam Teammate' }),
+        signUp('agent', 'Ash Assistant'),
+      ]);
+      const { id: teamId } = await teamLead.call(teamsApi.start, { name: 'Harbor Team' });
+      await cast.joinTeam(teamLead, teamId, agent);
+      await cast.joinTeam(teamLead, teamId, teamAgent);
+      await cast.joinTeam(teamLead, teamId, assistant, 'assistant');
+      return { teamId, teamLead, agent, teamAgent, assistant };
     },
 
     listing: (agent, facts = {}) => agent.call(listingsApi.create, { ...HOME, ...facts }),

@@ -3,6 +3,7 @@ import { agentProfile } from '../agents/agent-profile';
 import { buyerProfile } from '../buyers/buyer-profile';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
+import { ownTeam } from '../teams/team';
 
 export const ROLES = { buyer: 'Buyer', seller: 'Seller', agent: 'Agent' };
 export type Role = keyof typeof ROLES;
@@ -21,6 +22,7 @@ export const user = object({
   createdAt: reply.text,
   agentProfile: agentProfile.nullable(),
   buyerProfile: buyerProfile.nullable(),
+  team: ownTeam.nullable(),
 });
 export type User = InferType<typeof user>;
 

@@ -6,7 +6,13 @@ import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 
 /** An account as an admin sees it: without the buyer's profile, whose code must not meet a name. */
-const listedUser = user.omit(['emailToProve', 'hasPausedLinks', 'agentProfile', 'buyerProfile']);
+const listedUser = user.omit([
+  'emailToProve',
+  'hasPausedLinks',
+  'agentProfile',
+  'buyerProfile',
+  'team',
+]);
 export type ListedUser = InferType<typeof listedUser>;
 
 export const adminApi = defineEndpoints({

@@ -60,7 +60,8 @@ export const CLOSING_STATUSES = {
 };
 export type ClosingStatus = keyof typeof CLOSING_STATUSES;
 
-const CLOSING_ROLES = ['agent', 'seller', 'buyer', 'buyer_agent'] as const;
+/** `team` keeps the steps, and leaves the sale itself to its agents. */
+const CLOSING_ROLES = ['agent', 'team', 'seller', 'buyer', 'buyer_agent'] as const;
 export type ClosingRole = (typeof CLOSING_ROLES)[number];
 
 /** It never names the buyer's agent, whose name also stands beside their clients' anonymous visits. */

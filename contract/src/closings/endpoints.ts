@@ -12,6 +12,7 @@ const changing = {
   access: 'closingAgent',
   topics: ['closings', 'compliance', 'listings'],
 } as const;
+const keeping = { ...changing, access: 'closingPreparer' } as const;
 const created = object({ id: reply.text });
 
 export const closingsApi = defineEndpoints({
@@ -27,7 +28,7 @@ export const closingsApi = defineEndpoints({
     ...reading,
     path: '/listings/:listingId/closing',
     summary: "A listing's latest sale, if it has had one",
-    access: 'listingSide',
+    access: 'listingCoordinator',
     output: object({ listing: listingBrief, closing: closing.nullable() }),
   },
   get: {
@@ -41,7 +42,7 @@ export const closingsApi = defineEndpoints({
     ...reading,
     path: '/me/closings',
     summary: 'The sales that you have a part in, the next to close first and ended ones last',
-    access: 'consumerOrVerifiedAgent',
+    access: 'consumerAgentOrAssistant',
     input: pageInput,
     output: reply.page(closing),
   },
@@ -49,7 +50,7 @@ export const closingsApi = defineEndpoints({
     ...reading,
     path: '/me/due-steps',
     summary: "What is overdue, or due within a week, on your listings and your clients' purchases",
-    access: 'verifiedAgent',
+    access: 'agentOrAssistant',
     input: pageInput,
     output: reply.page(dueStep),
   },
@@ -70,14 +71,14 @@ export const closingsApi = defineEndpoints({
     output: created,
   },
   move: {
-    ...changing,
+    ...keeping,
     method: 'PUT',
     path: '/closings/:closingId/dates',
     summary: 'Move the closing date, and the steps that depend on it',
     input: closingDates,
   },
   saveMortgage: {
-    ...changing,
+    ...keeping,
     method: 'PUT',
     path: '/closings/:closingId/mortgage',
     summary: "Record what has happened to the buyer's loan",
@@ -97,28 +98,28 @@ export const closingsApi = defineEndpoints({
     input: object({ relist: yesNo.required(CHOOSE_ONE) }),
   },
   addStep: {
-    ...changing,
+    ...keeping,
     method: 'POST',
     path: '/closings/:closingId/milestones',
     summary: 'Add a step',
     input: stepInput.shape({ id: newId }),
   },
   editStep: {
-    ...changing,
+    ...keeping,
     method: 'PUT',
     path: '/closings/:closingId/milestones/:milestoneId',
     summary: 'Rename any step, or change the date of one that the agent sets',
     input: stepInput.shape({ due: day }),
   },
   tickStep: {
-    ...changing,
+    ...keeping,
     method: 'PUT',
     path: '/closings/:closingId/milestones/:milestoneId/done',
     summary: 'Tick or untick a step',
     input: object({ done: yesNo.required(CHOOSE_ONE) }),
   },
   removeStep: {
-    ...changing,
+    ...keeping,
     method: 'DELETE',
     path: '/closings/:closingId/milestones/:milestoneId',
     summary: 'Remove a step',

@@ -20,6 +20,7 @@ export type Topic =
   | 'requests'
   | 'safety'
   | 'saved-searches'
+  | 'teams'
   | 'texting'
   | 'visits';
 

@@ -7,6 +7,11 @@ import type { Span } from './span';
 /** Those who RSVP'd are reminded this long before the start. */
 export const REMINDER_LEAD = 2 * HOUR;
 
+export const NOT_A_POSSIBLE_HOST = refusal(
+  422,
+  'not_a_possible_host',
+  'Choose a verified agent of this listing or its team.',
+);
 export const ALREADY_OVER = refusal(422, 'already_over', 'That time has already passed.');
 export const EVENT_ENDED = refusal(409, 'event_ended', 'This event has ended.');
 export const EVENT_CANCELLED = refusal(409, 'event_cancelled', 'This event was cancelled.');

@@ -48,10 +48,13 @@ export const event = object({
   rsvpCount: reply.number,
   /** The reader has RSVP'd. Nobody learns this of anyone else. */
   hasRsvp: reply.flag,
-  /** The reader is the listing's agent, an agent whom it was handed to, the seller, or none. */
-  viewerPart: reply.oneOf(['agent', 'host', 'seller', 'guest']),
-  /** The request behind a showing, for the buyer who made it and the listing's agent. */
+  /** The reader is the listing's agent, an agent whom it was handed to, the seller, its team, or none. */
+  viewerPart: reply.oneOf(['agent', 'host', 'seller', 'team', 'guest']),
+  /** The reader may move it, cancel it and pick its host. */
+  mayChange: reply.flag,
+  /** The request behind a showing, for the buyer who made it and those who answer it. */
   requestId: reply.textOrNull,
+  hostId: reply.textOrNull,
   hostName: reply.textOrNull,
   listing: listingBrief,
   // The three ways in at the door. Only the host's reply has them.

@@ -16,6 +16,8 @@ export const listingDetail = listing.shape({
   }).nullable(),
   /** Null for someone who takes no part in it. */
   yourPart: reply.oneOf(valuesOf(PARTS)).nullable(),
+  /** Its lead agent shares it with their team. False for someone who takes no part. */
+  isTeams: reply.flag,
   /** The first seller's. Null for someone who takes no part. */
   sellerName: reply.textOrNull,
   /** When the seller's unused invitation runs out. Null for everyone but the listing's agent. */

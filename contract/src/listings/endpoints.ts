@@ -1,7 +1,7 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
-import { choice, newId, text } from '../core/fields';
+import { choice, id, newId, text } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { invitationInput, newInvitation } from '../invitations/invitation';
@@ -28,6 +28,11 @@ export const ALREADY_PUBLISHED = refusal(
   'already_published',
   "A published home can't go back to draft. Withdraw it instead.",
 );
+export const DRAFTS_ONLY = refusal(
+  403,
+  'drafts_only',
+  "Save it as a draft. Only the listing's own agent can publish it.",
+);
 export const NOT_DELETABLE = refusal(
   409,
   'not_deletable',
@@ -38,9 +43,13 @@ export const listingsApi = defineEndpoints({
   create: {
     method: 'POST',
     path: '/listings',
-    summary: 'List a home',
-    access: 'verifiedAgent',
-    input: listingInput.shape({ id: newId }),
+    summary: 'List a home, or prepare a draft for an agent of your team',
+    access: 'agentOrAssistant',
+    input: listingInput.shape({
+      id: newId,
+      /** Left out, it is the caller's, or for an assistant the team lead's. */
+      agentId: id,
+    }),
     output: listing,
     topics: ['listings'],
   },
@@ -48,7 +57,7 @@ export const listingsApi = defineEndpoints({
     method: 'PATCH',
     path: '/listings/:listingId',
     summary: 'Change a listing or its status. A field left out stays; null clears it.',
-    access: 'listingAgent',
+    access: 'listingEditor',
     input: listingInput.partial(),
     output: listing,
     topics: ['listings', 'events', 'requests', 'compliance'],
@@ -57,18 +66,20 @@ export const listingsApi = defineEndpoints({
     method: 'DELETE',
     path: '/listings/:listingId',
     summary: 'Delete a draft that nothing has happened to',
-    access: 'listingAgent',
+    access: 'listingEditor',
     topics: ['listings'],
   },
   mine: {
     method: 'GET',
     path: '/me/listings',
-    summary: "An agent's or a seller's own listings, newest first",
-    access: 'consumerOrVerifiedAgent',
+    summary: "The listings that you take part in, your team's too, newest first",
+    access: 'consumerAgentOrAssistant',
     input: pageInput.shape({
       status: choice(valuesOf(LISTING_STATUSES)),
       /** Part of the address, city, ZIP or MLS number. */
       matching: text(200),
+      /** Only those on which you have this right. */
+      may: choice(['prepare', 'host', 'manage']),
     }),
     output: reply.page(listingCard),
     topics: ['listings', 'events'],

@@ -86,6 +86,7 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   agent_link_changed: 'account',
   household_changed: 'account',
   seller_linked: 'account',
+  team_changed: 'account',
   verification_requested: 'account',
   verification_answered: 'account',
 };

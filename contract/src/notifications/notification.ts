@@ -23,6 +23,7 @@ const NOTIFICATION_TYPES = [
   'agent_link_changed',
   'household_changed',
   'seller_linked',
+  'team_changed',
   'verification_requested',
   'verification_answered',
   'lead_received',

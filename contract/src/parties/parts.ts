@@ -16,6 +16,10 @@ const RIGHTS = {
   view: ['lead', 'co_agent', 'seller', 'team_lead', 'team_agent', 'assistant'],
   /** Work on drafts, the calendar, showing requests and a closing's steps. */
   prepare: ['lead', 'co_agent', 'team_lead', 'assistant'],
+  /** Block times, and read its closing. */
+  coordinate: ['lead', 'co_agent', 'seller', 'team_lead', 'assistant'],
+  /** Be picked to host, keep the leads from that, and text them. */
+  host: ['lead', 'co_agent', 'team_lead', 'team_agent'],
   /** See its visitors, feedback, reports and offers. */
   follow: ['lead', 'co_agent', 'seller'],
   /** Publish, and send anything to visitors. */

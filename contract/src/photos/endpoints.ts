@@ -26,7 +26,7 @@ export const photosApi = defineEndpoints({
     method: 'POST',
     path: '/photos',
     summary: 'Store a photo, upright and without its location. Use it within two days.',
-    access: 'verifiedAgent',
+    access: 'agentOrAssistant',
     upload: { maxMegabytes: MAX_PHOTO_MEGABYTES },
     output: object({ id: reply.text }),
   },

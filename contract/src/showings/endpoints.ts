@@ -46,7 +46,7 @@ export const showingsApi = defineEndpoints({
     method: 'GET',
     path: '/me/inbox/showing-requests',
     summary: 'The requests that wait for you, oldest first, or the answered ones, newest first',
-    access: 'verifiedAgent',
+    access: 'agentOrAssistant',
     input: pageInput.shape({ box: choice(['waiting', 'answered']) }),
     output: reply.page(showingRequest),
     topics: ['requests', 'events'],

@@ -6,6 +6,7 @@ import { valuesOf } from '../core/words';
 export const TEXT_BLOCKS = {
   anonymous: 'Signed in anonymously',
   represented: 'Has an agent, so contact goes through them',
+  others_lead: "Another agent's lead",
   no_phone: 'No phone number',
   no_consent: "Hasn't agreed to texts",
   declined: "Didn't agree to texts at sign-in",

@@ -8,7 +8,7 @@ const EARTH_RADIUS_METERS = 6_371_000;
 const LONGEST_WAIT_IN_OUTBOX = 90 * DAY;
 
 export const TEXT_CONSENT_WORDING =
-  'I agree to get texts from the hosting and listing agents about this home and similar ones. Consent is not a condition of any purchase. Reply STOP to opt out.';
+  'I agree to get texts from the hosting and listing agents and their teams about this home and similar ones. Consent is not a condition of any purchase. Reply STOP to opt out.';
 
 export const ALREADY_CHECKED_IN = refusal(409, 'already_checked_in', 'Already checked in');
 export const VISIT_ID_TAKEN = refusal(

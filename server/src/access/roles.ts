@@ -46,3 +46,12 @@ export function verifiedAgent(request: AccessRequest): SignedIn {
 export function consumerOrVerifiedAgent(request: AccessRequest): SignedIn {
   return request.caller?.role === 'agent' ? verifiedAgent(request) : consumer(request);
 }
+
+/** A verified agent, or a team's assistant, who needs no license. */
+export function agentOrAssistant(request: AccessRequest): SignedIn {
+  return request.caller?.seat === 'assistant' ? signedIn(request) : verifiedAgent(request);
+}
+
+export function consumerAgentOrAssistant(request: AccessRequest): SignedIn {
+  return request.caller?.role === 'agent' ? agentOrAssistant(request) : consumer(request);
+}

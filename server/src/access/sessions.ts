@@ -2,6 +2,7 @@ import type { Role, User } from '@open-house/contract/accounts/user';
 import type { AgentStatus } from '@open-house/contract/agents/agent-profile';
 import type { Credentials } from '@open-house/contract/core/client';
 import { DAY, later } from '@open-house/contract/core/time';
+import type { Seat } from '@open-house/contract/teams/team';
 import { lookUp } from '../db/look-up';
 import type { Context } from '../services';
 import { sessionIdIn, signToken } from './tokens';
@@ -15,6 +16,8 @@ export interface Caller {
   displayName: string;
   isAdmin: boolean;
   agentStatus: AgentStatus | null;
+  teamId: string | null;
+  seat: Seat | null;
 }
 
 export async function issueToken({ db, now, secret }: Context, user: User): Promise<string> {
@@ -38,6 +41,9 @@ const findSession = lookUp((wanted, db) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('agentProfiles', 'agentProfiles.userId', 'users.id')
+    .leftJoin('teamMembers', (member) =>
+      member.onRef('teamMembers.userId', '=', 'users.id').on('leftAt', 'is', null),
+    )
     .select([
       'sessions.id',
       'sessions.userId',
@@ -46,6 +52,8 @@ const findSession = lookUp((wanted, db) =>
       'displayName',
       'isAdmin',
       'status as agentStatus',
+      'teamId',
+      'seat',
     ])
     .where('sessions.id', '=', wanted),
 );
@@ -58,8 +66,8 @@ export async function findCaller(
   const sessionId = token && sessionIdIn(context.secret, token);
   const session = sessionId && (await findSession(context, sessionId));
   if (!session || session.expiresAt <= context.now) return null;
-  const { userId: id, role, displayName, isAdmin, agentStatus } = session;
+  const { userId: id, role, displayName, isAdmin, agentStatus, teamId, seat } = session;
   return (accountId ?? id) === id
-    ? { id, sessionId: session.id, role, displayName, isAdmin, agentStatus }
+    ? { id, sessionId: session.id, role, displayName, isAdmin, agentStatus, teamId, seat }
     : null;
 }

@@ -7,6 +7,7 @@ import { buyers } from './buyers/handlers';
 import { clients } from './clients/handlers';
 import { closings } from './closings/handlers';
 import { compliance } from './compliance/handlers';
+import { consents } from './consents/handlers';
 import { contacts } from './contacts/handlers';
 import { door } from './door/handlers';
 import { ecards } from './ecards/handlers';
@@ -17,10 +18,12 @@ import { history } from './history/handlers';
 import { hosting } from './hosting/handlers';
 import { households } from './households/handlers';
 import { invitations } from './invitations/handlers';
+import { leads } from './leads/handlers';
 import { listingDetails } from './listing-details/handlers';
 import { listingImports } from './listing-imports/handlers';
 import { listings } from './listings/handlers';
 import { monitoring } from './monitoring/handlers';
+import { months } from './months/handlers';
 import { notifications } from './notifications/handlers';
 import { offerAlerts } from './offer-alerts/handlers';
 import { parties } from './parties/handlers';
@@ -33,6 +36,8 @@ import { safety } from './safety/handlers';
 import { savedSearches } from './saved-searches/handlers';
 import { search } from './search/handlers';
 import { showings } from './showings/handlers';
+import { teams } from './teams/handlers';
+import { teamwork } from './teamwork/handlers';
 import { texting } from './texting/handlers';
 import { visits } from './visits/handlers';
 
@@ -47,6 +52,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   clients,
   closings,
   compliance,
+  consents,
   contacts,
   door,
   ecards,
@@ -57,10 +63,12 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   hosting,
   households,
   invitations,
+  leads,
   listingDetails,
   listingImports,
   listings,
   monitoring,
+  months,
   notifications,
   offerAlerts,
   parties,
@@ -73,6 +81,8 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   savedSearches,
   search,
   showings,
+  teams,
+  teamwork,
   texting,
   visits,
 };

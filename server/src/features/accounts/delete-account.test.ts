@@ -114,6 +114,6 @@ test("an event that was handed to the agent goes back to the listing's agent, an
     hostName: 'Alex Agent',
   });
   expect(await noticesOf(server, agent, 'event_handed_over')).toMatchObject([
-    { title: 'You are the host again' },
+    { title: 'You are the host now' },
   ]);
 });

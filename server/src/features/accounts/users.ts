@@ -29,6 +29,16 @@ export function findByEmail({ db }: Context, email: string): Promise<Account | u
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+async function findOwnTeam({ db }: Context, userId: string): Promise<User['team']> {
+  const team = await db
+    .selectFrom('teamMembers')
+    .innerJoin('teams', 'teams.id', 'teamMembers.teamId')
+    .select(['teams.id', 'name', 'seat'])
+    .where((eb) => eb.and({ userId, leftAt: null }))
+    .executeTakeFirst();
+  return team ?? null;
+}
+
 export async function readUser(context: Context, userId: string): Promise<User> {
   const account = await context.db
     .selectFrom('users')
@@ -49,6 +59,7 @@ export async function readUser(context: Context, userId: string): Promise<User> 
   return {
     ...account,
     agentProfile: isAgent ? ((await findAgentProfile(context, userId)) ?? null) : null,
+    team: isAgent ? await findOwnTeam(context, userId) : null,
     buyerProfile: isAgent ? null : await findBuyerProfile(context, userId),
   };
 }

@@ -15,9 +15,11 @@ import { dotted } from '@open-house/contract/core/words';
 import { adminIds, announceToAdmins } from '../../access/admins';
 import { claimUniqueCode } from '../../access/codes';
 import { lockUser } from '../../access/users';
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { notify } from '../notifications/notify';
+import { agentRejected } from './domain-events';
 import { clientIdsOf, findAgentProfile } from './profiles';
 import { readAgentRegions } from './regions';
 
@@ -80,9 +82,9 @@ export async function answerApplication(
   agentId: string,
   { status, reason = null, appliedAt }: Input<typeof agentsApi.setStatus>,
 ): Promise<void> {
-  const { role } = await lockUser(context, agentId);
+  const agent = await lockUser(context, agentId);
   const profile = await findAgentProfile(context, agentId);
-  if (!profile || role !== 'agent') refuse(NOT_FOUND);
+  if (!profile || agent.role !== 'agent') refuse(NOT_FOUND);
   if (appliedAt && appliedAt !== profile.appliedAt) refuse(APPLICATION_CHANGED);
   const rejectionReason = status === 'rejected' ? reason : null;
   if (profile.status === status && profile.rejectionReason === rejectionReason) return;
@@ -92,6 +94,7 @@ export async function answerApplication(
     .set({ status, rejectionReason })
     .where('userId', '=', agentId)
     .execute();
+  if (status === 'rejected') await emit(context, agentRejected, { agent });
   await notify(context, [agentId], {
     type: 'verification_answered',
     title: ANSWERS[status].title,

@@ -1,3 +1,4 @@
+import type { Right } from '@open-house/contract/parties/parts';
 import { signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import { buyingSideOf } from '../parties/closing-parties';
@@ -8,13 +9,17 @@ export interface ClosingGrant extends SignedIn {
   closing: GuardedClosing;
 }
 
-/** The listing's agents, who alone change a closing. */
-export async function closingAgent(request: AccessRequest): Promise<ClosingGrant> {
-  const { caller } = signedIn(request);
-  const closing = await loadClosing(request, param(request, 'closingId'));
-  requireRight(request, closing, 'manage');
-  return { caller, closing };
+function closingRight(right: Right): (request: AccessRequest) => Promise<ClosingGrant> {
+  return async (request) => {
+    const { caller } = signedIn(request);
+    const closing = await loadClosing(request, param(request, 'closingId'));
+    requireRight(request, closing, right);
+    return { caller, closing };
+  };
 }
+
+export const closingAgent = closingRight('manage');
+export const closingPreparer = closingRight('prepare');
 
 /** The sellers, the buyers, and those who work for either now. */
 export async function closingParty(request: AccessRequest): Promise<ClosingGrant> {

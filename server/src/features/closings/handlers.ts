@@ -1,12 +1,12 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { disclosureDeadlines } from '@open-house/contract/closings/mortgage-clock';
-import { anyone, consumer, consumerOrVerifiedAgent, verifiedAgent } from '../../access/roles';
+import { anyone, consumer, consumerAgentOrAssistant, agentOrAssistant } from '../../access/roles';
 import { calendarFile } from '../../calendar/calendar-file';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
-import { listingAgent, listingSide } from '../listings/access';
+import { listingAgent, listingCoordinator } from '../listings/access';
 import { listingsChanged } from '../listings/domain-events';
-import { closingAgent, closingParty } from './access';
+import { closingAgent, closingParty, closingPreparer } from './access';
 import { inviteBuyer, joinClosing, removeBuyer } from './buyer-invites';
 import { announceClosingsOf, changeClosing } from './guarded-closing';
 import { acceptOffer, fallThrough, finishClosing, moveClosing } from './lifecycle';
@@ -20,12 +20,13 @@ export const closings = defineFeature(closingsApi, {
   access: {
     anyone,
     consumer,
-    verifiedAgent,
-    consumerOrVerifiedAgent,
+    agentOrAssistant,
+    consumerAgentOrAssistant,
     listingAgent,
-    listingSide,
+    listingCoordinator,
     closingAgent,
     closingParty,
+    closingPreparer,
   },
   handlers: {
     dates: ({ input }) => disclosureDeadlines(input.closing),

@@ -113,7 +113,7 @@ export async function finishClosing(context: Context & ClosingGrant): Promise<vo
   const { acceptedOn } = closing;
   const closingOn = laterOf(acceptedOn, earlierOf(closing.closingOn, todayAt(context, closing)));
   await setDates(context, closing, { acceptedOn, closingOn });
-  await updateClosing(context, closing, { status: 'closed' });
+  await updateClosing(context, closing, { status: 'closed', closedAt: context.now });
   await db
     .updateTable('milestones')
     .set({ done: true })

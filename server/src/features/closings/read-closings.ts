@@ -29,7 +29,8 @@ function selectClosings({ db, caller }: Context & SignedIn) {
   const role = sql<ClosingRole>`case
     when listings.id = ${listingsWhere(caller.id, 'sell')} then 'seller'
     when exists (select ${buyers} and user_id = ${caller.id}) then 'buyer'
-    when listings.id = ${listingsWhere(caller.id, 'prepare')} then 'agent'
+    when listings.id = ${listingsWhere(caller.id, 'manage')} then 'agent'
+    when listings.id = ${listingsWhere(caller.id, 'prepare')} then 'team'
     else 'buyer_agent' end`;
   return db
     .selectFrom('closings')

@@ -19,6 +19,7 @@ declare module '../../db/database' {
       mortgage: Mortgage;
       inviteHash: string | null;
       inviteExpiresAt: Instant | null;
+      closedAt: Instant | null;
       createdAt: Instant;
     };
     milestones: Omit<Milestone, 'id' | 'done'> & {

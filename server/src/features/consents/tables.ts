@@ -4,7 +4,12 @@ import type { Generated } from 'kysely';
 declare module '../../db/database' {
   interface Tables {
     textConsents: Consent & { id: Generated<string>; agentId: string; phone: string };
-    textOptOuts: { agentId: string; phoneHash: string; optedOutAt: Instant };
+    textOptOuts: {
+      agentId: string;
+      salt: Generated<string>;
+      phoneHash: string;
+      optedOutAt: Instant;
+    };
   }
 }
 

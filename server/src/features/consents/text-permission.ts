@@ -6,7 +6,7 @@ import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
 import { visitorNumbers, type VisitorNumber } from '../visits/attendees';
-import { hashPhone } from './consents';
+import { readOptOuts } from './opt-outs';
 import type { Consent } from './tables';
 
 /** All that one agent has heard from one number. */
@@ -47,8 +47,7 @@ export async function readTextPermissions(
   const { db, caller } = context;
   const phones = people.flatMap(({ phone }) => phone ?? []);
   const byPhone = new Map(phones.map((phone): [string, Answers] => [phone, { consents: [] }]));
-  const phoneByHash = new Map(phones.map((phone) => [hashPhone(caller.id, phone), phone]));
-  const answersOf = (phone = ''): Answers => byPhone.get(phone) ?? { consents: [] };
+  const answersOf = (phone: string): Answers => byPhone.get(phone) ?? { consents: [] };
 
   const [visits, consents, optOuts] = await Promise.all([
     selectVisitorNumbers(context)
@@ -61,12 +60,7 @@ export async function readTextPermissions(
       .where('agentId', '=', caller.id)
       .where('phone', '=', anyOf(phones))
       .execute(),
-    db
-      .selectFrom('textOptOuts')
-      .selectAll()
-      .where('agentId', '=', caller.id)
-      .where('phoneHash', '=', anyOf([...phoneByHash.keys()]))
-      .execute(),
+    readOptOuts(context, caller.id, phones),
   ]);
 
   for (const { phone, wording, givenAt, hasAgentNow } of visits) {
@@ -76,8 +70,7 @@ export async function readTextPermissions(
     else answers.leftBoxUnticked = true;
   }
   for (const consent of consents) answersOf(consent.phone).consents.push(consent);
-  for (const { phoneHash, optedOutAt } of optOuts)
-    answersOf(phoneByHash.get(phoneHash)).optedOutAt = optedOutAt;
+  for (const { phone, optedOutAt } of optOuts) answersOf(phone).optedOutAt = optedOutAt;
   return (phone) => (phone ? judge(answersOf(phone)) : NO_PHONE);
 }
 

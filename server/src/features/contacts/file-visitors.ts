@@ -3,10 +3,17 @@ import { anyOf } from '../../db/any-of';
 import { enqueueEach, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { visitorNumbers } from '../visits/attendees';
+import { visitorNumbers, type VisitorNumber } from '../visits/attendees';
 import { lockVisit } from '../visits/lock-visit';
 import type { VisitRow } from '../visits/tables';
-import { fileContacts } from './file-contacts';
+import { changeFolder, fileContacts } from './file-contacts';
+
+async function fileVisitor(context: Context, visit: VisitorNumber): Promise<void> {
+  const { id: visitId, name, phone, address, agentId } = visit;
+  if (!agentId || !visit.consentWording) return;
+  const visitor = { name, phone, email: null, tags: ['Visitor'], notes: `Visited ${address}` };
+  await fileContacts(context, { agentId, source: 'visit', visitId }, [visitor]);
+}
 
 /** A job, so that a sign-in never waits for the folder or fails with it. */
 export const visitorFiling: Job<{ visitId: string }> = {
@@ -19,11 +26,7 @@ export const visitorFiling: Job<{ visitId: string }> = {
         .selectAll()
         .where('id', '=', visitId)
         .executeTakeFirst();
-      if (!visit?.consentWording) return;
-      // Only for the listing's agent: a host who stands in gets the console and nothing else.
-      const { name, phone, address, agentId } = visit;
-      const visitor = { name, phone, email: null, tags: ['Visitor'], notes: `Visited ${address}` };
-      if (agentId) await fileContacts(context, { agentId, source: 'visit', visitId }, [visitor]);
+      if (visit) await fileVisitor(context, visit);
     }),
 };
 
@@ -37,14 +40,37 @@ export function fileConsenting(context: Context, visits: VisitRow[]): Promise<vo
   );
 }
 
-/** Before a visit is removed: its contacts stay only if another visit would have filed them too. */
-export async function refileFromOtherVisits({ db }: Context, visitId: string): Promise<void> {
+/** Before visits go: their contacts stay only if another visit would have filed them too. */
+export async function refileFromOtherVisits({ db }: Context, visitIds: string[]): Promise<void> {
   await sql`
     update contacts set visit_id = other.id from ${visitorNumbers} other
-    where contacts.visit_id = ${visitId} and other.id <> ${visitId}
+    where contacts.visit_id = ${anyOf(visitIds)} and other.id <> all(${visitIds})
       and other.phone = contacts.phone and other.consent_wording is not null
       and contacts.agent_id = other.agent_id
   `.execute(db);
+}
+
+/** What was filed from a lead goes with it, notes and all. A contact that the agent brought stays. */
+export function moveFiledVisitors(
+  request: Context,
+  { visitIds, fromId, toId }: { visitIds: string[]; fromId: string; toId: string },
+): Promise<void> {
+  return changeFolder(request, fromId, async (context) => {
+    const { db } = context;
+    await refileFromOtherVisits(context, visitIds);
+    const filed = await db
+      .deleteFrom('contacts')
+      .where('agentId', '=', fromId)
+      .where('visitId', '=', anyOf(visitIds))
+      .returning(['visitId', 'name', 'phone', 'email', 'tags', 'notes'])
+      .$narrowType<{ visitId: string }>()
+      .execute();
+    for (const { visitId, ...details } of filed)
+      await fileContacts(context, { agentId: toId, source: 'visit', visitId }, [details]);
+    const visits = db.selectFrom(visitorNumbers.as('visits')).selectAll();
+    for (const visit of await visits.where('id', '=', anyOf(visitIds)).execute())
+      await fileVisitor(context, visit);
+  });
 }
 
 /** For a deleted account, whose visits stay: all that was filed from them goes. */

@@ -15,11 +15,13 @@ import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
 import { readTextPermission } from '../consents/text-permission';
+import { leadsMoved } from '../leads/domain-events';
 import { visitRemoved, visitsRecorded, visitsUntied } from '../visits/domain-events';
 import { contactOwner } from './access';
 import { changeFolder } from './file-contacts';
 import {
   fileConsenting,
+  moveFiledVisitors,
   refileFromOtherVisits,
   unfileVisitors,
   visitorFiling,
@@ -109,7 +111,8 @@ export const contacts = defineFeature(contactsApi, {
   tasks: [contactImport, contactExport],
   subscriptions: [
     on(visitsRecorded, (context, { visits }) => fileConsenting(context, visits)),
-    on(visitRemoved, (context, { visitId }) => refileFromOtherVisits(context, visitId)),
+    on(visitRemoved, (context, { visitId }) => refileFromOtherVisits(context, [visitId])),
+    on(leadsMoved, moveFiledVisitors),
     on(visitsUntied, (context, { visitIds }) => unfileVisitors(context, visitIds)),
   ],
 });

@@ -3,7 +3,7 @@ import type { SignedIn } from '../../access/roles';
 import { readBytes, type StoredFile } from '../../files/store/stored-files';
 import { batchesOf } from '../../jobs/batches';
 import { atomically, type Context } from '../../services';
-import { adoptOptOuts } from '../consents/consents';
+import { adoptOptOuts } from '../consents/opt-outs';
 import type { Usable } from './entry';
 import { fileContacts, type Filing } from './file-contacts';
 import { readContactFile } from './read-file';

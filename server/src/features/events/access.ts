@@ -126,6 +126,7 @@ export function eventRight(
   };
 }
 
+export const eventPreparer = eventRight('prepare');
 export const eventAgent = eventRight('manage');
 export const eventHost = eventRight('manage', { orHost: true });
 export const eventSide = eventRight('follow', { orHost: true });

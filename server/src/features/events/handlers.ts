@@ -6,23 +6,25 @@ import { findCreated } from '../../db/find-created';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { agentRetired } from '../agents/domain-events';
-import { listingAgent, listingSide } from '../listings/access';
+import { listingPreparer, listingParty } from '../listings/access';
 import { listingsEnded } from '../listings/domain-events';
 import { partiesChanged } from '../parties/domain-events';
-import { eventAgent, eventHost, eventViewer } from './access';
+import { eventPreparer, eventHost, eventViewer } from './access';
 import { cancelComingFor, cancelEvents } from './cancel-events';
 import { changeEvent, endEvent, startEvent, updateEvent } from './change-event';
+import { changeHost } from './change-host';
 import { findClashes } from './clashes';
 import { createEvent } from './create-event';
 import { eventCalendar } from './event-calendar';
 import { reportChange } from './followers';
+import { possibleHosts, refuseUnlessPossibleHost } from './possible-hosts';
 import { isComing, pageOfEvents, readEvent } from './read-events';
 import { changeSchedule, overlapping } from './schedule';
-import { handBackEvents } from './set-host';
+import { dismissHosts, handBackEvents, setHost } from './set-host';
 import { eventTimer } from './timer';
 
 export const events = defineFeature(eventsApi, {
-  access: { agent, listingAgent, listingSide, eventViewer, eventHost, eventAgent },
+  access: { agent, listingPreparer, listingParty, eventViewer, eventHost, eventPreparer },
   handlers: {
     create: (request) =>
       changeSchedule(request, request.listing.id, async (context) => {
@@ -30,6 +32,10 @@ export const events = defineFeature(eventsApi, {
         const earlier = await findCreated(context, 'events', input.id, { listingId: listing.id });
         if (earlier) return readEvent(context, earlier.id, caller);
         const event = await createEvent(context, input, input.id);
+        if (input.hostId && input.hostId !== listing.agentId) {
+          await refuseUnlessPossibleHost(context, input.hostId);
+          await setHost(context, { id: event.id, listingId: listing.id }, input.hostId);
+        }
         await reportChange(context, [event], 'scheduled');
         return readEvent(context, event.id, caller);
       }),
@@ -62,6 +68,12 @@ export const events = defineFeature(eventsApi, {
 
     update: (request) =>
       changeEvent(request, (context, event) => updateEvent(context, event, request.input)),
+    possibleHosts: async (context) => ({ items: await possibleHosts(context), nextCursor: null }),
+    pickHost: (request) =>
+      changeEvent(request, async (context) => {
+        await refuseUnlessPossibleHost(context, request.input.hostId);
+        await changeHost({ ...request, db: context.db }, request.input.hostId);
+      }),
     start: (request) => changeEvent(request, startEvent),
     end: (request) => changeEvent(request, endEvent),
     cancel: (request) => changeEvent(request, (context, event) => cancelEvents(context, [event])),
@@ -70,6 +82,8 @@ export const events = defineFeature(eventsApi, {
   subscriptions: [
     on(listingsEnded, (context, { listingIds }) => cancelComingFor(context, listingIds)),
     on(agentRetired, (context, { agent }) => handBackEvents(context, [agent.id])),
-    on(partiesChanged, (context, { left, listingId }) => handBackEvents(context, left, listingId)),
+    on(partiesChanged, (context, { left, listingId }) =>
+      dismissHosts(context, left, { listingIds: [listingId] }),
+    ),
   ],
 });

@@ -25,7 +25,9 @@ function selectEvents({ db }: Context, viewer: Caller | null) {
   return db
     .selectFrom('events')
     .innerJoin('listings', 'listings.id', 'events.listingId')
-    .leftJoin('users as host', 'host.id', 'events.hostId')
+    .leftJoin('users as host', (host) =>
+      host.on(sql<boolean>`host.id = coalesce(events.host_id, events.former_host_id)`),
+    )
     .leftJoin('showingRequests as request', 'request.eventId', 'events.id')
     .selectAll('events')
     .select([
@@ -46,7 +48,8 @@ type SelectedEvent = InferResult<ReturnType<typeof selectEvents>>[number];
 function viewerPartOf(viewer: Caller | null, row: SelectedEvent): Event['viewerPart'] {
   if (partOf(row, viewer, 'sell')) return 'seller';
   if (actingPartOf(row, viewer, 'manage')) return 'agent';
-  return isVerifiedAgent(viewer) && viewer?.id === row.hostId ? 'host' : 'guest';
+  if (isVerifiedAgent(viewer) && viewer?.id === row.hostId) return 'host';
+  return actingPartOf(row, viewer, 'view') ? 'team' : 'guest';
 }
 
 /** The one place that decides who gets an event's QR token and short code. */
@@ -54,11 +57,13 @@ function toEvent({ now, publicUrl }: Context, row: SelectedEvent, viewer: Caller
   const { qrToken, checkInCode, requestId, requesterId, ...event } = row;
   const viewerPart = viewerPartOf(viewer, row);
   const keepsDoor = viewerPart === 'agent' || viewerPart === 'host';
+  const mayChange = actingPartOf(row, viewer, 'prepare') !== null;
   return {
     ...event,
     status: eventStatusAt(event, now),
     viewerPart,
-    requestId: viewerPart === 'agent' || viewer?.id === requesterId ? requestId : null,
+    mayChange,
+    requestId: mayChange || viewer?.id === requesterId ? requestId : null,
     ...(keepsDoor && {
       qrToken,
       checkInCode,

@@ -9,6 +9,8 @@ declare module '../../db/database' {
       id: Generated<string>;
       listingId: string;
       hostId: string | null;
+      /** Who hosted a past event, once they have left its listing. */
+      formerHostId: string | null;
       handedOverAt: Instant | null;
       type: EventType;
       start: Instant;

@@ -5,9 +5,9 @@ import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
 import { findAgent, loadAgentByCode } from '../agents/find-agent';
 import { eventAgent, eventHost } from '../events/access';
+import { changeHost } from '../events/change-host';
 import { summarize } from '../reports/summarize';
 import { viewerOf } from '../visits/attendees';
-import { changeHost } from './change-host';
 import { removeGuest } from './remove-guest';
 import { attendeeExport } from './tasks';
 

@@ -29,6 +29,7 @@ export async function readListingDetail(
     events,
     agent,
     yourPart,
+    isTeams: yourPart !== null && listing.teamId !== null,
     sellerId,
     sellerName: seller?.displayName ?? null,
     invitedUntil: invitations.find(({ kind }) => kind === 'seller')?.expiresAt ?? null,

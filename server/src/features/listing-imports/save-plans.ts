@@ -6,6 +6,7 @@ import type { Context } from '../../services';
 import { createOpenHouses } from '../events/create-event';
 import { saveListingRows } from '../listings/save-listing';
 import { timeZoneOf } from '../listings/time-zone';
+import { teamOfAgent } from '../teams/members';
 import { ALL_FACTS, type Home } from './facts';
 import type { Plan } from './plan';
 
@@ -24,11 +25,13 @@ export async function savePlans(
     .map((plan) => ({ id: plan.saved?.id ?? randomUUID(), ...plan }));
   if (writes.length === 0) return [];
 
+  const teamId = await teamOfAgent(context, agentId);
   const listings = writes.map(({ id, home, saved, given }) => {
     const isRelisted = saved && isOnMarket(home.status) && !isOnMarket(saved.status);
     return {
       id,
       agentId,
+      teamId,
       ...factsOf(home),
       mlsNumber: saved?.mlsNumber ?? given.mlsNumber ?? null,
       timeZone: timeZoneOf(home),

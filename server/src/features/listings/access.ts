@@ -25,6 +25,16 @@ export const listingLead = listingRight('lead');
 export const listingAgent = listingRight('manage');
 export const listingSeller = listingRight('sell');
 export const listingSide = listingRight('follow');
+export const listingPreparer = listingRight('prepare');
+export const listingCoordinator = listingRight('coordinate');
+export const listingParty = listingRight('view');
+
+/** Its agents and, while it is a draft, those who prepare it. */
+export async function listingEditor(request: AccessRequest): Promise<ListingGrant> {
+  const grant = await listingPreparer(request);
+  if (grant.listing.status !== 'draft') requireRight(request, grant.listing, 'manage');
+  return grant;
+}
 
 /** Anyone, with or without an account. A draft is seen only by its parties. */
 export async function listingViewer(

@@ -1,36 +1,43 @@
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { sql } from 'kysely';
-import { consumer, consumerOrVerifiedAgent, verifiedAgent } from '../../access/roles';
+import { consumer, consumerAgentOrAssistant, agentOrAssistant } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { agentRetired } from '../agents/domain-events';
 import { invite, redeemInvitation } from '../invitations/invitations';
 import { listingsWhere } from '../parties/parties';
-import { listingAgent, listingLead } from './access';
+import { listingAgent, listingEditor, listingLead } from './access';
 import { selectCards } from './card';
 import { deleteDraft } from './delete-draft';
 import { geocodeListings } from './geocode';
 import { keepListedPhotos } from './keep-photos';
-import { createListing, updateListing } from './save-listing';
+import { createListing, editListing } from './save-listing';
 import { joinAsSeller, unlinkSellers } from './seller-link';
 import { withdrawListingsOf } from './status';
 
 const FINDABLE_TEXT = sql`lower(concat(address, ', ', city, ', ', state, ' ', zip, ' ', mls_number))`;
 
 export const listings = defineFeature(listingsApi, {
-  access: { verifiedAgent, listingLead, listingAgent, consumerOrVerifiedAgent, consumer },
+  access: {
+    agentOrAssistant,
+    listingLead,
+    listingAgent,
+    listingEditor,
+    consumerAgentOrAssistant,
+    consumer,
+  },
   handlers: {
-    create: (context) => createListing(context, context.caller.id, context.input),
-    update: (context) => updateListing(context, context.listing.id, context.input),
+    create: (context) => createListing(context, context.input),
+    update: (context) => editListing(context, context.listing.id, context.input),
     deleteDraft: (context) => deleteDraft(context, context.listing.id),
 
     mine(context) {
-      const { status, matching, cursor } = context.input;
+      const { status, matching, may, cursor } = context.input;
       let own = selectCards(context).where(
         'listings.id',
         '=',
-        listingsWhere(context.caller.id, 'follow'),
+        listingsWhere(context.caller.id, may ?? 'view'),
       );
       if (status) own = own.where('status', '=', status);
       if (matching) own = own.where(sql<boolean>`strpos(${FINDABLE_TEXT}, lower(${matching})) > 0`);

@@ -1,6 +1,7 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import {
   ALREADY_PUBLISHED,
+  DRAFTS_ONLY,
   HALF_A_POSITION,
   MLS_NUMBER_TAKEN,
   STATE_NOT_SERVED,
@@ -9,16 +10,19 @@ import {
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingInput } from '@open-house/contract/listings/listing-input';
 import type { Insertable } from 'kysely';
+import type { SignedIn } from '../../access/roles';
 import { violates, type Tables } from '../../db/database';
 import { findCreated } from '../../db/find-created';
 import { saveRows } from '../../db/save-rows';
 import { atomically, type Context } from '../../services';
 import { readAgentRegions } from '../agents/regions';
+import { partOf } from '../parties/parties';
 import { holdPhotos } from '../photos/prune';
 import { afterListingsChange } from './after-change';
 import { hasMoved } from './has-moved';
 import { loadListing, lockListing, type GuardedListing } from './load-listing';
 import type { ListingRow } from './tables';
+import { ownersOfNewListing } from './team-listings';
 import { timeZoneOf } from './time-zone';
 
 async function checkRules(context: Context, home: ListingInput, saved?: ListingRow): Promise<void> {
@@ -52,19 +56,25 @@ async function toColumns<Input extends Partial<ListingInput>>(
 }
 
 export function createListing(
-  request: Context,
-  agentId: string,
-  input: ListingInput & { id?: string },
+  request: Context & SignedIn,
+  input: ListingInput & { id?: string; agentId?: string | null },
 ): Promise<GuardedListing> {
   return atomically(request, async (context) => {
     const { db, now } = context;
-    const earlier = await findCreated(context, 'listings', input.id, { agentId });
+    const owners = await ownersOfNewListing(context, input);
+    const earlier = await findCreated(context, 'listings', input.id, owners);
     if (earlier) return loadListing(context, earlier.id);
     await checkRules(context, input);
     const columns = await toColumns(context, input);
     const listing = await db
       .insertInto('listings')
-      .values({ ...columns, timeZone: timeZoneOf(input), agentId, createdAt: now, updatedAt: now })
+      .values({
+        ...columns,
+        ...owners,
+        timeZone: timeZoneOf(input),
+        createdAt: now,
+        updatedAt: now,
+      })
       .returning('id')
       .executeTakeFirstOrThrow()
       .catch(explainClash);
@@ -99,6 +109,20 @@ export function updateListing(
       .catch(explainClash);
     await afterListingsChange(context, [listingId]);
     return loadListing(context, listing.id);
+  });
+}
+
+/** As `updateListing`, for someone who may only be preparing a draft. */
+export function editListing(
+  request: Context & SignedIn,
+  listingId: string,
+  input: Partial<ListingInput>,
+): Promise<GuardedListing> {
+  return atomically(request, async (context) => {
+    const saved = await lockListing(context, listingId);
+    const staysDraft = saved.status === 'draft' && (input.status ?? 'draft') === 'draft';
+    if (!staysDraft && !partOf(saved, context.caller, 'manage')) refuseField('status', DRAFTS_ONLY);
+    return updateListing(context, listingId, input);
   });
 }
 

@@ -128,3 +128,31 @@ export async function announceDeparture(context: Context, userId: string): Promi
   for (const topic of ['listings', 'requests'] as const)
     await announce(context, topic, idsOf(rows));
 }
+
+/** Ends someone's part as a co-agent on each of these listings. */
+export async function dropCoAgent(
+  { db, now }: Context,
+  listingIds: string[],
+  userId: string,
+): Promise<void> {
+  await db
+    .updateTable('listingParties')
+    .set({ leftAt: now })
+    .where((eb) => eb.and({ userId, part: 'co_agent', leftAt: null }))
+    .where('listingId', '=', anyOf(listingIds))
+    .execute();
+}
+
+/** Before an account goes: those who are on a selling side only as its teammates stay on it. */
+export async function recordTeammates({ db, now }: Context, userId: string): Promise<void> {
+  await sql`
+    insert into listing_parties (listing_id, user_id, part, joined_at, left_at)
+    select listing_id, user_id, 'teammate', min(since), ${now} from selling_sides
+    where listing_id = any(array(select listing_id from listing_parties where user_id = ${userId}))
+      and user_id in (
+        select mate.user_id from team_members own join team_members mate using (team_id)
+        where own.user_id = ${userId} and mate.user_id <> own.user_id
+      )
+    group by listing_id, user_id
+  `.execute(db);
+}

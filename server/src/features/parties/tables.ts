@@ -4,7 +4,7 @@ declare module '../../db/database' {
   interface Tables {
     listingParties: Membership & {
       listingId: string;
-      part: 'lead' | 'co_agent' | 'seller' | 'host';
+      part: 'lead' | 'co_agent' | 'seller' | 'host' | 'teammate';
       eventId: string | null;
     };
     closingParties: Membership & { closingId: string; part: 'buyer' };

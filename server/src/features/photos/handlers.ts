@@ -1,7 +1,7 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { HOUR } from '@open-house/contract/core/time';
 import { photosApi } from '@open-house/contract/photos/endpoints';
-import { anyone, verifiedAgent } from '../../access/roles';
+import { anyone, agentOrAssistant } from '../../access/roles';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
@@ -12,7 +12,7 @@ import { photoUpload } from './tasks';
 const UPLOADS: RateLimit = { name: 'photo-upload', tries: 1000, per: HOUR };
 
 export const photos = defineFeature(photosApi, {
-  access: { anyone, verifiedAgent },
+  access: { anyone, agentOrAssistant },
   handlers: {
     async upload(context) {
       await rateLimit(context, UPLOADS, context.caller.id);

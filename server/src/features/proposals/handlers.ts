@@ -1,9 +1,9 @@
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
-import { verifiedAgent } from '../../access/roles';
+import { agentOrAssistant } from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { changeSchedule } from '../events/schedule';
-import { listingSeller, listingSide } from '../listings/access';
+import { listingSeller, listingCoordinator } from '../listings/access';
 import { listingsEnded } from '../listings/domain-events';
 import { proposalAgent, proposer, signedInViewer } from './access';
 import { answerProposal, declineProposalsFor, publishProposed } from './answer-proposals';
@@ -12,7 +12,14 @@ import { propose, withdrawProposal } from './propose';
 import { pageOfOwnProposals, pageOfWaitingProposals, readProposal } from './read-proposals';
 
 export const proposals = defineFeature(proposalsApi, {
-  access: { verifiedAgent, listingSeller, listingSide, signedInViewer, proposalAgent, proposer },
+  access: {
+    agentOrAssistant,
+    listingSeller,
+    listingCoordinator,
+    signedInViewer,
+    proposalAgent,
+    proposer,
+  },
   handlers: {
     propose: (request) =>
       changeSchedule(request, request.listing.id, async (context) =>

@@ -1,5 +1,5 @@
 import { showingsApi } from '@open-house/contract/showings/endpoints';
-import { verifiedAgent } from '../../access/roles';
+import { agentOrAssistant } from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { accountDeleted } from '../accounts/domain-events';
@@ -16,7 +16,7 @@ import { accept, confirm, decline, suggest, withdraw } from './steps';
 import { withdrawRequestsOf } from './withdraw-for-buyer';
 
 export const showings = defineFeature(showingsApi, {
-  access: { shopper, shoppersAgent, verifiedAgent, requestParty, requestAgent, requester },
+  access: { shopper, shoppersAgent, agentOrAssistant, requestParty, requestAgent, requester },
   handlers: {
     request: requestShowing,
     requestForClient: requestShowing,

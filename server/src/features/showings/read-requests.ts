@@ -43,7 +43,7 @@ function selectRequests({ db }: Context) {
 const spanOrNull = (start: Instant | null, end: Instant | null): Span | null =>
   start && end ? { start, end } : null;
 
-/** The one place that decides whether a buyer's phone and email show on their request. */
+/** A buyer's phone and email show on their request only while they have no agent. */
 function toRequest({
   phone,
   email,
@@ -58,7 +58,9 @@ function toRequest({
 }
 
 export function shownTo(viewer: { id: string }, request: GuardedRequest): ShowingRequest {
-  return { ...request, mayAnswer: partOf(request, viewer, 'prepare') !== null };
+  const part = partOf(request, viewer, 'prepare');
+  const buyerContact = part === 'assistant' ? null : request.buyerContact;
+  return { ...request, buyerContact, mayAnswer: part !== null };
 }
 
 /** Takes a condition on a row named `request`. */

@@ -9,11 +9,11 @@ export interface RunGrant extends SignedIn {
   run: RunRow;
 }
 
-/** An agent of the listing that the subject belongs to. */
+/** An agent of the subject's listing or, unless it is an offer alert, of that listing's team. */
 export async function subjectAgent(request: AccessRequest): Promise<SignedIn & Subject> {
   const { caller } = signedIn(request);
   const subject = await loadSubject(request, param(request, 'subjectId'));
-  requireRight(request, subject.listing, 'manage');
+  requireRight(request, subject.listing, subject.alert ? 'manage' : 'host');
   return { caller, ...subject };
 }
 

@@ -8,6 +8,7 @@ import type { Attendee } from '@open-house/contract/visits/attendee';
 import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import { BY_NAME, selectContacts } from '../contacts/search';
+import { partOf } from '../parties/parties';
 import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
 import { readTextPermissions, selectVisitorNumbers } from '../consents/text-permission';
 import { eventTimeOf, type SubjectContext } from './subject';
@@ -74,8 +75,9 @@ export async function readRecipients(
     }));
 }
 
-function withoutNumber({ id, label, anonymous, represented }: Attendee): Recipient {
-  const ifNamed = represented ? 'represented' : 'no_phone';
+function withoutNumber({ id, label, anonymous, represented, phone }: Attendee): Recipient {
+  const ifAlone = phone ? 'others_lead' : 'no_phone';
+  const ifNamed = represented ? 'represented' : ifAlone;
   return {
     id,
     name: label,
@@ -91,6 +93,14 @@ export async function pageOfRecipients(
 ): Promise<Page<Recipient>> {
   if (audience === 'contacts') {
     const page = await readPage(selectContacts(context, filter), { ...BY_NAME, cursor });
+    return { ...page, items: await readRecipients(context, idsOf(page.items)) };
+  }
+  // A teammate sees their own leads, and none of the home's other visitors.
+  if (!partOf(context.listing, context.caller, 'follow')) {
+    const own = selectVisitorNumbers(context)
+      .select('id')
+      .where(isInScope(scopeOf(context)));
+    const page = await readPage(own, { by: 'checkedInAt', id: 'id', direction: 'desc', cursor });
     return { ...page, items: await readRecipients(context, idsOf(page.items)) };
   }
   const page = await pageOfAttendees(

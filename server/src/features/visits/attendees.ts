@@ -170,7 +170,7 @@ export interface VisitorNumber extends Pick<
   agentId: string | null;
 }
 
-/** Named visits with a phone number, to select from. Each is only for its listing's `agentId`. */
+/** Named visits with a phone number, to select from. Each is only for `agentId`, whose lead it is. */
 export const visitorNumbers: RawBuilder<VisitorNumber> = sql`(
   select visits.id, visits.event_id, visits.listing_id, visits.consent_wording, visits.checked_in_at,
     visits.anonymous, visits.arrived_at, visits.phone,
@@ -180,8 +180,9 @@ export const visitorNumbers: RawBuilder<VisitorNumber> = sql`(
       select from ${ownedVisits} owned join buyer_profiles profile on user_id = owner_id
       where owned.id = visits.id and num_nonnulls(profile.agent_id, profile.outside_agent_name) > 0
     ) as has_agent_now,
-    listings.address, events.start, events."end", listings.agent_id
+    listings.address, events.start, events."end", leads.agent_id
   from visits
+  left join leads on leads.visit_id = visits.id
   join events on events.id = visits.event_id
   join listings on listings.id = visits.listing_id
   left join users buyer on buyer.id = visits.buyer_id

@@ -2,12 +2,12 @@ import { formatSpan } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import type { EventGrant } from '../events/access';
-import { setHost } from '../events/set-host';
 import { notify } from '../notifications/notify';
 import { whoMay } from '../parties/parties';
+import type { EventGrant } from './access';
+import { setHost } from './set-host';
 
-/** The caller is one of the listing's agents, who may name a stand-in or themselves. */
+/** Tells the new host and the former one. */
 export function changeHost(request: Context & EventGrant, hostId: string): Promise<void> {
   return atomically(request, async (context) => {
     const { db, event, caller } = context;

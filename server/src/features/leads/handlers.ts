@@ -1,0 +1,37 @@
+import { leadsApi } from '@open-house/contract/leads/endpoints';
+import { readPage } from '../../db/paging';
+import { on } from '../../domain-events';
+import { defineFeature } from '../../http/feature';
+import { teamLead } from '../teams/access';
+import { memberLeft } from '../teams/domain-events';
+import { asLead } from '../teams/members';
+import { visitsRecorded } from '../visits/domain-events';
+import { assignLeads } from './assign-leads';
+import { keepLeadsInTeam, reassignLead } from './move-leads';
+import { selectTeamLeads } from './read-leads';
+
+/** Whose a visitor is to follow up. Their consent and their contact go where the lead goes. */
+export const leads = defineFeature(leadsApi, {
+  access: { teamLead },
+  handlers: {
+    ofTeam(context) {
+      const { agentId, cursor } = context.input;
+      const all = selectTeamLeads(context, context.teamId);
+      return readPage(agentId ? all.where('leads.agentId', '=', agentId) : all, {
+        by: 'checkedInAt',
+        id: 'visitId',
+        direction: 'desc',
+        cursor,
+      });
+    },
+
+    reassign: (request) =>
+      asLead(request, (context, team) =>
+        reassignLead(context, team, context.params.visitId, context.input.agentId),
+      ),
+  },
+  subscriptions: [
+    on(visitsRecorded, (context, { visits }) => assignLeads(context, visits)),
+    on(memberLeft, keepLeadsInTeam),
+  ],
+});

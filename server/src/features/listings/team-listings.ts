@@ -1,0 +1,44 @@
+import { NOT_ALLOWED, refuse, refuseField } from '@open-house/contract/core/errors';
+import { DRAFTS_ONLY } from '@open-house/contract/listings/endpoints';
+import type { ListingStatus } from '@open-house/contract/listings/listing';
+import { isVerifiedAgent, type SignedIn } from '../../access/roles';
+import type { Context } from '../../services';
+import { afterPartiesChange } from '../parties/listing-parties';
+import { whoMay } from '../parties/parties';
+import { leadOf, lockTeamOf, teamOfAgent, workingAgentIn } from '../teams/members';
+import { loadListing, type GuardedListing } from './load-listing';
+
+/** Whose a new listing is. An assistant or the team's lead may prepare a draft for a teammate. */
+export async function ownersOfNewListing(
+  context: Context & SignedIn,
+  input: { agentId?: string | null; status: ListingStatus },
+): Promise<{ agentId: string; teamId: string | null }> {
+  const { caller } = context;
+  if (isVerifiedAgent(caller) && (input.agentId ?? caller.id) === caller.id)
+    return { agentId: caller.id, teamId: await teamOfAgent(context, caller.id) };
+
+  const team = await lockTeamOf(context, caller.id);
+  if (!team || caller.seat === 'agent') refuse(NOT_ALLOWED);
+  if (input.status !== 'draft') refuseField('status', DRAFTS_ONLY);
+  return { agentId: workingAgentIn(team, input.agentId ?? leadOf(team)?.id).id, teamId: team.id };
+}
+
+/** For a listing whose lock the transaction holds. */
+export async function setListingTeam(
+  context: Context,
+  listing: GuardedListing,
+  teamId: string | null,
+): Promise<void> {
+  await context.db.updateTable('listings').set({ teamId }).where('id', '=', listing.id).execute();
+  const before = whoMay(listing, 'view');
+  const after = whoMay(await loadListing(context, listing.id), 'view');
+  await afterPartiesChange(context, listing, {
+    joined: after.filter((id) => !before.includes(id)),
+    left: before.filter((id) => !after.includes(id)),
+  });
+}
+
+/** Each stays its lead agent's. */
+export async function releaseTeamListings({ db }: Context, teamId: string): Promise<void> {
+  await db.updateTable('listings').set({ teamId: null }).where('teamId', '=', teamId).execute();
+}

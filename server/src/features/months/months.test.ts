@@ -1,0 +1,61 @@
+import { closingsApi } from '@open-house/contract/closings/endpoints';
+import { DAY, later, millisecondsBetween } from '@open-house/contract/core/time';
+import { eventsApi } from '@open-house/contract/events/endpoints';
+import { monthsApi } from '@open-house/contract/months/endpoints';
+import { teamsApi } from '@open-house/contract/teams/endpoints';
+import { expect, test } from 'vitest';
+import { useTestServer } from '../../../test/test-server';
+import { acceptOffer } from '../closings/closing.test-data';
+import { consenting } from '../contacts/folder.test-data';
+
+const { server, cast } = useTestServer();
+
+const month = '2037-03';
+const NOTHING = { openHouses: 0, visitors: 0, leads: 0, showings: 0, closedSales: 0 };
+
+const totalOf = async (agent, wanted = month) =>
+  (await agent.call(monthsApi.mine, { month: wanted })).total;
+
+test("a team's month adds up its agents' work, and the credit stays when one leaves", async () => {
+  const { teamId, teamLead, agent, teamAgent } = await cast.team();
+  const listing = await cast.listing(agent);
+  const event = await cast.event(agent, listing, { hostId: teamAgent.id });
+  const gia = consenting('Gia Guest', '617-555-0170');
+  for (const guest of [gia, gia, {}]) await cast.addGuest(teamAgent, event, guest);
+  await cast.event(agent, listing, { type: 'private' });
+  await agent.call(eventsApi.cancel, { eventId: (await cast.event(agent, listing)).id });
+  await cast.event(agent, await cast.listing(agent), { start: later(server.clock.now(), 9 * DAY) });
+  server.clock.advance(DAY);
+  await agent.call(closingsApi.finish, {
+    closingId: await acceptOffer(server, { agent, listing }),
+  });
+  server.clock.advance(DAY);
+  await agent.call(teamsApi.leave);
+
+  const hosted = { ...NOTHING, openHouses: 1, visitors: 3, leads: 1 };
+  const sold = { ...NOTHING, showings: 1, closedSales: 1 };
+  const total = { ...hosted, showings: 1, closedSales: 1 };
+  expect(await teamLead.call(monthsApi.ofTeam, { teamId, month })).toMatchObject({
+    total,
+    agents: [
+      { name: 'Alex Agent', ...sold },
+      { name: 'Tam Teammate', ...hosted },
+    ],
+  });
+  expect(await teamAgent.call(monthsApi.ofTeam, { teamId, month })).toEqual({ total, agents: [] });
+  expect([await totalOf(agent), await totalOf(teamAgent), await totalOf(teamLead)]).toEqual([
+    sold,
+    hosted,
+    NOTHING,
+  ]);
+});
+
+test('an agent who works alone has months too, which end at midnight where the home is', async () => {
+  const lastEvening = '2037-04-01T01:00:00.000Z';
+  server.clock.advance(millisecondsBetween(server.clock.now(), lastEvening));
+  const agent = await cast.agent();
+  await cast.event(agent, await cast.listing(agent));
+
+  expect(await totalOf(agent)).toEqual({ ...NOTHING, openHouses: 1 });
+  expect(await totalOf(agent, '2037-04')).toEqual(NOTHING);
+});
