@@ -2,7 +2,7 @@ import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { useTestServer } from './test-server';
 import { openLive } from './live-client';
-import { FEATURES, MARKED_NAME, MARKED_PHONE, SCENES, stage } from './world';
+import { FEATURES, MARKED_NAME, MARKED_PHONE, SCENES, stage, TEAMMATES } from './world';
 
 const { server, cast } = useTestServer();
 
@@ -68,6 +68,16 @@ test.each(SCENES)(
     }
   },
 );
+
+test("the agent's team, present and former, gets neither an anonymous buyer's mark nor their code", async () => {
+  const staged = await stage(server, cast, 'leads');
+  const { buyer } = staged.world;
+  for (const caller of TEAMMATES) {
+    const texts = await everythingSentTo(caller, staged, []);
+    const telling = texts.filter(([, text]) => marksOf(buyer).test(text) || holdsCode(text, buyer));
+    expect(telling, caller).toEqual([]);
+  }
+});
 
 test('the same search finds the mark of a buyer who signs in by name', async () => {
   const staged = await stage(server, cast, 'visits');

@@ -1,14 +1,20 @@
 import { api } from '@open-house/contract/api';
 import { fillPath } from '@open-house/contract/core/client';
+import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { expect } from 'vitest';
 import { takeSnapshot } from './snapshot';
 
 export const MARKED_NAME = 'Zebulon Quixotic';
 export const MARKED_PHONE = '+16175550199';
 
-export const AGENTS = ['agent', 'otherAgent', 'buyersAgent'];
+export const TEAM_AGENTS = ['agent', 'teamLead', 'teamAgent'];
+export const PREPARERS = ['agent', 'teamLead', 'assistant'];
+const TEAM = [...TEAM_AGENTS, 'assistant'];
+/** On the listing's selling side through its agent, with no right to its visitors. */
+export const TEAMMATES = ['teamLead', 'teamAgent', 'assistant', 'formerMember'];
+export const AGENTS = [...TEAM_AGENTS, 'formerMember', 'otherAgent', 'buyersAgent'];
 export const CONSUMERS = ['buyer', 'otherBuyer', 'seller', 'otherSeller', 'admin'];
-export const SIGNED_IN = [...AGENTS, 'pendingAgent', ...CONSUMERS];
+export const SIGNED_IN = [...AGENTS, 'pendingAgent', 'assistant', ...CONSUMERS];
 export const EVERYONE = [...SIGNED_IN, 'stranger'];
 
 const SHARED_RULES = {
@@ -16,8 +22,18 @@ const SHARED_RULES = {
   signedIn: SIGNED_IN,
   admin: ['admin'],
   consumer: CONSUMERS,
-  agent: [...AGENTS, 'pendingAgent'],
+  agent: [...AGENTS, 'pendingAgent', 'assistant'],
   verifiedAgent: AGENTS,
+  agentOrAssistant: [...AGENTS, 'assistant'],
+  consumerAgentOrAssistant: [...AGENTS, 'assistant', ...CONSUMERS],
+  teamMember: TEAM,
+  teamWorker: TEAM,
+  teamAgent: TEAM_AGENTS,
+  teamLead: ['teamLead'],
+  listingParty: [...TEAM, 'seller'],
+  listingCoordinator: [...PREPARERS, 'seller'],
+  listingPreparer: PREPARERS,
+  eventPreparer: PREPARERS,
   listingLead: ['agent'],
   listingAgent: ['agent'],
   listingViewer: EVERYONE,
@@ -36,17 +52,27 @@ function sceneLoaderOf(feature) {
   return scenes[`../src/features/${folder}/scene.test-data.ts`];
 }
 
-/** A live open house, where a marked, represented buyer has checked in anonymously. */
+async function teamsOpenHouse(cast) {
+  const team = await cast.team();
+  const { teamId, teamLead, agent } = team;
+  const formerMember = await cast.joinTeam(teamLead, teamId, await cast.agent());
+  const listing = await cast.listing(agent);
+  await formerMember.call(teamsApi.leave);
+  const seller = await cast.seller(agent, listing);
+  return { ...team, formerMember, listing, seller, event: await cast.event(agent, listing) };
+}
+
+/** A team's live open house, where a marked, represented buyer has checked in anonymously. */
 async function buildWorld(server, cast) {
-  const [{ agent, seller, listing, event }, other, buyersAgent, pendingAgent, otherBuyer, admin] =
-    await Promise.all([
-      cast.openHouse(),
-      cast.openHouse({ address: '9 Oak Lane' }),
-      cast.agent({ displayName: 'Robin Rep' }),
-      cast.agent({ status: 'pending' }),
-      cast.buyer(),
-      cast.admin(),
-    ]);
+  const [selling, other, buyersAgent, pendingAgent, otherBuyer, admin] = await Promise.all([
+    teamsOpenHouse(cast),
+    cast.openHouse({ address: '9 Oak Lane' }),
+    cast.agent({ displayName: 'Robin Rep' }),
+    cast.agent({ status: 'pending' }),
+    cast.buyer(),
+    cast.admin(),
+  ]);
+  const { event } = selling;
   const buyer = await cast.buyer({
     displayName: MARKED_NAME,
     preapproved: true,
@@ -60,8 +86,8 @@ async function buildWorld(server, cast) {
   const visit = await cast.checkIn(buyer, event, { phone: MARKED_PHONE, textConsent: true });
   await cast.feedback(buyer, event);
   return {
-    ...{ server, cast, listing, event, visit },
-    ...{ agent, seller, buyer, buyersAgent, pendingAgent, otherBuyer, admin },
+    ...{ server, cast, ...selling, visit },
+    ...{ buyer, buyersAgent, pendingAgent, otherBuyer, admin },
     otherAgent: other.agent,
     otherSeller: other.seller,
     stranger: cast.stranger,
@@ -107,6 +133,7 @@ export async function addScene(world, feature) {
     listingId: listing.id,
     eventId: event.id,
     checkInCode: event.checkInCode,
+    teamId: world.teamId,
     ...scene.params,
   };
 

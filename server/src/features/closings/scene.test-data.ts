@@ -1,6 +1,6 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
-import { AGENTS, CONSUMERS } from '../../../test/world';
+import { PREPARERS } from '../../../test/world';
 import { acceptOffer, joinAsBuyer } from './closing.test-data';
 
 export async function scene(world) {
@@ -11,9 +11,9 @@ export async function scene(world) {
   const { milestones, acceptedOn } = await agent.call(closingsApi.get, { closingId });
   return {
     allowed: {
-      consumerOrVerifiedAgent: [...AGENTS, ...CONSUMERS],
+      closingPreparer: PREPARERS,
       closingAgent: ['agent'],
-      closingParty: ['agent', 'seller', 'otherBuyer', 'buyersAgent'],
+      closingParty: [...PREPARERS, 'seller', 'otherBuyer', 'buyersAgent'],
     },
     params: { closingId, milestoneId: milestones[0].id },
     inputs: { move: { acceptedOn, closingOn: milestones[2].due }, fallThrough: { relist: true } },

@@ -1,6 +1,4 @@
-import { AGENTS, CONSUMERS, EVERYONE } from '../../../test/world';
-
 export const scene = () => ({
-  allowed: { listingViewer: EVERYONE, consumerOrVerifiedAgent: [...AGENTS, ...CONSUMERS] },
+  allowed: { listingEditor: ['agent'] },
   inputs: { update: { price: '490000' } },
 });

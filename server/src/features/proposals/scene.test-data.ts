@@ -1,7 +1,7 @@
 import { DAY, HOUR, later } from '@open-house/contract/core/time';
 import { spanFrom } from '@open-house/contract/events/span';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
-import { SIGNED_IN } from '../../../test/world';
+import { PREPARERS, SIGNED_IN } from '../../../test/world';
 
 export async function scene({ server, seller, listing: { id: listingId }, event }) {
   const tomorrow = spanFrom(later(server.clock.now(), DAY), HOUR);
@@ -13,7 +13,7 @@ export async function scene({ server, seller, listing: { id: listingId }, event 
   return {
     allowed: {
       listingSeller: ['seller'],
-      proposalAgent: ['agent'],
+      proposalAgent: PREPARERS,
       proposer: ['seller'],
       signedInViewer: SIGNED_IN,
     },

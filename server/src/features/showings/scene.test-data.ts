@@ -1,7 +1,7 @@
 import { DAY, later } from '@open-house/contract/core/time';
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
-import { CONSUMERS } from '../../../test/world';
+import { CONSUMERS, PREPARERS } from '../../../test/world';
 
 /** A request names its buyer to the listing's agent, so the anonymous buyer makes none. */
 export async function scene({ server, listing, otherBuyer, buyersAgent }) {
@@ -16,8 +16,8 @@ export async function scene({ server, listing, otherBuyer, buyersAgent }) {
       shopper: CONSUMERS,
       shoppersAgent: ['buyersAgent'],
       requester: ['otherBuyer', 'buyersAgent'],
-      requestAgent: ['agent'],
-      requestParty: ['agent', 'otherBuyer', 'buyersAgent'],
+      requestAgent: PREPARERS,
+      requestParty: [...PREPARERS, 'otherBuyer', 'buyersAgent'],
     },
     params: { requestId: request.id, buyerId: otherBuyer.id },
     inputs: { suggest: { slot: later(slot, DAY) }, confirm: { slot }, decline: {}, withdraw: {} },
