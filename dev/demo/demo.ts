@@ -14,6 +14,8 @@ export interface DemoPeople {
   /** A client of `buyerAgent`. */
   buyer: Person;
   seller: Person;
+  /** Its lead is one of the other agents. */
+  team: { lead: DemoAgent; agents: DemoAgent[]; assistant: Person };
   otherAgents: DemoAgent[];
   otherBuyers: Person[];
 }

@@ -13,6 +13,7 @@ import { addReports } from './reports';
 import { addSafety } from './safety';
 import { addScheduling } from './scheduling';
 import { addShopping } from './shopping';
+import { addTeam } from './team';
 
 async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: number): Promise<void> {
   const now = clock.now();
@@ -28,6 +29,7 @@ async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: numb
     addDesk,
     addClosing,
     addSafety,
+    addTeam,
   ]) {
     clock.set(now);
     await addShare(demo);

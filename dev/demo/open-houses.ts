@@ -22,7 +22,7 @@ export const OPINIONS: (Opinions | null)[] = [
 ];
 
 /** A weekend afternoon in the home's own zone. Week 0 is the coming weekend. */
-function weekendStart(
+export function weekendStart(
   now: Instant,
   { listing: { timeZone } }: DemoHome,
   week: number,

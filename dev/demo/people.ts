@@ -13,6 +13,8 @@ export const DEMO_EMAILS = {
   seller: 'seller@demo.test',
   agent: 'agent@demo.test',
   buyerAgent: 'buyer-agent@demo.test',
+  teamLead: 'team-lead@demo.test',
+  assistant: 'assistant@demo.test',
   admin: 'admin@demo.test',
 };
 
@@ -88,12 +90,20 @@ export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
     857,
     DEMO_EMAILS.buyerAgent,
   );
+  const team = {
+    lead: await applicant('Marcus Bell', 'Hudson Row Realty', 'NY', 914, DEMO_EMAILS.teamLead),
+    agents: [
+      await applicant('Yuki Tanaka', 'Hudson Row Realty', 'NY', 718),
+      await applicant('Andre Laurent', 'Hudson Row Realty', 'NY', 518),
+    ],
+    assistant: await signUp('agent', 'Rosa Delgado', DEMO_EMAILS.assistant),
+  };
   const otherAgents = [
     await applicant('Claire Dubois', 'Granite Coast Properties', 'NH', 603),
-    await applicant('Marcus Bell', 'Hudson Row Realty', 'NY', 914),
+    team.lead,
     await applicant('Elena Cruz', 'Seagrape Real Estate', 'FL', 727),
   ];
-  for (const { id } of [agent, buyerAgent, ...otherAgents])
+  for (const { id } of [agent, buyerAgent, ...otherAgents, ...team.agents])
     await admin.call(agentsApi.setStatus, { userId: id, status: 'verified' });
   await applicant('Peter Lindqvist', 'Green Mountain Homes', 'VT', 802);
   await applicant('Joy Adeyemi', 'Bayside Brokers', 'RI', 401);
@@ -122,5 +132,5 @@ export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
       ...cycle(agentAnswers, index),
     });
   }
-  return { admin, agent, buyerAgent, buyer, seller, otherAgents, otherBuyers };
+  return { admin, agent, buyerAgent, buyer, seller, team, otherAgents, otherBuyers };
 }

@@ -91,6 +91,9 @@ export const TOUR = {
     '/import-listings': 'Retype nothing',
     '/safety': 'Chidi Okafor',
     '/private-links': 'Private links',
+    '/team': 'I was invited to a team',
+    '/team/join': 'Invitation code',
+    '/month': 'Closed sales',
     '/verification': 'Every agent tool is open to you.',
     '/settings/license': 'License number',
   },
@@ -98,6 +101,8 @@ export const TOUR = {
     '/agent/clients': 'Arjun Mehta',
     '/clients/[buyerId]': 'Priya requested a showing',
   },
+  teamLead: { '/team': 'Rosa Delgado', '/team/leads': 'Miriam Adler' },
+  assistant: { '/agent': 'Yuki Tanaka', '/agent/account': 'The Bell Group' },
   admin: {
     '/admin': 'Verify or reject agents',
     '/admin/agents': 'Peter Lindqvist',

@@ -29,7 +29,11 @@ export const closingsApi = defineEndpoints({
     path: '/listings/:listingId/closing',
     summary: "A listing's latest sale, if it has had one",
     access: 'listingCoordinator',
-    output: object({ listing: listingBrief, closing: closing.nullable() }),
+    output: object({
+      listing: listingBrief,
+      closing: closing.nullable(),
+      mayAcceptOffer: reply.flag,
+    }),
   },
   get: {
     ...reading,

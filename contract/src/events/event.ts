@@ -52,6 +52,8 @@ export const event = object({
   viewerPart: reply.oneOf(['agent', 'host', 'seller', 'team', 'guest']),
   /** The reader may move it, cancel it and pick its host. */
   mayChange: reply.flag,
+  /** The reader keeps the leads from their own hosting here, as an outside stand-in does not. */
+  keepsLeads: reply.flag,
   /** The request behind a showing, for the buyer who made it and those who answer it. */
   requestId: reply.textOrNull,
   hostId: reply.textOrNull,

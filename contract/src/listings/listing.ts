@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
 import { dotted, valuesOf } from '../core/words';
+import type { Right } from '../parties/parts';
 
 export const PROPERTY_TYPES = {
   single: 'Single family',
@@ -72,6 +73,9 @@ export type Listing = InferType<typeof listing>;
 export function isOnMarket(status: ListingStatus): boolean {
   return status === 'active' || status === 'under_offer';
 }
+
+export const rightToEdit = ({ status }: { status: ListingStatus }): Right =>
+  status === 'draft' ? 'prepare' : 'manage';
 
 /** "3 bd · 2 ba · 1,850 sq ft", or the property type where the rooms are unknown. */
 export function formatFacts({

@@ -11,14 +11,6 @@ export const month = typed()
   .matches(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, CHOOSE_A_MONTH)
   .required(CHOOSE_A_MONTH);
 
-export const MONTH_FIGURES = {
-  openHouses: 'Open houses',
-  visitors: 'Visitors',
-  leads: 'Leads',
-  showings: 'Showings',
-  closedSales: 'Closed sales',
-};
-
 const figures = object({
   openHouses: reply.number,
   visitors: reply.number,

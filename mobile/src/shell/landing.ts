@@ -12,11 +12,13 @@ export function withNext(route: Route & RoutePath, next: Route | undefined): Rou
   return next ? `${route}?next=${encodeURIComponent(next)}` : route;
 }
 
-export function isSetUp({ role, agentProfile, buyerProfile }: User): boolean {
-  return { agent: agentProfile !== null, buyer: buyerProfile !== null, seller: true }[role];
+export function isSetUp({ role, agentProfile, buyerProfile, team }: User): boolean {
+  return { agent: Boolean(agentProfile ?? team), buyer: buyerProfile !== null, seller: true }[role];
 }
 
 /** Where someone goes once they are signed in. */
 export function landingFor(user: User, next?: Route): Route {
+  // A team's invitation says whether it needs a license.
+  if (user.role === 'agent' && next?.startsWith('/team/join')) return next;
   return isSetUp(user) ? (next ?? `/${user.role}`) : withNext('/onboarding', next);
 }

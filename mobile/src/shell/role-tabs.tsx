@@ -9,21 +9,21 @@ import { TabHeaderContext } from '@/ui/screen';
 import { useColors, useIsWide } from '@/ui/theme';
 import { OverSkeleton } from './over-skeleton';
 import { TabBar } from './tab-bar';
-import { TABS } from './tabs';
+import { tabsFor } from './tabs';
 import { WhileFocused } from './while-focused';
 
 const TAB_HEADER = { accessory: <ActivityBell /> };
 
 function tabGroup(group: User['role']): () => ReactElement {
   return function RoleTabs() {
-    const { role } = useUser();
+    const user = useUser();
     const hasSideBar = useIsWide();
     const { ground } = useColors();
-    if ((group === 'agent') !== (role === 'agent')) return <Redirect href="/" />;
+    if ((group === 'agent') !== (user.role === 'agent')) return <Redirect href="/" />;
     return (
       <TabHeaderContext value={TAB_HEADER}>
         <Tabs
-          tabBar={(bar) => !hasSideBar && <TabBar {...bar} tabs={TABS[group]} />}
+          tabBar={(bar) => !hasSideBar && <TabBar {...bar} tabs={tabsFor(user, group)} />}
           screenLayout={({ children }) => (
             <WhileFocused>
               <EdgesTaken edges={hasSideBar ? [] : ['bottom']}>

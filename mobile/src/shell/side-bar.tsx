@@ -13,7 +13,7 @@ import { Brand } from './brand';
 import { SIGN_IN_ROUTES } from './gate';
 import { isSetUp } from './landing';
 import type { Route } from './route';
-import { TABS } from './tabs';
+import { TABS, tabsFor } from './tabs';
 
 interface Place {
   group: User['role'];
@@ -49,7 +49,7 @@ function SideBar({ user, lastTab, isOnTop }: LastTab & { user: User }): ReactEle
       <View role="navigation" style={styles.bar}>
         <Brand style={styles.brand} />
         <Column role="tablist" gap={1}>
-          {TABS[group].map(({ route, label, icon }) => {
+          {tabsFor(user, group).map(({ route, label, icon }) => {
             const isOpen = lastTab?.route === route;
             const ink = isOpen ? 'action' : 'muted';
             return (

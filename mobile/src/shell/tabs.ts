@@ -12,6 +12,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
+import { isOnlyAssistant } from '@/features/agents/standing';
 import type { IconType } from '@/ui/icon';
 
 export interface Tab {
@@ -42,3 +43,6 @@ export const TABS: Record<User['role'], Tab[]> = {
     { route: 'account', label: 'More', icon: LayoutGrid },
   ],
 };
+
+export const tabsFor = (user: User, group: User['role']): Tab[] =>
+  TABS[group].filter(({ route }) => route !== 'clients' || !isOnlyAssistant(user));

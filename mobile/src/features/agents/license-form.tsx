@@ -13,6 +13,7 @@ import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
+import { AssistantRow } from './assistant-row';
 import { useAgentRegions } from './use-agent-regions';
 
 /** Once it is saved, it goes on to `next`, or else back. */
@@ -48,6 +49,7 @@ export function LicenseForm({ next }: { next?: Route }): ReactElement {
         )
       }
     >
+      {!profile && <AssistantRow />}
       {!isVerified && (
         <Text color="muted">
           Agent tools are for licensed members of the regional listing service. They unlock once we

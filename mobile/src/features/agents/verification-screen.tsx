@@ -12,6 +12,7 @@ import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { AgentStatusBadge, STATUS_LOOKS } from './agent-status-badge';
+import { AssistantRow } from './assistant-row';
 import { LicenseFacts } from './license-facts';
 
 const HEADLINES: Record<AgentStatus, { title: string; hint: string }> = {
@@ -55,6 +56,7 @@ export function VerificationScreen(): ReactElement {
         <Divider />
         <LicenseFacts profile={profile} />
       </Card>
+      <AssistantRow />
     </Screen>
   );
 }

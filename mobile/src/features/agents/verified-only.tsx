@@ -5,18 +5,23 @@ import type { ReactNode } from 'react';
 import { useUser } from '@/api/session';
 import { Button } from '@/ui/button';
 import { MessageScreen } from '@/ui/message-screen';
+import { isOnlyAssistant, isVerified } from './standing';
 
 /** Wraps an agent tool's screen. It unlocks by itself the moment an admin verifies the agent. */
 export function VerifiedOnly({
   title,
+  orAssistant,
   children,
 }: {
   title: string;
+  /** A team's assistant may use it too. */
+  orAssistant?: boolean;
   children: ReactNode;
 }): ReactNode {
-  const { role, agentProfile } = useUser();
-  if (agentProfile?.status === 'verified') return children;
-  if (role !== 'agent')
+  const user = useUser();
+  const { role, agentProfile } = user;
+  if (isVerified(user) || (orAssistant && isOnlyAssistant(user))) return children;
+  if (role !== 'agent' || isOnlyAssistant(user))
     return (
       <MessageScreen
         title={title}

@@ -77,6 +77,7 @@ export function ClosingRows({
   canEdit: boolean;
 }): ReactElement | null {
   const exportDates = useAddToCalendar(closingsApi.calendar);
+  const runsSale = canEdit && closing.yourRole === 'agent';
   if (!canEdit && !isUnderWay(closing)) return null;
   return (
     <RowGroup>
@@ -92,8 +93,8 @@ export function ClosingRows({
           route={`/closings/${closing.id}/move`}
         />
       )}
-      {canEdit && closing.buyerName && <RemoveBuyerRow closing={closing} />}
-      {canEdit && <FellThroughRow closing={closing} />}
+      {runsSale && closing.buyerName && <RemoveBuyerRow closing={closing} />}
+      {runsSale && <FellThroughRow closing={closing} />}
     </RowGroup>
   );
 }

@@ -96,5 +96,11 @@ function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
 export function ClosingsScreen(): ReactElement {
   const isAgent = useUser().role === 'agent';
   const screen = <ClosingsAndDocuments isAgent={isAgent} />;
-  return isAgent ? <VerifiedOnly title={TITLE}>{screen}</VerifiedOnly> : screen;
+  return isAgent ? (
+    <VerifiedOnly title={TITLE} orAssistant>
+      {screen}
+    </VerifiedOnly>
+  ) : (
+    screen
+  );
 }

@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useUser } from '@/api/session';
+import { isAgentOrAssistant } from '@/features/agents/standing';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
@@ -26,8 +27,8 @@ function DueStepRow({ step: { title, due, listing, closingId } }: { step: DueSte
 
 /** What is overdue or due within a week, across an agent's sales. Draws nothing when none is. */
 export function DueSteps(): ReactElement | null {
-  const isVerified = useUser().agentProfile?.status === 'verified';
-  const query = usePagedRead(closingsApi.dueSteps, isVerified ? {} : null, { keepOffline: true });
+  const hasSales = isAgentOrAssistant(useUser());
+  const query = usePagedRead(closingsApi.dueSteps, hasSales ? {} : null, { keepOffline: true });
   const steps = query.data?.pages.flatMap(({ items }) => items) ?? [];
   if (steps.length === 0) return null;
   return (

@@ -4,7 +4,6 @@ import { useLocalSearchParams } from 'expo-router';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
-import { useUser } from '@/api/session';
 import { MessageScreen } from '@/ui/message-screen';
 import { LoadedScreen } from '@/ui/screen';
 import { AcceptOfferForm } from './accept-offer-form';
@@ -13,19 +12,18 @@ import { Tracker, TRACKER_TITLE } from './lazy-tracker';
 export function ListingClosingScreen(): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
   const query = useRead(closingsApi.ofListing, { listingId }, { keepOffline: true });
-  const isAgent = useUser().role === 'agent';
   return (
     <LoadedScreen title={TRACKER_TITLE} query={query}>
-      {({ listing, closing }) => {
-        if (isAgent && isOnMarket(listing.status) && closing?.status !== 'open')
+      {({ listing, closing, mayAcceptOffer }) => {
+        if (mayAcceptOffer && isOnMarket(listing.status) && closing?.status !== 'open')
           return <AcceptOfferForm listing={listing} lastSale={closing} />;
         if (closing)
           return (
             <Tracker title={TRACKER_TITLE} closing={closing} onRefresh={() => query.refetch()} />
           );
-        const hint = isAgent
+        const hint = mayAcceptOffer
           ? 'Once this listing is on the market, you can record an accepted offer here.'
-          : 'When your agent records an accepted offer, every step to closing shows here.';
+          : "When the listing's agent records an accepted offer, every step to closing shows here.";
         return (
           <MessageScreen
             title={TRACKER_TITLE}

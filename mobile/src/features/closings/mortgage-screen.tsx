@@ -160,7 +160,7 @@ function MortgageForm({ closing }: { closing: Closing }): ReactElement {
 
 export function MortgageScreen(): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
+    <VerifiedOnly title={TITLE} orAssistant>
       <WithClosing title={TITLE}>{(closing) => <MortgageForm closing={closing} />}</WithClosing>
     </VerifiedOnly>
   );

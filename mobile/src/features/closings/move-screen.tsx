@@ -99,7 +99,7 @@ function MoveForm({ closing }: { closing: Closing }): ReactElement {
 
 export function MoveScreen(): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
+    <VerifiedOnly title={TITLE} orAssistant>
       <WithClosing title={TITLE}>{(closing) => <MoveForm closing={closing} />}</WithClosing>
     </VerifiedOnly>
   );

@@ -91,7 +91,7 @@ export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
         <Column gap={0} grow>
           {onEdit ? <Tappable onPress={onEdit}>{words}</Tappable> : words}
         </Column>
-        {onEdit && (
+        {onEdit && (kind !== 'closing' || closing.yourRole === 'agent') && (
           <IconButton
             role="checkbox"
             aria-checked={done}

@@ -39,9 +39,10 @@ function OnHoldNotice({ closing: { listing, yourRole } }: { closing: Closing }):
 export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
   const { listing, status, closingOn, yourRole, buyerName } = closing;
   const finishClosing = useFinishClosing(closing);
-  const canEdit = status === 'open' && yourRole === 'agent';
+  const canEdit = status === 'open' && (yourRole === 'agent' || yourRole === 'team');
+  const runsSale = canEdit && yourRole === 'agent';
   const isDue = closingOn <= useToday(listing);
-  const finishButton = canEdit && (
+  const finishButton = runsSale && (
     <Button
       kind={isDue ? 'primary' : 'secondary'}
       icon={KeyRound}
@@ -57,7 +58,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
           {isUnderWay(closing) ? (
             <>
               <RiskNotice closing={closing} offersMove={canEdit} />
-              {canEdit && !buyerName && <InviteBuyerCard closing={closing} />}
+              {runsSale && !buyerName && <InviteBuyerCard closing={closing} />}
               {yourRole === 'buyer' && <WaitingNotice listingId={listing.id} />}
               <PushPrompt reason="Get a reminder before each deadline." />
             </>
@@ -67,7 +68,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
           <StepsSection closing={closing} canEdit={canEdit} />
         </Pane>
         <Pane share={3}>
-          <PaperworkSection closing={closing} />
+          {yourRole !== 'team' && <PaperworkSection closing={closing} />}
           <MortgageSection closing={closing} canEdit={canEdit} />
           <ClosingRows closing={closing} canEdit={canEdit} />
           {!isDue && finishButton}

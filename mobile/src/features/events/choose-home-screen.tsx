@@ -7,9 +7,10 @@ const TITLE = 'New event';
 
 export function ChooseHomeScreen(): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
+    <VerifiedOnly title={TITLE} orAssistant>
       <ListingPicker
         title={TITLE}
+        may="prepare"
         prompt="Which home are you showing?"
         onPick={({ id }) => router.replace(`/listings/${id}/new-event`)}
       />

@@ -5,7 +5,7 @@ import { isSameSpan } from '@open-house/contract/events/span';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
-import { HostedEvent } from '@/features/hosting/hosted-event';
+import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Card } from '@/ui/card';
 import { FormScreen } from '@/ui/form/form-screen';
@@ -19,6 +19,7 @@ import { CapacityField } from './capacity-field';
 import { ClashWarning } from './clash-warning';
 import { EventHeading } from './event-heading';
 import { HomeTimeField } from './home-time-field';
+import { RouteEvent } from './route-event';
 import { SpanFields } from './span-fields';
 import { StopButtons } from './stop-buttons';
 
@@ -48,7 +49,12 @@ function EditForm({ event }: { event: Event }): ReactElement {
       ) : (
         <SpanFields form={form} timeZone={timeZone} offersWeekends={type === 'open_house'} />
       )}
-      <ClashWarning listing={listing} span={{ start, end }} exceptEventId={eventId} />
+      <ClashWarning
+        listing={listing}
+        span={{ start, end }}
+        hostId={event.hostId}
+        exceptEventId={eventId}
+      />
       {!isSameSpan({ start, end }, event) && (
         <Notice text="The seller and everyone who RSVP'd will be told the new time." />
       )}
@@ -80,15 +86,17 @@ function Unchangeable({ event }: { event: Event }): ReactElement {
 
 export function EditEventScreen(): ReactElement {
   return (
-    <HostedEvent title={TITLE}>
-      {(event) =>
-        event.viewerPart === 'agent' && isOpen(event) ? (
-          // A copy kept offline may be stale, and saving its times would move the event back.
-          <EditForm key={[event.start, event.end, event.capacity].join()} event={event} />
-        ) : (
-          <Unchangeable event={event} />
-        )
-      }
-    </HostedEvent>
+    <VerifiedOnly title={TITLE} orAssistant>
+      <RouteEvent title={TITLE}>
+        {(event) =>
+          event.mayChange && isOpen(event) ? (
+            // A copy kept offline may be stale, and saving its times would move the event back.
+            <EditForm key={[event.start, event.end, event.capacity].join()} event={event} />
+          ) : (
+            <Unchangeable event={event} />
+          )
+        }
+      </RouteEvent>
+    </VerifiedOnly>
   );
 }

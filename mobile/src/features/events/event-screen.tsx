@@ -8,12 +8,13 @@ import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { EventCard } from './event-card';
 import { HomeCover } from './home-cover';
+import { EventHostChoice } from './host-choice';
 import { InviteButtons, mayInviteTo } from './invite-buttons';
 import { RouteEvent } from './route-event';
 
 function EventDetail({ event }: { event: Event }): ReactElement {
   const { id, listing, hostName, requestId } = event;
-  const mayChange = event.viewerPart === 'agent' && isOpen(event);
+  const mayChange = event.mayChange && isOpen(event);
   return (
     <Screen
       title={EVENT_TYPES[event.type]}
@@ -26,6 +27,7 @@ function EventDetail({ event }: { event: Event }): ReactElement {
         </Pane>
         <Pane share={3}>
           <EventCard event={event} />
+          {mayChange && <EventHostChoice event={event} />}
           {(mayChange || requestId) && (
             <RowGroup>
               {mayChange && (

@@ -11,13 +11,17 @@ import { EventHeading } from './event-heading';
 
 function consoleLink(event: Event): ReactElement {
   return (
-    <Card onPress={() => router.push(`/events/${event.id}/console`)}>
+    <Card
+      onPress={() =>
+        router.push(event.checkInUrl ? `/events/${event.id}/console` : `/events/${event.id}`)
+      }
+    >
       <EventHeading event={event} />
     </Card>
   );
 }
 
-/** The agent's list of one listing's events, for under a heading. Each leads to its console. */
+/** One listing's events, for under a heading. Each leads to its console, if the reader has it. */
 export function ListingEvents({ listingId }: { listingId: string }): ReactElement {
   const coming = usePagedRead(eventsApi.ofListing, { listingId, when: 'coming' });
   const past = usePagedRead(eventsApi.ofListing, { listingId, when: 'past' });

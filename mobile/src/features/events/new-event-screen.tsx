@@ -4,11 +4,13 @@ import { OPEN_HOUSE_LENGTH, usualOpenHouse } from '@open-house/contract/events/d
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { EVENT_TYPES, type EventType } from '@open-house/contract/events/event';
 import { hasLeftMarket } from '@open-house/contract/events/event-rules';
-import type { ListingBrief } from '@open-house/contract/listings/listing';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
+import { may } from '@open-house/contract/parties/parts';
 import { SHOWING_MINUTES } from '@open-house/contract/showings/showing-rules';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HomeHeading } from '@/features/listings/home-heading';
@@ -23,6 +25,7 @@ import { useNow } from '@/ui/use-now';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { CapacityField } from './capacity-field';
 import { ClashWarning } from './clash-warning';
+import { HostChoice } from './host-choice';
 import { OffTheMarket } from './off-the-market';
 import { RouteListing } from './route-listing';
 import { SpanFields } from './span-fields';
@@ -34,24 +37,33 @@ const TYPES: Record<EventType, { length: number; hint: string }> = {
   private: { length: SHOWING_MINUTES * MINUTE, hint: 'Only you and the seller see it in the app.' },
 };
 
-function NewEventForm({ listing }: { listing: ListingBrief }): ReactElement {
+function NewEventForm({ listing }: { listing: ListingDetail }): ReactElement {
   const { replace } = useScreenRouter();
   const create = useWrite(eventsApi.create);
+  const ownId = useUser().id;
 
   async function publish(plan: Input<typeof eventsApi.create>): Promise<void> {
     const { id } = await create({ listingId: listing.id, ...plan });
-    if (Date.parse(plan.start) <= Date.now()) return replace(`/events/${id}/console`);
+    if (plan.hostId === ownId && Date.parse(plan.start) <= Date.now())
+      return replace(`/events/${id}/console`);
     toast.success('Published. Now invite people.');
     replace(`/events/${id}`);
   }
 
   const form = useForm({
     schema: eventsApi.create.input,
-    defaults: { type: 'open_house', ...usualOpenHouse(useNow(), listing.timeZone) },
+    defaults: {
+      type: 'open_house',
+      hostId: may(listing.yourPart, 'manage') ? ownId : listing.agentId,
+      ...usualOpenHouse(useNow(), listing.timeZone),
+    },
     onSubmit: publish,
   });
   const { control } = form;
-  const [type, start, end] = useWatch({ control, name: ['type', 'start', 'end'] });
+  const [type, start, end, hostId] = useWatch({
+    control,
+    name: ['type', 'start', 'end', 'hostId'],
+  });
   const { isSubmitting } = useFormState({ control });
 
   function chooseType(chosen: EventType): void {
@@ -83,8 +95,13 @@ function NewEventForm({ listing }: { listing: ListingBrief }): ReactElement {
         <Segments label="Type" options={EVENT_TYPES} value={type} onChange={chooseType} />
       </FieldFrame>
       <SpanFields form={form} timeZone={listing.timeZone} offersWeekends={type === 'open_house'} />
+      <HostChoice
+        listingId={listing.id}
+        hostId={hostId}
+        onChange={(chosenId) => form.setValue('hostId', chosenId)}
+      />
       {/* Once it is saved, the event would clash with itself. */}
-      {!isSubmitting && <ClashWarning listing={listing} span={{ start, end }} />}
+      {!isSubmitting && <ClashWarning listing={listing} span={{ start, end }} hostId={hostId} />}
       {type === 'open_house' && <CapacityField form={form} name="capacity" />}
     </FormScreen>
   );
@@ -92,7 +109,7 @@ function NewEventForm({ listing }: { listing: ListingBrief }): ReactElement {
 
 export function NewEventScreen(): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
+    <VerifiedOnly title={TITLE} orAssistant>
       <RouteListing title={TITLE}>
         {(listing) =>
           hasLeftMarket(listing.status) ? (

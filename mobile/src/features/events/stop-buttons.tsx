@@ -23,7 +23,7 @@ const CANCEL = {
   action: 'Cancel the event',
 };
 
-/** A host may end an event early. Only the listing's agent may cancel it. */
+/** A host may end an event early. Only those who keep the listing's calendar may cancel it. */
 export function StopButtons({ event }: { event: Event }): ReactElement {
   const { goBack } = useScreenRouter();
   const confirm = useConfirm();
@@ -40,7 +40,7 @@ export function StopButtons({ event }: { event: Event }): ReactElement {
 
   return (
     <Row wrap gap={2}>
-      {event.status === 'live' && now < event.end && (
+      {event.checkInUrl && event.status === 'live' && now < event.end && (
         <Button
           kind="secondary"
           grow
@@ -49,7 +49,7 @@ export function StopButtons({ event }: { event: Event }): ReactElement {
           onPress={() => stop(END, end, 'Ended. Check-in closes in 30 minutes.')}
         />
       )}
-      {event.viewerPart === 'agent' && (
+      {event.mayChange && (
         <Button
           kind="secondary"
           grow

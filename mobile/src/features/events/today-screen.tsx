@@ -6,10 +6,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { refresh } from '@/api/query-cache';
 import { useConnection, useUser } from '@/api/session';
+import { isAgentOrAssistant, isVerified } from '@/features/agents/standing';
 import { DueSteps } from '@/features/closings/due-steps';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { WaitingForYou } from '@/features/showings/waiting-for-you';
+import { TeamEvents } from '@/features/teamwork/team-events';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -47,14 +49,16 @@ function NothingToday({ isRoomy }: { isRoomy: boolean }): ReactElement {
 }
 
 export function TodayScreen(): ReactElement {
-  const isVerified = useUser().agentProfile?.status === 'verified';
+  const user = useUser();
+  const mayHost = isVerified(user);
+  const mayWork = isAgentOrAssistant(user);
   const { queryClient } = useConnection();
   const hosted = useHostedEvents();
   const now = useNow();
   const { today, later } = byDay(hosted.data ?? [], now);
   const isHosting = today.some(({ status }) => status === 'live');
   // The main action, unless the agent is at a door or still has to be verified.
-  const isMain = isVerified && !isHosting;
+  const isMain = mayWork && !isHosting;
   const hasTwoPanes = useHasTwoPanes();
   const isPinned = isMain && !hasTwoPanes;
   const newEvent = (
@@ -66,7 +70,12 @@ export function TodayScreen(): ReactElement {
       onPress={() => router.push('/events/new')}
     />
   );
-  const week = later.length > 0 && <Section title="Next 7 days">{cardsOf(later)}</Section>;
+  const week = (
+    <>
+      {later.length > 0 && <Section title="Next 7 days">{cardsOf(later)}</Section>}
+      {mayWork && user.team && <TeamEvents teamId={user.team.id} />}
+    </>
+  );
 
   return (
     <Screen
@@ -76,25 +85,23 @@ export function TodayScreen(): ReactElement {
       actions={!isPinned && newEvent}
       footer={isPinned && newEvent}
     >
-      <VerificationCard />
+      {!mayWork && <VerificationCard />}
       <Panes>
         <Pane share={5}>
           <Loaded query={hosted}>
             {() =>
-              today.length > 0
-                ? cardsOf(today)
-                : isVerified && <NothingToday isRoomy={hasTwoPanes} />
+              today.length > 0 ? cardsOf(today) : mayHost && <NothingToday isRoomy={hasTwoPanes} />
             }
           </Loaded>
           <SafetyPrompt />
           {hasTwoPanes && week}
         </Pane>
         <Pane share={4}>
-          {isVerified && <WaitingForYou />}
+          {mayWork && <WaitingForYou />}
           <DueSteps />
           <PushPrompt reason="Hear at once when a buyer asks for a showing." />
           {!hasTwoPanes && week}
-          {isVerified && <Shortcuts />}
+          {mayHost && <Shortcuts />}
         </Pane>
       </Panes>
     </Screen>

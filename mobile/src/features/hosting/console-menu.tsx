@@ -54,7 +54,7 @@ export function ConsoleMenu({ event }: { event: Event }): ReactElement {
           <RowGroup>
             {isComing && row(Printer, 'Print the door sign', () => downloadSign({ eventId }))}
             {isComing && isPublic && link(Share, 'Invite people', `/events/${eventId}`)}
-            {isListingAgent &&
+            {event.keepsLeads &&
               event.status !== 'scheduled' &&
               link(MessageSquare, 'Text visitors', `/texting?eventId=${eventId}`)}
             {isListingAgent &&
@@ -64,10 +64,10 @@ export function ConsoleMenu({ event }: { event: Event }): ReactElement {
             {isListingAgent &&
               isComing &&
               link(KeyRound, 'Change the host', `/events/${eventId}/hand-over`)}
-            {(isListingAgent ? isComing : event.status === 'live') &&
+            {(event.mayChange ? isComing : event.status === 'live') &&
               link(
                 CalendarCog,
-                isListingAgent ? 'Move, end or cancel' : 'End the event',
+                event.mayChange ? 'Move, end or cancel' : 'End the event',
                 `/events/${eventId}/edit`,
               )}
           </RowGroup>

@@ -12,6 +12,7 @@ import { useWatch } from 'react-hook-form';
 import { useRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { AgentCard } from '@/features/agents/agent-card';
+import { EventHostChoice } from '@/features/events/host-choice';
 import { EventHome } from '@/features/visits/event-home';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form/form-screen';
@@ -84,6 +85,7 @@ function HandOverForm({ event, standIn }: { event: Event; standIn: Host | null }
     >
       <EventHome event={event} />
       {standIn && <PresentStandIn eventId={eventId} standIn={standIn} />}
+      <EventHostChoice event={event} />
       <Section title="Hand it to another agent">
         <TextField
           form={form}

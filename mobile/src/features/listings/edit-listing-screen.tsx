@@ -1,6 +1,6 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
-import type { Listing } from '@open-house/contract/listings/listing';
+import { rightToEdit, type Listing } from '@open-house/contract/listings/listing';
 import { listingInput, type ListingInput } from '@open-house/contract/listings/listing-input';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
@@ -45,5 +45,9 @@ function EditForm({ listing }: { listing: Listing }): ReactElement {
 }
 
 export function EditListingScreen(): ReactElement {
-  return <OwnListing title={TITLE}>{(listing) => <EditForm listing={listing} />}</OwnListing>;
+  return (
+    <OwnListing title={TITLE} rightFor={rightToEdit}>
+      {(listing) => <EditForm listing={listing} />}
+    </OwnListing>
+  );
 }

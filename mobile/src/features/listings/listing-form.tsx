@@ -14,13 +14,15 @@ interface ListingFormProps {
   title: string;
   submitLabel: string;
   defaults: Partial<ListingInput> & Pick<ListingInput, 'status'>;
-  offersDraft?: true;
+  offersDraft?: boolean;
+  firstField?: ReactElement;
   onSave: (listing: ListingInput) => Promise<void>;
 }
 
 export function ListingForm({
   defaults,
   offersDraft,
+  firstField,
   onSave,
   ...screen
 }: ListingFormProps): ReactElement {
@@ -46,7 +48,9 @@ export function ListingForm({
       wide
       form={form}
       beside={
-        offersDraft && <Button grow kind="secondary" label="Save draft" onPress={saveDraft} />
+        offersDraft ? (
+          <Button grow kind="secondary" label="Save draft" onPress={saveDraft} />
+        ) : undefined
       }
     >
       <Panes>
@@ -61,6 +65,7 @@ export function ListingForm({
           </Section>
         </Pane>
         <Pane>
+          {firstField}
           <AddressFields form={form} />
           <HomeFields form={form} />
           <OptionalFactFields form={form} />

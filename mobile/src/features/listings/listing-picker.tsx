@@ -6,11 +6,13 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { HomeHeading } from './home-heading';
 import { StatusBadge } from './status-badge';
-import { useOwnListings } from './use-own-listings';
+import { useOwnListings, type ListingFilter } from './use-own-listings';
 
 interface ListingPickerProps {
   title: string;
   prompt?: string;
+  /** The right that the tool needs. */
+  may?: ListingFilter['may'];
   onPick: (listing: ListingCard) => unknown;
 }
 
@@ -18,9 +20,10 @@ interface ListingPickerProps {
 export function ListingPicker({
   title,
   prompt = 'Which home is it for?',
+  may = 'manage',
   onPick,
 }: ListingPickerProps): ReactElement {
-  const { finder, ...list } = useOwnListings();
+  const { finder, ...list } = useOwnListings({ may });
   return (
     <ListScreen
       {...list}

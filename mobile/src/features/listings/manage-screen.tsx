@@ -2,6 +2,7 @@ import { listingDetailsApi } from '@open-house/contract/listing-details/endpoint
 import { listingsApi, ZIP_NEEDED } from '@open-house/contract/listings/endpoints';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
+import { may } from '@open-house/contract/parties/parts';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Eye from 'lucide-react-native/icons/eye';
@@ -12,6 +13,8 @@ import { refresh } from '@/api/query-cache';
 import { useConnection } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { ListingEvents } from '@/features/events/listing-events';
+import { TeamSwitch } from '@/features/teamwork/team-switch';
+import { TeammatesListing } from '@/features/teamwork/teammates-listing';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
@@ -115,6 +118,7 @@ function Manage({ listing }: PartProps): ReactElement {
           <Section title="Seller">
             <SellerCard listing={listing} />
           </Section>
+          <TeamSwitch listing={listing} />
           <Section title="Events">
             <ListingEvents listingId={listingId} />
           </Section>
@@ -125,5 +129,15 @@ function Manage({ listing }: PartProps): ReactElement {
 }
 
 export function ManageScreen(): ReactElement {
-  return <OwnListing title={TITLE}>{(listing) => <Manage listing={listing} />}</OwnListing>;
+  return (
+    <OwnListing title={TITLE} rightFor={() => 'view'}>
+      {(listing) =>
+        may(listing.yourPart, 'manage') ? (
+          <Manage listing={listing} />
+        ) : (
+          <TeammatesListing listing={listing} />
+        )
+      }
+    </OwnListing>
+  );
 }

@@ -7,6 +7,7 @@ import {
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactElement } from 'react';
+import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -14,6 +15,7 @@ import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-rail';
 import { Row } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
+import { Segments } from '@/ui/segments';
 import { space } from '@/ui/theme';
 import { ListingSummary } from './listing-summary';
 import { NewListingButton } from './new-listing-button';
@@ -22,6 +24,7 @@ import { StatusBadge } from './status-badge';
 import { useOwnListings } from './use-own-listings';
 
 const TITLE = 'Listings';
+const WHOSE = { all: 'All', own: 'Yours' };
 
 function OwnListingCard({ home }: { home: ListingCard }): ReactElement {
   return (
@@ -40,7 +43,12 @@ function OwnListingCard({ home }: { home: ListingCard }): ReactElement {
 
 function OwnListings(): ReactElement {
   const [status, setStatus] = useState<ListingStatus>();
-  const { finder, ...list } = useOwnListings(status);
+  const { team } = useUser();
+  const [whose, setWhose] = useState<keyof typeof WHOSE>('all');
+  const { finder, ...list } = useOwnListings({
+    status,
+    may: whose === 'own' ? 'manage' : undefined,
+  });
   return (
     <ListScreen
       {...list}
@@ -58,6 +66,9 @@ function OwnListings(): ReactElement {
       footer={finder && <NewListingButton />}
       renderItem={(home) => <OwnListingCard home={home} />}
     >
+      {team && team.seat !== 'assistant' && (
+        <Segments label="Whose listings" options={WHOSE} value={whose} onChange={setWhose} />
+      )}
       {finder && (
         <>
           {finder}
@@ -79,7 +90,7 @@ function OwnListings(): ReactElement {
 
 export function OwnListingsScreen(): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
+    <VerifiedOnly title={TITLE} orAssistant>
       <OwnListings />
     </VerifiedOnly>
   );

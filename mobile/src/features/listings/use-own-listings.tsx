@@ -1,6 +1,7 @@
+import type { Input } from '@open-house/contract/core/endpoint';
 import type { Page } from '@open-house/contract/core/reply';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
-import type { ListingCard, ListingStatus } from '@open-house/contract/listings/listing';
+import type { ListingCard } from '@open-house/contract/listings/listing';
 import House from 'lucide-react-native/icons/house';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
@@ -8,6 +9,8 @@ import { usePagedRead, type PagedQuery } from '@/api/queries';
 import { SearchBox } from '@/ui/search-box';
 import { Empty } from '@/ui/states';
 import { NewListingButton } from './new-listing-button';
+
+export type ListingFilter = Pick<Input<typeof listingsApi.mine>, 'status' | 'may'>;
 
 interface OwnListings {
   query: PagedQuery<Page<ListingCard>>;
@@ -25,13 +28,13 @@ const NONE_YET = (
   />
 );
 
-export function useOwnListings(status?: ListingStatus): OwnListings {
+export function useOwnListings({ status, may }: ListingFilter): OwnListings {
   const [typed, setTyped] = useState('');
   const matching = typed.trim() || undefined;
   const isNarrowed = Boolean(matching ?? status);
   const query = usePagedRead(
     listingsApi.mine,
-    { status, matching },
+    { status, matching, may },
     { keepPrevious: true, keepOffline: !isNarrowed },
   );
   const hasAny = isNarrowed || Boolean(query.data?.pages[0]?.items.length);

@@ -10,7 +10,7 @@ const TITLE = 'Blocked times';
 /** The agent's way to the seller's list, which also serves a seller who is not on the app. */
 export function BlockedTimesScreen(): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
+    <VerifiedOnly title={TITLE} orAssistant>
       <RouteListing title={TITLE}>
         {(listing) => (
           <Screen title={TITLE}>

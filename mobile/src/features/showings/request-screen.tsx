@@ -43,7 +43,7 @@ function BookedShowing({ eventId }: { eventId: string }): ReactElement {
     <Loaded query={useRead(eventsApi.get, { eventId })}>
       {(event) => (
         <EventCard event={event}>
-          {event.viewerPart === 'agent' && event.status === 'scheduled' && (
+          {event.mayChange && event.status === 'scheduled' && (
             <Button
               kind="secondary"
               compact

@@ -61,7 +61,7 @@ function Answered(): ReactElement {
 
 export function RequestsScreen(): ReactElement {
   return (
-    <VerifiedOnly title={TITLE}>
+    <VerifiedOnly title={TITLE} orAssistant>
       <TwoListsScreen title={TITLE} lists={{ Waiting: <Waiting />, Answered: <Answered /> }} />
     </VerifiedOnly>
   );

@@ -58,6 +58,7 @@ function ResumeOrStart({ title }: { title: string }): ReactElement {
   if (isStarting || runs.data?.pages[0]?.items.length === 0) {
     return (
       <ListingPicker
+        may="host"
         title={title}
         prompt="Which home are the texts about?"
         onPick={({ id }) => router.setParams({ listingId: id })}

@@ -1,5 +1,6 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { disclosureDeadlines } from '@open-house/contract/closings/mortgage-clock';
+import { may } from '@open-house/contract/parties/parts';
 import { anyone, consumer, consumerAgentOrAssistant, agentOrAssistant } from '../../access/roles';
 import { calendarFile } from '../../calendar/calendar-file';
 import { on } from '../../domain-events';
@@ -32,6 +33,7 @@ export const closings = defineFeature(closingsApi, {
     dates: ({ input }) => disclosureDeadlines(input.closing),
     ofListing: async (context) => ({
       listing: context.listing,
+      mayAcceptOffer: may(context.part, 'manage'),
       closing: await findLatestClosing(context, context.listing.id),
     }),
     get: (context) => readClosing(context, context.closing.id),

@@ -63,6 +63,7 @@ function toEvent({ now, publicUrl }: Context, row: SelectedEvent, viewer: Caller
     status: eventStatusAt(event, now),
     viewerPart,
     mayChange,
+    keepsLeads: actingPartOf(row, viewer, 'host') !== null,
     requestId: mayChange || viewer?.id === requesterId ? requestId : null,
     ...(keepsDoor && {
       qrToken,

@@ -1,4 +1,5 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { rightToEdit } from '@open-house/contract/listings/listing';
 import type { Part, Right } from '@open-house/contract/parties/parts';
 import { consumer, signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
@@ -32,7 +33,7 @@ export const listingParty = listingRight('view');
 /** Its agents and, while it is a draft, those who prepare it. */
 export async function listingEditor(request: AccessRequest): Promise<ListingGrant> {
   const grant = await listingPreparer(request);
-  if (grant.listing.status !== 'draft') requireRight(request, grant.listing, 'manage');
+  requireRight(request, grant.listing, rightToEdit(grant.listing));
   return grant;
 }
 

@@ -1,4 +1,5 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import type { Seat } from '@open-house/contract/teams/team';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -16,6 +17,7 @@ import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 
@@ -85,8 +87,14 @@ const AGENT_OUTCOMES = {
   ],
 };
 
+const TEAM_OUTCOMES: Record<Seat, string> = {
+  lead: "Its longest-serving agent becomes its lead, and takes over the team's listings, events and leads that you hold. With no other agent, the team ends.",
+  agent: "The team's listings, events and leads that you hold pass to its lead, and go ahead.",
+  assistant: 'The drafts, events and steps that you prepared stay with the team.',
+};
+
 export function DeleteAccountScreen(): ReactElement {
-  const { id, role } = useUser();
+  const { id, role, team } = useUser();
   const device = useDevice();
   const outcomes = role === 'agent' ? AGENT_OUTCOMES : CONSUMER_OUTCOMES;
   const { connection, switchSession } = useSession();
@@ -110,6 +118,7 @@ export function DeleteAccountScreen(): ReactElement {
       title="Delete account"
       footer={<Button kind="danger" label="Delete my account" onPress={deleteAccount} />}
     >
+      {team && <Notice title={`You leave ${team.name}`} text={TEAM_OUTCOMES[team.seat]} />}
       {Object.entries(outcomes).map(([title, rows]) => (
         <Section key={title} title={title}>
           <RowGroup>

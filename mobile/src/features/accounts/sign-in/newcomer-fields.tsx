@@ -11,7 +11,7 @@ import type { Form } from '@/ui/form/use-form';
 const ROLE_CARDS: Record<Role, OptionCard> = {
   buyer: { icon: Search, title: ROLES.buyer, detail: 'Tour homes privately' },
   seller: { icon: House, title: ROLES.seller, detail: 'Follow your sale, live' },
-  agent: { icon: Briefcase, title: ROLES.agent, detail: 'List, host and close' },
+  agent: { icon: Briefcase, title: ROLES.agent, detail: 'List and host, or assist a team' },
 };
 
 export function NewcomerFields<Values extends { role: Role; displayName: string }>({

@@ -1,5 +1,7 @@
+import { SEATS } from '@open-house/contract/teams/team';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import FileChart from 'lucide-react-native/icons/file-chart-column';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -10,9 +12,11 @@ import Link from 'lucide-react-native/icons/link';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Search from 'lucide-react-native/icons/search';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { AgentStatusBadge } from '@/features/agents/agent-status-badge';
+import { isOnlyAssistant } from '@/features/agents/standing';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -33,7 +37,35 @@ const TOOLS = [
   { route: '/import-listings', icon: FileUp, title: 'Import listings' },
 ] as const;
 
-export function AgentAccountScreen(): ReactElement {
+function TeamRow(): ReactElement {
+  const { team } = useUser();
+  return (
+    <RouteRow
+      route="/team"
+      icon={Users}
+      title={team?.name ?? 'Start a team'}
+      detail={team && SEATS[team.seat]}
+    />
+  );
+}
+
+function AssistantTools(): ReactElement {
+  const { agentProfile } = useUser();
+  return (
+    <RowGroup>
+      <TeamRow />
+      <RouteRow route="/closings" icon={KeyRound} title="Closings" />
+      <RouteRow route="/search" icon={Search} title="Find homes" />
+      <RouteRow
+        route={agentProfile ? '/verification' : '/settings/license'}
+        icon={BadgeCheck}
+        title={agentProfile ? 'Verification' : 'Add a license'}
+      />
+    </RowGroup>
+  );
+}
+
+function AgentTools(): ReactElement {
   const { agentProfile } = useUser();
   const tile = {
     flexGrow: 1,
@@ -42,7 +74,7 @@ export function AgentAccountScreen(): ReactElement {
     paddingRight: space(2),
   } as const;
   return (
-    <AccountTab title="More">
+    <>
       <Row wrap align="stretch">
         {TOOLS.map(({ route, icon, title }) => (
           <Card key={route} onPress={() => router.push(route)} style={tile}>
@@ -51,6 +83,10 @@ export function AgentAccountScreen(): ReactElement {
           </Card>
         ))}
       </Row>
+      <RowGroup>
+        <RouteRow route="/month" icon={CalendarRange} title="Month in review" />
+        <TeamRow />
+      </RowGroup>
       <RowGroup>
         <RouteRow
           route="/safety"
@@ -66,6 +102,14 @@ export function AgentAccountScreen(): ReactElement {
           trailing={agentProfile && <AgentStatusBadge status={agentProfile.status} />}
         />
       </RowGroup>
+    </>
+  );
+}
+
+export function AgentAccountScreen(): ReactElement {
+  return (
+    <AccountTab title="More">
+      {isOnlyAssistant(useUser()) ? <AssistantTools /> : <AgentTools />}
     </AccountTab>
   );
 }

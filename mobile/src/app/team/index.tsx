@@ -1,0 +1,1 @@
+export { TeamRoute as default } from '@/features/teams/routes';

@@ -1,0 +1,1 @@
+export { JoinTeamRoute as default } from '@/features/teams/routes';

@@ -1,0 +1,1 @@
+export { TeamLeadsRoute as default } from '@/features/teams/routes';

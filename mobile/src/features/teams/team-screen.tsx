@@ -1,0 +1,130 @@
+import { formatDay } from '@open-house/contract/core/time';
+import { teamsApi } from '@open-house/contract/teams/endpoints';
+import type { OwnTeam, Roster } from '@open-house/contract/teams/team';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Contact from 'lucide-react-native/icons/contact-round';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Ticket from 'lucide-react-native/icons/ticket';
+import UserPlus from 'lucide-react-native/icons/user-round-plus';
+import { useState, type ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { useWrite } from '@/api/writes';
+import { isVerified } from '@/features/agents/standing';
+import { Button } from '@/ui/button';
+import { FormButton } from '@/ui/form/form-button';
+import { TextField } from '@/ui/form/text-field';
+import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { RouteRow } from '@/ui/route-row';
+import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
+import { useScreenRouter } from '@/ui/use-screen-router';
+import { InviteSheet } from './invite-sheet';
+import { JoinTeamScreen } from './join-team-screen';
+import { LeaveTeamButton } from './leave-team-button';
+import { MemberRow } from './member-row';
+import { StartTeamForm } from './start-team-form';
+
+function UnusedInvitations({
+  teamId,
+  invitations,
+}: Pick<Roster, 'invitations'> & { teamId: string }): ReactElement {
+  const cancel = useWrite(teamsApi.cancelInvitation);
+  return (
+    <Section title="Unused invitations">
+      <RowGroup>
+        {invitations.map(({ id, seat, expiresAt }) => (
+          <ListRow
+            key={id}
+            icon={Ticket}
+            title={`For an ${seat}`}
+            detail={`Until ${formatDay(expiresAt)}`}
+            trailing={
+              <Button
+                kind="quiet"
+                compact
+                label="Cancel"
+                onPress={() => cancel({ teamId, invitationId: id })}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function RenameButton({ team: { id: teamId, name } }: { team: OwnTeam }): ReactElement {
+  const rename = useWrite(teamsApi.rename);
+  return (
+    <FormButton
+      label="Rename the team"
+      icon={Pencil}
+      title="Rename the team"
+      submitLabel="Save"
+      schema={teamsApi.rename.input}
+      defaults={{ name }}
+      onSubmit={(naming) => rename({ teamId, ...naming })}
+    >
+      {(form) => <TextField form={form} name="name" kind="words" label="Team name" next="submit" />}
+    </FormButton>
+  );
+}
+
+function OwnTeamScreen({ team, onLeft }: { team: OwnTeam; onLeft: () => void }): ReactElement {
+  const roster = useRead(teamsApi.roster, { teamId: team.id }, { keepOffline: true });
+  const [isInviting, setInviting] = useState(false);
+  const isLead = team.seat === 'lead';
+  return (
+    <Screen
+      title={team.name}
+      onRefresh={() => roster.refetch()}
+      footer={
+        isLead && (
+          <Button icon={UserPlus} label="Invite someone" onPress={() => setInviting(true)} />
+        )
+      }
+    >
+      {team.seat !== 'assistant' && (
+        <RowGroup>
+          {isLead && (
+            <RouteRow
+              icon={Contact}
+              title="Leads"
+              detail="See and reassign them"
+              route="/team/leads"
+            />
+          )}
+          <RouteRow icon={CalendarRange} title="Month in review" route="/month?of=team" />
+        </RowGroup>
+      )}
+      <Loaded query={roster}>
+        {({ members, invitations }) => (
+          <>
+            <Section title="People">
+              <RowGroup>
+                {members.map((member) => (
+                  <MemberRow key={member.id} team={team} member={member} />
+                ))}
+              </RowGroup>
+            </Section>
+            {invitations.length > 0 && (
+              <UnusedInvitations teamId={team.id} invitations={invitations} />
+            )}
+            {isLead && <RenameButton key={team.name} team={team} />}
+            <LeaveTeamButton team={team} size={members.length} onLeft={onLeft} />
+          </>
+        )}
+      </Loaded>
+      {isInviting && <InviteSheet team={team} onClose={() => setInviting(false)} />}
+    </Screen>
+  );
+}
+
+export function TeamScreen(): ReactElement {
+  const user = useUser();
+  const { goBack } = useScreenRouter();
+  if (user.team) return <OwnTeamScreen team={user.team} onLeft={goBack} />;
+  return isVerified(user) ? <StartTeamForm /> : <JoinTeamScreen />;
+}
