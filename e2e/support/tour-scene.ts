@@ -24,7 +24,7 @@ async function findParams({ db, clock }, { agent, buyer }) {
     .orderBy('end', 'desc')
     .executeTakeFirstOrThrow();
   const request = await first('showingRequests', { buyerId: buyer.id, status: 'confirmed' });
-  const closing = await first('closings', { buyerId: buyer.id });
+  const { closingId } = await first('closingParties', { userId: buyer.id });
   const { documentId } = await first('disclosureCopies', { buyerId: buyer.id });
   return {
     listingId: request.listingId,
@@ -34,7 +34,7 @@ async function findParams({ db, clock }, { agent, buyer }) {
     requestId: request.id,
     buyerId: buyer.id,
     reportId: (await first('reports', { listingId: request.listingId })).id,
-    closingId: closing.id,
+    closingId,
     contactId: (await first('contacts', { name: 'Amélie Fournier' })).id,
     runId: (await first('textRuns', { agentId: agent.id })).id,
     documentId,
