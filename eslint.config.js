@@ -88,6 +88,11 @@ export default defineConfig(
           message: 'A phone cannot draw text outside <Text>, not even a space.',
         },
         {
+          selector:
+            "JSXAttribute:matches([name.name='aria-live'], [name.name='role'][value.value=/^(alert|status)$/])",
+          message: 'VoiceOver does not read this out. Use LiveText or useLiveRegion.',
+        },
+        {
           selector: "JSXOpeningElement[name.name='Modal']",
           message: 'Use a Sheet or a screen. A modal covers the panic control and a safety alert.',
         },

@@ -70,6 +70,6 @@ export function pagedReadOptions<E extends PagedRead>(
     queryFn: args ? ({ pageParam }) => readPage(pageParam) : skipToken,
     initialPageParam: null,
     getNextPageParam: (page) => (page as Page<Row>).nextCursor,
-    ...caching(endpoint, options, readPage as ReadPage),
+    ...caching(endpoint, options, readPage),
   };
 }
