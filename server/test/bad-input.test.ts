@@ -30,6 +30,20 @@ const ODD = [
   { toString: 1 },
 ];
 
+const cursorAfter = (key) => Buffer.from(crypto.randomUUID() + key).toString('base64url');
+/** Each fits some other list, or none. */
+const CURSORS = [
+  '',
+  'a\0b',
+  'words',
+  '1.5',
+  '9'.repeat(12),
+  '2037-02-30',
+  '2037-02-30 10:00:00+00',
+  '2037-03-01 10:00:00+99',
+  '2037-03-01 10:00:00+00',
+].map(cursorAfter);
+
 /** A value that the field takes, so that the bad one beside it reaches as deep as it can. */
 function plausibleValue(schema, description) {
   if (description.fields) return plausibleInput(schema);
@@ -118,6 +132,7 @@ test.each(FEATURES)(
         const good = showing(field, endpoint.input, usual);
         for (const value of [
           ...NEVER_VALID,
+          ...(field === 'cursor' ? CURSORS : []),
           ...fc.sample(fc.constantFrom(...ODD), {
             numRuns: 5,
             seed: what.length * 31 + field.length,

@@ -77,7 +77,7 @@ export function shortCode(length: number): OptionalString {
   );
 }
 
-function isRealDay(day: string): boolean {
+export function isRealDay(day: string): boolean {
   const midnight = new Date(`${day}T00:00:00Z`);
   return (
     /^(19|2\d)\d\d-/.test(day) &&

@@ -13,6 +13,11 @@ export const FEEDBACK_LOCKED = refusal(
   'Feedback can be edited for 7 days, and those have passed.',
 );
 export const NOT_CHECKED_IN = refusal(409, 'not_checked_in', 'Check in before you leave feedback.');
+export const FOR_ANOTHER_VISIT = refusal(
+  409,
+  'for_another_visit',
+  "This was written for a check-in that wasn't accepted, so nobody has seen it.",
+);
 
 export const PRICE_OPINIONS = { low: 'Low', fair: 'Fair', high: 'High' };
 export type PriceOpinion = keyof typeof PRICE_OPINIONS;

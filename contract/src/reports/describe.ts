@@ -27,11 +27,16 @@ function shareOf(label: string, part: number, whole: number, who = 'who answered
   return { label, value: formatPercent(percent(part, whole)), detail };
 }
 
-export function describeCounts({ visits, rsvps, favorites }: Figures): Fact[] {
+export const describeLeftOut = ({ leftOut }: Figures): string | undefined =>
+  leftOut > 0 ? `${formatCount(leftOut)} more left out` : undefined;
+
+export function describeCounts(figures: Figures): Fact[] {
+  const { visits, rsvps, favorites } = figures;
   const counts = { Visit: visits, RSVP: rsvps, Favorite: favorites };
   return Object.entries(counts).map(([noun, count]) => ({
     label: count === 1 ? noun : `${noun}s`,
     value: formatCount(count),
+    detail: noun === 'Visit' ? describeLeftOut(figures) : undefined,
   }));
 }
 

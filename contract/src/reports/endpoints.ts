@@ -92,7 +92,7 @@ export const reportsApi = defineEndpoints({
     summary: 'A sent report',
     access: 'reportReader',
     output: report,
-    topics: ['visits', 'listings'],
+    topics: ['reports', 'visits', 'listings'],
   },
   visitors: {
     method: 'GET',

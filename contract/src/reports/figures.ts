@@ -34,6 +34,8 @@ export type EventAttendance = InferType<typeof eventAttendance>;
 
 /** All that the dashboard, a report and its PDF count. It names nobody, so it can be stored. */
 export const figures = summary.shape({
+  /** Visits that an agent took for junk. No other figure counts them. */
+  leftOut: reply.number,
   favorites: reply.number,
   rsvps: reply.number,
   /** Oldest first. */

@@ -38,4 +38,6 @@ export function describeAgent({
   return represented ? 'Has an agent' : 'No agent';
 }
 
+export const LEFT_OUT_NOTE = 'Left out of the figures by an agent';
+
 export const anonymousLabel = (anonCode: string): string => `Buyer #${anonCode}`;

@@ -1,11 +1,12 @@
 import { refusal, type Refusal } from '../core/errors';
 import type { Position } from '../core/fields';
-import { DAY, later, type Instant } from '../core/time';
+import { DAY, later, MINUTE, type Instant } from '../core/time';
 import { eventStatusAt, type EventStatus, type EventTimes } from '../events/event';
 
 export const CHECK_IN_RADIUS_METERS = 200;
 const EARTH_RADIUS_METERS = 6_371_000;
 const LONGEST_WAIT_IN_OUTBOX = 90 * DAY;
+const EARLIEST_ARRIVAL = 30 * MINUTE;
 
 export const TEXT_CONSENT_WORDING =
   'I agree to get texts from the hosting and listing agents and their teams about this home and similar ones. Consent is not a condition of any purchase. Reply STOP to opt out.';
@@ -37,6 +38,14 @@ export const HOME_NOT_LOCATED = refusal(
   "This home isn't on the map yet. Scan the QR code or type its code.",
 );
 export const NOT_LIVE = refusal(409, 'not_live', 'Check-in is not open.');
+export const NOT_STARTED = { ...NOT_LIVE, message: "This event hasn't started yet." };
+/** The same check-in is accepted once the event has started, so the outbox keeps trying. */
+export const TOO_EARLY = { ...NOT_STARTED, code: 'too_early' };
+export const OWN_HOME = refusal(
+  409,
+  'own_home',
+  "This is your own home, so you needn't check in. Its figures count only visitors.",
+);
 export const TOO_OLD = refusal(
   409,
   'too_old',
@@ -44,7 +53,7 @@ export const TOO_OLD = refusal(
 );
 
 const WHY_NOT_LIVE = {
-  scheduled: "This event hasn't started yet.",
+  scheduled: NOT_STARTED.message,
   ended: 'This event has ended.',
   cancelled: 'This event was cancelled.',
 };
@@ -70,13 +79,22 @@ export function distanceRefusal(
   return { ...TOO_FAR, message: `You're ${distance} away from this home. ${TOO_FAR.message}` };
 }
 
+/** From when the host can sign guests in, and a queued check-in can count. */
+export const doorOpensAt = ({ start }: EventTimes): Instant => later(start, -EARLIEST_ARRIVAL);
+
+/** A check-in that was made a little early counts from the start. */
+export function countsFrom(event: EventTimes, madeAt: Instant): Instant {
+  return madeAt >= doorOpensAt(event) && madeAt < event.start ? event.start : madeAt;
+}
+
 export function timingRefusal(
   event: EventTimes,
   checkedInAt: Instant,
   arrivedAt: Instant,
 ): Refusal | null {
   if (arrivedAt > later(checkedInAt, LONGEST_WAIT_IN_OUTBOX)) return TOO_OLD;
-  return statusRefusal(eventStatusAt(event, checkedInAt));
+  const closed = statusRefusal(eventStatusAt(event, checkedInAt));
+  return closed ?? (arrivedAt < checkedInAt ? TOO_EARLY : null);
 }
 
 export function statusRefusal(status: EventStatus): Refusal | null {

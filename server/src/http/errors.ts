@@ -6,15 +6,9 @@ import {
   TOO_LARGE,
 } from '@open-house/contract/core/errors';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import pg from 'pg';
-
-const DATA_EXCEPTION_CLASS = '22';
 
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS)) {
-    return new ApiError(INVALID);
-  }
   const { statusCode: status = 500 } = error as { statusCode?: number };
   if (status >= 500) return new ApiError(SERVER_FAULT);
   return new ApiError(

@@ -29,6 +29,7 @@ export async function readAccessRequest(
     ([name, value]) => name.endsWith('Id') && !UUID.test(value),
   );
   if (hasMalformedId) refuse(NOT_FOUND);
+  if (Object.values(params).some((value) => value.includes('\0'))) refuse(INVALID);
   const caller = await findCaller(context, readCredentials(request));
   return { caller, params, ip: request.ip, ...context };
 }

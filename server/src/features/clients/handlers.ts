@@ -71,6 +71,7 @@ export const clients = defineFeature(clientsApi, {
     async list(context) {
       const page = await readPage(selectClients(context).where(sql<boolean>`id = member_ids[1]`), {
         by: sql`lower(display_name)`,
+        keyType: 'text',
         id: 'id',
         direction: 'asc',
         cursor: context.input.cursor,

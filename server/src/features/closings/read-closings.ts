@@ -81,6 +81,7 @@ export function pageOfClosings(
     selectClosings(context).where('closings.id', '=', closingsOf(context.caller.id)),
     {
       by: NEXT_TO_CLOSE,
+      keyType: 'integer',
       id: 'closings.id',
       direction: 'asc',
       cursor,
@@ -105,6 +106,13 @@ export function pageOfDueSteps(
       .where(isUnderWay)
       .where('done', '=', false)
       .where('due', '<=', horizon),
-    { by: 'due', id: 'milestones.id', direction: 'asc', cursor, size: STEPS_PER_PAGE },
+    {
+      by: 'due',
+      keyType: 'day',
+      id: 'milestones.id',
+      direction: 'asc',
+      cursor,
+      size: STEPS_PER_PAGE,
+    },
   );
 }

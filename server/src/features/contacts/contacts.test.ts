@@ -109,6 +109,17 @@ test('a contact goes with the last guest entry that would have filed it', async 
   expect(await namesIn(agent)).toEqual([]);
 });
 
+test("a contact that has the agent's notes stays when its guest entry is removed", async () => {
+  const { agent, event } = await cast.openHouse();
+  const visitId = crypto.randomUUID();
+  await cast.addGuest(agent, event, { id: visitId, ...consenting('Gus Guest', '617-555-0102') });
+  await server.runJobs();
+  const [filed] = (await agent.call(contactsApi.list)).items;
+  await agent.call(contactsApi.update, { ...filed, contactId: filed.id, notes: 'Wants a yard' });
+  await agent.call(hostingApi.removeGuest, { eventId: event.id, visitId });
+  expect((await agent.call(contactsApi.get, { contactId: filed.id })).notes).toBe('Wants a yard');
+});
+
 test("a deleted account takes its filed contact, and leaves no name on an agent's own", async () => {
   const [filing, knowing] = [await cast.openHouse(), await cast.openHouse()];
   await knowing.agent.call(contactsApi.create, { name: 'My neighbor', phone: '617-555-0105' });

@@ -8,10 +8,14 @@ import { lockVisit } from '../visits/lock-visit';
 import type { VisitRow } from '../visits/tables';
 import { changeFolder, fileContacts } from './file-contacts';
 
+export const VISITOR_TAG = 'Visitor';
+/** A filed contact's notes are this and the address. */
+export const VISITED = 'Visited ';
+
 async function fileVisitor(context: Context, visit: VisitorNumber): Promise<void> {
   const { id: visitId, name, phone, address, agentId } = visit;
   if (!agentId || !visit.consentWording) return;
-  const visitor = { name, phone, email: null, tags: ['Visitor'], notes: `Visited ${address}` };
+  const visitor = { name, phone, email: null, tags: [VISITOR_TAG], notes: VISITED + address };
   await fileContacts(context, { agentId, source: 'visit', visitId }, [visitor]);
 }
 

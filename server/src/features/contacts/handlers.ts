@@ -26,6 +26,7 @@ import {
   unfileVisitors,
   visitorFiling,
 } from './file-visitors';
+import { keepEditedContacts } from './keep-edited-contacts';
 import { BY_NAME, commonTags, selectContacts } from './search';
 import { withSearchKeys } from './search-keys';
 import type { ContactDetails } from './tables';
@@ -111,7 +112,10 @@ export const contacts = defineFeature(contactsApi, {
   tasks: [contactImport, contactExport],
   subscriptions: [
     on(visitsRecorded, (context, { visits }) => fileConsenting(context, visits)),
-    on(visitRemoved, (context, { visitId }) => refileFromOtherVisits(context, [visitId])),
+    on(visitRemoved, async (context, { visitId }) => {
+      await refileFromOtherVisits(context, [visitId]);
+      await keepEditedContacts(context, visitId);
+    }),
     on(leadsMoved, moveFiledVisitors),
     on(visitsUntied, (context, { visitIds }) => unfileVisitors(context, visitIds)),
   ],

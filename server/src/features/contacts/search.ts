@@ -5,7 +5,7 @@ import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
 import { foldText } from './search-keys';
 
-export const BY_NAME = { by: 'sortName', id: 'id', direction: 'asc' } as const;
+export const BY_NAME = { by: 'sortName', keyType: 'text', id: 'id', direction: 'asc' } as const;
 
 export function selectContacts(
   { db, caller }: Context & SignedIn,

@@ -20,6 +20,10 @@ export function browserOf(server, { keepsCookies = true } = {}) {
   return {
     open: (url) => send(url),
     checkIn: async (event, fields = ANONYMOUSLY) => (await send(event.checkInUrl)).submit(fields),
+    async visitsOfferedTo({ token }) {
+      const headers = { authorization: `Bearer ${token}` };
+      return JSON.parse((await send('/api/guest-visits', { headers })).html).visits;
+    },
     post: async (path, payload) =>
       JSON.parse((await send(`/api${path}`, { method: 'POST', payload })).html),
   };

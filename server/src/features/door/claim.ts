@@ -1,27 +1,25 @@
-import type { User } from '@open-house/contract/accounts/user';
 import { refuse } from '@open-house/contract/core/errors';
 import { CLAIMED_BY_ANOTHER } from '@open-house/contract/door/endpoints';
-import { hashCode } from '../../access/codes';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { loadEvent } from '../events/access';
 import { moveFeedback } from '../feedback/save-feedback';
 import { lockVisit } from '../visits/lock-visit';
-import { buyingSide, claimVisit, findOwnVisit } from '../visits/owners';
+import { buyingSide, claimVisit, findClaim, findOwnVisit } from '../visits/owners';
 import { removeVisit } from '../visits/remove-visit';
 import type { VisitRow } from '../visits/tables';
-import { readBrowserKey, type BrowserContext } from './guest-links';
+import type { GuestLink } from './tables';
 
 /**
  * Makes one visit of two, unless that would lose something. A named visit and an anonymous one
  * always stay as they are: a host who saw one vanish, or its feedback move, could match them.
  */
-async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Promise<void> {
+async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Promise<boolean> {
   const { db } = context;
   const holdsMore = (['phone', 'consentWording'] as const).some(
     (detail) => guest[detail] !== null && guest[detail] !== own[detail],
   );
-  if (guest.anonymous !== own.anonymous || holdsMore) return;
+  if (guest.anonymous !== own.anonymous || guest.leftOut !== own.leftOut || holdsMore) return false;
 
   await lockVisit(context, own.id);
   const given = await db
@@ -29,7 +27,7 @@ async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Pro
     .select('id')
     .where('visitId', 'in', [guest.id, own.id])
     .execute();
-  if (given.length > 1) return;
+  if (given.length > 1) return false;
 
   await moveFeedback(context, guest.id, own.id);
   // The link must not lead to the account's visit: whoever holds it has not signed in.
@@ -39,40 +37,36 @@ async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Pro
     .where('visitId', '=', guest.id)
     .execute();
   await removeVisit(context, await loadEvent(context, guest.eventId), guest.id);
+  return true;
 }
 
-/** Adds a guest's visit to an account's history, which never holds two visits to one event. */
-export function claimGuestVisit(request: Context, visitId: string, buyerId: string): Promise<void> {
+/**
+ * Adds a guest's visit to an account's history, which never holds two visits to one event. False
+ * when it stays apart. It is that account's either way, and no other can claim it.
+ */
+export function claimGuestVisit(
+  request: Context,
+  { visitId, eventId }: GuestLink,
+  buyerId: string,
+): Promise<boolean> {
   return atomically(request, async (context) => {
-    const visit = await lockVisit(context, visitId);
-    const owner = await buyingSide(context, visitId);
-    if (!visit || owner.buyerId === buyerId) return;
-    if (owner.buyerId) refuse(CLAIMED_BY_ANOTHER);
+    const visit = visitId && (await lockVisit(context, visitId));
+    // It has been folded into its owner's other visit.
+    if (!visit)
+      return (await findOwnVisit(context, eventId, buyerId)) ? true : refuse(CLAIMED_BY_ANOTHER);
+    const claim = await findClaim(context, visit.id);
+    if (claim) return claim.buyerId === buyerId ? claim.isInHistory : refuse(CLAIMED_BY_ANOTHER);
 
     await context.db
       .updateTable('guestLinks')
       .set({ browserHash: null })
-      .where('visitId', '=', visitId)
+      .where('visitId', '=', visit.id)
       .execute();
     const isFirst = await claimVisit(context, visit, buyerId);
-    const own = isFirst ? undefined : await findOwnVisit(context, visit.eventId, buyerId);
-    if (own) await foldIfSafe(context, visit, own);
+    const own = isFirst ? undefined : await findOwnVisit(context, eventId, buyerId);
+    const isInHistory = !own || (await foldIfSafe(context, visit, own));
     const { agentId } = await buyingSide(context, (own ?? visit).id);
     await announce(context, 'visits', [buyerId, agentId]);
+    return isInHistory;
   });
-}
-
-/** Whoever signs up or in takes over the visits made in that browser. Agents have no history. */
-export async function claimBrowserVisits(
-  context: BrowserContext,
-  { id, role }: Pick<User, 'id' | 'role'>,
-): Promise<void> {
-  const browserKey = readBrowserKey(context);
-  if (!browserKey || role === 'agent') return;
-  const unclaimed = await context.db
-    .selectFrom('guestLinks')
-    .select('visitId')
-    .where('browserHash', '=', hashCode(context, browserKey))
-    .execute();
-  for (const { visitId } of unclaimed) if (visitId) await claimGuestVisit(context, visitId, id);
 }

@@ -3,7 +3,7 @@ import { REQUIRED, shortCode } from '@open-house/contract/core/fields';
 import { links } from '@open-house/contract/core/links';
 import { MINUTE } from '@open-house/contract/core/time';
 import { CHECK_IN_CODE_LENGTH, eventStatusAt } from '@open-house/contract/events/event';
-import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
+import { statusRefusal, WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import { object } from 'yup';
 import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import { validate } from '../../http/read-request';
@@ -39,7 +39,8 @@ export const codePage: PageRoute = {
     const { code } = validate(typedCode, form);
     const event = await limitGuesses(context, CODE_GUESSES, context.ip, async () => {
       const found = await findEventByCode(context, code);
-      return found && eventStatusAt(found, context.now) === 'live' ? found : undefined;
+      const closed = found && statusRefusal(eventStatusAt(found, context.now));
+      return closed ? refuseField('code', closed) : found;
     });
     return event ? links.door(event.id, event.qrToken) : refuseField('code', WRONG_CODE);
   },

@@ -6,21 +6,18 @@ import { dotted } from '@open-house/contract/core/words';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
 import type { Event } from '@open-house/contract/events/event';
 import { formatPlace } from '@open-house/contract/listings/listing';
-import { statusRefusal } from '@open-house/contract/visits/check-in-rules';
+import { OWN_HOME, statusRefusal, WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import type { VNode } from 'preact';
-import { randomToken } from '../../access/codes';
+import { isSameToken, randomToken } from '../../access/codes';
 import { param } from '../../access/rule';
-import { findCaller } from '../../access/sessions';
-import { SESSION_COOKIE } from '../../http/credentials';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
 import { Layout } from '../../pages/layout';
 import { LinkButton, Notice, Person, Photo } from '../../pages/parts';
 import { findAgent } from '../agents/find-agent';
 import { loadEvent, type GuardedEvent } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { proofRefusal } from '../visits/check-in';
+import { partOf } from '../parties/parties';
 import { findOwnVisit } from '../visits/owners';
-import { claimBrowserVisits } from './claim';
 import { findGuestLink, guestTokenFor, keepBrowserKey } from './guest-links';
 import { signInAtDoor } from './sign-in-at-door';
 import { readSignInForm, SIGN_IN_STYLES, SignInForm } from './sign-in-form';
@@ -30,8 +27,7 @@ const alreadyCheckedIn = (guestToken: string): string => `${links.guestVisit(gue
 
 async function eventAtDoor(context: PageContext): Promise<GuardedEvent> {
   const event = await loadEvent(context, param(context, 'eventId'));
-  const refusal = proofRefusal(event, { qrToken: param(context, 'qrToken') });
-  return refusal ? refuse(refusal) : event;
+  return isSameToken(param(context, 'qrToken'), event.qrToken) ? event : refuse(WRONG_CODE);
 }
 
 function ClosedDoor({ event, reason }: { event: Event; reason: string }): VNode {
@@ -54,7 +50,7 @@ export const doorPage: PageRoute = {
 
   async show(context) {
     const { caller, form } = context;
-    const { id, qrToken, hostId } = await eventAtDoor(context);
+    const { id, qrToken, hostId, parties } = await eventAtDoor(context);
     const appCheckIn = `/check-in?eventId=${id}&qrToken=${qrToken}`;
     // A form that was refused comes back whatever has happened since, so that nothing typed is lost.
     if (!form) {
@@ -68,7 +64,8 @@ export const doorPage: PageRoute = {
       findAgent(context, hostId),
     ]);
     const { listing } = event;
-    const closed = form ? null : statusRefusal(event.status);
+    const refusal = partOf({ parties }, caller, 'sell') ? OWN_HOME : statusRefusal(event.status);
+    const closed = form ? null : refusal;
     const hasAccount = caller !== null && caller.role !== 'agent';
     return (
       <Layout title={`Sign in at ${listing.address}`} styles={SIGN_IN_STYLES}>
@@ -104,10 +101,6 @@ export const doorPage: PageRoute = {
     const guest = readSignInForm(form);
     const ticket = readTicket(context, event.id, form.ticket);
     const { guestToken, isRepeat } = await signInAtDoor(context, event, ticket, guest);
-    // Someone who is signed in, and took the guest's way all the same.
-    const token = context.response.request.cookies[SESSION_COOKIE];
-    const account = await findCaller(context, { token });
-    if (account) await claimBrowserVisits(context, account);
     return isRepeat ? alreadyCheckedIn(guestToken) : links.guestVisit(guestToken);
   },
 };

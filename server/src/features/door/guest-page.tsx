@@ -101,7 +101,7 @@ export const guestPage = linkPage(GUEST_VISIT, {
         {browserHash ? (
           <KeepThisVisit guestToken={guestToken} url={publicUrl + links.guestVisit(guestToken)} />
         ) : (
-          <LinkButton kind="secondary" href="/buyer/history" label="See it in My history" />
+          <LinkButton kind="secondary" href="/buyer/history" label="Open My history" />
         )}
       </Layout>
     );

@@ -1,12 +1,12 @@
 import { doorApi } from '@open-house/contract/door/endpoints';
-import { on } from '../../domain-events';
+import { consumer } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
 import { definePages } from '../../pages/define-pages';
 import { runTask } from '../../tasks/run-task';
-import { sessionStarted } from '../accounts/domain-events';
 import { eventHost } from '../events/access';
 import { readEvent } from '../events/read-events';
-import { claimBrowserVisits, claimGuestVisit } from './claim';
+import { readBrowserVisits } from './browser-visits';
+import { claimGuestVisit } from './claim';
 import { codePage } from './code-page';
 import { doorPage } from './door-page';
 import { guestLinkHolder } from './guest-links';
@@ -16,7 +16,7 @@ import { listingPage } from './listing-page';
 import { doorSign } from './tasks';
 
 export const door = defineFeature(doorApi, {
-  access: { eventHost, guestLinkHolder },
+  access: { consumer, eventHost, guestLinkHolder },
   handlers: {
     sign: (context) => runTask(context, doorSign, { door: context.event }),
 
@@ -25,16 +25,13 @@ export const door = defineFeature(doorApi, {
       return { listing: (await readEvent(context, eventId, null)).listing, checkedInAt };
     },
 
+    browserVisits: async (context) => ({ visits: await readBrowserVisits(context) }),
+
     async claim(context) {
       const { link, caller } = context;
-      if (link.visitId) await claimGuestVisit(context, link.visitId, caller.id);
+      return { isInHistory: await claimGuestVisit(context, link, caller.id) };
     },
   },
   tasks: [doorSign],
   pages: definePages(codePage, doorPage, guestPage, listingPage, invitationPage),
-  subscriptions: [
-    on(sessionStarted, (context, { user, response }) =>
-      claimBrowserVisits({ ...context, response }, user),
-    ),
-  ],
 });

@@ -1,7 +1,11 @@
 import type { Input } from '@open-house/contract/core/endpoint';
 import { refuse } from '@open-house/contract/core/errors';
 import { feedbackApi } from '@open-house/contract/feedback/endpoints';
-import { NOT_CHECKED_IN, type Feedback } from '@open-house/contract/feedback/feedback';
+import {
+  FOR_ANOTHER_VISIT,
+  NOT_CHECKED_IN,
+  type Feedback,
+} from '@open-house/contract/feedback/feedback';
 import { originalTime } from '@open-house/contract/visits/original-time';
 import { defineFeature } from '../../http/feature';
 import type { Context } from '../../services';
@@ -15,8 +19,9 @@ async function save(
   context: Context & EventGrant & { input: Input<typeof feedbackApi.save> },
 ): Promise<Feedback> {
   const { event, caller, now } = context;
-  const { createdAt, sentAt, ...opinions } = context.input;
+  const { visitId, createdAt, sentAt, ...opinions } = context.input;
   const visit = (await findOwnVisit(context, event.id, caller.id)) ?? refuse(NOT_CHECKED_IN);
+  if (visitId && visitId !== visit.id) refuse(FOR_ANOTHER_VISIT);
   const writtenAt = originalTime({ madeAt: createdAt, sentAt }, now);
   return saveFeedback(context, { event, visitId: visit.id, opinions, writtenAt });
 }

@@ -83,5 +83,11 @@ export function readHistory(
     .select(['deed.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS]);
   if (kind) entries = entries.where('kind', '=', kind);
   if (listingId) entries = entries.where('listingId', '=', listingId);
-  return readPage(entries, { by: 'deed.at', id: 'deed.id', direction: 'desc', cursor });
+  return readPage(entries, {
+    by: 'deed.at',
+    keyType: 'instant',
+    id: 'deed.id',
+    direction: 'desc',
+    cursor,
+  });
 }

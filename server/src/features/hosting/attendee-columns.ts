@@ -7,15 +7,16 @@ import { INTERESTS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedbac
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { CsvColumns } from '../../files/write-csv';
 import type { GuardedEvent } from '../events/access';
+import { DELETED_ACCOUNT_LABEL } from '../visits/attendees';
 
 function yesOrNo(answer: boolean | null | undefined): string | null {
   if (answer == null) return null;
   return answer ? 'Yes' : 'No';
 }
 
-/** "Buyer #K7M2Q" stays whole. */
+/** "Buyer #K7M2Q" and "Former user" are no names, and stay whole. */
 function namePartsOf({ label, anonymous }: Attendee): string[] {
-  return anonymous ? [label] : splitName(label);
+  return anonymous || label === DELETED_ACCOUNT_LABEL ? [label] : splitName(label);
 }
 
 /** The first headings are those that CRMs match by themselves. */
@@ -45,5 +46,6 @@ export function attendeeColumns({ type, address, timeZone }: GuardedEvent): CsvC
     'Price Opinion': ({ feedback }) => feedback && PRICE_OPINIONS[feedback.priceOpinion],
     Interest: ({ feedback }) => feedback && INTERESTS[feedback.interest],
     Notes: ({ feedback }) => feedback?.comment,
+    'Left Out': ({ leftOut }) => yesOrNo(leftOut),
   };
 }

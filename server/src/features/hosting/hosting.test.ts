@@ -175,3 +175,11 @@ test("the export has a row for each visit, in a CRM's columns and the home's tim
     },
   ]);
 });
+
+test('the export gives a deleted account no first and last name', async () => {
+  const buyer = await cast.buyer();
+  await cast.checkIn(buyer, event, { anonymous: false });
+  await buyer.call(api.accounts.deleteAccount);
+  const { bytes } = await agent.call(hostingApi.exportAttendees, { eventId });
+  expect(new TextDecoder().decode(bytes)).toContain('Former user,,');
+});

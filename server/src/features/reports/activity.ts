@@ -43,6 +43,7 @@ export async function readDashboard(
     selectActivity(context, ALL_TIME).where('listings.id', '=', listingsWhere(sellerId, 'sell')),
     {
       by: ON_THE_MARKET_FIRST,
+      keyType: 'integer',
       id: 'listings.id',
       direction: 'asc',
       cursor,

@@ -23,6 +23,8 @@ type Tally = SummaryTally &
     monthsSearchingAnswers: number;
   };
 
+export type VisitTally = Omit<Tally, 'attendance' | 'favorites' | 'leftOut'>;
+
 type Sql = RawBuilder<unknown>;
 
 const scopeOf = (range: TimeRange): VisitScope => ({ listingId: sql.ref('listings.id'), ...range });
@@ -60,6 +62,9 @@ const BUYER_TALLY = sql`
   ) / 2)::text as median_down_payment
 `;
 
+/** To select from `visits` and their `feedback`. */
+export const VISIT_TALLY = sql`${SUMMARY_TALLY}, ${BUYER_TALLY}`;
+
 function attendanceIn(range: TimeRange, now: Instant): Sql {
   return sql`(
     select coalesce(json_agg(held order by start, id), '[]') from (
@@ -68,7 +73,8 @@ function attendanceIn(range: TimeRange, now: Instant): Sql {
         (select count(*) from rsvps where event_id = events.id and not cancelled) as rsvps,
         case when events.start <= ${now} or came.count > 0 then came.count end as visits
       from events, lateral (
-        select count(*) from visits where event_id = events.id and ${isInScope(scopeOf(range))}
+        select count(*) from visits
+        where event_id = events.id and not left_out and ${isInScope(scopeOf(range))}
       ) came
       where events.listing_id = listings.id and (
         came.count > 0
@@ -81,7 +87,8 @@ function attendanceIn(range: TimeRange, now: Instant): Sql {
 /** To select beside a row of `listings`, and hand to `toFigures`. */
 export function tallyOfListing(range: TimeRange, now: Instant): RawBuilder<Tally> {
   return nestedRow(sql`
-    select ${SUMMARY_TALLY}, ${BUYER_TALLY}, ${attendanceIn(range, now)} as attendance,
+    select ${VISIT_TALLY}, ${attendanceIn(range, now)} as attendance,
+      (select count(*) from visits where left_out and ${isInScope(scopeOf(range))}) as left_out,
       (
         select count(*) from favorites
         where favorites.listing_id = listings.id and favorites.created_at < ${range.until}

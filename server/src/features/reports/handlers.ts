@@ -2,14 +2,17 @@ import { HOUR } from '@open-house/contract/core/time';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { consumer } from '../../access/roles';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
 import { listingAgent, listingSide } from '../listings/access';
 import { pageOfAttendees } from '../visits/attendees';
+import { visitRemoved } from '../visits/domain-events';
 import { reportReader, reportViewerOf } from './access';
 import { readActivity, readDashboard } from './activity';
 import { draftReport, periodOf, rangeOf } from './draft';
 import { keepNothing } from './read-visitors';
+import { dropFromReports } from './recount';
 import { sendReport } from './send-report';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
 import { summarizeListing } from './summarize';
@@ -59,4 +62,5 @@ export const reports = defineFeature(reportsApi, {
     },
   },
   tasks: [draftReportPdf, sentReportPdf],
+  subscriptions: [on(visitRemoved, (context, { visitId }) => dropFromReports(context, visitId))],
 });

@@ -1,6 +1,6 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { NOT_ALLOWED } from '@open-house/contract/core/errors';
-import { DAY, dayOf, MINUTE } from '@open-house/contract/core/time';
+import { DAY, dayOf, later, MINUTE } from '@open-house/contract/core/time';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { DAYS_OUT_OF_ORDER, NO_SELLER } from '@open-house/contract/reports/report';
@@ -38,23 +38,25 @@ test("a period is whole days in the listing's zone, across a clock change", asyn
     lat: 30.42,
     lng: -87.22,
   });
-  const door = await cast.event(agent, home);
-  server.clock.advance(10 * DAY);
   const arrivals = {
     Before: '2037-03-07T23:59:59-06:00',
     First: '2037-03-08T00:00:00-06:00',
     Last: '2037-03-08T23:59:59-05:00',
     After: '2037-03-09T00:00:00-05:00',
   };
-  for (const [guestName, checkedInAt] of Object.entries(arrivals))
-    await cast.addGuest(agent, door, { guestName, checkedInAt });
+  const doors = [];
+  for (const start of [arrivals.Before, arrivals.Last])
+    doors.push(await cast.event(agent, home, { start: later(start, -MINUTE) }));
+  server.clock.advance(10 * DAY);
+  for (const [index, [guestName, checkedInAt]] of Object.entries(arrivals).entries())
+    await cast.addGuest(agent, doors[Math.floor(index / 2)], { guestName, checkedInAt });
 
   const sunday = { listingId: home.id, from: '2037-03-08', to: '2037-03-08' };
   const { items } = await agent.call(reportsApi.previewVisitors, sunday);
   expect(items.map(({ label }) => label)).toEqual(['Last', 'First']);
   expect((await agent.call(reportsApi.preview, sunday)).summary).toMatchObject({
     visits: 2,
-    attendance: [{ visits: 2 }],
+    attendance: [{ visits: 1 }, { visits: 1 }],
   });
 });
 

@@ -10,19 +10,21 @@ import { whoMay } from '../parties/parties';
 import { SELLERS } from '../visits/attendees';
 import { draftReport, type DraftRequest } from './draft';
 import { keepNothing, type Keep } from './read-visitors';
+import { recountReport } from './recount';
 import { readSentReport } from './sent-reports';
 
 const toFrozenJson: Keep<string> = (visitors) =>
-  JSON.stringify(visitors.map(({ id, feedback }) => ({ id, feedback })));
+  JSON.stringify(visitors.map(({ id, feedback, leftOut }) => ({ id, feedback, leftOut })));
 
-async function freezeVisits({ db }: Context, reportId: string, frozen: string): Promise<void> {
-  // The join leaves out a guest entry that the host has removed in the meantime.
-  await sql`
-    insert into report_visits (report_id, visit_id, feedback)
-    select ${reportId}, id, feedback
-    from jsonb_to_recordset(${frozen}) as frozen (id uuid, feedback jsonb) join visits using (id)
-    for key share of visits
+/** Gives how many it stored, which leaves out a guest whom the host has removed in the meantime. */
+async function freezeVisits({ db }: Context, reportId: string, frozen: string): Promise<number> {
+  const { numAffectedRows } = await sql`
+    insert into report_visits (report_id, visit_id, feedback, left_out)
+    select ${reportId}, id, feedback, "leftOut"
+    from jsonb_to_recordset(${frozen}) as frozen (id uuid, feedback jsonb, "leftOut" boolean)
+    join visits using (id) for share of visits
   `.execute(db);
+  return Number(numAffectedRows);
 }
 
 export async function sendReport(
@@ -37,7 +39,7 @@ export async function sendReport(
     const earlier = await findCreated(context, 'reports', context.input.id, { listingId });
     if (earlier) return readSentReport({ ...context, report: earlier }, keepNothing);
     const sent = { id: context.input.id, listingId, agentId, sellerId, sentAt: context.now };
-    const report = await context.db
+    const stored = await context.db
       .insertInto('reports')
       .values({
         ...sent,
@@ -50,12 +52,14 @@ export async function sendReport(
       })
       .returningAll()
       .executeTakeFirstOrThrow();
-    const { id } = report;
-    for (const some of draft.visitors) await freezeVisits(context, id, some);
+    const { id } = stored;
+    let missing = summary.visits + summary.leftOut;
+    for (const some of draft.visitors) missing -= await freezeVisits(context, id, some);
+    const report = missing > 0 ? await recountReport(context, stored) : stored;
     await notify(context, whoMay(request.listing, 'sell'), {
       type: 'report_ready',
       title: `Your report on ${listing.address} is ready`,
-      body: dotted(formatPeriod(draft), countOf(summary.visits, 'visit')),
+      body: dotted(formatPeriod(draft), countOf(report.summary.visits, 'visit')),
       route: `/reports/${id}`,
       data: { listingId },
     });

@@ -19,22 +19,22 @@ function scopeOf({ report }: ReportRequest): VisitScope {
   return { listingId: report.listingId, ...rangeOf(report, report.timeZone) };
 }
 
-/** Those of these visitors whom the report held, with their feedback as it was then. */
+/** Those of these visitors whom the report held, as they counted then. */
 async function asSent(
   { db }: Context,
   reportId: string,
   visitors: Attendee[],
 ): Promise<Attendee[]> {
   // One by one, or the planner would read the whole report for each few visitors.
-  const { rows: frozen } = await sql<{ visitId: string } & Pick<Attendee, 'feedback'>>`
-    select visit_id, feedback from unnest(${idsOf(visitors)}::uuid[]) wanted, lateral (
+  const { rows: frozen } = await sql<{ visitId: string } & Pick<Attendee, 'feedback' | 'leftOut'>>`
+    select visit_id, feedback, left_out from unnest(${idsOf(visitors)}::uuid[]) wanted, lateral (
       select * from report_visits where report_id = ${reportId} and visit_id = wanted offset 0
     ) frozen
   `.execute(db);
-  const feedbackByVisit = new Map(frozen.map(({ visitId, feedback }) => [visitId, feedback]));
+  const thenByVisit = new Map(frozen.map(({ visitId, ...then }) => [visitId, then]));
   return visitors.flatMap((visitor) => {
-    const feedback = feedbackByVisit.get(visitor.id);
-    return feedback === undefined ? [] : [{ ...visitor, feedback }];
+    const then = thenByVisit.get(visitor.id);
+    return then ? [{ ...visitor, ...then }] : [];
   });
 }
 

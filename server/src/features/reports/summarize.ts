@@ -26,7 +26,10 @@ export const SUMMARY_TALLY = sql`
 `;
 
 export const fromVisitsIn = (scope: VisitScope): RawBuilder<unknown> =>
-  sql`from visits left join feedback on feedback.visit_id = visits.id where ${isInScope(scope)}`;
+  sql`
+  from visits left join feedback on feedback.visit_id = visits.id
+  where ${isInScope(scope)} and not visits.left_out
+`;
 
 export function toSummary(tally: SummaryTally): Summary {
   const { visits, feedbackCount, low, fair, high, preapproved, preapprovalAnswers } = tally;
@@ -51,7 +54,7 @@ const tallyListing = lookUp(
   (wanted) => sql<SummaryTally & { id: string }>`
     select listings.id, tally.* from listings, lateral (
       select ${SUMMARY_TALLY} from visits left join feedback on feedback.visit_id = visits.id
-      where visits.listing_id = listings.id
+      where visits.listing_id = listings.id and not visits.left_out
     ) tally where listings.id = ${wanted}
   `,
 );

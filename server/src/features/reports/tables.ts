@@ -19,7 +19,12 @@ declare module '../../db/database' {
       summary: Figures;
       sentAt: Instant;
     };
-    reportVisits: { reportId: string; visitId: string; feedback: Feedback | null };
+    reportVisits: {
+      reportId: string;
+      visitId: string;
+      feedback: Feedback | null;
+      leftOut: boolean;
+    };
   }
 }
 

@@ -6,16 +6,18 @@ import { BY_REQUEST_ONLY, rsvpRefusal } from '@open-house/contract/rsvps/rsvp-ru
 import { sql } from 'kysely';
 import { consumer } from '../../access/roles';
 import type { AccessRequest } from '../../access/rule';
-import { emit } from '../../domain-events';
+import { emit, on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import { accountDeleted } from '../accounts/domain-events';
 import { eventViewer, type EventGrant } from '../events/access';
 import { lockEvent } from '../events/change-event';
 import { openHousesChanged } from '../events/domain-events';
 import { hasRsvpFrom, isComing, pageOfEvents } from '../events/read-events';
 import { whoMay } from '../parties/parties';
 import { agentToTell } from '../parties/selling-side';
+import { forgetRsvps } from './forget-rsvps';
 import { storeRsvp } from './store-rsvp';
 
 async function eventGuest(request: AccessRequest): Promise<EventGrant> {
@@ -69,4 +71,5 @@ export const rsvps = defineFeature(rsvpsApi, {
         await answer(context, event, false);
       }),
   },
+  subscriptions: [on(accountDeleted, (context, { user }) => forgetRsvps(context, user.id))],
 });

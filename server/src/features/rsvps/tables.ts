@@ -6,7 +6,8 @@ declare module '../../db/database' {
     rsvps: {
       id: Generated<string>;
       eventId: string;
-      buyerId: string;
+      /** Null for a past event, once the account is deleted. */
+      buyerId: string | null;
       cancelled: Generated<boolean>;
       createdAt: Instant;
       changedAt: Instant | null;

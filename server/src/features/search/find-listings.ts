@@ -70,5 +70,6 @@ export function findListings(
   const key = Object.values(kind).join();
   const find = finders.get(key) ?? finderOf(kind);
   finders.set(key, find);
-  return find(context, Object.assign(readCursor(cursor), search));
+  const after = readCursor(cursor, ORDERS[kind.sort].by === 'price' ? 'money' : 'instant');
+  return find(context, Object.assign(after, search));
 }

@@ -1,35 +1,32 @@
 import { pickAnswers } from '@open-house/contract/buyers/buyer-profile';
-import { refuse, type Refusal } from '@open-house/contract/core/errors';
-import type { Position } from '@open-house/contract/core/fields';
+import { refuse } from '@open-house/contract/core/errors';
 import type { Instant } from '@open-house/contract/core/time';
 import {
   ALREADY_CHECKED_IN,
-  distanceRefusal,
-  PROOF_NEEDED,
+  countsFrom,
+  OWN_HOME,
   TEXT_CONSENT_WORDING,
   timingRefusal,
   VISIT_ID_TAKEN,
-  WRONG_CODE,
 } from '@open-house/contract/visits/check-in-rules';
 import { originalTime } from '@open-house/contract/visits/original-time';
 import type { CheckInInput, GuestInput } from '@open-house/contract/visits/visit';
-import { isSameToken } from '../../access/codes';
 import { violates } from '../../db/database';
 import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { ensureBuyerProfile, issueAnonCode } from '../buyers/profiles';
 import { watchersOf, type EventGrant, type GuardedEvent } from '../events/access';
+import { partOf } from '../parties/parties';
 import { visitsRecorded } from './domain-events';
 import { findOwnVisit } from './owners';
+import { proofRefusal, type Proof } from './proof';
 import { recordBuyerVisit } from './record-visits';
 import { dropIfRemoved } from './remove-visit';
 import type { VisitRow } from './tables';
 
-interface Proof {
-  qrToken?: string | null;
-  location?: Position;
-}
+/** An input whose time has been judged. */
+type Timed<Input> = Input & { checkedInAt: Instant };
 
 /** All that is known of a visitor. `draftVisit` keeps only what their choices allow. */
 type Visitor = Pick<VisitRow, 'represented' | 'profileSnapshot' | 'enteredByHost'> &
@@ -45,13 +42,7 @@ type Visitor = Pick<VisitRow, 'represented' | 'profileSnapshot' | 'enteredByHost
     >
   >;
 
-export function proofRefusal(event: GuardedEvent, { qrToken, location }: Proof): Refusal | null {
-  if (qrToken && isSameToken(qrToken, event.qrToken)) return null;
-  if (location) return distanceRefusal(location, event);
-  return qrToken ? WRONG_CODE : PROOF_NEEDED;
-}
-
-function timeOf({ checkedInAt, sentAt }: CheckInInput, now: Instant): Instant {
+export function timeOf({ checkedInAt, sentAt }: CheckInInput, now: Instant): Instant {
   return originalTime({ madeAt: checkedInAt, sentAt }, now);
 }
 
@@ -59,7 +50,7 @@ function timeOf({ checkedInAt, sentAt }: CheckInInput, now: Instant): Instant {
 async function draftVisit(
   context: Context,
   event: GuardedEvent,
-  input: CheckInInput,
+  input: Timed<CheckInInput>,
   visitor: Visitor,
 ): Promise<VisitRow> {
   const { id, anonymous } = input;
@@ -85,14 +76,14 @@ async function draftVisit(
     profileSnapshot: pickAnswers(visitor.profileSnapshot),
     phone,
     consentWording: phone && input.textConsent ? TEXT_CONSENT_WORDING : null,
-    checkedInAt: timeOf(input, context.now),
+    checkedInAt: input.checkedInAt,
     arrivedAt: context.now,
   };
 }
 
 async function admitBuyer(
   context: Context & EventGrant,
-  input: CheckInInput,
+  input: Timed<CheckInInput>,
 ): Promise<VisitRow | undefined> {
   const { event, caller } = context;
   const profile = await ensureBuyerProfile(context, caller.id);
@@ -123,20 +114,26 @@ export async function checkInBuyer(
   proof: Proof,
 ): Promise<VisitRow> {
   const { event, caller, now } = request;
-  const refusal = proofRefusal(event, proof) ?? timingRefusal(event, timeOf(input, now), now);
-  const recorded = refusal ? undefined : await admitBuyer(request, input);
+  const madeAt = timeOf(input, now);
+  const checkedInAt = input.checkedInAt ? countsFrom(event, madeAt) : now;
+  // A seller's visit is not stored, since one marked as theirs would give their anonymous code away.
+  const refusal = partOf(event, caller, 'sell')
+    ? OWN_HOME
+    : ((await proofRefusal(request, event, proof, madeAt)) ??
+      timingRefusal(event, checkedInAt, now));
+  const recorded = refusal ? undefined : await admitBuyer(request, { ...input, checkedInAt });
   if (recorded) return recorded;
   const earlier =
     (await findOwnVisit(request, event.id, caller.id)) ?? refuse(refusal ?? VISIT_ID_TAKEN);
   return earlier.id === input.id ? earlier : refuse(ALREADY_CHECKED_IN);
 }
 
-/** Someone with no account. Gives nothing when this entry was recorded before. */
+/** Someone with no account. The same entry again changes nothing. */
 export function checkInGuest(
   request: Context,
   event: GuardedEvent,
-  input: GuestInput & Pick<VisitRow, 'enteredByHost'>,
-): Promise<VisitRow | undefined> {
+  input: Timed<GuestInput> & Pick<VisitRow, 'enteredByHost'>,
+): Promise<void> {
   return atomically(request, async (context) => {
     const draft = await draftVisit(context, event, input, {
       enteredByHost: input.enteredByHost,
@@ -162,9 +159,8 @@ export function checkInGuest(
         earlier?.eventId === event.id && earlier.enteredByHost === input.enteredByHost;
       return isResend ? undefined : refuse(VISIT_ID_TAKEN);
     }
-    if (await dropIfRemoved(context, visit.id)) return undefined;
+    if (await dropIfRemoved(context, visit.id)) return;
     await emit(context, visitsRecorded, { visits: [visit] });
     await announce(context, 'visits', watchersOf(event), event.listingId);
-    return visit;
   });
 }

@@ -3,14 +3,16 @@ import { consumer } from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { accountDeleted } from '../accounts/domain-events';
-import { eventSide } from '../events/access';
+import { eventHost, eventSide } from '../events/access';
 import { listingSide, shopper } from '../listings/access';
 import { readMeetings } from '../parties/meetings';
 import { presentOrFormerHost, visitor, visitorWithCode } from './access';
+import { addGuest } from './add-guest';
 import { pageOfAttendees, viewerOf } from './attendees';
-import { checkInBuyer, checkInGuest } from './check-in';
+import { checkInBuyer } from './check-in';
 import { readDoorstep } from './doorstep';
 import { forgetVisitor } from './forget-visitor';
+import { setLeftOut } from './leave-out';
 import { findNearestDoor } from './nearest-door';
 import { meetingsAtVisits } from './owners';
 
@@ -21,6 +23,7 @@ export const visits = defineFeature(visitsApi, {
     visitor,
     visitorWithCode,
     presentOrFormerHost,
+    eventHost,
     eventSide,
     listingSide,
   },
@@ -34,9 +37,8 @@ export const visits = defineFeature(visitsApi, {
     checkInByCode: (context) =>
       checkInBuyer(context, context.input, { qrToken: context.event.qrToken }),
 
-    async addGuest(context) {
-      await checkInGuest(context, context.event, { ...context.input, enteredByHost: true });
-    },
+    addGuest: (context) => addGuest(context, context.input),
+    leaveOut: (context) => setLeftOut(context, context.params.visitId, context.input.leftOut),
 
     attendees: (context) =>
       pageOfAttendees(

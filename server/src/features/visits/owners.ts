@@ -86,6 +86,19 @@ export async function claimVisit(
   return claimed !== undefined;
 }
 
+interface Claim {
+  buyerId: string;
+  isInHistory: boolean;
+}
+
+export async function findClaim({ db }: Context, visitId: string): Promise<Claim | undefined> {
+  const { rows } = await sql<Claim>`
+    select buyer_id, true as is_in_history from visit_owners where visit_id = ${visitId}
+    union all select buyer_id, false from spare_visit_owners where visit_id = ${visitId}
+  `.execute(db);
+  return rows[0];
+}
+
 export function findOwnVisit(
   { db }: Context,
   eventId: string,

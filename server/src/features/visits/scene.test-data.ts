@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { CONSUMERS } from '../../../test/world';
 
-export const scene = () => ({
+export const scene = ({ visit }) => ({
   allowed: { shopper: CONSUMERS, presentOrFormerHost: ['agent'] },
+  params: { visitId: visit.id },
   inputs: {
+    leaveOut: { leftOut: true },
     addGuest: { id: randomUUID(), anonymous: false, guestName: 'Gus Guest', represented: false },
   },
 });

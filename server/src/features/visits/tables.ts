@@ -27,6 +27,8 @@ declare module '../../db/database' {
       checkedInAt: Instant;
       arrivedAt: Instant;
     };
+    /** A trigger on `listings` writes it. */
+    formerPositions: { listingId: string; lat: number; lng: number; until: Instant };
     removedVisits: { id: string };
     visitOwners: {
       visitId: string;

@@ -3,6 +3,7 @@ import { formatPhone } from '@open-house/contract/core/phone';
 import { countOf, dotted } from '@open-house/contract/core/words';
 import { formatPlace } from '@open-house/contract/listings/listing';
 import {
+  describeLeftOut,
   describePreapproved,
   describeRatings,
   formatCount,
@@ -68,7 +69,11 @@ export function drawCover(pdf: Pdf, report: ReportContent, photos: CoverPhotos):
   const { summary, note } = report;
   drawTitle(pdf, report, photos.home);
   pdf.addSpace(24);
-  const reach = dotted(countOf(summary.rsvps, 'RSVP'), countOf(summary.favorites, 'favorite'));
+  const reach = dotted(
+    describeLeftOut(summary),
+    countOf(summary.rsvps, 'RSVP'),
+    countOf(summary.favorites, 'favorite'),
+  );
   drawFacts(pdf, [
     { label: 'Visits', value: formatCount(summary.visits), detail: reach },
     ...describeRatings(summary),

@@ -4,7 +4,7 @@ import { formatMoment } from '@open-house/contract/core/time';
 import { countOf, dotted } from '@open-house/contract/core/words';
 import { INTERESTS } from '@open-house/contract/feedback/feedback';
 import { describeClients, describeResponses, NO_DATA } from '@open-house/contract/reports/describe';
-import { describeAgent, type Attendee } from '@open-house/contract/visits/attendee';
+import { describeAgent, LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
 import type { Pdf } from '../../../pdf/pdf';
 import { writeTable, type Paragraph } from '../../../pdf/table';
 import type { WholeReport } from '../draft';
@@ -55,6 +55,7 @@ export function drawVisitors(pdf: Pdf, report: WholeReport): void {
     strong(visitor.label),
     quiet(formatMoment(visitor.checkedInAt, listing.timeZone)),
     quiet(describeAgent(visitor)),
+    quiet(visitor.leftOut ? LEFT_OUT_NOTE : null),
   ];
   drawHeading(pdf, 'Visitors and feedback', describeResponses(summary), 120);
   writeTable(

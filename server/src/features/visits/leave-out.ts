@@ -1,0 +1,25 @@
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { announce } from '../../live/announce';
+import { atomically, type Context } from '../../services';
+import { watchersOf, type EventGrant } from '../events/access';
+import { isShownTo } from './attendees';
+
+/** The visit and its feedback stay listed, so that no agent can keep an opinion from the seller. */
+export function setLeftOut(
+  request: Context & EventGrant,
+  visitId: string,
+  leftOut: boolean,
+): Promise<void> {
+  const { event, caller } = request;
+  return atomically(request, async (context) => {
+    const changed = await context.db
+      .updateTable('visits')
+      .set({ leftOut })
+      .where((eb) => eb.and({ id: visitId, eventId: event.id }))
+      .where(isShownTo({ agentId: caller.id }, { eventId: event.id }))
+      .returning('id')
+      .executeTakeFirst();
+    if (!changed) refuse(NOT_FOUND);
+    await announce(context, 'visits', watchersOf(event), event.listingId);
+  });
+}
