@@ -14,7 +14,8 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-export async function migrate(databaseUrl: string): Promise<void> {
+/** Applies every migration, or those up to and including `last`. */
+export async function migrate(databaseUrl: string, last?: string): Promise<void> {
   const db = openDatabase(databaseUrl, { general: 2, queryDeadlineMs: 0 });
   try {
     await db.transaction().execute(async (turn) => {
@@ -27,7 +28,7 @@ export async function migrate(databaseUrl: string): Promise<void> {
         provider: { getMigrations },
         allowUnorderedMigrations: true,
       });
-      const { error } = await migrator.migrateToLatest();
+      const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
       if (error) throw error as Error;
     });
   } finally {

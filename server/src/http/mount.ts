@@ -1,5 +1,6 @@
 import { API_PREFIX } from '@open-house/contract/core/endpoint';
 import type { FastifyInstance } from 'fastify';
+import { refuseIfAccountGone } from '../access/account-gone';
 import { SerializedPage } from '../db/serialized-page';
 import type { Services } from '../services';
 import type { Feature } from './feature';
@@ -35,9 +36,10 @@ export function mountFeature(
           const input: unknown = endpoint.input ? validate(endpoint.input, fields) : {};
           return await handle({ response, ...asked, ...granted, input, file });
         };
-        const result = await (endpoint.upload
+        const answering = endpoint.upload
           ? withUpload(asked, request, endpoint.upload.maxMegabytes, answer)
-          : answer(sentFields(endpoint, request)));
+          : answer(sentFields(endpoint, request));
+        const result = await answering.catch((error: unknown) => refuseIfAccountGone(asked, error));
         if (endpoint.download)
           return sendFile(asked, response, endpoint.download, result as Download);
         if (result instanceof SerializedPage)
