@@ -216,9 +216,9 @@ test('a seller signs up, proves a number, edits their details and starts buying'
 
   await tap(phone, 'Sign out');
   await tap(phone, 'Sign in');
+  await type(phone, 'Email', email.toUpperCase());
   await tap(phone, 'Forgot your password?');
   await sees(phone, "We'll email you a code");
-  await type(phone, 'Email', email.toUpperCase());
   await tap(phone, 'Email me a code');
   await typeShownCode(phone);
   await type(phone, 'New password', 'a new password');

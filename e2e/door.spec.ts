@@ -10,7 +10,7 @@ import {
   test,
   type,
 } from './support/fixtures';
-import { fillFeedback } from './support/steps';
+import { fillFeedback, signIn } from './support/steps';
 
 const NO_SCRIPT = { javaScriptEnabled: false };
 const HAS_AGENT = 'Are you working with an agent?';
@@ -44,6 +44,33 @@ test('with no JavaScript a guest signs in anonymously in three taps, leaves feed
   await sees(laptop, 'Great porch');
   await expect(host.getByRole('article')).toHaveCount(1);
   await expect(host.locator('body')).not.toContainText('Bea Buyer');
+});
+
+test('an account in the browser that a guest used is asked about each visit, and takes only its own', async ({
+  cast,
+  open,
+}) => {
+  const [own, borrowed] = [await cast.openHouse(), await cast.openHouse({ address: '9 Oak Lane' })];
+  const phone = await open(null, '/door');
+  for (const { event } of [own, borrowed]) {
+    await phone.goto(event.checkInUrl);
+    await tap(phone, 'Anonymously', 'radio');
+    await choose(phone, HAS_AGENT, 'No');
+    await tap(phone, 'Sign in');
+    await sees(phone, "You're checked in");
+  }
+  await phone.goto('/welcome');
+  await signIn(phone, await cast.buyer());
+  const question = phone.getByRole('dialog', { name: 'Was this you?' });
+  await sees(question, '9 Oak Lane');
+  await tap(question, 'No, someone else');
+  await sees(question, '12 Elm Street');
+  await tap(question, 'Yes, add to my history');
+  await sees(phone, 'This visit is in your history.');
+
+  await phone.goto('/buyer/history');
+  await sees(phone, '12 Elm Street');
+  await expect(phone.locator('body')).not.toContainText('9 Oak Lane');
 });
 
 test('markup in every field stays text, survives a refusal, and hidden fields are not stored', async ({

@@ -67,6 +67,27 @@ test('a host adds a guest, removes a mistake, exports, switches events and hands
   await sees(standIn, 'Another agent is hosting this event.');
 });
 
+test("a host leaves a visitor's own sign-in out of the figures, in the seller's sight, and undoes it", async ({
+  cast,
+  open,
+}) => {
+  const { agent, seller, listing, event } = await cast.openHouse();
+  await cast.checkIn(await cast.buyer({ displayName: 'Mickey Mouse' }), event, {
+    anonymous: false,
+  });
+  const host = await open(agent, `/events/${event.id}/console`);
+  const dashboard = await open(seller, `/listings/${listing.id}/activity`);
+
+  await tap(host, 'Leave out Mickey Mouse');
+  await tap(host, 'Leave out');
+  await expect(host.getByRole('group', { name: 'Visitors' })).toHaveText(/^0/);
+  await sees(dashboard, '1 more left out');
+  await sees(dashboard, 'Left out of the figures by an agent');
+
+  await tap(host, 'Count Mickey Mouse again');
+  await expect(dashboard.getByText(/left out/i)).toHaveCount(0);
+});
+
 test('with no signal, a console never opened before shows its QR code and the guests who wait', async ({
   cast,
   open,
@@ -81,6 +102,12 @@ test('with no signal, a console never opened before shows its QR code and the gu
   await host.goto(`/events/${event.id}/console`);
   await expect(qrCodeOn(host)).toBeVisible();
   await sees(host, event.checkInCode);
+
+  for (const tool of ['Print the door sign', 'Export attendees (CSV)']) {
+    await useTool(host, tool);
+    await sees(host, 'This needs a connection.');
+    await tap(host, 'Close');
+  }
 
   await addGuest(host, 'Gus Guest');
   await tap(host, 'Sign in guest');

@@ -121,8 +121,33 @@ test('it shows nobody, clears when abandoned, and is left only by its PIN, with 
   await expect(kiosk.locator('body')).not.toContainText('Earlier Guest');
 
   await kiosk.clock.fastForward(60_000);
+  await expect(kiosk.getByText('For the host')).toHaveCount(0);
+  await tap(kiosk, 'Leave kiosk');
   await tryPin(kiosk, KIOSK_PIN);
   await sees(kiosk, 'Earlier Guest');
+});
+
+test('a second tap on Sign in leaves the thanks up, and the next morning it asks for the host', async ({
+  cast,
+  open,
+}) => {
+  const { agent, event } = await cast.openHouse();
+  const kiosk = await open(agent, `/events/${event.id}/console`);
+  await kiosk.clock.install();
+  await startKiosk(kiosk);
+  await tap(kiosk, 'Sign in here');
+  await choose(kiosk, 'Are you working with an agent?', 'No');
+  const { x, y, width, height } = await kiosk
+    .getByRole('button', { name: 'Sign in', exact: true })
+    .boundingBox();
+  await tap(kiosk, 'Sign in');
+  await sees(kiosk, "You're signed in");
+  await kiosk.mouse.click(x + width / 2, y + height / 2);
+  await sees(kiosk, "You're signed in");
+
+  await kiosk.clock.fastForward('18:00:00');
+  await sees(kiosk, 'Please ask the host');
+  await expect(kiosk.getByRole('button', { name: 'Sign in here' })).toHaveCount(0);
 });
 
 test('with an expired session it still takes guests, and a forgotten PIN loses none of them', async ({

@@ -43,10 +43,12 @@ test('acceptance 10: feedback made offline survives a restart, and is stored wit
 
   // The code was mistyped, which only the server can know. Neither entry is lost for it.
   await phone.context().setOffline(false);
-  await shown(phone, '2 entries not accepted').click();
+  await shown(phone, '1 entry not accepted').click();
+  await sees(phone, 'Code AAAAAA');
   await sees(phone, 'No signal in the cellar.');
   await expectAccessible(phone);
-  await phone.getByRole('button', { name: 'Correct the code' }).first().click();
+  await tap(phone, 'Correct the code');
+  await expect(phone.getByLabel('Check-in code').filter({ visible: true })).toHaveValue('AAAAAA');
   await type(phone, 'Check-in code', openHouse.event.checkInCode);
   await tap(phone, 'Continue');
   await sees(phone, 'Everything is sent');
@@ -55,6 +57,35 @@ test('acceptance 10: feedback made offline survives a restart, and is stored wit
   expect(feedback).toMatchObject({ overall: 5, comment: 'No signal in the cellar.' });
   const times = [checkedInAt, before, feedback.createdAt, after];
   expect(times).toEqual(times.toSorted());
+});
+
+test('anonymous feedback made offline never joins an earlier check-in by name unasked', async ({
+  cast,
+  open,
+}) => {
+  const [openHouse, buyer] = await Promise.all([cast.openHouse(), cast.buyer()]);
+  await cast.checkIn(buyer, openHouse.event, { anonymous: false });
+  const phone = await open(buyer, '/buyer/scan');
+  await phone.route('**/api/check-in-codes/**', (route) => route.abort());
+  await typeDoorCode(phone, openHouse.event.checkInCode);
+  await tap(phone, 'Check in anonymously');
+  await fillFeedback(phone, { comment: 'It smells damp.' });
+  await sees(phone, '2 waiting to send');
+
+  await phone.unrouteAll();
+  await phone.goto('/outbox');
+  await sees(phone, 'Already checked in');
+  await sees(phone, 'Nobody has seen this.');
+  await tap(phone, 'Dismiss');
+  await tap(phone.getByRole('dialog'), 'Dismiss');
+  await tap(phone, 'Send anyway');
+  await sees(phone, 'will see your name');
+  expect(await attendeesOf(openHouse)).toMatchObject([{ feedback: null }]);
+  await tap(phone, 'Send feedback');
+  await sees(phone, 'Everything is sent');
+  expect(await attendeesOf(openHouse)).toMatchObject([
+    { feedback: { comment: 'It smells damp.' } },
+  ]);
 });
 
 test('on a weak signal, a lost reply makes one visit and a request cut by a restart is sent again', async ({

@@ -7,7 +7,7 @@ import type { Notification } from '@open-house/contract/notifications/notificati
 import { notifyManager, QueryObserver, type Query } from '@tanstack/react-query';
 import type { Device } from '@/device/device';
 import { Outbox } from '@/outbox/outbox';
-import { sendQueuedWrite } from '@/outbox/queued-writes';
+import { QUEUED_WRITE_RULES, sendQueuedWrite } from '@/outbox/queued-writes';
 import { followHint } from './hints';
 import { keepLiveSocket } from './live-socket';
 import { Observable } from './observable';
@@ -43,10 +43,15 @@ export class Connection {
     this.id = device.newId();
     this.user = new Observable(session?.user ?? null);
     this.call = this.callThrough(fetchTransport);
-    this.outbox = new Outbox(device, session?.user.id ?? NOBODY, async (write) => {
-      await sendQueuedWrite(this.call, write);
-      void refresh(this.queryClient, ['visits']);
-    });
+    this.outbox = new Outbox(
+      device,
+      session?.user.id ?? NOBODY,
+      async (write) => {
+        await sendQueuedWrite(this.call, write);
+        void refresh(this.queryClient, ['visits']);
+      },
+      QUEUED_WRITE_RULES,
+    );
   }
 
   static async open(device: Device, session: StoredSession | null): Promise<Connection> {

@@ -1,66 +1,23 @@
 import { formatMoment } from '@open-house/contract/core/time';
-import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
+import { dotted } from '@open-house/contract/core/words';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useConnection, useObserved } from '@/api/session';
-import { CodeSheet } from '@/features/visits/code-entry';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { useConfirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import type { OutboxEntry } from './outbox';
-
-const typedCodeOf = ({ args }: OutboxEntry): string | undefined =>
-  'checkInCode' in args ? args.checkInCode : undefined;
-
-function RefusalActions({ entry }: { entry: OutboxEntry }): ReactElement {
-  const { outbox } = useConnection();
-  const confirm = useConfirm();
-  const [isCorrecting, setCorrecting] = useState(false);
-
-  // Feedback that was written after a mistyped check-in carries the same wrong code.
-  async function correctCode(checkInCode: string): Promise<void> {
-    setCorrecting(false);
-    for (const mistyped of outbox.entries
-      .get()
-      .filter((other) => typedCodeOf(other) === typedCodeOf(entry))) {
-      await outbox.resend({ ...mistyped, args: { ...mistyped.args, checkInCode } } as OutboxEntry);
-    }
-  }
-
-  async function dismiss(): Promise<void> {
-    const message = 'It will be removed from this device and never sent.';
-    if (await confirm({ title: 'Dismiss this entry?', message, action: 'Dismiss' }))
-      await outbox.dismiss(entry);
-  }
-
-  return (
-    <Row wrap gap={2}>
-      {typedCodeOf(entry) && entry.refusal?.code === WRONG_CODE.code ? (
-        <Button
-          kind="secondary"
-          compact
-          label="Correct the code"
-          onPress={() => setCorrecting(true)}
-        />
-      ) : (
-        <Button kind="secondary" compact label="Try again" onPress={() => outbox.resend(entry)} />
-      )}
-      <Button kind="quiet" compact label="Dismiss" onPress={dismiss} />
-      {isCorrecting && <CodeSheet onCode={correctCode} onClose={() => setCorrecting(false)} />}
-    </Row>
-  );
-}
+import { typedCodeOf } from './queued-writes';
+import { RefusalActions } from './refusal-actions';
 
 export function OutboxScreen(): ReactElement {
   const { outbox } = useConnection();
   const entries = useObserved(outbox.entries);
-  const isWaiting = entries.some(({ refusal }) => !refusal);
+  const isWaiting = entries.some((entry) => !entry.refusal && !outbox.awaitedBy(entry));
 
   async function sendNow(): Promise<void> {
     await outbox.flush();
@@ -82,7 +39,7 @@ export function OutboxScreen(): ReactElement {
       {isWaiting && (
         <Text color="muted">
           These are safe on this device. They go by themselves, with their original times, when
-          there is a signal.
+          there is a signal and the event has started.
         </Text>
       )}
       {entries.map((entry) => (
@@ -91,7 +48,10 @@ export function OutboxScreen(): ReactElement {
             <Text bold>{entry.label}</Text>
             <Row wrap gap={2} justify="space-between">
               <Text size="small" color="muted">
-                {formatMoment(entry.queuedAt)}
+                {dotted(
+                  formatMoment(entry.queuedAt),
+                  typedCodeOf(entry) && `Code ${typedCodeOf(entry)}`,
+                )}
               </Text>
               <Badge
                 tone={entry.refusal ? 'danger' : 'warning'}
@@ -102,6 +62,9 @@ export function OutboxScreen(): ReactElement {
           {'comment' in entry.args && entry.args.comment ? (
             <Text>“{entry.args.comment}”</Text>
           ) : null}
+          {!entry.refusal && outbox.awaitedBy(entry)?.refusal && (
+            <Text color="muted">Nobody has seen this. It goes only with its check-in.</Text>
+          )}
           {entry.refusal && <Text color="danger">{entry.refusal.message}</Text>}
           {entry.refusal && <RefusalActions entry={entry} />}
         </Card>

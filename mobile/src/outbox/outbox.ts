@@ -1,4 +1,10 @@
-import { ApiError, isTemporary, SIGNED_OUT, type Refusal } from '@open-house/contract/core/errors';
+import {
+  ApiError,
+  isRefusal,
+  isTemporary,
+  SIGNED_OUT,
+  type Refusal,
+} from '@open-house/contract/core/errors';
 import type { Instant } from '@open-house/contract/core/time';
 import { Observable } from '../api/observable';
 import type { Device } from '../device/device';
@@ -13,6 +19,16 @@ export type OutboxEntry<Write = QueuedWrite> = Write & {
 };
 
 export type Delivery = 'sent' | 'queued';
+
+/** For a line whose entries build on one another. */
+export interface OutboxRules<Write> {
+  /** It waits until the earlier one has been accepted. */
+  dependsOn: (write: Write, earlier: Write) => boolean;
+  /** Why an entry stays unsent when the one that it depends on is dismissed. */
+  orphaned: Refusal;
+  /** A refusal that time alone lifts. The entry is tried again, and others pass it. */
+  notYet: Refusal;
+}
 
 /** How long a screen waits on the server before it moves on and says "saved on this phone". */
 const PATIENCE_MS = 3_000;
@@ -52,6 +68,7 @@ export class Outbox<Write extends object = QueuedWrite> {
     private readonly device: Pick<Device, 'storage' | 'newId'>,
     accountId: string,
     private readonly send: (write: Write) => Promise<void>,
+    private readonly rules?: OutboxRules<Write>,
   ) {
     this.prefix = `outbox:${accountId}:`;
   }
@@ -69,14 +86,29 @@ export class Outbox<Write extends object = QueuedWrite> {
     return outcome;
   }
 
-  /** Puts a refused entry back in line, as it is or corrected. */
-  async resend(entry: OutboxEntry<Write>): Promise<void> {
-    await this.change(() => this.store({ ...entry, refusal: undefined }));
+  /** Puts refused entries back in line, as they are or corrected. */
+  async resend(...entries: OutboxEntry<Write>[]): Promise<void> {
+    await this.change(async () => {
+      for (const entry of entries) await this.store({ ...entry, refusal: undefined });
+    });
     await this.flush();
   }
 
   dismiss({ key }: OutboxEntry<Write>): Promise<void> {
-    return this.change(() => this.device.storage.removeItem(key));
+    return this.change(async () => {
+      for (const entry of this.entries.get())
+        if (this.awaitedBy(entry)?.key === key)
+          await this.store({ ...entry, refusal: this.rules?.orphaned });
+      await this.device.storage.removeItem(key);
+    });
+  }
+
+  /** The unsent entry that this one waits for, if any. */
+  awaitedBy(entry: OutboxEntry<Write>): OutboxEntry<Write> | undefined {
+    return this.entries
+      .get()
+      .filter((earlier) => earlier.key < entry.key && this.rules?.dependsOn(entry, earlier))
+      .at(-1);
   }
 
   /** Sends what waits, after any round that is under way: there is one sender at a time. */
@@ -130,12 +162,28 @@ export class Outbox<Write extends object = QueuedWrite> {
 
   private async sendAll(): Promise<void> {
     await this.change(() => Promise.resolve());
+    const postponed = new Set<string>();
+    const isReady = (entry: OutboxEntry<Write>): boolean =>
+      !entry.refusal && !postponed.has(entry.key) && !this.awaitedBy(entry);
     for (;;) {
-      const entry = this.entries.get().find(({ refusal }) => !refusal);
-      if (!entry || this.isStopped) return this.isBehind.set(false);
-      await this.sendOne(entry);
-      this.failures = 0;
+      const entry = this.entries.get().find(isReady);
+      if (!entry || this.isStopped) break;
+      try {
+        await this.sendOne(entry);
+        this.failures = 0;
+      } catch (error) {
+        if (!this.isNotYet(error)) throw error;
+        postponed.add(entry.key);
+      }
     }
+    if (postponed.size > 0) return this.fallBehind();
+    for (const entry of this.entries.get())
+      if (this.awaitedBy(entry)) this.tell(entry.key, 'queued');
+    this.isBehind.set(false);
+  }
+
+  private isNotYet(error: unknown): boolean {
+    return this.rules !== undefined && isRefusal(error, this.rules.notYet);
   }
 
   private async sendOne(entry: OutboxEntry<Write>): Promise<void> {
@@ -143,13 +191,13 @@ export class Outbox<Write extends object = QueuedWrite> {
       await this.send(entry);
       this.tell(entry.key, 'sent');
     } catch (error) {
-      if (!isFinal(error)) throw error;
+      if (!isFinal(error) || this.isNotYet(error)) throw error;
       const { code, status, message } = error;
       const isShownOnItsForm = this.tell(entry.key, error);
       if (!isShownOnItsForm)
         return this.change(() => this.store({ ...entry, refusal: { code, status, message } }));
     }
-    await this.dismiss(entry);
+    await this.change(() => this.device.storage.removeItem(entry.key));
   }
 
   private store(entry: OutboxEntry<Write>): Promise<void> {

@@ -1,7 +1,10 @@
 import type { Call } from '@open-house/contract/core/client';
 import type { Args, Endpoint } from '@open-house/contract/core/endpoint';
 import { feedbackApi } from '@open-house/contract/feedback/endpoints';
+import { FOR_ANOTHER_VISIT } from '@open-house/contract/feedback/feedback';
+import { TOO_EARLY } from '@open-house/contract/visits/check-in-rules';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
+import type { OutboxRules } from './outbox';
 
 /** Phones store these names and arguments, so a later release must still be able to send them. */
 const QUEUED_WRITES = {
@@ -15,6 +18,23 @@ const QUEUED_WRITES = {
 type Kind = keyof typeof QUEUED_WRITES;
 
 export type QueuedWrite = { [K in Kind]: { kind: K; args: Args<(typeof QUEUED_WRITES)[K]> } }[Kind];
+
+export const typedCodeOf = ({ args }: QueuedWrite): string | undefined =>
+  'checkInCode' in args ? args.checkInCode : undefined;
+
+const doorOf = ({ args }: QueuedWrite): string =>
+  'eventId' in args ? args.eventId : args.checkInCode;
+
+export const QUEUED_WRITE_RULES: OutboxRules<QueuedWrite> = {
+  dependsOn(write, earlier) {
+    if (write.kind !== 'feedback' && write.kind !== 'feedbackByCode') return false;
+    if (earlier.kind !== 'checkIn' && earlier.kind !== 'checkInByCode') return false;
+    const { visitId } = write.args;
+    return visitId ? visitId === earlier.args.id : doorOf(write) === doorOf(earlier);
+  },
+  orphaned: FOR_ANOTHER_VISIT,
+  notYet: TOO_EARLY,
+};
 
 export async function sendQueuedWrite(call: Call, { kind, args }: QueuedWrite): Promise<void> {
   // With this clock's present time, the server can tell by how much its earlier one was off.

@@ -3,6 +3,7 @@ import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
+import { WasThisYou } from '@/features/door/was-this-you';
 import { ActivityBell } from '@/features/notifications/activity-bell';
 import { EdgesTaken } from '@/ui/safe-area';
 import { TabHeaderContext } from '@/ui/screen';
@@ -33,6 +34,7 @@ function tabGroup(group: User['role']): () => ReactElement {
           )}
           screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: ground } }}
         />
+        <WasThisYou />
       </TabHeaderContext>
     );
   };

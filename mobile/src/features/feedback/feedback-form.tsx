@@ -12,9 +12,10 @@ import {
   OPINION_LABELS,
 } from '@open-house/contract/feedback/feedback-words';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
+import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
 import { useNavigation } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { HomeHeading } from '@/features/listings/home-heading';
 import type { Arrival } from '@/features/visits/use-arrival';
@@ -45,14 +46,22 @@ interface FeedbackFormProps extends Arrival {
   newVisitId?: string;
 }
 
-/** The visit's id where it is known, which is the same by a typed code and from the history. */
-function visitKeyOf({ door, doorstep, unsent, newVisitId }: FeedbackFormProps): string {
+/** It is the same by a typed code and from the history. With no signal it may be unknown. */
+function visitIdOf({ doorstep, unsent, newVisitId }: FeedbackFormProps): string | undefined {
   const [unsentId] = unsent.flatMap(({ args }) => ('id' in args ? [args.id] : []));
-  const doorKey = 'eventId' in door ? door.eventId : door.checkInCode;
-  return newVisitId ?? doorstep?.visit?.id ?? unsentId ?? doorKey;
+  return newVisitId ?? unsentId ?? doorstep?.visit?.id;
 }
 
-function CheckedInNotice({ doorstep, unsent }: Arrival): ReactElement {
+function CheckedInNotice({ doorstep, unsent, newVisitId }: FeedbackFormProps): ReactElement {
+  if (doorstep?.visit && doorstep.visit.id !== newVisitId) {
+    return (
+      <Notice
+        tone="warning"
+        title={ALREADY_CHECKED_IN.message}
+        text="Your first check-in stands. Open it in History to leave feedback with it."
+      />
+    );
+  }
   const anonCode = doorstep?.visit?.anonCode;
   if (unsent.length > 0 && !doorstep?.visit) {
     return (
@@ -97,7 +106,10 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
     defaults: unsentOpinions ?? doorstep?.feedback ?? {},
     onSubmit: (values) => send(values),
   });
-  const draft = useDraft(form, visitKeyOf(props));
+  // A signal that returns must not move what is being typed to another visit, which may bear a name.
+  const [openedFor] = useState(visitIdOf(props));
+  const visitId = openedFor ?? visitIdOf(props);
+  const draft = useDraft(form, visitId ?? ('eventId' in door ? door.eventId : door.checkInCode));
   useUnsentReminder(form);
 
   // On a weak signal the form opens before the earlier feedback, which must not be blanked, arrives.
@@ -112,6 +124,7 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
   async function send(values: Opinions): Promise<void> {
     const given = {
       ...opinions.cast(values, { stripUnknown: true }),
+      visitId,
       createdAt: new Date().toISOString(),
     };
     const delivery = await queue(

@@ -35,11 +35,8 @@ export function ConsoleMenu({ event }: { event: Event }): ReactElement {
       icon={icon}
       title={title}
       onPress={async () => {
-        try {
-          await action();
-        } finally {
-          setShown(false);
-        }
+        await action();
+        setShown(false);
       }}
     />
   );

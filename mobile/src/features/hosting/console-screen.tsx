@@ -1,5 +1,6 @@
 import { isOpen, type Event } from '@open-house/contract/events/event';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
+import { doorOpensAt } from '@open-house/contract/visits/check-in-rules';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { router } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -17,10 +18,12 @@ import { ListScreen } from '@/ui/list-screen';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
+import { useNow } from '@/ui/use-now';
 import { ConsoleMenu } from './console-menu';
 import { ConsoleSummary } from './console-summary';
 import { DoorCodeSheet } from './door-code-sheet';
 import { HostedEvent } from './hosted-event';
+import { LeaveOutButton } from './leave-out-button';
 import { LiveSwitcher } from './live-switcher';
 import { RemoveGuestButton } from './remove-guest-button';
 import { StartKioskButton } from './start-kiosk-button';
@@ -29,16 +32,19 @@ import { WaitingGuests } from './waiting-guests';
 const TITLE = 'Event console';
 
 function DoorActions({ event }: { event: Event }): ReactElement {
+  const takesGuests = useNow() >= doorOpensAt(event) || event.status === 'live';
   return (
     <Row wrap gap={2}>
       {isOpen(event) && <StartKioskButton event={event} />}
-      <Button
-        grow
-        kind={isOpen(event) ? 'primary' : 'secondary'}
-        icon={UserPlus}
-        label="Add guest"
-        onPress={() => router.push(`/events/${event.id}/guest`)}
-      />
+      {takesGuests && (
+        <Button
+          grow
+          kind={isOpen(event) ? 'primary' : 'secondary'}
+          icon={UserPlus}
+          label="Add guest"
+          onPress={() => router.push(`/events/${event.id}/guest`)}
+        />
+      )}
     </Row>
   );
 }
@@ -75,7 +81,13 @@ function Console({ event }: { event: Event }): ReactElement {
         <AttendeeCard
           attendee={attendee}
           timeZone={listing.timeZone}
-          corner={<RemoveGuestButton attendee={attendee} />}
+          corner={
+            attendee.guest ? (
+              <RemoveGuestButton attendee={attendee} />
+            ) : (
+              <LeaveOutButton attendee={attendee} />
+            )
+          }
         />
       )}
       empty={

@@ -3,6 +3,7 @@ import { countOf, dotted } from '@open-house/contract/core/words';
 import { formatPlace } from '@open-house/contract/listings/listing';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,6 +20,7 @@ import { DoorCodeCard } from './door-code-card';
 import type { Kiosk } from './kiosk-context';
 import { KioskFrame } from './kiosk-frame';
 import { LeaveKioskSheet } from './leave-kiosk-sheet';
+import { useKioskClosure } from './use-kiosk-closure';
 
 function Invitation({
   event: { listing, hostName, checkInUrl },
@@ -76,19 +78,33 @@ export function KioskWelcome({ kiosk, isThanking, onStart }: KioskWelcomeProps):
   const accessory = (
     <IconButton label="Leave kiosk" icon={Lock} color="muted" onPress={() => setLeaving(true)} />
   );
+  const closure = useKioskClosure(kiosk.event);
+  const waiting = closure ? (
+    <Column grow justify="center">
+      <Empty icon={DoorClosed} title="Please ask the host" hint={closure} />
+    </Column>
+  ) : (
+    <Invitation event={kiosk.event} />
+  );
   return (
     <KioskFrame
       event={kiosk.event}
       accessory={accessory}
       title={isThanking ? 'Thank you' : 'Welcome'}
-      footer={<Button label={isThanking ? 'Next guest' : 'Sign in here'} onPress={onStart} />}
+      footer={!isThanking && !closure && <Button label="Sign in here" onPress={onStart} />}
     >
       {isThanking ? (
         <Column grow justify="center" {...liveRegion}>
-          <Empty icon={CircleCheck} title={SIGNED_IN} hint="Enjoy the tour." />
+          <Empty
+            icon={CircleCheck}
+            title={SIGNED_IN}
+            hint="Enjoy the tour."
+            // Not in the footer, where a second tap on "Sign in" would land.
+            action={!closure && <Button label="Next guest" onPress={onStart} />}
+          />
         </Column>
       ) : (
-        <Invitation event={kiosk.event} />
+        waiting
       )}
       <UnsentCount />
       {isLeaving && <LeaveKioskSheet kiosk={kiosk} onClose={() => setLeaving(false)} />}

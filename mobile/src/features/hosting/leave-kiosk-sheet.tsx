@@ -1,6 +1,7 @@
 import { refusal, refuse } from '@open-house/contract/core/errors';
 import { countOf } from '@open-house/contract/core/words';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -12,6 +13,10 @@ import { minutesToWait, PIN_LENGTH, pinInput, tryPin } from './pin-lock';
 
 const WRONG_PIN = refusal(403, 'wrong_pin', "That isn't the PIN.");
 
+const CLOSES_AFTER_MS = 30_000;
+/** Long enough to reset a password on another device. */
+const RECOVERY_CLOSES_AFTER_MS = 300_000;
+
 interface LeaveKioskSheetProps {
   kiosk: Kiosk;
   onClose: () => void;
@@ -21,6 +26,17 @@ export function LeaveKioskSheet({ kiosk, onClose }: LeaveKioskSheetProps): React
   const setKiosk = useSetKiosk();
   const [isForgotten, setForgotten] = useState(false);
   const form = useForm({ schema: pinInput, onSubmit: ({ pin }) => unlock(pin) });
+
+  // A curious guest who walks away must not leave it in the next one's way.
+  const typedPin = useWatch({ control: form.control, name: 'pin' });
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => close(),
+      isForgotten ? RECOVERY_CLOSES_AFTER_MS : CLOSES_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [typedPin, isForgotten]);
 
   async function unlock(pin: string): Promise<void> {
     const now = new Date().toISOString();

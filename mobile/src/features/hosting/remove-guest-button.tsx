@@ -7,14 +7,14 @@ import { IconButton } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
 
-export function RemoveGuestButton({ attendee }: { attendee: Attendee }): ReactElement | null {
-  const { id: visitId, eventId, label, guest, feedback } = attendee;
+export function RemoveGuestButton({ attendee }: { attendee: Attendee }): ReactElement {
+  const { id: visitId, eventId, label } = attendee;
   const removeGuest = useWrite(hostingApi.removeGuest);
   const confirm = useConfirm();
-  if (!guest || feedback) return null;
 
   async function remove(): Promise<void> {
-    const message = "For an entry made by mistake. It leaves this list and the seller's figures.";
+    const message =
+      'For an entry made by mistake. It leaves this list, the figures and any report that was sent.';
     if (!(await confirm({ title: `Remove ${label}?`, message, action: 'Remove' }))) return;
     await removeGuest({ eventId, visitId });
     toast.success('Entry removed.');

@@ -1,6 +1,7 @@
 import { formatMoment } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
-import type { Attendee } from '@open-house/contract/visits/attendee';
+import { LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useUser } from '@/api/session';
@@ -8,6 +9,7 @@ import { FeedbackSummary } from '@/features/feedback/feedback-summary';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { Divider } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { ContactAgentButton } from './contact-agent-button';
 import { VisitorSummary } from './visitor-summary';
 
@@ -28,6 +30,7 @@ export function AttendeeCard({ attendee, timeZone, corner }: AttendeeCardProps):
         trailing={corner}
         detail={dotted(formatMoment(checkedInAt, timeZone), guest && 'Guest')}
       />
+      {attendee.leftOut && <Notice tone="warning" icon={CircleMinus} text={LEFT_OUT_NOTE} />}
       {arrivedLate && (
         <IconLine
           icon={CloudOff}

@@ -39,12 +39,12 @@ export function CodeEntry({ onCode, autoFocus, typed }: CodeEntryProps): ReactEl
 }
 
 export function CodeSheet({
-  onCode,
   onClose,
+  ...entry
 }: CodeEntryProps & { onClose: () => void }): ReactElement {
   return (
     <Sheet title="Type the code" onClose={onClose}>
-      <CodeEntry autoFocus onCode={onCode} />
+      <CodeEntry autoFocus {...entry} />
     </Sheet>
   );
 }

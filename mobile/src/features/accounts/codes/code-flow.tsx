@@ -30,6 +30,8 @@ export interface SentCode {
 interface CodeFlowProps {
   title: string;
   channel: CodeChannel;
+  /** The recipient, as typed on an earlier screen. */
+  typed?: string;
   explanation: string;
   sendLabel: string;
   send: (to: string) => Promise<{ notice: string }>;
@@ -43,6 +45,7 @@ interface CodeFlowProps {
 export function CodeFlow({
   title,
   channel,
+  typed,
   explanation,
   sendLabel,
   send,
@@ -53,7 +56,7 @@ export function CodeFlow({
   const sendsCodes = useSendsCodes(channel);
   const { schema, ...field } = RECIPIENTS[channel];
   const sendTo = async (to: string): Promise<void> => setSent({ to, ...(await send(to)) });
-  const form = useForm({ schema, onSubmit: ({ to }) => sendTo(to) });
+  const form = useForm({ schema, defaults: { to: typed }, onSubmit: ({ to }) => sendTo(to) });
 
   if (sent) {
     return children({

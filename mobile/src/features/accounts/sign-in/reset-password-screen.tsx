@@ -1,4 +1,5 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
@@ -27,11 +28,13 @@ function NewPasswordStep({ sent }: { sent: SentCode }): ReactElement {
 
 export function ResetPasswordScreen(): ReactElement {
   const { call, label } = useEntrance();
+  const { email: typed } = useLocalSearchParams<{ email?: string }>();
   return (
     <StreetFrame>
       <CodeFlow
         title={TITLE}
         channel="email"
+        typed={typed}
         explanation="We'll email you a code to set a new password. Your other devices are then signed out."
         sendLabel={label('Email me a code')}
         send={(email) => call(accountsApi.sendResetCode, { email })}

@@ -37,7 +37,12 @@ export function SignInScreen(): ReactElement {
             kind="quiet"
             compact
             label="Forgot your password?"
-            onPress={() => router.push(withNext('/reset-password', next))}
+            onPress={() =>
+              router.push({
+                pathname: '/reset-password',
+                params: { email: form.getValues('email'), ...(next && { next }) },
+              })
+            }
             style={{ alignSelf: 'flex-start', paddingHorizontal: 0, marginVertical: -space(2) }}
           />
         )}
