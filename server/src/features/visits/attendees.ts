@@ -17,7 +17,7 @@ import type { VisitRow } from './tables';
 
 const LATE_AFTER = 2 * MINUTE;
 export const SENDING_DELAY_MS = 10_000;
-const DELETED_ACCOUNT_LABEL = 'Former user';
+export const DELETED_ACCOUNT_LABEL = 'Former user';
 
 /** One event's visits, or a listing's from an instant up to but not including another. */
 export type VisitScope =
