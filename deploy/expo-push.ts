@@ -1,19 +1,20 @@
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
 import pThrottle from 'p-throttle';
+import { Agent } from 'undici';
 import type {
   Push,
-  PushOutcome,
+  PushAnswer,
   PushSender,
 } from '../server/src/features/notifications/push-sender';
+import { REQUEST_TIMEOUT_MS } from './timeout';
 
 /** Expo takes 600 pushes a second, and a request holds up to 100. */
 const REQUESTS_A_SECOND = 6;
 
-// A dozing phone would get an ordinary "Are you safe?" after the timer had alerted the contacts.
-const isUrgent = ({ notification }: Push): boolean =>
+const isAlarm = ({ notification }: Push): boolean =>
   ['panic', 'safety_reminder'].includes(notification.type);
-const isUnregistered = (answer?: ExpoPushReceipt): boolean =>
-  answer?.status === 'error' && answer.details?.error === 'DeviceNotRegistered';
+const isUrgent = (push: Push): boolean =>
+  isAlarm(push) || push.notification.type === 'panic_cleared';
 
 function toMessage(push: Push): ExpoPushMessage {
   const { id, type, title, body, route, data } = push.notification;
@@ -23,43 +24,51 @@ function toMessage(push: Push): ExpoPushMessage {
     body,
     data: { ...data, id, type, route },
     sound: 'default',
+    // Each of ours is shown to a person, and a dozing phone holds back any lower priority.
+    priority: 'high',
     channelId: 'default',
-    ...(isUrgent(push) && {
-      channelId: 'panic',
-      priority: 'high',
-      interruptionLevel: 'time-sensitive',
-    }),
+    ...(isAlarm(push) && { channelId: 'panic', interruptionLevel: 'time-sensitive' }),
   };
 }
 
-export function expoPushSender(accessToken: string, receiptDelayMs = 15 * 60_000): PushSender {
-  const expo = new Expo({ accessToken });
-  const sendNow = (pushes: Push[]) => expo.sendPushNotificationsAsync(pushes.map(toMessage));
-  const sendInTurn = pThrottle({ limit: REQUESTS_A_SECOND, interval: 1000 })(sendNow);
-  // A receipt can name a dead token long after its push. It is reported at the token's next one.
-  const deadTokens = new Set<string>();
+function toAnswer(receipt: ExpoPushReceipt): PushAnswer {
+  if (receipt.status === 'ok') return { outcome: 'accepted' };
+  const reason = receipt.details?.error;
+  return { outcome: reason === 'DeviceNotRegistered' ? 'unregistered' : 'failed', reason };
+}
 
-  async function readReceipts(tokenByTicket: Map<string, string>): Promise<void> {
-    const receipts = await expo.getPushNotificationReceiptsAsync([...tokenByTicket.keys()]);
-    for (const [ticketId, token] of tokenByTicket)
-      if (isUnregistered(receipts[ticketId])) deadTokens.add(token);
-  }
+export function expoPushSender(accessToken: string, timeout = REQUEST_TIMEOUT_MS): PushSender {
+  const httpAgent = new Agent({
+    connectTimeout: timeout,
+    headersTimeout: timeout,
+    bodyTimeout: timeout,
+  });
+  // A client has only so many requests open, and a panic must not wait for one of them.
+  const urgent = new Expo({ accessToken, httpAgent, maxConcurrentRequests: Infinity });
+  const ordinary = new Expo({ accessToken, httpAgent });
+  const sendInTurn = pThrottle({ limit: REQUESTS_A_SECOND, interval: 1000 })(
+    (messages: ExpoPushMessage[]) => ordinary.sendPushNotificationsAsync(messages),
+  );
 
   return {
     async send(pushes) {
-      const tickets = await (pushes.some(isUrgent) ? sendNow : sendInTurn)(pushes);
-      const tokenByTicket = new Map<string, string>();
-      const outcomes = pushes.map(({ deviceToken }, index): PushOutcome => {
-        const ticket = tickets[index];
-        if (deadTokens.delete(deviceToken) || isUnregistered(ticket)) return 'unregistered';
-        if (ticket?.status !== 'ok') return 'failed';
-        tokenByTicket.set(ticket.id, deviceToken);
-        return 'accepted';
-      });
-      // Receipts that cannot be read cost nothing: the next push brings new ones.
-      if (tokenByTicket.size > 0)
-        setTimeout(() => void readReceipts(tokenByTicket).catch(() => {}), receiptDelayMs).unref();
-      return outcomes;
+      const messages = pushes.map(toMessage);
+      const tickets = await (pushes.some(isUrgent)
+        ? urgent.sendPushNotificationsAsync(messages)
+        : sendInTurn(messages));
+      return tickets.map((ticket) => ({
+        ...toAnswer(ticket),
+        ...(ticket.status === 'ok' && { receiptId: ticket.id }),
+      }));
+    },
+
+    async readReceipts(receiptIds) {
+      const answers: Record<string, PushAnswer> = {};
+      for (const chunk of ordinary.chunkPushNotificationReceiptIds(receiptIds)) {
+        const receipts = await ordinary.getPushNotificationReceiptsAsync(chunk);
+        for (const [id, receipt] of Object.entries(receipts)) answers[id] = toAnswer(receipt);
+      }
+      return answers;
     },
   };
 }

@@ -6,6 +6,7 @@ import { systemClock, type Clock, type Services } from '../server/src/services';
 import { startWorker } from '../server/src/start-worker';
 import { perform } from '../server/src/tasks/perform';
 import { serveTasks } from '../server/src/tasks/serve-tasks';
+import { freePort } from './free-port';
 import { LOCAL_API_POOL, LOCAL_WORKER_POOL, localServices } from './local-services';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
 import { fakeSenders, type FakeSenders } from './stand-ins/fake-senders';
@@ -38,8 +39,6 @@ interface LocalOptions extends Partial<ServerOptions> {
 export async function startLocalServer({
   clock = systemClock,
   host = '127.0.0.1',
-  port = 0,
-  publicUrl = '',
   onSent,
   hasSenders = true,
   logLevel,
@@ -47,6 +46,7 @@ export async function startLocalServer({
   runsTasks = true,
   ...options
 }: LocalOptions): Promise<LocalServer> {
+  const { port = await freePort(), publicUrl = `http://${host}:${port}` } = options;
   const senders = fakeSenders(onSent);
   const geocoder = new FakeGeocoder();
   const { databaseUrl } = options;
@@ -56,7 +56,6 @@ export async function startLocalServer({
     logLevel,
   );
   const app = await createServer(services, { runsSafetyJobs: runsJobs, ...options });
-  app.server.prependOnceListener('listening', () => (services.publicUrl ||= app.listeningOrigin));
   const url = await app.listen({ host, port });
   const workerDb = openDatabase(databaseUrl, LOCAL_WORKER_POOL);
   const worker = { ...services, db: workerDb };

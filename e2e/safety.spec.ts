@@ -1,11 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { later, MINUTE } from '@open-house/contract/core/time';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import {
   GARDEN,
   guardedOpenHouse,
   noticesOf,
   panicsPushedTo,
+  raise,
   relative,
 } from '../server/src/features/safety/safety.test-data';
 import {
@@ -43,11 +45,15 @@ async function texts(page) {
   }));
 }
 
-async function addContact(page, name, phone) {
+async function saveContact(page, name, phone) {
   await tap(page, 'Add a contact');
   await type(page, 'Name', name);
   await type(page, 'Mobile number', phone);
   await tap(page, 'Save contact');
+}
+
+async function addContact(page, name, phone) {
+  await saveContact(page, name, phone);
   // The sheet has a panic button of its own, and can outlast the live update of the list.
   await expect(panicButton(page)).toHaveCount(1);
   return page.getByRole('group', { name });
@@ -74,7 +80,8 @@ test('acceptance 11: a 2-second hold pushes the location to the contacts and ope
 
   await hold(host, 2_400);
   await sees(host, 'Push sent');
-  await sees(host, 'The text needs your tap');
+  await expect(shown(host, 'Text sent')).toHaveCount(2);
+  await sees(host, 'Your own text needs your tap');
   expect(panicsPushedTo(server, dana)).toMatchObject([
     { type: 'panic', data: { location: { lat: expect.closeTo(GARDEN.lat) } } },
   ]);
@@ -106,7 +113,7 @@ test('acceptance 11: a 2-second hold pushes the location to the contacts and ope
   await sees(lee, 'Alex Agent is safe');
 });
 
-test('fired by keyboard under a sheet and offline, the alert arrives once, and a missed push is one tap from a text', async ({
+test('fired by keyboard under a sheet and offline, the alert arrives once, and a missed contact is one tap from a text', async ({
   server,
   cast,
   open,
@@ -121,13 +128,14 @@ test('fired by keyboard under a sheet and offline, the alert arrives once, and a
   const sheet = host.getByRole('dialog');
   await host.context().setOffline(true);
   await panicButton(sheet).press('Space', { delay: 2_400 });
-  await sees(sheet, 'No push sent yet');
+  await sees(sheet, 'Alert not sent yet');
   expect((await texts(host))[1].body).toContain('query=42.36560,-71.10400');
 
   server.pushSender.outcomeOf = ({ deviceToken }) =>
     deviceToken === dana.id ? 'failed' : 'accepted';
+  server.messageSender.outcomeOf = ({ to }) => (to === dana.phone ? 'refused' : 'accepted');
   await host.context().setOffline(false);
-  await sees(sheet, 'The push missed Dana.');
+  await sees(sheet, 'The alert has not reached Dana.');
   await tap(sheet, 'Text Dana');
   expect((await texts(host))[2]).toEqual({ to: [dana.phone], body: (await texts(host))[1].body });
   expect((await noticesOf(dana, 'panic')).map(({ title }) => title)).toEqual([
@@ -146,7 +154,7 @@ test('the panic button outlives a crash and works in the kiosk, where a visitor 
   await host.goto(`/events/${event.id}/console`);
   await sees(host, 'Something went wrong');
   await host.getByRole('button', { name: 'Send panic alert now' }).dispatchEvent('click');
-  await sees(host, 'No push was sent. Choose who gets the text.');
+  await sees(host, 'Nobody was alerted. Choose who gets the text.');
   expect(await texts(host)).toEqual([{ to: null, body: expect.stringContaining('12 Elm Street') }]);
   expect(host.faults.splice(0).join()).toContain('TypeError');
 
@@ -171,7 +179,7 @@ test('the timer keeps the panic button on screen after the event, until "I\'m sa
   const [{ agent, event }, dana] = await Promise.all([cast.openHouse(), relative(cast)]);
   const host = await open(agent, '/safety');
   await host.getByRole('switch', { name: 'Check on me after each event' }).click();
-  await sees(host, "None of your contacts can get a push, so the timer can't alert anyone.");
+  await sees(host, "You have no contacts yet, so the timer can't alert anyone.");
   await sees(host, '12 Elm Street');
 
   const start = later(event.start, -120 * MINUTE);
@@ -194,4 +202,46 @@ test('the timer keeps the panic button on screen after the event, until "I\'m sa
   await host.context().setOffline(false);
   await expect(shown(host, /^Panic button$/)).toHaveCount(0);
   expect((await agent.call(safetyApi.plan)).events).toMatchObject([{ timerDueAt: null }]);
+});
+
+test('when the listing is withdrawn under a live event, the host keeps the button and the timer', async ({
+  cast,
+  open,
+}) => {
+  const { agent, listing } = await guardedOpenHouse(cast);
+  await agent.call(safetyApi.setTimer, { isOn: true });
+  const host = await open(agent, '/safety');
+  await expect(panicButton(host)).toBeVisible();
+  await agent.call(listingsApi.update, { listingId: listing.id, status: 'withdrawn' });
+  await sees(host, 'Are you safe?');
+  await expect(panicButton(host)).toBeVisible();
+});
+
+test("a number that is already a contact's is not saved over them", async ({ cast, open }) => {
+  const { agent, lee } = await guardedOpenHouse(cast);
+  const host = await open(agent, '/safety');
+  await saveContact(host, 'Sam', lee.phone);
+  await sees(host, 'This number is already saved for Lee.');
+  expect((await agent.call(safetyApi.plan)).contacts).toMatchObject([
+    { name: 'Dana' },
+    { name: 'Lee' },
+  ]);
+});
+
+test("a test takes the contact's screen once, and a real alert at every start", async ({
+  cast,
+  open,
+}) => {
+  const { agent, event, dana } = await guardedOpenHouse(cast);
+  await raise(agent, event, { isTest: true });
+  const contact = await open(dana);
+  await sees(contact, 'This is only a test');
+  await Promise.all([contact.waitForResponse('**/incoming-alert'), contact.goto('/settings')]);
+  await contact.waitForTimeout(500);
+  await expect(contact).toHaveURL(/settings$/);
+
+  await raise(agent, event);
+  await sees(contact, 'Alex Agent needs help');
+  await contact.goto('/settings');
+  await sees(contact, 'Alex Agent needs help');
 });

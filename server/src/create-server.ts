@@ -73,6 +73,7 @@ export async function createServer(
     max,
     queryDeadlineMs,
     idleTimeoutMillis: 0,
+    application_name: 'open-house-safety',
   });
   const urgent = { ...services, db: databaseOn(safetyPool) };
 

@@ -20,6 +20,28 @@ export type AlertKind = keyof typeof ALERT_KINDS;
 const PUSH_STATES = ['none', 'sending', 'sent', 'failed'] as const;
 export type PushState = (typeof PUSH_STATES)[number];
 
+/** Of the text that the server sends. `opted_out` is a number that replied STOP. */
+const TEXT_STATES = [...PUSH_STATES, 'opted_out'] as const;
+export type TextState = (typeof TEXT_STATES)[number];
+
+export const TEST_TEXTS_A_DAY = 3;
+
+const recipient = object({
+  name: reply.text,
+  phone: reply.text,
+  push: reply.oneOf(PUSH_STATES),
+  text: reply.oneOf(TEXT_STATES),
+});
+export type Recipient = InferType<typeof recipient>;
+
+/** Whether the server has any way to reach them. */
+export const isServed = ({ push, text }: Recipient): boolean => push !== 'none' || text !== 'none';
+
+/** Every way that the server has to reach them has failed so far. */
+export const isMissed = (contact: Recipient): boolean =>
+  isServed(contact) &&
+  ![contact.push, contact.text].some((way) => way === 'sent' || way === 'sending');
+
 const alertFacts = object({
   id: reply.text,
   kind: reply.oneOf(valuesOf(ALERT_KINDS)),
@@ -30,9 +52,7 @@ const alertFacts = object({
 /** An alert as its agent sees it. A name is the one that the agent typed, never an account's. */
 export const ownAlert = alertFacts.shape({
   token: reply.text,
-  recipients: reply.list(
-    object({ name: reply.text, phone: reply.text, push: reply.oneOf(PUSH_STATES) }),
-  ),
+  recipients: reply.list(recipient),
 });
 export type OwnAlert = InferType<typeof ownAlert>;
 
@@ -73,7 +93,7 @@ export function describePoint({ point, home }: SharedAlert, now: Instant): strin
 /** A headline past this many characters is set smaller, so that the call buttons stay in view. */
 export const LONG_HEADLINE = 32;
 
-/** The words that a contact reads, in the push, the app and the page alike. */
+/** The words that a contact reads, in the push, the text, the app and the page alike. */
 export function alertWords({
   kind,
   agentName,

@@ -47,7 +47,8 @@ export const safetyApi = defineEndpoints({
     ...changingPlan,
     method: 'POST',
     path: '/me/emergency-contacts',
-    summary: 'Add an emergency contact, or rename the one with this number',
+    summary:
+      'Add an emergency contact, who gets any open alert, or rename the one with this number',
     access: 'trustedHost',
     input: object({ name: text(60).required(REQUIRED), phone: phone.required(REQUIRED) }),
   },
@@ -55,7 +56,7 @@ export const safetyApi = defineEndpoints({
     ...changingPlan,
     method: 'DELETE',
     path: '/me/emergency-contacts/:emergencyContactId',
-    summary: 'Remove an emergency contact',
+    summary: 'Remove an emergency contact, who loses any open alert',
     access: 'contactKeeper',
   },
   setTimer: {
@@ -77,7 +78,7 @@ export const safetyApi = defineEndpoints({
       /** The phone makes it, so that the text can hold the link before the server has heard. */
       token: alertToken.required(REQUIRED),
       isTest: yesNo,
-      /** The all-clear was given while this waited for a signal, so nobody is pushed. */
+      /** The all-clear was given while this waited for a signal, so nobody is told. */
       isOver: yesNo,
       eventId: id,
       point: point.nullable().default(undefined).optional(),
@@ -106,7 +107,7 @@ export const safetyApi = defineEndpoints({
     path: '/me/incoming-alert',
     summary: 'The newest open alert that was sent to you, else a test of the last two minutes',
     access: 'signedIn',
-    output: object({ alertId: reply.textOrNull }),
+    output: object({ alertId: reply.textOrNull, isTest: reply.flag }),
     topics: ['safety'],
   },
   alert: {

@@ -26,6 +26,8 @@ const hostedEvent = object({
   id: reply.text,
   start: reply.text,
   end: reply.text,
+  /** It was cancelled or given to another host after its start, and `end` is when. */
+  isCutShort: reply.flag,
   home: listingBrief,
   /** When the timer alerts the contacts. Null when it is off, or has been answered or run out. */
   timerDueAt: reply.textOrNull,
@@ -37,6 +39,8 @@ export type TimedEvent = HostedEvent & { timerDueAt: Instant };
 export const safetyPlan = object({
   asOf: reply.text,
   contacts: reply.list(emergencyContact),
+  /** The server texts the contacts itself. */
+  sendsTexts: reply.flag,
   /** In order of their start. */
   events: reply.list(hostedEvent),
   isTimerOn: reply.flag,
@@ -46,8 +50,22 @@ export const safetyPlan = object({
 });
 export type SafetyPlan = InferType<typeof safetyPlan>;
 
+/** Whether an alert reaches someone with no help from the agent, as the timer's must. */
+export function reachesAnyone({
+  contacts,
+  sendsTexts,
+}: Pick<SafetyPlan, 'contacts' | 'sendsTexts'>): boolean {
+  return contacts.some(({ getsPush }) => getsPush || sendsTexts);
+}
+
+/** Those for which the panic button shows. */
 export function liveEvents(events: HostedEvent[], now: Instant): HostedEvent[] {
   return events.filter((event) => eventStatusAt({ ...event, cancelledAt: null }, now) === 'live');
+}
+
+/** Background location runs only for an event that the agent is still hosting. */
+export function mayTrack(events: HostedEvent[], now: Instant): boolean {
+  return liveEvents(events, now).some(({ isCutShort }) => !isCutShort);
 }
 
 /** Of the timers that are running, the one that runs out first. */

@@ -14,15 +14,12 @@ export interface RateLimit {
 const keyOf = (context: Context, limit: RateLimit, subject: string): string =>
   hashCode(context, `${limit.name}:${subject}`);
 
-/**
- * Counts one try by an account, number or address, and refuses past the limit. The count is in
- * PostgreSQL, so all processes share it. Call it outside a transaction, or a refusal undoes it.
- */
-export async function rateLimit(
+/** Counts one try by an account, number or address. All processes share the count. */
+export async function isWithinLimit(
   context: Context,
   limit: RateLimit,
   subject: string,
-): Promise<void> {
+): Promise<boolean> {
   const { db, now } = context;
   const expiresAt = later(now, limit.per);
   const { count } = await db
@@ -36,7 +33,16 @@ export async function rateLimit(
     )
     .returning('count')
     .executeTakeFirstOrThrow();
-  if (count > limit.tries) refuse(TOO_MANY_TRIES);
+  return count <= limit.tries;
+}
+
+/** Counts one try, and refuses past the limit. Call it outside a transaction, or a refusal undoes it. */
+export async function rateLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  if (!(await isWithinLimit(context, limit, subject))) refuse(TOO_MANY_TRIES);
 }
 
 /** Limits wrong guesses only. The try is spent first, so parallel guesses cannot outrun it. */

@@ -1,6 +1,7 @@
 import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { PatientPool } from './patient-pool';
 
 const PING_EVERY_MS = 1_000;
 const MOST_MISSED_PINGS = 7;
@@ -33,10 +34,12 @@ export function createPool(
   url: string,
   { queryDeadlineMs = 0, ...config }: pg.PoolConfig & { queryDeadlineMs?: number } = {},
 ): pg.Pool {
-  const pool = new pg.Pool({
+  const pool = new PatientPool({
     ...connectionConfig(url, queryDeadlineMs),
     // Jobs that run every minute find theirs still open.
     idleTimeoutMillis: 90_000,
+    // A full PostgreSQL would not give the last one back.
+    min: 1,
     ...config,
   });
   // A cut connection fails its query and leaves the pool. Unheard, its event would end the process.

@@ -1,12 +1,8 @@
 // What Kysely needs of a pool, with named statements and a deadline on each query.
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
-const TOO_MANY_CONNECTIONS = '53300';
-const CONNECT_ATTEMPTS = 100;
-const CONNECT_RETRY_MS = 100;
 /** How long PostgreSQL has to say that it gave up on a query, before it is taken to be gone. */
 const DEADLINE_GRACE_MS = 2_000;
 
@@ -25,21 +21,8 @@ export function nameStatement(text: string): void {
   statementNames.set(text, randomUUID());
 }
 
-/** When PostgreSQL has no new connection to give, one that is already open soon comes free. */
-async function connect(pool: pg.Pool): Promise<pg.PoolClient> {
-  for (let attempt = 1; ; attempt += 1) {
-    try {
-      return await pool.connect();
-    } catch (error) {
-      const isFull = error instanceof pg.DatabaseError && error.code === TOO_MANY_CONNECTIONS;
-      if (!isFull || attempt === CONNECT_ATTEMPTS) throw error;
-      await sleep(CONNECT_RETRY_MS);
-    }
-  }
-}
-
 export async function borrowClient(pool: pg.Pool): Promise<PostgresPoolClient> {
-  const client = await connect(pool);
+  const client = await pool.connect();
   const deadline = pool.options.statement_timeout;
   const query_timeout = deadline ? deadline + DEADLINE_GRACE_MS : undefined;
 

@@ -31,6 +31,9 @@ interface Rank {
   runAt?: Instant;
 }
 
+/** For the first try at an alert. */
+export const AHEAD_OF_ALL: Rank = { priority: -100 };
+
 /**
  * Queues a job for each row of a query, which gives its `payload` and `priority`. The jobs exist
  * only if the surrounding transaction commits.

@@ -10,7 +10,7 @@ import { ALL_JOBS, schedules, taskList } from './tasks';
 const RESTART_MS = 1_000;
 
 /** How many of a lane's jobs one process runs at once. No backlog in one lane delays another. */
-const CONCURRENCY: Record<Lane, number> = { urgent: 4, everyday: 4, bulk: 1 };
+const CONCURRENCY: Record<Lane, number> = { urgent: 8, everyday: 4, bulk: 1 };
 
 // graphile-worker's own messages quote payloads and errors whole. Failures are logged below.
 const SILENT = new Logger(() => () => {});
@@ -38,11 +38,11 @@ async function runUntilInDoubt(
   });
   const ended = new AbortController();
   const signal = AbortSignal.any([stopping, ended.signal]);
-  const doubt = Promise.race(
-    ['worker:getJob:error', 'worker:fatalError'].map((name) =>
-      once(events, name, { signal }).catch(() => {}),
-    ),
-  );
+  const doubt = Promise.race([
+    once(events, 'worker:getJob:error', { signal }),
+    once(events, 'worker:fatalError', { signal }),
+    once(process, 'unhandledRejection', { signal }),
+  ]).catch(() => {});
   try {
     const runner = await run({ ...options, events, logger: SILENT, noHandleSignals: true });
     await Promise.race([doubt, runner.promise]);
@@ -70,6 +70,9 @@ export function runLanes(
   pgPool: pg.Pool,
 ): () => Promise<void> {
   const stop = new AbortController();
+  // graphile-worker does not await the write that ends a job. Unheard, its failure would end the process.
+  const logRejection = (err: unknown): void => services.log.error({ err }, 'unhandled rejection');
+  process.on('unhandledRejection', logRejection);
   const running = lanes.map((name) => {
     const jobs = ALL_JOBS.filter(({ lane = 'everyday' }) => lane === name);
     const options = {
@@ -83,5 +86,8 @@ export function runLanes(
   return async () => {
     stop.abort();
     await Promise.all(running);
+    // Waits in line behind those writes, which a pool that has ended would never serve.
+    await pgPool.query('select').catch(() => {});
+    process.off('unhandledRejection', logRejection);
   };
 }

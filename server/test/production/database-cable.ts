@@ -3,15 +3,25 @@ import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { onTestFinished } from 'vitest';
 
-/** A proxy to PostgreSQL that a test can cut, restore and silence. */
+/** PostgreSQL's ErrorResponse when it has no connection to spare. */
+function tooManyClients() {
+  const message = Buffer.from('E....SFATAL\0C53300\0Msorry, too many clients already\0\0');
+  message.writeInt32BE(message.length - 1, 1);
+  return message;
+}
+
+/** A proxy to PostgreSQL that a test can cut, fill, restore and silence. */
 export async function databaseCable(databaseUrl) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: url.port || 5432 };
   const sockets = new Map();
   let isCut = false;
+  let isFull = false;
 
   const proxy = createServer({ noDelay: true }, (socket) => {
     if (isCut) return socket.destroy();
+    if (isFull)
+      return socket.on('error', () => {}).once('data', () => socket.end(tooManyClients()));
     const onward = connect({ ...target, noDelay: true });
     sockets.set(socket, onward);
     pipeline(socket, onward, socket, () => sockets.delete(socket));
@@ -33,8 +43,13 @@ export async function databaseCable(databaseUrl) {
         onward.unpipe(socket);
       }
     },
+    /** What is open goes on working, and every new connection is refused. */
+    fill() {
+      isFull = true;
+    },
     restore() {
       isCut = false;
+      isFull = false;
     },
   };
 }

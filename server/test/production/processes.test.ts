@@ -84,3 +84,16 @@ test('requests, hints and jobs all resume after a failover leaves the connection
   await expect.poll(() => heard.map(({ topic }) => topic)).toContain('listings');
   await expect.poll(alertsReceived).toBe(1);
 });
+
+test('an API process lives on when the write that ends a job fails', async () => {
+  const server = await production.serve({}, 'api');
+  const { db } = await connectTo(server);
+  await sql`
+    create function fail() returns trigger language plpgsql as 'begin raise ''Write lost''; end';
+    create trigger fail before delete on graphile_worker._private_jobs execute function fail();
+    select graphile_worker.add_job('safety-sweep')
+  `.execute(db);
+  onTestFinished(() => sql`drop function fail cascade`.execute(db));
+  await expect.poll(() => server.output).toContain('Write lost');
+  expect((await fetch(`${server.url}/api/health`)).status).toBe(200);
+});

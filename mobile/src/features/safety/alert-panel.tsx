@@ -1,5 +1,10 @@
 import { formatAddress } from '@open-house/contract/listings/listing';
-import { ALERT_KINDS, EMERGENCY_NUMBER } from '@open-house/contract/safety/alert';
+import {
+  ALERT_KINDS,
+  EMERGENCY_NUMBER,
+  isMissed,
+  isServed,
+} from '@open-house/contract/safety/alert';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -15,18 +20,21 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { panicText } from './alert-texts';
 import { CallButton } from './call-button';
+import { DeliveryResults } from './delivery-results';
 import type { Firing, TextOutcome } from './panic';
-import { PushResults } from './push-results';
 import { useSafety, type Watch } from './use-safety';
 import { useWhenSent } from './use-when-sent';
 
 const SHARE_OF_SCREEN = 0.72;
 
 const TEXT_STATES: Record<TextOutcome | 'unknown', [title: string, detail: string]> = {
-  unknown: ['A text needs your tap', "This app can't send one by itself."],
-  opened: ['The text needs your tap', "Tap Send in your messages. This app can't see if it went."],
-  cancelled: ['The text was not sent', 'It was closed before you tapped Send.'],
-  unavailable: ['The text was not sent', "This device couldn't open a text message."],
+  unknown: ['Your own text needs your tap', "This app can't text from your number by itself."],
+  opened: [
+    'Your own text needs your tap',
+    "Tap Send in your messages. This app can't see if it went.",
+  ],
+  cancelled: ['Your own text was not sent', 'It was closed before you tapped Send.'],
+  unavailable: ['Your own text was not sent', "This device couldn't open a text message."],
 };
 
 function TextStep({ firing }: { firing: Firing }): ReactElement {
@@ -65,7 +73,7 @@ function TextStep({ firing }: { firing: Firing }): ReactElement {
   );
 }
 
-function PushProblem({
+function DeliveryProblem({
   firing,
   isHeldUp,
 }: {
@@ -80,20 +88,20 @@ function PushProblem({
       <Notice
         tone="warning"
         title="No emergency contacts"
-        text="No push was sent. Choose who gets the text."
+        text="Nobody was alerted. Choose who gets the text."
       />
     );
   }
-  if (isHeldUp && recipients.some(({ push }) => push !== 'none'))
-    return <Notice tone="warning" title="No push sent yet" text={whenSent} />;
+  if (isHeldUp && recipients.some(isServed))
+    return <Notice tone="warning" title="Alert not sent yet" text={whenSent} />;
 
-  const missed = recipients.filter(({ push }) => push === 'failed');
+  const missed = recipients.filter(isMissed);
   if (missed.length === 0) return null;
   const names = missed.map(({ name }) => name).join(' and ');
   return (
     <Notice
       tone="danger"
-      text={`The push missed ${names}.`}
+      text={`The alert has not reached ${names}.`}
       action={
         <Button compact label={`Text ${names}`} onPress={() => void panic.text(firing, missed)} />
       }
@@ -169,8 +177,8 @@ export function AlertPanel(props: { firing: Firing; watch: Watch }): ReactElemen
           </Text>
         )}
         <TextStep firing={firing} />
-        <PushProblem firing={firing} isHeldUp={isHeldUp} />
-        <PushResults recipients={alert.recipients} isHeldUp={isHeldUp} />
+        <DeliveryProblem firing={firing} isHeldUp={isHeldUp} />
+        <DeliveryResults recipients={alert.recipients} isHeldUp={isHeldUp} />
       </ScrollView>
       <Divider />
       <AllClear firing={firing} />

@@ -154,8 +154,8 @@ export function AlertScreen(): ReactElement {
         <Empty
           icon={Hourglass}
           tone="neutral"
-          title="This alert has expired"
-          hint="An alert is kept for a day. If you haven't heard from the sender, call them."
+          title="This alert is no longer shown"
+          hint="An alert is kept for a day, for the sender's emergency contacts. If you haven't heard from the sender, call them."
         />
       </Screen>
     );

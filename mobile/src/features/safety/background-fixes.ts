@@ -1,7 +1,7 @@
 import { createClient, type Call } from '@open-house/contract/core/client';
 import { isRefusal, NOT_ALLOWED, SIGNED_OUT } from '@open-house/contract/core/errors';
 import { NOT_WATCHED } from '@open-house/contract/safety/endpoints';
-import { liveEvents } from '@open-house/contract/safety/plan';
+import { mayTrack } from '@open-house/contract/safety/plan';
 import { loadSession } from '@/api/stored-session';
 import type { Device } from '@/device/device';
 import type { Fix } from '@/device/location';
@@ -29,8 +29,7 @@ async function passOn(device: Device, fix: Fix): Promise<boolean> {
   const call = createClient({ serverUrl: device.serverUrl, token: session.token });
   await sendWhatWaits(device, session.user.id, call);
   const { plan, tracksLocation } = await loadSafety(device.storage, session.user.id);
-  if (!plan || !tracksLocation || liveEvents(plan.events, planTime(plan)).length === 0)
-    return false;
+  if (!plan || !tracksLocation || !mayTrack(plan.events, planTime(plan))) return false;
   try {
     return (await reportFix(call, fix))?.isHosting ?? true;
   } catch (error) {

@@ -1,3 +1,4 @@
+import { INVALID, refuse } from '@open-house/contract/core/errors';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { MAX_EMERGENCY_CONTACTS, type EmergencyContact } from '@open-house/contract/safety/plan';
@@ -22,14 +23,22 @@ import { space } from '@/ui/theme';
 import { TestAlert } from './test-alert';
 import type { Watch } from './use-safety';
 
-function ContactRow({ id, name, phone, getsPush }: EmergencyContact): ReactElement {
+interface ContactRowProps {
+  contact: EmergencyContact;
+  isAlertOpen: boolean;
+}
+
+function ContactRow({ contact, isAlertOpen }: ContactRowProps): ReactElement {
+  const { id, name, phone, getsPush } = contact;
   const confirm = useConfirm();
   const removeContact = useWrite(safetyApi.removeContact);
 
   async function remove(): Promise<void> {
     const question = {
       title: `Remove ${name}?`,
-      message: "They won't get your future alerts.",
+      message: isAlertOpen
+        ? "They lose your open alert, and won't get its all-clear. A link that you texted them yourself still opens it."
+        : "They won't get your future alerts.",
       action: 'Remove',
     };
     if (await confirm(question)) await removeContact({ emergencyContactId: id });
@@ -56,11 +65,21 @@ function ContactRow({ id, name, phone, getsPush }: EmergencyContact): ReactEleme
   );
 }
 
-function NewContactSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface NewContactProps {
+  contacts: EmergencyContact[];
+  onClose: () => void;
+}
+
+function NewContactSheet({ contacts, onClose }: NewContactProps): ReactElement {
   const addContact = useWrite(safetyApi.addContact);
   const form = useForm({
     schema: safetyApi.addContact.input,
-    onSubmit: (contact) => addContact(contact).then(onClose),
+    onSubmit(contact) {
+      const holder = contacts.find(({ phone }) => phone === contact.phone);
+      if (holder && holder.name !== contact.name)
+        refuse(INVALID, { phone: `This number is already saved for ${holder.name}.` });
+      return addContact(contact).then(onClose);
+    },
   });
   return (
     <Sheet
@@ -83,7 +102,7 @@ function NewContactSheet({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 export function ContactsSection(watch: Watch): ReactElement {
-  const { contacts } = watch.plan;
+  const { contacts, alert } = watch.plan;
   const [isAdding, setAdding] = useState(false);
   const hasAny = contacts.length > 0;
   return (
@@ -91,7 +110,7 @@ export function ContactsSection(watch: Watch): ReactElement {
       {hasAny && (
         <RowGroup>
           {contacts.map((contact) => (
-            <ContactRow key={contact.id} {...contact} />
+            <ContactRow key={contact.id} contact={contact} isAlertOpen={alert !== null} />
           ))}
         </RowGroup>
       )}
@@ -108,7 +127,7 @@ export function ContactsSection(watch: Watch): ReactElement {
         />
       )}
       {hasAny && <TestAlert {...watch} />}
-      {isAdding && <NewContactSheet onClose={() => setAdding(false)} />}
+      {isAdding && <NewContactSheet contacts={contacts} onClose={() => setAdding(false)} />}
     </Section>
   );
 }

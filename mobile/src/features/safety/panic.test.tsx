@@ -95,10 +95,10 @@ test('after a relaunch with no signal and a hung GPS, the composer opens, and th
   await fireByScreenReader();
   const { body } = await firstText(device);
   expect(body).toContain('query=42.36560,-71.10400');
-  await sees('No push sent yet');
+  await sees('Alert not sent yet');
   await sees('12 Elm Street, Cambridge, MA 02139');
   await press('Sign out');
-  await sees(/has not been pushed to anyone yet.*timer keeps running.*no panic button/s);
+  await sees(/has not been sent to anyone yet.*timer keeps running.*no panic button/s);
   screen.unmount();
 
   noSignal.mockRestore();
@@ -120,7 +120,7 @@ test('with lapsed verification and an ended session, the composer and the dialer
   device.composer.open.mockResolvedValue('cancelled');
   await fireByScreenReader();
   expect((await firstText(device)).body).toContain('12 Elm Street');
-  await sees('The text was not sent');
+  await sees('Your own text was not sent');
   await sees(/Your session has ended, so it goes out once you sign in again/);
   await press('Call 911');
   expect(device.otherApps.dial).toHaveBeenCalledWith('911');

@@ -1,10 +1,11 @@
+import { reachesAnyone } from '@open-house/contract/safety/plan';
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useObserved } from '@/api/session';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { canPushAnyone, TIMER_REACHES_NOBODY } from './timer-words';
+import { whyTimerReachesNobody } from './timer-words';
 import { TrackingNotice } from './tracking-notice';
 import { useSafety, useWatch } from './use-safety';
 
@@ -37,7 +38,13 @@ export function SafetyPrompt(): ReactElement | null {
       />
     );
   }
-  if (plan.isTimerOn && !canPushAnyone(plan))
-    return <Gap title="Check your safety timer" text={TIMER_REACHES_NOBODY} remedy="Open Safety" />;
+  if (plan.isTimerOn && !reachesAnyone(plan))
+    return (
+      <Gap
+        title="Check your safety timer"
+        text={whyTimerReachesNobody(plan)}
+        remedy="Open Safety"
+      />
+    );
   return trackingProblem && <TrackingNotice problem={trackingProblem} />;
 }

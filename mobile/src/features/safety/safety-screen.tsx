@@ -31,7 +31,7 @@ export function SafetyScreen(): ReactElement {
             <Notice
               icon={Siren}
               title="A panic button shows while you host"
-              text={`Hold it for ${HOLD_SECONDS} seconds. It silently opens a text to your contacts, pushes your location and offers to call ${EMERGENCY_NUMBER}.`}
+              text={`Hold it for ${HOLD_SECONDS} seconds. It silently alerts your contacts with your location, opens a text to them and offers to call ${EMERGENCY_NUMBER}.`}
             />
             <Panes>
               <Pane>

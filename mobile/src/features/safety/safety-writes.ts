@@ -17,9 +17,9 @@ export const safetyLineOf = (accountId: string): string => `safety-${accountId}`
 
 /** The alert as the phone knows it, before the server does. */
 export function draftAlert(
-  { contacts, events }: SafetyPlan,
+  { contacts, sendsTexts, events }: SafetyPlan,
   { id, token, firedAt, eventId }: Raising,
-  push: PushState,
+  state: PushState,
 ): OwnAlert {
   return {
     id,
@@ -30,7 +30,8 @@ export function draftAlert(
     recipients: contacts.map(({ name, phone, getsPush }) => ({
       name,
       phone,
-      push: getsPush ? push : 'none',
+      push: getsPush ? state : 'none',
+      text: sendsTexts ? state : 'none',
     })),
   };
 }

@@ -8,6 +8,8 @@ export interface StoredSafety {
   tracksLocation: boolean;
   /** The last alert fired from this device, which is therefore the one in the agent's hand. */
   firedAlertId: string | null;
+  /** The last of someone else's test alerts that took the screen. */
+  seenTestId?: string;
 }
 
 export const NOTHING_STORED: StoredSafety = {

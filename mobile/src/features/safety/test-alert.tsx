@@ -1,4 +1,4 @@
-import { formatAge } from '@open-house/contract/safety/alert';
+import { formatAge, TEST_TEXTS_A_DAY } from '@open-house/contract/safety/alert';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactElement } from 'react';
@@ -10,12 +10,12 @@ import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { testText } from './alert-texts';
+import { DeliveryResults } from './delivery-results';
 import { newAlertToken } from './panic';
-import { PushResults } from './push-results';
 import { useSafety, type Watch } from './use-safety';
 
 /** Takes a real alert's road, with every word marked as a test and no location. */
-export function TestAlert({ plan: { contacts, test }, now }: Watch): ReactElement {
+export function TestAlert({ plan: { contacts, sendsTexts, test }, now }: Watch): ReactElement {
   const device = useDevice();
   const { panic } = useSafety();
   const raiseAlert = useWrite(safetyApi.raiseAlert);
@@ -24,7 +24,8 @@ export function TestAlert({ plan: { contacts, test }, now }: Watch): ReactElemen
     const token = newAlertToken(device);
     await raiseAlert({ id: device.newId(), token, isTest: true });
     const phones = contacts.map(({ phone }) => phone);
-    if ((await device.composer.open(phones, testText(panic.sender, token))) === 'unavailable')
+    const ownText = await device.composer.open(phones, testText(panic.sender, token));
+    if (ownText === 'unavailable' && !sendsTexts)
       toast.error("This device can't send texts. A real alert would go out by push only.");
   }
 
@@ -38,7 +39,12 @@ export function TestAlert({ plan: { contacts, test }, now }: Watch): ReactElemen
           The push and the text both say TEST, and share no location.
         </Text>
       </Column>
-      {test && <PushResults recipients={test.recipients} />}
+      {test && <DeliveryResults recipients={test.recipients} />}
+      {sendsTexts && test?.recipients.some(({ text }) => text === 'none') && (
+        <Text size="small" color="muted">
+          We text {TEST_TEXTS_A_DAY} tests a day, and not this one. A real alert would be texted.
+        </Text>
+      )}
       <Button
         kind="secondary"
         compact

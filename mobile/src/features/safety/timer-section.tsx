@@ -1,6 +1,10 @@
 import { formatSpan, MINUTE } from '@open-house/contract/core/time';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
-import { TIMER_ALERTS_AFTER, TIMER_REMINDS_AFTER } from '@open-house/contract/safety/plan';
+import {
+  reachesAnyone,
+  TIMER_ALERTS_AFTER,
+  TIMER_REMINDS_AFTER,
+} from '@open-house/contract/safety/plan';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Siren from 'lucide-react-native/icons/siren';
@@ -16,13 +20,13 @@ import { Column, Divider, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { SavedSwitch } from '@/ui/saved-switch';
 import { Text } from '@/ui/text';
-import { canPushAnyone, describeDeadline, TIMER_REACHES_NOBODY } from './timer-words';
+import { describeDeadline, whyTimerReachesNobody } from './timer-words';
 import { useSafety, type Watch } from './use-safety';
 
 const STEPS = [
   { icon: ShieldCheck, text: 'When an event ends, tap "I\'m safe".' },
   { icon: BellRing, text: `After ${TIMER_REMINDS_AFTER / MINUTE} minutes, we remind you.` },
-  { icon: Siren, text: `After ${TIMER_ALERTS_AFTER / MINUTE}, we alert your contacts by push.` },
+  { icon: Siren, text: `After ${TIMER_ALERTS_AFTER / MINUTE}, we alert your contacts.` },
 ];
 
 function TimedEventSummary({ plan, now, timer }: Watch): ReactElement {
@@ -40,7 +44,7 @@ function TimedEventSummary({ plan, now, timer }: Watch): ReactElement {
         </Column>
         {timer ? <Badge tone="positive" icon={Timer} label="Running" /> : <Badge label="Next" />}
       </Row>
-      {timer && canPushAnyone(plan) && <Text size="small">{describeDeadline(plan, timer)}</Text>}
+      {timer && reachesAnyone(plan) && <Text size="small">{describeDeadline(plan, timer)}</Text>}
       {/* After the end, the panic control asks on every screen. */}
       {timer && now < timer.end && (
         <Button
@@ -73,7 +77,7 @@ export function TimerSection(watch: Watch): ReactElement {
         </Column>
         {plan.isTimerOn && (
           <>
-            {!canPushAnyone(plan) && <Notice tone="warning" text={TIMER_REACHES_NOBODY} />}
+            {!reachesAnyone(plan) && <Notice tone="warning" text={whyTimerReachesNobody(plan)} />}
             <PushPrompt
               isVital
               reason="Without notifications you get no reminder, and may raise a false alarm."

@@ -1,14 +1,14 @@
 import { formatTime } from '@open-house/contract/core/time';
-import type { SafetyPlan, TimedEvent } from '@open-house/contract/safety/plan';
+import { reachesAnyone, type SafetyPlan, type TimedEvent } from '@open-house/contract/safety/plan';
 
-export const TIMER_REACHES_NOBODY =
-  "None of your contacts can get a push, so the timer can't alert anyone.";
-
-export const canPushAnyone = ({ contacts }: SafetyPlan): boolean =>
-  contacts.some(({ getsPush }) => getsPush);
+export function whyTimerReachesNobody({ contacts }: SafetyPlan): string {
+  const cause =
+    contacts.length === 0 ? 'You have no contacts yet' : 'None of your contacts can get a push';
+  return `${cause}, so the timer can't alert anyone.`;
+}
 
 export function describeDeadline(plan: SafetyPlan, { timerDueAt, home }: TimedEvent): string {
-  return canPushAnyone(plan)
+  return reachesAnyone(plan)
     ? `Your timer alerts your contacts at ${formatTime(timerDueAt, home.timeZone)}.`
-    : TIMER_REACHES_NOBODY;
+    : whyTimerReachesNobody(plan);
 }

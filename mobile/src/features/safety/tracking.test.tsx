@@ -100,7 +100,7 @@ test('an alert fired with no signal goes out with a later fix, though the app st
   fireEvent(screen.getByLabelText(/^Panic button/), 'accessibilityAction', {
     nativeEvent: { actionName: 'panic' },
   });
-  await sees('No push sent yet');
+  await sees('Alert not sent yet');
   screen.unmount();
   await deliverFix(device);
   noSignal.mockRestore();

@@ -1,3 +1,4 @@
+import { mayTrack } from '@open-house/contract/safety/plan';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useConnection, useObserved } from '@/api/session';
@@ -13,7 +14,8 @@ export function useBackgroundTracking(): void {
   const { stored, trackingProblem } = useSafety().store;
   const isChosen = useObserved(stored)?.tracksLocation;
   const isExpired = useObserved(useConnection().isExpired);
-  const isHosting = useWatch()?.isHosting ?? false;
+  const watch = useWatch();
+  const isHosting = watch !== undefined && mayTrack(watch.plan.events, watch.now);
   const shouldRun = isChosen && isHosting && !isExpired;
 
   useEffect(() => {

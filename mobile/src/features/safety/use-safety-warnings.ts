@@ -3,7 +3,7 @@ import { useWatch, type Watch } from './use-safety';
 
 function alertWarning({ plan, sending }: Watch): string | null {
   if (sending === 'raiseAlert')
-    return 'Your panic alert has not been pushed to anyone yet. It goes out only after you sign in here again.';
+    return 'Your panic alert has not been sent to anyone yet. It goes out only after you sign in here again.';
   if (sending === 'saySafe')
     return `Your "I'm safe" has not been sent yet, so your contacts may be told that you need help.`;
   return plan.alert && 'Your alert stays on, and your contacts stop getting your position.';

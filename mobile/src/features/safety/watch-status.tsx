@@ -55,7 +55,7 @@ export function WatchStatus({ plan, now, timer, sending, isHeldUp }: Watch): Rea
       <Status
         color="danger"
         title={ALERT_KINDS[alert.kind]}
-        detail={isHeldUp ? `${since}. No push sent yet.` : since}
+        detail={isHeldUp ? `${since}. Not sent yet.` : since}
       >
         <Button
           kind="secondary"

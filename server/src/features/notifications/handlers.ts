@@ -9,8 +9,10 @@ import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { recipient } from './access';
 import { pruneNotifications } from './prune';
-import { pushDelivery, urgentPushDelivery } from './push';
+import { pushDelivery } from './push';
+import { pushReceipts } from './push-receipts';
 import { registerPushToken } from './push-tokens';
+import { urgentPushDelivery } from './urgent-push';
 
 function markRead(request: Context & SignedIn, onlyId?: string): Promise<void> {
   return atomically(request, async (context) => {
@@ -75,5 +77,5 @@ export const notifications = defineFeature(notificationsApi, {
 
     registerPushToken: (context) => registerPushToken(context, context.input.token),
   },
-  jobs: [pushDelivery, urgentPushDelivery, pruneNotifications],
+  jobs: [pushDelivery, urgentPushDelivery, pushReceipts, pruneNotifications],
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { refuse, SIGNED_OUT } from '@open-house/contract/core/errors';
 import type { SignedIn } from '../../access/roles';
 import { lockRow } from '../../db/locks';
@@ -13,7 +14,9 @@ export function registerPushToken(request: Context & SignedIn, token: string): P
     await db
       .insertInto('pushTokens')
       .values({ token, sessionId, userId })
-      .onConflict((conflict) => conflict.column('token').doUpdateSet({ sessionId, userId }))
+      .onConflict((conflict) =>
+        conflict.column('token').doUpdateSet({ sessionId, userId, registrationId: randomUUID() }),
+      )
       .execute();
   });
 }

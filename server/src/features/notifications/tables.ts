@@ -15,8 +15,16 @@ declare module '../../db/database' {
       aboutUserId: string | null;
       pushStatus: Generated<PushStatus>;
       pushedTo: Generated<string[]>;
+      isWithdrawn: Generated<boolean>;
+      /** Set while an urgent push is with the sender. */
+      sendingUntil: Instant | null;
     };
-    pushTokens: { token: string; sessionId: string; userId: string };
+    pushTokens: {
+      token: string;
+      sessionId: string;
+      userId: string;
+      registrationId: Generated<string>;
+    };
     pushPauses: { causeId: string; userId: string; until: Instant };
     silencedKinds: { userId: string; kind: NotificationKind };
   }

@@ -38,6 +38,6 @@ export async function alertRecipient(request: AccessRequest): Promise<{ alert: S
     .where('alertId', '=', param(request, 'alertId'))
     .where('userId', '=', caller.id)
     .executeTakeFirst();
-  const alert = recipient && (await findSharedAlert(request, 'id', recipient.alertId));
+  const alert = recipient && (await findSharedAlert(request, recipient.alertId));
   return { alert: alert ?? refuse(NOT_FOUND) };
 }

@@ -19,7 +19,7 @@ import { param } from '../../access/rule';
 import type { PageRoute } from '../../pages/define-pages';
 import { Layout } from '../../pages/layout';
 import { LinkButton } from '../../pages/parts';
-import { findSharedAlert } from './shared-alert';
+import { findAlertByToken } from './shared-alert';
 
 const REFRESH_SECONDS = 30;
 
@@ -111,7 +111,7 @@ function NoDetailsPage(): VNode {
 export const alertPage: PageRoute = {
   path: links.panicAlert(':alertToken'),
   async show(context) {
-    const alert = await findSharedAlert(context, 'token', param(context, 'alertToken'));
+    const alert = await findAlertByToken(context, param(context, 'alertToken'));
     if (!alert || isEmergency(alert)) context.response.header('refresh', REFRESH_SECONDS);
     if (alert) return <AlertPage alert={alert} now={context.now} />;
     context.response.status(404);

@@ -4,7 +4,7 @@ import { DAY } from '@open-house/contract/core/time';
 import { CONTACTS_FULL, safetyApi, TOO_MANY_NUMBERS } from '@open-house/contract/safety/endpoints';
 import { expect, test } from 'vitest';
 import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
-import { readContacts } from './emergency-contacts';
+import { readContacts } from './read-contacts';
 import { guardedOpenHouse, newNumber, raise, relative } from './safety.test-data';
 
 const { server, cast } = useTestServer();

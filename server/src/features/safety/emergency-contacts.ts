@@ -1,40 +1,21 @@
-import { isRefusal, refuse, TOO_MANY_TRIES } from '@open-house/contract/core/errors';
+import { refuse } from '@open-house/contract/core/errors';
 import { DAY } from '@open-house/contract/core/time';
 import { CONTACTS_FULL, TOO_MANY_NUMBERS } from '@open-house/contract/safety/endpoints';
 import { MAX_EMERGENCY_CONTACTS, type EmergencyContact } from '@open-house/contract/safety/plan';
 import { sql } from 'kysely';
-import { rateLimit, type RateLimit } from '../../access/rate-limit';
-import { lockUser } from '../../access/users';
+import { isWithinLimit, type RateLimit } from '../../access/rate-limit';
+import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import { withdrawPushes } from '../notifications/urgent-push';
+import { readContacts, type ReachableContact } from './read-contacts';
+import { findOpenAlert } from './shared-alert';
+import { alertContacts } from './tell-contacts';
+import { lockWatch } from './watch';
 
 // Adding a number tells whether it can get a push, so nobody may try many.
 const NEW_NUMBERS: RateLimit = { name: 'emergency-contact', tries: 12, per: 7 * DAY };
 
 const SLOTS = Array.from({ length: MAX_EMERGENCY_CONTACTS }, (_, index) => index + 1);
-
-export interface ReachableContact extends EmergencyContact {
-  slot: number;
-  /** The account that has proved this number. The agent never learns of it. */
-  userId: string | null;
-}
-
-export function readContacts(
-  { db, pushSender }: Context,
-  agentId: string,
-): Promise<ReachableContact[]> {
-  const hasDevice = sql`exists (select from push_tokens where user_id = users.id)`;
-  return db
-    .selectFrom('emergencyContacts as contact')
-    .leftJoin('users', (join) =>
-      // A push to the agent's own phone would make a sound.
-      join.onRef('users.phone', '=', 'contact.phone').on('users.id', '<>', agentId),
-    )
-    .select(['contact.id', 'slot', 'name', 'contact.phone', 'users.id as userId'])
-    .select(sql<boolean>`${pushSender !== undefined} and ${hasDevice}`.as('getsPush'))
-    .where('contact.agentId', '=', agentId)
-    .orderBy('slot')
-    .execute();
-}
 
 function slotFor(phone: string, contacts: ReachableContact[]): number {
   return (
@@ -44,22 +25,55 @@ function slotFor(phone: string, contacts: ReachableContact[]): number {
   );
 }
 
+async function alertNewContacts(context: Context, agentId: string): Promise<void> {
+  const alert = await findOpenAlert(context, agentId);
+  if (!alert) return;
+  const told = await context.db
+    .selectFrom('alertRecipients')
+    .select('phone')
+    .where('alertId', '=', alert.id)
+    .execute();
+  const contacts = await readContacts(context, agentId);
+  const untold = contacts.filter((contact) => told.every(({ phone }) => phone !== contact.phone));
+  await alertContacts(context, alert, untold);
+}
+
 export async function addContact(
   request: Context,
   agentId: string,
   { name, phone }: Pick<EmergencyContact, 'name' | 'phone'>,
 ): Promise<void> {
-  await rateLimit(request, NEW_NUMBERS, agentId).catch((error: unknown) => {
-    if (isRefusal(error, TOO_MANY_TRIES)) refuse(TOO_MANY_NUMBERS);
-    throw error;
-  });
+  if (!(await isWithinLimit(request, NEW_NUMBERS, agentId))) refuse(TOO_MANY_NUMBERS);
   await atomically(request, async (context) => {
     const { db } = context;
-    await lockUser(context, agentId);
+    await lockWatch(context, agentId);
     await db
       .insertInto('emergencyContacts')
       .values({ agentId, name, phone, slot: slotFor(phone, await readContacts(context, agentId)) })
       .onConflict((conflict) => conflict.columns(['agentId', 'phone']).doUpdateSet({ name }))
       .execute();
+    await alertNewContacts(context, agentId);
+  });
+}
+
+/** They also lose the alerts that they were sent, and hear no more of them. */
+export function removeContact(request: Context, agentId: string, contactId: string): Promise<void> {
+  return atomically(request, async (context) => {
+    await lockWatch(context, agentId);
+    const { rows: lost } = await sql<{ userId: string | null; notificationId: string | null }>`
+      with removed as (delete from emergency_contacts where id = ${contactId} returning phone)
+      delete from alert_recipients using removed, alerts
+      where alerts.id = alert_id and agent_id = ${agentId} and alert_recipients.phone = removed.phone
+      returning user_id, notification_id
+    `.execute(context.db);
+    await withdrawPushes(
+      context,
+      lost.map(({ notificationId }) => notificationId),
+    );
+    await announce(
+      context,
+      'safety',
+      lost.map(({ userId }) => userId),
+    );
   });
 }

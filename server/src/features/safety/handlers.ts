@@ -2,19 +2,23 @@ import { safetyApi } from '@open-house/contract/safety/endpoints';
 import type { SafetyPlan } from '@open-house/contract/safety/plan';
 import { originalTime } from '@open-house/contract/visits/original-time';
 import { agent, signedIn, type SignedIn } from '../../access/roles';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { definePages } from '../../pages/define-pages';
 import type { Context } from '../../services';
+import { hostChanging } from '../events/domain-events';
 import { alertRecipient, contactKeeper, trustedHost } from './access';
 import { alertPage } from './alert-page';
-import { addContact } from './emergency-contacts';
+import { addContact, removeContact } from './emergency-contacts';
+import { relieveHost } from './engagements';
 import { forgetPoints, reportPoint } from './points';
 import { raiseFromPhone } from './raise-alert';
 import { readPlan } from './read-plan';
 import { saySafe } from './say-safe';
 import { findIncomingAlert } from './shared-alert';
 import { safetySweep } from './sweep';
+import { textDelivery } from './texts';
 import { setTimer } from './timer';
 
 /** Each write answers with the whole plan, since a weak signal may not allow a second request. */
@@ -34,8 +38,8 @@ export const safety = defineFeature(safetyApi, {
     },
 
     async removeContact(context) {
-      const { db, contactId } = context;
-      await db.deleteFrom('emergencyContacts').where('id', '=', contactId).execute();
+      await removeContact(context, context.caller.id, context.contactId);
+      await forgetPoints(context, context.caller.id);
       return changedPlan(context);
     },
 
@@ -66,7 +70,8 @@ export const safety = defineFeature(safetyApi, {
     incoming: (context) => findIncomingAlert(context, context.caller.id),
     alert: ({ alert }) => alert,
   },
-  jobs: [safetySweep],
+  jobs: [safetySweep, textDelivery],
+  subscriptions: [on(hostChanging, relieveHost)],
   pages: definePages(alertPage),
   urgent: ['raiseAlert', 'saySafe', 'reportPoint', 'alert'],
 });

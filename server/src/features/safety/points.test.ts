@@ -59,7 +59,7 @@ test('when the event is over, the point is deleted and no other is taken', async
   await expectRefusal(report({ takenAt: event.end }), NOT_WATCHED);
 });
 
-test('cancelling the event does the same', async () => {
+test('cancelling the event does the same at once', async () => {
   await agent.call(eventsApi.cancel, { eventId: event.id });
   await expectRefusal(report(), NOT_WATCHED);
   expect(await keptAfterSweepAt(server.clock.now())).toEqual([]);

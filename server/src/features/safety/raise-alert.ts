@@ -1,22 +1,21 @@
 import type { Input } from '@open-house/contract/core/endpoint';
 import { refuse } from '@open-house/contract/core/errors';
-import { formatTime, later, MINUTE } from '@open-house/contract/core/time';
-import { formatAddress } from '@open-house/contract/listings/listing';
-import { ALERT_LIFETIME, alertWords, type SharedAlert } from '@open-house/contract/safety/alert';
+import { later, MINUTE } from '@open-house/contract/core/time';
+import { ALERT_LIFETIME } from '@open-house/contract/safety/alert';
 import { ALERT_TAKEN, type safetyApi } from '@open-house/contract/safety/endpoints';
-import { bestPosition } from '@open-house/contract/safety/whereabouts';
 import { originalTime } from '@open-house/contract/visits/original-time';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import type { Tables } from '../../db/database';
-import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { findEvent } from '../events/access';
-import { notify, type Notice } from '../notifications/notify';
 import { pausePushes } from '../notifications/push-pauses';
 import { whoMay } from '../parties/parties';
-import { readContacts, type ReachableContact } from './emergency-contacts';
+import { attendancesOf } from './engagements';
 import { keepPoint } from './points';
+import { readContacts } from './read-contacts';
 import { findSharedAlert } from './shared-alert';
+import { alertContacts } from './tell-contacts';
+import { lockWatch } from './watch';
 
 // Counted apart, so that no number of tests can use up a real alert.
 const LIMITS: Record<'panic' | 'test', RateLimit> = {
@@ -26,27 +25,9 @@ const LIMITS: Record<'panic' | 'test', RateLimit> = {
 
 type NewAlert = Omit<Tables['alerts'], 'arrivalOrder' | 'expiresAt'>;
 
-function noticeOf(alert: SharedAlert, eventId: string | null): Notice {
-  const { headline, advice } = alertWords(alert);
-  const { home, firedAt } = alert;
-  return {
-    type: 'panic',
-    title: headline,
-    body: home
-      ? `At ${formatAddress(home)}, ${formatTime(firedAt, home.timeZone)}. ${advice}`
-      : advice,
-    route: `/alerts/${alert.id}`,
-    data: {
-      listingId: home?.id,
-      eventId: eventId ?? undefined,
-      location: bestPosition(alert) ?? undefined,
-    },
-  };
-}
-
-/** Stores the alert and tells the contacts, unless it is already over. Gives those contacts. */
-export async function raiseAlert(context: Context, fired: NewAlert): Promise<ReachableContact[]> {
-  const { id: alertId, agentId, eventId } = fired;
+/** Stores the alert and tells the contacts, unless it is already over. Call it under `lockWatch`. */
+export async function raiseAlert(context: Context, fired: NewAlert): Promise<void> {
+  const { id: alertId, agentId } = fired;
   const expiresAt = later(fired.firedAt, ALERT_LIFETIME);
   const inserted = await context.db
     .insertInto('alerts')
@@ -54,30 +35,26 @@ export async function raiseAlert(context: Context, fired: NewAlert): Promise<Rea
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  const alert = inserted && (await findSharedAlert(context, 'id', alertId));
+  const alert = inserted && (await findSharedAlert(context, alertId));
+  if (!alert || alert.clearedAt) return;
   // They may be hiding.
-  if (alert?.kind === 'panic' && !alert.clearedAt)
+  if (alert.kind === 'panic')
     await pausePushes(context, { causeId: alertId, userId: agentId, until: expiresAt });
-  const contacts = await readContacts(context, agentId);
-  if (!alert || alert.clearedAt || contacts.length === 0) return [];
-
-  const audience = contacts.map(({ userId }) => userId);
-  const sent = await notify(context, audience, noticeOf(alert, eventId), { watcherId: agentId });
-  const recipients = contacts.map(({ slot, name, phone, userId }) => {
-    const notificationId = sent.find((notification) => notification.userId === userId)?.id;
-    return { alertId, slot, name, phone, userId, notificationId };
-  });
-  await context.db.insertInto('alertRecipients').values(recipients).execute();
-  await announce(context, 'safety', audience);
-  return contacts;
+  await alertContacts(context, alert, await readContacts(context, agentId));
 }
 
-/** An event that is no longer theirs costs the alert its address, and nothing more. */
+/** An event that is not theirs costs the alert its address, and nothing more. */
 async function ownEventId(
   context: Context,
   agentId: string,
   eventId: string,
 ): Promise<string | null> {
+  const attended = await context.db
+    .selectFrom(attendancesOf(agentId, context.now).as('attendance'))
+    .select('eventId')
+    .where('eventId', '=', eventId)
+    .executeTakeFirst();
+  if (attended) return eventId;
   const event = await findEvent(context, eventId);
   return event && [event.hostId, ...whoMay(event, 'view')].includes(agentId) ? eventId : null;
 }
@@ -101,6 +78,7 @@ export async function raiseFromPhone(
   await rateLimit(request, LIMITS[kind], agentId);
   const { point, eventId } = isTest || isOver ? { point: null, eventId: null } : input;
   await atomically(request, async (context) => {
+    await lockWatch(context, agentId);
     if (point) {
       const takenAt = originalTime({ madeAt: point.takenAt, sentAt }, now);
       await keepPoint(context, agentId, { ...point, takenAt });

@@ -2,27 +2,26 @@ import { DAY, later } from '@open-house/contract/core/time';
 import type { OwnAlert } from '@open-house/contract/safety/alert';
 import type { HostedEvent, SafetyPlan } from '@open-house/contract/safety/plan';
 import { sql } from 'kysely';
+import { canSend } from '../../senders/send-message';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
-import { readContacts } from './emergency-contacts';
-import { openTimers, TIMER_LIFETIME } from './watch';
+import { attendancesOf } from './engagements';
+import { readContacts } from './read-contacts';
+import { openTimers } from './watch';
 
 /** How far ahead a phone knows the agent's events, should it have no signal from now on. */
 const LOOK_AHEAD = 14 * DAY;
 const MOST_EVENTS = 200;
 
-function readHostedEvents({ db, now }: Context, agentId: string): Promise<HostedEvent[]> {
+function readAttendances({ db, now }: Context, agentId: string): Promise<HostedEvent[]> {
   return db
-    .selectFrom('events')
+    .selectFrom(attendancesOf(agentId, now).as('attendance'))
     .leftJoin(openTimers(now), (join) =>
-      join.onRef('timers.eventId', '=', 'events.id').on('timers.agentId', '=', agentId),
+      join.onRef('timers.eventId', '=', 'attendance.eventId').on('timers.agentId', '=', agentId),
     )
-    .select(['id', 'start', 'end', 'dueAt as timerDueAt'])
-    .select(listingBriefOf('events.listingId').as('home'))
-    .where('hostId', '=', agentId)
-    .where('cancelledAt', 'is', null)
-    .where('end', '>', later(now, -TIMER_LIFETIME))
-    .where('start', '<', later(now, LOOK_AHEAD))
+    .select(['attendance.eventId as id', 'attendance.start', 'attendance.end', 'isCutShort'])
+    .select(['dueAt as timerDueAt', listingBriefOf('attendance.listingId').as('home')])
+    .where('attendance.start', '<', later(now, LOOK_AHEAD))
     .orderBy('start')
     .limit(MOST_EVENTS)
     .execute();
@@ -32,11 +31,20 @@ function readHostedEvents({ db, now }: Context, agentId: string): Promise<Hosted
 function readOwnAlerts({ db, now }: Context, agentId: string): Promise<OwnAlert[]> {
   const isTest = sql`kind = 'test'`;
   const recipients = sql<OwnAlert['recipients']>`to_json(array(
-    select json_build_object('name', name, 'phone', phone, 'push', case push_status
-      when 'pending' then 'sending' when 'accepted' then 'sent' when 'failed' then 'failed'
-      else 'none' end)
-    from alert_recipients left join notifications on notifications.id = notification_id
-    where alert_id = alerts.id order by slot
+    select json_build_object(
+      'name', name,
+      'phone', recipient.phone,
+      'push', case push_status when 'pending' then 'sending' when 'accepted' then 'sent'
+        when 'failed' then 'failed' else 'none' end,
+      'text', case when texts.id is null then 'none' when outcome is null then 'sending'
+        when outcome = 'accepted' then 'sent' when outcome = 'opted_out' then outcome
+        else 'failed' end
+    )
+    from alert_recipients recipient
+    left join notifications on notifications.id = notification_id
+    left join alert_texts texts on texts.alert_id = recipient.alert_id
+      and texts.phone = recipient.phone and not is_all_clear
+    where recipient.alert_id = alerts.id order by slot
   ))`;
   return db
     .selectFrom('alerts')
@@ -58,13 +66,14 @@ export async function readPlan(context: Context, agentId: string): Promise<Safet
   const asOf = clock.now();
   const [contacts, events, alerts, timer] = await Promise.all([
     readContacts(context, agentId),
-    readHostedEvents(context, agentId),
+    readAttendances(context, agentId),
     readOwnAlerts(context, agentId),
     db.selectFrom('safetyTimers').select('since').where('agentId', '=', agentId).executeTakeFirst(),
   ]);
   return {
     asOf,
     contacts,
+    sendsTexts: canSend(context, 'sms'),
     events,
     isTimerOn: timer !== undefined,
     alert: alerts.find(({ kind }) => kind !== 'test') ?? null,

@@ -1,11 +1,9 @@
-import { later } from '@open-house/contract/core/time';
 import { idsOf } from '../../db/any-of';
 import type { Job } from '../../jobs/job';
 import { atomically } from '../../services';
 import { resumePushes } from '../notifications/push-pauses';
 import { forgetPoints } from './points';
-import { alertForSilentAgents, remindOverdueAgents } from './timer';
-import { TIMER_LIFETIME } from './watch';
+import { alertForSilentAgents, pruneTimerChecks, remindOverdueAgents } from './timer';
 
 /** Runs the timers on the server, so that they work when the agent's phone is dead. */
 export const safetySweep: Job<unknown> = {
@@ -23,9 +21,6 @@ export const safetySweep: Job<unknown> = {
       .returning('id')
       .execute();
     await resumePushes(context, idsOf(expired));
-    await db
-      .deleteFrom('timerChecks')
-      .where('eventEnd', '<', later(now, -TIMER_LIFETIME))
-      .execute();
+    await pruneTimerChecks(context);
   },
 };

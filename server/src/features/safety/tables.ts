@@ -2,6 +2,7 @@ import type { Instant } from '@open-house/contract/core/time';
 import type { AlertKind } from '@open-house/contract/safety/alert';
 import type { Point } from '@open-house/contract/safety/whereabouts';
 import type { Generated } from 'kysely';
+import type { MessageOutcome } from '../../senders/send-message';
 
 interface Contact {
   slot: number;
@@ -15,11 +16,11 @@ declare module '../../db/database' {
     safetyTimers: { agentId: string; since: Instant };
     timerChecks: {
       agentId: string;
-      eventId: string;
-      eventEnd: Instant;
+      engagementId: string;
       remindedAt: Instant | null;
       settledAt: Instant | null;
     };
+    relievedHosts: { agentId: string; eventId: string; relievedAt: Instant };
     alerts: {
       id: string;
       agentId: string;
@@ -35,6 +36,19 @@ declare module '../../db/database' {
       alertId: string;
       userId: string | null;
       notificationId: string | null;
+      allClearId: string | null;
+      token: string | null;
+    };
+    alertTexts: {
+      id: Generated<string>;
+      alertId: string;
+      phone: string;
+      isAllClear: boolean;
+      body: string;
+      /** Of the last try. */
+      outcome: MessageOutcome | null;
+      isWithdrawn: Generated<boolean>;
+      sendingUntil: Instant | null;
     };
     agentPoints: Point & { agentId: string };
   }

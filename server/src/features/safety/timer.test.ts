@@ -1,8 +1,10 @@
 import { HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { hostingApi } from '@open-house/contract/hosting/endpoints';
+import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
-import { beforeEach, expect, test } from 'vitest';
+import { liveEvents } from '@open-house/contract/safety/plan';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
 import { pushesTo, registerDevice } from '../notifications/pushes.test-data';
 import { GARDEN, guardedOpenHouse, noticesOf, panicsPushedTo, raise } from './safety.test-data';
@@ -10,9 +12,9 @@ import { safetySweep } from './sweep';
 
 const { server, cast } = useTestServer();
 
-let agent, listing, event, dana;
+let agent, listing, event, dana, lee;
 beforeEach(async () => {
-  ({ agent, listing, event, dana } = await guardedOpenHouse(cast));
+  ({ agent, listing, event, dana, lee } = await guardedOpenHouse(cast));
   await agent.call(safetyApi.setTimer, { isOn: true });
 });
 
@@ -63,10 +65,106 @@ test('"I\'m safe" answers that event, and leaves the next one timed', async () =
 test.each([
   ['leaving early', () => agent.call(safetyApi.saySafe, { eventId: event.id })],
   ['turning it off', () => agent.call(safetyApi.setTimer, { isOn: false })],
-  ['cancelling the event', () => agent.call(eventsApi.cancel, { eventId: event.id })],
 ])('%s stops the timer', async (_, stop) => {
   await stop();
   expect(await runItsCourse()).toEqual({ reminders: 0, alerts: 0 });
+});
+
+const setTimer = (isOn) => agent.call(safetyApi.setTimer, { isOn });
+const switchOffAndOn = () => setTimer(false).then(() => setTimer(true));
+
+/** From here on the agent hosts for another, who is given back. */
+async function coverForAnother() {
+  await agent.call(safetyApi.saySafe, { eventId: event.id });
+  const theirs = await cast.openHouse();
+  ({ listing, event } = theirs);
+  await theirs.agent.call(hostingApi.handOver, { eventId: event.id, agentCode: agent.agentCode });
+  server.clock.advance(10 * MINUTE);
+  return theirs.agent;
+}
+
+const takeBack = (owner) => owner.call(hostingApi.takeBack, { eventId: event.id });
+const setStatus = (status) => (owner) =>
+  owner.call(listingsApi.update, { listingId: listing.id, status });
+const EARLY_ENDS = [
+  ['ends the event', (owner) => owner.call(eventsApi.end, { eventId: event.id })],
+  ['cancels the event', (owner) => owner.call(eventsApi.cancel, { eventId: event.id })],
+  ['withdraws the listing', setStatus('withdrawn')],
+  ['closes the listing', setStatus('closed')],
+  ['takes the event back', takeBack],
+];
+
+test.each(EARLY_ENDS)('when someone else %s, the timer runs on from then', async (_, end) => {
+  await end(await coverForAnother());
+  const { events } = await agent.call(safetyApi.plan);
+  event = events.find(({ id }) => id === event.id);
+  expect(event.end <= later(server.clock.now(), 1)).toBe(true);
+  expect(event.timerDueAt).toBe(later(event.end, 30 * MINUTE));
+  expect(await runItsCourse()).toEqual({ reminders: 1, alerts: 1 });
+});
+
+test.each(EARLY_ENDS)(
+  'when someone else %s, the button stays for 30 minutes and names the home',
+  async (_, end) => {
+    await setTimer(false);
+    await end(await coverForAnother());
+    const { plan } = await raise(agent, event);
+    const stay = plan.events.filter(({ id }) => id === event.id);
+    const showsAfter = (minutes) => liveEvents(stay, later(plan.asOf, minutes * MINUTE)).length > 0;
+    expect([showsAfter(29), showsAfter(31)]).toEqual([true, false]);
+    expect(plan.alert.home.id).toBe(listing.id);
+  },
+);
+
+test.each([
+  ...EARLY_ENDS,
+  [
+    'extends the event',
+    (owner) => {
+      const { id: eventId, start, end } = event;
+      return owner.call(eventsApi.update, { eventId, start, end: later(end, MINUTE) });
+    },
+  ],
+  ['switches the timer off and on', switchOffAndOn],
+])('after "I\'m safe", the timer stays stopped when someone %s', async (_, change) => {
+  const owner = await coverForAnother();
+  await agent.call(safetyApi.saySafe, { eventId: event.id });
+  await change(owner);
+  await runItsCourse();
+  expect(await sweepAfterEnd(HOUR)).toEqual({ reminders: 0, alerts: 0 });
+});
+
+test('an event that is cancelled or taken back before its start is not timed', async () => {
+  const owner = await coverForAnother();
+  await agent.call(safetyApi.saySafe, { eventId: event.id });
+  const { end: start } = event;
+  for (const drop of [takeBack, setStatus('withdrawn')]) {
+    event = await cast.event(owner, listing, { start });
+    await owner.call(hostingApi.handOver, { eventId: event.id, agentCode: agent.agentCode });
+    await drop(owner);
+  }
+  expect(await runItsCourse()).toEqual({ reminders: 0, alerts: 0 });
+});
+
+test('events that end together are one silence, with one reminder and one alert', async () => {
+  const { start, end } = event;
+  await cast.event(agent, await cast.listing(agent), { start, end });
+  expect(await runItsCourse()).toEqual({ reminders: 1, alerts: 1 });
+  expect(await sweepAfterEnd(HOUR)).toEqual({ reminders: 1, alerts: 1 });
+});
+
+test('an alert that was never cleared does not hide a later silence', async () => {
+  await runItsCourse();
+  event = await cast.event(agent, listing);
+  expect(await runItsCourse()).toEqual({ reminders: 2, alerts: 2 });
+});
+
+test('the timer texts a contact who has no app', async () => {
+  await runItsCourse();
+  await server.runJobs();
+  expect(server.messageSender.sentTo(lee.phone)).toMatchObject([
+    { text: expect.stringMatching(/missed a safety check.*12 Elm Street.*\/sos\//s) },
+  ]);
 });
 
 test("during a panic alert the timer still alerts the contacts, but never rings the agent's phone", async () => {
@@ -122,7 +220,10 @@ test('an "I\'m safe" that waited for a signal clears the alert that its absence 
   expect(await noticesOf(dana, 'panic_cleared')).toHaveLength(1);
 });
 
-test('the agent is told when the timer could push to nobody', async () => {
+test('the agent is told when the timer could reach nobody', async () => {
+  const { channels } = server.messageSender;
+  server.messageSender.channels = [];
+  onTestFinished(() => void (server.messageSender.channels = channels));
   const { contacts } = await agent.call(safetyApi.plan);
   await agent.call(safetyApi.removeContact, { emergencyContactId: contacts[0].id });
   await runItsCourse();

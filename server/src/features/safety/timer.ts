@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { formatTime, later, MINUTE, type Instant } from '@open-house/contract/core/time';
-import { TIMER_ALERTS_AFTER, TIMER_REMINDS_AFTER } from '@open-house/contract/safety/plan';
-import { sql } from 'kysely';
+import {
+  reachesAnyone,
+  TIMER_ALERTS_AFTER,
+  TIMER_REMINDS_AFTER,
+} from '@open-house/contract/safety/plan';
+import { sql, type RawBuilder } from 'kysely';
 import { randomToken } from '../../access/codes';
 import { announce } from '../../live/announce';
+import { canSend } from '../../senders/send-message';
 import { atomically, type Context } from '../../services';
 import { notifyEach } from '../notifications/notify';
+import { ENGAGEMENT_LIFETIME, engagementsOf } from './engagements';
 import { raiseAlert } from './raise-alert';
-import { openTimers, type OpenTimer } from './watch';
+import { readContacts } from './read-contacts';
+import { lockWatch, openTimers, type OpenTimer } from './watch';
 
 /** However late a reminder goes out, as after an outage, the agent has this long to answer it. */
 const LEAST_NOTICE = 10 * MINUTE;
@@ -26,21 +33,39 @@ export async function setTimer(
   await change.execute();
 }
 
+/** Stops for good the timers of the engagements that had ended by then, and of the event named. */
+export async function settleTimers(
+  { db, now }: Context,
+  agentId: string,
+  { endedBy, eventId = null }: { endedBy: Instant; eventId?: string | null },
+): Promise<void> {
+  await sql`
+    insert into timer_checks (agent_id, engagement_id, settled_at)
+    select ${agentId}, engagement_id, ${now} from ${engagementsOf(agentId, now)} engagement
+    where start <= ${now} and ("end" <= ${endedBy} or event_id = ${eventId})
+    on conflict (agent_id, engagement_id) do update set settled_at = excluded.settled_at
+  `.execute(db);
+}
+
 export async function remindOverdueAgents(context: Context): Promise<void> {
   const { db, now } = context;
+  const overdueSince = later(now, -TIMER_REMINDS_AFTER);
+  // A void reminder is older than the wait, so a newer one was just sent by another process.
   const { rows } = await sql<OpenTimer & { address: string; timeZone: string }>`
     with overdue as (
       select * from ${openTimers(now)}
-      where reminded_at is null and event_end <= ${later(now, -TIMER_REMINDS_AFTER)}
-        and due_at <= ${later(now, TIMER_ALERTS_AFTER - TIMER_REMINDS_AFTER)}
+      where reminded_at is null and due_at <= ${later(overdueSince, TIMER_ALERTS_AFTER)}
     ), reminded as (
-      insert into timer_checks (agent_id, event_id, event_end, reminded_at)
-      select agent_id, event_id, event_end, ${now} from overdue
-      on conflict do nothing
-      returning event_id
+      insert into timer_checks (agent_id, engagement_id, reminded_at)
+      select agent_id, engagement_id, ${now} from overdue
+      on conflict (agent_id, engagement_id) do update set reminded_at = excluded.reminded_at
+        where timer_checks.settled_at is null and timer_checks.reminded_at < ${overdueSince}
+      returning agent_id, engagement_id
     )
-    select overdue.*, address, time_zone
-    from reminded join overdue using (event_id) join listings on listings.id = listing_id
+    select distinct on (overdue.agent_id) overdue.*, address, time_zone
+    from reminded join overdue using (agent_id, engagement_id)
+    join listings on listings.id = listing_id
+    order by overdue.agent_id, due_at
   `.execute(db);
   const earliest = later(now, LEAST_NOTICE);
   const deadline = (dueAt: Instant): Instant => (dueAt > earliest ? dueAt : earliest);
@@ -57,33 +82,43 @@ export async function remindOverdueAgents(context: Context): Promise<void> {
   );
 }
 
-async function runOut(context: Context, timer: OpenTimer): Promise<void> {
-  const { agentId, eventId, eventEnd, listingId } = timer;
-  const claimed = await context.db
-    .updateTable('timerChecks')
-    .set({ settledAt: context.now })
-    .where((eb) => eb.and({ agentId, eventId, eventEnd }))
-    .where('settledAt', 'is', null)
-    .returning('eventId')
-    .executeTakeFirst();
-  if (!claimed) return;
+const hasRunOut = (now: Instant): RawBuilder<boolean> =>
+  sql`(due_at <= ${now} and reminded_at <= ${later(now, -LEAST_NOTICE)})`;
 
-  const contacts = await raiseAlert(context, {
+/** One silence is one alert, however many engagements it follows. It names the last of them. */
+async function runOut(context: Context, agentId: string): Promise<void> {
+  const { db, now } = context;
+  await lockWatch(context, agentId);
+  const unanswered = await db
+    .selectFrom(openTimers(now))
+    .select(['eventId', 'listingId', hasRunOut(now).as('hasRunOut')])
+    .where('agentId', '=', agentId)
+    .where('end', '<=', now)
+    .orderBy('end', 'desc')
+    .orderBy('start', 'desc')
+    .execute();
+  const [last] = unanswered;
+  if (!last || !unanswered.some((timer) => timer.hasRunOut)) return;
+
+  const { eventId, listingId } = last;
+  await settleTimers(context, agentId, { endedBy: now });
+  await raiseAlert(context, {
     id: randomUUID(),
     token: randomToken(),
     kind: 'timer',
     agentId,
     eventId,
-    firedAt: context.now,
+    firedAt: now,
     clearedAt: null,
   });
+  const contacts = await readContacts(context, agentId);
   await notifyEach(context, [
     {
       userId: agentId,
       type: 'safety_reminder',
       title: 'Your safety timer ran out',
-      body: contacts.some(({ getsPush }) => getsPush)
-        ? "An alert is going to your contacts who can get a push. Send an all-clear if you're safe."
+      body: reachesAnyone({ contacts, sendsTexts: canSend(context, 'sms') })
+        ? "An alert is going to your contacts. Send an all-clear if you're safe."
         : 'None of your emergency contacts can get a push, so none was sent. Text them if you need help.',
       route: '/safety',
       data: { listingId, eventId },
@@ -96,11 +131,20 @@ export async function alertForSilentAgents(context: Context): Promise<void> {
   const { db, now } = context;
   const silent = await db
     .selectFrom(openTimers(now))
-    .selectAll()
-    .where('eventEnd', '<=', later(now, -TIMER_ALERTS_AFTER))
-    .where('dueAt', '<=', now)
-    .where('remindedAt', '<=', later(now, -LEAST_NOTICE))
+    .select('agentId')
+    .distinct()
+    .where(hasRunOut(now))
     .execute();
   // Each commits alone, so that the first alert does not wait for the last.
-  for (const timer of silent) await atomically(context, (own) => runOut(own, timer));
+  for (const { agentId } of silent) await atomically(context, (own) => runOut(own, agentId));
+}
+
+export async function pruneTimerChecks({ db, now }: Context): Promise<void> {
+  await sql`
+    delete from timer_checks
+    where greatest(reminded_at, settled_at) < ${later(now, -ENGAGEMENT_LIFETIME)}
+      and engagement_id not in (
+        select engagement_id from ${engagementsOf(sql`timer_checks.agent_id`, now)} engagement
+      )
+  `.execute(db);
 }

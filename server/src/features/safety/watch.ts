@@ -1,20 +1,14 @@
 // The three things during which an agent is watched over: a live event, a timer and an alert.
-import { DAY, later, type Instant } from '@open-house/contract/core/time';
+import { later, type Instant } from '@open-house/contract/core/time';
 import { EVENT_GRACE } from '@open-house/contract/events/event';
 import { TIMER_ALERTS_AFTER } from '@open-house/contract/safety/plan';
-import { sql, type AliasedRawBuilder, type Expression, type RawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
+import { lockName } from '../../db/locks';
+import type { Context } from '../../services';
+import { engagementsOf, type AgentId, type Engagement } from './engagements';
 
-/** An event that ended longer ago than this is no longer timed. */
-export const TIMER_LIFETIME = DAY;
-
-type AgentId = string | Expression<unknown>;
-
-export interface OpenTimer {
+export interface OpenTimer extends Engagement {
   agentId: string;
-  eventId: string;
-  listingId: string;
-  eventStart: Instant;
-  eventEnd: Instant;
   dueAt: Instant;
   remindedAt: Instant | null;
 }
@@ -22,19 +16,22 @@ export interface OpenTimer {
 const interval = (milliseconds: number): RawBuilder<unknown> =>
   sql`interval ${sql.lit(`${milliseconds} milliseconds`)}`;
 
-/** The timers still to be answered. They follow from the events, so a move or hand-over carries. */
+/** One agent's alerts, all-clears and changes of contact take turns. Nothing else holds this lock. */
+export function lockWatch(context: Context, agentId: string): Promise<void> {
+  return lockName(context, `safety:${agentId}`);
+}
+
+/** The timers still to be answered. A reminder from before the engagement's present end is void. */
 export function openTimers(now: Instant): AliasedRawBuilder<OpenTimer, 'timers'> {
+  const runsFrom = sql`greatest(engagement."end", timer.since)`;
   return sql<OpenTimer>`(
-    select timer.agent_id, timed.id as event_id, timed.listing_id, checked.reminded_at,
-      timed.start as event_start, timed."end" as event_end,
-      greatest(timed."end", timer.since) + ${interval(TIMER_ALERTS_AFTER)} as due_at
+    select timer.agent_id, engagement.*, ${runsFrom} + ${interval(TIMER_ALERTS_AFTER)} as due_at,
+      case when checked.reminded_at >= ${runsFrom} then checked.reminded_at end as reminded_at
     from safety_timers timer
-    join events timed on timed.host_id = timer.agent_id
-    left join timer_checks checked on checked.agent_id = timer.agent_id
-      and checked.event_id = timed.id and checked.event_end = timed."end"
-    where timed.cancelled_at is null and checked.settled_at is null
-      and timed."end" > ${later(now, -TIMER_LIFETIME)}
-      and timed."end" + ${interval(EVENT_GRACE)} > timer.since
+    cross join lateral ${engagementsOf(sql`timer.agent_id`, now)} engagement
+    left join timer_checks checked
+      on checked.agent_id = timer.agent_id and checked.engagement_id = engagement.engagement_id
+    where checked.settled_at is null and engagement."end" + ${interval(EVENT_GRACE)} > timer.since
   )`.as('timers');
 }
 
@@ -54,7 +51,7 @@ export function isWatched(agentId: AgentId, now: Instant): RawBuilder<boolean> {
   return sql`(
     ${isHosting(agentId, now)}
     or exists (
-      select from ${openTimers(now)} where timers.agent_id = ${agentId} and event_start <= ${now}
+      select from ${openTimers(now)} where timers.agent_id = ${agentId} and timers.start <= ${now}
     )
     or exists (select from alerts where alerts.agent_id = ${agentId} and ${isOpenAlert(now)})
   )`;

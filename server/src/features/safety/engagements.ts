@@ -1,0 +1,67 @@
+// Where an agent is expected to be. The panic button and the timer follow from this alone.
+import { DAY, later, type Instant } from '@open-house/contract/core/time';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Context } from '../../services';
+
+/** An event that ended longer ago than this no longer counts. */
+export const ENGAGEMENT_LIFETIME = DAY;
+
+export type AgentId = string | Expression<unknown>;
+
+/** An agent's time at one event. */
+export interface Attendance {
+  /** Attendances that share it are one engagement. */
+  engagementId: string;
+  eventId: string;
+  listingId: string;
+  start: Instant;
+  end: Instant;
+  isCutShort: boolean;
+}
+
+/** The timer asks once, after its end. Its event is the last one that it holds. */
+export type Engagement = Omit<Attendance, 'isCutShort'>;
+
+/** An event that is cancelled or taken away after its start ends then: its host is still there. */
+export function attendancesOf(agentId: AgentId, now: Instant): RawBuilder<Attendance> {
+  return sql`(
+    select id as engagement_id, id as event_id, listing_id, start,
+      least("end", cut_at) as "end", cut_at is not null as is_cut_short
+    from (
+      select id, listing_id, start, "end", cancelled_at as cut_at
+      from events where host_id = ${agentId}
+      union all
+      select id, listing_id, start, "end", least(cancelled_at, relieved_at)
+      from relieved_hosts join events on events.id = event_id
+      where relieved_hosts.agent_id = ${agentId}
+    ) hosted
+    where "end" > ${later(now, -ENGAGEMENT_LIFETIME)} and (cut_at is null or cut_at >= start)
+  )`;
+}
+
+export function engagementsOf(agentId: AgentId, now: Instant): RawBuilder<Engagement> {
+  return sql`(
+    select distinct on (engagement_id) engagement_id, event_id, listing_id, "end",
+      min(start) over (partition by engagement_id) as start
+    from ${attendancesOf(agentId, now)} attendances
+    order by engagement_id, "end" desc
+  )`;
+}
+
+/** A host who gives an event away is done with it. Nobody else can say that for them. */
+export async function relieveHost(
+  { db, now, caller }: Context,
+  { eventId, hostId }: { eventId: string; hostId: string },
+): Promise<void> {
+  await sql`
+    insert into relieved_hosts (agent_id, event_id, relieved_at)
+    select host_id, id, ${now} from events
+    where id = ${eventId} and start <= ${now}
+      and host_id is not null and host_id is distinct from ${caller?.id ?? null}
+    on conflict do nothing
+  `.execute(db);
+  await db
+    .deleteFrom('relievedHosts')
+    .where((eb) => eb.and({ eventId, agentId: hostId }))
+    .execute();
+}
