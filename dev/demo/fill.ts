@@ -6,6 +6,7 @@ import { addClosing } from './closing';
 import { addDesk } from './desk';
 import { addDoor } from './door';
 import { addHomes } from './homes';
+import { addHousehold } from './household';
 import { ensureLiveEvent } from './live-event';
 import { addOpenHouses } from './open-houses';
 import { addPeople } from './people';
@@ -23,6 +24,7 @@ async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: numb
   const demo = { ...stage, homes, comingEvents: await addOpenHouses(stage, homes) };
   for (const addShare of [
     addShopping,
+    addHousehold,
     addScheduling,
     addDoor,
     addReports,

@@ -10,6 +10,7 @@ import { cycle } from './cycle';
 
 export const DEMO_EMAILS = {
   buyer: 'buyer@demo.test',
+  coBuyer: 'co-buyer@demo.test',
   seller: 'seller@demo.test',
   agent: 'agent@demo.test',
   buyerAgent: 'buyer-agent@demo.test',

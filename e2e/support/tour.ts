@@ -8,6 +8,7 @@ export const TOUR = {
   stranger: {
     '/': 'Come on in.',
     '/welcome': 'Come on in.',
+    '/search': 'Save search',
     '/sign-in': 'Forgot your password?',
     '/sign-up': 'Your role',
     '/phone-sign-in': 'Text me a code',
@@ -36,6 +37,8 @@ export const TOUR = {
     '/disclosures/documents/[documentId]': 'Version 1',
     '/buyer-profile': 'First-time buyer?',
     '/anonymous-code': 'Buyer #',
+    '/household': 'Leave the household',
+    '/join-household': 'Invitation code',
     '/link-agent': 'Northlight Homes',
     '/outbox': 'Everything is sent',
     '/settings': 'Email and password',

@@ -25,6 +25,9 @@ declare module '@tanstack/react-query' {
 
 export const OFFLINE_LIFETIME = 14 * DAY;
 
+// Replies saved by an earlier release lack fields that the screens now read.
+const REPLY_FORMAT = '2';
+
 // The outbox shares this storage, and must always find room in it.
 const MAX_KEPT_CHARACTERS = 1_000_000;
 
@@ -93,6 +96,7 @@ export async function keepOnDisk(
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,
     maxAge: OFFLINE_LIFETIME,
+    buster: REPLY_FORMAT,
     persister: createAsyncStoragePersister({
       key,
       throttleTime: 250,

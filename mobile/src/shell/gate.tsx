@@ -2,6 +2,9 @@ import type { User } from '@open-house/contract/accounts/user';
 import { Redirect, router, useFocusEffect, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useConnection, useObserved, useSession, useUserIfAny } from '@/api/session';
+import { useDevice } from '@/device/device';
+import { carryOutPendingAction } from '@/features/accounts/pending-action';
+import { messageOf, toastProblem } from '@/ui/use-action';
 import { landingFor, ownRoute, withNext } from './landing';
 import type { Route } from './route';
 
@@ -9,6 +12,7 @@ export const SIGN_IN_ROUTES = ['welcome', 'sign-in', 'sign-up', 'phone-sign-in',
 const PUBLIC_ROUTES = [
   'index',
   '+not-found',
+  'search',
   'listings/[listingId]/index',
   'events/[eventId]/index',
 ];
@@ -37,9 +41,15 @@ function OnceAt({ name, children }: { name: string; children: ReactNode }): Reac
 }
 
 function ToLanding({ user, fallback }: { user: User; fallback?: Route }): ReactElement {
-  const { next, forgetNext } = useSession();
+  const { connection, next, forgetNext } = useSession();
+  const { storage } = useDevice();
   const [wanted] = useState(next ?? fallback);
   useEffect(forgetNext, [forgetNext]);
+  useEffect(() => {
+    carryOutPendingAction(storage, connection, wanted).catch((error) =>
+      toastProblem(messageOf(error)),
+    );
+  }, [storage, connection, wanted]);
   return <StartOver href={landingFor(user, wanted)} />;
 }
 

@@ -17,7 +17,9 @@ export function isSetUp({ role, agentProfile, buyerProfile, team }: User): boole
 }
 
 /** Where someone goes once they are signed in. */
-export function landingFor(user: User, next?: Route): Route {
+export function landingFor(user: User, wanted?: Route): Route {
+  // A search begun with no account carries on in the buyer's own tab.
+  const next = user.role === 'buyer' ? ownRoute(wanted?.replace(/^\/search\b/, '/buyer')) : wanted;
   // A team's invitation says whether it needs a license.
   if (user.role === 'agent' && next?.startsWith('/team/join')) return next;
   return isSetUp(user) ? (next ?? `/${user.role}`) : withNext('/onboarding', next);

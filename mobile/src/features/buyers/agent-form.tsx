@@ -11,6 +11,7 @@ import { useWatch } from 'react-hook-form';
 import { mixed, object, type InferType } from 'yup';
 import { useConnection, useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
+import { SharedAgentNotice } from '@/features/households/shared-agent-notice';
 import { FormScreen } from '@/ui/form/form-screen';
 import { OptionCardsField } from '@/ui/form/option-cards-field';
 import { TextField } from '@/ui/form/text-field';
@@ -119,6 +120,7 @@ export function AgentForm({ offeredCode, submitLabel, onSaved }: AgentFormProps)
       {profile?.agentId && answer && answer !== 'code' && (
         <Notice tone="warning" text={`Saving this ends your link with ${profile.agent?.name}.`} />
       )}
+      <SharedAgentNotice />
       {found && <LinkSheet agent={found} onLinked={onSaved} onClose={() => setFound(undefined)} />}
     </FormScreen>
   );

@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { AgentCard } from '@/features/agents/agent-card';
+import { SharedAgentNotice } from '@/features/households/shared-agent-notice';
 import { ContactAgentButton } from '@/features/visits/contact-agent-button';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
@@ -58,6 +59,7 @@ function PresentAgent({ agent, isOnApp, onChange }: PresentAgentProps): ReactEle
         {isOnApp && <WhatAgentSees heading="What they see" />}
         <ContactAgentButton agent={agent} label="Contact" />
       </AgentCard>
+      <SharedAgentNotice />
       <Text size="small" color="muted">
         When you check in, hosts are pointed to your agent. They never get your phone or email.
       </Text>

@@ -1,4 +1,4 @@
-import { clientsApi } from '@open-house/contract/clients/endpoints';
+import { clientsApi, type Client } from '@open-house/contract/clients/endpoints';
 import type { EntryKind } from '@open-house/contract/history/history-entry';
 import Clock from 'lucide-react-native/icons/clock';
 import Heart from 'lucide-react-native/icons/heart';
@@ -13,18 +13,22 @@ import { RequestShowingButton } from './request-showing-button';
 const FILLS_IN = 'This fills in as they shop.';
 
 interface ClientListProps {
-  buyerId: string;
+  client: Client;
   children: ReactNode;
 }
 
-export function ClientFavorites({ buyerId, children }: ClientListProps): ReactElement {
+export function ClientFavorites({
+  client: { id: buyerId, members },
+  children,
+}: ClientListProps): ReactElement {
+  const owner = members.length > 1 ? members.find(({ id }) => id === buyerId) : undefined;
   return (
     <PagedList
       wide
       gap={6}
       query={usePagedRead(clientsApi.favorites, { buyerId })}
       renderItem={(favorite) => (
-        <FavoriteCard favorite={favorite}>
+        <FavoriteCard favorite={favorite} owner={owner?.displayName}>
           <RequestShowingButton buyerId={buyerId} listing={favorite.listing} />
         </FavoriteCard>
       )}
@@ -36,7 +40,7 @@ export function ClientFavorites({ buyerId, children }: ClientListProps): ReactEl
 }
 
 export function ClientTimeline({
-  buyerId,
+  client: { id: buyerId },
   kind,
   children,
 }: ClientListProps & { kind: EntryKind | null }): ReactElement {

@@ -37,7 +37,7 @@ function ClientViews({ client }: { client: Client }): ReactElement {
     <ScreenFrame wide title={client.displayName} actions={<RemoveClientButton {...client} />}>
       <Row grow gap={0} align="stretch" style={contentWidth(true)}>
         <View style={{ flex: 3 }}>
-          <List buyerId={client.id} kind={kind}>
+          <List client={client} kind={kind}>
             <Card>
               <Stats>
                 <Stat label="Visits" value={`${client.visits}`} />
@@ -53,7 +53,7 @@ function ClientViews({ client }: { client: Client }): ReactElement {
         </View>
         {hasTwoPanes && (
           <View style={{ flex: 2 }}>
-            <ClientFavorites buyerId={client.id}>
+            <ClientFavorites client={client}>
               <Text size="title" heading={2}>
                 Favorites
               </Text>

@@ -21,7 +21,7 @@ export function RemoveClientButton({ id, displayName }: Client): ReactElement {
     // Leaving first spares this screen from showing that its access has ended.
     goBack();
     await remove({ buyerId: id });
-    toast.success(`${displayName} is no longer your client.`);
+    toast.success(`Your link with ${displayName} has ended.`);
   }
   return <IconButton label="Remove client" icon={UserMinus} onPress={askToRemove} />;
 }

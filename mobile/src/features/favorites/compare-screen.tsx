@@ -1,48 +1,83 @@
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
+import { votesDiffer } from '@open-house/contract/favorites/favorite';
 import Columns from 'lucide-react-native/icons/columns-2';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { usePagedRead } from '@/api/queries';
+import { useHousemates } from '@/features/households/use-housemates';
 import { Button } from '@/ui/button';
-import { Screen } from '@/ui/screen';
-import { Empty, Loaded } from '@/ui/states';
+import { contentWidth, GUTTER, LoadedScreen, Screen, ScreenFrame } from '@/ui/screen';
+import { Segments } from '@/ui/segments';
+import { Empty } from '@/ui/states';
+import { space } from '@/ui/theme';
 import { ComparisonTable } from './comparison-table';
 import { FindHomesButton } from './find-homes-button';
+import { REACTION_ICONS } from './reaction-badge';
+
+const TITLE = 'Compare';
+const VIEWS = { all: 'All homes', differing: 'Where you differ' };
 
 export function CompareScreen(): ReactElement {
   const query = usePagedRead(favoritesApi.list, {}, { keepOffline: true });
+  const isShared = useHousemates().length > 0;
   const [asideIds, setAsideIds] = useState<string[]>([]);
-  return (
-    <Screen
-      title="Compare"
-      wide
-      onRefresh={() => query.refetch()}
-      actions={
-        asideIds.length > 0 && (
-          <Button kind="quiet" compact label="Show all" onPress={() => setAsideIds([])} />
-        )
-      }
-    >
-      <Loaded query={query}>
-        {({ pages }) => {
-          const favorites = pages.flatMap(({ items }) => items);
-          return favorites.length < 2 ? (
+  const [view, setView] = useState<keyof typeof VIEWS>('all');
+  const favorites = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const shown = favorites
+    .filter(({ id }) => !asideIds.includes(id))
+    .filter((favorite) => !isShared || view === 'all' || votesDiffer(favorite));
+
+  if (favorites.length < 2) {
+    return (
+      <LoadedScreen wide title={TITLE} query={query}>
+        {() => (
+          <Screen wide title={TITLE}>
             <Empty
               icon={Columns}
               title="Nothing to compare yet"
               hint="Favorite two or more homes to see them side by side."
               action={<FindHomesButton />}
             />
-          ) : (
-            <ComparisonTable
-              favorites={favorites.filter(({ id }) => !asideIds.includes(id))}
-              onSetAside={({ id }) => setAsideIds([...asideIds, id])}
-            />
-          );
-        }}
-      </Loaded>
-      {query.hasNextPage && (
-        <Button kind="quiet" label="Add older favorites" onPress={() => query.fetchNextPage()} />
+          </Screen>
+        )}
+      </LoadedScreen>
+    );
+  }
+  return (
+    <ScreenFrame
+      wide
+      title={TITLE}
+      actions={
+        asideIds.length > 0 && (
+          <Button kind="quiet" compact label="Show all" onPress={() => setAsideIds([])} />
+        )
+      }
+      footer={
+        query.hasNextPage && (
+          <Button kind="quiet" label="Add older favorites" onPress={() => query.fetchNextPage()} />
+        )
+      }
+    >
+      {isShared && (
+        <View
+          style={[contentWidth(true), { paddingHorizontal: GUTTER, paddingVertical: space(2) }]}
+        >
+          <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
+        </View>
       )}
-    </Screen>
+      {shown.length > 0 ? (
+        <ComparisonTable
+          favorites={shown}
+          onSetAside={({ id }) => setAsideIds([...asideIds, id])}
+          onRefresh={() => query.refetch()}
+        />
+      ) : (
+        <Empty
+          icon={REACTION_ICONS.like}
+          title="No disagreements"
+          hint="A saved home shows here when one of you likes it and another dislikes it."
+        />
+      )}
+    </ScreenFrame>
   );
 }

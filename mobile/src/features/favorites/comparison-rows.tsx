@@ -43,8 +43,15 @@ const rated = (label: string, aspect: 'overall' | 'condition'): ComparisonRow =>
   best: { word: 'Best', score: ({ feedback }) => feedback?.[aspect] },
 });
 
-export const COMPARISON_ROWS: ComparisonRow[] = [
-  { label: 'Price', ...cheapest(({ listing }) => listing.price) },
+type Thoughts = Pick<Favorite, 'reaction' | 'note'>;
+
+const showVote = (thoughts?: Thoughts): ReactNode =>
+  thoughts?.reaction && <ReactionBadge reaction={thoughts.reaction} />;
+
+const showNote = (thoughts?: Thoughts): ReactNode =>
+  thoughts?.note && <Text size="small">{thoughts.note}</Text>;
+
+const FACT_ROWS: ComparisonRow[] = [
   rated('Your rating', 'overall'),
   rated('Condition', 'condition'),
   { label: 'Beds', ...most('beds') },
@@ -58,16 +65,33 @@ export const COMPARISON_ROWS: ComparisonRow[] = [
     show: ({ feedback }) => feedback && PRICE_OPINIONS[feedback.priceOpinion],
   },
   {
-    label: 'Your take',
-    show: ({ reaction }) => reaction && <ReactionBadge reaction={reaction} />,
-  },
-  {
     label: 'Next open house',
     show: ({ listing: { nextOpenHouse, timeZone } }) =>
       nextOpenHouse && <Text size="small">{formatSpan(nextOpenHouse, timeZone)}</Text>,
   },
-  { label: 'Your note', show: ({ note }) => note && <Text size="small">{note}</Text> },
 ];
+
+/** The rows that say something of at least one of these homes. */
+export function comparisonRows(favorites: Favorite[]): ComparisonRow[] {
+  const names = new Map(
+    favorites.flatMap(({ housemates }) =>
+      housemates.map(({ id, displayName }) => [id, displayName]),
+    ),
+  );
+  const forEveryone = (what: string, show: (thoughts?: Thoughts) => ReactNode): ComparisonRow[] => [
+    { label: `Your ${what}`, show },
+    ...[...names].map(([memberId, name]) => ({
+      label: `${name}'s ${what}`,
+      show: ({ housemates }: Favorite) => show(housemates.find(({ id }) => id === memberId)),
+    })),
+  ];
+  return [
+    { label: 'Price', ...cheapest(({ listing }) => listing.price) },
+    ...forEveryone('take', showVote),
+    ...FACT_ROWS,
+    ...forEveryone('note', showNote),
+  ].filter(({ show }) => favorites.some((favorite) => show(favorite) != null));
+}
 
 /** Nobody is best in a tie, or with nobody to beat. */
 export function bestOf({ best }: ComparisonRow, favorites: Favorite[]): Favorite | undefined {

@@ -8,11 +8,12 @@ import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
-import { GUTTER } from '@/ui/screen';
+import { contentWidth, GUTTER, usePullToRefresh } from '@/ui/screen';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
-import { bestOf, COMPARISON_ROWS, type ComparisonRow } from './comparison-rows';
+import type { Action } from '@/ui/use-action';
+import { bestOf, comparisonRows, type ComparisonRow } from './comparison-rows';
 
 const WIDEST_COLUMN = space(60);
 
@@ -27,36 +28,46 @@ function useColumnWidth(count: number): number {
   return Math.min((useWindowDimensions().width - margins) / 2, WIDEST_COLUMN);
 }
 
-function HomesRow({ favorites, onSetAside }: TableProps): ReactElement {
+function PhotosRow({ favorites, onSetAside }: TableProps): ReactElement {
   const width = useColumnWidth(favorites.length);
   return (
-    <Row role="row" align="stretch" style={{ paddingBottom: space(2) }}>
-      {favorites.map((favorite) => {
-        const { id, coverPhotoId, address, city, state, status } = favorite.listing;
-        return (
-          <View key={id} role="columnheader" style={{ width }}>
-            <Tappable role="link" onPress={() => router.push(`/listings/${id}`)}>
-              <Photo photoId={coverPhotoId} style={styles.photo} />
-              <Text bold numberOfLines={2}>
-                {address}
-              </Text>
-              <Text size="small" color="muted">
-                {city}, {state}
-              </Text>
-              {status !== 'active' && <StatusBadge status={status} />}
-            </Tappable>
-            {favorites.length > 2 && (
-              <IconButton
-                raised
-                icon={X}
-                label={`Set aside ${address}`}
-                onPress={() => onSetAside(favorite)}
-                style={styles.setAside}
-              />
-            )}
-          </View>
-        );
-      })}
+    <Row role="row" style={{ paddingTop: space(2) }}>
+      {favorites.map((favorite) => (
+        <View key={favorite.id} role="cell" style={{ width }}>
+          <Photo photoId={favorite.listing.coverPhotoId} style={styles.photo} />
+          {favorites.length > 2 && (
+            <IconButton
+              raised
+              icon={X}
+              label={`Set aside ${favorite.listing.address}`}
+              onPress={() => onSetAside(favorite)}
+              style={styles.setAside}
+            />
+          )}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function AddressesRow({ favorites }: Pick<TableProps, 'favorites'>): ReactElement {
+  const width = useColumnWidth(favorites.length);
+  const backgroundColor = useColors().ground;
+  return (
+    <Row role="row" align="stretch" style={{ backgroundColor, paddingVertical: space(2) }}>
+      {favorites.map(({ listing: { id, address, city, state, status } }) => (
+        <View key={id} role="columnheader" style={{ width }}>
+          <Tappable role="link" onPress={() => router.push(`/listings/${id}`)}>
+            <Text bold numberOfLines={2}>
+              {address}
+            </Text>
+            <Text size="small" color="muted">
+              {city}, {state}
+            </Text>
+            {status !== 'active' && <StatusBadge status={status} />}
+          </Tappable>
+        </View>
+      ))}
     </Row>
   );
 }
@@ -85,24 +96,36 @@ function FactRow({ row, favorites }: { row: ComparisonRow; favorites: Favorite[]
   );
 }
 
-export function ComparisonTable(table: TableProps): ReactElement {
+/** It scrolls both ways itself, so that the addresses can stay above their columns. */
+export function ComparisonTable({
+  onRefresh,
+  ...table
+}: TableProps & { onRefresh: Action }): ReactElement {
   const { favorites } = table;
-  const rows = COMPARISON_ROWS.filter(({ show }) => favorites.some((one) => show(one) != null));
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.edgeToEdge}>
-      <View role="table" aria-label="Your favorites" style={{ paddingHorizontal: GUTTER }}>
-        <HomesRow {...table} />
-        {rows.map((row) => (
-          <FactRow key={row.label} row={row} favorites={favorites} />
+    <ScrollView horizontal style={contentWidth(true)} contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        role="table"
+        aria-label="Your favorites"
+        tabIndex={0}
+        nestedScrollEnabled
+        stickyHeaderIndices={[1]}
+        refreshControl={usePullToRefresh(onRefresh)}
+        contentContainerStyle={styles.table}
+      >
+        <PhotosRow {...table} />
+        <AddressesRow favorites={favorites} />
+        {comparisonRows(favorites).map((row, index) => (
+          <FactRow key={index} row={row} favorites={favorites} />
         ))}
-      </View>
+      </ScrollView>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -GUTTER, flexShrink: 0 },
-  photo: { aspectRatio: 4 / 3, borderRadius: radius.control, marginBottom: space(2) },
+  table: { paddingHorizontal: GUTTER, paddingBottom: space(8) },
+  photo: { aspectRatio: 4 / 3, borderRadius: radius.control },
   setAside: { position: 'absolute', top: space(1), right: space(1) },
   facts: { borderTopWidth: 1, paddingVertical: space(2) },
   value: { minHeight: space(6), rowGap: 0 },

@@ -52,7 +52,10 @@ export function FavoriteButton({
       icon={Heart}
       filled={isFavorite}
       color={isFavorite ? 'action' : 'text'}
-      onPress={onceSignedIn(() => setFavorite(!isFavorite))}
+      onPress={onceSignedIn(() => setFavorite(!isFavorite), {
+        kind: 'favorite',
+        args: { listingId },
+      })}
     />
   );
 }

@@ -4,21 +4,35 @@ import { ListingCard } from '@/features/listings/listing-card';
 import { Row } from '@/ui/layout';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
+import { HousemateThoughts } from './housemate-thoughts';
 import { ReactionBadge } from './reaction-badge';
 
 interface FavoriteCardProps {
   favorite: Favorite;
+  /** In a household, whose the first vote and note are. */
+  owner?: string;
   corner?: ReactNode;
   children?: ReactNode;
 }
 
-export function FavoriteCard({ favorite, corner, children }: FavoriteCardProps): ReactElement {
-  const { listing, feedback, reaction, note } = favorite;
+export function FavoriteCard({
+  favorite,
+  owner,
+  corner,
+  children,
+}: FavoriteCardProps): ReactElement {
+  const { listing, feedback, reaction, note, housemates } = favorite;
+  const byline = (reaction ?? note) && owner;
   return (
     <ListingCard home={listing} corner={corner}>
-      {(feedback ?? reaction) && (
-        <Row wrap>
+      {(feedback ?? reaction ?? byline) && (
+        <Row wrap gap={2}>
           {feedback && <Stars label="Overall" rating={feedback.overall} />}
+          {byline && (
+            <Text size="small" bold>
+              {byline}
+            </Text>
+          )}
           {reaction && <ReactionBadge reaction={reaction} />}
         </Row>
       )}
@@ -27,6 +41,7 @@ export function FavoriteCard({ favorite, corner, children }: FavoriteCardProps):
           “{note}”
         </Text>
       )}
+      <HousemateThoughts housemates={housemates} noteLines={2} />
       {children}
     </ListingCard>
   );

@@ -1,7 +1,10 @@
+import { listOf } from '@open-house/contract/core/words';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
+import { useHousemateNames } from '@/features/households/use-housemates';
 import { Button } from '@/ui/button';
+import { CheckboxField } from '@/ui/form/choice-field';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
@@ -10,10 +13,14 @@ import { Sheet } from '@/ui/sheet';
 interface NoteSheetProps {
   listingId: string;
   note: string | null;
+  /** It is from before someone in the household joined. */
+  isWithheld: boolean;
   onClose: () => void;
 }
 
-export function NoteSheet({ listingId, note, onClose }: NoteSheetProps): ReactElement {
+export function NoteSheet({ listingId, note, isWithheld, onClose }: NoteSheetProps): ReactElement {
+  const housemateNames = useHousemateNames();
+  const sharedWith = isWithheld ? [] : housemateNames;
   const saveNote = useWrite(favoritesApi.saveNote);
   const form = useForm({
     schema: favoritesApi.saveNote.input,
@@ -22,10 +29,10 @@ export function NoteSheet({ listingId, note, onClose }: NoteSheetProps): ReactEl
   });
   // A stray tap beside the sheet must not lose what was typed.
   const keepAndClose = (): void =>
-    form.getValues('note') === note ? onClose() : void form.submit();
+    form.getValues('note') === note && !form.getValues('share') ? onClose() : void form.submit();
   return (
     <Sheet
-      title="Private note"
+      title={sharedWith.length > 0 ? 'Shared note' : 'Private note'}
       onClose={keepAndClose}
       footer={
         <Submit
@@ -40,9 +47,16 @@ export function NoteSheet({ listingId, note, onClose }: NoteSheetProps): ReactEl
         name="note"
         kind="paragraph"
         label="Note"
-        hint="Only you and an agent you link to can read this."
+        hint={
+          isWithheld
+            ? 'Whoever joined your household since you wrote this cannot read it.'
+            : `Only ${listOf(['you', ...sharedWith, 'an agent you link to'])} can read this.`
+        }
         autoFocus
       />
+      {isWithheld && (
+        <CheckboxField form={form} name="share" label={`Share it with ${listOf(housemateNames)}`} />
+      )}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { listOf } from '@open-house/contract/core/words';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import type { Reaction } from '@open-house/contract/favorites/favorite';
 import Lock from 'lucide-react-native/icons/lock';
@@ -7,10 +8,13 @@ import { useRead } from '@/api/queries';
 import { useUserIfAny } from '@/api/session';
 import { useOptimisticValue } from '@/api/use-optimistic-value';
 import { useWrite } from '@/api/writes';
+import { useHousemateNames } from '@/features/households/use-housemates';
+import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { IconLine } from '@/ui/icon-line';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { HousemateThoughts } from './housemate-thoughts';
 import { NoteSheet } from './note-sheet';
 import { REACTION_ICONS } from './reaction-badge';
 import { useShopper } from './use-shopper';
@@ -18,15 +22,21 @@ import { useShopper } from './use-shopper';
 export function Reactions({ listingId }: { listingId: string }): ReactElement {
   const { isBuyer, onceSignedIn } = useShopper();
   const profile = useUserIfAny()?.buyerProfile;
-  const thoughts = useRead(favoritesApi.thoughts, isBuyer ? { listingId } : null);
+  const thoughts = useRead(favoritesApi.thoughts, isBuyer ? { listingId } : null, {
+    keepOffline: true,
+  });
   const react = useWrite(favoritesApi.react);
   const [isWriting, setWriting] = useState(false);
 
-  const note = thoughts.data?.note ?? null;
-  const [reaction, setReaction] = useOptimisticValue(thoughts.data?.reaction ?? null, (chosen) =>
+  const housemateNames = useHousemateNames();
+  const { note = null, housemates = [], reaction: savedReaction = null } = thoughts.data ?? {};
+  const isNoteWithheld = thoughts.data?.isNoteWithheld ?? false;
+  const noteKind = housemateNames.length > 0 && !isNoteWithheld ? 'note' : 'private note';
+  const [reaction, setReaction] = useOptimisticValue(savedReaction, (chosen) =>
     react({ listingId, reaction: chosen }),
   );
-  const readers = profile?.agentId ? `you and ${profile.agent?.name}` : 'you';
+  const agentNames = profile?.agentId && profile.agent ? [profile.agent.name] : [];
+  const readers = listOf(['you', ...housemateNames, ...agentNames]);
 
   async function startWriting(): Promise<void> {
     // A blank form would overwrite a note that has not loaded.
@@ -39,7 +49,10 @@ export function Reactions({ listingId }: { listingId: string }): ReactElement {
       label={label}
       icon={REACTION_ICONS[choice]}
       isOn={reaction === choice}
-      onPress={onceSignedIn(() => setReaction(reaction === choice ? null : choice))}
+      onPress={onceSignedIn(() => setReaction(reaction === choice ? null : choice), {
+        kind: 'react',
+        args: { listingId, reaction: choice },
+      })}
     />
   );
 
@@ -55,10 +68,20 @@ export function Reactions({ listingId }: { listingId: string }): ReactElement {
           onPress={onceSignedIn(startWriting)}
         />
       </Row>
-      {note && <Notice icon={NotebookPen} title="Your private note" text={note} />}
+      {note && <Notice icon={NotebookPen} title={`Your ${noteKind}`} text={note} />}
+      {housemates.length > 0 && (
+        <Card>
+          <HousemateThoughts housemates={housemates} />
+        </Card>
+      )}
       <IconLine icon={Lock} text={`Only ${readers} see your likes and notes.`} />
       {isWriting && (
-        <NoteSheet listingId={listingId} note={note} onClose={() => setWriting(false)} />
+        <NoteSheet
+          listingId={listingId}
+          note={note}
+          isWithheld={isNoteWithheld}
+          onClose={() => setWriting(false)}
+        />
       )}
     </Column>
   );

@@ -4,6 +4,7 @@ import Columns from 'lucide-react-native/icons/columns-2';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement, ReactNode } from 'react';
 import { usePagedRead } from '@/api/queries';
+import { useHousemates } from '@/features/households/use-housemates';
 import { SavedSearchList } from '@/features/saved-searches/saved-search-list';
 import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
@@ -15,6 +16,7 @@ import { FindHomesButton } from './find-homes-button';
 
 function FavoriteList({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const favorites = usePagedRead(favoritesApi.list, {}, { keepOffline: true });
+  const isShared = useHousemates().length > 0;
   const hasSeveral = favorites.data?.pages[0]?.items[1] !== undefined;
   return (
     <ListScreen
@@ -36,6 +38,7 @@ function FavoriteList({ title, children }: { title: string; children: ReactNode 
       renderItem={(favorite) => (
         <FavoriteCard
           favorite={favorite}
+          owner={isShared ? 'You' : undefined}
           corner={<FavoriteButton raised offersUndo listingId={favorite.listing.id} />}
         />
       )}

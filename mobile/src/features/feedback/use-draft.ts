@@ -1,5 +1,6 @@
 import type { Opinions } from '@open-house/contract/feedback/feedback';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { useUser } from '@/api/session';
 import { accountKey } from '@/api/stored-session';
 import { useDevice } from '@/device/device';
@@ -10,10 +11,26 @@ interface Draft {
   forget: () => Promise<void>;
 }
 
+const useDraftKey = (visitKey: string): string =>
+  accountKey(useUser().id, `feedback-draft:${visitKey}`);
+
+/** Read again whenever the screen comes back into view, as from the form. */
+export function useHasDraft(visitKey: string): boolean {
+  const { storage } = useDevice();
+  const key = useDraftKey(visitKey);
+  const [hasDraft, setHasDraft] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      void storage.getItem(key).then((json) => setHasDraft(json !== null));
+    }, [storage, key]),
+  );
+  return hasDraft;
+}
+
 /** Keeps the form on the device as it is filled, since a phone may close the app during the tour. */
 export function useDraft({ reset, subscribe }: Form<Opinions>, visitKey: string): Draft {
   const { storage } = useDevice();
-  const key = accountKey(useUser().id, `feedback-draft:${visitKey}`);
+  const key = useDraftKey(visitKey);
   const [isRestored, setRestored] = useState(false);
 
   useEffect(() => {

@@ -6,6 +6,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
+import { SHOPPING_ACTIONS } from '@/features/accounts/pending-action';
+import { useShopper } from '@/features/favorites/use-shopper';
 import { usePushPermission } from '@/features/notifications/use-push';
 import { Button } from '@/ui/button';
 import { toast } from '@/ui/toast';
@@ -13,13 +15,14 @@ import { toast } from '@/ui/toast';
 const meaningOf = (filters: SearchFilters): string => describeFilters(filters).toLowerCase();
 
 export function SaveSearchButton({ filters }: { filters: SearchFilters }): ReactElement {
-  const saved = usePagedRead(savedSearchesApi.list, {}, { keepOffline: true });
+  const { isBuyer, onceSignedIn } = useShopper();
+  const saved = usePagedRead(savedSearchesApi.list, isBuyer ? {} : null, { keepOffline: true });
   const save = useWrite(savedSearchesApi.save);
   const { permission, ask } = usePushPermission();
 
   async function saveSearch(): Promise<void> {
     await save(filters);
-    toast.success("We'll tell you when a home matches.");
+    toast.success(SHOPPING_ACTIONS.saveSearch.done);
     if (permission === 'unasked') await ask();
   }
 
@@ -30,7 +33,11 @@ export function SaveSearchButton({ filters }: { filters: SearchFilters }): React
       compact
       icon={isSaved ? Check : BellPlus}
       label={isSaved ? 'Search saved' : 'Save search'}
-      onPress={isSaved ? () => router.navigate('/buyer/saved?show=searches') : saveSearch}
+      onPress={
+        isSaved
+          ? () => router.navigate('/buyer/saved?show=searches')
+          : onceSignedIn(saveSearch, { kind: 'saveSearch', args: filters })
+      }
     />
   );
 }

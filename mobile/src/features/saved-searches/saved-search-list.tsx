@@ -1,4 +1,5 @@
 import { formatDay } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
 import { savedSearchesApi } from '@open-house/contract/saved-searches/endpoints';
 import { DIGEST_HOURS, type SavedSearch } from '@open-house/contract/saved-searches/saved-search';
 import { describeFilters, describePlace, searchRoute } from '@open-house/contract/search/filters';
@@ -9,6 +10,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { FindHomesButton } from '@/features/favorites/find-homes-button';
+import { useHousemates } from '@/features/households/use-housemates';
 import { Avatar } from '@/ui/avatar';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -24,11 +26,13 @@ function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
   const confirm = useConfirm();
   const remove = useWrite(savedSearchesApi.remove);
   const { id: searchId, lastNotifiedAt } = search;
+  const housemates = useHousemates();
+  const savedBy = housemates.find(({ id }) => id === search.buyerId);
 
   async function askToDelete(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete this search?',
-      message: `You'll stop hearing of homes for ${describeFilters(search)}.`,
+      message: `${housemates.length > 0 ? 'Your household will' : "You'll"} stop hearing of homes for ${describeFilters(search)}.`,
       action: 'Delete',
     });
     if (isConfirmed) await remove({ searchId });
@@ -50,9 +54,12 @@ function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
                 {describeFilters({ ...search, city: null, state: null, zip: null })}
               </Text>
               <Text size="caption" color="muted">
-                {lastNotifiedAt
-                  ? `Last match ${formatDay(lastNotifiedAt)}`
-                  : 'Watching for new homes'}
+                {dotted(
+                  savedBy && `Saved by ${savedBy.displayName}`,
+                  lastNotifiedAt
+                    ? `Last match ${formatDay(lastNotifiedAt)}`
+                    : 'Watching for new homes',
+                )}
               </Text>
             </Column>
           </Row>

@@ -28,7 +28,7 @@ import { useSearch } from './use-search';
 export function SearchScreen(): ReactElement {
   const { search, change, results, problem, standIn } = useSearch();
   const draft = usePlaceDraft();
-  const { isAgent } = useShopper();
+  const { isAgent, isBuyer, signIn } = useShopper();
   const isDesk = useIsDesk();
   const { sort, ...narrowing } = search;
   const isNarrowed = Object.values(narrowing).some(Boolean);
@@ -56,6 +56,10 @@ export function SearchScreen(): ReactElement {
     <ScreenFrame
       wide
       title="Find a home"
+      actions={
+        !isAgent &&
+        !isBuyer && <Button kind="quiet" compact label="Sign in" onPress={() => signIn()} />
+      }
       heading={
         <SearchBox
           label="City or ZIP"

@@ -10,7 +10,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { ValidationError } from 'yup';
 import { usePagedRead, type PagedQuery } from '@/api/queries';
-import { useIsOffline, useUser } from '@/api/session';
+import { useIsOffline, useUserIfAny } from '@/api/session';
 import { accountKey } from '@/api/stored-session';
 import { useDevice } from '@/device/device';
 
@@ -46,7 +46,8 @@ function toParams(search: Search): Record<string, string | undefined> {
 /** The last search that had an answer, on this device. Undefined until storage has been read. */
 function useLastSearch(): [Search | undefined, (json: string) => void] {
   const { storage } = useDevice();
-  const key = accountKey(useUser().id, 'last-search');
+  const user = useUserIfAny();
+  const key = user ? accountKey(user.id, 'last-search') : 'last-search';
   const [json, setJson] = useState<string>();
   useEffect(() => {
     if (json) void storage.setItem(key, json);

@@ -1,13 +1,16 @@
 import { describeAnswers, QUESTIONS } from '@open-house/contract/buyers/buyer-profile';
+import { listOf } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Ticket from 'lucide-react-native/icons/ticket';
+import Users from 'lucide-react-native/icons/users';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
+import { useHousemateNames } from '@/features/households/use-housemates';
 import { withNext } from '@/shell/landing';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
@@ -17,6 +20,7 @@ const closingsRow = <RouteRow route="/closings" icon={KeyRound} title="Closings 
 
 export function BuyerAccountScreen(): ReactElement {
   const profile = useUser().buyerProfile;
+  const housemates = listOf(useHousemateNames());
   const answered = describeAnswers(profile ?? {}).length;
   return (
     <AccountTab title="Account">
@@ -32,6 +36,12 @@ export function BuyerAccountScreen(): ReactElement {
           icon={Briefcase}
           title="Your agent"
           detail={profile?.agent?.name ?? 'No agent'}
+        />
+        <RouteRow
+          route="/household"
+          icon={Users}
+          title="Household"
+          detail={housemates ? `With ${housemates}` : 'Shop together with someone'}
         />
         {profile && (
           <RouteRow

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { withNext } from '@/shell/landing';
 import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { SafeArea } from '@/ui/safe-area';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
@@ -36,11 +36,22 @@ export function WelcomeScreen(): ReactElement {
                 label="Create account"
                 onPress={() => router.push(withNext('/sign-up', next))}
               />
-              <Button
-                kind="secondary"
-                label="Sign in"
-                onPress={() => router.push(withNext('/sign-in', next))}
-              />
+              <Row wrap gap={2}>
+                <Button
+                  grow
+                  kind="secondary"
+                  label="Browse homes"
+                  onPress={() =>
+                    next && router.canGoBack() ? router.back() : router.push('/search')
+                  }
+                />
+                <Button
+                  grow
+                  kind="secondary"
+                  label="Sign in"
+                  onPress={() => router.push(withNext('/sign-in', next))}
+                />
+              </Row>
               <Text size="small" color="muted" center style={{ marginTop: space(1) }}>
                 Free for buyers and sellers
               </Text>

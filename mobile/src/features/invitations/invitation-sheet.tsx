@@ -1,0 +1,46 @@
+import { INVITATION_DAYS } from '@open-house/contract/invitations/invitation';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Sheet } from '@/ui/sheet';
+import { ShortCode } from '@/ui/short-code';
+import { Text } from '@/ui/text';
+import { useShare } from '@/ui/use-share';
+
+interface InvitationSheetProps {
+  title: string;
+  invitation: { code: string; url: string };
+  /** What is sent ahead of the code and its link. */
+  message: string;
+  hint: string;
+  onClose: () => void;
+}
+
+export function InvitationSheet({
+  invitation: { code, url },
+  message,
+  hint,
+  ...sheet
+}: InvitationSheetProps): ReactElement {
+  const share = useShare();
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <Button
+          icon={Share}
+          label="Share the invitation"
+          onPress={() => share(`${message} Your code is ${code}, or open ${url}`)}
+        />
+      }
+    >
+      <Card>
+        <ShortCode large code={code} />
+      </Card>
+      <Text color="muted">
+        {hint} It works once, for {INVITATION_DAYS} days.
+      </Text>
+    </Sheet>
+  );
+}
