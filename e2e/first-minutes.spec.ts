@@ -1,0 +1,52 @@
+import { DAY, later } from '@open-house/contract/core/time';
+import { eventsApi } from '@open-house/contract/events/endpoints';
+import { EVENT_CANCELLED } from '@open-house/contract/events/event-rules';
+import { expect, follow, sees, tap, test, type } from './support/fixtures';
+import { signIn, signUp } from './support/steps';
+
+test('someone searches with no account, and their heart is kept through sign-up', async ({
+  cast,
+  open,
+}) => {
+  await cast.listing(await cast.agent(), {
+    address: '8 Sloe Street',
+    city: 'Arlington',
+    zip: '02474',
+  });
+  const phone = await open(null);
+  await sees(phone, 'Come on in.');
+  await tap(phone, 'Browse homes');
+  await type(phone, 'City or ZIP', '02474');
+  await phone.keyboard.press('Enter');
+  await expect(phone).toHaveURL(/zip=02474/);
+  const heart = phone.getByRole('article', { name: '8 Sloe Street' }).getByRole('checkbox');
+  await heart.click();
+
+  await signUp(phone, 'Buyer', 'Nia Newcomer');
+  await follow(phone, /^No agent/, 'radio');
+  await tap(phone, 'Continue');
+  await tap(phone, 'Skip for now');
+  await expect(phone).toHaveURL(/\/buyer\?.*zip=02474/);
+  await expect(heart).toBeChecked();
+});
+
+test('an RSVP that led to signing in is made, or its refusal shown', async ({
+  server,
+  cast,
+  open,
+}) => {
+  const agent = await cast.agent();
+  const start = later(server.clock.now(), DAY);
+  const { id: eventId } = await cast.event(agent, await cast.listing(agent), { start });
+  const [early, late] = [
+    await open(null, `/events/${eventId}`),
+    await open(null, `/events/${eventId}`),
+  ];
+  for (const phone of [early, late]) await tap(phone, 'RSVP');
+
+  await signIn(early, await cast.buyer());
+  await sees(early, "You're going");
+  await agent.call(eventsApi.cancel, { eventId });
+  await signIn(late, await cast.buyer());
+  await expect(late.locator('[data-sonner-toaster]')).toContainText(EVENT_CANCELLED.message);
+});
