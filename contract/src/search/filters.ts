@@ -69,10 +69,14 @@ export function describeFilters(filters: SearchFilters): string {
   );
 }
 
+/** A filter's name in the app's address. Tabs take a parameter named `state` for their own, and crash. */
+export const searchParamOf = (filter: string): string =>
+  filter === 'state' ? 'stateCode' : filter;
+
 /** The app's route that runs this search. */
 export function searchRoute(filters: SearchFilters): `/buyer?${string}` {
   const given = valuesOf<keyof SearchFilters>(searchFilters.fields).flatMap((name) =>
-    filters[name] == null ? [] : [`${name}=${encodeURIComponent(filters[name])}`],
+    filters[name] == null ? [] : [`${searchParamOf(name)}=${encodeURIComponent(filters[name])}`],
   );
   return given.length > 0 ? `/buyer?${given.join('&')}` : '/buyer?sort=newest';
 }

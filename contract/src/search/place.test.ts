@@ -34,5 +34,6 @@ test('filters are described in words, and keep their leading zero in a route', (
   const filters = { zip: '02139', maxPrice: '600000', minBeds: 3, minBaths: null, type: 'condo' };
   expect(describeFilters(filters)).toBe('02139 · Up to $600,000 · 3+ bd · Condo');
   expect(searchRoute(filters)).toBe('/buyer?zip=02139&maxPrice=600000&minBeds=3&type=condo');
+  expect(searchRoute({ state: 'MA' })).toBe('/buyer?stateCode=MA');
   expect(describeFilters({})).toBe('All homes');
 });

@@ -5,6 +5,9 @@ import { keepPendingAction, type PendingAction } from '@/features/accounts/pendi
 import { ownRoute, withNext } from '@/shell/landing';
 import type { Action } from '@/ui/use-action';
 
+// The router writes a cleared parameter out, and it would come back as a word.
+const CLEARED_PARAMS = /\w+=undefined(&|$)/g;
+
 interface Shopper {
   /** Agents get none of a buyer's controls. */
   isAgent: boolean;
@@ -17,7 +20,7 @@ interface Shopper {
 
 export function useShopper(): Shopper {
   const user = useUserIfAny();
-  const here = ownRoute(useUnstableGlobalHref());
+  const here = ownRoute(useUnstableGlobalHref().replace(CLEARED_PARAMS, ''));
   const isAgent = user?.role === 'agent';
   const { storage } = useDevice();
 

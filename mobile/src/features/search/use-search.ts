@@ -6,6 +6,7 @@ import {
   searchApi,
   type Search,
 } from '@open-house/contract/search/endpoints';
+import { searchParamOf } from '@open-house/contract/search/filters';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { ValidationError } from 'yup';
@@ -27,7 +28,9 @@ interface Searching {
 }
 
 function readSearch(params: Record<string, unknown>): { asked?: Search; problem?: string } {
-  const given = NAMES.flatMap((name) => (params[name] ? [[name, params[name]]] : []));
+  const given = NAMES.map((name) => [name, params[searchParamOf(name)]]).filter(
+    ([, value]) => value,
+  );
   if (given.length === 0) return {};
   try {
     return { asked: searchSchema.validateSync(Object.fromEntries(given)) };
@@ -39,7 +42,7 @@ function readSearch(params: Record<string, unknown>): { asked?: Search; problem?
 
 function toParams(search: Search): Record<string, string | undefined> {
   return Object.fromEntries(
-    NAMES.map((name) => [name, search[name] ? String(search[name]) : undefined]),
+    NAMES.map((name) => [searchParamOf(name), search[name] ? String(search[name]) : undefined]),
   );
 }
 
