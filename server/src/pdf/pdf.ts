@@ -1,13 +1,16 @@
 import { buffer } from 'node:stream/consumers';
 import { light, type Palette } from '@open-house/contract/core/theme';
 import PDFDocument from 'pdfkit';
-import { typeset, type Face } from './fonts';
+import { mainFont, type Face } from './fonts';
+import { printable, runsOf, wrap, type Run } from './typeset';
 
 /** US Letter, in points. */
 export const PAGE = { width: 612, height: 792 };
 export const MARGIN = 48;
 export const CONTENT_WIDTH = PAGE.width - 2 * MARGIN;
 const BOTTOM_MARGIN = 60;
+const DEFAULT_SIZE = 10;
+const SHARE_LEFT_OF_TEXT = { left: 0, center: 0.5, right: 1 };
 
 export type Color = keyof Palette;
 
@@ -31,6 +34,14 @@ export interface TextStyle {
   lines?: number;
 }
 
+interface Layout {
+  lines: string[];
+  face: Face;
+  width: number;
+  lineHeight: number;
+  ascent: number;
+}
+
 interface PdfOptions {
   title: string;
   /** Printed at the foot of every page, with the page's number. */
@@ -40,7 +51,6 @@ interface PdfOptions {
 /** A document in the app's look. Text goes through `write`; `doc` draws all else. */
 export class Pdf {
   readonly doc: PDFKit.PDFDocument;
-  private restoreStyle = (): void => {};
 
   constructor({ title, footer }: PdfOptions) {
     this.doc = new PDFDocument({
@@ -58,19 +68,26 @@ export class Pdf {
 
   /** Leaves `doc.y` under the text. */
   write(text: string, style: TextStyle = {}): void {
-    const [printable, options] = this.prepare(text, style);
-    this.doc.fillColor(light[style.color ?? 'text']);
-    this.restoreStyle = () => {
-      this.prepare(text, style);
-      this.doc.fillColor(light[style.color ?? 'text']);
-    };
-    this.doc.text(printable, style.x ?? MARGIN, style.y ?? this.doc.y, options);
+    const { size = DEFAULT_SIZE, color = 'text', align = 'left', x = MARGIN } = style;
+    const { lines, face, width, lineHeight, ascent } = this.layOut(text, style);
+    this.doc.y = style.y ?? this.doc.y;
+    for (const line of lines) {
+      if (!style.lines) this.makeRoom(lineHeight);
+      const [top, runs] = [this.doc.y, runsOf(line, face)];
+      let left = x + SHARE_LEFT_OF_TEXT[align] * (width - this.widthOf(runs, size));
+      for (const run of runs) {
+        this.inFontOf(run, size)
+          .fillColor(light[color])
+          .text(run.text, left, top + ascent, { lineBreak: false, baseline: 'alphabetic' });
+        left += this.widthOf([run], size);
+      }
+      this.doc.y = top + lineHeight;
+    }
   }
 
   heightOf(text: string, style: TextStyle = {}): number {
-    const [printable, options] = this.prepare(text, style);
-    const tallest = (style.lines ?? Infinity) * this.doc.currentLineHeight(true);
-    return Math.min(tallest, this.doc.heightOfString(printable, options));
+    const { lines, lineHeight } = this.layOut(text, style);
+    return lines.length * lineHeight;
   }
 
   addSpace(height: number): void {
@@ -105,27 +122,35 @@ export class Pdf {
     this.doc.restore();
   }
 
-  private prepare(text: string, style: TextStyle): [string, PDFKit.Mixins.TextOptions] {
-    const { face = 'regular', size = 10, align, x = MARGIN, lines } = style;
-    const { width = PAGE.width - MARGIN - x } = style;
-    const set = typeset(text, face);
+  private inFontOf({ font }: Run, size: number): PDFKit.PDFDocument {
     // pdfkit takes an open font, which its types do not know yet.
-    const lineHeight = this.doc.font(set.font as unknown as Buffer, size).currentLineHeight(true);
-    // Half a line more, so that rounding never drops the last one.
-    const clamp = lines && { height: (lines + 0.5) * lineHeight, ellipsis: true };
-    return [set.text, { width, align, ...clamp }];
+    return this.doc.font(font as unknown as Buffer, size);
   }
 
-  /** A page can begin in the middle of a paragraph, which must then go on as it was. */
+  private widthOf(runs: Run[], size: number): number {
+    return runs.reduce((sum, run) => sum + this.inFontOf(run, size).widthOfString(run.text), 0);
+  }
+
+  private layOut(given: string, style: TextStyle): Layout {
+    const { size = DEFAULT_SIZE, x = MARGIN, width = PAGE.width - MARGIN - x } = style;
+    const { text, face } = printable(given, style.face ?? 'regular');
+    const widthOf = (words: string): number => this.widthOf(runsOf(words, face), size);
+    const { ascent, descent, lineGap, unitsPerEm } = mainFont(face);
+    return {
+      lines: wrap(text, { width, widthOf }, style.lines),
+      face,
+      width,
+      lineHeight: ((ascent - descent + lineGap) * size) / unitsPerEm,
+      ascent: (ascent * size) / unitsPerEm,
+    };
+  }
+
   private writeFooter(footer: string, pageNumber: number): void {
-    const { restoreStyle } = this;
-    const { x, y } = this.doc;
+    const { y } = this.doc;
     const style = { y: PAGE.height - 40, size: 8, color: 'muted', lines: 1 } as const;
     this.write(footer, { ...style, width: CONTENT_WIDTH - 60 });
     this.write(`Page ${pageNumber}`, { ...style, align: 'right' });
-    Object.assign(this.doc, { x, y });
-    this.restoreStyle = restoreStyle;
-    restoreStyle();
+    this.doc.y = y;
   }
 }
 

@@ -2,7 +2,8 @@ import { formatPhone } from '@open-house/contract/core/phone';
 import { light, QR_QUIET_ZONE } from '@open-house/contract/core/theme';
 import { initialsOf } from '@open-house/contract/core/words';
 import QRCode from 'qrcode';
-import { typeset, type Face } from '../../pdf/fonts';
+import type { Face } from '../../pdf/fonts';
+import { printable, runsOf } from '../../pdf/typeset';
 import type { Ecard } from './access';
 
 const WIDTH = 1080;
@@ -15,16 +16,19 @@ const QR_SIZE = 440;
 
 /** One centered line that shrinks to fit. It is drawn as outlines, so the host needs no fonts. */
 function line(words: string, face: Face, size: number, baseline: number, color: string): string {
-  const { font, text } = typeset(words.replace(/\s+/g, ' '), face);
-  const { glyphs, positions, advanceWidth } = font.layout(text);
-  const scale = Math.min(size / font.unitsPerEm, TEXT_WIDTH / advanceWidth);
-  let x = -advanceWidth / 2;
-  const outlines = glyphs.map((glyph, index) => {
-    const outline = `<path transform="translate(${x})" d="${glyph.path.toSVG()}"/>`;
-    x += positions[index]?.xAdvance ?? 0;
-    return outline;
+  const set = printable(words.replace(/\s+/g, ' '), face);
+  let widthInEms = 0;
+  const outlines = runsOf(set.text.trim(), set.face).flatMap(({ font, text }) => {
+    const { glyphs, positions } = font.layout(text);
+    return positions.map(({ xAdvance, xOffset, yOffset }, index) => {
+      const place = `translate(${widthInEms}) scale(${1 / font.unitsPerEm}) translate(${xOffset} ${yOffset})`;
+      widthInEms += xAdvance / font.unitsPerEm;
+      return `<path transform="${place}" d="${glyphs[index]?.path.toSVG()}"/>`;
+    });
   });
-  return `<g fill="${color}" transform="translate(${MIDDLE} ${baseline}) scale(${scale} ${-scale})">${outlines.join('')}</g>`;
+  const em = Math.min(size, TEXT_WIDTH / widthInEms);
+  const left = MIDDLE - (widthInEms * em) / 2;
+  return `<g fill="${color}" transform="translate(${left} ${baseline}) scale(${em} ${-em})">${outlines.join('')}</g>`;
 }
 
 function avatar(name: string, portrait?: Uint8Array): string {

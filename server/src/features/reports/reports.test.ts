@@ -174,7 +174,7 @@ test("the PDF has the photo, the branding, the figures and the visitors, and no 
     '2 of 2 preapproved visitors say the price is high',
     'Linh Nguyễn',
     'Ольга Παππάς',
-    '“Big � (yard) \\”',
+    '“Big 庭 (yard) \\”',
   ])
     expect(text).toContain(words);
   expect(text).not.toContain('0177');
