@@ -4,6 +4,7 @@ import { MAX_NOTES_CHARACTERS, MAX_TAGS } from '@open-house/contract/contacts/co
 import { countCharacters } from '@open-house/contract/core/fields';
 import { sql } from 'kysely';
 import { lockName } from '../../db/locks';
+import { preferIndexes } from '../../db/prefer-indexes';
 import { saveRows } from '../../db/save-rows';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
@@ -39,9 +40,14 @@ async function loadKnown(
   agentId: string,
   people: ContactDetails[],
 ): Promise<KnownPeople<ContactRow>> {
+  // The planner takes a new agent's folder to be empty, so it would read all of it, for each person,
+  // through any index that starts with the agent. Only the right one gives this range in order.
+  await preferIndexes(db);
   const having = (column: string, values: (string | null)[]) => sql`
     select found.* from unnest(${values}::text[]) wanted, lateral (
-      select * from contacts where agent_id = ${agentId} and ${sql.ref(column)} = wanted limit 100
+      select * from contacts
+      where agent_id = ${agentId} and ${sql.ref(column)} between wanted and wanted
+      order by ${sql.ref(column)} limit 100
     ) found`;
   const bare = people.filter(({ phone, email }) => !phone && !email);
   const { rows } = await sql<ContactRow>`
