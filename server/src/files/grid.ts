@@ -1,4 +1,13 @@
+import { refuseField, TOO_LARGE } from '@open-house/contract/core/errors';
+import { countOf } from '@open-house/contract/core/words';
+
 export const MAX_COLUMNS = 2000;
+
+export function limitColumns(count: number): void {
+  if (count <= MAX_COLUMNS) return;
+  const message = `That file has more than ${countOf(MAX_COLUMNS, 'column')}. Delete those that you don't need.`;
+  refuseField('file', { ...TOO_LARGE, message });
+}
 
 export type TakeLine = (cells: string[], index: number) => void;
 

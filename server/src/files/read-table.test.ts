@@ -1,6 +1,7 @@
 import { EMPTY_FILE, TOO_MANY_ROWS, UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
 import { expectRefusal } from '../../test/test-server';
 import { read } from './table.test-data';
 
@@ -47,6 +48,16 @@ test('a long file of quoted, many-line cells loses nothing', async () => {
   const { rows } = await read(['Name,ZIP', ...lines].join('\n'));
   expect(rows.map(({ cells }) => cells.join())).toEqual(names.map((name) => `${name},02139`));
   expect(rows.at(-1).number).toBe(9001);
+});
+
+test.each([
+  ['text', (lines) => lines.map((cells) => `${cells.join()},,`).join('\n')],
+  ['a workbook', (lines) => writeWorkbook(lines).toBuffer()],
+])('%s of 2,000 columns is read, and one of 2,001 refused', async (_, save) => {
+  const readWide = async (width) =>
+    read(await save(['Name', 'Ann'].map((first) => [first, ...Array(width - 1).fill('x')])));
+  expect((await readWide(2000)).rows[0].cells).toHaveLength(2000);
+  await expect(readWide(2001)).rejects.toThrow('more than 2,000 columns');
 });
 
 test('a file that cannot be read whole is refused with the cause', async () => {

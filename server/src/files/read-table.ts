@@ -1,7 +1,7 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import { EMPTY_FILE, TOO_MANY_ROWS } from '@open-house/contract/core/file-errors';
 import { countOf } from '@open-house/contract/core/words';
-import { MAX_COLUMNS, type Grid } from './grid';
+import { limitColumns, MAX_COLUMNS, type Grid } from './grid';
 import { readDelimited } from './read-delimited';
 import { readWorkbook } from './workbook/read-workbook';
 
@@ -88,6 +88,7 @@ export async function readTable(bytes: Uint8Array, options: TableOptions): Promi
       await grid.forEachLine((line, lineIndex) => {
         count.cells += line.length;
         if (lineIndex >= MAX_LINES || count.cells > MAX_CELLS) refuseField('file', TOO_MANY_CELLS);
+        limitColumns(line.findLastIndex((cell) => cell.trim()) + 1);
         // A sheet has no separator to go astray, so what stands beside its table spoils no row.
         const cells = toCells(isZip ? line.slice(0, header.length) : line);
         const isEmptyOrHeader = cells.every((cell, column) => cell === header[column]);

@@ -1,5 +1,5 @@
 import { MAX_IMPORT_ROWS } from '@open-house/contract/listing-imports/endpoints';
-import { MAX_COLUMNS } from '../../files/grid';
+import { limitColumns } from '../../files/grid';
 import { limitRows, type Table, type TableRow } from '../../files/read-table';
 import { forEachRecord, type Fields } from './reso-records';
 
@@ -20,7 +20,8 @@ export function readReso(bytes: Uint8Array): Table<FileRow> {
     const cells: string[] = [];
     for (const [name, value] of Object.entries(isFields(record) ? record : {})) {
       const column = columns.get(name) ?? columns.size;
-      if (typeof value === 'object' || column >= MAX_COLUMNS) continue;
+      if (typeof value === 'object') continue;
+      limitColumns(column + 1);
       columns.set(name, column);
       cells[column] = typeof value === 'string' ? value.trim() : JSON.stringify(value);
     }

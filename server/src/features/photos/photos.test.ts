@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { crc32 } from 'node:zlib';
 import { INVALID, TOO_LARGE } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
@@ -9,7 +8,7 @@ import { NOT_A_PICTURE, PHOTO_GONE, TOO_MANY_PIXELS } from '@open-house/contract
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { plainPicture, uploadPhoto } from './pictures.test-data';
+import { plainPicture, readHeic, uploadPhoto } from './pictures.test-data';
 import { prunePhotos } from './prune';
 
 const { server, cast } = useTestServer();
@@ -51,8 +50,6 @@ test('a sideways JPEG with GPS tags comes out upright and bare, in two immutable
   expect([unknownSize.status, unknownSize.headers.get('cache-control')]).toEqual([404, 'no-store']);
 });
 
-const readHeic = () => readFile(new URL('sky-over-grass.test-data.heic', import.meta.url));
-
 test('a HEIC named .jpg is read by its content', async () => {
   const id = await uploadPhoto(agent, await readHeic());
   expect(await look(id)).toEqual({ ...UPRIGHT_AND_BARE, width: 128, height: 192 });
@@ -67,6 +64,9 @@ test('what is not a whole picture is refused', async () => {
     svg,
     jpeg.subarray(0, 400),
     (await readHeic()).subarray(0, 200),
+    (await readHeic()).subarray(0, -30),
+    (await readHeic()).subarray(0, -1),
+    (await readHeic()).subarray(0, (await readHeic()).indexOf('mdat')),
   ])
     await expectRefusal(uploadPhoto(agent, Buffer.from(bytes)), NOT_A_PICTURE);
 });

@@ -1,4 +1,4 @@
-import { MAX_COLUMNS, type Grid } from '../grid';
+import { limitColumns, type Grid } from '../grid';
 import { refuseUnreadable, type Part } from './archive';
 import { formatDays } from './dates';
 import { plainText, unescapeText } from './texts';
@@ -44,8 +44,9 @@ function readCells(row: XmlElement, book: Book): string[] {
   let column = -1;
   for (const cell of row.children) {
     column = cell.attributes.r ? columnOf(cell.attributes.r) : column + 1;
-    const text = column < MAX_COLUMNS && readCell(cell, book);
+    const text = readCell(cell, book);
     if (!text) continue;
+    limitColumns(column + 1);
     while (cells.length < column) cells.push('');
     cells[column] = text;
   }
