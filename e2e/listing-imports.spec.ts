@@ -21,9 +21,14 @@ const home = (Address, Wanted, cells) => ({ Address, Wanted, 'List Price': undef
 test('an agent corrects an import in its preview, and a second file keeps their edit until they say', async ({
   cast,
   open,
+  server,
 }) => {
   const agent = await cast.agent();
   const page = await open(agent, '/import-listings');
+  let filesSent = 0;
+  page.on('request', (request) => {
+    if (request.headers()['content-type']?.startsWith('multipart/')) filesSent += 1;
+  });
   await pickFile(page, 'Address,Price\n');
   await sees(page, 'That file has no rows.');
 
@@ -48,6 +53,7 @@ test('an agent corrects an import in its preview, and a second file keeps their 
   await expect(page.getByRole('group', { name: 'Skipped rows' })).toContainText(
     'A parking space, not a home.Row 4',
   );
+  expect(filesSent).toBe(2);
   await tap(page, 'See your listings');
   await sees(page, '7 Ash Court');
 
@@ -58,6 +64,8 @@ test('an agent corrects an import in its preview, and a second file keeps their 
   await pickFile(page, 'MLS #;Price\n7301001;610000\n7301002;625000\n');
   await sees(page, 'Price stays $599,000. The file says $610,000.');
   await sees(page, 'Price: $640,000 → $625,000');
+  // As after an hour: the app sends the file again by itself.
+  await server.db.deleteFrom('importUploads').where('agentId', '=', agent.id).execute();
   await page.getByRole('switch', { name: 'Replace my edits' }).click();
   await tap(page, 'Import 2 listings');
   await sees(page, 'Import finished');

@@ -105,11 +105,8 @@ export function createClient({
     const { path, input } = fillPath(endpoint.path, args);
     const url = serverUrl + path + (endpoint.method === 'GET' ? toQuery(input) : '');
     const deadline = new AbortController();
-    const movesFile = endpoint.upload ?? endpoint.download;
-    const timer = setTimeout(
-      () => deadline.abort(),
-      movesFile ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
-    );
+    const isSlow = endpoint.upload ?? endpoint.download ?? endpoint.isSlow;
+    const timer = setTimeout(() => deadline.abort(), isSlow ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
     try {
       const request = { ...toRequest(endpoint, input, credentials), signal: deadline.signal };
       return await readReply(endpoint, await transport(url, request));

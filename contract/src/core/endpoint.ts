@@ -19,6 +19,8 @@ export interface Endpoint {
   readonly upload?: { readonly maxMegabytes: number };
   /** It answers with a file of this media type in place of JSON. */
   readonly download?: string;
+  /** It moves no file, and yet can take as long as one that does. */
+  readonly isSlow?: boolean;
   /** What a GET depends on, or what a write changes. */
   readonly topics?: readonly Topic[];
   /** A GET that is about one listing, but whose reply a change to another can alter. */

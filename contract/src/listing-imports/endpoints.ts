@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
+import { id, REQUIRED } from '../core/fields';
 import { reply } from '../core/reply';
 import { importChoices } from './choices';
 import { importOutcome, importPreview } from './outcome';
@@ -12,6 +13,19 @@ export const NO_LISTING_COLUMNS = refusal(
   'no_listing_columns',
   'No column in that file is named like an address or an MLS number. Say which one it is.',
 );
+
+export const UPLOAD_GONE = refusal(
+  410,
+  'upload_gone',
+  'We no longer have that file. Choose it again.',
+);
+
+const uploaded = {
+  method: 'POST',
+  access: 'verifiedAgent',
+  input: importChoices.shape({ uploadId: id.required(REQUIRED) }),
+  isSlow: true,
+} as const;
 
 const uploading = {
   method: 'POST',
@@ -31,6 +45,19 @@ export const listingImportsApi = defineEndpoints({
     ...uploading,
     path: '/listing-imports',
     summary: 'Create and update your listings from delimited text, .xlsx or RESO Web API JSON',
+    output: importOutcome,
+    topics: ['listings', 'events'],
+  },
+  previewUploaded: {
+    ...uploaded,
+    path: '/listing-imports/uploaded/preview',
+    summary: 'Preview the file of an earlier preview with other choices',
+    output: importPreview,
+  },
+  runUploaded: {
+    ...uploaded,
+    path: '/listing-imports/uploaded',
+    summary: 'Import the file of an earlier preview',
     output: importOutcome,
     topics: ['listings', 'events'],
   },

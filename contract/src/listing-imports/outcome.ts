@@ -52,6 +52,8 @@ const fileCode = object({
 export type FileCode = InferType<typeof fileCode>;
 
 export const importPreview = importOutcome.shape({
+  /** Stands for the file for an hour, or until the agent previews another. */
+  uploadId: reply.text,
   header: reply.list(object({ name: reply.text, example: reply.text })),
   columns: reply.list(
     object({ field: reply.oneOf(valuesOf(IMPORT_FIELDS)), column: reply.number }),

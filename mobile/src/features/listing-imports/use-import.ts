@@ -1,5 +1,6 @@
+import { isRefusal } from '@open-house/contract/core/errors';
 import type { ImportChoices } from '@open-house/contract/listing-imports/choices';
-import { listingImportsApi } from '@open-house/contract/listing-imports/endpoints';
+import { listingImportsApi, UPLOAD_GONE } from '@open-house/contract/listing-imports/endpoints';
 import type { ImportOutcome, ImportPreview } from '@open-house/contract/listing-imports/outcome';
 import { useRef, useState } from 'react';
 import { useRead } from '@/api/queries';
@@ -37,27 +38,43 @@ export function useImport(): Importer {
   const { picker } = useDevice();
   const previewFile = useWrite(listingImportsApi.preview);
   const importFile = useWrite(listingImportsApi.run);
+  const previewUploaded = useWrite(listingImportsApi.previewUploaded);
+  const importUploaded = useWrite(listingImportsApi.runUploaded);
   const [state, setState] = useState<ImportState>({ choices: {} });
   const progress = useRead(listingImportsApi.progress, state.work?.step === 'run' ? {} : null);
-  const latestUpload = useRef(0);
+  const latestRequest = useRef(0);
 
-  async function upload(
-    step: Work['step'],
-    { picked, choices, preview }: ImportState,
-  ): Promise<void> {
+  async function ask(step: Work['step'], { picked, choices, preview }: ImportState): Promise<void> {
     if (!picked) return;
     // A slow reply to earlier choices must not replace the preview of later ones.
-    const thisUpload = (latestUpload.current += 1);
+    const thisRequest = (latestRequest.current += 1);
     function show(part: Partial<ImportState>): void {
-      if (thisUpload === latestUpload.current) setState({ picked, choices, preview, ...part });
+      if (thisRequest === latestRequest.current) setState({ picked, choices, preview, ...part });
     }
     const onProgress: OnProgress = (sent) => show({ work: { step, sent } });
     const args = { ...choices, file: picked.file };
 
-    onProgress(0);
+    async function sendFile(): Promise<Partial<ImportState>> {
+      onProgress(0);
+      return step === 'preview'
+        ? { preview: await previewFile(args, onProgress) }
+        : { outcome: await importFile(args, onProgress) };
+    }
+
+    async function nameUpload(uploadId: string): Promise<Partial<ImportState>> {
+      onProgress(1);
+      try {
+        return step === 'preview'
+          ? { preview: await previewUploaded({ ...choices, uploadId }) }
+          : { outcome: await importUploaded({ ...choices, uploadId }) };
+      } catch (error) {
+        if (isRefusal(error, UPLOAD_GONE)) return sendFile();
+        throw error;
+      }
+    }
+
     try {
-      if (step === 'preview') show({ preview: await previewFile(args, onProgress) });
-      else show({ outcome: await importFile(args, onProgress) });
+      show(await (preview ? nameUpload(preview.uploadId) : sendFile()));
     } catch (error) {
       show({ failure: { step, message: messageOf(error) } });
     }
@@ -68,9 +85,9 @@ export function useImport(): Importer {
     saved: (progress.isFetchedAfterMount && progress.data?.share) || 0,
     async chooseFile() {
       const [picked] = await picker.chooseDocument();
-      await upload('preview', { picked, choices: {} });
+      await ask('preview', { picked, choices: {} });
     },
-    choose: (changes) => upload('preview', { ...state, choices: { ...state.choices, ...changes } }),
-    run: () => upload('run', state),
+    choose: (changes) => ask('preview', { ...state, choices: { ...state.choices, ...changes } }),
+    run: () => ask('run', state),
   };
 }

@@ -4,22 +4,37 @@ import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { verifiedAgent } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
-import type { Task } from '../../tasks/task';
-import type { ImportRequest } from './batches';
 import { importPreview, listingImport } from './tasks';
+import { expireUploads, keepUpload, renewUpload } from './uploads';
 
 const FILES_READ: RateLimit = { name: 'listing-imports', tries: 600, per: HOUR };
-
-async function inWorker<Result>(context: ImportRequest, task: Task<ImportRequest, Result>) {
-  await rateLimit(context, FILES_READ, context.caller.id);
-  return runTask(context, task, { file: context.file, input: context.input });
-}
 
 export const listingImports = defineFeature(listingImportsApi, {
   access: { verifiedAgent },
   handlers: {
-    preview: (context) => inWorker(context, importPreview),
-    run: (context) => inWorker(context, listingImport),
+    async preview({ file, input, ...context }) {
+      await rateLimit(context, FILES_READ, context.caller.id);
+      const preview = await runTask(context, importPreview, { file, input });
+      await keepUpload(context, file.fileId);
+      return preview;
+    },
+
+    async run({ file, input, ...context }) {
+      await rateLimit(context, FILES_READ, context.caller.id);
+      return runTask(context, listingImport, { file, input });
+    },
+
+    async previewUploaded({ input, ...context }) {
+      await rateLimit(context, FILES_READ, context.caller.id);
+      const file = await renewUpload(context, input.uploadId);
+      return runTask(context, importPreview, { file, input });
+    },
+
+    async runUploaded({ input, ...context }) {
+      await rateLimit(context, FILES_READ, context.caller.id);
+      const file = await renewUpload(context, input.uploadId);
+      return runTask(context, listingImport, { file, input });
+    },
 
     async progress({ db, caller }) {
       const running = db
@@ -29,5 +44,6 @@ export const listingImports = defineFeature(listingImportsApi, {
       return (await running.executeTakeFirst()) ?? { share: null };
     },
   },
+  jobs: [expireUploads],
   tasks: [importPreview, listingImport],
 });

@@ -82,6 +82,7 @@ export async function previewImport(context: ImportRequest): Promise<ImportPrevi
   }
   return {
     ...totalOf(file, outcomes),
+    uploadId: context.file.fileId,
     header,
     codes,
     columns: valuesOf(IMPORT_FIELDS).flatMap((field) => {

@@ -9,6 +9,7 @@ declare module '../../db/database' {
       facts: JSONColumnType<Facts>;
       openHouses: JSONColumnType<Instant[]>;
     };
+    importUploads: { agentId: string; fileId: string; expiresAt: Instant };
     runningImports: { agentId: string; share: number };
   }
 }
