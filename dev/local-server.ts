@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { LevelWithSilent } from 'pino';
 import { createServer, type ServerOptions } from '../server/src/create-server';
 import { openDatabase } from '../server/src/db/database';
+import { postgresStore } from '../server/src/files/store/postgres-store';
 import { systemClock, type Clock, type Services } from '../server/src/services';
 import { startWorker } from '../server/src/start-worker';
 import { perform } from '../server/src/tasks/perform';
@@ -22,6 +23,7 @@ export interface LocalServer extends Omit<Services, keyof FakeSenders>, FakeSend
 interface LocalOptions extends Partial<ServerOptions> {
   databaseUrl: string;
   clock?: Clock;
+  fileStore?: Services['fileStore'];
   host?: string;
   port?: number;
   publicUrl?: string;
@@ -38,6 +40,7 @@ interface LocalOptions extends Partial<ServerOptions> {
 /** The real server, listening, with stand-ins for the outside services. */
 export async function startLocalServer({
   clock = systemClock,
+  fileStore = postgresStore,
   host = '127.0.0.1',
   onSent,
   hasSenders = true,
@@ -52,7 +55,7 @@ export async function startLocalServer({
   const { databaseUrl } = options;
   const db = openDatabase(databaseUrl, LOCAL_API_POOL);
   const services = localServices(
-    { db, clock, geocoder, publicUrl, ...(hasSenders && senders) },
+    { db, clock, fileStore, geocoder, publicUrl, ...(hasSenders && senders) },
     logLevel,
   );
   const app = await createServer(services, { runsSafetyJobs: runsJobs, ...options });

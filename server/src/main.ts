@@ -1,6 +1,10 @@
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
+import { WORKER_POOL } from './db/pool-limits';
 import { grantAdmin } from './features/accounts/grant-admin';
+import { moveFiles } from './files/store/move-files';
+import { postgresStore } from './files/store/postgres-store';
+import { BUCKET_SETTINGS, bucketIn } from './production-services';
 import { serveApi, serveBoth, serveJobs } from './serve';
 import { readSettings, StartUpError, type Settings } from './settings';
 
@@ -26,6 +30,16 @@ const commands: Record<string, (argument?: string) => Promise<void>> = {
   async migrate() {
     await migrateDatabase();
     console.log('The database is up to date.');
+  },
+
+  async 'move-files'(destination) {
+    if (destination !== 'bucket' && destination !== 'postgres')
+      throw new StartUpError('Say where to: npm run move-files -- bucket, or -- postgres');
+    const bucket = bucketIn(readSettings(process.env, [...BUCKET_SETTINGS]));
+    if (!bucket) throw new StartUpError('S3_URL must name the bucket.');
+    const [from, to] = destination === 'bucket' ? [postgresStore, bucket] : [bucket, postgresStore];
+    const moved = await moveFiles(openDatabase(await migrateDatabase(), WORKER_POOL), { from, to });
+    console.log(`Files moved: ${moved}.`);
   },
 
   async 'make-admin'(email) {

@@ -3,6 +3,8 @@ import { createServices } from './create-services';
 import { openDatabase } from './db/database';
 import type { PoolLimits } from './db/pool-limits';
 import { censusGeocoder } from './features/listings/census-geocoder';
+import { bucketStore } from './files/store/bucket-store';
+import type { FileStore } from './files/store/file-store';
 import { postgresStore } from './files/store/postgres-store';
 import { systemClock, type Senders, type Services } from './services';
 import { StartUpError, type Settings } from './settings';
@@ -18,13 +20,29 @@ async function loadSenders(path: string): Promise<Senders> {
   }
 }
 
+export const BUCKET_SETTINGS = [
+  'S3_URL',
+  'S3_REGION',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+] as const;
+
+export function bucketIn({
+  S3_URL: url,
+  S3_REGION: region,
+  S3_ACCESS_KEY_ID: accessKeyId = '',
+  S3_SECRET_ACCESS_KEY: secretAccessKey = '',
+}: Pick<Settings, (typeof BUCKET_SETTINGS)[number]>): FileStore | undefined {
+  return url ? bucketStore({ url, region, accessKeyId, secretAccessKey }) : undefined;
+}
+
 export async function productionServices(settings: Settings, pool: PoolLimits): Promise<Services> {
   const dependencies = {
     ...(settings.SENDERS ? await loadSenders(settings.SENDERS) : {}),
     db: openDatabase(settings.DATABASE_URL, pool),
     clock: systemClock,
     geocoder: censusGeocoder(settings.GEOCODER_URL),
-    fileStore: postgresStore,
+    fileStore: bucketIn(settings) ?? postgresStore,
     publicUrl: settings.PUBLIC_URL,
     secret: settings.SECRET,
   };

@@ -10,6 +10,9 @@ const PORT = 'PORT must be a number from 0 to 65535.';
 
 const ORIGIN = /^(https:\/\/[\w.-]+|http:\/\/(localhost|127\.0\.0\.1))(:\d+)?$/;
 
+const bucketKey = (name: string) =>
+  string().when('S3_URL', ([url], key) => (url ? key.required(`S3_URL needs ${name} too.`) : key));
+
 const schema = object({
   DATABASE_URL: string()
     .required("DATABASE_URL must be set to PostgreSQL's address.")
@@ -33,6 +36,15 @@ const schema = object({
   ),
   SENDERS: string(),
   GEOCODER_URL: string().matches(/^https?:\/\//, 'GEOCODER_URL must be a web address.'),
+  S3_URL: string()
+    .transform((url: string) => url.replace(/\/$/, ''))
+    .matches(
+      /^https?:\/\/[^?#@]+$/,
+      "S3_URL must be the bucket's web address, like https://homes.s3.us-east-1.amazonaws.com",
+    ),
+  S3_REGION: string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: bucketKey('S3_ACCESS_KEY_ID'),
+  S3_SECRET_ACCESS_KEY: bucketKey('S3_SECRET_ACCESS_KEY'),
   LOG_LEVEL: string()
     .oneOf(['info', 'warn', 'error'] as const, 'LOG_LEVEL must be info, warn or error.')
     .default('info'),

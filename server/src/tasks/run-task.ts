@@ -13,7 +13,8 @@ import { TASK_QUEUED, type AnyTask, type Outcome, type Task } from './task';
 /** Within the five minutes that the app waits for a file. */
 const DEADLINE_MS = 4 * MINUTE;
 const MOST_MISSED_HEARTBEATS = 6;
-const MOST_WAITING_BY_ONE_ACCOUNT = 50;
+/** All who are not signed in count as one account. */
+const MOST_WAITING_BY_ONE_ACCOUNT = 250;
 
 const waiting = new Map<string, AbortController>();
 
@@ -27,7 +28,7 @@ async function queue(context: Context, id: string, task: AnyTask, given: object)
   const { ahead } = await db
     .selectFrom('tasks')
     .select(db.fn.countAll<number>().as('ahead'))
-    .where('callerId', '=', callerId)
+    .where('callerId', 'is not distinct from', callerId)
     .executeTakeFirstOrThrow();
   if (ahead >= MOST_WAITING_BY_ONE_ACCOUNT) refuse(TOO_MANY_TRIES);
   // Each of an account's tasks stands further back, so that someone else's first overtakes them.

@@ -1,8 +1,10 @@
+import { doorApi } from '@open-house/contract/door/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../src/db/database';
+import { readHeic, uploadPhoto } from '../../src/features/photos/pictures.test-data';
 import { systemClock } from '../../src/services';
 import { castOf } from '../cast';
 import { openLive } from '../live-client';
@@ -44,6 +46,20 @@ test('an API process leaves long jobs to a worker that runs apart', async () => 
 
   production.run(['worker']);
   await expect.poll(alertsReceived, { timeout: 50_000 }).toBe(1);
+});
+
+test('an API process has its photos and PDFs made without loading what makes them', async () => {
+  const server = await production.serve({ NODE_DEBUG: 'esm' }, 'api');
+  const worker = production.run(['worker']);
+  const { agent, event } = await connectTo(server);
+  await expect.poll(() => worker.output, { timeout: 50_000 }).toContain('Worker started');
+
+  await uploadPhoto(agent, await readHeic());
+  await agent.call(doorApi.sign, { eventId: event.id });
+  const loaded = new Set(server.output.match(/(?<=node_modules\/)[\w-]+/g));
+  expect(loaded).toContain('fastify');
+  for (const name of ['sharp', 'pdfkit', 'fontkit', 'piscina', 'papaparse', 'yauzl'])
+    expect(loaded).not.toContain(name);
 });
 
 test('serve starts its worker again when it dies', async () => {
