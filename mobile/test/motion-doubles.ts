@@ -20,7 +20,4 @@ Object.assign(reanimated, {
 });
 
 // A test's views have no native tags, and the sheet warns when its scroll view lacks one.
-jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
-  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
-  findNodeHandle: () => 1,
-}));
+Object.defineProperty(jest.requireActual('react-native'), 'findNodeHandle', { value: () => 1 });
