@@ -4,6 +4,7 @@ import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import {
   ALREADY_CHECKED_IN,
   distanceRefusal,
+  OWN_HOME,
   statusRefusal,
   WRONG_CODE,
 } from '@open-house/contract/visits/check-in-rules';
@@ -78,6 +79,8 @@ function Steps({ onRetry, ...arrival }: Arrival & { onRetry: Action }): ReactEle
   const closed = isCurrent && doorstep ? statusRefusal(doorstep.event.status) : null;
 
   if (isIn && !hasConfirmed) return <AlreadyIn {...arrival} />;
+  if (doorstep?.event.viewerPart === 'seller')
+    return <TurnedAway reason={OWN_HOME.message} event={doorstep.event} />;
   if (closed) {
     const isEarly = doorstep?.event.status === 'scheduled';
     return (

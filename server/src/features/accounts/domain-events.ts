@@ -1,14 +1,8 @@
-import type { User } from '@open-house/contract/accounts/user';
-import type { FastifyReply } from 'fastify';
 import type { Named } from '../../access/users';
 import type { DomainEvent } from '../../domain-events';
 
 /** The row is removed once every subscriber has run. */
 export const accountDeleted: DomainEvent<{ user: Named }> = { name: 'accountDeleted' };
-
-export const sessionStarted: DomainEvent<{ user: User; response: FastifyReply }> = {
-  name: 'sessionStarted',
-};
 
 /** A reset came through an address that no code had proved. Subscribe with `pausableLink`. */
 export const accountReclaimed: DomainEvent<{ user: Named }> = { name: 'accountReclaimed' };

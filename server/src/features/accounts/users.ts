@@ -5,13 +5,11 @@ import { sql, type Selectable, type Updateable } from 'kysely';
 import { issueToken } from '../../access/sessions';
 import { lockUser } from '../../access/users';
 import type { Tables } from '../../db/database';
-import { emit } from '../../domain-events';
 import { setSessionCookie } from '../../http/credentials';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { clientIdsOf, findAgentProfile } from '../agents/profiles';
 import { findBuyerProfile } from '../buyers/profiles';
-import { sessionStarted } from './domain-events';
 
 export const ACCOUNT_COLUMNS = [
   'id',
@@ -90,7 +88,6 @@ export async function startSession(
     const account = await lockUser(context, userId);
     recheck?.(account);
     const user = await readUser(context, userId);
-    await emit(context, sessionStarted, { user, response: context.response });
     return { token: await issueToken(context, user), user };
   });
   setSessionCookie(request, session.token);

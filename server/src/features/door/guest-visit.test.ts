@@ -91,6 +91,13 @@ describe('joining an account', () => {
     expect((await doorstepOf(buyer)).visit).toBeNull();
   });
 
+  test("the home's own seller is given no form", async () => {
+    await signIn(await cast.seller(agent, listing));
+    const { html } = await browser.open(event.checkInUrl);
+    expect(html).toContain('This is your own home');
+    expect(html).not.toContain('<form');
+  });
+
   test('one who has checked in through the app is sent back to it', async () => {
     await signIn(buyer);
     await cast.checkIn(buyer, event);

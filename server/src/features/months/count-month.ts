@@ -28,6 +28,7 @@ function creditsIn(
     select type as figure, agent_id, id::text as key from held
     union all
     select 'visitor', held.agent_id, visits.id::text from held join visits on event_id = held.id
+    where not left_out
     union all
     select 'lead', leads.agent_id, coalesce(visits.phone, visits.id::text)
     from leads join visits on visits.id = visit_id join listings on listings.id = listing_id
