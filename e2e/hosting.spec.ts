@@ -81,8 +81,9 @@ test("a host leaves a visitor's own sign-in out of the figures, in the seller's 
   await tap(host, 'Leave out Mickey Mouse');
   await tap(host, 'Leave out');
   await expect(host.getByRole('group', { name: 'Visitors' })).toHaveText(/^0/);
-  await sees(dashboard, '1 more left out');
   await sees(dashboard, 'Left out of the figures by an agent');
+  await dashboard.getByText('Charts').click();
+  await sees(dashboard, '1 more left out');
 
   await tap(host, 'Count Mickey Mouse again');
   await expect(dashboard.getByText(/left out/i)).toHaveCount(0);

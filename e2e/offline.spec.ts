@@ -22,7 +22,8 @@ test('acceptance 10: feedback made offline survives a restart, and is stored wit
   open,
 }) => {
   const openHouse = await cast.openHouse();
-  const phone = await openInstalled(open, await cast.buyer({ preapproved: true }), '/buyer/scan');
+  const buyer = await cast.buyer({ preapproved: true });
+  const phone = await openInstalled(open, buyer, '/buyer/scan');
   await phone.context().setOffline(true);
   await phone.reload();
   await sees(phone, 'Offline');
@@ -53,9 +54,9 @@ test('acceptance 10: feedback made offline survives a restart, and is stored wit
   await tap(phone, 'Continue');
   await sees(phone, 'Everything is sent');
 
-  const [{ checkedInAt, feedback }] = await attendeesOf(openHouse);
+  const { visit, feedback } = await buyer.call(visitsApi.doorstep, { eventId: openHouse.event.id });
   expect(feedback).toMatchObject({ overall: 5, comment: 'No signal in the cellar.' });
-  const times = [checkedInAt, before, feedback.createdAt, after];
+  const times = [visit.checkedInAt, before, feedback.createdAt, after];
   expect(times).toEqual(times.toSorted());
 });
 

@@ -31,10 +31,12 @@ export function KioskFrame({ event, accessory, footer, ...screen }: KioskFramePr
           <Screen
             {...screen}
             footer={
-              // A guest should not have to look for the button, so it keeps the whole width.
-              <Column gap={2} style={{ width: '100%' }}>
-                <FooterRowContext value={false}>{footer}</FooterRowContext>
-              </Column>
+              footer && (
+                // A guest should not have to look for the button, so it keeps the whole width.
+                <Column gap={2} style={{ width: '100%' }}>
+                  <FooterRowContext value={false}>{footer}</FooterRowContext>
+                </Column>
+              )
             }
           />
         </TabHeaderContext>

@@ -3,6 +3,7 @@ import { DAY, later, millisecondsBetween } from '@open-house/contract/core/time'
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { monthsApi } from '@open-house/contract/months/endpoints';
 import { teamsApi } from '@open-house/contract/teams/endpoints';
+import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
 import { acceptOffer } from '../closings/closing.test-data';
@@ -48,6 +49,13 @@ test("a team's month adds up its agents' work, and the credit stays when one lea
     hosted,
     NOTHING,
   ]);
+});
+
+test('a visit that is left out of the figures is not in the month', async () => {
+  const { agent, event } = await cast.openHouse();
+  const { id: visitId } = await cast.checkIn(await cast.buyer(), event);
+  await agent.call(visitsApi.leaveOut, { eventId: event.id, visitId, leftOut: true });
+  expect(await totalOf(agent)).toEqual({ ...NOTHING, openHouses: 1 });
 });
 
 test('an agent who works alone has months too, which end at midnight where the home is', async () => {
