@@ -8,10 +8,14 @@ import { findSharedAlert } from './shared-alert';
 export async function trustedHost(request: AccessRequest): Promise<SignedIn> {
   const { caller } = agent(request);
   if (isVerifiedAgent(caller)) return { caller };
-  const hosted = await request.db
+  const { db } = request;
+  const hosted = await db
     .selectFrom('events')
     .select('id')
-    .where('hostId', '=', caller.id)
+    .where((eb) => eb.or({ hostId: caller.id, formerHostId: caller.id }))
+    .unionAll(
+      db.selectFrom('relievedHosts').select('eventId as id').where('agentId', '=', caller.id),
+    )
     .limit(1)
     .executeTakeFirst();
   return hosted ? { caller } : refuse(VERIFICATION_REQUIRED);

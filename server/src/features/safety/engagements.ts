@@ -29,7 +29,7 @@ export function attendancesOf(agentId: AgentId, now: Instant): RawBuilder<Attend
       least("end", cut_at) as "end", cut_at is not null as is_cut_short
     from (
       select id, listing_id, start, "end", cancelled_at as cut_at
-      from events where host_id = ${agentId}
+      from events where host_id = ${agentId} or former_host_id = ${agentId}
       union all
       select id, listing_id, start, "end", least(cancelled_at, relieved_at)
       from relieved_hosts join events on events.id = event_id

@@ -4,6 +4,7 @@ import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { liveEvents } from '@open-house/contract/safety/plan';
+import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
 import { pushesTo, registerDevice } from '../notifications/pushes.test-data';
@@ -144,6 +145,28 @@ test('an event that is cancelled or taken back before its start is not timed', a
     await drop(owner);
   }
   expect(await runItsCourse()).toEqual({ reminders: 0, alerts: 0 });
+});
+
+test('a host who is replaced as their verification lapses still sees their timer', async () => {
+  const standIn = await cast.agent();
+  await standIn.call(safetyApi.setTimer, { isOn: true });
+  await agent.call(hostingApi.handOver, { eventId: event.id, agentCode: standIn.agentCode });
+  await cast.setAgentStatus(standIn, 'pending');
+  await takeBack(agent);
+  expect((await standIn.call(safetyApi.plan)).events).toMatchObject([
+    { timerDueAt: expect.any(String) },
+  ]);
+});
+
+test('removal from the team does not stop a timer that is running', async () => {
+  const { teamId, teamLead, agent: member } = await cast.team();
+  const { id: eventId } = await cast.event(member, await cast.listing(member));
+  await member.call(safetyApi.setTimer, { isOn: true });
+  await member.call(eventsApi.cancel, { eventId });
+  await teamLead.call(teamsApi.remove, { teamId, userId: member.id });
+  expect((await member.call(safetyApi.plan)).events).toMatchObject([
+    { id: eventId, timerDueAt: later(server.clock.now(), 30 * MINUTE) },
+  ]);
 });
 
 test('events that end together are one silence, with one reminder and one alert', async () => {
