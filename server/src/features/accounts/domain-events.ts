@@ -7,6 +7,11 @@ export const accountDeleted: DomainEvent<{ user: Named }> = { name: 'accountDele
 /** A reset came through an address that no code had proved. Subscribe with `pausableLink`. */
 export const accountReclaimed: DomainEvent<{ user: Named }> = { name: 'accountReclaimed' };
 
-export const pausedLinkKept: DomainEvent<{ user: Named; kind: string; subject: string }> = {
-  name: 'pausedLinkKept',
+export const pausedLinkAnswered: DomainEvent<{
+  user: Named;
+  kind: string;
+  subject: string;
+  keep: boolean;
+}> = {
+  name: 'pausedLinkAnswered',
 };

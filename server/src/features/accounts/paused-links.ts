@@ -8,7 +8,7 @@ import { lockOwnAccount, type Named } from '../../access/users';
 import { emit, on, type Subscription } from '../../domain-events';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { accountReclaimed, pausedLinkKept } from './domain-events';
+import { accountReclaimed, pausedLinkAnswered } from './domain-events';
 
 interface EndedLink extends Omit<PausedLink, 'id'> {
   /** What `resume` needs, such as an id. */
@@ -22,11 +22,13 @@ interface PausableLink {
   /** Ends the account's links of this kind outright, so that no read has to know of pauses. */
   pause: (context: Context, user: Named) => Promise<EndedLink[]>;
   /** Makes one again, or refuses with `LINK_CANNOT_RESUME`. */
-  resume: (context: Context, user: Named, subject: string) => Promise<void>;
+  resume?: (context: Context, user: Named, subject: string) => Promise<void>;
+  /** For a link whose ending cannot be undone, and so waits for the owner's answer. */
+  remove?: (context: Context, user: Named, subject: string) => Promise<void>;
 }
 
 /** The subscriptions that put a feature's link on the screen of paused links. */
-export function pausableLink({ kind, pause, resume }: PausableLink): Subscription[] {
+export function pausableLink({ kind, pause, resume, remove }: PausableLink): Subscription[] {
   return [
     on(accountReclaimed, async (context, { user }) => {
       for (const link of await pause(context, user)) {
@@ -36,8 +38,9 @@ export function pausableLink({ kind, pause, resume }: PausableLink): Subscriptio
           .execute();
       }
     }),
-    on(pausedLinkKept, async (context, kept) => {
-      if (kept.kind === kind) await resume(context, kept.user, kept.subject);
+    on(pausedLinkAnswered, async (context, link) => {
+      if (link.kind === kind)
+        await (link.keep ? resume : remove)?.(context, link.user, link.subject);
     }),
   ];
 }
@@ -72,7 +75,7 @@ export function answerPausedLink(
       .returning(['kind', 'subject'])
       .executeTakeFirst();
     if (!link) refuse(NOT_FOUND);
-    if (context.input.keep) await emit(context, pausedLinkKept, { user, ...link });
+    await emit(context, pausedLinkAnswered, { user, ...link, ...context.input });
     await announce(context, 'accounts', [user.id]);
   });
 }

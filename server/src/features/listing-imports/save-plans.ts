@@ -6,7 +6,7 @@ import type { Context } from '../../services';
 import { createOpenHouses } from '../events/create-event';
 import { saveListingRows } from '../listings/save-listing';
 import { timeZoneOf } from '../listings/time-zone';
-import { teamOfAgent } from '../teams/members';
+import { teamOfNewListings } from '../teams/paused-seat';
 import { ALL_FACTS, type Home } from './facts';
 import type { Plan } from './plan';
 
@@ -25,7 +25,7 @@ export async function savePlans(
     .map((plan) => ({ id: plan.saved?.id ?? randomUUID(), ...plan }));
   if (writes.length === 0) return [];
 
-  const teamId = await teamOfAgent(context, agentId);
+  const teamId = await teamOfNewListings(context, agentId);
   const listings = writes.map(({ id, home, saved, given }) => {
     const isRelisted = saved && isOnMarket(home.status) && !isOnMarket(saved.status);
     return {

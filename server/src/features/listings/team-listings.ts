@@ -5,7 +5,8 @@ import { isVerifiedAgent, type SignedIn } from '../../access/roles';
 import type { Context } from '../../services';
 import { afterPartiesChange } from '../parties/listing-parties';
 import { whoMay } from '../parties/parties';
-import { leadOf, lockTeamOf, teamOfAgent, workingAgentIn } from '../teams/members';
+import { leadOf, lockTeamOf, workingAgentIn } from '../teams/members';
+import { teamOfNewListings } from '../teams/paused-seat';
 import { loadListing, type GuardedListing } from './load-listing';
 
 /** Whose a new listing is. An assistant or the team's lead may prepare a draft for a teammate. */
@@ -15,7 +16,7 @@ export async function ownersOfNewListing(
 ): Promise<{ agentId: string; teamId: string | null }> {
   const { caller } = context;
   if (isVerifiedAgent(caller) && (input.agentId ?? caller.id) === caller.id)
-    return { agentId: caller.id, teamId: await teamOfAgent(context, caller.id) };
+    return { agentId: caller.id, teamId: await teamOfNewListings(context, caller.id) };
 
   const team = await lockTeamOf(context, caller.id);
   if (!team || caller.seat === 'agent') refuse(NOT_ALLOWED);

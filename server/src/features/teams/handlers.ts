@@ -19,6 +19,7 @@ import {
 import { leaveTeam } from './leave';
 import { asLead, lockTeamOf, membersOf } from './members';
 import { announceTeam } from './news';
+import { teamSeatLink } from './paused-seat';
 import { promote } from './promote';
 
 /** Who is in a team. What follows for its listings and events is in `teamwork`. */
@@ -65,4 +66,5 @@ export const teams = defineFeature(teamsApi, {
         await leaveTeam(context, await lockTeamOf(context, id), id);
       }),
   },
+  subscriptions: teamSeatLink,
 });

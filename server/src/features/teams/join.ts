@@ -10,6 +10,7 @@ import {
 } from '@open-house/contract/teams/endpoints';
 import type { OwnTeam, Roster, Seat, TeamInvitation } from '@open-house/contract/teams/team';
 import { isVerifiedAgent, type SignedIn } from '../../access/roles';
+import { lockOwnAccount } from '../../access/users';
 import { emit } from '../../domain-events';
 import type { Context } from '../../services';
 import { openInvitations, type Invitation } from '../invitations/invitations';
@@ -60,6 +61,7 @@ export async function startTeam(
   context: Context & SignedIn & { input: Input<typeof teamsApi.start> },
 ): Promise<OwnTeam> {
   const { db, now, caller, input } = context;
+  await lockOwnAccount(context);
   const present = await lockTeamOf(context, caller.id);
   if (present) {
     const isRetry = present.name === input.name && leadOf(present)?.id === caller.id;
@@ -80,6 +82,7 @@ export async function joinTeam(
   const { caller } = context;
   const seat = SEAT_BY_KIND[kind];
   if (seat === 'agent' && !isVerifiedAgent(caller)) refuse(VERIFICATION_REQUIRED);
+  await lockOwnAccount(context);
   if (await lockTeamOf(context, caller.id)) refuse(ALREADY_IN_A_TEAM);
   const team = await lockTeam(context, teamId);
   const lead = leadOf(team) ?? refuseField('code', UNKNOWN_INVITATION);

@@ -14,6 +14,7 @@ import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { expect, test } from 'vitest';
 import { takeNotices } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
+import { resetPassword } from '../accounts/codes.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -144,3 +145,20 @@ test("a teammate's client stays hidden when the listing's agent deletes their ac
   const { items } = await seller.call(visitsApi.attendees, { eventId: event.id });
   expect(items).toMatchObject([{ represented: true, buyerAgent: null }]);
 });
+
+test.each([true, false])(
+  'after a reset by an unproved email, nothing new is shared until the seat is kept: %s',
+  async (keep) => {
+    const { teamLead, agent } = await cast.team();
+    const earlier = await cast.listing(agent);
+    const owner = await resetPassword(server, agent);
+    const isShared = async () => (await pageOf(owner, await cast.listing(owner))).isTeams;
+    expect(await isShared()).toBe(false);
+
+    const { links } = await owner.call(accountsApi.pausedLinks);
+    expect(links).toMatchObject([{ title: 'Harbor Team' }]);
+    await owner.call(accountsApi.answerPausedLink, { pausedLinkId: links[0].id, keep });
+    expect(await isShared()).toBe(keep);
+    expect((await pageOf(teamLead, earlier)).agentId).toBe(keep ? agent.id : teamLead.id);
+  },
+);
