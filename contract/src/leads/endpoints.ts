@@ -21,8 +21,8 @@ export const leadsApi = defineEndpoints({
   ofTeam: {
     method: 'GET',
     path: '/teams/:teamId/leads',
-    summary: "The leads from the team's listings, newest first",
-    access: 'teamLead',
+    summary: "The leads from the team's listings, newest first. An agent gets their own.",
+    access: 'teamAgent',
     input: pageInput.shape({ agentId: id }),
     output: reply.page(lead),
     topics: ['contacts'],

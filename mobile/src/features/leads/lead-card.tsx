@@ -20,6 +20,7 @@ import { toast } from '@/ui/toast';
 interface LeadCardProps {
   teamId: string;
   lead: Lead;
+  /** Empty for a reader who may not reassign. */
   agents: Member[];
 }
 
@@ -44,16 +45,20 @@ export function LeadCard({ teamId, lead, agents }: LeadCardProps): ReactElement 
         />
         <IconLine icon={House} text={dotted(lead.address, formatDay(lead.checkedInAt))} />
       </Column>
-      <Divider />
-      <Row gap={2}>
-        <Avatar name={lead.agentName} size={32} />
-        <Text size="small" grow>
-          {lead.agentName}
-        </Text>
-        {others.length > 0 && (
-          <Button kind="quiet" compact label="Reassign" onPress={() => setChoosing(true)} />
-        )}
-      </Row>
+      {agents.length > 0 && (
+        <>
+          <Divider />
+          <Row gap={2}>
+            <Avatar name={lead.agentName} size={32} />
+            <Text size="small" grow>
+              {lead.agentName}
+            </Text>
+            {others.length > 0 && (
+              <Button kind="quiet" compact label="Reassign" onPress={() => setChoosing(true)} />
+            )}
+          </Row>
+        </>
+      )}
       {isChoosing && (
         <Sheet title={`Reassign ${lead.name}`} onClose={() => setChoosing(false)}>
           <Text color="muted">Their contact, its notes and any consent to texts go with them.</Text>

@@ -1,6 +1,7 @@
 import { NOT_ALLOWED } from '@open-house/contract/core/errors';
 import { leadsApi } from '@open-house/contract/leads/endpoints';
 import { teamsApi } from '@open-house/contract/teams/endpoints';
+import type { OwnTeam } from '@open-house/contract/teams/team';
 import Contact from 'lucide-react-native/icons/contact-round';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
@@ -16,9 +17,10 @@ import { LeadCard } from './lead-card';
 
 const TITLE = 'Leads';
 
-function TeamLeads({ teamId }: { teamId: string }): ReactElement {
+function TeamLeads({ team: { id: teamId, seat: ownSeat } }: { team: OwnTeam }): ReactElement {
   const [agentId, setAgentId] = useState<string>();
-  const members = useRead(teamsApi.roster, { teamId }).data?.members ?? [];
+  const members =
+    useRead(teamsApi.roster, ownSeat === 'lead' ? { teamId } : null).data?.members ?? [];
   const agents = members.filter(({ seat }) => seat !== 'assistant');
   return (
     <ListScreen
@@ -52,18 +54,18 @@ function TeamLeads({ teamId }: { teamId: string }): ReactElement {
 
 export function TeamLeadsScreen(): ReactElement {
   const { team } = useUser();
-  if (team?.seat !== 'lead')
+  if (!team)
     return (
       <MessageScreen
         title={TITLE}
         icon={Lock}
         headline={NOT_ALLOWED.message}
-        hint="Only a team's lead sees all of its leads. Yours are in your client folder."
+        hint="You are not in a team. Your own leads are in your client folder."
       />
     );
   return (
     <VerifiedOnly title={TITLE}>
-      <TeamLeads teamId={team.id} />
+      <TeamLeads team={team} />
     </VerifiedOnly>
   );
 }

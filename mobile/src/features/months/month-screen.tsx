@@ -46,7 +46,9 @@ const FIGURES: Record<keyof MonthFigures, { icon: IconType; one: string }> = {
 const describe = (figures: MonthFigures): string =>
   dotted(
     ...valuesOf(FIGURES).map(
-      (name) => figures[name] > 0 && countOf(figures[name], FIGURES[name].one.toLowerCase()),
+      (name) =>
+        figures[name] > 0 &&
+        countOf(figures[name], FIGURES[name].one.toLowerCase()).replaceAll(' ', '\u00a0'),
     ),
   );
 

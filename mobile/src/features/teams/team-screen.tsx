@@ -88,14 +88,12 @@ function OwnTeamScreen({ team, onLeft }: { team: OwnTeam; onLeft: () => void }):
     >
       {team.seat !== 'assistant' && (
         <RowGroup>
-          {isLead && (
-            <RouteRow
-              icon={Contact}
-              title="Leads"
-              detail="See and reassign them"
-              route="/team/leads"
-            />
-          )}
+          <RouteRow
+            icon={Contact}
+            title="Leads"
+            detail={isLead ? 'See and reassign them' : 'Yours, from team listings'}
+            route="/team/leads"
+          />
           <RouteRow icon={CalendarRange} title="Month in review" route="/month?of=team" />
         </RowGroup>
       )}

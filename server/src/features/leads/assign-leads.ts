@@ -23,7 +23,7 @@ export async function assignLeads(context: Context, visits: VisitRow[]): Promise
   const reachable = visits.filter(({ phone }) => phone);
   if (reachable.length === 0) return;
   // The lock passes over an account that is being deleted, which would fail the sign-in.
-  const { rows: teamLeads } = await sql<{ id: string }>`
+  const { rows: readers } = await sql<{ id: string }>`
     with assigned as (
       insert into leads (visit_id, agent_id, team_id)
       select visits.id, agent.id, member.team_id
@@ -42,10 +42,10 @@ export async function assignLeads(context: Context, visits: VisitRow[]): Promise
       left join team_members member
         on member.user_id = agent.id and member.team_id = listings.team_id and member.left_at is null
       where visits.id = ${anyOf(idsOf(reachable))}
-      returning team_id
+      returning agent_id, team_id
     )
     select user_id as id from assigned join team_members using (team_id)
-    where seat = 'lead' and left_at is null
+    where (seat = 'lead' or user_id = agent_id) and left_at is null
   `.execute(context.db);
-  await announce(context, 'contacts', idsOf(teamLeads));
+  await announce(context, 'contacts', idsOf(readers));
 }

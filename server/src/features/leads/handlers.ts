@@ -2,7 +2,7 @@ import { leadsApi } from '@open-house/contract/leads/endpoints';
 import { readPage } from '../../db/paging';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
-import { teamLead } from '../teams/access';
+import { teamAgent, teamLead } from '../teams/access';
 import { memberLeft } from '../teams/domain-events';
 import { asLead } from '../teams/members';
 import { visitsRecorded } from '../visits/domain-events';
@@ -12,16 +12,17 @@ import { selectTeamLeads } from './read-leads';
 
 /** Whose a visitor is to follow up. Their consent and their contact go where the lead goes. */
 export const leads = defineFeature(leadsApi, {
-  access: { teamLead },
+  access: { teamAgent, teamLead },
   handlers: {
     ofTeam(context) {
-      const { agentId, cursor } = context.input;
+      const { caller, input } = context;
+      const agentId = caller.seat === 'lead' ? input.agentId : caller.id;
       const all = selectTeamLeads(context, context.teamId);
       return readPage(agentId ? all.where('leads.agentId', '=', agentId) : all, {
         by: 'checkedInAt',
         id: 'visitId',
         direction: 'desc',
-        cursor,
+        cursor: input.cursor,
       });
     },
 

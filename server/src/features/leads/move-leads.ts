@@ -46,7 +46,7 @@ export async function reassignLead(
     type: 'lead_received',
     title: `${context.caller.displayName} gave you a lead`,
     body: `A visitor to ${lead.address}`,
-    route: '/contacts',
+    route: '/team/leads',
     data: {},
     aboutUserId: context.caller.id,
   });
@@ -56,6 +56,10 @@ export async function keepLeadsInTeam(
   context: Context,
   { teamId, userId, leadId }: Departure,
 ): Promise<void> {
-  const held = selectTeamLeads(context, teamId).where('leads.agentId', '=', userId);
-  await moveLeads(context, await held.execute(), userId, leadId);
+  const held = await context.db
+    .selectFrom('leads')
+    .select('visitId as id')
+    .where((eb) => eb.and({ teamId, agentId: userId }))
+    .execute();
+  await moveLeads(context, held, userId, leadId);
 }

@@ -22,7 +22,7 @@ import { afterListingsChange } from './after-change';
 import { hasMoved } from './has-moved';
 import { loadListing, lockListing, type GuardedListing } from './load-listing';
 import type { ListingRow } from './tables';
-import { ownersOfNewListing } from './team-listings';
+import { ownersOfNewListing, tellOfPreparedDraft } from './team-listings';
 import { timeZoneOf } from './time-zone';
 
 async function checkRules(context: Context, home: ListingInput, saved?: ListingRow): Promise<void> {
@@ -79,6 +79,7 @@ export function createListing(
       .executeTakeFirstOrThrow()
       .catch(explainClash);
     await afterListingsChange(context, [listing.id]);
+    await tellOfPreparedDraft(context, { ...input, ...owners, ...listing });
     return loadListing(context, listing.id);
   });
 }

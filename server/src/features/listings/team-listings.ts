@@ -3,6 +3,7 @@ import { DRAFTS_ONLY } from '@open-house/contract/listings/endpoints';
 import type { ListingStatus } from '@open-house/contract/listings/listing';
 import { isVerifiedAgent, type SignedIn } from '../../access/roles';
 import type { Context } from '../../services';
+import { notify } from '../notifications/notify';
 import { afterPartiesChange } from '../parties/listing-parties';
 import { whoMay } from '../parties/parties';
 import { leadOf, lockTeamOf, workingAgentIn } from '../teams/members';
@@ -22,6 +23,21 @@ export async function ownersOfNewListing(
   if (!team || caller.seat === 'agent') refuse(NOT_ALLOWED);
   if (input.status !== 'draft') refuseField('status', DRAFTS_ONLY);
   return { agentId: workingAgentIn(team, input.agentId ?? leadOf(team)?.id).id, teamId: team.id };
+}
+
+export async function tellOfPreparedDraft(
+  context: Context & SignedIn,
+  { id: listingId, agentId, address }: { id: string; agentId: string; address: string },
+): Promise<void> {
+  const { caller } = context;
+  await notify(context, agentId === caller.id ? [] : [agentId], {
+    type: 'team_changed',
+    title: `${caller.displayName} started a draft for you`,
+    body: address,
+    route: `/listings/${listingId}/manage`,
+    data: { listingId },
+    aboutUserId: caller.id,
+  });
 }
 
 /** For a listing whose lock the transaction holds. */

@@ -8,6 +8,7 @@ import { DRAFTS_ONLY, listingsApi } from '@open-house/contract/listings/endpoint
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { NOT_A_WORKING_AGENT } from '@open-house/contract/teams/endpoints';
 import { expect, test } from 'vitest';
+import { takeNotices } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { acceptOffer } from '../closings/closing.test-data';
 
@@ -28,6 +29,9 @@ test("an assistant prepares a draft for an agent, the team's lead unless they sa
   expect((await draftBy(assistant)).agentId).toBe(teamLead.id);
 
   const { id: listingId } = await draftBy(assistant, { agentId: agent.id });
+  expect(await takeNotices(server, agent, 'team_changed')).toMatchObject([
+    { title: 'Ash Assistant started a draft for you' },
+  ]);
   const edit = (person, changes) => person.call(listingsApi.update, { listingId, ...changes });
   await edit(assistant, { beds: 5 });
   await expectRefusal(edit(assistant, { status: 'active' }), DRAFTS_ONLY);

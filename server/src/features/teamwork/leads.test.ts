@@ -85,7 +85,7 @@ test('a queued sign-in goes to whoever was hosting at its time', async () => {
 });
 
 test('a reassigned lead goes with every visit, their notes and their consent', async () => {
-  const { agent, teamAgent, assistant, event, leads, reassign } = await hostedByTeammate();
+  const { teamId, agent, teamAgent, assistant, event, leads, reassign } = await hostedByTeammate();
   await cast.addGuest(teamAgent, event, GIA);
   const [{ id: contactId, ...contact }] = await folderOf(teamAgent);
   await teamAgent.call(contactsApi.update, { ...contact, contactId, notes: 'Wants a garden' });
@@ -99,6 +99,9 @@ test('a reassigned lead goes with every visit, their notes and their consent', a
     { notes: expect.stringContaining('Wants a garden'), texting: { block: null } },
   ]);
   expect(await takeNotices(server, agent, 'lead_received')).toHaveLength(1);
+  const agentsLeads = { teamId, agentId: agent.id };
+  expect((await agent.call(leadsApi.ofTeam, agentsLeads)).items).toHaveLength(2);
+  expect((await teamAgent.call(leadsApi.ofTeam, agentsLeads)).items).toEqual([]);
   expect(await namesIn(teamAgent)).toEqual([]);
   expect(await blockOn(teamAgent, PHONE)).toBe('no_consent');
 });

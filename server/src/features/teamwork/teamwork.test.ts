@@ -5,6 +5,7 @@ import { NOT_ALLOWED, NOT_FOUND } from '@open-house/contract/core/errors';
 import { DAY, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { NOT_A_POSSIBLE_HOST } from '@open-house/contract/events/event-rules';
+import { UNKNOWN_INVITATION } from '@open-house/contract/invitations/invitation';
 import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { listingImportsApi } from '@open-house/contract/listing-imports/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
@@ -103,6 +104,17 @@ test.each(Object.keys(WAYS_OUT))(
     expect((await pageOf(teamLead, own)).yourPart).toBeNull();
   },
 );
+
+test('a code that an agent made for a listing ends when they leave it to the team', async () => {
+  const { agent } = await cast.team();
+  const { id: listingId } = await cast.listing(agent);
+  const { code } = await agent.call(listingsApi.inviteSeller, { listingId });
+  await agent.call(teamsApi.leave);
+  await expectRefusal(
+    (await cast.buyer()).call(listingsApi.acceptInvite, { code }),
+    UNKNOWN_INVITATION,
+  );
+});
 
 test("a deleted lead's listings pass to the new lead, though that agent has the same MLS number", async () => {
   const { teamLead, agent } = await cast.team();

@@ -84,10 +84,6 @@ function AgentTools(): ReactElement {
         ))}
       </Row>
       <RowGroup>
-        <RouteRow route="/month" icon={CalendarRange} title="Month in review" />
-        <TeamRow />
-      </RowGroup>
-      <RowGroup>
         <RouteRow
           route="/safety"
           icon={LifeBuoy}
@@ -101,6 +97,10 @@ function AgentTools(): ReactElement {
           title="Verification"
           trailing={agentProfile && <AgentStatusBadge status={agentProfile.status} />}
         />
+      </RowGroup>
+      <RowGroup>
+        <RouteRow route="/month" icon={CalendarRange} title="Month in review" />
+        <TeamRow />
       </RowGroup>
     </>
   );
