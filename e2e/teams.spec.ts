@@ -25,11 +25,10 @@ test('an agent starts a team, and an assistant signs up, joins and keeps the cal
   await follow(lead, 'Start a team');
   await type(lead, 'Team name', 'Harbor Team');
   await tap(lead, 'Start the team');
-  await tap(lead, 'Invite someone');
   const issued = lead.waitForResponse(/\/invites$/);
-  await shown(lead, /^An assistant$/).click();
+  await tap(lead, 'Invite an assistant');
   const { code } = await (await issued).json();
-  await sees(lead, 'Give this code to one assistant.');
+  await sees(lead, 'This code is for one assistant');
 
   const assistant = await open(null);
   await signUp(assistant, 'Agent', 'Ash Assistant');

@@ -10,6 +10,7 @@ import { comingDays } from '@open-house/contract/events/days';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PASSWORD } from '../../dev/people';
@@ -203,4 +204,17 @@ test('a PDF over 20 MB is refused before it is sent, and a notice is marked as p
     const { items } = await agent.call(complianceApi.checklist, { listingId: listing.id });
     expect(items.filter(({ delivered }) => delivered)).toMatchObject([{ status: 'posted' }]);
   });
+});
+
+test("an assistant with no license joins by the lead's link, and gets the team's calendar", async () => {
+  const { teamId, teamLead, agent } = await cast.team();
+  await cast.event(agent, await cast.listing(agent));
+  const { code } = await teamLead.call(teamsApi.invite, { teamId, seat: 'assistant' });
+  await renderApp(await cast.signUp('agent', 'Noa New'), `/team/join?code=${code}`);
+  await sees('You see no visitors, contacts or offers.');
+  await press('Join the team');
+
+  await sees('12 Elm Street');
+  expect(screen.getByRole('tab', { name: 'Requests' })).toBeTruthy();
+  expect(screen.queryByRole('tab', { name: 'Clients' })).toBeNull();
 });

@@ -5,8 +5,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Contact from 'lucide-react-native/icons/contact-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Ticket from 'lucide-react-native/icons/ticket';
-import UserPlus from 'lucide-react-native/icons/user-round-plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
@@ -20,7 +19,7 @@ import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { useScreenRouter } from '@/ui/use-screen-router';
-import { InviteSheet } from './invite-sheet';
+import { InviteToTeamButtons } from './invite-buttons';
 import { JoinTeamScreen } from './join-team-screen';
 import { LeaveTeamButton } from './leave-team-button';
 import { MemberRow } from './member-row';
@@ -74,17 +73,12 @@ function RenameButton({ team: { id: teamId, name } }: { team: OwnTeam }): ReactE
 
 function OwnTeamScreen({ team, onLeft }: { team: OwnTeam; onLeft: () => void }): ReactElement {
   const roster = useRead(teamsApi.roster, { teamId: team.id }, { keepOffline: true });
-  const [isInviting, setInviting] = useState(false);
   const isLead = team.seat === 'lead';
   return (
     <Screen
       title={team.name}
       onRefresh={() => roster.refetch()}
-      footer={
-        isLead && (
-          <Button icon={UserPlus} label="Invite someone" onPress={() => setInviting(true)} />
-        )
-      }
+      footer={isLead && <InviteToTeamButtons team={team} />}
     >
       {team.seat !== 'assistant' && (
         <RowGroup>
@@ -115,7 +109,6 @@ function OwnTeamScreen({ team, onLeft }: { team: OwnTeam; onLeft: () => void }):
           </>
         )}
       </Loaded>
-      {isInviting && <InviteSheet team={team} onClose={() => setInviting(false)} />}
     </Screen>
   );
 }
