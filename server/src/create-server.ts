@@ -8,7 +8,7 @@ import { createPool } from './db/connections';
 import { databaseOn } from './db/database';
 import { SAFETY_POOL } from './db/pool-limits';
 import { features } from './features';
-import { endStalls } from './http/end-stalls';
+import { endStalls, LONGEST_UPLOAD_MS } from './http/end-stalls';
 import { sendError } from './http/errors';
 import { logRequests } from './http/logging';
 import { mountFeature } from './http/mount';
@@ -38,6 +38,7 @@ export async function createServer(
     loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy,
+    requestTimeout: LONGEST_UPLOAD_MS,
     frameworkErrors: sendError,
   });
   logRequests(app);

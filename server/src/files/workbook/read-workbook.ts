@@ -1,5 +1,5 @@
-// The .xlsx libraries hold a whole sheet in memory, need a file on disk, or garble a letter that
-// falls between two chunks. So this folder reads the format itself, on zip and XML libraries.
+// read-excel-file, ExcelJS and SheetJS each lose text in some of this folder's tests, and hold a
+// whole sheet in memory. So it reads the format itself, on zip and XML libraries.
 import { posix } from 'node:path';
 import { refuseField } from '@open-house/contract/core/errors';
 import type { Grid } from '../grid';
