@@ -33,9 +33,6 @@ interface TableOptions {
   maxRows: number;
 }
 
-/** "MLS #" and "mls_#" both give "mls", for looking up a column's name or a code. */
-export const foldName = (name: string): string => name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
-
 // ="02139" is how an export keeps Excel from dropping the zero.
 const tidy = (cell: string): string => cell.trim().replace(/^="(.*)"$/, '$1');
 

@@ -1,4 +1,5 @@
-import { foldName, readTable } from './read-table';
+import { foldName } from './fold-name';
+import { readTable } from './read-table';
 
 export async function read(content, maxRows = 10_000) {
   const { header, forEachRow } = await readTable(Buffer.from(content), {

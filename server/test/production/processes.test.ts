@@ -1,10 +1,12 @@
 import { doorApi } from '@open-house/contract/door/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
+import { photosApi } from '@open-house/contract/photos/endpoints';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../src/db/database';
 import { readHeic, uploadPhoto } from '../../src/features/photos/pictures.test-data';
+import { startLoopbackBucket } from '../../src/files/store/loopback-bucket.test-data';
 import { systemClock } from '../../src/services';
 import { castOf } from '../cast';
 import { openLive } from '../live-client';
@@ -60,6 +62,24 @@ test('an API process has its photos and PDFs made without loading what makes the
   expect(loaded).toContain('fastify');
   for (const name of ['sharp', 'pdfkit', 'fontkit', 'piscina', 'papaparse', 'yauzl'])
     expect(loaded).not.toContain(name);
+});
+
+test('with a bucket named, photos go there, and a command brings them back', async () => {
+  const bucket = await startLoopbackBucket();
+  onTestFinished(bucket.close);
+  const settings = { S3_URL: bucket.url, S3_ACCESS_KEY_ID: 'key', S3_SECRET_ACCESS_KEY: 'secret' };
+  const keyless = production.run(['move-files', 'postgres'], { S3_URL: bucket.url });
+  expect(await keyless.exitCode).toBe(1);
+  expect(keyless.output).toContain('S3_URL needs S3_ACCESS_KEY_ID');
+
+  const { agent } = await connectTo(await production.serve(settings));
+  const photo = { photoId: await uploadPhoto(agent), size: 'large' };
+  const fromBucket = await agent.call(photosApi.get, photo);
+  await expect.poll(() => bucket.objects.size).toBe(2);
+
+  expect(await production.run(['move-files', 'postgres'], settings).exitCode).toBe(0);
+  expect(bucket.objects.size).toBe(0);
+  expect(await agent.call(photosApi.get, photo)).toEqual(fromBucket);
 });
 
 test('serve starts its worker again when it dies', async () => {

@@ -1,6 +1,7 @@
 import { MAX_IMPORTED_CONTACTS, NO_CONTACT_COLUMNS } from '@open-house/contract/contacts/contact';
 import { refuseField } from '@open-house/contract/core/errors';
-import { foldName, readTable } from '../../files/read-table';
+import { foldName } from '../../files/fold-name';
+import { readTable } from '../../files/read-table';
 import type { Entry, TakeEntry } from './entry';
 
 /** Folded headings, as Google (old and new), Outlook, CRMs and our own export spell them. */

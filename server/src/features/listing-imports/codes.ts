@@ -6,7 +6,7 @@ import {
   type Meaning,
 } from '@open-house/contract/listing-imports/choices';
 import type { FileCode } from '@open-house/contract/listing-imports/outcome';
-import { foldName } from '../../files/read-table';
+import { foldName } from '../../files/fold-name';
 
 // Only codes that mean the same in every listing service. "CS" is not here: it is "coming soon" in
 // one and "closed sale" in another.

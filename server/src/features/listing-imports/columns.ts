@@ -1,6 +1,6 @@
 import { valuesOf } from '@open-house/contract/core/words';
 import type { ImportChoices, ImportField } from '@open-house/contract/listing-imports/choices';
-import { foldName } from '../../files/read-table';
+import { foldName } from '../../files/fold-name';
 
 /** Each field's usual names, the surest first. Letter case, spaces and punctuation do not count. */
 // prettier-ignore

@@ -1,7 +1,7 @@
 import { decimal, yesNo } from '@open-house/contract/core/fields';
 import { listingInput } from '@open-house/contract/listings/listing-input';
 import type { Schema } from 'yup';
-import { foldName } from '../../files/read-table';
+import { foldName } from '../../files/fold-name';
 import {
   plainNumber,
   splitAddress,

@@ -1,7 +1,7 @@
 import { STATE_NAMES } from '@open-house/contract/core/states';
 import type { ImportChoices, ImportField } from '@open-house/contract/listing-imports/choices';
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
-import { foldName } from '../../files/read-table';
+import { foldName } from '../../files/fold-name';
 import { isCertain, whyNotAHome, type CodeBook } from './codes';
 import type { Columns } from './columns';
 import type { OpenHouseCells } from './dates';

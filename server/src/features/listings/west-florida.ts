@@ -1,5 +1,5 @@
 // Florida keeps Central time west of the Apalachicola River, except in Port St. Joe.
-import { foldName } from '../../files/read-table';
+import { foldName } from '../../files/fold-name';
 
 export const WEST_FLORIDA_ZIPS = /^(?!3245[67])32[45]/;
 
