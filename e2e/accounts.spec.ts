@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { PASSWORD } from '../dev/people';
+import { provePhone, resetPassword } from '../server/src/features/accounts/codes.test-data';
 import {
   choose,
   expect,
@@ -13,13 +15,19 @@ import {
   test,
   type,
 } from './support/fixtures';
-import { signIn, signUp, typeDoorCode } from './support/steps';
+import { signIn, signUp, typeDoorCode, typeShownCode } from './support/steps';
 
 const ABOVE_A_SHEET = [10, 10];
 
-async function typeShownCode(page) {
-  const [code] = (await shown(page, 'your code is').textContent()).match(/\d{6}/);
-  await type(page, 'Code', code);
+async function resetOnScreen(page, email) {
+  await tap(page, 'Sign in');
+  await type(page, 'Email', email);
+  await tap(page, 'Forgot your password?');
+  await sees(page, "We'll email you a code");
+  await tap(page, 'Email me a code');
+  await typeShownCode(page);
+  await type(page, 'New password', 'a new password');
+  await tap(page, 'Save and sign in');
 }
 
 test('an agent signs up, is rejected, applies again, is verified and is unlocked live', async ({
@@ -206,6 +214,14 @@ test('a seller signs up, proves a number, edits their details and starts buying'
   await type(phone, 'Email', email);
   await type(phone, 'Current password', PASSWORD);
   await tap(phone, 'Save');
+  await sees(phone, 'Is this address yours?');
+  await tap(phone, 'Not now');
+  await sees(phone, 'becomes your email once you confirm it');
+  await tap(phone, 'Confirm my email');
+  await tap(phone, 'Email me a code');
+  await typeShownCode(phone);
+  await expectAccessible(phone);
+  await tap(phone, 'Confirm email');
   await follow(phone, /^Phone number/);
   await type(phone, 'Mobile number', '508.555.0121');
   await tap(phone, 'Text me a code');
@@ -215,15 +231,76 @@ test('a seller signs up, proves a number, edits their details and starts buying'
   await sees(phone, '(508) 555-0121');
 
   await tap(phone, 'Sign out');
-  await tap(phone, 'Sign in');
-  await type(phone, 'Email', email.toUpperCase());
-  await tap(phone, 'Forgot your password?');
-  await sees(phone, "We'll email you a code");
-  await tap(phone, 'Email me a code');
-  await typeShownCode(phone);
-  await type(phone, 'New password', 'a new password');
-  await tap(phone, 'Save and sign in');
+  await resetOnScreen(phone, email.toUpperCase());
   await expect(phone.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+});
+
+test('a reset through an unproved address asks about each link before it works again', async ({
+  cast,
+  open,
+}) => {
+  const { agentCode } = await cast.agent({ displayName: 'Daniel Reyes' });
+  const maker = await cast.buyer({ agentCode });
+  await provePhone(maker, '508-555-0134');
+  const phone = await open(null);
+  await resetOnScreen(phone, maker.email);
+  await sees(phone, 'someone else could have set up this account');
+  await expectAccessible(phone);
+  await tap(phone.getByRole('group', { name: '(508) 555-0134' }), 'Remove');
+  await tap(phone, 'Decide later');
+  await tap(phone, 'Account', 'tab');
+  await sees(phone, 'No agent');
+
+  await tap(phone, 'Review them');
+  await tap(phone.getByRole('group', { name: 'Daniel Reyes' }), 'Turn back on');
+  await tap(phone, 'Continue');
+  await sees(phone, 'Daniel Reyes');
+  await follow(phone, /^Settings/);
+  await sees(phone, 'Add one to sign in by text');
+});
+
+test('after a new password, another device shows nothing private, and keeps what it has not sent', async ({
+  server,
+  cast,
+  open,
+}) => {
+  const { agent, listing, event } = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await buyer.call(favoritesApi.add, { listingId: listing.id });
+  await buyer.call(favoritesApi.saveNote, { listingId: listing.id, note: 'We would pay more.' });
+  const phone = await open(buyer, '/buyer/saved');
+  await sees(phone, 'We would pay more.');
+  await phone.route('**/api/**/visits', (request) => request.abort());
+  await typeDoorCode(phone, event.checkInCode);
+  await tap(phone, 'Check in anonymously');
+  await tap(phone, 'Later');
+  await tap(phone, 'Saved', 'tab');
+
+  const newPassword = 'a new password';
+  const elsewhere = await resetPassword(server, buyer, newPassword);
+  await sees(phone, 'Welcome back');
+  await expect
+    .poll(() => phone.evaluate(() => document.body.innerHTML + JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`would pay more|${buyer.anonCode}`));
+  await phone.route('**/api/**', (request) => request.abort());
+  await phone.goto('/buyer/saved');
+  await sees(phone, 'Welcome back');
+
+  await phone.unrouteAll();
+  await type(phone, 'Password', newPassword);
+  await tap(phone, 'Sign in');
+  await sees(phone, 'We would pay more.');
+  await expect
+    .poll(() => agent.call(visitsApi.attendees, { eventId: event.id }))
+    .toMatchObject({ total: 1 });
+
+  await follow(phone, '12 Elm Street');
+  await sees(phone, 'Your private note');
+  await elsewhere.call(accountsApi.deleteAccount);
+  await expect(phone.getByText('We would pay more.')).toHaveCount(0);
+  await follow(phone, 'Session ended');
+  await tap(phone, 'Remove this account from the device');
+  await expect(phone.getByText('Session ended')).toHaveCount(0);
 });
 
 test("A signs out with no signal and B signs in: nothing of A's is shown or sent", async ({

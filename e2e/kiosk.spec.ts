@@ -1,4 +1,6 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { later } from '@open-house/contract/core/time';
+import { EVENT_GRACE } from '@open-house/contract/events/event';
 import { PASSWORD } from '../dev/people';
 import { choose, expect, expectAccessible, sees, tap, test, type } from './support/fixtures';
 import { KIOSK_PIN, startKiosk } from './support/steps';
@@ -176,4 +178,30 @@ test('with an expired session it still takes guests, and a forgotten PIN loses n
   await tap(kiosk, 'Unlock');
   await expect.poll(() => visitsTo(server, event)).toHaveLength(1);
   await sees(kiosk, 'Attendees');
+});
+
+test('a host with no password is offered no texted code, and can sign out only after the event', async ({
+  server,
+  cast,
+  open,
+}) => {
+  const { agent, event } = await cast.openHouse();
+  await server.db
+    .updateTable('users')
+    .set({ email: null, passwordHash: null, phone: '+15085550177' })
+    .where('id', '=', agent.id)
+    .execute();
+  const kiosk = await open(agent, `/events/${event.id}/console`);
+  await startKiosk(kiosk);
+  await tap(kiosk, 'Leave kiosk');
+  await tap(kiosk, 'Forgot the PIN?');
+  await sees(kiosk, 'Only the PIN unlocks this kiosk');
+  await expect(kiosk.getByRole('button', { name: /Text me|Sign out/ })).toHaveCount(0);
+
+  await kiosk.clock.setSystemTime(later(event.end, EVENT_GRACE));
+  await kiosk.reload();
+  await tap(kiosk, 'Leave kiosk');
+  await tap(kiosk, 'Forgot the PIN?');
+  await tap(kiosk, 'Sign out');
+  await sees(kiosk, 'Free for buyers and sellers');
 });

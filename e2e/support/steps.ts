@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { PASSWORD } from '../../dev/people';
-import { choose, follow, sees, tap, type } from './fixtures';
+import { choose, follow, sees, shown, tap, type } from './fixtures';
+
+export async function typeShownCode(page) {
+  const [code] = (await shown(page, 'your code is').textContent()).match(/\d{6}/);
+  await type(page, 'Code', code);
+}
 
 /** From the Welcome screen. Gives the new account's email. */
 export async function signUp(page, role, name) {
@@ -12,6 +17,9 @@ export async function signUp(page, role, name) {
   await type(page, 'Email', email);
   await type(page, 'Password', PASSWORD);
   await tap(page, 'Create account');
+  await tap(page, 'Email me a code');
+  await typeShownCode(page);
+  await tap(page, 'Confirm email');
   return email;
 }
 

@@ -46,6 +46,8 @@ export const TOUR = {
     '/settings/phone': 'Mobile number',
     '/settings/password': 'Current password',
     '/settings/notifications': 'Saved searches',
+    '/confirm-email': 'Is this address yours?',
+    '/paused-links': 'Nothing is paused',
     '/delete-account': 'What goes',
   },
   seller: {

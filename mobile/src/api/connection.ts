@@ -12,7 +12,7 @@ import { followHint } from './hints';
 import { keepLiveSocket } from './live-socket';
 import { Observable } from './observable';
 import { createQueryClient, isOutOfDate, keepOnDisk, refresh } from './query-cache';
-import { accountKey, saveSession, type StoredSession } from './stored-session';
+import { accountKey, saveExpiry, saveSession, type StoredSession } from './stored-session';
 import { fetchTransport, type Transport } from './transports';
 
 const PROBE_EVERY_MS = 5_000;
@@ -29,8 +29,8 @@ export class Connection {
   readonly isOffline = new Observable(false);
   /** Something on show could not be refreshed. It is tried again until it can be. */
   readonly isOutOfDate = new Observable(false);
-  /** The server no longer knows this session. What is on the phone keeps working meanwhile. */
-  readonly isExpired = new Observable(false);
+  /** The server no longer knows this session. Only the kiosk and the panic button keep working. */
+  readonly isExpired: Observable<boolean>;
   readonly latestNotification = new Observable<Notification | null>(null);
   readonly outbox: Outbox;
   readonly call: Call;
@@ -42,6 +42,7 @@ export class Connection {
   ) {
     this.id = device.newId();
     this.user = new Observable(session?.user ?? null);
+    this.isExpired = new Observable(session?.isExpired ?? false);
     this.call = this.callThrough(fetchTransport);
     this.outbox = new Outbox(
       device,
@@ -84,10 +85,19 @@ export class Connection {
         return reply;
       } catch (error) {
         this.isOffline.set(isRefusal(error, UNREACHABLE));
-        if (session && isRefusal(error, SIGNED_OUT)) this.isExpired.set(true);
+        if (session && isRefusal(error, SIGNED_OUT)) this.expire();
         throw error;
       }
     };
+  }
+
+  /** The device may be in other hands by now, so it forgets all that it read. Its outbox waits. */
+  private expire(): void {
+    const user = this.user.get();
+    if (!user || this.isExpired.get()) return;
+    this.isExpired.set(true);
+    this.user.set({ ...user, buyerProfile: null });
+    void this.queryClient.resetQueries();
   }
 
   private catchUp(): void {
@@ -133,7 +143,13 @@ export class Connection {
     });
     this.cleanUps.push(
       await keepOnDisk(queryClient, device.storage, accountKey(user.id, 'queries')),
-      me.subscribe(({ data }) => data && this.user.set(data)),
+      me.subscribe(({ data }) => {
+        if (!data) return;
+        this.user.set(data);
+        // A browser's session is back once another of its tabs has signed in.
+        this.isExpired.set(false);
+      }),
+      this.isExpired.subscribe((isExpired) => void saveExpiry(device, user.id, isExpired)),
       this.user.subscribe((latest) => latest && void saveSession(device, { user: latest })),
       keepLiveSocket(device, { accountId: user.id, token }, (message) => this.hear(message)),
     );

@@ -5,6 +5,8 @@ export interface StoredSession {
   user: User;
   /** Absent in a browser after a reload, where the cookie stands for it. */
   token?: string;
+  /** The server has said so. It is remembered, so that a launch with no signal shows nothing either. */
+  isExpired?: boolean;
 }
 
 type Stores = Pick<Device, 'storage' | 'secrets'>;
@@ -16,16 +18,30 @@ const TOKEN_KEY = 'session-token';
 export const accountKey = (accountId: string, name: string): string =>
   `account:${accountId}:${name}`;
 
+const expiryKey = (accountId: string): string => accountKey(accountId, 'expired');
+
 export async function loadSession({ storage, secrets }: Stores): Promise<StoredSession | null> {
-  const [user, token] = await Promise.all([storage.getItem(USER_KEY), secrets.getItem(TOKEN_KEY)]);
-  return user ? { user: JSON.parse(user) as User, token: token ?? undefined } : null;
+  const [json, token] = await Promise.all([storage.getItem(USER_KEY), secrets.getItem(TOKEN_KEY)]);
+  if (!json) return null;
+  const user = JSON.parse(json) as User;
+  const isExpired = (await storage.getItem(expiryKey(user.id))) === 'true';
+  return { user, token: token ?? undefined, isExpired };
+}
+
+export async function saveExpiry(
+  { storage }: Stores,
+  accountId: string,
+  isExpired: boolean,
+): Promise<void> {
+  await storage.setItem(expiryKey(accountId), String(isExpired));
 }
 
 export async function saveSession(
   { storage, secrets }: Stores,
   { user, token }: StoredSession,
 ): Promise<void> {
-  if (token) await secrets.setItem(TOKEN_KEY, token);
+  if (token)
+    await Promise.all([secrets.setItem(TOKEN_KEY, token), storage.removeItem(expiryKey(user.id))]);
   await storage.setItem(USER_KEY, JSON.stringify(user));
 }
 

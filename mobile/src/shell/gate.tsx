@@ -28,11 +28,11 @@ function StartOver({ href }: { href: Route }): null {
   return null;
 }
 
-function ToWelcome(): ReactElement {
+function ToSignIn({ route }: { route: '/welcome' | '/sign-in' }): ReactElement {
   const [wanted] = useState(ownRoute(useUnstableGlobalHref()));
   // Whoever signs in after a sign-out should not land on the last person's screen.
   const { hasSwitched } = useSession();
-  return <StartOver href={withNext('/welcome', hasSwitched ? undefined : wanted)} />;
+  return <StartOver href={withNext(route, hasSwitched ? undefined : wanted)} />;
 }
 
 /** After a move inside the app, the address is still the last screen's for one render. */
@@ -53,6 +53,12 @@ function ToLanding({ user, fallback }: { user: User; fallback?: Route }): ReactE
   return <StartOver href={landingFor(user, wanted)} />;
 }
 
+/** Nobody, once the session has ended elsewhere. */
+function useSignedInUser(): User | null {
+  const user = useUserIfAny();
+  return useObserved(useConnection().isExpired) ? null : user;
+}
+
 interface GateProps {
   route: { name: string; params?: { next?: unknown } };
   children: ReactNode;
@@ -60,24 +66,20 @@ interface GateProps {
 
 /** Wraps every screen. A screen needs an account unless it is listed here. */
 export function Gate({ route, children }: GateProps): ReactNode {
-  const user = useUserIfAny();
-  const isExpired = useObserved(useConnection().isExpired);
+  const user = useSignedInUser();
+  const isKnown = useUserIfAny() !== null;
   if (SIGN_IN_ROUTES.includes(route.name)) {
-    return user && !isExpired ? (
-      <ToLanding user={user} fallback={ownRoute(route.params?.next)} />
-    ) : (
-      children
-    );
+    return user ? <ToLanding user={user} fallback={ownRoute(route.params?.next)} /> : children;
   }
   if (user || PUBLIC_ROUTES.includes(route.name)) return children;
   return (
     <OnceAt name={route.name}>
-      <ToWelcome />
+      <ToSignIn route={isKnown ? '/sign-in' : '/welcome'} />
     </OnceAt>
   );
 }
 
 export function StartScreen(): ReactElement {
-  const user = useUserIfAny();
+  const user = useSignedInUser();
   return user ? <ToLanding user={user} /> : <Redirect href="/welcome" />;
 }

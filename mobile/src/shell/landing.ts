@@ -17,7 +17,13 @@ export function isSetUp({ role, agentProfile, buyerProfile, team }: User): boole
 }
 
 /** Where someone goes once they are signed in. */
-export function landingFor(user: User, wanted?: Route): Route {
+export function landingFor(user: User, next?: Route): Route {
+  if (next?.startsWith('/confirm-email')) return next;
+  return user.hasPausedLinks ? withNext('/paused-links', next) : startFor(user, next);
+}
+
+/** `landingFor`, once any questions about the account itself have been put. */
+export function startFor(user: User, wanted?: Route): Route {
   // A search begun with no account carries on in the buyer's own tab.
   const next = user.role === 'buyer' ? ownRoute(wanted?.replace(/^\/search\b/, '/buyer')) : wanted;
   // A team's invitation says whether it needs a license.

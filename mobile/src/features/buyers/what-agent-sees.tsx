@@ -20,7 +20,10 @@ export function WhatAgentSees({ heading }: { heading: string }): ReactElement {
       {SHARED.map((text) => (
         <IconLine key={text} icon={Check} color="text" text={text} />
       ))}
-      <IconLine icon={EyeOff} text="Never an anonymous visit to their own listing or event" />
+      <IconLine
+        icon={EyeOff}
+        text="Of a home that they sell or host, only what you do there by name"
+      />
     </Column>
   );
 }

@@ -1,31 +1,37 @@
 import { WRONG_PASSWORD } from '@open-house/contract/accounts/credentials';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import type { Session } from '@open-house/contract/accounts/user';
-import { isRefusal, refusal, refuseField } from '@open-house/contract/core/errors';
-import { formatPhone } from '@open-house/contract/core/phone';
-import { useState, type ReactElement } from 'react';
+import { isRefusal, refuseField } from '@open-house/contract/core/errors';
+import { formatTime, later } from '@open-house/contract/core/time';
+import { EVENT_GRACE, type Event } from '@open-house/contract/events/event';
+import type { ReactElement } from 'react';
 import { useConnection, useSession, useUser } from '@/api/session';
-import { CodeFields } from '@/features/accounts/codes/code-fields';
-import type { SentCode } from '@/features/accounts/codes/code-flow';
-import { TextConsent } from '@/features/accounts/codes/text-consent';
+import { useSignOut } from '@/features/accounts/sign-out/use-sign-out';
+import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useNow } from '@/ui/use-now';
 import { useSetKiosk } from './kiosk-context';
 
 const TITLE = 'Forgot the PIN?';
 
 const NOT_HOSTS_PASSWORD = { ...WRONG_PASSWORD, message: "That isn't the host's password." };
-const NOT_HOSTS_NUMBER = refusal(422, 'not_hosts_number', "That isn't the host's number.");
+
+interface ForgottenPinSheetProps {
+  event: Event;
+  onClose: () => void;
+}
 
 interface ProofProps {
+  email: string;
   onProved: (session: Session) => Promise<void>;
   onClose: () => void;
 }
 
-function PasswordProof({ email, onProved, onClose }: ProofProps & { email: string }): ReactElement {
+function PasswordProof({ email, onProved, onClose }: ProofProps): ReactElement {
   const { call } = useConnection();
   const form = useForm({
     schema: accountsApi.signIn.input.pick(['password']),
@@ -55,84 +61,40 @@ function PasswordProof({ email, onProved, onClose }: ProofProps & { email: strin
   );
 }
 
-function CodeProof({ sent, onProved, onClose }: ProofProps & { sent: SentCode }): ReactElement {
-  const { call } = useConnection();
-  const form = useForm({
-    schema: accountsApi.signInByPhone.input,
-    defaults: { phone: sent.to },
-    onSubmit: (proof) => call(accountsApi.signInByPhone, proof).then(onProved),
-  });
-  return (
-    <Sheet title={TITLE} onClose={onClose} footer={<Submit form={form} label="Unlock" />}>
-      <CodeFields form={form} sent={sent} />
-    </Sheet>
-  );
-}
-
-function PhoneProof(props: ProofProps): ReactElement {
-  const { call } = useConnection();
-  const host = useUser();
-  const [sent, setSent] = useState<SentCode>();
-  const form = useForm({
-    schema: accountsApi.sendSignInCode.input,
-    onSubmit: ({ phone }) => send(phone),
-  });
-
-  async function send(phone: string): Promise<void> {
-    if (phone !== host.phone) refuseField('phone', NOT_HOSTS_NUMBER);
-    const { notice } = await call(accountsApi.sendSignInCode, { phone });
-    setSent({
-      to: phone,
-      shownTo: formatPhone(phone),
-      notice,
-      resend: () => send(phone),
-      startOver: () => setSent(undefined),
-    });
-  }
-
-  if (sent) return <CodeProof sent={sent} {...props} />;
+/** A texted code would prove nothing, since the kiosk is often the very phone that gets the text. */
+function WithoutPassword({ event, onClose }: ForgottenPinSheetProps): ReactElement {
+  const signOut = useSignOut();
+  const closesAt = later(event.end, EVENT_GRACE);
+  const isOver = useNow() >= closesAt;
   return (
     <Sheet
       title={TITLE}
-      onClose={props.onClose}
-      footer={<Submit form={form} label="Text me a code" />}
+      onClose={onClose}
+      footer={isOver && <Button label="Sign out" onPress={signOut} />}
     >
       <Text color="muted">
-        A code texted to the host unlocks the kiosk too. It needs a connection.
+        {isOver
+          ? 'Sign out, and then sign in again. Every sign-in on this device is kept.'
+          : `Only the PIN unlocks this kiosk while guests are here. From ${formatTime(closesAt, event.listing.timeZone)} you can sign out here, and sign in again.`}
       </Text>
-      <TextField
-        form={form}
-        name="phone"
-        kind="phone"
-        label="Mobile number"
-        autoComplete="off"
-        next="submit"
-      />
-      <TextConsent />
     </Sheet>
   );
 }
 
 /** The host signs in again in place. Signing out would let a visitor take away the panic button. */
-export function ForgottenPinSheet({
-  eventId,
-  onClose,
-}: {
-  eventId: string;
-  onClose: () => void;
-}): ReactElement {
+export function ForgottenPinSheet({ event, onClose }: ForgottenPinSheetProps): ReactElement {
   const { email } = useUser();
   const { switchSession } = useSession();
   const setKiosk = useSetKiosk();
 
   async function leave(session: Session): Promise<void> {
     await setKiosk(null);
-    await switchSession(session, `/events/${eventId}/console`);
+    await switchSession(session, `/events/${event.id}/console`);
   }
 
   return email ? (
     <PasswordProof email={email} onProved={leave} onClose={onClose} />
   ) : (
-    <PhoneProof onProved={leave} onClose={onClose} />
+    <WithoutPassword event={event} onClose={onClose} />
   );
 }

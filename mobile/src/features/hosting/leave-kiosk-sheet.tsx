@@ -50,7 +50,7 @@ export function LeaveKioskSheet({ kiosk, onClose }: LeaveKioskSheetProps): React
     refuse(wait > 0 ? { ...WRONG_PIN, message } : WRONG_PIN);
   }
 
-  if (isForgotten) return <ForgottenPinSheet eventId={kiosk.event.id} onClose={onClose} />;
+  if (isForgotten) return <ForgottenPinSheet event={kiosk.event} onClose={onClose} />;
   return (
     <Sheet title="For the host" onClose={onClose} footer={<Submit form={form} label="Unlock" />}>
       <TextField

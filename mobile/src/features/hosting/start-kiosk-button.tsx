@@ -34,7 +34,7 @@ function StartKioskSheet({ event, onClose }: { event: Event; onClose: () => void
         autoComplete="off"
         next="submit"
       />
-      <Notice text="The PIN locks only this app. To lock the device too, turn on Guided Access or app pinning." />
+      <Notice text="The PIN locks only this app. To lock the device too, turn on Guided Access or app pinning. Turn on Do Not Disturb, so that guests can't read your texts and sign-in codes." />
     </Sheet>
   );
 }

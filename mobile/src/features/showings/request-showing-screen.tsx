@@ -15,6 +15,7 @@ import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { RouteListing } from '@/features/events/route-listing';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { AnonymousVisitCaution } from '@/features/visits/anonymous-visit-caution';
 import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -74,6 +75,7 @@ function RequestForm({
             icon={ShieldCheck}
             text={`${whatIsShared(user)} The seller sees only the time.`}
           />
+          <AnonymousVisitCaution listingId={listingId} />
           <FieldFrame label={`Pick up to ${MAX_SLOTS} times`} error={fieldState.error?.message}>
             <PickedSlots {...picks} />
           </FieldFrame>

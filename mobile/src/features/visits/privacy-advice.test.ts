@@ -15,7 +15,7 @@ test("a stranger's open house needs no caution, and shares the answers", () => {
 
 test("the caution about one's own agent does not depend on having answers", () => {
   const at = anonymouslyAt('open_house', { hostIsOwnAgent: true, metHostByName: true });
-  expect(cautions(at)).toEqual([expect.stringContaining("may guess that it was a client's")]);
+  expect(cautions(at)).toEqual([expect.stringContaining('none of your likes or notes')]);
   expect(reasonToHoldBack(at)).toContain('held back');
 });
 
@@ -23,7 +23,7 @@ test('an anonymous showing counts as a named visit to the host who booked it', (
   const at = anonymouslyAt('private', { metHostAnonymously: true });
   expect(cautions(at)).toEqual([
     expect.stringContaining('The agent knows who asked'),
-    expect.stringContaining('could guess that both are yours'),
+    expect.stringContaining('could give you away too'),
   ]);
   expect(reasonToHoldBack(at)).toContain('could tie that visit to your name');
   expect(describeSellersView(at)).not.toContain('Neither');

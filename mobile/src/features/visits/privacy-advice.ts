@@ -11,8 +11,8 @@ interface Circumstances {
 const isKnown = ({ doorstep, anonymous }: Circumstances): boolean =>
   !anonymous || doorstep?.event.type === 'private';
 
-/** How an earlier visit to this host could be matched with this one. */
-function earlierVisit(at: Circumstances): 'named' | 'anonymous' | null {
+/** How an earlier meeting with this host could be matched with this visit. */
+function earlierMeeting(at: Circumstances): 'named' | 'anonymous' | null {
   if (at.anonymous && at.doorstep?.metHostByName) return 'named';
   return isKnown(at) && at.doorstep?.metHostAnonymously ? 'anonymous' : null;
 }
@@ -26,7 +26,7 @@ const WHY_HELD_BACK = {
 
 /** Why the answers start held back: matching answers would tie a named visit to an anonymous one. */
 export function reasonToHoldBack(at: Circumstances): string | null {
-  const earlier = earlierVisit(at);
+  const earlier = earlierMeeting(at);
   if (earlier) return WHY_HELD_BACK[earlier];
   return at.isCurrent
     ? null
@@ -43,11 +43,11 @@ export function cautions(at: Circumstances): string[] {
       "The agent knows who asked for this showing; the seller doesn't. You get a one-off code in place of your usual one.",
     anonymous &&
       isOwnAgent &&
-      "This is your own agent's home or event. The visit stays out of their client list, but they may guess that it was a client's.",
+      "This is your own agent's home or event. They see only “Has an agent”, and none of your likes or notes about this home.",
     hasAgent &&
       !isOwnAgent &&
-      earlierVisit(at) !== null &&
-      "Your agent's name may also show on your earlier visit, so this host could guess that both are yours.",
+      earlierMeeting(at) !== null &&
+      "This host may have seen your agent's name when you met before, so it could give you away too.",
   ].filter((caution) => caution !== false);
 }
 

@@ -1,5 +1,6 @@
 import { PASSWORD_RULE } from '@open-house/contract/accounts/credentials';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
@@ -8,19 +9,25 @@ import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { toast } from '@/ui/toast';
 import { useScreenRouter } from '@/ui/use-screen-router';
+import { useSendsCodes } from '../codes/use-sends-codes';
 import { PasswordField } from '../password-field';
 
 export function CredentialsScreen(): ReactElement {
-  const { email } = useUser();
+  const { email, emailToProve } = useUser();
+  const { from } = useLocalSearchParams();
+  const canProveEmail = useSendsCodes('email');
   const save = useWrite(accountsApi.saveCredentials);
-  const { goBack } = useScreenRouter();
+  const { goBack, replace } = useScreenRouter();
   const form = useForm({
     schema: accountsApi.saveCredentials.input,
-    defaults: { email: email ?? '' },
+    defaults: { email: emailToProve ?? email ?? '' },
     async onSubmit(values) {
       await save(values);
-      toast.success(values.newPassword ? 'Password saved.' : 'Email saved.');
-      goBack();
+      const awaitsProof = canProveEmail && values.email !== email;
+      if (values.newPassword) toast.success('Password saved.');
+      else if (!awaitsProof) toast.success('Email saved.');
+      if (awaitsProof && from !== 'confirm-email') replace('/confirm-email');
+      else goBack();
     },
   });
   return (

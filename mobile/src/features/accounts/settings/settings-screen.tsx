@@ -13,6 +13,7 @@ import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { useSendsCodes } from '../codes/use-sends-codes';
+import { AccountPrompt } from '../email/account-prompt';
 import { AlertPushPrompt, OutboxRow, SignOutButton } from '../tabs/account-parts';
 
 export function SettingsScreen(): ReactElement {
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
           />
         )}
       </RowGroup>
+      <AccountPrompt />
       <AlertPushPrompt />
       <RowGroup>
         <RouteRow route="/settings/notifications" icon={Bell} title="Notifications" />

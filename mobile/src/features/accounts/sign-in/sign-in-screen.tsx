@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { useSendsCodes } from '../codes/use-sends-codes';
 import { PasswordField } from '../password-field';
+import { useSignOut } from '../sign-out/use-sign-out';
 import { useNext } from '../use-next';
 import { StreetFrame } from '../welcome/street-frame';
 import { PhoneButton } from './phone-button';
@@ -20,10 +21,12 @@ export function SignInScreen(): ReactElement {
   const { call, enter, label } = useEntrance();
   const next = useNext();
   const canReset = useSendsCodes('email');
+  // Someone whose session has ended is still known on this device.
+  const known = useUserIfAny();
+  const signOut = useSignOut();
   const form = useForm({
     schema: accountsApi.signIn.input,
-    // Someone whose session has ended is still known on this device.
-    defaults: { email: useUserIfAny()?.email ?? '' },
+    defaults: { email: known?.email ?? '' },
     onSubmit: async (values) => enter(await call(accountsApi.signIn, values)),
   });
 
@@ -53,6 +56,9 @@ export function SignInScreen(): ReactElement {
           label="New here? Create an account"
           onPress={() => router.replace(withNext('/sign-up', next))}
         />
+        {known && (
+          <Button kind="quiet" label="Remove this account from the device" onPress={signOut} />
+        )}
       </Screen>
     </StreetFrame>
   );

@@ -4,6 +4,8 @@ import { ApiError, isRefusal, SERVER_FAULT, UNREACHABLE } from '@open-house/cont
 import { useState } from 'react';
 import { useSession } from '@/api/session';
 import { useDevice } from '@/device/device';
+import { startFor, withNext } from '@/shell/landing';
+import { useSendsCodes } from '../codes/use-sends-codes';
 import { finishingSignOut } from '../sign-out/unfinished';
 import { useNext } from '../use-next';
 
@@ -32,6 +34,7 @@ export function useEntrance(): Entrance {
   const { connection, switchSession } = useSession();
   const device = useDevice();
   const next = useNext();
+  const canProveEmail = useSendsCodes('email');
   const [wasUnanswered, setUnanswered] = useState(false);
 
   return {
@@ -49,8 +52,15 @@ export function useEntrance(): Entrance {
     },
     label: (usual) => (wasUnanswered ? 'Try again' : usual),
     enter: (session) => switchSession(session, next),
-    // A seller has nothing that must be filled in, so only this leads them to their introduction.
-    enterNewAccount: (session) =>
-      switchSession(session, next ?? (session.user.role === 'seller' ? '/onboarding' : undefined)),
+    enterNewAccount(session) {
+      const { user } = session;
+      // A seller has nothing that must be filled in, so only this leads them to their introduction.
+      const wanted = next ?? (user.role === 'seller' ? '/onboarding' : undefined);
+      const asksForProof = canProveEmail && user.emailToProve;
+      return switchSession(
+        session,
+        asksForProof ? withNext('/confirm-email', startFor(user, wanted)) : wanted,
+      );
+    },
   };
 }

@@ -14,6 +14,7 @@ import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { AccountPrompt } from '../email/account-prompt';
 import { useSignOut } from '../sign-out/use-sign-out';
 
 export function OutboxRow(): ReactElement {
@@ -63,6 +64,7 @@ export function AccountTab({
           </Text>
         </Column>
       </Row>
+      <AccountPrompt />
       <AlertPushPrompt />
       {isAdmin && (
         <RowGroup>

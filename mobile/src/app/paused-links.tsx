@@ -1,0 +1,1 @@
+export { PausedLinksScreen as default } from '@/features/accounts/email/paused-links-screen';
