@@ -1,7 +1,8 @@
 import { sql, type Expression } from 'kysely';
+import { idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { withdrawNotices } from '../notifications/withdraw';
-import { isOnSellingSide } from '../parties/selling-side';
+import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
 
 const HOME = sql`(notifications.data ->> 'listingId')::uuid`;
 
@@ -28,5 +29,23 @@ export function withdrawNoticesOfVisits(
     context,
     agentIds,
     sql`type = 'client_checked_in' and ${HOME} = ${listingId}`,
+  );
+}
+
+/** The same when someone joins a team, which puts its members on each other's selling sides. */
+export async function withdrawNoticesInTeam(
+  context: Context,
+  { teamId }: { teamId: string },
+): Promise<void> {
+  const members = await context.db
+    .selectFrom('teamMembers')
+    .select('userId as id')
+    .where((eb) => eb.and({ teamId, leftAt: null }))
+    .execute();
+  const joinedAt = onSellingSideSince(sql.ref('notifications.userId'), HOME);
+  await withdrawNotices(
+    context,
+    idsOf(members),
+    sql`type = 'client_checked_in' and created_at <= ${joinedAt}`,
   );
 }

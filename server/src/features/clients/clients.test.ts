@@ -7,6 +7,7 @@ import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
@@ -158,10 +159,19 @@ test("the agent's notices of a client's visits and requests go with the link, bu
   ]);
 });
 
-test("an agent who is asked to host loses the notice of a client's earlier visit there", async () => {
-  const standIn = await cast.agent();
-  await link(standIn);
+test.each(
+  Object.entries({
+    'is asked to host': ({ agentCode }) =>
+      agent.call(hostingApi.handOver, { eventId: event.id, agentCode }),
+    async 'takes the listing agent into their team'(lead) {
+      const { id } = await lead.call(teamsApi.start, { name: 'Harbor Team' });
+      await cast.joinTeam(lead, id, agent);
+    },
+  }),
+)("an agent who %s loses the notice of a client's earlier visit there", async (_, join) => {
+  const own = await cast.agent();
+  await link(own);
   await attend({ anonymous: true });
-  await agent.call(hostingApi.handOver, { eventId: event.id, agentCode: standIn.agentCode });
-  expect(await allSeenBy(standIn)).toMatchObject({ notices: [], feed: { items: [] } });
+  await join(own);
+  expect(await allSeenBy(own)).toMatchObject({ notices: [], feed: { items: [] } });
 });

@@ -18,8 +18,13 @@ import { readHistory } from '../history/read-history';
 import { householdOf } from '../households/members';
 import { lockHousehold } from '../households/membership';
 import { partiesChanged } from '../parties/domain-events';
+import { memberJoined } from '../teams/domain-events';
 import { agentsView } from '../visits/activity-view';
-import { withdrawNoticesOfClients, withdrawNoticesOfVisits } from './client-notices';
+import {
+  withdrawNoticesInTeam,
+  withdrawNoticesOfClients,
+  withdrawNoticesOfVisits,
+} from './client-notices';
 
 /** One row for each linked buyer, with the figures of all in their household who are linked too. */
 function selectClients({ db, caller }: Context & SignedIn) {
@@ -120,6 +125,7 @@ export const clients = defineFeature(clientsApi, {
   },
   subscriptions: [
     on(agentLinksEnded, withdrawNoticesOfClients),
+    on(memberJoined, withdrawNoticesInTeam),
     on(partiesChanged, (context, { listingId, joined }) =>
       withdrawNoticesOfVisits(context, joined, listingId),
     ),
