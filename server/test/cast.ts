@@ -26,6 +26,16 @@ export const HOME = {
   lng: -71.104,
 };
 
+const ZIP_IN = {
+  CT: '06103',
+  FL: '33602',
+  ME: '04101',
+  NH: '03301',
+  NY: '10025',
+  RI: '02903',
+  VT: '05401',
+};
+
 export const LICENSE = {
   licenseNo: '9501234',
   memberId: 'CN20417',
@@ -107,7 +117,8 @@ export function castOf(server, addAccount = ({ url }, account) => register(url, 
       return { teamId, teamLead, agent, teamAgent, assistant };
     },
 
-    listing: (agent, facts = {}) => agent.call(listingsApi.create, { ...HOME, ...facts }),
+    listing: (agent, facts = {}) =>
+      agent.call(listingsApi.create, { ...HOME, zip: ZIP_IN[facts.state] ?? HOME.zip, ...facts }),
 
     /** Live now, unless given other times. */
     event(agent, listing, { start = later(server.clock.now(), -10 * MINUTE), ...plan } = {}) {

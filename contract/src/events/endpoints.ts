@@ -5,9 +5,9 @@ import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { clash } from './clash';
 import { event, EVENT_TYPES } from './event';
-import { timeSpan } from './span';
+import { eventSpan, timeSpan } from './span';
 
-const timesAndCapacity = timeSpan.shape({ capacity: wholeNumber(1, 10_000) });
+const timesAndCapacity = eventSpan.shape({ capacity: wholeNumber(1, 10_000) });
 
 export const eventsApi = defineEndpoints({
   create: {

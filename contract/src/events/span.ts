@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { instant, REQUIRED } from '../core/fields';
-import { formatSpan, later, type Instant } from '../core/time';
+import { formatSpan, HOUR, later, millisecondsBetween, type Instant } from '../core/time';
 
 /** From `start` up to, but not including, `end`. */
 export interface Span {
@@ -8,14 +8,28 @@ export interface Span {
   end: Instant;
 }
 
-export const timeSpan = object({
-  start: instant.required(REQUIRED),
-  end: instant
-    .required(REQUIRED)
-    .test('order', 'End time must be after start time.', (end, { parent }) => {
-      const { start } = parent as { start: unknown };
-      return typeof start !== 'string' || end > start;
-    }),
+const end = instant
+  .required(REQUIRED)
+  .test('order', 'End time must be after start time.', (value, { parent }) => {
+    const { start } = parent as { start: unknown };
+    return typeof start !== 'string' || value > start;
+  });
+
+export const timeSpan = object({ start: instant.required(REQUIRED), end });
+
+const MAX_EVENT_HOURS = 24;
+
+/** The times of an open house or a showing. */
+export const eventSpan = timeSpan.shape({
+  end: end.test(
+    'length',
+    `An event can last at most ${MAX_EVENT_HOURS} hours.`,
+    (value, { parent }) => {
+      const { start } = parent as { start: Instant };
+      // Negated, so that a missing or unreadable time is left to its own message.
+      return !(millisecondsBetween(start, value) > MAX_EVENT_HOURS * HOUR);
+    },
+  ),
 });
 
 export function spanFrom(start: Instant, milliseconds: number): Span {

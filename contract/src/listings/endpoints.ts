@@ -1,12 +1,14 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { refusal } from '../core/errors';
-import { choice, id, newId, text } from '../core/fields';
+import { refusal, type Refusal } from '../core/errors';
+import { choice, id, newId, text, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
+import { STATE_NAMES } from '../core/states';
 import { valuesOf } from '../core/words';
 import { invitationInput, newInvitation } from '../invitations/invitation';
-import { listing, LISTING_STATUSES, listingBrief, listingCard } from './listing';
+import { listing, LISTING_STATUSES, listingBrief, ownListingCard } from './listing';
 import { listingInput } from './listing-input';
+
 export const STATE_NOT_SERVED = refusal(
   422,
   'state_not_served',
@@ -38,6 +40,33 @@ export const NOT_DELETABLE = refusal(
   'not_deletable',
   'Only a draft with no events, requests or records can be deleted. Withdraw this listing instead.',
 );
+export const NOT_YOUR_LISTING = refusal(
+  409,
+  'not_your_listing',
+  'You only host at this home. That is for its own agent to do.',
+);
+export const WHOSE_IS_SETTLED = refusal(
+  409,
+  'whose_is_settled',
+  "Whose listing this is can't be changed. Withdraw it, and add the home again.",
+);
+export const ASK_ITS_AGENT = refusal(
+  409,
+  'ask_its_agent',
+  "This home's agent isn't on Open House. Call them to arrange a showing.",
+);
+export const NO_AGENT_TO_ANSWER = refusal(
+  409,
+  'no_agent_to_answer',
+  "This home's agent can't take requests at the moment.",
+);
+
+export const zipIsElsewhere = (area: { zip: string; state: string }, chosen: string): Refusal =>
+  refusal(
+    422,
+    'zip_is_elsewhere',
+    `${area.zip} is in ${STATE_NAMES[area.state] ?? area.state}, not ${STATE_NAMES[chosen]}.`,
+  );
 
 export const listingsApi = defineEndpoints({
   create: {
@@ -80,8 +109,10 @@ export const listingsApi = defineEndpoints({
       matching: text(200),
       /** Only those on which you have this right. */
       may: choice(['prepare', 'host', 'manage']),
+      /** True leaves out the homes that you only host at. */
+      isOwn: yesNo,
     }),
-    output: reply.page(listingCard),
+    output: reply.page(ownListingCard),
     topics: ['listings', 'events'],
   },
   inviteSeller: {

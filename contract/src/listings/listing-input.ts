@@ -11,6 +11,7 @@ import {
   yesNo,
   zip,
 } from '../core/fields';
+import { phone } from '../core/phone';
 import { state } from '../core/states';
 import { valuesOf } from '../core/words';
 import { withoutFraction } from './fractions';
@@ -46,5 +47,14 @@ export const listingInput = object({
   hasSeptic: yesNo,
   hasWell: yesNo,
   isWaterfront: yesNo,
+  /** For a home that you only host at. It is credited to this agent, and kept out of search. */
+  listedBy: object({
+    name: text(100).required(REQUIRED),
+    brokerage: text(100).required(REQUIRED),
+    phone: phone.required(REQUIRED),
+  })
+    .nullable()
+    .optional()
+    .default(undefined),
 });
 export type ListingInput = InferType<typeof listingInput>;

@@ -51,11 +51,25 @@ export const listingCard = listingBrief.shape({
 });
 export type ListingCard = InferType<typeof listingCard>;
 
+/** The real agent of a home that someone here only hosts at. */
+export const listedBy = object({ name: reply.text, brokerage: reply.text, phone: reply.text });
+export type ListedBy = InferType<typeof listedBy>;
+
+export const creditTo = ({ name, brokerage }: ListedBy): string =>
+  `Listed by ${name}, ${brokerage}`;
+
+/** A home in the list of someone who takes part in it. */
+export const ownListingCard = listingCard.shape({ listedBy: listedBy.nullable() });
+export type OwnListingCard = InferType<typeof ownListingCard>;
+
 export const listing = listingBrief.shape({
   ...headlineFacts,
   agentId: reply.textOrNull,
-  /** Null for everyone but the listing's agent and its seller. */
+  /** Its first seller. Null for someone who takes no part in it. */
   sellerId: reply.textOrNull,
+  listedBy: listedBy.nullable(),
+  /** It is or has been published, so anyone can open its page. */
+  isPublic: reply.flag,
   description: reply.text,
   photos: reply.list(reply.text),
   mlsNumber: reply.textOrNull,
@@ -84,9 +98,12 @@ export function formatFacts({
   squareFeet,
   type,
 }: Pick<ListingCard, keyof typeof headlineFacts>): string {
+  // Listing services count a multi-family's rooms by unit, and give 0 for the whole.
+  const isKnown = (count: number | null): boolean =>
+    count !== null && (count > 0 || type !== 'multi');
   const rooms = dotted(
-    beds !== null && (beds > 0 ? `${beds} bd` : 'Studio'),
-    baths !== null && `${baths} ba`,
+    isKnown(beds) && (beds ? `${beds} bd` : 'Studio'),
+    isKnown(baths) && `${baths} ba`,
   );
   return dotted(
     type === 'land' || !rooms ? PROPERTY_TYPES[type] : rooms,

@@ -3,7 +3,7 @@ import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
 import { text } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
-import { timeSpan } from '../events/span';
+import { eventSpan, timeSpan } from '../events/span';
 import { blockedTime, proposal } from './proposal';
 
 export const MAX_OPEN_PROPOSALS = 20;
@@ -31,7 +31,7 @@ export const proposalsApi = defineEndpoints({
     path: '/listings/:listingId/proposals',
     summary: 'Propose an open house time to your agent',
     access: 'listingSeller',
-    input: timeSpan.shape({ note: text(500) }),
+    input: eventSpan.shape({ note: text(500) }),
     output: proposal,
     topics: ['requests'],
   },

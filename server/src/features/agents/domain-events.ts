@@ -5,3 +5,5 @@ import type { DomainEvent } from '../../domain-events';
 export const agentRetired: DomainEvent<{ agent: Named }> = { name: 'agentRetired' };
 
 export const agentRejected: DomainEvent<{ agent: Named }> = { name: 'agentRejected' };
+
+export const agentVerified: DomainEvent<{ agent: Named }> = { name: 'agentVerified' };

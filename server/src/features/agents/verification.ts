@@ -19,7 +19,7 @@ import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { notify } from '../notifications/notify';
-import { agentRejected } from './domain-events';
+import { agentRejected, agentVerified } from './domain-events';
 import { clientIdsOf, findAgentProfile } from './profiles';
 import { readAgentRegions } from './regions';
 
@@ -95,6 +95,7 @@ export async function answerApplication(
     .where('userId', '=', agentId)
     .execute();
   if (status === 'rejected') await emit(context, agentRejected, { agent });
+  if (status === 'verified') await emit(context, agentVerified, { agent });
   await notify(context, [agentId], {
     type: 'verification_answered',
     title: ANSWERS[status].title,

@@ -19,6 +19,7 @@ import { readEvent } from '../events/read-events';
 import { partOf } from '../parties/parties';
 import { findOwnVisit } from '../visits/owners';
 import { findGuestLink, guestTokenFor, keepBrowserKey } from './guest-links';
+import { Credit } from './home-parts';
 import { signInAtDoor } from './sign-in-at-door';
 import { readSignInForm, SIGN_IN_STYLES, SignInForm } from './sign-in-form';
 import { issueTicket, readTicket, writeTicket } from './ticket';
@@ -30,7 +31,13 @@ async function eventAtDoor(context: PageContext): Promise<GuardedEvent> {
   return isSameToken(param(context, 'qrToken'), event.qrToken) ? event : refuse(WRONG_CODE);
 }
 
-function ClosedDoor({ event, reason }: { event: Event; reason: string }): VNode {
+interface ClosedDoorProps {
+  event: Event;
+  reason: string;
+  isListingPublic: boolean;
+}
+
+function ClosedDoor({ event, reason, isListingPublic }: ClosedDoorProps): VNode {
   const { listing, status } = event;
   return (
     <>
@@ -38,7 +45,7 @@ function ClosedDoor({ event, reason }: { event: Event; reason: string }): VNode 
         {formatSpan(event, listing.timeZone)}
       </Notice>
       {status === 'scheduled' && <LinkButton href="?" label="Try again" />}
-      {listing.status !== 'draft' && (
+      {isListingPublic && (
         <LinkButton kind="secondary" href={links.sharedListing(listing.id)} label="See this home" />
       )}
     </>
@@ -50,7 +57,7 @@ export const doorPage: PageRoute = {
 
   async show(context) {
     const { caller, form } = context;
-    const { id, qrToken, hostId, parties } = await eventAtDoor(context);
+    const { id, qrToken, hostId, parties, listedBy, isListingPublic } = await eventAtDoor(context);
     const appCheckIn = `/check-in?eventId=${id}&qrToken=${qrToken}`;
     // A form that was refused comes back whatever has happened since, so that nothing typed is lost.
     if (!form) {
@@ -76,10 +83,11 @@ export const doorPage: PageRoute = {
         </header>
         <section class="card" aria-label="Your host">
           {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
+          <Credit listedBy={listedBy} />
           {!closed && <p class="caption muted">{agencyNotice(listing.state)}</p>}
         </section>
         {closed ? (
-          <ClosedDoor event={event} reason={closed.message} />
+          <ClosedDoor event={event} reason={closed.message} isListingPublic={isListingPublic} />
         ) : (
           <>
             {hasAccount ? (

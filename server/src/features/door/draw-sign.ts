@@ -6,7 +6,7 @@ import { formatSpan } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
 import { EVENT_TYPES, type Event } from '@open-house/contract/events/event';
-import { formatPlace } from '@open-house/contract/listings/listing';
+import { creditTo, formatPlace, type ListedBy } from '@open-house/contract/listings/listing';
 import QRCode from 'qrcode';
 import { CONTENT_WIDTH, MARGIN, renderPdf, type Box, type Pdf } from '../../pdf/pdf';
 import type { FoundAgent } from '../agents/find-agent';
@@ -19,6 +19,7 @@ const PORTRAIT: Box = { x: MARGIN, y: 662, width: 44, height: 44 };
 interface Sign {
   event: Event;
   host: FoundAgent | null;
+  listedBy: ListedBy | null;
   photo: Uint8Array | undefined;
   portrait: Uint8Array | undefined;
   checkInUrl: string;
@@ -38,7 +39,7 @@ function drawQrCode({ doc }: Pdf, url: string): void {
   doc.fill(light.text).restore();
 }
 
-function drawHome(pdf: Pdf, event: Event, photo: Uint8Array | undefined): void {
+function drawHome(pdf: Pdf, { event, photo, listedBy }: Sign): void {
   const { listing } = event;
   pdf.fill(PHOTO, 'actionSoft', 14);
   if (photo) pdf.photo(photo, PHOTO, 14);
@@ -46,11 +47,12 @@ function drawHome(pdf: Pdf, event: Event, photo: Uint8Array | undefined): void {
     pdf.write('Welcome', { face: 'heading', size: 72, color: 'action', align: 'center', y: 108 });
 
   const when = dotted(EVENT_TYPES[event.type], formatSpan(event, listing.timeZone));
-  pdf.write(when, { face: 'bold', size: 13, color: 'action', y: 282, lines: 1 });
+  pdf.write(when, { face: 'bold', size: 13, color: 'action', y: listedBy ? 272 : 282, lines: 1 });
   const size = listing.address.length > 26 ? 21 : 34;
-  pdf.write(listing.address, { face: 'heading', size, lines: size > 21 ? 1 : 2 });
+  pdf.write(listing.address, { face: 'heading', size, lines: size > 21 || listedBy ? 1 : 2 });
   const where = dotted(formatPlace(listing), formatMoney(listing.price));
-  pdf.write(where, { size: 14, color: 'muted', lines: 1 });
+  pdf.write(where, { size: listedBy ? 11 : 14, color: 'muted', lines: 1 });
+  if (listedBy) pdf.write(creditTo(listedBy), { size: 11, color: 'muted', lines: 1 });
 }
 
 function drawWaysIn(pdf: Pdf, { checkInCode, codePageAddress }: Sign): void {
@@ -90,7 +92,7 @@ export async function drawSign(sign: Sign): Promise<FileContent> {
   const { event, host } = sign;
   const title = `Sign for ${event.listing.address}`;
   const bytes = await renderPdf({ title }, (pdf) => {
-    drawHome(pdf, event, sign.photo);
+    drawHome(pdf, sign);
     drawQrCode(pdf, sign.checkInUrl);
     drawWaysIn(pdf, sign);
     pdf.doc.y = PORTRAIT.y - 16;

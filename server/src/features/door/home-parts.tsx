@@ -1,7 +1,7 @@
 import { links } from '@open-house/contract/core/links';
 import { formatMoney } from '@open-house/contract/core/money';
 import { dotted } from '@open-house/contract/core/words';
-import { formatFacts } from '@open-house/contract/listings/listing';
+import { creditTo, formatFacts } from '@open-house/contract/listings/listing';
 import type { VNode } from 'preact';
 import type { LinkPreview } from '../../pages/layout';
 import { Photo } from '../../pages/parts';
@@ -29,6 +29,10 @@ export function Gallery({ photos }: { photos: string[] }): VNode | null {
       ))}
     </div>
   );
+}
+
+export function Credit({ listedBy }: Pick<ListingRow, 'listedBy'>): VNode | null {
+  return listedBy && <p class="small muted">{creditTo(listedBy)}</p>;
 }
 
 /** The preview of a page about a home: its photo, then any lead-in, its price and its rooms. */

@@ -13,7 +13,7 @@ import { findAgent } from '../agents/find-agent';
 import { eventViewer } from '../events/access';
 import { readEvent } from '../events/read-events';
 import { loadListing } from '../listings/load-listing';
-import { Gallery, GALLERY_STYLES, previewOf } from './home-parts';
+import { Credit, Gallery, GALLERY_STYLES, previewOf } from './home-parts';
 
 const DIRECTIONS = 'https://www.google.com/maps/dir/?api=1&destination=';
 
@@ -70,6 +70,7 @@ export const invitationPage: PageRoute = {
             </div>
           </a>
           {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
+          <Credit listedBy={listing.listedBy} />
           {!over && (
             <div class="pinned">
               {isLive ? (

@@ -21,7 +21,11 @@ export const listingPage: PageRoute = {
 
   async show(context) {
     const { listing } = await listingViewer(context);
-    const { id, status, timeZone, events, agent } = await readListingDetail(context, listing, null);
+    const { id, status, timeZone, events, agent, takesRequests } = await readListingDetail(
+      context,
+      listing,
+      null,
+    );
     const unusualStatus = status !== 'active' && LISTING_STATUSES[status];
     return (
       <Layout
@@ -53,7 +57,10 @@ export const listingPage: PageRoute = {
           {agent && <Person {...agent} detail={dotted('Listing agent', agent.brokerage)} />}
           <div class="pinned">
             {isOnMarket(status) ? (
-              <LinkButton href={`/listings/${id}`} label="Save it or request a showing" />
+              <LinkButton
+                href={`/listings/${id}`}
+                label={takesRequests ? 'Save it or request a showing' : 'Save this home'}
+              />
             ) : (
               <LinkButton href="/" label="Find other homes" />
             )}

@@ -14,6 +14,7 @@ export async function printSign(context: Context & { door: GuardedEvent }): Prom
   return drawSign({
     event,
     host,
+    listedBy: door.listedBy,
     photo: await readPhoto(context, event.listing.coverPhotoId, 'large'),
     portrait: await readPhoto(context, host?.photoId ?? null, 'small'),
     checkInUrl: context.publicUrl + links.door(door.id, door.qrToken),

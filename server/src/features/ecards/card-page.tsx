@@ -128,6 +128,7 @@ export const cardPage: PageRoute = {
     const homes = await readPage(
       selectCards(context)
         .where('agentId', '=', card.id)
+        .where('listedBy', 'is', null)
         .where('status', 'in', ['active', 'under_offer']),
       {
         by: 'createdAt',

@@ -1,5 +1,5 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import type { ListingStatus } from '@open-house/contract/listings/listing';
+import type { ListedBy, ListingStatus } from '@open-house/contract/listings/listing';
 import type { Part, Right } from '@open-house/contract/parties/parts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { isVerifiedAgent, signedIn, type SignedIn } from '../../access/roles';
@@ -24,6 +24,8 @@ export interface GuardedEvent extends EventRow, WithParties {
   /** The listing's lead agent. */
   agentId: string | null;
   listingStatus: ListingStatus;
+  isListingPublic: boolean;
+  listedBy: ListedBy | null;
   address: string;
   timeZone: string;
   lat: number | null;
@@ -45,6 +47,8 @@ export function selectGuardedEvents({
       'agentId',
       partiesOf('listings.id').as('parties'),
       'listings.status as listingStatus',
+      'isPublic as isListingPublic',
+      'listedBy',
       'address',
       'timeZone',
       'lat',
@@ -74,10 +78,10 @@ export function watchersOf(event: GuardedEvent): Audience {
 
 /**
  * True of rows named `events` and `listings` that the viewer may see. Private showings, and any
- * event of a draft, are seen only by those involved.
+ * event of an unpublished home, are seen only by those involved.
  */
 export function isVisibleTo(viewer: Caller | null): RawBuilder<boolean> {
-  const isPublic = sql<boolean>`(events.type = 'open_house' and listings.status <> 'draft')`;
+  const isPublic = sql<boolean>`(events.type = 'open_house' and listings.is_public)`;
   if (!viewer) return isPublic;
   return sql`(${isPublic}
     or events.host_id = ${viewer.id} or ${takesPart(viewer.id, 'listings.id')}
@@ -94,7 +98,7 @@ export async function maySeeEvent(
   caller: Caller | null,
 ): Promise<boolean> {
   // Nearly every event is public, and needs no second query.
-  if (event.type === 'open_house' && event.listingStatus !== 'draft') return true;
+  if (event.type === 'open_house' && event.isListingPublic) return true;
   const visible = await selectGuardedEvents(context)
     .where('events.id', '=', event.id)
     .where(isVisibleTo(caller))

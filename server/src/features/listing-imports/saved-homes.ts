@@ -39,6 +39,7 @@ export async function findSavedHomes(
       )`.as('comingOpenHouses'),
     ])
     .where('agentId', '=', agentId)
+    .where('listedBy', 'is', null)
     .where((eb) =>
       eb.or([
         isAmong(

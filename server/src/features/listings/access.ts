@@ -1,4 +1,5 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { NOT_YOUR_LISTING } from '@open-house/contract/listings/endpoints';
 import { rightToEdit } from '@open-house/contract/listings/listing';
 import type { Part, Right } from '@open-house/contract/parties/parts';
 import { consumer, signedIn, type SignedIn } from '../../access/roles';
@@ -11,10 +12,10 @@ export interface ListingGrant extends SignedIn {
   listing: GuardedListing;
 }
 
+type ListingRule = (request: AccessRequest) => Promise<ListingGrant & { part: Part }>;
+
 /** Lets in those of the listing's parties who have the right. */
-export function listingRight(
-  right: Right,
-): (request: AccessRequest) => Promise<ListingGrant & { part: Part }> {
+export function listingRight(right: Right): ListingRule {
   return async (request) => {
     const { caller } = signedIn(request);
     const listing = await loadListing(request, param(request, 'listingId'));
@@ -30,6 +31,14 @@ export const listingPreparer = listingRight('prepare');
 export const listingCoordinator = listingRight('coordinate');
 export const listingParty = listingRight('view');
 
+/** For a tool that only a home's real agent may use, and not someone who hosts there for them. */
+export function ownHomesOnly(rule: ListingRule): ListingRule {
+  return async (request) => {
+    const grant = await rule(request);
+    return grant.listing.listedBy ? refuse(NOT_YOUR_LISTING) : grant;
+  };
+}
+
 /** Its agents and, while it is a draft, those who prepare it. */
 export async function listingEditor(request: AccessRequest): Promise<ListingGrant> {
   const grant = await listingPreparer(request);
@@ -37,13 +46,13 @@ export async function listingEditor(request: AccessRequest): Promise<ListingGran
   return grant;
 }
 
-/** Anyone, with or without an account. A draft is seen only by its parties. */
+/** Anyone, with or without an account. A home that was never published is seen only by its parties. */
 export async function listingViewer(
   request: AccessRequest,
 ): Promise<{ caller: Caller | null; listing: GuardedListing }> {
   const { caller } = request;
   const listing = await loadListing(request, param(request, 'listingId'));
-  const isHidden = listing.status === 'draft' && !partOf(listing, caller);
+  const isHidden = !listing.isPublic && !partOf(listing, caller);
   return isHidden ? refuse(NOT_FOUND) : { caller, listing };
 }
 

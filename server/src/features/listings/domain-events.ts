@@ -5,3 +5,8 @@ export const listingsChanged: DomainEvent<{ listingIds: string[] }> = { name: 'l
 
 /** Nothing more can be held at them: they are closed, withdrawn, or drafts with no agent. */
 export const listingsEnded: DomainEvent<{ listingIds: string[] }> = { name: 'listingsEnded' };
+
+/** Their agent may no longer act, and nobody took them over. They keep their status. */
+export const listingsUnattended: DomainEvent<{ listingIds: string[] }> = {
+  name: 'listingsUnattended',
+};

@@ -7,11 +7,12 @@ import { defineFeature } from '../../http/feature';
 import { agentRetired } from '../agents/domain-events';
 import { invite, redeemInvitation } from '../invitations/invitations';
 import { listingsWhere } from '../parties/parties';
-import { listingAgent, listingEditor, listingLead } from './access';
+import { listingAgent, listingEditor, listingLead, ownHomesOnly } from './access';
 import { selectCards } from './card';
 import { deleteDraft } from './delete-draft';
 import { geocodeListings } from './geocode';
 import { keepListedPhotos } from './keep-photos';
+import { followVerification } from './rejected-agent';
 import { createListing, editListing } from './save-listing';
 import { joinAsSeller, unlinkSellers } from './seller-link';
 import { withdrawListingsOf } from './status';
@@ -22,7 +23,7 @@ export const listings = defineFeature(listingsApi, {
   access: {
     agentOrAssistant,
     listingLead,
-    listingAgent,
+    listingAgent: ownHomesOnly(listingAgent),
     listingEditor,
     consumerAgentOrAssistant,
     consumer,
@@ -33,12 +34,11 @@ export const listings = defineFeature(listingsApi, {
     deleteDraft: (context) => deleteDraft(context, context.listing.id),
 
     mine(context) {
-      const { status, matching, may, cursor } = context.input;
-      let own = selectCards(context).where(
-        'listings.id',
-        '=',
-        listingsWhere(context.caller.id, may ?? 'view'),
-      );
+      const { status, matching, may, isOwn, cursor } = context.input;
+      let own = selectCards(context)
+        .select('listedBy')
+        .where('listings.id', '=', listingsWhere(context.caller.id, may ?? 'view'));
+      if (isOwn) own = own.where('listedBy', 'is', null);
       if (status) own = own.where('status', '=', status);
       if (matching) own = own.where(sql<boolean>`strpos(${FINDABLE_TEXT}, lower(${matching})) > 0`);
       return readPage(own, { by: 'createdAt', id: 'listings.id', direction: 'desc', cursor });
@@ -51,6 +51,7 @@ export const listings = defineFeature(listingsApi, {
   jobs: [geocodeListings],
   subscriptions: [
     keepListedPhotos,
+    ...followVerification,
     on(agentRetired, (context, { agent }) => withdrawListingsOf(context, agent.id)),
   ],
 });

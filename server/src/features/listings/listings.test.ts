@@ -218,3 +218,34 @@ describe("a seller's invitation", () => {
     await expectRefusal(seller.call(visitsApi.visitors, { listingId }), NOT_ALLOWED);
   });
 });
+
+test("a ZIP in another state is refused, unless it reaches over that state's line", async () => {
+  const hoboken = { city: 'Hoboken', zip: '07030' };
+  const refused = { fields: { zip: '07030 is in New Jersey, not Massachusetts.' } };
+  await expect(cast.listing(agent, hoboken)).rejects.toMatchObject(refused);
+  await expect(change(await cast.listing(agent), hoboken)).rejects.toMatchObject(refused);
+  expect(await cast.listing(agent, { state: 'ME', zip: '03579' })).toMatchObject({ state: 'ME' });
+});
+
+test.each([
+  ['9 N. Oak Ln', HOME.lat],
+  ['9 north oak lane, Apt. 2B', HOME.lat],
+  ['9 North Oak Lane #2', HOME.lat],
+  ['9 South Oak Lane', null],
+  ['9 North Oak Road', null],
+  ['19 North Oak Lane', null],
+])('"9 North Oak Lane" changed to %j has its pin at %j', async (address, lat) => {
+  const listing = await cast.listing(agent, { address: '9 North Oak Lane' });
+  expect(await change(listing, { address })).toMatchObject({ lat });
+});
+
+test('an event can last a day and no longer, when it is made and when it is moved', async () => {
+  const listing = await cast.listing(agent);
+  const lasting = (span) => ({ start: tomorrow(), end: later(tomorrow(), span) });
+  const refused = { fields: { end: 'An event can last at most 24 hours.' } };
+  await expect(cast.event(agent, listing, lasting(DAY + 1))).rejects.toMatchObject(refused);
+  const { id: eventId } = await cast.event(agent, listing, lasting(DAY));
+  await expect(
+    agent.call(eventsApi.update, { eventId, ...lasting(30 * DAY) }),
+  ).rejects.toMatchObject(refused);
+});

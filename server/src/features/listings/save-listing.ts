@@ -5,6 +5,7 @@ import {
   HALF_A_POSITION,
   MLS_NUMBER_TAKEN,
   STATE_NOT_SERVED,
+  WHOSE_IS_SETTLED,
   ZIP_NEEDED,
 } from '@open-house/contract/listings/endpoints';
 import { isOnMarket } from '@open-house/contract/listings/listing';
@@ -24,17 +25,21 @@ import { loadListing, lockListing, type GuardedListing } from './load-listing';
 import type { ListingRow } from './tables';
 import { ownersOfNewListing, tellOfPreparedDraft } from './team-listings';
 import { timeZoneOf } from './time-zone';
+import { zipMismatch } from './zip-mismatch';
 
 async function checkRules(context: Context, home: ListingInput, saved?: ListingRow): Promise<void> {
   const wasOnMarket = saved !== undefined && isOnMarket(saved.status);
   if (isOnMarket(home.status) && !home.zip) refuseField('zip', ZIP_NEEDED);
-  if (saved && saved.status !== 'draft' && home.status === 'draft')
-    refuseField('status', ALREADY_PUBLISHED);
+  if (saved?.isPublic && home.status === 'draft') refuseField('status', ALREADY_PUBLISHED);
   if ((home.lat == null) !== (home.lng == null)) refuseField('lat', HALF_A_POSITION);
   // A sale that is under way can finish, though an admin has since closed its state.
   const isArriving = home.state !== saved?.state || (isOnMarket(home.status) && !wasOnMarket);
   if (isArriving && !(await readAgentRegions(context)).includes(home.state))
     refuseField('state', STATE_NOT_SERVED);
+  const isPlaceNew = home.state !== saved?.state || home.zip !== saved.zip;
+  const mismatch = isPlaceNew && zipMismatch(home);
+  if (mismatch) refuseField('zip', mismatch);
+  if (saved && !saved.listedBy !== !home.listedBy) refuseField('listedBy', WHOSE_IS_SETTLED);
 }
 
 function explainClash(error: unknown): never {

@@ -27,7 +27,6 @@ export async function withdrawListingsOf(context: Context, agentId: string): Pro
     .returning('id')
     .execute();
   await afterListingsChange(context, idsOf(withdrawn));
-  // Drafts stay drafts, since anyone can open a withdrawn home's page.
   const drafts = await db
     .selectFrom('listings')
     .select('id')

@@ -1,7 +1,9 @@
 import type { Instant } from '@open-house/contract/core/time';
-import type { ListingStatus, PropertyType } from '@open-house/contract/listings/listing';
+import type { ListedBy, ListingStatus, PropertyType } from '@open-house/contract/listings/listing';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
+
+export type ReasonToHide = 'agent_rejected';
 
 declare module '../../db/database' {
   interface Tables {
@@ -10,6 +12,7 @@ declare module '../../db/database' {
       /** The lead agent. */
       agentId: string | null;
       teamId: string | null;
+      listedBy: ListedBy | null;
       address: string;
       city: string;
       state: string;
@@ -25,6 +28,11 @@ declare module '../../db/database' {
       coverPhotoId: GeneratedAlways<string | null>;
       description: Generated<string>;
       status: ListingStatus;
+      hiddenFor: Generated<ReasonToHide[]>;
+      /** The one test of search and saved searches: active, its agent's own, and not hidden. */
+      inSearch: GeneratedAlways<boolean>;
+      /** It is or has been published, so anyone can open its page. */
+      isPublic: GeneratedAlways<boolean>;
       mlsNumber: string | null;
       squareFeet: number | null;
       yearBuilt: number | null;

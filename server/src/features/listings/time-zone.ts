@@ -1,7 +1,6 @@
-import { createRequire } from 'node:module';
 import tzLookup from '@photostructure/tz-lookup';
-import type * as Zipcodes from 'zipcodes';
 import { isWestFloridaTown, WEST_FLORIDA_ZIPS } from './west-florida';
+import { zipTable } from './zip-table';
 
 const EASTERN = 'America/New_York';
 const CENTRAL = 'America/Chicago';
@@ -16,10 +15,6 @@ interface Whereabouts {
   lat?: number | null;
   lng?: number | null;
 }
-
-// The table takes 30 MB, so it is loaded only for a home outside the usual eight states.
-const zipTable = (): typeof Zipcodes =>
-  createRequire(import.meta.url)('zipcodes') as typeof Zipcodes;
 
 const zipsByStateAndCity = new Map<string, Map<string, string>>();
 

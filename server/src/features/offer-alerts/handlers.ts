@@ -16,7 +16,7 @@ import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { enqueue } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
-import { listingAgent, type ListingGrant } from '../listings/access';
+import { listingAgent, ownHomesOnly, type ListingGrant } from '../listings/access';
 import { lockListing } from '../listings/load-listing';
 import { setListingStatus } from '../listings/status';
 import { isInScope } from '../visits/attendees';
@@ -57,7 +57,7 @@ async function alertsLeftToday({ db, now, listing }: Context & ListingGrant): Pr
 }
 
 export const offerAlerts = defineFeature(offerAlertsApi, {
-  access: { listingAgent },
+  access: { listingAgent: ownHomesOnly(listingAgent) },
   handlers: {
     preview: async (context) => ({
       ...(await countVisitors(context)),

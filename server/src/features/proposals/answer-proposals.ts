@@ -70,9 +70,10 @@ export async function publishProposed(context: Scheduling & ProposalGrant): Prom
 export async function declineProposalsFor(
   context: Context,
   listingIds: readonly string[],
+  reason = OFF_THE_MARKET,
 ): Promise<void> {
   await recordAnswer(context, sql`listing_id = any(${listingIds})`, {
     status: 'declined',
-    declineReason: OFF_THE_MARKET.message,
+    declineReason: reason.message,
   });
 }

@@ -1,10 +1,11 @@
+import { NO_AGENT_TO_ANSWER } from '@open-house/contract/listings/endpoints';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { agentOrAssistant } from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { changeSchedule } from '../events/schedule';
 import { listingSeller, listingCoordinator } from '../listings/access';
-import { listingsEnded } from '../listings/domain-events';
+import { listingsEnded, listingsUnattended } from '../listings/domain-events';
 import { proposalAgent, proposer, signedInViewer } from './access';
 import { answerProposal, declineProposalsFor, publishProposed } from './answer-proposals';
 import { blockTime, comingBlockedTimes, unblockTime } from './blocked-times';
@@ -47,5 +48,8 @@ export const proposals = defineFeature(proposalsApi, {
   },
   subscriptions: [
     on(listingsEnded, (context, { listingIds }) => declineProposalsFor(context, listingIds)),
+    on(listingsUnattended, (context, { listingIds }) =>
+      declineProposalsFor(context, listingIds, NO_AGENT_TO_ANSWER),
+    ),
   ],
 });

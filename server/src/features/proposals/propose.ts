@@ -11,6 +11,7 @@ import {
 import type { SignedIn } from '../../access/roles';
 import { announce } from '../../live/announce';
 import { refuseIfOffMarket, type Scheduling } from '../events/schedule';
+import { refuseIfNobodyAnswers } from '../listings/takes-requests';
 import { notify } from '../notifications/notify';
 import { whoAnswers, whoMay } from '../parties/parties';
 import type { ProposalGrant } from './access';
@@ -23,6 +24,7 @@ export async function propose(
   const { db, now, caller, listing } = context;
   const note = typedNote ?? '';
   refuseIfOffMarket(listing);
+  refuseIfNobodyAnswers(listing);
   if (span.start <= now) refuseField('start', ALREADY_OVER);
 
   const waiting = await db

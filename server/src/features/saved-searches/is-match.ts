@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 /** True when running the row named `search` would find the row named `home`. */
 export const isMatch = sql<boolean>`(
-  home.status = 'active'
+  home.in_search
   and (search.city is null or home.city_key = search.city_key)
   and (search.state is null or home.state = search.state)
   and (search.zip is null or home.zip = search.zip)

@@ -23,7 +23,7 @@ interface ChangedListings {
 }
 
 const homes = (listingIds: string[]): RawBuilder<unknown> => sql`
-  select id, status, city_key, state, zip, price, beds, baths, type,
+  select id, in_search, city_key, state, zip, price, beds, baths, type,
     (select edition from listing_editions where listing_id = listings.id)
   from listings where id = any(${listingIds})
 `;
@@ -83,11 +83,11 @@ export const searchMatching: Job<ChangedListings> = {
 export async function matchListings(context: Context, listingIds: string[]): Promise<void> {
   const { rows } = await sql<ChangedListings>`
     with changed as (
-      select id, status, price, city_key, state, zip, row_number() over () - 1 as turn
+      select id, in_search, price, city_key, state, zip, row_number() over () - 1 as turn
       from listings where id = any(${listingIds})
     ), editions as (
       insert into listing_editions as last (listing_id, asking_price)
-      select id, case when status = 'active' then price end from changed order by id
+      select id, case when in_search then price end from changed order by id
       on conflict (listing_id) do update
         set asking_price = excluded.asking_price, former_price = last.asking_price,
           edition = last.edition + 1
@@ -96,7 +96,7 @@ export async function matchListings(context: Context, listingIds: string[]): Pro
     select array_agg(distinct id) as listing_ids, array_agg(distinct place) as places
     from changed, unnest(array[zip, city_key, state, '']) as named(place)
     -- Unlike exists, min() takes the index even when a few cities hold nearly every search.
-    where status = 'active'
+    where in_search
       and place = (select min(place) from saved_searches where place >= named.place)
     group by turn / ${LISTINGS_PER_RUN}
   `.execute(context.db);

@@ -137,7 +137,7 @@ test('the same search is kept once, and a deleted one goes quiet', async () => {
 
 test('a search is told of exactly the new homes that running it finds', async () => {
   const city = fc.constantFrom('St. Johnsbury', 'saint johnsbury', 'Lyme');
-  const zip = fc.constantFrom('05819', '03768');
+  const zip = fc.constantFrom('05819', '05055');
   const type = fc.constantFrom('single', 'condo');
   const price = fc.constantFrom('99999.99', '100000', '900000');
   const [beds, baths] = [fc.constantFrom(null, 0, 2, 3), fc.constantFrom(null, 0, 1, 1.5)];

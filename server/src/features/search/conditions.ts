@@ -24,7 +24,7 @@ export const askedFrom = (searches: string): RawBuilder<unknown> => sql`(
   ) offset 0
 )`;
 
-export const IS_ACTIVE: Condition = sql`status = 'active'`;
+export const IS_IN_SEARCH: Condition = sql`in_search`;
 
 export const IS_IN_CITY: Condition = sql`city_key = asked.city_key`;
 
@@ -41,7 +41,7 @@ export const HAS_FACTS: Condition = sql`bed_count >= min_beds and bath_count >= 
 
 export function matchesAll(area: Area, by: SortKey): Condition {
   return allOf(
-    IS_ACTIVE,
+    IS_IN_SEARCH,
     area === 'zip' &&
       sql`zip = asked.zip and (asked.city_key is null or (
       select ${IS_IN_CITY} from listings whole where whole.id = listings.id

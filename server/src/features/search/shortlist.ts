@@ -3,7 +3,7 @@ import { isPastCursor, type Paging, type Cursor } from '../../db/paging';
 import {
   allOf,
   HAS_FACTS,
-  IS_ACTIVE,
+  IS_IN_SEARCH,
   IS_IN_CITY,
   IS_IN_PRICE_RANGE,
   matchesAll,
@@ -54,7 +54,7 @@ export function shortlist(
     sql.lit(paging.size + 1),
   ];
   const inOrder = sql`order by ${key} ${direction}, id ${direction}`;
-  const remains = allOf(IS_ACTIVE, isPastCursor(paging));
+  const remains = allOf(IS_IN_SEARCH, isPastCursor(paging));
   const walk = (isOnWalk?: Condition): RawBuilder<unknown> => sql`
     select ${lastCheck ? ROW_BY_ID : sql`ctid`} as row from listings
     where ${allOf(remains, matchesAll(area, by), isOnWalk, lastCheck)}

@@ -11,7 +11,7 @@ interface City {
 /** Steps through the index from one city to the next, so a city's size costs nothing. */
 export async function suggestCities({ db }: Context, startingWith: string): Promise<City[]> {
   const prefix = sql`city_key(${startingWith})`;
-  const fits = sql`status = 'active' and city_key < ${prefix} || '~'`;
+  const fits = sql`in_search and city_key < ${prefix} || '~'`;
   const { rows } = await sql<City>`
     with recursive cities as (
       (select city_key, state, city from listings

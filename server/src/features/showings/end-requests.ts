@@ -10,9 +10,9 @@ import { decline } from './steps';
 export async function declineRequestsFor(
   context: Context,
   listingIds: readonly string[],
+  { message: declineReason } = OFF_THE_MARKET,
 ): Promise<void> {
   const isOpen = sql<boolean>`request.listing_id = any(${listingIds}) and request.status = 'requested'`;
-  const declineReason = OFF_THE_MARKET.message;
   const requests = await findRequests(context, isOpen);
   await context.db
     .updateTable('showingRequests as request')

@@ -1,3 +1,4 @@
+import { NO_AGENT_TO_ANSWER } from '@open-house/contract/listings/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { agentOrAssistant } from '../../access/roles';
 import { on } from '../../domain-events';
@@ -5,7 +6,7 @@ import { defineFeature } from '../../http/feature';
 import { accountDeleted } from '../accounts/domain-events';
 import { eventsCancelled } from '../events/domain-events';
 import { shopper } from '../listings/access';
-import { listingsEnded } from '../listings/domain-events';
+import { listingsEnded, listingsUnattended } from '../listings/domain-events';
 import { requestAgent, requester, requestParty, shoppersAgent } from './access';
 import { changeRequest } from './change-request';
 import { cancelRequestsFor, declineRequestsFor } from './end-requests';
@@ -33,6 +34,9 @@ export const showings = defineFeature(showingsApi, {
   subscriptions: [
     meetingsByRequest,
     on(listingsEnded, (context, { listingIds }) => declineRequestsFor(context, listingIds)),
+    on(listingsUnattended, (context, { listingIds }) =>
+      declineRequestsFor(context, listingIds, NO_AGENT_TO_ANSWER),
+    ),
     on(eventsCancelled, (context, { eventIds }) => cancelRequestsFor(context, eventIds)),
     on(accountDeleted, (context, { user }) => withdrawRequestsOf(context, user.id)),
   ],

@@ -12,6 +12,7 @@ import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
 import { changeSchedule, type Scheduling } from '../events/schedule';
 import type { ShopperGrant } from '../listings/access';
+import { refuseIfNobodyAnswers } from '../listings/takes-requests';
 import { comingBlockedTimes } from '../proposals/blocked-times';
 import { tellParties } from './notices';
 import { findRequests, loadRequest, shownTo } from './read-requests';
@@ -21,6 +22,7 @@ const REQUESTS: RateLimit = { name: 'showing-request', tries: 100, per: DAY };
 async function refuseUnlessPickable(context: Scheduling, slots: Instant[]): Promise<void> {
   const { listing, now } = context;
   if (!isOnMarket(listing.status)) refuse(OFF_THE_MARKET);
+  refuseIfNobodyAnswers(listing);
   const blocked = await comingBlockedTimes(context);
   for (const slot of slots) {
     const problem = slotRefusal(slot, blocked, now);

@@ -37,7 +37,7 @@ export const eventTimeOf = (span: { start: Instant; end: Instant }, timeZone: st
 
 /** Empty where the page would not open for the person texted. */
 function linkOf({ publicUrl, listing, event }: SubjectContext): string {
-  if (listing.status === 'draft') return '';
+  if (!listing.isPublic) return '';
   return (
     publicUrl +
     (event?.type === 'open_house' ? links.invitation(event.id) : links.sharedListing(listing.id))

@@ -30,7 +30,7 @@ async function nearestWithin(
     .where('end', '>', later(now, -EVENT_GRACE))
     .where('cancelledAt', 'is', null)
     .where(
-      sql<boolean>`(events.type = 'open_house' and status <> 'draft'
+      sql<boolean>`(events.type = 'open_house' and is_public
         or exists (select from rsvps where event_id = events.id and buyer_id = ${buyerId}))`,
     )
     .orderBy('start', 'desc')

@@ -1,0 +1,14 @@
+import { refuse, type Refusal } from '@open-house/contract/core/errors';
+import { ASK_ITS_AGENT, NO_AGENT_TO_ANSWER } from '@open-house/contract/listings/endpoints';
+import type { ListingRow } from './tables';
+
+/** Why nobody here could answer a request about this home, though it may be on the market. */
+export function whyNobodyAnswers({ listedBy, hiddenFor }: ListingRow): Refusal | null {
+  if (listedBy) return ASK_ITS_AGENT;
+  return hiddenFor.includes('agent_rejected') ? NO_AGENT_TO_ANSWER : null;
+}
+
+export function refuseIfNobodyAnswers(listing: ListingRow): void {
+  const reason = whyNobodyAnswers(listing);
+  if (reason) refuse(reason);
+}
