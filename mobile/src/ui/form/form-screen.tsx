@@ -1,4 +1,4 @@
-import { useContext, useEffect, type ReactElement } from 'react';
+import { useContext, useLayoutEffect, type ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Button } from '../button';
 import { Row } from '../layout';
@@ -26,7 +26,8 @@ export function Submit<Values extends FieldValues>({
 }: SubmitProps<Values>): ReactElement {
   const holdSheet = useContext(HoldSheetContext);
   const hasChanges = useHasChanges(form);
-  useEffect(() => holdSheet(hasChanges), [holdSheet, hasChanges]);
+  // At once, or a tap right after the first keystroke would still close the sheet.
+  useLayoutEffect(() => holdSheet(hasChanges), [holdSheet, hasChanges]);
   return (
     <>
       {form.problem && <Notice tone="danger" text={form.problem} />}
