@@ -10,6 +10,7 @@ import type { Session } from '@open-house/contract/accounts/user';
 import { INVALID, refuse, refuseField } from '@open-house/contract/core/errors';
 import { REQUIRED } from '@open-house/contract/core/fields';
 import { HOUR, MINUTE } from '@open-house/contract/core/time';
+import pLimit from 'p-limit';
 import type { SignedIn } from '../../access/roles';
 import { limitGuesses, rateLimit, type RateLimit } from '../../access/rate-limit';
 import { lockOwnAccount, lockUser } from '../../access/users';
@@ -26,6 +27,9 @@ const GUESSES_BY_EMAIL: RateLimit = { name: 'password-email', tries: 100, per: 1
 const GUESSES_BY_ADDRESS: RateLimit = { name: 'password-address', tries: 2_000, per: 15 * MINUTE };
 const SIGN_UPS_BY_EMAIL: RateLimit = { name: 'sign-up', tries: 10, per: 15 * MINUTE };
 const SIGN_UPS_BY_ADDRESS: RateLimit = { name: 'sign-up-address', tries: 20_000, per: HOUR };
+
+// Node hashes four at a time anyway. The rest of a burst waits here, not ahead of check-ins in the pool.
+const inTurn = pLimit(4);
 
 /** Gives the account that this email and password open. */
 async function checkPassword(
@@ -74,7 +78,7 @@ export async function register(
 
 export async function signIn(context: HandlerContext<typeof accountsApi.signIn>): Promise<Session> {
   const { email, password } = context.input;
-  const account = (await checkPassword(context, email, password)) ?? refuse(WRONG_PASSWORD);
+  const account = (await inTurn(checkPassword, context, email, password)) ?? refuse(WRONG_PASSWORD);
   return startSession(context, account.id, ({ passwordHash }) => {
     if (passwordHash !== account.passwordHash) refuse(WRONG_PASSWORD);
   });
