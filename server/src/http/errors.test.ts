@@ -1,7 +1,7 @@
 import { api } from '@open-house/contract/api';
 import { INVALID, SERVER_FAULT, SIGNED_OUT } from '@open-house/contract/core/errors';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { overtake } from '../../test/overtake';
 import { expectRefusal, useTestServer } from '../../test/test-server';
 

@@ -30,6 +30,7 @@ declare module '../../db/database' {
     /** A trigger on `listings` writes it. */
     formerPositions: { listingId: string; lat: number; lng: number; until: Instant };
     removedVisits: { id: string };
+    spareVisitOwners: { visitId: string; buyerId: string };
     visitOwners: {
       visitId: string;
       eventId: string;
