@@ -1,7 +1,7 @@
 import { DAY, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { EVENT_CANCELLED } from '@open-house/contract/events/event-rules';
-import { expect, follow, sees, tap, test, type } from './support/fixtures';
+import { choose, expect, follow, sees, tap, test, type } from './support/fixtures';
 import { signIn, signUp } from './support/steps';
 
 test('someone searches with no account, and their heart is kept through sign-up', async ({
@@ -50,4 +50,10 @@ test('an RSVP that led to signing in is made, or its refusal shown', async ({
   await agent.call(eventsApi.cancel, { eventId });
   await signIn(late, await cast.buyer());
   await expect(late.locator('[data-sonner-toaster]')).toContainText(EVENT_CANCELLED.message);
+});
+
+test('an agent licensed in another state is told that it is not served', async ({ cast, open }) => {
+  const phone = await open(await cast.signUp('agent', 'Tex Ranger'));
+  await choose(phone, 'State', 'Another state');
+  await sees(phone, /^We can verify only agents licensed in Massachusetts, .* and Florida\./);
 });

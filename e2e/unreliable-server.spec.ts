@@ -136,3 +136,23 @@ test("a newer server's notification shows plainly, and opens only a screen that 
   await page.getByRole('link', { name: 'Somewhere old' }).click();
   await expect(page.getByRole('switch', { checked: false })).toHaveText([/^Offer alerts/]);
 });
+
+test('an account whose deletion got no reply is said to be gone only once it is', async ({
+  cast,
+  open,
+}) => {
+  const phone = await open(await cast.buyer(), '/delete-account');
+  let reachesServer = false;
+  await phone.route('**/api/me', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.fallback();
+    if (reachesServer) await route.fetch();
+    await route.abort();
+  });
+  for (const outcome of ['No answer came', 'Your account has been deleted.']) {
+    await tap(phone, 'Delete my account');
+    await tap(phone, 'Delete for good');
+    await sees(phone, outcome);
+    reachesServer = true;
+  }
+  await sees(phone, 'Come on in.');
+});

@@ -2,6 +2,7 @@ import { api } from '@open-house/contract/api';
 import { fillPath } from '@open-house/contract/core/client';
 import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { expect } from 'vitest';
+import { moveIn } from '../src/features/households/household.test-data';
 import { takeSnapshot } from './snapshot';
 
 export const MARKED_NAME = 'Zebulon Quixotic';
@@ -13,7 +14,7 @@ const TEAM = [...TEAM_AGENTS, 'assistant'];
 /** On the listing's selling side through its agent, with no right to its visitors. */
 export const TEAMMATES = ['teamLead', 'teamAgent', 'assistant', 'formerMember'];
 export const AGENTS = [...TEAM_AGENTS, 'formerMember', 'otherAgent', 'buyersAgent'];
-export const CONSUMERS = ['buyer', 'otherBuyer', 'seller', 'otherSeller', 'admin'];
+export const CONSUMERS = ['buyer', 'housemate', 'otherBuyer', 'seller', 'otherSeller', 'admin'];
 export const SIGNED_IN = [...AGENTS, 'pendingAgent', 'assistant', ...CONSUMERS];
 export const EVERYONE = [...SIGNED_IN, 'stranger'];
 
@@ -83,11 +84,14 @@ async function buildWorld(server, cast) {
     .set({ phone: MARKED_PHONE })
     .where('id', '=', buyer.id)
     .execute();
+  const housemate = await cast.buyer({ displayName: 'Hollis Mate' });
+  await moveIn(housemate, buyer);
+  await moveIn(selling.seller, otherBuyer);
   const visit = await cast.checkIn(buyer, event, { phone: MARKED_PHONE, textConsent: true });
   await cast.feedback(buyer, event);
   return {
     ...{ server, cast, ...selling, visit },
-    ...{ buyer, buyersAgent, pendingAgent, otherBuyer, admin },
+    ...{ buyer, housemate, buyersAgent, pendingAgent, otherBuyer, admin },
     otherAgent: other.agent,
     otherSeller: other.seller,
     stranger: cast.stranger,

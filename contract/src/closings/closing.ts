@@ -4,11 +4,12 @@ import { refusal } from '../core/errors';
 import { CHOOSE_A_DATE, CHOOSE_ONE, day, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
+import { MAX_HOUSEHOLD_MEMBERS } from '../households/household';
 import { isOnMarket, listingBrief } from '../listings/listing';
 import { milestone } from './milestone';
 import { mortgage } from './mortgage';
 
-export const CLOSING_CODE_LENGTH = 8;
+export const MAX_BUYERS = MAX_HOUSEHOLD_MEMBERS;
 export const MAX_STEPS = 100;
 const LONGEST_CLOSING_DAYS = 3 * 366;
 
@@ -37,15 +38,15 @@ export const SET_BY_THE_CLOSING = refusal(
   'set_by_the_sale',
   "This step follows the closing date and the loan's dates. Change those instead.",
 );
-export const BUYER_HAS_JOINED = refusal(
+export const TOO_MANY_BUYERS = refusal(
   409,
-  'buyer_has_joined',
-  'A buyer has already joined. Remove them to invite another.',
+  'too_many_buyers',
+  `A sale has at most ${MAX_BUYERS} buyers.`,
 );
-export const UNKNOWN_CLOSING_CODE = refusal(
+export const ALREADY_A_BUYER = refusal(
   422,
-  'unknown_closing_code',
-  'That code is wrong, used or expired. Ask the listing agent for a new one.',
+  'already_a_buyer',
+  'You have already joined this sale. That code is for another buyer.',
 );
 export const OWN_CLOSING = refusal(
   422,
@@ -71,8 +72,10 @@ export const closing = object({
   status: reply.oneOf(valuesOf(CLOSING_STATUSES)),
   acceptedOn: reply.text,
   closingOn: reply.text,
+  /** All of `buyers`, in a line. */
   buyerName: reply.textOrNull,
-  /** Until when the last invitation works. */
+  buyers: reply.list(object({ id: reply.text, name: reply.text })),
+  /** Until when the last unused invitation works. */
   inviteExpiresAt: reply.textOrNull,
   yourRole: reply.oneOf(CLOSING_ROLES),
   mortgage,

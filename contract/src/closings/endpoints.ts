@@ -1,9 +1,10 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { CHOOSE_A_DATE, CHOOSE_ONE, day, newId, REQUIRED, shortCode, yesNo } from '../core/fields';
+import { CHOOSE_A_DATE, CHOOSE_ONE, day, id, newId, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
+import { invitationInput } from '../invitations/invitation';
 import { listingBrief } from '../listings/listing';
-import { acceptedOffer, closing, CLOSING_CODE_LENGTH, closingDates } from './closing';
+import { acceptedOffer, closing, closingDates } from './closing';
 import { dueStep, stepInput } from './milestone';
 import { mortgage } from './mortgage';
 
@@ -131,9 +132,16 @@ export const closingsApi = defineEndpoints({
   inviteBuyer: {
     method: 'POST',
     path: '/closings/:closingId/buyer-invites',
-    summary: 'Make a one-time code with which the buyer joins. It replaces the last.',
+    summary: 'Make a one-time code with which one buyer joins',
     access: 'closingAgent',
     output: object({ code: reply.text, url: reply.text }),
+    topics: ['closings'],
+  },
+  cancelInvites: {
+    ...changing,
+    method: 'DELETE',
+    path: '/closings/:closingId/buyer-invites',
+    summary: 'Cancel the unused invitations',
   },
   join: {
     ...changing,
@@ -141,13 +149,14 @@ export const closingsApi = defineEndpoints({
     path: '/me/closings',
     summary: 'Join a sale as its buyer, by name',
     access: 'consumer',
-    input: object({ code: shortCode(CLOSING_CODE_LENGTH).required(REQUIRED) }),
+    input: invitationInput,
     output: created,
   },
   removeBuyer: {
     ...changing,
     method: 'DELETE',
     path: '/closings/:closingId/buyer',
-    summary: 'Remove whoever joined as the buyer',
+    summary: 'Remove one buyer, or with none named all of them',
+    input: object({ buyerId: id }),
   },
 });

@@ -1,8 +1,11 @@
 import { changesLicense } from '@open-house/contract/agents/agent-profile';
-import { agentsApi } from '@open-house/contract/agents/endpoints';
+import { agentsApi, OUTSIDE_REGIONS } from '@open-house/contract/agents/endpoints';
 import { formatPhone } from '@open-house/contract/core/phone';
+import { STATE_NAMES } from '@open-house/contract/core/states';
+import { listOf } from '@open-house/contract/core/words';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { string } from 'yup';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import type { Route } from '@/shell/route';
@@ -16,6 +19,14 @@ import { useScreenRouter } from '@/ui/use-screen-router';
 import { AssistantRow } from './assistant-row';
 import { useAgentRegions } from './use-agent-regions';
 
+const ELSEWHERE = 'elsewhere';
+
+const license = agentsApi.saveProfile.input.shape({
+  state: string()
+    .required('Choose the state of your license.')
+    .notOneOf([ELSEWHERE], OUTSIDE_REGIONS.message),
+});
+
 /** Once it is saved, it goes on to `next`, or else back. */
 export function LicenseForm({ next }: { next?: Route }): ReactElement {
   const { agentProfile: profile, phone: ownPhone } = useUser();
@@ -23,7 +34,7 @@ export function LicenseForm({ next }: { next?: Route }): ReactElement {
   const save = useWrite(agentsApi.saveProfile);
   const { goBack, replace } = useScreenRouter();
   const form = useForm({
-    schema: agentsApi.saveProfile.input,
+    schema: license,
     defaults: { ...profile, phone: formatPhone(profile?.phone ?? ownPhone ?? '') },
     onSubmit: (details) => save(details).then(() => (next ? replace(next) : goBack())),
   });
@@ -32,6 +43,7 @@ export function LicenseForm({ next }: { next?: Route }): ReactElement {
     control: form.control,
     compute: (typed) => isVerified && changesLicense(profile, typed),
   });
+  const isElsewhere = useWatch({ control: form.control, name: 'state' }) === ELSEWHERE;
   // Their own state stays on offer even if it has since left the list.
   const states = [...new Set(profile ? [...regions, profile.state] : regions)];
 
@@ -60,8 +72,16 @@ export function LicenseForm({ next }: { next?: Route }): ReactElement {
         form={form}
         name="state"
         label="State"
-        options={states.map((state) => [state, state] as const)}
+        options={[...states.map((state) => [state, state] as const), [ELSEWHERE, 'Another state']]}
       />
+      {isElsewhere && (
+        <Notice
+          interrupts
+          tone="warning"
+          title="We don't serve your state yet"
+          text={`We can verify only agents licensed in ${listOf(regions.map((state) => STATE_NAMES[state] ?? state))}. Keep this account for later, or delete it in Settings.`}
+        />
+      )}
       <TextField form={form} name="licenseNo" kind="code" label="License number" next="memberId" />
       <TextField
         form={form}

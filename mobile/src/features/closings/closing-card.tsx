@@ -67,8 +67,12 @@ export function ClosingCard({ closing, onPress }: ClosingCardProps): ReactElemen
       </Column>
       {isUnderWay(closing) && <Progress closing={closing} today={today} />}
       {next && <IconLine icon={CalendarClock} color="text" text={`Next: ${next.title}`} />}
-      {yourRole !== 'buyer' && buyerName && (
-        <IconLine icon={Handshake} color="text" text={`Buyer: ${buyerName}`} />
+      {(yourRole !== 'buyer' || closing.buyers.length > 1) && buyerName && (
+        <IconLine
+          icon={Handshake}
+          color="text"
+          text={`${closing.buyers.length > 1 ? 'Buyers' : 'Buyer'}: ${buyerName}`}
+        />
       )}
     </Card>
   );

@@ -15,19 +15,23 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 
-function RemoveBuyerRow({ closing: { id, buyerName } }: { closing: Closing }): ReactElement {
+function RemoveBuyerRow({
+  closingId,
+  id: buyerId,
+  name,
+}: Closing['buyers'][number] & { closingId: string }): ReactElement {
   const removeBuyer = useWrite(closingsApi.removeBuyer);
   const confirm = useConfirm();
 
   async function remove(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Remove the buyer?',
-      message: `${buyerName} and their agent lose this timeline. What they acknowledged in the app stays in the record, but no longer counts.`,
+      message: `${name} loses this timeline, as does their agent unless another buyer shares them. What they acknowledged in the app stays in the record, but no longer counts.`,
       action: 'Remove',
     });
-    if (isConfirmed) await removeBuyer({ closingId: id });
+    if (isConfirmed) await removeBuyer({ closingId, buyerId });
   }
-  return <ListRow icon={UserX} title="Remove the buyer" detail={buyerName} onPress={remove} />;
+  return <ListRow icon={UserX} title="Remove the buyer" detail={name} onPress={remove} />;
 }
 
 function FellThroughRow({ closing }: { closing: Closing }): ReactElement {
@@ -93,7 +97,10 @@ export function ClosingRows({
           route={`/closings/${closing.id}/move`}
         />
       )}
-      {runsSale && closing.buyerName && <RemoveBuyerRow closing={closing} />}
+      {runsSale &&
+        closing.buyers.map((buyer) => (
+          <RemoveBuyerRow key={buyer.id} closingId={closing.id} {...buyer} />
+        ))}
       {runsSale && <FellThroughRow closing={closing} />}
     </RowGroup>
   );

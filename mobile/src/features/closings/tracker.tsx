@@ -37,7 +37,7 @@ function OnHoldNotice({ closing: { listing, yourRole } }: { closing: Closing }):
 }
 
 export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
-  const { listing, status, closingOn, yourRole, buyerName } = closing;
+  const { listing, status, closingOn, yourRole } = closing;
   const finishClosing = useFinishClosing(closing);
   const canEdit = status === 'open' && (yourRole === 'agent' || yourRole === 'team');
   const runsSale = canEdit && yourRole === 'agent';
@@ -58,7 +58,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
           {isUnderWay(closing) ? (
             <>
               <RiskNotice closing={closing} offersMove={canEdit} />
-              {runsSale && !buyerName && <InviteBuyerCard closing={closing} />}
+              {runsSale && <InviteBuyerCard closing={closing} />}
               {yourRole === 'buyer' && <WaitingNotice listingId={listing.id} />}
               <PushPrompt reason="Get a reminder before each deadline." />
             </>

@@ -5,6 +5,7 @@ import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
 import { announceToAdmins } from '../../access/admins';
+import { applicationEmail } from './email-admins';
 import { loadAgentByCode } from './find-agent';
 import { readAgentRegions, saveAgentRegions } from './regions';
 import { answerApplication, saveApplication } from './verification';
@@ -54,4 +55,5 @@ export const agents = defineFeature(agentsApi, {
         await announceToAdmins(context);
       }),
   },
+  jobs: [applicationEmail],
 });

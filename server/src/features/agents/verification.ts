@@ -20,6 +20,7 @@ import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { agentRejected, agentVerified } from './domain-events';
+import { emailAdmins } from './email-admins';
 import { clientIdsOf, findAgentProfile } from './profiles';
 import { readAgentRegions } from './regions';
 
@@ -63,6 +64,7 @@ export async function saveApplication(
       );
 
   if (applies && earlier?.status !== 'pending') {
+    await emailAdmins(context, details.state);
     await notify(context, await adminIds(context), {
       type: 'verification_requested',
       title: `${displayName} asks to be verified`,

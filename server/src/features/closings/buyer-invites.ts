@@ -1,85 +1,85 @@
 import {
-  BUYER_HAS_JOINED,
-  CLOSING_CODE_LENGTH,
+  ALREADY_A_BUYER,
+  MAX_BUYERS,
   OWN_CLOSING,
-  UNKNOWN_CLOSING_CODE,
+  TOO_MANY_BUYERS,
 } from '@open-house/contract/closings/closing';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
-import { DAY, later, MINUTE } from '@open-house/contract/core/time';
-import { INVITATION_DAYS } from '@open-house/contract/invitations/invitation';
-import { hashCode, randomCode } from '../../access/codes';
-import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { UNKNOWN_INVITATION } from '@open-house/contract/invitations/invitation';
+import { hashCode } from '../../access/codes';
 import type { SignedIn } from '../../access/roles';
 import { idsOf } from '../../db/any-of';
+import { lockRow } from '../../db/locks';
 import { emit } from '../../domain-events';
-import { atomically, type Context } from '../../services';
+import type { Context } from '../../services';
+import { invite, redeemInvitation } from '../invitations/invitations';
 import { addBuyer, removeBuyers } from '../parties/closing-parties';
 import { partOf } from '../parties/parties';
 import type { ClosingGrant } from './access';
-import { buyersReplaced } from './domain-events';
-import {
-  announceClosing,
-  loadClosing,
-  notifyOthers,
-  updateClosing,
-  type GuardedClosing,
-} from './guarded-closing';
+import { buyersChanged } from './domain-events';
+import { announceClosing, loadClosing, notifyOthers } from './guarded-closing';
 
-const CODE_GUESSES: RateLimit = { name: 'closing-invite', tries: 20, per: 15 * MINUTE };
+type Joining = Context & SignedIn & { input: { code: string } };
 
 /** A code, never a choice among visitors: choosing "Buyer #K7M2Q" would put a name to that code. */
 export async function inviteBuyer(
   context: Context & ClosingGrant,
 ): Promise<{ code: string; url: string }> {
-  const { closing, now, publicUrl } = context;
-  if (closing.buyers.length > 0) refuse(BUYER_HAS_JOINED);
-  const code = randomCode(CLOSING_CODE_LENGTH);
-  await updateClosing(context, closing, {
-    inviteHash: hashCode(context, code),
-    inviteExpiresAt: later(now, INVITATION_DAYS * DAY),
-  });
+  const { closing, publicUrl } = context;
+  if (closing.buyers.length >= MAX_BUYERS) refuse(TOO_MANY_BUYERS);
+  const { code } = await invite(context, { kind: 'closing_buyer', subjectId: closing.id });
   return { code, url: `${publicUrl}/closings?code=${code}` };
 }
 
-export async function joinClosing(
-  request: Context & SignedIn & { input: { code: string } },
-): Promise<GuardedClosing> {
-  const { caller, input, now } = request;
-  await rateLimit(request, CODE_GUESSES, caller.id);
-  return atomically(request, async (context) => {
-    const invited = await context.db
-      .selectFrom('closings')
-      .select('id')
-      .where('inviteHash', '=', hashCode(context, input.code))
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    const found = await loadClosing(
-      context,
-      invited?.id ?? refuseField('code', UNKNOWN_CLOSING_CODE),
-    );
-    // Buyers keep the invitation as their way in, and a reply can be lost.
-    if (idsOf(found.buyers).includes(caller.id)) return found;
-    if (found.status !== 'open' || found.buyers.length > 0 || (found.inviteExpiresAt ?? now) <= now)
-      refuseField('code', UNKNOWN_CLOSING_CODE);
-    if (partOf(found, caller, 'sell')) refuseField('code', OWN_CLOSING);
+async function admitBuyer(context: Joining, closingId: string): Promise<{ id: string }> {
+  const { caller, input } = context;
+  await lockRow(context, 'closings', closingId);
+  const found = await loadClosing(context, closingId);
+  if (found.status !== 'open') refuseField('code', UNKNOWN_INVITATION);
+  if (partOf(found, caller, 'sell')) refuseField('code', OWN_CLOSING);
+  if (idsOf(found.buyers).includes(caller.id)) refuseField('code', ALREADY_A_BUYER);
+  if (found.buyers.length >= MAX_BUYERS) refuse(TOO_MANY_BUYERS);
 
-    await updateClosing(context, found, { inviteExpiresAt: now });
-    await addBuyer(context, found.id, caller.id);
-    const closing = await loadClosing(context, found.id);
-    // An earlier buyer may have left by deleting their account.
-    await emit(context, buyersReplaced, closing);
-    await notifyOthers(context, closing, {
-      title: `${caller.displayName} joined the closing`,
-      body: `They now follow the timeline for ${closing.address}.`,
-      aboutUserId: caller.id,
-    });
-    await announceClosing(context, closing);
-    return closing;
+  await addBuyer(context, {
+    closingId,
+    userId: caller.id,
+    codeHash: hashCode(context, input.code),
   });
+  const closing = await loadClosing(context, closingId);
+  // An earlier buyer may have left by deleting their account.
+  await emit(context, buyersChanged, closing);
+  await notifyOthers(context, closing, {
+    title: `${caller.displayName} joined the closing`,
+    body: `They now follow the timeline for ${closing.address}.`,
+    aboutUserId: caller.id,
+  });
+  await announceClosing(context, closing);
+  return closing;
 }
 
-export async function removeBuyer(context: Context & ClosingGrant): Promise<void> {
-  const { closing } = context;
-  await removeBuyers(context, closing.id, idsOf(closing.buyers));
-  await emit(context, buyersReplaced, closing);
+export async function joinClosing(request: Joining): Promise<{ id: string }> {
+  const { db, caller, input } = request;
+  // Buyers keep the invitation as their way in, and a reply can be lost.
+  const joined = await db
+    .selectFrom('closingParties')
+    .select('closingId as id')
+    .where((eb) =>
+      eb.and({ userId: caller.id, codeHash: hashCode(request, input.code), leftAt: null }),
+    )
+    .executeTakeFirst();
+  return (
+    joined ??
+    redeemInvitation(request, ['closing_buyer'], (context, { subjectId }) =>
+      admitBuyer(context, subjectId),
+    )
+  );
+}
+
+export async function removeBuyer(
+  context: Context & ClosingGrant & { input: { buyerId?: string | null } },
+): Promise<void> {
+  const { closing, input } = context;
+  const leaving = idsOf(closing.buyers).filter((id) => !input.buyerId || id === input.buyerId);
+  await removeBuyers(context, closing.id, leaving);
+  await emit(context, buyersChanged, await loadClosing(context, closing.id));
 }

@@ -1,21 +1,23 @@
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import {
-  BUYER_HAS_JOINED,
+  ALREADY_A_BUYER,
   isUnderWay,
+  MAX_BUYERS,
   MAX_STEPS,
   NOT_ON_MARKET,
   OWN_CLOSING,
   CLOSING_ENDED,
   CLOSING_UNDER_WAY,
   SET_BY_THE_CLOSING,
+  TOO_MANY_BUYERS,
   TOO_MANY_STEPS,
-  UNKNOWN_CLOSING_CODE,
 } from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { newMortgage } from '@open-house/contract/closings/mortgage';
 import { NOT_YET } from '@open-house/contract/core/days';
 import { INVALID, NOT_ALLOWED, NOT_FOUND } from '@open-house/contract/core/errors';
 import { DAY } from '@open-house/contract/core/time';
+import { UNKNOWN_INVITATION } from '@open-house/contract/invitations/invitation';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
@@ -225,11 +227,12 @@ test("the loan's dates keep the lender's steps, and a restart warns the others o
 
 test('an invitation works once, for 14 days, and not for the seller', async () => {
   const [buyer, late] = await Promise.all([cast.buyer(), cast.buyer()]);
-  const replaced = await change(closingsApi.inviteBuyer);
+  const cancelled = await change(closingsApi.inviteBuyer);
+  await change(closingsApi.cancelInvites);
   const expired = await change(closingsApi.inviteBuyer);
-  await expectRefusal(buyer.call(closingsApi.join, replaced), UNKNOWN_CLOSING_CODE);
+  await expectRefusal(buyer.call(closingsApi.join, cancelled), UNKNOWN_INVITATION);
   server.clock.advance(14 * DAY);
-  await expectRefusal(buyer.call(closingsApi.join, expired), UNKNOWN_CLOSING_CODE);
+  await expectRefusal(buyer.call(closingsApi.join, expired), UNKNOWN_INVITATION);
 
   const { code } = await change(closingsApi.inviteBuyer);
   server.clock.advance(14 * DAY - 1);
@@ -237,8 +240,23 @@ test('an invitation works once, for 14 days, and not for the seller', async () =
   const joining = [buyer, late].map((person) =>
     person.call(closingsApi.join, { code: code.toLowerCase() }),
   );
-  expect(await refusalsAmong(joining)).toEqual([UNKNOWN_CLOSING_CODE.code]);
-  await expectRefusal(change(closingsApi.inviteBuyer), BUYER_HAS_JOINED);
+  expect(await refusalsAmong(joining)).toEqual([UNKNOWN_INVITATION.code]);
+});
+
+test('each buyer joins by their own code, up to the limit, and can be removed alone', async () => {
+  const [first, ...others] = await Promise.all(
+    Array.from({ length: MAX_BUYERS + 1 }, () => cast.buyer()),
+  );
+  await joinAsBuyer(first, agent, closingId);
+  const codes = await Promise.all(others.map(() => change(closingsApi.inviteBuyer)));
+  await expectRefusal(first.call(closingsApi.join, codes[0]), ALREADY_A_BUYER);
+  const joining = others.map((buyer, turn) => buyer.call(closingsApi.join, codes[turn]));
+  expect(await refusalsAmong(joining)).toEqual([TOO_MANY_BUYERS.code]);
+  await expectRefusal(change(closingsApi.inviteBuyer), TOO_MANY_BUYERS);
+
+  await change(closingsApi.removeBuyer, { buyerId: first.id });
+  await expectRefusal(read(first), NOT_ALLOWED);
+  expect((await read()).buyers).toHaveLength(MAX_BUYERS - 1);
 });
 
 test('a used invitation leads its buyer back to the sale, and admits nobody once they have gone', async () => {
@@ -250,7 +268,7 @@ test('a used invitation leads its buyer back to the sale, and admits nobody once
 
   await change(closingsApi.removeBuyer);
   for (const person of [buyer, other])
-    await expectRefusal(person.call(closingsApi.join, invitation), UNKNOWN_CLOSING_CODE);
+    await expectRefusal(person.call(closingsApi.join, invitation), UNKNOWN_INVITATION);
 });
 
 test('the buyer follows the sale until removed, and their agent for as long as they are linked', async () => {
@@ -331,7 +349,7 @@ test.each([
     expect(await read()).toMatchObject({ status: 'fell_through', listing: { status } });
     await expectRefusal(
       (await cast.buyer()).call(closingsApi.join, invitation),
-      UNKNOWN_CLOSING_CODE,
+      UNKNOWN_INVITATION,
     );
 
     const nextId = await acceptOffer(server, { agent, listing });

@@ -5,6 +5,7 @@ import { anyone, consumer, consumerAgentOrAssistant, agentOrAssistant } from '..
 import { calendarFile } from '../../calendar/calendar-file';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
+import { cancelInvitations } from '../invitations/invitations';
 import { listingAgent, listingCoordinator } from '../listings/access';
 import { listingsChanged } from '../listings/domain-events';
 import { closingAgent, closingParty, closingPreparer } from './access';
@@ -63,6 +64,10 @@ export const closings = defineFeature(closingsApi, {
     removeStep: (request) => changeClosing(request, removeStep),
 
     inviteBuyer: (request) => changeClosing(request, inviteBuyer),
+    cancelInvites: (request) =>
+      changeClosing(request, (context) =>
+        cancelInvitations(context, { subjectId: context.closing.id }),
+      ),
     join: joinClosing,
     removeBuyer: (request) => changeClosing(request, removeBuyer),
   },

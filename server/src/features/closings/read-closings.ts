@@ -11,7 +11,7 @@ import type { SignedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
-import { closingsOf } from '../parties/closing-parties';
+import { buyersOf, closingsOf } from '../parties/closing-parties';
 import { listingsWhere } from '../parties/parties';
 
 const CLOSINGS_PER_PAGE = 10;
@@ -38,7 +38,12 @@ function selectClosings({ db, caller }: Context & SignedIn) {
 
     .select(['closings.id', 'closings.status', 'acceptedOn', 'closingOn', 'mortgage'])
     .select((eb) => [
-      'inviteExpiresAt',
+      sql<
+        Closing['inviteExpiresAt']
+      >`(select max(expires_at) from invitations where subject_id = closings.id)`.as(
+        'inviteExpiresAt',
+      ),
+      buyersOf('closings.id').as('buyers'),
       sql<string | null>`(select string_agg(display_name, ' and ' order by party.id) ${buyers})`.as(
         'buyerName',
       ),

@@ -17,8 +17,6 @@ declare module '../../db/database' {
       acceptedOn: Day;
       closingOn: Day;
       mortgage: Mortgage;
-      inviteHash: string | null;
-      inviteExpiresAt: Instant | null;
       closedAt: Instant | null;
       createdAt: Instant;
     };

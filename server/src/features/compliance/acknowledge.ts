@@ -1,7 +1,6 @@
 import { SIGNATURE_CHANGED, WHY_NOT_ACKNOWLEDGED } from '@open-house/contract/compliance/document';
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
-import { idsOf } from '../../db/any-of';
 import { enqueue, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
@@ -40,10 +39,12 @@ async function recordByCode(context: Acknowledging, visitId: string): Promise<vo
 async function recordByName(context: Acknowledging): Promise<void> {
   const { caller, item, listing } = context;
   const closing = await findCurrentClosing(context, listing.id);
-  const kind = idsOf(closing?.buyers ?? []).includes(caller.id)
-    ? 'acknowledged_by_buyer'
-    : 'acknowledged';
-  await addRecord(context, { kind, person: caller.displayName });
+  const buyer = closing?.buyers.find(({ id }) => id === caller.id);
+  await addRecord(context, {
+    kind: buyer ? 'acknowledged_by_buyer' : 'acknowledged',
+    person: caller.displayName,
+    partyId: buyer?.partyId,
+  });
   await notify(context, whoMay(listing, 'manage'), {
     type: 'disclosure_acknowledged',
     title: `${caller.displayName} acknowledged a document`,

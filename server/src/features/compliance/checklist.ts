@@ -1,38 +1,44 @@
-import type { Mortgage } from '@open-house/contract/closings/mortgage';
 import { hasSent } from '@open-house/contract/closings/mortgage-clock';
 import type { Checklist, ComplianceItem, ItemStatus } from '@open-house/contract/compliance/item';
 import type { RecordKind } from '@open-house/contract/compliance/record';
 import { isLenders, type Rule } from '@open-house/contract/compliance/rule';
 import { findRule, hasRulesFor, selectRules } from '@open-house/contract/compliance/select-rules';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../services';
-import { findCurrentClosing } from '../closings/guarded-closing';
+import { findCurrentClosing, type GuardedClosing } from '../closings/guarded-closing';
 import type { ListingRow } from '../listings/tables';
 import type { ItemGrant } from './access';
-import { isFiledBy, OF_THE_BUYERS_ACCOUNT } from './records';
+import { isAcknowledgedByAll, type Signatures } from './acknowledged-by-all';
+import { isFiledBy } from './records';
 import type { ItemRow } from './tables';
 
-const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', 'acknowledged_by_buyer', 'signed_on_paper'];
+/** A visitor's acknowledgement settles nothing. */
+const BY_A_BUYER: RecordKind[] = ['acknowledged_by_buyer', 'signed_on_paper'];
+const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', ...BY_A_BUYER];
 
-/** The first kind that is on record gives the status. A visitor's acknowledgement settles nothing. */
+/** Until every buyer has acknowledged, the first kind that is on record gives the status. */
 const STATUS_BY_RECORD: [RecordKind, ItemStatus][] = [
-  ['acknowledged_by_buyer', 'acknowledged'],
-  ['signed_on_paper', 'acknowledged'],
   ['declined', 'declined'],
   ['posted', 'posted'],
+  ['acknowledged_by_buyer', 'awaiting'],
+  ['signed_on_paper', 'awaiting'],
   ['delivered_to_buyer', 'awaiting'],
   ['delivered_on_paper', 'awaiting'],
   ['delivered_to_visitors', 'with_visitors'],
 ];
 
-type RecordedItem = ItemRow & {
-  kinds: RecordKind[];
-  acknowledgedBy: string[];
-  hasHistory: boolean;
-};
+type RecordedItem = ItemRow &
+  Signatures & {
+    kinds: RecordKind[];
+    reachedParties: number[];
+    acknowledgedBy: string[];
+    hasHistory: boolean;
+  };
 
 function selectItems({ db, now }: Context) {
   const records = sql`from disclosure_records where item_id = compliance_items.id and ${isFiledBy(now)}`;
+  const inForce = <Value>(column: string, which: RawBuilder<unknown>): RawBuilder<Value[]> =>
+    sql`to_json(array(select ${sql.ref(column)} ${records} and lapse is null and ${which}))`;
   return db
     .selectFrom('complianceItems')
     .selectAll()
@@ -41,11 +47,19 @@ function selectItems({ db, now }: Context) {
       sql<string[]>`array(
         select distinct person ${records} and lapse is null and kind = any(${ACKNOWLEDGEMENTS}) order by person
       )`.as('acknowledgedBy'),
+      inForce<number>('partyId', sql`party_id is not null`).as('reachedParties'),
+      inForce<number>('partyId', sql`kind = 'acknowledged_by_buyer'`).as('signedInApp'),
+      inForce<string>('person', sql`kind = 'signed_on_paper'`).as('signedOnPaper'),
       sql<boolean>`(version is not null or exists (select ${records}))`.as('hasHistory'),
     ]);
 }
 
-function toItem(row: RecordedItem, listed: Rule[], mortgage: Mortgage | undefined): ComplianceItem {
+function toItem(
+  row: RecordedItem,
+  listed: Rule[],
+  closing: GuardedClosing | undefined,
+): ComplianceItem {
+  const { mortgage, buyers = [] } = closing ?? {};
   const rule = findRule(row.ruleKey);
   const { title, stage } = rule ?? row;
   const duty = rule?.duty ?? 'sign';
@@ -54,12 +68,15 @@ function toItem(row: RecordedItem, listed: Rule[], mortgage: Mortgage | undefine
     if (row.ruleKey && !listed.some(({ key }) => key === row.ruleKey)) return 'no_longer_listed';
     if (!row.applicable) return 'not_applicable';
     if (mortgage && isLenders(duty) && hasSent(mortgage, duty)) return 'sent_by_lender';
+    const isSigned = row.kinds.some((kind) => BY_A_BUYER.includes(kind));
+    if (isSigned && isAcknowledgedByAll(buyers, row)) return 'acknowledged';
     const [, recorded] = STATUS_BY_RECORD.find(([kind]) => row.kinds.includes(kind)) ?? [];
     return recorded ?? (duty === 'post' ? 'not_posted' : 'not_delivered');
   }
   const status = statusOf();
   const delivered = row.kinds.length > 0 || status === 'sent_by_lender';
-  const hasReachedBuyer = row.kinds.some((kind) => OF_THE_BUYERS_ACCOUNT.includes(kind));
+  const hasReachedBuyer =
+    buyers.length > 0 && buyers.every(({ partyId }) => row.reachedParties.includes(partyId));
   return { ...row, title, stage, duty, status, delivered, hasReachedBuyer, rule: rule ?? null };
 }
 
@@ -99,7 +116,7 @@ export async function readChecklist(context: Context, listing: ListingRow): Prom
     return readChecklist(context, listing);
   }
   const items = rows.flatMap((row) => {
-    const item = toItem(row, rules, closing?.mortgage);
+    const item = toItem(row, rules, closing);
     return item.status === 'no_longer_listed' && !row.hasHistory ? [] : [item];
   });
   return {
@@ -119,7 +136,7 @@ export async function readItem(
     .where('id', '=', context.item.id)
     .executeTakeFirstOrThrow();
   return {
-    ...toItem(row, rules, closing?.mortgage),
+    ...toItem(row, rules, closing),
     acceptedBuyerName: buyerNames,
   };
 }

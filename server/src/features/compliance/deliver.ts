@@ -15,7 +15,7 @@ import { ownedVisits, visitorAgentIds } from '../visits/owners';
 import type { ItemGrant } from './access';
 import { versionsOf } from './documents';
 import { announceChecklist, updateItem } from './items';
-import { addRecord, hasReachedBuyer } from './records';
+import { addRecord, notYetReached } from './records';
 
 interface Reached {
   buyerIds: Audience;
@@ -66,9 +66,10 @@ async function deliverToVisitors(
 
 async function deliverToBuyer(context: Context & ItemGrant, documentId: string): Promise<Reached> {
   const { db, now, listing } = context;
-  const buyers = (await findCurrentClosing(context, listing.id))?.buyers ?? [];
-  if (buyers.length === 0) refuse(NO_ACCEPTED_BUYER);
-  if (await hasReachedBuyer(context)) return { buyerIds: [], agentIds: [] };
+  const accepted = (await findCurrentClosing(context, listing.id))?.buyers ?? [];
+  if (accepted.length === 0) refuse(NO_ACCEPTED_BUYER);
+  const buyers = await notYetReached(context, accepted);
+  if (buyers.length === 0) return { buyerIds: [], agentIds: [] };
 
   const fresh = { deliveredAt: now, acknowledgedAt: null };
   await db
@@ -76,8 +77,8 @@ async function deliverToBuyer(context: Context & ItemGrant, documentId: string):
     .values(buyers.map(({ id }) => ({ documentId, buyerId: id, ...fresh })))
     .onConflict((conflict) => conflict.columns(['buyerId', 'documentId']).doUpdateSet(fresh))
     .execute();
-  for (const { name } of buyers)
-    await addRecord(context, { kind: 'delivered_to_buyer', person: name });
+  for (const { name, partyId } of buyers)
+    await addRecord(context, { kind: 'delivered_to_buyer', person: name, partyId });
   return { buyerIds: idsOf(buyers), agentIds: buyers.map(({ agentId }) => agentId) };
 }
 

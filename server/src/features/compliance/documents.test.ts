@@ -160,6 +160,38 @@ test("a visitor's acknowledgement settles nothing, even by name: the accepted bu
   expect(await item.status()).toBe('acknowledged');
 });
 
+test('an item is acknowledged only once every buyer has, in the app or on paper', async () => {
+  const closingId = await sellTo(buyer);
+  await acknowledge(buyer, item);
+  const partner = await cast.buyer({ displayName: 'Pat Partner' });
+  await joinAsBuyer(partner, agent, closingId);
+  expect(await item.act(complianceApi.item)).toMatchObject({
+    status: 'awaiting',
+    hasReachedBuyer: false,
+  });
+  await item.deliver('buyer');
+  expect(await buyer.call(complianceApi.myCopy, { documentId: item.documentId })).toMatchObject({
+    status: 'acknowledged',
+  });
+  await acknowledge(partner, item);
+  expect(await item.status()).toBe('acknowledged');
+
+  await agent.call(closingsApi.removeBuyer, { closingId, buyerId: partner.id });
+  expect(await item.act(complianceApi.item)).toMatchObject({
+    status: 'acknowledged',
+    acknowledgedBy: [buyer.displayName],
+  });
+
+  await joinAsBuyer(partner, agent, closingId);
+  for (const [person, status] of [
+    [buyer.displayName, 'awaiting'],
+    ['pat partner', 'acknowledged'],
+  ]) {
+    await item.act(complianceApi.recordPaper, { kind: 'signed_on_paper', ...ON_PAPER, person });
+    expect(await item.status()).toBe(status);
+  }
+});
+
 test('what one buyer signed stays in the record, and does not count for the next', async () => {
   const closingId = await sellTo(buyer);
   await acknowledge(buyer, item);

@@ -4,7 +4,7 @@ import { on } from '../../domain-events';
 import { requirePdf } from '../../files/require-pdf';
 import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
-import { buyersReplaced, closingSuperseded } from '../closings/domain-events';
+import { buyersChanged, closingSuperseded } from '../closings/domain-events';
 import { listingAgent, listingSide } from '../listings/access';
 import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
 import { acknowledge, anonymousRecordFiled } from './acknowledge';
@@ -15,8 +15,8 @@ import { attachDocument, readDocument, versionsOf } from './documents';
 import { addItem, changeItem, editItem, removeItem, updateItem, withItem } from './items';
 import {
   addPaperRecord,
-  lapseRecordsOfAccount,
   lapseRecordsOfClosing,
+  lapseRecordsOfFormerBuyers,
   pageOfRecords,
   removePaperRecord,
 } from './records';
@@ -65,7 +65,9 @@ export const compliance = defineFeature(complianceApi, {
   jobs: [anonymousRecordFiled],
   tasks: [brokersRecord],
   subscriptions: [
-    on(buyersReplaced, (context, { listingId }) => lapseRecordsOfAccount(context, listingId)),
+    on(buyersChanged, (context, { listingId, buyers }) =>
+      lapseRecordsOfFormerBuyers(context, listingId, buyers),
+    ),
     on(closingSuperseded, (context, { listingId, endedOn }) =>
       lapseRecordsOfClosing(context, listingId, endedOn),
     ),

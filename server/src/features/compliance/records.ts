@@ -12,14 +12,16 @@ import type { Page } from '@open-house/contract/core/reply';
 import { later, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
+import type { ClosingBuyer } from '../parties/closing-parties';
 import type { ItemGrant } from './access';
 
-export const OF_THE_BUYERS_ACCOUNT: RecordKind[] = ['delivered_to_buyer', 'acknowledged_by_buyer'];
+const OF_THE_BUYERS_ACCOUNT: RecordKind[] = ['delivered_to_buyer', 'acknowledged_by_buyer'];
 const OF_THE_BUYER_ON_PAPER: RecordKind[] = ['delivered_on_paper', 'signed_on_paper', 'declined'];
 
 type Entry = Partial<Insertable<Tables['disclosureRecords']>> & { kind: RecordKind };
@@ -77,15 +79,19 @@ export async function removePaperRecord({
   if (!isOnPaper(removed?.kind ?? refuse(NOT_FOUND))) refuse(RECORD_MUST_STAY);
 }
 
-export async function hasReachedBuyer({ db, item }: Context & ItemGrant): Promise<boolean> {
-  const record = await db
+/** Those of the buyers who do not yet have the item's present version in the app. */
+export async function notYetReached(
+  { db, item }: Context & ItemGrant,
+  buyers: ClosingBuyer[],
+): Promise<ClosingBuyer[]> {
+  const records = await db
     .selectFrom('disclosureRecords')
-    .select('id')
+    .select('partyId')
     .where('itemId', '=', item.id)
-    .where('kind', 'in', OF_THE_BUYERS_ACCOUNT)
+    .where('partyId', 'is not', null)
     .where('lapse', 'is', null)
-    .executeTakeFirst();
-  return record !== undefined;
+    .execute();
+  return buyers.filter((buyer) => !records.some(({ partyId }) => partyId === buyer.partyId));
 }
 
 function lapseForBuyer({ db }: Context, listingId: string, kinds: RecordKind[]) {
@@ -98,9 +104,16 @@ function lapseForBuyer({ db }: Context, listingId: string, kinds: RecordKind[]) 
     .where('lapse', 'is', null);
 }
 
-/** The sale goes on with another account as its buyer, so what was signed on paper still counts. */
-export async function lapseRecordsOfAccount(context: Context, listingId: string): Promise<void> {
-  await lapseForBuyer(context, listingId, OF_THE_BUYERS_ACCOUNT).execute();
+/** The sale goes on with these buyers, so what was signed on paper still counts. */
+export async function lapseRecordsOfFormerBuyers(
+  context: Context,
+  listingId: string,
+  buyers: ClosingBuyer[],
+): Promise<void> {
+  const partyIds = buyers.map(({ partyId }) => String(partyId));
+  await lapseForBuyer(context, listingId, OF_THE_BUYERS_ACCOUNT)
+    .where(sql<boolean>`(party_id = ${anyOf(partyIds)}) is not true`)
+    .execute();
 }
 
 /** What one buyer signed stays in the record, but does not count for the next. */
@@ -109,7 +122,7 @@ export async function lapseRecordsOfClosing(
   listingId: string,
   endedOn: Day,
 ): Promise<void> {
-  await lapseRecordsOfAccount(context, listingId);
+  await lapseRecordsOfFormerBuyers(context, listingId, []);
   await lapseForBuyer(context, listingId, OF_THE_BUYER_ON_PAPER)
     .where('happenedOn', '<=', endedOn)
     .execute();

@@ -33,6 +33,7 @@ declare module '../../db/database' {
     disclosureRecords: Omit<DisclosureRecord, 'id' | 'sha256'> & {
       id: Generated<string>;
       filedAt: Instant;
+      partyId: number | null;
     };
   }
 }

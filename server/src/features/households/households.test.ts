@@ -10,9 +10,11 @@ import {
   OWN_HOUSEHOLD,
 } from '@open-house/contract/households/household';
 import { UNKNOWN_INVITATION } from '@open-house/contract/invitations/invitation';
+import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
+import { resetPassword } from '../accounts/codes.test-data';
 import { moveIn } from './household.test-data';
 
 const { server, cast } = useTestServer();
@@ -130,4 +132,27 @@ test('deleting an account or becoming an agent leaves the rest with their agent'
   ]);
   await (await cast.admin()).call(adminApi.setRole, { userId: bo.id, role: 'agent' });
   expect([await namesWith(cy), await agentsOf(cy)]).toEqual([['Cy'], ['Rita']]);
+});
+
+test('a reset through an unproved address pauses the household and its codes, until confirmed', async () => {
+  await moveIn(bo, ann);
+  const invitation = await bo.call(householdsApi.invite);
+  const owner = await resetPassword(server, bo);
+  expect([await namesWith(ann), await namesWith(owner)]).toEqual([['Ann'], ['Bo']]);
+  await expectRefusal(ann.call(householdsApi.join, invitation), UNKNOWN_INVITATION);
+  await link(ann, rita);
+  expect(await agentsOf(owner)).toEqual([undefined]);
+
+  const { links } = await owner.call(accountsApi.pausedLinks);
+  expect(links).toMatchObject([{ title: "Ann's household" }]);
+  await owner.call(accountsApi.answerPausedLink, { pausedLinkId: links[0].id, keep: true });
+  expect([await namesWith(ann), await agentsOf(owner)]).toEqual([['Ann', 'Bo'], ['Rita']]);
+});
+
+test('at the door of a home that a housemate is selling, the buyer is warned that they are known', async () => {
+  const { seller, event } = await cast.openHouse();
+  await moveIn(seller, ann);
+  const isKnown = async ({ call }) =>
+    (await call(visitsApi.doorstep, { eventId: event.id })).metHostByName;
+  expect([await isKnown(ann), await isKnown(bo)]).toEqual([true, false]);
 });

@@ -6,8 +6,7 @@ import {
   IN_ANOTHER_HOUSEHOLD,
   OWN_HOUSEHOLD,
 } from '@open-house/contract/households/household';
-import type { SignedIn } from '../../access/roles';
-import { lockUser } from '../../access/users';
+import { lockUser, type Named } from '../../access/users';
 import { idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { chooseAgent } from '../buyers/choose-agent';
@@ -29,18 +28,18 @@ interface Terms {
   yourAgent: HeldAgent | null;
 }
 
-/** What the caller would be joining. It refuses if they cannot. */
+/** What the joiner would be joining. It refuses if they cannot. */
 export async function termsOfJoining(
-  context: Context & SignedIn,
+  context: Context,
+  joiner: Named,
   inviterId: string,
 ): Promise<Terms> {
-  const { caller } = context;
   const members = await readHousehold(context, inviterId);
-  if (idsOf(members).includes(caller.id)) refuseField('code', OWN_HOUSEHOLD);
-  if ((await readHousemates(context, caller.id)).length > 0) refuse(IN_ANOTHER_HOUSEHOLD);
+  if (idsOf(members).includes(joiner.id)) refuseField('code', OWN_HOUSEHOLD);
+  if ((await readHousemates(context, joiner.id)).length > 0) refuse(IN_ANOTHER_HOUSEHOLD);
   requireRoom(members);
   const theirAgent = await findHeldAgent(context, inviterId);
-  const ownAgent = await findHeldAgent(context, caller.id);
+  const ownAgent = await findHeldAgent(context, joiner.id);
   return {
     memberNames: members.map(({ displayName }) => displayName),
     theirAgent,
@@ -49,32 +48,32 @@ export async function termsOfJoining(
 }
 
 export async function joinHousehold(
-  context: Context & SignedIn,
+  context: Context,
+  joiner: Named,
   inviterId: string,
   keepAgent: Input<typeof householdsApi.join>['keepAgent'],
 ): Promise<void> {
-  const { caller } = context;
   // In one order, since two people may use each other's codes at once.
-  for (const userId of [caller.id, inviterId].sort()) {
+  for (const userId of [joiner.id, inviterId].sort()) {
     await lockUser(context, userId);
     await ensureBuyerProfile(context, userId);
   }
   const householdId =
     (await lockHousehold(context, inviterId)) ?? (await startHousehold(context, inviterId));
-  const { theirAgent, yourAgent } = await termsOfJoining(context, inviterId);
+  const { theirAgent, yourAgent } = await termsOfJoining(context, joiner, inviterId);
   if (theirAgent && yourAgent && !keepAgent) refuseField('keepAgent', AGENTS_DIFFER);
 
   // They may be the last of an earlier household.
-  await endMembership(context, caller.id);
-  await addMember(context, householdId, caller.id);
+  await endMembership(context, joiner.id);
+  await addMember(context, householdId, joiner.id);
   const agent = keepAgent === 'yours' ? (yourAgent ?? theirAgent) : (theirAgent ?? yourAgent);
   if (agent) {
-    await shareAgent(context, caller, agent.choice);
-    await chooseAgent(context, caller, agent.choice);
+    await shareAgent(context, joiner, agent.choice);
+    await chooseAgent(context, joiner, agent.choice);
   }
-  await reportToHousehold(context, caller.id, {
-    title: `${caller.displayName} joined your household`,
+  await reportToHousehold(context, joiner.id, {
+    title: `${joiner.displayName} joined your household`,
     body: 'You now share favorites, votes, searches and new notes.',
-    aboutUserId: caller.id,
+    aboutUserId: joiner.id,
   });
 }

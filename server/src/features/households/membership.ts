@@ -10,6 +10,8 @@ import { cancelInvitations } from '../invitations/invitations';
 import { notify, type Notice } from '../notifications/notify';
 import { readHousemates } from './members';
 
+type News = Pick<Notice, 'title' | 'body' | 'aboutUserId'>;
+
 /** Its subject is the person who invites, since they may have no household until it is used. */
 export const invitationFrom = (subjectId: string) => ({ kind: 'household', subjectId }) as const;
 
@@ -64,7 +66,7 @@ export async function startHousehold(context: Context, founderId: string): Promi
 export async function reportToHousehold(
   context: Context,
   memberId: string,
-  news: Pick<Notice, 'title' | 'body' | 'aboutUserId'>,
+  news: News,
 ): Promise<void> {
   const otherIds = idsOf(await readHousemates(context, memberId));
   await notify(context, otherIds, {
@@ -81,15 +83,16 @@ export async function reportToHousehold(
 export async function leaveHousehold(
   context: Context,
   leaver: Named,
-  { isNamed = true } = {},
+  news: Partial<News> = {},
 ): Promise<void> {
   const householdId = await lockHousehold(context, leaver.id);
   await cancelInvitations(context, invitationFrom(leaver.id));
   if (!householdId) return;
   await reportToHousehold(context, leaver.id, {
-    title: `${isNamed ? leaver.displayName : 'Someone'} left your household`,
+    title: `${leaver.displayName} left your household`,
     body: 'Their favorites, votes, notes and searches went with them. Yours stay.',
-    aboutUserId: isNamed ? leaver.id : undefined,
+    aboutUserId: leaver.id,
+    ...news,
   });
   await endMembership(context, leaver.id);
 }

@@ -8,6 +8,8 @@ import { listingsWhere } from './parties';
 
 export interface ClosingBuyer {
   id: string;
+  /** Of this time in this sale. Someone who leaves and returns gets a new one. */
+  partyId: number;
   name: string;
   /** Their present agent, while verified. */
   agentId: string | null;
@@ -16,7 +18,9 @@ export interface ClosingBuyer {
 /** To select beside a row that points to a closing, in the order in which they joined. */
 export function buyersOf(closingIdColumn: string): RawBuilder<ClosingBuyer[]> {
   return sql`to_json(array(
-    select json_build_object('id', buyer.id, 'name', buyer.display_name, 'agentId', ${verifiedAgentOf('buyer.id')})
+    select json_build_object(
+      'id', buyer.id, 'partyId', party.id, 'name', buyer.display_name, 'agentId', ${verifiedAgentOf('buyer.id')}
+    )
     from closing_parties party join users buyer on buyer.id = party.user_id
     where party.closing_id = ${sql.ref(closingIdColumn)} and party.left_at is null order by party.id
   ))`;
@@ -40,13 +44,11 @@ export function closingsOf(userId: string): RawBuilder<string> {
 
 export async function addBuyer(
   { db, now }: Context,
-  closingId: string,
-  userId: string,
+  buyer: { closingId: string; userId: string; codeHash: string },
 ): Promise<void> {
   await db
     .insertInto('closingParties')
-    .values({ closingId, userId, part: 'buyer', joinedAt: now })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ ...buyer, part: 'buyer', joinedAt: now })
     .execute();
 }
 

@@ -7,6 +7,6 @@ declare module '../../db/database' {
       part: 'lead' | 'co_agent' | 'seller' | 'host' | 'teammate';
       eventId: string | null;
     };
-    closingParties: Membership & { closingId: string; part: 'buyer' };
+    closingParties: Membership & { closingId: string; part: 'buyer'; codeHash: string | null };
   }
 }

@@ -1,4 +1,3 @@
-import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import type { Seat } from '@open-house/contract/teams/team';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -10,16 +9,14 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactElement } from 'react';
-import { useSession, useUser } from '@/api/session';
-import { useDevice } from '@/device/device';
-import { eraseOutboxes } from '@/outbox/outbox';
+import { useUser } from '@/api/session';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { toast } from '@/ui/toast';
+import { useDeleteAccount } from './use-delete-account';
 
 const CONSUMER_OUTCOMES = {
   'What goes': [
@@ -37,7 +34,8 @@ const CONSUMER_OUTCOMES = {
     {
       icon: Briefcase,
       title: 'Your links',
-      detail: 'To your agent, and to any home that you are selling. Its listing stays up.',
+      detail:
+        'To your agent, your household and any home that you are selling. Its listing stays up.',
     },
   ],
   'What stays': [
@@ -94,29 +92,21 @@ const TEAM_OUTCOMES: Record<Seat, string> = {
 };
 
 export function DeleteAccountScreen(): ReactElement {
-  const { id, role, team } = useUser();
-  const device = useDevice();
+  const { role, team } = useUser();
   const outcomes = role === 'agent' ? AGENT_OUTCOMES : CONSUMER_OUTCOMES;
-  const { connection, switchSession } = useSession();
+  const deleteAccount = useDeleteAccount();
   const confirm = useConfirm();
 
-  async function deleteAccount(): Promise<void> {
-    const { outbox, call } = connection;
+  async function askToDelete(): Promise<void> {
     const message = "This can't be undone. You will be signed out on every device.";
-    if (!(await confirm({ title: 'Delete your account?', message, action: 'Delete for good' })))
-      return;
-    // What waits on this device can be sent only while the account exists.
-    await outbox.flush();
-    await call(accountsApi.deleteAccount);
-    await eraseOutboxes(device, id);
-    await switchSession(null);
-    toast.success('Your account has been deleted.');
+    if (await confirm({ title: 'Delete your account?', message, action: 'Delete for good' }))
+      await deleteAccount();
   }
 
   return (
     <Screen
       title="Delete account"
-      footer={<Button kind="danger" label="Delete my account" onPress={deleteAccount} />}
+      footer={<Button kind="danger" label="Delete my account" onPress={askToDelete} />}
     >
       {team && <Notice title={`You leave ${team.name}`} text={TEAM_OUTCOMES[team.seat]} />}
       {Object.entries(outcomes).map(([title, rows]) => (

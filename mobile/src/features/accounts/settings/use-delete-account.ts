@@ -1,0 +1,56 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import {
+  ApiError,
+  isRefusal,
+  isTemporary,
+  SIGNED_OUT,
+  UNREACHABLE,
+} from '@open-house/contract/core/errors';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { refresh } from '@/api/query-cache';
+import { useObserved, useSession, useUser } from '@/api/session';
+import { useDevice } from '@/device/device';
+import { eraseOutboxes } from '@/outbox/outbox';
+import { toast } from '@/ui/toast';
+
+const NO_ANSWER = {
+  ...UNREACHABLE,
+  message: "No answer came, so we can't yet tell whether it was deleted. Try again to find out.",
+};
+
+export function useDeleteAccount(): () => Promise<void> {
+  const { id } = useUser();
+  const device = useDevice();
+  const { connection, switchSession } = useSession();
+  const [wasUnanswered, setUnanswered] = useState(false);
+
+  async function leave(): Promise<void> {
+    await eraseOutboxes(device, id);
+    await switchSession(null);
+    toast.success('Your account has been deleted.');
+  }
+
+  // The session goes with the account, so its end is the reply that was lost.
+  const isGone = useObserved(connection.isExpired) && wasUnanswered;
+  const leaveNow = useEffectEvent(leave);
+  useEffect(() => {
+    if (isGone) void leaveNow();
+  }, [isGone]);
+
+  return async () => {
+    // What waits on this device can be sent only while the account exists.
+    await connection.outbox.flush();
+    const wasSignedIn = !connection.isExpired.get();
+    try {
+      await connection.call(accountsApi.deleteAccount);
+    } catch (error) {
+      if (wasUnanswered && isRefusal(error, SIGNED_OUT)) return;
+      if (!wasSignedIn || !isTemporary(error)) throw error;
+      setUnanswered(true);
+      await refresh(connection.queryClient, ['accounts']);
+      if (connection.isExpired.get()) return;
+      throw new ApiError(NO_ANSWER);
+    }
+    await leave();
+  };
+}
