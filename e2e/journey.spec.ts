@@ -62,8 +62,9 @@ test('from an empty database, by tapping alone: an agent opens the doors, and an
     await type(host, 'ZIP', '02139');
     await type(host, 'Price', '$850,000');
     await tap(host, 'Publish listing');
-    await tap(host, 'Invite the seller');
-    const code = await shown(host, /^[A-Z\d]{4} [A-Z\d]{4}$/).textContent();
+    await tap(host, 'Invite a seller');
+    const code = await shown(host, /^[A-Z\d]{8}$/).textContent();
+    await tap(host, 'Close');
 
     await signUp(seller, 'Seller', 'Helen Walsh');
     await tap(seller, 'Enter my invitation code');

@@ -17,7 +17,7 @@ import {
   test,
   type,
 } from './support/fixtures';
-import { pickFiles } from './support/steps';
+import { pickFiles, typeHome } from './support/steps';
 
 const HEIC = new URL(
   '../server/src/features/photos/sky-over-grass.test-data.heic',
@@ -137,6 +137,8 @@ test('photos are added, refused with a reason, reordered and shown in the galler
   await expectAccessible(desk);
   await tap(desk, 'Remove photo');
   await tap(desk, 'Save changes');
+  await sees(desk, "We couldn't add notes.jpg and huge.jpg.");
+  await tap(desk, 'Save anyway');
   await sees(desk, 'Changes saved.');
 
   const visitor = await open(null, `/listings/${listingId}`);
@@ -166,8 +168,9 @@ test('the agent pins the home, links its seller and withdraws it', async ({ cast
   await tap(desk, "I'm at the property");
   await expect(shown(desk, 'Not on the map yet')).toHaveCount(0);
 
-  await tap(desk, 'Invite the seller');
-  const code = await shown(desk, /^[A-Z\d]{4} [A-Z\d]{4}$/).textContent();
+  await tap(desk, 'Invite a seller');
+  const code = await shown(desk, /^[A-Z\d]{8}$/).textContent();
+  await tap(desk, 'Close');
   const phone = await open(
     await cast.signUp('seller', 'Helen Walsh'),
     `/seller-invite?code=${code}`,
@@ -175,7 +178,7 @@ test('the agent pins the home, links its seller and withdraws it', async ({ cast
   await sees(phone, 'Follow your sale');
   await tap(phone, 'Link my home');
   await expect(phone).toHaveURL(/\/seller$/);
-  await sees(desk, 'Sees visits and feedback');
+  await sees(desk, /^Helen Walsh$/);
 
   await follow(desk, /^Status/);
   await choose(desk, 'Status', 'Withdrawn');
@@ -184,9 +187,28 @@ test('the agent pins the home, links its seller and withdraws it', async ({ cast
   await expect(shown(desk, 'Schedule an event')).toHaveCount(0);
   expect(await agent.call(listingDetailsApi.get, { listingId })).toMatchObject({
     lat: 42.1,
-    sellerName: 'Helen Walsh',
     status: 'withdrawn',
   });
+});
+
+test('Save draft, after Publish lost its reply, leaves one listing with the last changes', async ({
+  cast,
+  open,
+}) => {
+  const agent = await cast.agent();
+  const desk = await open(agent, '/listings/new');
+  await typeHome(desk, '4 Lost Lane');
+  await desk.route('**/api/listings', (request) => request.fetch().then(() => request.abort()), {
+    times: 1,
+  });
+  await tap(desk, 'Publish listing');
+  await expect(desk.getByRole('alert')).toBeVisible();
+  await type(desk, 'Price', '$510,000');
+  await tap(desk, 'Save draft');
+  await sees(desk, 'It had already been published');
+  expect((await agent.call(listingsApi.mine)).items).toMatchObject([
+    { status: 'active', price: '510000' },
+  ]);
 });
 
 test('search suggests a city, sorts, pages as it scrolls and keeps its results with no signal', async ({

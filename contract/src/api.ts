@@ -17,6 +17,7 @@ import { householdsApi } from './households/endpoints';
 import { leadsApi } from './leads/endpoints';
 import { listingDetailsApi } from './listing-details/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
+import { listingPeopleApi } from './listing-people/endpoints';
 import { listingsApi } from './listings/endpoints';
 import { monitoringApi } from './monitoring/endpoints';
 import { monthsApi } from './months/endpoints';
@@ -25,6 +26,7 @@ import { offerAlertsApi } from './offer-alerts/endpoints';
 import { photosApi } from './photos/endpoints';
 import { privateLinksApi } from './private-links/endpoints';
 import { proposalsApi } from './proposals/endpoints';
+import { reportLinksApi } from './report-links/endpoints';
 import { reportsApi } from './reports/endpoints';
 import { rsvpsApi } from './rsvps/endpoints';
 import { safetyApi } from './safety/endpoints';
@@ -57,6 +59,7 @@ export const api = {
   leads: leadsApi,
   listingDetails: listingDetailsApi,
   listingImports: listingImportsApi,
+  listingPeople: listingPeopleApi,
   listings: listingsApi,
   monitoring: monitoringApi,
   months: monthsApi,
@@ -65,6 +68,7 @@ export const api = {
   photos: photosApi,
   privateLinks: privateLinksApi,
   proposals: proposalsApi,
+  reportLinks: reportLinksApi,
   reports: reportsApi,
   rsvps: rsvpsApi,
   safety: safetyApi,

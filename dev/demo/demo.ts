@@ -14,6 +14,8 @@ export interface DemoPeople {
   /** A client of `buyerAgent`. */
   buyer: Person;
   seller: Person;
+  /** Owns the same homes as `seller`. */
+  coOwner: Person;
   /** Its lead is one of the other agents. */
   team: { lead: DemoAgent; agents: DemoAgent[]; assistant: Person };
   otherAgents: DemoAgent[];

@@ -63,7 +63,7 @@ export async function addHomes(
   { people, clock }: DemoStage,
   pictureWidth?: number,
 ): Promise<DemoHomes> {
-  const { agent, seller } = people;
+  const { agent, seller, coOwner } = people;
   const interiors = await Promise.all(
     DECORS.map((decor) =>
       Promise.all(ROOMS.map((room) => upload(agent, drawRoom(room, decor), pictureWidth))),
@@ -87,8 +87,10 @@ export async function addHomes(
 
   const [showcase, inContract] = [cycle(all, 0), cycle(all, 1)];
   for (const { listing } of [showcase, inContract]) {
-    const { code } = await agent.call(listingsApi.inviteSeller, { listingId: listing.id });
-    await seller.call(listingsApi.acceptInvite, { code });
+    for (const owner of [seller, coOwner]) {
+      const { code } = await agent.call(listingsApi.inviteSeller, { listingId: listing.id });
+      await owner.call(listingsApi.acceptInvite, { code });
+    }
   }
   return { showcase, inContract, all };
 }

@@ -12,6 +12,7 @@ export const DEMO_EMAILS = {
   buyer: 'buyer@demo.test',
   coBuyer: 'co-buyer@demo.test',
   seller: 'seller@demo.test',
+  coOwner: 'co-owner@demo.test',
   agent: 'agent@demo.test',
   buyerAgent: 'buyer-agent@demo.test',
   teamLead: 'team-lead@demo.test',
@@ -116,6 +117,7 @@ export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
 
   const buyer = await signUp('buyer', 'Priya Shah', DEMO_EMAILS.buyer);
   const seller = await signUp('seller', 'Helen Walsh', DEMO_EMAILS.seller);
+  const coOwner = await signUp('seller', 'Martin Walsh', DEMO_EMAILS.coOwner);
   const otherBuyers = await Promise.all(BUYER_NAMES.map((name) => signUp('buyer', name)));
   const agentAnswers = [
     { agentCode: buyerAgent.agentCode },
@@ -133,5 +135,5 @@ export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
       ...cycle(agentAnswers, index),
     });
   }
-  return { admin, agent, buyerAgent, buyer, seller, team, otherAgents, otherBuyers };
+  return { admin, agent, buyerAgent, buyer, seller, coOwner, team, otherAgents, otherBuyers };
 }

@@ -67,3 +67,9 @@ export async function typeDoorCode(page, code) {
   await type(page, 'Check-in code', code);
   await tap(page, 'Continue');
 }
+
+/** Fills what the form of a new listing requires. */
+export async function typeHome(page, address) {
+  const home = { 'Street address': address, City: 'Cambridge', ZIP: '02139', Price: '$500,000' };
+  for (const [label, text] of Object.entries(home)) await type(page, label, text);
+}

@@ -58,6 +58,7 @@ export const TOUR = {
     '/seller-invite': 'Link my home',
     '/reports/[reportId]': 'Maya Okafor',
     '/listings/[listingId]/activity': 'Jordan Ellis',
+    '/listings/[listingId]/people': 'Martin Walsh',
     '/listings/[listingId]/propose': 'Coming weekends',
   },
   agent: {
@@ -67,6 +68,8 @@ export const TOUR = {
     '/agent/account': 'Client folder',
     '/search': '$500,000',
     '/listings/new': 'Street address',
+    '/listings/hosted': 'Their brokerage',
+    '/listings/join': 'Sell a home together',
     '/listings/[listingId]/manage': 'Helen Walsh',
     '/listings/[listingId]/edit': '4 of 20 photos',
     '/listings/[listingId]/new-event': 'Coming weekends',

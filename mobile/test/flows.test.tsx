@@ -70,7 +70,7 @@ test('an agent lists a home in the state of its ZIP, pinned only by an exact pos
   await sees(/pinned where you are standing/);
 
   await press('Publish listing');
-  await sees('Invite the seller');
+  await sees('Invite a seller');
   expect((await agent.call(listingsApi.mine)).items).toMatchObject([
     { zip: '03079', state: 'NH', price: '725000', lat: 42.52, status: 'active' },
   ]);

@@ -1,3 +1,4 @@
+import { takeYearFrom } from '@open-house/contract/core/time';
 import { pino, type LevelWithSilent } from 'pino';
 import { features } from './features/index';
 import layers from './features/layers.json' with { type: 'json' };
@@ -11,6 +12,7 @@ const camelCase = (folder: string): string =>
 const HIGHEST_FIRST = Object.values(layers).flat().map(camelCase).reverse();
 
 export function createServices(dependencies: Dependencies, logLevel: LevelWithSilent): Services {
+  takeYearFrom(dependencies.clock);
   return {
     ...dependencies,
     ...withDeadlines(dependencies),

@@ -18,18 +18,19 @@ test.each(FEATURES)(
 
       const admitted = [];
       let isSpent = false;
-      // Outsiders go first, before an insider's write can remove what they ask for.
-      for (const caller of [...EVERYONE.filter((name) => !expected.includes(name)), ...expected]) {
+      async function admits(caller) {
         const response = await staged.send(caller, endpoint);
         expect(response.statusCode, `${endpoint.path} as ${caller}`).toBeLessThan(500);
-        if (response.statusCode < 400 || !DENIALS.includes(response.json().code))
-          admitted.push(caller);
-
-        const wrote = response.statusCode < 400 && endpoint.method !== 'GET';
-        isSpent ||= wrote;
-        const wroteSharedRow = wrote && endpoint.path.includes(':') && expected.length <= 3;
-        if (wroteSharedRow && caller !== expected.at(-1))
+        isSpent ||= response.statusCode < 400 && endpoint.method !== 'GET';
+        return response.statusCode < 400 || !DENIALS.includes(response.json().code);
+      }
+      // Outsiders go first, before an insider's write can remove what they ask for.
+      for (const caller of [...EVERYONE.filter((name) => !expected.includes(name)), ...expected]) {
+        if (await admits(caller)) admitted.push(caller);
+        else if (isSpent) {
           staged = await stage(server, cast, feature);
+          if (await admits(caller)) admitted.push(caller);
+        }
       }
       expect(admitted, `${endpoint.method} ${endpoint.path}`).toEqual(expected);
       if (isSpent) staged = undefined;

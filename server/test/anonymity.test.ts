@@ -1,3 +1,4 @@
+import { DAY } from '@open-house/contract/core/time';
 import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { useTestServer } from './test-server';
@@ -69,15 +70,26 @@ test.each(SCENES)(
   },
 );
 
-test("the agent's team, present and former, gets neither an anonymous buyer's mark nor their code", async () => {
-  const staged = await stage(server, cast, 'leads');
-  const { buyer } = staged.world;
-  for (const caller of TEAMMATES) {
+test.each([
+  ...TEAMMATES.map((caller) => ({ caller, scene: 'leads', getsCode: false })),
+  { caller: 'coAgent', scene: 'reports', getsCode: true },
+  { caller: 'secondSeller', scene: 'reports', getsCode: true },
+  { caller: 'formerSeller', scene: 'reports', getsCode: false },
+  { caller: 'lateCoAgent', scene: 'reports', getsCode: false },
+  { caller: 'lateCoAgent', scene: 'compliance', getsCode: false },
+])(
+  "$scene: $caller never gets an anonymous buyer's mark, and their code: $getsCode",
+  async ({ caller, scene, getsCode }) => {
+    const staged = await stage(server, cast, scene);
+    const { buyer } = staged.world;
+    // An anonymous acknowledgement shows only once its day is over.
+    server.clock.advance(DAY);
     const texts = await everythingSentTo(caller, staged, []);
-    const telling = texts.filter(([, text]) => marksOf(buyer).test(text) || holdsCode(text, buyer));
-    expect(telling, caller).toEqual([]);
-  }
-});
+    expect(texts.filter(([, text]) => marksOf(buyer).test(text))).toEqual([]);
+    const holdingCode = texts.filter(([, text]) => holdsCode(text, buyer)).map(([path]) => path);
+    expect(holdingCode.length > 0, holdingCode.join()).toBe(getsCode);
+  },
+);
 
 test('the same search finds the mark of a buyer who signs in by name', async () => {
   const staged = await stage(server, cast, 'visits');

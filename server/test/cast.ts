@@ -5,6 +5,7 @@ import { createClient } from '@open-house/contract/core/client';
 import { HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { feedbackApi } from '@open-house/contract/feedback/endpoints';
+import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
@@ -94,6 +95,13 @@ export function castOf(server, addAccount = ({ url }, account) => register(url, 
       const { code } = await agent.call(listingsApi.inviteSeller, { listingId: listing.id });
       await seller.call(listingsApi.acceptInvite, { code });
       return seller;
+    },
+
+    async coAgent(agent, listing, displayName = 'Cam Coagent') {
+      const coAgent = await cast.agent({ displayName });
+      const { code } = await agent.call(listingPeopleApi.inviteCoAgent, { listingId: listing.id });
+      await coAgent.call(listingPeopleApi.joinAsCoAgent, { code });
+      return coAgent;
     },
 
     async joinTeam(lead, teamId, person, seat = 'agent') {

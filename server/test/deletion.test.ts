@@ -7,7 +7,7 @@ import { MARKED_PHONE, SCENES, stage } from './world';
 
 const { server, cast } = useTestServer();
 
-const PARTIES = ['buyer', 'buyersAgent', 'seller', 'agent'];
+const PARTIES = ['buyer', 'buyersAgent', 'seller', 'agent', 'coAgent', 'lateCoAgent'];
 
 test.each(SCENES)(
   '$feature: each party can delete their account, leaving no trace and breaking nothing',

@@ -1,5 +1,6 @@
 import { api } from '@open-house/contract/api';
 import { fillPath } from '@open-house/contract/core/client';
+import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
 import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { expect } from 'vitest';
 import { moveIn } from '../src/features/households/household.test-data';
@@ -8,13 +9,25 @@ import { takeSnapshot } from './snapshot';
 export const MARKED_NAME = 'Zebulon Quixotic';
 export const MARKED_PHONE = '+16175550199';
 
-export const TEAM_AGENTS = ['agent', 'teamLead', 'teamAgent'];
-export const PREPARERS = ['agent', 'teamLead', 'assistant'];
+export const LISTING_AGENTS = ['agent', 'coAgent', 'lateCoAgent'];
+export const SELLERS = ['seller', 'secondSeller'];
+export const LISTING_SIDE = [...LISTING_AGENTS, ...SELLERS];
+export const HOSTS = [...LISTING_AGENTS, 'teamLead', 'teamAgent'];
+const TEAM_AGENTS = ['agent', 'teamLead', 'teamAgent'];
+export const PREPARERS = [...LISTING_AGENTS, 'teamLead', 'assistant'];
 const TEAM = [...TEAM_AGENTS, 'assistant'];
 /** On the listing's selling side through its agent, with no right to its visitors. */
 export const TEAMMATES = ['teamLead', 'teamAgent', 'assistant', 'formerMember'];
-export const AGENTS = [...TEAM_AGENTS, 'formerMember', 'otherAgent', 'buyersAgent'];
-export const CONSUMERS = ['buyer', 'housemate', 'otherBuyer', 'seller', 'otherSeller', 'admin'];
+export const AGENTS = [...HOSTS, 'formerMember', 'otherAgent', 'buyersAgent'];
+export const CONSUMERS = [
+  'buyer',
+  'housemate',
+  'otherBuyer',
+  ...SELLERS,
+  'formerSeller',
+  'otherSeller',
+  'admin',
+];
 export const SIGNED_IN = [...AGENTS, 'pendingAgent', 'assistant', ...CONSUMERS];
 export const EVERYONE = [...SIGNED_IN, 'stranger'];
 
@@ -31,17 +44,17 @@ const SHARED_RULES = {
   teamWorker: TEAM,
   teamAgent: TEAM_AGENTS,
   teamLead: ['teamLead'],
-  listingParty: [...TEAM, 'seller'],
-  listingCoordinator: [...PREPARERS, 'seller'],
+  listingParty: [...HOSTS, 'assistant', ...SELLERS],
+  listingCoordinator: [...PREPARERS, ...SELLERS],
   listingPreparer: PREPARERS,
   eventPreparer: PREPARERS,
   listingLead: ['agent'],
-  listingAgent: ['agent'],
+  listingAgent: LISTING_AGENTS,
   listingViewer: EVERYONE,
-  listingSide: ['agent', 'seller'],
+  listingSide: LISTING_SIDE,
   eventViewer: EVERYONE,
-  eventHost: ['agent'],
-  eventSide: ['agent', 'seller'],
+  eventHost: LISTING_AGENTS,
+  eventSide: LISTING_SIDE,
   visitor: CONSUMERS,
   visitorWithCode: CONSUMERS,
 };
@@ -59,8 +72,14 @@ async function teamsOpenHouse(cast) {
   const formerMember = await cast.joinTeam(teamLead, teamId, await cast.agent());
   const listing = await cast.listing(agent);
   await formerMember.call(teamsApi.leave);
-  const seller = await cast.seller(agent, listing);
-  return { ...team, formerMember, listing, seller, event: await cast.event(agent, listing) };
+  const parties = {
+    coAgent: await cast.coAgent(agent, listing),
+    seller: await cast.seller(agent, listing),
+    secondSeller: await cast.seller(agent, listing, 'Pat Partner'),
+    formerSeller: await cast.seller(agent, listing, 'Fay Former'),
+  };
+  await parties.formerSeller.call(listingPeopleApi.leave, { listingId: listing.id });
+  return { ...team, ...parties, formerMember, listing, event: await cast.event(agent, listing) };
 }
 
 /** A team's live open house, where a marked, represented buyer has checked in anonymously. */
@@ -89,8 +108,10 @@ async function buildWorld(server, cast) {
   await moveIn(selling.seller, otherBuyer);
   const visit = await cast.checkIn(buyer, event, { phone: MARKED_PHONE, textConsent: true });
   await cast.feedback(buyer, event);
+  server.clock.advance(1_000);
+  const lateCoAgent = await cast.coAgent(selling.agent, selling.listing, 'Lou Late');
   return {
-    ...{ server, cast, ...selling, visit },
+    ...{ server, cast, ...selling, visit, lateCoAgent },
     ...{ buyer, housemate, buyersAgent, pendingAgent, otherBuyer, admin },
     otherAgent: other.agent,
     otherSeller: other.seller,

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { addDays } from '../core/days';
+import { takeYearFrom } from '../core/time';
 import { addBusinessDays } from './business-days';
 import { anyDay } from './days.test-data';
 import { CORRECTION_REASONS, mortgageFaults, newMortgage, SENDING_METHODS } from './mortgage';
 import { disclosureDeadlines, estimateDueOn, readMortgageClock, receiptOf } from './mortgage-clock';
+
+beforeAll(() => takeYearFrom({ now: () => '2026-06-01T00:00:00.000Z' }));
 
 const june = (date) => date && `2026-06-${String(date).padStart(2, '0')}`;
 const loan = (facts) => ({ ...newMortgage(true), estimateSentOn: '2020-01-02', ...facts });

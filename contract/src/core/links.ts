@@ -9,6 +9,7 @@ export const links = {
   sharedListing: (listingId: string): string => `/homes/${listingId}`,
   invitation: (eventId: string): string => `/invitation/${eventId}`,
   ecard: (agentCode: string): string => `/card/${agentCode}`,
+  reports: (linkToken: string): string => `/shared-reports/${linkToken}`,
   panicAlert: (alertToken: string): string => `/sos/${alertToken}`,
 };
 

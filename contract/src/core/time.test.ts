@@ -1,7 +1,17 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { dayOf, formatSpan, later, MINUTE } from './time';
+import { beforeAll, expect, test } from 'vitest';
+import { dayOf, formatDay, formatSpan, later, MINUTE, takeYearFrom } from './time';
 import { fromWallClock, toWallClock } from './wall-clock';
+
+beforeAll(() => takeYearFrom({ now: () => '2027-03-01T00:00:00.000Z' }));
+
+test.each([
+  ['2026-12-30T17:00:00.000Z', 'Wed, Dec 30, 2026'],
+  ['2028-01-01T04:00:00.000Z', 'Fri, Dec 31'],
+  ['2028-01-01T05:00:00.000Z', 'Sat, Jan 1, 2028'],
+])('a day shows its year only when that is another: %s', (instant, words) => {
+  expect(formatDay(instant, 'America/New_York')).toBe(words);
+});
 
 test.each([
   [

@@ -30,7 +30,23 @@ const clockTime = format({ hour: 'numeric', minute: '2-digit' });
 const numericDay = format({ year: 'numeric', month: '2-digit', day: '2-digit' });
 
 /** "Sun, Mar 7". Without a zone, these use the device's. */
-export const formatDay = format({ weekday: 'short', month: 'short', day: 'numeric' });
+export const formatDayWithoutYear = format({ weekday: 'short', month: 'short', day: 'numeric' });
+
+const dayWithYear = format({ weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' });
+const yearOf = format({ year: 'numeric' });
+
+let present = (): Instant => new Date().toISOString();
+
+/** Says which clock's year goes without saying. Until then it is the system's. */
+export function takeYearFrom(clock: { now: () => Instant }): void {
+  present = () => clock.now();
+}
+
+/** "Sun, Mar 7", or in another year "Tue, Mar 7, 2028" */
+export const formatDay: Format = (instant, timeZone) =>
+  yearOf(instant, timeZone) === yearOf(present(), timeZone)
+    ? formatDayWithoutYear(instant, timeZone)
+    : dayWithYear(instant, timeZone);
 
 /** "Mar 7, 2027" */
 export const formatDate = format({ year: 'numeric', month: 'short', day: 'numeric' });

@@ -40,7 +40,7 @@ export const NOTIFICATION_KINDS = {
   },
   reports: {
     label: 'Seller reports',
-    hints: { consumer: 'Your agent sends a report on your home' },
+    hints: { consumer: "Your agent's reports, and how each open house went" },
   },
   closing: {
     label: 'Disclosures and closing',
@@ -78,6 +78,7 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   client_checked_in: 'clients',
   lead_received: 'clients',
   report_ready: 'reports',
+  event_summary: 'reports',
   disclosure_delivered: 'closing',
   disclosure_acknowledged: 'closing',
   closing_changed: 'closing',
@@ -86,6 +87,7 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   agent_link_changed: 'account',
   household_changed: 'account',
   seller_linked: 'account',
+  listing_people_changed: 'account',
   team_changed: 'account',
   verification_requested: 'account',
   verification_answered: 'account',

@@ -37,7 +37,8 @@ export const may = (part: Part | null | undefined, right: Right): boolean =>
 
 export const needsLicense = (part: Part): boolean => part !== 'seller' && part !== 'assistant';
 
-export const MAX_PARTIES = { co_agent: 3, seller: 6 } as const;
+export const MAX_PARTIES = { seller: 6, co_agent: 3 } as const;
+export type InvitedPart = keyof typeof MAX_PARTIES;
 
 export const ALREADY_A_PARTY = refusal(
   409,

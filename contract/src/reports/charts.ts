@@ -1,7 +1,7 @@
 // What the charts show. The app and the PDF each draw them in their own way.
 import { CLOSE_WINDOWS } from '../buyers/buyer-profile';
 import type { Palette } from '../core/theme';
-import { formatDay } from '../core/time';
+import { formatDayWithoutYear } from '../core/time';
 import { valuesOf } from '../core/words';
 import { INTERESTS, PRICE_OPINIONS, type PriceOpinion } from '../feedback/feedback';
 import { formatPercent } from './describe';
@@ -74,7 +74,7 @@ export function attendanceChart(
   const columns = openHouses
     .filter((event) => event.visits !== null || event === next)
     .map(({ id, start, rsvps, visits }) => {
-      const label = formatDay(start, timeZone).replace(', ', '\n');
+      const label = formatDayWithoutYear(start, timeZone).replace(', ', '\n');
       return { id, label, rsvps, visits };
     });
   const showings = attendance.filter(({ type }) => type === 'private');

@@ -1,7 +1,7 @@
 // The figures in the words that the dashboard, the preview and the PDF all use.
 import { formatMoney } from '../core/money';
 import { countOf, dotted, valuesOf } from '../core/words';
-import { PRICE_OPINIONS } from '../feedback/feedback';
+import { INTERESTS, PRICE_OPINIONS, type Feedback } from '../feedback/feedback';
 import type { ByPriceOpinion, EventAttendance, Figures, Summary } from './figures';
 import { percent } from './formulas';
 import type { BuyersAgent } from './report';
@@ -42,6 +42,16 @@ export function describeCounts(figures: Figures): Fact[] {
 
 export const describeResponses = ({ feedbackCount }: Summary): string =>
   feedbackCount > 0 ? countOf(feedbackCount, 'response') : 'No feedback yet';
+
+/** "12 responses · 4.2 of 5 overall · 75% say the price is fair or low" */
+export function describeOutcome(summary: Summary): string {
+  const { averageOverall, priceSplit } = summary;
+  return dotted(
+    describeResponses(summary),
+    averageOverall !== null && `${formatAverage(averageOverall)} of 5 overall`,
+    priceSplit && `${formatPercent(100 - priceSplit.high)} say the price is fair or low`,
+  );
+}
 
 export const describeTurnout = ({
   rsvps,
@@ -111,3 +121,9 @@ export function describeClients({ visits, strongInterest }: BuyersAgent): string
     strongInterest > 0 && `${formatCount(strongInterest)} with strong interest`,
   );
 }
+
+export const describeOpinion = ({ interest, priceOpinion }: Feedback): string =>
+  dotted(INTERESTS[interest], `Price seems ${priceOpinion}`);
+
+export const describeScores = ({ overall, condition }: Feedback): string =>
+  dotted(`Overall ${overall} of 5`, `Condition ${condition} of 5`);

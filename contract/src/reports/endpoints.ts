@@ -1,5 +1,5 @@
 import { defineEndpoints } from '../core/endpoint';
-import { newId } from '../core/fields';
+import { newId, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { attendee } from '../visits/attendee';
 import { summary } from './figures';
@@ -39,7 +39,7 @@ export const reportsApi = defineEndpoints({
     summary: 'What a report on these days would say',
     access: 'listingAgent',
     input: periodInput,
-    output: reportContent.shape({ hasSeller: reply.flag }),
+    output: reportContent,
     topics: COUNTED,
   },
   previewVisitors: {
@@ -62,9 +62,13 @@ export const reportsApi = defineEndpoints({
   send: {
     method: 'POST',
     path: '/listings/:listingId/reports',
-    summary: 'Freeze a report and send it to the seller',
+    summary: 'Freeze a report and send it to the sellers',
     access: 'listingAgent',
-    input: reportInput.shape({ id: newId }),
+    input: reportInput.shape({
+      id: newId,
+      /** It is for whoever holds a private link, so it needs no seller. */
+      byLink: yesNo,
+    }),
     output: report,
     topics: ['reports'],
   },

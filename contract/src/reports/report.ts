@@ -4,7 +4,8 @@ import { dateInWords } from '../core/days';
 import { refusal } from '../core/errors';
 import { day, text } from '../core/fields';
 import { reply } from '../core/reply';
-import { listingBrief } from '../listings/listing';
+import { listedBy, listingBrief } from '../listings/listing';
+import { onlyInTotals } from '../visits/attendee';
 import { figures, summary } from './figures';
 
 const MAX_NOTE_CHARACTERS = 2000;
@@ -14,7 +15,7 @@ export const DAYS_OUT_OF_ORDER = "The last day can't be before the first.";
 export const NO_SELLER = refusal(
   409,
   'no_seller',
-  'No seller is linked to this listing yet. Invite them, or share the PDF.',
+  'No seller is linked to this listing yet. Invite them, or send the report by link.',
 );
 
 /** Days in the listing's zone, both included. Left out, they mean the day it was listed and today. */
@@ -42,11 +43,13 @@ export type BuyersAgent = InferType<typeof buyersAgent>;
 /** What a preview and a sent report share. Their visitors are read by the page. */
 export const reportContent = period.shape({
   listing: listingBrief,
-  /** Null once the agent's account is deleted. */
+  listedBy: listedBy.nullable(),
+  /** Who prepared it. Null once their account is deleted. */
   agent: agentContact.shape({ photoId: reply.textOrNull }).nullable(),
   note: reply.text,
   summary: figures,
   buyersAgents: reply.list(buyersAgent),
+  onlyInTotals,
 });
 export type ReportContent = InferType<typeof reportContent>;
 

@@ -2,7 +2,7 @@ import { object, type InferType } from 'yup';
 import { agentContact } from '../agents/agent-profile';
 import { answers } from '../buyers/buyer-profile';
 import { reply } from '../core/reply';
-import { dotted } from '../core/words';
+import { countOf, dotted } from '../core/words';
 import { feedback } from '../feedback/feedback';
 
 /** A visit as a host or a seller sees it. They see it in no other shape. */
@@ -37,6 +37,12 @@ export function describeAgent({
   if (buyerAgent) return dotted(`Agent: ${buyerAgent.name}`, buyerAgent.brokerage);
   return represented ? 'Has an agent' : 'No agent';
 }
+
+/** How many anonymous visits are not listed, since they came before this agent joined. */
+export const onlyInTotals = reply.number;
+
+export const explainOnlyInTotals = (count: number, who = 'you'): string =>
+  `${countOf(count, 'anonymous visit')} came before ${who} joined, and ${count === 1 ? 'shows' : 'show'} only in the totals. That keeps an agent from recognizing a buyer they know by name.`;
 
 export const LEFT_OUT_NOTE = 'Left out of the figures by an agent';
 

@@ -2,11 +2,11 @@ import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { CHOOSE_ONE, position, text, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
-import { attendee } from './attendee';
+import { attendee, onlyInTotals } from './attendee';
 import { checkInInput, doorstep, guestInput, meetings, visit } from './visit';
 
 const qrToken = text(100);
-const attendees = reply.page(attendee).shape({ total: reply.number });
+const attendees = reply.page(attendee).shape({ total: reply.number, onlyInTotals });
 
 export const visitsApi = defineEndpoints({
   doorstep: {

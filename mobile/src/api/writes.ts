@@ -40,7 +40,7 @@ export function useWrite<E extends Endpoint>(
     const call = endpoint.upload
       ? connection.callThrough(uploadTransport(onProgress))
       : connection.call;
-    const reply = await callWith(call, endpoint, id ? { ...args, id } : args);
+    const reply = await callWith(call, endpoint, id ? { id, ...args } : args);
     unansweredIds.delete(attempt);
     await refresh(connection.queryClient, endpoint.topics ?? []);
     return reply;

@@ -21,6 +21,7 @@ import { invitations } from './invitations/handlers';
 import { leads } from './leads/handlers';
 import { listingDetails } from './listing-details/handlers';
 import { listingImports } from './listing-imports/handlers';
+import { listingPeople } from './listing-people/handlers';
 import { listings } from './listings/handlers';
 import { monitoring } from './monitoring/handlers';
 import { months } from './months/handlers';
@@ -30,6 +31,7 @@ import { parties } from './parties/handlers';
 import { photos } from './photos/handlers';
 import { privateLinks } from './private-links/handlers';
 import { proposals } from './proposals/handlers';
+import { reportLinks } from './report-links/handlers';
 import { reports } from './reports/handlers';
 import { rsvps } from './rsvps/handlers';
 import { safety } from './safety/handlers';
@@ -66,6 +68,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   leads,
   listingDetails,
   listingImports,
+  listingPeople,
   listings,
   monitoring,
   months,
@@ -75,6 +78,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   photos,
   privateLinks,
   proposals,
+  reportLinks,
   reports,
   rsvps,
   safety,

@@ -1,1 +1,1 @@
-export { NewListingScreen as default } from '@/features/listings/new-listing-screen';
+export { NewListingRoute as default } from '@/features/listings/routes';

@@ -1,5 +1,6 @@
 import { agentsApi } from '@open-house/contract/agents/endpoints';
 import { STATE_NAMES } from '@open-house/contract/core/states';
+import { listOf } from '@open-house/contract/core/words';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useRead } from '@/api/queries';
@@ -9,6 +10,7 @@ import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { LoadedScreen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
@@ -25,6 +27,16 @@ function RegionsForm({ states: saved }: { states: string[] }): ReactElement {
     onSubmit: (regions) => save(regions).then(goBack),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'states' });
+
+  const removed = saved
+    .filter((state) => !field.value.includes(state))
+    .map((state) => STATE_NAMES[state] ?? state);
+  const warning = removed.length > 0 && (
+    <Notice
+      tone="warning"
+      text={`Agents will no longer be able to list homes in ${listOf(removed)}, or publish their drafts there. Homes that are on the market stay.`}
+    />
+  );
 
   const chips = (isSaved: boolean): ReactElement => (
     <Row wrap gap={2}>
@@ -46,10 +58,8 @@ function RegionsForm({ states: saved }: { states: string[] }): ReactElement {
   );
 
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Save regions">
-      <Text color="muted">
-        Agents can apply from these states. Taking one away leaves its verified agents verified.
-      </Text>
+    <FormScreen title={TITLE} form={form} submitLabel="Save regions" footer={warning}>
+      <Text color="muted">Agents can apply from these states, and list homes in them.</Text>
       <FieldFrame label="Open now" error={fieldState.error?.message}>
         {chips(true)}
       </FieldFrame>

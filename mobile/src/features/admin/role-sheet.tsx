@@ -17,9 +17,9 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 
 const LEAVING_AGENCY =
-  "This withdraws their listings, cancels their coming events and unlinks their clients. Changing the role back doesn't undo that.";
+  "This unlinks their clients. A listing that no team or co-agent takes over is withdrawn, with its coming events. Changing the role back doesn't undo that.";
 const JOINING_AGENCY =
-  "They lose the buyer's and seller's tabs and any link to their own agent, and must be verified.";
+  'They are unlinked from their own agent, their household and any home that they are selling, with its reports, and must be verified.';
 
 export function RoleSheet({
   person,

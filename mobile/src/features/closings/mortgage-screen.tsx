@@ -139,7 +139,11 @@ function MortgageForm({ closing }: { closing: Closing }): ReactElement {
   const form = useForm({
     schema: mortgage,
     defaults: sent ? markSent(closing.mortgage, sent, today) : closing.mortgage,
-    onSubmit: (facts) => save({ closingId: closing.id, ...facts }).then(goBack),
+    // A cash sale hides the loan's fields, so what was typed there is neither judged nor saved.
+    onSubmit: ({ financed, ...loan }) =>
+      save({ closingId: closing.id, ...(financed ? loan : closing.mortgage), financed }).then(
+        goBack,
+      ),
   });
   const financed = useWatch({ control: form.control, name: 'financed' });
   return (

@@ -1,4 +1,4 @@
-import { formatDay, type Instant } from '@open-house/contract/core/time';
+import { formatDayWithoutYear, type Instant } from '@open-house/contract/core/time';
 import type { ReactElement } from 'react';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -13,7 +13,7 @@ interface DateTileProps {
 /** A leaf from a calendar. It only decorates, so the words beside it must give the date too. */
 export function DateTile({ instant, timeZone, tone = 'positive' }: DateTileProps): ReactElement {
   const { ink, fill } = useTone(tone);
-  const [, month = '', day] = formatDay(instant, timeZone).split(' ');
+  const [, month = '', day] = formatDayWithoutYear(instant, timeZone).split(' ');
   return (
     <Column
       aria-hidden

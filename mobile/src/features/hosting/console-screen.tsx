@@ -12,6 +12,7 @@ import { OpenEarlyButton } from '@/features/events/open-early-button';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { useShownEvent } from '@/features/safety/use-shown-event';
 import { AttendeeCard } from '@/features/visits/attendee-card';
+import { OnlyInTotals } from '@/features/visits/only-in-totals';
 import { Button } from '@/ui/button';
 import { Row, Section } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
@@ -119,6 +120,7 @@ function Console({ event }: { event: Event }): ReactElement {
       )}
       {isOpen(event) && !standIn && <SafetyPrompt />}
       <Section title="Attendees">
+        {viewerPart === 'agent' && <OnlyInTotals count={attendees.data?.pages[0]?.onlyInTotals} />}
         <WaitingGuests event={event} />
       </Section>
     </ListScreen>

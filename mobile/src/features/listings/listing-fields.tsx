@@ -76,6 +76,38 @@ function StateField({ form }: FieldsProps): ReactElement {
   );
 }
 
+export function ListedByFields({ form }: FieldsProps): ReactElement {
+  const theirs = { form, autoComplete: 'off' } as const;
+  return (
+    <Section title="Its agent">
+      <Text size="small" color="muted">
+        The door, the invitation and the sign credit them, and the home stays out of search.
+      </Text>
+      <TextField
+        {...theirs}
+        name="listedBy.name"
+        kind="words"
+        label="Agent's name"
+        next="listedBy.brokerage"
+      />
+      <TextField
+        {...theirs}
+        name="listedBy.brokerage"
+        kind="words"
+        label="Their brokerage"
+        next="listedBy.phone"
+      />
+      <TextField
+        {...theirs}
+        name="listedBy.phone"
+        kind="phone"
+        label="Their phone"
+        next="address"
+      />
+    </Section>
+  );
+}
+
 export function AddressFields({ form }: FieldsProps): ReactElement {
   return (
     <Section title="Address">

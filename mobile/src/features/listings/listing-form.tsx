@@ -8,7 +8,7 @@ import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { Pane, Panes } from '@/ui/panes';
-import { AddressFields, HomeFields, OptionalFactFields } from './listing-fields';
+import { AddressFields, HomeFields, ListedByFields, OptionalFactFields } from './listing-fields';
 
 interface ListingFormProps {
   title: string;
@@ -66,9 +66,10 @@ export function ListingForm({
         </Pane>
         <Pane>
           {firstField}
+          {defaults.listedBy && <ListedByFields form={form} />}
           <AddressFields form={form} />
           <HomeFields form={form} />
-          <OptionalFactFields form={form} />
+          {!defaults.listedBy && <OptionalFactFields form={form} />}
         </Pane>
       </Panes>
     </FormScreen>

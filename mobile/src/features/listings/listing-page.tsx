@@ -2,10 +2,10 @@ import { formatMoney } from '@open-house/contract/core/money';
 import {
   formatFacts,
   formatPlace,
-  isOnMarket,
   type ListingStatus,
 } from '@open-house/contract/listings/listing';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
+import { may } from '@open-house/contract/parties/parts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -33,7 +33,7 @@ import { StatusBadge } from './status-badge';
 import { WaysToVisit } from './ways-to-visit';
 
 const STATUS_NOTES: Record<Exclude<ListingStatus, 'active'>, string> = {
-  draft: 'Only the agent and the seller can see this draft.',
+  draft: 'Only its agents and sellers can see this draft.',
   under_offer: 'The seller has an offer. The home can still be visited.',
   closed: 'This home has been sold.',
   withdrawn: 'This home is no longer for sale.',
@@ -95,7 +95,7 @@ function PhoneBody({ listing }: PartProps): ReactElement {
       <Headline listing={listing} />
       <WaysToVisit listing={listing} />
       <About listing={listing} />
-      <ListedBy agent={listing.agent} />
+      <ListedBy listing={listing} />
     </>
   );
 }
@@ -113,21 +113,21 @@ function WideBody({ listing, action }: PartProps & { action: ReactElement | null
         </Pane>
         <Pane share={2}>
           <WaysToVisit listing={listing}>{action}</WaysToVisit>
-          <ListedBy agent={listing.agent} />
+          <ListedBy listing={listing} />
         </Pane>
       </Panes>
     </>
   );
 }
 
-function useMainAction({ id, agentId, sellerId, status }: ListingDetail): ReactElement | null {
-  const userId = useUserIfAny()?.id;
+function useMainAction({ id, yourPart, takesRequests }: ListingDetail): ReactElement | null {
   const link = (label: string, route: Route): ReactElement => (
     <Button label={label} onPress={() => router.push(route)} />
   );
-  if (userId === agentId) return link('Manage listing', `/listings/${id}/manage`);
-  if (userId === sellerId) return link('Visitors and feedback', `/listings/${id}/activity`);
-  return isOnMarket(status) ? link('Request showing', `/listings/${id}/request-showing`) : null;
+  if (yourPart === 'seller') return link('Visitors and feedback', `/listings/${id}/activity`);
+  if (may(yourPart, 'manage') || yourPart === 'assistant')
+    return link('Manage listing', `/listings/${id}/manage`);
+  return takesRequests ? link('Request showing', `/listings/${id}/request-showing`) : null;
 }
 
 export function ListingPage({

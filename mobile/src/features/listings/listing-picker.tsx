@@ -13,6 +13,8 @@ interface ListingPickerProps {
   prompt?: string;
   /** The right that the tool needs. */
   may?: ListingFilter['may'];
+  /** Leaves out the homes that the agent only hosts at. */
+  isOwn?: boolean;
   onPick: (listing: ListingCard) => unknown;
 }
 
@@ -21,9 +23,10 @@ export function ListingPicker({
   title,
   prompt = 'Which home is it for?',
   may = 'manage',
+  isOwn,
   onPick,
 }: ListingPickerProps): ReactElement {
-  const { finder, ...list } = useOwnListings({ may });
+  const { finder, ...list } = useOwnListings({ may, isOwn });
   return (
     <ListScreen
       {...list}

@@ -1,3 +1,4 @@
+import type { Listing } from '@open-house/contract/listings/listing';
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import FileChart from 'lucide-react-native/icons/file-chart-column';
@@ -14,11 +15,20 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useIsCramped } from '@/ui/theme';
 
-export function ListingTools({ listingId }: { listingId: string }): ReactElement {
+type Tool = [icon: IconType, name: string, route: Route];
+
+export function ListingTools({ listing }: { listing: Listing }): ReactElement {
+  const { id: listingId, listedBy } = listing;
   const flexBasis = useIsCramped() ? '45%' : '30%';
-  const tools: [icon: IconType, name: string, route: Route][] = [
-    [FileChart, 'Seller report', `/report-builder?listingId=${listingId}`],
+  const hostsTools: Tool[] = [
+    [
+      FileChart,
+      listedBy ? 'Report to its agent' : 'Seller report',
+      `/report-builder?listingId=${listingId}`,
+    ],
     [MessageSquareText, 'Text visitors', `/texting?listingId=${listingId}`],
+  ];
+  const agentsTools: Tool[] = [
     [CalendarOff, 'Blocked times', `/listings/${listingId}/blocked-times`],
     [Megaphone, 'Offer alert', `/offer-alert?listingId=${listingId}`],
     [FileCheck, 'Disclosures', `/listings/${listingId}/disclosures`],
@@ -26,7 +36,7 @@ export function ListingTools({ listingId }: { listingId: string }): ReactElement
   ];
   return (
     <Row wrap gap={2} align="stretch">
-      {tools.map(([icon, name, route]) => (
+      {[...hostsTools, ...(listedBy ? [] : agentsTools)].map(([icon, name, route]) => (
         <Card key={name} onPress={() => router.push(route)} style={[styles.tool, { flexBasis }]}>
           <Icon of={icon} color="action" />
           <Text size="small" bold center>

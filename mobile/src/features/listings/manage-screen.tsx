@@ -13,6 +13,7 @@ import { refresh } from '@/api/query-cache';
 import { useConnection } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { ListingEvents } from '@/features/events/listing-events';
+import { ListingPeople } from '@/features/listing-people/listing-people';
 import { TeamSwitch } from '@/features/teamwork/team-switch';
 import { TeammatesListing } from '@/features/teamwork/teammates-listing';
 import { Button } from '@/ui/button';
@@ -25,15 +26,13 @@ import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { AtPropertyButton } from './at-property-button';
 import { DeleteDraftButton } from './delete-draft-button';
+import { ListedBy } from './listed-by';
 import { ListingSummary } from './listing-summary';
 import { ListingTools } from './listing-tools';
 import { OwnListing } from './own-listing';
-import { SellerCard } from './seller-card';
 import { ShareListingButton } from './share-listing-button';
 import { StatusRow } from './status-control';
 import { TurnoutCard } from './turnout-card';
-
-const TITLE = 'Manage listing';
 
 interface PartProps {
   listing: ListingDetail;
@@ -78,14 +77,14 @@ function PinPrompt({ listing }: PartProps): ReactElement | null {
   );
 }
 
-function Manage({ listing }: PartProps): ReactElement {
+function Manage({ title, listing }: PartProps & { title: string }): ReactElement {
   const { id: listingId } = listing;
   const isDraft = listing.status === 'draft';
   const { queryClient } = useConnection();
   return (
     <Screen
       wide
-      title={TITLE}
+      title={title}
       actions={
         isDraft ? <DeleteDraftButton listing={listing} /> : <ShareListingButton listing={listing} />
       }
@@ -101,6 +100,12 @@ function Manage({ listing }: PartProps): ReactElement {
               text={listing.zip ? 'Publish it when it is ready.' : ZIP_NEEDED.message}
             />
           )}
+          {listing.listedBy && (
+            <Notice
+              title={`You host here for ${listing.listedBy.name}`}
+              text="The home is credited to them, and stays out of search and your eCard."
+            />
+          )}
           <RowGroup>
             <StatusRow listing={listing} />
             <RouteRow
@@ -112,12 +117,16 @@ function Manage({ listing }: PartProps): ReactElement {
           </RowGroup>
           <PinPrompt listing={listing} />
           <TurnoutCard listingId={listingId} />
-          <ListingTools listingId={listingId} />
+          <ListingTools listing={listing} />
         </Pane>
         <Pane>
-          <Section title="Seller">
-            <SellerCard listing={listing} />
-          </Section>
+          {listing.listedBy ? (
+            <ListedBy listing={listing} />
+          ) : (
+            <Section title="People">
+              <ListingPeople listing={listing} />
+            </Section>
+          )}
           <TeamSwitch listing={listing} />
           <Section title="Events">
             <ListingEvents listingId={listingId} />
@@ -128,12 +137,12 @@ function Manage({ listing }: PartProps): ReactElement {
   );
 }
 
-export function ManageScreen(): ReactElement {
+export function ManageScreen({ title }: { title: string }): ReactElement {
   return (
-    <OwnListing title={TITLE} rightFor={() => 'view'}>
+    <OwnListing title={title} rightFor={() => 'view'}>
       {(listing) =>
         may(listing.yourPart, 'manage') ? (
-          <Manage listing={listing} />
+          <Manage title={title} listing={listing} />
         ) : (
           <TeammatesListing listing={listing} />
         )

@@ -1,45 +1,58 @@
-import { listingsApi } from '@open-house/contract/listings/endpoints';
 import type { ListingInput } from '@open-house/contract/listings/listing-input';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
-import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { useDraftOwner } from '@/features/teamwork/use-draft-owner';
-import { toast } from '@/ui/toast';
+import { ListRow, RowGroup } from '@/ui/list-row';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { ListingForm, NOT_PINNED } from './lazy-listing-form';
+import { useCreateListing } from './use-create-listing';
 
-const TITLE = 'New listing';
+function useBlankHome(): Partial<ListingInput> {
+  return { ...NOT_PINNED, state: useUser().agentProfile?.state, type: 'single', photos: [] };
+}
 
-export function NewListingScreen(): ReactElement {
+function NotMineRow(): ReactElement {
   const { replace } = useScreenRouter();
-  const create = useWrite(listingsApi.create);
-  const user = useUser();
-  const state = user.agentProfile?.state;
-  const { agentId, field } = useDraftOwner();
-  const mayPublish = user.team?.seat !== 'assistant';
-
-  async function save(input: ListingInput): Promise<void> {
-    const { id, status } = await create({ ...input, agentId });
-    toast.success(status === 'draft' ? 'Draft saved.' : 'Your listing is live.');
-    replace(`/listings/${id}/manage`);
-  }
-
   return (
-    <VerifiedOnly title={TITLE} orAssistant>
+    <RowGroup>
+      <ListRow
+        icon={DoorOpen}
+        title="Not your listing?"
+        detail="Host for another agent"
+        onPress={() => replace('/listings/hosted')}
+      />
+    </RowGroup>
+  );
+}
+
+export function NewListingScreen({ title }: { title: string }): ReactElement {
+  const { agentId, field } = useDraftOwner();
+  const mayPublish = useUser().team?.seat !== 'assistant';
+  return (
+    <VerifiedOnly title={title} orAssistant>
       <ListingForm
         offersDraft={mayPublish}
-        firstField={field}
-        title={TITLE}
+        firstField={mayPublish ? <NotMineRow /> : field}
+        title={title}
         submitLabel={mayPublish ? 'Publish listing' : 'Save draft'}
-        defaults={{
-          ...NOT_PINNED,
-          state,
-          type: 'single',
-          status: mayPublish ? 'active' : 'draft',
-          photos: [],
-        }}
-        onSave={save}
+        defaults={{ ...useBlankHome(), status: mayPublish ? 'active' : 'draft' }}
+        onSave={useCreateListing(agentId)}
+      />
+    </VerifiedOnly>
+  );
+}
+
+export function HostedHomeScreen({ title }: { title: string }): ReactElement {
+  const listedBy = { name: '', brokerage: '', phone: '' };
+  return (
+    <VerifiedOnly title={title}>
+      <ListingForm
+        title={title}
+        submitLabel="Add this home"
+        defaults={{ ...useBlankHome(), status: 'active', listedBy }}
+        onSave={useCreateListing()}
       />
     </VerifiedOnly>
   );

@@ -1,14 +1,15 @@
 import { valuesOf } from '@open-house/contract/core/words';
 import {
   LISTING_STATUSES,
-  type ListingCard,
   type ListingStatus,
+  type OwnListingCard,
 } from '@open-house/contract/listings/listing';
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
@@ -20,13 +21,14 @@ import { space } from '@/ui/theme';
 import { ListingSummary } from './listing-summary';
 import { NewListingButton } from './new-listing-button';
 import { NextOpenHouse } from './next-open-house';
+import { OtherAgentsHomes } from './other-agents-homes';
 import { StatusBadge } from './status-badge';
 import { useOwnListings } from './use-own-listings';
 
 const TITLE = 'Listings';
 const WHOSE = { all: 'All', own: 'Yours' };
 
-function OwnListingCard({ home }: { home: ListingCard }): ReactElement {
+function HomeCard({ home }: { home: OwnListingCard }): ReactElement {
   return (
     <Card
       onPress={() => router.push(`/listings/${home.id}/manage`)}
@@ -35,6 +37,7 @@ function OwnListingCard({ home }: { home: ListingCard }): ReactElement {
       <ListingSummary home={home} />
       <Row wrap style={{ rowGap: space(1) }}>
         <StatusBadge status={home.status} />
+        {home.listedBy && <Badge label="Hosting only" />}
         <NextOpenHouse {...home} />
       </Row>
     </Card>
@@ -55,16 +58,19 @@ function OwnListings(): ReactElement {
       wide
       title={TITLE}
       actions={
-        <Button
-          kind="quiet"
-          compact
-          icon={FileUp}
-          label="Import"
-          onPress={() => router.push('/import-listings')}
-        />
+        <>
+          <Button
+            kind="quiet"
+            compact
+            icon={FileUp}
+            label="Import"
+            onPress={() => router.push('/import-listings')}
+          />
+          {team?.seat !== 'assistant' && <OtherAgentsHomes />}
+        </>
       }
       footer={finder && <NewListingButton />}
-      renderItem={(home) => <OwnListingCard home={home} />}
+      renderItem={(home) => <HomeCard home={home} />}
     >
       {team && team.seat !== 'assistant' && (
         <Segments label="Whose listings" options={WHOSE} value={whose} onChange={setWhose} />

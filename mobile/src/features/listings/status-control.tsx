@@ -1,6 +1,7 @@
 import { valuesOf } from '@open-house/contract/core/words';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import {
+  isOnMarket,
   LISTING_STATUSES,
   type Listing,
   type ListingStatus,
@@ -20,7 +21,7 @@ const CANCELS =
   'Coming events and open requests are cancelled for good, and the people involved are told.';
 
 const EFFECTS: Record<ListingStatus, { action: string; effect: string; isGrave?: true }> = {
-  draft: { action: 'Keep it a draft', effect: 'Only you and the seller can see it.' },
+  draft: { action: 'Keep it a draft', effect: 'Only its agents and sellers can see it.' },
   active: { action: 'Make it active', effect: 'Buyers can find it in search.' },
   under_offer: {
     action: 'Mark under offer',
@@ -34,6 +35,14 @@ const EFFECTS: Record<ListingStatus, { action: string; effect: string; isGrave?:
   },
 };
 
+function effectOf(status: ListingStatus, { isPublic, listedBy }: Listing): string {
+  const { effect, isGrave } = EFFECTS[status];
+  if (isGrave && !isPublic) return `It was never published, so it stays private. ${CANCELS}`;
+  return listedBy && isOnMarket(status)
+    ? 'Its page and its events are open to anyone with a link.'
+    : effect;
+}
+
 function StatusSheet({
   listing,
   onClose,
@@ -44,9 +53,9 @@ function StatusSheet({
   const update = useWrite(listingsApi.update);
   const [status, setStatus] = useState(listing.status);
   const [problem, setProblem] = useState<string>();
-  const { action, effect, isGrave } = EFFECTS[status];
+  const { action, isGrave } = EFFECTS[status];
   const options = valuesOf(LISTING_STATUSES)
-    .filter((option) => option !== 'draft' || listing.status === 'draft')
+    .filter((option) => option !== 'draft' || !listing.isPublic)
     .map((option) => [option, LISTING_STATUSES[option]] as const);
   const isChanged = status !== listing.status;
   const save = (): Promise<void> =>
@@ -61,7 +70,10 @@ function StatusSheet({
       footer={<Button label={isChanged ? action : 'Done'} onPress={isChanged ? save : onClose} />}
     >
       <Choices label="Status" options={options} value={status} onChange={setStatus} />
-      <Notice tone={isGrave && isChanged ? 'warning' : 'neutral'} text={effect} />
+      <Notice
+        tone={isGrave && isChanged ? 'warning' : 'neutral'}
+        text={effectOf(status, listing)}
+      />
       {problem && <Notice tone="danger" text={problem} />}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import type { Input } from '@open-house/contract/core/endpoint';
 import type { Page } from '@open-house/contract/core/reply';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
-import type { ListingCard } from '@open-house/contract/listings/listing';
+import type { OwnListingCard } from '@open-house/contract/listings/listing';
 import House from 'lucide-react-native/icons/house';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
@@ -10,10 +10,10 @@ import { SearchBox } from '@/ui/search-box';
 import { Empty } from '@/ui/states';
 import { NewListingButton } from './new-listing-button';
 
-export type ListingFilter = Pick<Input<typeof listingsApi.mine>, 'status' | 'may'>;
+export type ListingFilter = Pick<Input<typeof listingsApi.mine>, 'status' | 'may' | 'isOwn'>;
 
 interface OwnListings {
-  query: PagedQuery<Page<ListingCard>>;
+  query: PagedQuery<Page<OwnListingCard>>;
   empty: ReactElement;
   /** The box that narrows the list. Null while there is nothing to narrow. */
   finder: ReactElement | null;
@@ -28,13 +28,13 @@ const NONE_YET = (
   />
 );
 
-export function useOwnListings({ status, may }: ListingFilter): OwnListings {
+export function useOwnListings({ status, ...whose }: ListingFilter): OwnListings {
   const [typed, setTyped] = useState('');
   const matching = typed.trim() || undefined;
   const isNarrowed = Boolean(matching ?? status);
   const query = usePagedRead(
     listingsApi.mine,
-    { status, matching, may },
+    { status, matching, ...whose },
     { keepPrevious: true, keepOffline: !isNarrowed },
   );
   const hasAny = isNarrowed || Boolean(query.data?.pages[0]?.items.length);

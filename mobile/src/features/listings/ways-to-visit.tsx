@@ -1,4 +1,5 @@
 import { withStatusAt, type Event } from '@open-house/contract/events/event';
+import { ASK_ITS_AGENT, NO_AGENT_TO_ANSWER } from '@open-house/contract/listings/endpoints';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { router } from 'expo-router';
@@ -62,7 +63,7 @@ interface WaysToVisitProps {
 
 /** The home's coming events, and the buyer's own requests that are still open. */
 export function WaysToVisit({ listing, children }: WaysToVisitProps): ReactNode {
-  const { events, status } = listing;
+  const { events, status, takesRequests, listedBy } = listing;
   const history = useHistoryOf(listing.id);
   const requests = history.flatMap(({ id, showingRequest }) =>
     showingRequest?.status === 'requested' ? [{ id, ...showingRequest }] : [],
@@ -72,7 +73,10 @@ export function WaysToVisit({ listing, children }: WaysToVisitProps): ReactNode 
   return (
     <Section title="Come and see it">
       {events.length === 0 && (
-        <Text color="muted">No open house is planned yet. Showings are by request.</Text>
+        <Text color="muted">{`No open house is planned yet.${takesRequests ? ' Showings are by request.' : ''}`}</Text>
+      )}
+      {isOnMarket(status) && !takesRequests && (
+        <Text color="muted">{(listedBy ? ASK_ITS_AGENT : NO_AGENT_TO_ANSWER).message}</Text>
       )}
       {children}
       {events.length + requests.length > 0 && (

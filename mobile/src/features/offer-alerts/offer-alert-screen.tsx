@@ -107,6 +107,7 @@ export function OfferAlertScreen(): ReactElement {
         <ListingAlert key={listingId} listingId={listingId} />
       ) : (
         <ListingPicker
+          isOwn
           title={TITLE}
           prompt="Which home has an offer?"
           onPick={({ id }) => router.setParams({ listingId: id })}

@@ -1,9 +1,11 @@
 import { isRefusal, refusal, refuse, TOO_LARGE } from '@open-house/contract/core/errors';
+import { countOf, listOf } from '@open-house/contract/core/words';
 import { NOT_A_PICTURE, photosApi, TOO_MANY_PIXELS } from '@open-house/contract/photos/endpoints';
 import { useRef, useState } from 'react';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
 import type { PickedFile } from '@/device/picked-file';
+import { useConfirm } from '@/ui/confirm';
 import { messageOf } from '@/ui/use-action';
 
 const FAULTS_OF_THE_FILE = [TOO_LARGE, NOT_A_PICTURE, TOO_MANY_PIXELS];
@@ -26,7 +28,7 @@ export interface PhotoUploads {
   uploads: Upload[];
   add: (files: PickedFile[]) => void;
   dismiss: (picked: PickedFile) => void;
-  /** Waits for those on their way, and rejects if one of them fails. */
+  /** Waits for those on their way. If any failed, it rejects unless the person will do without. */
   finish: () => Promise<void>;
 }
 
@@ -41,10 +43,13 @@ export function usePhotoUploads(list: PhotoList): PhotoUploads {
   const upload = useWrite(photosApi.upload);
   const [uploads, setUploads] = useState<Upload[]>([]);
   const queue = useRef(Promise.resolve());
-  const failures = useRef(0);
+  const failed = useRef(new Set<PickedFile>());
+  const confirm = useConfirm();
 
-  const dismiss = (picked: PickedFile): void =>
+  function dismiss(picked: PickedFile): void {
+    failed.current.delete(picked);
     setUploads((all) => all.filter((other) => other.picked !== picked));
+  }
 
   async function send(picked: PickedFile): Promise<void> {
     const report = (news: Partial<Upload>): void =>
@@ -55,7 +60,7 @@ export function usePhotoUploads(list: PhotoList): PhotoUploads {
       list.set([...list.get(), id]);
       dismiss(picked);
     } catch (error) {
-      failures.current += 1;
+      failed.current.add(picked);
       const mayRetry = !FAULTS_OF_THE_FILE.some((fault) => isRefusal(error, fault));
       report({ problem: messageOf(error), mayRetry });
     }
@@ -70,9 +75,15 @@ export function usePhotoUploads(list: PhotoList): PhotoUploads {
   }
 
   async function finish(): Promise<void> {
-    const failedBefore = failures.current;
     await queue.current;
-    if (failures.current > failedBefore) refuse(UPLOAD_FAILED);
+    const names = [...failed.current].map(({ name }) => name);
+    if (names.length === 0) return;
+    const isConfirmed = await confirm({
+      title: `Save without ${countOf(names.length, 'photo')}?`,
+      message: `We couldn't add ${listOf(names)}.`,
+      action: 'Save anyway',
+    });
+    if (!isConfirmed) refuse(UPLOAD_FAILED);
   }
 
   return { uploads, add, dismiss, finish };

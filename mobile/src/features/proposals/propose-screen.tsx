@@ -4,7 +4,6 @@ import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { OffTheMarket } from '@/features/events/off-the-market';
 import { RouteListing } from '@/features/events/route-listing';
@@ -47,12 +46,10 @@ function ProposeForm({ listing }: { listing: ListingBrief }): ReactElement {
 }
 
 export function ProposeScreen(): ReactElement {
-  const isAgent = useUser().role === 'agent';
   return (
     <RouteListing title={TITLE}>
       {(listing) => {
-        const isSeller = !isAgent && listing.sellerName !== null;
-        if (!isSeller) return <Redirect href={`/listings/${listing.id}`} />;
+        if (listing.yourPart !== 'seller') return <Redirect href={`/listings/${listing.id}`} />;
         if (hasLeftMarket(listing.status)) return <OffTheMarket title={TITLE} listing={listing} />;
         return <ProposeForm listing={listing} />;
       }}

@@ -10,6 +10,7 @@ import { refresh } from '@/api/query-cache';
 import { useConnection } from '@/api/session';
 import { EventHeading } from '@/features/events/event-heading';
 import { InviteButtons } from '@/features/events/invite-buttons';
+import { YourAgents } from '@/features/listing-people/your-agents';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -74,6 +75,7 @@ function HomeSchedule({
         )
       }
     >
+      <YourAgents />
       {homes.length > 1 ? (
         <Choices
           label="Home"

@@ -37,6 +37,7 @@ function HomeLinks({ id, status }: ListingBrief): ReactNode {
       icon: KeyRound,
     },
     { route: `/listings/${id}/disclosures` as const, title: 'Disclosures', icon: FileCheck },
+    { route: `/listings/${id}/people` as const, title: 'Sellers and agents', icon: Users },
   ].filter((link) => link !== false);
   return links.map((row) => (
     <Fragment key={row.route}>

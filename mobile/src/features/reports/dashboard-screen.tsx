@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
+import { YourAgents } from '@/features/listing-people/your-agents';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Button, IconButton } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
@@ -33,7 +34,8 @@ export function DashboardScreen({ title }: { title: string }): ReactElement {
         />
       }
     >
-      {hasHome && <PushPrompt reason="Hear at once when your agent sends a report." />}
+      <YourAgents />
+      {hasHome && <PushPrompt reason="Hear at once how each open house went." />}
     </ListScreen>
   );
 }

@@ -8,6 +8,7 @@ import { usePagedRead, useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { AttendeeCard } from '@/features/visits/attendee-card';
+import { OnlyInTotals } from '@/features/visits/only-in-totals';
 import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
 import { LoadedScreen, Screen } from '@/ui/screen';
@@ -20,6 +21,7 @@ export function ListingActivityScreen({ title }: { title: string }): ReactElemen
   const [view, setView] = useState<'visitors' | 'figures'>('visitors');
   const activity = useRead(reportsApi.activity, { listingId });
   const visitors = usePagedRead(visitsApi.visitors, { listingId });
+  const onlyInTotals = visitors.data?.pages[0]?.onlyInTotals;
   const footer = useUser().role === 'agent' && (
     <Button
       label="Build a report"
@@ -54,12 +56,13 @@ export function ListingActivityScreen({ title }: { title: string }): ReactElemen
             empty={
               <Empty
                 icon={DoorOpen}
-                title="No visitors yet"
+                title={onlyInTotals ? 'No visitors since you joined' : 'No visitors yet'}
                 hint="They appear here the moment they sign in, with their feedback."
               />
             }
           >
             {header}
+            <OnlyInTotals count={onlyInTotals} />
           </ListScreen>
         );
       }}

@@ -2,6 +2,7 @@ import { formatPhone } from '@open-house/contract/core/phone';
 import { describeClients } from '@open-house/contract/reports/describe';
 import type { BuyersAgent, ReportContent } from '@open-house/contract/reports/report';
 import type { ReactElement } from 'react';
+import { OnlyInTotals } from '@/features/visits/only-in-totals';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
@@ -36,8 +37,10 @@ function BuyersAgentRow({ agent }: { agent: BuyersAgent }): ReactElement {
   );
 }
 
-export function NoVisitors(): ReactElement {
-  return <Text color="muted">Nobody visited on these days.</Text>;
+export function NoVisitors({ onlyInTotals }: ReportContent): ReactElement {
+  return (
+    <Text color="muted">{onlyInTotals ? 'Nobody else' : 'Nobody'} visited on these days.</Text>
+  );
 }
 
 /** From a report's figures down to its list of visitors, in the preview and in the seller's copy. */
@@ -55,6 +58,7 @@ export function ReportBody({ report }: { report: ReportContent }): ReactElement 
         </Card>
       )}
       <Section title="Visitors and feedback" />
+      <OnlyInTotals count={report.onlyInTotals} />
     </>
   );
 }

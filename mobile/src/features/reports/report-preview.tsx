@@ -33,7 +33,7 @@ function Visitors({ report, visitors }: ReportPreviewProps): ReactElement {
     <AttendeeCard key={visitor.id} attendee={visitor} timeZone={report.listing.timeZone} />
   );
   if (wantsMore || newest.length <= VISITORS_AT_FIRST)
-    return <PagedItems query={visitors} renderItem={cardOf} empty={<NoVisitors />} />;
+    return <PagedItems query={visitors} renderItem={cardOf} empty={<NoVisitors {...report} />} />;
   return (
     <>
       {newest.slice(0, VISITORS_AT_FIRST).map(cardOf)}

@@ -24,7 +24,7 @@ export function SentReportsScreen(): ReactElement {
           <Empty
             icon={FileText}
             title="None sent yet"
-            hint="Each report that you send to this seller is kept here, as it was sent."
+            hint="Each report that you send on this home is kept here, as it was sent."
           />
         }
       />

@@ -24,7 +24,7 @@ import { Screen } from '@/ui/screen';
 
 /** What someone can do with a listing that is theirs only through its team. */
 export function TeammatesListing({ listing }: { listing: ListingDetail }): ReactElement {
-  const { id, status, agent, yourPart } = listing;
+  const { id, status, agent, yourPart, listedBy } = listing;
   const isDraft = status === 'draft';
   const mayPrepare = may(yourPart, 'prepare');
   return (
@@ -57,7 +57,7 @@ export function TeammatesListing({ listing }: { listing: ListingDetail }): React
               <ListRow
                 leading={<Avatar name={agent.name} photoId={agent.photoId} />}
                 title={agent.name}
-                detail={isDraft ? 'Publishes it when it is ready' : 'Lead agent'}
+                detail={isDraft ? 'Publishes it when it is ready' : 'Listing agent'}
                 trailing={<StatusBadge status={status} />}
               />
             )}
@@ -76,7 +76,7 @@ export function TeammatesListing({ listing }: { listing: ListingDetail }): React
                 route={`/listings/${id}/blocked-times`}
               />
             )}
-            {mayPrepare && !isDraft && (
+            {mayPrepare && !isDraft && !listedBy && (
               <RouteRow icon={KeyRound} title="Closing" route={`/listings/${id}/closing`} />
             )}
             {may(yourPart, 'host') && (

@@ -1,9 +1,11 @@
+import { takeYearFrom } from '@open-house/contract/core/time';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 import { press } from '../../../test/steps';
 import { WallClockPicker } from './wall-clock-picker';
 
 test("the phone's own zone does not shift a reading, even one that its clocks skip", async () => {
+  takeYearFrom({ now: () => '2027-03-01T00:00:00.000Z' });
   const onChange = jest.fn();
   render(
     <WallClockPicker withTime label="Starts" reading="2027-03-07T13:00" onChange={onChange} />,

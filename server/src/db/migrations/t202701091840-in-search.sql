@@ -11,12 +11,14 @@ alter table listings
 
 create function note_ended_draft() returns trigger language plpgsql as $$
 begin
-  new.ended_as_draft = new.status in ('closed', 'withdrawn');
-  return new;
+  update listings set ended_as_draft = not ended_as_draft where id = new.id;
+  return null;
 end $$;
 
-create trigger note_ended_draft before update of status on listings
-for each row when (not old.is_public) execute function note_ended_draft();
+-- With a trigger that ran before it, every update would compute every generated column again.
+create trigger note_ended_draft after update of status on listings for each row
+when (not old.is_public and new.ended_as_draft <> (new.status in ('closed', 'withdrawn')))
+execute function note_ended_draft();
 
 -- A home that was ever active has had an asking price. One entered as under offer has not, and is
 -- known to have been public only by what happened to it.

@@ -85,7 +85,7 @@ test("a seller's listing stays on the market, unlinked", async () => {
   await deleteAccount(seller);
   expect(await agent.call(listingDetailsApi.get, { listingId })).toMatchObject({
     status: 'active',
-    sellerName: null,
+    sellerId: null,
   });
 });
 

@@ -36,6 +36,12 @@ test('people are found by the start of any part of their name', async () => {
   for (const search of ['uintero', "\\' & !"]) expect(await find(search)).toEqual([]);
 });
 
+test('people are found with or without the marks on their letters', async () => {
+  const { id } = await cast.buyer({ displayName: 'Đặng Thị Nguyễn' });
+  for (const search of ['nguyen', 'NGUYỄN', 'dang thi', 'Nguyễn'.normalize('NFD')])
+    expect(await find(search)).toMatchObject([{ id }]);
+});
+
 test('a buyer made an agent starts unverified, and is no longer a client', async () => {
   const agent = await cast.agent();
   const buyer = await cast.buyer({ agentCode: agent.agentCode, preapproved: true });

@@ -5,19 +5,20 @@ import { announceToAdmins } from '../../access/admins';
 import * as roles from '../../access/roles';
 import { lockUser } from '../../access/users';
 import { readPage } from '../../db/paging';
+import { emit } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
 import { ACCOUNT_COLUMNS, updateUser } from '../accounts/users';
 import { retireAgent } from '../agents/retire-agent';
 import { endAgentLink } from '../buyers/agent-link';
 import { leaveHousehold } from '../households/membership';
+import { becameAgent } from './domain-events';
 
 function matches(search: string): RawBuilder<boolean> {
-  const words = search.replaceAll('-', ' ');
-  const wordsSoFar = sql`(nullif(plainto_tsquery('simple', ${words})::text, '') || ':*')::tsquery`;
+  const wordsSoFar = sql`(nullif(plainto_tsquery('simple', plain_name(${search}))::text, '') || ':*')::tsquery`;
   return sql`(
-    starts_with(lower(display_name), lower(${search}))
-    or to_tsvector('simple', replace(display_name, '-', ' ')) @@ ${wordsSoFar}
+    starts_with(plain_name(display_name), plain_name(${search}))
+    or to_tsvector('simple', plain_name(display_name)) @@ ${wordsSoFar}
     or starts_with(email, ${search.toLowerCase()})
     or phone = ${parsePhone(search)}
   )`;
@@ -46,6 +47,7 @@ export const admin = defineFeature(adminApi, {
         if (role === 'agent') {
           await leaveHousehold(context, user);
           await endAgentLink(context, user.id, user);
+          await emit(context, becameAgent, { user });
         }
         await updateUser(context, user.id, { role });
         await announceToAdmins(context);

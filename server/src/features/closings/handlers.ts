@@ -6,7 +6,7 @@ import { calendarFile } from '../../calendar/calendar-file';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { cancelInvitations } from '../invitations/invitations';
-import { listingAgent, listingCoordinator } from '../listings/access';
+import { listingAgent, listingCoordinator, ownHomesOnly } from '../listings/access';
 import { listingsChanged } from '../listings/domain-events';
 import { closingAgent, closingParty, closingPreparer } from './access';
 import { inviteBuyer, joinClosing, removeBuyer } from './buyer-invites';
@@ -24,8 +24,8 @@ export const closings = defineFeature(closingsApi, {
     consumer,
     agentOrAssistant,
     consumerAgentOrAssistant,
-    listingAgent,
-    listingCoordinator,
+    listingAgent: ownHomesOnly(listingAgent),
+    listingCoordinator: ownHomesOnly(listingCoordinator),
     closingAgent,
     closingParty,
     closingPreparer,

@@ -1,6 +1,6 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
-import { PREPARERS } from '../../../test/world';
+import { LISTING_AGENTS, PREPARERS, SELLERS } from '../../../test/world';
 import { acceptOffer, joinAsBuyer } from './closing.test-data';
 
 export async function scene(world) {
@@ -12,8 +12,8 @@ export async function scene(world) {
   return {
     allowed: {
       closingPreparer: PREPARERS,
-      closingAgent: ['agent'],
-      closingParty: [...PREPARERS, 'seller', 'otherBuyer', 'buyersAgent'],
+      closingAgent: LISTING_AGENTS,
+      closingParty: [...PREPARERS, ...SELLERS, 'otherBuyer', 'buyersAgent'],
     },
     params: { closingId, milestoneId: milestones[0].id },
     inputs: { move: { acceptedOn, closingOn: milestones[2].due }, fallThrough: { relist: true } },

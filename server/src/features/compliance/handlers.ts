@@ -5,7 +5,7 @@ import { requirePdf } from '../../files/require-pdf';
 import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
 import { buyersChanged, closingSuperseded } from '../closings/domain-events';
-import { listingAgent, listingSide } from '../listings/access';
+import { listingAgent, listingSide, ownHomesOnly } from '../listings/access';
 import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
 import { acknowledge, anonymousRecordFiled } from './acknowledge';
 import { readChecklist, readItem } from './checklist';
@@ -25,8 +25,8 @@ import { brokersRecord } from './tasks';
 export const compliance = defineFeature(complianceApi, {
   access: {
     consumerOrVerifiedAgent,
-    listingAgent,
-    listingSide,
+    listingAgent: ownHomesOnly(listingAgent),
+    listingSide: ownHomesOnly(listingSide),
     itemAgent,
     itemSide,
     documentReader,

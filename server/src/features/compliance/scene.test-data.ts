@@ -1,5 +1,5 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
-import { AGENTS, CONSUMERS } from '../../../test/world';
+import { AGENTS, CONSUMERS, LISTING_AGENTS, LISTING_SIDE } from '../../../test/world';
 import { renderPdf } from '../../pdf/pdf';
 import { acknowledge, paperwork } from './paperwork.test-data';
 
@@ -18,10 +18,10 @@ export async function scene(world) {
   return {
     allowed: {
       consumerOrVerifiedAgent: [...AGENTS, ...CONSUMERS],
-      itemAgent: ['agent'],
-      itemSide: ['agent', 'seller'],
+      itemAgent: LISTING_AGENTS,
+      itemSide: LISTING_SIDE,
       documentRecipient: ['buyer'],
-      documentReader: ['agent', 'seller', 'buyer', 'buyersAgent'],
+      documentReader: [...LISTING_SIDE, 'buyer', 'buyersAgent'],
     },
     params: { disclosureId: item.disclosureId, documentId: item.documentId, recordId },
     inputs: { deliver: { to: 'visitors' } },

@@ -1,4 +1,5 @@
 import type { DomainEvent } from '../../domain-events';
+import type { GuardedEvent } from './access';
 
 export const eventsCancelled: DomainEvent<{ eventIds: string[] }> = { name: 'eventsCancelled' };
 
@@ -11,3 +12,6 @@ export const hostChanging: DomainEvent<{ eventId: string; hostId: string }> = {
 export const openHousesChanged: DomainEvent<{ listingIds: string[] }> = {
   name: 'openHousesChanged',
 };
+
+/** Their doors have closed. Emitted once for each, and never for one that was cancelled. */
+export const eventsEnded: DomainEvent<{ events: GuardedEvent[] }> = { name: 'eventsEnded' };

@@ -3,9 +3,11 @@ import { EVENT_GRACE } from '@open-house/contract/events/event';
 import { REMINDER_LEAD } from '@open-house/contract/events/event-rules';
 import type { Span } from '@open-house/contract/events/span';
 import { sql, type RawBuilder } from 'kysely';
+import { emit } from '../../domain-events';
 import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
 import type { Context } from '../../services';
+import { eventsEnded } from './domain-events';
 import { announceEvents, loadFollowed, remindGuests, type FollowedEvent } from './followers';
 import type { EventRow } from './tables';
 
@@ -54,6 +56,7 @@ async function announceBatch(context: Context): Promise<number> {
     sql`case when ${closing} > ${context.now} then ${closing} end`,
   );
   await announceEvents(context, events);
+  await emit(context, eventsEnded, { events: events.filter(({ announceAt }) => !announceAt) });
   return events.length;
 }
 
@@ -66,7 +69,7 @@ async function remindBatch(context: Context): Promise<number> {
   return events.length;
 }
 
-/** Status follows from the clock, so this only tells open screens and reminds those who RSVP'd. */
+/** Status follows from the clock, so this only makes a change known, and reminds those who RSVP'd. */
 export const eventTimer: Job<unknown> = {
   name: 'event-timer',
   schedule: '* * * * *',

@@ -21,16 +21,17 @@ const GUESSES: RateLimit = { name: 'invitation', tries: 20, per: 15 * MINUTE };
 export interface Invitation<Kind extends string = string> {
   kind: Kind;
   subjectId: string;
+  inviterId?: string | null;
 }
 
 /** The unused ones, the latest first. */
 export function openInvitations(
   { db, now }: Context,
   subjectId: string,
-): Promise<{ id: string; kind: string; expiresAt: Instant }[]> {
+): Promise<{ id: string; kind: string; inviterId: string | null; expiresAt: Instant }[]> {
   return db
     .selectFrom('invitations')
-    .select(['id', 'kind', 'expiresAt'])
+    .select(['id', 'kind', 'inviterId', 'expiresAt'])
     .where('subjectId', '=', subjectId)
     .where('expiresAt', '>', now)
     .orderBy('expiresAt', 'desc')
@@ -44,7 +45,7 @@ export async function invite(context: Context, invitation: Invitation): Promise<
   const expiresAt = later(context.now, INVITATION_DAYS * DAY);
   await context.db
     .insertInto('invitations')
-    .values({ ...invitation, codeHash: hashCode(context, code), expiresAt })
+    .values({ ...invitation, inviterId: context.caller?.id, codeHash: hashCode(context, code), expiresAt })
     .execute();
   return { code, expiresAt };
 }
@@ -83,7 +84,7 @@ export async function redeemInvitation<C extends TypedCode, const Kind extends s
     const invitation = await context.db
       .deleteFrom('invitations')
       .where(isTyped(context, kinds))
-      .returning(['kind', 'subjectId'])
+      .returning(['kind', 'subjectId', 'inviterId'])
       .$castTo<Invitation<Kind>>()
       .executeTakeFirst();
     return join(context, invitation ?? refuseField('code', UNKNOWN_INVITATION));

@@ -8,6 +8,8 @@ declare module '../../db/database' {
       codeHash: string;
       kind: string;
       subjectId: string;
+      /** Null for one that the first release made. */
+      inviterId: string | null;
       expiresAt: Instant;
     };
   }

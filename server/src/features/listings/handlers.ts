@@ -5,17 +5,17 @@ import { readPage } from '../../db/paging';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { agentRetired } from '../agents/domain-events';
-import { invite, redeemInvitation } from '../invitations/invitations';
 import { listingsWhere } from '../parties/parties';
 import { listingAgent, listingEditor, listingLead, ownHomesOnly } from './access';
 import { selectCards } from './card';
 import { deleteDraft } from './delete-draft';
 import { geocodeListings } from './geocode';
+import { inviteToListing, joinByInvitation } from './join-by-invitation';
 import { keepListedPhotos } from './keep-photos';
 import { followVerification } from './rejected-agent';
 import { createListing, editListing } from './save-listing';
-import { joinAsSeller, unlinkSellers } from './seller-link';
 import { withdrawListingsOf } from './status';
+import { unlinkSellers } from './unlink-sellers';
 
 const FINDABLE_TEXT = sql`lower(concat(address, ', ', city, ', ', state, ' ', zip, ' ', mls_number))`;
 
@@ -44,8 +44,8 @@ export const listings = defineFeature(listingsApi, {
       return readPage(own, { by: 'createdAt', id: 'listings.id', direction: 'desc', cursor });
     },
 
-    inviteSeller: (context) => invite(context, { kind: 'seller', subjectId: context.listing.id }),
-    acceptInvite: (context) => redeemInvitation(context, ['seller'], joinAsSeller),
+    inviteSeller: (context) => inviteToListing(context, 'seller'),
+    acceptInvite: (context) => joinByInvitation(context, 'seller'),
     unlinkSeller: (context) => unlinkSellers(context, context.listing.id),
   },
   jobs: [geocodeListings],

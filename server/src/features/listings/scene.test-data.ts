@@ -1,4 +1,6 @@
+import { LISTING_AGENTS } from '../../../test/world';
+
 export const scene = () => ({
-  allowed: { listingEditor: ['agent'] },
+  allowed: { listingEditor: LISTING_AGENTS },
   inputs: { update: { price: '490000' } },
 });

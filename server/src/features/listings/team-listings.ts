@@ -47,6 +47,11 @@ export async function setListingTeam(
   teamId: string | null,
 ): Promise<void> {
   await context.db.updateTable('listings').set({ teamId }).where('id', '=', listing.id).execute();
+  await followTeamChange(context, listing);
+}
+
+/** Takes the listing as it was before its team may have changed. */
+export async function followTeamChange(context: Context, listing: GuardedListing): Promise<void> {
   const before = whoMay(listing, 'view');
   const after = whoMay(await loadListing(context, listing.id), 'view');
   await afterPartiesChange(context, listing, {

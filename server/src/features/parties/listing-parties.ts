@@ -1,6 +1,6 @@
 // The lead agent is whoever the listing's own row names. A trigger keeps that history.
 import { refuse } from '@open-house/contract/core/errors';
-import { ALREADY_A_PARTY, MAX_PARTIES, TOO_MANY_PARTIES } from '@open-house/contract/parties/parts';
+import { ALREADY_A_PARTY, MAX_PARTIES, TOO_MANY_PARTIES, type InvitedPart } from '@open-house/contract/parties/parts';
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import { emit } from '../../domain-events';
@@ -8,8 +8,6 @@ import { announce, announceEach } from '../../live/announce';
 import type { Context } from '../../services';
 import { partiesChanged } from './domain-events';
 import { listingsWhere, partiesOf, whoMay, type WithParties } from './parties';
-
-type InvitedPart = keyof typeof MAX_PARTIES;
 
 /** A listing whose lock the transaction holds. */
 type LockedListing = WithParties & { id: string };

@@ -44,6 +44,10 @@ export function whoMay({ parties }: WithParties, right: Right): string[] {
   return distinctUsers(parties.map(({ userId, part }) => (may(part, right) ? userId : null)));
 }
 
+export function coAgentsOf({ parties }: WithParties): string[] {
+  return parties.flatMap(({ userId, part }) => (part === 'co_agent' ? userId : []));
+}
+
 /** Those who are told of day-to-day work, such as a showing request. A team's lead is spared it. */
 export function whoAnswers({ parties }: WithParties): string[] {
   return whoMay({ parties: parties.filter(({ part }) => part !== 'team_lead') }, 'prepare');

@@ -6,10 +6,11 @@ import { defineFeature } from '../../http/feature';
 import { changeSchedule } from '../events/schedule';
 import { listingSeller, listingCoordinator } from '../listings/access';
 import { listingsEnded, listingsUnattended } from '../listings/domain-events';
+import { partiesChanged } from '../parties/domain-events';
 import { proposalAgent, proposer, signedInViewer } from './access';
 import { answerProposal, declineProposalsFor, publishProposed } from './answer-proposals';
 import { blockTime, comingBlockedTimes, unblockTime } from './blocked-times';
-import { propose, withdrawProposal } from './propose';
+import { dropProposalsOf, propose, withdrawProposal } from './propose';
 import { pageOfOwnProposals, pageOfWaitingProposals, readProposal } from './read-proposals';
 
 export const proposals = defineFeature(proposalsApi, {
@@ -47,6 +48,7 @@ export const proposals = defineFeature(proposalsApi, {
       ),
   },
   subscriptions: [
+    on(partiesChanged, (context, { listingId, left }) => dropProposalsOf(context, listingId, left)),
     on(listingsEnded, (context, { listingIds }) => declineProposalsFor(context, listingIds)),
     on(listingsUnattended, (context, { listingIds }) =>
       declineProposalsFor(context, listingIds, NO_AGENT_TO_ANSWER),

@@ -9,7 +9,9 @@ import {
   type proposalsApi,
 } from '@open-house/contract/proposals/endpoints';
 import type { SignedIn } from '../../access/roles';
+import { anyOf } from '../../db/any-of';
 import { announce } from '../../live/announce';
+import type { Context } from '../../services';
 import { refuseIfOffMarket, type Scheduling } from '../events/schedule';
 import { refuseIfNobodyAnswers } from '../listings/takes-requests';
 import { notify } from '../notifications/notify';
@@ -70,4 +72,17 @@ export async function withdrawProposal(context: Scheduling & ProposalGrant): Pro
     .executeTakeFirstOrThrow();
   if (!numDeletedRows) refuse(PROPOSAL_ANSWERED);
   await announce(context, 'requests', whoMay(context.listing, 'view'), listingId);
+}
+
+/** Someone who no longer sells the home is waiting for no answer. */
+export async function dropProposalsOf(
+  { db }: Context,
+  listingId: string,
+  sellerIds: string[],
+): Promise<void> {
+  await db
+    .deleteFrom('openHouseProposals')
+    .where((eb) => eb.and({ listingId, status: 'proposed' }))
+    .where('sellerId', '=', anyOf(sellerIds))
+    .execute();
 }

@@ -1,7 +1,7 @@
 import { DAY, HOUR, later } from '@open-house/contract/core/time';
 import { spanFrom } from '@open-house/contract/events/span';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
-import { PREPARERS, SIGNED_IN } from '../../../test/world';
+import { PREPARERS, SELLERS, SIGNED_IN } from '../../../test/world';
 
 export async function scene({ server, seller, listing: { id: listingId }, event }) {
   const tomorrow = spanFrom(later(server.clock.now(), DAY), HOUR);
@@ -12,9 +12,9 @@ export async function scene({ server, seller, listing: { id: listingId }, event 
   });
   return {
     allowed: {
-      listingSeller: ['seller'],
+      listingSeller: SELLERS,
       proposalAgent: PREPARERS,
-      proposer: ['seller'],
+      proposer: SELLERS,
       signedInViewer: SIGNED_IN,
     },
     params: { proposalId: proposal.id, blockedTimeId: blocked.id },

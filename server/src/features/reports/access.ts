@@ -1,6 +1,6 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { sql, type RawBuilder } from 'kysely';
-import { signedIn } from '../../access/roles';
+import { signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { ListingGrant } from '../listings/access';
 import { loadListing } from '../listings/load-listing';
@@ -8,20 +8,25 @@ import { partOf, requireRight } from '../parties/parties';
 import { SELLERS, type Viewer } from '../visits/attendees';
 import type { ReportRow } from './tables';
 
-export interface ReportGrant extends ListingGrant {
+export interface ReportGrant extends Pick<ListingGrant, 'listing'> {
   report: ReportRow;
+  viewer: Viewer;
 }
 
 /** True of a row named `reports` unless it was for earlier sellers, who left before this one came. */
 export function isForSeller(sellerId: string): RawBuilder<boolean> {
-  const sellers = sql`select from present_parties where listing_id = reports.listing_id and part = 'seller'`;
   return sql`exists (
-    ${sellers} and user_id = ${sellerId}
-      and (joined_at < reports.sent_at or exists (${sellers} and user_id = reports.seller_id))
+    select from present_parties own
+    where own.listing_id = reports.listing_id and own.part = 'seller' and own.user_id = ${sellerId}
+      and (own.joined_at < reports.sent_at or exists (
+        select from listing_parties addressee
+        where addressee.listing_id = own.listing_id and addressee.user_id = reports.seller_id
+          and coalesce(addressee.left_at, 'infinity') > own.joined_at
+      ))
   )`;
 }
 
-export async function reportReader(request: AccessRequest): Promise<ReportGrant> {
+export async function reportReader(request: AccessRequest): Promise<ReportGrant & SignedIn> {
   const { caller } = signedIn(request);
   const report =
     (await request.db
@@ -32,7 +37,7 @@ export async function reportReader(request: AccessRequest): Promise<ReportGrant>
       .executeTakeFirst()) ?? refuse(NOT_FOUND);
   const listing = await loadListing(request, report.listingId);
   if (!report.isForCaller) requireRight(request, listing, 'manage');
-  return { caller, listing, report };
+  return { caller, listing, report, viewer: reportViewerOf({ caller, listing }) };
 }
 
 /** A report shows visitors as the sellers see them, but hides from an agent what their console does. */

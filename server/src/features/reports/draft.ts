@@ -6,7 +6,7 @@ import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import type { ListingGrant } from '../listings/access';
-import type { Viewer } from '../visits/attendees';
+import { countAttendees, type Viewer } from '../visits/attendees';
 import { reportViewerOf } from './access';
 import { readActivity } from './activity';
 import type { TimeRange } from './figures';
@@ -33,19 +33,23 @@ export function draftReport<Kept>(
   keep: Keep<Kept>,
   viewer: Viewer = reportViewerOf(request),
 ): Promise<ReportContent & Visitors<Kept>> {
-  const { id: listingId, agentId, timeZone } = request.listing;
+  const { id: listingId, listedBy, timeZone } = request.listing;
   const period = periodOf(request);
   const range = rangeOf(period, timeZone);
   const snapshot = request.db.transaction().setIsolationLevel('repeatable read');
   return snapshot.execute(async (db) => {
     const context = { ...request, db };
     const { listing, summary } = await readActivity(context, listingId, range);
+    const scope = { listingId, ...range };
+    const { onlyInTotals } = await countAttendees(context, scope, viewer);
     return {
       ...period,
       listing,
+      listedBy,
+      onlyInTotals,
       summary,
-      ...(await readVisitors(context, { listingId, ...range }, viewer, keep)),
-      agent: await findAgent(context, agentId),
+      ...(await readVisitors(context, scope, viewer, keep)),
+      agent: await findAgent(context, request.caller.id),
       note: request.input.note ?? '',
     };
   });

@@ -1,10 +1,10 @@
-import { HOUR } from '@open-house/contract/core/time';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
-import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { rateLimit } from '../../access/rate-limit';
 import { consumer } from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
+import { eventsEnded } from '../events/domain-events';
 import { listingAgent, listingSide } from '../listings/access';
 import { pageOfAttendees } from '../visits/attendees';
 import { visitRemoved } from '../visits/domain-events';
@@ -14,11 +14,10 @@ import { draftReport, periodOf, rangeOf } from './draft';
 import { keepNothing } from './read-visitors';
 import { dropFromReports } from './recount';
 import { sendReport } from './send-report';
+import { sendSummaries } from './send-summaries';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
 import { summarizeListing } from './summarize';
-import { draftReportPdf, sentReportPdf } from './tasks';
-
-const REPORTS_MADE: RateLimit = { name: 'reports', tries: 600, per: HOUR };
+import { draftReportPdf, REPORTS_MADE, sentReportPdf } from './tasks';
 
 export const reports = defineFeature(reportsApi, {
   access: { consumer, listingAgent, listingSide, reportReader },
@@ -27,10 +26,7 @@ export const reports = defineFeature(reportsApi, {
     activity: (context) => readActivity(context, context.listing.id),
     dashboard: (context) => readDashboard(context, context.caller.id, context.input.cursor),
 
-    async preview(context) {
-      const draft = await draftReport(context, keepNothing);
-      return { ...draft, hasSeller: context.listing.sellerId !== null };
-    },
+    preview: (context) => draftReport(context, keepNothing),
 
     previewVisitors(context) {
       const { listing, input } = context;
@@ -58,9 +54,13 @@ export const reports = defineFeature(reportsApi, {
 
     async pdf(context) {
       await rateLimit(context, REPORTS_MADE, context.caller.id);
-      return runTask(context, sentReportPdf, { listing: context.listing, report: context.report });
+      const { listing, report, viewer } = context;
+      return runTask(context, sentReportPdf, { listing, report, viewer });
     },
   },
   tasks: [draftReportPdf, sentReportPdf],
-  subscriptions: [on(visitRemoved, (context, { visitId }) => dropFromReports(context, visitId))],
+  subscriptions: [
+    on(eventsEnded, (context, { events }) => sendSummaries(context, events)),
+    on(visitRemoved, (context, { visitId }) => dropFromReports(context, visitId)),
+  ],
 });

@@ -8,6 +8,7 @@ import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { whoMay } from '../parties/parties';
 import { SELLERS } from '../visits/attendees';
+import { reportViewerOf } from './access';
 import { draftReport, type DraftRequest } from './draft';
 import { keepNothing, type Keep } from './read-visitors';
 import { recountReport } from './recount';
@@ -28,16 +29,17 @@ async function freezeVisits({ db }: Context, reportId: string, frozen: string): 
 }
 
 export async function sendReport(
-  request: DraftRequest & { input: { id?: string } },
+  request: DraftRequest & { input: { id?: string; byLink?: boolean | null } },
 ): Promise<Report> {
-  const { id: listingId, agentId, sellerId } = request.listing;
-  if (!sellerId) refuse(NO_SELLER);
+  const { id: listingId, sellerId } = request.listing;
+  const [agentId, viewer] = [request.caller.id, reportViewerOf(request)];
+  if (!sellerId && !request.input.byLink) refuse(NO_SELLER);
   const draft = await draftReport(request, toFrozenJson, SELLERS);
   const { from, to, note, summary, listing } = draft;
 
   return atomically(request, async (context) => {
     const earlier = await findCreated(context, 'reports', context.input.id, { listingId });
-    if (earlier) return readSentReport({ ...context, report: earlier }, keepNothing);
+    if (earlier) return readSentReport({ ...context, report: earlier, viewer }, keepNothing);
     const sent = { id: context.input.id, listingId, agentId, sellerId, sentAt: context.now };
     const stored = await context.db
       .insertInto('reports')
@@ -64,6 +66,6 @@ export async function sendReport(
       data: { listingId },
     });
     await announce(context, 'reports', whoMay(request.listing, 'follow'), listingId);
-    return readSentReport({ ...context, report }, keepNothing);
+    return readSentReport({ ...context, report, viewer }, keepNothing);
   });
 }

@@ -8,8 +8,8 @@ import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import { listingBriefOf } from '../listings/brief';
 import { listingsWhere } from '../parties/parties';
-import { pageOfAttendees, type VisitScope } from '../visits/attendees';
-import { isForSeller, reportViewerOf, type ReportGrant } from './access';
+import { countAttendees, pageOfAttendees, type VisitScope } from '../visits/attendees';
+import { isForSeller, type ReportGrant } from './access';
 import { rangeOf } from './draft';
 import { readVisitors, type Keep, type Visitors } from './read-visitors';
 
@@ -42,17 +42,21 @@ export async function readSentReport<Kept>(
   request: ReportRequest,
   keep: Keep<Kept>,
 ): Promise<Report & Visitors<Kept>> {
-  const { report, listing } = request;
+  const { report, listing, viewer } = request;
+  const isHeld = sql<boolean>`visits.id in (select visit_id from report_visits where report_id = ${report.id})`;
+  const { onlyInTotals } = await countAttendees(request, scopeOf(request), viewer, isHeld);
   const visitors = await readVisitors(
     request,
     scopeOf(request),
-    reportViewerOf(request),
+    viewer,
     keep,
     (context, some) => asSent(context, report.id, some),
   );
   return {
     ...report,
     ...visitors,
+    onlyInTotals,
+    listedBy: listing.listedBy,
     listing: { ...listing, price: report.price, timeZone: report.timeZone },
     agent: await findAgent(request, report.agentId),
   };
@@ -65,7 +69,7 @@ export async function pageOfSentVisitors(
   const { items, nextCursor } = await pageOfAttendees(
     context,
     scopeOf(context),
-    reportViewerOf(context),
+    context.viewer,
     cursor,
   );
   const visitors = await asSent(context, context.report.id, items);
@@ -81,7 +85,6 @@ export function pageOfReports(
 ): Promise<Page<ReportCard>> {
   const reports = db
     .selectFrom('reports')
-
     .selectAll('reports')
     .select(listingBriefOf('reports.listingId').as('listing'));
   const theirs =

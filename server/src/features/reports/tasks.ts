@@ -1,4 +1,8 @@
+import { HOUR } from '@open-house/contract/core/time';
+import type { RateLimit } from '../../access/rate-limit';
 import { defineTask } from '../../tasks/task';
+
+export const REPORTS_MADE: RateLimit = { name: 'reports', tries: 600, per: HOUR };
 
 export const draftReportPdf = defineTask({
   name: 'draft-report',

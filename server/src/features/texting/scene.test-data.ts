@@ -1,6 +1,6 @@
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { textingApi } from '@open-house/contract/texting/endpoints';
-import { TEAM_AGENTS } from '../../../test/world';
+import { HOSTS } from '../../../test/world';
 
 export async function scene({ agent, event }) {
   const { id: contactId } = await agent.call(contactsApi.create, {
@@ -11,7 +11,7 @@ export async function scene({ agent, event }) {
   const start = { kind: 'follow_up', message: 'Hi {firstName}', recipientIds: [contactId] };
   const run = await agent.call(textingApi.start, { subjectId: event.id, ...start });
   return {
-    allowed: { subjectAgent: TEAM_AGENTS, runOwner: ['agent'], contactOwner: ['agent'] },
+    allowed: { subjectAgent: HOSTS, runOwner: ['agent'], contactOwner: ['agent'] },
     params: { subjectId: event.id, runId: run.id, contactId },
     inputs: { start, mark: { recipientId: contactId, state: 'skipped' } },
   };

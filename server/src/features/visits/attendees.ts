@@ -120,26 +120,45 @@ function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
   };
 }
 
-export async function pageOfAttendees(
+interface AttendeeCounts {
+  /** Those that the viewer is shown. */
+  total: number;
+  onlyInTotals: number;
+}
+
+export function countAttendees(
   { db }: Context,
   scope: VisitScope,
   viewer: Viewer,
+  among: RawBuilder<boolean> = sql`true`,
+): Promise<AttendeeCounts> {
+  const isShown = isShownTo(viewer, scope);
+  return db
+    .selectFrom('visits')
+    .select([
+      sql<number>`count(*) filter (where ${isShown})`.as('total'),
+      sql<number>`count(*) filter (where not ${isShown})`.as('onlyInTotals'),
+    ])
+    .where(isInScope(scope))
+    .where(among)
+    .executeTakeFirstOrThrow();
+}
+
+export async function pageOfAttendees(
+  context: Context,
+  scope: VisitScope,
+  viewer: Viewer,
   cursor?: string | null,
-): Promise<Page<Attendee> & { total: number }> {
-  const page = await readPage(selectVisits(db, scope, viewer), {
+): Promise<Page<Attendee> & AttendeeCounts> {
+  const page = await readPage(selectVisits(context.db, scope, viewer), {
     by: 'visits.checkedInAt',
     id: 'visits.id',
     direction: 'desc',
     cursor,
     size: 50,
   });
-  const { total } = await db
-    .selectFrom('visits')
-    .select(sql<number>`count(*)`.as('total'))
-    .where(isInScope(scope))
-    .where(isShownTo(viewer, scope))
-    .executeTakeFirstOrThrow();
-  return { ...page, total, items: page.items.map((visit) => toAttendee(visit, viewer)) };
+  const counts = await countAttendees(context, scope, viewer);
+  return { ...page, ...counts, items: page.items.map((visit) => toAttendee(visit, viewer)) };
 }
 
 /** In order of arrival at the door, for a report or an export. */

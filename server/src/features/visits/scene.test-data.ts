@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { CONSUMERS } from '../../../test/world';
+import { CONSUMERS, LISTING_AGENTS } from '../../../test/world';
 
 export const scene = ({ visit }) => ({
-  allowed: { shopper: CONSUMERS, presentOrFormerHost: ['agent'] },
+  allowed: { shopper: CONSUMERS, presentOrFormerHost: LISTING_AGENTS },
   params: { visitId: visit.id },
   inputs: {
     leaveOut: { leftOut: true },

@@ -1,1 +1,1 @@
-export { ManageScreen as default } from '@/features/listings/manage-screen';
+export { ManageRoute as default } from '@/features/listings/routes';

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { LicenseForm } from '@/features/agents/license-form';
@@ -11,11 +12,18 @@ import { useNext } from '../use-next';
 import { SellerIntroduction } from './seller-introduction';
 
 // There is nothing to go back to. Settings is the way out: it signs out and deletes the account.
-const HEADER = {
-  accessory: (
-    <IconButton label="Settings" icon={Settings} onPress={() => router.push('/settings')} />
-  ),
-};
+function WaysOut(): ReactElement {
+  return (
+    <>
+      {useUser().isAdmin && (
+        <IconButton label="Admin" icon={ShieldCheck} onPress={() => router.push('/admin')} />
+      )}
+      <IconButton label="Settings" icon={Settings} onPress={() => router.push('/settings')} />
+    </>
+  );
+}
+
+const HEADER = { accessory: <WaysOut /> };
 
 export function OnboardingScreen(): ReactElement {
   const { role } = useUser();

@@ -11,6 +11,7 @@ import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useHousemateNames } from '@/features/households/use-housemates';
+import { YourAgents } from '@/features/listing-people/your-agents';
 import { withNext } from '@/shell/landing';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
@@ -74,6 +75,7 @@ export function SellerAccountScreen(): ReactElement {
 
   return (
     <AccountTab title="Account">
+      <YourAgents />
       <RowGroup>
         <RouteRow
           route="/seller-invite"

@@ -1,7 +1,7 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { countOf, dotted } from '@open-house/contract/core/words';
-import { formatPlace } from '@open-house/contract/listings/listing';
+import { creditTo, formatPlace } from '@open-house/contract/listings/listing';
 import {
   describeLeftOut,
   describePreapproved,
@@ -66,8 +66,12 @@ function drawAgent(pdf: Pdf, { agent }: ReportContent, portrait?: Uint8Array): v
 }
 
 export function drawCover(pdf: Pdf, report: ReportContent, photos: CoverPhotos): void {
-  const { summary, note } = report;
+  const { summary, note, listedBy } = report;
   drawTitle(pdf, report, photos.home);
+  if (listedBy) {
+    pdf.addSpace(12);
+    pdf.write(creditTo(listedBy), { color: 'muted', lines: 2 });
+  }
   pdf.addSpace(24);
   const reach = dotted(
     describeLeftOut(summary),

@@ -1,10 +1,9 @@
 import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { formatMoment } from '@open-house/contract/core/time';
-import { countOf, dotted } from '@open-house/contract/core/words';
-import { INTERESTS } from '@open-house/contract/feedback/feedback';
-import { describeClients, describeResponses, NO_DATA } from '@open-house/contract/reports/describe';
-import { describeAgent, LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
+import { countOf } from '@open-house/contract/core/words';
+import { describeClients, describeOpinion, describeResponses, describeScores, NO_DATA } from '@open-house/contract/reports/describe';
+import { describeAgent, explainOnlyInTotals, LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
 import type { Pdf } from '../../../pdf/pdf';
 import { writeTable, type Paragraph } from '../../../pdf/table';
 import type { WholeReport } from '../draft';
@@ -38,19 +37,19 @@ function profileOf({ profileSnapshot }: Attendee): Paragraph[] {
 
 function feedbackOf({ feedback }: Attendee): Paragraph[] {
   if (!feedback) return [quiet('No feedback')];
-  const { overall, condition, priceOpinion, interest, comment } = feedback;
+  const { interest, comment } = feedback;
   return [
     {
-      ...strong(dotted(INTERESTS[interest], `Price seems ${priceOpinion}`)),
+      ...strong(describeOpinion(feedback)),
       color: interest === 'strong' ? 'action' : 'text',
     },
-    quiet(dotted(`Overall ${overall} of 5`, `Condition ${condition} of 5`)),
+    quiet(describeScores(feedback)),
     { text: comment && `“${comment}”` },
   ];
 }
 
 export function drawVisitors(pdf: Pdf, report: WholeReport): void {
-  const { visitors, listing, summary } = report;
+  const { visitors, listing, summary, onlyInTotals } = report;
   const whoAndWhen = (visitor: Attendee): Paragraph[] => [
     strong(visitor.label),
     quiet(formatMoment(visitor.checkedInAt, listing.timeZone)),
@@ -58,6 +57,11 @@ export function drawVisitors(pdf: Pdf, report: WholeReport): void {
     quiet(visitor.leftOut ? LEFT_OUT_NOTE : null),
   ];
   drawHeading(pdf, 'Visitors and feedback', describeResponses(summary), 120);
+  if (onlyInTotals > 0) {
+    pdf.write(explainOnlyInTotals(onlyInTotals, 'the agent who made this copy'), { size: 9, color: 'muted' });
+    pdf.addSpace(8);
+  }
+  if (visitors.length === 0) return;
   writeTable(
     pdf,
     [

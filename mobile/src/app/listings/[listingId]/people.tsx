@@ -1,0 +1,1 @@
+export { PeopleRoute as default } from '@/features/listings/routes';

@@ -1,0 +1,1 @@
+export { HostedHomeRoute as default } from '@/features/listings/routes';

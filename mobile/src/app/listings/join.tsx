@@ -1,0 +1,1 @@
+export { JoinListingScreen as default } from '@/features/listing-people/join-listing-screen';

@@ -1,0 +1,64 @@
+import { formatDay } from '@open-house/contract/core/time';
+import { valuesOf } from '@open-house/contract/core/words';
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
+import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
+import { MAX_PARTIES, may, PARTS } from '@open-house/contract/parties/parts';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { useRead } from '@/api/queries';
+import { useWrite } from '@/api/writes';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { Loaded } from '@/ui/states';
+import { InviteButton } from './invite-button';
+import { LeaveButton } from './leave-button';
+import { PersonRow } from './person-row';
+
+/** A listing's agents and sellers, with all that this viewer may do about them. */
+export function ListingPeople({ listing }: { listing: ListingDetail }): ReactElement {
+  const { id: listingId, yourPart } = listing;
+  const query = useRead(listingPeopleApi.list, { listingId }, { keepOffline: true });
+  const cancel = useWrite(listingPeopleApi.cancelInvitation);
+  return (
+    <Loaded query={query}>
+      {({ people, invitations }) => (
+        <Column>
+          <RowGroup>
+            {people.map((person) => (
+              <PersonRow key={person.id} listing={listing} person={person} />
+            ))}
+            {invitations.map(({ id: invitationId, part, expiresAt }) => (
+              <ListRow
+                key={invitationId}
+                icon={Ticket}
+                title={`${PARTS[part]} invited`}
+                detail={`Until ${formatDay(expiresAt)}`}
+                trailing={
+                  <Button
+                    kind="quiet"
+                    compact
+                    label="Cancel"
+                    onPress={() => cancel({ listingId, invitationId })}
+                  />
+                }
+              />
+            ))}
+          </RowGroup>
+          {may(yourPart, 'manage') && (
+            <Row wrap gap={2}>
+              {valuesOf(MAX_PARTIES)
+                .filter(
+                  (part) => people.filter((one) => one.part === part).length < MAX_PARTIES[part],
+                )
+                .map((part) => (
+                  <InviteButton key={part} listing={listing} part={part} />
+                ))}
+            </Row>
+          )}
+          {!may(yourPart, 'lead') && <LeaveButton listing={listing} />}
+        </Column>
+      )}
+    </Loaded>
+  );
+}

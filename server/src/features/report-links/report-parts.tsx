@@ -1,0 +1,87 @@
+import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
+import { formatMoment, formatSpan } from '@open-house/contract/core/time';
+import { dotted, valuesOf } from '@open-house/contract/core/words';
+import { EVENT_TYPES } from '@open-house/contract/events/event';
+import { PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
+import {
+  describeCounts, describeOpinion, describePreapproved, describePriceByReadiness, describeRatings,
+  describeScores, describeTurnout, formatPercent, type Fact,
+} from '@open-house/contract/reports/describe';
+import type { ReportContent } from '@open-house/contract/reports/report';
+import { describeAgent, LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
+import type { VNode } from 'preact';
+
+export const REPORT_STYLES = `
+.facts{display:grid;grid-template-columns:repeat(3,1fr);gap:16px 8px;text-align:center}
+`;
+
+function Facts({ facts }: { facts: Fact[] }): VNode {
+  return (
+    <div class="facts">
+      {facts.map(({ label, value, detail }) => (
+        <div>
+          <p class="title">{value}</p>
+          <p class="small">{label}</p>
+          {detail && <p class="caption muted">{detail}</p>}
+        </div>
+      ))}
+    </div>
+  );
+}
+
+export function Figures({ summary, listing }: ReportContent): VNode {
+  const { priceSplit, attendance } = summary;
+  return (
+    <>
+      <section class="card" aria-label="Figures">
+        <Facts facts={[...describeCounts(summary), ...describeRatings(summary), describePreapproved(summary)]} />
+      </section>
+      {priceSplit && (
+        <section class="card">
+          <h2>Price opinion</h2>
+          <Facts
+            facts={valuesOf(PRICE_OPINIONS).map((opinion) => ({
+              label: PRICE_OPINIONS[opinion],
+              value: formatPercent(priceSplit[opinion]),
+            }))}
+          />
+          {describePriceByReadiness(summary).map(({ sentence }) => (
+            <p class="small muted">{sentence}.</p>
+          ))}
+        </section>
+      )}
+      {attendance.length > 0 && (
+        <section class="card">
+          <h2>Attendance</h2>
+          {attendance.map((event) => (
+            <div>
+              <b>{formatSpan(event, listing.timeZone)}</b>
+              <p class="small muted">{dotted(EVENT_TYPES[event.type], describeTurnout(event))}</p>
+            </div>
+          ))}
+        </section>
+      )}
+    </>
+  );
+}
+
+export function Visitor({ visitor, timeZone }: { visitor: Attendee; timeZone: string }): VNode {
+  const { label, checkedInAt, profileSnapshot, feedback, leftOut } = visitor;
+  const answers = describeAnswers(profileSnapshot).map(({ text }) => text);
+  return (
+    <article class="card">
+      <div>
+        <b>{label}</b>
+        <p class="small muted">{dotted(formatMoment(checkedInAt, timeZone), leftOut && LEFT_OUT_NOTE)}</p>
+        <p class="small muted">{dotted(describeAgent(visitor), ...answers)}</p>
+      </div>
+      {feedback && (
+        <div>
+          <b class="small">{describeOpinion(feedback)}</b>
+          <p class="small muted">{describeScores(feedback)}</p>
+        </div>
+      )}
+      {feedback?.comment && <p class="prose">“{feedback.comment}”</p>}
+    </article>
+  );
+}

@@ -1,0 +1,25 @@
+import { formatSpan } from '@open-house/contract/core/time';
+import { countOf } from '@open-house/contract/core/words';
+import { describeOutcome } from '@open-house/contract/reports/describe';
+import type { Context } from '../../services';
+import type { GuardedEvent } from '../events/access';
+import { notify } from '../notifications/notify';
+import { whoMay } from '../parties/parties';
+import { summarize } from './summarize';
+
+/** Tells each seller how an open house went. */
+export async function sendSummaries(context: Context, ended: GuardedEvent[]): Promise<void> {
+  for (const event of ended) {
+    const { id: eventId, listingId, type, address, timeZone } = event;
+    const sellers = whoMay(event, 'sell');
+    if (type !== 'open_house' || sellers.length === 0) continue;
+    const summary = await summarize(context, { eventId });
+    await notify(context, sellers, {
+      type: 'event_summary',
+      title: `Your open house had ${summary.visits > 0 ? countOf(summary.visits, 'visit') : 'no visits'}`,
+      body: `${address}: ${summary.visits > 0 ? describeOutcome(summary) : formatSpan(event, timeZone)}`,
+      route: `/listings/${listingId}/activity`,
+      data: { listingId, eventId },
+    });
+  }
+}
