@@ -1,0 +1,3 @@
+export function setUp({ suspect, params }) {
+  params.buyerId = suspect.id;
+}

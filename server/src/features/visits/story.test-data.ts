@@ -1,0 +1,35 @@
+import { later } from '@open-house/contract/core/time';
+import { OPINIONS } from '../../../test/cast';
+import { browserOf } from '../door/browser.test-data';
+
+/** The app stores an entry a moment before it sends it, which the door page does not. */
+function queuedAs(field, { clock }) {
+  return { [field]: later(clock.now(), -40), sentAt: clock.now() };
+}
+
+async function inTheApp({ server, cast, shopper, event }) {
+  await cast.checkIn(shopper, event, queuedAs('checkedInAt', server));
+  return (opinions) =>
+    cast.feedback(shopper, event, { ...opinions, ...queuedAs('createdAt', server) });
+}
+
+async function onTheDoorPage({ server, facts, event, answers }) {
+  const fields = Object.entries(answers).map(([name, answer]) => [`answers.${name}`, answer]);
+  const page = await browserOf(server).checkIn(event, {
+    anonymous: true,
+    represented: false,
+    ...Object.fromEntries(fields),
+    ...facts.typedAtDoor,
+  });
+  return page.submit;
+}
+
+export async function visit(play) {
+  const sendFeedback = await (play.facts.visitor === 'guest' ? onTheDoorPage : inTheApp)(play);
+  play.server.clock.advance(1_000);
+  await sendFeedback({ ...OPINIONS, interest: play.pick('none', 'maybe', 'strong') });
+}
+
+export async function byName({ cast, suspect, agent, listing }) {
+  await cast.checkIn(suspect, await cast.event(agent, listing), { anonymous: false });
+}

@@ -1,0 +1,71 @@
+// Tells one story twice, with one secret of its anonymous visitor changed. All that the selling side
+// receives, and when, must be the same. TWIN_SEEDS=20 tells twenty stories, and reads more often.
+import { isDeepStrictEqual } from 'node:util';
+import { describe, expect, test } from 'vitest';
+import { useTestServer } from '../test-server';
+import { MISNAMED_STEPS, tellStory } from './story';
+
+const { server, cast } = useTestServer();
+
+// The seed picks each buyer's agent from those given.
+const USUAL = {
+  agents: { suspect: ['buyersAgent'], lookalike: ['buyersAgent'] },
+  visitor: 'suspect',
+  acknowledges: 'morning',
+};
+const WITH_NO_AGENT = { visitor: 'suspect' };
+const GUEST_WHO_NAMED_NO_AGENT = {
+  agents: { suspect: ['agent'], lookalike: ['coverHost', 'teamLead', 'teamAgent', 'formerMember'] },
+  visitor: 'guest',
+  typedAtDoor: { represented: true },
+};
+
+const changing = (facts, changes) => [facts, { ...facts, ...changes }];
+
+/** Each secret is two sets of facts, which the features' shares of the story act on. */
+const SECRETS = {
+  'which of two like buyers it was': changing(USUAL, { visitor: 'lookalike' }),
+  'at what time of day they acknowledged': changing(USUAL, { acknowledges: 'evening' }),
+  'whether they have an account': changing(WITH_NO_AGENT, { visitor: 'guest' }),
+  "whether it was the agent's client": changing(GUEST_WHO_NAMED_NO_AGENT, { visitor: 'suspect' }),
+  "whether it was a cover host's or a teammate's client": changing(GUEST_WHO_NAMED_NO_AGENT, {
+    visitor: 'lookalike',
+  }),
+};
+
+const isThorough = 'TWIN_SEEDS' in process.env;
+const SEEDS = Array.from({ length: Number(process.env.TWIN_SEEDS ?? 1) }, (_, at) => at + 1);
+
+const differences = (one, other) =>
+  Object.keys({ ...one, ...other }).filter((what) => !isDeepStrictEqual(one[what], other[what]));
+
+describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
+  const told = new Map();
+  async function tell(facts) {
+    if (!told.has(facts))
+      told.set(facts, await tellStory(server, cast, { facts, seed, isThorough }));
+    return told.get(facts);
+  }
+
+  test.each(Object.entries(SECRETS))('the selling side cannot tell %s', async (_, facts) => {
+    const [one, other] = [await tell(facts[0]), await tell(facts[1])];
+    const firstFew = differences(one, other).slice(0, 5);
+    const excerpt = (received) =>
+      Object.fromEntries(firstFew.map((what) => [what, received[what]]));
+    expect(excerpt(one)).toEqual(excerpt(other));
+  });
+
+  test('what is no secret does show, in replies, files and hints', async () => {
+    const differing = differences(await tell(USUAL), await tell(WITH_NO_AGENT));
+    for (const place of [
+      /^afterVisit · seller · GET · .*attendees$/,
+      /^sale · seller · GET · .*pdf$/,
+      /^before byName · agent · arrivals$/,
+    ])
+      expect(differing).toContainEqual(expect.stringMatching(place));
+  });
+});
+
+test('every step of the story is named for one of its moments', () => {
+  expect(MISNAMED_STEPS).toEqual([]);
+});
