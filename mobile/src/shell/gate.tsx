@@ -72,6 +72,8 @@ export function Gate({ route, children }: GateProps): ReactNode {
     return user ? <ToLanding user={user} fallback={ownRoute(route.params?.next)} /> : children;
   }
   if (user || PUBLIC_ROUTES.includes(route.name)) return children;
+  // A deletion ends the session a moment before its own screen signs out, and nobody should return there.
+  if (isKnown && route.name === 'delete-account') return <StartOver href="/welcome" />;
   return (
     <OnceAt name={route.name}>
       <ToSignIn route={isKnown ? '/sign-in' : '/welcome'} />
