@@ -2,6 +2,7 @@ import type { LevelWithSilent } from 'pino';
 import { createServices } from '../server/src/create-services';
 import { API_POOL, WORKER_POOL, type PoolLimits } from '../server/src/db/pool-limits';
 import { postgresStore } from '../server/src/files/store/postgres-store';
+import { guardedRequests } from '../server/src/outbound/send-request';
 import { systemClock, type Dependencies, type Services } from '../server/src/services';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
 
@@ -19,6 +20,8 @@ export function localServices(
       clock: systemClock,
       geocoder: new FakeGeocoder(),
       fileStore: postgresStore,
+      sendRequest: guardedRequests((address) => address === '127.0.0.1'),
+      operator: {},
       secret,
       ...given,
     },

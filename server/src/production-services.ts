@@ -6,6 +6,7 @@ import { censusGeocoder } from './features/listings/census-geocoder';
 import { bucketStore } from './files/store/bucket-store';
 import type { FileStore } from './files/store/file-store';
 import { postgresStore } from './files/store/postgres-store';
+import { guardedRequests } from './outbound/send-request';
 import { systemClock, type Senders, type Services } from './services';
 import { StartUpError, type Settings } from './settings';
 
@@ -43,6 +44,14 @@ export async function productionServices(settings: Settings, pool: PoolLimits): 
     clock: systemClock,
     geocoder: censusGeocoder(settings.GEOCODER_URL),
     fileStore: bucketIn(settings) ?? postgresStore,
+    sendRequest: guardedRequests(),
+    operator: {
+      minAppVersion: settings.MIN_APP_VERSION,
+      privacyUrl: settings.PRIVACY_URL,
+      termsUrl: settings.TERMS_URL,
+      supportUrl: settings.SUPPORT_URL,
+      supportEmail: settings.SUPPORT_EMAIL,
+    },
     publicUrl: settings.PUBLIC_URL,
     secret: settings.SECRET,
   };

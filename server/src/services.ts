@@ -7,6 +7,7 @@ import type { Subscription } from './domain-events';
 import type { CodeSender } from './features/accounts/code-sender';
 import type { PushSender } from './features/notifications/push-sender';
 import type { FileStore } from './files/store/file-store';
+import type { SendRequest } from './outbound/send-request';
 import type { MessageSender } from './senders/message-sender';
 
 export interface Clock {
@@ -31,12 +32,22 @@ export interface Senders {
   messageSender?: MessageSender;
 }
 
+export interface OperatorChoices {
+  minAppVersion?: string;
+  privacyUrl?: string;
+  termsUrl?: string;
+  supportUrl?: string;
+  supportEmail?: string;
+}
+
 /** All that an entry point hands in. */
 export interface Dependencies extends Senders {
   db: Database;
   clock: Clock;
   geocoder: Geocoder;
   fileStore: FileStore;
+  sendRequest: SendRequest;
+  operator: OperatorChoices;
   /** Where people reach this server, with no trailing slash. Links and QR codes start with it. */
   publicUrl: string;
   /** Signs session tokens and keys the hashes of one-time codes. */

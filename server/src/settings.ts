@@ -13,6 +13,9 @@ const ORIGIN = /^(https:\/\/[\w.-]+|http:\/\/(localhost|127\.0\.0\.1))(:\d+)?$/;
 const bucketKey = (name: string) =>
   string().when('S3_URL', ([url], key) => (url ? key.required(`S3_URL needs ${name} too.`) : key));
 
+const pageUrl = (name: string) =>
+  string().matches(/^https?:\/\/[!-~]+$/, `${name} must be a web address.`);
+
 const schema = object({
   DATABASE_URL: string()
     .required("DATABASE_URL must be set to PostgreSQL's address.")
@@ -48,6 +51,11 @@ const schema = object({
   LOG_LEVEL: string()
     .oneOf(['info', 'warn', 'error'] as const, 'LOG_LEVEL must be info, warn or error.')
     .default('info'),
+  MIN_APP_VERSION: string().matches(/^\d+\.\d+\.\d+$/, 'MIN_APP_VERSION must look like 1.2.0'),
+  PRIVACY_URL: pageUrl('PRIVACY_URL'),
+  TERMS_URL: pageUrl('TERMS_URL'),
+  SUPPORT_URL: pageUrl('SUPPORT_URL'),
+  SUPPORT_EMAIL: string().email('SUPPORT_EMAIL must be an email address.'),
   APPLE_TEAM_ID: string().matches(
     /^[A-Z0-9]{10}$/,
     'APPLE_TEAM_ID must be the 10 characters of your Apple team.',
