@@ -104,7 +104,11 @@ function OwnTeamScreen({ team, onLeft }: { team: OwnTeam; onLeft: () => void }):
             {invitations.length > 0 && (
               <UnusedInvitations teamId={team.id} invitations={invitations} />
             )}
-            {isLead && <RenameButton key={team.name} team={team} />}
+            {isLead && (
+              <Row>
+                <RenameButton key={team.name} team={team} />
+              </Row>
+            )}
             <LeaveTeamButton team={team} size={members.length} onLeft={onLeft} />
           </>
         )}
