@@ -2,8 +2,10 @@ import { object, type InferType } from 'yup';
 import { agentContact } from '../agents/agent-profile';
 import { answers } from '../buyers/buyer-profile';
 import { reply } from '../core/reply';
-import { countOf, dotted } from '../core/words';
+import { countOf, dotted, valuesOf } from '../core/words';
+import { doorAnswer } from '../door-questions/door-question';
 import { feedback } from '../feedback/feedback';
+import { VISITOR_KINDS } from './party';
 
 /** A visit as a host or a seller sees it. They see it in no other shape. */
 export const attendee = object({
@@ -14,11 +16,18 @@ export const attendee = object({
   anonymous: reply.flag,
   anonCode: reply.textOrNull,
   profileSnapshot: answers,
+  kind: reply.oneOf(valuesOf(VISITOR_KINDS)),
+  partySize: reply.number,
   represented: reply.flag,
   buyerAgent: agentContact.nullable(),
-  /** Only an agent sees it, and only of a named visitor who has no agent. */
+  // Only an agent sees these four, and only of a named visitor who has no agent.
   phone: reply.textOrNull,
   textConsent: reply.flag,
+  email: reply.textOrNull,
+  emailConsent: reply.flag,
+  // Only an agent sees these two.
+  hasHomeToSell: reply.flag,
+  doorAnswers: reply.list(doorAnswer),
   /** Entered on the host's own device. Nothing tells an app's visit from the door page's. */
   guest: reply.flag,
   /** An agent took it for junk, so it is listed but not counted. */

@@ -10,6 +10,8 @@ const EARLIEST_ARRIVAL = 30 * MINUTE;
 
 export const TEXT_CONSENT_WORDING =
   'I agree to get texts from the hosting and listing agents and their teams about this home and similar ones. Consent is not a condition of any purchase. Reply STOP to opt out.';
+export const EMAIL_CONSENT_WORDING =
+  'I agree to get emails from the hosting and listing agents and their teams about this home and similar ones. Consent is not a condition of any purchase. I can unsubscribe in any email.';
 
 export const ALREADY_CHECKED_IN = refusal(409, 'already_checked_in', 'Already checked in');
 export const VISIT_ID_TAKEN = refusal(

@@ -1,10 +1,23 @@
 import { mixed, object, type InferType, type Schema } from 'yup';
 import { answers } from '../buyers/buyer-profile';
-import { CHOOSE_ONE, id, instant, REQUIRED, text, yesNo } from '../core/fields';
+import {
+  choice,
+  CHOOSE_ONE,
+  email,
+  id,
+  instant,
+  REQUIRED,
+  text,
+  wholeNumber,
+  yesNo,
+} from '../core/fields';
 import { phone } from '../core/phone';
 import { reply } from '../core/reply';
+import { valuesOf } from '../core/words';
+import { givenAnswers } from '../door-questions/door-question';
 import { event } from '../events/event';
 import { feedback } from '../feedback/feedback';
+import { isAgentKind, LARGEST_PARTY, VISITOR_KINDS, type VisitorKind } from './party';
 
 /** A visit as the person who made it sees it. */
 export const visit = object({
@@ -48,13 +61,24 @@ const ownPhone = phone.when('textConsent', ([textConsent], schema) =>
   textConsent ? schema.required('Enter the number that may be texted.') : schema,
 );
 
-/** What every visitor chooses. A phone is kept only for a named visitor who has no agent. */
+const ownEmail = email.when('emailConsent', ([emailConsent], schema) =>
+  emailConsent ? schema.required('Enter the address that may be emailed.') : schema,
+);
+
+/** What every visitor chooses. A phone or an email is kept only for a named visitor who has no agent. */
 export const identity = object({
   anonymous: yesNo.required(CHOOSE_ONE),
   /** The answers to show. When an account leaves this out, its whole profile is copied. */
   answers: answers.default(undefined).optional(),
+  /** One buyer, when these two are left out. */
+  kind: choice(valuesOf(VISITOR_KINDS)),
+  partySize: wholeNumber(1, LARGEST_PARTY),
+  hasHomeToSell: yesNo,
+  doorAnswers: givenAnswers,
   textConsent: yesNo,
   phone: ownPhone,
+  emailConsent: yesNo,
+  email: ownEmail,
 });
 export type Identity = InferType<typeof identity>;
 
@@ -68,16 +92,25 @@ const ifReachable = <S extends Schema>(field: S): S =>
 const ifRepresented = <S extends Schema>(field: S): S =>
   field.when('represented', ([represented], schema) => (represented ? schema : dropped));
 
+/** An agent is not asked: their clients have one, and they need none. */
+const represented = yesNo.required(CHOOSE_ONE).when('kind', ([kind], schema) => {
+  if (!isAgentKind(kind as VisitorKind)) return schema;
+  const hasClients = kind === 'agent_with_clients';
+  return schema.transform((said) => hasClients || said === true).default(hasClients);
+});
+
 /** A field that the guest's choices hide is dropped unjudged, whatever was typed into it before. */
 export const guestIdentity = identity.shape({
   guestName: text(80).when('anonymous', ([anonymous], schema) =>
     anonymous ? dropped : schema.required(REQUIRED),
   ),
-  represented: yesNo.required(CHOOSE_ONE),
+  represented,
   agentName: ifRepresented(text(80)),
   agentPhone: ifRepresented(phone),
   textConsent: ifReachable(yesNo),
   phone: ifReachable(ownPhone),
+  emailConsent: ifReachable(yesNo),
+  email: ifReachable(ownEmail),
 });
 export type GuestIdentity = InferType<typeof guestIdentity>;
 

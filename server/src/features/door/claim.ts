@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { refuse } from '@open-house/contract/core/errors';
 import { CLAIMED_BY_ANOTHER } from '@open-house/contract/door/endpoints';
 import { announce } from '../../live/announce';
@@ -10,16 +11,28 @@ import { removeVisit } from '../visits/remove-visit';
 import type { VisitRow } from '../visits/tables';
 import type { GuestLink } from './tables';
 
+function holdsMore(guest: VisitRow, own: VisitRow): boolean {
+  return (
+    guest.partySize > own.partySize ||
+    !guest.doorAnswers.every((given) =>
+      own.doorAnswers.some((kept) => isDeepStrictEqual(given, kept)),
+    ) ||
+    (['phone', 'consentWording', 'email', 'emailConsentWording', 'hasHomeToSell'] as const).some(
+      (detail) => guest[detail] && guest[detail] !== own[detail],
+    )
+  );
+}
+
 /**
  * Makes one visit of two, unless that would lose something. A named visit and an anonymous one
  * always stay as they are: a host who saw one vanish, or its feedback move, could match them.
  */
 async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Promise<boolean> {
   const { db } = context;
-  const holdsMore = (['phone', 'consentWording'] as const).some(
-    (detail) => guest[detail] !== null && guest[detail] !== own[detail],
+  const differs = (['anonymous', 'leftOut', 'kind'] as const).some(
+    (fact) => guest[fact] !== own[fact],
   );
-  if (guest.anonymous !== own.anonymous || guest.leftOut !== own.leftOut || holdsMore) return false;
+  if (differs || holdsMore(guest, own)) return false;
 
   await lockVisit(context, own.id);
   const given = await db

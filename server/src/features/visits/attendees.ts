@@ -66,7 +66,6 @@ export function isShownTo(
 function selectVisits(db: Database, scope: VisitScope, viewer: Viewer) {
   return db
     .selectFrom('visits')
-
     .leftJoin('users as buyer', 'buyer.id', 'visits.buyerId')
     .selectAll('visits')
     .select([
@@ -107,11 +106,17 @@ function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
     anonymous: visit.anonymous,
     anonCode: visit.anonCode,
     profileSnapshot: visit.profileSnapshot,
+    kind: visit.kind,
+    partySize: visit.partySize,
     represented: visit.represented,
     // "Your own client" would all but name an anonymous buyer to an agent with few clients.
     buyerAgent: visit.hidesAgent ? null : visit.buyerAgent,
     phone: viewer.seesContact ? visit.phone : null,
     textConsent: viewer.seesContact && visit.consentWording !== null,
+    email: viewer.seesContact ? visit.email : null,
+    emailConsent: viewer.seesContact && visit.emailConsentWording !== null,
+    hasHomeToSell: viewer.seesContact && visit.hasHomeToSell,
+    doorAnswers: viewer.seesContact ? visit.doorAnswers : [],
     guest: visit.enteredByHost,
     leftOut: visit.leftOut,
     arrivedAt: visit.arrivedAt,

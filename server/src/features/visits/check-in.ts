@@ -4,6 +4,7 @@ import type { Instant } from '@open-house/contract/core/time';
 import {
   ALREADY_CHECKED_IN,
   countsFrom,
+  EMAIL_CONSENT_WORDING,
   OWN_HOME,
   TEXT_CONSENT_WORDING,
   timingRefusal,
@@ -16,6 +17,7 @@ import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { ensureBuyerProfile, issueAnonCode } from '../buyers/profiles';
+import { wordAnswers } from '../door-questions/word-answers';
 import { watchersOf, type EventGrant, type GuardedEvent } from '../events/access';
 import { partOf } from '../parties/parties';
 import { visitsRecorded } from './domain-events';
@@ -54,10 +56,12 @@ async function draftVisit(
   visitor: Visitor,
 ): Promise<VisitRow> {
   const { id, anonymous } = input;
-  const { represented } = visitor;
+  const kind = input.kind ?? 'buyer';
+  const represented = visitor.represented || kind === 'agent_with_clients';
   const onlyIf = (isAllowed: boolean, fact?: string | null): string | null =>
     isAllowed ? (fact ?? null) : null;
   const phone = onlyIf(!anonymous && !represented, input.phone);
+  const email = onlyIf(!anonymous && !represented, input.email);
   return {
     id,
     eventId: event.id,
@@ -74,8 +78,14 @@ async function draftVisit(
     outsideAgentName: onlyIf(represented, visitor.outsideAgentName),
     outsideAgentPhone: onlyIf(represented, visitor.outsideAgentPhone),
     profileSnapshot: pickAnswers(visitor.profileSnapshot),
+    kind,
+    partySize: input.partySize ?? 1,
+    hasHomeToSell: !anonymous && input.hasHomeToSell === true,
+    doorAnswers: await wordAnswers(context, input.doorAnswers ?? [], anonymous),
     phone,
     consentWording: phone && input.textConsent ? TEXT_CONSENT_WORDING : null,
+    email,
+    emailConsentWording: email && input.emailConsent ? EMAIL_CONSENT_WORDING : null,
     checkedInAt: input.checkedInAt,
     arrivedAt: context.now,
   };
@@ -145,7 +155,7 @@ export function checkInGuest(
     });
     const visit = await context.db
       .insertInto('visits')
-      .values(draft)
+      .values({ ...draft, doorAnswers: JSON.stringify(draft.doorAnswers) })
       .onConflict((conflict) => conflict.column('id').doNothing())
       .returningAll()
       .executeTakeFirst();

@@ -178,7 +178,16 @@ export async function untieVisits({ db }: Context, buyerId: string): Promise<str
   const visitIds = owned.map(({ visitId }) => visitId);
   await db
     .updateTable('visits')
-    .set({ buyerId: null, guestName: null, phone: null, consentWording: null })
+    .set({
+      buyerId: null,
+      guestName: null,
+      phone: null,
+      consentWording: null,
+      email: null,
+      emailConsentWording: null,
+      // Only a named visitor types answers, and an anonymous visit must not be seen to change.
+      doorAnswers: sql`case when anonymous then door_answers else '[]' end`,
+    })
     .where('id', '=', sql<string>`any(${visitIds})`)
     .execute();
   return visitIds;

@@ -1,6 +1,8 @@
 import type { Answers } from '@open-house/contract/buyers/buyer-profile';
 import type { Instant } from '@open-house/contract/core/time';
-import type { Generated, Selectable } from 'kysely';
+import type { DoorAnswer } from '@open-house/contract/door-questions/door-question';
+import type { VisitorKind } from '@open-house/contract/visits/party';
+import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
 
 declare module '../../db/database' {
@@ -22,8 +24,15 @@ declare module '../../db/database' {
       outsideAgentName: string | null;
       outsideAgentPhone: string | null;
       profileSnapshot: Answers;
+      kind: VisitorKind;
+      partySize: number;
+      hasHomeToSell: boolean;
+      doorAnswers: ColumnType<DoorAnswer[], string, string>;
       phone: string | null;
+      /** To texts. */
       consentWording: string | null;
+      email: string | null;
+      emailConsentWording: string | null;
       checkedInAt: Instant;
       arrivedAt: Instant;
     };
