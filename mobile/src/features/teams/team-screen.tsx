@@ -13,7 +13,7 @@ import { isVerified } from '@/features/agents/standing';
 import { Button } from '@/ui/button';
 import { FormButton } from '@/ui/form/form-button';
 import { TextField } from '@/ui/form/text-field';
-import { Section } from '@/ui/layout';
+import { Row, Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
