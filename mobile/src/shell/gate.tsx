@@ -46,10 +46,8 @@ function ToLanding({ user, fallback }: { user: User; fallback?: Route }): ReactE
   const [wanted] = useState(next ?? fallback);
   useEffect(forgetNext, [forgetNext]);
   useEffect(() => {
-    carryOutPendingAction(storage, connection, wanted).catch((error) =>
-      toastProblem(messageOf(error)),
-    );
-  }, [storage, connection, wanted]);
+    carryOutPendingAction(storage, connection).catch((error) => toastProblem(messageOf(error)));
+  }, [storage, connection]);
   return <StartOver href={landingFor(user, wanted)} />;
 }
 

@@ -42,18 +42,27 @@ export function keepPendingAction(
   return storage.setItem(KEY, JSON.stringify({ ...pending, expiresAt: Date.now() + LIFETIME }));
 }
 
-/** Acts only if this sign-in leads back to the screen of the tap: any other may be someone else's. */
+async function readStored(storage: Storage): Promise<Stored | null> {
+  return JSON.parse((await storage.getItem(KEY)) ?? 'null') as Stored | null;
+}
+
+/** A sign-in that does not lead back to the screen of the tap may be someone else's. */
+export async function dropUnrelatedAction(
+  storage: Storage,
+  next: Route | undefined,
+): Promise<void> {
+  if (pathOf((await readStored(storage))?.route) !== pathOf(next)) await storage.removeItem(KEY);
+}
+
 export async function carryOutPendingAction(
   storage: Storage,
   { call, queryClient, user }: Connection,
-  next: Route | undefined,
 ): Promise<void> {
-  const json = await storage.getItem(KEY);
-  if (!json) return;
+  const stored = await readStored(storage);
+  if (!stored) return;
   await storage.removeItem(KEY);
-  const { action, route, expiresAt } = JSON.parse(json) as Stored;
-  if (!action || pathOf(route) !== pathOf(next) || expiresAt < Date.now()) return;
-  if (user.get()?.role === 'agent') return;
+  const { action, expiresAt } = stored;
+  if (!action || expiresAt < Date.now() || user.get()?.role === 'agent') return;
   const { endpoint, done } = SHOPPING_ACTIONS[action.kind];
   await call<Endpoint>(endpoint, action.args);
   toast.success(done);

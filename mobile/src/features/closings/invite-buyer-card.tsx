@@ -41,7 +41,7 @@ export function InviteBuyerCard({ closing }: { closing: Closing }): ReactElement
           <ListRow
             icon={Ticket}
             title="Waiting for a buyer to join"
-            detail={`The invitation works until ${formatDay(inviteExpiresAt, listing.timeZone)}`}
+            detail={`Works until ${formatDay(inviteExpiresAt, listing.timeZone)}`}
             trailing={
               <Button
                 kind="quiet"

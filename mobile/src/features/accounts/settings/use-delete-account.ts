@@ -6,9 +6,9 @@ import {
   SIGNED_OUT,
   UNREACHABLE,
 } from '@open-house/contract/core/errors';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { refresh } from '@/api/query-cache';
-import { useObserved, useSession, useUser } from '@/api/session';
+import { useSession, useUser } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { eraseOutboxes } from '@/outbox/outbox';
 import { toast } from '@/ui/toast';
@@ -23,33 +23,33 @@ export function useDeleteAccount(): () => Promise<void> {
   const device = useDevice();
   const { connection, switchSession } = useSession();
   const [wasUnanswered, setUnanswered] = useState(false);
+  const hasLeft = useRef(false);
 
   async function leave(): Promise<void> {
+    if (hasLeft.current) return;
+    hasLeft.current = true;
     await eraseOutboxes(device, id);
     await switchSession(null);
     toast.success('Your account has been deleted.');
   }
 
   // The session goes with the account, so its end is the reply that was lost.
-  const isGone = useObserved(connection.isExpired) && wasUnanswered;
   const leaveNow = useEffectEvent(leave);
-  useEffect(() => {
-    if (isGone) void leaveNow();
-  }, [isGone]);
+  useEffect(
+    () => (wasUnanswered ? connection.isExpired.subscribe(() => void leaveNow()) : undefined),
+    [wasUnanswered, connection],
+  );
 
   return async () => {
     // What waits on this device can be sent only while the account exists.
     await connection.outbox.flush();
-    const wasSignedIn = !connection.isExpired.get();
     try {
       await connection.call(accountsApi.deleteAccount);
     } catch (error) {
-      if (wasUnanswered && isRefusal(error, SIGNED_OUT)) return;
-      if (!wasSignedIn || !isTemporary(error)) throw error;
+      if (!isTemporary(error) && !(wasUnanswered && isRefusal(error, SIGNED_OUT))) throw error;
       setUnanswered(true);
       await refresh(connection.queryClient, ['accounts']);
-      if (connection.isExpired.get()) return;
-      throw new ApiError(NO_ANSWER);
+      if (!connection.isExpired.get()) throw new ApiError(NO_ANSWER);
     }
     await leave();
   };

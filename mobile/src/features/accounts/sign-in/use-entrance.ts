@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { useSession } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { startFor, withNext } from '@/shell/landing';
+import type { Route } from '@/shell/route';
 import { useSendsCodes } from '../codes/use-sends-codes';
+import { dropUnrelatedAction } from '../pending-action';
 import { finishingSignOut } from '../sign-out/unfinished';
 import { useNext } from '../use-next';
 
@@ -37,6 +39,11 @@ export function useEntrance(): Entrance {
   const canProveEmail = useSendsCodes('email');
   const [wasUnanswered, setUnanswered] = useState(false);
 
+  async function enterAt(session: Session, route: Route | undefined): Promise<void> {
+    await dropUnrelatedAction(device.storage, next);
+    await switchSession(session, route);
+  }
+
   return {
     async call(endpoint, ...args) {
       try {
@@ -51,13 +58,13 @@ export function useEntrance(): Entrance {
       }
     },
     label: (usual) => (wasUnanswered ? 'Try again' : usual),
-    enter: (session) => switchSession(session, next),
+    enter: (session) => enterAt(session, next),
     enterNewAccount(session) {
       const { user } = session;
       // A seller has nothing that must be filled in, so only this leads them to their introduction.
       const wanted = next ?? (user.role === 'seller' ? '/onboarding' : undefined);
       const asksForProof = canProveEmail && user.emailToProve;
-      return switchSession(
+      return enterAt(
         session,
         asksForProof ? withNext('/confirm-email', startFor(user, wanted)) : wanted,
       );
