@@ -64,6 +64,7 @@ async function overhear(server) {
 export async function startRecording(play) {
   const { server, listing, common } = play;
   const received = {};
+  const refused = new Set();
   const [pages, live] = await Promise.all([listPages(server), overhear(server)]);
   const takeMessages = () => server.messageSender.sent.splice(0);
   takeMessages();
@@ -88,15 +89,17 @@ export async function startRecording(play) {
       file: response.headers['content-disposition'],
       content: await contentOf(response),
     });
+    return response.statusCode;
   }
 
   async function callAs([who, { token }], when, endpoints, { params, inputs = {} }) {
     for (const { method, path, name } of endpoints) {
-      await request([when, who, method], API_PREFIX + path, params, {
+      const status = await request([when, who, method], API_PREFIX + path, params, {
         method,
         headers: { authorization: `Bearer ${token}` },
         [method === 'GET' ? 'query' : 'payload']: inputs[name] ?? {},
       });
+      if (method === 'GET' && status === 403) refused.add(who + path);
     }
   }
 
@@ -105,9 +108,12 @@ export async function startRecording(play) {
     for (const person of await sellingSide()) await callAs(person, when, endpoints, scene);
   }
 
-  async function readEverything(when, { withFiles }) {
-    const reads = READS.filter(({ download }) => withFiles || !download);
-    await Promise.all((await sellingSide()).map((person) => callAs(person, when, reads, play)));
+  /** Short of `inFull`, it leaves out files, and what a person has already been refused. */
+  async function readEverything(when, { inFull }) {
+    const readsFor = ([who]) =>
+      READS.filter(({ download, path }) => inFull || !(download || refused.has(who + path)));
+    const people = await sellingSide();
+    await Promise.all(people.map((person) => callAs(person, when, readsFor(person), play)));
     for (const path of pages) await request([when, 'page'], path, play.params);
   }
 

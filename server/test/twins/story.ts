@@ -24,7 +24,7 @@ const MOMENTS = {
 };
 
 /** Hints and notices are noted after every step. A quick run reads everything only after these. */
-const QUICK_READINGS = { afterVisit: {}, morning: {}, sale: { withFiles: true }, ending: {} };
+const QUICK_READINGS = { afterVisit: {}, morning: {}, sale: { inFull: true }, ending: {} };
 
 /**
  * A feature's `story.test-data.ts` exports a function for each moment at which it acts. It gets the
@@ -107,7 +107,7 @@ export async function tellStory(server, cast, { facts, seed, isThorough }) {
         await recording.noteArrivals(`${moment}, ${share.feature}`);
       }
       server.clock.advance(4_000);
-      const reading = isThorough ? { withFiles: true } : QUICK_READINGS[moment];
+      const reading = isThorough ? { inFull: true } : QUICK_READINGS[moment];
       if (reading) await recording.readEverything(moment, reading);
       if (moment === 'afterVisit') play.whileLive = await takeSnapshot(server);
     }
