@@ -24,6 +24,7 @@ interface LocalOptions extends Partial<ServerOptions> {
   databaseUrl: string;
   clock?: Clock;
   fileStore?: Services['fileStore'];
+  operator?: Services['operator'];
   host?: string;
   port?: number;
   publicUrl?: string;
@@ -41,6 +42,7 @@ interface LocalOptions extends Partial<ServerOptions> {
 export async function startLocalServer({
   clock = systemClock,
   fileStore = postgresStore,
+  operator = {},
   host = '127.0.0.1',
   onSent,
   hasSenders = true,
@@ -55,7 +57,7 @@ export async function startLocalServer({
   const { databaseUrl } = options;
   const db = openDatabase(databaseUrl, LOCAL_API_POOL);
   const services = localServices(
-    { db, clock, fileStore, geocoder, publicUrl, ...(hasSenders && senders) },
+    { db, clock, fileStore, operator, geocoder, publicUrl, ...(hasSenders && senders) },
     logLevel,
   );
   const app = await createServer(services, { runsSafetyJobs: runsJobs, ...options });

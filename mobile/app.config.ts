@@ -22,6 +22,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APP_ID,
+    appStoreUrl: process.env.APP_STORE_URL,
     supportsTablet: true,
     associatedDomains: host ? [`applinks:${host}`] : [],
     // Lets a panic alert through a Focus mode.

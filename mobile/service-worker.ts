@@ -1,7 +1,11 @@
+/// <reference lib="webworker" />
 import { links } from '@open-house/contract/core/links';
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { TAKE_OVER } from './src/device/service-worker-messages';
+
+declare const self: ServiceWorkerGlobalScope;
 
 /** Every file of the exported app. The build fills it in. */
 declare const APP_FILES: PrecacheEntry[];
@@ -16,3 +20,7 @@ precacheAndRoute(APP_FILES);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: serverPages }),
 );
+
+self.addEventListener('message', ({ data }) => {
+  if (data === TAKE_OVER) void self.skipWaiting();
+});

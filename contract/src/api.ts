@@ -1,6 +1,7 @@
 import { accountsApi } from './accounts/endpoints';
 import { adminApi } from './admin/endpoints';
 import { agentsApi } from './agents/endpoints';
+import { auditApi } from './audit/endpoints';
 import { buyersApi } from './buyers/endpoints';
 import { clientsApi } from './clients/endpoints';
 import { closingsApi } from './closings/endpoints';
@@ -19,6 +20,7 @@ import { listingDetailsApi } from './listing-details/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
 import { listingPeopleApi } from './listing-people/endpoints';
 import { listingsApi } from './listings/endpoints';
+import { moderationApi } from './moderation/endpoints';
 import { monitoringApi } from './monitoring/endpoints';
 import { monthsApi } from './months/endpoints';
 import { notificationsApi } from './notifications/endpoints';
@@ -43,6 +45,7 @@ export const api = {
   accounts: accountsApi,
   admin: adminApi,
   agents: agentsApi,
+  audit: auditApi,
   buyers: buyersApi,
   clients: clientsApi,
   closings: closingsApi,
@@ -61,6 +64,7 @@ export const api = {
   listingImports: listingImportsApi,
   listingPeople: listingPeopleApi,
   listings: listingsApi,
+  moderation: moderationApi,
   monitoring: monitoringApi,
   months: monthsApi,
   notifications: notificationsApi,

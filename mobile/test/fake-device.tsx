@@ -10,6 +10,7 @@ const answering = (answer) => jest.fn(async () => answer);
 export function fakeDevice() {
   return {
     serverUrl: process.env.TEST_SERVER_URL,
+    release: { version: '1.0.0', update: jest.fn(async () => {}) },
     newId: randomUUID,
     calendar: { add: answering('added') },
     composer: { open: answering('opened') },

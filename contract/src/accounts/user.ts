@@ -19,6 +19,7 @@ export const user = object({
   hasPausedLinks: reply.flag,
   phone: reply.textOrNull,
   isAdmin: reply.flag,
+  isSuspended: reply.flag,
   createdAt: reply.text,
   agentProfile: agentProfile.nullable(),
   buyerProfile: buyerProfile.nullable(),

@@ -2,6 +2,7 @@ import { API_PREFIX, type Args, type Endpoint, type FileContent, type Output } f
 import { ApiError, UNREACHABLE, type FieldErrors } from './errors';
 
 export const ACCOUNT_HEADER = 'x-account-id';
+export const APP_VERSION_HEADER = 'x-app-version';
 export const REQUEST_TIMEOUT_MS = 10_000;
 const FILE_TIMEOUT_MS = 300_000;
 
@@ -13,6 +14,7 @@ export interface Credentials {
 
 export interface ClientOptions extends Credentials {
   serverUrl: string;
+  appVersion?: string;
   transport?: (url: string, request: RequestInit) => Promise<Response>;
 }
 
@@ -55,12 +57,13 @@ function toForm({ file, ...fields }: Values): FormData {
 function toRequest(
   endpoint: Endpoint,
   input: Values,
-  { token, accountId }: Credentials,
+  { token, accountId, appVersion }: ClientOptions,
 ): RequestInit {
   const { method } = endpoint;
   const headers = {
     ...(token && { authorization: `Bearer ${token}` }),
     ...(accountId && { [ACCOUNT_HEADER]: accountId }),
+    ...(appVersion && { [APP_VERSION_HEADER]: appVersion }),
     // A proxy that compressed a file would drop its length, by which a cut is noticed.
     ...(endpoint.download && { 'accept-encoding': 'identity' }),
   };
@@ -96,11 +99,8 @@ async function readReply(endpoint: Endpoint, response: Response): Promise<unknow
   throw new ApiError(code ? { status: response.status, code, message } : UNREACHABLE, fields);
 }
 
-export function createClient({
-  serverUrl,
-  transport = fetch,
-  ...credentials
-}: ClientOptions): Call {
+export function createClient(options: ClientOptions): Call {
+  const { serverUrl, transport = fetch } = options;
   async function call(endpoint: Endpoint, args: Values = {}): Promise<unknown> {
     const { path, input } = fillPath(endpoint.path, args);
     const url = serverUrl + path + (endpoint.method === 'GET' ? toQuery(input) : '');
@@ -108,7 +108,7 @@ export function createClient({
     const isSlow = endpoint.upload ?? endpoint.download ?? endpoint.isSlow;
     const timer = setTimeout(() => deadline.abort(), isSlow ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
     try {
-      const request = { ...toRequest(endpoint, input, credentials), signal: deadline.signal };
+      const request = { ...toRequest(endpoint, input, options), signal: deadline.signal };
       return await readReply(endpoint, await transport(url, request));
     } catch (error) {
       // A hang, a cut reply and a Wi-Fi portal's page all mean the same: our server did not answer.

@@ -11,6 +11,8 @@ export interface Endpoint {
   readonly summary: string;
   /** The name of the server's rule that guards it. There is no default. */
   readonly access: string;
+  /** Open even to a suspended account and to an app that is too old: the outbox, safety, signing in. */
+  readonly isEssential?: boolean;
   /** The query of a GET, the body of anything else. */
   readonly input?: Schema;
   /** A whitelist: a field that is not named here never leaves the server. */

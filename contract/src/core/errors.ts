@@ -59,6 +59,7 @@ export const INVALID = refusal(
 export const SIGNED_OUT = refusal(401, 'signed_out', 'Sign in to continue.');
 export const NOT_ALLOWED = refusal(403, 'not_allowed', 'Not allowed');
 export const VERIFICATION_REQUIRED = refusal(403, 'verification_required', 'Verification required');
+export const SUSPENDED = refusal(403, 'suspended', 'Your account is suspended.');
 export const NOT_FOUND = refusal(
   404,
   'not_found',
@@ -66,6 +67,7 @@ export const NOT_FOUND = refusal(
 );
 export const ID_TAKEN = refusal(409, 'id_taken', 'That id is in use. Send a new one.');
 export const TOO_LARGE = refusal(413, 'too_large', 'That is too large to send.');
+export const UPDATE_REQUIRED = refusal(426, 'update_required', 'Update Open House to continue.');
 export const TOO_MANY_TRIES = refusal(
   429,
   'too_many_tries',

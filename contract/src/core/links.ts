@@ -11,6 +11,10 @@ export const links = {
   ecard: (agentCode: string): string => `/card/${agentCode}`,
   reports: (linkToken: string): string => `/shared-reports/${linkToken}`,
   panicAlert: (alertToken: string): string => `/sos/${alertToken}`,
+  privacy: (): string => '/privacy',
+  terms: (): string => '/terms',
+  support: (): string => '/support',
+  accountDeletion: (): string => '/account-deletion',
 };
 
 export function parseDoorLink(scanned: string): { eventId: string; qrToken: string } | null {

@@ -1,9 +1,11 @@
 import { defineEndpoints } from '../core/endpoint';
 import { id, instant } from '../core/fields';
+import { abuseReport } from '../moderation/abuse-report';
 import { feedback, opinions } from './feedback';
 
 const saving = {
   method: 'PUT',
+  isEssential: true,
   input: opinions.shape({
     /** The visit that it was written for. It then goes with no other, which might bear a name. */
     visitId: id,
@@ -26,5 +28,12 @@ export const feedbackApi = defineEndpoints({
     path: '/check-in-codes/:checkInCode/feedback',
     summary: 'The same, from a phone that was offline and knows only the typed code',
     access: 'visitorWithCode',
+  },
+  reportAbuse: {
+    method: 'POST',
+    path: '/events/:eventId/visits/:visitId/abuse-reports',
+    summary: "Report a visitor's comment to the admins",
+    access: 'eventSide',
+    input: abuseReport,
   },
 });

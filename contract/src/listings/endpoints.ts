@@ -6,6 +6,7 @@ import { pageInput, reply } from '../core/reply';
 import { STATE_NAMES } from '../core/states';
 import { valuesOf } from '../core/words';
 import { invitationInput, newInvitation } from '../invitations/invitation';
+import { abuseReport } from '../moderation/abuse-report';
 import { listing, LISTING_STATUSES, listingBrief, ownListingCard } from './listing';
 import { listingInput } from './listing-input';
 
@@ -138,5 +139,12 @@ export const listingsApi = defineEndpoints({
     summary: "End every seller's link to a listing",
     access: 'listingLead',
     topics: ['listings'],
+  },
+  reportAbuse: {
+    method: 'POST',
+    path: '/listings/:listingId/abuse-reports',
+    summary: 'Report a published listing to the admins',
+    access: 'signedInViewer',
+    input: abuseReport,
   },
 });

@@ -68,7 +68,7 @@ export const listing = listingBrief.shape({
   /** Its first seller. Null for someone who takes no part in it. */
   sellerId: reply.textOrNull,
   listedBy: listedBy.nullable(),
-  /** It is or has been published, so anyone can open its page. */
+  /** Anyone can open its page: it is or has been published, and no admin has hidden it. */
   isPublic: reply.flag,
   description: reply.text,
   photos: reply.list(reply.text),

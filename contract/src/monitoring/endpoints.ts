@@ -47,6 +47,7 @@ export const monitoringApi = defineEndpoints({
     path: '/app-logs',
     summary: 'Record a batch of screen views and errors. Nothing says whose they are.',
     access: 'anyone',
+    isEssential: true,
     input: object({
       platform: choice(valuesOf(PLATFORMS)).required(CHOOSE_ONE),
       entries: array(logEntry).max(MAX_BATCH_ENTRIES, TOO_MANY).required(REQUIRED),

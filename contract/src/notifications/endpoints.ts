@@ -74,6 +74,7 @@ export const notificationsApi = defineEndpoints({
     path: '/me/push-token',
     summary: 'Send your pushes to this device, until this session ends',
     access: 'signedIn',
+    isEssential: true,
     input: object({ token: text(400).required(REQUIRED) }),
   },
 });

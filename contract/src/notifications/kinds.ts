@@ -91,4 +91,6 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   team_changed: 'account',
   verification_requested: 'account',
   verification_answered: 'account',
+  abuse_reported: 'account',
+  moderation_decided: 'account',
 };

@@ -28,6 +28,8 @@ const NOTIFICATION_TYPES = [
   'team_changed',
   'verification_requested',
   'verification_answered',
+  'abuse_reported',
+  'moderation_decided',
   'lead_received',
   'disclosure_delivered',
   'disclosure_acknowledged',

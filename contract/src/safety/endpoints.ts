@@ -40,6 +40,7 @@ export const safetyApi = defineEndpoints({
     path: '/me/safety',
     summary: 'Your emergency contacts, hosted events, timer and open alert',
     access: 'trustedHost',
+    isEssential: true,
     output: safetyPlan,
     topics: ['safety', 'events', 'listings', 'notifications', 'accounts'],
   },
@@ -73,6 +74,7 @@ export const safetyApi = defineEndpoints({
     path: '/me/alerts',
     summary: 'Alert your emergency contacts. The same id again changes nothing.',
     access: 'agent',
+    isEssential: true,
     input: object({
       id: id.required(REQUIRED),
       /** The phone makes it, so that the text can hold the link before the server has heard. */
@@ -92,6 +94,7 @@ export const safetyApi = defineEndpoints({
     path: '/me/all-clear',
     summary: 'Clear your alerts so far, and answer the timers of ended events and the one named',
     access: 'agent',
+    isEssential: true,
     input: object({ alertId: id, eventId: id, saidAt: instant, sentAt: instant }),
   },
   reportPoint: {
@@ -99,6 +102,7 @@ export const safetyApi = defineEndpoints({
     path: '/me/position',
     summary: 'Replace the one position that is kept for an alert',
     access: 'agent',
+    isEssential: true,
     input: point.shape({ sentAt: instant }),
     output: object({ isHosting: reply.flag }),
   },
@@ -107,6 +111,7 @@ export const safetyApi = defineEndpoints({
     path: '/me/incoming-alert',
     summary: 'The newest open alert that was sent to you, else a test of the last two minutes',
     access: 'signedIn',
+    isEssential: true,
     output: object({ alertId: reply.textOrNull, isTest: reply.flag }),
     topics: ['safety'],
   },
@@ -115,6 +120,7 @@ export const safetyApi = defineEndpoints({
     path: '/alerts/:alertId',
     summary: 'An alert that was sent to you, with the latest position',
     access: 'alertRecipient',
+    isEssential: true,
     output: sharedAlert,
     topics: ['safety'],
   },

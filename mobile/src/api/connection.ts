@@ -1,7 +1,12 @@
 import type { User } from '@open-house/contract/accounts/user';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { createClient, type Call } from '@open-house/contract/core/client';
-import { isRefusal, SIGNED_OUT, UNREACHABLE } from '@open-house/contract/core/errors';
+import {
+  isRefusal,
+  SIGNED_OUT,
+  UNREACHABLE,
+  UPDATE_REQUIRED,
+} from '@open-house/contract/core/errors';
 import type { LiveMessage } from '@open-house/contract/core/live';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import { notifyManager, QueryObserver, type Query } from '@tanstack/react-query';
@@ -31,6 +36,8 @@ export class Connection {
   readonly isOutOfDate = new Observable(false);
   /** The server no longer knows this session. Only the kiosk and the panic button keep working. */
   readonly isExpired: Observable<boolean>;
+  /** The server takes only the outbox, safety and signing in from this release of the app. */
+  readonly needsUpdate = new Observable(false);
   readonly latestNotification = new Observable<Notification | null>(null);
   readonly outbox: Outbox;
   readonly call: Call;
@@ -74,6 +81,7 @@ export class Connection {
     const { device, session } = this;
     const call = createClient({
       serverUrl: device.serverUrl,
+      appVersion: device.release.version,
       token: session?.token,
       accountId: session?.user.id ?? NOBODY,
       transport,
@@ -82,9 +90,11 @@ export class Connection {
       try {
         const reply = await call(endpoint, ...args);
         this.isOffline.set(false);
+        if (!endpoint.isEssential) this.needsUpdate.set(false);
         return reply;
       } catch (error) {
         this.isOffline.set(isRefusal(error, UNREACHABLE));
+        if (isRefusal(error, UPDATE_REQUIRED)) this.needsUpdate.set(true);
         if (session && isRefusal(error, SIGNED_OUT)) this.expire();
         throw error;
       }

@@ -8,6 +8,7 @@ import type { Network } from './network';
 import type { OtherApps } from './other-apps';
 import type { Picker } from './picker';
 import type { Push } from './push';
+import type { Release } from './release';
 import type { Scanner } from './scanner';
 import type { Sharing } from './sharing';
 import type { Secrets, Storage } from './storage';
@@ -25,6 +26,7 @@ export interface Device {
   otherApps: OtherApps;
   picker: Picker;
   push: Push;
+  release: Release;
   scanner: Scanner;
   secrets: Secrets;
   sharing: Sharing;

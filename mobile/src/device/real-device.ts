@@ -9,6 +9,7 @@ import { newId } from './new-id';
 import { otherApps } from './other-apps';
 import { picker } from './picker';
 import { push } from './push';
+import { release } from './release';
 import { scanner } from './scanner';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
@@ -33,6 +34,7 @@ export const realDevice: Device = {
   otherApps,
   picker,
   push,
+  release,
   scanner,
   secrets,
   sharing,

@@ -18,7 +18,8 @@ export function isSetUp({ role, agentProfile, buyerProfile, team }: User): boole
 
 /** Where someone goes once they are signed in. */
 export function landingFor(user: User, next?: Route): Route {
-  if (next?.startsWith('/confirm-email')) return next;
+  // Someone who has come to delete their account is not first asked to finish setting it up.
+  if (next?.startsWith('/confirm-email') || next === '/delete-account') return next;
   return user.hasPausedLinks ? withNext('/paused-links', next) : startFor(user, next);
 }
 

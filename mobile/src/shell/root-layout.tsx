@@ -21,6 +21,7 @@ import { WithBottomBar, WithTopBar } from './edge-bars';
 import { Gate } from './gate';
 import { OverSkeleton } from './over-skeleton';
 import { WithSideBar } from './side-bar';
+import { UnlessLockedOut } from './unless-locked-out';
 import { useHeadingFont } from './use-heading-font';
 
 const panicControl = <PanicControl />;
@@ -34,7 +35,9 @@ function Screens(): ReactElement {
           screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
           screenLayout={({ route, children }) => (
             <OverSkeleton>
-              <Gate route={route}>{children}</Gate>
+              <Gate route={route}>
+                <UnlessLockedOut name={route.name}>{children}</UnlessLockedOut>
+              </Gate>
             </OverSkeleton>
           )}
         />

@@ -15,6 +15,7 @@ export interface Caller {
   role: Role;
   displayName: string;
   isAdmin: boolean;
+  isSuspended: boolean;
   agentStatus: AgentStatus | null;
   teamId: string | null;
   seat: Seat | null;
@@ -51,6 +52,7 @@ const findSession = lookUp((wanted, db) =>
       'role',
       'displayName',
       'isAdmin',
+      'isSuspended',
       'status as agentStatus',
       'teamId',
       'seat',
@@ -66,8 +68,27 @@ export async function findCaller(
   const sessionId = token && sessionIdIn(context.secret, token);
   const session = sessionId && (await findSession(context, sessionId));
   if (!session || session.expiresAt <= context.now) return null;
-  const { userId: id, role, displayName, isAdmin, agentStatus, teamId, seat } = session;
+  const {
+    userId: id,
+    role,
+    displayName,
+    isAdmin,
+    isSuspended,
+    agentStatus,
+    teamId,
+    seat,
+  } = session;
   return (accountId ?? id) === id
-    ? { id, sessionId: session.id, role, displayName, isAdmin, agentStatus, teamId, seat }
+    ? {
+        id,
+        sessionId: session.id,
+        role,
+        displayName,
+        isAdmin,
+        isSuspended,
+        agentStatus,
+        teamId,
+        seat,
+      }
     : null;
 }

@@ -3,6 +3,7 @@ import type { Feature } from '../http/feature';
 import { accounts } from './accounts/handlers';
 import { admin } from './admin/handlers';
 import { agents } from './agents/handlers';
+import { auditLog } from './audit/handlers';
 import { buyers } from './buyers/handlers';
 import { clients } from './clients/handlers';
 import { closings } from './closings/handlers';
@@ -19,10 +20,12 @@ import { hosting } from './hosting/handlers';
 import { households } from './households/handlers';
 import { invitations } from './invitations/handlers';
 import { leads } from './leads/handlers';
+import { legal } from './legal/handlers';
 import { listingDetails } from './listing-details/handlers';
 import { listingImports } from './listing-imports/handlers';
 import { listingPeople } from './listing-people/handlers';
 import { listings } from './listings/handlers';
+import { moderation } from './moderation/handlers';
 import { monitoring } from './monitoring/handlers';
 import { months } from './months/handlers';
 import { notifications } from './notifications/handlers';
@@ -50,6 +53,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   accounts,
   admin,
   agents,
+  audit: auditLog,
   buyers,
   clients,
   closings,
@@ -66,10 +70,12 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   households,
   invitations,
   leads,
+  legal,
   listingDetails,
   listingImports,
   listingPeople,
   listings,
+  moderation,
   monitoring,
   months,
   notifications,

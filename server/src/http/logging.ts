@@ -3,6 +3,8 @@ import type { FastifyInstance } from 'fastify';
 // Emails, phone numbers, and ids and tokens, which are long and unbroken.
 const PERSONAL = /[^\s<>"']+@[^\s<>"']+|(?=[\w-]*[\dA-Z-])[\w-]{20,}|\+?\d[\d ().-]{6,}\d/g;
 
+export const scrub = (message: string): string => message.slice(0, 500).replace(PERSONAL, '…');
+
 /** An error's kind, place and scrubbed message. Its other fields can hold whole rows. */
 export function describeError(error: Error & { code?: string }): {
   type: string;
@@ -14,7 +16,7 @@ export function describeError(error: Error & { code?: string }): {
   return {
     type: error.name,
     code: error.code,
-    message: String(error.message).slice(0, 500).replace(PERSONAL, '…'),
+    message: scrub(String(error.message)),
     stack: frames.join('\n'),
   };
 }

@@ -4,6 +4,7 @@ import { refuseIfAccountGone } from '../access/account-gone';
 import { SerializedPage } from '../db/serialized-page';
 import type { Services } from '../services';
 import type { Feature } from './feature';
+import { refuseIfLockedOut } from './lock-outs';
 import { readAccessRequest, sentFields, validate } from './read-request';
 import { withUpload, type Upload } from './read-upload';
 import { routeSchema } from './route-schema';
@@ -31,6 +32,7 @@ export function mountFeature(
       async handler(request, response) {
         response.header('cache-control', 'no-store');
         const asked = await readAccessRequest(services, request);
+        if (!endpoint.isEssential) refuseIfLockedOut(asked, request);
         const granted = await guard(asked);
         const answer = async (fields: unknown, file?: Upload): Promise<unknown> => {
           const input: unknown = endpoint.input ? validate(endpoint.input, fields) : {};

@@ -37,6 +37,7 @@ export function PeopleScreen(): ReactElement {
               value={dotted(
                 ROLES[person.role],
                 person.isAdmin && 'Admin',
+                person.isSuspended && 'Suspended',
                 person.email ?? (person.phone && formatPhone(person.phone)),
               )}
               onPress={() => setChosen(person)}

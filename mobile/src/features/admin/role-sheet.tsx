@@ -15,6 +15,7 @@ import { IconLine } from '@/ui/icon-line';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { SuspendButton } from './suspend-button';
 
 const LEAVING_AGENCY =
   "This unlinks their clients. A listing that no team or co-agent takes over is withdrawn, with its coming events. Changing the role back doesn't undo that.";
@@ -40,7 +41,12 @@ export function RoleSheet({
     <Sheet
       title={person.displayName}
       onClose={onClose}
-      footer={<Submit form={form} label="Change role" />}
+      footer={
+        <>
+          <Submit form={form} label="Change role" />
+          {!person.isAdmin && <SuspendButton person={person} onDone={onClose} />}
+        </>
+      }
     >
       <Column gap={1}>
         {person.email && <IconLine icon={Mail} text={person.email} />}

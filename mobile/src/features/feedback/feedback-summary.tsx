@@ -1,11 +1,16 @@
 import { INTERESTS, type Opinions } from '@open-house/contract/feedback/feedback';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
 
-export function FeedbackSummary({ feedback }: { feedback: Opinions }): ReactElement {
+interface FeedbackSummaryProps {
+  feedback: Opinions;
+  besideComment?: ReactNode;
+}
+
+export function FeedbackSummary({ feedback, besideComment }: FeedbackSummaryProps): ReactElement {
   const { overall, condition, priceOpinion, interest, comment } = feedback;
   return (
     <Column>
@@ -26,7 +31,12 @@ export function FeedbackSummary({ feedback }: { feedback: Opinions }): ReactElem
           tone={priceOpinion === 'high' ? 'warning' : 'neutral'}
         />
       </Row>
-      {comment ? <Text>“{comment}”</Text> : null}
+      {comment ? (
+        <Row gap={1}>
+          <Text grow>“{comment}”</Text>
+          {besideComment}
+        </Row>
+      ) : null}
     </Column>
   );
 }

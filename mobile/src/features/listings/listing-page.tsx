@@ -26,8 +26,10 @@ import { radius, space } from '@/ui/theme';
 import type { Action } from '@/ui/use-action';
 import { Description } from './description';
 import { DirectionsButton } from './directions-button';
+import { HiddenNotice } from './hidden-notice';
 import { ListedBy } from './listed-by';
 import { ListingFacts } from './listing-facts';
+import { ReportListingButton } from './report-listing-button';
 import { ShareListingButton } from './share-listing-button';
 import { StatusBadge } from './status-badge';
 import { WaysToVisit } from './ways-to-visit';
@@ -60,6 +62,7 @@ function Headline({ listing }: PartProps): ReactElement {
           <DirectionsButton home={listing} />
         </Row>
       </Column>
+      <HiddenNotice listing={listing} />
       {status !== 'active' && <Notice text={STATUS_NOTES[status]} />}
     </>
   );
@@ -96,6 +99,7 @@ function PhoneBody({ listing }: PartProps): ReactElement {
       <WaysToVisit listing={listing} />
       <About listing={listing} />
       <ListedBy listing={listing} />
+      <ReportListingButton listing={listing} />
     </>
   );
 }
@@ -114,6 +118,7 @@ function WideBody({ listing, action }: PartProps & { action: ReactElement | null
         <Pane share={2}>
           <WaysToVisit listing={listing}>{action}</WaysToVisit>
           <ListedBy listing={listing} />
+          <ReportListingButton listing={listing} />
         </Pane>
       </Panes>
     </>

@@ -6,6 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useUser } from '@/api/session';
 import { FeedbackSummary } from '@/features/feedback/feedback-summary';
+import { ReportCommentButton } from '@/features/feedback/report-comment-button';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { Divider } from '@/ui/layout';
@@ -38,7 +39,12 @@ export function AttendeeCard({ attendee, timeZone, corner }: AttendeeCardProps):
         />
       )}
       {feedback && <Divider />}
-      {feedback && <FeedbackSummary feedback={feedback} />}
+      {feedback && (
+        <FeedbackSummary
+          feedback={feedback}
+          besideComment={<ReportCommentButton attendee={attendee} />}
+        />
+      )}
       {isAgent && buyerAgent && <ContactAgentButton agent={buyerAgent} />}
     </Card>
   );

@@ -15,3 +15,7 @@ export const pausedLinkAnswered: DomainEvent<{
 }> = {
   name: 'pausedLinkAnswered',
 };
+
+export const suspensionChanged: DomainEvent<{ userId: string; isSuspended: boolean }> = {
+  name: 'suspensionChanged',
+};

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database';
 export async function grantAdmin(db: Database, email: string): Promise<boolean> {
   const granted = await db
     .updateTable('users')
-    .set({ isAdmin: true })
+    .set({ isAdmin: true, isSuspended: false })
     .where('email', '=', email.trim().toLowerCase())
     .returning('id')
     .executeTakeFirst();

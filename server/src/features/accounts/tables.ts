@@ -15,6 +15,7 @@ declare module '../../db/database' {
       phone: string | null;
       passwordHash: string | null;
       isAdmin: Generated<boolean>;
+      isSuspended: Generated<boolean>;
       createdAt: Instant;
     };
     sessions: { id: Generated<string>; userId: string; expiresAt: Instant };

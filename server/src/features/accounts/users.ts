@@ -18,6 +18,7 @@ export const ACCOUNT_COLUMNS = [
   'email',
   'phone',
   'isAdmin',
+  'isSuspended',
   'createdAt',
 ] as const;
 

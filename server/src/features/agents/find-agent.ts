@@ -36,6 +36,7 @@ export function findAgentByCode(context: Context, code: string): Promise<FoundAg
   return selectAgents(context)
     .where('agentCode', '=', code.toUpperCase())
     .where('status', '=', 'verified')
+    .where('isSuspended', '=', false)
     .executeTakeFirst();
 }
 

@@ -4,7 +4,7 @@ import { admin, agent, anyone, signedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import { defineFeature } from '../../http/feature';
 import { atomically } from '../../services';
-import { announceToAdmins } from '../../access/admins';
+import { audit } from '../audit/audit';
 import { applicationEmail } from './email-admins';
 import { loadAgentByCode } from './find-agent';
 import { readAgentRegions, saveAgentRegions } from './regions';
@@ -51,8 +51,9 @@ export const agents = defineFeature(agentsApi, {
 
     saveRegions: (request) =>
       atomically(request, async (context) => {
-        await saveAgentRegions(context, context.input.states);
-        await announceToAdmins(context);
+        const { states } = context.input;
+        await saveAgentRegions(context, states);
+        await audit(context, { action: 'Set the agent regions', detail: states.join(', ') });
       }),
   },
   jobs: [applicationEmail],

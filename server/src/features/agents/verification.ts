@@ -18,6 +18,7 @@ import { lockUser } from '../../access/users';
 import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
+import { audit } from '../audit/audit';
 import { notify } from '../notifications/notify';
 import { agentRejected, agentVerified } from './domain-events';
 import { emailAdmins } from './email-admins';
@@ -31,6 +32,12 @@ const ANSWERS: Record<AgentStatus, { title: string; body: string }> = {
     title: 'Your license is being checked again',
     body: 'Agent tools are locked until that is done.',
   },
+};
+
+const AUDITED_AS: Record<AgentStatus, string> = {
+  verified: 'Verified an agent',
+  rejected: 'Rejected an agent',
+  pending: 'Put an agent back in the queue',
 };
 
 /** Saves an agent's details. A first, changed or once rejected license goes to the queue. */
@@ -108,5 +115,5 @@ export async function answerApplication(
   await announce(context, 'accounts', [agentId]);
   // Their events are read with QR codes only while they are verified.
   await announce(context, 'events', [agentId]);
-  await announceToAdmins(context);
+  await audit(context, { action: AUDITED_AS[status], aboutUserId: agentId });
 }

@@ -9,9 +9,11 @@ import {
 import { originalTime } from '@open-house/contract/visits/original-time';
 import { defineFeature } from '../../http/feature';
 import type { Context } from '../../services';
-import type { EventGrant } from '../events/access';
+import { eventSide, type EventGrant } from '../events/access';
 import { visitor, visitorWithCode } from '../visits/access';
+import { viewerOf } from '../visits/attendees';
 import { findOwnVisit } from '../visits/owners';
+import { forgetRemovedComment, hideReportedComment, reportComment } from './moderation';
 import { feedbackReminder } from './reminder';
 import { saveFeedback } from './save-feedback';
 
@@ -27,7 +29,12 @@ async function save(
 }
 
 export const feedback = defineFeature(feedbackApi, {
-  access: { visitor, visitorWithCode },
-  handlers: { save, saveByCode: save },
+  access: { visitor, visitorWithCode, eventSide },
+  handlers: {
+    save,
+    saveByCode: save,
+    reportAbuse: (context) => reportComment(context, context.params.visitId, viewerOf(context)),
+  },
   jobs: [feedbackReminder],
+  subscriptions: [hideReportedComment, forgetRemovedComment],
 });

@@ -4,6 +4,10 @@ import type { Generated } from 'kysely';
 
 declare module '../../db/database' {
   interface Tables {
-    feedback: Omit<Feedback, 'id'> & { id: Generated<string>; editedAt: Instant };
+    feedback: Omit<Feedback, 'id'> & {
+      id: Generated<string>;
+      editedAt: Instant;
+      isCommentHidden: Generated<boolean>;
+    };
   }
 }

@@ -56,6 +56,11 @@ export async function listingViewer(
   return isHidden ? refuse(NOT_FOUND) : { caller, listing };
 }
 
+export async function signedInViewer(request: AccessRequest): Promise<ListingGrant> {
+  const { caller } = signedIn(request);
+  return { ...(await listingViewer(request)), caller };
+}
+
 export interface ShopperGrant extends ListingGrant {
   buyerId: string;
 }

@@ -3,7 +3,7 @@ import { anyOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { announceParties } from '../parties/listing-parties';
 import { teamOfAgent } from '../teams/members';
-import { setHidden } from './set-hidden';
+import { AGENT_LOCKED_OUT, setHidden } from './set-hidden';
 
 /**
  * The only way that listings change hands. Call it in a transaction. The former lead keeps no part,
@@ -31,5 +31,5 @@ export async function changeLeadAgent(
     .where('id', '=', anyOf(listingIds))
     .where('agentId', 'is distinct from', agentId)
     .execute();
-  await setHidden(context, listingIds, 'agent_rejected', false);
+  for (const reason of AGENT_LOCKED_OUT) await setHidden(context, listingIds, reason, false);
 }

@@ -6,13 +6,14 @@ import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { agentRetired } from '../agents/domain-events';
 import { listingsWhere } from '../parties/parties';
-import { listingAgent, listingEditor, listingLead, ownHomesOnly } from './access';
+import { listingAgent, listingEditor, listingLead, ownHomesOnly, signedInViewer } from './access';
 import { selectCards } from './card';
 import { deleteDraft } from './delete-draft';
 import { geocodeListings } from './geocode';
 import { inviteToListing, joinByInvitation } from './join-by-invitation';
 import { keepListedPhotos } from './keep-photos';
-import { followVerification } from './rejected-agent';
+import { hideReportedListing, reportListing } from './moderation';
+import { followSuspension, followVerification } from './rejected-agent';
 import { createListing, editListing } from './save-listing';
 import { withdrawListingsOf } from './status';
 import { unlinkSellers } from './unlink-sellers';
@@ -25,6 +26,7 @@ export const listings = defineFeature(listingsApi, {
     listingLead,
     listingAgent: ownHomesOnly(listingAgent),
     listingEditor,
+    signedInViewer,
     consumerAgentOrAssistant,
     consumer,
   },
@@ -32,6 +34,7 @@ export const listings = defineFeature(listingsApi, {
     create: (context) => createListing(context, context.input),
     update: (context) => editListing(context, context.listing.id, context.input),
     deleteDraft: (context) => deleteDraft(context, context.listing.id),
+    reportAbuse: reportListing,
 
     mine(context) {
       const { status, matching, may, isOwn, cursor } = context.input;
@@ -52,6 +55,8 @@ export const listings = defineFeature(listingsApi, {
   subscriptions: [
     keepListedPhotos,
     ...followVerification,
+    followSuspension,
+    hideReportedListing,
     on(agentRetired, (context, { agent }) => withdrawListingsOf(context, agent.id)),
   ],
 });

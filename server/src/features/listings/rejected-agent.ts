@@ -1,6 +1,7 @@
 import { idsOf } from '../../db/any-of';
 import { emit, on } from '../../domain-events';
 import type { Context } from '../../services';
+import { suspensionChanged } from '../accounts/domain-events';
 import { agentRejected, agentVerified } from '../agents/domain-events';
 import { listingsUnattended } from './domain-events';
 import { setHidden } from './set-hidden';
@@ -22,3 +23,8 @@ export const followVerification = [
     setHidden(context, await listingsLedBy(context, agent.id), 'agent_rejected', false),
   ),
 ];
+
+/** Unlike a rejection it cancels nothing, so that lifting it puts everything back. */
+export const followSuspension = on(suspensionChanged, async (context, { userId, isSuspended }) =>
+  setHidden(context, await listingsLedBy(context, userId), 'agent_suspended', isSuspended),
+);

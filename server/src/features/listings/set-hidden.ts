@@ -4,6 +4,9 @@ import type { Context } from '../../services';
 import { afterListingsChange } from './after-change';
 import type { ReasonToHide } from './tables';
 
+/** These end when the home gets another lead agent. */
+export const AGENT_LOCKED_OUT: readonly ReasonToHide[] = ['agent_rejected', 'agent_suspended'];
+
 /** A home is out of search while any reason holds. Call it in a transaction. */
 export async function setHidden(
   context: Context,

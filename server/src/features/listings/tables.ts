@@ -3,7 +3,7 @@ import type { ListedBy, ListingStatus, PropertyType } from '@open-house/contract
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
 
-export type ReasonToHide = 'agent_rejected';
+export type ReasonToHide = 'agent_rejected' | 'agent_suspended' | 'moderated';
 
 declare module '../../db/database' {
   interface Tables {
@@ -31,7 +31,7 @@ declare module '../../db/database' {
       hiddenFor: Generated<ReasonToHide[]>;
       /** The one test of search and saved searches: active, its agent's own, and not hidden. */
       inSearch: GeneratedAlways<boolean>;
-      /** It is or has been published, so anyone can open its page. */
+      /** Anyone can open its page: it is or has been published, and no admin has hidden it. */
       isPublic: GeneratedAlways<boolean>;
       mlsNumber: string | null;
       squareFeet: number | null;

@@ -1,11 +1,12 @@
 import { refuse, type Refusal } from '@open-house/contract/core/errors';
 import { ASK_ITS_AGENT, NO_AGENT_TO_ANSWER } from '@open-house/contract/listings/endpoints';
+import { AGENT_LOCKED_OUT } from './set-hidden';
 import type { ListingRow } from './tables';
 
 /** Why nobody here could answer a request about this home, though it may be on the market. */
 export function whyNobodyAnswers({ listedBy, hiddenFor }: ListingRow): Refusal | null {
   if (listedBy) return ASK_ITS_AGENT;
-  return hiddenFor.includes('agent_rejected') ? NO_AGENT_TO_ANSWER : null;
+  return hiddenFor.some((reason) => AGENT_LOCKED_OUT.includes(reason)) ? NO_AGENT_TO_ANSWER : null;
 }
 
 export function refuseIfNobodyAnswers(listing: ListingRow): void {

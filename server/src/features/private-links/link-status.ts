@@ -4,7 +4,7 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../db/database';
 import { partiesOf, whoMay, type WithParties } from '../parties/parties';
 
-type JudgedLink = Selectable<Tables['privateLinks']> & WithParties & { isIssuerRejected: boolean };
+type JudgedLink = Selectable<Tables['privateLinks']> & WithParties & { isIssuerLockedOut: boolean };
 
 /** Links, with all that `statusOf` needs. */
 export function selectLinks(db: Database): SelectQueryBuilder<Tables, 'privateLinks', JudgedLink> {
@@ -15,7 +15,8 @@ export function selectLinks(db: Database): SelectQueryBuilder<Tables, 'privateLi
       partiesOf('privateLinks.listingId').as('parties'),
       sql<boolean>`exists (
         select from agent_profiles where user_id = private_links.issuer_id and status = 'rejected'
-      )`.as('isIssuerRejected'),
+        union all select from users where id = private_links.issuer_id and is_suspended
+      )`.as('isIssuerLockedOut'),
     ]);
 }
 
@@ -23,6 +24,6 @@ export function selectLinks(db: Database): SelectQueryBuilder<Tables, 'privateLi
 export function statusOf(link: JudgedLink, now: Instant): LinkStatus {
   const { issuerId, issuerRight, expiresAt } = link;
   const hasIssuerLeft = issuerRight && !whoMay(link, issuerRight).some((id) => id === issuerId);
-  if (link.revokedAt || link.isIssuerRejected || hasIssuerLeft) return 'revoked';
+  if (link.revokedAt || link.isIssuerLockedOut || hasIssuerLeft) return 'revoked';
   return expiresAt && expiresAt <= now ? 'expired' : 'active';
 }

@@ -27,7 +27,10 @@ async function asSent(
 ): Promise<Attendee[]> {
   // One by one, or the planner would read the whole report for each few visitors.
   const { rows: frozen } = await sql<{ visitId: string } & Pick<Attendee, 'feedback' | 'leftOut'>>`
-    select visit_id, feedback, left_out from unnest(${idsOf(visitors)}::uuid[]) wanted, lateral (
+    select visit_id, left_out, case
+      when (select is_comment_hidden from feedback present where present.visit_id = wanted)
+      then feedback || '{"comment": ""}' else feedback end as feedback
+    from unnest(${idsOf(visitors)}::uuid[]) wanted, lateral (
       select * from report_visits where report_id = ${reportId} and visit_id = wanted offset 0
     ) frozen
   `.execute(db);
@@ -45,12 +48,8 @@ export async function readSentReport<Kept>(
   const { report, listing, viewer } = request;
   const isHeld = sql<boolean>`visits.id in (select visit_id from report_visits where report_id = ${report.id})`;
   const { onlyInTotals } = await countAttendees(request, scopeOf(request), viewer, isHeld);
-  const visitors = await readVisitors(
-    request,
-    scopeOf(request),
-    viewer,
-    keep,
-    (context, some) => asSent(context, report.id, some),
+  const visitors = await readVisitors(request, scopeOf(request), viewer, keep, (context, some) =>
+    asSent(context, report.id, some),
   );
   return {
     ...report,

@@ -11,7 +11,7 @@ import { readInBatches, type MapBatch } from '../../db/read-in-batches';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
-import { feedbackOf } from './feedback-of';
+import { moderatedFeedbackOf } from './feedback-of';
 import { ownedVisits } from './owners';
 import type { VisitRow } from './tables';
 
@@ -75,7 +75,7 @@ function selectVisits(db: Database, scope: VisitScope, viewer: Viewer) {
         and ${isOnSellingSide(sql.ref('visits.buyerAgentId'), sql.ref('visits.listingId'))}`.as(
         'hidesAgent',
       ),
-      feedbackOf('visits.id').as('feedback'),
+      moderatedFeedbackOf('visits.id').as('feedback'),
     ])
     .where(isInScope(scope))
     .where(isShownTo(viewer, scope));

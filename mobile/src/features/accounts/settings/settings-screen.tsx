@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
+import { LegalRows } from '@/features/legal/legal-rows';
 import { BackgroundLocationToggle } from '@/features/safety/background-location-toggle';
 import { Card } from '@/ui/card';
 import { RowGroup } from '@/ui/list-row';
@@ -58,6 +59,7 @@ export function SettingsScreen(): ReactElement {
           <BackgroundLocationToggle />
         </Card>
       )}
+      <LegalRows />
       <RowGroup>
         <RouteRow route="/delete-account" icon={Trash} title="Delete account" />
       </RowGroup>

@@ -1,6 +1,7 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { LegalLinks } from '@/features/legal/legal-links';
 import { withNext } from '@/shell/landing';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form/form-screen';
@@ -40,6 +41,7 @@ export function SignUpScreen(): ReactElement {
         <NewcomerFields form={form} next="email" />
         <TextField form={form} name="email" label="Email" kind="email" next="password" />
         <PasswordField form={form} name="password" label="Password" isNew />
+        <LegalLinks agreement="By creating an account, you agree to our terms and privacy policy." />
       </FormScreen>
     </StreetFrame>
   );

@@ -1,0 +1,1 @@
+export { AuditLogScreen as default } from '@/features/audit/audit-log-screen';

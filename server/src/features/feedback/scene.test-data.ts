@@ -1,0 +1,4 @@
+export const scene = ({ visit }) => ({
+  params: { visitId: visit.id },
+  inputs: { reportAbuse: { reason: 'abuse' } },
+});
