@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, daysBetween } from '../core/days';
-import { addBusinessDays, isBusinessDay, isFederalHoliday } from './business-days';
+import { addBusinessDays, isBusinessDay, isFederalHoliday, whyBanksAreShut } from './business-days';
 import { anyDay } from './days.test-data';
 
 const daysAfter = (first, last) =>
@@ -47,4 +47,13 @@ test('from a business day, counting back undoes counting forward', () => {
       expect(addBusinessDays(addBusinessDays(day, count), -count)).toBe(day);
     }),
   );
+});
+
+test.each([
+  ['2027-11-25', 'Thanksgiving Day'],
+  ['2027-07-05', 'the day off for Independence Day'],
+  ['2027-07-10', 'a Saturday'],
+  ['2027-12-24', undefined],
+])('on %s banks are shut for: %s', (day, reason) => {
+  expect(whyBanksAreShut(day)).toBe(reason);
 });

@@ -1,8 +1,11 @@
-import { addDays, weekdayOf, type Day } from '../core/days';
+import { addDays, dayInWords, weekdayOf, type Day } from '../core/days';
 
 const SUNDAY = 0;
 const MONDAY = 1;
 const THURSDAY = 4;
+const SATURDAY = 6;
+
+const WEEKEND: Record<number, string> = { [SATURDAY]: 'a Saturday', [SUNDAY]: 'a Sunday' };
 
 /** A fixed date, or the one day of that weekday from `from` to `to`. */
 type Holiday = { on: string; since?: Day } | { weekday: number; from: string; to: string };
@@ -22,13 +25,22 @@ const FEDERAL_HOLIDAYS: Record<string, Holiday> = {
   'Christmas Day': { on: '12-25' },
 };
 
-export function isFederalHoliday(day: Day): boolean {
+function holidayOn(day: Day): string | undefined {
   const date = day.slice(5);
-  return Object.values(FEDERAL_HOLIDAYS).some((holiday) =>
+  return Object.entries(FEDERAL_HOLIDAYS).find(([, holiday]) =>
     'on' in holiday
       ? date === holiday.on && day >= (holiday.since ?? day)
       : date >= holiday.from && date <= holiday.to && weekdayOf(day) === holiday.weekday,
-  );
+  )?.[0];
+}
+
+export const isFederalHoliday = (day: Day): boolean => holidayOn(day) !== undefined;
+
+/** Why banks and registries are shut that day. They keep a Sunday's holiday on the Monday. */
+export function whyBanksAreShut(day: Day): string | undefined {
+  const weekday = weekdayOf(day);
+  const observed = weekday === MONDAY ? holidayOn(addDays(day, -1)) : undefined;
+  return holidayOn(day) ?? WEEKEND[weekday] ?? (observed && `the day off for ${observed}`);
 }
 
 /** As 12 CFR 1026.2(a)(6) counts waiting periods: every day but Sundays and federal holidays. */
@@ -44,4 +56,10 @@ export function addBusinessDays(day: Day, count: number, counts = isBusinessDay)
     if (counts(reached)) left -= 1;
   }
   return reached;
+}
+
+/** The warning for a closing on a day when money cannot move or a deed be recorded. */
+export function warnOfShutBanks(closingOn: Day): string | undefined {
+  const reason = whyBanksAreShut(closingOn);
+  return reason && `${dayInWords(closingOn)} is ${reason}, when banks and registries are shut.`;
 }

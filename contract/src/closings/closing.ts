@@ -23,6 +23,11 @@ export const CLOSING_UNDER_WAY = refusal(
   'sale_under_way',
   'This listing already has an accepted offer.',
 );
+export const CLOSING_STILL_OPEN = refusal(
+  409,
+  'closing_still_open',
+  'This home has an accepted offer. If it fell through, end its closing. If not, keep it under offer.',
+);
 export const CLOSING_ENDED = refusal(
   409,
   'sale_ended',

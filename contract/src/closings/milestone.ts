@@ -20,6 +20,8 @@ export const milestone = object({
   done: reply.flag,
   /** It moves when the closing date does. */
   followsClosing: reply.flag,
+  /** It moves when the acceptance date is corrected. No step follows both. */
+  followsAcceptance: reply.flag,
 });
 export type Milestone = InferType<typeof milestone>;
 
@@ -30,6 +32,7 @@ export const stepInput = object({
   title: text(120).required(REQUIRED),
   due: day.required(CHOOSE_A_DATE),
   followsClosing: yesNo,
+  followsAcceptance: yesNo,
 });
 export type StepInput = InferType<typeof stepInput>;
 

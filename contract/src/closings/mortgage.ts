@@ -1,10 +1,16 @@
 import { array, object, type InferType } from 'yup';
-import type { FieldErrors } from '../core/errors';
-import { choice, CHOOSE_ONE, day, yesNo } from '../core/fields';
+import { refusal, type FieldErrors } from '../core/errors';
+import { choice, CHOOSE_ONE, day, wholeNumber, yesNo } from '../core/fields';
 import { valuesOf } from '../core/words';
 import { NOT_YET, type Day } from '../core/days';
 
 export const MAX_CORRECTIONS = 10;
+
+export const MORTGAGE_CHANGED = refusal(
+  409,
+  'mortgage_changed',
+  "Someone else changed the loan's dates while you had them open. Check them, and save again.",
+);
 
 export const LENDER_WEEKS = { five_days: 'Mon–Fri', six_days: 'Mon–Sat', seven_days: 'Every day' };
 
@@ -32,6 +38,8 @@ export type Sending = InferType<typeof sending>;
 
 /** What has really happened to the buyer's loan. */
 export const mortgage = object({
+  /** It counts the saves. Send back the one that you read, so that you overwrite nobody. */
+  revision: wholeNumber(0, 1_000_000),
   financed: yesNo.required(CHOOSE_ONE),
   appliedOn: day,
   lenderWeek: choice(valuesOf(LENDER_WEEKS)).required(CHOOSE_ONE),

@@ -1,20 +1,24 @@
 import type { Closing, ClosingDates } from './closing';
-import { addDays, daysBetween, laterOf, type Day } from '../core/days';
+import { addDays, daysBetween, earlierOf, laterOf, type Day } from '../core/days';
 import type { Milestone } from './milestone';
 import { disclosureDeadlines } from './mortgage-clock';
 
 export type Move = Milestone & { movesTo: Day };
 
-/** The steps that a new closing date moves. The preview and the server both go by this. */
+/** The steps that new dates move. The preview and the server both go by this. */
 export function planMove(
-  closing: Pick<Closing, 'closingOn' | 'milestones'>,
+  closing: ClosingDates & Pick<Closing, 'milestones'>,
   { acceptedOn, closingOn }: ClosingDates,
 ): Move[] {
-  const shift = daysBetween(closing.closingOn, closingOn);
+  const acceptanceShift = daysBetween(closing.acceptedOn, acceptedOn);
+  const closingShift = daysBetween(closing.closingOn, closingOn);
 
-  function newDueOf({ kind, due, done, followsClosing }: Milestone): Day {
+  function newDueOf({ kind, due, done, followsClosing, followsAcceptance }: Milestone): Day {
     if (kind === 'closing_disclosure') return disclosureDeadlines(closingOn).receiveBy;
-    return followsClosing && !done ? laterOf(acceptedOn, addDays(due, shift)) : due;
+    if (done) return due;
+    if (followsClosing) return laterOf(acceptedOn, addDays(due, closingShift));
+    if (!followsAcceptance) return due;
+    return earlierOf(addDays(due, acceptanceShift), laterOf(due, closingOn));
   }
   return closing.milestones
     .map((step) => ({ ...step, movesTo: newDueOf(step) }))

@@ -1,5 +1,5 @@
-import { addDays, earlierOf, laterOf, weekdayOf, type Day } from '../core/days';
-import { addBusinessDays, isBusinessDay } from './business-days';
+import { addDays, earlierOf, laterOf, type Day } from '../core/days';
+import { addBusinessDays, whyBanksAreShut } from './business-days';
 import type { AcceptedOffer, ClosingDates } from './closing';
 import type { Milestone } from './milestone';
 
@@ -50,23 +50,20 @@ const ELSEWHERE: Custom = {
   ],
 };
 
-const SATURDAY = 6;
-
 const WALK_THROUGH: UsualStep = { title: 'Final walk-through', beforeClosing: 1 };
 
 const customOf = (state: string): Custom => CUSTOMS[state] ?? ELSEWHERE;
 
 export const usualDaysToClose = (state: string): number => customOf(state).daysToClose;
 
-/** Banks and registries are shut at weekends and on federal holidays. */
-const isBankingDay = (day: Day): boolean => isBusinessDay(day) && weekdayOf(day) !== SATURDAY;
+const isBankingDay = (day: Day): boolean => !whyBanksAreShut(day);
 
 /** The first banking day once the state's usual time has passed. */
 export function usualClosingDay(state: string, acceptedOn: Day): Day {
   return addBusinessDays(addDays(acceptedOn, usualDaysToClose(state) - 1), 1, isBankingDay);
 }
 
-type DatedStep = Pick<Milestone, 'title' | 'due' | 'followsClosing'>;
+type DatedStep = Pick<Milestone, 'title' | 'due' | 'followsClosing' | 'followsAcceptance'>;
 
 /** In a quick sale, a step that would fall after the eve of closing is brought forward to it. */
 function dated(step: UsualStep, { acceptedOn, closingOn }: ClosingDates): DatedStep {
@@ -75,7 +72,7 @@ function dated(step: UsualStep, { acceptedOn, closingOn }: ClosingDates): DatedS
     ? addDays(closingOn, -step.beforeClosing)
     : addDays(acceptedOn, step.afterAcceptance);
   const due = laterOf(acceptedOn, earlierOf(usual, addDays(closingOn, -1)));
-  return { title: step.title, due, followsClosing };
+  return { title: step.title, due, followsClosing, followsAcceptance: !followsClosing };
 }
 
 export function usualSteps(state: string, offer: AcceptedOffer): DatedStep[] {

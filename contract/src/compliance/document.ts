@@ -24,6 +24,12 @@ export const NO_ACCEPTED_BUYER = refusal(
   'No buyer has joined yet. Invite them from the closing tracker.',
 );
 
+export const DOCUMENT_MUST_STAY = refusal(
+  409,
+  'document_must_stay',
+  'This version was delivered, so it stays in the record. Attach a new one in its place.',
+);
+
 export const SIGNATURE_CHANGED = refusal(
   409,
   'signature_changed',
@@ -35,6 +41,7 @@ export const COPY_STATUSES = {
   acknowledged: 'Acknowledged',
   replaced: 'Replaced',
   read_only: 'To read',
+  not_needed: 'No longer needed',
 };
 export type CopyStatus = keyof typeof COPY_STATUSES;
 
@@ -43,6 +50,11 @@ export const WHY_NOT_ACKNOWLEDGED: Partial<Record<CopyStatus, Refusal>> = {
     409,
     'document_replaced',
     'The agent has replaced this with a newer version, so there is nothing to acknowledge here.',
+  ),
+  not_needed: refusal(
+    409,
+    'no_longer_buying',
+    'You are no longer buying this home, so there is nothing to acknowledge.',
   ),
   read_only: refusal(
     409,
@@ -58,6 +70,8 @@ export const disclosureDocument = object({
   fileName: reply.text,
   sha256: reply.text,
   attachedAt: reply.text,
+  /** It went out through the app, so it cannot be removed. */
+  wasDelivered: reply.flag,
 });
 export type DisclosureDocument = InferType<typeof disclosureDocument>;
 

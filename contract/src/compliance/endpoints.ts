@@ -86,6 +86,12 @@ export const complianceApi = defineEndpoints({
     upload: { maxMegabytes: MAX_DOCUMENT_MEGABYTES },
     output: disclosureDocument,
   },
+  removeDocument: {
+    ...changing,
+    method: 'DELETE',
+    path: '/disclosures/:disclosureId/documents/:documentId',
+    summary: 'Remove a PDF that was never delivered. What it replaced counts again.',
+  },
   deliver: {
     ...changing,
     method: 'POST',
@@ -119,7 +125,7 @@ export const complianceApi = defineEndpoints({
     path: '/me/disclosures',
     summary: 'The documents delivered to you, or for an agent to your clients, newest first',
     access: 'consumerOrVerifiedAgent',
-    input: pageInput.shape({ listingId: id }),
+    input: pageInput.shape({ listingId: id, closingId: id }),
     output: reply.page(deliveredCopy),
   },
   myCopy: {

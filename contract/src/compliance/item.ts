@@ -72,6 +72,7 @@ export const itemDetail = complianceItem.shape({
   listing: listingBrief,
   /** Newest first. */
   documents: reply.list(disclosureDocument),
+  hasAcceptedOffer: reply.flag,
   acceptedBuyerName: reply.textOrNull,
 });
 export type ItemDetail = InferType<typeof itemDetail>;

@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { dateInWords } from '../core/days';
 import { refusal } from '../core/errors';
-import { choice, CHOOSE_A_DATE, CHOOSE_ONE, day, REQUIRED, text } from '../core/fields';
+import { choice, CHOOSE_A_DATE, CHOOSE_ONE, day, REQUIRED, text, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { formatTime } from '../core/time';
 import { dotted, valuesOf } from '../core/words';
@@ -13,7 +13,7 @@ export const RECORD_MUST_STAY = refusal(
 );
 
 /** What the agent can say happened outside the app. */
-const PAPER_KINDS = ['delivered_on_paper', 'signed_on_paper', 'declined', 'posted'] as const;
+export const PAPER_KINDS = ['delivered_on_paper', 'signed_on_paper', 'declined', 'posted'] as const;
 
 export const RECORD_KINDS = {
   delivered_to_visitors: 'Delivered to visitors in the app',
@@ -53,6 +53,8 @@ export const paperInput = object({
   person: text(160).when('kind', ([kind], schema) =>
     kind === 'posted' ? schema : schema.required(REQUIRED),
   ),
+  /** The person is the accepted buyer, though the app may know them by another name. */
+  isBuyers: yesNo,
   happenedOn: day.required(CHOOSE_A_DATE),
 });
 export type PaperInput = InferType<typeof paperInput>;

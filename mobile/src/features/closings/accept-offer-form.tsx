@@ -32,6 +32,7 @@ import { Text } from '@/ui/text';
 import { DateLine } from './date-line';
 import { FINANCING } from './financing';
 import { TRACKER_TITLE } from './lazy-tracker';
+import { ShutBanksNotice } from './shut-banks-notice';
 import { useToday } from './use-today';
 
 interface AcceptOfferFormProps {
@@ -99,6 +100,7 @@ export function AcceptOfferForm({ listing, lastSale }: AcceptOfferFormProps): Re
             label="Closing date"
             hint={`Often about ${usualDaysToClose(state)} days later. The contract governs.`}
           />
+          <ShutBanksNotice closingOn={offer.closingOn} />
           <ChoiceField form={form} name="financed" {...FINANCING} />
         </Pane>
         <Pane>

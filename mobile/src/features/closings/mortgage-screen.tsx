@@ -1,10 +1,8 @@
 import type { Closing } from '@open-house/contract/closings/closing';
-import { closingsApi } from '@open-house/contract/closings/endpoints';
 import {
   CORRECTION_REASONS,
   LENDER_WEEKS,
   MAX_CORRECTIONS,
-  mortgage,
   SENDING_METHODS,
   type Mortgage,
 } from '@open-house/contract/closings/mortgage';
@@ -14,7 +12,6 @@ import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Button } from '@/ui/button';
@@ -22,13 +19,11 @@ import { Card } from '@/ui/card';
 import { CheckboxField, ChoiceField } from '@/ui/form/choice-field';
 import { DayField } from '@/ui/form/date-field';
 import { FormScreen } from '@/ui/form/form-screen';
-import { useForm, type Form } from '@/ui/form/use-form';
+import type { Form } from '@/ui/form/use-form';
 import { Column, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useScreenRouter } from '@/ui/use-screen-router';
 import { FINANCING } from './financing';
-import { markSent } from './mark-sent';
-import { useToday } from './use-today';
+import { useMortgageForm } from './use-mortgage-form';
 import { WithClosing } from './with-closing';
 
 const TITLE = 'Mortgage clock';
@@ -133,18 +128,7 @@ function EstimateFields({ form }: PartProps): ReactElement {
 function MortgageForm({ closing }: { closing: Closing }): ReactElement {
   // A tick on the timeline names the form that was sent.
   const { sent } = useLocalSearchParams<{ sent?: LenderForm }>();
-  const save = useWrite(closingsApi.saveMortgage);
-  const { goBack } = useScreenRouter();
-  const today = useToday(closing.listing);
-  const form = useForm({
-    schema: mortgage,
-    defaults: sent ? markSent(closing.mortgage, sent, today) : closing.mortgage,
-    // A cash sale hides the loan's fields, so what was typed there is neither judged nor saved.
-    onSubmit: ({ financed, ...loan }) =>
-      save({ closingId: closing.id, ...(financed ? loan : closing.mortgage), financed }).then(
-        goBack,
-      ),
-  });
+  const form = useMortgageForm(closing, sent);
   const financed = useWatch({ control: form.control, name: 'financed' });
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Save">

@@ -23,6 +23,7 @@ import { Pane, Panes } from '@/ui/panes';
 import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { RiskNotice } from './risk-notice';
+import { ShutBanksNotice } from './shut-banks-notice';
 import { WithClosing } from './with-closing';
 
 const TITLE = 'Move the closing';
@@ -30,13 +31,14 @@ const TITLE = 'Move the closing';
 function Preview({ closing, dates }: { closing: Closing; dates: ClosingDates }): ReactElement {
   const moves = planMove(closing, dates);
   const stranded = closing.milestones.filter(
-    ({ done, followsClosing, due }) => !done && !followsClosing && due > dates.closingOn,
+    ({ id, done, followsClosing, due }) =>
+      !done && !followsClosing && due > dates.closingOn && !moves.some((move) => move.id === id),
   );
   return (
     <Section title="What moves">
       <RiskNotice closing={{ ...closing, ...dates }} />
       {moves.length === 0 ? (
-        <Text color="muted">Choose a new closing date to see what moves with it.</Text>
+        <Text color="muted">Choose a new date to see what moves with it.</Text>
       ) : (
         <RowGroup>
           {moves.map(({ id, title, due, movesTo }) => (
@@ -87,6 +89,7 @@ function MoveForm({ closing }: { closing: Closing }): ReactElement {
             label="Closing date"
             hint="Everyone who follows this sale is told."
           />
+          <ShutBanksNotice closingOn={dates.closingOn} />
           <DayField form={form} name="acceptedOn" label="Acceptance date" />
         </Pane>
         <Pane>

@@ -25,11 +25,11 @@ function ChecklistRow({ listingId }: { listingId: string }): ReactElement {
   );
 }
 
-function Copies({ listingId }: { listingId: string }): ReactElement {
+function Copies({ closingId }: { closingId: string }): ReactElement {
   return (
     <Section title="Documents">
       <PagedItems
-        query={usePagedRead(complianceApi.myCopies, { listingId })}
+        query={usePagedRead(complianceApi.myCopies, { closingId })}
         renderItem={(copy) => <CopyCard copy={copy} />}
         empty={
           <Notice icon={FileCheck} text="Disclosures from the listing agent will show here." />
@@ -41,6 +41,9 @@ function Copies({ listingId }: { listingId: string }): ReactElement {
 
 /** The listing's side gets the checklist, and the buying side what was delivered to them. */
 export function PaperworkSection({ closing }: { closing: Closing }): ReactElement {
-  const Paperwork = ['agent', 'seller'].includes(closing.yourRole) ? ChecklistRow : Copies;
-  return <Paperwork listingId={closing.listing.id} />;
+  return ['agent', 'seller'].includes(closing.yourRole) ? (
+    <ChecklistRow listingId={closing.listing.id} />
+  ) : (
+    <Copies closingId={closing.id} />
+  );
 }

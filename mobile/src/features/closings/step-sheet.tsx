@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
-import { CheckboxField } from '@/ui/form/choice-field';
 import { DayField } from '@/ui/form/date-field';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -14,6 +13,7 @@ import { useForm } from '@/ui/form/use-form';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { useScreenRouter } from '@/ui/use-screen-router';
+import { AnchorField } from './anchor-field';
 
 /** Where the date of each step that the agent does not set is changed. */
 const DATE_SOURCES = {
@@ -37,8 +37,8 @@ export function StepSheet({ closingId, step, onClose }: StepSheetProps): ReactEl
   const { push } = useScreenRouter();
   const source = step && step.kind !== 'step' && DATE_SOURCES[step.kind];
 
-  async function save({ title, due, followsClosing }: StepInput): Promise<void> {
-    const timing = { due, followsClosing };
+  async function save({ title, due, followsClosing, followsAcceptance }: StepInput): Promise<void> {
+    const timing = { due, followsClosing, followsAcceptance };
     await (step
       ? editStep({ closingId, milestoneId: step.id, title, ...(!source && timing) })
       : addStep({ closingId, title, ...timing }));
@@ -92,7 +92,7 @@ export function StepSheet({ closingId, step, onClose }: StepSheetProps): ReactEl
       ) : (
         <>
           <DayField form={form} name="due" label="Due date" />
-          <CheckboxField form={form} name="followsClosing" label="Moves with the closing date" />
+          <AnchorField form={form} />
         </>
       )}
     </Sheet>

@@ -15,6 +15,7 @@ import { MortgageSection } from './mortgage-section';
 import { PaperworkSection } from './paperwork-section';
 import { RiskNotice } from './risk-notice';
 import { ClosingRows } from './closing-rows';
+import { ShutBanksNotice } from './shut-banks-notice';
 import { StepsSection } from './steps-section';
 import { useFinishClosing } from './use-finish-closing';
 import { useToday } from './use-today';
@@ -58,6 +59,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
           {isUnderWay(closing) ? (
             <>
               <RiskNotice closing={closing} offersMove={canEdit} />
+              <ShutBanksNotice closingOn={closingOn} />
               {runsSale && <InviteBuyerCard closing={closing} />}
               {yourRole === 'buyer' && <WaitingNotice listingId={listing.id} />}
               <PushPrompt reason="Get a reminder before each deadline." />

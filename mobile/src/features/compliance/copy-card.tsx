@@ -21,6 +21,7 @@ const TONES: Record<CopyStatus, Tone> = {
   acknowledged: 'positive',
   replaced: 'neutral',
   read_only: 'neutral',
+  not_needed: 'neutral',
 };
 
 /** A buyer goes on to acknowledge it. Their agent has only the PDF to open. */

@@ -8,6 +8,7 @@ import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { AttachButton } from './attach-button';
+import { RemoveDocumentButton } from './remove-document-button';
 import { useOpenDocument } from './use-open-document';
 
 export function DocumentsSection({
@@ -18,6 +19,7 @@ export function DocumentsSection({
   canEdit: boolean;
 }): ReactElement {
   const openPdf = useOpenDocument();
+  const removable = item.documents.filter(({ wasDelivered }) => canEdit && !wasDelivered);
   return (
     <Section title="Document">
       {item.documents.length > 0 ? (
@@ -42,6 +44,9 @@ export function DocumentsSection({
         </Text>
       )}
       {canEdit && <AttachButton item={item} />}
+      {removable.map((document) => (
+        <RemoveDocumentButton key={document.id} disclosureId={item.id} document={document} />
+      ))}
     </Section>
   );
 }

@@ -1,3 +1,5 @@
+import { CLOSING_STILL_OPEN } from '@open-house/contract/closings/closing';
+import { isRefusal } from '@open-house/contract/core/errors';
 import { valuesOf } from '@open-house/contract/core/words';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import {
@@ -9,6 +11,7 @@ import {
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
+import { OpenClosingQuestion } from '@/features/closings/open-closing-question';
 import { Button } from '@/ui/button';
 import { Choices } from '@/ui/form/choice-field';
 import { ListRow } from '@/ui/list-row';
@@ -52,17 +55,17 @@ function StatusSheet({
 }): ReactElement {
   const update = useWrite(listingsApi.update);
   const [status, setStatus] = useState(listing.status);
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useState<Error>();
   const { action, isGrave } = EFFECTS[status];
   const options = valuesOf(LISTING_STATUSES)
     .filter((option) => option !== 'draft' || !listing.isPublic)
     .map((option) => [option, LISTING_STATUSES[option]] as const);
   const isChanged = status !== listing.status;
   const save = (): Promise<void> =>
-    update({ listingId: listing.id, status }).then(onClose, (error) =>
-      setProblem(messageOf(error)),
-    );
+    update({ listingId: listing.id, status }).then(onClose, setProblem);
 
+  if (isRefusal(problem, CLOSING_STILL_OPEN))
+    return <OpenClosingQuestion listingId={listing.id} onClose={onClose} />;
   return (
     <Sheet
       title="Status"
@@ -74,7 +77,7 @@ function StatusSheet({
         tone={isGrave && isChanged ? 'warning' : 'neutral'}
         text={effectOf(status, listing)}
       />
-      {problem && <Notice tone="danger" text={problem} />}
+      {problem && <Notice tone="danger" text={messageOf(problem)} />}
     </Sheet>
   );
 }

@@ -16,6 +16,7 @@ import { invite, redeemInvitation } from '../invitations/invitations';
 import { addBuyer, removeBuyers } from '../parties/closing-parties';
 import { partOf } from '../parties/parties';
 import type { ClosingGrant } from './access';
+import { clearBuyingSide } from './clear-buying-side';
 import { buyersChanged } from './domain-events';
 import { announceClosing, loadClosing, notifyOthers } from './guarded-closing';
 
@@ -81,5 +82,7 @@ export async function removeBuyer(
   const { closing, input } = context;
   const leaving = idsOf(closing.buyers).filter((id) => !input.buyerId || id === input.buyerId);
   await removeBuyers(context, closing.id, leaving);
+  if (leaving.length > 0 && leaving.length === closing.buyers.length)
+    await clearBuyingSide(context, closing);
   await emit(context, buyersChanged, await loadClosing(context, closing.id));
 }

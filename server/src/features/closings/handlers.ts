@@ -7,11 +7,11 @@ import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { cancelInvitations } from '../invitations/invitations';
 import { listingAgent, listingCoordinator, ownHomesOnly } from '../listings/access';
-import { listingsChanged } from '../listings/domain-events';
+import { listingActivating, listingsChanged } from '../listings/domain-events';
 import { closingAgent, closingParty, closingPreparer } from './access';
 import { inviteBuyer, joinClosing, removeBuyer } from './buyer-invites';
 import { announceClosingsOf, changeClosing } from './guarded-closing';
-import { acceptOffer, fallThrough, finishClosing, moveClosing } from './lifecycle';
+import { acceptOffer, fallThrough, finishClosing, moveClosing, refuseIfOpen } from './lifecycle';
 import { meetingsAtClosings } from './meetings';
 import { saveMortgage } from './mortgage';
 import { findLatestClosing, pageOfClosings, pageOfDueSteps, readClosing } from './read-closings';
@@ -74,6 +74,7 @@ export const closings = defineFeature(closingsApi, {
   jobs: [milestoneReminders],
   subscriptions: [
     meetingsAtClosings,
+    on(listingActivating, (context, { listingId }) => refuseIfOpen(context, listingId)),
     on(listingsChanged, (context, { listingIds }) => announceClosingsOf(context, listingIds)),
   ],
 });

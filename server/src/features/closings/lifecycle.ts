@@ -1,23 +1,26 @@
+import { warnOfShutBanks } from '@open-house/contract/closings/business-days';
 import {
+  CLOSING_STILL_OPEN,
   CLOSING_UNDER_WAY,
   NOT_ON_MARKET,
   type AcceptedOffer,
   type ClosingDates,
 } from '@open-house/contract/closings/closing';
 import { newMortgage } from '@open-house/contract/closings/mortgage';
-import { planMove } from '@open-house/contract/closings/plan-move';
+import { planMove, type Move } from '@open-house/contract/closings/plan-move';
 import { usualSteps } from '@open-house/contract/closings/usual-steps';
 import { dayInWords, earlierOf, laterOf, NOT_YET, type Day } from '@open-house/contract/core/days';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { emit } from '../../domain-events';
 import { atomically, type Context } from '../../services';
+import { cancelInvitations } from '../invitations/invitations';
 import type { ListingGrant } from '../listings/access';
 import { loadListing, lockListing } from '../listings/load-listing';
 import { setListingStatus } from '../listings/status';
 import { todayAt } from '../listings/today-at';
 import type { ClosingGrant } from './access';
-import { closingSuperseded } from './domain-events';
+import { closingFellThrough, closingSuperseded } from './domain-events';
 import {
   announceClosing,
   findCurrentClosing,
@@ -48,7 +51,7 @@ async function insertClosing(
         .select((earlier) => earlier(earlier.fn.countAll<number>(), '+', 1).as('next'))
         .where('listingId', '=', listing.id),
 
-      mortgage: newMortgage(financed),
+      mortgage: { ...newMortgage(financed), revision: 0 },
       createdAt: now,
     }))
     .onConflict((conflict) => conflict.doNothing())
@@ -68,8 +71,7 @@ export function acceptOffer(
     const earlier = await findCurrentClosing(context, listing.id);
     const closing = await insertClosing(context, input);
     // A home that closed can return to the market.
-    if (earlier)
-      await emit(context, closingSuperseded, { listingId: listing.id, endedOn: earlier.closingOn });
+    if (earlier) await emit(context, closingSuperseded, earlier);
     await insertMilestones(context, closing, [
       ...usualSteps(listing.state, input).map((step) => ({ ...step, kind: 'step' as const })),
       ...lenderSteps(closing),
@@ -85,27 +87,47 @@ export function acceptOffer(
   });
 }
 
+export async function refuseIfOpen(context: Context, listingId: string): Promise<void> {
+  const open = await context.db
+    .selectFrom('closings')
+    .select('id')
+    .where((eb) => eb.and({ listingId, status: 'open' }))
+    .executeTakeFirst();
+  if (open) refuseField('status', CLOSING_STILL_OPEN);
+}
+
 async function setDates(
   context: Context,
   closing: GuardedClosing,
   dates: ClosingDates,
-): Promise<GuardedClosing> {
-  const milestones = await milestonesOf(context, closing);
-  for (const move of planMove({ ...closing, milestones }, dates))
-    await updateMilestone(context, closing, move, { due: move.movesTo });
-  return updateClosing(context, closing, dates);
+): Promise<Move[]> {
+  const moves = planMove({ ...closing, milestones: await milestonesOf(context, closing) }, dates);
+  for (const move of moves) await updateMilestone(context, closing, move, { due: move.movesTo });
+  await updateClosing(context, closing, dates);
+  return moves;
 }
 
 export async function moveClosing(
   context: Context & ClosingGrant & { input: ClosingDates },
 ): Promise<void> {
-  checkAcceptance(context.input, todayAt(context, context.closing));
-  const moved = await setDates(context, context.closing, context.input);
-  if (moved.closingOn === context.closing.closingOn) return;
-  await notifyOthers(context, moved, {
-    title: `Closing on ${moved.address} moved to ${dayInWords(moved.closingOn)}`,
-    body: riskOf(context, moved) ?? `It was ${dayInWords(context.closing.closingOn)}.`,
-  });
+  const { closing, input } = context;
+  checkAcceptance(input, todayAt(context, closing));
+  const moves = await setDates(context, closing, input);
+  if (input.acceptedOn !== closing.acceptedOn)
+    await notifyOthers(context, closing, {
+      title: `The acceptance date for ${closing.address} is now ${dayInWords(input.acceptedOn)}`,
+      body: moves.some(({ followsAcceptance }) => followsAcceptance)
+        ? 'The deadlines that count from it have moved too.'
+        : `It was ${dayInWords(closing.acceptedOn)}.`,
+    });
+  if (input.closingOn !== closing.closingOn)
+    await notifyOthers(context, closing, {
+      title: `Closing on ${closing.address} moved to ${dayInWords(input.closingOn)}`,
+      body:
+        riskOf(context, { ...closing, ...input }) ??
+        warnOfShutBanks(input.closingOn) ??
+        `It was ${dayInWords(closing.closingOn)}.`,
+    });
 }
 
 export async function finishClosing(context: Context & ClosingGrant): Promise<void> {
@@ -132,10 +154,8 @@ export async function fallThrough(
 ): Promise<void> {
   const { closing, input } = context;
   await updateClosing(context, closing, { status: 'fell_through' });
-  await emit(context, closingSuperseded, {
-    listingId: closing.listingId,
-    endedOn: todayAt(context, closing),
-  });
+  await cancelInvitations(context, { subjectId: closing.id });
+  await emit(context, closingFellThrough, closing);
   if (input.relist)
     await setListingStatus(context, await loadListing(context, closing.listingId), 'active');
   await notifyOthers(context, closing, {

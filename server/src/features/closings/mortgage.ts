@@ -1,4 +1,9 @@
-import { mortgageFaults, type Mortgage } from '@open-house/contract/closings/mortgage';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  MORTGAGE_CHANGED,
+  mortgageFaults,
+  type Mortgage,
+} from '@open-house/contract/closings/mortgage';
 import {
   disclosureDeadlines,
   estimateDueOn,
@@ -67,17 +72,32 @@ export function riskOf(context: Context, closing: GuardedClosing): string | null
   return readMortgageClock(closing.mortgage, closing.closingOn, todayAt(context, closing)).risk;
 }
 
+/** With the steps that follow from it. */
+export async function replaceMortgage(
+  context: Context,
+  before: GuardedClosing,
+  facts: Mortgage,
+): Promise<GuardedClosing> {
+  const mortgage = { ...facts, revision: before.mortgage.revision + 1 };
+  const closing = await updateClosing(context, before, { mortgage });
+  await syncLenderSteps(context, closing);
+  if (mortgage.financed !== before.mortgage.financed) await followFinancing(context, closing);
+  return closing;
+}
+
 export async function saveMortgage(
   context: Context & ClosingGrant & { input: Mortgage },
 ): Promise<void> {
-  const faults = mortgageFaults(context.input, todayAt(context, context.closing));
+  const { input } = context;
+  const { revision } = context.closing.mortgage;
+  // A save whose reply was lost is sent again.
+  if (isDeepStrictEqual({ ...input, revision }, context.closing.mortgage)) return;
+  if ((input.revision ?? revision) !== revision) refuse(MORTGAGE_CHANGED);
+  const faults = mortgageFaults(input, todayAt(context, context.closing));
   const [firstFault] = Object.values(faults);
   if (firstFault) refuse({ ...INVALID, message: firstFault }, faults);
 
-  const closing = await updateClosing(context, context.closing, { mortgage: context.input });
-  await syncLenderSteps(context, closing);
-  if (closing.mortgage.financed !== context.closing.mortgage.financed)
-    await followFinancing(context, closing);
+  const closing = await replaceMortgage(context, context.closing, input);
   const risk = riskOf(context, closing);
   if (risk && risk !== riskOf(context, context.closing))
     await notifyOthers(context, closing, {

@@ -103,3 +103,11 @@ test("an agent's home screen has what is late or due within a week, across listi
     'Purchase and sale agreement, Cambridge',
   ]);
 });
+
+test('a reminder that fell due while the listing was withdrawn goes out once it is back', async () => {
+  const setStatus = (status) => agent.call(listingsApi.update, { listingId: listing.id, status });
+  await setStatus('withdrawn');
+  expect(await remindersAt('03-06T09:00')).toEqual([]);
+  await setStatus('under_offer');
+  expect(await remindersAt('03-07T09:00')).toEqual(['Due tomorrow: Home inspection']);
+});

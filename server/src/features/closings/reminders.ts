@@ -61,6 +61,8 @@ async function remindBatch(context: Context): Promise<number> {
     .innerJoin('listings', 'listings.id', 'closings.listingId')
     .select(['milestones.id', 'closingId', 'title', 'due', isUnderWay.as('isUnderWay')])
     .where(sql<boolean>`not done and remind_at <= ${now}`)
+    // A reminder waits while its closing is on hold, and is dropped once that has ended.
+    .where((eb) => eb('closings.status', '<>', 'open').or(isUnderWay))
     .limit(BATCH)
     .forUpdate('milestones')
     .skipLocked()

@@ -5,19 +5,20 @@ import {
 } from '@open-house/contract/closings/closing';
 import type { closingsApi } from '@open-house/contract/closings/endpoints';
 import type { Milestone, StepInput } from '@open-house/contract/closings/milestone';
+import { dayInWords } from '@open-house/contract/core/days';
 import type { Input } from '@open-house/contract/core/endpoint';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { dotted } from '@open-house/contract/core/words';
 import { findCreated } from '../../db/find-created';
 import type { Context } from '../../services';
 import type { ClosingGrant } from './access';
 import { dueOn } from './reminders';
-import type { GuardedClosing } from './guarded-closing';
+import { notifyOthers, type GuardedClosing } from './guarded-closing';
 
 type StepRequest = Context & ClosingGrant & { params: { milestoneId: string } };
 
-export type NewMilestone = Pick<Milestone, 'kind' | 'title' | 'due' | 'followsClosing'> & {
-  done?: boolean;
-};
+export type NewMilestone = Pick<Milestone, 'kind' | 'title' | 'due' | 'followsClosing'> &
+  Partial<Pick<Milestone, 'done' | 'followsAcceptance'>>;
 
 export function milestonesOf({ db }: Context, closing: GuardedClosing): Promise<Milestone[]> {
   return db.selectFrom('milestones').selectAll().where('closingId', '=', closing.id).execute();
@@ -76,15 +77,23 @@ function setByAgent(step: Milestone): Milestone {
   return step.kind === 'step' ? step : refuse(SET_BY_THE_CLOSING);
 }
 
+type Anchor = Pick<Milestone, 'followsClosing' | 'followsAcceptance'>;
+
+/** Choosing one date to follow lets go of the other. */
+function anchorOf(input: Pick<StepInput, keyof Anchor>, step?: Anchor): Anchor {
+  const followsClosing =
+    input.followsClosing ?? (!input.followsAcceptance && step?.followsClosing) ?? false;
+  const followsAcceptance = input.followsAcceptance ?? step?.followsAcceptance ?? false;
+  return { followsClosing, followsAcceptance: followsAcceptance && !followsClosing };
+}
+
 export async function addStep(
   context: Context & ClosingGrant & { input: StepInput & { id?: string } },
 ): Promise<void> {
   const { closing, input } = context;
   if (await findCreated(context, 'milestones', input.id, { closingId: closing.id })) return;
   if ((await milestonesOf(context, closing)).length >= MAX_STEPS) refuse(TOO_MANY_STEPS);
-  await insertMilestones(context, closing, [
-    { ...input, kind: 'step', followsClosing: input.followsClosing ?? false },
-  ]);
+  await insertMilestones(context, closing, [{ ...input, kind: 'step', ...anchorOf(input) }]);
 }
 
 export async function editStep(
@@ -93,13 +102,21 @@ export async function editStep(
   const { closing, input } = context;
   const step = await loadStep(context);
   const due = input.due ?? step.due;
-  const followsClosing = input.followsClosing ?? step.followsClosing;
-  const isRescheduled = due !== step.due || followsClosing !== step.followsClosing;
+  const anchor = anchorOf(input, step);
+  const isRescheduled =
+    due !== step.due ||
+    anchor.followsClosing !== step.followsClosing ||
+    anchor.followsAcceptance !== step.followsAcceptance;
   await updateMilestone(context, closing, isRescheduled ? setByAgent(step) : step, {
     title: input.title,
     due,
-    followsClosing,
+    ...anchor,
   });
+  if (due !== step.due)
+    await notifyOthers(context, closing, {
+      title: `${input.title} moved to ${dayInWords(due)}`,
+      body: dotted(closing.address, `It was ${dayInWords(step.due)}.`),
+    });
 }
 
 export async function tickStep(context: StepRequest & { input: { done: boolean } }): Promise<void> {

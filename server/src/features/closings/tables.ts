@@ -16,13 +16,14 @@ declare module '../../db/database' {
       status: Generated<ClosingStatus>;
       acceptedOn: Day;
       closingOn: Day;
-      mortgage: Mortgage;
+      mortgage: Mortgage & { revision: number };
       closedAt: Instant | null;
       createdAt: Instant;
     };
-    milestones: Omit<Milestone, 'id' | 'done'> & {
+    milestones: Omit<Milestone, 'id' | 'done' | 'followsAcceptance'> & {
       id: Generated<string>;
       done: Generated<boolean>;
+      followsAcceptance: Generated<boolean>;
       remindAt: Instant | null;
     };
   }

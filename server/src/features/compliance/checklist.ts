@@ -1,20 +1,23 @@
 import { hasSent } from '@open-house/contract/closings/mortgage-clock';
-import type { Checklist, ComplianceItem, ItemStatus } from '@open-house/contract/compliance/item';
+import type {
+  Checklist,
+  ComplianceItem,
+  ItemDetail,
+  ItemStatus,
+} from '@open-house/contract/compliance/item';
 import type { RecordKind } from '@open-house/contract/compliance/record';
 import { isLenders, type Rule } from '@open-house/contract/compliance/rule';
 import { findRule, hasRulesFor, selectRules } from '@open-house/contract/compliance/select-rules';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../services';
 import { findCurrentClosing, type GuardedClosing } from '../closings/guarded-closing';
 import type { ListingRow } from '../listings/tables';
 import type { ItemGrant } from './access';
-import { isAcknowledgedByAll, type Signatures } from './acknowledged-by-all';
 import { isFiledBy } from './records';
 import type { ItemRow } from './tables';
+import { entriesThatCount, isSignedByAll, SIGNATURES, type Entry } from './whose-record';
 
-/** A visitor's acknowledgement settles nothing. */
-const BY_A_BUYER: RecordKind[] = ['acknowledged_by_buyer', 'signed_on_paper'];
-const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', ...BY_A_BUYER];
+const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', ...SIGNATURES];
 
 /** Until every buyer has acknowledged, the first kind that is on record gives the status. */
 const STATUS_BY_RECORD: [RecordKind, ItemStatus][] = [
@@ -27,29 +30,20 @@ const STATUS_BY_RECORD: [RecordKind, ItemStatus][] = [
   ['delivered_to_visitors', 'with_visitors'],
 ];
 
-type RecordedItem = ItemRow &
-  Signatures & {
-    kinds: RecordKind[];
-    reachedParties: number[];
-    acknowledgedBy: string[];
-    hasHistory: boolean;
-  };
+type RecordedItem = ItemRow & { entries: Entry[]; acknowledgedBy: string[]; hasHistory: boolean };
 
 function selectItems({ db, now }: Context) {
   const records = sql`from disclosure_records where item_id = compliance_items.id and ${isFiledBy(now)}`;
-  const inForce = <Value>(column: string, which: RawBuilder<unknown>): RawBuilder<Value[]> =>
-    sql`to_json(array(select ${sql.ref(column)} ${records} and lapse is null and ${which}))`;
   return db
     .selectFrom('complianceItems')
     .selectAll()
     .select([
-      sql<RecordKind[]>`array(select distinct kind ${records} and lapse is null)`.as('kinds'),
+      sql<Entry[]>`to_json(array(
+        select entry from (select kind, person, party_id, is_buyers ${records} and lapse is null) entry
+      ))`.as('entries'),
       sql<string[]>`array(
         select distinct person ${records} and lapse is null and kind = any(${ACKNOWLEDGEMENTS}) order by person
       )`.as('acknowledgedBy'),
-      inForce<number>('partyId', sql`party_id is not null`).as('reachedParties'),
-      inForce<number>('partyId', sql`kind = 'acknowledged_by_buyer'`).as('signedInApp'),
-      inForce<string>('person', sql`kind = 'signed_on_paper'`).as('signedOnPaper'),
       sql<boolean>`(version is not null or exists (select ${records}))`.as('hasHistory'),
     ]);
 }
@@ -63,20 +57,22 @@ function toItem(
   const rule = findRule(row.ruleKey);
   const { title, stage } = rule ?? row;
   const duty = rule?.duty ?? 'sign';
+  const entries = entriesThatCount(row.entries, closing);
 
   function statusOf(): ItemStatus {
     if (row.ruleKey && !listed.some(({ key }) => key === row.ruleKey)) return 'no_longer_listed';
     if (!row.applicable) return 'not_applicable';
     if (mortgage && isLenders(duty) && hasSent(mortgage, duty)) return 'sent_by_lender';
-    const isSigned = row.kinds.some((kind) => BY_A_BUYER.includes(kind));
-    if (isSigned && isAcknowledgedByAll(buyers, row)) return 'acknowledged';
-    const [, recorded] = STATUS_BY_RECORD.find(([kind]) => row.kinds.includes(kind)) ?? [];
+    if (isSignedByAll(entries, buyers)) return 'acknowledged';
+    const [, recorded] =
+      STATUS_BY_RECORD.find(([kind]) => entries.some((entry) => entry.kind === kind)) ?? [];
     return recorded ?? (duty === 'post' ? 'not_posted' : 'not_delivered');
   }
   const status = statusOf();
-  const delivered = row.kinds.length > 0 || status === 'sent_by_lender';
+  const delivered = row.entries.length > 0 || status === 'sent_by_lender';
   const hasReachedBuyer =
-    buyers.length > 0 && buyers.every(({ partyId }) => row.reachedParties.includes(partyId));
+    buyers.length > 0 &&
+    buyers.every(({ partyId }) => entries.some((entry) => entry.partyId === partyId));
   return { ...row, title, stage, duty, status, delivered, hasReachedBuyer, rule: rule ?? null };
 }
 
@@ -130,13 +126,14 @@ export async function readChecklist(context: Context, listing: ListingRow): Prom
 
 export async function readItem(
   context: Context & ItemGrant,
-): Promise<ComplianceItem & { acceptedBuyerName: string | null }> {
+): Promise<Omit<ItemDetail, 'listing' | 'documents'>> {
   const { rules, closing, buyerNames } = await judge(context, context.listing);
   const row = await selectItems(context)
     .where('id', '=', context.item.id)
     .executeTakeFirstOrThrow();
   return {
     ...toItem(row, rules, closing),
+    hasAcceptedOffer: closing !== undefined,
     acceptedBuyerName: buyerNames,
   };
 }

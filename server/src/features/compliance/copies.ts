@@ -12,6 +12,7 @@ import type { Tables } from '../../db/database';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
+import { isFormerBuyer } from '../parties/closing-parties';
 import { sellingSideOf } from '../parties/selling-side';
 import { clientVisits, ownedVisits } from '../visits/owners';
 
@@ -85,6 +86,7 @@ function selectCopies({ db, now, caller }: Context & SignedIn) {
   const status = sql<CopyStatus>`case
     when copies.acknowledged_at is not null then 'acknowledged'
     when documents.version < items.version then 'replaced'
+    when ${isFormerBuyer('copies.ownerId', sql.ref('listings.id'))} then 'not_needed'
     when copies.visit_id is not null and ${wouldIdentify(now)} then 'read_only'
     else 'waiting' end`;
   return db
@@ -123,9 +125,15 @@ export async function findCopy(
 export async function pageOfCopies(
   context: Context & SignedIn & { input: Input<typeof complianceApi.myCopies> },
 ): Promise<Page<DeliveredCopy>> {
-  const { listingId, cursor } = context.input;
-  const copies = selectCopies(context);
-  const page = await readPage(listingId ? copies.where('listings.id', '=', listingId) : copies, {
+  const { listingId, closingId, cursor } = context.input;
+  let copies = selectCopies(context);
+  if (listingId) copies = copies.where('listings.id', '=', listingId);
+  if (closingId)
+    copies = copies.where(sql<boolean>`(copies.owner_id, listings.id) in (
+      select user_id, listing_id from closing_parties join closings on closings.id = closing_id
+      where closing_id = ${closingId} and left_at is null
+    )`);
+  const page = await readPage(copies, {
     by: 'deliveredAt',
     id: 'copies.id',
     direction: 'desc',

@@ -11,6 +11,7 @@ import type { Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { findCurrentClosing } from '../closings/guarded-closing';
 import { notify } from '../notifications/notify';
+import { isFormerBuyer } from '../parties/closing-parties';
 import { ownedVisits, visitorAgentIds } from '../visits/owners';
 import type { ItemGrant } from './access';
 import { versionsOf } from './documents';
@@ -57,7 +58,9 @@ async function deliverToVisitors(
       on conflict do nothing
       returning buyer_id, visit_id
     )
-    select coalesce(buyer_id, owner_id) as owner_id from made left join visitors using (visit_id)
+    select owner_id
+    from (select coalesce(buyer_id, owner_id) as owner_id from made left join visitors using (visit_id)) reached
+    where not ${isFormerBuyer('reached.ownerId', listing.id)}
   `.execute(db);
   await addRecord(context, { kind: 'delivered_to_visitors' });
   const agents = await visitorAgentIds(listing.id, '-infinity').execute(db);

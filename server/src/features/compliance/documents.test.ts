@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import {
+  DOCUMENT_MUST_STAY,
   MAX_VERSIONS,
   NO_ACCEPTED_BUYER,
   NO_DOCUMENT,
@@ -10,9 +11,10 @@ import {
   WHY_NOT_ACKNOWLEDGED,
 } from '@open-house/contract/compliance/document';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
+import { isReadyForBuyer } from '@open-house/contract/compliance/item';
 import { RECORD_MUST_STAY } from '@open-house/contract/compliance/record';
 import { NOT_YET } from '@open-house/contract/core/days';
-import { NOT_ALLOWED, TOO_LARGE } from '@open-house/contract/core/errors';
+import { NOT_ALLOWED, NOT_FOUND, TOO_LARGE } from '@open-house/contract/core/errors';
 import { NOT_A_PDF } from '@open-house/contract/core/file-errors';
 import { DAY, dayOf, MINUTE } from '@open-house/contract/core/time';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
@@ -217,7 +219,8 @@ test('a home that closed and is sold again counts only what was signed since', a
     person: 'Nia Next',
     happenedOn: dayOf(server.clock.now(), house.listing.timeZone),
   });
-  await acceptOffer(server, house);
+  const next = await cast.buyer({ displayName: 'Nia Next' });
+  await joinAsBuyer(next, agent, await acceptOffer(server, house));
   expect(await item.act(complianceApi.item)).toMatchObject({
     status: 'awaiting',
     acknowledgedBy: [],
@@ -273,4 +276,68 @@ test('attaching the scan of what was signed on paper undoes nothing', async () =
     status: 'acknowledged',
     version: 1,
   });
+});
+
+const signOnPaper = (entry) =>
+  item.act(complianceApi.recordPaper, { kind: 'signed_on_paper', ...ON_PAPER, ...entry });
+
+test("a visitor's paper counts only once that visitor is the accepted buyer", async () => {
+  await signOnPaper({ person: 'NGUYEN, Linh T.' });
+  await signOnPaper({ kind: 'declined' });
+  const closingId = await acceptOffer(server, house);
+  expect(await item.status()).toBe('not_delivered');
+  await joinAsBuyer(await cast.buyer({ displayName: 'Lin Nguyen' }), agent, closingId);
+  expect(isReadyForBuyer(await item.act(complianceApi.item))).toBe(true);
+
+  await agent.call(closingsApi.fallThrough, { closingId, relist: false });
+  const backup = await cast.buyer({ displayName: 'Linh Nguyễn' });
+  await joinAsBuyer(backup, agent, await acceptOffer(server, house));
+  expect(await item.status()).toBe('acknowledged');
+});
+
+test("paper under another name is the buyer's when the agent says so, and goes with them", async () => {
+  const closingId = await sellTo(buyer);
+  await signOnPaper({});
+  expect(await item.status()).toBe('awaiting');
+  await signOnPaper({ isBuyers: true });
+  expect(await item.status()).toBe('acknowledged');
+  await agent.call(closingsApi.removeBuyer, { closingId });
+  expect(await item.status()).toBe('not_delivered');
+});
+
+test('once it falls through, nothing is asked of that buyer, and their agent has each client apart', async () => {
+  const rep = await cast.agent();
+  const next = await cast.buyer({ displayName: 'Nia Next', agentCode: rep.agentCode });
+  await buyer.call(buyersApi.saveProfile, { agentCode: rep.agentCode });
+  await cast.checkIn(buyer, house.event, { anonymous: false });
+  const fallen = await sellTo(buyer);
+  await agent.call(closingsApi.fallThrough, { closingId: fallen, relist: true });
+  await expectRefusal(acknowledge(buyer, item), WHY_NOT_ACKNOWLEDGED.not_needed);
+
+  const copiesIn = async (closingId) =>
+    (await rep.call(complianceApi.myCopies, { closingId })).items;
+  expect(await copiesIn(await sellTo(next))).toMatchObject([
+    { buyerName: 'Nia Next', status: 'waiting' },
+  ]);
+  expect(await copiesIn(fallen)).toMatchObject([{ buyerName: 'Bea Buyer', status: 'not_needed' }]);
+
+  await item.attach('second');
+  await item.deliver('visitors');
+  expect(await noticesOf(server, buyer, 'disclosure_delivered')).toHaveLength(1);
+});
+
+test('a wrong PDF can be removed until it is delivered, and what it replaced counts again', async () => {
+  await sellTo(buyer);
+  await acknowledge(buyer, item);
+  const wrong = { documentId: (await item.attach('a tax return')).id };
+  await signOnPaper({});
+  await item.act(complianceApi.removeDocument, wrong);
+
+  await expectRefusal(open(house.seller, wrong), NOT_FOUND);
+  expect(await item.act(complianceApi.item)).toMatchObject({ status: 'acknowledged', version: 1 });
+  expect(await item.records()).toMatchObject(Array(3).fill({ version: 1, lapse: null }));
+  await expectRefusal(
+    item.act(complianceApi.removeDocument, { documentId: item.documentId }),
+    DOCUMENT_MUST_STAY,
+  );
 });

@@ -1,25 +1,18 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { consumerOrVerifiedAgent } from '../../access/roles';
-import { on } from '../../domain-events';
 import { requirePdf } from '../../files/require-pdf';
 import { defineFeature } from '../../http/feature';
 import { runTask } from '../../tasks/run-task';
-import { buyersChanged, closingSuperseded } from '../closings/domain-events';
 import { listingAgent, listingSide, ownHomesOnly } from '../listings/access';
 import { documentReader, documentRecipient, itemAgent, itemSide } from './access';
 import { acknowledge, anonymousRecordFiled } from './acknowledge';
 import { readChecklist, readItem } from './checklist';
 import { pageOfCopies } from './copies';
 import { deliver } from './deliver';
-import { attachDocument, readDocument, versionsOf } from './documents';
+import { attachDocument, readDocument, removeDocument, versionsOf } from './documents';
 import { addItem, changeItem, editItem, removeItem, updateItem, withItem } from './items';
-import {
-  addPaperRecord,
-  lapseRecordsOfClosing,
-  lapseRecordsOfFormerBuyers,
-  pageOfRecords,
-  removePaperRecord,
-} from './records';
+import { lapsesOfBuyers } from './lapses';
+import { addPaperRecord, pageOfRecords, removePaperRecord } from './records';
 import { brokersRecord } from './tasks';
 
 export const compliance = defineFeature(complianceApi, {
@@ -51,6 +44,7 @@ export const compliance = defineFeature(complianceApi, {
       await requirePdf(request, request.file);
       return changeItem(request, attachDocument);
     },
+    removeDocument: (request) => changeItem(request, removeDocument),
     deliver: (request) => withItem(request, deliver),
     download: readDocument,
 
@@ -64,12 +58,5 @@ export const compliance = defineFeature(complianceApi, {
   },
   jobs: [anonymousRecordFiled],
   tasks: [brokersRecord],
-  subscriptions: [
-    on(buyersChanged, (context, { listingId, buyers }) =>
-      lapseRecordsOfFormerBuyers(context, listingId, buyers),
-    ),
-    on(closingSuperseded, (context, { listingId, endedOn }) =>
-      lapseRecordsOfClosing(context, listingId, endedOn),
-    ),
-  ],
+  subscriptions: lapsesOfBuyers,
 });

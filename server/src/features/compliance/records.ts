@@ -12,17 +12,14 @@ import type { Page } from '@open-house/contract/core/reply';
 import { later, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
-import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
+import { findCurrentClosing } from '../closings/guarded-closing';
 import { todayAt } from '../listings/today-at';
 import type { ClosingBuyer } from '../parties/closing-parties';
 import type { ItemGrant } from './access';
-
-const OF_THE_BUYERS_ACCOUNT: RecordKind[] = ['delivered_to_buyer', 'acknowledged_by_buyer'];
-const OF_THE_BUYER_ON_PAPER: RecordKind[] = ['delivered_on_paper', 'signed_on_paper', 'declined'];
 
 type Entry = Partial<Insertable<Tables['disclosureRecords']>> & { kind: RecordKind };
 
@@ -53,6 +50,13 @@ export async function addAnonymousRecord(
 /** No read shows a record before this is true of it. */
 export const isFiledBy = (now: Instant): RawBuilder<boolean> => sql`filed_at <= ${now}`;
 
+/** Until the app knows a buyer's name to compare with, what is entered during a closing is theirs. */
+async function isMeantAsBuyers(context: Context & ItemGrant, input: PaperInput): Promise<boolean> {
+  const closing = await findCurrentClosing(context, context.listing.id);
+  if (!closing) return false;
+  return input.isBuyers ?? (closing.status === 'open' && closing.buyers.length === 0);
+}
+
 export async function addPaperRecord(
   context: Context & ItemGrant & { input: PaperInput & { id?: string } },
 ): Promise<void> {
@@ -61,7 +65,8 @@ export async function addPaperRecord(
   const today = todayAt(context, listing);
   if (input.happenedOn > today) refuseField('happenedOn', NOT_YET);
   const filedAt = input.happenedOn === today ? now : endOf(input.happenedOn, listing.timeZone);
-  await addRecord(context, { ...input, happenedAt: null, filedAt });
+  const isBuyers = await isMeantAsBuyers(context, input);
+  await addRecord(context, { ...input, isBuyers, happenedAt: null, filedAt });
 }
 
 export async function removePaperRecord({
@@ -92,49 +97,6 @@ export async function notYetReached(
     .where('lapse', 'is', null)
     .execute();
   return buyers.filter((buyer) => !records.some(({ partyId }) => partyId === buyer.partyId));
-}
-
-function lapseForBuyer({ db }: Context, listingId: string, kinds: RecordKind[]) {
-  const items = db.selectFrom('complianceItems').select('id').where('listingId', '=', listingId);
-  return db
-    .updateTable('disclosureRecords')
-    .set({ lapse: 'buyer_left' })
-    .where('itemId', 'in', items)
-    .where('kind', 'in', kinds)
-    .where('lapse', 'is', null);
-}
-
-/** The sale goes on with these buyers, so what was signed on paper still counts. */
-export async function lapseRecordsOfFormerBuyers(
-  context: Context,
-  listingId: string,
-  buyers: ClosingBuyer[],
-): Promise<void> {
-  const partyIds = buyers.map(({ partyId }) => String(partyId));
-  await lapseForBuyer(context, listingId, OF_THE_BUYERS_ACCOUNT)
-    .where(sql<boolean>`(party_id = ${anyOf(partyIds)}) is not true`)
-    .execute();
-}
-
-/** What one buyer signed stays in the record, but does not count for the next. */
-export async function lapseRecordsOfClosing(
-  context: Context,
-  listingId: string,
-  endedOn: Day,
-): Promise<void> {
-  await lapseRecordsOfFormerBuyers(context, listingId, []);
-  await lapseForBuyer(context, listingId, OF_THE_BUYER_ON_PAPER)
-    .where('happenedOn', '<=', endedOn)
-    .execute();
-}
-
-export async function lapseRecordsOfVersion({ db, item }: Context & ItemGrant): Promise<void> {
-  await db
-    .updateTable('disclosureRecords')
-    .set({ lapse: 'new_version' })
-    .where('itemId', '=', item.id)
-    .where('lapse', 'is', null)
-    .execute();
 }
 
 function selectRecords({ db, now }: Context) {

@@ -17,7 +17,7 @@ declare module '../../db/database' {
       version: number | null;
       updatedAt: Instant;
     };
-    disclosureDocuments: Omit<DisclosureDocument, 'id'> & {
+    disclosureDocuments: Omit<DisclosureDocument, 'id' | 'wasDelivered'> & {
       id: Generated<string>;
       itemId: string;
       fileId: string;
@@ -34,6 +34,7 @@ declare module '../../db/database' {
       id: Generated<string>;
       filedAt: Instant;
       partyId: number | null;
+      isBuyers: Generated<boolean>;
     };
   }
 }

@@ -3,6 +3,7 @@ import { eventsApi } from '@open-house/contract/events/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
+import { acceptOffer } from '../closings/closing.test-data';
 import { csvOf, importerFor, openHouse } from './files.test-data';
 
 const { server, cast } = useTestServer();
@@ -141,4 +142,11 @@ test('rows with no MLS number are known by their address', async () => {
     created: 0,
     unchanged: 2,
   });
+});
+
+test('a stale file does not make a home active while its closing is open', async () => {
+  await acceptOffer(server, { agent, listing: (await listings())[0] });
+  const { warnings } = await run(csvOf(FIRST), { overwrite: true });
+  expect(warnings).toMatchObject([{ reason: expect.stringContaining('accepted offer') }]);
+  expect(await listings()).toMatchObject([{ status: 'under_offer' }]);
 });

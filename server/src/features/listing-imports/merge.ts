@@ -1,6 +1,7 @@
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { hasMoved } from '../listings/has-moved';
 import { EDITABLE_FACTS, type EditableFact, type Facts, type Home } from './facts';
+import type { SavedHome } from './saved-homes';
 
 export interface Merge {
   home: Home;
@@ -38,10 +39,12 @@ export function merge(saved: Home, imported: Facts, file: Facts, overwrite: bool
 
 /** Why a home cannot take the status that its row gives it. */
 export function whyStatusWaits(
-  saved: Home | undefined,
+  saved: SavedHome | undefined,
   { status, zip }: Facts,
   mayShowOnline: boolean,
 ): string | undefined {
+  if (saved?.hasOpenClosing && status === 'active' && saved.status !== status)
+    return 'Not made active, because it has an accepted offer here. End its closing first.';
   if (saved && isOnMarket(saved.status)) {
     const isMeantToHide = status === 'draft' || (!mayShowOnline && isOnMarket(status ?? 'active'));
     return isMeantToHide

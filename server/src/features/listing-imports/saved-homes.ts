@@ -8,6 +8,7 @@ import { ALL_FACTS, identityOf, placeKey, type Facts, type Home } from './facts'
 import type { FileHome } from './read-row';
 
 export interface SavedHome extends Home, Pick<ListingRow, 'id' | 'mlsNumber' | 'relistedAt'> {
+  hasOpenClosing: boolean;
   imported: Facts | null;
   importedOpenHouses: Instant[] | null;
   /** Cancelled ones too, so that a file does not bring them back. */
@@ -31,6 +32,9 @@ export async function findSavedHomes(
     .leftJoin('importedFacts', 'importedFacts.listingId', 'listings.id')
     .select([
       ...(['id', 'mlsNumber', 'relistedAt', ...ALL_FACTS] as const),
+      sql<boolean>`exists (
+        select from closings where closings.listing_id = listings.id and closings.status = 'open'
+      )`.as('hasOpenClosing'),
       'facts as imported',
       'openHouses as importedOpenHouses',
       sql<Span[] | null>`(

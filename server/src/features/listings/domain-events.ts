@@ -10,3 +10,6 @@ export const listingsEnded: DomainEvent<{ listingIds: string[] }> = { name: 'lis
 export const listingsUnattended: DomainEvent<{ listingIds: string[] }> = {
   name: 'listingsUnattended',
 };
+
+/** Someone is about to make it active by hand. A subscriber may refuse. */
+export const listingActivating: DomainEvent<{ listingId: string }> = { name: 'listingActivating' };

@@ -15,11 +15,13 @@ import type { SignedIn } from '../../access/roles';
 import { violates, type Tables } from '../../db/database';
 import { findCreated } from '../../db/find-created';
 import { saveRows } from '../../db/save-rows';
+import { emit } from '../../domain-events';
 import { atomically, type Context } from '../../services';
 import { readAgentRegions } from '../agents/regions';
 import { partOf } from '../parties/parties';
 import { holdPhotos } from '../photos/prune';
 import { afterListingsChange } from './after-change';
+import { listingActivating } from './domain-events';
 import { hasMoved } from './has-moved';
 import { loadListing, lockListing, type GuardedListing } from './load-listing';
 import type { ListingRow } from './tables';
@@ -129,6 +131,8 @@ export function editListing(
     const saved = await lockListing(context, listingId);
     const staysDraft = saved.status === 'draft' && (input.status ?? 'draft') === 'draft';
     if (!staysDraft && !partOf(saved, context.caller, 'manage')) refuseField('status', DRAFTS_ONLY);
+    if (input.status === 'active' && saved.status !== 'active')
+      await emit(context, listingActivating, { listingId });
     return updateListing(context, listingId, input);
   });
 }

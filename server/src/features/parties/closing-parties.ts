@@ -1,5 +1,5 @@
 // A closing's buying side. Its selling side is that of its listing.
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import { distinctUsers } from '../../live/announce';
 import type { Context } from '../../services';
@@ -64,4 +64,16 @@ export async function removeBuyers(
     .where('userId', '=', anyOf(userIds))
     .where('leftAt', 'is', null)
     .execute();
+}
+
+/** True of someone who was buying this home, until they were removed or it fell through. */
+export function isFormerBuyer(
+  userIdColumn: string,
+  listingId: string | Expression<unknown>,
+): RawBuilder<boolean> {
+  return sql`(
+    select bool_and(party.left_at is not null or closing.status = 'fell_through') is true
+    from closing_parties party join closings closing on closing.id = party.closing_id
+    where party.user_id = ${sql.ref(userIdColumn)} and closing.listing_id = ${listingId}
+  )`;
 }
