@@ -8,6 +8,7 @@ export const links = {
   guestVisit: (guestToken: string): string => `/guest/${guestToken}`,
   sharedListing: (listingId: string): string => `/homes/${listingId}`,
   invitation: (eventId: string): string => `/invitation/${eventId}`,
+  showingInvitation: (token: string): string => `/invited/${token}`,
   ecard: (agentCode: string): string => `/card/${agentCode}`,
   reports: (linkToken: string): string => `/shared-reports/${linkToken}`,
   panicAlert: (alertToken: string): string => `/sos/${alertToken}`,

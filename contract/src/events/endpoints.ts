@@ -39,6 +39,14 @@ export const eventsApi = defineEndpoints({
     access: 'eventViewer',
     download: 'text/calendar',
   },
+  invitationLink: {
+    method: 'POST',
+    path: '/events/:eventId/invitation-link',
+    summary:
+      "The address of its invitation. A private showing's opens only for those who are sent it.",
+    access: 'eventHost',
+    output: object({ url: reply.text }),
+  },
   ofListing: {
     method: 'GET',
     path: '/listings/:listingId/events',

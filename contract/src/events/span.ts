@@ -49,3 +49,7 @@ export function placeAndTime(home: { address: string; timeZone: string }, span: 
 export function overlaps(a: Span, b: Span): boolean {
   return a.start < b.end && b.start < a.end;
 }
+
+export function isWithin(inner: Span, outer: Span): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}

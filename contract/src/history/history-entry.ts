@@ -31,7 +31,9 @@ export const historyEntry = object({
   // Of the rest, an entry has the one that its kind names.
   visit: object({ anonymous: reply.flag, hasFeedback: reply.flag }).nullable(),
   feedback: ownFeedback.nullable(),
-  showingRequest: showingRequest.pick(['status', 'slots', 'suggestion']).nullable(),
+  showingRequest: showingRequest
+    .pick(['status', 'endedAs', 'expiresAt', 'slots', 'suggestion'])
+    .nullable(),
   note: reply.textOrNull,
 });
 export type HistoryEntry = InferType<typeof historyEntry>;

@@ -14,6 +14,11 @@ export const PROPOSAL_ANSWERED = refusal(
   'proposal_answered',
   'This proposal has already been answered or withdrawn.',
 );
+export const OVERLAPS_OPEN_HOUSE = refusal(
+  409,
+  'overlaps_open_house',
+  'Part of that time already has an open house. Move that one, or decline this.',
+);
 export const TOO_MANY_PROPOSALS = refusal(
   409,
   'too_many_proposals',
@@ -42,7 +47,7 @@ export const proposalsApi = defineEndpoints({
     access: 'listingSeller',
     input: pageInput,
     output: reply.page(proposal),
-    topics: ['requests'],
+    topics: ['requests', 'events'],
   },
   inbox: {
     method: 'GET',

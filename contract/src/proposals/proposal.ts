@@ -7,6 +7,7 @@ export const PROPOSAL_STATUSES = {
   proposed: 'Proposed',
   accepted: 'Accepted',
   declined: 'Declined',
+  cancelled: 'Cancelled',
 };
 export type ProposalStatus = keyof typeof PROPOSAL_STATUSES;
 
@@ -15,8 +16,10 @@ export const proposal = object({
   listingId: reply.text,
   listing: listingBrief,
   sellerName: reply.text,
+  /** Once it is accepted, its times and its cancellation follow its open house. */
   start: reply.text,
   end: reply.text,
+  proposedTimes: object({ start: reply.text, end: reply.text }),
   note: reply.text,
   status: reply.oneOf(valuesOf(PROPOSAL_STATUSES)),
   declineReason: reply.textOrNull,

@@ -1,22 +1,22 @@
 import type { Instant } from '../core/time';
 import { REQUEST_STATUSES, type ShowingRequest } from './showing-request';
-import { showingSpan } from './showing-rules';
 
-/** A request's status as people see it, which tells apart three kinds of open request. */
+/** A request's status as people see it, which is finer than the API's four. */
 export const DISPLAY_STATUSES = {
   ...REQUEST_STATUSES,
   suggested: 'New time suggested',
-  lapsed: 'Times passed',
+  expired: 'Expired',
+  cancelled: 'Cancelled',
 };
 export type DisplayStatus = keyof typeof DISPLAY_STATUSES;
 
-export type RequestState = Pick<ShowingRequest, 'status' | 'slots' | 'suggestion'>;
+export type RequestState = Pick<ShowingRequest, 'status' | 'endedAs' | 'expiresAt' | 'suggestion'>;
 
 export function displayStatusAt(
-  { status, slots, suggestion }: RequestState,
+  { status, endedAs, expiresAt, suggestion }: RequestState,
   now: Instant,
 ): DisplayStatus {
-  if (status !== 'requested') return status;
-  if (suggestion) return suggestion.end > now ? 'suggested' : 'lapsed';
-  return slots.some((slot) => showingSpan(slot).end > now) ? 'requested' : 'lapsed';
+  if (status !== 'requested') return endedAs ?? status;
+  if (expiresAt && expiresAt <= now) return 'expired';
+  return suggestion && suggestion.end > now ? 'suggested' : 'requested';
 }

@@ -27,6 +27,10 @@ export const showingRequest = object({
   slots: reply.list(reply.text),
   note: reply.text,
   status: reply.oneOf(valuesOf(REQUEST_STATUSES)),
+  /** Why it is `declined`, when nobody declined it. */
+  endedAs: reply.oneOf(['cancelled', 'expired']).nullable(),
+  /** When its last time will have passed. Null unless it waits for an answer. */
+  expiresAt: reply.textOrNull,
   /** Another time from the listing's agent, which waits for the buyer. */
   suggestion: span.nullable(),
   declineReason: reply.textOrNull,

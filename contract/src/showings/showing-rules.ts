@@ -38,3 +38,11 @@ export function slotRefusal(slot: Instant, blocked: readonly Span[], now: Instan
   const showing = showingSpan(slot);
   return blocked.some((span) => overlaps(span, showing)) ? TIME_BLOCKED : null;
 }
+
+/** When the last of these showings would end. */
+export function lastEndOf(slots: readonly Instant[], minutes?: number | null): Instant {
+  return showingSpan(
+    slots.reduce((a, b) => (a > b ? a : b)),
+    minutes,
+  ).end;
+}

@@ -25,6 +25,7 @@ import { useNow } from '@/ui/use-now';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { CapacityField } from './capacity-field';
 import { ClashWarning } from './clash-warning';
+import { describeNewEvent } from './describe-new-event';
 import { HostChoice } from './host-choice';
 import { OffTheMarket } from './off-the-market';
 import { RouteListing } from './route-listing';
@@ -46,7 +47,7 @@ function NewEventForm({ listing }: { listing: ListingDetail }): ReactElement {
     const { id } = await create({ listingId: listing.id, ...plan });
     if (plan.hostId === ownId && Date.parse(plan.start) <= Date.now())
       return replace(`/events/${id}/console`);
-    toast.success('Published. Now invite people.');
+    toast.success(describeNewEvent(listing));
     replace(`/events/${id}`);
   }
 
@@ -84,7 +85,7 @@ function NewEventForm({ listing }: { listing: ListingDetail }): ReactElement {
     <FormScreen
       title={TITLE}
       form={form}
-      submitLabel="Publish"
+      submitLabel={listing.status === 'draft' ? 'Save event' : 'Publish'}
       actions={<Button kind="quiet" compact icon={DoorOpen} label="Start now" onPress={startNow} />}
     >
       <HomeHeading home={listing} />

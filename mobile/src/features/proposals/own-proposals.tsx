@@ -1,3 +1,5 @@
+import { formatSpan } from '@open-house/contract/core/time';
+import { isSameSpan } from '@open-house/contract/events/span';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { PROPOSAL_STATUSES, type Proposal } from '@open-house/contract/proposals/proposal';
 import type { ReactElement } from 'react';
@@ -12,7 +14,12 @@ import { Section } from '@/ui/layout';
 import { PagedItems } from '@/ui/paged-items';
 import { Text } from '@/ui/text';
 
-const TONES = { proposed: 'warning', accepted: 'positive', declined: 'neutral' } as const;
+const TONES = {
+  proposed: 'warning',
+  accepted: 'positive',
+  declined: 'neutral',
+  cancelled: 'neutral',
+} as const;
 
 const WITHDRAW = {
   title: 'Withdraw this proposal?',
@@ -21,7 +28,7 @@ const WITHDRAW = {
 };
 
 function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
-  const { id: proposalId, status, listing, declineReason } = proposal;
+  const { id: proposalId, status, listing, declineReason, proposedTimes } = proposal;
   const confirm = useConfirm();
   const withdraw = useWrite(proposalsApi.withdraw);
   const isWaiting = status === 'proposed';
@@ -34,6 +41,9 @@ function OwnProposalCard({ proposal }: { proposal: Proposal }): ReactElement {
         badge={<Badge label={PROPOSAL_STATUSES[status]} tone={TONES[status]} />}
         detail={isWaiting ? 'Waiting for your agent' : undefined}
       />
+      {!isSameSpan(proposal, proposedTimes) && (
+        <Text size="small">You proposed {formatSpan(proposedTimes, listing.timeZone)}.</Text>
+      )}
       {declineReason && <Text size="small">{declineReason}</Text>}
       {isWaiting && (
         <Button

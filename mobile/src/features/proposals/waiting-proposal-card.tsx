@@ -3,6 +3,7 @@ import type { Proposal } from '@open-house/contract/proposals/proposal';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { ClashWarning } from '@/features/events/clash-warning';
+import { describeNewEvent } from '@/features/events/describe-new-event';
 import { SpanHeading } from '@/features/events/span-heading';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -25,7 +26,7 @@ export function WaitingProposalCard({ proposal }: { proposal: Proposal }): React
 
   async function publish(): Promise<void> {
     const { eventId } = await accept({ proposalId });
-    toast.success('Published. Now invite people.');
+    toast.success(describeNewEvent(listing));
     push(`/events/${eventId}`);
   }
 

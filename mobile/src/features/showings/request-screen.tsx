@@ -28,7 +28,8 @@ const TITLE = 'Showing request';
 const HEADLINES: Record<DisplayStatus, string> = {
   requested: 'Waiting for the listing agent',
   suggested: 'Does this time work instead?',
-  lapsed: 'No showing was booked in time',
+  cancelled: 'This showing was cancelled',
+  expired: 'No showing was booked in time',
   confirmed: 'The showing is booked',
   declined: "This showing won't go ahead",
   withdrawn: 'This request was withdrawn',

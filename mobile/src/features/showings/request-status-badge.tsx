@@ -13,7 +13,8 @@ const TONES: Record<DisplayStatus, Tone> = {
   requested: 'warning',
   suggested: 'warning',
   confirmed: 'positive',
-  lapsed: 'neutral',
+  cancelled: 'neutral',
+  expired: 'neutral',
   declined: 'neutral',
   withdrawn: 'neutral',
 };

@@ -43,11 +43,10 @@ export function useNextStep(request: ShowingRequest): ReactNode {
   );
 
   if (request.mayAnswer) return null;
-  if (displayStatus === 'declined' || displayStatus === 'withdrawn') return askAgain;
+  if (!['requested', 'suggested', 'confirmed'].includes(displayStatus)) return askAgain;
   if (showing && showing.start <= now) return null;
   return (
     <>
-      {displayStatus === 'lapsed' && askAgain}
       {displayStatus === 'suggested' && suggestion && (
         <Button
           label="Accept this time"

@@ -11,7 +11,7 @@ import { codePage } from './code-page';
 import { doorPage } from './door-page';
 import { guestLinkHolder } from './guest-links';
 import { guestPage } from './guest-page';
-import { invitationPage } from './invitation-page';
+import { invitationPage, showingInvitationPage } from './invitation-page';
 import { listingPage } from './listing-page';
 import { doorSign } from './tasks';
 
@@ -33,5 +33,12 @@ export const door = defineFeature(doorApi, {
     },
   },
   tasks: [doorSign],
-  pages: definePages(codePage, doorPage, guestPage, listingPage, invitationPage),
+  pages: definePages(
+    codePage,
+    doorPage,
+    guestPage,
+    listingPage,
+    invitationPage,
+    showingInvitationPage,
+  ),
 });

@@ -9,11 +9,13 @@ import {
   NOT_STARTED,
   TOO_EARLY,
 } from '@open-house/contract/events/event-rules';
-import { isSameSpan } from '@open-house/contract/events/span';
+import { isSameSpan, isWithin } from '@open-house/contract/events/span';
 import { lockRow } from '../../db/locks';
+import { emit } from '../../domain-events';
 import type { Context } from '../../services';
 import type { EventGrant } from './access';
 import type { EventPlan } from './create-event';
+import { showingTimeClaimed } from './domain-events';
 import { announceEvents, loadFollowed, reportChange } from './followers';
 import { readEvent } from './read-events';
 import { changeSchedule, refuseIfShowingOverlaps, type Scheduling } from './schedule';
@@ -49,6 +51,12 @@ async function store({ db }: Context, { id }: Event, changes: Partial<EventRow>)
 
 async function retime(context: Scheduling, event: Event, plan: Revision): Promise<void> {
   if (event.type === 'private') await refuseIfShowingOverlaps(context, plan, event.id);
+  if (event.type === 'private' && !isWithin(plan, event))
+    await emit(context, showingTimeClaimed, {
+      listing: context.listing,
+      span: plan,
+      eventId: event.id,
+    });
   await store(context, event, { ...plan, ...timersFor(plan, context.now) });
 }
 
@@ -66,7 +74,7 @@ export async function updateEvent(
     return announceEvents(context, await loadFollowed(context, [event]));
   }
   await retime(context, event, plan);
-  await reportChange(context, [event], 'moved');
+  await reportChange(context, [event], 'moved', { movedFrom: event });
 }
 
 /** Nobody's plans change, so nobody is notified. */

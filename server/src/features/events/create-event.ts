@@ -5,8 +5,10 @@ import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
 import type { Span } from '@open-house/contract/events/span';
 import { randomCode, randomToken } from '../../access/codes';
 import { idsOf } from '../../db/any-of';
+import { emit } from '../../domain-events';
 import type { Context } from '../../services';
 import type { ListingRow } from '../listings/tables';
+import { showingTimeClaimed } from './domain-events';
 import { reportChange } from './followers';
 import { refuseIfOffMarket, refuseIfShowingOverlaps, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
@@ -78,6 +80,8 @@ export async function createEvent(
   if (plan.type === 'private') await refuseIfShowingOverlaps(context, plan);
 
   const event = newEvent(listing, plan, id);
+  if (plan.type === 'private')
+    await emit(context, showingTimeClaimed, { listing, span: plan, eventId: event.id });
   await store(context, [event]);
   return event;
 }

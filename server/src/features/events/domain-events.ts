@@ -1,4 +1,6 @@
+import type { Span } from '@open-house/contract/events/span';
 import type { DomainEvent } from '../../domain-events';
+import type { GuardedListing } from '../listings/load-listing';
 import type { GuardedEvent } from './access';
 
 export const eventsCancelled: DomainEvent<{ eventIds: string[] }> = { name: 'eventsCancelled' };
@@ -15,3 +17,10 @@ export const openHousesChanged: DomainEvent<{ listingIds: string[] }> = {
 
 /** Their doors have closed. Emitted once for each, and never for one that was cancelled. */
 export const eventsEnded: DomainEvent<{ events: GuardedEvent[] }> = { name: 'eventsEnded' };
+
+/** A private showing is about to take this time, under its listing's lock. A subscriber may refuse. */
+export const showingTimeClaimed: DomainEvent<{
+  listing: GuardedListing;
+  span: Span;
+  eventId: string;
+}> = { name: 'showingTimeClaimed' };

@@ -1,5 +1,6 @@
+import { formatSpan } from '@open-house/contract/core/time';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
-import { placeAndTime } from '@open-house/contract/events/span';
+import { placeAndTime, type Span } from '@open-house/contract/events/span';
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import { emit } from '../../domain-events';
@@ -58,13 +59,15 @@ function addressNews(
   event: FollowedEvent,
   news: keyof typeof NEWS,
   audience: Audience,
+  movedFrom?: Span,
 ): AddressedNotice[] {
+  const formerly = movedFrom ? `. It was ${formatSpan(movedFrom, event.timeZone)}.` : '';
   const { type, words } = NEWS[news];
   return distinctUsers(audience).map((userId) => ({
     userId,
     type,
     title: `${EVENT_TYPES[event.type]} ${words}`,
-    body: placeAndTime(event, event),
+    body: placeAndTime(event, event) + formerly,
     route: `/events/${event.id}`,
     data: { listingId: event.listingId, eventId: event.id },
   }));
@@ -81,13 +84,14 @@ export async function reportChange(
   context: Context,
   changed: { id: string }[],
   change: Exclude<keyof typeof NEWS, 'near'>,
+  { movedFrom, alreadyTold = [] }: { movedFrom?: Span; alreadyTold?: Audience } = {},
 ): Promise<void> {
   const events = await loadFollowed(context, changed);
   const others = (event: FollowedEvent): Audience =>
-    followersOf(event).filter((id) => !whoKnows(context, event).includes(id));
+    followersOf(event).filter((id) => ![...whoKnows(context, event), ...alreadyTold].includes(id));
   await notifyEach(
     context,
-    events.flatMap((event) => addressNews(event, change, others(event))),
+    events.flatMap((event) => addressNews(event, change, others(event), movedFrom)),
   );
   await announceEvents(context, events);
 }

@@ -17,6 +17,7 @@ import { findClashes } from './clashes';
 import { createEvent } from './create-event';
 import { eventCalendar } from './event-calendar';
 import { reportChange } from './followers';
+import { invitationUrlOf } from './invitation-link';
 import { possibleHosts, refuseUnlessPossibleHost } from './possible-hosts';
 import { isComing, pageOfEvents, readEvent } from './read-events';
 import { changeSchedule, overlapping } from './schedule';
@@ -42,6 +43,7 @@ export const events = defineFeature(eventsApi, {
 
     get: (context) => readEvent(context, context.event.id, context.caller),
     calendar: (context) => eventCalendar(context, context.event.id),
+    invitationLink: async (context) => ({ url: await invitationUrlOf(context, context.event) }),
 
     ofListing(context) {
       const { caller, listing, now, input } = context;

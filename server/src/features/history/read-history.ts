@@ -59,7 +59,8 @@ const DETAILS = [
     case when kind = 'feedback' then ${feedbackOf('deed.visitId')} end
   `.as('feedback'),
   nestedRow<HistoryEntry['showingRequest']>(sql`
-    select status, slots, case when suggested_start is not null then json_build_object(
+    select status, ended_as, ${nestedInstant('expiresAt')} as expires_at, slots,
+    case when suggested_start is not null then json_build_object(
       'start', ${nestedInstant('suggestedStart')}, 'end', ${nestedInstant('suggestedEnd')}
     ) end as suggestion
     from showing_requests where id = deed.id and kind = 'showing_request'

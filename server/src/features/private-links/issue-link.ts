@@ -10,10 +10,18 @@ import { sendLink } from './send-link';
 
 const SHARED_LINKS: RateLimit = { name: 'private-link', tries: 100, per: HOUR };
 
+const TOKEN_LENGTH = 22;
+
 interface LinkTerms {
   subjectId: string;
   /** In place of the purpose's usual span. */
   expiresAt?: Instant;
+  token?: string;
+}
+
+/** The same token each time, for an address that the server must send again. */
+export function derivedToken(context: Context, { name }: LinkPurpose, id: string): string {
+  return hashCode(context, `${name}:${id}`).slice(0, TOKEN_LENGTH);
 }
 
 /**
@@ -23,7 +31,7 @@ interface LinkTerms {
 export async function issueLink(
   context: Context,
   { name, path, lasts }: LinkPurpose,
-  { subjectId, token = randomToken(), ...terms }: LinkTerms & { token?: string },
+  { subjectId, token = randomToken(), ...terms }: LinkTerms,
 ): Promise<Pick<NewLink, 'id' | 'url' | 'expiresAt'>> {
   const { db, now, publicUrl } = context;
   const expiresAt = terms.expiresAt ?? (lasts === null ? null : later(now, lasts));

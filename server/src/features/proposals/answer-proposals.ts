@@ -1,13 +1,14 @@
 import { refuse } from '@open-house/contract/core/errors';
 import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
-import { placeAndTime } from '@open-house/contract/events/span';
-import { PROPOSAL_ANSWERED } from '@open-house/contract/proposals/endpoints';
+import { isWithin, placeAndTime } from '@open-house/contract/events/span';
+import { OVERLAPS_OPEN_HOUSE, PROPOSAL_ANSWERED } from '@open-house/contract/proposals/endpoints';
 import type { Proposal } from '@open-house/contract/proposals/proposal';
 import { sql, type RawBuilder } from 'kysely';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { createEvent } from '../events/create-event';
-import { changeSchedule, type Scheduling } from '../events/schedule';
+import { reportChange } from '../events/followers';
+import { changeSchedule, overlapping, type Scheduling } from '../events/schedule';
 import { listingBriefOf } from '../listings/brief';
 import { notifyEach } from '../notifications/notify';
 import { partiesOf, whoMay } from '../parties/parties';
@@ -60,10 +61,21 @@ export function answerProposal<C extends Context & ProposalGrant>(
   });
 }
 
+/** An open house that already holds the time answers the proposal. */
 export async function publishProposed(context: Scheduling & ProposalGrant): Promise<Answer> {
-  const { proposal, listing } = context;
+  const { db, proposal, listing } = context;
+  const published = await db
+    .selectFrom('events')
+    .select(['id', 'start', 'end'])
+    .where((eb) => eb.and({ listingId: listing.id, type: 'open_house', cancelledAt: null }))
+    .where(overlapping(proposal))
+    .execute();
+  const holder = published.find((event) => isWithin(proposal, event));
+  if (holder) return { status: 'accepted', eventId: holder.id };
+  if (published.length > 0) refuse(OVERLAPS_OPEN_HOUSE);
+
   const event = await createEvent(context, { ...proposal, type: 'open_house' });
-  await announce(context, 'events', whoMay(listing, 'view'), listing.id);
+  await reportChange(context, [event], 'scheduled', { alreadyTold: [proposal.sellerId] });
   return { status: 'accepted', eventId: event.id };
 }
 

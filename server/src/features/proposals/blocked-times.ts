@@ -7,11 +7,13 @@ import {
 } from '@open-house/contract/proposals/endpoints';
 import type { BlockedTime } from '@open-house/contract/proposals/proposal';
 import type { SignedIn } from '../../access/roles';
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { overlapping, type Scheduling } from '../events/schedule';
 import { notify } from '../notifications/notify';
 import { partOf, whoAnswers, whoMay } from '../parties/parties';
+import { timeBlocked } from './domain-events';
 
 export function comingBlockedTimes({
   db,
@@ -56,6 +58,7 @@ export async function blockTime(
     .values({ ...span, listingId: listing.id })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await emit(context, timeBlocked, { listingId: listing.id, span });
   if (covered && partOf(listing, caller, 'sell')) {
     await notify(context, whoAnswers(listing), {
       type: 'proposal_received',

@@ -5,6 +5,7 @@ import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
 import { spanFrom } from '@open-house/contract/events/span';
 import {
   MAX_OPEN_PROPOSALS,
+  OVERLAPS_OPEN_HOUSE,
   PROPOSAL_ANSWERED,
   proposalsApi,
   TOO_MANY_PROPOSALS,
@@ -101,5 +102,23 @@ test('blocking a time that has an event keeps the event and tells the agent', as
   expect(await noticesOf(server, agent, 'proposal_received')).toMatchObject([
     { route: `/events/${event.id}/edit` },
   ]);
+  expect(await itemsOf(seller, eventsApi.ofListing)).toHaveLength(1);
+});
+
+test('an accepted proposal follows its open house through a move and a cancellation', async () => {
+  const { eventId } = await accept(await propose());
+  await agent.call(eventsApi.update, { eventId, ...hoursAhead(30) });
+  expect(await itemsOf(seller, proposalsApi.ofListing)).toMatchObject([
+    { status: 'accepted', ...hoursAhead(30), proposedTimes: hoursAhead(24) },
+  ]);
+  await agent.call(eventsApi.cancel, { eventId });
+  expect(await itemsOf(seller, proposalsApi.ofListing)).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('accepting a time that is already published makes no second open house', async () => {
+  const { id } = await cast.event(agent, listing, hoursAhead(24));
+  expect(await accept(await propose())).toMatchObject({ eventId: id });
+  expect(await accept(await propose())).toMatchObject({ eventId: id });
+  await expectRefusal(accept(await propose(hoursAhead(24.5))), OVERLAPS_OPEN_HOUSE);
   expect(await itemsOf(seller, eventsApi.ofListing)).toHaveLength(1);
 });

@@ -1,6 +1,8 @@
 import type { Page } from '@open-house/contract/core/reply';
 import type { Proposal } from '@open-house/contract/proposals/proposal';
+import { sql } from 'kysely';
 import type { SignedIn } from '../../access/roles';
+import { nestedInstant } from '../../db/nested';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import type { ListingGrant } from '../listings/access';
@@ -11,8 +13,17 @@ function selectProposals({ db }: Context) {
   return db
     .selectFrom('openHouseProposals as proposal')
     .innerJoin('users as seller', 'seller.id', 'proposal.sellerId')
-    .selectAll('proposal')
-    .select([
+    .leftJoin('events', 'events.id', 'proposal.eventId')
+    .select(['proposal.id', 'proposal.listingId', 'note', 'declineReason', 'eventId'])
+    .select(({ fn }) => [
+      fn.coalesce('events.start', 'proposal.start').as('start'),
+      fn.coalesce('events.end', 'proposal.end').as('end'),
+      sql<Proposal['status']>`
+        case when events.cancelled_at is null then proposal.status else 'cancelled' end
+      `.as('status'),
+      sql<Proposal['proposedTimes']>`json_build_object(
+        'start', ${nestedInstant('proposal.start')}, 'end', ${nestedInstant('proposal.end')}
+      )`.as('proposedTimes'),
       'seller.displayName as sellerName',
       listingBriefOf('proposal.listingId').as('listing'),
     ]);
@@ -26,7 +37,7 @@ export function pageOfOwnProposals(
   context: Context & ListingGrant,
   cursor?: string | null,
 ): Promise<Page<Proposal>> {
-  return readPage(selectProposals(context).where('listingId', '=', context.listing.id), {
+  return readPage(selectProposals(context).where('proposal.listingId', '=', context.listing.id), {
     by: 'proposal.createdAt',
     id: 'proposal.id',
     direction: 'desc',
@@ -41,8 +52,8 @@ export function pageOfWaitingProposals(
 ): Promise<Page<Proposal>> {
   return readPage(
     selectProposals(context)
-      .where('listingId', '=', listingsWhere(context.caller.id, 'prepare'))
-      .where('status', '=', 'proposed'),
+      .where('proposal.listingId', '=', listingsWhere(context.caller.id, 'prepare'))
+      .where('proposal.status', '=', 'proposed'),
     { by: 'proposal.start', id: 'proposal.id', direction: 'asc', cursor },
   );
 }

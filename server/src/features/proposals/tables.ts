@@ -12,7 +12,7 @@ declare module '../../db/database' {
 
       sellerId: string;
       note: string;
-      status: Generated<ProposalStatus>;
+      status: Generated<Exclude<ProposalStatus, 'cancelled'>>;
       declineReason: string | null;
       eventId: string | null;
       createdAt: Instant;

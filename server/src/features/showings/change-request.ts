@@ -13,6 +13,8 @@ export interface Outcome {
   news: News;
 }
 
+export const ANSWERED = { expiresAt: null, suggestedStart: null, suggestedEnd: null };
+
 type Step<Given> = (
   context: Scheduling,
   request: GuardedRequest,
@@ -30,7 +32,7 @@ export function changeRequest<Given>(
       const { changes, news } = await step(context, await loadRequest(context, id), input);
       await db
         .updateTable('showingRequests')
-        .set({ suggestedStart: null, suggestedEnd: null, ...changes })
+        .set({ ...ANSWERED, ...changes })
         .where('id', '=', id)
         .execute();
       const request = await loadRequest(context, id);

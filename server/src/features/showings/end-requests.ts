@@ -1,8 +1,12 @@
 import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { placeAndTime, type Span } from '@open-house/contract/events/span';
 import { sql } from 'kysely';
-import { anyOf } from '../../db/any-of';
+import { anyOf, idsOf } from '../../db/any-of';
+import { drain } from '../../jobs/drain';
+import type { Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
+import { ANSWERED } from './change-request';
 import { tellParties } from './notices';
 import { findRequests } from './read-requests';
 import { decline } from './steps';
@@ -16,7 +20,7 @@ export async function declineRequestsFor(
   const requests = await findRequests(context, isOpen);
   await context.db
     .updateTable('showingRequests as request')
-    .set({ status: 'declined', declineReason, suggestedStart: null, suggestedEnd: null })
+    .set({ status: 'declined', declineReason, ...ANSWERED })
     .where(isOpen)
     .execute();
   await tellParties(
@@ -32,7 +36,7 @@ export async function declineRequestsFor(
 export async function cancelRequestsFor(context: Context, eventIds: string[]): Promise<void> {
   const requests = await context.db
     .updateTable('showingRequests')
-    .set({ status: 'declined', declineReason: 'The showing was cancelled.' })
+    .set({ status: 'declined', endedAs: 'cancelled' })
     .where('eventId', '=', anyOf(eventIds))
     .where('status', '=', 'confirmed')
     .returning('buyerId')
@@ -43,3 +47,59 @@ export async function cancelRequestsFor(context: Context, eventIds: string[]): P
     requests.map(({ buyerId }) => buyerId),
   );
 }
+
+/** A request whose suggested time has gone to something else waits for the agent again. */
+export async function takeBackSuggestions(
+  context: Context,
+  listingId: string,
+  span: Span,
+): Promise<void> {
+  const returned = await context.db
+    .updateTable('showingRequests')
+    .set({ suggestedStart: null, suggestedEnd: null })
+    .where('listingId', '=', listingId)
+    .where('suggestedStart', '<', span.end)
+    .where('suggestedEnd', '>', span.start)
+    .returning('id')
+    .execute();
+  const requests = await findRequests(context, sql`request.id = any(${idsOf(returned)})`);
+  await tellParties(
+    context,
+    requests.map((request) => ({
+      request,
+      news: {
+        type: 'showing_requested',
+        title: 'The suggested time is no longer free',
+        body: placeAndTime(request.listing, span),
+      },
+    })),
+  );
+}
+
+async function expireRequests(context: Context): Promise<number> {
+  const expired = await context.db
+    .updateTable('showingRequests')
+    .set({ status: 'declined', endedAs: 'expired', ...ANSWERED })
+    .where('expiresAt', '<=', context.now)
+    .returning('id')
+    .execute();
+  const requests = await findRequests(context, sql`request.id = any(${idsOf(expired)})`);
+  await tellParties(
+    context,
+    requests.map((request) => ({
+      request,
+      news: {
+        type: 'showing_answered',
+        title: 'Showing request expired',
+        body: request.listing.address,
+      },
+    })),
+  );
+  return expired.length;
+}
+
+export const showingTimer: Job<unknown> = {
+  name: 'showing-timer',
+  schedule: '* * * * *',
+  run: (context) => drain(context, expireRequests),
+};

@@ -80,7 +80,9 @@ export async function pageOfInbox(
   context: Context & SignedIn,
   { box, cursor }: Input<typeof showingsApi.inbox>,
 ): Promise<Page<ShowingRequest>> {
-  const waits = sql<boolean>`(request.status = 'requested' and suggested_start is null)`;
+  const waits = sql<boolean>`(
+    request.status = 'requested' and expires_at > ${context.now} and suggested_start is null
+  )`;
   const wantsAnswered = box === 'answered';
   const page = await readPage(
     selectRequests(context)

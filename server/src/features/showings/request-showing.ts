@@ -5,7 +5,7 @@ import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import type { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
-import { slotRefusal } from '@open-house/contract/showings/showing-rules';
+import { lastEndOf, slotRefusal } from '@open-house/contract/showings/showing-rules';
 import { sql } from 'kysely';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import type { Context } from '../../services';
@@ -60,6 +60,7 @@ export async function requestShowing(
         slots,
         note,
         createdAt: now,
+        expiresAt: lastEndOf(input.slots),
       })
       .returning('id')
       .executeTakeFirstOrThrow();

@@ -14,10 +14,12 @@ import {
   SHOWING_STARTED,
   TIME_BLOCKED,
 } from '@open-house/contract/showings/showing-rules';
+import { textingApi } from '@open-house/contract/texting/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
 import { emptySchedule, noticeTitlesOf } from '../events/schedule.test-data';
+import { showingTimer } from './end-requests';
 
 const { server, cast } = useTestServer();
 
@@ -154,7 +156,13 @@ test("the request follows when the agent moves or cancels its event, and the buy
     showing: spanFrom(slot, HOUR),
   });
   await agent.call(eventsApi.cancel, { eventId });
-  expect(await buyer.call(showingsApi.get, { requestId })).toMatchObject({ status: 'declined' });
+  expect(await buyer.call(showingsApi.get, { requestId })).toMatchObject({
+    status: 'declined',
+    endedAs: 'cancelled',
+  });
+  expect(await noticesOf(server, buyer, 'event_moved')).toMatchObject([
+    { body: expect.stringMatching(/^12 Elm Street, .+\. It was .+M\.$/) },
+  ]);
   expect(await noticeTitlesOf(buyersAgent)).toEqual(
     expect.arrayContaining(['Private showing has a new time', 'Private showing cancelled']),
   );
@@ -167,4 +175,50 @@ test("a deleted buyer's showing is cancelled, and the agent is told with no name
   const titles = await noticeTitlesOf(agent);
   expect(titles).toContain('A showing was withdrawn');
   expect(titles.join()).not.toContain('Priya');
+});
+
+test.each([
+  ['booked', (span) => agent.call(eventsApi.create, { listingId, type: 'private', ...span })],
+  ['blocked', (span) => seller.call(proposalsApi.block, { listingId, ...span })],
+])('a request returns to the agent when its suggested time is %s', async (_, take) => {
+  await agent.call(showingsApi.suggest, { requestId, slot: hoursAhead(5).start });
+  await take(hoursAhead(6));
+  expect((await agent.call(showingsApi.inbox)).items).toEqual([]);
+  await take(hoursAhead(5));
+  expect((await agent.call(showingsApi.inbox)).items).toMatchObject([{ suggestion: null }]);
+  expect(await noticeTitlesOf(buyer)).toContain('The suggested time is no longer free');
+});
+
+test('a showing cannot move into a blocked time, but one that a block covers can be shortened', async () => {
+  const { eventId } = await confirm();
+  for (const hours of [5, 48])
+    await seller.call(proposalsApi.block, { listingId, ...hoursAhead(hours) });
+  await expectRefusal(agent.call(eventsApi.update, { eventId, ...hoursAhead(5) }), TIME_BLOCKED);
+  await agent.call(eventsApi.update, { eventId, ...spanFrom(slot, 15 * MINUTE) });
+});
+
+test('a request expires with its last time, leaves the inbox, and its buyer is told once', async () => {
+  server.clock.set(later(slot, 30 * MINUTE));
+  expect((await agent.call(showingsApi.inbox)).items).toEqual([]);
+  await server.runJob(showingTimer);
+  await server.runJob(showingTimer);
+  expect(await buyer.call(showingsApi.get, { requestId })).toMatchObject({
+    status: 'declined',
+    endedAs: 'expired',
+  });
+  expect(await noticeTitlesOf(buyer)).toEqual(['Showing request expired']);
+});
+
+test("a private showing's texted invitation has a link of its own, which follows it", async () => {
+  const { id: eventId } = await agent.call(eventsApi.create, {
+    listingId,
+    type: 'private',
+    ...hoursAhead(5),
+  });
+  const { facts } = await agent.call(textingApi.subject, { subjectId: eventId });
+  expect(await agent.call(eventsApi.invitationLink, { eventId })).toEqual({ url: facts.link });
+  const open = async () => (await server.app.inject(facts.link)).body;
+  expect(await open()).toContain('Private showing at 12 Elm Street');
+  await agent.call(eventsApi.cancel, { eventId });
+  expect(await open()).toContain('Cancelled');
 });

@@ -4,6 +4,7 @@ import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
 import { overlaps, placeAndTime, type Span } from '@open-house/contract/events/span';
 import type { showingsApi } from '@open-house/contract/showings/endpoints';
 import {
+  lastEndOf,
   NOT_A_SLOT,
   NOT_SUGGESTED,
   REQUEST_CLOSED,
@@ -19,7 +20,7 @@ import { reportChange } from '../events/followers';
 import { refuseIfShowingOverlaps, type Scheduling } from '../events/schedule';
 import { comingBlockedTimes } from '../proposals/blocked-times';
 import { storeRsvp } from '../rsvps/store-rsvp';
-import type { Outcome } from './change-request';
+import { ANSWERED, type Outcome } from './change-request';
 import type { GuardedRequest } from './read-requests';
 
 type SlotAndLength = Input<typeof showingsApi.confirm>;
@@ -28,14 +29,28 @@ function refuseUnlessOpen({ status }: GuardedRequest): void {
   if (status !== 'requested') refuse(REQUEST_CLOSED);
 }
 
+export async function refuseIfBlocked(
+  context: Scheduling,
+  span: Span,
+  field: string,
+): Promise<void> {
+  const blocked = await comingBlockedTimes(context);
+  if (blocked.some((time) => overlaps(time, span))) refuseField(field, TIME_BLOCKED);
+}
+
 async function refuseUnlessShowable(context: Scheduling, span: Span): Promise<void> {
   if (span.end <= context.now) refuseField('slot', ALREADY_OVER);
-  const blocked = await comingBlockedTimes(context);
-  if (blocked.some((time) => overlaps(time, span))) refuseField('slot', TIME_BLOCKED);
+  await refuseIfBlocked(context, span, 'slot');
 }
 
 async function book(context: Scheduling, request: GuardedRequest, span: Span): Promise<Outcome> {
   await refuseUnlessShowable(context, span);
+  // Or its own booking would count as taking the time that it was offered.
+  await context.db
+    .updateTable('showingRequests')
+    .set(ANSWERED)
+    .where('id', '=', request.id)
+    .execute();
   const event = await createEvent(context, { type: 'private', ...span });
   // Before the RSVP, so that only the seller gets this notice. It names nobody.
   await reportChange(context, [event], 'scheduled');
@@ -72,7 +87,11 @@ export async function suggest(
   await refuseUnlessShowable(context, span);
   await refuseIfShowingOverlaps(context, span);
   return {
-    changes: { suggestedStart: span.start, suggestedEnd: span.end },
+    changes: {
+      suggestedStart: span.start,
+      suggestedEnd: span.end,
+      expiresAt: lastEndOf([slot, ...request.slots], minutes),
+    },
     news: {
       type: 'showing_answered',
       title: 'The agent suggested another time',

@@ -1,5 +1,5 @@
 import type { Instant } from '@open-house/contract/core/time';
-import type { RequestStatus } from '@open-house/contract/showings/showing-request';
+import type { RequestStatus, ShowingRequest } from '@open-house/contract/showings/showing-request';
 import type { Generated, JSONColumnType } from 'kysely';
 
 declare module '../../db/database' {
@@ -13,6 +13,8 @@ declare module '../../db/database' {
       slots: JSONColumnType<Instant[]>;
       note: string;
       status: Generated<RequestStatus>;
+      endedAs: ShowingRequest['endedAs'];
+      expiresAt: Instant | null;
       suggestedStart: Instant | null;
       suggestedEnd: Instant | null;
       declineReason: string | null;

@@ -44,7 +44,7 @@ export async function startRun(
 ): Promise<{ id: string }> {
   const chosen = await readRecipients(request, recipientIds);
   if (chosen.length < recipientIds.length) refuseField('recipientIds', CANNOT_BE_TEXTED);
-  const facts = factsOf(request);
+  const facts = await factsOf(request);
   for (const person of chosen) refuseUnlessReady(person, message, facts);
 
   return atomically(request, async (context) => {
@@ -101,7 +101,7 @@ export async function readRun(request: Context & RunGrant): Promise<TextRun> {
   return {
     ...run,
     listing: context.listing,
-    facts: factsOf(context),
+    facts: await factsOf(context),
     turns: people.map(toTurn),
   };
 }

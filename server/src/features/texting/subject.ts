@@ -7,6 +7,7 @@ import type { TextFacts, TextSubject } from '@open-house/contract/texting/run';
 import type { SignedIn } from '../../access/roles';
 import type { Context } from '../../services';
 import { findEvent, type GuardedEvent } from '../events/access';
+import { invitationUrlOf } from '../events/invitation-link';
 import { loadListing, type GuardedListing } from '../listings/load-listing';
 
 export interface Subject {
@@ -36,21 +37,19 @@ export const eventTimeOf = (span: { start: Instant; end: Instant }, timeZone: st
   formatSpan(span, timeZone).replaceAll(' ·', ',').replaceAll('–', '-');
 
 /** Empty where the page would not open for the person texted. */
-function linkOf({ publicUrl, listing, event }: SubjectContext): string {
-  if (!listing.isPublic) return '';
-  return (
-    publicUrl +
-    (event?.type === 'open_house' ? links.invitation(event.id) : links.sharedListing(listing.id))
-  );
+async function linkOf(context: SubjectContext): Promise<string> {
+  const { publicUrl, listing, event } = context;
+  if (!listing.isPublic && event?.type !== 'private') return '';
+  return event ? invitationUrlOf(context, event) : publicUrl + links.sharedListing(listing.id);
 }
 
-export function factsOf(context: SubjectContext): TextFacts {
+export async function factsOf(context: SubjectContext): Promise<TextFacts> {
   const { caller, listing, event, alert } = context;
   return {
     address: listing.address,
     eventTime: event ? eventTimeOf(event, listing.timeZone) : null,
     price: formatMoney(listing.price),
-    link: linkOf(context),
+    link: await linkOf(context),
     agentName: caller.displayName,
     alert: alert?.message ?? null,
   };
@@ -81,5 +80,5 @@ export async function describeSubject(
     (kind) =>
       own.find((saved) => saved.kind === kind) ?? { kind, message: STANDARD_MESSAGES[kind] },
   );
-  return { listing, facts: factsOf(context), templates, audiences };
+  return { listing, facts: await factsOf(context), templates, audiences };
 }
