@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { encoding } from '../core/encodings';
 import { defineEndpoints } from '../core/endpoint';
 import { newId } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
@@ -38,6 +39,7 @@ export const contactsApi = defineEndpoints({
     summary: 'Add contacts from Google or Outlook CSV, .xlsx or vCard. Nothing on file is erased.',
     access: 'verifiedAgent',
     upload: { maxMegabytes: 30 },
+    input: object({ encoding }),
     output: contactImport,
     topics: ['contacts'],
   },

@@ -1,4 +1,5 @@
 import { array, object, type InferType, type Schema } from 'yup';
+import { encoding } from '../core/encodings';
 import { choice, CHOOSE_ONE, text, wholeNumber, yesNo } from '../core/fields';
 import { state } from '../core/states';
 import { valuesOf } from '../core/words';
@@ -76,6 +77,7 @@ const codeChoice = object({
 
 /** An ordinary file needs none of these. */
 export const importChoices = object({
+  encoding,
   columns: array(columnChoice).json().max(valuesOf(IMPORT_FIELDS).length),
   codes: array(codeChoice).json().max(MAX_CODES),
   /** For new listings whose row has none. */

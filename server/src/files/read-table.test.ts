@@ -1,4 +1,5 @@
-import { EMPTY_FILE, TOO_MANY_ROWS, UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
+import { NOT_UTF8 } from '@open-house/contract/core/encodings';
+import { EMPTY_FILE, TOO_MANY_ROWS } from '@open-house/contract/core/file-errors';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -64,13 +65,10 @@ test('a file that cannot be read whole is refused with the cause', async () => {
   await expectRefusal(read(''), EMPTY_FILE);
   await expectRefusal(read('Name,ZIP\n'), EMPTY_FILE);
   await expectRefusal(read('Name\nAnn\nBo\nCy', 2), TOO_MANY_ROWS);
-  await expectRefusal(read(Buffer.from('Name\nRenée', 'latin1')), UNREADABLE_FILE);
+  await expectRefusal(read(Buffer.from('Name\nRenée', 'latin1')), NOT_UTF8);
   await expect(read('Name,ZIP\nAnn,1\n"Bo,2\nCy,3')).rejects.toThrow('Row 3 has no clear end');
   await expect(read(`Name,ZIP\n${','.repeat(1e6)}`)).rejects.toThrow('Row 2 has no clear end');
   await expect(read(`Name\n"Ann${'\nBo'.repeat(5e6)}`)).rejects.toThrow('Row 2 has no clear end');
-  await expectRefusal(
-    read(Buffer.from(`Name${'\nAnn Lee'.repeat(9e3)}é`, 'latin1')),
-    UNREADABLE_FILE,
-  );
+  await expectRefusal(read(Buffer.from(`Name${'\nAnn Lee'.repeat(9e3)}é`, 'latin1')), NOT_UTF8);
   await expectRefusal(read(`Name\nAnn${'\n'.repeat(2e6)}`), TOO_MANY_ROWS);
 });

@@ -1,5 +1,5 @@
+import { NOT_UTF8 } from '@open-house/contract/core/encodings';
 import { refuseField } from '@open-house/contract/core/errors';
-import { UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
 
 export const BYTES_PER_PART = 50_000;
 const LINE_FEED = 0x0a;
@@ -9,7 +9,7 @@ function readText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\r?\n|\r/g, '\n');
   } catch {
-    refuseField('file', UNREADABLE_FILE);
+    refuseField('file', NOT_UTF8);
   }
 }
 

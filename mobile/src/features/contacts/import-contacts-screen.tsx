@@ -1,5 +1,7 @@
 import { MAX_IMPORTED_CONTACTS, type ContactImport } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import { NOT_UTF8, type Encoding } from '@open-house/contract/core/encodings';
+import { isRefusal } from '@open-house/contract/core/errors';
 import { countOf } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,9 +12,11 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
+import type { PickedFile } from '@/device/picked-file';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { EncodingChoice } from '@/ui/encoding-choice';
 import { FirstFew } from '@/ui/first-few';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -101,19 +105,31 @@ export function ImportContactsScreen({ title }: { title: string }): ReactElement
   const importFile = useWrite(contactsApi.importFile);
   const [outcome, setOutcome] = useState<ContactImport & { fileName: string }>();
   const [problem, setProblem] = useState<string>();
+  const [undecoded, setUndecoded] = useState<PickedFile>();
+
+  async function send(picked: PickedFile, encoding?: Encoding): Promise<void> {
+    setOutcome(undefined);
+    setProblem(undefined);
+    try {
+      setOutcome({ ...(await importFile({ file: picked.file, encoding })), fileName: picked.name });
+    } catch (error) {
+      if (isRefusal(error, NOT_UTF8)) setUndecoded(picked);
+      else setProblem(messageOf(error));
+    }
+  }
 
   async function chooseFile(): Promise<void> {
     const [picked] = await picker.chooseDocument();
     if (!picked) return;
-    setOutcome(undefined);
-    setProblem(undefined);
-    try {
-      setOutcome({ ...(await importFile({ file: picked.file })), fileName: picked.name });
-    } catch (error) {
-      setProblem(messageOf(error));
-    }
+    setUndecoded(undefined);
+    await send(picked);
   }
 
+  const beforeImport = undecoded ? (
+    <EncodingChoice fileName={undecoded.name} onChoose={(encoding) => send(undecoded, encoding)} />
+  ) : (
+    <Introduction />
+  );
   const footer = (
     <>
       {problem && <Notice tone="danger" text={problem} />}
@@ -130,7 +146,7 @@ export function ImportContactsScreen({ title }: { title: string }): ReactElement
   return (
     <VerifiedOnly title={title}>
       <Screen title={title} footer={footer}>
-        {outcome ? <Outcome {...outcome} /> : <Introduction />}
+        {outcome ? <Outcome {...outcome} /> : beforeImport}
       </Screen>
     </VerifiedOnly>
   );

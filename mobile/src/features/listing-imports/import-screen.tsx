@@ -1,4 +1,5 @@
-import { countOf } from '@open-house/contract/core/words';
+import { ENCODINGS } from '@open-house/contract/core/encodings';
+import { countOf, valuesOf } from '@open-house/contract/core/words';
 import { listingImportsApi, MAX_IMPORT_ROWS } from '@open-house/contract/listing-imports/endpoints';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -8,9 +9,11 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Button } from '@/ui/button';
+import { EncodingChoice } from '@/ui/encoding-choice';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
+import { ChoiceRow } from './choice-row';
 import { ImportFooter } from './import-footer';
 import { OutcomeCard } from './outcome-card';
 import { PreviewStep } from './preview-step';
@@ -51,6 +54,8 @@ function Introduction(): ReactElement {
 
 function Step(importer: Importer): ReactElement {
   const { picked, preview, outcome, work, choices, choose, chooseFile } = importer;
+  if (picked && importer.needsEncoding)
+    return <EncodingChoice fileName={picked.name} onChoose={(encoding) => choose({ encoding })} />;
   if (!picked || !preview) return <Introduction />;
   if (work?.step === 'run') return <Empty icon={Upload} title="Importing" hint={picked.name} />;
   if (outcome) {
@@ -71,6 +76,16 @@ function Step(importer: Importer): ReactElement {
           value={picked.name}
           trailing={<Button kind="quiet" compact label="Change" onPress={chooseFile} />}
         />
+        {choices.encoding && (
+          <ChoiceRow
+            title="Encoding"
+            detail={ENCODINGS[choices.encoding].name}
+            question="How was the file saved?"
+            options={valuesOf(ENCODINGS).map((value) => ({ value, label: ENCODINGS[value].name }))}
+            value={choices.encoding}
+            onChange={(encoding) => choose({ encoding })}
+          />
+        )}
       </RowGroup>
       <PreviewStep preview={preview} choices={choices} choose={choose} />
     </>

@@ -1,3 +1,4 @@
+import { NOT_UTF8 } from '@open-house/contract/core/encodings';
 import { isRefusal } from '@open-house/contract/core/errors';
 import type { ImportChoices } from '@open-house/contract/listing-imports/choices';
 import { listingImportsApi, UPLOAD_GONE } from '@open-house/contract/listing-imports/endpoints';
@@ -23,6 +24,7 @@ interface ImportState {
   outcome?: ImportOutcome;
   work?: Work;
   failure?: { step: Work['step']; message: string };
+  needsEncoding?: boolean;
 }
 
 export interface Importer extends ImportState {
@@ -76,7 +78,10 @@ export function useImport(): Importer {
     try {
       show(await (preview ? nameUpload(preview.uploadId) : sendFile()));
     } catch (error) {
-      show({ failure: { step, message: messageOf(error) } });
+      if (isRefusal(error, NOT_UTF8)) return show({ needsEncoding: true });
+      // Read in the wrong encoding, a file fails in other ways.
+      const needsEncoding = !preview && Boolean(choices.encoding);
+      show({ failure: { step, message: messageOf(error) }, needsEncoding });
     }
   }
 

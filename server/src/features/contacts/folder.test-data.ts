@@ -1,7 +1,7 @@
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 
-export const importFile = (agent, content) =>
-  agent.call(contactsApi.importFile, { file: new File([content], 'contacts') });
+export const importFile = (agent, content, encoding) =>
+  agent.call(contactsApi.importFile, { file: new File([content], 'contacts'), encoding });
 
 export const namesIn = async (agent, filter = {}) =>
   (await agent.call(contactsApi.list, filter)).items.map(({ name }) => name);

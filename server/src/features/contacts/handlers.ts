@@ -64,7 +64,7 @@ export const contacts = defineFeature(contactsApi, {
 
     async importFile(context) {
       await rateLimit(context, IMPORTS, context.caller.id);
-      return runTask(context, contactImport, { file: context.file });
+      return runTask(context, contactImport, { file: context.file, ...context.input });
     },
 
     create: (request) =>

@@ -1,6 +1,8 @@
 import type { ContactImport } from '@open-house/contract/contacts/contact';
+import type { Encoding } from '@open-house/contract/core/encodings';
 import type { SignedIn } from '../../access/roles';
 import { readBytes, type StoredFile } from '../../files/store/stored-files';
+import { toUtf8 } from '../../files/to-utf8';
 import { batchesOf } from '../../jobs/batches';
 import { atomically, type Context } from '../../services';
 import { adoptOptOuts } from '../consents/opt-outs';
@@ -28,9 +30,10 @@ async function filePeople(context: Context, agentId: string, people: Usable[]): 
  * short, the same file again finishes it and doubles nobody.
  */
 export async function importContacts(
-  request: Context & SignedIn & { file: StoredFile },
+  request: Context & SignedIn & { file: StoredFile; encoding?: Encoding | null },
 ): Promise<ContactImport> {
-  const { people, ...notes } = await readContactFile(await readBytes(request, request.file.fileId));
+  const bytes = toUtf8(await readBytes(request, request.file.fileId), request.encoding);
+  const { people, ...notes } = await readContactFile(bytes);
   const done = { created: 0, updated: 0, unchanged: 0, ...notes };
   for (const some of batchesOf(people, PEOPLE_PER_BATCH)) {
     const filings = await atomically(request, (context) =>

@@ -2,6 +2,7 @@ import type { ImportChoices } from '@open-house/contract/listing-imports/choices
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
 import type { SignedIn } from '../../access/roles';
 import { readBytes, type StoredFile } from '../../files/store/stored-files';
+import { toUtf8 } from '../../files/to-utf8';
 import type { Context } from '../../services';
 import { readAgentRegions } from '../agents/regions';
 import { planHome, type Plan } from './plan';
@@ -20,7 +21,7 @@ export interface Batch {
 }
 
 export async function openFile(context: ImportRequest): Promise<ListingFile> {
-  const bytes = await readBytes(context, context.file.fileId);
+  const bytes = toUtf8(await readBytes(context, context.file.fileId), context.input.encoding);
   return readListingFile(bytes, context.input, await readAgentRegions(context));
 }
 

@@ -1,3 +1,4 @@
+import { NOT_UTF8 } from '@open-house/contract/core/encodings';
 import { TOO_LARGE } from '@open-house/contract/core/errors';
 import { EMPTY_FILE, TOO_MANY_ROWS, UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
 import { MAX_IMPORT_ROWS } from '@open-house/contract/listing-imports/endpoints';
@@ -41,7 +42,7 @@ test('JSON that cannot be read whole is refused with the cause', async () => {
   const reply = JSON.stringify({ value: [HOME, HOME] });
   for (const text of [reply.slice(0, -2), reply + reply, '{"value": {"a": {}}}', '{"error": "No"}'])
     await expect(read(text)).rejects.toThrow('That JSON is broken');
-  await expectRefusal(read(Buffer.from(reply, 'latin1')), UNREADABLE_FILE);
+  await expectRefusal(read(Buffer.from(reply, 'latin1')), NOT_UTF8);
   await expectRefusal(read('{"value": []}'), EMPTY_FILE);
   await expectRefusal(read('[]'), EMPTY_FILE);
   await expectRefusal(read(`[${'{},'.repeat(MAX_IMPORT_ROWS)}{}]`), TOO_MANY_ROWS);

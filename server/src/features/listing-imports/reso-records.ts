@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { NOT_UTF8 } from '@open-house/contract/core/encodings';
 import { ApiError, refuseField, TOO_LARGE } from '@open-house/contract/core/errors';
 import { UNREADABLE_FILE } from '@open-house/contract/core/file-errors';
 import { MEGABYTE } from '@open-house/contract/core/file-size';
@@ -49,7 +50,7 @@ function forEachListed(bytes: Uint8Array, take: (record: unknown) => void): numb
 
 /** The file may be a whole reply, only its list, or one record. */
 export function forEachRecord(bytes: Uint8Array, take: (record: unknown) => void): void {
-  if (!isUtf8(bytes)) refuseField('file', UNREADABLE_FILE);
+  if (!isUtf8(bytes)) refuseField('file', NOT_UTF8);
   try {
     if (forEachListed(bytes, take) > 0) return;
     const reply = JSON.parse(new TextDecoder().decode(bytes)) as Fields;
