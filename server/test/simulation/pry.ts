@@ -1,0 +1,44 @@
+import { ApiError, isTemporary } from '@open-house/contract/core/errors';
+import { FEATURES, paramsOf } from '../world';
+import { without } from './facts';
+import { secretsOf } from './shares';
+
+const READS = FEATURES.flatMap(({ endpoints }) => endpoints).filter(
+  ({ method, download }) => method === 'GET' && !download,
+);
+const READS_AFTER_A_LOSS = 8;
+
+export const isRefused = (error) => error instanceof ApiError && !isTemporary(error);
+
+async function tryToRead({ pick, as }, userId, { params }) {
+  const fitting = READS.filter(({ path }) => paramsOf(path).every((name) => params[name]));
+  const direct = fitting.filter(({ path }) => paramsOf(path).length > 0);
+  const read = pick(pick([fitting, direct].filter((reads) => reads.length > 0)));
+  const args = Object.fromEntries(paramsOf(read.path).map((name) => [name, params[name]]));
+  await as(userId)(read, args).catch((error) => isRefused(error) || Promise.reject(error));
+}
+
+/** An outsider tries to read some secret, and whoever has just lost one tries harder. */
+export async function findLeaks(town) {
+  const { pick, before } = town;
+  const secrets = secretsOf(town);
+  const readersBefore = new Map(
+    secretsOf({ ...town, rows: before }).map(({ text, readers }) => [text, readers]),
+  );
+  const everyone = town.everyone();
+  const attempts = secrets.flatMap((secret) =>
+    without(everyone, secret.readers).map((userId) => [userId, secret]),
+  );
+  const losses = attempts.filter(([userId, { text }]) => readersBefore.get(text)?.includes(userId));
+  if (attempts.length > 0) await tryToRead(town, ...pick(attempts));
+  for (let read = 0; losses.length > 0 && read < READS_AFTER_A_LOSS; read++)
+    await tryToRead(town, ...pick(losses));
+
+  return town.replies
+    .splice(0)
+    .flatMap((reply) =>
+      secrets
+        .filter(({ text, readers }) => reply.text.includes(text) && !readers.includes(reply.userId))
+        .map(({ text }) => `"${text}" in the reply to ${reply.request}`),
+    );
+}

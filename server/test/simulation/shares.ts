@@ -1,0 +1,32 @@
+/**
+ * A feature joins by a `simulation.test-data.ts` in its folder, which exports any of:
+ * - `commands`: by name, one thing that someone does. It picks what should work, and calls the API.
+ * - `weights`: by name, how often a command comes up, if not 2
+ * - `invariants`: by the sentence that must always hold, a function that lists what breaks it
+ * - `secrets`: lists `{ text, readers, params }`. No reply to anyone else may hold the text, and
+ *   they try the reads that take these path parameters.
+ *
+ * Each function gets the town:
+ * - `rows`, `before`: every table and view, now and before the last step, oldest rows first
+ * - `now`, `server`, `cast`
+ * - `pick(list)`: a seeded choice. In a command, an empty list skips the step.
+ * - `as(userId)`: that person's `call`. `as(null)` has no account.
+ * - `admit(person)`: lets someone whom the cast has just made take part
+ * - `newId()`, `newText(words)`: an id, and a text that nothing else holds
+ * - `step`: the last command's `name`, and the `callers` who acted in it
+ */
+const SHARES = Object.entries(
+  import.meta.glob('../../src/features/*/simulation.test-data.ts', { eager: true }),
+).map(([path, share]) => ({ feature: path.split('/').at(-2), ...share }));
+
+export const COMMANDS = SHARES.flatMap(({ feature, commands = {}, weights = {} }) =>
+  Object.entries(commands).map(([name, act]) => ({
+    name: `${feature}.${name}`,
+    weight: weights[name] ?? 2,
+    act,
+  })),
+);
+
+export const INVARIANTS = SHARES.flatMap(({ invariants = {} }) => Object.entries(invariants));
+
+export const secretsOf = (town) => SHARES.flatMap(({ secrets }) => secrets?.(town) ?? []);
