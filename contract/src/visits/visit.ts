@@ -68,7 +68,7 @@ const ownEmail = email.when('emailConsent', ([emailConsent], schema) =>
 /** What every visitor chooses. A phone or an email is kept only for a named visitor who has no agent. */
 export const identity = object({
   anonymous: yesNo.required(CHOOSE_ONE),
-  /** The answers to show. When an account leaves this out, its whole profile is copied. */
+  /** The answers to show. Left out by an account, all that the home's state does not hold back. */
   answers: answers.default(undefined).optional(),
   /** One buyer, when these two are left out. */
   kind: choice(valuesOf(VISITOR_KINDS)),

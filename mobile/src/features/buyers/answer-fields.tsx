@@ -11,11 +11,13 @@ interface AnswerFieldsProps<Values extends FieldValues> {
   form: Form<Values>;
   /** Where the answers sit in the form, such as "answers.". */
   prefix?: string;
+  withoutMoneyAndTiming?: boolean;
 }
 
 export function AnswerFields<Values extends FieldValues>({
   form,
   prefix = '',
+  withoutMoneyAndTiming,
 }: AnswerFieldsProps<Values>): ReactElement {
   const asking = (question: Question): FieldProps<Values> => ({
     form,
@@ -25,10 +27,14 @@ export function AnswerFields<Values extends FieldValues>({
   return (
     <>
       <ChoiceField {...asking('firstTime')} options={YES_NO} optional />
-      <ChoiceField {...asking('preapproved')} options={YES_NO} optional />
-      <TextField {...asking('downPayment')} kind="money" placeholder="$" autoComplete="off" />
-      <TextField {...asking('monthsSearching')} kind="whole" autoComplete="off" />
-      <ChoiceField {...asking('closeWindow')} options={CLOSE_WINDOWS} optional />
+      {!withoutMoneyAndTiming && (
+        <>
+          <ChoiceField {...asking('preapproved')} options={YES_NO} optional />
+          <TextField {...asking('downPayment')} kind="money" placeholder="$" autoComplete="off" />
+          <TextField {...asking('monthsSearching')} kind="whole" autoComplete="off" />
+          <ChoiceField {...asking('closeWindow')} options={CLOSE_WINDOWS} optional />
+        </>
+      )}
     </>
   );
 }

@@ -3,7 +3,6 @@ import type { GuestIdentity } from '@open-house/contract/visits/visit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { AnswerFields } from '@/features/buyers/answer-fields';
 import { PhoneConsentFields } from '@/features/visits/phone-consent-fields';
 import { Button } from '@/ui/button';
 import { ChoiceField, YES_NO } from '@/ui/form/choice-field';
@@ -11,11 +10,18 @@ import { TextField } from '@/ui/form/text-field';
 import type { Form } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { GuestAnswerFields } from './guest-answer-fields';
 
 // Autofill and the keyboard's suggestions would offer one guest's details to the next.
 const FORGETFUL = { autoComplete: 'off', autoCorrect: false } as const;
 
-export function GuestFields({ form }: { form: Form<GuestIdentity> }): ReactElement {
+export function GuestFields({
+  form,
+  state,
+}: {
+  form: Form<GuestIdentity>;
+  state: string;
+}): ReactElement {
   const [isAnswering, setAnswering] = useState(false);
   const [anonymous, represented] = useWatch({
     control: form.control,
@@ -70,7 +76,7 @@ export function GuestFields({ form }: { form: Form<GuestIdentity> }): ReactEleme
 
       {isAnswering ? (
         <Section title={GUEST_WORDS.answers}>
-          <AnswerFields form={form} prefix="answers." />
+          <GuestAnswerFields form={form} state={state} />
           <Text size="small" color="muted">
             {GUEST_WORDS.answersCaution}
           </Text>

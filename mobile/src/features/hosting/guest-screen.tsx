@@ -28,7 +28,7 @@ function GuestEntry({ event }: { event: Event }): ReactElement {
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Sign in guest">
       <HomeHeading home={event.listing} />
-      <GuestFields form={form} />
+      <GuestFields form={form} state={event.listing.state} />
     </FormScreen>
   );
 }

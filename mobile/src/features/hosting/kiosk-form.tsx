@@ -48,7 +48,7 @@ export function KioskForm({ event, onSaved, onAbandon }: KioskFormProps): ReactE
         <Text size={isWide ? 'small' : 'caption'} color="muted">
           {agencyNotice(event.listing.state)}
         </Text>
-        <GuestFields form={form} />
+        <GuestFields form={form} state={event.listing.state} />
       </KioskFrame>
     </View>
   );

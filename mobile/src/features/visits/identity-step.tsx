@@ -1,9 +1,9 @@
 import {
   describeAnswers,
   pickAnswers,
-  QUESTIONS,
   type Question,
 } from '@open-house/contract/buyers/buyer-profile';
+import { questionsSharedIn, whyStateHoldsBack } from '@open-house/contract/compliance/held-back';
 import type { Position } from '@open-house/contract/core/fields';
 import { parsePhone } from '@open-house/contract/core/phone';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
@@ -60,8 +60,10 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
   const answered = describeAnswers(profile ?? {});
   const agent = profile?.agent ?? null;
   const circumstances = { doorstep, isCurrent, anonymous, hasAgent: agent !== null };
-  const holdBackReason = reasonToHoldBack(circumstances);
-  const shown = chosenQuestions ?? (holdBackReason ? [] : QUESTIONS);
+  const state = doorstep?.event.listing.state;
+  const whyAllHeldBack = reasonToHoldBack(circumstances);
+  const holdBackReason = whyAllHeldBack ?? whyStateHoldsBack(state);
+  const shown = chosenQuestions ?? (whyAllHeldBack ? [] : questionsSharedIn(state));
   const answers = pickAnswers(profile ?? {}, shown);
   const isShowing = doorstep?.event.type === 'private';
 

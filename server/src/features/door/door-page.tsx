@@ -97,7 +97,7 @@ export const doorPage: PageRoute = {
                 Have an account? <a href={appCheckIn}>Check in with it</a>
               </p>
             )}
-            <SignInForm ticket={writeTicket(issueTicket(context, id))} />
+            <SignInForm ticket={writeTicket(issueTicket(context, id))} state={listing.state} />
           </>
         )}
       </Layout>

@@ -1,5 +1,4 @@
-import { CLOSE_WINDOWS, QUESTIONS, type Question } from '@open-house/contract/buyers/buyer-profile';
-import { QUESTION_LABELS } from '@open-house/contract/buyers/question-labels';
+import { QUESTIONS } from '@open-house/contract/buyers/buyer-profile';
 import { GUEST_WORDS } from '@open-house/contract/door/guest-words';
 import { TEXT_CONSENT_WORDING } from '@open-house/contract/visits/check-in-rules';
 import { guestIdentity, type GuestIdentity } from '@open-house/contract/visits/visit';
@@ -14,10 +13,7 @@ import {
   TextField,
   type FormValues,
 } from '../../pages/form';
-
-const YES_NO = { true: 'Yes', false: 'No' };
-/** A radio button cannot be unchecked, so taking an answer back is a choice of its own. */
-const SKIP = { '': 'Skip' };
+import { AnswerFields, fieldOf, YES_NO } from './answer-fields';
 
 // These only hide, so a browser that lacks `:has` shows every field and still works.
 export const SIGN_IN_STYLES = `
@@ -27,14 +23,12 @@ form:has([name=represented][value=true]:not(:checked)) .if-represented,
 form:has([name=represented][value=false]:not(:checked)) .if-unrepresented{display:none}
 `;
 
-const fieldOf = (question: Question): string => `answers.${question}`;
-
 export function readSignInForm(form: FormValues): GuestIdentity {
   const answers = QUESTIONS.map((question) => [question, form[fieldOf(question)]] as const);
   return validate(guestIdentity, { ...form, answers: Object.fromEntries(answers) });
 }
 
-export function SignInForm({ ticket }: { ticket: string }): VNode {
+export function SignInForm({ ticket, state }: { ticket: string; state: string }): VNode {
   return (
     <Form submitLabel="Sign in" defaults={{ ticket, anonymous: 'true' }}>
       <HiddenField name="ticket" />
@@ -71,24 +65,7 @@ export function SignInForm({ ticket }: { ticket: string }): VNode {
       </div>
 
       <MoreFields label={GUEST_WORDS.answers} names={QUESTIONS.map(fieldOf)}>
-        {(['preapproved', 'firstTime'] as const).map((name) => (
-          <ChoiceField
-            name={fieldOf(name)}
-            label={QUESTION_LABELS[name]}
-            options={{ ...YES_NO, ...SKIP }}
-          />
-        ))}
-        <TextField name="answers.downPayment" kind="decimal" label={QUESTION_LABELS.downPayment} />
-        <TextField
-          name="answers.monthsSearching"
-          kind="whole"
-          label={QUESTION_LABELS.monthsSearching}
-        />
-        <ChoiceField
-          name="answers.closeWindow"
-          label={QUESTION_LABELS.closeWindow}
-          options={{ ...CLOSE_WINDOWS, ...SKIP }}
-        />
+        <AnswerFields state={state} />
         <p class="small muted">{GUEST_WORDS.answersCaution}</p>
       </MoreFields>
     </Form>

@@ -27,6 +27,7 @@ export interface GuardedEvent extends EventRow, WithParties {
   isListingPublic: boolean;
   listedBy: ListedBy | null;
   address: string;
+  state: string;
   timeZone: string;
   lat: number | null;
   lng: number | null;
@@ -50,6 +51,7 @@ export function selectGuardedEvents({
       'isPublic as isListingPublic',
       'listedBy',
       'address',
+      'state',
       'timeZone',
       'lat',
       'lng',

@@ -1,4 +1,5 @@
 import { pickAnswers } from '@open-house/contract/buyers/buyer-profile';
+import { questionsSharedIn } from '@open-house/contract/compliance/held-back';
 import { refuse } from '@open-house/contract/core/errors';
 import type { Instant } from '@open-house/contract/core/time';
 import {
@@ -103,7 +104,7 @@ async function admitBuyer(
     enteredByHost: false,
     // The host of a private showing knows who is coming, and would learn whose the usual code is.
     anonCode: event.type === 'private' ? null : anonCode,
-    profileSnapshot: input.answers ?? profile,
+    profileSnapshot: input.answers ?? pickAnswers(profile, questionsSharedIn(event.state)),
     represented: agent !== null,
     ...(agentId
       ? { buyerAgentId: agentId }
