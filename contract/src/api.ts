@@ -34,6 +34,7 @@ import { rsvpsApi } from './rsvps/endpoints';
 import { safetyApi } from './safety/endpoints';
 import { savedSearchesApi } from './saved-searches/endpoints';
 import { searchApi } from './search/endpoints';
+import { showingRulesApi } from './showing-rules/endpoints';
 import { showingsApi } from './showings/endpoints';
 import { teamsApi } from './teams/endpoints';
 import { teamworkApi } from './teamwork/endpoints';
@@ -78,6 +79,7 @@ export const api = {
   safety: safetyApi,
   savedSearches: savedSearchesApi,
   search: searchApi,
+  showingRules: showingRulesApi,
   showings: showingsApi,
   teams: teamsApi,
   teamwork: teamworkApi,

@@ -27,6 +27,7 @@ export const TOUR = {
     '/listings/[listingId]/request-showing': 'Pick up to 3 times',
     '/listings/[listingId]?photo=2': '2 of 4',
     '/showing-requests/[requestId]': 'The showing is booked',
+    '/showing-requests/[requestId]/move': 'until another time is confirmed',
     '/events/[eventId]': 'Hosted by Maya Okafor',
     '/check-in?eventId=[eventId]&qrToken=[qrToken]': 'What the host will see',
     '/feedback?eventId=[visitedId]': 'The price seems',

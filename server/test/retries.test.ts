@@ -20,6 +20,7 @@ const CREATIONS = {
   'listings.create': ['listings', { ...HOME, mlsNumber: '7100' }],
   'offerAlerts.send': ['offerAlerts'],
   'reports.send': ['reports'],
+  'showings.enter': ['showingRequests'],
   'texting.start': ['textRuns'],
 };
 

@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { instant, REQUIRED } from '../core/fields';
+import { reply } from '../core/reply';
 import { formatSpan, HOUR, later, millisecondsBetween, type Instant } from '../core/time';
 
 /** From `start` up to, but not including, `end`. */
@@ -7,6 +8,8 @@ export interface Span {
   start: Instant;
   end: Instant;
 }
+
+export const spanReply = object({ start: reply.text, end: reply.text });
 
 const end = instant
   .required(REQUIRED)

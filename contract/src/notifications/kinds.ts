@@ -16,7 +16,7 @@ export const NOTIFICATION_KINDS = {
     label: 'Offer alerts',
     hints: {
       consumer: 'An offer on a home that you visited',
-      agent: 'An offer on a home that a client visited',
+      agent: 'An offer on a home that you showed or a client visited',
     },
   },
   events: {
@@ -28,11 +28,14 @@ export const NOTIFICATION_KINDS = {
   },
   showings: {
     label: 'Showings',
-    hints: { consumer: 'Answers to your requests', agent: 'Requests and their answers' },
+    hints: {
+      consumer: 'Your requests, and showings of your home',
+      agent: 'Requests and their answers',
+    },
   },
   feedback: {
     label: 'Feedback reminders',
-    hints: { consumer: 'Once, after a visit with no feedback' },
+    hints: { consumer: 'Once, after a visit with no feedback', agent: 'After you show a home' },
   },
   clients: {
     label: 'Clients and leads',
@@ -74,6 +77,7 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   showing_requested: 'showings',
   showing_answered: 'showings',
   showing_withdrawn: 'showings',
+  showing_progress: 'showings',
   feedback_reminder: 'feedback',
   client_checked_in: 'clients',
   lead_received: 'clients',

@@ -17,6 +17,7 @@ const NOTIFICATION_TYPES = [
   'showing_requested',
   'showing_answered',
   'showing_withdrawn',
+  'showing_progress',
   'proposal_received',
   'proposal_answered',
   'feedback_reminder',

@@ -1,6 +1,7 @@
 import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
+import { spanReply } from '../events/span';
 import { listingBrief } from '../listings/listing';
 
 export const PROPOSAL_STATUSES = {
@@ -19,7 +20,7 @@ export const proposal = object({
   /** Once it is accepted, its times and its cancellation follow its open house. */
   start: reply.text,
   end: reply.text,
-  proposedTimes: object({ start: reply.text, end: reply.text }),
+  proposedTimes: spanReply,
   note: reply.text,
   status: reply.oneOf(valuesOf(PROPOSAL_STATUSES)),
   declineReason: reply.textOrNull,

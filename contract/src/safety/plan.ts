@@ -28,6 +28,8 @@ const hostedEvent = object({
   end: reply.text,
   /** It was cancelled or given to another host after its start, and `end` is when. */
   isCutShort: reply.flag,
+  /** The agent shows the home to a client, and is not its host. */
+  isVisiting: reply.flag,
   home: listingBrief,
   /** When the timer alerts the contacts. Null when it is off, or has been answered or run out. */
   timerDueAt: reply.textOrNull,
@@ -65,7 +67,7 @@ export function liveEvents(events: HostedEvent[], now: Instant): HostedEvent[] {
 
 /** Background location runs only for an event that the agent is still hosting. */
 export function mayTrack(events: HostedEvent[], now: Instant): boolean {
-  return liveEvents(events, now).some(({ isCutShort }) => !isCutShort);
+  return liveEvents(events, now).some(({ isCutShort, isVisiting }) => !isCutShort && !isVisiting);
 }
 
 /** Of the timers that are running, the one that runs out first. */

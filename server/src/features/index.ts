@@ -40,6 +40,7 @@ import { rsvps } from './rsvps/handlers';
 import { safety } from './safety/handlers';
 import { savedSearches } from './saved-searches/handlers';
 import { search } from './search/handlers';
+import { showingRules } from './showing-rules/handlers';
 import { showings } from './showings/handlers';
 import { teams } from './teams/handlers';
 import { teamwork } from './teamwork/handlers';
@@ -90,6 +91,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   safety,
   savedSearches,
   search,
+  showingRules,
   showings,
   teams,
   teamwork,

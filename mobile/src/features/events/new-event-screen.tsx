@@ -6,7 +6,7 @@ import { EVENT_TYPES, type EventType } from '@open-house/contract/events/event';
 import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { may } from '@open-house/contract/parties/parts';
-import { SHOWING_MINUTES } from '@open-house/contract/showings/showing-rules';
+import { SHOWING_MINUTES } from '@open-house/contract/showing-rules/rules';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';

@@ -1,9 +1,9 @@
 import type { Input } from '@open-house/contract/core/endpoint';
-import { formatMoment, formatSpan } from '@open-house/contract/core/time';
+import { formatMoment, formatSpan, formatTime } from '@open-house/contract/core/time';
 import { usualOpenHouse } from '@open-house/contract/events/days';
+import { showingSpan } from '@open-house/contract/showing-rules/slots';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
-import { SHOWING_MINUTES, showingSpan } from '@open-house/contract/showings/showing-rules';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
@@ -11,7 +11,7 @@ import { ClashWarning } from '@/features/events/clash-warning';
 import { HomeTimeField } from '@/features/events/home-time-field';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { TileField } from '@/features/listings/tile-field';
-import { ChoiceField } from '@/ui/form/choice-field';
+import { CheckboxField, ChoiceField } from '@/ui/form/choice-field';
 import { FormButton } from '@/ui/form/form-button';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
@@ -23,9 +23,9 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
-import { BuyerCard } from './buyer-card';
-
-const LENGTHS = [15, 30, 45, 60].map((minutes) => [minutes, `${minutes} min`] as const);
+import { HOST_ATTENDS } from './host-attends';
+import { lengthTiles } from './length-tiles';
+import { VisitorCard } from './visitor-card';
 
 interface Props {
   request: ShowingRequest;
@@ -41,9 +41,13 @@ function LengthField({ request, form }: TimeProps): ReactElement {
   return (
     <>
       {slot && !isSubmitting && (
-        <ClashWarning listing={request.listing} span={showingSpan(slot, minutes)} />
+        <ClashWarning
+          listing={request.listing}
+          span={showingSpan(slot, minutes ?? request.minutes)}
+          exceptEventId={request.eventId ?? undefined}
+        />
       )}
-      <TileField form={form} name="minutes" label="Length" tiles={LENGTHS} />
+      <TileField form={form} name="minutes" label="Length" tiles={lengthTiles(request.minutes)} />
     </>
   );
 }
@@ -55,7 +59,7 @@ function ConfirmButton({ request, form }: TimeProps): ReactElement {
     <Column gap={2}>
       {slot && (
         <Text size="small" bold center>
-          {formatSpan(showingSpan(slot, minutes), request.listing.timeZone)}
+          {formatSpan(showingSpan(slot, minutes ?? request.minutes), request.listing.timeZone)}
         </Text>
       )}
       <Submit form={form} label="Confirm showing" />
@@ -63,7 +67,7 @@ function ConfirmButton({ request, form }: TimeProps): ReactElement {
   );
 }
 
-function SuggestButton({ request }: Props): ReactElement {
+export function SuggestButton({ request }: Props): ReactElement {
   const { timeZone } = request.listing;
   const suggest = useWrite(showingsApi.suggest);
   const now = useNow();
@@ -74,10 +78,10 @@ function SuggestButton({ request }: Props): ReactElement {
       title="Suggest another time"
       submitLabel="Send suggestion"
       schema={showingsApi.suggest.input}
-      defaults={{ slot, minutes: SHOWING_MINUTES }}
+      defaults={{ slot, minutes: request.minutes }}
       onSubmit={async (time) => {
         await suggest({ requestId: request.id, ...time });
-        toast.success("Suggestion sent. It's booked once the buyer accepts.");
+        toast.success("Suggestion sent. It's booked once they accept.");
       }}
     >
       {(form) => (
@@ -109,7 +113,7 @@ function DeclineButton({ request }: Props): ReactElement {
           name="reason"
           kind="paragraph"
           label="Reason (optional)"
-          hint="The buyer reads this."
+          hint="Whoever asked reads this."
         />
       )}
     </FormButton>
@@ -118,13 +122,13 @@ function DeclineButton({ request }: Props): ReactElement {
 
 /** An open request, for the listing's agent to answer. */
 export function AnswerRequest({ request, title }: Props & { title: string }): ReactElement {
-  const { listing, suggestion } = request;
+  const { listing, suggestion, showing, sellersUntil, minutes } = request;
   const confirm = useWrite(showingsApi.confirm);
   const now = useNow();
-  const slots = request.slots.filter((slot) => showingSpan(slot).end > now);
+  const slots = request.slots.filter((slot) => showingSpan(slot, minutes).end > now);
   const form = useForm({
     schema: showingsApi.confirm.input,
-    defaults: { slot: slots[0], minutes: SHOWING_MINUTES },
+    defaults: { slot: slots[0], minutes, hostAttends: !request.agent || request.isAttending },
     async onSubmit(time) {
       await confirm({ requestId: request.id, ...time });
       toast.success('Showing confirmed. Everyone has been told.');
@@ -140,14 +144,26 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
       <Panes>
         <Pane>
           <HomeHeading home={listing} />
-          <BuyerCard request={request} />
+          <VisitorCard request={request} />
         </Pane>
         <Pane>
+          {showing && (
+            <Notice
+              title="They ask to move it"
+              text={`It stays at ${formatSpan(showing, listing.timeZone)} if you decline.`}
+            />
+          )}
+          {sellersUntil && (
+            <Notice
+              title="The sellers have been asked"
+              text={`It comes to you at ${formatTime(sellersUntil, listing.timeZone)}. You can answer for them sooner.`}
+            />
+          )}
           {suggestion && (
             <Notice
               tone="warning"
-              title="Waiting for the buyer"
-              text={`You suggested ${formatSpan(suggestion, listing.timeZone)}.`}
+              title="Waiting for their answer"
+              text={`${formatSpan(suggestion, listing.timeZone)} was suggested.`}
             />
           )}
           {slots.length > 0 ? (
@@ -159,6 +175,7 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
                 options={slots.map((slot) => [slot, formatMoment(slot, listing.timeZone)] as const)}
               />
               <LengthField request={request} form={form} />
+              {!showing && <CheckboxField form={form} name="hostAttends" {...HOST_ATTENDS} />}
             </>
           ) : (
             <Notice text="The requested times have passed. Suggest another, or decline." />

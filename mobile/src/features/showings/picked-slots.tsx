@@ -1,5 +1,5 @@
 import { formatDay, formatMoment, formatTime } from '@open-house/contract/core/time';
-import { MAX_SLOTS } from '@open-house/contract/showings/showing-rules';
+import { MAX_SLOTS } from '@open-house/contract/showings/request-rules';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

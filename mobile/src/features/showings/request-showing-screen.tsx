@@ -1,10 +1,10 @@
 import type { User } from '@open-house/contract/accounts/user';
 import type { Client } from '@open-house/contract/clients/endpoints';
+import { dayOf } from '@open-house/contract/core/time';
 import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import { isOnMarket, type ListingBrief } from '@open-house/contract/listings/listing';
-import { proposalsApi } from '@open-house/contract/proposals/endpoints';
+import { showingRulesApi } from '@open-house/contract/showing-rules/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
-import { MAX_SLOTS } from '@open-house/contract/showings/showing-rules';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
@@ -16,19 +16,16 @@ import { VerifiedOnly } from '@/features/agents/verified-only';
 import { RouteListing } from '@/features/events/route-listing';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { AnonymousVisitCaution } from '@/features/visits/anonymous-visit-caution';
-import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { IconLine } from '@/ui/icon-line';
 import { MessageScreen } from '@/ui/message-screen';
-import { Pane, Panes } from '@/ui/panes';
-import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { useNow } from '@/ui/use-now';
 import { useScreenRouter } from '@/ui/use-screen-router';
-import { PickedSlots } from './picked-slots';
 import { RouteClient } from './route-client';
-import { SlotPicker } from './slot-picker';
+import { SlotsPanes } from './slots-panes';
 
 const TITLE = 'Request showing';
 
@@ -49,49 +46,49 @@ function RequestForm({
   const { id: listingId, timeZone } = listing;
   const { replace } = useScreenRouter();
   const user = useUser();
-  const blockedTimes = useRead(proposalsApi.blockedTimes, { listingId });
+  const from = dayOf(useNow(), timeZone);
+  const freeTimes = useRead(showingRulesApi.freeTimes, { listingId, from });
   const request = useWrite(showingsApi.request);
   const requestForClient = useWrite(showingsApi.requestForClient);
+  const requestAsAgent = useWrite(showingsApi.requestAsAgent);
+  const isForOutsider = user.role === 'agent' && !client;
   const form = useForm({
-    schema: showingsApi.request.input,
+    schema: showingsApi.requestAsAgent.input,
     defaults: { slots: [] },
     async onSubmit(wish) {
-      const { id } = await (client
+      const { id, status } = await (client
         ? requestForClient({ listingId, buyerId: client.id, ...wish })
-        : request({ listingId, ...wish }));
-      toast.success('Request sent.');
+        : (isForOutsider ? requestAsAgent : request)({ listingId, ...wish }));
+      toast.success(status === 'confirmed' ? 'Showing confirmed.' : 'Request sent.');
       replace(`/showing-requests/${id}`);
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'slots' });
-  const picks = { timeZone, slots: field.value, onChange: field.onChange };
 
   return (
     <FormScreen wide title={TITLE} form={form} submitLabel="Send request">
-      <Panes>
-        <Pane share={2}>
-          <HomeHeading home={listing} detail={client && `For ${client.displayName}`} />
-          <IconLine
-            icon={ShieldCheck}
-            text={`${whatIsShared(user)} The seller sees only the time.`}
-          />
-          <AnonymousVisitCaution listingId={listingId} />
-          <FieldFrame label={`Pick up to ${MAX_SLOTS} times`} error={fieldState.error?.message}>
-            <PickedSlots {...picks} />
-          </FieldFrame>
-        </Pane>
-        <Pane share={3}>
-          <Loaded query={blockedTimes}>
-            {({ items }) => <SlotPicker {...picks} blocked={items} />}
-          </Loaded>
-          <TextField
-            form={form}
-            name="note"
-            kind="paragraph"
-            label="Note to the agent (optional)"
-          />
-        </Pane>
-      </Panes>
+      <SlotsPanes
+        timeZone={timeZone}
+        freeTimes={freeTimes}
+        slots={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+        heading={
+          <>
+            <HomeHeading home={listing} detail={client && `For ${client.displayName}`} />
+            <IconLine
+              icon={ShieldCheck}
+              text={`${whatIsShared(user)} The seller sees only the time and which agent comes.`}
+            />
+            <AnonymousVisitCaution listingId={listingId} />
+          </>
+        }
+      >
+        {isForOutsider && (
+          <TextField form={form} name="clientName" kind="words" label="Client's name (optional)" />
+        )}
+        <TextField form={form} name="note" kind="paragraph" label="Note to the agent (optional)" />
+      </SlotsPanes>
     </FormScreen>
   );
 }

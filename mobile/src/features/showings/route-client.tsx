@@ -1,5 +1,6 @@
 import { clientsApi, type Client } from '@open-house/contract/clients/endpoints';
 import { router, useLocalSearchParams } from 'expo-router';
+import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
@@ -10,6 +11,9 @@ import { ListScreen } from '@/ui/list-screen';
 import { LoadedScreen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
+
+/** In place of a client's id. */
+const NOT_ON_THE_APP = 'none';
 
 function ClientPicker({ title }: { title: string }): ReactElement {
   return (
@@ -38,19 +42,28 @@ function ClientPicker({ title }: { title: string }): ReactElement {
       }
     >
       <Text color="muted">Who is the showing for?</Text>
+      <RowGroup>
+        <ListRow
+          icon={UserRound}
+          title="A client who isn't on the app"
+          onPress={() => router.setParams({ buyerId: NOT_ON_THE_APP })}
+        />
+      </RowGroup>
     </ListScreen>
   );
 }
 
 interface RouteClientProps {
   title: string;
-  children: (client: Client) => ReactNode;
+  children: (client?: Client) => ReactNode;
 }
 
 /** Loads the client that the route names, or first asks the agent which one. */
-export function RouteClient(screen: RouteClientProps): ReactElement {
+export function RouteClient(screen: RouteClientProps): ReactNode {
   const { buyerId } = useLocalSearchParams<{ buyerId?: string }>();
-  const query = useRead(clientsApi.get, buyerId ? { buyerId } : null);
+  const isOutsider = buyerId === NOT_ON_THE_APP;
+  const query = useRead(clientsApi.get, buyerId && !isOutsider ? { buyerId } : null);
+  if (isOutsider) return screen.children();
   return buyerId ? (
     <LoadedScreen {...screen} query={query} />
   ) : (

@@ -1,8 +1,12 @@
 import { dayOf, formatTime, type Instant } from '@open-house/contract/core/time';
 import { comingDays, describeZone } from '@open-house/contract/events/days';
-import type { Span } from '@open-house/contract/events/span';
-import { MAX_SLOTS, slotRefusal } from '@open-house/contract/showings/showing-rules';
-import { slotsOn } from '@open-house/contract/showings/slots';
+import {
+  DAYS_OFFERED,
+  isFree,
+  type FreeTimes,
+} from '@open-house/contract/showing-rules/free-times';
+import { slotsOn } from '@open-house/contract/showing-rules/slots';
+import { MAX_SLOTS } from '@open-house/contract/showings/request-rules';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChoiceTile } from '@/features/events/choice-tile';
@@ -13,7 +17,6 @@ import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 import { DayStrip } from './day-strip';
 
-const DAYS_OFFERED = 30;
 const WIDTH_FOR_FOUR_TIMES = 360;
 
 export interface SlotsProps {
@@ -25,19 +28,23 @@ export interface SlotsProps {
 /** A strip of days over that day's half hours, by the home's clocks. */
 export function SlotPicker({
   timeZone,
-  blocked,
+  times,
   slots,
   onChange,
-}: SlotsProps & { blocked: Span[] }): ReactElement {
+}: SlotsProps & { times: FreeTimes }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const minWidth = width < WIDTH_FOR_FOUR_TIMES * fontScale ? '33.3%' : '25%';
   const now = useNow();
   const days = useMemo(() => {
     const [today = '', ...others] = comingDays(now, timeZone, DAYS_OFFERED);
-    return slotsOn(today, timeZone).some((slot) => slot > now) ? [today, ...others] : others;
-  }, [now, timeZone]);
-  const [day = dayOf(now, timeZone), setDay] = useState(days[0]);
-  const offered = useMemo(() => slotsOn(day, timeZone), [day, timeZone]).filter(
+    return slotsOn(today, timeZone, times).some((slot) => slot > now) ? [today, ...others] : others;
+  }, [now, timeZone, times]);
+  const [day = dayOf(now, timeZone), setDay] = useState(
+    () =>
+      days.find((each) => slotsOn(each, timeZone, times).some((slot) => isFree(times, slot))) ??
+      days[0],
+  );
+  const offered = useMemo(() => slotsOn(day, timeZone, times), [day, timeZone, times]).filter(
     (slot) => slot > now,
   );
 
@@ -58,7 +65,7 @@ export function SlotPicker({
 
       <Row role="group" aria-label="Time" wrap gap={0} style={styles.grid}>
         {offered.map((slot) => {
-          const isBlocked = slotRefusal(slot, blocked, now) !== null;
+          const isBlocked = !isFree(times, slot);
           return (
             <View key={slot} style={[styles.cell, { minWidth }]}>
               <ChoiceTile
@@ -79,8 +86,8 @@ export function SlotPicker({
         })}
       </Row>
       <Text size="small" color="muted">
-        {describeZone(timeZone)}
-        {offered.some((slot) => slotRefusal(slot, blocked, now)) &&
+        {describeZone(timeZone)} A showing lasts {times.minutes} minutes.
+        {offered.some((slot) => !isFree(times, slot)) &&
           " It can't be shown at the times crossed out."}
       </Text>
     </Column>

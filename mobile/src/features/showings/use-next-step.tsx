@@ -1,5 +1,6 @@
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { choicesAt } from '@open-house/contract/showings/request-rules';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
 import { displayStatusAt } from '@open-house/contract/showings/display-status';
 import { router } from 'expo-router';
@@ -8,13 +9,14 @@ import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { Row } from '@/ui/layout';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 
 /** The buttons for what the buyer or their agent can do next, if anything. */
 export function useNextStep(request: ShowingRequest): ReactNode {
   const { id: requestId, suggestion, showing, listing, buyerId } = request;
-  const forClient = useUser().id === buyerId ? {} : { buyerId };
+  const forClient = useUser().id === buyerId || !buyerId ? {} : { buyerId };
   const confirm = useConfirm();
   const accept = useWrite(showingsApi.accept);
   const withdraw = useWrite(showingsApi.withdraw);
@@ -44,16 +46,25 @@ export function useNextStep(request: ShowingRequest): ReactNode {
 
   if (request.mayAnswer) return null;
   if (!['requested', 'suggested', 'confirmed'].includes(displayStatus)) return askAgain;
-  if (showing && showing.start <= now) return null;
+  if (!choicesAt(request, now).mayChange) return null;
   return (
     <>
-      {displayStatus === 'suggested' && suggestion && (
+      {suggestion && suggestion.end > now && (
         <Button
           label="Accept this time"
           onPress={() => accept({ requestId, slot: suggestion.start })}
         />
       )}
-      <Button kind="quiet" label="Withdraw request" onPress={askToWithdraw} />
+      <Row wrap gap={2}>
+        <Button grow compact kind="quiet" label="Withdraw request" onPress={askToWithdraw} />
+        <Button
+          grow
+          compact
+          kind="secondary"
+          label="Change the time"
+          onPress={() => router.push(`/showing-requests/${requestId}/move`)}
+        />
+      </Row>
     </>
   );
 }

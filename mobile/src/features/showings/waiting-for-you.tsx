@@ -1,6 +1,7 @@
 import { dotted } from '@open-house/contract/core/words';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { visitorOf } from '@open-house/contract/showings/showing-request';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
@@ -14,7 +15,8 @@ const MOST_OF_EACH = 3;
 
 /** The top of the agent's inbox, for their Today screen. Draws nothing when nobody waits. */
 export function WaitingForYou(): ReactElement | null {
-  const requests = useRead(showingsApi.inbox, {}).data?.items ?? [];
+  const waiting = useRead(showingsApi.inbox, {}).data?.items ?? [];
+  const requests = waiting.filter(({ sellersUntil }) => !sellersUntil);
   const proposals = useRead(proposalsApi.inbox, {}).data?.items ?? [];
   if (requests.length + proposals.length === 0) return null;
   return (
@@ -25,11 +27,11 @@ export function WaitingForYou(): ReactElement | null {
       }
     >
       <RowGroup>
-        {requests.slice(0, MOST_OF_EACH).map(({ id, buyerName, listing }) => (
+        {requests.slice(0, MOST_OF_EACH).map(({ id, listing, ...request }) => (
           <ListRow
             key={id}
-            leading={<Avatar name={buyerName} />}
-            title={buyerName}
+            leading={<Avatar name={visitorOf(request)} />}
+            title={visitorOf(request)}
             detail={dotted('Showing request', listing.address)}
             onPress={() => router.push(`/showing-requests/${id}`)}
           />

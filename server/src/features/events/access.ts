@@ -87,7 +87,7 @@ export function isVisibleTo(viewer: Caller | null): RawBuilder<boolean> {
   if (!viewer) return isPublic;
   return sql`(${isPublic}
     or events.host_id = ${viewer.id} or ${takesPart(viewer.id, 'listings.id')}
-   
+    or exists (select from showing_requests where event_id = events.id and agent_id = ${viewer.id})
     or exists (
       select from rsvps left join buyer_profiles on user_id = rsvps.buyer_id
       where rsvps.event_id = events.id and ${viewer.id} in (rsvps.buyer_id, buyer_profiles.agent_id)

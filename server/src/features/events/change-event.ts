@@ -15,10 +15,10 @@ import { emit } from '../../domain-events';
 import type { Context } from '../../services';
 import type { EventGrant } from './access';
 import type { EventPlan } from './create-event';
-import { showingTimeClaimed } from './domain-events';
+import { eventMoved, showingTimeClaimed } from './domain-events';
 import { announceEvents, loadFollowed, reportChange } from './followers';
 import { readEvent } from './read-events';
-import { changeSchedule, refuseIfShowingOverlaps, type Scheduling } from './schedule';
+import { changeSchedule, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
 import { timersFor } from './timer';
 
@@ -45,12 +45,20 @@ export function changeEvent(
   });
 }
 
-async function store({ db }: Context, { id }: Event, changes: Partial<EventRow>): Promise<void> {
+async function store(
+  { db }: Context,
+  { id }: Pick<Event, 'id'>,
+  changes: Partial<EventRow>,
+): Promise<void> {
   await db.updateTable('events').set(changes).where('id', '=', id).execute();
 }
 
-async function retime(context: Scheduling, event: Event, plan: Revision): Promise<void> {
-  if (event.type === 'private') await refuseIfShowingOverlaps(context, plan, event.id);
+/** The caller tells those involved. */
+export async function retime(
+  context: Scheduling,
+  event: Pick<Event, 'id' | 'type' | 'start' | 'end'>,
+  plan: Revision,
+): Promise<void> {
   if (event.type === 'private' && !isWithin(plan, event))
     await emit(context, showingTimeClaimed, {
       listing: context.listing,
@@ -75,6 +83,16 @@ export async function updateEvent(
   }
   await retime(context, event, plan);
   await reportChange(context, [event], 'moved', { movedFrom: event });
+  await emit(context, eventMoved, { eventId: event.id, span: plan });
+}
+
+export async function storeHostAttends(
+  context: Context,
+  event: Pick<Event, 'id'>,
+  hostAttends: boolean,
+): Promise<void> {
+  await store(context, event, { hostAttends });
+  await announceEvents(context, await loadFollowed(context, [event]));
 }
 
 /** Nobody's plans change, so nobody is notified. */
@@ -82,7 +100,7 @@ export async function startEvent(context: Scheduling, event: Event): Promise<voi
   const { now } = context;
   if (event.status === 'live') return;
   if (!mayOpenEarly(event, now)) refuse(TOO_EARLY);
-  await retime(context, event, { start: now, end: event.end });
+  await retime(context, event, { start: now, end: event.end, hostAttends: true });
   await announceEvents(context, await loadFollowed(context, [event]));
 }
 

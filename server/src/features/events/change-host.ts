@@ -5,6 +5,7 @@ import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { whoMay } from '../parties/parties';
 import type { EventGrant } from './access';
+import { storeHostAttends } from './change-event';
 import { setHost } from './set-host';
 
 /** Tells the new host and the former one. */
@@ -20,6 +21,7 @@ export function changeHost(request: Context & EventGrant, hostId: string): Promi
     if (formerId === hostId) return;
 
     await setHost(context, event, hostId);
+    if (!event.hostAttends) await storeHostAttends(context, event, true);
 
     const tell = (agentId: string | null, title: string, route: string): Promise<unknown> =>
       notify(context, agentId === caller.id ? [] : [agentId], {

@@ -10,13 +10,14 @@ import type { Context } from '../../services';
 import type { ListingRow } from '../listings/tables';
 import { showingTimeClaimed } from './domain-events';
 import { reportChange } from './followers';
-import { refuseIfOffMarket, refuseIfShowingOverlaps, type Scheduling } from './schedule';
+import { refuseIfOffMarket, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
 import { timersFor } from './timer';
 
 export interface EventPlan extends Span {
   type: EventType;
   capacity?: number | null;
+  hostAttends?: boolean;
 }
 
 type Home = Pick<ListingRow, 'id' | 'agentId'>;
@@ -27,10 +28,10 @@ const ROWS_PER_INSERT = 1000;
 
 function newEvent(
   home: Home,
-  { type, start, end, capacity }: EventPlan,
+  { type, start, end, capacity, hostAttends }: EventPlan,
   id: string = randomUUID(),
 ): NewEvent {
-  return { id, listingId: home.id, hostId: home.agentId, type, start, end, capacity };
+  return { id, listingId: home.id, hostId: home.agentId, type, start, end, capacity, hostAttends };
 }
 
 /** Stores events with their door codes and timers. */
@@ -77,7 +78,6 @@ export async function createEvent(
   const { listing, now } = context;
   refuseIfOffMarket(listing);
   if (plan.end <= now) refuseField('end', ALREADY_OVER);
-  if (plan.type === 'private') await refuseIfShowingOverlaps(context, plan);
 
   const event = newEvent(listing, plan, id);
   if (plan.type === 'private')

@@ -24,3 +24,6 @@ export const showingTimeClaimed: DomainEvent<{
   span: Span;
   eventId: string;
 }> = { name: 'showingTimeClaimed' };
+
+/** By the listing's side. */
+export const eventMoved: DomainEvent<{ eventId: string; span: Span }> = { name: 'eventMoved' };

@@ -23,6 +23,7 @@ export function loadFollowed(context: Context, events: { id: string }[]): Promis
       buyer_id, case when events.type = 'private' then ${verifiedAgentOf('rsvps.buyerId')} end
     ])
     from rsvps where event_id = events.id and not cancelled
+    union all select agent_id from showing_requests where event_id = events.id and status = 'confirmed'
   )`;
   return selectGuardedEvents(context)
     .select(guestIds.as('guestIds'))

@@ -60,7 +60,7 @@ export const events = defineFeature(eventsApi, {
       const { caller, now, input } = context;
       const week = { start: later(now, -12 * HOUR), end: later(now, 7 * DAY) };
       return pageOfEvents(context, caller, {
-        where: sql`events.host_id = ${caller.id} and ${overlapping(week)}`,
+        where: sql`events.host_id = ${caller.id} and host_attends and ${overlapping(week)}`,
         cursor: input.cursor,
         size: 200,
       });

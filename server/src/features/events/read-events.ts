@@ -34,7 +34,7 @@ function selectEvents({ db }: Context, viewer: Caller | null) {
       partiesOf('listings.id').as('parties'),
       'host.displayName as hostName',
       'request.id as requestId',
-      'request.buyerId as requesterId',
+      sql<(string | null)[]>`array[request.buyer_id, request.agent_id]`.as('requesterIds'),
       listingBriefOf('events.listingId').as('listing'),
       hasRsvpFrom(viewer?.id ?? null).as('hasRsvp'),
       sql<number>`(select count(*) from rsvps where event_id = events.id and not cancelled)`.as(
@@ -54,17 +54,18 @@ function viewerPartOf(viewer: Caller | null, row: SelectedEvent): Event['viewerP
 
 /** The one place that decides who gets an event's QR token and short code. */
 function toEvent({ now, publicUrl }: Context, row: SelectedEvent, viewer: Caller | null): Event {
-  const { qrToken, checkInCode, requestId, requesterId, ...event } = row;
+  const { qrToken, checkInCode, requestId, requesterIds, ...event } = row;
   const viewerPart = viewerPartOf(viewer, row);
   const keepsDoor = viewerPart === 'agent' || viewerPart === 'host';
   const mayChange = actingPartOf(row, viewer, 'prepare') !== null;
   return {
     ...event,
     status: eventStatusAt(event, now),
+    hostName: event.hostAttends ? event.hostName : null,
     viewerPart,
     mayChange,
     keepsLeads: actingPartOf(row, viewer, 'host') !== null,
-    requestId: mayChange || viewer?.id === requesterId ? requestId : null,
+    requestId: mayChange || (viewer && requesterIds.includes(viewer.id)) ? requestId : null,
     ...(keepsDoor && {
       qrToken,
       checkInCode,

@@ -1,9 +1,5 @@
-import { refuse, refuseField } from '@open-house/contract/core/errors';
-import {
-  hasLeftMarket,
-  OFF_THE_MARKET,
-  SHOWING_OVERLAPS,
-} from '@open-house/contract/events/event-rules';
+import { refuse } from '@open-house/contract/core/errors';
+import { hasLeftMarket, OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import type { Span } from '@open-house/contract/events/span';
 import { sql, type RawBuilder } from 'kysely';
 import { atomically, type Context } from '../../services';
@@ -34,20 +30,4 @@ export function refuseIfOffMarket({ status }: ListingRow): void {
 /** True of a row whose `start` and `end` overlap the span. */
 export function overlapping({ start, end }: Span): RawBuilder<boolean> {
   return sql`("end" > ${start} and start < ${end})`;
-}
-
-export async function refuseIfShowingOverlaps(
-  { db, listing }: Scheduling,
-  span: Span,
-  exceptEventId?: string,
-): Promise<void> {
-  const showings = await db
-    .selectFrom('events')
-    .select('id')
-    .where('listingId', '=', listing.id)
-    .where('type', '=', 'private')
-    .where('cancelledAt', 'is', null)
-    .where(overlapping(span))
-    .execute();
-  if (showings.some(({ id }) => id !== exceptEventId)) refuseField('start', SHOWING_OVERLAPS);
 }

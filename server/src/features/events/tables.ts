@@ -9,6 +9,8 @@ declare module '../../db/database' {
       id: Generated<string>;
       listingId: string;
       hostId: string | null;
+      /** False for a showing that another agent attends alone. */
+      hostAttends: Generated<boolean>;
       /** Who hosted a past event, once they have left its listing. */
       formerHostId: string | null;
       handedOverAt: Instant | null;

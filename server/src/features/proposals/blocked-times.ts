@@ -58,7 +58,7 @@ export async function blockTime(
     .values({ ...span, listingId: listing.id })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await emit(context, timeBlocked, { listingId: listing.id, span });
+  await emit(context, timeBlocked, { listingId: listing.id });
   if (covered && partOf(listing, caller, 'sell')) {
     await notify(context, whoAnswers(listing), {
       type: 'proposal_received',

@@ -4,7 +4,7 @@ import { agent, isVerifiedAgent, signedIn, type SignedIn } from '../../access/ro
 import { param, type AccessRequest } from '../../access/rule';
 import { findSharedAlert } from './shared-alert';
 
-/** A verified agent, or one who has hosted: a lapse of verification must not leave them unguarded. */
+/** A verified agent, or one who has hosted or shown: a lapse of verification must not leave them unguarded. */
 export async function trustedHost(request: AccessRequest): Promise<SignedIn> {
   const { caller } = agent(request);
   if (isVerifiedAgent(caller)) return { caller };
@@ -16,6 +16,7 @@ export async function trustedHost(request: AccessRequest): Promise<SignedIn> {
     .unionAll(
       db.selectFrom('relievedHosts').select('eventId as id').where('agentId', '=', caller.id),
     )
+    .unionAll(db.selectFrom('showingRequests').select('id').where('agentId', '=', caller.id))
     .limit(1)
     .executeTakeFirst();
   return hosted ? { caller } : refuse(VERIFICATION_REQUIRED);

@@ -17,24 +17,31 @@ export interface Attendance {
   start: Instant;
   end: Instant;
   isCutShort: boolean;
+  isVisiting: boolean;
 }
 
 /** The timer asks once, after its end. Its event is the last one that it holds. */
-export type Engagement = Omit<Attendance, 'isCutShort'>;
+export type Engagement = Omit<Attendance, 'isCutShort' | 'isVisiting'>;
 
 /** An event that is cancelled or taken away after its start ends then: its host is still there. */
 export function attendancesOf(agentId: AgentId, now: Instant): RawBuilder<Attendance> {
   return sql`(
     select id as engagement_id, id as event_id, listing_id, start,
-      least("end", cut_at) as "end", cut_at is not null as is_cut_short
+      least("end", cut_at) as "end", cut_at is not null as is_cut_short, is_visiting
     from (
-      select id, listing_id, start, "end", cancelled_at as cut_at
-      from events where host_id = ${agentId} or former_host_id = ${agentId}
+      select id, listing_id, start, "end", cancelled_at as cut_at, false as is_visiting
+      from events where (host_id = ${agentId} or former_host_id = ${agentId}) and host_attends
       union all
-      select id, listing_id, start, "end", least(cancelled_at, relieved_at)
+      select id, listing_id, start, "end", least(cancelled_at, relieved_at), false
       from relieved_hosts join events on events.id = event_id
       where relieved_hosts.agent_id = ${agentId}
-    ) hosted
+      union all
+      select events.id, events.listing_id, start,
+        "end" + coalesce(late_minutes, 0) * interval '1 minute', cancelled_at, true
+      from showing_requests join events on events.id = event_id
+      where showing_requests.agent_id = ${agentId}
+        and not (host_attends and host_id is not distinct from showing_requests.agent_id)
+    ) attended
     where "end" > ${later(now, -ENGAGEMENT_LIFETIME)} and (cut_at is null or cut_at >= start)
   )`;
 }
@@ -56,7 +63,7 @@ export async function relieveHost(
   await sql`
     insert into relieved_hosts (agent_id, event_id, relieved_at)
     select host_id, id, ${now} from events
-    where id = ${eventId} and start <= ${now}
+    where id = ${eventId} and start <= ${now} and host_attends
       and host_id is not null and host_id is distinct from ${caller?.id ?? null}
     on conflict do nothing
   `.execute(db);

@@ -19,7 +19,8 @@ function readAttendances({ db, now }: Context, agentId: string): Promise<HostedE
     .leftJoin(openTimers(now), (join) =>
       join.onRef('timers.eventId', '=', 'attendance.eventId').on('timers.agentId', '=', agentId),
     )
-    .select(['attendance.eventId as id', 'attendance.start', 'attendance.end', 'isCutShort'])
+    .select(['attendance.eventId as id', 'attendance.start', 'attendance.end'])
+    .select(['isCutShort', 'isVisiting'])
     .select(['dueAt as timerDueAt', listingBriefOf('attendance.listingId').as('home')])
     .where('attendance.start', '<', later(now, LOOK_AHEAD))
     .orderBy('start')

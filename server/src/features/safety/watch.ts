@@ -42,7 +42,7 @@ export function isOpenAlert(now: Instant): RawBuilder<boolean> {
 
 export function isHosting(agentId: AgentId, now: Instant): RawBuilder<boolean> {
   return sql`exists (
-    select from events where host_id = ${agentId} and cancelled_at is null
+    select from events where host_id = ${agentId} and host_attends and cancelled_at is null
       and start <= ${now} and "end" > ${later(now, -EVENT_GRACE)}
   )`;
 }

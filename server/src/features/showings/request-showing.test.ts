@@ -5,7 +5,7 @@ import { ALREADY_OVER, OFF_THE_MARKET } from '@open-house/contract/events/event-
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
-import { TIME_BLOCKED } from '@open-house/contract/showings/showing-rules';
+import { TIME_BLOCKED } from '@open-house/contract/showing-rules/free-times';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
@@ -126,6 +126,8 @@ test.each([
   ({ id: listingId } = await cast.listing(agent, place));
   await ask(slots);
   expect(await noticesOf(server, agent, 'showing_requested')).toMatchObject([
-    { body: '12 Elm Street, Sat, Mar 13 · 2 PM or Sun, Mar 14 · 2 PM or Sun, Nov 7 · 2 PM' },
+    {
+      body: '12 Elm Street, Sat, Mar 13, 2038 · 2 PM or Sun, Mar 14, 2038 · 2 PM or Sun, Nov 7, 2038 · 2 PM',
+    },
   ]);
 });

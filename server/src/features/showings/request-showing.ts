@@ -1,77 +1,137 @@
 import type { Input } from '@open-house/contract/core/endpoint';
-import { refuse, refuseField } from '@open-house/contract/core/errors';
-import { DAY, formatMoment, type Instant } from '@open-house/contract/core/time';
-import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
-import { isOnMarket } from '@open-house/contract/listings/listing';
+import { DAY, type Instant } from '@open-house/contract/core/time';
+import { formatPhone } from '@open-house/contract/core/phone';
+import { showingSpan } from '@open-house/contract/showing-rules/slots';
 import type { showingsApi } from '@open-house/contract/showings/endpoints';
-import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
-import { lastEndOf, slotRefusal } from '@open-house/contract/showings/showing-rules';
-import { sql } from 'kysely';
-import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { sql, type Insertable } from 'kysely';
+import type { RateLimit } from '../../access/rate-limit';
+import type { Tables } from '../../db/database';
+import { findCreated } from '../../db/find-created';
 import type { Context } from '../../services';
+import { verifiedAgentOf } from '../buyers/buyers-agents';
 import { findBuyerProfile } from '../buyers/profiles';
 import { changeSchedule, type Scheduling } from '../events/schedule';
-import type { ShopperGrant } from '../listings/access';
-import { refuseIfNobodyAnswers } from '../listings/takes-requests';
-import { comingBlockedTimes } from '../proposals/blocked-times';
-import { tellParties } from './notices';
-import { findRequests, loadRequest, shownTo } from './read-requests';
+import { readRules } from '../showing-rules/read-rules';
+import { seekApproval } from './approval';
+import { book } from './book';
+import { defineStep } from './change-request';
+import { findRequests, loadRequest, type GuardedRequest } from './read-requests';
+import type { OutsideAgent } from './tables';
 
-const REQUESTS: RateLimit = { name: 'showing-request', tries: 100, per: DAY };
+/** For one account, or one proved address or number. Moves count too. */
+export const REQUESTS: RateLimit = { name: 'showing-request', tries: 100, per: DAY };
 
-async function refuseUnlessPickable(context: Scheduling, slots: Instant[]): Promise<void> {
-  const { listing, now } = context;
-  if (!isOnMarket(listing.status)) refuse(OFF_THE_MARKET);
-  refuseIfNobodyAnswers(listing);
-  const blocked = await comingBlockedTimes(context);
-  for (const slot of slots) {
-    const problem = slotRefusal(slot, blocked, now);
-    if (!problem) continue;
-    const message = `${formatMoment(slot, listing.timeZone)}: ${problem.message}`;
-    refuseField('slots', { ...problem, message });
-  }
+export type Asker =
+  | { askedBy: 'buyer' | 'agent'; buyerId: string }
+  | { askedBy: 'agent'; agentId: string; clientName?: string | null }
+  | { askedBy: 'link'; outsideAgent: OutsideAgent; sendTo: string };
+
+interface Wish {
+  slots: Instant[];
+  note?: string | null;
 }
 
-/** The same request again gives the first, since people resend when a reply is lost. */
-export async function requestShowing(
-  asked: Context & ShopperGrant & { input: Input<typeof showingsApi.request> },
-): Promise<ShowingRequest> {
-  await rateLimit(asked, REQUESTS, asked.caller.id);
-  return changeSchedule(asked, asked.listing.id, async (context) => {
-    const { db, now, caller, listing, buyerId, input } = context;
-    await refuseUnlessPickable(context, input.slots);
+type NewRequest = Pick<Tables['showingRequests'], 'askedBy'> &
+  Partial<Omit<Insertable<Tables['showingRequests']>, 'slots'>>;
 
-    const slots = JSON.stringify([...new Set(input.slots)]);
-    const note = input.note ?? '';
-    const [earlier] = await findRequests(
-      context,
-      sql`(request.buyer_id, request.listing_id, request.status, slots, note)
-        = (${buyerId}, ${listing.id}, 'requested', ${slots}, ${note})`,
-    );
-    if (earlier) return shownTo(caller, earlier);
+async function aboutBuyer(
+  context: Context,
+  buyerId: string,
+): Promise<Pick<NewRequest, 'agentId' | 'sharesContact'>> {
+  const { agentId } =
+    (await context.db
+      .selectFrom('users')
+      .select(verifiedAgentOf('users.id').as('agentId'))
+      .where('id', '=', buyerId)
+      .executeTakeFirst()) ?? {};
+  return { agentId, sharesContact: !(await findBuyerProfile(context, buyerId))?.agent };
+}
 
-    const { id } = await db
-      .insertInto('showingRequests')
-      .values({
-        listingId: listing.id,
+async function insertRequest(
+  context: Scheduling,
+  request: NewRequest,
+  slots: Instant[],
+): Promise<{ id: string; listingId: string }> {
+  const { db, now, listing } = context;
+  const { minutes } = await readRules(context, listing.id);
+  return db
+    .insertInto('showingRequests')
+    .values({
+      minutes,
+      note: '',
+      ...request,
+      ...(request.buyerId && (await aboutBuyer(context, request.buyerId))),
+      listingId: listing.id,
+      slots: JSON.stringify(slots),
+      createdAt: now,
+    })
+    .returning(['id', 'listingId'])
+    .executeTakeFirstOrThrow();
+}
 
-        buyerId,
-        sharesContact: !(await findBuyerProfile(context, buyerId))?.agent,
-        slots,
-        note,
-        createdAt: now,
-        expiresAt: lastEndOf(input.slots),
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    const request = await loadRequest(context, id);
-    const times = request.slots.map((slot) => formatMoment(slot, listing.timeZone));
-    const news = {
-      type: 'showing_requested',
-      title: `${caller.displayName} requested a showing`,
-      body: `${listing.address}, ${times.join(' or ')}`,
-    } as const;
-    await tellParties(context, [{ request, news }]);
-    return shownTo(caller, request);
+async function findSame(
+  context: Scheduling,
+  request: NewRequest,
+  slots: Instant[],
+): Promise<GuardedRequest | undefined> {
+  const { buyerId, agentId, sendTo, clientName = null, note } = request;
+  const alike = await findRequests(
+    context,
+    sql`(request.listing_id, slots, note) = (${context.listing.id}, ${JSON.stringify(slots)}, ${note})
+      and request.status in ('requested', 'confirmed') and client_name is not distinct from ${clientName}
+      and coalesce(request.buyer_id::text, request.agent_id::text, send_to) = ${buyerId ?? agentId ?? sendTo}`,
+  );
+  return alike.find(({ showing }) => !showing || slots.includes(showing.start));
+}
+
+const ask = defineStep(seekApproval);
+
+/**
+ * The same request again gives the first, since people resend when a reply is lost. It checks no
+ * access, and counts against no limit.
+ */
+export function requestShowing(
+  asked: Context,
+  listingId: string,
+  asker: Asker,
+  wish: Wish,
+): Promise<GuardedRequest> {
+  return changeSchedule(asked, listingId, async (context) => {
+    const request = { ...asker, note: wish.note ?? '' };
+    const slots = [...new Set(wish.slots)];
+    const earlier = await findSame(context, request, slots);
+    return earlier ?? ask(context, await insertRequest(context, request, slots), slots);
   });
+}
+
+type Entry = Input<typeof showingsApi.enter>;
+
+const bookEntry = defineStep((context, request, { slot, minutes, hostAttends }: Entry) =>
+  book(context, request, showingSpan(slot, minutes ?? request.minutes), hostAttends),
+);
+
+function whoPhoned({
+  isBuyer,
+  name,
+  brokerage = null,
+  phone = null,
+  sendTo,
+}: Entry): Partial<NewRequest> {
+  if (isBuyer) return { clientName: name, note: phone ? `Phoned from ${formatPhone(phone)}` : '' };
+  return { outsideAgent: { name, brokerage, phone, email: null, licenseNo: null }, sendTo };
+}
+
+/** Whoever enters it answers for the listing, so it needs no other approval. */
+export async function enterShowing(context: Scheduling, entry: Entry): Promise<GuardedRequest> {
+  const { id, kind, slot } = entry;
+  const earlier = await findCreated(context, 'showingRequests', id, {
+    listingId: context.listing.id,
+  });
+  if (earlier) return loadRequest(context, earlier.id);
+  const request = await insertRequest(
+    context,
+    { id, kind, ...whoPhoned(entry), askedBy: 'phone' },
+    [slot],
+  );
+  return bookEntry(context, request, entry);
 }

@@ -1,7 +1,7 @@
 import { DAY, later } from '@open-house/contract/core/time';
 import { buyersApi } from '@open-house/contract/buyers/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
-import { CONSUMERS, PREPARERS } from '../../../test/world';
+import { AGENTS, CONSUMERS, PREPARERS } from '../../../test/world';
 
 /** A request names its buyer to the listing's agent, so the anonymous buyer makes none. */
 export async function scene({ server, listing, otherBuyer, buyersAgent }) {
@@ -14,12 +14,20 @@ export async function scene({ server, listing, otherBuyer, buyersAgent }) {
   return {
     allowed: {
       shopper: CONSUMERS,
+      visitingAgent: AGENTS,
       shoppersAgent: ['buyersAgent'],
       requester: ['otherBuyer', 'buyersAgent'],
       requestAgent: PREPARERS,
       requestParty: [...PREPARERS, 'otherBuyer', 'buyersAgent'],
     },
     params: { requestId: request.id, buyerId: otherBuyer.id },
-    inputs: { suggest: { slot: later(slot, DAY) }, confirm: { slot }, decline: {}, withdraw: {} },
+    inputs: {
+      enter: { kind: 'inspection', name: 'Ivy Inspector', slot: later(slot, 2 * DAY) },
+      suggest: { slot: later(slot, DAY) },
+      confirm: { slot },
+      setHostAttends: { hostAttends: true },
+      decline: {},
+      withdraw: {},
+    },
   };
 }

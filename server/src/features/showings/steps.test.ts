@@ -6,20 +6,20 @@ import { spanFrom } from '@open-house/contract/events/span';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { BY_REQUEST_ONLY } from '@open-house/contract/rsvps/rsvp-rules';
+import { TIME_BLOCKED } from '@open-house/contract/showing-rules/free-times';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import {
   NOT_A_SLOT,
   NOT_SUGGESTED,
   REQUEST_CLOSED,
   SHOWING_STARTED,
-  TIME_BLOCKED,
-} from '@open-house/contract/showings/showing-rules';
+} from '@open-house/contract/showings/request-rules';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
 import { emptySchedule, noticeTitlesOf } from '../events/schedule.test-data';
-import { showingTimer } from './end-requests';
+import { showingTimer } from './timer';
 
 const { server, cast } = useTestServer();
 

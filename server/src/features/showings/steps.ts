@@ -1,147 +1,65 @@
+// What whoever asked can do with their request.
 import type { Input } from '@open-house/contract/core/endpoint';
-import { refuse, refuseField } from '@open-house/contract/core/errors';
-import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
-import { overlaps, placeAndTime, type Span } from '@open-house/contract/events/span';
+import { refuse } from '@open-house/contract/core/errors';
 import type { showingsApi } from '@open-house/contract/showings/endpoints';
 import {
-  lastEndOf,
-  NOT_A_SLOT,
+  isReported,
+  NOT_BEGUN,
+  NOT_BOOKED,
   NOT_SUGGESTED,
-  REQUEST_CLOSED,
-  SHOWING_STARTED,
-  showingSpan,
-  TIME_BLOCKED,
-} from '@open-house/contract/showings/showing-rules';
-import { announce } from '../../live/announce';
-import type { Context } from '../../services';
-import { cancelEvents } from '../events/cancel-events';
-import { createEvent } from '../events/create-event';
-import { reportChange } from '../events/followers';
-import { refuseIfShowingOverlaps, type Scheduling } from '../events/schedule';
-import { comingBlockedTimes } from '../proposals/blocked-times';
-import { storeRsvp } from '../rsvps/store-rsvp';
-import { ANSWERED, type Outcome } from './change-request';
-import type { GuardedRequest } from './read-requests';
+  SHOWING_OVER,
+} from '@open-house/contract/showings/request-rules';
+import { refuseUnlessWaiting } from './answers';
+import { seekApproval } from './approval';
+import { book, bookedEventOf, refuseIfStarted, unbook } from './book';
+import { amend, ANSWERED, defineStep, type Changes } from './change-request';
 
-type SlotAndLength = Input<typeof showingsApi.confirm>;
+export const WITHDRAWN: Changes = { ...ANSWERED, status: 'withdrawn', declineReason: null };
 
-function refuseUnlessOpen({ status }: GuardedRequest): void {
-  if (status !== 'requested') refuse(REQUEST_CLOSED);
-}
-
-export async function refuseIfBlocked(
-  context: Scheduling,
-  span: Span,
-  field: string,
-): Promise<void> {
-  const blocked = await comingBlockedTimes(context);
-  if (blocked.some((time) => overlaps(time, span))) refuseField(field, TIME_BLOCKED);
-}
-
-async function refuseUnlessShowable(context: Scheduling, span: Span): Promise<void> {
-  if (span.end <= context.now) refuseField('slot', ALREADY_OVER);
-  await refuseIfBlocked(context, span, 'slot');
-}
-
-async function book(context: Scheduling, request: GuardedRequest, span: Span): Promise<Outcome> {
-  await refuseUnlessShowable(context, span);
-  // Or its own booking would count as taking the time that it was offered.
-  await context.db
-    .updateTable('showingRequests')
-    .set(ANSWERED)
-    .where('id', '=', request.id)
-    .execute();
-  const event = await createEvent(context, { type: 'private', ...span });
-  // Before the RSVP, so that only the seller gets this notice. It names nobody.
-  await reportChange(context, [event], 'scheduled');
-  await storeRsvp(context, { eventId: event.id, buyerId: request.buyerId, cancelled: false });
-  await announce(context, 'events', [request.buyerId]);
-  return {
-    changes: { status: 'confirmed', eventId: event.id },
-    news: {
-      type: 'showing_answered',
-      title: 'Showing confirmed',
-      body: placeAndTime(request.listing, span),
-    },
-  };
-}
-
-export function confirm(
-  context: Scheduling,
-  request: GuardedRequest,
-  { slot, minutes }: SlotAndLength,
-): Promise<Outcome> {
-  refuseUnlessOpen(request);
-  if (!request.slots.includes(slot)) refuseField('slot', NOT_A_SLOT);
-  return book(context, request, showingSpan(slot, minutes));
-}
-
-export async function suggest(
-  context: Scheduling,
-  request: GuardedRequest,
-  { slot, minutes }: SlotAndLength,
-): Promise<Outcome> {
-  refuseUnlessOpen(request);
-  if (slot <= context.now) refuseField('slot', ALREADY_OVER);
-  const span = showingSpan(slot, minutes);
-  await refuseUnlessShowable(context, span);
-  await refuseIfShowingOverlaps(context, span);
-  return {
-    changes: {
-      suggestedStart: span.start,
-      suggestedEnd: span.end,
-      expiresAt: lastEndOf([slot, ...request.slots], minutes),
-    },
-    news: {
-      type: 'showing_answered',
-      title: 'The agent suggested another time',
-      body: placeAndTime(request.listing, span),
-    },
-  };
-}
-
-/** The buyer names the time that they saw, in case the agent has since suggested another. */
-export function accept(
-  context: Scheduling,
-  request: GuardedRequest,
-  { slot }: Input<typeof showingsApi.accept>,
-): Promise<Outcome> {
-  refuseUnlessOpen(request);
+/** They name the time that they saw, in case another has since been suggested. */
+export const accept = defineStep<Input<typeof showingsApi.accept>>((context, request, { slot }) => {
+  refuseUnlessWaiting(request);
   const { suggestion } = request;
   return suggestion?.start === slot ? book(context, request, suggestion) : refuse(NOT_SUGGESTED);
-}
+});
 
-export function decline(
-  _: Context,
-  request: GuardedRequest,
-  { reason }: Input<typeof showingsApi.decline>,
-): Outcome {
-  refuseUnlessOpen(request);
-  const { address } = request.listing;
-  return {
-    changes: { status: 'declined', declineReason: reason },
-    news: {
-      type: 'showing_answered',
-      title: 'Showing request declined',
-      body: reason ? `${address}: ${reason}` : address,
-    },
-  };
-}
+/** Asking for the booked time alone takes back a move that waits. */
+export const move = defineStep<Input<typeof showingsApi.move>>(async (context, request, input) => {
+  const booked = bookedEventOf(request);
+  if (!booked) refuseUnlessWaiting(request);
+  refuseIfStarted(context, request);
+  const slots = [...new Set(input.slots)];
+  const { expiresAt, suggestion } = request;
+  if (expiresAt && !suggestion && slots.join() === request.slots.join()) return null;
+  if (slots.join() !== booked?.start) return seekApproval(context, request, slots);
+  await amend(context, request, ANSWERED);
+  return expiresAt ? 'move_declined' : null;
+});
 
-export async function withdraw(context: Scheduling, request: GuardedRequest): Promise<Outcome> {
-  const { status, eventId, showing, buyerId, buyerName, listing } = request;
-  if (status === 'confirmed' && eventId && showing) {
-    // Cancelling a live event would take the panic control from an agent who is in the house.
-    if (showing.start <= context.now) refuse(SHOWING_STARTED);
-    await storeRsvp(context, { eventId, buyerId, cancelled: true });
-    await cancelEvents(context, [{ id: eventId }]);
-  } else refuseUnlessOpen(request);
-  return {
-    changes: { status: 'withdrawn', declineReason: null },
-    news: {
-      type: 'showing_withdrawn',
-      title: `Showing for ${buyerName} withdrawn`,
-      body: showing ? placeAndTime(request.listing, showing) : listing.address,
-    },
-  };
-}
+export const withdraw = defineStep(async (context, request) => {
+  if (!bookedEventOf(request)) refuseUnlessWaiting(request);
+  await unbook(context, request, WITHDRAWN);
+  return 'withdrawn';
+});
+
+/** The showing keeps its time, since a later one may need approval. */
+export const sayLate = defineStep<Input<typeof showingsApi.sayLate>>(
+  async (context, request, { lateMinutes }) => {
+    const { end } = bookedEventOf(request) ?? refuse(NOT_BOOKED);
+    if (request.outcome || end <= context.now) refuse(SHOWING_OVER);
+    if (lateMinutes === request.lateMinutes) return null;
+    await amend(context, request, { lateMinutes });
+    return 'late';
+  },
+);
+
+export const reportOutcome = defineStep<Input<typeof showingsApi.reportOutcome>>(
+  async (context, request, { outcome }) => {
+    const { start } = bookedEventOf(request) ?? refuse(NOT_BOOKED);
+    if (start > context.now) refuse(NOT_BEGUN);
+    if (outcome === request.outcome) return null;
+    if (isReported(request)) refuse(SHOWING_OVER);
+    await amend(context, request, { ...ANSWERED, outcome });
+    return outcome;
+  },
+);

@@ -1,0 +1,4 @@
+export const HOST_ATTENDS = {
+  label: 'The listing agent attends',
+  hint: 'The safety timer and the panic button cover only an agent who attends.',
+};

@@ -1,0 +1,26 @@
+import { decrypt, encrypt } from '../../access/encryption';
+import { anyOf } from '../../db/any-of';
+import type { Context } from '../../services';
+
+const purposeOf = (listingId: string): string => `entry-code:${listingId}`;
+
+export const encryptEntryCode = (context: Context, listingId: string, code: string): string =>
+  encrypt(context, purposeOf(listingId), code);
+
+/** Only `entry-codes` may show it to anyone. */
+export async function readEntryCode(context: Context, listingId: string): Promise<string | null> {
+  const rules = await context.db
+    .selectFrom('showingRules')
+    .select('encryptedEntryCode as encrypted')
+    .where('listingId', '=', listingId)
+    .executeTakeFirst();
+  return rules?.encrypted ? decrypt(context, purposeOf(listingId), rules.encrypted) : null;
+}
+
+export async function eraseEntryCodes({ db }: Context, listingIds: string[]): Promise<void> {
+  await db
+    .updateTable('showingRules')
+    .set({ encryptedEntryCode: null })
+    .where('listingId', '=', anyOf(listingIds))
+    .execute();
+}
