@@ -1,4 +1,5 @@
 import { visitsApi } from '@open-house/contract/visits/endpoints';
+import { SENDING_DELAY_MS } from '@open-house/contract/visits/original-time';
 import { expect, expectAccessible, sees, shown, tap, test, type } from './support/fixtures';
 import { fillFeedback, typeDoorCode } from './support/steps';
 
@@ -22,8 +23,7 @@ test('acceptance 10: feedback made offline survives a restart, and is stored wit
   open,
 }) => {
   const openHouse = await cast.openHouse();
-  const buyer = await cast.buyer({ preapproved: true });
-  const phone = await openInstalled(open, buyer, '/buyer/scan');
+  const phone = await openInstalled(open, await cast.buyer({ preapproved: true }), '/buyer/scan');
   await phone.context().setOffline(true);
   await phone.reload();
   await sees(phone, 'Offline');
@@ -41,6 +41,7 @@ test('acceptance 10: feedback made offline survives a restart, and is stored wit
   const after = now();
   await phone.reload();
   await sees(phone, 'Offline · 2 waiting to send');
+  await expect.poll(() => Date.now() - Date.parse(after)).toBeGreaterThan(SENDING_DELAY_MS);
 
   // The code was mistyped, which only the server can know. Neither entry is lost for it.
   await phone.context().setOffline(false);
@@ -54,9 +55,9 @@ test('acceptance 10: feedback made offline survives a restart, and is stored wit
   await tap(phone, 'Continue');
   await sees(phone, 'Everything is sent');
 
-  const { visit, feedback } = await buyer.call(visitsApi.doorstep, { eventId: openHouse.event.id });
+  const [{ checkedInAt, feedback }] = await attendeesOf(openHouse);
   expect(feedback).toMatchObject({ overall: 5, comment: 'No signal in the cellar.' });
-  const times = [visit.checkedInAt, before, feedback.createdAt, after];
+  const times = [checkedInAt, before, feedback.createdAt, after];
   expect(times).toEqual(times.toSorted());
 });
 

@@ -17,3 +17,14 @@ export function originalTime({ madeAt, sentAt }: PhoneTimes, arrivedAt: Instant)
   const waited = millisecondsBetween(madeAt, arrivedAt) - clockError;
   return later(arrivedAt, -Math.max(0, waited));
 }
+
+export const SENDING_DELAY_MS = 2_000;
+
+/**
+ * The app notes a time a moment before it sends, and the door page does not, which would tell them
+ * apart. So an anonymous entry is dated by its arrival, unless it has waited. Both times are the
+ * phone's, so neither a slow network nor a clock that is off looks like waiting.
+ */
+export function hasWaited({ madeAt, sentAt }: PhoneTimes, arrivedAt: Instant): boolean {
+  return madeAt ? millisecondsBetween(madeAt, sentAt ?? arrivedAt) >= SENDING_DELAY_MS : false;
+}

@@ -6,7 +6,7 @@ import {
   NOT_CHECKED_IN,
   type Feedback,
 } from '@open-house/contract/feedback/feedback';
-import { originalTime } from '@open-house/contract/visits/original-time';
+import { hasWaited, originalTime } from '@open-house/contract/visits/original-time';
 import { defineFeature } from '../../http/feature';
 import type { Context } from '../../services';
 import { eventSide, type EventGrant } from '../events/access';
@@ -24,8 +24,10 @@ async function save(
   const { visitId, createdAt, sentAt, ...opinions } = context.input;
   const visit = (await findOwnVisit(context, event.id, caller.id)) ?? refuse(NOT_CHECKED_IN);
   if (visitId && visitId !== visit.id) refuse(FOR_ANOTHER_VISIT);
-  const writtenAt = originalTime({ madeAt: createdAt, sentAt }, now);
-  return saveFeedback(context, { event, visitId: visit.id, opinions, writtenAt });
+  const times = { madeAt: createdAt, sentAt };
+  const writtenAt = originalTime(times, now);
+  const datedAt = !visit.anonymous || hasWaited(times, now) ? writtenAt : now;
+  return saveFeedback(context, { event, visitId: visit.id, opinions, writtenAt, datedAt });
 }
 
 export const feedback = defineFeature(feedbackApi, {

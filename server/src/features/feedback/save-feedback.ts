@@ -18,11 +18,13 @@ interface Submission {
   visitId: string;
   opinions: Opinions;
   writtenAt: Instant;
+  /** The time that a first submission shows, if another. */
+  datedAt?: Instant;
 }
 
 export function saveFeedback(
   request: Context,
-  { event, visitId, opinions, writtenAt }: Submission,
+  { event, visitId, opinions, writtenAt, datedAt = writtenAt }: Submission,
 ): Promise<Feedback> {
   return atomically(request, async (context) => {
     const { db } = context;
@@ -39,7 +41,7 @@ export function saveFeedback(
     const content = { ...opinions, comment: opinions.comment ?? '', editedAt: writtenAt };
     const saved = await db
       .insertInto('feedback')
-      .values({ ...content, visitId, listingId: event.listingId, createdAt: writtenAt })
+      .values({ ...content, visitId, listingId: event.listingId, createdAt: datedAt })
       .onConflict((conflict) => conflict.column('visitId').doUpdateSet(content))
       .returningAll()
       .executeTakeFirstOrThrow();

@@ -1,6 +1,6 @@
 // The only way that a host or a seller sees a visit.
 import type { Page } from '@open-house/contract/core/reply';
-import { later, millisecondsBetween, MINUTE, type Instant } from '@open-house/contract/core/time';
+import { millisecondsBetween, MINUTE, type Instant } from '@open-house/contract/core/time';
 import type { Part } from '@open-house/contract/parties/parts';
 import { anonymousLabel, type Attendee } from '@open-house/contract/visits/attendee';
 import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
@@ -16,7 +16,6 @@ import { ownedVisits } from './owners';
 import type { VisitRow } from './tables';
 
 const LATE_AFTER = 2 * MINUTE;
-export const SENDING_DELAY_MS = 10_000;
 export const DELETED_ACCOUNT_LABEL = 'Former user';
 
 /** One event's visits, or a listing's from an instant up to but not including another. */
@@ -83,19 +82,6 @@ function selectVisits(db: Database, scope: VisitScope, viewer: Viewer) {
 
 type VisitToShow = InferResult<ReturnType<typeof selectVisits>>[number];
 
-const toTheMinute = (instant: Instant): Instant => later(instant, -(Date.parse(instant) % MINUTE));
-
-/** The app notes a time a moment before it sends, and the door page does not, which would tell them apart. */
-function withoutSendingDelay(visit: VisitToShow): Pick<Attendee, 'checkedInAt' | 'feedback'> {
-  const { checkedInAt, arrivedAt, feedback } = visit;
-  if (!visit.anonymous || visit.enteredByHost) return { checkedInAt, feedback };
-  return {
-    checkedInAt:
-      millisecondsBetween(checkedInAt, arrivedAt) < SENDING_DELAY_MS ? arrivedAt : checkedInAt,
-    feedback: feedback && { ...feedback, createdAt: toTheMinute(feedback.createdAt) },
-  };
-}
-
 function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
   return {
     id: visit.id,
@@ -119,9 +105,10 @@ function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
     doorAnswers: viewer.seesContact ? visit.doorAnswers : [],
     guest: visit.enteredByHost,
     leftOut: visit.leftOut,
+    checkedInAt: visit.checkedInAt,
     arrivedAt: visit.arrivedAt,
     arrivedLate: millisecondsBetween(visit.checkedInAt, visit.arrivedAt) > LATE_AFTER,
-    ...withoutSendingDelay(visit),
+    feedback: visit.feedback,
   };
 }
 

@@ -11,7 +11,7 @@ import {
   timingRefusal,
   VISIT_ID_TAKEN,
 } from '@open-house/contract/visits/check-in-rules';
-import { originalTime } from '@open-house/contract/visits/original-time';
+import { hasWaited, originalTime } from '@open-house/contract/visits/original-time';
 import type { CheckInInput, GuestInput } from '@open-house/contract/visits/visit';
 import { violates } from '../../db/database';
 import { emit } from '../../domain-events';
@@ -132,7 +132,9 @@ export async function checkInBuyer(
     ? OWN_HOME
     : ((await proofRefusal(request, event, proof, madeAt)) ??
       timingRefusal(event, checkedInAt, now));
-  const recorded = refusal ? undefined : await admitBuyer(request, { ...input, checkedInAt });
+  const keepsTime = !input.anonymous || hasWaited({ ...input, madeAt: input.checkedInAt }, now);
+  const dated = { ...input, checkedInAt: keepsTime ? checkedInAt : now };
+  const recorded = refusal ? undefined : await admitBuyer(request, dated);
   if (recorded) return recorded;
   const earlier =
     (await findOwnVisit(request, event.id, caller.id)) ?? refuse(refusal ?? VISIT_ID_TAKEN);

@@ -2,9 +2,9 @@ import { later } from '@open-house/contract/core/time';
 import { OPINIONS } from '../../../test/cast';
 import { browserOf } from '../door/browser.test-data';
 
-/** The app stores an entry a moment before it sends it, which the door page does not. */
+/** The app stores an entry a moment before it sends it, by a clock that is a little slow. */
 function queuedAs(field, { clock }) {
-  return { [field]: later(clock.now(), -40), sentAt: clock.now() };
+  return { [field]: later(clock.now(), -3_040), sentAt: later(clock.now(), -3_000) };
 }
 
 async function inTheApp({ server, cast, shopper, event }) {
