@@ -16,6 +16,7 @@ export async function announceToShortlists(
     .selectFrom('favorites')
     .select(['listingId', audience.as('audience')])
     .where('listingId', '=', anyOf(listingIds))
+    .where('buyerId', 'is not', null)
     .execute();
   await announceEach(context, topic, hints);
 }

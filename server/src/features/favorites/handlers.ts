@@ -10,7 +10,6 @@ import { announce, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { openHousesChanged } from '../events/domain-events';
 import { householdAbout, newestMembershipOf } from '../households/members';
-import { accountDeleted } from '../accounts/domain-events';
 import { shopper } from '../listings/access';
 import { listingsChanged } from '../listings/domain-events';
 import { loadListing } from '../listings/load-listing';
@@ -19,7 +18,6 @@ import { agentToTell } from '../parties/selling-side';
 import { OWN_VIEW } from '../visits/activity-view';
 import { announceToShortlists } from './announce-to-shortlists';
 import { isNoteSharedWith, ownHousemates, thoughtsOf } from './housemates';
-import { announceLostFavorites } from './announce-lost-favorites';
 import { readFavorites } from './read-favorites';
 
 type AtListing = Context & SignedIn & { params: { listingId: string } };
@@ -139,6 +137,5 @@ export const favorites = defineFeature(favoritesApi, {
     on(openHousesChanged, (context, { listingIds }) =>
       announceToShortlists(context, 'events', listingIds),
     ),
-    on(accountDeleted, (context, { user }) => announceLostFavorites(context, user.id)),
   ],
 });

@@ -7,7 +7,3 @@ export async function afterVisit({ shopper, listing: { id: listingId }, pick }) 
   await shopper.call(favoritesApi.react, { listingId, reaction: pick('like', 'dislike') });
   await shopper.call(favoritesApi.saveNote, { listingId, note: 'We would pay more.' });
 }
-
-// The count is no secret, and a deleted account's favorite leaves it.
-export const sale = ({ shopper, listing }) =>
-  shopper.call(favoritesApi.remove, { listingId: listing.id });

@@ -10,7 +10,11 @@ interface Mark {
 
 declare module '../../db/database' {
   interface Tables {
-    favorites: Mark & { createdAt: Instant };
+    favorites: Omit<Mark, 'buyerId'> & {
+      /** Null once the account is deleted. A count that fell just then would show whose it was. */
+      buyerId: string | null;
+      createdAt: Instant;
+    };
     reactions: Mark & { reaction: Reaction; updatedAt: Instant };
     privateNotes: Mark & { note: string; updatedAt: Instant; sharedUpTo: number | null };
   }

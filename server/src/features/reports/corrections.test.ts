@@ -66,16 +66,14 @@ test('so does a guest who is removed while the report is being sent', async () =
   expect((await overtake(server, send, removal)).summary).toEqual(await figures());
 });
 
-test('a deleted account stays in past turnout, and open dashboards hear of the rest', async () => {
+test('no count falls when an account is deleted, which would show its agent what it held', async () => {
   const coming = await cast.event(agent, listing, { start: later(event.start, 7 * DAY) });
   for (const { id: eventId } of [event, coming]) await buyer.call(api.rsvps.save, { eventId });
   await buyer.call(api.favorites.add, { listingId: listing.id });
   server.clock.advance(DAY);
 
-  const dashboard = await openLive(server, seller);
   await buyer.call(api.accounts.deleteAccount);
-  expect(await figures()).toMatchObject({ favorites: 0, attendance: [{ rsvps: 1 }, { rsvps: 0 }] });
-  for (const topic of ['events', 'favorites']) await expectHint(dashboard, topic);
+  expect(await figures()).toMatchObject({ favorites: 1, attendance: [{ rsvps: 1 }, { rsvps: 1 }] });
 });
 
 test('a seller is not counted at their own home, but is at any other', async () => {

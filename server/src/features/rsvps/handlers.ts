@@ -17,7 +17,7 @@ import { openHousesChanged } from '../events/domain-events';
 import { hasRsvpFrom, isComing, pageOfEvents } from '../events/read-events';
 import { whoMay } from '../parties/parties';
 import { agentToTell } from '../parties/selling-side';
-import { forgetRsvps } from './forget-rsvps';
+import { forgetRsvps, freePlace, freePlacesLater } from './forget-rsvps';
 import { storeRsvp } from './store-rsvp';
 
 async function eventGuest(request: AccessRequest): Promise<EventGrant> {
@@ -71,5 +71,9 @@ export const rsvps = defineFeature(rsvpsApi, {
         await answer(context, event, false);
       }),
   },
-  subscriptions: [on(accountDeleted, (context, { user }) => forgetRsvps(context, user.id))],
+  jobs: [freePlace],
+  subscriptions: [
+    on(accountDeleted, (context, { user }) => forgetRsvps(context, user.id)),
+    on(openHousesChanged, (context, { listingIds }) => freePlacesLater(context, listingIds)),
+  ],
 });

@@ -6,7 +6,7 @@ declare module '../../db/database' {
     rsvps: {
       id: Generated<string>;
       eventId: string;
-      /** Null for a past event, once the account is deleted. */
+      /** Null once the account is deleted. */
       buyerId: string | null;
       cancelled: Generated<boolean>;
       createdAt: Instant;
