@@ -4,6 +4,7 @@ import { ID_TAKEN } from '@open-house/contract/core/errors';
 import { DAY, HOUR, later } from '@open-house/contract/core/time';
 import { spanFrom } from '@open-house/contract/events/span';
 import { expect, test } from 'vitest';
+import { PURCHASE } from '../src/features/closings/closing.test-data';
 import { HOME } from './cast';
 import { expectRefusal, TEST_START, useTestServer } from './test-server';
 import { FEATURES, stage } from './world';
@@ -13,6 +14,7 @@ const { server, cast } = useTestServer();
 /** The table that each adds to, and its input where the feature's scene gives none. */
 const CREATIONS = {
   'closings.addStep': ['milestones', { title: 'Survey', due: '2037-03-20' }],
+  'closings.startPurchase': ['closings', PURCHASE],
   'compliance.addItem': ['complianceItems', { title: 'Survey', stage: 'at_offer' }],
   'compliance.recordPaper': ['disclosureRecords', { kind: 'posted', happenedOn: '2037-02-01' }],
   'contacts.create': ['contacts'],

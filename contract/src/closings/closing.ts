@@ -1,13 +1,16 @@
 import { object, type InferType } from 'yup';
 import { daysBetween } from '../core/days';
 import { refusal } from '../core/errors';
-import { CHOOSE_A_DATE, CHOOSE_ONE, day, yesNo } from '../core/fields';
+import { CHOOSE_A_DATE, CHOOSE_ONE, day, money, REQUIRED, text, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
+import { hasLeftMarket } from '../events/event-rules';
 import { MAX_HOUSEHOLD_MEMBERS } from '../households/household';
-import { isOnMarket, listingBrief } from '../listings/listing';
+import { listingBrief } from '../listings/listing';
+import { listingInput } from '../listings/listing-input';
 import { milestone } from './milestone';
 import { mortgage } from './mortgage';
+import { ACCOUNT_ROLES } from './roles';
 
 export const MAX_BUYERS = MAX_HOUSEHOLD_MEMBERS;
 export const MAX_STEPS = 100;
@@ -31,7 +34,7 @@ export const CLOSING_STILL_OPEN = refusal(
 export const CLOSING_ENDED = refusal(
   409,
   'sale_ended',
-  'This sale has ended, so its timeline can no longer change.',
+  'This closing has ended, so its timeline can no longer change.',
 );
 export const TOO_MANY_STEPS = refusal(
   409,
@@ -43,20 +46,25 @@ export const SET_BY_THE_CLOSING = refusal(
   'set_by_the_sale',
   "This step follows the closing date and the loan's dates. Change those instead.",
 );
+export const OWNER_CANNOT_SEE = refusal(
+  422,
+  'owner_cannot_see',
+  'A step that only your side sees must belong to someone on your side.',
+);
 export const TOO_MANY_BUYERS = refusal(
   409,
   'too_many_buyers',
-  `A sale has at most ${MAX_BUYERS} buyers.`,
+  `A closing has at most ${MAX_BUYERS} buyers.`,
 );
 export const ALREADY_A_BUYER = refusal(
   422,
   'already_a_buyer',
-  'You have already joined this sale. That code is for another buyer.',
+  'You have already joined this closing. That code is for another buyer.',
 );
 export const OWN_CLOSING = refusal(
   422,
   'own_sale',
-  'That code is for the buyer. As the seller, you already follow this sale.',
+  'That code is for the buyer. As the seller, you already follow this closing.',
 );
 
 export const CLOSING_STATUSES = {
@@ -66,31 +74,38 @@ export const CLOSING_STATUSES = {
 };
 export type ClosingStatus = keyof typeof CLOSING_STATUSES;
 
-/** `team` keeps the steps, and leaves the sale itself to its agents. */
-const CLOSING_ROLES = ['agent', 'team', 'seller', 'buyer', 'buyer_agent'] as const;
-export type ClosingRole = (typeof CLOSING_ROLES)[number];
-
-/** It never names the buyer's agent, whose name also stands beside their clients' anonymous visits. */
 export const closing = object({
   id: reply.text,
   listing: listingBrief,
   status: reply.oneOf(valuesOf(CLOSING_STATUSES)),
   acceptedOn: reply.text,
   closingOn: reply.text,
-  /** All of `buyers`, in a line. */
+  price: reply.textOrNull,
+  /** If not, a buyer's agent runs it. */
+  isListedHere: reply.flag,
+  buyerOnOffer: reply.textOrNull,
+  /** `buyerOnOffer`, or else all of `buyers` in a line. */
   buyerName: reply.textOrNull,
   buyers: reply.list(object({ id: reply.text, name: reply.text })),
+  /**
+   * Only one who made the offer or runs the closing. A buyer's linked agent goes unnamed, since that
+   * name also stands beside their clients' anonymous visits.
+   */
+  buyersAgent: object({ id: reply.text, name: reply.text }).nullable(),
+  outsideAgent: object({ name: reply.text, sendTo: reply.textOrNull }).nullable(),
   /** Until when the last unused invitation works. */
   inviteExpiresAt: reply.textOrNull,
-  yourRole: reply.oneOf(CLOSING_ROLES),
+  yourRole: reply.oneOf(ACCOUNT_ROLES),
+  mayRun: reply.flag,
+  mayKeep: reply.flag,
   mortgage,
   milestones: reply.list(milestone),
 });
 export type Closing = InferType<typeof closing>;
 
-/** An open sale is on hold while its listing is withdrawn or closed. */
-export const isUnderWay = ({ status, listing }: Closing): boolean =>
-  status === 'open' && isOnMarket(listing.status);
+/** An open closing is on hold while its listing is withdrawn or closed. */
+export const isUnderWay = ({ status, listing }: Pick<Closing, 'status' | 'listing'>): boolean =>
+  status === 'open' && !hasLeftMarket(listing.status);
 
 export const closingDates = object({
   acceptedOn: day.required(CHOOSE_A_DATE),
@@ -106,5 +121,20 @@ export const closingDates = object({
 });
 export type ClosingDates = InferType<typeof closingDates>;
 
-export const acceptedOffer = closingDates.shape({ financed: yesNo.required(CHOOSE_ONE) });
+const price = money.notOneOf(['0'], 'Price must be greater than 0.');
+
+export const closingTerms = object({
+  price,
+  buyerName: text(160),
+});
+
+export const acceptedOffer = closingDates
+  .concat(closingTerms)
+  .shape({ financed: yesNo.required(CHOOSE_ONE) });
 export type AcceptedOffer = InferType<typeof acceptedOffer>;
+
+/** A client's accepted offer on a home that is not listed here. */
+export const purchase = acceptedOffer
+  .concat(listingInput.pick(['address', 'city', 'state', 'zip']))
+  .shape({ price: price.required(REQUIRED) });
+export type Purchase = InferType<typeof purchase>;

@@ -4,7 +4,8 @@ import { CHOOSE_A_DATE, CHOOSE_ONE, day, id, newId, yesNo } from '../core/fields
 import { pageInput, reply } from '../core/reply';
 import { invitationInput } from '../invitations/invitation';
 import { listingBrief } from '../listings/listing';
-import { acceptedOffer, closing, closingDates } from './closing';
+import { listingInput } from '../listings/listing-input';
+import { acceptedOffer, closing, closingDates, closingTerms, purchase } from './closing';
 import { dueStep, stepInput } from './milestone';
 import { mortgage } from './mortgage';
 
@@ -14,6 +15,7 @@ const changing = {
   topics: ['closings', 'compliance', 'listings'],
 } as const;
 const keeping = { ...changing, access: 'closingPreparer' } as const;
+const stepping = { ...changing, access: 'closingSideAgent' } as const;
 const created = object({ id: reply.text });
 
 export const closingsApi = defineEndpoints({
@@ -28,7 +30,7 @@ export const closingsApi = defineEndpoints({
   ofListing: {
     ...reading,
     path: '/listings/:listingId/closing',
-    summary: "A listing's latest sale, if it has had one",
+    summary: "A listing's latest closing, if it has had one",
     access: 'listingCoordinator',
     output: object({
       listing: listingBrief,
@@ -39,14 +41,14 @@ export const closingsApi = defineEndpoints({
   get: {
     ...reading,
     path: '/closings/:closingId',
-    summary: 'One sale, with its timeline',
+    summary: 'One closing, with its timeline',
     access: 'closingParty',
     output: closing,
   },
   mine: {
     ...reading,
     path: '/me/closings',
-    summary: 'The sales that you have a part in, the next to close first and ended ones last',
+    summary: 'The closings that you have a part in, the next to close first and ended ones last',
     access: 'consumerAgentOrAssistant',
     input: pageInput,
     output: reply.page(closing),
@@ -62,7 +64,7 @@ export const closingsApi = defineEndpoints({
   calendar: {
     method: 'GET',
     path: '/closings/:closingId/calendar',
-    summary: "A sale's dates, for a calendar",
+    summary: "A closing's dates, for a calendar",
     access: 'closingParty',
     download: 'text/calendar',
   },
@@ -74,6 +76,23 @@ export const closingsApi = defineEndpoints({
     access: 'listingAgent',
     input: acceptedOffer,
     output: created,
+  },
+  startPurchase: {
+    ...changing,
+    method: 'POST',
+    path: '/me/purchases',
+    summary: "Run the closing of a client's purchase, of a home that is not listed here",
+    access: 'verifiedAgent',
+    input: purchase.shape({ id: newId }),
+    output: created,
+  },
+  saveTerms: {
+    ...keeping,
+    method: 'PUT',
+    path: '/closings/:closingId/terms',
+    summary:
+      "Correct the price or the buyer's name, or the address of a home that is not listed here",
+    input: closingTerms.concat(listingInput.pick(['address', 'city']).partial()),
   },
   move: {
     ...keeping,
@@ -93,38 +112,39 @@ export const closingsApi = defineEndpoints({
     ...changing,
     method: 'POST',
     path: '/closings/:closingId/finish',
-    summary: 'Close the sale, and with it the listing',
+    summary: 'Finish the closing, and close its listing',
   },
   fallThrough: {
     ...changing,
     method: 'POST',
     path: '/closings/:closingId/fall-through',
-    summary: 'End a sale that will not close, and if wanted return the listing to the market',
+    summary: 'End a closing that fell through, and if wanted return the listing to the market',
     input: object({ relist: yesNo.required(CHOOSE_ONE) }),
   },
   addStep: {
-    ...keeping,
+    ...stepping,
     method: 'POST',
     path: '/closings/:closingId/milestones',
-    summary: 'Add a step',
+    summary: 'Add a step or a deposit',
     input: stepInput.shape({ id: newId }),
   },
   editStep: {
-    ...keeping,
+    ...stepping,
     method: 'PUT',
     path: '/closings/:closingId/milestones/:milestoneId',
-    summary: 'Rename any step, or change the date of one that the agent sets',
+    summary: 'Change a step. What is left out stays as it is.',
     input: stepInput.shape({ due: day }),
   },
   tickStep: {
-    ...keeping,
+    ...changing,
     method: 'PUT',
     path: '/closings/:closingId/milestones/:milestoneId/done',
-    summary: 'Tick or untick a step',
+    summary: 'Tick or untick a step that you own or keep',
+    access: 'closingParty',
     input: object({ done: yesNo.required(CHOOSE_ONE) }),
   },
   removeStep: {
-    ...keeping,
+    ...stepping,
     method: 'DELETE',
     path: '/closings/:closingId/milestones/:milestoneId',
     summary: 'Remove a step',
@@ -147,7 +167,7 @@ export const closingsApi = defineEndpoints({
     ...changing,
     method: 'POST',
     path: '/me/closings',
-    summary: 'Join a sale as its buyer, by name',
+    summary: 'Join a closing as its buyer, by name',
     access: 'consumer',
     input: invitationInput,
     output: created,
@@ -156,7 +176,11 @@ export const closingsApi = defineEndpoints({
     ...changing,
     method: 'DELETE',
     path: '/closings/:closingId/buyer',
-    summary: 'Remove one buyer, or with none named all of them',
-    input: object({ buyerId: id }),
+    summary: 'Remove one buyer or their agent, or with none named all buyers',
+    input: object({
+      buyerId: id,
+      /** The offer stands, as when the wrong account joined. Otherwise the last buyer leaves a clean slate. */
+      isSameOffer: yesNo,
+    }),
   },
 });

@@ -1,14 +1,27 @@
 import { object, type InferType } from 'yup';
-import { CHOOSE_A_DATE, day, REQUIRED, text, yesNo } from '../core/fields';
+import { dayInWords, type Day } from '../core/days';
+import { choice, CHOOSE_A_DATE, day, money, REQUIRED, text, typed, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
+import { formatTime } from '../core/time';
+import { fromWallClock } from '../core/wall-clock';
+import { dotted, valuesOf } from '../core/words';
 import { listingBrief } from '../listings/listing';
-import type { Day } from '../core/days';
+import { actsForSide, roleOf, ROLES, sideOf, SIDES, type Side, type Standing } from './roles';
 
 export const DUE_SOON_DAYS = 7;
 
-/** The agent sets a `step`. The others take their date and tick from the closing and its loan. */
-export const MILESTONE_KINDS = ['step', 'loan_estimate', 'closing_disclosure', 'closing'] as const;
+export const MILESTONE_KINDS = [
+  'step',
+  'deposit',
+  'loan_estimate',
+  'closing_disclosure',
+  'closing',
+] as const;
 export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
+
+/** The other kinds take their date and tick from the closing and its loan. */
+export const isSetByHand = (kind: MilestoneKind): kind is 'step' | 'deposit' =>
+  kind === 'step' || kind === 'deposit';
 
 export const milestone = object({
   id: reply.text,
@@ -16,12 +29,21 @@ export const milestone = object({
   listingId: reply.text,
   kind: reply.oneOf(MILESTONE_KINDS),
   title: reply.text,
+  owner: reply.oneOf(valuesOf(ROLES)),
   due: reply.text,
+  /** HH:MM, by the home's clock. */
+  time: reply.textOrNull,
+  /** Of a deposit. */
+  amount: reply.textOrNull,
+  /** For a deposit, received. */
   done: reply.flag,
+  doneOn: reply.textOrNull,
   /** It moves when the closing date does. */
   followsClosing: reply.flag,
   /** It moves when the acceptance date is corrected. No step follows both. */
   followsAcceptance: reply.flag,
+  /** The one side that sees it. */
+  privateTo: reply.oneOf(valuesOf(SIDES)).nullable(),
 });
 export type Milestone = InferType<typeof milestone>;
 
@@ -30,12 +52,53 @@ export type DueStep = InferType<typeof dueStep>;
 
 export const stepInput = object({
   title: text(120).required(REQUIRED),
+  owner: choice(valuesOf(ROLES)),
   due: day.required(CHOOSE_A_DATE),
+  time: typed().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.'),
+  /** A new step with one is a deposit. */
+  amount: money.notOneOf(['0'], 'Enter more than 0.'),
   followsClosing: yesNo,
   followsAcceptance: yesNo,
+  /** Only your own side sees it. */
+  isPrivate: yesNo,
+  /** Of a step that is done. */
+  doneOn: day,
 });
 export type StepInput = InferType<typeof stepInput>;
 
 export function isOverdue({ due, done }: Pick<Milestone, 'due' | 'done'>, today: Day): boolean {
   return !done && due < today;
+}
+
+/** "Sun, Mar 7 · 10 AM" */
+export function describeDue({ due, time }: Pick<Milestone, 'due' | 'time'>): string {
+  return dotted(dayInWords(due), time && formatTime(fromWallClock(`${due}T${time}`, 'UTC'), 'UTC'));
+}
+
+/** Where a step stands, in a line. */
+export function describeStep(step: Milestone): string {
+  const { kind, done, doneOn } = step;
+  const due = describeDue(step);
+  if (kind === 'deposit')
+    return done ? `Received${doneOn ? ` ${dayInWords(doneOn)}` : ''}` : `Due ${due}`;
+  return done ? dotted('Done', kind === 'closing' ? due : `Was due ${due}`) : due;
+}
+
+export const WIRE_WARNING =
+  'Wiring instructions never come through this app. Before you send money, call the office that holds it on a number that you already know.';
+
+export const isSeenBy = (side: Side, { privateTo }: Pick<Milestone, 'privateTo'>): boolean =>
+  (privateTo ?? side) === side;
+
+/** On another agent's listing, a buyer's agent changes only the steps that are their side's alone. */
+export const mayEdit = (standing: Standing, { privateTo }: Milestone): boolean =>
+  standing.mayKeep || (actsForSide(standing) && privateTo !== null);
+
+/** Whoever pays a deposit is not the one to say that it has arrived. */
+export function mayTick(standing: Standing, step: Milestone): boolean {
+  if (step.kind === 'closing') return standing.mayRun;
+  const isTheirs = actsForSide(standing)
+    ? sideOf(step.owner) === sideOf(standing.yourRole)
+    : step.owner === roleOf(standing);
+  return mayEdit(standing, step) || (step.kind === 'step' && isTheirs);
 }

@@ -107,7 +107,7 @@ test.each([
   );
 });
 
-test('only three kinds of correction restart the wait, and a cash sale has none', () => {
+test('only three kinds of correction restart the wait, and a cash closing has none', () => {
   const isAtRisk = (reason, financed = true) => {
     const facts = loan({
       financed,

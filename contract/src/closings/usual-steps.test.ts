@@ -20,7 +20,7 @@ test.each([
   expect([daysFor(true), daysFor(false)]).toEqual([financedDays, cashDays]);
 });
 
-test('however quick the sale, every step falls between acceptance and closing', () => {
+test('however quick the closing, every step falls between acceptance and closing', () => {
   fc.assert(
     fc.property(
       fc.constantFrom(...DEFAULT_AGENT_REGIONS),

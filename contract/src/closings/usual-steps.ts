@@ -1,43 +1,67 @@
 import { addDays, earlierOf, laterOf, type Day } from '../core/days';
+import { valuesOf } from '../core/words';
 import { addBusinessDays, whyBanksAreShut } from './business-days';
 import type { AcceptedOffer, ClosingDates } from './closing';
 import type { Milestone } from './milestone';
 
-type UsualStep = { title: string; needsLoan?: true } & (
-  { afterAcceptance: number } | { beforeClosing: number }
-);
+const CONTINGENCY_STEPS = {
+  appraisal: { title: 'Appraisal', owner: 'lender' },
+  homeSale: { title: "Sale of the buyer's home", owner: 'buyer' },
+} as const;
+export type Contingency = 'inspection' | 'mortgage' | keyof typeof CONTINGENCY_STEPS;
+
+/** What an offer says in place of the usual days. */
+export interface OfferDates {
+  deposits?: { amount: string; due: Day }[];
+  /** Null for one that is waived. */
+  contingencies?: Partial<Record<Contingency, Day | null>>;
+}
+
+type UsualStep = Pick<Milestone, 'title' | 'owner'> & {
+  kind?: 'deposit';
+  contingency?: Contingency;
+  needsLoan?: true;
+} & ({ afterAcceptance: number } | { beforeClosing: number });
 
 interface Custom {
   daysToClose: number;
   steps: UsualStep[];
 }
 
+const INSPECTION = { title: 'Home inspection', owner: 'buyer', contingency: 'inspection' } as const;
+const COMMITMENT = {
+  title: 'Mortgage commitment',
+  owner: 'lender',
+  contingency: 'mortgage',
+  needsLoan: true,
+} as const;
+
 // Editable defaults, in calendar days. The purchase contract governs.
 const CUSTOMS: Record<string, Custom> = {
   MA: {
     daysToClose: 42,
     steps: [
-      { title: 'Home inspection', afterAcceptance: 7 },
-      { title: 'Purchase and sale agreement', afterAcceptance: 12 },
-      { title: 'Mortgage commitment', afterAcceptance: 35, needsLoan: true },
+      { ...INSPECTION, afterAcceptance: 7 },
+      { title: 'Purchase and sale agreement', owner: 'seller_attorney', afterAcceptance: 12 },
+      { ...COMMITMENT, afterAcceptance: 35 },
     ],
   },
   NY: {
     daysToClose: 74,
     steps: [
-      { title: 'Home inspection', afterAcceptance: 7 },
-      { title: "Attorneys' contract", afterAcceptance: 14 },
-      { title: 'Mortgage commitment', afterAcceptance: 59, needsLoan: true },
+      { ...INSPECTION, afterAcceptance: 7 },
+      { title: "Attorneys' contract", owner: 'seller_attorney', afterAcceptance: 14 },
+      { ...COMMITMENT, afterAcceptance: 59 },
     ],
   },
   FL: {
     daysToClose: 45,
     steps: [
-      { title: 'Deposit', afterAcceptance: 3 },
-      { title: 'Loan application', afterAcceptance: 5, needsLoan: true },
-      { title: 'Home inspection', afterAcceptance: 15 },
-      { title: 'Loan approval', afterAcceptance: 30, needsLoan: true },
-      { title: 'Title evidence', beforeClosing: 15 },
+      { title: 'Deposit', owner: 'buyer', kind: 'deposit', afterAcceptance: 3 },
+      { title: 'Loan application', owner: 'buyer', afterAcceptance: 5, needsLoan: true },
+      { ...INSPECTION, afterAcceptance: 15 },
+      { ...COMMITMENT, title: 'Loan approval', afterAcceptance: 30 },
+      { title: 'Title evidence', owner: 'seller_attorney', beforeClosing: 15 },
     ],
   },
 };
@@ -45,12 +69,12 @@ const CUSTOMS: Record<string, Custom> = {
 const ELSEWHERE: Custom = {
   daysToClose: 50,
   steps: [
-    { title: 'Home inspection', afterAcceptance: 12 },
-    { title: 'Mortgage commitment', afterAcceptance: 32, needsLoan: true },
+    { ...INSPECTION, afterAcceptance: 12 },
+    { ...COMMITMENT, afterAcceptance: 32 },
   ],
 };
 
-const WALK_THROUGH: UsualStep = { title: 'Final walk-through', beforeClosing: 1 };
+const WALK_THROUGH: UsualStep = { title: 'Final walk-through', owner: 'buyer', beforeClosing: 1 };
 
 const customOf = (state: string): Custom => CUSTOMS[state] ?? ELSEWHERE;
 
@@ -63,25 +87,53 @@ export function usualClosingDay(state: string, acceptedOn: Day): Day {
   return addBusinessDays(addDays(acceptedOn, usualDaysToClose(state) - 1), 1, isBankingDay);
 }
 
-type DatedStep = Pick<Milestone, 'title' | 'due' | 'followsClosing' | 'followsAcceptance'>;
+export type DatedStep = Pick<Milestone, 'kind' | 'title' | 'owner' | 'due' | 'followsClosing'> &
+  Partial<Pick<Milestone, 'followsAcceptance' | 'amount'>>;
 
-/** In a quick sale, a step that would fall after the eve of closing is brought forward to it. */
+/** In a quick closing, a step that would fall after its eve is brought forward to that. */
 function dated(step: UsualStep, { acceptedOn, closingOn }: ClosingDates): DatedStep {
+  const { kind = 'step', title, owner } = step;
   const followsClosing = 'beforeClosing' in step;
   const usual = followsClosing
     ? addDays(closingOn, -step.beforeClosing)
     : addDays(acceptedOn, step.afterAcceptance);
   const due = laterOf(acceptedOn, earlierOf(usual, addDays(closingOn, -1)));
-  return { title: step.title, due, followsClosing, followsAcceptance: !followsClosing };
+  return { kind, title, owner, due, followsClosing, followsAcceptance: !followsClosing };
 }
 
-export function usualSteps(state: string, offer: AcceptedOffer): DatedStep[] {
-  return [...customOf(state).steps, WALK_THROUGH]
+/** A date that the offer spells out moves with no other. */
+function fixed(
+  { title, owner }: Pick<Milestone, 'title' | 'owner'>,
+  due?: Day | null,
+): DatedStep[] {
+  return due ? [{ kind: 'step', title, owner, due, followsClosing: false }] : [];
+}
+
+/** The state's usual steps, with the offer's own dates where it gives them. */
+export function usualSteps(state: string, offer: AcceptedOffer & OfferDates): DatedStep[] {
+  const { deposits = [], contingencies = {} } = offer;
+  const usual = [...customOf(state).steps, WALK_THROUGH]
     .filter(({ needsLoan }) => offer.financed || !needsLoan)
-    .map((step) => dated(step, offer));
+    .filter(({ kind }) => kind !== 'deposit' || deposits.length === 0)
+    .flatMap((step) => {
+      const agreed = step.contingency && contingencies[step.contingency];
+      // A loan needs its approval even when the offer does not hang on it.
+      const isUsual = agreed === undefined || (agreed === null && step.needsLoan);
+      return isUsual ? dated(step, offer) : fixed(step, agreed);
+    });
+  return [
+    ...usual,
+    ...valuesOf(CONTINGENCY_STEPS).flatMap((name) =>
+      fixed(CONTINGENCY_STEPS[name], contingencies[name]),
+    ),
+    ...deposits.map(({ amount, due }, index): DatedStep => {
+      const title = deposits.length > 1 ? `Deposit ${index + 1} of ${deposits.length}` : 'Deposit';
+      return { kind: 'deposit', title, owner: 'buyer', amount, due, followsClosing: false };
+    }),
+  ];
 }
 
-/** Those that a cash sale goes without. */
+/** Those that a cash buyer goes without. */
 export function usualLoanSteps(state: string, dates: ClosingDates): DatedStep[] {
   return customOf(state)
     .steps.filter(({ needsLoan }) => needsLoan)

@@ -16,7 +16,11 @@ const figures = object({
   visitors: reply.number,
   leads: reply.number,
   showings: reply.number,
-  closedSales: reply.number,
+  closings: reply.number,
+  /** Their prices, added up. */
+  closedVolume: reply.text,
+  /** How many of them have no price on record. */
+  unpriced: reply.number,
 });
 export type MonthFigures = InferType<typeof figures>;
 

@@ -9,6 +9,7 @@ import {
 import { addDays, dayInWords } from '@open-house/contract/core/days';
 import { dotted } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -31,6 +32,7 @@ import { useToday } from './use-today';
 
 const ICONS: Record<MilestoneKind, IconType> = {
   step: Calendar,
+  deposit: Banknote,
   loan_estimate: Landmark,
   closing_disclosure: Landmark,
   closing: KeyRound,

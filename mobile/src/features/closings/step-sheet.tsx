@@ -1,5 +1,10 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
-import { stepInput, type Milestone, type StepInput } from '@open-house/contract/closings/milestone';
+import {
+  isSetByHand,
+  stepInput,
+  type Milestone,
+  type StepInput,
+} from '@open-house/contract/closings/milestone';
 import { dayInWords } from '@open-house/contract/core/days';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
@@ -35,7 +40,7 @@ export function StepSheet({ closingId, step, onClose }: StepSheetProps): ReactEl
   const removeStep = useWrite(closingsApi.removeStep);
   const confirm = useConfirm();
   const { push } = useScreenRouter();
-  const source = step && step.kind !== 'step' && DATE_SOURCES[step.kind];
+  const source = step && !isSetByHand(step.kind) && DATE_SOURCES[step.kind];
 
   async function save({ title, due, followsClosing, followsAcceptance }: StepInput): Promise<void> {
     const timing = { due, followsClosing, followsAcceptance };

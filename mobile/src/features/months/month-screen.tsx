@@ -1,3 +1,4 @@
+import { formatMoney } from '@open-house/contract/core/money';
 import { dayOf } from '@open-house/contract/core/time';
 import { countOf, dotted, valuesOf } from '@open-house/contract/core/words';
 import { monthsApi } from '@open-house/contract/months/endpoints';
@@ -9,6 +10,7 @@ import {
   type MonthSummary,
 } from '@open-house/contract/months/month';
 import { useLocalSearchParams } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -22,7 +24,6 @@ import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Avatar } from '@/ui/avatar';
 import { IconButton } from '@/ui/button';
-import type { IconType } from '@/ui/icon';
 import { Row, Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { LiveText } from '@/ui/live-text';
@@ -35,12 +36,12 @@ import { useNow } from '@/ui/use-now';
 const TITLE = 'Month in review';
 const SCOPES = { own: 'Yours', team: "The team's" };
 
-const FIGURES: Record<keyof MonthFigures, { icon: IconType; one: string }> = {
+const FIGURES = {
   openHouses: { icon: DoorOpen, one: 'Open house' },
   visitors: { icon: Users, one: 'Visitor' },
   leads: { icon: Contact, one: 'Lead' },
   showings: { icon: CalendarCheck, one: 'Showing' },
-  closedSales: { icon: KeyRound, one: 'Closed sale' },
+  closings: { icon: KeyRound, one: 'Closing' },
 };
 
 const describe = (figures: MonthFigures): string =>
@@ -50,6 +51,7 @@ const describe = (figures: MonthFigures): string =>
         figures[name] > 0 &&
         countOf(figures[name], FIGURES[name].one.toLowerCase()).replaceAll(' ', '\u00a0'),
     ),
+    figures.closings > figures.unpriced && formatMoney(figures.closedVolume),
   );
 
 function Summary({ total, agents }: MonthSummary): ReactElement {
@@ -64,6 +66,16 @@ function Summary({ total, agents }: MonthSummary): ReactElement {
             trailing={<Text size="title">{total[name].toLocaleString('en-US')}</Text>}
           />
         ))}
+        <ListRow
+          icon={Banknote}
+          title="Closed volume"
+          detail={
+            total.unpriced > 0
+              ? `Leaves out ${countOf(total.unpriced, 'closing')} with no price`
+              : null
+          }
+          badge={<Text size="title">{formatMoney(total.closedVolume)}</Text>}
+        />
       </RowGroup>
       {agents.length > 0 && (
         <Section title="By agent">
@@ -120,8 +132,8 @@ function MonthInReview(): ReactElement {
       <Loaded query={query}>{(summary) => <Summary {...summary} />}</Loaded>
       <Text size="small" color="muted">
         {ofTeam
-          ? "Events and sales at the team's listings."
-          : 'Events that you hosted, and sales of your listings.'}{' '}
+          ? "Events and closings at the team's listings, and the purchases that its agents handled."
+          : 'Events that you hosted, and the closings that you handled for a seller or a buyer.'}{' '}
         A lead is a visitor who left a way to reach them.
       </Text>
     </Screen>

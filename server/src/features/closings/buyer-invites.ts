@@ -4,6 +4,8 @@ import {
   OWN_CLOSING,
   TOO_MANY_BUYERS,
 } from '@open-house/contract/closings/closing';
+import type { closingsApi } from '@open-house/contract/closings/endpoints';
+import type { Input } from '@open-house/contract/core/endpoint';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { UNKNOWN_INVITATION } from '@open-house/contract/invitations/invitation';
 import { hashCode } from '../../access/codes';
@@ -13,12 +15,13 @@ import { lockRow } from '../../db/locks';
 import { emit } from '../../domain-events';
 import type { Context } from '../../services';
 import { invite, redeemInvitation } from '../invitations/invitations';
-import { addBuyer, removeBuyers } from '../parties/closing-parties';
+import { addToClosing, removeFromClosing } from '../parties/closing-parties';
 import { partOf } from '../parties/parties';
 import type { ClosingGrant } from './access';
 import { clearBuyingSide } from './clear-buying-side';
 import { buyersChanged } from './domain-events';
-import { announceClosing, loadClosing, notifyOthers } from './guarded-closing';
+import { announceClosing, loadClosing } from './guarded-closing';
+import { tell } from './tell';
 
 type Joining = Context & SignedIn & { input: { code: string } };
 
@@ -41,7 +44,8 @@ async function admitBuyer(context: Joining, closingId: string): Promise<{ id: st
   if (idsOf(found.buyers).includes(caller.id)) refuseField('code', ALREADY_A_BUYER);
   if (found.buyers.length >= MAX_BUYERS) refuse(TOO_MANY_BUYERS);
 
-  await addBuyer(context, {
+  await addToClosing(context, {
+    part: 'buyer',
     closingId,
     userId: caller.id,
     codeHash: hashCode(context, input.code),
@@ -49,7 +53,7 @@ async function admitBuyer(context: Joining, closingId: string): Promise<{ id: st
   const closing = await loadClosing(context, closingId);
   // An earlier buyer may have left by deleting their account.
   await emit(context, buyersChanged, closing);
-  await notifyOthers(context, closing, {
+  await tell(context, closing, {
     title: `${caller.displayName} joined the closing`,
     body: `They now follow the timeline for ${closing.address}.`,
     aboutUserId: caller.id,
@@ -77,12 +81,16 @@ export async function joinClosing(request: Joining): Promise<{ id: string }> {
 }
 
 export async function removeBuyer(
-  context: Context & ClosingGrant & { input: { buyerId?: string | null } },
+  context: Context & ClosingGrant & { input: Input<typeof closingsApi.removeBuyer> },
 ): Promise<void> {
   const { closing, input } = context;
-  const leaving = idsOf(closing.buyers).filter((id) => !input.buyerId || id === input.buyerId);
-  await removeBuyers(context, closing.id, leaving);
-  if (leaving.length > 0 && leaving.length === closing.buyers.length)
-    await clearBuyingSide(context, closing);
+  const buyerIds = idsOf(closing.buyers);
+  // Whoever runs a purchase stays with it.
+  const agentIds = idsOf(closing.buyersAgent && closing.isListedHere ? [closing.buyersAgent] : []);
+  const isLeaving = (id: string): boolean => !input.buyerId || id === input.buyerId;
+  const isCleared = !input.isSameOffer && buyerIds.length > 0 && buyerIds.every(isLeaving);
+  const leaving = [...buyerIds, ...agentIds].filter((id) => isCleared || isLeaving(id));
+  await removeFromClosing(context, closing.id, leaving);
+  if (isCleared) await clearBuyingSide(context, closing);
   await emit(context, buyersChanged, await loadClosing(context, closing.id));
 }

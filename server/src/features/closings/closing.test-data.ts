@@ -18,3 +18,15 @@ export async function acceptOffer(server, { agent, listing }, offer = {}) {
 export async function joinAsBuyer(buyer, agent, closingId) {
   await buyer.call(closingsApi.join, await agent.call(closingsApi.inviteBuyer, { closingId }));
 }
+
+export const PURCHASE = {
+  address: '8 Quarry Road',
+  city: 'Concord',
+  state: 'NH',
+  zip: '03301',
+  price: '$410,000.50',
+  buyerName: 'Cleo Client',
+  acceptedOn: '2037-03-01',
+  closingOn: '2037-04-15',
+  financed: true,
+};

@@ -41,6 +41,11 @@ const timeline = async () =>
   (await read()).milestones.map(
     ({ due, title, done }) => `${due.slice(5)} ${title}${done ? ' ✓' : ''}`,
   );
+const standingOf = (yourRole) => ({
+  yourRole,
+  mayRun: yourRole === 'agent',
+  mayKeep: yourRole === 'agent',
+});
 const idOf = async (title) => (await read()).milestones.find((step) => step.title === title).id;
 const saveMortgage = (facts) =>
   change(closingsApi.saveMortgage, { ...newMortgage(true), ...facts });
@@ -54,14 +59,14 @@ test('anyone can ask for the disclosure dates of a closing', async () => {
 test("an accepted offer lays out the state's steps, and the seller sees the same", async () => {
   expect(await timeline()).toEqual([
     '03-08 Home inspection',
-    '03-13 Purchase and sale agreement',
+    '03-13 Purchase and closing agreement',
     '04-05 Mortgage commitment',
     '04-09 Closing Disclosure to the buyer',
     '04-11 Final walk-through',
     '04-12 Closing',
   ]);
   const sellers = await seller.call(closingsApi.ofListing, { listingId: listing.id });
-  expect(sellers.closing).toEqual({ ...(await read()), yourRole: 'seller' });
+  expect(sellers.closing).toEqual({ ...(await read()), ...standingOf('seller') });
   expect(sellers.listing.status).toBe('under_offer');
 });
 
@@ -87,13 +92,15 @@ test('an offer accepted as the home is withdrawn does not bring it back', async 
   await expectRefusal(overtake(server, accept, withdraw), NOT_ON_MARKET);
 });
 
-test('steps are added, edited, ticked and removed, live, and only on their own sale', async () => {
+test('steps are added, edited, ticked and removed, live, and only on their own closing', async () => {
   const live = await openLive(server, seller);
   const milestoneId = await idOf('Home inspection');
   await change(closingsApi.addStep, { title: 'Appraisal', due: '2037-03-20' });
   await change(closingsApi.editStep, { milestoneId, title: 'Radon test', due: '2037-03-09' });
   await change(closingsApi.tickStep, { milestoneId, done: true });
-  await change(closingsApi.removeStep, { milestoneId: await idOf('Purchase and sale agreement') });
+  await change(closingsApi.removeStep, {
+    milestoneId: await idOf('Purchase and closing agreement'),
+  });
   expect((await timeline()).slice(0, 2)).toEqual(['03-09 Radon test ✓', '03-20 Appraisal']);
   await expect
     .poll(() => live.messages)
@@ -143,7 +150,7 @@ test('a buyer who turns to cash loses the loan steps, and gets them back with a 
   expect(await timeline()).toEqual(financed);
 });
 
-test('sales under way come first, the next to close on top, and then the rest from the latest', async () => {
+test('closings under way come first, the next to close on top, and then the rest from the latest', async () => {
   for (const day of ['05', '25', '10', '20']) {
     const home = { agent, listing: await cast.listing(agent) };
     const id = await acceptOffer(server, home, { closingOn: `2037-04-${day}` });
@@ -259,7 +266,7 @@ test('each buyer joins by their own code, up to the limit, and can be removed al
   expect((await read()).buyers).toHaveLength(MAX_BUYERS - 1);
 });
 
-test('a used invitation leads its buyer back to the sale, and admits nobody once they have gone', async () => {
+test('a used invitation leads its buyer back to the closing, and admits nobody once they have gone', async () => {
   const [buyer, other] = await Promise.all([cast.buyer(), cast.buyer()]);
   const invitation = await change(closingsApi.inviteBuyer);
   for (let time = 0; time < 2; time += 1)
@@ -271,7 +278,7 @@ test('a used invitation leads its buyer back to the sale, and admits nobody once
     await expectRefusal(person.call(closingsApi.join, invitation), UNKNOWN_INVITATION);
 });
 
-test('the buyer follows the sale until removed, and their agent for as long as they are linked', async () => {
+test('the buyer follows the closing until removed, and their agent for as long as they are linked', async () => {
   const buyersAgent = await cast.agent();
   const buyer = await cast.buyer({ agentCode: buyersAgent.agentCode });
   await joinAsBuyer(buyer, agent, closingId);
@@ -282,7 +289,7 @@ test('the buyer follows the sale until removed, and their agent for as long as t
     buyer_agent: buyersAgent,
   }))
     expect((await person.call(closingsApi.mine)).items).toEqual([
-      { ...(await read()), yourRole, buyerName: 'Bea Buyer' },
+      { ...(await read()), ...standingOf(yourRole), buyerName: 'Bea Buyer' },
     ]);
 
   await buyer.call(buyersApi.saveProfile, { agentCode: null });
@@ -303,7 +310,7 @@ test("the buyer's timeline hears at once that the home was withdrawn", async () 
   expect(isUnderWay(await read(buyer))).toBe(false);
 });
 
-test("a buyer's agent hears of the sale only while verified", async () => {
+test("a buyer's agent hears of the closing only while verified", async () => {
   const rep = await cast.agent();
   await joinAsBuyer(await cast.buyer({ agentCode: rep.agentCode }), agent, closingId);
   await cast.setAgentStatus(rep, 'rejected');
@@ -342,7 +349,7 @@ test.each([
   [true, 'active'],
   [false, 'under_offer'],
 ])(
-  'a sale that falls through with relist %s leaves the listing %s, ready for the next',
+  'a closing that falls through with relist %s leaves the listing %s, ready for the next',
   async (relist, status) => {
     const invitation = await change(closingsApi.inviteBuyer);
     await change(closingsApi.fallThrough, { relist });

@@ -1,5 +1,9 @@
 import type { DomainEvent } from '../../domain-events';
+import type { Notice } from '../notifications/notify';
 import type { GuardedClosing } from './guarded-closing';
+import type { MilestoneRow } from './tables';
+
+export const closingStarted: DomainEvent<GuardedClosing> = { name: 'closingStarted' };
 
 /** Someone joined or left. It gives those who are buying now. */
 export const buyersChanged: DomainEvent<GuardedClosing> = { name: 'buyersChanged' };
@@ -9,5 +13,19 @@ export const buyingSideCleared: DomainEvent<GuardedClosing> = { name: 'buyingSid
 
 export const closingFellThrough: DomainEvent<GuardedClosing> = { name: 'closingFellThrough' };
 
+export const closingFinished: DomainEvent<GuardedClosing> = { name: 'closingFinished' };
+
 /** It closed, and its home is being sold again. */
 export const closingSuperseded: DomainEvent<GuardedClosing> = { name: 'closingSuperseded' };
+
+export interface News extends Pick<Notice, 'title' | 'body' | 'aboutUserId'> {
+  closing: GuardedClosing;
+  type?: Notice['type'];
+  /** It reaches only those who can see this step. */
+  step?: MilestoneRow;
+  /** Narrows that to the step's owner, or to those who keep the closing. */
+  only?: 'owner' | 'keepers';
+}
+
+/** Those with accounts have been told. A subscriber tells those without. */
+export const newsTold: DomainEvent<News[]> = { name: 'newsTold' };

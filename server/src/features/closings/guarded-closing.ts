@@ -1,34 +1,46 @@
 import { CLOSING_ENDED } from '@open-house/contract/closings/closing';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import type { SignedIn } from '../../access/roles';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/any-of';
+import type { Tables } from '../../db/database';
 import { lockRow } from '../../db/locks';
-import { announceEach, distinctUsers, type Hint } from '../../live/announce';
+import { announceEach, type Hint } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { notifyEach, type AddressedNotice, type Notice } from '../notifications/notify';
-import { buyersOf, buyingSideOf, type ClosingBuyer } from '../parties/closing-parties';
-import { partiesOf, whoAnswers, whoMay, type WithParties } from '../parties/parties';
+import {
+  buyersAgentOf,
+  buyersOf,
+  buyingSideOf,
+  type ClosingParties,
+} from '../parties/closing-parties';
+import { partiesOf, whoAnswers, whoMay } from '../parties/parties';
 import type { ClosingRow } from './tables';
 
 /** A closing, with everyone who follows it and the facts of its listing that rules turn on. */
-export interface GuardedClosing extends ClosingRow, WithParties {
-  buyers: ClosingBuyer[];
+export interface GuardedClosing extends ClosingRow, ClosingParties {
   address: string;
   state: string;
   timeZone: string;
 }
 
-function selectGuardedClosings({ db }: Context) {
+/** A listing can be withdrawn or closed without a word to its tracker, which then falls silent. */
+export const isUnderWay = sql<boolean>`(closings.status = 'open' and listings.status not in ('closed', 'withdrawn'))`;
+
+export function selectGuardedClosings({
+  db,
+}: Context): SelectQueryBuilder<Tables, 'closings' | 'listings', GuardedClosing> {
   return db
     .selectFrom('closings')
     .innerJoin('listings', 'listings.id', 'closings.listingId')
-
     .selectAll('closings')
     .select(['address', 'state', 'timeZone'])
-    .select([partiesOf('listings.id').as('parties'), buyersOf('closings.id').as('buyers')]);
+    .select([
+      partiesOf('listings.id').as('parties'),
+      buyersOf('closings.id').as('buyers'),
+      buyersAgentOf('closings.id').as('buyersAgent'),
+    ]);
 }
 
-/** The listing's latest sale, unless it fell through. It cannot change until the transaction ends. */
+/** The listing's latest closing, unless it fell through. It cannot change until the transaction ends. */
 export async function findCurrentClosing(
   context: Context,
   listingId: string,
@@ -51,7 +63,7 @@ export async function loadClosing(context: Context, closingId: string): Promise<
   return closing ?? refuse(NOT_FOUND);
 }
 
-function followersOf(closing: GuardedClosing): string[] {
+export function followersOf(closing: GuardedClosing): string[] {
   return [...whoAnswers(closing), ...whoMay(closing, 'sell'), ...buyingSideOf(closing)];
 }
 
@@ -64,7 +76,7 @@ export function announceClosing(context: Context, closing: GuardedClosing): Prom
   return announceEach(context, 'closings', [hintOf(closing)]);
 }
 
-/** A sale shows its listing's address, and goes on hold by its status. */
+/** A closing shows its listing's address, and goes on hold by its status. */
 export async function announceClosingsOf(context: Context, listingIds: string[]): Promise<void> {
   const closings = await selectGuardedClosings(context)
     .where('listingId', '=', anyOf(listingIds))
@@ -73,34 +85,7 @@ export async function announceClosingsOf(context: Context, listingIds: string[])
   await announceEach(context, 'closings', closings.map(hintOf));
 }
 
-type ClosingNotice = Pick<Notice, 'title' | 'body'> & Partial<Notice>;
-
-/** One notice for each who follows the sale. A tap opens its timeline. */
-export function addressToParties(
-  closing: GuardedClosing,
-  notice: ClosingNotice,
-): AddressedNotice[] {
-  return distinctUsers(followersOf(closing)).map((userId) => ({
-    userId,
-    type: 'closing_changed',
-    route: `/closings/${closing.id}`,
-    data: { listingId: closing.listingId },
-    ...notice,
-  }));
-}
-
-export async function notifyOthers(
-  context: Context & SignedIn,
-  closing: GuardedClosing,
-  notice: ClosingNotice,
-): Promise<void> {
-  const notices = addressToParties(closing, notice).filter(
-    ({ userId }) => userId !== context.caller.id,
-  );
-  await notifyEach(context, notices);
-}
-
-/** Changes to one sale take turns. Each gets the sale as it now is, and only while it is open. */
+/** Changes to one closing take turns. Each gets the closing as it now is, and only while it is open. */
 export function changeClosing<C extends Context & { closing: GuardedClosing }, T>(
   request: C,
   change: (context: C) => Promise<T>,

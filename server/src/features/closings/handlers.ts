@@ -1,22 +1,32 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { disclosureDeadlines } from '@open-house/contract/closings/mortgage-clock';
 import { may } from '@open-house/contract/parties/parts';
-import { anyone, consumer, consumerAgentOrAssistant, agentOrAssistant } from '../../access/roles';
-import { calendarFile } from '../../calendar/calendar-file';
+import {
+  anyone,
+  consumer,
+  consumerAgentOrAssistant,
+  agentOrAssistant,
+  verifiedAgent,
+} from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
+import { atomically } from '../../services';
+import { agentRetired } from '../agents/domain-events';
 import { cancelInvitations } from '../invitations/invitations';
 import { listingAgent, listingCoordinator, ownHomesOnly } from '../listings/access';
 import { listingActivating, listingsChanged } from '../listings/domain-events';
-import { closingAgent, closingParty, closingPreparer } from './access';
+import { closingAgent, closingParty, closingPreparer, closingSideAgent } from './access';
 import { inviteBuyer, joinClosing, removeBuyer } from './buyer-invites';
+import { closingCalendar } from './calendar';
 import { announceClosingsOf, changeClosing } from './guarded-closing';
-import { acceptOffer, fallThrough, finishClosing, moveClosing, refuseIfOpen } from './lifecycle';
+import { fallThrough, finishClosing, moveClosing, refuseIfOpen, saveTerms } from './lifecycle';
 import { meetingsAtClosings } from './meetings';
 import { saveMortgage } from './mortgage';
+import { leaveClosings, startPurchase } from './purchases';
 import { findLatestClosing, pageOfClosings, pageOfDueSteps, readClosing } from './read-closings';
 import { milestoneReminders } from './reminders';
-import { addStep, editStep, milestonesOf, removeStep, tickStep } from './steps';
+import { startClosing } from './start-closing';
+import { addStep, editStep, removeStep, tickStep } from './steps';
 
 export const closings = defineFeature(closingsApi, {
   access: {
@@ -29,6 +39,8 @@ export const closings = defineFeature(closingsApi, {
     closingAgent,
     closingParty,
     closingPreparer,
+    closingSideAgent,
+    verifiedAgent,
   },
   handlers: {
     dates: ({ input }) => disclosureDeadlines(input.closing),
@@ -40,19 +52,11 @@ export const closings = defineFeature(closingsApi, {
     get: (context) => readClosing(context, context.closing.id),
     mine: (context) => pageOfClosings(context, context.input.cursor),
     dueSteps: (context) => pageOfDueSteps(context, context.input.cursor),
+    calendar: closingCalendar,
 
-    async calendar(context) {
-      const { closing, publicUrl } = context;
-      const entries = (await milestonesOf(context, closing)).map(({ id, title, due }) => ({
-        id,
-        title: `${title}: ${closing.address}`,
-        day: due,
-        url: `${publicUrl}/closings/${closing.id}`,
-      }));
-      return calendarFile(context, `Closing on ${closing.address}`, entries);
-    },
-
-    acceptOffer,
+    acceptOffer: (context) => startClosing(context, context.listing.id, context.input),
+    startPurchase,
+    saveTerms: (request) => atomically(request, saveTerms),
     move: (request) => changeClosing(request, moveClosing),
     saveMortgage: (request) => changeClosing(request, saveMortgage),
     finish: (request) => changeClosing(request, finishClosing),
@@ -74,6 +78,7 @@ export const closings = defineFeature(closingsApi, {
   jobs: [milestoneReminders],
   subscriptions: [
     meetingsAtClosings,
+    on(agentRetired, (context, { agent }) => leaveClosings(context, agent.id)),
     on(listingActivating, (context, { listingId }) => refuseIfOpen(context, listingId)),
     on(listingsChanged, (context, { listingIds }) => announceClosingsOf(context, listingIds)),
   ],

@@ -14,15 +14,15 @@ import { usualLoanSteps } from '@open-house/contract/closings/usual-steps';
 import { INVALID, refuse } from '@open-house/contract/core/errors';
 import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
-import type { ClosingGrant } from './access';
-import { notifyOthers, updateClosing, type GuardedClosing } from './guarded-closing';
+import { updateClosing, type GuardedClosing } from './guarded-closing';
 import {
   deleteMilestone,
   insertMilestones,
   milestonesOf,
   updateMilestone,
   type NewMilestone,
-} from './steps';
+} from './milestones';
+import { tell } from './tell';
 
 /** The lender's deadlines as steps, so that they get the same reminders and calendar as the rest. */
 export function lenderSteps({ mortgage, closingOn }: GuardedClosing): NewMilestone[] {
@@ -30,6 +30,7 @@ export function lenderSteps({ mortgage, closingOn }: GuardedClosing): NewMilesto
   const disclosure: NewMilestone = {
     kind: 'closing_disclosure',
     title: 'Closing Disclosure to the buyer',
+    owner: 'lender',
     due: disclosureDeadlines(closingOn).receiveBy,
     done: hasSent(mortgage, 'closing_disclosure'),
     followsClosing: true,
@@ -38,6 +39,7 @@ export function lenderSteps({ mortgage, closingOn }: GuardedClosing): NewMilesto
   const estimate: NewMilestone = {
     kind: 'loan_estimate',
     title: 'Loan Estimate to the buyer',
+    owner: 'lender',
     due: estimateDueOn(mortgage.appliedOn, mortgage),
     done: hasSent(mortgage, 'loan_estimate'),
     followsClosing: false,
@@ -51,7 +53,7 @@ async function syncLenderSteps(context: Context, closing: GuardedClosing): Promi
     const step = present.find((each) => each.kind === kind);
     const wanted = lenderSteps(closing).find((each) => each.kind === kind);
     if (step && wanted)
-      await updateMilestone(context, closing, step, { ...wanted, title: step.title });
+      await updateMilestone(context, closing, step, { due: wanted.due, done: wanted.done });
     else if (step) await deleteMilestone(context, step);
     else if (wanted) await insertMilestones(context, closing, [wanted]);
   }
@@ -63,7 +65,7 @@ async function followFinancing(context: Context, closing: GuardedClosing): Promi
   for (const usual of usualLoanSteps(closing.state, closing)) {
     const step = present.find(({ kind, title }) => kind === 'step' && title === usual.title);
     if (closing.mortgage.financed && !step)
-      await insertMilestones(context, closing, [{ ...usual, kind: 'step' }]);
+      await insertMilestones(context, closing, [{ ...usual, isInContract: true }]);
     if (!closing.mortgage.financed && step && !step.done) await deleteMilestone(context, step);
   }
 }
@@ -86,7 +88,7 @@ export async function replaceMortgage(
 }
 
 export async function saveMortgage(
-  context: Context & ClosingGrant & { input: Mortgage },
+  context: Context & { closing: GuardedClosing; input: Mortgage },
 ): Promise<void> {
   const { input } = context;
   const { revision } = context.closing.mortgage;
@@ -100,7 +102,7 @@ export async function saveMortgage(
   const closing = await replaceMortgage(context, context.closing, input);
   const risk = riskOf(context, closing);
   if (risk && risk !== riskOf(context, context.closing))
-    await notifyOthers(context, closing, {
+    await tell(context, closing, {
       title: `Closing at risk: ${closing.address}`,
       body: risk,
     });

@@ -1,69 +1,56 @@
-import type { Closing, ClosingRole } from '@open-house/contract/closings/closing';
-import {
-  DUE_SOON_DAYS,
-  MILESTONE_KINDS,
-  type DueStep,
-} from '@open-house/contract/closings/milestone';
+import type { Closing } from '@open-house/contract/closings/closing';
+import { DUE_SOON_DAYS, isSeenBy, type DueStep } from '@open-house/contract/closings/milestone';
+import { sideOf } from '@open-house/contract/closings/roles';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { Page } from '@open-house/contract/core/reply';
+import { listOf } from '@open-house/contract/core/words';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SignedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
-import { buyersOf, closingsOf } from '../parties/closing-parties';
+import { closingsOf, standingIn } from '../parties/closing-parties';
 import { listingsWhere } from '../parties/parties';
+import { isUnderWay, selectGuardedClosings, type GuardedClosing } from './guarded-closing';
+import { milestonesOf } from './milestones';
 
 const CLOSINGS_PER_PAGE = 10;
 const STEPS_PER_PAGE = 5;
 
-/** A listing can be withdrawn or closed without a word to its tracker, which then falls silent. */
-export const isUnderWay = sql<boolean>`(closings.status = 'open' and listings.status in ('active', 'under_offer'))`;
-
-/** Negative for a sale under way, the soonest first. Positive for the rest, the latest first. */
+/** Negative for a closing under way, the soonest first. Positive for the rest, the latest first. */
 const NEXT_TO_CLOSE = sql`(date '9999-12-31' - closing_on) * case when ${isUnderWay} then -1 else 1 end`;
 
-function selectClosings({ db, caller }: Context & SignedIn) {
-  const buyers = sql`from closing_parties party join users on users.id = user_id
-    where closing_id = closings.id and left_at is null`;
-  const role = sql<ClosingRole>`case
-    when listings.id = ${listingsWhere(caller.id, 'sell')} then 'seller'
-    when exists (select ${buyers} and user_id = ${caller.id}) then 'buyer'
-    when listings.id = ${listingsWhere(caller.id, 'manage')} then 'agent'
-    when listings.id = ${listingsWhere(caller.id, 'prepare')} then 'team'
-    else 'buyer_agent' end`;
-  return db
-    .selectFrom('closings')
-    .innerJoin('listings', 'listings.id', 'closings.listingId')
-
-    .select(['closings.id', 'closings.status', 'acceptedOn', 'closingOn', 'mortgage'])
-    .select((eb) => [
-      sql<
-        Closing['inviteExpiresAt']
-      >`(select max(expires_at) from invitations where subject_id = closings.id)`.as(
-        'inviteExpiresAt',
-      ),
-      buyersOf('closings.id').as('buyers'),
-      sql<string | null>`(select string_agg(display_name, ' and ' order by party.id) ${buyers})`.as(
-        'buyerName',
-      ),
-      role.as('yourRole'),
-      listingBriefOf('closings.listingId').as('listing'),
-      jsonArrayFrom(
-        eb
-          .selectFrom('milestones')
-          .selectAll('milestones')
-          .whereRef('closingId', '=', 'closings.id')
-          .orderBy('due')
-          .orderBy(sql`array_position(${MILESTONE_KINDS}::text[], kind)`)
-          .orderBy('followsClosing')
-          .orderBy('title'),
-      ).as('milestones'),
-    ]);
+function selectClosings(context: Context) {
+  return selectGuardedClosings(context).select([
+    listingBriefOf('closings.listingId').as('listing'),
+    sql<Closing['inviteExpiresAt']>`(
+      select max(expires_at) from invitations where subject_id = closings.id
+    )`.as('inviteExpiresAt'),
+  ]);
 }
 
-export function readClosing(context: Context & SignedIn, closingId: string): Promise<Closing> {
-  return selectClosings(context).where('closings.id', '=', closingId).executeTakeFirstOrThrow();
+async function asCallerSees(
+  context: Context & SignedIn,
+  closings: (GuardedClosing & Pick<Closing, 'listing' | 'inviteExpiresAt'>)[],
+): Promise<Closing[]> {
+  const steps = await milestonesOf(context, ...closings);
+  return closings.flatMap((closing) => {
+    const standing = standingIn(closing, context.caller);
+    if (!standing) return [];
+    const milestones = steps.filter(
+      (step) => step.closingId === closing.id && isSeenBy(sideOf(standing.yourRole), step),
+    );
+    const joined = listOf(closing.buyers.map(({ name }) => name)) || null;
+    return { ...closing, ...standing, milestones, buyerName: closing.buyerOnOffer ?? joined };
+  });
+}
+
+export async function readClosing(
+  context: Context & SignedIn,
+  closingId: string,
+): Promise<Closing> {
+  const found = await selectClosings(context).where('closings.id', '=', closingId).execute();
+  return (await asCallerSees(context, found))[0] ?? refuse(NOT_FOUND);
 }
 
 export async function findLatestClosing(
@@ -74,15 +61,15 @@ export async function findLatestClosing(
     .where('closings.listingId', '=', listingId)
     .orderBy('attempt', 'desc')
     .limit(1)
-    .executeTakeFirst();
-  return latest ?? null;
+    .execute();
+  return (await asCallerSees(context, latest))[0] ?? null;
 }
 
-export function pageOfClosings(
+export async function pageOfClosings(
   context: Context & SignedIn,
   cursor?: string | null,
 ): Promise<Page<Closing>> {
-  return readPage(
+  const page = await readPage(
     selectClosings(context).where('closings.id', '=', closingsOf(context.caller.id)),
     {
       by: NEXT_TO_CLOSE,
@@ -93,6 +80,7 @@ export function pageOfClosings(
       size: CLOSINGS_PER_PAGE,
     },
   );
+  return { ...page, items: await asCallerSees(context, page.items) };
 }
 
 export function pageOfDueSteps(
@@ -100,6 +88,7 @@ export function pageOfDueSteps(
   cursor?: string | null,
 ): Promise<Page<DueStep>> {
   const horizon = sql<string>`(${now}::timestamptz at time zone time_zone)::date + ${sql.lit(DUE_SOON_DAYS)}`;
+  const isSelling = sql`(listings.id = ${listingsWhere(caller.id, 'coordinate')})`;
   return readPage(
     db
       .selectFrom('closings')
@@ -108,6 +97,7 @@ export function pageOfDueSteps(
       .selectAll('milestones')
       .select(listingBriefOf('closings.listingId').as('listing'))
       .where('closings.id', '=', closingsOf(caller.id))
+      .where(sql<boolean>`(private_to is null or (private_to = 'selling') = ${isSelling})`)
       .where(isUnderWay)
       .where('done', '=', false)
       .where('due', '<=', horizon),

@@ -72,7 +72,10 @@ test('a new date starts the reminders over, and a new name does not', async () =
 
 test.each([
   ['the step is ticked', () => agent.call(closingsApi.tickStep, { ...inspection, done: true })],
-  ['the sale fell through', () => agent.call(closingsApi.fallThrough, { closingId, relist: true })],
+  [
+    'the closing fell through',
+    () => agent.call(closingsApi.fallThrough, { closingId, relist: true }),
+  ],
   [
     'the listing is withdrawn',
     () => agent.call(listingsApi.update, { listingId: listing.id, status: 'withdrawn' }),
@@ -100,7 +103,7 @@ test("an agent's home screen has what is late or due within a week, across listi
   expect(await dueAt('03-05T23:59')).toEqual(['Deposit, Pensacola', 'Home inspection, Cambridge']);
   expect(await dueAt('03-06T00:00', buyersAgent)).toEqual([
     'Home inspection, Cambridge',
-    'Purchase and sale agreement, Cambridge',
+    'Purchase and closing agreement, Cambridge',
   ]);
 });
 

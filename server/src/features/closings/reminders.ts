@@ -1,4 +1,6 @@
-import { addDays, dayInWords, distanceInWords, type Day } from '@open-house/contract/core/days';
+import { describeDue } from '@open-house/contract/closings/milestone';
+import { ROLES } from '@open-house/contract/closings/roles';
+import { addDays, distanceInWords, type Day } from '@open-house/contract/core/days';
 import { HOUR, later, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { dotted } from '@open-house/contract/core/words';
@@ -8,19 +10,20 @@ import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
 import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
-import { notifyEach, type AddressedNotice } from '../notifications/notify';
-import { isUnderWay } from './read-closings';
-import { addressToParties, loadClosings, type GuardedClosing } from './guarded-closing';
+import type { News } from './domain-events';
+import { isUnderWay, loadClosings, type GuardedClosing } from './guarded-closing';
+import type { MilestoneRow } from './tables';
+import { tellEach } from './tell';
 
 const DAYS_OF_NOTICE = 2;
 const BATCH = 200;
 
 interface Reminder {
-  notices: AddressedNotice[];
+  news?: News;
   nextAt: Instant | null;
 }
 
-const SILENCE: Reminder = { notices: [], nextAt: null };
+const SILENCE: Reminder = { nextAt: null };
 
 const morningOf = (day: Day, { timeZone }: GuardedClosing): Instant =>
   fromWallClock(`${day}T09:00`, timeZone);
@@ -36,19 +39,18 @@ export function dueOn(
   return { due, remindAt: planned > soonest ? planned : soonest };
 }
 
-function reminderOf(
-  context: Context,
-  closing: GuardedClosing,
-  { title, due }: { title: string; due: Day },
-): Reminder {
+function reminderOf(context: Context, closing: GuardedClosing, step: MilestoneRow): Reminder {
+  const { title, due } = step;
   const today = todayAt(context, closing);
   const isMissed = due < today;
   return {
-    notices: addressToParties(closing, {
+    news: {
+      closing,
+      step,
       type: isMissed ? 'milestone_overdue' : 'milestone_due',
       title: `${isMissed ? 'Overdue' : `Due ${distanceInWords(due, today)}`}: ${title}`,
-      body: dotted(closing.address, dayInWords(due)),
-    }),
+      body: dotted(closing.address, describeDue(step), ROLES[step.owner]),
+    },
     nextAt: isMissed ? null : morningOf(addDays(due, 1), closing),
   };
 }
@@ -59,7 +61,8 @@ async function remindBatch(context: Context): Promise<number> {
     .selectFrom('milestones')
     .innerJoin('closings', 'closings.id', 'milestones.closingId')
     .innerJoin('listings', 'listings.id', 'closings.listingId')
-    .select(['milestones.id', 'closingId', 'title', 'due', isUnderWay.as('isUnderWay')])
+    .selectAll('milestones')
+    .select(isUnderWay.as('isUnderWay'))
     .where(sql<boolean>`not done and remind_at <= ${now}`)
     // A reminder waits while its closing is on hold, and is dropped once that has ended.
     .where((eb) => eb('closings.status', '<>', 'open').or(isUnderWay))
@@ -75,9 +78,9 @@ async function remindBatch(context: Context): Promise<number> {
     const closing = closings.find(({ id }) => id === step.closingId);
     return closing ? reminderOf(context, closing, step) : SILENCE;
   });
-  await notifyEach(
+  await tellEach(
     context,
-    reminders.flatMap(({ notices }) => notices),
+    reminders.flatMap(({ news }) => news ?? []),
   );
   await sql`
     update milestones set remind_at = next.at

@@ -12,6 +12,7 @@ export async function scene(world) {
   return {
     allowed: {
       closingPreparer: PREPARERS,
+      closingSideAgent: [...PREPARERS, 'buyersAgent'],
       closingAgent: LISTING_AGENTS,
       closingParty: [...PREPARERS, ...SELLERS, 'otherBuyer', 'buyersAgent'],
     },

@@ -1,133 +1,155 @@
 import {
   MAX_STEPS,
+  OWNER_CANNOT_SEE,
   SET_BY_THE_CLOSING,
   TOO_MANY_STEPS,
 } from '@open-house/contract/closings/closing';
 import type { closingsApi } from '@open-house/contract/closings/endpoints';
-import type { Milestone, StepInput } from '@open-house/contract/closings/milestone';
-import { dayInWords } from '@open-house/contract/core/days';
+import {
+  describeDue,
+  isSeenBy,
+  isSetByHand,
+  mayEdit,
+  mayTick,
+  type Milestone,
+  type StepInput,
+} from '@open-house/contract/closings/milestone';
+import { roleOf, sideOf } from '@open-house/contract/closings/roles';
+import { NOT_YET } from '@open-house/contract/core/days';
 import type { Input } from '@open-house/contract/core/endpoint';
-import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { NOT_ALLOWED, NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
 import { findCreated } from '../../db/find-created';
 import type { Context } from '../../services';
+import { todayAt } from '../listings/today-at';
 import type { ClosingGrant } from './access';
-import { dueOn } from './reminders';
-import { notifyOthers, type GuardedClosing } from './guarded-closing';
+import type { GuardedClosing } from './guarded-closing';
+import { deleteMilestone, insertMilestones, milestonesOf, updateMilestone } from './milestones';
+import type { MilestoneRow } from './tables';
+import { tell } from './tell';
 
 type StepRequest = Context & ClosingGrant & { params: { milestoneId: string } };
+type StepChanges = Input<typeof closingsApi.editStep>;
+type Settings = Pick<Milestone, 'owner' | 'privateTo' | 'followsClosing' | 'followsAcceptance'>;
 
-export type NewMilestone = Pick<Milestone, 'kind' | 'title' | 'due' | 'followsClosing'> &
-  Partial<Pick<Milestone, 'done' | 'followsAcceptance'>>;
+/** Of the closing and the lender's steps, nobody sets these. */
+const SET_BY_HAND = ['due', 'privateTo', 'followsClosing', 'followsAcceptance'] as const;
 
-export function milestonesOf({ db }: Context, closing: GuardedClosing): Promise<Milestone[]> {
-  return db.selectFrom('milestones').selectAll().where('closingId', '=', closing.id).execute();
+export async function visibleSteps(context: Context & ClosingGrant): Promise<MilestoneRow[]> {
+  const steps = await milestonesOf(context, context.closing);
+  return steps.filter((step) => isSeenBy(sideOf(context.standing.yourRole), step));
 }
 
-export async function insertMilestones(
-  context: Context,
-  closing: GuardedClosing,
-  steps: NewMilestone[],
-): Promise<void> {
-  const { id: closingId, listingId } = closing;
-  await context.db
-    .insertInto('milestones')
-    .values(
-      steps.map((step) => ({
-        ...step,
-        ...dueOn(context, closing, step.due),
-        closingId,
-        listingId,
-      })),
-    )
-    .execute();
+export async function loadStep(context: StepRequest, may?: typeof mayEdit): Promise<MilestoneRow> {
+  const steps = await visibleSteps(context);
+  const step = steps.find(({ id }) => id === context.params.milestoneId) ?? refuse(NOT_FOUND);
+  return !may || may(context.standing, step) ? step : refuse(NOT_ALLOWED);
 }
 
-/** A new date starts its reminders over. */
-export async function updateMilestone(
-  context: Context,
-  closing: GuardedClosing,
-  step: Milestone,
-  changes: Partial<NewMilestone>,
-): Promise<void> {
-  const { due = step.due } = changes;
-  await context.db
-    .updateTable('milestones')
-    .set({ ...changes, ...(due !== step.due && dueOn(context, closing, due)) })
-    .where('id', '=', step.id)
-    .execute();
+function setByHand(step: MilestoneRow): MilestoneRow {
+  return isSetByHand(step.kind) ? step : refuse(SET_BY_THE_CLOSING);
 }
-
-export async function deleteMilestone({ db }: Context, step: Milestone): Promise<void> {
-  await db.deleteFrom('milestones').where('id', '=', step.id).execute();
-}
-
-async function loadStep({ db, params, closing }: StepRequest): Promise<Milestone> {
-  const step = await db
-    .selectFrom('milestones')
-    .selectAll()
-    .where('id', '=', params.milestoneId)
-    .where('closingId', '=', closing.id)
-    .executeTakeFirst();
-  return step ?? refuse(NOT_FOUND);
-}
-
-/** Of the closing and the lender's steps, the agent sets only the name. */
-function setByAgent(step: Milestone): Milestone {
-  return step.kind === 'step' ? step : refuse(SET_BY_THE_CLOSING);
-}
-
-type Anchor = Pick<Milestone, 'followsClosing' | 'followsAcceptance'>;
 
 /** Choosing one date to follow lets go of the other. */
-function anchorOf(input: Pick<StepInput, keyof Anchor>, step?: Anchor): Anchor {
+function settingsFrom({ standing }: ClosingGrant, input: StepChanges, step?: Settings): Settings {
+  const side = sideOf(standing.yourRole);
+  const owner = input.owner ?? step?.owner ?? (input.amount ? 'buyer' : roleOf(standing));
+  const isPrivate = !standing.mayKeep || (input.isPrivate ?? Boolean(step?.privateTo));
+  if (isPrivate && sideOf(owner) !== side) refuseField('owner', OWNER_CANNOT_SEE);
   const followsClosing =
-    input.followsClosing ?? (!input.followsAcceptance && step?.followsClosing) ?? false;
-  const followsAcceptance = input.followsAcceptance ?? step?.followsAcceptance ?? false;
-  return { followsClosing, followsAcceptance: followsAcceptance && !followsClosing };
+    input.followsClosing ?? Boolean(!input.followsAcceptance && step?.followsClosing);
+  const followsAcceptance =
+    !followsClosing && Boolean(input.followsAcceptance ?? step?.followsAcceptance);
+  return { owner, privateTo: isPrivate ? side : null, followsClosing, followsAcceptance };
+}
+
+function tellOwner(context: Context & ClosingGrant, step: MilestoneRow): Promise<void> {
+  const { closing } = context;
+  const body = dotted(closing.address, describeDue(step));
+  return tell(context, closing, { step, only: 'owner', title: `Yours to do: ${step.title}`, body });
 }
 
 export async function addStep(
   context: Context & ClosingGrant & { input: StepInput & { id?: string } },
 ): Promise<void> {
   const { closing, input } = context;
-  if (await findCreated(context, 'milestones', input.id, { closingId: closing.id })) return;
-  if ((await milestonesOf(context, closing)).length >= MAX_STEPS) refuse(TOO_MANY_STEPS);
-  await insertMilestones(context, closing, [{ ...input, kind: 'step', ...anchorOf(input) }]);
+  const { id, title, due, time, amount } = input;
+  if (await findCreated(context, 'milestones', id, { closingId: closing.id })) return;
+  if ((await visibleSteps(context)).length >= MAX_STEPS) refuse(TOO_MANY_STEPS);
+  const added = await insertMilestones(context, closing, [
+    {
+      id,
+      kind: amount ? 'deposit' : 'step',
+      title,
+      due,
+      time,
+      amount,
+      ...settingsFrom(context, input),
+    },
+  ]);
+  for (const step of added) await tellOwner(context, step);
 }
 
-export async function editStep(
-  context: StepRequest & { input: Input<typeof closingsApi.editStep> },
-): Promise<void> {
+export async function editStep(context: StepRequest & { input: StepChanges }): Promise<void> {
   const { closing, input } = context;
-  const step = await loadStep(context);
-  const due = input.due ?? step.due;
-  const anchor = anchorOf(input, step);
-  const isRescheduled =
-    due !== step.due ||
-    anchor.followsClosing !== step.followsClosing ||
-    anchor.followsAcceptance !== step.followsAcceptance;
-  await updateMilestone(context, closing, isRescheduled ? setByAgent(step) : step, {
+  const before = await loadStep(context, mayEdit);
+  if (input.doneOn && input.doneOn > todayAt(context, closing)) refuseField('doneOn', NOT_YET);
+  const changes = {
+    ...settingsFrom(context, input, before),
     title: input.title,
-    due,
-    ...anchor,
-  });
-  if (due !== step.due)
-    await notifyOthers(context, closing, {
-      title: `${input.title} moved to ${dayInWords(due)}`,
-      body: dotted(closing.address, `It was ${dayInWords(step.due)}.`),
+    due: input.due ?? before.due,
+    time: input.time,
+    amount: before.kind === 'deposit' ? input.amount : null,
+    doneOn: before.done ? input.doneOn : null,
+  };
+  if (SET_BY_HAND.some((field) => changes[field] !== before[field])) setByHand(before);
+  const step = await updateMilestone(context, closing, before, changes);
+
+  if (step.owner !== before.owner) await tellOwner(context, step);
+  if (step.due !== before.due || step.time !== before.time)
+    await tell(context, closing, {
+      step,
+      title: `${step.title} moved to ${describeDue(step)}`,
+      body: dotted(closing.address, `It was ${describeDue(before)}.`),
     });
 }
 
+/** Everyone who sees a deposit hears that it has arrived. */
+export async function setDone(
+  context: Context & { closing: GuardedClosing },
+  step: MilestoneRow,
+  { done, isByKeeper }: { done: boolean; isByKeeper: boolean },
+): Promise<void> {
+  const { closing } = context;
+  if (setByHand(step).done === done) return;
+  await updateMilestone(context, closing, step, {
+    done,
+    doneOn: done ? todayAt(context, closing) : null,
+  });
+  const news = { step, body: closing.address };
+  if (done && step.kind === 'deposit')
+    await tell(context, closing, { ...news, title: `Received: ${step.title}` });
+  else if (done && !isByKeeper)
+    await tell(context, closing, { ...news, title: `Done: ${step.title}`, only: 'keepers' });
+}
+
 export async function tickStep(context: StepRequest & { input: { done: boolean } }): Promise<void> {
-  await updateMilestone(
-    context,
-    context.closing,
-    setByAgent(await loadStep(context)),
-    context.input,
-  );
+  const { input, standing } = context;
+  await setDone(context, await loadStep(context, mayTick), {
+    ...input,
+    isByKeeper: standing.mayKeep,
+  });
 }
 
 export async function removeStep(context: StepRequest): Promise<void> {
-  await deleteMilestone(context, setByAgent(await loadStep(context)));
+  const { closing } = context;
+  const step = setByHand(await loadStep(context, mayEdit));
+  await deleteMilestone(context, step);
+  if (!step.done)
+    await tell(context, closing, {
+      step,
+      only: 'owner',
+      title: `No longer needed: ${step.title}`,
+      body: closing.address,
+    });
 }

@@ -1,4 +1,4 @@
-import type { ClosingStatus } from '@open-house/contract/closings/closing';
+import type { Closing, ClosingStatus } from '@open-house/contract/closings/closing';
 import type { Day } from '@open-house/contract/core/days';
 import type { Milestone } from '@open-house/contract/closings/milestone';
 import type { Mortgage } from '@open-house/contract/closings/mortgage';
@@ -8,11 +8,10 @@ import type { Tables } from '../../db/database';
 
 declare module '../../db/database' {
   interface Tables {
-    closings: {
+    closings: Pick<Closing, 'price' | 'buyerOnOffer' | 'outsideAgent' | 'isListedHere'> & {
       id: Generated<string>;
       listingId: string;
       attempt: number;
-
       status: Generated<ClosingStatus>;
       acceptedOn: Day;
       closingOn: Day;
@@ -24,9 +23,11 @@ declare module '../../db/database' {
       id: Generated<string>;
       done: Generated<boolean>;
       followsAcceptance: Generated<boolean>;
+      isInContract: Generated<boolean>;
       remindAt: Instant | null;
     };
   }
 }
 
 export type ClosingRow = Selectable<Tables['closings']>;
+export type MilestoneRow = Selectable<Tables['milestones']>;

@@ -28,7 +28,7 @@ beforeEach(setUp);
 const becomeTheBuyer = async (home = house) =>
   joinAsBuyer(buyer, agent, await acceptOffer(server, home));
 
-/** All that the agent and the seller can read of the sale's paperwork, without what is random. */
+/** All that the agent and the seller can read of the closing's paperwork, without what is random. */
 async function sellingSideSees() {
   const args = { listingId: house.listing.id, disclosureId: item.disclosureId };
   const reads = [

@@ -98,7 +98,7 @@ test('the agent edits only their own items, and a title only until it has a reco
   await expectRefusal(edit({ disclosureId: listed.id }), ITEM_MUST_STAY);
 });
 
-test("the lender's items come with a financed sale, and follow its mortgage clock", async () => {
+test("the lender's items come with a financed closing, and follow its mortgage clock", async () => {
   expect(await find('Loan Estimate')).toBeUndefined();
   const closingId = await acceptOffer(server, { agent, listing });
   await agent.call(closingsApi.saveMortgage, {

@@ -54,7 +54,8 @@ export const isFiledBy = (now: Instant): RawBuilder<boolean> => sql`filed_at <= 
 async function isMeantAsBuyers(context: Context & ItemGrant, input: PaperInput): Promise<boolean> {
   const closing = await findCurrentClosing(context, context.listing.id);
   if (!closing) return false;
-  return input.isBuyers ?? (closing.status === 'open' && closing.buyers.length === 0);
+  const isNamed = closing.buyerOnOffer !== null || closing.buyers.length > 0;
+  return input.isBuyers ?? (closing.status === 'open' && !isNamed);
 }
 
 export async function addPaperRecord(

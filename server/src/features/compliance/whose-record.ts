@@ -27,7 +27,8 @@ function names({ kind, person }: Entry, name: string): boolean {
 
 /** Visitors are handed the same forms, so paper is a buyer's only by their name or the agent's word. */
 export function isBuyersPaper(entry: Entry, closing: GuardedClosing): boolean {
-  return entry.isBuyers || closing.buyers.some(({ name }) => names(entry, name));
+  const known = [closing.buyerOnOffer, ...closing.buyers.map(({ name }) => name)];
+  return entry.isBuyers || known.some((name) => name && names(entry, name));
 }
 
 export function entriesThatCount(entries: Entry[], closing: GuardedClosing | undefined): Entry[] {

@@ -3,8 +3,15 @@ import { sql, type RawBuilder } from 'kysely';
 import { nestedRow } from '../../db/nested';
 import type { Context } from '../../services';
 
-/** An agent's own work anywhere, or everyone's at a team's listings. */
+/** An agent's own work anywhere, or everyone's at a team's listings and for its buyers. */
 type Scope = { agentId: string } | { teamId: string };
+
+function wasThereAtClosing(membership: string): RawBuilder<boolean> {
+  const [joinedAt, leftAt] = ['joinedAt', 'leftAt'].map((column) =>
+    sql.ref(`${membership}.${column}`),
+  );
+  return sql`(${joinedAt} <= closed_at and closed_at < coalesce(${leftAt}, 'infinity'))`;
+}
 
 /** Each row counts once, by `key`, toward one `figure` and to one agent's credit. */
 function creditsIn(
@@ -24,6 +31,8 @@ function creditsIn(
       from events join listings on listings.id = listing_id
       where ${isInScope('teamId', 'hostId', 'formerHostId')} and ${isInMonth('start')}
         and start <= ${now} and (cancelled_at is null or exists (select from visits where event_id = events.id))
+    ), closed as not materialized (
+      select * from closings where status = 'closed' and to_char(closing_on, 'YYYY-MM') = ${month}
     )
     select type as figure, agent_id, id::text as key from held
     union all
@@ -34,12 +43,17 @@ function creditsIn(
     from leads join visits on visits.id = visit_id join listings on listings.id = listing_id
     where ${isInScope('leads.teamId', 'leads.agentId')} and ${isInMonth('checkedInAt')}
     union all
-    select 'sale', party.user_id, closings.id::text
-    from closings join listings on listings.id = closings.listing_id
+    select 'closing', party.user_id, closed.id::text
+    from closed join listings on listings.id = closed.listing_id
     left join listing_parties party on party.listing_id = listings.id and part in ('lead', 'co_agent')
-      and tstzrange(party.joined_at, greatest(party.joined_at, coalesce(party.left_at, 'infinity'))) @> closings.closed_at
+      and ${wasThereAtClosing('party')}
     where ${isInScope('teamId', 'party.userId')}
-      and closings.status = 'closed' and to_char(closing_on, 'YYYY-MM') = ${month}
+    union all
+    select 'closing', party.user_id, closed.id::text
+    from closed join closing_parties party on party.closing_id = closed.id and part = 'buyer_agent'
+      and ${wasThereAtClosing('party')}
+    left join team_members member on member.user_id = party.user_id and ${wasThereAtClosing('member')}
+    where ${isInScope('member.teamId', 'party.userId')}
   )`;
 }
 
@@ -51,9 +65,14 @@ export async function countMonth(
 ): Promise<MonthSummary> {
   const count = (figure: string): RawBuilder<number> =>
     sql`count(distinct key) filter (where figure = ${figure})`;
+  const closed = sql`from closings where closings.id = any(
+    (array_agg(key) filter (where figure = 'closing'))::uuid[]
+  )`;
   const figures = sql<MonthFigures>`
     ${count('open_house')} as open_houses, ${count('visitor')} as visitors, ${count('lead')} as leads,
-    ${count('private')} as showings, ${count('sale')} as closed_sales`;
+    ${count('private')} as showings, ${count('closing')} as closings,
+    (select coalesce(sum(price), 0)::text ${closed}) as closed_volume,
+    (select count(*) ${closed} and price is null) as unpriced`;
   return context.db
     .with('credits', () => creditsIn(context, month, scope))
     .selectNoFrom([

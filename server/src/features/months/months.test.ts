@@ -6,13 +6,21 @@ import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
-import { acceptOffer } from '../closings/closing.test-data';
+import { acceptOffer, PURCHASE } from '../closings/closing.test-data';
 import { consenting } from '../contacts/folder.test-data';
 
 const { server, cast } = useTestServer();
 
 const month = '2037-03';
-const NOTHING = { openHouses: 0, visitors: 0, leads: 0, showings: 0, closedSales: 0 };
+const NOTHING = {
+  openHouses: 0,
+  visitors: 0,
+  leads: 0,
+  showings: 0,
+  closings: 0,
+  closedVolume: '0',
+  unpriced: 0,
+};
 
 const totalOf = async (agent, wanted = month) =>
   (await agent.call(monthsApi.mine, { month: wanted })).total;
@@ -28,14 +36,14 @@ test("a team's month adds up its agents' work, and the credit stays when one lea
   await cast.event(agent, await cast.listing(agent), { start: later(server.clock.now(), 9 * DAY) });
   server.clock.advance(DAY);
   await agent.call(closingsApi.finish, {
-    closingId: await acceptOffer(server, { agent, listing }),
+    closingId: await acceptOffer(server, { agent, listing }, { price: '512k' }),
   });
   server.clock.advance(DAY);
   await agent.call(teamsApi.leave);
 
   const hosted = { ...NOTHING, openHouses: 1, visitors: 3, leads: 1 };
-  const sold = { ...NOTHING, showings: 1, closedSales: 1 };
-  const total = { ...hosted, showings: 1, closedSales: 1 };
+  const sold = { ...NOTHING, showings: 1, closings: 1, closedVolume: '512000' };
+  const total = { ...hosted, showings: 1, closings: 1, closedVolume: '512000' };
   expect(await teamLead.call(monthsApi.ofTeam, { teamId, month })).toMatchObject({
     total,
     agents: [
@@ -49,6 +57,32 @@ test("a team's month adds up its agents' work, and the credit stays when one lea
     hosted,
     NOTHING,
   ]);
+});
+
+test("closed volume counts each closing once, with clients' purchases, and owns up to a missing price", async () => {
+  const { teamId, teamLead, agent, teamAgent } = await cast.team();
+  const [shared, other, fallen] = [
+    await cast.listing(agent),
+    await cast.listing(agent),
+    await cast.listing(agent),
+  ];
+  await cast.coAgent(agent, shared);
+  const accept = (listing, price) => acceptOffer(server, { agent, listing }, { price });
+  const unpriced = await accept(other);
+  for (const closingId of [await accept(shared, '500000'), unpriced])
+    await agent.call(closingsApi.finish, { closingId });
+  await agent.call(closingsApi.fallThrough, {
+    closingId: await accept(fallen, '1m'),
+    relist: true,
+  });
+  const purchase = await teamAgent.call(closingsApi.startPurchase, PURCHASE);
+  await teamAgent.call(closingsApi.finish, { closingId: purchase.id });
+
+  const total = async () => (await teamLead.call(monthsApi.ofTeam, { teamId, month })).total;
+  expect(await total()).toMatchObject({ closings: 3, closedVolume: '910000.50', unpriced: 1 });
+  await agent.call(closingsApi.saveTerms, { closingId: unpriced, price: '500000' });
+  expect(await total()).toMatchObject({ closedVolume: '1410000.50', unpriced: 0 });
+  expect(await totalOf(teamAgent)).toMatchObject({ closings: 1, closedVolume: '410000.50' });
 });
 
 test('a visit that is left out of the figures is not in the month', async () => {

@@ -7,6 +7,10 @@ declare module '../../db/database' {
       part: 'lead' | 'co_agent' | 'seller' | 'host' | 'teammate';
       eventId: string | null;
     };
-    closingParties: Membership & { closingId: string; part: 'buyer'; codeHash: string | null };
+    closingParties: Membership & {
+      closingId: string;
+      part: 'buyer' | 'buyer_agent';
+      codeHash: string | null;
+    };
   }
 }
