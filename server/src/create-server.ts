@@ -10,7 +10,9 @@ import { SAFETY_POOL } from './db/pool-limits';
 import { features } from './features';
 import { endStalls, LONGEST_UPLOAD_MS } from './http/end-stalls';
 import { sendError } from './http/errors';
+import { createHealthCheck, mountHealth } from './http/health';
 import { logRequests } from './http/logging';
+import { mountMetrics } from './http/metrics';
 import { mountFeature } from './http/mount';
 import { addSecurityHeaders } from './http/security-headers';
 import { mountSystemRoutes } from './http/system-routes';
@@ -21,12 +23,15 @@ import type { Services } from './services';
 import { wakeRequest } from './tasks/run-task';
 import { TASK_DONE } from './tasks/task';
 
+const NEARBY_PROXIES = 'loopback,linklocal,uniquelocal';
+
 export interface ServerOptions {
   /** For the connections that LISTEN and for safety's own, which are kept apart from `db`. */
   databaseUrl: string;
   runsSafetyJobs: boolean;
-  /** The proxies whose X-Forwarded-For is believed, separated by commas. */
+  /** The proxies whose X-Forwarded-For is believed, separated by commas, or `none`. */
   trustProxy?: string;
+  metricsToken?: string;
   webApp?: WebApp;
 }
 
@@ -34,10 +39,11 @@ export async function createServer(
   services: Services,
   options: ServerOptions,
 ): Promise<FastifyInstance> {
+  const { trustProxy = NEARBY_PROXIES } = options;
   const app = Fastify({
     loggerInstance: services.log,
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: options.trustProxy,
+    trustProxy: trustProxy !== 'none' && trustProxy,
     requestTimeout: LONGEST_UPLOAD_MS,
     frameworkErrors: sendError,
   });
@@ -78,9 +84,12 @@ export async function createServer(
   });
   const urgent = { ...services, db: databaseOn(safetyPool) };
 
-  mountSystemRoutes(app, services);
-  for (const feature of Object.values(features))
-    mountFeature(app, { ordinary: services, urgent }, feature);
+  const pools = { ordinary: services, urgent };
+  const checkHealth = createHealthCheck(pools);
+  mountMetrics(app, options.metricsToken, pools, checkHealth);
+  mountHealth(app, checkHealth);
+  mountSystemRoutes(app);
+  for (const feature of Object.values(features)) mountFeature(app, pools, feature);
   await mountLiveSockets(app, services, options.databaseUrl, { [TASK_DONE]: wakeRequest });
   await options.webApp?.(app);
 

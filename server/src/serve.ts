@@ -27,13 +27,14 @@ export async function serveApi(settings: Settings): Promise<void> {
     databaseUrl: settings.DATABASE_URL,
     runsSafetyJobs: true,
     trustProxy: settings.TRUST_PROXY,
+    metricsToken: settings.METRICS_TOKEN,
     webApp: exportedWebApp(WEB_APP),
   });
   mountAppLinks(app, settings);
   if (!services.codeSender)
     app.log.warn('SENDERS gives no code sender, so phone sign-in and password reset are hidden.');
   if (!services.pushSender)
-    app.log.warn('SENDERS gives no push sender, so notifications show only inside the app.');
+    app.log.warn('SENDERS gives no push sender, so only the web app gets pushes.');
   if (!services.messageSender)
     app.log.warn('SENDERS gives no message sender, so only codes are ever emailed or texted.');
 

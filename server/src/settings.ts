@@ -34,9 +34,10 @@ const schema = object({
   HOST: string().default('0.0.0.0'),
   PORT: number().typeError(PORT).integer(PORT).min(0, PORT).max(65_535, PORT).default(8080),
   TRUST_PROXY: string().matches(
-    /^(([\da-f]*[.:][\da-f.:]+(\/\d+)?|loopback|uniquelocal)(, *|$))+$/i,
-    'TRUST_PROXY must list the addresses or ranges of your proxies, like 10.0.0.0/8,127.0.0.1',
+    /^none$|^(([\da-f]*[.:][\da-f.:]+(\/\d+)?|loopback|linklocal|uniquelocal)(, *|$))+$/i,
+    'TRUST_PROXY must be none, or list the addresses or ranges of your proxies, like 10.0.0.0/8,127.0.0.1',
   ),
+  METRICS_TOKEN: string().min(16, 'METRICS_TOKEN must be at least 16 random characters.'),
   SENDERS: string(),
   GEOCODER_URL: string().matches(/^https?:\/\//, 'GEOCODER_URL must be a web address.'),
   S3_URL: string()

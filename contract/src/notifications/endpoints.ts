@@ -5,6 +5,7 @@ import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { NOTIFICATION_KINDS } from './kinds';
 import { notification } from './notification';
+import { webPushSubscription } from './web-push';
 
 /** The count stops here, where the badge says "99+". */
 export const MOST_UNREAD_COUNTED = 100;
@@ -76,5 +77,21 @@ export const notificationsApi = defineEndpoints({
     access: 'signedIn',
     isEssential: true,
     input: object({ token: text(400).required(REQUIRED) }),
+  },
+  webPushKey: {
+    method: 'GET',
+    path: '/web-push-key',
+    summary: 'The key with which a browser subscribes to pushes from this server',
+    access: 'anyone',
+    isEssential: true,
+    output: object({ publicKey: reply.text }),
+  },
+  registerWebPush: {
+    method: 'PUT',
+    path: '/me/web-push-subscription',
+    summary: 'Send your pushes to this browser, until this session ends',
+    access: 'signedIn',
+    isEssential: true,
+    input: webPushSubscription,
   },
 });

@@ -51,7 +51,11 @@ export const textingApi = defineEndpoints({
     summary: 'Those of them who can be texted, once each, as many as one run takes',
     access: 'subjectAgent',
     input: audienceFilter,
-    output: object({ recipients: reply.list(recipient), total: reply.number }),
+    output: object({
+      recipients: reply.list(recipient),
+      /** The count stops at one more than a run takes. */
+      total: reply.number,
+    }),
   },
   start: {
     method: 'POST',

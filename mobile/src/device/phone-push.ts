@@ -1,7 +1,7 @@
 import type { NotificationType } from '@open-house/contract/notifications/notification';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import type { Push } from './push';
+import type { PhonePush } from './push';
 
 const { AndroidImportance, PermissionStatus } = Notifications;
 
@@ -33,7 +33,7 @@ async function createChannels(): Promise<void> {
   });
 }
 
-export const phonePush: Push = {
+export const phonePush: PhonePush = {
   async permission() {
     const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
     if (status === PermissionStatus.GRANTED) return 'granted';

@@ -1,22 +1,34 @@
 import type { Notification } from '@open-house/contract/notifications/notification';
+import type { WebPushSubscription } from '@open-house/contract/notifications/web-push';
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
+import { browserPush } from './browser-push';
 
 export type PushPermission = 'granted' | 'unasked' | 'denied' | 'unavailable';
 export type PushTap = Pick<Notification, 'id' | 'route'>;
 
-export interface Push {
+interface PushBasics {
   /** Never asks. */
   permission(): Promise<PushPermission>;
   /** Shows the system's question, or its settings once it will no longer ask. */
   askPermission(): Promise<void>;
-  /** Rejects when the push service cannot be reached. */
-  token(): Promise<string>;
   /** Also hears the tap that started the app. Gives the function that stops listening. */
   onTap(listener: (tap: PushTap) => void): () => void;
   /** Clears what this device was sent, and gives up its token. */
   forget(): Promise<void>;
 }
+
+export interface PhonePush extends PushBasics {
+  /** Rejects when the push service cannot be reached. */
+  token(): Promise<string>;
+}
+
+export interface BrowserPush extends PushBasics {
+  /** Rejects when the push service cannot be reached. */
+  subscribe(serverKey: string): Promise<WebPushSubscription>;
+}
+
+export type Push = PhonePush | BrowserPush;
 
 const noPush: Push = {
   permission: () => Promise.resolve('unavailable'),
@@ -27,7 +39,7 @@ const noPush: Push = {
 };
 
 // Loaded on demand, since expo-notifications starts work, and warns, as it is imported.
-const load = (): Promise<Push> => import('./phone-push').then(({ phonePush }) => phonePush);
+const load = (): Promise<PhonePush> => import('./phone-push').then(({ phonePush }) => phonePush);
 
 const lazyPhonePush: Push = {
   permission: async () => (await load()).permission(),
@@ -40,4 +52,6 @@ const lazyPhonePush: Push = {
   forget: async () => (await load()).forget(),
 };
 
-export const push = Platform.OS === 'web' || isRunningInExpoGo() ? noPush : lazyPhonePush;
+const nativePush = isRunningInExpoGo() ? noPush : lazyPhonePush;
+
+export const push = Platform.OS === 'web' ? browserPush() : nativePush;

@@ -1,5 +1,5 @@
 import { refuse, TOO_MANY_TRIES } from '@open-house/contract/core/errors';
-import { later } from '@open-house/contract/core/time';
+import { later, type Instant } from '@open-house/contract/core/time';
 import { sql } from 'kysely';
 import type { Context } from '../services';
 import { hashCode } from './codes';
@@ -14,26 +14,45 @@ export interface RateLimit {
 const keyOf = (context: Context, limit: RateLimit, subject: string): string =>
   hashCode(context, `${limit.name}:${subject}`);
 
-/** Counts one try by an account, number or address. All processes share the count. */
+export interface Tally {
+  key: string;
+  /** Which try this was, from 1. */
+  count: number;
+  expiresAt: Instant;
+}
+
+/** Counts a try by each account, number or address, which may repeat. All processes share the counts. */
+export async function countTries(
+  context: Context,
+  limit: RateLimit,
+  subjects: string[],
+): Promise<Tally[]> {
+  const { db, now } = context;
+  const keys = subjects.map((subject) => keyOf(context, limit, subject));
+  // In order, so that two transactions lock their shared rows alike.
+  const { rows } = await sql<Tally>`
+    with given as (
+      select * from unnest(${keys}::text[]) with ordinality as given (key, place)
+    ), counted as (
+      insert into tries (key, count, expires_at)
+      select key, count(*), ${later(now, limit.per)}::timestamptz from given group by key order by key
+      on conflict (key) do update set
+        count = excluded.count + case when tries.expires_at > ${now} then tries.count else 0 end,
+        expires_at = case when tries.expires_at > ${now} then tries.expires_at else excluded.expires_at end
+      returning *
+    )
+    select key, expires_at, count + 1 - row_number() over (partition by key order by place desc) as count
+    from given join counted using (key) order by place
+  `.execute(db);
+  return rows;
+}
+
 export async function isWithinLimit(
   context: Context,
   limit: RateLimit,
   subject: string,
 ): Promise<boolean> {
-  const { db, now } = context;
-  const expiresAt = later(now, limit.per);
-  const { count } = await db
-    .insertInto('tries')
-    .values({ key: keyOf(context, limit, subject), count: 1, expiresAt })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        count: sql`case when tries.expires_at > ${now} then tries.count + 1 else 1 end`,
-        expiresAt: sql`case when tries.expires_at > ${now} then tries.expires_at else ${expiresAt} end`,
-      }),
-    )
-    .returning('count')
-    .executeTakeFirstOrThrow();
-  return count <= limit.tries;
+  return (await countTries(context, limit, [subject])).every(({ count }) => count <= limit.tries);
 }
 
 /** Counts one try, and refuses past the limit. Call it outside a transaction, or a refusal undoes it. */

@@ -6,8 +6,12 @@ import { PatientPool } from './patient-pool';
 const PING_EVERY_MS = 1_000;
 const MOST_MISSED_PINGS = 7;
 
-// pg reads its default user from $USER, which can be empty.
-pg.defaults.user ||= userInfo().username;
+try {
+  // pg reads its default user from $USER, which can be empty.
+  pg.defaults.user ||= userInfo().username;
+} catch {
+  // A container's user may have no name. The database's address must then give one.
+}
 
 const urlBySocket = new Map<Socket, string>();
 

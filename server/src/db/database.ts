@@ -11,6 +11,7 @@ export interface Tables {}
 
 export type Database = Kysely<Tables>;
 
+const generalPools = new WeakMap<Database, pg.Pool>();
 const preparedPools = new WeakMap<Database, Database>();
 
 /** Destroying it ends the pool, and any others that are given. */
@@ -21,7 +22,19 @@ export function databaseOn(pool: pg.Pool, ...endedWithIt: pg.Pool[]): Database {
       end: async () => void (await Promise.all([pool, ...endedWithIt].map((each) => each.end()))),
     },
   });
-  return new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+  const db: Database = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+  generalPools.set(db, pool);
+  return db;
+}
+
+export function poolUsageOf(db: Database): Record<'max' | 'busy' | 'waiting', number> {
+  const pool = generalPools.get(db);
+  if (!pool) throw new Error('A transaction has no pool.');
+  return {
+    max: pool.options.max,
+    busy: pool.totalCount - pool.idleCount,
+    waiting: pool.waitingCount,
+  };
 }
 
 export function openDatabase(

@@ -10,10 +10,13 @@ import { withUpload, type Upload } from './read-upload';
 import { routeSchema } from './route-schema';
 import { sendFile, type Download } from './send-file';
 
+/** The same services twice: `urgent` has safety's own connections. */
+export type ServicesByPool = Record<'ordinary' | 'urgent', Services>;
+
 /** Every endpoint takes the same road: access rule, then input, then handler, then whitelist. */
 export function mountFeature(
   app: FastifyInstance,
-  { ordinary, urgent }: Record<'ordinary' | 'urgent', Services>,
+  { ordinary, urgent }: ServicesByPool,
   feature: Feature,
 ): void {
   for (const [name, endpoint] of Object.entries(feature.api)) {

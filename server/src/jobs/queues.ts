@@ -51,3 +51,16 @@ export async function discardDeadJobs({ db, now }: Context, name: string): Promi
   `.execute(db);
   return rows.length;
 }
+
+/** Whether any job of these names was due before then and is not done, or keeps failing. */
+export async function isAnyJobLate(
+  { db }: Pick<Context, 'db'>,
+  names: string[],
+  dueBy: Instant,
+): Promise<boolean> {
+  const { rows } = await sql`
+    select id from graphile_worker.jobs
+    where task_identifier = any(${names}) and (run_at < ${dueBy} or attempts > 3) limit 1
+  `.execute(db);
+  return rows.length > 0;
+}

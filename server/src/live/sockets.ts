@@ -15,10 +15,15 @@ import { listen, type Listener } from './listen';
 
 const GREETING_TIMEOUT_MS = 10_000;
 
-function readGreeting(data: Buffer, { headers, host, cookies }: FastifyRequest): Credentials {
+function readGreeting(
+  data: Buffer,
+  { headers, host, cookies }: FastifyRequest,
+  publicUrl: string,
+): Credentials {
   const { accountId, token } = JSON.parse(data.toString()) as LiveGreeting;
   // A socket is outside the same-origin policy, so the cookie counts only from our own pages.
-  const isOwnPage = headers.origin?.endsWith(`://${host}`);
+  const isOwnPage =
+    headers.origin === new URL(publicUrl).origin || headers.origin?.endsWith(`://${host}`);
   return { accountId, token: token ?? (isOwnPage ? cookies[SESSION_COOKIE] : undefined) };
 }
 
@@ -39,7 +44,7 @@ export async function mountLiveSockets(
     greeting: Buffer,
     request: FastifyRequest,
   ): Promise<void> {
-    const credentials = readGreeting(greeting, request);
+    const credentials = readGreeting(greeting, request, services.publicUrl);
     const userId = await identify(credentials);
     if (!userId || socket.readyState !== socket.OPEN) return socket.close();
     const sockets = socketsByUser.get(userId) ?? new Map<WebSocket, Credentials>();

@@ -3,6 +3,7 @@ import { request } from 'node:http';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { api } from '@open-house/contract/api';
 import { EMPTY_FILE } from '@open-house/contract/core/file-errors';
+import pg from 'pg';
 import { extractText } from 'unpdf';
 import { expect, onTestFinished, test } from 'vitest';
 import { PASSWORD, register } from '../../../dev/people';
@@ -74,6 +75,16 @@ test('two processes start together on an empty database, and work as one server'
   await expect.poll(() => one.output).toContain('"route":"/api/listings/:listingId"');
   for (const secret of [ada.id, ada.email, ada.token, PASSWORD, 'Quixotic', 'Secretville'])
     expect(one.output + two.output).not.toContain(secret);
+});
+
+test('it starts, with its worker, as a user who has no name', async () => {
+  const running = await production.serve({
+    NODE_OPTIONS: `--import=${new URL('nameless-user.mjs', import.meta.url)}`,
+    USER: '',
+    PGUSER: process.env.PGUSER ?? pg.defaults.user,
+  });
+  expect((await fetch(`${running.url}/api/health`)).status).toBe(200);
+  await expect.poll(() => running.output).toContain('Worker started');
 });
 
 test('its worker thread draws a PDF, and refuses a file with the cause', async () => {

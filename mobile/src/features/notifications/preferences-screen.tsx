@@ -3,6 +3,7 @@ import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { NOTIFICATION_KINDS, type KindWords } from '@open-house/contract/notifications/kinds';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
@@ -17,10 +18,13 @@ import { space } from '@/ui/theme';
 import { PushPrompt } from './push-prompt';
 import { usePushPermission } from './use-push';
 
+const NO_PUSH = 'On this device, notifications appear only while Open House is open.';
+const HOW_TO_INSTALL = 'To get them on an iPhone, choose Share, then Add to Home Screen.';
+
 function DeviceNotice(): ReactElement {
   const { permission } = usePushPermission();
   if (permission === 'unavailable')
-    return <Notice text="On this device, notifications appear only while Open House is open." />;
+    return <Notice text={Platform.OS === 'web' ? `${NO_PUSH} ${HOW_TO_INSTALL}` : NO_PUSH} />;
   return <PushPrompt isVital reason="You hear of these only while the app is open." />;
 }
 

@@ -1,6 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { usePushPermission } from './use-push';
@@ -15,13 +16,15 @@ interface PushPromptProps {
 export function PushPrompt({ reason, isVital }: PushPromptProps): ReactElement | null {
   const { permission, ask } = usePushPermission();
   if (permission === 'denied' && isVital) {
+    // No page can open a browser's settings.
+    const isBrowser = Platform.OS === 'web';
     return (
       <Notice
         tone="warning"
         icon={BellOff}
-        title="Notifications for Open House are off in this phone's settings."
+        title={`Notifications for Open House are off in this ${isBrowser ? 'browser' : 'phone'}'s settings.`}
         text={reason}
-        action={<Button compact label="Open phone settings" onPress={ask} />}
+        action={!isBrowser && <Button compact label="Open phone settings" onPress={ask} />}
       />
     );
   }

@@ -1,10 +1,11 @@
+import type { Call } from '@open-house/contract/core/client';
 import { HOUR } from '@open-house/contract/core/time';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSession, useUserIfAny } from '@/api/session';
 import { useDevice } from '@/device/device';
-import type { PushPermission } from '@/device/push';
+import type { Push, PushPermission } from '@/device/push';
 
 export function usePushPermission(): { permission?: PushPermission; ask: () => Promise<void> } {
   const { push } = useDevice();
@@ -20,6 +21,13 @@ export function usePushPermission(): { permission?: PushPermission; ask: () => P
   return { permission, ask };
 }
 
+async function register(push: Push, call: Call): Promise<void> {
+  if ('token' in push)
+    return call(notificationsApi.registerPushToken, { token: await push.token() });
+  const { publicKey } = await call(notificationsApi.webPushKey);
+  return call(notificationsApi.registerWebPush, await push.subscribe(publicKey));
+}
+
 /** Keeps this device's token with the account that is signed in, and with no other. */
 export function usePushRegistration(): void {
   const { push } = useDevice();
@@ -32,11 +40,7 @@ export function usePushRegistration(): void {
     queryKey: ['push-token'],
     enabled: isSignedIn && permission === 'granted',
     staleTime: HOUR,
-    async queryFn() {
-      const token = await push.token();
-      await connection.call(notificationsApi.registerPushToken, { token });
-      return token;
-    },
+    queryFn: () => register(push, connection.call).then(() => null),
   });
 
   // The server drops the token with the session, but does not hear of a sign-out with no signal.

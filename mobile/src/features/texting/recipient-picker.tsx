@@ -1,6 +1,5 @@
 import type { ContactFilter } from '@open-house/contract/contacts/contact';
 import { formatPhone } from '@open-house/contract/core/phone';
-import { countOf } from '@open-house/contract/core/words';
 import { TEXT_BLOCKS } from '@open-house/contract/texting/consent';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import {
@@ -55,7 +54,7 @@ function LeftOut({ people }: { people: Recipient[] }): ReactElement | null {
 function shortfallOf(taken: number, total: number): string | undefined {
   if (total === 0) return 'Nobody here can be texted.';
   if (taken < total)
-    return `Only the first ${taken} of ${countOf(total, 'person', 'people')} fit in one run. Narrow the list to reach the rest.`;
+    return `Only the first ${taken} fit in one run. Narrow the list to reach the rest.`;
   return undefined;
 }
 

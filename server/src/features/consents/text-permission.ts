@@ -1,6 +1,6 @@
 import type { Instant } from '@open-house/contract/core/time';
 import type { TextPermission } from '@open-house/contract/texting/consent';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
@@ -37,6 +37,20 @@ export function selectVisitorNumbers({
   caller,
 }: Context & SignedIn): SelectQueryBuilder<Tables & { visits: VisitorNumber }, 'visits', object> {
   return db.selectFrom(visitorNumbers.as('visits')).where('agentId', '=', caller.id);
+}
+
+/** True of a column named `phone` that has ever consented, which every number that can be texted has. */
+export function hasEverConsented(context: Context & SignedIn): RawBuilder<boolean> {
+  const numbers = selectVisitorNumbers(context)
+    .select('phone')
+    .where('consentWording', 'is not', null)
+    .unionAll(
+      context.db
+        .selectFrom('textConsents')
+        .select('phone')
+        .where('agentId', '=', context.caller.id),
+    );
+  return sql`phone in ${numbers}`;
 }
 
 /** Consent belongs to a number, not to a contact, so deleting or importing one changes nothing. */

@@ -3,6 +3,7 @@ import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { HOME } from '../../../test/cast';
 import { useTestServer } from '../../../test/test-server';
+import { geocodeListings } from './geocode';
 
 const { server, cast } = useTestServer();
 
@@ -59,4 +60,32 @@ test.each([
   });
   await server.runJobs();
   expect(await reread(listing)).toMatchObject({ lat: null, ...meanwhile });
+});
+
+/** Runs one job for them all, as after an import, and gives how many it placed. */
+async function placedOfBatch(addresses) {
+  const homes = [];
+  for (const address of addresses) homes.push(await cast.listing(agent, { ...UNPLACED, address }));
+  const running = server.runJob(geocodeListings, { listingIds: homes.map(({ id }) => id) });
+  await expect(running, 'it fails, to be tried again').rejects.toThrow('It choked.');
+  return (await Promise.all(homes.map(reread))).filter(({ lat }) => lat).length;
+}
+
+const chokeOnBadLane = () =>
+  vi.spyOn(server.geocoder, 'locate').mockImplementation(async ({ address }) => {
+    if (address.endsWith('Bad Lane')) throw new Error('It choked.');
+    return MATCH;
+  });
+
+test('an address that the geocoder fails on holds up no other', async () => {
+  chokeOnBadLane();
+  expect(await placedOfBatch(['1 Bad Lane', '2 Bad Lane', ...Array(6).fill('3 Good Lane')])).toBe(
+    6,
+  );
+});
+
+test('a geocoder that is down is not asked about every home', async () => {
+  const locate = chokeOnBadLane();
+  await placedOfBatch(Array(6).fill('1 Bad Lane'));
+  expect(locate).toHaveBeenCalledTimes(3);
 });

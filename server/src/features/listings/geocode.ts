@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import { batchesOf } from '../../jobs/batches';
 import { enqueue, type Job } from '../../jobs/job';
@@ -7,6 +8,8 @@ import type { ListingRow } from './tables';
 import { timeZoneOf } from './time-zone';
 
 const LISTINGS_PER_JOB = 50;
+/** After this many failures in a row, the service itself is taken to be down. */
+const FAILURES_TO_STOP = 3;
 
 type Home = Pick<ListingRow, 'id' | 'address' | 'city' | 'state' | 'zip' | 'lat' | 'lng'>;
 
@@ -23,6 +26,22 @@ async function locate({ db, geocoder }: Context, home: Home): Promise<void> {
     .execute();
 }
 
+/** Goes on past an address that fails. Gives the last failure, if any. */
+async function locateEach(context: Context, homes: Home[]): Promise<Error | undefined> {
+  let failure: Error | undefined;
+  let failuresInARow = 0;
+  for (const home of homes) {
+    try {
+      await locate(context, home);
+      failuresInARow = 0;
+    } catch (error) {
+      failure = error as Error;
+      if (++failuresInARow === FAILURES_TO_STOP) break;
+    }
+  }
+  return failure;
+}
+
 export const geocodeListings: Job<{ listingIds: string[] }> = {
   name: 'geocode-listings',
   maxAttempts: 12,
@@ -33,13 +52,16 @@ export const geocodeListings: Job<{ listingIds: string[] }> = {
       .select(['id', 'address', 'city', 'state', 'zip', 'lat', 'lng', 'agentId'])
       .where('id', '=', anyOf(listingIds))
       .where((eb) => eb.or({ lat: null, zip: null }))
+      // So that a few bad addresses do not stop every attempt at the same place.
+      .orderBy(sql`random()`)
       .execute();
-    for (const home of homes) await locate(context, home);
+    const failure = await locateEach(context, homes);
     await announce(
       context,
       'listings',
       homes.map(({ agentId }) => agentId),
     );
+    if (failure) throw failure;
   },
 };
 

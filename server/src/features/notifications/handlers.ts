@@ -12,7 +12,9 @@ import { pruneNotifications } from './prune';
 import { pushDelivery } from './push';
 import { pushReceipts } from './push-receipts';
 import { registerPushToken } from './push-tokens';
+import { releaseHeldNotices } from './release-held';
 import { urgentPushDelivery } from './urgent-push';
+import { vapidKeysOf } from './web-push';
 
 function markRead(request: Context & SignedIn, onlyId?: string): Promise<void> {
   return atomically(request, async (context) => {
@@ -76,6 +78,9 @@ export const notifications = defineFeature(notificationsApi, {
     },
 
     registerPushToken: (context) => registerPushToken(context, context.input.token),
+    webPushKey: (context) => ({ publicKey: vapidKeysOf(context).publicKey }),
+    registerWebPush: (context) =>
+      registerPushToken(context, context.input.endpoint, context.input.keys),
   },
-  jobs: [pushDelivery, urgentPushDelivery, pushReceipts, pruneNotifications],
+  jobs: [pushDelivery, urgentPushDelivery, pushReceipts, releaseHeldNotices, pruneNotifications],
 });

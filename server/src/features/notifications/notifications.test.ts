@@ -156,7 +156,11 @@ test('a panic alert goes first, with every kind silenced', async () => {
 test('the sender gets at most 100 pushes at a time', async () => {
   await addTablet();
   const send = vi.spyOn(server.pushSender, 'send').mockClear();
-  const notices = Array(130).fill({ ...OFFER, userId: buyer.id });
+  const notices = Array.from({ length: 130 }, (_, home) => ({
+    ...OFFER,
+    userId: buyer.id,
+    data: { listingId: `${home}` },
+  }));
   await inTransaction((context) => notifyEach(context, notices));
   await server.runJobs();
   const sizes = send.mock.calls.map(([pushes]) => pushes.length);

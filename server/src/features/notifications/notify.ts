@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { KIND_OF } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import { sql } from 'kysely';
 import { prepare } from '../../db/prepare';
 import { distinctUsers, sendEnvelopes, type Audience, type Envelope } from '../../live/announce';
 import type { Context } from '../../services';
 import { abridge } from './abridge';
+import { findOverLimit, holdNotices } from './notice-limit';
 import { enqueuePushes, type PushOptions } from './push';
+import { firstPushStatus } from './push-status';
 import type { NotificationRow } from './tables';
 
 export interface Notice extends Pick<Notification, 'type' | 'title' | 'body' | 'route' | 'data'> {
@@ -16,46 +17,44 @@ export interface Notice extends Pick<Notification, 'type' | 'title' | 'body' | '
 
 export type AddressedNotice = Notice & { userId: string };
 
-type StoredNotice = Notification & Pick<NotificationRow, 'userId' | 'pushStatus'>;
+export type StoredNotice = Notification & Pick<NotificationRow, 'userId' | 'pushStatus'>;
 
 // The lock passes over an account that is being deleted, which would fail the whole insert.
-// `exists` would let the planner read all of push_tokens for one notice.
 const insertNotices = prepare(
-  ({ records, now, canPush }: { records: string; now: string; canPush: boolean }) => sql<
-    Pick<NotificationRow, 'id' | 'pushStatus'>
-  >`
+  ({
+    records,
+    now,
+    hasPushSender,
+  }: {
+    records: string;
+    now: string;
+    hasPushSender: boolean;
+  }) => sql<Pick<NotificationRow, 'id' | 'pushStatus'>>`
     insert into notifications
       (id, user_id, about_user_id, type, title, body, route, data, created_at, push_status)
-    select notice.id, users.id, "aboutUserId", type, title, body, route, data, ${now}, case
-      when (select true from silenced_kinds where user_id = users.id and kind = notice.kind)
-        or type <> 'panic' and exists (select from push_pauses where user_id = users.id and until > ${now})
-        then 'silenced'
-      when ${canPush} and (select true from push_tokens where user_id = users.id limit 1)
-        then 'pending'
-      else 'no_device' end
+    select notice.id, users.id, "aboutUserId", type, title, body, route, data, ${now},
+      case when "isHeld" then 'silenced' else ${firstPushStatus(now, hasPushSender)} end
     from jsonb_to_recordset(${records}) as notice(
-      id uuid, "userId" uuid, "aboutUserId" uuid, kind text,
+      id uuid, "userId" uuid, "aboutUserId" uuid, "isHeld" boolean,
       type text, title text, body text, route text, data jsonb
     )
-    cross join lateral (select id from users where id = notice."userId" for key share) users
+    cross join lateral (select id, is_suspended from users where id = notice."userId" for key share) users
     returning id, push_status
   `,
 );
 
-async function store(
-  { db, now, pushSender }: Context,
-  notices: AddressedNotice[],
-): Promise<StoredNotice[]> {
-  const records = notices.map((notice) => ({
-    id: randomUUID(),
-    kind: KIND_OF[notice.type],
-    ...notice,
-  }));
+async function store(context: Context, notices: AddressedNotice[]): Promise<StoredNotice[]> {
+  const { db, now, pushSender } = context;
+  const records = notices.map((notice) => ({ id: randomUUID(), ...notice }));
+  const overLimit = await findOverLimit(context, records);
   const rows = await insertNotices(db, {
-    records: JSON.stringify(records),
+    records: JSON.stringify(
+      records.map((record) => ({ isHeld: overLimit.has(record.id), ...record })),
+    ),
     now,
-    canPush: pushSender !== undefined,
+    hasPushSender: pushSender !== undefined,
   });
+  await holdNotices(context, overLimit);
   const statusById = new Map(rows.map(({ id, pushStatus }) => [id, pushStatus]));
   return records.flatMap((record) => {
     const pushStatus = statusById.get(record.id);
@@ -73,16 +72,25 @@ function envelopeOf(stored: StoredNotice): Envelope {
   };
 }
 
+/** To their readers' open apps, and to their devices. */
+export async function deliver(
+  context: Context,
+  stored: StoredNotice[],
+  options: PushOptions = {},
+): Promise<void> {
+  await sendEnvelopes(context, stored.map(envelopeOf));
+  await enqueuePushes(context, stored, options);
+}
+
 /** `notify` for many different notices at once, at the cost of one. */
 export async function notifyEach(
   context: Context,
   notices: AddressedNotice[],
-  options: PushOptions = {},
+  options?: PushOptions,
 ): Promise<StoredNotice[]> {
   if (notices.length === 0) return [];
   const stored = await store(context, notices);
-  await sendEnvelopes(context, stored.map(envelopeOf));
-  await enqueuePushes(context, stored, options);
+  await deliver(context, stored, options);
   return stored;
 }
 

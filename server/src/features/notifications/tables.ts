@@ -1,7 +1,8 @@
 import type { Instant } from '@open-house/contract/core/time';
 import type { NotificationKind } from '@open-house/contract/notifications/kinds';
 import type { Notification } from '@open-house/contract/notifications/notification';
-import type { Generated, Selectable } from 'kysely';
+import type { WebPushKeys } from '@open-house/contract/notifications/web-push';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
 
 /** `accepted` once any device has. `failed` from the first attempt on, until a retry succeeds. */
@@ -24,6 +25,14 @@ declare module '../../db/database' {
       sessionId: string;
       userId: string;
       registrationId: Generated<string>;
+      /** Set for a browser, whose token is its push service's address. */
+      webKeys: WebPushKeys | null;
+    };
+    heldNotices: {
+      notificationId: string;
+      position: GeneratedAlways<number>;
+      limitKey: string;
+      releaseAt: Instant;
     };
     pushPauses: { causeId: string; userId: string; until: Instant };
     silencedKinds: { userId: string; kind: NotificationKind };

@@ -1,6 +1,6 @@
 import type { EmergencyContact } from '@open-house/contract/safety/plan';
-import { sql } from 'kysely';
 import type { Context } from '../../services';
+import { hasDevice } from '../notifications/push-tokens';
 
 export interface ReachableContact extends EmergencyContact {
   slot: number;
@@ -12,7 +12,6 @@ export function readContacts(
   { db, pushSender }: Context,
   agentId: string,
 ): Promise<ReachableContact[]> {
-  const hasDevice = sql`exists (select from push_tokens where user_id = users.id)`;
   return db
     .selectFrom('emergencyContacts as contact')
     .leftJoin('users', (join) =>
@@ -20,7 +19,7 @@ export function readContacts(
       join.onRef('users.phone', '=', 'contact.phone').on('users.id', '<>', agentId),
     )
     .select(['contact.id', 'slot', 'name', 'contact.phone', 'users.id as userId'])
-    .select(sql<boolean>`${pushSender !== undefined} and ${hasDevice}`.as('getsPush'))
+    .select(hasDevice(pushSender !== undefined).as('getsPush'))
     .where('contact.agentId', '=', agentId)
     .orderBy('slot')
     .execute();

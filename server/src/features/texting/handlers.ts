@@ -14,7 +14,7 @@ import { readTextPermission } from '../consents/text-permission';
 import { contactOwner } from '../contacts/access';
 import { visitsUntied } from '../visits/domain-events';
 import { runOwner, subjectAgent } from './access';
-import { everyoneTextable, pageOfRecipients } from './recipients';
+import { firstTextable, pageOfRecipients } from './recipients';
 import { pageOfUnfinished, readRun, startRun } from './runs';
 import { describeSubject } from './subject';
 
@@ -25,7 +25,7 @@ export const texting = defineFeature(textingApi, {
     recipients: (context) => pageOfRecipients(context, context.input),
 
     async everyone(context) {
-      const textable = await everyoneTextable(context, context.input);
+      const textable = await firstTextable(context, context.input);
       return { recipients: textable.slice(0, MAX_RECIPIENTS), total: textable.length };
     },
 

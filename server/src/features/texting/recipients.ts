@@ -3,14 +3,23 @@ import type { Page } from '@open-house/contract/core/reply';
 import { later } from '@open-house/contract/core/time';
 import { eventStatusAt } from '@open-house/contract/events/event';
 import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
-import { oncePerNumber, type Recipient, type TextAudience } from '@open-house/contract/texting/run';
+import {
+  MAX_RECIPIENTS,
+  oncePerNumber,
+  type Recipient,
+  type TextAudience,
+} from '@open-house/contract/texting/run';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import { BY_NAME, selectContacts } from '../contacts/search';
 import { partOf } from '../parties/parties';
 import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
-import { readTextPermissions, selectVisitorNumbers } from '../consents/text-permission';
+import {
+  hasEverConsented,
+  readTextPermissions,
+  selectVisitorNumbers,
+} from '../consents/text-permission';
 import { eventTimeOf, type SubjectContext } from './subject';
 
 type Wanted = ContactFilter & { audience?: TextAudience | null };
@@ -30,6 +39,13 @@ function scopeOf(context: SubjectContext): VisitScope {
     ? { eventId: event.id }
     : reachOf(context);
 }
+
+const NEWEST_VISIT_FIRST = { by: 'checkedInAt', id: 'id', direction: 'desc' } as const;
+
+const selectOwnVisits = (context: SubjectContext) =>
+  selectVisitorNumbers(context)
+    .select('id')
+    .where(isInScope(scopeOf(context)));
 
 async function numbersToldInApp(context: SubjectContext): Promise<Set<string | null>> {
   if (!context.alert) return new Set();
@@ -97,10 +113,7 @@ export async function pageOfRecipients(
   }
   // A teammate sees their own leads, and none of the home's other visitors.
   if (!partOf(context.listing, context.caller, 'follow')) {
-    const own = selectVisitorNumbers(context)
-      .select('id')
-      .where(isInScope(scopeOf(context)));
-    const page = await readPage(own, { by: 'checkedInAt', id: 'id', direction: 'desc', cursor });
+    const page = await readPage(selectOwnVisits(context), { ...NEWEST_VISIT_FIRST, cursor });
     return { ...page, items: await readRecipients(context, idsOf(page.items)) };
   }
   const page = await pageOfAttendees(
@@ -116,21 +129,29 @@ export async function pageOfRecipients(
   return { ...page, items };
 }
 
-export async function everyoneTextable(
+function pageOfConsenting(
   context: SubjectContext,
   { audience, ...filter }: Wanted,
-): Promise<Recipient[]> {
-  const numbered =
-    audience === 'contacts'
-      ? selectContacts(context, filter)
-          .clearSelect()
-          .select('id')
-          .where('phone', 'is not', null)
-          .orderBy('sortName')
-      : selectVisitorNumbers(context)
-          .select('id')
-          .where(isInScope(scopeOf(context)))
-          .orderBy('checkedInAt', 'desc');
-  const people = await readRecipients(context, idsOf(await numbered.execute()));
-  return oncePerNumber(people.filter(({ block }) => !block));
+  cursor: string | null,
+): Promise<Page<{ id: string }>> {
+  const paging = { cursor, size: 2 * MAX_RECIPIENTS };
+  if (audience === 'contacts') {
+    const contacts = selectContacts(context, filter).clearSelect().select('id');
+    return readPage(contacts.where(hasEverConsented(context)), { ...BY_NAME, ...paging });
+  }
+  const visits = selectOwnVisits(context).where(hasEverConsented(context));
+  return readPage(visits, { ...NEWEST_VISIT_FIRST, ...paging });
+}
+
+/** It stops at one more than a run takes, however large the folder is. */
+export async function firstTextable(context: SubjectContext, wanted: Wanted): Promise<Recipient[]> {
+  let textable: Recipient[] = [];
+  let cursor: string | null = null;
+  do {
+    const page = await pageOfConsenting(context, wanted, cursor);
+    const people = await readRecipients(context, idsOf(page.items));
+    textable = oncePerNumber([...textable, ...people.filter(({ block }) => !block)]);
+    cursor = page.nextCursor;
+  } while (cursor && textable.length <= MAX_RECIPIENTS);
+  return textable.slice(0, MAX_RECIPIENTS + 1);
 }

@@ -8,9 +8,12 @@ import { hostingApi } from '@open-house/contract/hosting/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import { CANNOT_BE_TEXTED, NOTHING_TO_FILL } from '@open-house/contract/texting/run';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { consenting, folderOf, importFile } from '../contacts/folder.test-data';
+import { loadListing } from '../listings/load-listing';
+import { firstTextable } from './recipients';
 
 const { server, cast } = useTestServer();
 
@@ -209,4 +212,42 @@ test('an unfinished run counts only those who can still be texted', async () => 
     return (await agent.call(textingApi.unfinished)).items.map(({ waiting }) => waiting);
   }
   expect([await leftWithout(opal), await leftWithout(GUS)]).toEqual([[1], []]);
+});
+
+test('"everyone" in a huge folder reads little more than a run takes, and passes those who opted out', async () => {
+  const { agent, event, listing } = await cast.openHouse();
+  const rows = Array.from({ length: 9000 }, (_, at) => `Person ${1000 + at},617-256-${1000 + at}`);
+  await importFile(agent, ['Name,Phone', ...rows].join('\n'));
+  await sql`
+    insert into text_consents (agent_id, phone, wording, given_at, by_agent)
+    select agent_id, phone, 'Yes', ${server.clock.now()}, true from contacts
+    where agent_id = ${agent.id} and name >= 'Person 5000'
+  `.execute(server.db);
+  await agent.call(textingApi.optOut, { phone: '617-256-5000' });
+
+  const audience = 'contacts';
+  const { recipients, total } = await agent.call(textingApi.everyone, {
+    subjectId: event.id,
+    audience,
+  });
+  expect([recipients[0].name, recipients.at(-1).name, total]).toEqual([
+    'Person 5001',
+    'Person 5500',
+    501,
+  ]);
+
+  let rowsRead = 0;
+  const db = server.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      rowsRead += result.rows.length;
+      return result;
+    },
+  });
+  const context = { ...server, now: server.clock.now(), caller: agent };
+  await firstTextable(
+    { ...context, db, listing: await loadListing(context, listing.id) },
+    { audience },
+  );
+  expect(rowsRead).toBeLessThan(4000);
 });
