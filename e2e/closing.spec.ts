@@ -4,6 +4,7 @@ import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { addDays, dayInWords } from '@open-house/contract/core/days';
 import { dayOf } from '@open-house/contract/core/time';
 import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
+import { acceptOffer } from '../server/src/features/closings/closing.test-data';
 import { pdfOf } from '../server/src/features/compliance/paperwork.test-data';
 import {
   choose,
@@ -188,4 +189,21 @@ test('the checklist asks for a fact, and an anonymous visitor acknowledges a PDF
   expect((await download(agent, 'Export PDF')).name).toBe(
     'Disclosure record for 12 Elm Street.pdf',
   );
+});
+
+test("a mistake in the loan's dates does not hold up a cash sale, which hides them", async ({
+  cast,
+  open,
+  server,
+}) => {
+  const sale = await cast.openHouse();
+  const closingId = await acceptOffer(server, sale);
+  const desk = await open(sale.agent, `/closings/${closingId}/mortgage`);
+  await type(desk, 'Buyer applied on', addDays(dayOf(server.clock.now()), 9));
+  await tap(desk, 'Save');
+  await sees(desk, "That day hasn't come yet.");
+  await choose(desk, 'The buyer pays with', 'Cash');
+  await expect(desk.getByRole('alert')).toHaveCount(0);
+  await tap(desk, 'Save');
+  await expect(desk).not.toHaveURL(/mortgage/);
 });

@@ -49,8 +49,8 @@ export const listingInput = object({
   isWaterfront: yesNo,
   /** For a home that you only host at. It is credited to this agent, and kept out of search. */
   listedBy: object({
-    name: text(100).required(REQUIRED),
-    brokerage: text(100).required(REQUIRED),
+    name: text(80).required(REQUIRED),
+    brokerage: text(120).required(REQUIRED),
     phone: phone.required(REQUIRED),
   })
     .nullable()

@@ -10,7 +10,7 @@ import type { LenderForm } from '@open-house/contract/closings/mortgage-clock';
 import { dayInWords } from '@open-house/contract/core/days';
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HomeHeading } from '@/features/listings/home-heading';
@@ -130,6 +130,8 @@ function MortgageForm({ closing }: { closing: Closing }): ReactElement {
   const { sent } = useLocalSearchParams<{ sent?: LenderForm }>();
   const form = useMortgageForm(closing, sent);
   const financed = useWatch({ control: form.control, name: 'financed' });
+  const { clearErrors } = form;
+  useEffect(() => clearErrors(), [financed, clearErrors]);
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Save">
       <HomeHeading home={closing.listing} detail={`Closing ${dayInWords(closing.closingOn)}`} />

@@ -14,7 +14,7 @@ export async function printRecord(context: Context & ListingGrant): Promise<File
     listing,
     checklist,
     documents: (await versionsOf(context, idsOf(checklist.items))).reverse(),
-    records: await allRecords(context, listing.id),
+    records: await allRecords(context),
     exportedBy: caller.displayName,
     now,
   });

@@ -17,9 +17,11 @@ import { findCreated } from '../../db/find-created';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { findCurrentClosing } from '../closings/guarded-closing';
+import type { ListingGrant } from '../listings/access';
 import { todayAt } from '../listings/today-at';
 import type { ClosingBuyer } from '../parties/closing-parties';
 import type { ItemGrant } from './access';
+import { hideCodesFromLatecomer } from './hide-codes';
 
 type Entry = Partial<Insertable<Tables['disclosureRecords']>> & { kind: RecordKind };
 
@@ -113,24 +115,29 @@ function selectRecords({ db, now }: Context) {
     .where(isFiledBy(now));
 }
 
-export function pageOfRecords(
+export async function pageOfRecords(
   context: Context & ItemGrant,
   cursor?: string | null,
 ): Promise<Page<DisclosureRecord>> {
-  return readPage(selectRecords(context).where('records.itemId', '=', context.item.id), {
-    by: 'filedAt',
-    id: 'records.id',
-    direction: 'desc',
-    cursor,
-  });
+  const page = await readPage(
+    selectRecords(context).where('records.itemId', '=', context.item.id),
+    {
+      by: 'filedAt',
+      id: 'records.id',
+      direction: 'desc',
+      cursor,
+    },
+  );
+  return { ...page, items: await hideCodesFromLatecomer(context, page.items) };
 }
 
 /** Oldest first. */
-export function allRecords(context: Context, listingId: string): Promise<DisclosureRecord[]> {
-  return selectRecords(context)
+export async function allRecords(context: Context & ListingGrant): Promise<DisclosureRecord[]> {
+  const records = await selectRecords(context)
     .innerJoin('complianceItems as items', 'items.id', 'records.itemId')
-    .where('listingId', '=', listingId)
+    .where('listingId', '=', context.listing.id)
     .orderBy('filedAt')
     .orderBy('records.id')
     .execute();
+  return hideCodesFromLatecomer(context, records);
 }
