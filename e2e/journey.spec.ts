@@ -64,7 +64,6 @@ test('from an empty database, by tapping alone: an agent opens the doors, and an
     await tap(host, 'Publish listing');
     await tap(host, 'Invite a seller');
     const code = await shown(host, /^[A-Z\d]{8}$/).textContent();
-    await tap(host, 'Close');
 
     await signUp(seller, 'Seller', 'Helen Walsh');
     await tap(seller, 'Enter my invitation code');

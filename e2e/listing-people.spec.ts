@@ -21,13 +21,11 @@ test('a co-agent joins, is handed the listing and removes an owner, and the othe
   await cast.checkIn(await cast.buyer(), event);
   const lead = await open(agent, `/listings/${listing.id}/manage`);
   await tap(lead, 'Invite a seller');
-  await tap(lead, 'Close');
   await sees(lead, 'Seller invited');
   await tap(lead, 'Cancel');
   await expect(shown(lead, 'Seller invited')).toHaveCount(0);
   await tap(lead, 'Invite a co-agent');
   const code = await shown(lead, /^[A-Z\d]{8}$/).textContent();
-  await tap(lead, 'Close');
 
   const coAgent = await open(await cast.agent({ displayName: 'Cam Coagent' }), '/agent/listings');
   await tap(coAgent, "Add another agent's home");

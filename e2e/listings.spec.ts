@@ -170,7 +170,6 @@ test('the agent pins the home, links its seller and withdraws it', async ({ cast
 
   await tap(desk, 'Invite a seller');
   const code = await shown(desk, /^[A-Z\d]{8}$/).textContent();
-  await tap(desk, 'Close');
   const phone = await open(
     await cast.signUp('seller', 'Helen Walsh'),
     `/seller-invite?code=${code}`,

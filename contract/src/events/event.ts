@@ -2,7 +2,7 @@ import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
 import { later, MINUTE, type Instant } from '../core/time';
 import { valuesOf } from '../core/words';
-import { listingBrief } from '../listings/listing';
+import { listedBy, listingBrief } from '../listings/listing';
 
 export const CHECK_IN_CODE_LENGTH = 6;
 
@@ -59,6 +59,7 @@ export const event = object({
   hostId: reply.textOrNull,
   hostName: reply.textOrNull,
   listing: listingBrief,
+  listedBy: listedBy.nullable(),
   // The three ways in at the door. Only the host's reply has them.
   qrToken: reply.text.optional(),
   checkInUrl: reply.text.optional(),

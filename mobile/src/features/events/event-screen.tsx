@@ -1,4 +1,5 @@
 import { EVENT_TYPES, isOpen, type Event } from '@open-house/contract/events/event';
+import { creditTo } from '@open-house/contract/listings/listing';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { RowGroup } from '@/ui/list-row';
 import { Pane, Panes } from '@/ui/panes';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { EventCard } from './event-card';
 import { HomeCover } from './home-cover';
 import { EventHostChoice } from './host-choice';
@@ -13,7 +15,7 @@ import { InviteButtons, mayInviteTo } from './invite-buttons';
 import { RouteEvent } from './route-event';
 
 function EventDetail({ event }: { event: Event }): ReactElement {
-  const { id, listing, hostName, requestId } = event;
+  const { id, listing, hostName, listedBy, requestId } = event;
   const mayChange = event.mayChange && isOpen(event);
   return (
     <Screen
@@ -24,6 +26,11 @@ function EventDetail({ event }: { event: Event }): ReactElement {
       <Panes>
         <Pane share={4}>
           <HomeCover home={listing} person={hostName && `Hosted by ${hostName}`} />
+          {listedBy && (
+            <Text size="small" color="muted">
+              {creditTo(listedBy)}
+            </Text>
+          )}
         </Pane>
         <Pane share={3}>
           <EventCard event={event} />

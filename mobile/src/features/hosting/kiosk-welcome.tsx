@@ -1,6 +1,6 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { countOf, dotted } from '@open-house/contract/core/words';
-import { formatPlace } from '@open-house/contract/listings/listing';
+import { creditTo, formatPlace } from '@open-house/contract/listings/listing';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
@@ -23,7 +23,7 @@ import { LeaveKioskSheet } from './leave-kiosk-sheet';
 import { useKioskClosure } from './use-kiosk-closure';
 
 function Invitation({
-  event: { listing, hostName, checkInUrl },
+  event: { listing, hostName, listedBy, checkInUrl },
 }: Pick<Kiosk, 'event'>): ReactElement {
   const isWide = useIsWide();
   return (
@@ -41,6 +41,7 @@ function Invitation({
         </Text>
         <Text color="muted">{dotted(formatPlace(listing), formatMoney(listing.price))}</Text>
         {hostName && <Text color="muted">Hosted by {hostName}</Text>}
+        {listedBy && <Text color="muted">{creditTo(listedBy)}</Text>}
       </Column>
       {checkInUrl && (
         <View>

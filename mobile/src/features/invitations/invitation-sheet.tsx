@@ -8,39 +8,42 @@ import { ShortCode } from '@/ui/short-code';
 import { Text } from '@/ui/text';
 import { useShare } from '@/ui/use-share';
 
-interface InvitationSheetProps {
-  title: string;
+interface InvitationProps {
   invitation: { code: string; url: string };
   /** What is sent ahead of the code and its link. */
   message: string;
   hint: string;
-  onClose: () => void;
 }
 
-export function InvitationSheet({
+export function InvitationCard({
   invitation: { code, url },
   message,
   hint,
-  ...sheet
-}: InvitationSheetProps): ReactElement {
+}: InvitationProps): ReactElement {
   const share = useShare();
   return (
-    <Sheet
-      {...sheet}
-      footer={
-        <Button
-          icon={Share}
-          label="Share the invitation"
-          onPress={() => share(`${message} Your code is ${code}, or open ${url}`)}
-        />
-      }
-    >
-      <Card>
-        <ShortCode large code={code} />
-      </Card>
-      <Text color="muted">
+    <Card>
+      <ShortCode large code={code} />
+      <Text size="small" color="muted" center>
         {hint} It works once, for {INVITATION_DAYS} days.
       </Text>
+      <Button
+        icon={Share}
+        label="Share the invitation"
+        onPress={() => share(`${message} Your code is ${code}, or open ${url}`)}
+      />
+    </Card>
+  );
+}
+
+export function InvitationSheet({
+  title,
+  onClose,
+  ...card
+}: InvitationProps & { title: string; onClose: () => void }): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <InvitationCard {...card} />
     </Sheet>
   );
 }

@@ -1,17 +1,16 @@
 import { formatDay } from '@open-house/contract/core/time';
-import { valuesOf } from '@open-house/contract/core/words';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
-import { MAX_PARTIES, may, PARTS } from '@open-house/contract/parties/parts';
+import { may, PARTS } from '@open-house/contract/parties/parts';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Loaded } from '@/ui/states';
-import { InviteButton } from './invite-button';
+import { InviteButtons } from './invite-buttons';
 import { LeaveButton } from './leave-button';
 import { PersonRow } from './person-row';
 
@@ -46,15 +45,7 @@ export function ListingPeople({ listing }: { listing: ListingDetail }): ReactEle
             ))}
           </RowGroup>
           {may(yourPart, 'manage') && (
-            <Row wrap gap={2}>
-              {valuesOf(MAX_PARTIES)
-                .filter(
-                  (part) => people.filter((one) => one.part === part).length < MAX_PARTIES[part],
-                )
-                .map((part) => (
-                  <InviteButton key={part} listing={listing} part={part} />
-                ))}
-            </Row>
+            <InviteButtons listing={listing} people={people} invitations={invitations} />
           )}
           {!may(yourPart, 'lead') && <LeaveButton listing={listing} />}
         </Column>

@@ -7,10 +7,11 @@ import {
 import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Badge } from '@/ui/badge';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-rail';
@@ -26,6 +27,7 @@ import { StatusBadge } from './status-badge';
 import { useOwnListings } from './use-own-listings';
 
 const TITLE = 'Listings';
+const FULL_HEADER_WIDTH = 350;
 const WHOSE = { all: 'All', own: 'Yours' };
 
 function HomeCard({ home }: { home: OwnListingCard }): ReactElement {
@@ -44,6 +46,16 @@ function HomeCard({ home }: { home: OwnListingCard }): ReactElement {
   );
 }
 
+function ImportButton(): ReactElement {
+  const button = { icon: FileUp, label: 'Import', onPress: () => router.push('/import-listings') };
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < FULL_HEADER_WIDTH ? (
+    <IconButton {...button} />
+  ) : (
+    <Button kind="quiet" compact {...button} />
+  );
+}
+
 function OwnListings(): ReactElement {
   const [status, setStatus] = useState<ListingStatus>();
   const { team } = useUser();
@@ -59,13 +71,7 @@ function OwnListings(): ReactElement {
       title={TITLE}
       actions={
         <>
-          <Button
-            kind="quiet"
-            compact
-            icon={FileUp}
-            label="Import"
-            onPress={() => router.push('/import-listings')}
-          />
+          <ImportButton />
           {team?.seat !== 'assistant' && <OtherAgentsHomes />}
         </>
       }

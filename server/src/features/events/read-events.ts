@@ -32,6 +32,7 @@ function selectEvents({ db }: Context, viewer: Caller | null) {
     .selectAll('events')
     .select([
       partiesOf('listings.id').as('parties'),
+      'listings.listedBy',
       'host.displayName as hostName',
       'request.id as requestId',
       sql<(string | null)[]>`array[request.buyer_id, request.agent_id]`.as('requesterIds'),

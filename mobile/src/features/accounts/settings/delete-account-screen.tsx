@@ -64,7 +64,11 @@ const AGENT_OUTCOMES = {
       title: 'Your safety plan',
       detail: 'Your emergency contacts, a running timer and any open alert.',
     },
-    { icon: House, title: 'Your listings', detail: 'They are withdrawn from the market.' },
+    {
+      icon: House,
+      title: 'Your listings',
+      detail: 'They are withdrawn, unless your team or a co-agent takes them over.',
+    },
     {
       icon: CalendarX,
       title: 'Your coming events',
