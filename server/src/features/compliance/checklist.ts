@@ -11,9 +11,11 @@ import { findRule, hasRulesFor, selectRules } from '@open-house/contract/complia
 import { sql } from 'kysely';
 import type { Context } from '../../services';
 import { findCurrentClosing, type GuardedClosing } from '../closings/guarded-closing';
+import type { ListingGrant } from '../listings/access';
 import type { ListingRow } from '../listings/tables';
 import type { ItemGrant } from './access';
 import { isFiledBy } from './records';
+import { shownPerson } from './shown-person';
 import type { ItemRow } from './tables';
 import { entriesThatCount, isSignedByAll, SIGNATURES, type Entry } from './whose-record';
 
@@ -32,7 +34,8 @@ const STATUS_BY_RECORD: [RecordKind, ItemStatus][] = [
 
 type RecordedItem = ItemRow & { entries: Entry[]; acknowledgedBy: string[]; hasHistory: boolean };
 
-function selectItems({ db, now }: Context) {
+function selectItems(context: Context & ListingGrant) {
+  const { db, now } = context;
   const records = sql`from disclosure_records where item_id = compliance_items.id and ${isFiledBy(now)}`;
   return db
     .selectFrom('complianceItems')
@@ -42,7 +45,8 @@ function selectItems({ db, now }: Context) {
         select entry from (select kind, person, party_id, is_buyers ${records} and lapse is null) entry
       ))`.as('entries'),
       sql<string[]>`array(
-        select distinct person ${records} and lapse is null and kind = any(${ACKNOWLEDGEMENTS}) order by person
+        select ${shownPerson(context)} as shown ${records} and lapse is null
+          and kind = any(${ACKNOWLEDGEMENTS}) group by shown, person order by shown
       )`.as('acknowledgedBy'),
       sql<boolean>`(version is not null or exists (select ${records}))`.as('hasHistory'),
     ]);
@@ -87,8 +91,8 @@ async function judge(context: Context, listing: ListingRow) {
 }
 
 /** Rows are added as the list is read, so it follows a change of facts wherever that was made. */
-export async function readChecklist(context: Context, listing: ListingRow): Promise<Checklist> {
-  const { db, now } = context;
+export async function readChecklist(context: Context & ListingGrant): Promise<Checklist> {
+  const { db, now, listing } = context;
   const { rules, missingFacts, closing, buyerNames } = await judge(context, listing);
   const rows = await selectItems(context)
     .where('listingId', '=', listing.id)
@@ -109,7 +113,7 @@ export async function readChecklist(context: Context, listing: ListingRow): Prom
       )
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    return readChecklist(context, listing);
+    return readChecklist(context);
   }
   const items = rows.flatMap((row) => {
     const item = toItem(row, rules, closing);

@@ -26,7 +26,7 @@ export const compliance = defineFeature(complianceApi, {
     documentRecipient,
   },
   handlers: {
-    checklist: (context) => readChecklist(context, context.listing),
+    checklist: readChecklist,
     exportRecord: (context) => runTask(context, brokersRecord, { listing: context.listing }),
 
     addItem,

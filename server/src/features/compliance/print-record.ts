@@ -9,7 +9,7 @@ import { allRecords } from './records';
 
 export async function printRecord(context: Context & ListingGrant): Promise<FileContent> {
   const { listing, now, caller } = context;
-  const checklist = await readChecklist(context, listing);
+  const checklist = await readChecklist(context);
   return drawRecord({
     listing,
     checklist,

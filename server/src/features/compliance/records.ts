@@ -21,7 +21,7 @@ import type { ListingGrant } from '../listings/access';
 import { todayAt } from '../listings/today-at';
 import type { ClosingBuyer } from '../parties/closing-parties';
 import type { ItemGrant } from './access';
-import { hideCodesFromLatecomer } from './hide-codes';
+import { shownPerson } from './shown-person';
 
 type Entry = Partial<Insertable<Tables['disclosureRecords']>> & { kind: RecordKind };
 
@@ -102,7 +102,8 @@ export async function notYetReached(
   return buyers.filter((buyer) => !records.some(({ partyId }) => partyId === buyer.partyId));
 }
 
-function selectRecords({ db, now }: Context) {
+function selectRecords(context: Context & ListingGrant) {
+  const { db, now } = context;
   return db
     .selectFrom('disclosureRecords as records')
     .leftJoin('disclosureDocuments as documents', (join) =>
@@ -110,34 +111,38 @@ function selectRecords({ db, now }: Context) {
         .onRef('documents.itemId', '=', 'records.itemId')
         .onRef('documents.version', '=', 'records.version'),
     )
-    .selectAll('records')
-    .select('sha256')
+    .select([
+      'records.id',
+      'records.itemId',
+      'kind',
+      'records.version',
+      'happenedOn',
+      'happenedAt',
+      'lapse',
+      'sha256',
+    ])
+    .select(shownPerson(context).as('person'))
     .where(isFiledBy(now));
 }
 
-export async function pageOfRecords(
+export function pageOfRecords(
   context: Context & ItemGrant,
   cursor?: string | null,
 ): Promise<Page<DisclosureRecord>> {
-  const page = await readPage(
-    selectRecords(context).where('records.itemId', '=', context.item.id),
-    {
-      by: 'filedAt',
-      id: 'records.id',
-      direction: 'desc',
-      cursor,
-    },
-  );
-  return { ...page, items: await hideCodesFromLatecomer(context, page.items) };
+  return readPage(selectRecords(context).where('records.itemId', '=', context.item.id), {
+    by: 'filedAt',
+    id: 'records.id',
+    direction: 'desc',
+    cursor,
+  });
 }
 
 /** Oldest first. */
-export async function allRecords(context: Context & ListingGrant): Promise<DisclosureRecord[]> {
-  const records = await selectRecords(context)
+export function allRecords(context: Context & ListingGrant): Promise<DisclosureRecord[]> {
+  return selectRecords(context)
     .innerJoin('complianceItems as items', 'items.id', 'records.itemId')
     .where('listingId', '=', context.listing.id)
     .orderBy('filedAt')
     .orderBy('records.id')
     .execute();
-  return hideCodesFromLatecomer(context, records);
 }

@@ -29,9 +29,12 @@ beforeAll(async () => {
       ${now}::timestamptz - n * interval '1 hour', now()
     from generate_series(1, ${MANY_MATCHES * 1.2}) n
   `.execute(server.db);
-  await sql`
+  // In parts, since each event updates its home and one statement would near its deadline.
+  for (let part = 0; part < 10; part++)
+    await sql`
     insert into events (listing_id, type, start, "end", qr_token, check_in_code)
-    select id, 'open_house', ${now}, ${later(now, HOUR)}, id, id from listings where address::int > -600
+    select id, 'open_house', ${now}, ${later(now, HOUR)}, id, id from listings
+    where address::int > -600 and abs(address::int) % 10 = ${part}
   `.execute(server.db);
   await sql`analyze`.execute(server.db);
   homes = await server.db.selectFrom('listings').selectAll().execute();
