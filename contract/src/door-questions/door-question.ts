@@ -15,6 +15,15 @@ export const doorQuestion = object({
 });
 export type DoorQuestion = InferType<typeof doorQuestion>;
 
+/** An agent's own part of the sign-in form. */
+export const doorForm = object({ namedFirst: reply.flag, questions: reply.list(doorQuestion) });
+export type DoorForm = InferType<typeof doorForm>;
+
+export const USUAL_DOOR_FORM: DoorForm = { namedFirst: false, questions: [] };
+
+export const labelOfQuestion = ({ prompt, required }: DoorQuestion): string =>
+  required ? prompt : `${prompt} (optional)`;
+
 /** Typed words could name an anonymous visitor, and nothing may stand in their way. */
 export function isAskedAnonymously({
   choices,

@@ -1,7 +1,10 @@
 import { object, type InferType } from 'yup';
+import { brand } from '../brands/brand';
 import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
 import { reply } from '../core/reply';
+import { doorForm } from '../door-questions/door-question';
+import { mailbox } from '../guest-emails/mailbox';
 import { listingBrief } from '../listings/listing';
 
 export const CLAIMED_BY_ANOTHER = refusal(
@@ -9,6 +12,20 @@ export const CLAIMED_BY_ANOTHER = refusal(
   'claimed_by_another',
   'This visit already belongs to another account.',
 );
+
+export const GUEST_HAS_LEFT = refusal(
+  409,
+  'guest_has_left',
+  'A page is offered only just after signing in.',
+);
+export const PASS_SPENT = refusal(
+  410,
+  'pass_spent',
+  'This code has been used, or is too old. It works once, just after you sign in.',
+);
+
+const welcome = object({ form: doorForm, brand });
+export type Welcome = InferType<typeof welcome>;
 
 const guestVisit = object({ listing: listingBrief, checkedInAt: reply.text });
 
@@ -22,6 +39,28 @@ export const doorApi = defineEndpoints({
     summary: 'A sign to print, with the QR code and the short code',
     access: 'eventHost',
     download: 'application/pdf',
+  },
+  welcome: {
+    method: 'GET',
+    path: '/events/:eventId/welcome',
+    summary: "The questions and the brand that greet an event's visitors, with its host's photo",
+    access: 'eventHost',
+    output: welcome,
+    topics: ['events', 'accounts', 'teams'],
+  },
+  mailGuestPage: {
+    method: 'POST',
+    path: '/events/:eventId/guests/:visitId/page-email',
+    summary: 'Mail their page to a guest who has just signed in at the kiosk',
+    access: 'eventHost',
+    input: mailbox,
+  },
+  guestPass: {
+    method: 'POST',
+    path: '/events/:eventId/guests/:visitId/page-pass',
+    summary: "An address for a QR code, which opens that guest's page once",
+    access: 'eventHost',
+    output: object({ url: reply.text }),
   },
   guestVisit: {
     method: 'GET',

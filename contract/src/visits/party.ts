@@ -1,5 +1,3 @@
-import { countOf } from '../core/words';
-
 export const LARGEST_PARTY = 20;
 
 /** Who came, as they say it at the door. */
@@ -24,6 +22,9 @@ const KIND_LABELS: Record<VisitorKind, string | false> = {
   agent_with_clients: 'Agent with clients',
 };
 
+export const describePartySize = (size: number): string =>
+  size === 1 ? 'Just me' : `${size} people`;
+
 export interface Party {
   kind: VisitorKind;
   partySize: number;
@@ -34,7 +35,7 @@ export interface Party {
 export function describeParty({ kind, partySize, hasHomeToSell }: Party): string[] {
   return [
     KIND_LABELS[kind],
-    partySize > 1 && countOf(partySize, 'person', 'people'),
+    partySize > 1 && describePartySize(partySize),
     hasHomeToSell && 'Has a home to sell',
   ].filter((fact) => fact !== false);
 }

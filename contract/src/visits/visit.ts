@@ -14,7 +14,7 @@ import {
 import { phone } from '../core/phone';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
-import { givenAnswers } from '../door-questions/door-question';
+import { doorForm, givenAnswers } from '../door-questions/door-question';
 import { event } from '../events/event';
 import { feedback } from '../feedback/feedback';
 import { isAgentKind, LARGEST_PARTY, VISITOR_KINDS, type VisitorKind } from './party';
@@ -45,6 +45,7 @@ export type Meetings = InferType<typeof meetings>;
 /** What a buyer must know at the door to choose how to sign in. */
 export const doorstep = meetings.shape({
   event,
+  form: doorForm,
   visit: visit.nullable(),
   feedback: feedback.nullable(),
 });
@@ -96,7 +97,7 @@ const ifRepresented = <S extends Schema>(field: S): S =>
 const represented = yesNo.required(CHOOSE_ONE).when('kind', ([kind], schema) => {
   if (!isAgentKind(kind as VisitorKind)) return schema;
   const hasClients = kind === 'agent_with_clients';
-  return schema.transform((said) => hasClients || said === true).default(hasClients);
+  return schema.transform(() => hasClients).default(hasClients);
 });
 
 /** A field that the guest's choices hide is dropped unjudged, whatever was typed into it before. */
@@ -104,6 +105,7 @@ export const guestIdentity = identity.shape({
   guestName: text(80).when('anonymous', ([anonymous], schema) =>
     anonymous ? dropped : schema.required(REQUIRED),
   ),
+  hasHomeToSell: yesNo.when('anonymous', ([anonymous], schema) => (anonymous ? dropped : schema)),
   represented,
   agentName: ifRepresented(text(80)),
   agentPhone: ifRepresented(phone),

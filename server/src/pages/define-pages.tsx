@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import formbody from '@fastify/formbody';
 import { ApiError, NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, onRequestHookHandler } from 'fastify';
 import type { VNode } from 'preact';
 import type { AccessRequest } from '../access/rule';
 import { readAccessRequest } from '../http/read-request';
@@ -29,7 +29,9 @@ export interface PageRoute {
    * Takes the page's form, and gives the address to go on to. On a refusal the page is shown again,
    * with what was typed and each error by its field.
    */
-  submit?: (context: PageContext, form: FormValues) => Promise<string>;
+  submit?: (context: PageContext, form: FormValues) => Promise<VNode | string>;
+  /** A mail provider posts to it, from any site and in any encoding. Its fields mean nothing. */
+  takesAnyPost?: boolean;
 }
 
 /** A blank field counts as left out. */
@@ -39,10 +41,19 @@ function parseForm(body: string): FormValues {
   return Object.fromEntries([...fields].filter(([, value]) => value !== ''));
 }
 
-async function answer({ show, submit }: PageRoute, context: PageContext): Promise<VNode | string> {
+const readAsForm: onRequestHookHandler = (request, _, done) => {
+  request.headers['content-type'] = 'application/x-www-form-urlencoded';
+  done();
+};
+
+async function answer(
+  { show, submit, takesAnyPost }: PageRoute,
+  context: PageContext,
+): Promise<VNode | string> {
   const { form, response } = context;
   if (!submit || !form) return show(context);
-  if (response.request.headers['sec-fetch-site'] === 'cross-site') refuse(NOT_ALLOWED);
+  if (!takesAnyPost && response.request.headers['sec-fetch-site'] === 'cross-site')
+    refuse(NOT_ALLOWED);
   try {
     return await submit(context, form);
   } catch (refusal) {
@@ -71,6 +82,7 @@ export function definePages(
           method: route.submit ? ['GET', 'POST'] : 'GET',
           url: route.path,
           schema: { hide: true },
+          onRequest: route.takesAnyPost ? [readAsForm] : [],
           async handler(request: FastifyRequest, response) {
             const page = await answer(route, {
               ...(await readAccessRequest(services, request)),

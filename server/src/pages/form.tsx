@@ -16,17 +16,27 @@ export const FormContext = createContext<FormState>({ values: {} });
 // Focus is the one way to scroll to a problem with no script. The first on the page gets it.
 const IN_VIEW = { tabindex: -1, autofocus: true, style: 'outline:0' };
 
+/** What came back for the form of this name, and not for another on its page. */
+export function useSentForm(name?: string): FormState {
+  const sent = useContext(FormContext);
+  return sent.values.form === name ? sent : { values: {} };
+}
+
 interface FormProps {
+  /** For any but a page's main form. It is sent as `form`, and its button is not pinned. */
+  name?: string;
   submitLabel: ComponentChildren;
+  isQuiet?: boolean;
   defaults?: FormValues;
-  children: ComponentChildren;
+  children?: ComponentChildren;
 }
 
 /** Posts to its own page. */
-export function Form({ submitLabel, defaults = {}, children }: FormProps): VNode {
-  const sent = useContext(FormContext);
+export function Form({ name, submitLabel, isQuiet, defaults = {}, children }: FormProps): VNode {
+  const sent = useSentForm(name);
   return (
     <form method="post">
+      {name && <input type="hidden" name="form" value={name} />}
       {sent.refusal && (
         <div {...(!sent.refusal.fields && IN_VIEW)}>
           <Notice tone="danger">
@@ -37,8 +47,8 @@ export function Form({ submitLabel, defaults = {}, children }: FormProps): VNode
       <FormContext.Provider value={sent.refusal ? sent : { values: defaults }}>
         {children}
       </FormContext.Provider>
-      <div class="pinned">
-        <button class="button primary">{submitLabel}</button>
+      <div class={name ? undefined : 'pinned'}>
+        <button class={isQuiet ? 'button secondary' : 'button primary'}>{submitLabel}</button>
       </div>
     </form>
   );
@@ -106,9 +116,37 @@ export function TextField({
   );
 }
 
+/** Labels by value, or pairs where an object would put numbers first. */
+type Options = Readonly<Record<string, string>> | [string, string][];
+
+const pairsOf = (options: Options): [string, string][] =>
+  Array.isArray(options) ? options : Object.entries(options);
+
+/** A radio button cannot be unchecked, so taking an answer back is a choice of its own. */
+export const SKIP = { '': 'Skip' };
+
+/** For a choice that most people leave as it is, since it takes one line. */
+export function SelectField({ name, label, options }: FieldProps & { options: Options }): VNode {
+  const { value, note, aria } = useField(name);
+  return (
+    <div class="field">
+      <label class="label" for={name}>
+        {label}
+      </label>
+      <select id={name} name={name} class="input" {...aria}>
+        {pairsOf(options).map(([option, words]) => (
+          <option value={option} selected={option === value}>
+            {words}
+          </option>
+        ))}
+      </select>
+      {note}
+    </div>
+  );
+}
+
 interface ChoiceFieldProps extends FieldProps {
-  /** Labels by value. */
-  options: Readonly<Record<string, string>>;
+  options: Options;
   /** The browser asks for it by itself, which saves a trip on a weak signal. */
   required?: boolean;
 }
@@ -119,7 +157,7 @@ export function ChoiceField({ name, label, hint, options, required }: ChoiceFiel
     <fieldset class="field" role="radiogroup" {...aria}>
       <legend class="label">{label}</legend>
       <div class="wrap">
-        {Object.entries(options).map(([option, words]) => (
+        {pairsOf(options).map(([option, words]) => (
           <label class="chip">
             <input
               type="radio"

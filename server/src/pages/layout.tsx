@@ -1,5 +1,6 @@
 import { dark, light } from '@open-house/contract/core/theme';
 import type { ComponentChildren, VNode } from 'preact';
+import { brandStyles } from './brand';
 import { STYLES } from './styles';
 
 const PRODUCT_NAME = 'Open House';
@@ -11,12 +12,16 @@ export interface LinkPreview {
   imageUrl?: string | null;
 }
 
-interface LayoutProps {
+export interface LayoutProps {
   title: string;
   /** A page with none is private, and asks search engines to leave it out. */
   preview?: LinkPreview;
   /** This page's own CSS. It is not escaped, so it must be a constant. */
   styles?: string;
+  /** A brand's. */
+  color?: string | null;
+  /** What spans the window above the content. */
+  top?: VNode;
   children: ComponentChildren;
 }
 
@@ -50,7 +55,7 @@ function Logo(): VNode {
 }
 
 /** A whole document, with no script and nothing to fetch but its pictures. */
-export function Layout({ title, preview, styles = '', children }: LayoutProps): VNode {
+export function Layout({ title, preview, styles = '', color, top, children }: LayoutProps): VNode {
   return (
     <html lang="en">
       <head>
@@ -64,9 +69,10 @@ export function Layout({ title, preview, styles = '', children }: LayoutProps): 
         ) : (
           <meta name="robots" content="noindex" />
         )}
-        <style dangerouslySetInnerHTML={{ __html: STYLES + styles }} />
+        <style dangerouslySetInnerHTML={{ __html: STYLES + brandStyles(color) + styles }} />
       </head>
       <body>
+        {top}
         <main>{children}</main>
         <footer class="row small muted">
           <Logo />

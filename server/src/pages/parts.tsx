@@ -20,6 +20,21 @@ export function Notice({ tone = 'neutral', title, children }: NoticeProps): VNod
   );
 }
 
+export function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children: ComponentChildren;
+}): VNode {
+  return (
+    <section class="stack" style="gap:12px">
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}
+
 export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): VNode {
   return <span class={`badge ${tone}`}>{label}</span>;
 }

@@ -1,3 +1,4 @@
+import { deepShade } from '@open-house/contract/brands/palette';
 import {
   dark,
   light,
@@ -25,7 +26,7 @@ const SERIF =
 const SKIP_CLOSED_FIELDS = 'details:not([open])>div{display:none}';
 
 export const STYLES = `
-:root{color-scheme:light dark;${variables(light)}}
+:root{color-scheme:light dark;--brand:${light.action};--deep:${deepShade()};${variables(light)}}
 @media (prefers-color-scheme:dark){:root{${variables(dark)}}}
 *{box-sizing:border-box;margin:0;min-width:0}
 html{-webkit-text-size-adjust:100%;scroll-padding:16px 0 96px}
@@ -43,6 +44,7 @@ a{color:var(--action)}
 .muted{color:var(--muted)}
 .small{${size('small')}}
 .caption{${size('caption')}}
+.eyebrow{${size('caption')};font-weight:600;letter-spacing:.08em;text-transform:uppercase;color:var(--action)}
 .prose{white-space:pre-line}
 :focus-visible{outline:2px solid var(--action);outline-offset:2px}
 .card{gap:12px;padding:16px;border:1px solid var(--line);border-radius:${radius.card}px;background:var(--surface)}
@@ -52,6 +54,8 @@ a.card::after{color:var(--muted);transform:rotate(-45deg)}
 .photo{display:block;width:100%;aspect-ratio:3/2;object-fit:cover;border-radius:${radius.card}px;background:var(--sunken)}
 .banner{aspect-ratio:11/4}
 .thumbnail{flex:none;width:72px;aspect-ratio:9/7;border-radius:${radius.control}px}
+.logo{height:44px;max-width:200px;padding:6px 10px;border-radius:8px;object-fit:contain;background:#fff}
+.agent-card .button{min-height:${MIN_TARGET}px}
 .avatar{flex:none;display:grid;place-items:center;object-fit:cover;border-radius:50%;font-weight:600}
 .neutral{background:var(--sunken);color:var(--text)}
 .positive,.secondary{background:var(--actionSoft);color:var(--action)}
@@ -69,6 +73,7 @@ a.card::after{color:var(--muted);transform:rotate(-45deg)}
 legend{margin-bottom:8px}
 .error{color:var(--danger)}
 .input{width:100%;min-height:48px;padding:12px;border:1px solid var(--outline);border-radius:${radius.control}px;background:var(--surface);color:inherit;font:inherit;resize:vertical}
+select.input{height:50px}
 .input[aria-invalid=true]{border-color:var(--danger)}
 .chip{position:relative;display:flex;align-items:center;justify-content:center;min-width:72px;min-height:${MIN_TARGET}px;padding:0 12px;border:1px solid var(--outline);border-radius:${radius.pill}px;background:var(--surface);font-weight:600;${size('small')}}
 .chip input{position:absolute;inset:0;width:100%;height:100%;opacity:0;cursor:pointer}

@@ -1,4 +1,4 @@
-import { GUEST_WORDS, IDENTITIES } from '@open-house/contract/door/guest-words';
+import { GUEST_WORDS, identitiesOffered } from '@open-house/contract/door/guest-words';
 import type { GuestIdentity } from '@open-house/contract/visits/visit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -34,7 +34,7 @@ export function GuestFields({
         form={form}
         name="anonymous"
         label={GUEST_WORDS.identity}
-        options={IDENTITIES}
+        options={identitiesOffered(false)}
         hint={anonymous ? GUEST_WORDS.anonymousPromise : GUEST_WORDS.namedPromise}
       />
       {!anonymous && (

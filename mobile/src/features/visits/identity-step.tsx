@@ -7,7 +7,7 @@ import { questionsSharedIn, whyStateHoldsBack } from '@open-house/contract/compl
 import type { Position } from '@open-house/contract/core/fields';
 import { parsePhone } from '@open-house/contract/core/phone';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
-import { IDENTITIES } from '@open-house/contract/door/guest-words';
+import { identitiesOffered } from '@open-house/contract/door/guest-words';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { identity, type Identity } from '@open-house/contract/visits/visit';
 import Eye from 'lucide-react-native/icons/eye';
@@ -102,7 +102,7 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
       {doorstep && <EventHome event={doorstep.event} />}
       <Choices
         label="How to sign in"
-        options={IDENTITIES}
+        options={identitiesOffered(false)}
         value={anonymous}
         onChange={chooseIdentity}
       />

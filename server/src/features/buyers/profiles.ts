@@ -1,22 +1,27 @@
 import { ANON_CODE_LENGTH, type BuyerProfile } from '@open-house/contract/buyers/buyer-profile';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { claimUniqueCode } from '../../access/codes';
+import { batchCalls } from '../../db/batch-calls';
 import type { Tables } from '../../db/database';
 import { announce } from '../../live/announce';
 import { lookUp } from '../../db/look-up';
+import { prepare } from '../../db/prepare';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 
-export async function issueAnonCode({ db }: Context): Promise<string> {
-  const issued = await claimUniqueCode(ANON_CODE_LENGTH, (code) =>
-    db
-      .insertInto('anonCodes')
-      .values({ code })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('code')
-      .executeTakeFirst(),
-  );
-  return issued.code;
+const insertCodes = prepare(
+  ({ codes }: { codes: string[] }) => sql<{ code: string }>`
+    insert into anon_codes (code) select unnest(${codes}::text[]) on conflict do nothing returning code
+  `,
+);
+
+const claimCode = batchCalls(async ({ db }, codes: string[]) => {
+  const free = new Set((await insertCodes(db, { codes })).map(({ code }) => code));
+  return codes.map((code) => (free.delete(code) ? code : undefined));
+});
+
+export function issueAnonCode(context: Context): Promise<string> {
+  return claimUniqueCode(ANON_CODE_LENGTH, (code) => claimCode(context, code));
 }
 
 const findProfile = lookUp((wanted, db) =>

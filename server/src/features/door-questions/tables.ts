@@ -1,4 +1,5 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../db/database';
 
 declare module '../../db/database' {
   interface Tables {
@@ -14,3 +15,5 @@ declare module '../../db/database' {
     doorSettings: { agentId: string; namedFirst: boolean };
   }
 }
+
+export type DoorQuestionRow = Selectable<Tables['doorQuestions']>;

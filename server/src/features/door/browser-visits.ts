@@ -1,24 +1,30 @@
 import type { BrowserVisit } from '@open-house/contract/door/endpoints';
 import { hashCode } from '../../access/codes';
+import { prepare } from '../../db/prepare';
 import { listingBriefOf } from '../listings/brief';
 import { guestTokenFor, readBrowserKey, type BrowserContext } from './guest-links';
 
 const MOST_ASKED_ABOUT = 20;
 
+const readLinks = prepare(({ browserHash }: { browserHash: string }, db) =>
+  db
+    .selectFrom('guestLinks')
+    .innerJoin('events', 'events.id', 'guestLinks.eventId')
+    .select(['guestLinks.id', 'isExtra', 'eventId', 'checkedInAt'])
+    .select(listingBriefOf('events.listingId').as('listing'))
+    .where('browserHash', '=', browserHash)
+    .orderBy('checkedInAt', 'desc')
+    .orderBy('isExtra', 'desc')
+    .limit(MOST_ASKED_ABOUT),
+);
+
 /** Those that nobody has claimed. People share browsers, so an account takes one only by saying so. */
 export async function readBrowserVisits(context: BrowserContext): Promise<BrowserVisit[]> {
   const browserKey = readBrowserKey(context);
   if (!browserKey) return [];
-  const visits = await context.db
-    .selectFrom('guestLinks')
-    .innerJoin('events', 'events.id', 'guestLinks.eventId')
-    .select(['eventId', 'checkedInAt', listingBriefOf('events.listingId').as('listing')])
-    .where('browserHash', '=', hashCode(context, browserKey))
-    .orderBy('checkedInAt', 'desc')
-    .limit(MOST_ASKED_ABOUT)
-    .execute();
+  const visits = await readLinks(context.db, { browserHash: hashCode(context, browserKey) });
   return visits.map((visit) => ({
     ...visit,
-    guestToken: guestTokenFor(context, browserKey, visit.eventId),
+    guestToken: guestTokenFor(context, browserKey, visit.isExtra ? visit.id : visit.eventId),
   }));
 }

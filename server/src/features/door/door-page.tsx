@@ -1,25 +1,31 @@
 import { refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
-import { formatMoney } from '@open-house/contract/core/money';
-import { formatSpan } from '@open-house/contract/core/time';
+import { formatSpan, type Instant } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
-import type { Event } from '@open-house/contract/events/event';
-import { formatPlace } from '@open-house/contract/listings/listing';
+import { EVENT_TYPES, eventStatusAt } from '@open-house/contract/events/event';
 import { OWN_HOME, statusRefusal, WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import type { VNode } from 'preact';
 import { isSameToken, randomToken } from '../../access/codes';
 import { param } from '../../access/rule';
+import { CoverPage } from '../../pages/cover-page';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
-import { Layout } from '../../pages/layout';
-import { LinkButton, Notice, Person, Photo } from '../../pages/parts';
-import { findAgent } from '../agents/find-agent';
+import { LinkButton, Notice, Person } from '../../pages/parts';
+import { findBrandedAgent } from '../brands/branded-agent';
+import { doorAgentOf, readDoorForm } from '../door-questions/door-form';
 import { loadEvent, type GuardedEvent } from '../events/access';
-import { readEvent } from '../events/read-events';
+import { loadListing } from '../listings/load-listing';
 import { partOf } from '../parties/parties';
 import { findOwnVisit } from '../visits/owners';
-import { findGuestLink, guestTokenFor, keepBrowserKey } from './guest-links';
-import { Credit } from './home-parts';
+import {
+  ANOTHER_GUEST,
+  findGuestLink,
+  guestTokenFor,
+  keepBrowserKey,
+  readBrowserKey,
+} from './guest-links';
+import { coverOf, Credit } from './home-parts';
+import { questionsShownBy } from './question-fields';
 import { signInAtDoor } from './sign-in-at-door';
 import { readSignInForm, SIGN_IN_STYLES, SignInForm } from './sign-in-form';
 import { issueTicket, readTicket, writeTicket } from './ticket';
@@ -31,84 +37,112 @@ async function eventAtDoor(context: PageContext): Promise<GuardedEvent> {
   return isSameToken(param(context, 'qrToken'), event.qrToken) ? event : refuse(WRONG_CODE);
 }
 
-interface ClosedDoorProps {
-  event: Event;
+function ClosedDoor({
+  event,
+  reason,
+  now,
+}: {
+  event: GuardedEvent;
   reason: string;
-  isListingPublic: boolean;
-}
-
-function ClosedDoor({ event, reason, isListingPublic }: ClosedDoorProps): VNode {
-  const { listing, status } = event;
+  now: Instant;
+}): VNode {
   return (
     <>
       <Notice tone="warning" title={reason}>
-        {formatSpan(event, listing.timeZone)}
+        {formatSpan(event, event.timeZone)}
       </Notice>
-      {status === 'scheduled' && <LinkButton href="?" label="Try again" />}
-      {isListingPublic && (
-        <LinkButton kind="secondary" href={links.sharedListing(listing.id)} label="See this home" />
+      {eventStatusAt(event, now) === 'scheduled' && <LinkButton href="?" label="Try again" />}
+      {event.isListingPublic && (
+        <LinkButton
+          kind="secondary"
+          href={links.sharedListing(event.listingId)}
+          label="See this home"
+        />
       )}
     </>
   );
+}
+
+const appCheckInOf = ({ id, qrToken }: GuardedEvent): string =>
+  `/check-in?eventId=${id}&qrToken=${qrToken}`;
+
+/** Where this browser's guest or account finds the visit that they have made. */
+async function findEarlierVisit(context: PageContext, event: GuardedEvent): Promise<string | null> {
+  const { caller } = context;
+  const guestToken = guestTokenFor(context, keepBrowserKey(context, randomToken()), event.id);
+  if (readBrowserKey(context) && (await findGuestLink(context, guestToken)))
+    return alreadyCheckedIn(guestToken);
+  return caller && (await findOwnVisit(context, event.id, caller.id)) ? appCheckInOf(event) : null;
 }
 
 export const doorPage: PageRoute = {
   path: links.door(':eventId', ':qrToken'),
 
   async show(context) {
-    const { caller, form } = context;
-    const { id, qrToken, hostId, parties, listedBy, isListingPublic } = await eventAtDoor(context);
-    const appCheckIn = `/check-in?eventId=${id}&qrToken=${qrToken}`;
+    const { caller, form, query, now } = context;
+    const event = await eventAtDoor(context);
+    const isExtra = ANOTHER_GUEST in query;
     // A form that was refused comes back whatever has happened since, so that nothing typed is lost.
-    if (!form) {
-      const guestToken = guestTokenFor(context, keepBrowserKey(context, randomToken()), id);
-      if (await findGuestLink(context, guestToken)) return alreadyCheckedIn(guestToken);
-      if (caller && (await findOwnVisit(context, id, caller.id))) return appCheckIn;
-    }
+    const earlier = !form && !isExtra && (await findEarlierVisit(context, event));
+    if (earlier) return earlier;
 
-    const [event, host] = await Promise.all([
-      readEvent(context, id, null),
-      findAgent(context, hostId),
+    const [listing, host, brand, doorForm] = await Promise.all([
+      loadListing(context, event.listingId),
+      findBrandedAgent(context, event.hostId),
+      findBrandedAgent(context, doorAgentOf(event)),
+      readDoorForm(context, doorAgentOf(event)),
     ]);
-    const { listing } = event;
-    const refusal = partOf({ parties }, caller, 'sell') ? OWN_HOME : statusRefusal(event.status);
+    const refusal = partOf(event, caller, 'sell')
+      ? OWN_HOME
+      : statusRefusal(eventStatusAt(event, now));
     const closed = form ? null : refusal;
-    const hasAccount = caller !== null && caller.role !== 'agent';
+    const hasAccount = caller !== null && caller.role !== 'agent' && !isExtra;
     return (
-      <Layout title={`Sign in at ${listing.address}`} styles={SIGN_IN_STYLES}>
-        <Photo photoId={listing.coverPhotoId} shape="banner" />
-        <header class="tight">
-          <h1 class="title">{closed ? listing.address : `Welcome to ${listing.address}`}</h1>
-          <p class="small muted">{dotted(formatPlace(listing), formatMoney(listing.price))}</p>
-        </header>
-        <section class="card" aria-label="Your host">
-          {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
-          <Credit listedBy={listedBy} />
+      <CoverPage
+        title={`Sign in at ${listing.address}`}
+        eyebrow={closed ? EVENT_TYPES[event.type] : 'Welcome to'}
+        brand={brand}
+        styles={SIGN_IN_STYLES}
+        {...coverOf(listing)}
+      >
+        <section class="stack" style="gap:8px" aria-label="Your host">
+          {host && (
+            <div class="row host">
+              <Person {...host} detail={dotted('Your host', host.brokerage)} />
+              <LinkButton kind="secondary" href={`tel:${host.phone}`} label="Call" />
+            </div>
+          )}
+          <Credit listedBy={listing.listedBy} />
           {!closed && <p class="caption muted">{agencyNotice(listing.state)}</p>}
         </section>
         {closed ? (
-          <ClosedDoor event={event} reason={closed.message} isListingPublic={isListingPublic} />
+          <ClosedDoor event={event} reason={closed.message} now={now} />
         ) : (
           <>
             {hasAccount ? (
-              <LinkButton href={appCheckIn} label="Check in with my account" />
+              <LinkButton href={appCheckInOf(event)} label="Check in with my account" />
             ) : (
               <p class="small muted">
-                Have an account? <a href={appCheckIn}>Check in with it</a>
+                Have an account? <a href={appCheckInOf(event)}>Check in with it</a>
               </p>
             )}
-            <SignInForm ticket={writeTicket(issueTicket(context, id))} state={listing.state} />
+            <SignInForm ticket={writeTicket(issueTicket(context, event.id))} {...doorForm} />
           </>
         )}
-      </Layout>
+      </CoverPage>
     );
   },
 
   async submit(context, form) {
-    const event = await eventAtDoor(context);
-    const guest = readSignInForm(form);
-    const ticket = readTicket(context, event.id, form.ticket);
-    const { guestToken, isRepeat } = await signInAtDoor(context, event, ticket, guest);
+    const [event, questions] = await Promise.all([
+      eventAtDoor(context),
+      questionsShownBy(context, form),
+    ]);
+    const { guestToken, isRepeat } = await signInAtDoor(context, event, {
+      guest: readSignInForm(form, questions),
+      ticket: readTicket(context, event.id, form.ticket),
+      isExtra: ANOTHER_GUEST in context.query,
+    });
     return isRepeat ? alreadyCheckedIn(guestToken) : links.guestVisit(guestToken);
   },
 };

@@ -15,8 +15,7 @@ import {
   OPINION_LABELS,
 } from '@open-house/contract/feedback/feedback-words';
 import type { VNode } from 'preact';
-import { useContext } from 'preact/hooks';
-import { ChoiceField, Form, FormContext, MoreFields, TextField } from '../../pages/form';
+import { ChoiceField, Form, MoreFields, TextField, useSentForm } from '../../pages/form';
 import { Badge } from '../../pages/parts';
 
 const STARS = { 1: '1 star', 2: '2 stars', 3: '3 stars', 4: '4 stars', 5: '5 stars' };
@@ -71,7 +70,7 @@ function FeedbackForm({ feedback, isAnonymous }: FeedbackProps): VNode {
 
 export function FeedbackSection({ now, ...props }: FeedbackProps & { now: Instant }): VNode {
   const { feedback } = props;
-  const wasRefused = useContext(FormContext).refusal !== undefined;
+  const wasRefused = useSentForm().refusal !== undefined;
   if (!feedback) {
     return (
       <>

@@ -1,14 +1,14 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { links } from '@open-house/contract/core/links';
 import { DAY } from '@open-house/contract/core/time';
 import type { FastifyReply } from 'fastify';
 import { hashCode } from '../../access/codes';
 import { consumer, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
+import { lookUp } from '../../db/look-up';
 import { setPrivateCookie } from '../../http/credentials';
 import type { Context } from '../../services';
+import { GUEST_VISIT } from '../guest-emails/mailed-links';
 import { findLink, openLink, type PrivateLink } from '../private-links/open-link';
-import type { LinkPurpose } from '../private-links/purpose';
 import type { GuestLink } from './tables';
 
 const BROWSER_COOKIE = 'guest';
@@ -16,11 +16,8 @@ const BROWSER_MEMORY = 180 * DAY;
 /** 132 bits. */
 const TOKEN_LENGTH = 22;
 
-export const GUEST_VISIT: LinkPurpose = {
-  name: 'guest-visit',
-  path: links.guestVisit,
-  lasts: null,
-};
+/** In the door's query, it asks for a form for a further person on the same phone. */
+export const ANOTHER_GUEST = 'another';
 
 export type BrowserContext = Context & { response: FastifyReply };
 
@@ -36,29 +33,33 @@ export function keepBrowserKey(context: BrowserContext, newKey: string): string 
   return key;
 }
 
-/** One browser has one link for an event, and so one visit, however often it signs in. */
-export function guestTokenFor(context: Context, browserKey: string, eventId: string): string {
-  return hashCode(context, `guest-link:${eventId}:${browserKey}`).slice(0, TOKEN_LENGTH);
+/**
+ * With an event's id, the browser's one usual link to that event, however often it signs in. With a
+ * visit's id, an extra one.
+ */
+export function guestTokenFor(context: Context, browserKey: string, id: string): string {
+  return hashCode(context, `guest-link:${id}:${browserKey}`).slice(0, TOKEN_LENGTH);
 }
 
-function guestLinkOf({ db }: Context, link: PrivateLink): Promise<GuestLink | undefined> {
-  return db
-    .selectFrom('guestLinks')
-    .selectAll()
-    .where('id', '=', link.subjectId)
-    .executeTakeFirst();
+export function isFromThisBrowser(context: BrowserContext, { browserHash }: GuestLink): boolean {
+  const browserKey = readBrowserKey(context);
+  return browserKey !== undefined && hashCode(context, browserKey) === browserHash;
 }
+
+const findById = lookUp((wanted, db) =>
+  db.selectFrom('guestLinks').selectAll().where('id', '=', wanted),
+);
 
 export async function findGuestLink(
   context: Context,
   guestToken: string,
 ): Promise<GuestLink | undefined> {
   const link = await findLink(context, GUEST_VISIT, guestToken);
-  return link && guestLinkOf(context, link);
+  return link && findById(context, link.subjectId);
 }
 
 export async function loadGuestLink(context: Context, link: PrivateLink): Promise<GuestLink> {
-  return (await guestLinkOf(context, link)) ?? refuse(NOT_FOUND);
+  return (await findById(context, link.subjectId)) ?? refuse(NOT_FOUND);
 }
 
 /** A buyer or a seller who has a guest's private link. */

@@ -1,120 +1,108 @@
-import { refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
-import { formatMoment, later } from '@open-house/contract/core/time';
-import { NOT_CHECKED_IN, opinions } from '@open-house/contract/feedback/feedback';
-import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
-import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
-import type { VNode } from 'preact';
-import { validate } from '../../http/read-request';
-import { Layout } from '../../pages/layout';
-import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
+import { lookUp } from '../../db/look-up';
+import { CoverPage } from '../../pages/cover-page';
+import { findBrandedAgent } from '../brands/branded-agent';
+import { doorAgentOf } from '../door-questions/door-form';
 import { loadEvent } from '../events/access';
-import { readEvent } from '../events/read-events';
+import { GUEST_VISIT } from '../guest-emails/mailed-links';
+import { loadListing } from '../listings/load-listing';
+import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { feedbackOf } from '../visits/feedback-of';
-import { saveFeedback } from '../feedback/save-feedback';
-import { linkPage } from '../private-links/link-page';
-import { FEEDBACK_STYLES, FeedbackSection } from './feedback-form';
-import { GUEST_VISIT, loadGuestLink } from './guest-links';
+import { FEEDBACK_STYLES } from './feedback-form';
+import { ANOTHER_GUEST, isFromThisBrowser, loadGuestLink } from './guest-links';
+import { alerts } from './guest-sections/alerts';
+import { confirmation, mailMe } from './guest-sections/email';
+import { feedback } from './guest-sections/feedback';
+import { home, host } from './guest-sections/home';
+import type { GuestContext, GuestSection } from './guest-sections/section';
+import { companions, identity, keeping } from './guest-sections/whose-page';
+import { coverOf, ROOMS_STYLES } from './home-parts';
 
-const MOST_ALERTS_SHOWN = 10;
+/** What a guest's page shows, in order. */
+const SECTIONS: GuestSection[] = [
+  identity,
+  confirmation,
+  alerts,
+  home,
+  host,
+  mailMe,
+  feedback,
+  keeping,
+  companions,
+];
 
-const MOVED_TO_ACCOUNT = {
-  ...NOT_CHECKED_IN,
-  message: 'This visit has moved to your account. Copy your comment, and send it from My history.',
-};
+const findVisit = lookUp((wanted, db) =>
+  db
+    .selectFrom('visits')
+    .selectAll()
+    .select(feedbackOf('visits.id').as('feedback'))
+    .where('id', '=', wanted),
+);
 
-function KeepThisVisit({ guestToken, url }: { guestToken: string; url: string }): VNode {
-  return (
-    <section class="card">
-      <h2>Keep this page</h2>
-      <p class="small muted">
-        This link is yours alone. Bookmark it to change your feedback, and to see when this home
-        gets an offer.
-      </p>
-      <a class="small" href={url}>
-        {url}
-      </a>
-      <LinkButton
-        kind="secondary"
-        href={`/claim-visit?guestToken=${guestToken}`}
-        label="Add this visit to my account"
-      />
-    </section>
-  );
+export async function loadGuest(context: LinkPageContext): Promise<GuestContext> {
+  const guestLink = await loadGuestLink(context, context.link);
+  const [event, visit] = await Promise.all([
+    loadEvent(context, guestLink.eventId),
+    guestLink.visitId ? findVisit(context, guestLink.visitId) : undefined,
+  ]);
+  const listing = await loadListing(context, event.listingId);
+  return {
+    guestLink,
+    event,
+    visit,
+    listing,
+    path: links.guestVisit(context.link.token),
+    ...context,
+  };
 }
 
 /** A guest's private link to their visit. */
 export const guestPage = linkPage(GUEST_VISIT, {
-  async show(context) {
-    const { db, now, query, form, publicUrl } = context;
-    const { eventId, visitId, checkedInAt, browserHash } = await loadGuestLink(
-      context,
-      context.link,
-    );
-    const { listing } = await readEvent(context, eventId, null);
-    const visit = await db
-      .selectFrom('visits')
-      .select(['anonCode', feedbackOf('visits.id').as('feedback')])
-      .where('id', '=', visitId)
-      .executeTakeFirst();
-    const alerts = await db
-      .selectFrom('offerAlerts')
-      .select(['message', 'sentAt'])
-      .where('listingId', '=', listing.id)
-      .where('sentAt', '>=', checkedInAt)
-      .where('sentAt', '<=', later(checkedInAt, OFFER_ALERT_REACH))
-      .orderBy('sentAt', 'desc')
-      .limit(MOST_ALERTS_SHOWN)
-      .execute();
-
-    const guestToken = context.link.token;
-    const title = 'again' in query ? ALREADY_CHECKED_IN.message : "You're checked in";
+  async show(request) {
+    const context = await loadGuest(request);
+    const { listing, event, query } = context;
+    const [brand, ...sections] = await Promise.all([
+      findBrandedAgent(context, doorAgentOf(event)),
+      ...SECTIONS.map(async ({ name, show }) => {
+        const content = await show(context);
+        return (
+          content && (
+            <div id={name} class="stack">
+              {content}
+            </div>
+          )
+        );
+      }),
+    ]);
     return (
-      <Layout title={`Your visit to ${listing.address}`} styles={FEEDBACK_STYLES}>
-        <header class="tight" style="margin-top:16px">
-          <h1>{title}</h1>
-          {visit?.anonCode && (
-            <p class="muted">
-              The host and the seller know you only as{' '}
-              <b style="white-space:nowrap">{anonymousLabel(visit.anonCode)}</b>.
-            </p>
-          )}
-        </header>
-        <a class="card" href={links.sharedListing(listing.id)}>
-          <HomeHeading home={listing} detail={formatMoment(checkedInAt, listing.timeZone)} />
-        </a>
-        {alerts.map(({ message, sentAt }) => (
-          <Notice tone="warning" title="An offer was made">
-            {message}
-            <br />
-            <span class="caption">{formatMoment(sentAt, listing.timeZone)}</span>
-          </Notice>
-        ))}
-        {(visit ?? form) && (
-          <FeedbackSection
-            feedback={visit?.feedback ?? null}
-            isAnonymous={Boolean(visit?.anonCode)}
-            now={now}
-          />
-        )}
-        {browserHash ? (
-          <KeepThisVisit guestToken={guestToken} url={publicUrl + links.guestVisit(guestToken)} />
-        ) : (
-          <LinkButton kind="secondary" href="/buyer/history" label="Open My history" />
-        )}
-      </Layout>
+      <CoverPage
+        title={`Your visit to ${listing.address}`}
+        eyebrow={'again' in query ? ALREADY_CHECKED_IN.message : "You're checked in"}
+        brand={brand}
+        styles={FEEDBACK_STYLES + ROOMS_STYLES}
+        {...coverOf(listing)}
+      >
+        {sections}
+      </CoverPage>
     );
   },
 
-  async submit(context, form) {
-    const { eventId, visitId } = await loadGuestLink(context, context.link);
-    await saveFeedback(context, {
-      event: await loadEvent(context, eventId),
-      visitId: visitId ?? refuse(MOVED_TO_ACCOUNT),
-      opinions: validate(opinions, form),
-      writtenAt: context.now,
-    });
-    return links.guestVisit(context.link.token);
+  async submit(request, form) {
+    const context = await loadGuest(request);
+    const { name, submit } = SECTIONS.find((section) => section.name === form.form) ?? feedback;
+    await submit?.(context, form);
+    return `${context.path}?done=${name}#${name}`;
+  },
+});
+
+/** Back to the door, for the browser that came through it. Any other must find the code there. */
+export const anotherGuestPage = linkPage(GUEST_VISIT, {
+  subpath: `/${ANOTHER_GUEST}`,
+  async show(request) {
+    const { event, guestLink } = await loadGuest(request);
+    return isFromThisBrowser(request, guestLink)
+      ? `${links.door(event.id, event.qrToken)}?${ANOTHER_GUEST}`
+      : links.doorCode();
   },
 });

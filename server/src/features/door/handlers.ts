@@ -1,8 +1,11 @@
+import { NO_BRAND } from '@open-house/contract/brands/brand';
 import { doorApi } from '@open-house/contract/door/endpoints';
 import { consumer } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
 import { definePages } from '../../pages/define-pages';
 import { runTask } from '../../tasks/run-task';
+import { findBrandedAgent } from '../brands/branded-agent';
+import { doorAgentOf, readDoorForm } from '../door-questions/door-form';
 import { eventHost } from '../events/access';
 import { readEvent } from '../events/read-events';
 import { readBrowserVisits } from './browser-visits';
@@ -10,8 +13,9 @@ import { claimGuestVisit } from './claim';
 import { codePage } from './code-page';
 import { doorPage } from './door-page';
 import { guestLinkHolder } from './guest-links';
-import { guestPage } from './guest-page';
+import { anotherGuestPage, guestPage } from './guest-page';
 import { invitationPage, showingInvitationPage } from './invitation-page';
+import { issuePass, kioskPassPage, mailGuestPage } from './kiosk-page';
 import { listingPage } from './listing-page';
 import { doorSign } from './tasks';
 
@@ -19,6 +23,19 @@ export const door = defineFeature(doorApi, {
   access: { consumer, eventHost, guestLinkHolder },
   handlers: {
     sign: (context) => runTask(context, doorSign, { door: context.event }),
+
+    async welcome(context) {
+      const agentId = doorAgentOf(context.event);
+      const [form, brand, host] = await Promise.all([
+        readDoorForm(context, agentId),
+        findBrandedAgent(context, agentId),
+        findBrandedAgent(context, context.event.hostId),
+      ]);
+      return { form, brand: { ...(brand ?? NO_BRAND), photoId: host?.photoId ?? null } };
+    },
+
+    mailGuestPage: (context) => mailGuestPage(context, context.input.email),
+    guestPass: issuePass,
 
     async guestVisit(context) {
       const { eventId, checkedInAt } = context.link;
@@ -37,6 +54,8 @@ export const door = defineFeature(doorApi, {
     codePage,
     doorPage,
     guestPage,
+    anotherGuestPage,
+    kioskPassPage,
     listingPage,
     invitationPage,
     showingInvitationPage,

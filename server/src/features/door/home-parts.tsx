@@ -1,7 +1,12 @@
 import { links } from '@open-house/contract/core/links';
 import { formatMoney } from '@open-house/contract/core/money';
 import { dotted } from '@open-house/contract/core/words';
-import { creditTo, formatFacts } from '@open-house/contract/listings/listing';
+import {
+  creditTo,
+  formatFacts,
+  formatPlace,
+  type ListingBrief,
+} from '@open-house/contract/listings/listing';
 import type { VNode } from 'preact';
 import type { LinkPreview } from '../../pages/layout';
 import { Photo } from '../../pages/parts';
@@ -29,6 +34,46 @@ export function Gallery({ photos }: { photos: string[] }): VNode | null {
       ))}
     </div>
   );
+}
+
+const UNITS: Record<string, string> = { bd: 'bed', ba: 'bath' };
+
+export const ROOMS_STYLES = `
+.rooms{display:flex;padding:12px 0;border:solid var(--line);border-width:1px 0;text-align:center}
+.rooms>*{flex:1}
+.rooms>*+*{border-left:1px solid var(--line)}
+.rooms b{display:block}
+`;
+
+/** "3 bd · 2 ba · 1,850 sq ft", with each number set large. */
+export function Rooms({ home }: { home: Parameters<typeof formatFacts>[0] }): VNode {
+  return (
+    <div class="rooms">
+      {formatFacts(home)
+        .split(' · ')
+        .map((fact) => {
+          const [, figure = fact, unit = ''] = /^([\d,.]+)\s(.*)/.exec(fact) ?? [];
+          return (
+            <p>
+              <b class="title">{figure}</b> <span class="small muted">{UNITS[unit] ?? unit}</span>
+            </p>
+          );
+        })}
+    </div>
+  );
+}
+
+/** A home on a `CoverPage`. */
+export function coverOf(home: ListingBrief): {
+  photoId: string | null;
+  heading: string;
+  detail: string;
+} {
+  return {
+    photoId: home.coverPhotoId,
+    heading: home.address,
+    detail: dotted(formatPlace(home), formatMoney(home.price)),
+  };
 }
 
 export function Credit({ listedBy }: Pick<ListingRow, 'listedBy'>): VNode | null {

@@ -1,8 +1,15 @@
 import { QUESTIONS } from '@open-house/contract/buyers/buyer-profile';
-import { GUEST_WORDS } from '@open-house/contract/door/guest-words';
-import { TEXT_CONSENT_WORDING } from '@open-house/contract/visits/check-in-rules';
+import { withDoorAnswers, withQuestions } from '@open-house/contract/door-questions/asking';
+import type { DoorForm, DoorQuestion } from '@open-house/contract/door-questions/door-question';
+import { GUEST_WORDS, identitiesOffered } from '@open-house/contract/door/guest-words';
+import {
+  EMAIL_CONSENT_WORDING,
+  TEXT_CONSENT_WORDING,
+} from '@open-house/contract/visits/check-in-rules';
+import { describePartySize, LARGEST_PARTY, VISITOR_KINDS } from '@open-house/contract/visits/party';
 import { guestIdentity, type GuestIdentity } from '@open-house/contract/visits/visit';
 import type { VNode } from 'preact';
+import { idsOf } from '../../db/any-of';
 import { validate } from '../../http/read-request';
 import {
   CheckboxField,
@@ -10,9 +17,12 @@ import {
   Form,
   HiddenField,
   MoreFields,
+  SelectField,
+  SKIP,
   TextField,
   type FormValues,
 } from '../../pages/form';
+import { QuestionFields } from './question-fields';
 import { AnswerFields, fieldOf, YES_NO } from './answer-fields';
 
 // These only hide, so a browser that lacks `:has` shows every field and still works.
@@ -23,20 +33,29 @@ form:has([name=represented][value=true]:not(:checked)) .if-represented,
 form:has([name=represented][value=false]:not(:checked)) .if-unrepresented{display:none}
 `;
 
-export function readSignInForm(form: FormValues): GuestIdentity {
-  const answers = QUESTIONS.map((question) => [question, form[fieldOf(question)]] as const);
-  return validate(guestIdentity, { ...form, answers: Object.fromEntries(answers) });
+export function readSignInForm(form: FormValues, questions: DoorQuestion[]): GuestIdentity {
+  const gather = (group: string, names: string[]): FormValues =>
+    Object.fromEntries(names.map((name) => [name, form[`${group}.${name}`]]));
+  const fields = {
+    ...form,
+    answers: gather('answers', QUESTIONS),
+    asked: gather('asked', idsOf(questions)),
+  };
+  return withDoorAnswers(validate(withQuestions(guestIdentity, questions), fields));
 }
 
 export function SignInForm({ ticket, state }: { ticket: string; state: string }): VNode {
   return (
-    <Form submitLabel="Sign in" defaults={{ ticket, anonymous: 'true' }}>
+    <Form submitLabel="Sign in" defaults={{ ticket, anonymous: String(!namedFirst) }}>
       <HiddenField name="ticket" />
       <div class="field">
         <ChoiceField
           name="anonymous"
           label={GUEST_WORDS.identity}
-          options={{ true: GUEST_WORDS.anonymously, false: GUEST_WORDS.byName }}
+          options={identitiesOffered(namedFirst).map(([value, words]): [string, string] => [
+            String(value),
+            words,
+          ])}
         />
         <p class="if-anonymous small muted">{GUEST_WORDS.anonymousPromise}</p>
         <p class="if-named small muted">{GUEST_WORDS.namedPromise}</p>
@@ -45,9 +64,18 @@ export function SignInForm({ ticket, state }: { ticket: string; state: string })
         <TextField name="guestName" kind="name" label={GUEST_WORDS.guestName} />
       </div>
 
-      <ChoiceField required name="represented" label={GUEST_WORDS.represented} options={YES_NO} />
+      <div class="party">
+        <SelectField name="kind" label={GUEST_WORDS.kind} options={VISITOR_KINDS} />
+        <SelectField name="partySize" label={GUEST_WORDS.partySize} options={PARTY_SIZES} />
+      </div>
+
+      <div class="unless-agent">
+        <ChoiceField name="represented" label={GUEST_WORDS.represented} options={YES_NO} />
+      </div>
       <div class="if-represented stack">
-        <TextField name="agentName" kind="words" label={GUEST_WORDS.agentName} />
+        <div class="unless-agent">
+          <TextField name="agentName" kind="words" label={GUEST_WORDS.agentName} />
+        </div>
         <TextField
           name="agentPhone"
           kind="othersPhone"
@@ -62,7 +90,17 @@ export function SignInForm({ ticket, state }: { ticket: string; state: string })
           label={GUEST_WORDS.textConsent}
           hint={TEXT_CONSENT_WORDING}
         />
+        <TextField name="email" kind="email" label={GUEST_WORDS.email} />
+        <CheckboxField
+          name="emailConsent"
+          label={GUEST_WORDS.emailConsent}
+          hint={EMAIL_CONSENT_WORDING}
+        />
       </div>
+      <div class="if-named">
+        <CheckboxField name="hasHomeToSell" label={GUEST_WORDS.hasHomeToSell} />
+      </div>
+      <QuestionFields questions={questions} />
 
       <MoreFields label={GUEST_WORDS.answers} names={QUESTIONS.map(fieldOf)}>
         <AnswerFields state={state} />

@@ -9,6 +9,8 @@ declare module '../../db/database' {
       visitId: string | null;
       checkedInAt: Instant;
       browserHash: string | null;
+      /** Not the browser's first for its event, so its token comes from its own id. */
+      isExtra: boolean;
     };
   }
 }

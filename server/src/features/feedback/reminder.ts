@@ -1,13 +1,32 @@
 import { HOUR, later } from '@open-house/contract/core/time';
+import { sql } from 'kysely';
 import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
 import type { Context } from '../../services';
+import type { GuestNews } from '../guest-emails/email-guests';
+import { takeEmailsToRemind } from '../guest-emails/guest-emails';
 import { notifyEach } from '../notifications/notify';
 import { takeVisitsToRemind } from '../visits/owners';
+import { emailVisitors } from '../visits/tell-visitors';
 
 const REMIND_AFTER = 2 * HOUR;
 
-async function remindBatch(context: Context): Promise<number> {
+const reminderAbout = (address: string): GuestNews => ({
+  title: `What did you think of ${address}?`,
+  body: 'Feedback takes half a minute, and helps you compare homes later.',
+});
+
+async function remindGuests(context: Context): Promise<number> {
+  const emails = await takeEmailsToRemind(context, later(context.now, -REMIND_AFTER));
+  for (const { id, home } of emails) {
+    const isUnrated = sql<boolean>`guest_emails.id = ${id}
+      and not exists (select from feedback where feedback.visit_id = visits.id)`;
+    await emailVisitors(context, isUnrated, reminderAbout(home));
+  }
+  return emails.length;
+}
+
+async function remindAccounts(context: Context): Promise<number> {
   const visits = await takeVisitsToRemind(context, later(context.now, -REMIND_AFTER));
   const unrated = visits.filter(({ hasFeedback }) => !hasFeedback);
   await notifyEach(
@@ -15,8 +34,7 @@ async function remindBatch(context: Context): Promise<number> {
     unrated.map(({ ownerId, eventId, listingId, address }) => ({
       userId: ownerId,
       type: 'feedback_reminder',
-      title: `What did you think of ${address}?`,
-      body: 'Feedback takes half a minute, and helps you compare homes later.',
+      ...reminderAbout(address),
       route: `/feedback?eventId=${eventId}`,
       data: { listingId, eventId },
     })),
@@ -28,5 +46,8 @@ async function remindBatch(context: Context): Promise<number> {
 export const feedbackReminder: Job<unknown> = {
   name: 'feedback-reminder',
   schedule: '*/10 * * * *',
-  run: (context) => drain(context, remindBatch),
+  async run(context) {
+    await drain(context, remindAccounts);
+    await drain(context, remindGuests);
+  },
 };

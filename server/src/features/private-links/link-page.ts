@@ -1,3 +1,4 @@
+import type { VNode } from 'preact';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
 import type { FormValues } from '../../pages/form';
 import { linkHolder, type PrivateLink } from './open-link';
@@ -12,7 +13,7 @@ interface LinkPage {
   subpath?: string;
   /** It must change nothing, since mail scanners open links. */
   show: (context: LinkPageContext) => ReturnType<PageRoute['show']>;
-  submit?: (context: LinkPageContext, form: FormValues) => Promise<string>;
+  submit?: (context: LinkPageContext, form: FormValues) => Promise<VNode | string>;
 }
 
 /** A route for `definePages` that only a working link of this purpose reaches. */

@@ -14,18 +14,14 @@ import {
 import { hasWaited, originalTime } from '@open-house/contract/visits/original-time';
 import type { CheckInInput, GuestInput } from '@open-house/contract/visits/visit';
 import { violates } from '../../db/database';
-import { emit } from '../../domain-events';
-import { announce } from '../../live/announce';
-import { atomically, type Context } from '../../services';
+import type { Context } from '../../services';
 import { ensureBuyerProfile, issueAnonCode } from '../buyers/profiles';
 import { wordAnswers } from '../door-questions/word-answers';
-import { watchersOf, type EventGrant, type GuardedEvent } from '../events/access';
+import type { EventGrant, GuardedEvent } from '../events/access';
 import { partOf } from '../parties/parties';
-import { visitsRecorded } from './domain-events';
 import { findOwnVisit } from './owners';
 import { proofRefusal, type Proof } from './proof';
-import { recordBuyerVisit } from './record-visits';
-import { dropIfRemoved } from './remove-visit';
+import { recordBuyerVisit, recordGuestVisits } from './record-visits';
 import type { VisitRow } from './tables';
 
 /** An input whose time has been judged. */
@@ -141,39 +137,28 @@ export async function checkInBuyer(
   return earlier.id === input.id ? earlier : refuse(ALREADY_CHECKED_IN);
 }
 
-/** Someone with no account. The same entry again changes nothing. */
-export function checkInGuest(
-  request: Context,
-  event: GuardedEvent,
-  input: Timed<GuestInput> & Pick<VisitRow, 'enteredByHost'>,
-): Promise<void> {
-  return atomically(request, async (context) => {
-    const draft = await draftVisit(context, event, input, {
-      enteredByHost: input.enteredByHost,
-      guestName: input.guestName,
-      profileSnapshot: input.answers ?? {},
-      represented: input.represented,
-      outsideAgentName: input.agentName,
-      outsideAgentPhone: input.agentPhone,
+export interface GuestArrival {
+  event: GuardedEvent;
+  guest: Timed<GuestInput> & Pick<VisitRow, 'enteredByHost'>;
+  arrivedAt: Instant;
+}
+
+/** People with no account. Call it in a transaction. Gives those whose entry is new. */
+export async function checkInGuests<Arrival extends GuestArrival>(
+  context: Context,
+  arrivals: Arrival[],
+): Promise<Arrival[]> {
+  const drafted = arrivals.map(async (arrival) => {
+    const { event, guest, arrivedAt } = arrival;
+    const visit = await draftVisit(context, event, guest, {
+      enteredByHost: guest.enteredByHost,
+      guestName: guest.guestName,
+      profileSnapshot: guest.answers ?? {},
+      represented: guest.represented,
+      outsideAgentName: guest.kind === 'agent_with_clients' ? guest.guestName : guest.agentName,
+      outsideAgentPhone: guest.agentPhone,
     });
-    const visit = await context.db
-      .insertInto('visits')
-      .values({ ...draft, doorAnswers: JSON.stringify(draft.doorAnswers) })
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!visit) {
-      const earlier = await context.db
-        .selectFrom('visits')
-        .select(['eventId', 'enteredByHost'])
-        .where('id', '=', input.id)
-        .executeTakeFirst();
-      const isResend =
-        earlier?.eventId === event.id && earlier.enteredByHost === input.enteredByHost;
-      return isResend ? undefined : refuse(VISIT_ID_TAKEN);
-    }
-    if (await dropIfRemoved(context, visit.id)) return;
-    await emit(context, visitsRecorded, { visits: [visit] });
-    await announce(context, 'visits', watchersOf(event), event.listingId);
+    return { visit: { ...visit, arrivedAt }, ...arrival };
   });
+  return recordGuestVisits(context, await Promise.all(drafted));
 }

@@ -3,6 +3,7 @@ import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import type { Doorstep } from '@open-house/contract/visits/visit';
 import { isSameToken } from '../../access/codes';
 import type { Context } from '../../services';
+import { doorAgentOf, readDoorForm } from '../door-questions/door-form';
 import { maySeeEvent, type EventGrant } from '../events/access';
 import { readEvent } from '../events/read-events';
 import { readMeetings } from '../parties/meetings';
@@ -17,14 +18,16 @@ export async function readDoorstep(
   const visit = await findOwnVisit(context, event.id, caller.id);
   if (!qrToken && !visit && !(await maySeeEvent(context, event, caller))) refuse(NOT_FOUND);
 
-  const [shown, meetings, feedback] = await Promise.all([
+  const [shown, meetings, form, feedback] = await Promise.all([
     readEvent(context, event.id, caller),
     readMeetings(context, caller.id, event.listingId),
+    readDoorForm(context, doorAgentOf(event)),
     visit &&
       db.selectFrom('feedback').selectAll().where('visitId', '=', visit.id).executeTakeFirst(),
   ]);
   return {
     event: shown,
+    form,
     visit: visit ?? null,
     feedback: feedback ?? null,
     ...meetings,

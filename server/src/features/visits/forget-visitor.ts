@@ -2,6 +2,7 @@ import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { selectGuardedEvents, watchersOf } from '../events/access';
+import { forgetEmailsOf } from '../guest-emails/guest-emails';
 import { visitsUntied } from './domain-events';
 import { untieVisits } from './owners';
 
@@ -15,5 +16,7 @@ async function announceLostName(context: Context, buyerId: string): Promise<void
 
 export async function forgetVisitor(context: Context, buyerId: string): Promise<void> {
   await announceLostName(context, buyerId);
-  await emit(context, visitsUntied, { visitIds: await untieVisits(context, buyerId) });
+  const visitIds = await untieVisits(context, buyerId);
+  await forgetEmailsOf(context, visitIds);
+  await emit(context, visitsUntied, { visitIds });
 }

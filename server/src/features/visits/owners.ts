@@ -51,7 +51,7 @@ const insertOwnedVisits = prepare(
   `,
 );
 
-function toRecord(visit: OwnedVisit): object {
+export function toRecord(visit: VisitRow): object {
   const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
   return Object.fromEntries(
     Object.entries(visit).map(([field, value]) => [columnOf(field), value]),

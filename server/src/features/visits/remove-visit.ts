@@ -19,13 +19,3 @@ export async function removeVisit(
     .execute();
   await announce(context, 'visits', watchersOf(event), event.listingId);
 }
-
-/** Call it after the insert, which has by then waited for any removal that was under way. */
-export async function dropIfRemoved({ db }: Context, visitId: string): Promise<boolean> {
-  const dropped = await db
-    .deleteFrom('visits')
-    .where('id', '=', db.selectFrom('removedVisits').select('id').where('id', '=', visitId))
-    .returning('id')
-    .executeTakeFirst();
-  return dropped !== undefined;
-}

@@ -1,0 +1,30 @@
+import { formatDayWithoutYear, formatSpan } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
+import { EVENT_STATUSES, EVENT_TYPES, type Event } from '@open-house/contract/events/event';
+import type { VNode } from 'preact';
+
+export const TILE_STYLES = `
+.date{flex:none;width:52px;border:1px solid var(--line);border-radius:10px;overflow:hidden;background:var(--surface);text-align:center}
+.date .eyebrow{padding:2px;background:var(--action);color:var(--onAction)}
+.date .title{padding:2px}
+`;
+
+const REMARKS = { ...EVENT_STATUSES, scheduled: null, live: 'Happening now' };
+
+/** A leaf of a calendar, beside the event's hours. */
+export function EventTile({ event }: { event: Event }): VNode {
+  const { timeZone } = event.listing;
+  const [, month, day] = formatDayWithoutYear(event.start, timeZone).split(' ');
+  return (
+    <div class="row">
+      <div class="date" aria-hidden="true">
+        <p class="eyebrow">{month}</p>
+        <p class="title">{day}</p>
+      </div>
+      <div>
+        <b>{formatSpan(event, timeZone)}</b>
+        <p class="small muted">{dotted(EVENT_TYPES[event.type], REMARKS[event.status])}</p>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,36 @@
+import { links } from '@open-house/contract/core/links';
+import { AgentCard } from '../../../pages/brand';
+import { LinkButton } from '../../../pages/parts';
+import { findBrandedAgent } from '../../brands/branded-agent';
+import { Credit, Rooms } from '../home-parts';
+import type { GuestSection } from './section';
+
+export const home: GuestSection = {
+  name: 'home',
+  show: ({ listing }) => (
+    <>
+      <Rooms home={listing} />
+      {listing.isPublic && (
+        <LinkButton href={links.sharedListing(listing.id)} label="See photos and details" />
+      )}
+      <Credit listedBy={listing.listedBy} />
+    </>
+  ),
+};
+
+export const host: GuestSection = {
+  name: 'host',
+  async show(context) {
+    const { event, visit } = context;
+    const agent = await findBrandedAgent(context, event.hostId ?? event.agentId);
+    return (
+      agent && (
+        <AgentCard agent={agent} role={event.hostId ? 'Your host' : 'Listing agent'}>
+          {visit?.anonymous && (
+            <p class="caption muted">A call or a text shows them your number.</p>
+          )}
+        </AgentCard>
+      )
+    );
+  },
+};

@@ -1,0 +1,115 @@
+// How a guest who signed in on the host's device gets their page.
+import { refuse } from '@open-house/contract/core/errors';
+import { links } from '@open-house/contract/core/links';
+import { later, MINUTE } from '@open-house/contract/core/time';
+import { GUEST_HAS_LEFT, PASS_SPENT } from '@open-house/contract/door/endpoints';
+import { LINK_UNKNOWN } from '@open-house/contract/private-links/private-link';
+import { hashCode, randomToken } from '../../access/codes';
+import { param } from '../../access/rule';
+import { lockName } from '../../db/locks';
+import type { PageContext, PageRoute } from '../../pages/define-pages';
+import { Form } from '../../pages/form';
+import { Layout } from '../../pages/layout';
+import { atomically, type Context } from '../../services';
+import type { EventGrant } from '../events/access';
+import { leaveEmail } from '../guest-emails/leave-email';
+import { GUEST_VISIT } from '../guest-emails/mailed-links';
+import { claimLinks } from '../private-links/claim-links';
+import { derivedToken, issueLink } from '../private-links/issue-link';
+import { findLink } from '../private-links/open-link';
+import type { LinkPurpose } from '../private-links/purpose';
+import { revokeLinks } from '../private-links/revoke-links';
+import { findGuestLink, guestTokenFor, keepBrowserKey } from './guest-links';
+
+/** After this the guest has walked on, and the host must not get at the page where they write. */
+const AT_THE_KIOSK = 5 * MINUTE;
+
+const KIOSK_PASS: LinkPurpose = { name: 'kiosk-pass', path: links.kioskPass, lasts: AT_THE_KIOSK };
+
+type KioskRequest = Context & EventGrant & { ip: string; params: { visitId: string } };
+
+/** Makes the page of a guest whom this host has just signed in, and gives the visit's id. */
+async function openPage({ db, now, event, params }: KioskRequest): Promise<string> {
+  const visit = await db
+    .selectFrom('visits')
+    .select(['id', 'eventId', 'checkedInAt'])
+    .where((eb) => eb.and({ id: params.visitId, eventId: event.id, enteredByHost: true }))
+    .where('arrivedAt', '>', later(now, -AT_THE_KIOSK))
+    .executeTakeFirst();
+  if (!visit) refuse(GUEST_HAS_LEFT);
+  await db
+    .insertInto('guestLinks')
+    // No browser has this hash, but a link with none would count as claimed.
+    .values({ ...visit, visitId: visit.id, browserHash: randomToken(), isExtra: true })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return visit.id;
+}
+
+export async function mailGuestPage(context: KioskRequest, address: string): Promise<void> {
+  const visitId = await openPage(context);
+  await leaveEmail(context, {
+    address,
+    visitId,
+    subjectId: visitId,
+    listingId: context.event.listingId,
+  });
+}
+
+/** A visit has one pass, however often it is asked for. */
+export async function issuePass(context: KioskRequest): Promise<{ url: string }> {
+  const subjectId = await openPage(context);
+  const token = derivedToken(context, KIOSK_PASS, subjectId);
+  await claimLinks(context, KIOSK_PASS, [{ subjectId, token }]);
+  return { url: context.publicUrl + links.kioskPass(token) };
+}
+
+interface Pass {
+  id: string;
+  visitId: string;
+  guestToken: string;
+  /** This browser has used it, so a second tap or scan still leads to the page. */
+  isTaken: boolean;
+}
+
+async function readPass(context: PageContext, browserKey: string): Promise<Pass> {
+  const { id, subjectId, status } =
+    (await findLink(context, KIOSK_PASS, param(context, 'passToken'))) ?? refuse(LINK_UNKNOWN);
+  const guestToken = guestTokenFor(context, browserKey, subjectId);
+  const isTaken = (await findGuestLink(context, guestToken)) !== undefined;
+  if (!isTaken && status !== 'active') refuse(PASS_SPENT);
+  return { id, visitId: subjectId, guestToken, isTaken };
+}
+
+export const kioskPassPage: PageRoute = {
+  path: links.kioskPass(':passToken'),
+
+  async show(context) {
+    const { guestToken, isTaken } = await readPass(context, keepBrowserKey(context, randomToken()));
+    if (isTaken) return links.guestVisit(guestToken);
+    return (
+      <Layout title="Your page">
+        <h1 style="margin-top:48px">Your page is ready</h1>
+        <p class="muted">It has the home, its host and your feedback. This code works only once.</p>
+        <Form submitLabel="Open my page" />
+      </Layout>
+    );
+  },
+
+  submit(request) {
+    const browserKey = keepBrowserKey(request, randomToken());
+    return atomically(request, async (context) => {
+      await lockName(context, hashCode(context, param(context, 'passToken')));
+      const { id, visitId, guestToken } = await readPass(context, browserKey);
+      await revokeLinks(context, { id });
+      await issueLink(context, GUEST_VISIT, { subjectId: visitId, token: guestToken });
+      await context.db
+        .updateTable('guestLinks')
+        .set({ browserHash: hashCode(context, browserKey) })
+        .where('id', '=', visitId)
+        .where('browserHash', 'is not', null)
+        .execute();
+      return links.guestVisit(guestToken);
+    });
+  },
+};

@@ -1,0 +1,62 @@
+import { links } from '@open-house/contract/core/links';
+import type { ComponentChildren, VNode } from 'preact';
+import { BrandLogo, type Marque } from './brand';
+import { Layout, type LayoutProps } from './layout';
+
+const WIDE = '(min-width:900px)';
+
+// The scrim is the words' own background, so it grows with them.
+const STYLES = `
+.cover{position:relative;isolation:isolate;display:flex;flex-direction:column;min-height:min(66vw,380px);background:var(--deep);color:#fff}
+.cover.tall{min-height:min(104vw,480px)}
+.cover.plain{min-height:0}
+.cover picture img{position:absolute;z-index:-2;width:100%;height:100%;object-fit:cover}
+.cover .logo{align-self:start;margin:16px;box-shadow:0 1px 8px #0003}
+.cover>div{position:relative;margin-top:auto;padding:48px max(16px,50% - 264px) 36px}
+.cover>div::before{content:"";position:absolute;z-index:-1;inset:0;opacity:.82;background:linear-gradient(#0000,var(--deep) 52px)}
+.cover .eyebrow{color:inherit}
+.cover+main{position:relative;max-width:none;margin-top:-20px;padding:20px max(16px,50% - 264px) 16px;border-radius:20px 20px 0 0;background:var(--ground)}
+@media ${WIDE}{
+body{padding-left:52%}
+.cover{position:fixed;inset:0 48% 0 0}
+.cover .logo{height:64px;margin:40px 48px}
+.cover>div{gap:8px;padding:112px 48px 48px}
+.cover>div::before{background:linear-gradient(#0000,var(--deep) 116px)}
+.cover h1{font-size:3.25rem;line-height:1.08;letter-spacing:-1px}
+.cover .small{font-size:1.125rem;line-height:1.5}
+.cover+main{margin:0;padding:56px max(32px,50% - 240px) 16px}
+}
+`;
+
+interface CoverPageProps extends Omit<LayoutProps, 'top' | 'color'> {
+  brand: (Marque & { color: string | null }) | null;
+  photoId: string | null;
+  eyebrow: string;
+  heading: string;
+  detail?: ComponentChildren;
+  /** For a page that is there to entice, with no form to get on with. */
+  isTall?: boolean;
+}
+
+/** A page under a full-width photo, in an agent's brand. On a desk the photo takes half of the window. */
+export function CoverPage(props: CoverPageProps): VNode {
+  const { brand, photoId, eyebrow, heading, detail, isTall, styles = '', ...layout } = props;
+  const size = isTall ? 'cover tall' : 'cover';
+  const cover = (
+    <header class={photoId ? size : 'cover plain'}>
+      {photoId && (
+        <picture>
+          <source media={WIDE} srcset={links.photo(photoId, 'large')} />
+          <img src={links.photo(photoId, isTall ? 'large' : 'small')} alt="" />
+        </picture>
+      )}
+      {brand && <BrandLogo {...brand} />}
+      <div class="tight">
+        <p class="eyebrow">{eyebrow}</p>
+        <h1>{heading}</h1>
+        {detail && <p class="small">{detail}</p>}
+      </div>
+    </header>
+  );
+  return <Layout {...layout} styles={STYLES + styles} color={brand?.color} top={cover} />;
+}
