@@ -2,12 +2,14 @@ import { accountsApi } from './accounts/endpoints';
 import { adminApi } from './admin/endpoints';
 import { agentsApi } from './agents/endpoints';
 import { auditApi } from './audit/endpoints';
+import { brandsApi } from './brands/endpoints';
 import { buyersApi } from './buyers/endpoints';
 import { clientsApi } from './clients/endpoints';
 import { closingsApi } from './closings/endpoints';
 import { complianceApi } from './compliance/endpoints';
 import { contactsApi } from './contacts/endpoints';
 import { doorApi } from './door/endpoints';
+import { doorQuestionsApi } from './door-questions/endpoints';
 import { ecardsApi } from './ecards/endpoints';
 import { eventsApi } from './events/endpoints';
 import { favoritesApi } from './favorites/endpoints';
@@ -47,12 +49,14 @@ export const api = {
   admin: adminApi,
   agents: agentsApi,
   audit: auditApi,
+  brands: brandsApi,
   buyers: buyersApi,
   clients: clientsApi,
   closings: closingsApi,
   compliance: complianceApi,
   contacts: contactsApi,
   door: doorApi,
+  doorQuestions: doorQuestionsApi,
   ecards: ecardsApi,
   events: eventsApi,
   favorites: favoritesApi,

@@ -13,6 +13,7 @@ export const links = {
   bookShowing: (listingId: string): string => `/homes/${listingId}/showing`,
   showing: (token: string): string => `/showing/${token}`,
   showingApprovals: (token: string): string => `/approve/${token}`,
+  openHouses: (listingId: string): string => `/homes/${listingId}/open-houses`,
   invitation: (eventId: string): string => `/invitation/${eventId}`,
   showingInvitation: (token: string): string => `/invited/${token}`,
   ecard: (agentCode: string): string => `/card/${agentCode}`,

@@ -1,5 +1,12 @@
 // How a form asks an agent's questions: the door page, the kiosk and the app alike.
-import { mixed, object, type AnyObjectSchema, type InferType, type Schema } from 'yup';
+import {
+  mixed,
+  object,
+  type AnyObjectSchema,
+  type InferType,
+  type ISchema,
+  type Schema,
+} from 'yup';
 import { CHOOSE_ONE, REQUIRED, text } from '../core/fields';
 import {
   isAskedAnonymously,
@@ -22,7 +29,7 @@ export function withQuestions<S extends AnyObjectSchema>(
   { insist = true } = {},
 ): Schema<InferType<S> & Asked> {
   if (questions.length === 0) return signIn;
-  function fieldOf(question: DoorQuestion, anonymous: unknown): Schema {
+  function fieldOf(question: DoorQuestion, anonymous: unknown): ISchema<unknown> {
     if (anonymous && !isAskedAnonymously(question)) return mixed().strip();
     const missing = question.choices.length > 0 ? CHOOSE_ONE : REQUIRED;
     return insist && question.required ? answer.required(missing) : answer;

@@ -1,6 +1,7 @@
 import { refuse, TOO_MANY_TRIES } from '@open-house/contract/core/errors';
 import { later, type Instant } from '@open-house/contract/core/time';
 import { sql } from 'kysely';
+import { prepare } from '../db/prepare';
 import type { Context } from '../services';
 import { hashCode } from './codes';
 
@@ -21,21 +22,14 @@ export interface Tally {
   expiresAt: Instant;
 }
 
-/** Counts a try by each account, number or address, which may repeat. All processes share the counts. */
-export async function countTries(
-  context: Context,
-  limit: RateLimit,
-  subjects: string[],
-): Promise<Tally[]> {
-  const { db, now } = context;
-  const keys = subjects.map((subject) => keyOf(context, limit, subject));
-  // In order, so that two transactions lock their shared rows alike.
-  const { rows } = await sql<Tally>`
+// In order, so that two transactions lock their shared rows alike.
+const addTries = prepare(
+  ({ keys, now, expiresAt }: { keys: string[]; now: Instant; expiresAt: Instant }) => sql<Tally>`
     with given as (
       select * from unnest(${keys}::text[]) with ordinality as given (key, place)
     ), counted as (
       insert into tries (key, count, expires_at)
-      select key, count(*), ${later(now, limit.per)}::timestamptz from given group by key order by key
+      select key, count(*), ${expiresAt}::timestamptz from given group by key order by key
       on conflict (key) do update set
         count = excluded.count + case when tries.expires_at > ${now} then tries.count else 0 end,
         expires_at = case when tries.expires_at > ${now} then tries.expires_at else excluded.expires_at end
@@ -43,8 +37,18 @@ export async function countTries(
     )
     select key, expires_at, count + 1 - row_number() over (partition by key order by place desc) as count
     from given join counted using (key) order by place
-  `.execute(db);
-  return rows;
+  `,
+);
+
+/** Counts a try by each account, number or address, which may repeat. All processes share the counts. */
+export function countTries(
+  context: Context,
+  limit: RateLimit,
+  subjects: string[],
+): Promise<Tally[]> {
+  const { db, now } = context;
+  const keys = subjects.map((subject) => keyOf(context, limit, subject));
+  return addTries(db, { keys, now, expiresAt: later(now, limit.per) });
 }
 
 export async function isWithinLimit(

@@ -4,6 +4,7 @@ import { accounts } from './accounts/handlers';
 import { admin } from './admin/handlers';
 import { agents } from './agents/handlers';
 import { auditLog } from './audit/handlers';
+import { brands } from './brands/handlers';
 import { buyers } from './buyers/handlers';
 import { clients } from './clients/handlers';
 import { closings } from './closings/handlers';
@@ -11,10 +12,12 @@ import { compliance } from './compliance/handlers';
 import { consents } from './consents/handlers';
 import { contacts } from './contacts/handlers';
 import { door } from './door/handlers';
+import { doorQuestions } from './door-questions/handlers';
 import { ecards } from './ecards/handlers';
 import { events } from './events/handlers';
 import { favorites } from './favorites/handlers';
 import { feedback } from './feedback/handlers';
+import { guestEmails } from './guest-emails/handlers';
 import { history } from './history/handlers';
 import { hosting } from './hosting/handlers';
 import { households } from './households/handlers';
@@ -55,6 +58,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   admin,
   agents,
   audit: auditLog,
+  brands,
   buyers,
   clients,
   closings,
@@ -62,10 +66,12 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   consents,
   contacts,
   door,
+  doorQuestions,
   ecards,
   events,
   favorites,
   feedback,
+  guestEmails,
   history,
   hosting,
   households,

@@ -21,3 +21,6 @@ create index on guest_emails (id) where awaits_reminder and confirmed_at is not 
 alter table guest_links add is_extra boolean not null default false;
 
 alter table rsvps add guest_email_id uuid unique references guest_emails on delete cascade;
+
+-- So that a fan-out which runs again mails nobody twice.
+alter table offer_alerts add is_emailed boolean not null default false;

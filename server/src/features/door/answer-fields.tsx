@@ -7,11 +7,9 @@ import {
   whyStateHoldsBack,
 } from '@open-house/contract/compliance/held-back';
 import type { VNode } from 'preact';
-import { ChoiceField, MoreFields, TextField } from '../../pages/form';
+import { ChoiceField, MoreFields, SKIP, TextField } from '../../pages/form';
 
 export const YES_NO = { true: 'Yes', false: 'No' };
-/** A radio button cannot be unchecked, so taking an answer back is a choice of its own. */
-const SKIP = { '': 'Skip' };
 
 export const fieldOf = (question: Question): string => `answers.${question}`;
 

@@ -3,7 +3,10 @@ import { links } from '@open-house/contract/core/links';
 import { DAY, HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
 import { eventsApi } from '@open-house/contract/events/endpoints';
-import { TEXT_CONSENT_WORDING } from '@open-house/contract/visits/check-in-rules';
+import {
+  EMAIL_CONSENT_WORDING,
+  TEXT_CONSENT_WORDING,
+} from '@open-house/contract/visits/check-in-rules';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -93,6 +96,44 @@ describe('what is stored', () => {
     });
   });
 
+  test('consent to email is its own, and only a named guest with no agent leaves an address', async () => {
+    const given = {
+      email: ' Gus@Example.test',
+      emailConsent: 'true',
+      hasHomeToSell: 'true',
+      partySize: '3',
+    };
+    await browser.checkIn(event, { ...BY_NAME, ...given, phone: '6175550100' });
+    expect(await storedVisit()).toMatchObject({
+      consentWording: null,
+      emailConsentWording: EMAIL_CONSENT_WORDING,
+    });
+    for (const choices of [{ ...BY_NAME, represented: 'true' }, ANONYMOUSLY]) {
+      server.clock.advance(MINUTE);
+      await browserOf(server).checkIn(event, { ...choices, ...given });
+    }
+    expect(await attendees()).toMatchObject([
+      { email: null, emailConsent: false, hasHomeToSell: false, partySize: 3 },
+      { email: null, emailConsent: false, hasHomeToSell: true, partySize: 3 },
+      { email: 'gus@example.test', emailConsent: true, hasHomeToSell: true, kind: 'buyer' },
+    ]);
+  });
+
+  test("an agent is not asked whether they have one, and is their own clients' agent", async () => {
+    const nora = { anonymous: 'false', guestName: 'Nora Quinn', agentPhone: '7815550164' };
+    await browser.checkIn(event, { ...nora, kind: 'agent' });
+    server.clock.advance(MINUTE);
+    await browserOf(server).checkIn(event, {
+      ...nora,
+      kind: 'agent_with_clients',
+      represented: 'false',
+    });
+    expect(await attendees()).toMatchObject([
+      { represented: true, buyerAgent: { name: 'Nora Quinn', phone: '+17815550164' } },
+      { kind: 'agent', represented: false, buyerAgent: null },
+    ]);
+  });
+
   test("a represented guest shows their agent's number and never their own", async () => {
     const agentGiven = { represented: 'true', agentName: 'Nora Quinn', agentPhone: '7815550164' };
     await browser.checkIn(event, { ...BY_NAME, ...agentGiven, phone: '617-555-0100' });
@@ -138,6 +179,18 @@ describe('sending twice, and late', () => {
     expect((await browser.open(event.checkInUrl)).html).toContain('Already checked in');
     expect((await olderTab.submit(BY_NAME)).html).toContain('Already checked in');
     expect(await attendees()).toHaveLength(1);
+  });
+
+  test('a second person on the same phone gets a visit and a page of their own, once', async () => {
+    const first = await browser.checkIn(event);
+    const form = await browser.open(`${first.url}/another`);
+    const [second, again] = [await form.submit(BY_NAME), await form.submit(BY_NAME)];
+    expect(again.url).toBe(second.url);
+    expect(await attendees()).toHaveLength(2);
+    expect(second.html).toContain(`href="${first.url}"`);
+    expect(second.html).not.toContain('Buyer #');
+    expect((await browser.open(first.url)).html).toContain(`href="${second.url}"`);
+    expect((await browserOf(server).open(`${first.url}/another`)).url).toBe(links.doorCode());
   });
 
   test('one form sent ten times at once makes one visit and one link, even with no cookies', async () => {

@@ -11,10 +11,8 @@ import { param } from '../../access/rule';
 import { CoverPage } from '../../pages/cover-page';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
 import { LinkButton, Notice, Person } from '../../pages/parts';
-import { findBrandedAgent } from '../brands/branded-agent';
 import { doorAgentOf, readDoorForm } from '../door-questions/door-form';
 import { loadEvent, type GuardedEvent } from '../events/access';
-import { loadListing } from '../listings/load-listing';
 import { partOf } from '../parties/parties';
 import { findOwnVisit } from '../visits/owners';
 import {
@@ -26,6 +24,7 @@ import {
 } from './guest-links';
 import { coverOf, Credit } from './home-parts';
 import { questionsShownBy } from './question-fields';
+import { readSetting } from './read-setting';
 import { signInAtDoor } from './sign-in-at-door';
 import { readSignInForm, SIGN_IN_STYLES, SignInForm } from './sign-in-form';
 import { issueTicket, readTicket, writeTicket } from './ticket';
@@ -86,10 +85,8 @@ export const doorPage: PageRoute = {
     const earlier = !form && !isExtra && (await findEarlierVisit(context, event));
     if (earlier) return earlier;
 
-    const [listing, host, brand, doorForm] = await Promise.all([
-      loadListing(context, event.listingId),
-      findBrandedAgent(context, event.hostId),
-      findBrandedAgent(context, doorAgentOf(event)),
+    const [{ listing, host, brand }, doorForm] = await Promise.all([
+      readSetting(context, event),
       readDoorForm(context, doorAgentOf(event)),
     ]);
     const refusal = partOf(event, caller, 'sell')
@@ -126,7 +123,11 @@ export const doorPage: PageRoute = {
                 Have an account? <a href={appCheckInOf(event)}>Check in with it</a>
               </p>
             )}
-            <SignInForm ticket={writeTicket(issueTicket(context, event.id))} {...doorForm} />
+            <SignInForm
+              ticket={writeTicket(issueTicket(context, event.id))}
+              state={listing.state}
+              {...doorForm}
+            />
           </>
         )}
       </CoverPage>

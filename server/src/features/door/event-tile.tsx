@@ -1,7 +1,7 @@
 import { formatDayWithoutYear, formatSpan } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { EVENT_STATUSES, EVENT_TYPES, type Event } from '@open-house/contract/events/event';
-import type { VNode } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
 
 export const TILE_STYLES = `
 .date{flex:none;width:52px;border:1px solid var(--line);border-radius:10px;overflow:hidden;background:var(--surface);text-align:center}
@@ -11,8 +11,14 @@ export const TILE_STYLES = `
 
 const REMARKS = { ...EVENT_STATUSES, scheduled: null, live: 'Happening now' };
 
-/** A leaf of a calendar, beside the event's hours. */
-export function EventTile({ event }: { event: Event }): VNode {
+/** A leaf of a calendar, beside the event's hours. Any children take the line under them. */
+export function EventTile({
+  event,
+  children,
+}: {
+  event: Event;
+  children?: ComponentChildren;
+}): VNode {
   const { timeZone } = event.listing;
   const [, month, day] = formatDayWithoutYear(event.start, timeZone).split(' ');
   return (
@@ -23,7 +29,9 @@ export function EventTile({ event }: { event: Event }): VNode {
       </div>
       <div>
         <b>{formatSpan(event, timeZone)}</b>
-        <p class="small muted">{dotted(EVENT_TYPES[event.type], REMARKS[event.status])}</p>
+        <p class="small muted">
+          {children || dotted(EVENT_TYPES[event.type], REMARKS[event.status])}
+        </p>
       </div>
     </div>
   );

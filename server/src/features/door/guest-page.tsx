@@ -2,11 +2,8 @@ import { links } from '@open-house/contract/core/links';
 import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
 import { lookUp } from '../../db/look-up';
 import { CoverPage } from '../../pages/cover-page';
-import { findBrandedAgent } from '../brands/branded-agent';
-import { doorAgentOf } from '../door-questions/door-form';
 import { loadEvent } from '../events/access';
 import { GUEST_VISIT } from '../guest-emails/mailed-links';
-import { loadListing } from '../listings/load-listing';
 import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { feedbackOf } from '../visits/feedback-of';
 import { FEEDBACK_STYLES } from './feedback-form';
@@ -18,6 +15,7 @@ import { home, host } from './guest-sections/home';
 import type { GuestContext, GuestSection } from './guest-sections/section';
 import { companions, identity, keeping } from './guest-sections/whose-page';
 import { coverOf, ROOMS_STYLES } from './home-parts';
+import { readSetting } from './read-setting';
 
 /** What a guest's page shows, in order. */
 const SECTIONS: GuestSection[] = [
@@ -40,19 +38,19 @@ const findVisit = lookUp((wanted, db) =>
     .where('id', '=', wanted),
 );
 
-export async function loadGuest(context: LinkPageContext): Promise<GuestContext> {
+async function loadGuest(context: LinkPageContext): Promise<GuestContext> {
   const guestLink = await loadGuestLink(context, context.link);
   const [event, visit] = await Promise.all([
     loadEvent(context, guestLink.eventId),
     guestLink.visitId ? findVisit(context, guestLink.visitId) : undefined,
   ]);
-  const listing = await loadListing(context, event.listingId);
+  const setting = await readSetting(context, event);
   return {
     guestLink,
     event,
     visit,
-    listing,
     path: links.guestVisit(context.link.token),
+    ...setting,
     ...context,
   };
 }
@@ -61,10 +59,9 @@ export async function loadGuest(context: LinkPageContext): Promise<GuestContext>
 export const guestPage = linkPage(GUEST_VISIT, {
   async show(request) {
     const context = await loadGuest(request);
-    const { listing, event, query } = context;
-    const [brand, ...sections] = await Promise.all([
-      findBrandedAgent(context, doorAgentOf(event)),
-      ...SECTIONS.map(async ({ name, show }) => {
+    const { listing, brand, query } = context;
+    const sections = await Promise.all(
+      SECTIONS.map(async ({ name, show }) => {
         const content = await show(context);
         return (
           content && (
@@ -74,7 +71,7 @@ export const guestPage = linkPage(GUEST_VISIT, {
           )
         );
       }),
-    ]);
+    );
     return (
       <CoverPage
         title={`Your visit to ${listing.address}`}

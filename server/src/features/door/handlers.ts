@@ -4,7 +4,6 @@ import { consumer } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
 import { definePages } from '../../pages/define-pages';
 import { runTask } from '../../tasks/run-task';
-import { findBrandedAgent } from '../brands/branded-agent';
 import { doorAgentOf, readDoorForm } from '../door-questions/door-form';
 import { eventHost } from '../events/access';
 import { readEvent } from '../events/read-events';
@@ -14,9 +13,11 @@ import { codePage } from './code-page';
 import { doorPage } from './door-page';
 import { guestLinkHolder } from './guest-links';
 import { anotherGuestPage, guestPage } from './guest-page';
-import { invitationPage, showingInvitationPage } from './invitation-page';
+import { invitationPage, openHousesPage, showingInvitationPage } from './invitation-page';
 import { issuePass, kioskPassPage, mailGuestPage } from './kiosk-page';
 import { listingPage } from './listing-page';
+import { readSetting } from './read-setting';
+import { rsvpPage } from './rsvp-page';
 import { doorSign } from './tasks';
 
 export const door = defineFeature(doorApi, {
@@ -25,11 +26,9 @@ export const door = defineFeature(doorApi, {
     sign: (context) => runTask(context, doorSign, { door: context.event }),
 
     async welcome(context) {
-      const agentId = doorAgentOf(context.event);
-      const [form, brand, host] = await Promise.all([
-        readDoorForm(context, agentId),
-        findBrandedAgent(context, agentId),
-        findBrandedAgent(context, context.event.hostId),
+      const [form, { brand, host }] = await Promise.all([
+        readDoorForm(context, doorAgentOf(context.event)),
+        readSetting(context, context.event),
       ]);
       return { form, brand: { ...(brand ?? NO_BRAND), photoId: host?.photoId ?? null } };
     },
@@ -58,6 +57,8 @@ export const door = defineFeature(doorApi, {
     kioskPassPage,
     listingPage,
     invitationPage,
+    openHousesPage,
+    rsvpPage,
     showingInvitationPage,
   ),
 });

@@ -9,32 +9,8 @@ import {
 } from '@open-house/contract/listings/listing';
 import type { VNode } from 'preact';
 import type { LinkPreview } from '../../pages/layout';
-import { Photo } from '../../pages/parts';
 import type { Context } from '../../services';
 import type { ListingRow } from '../listings/tables';
-
-export const GALLERY_STYLES = `
-.gallery{display:flex;gap:8px;margin:0 -16px;padding:0 16px;overflow-x:auto;scroll-snap-type:x mandatory;scroll-padding:16px;scrollbar-width:thin}
-.gallery .photo{flex:1 0 92%;width:92%;scroll-snap-align:start}
-@media (min-width:768px){
-main:has(.gallery){max-width:1160px;grid-template-columns:3fr 2fr;gap:32px;align-items:start;padding:32px}
-.gallery{display:grid;grid-template-columns:1fr 1fr;margin:0;padding:0}
-.gallery .photo{width:100%}
-.gallery :first-child,.gallery :last-child:nth-child(even){grid-column:span 2}
-.gallery+.stack{position:sticky;top:32px}
-}
-`;
-
-export function Gallery({ photos }: { photos: string[] }): VNode | null {
-  if (photos.length === 0) return null;
-  return (
-    <div class="gallery" role="group" aria-label="Photos" tabindex={0}>
-      {photos.map((photoId, index) => (
-        <Photo photoId={photoId} label={`Photo ${index + 1} of ${photos.length}`} />
-      ))}
-    </div>
-  );
-}
 
 const UNITS: Record<string, string> = { bd: 'bed', ba: 'bath' };
 

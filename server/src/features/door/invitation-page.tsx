@@ -1,104 +1,107 @@
-import { fillPath } from '@open-house/contract/core/client';
 import { links } from '@open-house/contract/core/links';
-import { formatMoney } from '@open-house/contract/core/money';
 import { formatSpan } from '@open-house/contract/core/time';
-import { dotted } from '@open-house/contract/core/words';
-import { eventsApi } from '@open-house/contract/events/endpoints';
-import { EVENT_STATUSES, EVENT_TYPES, isOpen } from '@open-house/contract/events/event';
-import { formatAddress, formatFacts } from '@open-house/contract/listings/listing';
+import { dotted, listOf } from '@open-house/contract/core/words';
+import { EVENT_STATUSES, EVENT_TYPES, isOpen, type Event } from '@open-house/contract/events/event';
+import { formatAddress } from '@open-house/contract/listings/listing';
 import type { VNode } from 'preact';
-import type { PageRoute } from '../../pages/define-pages';
-import { Layout } from '../../pages/layout';
-import { Badge, LinkButton, Person } from '../../pages/parts';
-import type { Context } from '../../services';
-import { findAgent } from '../agents/find-agent';
-import { eventViewer, loadEvent, type GuardedEvent } from '../events/access';
+import { param } from '../../access/rule';
+import { AgentCard } from '../../pages/brand';
+import { CoverPage } from '../../pages/cover-page';
+import type { PageContext, PageRoute } from '../../pages/define-pages';
+import { eventViewer, loadEvent } from '../events/access';
 import { SHOWING_INVITATION } from '../events/invitation-link';
-import { readEvent } from '../events/read-events';
-import { loadListing } from '../listings/load-listing';
+import { comingEventsOf, readEvent } from '../events/read-events';
+import { listingViewer } from '../listings/access';
 import { linkPage } from '../private-links/link-page';
-import { Credit, Gallery, GALLERY_STYLES, previewOf } from './home-parts';
+import { EventCard, HomeAtAGlance } from './event-card';
+import { TILE_STYLES } from './event-tile';
+import { coverOf, Credit, previewOf, ROOMS_STYLES } from './home-parts';
+import { readSetting } from './read-setting';
+import { RsvpForm, takeRsvp } from './rsvp-form';
 
-const DIRECTIONS = 'https://www.google.com/maps/dir/?api=1&destination=';
+const MOST_TIMES_IN_TITLE = 2;
 
+/**
+ * The events were read as a stranger, whoever is looking, so they cannot hold the QR token. A page
+ * with no `publicPath` is private.
+ */
 async function showInvitation(
-  context: Context,
-  { id, listingId, hostId, type }: GuardedEvent,
+  context: PageContext,
+  events: [Event, ...Event[]],
+  publicPath?: string,
 ): Promise<VNode> {
-  const isPublic = type === 'open_house';
-  const [event, listing, host] = await Promise.all([
-    // Read as a stranger, whoever is looking, so that it cannot hold the QR token.
-    readEvent(context, id, null),
-    loadListing(context, listingId),
-    findAgent(context, hostId),
-  ]);
-  const what = `${EVENT_TYPES[event.type]} at ${listing.address}`;
-  const when = formatSpan(event, listing.timeZone);
-  const over = !isOpen(event) && EVENT_STATUSES[event.status];
-  const isLive = event.status === 'live';
-  const invitation = isLive ? 'Happening now' : "You're invited";
-  const directions = DIRECTIONS + encodeURIComponent(formatAddress(listing));
+  const [first] = events;
+  const { listing, host, brand } = await readSetting(context, await loadEvent(context, first.id));
+  const what = `${EVENT_TYPES[first.type]} at ${listing.address}`;
+  const when = listOf(
+    events.slice(0, MOST_TIMES_IN_TITLE).map((event) => formatSpan(event, listing.timeZone)),
+  );
+  const over = !isOpen(first) && EVENT_STATUSES[first.status];
+  const invitation = first.status === 'live' ? 'Happening now' : "You're invited";
   return (
-    <Layout
+    <CoverPage
       // Messages shows only the title and the picture, so the time goes in the title.
       title={dotted(over, what, when)}
       preview={
-        isPublic
-          ? previewOf(context, links.invitation(id), listing, formatAddress(listing))
-          : undefined
+        publicPath ? previewOf(context, publicPath, listing, formatAddress(listing)) : undefined
       }
-      styles={GALLERY_STYLES}
+      {...coverOf(listing)}
+      eyebrow={over || invitation}
+      heading={what}
+      brand={brand}
+      styles={TILE_STYLES + ROOMS_STYLES}
+      isTall
     >
-      <Gallery photos={listing.photos} />
-      <div class="stack">
-        <header class="tight">
-          <div class="wrap">
-            <Badge tone={over ? 'warning' : 'positive'} label={over || invitation} />
-          </div>
-          <h1 class="title">{what}</h1>
-          <b>{when}</b>
-        </header>
-        {isLive && (
-          <LinkButton kind="secondary" href={links.doorCode()} label="At the door? Sign in" />
-        )}
-        {isPublic && event.status === 'scheduled' && (
-          <div class="row small">
-            <LinkButton
-              kind="secondary"
-              href={fillPath(eventsApi.calendar.path, { eventId: id }).path}
-              label="Add to calendar"
-            />
-            <LinkButton kind="secondary" href={directions} label="Directions" />
-          </div>
-        )}
-        <a class="card" href={listing.isPublic ? links.sharedListing(listingId) : undefined}>
-          <div>
-            <b>{dotted(formatMoney(listing.price), formatFacts(listing))}</b>
-            <p class="small muted">{formatAddress(listing)}</p>
-          </div>
-        </a>
-        {host && <Person {...host} detail={dotted('Your host', host.brokerage)} />}
-        <Credit listedBy={listing.listedBy} />
-        {!over && (
-          <div class="pinned">
-            {isLive || !isPublic ? (
-              <LinkButton href={directions} label="Directions" />
-            ) : (
-              <LinkButton href={`/events/${id}`} label="RSVP" />
-            )}
-          </div>
-        )}
-      </div>
-    </Layout>
+      {events.map((event) => (
+        <EventCard event={event} />
+      ))}
+      <RsvpForm context={context} events={events} />
+      <HomeAtAGlance listing={listing} />
+      {host && <AgentCard agent={host} role="Your host" />}
+      <Credit listedBy={listing.listedBy} />
+    </CoverPage>
   );
 }
 
+const eventOf = async (context: PageContext): Promise<Event> =>
+  readEvent(context, (await eventViewer(context)).event.id, null);
+
 export const invitationPage: PageRoute = {
   path: links.invitation(':eventId'),
-  show: async (context) => showInvitation(context, (await eventViewer(context)).event),
+  async show(context) {
+    const event = await eventOf(context);
+    return showInvitation(
+      context,
+      [event],
+      event.type === 'open_house' ? links.invitation(event.id) : undefined,
+    );
+  },
+  async submit(context, form) {
+    const event = await eventOf(context);
+    return links.invitation(event.id) + (await takeRsvp(context, [event], form));
+  },
+};
+
+const openHousesOf = async (context: PageContext): Promise<Event[]> =>
+  comingEventsOf(context, (await listingViewer(context)).listing.id, null);
+
+/** One link for all of a home's coming open houses. With none left, it leads to the home. */
+export const openHousesPage: PageRoute = {
+  path: links.openHouses(':listingId'),
+  async show(context) {
+    const listingId = param(context, 'listingId');
+    const [first, ...later] = await openHousesOf(context);
+    return first
+      ? showInvitation(context, [first, ...later], links.openHouses(listingId))
+      : links.sharedListing(listingId);
+  },
+  async submit(context, form) {
+    const thanks = await takeRsvp(context, await openHousesOf(context), form);
+    return links.openHouses(param(context, 'listingId')) + thanks;
+  },
 };
 
 export const showingInvitationPage = linkPage(SHOWING_INVITATION, {
   show: async (context) =>
-    showInvitation(context, await loadEvent(context, context.link.subjectId)),
+    showInvitation(context, [await readEvent(context, context.link.subjectId, null)]),
 });

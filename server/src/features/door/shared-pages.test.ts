@@ -3,20 +3,17 @@ import { links } from '@open-house/contract/core/links';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
 import { doorApi } from '@open-house/contract/door/endpoints';
 import { eventsApi } from '@open-house/contract/events/endpoints';
-import { photosApi } from '@open-house/contract/photos/endpoints';
-import sharp from 'sharp';
 import { extractText } from 'unpdf';
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
+import { uploadPicture } from '../brands/picture.test-data';
 
 const { server, cast } = useTestServer();
 
 let agent, photoId, listing, event;
 beforeAll(async () => {
   agent = await cast.agent();
-  const create = { width: 600, height: 400, channels: 3, background: 'teal' };
-  const file = new File([await sharp({ create }).jpeg().toBuffer()], 'front.jpg');
-  photoId = (await agent.call(photosApi.upload, { file })).id;
+  photoId = await uploadPicture(agent);
   listing = await cast.listing(agent, { photos: [photoId], description: '<img src=x> & "more"' });
   event = await cast.event(agent, listing);
 });

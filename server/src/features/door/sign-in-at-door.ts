@@ -1,11 +1,11 @@
-import { refuse } from '@open-house/contract/core/errors';
+import { refuse, TOO_MANY_TRIES } from '@open-house/contract/core/errors';
 import { HOUR } from '@open-house/contract/core/time';
 import { eventStatusAt } from '@open-house/contract/events/event';
 import { timingRefusal, VISIT_ID_TAKEN } from '@open-house/contract/visits/check-in-rules';
 import type { GuestIdentity } from '@open-house/contract/visits/visit';
 import { sql } from 'kysely';
 import { hashCode } from '../../access/codes';
-import { rateLimit, type RateLimit } from '../../access/rate-limit';
+import { countTries, type RateLimit } from '../../access/rate-limit';
 import { batchCalls } from '../../db/batch-calls';
 import { prepare } from '../../db/prepare';
 import { atomically } from '../../services';
@@ -18,6 +18,10 @@ import type { Ticket } from './ticket';
 
 /** For one event from one address, which a whole crowd shares on the home's Wi-Fi. */
 const SIGN_INS: RateLimit = { name: 'door-sign-in', tries: 600, per: HOUR };
+
+const countSignIn = batchCalls((context, crowds: string[]) =>
+  countTries(context, SIGN_INS, crowds),
+);
 
 interface DoorArrival extends GuestArrival {
   token: string;
@@ -81,7 +85,8 @@ export async function signInAtDoor(
   { ticket: { visitId, openedAt, signature }, guest, isExtra }: SignInForm,
 ): Promise<SignIn> {
   const { now, ip } = request;
-  await rateLimit(request, SIGN_INS, `${event.id}:${ip}`);
+  const { count } = await countSignIn(request, `${event.id}:${ip}`);
+  if (count > SIGN_INS.tries) refuse(TOO_MANY_TRIES);
   // A browser that refuses cookies is still known by its form.
   const browserKey = keepBrowserKey(request, signature);
   const guestToken = guestTokenFor(request, browserKey, isExtra ? visitId : event.id);

@@ -18,19 +18,32 @@ import {
   HiddenField,
   MoreFields,
   SelectField,
-  SKIP,
   TextField,
   type FormValues,
 } from '../../pages/form';
-import { QuestionFields } from './question-fields';
 import { AnswerFields, fieldOf, YES_NO } from './answer-fields';
+import { QuestionFields } from './question-fields';
+
+const PARTY_SIZES = Array.from({ length: LARGEST_PARTY }, (_, index): [string, string] => [
+  String(index + 1),
+  describePartySize(index + 1),
+]);
+
+const ALONE = ':has(option[value=agent]:checked)';
+const WITH_CLIENTS = ':has(option[value=agent_with_clients]:checked)';
 
 // These only hide, so a browser that lacks `:has` shows every field and still works.
 export const SIGN_IN_STYLES = `
 form:has([name=anonymous][value=true]:checked) .if-named,
 form:has([name=anonymous][value=false]:checked) .if-anonymous,
-form:has([name=represented][value=true]:not(:checked)) .if-represented,
-form:has([name=represented][value=false]:not(:checked)) .if-unrepresented{display:none}
+form:is(${ALONE},${WITH_CLIENTS}) .unless-agent,
+form:not(${WITH_CLIENTS}):has([name=represented][value=true]:not(:checked)) .if-represented,
+form:not(${ALONE}):has([name=represented][value=false]:not(:checked)) .if-unrepresented,
+form${ALONE} .if-represented,
+form${WITH_CLIENTS} .if-unrepresented{display:none}
+.party{display:grid;grid-template-columns:3fr 2fr;gap:12px;align-items:start}
+.host{justify-content:space-between}
+.host .button{flex:none;width:auto;min-height:44px;padding:0 20px;border-radius:22px}
 `;
 
 export function readSignInForm(form: FormValues, questions: DoorQuestion[]): GuestIdentity {
@@ -44,7 +57,12 @@ export function readSignInForm(form: FormValues, questions: DoorQuestion[]): Gue
   return withDoorAnswers(validate(withQuestions(guestIdentity, questions), fields));
 }
 
-export function SignInForm({ ticket, state }: { ticket: string; state: string }): VNode {
+export function SignInForm({
+  ticket,
+  state,
+  namedFirst,
+  questions,
+}: DoorForm & { ticket: string; state: string }): VNode {
   return (
     <Form submitLabel="Sign in" defaults={{ ticket, anonymous: String(!namedFirst) }}>
       <HiddenField name="ticket" />

@@ -16,16 +16,18 @@ import {
 import type { VNode } from 'preact';
 import { readPage } from '../../db/paging';
 import { validate } from '../../http/read-request';
+import { BrandLogo } from '../../pages/brand';
 import type { PageRoute } from '../../pages/define-pages';
 import { CheckboxField, Form, TextField } from '../../pages/form';
 import { Layout } from '../../pages/layout';
 import { Avatar, Badge, LinkButton, Notice, Photo } from '../../pages/parts';
+import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
 import { selectCards } from '../listings/card';
 import { cardViewer, type Ecard } from './access';
 import { takeLead } from './take-lead';
 
 const STYLES = `
-header.card{justify-items:center;padding-top:32px;text-align:center;background:linear-gradient(var(--action) 96px,var(--surface) 0)}
+header.card{justify-items:center;padding-top:32px;text-align:center;background:linear-gradient(var(--brand) 96px,var(--surface) 0)}
 header .avatar{box-shadow:0 0 0 4px var(--surface)}
 header .row{width:100%}
 a.card.home{display:grid;place-content:start normal;gap:4px;padding:12px}
@@ -43,16 +45,17 @@ section:first-child{margin-top:0}
 
 const LONG_NAME = 28;
 
-function Face({ card }: { card: Ecard }): VNode {
-  const { name, photoId, brokerage, phone, agentCode } = card;
+function Face({ card, brand }: { card: Ecard; brand: BrandedAgent | null }): VNode {
+  const { name, brokerage, phone, agentCode } = card;
   return (
     <header class="card">
-      <Avatar name={name} photoId={photoId} size={128} />
+      <Avatar name={name} photoId={brand?.photoId} size={128} />
       <div class="tight">
         <h1 class={name.length > LONG_NAME ? 'title' : undefined}>{name}</h1>
         <p class="muted">{brokerage}</p>
         <b>{formatPhone(phone)}</b>
       </div>
+      {brand && <BrandLogo {...brand} />}
       <LinkButton href={fillPath(ecardsApi.vcard.path, { agentCode }).path} label="Save contact" />
       <div class="row">
         <LinkButton kind="secondary" href={`tel:${phone}`} label="Call" />
@@ -138,20 +141,21 @@ export const cardPage: PageRoute = {
         cursor: validate(pageInput, { cursor: query.cursor }).cursor,
       },
     );
+    const brand = await findBrandedAgent(context, card.id);
     const preview = {
       url,
       description: dotted(brokerage, formatPhone(phone)),
       imageUrl: photoId && publicUrl + links.photo(photoId, 'small'),
     };
     return (
-      <Layout title={name} preview={preview} styles={STYLES}>
+      <Layout title={name} preview={preview} styles={STYLES} color={brand?.color}>
         <div class="stack agent">
           {'sent' in query && !form && (
             <Notice tone="positive" title="Thank you">
               {name} has your details and will be in touch.
             </Notice>
           )}
-          <Face card={card} />
+          <Face card={card} brand={brand} />
           <a class="card" href={`/link-agent?code=${agentCode}`}>
             <div>
               <b>Link me as your agent</b>

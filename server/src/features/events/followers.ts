@@ -7,7 +7,8 @@ import { emit } from '../../domain-events';
 import { announceEach, distinctUsers, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { verifiedAgentOf } from '../buyers/buyers-agents';
-import { notifyEach, type AddressedNotice } from '../notifications/notify';
+import { emailGuests } from '../guest-emails/email-guests';
+import { notifyEach, type Notice } from '../notifications/notify';
 import { partOf, whoMay } from '../parties/parties';
 import { selectGuardedEvents, watchersOf, type GuardedEvent } from './access';
 import { openHousesChanged } from './domain-events';
@@ -15,6 +16,8 @@ import { openHousesChanged } from './domain-events';
 export interface FollowedEvent extends GuardedEvent {
   /** Those who RSVP'd, and for a private showing their agent too. For fan-out: never show it. */
   guestIds: (string | null)[];
+  /** The same of those who RSVP'd by email. */
+  guestEmailIds: string[];
 }
 
 export function loadFollowed(context: Context, events: { id: string }[]): Promise<FollowedEvent[]> {
@@ -25,8 +28,12 @@ export function loadFollowed(context: Context, events: { id: string }[]): Promis
     from rsvps where event_id = events.id and not cancelled
     union all select agent_id from showing_requests where event_id = events.id and status = 'confirmed'
   )`;
+  const guestEmailIds = sql<string[]>`array(
+    select guest_email_id from rsvps
+    where event_id = events.id and not cancelled and guest_email_id is not null
+  )`;
   return selectGuardedEvents(context)
-    .select(guestIds.as('guestIds'))
+    .select([guestIds.as('guestIds'), guestEmailIds.as('guestEmailIds')])
     .where('events.id', '=', anyOf(idsOf(events)))
     .execute();
 }
@@ -56,22 +63,32 @@ const NEWS = {
   near: { type: 'event_reminder', words: 'coming up' },
 } as const;
 
-function addressNews(
-  event: FollowedEvent,
-  news: keyof typeof NEWS,
-  audience: Audience,
-  movedFrom?: Span,
-): AddressedNotice[] {
+function noticeOf(event: FollowedEvent, news: keyof typeof NEWS, movedFrom?: Span): Notice {
   const formerly = movedFrom ? `. It was ${formatSpan(movedFrom, event.timeZone)}.` : '';
   const { type, words } = NEWS[news];
-  return distinctUsers(audience).map((userId) => ({
-    userId,
+  return {
     type,
     title: `${EVENT_TYPES[event.type]} ${words}`,
     body: placeAndTime(event, event) + formerly,
     route: `/events/${event.id}`,
     data: { listingId: event.listingId, eventId: event.id },
-  }));
+  };
+}
+
+/** Those who RSVP'd by email hear all of it. */
+async function spreadNews(
+  context: Context,
+  news: { event: FollowedEvent; audience: Audience; notice: Notice }[],
+): Promise<void> {
+  await notifyEach(
+    context,
+    news.flatMap(({ audience, notice }) =>
+      distinctUsers(audience).map((userId) => ({ userId, ...notice })),
+    ),
+  );
+  for (const { event, notice } of news)
+    if (event.guestEmailIds.length > 0)
+      await emailGuests(context, sql`id = ${anyOf(event.guestEmailIds)}`, notice);
 }
 
 /** A change from outside, such as a withdrawn showing, reaches the agents as news of its cause. */
@@ -90,16 +107,20 @@ export async function reportChange(
   const events = await loadFollowed(context, changed);
   const others = (event: FollowedEvent): Audience =>
     followersOf(event).filter((id) => ![...whoKnows(context, event), ...alreadyTold].includes(id));
-  await notifyEach(
+  await spreadNews(
     context,
-    events.flatMap((event) => addressNews(event, change, others(event), movedFrom)),
+    events.map((event) => ({
+      event,
+      audience: others(event),
+      notice: noticeOf(event, change, movedFrom),
+    })),
   );
   await announceEvents(context, events);
 }
 
 export async function remindGuests(context: Context, events: FollowedEvent[]): Promise<void> {
-  await notifyEach(
+  await spreadNews(
     context,
-    events.flatMap((event) => addressNews(event, 'near', event.guestIds)),
+    events.map((event) => ({ event, audience: event.guestIds, notice: noticeOf(event, 'near') })),
   );
 }

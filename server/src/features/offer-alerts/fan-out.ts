@@ -1,4 +1,4 @@
-import { later } from '@open-house/contract/core/time';
+import { later, type Instant } from '@open-house/contract/core/time';
 import { alertTitle, OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
 import { sql } from 'kysely';
 import { preferIndexes } from '../../db/prefer-indexes';
@@ -7,7 +7,9 @@ import type { Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
+import { isInScope } from '../visits/attendees';
 import { visitorAgentIds, visitorIds } from '../visits/owners';
+import { emailVisitors } from '../visits/tell-visitors';
 
 function loadAlert({ db }: Context, offerAlertId: string) {
   return db
@@ -43,6 +45,21 @@ export const alertDelivery: Job<{ offerAlertId: string; userIds: string[] }> = {
     }),
 };
 
+async function emailOnce(context: Context, offerAlertId: string, since: Instant): Promise<void> {
+  const isFirst = await context.db
+    .updateTable('offerAlerts')
+    .set({ isEmailed: true })
+    .where((eb) => eb.and({ id: offerAlertId, isEmailed: false }))
+    .returning('id')
+    .executeTakeFirst();
+  if (!isFirst) return;
+  const { listingId, address, message } = await loadAlert(context, offerAlertId);
+  await emailVisitors(context, isInScope({ listingId, from: since }), {
+    title: alertTitle(address),
+    body: message,
+  });
+}
+
 /** A job, so that not even the time that sending takes tells the sender whom it reached. */
 export const alertFanOut: Job<{ offerAlertId: string }> = {
   name: 'offer-alert-fan-out',
@@ -57,5 +74,6 @@ export const alertFanOut: Job<{ offerAlertId: string }> = {
       as: 'userIds',
       alongWith: { offerAlertId },
     });
+    await atomically(context, (transaction) => emailOnce(transaction, offerAlertId, since));
   },
 };

@@ -10,6 +10,7 @@ declare module '../../db/database' {
       message: string;
       sellerApproved: boolean;
       sentAt: Instant;
+      isEmailed: Generated<boolean>;
     };
     offerAlertRecipients: { offerAlertId: string; userId: string };
   }

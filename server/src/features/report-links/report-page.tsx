@@ -9,8 +9,9 @@ import { formatPeriod, type Report, type ReportCard } from '@open-house/contract
 import { explainOnlyInTotals } from '@open-house/contract/visits/attendee';
 import type { ComponentChildren, VNode } from 'preact';
 import { validate } from '../../http/read-request';
-import { Layout } from '../../pages/layout';
-import { LinkButton, Notice, Person, Photo } from '../../pages/parts';
+import { CoverPage } from '../../pages/cover-page';
+import { LinkButton, Notice, Person } from '../../pages/parts';
+import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
 import { loadListing } from '../listings/load-listing';
 import type { ListingRow } from '../listings/tables';
 import { linkPage } from '../private-links/link-page';
@@ -21,17 +22,26 @@ import { Figures, REPORT_STYLES, Visitor } from './report-parts';
 
 const pageQuery = pageInput.shape({ report: id });
 
-function Frame({ listing, children }: { listing: ListingRow; children: ComponentChildren }): VNode {
+interface FrameProps {
+  listing: ListingRow;
+  brand: BrandedAgent | null;
+  children: ComponentChildren;
+}
+
+function Frame({ listing, brand, children }: FrameProps): VNode {
   return (
-    <Layout title={`Report on ${listing.address}`} styles={REPORT_STYLES}>
-      <Photo photoId={listing.coverPhotoId} shape="banner" />
-      <header class="tight">
-        <h1>{listing.address}</h1>
-        <p class="muted">{formatPlace(listing)}</p>
-        {listing.listedBy && <p class="small muted">{creditTo(listing.listedBy)}</p>}
-      </header>
+    <CoverPage
+      title={`Report on ${listing.address}`}
+      eyebrow="Seller report"
+      heading={listing.address}
+      detail={formatPlace(listing)}
+      photoId={listing.coverPhotoId}
+      brand={brand}
+      styles={REPORT_STYLES}
+    >
+      {listing.listedBy && <p class="small muted">{creditTo(listing.listedBy)}</p>}
       {children}
-    </Layout>
+    </CoverPage>
   );
 }
 
@@ -55,7 +65,10 @@ function OtherReports({ reports }: { reports: ReportCard[] }): VNode | null {
           <div>
             <b>{formatPeriod(report)}</b>
             <p class="small muted">
-              {dotted(countOf(report.summary.visits, 'visit'), `Sent ${formatDate(report.sentAt, report.listing.timeZone)}`)}
+              {dotted(
+                countOf(report.summary.visits, 'visit'),
+                `Sent ${formatDate(report.sentAt, report.listing.timeZone)}`,
+              )}
             </p>
           </div>
         </a>
@@ -70,11 +83,14 @@ export const reportPage = linkPage(REPORT_LINK, {
     const { link } = context;
     const query = validate(pageQuery, context.query);
     const { items: sent } = await pageOfReports(context, { listingId: link.subjectId });
+    const brand = await findBrandedAgent(context, link.issuerId);
     const reportId = query.report ?? sent[0]?.id;
     if (!reportId) {
       return (
-        <Frame listing={await loadListing(context, link.subjectId)}>
-          <Notice title="No report yet">Keep this link. It shows each report once it is sent.</Notice>
+        <Frame brand={brand} listing={await loadListing(context, link.subjectId)}>
+          <Notice title="No report yet">
+            Keep this link. It shows each report once it is sent.
+          </Notice>
         </Frame>
       );
     }
@@ -84,20 +100,28 @@ export const reportPage = linkPage(REPORT_LINK, {
     const { items: visitors, nextCursor } = await pageOfSentVisitors(reader, query.cursor);
     const pdf = fillPath(reportLinksApi.pdf.path, { linkToken: link.token, reportId }).path;
     return (
-      <Frame listing={reader.listing}>
+      <Frame brand={brand} listing={reader.listing}>
         <b>Report for {formatPeriod(report)}</b>
         <Sender {...report} />
         <Figures {...report} />
         <h2 id="visitors">Visitors and feedback</h2>
         {report.onlyInTotals > 0 && (
-          <Notice>{explainOnlyInTotals(report.onlyInTotals, 'the agent who sent this link')}</Notice>
+          <Notice>
+            {explainOnlyInTotals(report.onlyInTotals, 'the agent who sent this link')}
+          </Notice>
         )}
-        {visitors.length + report.onlyInTotals === 0 && <p class="muted">Nobody visited on these days.</p>}
+        {visitors.length + report.onlyInTotals === 0 && (
+          <p class="muted">Nobody visited on these days.</p>
+        )}
         {visitors.map((visitor) => (
           <Visitor visitor={visitor} timeZone={report.listing.timeZone} />
         ))}
         {nextCursor && (
-          <LinkButton kind="secondary" href={`?report=${reportId}&cursor=${nextCursor}#visitors`} label="More visitors" />
+          <LinkButton
+            kind="secondary"
+            href={`?report=${reportId}&cursor=${nextCursor}#visitors`}
+            label="More visitors"
+          />
         )}
         <OtherReports reports={sent.filter((other) => other.id !== reportId)} />
         <div class="pinned">

@@ -6,17 +6,16 @@ import { BY_REQUEST_ONLY, rsvpRefusal } from '@open-house/contract/rsvps/rsvp-ru
 import { sql } from 'kysely';
 import { consumer } from '../../access/roles';
 import type { AccessRequest } from '../../access/rule';
-import { emit, on } from '../../domain-events';
+import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { accountDeleted } from '../accounts/domain-events';
 import { eventViewer, type EventGrant } from '../events/access';
 import { lockEvent } from '../events/change-event';
-import { openHousesChanged } from '../events/domain-events';
 import { hasRsvpFrom, isComing, pageOfEvents } from '../events/read-events';
-import { whoMay } from '../parties/parties';
 import { agentToTell } from '../parties/selling-side';
+import { announceRsvp } from './announce-rsvp';
 import { forgetRsvps, freePlace, freePlacesLater } from './forget-rsvps';
 import { storeRsvp } from './store-rsvp';
 
@@ -27,20 +26,13 @@ async function eventGuest(request: AccessRequest): Promise<EventGrant> {
 
 async function answer(
   context: Context & EventGrant,
-  { capacity, rsvpCount }: Pick<Event, 'capacity' | 'rsvpCount'>,
+  places: Pick<Event, 'capacity' | 'rsvpCount'>,
   isGoing: boolean,
 ): Promise<void> {
   const { event, caller } = context;
   await storeRsvp(context, { eventId: event.id, buyerId: caller.id, cancelled: !isGoing });
-  await announce(
-    context,
-    'events',
-    [event.hostId, ...whoMay(event, 'view'), caller.id],
-    event.listingId,
-  );
+  await announceRsvp(context, event, { places, isGoing, alsoTo: [caller.id] });
   await announce(context, 'clients', [await agentToTell(context, caller.id, event.listingId)]);
-  const isLastPlace = capacity === rsvpCount + Number(isGoing);
-  if (isLastPlace) await emit(context, openHousesChanged, { listingIds: [event.listingId] });
 }
 
 export const rsvps = defineFeature(rsvpsApi, {

@@ -6,8 +6,9 @@ declare module '../../db/database' {
     rsvps: {
       id: Generated<string>;
       eventId: string;
-      /** Null once the account is deleted. */
+      /** Null for a guest, and once the account is deleted. */
       buyerId: string | null;
+      guestEmailId: string | null;
       cancelled: Generated<boolean>;
       createdAt: Instant;
       changedAt: Instant | null;

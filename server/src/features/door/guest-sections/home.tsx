@@ -1,7 +1,6 @@
 import { links } from '@open-house/contract/core/links';
 import { AgentCard } from '../../../pages/brand';
 import { LinkButton } from '../../../pages/parts';
-import { findBrandedAgent } from '../../brands/branded-agent';
 import { Credit, Rooms } from '../home-parts';
 import type { GuestSection } from './section';
 
@@ -20,9 +19,8 @@ export const home: GuestSection = {
 
 export const host: GuestSection = {
   name: 'host',
-  async show(context) {
-    const { event, visit } = context;
-    const agent = await findBrandedAgent(context, event.hostId ?? event.agentId);
+  show({ event, visit, ...setting }) {
+    const agent = setting.host ?? setting.brand;
     return (
       agent && (
         <AgentCard agent={agent} role={event.hostId ? 'Your host' : 'Listing agent'}>

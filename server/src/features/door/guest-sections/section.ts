@@ -2,15 +2,14 @@ import type { Feedback } from '@open-house/contract/feedback/feedback';
 import type { VNode } from 'preact';
 import type { FormValues } from '../../../pages/form';
 import type { GuardedEvent } from '../../events/access';
-import type { GuardedListing } from '../../listings/load-listing';
 import type { LinkPageContext } from '../../private-links/link-page';
 import type { VisitRow } from '../../visits/tables';
+import type { Setting } from '../read-setting';
 import type { GuestLink } from '../tables';
 
-export interface GuestContext extends LinkPageContext {
+export interface GuestContext extends LinkPageContext, Setting {
   guestLink: GuestLink;
   event: GuardedEvent;
-  listing: GuardedListing;
   /** Absent once it has been folded into an account's own visit. */
   visit: (VisitRow & { feedback: Feedback | null }) | undefined;
   /** The page's own address. */

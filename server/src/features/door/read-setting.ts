@@ -1,0 +1,21 @@
+import type { Context } from '../../services';
+import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
+import { doorAgentOf } from '../door-questions/door-form';
+import type { GuardedEvent } from '../events/access';
+import { loadListing, type GuardedListing } from '../listings/load-listing';
+
+/** What every page about an event is set in. */
+export interface Setting {
+  listing: GuardedListing;
+  host: BrandedAgent | null;
+  brand: BrandedAgent | null;
+}
+
+export async function readSetting(context: Context, event: GuardedEvent): Promise<Setting> {
+  const [listing, host, brand] = await Promise.all([
+    loadListing(context, event.listingId),
+    findBrandedAgent(context, event.hostId),
+    findBrandedAgent(context, doorAgentOf(event)),
+  ]);
+  return { listing, host, brand };
+}
