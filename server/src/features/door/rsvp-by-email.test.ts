@@ -45,10 +45,12 @@ test('a place is held only from the confirmation, once, and can be given back an
   expect(await rsvpCount()).toBe(1);
 });
 
-test('of two who confirm the last place at once, one is told that it is full', async () => {
+test('of two who confirm the last place at once, one keeps it and one is told that it is full', async () => {
   const guests = [await ask(), await ask()];
   const pages = await Promise.all(guests.map((guest) => guest.confirm()));
   expect(pages.filter(({ html }) => html.includes('RSVPs are full'))).toHaveLength(1);
+  server.clock.advance(12 * HOUR);
+  await server.runJobs();
   expect(await rsvpCount()).toBe(1);
   expect((await open(links.invitation(event.id))).html).not.toContain('<form');
 });

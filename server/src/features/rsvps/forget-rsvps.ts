@@ -19,7 +19,9 @@ function selectPlacesInTheWay({ db, now }: Context) {
     .selectFrom('events')
     .innerJoin('rsvps', 'rsvps.eventId', 'events.id')
     .select(['rsvps.id', 'eventId', 'start', 'end'])
-    .where((eb) => eb.and({ buyerId: null, cancelled: false, cancelledAt: null }))
+    .where((eb) =>
+      eb.and({ buyerId: null, guestEmailId: null, cancelled: false, cancelledAt: null }),
+    )
     .where('end', '>', now)
     .where('capacity', '<=', taken);
 }

@@ -13,6 +13,7 @@ import { atomically, type Context } from '../../services';
 import { accountDeleted } from '../accounts/domain-events';
 import { eventViewer, type EventGrant } from '../events/access';
 import { lockEvent } from '../events/change-event';
+import { openHousesChanged } from '../events/domain-events';
 import { hasRsvpFrom, isComing, pageOfEvents } from '../events/read-events';
 import { agentToTell } from '../parties/selling-side';
 import { announceRsvp } from './announce-rsvp';
