@@ -1,5 +1,5 @@
 import { sql, type Expression } from 'kysely';
-import { idsOf } from '../../db/any-of';
+import { anyOf, idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { withdrawNotices } from '../notifications/withdraw';
 import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
@@ -19,15 +19,25 @@ export function withdrawNoticesOfClients(
   );
 }
 
-/** For agents who join a selling side, having heard of their clients' visits to that home. */
-export function withdrawNoticesOfVisits(
+/**
+ * For agents who join a selling side, having heard of their clients' visits to that home. Their
+ * teammates join it with them.
+ */
+export async function withdrawNoticesOfVisits(
   context: Context,
   agentIds: string[],
   listingId: string | Expression<unknown>,
 ): Promise<void> {
-  return withdrawNotices(
+  const teammates = await context.db
+    .selectFrom('teamMembers as own')
+    .innerJoin('teamMembers as mate', 'mate.teamId', 'own.teamId')
+    .select('mate.userId as id')
+    .where('own.userId', '=', anyOf(agentIds))
+    .where((eb) => eb.and({ 'own.leftAt': null, 'mate.leftAt': null }))
+    .execute();
+  await withdrawNotices(
     context,
-    agentIds,
+    [...agentIds, ...idsOf(teammates)],
     sql`type = 'client_checked_in' and ${HOME} = ${listingId}`,
   );
 }

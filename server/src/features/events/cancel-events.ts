@@ -23,12 +23,13 @@ export async function cancelEvents(context: Context, events: { id: string }[]): 
 export async function cancelComingFor(
   context: Context,
   listingIds: readonly string[],
+  { sparesLive = false } = {},
 ): Promise<void> {
   const coming = await context.db
     .selectFrom('events')
     .select('id')
     .where('listingId', '=', anyOf(listingIds))
-    .where('end', '>', context.now)
+    .where(sparesLive ? 'start' : 'end', '>', context.now)
     .where('cancelledAt', 'is', null)
     .execute();
   await cancelEvents(context, coming);

@@ -5,9 +5,9 @@ import { agent } from '../../access/roles';
 import { findCreated } from '../../db/find-created';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
-import { agentRetired } from '../agents/domain-events';
+import { agentRejected, agentRetired } from '../agents/domain-events';
 import { listingPreparer, listingParty } from '../listings/access';
-import { listingsEnded } from '../listings/domain-events';
+import { listingsEnded, listingsUnattended } from '../listings/domain-events';
 import { partiesChanged } from '../parties/domain-events';
 import { eventPreparer, eventHost, eventViewer } from './access';
 import { cancelComingFor, cancelEvents } from './cancel-events';
@@ -83,6 +83,11 @@ export const events = defineFeature(eventsApi, {
   jobs: [eventTimer],
   subscriptions: [
     on(listingsEnded, (context, { listingIds }) => cancelComingFor(context, listingIds)),
+    // One that is live runs on, since people are in the house.
+    on(listingsUnattended, (context, { listingIds }) =>
+      cancelComingFor(context, listingIds, { sparesLive: true }),
+    ),
+    on(agentRejected, (context, { agent }) => handBackEvents(context, [agent.id])),
     on(agentRetired, (context, { agent }) => handBackEvents(context, [agent.id])),
     on(partiesChanged, (context, { left, listingId }) =>
       dismissHosts(context, left, { listingIds: [listingId] }),

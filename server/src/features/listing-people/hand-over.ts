@@ -6,7 +6,7 @@ import { changeLeadAgent } from '../listings/change-lead-agent';
 import { loadListing, type GuardedListing } from '../listings/load-listing';
 import { followTeamChange } from '../listings/team-listings';
 import { joinListing } from '../parties/listing-parties';
-import { tellPeople } from './news';
+import { IS_LEAD_NOW, tellPeople } from './news';
 import { peopleOf, type Person } from './read-people';
 
 /** The longest-serving first. */
@@ -15,11 +15,15 @@ async function possibleLeads(context: Context, listing: GuardedListing): Promise
   return people.filter(({ part, isVerified }) => part === 'co_agent' && isVerified);
 }
 
-async function afterHandOver(context: Context, before: GuardedListing, heir: Person): Promise<void> {
+async function afterHandOver(
+  context: Context,
+  before: GuardedListing,
+  heir: Person,
+): Promise<void> {
   await followTeamChange(context, before);
   await tellPeople(context, await loadListing(context, before.id), {
     about: heir,
-    toOthers: 'is the lead agent now',
+    toOthers: IS_LEAD_NOW,
     toThem: { title: 'You are the lead agent now', route: `/listings/${before.id}/manage` },
   });
 }

@@ -2,6 +2,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { dismissHosts } from '../events/set-host';
 import { cancelInvitations } from '../invitations/invitations';
+import { tellOfNewLead } from '../listing-people/news';
 import { changeLeadAgent } from '../listings/change-lead-agent';
 import { dropCoAgent } from '../parties/listing-parties';
 import type { Departure } from '../teams/domain-events';
@@ -32,5 +33,6 @@ export async function passToLead(
   await changeLeadAgent(context, idsOf(led), leadId);
   await cancelInvitationsTo(context, idsOf(led));
   await dropCoAgent(context, idsOf(listings), userId);
+  await tellOfNewLead(context, idsOf(led));
   await dismissHosts(context, [userId], { listingIds: idsOf(listings), heirId: leadId });
 }
