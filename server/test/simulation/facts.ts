@@ -1,9 +1,10 @@
 // What commands and invariants ask of the rows.
 import { may, needsLicense } from '@open-house/contract/parties/parts';
-import { isDeepStrictEqual } from 'node:util';
 
-const matches = (facts) => (row) =>
-  Object.entries(facts).every(([name, wanted]) => [wanted].flat().includes(row[name]));
+function matches(facts) {
+  const wanted = Object.entries(facts).map(([name, values]) => [name, [values].flat()]);
+  return (row) => wanted.every(([name, values]) => values.includes(row[name]));
+}
 
 /** The rows with these values. A list stands for any of its values. */
 export const where = (table, facts) => table.filter(matches(facts));
@@ -11,25 +12,52 @@ export const has = (table, facts) => table.some(matches(facts));
 export const byId = (table, id) => table.find((row) => row.id === id);
 export const column = (table, name) => table.map((row) => row[name]);
 
-/** The rows that the last step added or altered, each with what it `was`. */
-export function changed({ rows, before }, table) {
-  if (rows[table] === before[table]) return [];
-  return rows[table].flatMap((row) => {
-    const was = byId(before[table], row.id);
-    return isDeepStrictEqual(row, was) ? [] : { ...row, was };
-  });
+function rowsOnlyIn(table, other) {
+  if (table === other) return [];
+  const others = new Set(other);
+  return table.filter((row) => !others.has(row));
 }
 
+/** The rows that the last step added or altered, each with what it `was`. */
+export const changed = ({ rows, before }, table) =>
+  rowsOnlyIn(rows[table], before[table]).map((row) => ({
+    ...row,
+    was: byId(before[table], row.id),
+  }));
+
 export const removed = ({ rows, before }, table) =>
-  rows[table] === before[table] ? [] : before[table].filter(({ id }) => !byId(rows[table], id));
+  rowsOnlyIn(before[table], rows[table]).filter(({ id }) => !byId(rows[table], id));
 
 export const adminOf = (rows) => rows.users.find(({ isAdmin }) => isAdmin).id;
 
 export const consumers = (rows) =>
-  column(where(rows.users, { role: ['buyer', 'seller'], isAdmin: false }), 'id');
+  column(
+    where(rows.users, { role: ['buyer', 'seller'], isAdmin: false, isSuspended: false }),
+    'id',
+  );
+
+const isSuspended = (rows, userId) => byId(rows.users, userId).isSuspended;
 
 export const verifiedAgents = (rows) =>
-  column(where(rows.agentProfiles, { status: 'verified' }), 'userId');
+  column(where(rows.agentProfiles, { status: 'verified' }), 'userId').filter(
+    (id) => !isSuspended(rows, id),
+  );
+
+/** Able to act now, or as soon as an admin has checked a new license or lifted a suspension. */
+export const isStandingAgent = (rows, userId) =>
+  has(rows.users, { id: userId, role: 'agent' }) &&
+  has(rows.agentProfiles, { userId, status: ['verified', 'pending'] });
+
+export const agentCodeOf = (rows, userId) => where(rows.agentProfiles, { userId })[0].agentCode;
+
+export const seats = (rows, facts) => where(rows.teamMembers, { leftAt: null, ...facts });
+
+export function householdOf(rows, userId) {
+  const [{ householdId } = {}] = where(rows.householdMembers, { userId, leftAt: null });
+  return householdId
+    ? column(where(rows.householdMembers, { householdId, leftAt: null }), 'userId')
+    : [userId];
+}
 
 export const agentOf = (rows, userId) => where(rows.buyerProfiles, { userId })[0]?.agentId;
 
@@ -39,11 +67,14 @@ const partiesThatMay = (rows, listingId, right) =>
 export const whoHas = (rows, listingId, right) =>
   column(partiesThatMay(rows, listingId, right), 'userId');
 
+export const hasStandingAgent = (rows, listingId) =>
+  whoHas(rows, listingId, 'manage').some((id) => isStandingAgent(rows, id));
+
 /** Those who have the right and, if it takes one, a verified license. */
 export function whoCan(rows, listingId, right) {
   const licensed = verifiedAgents(rows);
   return partiesThatMay(rows, listingId, right).flatMap(({ part, userId }) =>
-    !needsLicense(part) || licensed.includes(userId) ? userId : [],
+    (needsLicense(part) ? licensed.includes(userId) : !isSuspended(rows, userId)) ? userId : [],
   );
 }
 

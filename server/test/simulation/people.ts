@@ -12,7 +12,7 @@ export async function settleTown(server, cast) {
   const agent = (displayName) => add(cast.agent({ displayName }));
   const buyer = (displayName, { agentCode } = {}) => add(cast.buyer({ displayName, agentCode }));
 
-  await add(cast.admin());
+  server.admin = await add(cast.admin());
   const [solo, cover] = [await agent('Sol Solo'), await agent('Cody Cover')];
   const [teamLead, teamAgent] = [await agent('Lee Leader'), await agent('Tam Teammate')];
   const assistant = await add(cast.signUp('agent', 'Ash Assistant'));

@@ -1,10 +1,11 @@
 import { ApiError, isTemporary } from '@open-house/contract/core/errors';
 import { FEATURES, paramsOf } from '../world';
-import { without } from './facts';
+import { changed, without } from './facts';
 import { secretsOf } from './shares';
 
+// A notice stays with whoever was entitled to it when it was sent.
 const READS = FEATURES.flatMap(({ endpoints }) => endpoints).filter(
-  ({ method, download }) => method === 'GET' && !download,
+  ({ method, download, path }) => method === 'GET' && !download && path !== '/notifications',
 );
 const READS_AFTER_A_LOSS = 8;
 
@@ -34,11 +35,12 @@ export async function findLeaks(town) {
   for (let read = 0; losses.length > 0 && read < READS_AFTER_A_LOSS; read++)
     await tryToRead(town, ...pick(losses));
 
-  return town.replies
-    .splice(0)
-    .flatMap((reply) =>
-      secrets
-        .filter(({ text, readers }) => reply.text.includes(text) && !readers.includes(reply.userId))
-        .map(({ text }) => `"${text}" in the reply to ${reply.request}`),
-    );
+  const notices = changed(town, 'notifications').flatMap(({ was, userId, type, title, body }) =>
+    was ? [] : { userId, request: `${town.nameOf(userId)}'s ${type}`, text: title + body },
+  );
+  return [...town.replies.splice(0), ...notices].flatMap((reply) =>
+    secrets
+      .filter(({ text, readers }) => reply.text.includes(text) && !readers.includes(reply.userId))
+      .map(({ text }) => `"${text}" in ${reply.request}`),
+  );
 }

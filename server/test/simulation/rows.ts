@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+const BETWEEN_ROWS = '\x1e';
+
 const camelCase = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
 
 async function listTables(db) {
@@ -28,26 +30,43 @@ function asField({ name, dataType }) {
 function dumpOf({ name, columns }) {
   const fields = columns.filter(({ dataType }) => dataType !== 'bytea').map(asField);
   const order = columns.some((column) => column.name === 'id') ? 'id' : 'whole::text';
-  return `(select coalesce(json_agg(whole order by ${order}), '[]')::text
+  return `(select coalesce(string_agg(to_json(whole)::text, '${BETWEEN_ROWS}' order by ${order}), '')
     from (select ${fields.join()} from "${name}") whole)`;
 }
 
-/** Gives a function that reads every table and view. One that is unchanged keeps its array. */
+/** What is unchanged stays the same object, and rows keep the order in which they first appeared. */
+function tableParser() {
+  const [parsed, places] = [new Map(), new Map()];
+  let last = { dump: '', rows: [] };
+  function parse(text) {
+    if (!parsed.has(text)) parsed.set(text, JSON.parse(text));
+    const row = parsed.get(text);
+    if (!places.has(row.id)) places.set(row.id, places.size);
+    return row;
+  }
+  return (dump) => {
+    if (dump === last.dump) return last.rows;
+    const rows = dump.split(BETWEEN_ROWS).filter(Boolean).map(parse);
+    last = { dump, rows: rows.sort((one, other) => places.get(one.id) - places.get(other.id)) };
+    return rows;
+  };
+}
+
+/** Gives a function that reads every table and view, for one run. */
 export async function rowReader(db) {
   const tables = await listTables(db);
   // As a function, it is planned once.
   await sql
     .raw(
-      `create function dump_rows() returns text[] language plpgsql
+      `create or replace function dump_rows() returns text[] language plpgsql
       as $$ begin return array[${tables.map(dumpOf).join()}]; end $$`,
     )
     .execute(db);
-  const last = tables.map(() => ({}));
+  const parsers = tables.map(tableParser);
   return async () => {
-    const [{ dumps }] = (await sql`select to_json(dump_rows()) as dumps`.execute(db)).rows;
-    dumps.forEach((dump, at) => {
-      if (dump !== last[at].dump) last[at] = { dump, rows: JSON.parse(dump) };
-    });
-    return Object.fromEntries(tables.map(({ name }, at) => [camelCase(name), last[at].rows]));
+    const { rows } = await sql`select unnest(dump_rows()) as dump`.execute(db);
+    return Object.fromEntries(
+      rows.map(({ dump }, at) => [camelCase(tables[at].name), parsers[at](dump)]),
+    );
   };
 }

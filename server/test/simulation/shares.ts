@@ -29,4 +29,8 @@ export const COMMANDS = SHARES.flatMap(({ feature, commands = {}, weights = {} }
 
 export const INVARIANTS = SHARES.flatMap(({ invariants = {} }) => Object.entries(invariants));
 
-export const secretsOf = (town) => SHARES.flatMap(({ secrets }) => secrets?.(town) ?? []);
+export const secretsOf = (town) =>
+  SHARES.flatMap(({ secrets }) => secrets?.(town) ?? [])
+    .filter(({ text }) => text)
+    // An empty place, such as an event's with no host, must not let a stranger in.
+    .map((secret) => ({ ...secret, readers: secret.readers.filter(Boolean) }));

@@ -1,8 +1,9 @@
 // People of every kind take random steps through the API while the clock moves, and after each step
-// every invariant must hold. SIM_SEED, SIM_RUNS and SIM_STEPS (the most in a run) make other runs.
+// every invariant must hold. SIM_SEED is the first run's seed, SIM_RUNS their number, and SIM_STEPS
+// the most steps in one.
 import fc from 'fast-check';
 import { HOUR, MINUTE } from '@open-house/contract/core/time';
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { takeSnapshot } from '../snapshot';
 import { useTestServer } from '../test-server';
 import { settleTown } from './people';
@@ -11,65 +12,64 @@ import { anyStep } from './step';
 import { openTown } from './town';
 
 const { server, cast } = useTestServer();
-const { SIM_SEED = 1, SIM_RUNS = 3, SIM_STEPS = 300, SIM_REPLAY, SIM_SHRINK } = process.env;
+const { SIM_SEED = 1, SIM_RUNS = 3, SIM_STEPS = 400, SIM_SHRINK } = process.env;
+const SEEDS = Array.from({ length: SIM_RUNS }, (_, at) => Number(SIM_SEED) + at);
 
-function describeFailure({ counterexamplePath, errorInstance: { cause, town } }) {
-  const replay = `SIM_SEED=${SIM_SEED} SIM_STEPS=${SIM_STEPS} SIM_REPLAY=${parseInt(counterexamplePath)}`;
-  return [
-    ...town.log.slice(SIM_REPLAY ? 0 : -12),
+const outcomes = [];
+let people, start;
+beforeAll(async () => {
+  await countIdsUp(server.db);
+  people = await settleTown(server, cast);
+  start = await takeSnapshot(server);
+});
+
+async function run(steps) {
+  await start.restore();
+  const readRows = await rowReader(server.db);
+  const town = openTown({ server, cast, people, rows: await readRows() });
+  await fc
+    .asyncModelRun(() => ({ model: town, real: { readRows, outcomes } }), steps)
+    .catch((error) => {
+      throw Object.assign(error, { town });
+    });
+}
+
+function describeFailure(seed, { town, stack }) {
+  const replay = `SIM_SEED=${seed} SIM_RUNS=1 SIM_STEPS=${SIM_STEPS}`;
+  const lines = [
+    ...town.log.slice(SEEDS.length === 1 ? 0 : -6),
     `Last request: ${town.lastRequest}`,
-    cause.stack,
+    ...stack.split('\n').slice(0, 2),
     `To see every step: ${replay} npx vitest run server/test/simulation`,
     'Add SIM_SHRINK=1 to look for fewer steps that fail.',
-  ]
-    .join('\n')
-    .replaceAll('-0000-4000-8000-000000000000', '');
+  ];
+  return lines.join('\n').replaceAll('-0000-4000-8000-000000000000', '');
 }
 
-/** Gives the outcome of every step. */
-async function simulate() {
-  await countIdsUp(server.db);
-  const readRows = await rowReader(server.db);
-  const people = await settleTown(server, cast);
-  const start = await takeSnapshot(server);
-  const outcomes = [];
-  const real = { readRows, onOutcome: (name, outcome) => outcomes.push({ name, outcome }) };
-
-  async function run(steps) {
-    await start.restore();
-    const town = openTown({ server, cast, people, rows: await readRows() });
-    await fc
-      .asyncModelRun(() => ({ model: town, real }), steps)
-      .catch((cause) => {
-        throw Object.assign(new Error('The run failed', { cause }), { town });
-      });
-  }
-  const anyRun = fc.commands([anyStep], { maxCommands: Number(SIM_STEPS), size: 'max' });
-  const result = await fc.check(fc.asyncProperty(anyRun, run), {
-    seed: Number(SIM_SEED),
-    numRuns: SIM_REPLAY ? 1 : Number(SIM_RUNS),
-    path: SIM_REPLAY ?? '',
-    unbiased: true,
-    ...(SIM_SHRINK ? { skipAllAfterTimeLimit: 5 * MINUTE } : { endOnFailure: true }),
-  });
-  if (result.failed) throw new Error(describeFailure(result));
-  return outcomes;
-}
-
-test(
-  'whatever people do, in whatever order, every invariant holds',
+test.each(SEEDS)(
+  'every invariant holds after every step of run %i',
   { timeout: HOUR },
-  async ({ annotate }) => {
-    const tried = (await simulate()).filter(({ outcome }) => outcome !== 'skipped');
-    const refused = tried.filter(({ outcome }) => outcome !== 'done');
-    const reasons = new Set(refused.map(({ name, outcome }) => `${name} ${outcome}`).sort());
-    const tally = `${refused.length} of ${tried.length} steps were refused:\n${[...reasons].join('\n')}`;
-    await annotate(tally);
-
-    // Refused steps change nothing, and so prove little.
-    expect(refused.length / tried.length, tally).toBeLessThan(0.2);
-    const count = (steps, name) => steps.filter((step) => step.name === name).length;
-    const neverWorks = ({ name }) => count(refused, name) >= Math.max(6, count(tried, name));
-    expect(refused.filter(neverWorks)).toEqual([]);
+  async (seed) => {
+    const anyRun = fc.commands([anyStep], { maxCommands: Number(SIM_STEPS), size: 'max' });
+    const result = await fc.check(fc.asyncProperty(anyRun, run), {
+      ...{ seed, numRuns: 1, unbiased: true },
+      ...(SIM_SHRINK ? { skipAllAfterTimeLimit: MINUTE } : { endOnFailure: true }),
+    });
+    if (result.failed) expect.fail(describeFailure(seed, result.errorInstance));
   },
 );
+
+test('the steps mostly succeed, since a refused one proves little', async ({ annotate }) => {
+  const tried = outcomes.filter(({ outcome }) => outcome !== 'skipped');
+  const refused = tried.filter(({ outcome }) => outcome !== 'done');
+  const count = (steps, name) => steps.filter((step) => step.name === name).length;
+  const reasons = refused.map(
+    ({ name, outcome }) => `${name} (${count(refused, name)} of ${count(tried, name)}) ${outcome}`,
+  );
+  const tally = [`Refused: ${refused.length} of ${tried.length}`, ...new Set(reasons.sort())];
+  await annotate(tally.join('\n'));
+
+  expect(refused.length / tried.length).toBeLessThan(0.2);
+  const neverWorks = ({ name }) => count(refused, name) >= Math.max(6, count(tried, name));
+  expect(refused.filter(neverWorks)).toEqual([]);
+});

@@ -17,8 +17,7 @@ const TIME_PASSES = {
 const CHECKS = [...INVARIANTS, ['nothing private is readable', findLeaks]];
 
 function demandNone(rule, breaches) {
-  if (breaches.length > 0)
-    throw new Error(`Broken: ${rule}\n${JSON.stringify(breaches.slice(0, 3), null, 2)}`);
+  if (breaches.length > 0) throw new Error(`Broken: ${rule}\n${JSON.stringify(breaches[0])}`);
 }
 
 async function outcomeOf(act, town) {
@@ -36,14 +35,14 @@ async function outcomeOf(act, town) {
 const stepOf = ({ name, act }, seed) => ({
   toString: () => name,
   check: () => true,
-  async run(town, { readRows, onOutcome }) {
+  async run(town, { readRows, outcomes }) {
     const { server, log } = town;
     server.clock.advance(MINUTE);
     const step = { name, callers: [] };
     Object.assign(town, { step, pick: pickerFor(seed), now: server.clock.now() });
     const heading = log.push(`${town.now} ${name}`) - 1;
     const outcome = await outcomeOf(act, town);
-    onOutcome(name, outcome);
+    outcomes.push({ name, outcome });
     if (outcome === 'skipped' && step.callers.length === 0) return void log.pop();
     if (outcome !== 'done') log[heading] += ` (${outcome})`;
 

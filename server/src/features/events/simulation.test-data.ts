@@ -6,9 +6,9 @@ import {
   column,
   comingEvents,
   homes,
+  isStandingAgent,
   knowsOfStep,
   liveEvents,
-  verifiedAgents,
   where,
   whoCan,
   whoHas,
@@ -72,8 +72,10 @@ export const invariants = {
       ['withdrawn', 'closed'].includes(byId(town.rows.listings, listingId).status),
     ),
 
-  'every coming event has a host who can open it': (town) =>
-    comingEvents(town).filter(({ hostId }) => !verifiedAgents(town.rows).includes(hostId)),
+  'every event that is yet to start has a host who can open it': (town) =>
+    comingEvents(town).filter(
+      ({ hostId, start }) => start > town.now && !isStandingAgent(town.rows, hostId),
+    ),
 
   'everyone who holds a time that changed was told': (town) =>
     changed(town, 'events')
@@ -85,7 +87,7 @@ export const invariants = {
               byId(town.rows.users, userId) && !knowsOfStep(town, userId, event.listingId),
           )
           // An agent who can no longer act is told that, and not of each event.
-          .filter((userId) => userId !== event.hostId || verifiedAgents(town.rows).includes(userId))
+          .filter((userId) => userId !== event.hostId || isStandingAgent(town.rows, userId))
           .map((userId) => ({ untold: town.nameOf(userId), event })),
       ),
 };

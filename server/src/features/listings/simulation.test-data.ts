@@ -4,10 +4,10 @@ import {
   asParty,
   changed,
   consumers,
+  hasStandingAgent,
   homes,
   verifiedAgents,
   where,
-  whoCan,
   whoHas,
   without,
 } from '../../../test/simulation/facts';
@@ -58,9 +58,7 @@ export const weights = { publish: 3, withdraw: 1, changePrice: 1, deleteDraft: 1
 
 export const invariants = {
   'every home in search has an agent who can act': ({ rows }) =>
-    where(rows.listings, { inSearch: true }).filter(
-      ({ id }) => whoCan(rows, id, 'manage').length === 0,
-    ),
+    where(rows.listings, { inSearch: true }).filter(({ id }) => !hasStandingAgent(rows, id)),
 
   'only publishing makes a home public': (town) =>
     changed(town, 'listings').filter(
