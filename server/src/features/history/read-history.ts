@@ -63,7 +63,7 @@ const DETAILS = [
     case when suggested_start is not null then json_build_object(
       'start', ${nestedInstant('suggestedStart')}, 'end', ${nestedInstant('suggestedEnd')}
     ) end as suggestion
-    from showing_requests where id = deed.id and kind = 'showing_request'
+    from showing_requests where id = deed.id and deed.kind = 'showing_request'
   `).as('showingRequest'),
 ] as const;
 

@@ -1,0 +1,15 @@
+/** Where today's replies differ from release 1's on purpose: each reason, with the `path field` that it covers. */
+export const INTENDED_DIFFERENCES = {
+  'A buyer is warned of more kinds of earlier meeting, with anyone on the selling side':
+    /\/doorstep \.body\.metHost(Anonymously|ByName)$/,
+  '"Guest" marks only what the host entered, so that nothing tells the door page from the app':
+    /\/(attendees|visitors) \.body\.items\[\]\.guest$/,
+  'An offer alert counts visitors without saying how many have an account':
+    /\/offer-alerts\/preview \.body\.(buyers|guests)$/,
+  'An invitation that has been used is gone, where it used to show as expired':
+    /closing.* .*\.inviteExpiresAt$/,
+  'A listing has several sellers and invitations, which its people endpoint lists':
+    /^\/listings\/:listingId \.body\.(sellerName|invitedUntil)$/,
+  'A report can go to a private link, so sending one no longer turns on having a seller':
+    /\/report-preview \.body\.hasSeller$/,
+};
