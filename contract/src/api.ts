@@ -11,6 +11,7 @@ import { contactsApi } from './contacts/endpoints';
 import { doorApi } from './door/endpoints';
 import { doorQuestionsApi } from './door-questions/endpoints';
 import { ecardsApi } from './ecards/endpoints';
+import { entryCodesApi } from './entry-codes/endpoints';
 import { eventsApi } from './events/endpoints';
 import { favoritesApi } from './favorites/endpoints';
 import { feedbackApi } from './feedback/endpoints';
@@ -36,6 +37,9 @@ import { rsvpsApi } from './rsvps/endpoints';
 import { safetyApi } from './safety/endpoints';
 import { savedSearchesApi } from './saved-searches/endpoints';
 import { searchApi } from './search/endpoints';
+import { showingApprovalsApi } from './showing-approvals/endpoints';
+import { showingFeedbackApi } from './showing-feedback/endpoints';
+import { showingLinksApi } from './showing-links/endpoints';
 import { showingRulesApi } from './showing-rules/endpoints';
 import { showingsApi } from './showings/endpoints';
 import { teamsApi } from './teams/endpoints';
@@ -58,6 +62,7 @@ export const api = {
   door: doorApi,
   doorQuestions: doorQuestionsApi,
   ecards: ecardsApi,
+  entryCodes: entryCodesApi,
   events: eventsApi,
   favorites: favoritesApi,
   feedback: feedbackApi,
@@ -83,6 +88,9 @@ export const api = {
   safety: safetyApi,
   savedSearches: savedSearchesApi,
   search: searchApi,
+  showingApprovals: showingApprovalsApi,
+  showingFeedback: showingFeedbackApi,
+  showingLinks: showingLinksApi,
   showingRules: showingRulesApi,
   showings: showingsApi,
   teams: teamsApi,

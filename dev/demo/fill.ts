@@ -14,6 +14,7 @@ import { addReports } from './reports';
 import { addSafety } from './safety';
 import { addScheduling } from './scheduling';
 import { addShopping } from './shopping';
+import { addShowings } from './showings';
 import { addTeam } from './team';
 
 async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: number): Promise<void> {
@@ -26,6 +27,7 @@ async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: numb
     addShopping,
     addHousehold,
     addScheduling,
+    addShowings,
     addDoor,
     addReports,
     addDesk,

@@ -10,7 +10,7 @@ import { cycle } from './cycle';
 import type { Demo, DemoHome } from './demo';
 
 /** So many days ahead, by the clocks of the demo agent's town. */
-function inDays({ now, homes }: Demo, days: number, time: string): Instant {
+export function inDays({ now, homes }: Demo, days: number, time: string): Instant {
   const { timeZone } = homes.showcase.listing;
   return fromWallClock(`${comingDays(now, timeZone, days + 1)[days]}T${time}`, timeZone);
 }

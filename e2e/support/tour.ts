@@ -74,6 +74,9 @@ export const TOUR = {
     '/listings/[listingId]/manage': 'Helen Walsh',
     '/listings/[listingId]/edit': '4 of 20 photos',
     '/listings/[listingId]/new-event': 'Coming weekends',
+    '/listings/[listingId]/showings': 'Entry code on file',
+    '/listings/[listingId]/showing-rules': 'Who approves',
+    '/listings/[listingId]/new-showing': 'Kind of visit',
     '/listings/[listingId]/blocked-times': '8–10 AM',
     '/listings/[listingId]/reports': 'visits · Sent',
     '/listings/[listingId]/disclosures': 'outstanding',
@@ -107,6 +110,7 @@ export const TOUR = {
     '/settings/license': 'License number',
   },
   buyerAgent: {
+    '/showings': '212 Wexford Street',
     '/agent/clients': 'Arjun Mehta',
     '/clients/[buyerId]': 'Priya requested a showing',
   },

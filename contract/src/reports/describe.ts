@@ -1,7 +1,7 @@
 // The figures in the words that the dashboard, the preview and the PDF all use.
 import { formatMoney } from '../core/money';
 import { countOf, dotted, valuesOf } from '../core/words';
-import { INTERESTS, PRICE_OPINIONS, type Feedback } from '../feedback/feedback';
+import { INTERESTS, PRICE_OPINIONS, type Opinions } from '../feedback/feedback';
 import type { ByPriceOpinion, EventAttendance, Figures, Summary } from './figures';
 import { percent } from './formulas';
 import type { BuyersAgent } from './report';
@@ -122,8 +122,8 @@ export function describeClients({ visits, strongInterest }: BuyersAgent): string
   );
 }
 
-export const describeOpinion = ({ interest, priceOpinion }: Feedback): string =>
+export const describeOpinion = ({ interest, priceOpinion }: Opinions): string =>
   dotted(INTERESTS[interest], `Price seems ${priceOpinion}`);
 
-export const describeScores = ({ overall, condition }: Feedback): string =>
+export const describeScores = ({ overall, condition }: Opinions): string =>
   dotted(`Overall ${overall} of 5`, `Condition ${condition} of 5`);

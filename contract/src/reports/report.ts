@@ -5,6 +5,7 @@ import { refusal } from '../core/errors';
 import { day, text } from '../core/fields';
 import { reply } from '../core/reply';
 import { listedBy, listingBrief } from '../listings/listing';
+import { showingFeedback } from '../showing-feedback/showing-feedback';
 import { onlyInTotals } from '../visits/attendee';
 import { figures, summary } from './figures';
 
@@ -49,6 +50,7 @@ export const reportContent = period.shape({
   note: reply.text,
   summary: figures,
   buyersAgents: reply.list(buyersAgent),
+  showingFeedback: reply.list(showingFeedback),
   onlyInTotals,
 });
 export type ReportContent = InferType<typeof reportContent>;

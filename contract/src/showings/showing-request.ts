@@ -34,6 +34,10 @@ export const showingAgent = agentContact.shape({
 });
 export type ShowingAgent = InferType<typeof showingAgent>;
 
+/** As much of them as a seller sees. */
+export const namedAgent = showingAgent.pick(['name', 'brokerage']);
+export type NamedAgent = InferType<typeof namedAgent>;
+
 /** Only those who asked and those who answer for the listing see one. A seller sees a part. */
 export const showingRequest = object({
   id: reply.text,

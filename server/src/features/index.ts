@@ -14,6 +14,7 @@ import { contacts } from './contacts/handlers';
 import { door } from './door/handlers';
 import { doorQuestions } from './door-questions/handlers';
 import { ecards } from './ecards/handlers';
+import { entryCodes } from './entry-codes/handlers';
 import { events } from './events/handlers';
 import { favorites } from './favorites/handlers';
 import { feedback } from './feedback/handlers';
@@ -43,6 +44,9 @@ import { rsvps } from './rsvps/handlers';
 import { safety } from './safety/handlers';
 import { savedSearches } from './saved-searches/handlers';
 import { search } from './search/handlers';
+import { showingApprovals } from './showing-approvals/handlers';
+import { showingFeedback } from './showing-feedback/handlers';
+import { showingLinks } from './showing-links/handlers';
 import { showingRules } from './showing-rules/handlers';
 import { showings } from './showings/handlers';
 import { teams } from './teams/handlers';
@@ -68,6 +72,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   door,
   doorQuestions,
   ecards,
+  entryCodes,
   events,
   favorites,
   feedback,
@@ -97,6 +102,9 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   safety,
   savedSearches,
   search,
+  showingApprovals,
+  showingFeedback,
+  showingLinks,
   showingRules,
   showings,
   teams,

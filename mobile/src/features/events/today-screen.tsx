@@ -11,6 +11,7 @@ import { DueSteps } from '@/features/closings/due-steps';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { WaitingForYou } from '@/features/showings/waiting-for-you';
+import { YourShowings } from '@/features/showings/your-showings';
 import { TeamEvents } from '@/features/teamwork/team-events';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
@@ -93,6 +94,7 @@ export function TodayScreen(): ReactElement {
               today.length > 0 ? cardsOf(today) : mayHost && <NothingToday isRoomy={hasTwoPanes} />
             }
           </Loaded>
+          {mayHost && <YourShowings />}
           <SafetyPrompt />
           {hasTwoPanes && week}
         </Pane>

@@ -1,37 +1,23 @@
-import { countCharacters } from '@open-house/contract/core/fields';
-import {
-  MAX_COMMENT_CHARACTERS,
-  opinions,
-  PRICE_OPINIONS,
-  type Opinions,
-} from '@open-house/contract/feedback/feedback';
-import {
-  describeReaders,
-  FEEDBACK_THANKS,
-  INTEREST_CHOICES,
-  OPINION_LABELS,
-} from '@open-house/contract/feedback/feedback-words';
+import { opinions, type Opinions } from '@open-house/contract/feedback/feedback';
+import { describeReaders, FEEDBACK_THANKS } from '@open-house/contract/feedback/feedback-words';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
 import { useNavigation } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { HomeHeading } from '@/features/listings/home-heading';
 import type { Arrival } from '@/features/visits/use-arrival';
 import type { Delivery } from '@/outbox/outbox';
 import { useQueuedWrite } from '@/outbox/use-queued-write';
 import { Button } from '@/ui/button';
-import { ChoiceField } from '@/ui/form/choice-field';
-import type { FieldProps } from '@/ui/form/field';
 import { Submit } from '@/ui/form/form-screen';
-import { StarsField } from '@/ui/form/stars-field';
-import { TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { useScreenRouter } from '@/ui/use-screen-router';
+import { OpinionFields } from './opinion-fields';
 import { useDraft } from './use-draft';
 
 export const FEEDBACK_TITLE = 'Your feedback';
@@ -138,13 +124,7 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
     leave();
   }
 
-  const comment = useWatch({ control: form.control, name: 'comment' }) ?? '';
   const readers = describeReaders(doorstep?.visit?.anonymous ?? true);
-  const field = (name: keyof Opinions): FieldProps<Opinions> => ({
-    form,
-    name,
-    label: OPINION_LABELS[name],
-  });
 
   return (
     <Screen
@@ -164,15 +144,7 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
         />
       )}
       {doorstep && <HomeHeading home={doorstep.event.listing} />}
-      <StarsField {...field('overall')} />
-      <StarsField {...field('condition')} />
-      <ChoiceField {...field('priceOpinion')} options={PRICE_OPINIONS} />
-      <ChoiceField {...field('interest')} options={INTEREST_CHOICES} />
-      <TextField
-        {...field('comment')}
-        kind="paragraph"
-        hint={`${countCharacters(comment)} of ${MAX_COMMENT_CHARACTERS}. ${readers}`}
-      />
+      <OpinionFields form={form} readers={readers} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Listing } from '@open-house/contract/listings/listing';
 import { router } from 'expo-router';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileChart from 'lucide-react-native/icons/file-chart-column';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -29,7 +29,7 @@ export function ListingTools({ listing }: { listing: Listing }): ReactElement {
     [MessageSquareText, 'Text visitors', `/texting?listingId=${listingId}`],
   ];
   const agentsTools: Tool[] = [
-    [CalendarOff, 'Blocked times', `/listings/${listingId}/blocked-times`],
+    [CalendarClock, 'Showings', `/listings/${listingId}/showings`],
     [Megaphone, 'Offer alert', `/offer-alert?listingId=${listingId}`],
     [FileCheck, 'Disclosures', `/listings/${listingId}/disclosures`],
     [KeyRound, 'Closing', `/listings/${listingId}/closing`],

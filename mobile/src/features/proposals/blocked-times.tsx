@@ -14,6 +14,7 @@ import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { SpanFields } from '@/features/events/span-fields';
+import { WeeklyBlocks } from '@/features/showing-rules/weekly-blocks';
 import { IconButton } from '@/ui/button';
 import { FormButton } from '@/ui/form/form-button';
 import { Column } from '@/ui/layout';
@@ -98,6 +99,7 @@ export function BlockedTimes({ listing }: Props): ReactElement {
         )}
       </Loaded>
       <BlockButton listing={listing} />
+      <WeeklyBlocks listingId={listing.id} />
     </Column>
   );
 }

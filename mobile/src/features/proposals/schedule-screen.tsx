@@ -2,6 +2,7 @@ import { eventsApi } from '@open-house/contract/events/endpoints';
 import { hasLeftMarket, OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { showingApprovalsApi } from '@open-house/contract/showing-approvals/endpoints';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
@@ -12,6 +13,8 @@ import { EventHeading } from '@/features/events/event-heading';
 import { InviteButtons } from '@/features/events/invite-buttons';
 import { YourAgents } from '@/features/listing-people/your-agents';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { ApprovalCard } from '@/features/showing-approvals/approval-card';
+import { ShownBy } from '@/features/showing-approvals/shown-by';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Choices } from '@/ui/form/choice-field';
@@ -28,27 +31,35 @@ import { OwnProposals } from './own-proposals';
 const TITLE = 'Schedule';
 
 function ComingEvents({ listingId }: { listingId: string }): ReactElement {
+  const showings =
+    useRead(showingApprovalsApi.list, { listingId }, { keepOffline: true }).data?.items ?? [];
   return (
-    <Section title="Coming up">
-      <PagedItems
-        query={usePagedRead(eventsApi.ofListing, { listingId }, { keepOffline: true })}
-        empty={
-          <RowGroup>
-            <ListRow
-              icon={CalendarDays}
-              title="Nothing is scheduled"
-              detail="Propose a time that suits you."
-            />
-          </RowGroup>
-        }
-        renderItem={(event) => (
-          <Card role="article">
-            <EventHeading event={event} />
-            <InviteButtons event={event} />
-          </Card>
-        )}
-      />
-    </Section>
+    <>
+      {showings.map(
+        (request) => request.mayAnswer && <ApprovalCard key={request.id} request={request} />,
+      )}
+      <Section title="Coming up">
+        <PagedItems
+          query={usePagedRead(eventsApi.ofListing, { listingId }, { keepOffline: true })}
+          empty={
+            <RowGroup>
+              <ListRow
+                icon={CalendarDays}
+                title="Nothing is scheduled"
+                detail="Propose a time that suits you."
+              />
+            </RowGroup>
+          }
+          renderItem={(event) => (
+            <Card role="article">
+              <EventHeading event={event} />
+              <ShownBy showing={showings.find(({ eventId }) => eventId === event.id)} />
+              <InviteButtons event={event} />
+            </Card>
+          )}
+        />
+      </Section>
+    </>
   );
 }
 

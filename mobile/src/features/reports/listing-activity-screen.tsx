@@ -1,5 +1,6 @@
 import { countOf } from '@open-house/contract/core/words';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
+import { showingFeedbackApi } from '@open-house/contract/showing-feedback/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { router, useLocalSearchParams } from 'expo-router';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -7,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { FromShowingAgents } from '@/features/showing-feedback/from-showing-agents';
 import { AttendeeCard } from '@/features/visits/attendee-card';
 import { OnlyInTotals } from '@/features/visits/only-in-totals';
 import { Button } from '@/ui/button';
@@ -21,6 +23,7 @@ export function ListingActivityScreen({ title }: { title: string }): ReactElemen
   const [view, setView] = useState<'visitors' | 'figures'>('visitors');
   const activity = useRead(reportsApi.activity, { listingId });
   const visitors = usePagedRead(visitsApi.visitors, { listingId });
+  const fromAgents = useRead(showingFeedbackApi.ofListing, { listingId }).data?.items;
   const onlyInTotals = visitors.data?.pages[0]?.onlyInTotals;
   const footer = useUser().role === 'agent' && (
     <Button
@@ -62,6 +65,7 @@ export function ListingActivityScreen({ title }: { title: string }): ReactElemen
             }
           >
             {header}
+            <FromShowingAgents items={fromAgents} timeZone={listing.timeZone} />
             <OnlyInTotals count={onlyInTotals} />
           </ListScreen>
         );

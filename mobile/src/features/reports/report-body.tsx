@@ -2,6 +2,7 @@ import { formatPhone } from '@open-house/contract/core/phone';
 import { describeClients } from '@open-house/contract/reports/describe';
 import type { BuyersAgent, ReportContent } from '@open-house/contract/reports/report';
 import type { ReactElement } from 'react';
+import { FromShowingAgents } from '@/features/showing-feedback/from-showing-agents';
 import { OnlyInTotals } from '@/features/visits/only-in-totals';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
@@ -49,6 +50,7 @@ export function ReportBody({ report }: { report: ReportContent }): ReactElement 
   return (
     <>
       <AllFigures summary={summary} timeZone={listing.timeZone} />
+      <FromShowingAgents items={report.showingFeedback} timeZone={listing.timeZone} />
       {buyersAgents.length > 0 && (
         <Card>
           <Text bold>Buyers' agents</Text>

@@ -14,7 +14,6 @@ import { TileField } from '@/features/listings/tile-field';
 import { CheckboxField, ChoiceField } from '@/ui/form/choice-field';
 import { FormButton } from '@/ui/form/form-button';
 import { Submit } from '@/ui/form/form-screen';
-import { TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -23,6 +22,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
+import { DeclineButton } from './decline-button';
 import { HOST_ATTENDS } from './host-attends';
 import { lengthTiles } from './length-tiles';
 import { VisitorCard } from './visitor-card';
@@ -94,36 +94,11 @@ export function SuggestButton({ request }: Props): ReactElement {
   );
 }
 
-function DeclineButton({ request }: Props): ReactElement {
-  const decline = useWrite(showingsApi.decline);
-  return (
-    <FormButton
-      label="Decline"
-      title="Decline this request?"
-      submitLabel="Decline request"
-      schema={showingsApi.decline.input}
-      onSubmit={async ({ reason }) => {
-        await decline({ requestId: request.id, reason });
-        toast.success('Request declined.');
-      }}
-    >
-      {(form) => (
-        <TextField
-          form={form}
-          name="reason"
-          kind="paragraph"
-          label="Reason (optional)"
-          hint="Whoever asked reads this."
-        />
-      )}
-    </FormButton>
-  );
-}
-
 /** An open request, for the listing's agent to answer. */
 export function AnswerRequest({ request, title }: Props & { title: string }): ReactElement {
   const { listing, suggestion, showing, sellersUntil, minutes } = request;
   const confirm = useWrite(showingsApi.confirm);
+  const decline = useWrite(showingsApi.decline);
   const now = useNow();
   const slots = request.slots.filter((slot) => showingSpan(slot, minutes).end > now);
   const form = useForm({
@@ -182,7 +157,7 @@ export function AnswerRequest({ request, title }: Props & { title: string }): Re
           )}
           <Row wrap gap={2}>
             <SuggestButton request={request} />
-            <DeclineButton request={request} />
+            <DeclineButton decline={(reason) => decline({ requestId: request.id, reason })} />
           </Row>
         </Pane>
       </Panes>

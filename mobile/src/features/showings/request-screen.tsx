@@ -1,11 +1,15 @@
+import { hasTakenPlace } from '@open-house/contract/showing-feedback/showing-feedback';
 import { displayStatusAt, headlineAt } from '@open-house/contract/showings/display-status';
 import { isMoving } from '@open-house/contract/showings/request-rules';
 import { wantedTimesOf, type ShowingRequest } from '@open-house/contract/showings/showing-request';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
+import { GettingIn } from '@/features/entry-codes/getting-in';
+import { LinkAccess } from '@/features/entry-codes/link-access';
 import { HomeCover } from '@/features/events/home-cover';
 import { SpanHeading } from '@/features/events/span-heading';
 import { PushPrompt } from '@/features/notifications/push-prompt';
+import { OwnShowingFeedback } from '@/features/showing-feedback/own-showing-feedback';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Pane, Panes } from '@/ui/panes';
@@ -66,19 +70,26 @@ function StatusCard({ request }: Props): ReactElement {
 }
 
 function RequestProgress({ request }: Props): ReactElement {
-  const { listing, status, eventId, buyerId, buyerName, mayAnswer } = request;
+  const { listing, status, eventId, buyerId, buyerName, mayAnswer, isAttending } = request;
   const isForClient = useUser().id !== buyerId && !mayAnswer && buyerName !== null;
-  const isWaiting = displayStatusAt(request, useNow()) === 'requested';
+  const now = useNow();
+  const isWaiting = displayStatusAt(request, now) === 'requested';
+  const isAhead = status === 'confirmed' && !request.outcome;
   return (
     <Screen wide title={TITLE} footer={useNextStep(request)}>
       <Panes>
         <Pane>
           <StatusCard request={request} />
+          {isAttending && hasTakenPlace(request, now) && (
+            <OwnShowingFeedback requestId={request.id} />
+          )}
+          {isAttending && isAhead && <GettingIn request={request} />}
           {isWaiting && <PushPrompt reason="Hear at once when this request is answered." />}
           {status === 'confirmed' && eventId && (
             <BookedShowing request={request} eventId={eventId} />
           )}
           {mayAnswer && <VisitorCard request={request} />}
+          {mayAnswer && isAhead && <LinkAccess request={request} />}
         </Pane>
         <Pane>
           <HomeCover home={listing} person={isForClient && `For ${buyerName}`} />

@@ -2,7 +2,7 @@ import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { may } from '@open-house/contract/parties/parts';
 import { router } from 'expo-router';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Eye from 'lucide-react-native/icons/eye';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -69,12 +69,8 @@ export function TeammatesListing({ listing }: { listing: ListingDetail }): React
               />
             )}
             <RouteRow icon={Eye} title="View as a buyer" route={`/listings/${id}`} />
-            {mayPrepare && (
-              <RouteRow
-                icon={CalendarOff}
-                title="Blocked times"
-                route={`/listings/${id}/blocked-times`}
-              />
+            {mayPrepare && !listedBy && (
+              <RouteRow icon={CalendarClock} title="Showings" route={`/listings/${id}/showings`} />
             )}
             {mayPrepare && !isDraft && !listedBy && (
               <RouteRow icon={KeyRound} title="Closing" route={`/listings/${id}/closing`} />

@@ -29,6 +29,8 @@ const PURPOSES = {
   provePhone: { channel: 'sms', action: 'add this number to your account' },
   proveEmail: { channel: 'email', action: 'confirm this address for your account' },
   resetPassword: { channel: 'email', action: 'reset your password' },
+  showingByText: { channel: 'sms', action: 'ask for a showing' },
+  showingByEmail: { channel: 'email', action: 'ask for a showing' },
 } as const;
 
 /** A code is good only for the purpose, the recipient and the account that it was sent for. */

@@ -80,6 +80,13 @@ export const listingPage: PageRoute = {
           {home.coAgents.map((coAgent) => (
             <AgentCard agent={coAgent} role="Co-agent" />
           ))}
+          {isOnMarket(status) && takesRequests && (
+            <LinkButton
+              kind="secondary"
+              href={links.bookShowing(id)}
+              label="Agents: book a showing"
+            />
+          )}
         </div>
         <div class="pinned">
           {isOnMarket(status) ? (

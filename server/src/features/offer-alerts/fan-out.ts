@@ -4,9 +4,11 @@ import { sql } from 'kysely';
 import { preferIndexes } from '../../db/prefer-indexes';
 import { fanOut } from '../../jobs/fan-out';
 import type { Job } from '../../jobs/job';
-import { announce } from '../../live/announce';
+import { announce, distinctUsers } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
+import { tellAgentsByLink } from '../showings/agent-link';
+import { agentsWhoShowed } from '../showings/shown-by';
 import { isInScope } from '../visits/attendees';
 import { visitorAgentIds, visitorIds } from '../visits/owners';
 import { emailVisitors } from '../visits/tell-visitors';
@@ -54,10 +56,9 @@ async function emailOnce(context: Context, offerAlertId: string, since: Instant)
     .executeTakeFirst();
   if (!isFirst) return;
   const { listingId, address, message } = await loadAlert(context, offerAlertId);
-  await emailVisitors(context, isInScope({ listingId, from: since }), {
-    title: alertTitle(address),
-    body: message,
-  });
+  const news = { title: alertTitle(address), body: message };
+  await emailVisitors(context, isInScope({ listingId, from: since }), news);
+  await tellAgentsByLink(context, await agentsWhoShowed(context, listingId, since), () => news);
 }
 
 /** A job, so that not even the time that sending takes tells the sender whom it reached. */
@@ -66,9 +67,11 @@ export const alertFanOut: Job<{ offerAlertId: string }> = {
   async run(context, { offerAlertId }) {
     const { listingId, senderId, sentAt } = await loadAlert(context, offerAlertId);
     const since = later(sentAt, -OFFER_ALERT_REACH);
+    const showings = await agentsWhoShowed(context, listingId, since);
     await fanOut(context, alertDelivery, {
       ids: sql`
         ${visitorIds(listingId, since)} union ${visitorAgentIds(listingId, since)}
+        union select unnest(${distinctUsers(showings.map(({ agentId }) => agentId))}::uuid[])
         except select ${senderId}::uuid
       `,
       as: 'userIds',

@@ -18,7 +18,7 @@ import { linkPage } from '../private-links/link-page';
 import { keepNothing } from '../reports/read-visitors';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from '../reports/sent-reports';
 import { grantByLink, REPORT_LINK } from './access';
-import { Figures, REPORT_STYLES, Visitor } from './report-parts';
+import { Figures, FromShowingAgents, REPORT_STYLES, Visitor } from './report-parts';
 
 const pageQuery = pageInput.shape({ report: id });
 
@@ -104,6 +104,7 @@ export const reportPage = linkPage(REPORT_LINK, {
         <b>Report for {formatPeriod(report)}</b>
         <Sender {...report} />
         <Figures {...report} />
+        <FromShowingAgents {...report} />
         <h2 id="visitors">Visitors and feedback</h2>
         {report.onlyInTotals > 0 && (
           <Notice>

@@ -2,12 +2,20 @@ import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatMoment, formatSpan } from '@open-house/contract/core/time';
 import { dotted, valuesOf } from '@open-house/contract/core/words';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
-import { PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
+import { PRICE_OPINIONS, type Opinions } from '@open-house/contract/feedback/feedback';
 import {
-  describeCounts, describeOpinion, describePreapproved, describePriceByReadiness, describeRatings,
-  describeScores, describeTurnout, formatPercent, type Fact,
+  describeCounts,
+  describeOpinion,
+  describePreapproved,
+  describePriceByReadiness,
+  describeRatings,
+  describeScores,
+  describeTurnout,
+  formatPercent,
+  type Fact,
 } from '@open-house/contract/reports/describe';
 import type { ReportContent } from '@open-house/contract/reports/report';
+import { FROM_SHOWING_AGENTS } from '@open-house/contract/showing-feedback/showing-feedback';
 import { describeAgent, LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
 import type { VNode } from 'preact';
 
@@ -34,7 +42,13 @@ export function Figures({ summary, listing }: ReportContent): VNode {
   return (
     <>
       <section class="card" aria-label="Figures">
-        <Facts facts={[...describeCounts(summary), ...describeRatings(summary), describePreapproved(summary)]} />
+        <Facts
+          facts={[
+            ...describeCounts(summary),
+            ...describeRatings(summary),
+            describePreapproved(summary),
+          ]}
+        />
       </section>
       {priceSplit && (
         <section class="card">
@@ -65,6 +79,32 @@ export function Figures({ summary, listing }: ReportContent): VNode {
   );
 }
 
+function Opinion({ feedback }: { feedback: Opinions }): VNode {
+  return (
+    <>
+      <div>
+        <b class="small">{describeOpinion(feedback)}</b>
+        <p class="small muted">{describeScores(feedback)}</p>
+      </div>
+      {feedback.comment && <p class="prose">“{feedback.comment}”</p>}
+    </>
+  );
+}
+
+export function FromShowingAgents({ showingFeedback }: ReportContent): VNode {
+  return (
+    <>
+      {showingFeedback.length > 0 && <h2>{FROM_SHOWING_AGENTS}</h2>}
+      {showingFeedback.map((feedback) => (
+        <article class="card">
+          <b>{dotted(feedback.agent.name, feedback.agent.brokerage)}</b>
+          <Opinion feedback={feedback} />
+        </article>
+      ))}
+    </>
+  );
+}
+
 export function Visitor({ visitor, timeZone }: { visitor: Attendee; timeZone: string }): VNode {
   const { label, checkedInAt, profileSnapshot, feedback, leftOut } = visitor;
   const answers = describeAnswers(profileSnapshot).map(({ text }) => text);
@@ -72,16 +112,12 @@ export function Visitor({ visitor, timeZone }: { visitor: Attendee; timeZone: st
     <article class="card">
       <div>
         <b>{label}</b>
-        <p class="small muted">{dotted(formatMoment(checkedInAt, timeZone), leftOut && LEFT_OUT_NOTE)}</p>
+        <p class="small muted">
+          {dotted(formatMoment(checkedInAt, timeZone), leftOut && LEFT_OUT_NOTE)}
+        </p>
         <p class="small muted">{dotted(describeAgent(visitor), ...answers)}</p>
       </div>
-      {feedback && (
-        <div>
-          <b class="small">{describeOpinion(feedback)}</b>
-          <p class="small muted">{describeScores(feedback)}</p>
-        </div>
-      )}
-      {feedback?.comment && <p class="prose">“{feedback.comment}”</p>}
+      {feedback && <Opinion feedback={feedback} />}
     </article>
   );
 }

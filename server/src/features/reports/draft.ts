@@ -1,16 +1,18 @@
 import { addDays } from '@open-house/contract/core/days';
-import { dayOf } from '@open-house/contract/core/time';
+import { dayOf, later } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import type { Period, ReportContent, ReportInput } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import type { ListingGrant } from '../listings/access';
+import { readShowingFeedback } from '../showing-feedback/read-feedback';
 import { countAttendees, type Viewer } from '../visits/attendees';
 import { reportViewerOf } from './access';
 import { readActivity } from './activity';
 import type { TimeRange } from './figures';
 import { readVisitors, type Keep, type Visitors } from './read-visitors';
+import type { ReportRow } from './tables';
 
 export type WholeReport = ReportContent & { visitors: Attendee[] };
 
@@ -25,6 +27,16 @@ export function periodOf({ listing, now, input }: DraftRequest): Period {
 
 export function rangeOf({ from, to }: Period, timeZone: string): TimeRange {
   return { from: fromWallClock(from, timeZone), until: fromWallClock(addDays(to, 1), timeZone) };
+}
+
+/** A sent report's days, as far as they had gone when it was sent. */
+export function scopeAsSent(report: ReportRow): TimeRange & { listingId: string } {
+  const { from, until } = rangeOf(report, report.timeZone);
+  return {
+    listingId: report.listingId,
+    from,
+    until: report.sentAt < until ? later(report.sentAt, 1) : until,
+  };
 }
 
 /** Read in one snapshot, so that the figures and the visitors agree while a door is open. */
@@ -48,6 +60,7 @@ export function draftReport<Kept>(
       listedBy,
       onlyInTotals,
       summary,
+      showingFeedback: await readShowingFeedback(context, scope),
       ...(await readVisitors(context, scope, viewer, keep)),
       agent: await findAgent(context, request.caller.id),
       note: request.input.note ?? '',

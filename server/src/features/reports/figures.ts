@@ -6,8 +6,15 @@ import type { Figures, Summary } from '@open-house/contract/reports/figures';
 import { average } from '@open-house/contract/reports/formulas';
 import { sql, type RawBuilder } from 'kysely';
 import { nestedInstant, nestedRow } from '../../db/nested';
+import { isGivenIn } from '../showing-feedback/read-feedback';
 import { isInScope, type VisitScope } from '../visits/attendees';
-import { fromVisitsIn, SUMMARY_TALLY, toSummary, type SummaryTally } from './summarize';
+import {
+  fromVisitsIn,
+  SUMMARY_TALLY,
+  tallyFromAgents,
+  toSummary,
+  type SummaryTally,
+} from './summarize';
 
 /** From an instant up to but not including another. */
 export interface TimeRange {
@@ -88,6 +95,7 @@ function attendanceIn(range: TimeRange, now: Instant): Sql {
 export function tallyOfListing(range: TimeRange, now: Instant): RawBuilder<Tally> {
   return nestedRow(sql`
     select ${VISIT_TALLY}, ${attendanceIn(range, now)} as attendance,
+      ${tallyFromAgents(isGivenIn(scopeOf(range)))},
       (select count(*) from visits where left_out and ${isInScope(scopeOf(range))}) as left_out,
       (
         select count(*) from favorites
@@ -98,9 +106,15 @@ export function tallyOfListing(range: TimeRange, now: Instant): RawBuilder<Tally
 }
 
 export function toFigures(tally: Tally): Figures {
+  const { interest, fromAgents, ...counts } = tally;
   return {
-    ...tally,
+    ...counts,
     ...toSummary(tally),
+    interest: {
+      strong: interest.strong + fromAgents.strong,
+      maybe: interest.maybe + fromAgents.maybe,
+      none: interest.none + fromAgents.none,
+    },
     rsvps: tally.attendance.reduce((sum, { rsvps }) => sum + rsvps, 0),
     averageMonthsSearching: average(tally.monthsSearching, tally.monthsSearchingAnswers),
   };

@@ -2,7 +2,10 @@ import { sql } from 'kysely';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { partiesOf, whoMay } from '../parties/parties';
+import { isGivenIn } from '../showing-feedback/read-feedback';
+import { scopeAsSent } from './draft';
 import { toFigures, VISIT_TALLY, type VisitTally } from './figures';
+import { tallyFromAgents } from './summarize';
 import type { ReportRow } from './tables';
 
 /** Counts a sent report's visits again, with their feedback as it was sent. */
@@ -17,6 +20,7 @@ export async function recountReport({ db }: Context, report: ReportRow): Promise
   `;
   const counts = sql<VisitTally & { leftOut: number; eventIds: string[] }>`(
     select ${VISIT_TALLY}, coalesce(json_agg(event_id), '[]') as event_ids,
+      ${tallyFromAgents(isGivenIn(scopeAsSent(report)))},
       (select count(*) from report_visits where report_id = ${id} and left_out) as left_out
     ${fromItsVisits} and not frozen.left_out
   )`;

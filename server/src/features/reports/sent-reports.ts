@@ -8,9 +8,10 @@ import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import { listingBriefOf } from '../listings/brief';
 import { listingsWhere } from '../parties/parties';
+import { readShowingFeedback } from '../showing-feedback/read-feedback';
 import { countAttendees, pageOfAttendees, type VisitScope } from '../visits/attendees';
 import { isForSeller, type ReportGrant } from './access';
-import { rangeOf } from './draft';
+import { rangeOf, scopeAsSent } from './draft';
 import { readVisitors, type Keep, type Visitors } from './read-visitors';
 
 type ReportRequest = Context & ReportGrant;
@@ -54,6 +55,7 @@ export async function readSentReport<Kept>(
   return {
     ...report,
     ...visitors,
+    showingFeedback: await readShowingFeedback(request, scopeAsSent(report)),
     onlyInTotals,
     listedBy: listing.listedBy,
     listing: { ...listing, price: report.price, timeZone: report.timeZone },

@@ -1,26 +1,43 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import type { ByPriceOpinion, Summary } from '@open-house/contract/reports/figures';
+import type { ByPriceOpinion, Figures, Summary } from '@open-house/contract/reports/figures';
 import { average, percent, split } from '@open-house/contract/reports/formulas';
 import { sql, type RawBuilder } from 'kysely';
 import { lookUp } from '../../db/look-up';
+import { nestedRow } from '../../db/nested';
 import type { Context } from '../../services';
+import { isGivenIn } from '../showing-feedback/read-feedback';
 import { isInScope, type VisitScope } from '../visits/attendees';
 
+type FeedbackTally = ByPriceOpinion & Record<'feedbackCount' | 'overall' | 'condition', number>;
+
 /** PostgreSQL only counts and sums. The contract's formulas do the dividing. */
-export type SummaryTally = ByPriceOpinion &
-  Pick<Summary, 'visits' | 'feedbackCount' | 'preapproved' | 'preapprovalAnswers'> & {
-    overall: number;
-    condition: number;
+export type SummaryTally = FeedbackTally &
+  Pick<Summary, 'visits' | 'preapproved' | 'preapprovalAnswers'> & {
+    fromAgents: FeedbackTally & Figures['interest'];
   };
 
-export const SUMMARY_TALLY = sql`
-  count(*) as visits,
+const FEEDBACK_TALLY = sql`
   count(feedback.id) as feedback_count,
   coalesce(sum(overall), 0) as overall,
   coalesce(sum(condition), 0) as condition,
   count(*) filter (where price_opinion = 'low') as low,
   count(*) filter (where price_opinion = 'fair') as fair,
-  count(*) filter (where price_opinion = 'high') as high,
+  count(*) filter (where price_opinion = 'high') as high
+`;
+
+/** The feedback of agents who showed the home. Takes a condition on a row named `feedback`. */
+export const tallyFromAgents = (where: RawBuilder<boolean>): RawBuilder<unknown> =>
+  sql`${nestedRow(sql`
+    select ${FEEDBACK_TALLY},
+      count(*) filter (where interest = 'strong') as strong,
+      count(*) filter (where interest = 'maybe') as maybe,
+      count(*) filter (where interest = 'none') as none
+    from showing_feedback feedback where ${where}
+  `)} as from_agents`;
+
+export const SUMMARY_TALLY = sql`
+  count(*) as visits,
+  ${FEEDBACK_TALLY},
   count(profile_snapshot -> 'preapproved') as preapproval_answers,
   count(*) filter (where profile_snapshot -> 'preapproved' = 'true') as preapproved
 `;
@@ -32,13 +49,15 @@ export const fromVisitsIn = (scope: VisitScope): RawBuilder<unknown> =>
 `;
 
 export function toSummary(tally: SummaryTally): Summary {
-  const { visits, feedbackCount, low, fair, high, preapproved, preapprovalAnswers } = tally;
+  const { visits, preapproved, preapprovalAnswers } = tally;
+  const total = (name: keyof FeedbackTally): number => tally[name] + tally.fromAgents[name];
+  const feedbackCount = total('feedbackCount');
   return {
     visits,
     feedbackCount,
-    averageOverall: average(tally.overall, feedbackCount),
-    averageCondition: average(tally.condition, feedbackCount),
-    priceSplit: split({ low, fair, high }),
+    averageOverall: average(total('overall'), feedbackCount),
+    averageCondition: average(total('condition'), feedbackCount),
+    priceSplit: split({ low: total('low'), fair: total('fair'), high: total('high') }),
     preapprovedPercent: percent(preapproved, preapprovalAnswers),
     preapproved,
     preapprovalAnswers,
@@ -46,13 +65,16 @@ export function toSummary(tally: SummaryTally): Summary {
 }
 
 export async function summarize({ db }: Context, scope: VisitScope): Promise<Summary> {
-  const tally = sql<SummaryTally>`(select ${SUMMARY_TALLY} ${fromVisitsIn(scope)})`;
+  const tally = sql<SummaryTally>`(
+    select ${SUMMARY_TALLY}, ${tallyFromAgents(isGivenIn(scope))} ${fromVisitsIn(scope)}
+  )`;
   return toSummary(await db.selectFrom(tally.as('tally')).selectAll().executeTakeFirstOrThrow());
 }
 
 const tallyListing = lookUp(
   (wanted) => sql<SummaryTally & { id: string }>`
-    select listings.id, tally.* from listings, lateral (
+    select listings.id, tally.*, ${tallyFromAgents(sql`feedback.listing_id = listings.id`)}
+    from listings, lateral (
       select ${SUMMARY_TALLY} from visits left join feedback on feedback.visit_id = visits.id
       where visits.listing_id = listings.id and not visits.left_out
     ) tally where listings.id = ${wanted}

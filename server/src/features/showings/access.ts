@@ -53,3 +53,10 @@ export async function attendingAgent(request: AccessRequest): Promise<RequestGra
   const grant = await requester(request);
   return grant.showingRequest.agentId === grant.caller.id ? grant : refuse(NOT_ALLOWED);
 }
+
+/** One of the listing's own agents, and not their team. */
+export async function requestManager(request: AccessRequest): Promise<RequestGrant> {
+  const grant = await requestAgent(request);
+  requireRight(request, grant.showingRequest, 'manage');
+  return grant;
+}

@@ -1,6 +1,7 @@
 import { SEATS } from '@open-house/contract/teams/team';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import FileChart from 'lucide-react-native/icons/file-chart-column';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -33,6 +34,7 @@ const TOOLS = [
   { route: '/offer-alert', icon: Megaphone, title: 'Offer alert' },
   { route: '/closings', icon: KeyRound, title: 'Closings' },
   { route: '/search', icon: Search, title: 'Find homes' },
+  { route: '/showings', icon: CalendarClock, title: 'Your showings' },
   { route: '/ecard', icon: IdCard, title: 'eCard' },
   { route: '/import-listings', icon: FileUp, title: 'Import listings' },
 ] as const;

@@ -6,7 +6,7 @@ import type { WholeReport } from '../draft';
 import { drawAttendance } from './attendance';
 import { drawCover, type CoverPhotos } from './cover';
 import { drawBuyers, drawPriceOpinion } from './opinions';
-import { drawBuyersAgents, drawVisitors } from './people';
+import { drawBuyersAgents, drawShowingFeedback, drawVisitors } from './people';
 
 export async function drawReport(report: WholeReport, photos: CoverPhotos): Promise<FileContent> {
   const { listing, agent } = report;
@@ -17,6 +17,7 @@ export async function drawReport(report: WholeReport, photos: CoverPhotos): Prom
     drawCover(pdf, report, photos);
     drawPriceOpinion(pdf, report);
     drawAttendance(pdf, report);
+    drawShowingFeedback(pdf, report);
     if (report.summary.visits === 0) return;
     drawBuyers(pdf, report);
     drawBuyersAgents(pdf, report);

@@ -2,8 +2,21 @@ import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { formatMoment } from '@open-house/contract/core/time';
 import { countOf } from '@open-house/contract/core/words';
-import { describeClients, describeOpinion, describeResponses, describeScores, NO_DATA } from '@open-house/contract/reports/describe';
-import { describeAgent, explainOnlyInTotals, LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
+import type { Opinions } from '@open-house/contract/feedback/feedback';
+import {
+  describeClients,
+  describeOpinion,
+  describeResponses,
+  describeScores,
+  NO_DATA,
+} from '@open-house/contract/reports/describe';
+import { FROM_SHOWING_AGENTS } from '@open-house/contract/showing-feedback/showing-feedback';
+import {
+  describeAgent,
+  explainOnlyInTotals,
+  LEFT_OUT_NOTE,
+  type Attendee,
+} from '@open-house/contract/visits/attendee';
 import type { Pdf } from '../../../pdf/pdf';
 import { writeTable, type Paragraph } from '../../../pdf/table';
 import type { WholeReport } from '../draft';
@@ -35,7 +48,7 @@ function profileOf({ profileSnapshot }: Attendee): Paragraph[] {
   return answers.length > 0 ? answers : [quiet('No answers')];
 }
 
-function feedbackOf({ feedback }: Attendee): Paragraph[] {
+function feedbackOf({ feedback }: { feedback: Opinions | null }): Paragraph[] {
   if (!feedback) return [quiet('No feedback')];
   const { interest, comment } = feedback;
   return [
@@ -44,8 +57,25 @@ function feedbackOf({ feedback }: Attendee): Paragraph[] {
       color: interest === 'strong' ? 'action' : 'text',
     },
     quiet(describeScores(feedback)),
-    { text: comment && `“${comment}”` },
+    { text: comment ? `“${comment}”` : '' },
   ];
+}
+
+export function drawShowingFeedback(pdf: Pdf, { showingFeedback }: WholeReport): void {
+  if (showingFeedback.length === 0) return;
+  drawHeading(pdf, FROM_SHOWING_AGENTS, countOf(showingFeedback.length, 'response'), 100);
+  writeTable(
+    pdf,
+    [
+      {
+        title: 'Agent',
+        share: 1,
+        cell: ({ agent }) => [strong(agent.name), quiet(agent.brokerage)],
+      },
+      { title: 'Feedback', share: 2.2, cell: (feedback) => feedbackOf({ feedback }) },
+    ],
+    showingFeedback,
+  );
 }
 
 export function drawVisitors(pdf: Pdf, report: WholeReport): void {
@@ -58,7 +88,10 @@ export function drawVisitors(pdf: Pdf, report: WholeReport): void {
   ];
   drawHeading(pdf, 'Visitors and feedback', describeResponses(summary), 120);
   if (onlyInTotals > 0) {
-    pdf.write(explainOnlyInTotals(onlyInTotals, 'the agent who made this copy'), { size: 9, color: 'muted' });
+    pdf.write(explainOnlyInTotals(onlyInTotals, 'the agent who made this copy'), {
+      size: 9,
+      color: 'muted',
+    });
     pdf.addSpace(8);
   }
   if (visitors.length === 0) return;

@@ -1,0 +1,1 @@
+export { EnterShowingScreen as default } from '@/features/showings/enter-showing-screen';

@@ -1,0 +1,1 @@
+export { HomeShowingsScreen as default } from '@/features/showings/home-showings-screen';

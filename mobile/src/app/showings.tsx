@@ -1,0 +1,1 @@
+export { OwnShowingsScreen as default } from '@/features/showings/own-showings-screen';

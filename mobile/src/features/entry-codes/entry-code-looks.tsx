@@ -1,0 +1,31 @@
+import { formatMoment } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
+import { entryCodesApi } from '@open-house/contract/entry-codes/endpoints';
+import type { ListingBrief } from '@open-house/contract/listings/listing';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { usePagedRead } from '@/api/queries';
+import { Section } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
+import { PagedItems } from '@/ui/paged-items';
+import { Text } from '@/ui/text';
+
+export function EntryCodeLooks({ listing }: { listing: ListingBrief }): ReactElement {
+  return (
+    <Section title="Who saw the entry code">
+      <PagedItems
+        query={usePagedRead(entryCodesApi.looks, { listingId: listing.id })}
+        empty={<Text color="muted">Nobody has looked at it.</Text>}
+        renderItem={({ agent, lookedAt }) => (
+          <RowGroup>
+            <ListRow
+              icon={KeyRound}
+              title={agent.name}
+              detail={dotted(formatMoment(lookedAt, listing.timeZone), agent.brokerage)}
+            />
+          </RowGroup>
+        )}
+      />
+    </Section>
+  );
+}

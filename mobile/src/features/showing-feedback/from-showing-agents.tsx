@@ -1,0 +1,38 @@
+import { formatDay } from '@open-house/contract/core/time';
+import { dotted } from '@open-house/contract/core/words';
+import {
+  FROM_SHOWING_AGENTS,
+  type ShowingFeedback,
+} from '@open-house/contract/showing-feedback/showing-feedback';
+import type { ReactElement } from 'react';
+import { FeedbackSummary } from '@/features/feedback/feedback-summary';
+import { Card } from '@/ui/card';
+import { FirstFew } from '@/ui/first-few';
+import { PersonHeading } from '@/ui/person-heading';
+import { Text } from '@/ui/text';
+
+export function FromShowingAgents({
+  items = [],
+  timeZone,
+}: {
+  items?: ShowingFeedback[];
+  timeZone: string;
+}): ReactElement | null {
+  if (items.length === 0) return null;
+  return (
+    <Card>
+      <Text bold>{FROM_SHOWING_AGENTS}</Text>
+      <FirstFew items={items} count={2} noun="response">
+        {({ agent, createdAt, ...feedback }) => (
+          <>
+            <PersonHeading
+              name={agent.name}
+              detail={dotted(agent.brokerage, formatDay(createdAt, timeZone))}
+            />
+            <FeedbackSummary feedback={feedback} />
+          </>
+        )}
+      </FirstFew>
+    </Card>
+  );
+}

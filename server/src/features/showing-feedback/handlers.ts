@@ -1,0 +1,26 @@
+import { showingFeedbackApi } from '@open-house/contract/showing-feedback/endpoints';
+import { on } from '../../domain-events';
+import { defineFeature } from '../../http/feature';
+import { listingSide } from '../listings/access';
+import { attendingAgent } from '../showings/access';
+import { showingsChanged } from '../showings/domain-events';
+import { askOnce, feedbackReminder } from './ask';
+import { giveFeedback, wantsFeedback } from './give-feedback';
+import { feedbackOn, readShowingFeedback } from './read-feedback';
+
+export const showingFeedback = defineFeature(showingFeedbackApi, {
+  access: { attendingAgent, listingSide },
+  handlers: {
+    get: async (context) => ({
+      feedback: await feedbackOn(context, context.showingRequest),
+      isWanted: wantsFeedback(context, context.showingRequest),
+    }),
+    give: (context) => giveFeedback(context, context.showingRequest, context.input),
+    ofListing: async (context) => ({
+      items: await readShowingFeedback(context, { listingId: context.listing.id }),
+      nextCursor: null,
+    }),
+  },
+  jobs: [feedbackReminder],
+  subscriptions: [on(showingsChanged, (context, { requests }) => askOnce(context, requests))],
+});

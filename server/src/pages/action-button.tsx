@@ -1,0 +1,28 @@
+import type { VNode } from 'preact';
+import { useContext } from 'preact/hooks';
+import { FormContext } from './form';
+import { Notice } from './parts';
+
+interface ActionButtonProps {
+  label: string;
+  kind?: 'primary' | 'secondary';
+  fields: Readonly<Record<string, string>>;
+}
+
+/** A form of one button, which posts these fields to its own page. */
+export function ActionButton({ label, kind = 'secondary', fields }: ActionButtonProps): VNode {
+  return (
+    <form method="post">
+      {Object.entries(fields).map(([name, value]) => (
+        <input type="hidden" name={name} value={value} />
+      ))}
+      <button class={`button ${kind}`}>{label}</button>
+    </form>
+  );
+}
+
+/** Why the button that was just pressed did nothing. A `Form` says that by itself. */
+export function ActionRefusal(): VNode | null {
+  const { refusal } = useContext(FormContext);
+  return refusal ? <Notice tone="danger">{refusal.message}</Notice> : null;
+}
