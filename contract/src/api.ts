@@ -7,6 +7,7 @@ import { buyersApi } from './buyers/endpoints';
 import { clientsApi } from './clients/endpoints';
 import { closingsApi } from './closings/endpoints';
 import { complianceApi } from './compliance/endpoints';
+import { consentsApi } from './consents/endpoints';
 import { contactsApi } from './contacts/endpoints';
 import { doorApi } from './door/endpoints';
 import { doorQuestionsApi } from './door-questions/endpoints';
@@ -58,6 +59,7 @@ export const api = {
   clients: clientsApi,
   closings: closingsApi,
   compliance: complianceApi,
+  consents: consentsApi,
   contacts: contactsApi,
   door: doorApi,
   doorQuestions: doorQuestionsApi,

@@ -12,6 +12,7 @@ const ADDRESS_BOOK = `Name;Phone;Email;Tags;Notes
 Amélie Fournier;617-555-0181;amelie@example.test;Past client;Bought in 2022. May need a third bedroom soon.
 Ben Castellano;781-555-0182;ben@example.test;Lender;Answers on weekends. Quick with preapprovals.
 Dana Whitfield;617-555-0183;dana@example.test;Past client, Investor;Looking for a two-family near the Red Line.
+Benjamin Castellano;781-555-0187 x204;ben@example.test;Lender;
 José Peña;857-555-0184;jose@example.test;Inspector;Knows old wiring and slate roofs.
 Margaret O'Leary;617-555-0185;;Past client;Prefers a call.`;
 

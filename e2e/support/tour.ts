@@ -93,6 +93,7 @@ export const TOUR = {
     '/report-builder?listingId=[listingId]': 'Date range',
     '/offer-alert?listingId=[listingId]': 'visited in the last 90 days',
     '/contacts': 'Amélie Fournier',
+    '/contacts/duplicates': 'One person?',
     '/contacts/new': 'Save contact',
     '/contacts/import': 'Bring your contacts',
     '/contacts/[contactId]': 'Bought in 2022',

@@ -3,7 +3,7 @@ import { agentCode } from '../agents/agent-profile';
 import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
 import { REQUIRED, text } from '../core/fields';
-import { phone } from '../core/phone';
+import { phoneWithExtension } from '../core/phone';
 import { answers, buyerProfile } from './buyer-profile';
 
 export const UNKNOWN_AGENT_CODE = refusal(
@@ -15,7 +15,7 @@ export const UNKNOWN_AGENT_CODE = refusal(
 /** An agent who is not on the app. */
 export const outsideAgent = object({
   name: text(80).required(REQUIRED),
-  phone: phone.required(REQUIRED),
+  phone: phoneWithExtension.required(REQUIRED),
 });
 export type OutsideAgent = InferType<typeof outsideAgent>;
 

@@ -1,12 +1,15 @@
 import { array, object, type InferType } from 'yup';
+import { permission } from '../consents/permission';
 import { refusal } from '../core/errors';
-import { countCharacters, email, REQUIRED, text, typed } from '../core/fields';
+import { CHOOSE_A_DATE, countCharacters, day, email, REQUIRED, text, typed } from '../core/fields';
 import { UNREADABLE_FILE } from '../core/file-errors';
-import { phone } from '../core/phone';
+import { parsePhoneWithExtension, phoneWithExtension, withExtension } from '../core/phone';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { textPermission } from '../texting/consent';
 
+/** Of numbers, and of email addresses. */
+export const MAX_ADDRESSES = 10;
 export const MAX_TAGS = 30;
 const MAX_TAG_CHARACTERS = 60;
 export const MAX_NOTES_CHARACTERS = 20_000;
@@ -17,13 +20,19 @@ export const CONTACT_SOURCES = {
   import: 'Imported',
   visit: 'Filed from a sign-in',
   lead: 'Filed from your eCard',
+  client: 'Linked you as their agent',
 };
 export type ContactSource = keyof typeof CONTACT_SOURCES;
 
 export const NUMBER_ON_FILE = refusal(
   409,
   'number_on_file',
-  'Another of your contacts has this number.',
+  'You already have a contact with this name and number.',
+);
+export const TOO_FULL_TO_MERGE = refusal(
+  409,
+  'too_full_to_merge',
+  'Together they have too many tags or notes. Remove some, and merge again.',
 );
 export const UNREADABLE_CONTACTS = {
   ...UNREADABLE_FILE,
@@ -48,10 +57,33 @@ export const splitTags = (typedTags: string): string[] => distinctTags(typedTags
 
 export const contactName = text(200).required(REQUIRED);
 
+export const parseEmail = (value: string): string | null =>
+  email.isValidSync(value) ? value.trim().toLowerCase() : null;
+
+export const splitAddresses = (lines: string): string[] =>
+  lines.split(/[,\n]/).filter((line) => line.trim());
+
+/** A list, or text with one on each line. An error is the whole field's, where a form shows it. */
+function furtherAddresses(parse: (value: string) => string | null, message: string) {
+  return array(typed((value) => parse(value) ?? value).required(REQUIRED))
+    .transform((_, given: unknown) =>
+      typeof given === 'string' ? splitAddresses(given).slice(0, MAX_ADDRESSES) : given,
+    )
+    .max(MAX_ADDRESSES - 1, `Add at most ${MAX_ADDRESSES - 1}.`)
+    .test('each', message, (values) => (values ?? []).every((value) => parse(String(value))));
+}
+
 export const contactInput = object({
   name: contactName,
-  phone,
+  phone: phoneWithExtension,
   email,
+  // An update that leaves out one of these three keeps it.
+  extension: typed((value) => value.replace(/^(ext\.?|x|#)\s*/i, '')).matches(
+    /^\d{1,20}$/,
+    'Use digits only.',
+  ),
+  otherPhones: furtherAddresses(parsePhoneWithExtension, 'Give each number with its area code.'),
+  otherEmails: furtherAddresses(parseEmail, 'Give each address like name@example.com.'),
   /** A list, or text with commas between the tags. */
   tags: array(typed().required(REQUIRED))
     .transform((_, given: unknown) =>
@@ -72,16 +104,58 @@ export const listedContact = object({
   id: reply.text,
   name: reply.text,
   phone: reply.textOrNull,
+  extension: reply.textOrNull,
+  /** With any extension, like +16175550100;ext=201. */
+  otherPhones: reply.list(reply.text),
   email: reply.textOrNull,
+  otherEmails: reply.list(reply.text),
   tags: reply.list(reply.text),
+  /** Their account, while they are a linked client. */
+  clientId: reply.textOrNull,
 });
 export type ListedContact = InferType<typeof listedContact>;
+
+export type Addresses = Omit<ListedContact, 'id' | 'name' | 'tags' | 'clientId'>;
+
+export const phonesOf = ({ phone, extension, otherPhones }: Addresses): string[] =>
+  phone ? [withExtension(phone, extension), ...otherPhones] : [];
+
+export const emailsOf = ({ email, otherEmails }: Addresses): string[] =>
+  email ? [email, ...otherEmails] : [];
+
+export const nextStepInput = object({
+  nextStep: text(200).required(REQUIRED),
+  nextStepOn: day.required(CHOOSE_A_DATE),
+});
+
+export const dueContact = object({
+  id: reply.text,
+  name: reply.text,
+  nextStep: reply.text,
+  nextStepOn: reply.text,
+});
+
+export const SHARED_DETAILS = { name: 'name', phone: 'number', email: 'email' };
+
+/** Two contacts who may be one person. */
+export const duplicate = object({
+  id: reply.text,
+  first: listedContact,
+  second: listedContact,
+  shared: reply.list(reply.oneOf(valuesOf(SHARED_DETAILS))),
+});
+export type Duplicate = InferType<typeof duplicate>;
 
 export const contact = listedContact.shape({
   notes: reply.text,
   source: reply.oneOf(valuesOf(CONTACT_SOURCES)),
   createdAt: reply.text,
   texting: textPermission,
+  emailing: permission,
+  /** The agent has noted that another agent represents them. */
+  hasAgent: reply.flag,
+  nextStep: reply.textOrNull,
+  nextStepOn: reply.textOrNull,
 });
 export type Contact = InferType<typeof contact>;
 
@@ -94,6 +168,8 @@ export const contactImport = object({
   unchanged: reply.number,
   skipped: entryNotes,
   warnings: entryNotes,
+  /** Those that held something. */
+  unusedColumns: reply.list(reply.text),
 });
 export type ContactImport = InferType<typeof contactImport>;
 

@@ -1,12 +1,24 @@
 import { object } from 'yup';
 import { encoding } from '../core/encodings';
 import { defineEndpoints } from '../core/endpoint';
-import { newId } from '../core/fields';
+import { CHOOSE_ONE, day, id, newId, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
-import { contact, contactFilter, contactImport, contactInput, listedContact } from './contact';
+import {
+  contact,
+  contactFilter,
+  contactImport,
+  contactInput,
+  dueContact,
+  duplicate,
+  listedContact,
+  nextStepInput,
+} from './contact';
+import { timelineEntry } from './timeline';
 
 // A contact can go with the visit that it was filed from.
 const READ_TOPICS = ['contacts', 'visits'] as const;
+
+const otherContact = object({ otherId: id.required(CHOOSE_ONE) });
 
 export const contactsApi = defineEndpoints({
   list: {
@@ -67,6 +79,73 @@ export const contactsApi = defineEndpoints({
     access: 'contactOwner',
     input: contactInput,
     output: listedContact,
+    topics: ['contacts'],
+  },
+  timeline: {
+    method: 'GET',
+    path: '/contacts/:contactId/timeline',
+    summary: "A contact's named visits, answers, feedback and messages, newest first",
+    access: 'contactOwner',
+    output: object({ entries: reply.list(timelineEntry) }),
+    topics: READ_TOPICS,
+  },
+  nextSteps: {
+    method: 'GET',
+    path: '/next-steps',
+    summary: 'Your contacts who have a next step, soonest first',
+    access: 'verifiedAgent',
+    input: pageInput.shape({ until: day }),
+    output: reply.page(dueContact),
+    topics: ['contacts'],
+  },
+  planStep: {
+    method: 'PUT',
+    path: '/contacts/:contactId/next-step',
+    summary: "Set a contact's next step",
+    access: 'contactOwner',
+    input: nextStepInput,
+    topics: ['contacts'],
+  },
+  clearStep: {
+    method: 'POST',
+    path: '/contacts/:contactId/next-step/clear',
+    summary: 'Clear the next step. One that was done joins the timeline.',
+    access: 'contactOwner',
+    input: object({ isDone: yesNo }),
+    topics: ['contacts'],
+  },
+  markRepresented: {
+    method: 'PUT',
+    path: '/contacts/:contactId/has-agent',
+    summary: 'Note that a contact has another agent, which stops texts and follow-ups',
+    access: 'contactOwner',
+    input: object({ hasAgent: yesNo.required(CHOOSE_ONE) }),
+    topics: ['contacts'],
+  },
+  duplicates: {
+    method: 'GET',
+    path: '/contact-duplicates',
+    summary: 'Pairs of your contacts who share a name, a number or an email',
+    access: 'verifiedAgent',
+    input: pageInput.shape({ contactId: id }),
+    output: reply.page(duplicate),
+    topics: ['contacts'],
+  },
+  keepApart: {
+    method: 'POST',
+    path: '/contacts/:contactId/keep-apart',
+    summary: 'Say that two contacts are two people',
+    access: 'contactOwner',
+    input: otherContact,
+    topics: ['contacts'],
+  },
+  merge: {
+    method: 'POST',
+    path: '/contacts/:contactId/merge',
+    summary: 'Make two contacts one. It gives the one that stays.',
+    access: 'contactOwner',
+    input: otherContact,
+    output: object({ id: reply.text, name: reply.text }),
     topics: ['contacts'],
   },
   remove: {

@@ -17,6 +17,7 @@ export const links = {
   invitation: (eventId: string): string => `/invitation/${eventId}`,
   showingInvitation: (token: string): string => `/invited/${token}`,
   ecard: (agentCode: string): string => `/card/${agentCode}`,
+  optIn: (agentCode: string): string => `/card/${agentCode}/opt-in`,
   reports: (linkToken: string): string => `/shared-reports/${linkToken}`,
   panicAlert: (alertToken: string): string => `/sos/${alertToken}`,
   privacy: (): string => '/privacy',

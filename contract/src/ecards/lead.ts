@@ -6,6 +6,9 @@ import { phone } from '../core/phone';
 export const leadConsentWording = (agentName: string): string =>
   `I agree to get texts from ${agentName} about homes. Consent is not a condition of any purchase. Reply STOP to opt out.`;
 
+export const emailConsentWording = (agentName: string): string =>
+  `I agree to get emails from ${agentName} about homes. Consent is not a condition of any purchase. I can unsubscribe in any email.`;
+
 export const leadInput = object({
   name: contactName,
   phone: phone.when(['email', 'textConsent'], ([givenEmail, textConsent], schema) => {

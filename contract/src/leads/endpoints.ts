@@ -8,8 +8,10 @@ const lead = object({
   /** The visit's id. */
   id: reply.text,
   name: reply.text,
-  phone: reply.text,
+  phone: reply.textOrNull,
   textConsent: reply.flag,
+  email: reply.textOrNull,
+  emailConsent: reply.flag,
   address: reply.text,
   checkedInAt: reply.text,
   agentId: reply.text,

@@ -38,7 +38,8 @@ export const textingApi = defineEndpoints({
   recipients: {
     method: 'GET',
     path: '/texting/:subjectId/recipients',
-    summary: 'Its visitors or your contacts, each with any reason that they cannot be texted',
+    summary:
+      'Its visitors or your contacts: first those who can be texted, then why the rest cannot',
     access: 'subjectAgent',
     input: audienceFilter.concat(pageInput),
     output: reply.page(recipient),

@@ -43,6 +43,9 @@ test.each([
   ['Mr. and Mrs. Ruiz', 'Mr. and Mrs. Ruiz'],
   ['Ana', 'Ana'],
   ['élise roy', 'Élise'],
+  ['The Okafors', 'there'],
+  ['Okafor Family', 'there'],
+  ['Theo Okafor', 'Theo'],
   ['(617) 555-0123', 'there'],
   ['ana@example.test', 'there'],
 ])('%s is greeted as %s', (name, greeting) => {

@@ -1,5 +1,5 @@
 import { object, type InferType } from 'yup';
-import { firstNameOf, standsInForName } from '../contacts/first-name';
+import { greetingFor } from '../contacts/first-name';
 import { refusal } from '../core/errors';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
@@ -38,10 +38,12 @@ export const recipient = object({
 }).concat(textPermission.pick(['block']));
 export type Recipient = InferType<typeof recipient>;
 
-/** Someone who came twice, or is a contact too, gets one text. */
-export function oncePerNumber<Person extends Recipient>(people: Person[]): Person[] {
-  const seen = new Set<string | null>();
-  return people.filter(({ phone }) => !seen.has(phone) && seen.add(phone));
+/** Alike for someone who came twice or is a contact too, and not for two who share a number. */
+export const personKeyOf = ({ name, phone }: Recipient): string => `${phone} ${name.toLowerCase()}`;
+
+export function oncePerPerson<Person extends Recipient>(people: Person[]): Person[] {
+  const seen = new Set<string>();
+  return people.filter((person) => !seen.has(personKeyOf(person)) && seen.add(personKeyOf(person)));
 }
 
 const facts = object({
@@ -58,8 +60,7 @@ export function fillingsFor(
   shared: TextFacts,
   { name, eventTime }: Pick<Recipient, 'name' | 'eventTime'>,
 ): Fillings {
-  const firstName = standsInForName(name) ? 'there' : firstNameOf(name);
-  return { ...shared, firstName, eventTime: shared.eventTime ?? eventTime };
+  return { ...shared, firstName: greetingFor(name), eventTime: shared.eventTime ?? eventTime };
 }
 
 const kind = reply.oneOf(valuesOf(TEMPLATES));
@@ -71,6 +72,8 @@ export const textSubject = object({
   /** In both lists, the likeliest comes first. */
   templates: reply.list(object({ kind, message: reply.text })),
   audiences: reply.list(reply.oneOf(valuesOf(AUDIENCES))),
+  /** Those who start out chosen: an event's visitors, once it has begun. */
+  suggested: reply.list(recipient),
 });
 export type TextSubject = InferType<typeof textSubject>;
 

@@ -11,7 +11,7 @@ import {
   wholeNumber,
   yesNo,
 } from '../core/fields';
-import { phone } from '../core/phone';
+import { phone, phoneWithExtension } from '../core/phone';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { doorForm, givenAnswers } from '../door-questions/door-question';
@@ -108,7 +108,7 @@ export const guestIdentity = identity.shape({
   hasHomeToSell: yesNo.when('anonymous', ([anonymous], schema) => (anonymous ? dropped : schema)),
   represented,
   agentName: ifRepresented(text(80)),
-  agentPhone: ifRepresented(phone),
+  agentPhone: ifRepresented(phoneWithExtension),
   textConsent: ifReachable(yesNo),
   phone: ifReachable(ownPhone),
   emailConsent: ifReachable(yesNo),

@@ -1,3 +1,4 @@
+import { withoutExtension } from '@open-house/contract/core/phone';
 import { sendSMSAsync } from 'expo-sms';
 import { Platform } from 'react-native';
 import { openUrl, type Opening } from './other-apps';
@@ -9,7 +10,8 @@ export interface Composer {
 }
 
 export const composer: Composer = {
-  open(phones, body) {
+  open(given, body) {
+    const phones = given.map(withoutExtension);
     if (Platform.OS === 'web')
       return openUrl(smsLink(phones, body, /iPhone|iPad|Macintosh/.test(navigator.userAgent)));
     return sendSMSAsync(phones, body).then(

@@ -1,3 +1,4 @@
+import { splitExtension } from '@open-house/contract/core/phone';
 import { Linking, Platform } from 'react-native';
 
 export type Opening = 'opened' | 'unavailable';
@@ -38,7 +39,11 @@ const DIRECTIONS =
     : 'https://www.google.com/maps/dir/?api=1&destination=';
 
 export const otherApps: OtherApps = {
-  dial: (phone) => openUrl(`tel:${phone}`),
+  dial(phone) {
+    const { number, extension } = splitExtension(phone);
+    // A comma makes the dialer pause.
+    return openUrl(extension ? `tel:${number},${extension}` : `tel:${number}`);
+  },
   email: (address) => openUrl(`mailto:${address.split('@').map(encodeURIComponent).join('@')}`),
   directions: (destination) => openUrl(DIRECTIONS + encodeURIComponent(destination)),
   browse: openUrl,

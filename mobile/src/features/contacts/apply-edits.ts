@@ -14,7 +14,14 @@ export function applyEdits(loaded: Contact, edited: ContactInput, latest: Contac
   const loadedLines = new Set(loaded.notes.split('\n'));
   const newLines = latest.notes.split('\n').filter((line) => !loadedLines.has(line));
   const newTags = latest.tags.filter((tag) => !loaded.tags.includes(tag));
+  const withNew = (field: 'otherPhones' | 'otherEmails'): string[] => [
+    ...(edited[field] ?? []),
+    ...latest[field].filter((address) => !loaded[field].includes(address)),
+  ];
   return {
+    ...edited,
+    otherPhones: withNew('otherPhones'),
+    otherEmails: withNew('otherEmails'),
     name: edited.name === loaded.name ? latest.name : edited.name,
     phone: newest('phone'),
     email: newest('email'),

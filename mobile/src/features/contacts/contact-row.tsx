@@ -1,5 +1,5 @@
 import type { ListedContact } from '@open-house/contract/contacts/contact';
-import { formatPhone } from '@open-house/contract/core/phone';
+import { formatPhone, withExtension } from '@open-house/contract/core/phone';
 import { dotted } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -14,14 +14,14 @@ import { space, useIsWide } from '@/ui/theme';
 
 const TAGS_SHOWN = 2;
 
-function InColumns({ name, phone, email, tags }: ListedContact): ReactElement {
+function InColumns({ name, phone, extension, email, tags }: ListedContact): ReactElement {
   return (
     <>
       <Text bold numberOfLines={2} style={{ flex: 5 }}>
         {name}
       </Text>
       <Text size="small" style={{ flex: 4 }}>
-        {phone && formatPhone(phone)}
+        {phone && formatPhone(withExtension(phone, extension))}
       </Text>
       <Text size="small" color="muted" numberOfLines={1} style={{ flex: 5 }}>
         {email}
@@ -36,8 +36,8 @@ function InColumns({ name, phone, email, tags }: ListedContact): ReactElement {
   );
 }
 
-function InLines({ name, phone, email, tags }: ListedContact): ReactElement {
-  const address = phone ? formatPhone(phone) : email;
+export function ContactLines({ name, phone, extension, email, tags }: ListedContact): ReactElement {
+  const address = phone ? formatPhone(withExtension(phone, extension)) : email;
   const detail = dotted(address !== name && address, tags.join(', '));
   return (
     <Column gap={0} grow>
@@ -62,7 +62,7 @@ export function ContactRow({ contact }: { contact: ListedContact }): ReactElemen
     >
       <Row>
         <Avatar name={contact.name} size={space(isWide ? 9 : 11)} />
-        {isWide ? <InColumns {...contact} /> : <InLines {...contact} />}
+        {isWide ? <InColumns {...contact} /> : <ContactLines {...contact} />}
         <Icon of={ChevronRight} color="muted" />
       </Row>
     </Card>

@@ -1,16 +1,14 @@
 import { CONTACT_SOURCES, type Contact } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
-import { formatPhone } from '@open-house/contract/core/phone';
 import { formatDate } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
-import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
+import { usePagedRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
-import { useDevice } from '@/device/device';
+import { EmailPermissionCard } from '@/features/consents/email-permission-card';
 import { PermissionCard } from '@/features/texting/permission-card';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -18,13 +16,16 @@ import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
-import { leaveFor } from '@/ui/leave-for';
-import { ListRow, RowGroup } from '@/ui/list-row';
 import { Pane, Panes } from '@/ui/panes';
+import { SavedSwitch } from '@/ui/saved-switch';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
+import { ContactTimeline } from './contact-timeline';
+import { DuplicateCard } from './duplicate-card';
+import { NextStepCard } from './next-step-card';
 import { RouteContact } from './route-contact';
+import { WaysToReach } from './ways-to-reach';
 
 function DeleteButton({ id, name }: Contact): ReactElement {
   const { goBack } = useScreenRouter();
@@ -32,7 +33,7 @@ function DeleteButton({ id, name }: Contact): ReactElement {
   const remove = useWrite(contactsApi.remove);
   const question = {
     title: `Delete ${name}?`,
-    message: 'Their details, tags and notes go for good. An opt-out from texts stays in force.',
+    message: 'Their details and notes go for good, and follow-ups stop. An opt-out stays in force.',
     action: 'Delete',
   };
   return (
@@ -44,14 +45,31 @@ function DeleteButton({ id, name }: Contact): ReactElement {
   );
 }
 
+function Duplicates({ id }: Contact): ReactElement {
+  const pairs = usePagedRead(contactsApi.duplicates, { contactId: id }).data?.pages[0]?.items;
+  return (
+    <>
+      {pairs?.map(({ id: key, first, second, shared }) => (
+        <DuplicateCard
+          key={key}
+          {...(first.id === id ? { first, second } : { first: second, second: first })}
+          shared={shared}
+          showsOnlySecond
+          onMerged={(kept) => kept.id !== id && router.replace(`/contacts/${kept.id}`)}
+        />
+      ))}
+    </>
+  );
+}
+
 function ContactDetails({ title, contact }: { title: string; contact: Contact }): ReactElement {
-  const { id, name, phone, email, tags, notes, source, createdAt } = contact;
-  const { otherApps } = useDevice();
+  const { id, name, tags, notes, source, createdAt, clientId } = contact;
+  const markRepresented = useWrite(contactsApi.markRepresented);
   return (
     <Screen
       title={title}
       wide
-      actions={<DeleteButton {...contact} />}
+      actions={!clientId && <DeleteButton {...contact} />}
       footer={
         <Button
           kind="secondary"
@@ -81,27 +99,12 @@ function ContactDetails({ title, contact }: { title: string; contact: Contact })
       )}
       <Panes>
         <Pane>
-          {(phone ?? email) && (
-            <RowGroup>
-              {phone && (
-                <ListRow
-                  icon={Phone}
-                  title="Call"
-                  detail={formatPhone(phone)}
-                  onPress={() => leaveFor(otherApps.dial(phone))}
-                />
-              )}
-              {email && (
-                <ListRow
-                  icon={Mail}
-                  title="Email"
-                  detail={email}
-                  onPress={() => leaveFor(otherApps.email(email))}
-                />
-              )}
-            </RowGroup>
-          )}
-
+          <WaysToReach {...contact} />
+          <NextStepCard {...contact} />
+          <Duplicates {...contact} />
+          <ContactTimeline contactId={id} />
+        </Pane>
+        <Pane>
           <Card>
             <Text bold heading={3}>
               Notes
@@ -110,12 +113,19 @@ function ContactDetails({ title, contact }: { title: string; contact: Contact })
               {notes || 'None yet. Edit the contact to add some.'}
             </Text>
           </Card>
+          <PermissionCard {...contact} />
+          <EmailPermissionCard {...contact} />
+          {!clientId && (
+            <Card>
+              <SavedSwitch
+                label="Works with another agent"
+                hint="Stops texts and follow-ups."
+                isOn={contact.hasAgent}
+                save={(hasAgent) => markRepresented({ contactId: id, hasAgent })}
+              />
+            </Card>
+          )}
         </Pane>
-        {phone && (
-          <Pane>
-            <PermissionCard contactId={id} name={name} phone={phone} {...contact.texting} />
-          </Pane>
-        )}
       </Panes>
     </Screen>
   );

@@ -12,11 +12,30 @@ function EditContact({ title, latest }: { title: string; latest: Contact }): Rea
   const { goBack } = useScreenRouter();
   const update = useWrite(contactsApi.update);
   const [loaded] = useState(latest);
-  const { id: contactId, name, phone, email, tags, notes } = loaded;
+  const {
+    id: contactId,
+    name,
+    phone,
+    extension,
+    otherPhones,
+    email,
+    otherEmails,
+    tags,
+    notes,
+  } = loaded;
   return (
     <ContactForm
       title={title}
-      defaults={{ name, phone: phone && formatPhone(phone), email, tags, notes }}
+      defaults={{
+        name,
+        phone: phone && formatPhone(phone),
+        extension,
+        otherPhones: otherPhones.map(formatPhone),
+        email,
+        otherEmails,
+        tags,
+        notes,
+      }}
       onSubmit={(edited) =>
         update({ contactId, ...applyEdits(loaded, edited, latest) }).then(goBack)
       }

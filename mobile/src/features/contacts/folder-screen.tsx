@@ -1,8 +1,10 @@
 import type { ContactFilter } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
+import { countOf } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Merge from 'lucide-react-native/icons/merge';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
@@ -11,10 +13,27 @@ import { useDownload } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
+import { RowGroup } from '@/ui/list-row';
 import { ListScreen } from '@/ui/list-screen';
+import { RouteRow } from '@/ui/route-row';
 import { Empty } from '@/ui/states';
 import { ContactFinder } from './contact-finder';
 import { ContactRow } from './contact-row';
+
+function DuplicatesRow(): ReactElement | null {
+  const page = usePagedRead(contactsApi.duplicates, {}).data?.pages[0];
+  if (!page?.items.length) return null;
+  const count = countOf(page.items.length, 'possible duplicate');
+  return (
+    <RowGroup>
+      <RouteRow
+        icon={Merge}
+        title={page.nextCursor ? `Over ${count}` : count}
+        route="/contacts/duplicates"
+      />
+    </RowGroup>
+  );
+}
 
 function Folder({ title }: { title: string }): ReactElement {
   const [filter, setFilter] = useState<ContactFilter>({});
@@ -49,7 +68,7 @@ function Folder({ title }: { title: string }): ReactElement {
           <Empty
             icon={FolderOpen}
             title="No contacts yet"
-            hint="Visitors who agree to texts and leads from your eCard are filed here for you. You can add or import your own too."
+            hint="Visitors who leave a number or an email, eCard leads and linked clients are filed here for you. You can add or import your own too."
           />
         )
       }
@@ -71,6 +90,7 @@ function Folder({ title }: { title: string }): ReactElement {
       }
     >
       {hasAny && <ContactFinder filter={filter} onChange={setFilter} />}
+      {!isNarrowed && <DuplicatesRow />}
     </ListScreen>
   );
 }

@@ -82,6 +82,7 @@ function Outcome({
   unchanged,
   skipped,
   warnings,
+  unusedColumns,
 }: ContactImport & { fileName: string }): ReactElement {
   const counts = { New: created, Updated: updated, Skipped: skipped.length, Unchanged: unchanged };
   return (
@@ -96,6 +97,9 @@ function Outcome({
       </Card>
       <EntryNotes title="What was skipped" notes={skipped} />
       <EntryNotes title="What to check" notes={warnings} />
+      {unusedColumns.length > 0 && (
+        <Notice title="Columns that were not imported" text={unusedColumns.join(', ')} />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { lazyRoutes } from '@/ui/lazy-routes';
 const routeTo = lazyRoutes(import('./screens'));
 
 export const ContactRoute = routeTo('ContactScreen', 'Contact');
+export const DuplicatesRoute = routeTo('DuplicatesScreen', 'Possible duplicates');
 export const EditContactRoute = routeTo('EditContactScreen', 'Edit contact');
 export const FolderRoute = routeTo('FolderScreen', 'Client folder');
 export const ImportContactsRoute = routeTo('ImportContactsScreen', 'Import contacts');

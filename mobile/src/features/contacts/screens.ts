@@ -1,4 +1,5 @@
 export { ContactScreen } from './contact-screen';
+export { DuplicatesScreen } from './duplicates-screen';
 export { EditContactScreen } from './edit-contact-screen';
 export { FolderScreen } from './folder-screen';
 export { ImportContactsScreen } from './import-contacts-screen';

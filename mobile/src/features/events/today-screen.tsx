@@ -8,6 +8,7 @@ import { refresh } from '@/api/query-cache';
 import { useConnection, useUser } from '@/api/session';
 import { isAgentOrAssistant, isVerified } from '@/features/agents/standing';
 import { DueSteps } from '@/features/closings/due-steps';
+import { NextSteps } from '@/features/contacts/next-steps';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { WaitingForYou } from '@/features/showings/waiting-for-you';
@@ -100,6 +101,7 @@ export function TodayScreen(): ReactElement {
         </Pane>
         <Pane share={4}>
           {mayWork && <WaitingForYou />}
+          {mayHost && <NextSteps />}
           <DueSteps />
           <PushPrompt reason="Hear at once when a buyer asks for a showing." />
           {!hasTwoPanes && week}

@@ -4,6 +4,7 @@ import { dotted } from '@open-house/contract/core/words';
 import { leadsApi, type Lead } from '@open-house/contract/leads/endpoints';
 import { isWorkingAgent, type Member } from '@open-house/contract/teams/team';
 import House from 'lucide-react-native/icons/house';
+import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
@@ -39,10 +40,15 @@ export function LeadCard({ teamId, lead, agents }: LeadCardProps): ReactElement 
     <Card role="article" aria-label={lead.name}>
       <Column gap={1}>
         <Text bold>{lead.name}</Text>
-        <IconLine
-          icon={Phone}
-          text={dotted(formatPhone(lead.phone), !lead.textConsent && 'No texts')}
-        />
+        {lead.phone && (
+          <IconLine
+            icon={Phone}
+            text={dotted(formatPhone(lead.phone), !lead.textConsent && 'No texts')}
+          />
+        )}
+        {lead.email && (
+          <IconLine icon={Mail} text={dotted(lead.email, !lead.emailConsent && 'No emails')} />
+        )}
         <IconLine icon={House} text={dotted(lead.address, formatDay(lead.checkedInAt))} />
       </Column>
       {agents.length > 0 && (
@@ -61,7 +67,7 @@ export function LeadCard({ teamId, lead, agents }: LeadCardProps): ReactElement 
       )}
       {isChoosing && (
         <Sheet title={`Reassign ${lead.name}`} onClose={() => setChoosing(false)}>
-          <Text color="muted">Their contact, its notes and any consent to texts go with them.</Text>
+          <Text color="muted">Their contact, its notes and any consent go with them.</Text>
           <RowGroup>
             {others.map((agent) => (
               <ListRow

@@ -4,7 +4,8 @@ import { TEXT_BLOCKS } from '@open-house/contract/texting/consent';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import {
   AUDIENCES,
-  oncePerNumber,
+  oncePerPerson,
+  personKeyOf,
   type Recipient,
   type TextAudience,
 } from '@open-house/contract/texting/run';
@@ -82,13 +83,13 @@ export function RecipientPicker({
   async function selectAll(): Promise<void> {
     const { recipients, total } = await call(textingApi.everyone, wanted);
     setShortfalls({ [audience]: shortfallOf(recipients.length, total) });
-    onChange(oncePerNumber([...chosen, ...recipients]));
+    onChange(oncePerPerson([...chosen, ...recipients]));
   }
 
   function renderChoice(person: Recipient): ReactElement | null {
     const { name, phone, block } = person;
     if (block) return null;
-    const others = chosen.filter((other) => other.phone !== phone);
+    const others = chosen.filter((other) => personKeyOf(other) !== personKeyOf(person));
     return (
       <Toggle
         label={name}

@@ -30,14 +30,15 @@ export function TextForm({ title, subjectId, subject, children }: TextFormProps)
     listing,
     facts,
     audiences,
+    suggested,
     templates: [template],
   } = subject;
   const { replace } = useScreenRouter();
   const start = useWrite(textingApi.start);
-  const [chosen, setChosen] = useState<Recipient[]>([]);
+  const [chosen, setChosen] = useState(suggested);
   const form = useForm({
     schema: textingApi.start.input,
-    defaults: { ...template, recipientIds: [] },
+    defaults: { ...template, recipientIds: suggested.map(({ id }) => id) },
     onSubmit: async (plan) => replace(`/texting/${(await start({ subjectId, ...plan })).id}`),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'recipientIds' });

@@ -7,12 +7,12 @@ import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
+import { useOptOut } from '@/features/consents/use-opt-out';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useOptOut } from './use-opt-out';
 
 export function TurnList({ run, currentId }: { run: TextRun; currentId?: string }): ReactElement {
   const mark = useWrite(textingApi.mark);

@@ -28,6 +28,8 @@ const PURPOSES = {
   signIn: { channel: 'sms', action: 'sign in' },
   provePhone: { channel: 'sms', action: 'add this number to your account' },
   proveEmail: { channel: 'email', action: 'confirm this address for your account' },
+  resumeTexts: { channel: 'sms', action: 'let an agent text you again' },
+  resumeEmail: { channel: 'email', action: 'let an agent email you again' },
   resetPassword: { channel: 'email', action: 'reset your password' },
   showingByText: { channel: 'sms', action: 'ask for a showing' },
   showingByEmail: { channel: 'email', action: 'ask for a showing' },

@@ -4,7 +4,7 @@ import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
-import { agentLinksEnded } from './domain-events';
+import { agentLinked, agentLinksEnded } from './domain-events';
 import { updateBuyerProfile } from './profiles';
 
 /** Changes to one buyer's link take turns from here on. Gives the agent who is linked now. */
@@ -78,6 +78,7 @@ export async function linkAgent(context: Context, buyer: Named, agentId: string)
     .values({ buyerId: buyer.id, agentId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await emit(context, agentLinked, { agentId, buyer });
   await notify(context, [agentId], {
     type: 'agent_link_changed',
     title: `${buyer.displayName} is now your client`,

@@ -7,6 +7,8 @@ export const agentChosen: DomainEvent<{ buyer: Named; choice: AgentChoice }> = {
   name: 'agentChosen',
 };
 
+export const agentLinked: DomainEvent<{ agentId: string; buyer: Named }> = { name: 'agentLinked' };
+
 export const agentLinksEnded: DomainEvent<{ agentId: string; buyerIds: string[] }> = {
   name: 'agentLinksEnded',
 };

@@ -4,11 +4,11 @@ import type { Consent } from './tables';
 
 export function storeConsent(
   request: Context,
-  consent: Omit<Consent, 'givenAt'> & { agentId: string; phone: string },
+  consent: Omit<Consent, 'givenAt'> & { agentId: string },
 ): Promise<void> {
   return atomically(request, async (context) => {
     await context.db
-      .insertInto('textConsents')
+      .insertInto('consents')
       .values({ ...consent, givenAt: context.now })
       .execute();
     await announce(context, 'contacts', [consent.agentId]);

@@ -1,9 +1,18 @@
-import { contactInput, distinctTags, splitTags } from '@open-house/contract/contacts/contact';
-import { email as emailField } from '@open-house/contract/core/fields';
-import { formatPhone, parsePhone } from '@open-house/contract/core/phone';
+import {
+  contactInput,
+  distinctTags,
+  MAX_ADDRESSES,
+  MAX_TAGS,
+  parseEmail,
+  splitTags,
+} from '@open-house/contract/contacts/contact';
+import {
+  formatPhone,
+  parsePhoneWithExtension,
+  withoutExtension,
+} from '@open-house/contract/core/phone';
 import { ValidationError } from 'yup';
-import { otherEmailNote, otherPhoneNote } from './merge';
-import type { ContactDetails } from './tables';
+import { otherEmailNote, otherPhoneNote, type Person } from './person';
 
 /** A row or a card, in the file's own words. */
 export interface Entry {
@@ -15,7 +24,7 @@ export interface Entry {
   emails: string[];
   groups: string[];
   notes: string[];
-  hasOptedOut?: boolean;
+  optedOutOf?: { texts: boolean; email: boolean };
 }
 
 export interface Unusable {
@@ -25,8 +34,10 @@ export interface Unusable {
 
 export type TakeEntry = (entry: Entry | Unusable) => void;
 
-export interface Usable extends Pick<Entry, 'place' | 'hasOptedOut'> {
-  details: ContactDetails;
+export interface Usable {
+  place: string;
+  person: Person;
+  optedOutAddresses: string[];
   warnings: string[];
 }
 
@@ -36,12 +47,10 @@ const EVERYONE_GROUP = /^my ?contacts$/i;
 const readPhone = (given: string): string | null =>
   /\de\+?\d/i.test(given)
     ? null
-    : parsePhone(given.replace(/(?<=\d{10})[.,]0+$|,(?=\d{3}\b)/g, ''));
+    : parsePhoneWithExtension(given.replace(/(?<=\d{10})[.,]0+$|,(?=\d{3}\b)/g, ''));
 
-function readEmail(given: string): string | null {
-  const address = (/<([^<>]+)>$/.exec(given)?.[1] ?? given).replace(/^mailto:/i, '').trim();
-  return emailField.isValidSync(address) ? address.toLowerCase() : null;
-}
+const readEmail = (given: string): string | null =>
+  parseEmail((/<([^<>]+)>$/.exec(given)?.[1] ?? given).replace(/^mailto:/i, ''));
 
 function sift(
   given: string[],
@@ -60,13 +69,12 @@ const keptInNotes = (kind: string, [first]: string[]): string[] =>
     ? [`“${[...first].slice(0, 40).join('')}” isn't a whole ${kind}, so it is in the notes.`]
     : [];
 
-/** A contact has one number and one email. The others, and any that cannot be read, become notes. */
+/** A number or an email that cannot be read becomes a note, as does whatever has no room. */
 export function understand(entry: Entry): Usable | Unusable {
-  const { place, company, hasOptedOut } = entry;
+  const { place, company, optedOutOf } = entry;
   const phones = sift(entry.phones, readPhone);
   const emails = sift(entry.emails, readEmail);
-  const [phone = null, ...otherPhones] = phones.good;
-  const [email = null, ...otherEmails] = emails.good;
+  const [[phone], [email]] = [phones.good, emails.good];
   const name =
     (entry.name || company).replace(/\s+/g, ' ').normalize() ||
     email ||
@@ -76,11 +84,13 @@ export function understand(entry: Entry): Usable | Unusable {
 
   const groups = entry.groups.flatMap(splitTags).map((group) => group.replace(/^\*\s/, ''));
   const tags = distinctTags(groups.filter((group) => !EVERYONE_GROUP.test(group)));
+  const extraTags = tags.splice(MAX_TAGS).join(', ');
   const notes = [
     ...new Set(entry.notes),
     company && company !== name && `Company: ${company}`,
-    ...[...otherPhones, ...phones.bad].map(otherPhoneNote),
-    ...[...otherEmails, ...emails.bad].map(otherEmailNote),
+    extraTags && `Other tags: ${extraTags}`,
+    ...[...phones.good.splice(MAX_ADDRESSES), ...phones.bad].map(otherPhoneNote),
+    ...[...emails.good.splice(MAX_ADDRESSES), ...emails.bad].map(otherEmailNote),
   ]
     .filter(Boolean)
     .join('\n');
@@ -93,7 +103,13 @@ export function understand(entry: Entry): Usable | Unusable {
   const warnings = [
     ...keptInNotes('phone number', phones.bad),
     ...keptInNotes('email address', emails.bad),
+    ...(extraTags ? [`Its tags after the first ${MAX_TAGS} are in the notes.`] : []),
     ...((name + notes).includes('\uFFFD') ? ['Some of its characters could not be read.'] : []),
   ];
-  return { place, hasOptedOut, details: { name, phone, email, tags, notes }, warnings };
+  const optedOutAddresses = [
+    ...(optedOutOf?.texts && phone ? [withoutExtension(phone)] : []),
+    ...(optedOutOf?.email && email ? [email] : []),
+  ];
+  const person = { name, phones: phones.good, emails: emails.good, tags, notes };
+  return { place, person, optedOutAddresses, warnings };
 }

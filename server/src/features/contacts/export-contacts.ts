@@ -1,23 +1,33 @@
-import { CONTACT_SOURCES, splitName } from '@open-house/contract/contacts/contact';
+import {
+  CONTACT_SOURCES,
+  emailsOf,
+  phonesOf,
+  splitName,
+  type ListedContact,
+} from '@open-house/contract/contacts/contact';
 import type { FileContent } from '@open-house/contract/core/endpoint';
-import { formatPhone } from '@open-house/contract/core/phone';
+import { formatPhone, withoutExtension } from '@open-house/contract/core/phone';
 import type { TextPermission } from '@open-house/contract/texting/consent';
 import type { SignedIn } from '../../access/roles';
-import { writeCsv, type CsvColumns } from '../../files/write-csv';
 import { readInBatches } from '../../db/read-in-batches';
+import { writeCsv, type CsvColumns } from '../../files/write-csv';
 import type { Context } from '../../services';
-import { readTextPermissions } from '../consents/text-permission';
 import { BY_NAME, selectContacts } from './search';
+import { readStandings, type Standing } from './standing';
 import type { ContactRow } from './tables';
-const EXPORTED = ['name', 'phone', 'email', 'tags', 'notes', 'source'] as const;
 
-interface Line {
-  contact: Pick<ContactRow, (typeof EXPORTED)[number]>;
+const EXPORTED = ['notes', 'source', 'hasAgent', 'nextStep', 'nextStepOn'] as const;
+
+type Exported = ListedContact & Pick<ContactRow, (typeof EXPORTED)[number]>;
+
+interface Line extends Standing {
+  contact: Exported;
   names: [first: string, last: string];
-  permission: TextPermission;
+  phones: string[];
+  emails: string[];
 }
 
-function describeConsent({ permission: { block } }: Line): string {
+function describeConsent({ block }: TextPermission): string {
   if (block === 'opted_out') return 'Opted out';
   return block ? 'No' : 'Yes';
 }
@@ -25,31 +35,43 @@ function describeConsent({ permission: { block } }: Line): string {
 const COLUMNS: CsvColumns<Line> = {
   'First Name': ({ names }) => names[0],
   'Last Name': ({ names }) => names[1],
-  Phone: ({ contact }) => contact.phone && formatPhone(contact.phone),
-  Email: ({ contact }) => contact.email,
+  Phone: ({ phones }) => phones[0],
+  Email: ({ emails }) => emails[0],
   Tags: ({ contact }) => contact.tags.join(', '),
   Notes: ({ contact }) => contact.notes,
   'Lead Source': ({ contact }) => CONTACT_SOURCES[contact.source],
-  'Text Consent': describeConsent,
-  'Consent Time': ({ permission }) => permission.consent?.givenAt,
-  'Consent Wording': ({ permission }) => permission.consent?.wording,
+  'Text Consent': ({ texting }) => describeConsent(texting),
+  'Consent Time': ({ texting }) => texting.consent?.givenAt,
+  'Consent Wording': ({ texting }) => texting.consent?.wording,
+  'Email Consent': ({ emailing }) => describeConsent(emailing),
+  'Other Phones': ({ phones }) => phones.slice(1).join(' | '),
+  'Other Emails': ({ emails }) => emails.slice(1).join(' | '),
+  'Next Step': ({ contact }) => contact.nextStep,
+  'Next Step Date': ({ contact }) => contact.nextStepOn,
 };
 
-async function toLines(contacts: Line['contact'][], context: Context & SignedIn): Promise<Line[]> {
-  const permissionOf = await readTextPermissions(context, contacts);
-  return contacts.map((contact) => ({
-    contact,
-    names: splitName(contact.name),
-    permission: permissionOf(contact.phone),
-  }));
+/** The consent columns speak of the first number and the first email. */
+function decidingFirst(addresses: string[], { address }: TextPermission): string[] {
+  const rank = (each: string): number => Number(withoutExtension(each) !== address);
+  return addresses.toSorted((a, b) => rank(a) - rank(b));
+}
+
+async function toLines(contacts: Exported[], context: Context & SignedIn): Promise<Line[]> {
+  const standingOf = await readStandings(context, contacts);
+  return contacts.map((contact) => {
+    const standing = standingOf(contact);
+    return {
+      ...standing,
+      contact,
+      names: splitName(contact.name),
+      phones: decidingFirst(phonesOf(contact), standing.texting).map(formatPhone),
+      emails: decidingFirst(emailsOf(contact), standing.emailing),
+    };
+  });
 }
 
 export async function exportContacts(context: Context & SignedIn): Promise<FileContent> {
-  const everyone = selectContacts(context)
-    .clearSelect()
-    .select(EXPORTED)
-    .orderBy(BY_NAME.by)
-    .orderBy(BY_NAME.id);
+  const everyone = selectContacts(context).select(EXPORTED).orderBy(BY_NAME.by).orderBy(BY_NAME.id);
   const lines = await readInBatches(context, everyone, toLines);
   return { name: 'Contacts.csv', bytes: writeCsv(COLUMNS, lines) };
 }

@@ -1,22 +1,52 @@
-import { sql } from 'kysely';
-import { anyOf } from '../../db/any-of';
+import type { VisitorKind } from '@open-house/contract/visits/party';
+import { emit } from '../../domain-events';
 import { enqueueEach, type Job } from '../../jobs/job';
-import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { visitorNumbers, type VisitorNumber } from '../visits/attendees';
+import { visitorLeads, type VisitorLead } from '../leads/visitor-leads';
 import { lockVisit } from '../visits/lock-visit';
 import type { VisitRow } from '../visits/tables';
-import { changeFolder, fileContacts } from './file-contacts';
+import { changeFolder, filePerson } from './change-folder';
+import { visitorFiled } from './domain-events';
+import {
+  findContactOfAccount,
+  findContactOfEarlierVisit,
+  findContactOfVisit,
+} from './find-contact';
+import { findNamesakes } from './known-people';
+import { addressesGiven, addressesOf, toPerson, type Person } from './person';
 
-export const VISITOR_TAG = 'Visitor';
-/** A filed contact's notes are this and the address. */
-export const VISITED = 'Visited ';
+const TAGS: Record<VisitorKind, string> = {
+  buyer: 'Visitor',
+  neighbor: 'Neighbor',
+  agent: 'Agent',
+  agent_with_clients: 'Agent',
+};
 
-async function fileVisitor(context: Context, visit: VisitorNumber): Promise<void> {
-  const { id: visitId, name, phone, address, agentId } = visit;
-  if (!agentId || !visit.consentWording) return;
-  const visitor = { name, phone, email: null, tags: [VISITOR_TAG], notes: VISITED + address };
-  await fileContacts(context, { agentId, source: 'visit', visitId }, [visitor]);
+export const personOf = (lead: VisitorLead): Person => ({
+  name: lead.name,
+  ...addressesGiven(lead),
+  tags: lead.hasHomeToSell ? [TAGS[lead.kind], 'Home to sell'] : [TAGS[lead.kind]],
+  notes: `Visited ${lead.address}`,
+});
+
+async function linkToContact(context: Context, lead: VisitorLead): Promise<void> {
+  const { id: visitId, agentId, buyerId } = lead;
+  const person = personOf(lead);
+  const known =
+    (await findContactOfAccount(context, agentId, buyerId)) ??
+    (await findNamesakes(context, agentId, person))[0] ??
+    (await findContactOfEarlierVisit(context, lead));
+  const had = known ? addressesOf(toPerson(known)) : [];
+  const brought = addressesOf(person).filter((address) => !had.includes(address));
+  const { id: contactId } = await filePerson(context, { agentId, source: 'visit' }, person, known);
+  await context.db.insertInto('contactVisits').values({ visitId, contactId, brought }).execute();
+}
+
+export function fileVisitor(request: Context, lead: VisitorLead): Promise<void> {
+  return changeFolder(request, lead.agentId, async (context) => {
+    if (!(await findContactOfVisit(context, lead.id))) await linkToContact(context, lead);
+    await emit(context, visitorFiled, lead);
+  });
 }
 
 /** A job, so that a sign-in never waits for the folder or fails with it. */
@@ -25,70 +55,21 @@ export const visitorFiling: Job<{ visitId: string }> = {
   run: (job, { visitId }) =>
     atomically(job, async (context) => {
       await lockVisit(context, visitId);
-      const visit = await context.db
-        .selectFrom(visitorNumbers.as('visits'))
+      const lead = await context.db
+        .selectFrom(visitorLeads.as('visitor'))
         .selectAll()
         .where('id', '=', visitId)
         .executeTakeFirst();
-      if (visit) await fileVisitor(context, visit);
+      if (lead) await fileVisitor(context, lead);
     }),
 };
 
-/** It makes no query unless one of them agreed to texts. */
-export function fileConsenting(context: Context, visits: VisitRow[]): Promise<void> {
-  const consenting = visits.filter(({ consentWording }) => consentWording);
+/** It makes no query unless one of them can be reached. */
+export function fileReachable(context: Context, visits: VisitRow[]): Promise<void> {
+  const reachable = visits.filter(({ phone, email }) => phone ?? email);
   return enqueueEach(
     context,
     visitorFiling,
-    consenting.map(({ id }) => ({ visitId: id })),
-  );
-}
-
-/** Before visits go: their contacts stay only if another visit would have filed them too. */
-export async function refileFromOtherVisits({ db }: Context, visitIds: string[]): Promise<void> {
-  await sql`
-    update contacts set visit_id = other.id from ${visitorNumbers} other
-    where contacts.visit_id = ${anyOf(visitIds)} and other.id <> all(${visitIds})
-      and other.phone = contacts.phone and other.consent_wording is not null
-      and contacts.agent_id = other.agent_id
-  `.execute(db);
-}
-
-/** What was filed from a lead goes with it, notes and all. A contact that the agent brought stays. */
-export function moveFiledVisitors(
-  request: Context,
-  { visitIds, fromId, toId }: { visitIds: string[]; fromId: string; toId: string },
-): Promise<void> {
-  return changeFolder(request, fromId, async (context) => {
-    const { db } = context;
-    await refileFromOtherVisits(context, visitIds);
-    const filed = await db
-      .deleteFrom('contacts')
-      .where('agentId', '=', fromId)
-      .where('visitId', '=', anyOf(visitIds))
-      .returning(['visitId', 'name', 'phone', 'email', 'tags', 'notes'])
-      .$narrowType<{ visitId: string }>()
-      .execute();
-    for (const { visitId, ...details } of filed)
-      await fileContacts(context, { agentId: toId, source: 'visit', visitId }, [details]);
-    const visits = db.selectFrom(visitorNumbers.as('visits')).selectAll();
-    for (const visit of await visits.where('id', '=', anyOf(visitIds)).execute())
-      await fileVisitor(context, visit);
-  });
-}
-
-/** For a deleted account, whose visits stay: all that was filed from them goes. */
-export async function unfileVisitors(context: Context, visitIds: string[]): Promise<void> {
-  const { db } = context;
-
-  const gone = await db
-    .deleteFrom('contacts')
-    .where('visitId', '=', anyOf(visitIds))
-    .returning('agentId')
-    .execute();
-  await announce(
-    context,
-    'contacts',
-    gone.map(({ agentId }) => agentId),
+    reachable.map(({ id }) => ({ visitId: id })),
   );
 }

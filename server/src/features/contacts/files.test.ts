@@ -60,25 +60,67 @@ Renée;Roy;6175550100;6175550112;6175550111.0;Renee@example.test;Renée (renee@e
       phone: '+16175550111',
       email: 'renee@example.test',
       tags: ['Buyer'],
-      notes: 'Yard, porch\nNo stairs\nOther phone: (617) 555-0112',
+      notes: 'Yard, porch\nNo stairs',
+      otherPhones: ['+16175550112'],
     },
   ]);
 });
 
-test('an import fills blanks, keeps what differs as notes, and tells apart two who share an email', async () => {
+test('an import adds to the contact of the same name, and keeps apart those who share an address', async () => {
   const agent = await cast.agent();
   await agent.call(contactsApi.create, {
     name: 'Bob Lee',
     email: 'lees@example.test',
     notes: 'Mine',
   });
-  const rows =
-    'Name,Phone,Email\nRobert Lee,6175550121,lees@example.test\nMay Lee,6175550122,lees@example.test\nSolo,,\nsolo,,';
-  expect(await importFile(agent, rows)).toMatchObject({ created: 2, updated: 1, unchanged: 1 });
+  const rows = `Name,Phone,Email
+bob lee,6175550121,lees@example.test
+May Lee,6175550121,
+Ned Lee,,lees@example.test
+Solo,,
+solo,,`;
+  expect(await importFile(agent, rows)).toMatchObject({ created: 3, updated: 1, unchanged: 1 });
+  expect(await importFile(agent, rows)).toMatchObject({ unchanged: 5 });
   expect(await folderOf(agent)).toMatchObject([
-    { name: 'Bob Lee', phone: '+16175550121', notes: 'Mine\nOther name: Robert Lee' },
-    { name: 'May Lee' },
+    { name: 'Bob Lee', phone: '+16175550121', notes: 'Mine' },
+    { name: 'May Lee', phone: '+16175550121' },
+    { name: 'Ned Lee' },
     { name: 'Solo' },
+  ]);
+});
+
+test('extensions are kept however they are written, and survive an export', async () => {
+  const [agent, successor] = [await cast.agent(), await cast.agent()];
+  await importFile(
+    agent,
+    'Name,Work Phone,Ext,Mobile\nAl,781-555-0100 x11\nBo,781-555-0100 ext. 12\nCy,781-555-0100,13,781-555-0199',
+  );
+  await importFile(agent, card('VERSION:4.0', 'FN:Di', 'TEL;VALUE=uri:tel:+1-781-555-0100;ext=14'));
+  await importFile(successor, await exported(agent));
+  for (const owner of [agent, successor])
+    expect(await folderOf(owner)).toMatchObject([
+      { phone: '+17815550100', extension: '11' },
+      { phone: '+17815550100', extension: '12' },
+      { phone: '+17815550199', extension: null, otherPhones: ['+17815550100;ext=13'] },
+      { phone: '+17815550100', extension: '14' },
+    ]);
+});
+
+test("a CRM's notes, tags, second email and spouse are kept, and what is not read is named", async () => {
+  const agent = await cast.agent();
+  const outcome = await importFile(
+    agent,
+    `First Name,Last Name,Email,second email,Agent Notes,Hashtag,Stage,Rating,Relationship 1 First Name,Relationship 1 Last Name,Relationship 1 Phone 1
+Ida,Marsh,ida@example.test,marsh@example.test,No stairs,Buyer|Lynn,Hot,,Omar,Bell,7815550144`,
+  );
+  expect(outcome).toMatchObject({ created: 2, unusedColumns: ['Stage'] });
+  expect(await folderOf(agent)).toMatchObject([
+    {
+      otherEmails: ['marsh@example.test'],
+      tags: ['Buyer', 'Lynn'],
+      notes: 'No stairs\nRelated to Omar Bell',
+    },
+    { name: 'Omar Bell', phone: '+17815550144', notes: 'Related to Ida Marsh' },
   ]);
 });
 

@@ -17,3 +17,8 @@ export const consenting = (guestName, phone) => ({
   anonymous: false,
   textConsent: true,
 });
+
+export async function timelineOf(agent, { id: contactId }) {
+  const { entries } = await agent.call(contactsApi.timeline, { contactId });
+  return entries.map(({ title, lines }) => [title, ...lines]);
+}

@@ -1,52 +1,43 @@
-import {
-  NUMBER_ON_FILE,
-  splitTags,
-  type ContactInput,
-} from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
-import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
 import { HOUR } from '@open-house/contract/core/time';
+import type { NotNull, Updateable } from 'kysely';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { verifiedAgent } from '../../access/roles';
-import { violates } from '../../db/database';
-import { findCreated } from '../../db/find-created';
+import type { Tables } from '../../db/database';
 import { readPage } from '../../db/paging';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
+import { enqueue } from '../../jobs/job';
+import type { Context } from '../../services';
 import { runTask } from '../../tasks/run-task';
-import { readTextPermission } from '../consents/text-permission';
+import { accountDeleted } from '../accounts/domain-events';
+import { agentLinked, agentLinksEnded } from '../buyers/domain-events';
 import { leadsMoved } from '../leads/domain-events';
-import { visitRemoved, visitsRecorded, visitsUntied } from '../visits/domain-events';
+import { visitLeftOut, visitRemoved, visitsRecorded, visitsUntied } from '../visits/domain-events';
 import { contactOwner } from './access';
-import { changeFolder } from './file-contacts';
-import {
-  fileConsenting,
-  moveFiledVisitors,
-  refileFromOtherVisits,
-  unfileVisitors,
-  visitorFiling,
-} from './file-visitors';
-import { keepEditedContacts } from './keep-edited-contacts';
+import { changeContact, deleteContact, loadContact, updateContact } from './change-folder';
+import { keepApart, pageOfDuplicates } from './duplicates';
+import { fileClient, forgetAccount, unfileClients } from './file-clients';
+import { fileReachable, visitorFiling } from './file-visitors';
+import { mergeContacts } from './merge-contacts';
+import { toColumns } from './person';
+import { createContact, personTyped } from './save-contact';
 import { BY_NAME, commonTags, selectContacts } from './search';
-import { withSearchKeys } from './search-keys';
-import type { ContactDetails } from './tables';
+import { readStanding } from './standing';
+import type { ContactRow } from './tables';
 import { contactExport, contactImport } from './tasks';
+import { addEntry, readTimeline } from './timeline';
+import { forgetVisits, moveFiledVisitors, unfileVisit } from './unfile-visitors';
 
 const IMPORTS: RateLimit = { name: 'contact-import', tries: 200, per: HOUR };
 
-function detailsOf({
-  name,
-  phone = null,
-  email = null,
-  tags = [],
-  notes,
-}: ContactInput): ContactDetails {
-  return { name, phone, email, tags: splitTags(tags.join()), notes: notes ?? '' };
-}
-
-function refuseIfNumberOnFile(error: unknown): never {
-  if (violates(error, 'one_contact_per_number')) refuseField('phone', NUMBER_ON_FILE);
-  throw error;
+function edit(
+  request: Context & { contact: ContactRow },
+  changesTo: (contact: ContactRow) => Updateable<Tables['contacts']>,
+): Promise<ContactRow> {
+  return changeContact(request, (context) =>
+    updateContact(context, context.contact.id, { ...changesTo(context.contact), isEdited: true }),
+  );
 }
 
 export const contacts = defineFeature(contactsApi, {
@@ -67,56 +58,81 @@ export const contacts = defineFeature(contactsApi, {
       return runTask(context, contactImport, { file: context.file, ...context.input });
     },
 
-    create: (request) =>
-      changeFolder(request, request.caller.id, async (context) => {
-        const { db, now, caller, input } = context;
-        const earlier = await findCreated(context, 'contacts', input.id, { agentId: caller.id });
-        if (earlier) return earlier;
-        return db
-          .insertInto('contacts')
-          .values({
-            id: input.id,
-            ...withSearchKeys(detailsOf(input)),
-            agentId: caller.id,
-            source: 'manual',
-            createdAt: now,
-          })
-          .returningAll()
-          .executeTakeFirstOrThrow();
-      }).catch(refuseIfNumberOnFile),
+    create: (context) => createContact(context, context.input),
 
     get: async (context) => ({
       ...context.contact,
-      texting: await readTextPermission(context, context.contact.phone),
+      ...(await readStanding(context, context.contact)),
     }),
 
-    async update(request) {
-      const updated = await changeFolder(request, request.caller.id, ({ db, contact, input }) =>
-        db
-          .updateTable('contacts')
-          .set(withSearchKeys(detailsOf(input)))
-          .where('id', '=', contact.id)
-          .returningAll()
-          .executeTakeFirst(),
-      ).catch(refuseIfNumberOnFile);
-      return updated ?? refuse(NOT_FOUND);
+    update: (context) => edit(context, (saved) => toColumns(personTyped(context.input, saved))),
+
+    timeline: async (context) => ({ entries: await readTimeline(context, context.contact) }),
+
+    nextSteps({ db, caller, input: { until, cursor } }) {
+      const due = db
+        .selectFrom('contacts')
+        .select(['id', 'name', 'nextStep', 'nextStepOn'])
+        .where('agentId', '=', caller.id)
+        .where('nextStepOn', '<=', until ?? 'infinity')
+        .$narrowType<{ nextStep: NotNull; nextStepOn: NotNull }>();
+      return readPage(due, {
+        by: 'nextStepOn',
+        keyType: 'day',
+        id: 'id',
+        direction: 'asc',
+        cursor,
+      });
     },
 
-    async remove(request) {
-      await changeFolder(request, request.caller.id, ({ db, contact }) =>
-        db.deleteFrom('contacts').where('id', '=', contact.id).execute(),
-      );
+    async planStep(context) {
+      const { nextStep, nextStepOn } = context.input;
+      await edit(context, () => ({ nextStep, nextStepOn }));
     },
+
+    clearStep: (request) =>
+      changeContact(request, async (context) => {
+        const { id, nextStep } = context.contact;
+        await updateContact(context, id, { nextStep: null, nextStepOn: null });
+        if (nextStep && context.input.isDone)
+          await addEntry(context, id, { kind: 'step', title: `Done: ${nextStep}`, lines: [] });
+      }),
+
+    async markRepresented(context) {
+      await edit(context, () => ({ hasAgent: context.input.hasAgent }));
+    },
+
+    duplicates: (context) => pageOfDuplicates(context, context.input),
+
+    keepApart: (request) =>
+      changeContact(request, async (context) => {
+        const other = await loadContact(context, context.caller.id, context.input.otherId);
+        await keepApart(context, context.contact.id, other.id);
+      }),
+
+    merge: (request) =>
+      changeContact(request, async (context) => {
+        const other = await loadContact(context, context.caller.id, context.input.otherId);
+        return mergeContacts(context, context.contact, other);
+      }),
+
+    remove: (request) =>
+      changeContact(request, (context) => deleteContact(context, context.contact.id)),
   },
   jobs: [visitorFiling],
   tasks: [contactImport, contactExport],
   subscriptions: [
-    on(visitsRecorded, (context, { visits }) => fileConsenting(context, visits)),
-    on(visitRemoved, async (context, { visitId }) => {
-      await refileFromOtherVisits(context, [visitId]);
-      await keepEditedContacts(context, visitId);
-    }),
+    on(visitsRecorded, (context, { visits }) => fileReachable(context, visits)),
+    on(visitRemoved, (context, { visitId }) => unfileVisit(context, visitId, 'removed')),
+    on(visitLeftOut, (context, { visitId, leftOut }) =>
+      leftOut
+        ? unfileVisit(context, visitId, 'left_out')
+        : enqueue(context, visitorFiling, { visitId }),
+    ),
+    on(visitsUntied, (context, { visitIds }) => forgetVisits(context, visitIds)),
     on(leadsMoved, moveFiledVisitors),
-    on(visitsUntied, (context, { visitIds }) => unfileVisitors(context, visitIds)),
+    on(agentLinked, fileClient),
+    on(agentLinksEnded, unfileClients),
+    on(accountDeleted, (context, { user }) => forgetAccount(context, user.id)),
   ],
 });

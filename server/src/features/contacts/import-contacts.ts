@@ -14,14 +14,12 @@ const PEOPLE_PER_BATCH = 500;
 const NO_ROOM = 'Already on file, with no room for more notes or tags.';
 
 async function filePeople(context: Context, agentId: string, people: Usable[]): Promise<Filing[]> {
-  const stopped = people.flatMap(
-    ({ hasOptedOut, details }) => (hasOptedOut && details.phone) || [],
-  );
+  const stopped = people.flatMap(({ optedOutAddresses }) => optedOutAddresses);
   await adoptOptOuts(context, agentId, stopped);
   return fileContacts(
     context,
-    { agentId, source: 'import' },
-    people.map(({ details }) => details),
+    agentId,
+    people.map(({ person }) => person),
   );
 }
 
@@ -39,9 +37,9 @@ export async function importContacts(
     const filings = await atomically(request, (context) =>
       filePeople(context, context.caller.id, some),
     );
-    for (const { outcome } of filings) if (outcome !== 'full') done[outcome] += 1;
-    const full = some.filter((_, index) => filings[index]?.outcome === 'full');
-    done.skipped.push(...full.map(({ place }) => ({ place, reason: NO_ROOM })));
+    for (const { outcome } of filings) done[outcome] += 1;
+    const full = some.filter((_, index) => !filings[index]?.isWhole);
+    done.warnings.push(...full.map(({ place }) => ({ place, reason: NO_ROOM })));
   }
   return done;
 }

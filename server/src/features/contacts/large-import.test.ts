@@ -5,6 +5,7 @@ import { useTestServer } from '../../../test/test-server';
 import { batchesOf } from '../../jobs/batches';
 import { atomically } from '../../services';
 import { fileContacts } from './file-contacts';
+import { addressesGiven } from './person';
 
 const { server, cast } = useTestServer();
 
@@ -33,11 +34,11 @@ test('a first import does not reread the folder for each person', async () => {
     file: fileOf(peopleOf(600).map((person) => ({ ...person, email: '' }))),
   });
   await sql`analyze contacts`.execute(server.db);
-  const origin = { agentId: (await cast.agent()).id, source: 'import' };
-  const people = peopleOf(1000);
+  const agent = await cast.agent();
+  const people = peopleOf(1000).map((person) => ({ ...person, ...addressesGiven(person) }));
 
   const rowsRead = await atomically({ ...server, now: server.clock.now() }, async (context) => {
-    for (const some of batchesOf(people, 250)) await fileContacts(context, origin, some);
+    for (const some of batchesOf(people, 250)) await fileContacts(context, agent.id, some);
     const { rows } = await sql`
       select sum(pg_stat_get_xact_tuples_returned(oid))::int as count from pg_class
       where oid = 'contacts'::regclass or oid in (select indexrelid from pg_index where indrelid = 'contacts'::regclass)
@@ -49,7 +50,10 @@ test('a first import does not reread the folder for each person', async () => {
 
 test('a long import commits as it goes, and the same file again doubles nobody', async () => {
   const [agent, people] = [await cast.agent(), peopleOf(501)];
-  const { id } = await agent.call(contactsApi.create, { name: 'Last', phone: people[500].phone });
+  const { id } = await agent.call(contactsApi.create, {
+    name: 'Friend 500',
+    phone: people[500].phone,
+  });
   const filed = () =>
     server.db.selectFrom('contacts').select('id').where('agentId', '=', agent.id).execute();
   const importAll = () => agent.call(contactsApi.importFile, { file: fileOf(people) });

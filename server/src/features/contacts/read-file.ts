@@ -5,7 +5,7 @@ import { understand, type TakeEntry, type Usable } from './entry';
 import { isCardFile, readCards } from './read-cards';
 import { readRows } from './read-rows';
 
-interface ContactFile extends Pick<ContactImport, 'skipped' | 'warnings'> {
+interface ContactFile extends Pick<ContactImport, 'skipped' | 'warnings' | 'unusedColumns'> {
   people: Usable[];
 }
 
@@ -15,7 +15,7 @@ function suggestCardsToo(error: unknown): never {
 }
 
 export async function readContactFile(bytes: Uint8Array): Promise<ContactFile> {
-  const file: ContactFile = { people: [], skipped: [], warnings: [] };
+  const file: ContactFile = { people: [], skipped: [], warnings: [], unusedColumns: [] };
 
   const take: TakeEntry = (entry) => {
     const read = 'reason' in entry ? entry : understand(entry);
@@ -24,6 +24,6 @@ export async function readContactFile(bytes: Uint8Array): Promise<ContactFile> {
     file.warnings.push(...read.warnings.map((reason) => ({ place: read.place, reason })));
   };
   if (isCardFile(bytes)) readCards(bytes, take);
-  else await readRows(bytes, take).catch(suggestCardsToo);
+  else file.unusedColumns = await readRows(bytes, take).catch(suggestCardsToo);
   return file;
 }

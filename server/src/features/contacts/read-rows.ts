@@ -2,99 +2,101 @@ import { MAX_IMPORTED_CONTACTS, NO_CONTACT_COLUMNS } from '@open-house/contract/
 import { refuseField } from '@open-house/contract/core/errors';
 import { foldName } from '../../files/fold-name';
 import { readTable } from '../../files/read-table';
+import { matchColumns, readHeading, type Column, type Field } from './columns';
 import type { Entry, TakeEntry } from './entry';
 
-/** Folded headings, as Google (old and new), Outlook, CRMs and our own export spell them. */
-const COLUMNS = {
-  name: /^(full|display|contact|client)?name$/,
-  first: /^(first|given)(name)?$/,
-  middle: /^(middle|additional)name$/,
-  last: /^(last|lastname|familyname|surname)$/,
-  nickname: /^nickname$/,
-  company: /^(company|organi[sz]ation1?)(name)?$/,
-  mobile: /^(mobile|cell)(phone)?(number|no)?\d*$/,
-  phone:
-    /^(primary|main|home|business|work|other|car|companymain|contact)?(phone|telephone|tel)(number|no)?\d*(value)?$/,
-  email: /^(primary|home|personal|work|other|contact)?email\d*(address|value)?\d*$/,
-  groups: /^(tags?|labels?|categor(y|ies)|groups?|groupmembership)$/,
-  notes: /^(notes?|comments?)$/,
-  consent: /^textconsent$/,
-};
-type Column = keyof typeof COLUMNS;
+const IDENTIFYING: Field[] = ['name', 'first', 'last', 'mobile', 'phone', 'email'];
+const STRAY_SEPARATOR = 'More cells than the header has. Look for a stray separator.';
+const LONGEST_HEADING = 60;
 
-const IDENTIFYING: Column[] = ['name', 'first', 'last', 'mobile', 'phone', 'email'];
+type RowEntry = Omit<Entry, 'place'>;
 
-const columnOf = (heading: string): Column | undefined =>
-  (Object.keys(COLUMNS) as Column[]).find((column) => COLUMNS[column].test(foldName(heading)));
-
-// Google puts several values in one cell.
-const valuesIn = (cell: string): string[] => cell.split(':::').map((value) => value.trim());
+// Google puts ::: between several values in one cell, and kvCORE a bar.
+const valuesIn = (cell: string): string[] => cell.split(/:::|\|/).map((value) => value.trim());
 
 // The apostrophe is how an export keeps a cell from running as a formula.
 const unguard = (cell = ''): string => cell.replace(/^'(?=[=+\-@])/, '');
 const isFilled = (cell: string): boolean => !/^(|-+|#?n\/a|null)$/i.test(cell);
 
-function entryReader(header: string[]): (cells: string[]) => Omit<Entry, 'place'> {
-  const folded = header.map(foldName);
-  const known = folded.flatMap((heading, index) => {
-    const column = columnOf(heading);
-    if (!column) return [];
-    const stem = heading.replace(/value$/, '');
-    const labelAt = folded.findIndex((other) => [`${stem}label`, `${stem}type`].includes(other));
-    return { column, index, labelAt };
-  });
-  if (!known.some(({ column }) => IDENTIFYING.includes(column)))
-    refuseField('file', NO_CONTACT_COLUMNS);
+function readPerson(columns: Column[], cells: string[]): RowEntry {
+  const read = (wanted: Field, isLabelWanted: (label: string) => boolean = () => true): string[] =>
+    columns
+      .filter(({ field, labelAt }) => field === wanted && isLabelWanted(cells[labelAt] ?? ''))
+      .map(({ index }) => unguard(cells[index]))
+      .filter(Boolean);
+  const readList: typeof read = (...which) =>
+    read(...which)
+      .flatMap(valuesIn)
+      .filter(isFilled);
+  const hasOptedOut = (field: Field): boolean => read(field).map(foldName).includes('optedout');
 
-  return (cells) => {
-    const read = (
-      wanted: Column,
-      isLabelWanted: (label: string) => boolean = () => true,
-    ): string[] =>
-      known
-        .filter(({ column, labelAt }) => column === wanted && isLabelWanted(cells[labelAt] ?? ''))
-        .map(({ index }) => unguard(cells[index]))
-        .filter(Boolean);
-    const [name, company = '', nickname = ''] = [
-      read('name')[0],
-      read('company')[0],
-      read('nickname')[0],
-    ];
-    const phones = [
-      ...read('mobile'),
-      ...read('phone', (label) => /mobile|cell|iphone/i.test(label)),
-      ...read('phone', (label) => !/fax|pager/i.test(label)),
-    ];
-    const parts = [...read('first'), ...read('middle'), ...read('last')];
-    // Beside "Last name" alone, "Name" is the first name.
-    const whole =
-      name && !read('first')[0]
-        ? [name, ...parts.filter((part) => !name.includes(part))].join(' ')
-        : name;
-    return {
-      name: whole ?? (parts.join(' ') || nickname),
-      company,
-      phones: phones.flatMap(valuesIn).filter(isFilled),
-      emails: read('email').flatMap(valuesIn).filter(isFilled),
-      groups: read('groups').flatMap(valuesIn).filter(isFilled),
-      notes: read('notes').filter(isFilled),
-      hasOptedOut: read('consent').some((answer) => foldName(answer) === 'optedout'),
-    };
+  const [[name], [company = ''], [nickname = '']] = [
+    read('name'),
+    read('company'),
+    read('nickname'),
+  ];
+  const parts = [...read('first'), ...read('middle'), ...read('last')];
+  // Beside "Last name" alone, "Name" is the first name.
+  const whole =
+    name && !read('first')[0]
+      ? [name, ...parts.filter((part) => !name.includes(part))].join(' ')
+      : name;
+  const [extension] = readList('extension').flatMap((cell) => /\d+/.exec(cell) ?? []);
+  const landlines = readList('phone', (label) => !/fax|pager/i.test(label));
+  return {
+    name: whole ?? (parts.join(' ') || nickname),
+    company,
+    phones: [
+      ...readList('mobile'),
+      ...readList('phone', (label) => /mobile|cell|iphone/i.test(label)),
+      ...landlines.map((phone, at) => (extension && at === 0 ? `${phone} x${extension}` : phone)),
+    ],
+    emails: readList('email'),
+    groups: readList('groups'),
+    notes: read('notes').filter(isFilled),
+    optedOutOf: { texts: hasOptedOut('textConsent'), email: hasOptedOut('emailConsent') },
   };
 }
 
-export async function readRows(bytes: Uint8Array, take: TakeEntry): Promise<void> {
+/** A relative is named in the notes, and is a contact too if they have a number or an email. */
+function withRelatives(main: RowEntry, relatives: RowEntry[]): RowEntry[] {
+  const relate = (entry: RowEntry, others: RowEntry[]): RowEntry => {
+    const names = others.map(({ name }) => name).filter(isFilled);
+    return { ...entry, notes: [...entry.notes, ...names.map((name) => `Related to ${name}`)] };
+  };
+  const reachable = relatives.filter(({ phones, emails }) => phones.length + emails.length > 0);
+  return [relate(main, relatives), ...reachable.map((relative) => relate(relative, [main]))];
+}
+
+/** Gives the headings of the columns that held something and were not read. */
+export async function readRows(bytes: Uint8Array, take: TakeEntry): Promise<string[]> {
   const { header, forEachRow } = await readTable(bytes, {
-    isKnownColumn: (heading) => columnOf(heading) !== undefined,
+    isKnownColumn: (heading) => readHeading(heading) !== undefined,
     maxRows: MAX_IMPORTED_CONTACTS,
   });
-  const readEntry = entryReader(header);
-  await forEachRow(({ number, cells }) =>
-    take({
-      place: `Row ${number}`,
-      ...(cells.length > header.length
-        ? { reason: 'More cells than the header has. Look for a stray separator.' }
-        : readEntry(cells)),
-    }),
+  const columns = matchColumns(header);
+  const columnsOf = (wanted?: string): Column[] =>
+    columns.filter(({ relative }) => relative === wanted);
+  const own = columnsOf();
+  if (!own.some(({ field }) => IDENTIFYING.includes(field)))
+    refuseField('file', NO_CONTACT_COLUMNS);
+  const ofRelatives = [...new Set(columns.flatMap(({ relative }) => relative ?? []))].map(
+    columnsOf,
+  );
+
+  const isUsed = new Set(columns.flatMap(({ index, labelAt }) => [index, labelAt]));
+  const unused = new Set<number>();
+  await forEachRow(({ number, cells }) => {
+    const place = `Row ${number}`;
+    if (cells.length > header.length) return take({ place, reason: STRAY_SEPARATOR });
+    for (const [index, cell] of cells.entries())
+      if (!isUsed.has(index) && isFilled(cell)) unused.add(index);
+    const relatives = ofRelatives.map((theirs) => readPerson(theirs, cells));
+    for (const entry of withRelatives(readPerson(own, cells), relatives)) take({ place, ...entry });
+  });
+  return header.flatMap((heading, index) =>
+    unused.has(index)
+      ? [...heading].slice(0, LONGEST_HEADING).join('') || `Column ${index + 1}`
+      : [],
   );
 }

@@ -1,5 +1,3 @@
-import type { ContactDetails, ContactRow } from './tables';
-
 // Unicode does not take these apart into a letter and an accent.
 // prettier-ignore
 const PLAIN_LETTERS: Record<string, string> = {
@@ -21,11 +19,3 @@ export function foldText(text: string): string {
 /** Short enough for an index entry and a page's cursor, in any script. */
 export const sortNameOf = (name: string): string =>
   [...(foldText(name) || name)].slice(0, 100).join('');
-
-export function withSearchKeys<Details extends ContactDetails>(
-  details: Details,
-): Details & Pick<ContactRow, 'sortName' | 'searchText'> {
-  const { name, phone, email, tags, notes } = details;
-  const fields = [name, phone ?? '', email ?? '', ...tags, notes];
-  return { ...details, sortName: sortNameOf(name), searchText: fields.map(foldText).join('\n') };
-}

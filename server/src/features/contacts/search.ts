@@ -1,10 +1,16 @@
-import type { ContactFilter, ListedContact } from '@open-house/contract/contacts/contact';
+import {
+  listedContact,
+  type ContactFilter,
+  type ListedContact,
+} from '@open-house/contract/contacts/contact';
+import { valuesOf } from '@open-house/contract/core/words';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
 import { foldText } from './search-keys';
 
+export const LISTED = valuesOf<keyof ListedContact>(listedContact.fields);
 export const BY_NAME = { by: 'sortName', keyType: 'text', id: 'id', direction: 'asc' } as const;
 
 export function selectContacts(
@@ -16,7 +22,7 @@ export function selectContacts(
     .map((word) => `%${word}%`);
   return db
     .selectFrom('contacts')
-    .select(['id', 'name', 'phone', 'email', 'tags'])
+    .select(LISTED)
     .where('agentId', '=', caller.id)
     .$if(Boolean(matching), (query) => query.where(sql<boolean>`search_text like all(${patterns})`))
     .$if(Boolean(tag), (query) =>

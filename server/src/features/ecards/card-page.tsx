@@ -166,6 +166,7 @@ export const cardPage: PageRoute = {
         <div class="stack">
           <Homes {...homes} />
           <LeadForm agentName={name} />
+          <LinkButton kind="quiet" href={links.optIn(agentCode)} label="Undo an opt-out" />
         </div>
       </Layout>
     );

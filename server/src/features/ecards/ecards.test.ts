@@ -1,3 +1,5 @@
+import { MAX_NOTES_CHARACTERS, MAX_TAGS } from '@open-house/contract/contacts/contact';
+import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { links } from '@open-house/contract/core/links';
 import { HOUR, later } from '@open-house/contract/core/time';
 import { ecardsApi } from '@open-house/contract/ecards/endpoints';
@@ -9,7 +11,7 @@ import { expect, test } from 'vitest';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { folderOf, importFile } from '../contacts/folder.test-data';
+import { folderOf, importFile, timelineOf } from '../contacts/folder.test-data';
 import { browserOf } from '../door/browser.test-data';
 import { uploadPhoto } from '../photos/pictures.test-data';
 
@@ -99,4 +101,19 @@ test('the form keeps what was typed when it lacks a way to reply, or is sent too
   expect(statuses.sort()).toEqual([200, 200, 200, 200, 200, 429]);
   server.clock.set(later(server.clock.now(), HOUR));
   expect(await send()).toBe(200);
+});
+
+test('a lead whose contact is full of tags and notes still arrives', async () => {
+  const agent = await cast.agent();
+  const lead = { name: 'Lea Lead', phone: '617-555-0143' };
+  const tags = Array.from({ length: MAX_TAGS }, (_, n) => `Tag ${n}`);
+  const contact = await agent.call(contactsApi.create, {
+    ...lead,
+    tags,
+    notes: 'x'.repeat(MAX_NOTES_CHARACTERS),
+  });
+  await (await openCard(agent)).submit({ ...lead, email: 'lea@example.test', message: 'Call me' });
+  expect(await folderOf(agent)).toMatchObject([{ tags, email: 'lea@example.test' }]);
+  expect(await timelineOf(agent, contact)).toEqual([['Wrote through your eCard', 'Call me']]);
+  expect(await noticesOf(server, agent, 'lead_received')).toHaveLength(1);
 });

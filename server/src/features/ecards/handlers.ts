@@ -9,6 +9,7 @@ import { setAgentPhoto } from '../agents/profiles';
 import { cardViewer } from './access';
 import { cardPage } from './card-page';
 import { meetingsByEcard } from './meetings';
+import { optInPage } from './opt-in-page';
 import { cardPicture, cardVcard } from './tasks';
 
 const DRAWINGS: RateLimit = { name: 'ecard-picture', tries: 600, per: HOUR };
@@ -26,6 +27,6 @@ export const ecards = defineFeature(ecardsApi, {
     vcard: ({ card, ...context }) => runTask(context, cardVcard, { card }),
   },
   tasks: [cardPicture, cardVcard],
-  pages: definePages(cardPage),
+  pages: definePages(cardPage, optInPage),
   subscriptions: [meetingsByEcard],
 });

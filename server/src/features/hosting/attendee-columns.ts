@@ -5,6 +5,7 @@ import { toWallClock } from '@open-house/contract/core/wall-clock';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
 import { INTERESTS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
 import type { Attendee } from '@open-house/contract/visits/attendee';
+import { VISITOR_KINDS } from '@open-house/contract/visits/party';
 import type { CsvColumns } from '../../files/write-csv';
 import type { GuardedEvent } from '../events/access';
 import { DELETED_ACCOUNT_LABEL } from '../visits/attendees';
@@ -47,5 +48,12 @@ export function attendeeColumns({ type, address, timeZone }: GuardedEvent): CsvC
     Interest: ({ feedback }) => feedback && INTERESTS[feedback.interest],
     Notes: ({ feedback }) => feedback?.comment,
     'Left Out': ({ leftOut }) => yesOrNo(leftOut),
+    Email: ({ email }) => email,
+    'Email Consent': ({ emailConsent }) => yesOrNo(emailConsent),
+    'Visitor Kind': ({ kind }) => VISITOR_KINDS[kind],
+    'Party Size': ({ partySize }) => partySize,
+    'Home to Sell': ({ hasHomeToSell }) => yesOrNo(hasHomeToSell),
+    Answers: ({ doorAnswers }) =>
+      doorAnswers.map(({ question, answer }) => `${question} ${answer}`).join('\n'),
   };
 }

@@ -17,10 +17,10 @@ const HOST_AT_THE_TIME = sql`case
 
 /**
  * A lead belongs to the co-agent or teammate who hosted. An outside stand-in gets the console and
- * nothing else, so theirs go to the lead agent. It makes no query unless someone left a number.
+ * nothing else, so theirs go to the lead agent. It makes no query unless someone can be reached.
  */
 export async function assignLeads(context: Context, visits: VisitRow[]): Promise<void> {
-  const reachable = visits.filter(({ phone }) => phone);
+  const reachable = visits.filter(({ phone, email }) => phone ?? email);
   if (reachable.length === 0) return;
   // The lock passes over an account that is being deleted, which would fail the sign-in.
   const { rows: readers } = await sql<{ id: string }>`

@@ -18,9 +18,9 @@ export const leads = defineFeature(leadsApi, {
       const { caller, input } = context;
       const agentId = caller.seat === 'lead' ? input.agentId : caller.id;
       const all = selectTeamLeads(context, context.teamId);
-      return readPage(agentId ? all.where('leads.agentId', '=', agentId) : all, {
+      return readPage(agentId ? all.where('agentId', '=', agentId) : all, {
         by: 'checkedInAt',
-        id: 'visitId',
+        id: 'visitor.id',
         direction: 'desc',
         cursor: input.cursor,
       });

@@ -1,4 +1,5 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { sql } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import { anyOf, idsOf } from '../../db/any-of';
 import { emit } from '../../domain-events';
@@ -34,11 +35,17 @@ export async function reassignLead(
   agentId: string,
 ): Promise<void> {
   const leads = selectTeamLeads(context, team.id);
-  const lead = (await leads.where('visitId', '=', visitId).executeTakeFirst()) ?? refuse(NOT_FOUND);
+  const lead =
+    (await leads.where('visitor.id', '=', visitId).executeTakeFirst()) ?? refuse(NOT_FOUND);
   if (workingAgentIn(team, agentId).id === lead.agentId) return;
-  const theirs = leads
-    .where('leads.agentId', '=', lead.agentId)
-    .where('visitor.phone', '=', lead.phone);
+  const theirs = leads.where('agentId', '=', lead.agentId).where(sql<boolean>`(
+    fold_text(name) = fold_text(${lead.name})
+      and (visitor.phone = ${lead.phone} or visitor.email = ${lead.email})
+    or visitor.id in (
+      select other.visit_id from contact_visits own join contact_visits other using (contact_id)
+      where own.visit_id = ${visitId}
+    )
+  )`);
   await moveLeads(context, await theirs.execute(), lead.agentId, agentId);
   if (agentId === context.caller.id) return;
   // It does not name the visitor, who may yet delete their account.

@@ -2,22 +2,21 @@ import type { Lead } from '@open-house/contract/leads/endpoints';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
-import { visitorNumbers, type VisitorNumber } from '../visits/attendees';
-
-type LeadTables = Tables & { visitor: VisitorNumber };
+import { visitorLeads, type VisitorLead } from './visitor-leads';
 
 export function selectTeamLeads(
   { db }: Context,
   teamId: string,
-): SelectQueryBuilder<LeadTables, 'leads' | 'visitor' | 'users', Lead> {
+): SelectQueryBuilder<Tables & { visitor: VisitorLead }, 'visitor' | 'users', Lead> {
   return db
-    .selectFrom('leads')
-    .innerJoin(visitorNumbers.as('visitor'), 'visitor.id', 'leads.visitId')
-    .innerJoin('users', 'users.id', 'leads.agentId')
-    .select(['visitor.id', 'name', 'visitor.phone', 'address', 'checkedInAt', 'leads.agentId'])
+    .selectFrom(visitorLeads.as('visitor'))
+    .innerJoin('users', 'users.id', 'agentId')
+    .select(['visitor.id', 'name', 'visitor.phone', 'visitor.email', 'address', 'checkedInAt'])
     .select([
+      'agentId',
       'displayName as agentName',
       sql<boolean>`consent_wording is not null`.as('textConsent'),
+      sql<boolean>`email_consent_wording is not null`.as('emailConsent'),
     ])
-    .where('leads.teamId', '=', teamId);
+    .where('visitor.teamId', '=', teamId);
 }

@@ -1,5 +1,7 @@
 import type { Month, MonthFigures, MonthSummary } from '@open-house/contract/months/month';
+import { BUYING_KINDS } from '@open-house/contract/visits/party';
 import { sql, type RawBuilder } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import { nestedRow } from '../../db/nested';
 import type { Context } from '../../services';
 
@@ -12,6 +14,9 @@ function wasThereAtClosing(membership: string): RawBuilder<boolean> {
   );
   return sql`(${joinedAt} <= closed_at and closed_at < coalesce(${leftAt}, 'infinity'))`;
 }
+
+const IS_COUNTED = sql`not visits.left_out and visits.kind = ${anyOf(BUYING_KINDS)}`;
+const PERSON = sql`coalesce(buyer_id::text, lower(guest_name) || coalesce(visits.phone, visits.email))`;
 
 /** Each row counts once, by `key`, toward one `figure` and to one agent's credit. */
 function creditsIn(
@@ -37,11 +42,11 @@ function creditsIn(
     select type as figure, agent_id, id::text as key from held
     union all
     select 'visitor', held.agent_id, visits.id::text from held join visits on event_id = held.id
-    where not left_out
+    where ${IS_COUNTED}
     union all
-    select 'lead', leads.agent_id, coalesce(visits.phone, visits.id::text)
+    select 'lead', leads.agent_id, coalesce(${PERSON}, visits.id::text)
     from leads join visits on visits.id = visit_id join listings on listings.id = listing_id
-    where ${isInScope('leads.teamId', 'leads.agentId')} and ${isInMonth('checkedInAt')}
+    where ${isInScope('leads.teamId', 'leads.agentId')} and ${isInMonth('checkedInAt')} and ${IS_COUNTED}
     union all
     select 'closing', party.user_id, closed.id::text
     from closed join listings on listings.id = closed.listing_id

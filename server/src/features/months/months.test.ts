@@ -30,7 +30,14 @@ test("a team's month adds up its agents' work, and the credit stays when one lea
   const listing = await cast.listing(agent);
   const event = await cast.event(agent, listing, { hostId: teamAgent.id });
   const gia = consenting('Gia Guest', '617-555-0170');
-  for (const guest of [gia, gia, {}]) await cast.addGuest(teamAgent, event, guest);
+  const junk = { ...consenting('Asdf', '617-555-0171'), id: crypto.randomUUID() };
+  const notBuying = ['neighbor', 'agent'].map((kind) => ({
+    ...consenting(kind, '617-555-0172'),
+    kind,
+  }));
+  for (const guest of [gia, gia, {}, junk, ...notBuying])
+    await cast.addGuest(teamAgent, event, guest);
+  await teamAgent.call(visitsApi.leaveOut, { eventId: event.id, visitId: junk.id, leftOut: true });
   await cast.event(agent, listing, { type: 'private' });
   await agent.call(eventsApi.cancel, { eventId: (await cast.event(agent, listing)).id });
   await cast.event(agent, await cast.listing(agent), { start: later(server.clock.now(), 9 * DAY) });

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { consentsApi } from '@open-house/contract/consents/endpoints';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { NOT_FOUND } from '@open-house/contract/core/errors';
 import { MINUTE } from '@open-house/contract/core/time';
@@ -9,6 +10,7 @@ import { leadsApi } from '@open-house/contract/leads/endpoints';
 import { NOT_A_WORKING_AGENT, teamsApi } from '@open-house/contract/teams/endpoints';
 import { teamworkApi } from '@open-house/contract/teamwork/endpoints';
 import { textingApi } from '@open-house/contract/texting/endpoints';
+import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { expect, test } from 'vitest';
 import { takeNotices } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
@@ -135,10 +137,40 @@ test('an opt-out holds for everyone in the team, whoever comes or goes', async (
 test("an opt-out that was hashed with its agent's id holds for them and for their team", async () => {
   const { teamId, teamLead } = await cast.team();
   const agent = await cast.agent();
-  const phoneHash = hash('sha256', agent.id + PHONE, 'base64url');
-  const optOut = { agentId: agent.id, salt: agent.id, phoneHash, optedOutAt: server.clock.now() };
-  await server.db.insertInto('textOptOuts').values(optOut).execute();
+  const addressHash = hash('sha256', agent.id + PHONE, 'base64url');
+  const optOut = { agentId: agent.id, salt: agent.id, addressHash, optedOutAt: server.clock.now() };
+  await server.db.insertInto('optOuts').values(optOut).execute();
   await cast.joinTeam(teamLead, teamId, agent);
 
   for (const person of [agent, teamLead]) expect(await blockOn(person, PHONE)).toBe('opted_out');
+});
+
+test('a lead with only an email is reassigned without the spouse who shares it, and opts out of the team', async () => {
+  const { teamLead, agent, teamAgent, event, leads, reassign } = await hostedByTeammate();
+  const email = 'roys@example.test';
+  for (const guestName of ['Eve Roy', 'Sam Roy'])
+    await cast.addGuest(teamAgent, event, { guestName, email, emailConsent: true });
+  await server.runJobs();
+  const eve = (await leads()).find(({ name }) => name === 'Eve Roy');
+  expect(eve).toMatchObject({ phone: null, email, emailConsent: true });
+  await reassign(eve, agent);
+  expect(await folderOf(agent)).toMatchObject([{ name: 'Eve Roy', emailing: { block: null } }]);
+  expect(await namesIn(teamAgent)).toEqual(['Gia Guest', 'Sam Roy']);
+
+  await teamLead.call(consentsApi.optOutOfEmail, { email });
+  expect(await folderOf(agent)).toMatchObject([{ emailing: { block: 'opted_out' } }]);
+});
+
+test('a visit that is left out is no lead and no contact, until it is counted again', async () => {
+  const { teamAgent, event, leads } = await hostedByTeammate();
+  const [{ id: visitId }] = await leads();
+  async function countsWhen(leftOut) {
+    await teamAgent.call(visitsApi.leaveOut, { eventId: event.id, visitId, leftOut });
+    await server.runJobs();
+    return [(await leads()).length, (await namesIn(teamAgent)).length];
+  }
+  expect([await countsWhen(true), await countsWhen(false)]).toEqual([
+    [0, 0],
+    [1, 1],
+  ]);
 });

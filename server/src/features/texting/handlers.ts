@@ -9,11 +9,13 @@ import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { storeConsent } from '../consents/consents';
-import { storeOptOut } from '../consents/opt-outs';
-import { readTextPermission } from '../consents/text-permission';
+import { hashAddress, storeOptOut } from '../consents/opt-outs';
 import { contactOwner } from '../contacts/access';
+import { contactsMerged } from '../contacts/domain-events';
+import { readStanding } from '../contacts/standing';
 import { visitsUntied } from '../visits/domain-events';
 import { runOwner, subjectAgent } from './access';
+import { noteText } from './note-text';
 import { firstTextable, pageOfRecipients } from './recipients';
 import { pageOfUnfinished, readRun, startRun } from './runs';
 import { describeSubject } from './subject';
@@ -21,7 +23,13 @@ import { describeSubject } from './subject';
 export const texting = defineFeature(textingApi, {
   access: { verifiedAgent, subjectAgent, runOwner, contactOwner },
   handlers: {
-    subject: (context) => describeSubject(context, context.input.template),
+    async subject(context) {
+      const subject = await describeSubject(context, context.input.template);
+      const isForAttendees = context.event && subject.audiences[0] === 'visitors';
+      const suggested = isForAttendees ? await firstTextable(context, {}) : [];
+      return { ...subject, suggested: suggested.slice(0, MAX_RECIPIENTS) };
+    },
+
     recipients: (context) => pageOfRecipients(context, context.input),
 
     async everyone(context) {
@@ -37,12 +45,15 @@ export const texting = defineFeature(textingApi, {
     mark: (request) =>
       atomically(request, async (context) => {
         const { db, run, input } = context;
-        await db
+        const turn = await db
           .updateTable('textTurns')
           .set({ state: input.state })
           .where('runId', '=', run.id)
           .where('recipientId', '=', input.recipientId)
-          .execute();
+          .returning('state')
+          .executeTakeFirst();
+        if (turn?.state === 'opened' || turn?.state === 'copied')
+          await noteText(context, run, input.recipientId);
         await announce(context, 'texting', [run.agentId]);
       }),
 
@@ -61,21 +72,28 @@ export const texting = defineFeature(textingApi, {
     },
 
     async recordConsent(context) {
-      const { agentId, phone } = context.contact;
-      const { block } = await readTextPermission(context, phone);
-      if (phone && block === 'no_consent')
+      const { address, block } = (await readStanding(context, context.contact)).texting;
+      if (address && block === 'no_consent')
         await storeConsent(context, {
-          agentId,
-          phone,
+          agentId: context.caller.id,
+          address,
           wording: RECORDED_CONSENT_WORDING,
           byAgent: true,
+          isProved: false,
         });
       else if (block) refuse({ ...CANNOT_BE_TEXTED, message: `${TEXT_BLOCKS[block]}.` });
     },
 
-    optOut: (context) => storeOptOut(context, context.caller.id, context.input.phone),
+    optOut: (context) => storeOptOut(context, context.caller.id, hashAddress(context.input.phone)),
   },
   subscriptions: [
+    on(contactsMerged, ({ db }, { keptId, droppedId }) =>
+      db
+        .updateTable('textTurns')
+        .set({ contactId: keptId })
+        .where('contactId', '=', droppedId)
+        .execute(),
+    ),
     on(visitsUntied, ({ db }, { visitIds }) =>
       db.deleteFrom('textTurns').where('visitId', '=', anyOf(visitIds)).execute(),
     ),

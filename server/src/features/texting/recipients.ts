@@ -5,21 +5,20 @@ import { eventStatusAt } from '@open-house/contract/events/event';
 import { OFFER_ALERT_REACH } from '@open-house/contract/offer-alerts/offer-alert';
 import {
   MAX_RECIPIENTS,
-  oncePerNumber,
+  oncePerPerson,
   type Recipient,
   type TextAudience,
 } from '@open-house/contract/texting/run';
 import type { Attendee } from '@open-house/contract/visits/attendee';
+import { sql, type RawBuilder } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
+import { everConsented, readPermissions } from '../consents/permissions';
 import { BY_NAME, selectContacts } from '../contacts/search';
+import { readStandings } from '../contacts/standing';
+import { selectLeads } from '../leads/visitor-leads';
 import { partOf } from '../parties/parties';
-import { isInScope, pageOfAttendees, type VisitScope } from '../visits/attendees';
-import {
-  hasEverConsented,
-  readTextPermissions,
-  selectVisitorNumbers,
-} from '../consents/text-permission';
+import { isInScope, pageOfAttendees, rankedThenNewest, type VisitScope } from '../visits/attendees';
 import { eventTimeOf, type SubjectContext } from './subject';
 
 type Wanted = ContactFilter & { audience?: TextAudience | null };
@@ -40,59 +39,70 @@ function scopeOf(context: SubjectContext): VisitScope {
     : reachOf(context);
 }
 
-const NEWEST_VISIT_FIRST = { by: 'checkedInAt', id: 'id', direction: 'desc' } as const;
-
-const selectOwnVisits = (context: SubjectContext) =>
-  selectVisitorNumbers(context)
-    .select('id')
-    .where(isInScope(scopeOf(context)));
+function selectLeadsIn(context: SubjectContext, scope: VisitScope): ReturnType<typeof selectLeads> {
+  const inScope = context.db.selectFrom('visits').select('id').where(isInScope(scope));
+  return selectLeads(context, context.caller.id).where('id', 'in', inScope);
+}
 
 async function numbersToldInApp(context: SubjectContext): Promise<Set<string | null>> {
   if (!context.alert) return new Set();
-  const told = await selectVisitorNumbers(context)
+  const told = await selectLeadsIn(context, reachOf(context))
     .select('phone')
-    .where(isInScope(reachOf(context)))
     .where('checkedInAt', '<=', context.alert.sentAt)
     .where('hasAccount', '=', true)
     .execute();
   return new Set(told.map(({ phone }) => phone));
 }
 
-/** The caller's contacts and numbered visits among these ids, in that order, as they stand now. */
+async function readVisitors(context: SubjectContext, ids: string[]): Promise<KnownRecipient[]> {
+  const visits = await selectLeadsIn(context, reachOf(context))
+    .select(['id', 'name', 'phone', 'start', 'end'])
+    .where('id', '=', anyOf(ids))
+    .execute();
+  const phones = visits.flatMap(({ phone }) => phone ?? []);
+  const permissionOf = await readPermissions(context, context.caller.id, phones);
+  const told = await numbersToldInApp(context);
+
+  function blockOf({ name, phone }: Pick<Recipient, 'name' | 'phone'>): Recipient['block'] {
+    if (!phone) return 'no_phone';
+    return told.has(phone) ? 'told_in_app' : permissionOf({ name }, [phone]).block;
+  }
+
+  return visits.map((visit) => ({
+    ...visit,
+    audience: 'visitors',
+    eventTime: eventTimeOf(visit, context.listing.timeZone),
+    block: blockOf(visit),
+  }));
+}
+
+async function readContacts(context: SubjectContext, ids: string[]): Promise<KnownRecipient[]> {
+  // The seller agreed to tell the home's visitors of an offer, and nobody else.
+  if (context.alert) return [];
+  const contacts = await selectContacts(context)
+    .select('hasAgent')
+    .where('id', '=', anyOf(ids))
+    .execute();
+  const standingOf = await readStandings(context, contacts);
+  return contacts.map((contact) => {
+    const { address: phone, block } = standingOf(contact).texting;
+    return { ...contact, audience: 'contacts', eventTime: null, phone, block };
+  });
+}
+
+/** The caller's contacts and leads among these ids, in that order, as they stand now. */
 export async function readRecipients(
   context: SubjectContext,
   ids: string[],
 ): Promise<KnownRecipient[]> {
-  const [visits, contacts, told] = await Promise.all([
-    selectVisitorNumbers(context)
-      .select(['id', 'name', 'phone', 'start', 'end'])
-      .where('id', '=', anyOf(ids))
-      .where(isInScope(reachOf(context)))
-      .execute(),
-    // The seller agreed to tell the home's visitors of an offer, and nobody else.
-    context.alert ? [] : selectContacts(context).where('id', '=', anyOf(ids)).execute(),
-    numbersToldInApp(context),
-  ]);
-  const people = [
-    ...visits.map((visit) => ({
-      ...visit,
-      audience: 'visitors' as const,
-      eventTime: eventTimeOf(visit, context.listing.timeZone),
-    })),
-    ...contacts.map((contact) => ({ ...contact, audience: 'contacts' as const, eventTime: null })),
-  ];
-  const permissionOf = await readTextPermissions(context, people);
-  const byId = new Map(people.map((person) => [person.id, person]));
-  return ids
-    .flatMap((id) => byId.get(id) ?? [])
-    .map((person) => ({
-      ...person,
-      block: told.has(person.phone) ? 'told_in_app' : permissionOf(person.phone).block,
-    }));
+  const people = await Promise.all([readVisitors(context, ids), readContacts(context, ids)]);
+  const byId = new Map(people.flat().map((person) => [person.id, person]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
-function withoutNumber({ id, label, anonymous, represented, phone }: Attendee): Recipient {
-  const ifAlone = phone ? 'others_lead' : 'no_phone';
+function withoutNumber({ id, label, anonymous, represented, phone, leftOut }: Attendee): Recipient {
+  const ifNumbered = leftOut ? 'left_out' : 'others_lead';
+  const ifAlone = phone ? ifNumbered : 'no_phone';
   const ifNamed = represented ? 'represented' : ifAlone;
   return {
     id,
@@ -103,31 +113,11 @@ function withoutNumber({ id, label, anonymous, represented, phone }: Attendee): 
   };
 }
 
-export async function pageOfRecipients(
-  context: SubjectContext,
-  { audience, cursor, ...filter }: Wanted & { cursor?: string | null },
-): Promise<Page<Recipient>> {
-  if (audience === 'contacts') {
-    const page = await readPage(selectContacts(context, filter), { ...BY_NAME, cursor });
-    return { ...page, items: await readRecipients(context, idsOf(page.items)) };
-  }
-  // A teammate sees their own leads, and none of the home's other visitors.
-  if (!partOf(context.listing, context.caller, 'follow')) {
-    const page = await readPage(selectOwnVisits(context), { ...NEWEST_VISIT_FIRST, cursor });
-    return { ...page, items: await readRecipients(context, idsOf(page.items)) };
-  }
-  const page = await pageOfAttendees(
-    context,
-    scopeOf(context),
-    { agentId: context.caller.id, seesContact: true },
-    cursor,
-  );
-  const numbered = await readRecipients(context, idsOf(page.items));
-  const items = page.items.map(
-    (attendee) => numbered.find(({ id }) => id === attendee.id) ?? withoutNumber(attendee),
-  );
-  return { ...page, items };
-}
+const hasEverConsented = ({ caller }: SubjectContext): RawBuilder<boolean> => sql`(
+  phone in ${everConsented(caller.id)} or exists (
+    select from unnest(other_phones) number where split_part(number, ';', 1) in ${everConsented(caller.id)}
+  )
+) is true`;
 
 function pageOfConsenting(
   context: SubjectContext,
@@ -139,8 +129,10 @@ function pageOfConsenting(
     const contacts = selectContacts(context, filter).clearSelect().select('id');
     return readPage(contacts.where(hasEverConsented(context)), { ...BY_NAME, ...paging });
   }
-  const visits = selectOwnVisits(context).where(hasEverConsented(context));
-  return readPage(visits, { ...NEWEST_VISIT_FIRST, ...paging });
+  const visits = selectLeadsIn(context, scopeOf(context))
+    .select('id')
+    .where('phone', 'in', everConsented(context.caller.id));
+  return readPage(visits, { by: 'checkedInAt', id: 'id', direction: 'desc', ...paging });
 }
 
 /** It stops at one more than a run takes, however large the folder is. */
@@ -150,8 +142,38 @@ export async function firstTextable(context: SubjectContext, wanted: Wanted): Pr
   do {
     const page = await pageOfConsenting(context, wanted, cursor);
     const people = await readRecipients(context, idsOf(page.items));
-    textable = oncePerNumber([...textable, ...people.filter(({ block }) => !block)]);
+    textable = oncePerPerson([...textable, ...people.filter(({ block }) => !block)]);
     cursor = page.nextCursor;
   } while (cursor && textable.length <= MAX_RECIPIENTS);
   return textable.slice(0, MAX_RECIPIENTS + 1);
+}
+
+/** Those who can be texted come first. */
+export async function pageOfRecipients(
+  context: SubjectContext,
+  { cursor, ...wanted }: Wanted & { cursor?: string | null },
+): Promise<Page<Recipient>> {
+  const textableIds = idsOf(await firstTextable(context, wanted));
+  const rankOf = (idColumn: string): RawBuilder<number> =>
+    sql`(${sql.ref(idColumn)} = ${anyOf(textableIds)})::int`;
+  if (wanted.audience === 'contacts') {
+    const by = sql`(1 - ${rankOf('id')}) || sort_name`;
+    const page = await readPage(selectContacts(context, wanted), { ...BY_NAME, by, cursor });
+    return { ...page, items: await readRecipients(context, idsOf(page.items)) };
+  }
+  // A teammate sees their own leads, and none of the home's other visitors.
+  if (!partOf(context.listing, context.caller, 'follow')) {
+    const own = selectLeadsIn(context, scopeOf(context)).select('id');
+    const page = await readPage(own, { ...rankedThenNewest(rankOf('id'), 'visitor'), cursor });
+    return { ...page, items: await readRecipients(context, idsOf(page.items)) };
+  }
+  const viewer = { agentId: context.caller.id, seesContact: true };
+  const page = await pageOfAttendees(context, scopeOf(context), viewer, cursor, {
+    rank: rankOf('visits.id'),
+  });
+  const leads = await readRecipients(context, idsOf(page.items));
+  const items = page.items.map(
+    (attendee) => leads.find(({ id }) => id === attendee.id) ?? withoutNumber(attendee),
+  );
+  return { ...page, items };
 }

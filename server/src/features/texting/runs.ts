@@ -9,7 +9,7 @@ import {
   fillingsFor,
   isDue,
   NOTHING_TO_FILL,
-  oncePerNumber,
+  oncePerPerson,
   type Recipient,
   type TextFacts,
   type TextRun,
@@ -64,7 +64,7 @@ export async function startRun(
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    const turns = oncePerNumber(chosen).map(({ id, audience }, position) => ({
+    const turns = oncePerPerson(chosen).map(({ id, audience }, position) => ({
       runId: run.id,
       position,
       ...(audience === 'visitors' ? { visitId: id } : { contactId: id }),
@@ -84,7 +84,11 @@ export async function readRun(request: Context & RunGrant): Promise<TextRun> {
     .where('runId', '=', run.id)
     .orderBy('position')
     .execute();
-  const states = new Map(turns.map(({ recipientId, state }) => [recipientId, state]));
+  // Merged contacts have two turns, of which one that was taken counts.
+  const taken = turns.filter(({ state }) => state !== 'waiting');
+  const states = new Map(
+    [...turns, ...taken].map(({ recipientId, state }) => [recipientId, state]),
+  );
   const people = await readRecipients(context, [...states.keys()]);
   const status = context.event && eventStatusAt(context.event, context.now);
   const isTooLate = run.kind === 'invitation' && (status === 'ended' || status === 'cancelled');

@@ -68,7 +68,7 @@ function choicesFor({ now, event, alert }: SubjectContext, wanted?: TemplateKind
 export async function describeSubject(
   context: SubjectContext,
   wanted?: TemplateKind | null,
-): Promise<TextSubject> {
+): Promise<Omit<TextSubject, 'suggested'>> {
   const { db, caller, listing } = context;
   const own = await db
     .selectFrom('textTemplates')

@@ -55,6 +55,7 @@ test('the picker says why each visitor cannot be texted, and no run takes them',
   expect(await blocksOf(agent, event, 'contacts')).toEqual({
     'Gus Guest': null,
     'Lin Later': 'represented',
+    'Una Unticked': 'declined',
   });
   expect(await agent.call(textingApi.everyone, { subjectId: event.id })).toMatchObject({
     recipients: [{ name: 'Gus Guest' }],
@@ -63,7 +64,7 @@ test('the picker says why each visitor cannot be texted, and no run takes them',
     await expectRefusal(start(agent, event, [person]), CANNOT_BE_TEXTED);
 });
 
-test("an opt-out outlasts deletion, import, the agent's word and a late sign-in, until they opt in", async () => {
+test("an opt-out outlasts deletion, import, the agent's word and any guest entry", async () => {
   const { agent, event } = await cast.openHouse();
   const before = server.clock.now();
   await cast.addGuest(agent, event, GUS);
@@ -76,10 +77,8 @@ test("an opt-out outlasts deletion, import, the agent's word and a late sign-in,
   const contactId = (await folderOf(agent))[0].id;
   await expectRefusal(agent.call(textingApi.recordConsent, { contactId }), CANNOT_BE_TEXTED);
   await cast.addGuest(agent, event, { ...GUS, checkedInAt: before });
-  expect(await blocksOf(agent, event, 'contacts')).toEqual({ 'Gus Again': 'opted_out' });
-
   await cast.addGuest(agent, event, GUS);
-  expect(await blocksOf(agent, event, 'contacts')).toEqual({ 'Gus Again': null });
+  expect(await blocksOf(agent, event, 'contacts')).toEqual({ 'Gus Again': 'opted_out' });
 });
 
 test("an agent may record their own contact's consent, but not against an unticked box", async () => {
@@ -219,7 +218,7 @@ test('"everyone" in a huge folder reads little more than a run takes, and passes
   const rows = Array.from({ length: 9000 }, (_, at) => `Person ${1000 + at},617-256-${1000 + at}`);
   await importFile(agent, ['Name,Phone', ...rows].join('\n'));
   await sql`
-    insert into text_consents (agent_id, phone, wording, given_at, by_agent)
+    insert into consents (agent_id, address, wording, given_at, by_agent)
     select agent_id, phone, 'Yes', ${server.clock.now()}, true from contacts
     where agent_id = ${agent.id} and name >= 'Person 5000'
   `.execute(server.db);
@@ -250,4 +249,65 @@ test('"everyone" in a huge folder reads little more than a run takes, and passes
     { audience },
   );
   expect(rowsRead).toBeLessThan(4000);
+});
+
+test('those who can be texted come first, and start out chosen once the event has begun', async () => {
+  const { agent, listing, event } = await cast.openHouse();
+  await cast.addGuest(agent, event, consenting('Zed Last', '617-555-0140'));
+  wait(MINUTE);
+  await cast.addGuest(agent, event, { guestName: 'Abe First', phone: '617-555-0141' });
+  await server.runJobs();
+  for (const audience of ['visitors', 'contacts'])
+    expect(Object.keys(await blocksOf(agent, event, audience))).toEqual(['Zed Last', 'Abe First']);
+
+  const suggestedFor = async ({ id }) =>
+    (await agent.call(textingApi.subject, { subjectId: id })).suggested;
+  expect(await suggestedFor(event)).toMatchObject([{ name: 'Zed Last' }]);
+  expect(await suggestedFor(listing)).toEqual([]);
+});
+
+test('two who share a number are each texted by their own name, if each agreed', async () => {
+  const { agent, event } = await cast.openHouse();
+  for (const guest of [
+    GUS,
+    consenting('Ida Guest', GUS.phone),
+    { guestName: 'Una Guest', phone: GUS.phone },
+  ])
+    await cast.addGuest(agent, event, guest);
+  await server.runJobs();
+  for (const audience of ['visitors', 'contacts'])
+    expect(await blocksOf(agent, event, audience)).toEqual({
+      'Gus Guest': null,
+      'Ida Guest': null,
+      'Una Guest': 'declined',
+    });
+  const { recipients } = await agent.call(textingApi.everyone, { subjectId: event.id });
+  const { id: runId } = await start(agent, event, recipients);
+  const { turns } = await agent.call(textingApi.run, { runId });
+  expect(turns.map(({ name }) => name).sort()).toEqual(['Gus Guest', 'Ida Guest']);
+});
+
+test('a guest who comes back with an agent cannot be texted, from the folder or an open run', async () => {
+  const [{ agent, event }, elsewhere] = [await cast.openHouse(), await cast.openHouse()];
+  await cast.addGuest(agent, event, GUS);
+  await server.runJobs();
+  const { id: runId } = await start(agent, event, await peopleOf(agent, event));
+  const next = await cast.event(agent, await cast.listing(agent));
+  const blocks = async () => [
+    (await folderOf(agent))[0].texting.block,
+    (await agent.call(textingApi.run, { runId })).turns[0].block,
+  ];
+  const withAgent = { guestName: 'gus guest', represented: true };
+
+  await cast.addGuest(elsewhere.agent, elsewhere.event, withAgent);
+  await cast.addGuest(agent, next, { ...withAgent, anonymous: true });
+  expect(await blocks()).toEqual([null, null]);
+  await cast.addGuest(agent, next, withAgent);
+  expect(await blocks()).toEqual(['represented', 'represented']);
+  wait(MINUTE);
+  await cast.addGuest(agent, next, GUS);
+  expect(await blocks()).toEqual([null, null]);
+  const [{ id: contactId }] = await folderOf(agent);
+  await agent.call(contactsApi.markRepresented, { contactId, hasAgent: true });
+  expect(await blocks()).toEqual(['represented', 'represented']);
 });

@@ -6,14 +6,12 @@ import { anonymousLabel, type Attendee } from '@open-house/contract/visits/atten
 import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import type { Database } from '../../db/database';
-import { readPage } from '../../db/paging';
+import { readPage, type Paging } from '../../db/paging';
 import { readInBatches, type MapBatch } from '../../db/read-in-batches';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
 import { moderatedFeedbackOf } from './feedback-of';
-import { ownedVisits } from './owners';
-import type { VisitRow } from './tables';
 
 const LATE_AFTER = 2 * MINUTE;
 export const DELETED_ACCOUNT_LABEL = 'Former user';
@@ -136,16 +134,38 @@ export function countAttendees(
     .executeTakeFirstOrThrow();
 }
 
+/** A sort key for paging: by a rank from -100 to 100, highest first, and then by the time of the visit. */
+export function rankedThenNewest(
+  rank: RawBuilder<number>,
+  table = 'visits',
+): Paging & { keyType: 'text' } {
+  const time = sql`to_char(${sql.ref(`${table}.checkedInAt`)} at time zone 'UTC', 'YYYYMMDDHH24MISSMS')`;
+  return {
+    by: sql`(500 + ${rank}) || ${time}`,
+    keyType: 'text',
+    id: `${table}.id`,
+    direction: 'desc',
+  };
+}
+
+const NEWEST_FIRST = { by: 'visits.checkedInAt', id: 'visits.id', direction: 'desc' } as const;
+
+/** Each may go only by what the viewer is shown. */
+interface Selection {
+  among?: RawBuilder<boolean>;
+  rank?: RawBuilder<number>;
+}
+
+/** The counts ignore `among`, or a search would tell of visits that the viewer may not see. */
 export async function pageOfAttendees(
   context: Context,
   scope: VisitScope,
   viewer: Viewer,
   cursor?: string | null,
+  { among = sql`true`, rank }: Selection = {},
 ): Promise<Page<Attendee> & AttendeeCounts> {
-  const page = await readPage(selectVisits(context.db, scope, viewer), {
-    by: 'visits.checkedInAt',
-    id: 'visits.id',
-    direction: 'desc',
+  const page = await readPage(selectVisits(context.db, scope, viewer).where(among), {
+    ...(rank ? rankedThenNewest(rank) : NEWEST_FIRST),
     cursor,
     size: 50,
   });
@@ -166,36 +186,3 @@ export function attendeesInBatches<Item>(
   const show = (visit: VisitToShow): Attendee => toAttendee(visit, viewer);
   return readInBatches(request, visits, (some, context) => map(some.map(show), context));
 }
-
-export interface VisitorNumber extends Pick<
-  VisitRow,
-  'id' | 'eventId' | 'listingId' | 'consentWording' | 'checkedInAt'
-> {
-  name: string;
-  phone: string;
-  hasAccount: boolean;
-  hasAgentNow: boolean;
-  address: string;
-  start: Instant;
-  end: Instant;
-  agentId: string | null;
-}
-
-/** Named visits with a phone number, to select from. Each is only for `agentId`, whose lead it is. */
-export const visitorNumbers: RawBuilder<VisitorNumber> = sql`(
-  select visits.id, visits.event_id, visits.listing_id, visits.consent_wording, visits.checked_in_at,
-    visits.anonymous, visits.arrived_at, visits.phone,
-    coalesce(visits.guest_name, buyer.display_name) as name,
-    exists (select from ${ownedVisits} owned where owned.id = visits.id) as has_account,
-    exists (
-      select from ${ownedVisits} owned join buyer_profiles profile on user_id = owner_id
-      where owned.id = visits.id and num_nonnulls(profile.agent_id, profile.outside_agent_name) > 0
-    ) as has_agent_now,
-    listings.address, events.start, events."end", leads.agent_id
-  from visits
-  left join leads on leads.visit_id = visits.id
-  join events on events.id = visits.event_id
-  join listings on listings.id = visits.listing_id
-  left join users buyer on buyer.id = visits.buyer_id
-  where visits.phone is not null and not visits.anonymous
-)`;

@@ -6,5 +6,10 @@ export const visitsRecorded: DomainEvent<{ visits: VisitRow[] }> = { name: 'visi
 /** The row is removed once every subscriber has run. */
 export const visitRemoved: DomainEvent<{ visitId: string }> = { name: 'visitRemoved' };
 
+/** An agent took it for junk, or counts it again. */
+export const visitLeftOut: DomainEvent<{ visitId: string; leftOut: boolean }> = {
+  name: 'visitLeftOut',
+};
+
 /** Their owner's account is going. The visits stay, and nothing may lead back from them. */
 export const visitsUntied: DomainEvent<{ visitIds: string[] }> = { name: 'visitsUntied' };

@@ -1,0 +1,1 @@
+export { DuplicatesRoute as default } from '@/features/contacts/routes';
