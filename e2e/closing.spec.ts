@@ -28,7 +28,7 @@ const attach = (page, label, content) =>
     buffer: Buffer.from(content),
   });
 
-test('a sale goes from accepted offer to closed, as agent, buyer and seller see it', async ({
+test('a closing goes from accepted offer to closed, as agent, buyer and seller see it', async ({
   cast,
   open,
 }) => {

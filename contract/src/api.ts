@@ -5,6 +5,8 @@ import { auditApi } from './audit/endpoints';
 import { brandsApi } from './brands/endpoints';
 import { buyersApi } from './buyers/endpoints';
 import { clientsApi } from './clients/endpoints';
+import { closingFilesApi } from './closing-files/endpoints';
+import { closingLinksApi } from './closing-links/endpoints';
 import { closingsApi } from './closings/endpoints';
 import { complianceApi } from './compliance/endpoints';
 import { consentsApi } from './consents/endpoints';
@@ -29,6 +31,7 @@ import { monitoringApi } from './monitoring/endpoints';
 import { monthsApi } from './months/endpoints';
 import { notificationsApi } from './notifications/endpoints';
 import { offerAlertsApi } from './offer-alerts/endpoints';
+import { packetsApi } from './packets/endpoints';
 import { photosApi } from './photos/endpoints';
 import { privateLinksApi } from './private-links/endpoints';
 import { proposalsApi } from './proposals/endpoints';
@@ -57,6 +60,8 @@ export const api = {
   brands: brandsApi,
   buyers: buyersApi,
   clients: clientsApi,
+  closingFiles: closingFilesApi,
+  closingLinks: closingLinksApi,
   closings: closingsApi,
   compliance: complianceApi,
   consents: consentsApi,
@@ -81,6 +86,7 @@ export const api = {
   months: monthsApi,
   notifications: notificationsApi,
   offerAlerts: offerAlertsApi,
+  packets: packetsApi,
   photos: photosApi,
   privateLinks: privateLinksApi,
   proposals: proposalsApi,

@@ -74,7 +74,7 @@ async function doPaperwork(
 }
 
 /** Nobody has ticked the inspection, so it is the one overdue step. */
-async function addSale(demo: Demo): Promise<void> {
+async function acceptOffer(demo: Demo): Promise<void> {
   const { clock, now, people, homes } = demo;
   const { agent, listing } = homes.inContract;
   clock.set(later(now, -ACCEPTED_DAYS_AGO * DAY));
@@ -116,6 +116,6 @@ async function deliverToVisitors({ homes: { showcase }, people, clock, now }: De
 }
 
 export async function addClosing(demo: Demo): Promise<void> {
-  await addSale(demo);
+  await acceptOffer(demo);
   await deliverToVisitors(demo);
 }

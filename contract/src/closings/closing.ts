@@ -1,16 +1,16 @@
 import { object, type InferType } from 'yup';
-import { daysBetween } from '../core/days';
+import { dateInWords, dayInWords, daysBetween, distanceInWords, type Day } from '../core/days';
 import { refusal } from '../core/errors';
 import { CHOOSE_A_DATE, CHOOSE_ONE, day, money, REQUIRED, text, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { hasLeftMarket } from '../events/event-rules';
 import { MAX_HOUSEHOLD_MEMBERS } from '../households/household';
-import { listingBrief } from '../listings/listing';
+import { listingBrief, type ListingBrief } from '../listings/listing';
 import { listingInput } from '../listings/listing-input';
-import { milestone } from './milestone';
+import { milestone, type Milestone } from './milestone';
 import { mortgage } from './mortgage';
-import { ACCOUNT_ROLES } from './roles';
+import { ACCOUNT_ROLES, roleOf } from './roles';
 
 export const MAX_BUYERS = MAX_HOUSEHOLD_MEMBERS;
 export const MAX_STEPS = 100;
@@ -103,9 +103,30 @@ export const closing = object({
 });
 export type Closing = InferType<typeof closing>;
 
+type Progress = Pick<Closing, 'status' | 'closingOn'> & { listing: Pick<ListingBrief, 'status'> };
+
 /** An open closing is on hold while its listing is withdrawn or closed. */
-export const isUnderWay = ({ status, listing }: Pick<Closing, 'status' | 'listing'>): boolean =>
+export const isUnderWay = ({ status, listing }: Progress): boolean =>
   status === 'open' && !hasLeftMarket(listing.status);
+
+/** Those that wait on whoever read the closing, soonest first. The day itself is everyone's. */
+export const yourSteps = (closing: Closing): Milestone[] =>
+  closing.milestones.filter(
+    ({ kind, owner, done }) => !done && kind !== 'closing' && owner === roleOf(closing),
+  );
+
+export function headlineOf(closing: Progress, today: Day): [lead: string, headline: string] {
+  const { status, closingOn } = closing;
+  if (isUnderWay(closing))
+    return [
+      `Closing ${closingOn < today ? 'was due ' : ''}${distanceInWords(closingOn, today)}`,
+      dayInWords(closingOn),
+    ];
+  return [
+    `${status === 'closed' ? '' : 'Was to close '}${dateInWords(closingOn)}`,
+    status === 'open' ? 'On hold' : CLOSING_STATUSES[status],
+  ];
+}
 
 export const closingDates = object({
   acceptedOn: day.required(CHOOSE_A_DATE),

@@ -1,6 +1,7 @@
 import { object, type InferType } from 'yup';
 import { dayInWords, type Day } from '../core/days';
 import { choice, CHOOSE_A_DATE, day, money, REQUIRED, text, typed, yesNo } from '../core/fields';
+import { formatMoney } from '../core/money';
 import { reply } from '../core/reply';
 import { formatTime } from '../core/time';
 import { fromWallClock } from '../core/wall-clock';
@@ -50,13 +51,15 @@ export type Milestone = InferType<typeof milestone>;
 export const dueStep = milestone.shape({ listing: listingBrief });
 export type DueStep = InferType<typeof dueStep>;
 
+const amount = money.notOneOf(['0'], 'Enter more than 0.');
+
 export const stepInput = object({
   title: text(120).required(REQUIRED),
   owner: choice(valuesOf(ROLES)),
   due: day.required(CHOOSE_A_DATE),
   time: typed().matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.'),
   /** A new step with one is a deposit. */
-  amount: money.notOneOf(['0'], 'Enter more than 0.'),
+  amount,
   followsClosing: yesNo,
   followsAcceptance: yesNo,
   /** Only your own side sees it. */
@@ -66,6 +69,8 @@ export const stepInput = object({
 });
 export type StepInput = InferType<typeof stepInput>;
 
+export const depositInput = stepInput.shape({ amount: amount.required(REQUIRED) });
+
 export function isOverdue({ due, done }: Pick<Milestone, 'due' | 'done'>, today: Day): boolean {
   return !done && due < today;
 }
@@ -74,6 +79,10 @@ export function isOverdue({ due, done }: Pick<Milestone, 'due' | 'done'>, today:
 export function describeDue({ due, time }: Pick<Milestone, 'due' | 'time'>): string {
   return dotted(dayInWords(due), time && formatTime(fromWallClock(`${due}T${time}`, 'UTC'), 'UTC'));
 }
+
+/** "Deposit · $25,000" */
+export const nameOf = ({ title, amount }: Milestone): string =>
+  dotted(title, amount && formatMoney(amount));
 
 /** Where a step stands, in a line. */
 export function describeStep(step: Milestone): string {

@@ -5,7 +5,7 @@ import { valuesOf } from '../core/words';
 import { listingBrief } from '../listings/listing';
 import { disclosureDocument } from './document';
 import { FACT_QUESTIONS } from './facts';
-import { BASES, DUTIES, STAGES } from './rule';
+import { BASES, DUTIES, STAGES, type Rule } from './rule';
 
 export const MAX_ADDED_ITEMS = 100;
 
@@ -32,6 +32,7 @@ export const ITEM_STATUSES = {
   not_delivered: 'Not delivered',
   not_posted: 'Not posted',
   with_visitors: 'Delivered to visitors',
+  in_packet: 'Sent in a packet',
   awaiting: 'Awaiting acknowledgement',
   acknowledged: 'Acknowledged',
   declined: 'Declined to sign',
@@ -50,7 +51,9 @@ const complianceItem = object({
   duty: reply.oneOf(DUTIES),
   /** Null for an item that the agent added. */
   rule: object({
-    basis: reply.oneOf(BASES),
+    basis: reply.oneOf(valuesOf(BASES)),
+    onlyIf: reply.text.optional(),
+    isPaperOnly: reply.flag.optional(),
     note: reply.text.optional(),
     citation: reply.text.optional(),
     source: reply.text.optional(),
@@ -59,6 +62,7 @@ const complianceItem = object({
   status: reply.oneOf(valuesOf(ITEM_STATUSES)),
   /** Of the attached PDF. */
   version: reply.numberOrNull,
+  documentId: reply.textOrNull,
   delivered: reply.flag,
   /** The accepted buyer has this version in the app. */
   hasReachedBuyer: reply.flag,
@@ -80,6 +84,8 @@ export type ItemDetail = InferType<typeof itemDetail>;
 export const checklist = object({
   listing: listingBrief,
   items: reply.list(complianceItem),
+  /** Off the list until one is marked applicable. */
+  specialCases: reply.list(complianceItem),
   missingFacts: reply.list(reply.oneOf(valuesOf(FACT_QUESTIONS))),
   /** False where only the federal rules are known. */
   hasStateRules: reply.flag,
@@ -88,7 +94,7 @@ export const checklist = object({
 export type Checklist = InferType<typeof checklist>;
 
 export const isOutstanding = ({ status }: ComplianceItem): boolean =>
-  ['not_delivered', 'not_posted', 'with_visitors', 'awaiting'].includes(status);
+  ['not_delivered', 'not_posted', 'with_visitors', 'in_packet', 'awaiting'].includes(status);
 
 /** It has a PDF for the accepted buyer to acknowledge, which they do not hold yet. */
 export const isReadyForBuyer = (item: ComplianceItem): boolean =>
@@ -100,11 +106,15 @@ export const isSetAside = ({ status }: ComplianceItem): boolean =>
 /** What an item rests on, in a line. */
 export function describeBasis({ rule }: ComplianceItem): string {
   if (!rule) return 'Added by the agent';
-  if (rule.basis === 'unconfirmed') return 'Commonly required: check with your broker';
-  return rule.citation ?? 'Ask your broker for the citation';
+  return rule.citation ?? 'Check with your broker';
 }
 
-/** "3 of 11 outstanding". It counts, and never judges the sale. */
+/** How firm a rule is, and where it was read. */
+export function describeSource({ basis, source }: Pick<Rule, 'basis' | 'source'>): string {
+  return source ? `${BASES[basis]}, read at ${source}` : BASES[basis];
+}
+
+/** "3 of 11 outstanding". It counts, and never judges the closing. */
 export function describeProgress(items: ComplianceItem[]): string {
   const outstanding = items.filter(isOutstanding).length;
   const listed = items.filter((item) => !isSetAside(item)).length;

@@ -20,6 +20,8 @@ export const RECORD_KINDS = {
   delivered_to_buyer: 'Delivered to the accepted buyer in the app',
   acknowledged: 'Acknowledged in the app',
   acknowledged_by_buyer: 'Acknowledged in the app as the accepted buyer',
+  delivered_by_link: 'Delivered in a packet, by private link',
+  acknowledged_by_link: 'Acknowledged by private link',
   delivered_on_paper: 'Delivered on paper',
   signed_on_paper: 'Acknowledged on paper',
   declined: 'Declined to sign',

@@ -1,6 +1,6 @@
 import type { LenderForm } from '../closings/mortgage-clock';
 
-/** When a disclosure is due, in the order of a sale. */
+/** When a disclosure is due, from first to last. */
 export const STAGES = {
   standing: 'At all times',
   first_contact: 'At the first substantive contact',
@@ -21,7 +21,12 @@ export const STAGES = {
 export type Stage = keyof typeof STAGES;
 
 /** What a rule was read in. An unconfirmed one was read nowhere, so it has no citation. */
-export const BASES = ['official', 'secondary', 'unconfirmed'] as const;
+export const BASES = {
+  official: 'Official text',
+  official_copy: 'Copy of an official text',
+  secondary: 'Secondary source',
+  unconfirmed: 'Not confirmed by any source',
+};
 
 /** How an item is met: the buyer signs it, it is put on display, or the lender sends it. */
 export const DUTIES = ['sign', 'post', 'loan_estimate', 'closing_disclosure'] as const;
@@ -34,6 +39,7 @@ export type Condition =
   | 'house'
   | 'single family'
   | 'condo'
+  | 'not a condo'
   | 'HOA'
   | 'condo or HOA'
   | 'built before 1978'
@@ -50,11 +56,17 @@ export interface Rule {
   stage: Stage;
   /** It is listed when all of these hold. */
   when?: Condition[];
+  /** A special case, which stays off the list until the agent says that this holds. */
+  onlyIf?: string;
+  /** It is listed no more, and stays for the records that point to it. */
+  isRetired?: true;
+  /** Its PDF would hold what fair housing forbids the app to keep. */
+  isPaperOnly?: true;
   /** `sign` unless given. */
   duty?: Duty;
   /** What the agent must judge, since the listing cannot tell. */
   note?: string;
-  basis: (typeof BASES)[number];
+  basis: keyof typeof BASES;
   /** Only as much of it as the source showed. */
   citation?: string;
   /** The site on which it was read. */

@@ -40,7 +40,12 @@ test.each([
   ['NH', { hasSeptic: true }, []],
   ['NH', { hasSeptic: true, isWaterfront: true }, ['NH/septic']],
   ['VT', { hasWell: true }, ['VT/well']],
-  ['FL', { isWaterfront: true, hasHoa: true }, ['FL/hoa', 'FL/coast']],
+  ['FL', { isWaterfront: true, hasHoa: true }, ['FL/hoa', 'FL/coast', 'FL/coast-survey']],
+  ['FL', { type: 'condo', hasHoa: true }, ['FL/condo']],
+  ['VT', { yearBuilt: 1977 }, ['US/lead-paint', 'VT/lead', 'VT/lead-renovation']],
+  ['ME', { hasSeptic: true, isWaterfront: true }, ['ME/septic', 'ME/septic-statement']],
+  ['CT', { hasWell: true }, ['CT/well']],
+  ['RI', { hasWell: true }, ['RI/well']],
   ['ME', { financed: true }, ['US/loan-estimate', 'US/closing-disclosure']],
 ])('in %s, %j adds %j', (state, facts, added) => {
   const plain = keysFor({ ...PLAIN, state });

@@ -19,6 +19,7 @@ const CONDITIONS: Record<Condition, (home: Home) => Verdict> = {
   house: ({ type }) => type === 'single' || type === 'multi',
   'single family': ({ type }) => type === 'single',
   condo: ({ type }) => type === 'condo',
+  'not a condo': ({ type }) => type !== 'condo',
   HOA: ({ hasHoa }) => hasHoa ?? 'hasHoa',
   'condo or HOA': ({ type, hasHoa }) => type === 'condo' || (hasHoa ?? 'hasHoa'),
   'built before 1978': builtBefore(1978),
@@ -32,7 +33,7 @@ const CONDITIONS: Record<Condition, (home: Home) => Verdict> = {
 /** The rules that apply to a home, and the unknown facts that could add to them. */
 export function selectRules(home: Home): { rules: Rule[]; missingFacts: Fact[] } {
   const possible = RULES.filter(
-    ({ key }) => key.startsWith('US/') || key.startsWith(`${home.state}/`),
+    ({ key, isRetired }) => !isRetired && (key.startsWith('US/') || key.startsWith(`${home.state}/`)),
   )
     .map((rule) => ({ rule, verdicts: (rule.when ?? []).map((name) => CONDITIONS[name](home)) }))
     .filter(({ verdicts }) => !verdicts.includes(false));

@@ -7,6 +7,8 @@ import { auditLog } from './audit/handlers';
 import { brands } from './brands/handlers';
 import { buyers } from './buyers/handlers';
 import { clients } from './clients/handlers';
+import { closingFiles } from './closing-files/handlers';
+import { closingLinks } from './closing-links/handlers';
 import { closings } from './closings/handlers';
 import { compliance } from './compliance/handlers';
 import { consents } from './consents/handlers';
@@ -34,6 +36,7 @@ import { monitoring } from './monitoring/handlers';
 import { months } from './months/handlers';
 import { notifications } from './notifications/handlers';
 import { offerAlerts } from './offer-alerts/handlers';
+import { packets } from './packets/handlers';
 import { parties } from './parties/handlers';
 import { photos } from './photos/handlers';
 import { privateLinks } from './private-links/handlers';
@@ -65,6 +68,8 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   brands,
   buyers,
   clients,
+  closingFiles,
+  closingLinks,
   closings,
   compliance,
   consents,
@@ -92,6 +97,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   months,
   notifications,
   offerAlerts,
+  packets,
   parties,
   photos,
   privateLinks,

@@ -87,6 +87,7 @@ function useField(name: string, hint?: string): Field {
 const KINDS = {
   text: {},
   paragraph: {},
+  day: { type: 'date' },
   words: { autocapitalize: 'words', autocomplete: 'off' },
   code: { autocapitalize: 'characters', autocomplete: 'off', spellcheck: false },
   name: { autocapitalize: 'words', autocomplete: 'name' },

@@ -13,7 +13,7 @@ const USUAL = {
   visitor: 'suspect',
   acknowledges: 'morning',
 };
-const WITH_NO_AGENT = { visitor: 'suspect' };
+const WITH_NO_AGENT = { visitor: 'suspect', acknowledges: 'morning' };
 const GUEST_WHO_NAMED_NO_AGENT = {
   agents: { suspect: ['agent'], lookalike: ['coverHost', 'teamLead', 'teamAgent', 'formerMember'] },
   visitor: 'guest',

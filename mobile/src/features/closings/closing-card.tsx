@@ -1,9 +1,16 @@
-import { CLOSING_STATUSES, isUnderWay, type Closing } from '@open-house/contract/closings/closing';
+import {
+  headlineOf,
+  isUnderWay,
+  yourSteps,
+  type Closing,
+} from '@open-house/contract/closings/closing';
 import { isOverdue } from '@open-house/contract/closings/milestone';
-import { dateInWords, dayInWords, distanceInWords, type Day } from '@open-house/contract/core/days';
+import type { Day } from '@open-house/contract/core/days';
+import { formatMoney } from '@open-house/contract/core/money';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { Badge } from '@/ui/badge';
@@ -14,19 +21,6 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import type { Action } from '@/ui/use-action';
 import { useToday } from './use-today';
-
-function headlineOf(closing: Closing, today: Day): [lead: string, headline: string] {
-  const { status, closingOn } = closing;
-  if (isUnderWay(closing))
-    return [
-      `Closing ${closingOn < today ? 'was due ' : ''}${distanceInWords(closingOn, today)}`,
-      dayInWords(closingOn),
-    ];
-  return [
-    `${status === 'closed' ? '' : 'Was to close '}${dateInWords(closingOn)}`,
-    status === 'open' ? 'On hold' : CLOSING_STATUSES[status],
-  ];
-}
 
 function Progress({ closing, today }: { closing: Closing; today: Day }): ReactElement {
   const { milestones } = closing;
@@ -52,10 +46,11 @@ interface ClosingCardProps {
 }
 
 export function ClosingCard({ closing, onPress }: ClosingCardProps): ReactElement {
-  const { listing, milestones, buyerName, yourRole } = closing;
+  const { listing, milestones, price, buyerName, yourRole } = closing;
   const today = useToday(listing);
   const [lead, headline] = headlineOf(closing, today);
-  const next = onPress && isUnderWay(closing) && milestones.find(({ done }) => !done);
+  const [yours] = yourSteps(closing);
+  const next = onPress && isUnderWay(closing) && (yours ?? milestones.find(({ done }) => !done));
   return (
     <Card onPress={onPress}>
       <HomeHeading home={listing} />
@@ -66,7 +61,14 @@ export function ClosingCard({ closing, onPress }: ClosingCardProps): ReactElemen
         <Text size="display">{headline}</Text>
       </Column>
       {isUnderWay(closing) && <Progress closing={closing} today={today} />}
-      {next && <IconLine icon={CalendarClock} color="text" text={`Next: ${next.title}`} />}
+      {next && (
+        <IconLine
+          icon={CalendarClock}
+          color="text"
+          text={`${yours ? 'Yours next' : 'Next'}: ${next.title}`}
+        />
+      )}
+      {price && <IconLine icon={Tag} color="text" text={formatMoney(price)} />}
       {(yourRole !== 'buyer' || closing.buyers.length > 1) && buyerName && (
         <IconLine
           icon={Handshake}

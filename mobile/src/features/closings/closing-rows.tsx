@@ -2,37 +2,19 @@ import { isUnderWay, type Closing } from '@open-house/contract/closings/closing'
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Tag from 'lucide-react-native/icons/tag';
 import Undo from 'lucide-react-native/icons/undo-2';
-import UserX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { useAddToCalendar } from '@/features/events/use-add-to-calendar';
 import { Button } from '@/ui/button';
-import { useConfirm } from '@/ui/confirm';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-
-function RemoveBuyerRow({
-  closingId,
-  id: buyerId,
-  name,
-}: Closing['buyers'][number] & { closingId: string }): ReactElement {
-  const removeBuyer = useWrite(closingsApi.removeBuyer);
-  const confirm = useConfirm();
-
-  async function remove(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Remove the buyer?',
-      message: `${name} loses this timeline, as does their agent unless another buyer shares them. What they acknowledged in the app stays in the record, but no longer counts.`,
-      action: 'Remove',
-    });
-    if (isConfirmed) await removeBuyer({ closingId, buyerId });
-  }
-  return <ListRow icon={UserX} title="Remove the buyer" detail={name} onPress={remove} />;
-}
+import { RemoveBuyerRow } from './remove-buyer-row';
+import { TermsSheet } from './terms-sheet';
 
 function FellThroughRow({ closing }: { closing: Closing }): ReactElement {
   const fallThrough = useWrite(closingsApi.fallThrough);
@@ -42,7 +24,7 @@ function FellThroughRow({ closing }: { closing: Closing }): ReactElement {
   async function end(relist: boolean): Promise<void> {
     setAsking(false);
     await fallThrough({ closingId: closing.id, relist });
-    toast.success(relist ? 'The home is back on the market.' : 'The sale has ended.');
+    toast.success(relist ? 'The home is back on the market.' : 'The closing has ended.');
   }
 
   return (
@@ -50,14 +32,16 @@ function FellThroughRow({ closing }: { closing: Closing }): ReactElement {
       <ListRow icon={Undo} title="The sale fell through" onPress={() => setAsking(true)} />
       {isAsking && (
         <Sheet
-          title="End this sale?"
+          title="End this closing?"
           onClose={() => setAsking(false)}
           footer={
             <>
-              <Button label="End it and relist" onPress={() => end(true)} />
+              {closing.isListedHere && (
+                <Button label="End it and relist" onPress={() => end(true)} />
+              )}
               <Button
                 kind="secondary"
-                label={isUnderOffer ? 'End it and stay under offer' : 'Only end it'}
+                label={isUnderOffer ? 'End it and stay under offer' : 'End it'}
                 onPress={() => end(false)}
               />
             </>
@@ -81,27 +65,43 @@ export function ClosingRows({
   canEdit: boolean;
 }): ReactElement | null {
   const exportDates = useAddToCalendar(closingsApi.calendar);
-  const runsSale = canEdit && closing.yourRole === 'agent';
-  if (!canEdit && !isUnderWay(closing)) return null;
+  const [isEditingTerms, setEditingTerms] = useState(false);
+  const { status, price, buyers, buyersAgent, isListedHere } = closing;
+  const canRun = canEdit && closing.mayRun;
+  const canCorrect = closing.mayKeep && status !== 'fell_through';
+  const removable = isListedHere && buyersAgent ? [...buyers, buyersAgent] : buyers;
+  if (!canCorrect && !isUnderWay(closing)) return null;
   return (
-    <RowGroup>
-      <ListRow
-        icon={CalendarPlus}
-        title="Add the dates to your calendar"
-        onPress={() => exportDates({ closingId: closing.id })}
-      />
-      {canEdit && (
-        <RouteRow
-          icon={CalendarClock}
-          title="Move the closing date"
-          route={`/closings/${closing.id}/move`}
-        />
-      )}
-      {runsSale &&
-        closing.buyers.map((buyer) => (
-          <RemoveBuyerRow key={buyer.id} closingId={closing.id} {...buyer} />
-        ))}
-      {runsSale && <FellThroughRow closing={closing} />}
-    </RowGroup>
+    <>
+      <RowGroup>
+        {status === 'open' && (
+          <ListRow
+            icon={CalendarPlus}
+            title="Add the dates to your calendar"
+            onPress={() => exportDates({ closingId: closing.id })}
+          />
+        )}
+        {canEdit && (
+          <RouteRow
+            icon={CalendarClock}
+            title="Move the closing date"
+            route={`/closings/${closing.id}/move`}
+          />
+        )}
+        {canCorrect && (
+          <ListRow
+            icon={Tag}
+            title={price ? 'Correct the price or details' : 'Add the price'}
+            onPress={() => setEditingTerms(true)}
+          />
+        )}
+        {canRun &&
+          removable.map((party) => (
+            <RemoveBuyerRow key={party.id} closing={closing} party={party} />
+          ))}
+        {canRun && <FellThroughRow closing={closing} />}
+      </RowGroup>
+      {isEditingTerms && <TermsSheet closing={closing} onClose={() => setEditingTerms(false)} />}
+    </>
   );
 }

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { Tracker, TRACKER_TITLE } from './lazy-tracker';
+import { Tracker } from './tracker';
 import { WithClosing } from './with-closing';
 
-export function ClosingScreen(): ReactElement {
+export function ClosingScreen({ title }: { title: string }): ReactElement {
   return (
-    <WithClosing title={TRACKER_TITLE}>
-      {(closing, refresh) => (
-        <Tracker title={TRACKER_TITLE} closing={closing} onRefresh={refresh} />
-      )}
+    <WithClosing title={title}>
+      {(closing, refresh) => <Tracker title={title} closing={closing} onRefresh={refresh} />}
     </WithClosing>
   );
 }

@@ -6,6 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useUser } from '@/api/session';
+import { isVerified } from '@/features/agents/standing';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { CopyCard } from '@/features/compliance/copy-card';
 import { Button } from '@/ui/button';
@@ -28,7 +29,7 @@ const EMPTY_HINTS = {
     documents: 'Disclosures delivered to your clients show here.',
   },
   consumer: {
-    closings: 'Once your offer is accepted, the listing agent sends you an invitation.',
+    closings: 'Once your offer is accepted, an agent sends you an invitation.',
     documents: 'Disclosures for homes that you visit or buy show here.',
   },
 };
@@ -38,6 +39,7 @@ function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
   const closings = usePagedRead(closingsApi.mine, {}, { keepOffline: true });
   const copies = usePagedRead(complianceApi.myCopies, {});
   const [isTypingCode, setTypingCode] = useState(false);
+  const canStartPurchase = isVerified(useUser());
   const hints = EMPTY_HINTS[isAgent ? 'agent' : 'consumer'];
 
   function stopJoining(): void {
@@ -70,6 +72,13 @@ function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
               </Card>
             }
           />
+          {canStartPurchase && (
+            <Button
+              kind="secondary"
+              label="Track a purchase listed elsewhere"
+              onPress={() => router.push('/closings/new')}
+            />
+          )}
           {!isAgent && (
             <Button
               kind="secondary"

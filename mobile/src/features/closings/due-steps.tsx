@@ -25,10 +25,10 @@ function DueStepRow({ step: { title, due, listing, closingId } }: { step: DueSte
   );
 }
 
-/** What is overdue or due within a week, across an agent's sales. Draws nothing when none is. */
+/** What is overdue or due within a week, across an agent's closings. Draws nothing when none is. */
 export function DueSteps(): ReactElement | null {
-  const hasSales = isAgentOrAssistant(useUser());
-  const query = usePagedRead(closingsApi.dueSteps, hasSales ? {} : null, { keepOffline: true });
+  const hasClosings = isAgentOrAssistant(useUser());
+  const query = usePagedRead(closingsApi.dueSteps, hasClosings ? {} : null, { keepOffline: true });
   const steps = query.data?.pages.flatMap(({ items }) => items) ?? [];
   if (steps.length === 0) return null;
   return (

@@ -58,7 +58,11 @@ export function InviteBuyerCard({ closing }: { closing: Closing }): ReactElement
           title={title}
           invitation={invitation}
           message={`Follow your purchase of ${listing.address} on Open House.`}
-          hint="If the buyer has an agent, send it through that agent."
+          hint={
+            closing.isListedHere
+              ? 'If the buyer has an agent, send it through that agent.'
+              : 'Send it to your client.'
+          }
           onClose={() => setInvitation(undefined)}
         />
       )}

@@ -35,11 +35,11 @@ export function JoinSheet({ code, onClose }: { code?: string; onClose: () => voi
         kind="code"
         next="submit"
         label="Invitation code"
-        hint="From the listing agent, once your offer is accepted."
+        hint="From your agent or the listing agent, once your offer is accepted."
       />
       <Notice
         icon={ShieldCheck}
-        text={`The listing agent and the seller will see you as ${displayName}. Joining doesn't tell them which anonymous visits were yours.`}
+        text={`Everyone in the closing will see you as ${displayName}. Joining doesn't tell them which anonymous visits were yours.`}
       />
     </Sheet>
   );

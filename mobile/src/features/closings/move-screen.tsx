@@ -87,7 +87,7 @@ function MoveForm({ closing }: { closing: Closing }): ReactElement {
             form={form}
             name="closingOn"
             label="Closing date"
-            hint="Everyone who follows this sale is told."
+            hint="Everyone who follows this closing is told."
           />
           <ShutBanksNotice closingOn={dates.closingOn} />
           <DayField form={form} name="acceptedOn" label="Acceptance date" />

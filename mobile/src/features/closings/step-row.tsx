@@ -1,24 +1,32 @@
 import { isUnderWay, type Closing } from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import {
+  describeStep,
   DUE_SOON_DAYS,
   isOverdue,
+  isSetByHand,
+  mayTick,
+  nameOf,
   type Milestone,
   type MilestoneKind,
 } from '@open-house/contract/closings/milestone';
-import { addDays, dayInWords } from '@open-house/contract/core/days';
-import { dotted } from '@open-house/contract/core/words';
+import { roleOf, ROLES } from '@open-house/contract/closings/roles';
+import { addDays } from '@open-house/contract/core/days';
+import { countOf, dotted } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Lock from 'lucide-react-native/icons/lock';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
 import { useOptimisticValue } from '@/api/use-optimistic-value';
 import { useWrite } from '@/api/writes';
+import { useClosingFiles } from '@/features/closing-files/use-closing-files';
+import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import type { IconType } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -41,8 +49,7 @@ const ICONS: Record<MilestoneKind, IconType> = {
 interface StepRowProps {
   closing: Closing;
   step: Milestone;
-  /** Given to the one who may change the step. */
-  onEdit?: Action;
+  onOpen: Action;
 }
 
 function useTick(closing: Closing, step: Milestone): { done: boolean; tick: Action } {
@@ -56,29 +63,34 @@ function useTick(closing: Closing, step: Milestone): { done: boolean; tick: Acti
   function tick(): unknown {
     if (kind === 'closing') return finishClosing();
     // The mortgage clock needs the day and the manner, not just a tick.
-    if (kind !== 'step') return router.push(`/closings/${closingId}/mortgage?sent=${kind}`);
+    if (!isSetByHand(kind)) return router.push(`/closings/${closingId}/mortgage?sent=${kind}`);
     return setDone(!done);
   }
   return { done, tick };
 }
 
-export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
-  const { kind, title, due } = step;
+export function StepRow({ closing, step, onOpen }: StepRowProps): ReactElement {
+  const { kind, title, due, owner } = step;
   const { done, tick } = useTick(closing, step);
   const today = useToday(closing.listing);
-  const day = dayInWords(due);
+  const files = useClosingFiles(closing.id, step.id);
   const isPending = isUnderWay(closing) && !done;
   const isLate = isPending && isOverdue(step, today);
   const words = (
     <>
       <Text bold color={isLate ? 'danger' : 'text'}>
-        {title}
+        {nameOf(step)}
       </Text>
       <Row wrap gap={2} style={{ rowGap: 0 }}>
         <Text size="small" color={isLate ? 'danger' : 'muted'}>
-          {done ? dotted('Done', kind === 'closing' ? day : `Was due ${day}`) : day}
+          {dotted(
+            describeStep({ ...step, done }),
+            owner === roleOf(closing) ? 'You' : ROLES[owner],
+            files.length > 0 && countOf(files.length, 'file'),
+          )}
         </Text>
         {isPending && due <= addDays(today, DUE_SOON_DAYS) && <DueBadge due={due} today={today} />}
+        {step.privateTo && <Badge icon={Lock} label="Your side only" />}
       </Row>
     </>
   );
@@ -91,9 +103,9 @@ export function StepRow({ closing, step, onEdit }: StepRowProps): ReactElement {
     >
       <Row role="group" aria-label={title} align="flex-start" gap={1}>
         <Column gap={0} grow>
-          {onEdit ? <Tappable onPress={onEdit}>{words}</Tappable> : words}
+          <Tappable onPress={onOpen}>{words}</Tappable>
         </Column>
-        {onEdit && (kind !== 'closing' || closing.yourRole === 'agent') && (
+        {closing.status === 'open' && mayTick(closing, step) && (
           <IconButton
             role="checkbox"
             aria-checked={done}

@@ -1,24 +1,24 @@
 import type { Closing } from '@open-house/contract/closings/closing';
-import type { Milestone } from '@open-house/contract/closings/milestone';
+import { actsForSide } from '@open-house/contract/closings/roles';
 import { dayInWords } from '@open-house/contract/core/days';
 import { router } from 'expo-router';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { Column, Section } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { TimelineStep } from '@/ui/timeline';
+import type { StepsProps } from './step-link';
 import { StepRow } from './step-row';
-import { StepSheet } from './step-sheet';
 
-interface StepsProps {
+interface AcceptanceProps {
   closing: Closing;
   canEdit: boolean;
 }
 
-function AcceptanceStep({ closing: { id, acceptedOn }, canEdit }: StepsProps): ReactElement {
+function AcceptanceStep({ closing: { id, acceptedOn }, canEdit }: AcceptanceProps): ReactElement {
   const words = (
     <Column gap={0}>
       <Text bold>Offer accepted</Text>
@@ -38,44 +38,35 @@ function AcceptanceStep({ closing: { id, acceptedOn }, canEdit }: StepsProps): R
   );
 }
 
-export function StepsSection({ closing, canEdit }: StepsProps): ReactElement {
-  const { id, milestones } = closing;
-  const [editing, setEditing] = useState<{ step?: Milestone }>();
-
+export function StepsSection({ closing, openStep }: StepsProps): ReactElement {
+  const isOpen = closing.status === 'open';
   return (
     <Section
       title="Timeline"
       action={
-        canEdit && (
+        isOpen &&
+        actsForSide(closing) && (
           <Button
             kind="quiet"
             compact
             icon={Plus}
             label="Add a step"
-            onPress={() => setEditing({})}
+            onPress={() => openStep('step')}
           />
         )
       }
     >
-      {canEdit && (
+      {isOpen && (
         <Text size="small" color="muted">
-          Tap a step to change its name or date.
+          Tap a step to {closing.mayKeep ? 'change it or ' : ''}attach a file.
         </Text>
       )}
       <Column gap={0}>
-        <AcceptanceStep closing={closing} canEdit={canEdit} />
-        {milestones.map((step) => (
-          <StepRow
-            key={step.id}
-            closing={closing}
-            step={step}
-            onEdit={canEdit ? () => setEditing({ step }) : undefined}
-          />
+        <AcceptanceStep closing={closing} canEdit={isOpen && closing.mayKeep} />
+        {closing.milestones.map((step) => (
+          <StepRow key={step.id} closing={closing} step={step} onOpen={() => openStep(step)} />
         ))}
       </Column>
-      {editing && (
-        <StepSheet closingId={id} step={editing.step} onClose={() => setEditing(undefined)} />
-      )}
     </Section>
   );
 }

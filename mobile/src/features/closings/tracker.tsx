@@ -1,7 +1,9 @@
 import { isUnderWay, type Closing } from '@open-house/contract/closings/closing';
 import { LISTING_STATUSES } from '@open-house/contract/listings/listing';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { FilesSection } from '@/features/closing-files/files-section';
+import { PeopleSection } from '@/features/closing-links/people-section';
 import { WaitingNotice } from '@/features/compliance/waiting-notice';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Button } from '@/ui/button';
@@ -10,15 +12,18 @@ import { Pane, Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import type { Action } from '@/ui/use-action';
 import { ClosingCard } from './closing-card';
+import { DepositsSection } from './deposits-section';
 import { InviteBuyerCard } from './invite-buyer-card';
 import { MortgageSection } from './mortgage-section';
 import { PaperworkSection } from './paperwork-section';
 import { RiskNotice } from './risk-notice';
 import { ClosingRows } from './closing-rows';
 import { ShutBanksNotice } from './shut-banks-notice';
+import { StepSheet, type ChosenStep } from './step-sheet';
 import { StepsSection } from './steps-section';
 import { useFinishClosing } from './use-finish-closing';
 import { useToday } from './use-today';
+import { YourStepsSection } from './your-steps-section';
 
 interface TrackerProps {
   title: string;
@@ -26,13 +31,21 @@ interface TrackerProps {
   onRefresh: Action;
 }
 
-function OnHoldNotice({ closing: { listing, yourRole } }: { closing: Closing }): ReactElement {
-  const wayOut = yourRole === 'agent' ? ' Finish the closing or end the sale, below.' : '';
+function OnHoldNotice({
+  closing: { listing, isListedHere, mayRun },
+}: {
+  closing: Closing;
+}): ReactElement {
+  const wayOut = mayRun ? ' Put it back under offer, or finish or end the closing below.' : '';
   return (
     <Notice
       tone="warning"
-      title={`The listing is marked ${LISTING_STATUSES[listing.status].toLowerCase()}`}
-      text={`Nobody is reminded of these dates while it is off the market.${wayOut}`}
+      title={
+        isListedHere
+          ? `The listing is marked ${LISTING_STATUSES[listing.status].toLowerCase()}`
+          : 'Its agent has left Open House'
+      }
+      text={`Nobody is reminded of these dates for now.${wayOut}`}
     />
   );
 }
@@ -40,10 +53,11 @@ function OnHoldNotice({ closing: { listing, yourRole } }: { closing: Closing }):
 export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
   const { listing, status, closingOn, yourRole } = closing;
   const finishClosing = useFinishClosing(closing);
-  const canEdit = status === 'open' && (yourRole === 'agent' || yourRole === 'team');
-  const runsSale = canEdit && yourRole === 'agent';
+  const canEdit = status === 'open' && closing.mayKeep;
+  const canRun = canEdit && closing.mayRun;
+  const [chosen, openStep] = useState<ChosenStep>();
   const isDue = closingOn <= useToday(listing);
-  const finishButton = runsSale && (
+  const finishButton = canRun && (
     <Button
       kind={isDue ? 'primary' : 'secondary'}
       icon={KeyRound}
@@ -59,23 +73,30 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
           {isUnderWay(closing) ? (
             <>
               <RiskNotice closing={closing} offersMove={canEdit} />
-              <ShutBanksNotice closingOn={closingOn} />
-              {runsSale && <InviteBuyerCard closing={closing} />}
               {yourRole === 'buyer' && <WaitingNotice listingId={listing.id} />}
+              <YourStepsSection closing={closing} openStep={openStep} />
+              <ShutBanksNotice closingOn={closingOn} />
+              {canRun && <InviteBuyerCard closing={closing} />}
               <PushPrompt reason="Get a reminder before each deadline." />
             </>
           ) : (
             status === 'open' && <OnHoldNotice closing={closing} />
           )}
-          <StepsSection closing={closing} canEdit={canEdit} />
+          <StepsSection closing={closing} openStep={openStep} />
         </Pane>
         <Pane share={3}>
-          {yourRole !== 'team' && <PaperworkSection closing={closing} />}
+          <DepositsSection closing={closing} openStep={openStep} />
+          <PeopleSection closing={closing} />
+          <FilesSection closing={closing} />
+          {closing.isListedHere && yourRole !== 'team' && <PaperworkSection closing={closing} />}
           <MortgageSection closing={closing} canEdit={canEdit} />
           <ClosingRows closing={closing} canEdit={canEdit} />
           {!isDue && finishButton}
         </Pane>
       </Panes>
+      {chosen && (
+        <StepSheet closing={closing} chosen={chosen} onClose={() => openStep(undefined)} />
+      )}
     </Screen>
   );
 }

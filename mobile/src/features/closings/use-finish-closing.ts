@@ -7,12 +7,13 @@ import { useConfirm } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
 import { useToday } from './use-today';
 
-/** Gives a function that asks first, then closes the sale. */
+/** Gives a function that asks first, then finishes the closing. */
 export function useFinishClosing({
   id: closingId,
   listing,
   mortgage,
   closingOn,
+  isListedHere,
 }: Closing): () => Promise<void> {
   const finish = useWrite(closingsApi.finish);
   const confirm = useConfirm();
@@ -24,7 +25,7 @@ export function useFinishClosing({
       : '';
     const isConfirmed = await confirm({
       title: 'Has the sale closed?',
-      message: `The listing is marked closed as of ${dayInWords(closedOn)}, and this timeline can no longer change.${caution}${closingOn < today ? ' If it closed later, move the closing date first.' : ''}`,
+      message: `${isListedHere ? 'The listing' : 'It'} is marked closed as of ${dayInWords(closedOn)}, and this timeline can no longer change.${caution}${closingOn < today ? ' If it closed later, move the closing date first.' : ''}`,
       action: 'Yes, it has closed',
     });
     if (!isConfirmed) return;

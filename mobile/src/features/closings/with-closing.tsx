@@ -11,7 +11,7 @@ interface WithClosingProps {
   children: (closing: Closing, refresh: Action) => ReactNode;
 }
 
-/** Loads the sale that the route names. */
+/** Loads the closing that the route names. */
 export function WithClosing({ title, children }: WithClosingProps): ReactElement {
   const { closingId } = useLocalSearchParams<{ closingId: string }>();
   const query = useRead(closingsApi.get, { closingId }, { keepOffline: true });

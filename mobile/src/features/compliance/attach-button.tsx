@@ -1,14 +1,9 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import type { ItemDetail } from '@open-house/contract/compliance/item';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
-import { useDevice } from '@/device/device';
-import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
-import { Notice } from '@/ui/notice';
-import { ProgressBar } from '@/ui/progress-bar';
-import { messageOf } from '@/ui/use-action';
+import { PdfButton } from '@/ui/pdf-button';
 
 const NEW_VERSION = {
   title: 'Replace what was delivered?',
@@ -18,34 +13,15 @@ const NEW_VERSION = {
 };
 
 export function AttachButton({ item }: { item: ItemDetail }): ReactElement {
-  const { picker } = useDevice();
   const attach = useWrite(complianceApi.attach);
   const confirm = useConfirm();
-  const [progress, setProgress] = useState<number>();
-  const [problem, setProblem] = useState<string>();
-
-  async function choose(): Promise<void> {
-    const [picked] = await picker.chooseDocument(['application/pdf']);
-    if (!picked) return;
-    if (item.version && item.delivered && !(await confirm(NEW_VERSION))) return;
-    setProblem(undefined);
-    await attach({ disclosureId: item.id, file: picked.file }, setProgress).catch((error) =>
-      setProblem(messageOf(error)),
-    );
-    setProgress(undefined);
-  }
-
   return (
-    <>
-      {problem && <Notice tone="danger" text={problem} />}
-      {progress !== undefined && <ProgressBar label="Uploading" share={progress} />}
-      <Button
-        kind="secondary"
-        compact
-        icon={Paperclip}
-        label={item.version ? 'Attach a new version' : 'Attach a PDF'}
-        onPress={choose}
-      />
-    </>
+    <PdfButton
+      label={item.version ? 'Attach a new version' : 'Attach a PDF'}
+      upload={async (file, onProgress) => {
+        if (item.version && item.delivered && !(await confirm(NEW_VERSION))) return;
+        await attach({ disclosureId: item.id, file }, onProgress);
+      }}
+    />
   );
 }

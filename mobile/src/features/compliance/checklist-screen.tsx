@@ -2,6 +2,7 @@ import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { isReadyForBuyer, type Checklist } from '@open-house/contract/compliance/item';
 import { STATE_NAMES } from '@open-house/contract/core/states';
 import { useLocalSearchParams } from 'expo-router';
+import Files from 'lucide-react-native/icons/files';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
@@ -15,6 +16,7 @@ import { ChecklistSummary } from './checklist-summary';
 import { DeliverAllButton } from './deliver-all-button';
 import { FactsCard } from './facts-card';
 import { ItemList } from './item-list';
+import { SpecialCasesRow } from './special-cases-row';
 
 const TITLE = 'Disclosures';
 
@@ -24,7 +26,8 @@ export function ChecklistScreen(): ReactElement {
   const isAgent = useUser().role === 'agent';
 
   function content(checklist: Checklist): ReactElement {
-    const { listing, items, missingFacts, hasStateRules, acceptedBuyerName } = checklist;
+    const { listing, items, specialCases, missingFacts, hasStateRules, acceptedBuyerName } =
+      checklist;
     const ready = isAgent ? items.filter(isReadyForBuyer) : [];
     const questions = isAgent ? (
       <FactsCard key={missingFacts.join()} listingId={listingId} facts={missingFacts} />
@@ -44,6 +47,16 @@ export function ChecklistScreen(): ReactElement {
         <Panes>
           <Pane share={2} pinned={missingFacts.length === 0}>
             <ChecklistSummary checklist={checklist} canEdit={isAgent} />
+            {isAgent && (
+              <RowGroup>
+                <RouteRow
+                  icon={Files}
+                  title="Send a packet"
+                  detail="The PDFs in one link, before offers"
+                  route={`/listings/${listingId}/packet`}
+                />
+              </RowGroup>
+            )}
             {!hasStateRules && (
               <Notice
                 tone="warning"
@@ -56,6 +69,7 @@ export function ChecklistScreen(): ReactElement {
             <ItemList items={items} />
             {isAgent && (
               <RowGroup>
+                {specialCases.length > 0 && <SpecialCasesRow cases={specialCases} />}
                 <RouteRow
                   icon={Pencil}
                   title="Edit the home's facts"

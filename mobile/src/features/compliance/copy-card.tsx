@@ -3,10 +3,12 @@ import {
   type CopyStatus,
   type DeliveredCopy,
 } from '@open-house/contract/compliance/document';
+import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { formatDate } from '@open-house/contract/core/time';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
+import { useOpenPdf } from '@/api/use-open-pdf';
 import { useUser } from '@/api/session';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -14,7 +16,6 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
-import { useOpenDocument } from './use-open-document';
 
 const TONES: Record<CopyStatus, Tone> = {
   waiting: 'warning',
@@ -34,12 +35,12 @@ export function CopyCard({
 }): ReactElement {
   const { documentId, title, listing, buyerName, deliveredAt, status } = copy;
   const isAgent = useUser().role === 'agent';
-  const openPdf = useOpenDocument();
+  const openPdf = useOpenPdf(complianceApi.download);
   const about = [...(isAgent ? [buyerName] : []), ...(namesHome ? [listing.address] : [])];
   return (
     <Card
       onPress={() =>
-        isAgent ? openPdf(documentId) : router.push(`/disclosures/documents/${documentId}`)
+        isAgent ? openPdf({ documentId }) : router.push(`/disclosures/documents/${documentId}`)
       }
     >
       <Row align="flex-start">

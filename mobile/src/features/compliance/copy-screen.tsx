@@ -7,6 +7,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
+import { useOpenPdf } from '@/api/use-open-pdf';
 import { useRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
@@ -19,7 +20,6 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { useWaitingCopies } from './use-waiting-copies';
-import { useOpenDocument } from './use-open-document';
 
 const TITLE = 'Document';
 
@@ -60,13 +60,13 @@ function OnwardButton({ copy }: { copy: DeliveredCopy }): ReactElement {
 
 function CopyDetails({ copy }: { copy: DeliveredCopy }): ReactElement {
   const { documentId, title, version, deliveredAt, listing, signature, status } = copy;
-  const openPdf = useOpenDocument();
+  const openPdf = useOpenPdf(complianceApi.download);
   const acknowledge = useWrite(complianceApi.acknowledge);
   const [hasOpened, setOpened] = useState(false);
   const isUnread = status === 'waiting' && !hasOpened;
 
   async function read(): Promise<void> {
-    if (await openPdf(documentId)) setOpened(true);
+    if (await openPdf({ documentId })) setOpened(true);
   }
 
   function nextStep(): ReactElement {

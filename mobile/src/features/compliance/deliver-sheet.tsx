@@ -56,7 +56,7 @@ export function DeliverSheet({ item, onPaper, onClose }: DeliverSheetProps): Rea
           <ListRow
             icon={Users}
             title="To visitors"
-            detail="All who have checked in with the app so far. Anonymous buyers stay anonymous."
+            detail="All who have signed in so far, in the app or on their guest page. Anonymous buyers stay anonymous."
             onPress={() => sendTo('visitors')}
           />
         )}

@@ -1,15 +1,16 @@
 import { MAX_DOCUMENT_MEGABYTES } from '@open-house/contract/compliance/document';
+import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import type { ItemDetail } from '@open-house/contract/compliance/item';
 import { formatDate } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
+import { useOpenPdf } from '@/api/use-open-pdf';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { AttachButton } from './attach-button';
 import { RemoveDocumentButton } from './remove-document-button';
-import { useOpenDocument } from './use-open-document';
 
 export function DocumentsSection({
   item,
@@ -18,7 +19,7 @@ export function DocumentsSection({
   item: ItemDetail;
   canEdit: boolean;
 }): ReactElement {
-  const openPdf = useOpenDocument();
+  const openPdf = useOpenPdf(complianceApi.download);
   const removable = item.documents.filter(({ wasDelivered }) => canEdit && !wasDelivered);
   return (
     <Section title="Document">
@@ -34,7 +35,7 @@ export function DocumentsSection({
                 formatDate(attachedAt, item.listing.timeZone),
                 version !== item.version && 'Replaced',
               )}
-              onPress={() => openPdf(id)}
+              onPress={() => openPdf({ documentId: id })}
             />
           ))}
         </RowGroup>

@@ -43,7 +43,7 @@ export function ItemActions({ item }: { item: ItemDetail }): ReactElement {
             compact
             kind={mainKind}
             label="Deliver"
-            onPress={() => setSheet('deliver')}
+            onPress={() => setSheet(item.rule?.isPaperOnly ? 'delivered_on_paper' : 'deliver')}
           />
         </>
       )}

@@ -26,6 +26,7 @@ const STATUS_LOOKS: Record<ItemStatus, Look> = {
   not_delivered: TO_DO,
   not_posted: TO_DO,
   with_visitors: UNDER_WAY,
+  in_packet: UNDER_WAY,
   awaiting: UNDER_WAY,
   acknowledged: DONE,
   declined: { icon: PenOff, tone: 'warning' },
@@ -38,7 +39,7 @@ const STATUS_LOOKS: Record<ItemStatus, Look> = {
 /** How an item's status is drawn and worded. */
 export function badgeOf({ status, acknowledgedBy }: ComplianceItem): Look & { label: string } {
   const tally =
-    status === 'with_visitors' &&
+    ['with_visitors', 'in_packet'].includes(status) &&
     acknowledgedBy.length > 0 &&
     `${acknowledgedBy.length} acknowledged`;
   return { ...STATUS_LOOKS[status], label: dotted(ITEM_STATUSES[status], tally) };

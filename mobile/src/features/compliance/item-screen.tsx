@@ -47,7 +47,7 @@ export function ItemScreen(): ReactElement {
             <ItemSummary item={item} canEdit={isAgent} />
           </Pane>
           <Pane>
-            <DocumentsSection item={item} canEdit={isAgent} />
+            {!item.rule?.isPaperOnly && <DocumentsSection item={item} canEdit={isAgent} />}
             {!isLenders(item.duty) && (
               <Section title="Record">
                 <Column gap={0}>

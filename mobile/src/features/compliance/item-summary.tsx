@@ -1,5 +1,9 @@
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
-import { describeBasis, type ItemDetail } from '@open-house/contract/compliance/item';
+import {
+  describeBasis,
+  describeSource,
+  type ItemDetail,
+} from '@open-house/contract/compliance/item';
 import { STAGES } from '@open-house/contract/compliance/rule';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -31,17 +35,13 @@ export function ItemSummary({
       <Text size="title" heading={2}>
         {title}
       </Text>
+      {rule?.onlyIf && <Text>Special case: {rule.onlyIf}.</Text>}
       {rule?.note && <Text>{rule.note}</Text>}
       <Column gap={2}>
         <IconLine icon={House} text={listing.address} />
         <IconLine icon={CalendarClock} text={STAGES[stage]} />
         <IconLine icon={Scale} text={describeBasis(item)} />
-        {rule?.source && (
-          <IconLine
-            icon={BookOpen}
-            text={`${rule.basis === 'official' ? 'Official' : 'Secondary'} source, read at ${rule.source}`}
-          />
-        )}
+        {rule && <IconLine icon={BookOpen} text={describeSource(rule)} />}
         {rule?.unconfirmed && (
           <IconLine icon={TriangleAlert} text={`Not confirmed: ${rule.unconfirmed}`} />
         )}

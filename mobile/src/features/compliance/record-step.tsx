@@ -28,6 +28,8 @@ import type { Look } from './item-badge';
 const LOOKS: Record<RecordKind, Look> = {
   delivered_to_visitors: { icon: Send, tone: 'neutral' },
   delivered_to_buyer: { icon: Send, tone: 'neutral' },
+  delivered_by_link: { icon: Send, tone: 'neutral' },
+  acknowledged_by_link: { icon: Check, tone: 'positive' },
   delivered_on_paper: { icon: Printer, tone: 'neutral' },
   acknowledged: { icon: Check, tone: 'positive' },
   acknowledged_by_buyer: { icon: Check, tone: 'positive' },

@@ -33,20 +33,25 @@ interface DayFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   optional?: boolean;
 }
 
-/** Holds a calendar day, as YYYY-MM-DD. */
-export function DayField<Values extends FieldValues>({
+function ReadingField<Values extends FieldValues>({
   form,
   name,
   label,
   hint,
   optional,
-}: DayFieldProps<Values>): ReactElement {
+  timeOnly,
+}: DayFieldProps<Values> & { timeOnly?: boolean }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <Row gap={1}>
         <Column grow>
-          <WallClockPicker label={label} reading={field.value ?? null} onChange={field.onChange} />
+          <WallClockPicker
+            label={label}
+            timeOnly={timeOnly}
+            reading={field.value ?? null}
+            onChange={field.onChange}
+          />
         </Column>
         {optional && field.value && (
           <IconButton
@@ -59,4 +64,14 @@ export function DayField<Values extends FieldValues>({
       </Row>
     </FieldFrame>
   );
+}
+
+/** Holds a calendar day, as YYYY-MM-DD. */
+export function DayField<Values extends FieldValues>(props: DayFieldProps<Values>): ReactElement {
+  return <ReadingField {...props} />;
+}
+
+/** Holds a time of day, as HH:mm. */
+export function TimeField<Values extends FieldValues>(props: DayFieldProps<Values>): ReactElement {
+  return <ReadingField {...props} timeOnly />;
 }

@@ -21,3 +21,17 @@ test("the phone's own zone does not shift a reading, even one that its clocks sk
   }
   await waitFor(() => expect(onChange.mock.calls).toEqual([['2027-03-14T02:30']]));
 });
+
+test('a time alone is picked with no date', async () => {
+  const onChange = jest.fn();
+  render(<WallClockPicker timeOnly label="Time" reading="10:00" onChange={onChange} />);
+  const picked = { timestamp: Date.UTC(2000, 0, 1, 14, 30), utcOffset: 0 };
+
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.getByLabelText('Time'), 'change', { nativeEvent: picked });
+  } else {
+    NativeModules.RNCTimePicker.open.mockResolvedValue({ ...picked, action: 'timeSetAction' });
+    await press('Time: 10 AM');
+  }
+  await waitFor(() => expect(onChange.mock.calls).toEqual([['14:30']]));
+});

@@ -1,4 +1,4 @@
-import { formatDate, formatMoment } from '@open-house/contract/core/time';
+import { formatDate, formatMoment, formatTime } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -13,6 +13,8 @@ export interface WallClockPickerProps {
   /** YYYY-MM-DD, or with a time YYYY-MM-DDTHH:mm. It belongs to no zone. */
   reading: string | null;
   withTime?: boolean;
+  /** Its reading is HH:mm. */
+  timeOnly?: boolean;
   onChange: (reading: string | null) => void;
 }
 
@@ -23,11 +25,14 @@ export function WallClockPicker({
   label,
   reading,
   withTime,
+  timeOnly,
   onChange,
 }: WallClockPickerProps): ReactElement {
   const { action } = useColors();
-  const instant = reading && fromWallClock(reading, ZONE);
-  const choose = (date: Date): void => onChange(date.toISOString().slice(0, withTime ? 16 : 10));
+  const instant = reading && fromWallClock(timeOnly ? `2000-01-01T${reading}` : reading, ZONE);
+  const choose = (date: Date): void =>
+    onChange(date.toISOString().slice(timeOnly ? 11 : 0, withTime || timeOnly ? 16 : 10));
+  const firstMode = timeOnly ? 'time' : 'date';
 
   function openAndroidDialog(mode: 'date' | 'time', value: Date): void {
     DateTimePickerAndroid.open({
@@ -44,7 +49,7 @@ export function WallClockPicker({
       <Row>
         <DateTimePicker
           accessibilityLabel={label}
-          mode={withTime ? 'datetime' : 'date'}
+          mode={withTime ? 'datetime' : firstMode}
           display="compact"
           accentColor={action}
           timeZoneName={ZONE}
@@ -58,9 +63,10 @@ export function WallClockPicker({
   function start(): void {
     const value = instant ? new Date(instant) : new Date(new Date().setUTCHours(12, 0, 0, 0));
     if (Platform.OS === 'ios') choose(value);
-    else openAndroidDialog('date', value);
+    else openAndroidDialog(firstMode, value);
   }
-  const words = instant ? (withTime ? formatMoment : formatDate)(instant, ZONE) : 'Choose';
+  const formatPart = timeOnly ? formatTime : formatDate;
+  const words = instant ? (withTime ? formatMoment : formatPart)(instant, ZONE) : 'Choose';
   return (
     <Button
       kind="secondary"

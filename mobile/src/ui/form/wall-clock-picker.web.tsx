@@ -8,6 +8,7 @@ export function WallClockPicker({
   label,
   reading,
   withTime,
+  timeOnly,
   onChange,
 }: WallClockPickerProps): ReactElement {
   const colors = useColors();
@@ -16,7 +17,7 @@ export function WallClockPicker({
   const [unfinished, setUnfinished] = useState('');
 
   function change(typed: string): void {
-    const isWhole = HAS_WHOLE_YEAR.test(typed);
+    const isWhole = timeOnly ? typed !== '' : HAS_WHOLE_YEAR.test(typed);
     setUnfinished(isWhole ? '' : typed);
     onChange(isWhole ? typed : null);
   }
@@ -26,6 +27,7 @@ export function WallClockPicker({
       type={withTime ? 'datetime-local' : 'date'}
       aria-label={label}
       max={withTime ? '2999-12-31T23:59' : '2999-12-31'}
+      {...(timeOnly && { type: 'time', max: undefined })}
       value={reading ?? unfinished}
       onChange={({ target }) => change(target.value)}
       style={{

@@ -30,3 +30,17 @@ export const PURCHASE = {
   closingOn: '2037-04-15',
   financed: true,
 };
+
+/** A closing with its agent and seller, and a buyer whose linked agent is `rep`. */
+export async function closingWithBothSides(server, cast) {
+  const [house, rep] = await Promise.all([cast.openHouse(), cast.agent()]);
+  const buyer = await cast.buyer({ agentCode: rep.agentCode });
+  const closingId = await acceptOffer(server, house);
+  await joinAsBuyer(buyer, house.agent, closingId);
+  const act = (person, endpoint, args) => person.call(endpoint, { closingId, ...args });
+  async function stepNamed(title) {
+    const { milestones } = await act(house.agent, closingsApi.get);
+    return { milestoneId: milestones.find((step) => step.title === title).id };
+  }
+  return { ...house, rep, buyer, closingId, act, stepNamed };
+}

@@ -1,5 +1,6 @@
 import { CLOSING_ENDED } from '@open-house/contract/closings/closing';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { listOf } from '@open-house/contract/core/words';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
@@ -62,6 +63,9 @@ export async function loadClosing(context: Context, closingId: string): Promise<
   const [closing] = await loadClosings(context, [closingId]);
   return closing ?? refuse(NOT_FOUND);
 }
+
+export const buyerNameOf = ({ buyerOnOffer, buyers }: GuardedClosing): string | null =>
+  buyerOnOffer ?? (listOf(buyers.map(({ name }) => name)) || null);
 
 export function followersOf(closing: GuardedClosing): string[] {
   return [...whoAnswers(closing), ...whoMay(closing, 'sell'), ...buyingSideOf(closing)];

@@ -58,7 +58,9 @@ export const closings = defineFeature(closingsApi, {
     startPurchase,
     saveTerms: (request) => atomically(request, saveTerms),
     move: (request) => changeClosing(request, moveClosing),
-    saveMortgage: (request) => changeClosing(request, saveMortgage),
+    async saveMortgage(request) {
+      await changeClosing(request, saveMortgage);
+    },
     finish: (request) => changeClosing(request, finishClosing),
     fallThrough: (request) => changeClosing(request, fallThrough),
 

@@ -87,13 +87,14 @@ export async function replaceMortgage(
   return closing;
 }
 
+/** Gives whether anything changed. */
 export async function saveMortgage(
   context: Context & { closing: GuardedClosing; input: Mortgage },
-): Promise<void> {
+): Promise<boolean> {
   const { input } = context;
   const { revision } = context.closing.mortgage;
   // A save whose reply was lost is sent again.
-  if (isDeepStrictEqual({ ...input, revision }, context.closing.mortgage)) return;
+  if (isDeepStrictEqual({ ...input, revision }, context.closing.mortgage)) return false;
   if ((input.revision ?? revision) !== revision) refuse(MORTGAGE_CHANGED);
   const faults = mortgageFaults(input, todayAt(context, context.closing));
   const [firstFault] = Object.values(faults);
@@ -106,4 +107,5 @@ export async function saveMortgage(
       title: `Closing at risk: ${closing.address}`,
       body: risk,
     });
+  return true;
 }

@@ -3,7 +3,6 @@ import { DUE_SOON_DAYS, isSeenBy, type DueStep } from '@open-house/contract/clos
 import { sideOf } from '@open-house/contract/closings/roles';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { Page } from '@open-house/contract/core/reply';
-import { listOf } from '@open-house/contract/core/words';
 import { sql } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import { readPage } from '../../db/paging';
@@ -11,7 +10,7 @@ import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
 import { closingsOf, standingIn } from '../parties/closing-parties';
 import { listingsWhere } from '../parties/parties';
-import { isUnderWay, selectGuardedClosings, type GuardedClosing } from './guarded-closing';
+import { buyerNameOf, isUnderWay, selectGuardedClosings, type GuardedClosing } from './guarded-closing';
 import { milestonesOf } from './milestones';
 
 const CLOSINGS_PER_PAGE = 10;
@@ -40,8 +39,7 @@ async function asCallerSees(
     const milestones = steps.filter(
       (step) => step.closingId === closing.id && isSeenBy(sideOf(standing.yourRole), step),
     );
-    const joined = listOf(closing.buyers.map(({ name }) => name)) || null;
-    return { ...closing, ...standing, milestones, buyerName: closing.buyerOnOffer ?? joined };
+    return { ...closing, ...standing, milestones, buyerName: buyerNameOf(closing) };
   });
 }
 

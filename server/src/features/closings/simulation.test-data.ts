@@ -77,10 +77,10 @@ export const commands = {
 export const weights = { addBuyer: 4, removeBuyer: 1, finish: 1 };
 
 export const invariants = {
-  'no sale is open on a home that is in search': ({ rows }) =>
+  'no closing is open on a home that is in search': ({ rows }) =>
     open(rows).filter(({ listingId }) => byId(rows.listings, listingId).inSearch),
 
-  "a sale's buyers and sellers are told when it moves or ends": (town) =>
+  "a closing's buyers and sellers are told when it moves or ends": (town) =>
     changed(town, 'closings')
       .filter(
         ({ was, closingOn, status }) =>

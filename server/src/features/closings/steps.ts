@@ -28,7 +28,7 @@ import { deleteMilestone, insertMilestones, milestonesOf, updateMilestone } from
 import type { MilestoneRow } from './tables';
 import { tell } from './tell';
 
-type StepRequest = Context & ClosingGrant & { params: { milestoneId: string } };
+export type StepRequest = Context & ClosingGrant & { params: { milestoneId: string } };
 type StepChanges = Input<typeof closingsApi.editStep>;
 type Settings = Pick<Milestone, 'owner' | 'privateTo' | 'followsClosing' | 'followsAcceptance'>;
 
@@ -100,7 +100,7 @@ export async function editStep(context: StepRequest & { input: StepChanges }): P
     due: input.due ?? before.due,
     time: input.time,
     amount: before.kind === 'deposit' ? input.amount : null,
-    doneOn: before.done ? input.doneOn : null,
+    doneOn: before.done ? (input.doneOn ?? before.doneOn) : null,
   };
   if (SET_BY_HAND.some((field) => changes[field] !== before[field])) setByHand(before);
   const step = await updateMilestone(context, closing, before, changes);

@@ -8,9 +8,11 @@ import { actingPartOf, requireRight } from '../parties/parties';
 import { findCopy } from './copies';
 import type { ItemRow } from './tables';
 
-export interface ItemGrant extends ListingGrant {
+export interface ListedItem extends Pick<ListingGrant, 'listing'> {
   item: ItemRow;
 }
+
+export type ItemGrant = ListingGrant & ListedItem;
 
 export interface DocumentGrant extends ItemGrant {
   documentId: string;

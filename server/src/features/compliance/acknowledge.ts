@@ -10,7 +10,7 @@ import { loadListing } from '../listings/load-listing';
 import { notify } from '../notifications/notify';
 import { whoMay } from '../parties/parties';
 import { buyingSide } from '../visits/owners';
-import type { DocumentGrant } from './access';
+import type { DocumentGrant, ListedItem } from './access';
 import { findCopy } from './copies';
 import { announceChecklist } from './items';
 import { addAnonymousRecord, addRecord } from './records';
@@ -25,38 +25,37 @@ export const anonymousRecordFiled: Job<{ listingId: string }> = {
 };
 
 /** The selling side hears nothing until the day is over, since even a hint would carry the minute. */
-async function recordByCode(context: Acknowledging, visitId: string): Promise<void> {
+export async function recordByCode(context: Context & ListedItem, signature: string, visitId: string): Promise<void> {
   const listingId = context.listing.id;
   const runAt = await addAnonymousRecord(context, {
     kind: 'acknowledged',
-    person: context.input.signature,
+    person: signature,
   });
   await enqueue(context, anonymousRecordFiled, { listingId }, { runAt });
   const { buyerId, agentId } = await buyingSide(context, visitId);
   await announce(context, 'compliance', [buyerId, agentId], listingId);
 }
 
-async function recordByName(context: Acknowledging): Promise<void> {
-  const { caller, item, listing } = context;
+/** A guest has no `userId`. */
+export async function recordByName(context: Context & ListedItem, name: string, userId?: string): Promise<void> {
+  const { item, listing } = context;
   const closing = await findCurrentClosing(context, listing.id);
-  const buyer = closing?.buyers.find(({ id }) => id === caller.id);
+  const buyer = closing?.buyers.find(({ id }) => id === userId);
   await addRecord(context, {
     kind: buyer ? 'acknowledged_by_buyer' : 'acknowledged',
-    person: caller.displayName,
+    person: name,
     partyId: buyer?.partyId,
   });
   await notify(context, whoMay(listing, 'manage'), {
     type: 'disclosure_acknowledged',
-    title: `${caller.displayName} acknowledged a document`,
+    title: `${name} acknowledged a document`,
     body: dotted(item.title, listing.address),
     route: `/disclosures/${item.id}`,
     data: { listingId: listing.id },
-    aboutUserId: caller.id,
+    aboutUserId: userId,
   });
-  await announceChecklist(context, [
-    caller.id,
-    (await findBuyerProfile(context, caller.id))?.agentId,
-  ]);
+  const profile = userId ? await findBuyerProfile(context, userId) : undefined;
+  await announceChecklist(context, [userId, profile?.agentId]);
 }
 
 export async function acknowledge(context: Acknowledging): Promise<void> {
@@ -74,5 +73,5 @@ export async function acknowledge(context: Acknowledging): Promise<void> {
     .set({ acknowledgedAt: now })
     .where('id', '=', copy.id)
     .execute();
-  await (copy.visitId ? recordByCode(context, copy.visitId) : recordByName(context));
+  await (copy.anonymous && copy.visitId ? recordByCode(context, copy.signature, copy.visitId) : recordByName(context, copy.signature, context.caller.id));
 }

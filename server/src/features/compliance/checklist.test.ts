@@ -1,5 +1,6 @@
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { newMortgage } from '@open-house/contract/closings/mortgage';
+import { PAPER_ONLY } from '@open-house/contract/compliance/document';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { ITEM_MUST_STAY, TITLE_MUST_STAY } from '@open-house/contract/compliance/item';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
@@ -7,7 +8,7 @@ import { extractText } from 'unpdf';
 import { beforeEach, expect, test } from 'vitest';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { acceptOffer, joinAsBuyer } from '../closings/closing.test-data';
-import { acknowledge, paperwork } from './paperwork.test-data';
+import { acknowledge, paperwork, pdfOf } from './paperwork.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -57,7 +58,60 @@ test('it follows a change of facts or state without losing a record', async () =
   await answer({ yearBuilt: 1925, state: 'NH', zip: '03801' });
   expect(await find(LEAD)).toMatchObject({ id, status: 'acknowledged' });
   expect(await find('Licensee-consumer relationship disclosure')).toBeUndefined();
-  expect(await find('Notice of flood risk')).toHaveProperty('rule', { basis: 'unconfirmed' });
+  expect(await find('Notice of radon, arsenic, lead, PFAS and flooding')).toMatchObject({
+    rule: { basis: 'official_copy', citation: 'RSA 477:4-a' },
+  });
+});
+
+test("a special case stays off an ordinary home's list until the agent says that it holds", async () => {
+  const SINKHOLE = 'Notice of a sinkhole claim';
+  await answer({ state: 'FL', zip: '33602' });
+  const { items, specialCases } = await read();
+  expect(items.filter(({ rule }) => rule.onlyIf)).toEqual([]);
+  const special = (wanted) => ({
+    disclosureId: specialCases.find(({ title }) => title === wanted).id,
+  });
+
+  await agent.call(complianceApi.setApplicable, { ...special(SINKHOLE), applicable: true });
+  expect(await find(SINKHOLE)).toMatchObject({ status: 'not_delivered' });
+  await agent.call(complianceApi.setApplicable, { ...special(SINKHOLE), applicable: false });
+  expect(await find(SINKHOLE)).toBeUndefined();
+
+  const affidavit = special("Buyer's affidavit on ownership limits");
+  await expectRefusal(
+    agent.call(complianceApi.attach, { ...affidavit, file: pdfOf('sworn') }),
+    PAPER_ONLY,
+  );
+});
+
+test('an item stored before its rule was corrected keeps its record, under the title that it had', async () => {
+  await answer({ state: 'NH', zip: '03801' });
+  const stored = {
+    'NH/flood': 'Notice of flood risk',
+    'NH/hazards': 'Notice of radon',
+    'NH/utilities': 'Disclosure of water supply',
+  };
+  for (const [ruleKey, title] of Object.entries(stored)) {
+    const { id: disclosureId } = await server.db
+      .insertInto('complianceItems')
+      .values({
+        listingId,
+        ruleKey,
+        title,
+        stage: 'before_contract',
+        updatedAt: server.clock.now(),
+      })
+      .returning('id')
+      .executeTakeFirst();
+    if (title.startsWith('Notice'))
+      await agent.call(complianceApi.recordPaper, { disclosureId, ...SIGNED });
+  }
+  expect(await find(stored['NH/flood'])).toMatchObject({
+    status: 'no_longer_listed',
+    acknowledgedBy: ['Pat Paper'],
+  });
+  expect(await find(stored['NH/hazards'])).toMatchObject({ status: 'acknowledged' });
+  expect(await find('Disclosure of water supply, sewage, insulation and flood zone')).toBeDefined();
 });
 
 test('the agent adds items and sets any aside, but removes only their own with no record', async () => {
@@ -124,7 +178,7 @@ test('the export says who, when and which version, and what is outstanding, neve
   const { bytes } = await agent.call(complianceApi.exportRecord, { listingId });
   const text = (await extractText(bytes, { mergePages: true })).text.replace(/\s+/g, ' ');
   expect(text).toContain('7 of 8 outstanding');
-  expect(text).toContain('Commonly required: check with your broker');
+  expect(text).toContain('MGL c. 93A Secondary source, read at marealtor.com');
   expect(text).toContain(`SHA-256 ${(await item.records())[0].sha256}`);
   expect(text).toContain(
     'Mar 1, 2037 · 1 PM Acknowledged in the app as the accepted buyer Linh Nguyễn 1',

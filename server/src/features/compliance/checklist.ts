@@ -19,7 +19,7 @@ import { shownPerson } from './shown-person';
 import type { ItemRow } from './tables';
 import { entriesThatCount, isSignedByAll, SIGNATURES, type Entry } from './whose-record';
 
-const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', ...SIGNATURES];
+const ACKNOWLEDGEMENTS: RecordKind[] = ['acknowledged', 'acknowledged_by_link', ...SIGNATURES];
 
 /** Until every buyer has acknowledged, the first kind that is on record gives the status. */
 const STATUS_BY_RECORD: [RecordKind, ItemStatus][] = [
@@ -30,9 +30,10 @@ const STATUS_BY_RECORD: [RecordKind, ItemStatus][] = [
   ['delivered_to_buyer', 'awaiting'],
   ['delivered_on_paper', 'awaiting'],
   ['delivered_to_visitors', 'with_visitors'],
+  ['delivered_by_link', 'in_packet'],
 ];
 
-type RecordedItem = ItemRow & { entries: Entry[]; acknowledgedBy: string[]; hasHistory: boolean };
+type RecordedItem = ItemRow & { documentId: string | null; entries: Entry[]; acknowledgedBy: string[]; hasHistory: boolean };
 
 function selectItems(context: Context & ListingGrant) {
   const { db, now } = context;
@@ -41,6 +42,10 @@ function selectItems(context: Context & ListingGrant) {
     .selectFrom('complianceItems')
     .selectAll()
     .select([
+      sql<string | null>`(
+        select id from disclosure_documents latest
+        where (item_id, latest.version) = (compliance_items.id, compliance_items.version)
+      )`.as('documentId'),
       sql<Entry[]>`to_json(array(
         select entry from (select kind, person, party_id, is_buyers ${records} and lapse is null) entry
       ))`.as('entries'),
@@ -59,7 +64,7 @@ function toItem(
 ): ComplianceItem {
   const { mortgage, buyers = [] } = closing ?? {};
   const rule = findRule(row.ruleKey);
-  const { title, stage } = rule ?? row;
+  const { stage } = rule ?? row;
   const duty = rule?.duty ?? 'sign';
   const entries = entriesThatCount(row.entries, closing);
 
@@ -77,7 +82,7 @@ function toItem(
   const hasReachedBuyer =
     buyers.length > 0 &&
     buyers.every(({ partyId }) => entries.some((entry) => entry.partyId === partyId));
-  return { ...row, title, stage, duty, status, delivered, hasReachedBuyer, rule: rule ?? null };
+  return { ...row, stage, duty, status, delivered, hasReachedBuyer, rule: rule ?? null };
 }
 
 async function judge(context: Context, listing: ListingRow) {
@@ -98,30 +103,37 @@ export async function readChecklist(context: Context & ListingGrant): Promise<Ch
     .where('listingId', '=', listing.id)
     .orderBy('title')
     .execute();
-  const lacking = rules.filter(({ key }) => !rows.some(({ ruleKey }) => ruleKey === key));
+  // What is on record under a rule's earlier title keeps that title.
+  const lacking = rules.filter(({ key, title }) => !rows.some((row) => row.ruleKey === key && (row.title === title || row.hasHistory)));
   if (lacking.length > 0) {
     await db
       .insertInto('complianceItems')
       .values(
-        lacking.map(({ key, title, stage }) => ({
+        lacking.map(({ key, title, stage, onlyIf }) => ({
           listingId: listing.id,
           ruleKey: key,
           title,
           stage,
+          applicable: !onlyIf,
           updatedAt: now,
         })),
       )
-      .onConflict((conflict) => conflict.doNothing())
+      .onConflict((conflict) => conflict.columns(['listingId', 'ruleKey']).doUpdateSet((eb) => ({ title: eb.ref('excluded.title') })))
       .execute();
     return readChecklist(context);
   }
-  const items = rows.flatMap((row) => {
+  const items: ComplianceItem[] = [];
+  const specialCases: ComplianceItem[] = [];
+  for (const row of rows) {
     const item = toItem(row, rules, closing);
-    return item.status === 'no_longer_listed' && !row.hasHistory ? [] : [item];
-  });
+    const isSpecialCase = item.status === 'not_applicable' && item.rule?.onlyIf;
+    if (isSpecialCase && !row.hasHistory) specialCases.push(item);
+    else if (item.status !== 'no_longer_listed' || row.hasHistory) items.push(item);
+  }
   return {
     listing,
     items,
+    specialCases,
     missingFacts,
     hasStateRules: hasRulesFor(listing.state),
     acceptedBuyerName: buyerNames,

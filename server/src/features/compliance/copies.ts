@@ -18,6 +18,7 @@ import { clientVisits, ownedVisits } from '../visits/owners';
 
 type OwnedCopy = Selectable<Tables['disclosureCopies']> & {
   ownerId: string;
+  anonymous: boolean;
   anonCode: string | null;
 };
 
@@ -39,24 +40,27 @@ function copiesSeenBy({ id, role }: Caller): RawBuilder<OwnedCopy> {
           sql`anon_code`,
         ];
   return sql`(
-    select copies.*, buyer_id as owner_id, null as anon_code
+    select copies.*, buyer_id as owner_id, false as anonymous, null as anon_code
     from disclosure_copies copies where buyer_id in (${buyerIds})
     union all
-    select copies.*, owner_id, ${anonCode}
+    select copies.*, owner_id, anonymous, ${anonCode}
     from ${visits} visits join disclosure_copies copies on copies.visit_id = visits.id
+    where anonymous or not exists (
+      select from disclosure_copies named where (named.buyer_id, named.document_id) = (owner_id, copies.document_id)
+    )
   )`;
 }
 
 /** The same owner's copies whose signer the agent knows: by name, or from a private showing. */
 const KNOWN_COPIES = sql`(
-  with showings as (
+  with known_visits as (
     select visits.id from ${ownedVisits} visits join events on events.id = visits.event_id
-    where visits.owner_id = copies.owner_id and events.type = 'private'
+    where visits.owner_id = copies.owner_id and (events.type = 'private' or not visits.anonymous)
   )
   select * from disclosure_copies where buyer_id = copies.owner_id
   union all
   select * from disclosure_copies
-  where visit_id in (select id from showings) and copies.visit_id not in (select id from showings)
+  where visit_id in (select id from known_visits) and copies.visit_id not in (select id from known_visits)
 )`;
 
 /**
@@ -87,7 +91,7 @@ function selectCopies({ db, now, caller }: Context & SignedIn) {
     when copies.acknowledged_at is not null then 'acknowledged'
     when documents.version < items.version then 'replaced'
     when ${isFormerBuyer('copies.ownerId', sql.ref('listings.id'))} then 'not_needed'
-    when copies.visit_id is not null and ${wouldIdentify(now)} then 'read_only'
+    when copies.anonymous and ${wouldIdentify(now)} then 'read_only'
     else 'waiting' end`;
   return db
     .selectFrom(copiesSeenBy(caller).as('copies'))
@@ -95,7 +99,8 @@ function selectCopies({ db, now, caller }: Context & SignedIn) {
     .innerJoin('complianceItems as items', 'items.id', 'documents.itemId')
     .innerJoin('listings', 'listings.id', 'items.listingId')
     .innerJoin('users', 'users.id', 'copies.ownerId')
-    .select(['copies.id', 'documentId', 'visitId', 'anonCode', 'deliveredAt', 'acknowledgedAt'])
+    .select(['copies.id', 'documentId', 'deliveredAt', 'acknowledgedAt'])
+    .select(['visitId', 'anonymous', 'anonCode'])
     .select(['title', 'documents.version', 'fileName', 'sha256', 'displayName as buyerName'])
     .select([status.as('status'), listingBriefOf('items.listingId').as('listing')]);
 }
@@ -103,10 +108,9 @@ function selectCopies({ db, now, caller }: Context & SignedIn) {
 type CopyRow = InferResult<ReturnType<typeof selectCopies>>[number];
 
 function withSignature(copy: CopyRow): CopyRow & DeliveredCopy {
-  const { visitId, anonCode, buyerName } = copy;
-  const anonymous = visitId !== null;
+  const { anonymous, anonCode, buyerName } = copy;
   const byCode = anonCode ? anonymousLabel(anonCode) : 'Anonymous';
-  return { ...copy, anonymous, signature: anonymous ? byCode : buyerName };
+  return { ...copy, signature: anonymous ? byCode : buyerName };
 }
 
 /** Of someone who holds the document both ways, the copy in their name. */

@@ -10,17 +10,20 @@ import { idsOf } from '../../db/any-of';
 import type { Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { findCurrentClosing } from '../closings/guarded-closing';
-import { notify } from '../notifications/notify';
+import { notify, type Notice } from '../notifications/notify';
 import { isFormerBuyer } from '../parties/closing-parties';
 import { ownedVisits, visitorAgentIds } from '../visits/owners';
+import { tellVisitors } from '../visits/tell-visitors';
 import type { ItemGrant } from './access';
 import { versionsOf } from './documents';
+import { deliverToGuests } from './guest-copies';
 import { announceChecklist, updateItem } from './items';
 import { addRecord, notYetReached } from './records';
 
 interface Reached {
   buyerIds: Audience;
   agentIds: Audience;
+  guestVisitIds?: string[];
 }
 
 /**
@@ -62,9 +65,10 @@ async function deliverToVisitors(
     from (select coalesce(buyer_id, owner_id) as owner_id from made left join visitors using (visit_id)) reached
     where not ${isFormerBuyer('reached.ownerId', listing.id)}
   `.execute(db);
+  const guestVisitIds = await deliverToGuests(context, documentId);
   await addRecord(context, { kind: 'delivered_to_visitors' });
   const agents = await visitorAgentIds(listing.id, '-infinity').execute(db);
-  return { buyerIds: rows.map(({ ownerId }) => ownerId), agentIds: idsOf(agents.rows) };
+  return { buyerIds: rows.map(({ ownerId }) => ownerId), agentIds: idsOf(agents.rows), guestVisitIds };
 }
 
 async function deliverToBuyer(context: Context & ItemGrant, documentId: string): Promise<Reached> {
@@ -93,14 +97,16 @@ export async function deliver(
   const [latest] = await versionsOf(context, [item.id]);
   const documentId = latest?.id ?? refuse(NO_DOCUMENT);
   const send = input.to === 'buyer' ? deliverToBuyer : deliverToVisitors;
-  const { buyerIds, agentIds } = await send(context, documentId);
+  const { buyerIds, agentIds, guestVisitIds = [] } = await send(context, documentId);
   await updateItem(context);
-  await notify(context, buyerIds, {
+  const notice: Notice = {
     type: 'disclosure_delivered',
     title: 'A document to read',
     body: dotted(item.title, listing.address),
     route: `/disclosures/documents/${documentId}`,
     data: { listingId: listing.id },
-  });
+  };
+  await notify(context, buyerIds, notice);
+  await tellVisitors(context, guestVisitIds, notice);
   await announceChecklist(context, [...buyerIds, ...agentIds]);
 }

@@ -1,18 +1,21 @@
 import {
   DOCUMENT_MUST_STAY,
   MAX_VERSIONS,
+  PAPER_ONLY,
   TOO_MANY_VERSIONS,
   type DisclosureDocument,
 } from '@open-house/contract/compliance/document';
 import { PAPER_KINDS } from '@open-house/contract/compliance/record';
+import { findRule } from '@open-house/contract/compliance/select-rules';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';
+import { tidyPdfName } from '../../files/pdf-name';
 import { removeUnusedFiles } from '../../files/store/prune-files';
 import type { StoredFile } from '../../files/store/stored-files';
 import type { Upload } from '../../http/read-upload';
 import type { Context } from '../../services';
-import type { DocumentGrant, ItemGrant } from './access';
+import type { ItemGrant } from './access';
 import { updateItem } from './items';
 import { lapseOlderVersions } from './lapses';
 
@@ -30,12 +33,6 @@ const FIELDS = [
   'attachedAt',
   WAS_DELIVERED,
 ] as const;
-const LONGEST_NAME = 100;
-
-function tidyName(name: string): string {
-  const stem = name.replace(/\p{C}|\.pdf$/giu, '').trim();
-  return `${[...stem].slice(0, LONGEST_NAME).join('') || 'Document'}.pdf`;
-}
 
 /** Newest first. */
 export function versionsOf(
@@ -55,6 +52,7 @@ export async function attachDocument(
 ): Promise<DisclosureDocument> {
   const { db, now, item, file } = context;
   const { fileId, sha256 } = file;
+  if (findRule(item.ruleKey)?.isPaperOnly) refuse(PAPER_ONLY);
   const versions = await versionsOf(context, [item.id]);
   const [latest] = versions;
   if (latest?.sha256 === sha256) return latest;
@@ -67,7 +65,7 @@ export async function attachDocument(
     .values({
       itemId: item.id,
       version,
-      fileName: tidyName(file.name),
+      fileName: tidyPdfName(file.name),
       sha256,
       fileId,
       attachedAt: now,
@@ -103,7 +101,7 @@ export async function removeDocument(
   await lapseOlderVersions(context);
 }
 
-export function readDocument({ db, documentId }: Context & DocumentGrant): Promise<StoredFile> {
+export function readDocument({ db, documentId }: Context & { documentId: string }): Promise<StoredFile> {
   return db
     .selectFrom('disclosureDocuments')
     .select(['fileName as name', 'fileId'])

@@ -3,6 +3,7 @@ import { FACT_QUESTIONS } from '@open-house/contract/compliance/facts';
 import {
   describeBasis,
   describeProgress,
+  describeSource,
   groupItems,
   isOutstanding,
   ITEM_STATUSES,
@@ -44,6 +45,7 @@ const ITEM_COLUMNS: TableColumn<ComplianceItem>[] = [
     cell: (item) => [
       { text: item.title, face: 'bold' },
       { text: describeBasis(item), ...SMALL_PRINT },
+      { text: item.rule ? describeSource(item.rule) : '', ...SMALL_PRINT },
     ],
   },
   { title: 'Due', share: 3, cell: ({ stage }) => STAGES[stage] },

@@ -5,6 +5,7 @@ import {
   TOO_MANY_ITEMS,
 } from '@open-house/contract/compliance/item';
 import { NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
+import { anyOf } from '../../db/any-of';
 import { findCreated } from '../../db/find-created';
 import { lockRow } from '../../db/locks';
 import { announce, type Audience } from '../../live/announce';
@@ -12,7 +13,7 @@ import { atomically, type Context } from '../../services';
 import type { ListingGrant } from '../listings/access';
 import { lockListing } from '../listings/load-listing';
 import { whoMay } from '../parties/parties';
-import type { ItemGrant } from './access';
+import type { ItemGrant, ListedItem } from './access';
 import type { ItemRow } from './tables';
 
 export function announceChecklist(
@@ -31,6 +32,28 @@ export function withItem<C extends Context & ItemGrant, T>(
   return atomically(request, async (context) => {
     const item = await lockRow(context, 'complianceItems', request.item.id);
     return work({ ...context, item: item ?? refuse(NOT_FOUND) });
+  });
+}
+
+/** As `withItem`, for each of these documents that is the latest of one of the listing's items. */
+export function withLatestDocuments<C extends Context & Pick<ListedItem, 'listing'>>(
+  request: C,
+  documentIds: string[],
+  work: (context: C & ListedItem, documentId: string) => Promise<unknown>,
+): Promise<void> {
+  return atomically(request, async (context) => {
+    const items = await context.db
+      .selectFrom('complianceItems as items')
+      .innerJoin('disclosureDocuments as documents', 'documents.itemId', 'items.id')
+      .selectAll('items')
+      .select('documents.id as documentId')
+      .where('documents.id', '=', anyOf(documentIds))
+      .where('listingId', '=', context.listing.id)
+      .whereRef('documents.version', '=', 'items.version')
+      .orderBy('items.id')
+      .forNoKeyUpdate('items')
+      .execute();
+    for (const { documentId, ...item } of items) await work({ ...context, item }, documentId);
   });
 }
 

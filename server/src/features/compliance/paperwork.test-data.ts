@@ -23,3 +23,9 @@ export async function acknowledge(buyer, { documentId }) {
   const { signature } = await buyer.call(complianceApi.myCopy, { documentId });
   await buyer.call(complianceApi.acknowledge, { documentId, signature });
 }
+
+/** On a plain page, for the documents that it showed. */
+export function acknowledgeOn(page, fields) {
+  const [, documentIds] = /name="documentIds" value="([^"]+)"/.exec(page.html);
+  return page.submit({ form: 'documents', documentIds, ...fields });
+}

@@ -20,7 +20,7 @@ import { findCurrentClosing } from '../closings/guarded-closing';
 import type { ListingGrant } from '../listings/access';
 import { todayAt } from '../listings/today-at';
 import type { ClosingBuyer } from '../parties/closing-parties';
-import type { ItemGrant } from './access';
+import type { ItemGrant, ListedItem } from './access';
 import { shownPerson } from './shown-person';
 
 type Entry = Partial<Insertable<Tables['disclosureRecords']>> & { kind: RecordKind };
@@ -29,7 +29,7 @@ const endOf = (day: Day, timeZone: string): Instant =>
   later(fromWallClock(addDays(day, 1), timeZone), -1);
 
 /** Of the item's present version, and as of now unless the entry says otherwise. */
-export async function addRecord(context: Context & ItemGrant, entry: Entry): Promise<void> {
+export async function addRecord(context: Context & ListedItem, entry: Entry): Promise<void> {
   const { db, now, item, listing } = context;
   const when = { happenedOn: todayAt(context, listing), happenedAt: now, filedAt: now };
   await db
@@ -40,7 +40,7 @@ export async function addRecord(context: Context & ItemGrant, entry: Entry): Pro
 
 /** It is filed as its day ends, so that nothing says more than the day. Gives when that is. */
 export async function addAnonymousRecord(
-  context: Context & ItemGrant,
+  context: Context & ListedItem,
   entry: Entry,
 ): Promise<Instant> {
   const { listing } = context;

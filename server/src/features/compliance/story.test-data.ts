@@ -1,4 +1,5 @@
-import { acknowledge, paperwork } from './paperwork.test-data';
+import { browserOf } from '../door/browser.test-data';
+import { acknowledge, acknowledgeOn, paperwork } from './paperwork.test-data';
 import { readablePdf } from './scene.test-data';
 
 export async function followUp(play) {
@@ -9,8 +10,12 @@ export async function followUp(play) {
 
 const acknowledgeIn =
   (partOfDay) =>
-  ({ facts, shopper, params }) =>
-    facts.acknowledges === partOfDay && acknowledge(shopper, params);
+  async ({ server, facts, shopper, guestPath, params }) => {
+    if (facts.acknowledges !== partOfDay) return;
+    await (guestPath
+      ? acknowledgeOn(await browserOf(server).open(guestPath))
+      : acknowledge(shopper, params));
+  };
 
 export const morning = acknowledgeIn('morning');
 export const evening = acknowledgeIn('evening');

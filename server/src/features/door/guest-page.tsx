@@ -9,6 +9,7 @@ import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { feedbackOf } from '../visits/feedback-of';
 import { ANOTHER_GUEST, isFromThisBrowser, loadGuestLink } from './guest-links';
 import { alerts } from './guest-sections/alerts';
+import { documents } from './guest-sections/documents';
 import { confirmation, mailMe } from './guest-sections/email';
 import { feedback } from './guest-sections/feedback';
 import { home, host } from './guest-sections/home';
@@ -23,6 +24,7 @@ const SECTIONS: GuestSection[] = [
   confirmation,
   alerts,
   home,
+  documents,
   host,
   mailMe,
   feedback,

@@ -15,6 +15,7 @@ const SECTIONS = {
     "A home's agents and sellers see your visit, the answers that you chose to share, your feedback and who your agent is. If you check in anonymously they see a code in place of your name.",
     "Sellers never see your phone number or email address. A home's agents see them only if you have no agent, and give them or ask for a showing.",
     'An agent whom you link sees your visits, feedback, favorites and notes, except at homes that they are selling. Your household sees your favorites, votes, shared notes and searches.',
+    "Everyone in a closing that you join sees your name, the price and the loan's dates, and so do an attorney or a lender whom an agent invites. A file there is your own side's until someone shares it.",
     "Published listings and an agent's card are public. Whoever holds a private link can open the one thing that it leads to.",
     'Admins see accounts, licenses and what has been reported, but never who wrote an anonymous comment. Whoever runs this server can read its database, which records whose each anonymous visit is.',
   ],

@@ -13,7 +13,8 @@ async function inTheApp({ server, cast, shopper, event }) {
     cast.feedback(shopper, event, { ...opinions, ...queuedAs('createdAt', server) });
 }
 
-async function onTheDoorPage({ server, facts, event, answers }) {
+async function onTheDoorPage(play) {
+  const { server, facts, event, answers } = play;
   const fields = Object.entries(answers).map(([name, answer]) => [`answers.${name}`, answer]);
   const page = await browserOf(server).checkIn(event, {
     anonymous: true,
@@ -21,6 +22,7 @@ async function onTheDoorPage({ server, facts, event, answers }) {
     ...Object.fromEntries(fields),
     ...facts.typedAtDoor,
   });
+  play.guestPath = page.url;
   return page.submit;
 }
 

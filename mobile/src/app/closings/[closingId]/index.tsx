@@ -1,1 +1,1 @@
-export { ClosingScreen as default } from '@/features/closings/closing-screen';
+export { ClosingRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { ListingClosingScreen as default } from '@/features/closings/listing-closing-screen';
+export { ListingClosingRoute as default } from '@/features/closings/routes';

@@ -1,0 +1,1 @@
+export { PurchaseRoute as default } from '@/features/closings/routes';

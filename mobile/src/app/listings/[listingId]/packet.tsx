@@ -1,0 +1,1 @@
+export { PacketScreen as default } from '@/features/packets/packet-screen';

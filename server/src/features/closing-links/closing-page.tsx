@@ -1,0 +1,148 @@
+import { closingLinksApi } from '@open-house/contract/closing-links/endpoints';
+import { headlineOf, isUnderWay } from '@open-house/contract/closings/closing';
+import { WIRE_WARNING } from '@open-house/contract/closings/milestone';
+import { ROLES } from '@open-house/contract/closings/roles';
+import { fillPath } from '@open-house/contract/core/client';
+import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { links } from '@open-house/contract/core/links';
+import { formatMoney } from '@open-house/contract/core/money';
+import { dotted } from '@open-house/contract/core/words';
+import { formatPlace } from '@open-house/contract/listings/listing';
+import type { VNode } from 'preact';
+import { AgentCard } from '../../pages/brand';
+import { CoverPage } from '../../pages/cover-page';
+import { useSentForm, type FormValues } from '../../pages/form';
+import { Notice, Section } from '../../pages/parts';
+import type { Context } from '../../services';
+import { findBrandedAgent } from '../brands/branded-agent';
+import type { ClosingFileRow } from '../closing-files/tables';
+import { buyerNameOf, changeClosing } from '../closings/guarded-closing';
+import { riskOf, saveMortgage } from '../closings/mortgage';
+import { setDone } from '../closings/steps';
+import { tell } from '../closings/tell';
+import { loadListing } from '../listings/load-listing';
+import { todayAt } from '../listings/today-at';
+import { linkPage } from '../private-links/link-page';
+import { CLOSING_LINK, grantByLink, type ParticipantGrant } from './access';
+import { LOAN_FORM, LoanForm, readLoanForm } from './loan-form';
+import { STEP_STYLES, StepList } from './step-list';
+import { readTheirPart, ticksStep } from './their-part';
+
+const keepsLoan = ({ participant, closing }: ParticipantGrant): boolean =>
+  participant.role === 'lender' && closing.mortgage.financed;
+
+function Files({ files, linkToken }: { files: ClosingFileRow[]; linkToken: string }): VNode | null {
+  if (files.length === 0) return null;
+  return (
+    <Section title="Files">
+      {files.map(({ id, name }) => (
+        <a
+          class="card"
+          href={fillPath(closingLinksApi.download.path, { linkToken, closingFileId: id }).path}
+        >
+          <b>{name}</b>
+        </a>
+      ))}
+    </Section>
+  );
+}
+
+function RefusedTick(): VNode | null {
+  const { refusal } = useSentForm();
+  return refusal ? <Notice tone="danger">{refusal.message}</Notice> : null;
+}
+
+async function saveLoan(context: Context & ParticipantGrant, form: FormValues): Promise<void> {
+  const { closing, participant } = context;
+  if (!keepsLoan(context)) refuse(NOT_ALLOWED);
+  if (await saveMortgage({ ...context, input: readLoanForm(form) }))
+    await tell(context, closing, {
+      only: 'keepers',
+      title: `${participant.name} updated the loan's dates`,
+      body: closing.address,
+    });
+}
+
+async function tick(context: Context & ParticipantGrant, form: FormValues): Promise<void> {
+  const { steps } = await readTheirPart(context);
+  const step = steps.find(({ id }) => id === form.milestoneId) ?? refuse(NOT_FOUND);
+  if (!ticksStep(context.participant, step)) refuse(NOT_ALLOWED);
+  await setDone(context, step, { done: form.done === 'true', isByKeeper: false });
+}
+
+export const closingPage = linkPage(CLOSING_LINK, {
+  async show(request) {
+    const { link, query } = request;
+    const context = { ...request, ...(await grantByLink(request, link)) };
+    const { closing, participant } = context;
+    const listing = await loadListing(context, closing.listingId);
+    const agent = await findBrandedAgent(context, link.issuerId);
+    const { steps, files } = await readTheirPart(context);
+
+    const today = todayAt(context, closing);
+    const isLive = isUnderWay({ ...closing, listing });
+    const [lead, headline] = headlineOf({ ...closing, listing }, today);
+    const risk = isLive && riskOf(context, closing);
+    const buyerName = buyerNameOf(closing);
+    const list = { participant, today: isLive ? today : null };
+    const dates = steps.filter(({ kind }) => kind !== 'deposit');
+    return (
+      <CoverPage
+        title={`Closing on ${listing.address}`}
+        eyebrow={dotted(participant.name, ROLES[participant.role])}
+        heading={listing.address}
+        detail={formatPlace(listing)}
+        photoId={listing.coverPhotoId}
+        brand={agent}
+        styles={STEP_STYLES}
+      >
+        <header class="tight">
+          <p class="small muted">{lead}</p>
+          <p class="display">{headline}</p>
+          <p>
+            {dotted(
+              closing.price && formatMoney(closing.price),
+              buyerName && `Buyer: ${buyerName}`,
+            )}
+          </p>
+        </header>
+        <RefusedTick />
+        {'saved' in query && !request.form && <Notice tone="positive">Saved. Thank you.</Notice>}
+        {risk && (
+          <Notice tone="warning" title="Closing is at risk">
+            {risk}
+          </Notice>
+        )}
+        <StepList
+          {...list}
+          title="Yours"
+          steps={dates.filter(({ owner }) => owner === participant.role)}
+        />
+        {isLive && keepsLoan(context) && (
+          <Section title="The loan's dates">
+            <LoanForm closing={closing} />
+          </Section>
+        )}
+        <StepList {...list} title="Deposits" steps={steps.filter(({ kind }) => kind === 'deposit')}>
+          <p class="small muted">{WIRE_WARNING}</p>
+        </StepList>
+        <StepList
+          {...list}
+          title="Other dates"
+          steps={dates.filter(({ owner }) => owner !== participant.role)}
+        />
+        <Files files={files} linkToken={link.token} />
+        {agent && <AgentCard agent={agent} role="Invited by" />}
+      </CoverPage>
+    );
+  },
+
+  async submit(request, form) {
+    const { link } = request;
+    const act = form.form === LOAN_FORM ? saveLoan : tick;
+    // The link acts, and not whoever happens to be signed in on this browser.
+    const holder = { ...request, caller: null, ...(await grantByLink(request, link)) };
+    await changeClosing(holder, (context) => act(context, form));
+    return `${links.closing(link.token)}?saved`;
+  },
+});
