@@ -1,22 +1,11 @@
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { SENDING_DELAY_MS } from '@open-house/contract/visits/original-time';
 import { expect, expectAccessible, sees, shown, tap, test, type } from './support/fixtures';
-import { fillFeedback, typeDoorCode } from './support/steps';
+import { fillFeedback, openInstalled, typeDoorCode } from './support/steps';
 
 const attendeesOf = async ({ agent, event }) =>
   (await agent.call(visitsApi.attendees, { eventId: event.id })).items;
 const now = () => new Date().toISOString();
-
-/** The app as it is once installed: its service worker holds every screen. */
-async function openInstalled(open, person, path) {
-  const page = await open(person, path, { serviceWorkers: 'allow' });
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), {
-      timeout: 60_000,
-    })
-    .toBe(true);
-  return page;
-}
 
 test('acceptance 10: feedback made offline survives a restart, and is stored with its original time', async ({
   cast,

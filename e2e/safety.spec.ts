@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { later, MINUTE } from '@open-house/contract/core/time';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
@@ -20,21 +19,8 @@ import {
   test,
   type,
 } from './support/fixtures';
+import { hold, panicButton } from './support/panic-button';
 import { startKiosk } from './support/steps';
-
-const panicButton = (within) => within.getByRole('button', { name: /^Panic button/ });
-
-/** A real touch, by a finger that slides a little. */
-async function hold(page, milliseconds) {
-  await panicButton(page).hover();
-  const { x, y } = await panicButton(page).boundingBox();
-  const screen = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', { x: x + 100, y: y + 20 });
-  await Promise.all([touch('touchMove', { x: x + 125, y: y + 28 }), sleep(milliseconds)]);
-  await touch('touchEnd');
-}
 
 /** Each text that the page has opened a composer for. */
 async function texts(page) {

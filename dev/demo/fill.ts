@@ -8,6 +8,7 @@ import { addDoor } from './door';
 import { addHomes } from './homes';
 import { addHousehold } from './household';
 import { ensureLiveEvent } from './live-event';
+import { addModeration } from './moderation';
 import { addOpenHouses } from './open-houses';
 import { addPeople } from './people';
 import { addReports } from './reports';
@@ -32,6 +33,7 @@ async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: numb
     addReports,
     addDesk,
     addClosing,
+    addModeration,
     addSafety,
     addTeam,
   ]) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { PASSWORD } from '../../dev/people';
-import { choose, follow, sees, shown, tap, type } from './fixtures';
+import { expect, choose, follow, sees, shown, tap, type } from './fixtures';
 
 export async function typeShownCode(page) {
   const [code] = (await shown(page, 'your code is').textContent()).match(/\d{6}/);
@@ -72,4 +72,15 @@ export async function typeDoorCode(page, code) {
 export async function typeHome(page, address) {
   const home = { 'Street address': address, City: 'Cambridge', ZIP: '02139', Price: '$500,000' };
   for (const [label, text] of Object.entries(home)) await type(page, label, text);
+}
+
+/** The app as it is once installed: its service worker holds every screen. */
+export async function openInstalled(open, person, path) {
+  const page = await open(person, path, { serviceWorkers: 'allow' });
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), {
+      timeout: 60_000,
+    })
+    .toBe(true);
+  return page;
 }

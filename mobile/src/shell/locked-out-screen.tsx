@@ -11,8 +11,7 @@ import { Screen, TabHeaderContext } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 
 const NO_WAY_BACK = { accessory: null };
-const WHAT_GOES_ON =
-  'Sign-ins and feedback saved on this device are still sent, and so are panic alerts.';
+const WHAT_GOES_ON = 'Anything that waits on this device is still sent, and so are panic alerts.';
 
 function Explanation(message: ComponentProps<typeof Empty>): ReactElement {
   return (

@@ -26,6 +26,7 @@ import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { AtPropertyButton } from './at-property-button';
 import { DeleteDraftButton } from './delete-draft-button';
+import { HiddenNotice } from './hidden-notice';
 import { ListedBy } from './listed-by';
 import { ListingSummary } from './listing-summary';
 import { ListingTools } from './listing-tools';
@@ -115,6 +116,7 @@ function Manage({ title, listing }: PartProps & { title: string }): ReactElement
             />
             <RouteRow icon={Eye} title="View as a buyer" route={`/listings/${listingId}`} />
           </RowGroup>
+          <HiddenNotice listing={listing} />
           <PinPrompt listing={listing} />
           <TurnoutCard listingId={listingId} />
           <ListingTools listing={listing} />

@@ -39,15 +39,17 @@ function Decisions({ id: caseId, kind, status, route }: ModerationCase): ReactEl
     toast.success(`The ${kind} ${outcome}.`);
   };
   const plain = { grow: true, compact: true, kind: 'secondary' } as const;
-  if (status === 'hidden')
-    return <Button {...plain} label="Restore" onPress={settle('dismissed', 'is back')} />;
   return (
     <>
       {screen ? <Button {...plain} label="View" onPress={() => router.push(screen)} /> : null}
       {status === 'open' && (
         <Button {...plain} label="Dismiss" onPress={settle('dismissed', 'stays up')} />
       )}
-      <Button grow compact label="Hide" onPress={settle('hidden', 'is hidden')} />
+      {status === 'hidden' ? (
+        <Button grow compact label="Restore" onPress={settle('dismissed', 'is back')} />
+      ) : (
+        <Button grow compact label="Hide" onPress={settle('hidden', 'is hidden')} />
+      )}
     </>
   );
 }

@@ -52,7 +52,8 @@ export async function listingViewer(
 ): Promise<{ caller: Caller | null; listing: GuardedListing }> {
   const { caller } = request;
   const listing = await loadListing(request, param(request, 'listingId'));
-  const isHidden = !listing.isPublic && !partOf(listing, caller);
+  const isModerating = caller?.isAdmin && listing.hiddenFor.includes('moderated');
+  const isHidden = !listing.isPublic && !partOf(listing, caller) && !isModerating;
   return isHidden ? refuse(NOT_FOUND) : { caller, listing };
 }
 

@@ -59,7 +59,7 @@ describe('a listing', () => {
     expect(await titlesOf(admin, 'abuse_reported')).toEqual(['A listing was reported']);
   });
 
-  test('once hidden is shut to all but its parties, whatever its agent does, until it is restored', async () => {
+  test('once hidden is shut to all but its parties and admins, whatever its agent does, until it is restored', async () => {
     await report(buyer);
     const [reported] = await cases();
     await decide(reported, 'hidden');
@@ -75,9 +75,10 @@ describe('a listing', () => {
     expect(await isFound()).toBe(false);
     await expectRefusal(buyer.call(listingDetailsApi.get, { listingId }), NOT_FOUND);
     expect((await server.app.inject(links.sharedListing(listingId))).statusCode).toBe(404);
-    expect(await seller.call(listingDetailsApi.get, { listingId })).toMatchObject({
-      isPublic: false,
-    });
+    for (const person of [seller, admin])
+      expect(await person.call(listingDetailsApi.get, { listingId })).toMatchObject({
+        isPublic: false,
+      });
     expect([await cases(), await cases('hidden')]).toMatchObject([[], [{ id: reported.id }]]);
 
     server.clock.advance(MINUTE);
