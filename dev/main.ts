@@ -10,6 +10,7 @@ import { startLocalServer } from './local-server';
 import { PASSWORD } from './people';
 import { SENT_PATH, sentPage } from './sent-page';
 import { SetupError } from './setup-error';
+import { startFakeFollowUpBoss } from './stand-ins/fake-follow-up-boss';
 
 let filling = Promise.resolve();
 
@@ -42,11 +43,13 @@ async function main(): Promise<void> {
   filling = fillIfEmpty(DATABASE_URL);
   await Promise.all([filling, bundler?.ready()]);
   const sent = sentPage();
+  const followUpBossUrl = await startFakeFollowUpBoss(sent.add);
   await startLocalServer({
     databaseUrl: DATABASE_URL,
     host: flags.phone ? '0.0.0.0' : 'localhost',
     port,
     publicUrl,
+    operator: { followUpBoss: { url: followUpBossUrl } },
     runsSafetyJobs: true,
     runsTasks: false,
     async webApp(app) {
@@ -60,7 +63,7 @@ async function main(): Promise<void> {
       : error;
   });
 
-  keepChildRunning(new URL('worker.ts', import.meta.url), [publicUrl], (worker) =>
+  keepChildRunning(new URL('worker.ts', import.meta.url), [publicUrl, followUpBossUrl], (worker) =>
     worker.on('message', sent.add),
   );
 

@@ -8,7 +8,7 @@ import type { OnSent, Sent } from './stand-ins/sent';
 export const SENT_PATH = '/dev/sent';
 
 const MOST_KEPT = 200;
-const CHANNEL_NAMES = { sms: 'Text', email: 'Email', push: 'Push' };
+const CHANNEL_NAMES = { sms: 'Text', email: 'Email', push: 'Push', crm: 'Lead' };
 const STYLES = 'iframe{width:100%;height:480px;border:0;background:#fff}';
 
 type Entry = Sent & { time: string };

@@ -8,10 +8,11 @@ import { DATABASE_URL } from './databases';
 import { LOCAL_WORKER_POOL, localServices } from './local-services';
 import { fakeSenders } from './stand-ins/fake-senders';
 
-const [publicUrl = ''] = process.argv.slice(2);
+const [publicUrl = '', followUpBossUrl = ''] = process.argv.slice(2);
 const db = openDatabase(DATABASE_URL, LOCAL_WORKER_POOL);
 const senders = fakeSenders((sent) => process.send?.(sent));
-const services = localServices({ db, publicUrl, ...senders });
+const operator = { followUpBoss: { url: followUpBossUrl } };
+const services = localServices({ db, publicUrl, operator, ...senders });
 
 exitWithParent();
 startWorker(services, DATABASE_URL);

@@ -11,6 +11,8 @@ import { closingsApi } from './closings/endpoints';
 import { complianceApi } from './compliance/endpoints';
 import { consentsApi } from './consents/endpoints';
 import { contactsApi } from './contacts/endpoints';
+import { crmApi } from './crm/endpoints';
+import { deliveriesApi } from './deliveries/endpoints';
 import { doorApi } from './door/endpoints';
 import { doorQuestionsApi } from './door-questions/endpoints';
 import { ecardsApi } from './ecards/endpoints';
@@ -18,6 +20,7 @@ import { entryCodesApi } from './entry-codes/endpoints';
 import { eventsApi } from './events/endpoints';
 import { favoritesApi } from './favorites/endpoints';
 import { feedbackApi } from './feedback/endpoints';
+import { followUpsApi } from './follow-ups/endpoints';
 import { historyApi } from './history/endpoints';
 import { hostingApi } from './hosting/endpoints';
 import { householdsApi } from './households/endpoints';
@@ -66,6 +69,8 @@ export const api = {
   compliance: complianceApi,
   consents: consentsApi,
   contacts: contactsApi,
+  crm: crmApi,
+  deliveries: deliveriesApi,
   door: doorApi,
   doorQuestions: doorQuestionsApi,
   ecards: ecardsApi,
@@ -73,6 +78,7 @@ export const api = {
   events: eventsApi,
   favorites: favoritesApi,
   feedback: feedbackApi,
+  followUps: followUpsApi,
   history: historyApi,
   hosting: hostingApi,
   households: householdsApi,

@@ -2,7 +2,7 @@ import type { EmailMessage, MessageChannel } from '../../server/src/senders/mess
 
 /** What any fake sender was given. */
 export interface Sent extends Partial<Omit<EmailMessage, 'channel'>> {
-  channel: MessageChannel | 'push';
+  channel: MessageChannel | 'push' | 'crm';
   to: string;
   text: string;
 }

@@ -51,6 +51,11 @@ export async function productionServices(settings: Settings, pool: PoolLimits): 
       termsUrl: settings.TERMS_URL,
       supportUrl: settings.SUPPORT_URL,
       supportEmail: settings.SUPPORT_EMAIL,
+      followUpBoss: {
+        url: settings.FOLLOW_UP_BOSS_URL,
+        system: settings.FOLLOW_UP_BOSS_SYSTEM,
+        systemKey: settings.FOLLOW_UP_BOSS_SYSTEM_KEY,
+      },
     },
     publicUrl: settings.PUBLIC_URL,
     secret: settings.SECRET,

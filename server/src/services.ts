@@ -38,6 +38,8 @@ export interface OperatorChoices {
   termsUrl?: string;
   supportUrl?: string;
   supportEmail?: string;
+  /** `system` and `systemKey` come from registering with Follow Up Boss. */
+  followUpBoss?: { url: string; system?: string; systemKey?: string };
 }
 
 /** All that an entry point hands in. */

@@ -57,6 +57,9 @@ const schema = object({
   TERMS_URL: pageUrl('TERMS_URL'),
   SUPPORT_URL: pageUrl('SUPPORT_URL'),
   SUPPORT_EMAIL: string().email('SUPPORT_EMAIL must be an email address.'),
+  FOLLOW_UP_BOSS_URL: pageUrl('FOLLOW_UP_BOSS_URL').default('https://api.followupboss.com/v1'),
+  FOLLOW_UP_BOSS_SYSTEM: string(),
+  FOLLOW_UP_BOSS_SYSTEM_KEY: string(),
   APPLE_TEAM_ID: string().matches(
     /^[A-Z0-9]{10}$/,
     'APPLE_TEAM_ID must be the 10 characters of your Apple team.',

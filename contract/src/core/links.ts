@@ -19,6 +19,7 @@ export const links = {
   packet: (linkToken: string): string => `/packet/${linkToken}`,
   closing: (linkToken: string): string => `/shared-closing/${linkToken}`,
   ecard: (agentCode: string): string => `/card/${agentCode}`,
+  unsubscribe: (linkToken: string): string => `/unsubscribe/${linkToken}`,
   optIn: (agentCode: string): string => `/card/${agentCode}/opt-in`,
   reports: (linkToken: string): string => `/shared-reports/${linkToken}`,
   panicAlert: (alertToken: string): string => `/sos/${alertToken}`,

@@ -12,6 +12,7 @@ export type Topic =
   | 'contacts'
   | 'events'
   | 'favorites'
+  | 'follow-ups'
   | 'households'
   | 'listings'
   | 'notifications'

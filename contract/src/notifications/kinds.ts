@@ -81,6 +81,7 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   feedback_reminder: 'feedback',
   client_checked_in: 'clients',
   lead_received: 'clients',
+  crm_stopped: 'clients',
   report_ready: 'reports',
   event_summary: 'reports',
   disclosure_delivered: 'closing',

@@ -32,6 +32,7 @@ const NOTIFICATION_TYPES = [
   'abuse_reported',
   'moderation_decided',
   'lead_received',
+  'crm_stopped',
   'disclosure_delivered',
   'disclosure_acknowledged',
   'closing_changed',

@@ -13,6 +13,8 @@ import { closings } from './closings/handlers';
 import { compliance } from './compliance/handlers';
 import { consents } from './consents/handlers';
 import { contacts } from './contacts/handlers';
+import { crm } from './crm/handlers';
+import { deliveries } from './deliveries/handlers';
 import { door } from './door/handlers';
 import { doorQuestions } from './door-questions/handlers';
 import { ecards } from './ecards/handlers';
@@ -20,6 +22,7 @@ import { entryCodes } from './entry-codes/handlers';
 import { events } from './events/handlers';
 import { favorites } from './favorites/handlers';
 import { feedback } from './feedback/handlers';
+import { followUps } from './follow-ups/handlers';
 import { guestEmails } from './guest-emails/handlers';
 import { history } from './history/handlers';
 import { hosting } from './hosting/handlers';
@@ -74,6 +77,8 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   compliance,
   consents,
   contacts,
+  crm,
+  deliveries,
   door,
   doorQuestions,
   ecards,
@@ -81,6 +86,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   events,
   favorites,
   feedback,
+  followUps,
   guestEmails,
   history,
   hosting,

@@ -14,4 +14,6 @@ export const INTENDED_DIFFERENCES = {
     /^\/listings\/:listingId \.body\.(sellerName|invitedUntil)$/,
   'A report can go to a private link, so sending one no longer turns on having a seller':
     /\/report-preview \.body\.hasSeller$/,
+  'Linked clients are in the client folder': /^\/contacts(\/tags)? \.body\.(items|tags)\.length$/,
+  'Those who can be texted come first': /\/recipients \.body\.items\[\]\./,
 };

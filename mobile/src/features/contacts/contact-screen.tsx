@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { EmailPermissionCard } from '@/features/consents/email-permission-card';
+import { DeliveriesCard } from '@/features/deliveries/deliveries-card';
 import { PermissionCard } from '@/features/texting/permission-card';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -102,6 +103,7 @@ function ContactDetails({ title, contact }: { title: string; contact: Contact })
           <WaysToReach {...contact} />
           <NextStepCard {...contact} />
           <Duplicates {...contact} />
+          <DeliveriesCard contactId={id} />
           <ContactTimeline contactId={id} />
         </Pane>
         <Pane>

@@ -1,8 +1,9 @@
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
-import { byId, removed, verifiedAgents, where } from '../../../test/simulation/facts';
+import { agentOf, byId, has, removed, verifiedAgents, where } from '../../../test/simulation/facts';
 
 const OWN_WORDS = 'Wants a garden';
 const isWrittenIn = ({ notes }) => notes.startsWith(OWN_WORDS);
+const firstLineOf = ({ notes }) => notes.split('\n')[0];
 
 export const commands = {
   writeNotes({ rows, pick, as, newText }) {
@@ -14,14 +15,38 @@ export const commands = {
     } = pick(where(rows.contacts, { agentId: verifiedAgents(rows) }));
     return as(agentId)(contactsApi.update, { contactId, name, phone, notes: newText(OWN_WORDS) });
   },
+
+  merge({ rows, pick, as }) {
+    const { id: contactId, agentId } = pick(
+      where(rows.contacts, { agentId: verifiedAgents(rows) }),
+    );
+    const other = pick(where(rows.contacts, { agentId }).filter(({ id }) => id !== contactId));
+    return as(agentId)(contactsApi.merge, { contactId, otherId: other.id });
+  },
 };
 
 export const weights = { writeNotes: 4 };
 
 export const invariants = {
-  "an agent's notes on a contact go only with their own account": (town) =>
-    removed(town, 'contacts').filter(
-      (contact) => isWrittenIn(contact) && byId(town.rows.users, contact.agentId),
+  "an agent's notes on a contact go only with their account or the visitor's": (town) =>
+    removed(town, 'users').length > 0
+      ? []
+      : removed(town, 'contacts').filter(
+          (gone) =>
+            isWrittenIn(gone) &&
+            !town.rows.contacts.some(({ notes }) => notes.includes(firstLineOf(gone))),
+        ),
+
+  'a contact holds only named visits that are leads of its agent': ({ rows }) =>
+    rows.contactVisits.filter(
+      ({ visitId, contactId }) =>
+        byId(rows.visits, visitId).anonymous ||
+        !has(rows.leads, { visitId, agentId: byId(rows.contacts, contactId).agentId }),
+    ),
+
+  "a contact leads to a client's activity only while they are linked": ({ rows }) =>
+    rows.contacts.filter(
+      ({ clientId, agentId }) => clientId && agentOf(rows, clientId) !== agentId,
     ),
 };
 

@@ -10,7 +10,10 @@ import { termsPage } from './terms-page';
 
 /** The app links here, so that the operator can name a page of their own with no new release. */
 const operatorsOr =
-  (setting: keyof OperatorChoices, page: (operator: OperatorChoices) => VNode): PageRoute['show'] =>
+  (
+    setting: Extract<keyof OperatorChoices, `${string}Url`>,
+    page: (operator: OperatorChoices) => VNode,
+  ): PageRoute['show'] =>
   ({ operator }) =>
     Promise.resolve(operator[setting] ?? page(operator));
 

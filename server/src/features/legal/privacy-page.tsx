@@ -21,6 +21,7 @@ const SECTIONS = {
   ],
   'Other companies': [
     "Texts, emails and notifications pass through the services that deliver them. A listing's address goes to a geocoder, which finds its position. Hosting providers hold the data for us.",
+    'If you give an agent your name and a way to reach you, and have no agent of your own, they may copy that and your answers to their own contact software. They email you through the app only if you agree, and each email can unsubscribe you.',
     'The app has no advertising and no third-party trackers. It shares no phone number, and no consent to texts, with third parties for their marketing.',
   ],
   'How long it is kept': [

@@ -10,6 +10,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Link from 'lucide-react-native/icons/link';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Search from 'lucide-react-native/icons/search';
@@ -29,6 +30,7 @@ import { AccountTab } from './account-parts';
 
 const TOOLS = [
   { route: '/contacts', icon: FolderOpen, title: 'Client folder' },
+  { route: '/follow-up', icon: MailCheck, title: 'Follow-up' },
   { route: '/texting', icon: MessageSquareText, title: 'Texting' },
   { route: '/report-builder', icon: FileChart, title: 'Seller reports' },
   { route: '/offer-alert', icon: Megaphone, title: 'Offer alert' },

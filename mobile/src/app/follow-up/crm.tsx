@@ -1,0 +1,1 @@
+export { ConnectCrmRoute as default } from '@/features/follow-ups/routes';

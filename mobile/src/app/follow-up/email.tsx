@@ -1,0 +1,1 @@
+export { TemplateRoute as default } from '@/features/follow-ups/routes';

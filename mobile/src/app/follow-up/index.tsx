@@ -1,0 +1,1 @@
+export { FollowUpRoute as default } from '@/features/follow-ups/routes';

@@ -1,0 +1,1 @@
+export { scene } from '../crm/scene.test-data';

@@ -1,0 +1,3 @@
+import { setFollowUps } from './follow-ups.test-data';
+
+export const setUp = ({ agent }) => setFollowUps(agent);
