@@ -20,6 +20,7 @@ import { entryCodesApi } from './entry-codes/endpoints';
 import { eventsApi } from './events/endpoints';
 import { favoritesApi } from './favorites/endpoints';
 import { feedbackApi } from './feedback/endpoints';
+import { flyersApi } from './flyers/endpoints';
 import { followUpsApi } from './follow-ups/endpoints';
 import { historyApi } from './history/endpoints';
 import { hostingApi } from './hosting/endpoints';
@@ -49,6 +50,7 @@ import { showingFeedbackApi } from './showing-feedback/endpoints';
 import { showingLinksApi } from './showing-links/endpoints';
 import { showingRulesApi } from './showing-rules/endpoints';
 import { showingsApi } from './showings/endpoints';
+import { standingCodesApi } from './standing-codes/endpoints';
 import { teamsApi } from './teams/endpoints';
 import { teamworkApi } from './teamwork/endpoints';
 import { textingApi } from './texting/endpoints';
@@ -78,6 +80,7 @@ export const api = {
   events: eventsApi,
   favorites: favoritesApi,
   feedback: feedbackApi,
+  flyers: flyersApi,
   followUps: followUpsApi,
   history: historyApi,
   hosting: hostingApi,
@@ -107,6 +110,7 @@ export const api = {
   showingLinks: showingLinksApi,
   showingRules: showingRulesApi,
   showings: showingsApi,
+  standingCodes: standingCodesApi,
   teams: teamsApi,
   teamwork: teamworkApi,
   texting: textingApi,

@@ -5,6 +5,7 @@ export const links = {
   photo: (photoId: string, size: PhotoSize): string => `/api/photos/${photoId}/${size}`,
   door: (eventId: string, qrToken: string): string => `/door/${eventId}/${qrToken}`,
   doorCode: (): string => '/door',
+  standingCode: (standingToken: string): string => `/open/${standingToken}`,
   guestVisit: (guestToken: string): string => `/guest/${guestToken}`,
   kioskPass: (passToken: string): string => `/pass/${passToken}`,
   guestRsvp: (linkToken: string): string => `/rsvp/${linkToken}`,

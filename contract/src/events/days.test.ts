@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { comingDays, comingWeekendDays, describeZone, usualOpenHouse } from './days';
+import { comingDays, comingWeekendDays, describeZone, onTheNextDay, usualOpenHouse } from './days';
 
 const BOSTON = 'America/New_York';
 const PENSACOLA = 'America/Chicago';
@@ -29,4 +29,12 @@ test('a form starts on the next weekend day, at 1 PM by the clocks of that day',
 test("a zone goes by people's name for it", () => {
   expect(describeZone(BOSTON)).toMatch(/^Eastern Time/);
   expect(describeZone(PENSACOLA)).toMatch(/^Central Time/);
+});
+
+test('the next day keeps the hours on the wall when the clocks change overnight', () => {
+  const saturday = { start: '2027-03-13T18:00:00.000Z', end: '2027-03-13T20:00:00.000Z' };
+  expect(onTheNextDay(saturday, 'America/New_York')).toEqual({
+    start: '2027-03-14T17:00:00.000Z',
+    end: '2027-03-14T19:00:00.000Z',
+  });
 });

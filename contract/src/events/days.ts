@@ -1,5 +1,5 @@
 import { addDays, weekdayOf, type Day } from '../core/days';
-import { dayOf, HOUR, type Instant } from '../core/time';
+import { dayOf, HOUR, timeOfDay, type Instant } from '../core/time';
 import { fromWallClock } from '../core/wall-clock';
 import { spanFrom, type Span } from './span';
 
@@ -22,6 +22,16 @@ export function comingWeekendDays(now: Instant, timeZone: string): Day[] {
 export function usualOpenHouse(now: Instant, timeZone: string): Span {
   const [day] = comingWeekendDays(now, timeZone);
   return spanFrom(fromWallClock(`${day}T13:00`, timeZone), OPEN_HOUSE_LENGTH);
+}
+
+/** The same hours on the next day, by the home's clocks. */
+export function onTheNextDay({ start, end }: Span, timeZone: string): Span {
+  const shift = (instant: Instant): Instant =>
+    fromWallClock(
+      `${addDays(dayOf(instant, timeZone), 1)}T${timeOfDay(instant, timeZone)}`,
+      timeZone,
+    );
+  return { start: shift(start), end: shift(end) };
 }
 
 /** "Eastern Time, where the home is." */

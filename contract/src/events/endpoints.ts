@@ -20,6 +20,8 @@ export const eventsApi = defineEndpoints({
       /** One of the listing's possible hosts. Left out, its lead agent. */
       hostId: id,
       type: choice(valuesOf(EVENT_TYPES)).required(CHOOSE_ONE),
+      /** Makes a second event like the first, such as Sunday's with Saturday's. Both or neither. */
+      secondDay: eventSpan.default(undefined).nullable().optional(),
     }),
     output: event,
     topics: ['events'],

@@ -13,6 +13,11 @@ export const NOT_A_POSSIBLE_HOST = refusal(
   'Choose a verified agent of this listing or its team.',
 );
 export const ALREADY_OVER = refusal(422, 'already_over', 'That time has already passed.');
+export const SECOND_DAY_TOO_SOON = refusal(
+  422,
+  'second_day_too_soon',
+  'Start the second day after the first has ended.',
+);
 export const EVENT_ENDED = refusal(409, 'event_ended', 'This event has ended.');
 export const EVENT_CANCELLED = refusal(409, 'event_cancelled', 'This event was cancelled.');
 export const NOT_STARTED = refusal(

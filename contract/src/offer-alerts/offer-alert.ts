@@ -29,11 +29,20 @@ export const offerAlert = object({
 });
 export type OfferAlert = InferType<typeof offerAlert>;
 
+const outsideAgent = object({
+  name: reply.textOrNull,
+  phone: reply.textOrNull,
+  visits: reply.number,
+});
+export type OutsideAgent = InferType<typeof outsideAgent>;
+
 export const alertPreview = object({
   /** The different names and codes, with or without an account. */
   visitors: reply.number,
   /** Those of them who gave a number that may be texted. */
   agreedToTexts: reply.number,
+  /** Visitors' agents who are not on the app, and whom an alert therefore does not reach. */
+  outsideAgents: reply.list(outsideAgent),
   leftToday: reply.number,
 });
 export type AlertPreview = InferType<typeof alertPreview>;

@@ -1,6 +1,6 @@
 // The figures in the words that the dashboard, the preview and the PDF all use.
 import { formatMoney } from '../core/money';
-import { countOf, dotted, valuesOf } from '../core/words';
+import { countOf, dotted, listOf, valuesOf } from '../core/words';
 import { INTERESTS, PRICE_OPINIONS, type Opinions } from '../feedback/feedback';
 import type { ByPriceOpinion, EventAttendance, Figures, Summary } from './figures';
 import { percent } from './formulas';
@@ -29,6 +29,13 @@ function shareOf(label: string, part: number, whole: number, who = 'who answered
 
 export const describeLeftOut = ({ leftOut }: Figures): string | undefined =>
   leftOut > 0 ? `${formatCount(leftOut)} more left out` : undefined;
+
+/** "Also came, and not counted: 3 neighbors and 1 previewing agent" */
+export function describeOthers({ others: { neighbors, agents } }: Summary): string | null {
+  const counts = Object.entries({ neighbor: neighbors, 'previewing agent': agents });
+  const who = counts.flatMap(([noun, count]) => (count > 0 ? countOf(count, noun) : []));
+  return who.length > 0 ? `Also came, and not counted: ${listOf(who)}` : null;
+}
 
 export function describeCounts(figures: Figures): Fact[] {
   const { visits, rsvps, favorites } = figures;

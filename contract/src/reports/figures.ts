@@ -8,7 +8,10 @@ export type ByPriceOpinion = InferType<typeof byPriceOpinion>;
 
 /** A figure is null, never zero, when nobody has answered. */
 export const summary = object({
+  /** By buyers, with or without their agent. Every other figure is of these. */
   visits: reply.number,
+  /** Visits by neighbors, and by agents who came alone. */
+  others: object({ neighbors: reply.number, agents: reply.number }),
   feedbackCount: reply.number,
   averageOverall: reply.numberOrNull,
   averageCondition: reply.numberOrNull,

@@ -1,5 +1,6 @@
 import { object, type InferType } from 'yup';
 import { agentContact } from '../agents/agent-profile';
+import { brand } from '../brands/brand';
 import { dateInWords } from '../core/days';
 import { refusal } from '../core/errors';
 import { day, text } from '../core/fields';
@@ -46,7 +47,7 @@ export const reportContent = period.shape({
   listing: listingBrief,
   listedBy: listedBy.nullable(),
   /** Who prepared it. Null once their account is deleted. */
-  agent: agentContact.shape({ photoId: reply.textOrNull }).nullable(),
+  agent: agentContact.concat(brand).nullable(),
   note: reply.text,
   summary: figures,
   buyersAgents: reply.list(buyersAgent),

@@ -6,7 +6,7 @@ import { eventStatusAt, type EventStatus, type EventTimes } from '../events/even
 export const CHECK_IN_RADIUS_METERS = 200;
 const EARTH_RADIUS_METERS = 6_371_000;
 const LONGEST_WAIT_IN_OUTBOX = 90 * DAY;
-const EARLIEST_ARRIVAL = 30 * MINUTE;
+export const EARLIEST_ARRIVAL = 30 * MINUTE;
 
 export const TEXT_CONSENT_WORDING =
   'I agree to get texts from the hosting and listing agents and their teams about this home and similar ones. Consent is not a condition of any purchase. Reply STOP to opt out.';

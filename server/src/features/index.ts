@@ -22,6 +22,7 @@ import { entryCodes } from './entry-codes/handlers';
 import { events } from './events/handlers';
 import { favorites } from './favorites/handlers';
 import { feedback } from './feedback/handlers';
+import { flyers } from './flyers/handlers';
 import { followUps } from './follow-ups/handlers';
 import { guestEmails } from './guest-emails/handlers';
 import { history } from './history/handlers';
@@ -55,6 +56,7 @@ import { showingFeedback } from './showing-feedback/handlers';
 import { showingLinks } from './showing-links/handlers';
 import { showingRules } from './showing-rules/handlers';
 import { showings } from './showings/handlers';
+import { standingCodes } from './standing-codes/handlers';
 import { teams } from './teams/handlers';
 import { teamwork } from './teamwork/handlers';
 import { texting } from './texting/handlers';
@@ -86,6 +88,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   events,
   favorites,
   feedback,
+  flyers,
   followUps,
   guestEmails,
   history,
@@ -119,6 +122,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   showingLinks,
   showingRules,
   showings,
+  standingCodes,
   teams,
   teamwork,
   texting,

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { brandPalette } from '@open-house/contract/brands/palette';
 import { light, type Palette } from '@open-house/contract/core/theme';
 import PDFDocument from 'pdfkit';
 import { mainFont, type Face } from './fonts';
@@ -46,13 +47,17 @@ interface PdfOptions {
   title: string;
   /** Printed at the foot of every page, with the page's number. */
   footer?: string;
+  /** A brand's. */
+  color?: string | null;
 }
 
 /** A document in the app's look. Text goes through `write`; `doc` draws all else. */
 export class Pdf {
   readonly doc: PDFKit.PDFDocument;
+  private readonly palette: Palette;
 
-  constructor({ title, footer }: PdfOptions) {
+  constructor({ title, footer, color }: PdfOptions) {
+    this.palette = brandPalette(light, color);
     this.doc = new PDFDocument({
       size: [PAGE.width, PAGE.height],
       margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: BOTTOM_MARGIN },
@@ -77,7 +82,7 @@ export class Pdf {
       let left = x + SHARE_LEFT_OF_TEXT[align] * (width - this.widthOf(runs, size));
       for (const run of runs) {
         this.inFontOf(run, size)
-          .fillColor(light[color])
+          .fillColor(this.palette[color])
           .text(run.text, left, top + ascent, { lineBreak: false, baseline: 'alphabetic' });
         left += this.widthOf([run], size);
       }
@@ -103,7 +108,7 @@ export class Pdf {
 
   fill({ x, y, width, height }: Box, color: Color, radius = 0): void {
     this.doc.roundedRect(x, y, width, height, Math.min(radius, width / 2, height / 2));
-    this.doc.fill(light[color]);
+    this.doc.fill(this.palette[color]);
   }
 
   /** A hairline across the margins, under what was last written. */

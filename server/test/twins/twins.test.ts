@@ -14,6 +14,7 @@ const USUAL = {
   acknowledges: 'morning',
 };
 const WITH_NO_AGENT = { visitor: 'suspect', acknowledges: 'morning' };
+const GUEST = { ...WITH_NO_AGENT, visitor: 'guest' };
 const GUEST_WHO_NAMED_NO_AGENT = {
   agents: { suspect: ['agent'], lookalike: ['coverHost', 'teamLead', 'teamAgent', 'formerMember'] },
   visitor: 'guest',
@@ -26,7 +27,11 @@ const changing = (facts, changes) => [facts, { ...facts, ...changes }];
 const SECRETS = {
   'which of two like buyers it was': changing(USUAL, { visitor: 'lookalike' }),
   'at what time of day they acknowledged': changing(USUAL, { acknowledges: 'evening' }),
-  'whether they have an account': changing(WITH_NO_AGENT, { visitor: 'guest' }),
+  'whether they have an account': [WITH_NO_AGENT, GUEST],
+  'whether a guest left an email': changing(GUEST, {
+    leavesEmail: true,
+    typedAtDoor: { email: 'typed.first@example.test', emailConsent: true },
+  }),
   "whether it was the agent's client": changing(GUEST_WHO_NAMED_NO_AGENT, { visitor: 'suspect' }),
   "whether it was a cover host's or a teammate's client": changing(GUEST_WHO_NAMED_NO_AGENT, {
     visitor: 'lookalike',

@@ -4,12 +4,11 @@ import { lookUp } from '../../db/look-up';
 import type { Context } from '../../services';
 import type { FoundAgent } from '../agents/find-agent';
 
-/** All of it is public. */
-export type BrandedAgent = Omit<FoundAgent, 'email'> & Brand;
+export type BrandedAgent = FoundAgent & Brand;
 
 const findBranded = lookUp(
   (wanted) => sql<BrandedAgent>`
-    select users.id, display_name as name, brokerage, profile.phone,
+    select users.id, display_name as name, brokerage, profile.phone, email,
       coalesce(own.color, team.color) as color,
       coalesce(own.logo_id, team.logo_id) as logo_id,
       coalesce(profile.photo_id, team.photo_id) as photo_id

@@ -1,42 +1,28 @@
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import { formatMoney } from '@open-house/contract/core/money';
-import { formatPhone } from '@open-house/contract/core/phone';
-import { light } from '@open-house/contract/core/theme';
 import { formatSpan } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
 import { EVENT_TYPES, type Event } from '@open-house/contract/events/event';
 import { creditTo, formatPlace, type ListedBy } from '@open-house/contract/listings/listing';
-import QRCode from 'qrcode';
 import { CONTENT_WIDTH, MARGIN, renderPdf, type Box, type Pdf } from '../../pdf/pdf';
-import type { FoundAgent } from '../agents/find-agent';
+import { drawQrCode } from '../../pdf/qr-code';
+import type { BrandedAgent } from '../brands/branded-agent';
+import { drawLogo, drawSignature, type Letterhead } from '../brands/letterhead';
 
 const PHOTO: Box = { x: MARGIN, y: MARGIN, width: CONTENT_WIDTH, height: 216 };
-/** Its quiet zone of 4 modules needs 25 blank points on each side. */
 const QR_CODE: Box = { x: MARGIN, y: 394, width: 226, height: 226 };
-const PORTRAIT: Box = { x: MARGIN, y: 662, width: 44, height: 44 };
+const HOST_TOP = 662;
 
 interface Sign {
   event: Event;
-  host: FoundAgent | null;
+  host: BrandedAgent | null;
   listedBy: ListedBy | null;
   photo: Uint8Array | undefined;
-  portrait: Uint8Array | undefined;
+  letterhead: Letterhead;
   checkInUrl: string;
   checkInCode: string;
   codePageAddress: string;
-}
-
-function drawQrCode({ doc }: Pdf, url: string): void {
-  const { size, data } = QRCode.create(url).modules;
-  doc
-    .save()
-    .translate(QR_CODE.x, QR_CODE.y)
-    .scale(QR_CODE.width / size);
-  for (const [index, isDark] of data.entries()) {
-    if (isDark) doc.rect(index % size, Math.floor(index / size), 1, 1);
-  }
-  doc.fill(light.text).restore();
 }
 
 function drawHome(pdf: Pdf, { event, photo, listedBy }: Sign): void {
@@ -79,25 +65,18 @@ function drawWaysIn(pdf: Pdf, { checkInCode, codePageAddress }: Sign): void {
   pdf.write(checkInCode, { ...code, x, y: box.y + 8 });
 }
 
-function drawHost(pdf: Pdf, host: FoundAgent, portrait: Uint8Array | undefined): void {
-  if (portrait) pdf.photo(portrait, PORTRAIT, PORTRAIT.width / 2);
-  const x = portrait ? MARGIN + PORTRAIT.width + 12 : MARGIN;
-  pdf.write(`Hosted by ${host.name}`, { face: 'bold', size: 14, x, y: PORTRAIT.y + 3, lines: 1 });
-  const details = dotted(formatPhone(host.phone), host.brokerage);
-  pdf.write(details, { size: 12, color: 'muted', x, lines: 1 });
-}
-
 /** One US Letter page for the door or the kitchen counter. */
 export async function drawSign(sign: Sign): Promise<FileContent> {
-  const { event, host } = sign;
+  const { event, host, letterhead } = sign;
   const title = `Sign for ${event.listing.address}`;
-  const bytes = await renderPdf({ title }, (pdf) => {
+  const bytes = await renderPdf({ title, color: letterhead.color }, (pdf) => {
     drawHome(pdf, sign);
-    drawQrCode(pdf, sign.checkInUrl);
+    drawLogo(pdf, letterhead, PHOTO.x + 12, PHOTO.y + 12);
+    drawQrCode(pdf, sign.checkInUrl, QR_CODE);
     drawWaysIn(pdf, sign);
-    pdf.doc.y = PORTRAIT.y - 16;
+    pdf.doc.y = HOST_TOP - 16;
     pdf.rule();
-    if (host) drawHost(pdf, host, sign.portrait);
+    if (host) drawSignature(pdf, letterhead, { role: 'Hosted by', agent: host, y: HOST_TOP });
     pdf.write(agencyNotice(event.listing.state), { size: 9.5, color: 'muted', y: 716, lines: 3 });
   });
   return { name: `${title}.pdf`, bytes };

@@ -74,6 +74,25 @@ test('only one who confirmed hears of a move, is reminded, and hears of a cancel
   expect((await silent.confirm()).html).toContain('This event was cancelled.');
 });
 
+test('two days are planned in one go: both or neither, and once however often it is sent', async () => {
+  const home = await cast.listing(agent, { address: '9 Oak Lane' });
+  const day = (days) => ({
+    start: later(event.start, days * DAY),
+    end: later(event.end, days * DAY),
+  });
+  const hostId = (await cast.coAgent(agent, home)).id;
+  const plan = { id: randomUUID(), ...day(1), capacity: 20, hostId };
+  await expect(cast.event(agent, home, { ...plan, secondDay: day(1) })).rejects.toMatchObject({
+    fields: { 'secondDay.start': 'Start the second day after the first has ended.' },
+  });
+  for (let tries = 0; tries < 2; tries += 1)
+    await cast.event(agent, home, { ...plan, secondDay: day(2) });
+  expect((await agent.call(eventsApi.ofListing, { listingId: home.id })).items).toMatchObject([
+    { ...day(1), capacity: 20, hostId },
+    { ...day(2), capacity: 20, hostId },
+  ]);
+});
+
 test('one link offers both days, then the one that is left, then the home', async () => {
   const sunday = await cast.event(agent, listing, { start: later(event.start, DAY) });
   await cast.event(agent, listing, { start: later(event.start, 2 * DAY), type: 'private' });

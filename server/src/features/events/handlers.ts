@@ -1,5 +1,7 @@
+import { refuseField } from '@open-house/contract/core/errors';
 import { DAY, HOUR, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
+import { SECOND_DAY_TOO_SOON } from '@open-house/contract/events/event-rules';
 import { sql } from 'kysely';
 import { agent } from '../../access/roles';
 import { findCreated } from '../../db/find-created';
@@ -32,12 +34,18 @@ export const events = defineFeature(eventsApi, {
         const { caller, listing, input } = context;
         const earlier = await findCreated(context, 'events', input.id, { listingId: listing.id });
         if (earlier) return readEvent(context, earlier.id, caller);
+        if (input.secondDay && input.secondDay.start < input.end)
+          refuseField('secondDay.start', SECOND_DAY_TOO_SOON);
         const event = await createEvent(context, input, input.id);
+        const planned = [event];
+        if (input.secondDay)
+          planned.push(await createEvent(context, { ...input, ...input.secondDay }));
         if (input.hostId && input.hostId !== listing.agentId) {
           await refuseUnlessPossibleHost(context, input.hostId);
-          await setHost(context, { id: event.id, listingId: listing.id }, input.hostId);
+          for (const { id } of planned)
+            await setHost(context, { id, listingId: listing.id }, input.hostId);
         }
-        await reportChange(context, [event], 'scheduled');
+        await reportChange(context, planned, 'scheduled');
         return readEvent(context, event.id, caller);
       }),
 

@@ -1,9 +1,8 @@
 import type { Month, MonthFigures, MonthSummary } from '@open-house/contract/months/month';
-import { BUYING_KINDS } from '@open-house/contract/visits/party';
 import { sql, type RawBuilder } from 'kysely';
-import { anyOf } from '../../db/any-of';
 import { nestedRow } from '../../db/nested';
 import type { Context } from '../../services';
+import { IS_BUYING } from '../visits/is-buying';
 
 /** An agent's own work anywhere, or everyone's at a team's listings and for its buyers. */
 type Scope = { agentId: string } | { teamId: string };
@@ -15,7 +14,7 @@ function wasThereAtClosing(membership: string): RawBuilder<boolean> {
   return sql`(${joinedAt} <= closed_at and closed_at < coalesce(${leftAt}, 'infinity'))`;
 }
 
-const IS_COUNTED = sql`not visits.left_out and visits.kind = ${anyOf(BUYING_KINDS)}`;
+const IS_COUNTED = sql`not visits.left_out and ${IS_BUYING}`;
 const PERSON = sql`coalesce(buyer_id::text, lower(guest_name) || coalesce(visits.phone, visits.email))`;
 
 /** Each row counts once, by `key`, toward one `figure` and to one agent's credit. */

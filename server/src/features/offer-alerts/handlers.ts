@@ -1,5 +1,5 @@
 import { refuse } from '@open-house/contract/core/errors';
-import { dayOf, later } from '@open-house/contract/core/time';
+import { dayOf, later, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
@@ -19,8 +19,14 @@ import { atomically, type Context } from '../../services';
 import { listingAgent, ownHomesOnly, type ListingGrant } from '../listings/access';
 import { lockListing } from '../listings/load-listing';
 import { setListingStatus } from '../listings/status';
-import { isInScope } from '../visits/attendees';
+import { isInScope, type VisitScope } from '../visits/attendees';
 import { alertDelivery, alertFanOut } from './fan-out';
+import { readOutsideAgents } from './outside-agents';
+
+const reachOf = (listingId: string, now: Instant): VisitScope => ({
+  listingId,
+  from: later(now, -OFFER_ALERT_REACH),
+});
 
 /**
  * Counts only the names and codes that the sender already sees. The true number of recipients
@@ -30,7 +36,7 @@ function countVisitors({
   db,
   now,
   listing,
-}: Context & ListingGrant): Promise<Omit<AlertPreview, 'leftToday'>> {
+}: Context & ListingGrant): Promise<Pick<AlertPreview, 'visitors' | 'agreedToTexts'>> {
   const nameOrCode = sql`coalesce(buyer_id::text, anon_code, lower(guest_name), id::text)`;
   return db
     .selectFrom('visits')
@@ -40,7 +46,7 @@ function countVisitors({
         'agreedToTexts',
       ),
     ])
-    .where(isInScope({ listingId: listing.id, from: later(now, -OFFER_ALERT_REACH) }))
+    .where(isInScope(reachOf(listing.id, now)))
     .executeTakeFirstOrThrow();
 }
 
@@ -61,6 +67,11 @@ export const offerAlerts = defineFeature(offerAlertsApi, {
   handlers: {
     preview: async (context) => ({
       ...(await countVisitors(context)),
+      outsideAgents: await readOutsideAgents(
+        context,
+        reachOf(context.listing.id, context.now),
+        context.caller.id,
+      ),
       leftToday: await alertsLeftToday(context),
     }),
 

@@ -47,7 +47,12 @@ test('each visitor and each present agent is told once, and the home goes under 
   await cast.checkIn(twice, await cast.event(agent, listing));
   await switched.call(buyersApi.saveProfile, { agentCode: present.agentCode });
   await cast.addGuest(agent, event, { guestName: 'Gus', phone: '617-555-0131', textConsent: true });
-  expect(await preview()).toEqual({ visitors: 4, agreedToTexts: 1, leftToday: 5 });
+  expect(await preview()).toEqual({
+    visitors: 4,
+    agreedToTexts: 1,
+    outsideAgents: [],
+    leftToday: 5,
+  });
 
   const { id: offerAlertId } = await send();
   await server.runJob(alertFanOut, { offerAlertId });
@@ -144,4 +149,23 @@ test("a stand-in host is not told on account of their own client's anonymous vis
   await visitor({ agentCode, anonymous: false });
   await send();
   expect(await timesTold(standIn)).toEqual([1]);
+});
+
+test('the preview lists each outside agent once, and none from a visit that its reader is not shown', async () => {
+  const { agent, listing, event } = await cast.openHouse();
+  const nora = { represented: true, agentPhone: '781-555-0164' };
+  await cast.addGuest(agent, event, { ...nora, guestName: 'Gus Guest', agentName: 'Nora Quinn' });
+  await cast.addGuest(agent, event, nora);
+  await cast.addGuest(agent, event, { represented: true, agentName: 'Otto Numberless' });
+  await cast.checkIn(await cast.buyer({ agentCode: (await cast.agent()).agentCode }), event);
+  server.clock.advance(1_000);
+  const listedFor = async ({ call }) =>
+    (await call(offerAlertsApi.preview, { listingId: listing.id })).outsideAgents;
+  expect(await listedFor(agent)).toEqual([
+    { name: 'Nora Quinn', phone: '+17815550164', visits: 2 },
+    { name: 'Otto Numberless', phone: null, visits: 1 },
+  ]);
+  expect(await listedFor(await cast.coAgent(agent, listing))).toMatchObject([
+    { name: 'Nora Quinn', visits: 1 },
+  ]);
 });

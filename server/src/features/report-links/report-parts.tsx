@@ -6,6 +6,7 @@ import { PRICE_OPINIONS, type Opinions } from '@open-house/contract/feedback/fee
 import {
   describeCounts,
   describeOpinion,
+  describeOthers,
   describePreapproved,
   describePriceByReadiness,
   describeRatings,
@@ -39,6 +40,7 @@ function Facts({ facts }: { facts: Fact[] }): VNode {
 
 export function Figures({ summary, listing }: ReportContent): VNode {
   const { priceSplit, attendance } = summary;
+  const others = describeOthers(summary);
   return (
     <>
       <section class="card" aria-label="Figures">
@@ -49,6 +51,7 @@ export function Figures({ summary, listing }: ReportContent): VNode {
             describePreapproved(summary),
           ]}
         />
+        {others && <p class="small muted">{others}</p>}
       </section>
       {priceSplit && (
         <section class="card">

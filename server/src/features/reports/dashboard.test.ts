@@ -62,6 +62,7 @@ test('the summary, the dashboard and the preview give the same figures', async (
     preapprovedPercent: 67,
     preapproved: 2,
     preapprovalAnswers: 3,
+    others: { neighbors: 0, agents: 0 },
   });
   const figures = await cardFigures();
   expect(figures).toMatchObject({

@@ -4,7 +4,7 @@ import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import type { Period, ReportContent, ReportInput } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../services';
-import { findAgent } from '../agents/find-agent';
+import { findBrandedAgent } from '../brands/branded-agent';
 import type { ListingGrant } from '../listings/access';
 import { readShowingFeedback } from '../showing-feedback/read-feedback';
 import { countAttendees, type Viewer } from '../visits/attendees';
@@ -62,7 +62,7 @@ export function draftReport<Kept>(
       summary,
       showingFeedback: await readShowingFeedback(context, scope),
       ...(await readVisitors(context, scope, viewer, keep)),
-      agent: await findAgent(context, request.caller.id),
+      agent: await findBrandedAgent(context, request.caller.id),
       note: request.input.note ?? '',
     };
   });

@@ -8,8 +8,10 @@ import { sql, type RawBuilder } from 'kysely';
 import { nestedInstant, nestedRow } from '../../db/nested';
 import { isGivenIn } from '../showing-feedback/read-feedback';
 import { isInScope, type VisitScope } from '../visits/attendees';
+import { IS_BUYING } from '../visits/is-buying';
 import {
   fromVisitsIn,
+  othersIn,
   SUMMARY_TALLY,
   tallyFromAgents,
   toSummary,
@@ -81,7 +83,7 @@ function attendanceIn(range: TimeRange, now: Instant): Sql {
         case when events.start <= ${now} or came.count > 0 then came.count end as visits
       from events, lateral (
         select count(*) from visits
-        where event_id = events.id and not left_out and ${isInScope(scopeOf(range))}
+        where event_id = events.id and not left_out and ${IS_BUYING} and ${isInScope(scopeOf(range))}
       ) came
       where events.listing_id = listings.id and (
         came.count > 0
@@ -94,7 +96,7 @@ function attendanceIn(range: TimeRange, now: Instant): Sql {
 /** To select beside a row of `listings`, and hand to `toFigures`. */
 export function tallyOfListing(range: TimeRange, now: Instant): RawBuilder<Tally> {
   return nestedRow(sql`
-    select ${VISIT_TALLY}, ${attendanceIn(range, now)} as attendance,
+    select ${VISIT_TALLY}, ${othersIn(scopeOf(range))}, ${attendanceIn(range, now)} as attendance,
       ${tallyFromAgents(isGivenIn(scopeOf(range)))},
       (select count(*) from visits where left_out and ${isInScope(scopeOf(range))}) as left_out,
       (

@@ -3,9 +3,10 @@ import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { partiesOf, whoMay } from '../parties/parties';
 import { isGivenIn } from '../showing-feedback/read-feedback';
+import { IS_BUYING } from '../visits/is-buying';
 import { scopeAsSent } from './draft';
 import { toFigures, VISIT_TALLY, type VisitTally } from './figures';
-import { tallyFromAgents } from './summarize';
+import { tallyFromAgents, tallyOthers } from './summarize';
 import type { ReportRow } from './tables';
 
 /** Counts a sent report's visits again, with their feedback as it was sent. */
@@ -21,8 +22,9 @@ export async function recountReport({ db }: Context, report: ReportRow): Promise
   const counts = sql<VisitTally & { leftOut: number; eventIds: string[] }>`(
     select ${VISIT_TALLY}, coalesce(json_agg(event_id), '[]') as event_ids,
       ${tallyFromAgents(isGivenIn(scopeAsSent(report)))},
+      ${tallyOthers(sql`visits.id in (select visit_id from report_visits where report_id = ${id} and not left_out)`)},
       (select count(*) from report_visits where report_id = ${id} and left_out) as left_out
-    ${fromItsVisits} and not frozen.left_out
+    ${fromItsVisits} and not frozen.left_out and ${IS_BUYING}
   )`;
   const { eventIds, ...tally } = await db
     .selectFrom(counts.as('counts'))

@@ -55,7 +55,8 @@ export async function sendReport(
       .returningAll()
       .executeTakeFirstOrThrow();
     const { id } = stored;
-    let missing = summary.visits + summary.leftOut;
+    let missing =
+      summary.visits + summary.leftOut + summary.others.neighbors + summary.others.agents;
     for (const some of draft.visitors) missing -= await freezeVisits(context, id, some);
     const report = missing > 0 ? await recountReport(context, stored) : stored;
     await notify(context, whoMay(request.listing, 'sell'), {

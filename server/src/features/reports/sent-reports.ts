@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
-import { findAgent } from '../agents/find-agent';
+import { findBrandedAgent } from '../brands/branded-agent';
 import { listingBriefOf } from '../listings/brief';
 import { listingsWhere } from '../parties/parties';
 import { readShowingFeedback } from '../showing-feedback/read-feedback';
@@ -59,7 +59,7 @@ export async function readSentReport<Kept>(
     onlyInTotals,
     listedBy: listing.listedBy,
     listing: { ...listing, price: report.price, timeZone: report.timeZone },
-    agent: await findAgent(request, report.agentId),
+    agent: await findBrandedAgent(request, report.agentId),
   };
 }
 

@@ -7,14 +7,25 @@ import { nestedRow } from '../../db/nested';
 import type { Context } from '../../services';
 import { isGivenIn } from '../showing-feedback/read-feedback';
 import { isInScope, type VisitScope } from '../visits/attendees';
+import { IS_BUYING } from '../visits/is-buying';
 
 type FeedbackTally = ByPriceOpinion & Record<'feedbackCount' | 'overall' | 'condition', number>;
 
 /** PostgreSQL only counts and sums. The contract's formulas do the dividing. */
 export type SummaryTally = FeedbackTally &
-  Pick<Summary, 'visits' | 'preapproved' | 'preapprovalAnswers'> & {
+  Pick<Summary, 'visits' | 'others' | 'preapproved' | 'preapprovalAnswers'> & {
     fromAgents: FeedbackTally & Figures['interest'];
   };
+
+/** The `others` of a summary, among the rows named `visits` that meet the condition. */
+export const tallyOthers = (among: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+  select json_build_object(
+    'neighbors', count(*) filter (where kind = 'neighbor'), 'agents', count(*) filter (where kind = 'agent')
+  ) from visits where kind in ('neighbor', 'agent') and ${among}
+) as others`;
+
+export const othersIn = (scope: VisitScope): RawBuilder<unknown> =>
+  tallyOthers(sql`${isInScope(scope)} and not visits.left_out`);
 
 const FEEDBACK_TALLY = sql`
   count(feedback.id) as feedback_count,
@@ -45,7 +56,7 @@ export const SUMMARY_TALLY = sql`
 export const fromVisitsIn = (scope: VisitScope): RawBuilder<unknown> =>
   sql`
   from visits left join feedback on feedback.visit_id = visits.id
-  where ${isInScope(scope)} and not visits.left_out
+  where ${isInScope(scope)} and not visits.left_out and ${IS_BUYING}
 `;
 
 export function toSummary(tally: SummaryTally): Summary {
@@ -54,6 +65,7 @@ export function toSummary(tally: SummaryTally): Summary {
   const feedbackCount = total('feedbackCount');
   return {
     visits,
+    others: tally.others,
     feedbackCount,
     averageOverall: average(total('overall'), feedbackCount),
     averageCondition: average(total('condition'), feedbackCount),
@@ -66,17 +78,18 @@ export function toSummary(tally: SummaryTally): Summary {
 
 export async function summarize({ db }: Context, scope: VisitScope): Promise<Summary> {
   const tally = sql<SummaryTally>`(
-    select ${SUMMARY_TALLY}, ${tallyFromAgents(isGivenIn(scope))} ${fromVisitsIn(scope)}
+    select ${SUMMARY_TALLY}, ${othersIn(scope)}, ${tallyFromAgents(isGivenIn(scope))} ${fromVisitsIn(scope)}
   )`;
   return toSummary(await db.selectFrom(tally.as('tally')).selectAll().executeTakeFirstOrThrow());
 }
 
 const tallyListing = lookUp(
   (wanted) => sql<SummaryTally & { id: string }>`
-    select listings.id, tally.*, ${tallyFromAgents(sql`feedback.listing_id = listings.id`)}
+    select listings.id, tally.*, ${tallyFromAgents(sql`feedback.listing_id = listings.id`)},
+      ${tallyOthers(sql`visits.listing_id = listings.id and not visits.left_out`)}
     from listings, lateral (
       select ${SUMMARY_TALLY} from visits left join feedback on feedback.visit_id = visits.id
-      where visits.listing_id = listings.id and not visits.left_out
+      where visits.listing_id = listings.id and not visits.left_out and ${IS_BUYING}
     ) tally where listings.id = ${wanted}
   `,
 );

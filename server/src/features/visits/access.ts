@@ -1,11 +1,13 @@
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
 import { MINUTE } from '@open-house/contract/core/time';
+import { readStampedCode } from '@open-house/contract/standing-codes/stamped-code';
 import { WRONG_CODE } from '@open-house/contract/visits/check-in-rules';
 import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import { agent, consumer } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import { findEventByCode, loadEvent, type EventGrant } from '../events/access';
 import { couldHaveHosted } from '../parties/listing-parties';
+import { findScannedDoor } from '../standing-codes/standing-codes';
 
 const CODE_GUESSES: RateLimit = { name: 'check-in-code', tries: 10, per: 10 * MINUTE };
 
@@ -14,12 +16,13 @@ export async function visitor(request: AccessRequest): Promise<EventGrant> {
   return { ...consumer(request), event: await loadEvent(request, param(request, 'eventId')) };
 }
 
-/** A buyer who knows the short code, which is itself the proof. */
+/** A buyer who knows the short code or has scanned a standing one, which is itself the proof. */
 export async function visitorWithCode(request: AccessRequest): Promise<EventGrant> {
   const { caller } = consumer(request);
-  const code = param(request, 'checkInCode').toUpperCase();
+  const code = param(request, 'checkInCode');
+  const scan = readStampedCode(code);
   const event = await limitGuesses(request, CODE_GUESSES, caller.id, () =>
-    findEventByCode(request, code),
+    scan ? findScannedDoor(request, scan) : findEventByCode(request, code.toUpperCase()),
   );
   return { caller, event: event ?? refuse(WRONG_CODE) };
 }

@@ -1,33 +1,57 @@
 import { later } from '@open-house/contract/core/time';
+import { doorQuestionsApi } from '@open-house/contract/door-questions/endpoints';
 import { OPINIONS } from '../../../test/cast';
 import { browserOf } from '../door/browser.test-data';
+import { inboxOf } from '../guest-emails/inbox.test-data';
 
 /** The app stores an entry a moment before it sends it, by a clock that is a little slow. */
 function queuedAs(field, { clock }) {
   return { [field]: later(clock.now(), -3_040), sentAt: later(clock.now(), -3_000) };
 }
 
-async function inTheApp({ server, cast, shopper, event }) {
-  await cast.checkIn(shopper, event, queuedAs('checkedInAt', server));
+async function inTheApp({ server, cast, shopper, event }, said) {
+  await cast.checkIn(shopper, event, { ...said, ...queuedAs('checkedInAt', server) });
   return (opinions) =>
     cast.feedback(shopper, event, { ...opinions, ...queuedAs('createdAt', server) });
 }
 
-async function onTheDoorPage(play) {
+async function leaveAndConfirm(server, page) {
+  const email = 'anonymous.guest@example.test';
+  await page.submit({ form: 'mail', email });
+  const [{ pageUrl }] = await inboxOf(server, email);
+  await (await browserOf(server).open(pageUrl)).submit({ form: 'confirm' });
+}
+
+async function onTheDoorPage(play, { partySize, doorAnswers: [given] }) {
   const { server, facts, event, answers } = play;
   const fields = Object.entries(answers).map(([name, answer]) => [`answers.${name}`, answer]);
   const page = await browserOf(server).checkIn(event, {
     anonymous: true,
     represented: false,
+    partySize,
+    questions: given.questionId,
+    [`asked.${given.questionId}`]: given.answer,
     ...Object.fromEntries(fields),
     ...facts.typedAtDoor,
   });
   play.guestPath = page.url;
+  if (facts.leavesEmail) await leaveAndConfirm(server, page);
   return page.submit;
 }
 
 export async function visit(play) {
-  const sendFeedback = await (play.facts.visitor === 'guest' ? onTheDoorPage : inTheApp)(play);
+  const choices = ['A sign', 'Online'];
+  const { questions } = await play.agent.call(doorQuestionsApi.save, {
+    questions: [{ prompt: 'How did you hear?', choices }],
+  });
+  const said = {
+    partySize: play.pick(1, 2, 4),
+    doorAnswers: [{ questionId: questions[0].id, answer: play.pick(...choices) }],
+  };
+  const sendFeedback = await (play.facts.visitor === 'guest' ? onTheDoorPage : inTheApp)(
+    play,
+    said,
+  );
   play.server.clock.advance(1_000);
   await sendFeedback({ ...OPINIONS, interest: play.pick('none', 'maybe', 'strong') });
 }

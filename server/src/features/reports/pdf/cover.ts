@@ -4,12 +4,14 @@ import { countOf, dotted } from '@open-house/contract/core/words';
 import { creditTo, formatPlace } from '@open-house/contract/listings/listing';
 import {
   describeLeftOut,
+  describeOthers,
   describePreapproved,
   describeRatings,
   formatCount,
 } from '@open-house/contract/reports/describe';
 import { formatPeriod, type ReportContent } from '@open-house/contract/reports/report';
 import { CONTENT_WIDTH, MARGIN, PAGE, type Pdf } from '../../../pdf/pdf';
+import { drawLogo, type Letterhead } from '../../brands/letterhead';
 import { drawFacts } from './parts';
 
 const PHOTO_HEIGHT = 340;
@@ -17,9 +19,8 @@ const PORTRAIT = 44;
 const BAND_PADDING = 22;
 const LONG_ADDRESS = 40;
 
-export interface CoverPhotos {
+export interface CoverPhotos extends Letterhead {
   home?: Uint8Array;
-  agent?: Uint8Array;
 }
 
 function drawTitle(pdf: Pdf, report: ReportContent, photo?: Uint8Array): void {
@@ -68,6 +69,7 @@ function drawAgent(pdf: Pdf, { agent }: ReportContent, portrait?: Uint8Array): v
 export function drawCover(pdf: Pdf, report: ReportContent, photos: CoverPhotos): void {
   const { summary, note, listedBy } = report;
   drawTitle(pdf, report, photos.home);
+  drawLogo(pdf, photos, MARGIN, photos.home ? 28 : 16);
   if (listedBy) {
     pdf.addSpace(12);
     pdf.write(creditTo(listedBy), { color: 'muted', lines: 2 });
@@ -83,7 +85,9 @@ export function drawCover(pdf: Pdf, report: ReportContent, photos: CoverPhotos):
     ...describeRatings(summary),
     describePreapproved(summary),
   ]);
-  drawAgent(pdf, report, photos.agent);
+  const others = describeOthers(summary);
+  if (others) pdf.write(others, { color: 'muted', y: pdf.doc.y + 8 });
+  drawAgent(pdf, report, photos.portrait);
   if (!note) return;
   pdf.addSpace(12);
   pdf.write(note, { size: 10.5 });

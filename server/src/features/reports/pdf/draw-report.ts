@@ -13,13 +13,13 @@ export async function drawReport(report: WholeReport, photos: CoverPhotos): Prom
   const title = `Seller report for ${listing.address}`;
   const footer = dotted(listing.address, formatPeriod(report), agent?.name, agent?.brokerage);
 
-  const bytes = await renderPdf({ title, footer }, (pdf) => {
+  const bytes = await renderPdf({ title, footer, color: photos.color }, (pdf) => {
     drawCover(pdf, report, photos);
     drawPriceOpinion(pdf, report);
     drawAttendance(pdf, report);
     drawShowingFeedback(pdf, report);
-    if (report.summary.visits === 0) return;
-    drawBuyers(pdf, report);
+    if (report.summary.visits + report.visitors.length === 0) return;
+    if (report.summary.visits > 0) drawBuyers(pdf, report);
     drawBuyersAgents(pdf, report);
     drawVisitors(pdf, report);
   });

@@ -2,6 +2,7 @@ import type { FileContent } from '@open-house/contract/core/endpoint';
 import type { ReportContent } from '@open-house/contract/reports/report';
 import type { Attendee } from '@open-house/contract/visits/attendee';
 import type { Context } from '../../../services';
+import { readLetterhead } from '../../brands/letterhead';
 import { readPhoto } from '../../photos/read-photo';
 import type { ReportGrant } from '../access';
 import { draftReport, type DraftRequest } from '../draft';
@@ -18,7 +19,7 @@ async function printReport(
   const whole = { ...report, visitors: visitors.flat() };
   return drawReport(whole, {
     home: await readPhoto(context, report.listing.coverPhotoId, 'large'),
-    agent: await readPhoto(context, report.agent?.photoId ?? null, 'small'),
+    ...(await readLetterhead(context, report.agent)),
   });
 }
 

@@ -1,0 +1,1 @@
+export const scene = () => ({ inputs: { switchFor: { isOn: true }, replace: {} } });
