@@ -94,8 +94,9 @@ test('markup in every field stays text, survives a refusal, and hidden fields ar
   await tap(phone, 'Sign in');
 
   await sees(phone, 'Enter a phone number with its area code.');
-  await expect(phone.locator('.input')).toHaveCount(6);
-  for (const field of await phone.locator('.input').all()) await expect(field).toHaveValue(MARKUP);
+  await expect(phone.locator('input.input')).toHaveCount(7);
+  for (const field of await phone.locator('input.input').all())
+    await expect(field).toHaveValue(MARKUP);
   await expect(phone.locator('#injected')).toHaveCount(0);
 
   await type(phone, "Agent's phone (optional)", '781 555 0164');

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { createClient, type Call } from '@open-house/contract/core/client';
 import { HOUR, later, MINUTE } from '@open-house/contract/core/time';
+import { doorQuestionsApi } from '@open-house/contract/door-questions/endpoints';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import type { Event } from '@open-house/contract/events/event';
 import { feedbackApi } from '@open-house/contract/feedback/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
+import { standingCodesApi } from '@open-house/contract/standing-codes/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import type { LocalServer } from '../local-server';
 import { PASSWORD } from '../people';
@@ -58,14 +60,31 @@ export async function ensureLiveEvent({ db, clock, url: serverUrl }: LocalServer
     start,
     end: later(start, 4 * HOUR),
   });
+  await call(standingCodesApi.switchFor, { eventId: event.id, isOn: true });
+  const { questions } = await call(doorQuestionsApi.mine);
   const guests = [
+    {
+      anonymous: false,
+      guestName: 'Ruth Abelson',
+      represented: false,
+      kind: 'neighbor' as const,
+      hasHomeToSell: true,
+      email: 'ruth.abelson@demo.test',
+    },
     {
       anonymous: false,
       guestName: 'Jordan Ellis',
       represented: false,
       phone: '617-555-0188',
       textConsent: true,
+      email: 'jordan.ellis@demo.test',
+      emailConsent: true,
+      partySize: 2,
       answers: { firstTime: true },
+      doorAnswers: questions.map(({ id, choices }) => ({
+        questionId: id,
+        answer: choices[0] ?? 'A garden',
+      })),
     },
     {
       anonymous: true,
@@ -80,7 +99,7 @@ export async function ensureLiveEvent({ db, clock, url: serverUrl }: LocalServer
       id: randomUUID(),
       eventId: event.id,
       ...guest,
-      checkedInAt: later(now, (index - 1) * MINUTE),
+      checkedInAt: later(now, (index + 1 - guests.length) * MINUTE),
     });
   }
   await addVisitors(serverUrl, event);

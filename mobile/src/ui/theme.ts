@@ -28,7 +28,13 @@ export const IsDarkContext = createContext(false);
 
 export const useIsDark = (): boolean => useContext(IsDarkContext);
 
-export const useColors = (): Palette => (useIsDark() ? dark : light);
+/** Takes the place of the usual palette, for a part that shows an agent's brand. */
+export const PaletteContext = createContext<Palette | null>(null);
+
+export function useColors(): Palette {
+  const usual = useIsDark() ? dark : light;
+  return useContext(PaletteContext) ?? usual;
+}
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= TABLET_WIDTH;
 

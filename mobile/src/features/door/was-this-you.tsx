@@ -1,4 +1,4 @@
-import { doorApi } from '@open-house/contract/door/endpoints';
+import { doorApi, type BrowserVisit } from '@open-house/contract/door/endpoints';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -11,6 +11,9 @@ import { Sheet } from '@/ui/sheet';
 import { useClaim } from './use-claim';
 import { VisitToClaim } from './visit-to-claim';
 
+/** Two people may have signed in to one event on this phone. */
+const keyOf = ({ eventId, checkedInAt }: BrowserVisit): string => `${eventId}@${checkedInAt}`;
+
 function Question({ storageKey }: { storageKey: string }): ReactElement | null {
   const { storage } = useDevice();
   const visits = useRead(doorApi.browserVisits, {}).data?.visits;
@@ -18,16 +21,16 @@ function Question({ storageKey }: { storageKey: string }): ReactElement | null {
   // A no stays on this device, so that whoever did make the visit is still asked here.
   const [declined, setDeclined] = useState<string[]>();
   useEffect(() => {
-    void storage.getItem(storageKey).then((eventIds) => setDeclined(eventIds?.split(' ') ?? []));
+    void storage.getItem(storageKey).then((keys) => setDeclined(keys?.split(' ') ?? []));
   }, [storage, storageKey]);
 
-  const visit = declined && visits?.find(({ eventId }) => !declined.includes(eventId));
+  const visit = declined && visits?.find((each) => !declined.includes(keyOf(each)));
   if (!useIsFocused() || !visit) return null;
 
   const decline = (): void => {
-    const eventIds = [...declined, visit.eventId];
-    setDeclined(eventIds);
-    void storage.setItem(storageKey, eventIds.join(' '));
+    const keys = [...declined, keyOf(visit)];
+    setDeclined(keys);
+    void storage.setItem(storageKey, keys.join(' '));
   };
   const footer = (
     <>

@@ -3,6 +3,7 @@ import { creditTo } from '@open-house/contract/listings/listing';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
+import { GetReady } from '@/features/door/get-ready';
 import { RowGroup } from '@/ui/list-row';
 import { Pane, Panes } from '@/ui/panes';
 import { RouteRow } from '@/ui/route-row';
@@ -53,6 +54,7 @@ function EventDetail({ event }: { event: Event }): ReactElement {
               )}
             </RowGroup>
           )}
+          <GetReady event={event} />
         </Pane>
       </Panes>
     </Screen>

@@ -29,6 +29,7 @@ import { describeNewEvent } from './describe-new-event';
 import { HostChoice } from './host-choice';
 import { OffTheMarket } from './off-the-market';
 import { RouteListing } from './route-listing';
+import { SecondDayFields } from './second-day-fields';
 import { SpanFields } from './span-fields';
 
 const TITLE = 'New event';
@@ -61,9 +62,9 @@ function NewEventForm({ listing }: { listing: ListingDetail }): ReactElement {
     onSubmit: publish,
   });
   const { control } = form;
-  const [type, start, end, hostId] = useWatch({
+  const [type, start, end, hostId, secondDay] = useWatch({
     control,
-    name: ['type', 'start', 'end', 'hostId'],
+    name: ['type', 'start', 'end', 'hostId', 'secondDay'],
   });
   const { isSubmitting } = useFormState({ control });
 
@@ -71,6 +72,7 @@ function NewEventForm({ listing }: { listing: ListingDetail }): ReactElement {
     if (chosen === type) return;
     form.setValue('type', chosen);
     form.setValue('capacity', null);
+    form.setValue('secondDay', null);
     if (start) form.setValue('end', later(start, TYPES[chosen].length));
   }
 
@@ -96,6 +98,7 @@ function NewEventForm({ listing }: { listing: ListingDetail }): ReactElement {
         <Segments label="Type" options={EVENT_TYPES} value={type} onChange={chooseType} />
       </FieldFrame>
       <SpanFields form={form} timeZone={listing.timeZone} offersWeekends={type === 'open_house'} />
+      {type === 'open_house' && <SecondDayFields form={form} timeZone={listing.timeZone} />}
       <HostChoice
         listingId={listing.id}
         hostId={hostId}
@@ -103,6 +106,9 @@ function NewEventForm({ listing }: { listing: ListingDetail }): ReactElement {
       />
       {/* Once it is saved, the event would clash with itself. */}
       {!isSubmitting && <ClashWarning listing={listing} span={{ start, end }} hostId={hostId} />}
+      {!isSubmitting && secondDay && (
+        <ClashWarning listing={listing} span={secondDay} hostId={hostId} />
+      )}
       {type === 'open_house' && <CapacityField form={form} name="capacity" />}
     </FormScreen>
   );

@@ -7,11 +7,14 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useDownload } from '@/api/writes';
+import { FlyerRow } from '@/features/flyers/flyer-row';
+import { StandingSwitch } from '@/features/standing-codes/standing-switch';
 import type { Route } from '@/shell/route';
 import { IconButton } from '@/ui/button';
 import type { IconType } from '@/ui/icon';
@@ -48,8 +51,13 @@ export function ConsoleMenu({ event }: { event: Event }): ReactElement {
       <IconButton label={TITLE} icon={Ellipsis} onPress={() => setShown(true)} />
       {isShown && (
         <Sheet title={TITLE} onClose={() => setShown(false)}>
+          <StandingSwitch event={event} />
           <RowGroup>
             {isComing && row(Printer, 'Print the door sign', () => downloadSign({ eventId }))}
+            {isComing && event.keepsLeads && <FlyerRow listingId={listingId} />}
+            {isComing &&
+              event.keepsLeads &&
+              link(ListChecks, 'Sign-in questions', '/sign-in-questions')}
             {isComing && isPublic && link(Share, 'Invite people', `/events/${eventId}`)}
             {event.keepsLeads &&
               event.status !== 'scheduled' &&

@@ -8,16 +8,21 @@ import { space, useIsCramped } from '@/ui/theme';
 
 interface DoorCodeCardProps {
   checkInUrl: string;
+  label?: string;
   children: ReactNode;
 }
 
 /** The door's QR code, with its white ground running to the card's edge, and words beside it. */
-export function DoorCodeCard({ checkInUrl, children }: DoorCodeCardProps): ReactElement {
+export function DoorCodeCard({
+  checkInUrl,
+  label = 'Check-in QR code',
+  children,
+}: DoorCodeCardProps): ReactElement {
   const size = Math.min(useWindowDimensions().width / 3 + space(8), space(44));
   return (
     <Card flush style={{ flexDirection: useIsCramped() ? 'column' : 'row', flexGrow: 1 }}>
       <Column justify="center" style={{ backgroundColor: light.surface }}>
-        <QrCode value={checkInUrl} label="Check-in QR code" size={size} />
+        <QrCode value={checkInUrl} label={label} size={size} />
       </Column>
       <Column
         gap={2}

@@ -1,14 +1,13 @@
 import { ANSWER_ANYWAY, whyStateHoldsBack } from '@open-house/contract/compliance/held-back';
-import type { GuestIdentity } from '@open-house/contract/visits/visit';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { AnswerFields } from '@/features/buyers/answer-fields';
 import { Button } from '@/ui/button';
-import type { Form } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
+import type { GuestForm } from './use-guest-form';
 
 interface GuestAnswerFieldsProps {
-  form: Form<GuestIdentity>;
+  form: GuestForm;
   state: string;
 }
 

@@ -1,32 +1,41 @@
+import type { DoorForm } from '@open-house/contract/door-questions/door-question';
 import { GUEST_WORDS, identitiesOffered } from '@open-house/contract/door/guest-words';
-import type { GuestIdentity } from '@open-house/contract/visits/visit';
+import { isAgentKind } from '@open-house/contract/visits/party';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { PhoneConsentFields } from '@/features/visits/phone-consent-fields';
+import { QuestionFields } from '@/features/door-questions/question-fields';
+import { ContactFields } from '@/features/visits/contact-fields';
+import { PartyFields } from '@/features/visits/party-fields';
 import { Button } from '@/ui/button';
-import { ChoiceField, YES_NO } from '@/ui/form/choice-field';
+import { CheckboxField, ChoiceField, YES_NO } from '@/ui/form/choice-field';
 import { TextField } from '@/ui/form/text-field';
-import type { Form } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { GuestAnswerFields } from './guest-answer-fields';
+import type { GuestForm } from './use-guest-form';
 
 // Autofill and the keyboard's suggestions would offer one guest's details to the next.
 const FORGETFUL = { autoComplete: 'off', autoCorrect: false } as const;
 
+interface GuestFieldsProps extends DoorForm {
+  form: GuestForm;
+  state: string;
+}
+
 export function GuestFields({
   form,
   state,
-}: {
-  form: Form<GuestIdentity>;
-  state: string;
-}): ReactElement {
+  namedFirst,
+  questions,
+}: GuestFieldsProps): ReactElement {
   const [isAnswering, setAnswering] = useState(false);
-  const [anonymous, represented] = useWatch({
+  const [anonymous, hasAgent, kind] = useWatch({
     control: form.control,
-    name: ['anonymous', 'represented'],
+    name: ['anonymous', 'represented', 'kind'],
   });
+  const isAgent = isAgentKind(kind);
+  const represented = isAgent ? kind === 'agent_with_clients' : hasAgent;
 
   return (
     <>
@@ -34,7 +43,7 @@ export function GuestFields({
         form={form}
         name="anonymous"
         label={GUEST_WORDS.identity}
-        options={identitiesOffered(false)}
+        options={identitiesOffered(namedFirst)}
         hint={anonymous ? GUEST_WORDS.anonymousPromise : GUEST_WORDS.namedPromise}
       />
       {!anonymous && (
@@ -47,32 +56,39 @@ export function GuestFields({
         />
       )}
 
-      <ChoiceField
-        form={form}
-        name="represented"
-        label={GUEST_WORDS.represented}
-        options={YES_NO}
-      />
-      {represented && (
-        <>
-          <TextField
-            form={form}
-            name="agentName"
-            kind="words"
-            label={GUEST_WORDS.agentName}
-            {...FORGETFUL}
-          />
-          <TextField
-            form={form}
-            name="agentPhone"
-            kind="phone"
-            label={GUEST_WORDS.agentPhone}
-            hint={GUEST_WORDS.agentPromise}
-            {...FORGETFUL}
-          />
-        </>
+      <PartyFields form={form} />
+      {!isAgent && (
+        <ChoiceField
+          form={form}
+          name="represented"
+          label={GUEST_WORDS.represented}
+          options={YES_NO}
+        />
       )}
-      {!anonymous && represented === false && <PhoneConsentFields form={form} isSharedDevice />}
+      {represented && !isAgent && (
+        <TextField
+          form={form}
+          name="agentName"
+          kind="words"
+          label={GUEST_WORDS.agentName}
+          {...FORGETFUL}
+        />
+      )}
+      {represented && (
+        <TextField
+          form={form}
+          name="agentPhone"
+          kind="phone"
+          label={GUEST_WORDS.agentPhone}
+          hint={isAgent ? undefined : GUEST_WORDS.agentPromise}
+          {...FORGETFUL}
+        />
+      )}
+      {!anonymous && represented === false && <ContactFields form={form} isSharedDevice />}
+      {!anonymous && (
+        <CheckboxField form={form} name="hasHomeToSell" label={GUEST_WORDS.hasHomeToSell} />
+      )}
+      <QuestionFields form={form} questions={questions} anonymous={anonymous} />
 
       {isAnswering ? (
         <Section title={GUEST_WORDS.answers}>

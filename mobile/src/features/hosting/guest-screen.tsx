@@ -8,6 +8,7 @@ import { useScreenRouter } from '@/ui/use-screen-router';
 import { GuestFields } from './guest-fields';
 import { HostedEvent } from './hosted-event';
 import { useGuestForm } from './use-guest-form';
+import { useWelcome } from './use-welcome';
 
 const TITLE = 'Guest without app';
 
@@ -18,8 +19,11 @@ const SAVED: Record<Delivery, string> = {
 
 function GuestEntry({ event }: { event: Event }): ReactElement {
   const { goBack } = useScreenRouter();
+  const doorForm = useWelcome(event.id).form;
   const form = useGuestForm(event, {
     startsAnonymous: false,
+    questions: doorForm.questions,
+    insist: false,
     onSaved(delivery) {
       toast.success(SAVED[delivery]);
       goBack();
@@ -28,7 +32,7 @@ function GuestEntry({ event }: { event: Event }): ReactElement {
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Sign in guest">
       <HomeHeading home={event.listing} />
-      <GuestFields form={form} state={event.listing.state} />
+      <GuestFields form={form} state={event.listing.state} {...doorForm} />
     </FormScreen>
   );
 }

@@ -1,7 +1,9 @@
+import type { DoorForm } from '@open-house/contract/door-questions/door-question';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
 import type { Event } from '@open-house/contract/events/event';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Delivery } from '@/outbox/outbox';
 import { Button } from '@/ui/button';
 import { Submit } from '@/ui/form/form-screen';
 import { Notice } from '@/ui/notice';
@@ -14,12 +16,20 @@ import { useGuestForm } from './use-guest-form';
 
 interface KioskFormProps {
   event: Event;
-  onSaved: () => void;
+  doorForm: DoorForm;
+  onSaved: (delivery: Delivery, visitId: string) => void;
   onAbandon: () => void;
 }
 
-export function KioskForm({ event, onSaved, onAbandon }: KioskFormProps): ReactElement {
-  const form = useGuestForm(event, { startsAnonymous: true, onSaved });
+export function KioskForm({ event, doorForm, onSaved, onAbandon }: KioskFormProps): ReactElement {
+  // As it stood when this guest began, since a changed question would drop its answer.
+  const [{ namedFirst, questions }] = useState(doorForm);
+  const form = useGuestForm(event, {
+    startsAnonymous: !namedFirst,
+    questions,
+    insist: true,
+    onSaved,
+  });
   const { isAboutToClear, noteActivity } = useAbandonment(onAbandon);
   const isWide = useIsWide();
   const { subscribe } = form;
@@ -48,7 +58,12 @@ export function KioskForm({ event, onSaved, onAbandon }: KioskFormProps): ReactE
         <Text size={isWide ? 'small' : 'caption'} color="muted">
           {agencyNotice(event.listing.state)}
         </Text>
-        <GuestFields form={form} state={event.listing.state} />
+        <GuestFields
+          form={form}
+          state={event.listing.state}
+          namedFirst={namedFirst}
+          questions={questions}
+        />
       </KioskFrame>
     </View>
   );

@@ -1,16 +1,89 @@
+import { doorApi, type Welcome } from '@open-house/contract/door/endpoints';
+import { GUEST_WORDS } from '@open-house/contract/door/guest-words';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useConnection, useIsOffline } from '@/api/session';
+import { Branded } from '@/features/brands/branded';
 import { useShownEvent } from '@/features/safety/use-shown-event';
 import { useKioskMode } from '@/features/safety/use-kiosk-mode';
 import type { Kiosk } from './kiosk-context';
 import { KioskForm } from './kiosk-form';
+import { KioskTakePage } from './kiosk-take-page';
 import { KioskWelcome } from './kiosk-welcome';
+import { useWelcome } from './use-welcome';
 
-const THANKS_MS = 6_000;
+const THANKS_MS = 8_000;
+
+type Step =
+  | { name: 'welcome' | 'form' | 'mailed' }
+  /** `visitId` is set once the server has the sign-in. */
+  | { name: 'thanks'; visitId?: string }
+  | { name: 'page'; visitId: string; passUrl: string };
+
+const THANKS: Partial<Record<Step['name'], string>> = {
+  thanks: 'Enjoy the tour.',
+  mailed: GUEST_WORDS.pageSent,
+};
+
+// Each step is unmounted as it ends, so nothing of one guest is left for the next.
+function Steps({ kiosk, welcome }: { kiosk: Kiosk; welcome: Welcome }): ReactElement {
+  const { event } = kiosk;
+  const [step, setStep] = useState<Step>({ name: 'welcome' });
+  const { call } = useConnection();
+  const isOffline = useIsOffline();
+  const thanks = THANKS[step.name];
+  const startOver = (): void => setStep({ name: 'welcome' });
+
+  useEffect(() => {
+    if (!thanks) return;
+    const timer = setTimeout(() => setStep({ name: 'welcome' }), THANKS_MS);
+    return () => clearTimeout(timer);
+  }, [thanks]);
+
+  async function takePage(visitId: string): Promise<void> {
+    const { url } = await call(doorApi.guestPass, { eventId: event.id, visitId });
+    // On a slow signal the next guest may have begun.
+    setStep((now) =>
+      now === step || now.name === 'welcome' ? { name: 'page', visitId, passUrl: url } : now,
+    );
+  }
+
+  if (step.name === 'form') {
+    return (
+      <KioskForm
+        event={event}
+        doorForm={welcome.form}
+        onSaved={(delivery, visitId) =>
+          setStep({ name: 'thanks', ...(delivery === 'sent' && { visitId }) })
+        }
+        onAbandon={startOver}
+      />
+    );
+  }
+  if (step.name === 'page')
+    return (
+      <KioskTakePage
+        event={event}
+        {...step}
+        onMailed={() => setStep({ name: 'mailed' })}
+        onDone={startOver}
+      />
+    );
+  const visitId = step.name === 'thanks' && !isOffline && step.visitId;
+  return (
+    <KioskWelcome
+      kiosk={kiosk}
+      brand={welcome.brand}
+      thanks={thanks}
+      onStart={() => setStep({ name: 'form' })}
+      onTakePage={visitId ? () => takePage(visitId) : undefined}
+    />
+  );
+}
 
 export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
-  const [step, setStep] = useState<'welcome' | 'form' | 'thanks'>('welcome');
+  const welcome = useWelcome(kiosk.event.id, kiosk.welcome);
   useKioskMode();
   useShownEvent(kiosk.event.id);
   useKeepAwake('kiosk', { suppressDeactivateWarnings: true });
@@ -22,20 +95,9 @@ export function KioskScreen({ kiosk }: { kiosk: Kiosk }): ReactElement {
     return () => held.remove();
   }, []);
 
-  useEffect(() => {
-    if (step !== 'thanks') return;
-    const timer = setTimeout(() => setStep('welcome'), THANKS_MS);
-    return () => clearTimeout(timer);
-  }, [step]);
-
-  // The form is unmounted between guests, so nothing of one is left for the next.
-  return step === 'form' ? (
-    <KioskForm
-      event={kiosk.event}
-      onSaved={() => setStep('thanks')}
-      onAbandon={() => setStep('welcome')}
-    />
-  ) : (
-    <KioskWelcome kiosk={kiosk} isThanking={step === 'thanks'} onStart={() => setStep('form')} />
+  return (
+    <Branded color={welcome.brand.color}>
+      <Steps kiosk={kiosk} welcome={welcome} />
+    </Branded>
   );
 }

@@ -1,5 +1,7 @@
+import type { Brand } from '@open-house/contract/brands/brand';
 import { formatMoney } from '@open-house/contract/core/money';
 import { countOf, dotted } from '@open-house/contract/core/words';
+import { GUEST_WORDS } from '@open-house/contract/door/guest-words';
 import { creditTo, formatPlace } from '@open-house/contract/listings/listing';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -8,6 +10,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useConnection, useObserved } from '@/api/session';
+import { Letterhead } from '@/features/brands/letterhead';
 import { Button, IconButton } from '@/ui/button';
 import { IconLine } from '@/ui/icon-line';
 import { Column } from '@/ui/layout';
@@ -16,6 +19,7 @@ import { Photo } from '@/ui/photo';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { radius, space, useIsWide } from '@/ui/theme';
+import type { Action } from '@/ui/use-action';
 import { DoorCodeCard } from './door-code-card';
 import type { Kiosk } from './kiosk-context';
 import { KioskFrame } from './kiosk-frame';
@@ -24,7 +28,8 @@ import { useKioskClosure } from './use-kiosk-closure';
 
 function Invitation({
   event: { listing, hostName, listedBy, checkInUrl },
-}: Pick<Kiosk, 'event'>): ReactElement {
+  brand,
+}: Pick<Kiosk, 'event'> & { brand: Brand }): ReactElement {
   const isWide = useIsWide();
   return (
     <Column gap={4} justify="center" style={{ flexGrow: 1 }}>
@@ -40,9 +45,9 @@ function Invitation({
           {listing.address}
         </Text>
         <Text color="muted">{dotted(formatPlace(listing), formatMoney(listing.price))}</Text>
-        {hostName && <Text color="muted">Hosted by {hostName}</Text>}
         {listedBy && <Text color="muted">{creditTo(listedBy)}</Text>}
       </Column>
+      {hostName && <Letterhead name={hostName} detail="Your host" {...brand} />}
       {checkInUrl && (
         <View>
           <DoorCodeCard checkInUrl={checkInUrl}>
@@ -68,12 +73,22 @@ const SIGNED_IN = "You're signed in";
 
 interface KioskWelcomeProps {
   kiosk: Kiosk;
-  /** A guest has just signed in. */
-  isThanking: boolean;
+  brand: Brand;
+  /** For a guest who has just signed in. */
+  thanks?: string;
   onStart: () => void;
+  /** Absent with no signal. */
+  onTakePage?: Action;
 }
 
-export function KioskWelcome({ kiosk, isThanking, onStart }: KioskWelcomeProps): ReactElement {
+export function KioskWelcome({
+  kiosk,
+  brand,
+  thanks,
+  onStart,
+  onTakePage,
+}: KioskWelcomeProps): ReactElement {
+  const isThanking = thanks !== undefined;
   const [isLeaving, setLeaving] = useState(false);
   const liveRegion = useLiveRegion(isThanking && SIGNED_IN);
   const accessory = (
@@ -85,7 +100,7 @@ export function KioskWelcome({ kiosk, isThanking, onStart }: KioskWelcomeProps):
       <Empty icon={DoorClosed} title="Please ask the host" hint={closure} />
     </Column>
   ) : (
-    <Invitation event={kiosk.event} />
+    <Invitation event={kiosk.event} brand={brand} />
   );
   return (
     <KioskFrame
@@ -99,9 +114,20 @@ export function KioskWelcome({ kiosk, isThanking, onStart }: KioskWelcomeProps):
           <Empty
             icon={CircleCheck}
             title={SIGNED_IN}
-            hint="Enjoy the tour."
+            hint={thanks}
             // Not in the footer, where a second tap on "Sign in" would land.
-            action={!closure && <Button label="Next guest" onPress={onStart} />}
+            action={
+              <Column gap={2}>
+                {onTakePage && <Button label={GUEST_WORDS.takePage} onPress={onTakePage} />}
+                {!closure && (
+                  <Button
+                    kind={onTakePage ? 'secondary' : 'primary'}
+                    label="Next guest"
+                    onPress={onStart}
+                  />
+                )}
+              </Column>
+            }
           />
         </Column>
       ) : (

@@ -8,14 +8,18 @@ import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { useSetKiosk } from './kiosk-context';
+import { useSetKiosk, type Kiosk } from './kiosk-context';
 import { PIN_LENGTH, pinInput } from './pin-lock';
+import { useWelcome } from './use-welcome';
 
-function StartKioskSheet({ event, onClose }: { event: Event; onClose: () => void }): ReactElement {
+function StartKioskSheet({
+  onClose,
+  ...kiosk
+}: Omit<Kiosk, 'lock'> & { onClose: () => void }): ReactElement {
   const setKiosk = useSetKiosk();
   const form = useForm({
     schema: pinInput,
-    onSubmit: ({ pin }) => setKiosk({ event, lock: { pin, wrongTries: 0 } }),
+    onSubmit: ({ pin }) => setKiosk({ ...kiosk, lock: { pin, wrongTries: 0 } }),
   });
   return (
     <Sheet title="Kiosk" onClose={onClose} footer={<Submit form={form} label="Start kiosk" />}>
@@ -41,12 +45,15 @@ function StartKioskSheet({ event, onClose }: { event: Event; onClose: () => void
 
 export function StartKioskButton({ event }: { event: Event }): ReactElement {
   const [isAsking, setAsking] = useState(false);
+  const welcome = useWelcome(event.id);
   // A browser fetches the kiosk's code now, while there may still be a signal.
   useEffect(() => void import('./kiosk-screen').catch(() => {}), []);
   return (
     <>
       <Button grow kind="secondary" icon={Tablet} label="Kiosk" onPress={() => setAsking(true)} />
-      {isAsking && <StartKioskSheet event={event} onClose={() => setAsking(false)} />}
+      {isAsking && (
+        <StartKioskSheet event={event} welcome={welcome} onClose={() => setAsking(false)} />
+      )}
     </>
   );
 }

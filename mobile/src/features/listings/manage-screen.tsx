@@ -13,6 +13,7 @@ import { refresh } from '@/api/query-cache';
 import { useConnection } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { ListingEvents } from '@/features/events/listing-events';
+import { FlyerRow } from '@/features/flyers/flyer-row';
 import { ListingPeople } from '@/features/listing-people/listing-people';
 import { TeamSwitch } from '@/features/teamwork/team-switch';
 import { TeammatesListing } from '@/features/teamwork/teammates-listing';
@@ -115,6 +116,7 @@ function Manage({ title, listing }: PartProps & { title: string }): ReactElement
               route={`/listings/${listingId}/edit`}
             />
             <RouteRow icon={Eye} title="View as a buyer" route={`/listings/${listingId}`} />
+            {isOnMarket(listing.status) && <FlyerRow listingId={listingId} />}
           </RowGroup>
           <HiddenNotice listing={listing} />
           <PinPrompt listing={listing} />

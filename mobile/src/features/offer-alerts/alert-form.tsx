@@ -74,9 +74,7 @@ export function AlertForm({
   async function askThenSubmit(): Promise<void> {
     const question = {
       title:
-        preview.visitors > 0
-          ? `Alert ${countOf(preview.visitors, 'visitor')} and their agents?`
-          : 'Send it anyway?',
+        preview.visitors > 0 ? `Alert ${countOf(preview.visitors, 'visitor')}?` : 'Send it anyway?',
       message: `${isInSearch ? `${LEAVES_SEARCH} ` : ''}An alert can't be taken back.`,
       action: 'Send now',
     };

@@ -19,7 +19,7 @@ export function AlertReach({ visitors, agreedToTexts }: AlertPreview): ReactElem
         <Text size="display">{visitors > 0 ? countOf(visitors, 'visitor') : 'Nobody'}</Text>
         <Text color="muted">
           {visitors > 0
-            ? `${lately}. Those who use the app, and their agents, get this alert once each. It also shows on the page of anyone who signed in by browser.`
+            ? `${lately}. Visitors and agents who use the app get this alert once each, as do guests who confirmed an email. It also shows on every guest's page.`
             : `${lately}.`}
         </Text>
       </Column>

@@ -10,7 +10,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
-import { useRead } from '@/api/queries';
+import { usePagedRead, useRead } from '@/api/queries';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { ListingPicker } from '@/features/listings/listing-picker';
@@ -21,6 +21,7 @@ import { LoadedScreen, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { AlertForm } from './alert-form';
+import { OutsideAgents } from './outside-agents';
 import { SentAlerts, TextGuestsButton } from './sent-alerts';
 
 const TITLE = 'Offer alert';
@@ -28,7 +29,7 @@ const TITLE = 'Offer alert';
 function describeSending({ visitors, agreedToTexts }: AlertPreview): string {
   const told =
     visitors > 0
-      ? 'It is on its way to the visitors and their agents.'
+      ? 'It is on its way to the visitors and agents who use the app, and to guests who confirmed an email.'
       : 'The home is marked Under offer.';
   return agreedToTexts > 0
     ? `${told} Guests with no account can get it by text, if they agreed to texts.`
@@ -51,7 +52,20 @@ function AlertSteps({
       trailing={home.status !== 'active' && <StatusBadge status={home.status} />}
     />
   );
-  const earlier = <SentAlerts home={home} canText={canText} />;
+  const latest = usePagedRead(offerAlertsApi.sent, { listingId: home.id }).data?.pages[0]?.items[0];
+  const outsideAgents = (
+    <OutsideAgents
+      agents={preview.outsideAgents}
+      address={home.address}
+      message={(sent ?? latest)?.message}
+    />
+  );
+  const earlier = (
+    <>
+      <SentAlerts home={home} canText={canText} />
+      {outsideAgents}
+    </>
+  );
 
   if (sent) {
     return (
@@ -63,6 +77,7 @@ function AlertSteps({
           hint={describeSending(preview)}
           action={canText && <TextGuestsButton alert={sent} />}
         />
+        {outsideAgents}
       </Screen>
     );
   }

@@ -1,9 +1,9 @@
 import type { ReportContent } from '@open-house/contract/reports/report';
 import type { ReactElement } from 'react';
-import { Avatar } from '@/ui/avatar';
+import { Letterhead } from '@/features/brands/letterhead';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 
 export function AgentNote({
   agent,
@@ -11,18 +11,12 @@ export function AgentNote({
 }: Pick<ReportContent, 'agent' | 'note'>): ReactElement | null {
   if (!agent && !note) return null;
   return (
-    <Card role="group" aria-label="Agent's note">
-      {agent && (
-        <Row>
-          <Avatar name={agent.name} photoId={agent.photoId} />
-          <Column gap={0} grow>
-            <Text bold>{agent.name}</Text>
-            <Text size="small" color="muted">
-              {agent.brokerage}
-            </Text>
-          </Column>
-        </Row>
-      )}
+    <Card
+      role="group"
+      aria-label="Agent's note"
+      style={agent?.color ? { borderTopWidth: space(1), borderTopColor: agent.color } : null}
+    >
+      {agent && <Letterhead {...agent} detail={agent.brokerage} />}
       {note ? <Text>{note}</Text> : null}
     </Card>
   );

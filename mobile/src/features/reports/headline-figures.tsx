@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { Divider } from '@/ui/layout';
 import { Stars } from '@/ui/stars';
 import { Stat, Stats } from '@/ui/stat';
+import { OtherVisitors } from './other-visitors';
 
 export function HeadlineFigures({ summary }: { summary: Figures }): ReactElement {
   return (
@@ -17,6 +18,7 @@ export function HeadlineFigures({ summary }: { summary: Figures }): ReactElement
           <Stat key={count.label} size="display" {...count} />
         ))}
       </Stats>
+      <OtherVisitors summary={summary} />
       <Divider />
       <Stats>
         {describeRatings(summary).map(({ label, value, rating }) => (

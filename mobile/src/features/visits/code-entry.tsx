@@ -1,5 +1,6 @@
 import { REQUIRED, shortCode } from '@open-house/contract/core/fields';
 import { CHECK_IN_CODE_LENGTH } from '@open-house/contract/events/event';
+import { readStampedCode } from '@open-house/contract/standing-codes/stamped-code';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { Button } from '@/ui/button';
@@ -16,10 +17,10 @@ interface CodeEntryProps {
   typed?: string;
 }
 
-export function CodeEntry({ onCode, autoFocus, typed }: CodeEntryProps): ReactElement {
+export function CodeEntry({ onCode, autoFocus, typed = '' }: CodeEntryProps): ReactElement {
   const form = useForm({
     schema: typedCode,
-    defaults: { code: typed },
+    defaults: { code: readStampedCode(typed) ? '' : typed },
     onSubmit: ({ code }) => onCode(code),
   });
   return (

@@ -1,5 +1,6 @@
 import { parseDoorLink } from '@open-house/contract/core/links';
 import { dark } from '@open-house/contract/core/theme';
+import { stampStandingCode } from '@open-house/contract/standing-codes/stamped-code';
 import { Suspense, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '@/device/device';
@@ -19,7 +20,8 @@ export function DoorScanner({ onDoor, onBlocked }: DoorScannerProps): ReactEleme
   const [sawOtherCode, setSawOtherCode] = useState(false);
 
   function read(scanned: string): void {
-    const door = parseDoorLink(scanned);
+    const checkInCode = stampStandingCode(scanned, new Date().toISOString());
+    const door = checkInCode ? { checkInCode } : parseDoorLink(scanned);
     setSawOtherCode(!door);
     if (!door || hasReported.current) return;
     hasReported.current = true;

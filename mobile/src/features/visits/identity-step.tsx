@@ -6,8 +6,10 @@ import {
 import { questionsSharedIn, whyStateHoldsBack } from '@open-house/contract/compliance/held-back';
 import type { Position } from '@open-house/contract/core/fields';
 import { parsePhone } from '@open-house/contract/core/phone';
+import { withDoorAnswers, withQuestions } from '@open-house/contract/door-questions/asking';
+import { USUAL_DOOR_FORM } from '@open-house/contract/door-questions/door-question';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
-import { identitiesOffered } from '@open-house/contract/door/guest-words';
+import { GUEST_WORDS, identitiesOffered } from '@open-house/contract/door/guest-words';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { identity, type Identity } from '@open-house/contract/visits/visit';
 import Eye from 'lucide-react-native/icons/eye';
@@ -16,9 +18,10 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useUser } from '@/api/session';
 import { useDevice } from '@/device/device';
+import { QuestionFields } from '@/features/door-questions/question-fields';
 import { useQueuedWrite } from '@/outbox/use-queued-write';
 import { Card } from '@/ui/card';
-import { Choices } from '@/ui/form/choice-field';
+import { CheckboxField, Choices } from '@/ui/form/choice-field';
 import { Submit } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Column, Section } from '@/ui/layout';
@@ -27,8 +30,9 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
 import { useScreenRouter } from '@/ui/use-screen-router';
+import { ContactFields } from './contact-fields';
 import { EventHome } from './event-home';
-import { PhoneConsentFields } from './phone-consent-fields';
+import { ONE_BUYER, PartyFields } from './party-fields';
 import { cautions, describeSellersView, reasonToHoldBack } from './privacy-advice';
 import type { Arrival } from './use-arrival';
 import { VisitorSummary } from './visitor-summary';
@@ -48,15 +52,20 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
   const { replace } = useScreenRouter();
   const [chosenQuestions, setChosenQuestions] = useState<Question[]>();
 
+  // As they stood when the form opened, since a changed question would drop its answer.
+  const [{ namedFirst, questions }] = useState(doorstep?.form ?? USUAL_DOOR_FORM);
+
   const form = useForm({
-    schema: identity,
-    defaults: { anonymous: true },
-    onSubmit: (choices) => checkIn(choices),
+    schema: withQuestions(identity, questions),
+    defaults: { anonymous: !namedFirst, ...ONE_BUYER },
+    onSubmit: (choices) => checkIn(withDoorAnswers(choices)),
   });
-  const [anonymous, typedPhone, textConsent] = useWatch({
-    control: form.control,
-    name: ['anonymous', 'phone', 'textConsent'],
-  });
+  const typed = useWatch({ control: form.control });
+  const anonymous = typed.anonymous !== false;
+  const party = {
+    kind: typed.kind ?? ONE_BUYER.kind,
+    partySize: typed.partySize ?? ONE_BUYER.partySize,
+  };
   const answered = describeAnswers(profile ?? {});
   const agent = profile?.agent ?? null;
   const circumstances = { doorstep, isCurrent, anonymous, hasAgent: agent !== null };
@@ -65,10 +74,11 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
   const holdBackReason = whyAllHeldBack ?? whyStateHoldsBack(state);
   const shown = chosenQuestions ?? (whyAllHeldBack ? [] : questionsSharedIn(state));
   const answers = pickAnswers(profile ?? {}, shown);
+  const represented = agent !== null || party.kind === 'agent_with_clients';
   const isShowing = doorstep?.event.type === 'private';
 
   function chooseIdentity(isAnonymous: boolean): void {
-    form.reset({ anonymous: isAnonymous });
+    form.reset({ anonymous: isAnonymous, ...party });
     // A choice made under one identity may give the other away.
     if (reasonToHoldBack({ ...circumstances, anonymous: isAnonymous }))
       setChosenQuestions(undefined);
@@ -102,7 +112,7 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
       {doorstep && <EventHome event={doorstep.event} />}
       <Choices
         label="How to sign in"
-        options={identitiesOffered(false)}
+        options={identitiesOffered(namedFirst)}
         value={anonymous}
         onChange={chooseIdentity}
       />
@@ -119,10 +129,18 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
                 ? anonymousLabel(isShowing || !profile ? '•••••' : profile.anonCode)
                 : displayName,
               profileSnapshot: answers,
-              represented: agent !== null,
+              represented,
+              ...party,
               buyerAgent: anonymous && doorstep?.hostIsOwnAgent ? null : agent,
-              phone: typedPhone ? parsePhone(typedPhone) : null,
-              textConsent: textConsent === true,
+              phone: typed.phone && !represented ? parsePhone(typed.phone) : null,
+              textConsent: typed.textConsent === true,
+              email: (!represented && typed.email) || null,
+              emailConsent: typed.emailConsent === true,
+              hasHomeToSell: typed.hasHomeToSell === true,
+              doorAnswers: questions.flatMap(({ id, prompt }) => {
+                const answer = typed.asked?.[id];
+                return answer ? { question: prompt, answer } : [];
+              }),
             }}
           />
         </Card>
@@ -131,7 +149,12 @@ export function IdentityStep({ position, onConfirm, ...arrival }: IdentityStepPr
         </Text>
       </Section>
 
-      {!anonymous && !agent && <PhoneConsentFields form={form} />}
+      <PartyFields form={form} />
+      {!anonymous && !represented && <ContactFields form={form} />}
+      {!anonymous && (
+        <CheckboxField form={form} name="hasHomeToSell" label={GUEST_WORDS.hasHomeToSell} />
+      )}
+      <QuestionFields form={form} questions={questions} anonymous={anonymous} />
       {answered.length > 0 && (
         <Section title="Answers to share">
           {holdBackReason && <Notice icon={EyeOff} text={holdBackReason} />}

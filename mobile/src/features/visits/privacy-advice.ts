@@ -52,7 +52,8 @@ export function cautions(at: Circumstances): string[] {
 }
 
 export function describeSellersView(at: Circumstances): string {
-  if (!at.anonymous) return 'The seller sees the same, but never a phone number.';
+  if (!at.anonymous)
+    return 'The seller sees the same, but never a phone number, an email or what the host asks.';
   return isKnown(at)
     ? 'The seller sees the same, and never gets your name, phone or email.'
     : 'The seller sees the same. Neither ever gets your name, phone or email.';

@@ -2,8 +2,10 @@ import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { dotted } from '@open-house/contract/core/words';
 import { describeAgent, type Attendee } from '@open-house/contract/visits/attendee';
+import { describeParty, type Party } from '@open-house/contract/visits/party';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
+import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactElement, ReactNode } from 'react';
@@ -23,6 +25,10 @@ interface VisitorSummaryProps {
     | 'buyerAgent'
     | 'phone'
     | 'textConsent'
+    | 'email'
+    | 'emailConsent'
+    | 'doorAnswers'
+    | keyof Party
   >;
   detail?: string;
   trailing?: ReactNode;
@@ -30,7 +36,8 @@ interface VisitorSummaryProps {
 
 /** The buyer's preview and the host's list both draw a visitor with this, so they cannot differ. */
 export function VisitorSummary({ visitor, detail, trailing }: VisitorSummaryProps): ReactElement {
-  const { label, anonymous, profileSnapshot, phone, textConsent } = visitor;
+  const { label, anonymous, profileSnapshot, phone, textConsent, email, emailConsent } = visitor;
+  const party = describeParty(visitor);
   const answers = describeAnswers(profileSnapshot);
   return (
     <Column>
@@ -50,8 +57,11 @@ export function VisitorSummary({ visitor, detail, trailing }: VisitorSummaryProp
         </Column>
         {trailing}
       </Row>
-      {answers.length > 0 && (
+      {party.length + answers.length > 0 && (
         <Row wrap gap={2}>
+          {party.map((fact) => (
+            <Badge key={fact} label={fact} />
+          ))}
           {answers.map(({ question, text }) => (
             <Badge
               key={question}
@@ -62,13 +72,26 @@ export function VisitorSummary({ visitor, detail, trailing }: VisitorSummaryProp
           ))}
         </Row>
       )}
-      <IconLine icon={Briefcase} text={describeAgent(visitor)} />
+      {(visitor.kind !== 'agent' || visitor.represented) && (
+        <IconLine icon={Briefcase} text={describeAgent(visitor)} />
+      )}
       {phone && (
         <IconLine
           icon={Phone}
           text={dotted(formatPhone(phone), textConsent ? 'Agreed to texts' : 'No texts')}
         />
       )}
+      {email && (
+        <IconLine icon={Mail} text={dotted(email, emailConsent ? 'Agreed to email' : 'No email')} />
+      )}
+      {visitor.doorAnswers.map(({ question, answer }, index) => (
+        <Column key={index} gap={0}>
+          <Text size="caption" color="muted">
+            {question}
+          </Text>
+          <Text size="small">{answer}</Text>
+        </Column>
+      ))}
     </Column>
   );
 }

@@ -19,6 +19,7 @@ import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { AgentStatusBadge } from '@/features/agents/agent-status-badge';
 import { isOnlyAssistant } from '@/features/agents/standing';
+import { DoorSettings } from '@/features/door/door-settings';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -87,6 +88,7 @@ function AgentTools(): ReactElement {
           </Card>
         ))}
       </Row>
+      <DoorSettings />
       <RowGroup>
         <RouteRow
           route="/safety"

@@ -1,27 +1,26 @@
 import { GUEST_WORDS } from '@open-house/contract/door/guest-words';
-import { TEXT_CONSENT_WORDING } from '@open-house/contract/visits/check-in-rules';
+import {
+  EMAIL_CONSENT_WORDING,
+  TEXT_CONSENT_WORDING,
+} from '@open-house/contract/visits/check-in-rules';
+import type { Identity } from '@open-house/contract/visits/visit';
 import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
 import { CheckboxField } from '@/ui/form/choice-field';
 import { TextField } from '@/ui/form/text-field';
 import type { Form } from '@/ui/form/use-form';
 
-interface Reachable {
-  phone?: string | null;
-  textConsent?: boolean | null;
-}
-
-interface PhoneConsentFieldsProps<Values extends Reachable> {
+interface ContactFieldsProps<Values extends Identity> {
   form: Form<Values>;
-  /** Turns autofill off, which would offer one guest's number to the next. */
+  /** Turns autofill off, which would offer one guest's details to the next. */
   isSharedDevice?: boolean;
 }
 
 /** Only for a named visitor who has no agent. */
-export function PhoneConsentFields<Values extends Reachable>({
+export function ContactFields<Values extends Identity>({
   form,
   isSharedDevice,
-}: PhoneConsentFieldsProps<Values>): ReactElement {
+}: ContactFieldsProps<Values>): ReactElement {
   return (
     <>
       <TextField
@@ -36,6 +35,19 @@ export function PhoneConsentFields<Values extends Reachable>({
         name={'textConsent' as Path<Values>}
         label={GUEST_WORDS.textConsent}
         hint={TEXT_CONSENT_WORDING}
+      />
+      <TextField
+        form={form}
+        name={'email' as Path<Values>}
+        kind="email"
+        label={GUEST_WORDS.email}
+        autoComplete={isSharedDevice ? 'off' : 'email'}
+      />
+      <CheckboxField
+        form={form}
+        name={'emailConsent' as Path<Values>}
+        label={GUEST_WORDS.emailConsent}
+        hint={EMAIL_CONSENT_WORDING}
       />
     </>
   );

@@ -1,0 +1,1 @@
+export { DoorQuestionsScreen as default } from '@/features/door-questions/door-questions-screen';

@@ -1,0 +1,1 @@
+export { StandingCodeScreen as default } from '@/features/standing-codes/standing-code-screen';

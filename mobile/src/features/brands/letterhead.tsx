@@ -1,0 +1,27 @@
+import type { Brand } from '@open-house/contract/brands/brand';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/ui/avatar';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { BrandLogo } from './brand-logo';
+
+interface LetterheadProps extends Pick<Brand, 'logoId' | 'photoId'> {
+  name: string;
+  detail: string | null;
+}
+
+/** An agent beside their logo. */
+export function Letterhead({ name, detail, photoId, logoId }: LetterheadProps): ReactElement {
+  return (
+    <Row>
+      <Avatar name={name} photoId={photoId} />
+      <Column gap={0} grow>
+        <Text bold>{name}</Text>
+        <Text size="small" color="muted">
+          {detail}
+        </Text>
+      </Column>
+      <BrandLogo logoId={logoId} />
+    </Row>
+  );
+}
