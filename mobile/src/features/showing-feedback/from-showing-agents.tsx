@@ -1,11 +1,14 @@
 import { formatDay } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
+import { showingFeedbackApi } from '@open-house/contract/showing-feedback/endpoints';
 import {
   FROM_SHOWING_AGENTS,
   type ShowingFeedback,
 } from '@open-house/contract/showing-feedback/showing-feedback';
 import type { ReactElement } from 'react';
+import { useWrite } from '@/api/writes';
 import { FeedbackSummary } from '@/features/feedback/feedback-summary';
+import { ReportButton } from '@/features/moderation/report-button';
 import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
 import { PersonHeading } from '@/ui/person-heading';
@@ -18,6 +21,7 @@ export function FromShowingAgents({
   items?: ShowingFeedback[];
   timeZone: string;
 }): ReactElement | null {
+  const reportAbuse = useWrite(showingFeedbackApi.reportAbuse);
   if (items.length === 0) return null;
   return (
     <Card>
@@ -29,7 +33,16 @@ export function FromShowingAgents({
               name={agent.name}
               detail={dotted(agent.brokerage, formatDay(createdAt, timeZone))}
             />
-            <FeedbackSummary feedback={feedback} />
+            <FeedbackSummary
+              feedback={feedback}
+              besideComment={
+                <ReportButton
+                  iconOnly
+                  noun="comment"
+                  send={(report) => reportAbuse({ ...report, showingFeedbackId: feedback.id })}
+                />
+              }
+            />
           </>
         )}
       </FirstFew>

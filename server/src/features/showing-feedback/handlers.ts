@@ -6,10 +6,11 @@ import { attendingAgent } from '../showings/access';
 import { showingsChanged } from '../showings/domain-events';
 import { askOnce, feedbackReminder } from './ask';
 import { giveFeedback, wantsFeedback } from './give-feedback';
+import { feedbackReader, hideReportedComment, reportComment } from './moderation';
 import { feedbackOn, readShowingFeedback } from './read-feedback';
 
 export const showingFeedback = defineFeature(showingFeedbackApi, {
-  access: { attendingAgent, listingSide },
+  access: { attendingAgent, listingSide, feedbackReader },
   handlers: {
     get: async (context) => ({
       feedback: await feedbackOn(context, context.showingRequest),
@@ -20,7 +21,11 @@ export const showingFeedback = defineFeature(showingFeedbackApi, {
       items: await readShowingFeedback(context, { listingId: context.listing.id }),
       nextCursor: null,
     }),
+    reportAbuse: reportComment,
   },
   jobs: [feedbackReminder],
-  subscriptions: [on(showingsChanged, (context, { requests }) => askOnce(context, requests))],
+  subscriptions: [
+    hideReportedComment,
+    on(showingsChanged, (context, { requests }) => askOnce(context, requests)),
+  ],
 });

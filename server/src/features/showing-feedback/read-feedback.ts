@@ -13,17 +13,18 @@ export function isGivenIn(scope: VisitScope): RawBuilder<boolean> {
     and feedback.created_at >= ${from} and feedback.created_at < ${until})`;
 }
 
-export function readShowingFeedback(
+export async function readShowingFeedback(
   { db }: Context,
   scope: VisitScope,
 ): Promise<ShowingFeedback[]> {
-  return db
+  const given = await db
     .selectFrom('showingFeedback as feedback')
     .selectAll()
     .select(SIGNER.as('agent'))
     .where(isGivenIn(scope))
     .orderBy('createdAt', 'desc')
     .execute();
+  return given.map((each) => (each.isCommentHidden ? { ...each, comment: '' } : each));
 }
 
 export async function feedbackOn(

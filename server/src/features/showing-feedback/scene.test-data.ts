@@ -1,6 +1,7 @@
 import { showingFeedbackApi } from '@open-house/contract/showing-feedback/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { OPINIONS } from '../../../test/cast';
+import { LISTING_SIDE } from '../../../test/world';
 import { bookShowing } from '../showings/booked.test-data';
 
 export async function scene(world) {
@@ -9,9 +10,10 @@ export async function scene(world) {
   server.clock.advance(1);
   await buyersAgent.call(showingsApi.reportOutcome, { requestId, outcome: 'left' });
   await buyersAgent.call(showingFeedbackApi.give, { requestId, ...OPINIONS });
+  const { feedback } = await buyersAgent.call(showingFeedbackApi.get, { requestId });
   return {
-    allowed: { attendingAgent: ['buyersAgent'] },
-    params: { requestId },
+    allowed: { attendingAgent: ['buyersAgent'], feedbackReader: LISTING_SIDE },
+    params: { requestId, showingFeedbackId: feedback.id },
     inputs: { give: OPINIONS },
   };
 }

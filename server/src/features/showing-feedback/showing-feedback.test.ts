@@ -1,4 +1,5 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { moderationApi } from '@open-house/contract/moderation/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { showingFeedbackApi } from '@open-house/contract/showing-feedback/endpoints';
@@ -94,4 +95,26 @@ test('an agent who has shown the home gets its offer alerts, and one who has onl
   await server.runJobs();
   expect(await noticesOf(server, robin, 'offer_alert')).toHaveLength(1);
   expect(await noticesOf(server, tomorrows, 'offer_alert')).toEqual([]);
+});
+
+test('a seller can report its comment, which an admin can hide and restore', async () => {
+  const { seller, robin, listingId, ask, tick } = await showableHome(server, cast, {
+    approval: 'none',
+  });
+  const [{ id: requestId }, admin] = [await ask(1), await cast.admin()];
+  await tick(2);
+  await robin.call(showingFeedbackApi.give, { requestId, ...OPINIONS });
+  const shown = async () =>
+    (await seller.call(showingFeedbackApi.ofListing, { listingId })).items[0];
+
+  await seller.call(showingFeedbackApi.reportAbuse, {
+    showingFeedbackId: (await shown()).id,
+    reason: 'abuse',
+  });
+  const [reported] = (await admin.call(moderationApi.cases)).items;
+  expect(reported).toMatchObject({ text: OPINIONS.comment, author: { id: robin.id } });
+  await admin.call(moderationApi.decide, { caseId: reported.id, status: 'hidden' });
+  expect(await shown()).toMatchObject({ ...OPINIONS, comment: '' });
+  await admin.call(moderationApi.decide, { caseId: reported.id, status: 'dismissed' });
+  expect(await shown()).toMatchObject(OPINIONS);
 });

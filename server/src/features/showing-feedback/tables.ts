@@ -6,7 +6,12 @@ import type { Signature } from '../showings/signature';
 declare module '../../db/database' {
   interface Tables {
     showingFeedback: Omit<ShowingFeedback, 'id' | 'agent'> &
-      Signature & { id: Generated<string>; listingId: string; eventId: string };
+      Signature & {
+        id: Generated<string>;
+        listingId: string;
+        eventId: string;
+        isCommentHidden: Generated<boolean>;
+      };
     showingFeedbackAsks: { requestId: string; remindAt: Instant | null };
   }
 }
