@@ -76,7 +76,7 @@ test("a seller approves an agent's showing; the agent gets the entry code, leave
   await tap(phone, 'Send request');
 
   const question = home.getByRole('article', { name: 'Showing request' });
-  await expect(question).toContainText(/Robin Rep.*4 PM/);
+  await expect(question).toContainText(/Robin Rep.*4\sPM/);
   await follow(question, 'Approve', 'button');
   await sees(phone, 'an hour before the showing');
   await startShowing(agent, listing.id);

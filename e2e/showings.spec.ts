@@ -21,8 +21,11 @@ const [, , , FIRST_DAY, SECOND_DAY] = comingDays(new Date().toISOString(), BOSTO
 const timeChoice = (page, name) =>
   page.getByRole('group', { name: 'Time' }).getByRole('checkbox', { name, exact: true });
 
+/** As a browser whose clock is in that year writes it. */
+const dayName = (day) => formatDay(day, 'UTC').replace(/,\s2038$/, '');
+
 async function pick(page, day, time) {
-  await choose(page, 'Day', formatDay(day, 'UTC'));
+  await choose(page, 'Day', dayName(day));
   await timeChoice(page, time).click();
 }
 
@@ -180,7 +183,7 @@ for (const [city, place, weekends] of TWO_PM) {
       for (const day of days) await pick(phone, day, '2 PM');
       await tap(phone, 'Send request');
       await sees(phone, 'Waiting for the listing agent');
-      for (const day of days) await sees(phone, `${formatDay(day, 'UTC')} · 2 PM`);
+      for (const day of days) await sees(phone, `${dayName(day)} · 2 PM`);
       expect((await agent.call(showingsApi.inbox)).items.at(-1).slots).toEqual(slots);
     }
   });

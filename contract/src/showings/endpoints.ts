@@ -194,6 +194,16 @@ export const showingsApi = defineEndpoints({
     output: showingRequest,
     topics: ['requests', 'events'],
   },
+  setAgentAttends: {
+    method: 'PUT',
+    path: '/showing-requests/:requestId/agent-attends',
+    summary:
+      'Say whether you attend with your client. With no agent left, it needs approval again.',
+    access: 'requestersAgent',
+    input: object({ agentAttends: yesNo.required(REQUIRED) }),
+    output: showingRequest,
+    topics: ['requests', 'events'],
+  },
   withdraw: {
     method: 'POST',
     path: '/showing-requests/:requestId/withdraw',

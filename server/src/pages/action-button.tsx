@@ -1,4 +1,4 @@
-import type { VNode } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
 import { useContext } from 'preact/hooks';
 import { FormContext } from './form';
 import { Notice } from './parts';
@@ -25,4 +25,14 @@ export function ActionButton({ label, kind = 'secondary', fields }: ActionButton
 export function ActionRefusal(): VNode | null {
   const { refusal } = useContext(FormContext);
   return refusal ? <Notice tone="danger">{refusal.message}</Notice> : null;
+}
+
+/** Opening it is the question before a button that cannot be undone. */
+export function Folded({ label, children }: { label: string; children: ComponentChildren }): VNode {
+  return (
+    <details style="margin-top:-1px">
+      <summary class="row label">{label}</summary>
+      <div class="stack">{children}</div>
+    </details>
+  );
 }

@@ -91,7 +91,9 @@ export function BlockedTimes({ listing }: Props): ReactElement {
       <Loaded query={query}>
         {({ items }) => (
           <RowGroup>
-            {items.length === 0 && <ListRow icon={CalendarCheck} title="Nothing is blocked" />}
+            {items.length === 0 && (
+              <ListRow icon={CalendarCheck} title="No single date is blocked" />
+            )}
             {items.map((time) => (
               <BlockedRow key={time.id} listing={listing} time={time} />
             ))}

@@ -1,6 +1,6 @@
 import { hasTakenPlace } from '@open-house/contract/showing-feedback/showing-feedback';
 import { displayStatusAt, headlineAt } from '@open-house/contract/showings/display-status';
-import { isMoving } from '@open-house/contract/showings/request-rules';
+import { choicesAt, isMoving } from '@open-house/contract/showings/request-rules';
 import { wantedTimesOf, type ShowingRequest } from '@open-house/contract/showings/showing-request';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
@@ -16,6 +16,7 @@ import { Pane, Panes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
+import { AgentAttends } from './agent-attends';
 import { AnswerRequest, SuggestButton } from './answer-request';
 import { BookedShowing } from './booked-showing';
 import { OnTheDay } from './on-the-day';
@@ -87,6 +88,9 @@ function RequestProgress({ request }: Props): ReactElement {
           {isWaiting && <PushPrompt reason="Hear at once when this request is answered." />}
           {status === 'confirmed' && eventId && (
             <BookedShowing request={request} eventId={eventId} />
+          )}
+          {isForClient && buyerId && choicesAt(request, now).mayChange && (
+            <AgentAttends request={request} />
           )}
           {mayAnswer && <VisitorCard request={request} />}
           {mayAnswer && isAhead && <LinkAccess request={request} />}

@@ -11,7 +11,7 @@ import { chosenSlot } from '@open-house/contract/showings/endpoints';
 import { REQUEST_CLOSED } from '@open-house/contract/showings/request-rules';
 import type { VNode } from 'preact';
 import { validate } from '../../http/read-request';
-import { ActionButton, ActionRefusal } from '../../pages/action-button';
+import { ActionButton, ActionRefusal, Folded } from '../../pages/action-button';
 import { Form } from '../../pages/form';
 import { Layout } from '../../pages/layout';
 import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
@@ -63,7 +63,9 @@ function Question({ request, token }: { request: SellersShowing; token: string }
         href={`${links.showingApprovals(token)}/${requestId}`}
         label="Suggest another time"
       />
-      <ActionButton label="Decline" fields={{ requestId, action: 'decline' }} />
+      <Folded label="No time works?">
+        <ActionButton label="Decline" fields={{ requestId, action: 'decline' }} />
+      </Folded>
     </article>
   );
 }

@@ -71,7 +71,7 @@ export const showingPage = linkPage(SHOWING_LINK, {
         <p class="small muted">
           This link is yours alone.{' '}
           {request.sendTo
-            ? 'Each message from us has it.'
+            ? 'It is in each message that we send you.'
             : 'We send you no messages, so bookmark it.'}
         </p>
       </Layout>

@@ -6,8 +6,8 @@ import { isOnMarket } from '@open-house/contract/listings/listing';
 import { AGENT_FEEDBACK_READERS } from '@open-house/contract/showing-feedback/showing-feedback';
 import { choicesAt, isMoving, LATE_CHOICES } from '@open-house/contract/showings/request-rules';
 import { wantedTimesOf } from '@open-house/contract/showings/showing-request';
-import type { ComponentChildren, VNode } from 'preact';
-import { ActionButton, ActionRefusal } from '../../pages/action-button';
+import type { VNode } from 'preact';
+import { ActionButton, ActionRefusal, Folded } from '../../pages/action-button';
 import { Form } from '../../pages/form';
 import { LinkButton, Notice } from '../../pages/parts';
 import { codeOfLook, whyCodeIsHidden } from '../entry-codes/looks';
@@ -86,16 +86,6 @@ export async function feedbackOrRefusal(
         <OpinionFields readers={AGENT_FEEDBACK_READERS} />
       </Form>
     </>
-  );
-}
-
-/** Opening it is the question before a button that cannot be undone. */
-function Folded({ label, children }: { label: string; children: ComponentChildren }): VNode {
-  return (
-    <details style="margin-top:-1px">
-      <summary class="row label">{label}</summary>
-      <div class="stack">{children}</div>
-    </details>
   );
 }
 

@@ -35,7 +35,7 @@ export function TimePicker({ times, timeZone }: { times: FreeTimes; timeZone: st
       </p>
       <div class="days">
         {days.map(({ day, slots }) => (
-          <details open={day === open?.day}>
+          <details name="day" open={day === open?.day}>
             <summary class="row label">{dayInWords(day)}</summary>
             <div>
               <ChoiceField

@@ -49,6 +49,11 @@ export const requester = sides('buying');
 export const requestAgent = sides('listing');
 export const requestParty = sides('buying', 'listing');
 
+export async function requestersAgent(request: AccessRequest): Promise<RequestGrant> {
+  const grant = await requester(request);
+  return grant.showingRequest.buyerAgentId === grant.caller.id ? grant : refuse(NOT_ALLOWED);
+}
+
 export async function attendingAgent(request: AccessRequest): Promise<RequestGrant> {
   const grant = await requester(request);
   return grant.showingRequest.agentId === grant.caller.id ? grant : refuse(NOT_ALLOWED);

@@ -145,3 +145,17 @@ test('the listing agent enters an inspection, and a buyer who phoned, whom the s
     { kind: 'showing', agent: null },
   ]);
 });
+
+test("a buyer's agent who will not attend says so, and their timer no longer covers it", async () => {
+  const { agent, robin, priya, listingId, at } = await showableHome(server, cast);
+  const { id: requestId } = await priya.call(showingsApi.request, { listingId, slots: [at(3)] });
+  const confirm = () => agent.call(showingsApi.confirm, { requestId, slot: at(3) });
+  const say = (agentAttends) =>
+    robin.call(showingsApi.setAgentAttends, { requestId, agentAttends });
+  expect(await confirm()).toMatchObject({ hostAttends: false, agent: { name: 'Robin Rep' } });
+  expect(await say(false)).toMatchObject({ status: 'requested' });
+  expect(await confirm()).toMatchObject({ hostAttends: true, agent: null });
+  expect((await robin.call(safetyApi.plan)).events).toEqual([]);
+  expect(await say(true)).toMatchObject({ status: 'confirmed', isAttending: true });
+  expect(await noticeTitlesOf(agent)).toContain('Robin Rep will attend a showing');
+});

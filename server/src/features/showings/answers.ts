@@ -4,16 +4,10 @@ import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
 import { showingSpan } from '@open-house/contract/showing-rules/slots';
 import type { showingsApi } from '@open-house/contract/showings/endpoints';
-import {
-  isMoving,
-  NOT_A_SLOT,
-  NOT_BOOKED,
-  REQUEST_CLOSED,
-} from '@open-house/contract/showings/request-rules';
-import { storeHostAttends } from '../events/change-event';
+import { isMoving, NOT_A_SLOT, REQUEST_CLOSED } from '@open-house/contract/showings/request-rules';
 import { refuseIfOffMarket } from '../events/schedule';
 import { expiryOf } from './approval';
-import { book, bookedEventOf, refuseIfStarted, refuseUnlessShowable } from './book';
+import { book, refuseUnlessShowable } from './book';
 import { amend, ANSWERED, defineStep, NOT_WITH_SELLERS } from './change-request';
 import type { GuardedRequest } from './read-requests';
 
@@ -56,13 +50,5 @@ export const decline = defineStep<Input<typeof showingsApi.decline>>(
     const status = isMoving(request) ? 'confirmed' : 'declined';
     await amend(context, request, { ...ANSWERED, status, declineReason: reason });
     return isMoving(request) ? 'move_declined' : 'declined';
-  },
-);
-
-export const setHostAttends = defineStep<Input<typeof showingsApi.setHostAttends>>(
-  async (context, request, { hostAttends }) => {
-    if (!hostAttends) refuseIfStarted(context, request);
-    await storeHostAttends(context, bookedEventOf(request) ?? refuse(NOT_BOOKED), hostAttends);
-    return 'attendance_changed';
   },
 );

@@ -44,7 +44,7 @@ export async function refuseUnlessShowable(
 /** For a request whose showing has just been given this time. */
 export function bookedFor({ start, end }: Span): Changes {
   const minutes = Math.ceil(millisecondsBetween(start, end) / MINUTE);
-  return { ...ANSWERED, minutes, lateMinutes: null, declineReason: null };
+  return { ...ANSWERED, minutes, lateMinutes: null, outcome: null, declineReason: null };
 }
 
 /** Makes the request's event, or moves it. The event's own notice, which names nobody, is for the sellers. */
@@ -55,7 +55,7 @@ export async function book(
   hostAttends?: boolean | null,
 ): Promise<'confirmed' | 'moved'> {
   const { caller, listing } = context;
-  const { buyerId } = request;
+  const { buyerId, agentId } = request;
   refuseIfStarted(context, request);
   await refuseUnlessShowable(context, request, span);
   // First, or its own booking would count as taking the time that it was offered.
@@ -69,14 +69,13 @@ export async function book(
     return 'moved';
   }
 
-  const agentId = buyerId ? request.buyerAgentId : request.agentId;
   const hasOtherAgent = agentId ? agentId !== listing.agentId : !buyerId && request.agent !== null;
   const event = await createEvent(context, {
     type: 'private',
     ...span,
     hostAttends: hostAttends ?? !hasOtherAgent,
   });
-  await amend(context, request, { status: 'confirmed', eventId: event.id, agentId });
+  await amend(context, request, { status: 'confirmed', eventId: event.id });
   if (buyerId) await storeRsvp(context, { eventId: event.id, buyerId, cancelled: false });
   await reportChange(context, [event], 'scheduled', { alreadyTold });
   return 'confirmed';

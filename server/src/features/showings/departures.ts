@@ -2,9 +2,10 @@
 import { sql, type RawBuilder } from 'kysely';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
-import { haveSellersToAsk, waitingFor } from './approval';
-import { bookedEventOf, unbook } from './book';
-import { amend, changeAll, defineStep, NOT_WITH_SELLERS } from './change-request';
+import { haveSellersToAsk } from './approval';
+import { setAgentAttends } from './attendance';
+import { unbook } from './book';
+import { changeAll, defineStep, NOT_WITH_SELLERS } from './change-request';
 import { announceRequests } from './notices';
 import { findRequests, type GuardedRequest } from './read-requests';
 import { WITHDRAWN } from './steps';
@@ -22,29 +23,15 @@ const abandon = defineStep(async (context, request) => {
   return 'abandoned';
 });
 
-/** The approval was for that agent, unless the home's own was to be there too. */
-const goOnWithoutAgent = defineStep(async (context, request) => {
-  const booked = bookedEventOf(request);
-  if (!booked || request.hostAttends) {
-    await amend(context, request, { agentId: null });
-    return 'attendance_changed';
-  }
-  const unbooked = {
-    status: 'requested',
-    eventId: null,
-    agentId: null,
-    lateMinutes: null,
-  } as const;
-  const waiting = await waitingFor(context, { ...request, ...unbooked }, [booked.start]);
-  await unbook(context, request, { ...unbooked, ...waiting });
-  return 'unbooked';
-});
+export async function withdrawRequestsOf(context: Context, buyerId: string): Promise<void> {
+  for (const request of await findAhead(context, sql`request.buyer_id = ${buyerId}`))
+    await abandon(context, request);
+}
 
 /** Just before an account is deleted, so that no agent waits at a door for it. Nobody is named. */
 export async function forgetBuyer(context: Context, buyerId: string): Promise<void> {
-  const isTheirs = sql<boolean>`request.buyer_id = ${buyerId}`;
-  for (const request of await findAhead(context, isTheirs)) await abandon(context, request);
-  await announceRequests(context, await findRequests(context, isTheirs));
+  await withdrawRequestsOf(context, buyerId);
+  await announceRequests(context, await findRequests(context, sql`request.buyer_id = ${buyerId}`));
   // A showing that took place stays, or its going would tell the sellers whose it was.
   await context.db
     .updateTable('showingRequests')
@@ -66,7 +53,9 @@ export async function dropAgent(
     context,
     sql`request.agent_id = ${agentId} and ${isForThem}`,
   ))
-    await (request.buyerId ? goOnWithoutAgent : abandon)(context, request);
+    await (request.buyerId
+      ? setAgentAttends(context, request, { agentAttends: false })
+      : abandon(context, request));
   for (const topic of ['requests', 'events'] as const) await announce(context, topic, [agentId]);
 }
 

@@ -27,7 +27,10 @@ export type ShowingChange =
   | 'abandoned'
   /** Its buyer has lost the agent who was to attend, so it needs approval again. */
   | 'unbooked'
-  | 'attendance_changed'
+  /** The event's host now attends, or no longer does. */
+  | 'host_changed'
+  /** The same, of the buyer's agent. */
+  | 'agent_changed'
   | 'late'
   | NonNullable<GuardedRequest['outcome']>;
 

@@ -9,6 +9,7 @@ import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import type { Context } from '../../services';
 import { accountDeleted } from '../accounts/domain-events';
+import { becameAgent } from '../admin/domain-events';
 import { agentRejected, agentRetired } from '../agents/domain-events';
 import { agentLinksEnded } from '../buyers/domain-events';
 import { eventMoved, eventsCancelled, showingTimeClaimed } from '../events/domain-events';
@@ -23,15 +24,17 @@ import { readFreeTimes } from '../showing-rules/free-times';
 import {
   requestAgent,
   requester,
+  requestersAgent,
   requestParty,
   shoppersAgent,
   visitingAgent,
   type RequestGrant,
 } from './access';
 import { agentMessage } from './agent-link';
-import { confirm, decline, setHostAttends, suggest } from './answers';
+import { confirm, decline, suggest } from './answers';
+import { setAgentAttends, setHostAttends } from './attendance';
 import type { Step } from './change-request';
-import { dropAgent, dropSeller, forgetBuyer } from './departures';
+import { dropAgent, dropSeller, forgetBuyer, withdrawRequestsOf } from './departures';
 import {
   cancelRequestsFor,
   declineMovesFor,
@@ -78,6 +81,7 @@ export const showings = defineFeature(showingsApi, {
     requestParty,
     requestAgent,
     requester,
+    requestersAgent,
   },
   handlers: {
     request: (context) => ask(context, { askedBy: 'buyer', buyerId: context.buyerId }),
@@ -105,6 +109,7 @@ export const showings = defineFeature(showingsApi, {
     suggest: take(suggest),
     decline: take(decline),
     setHostAttends: take(setHostAttends),
+    setAgentAttends: take(setAgentAttends, { isLimited: true }),
     accept: take(accept),
     move: take(move, { isLimited: true }),
     sayLate: take(sayLate, { isLimited: true }),
@@ -132,6 +137,7 @@ export const showings = defineFeature(showingsApi, {
       await forgetBuyer(context, user.id);
       await dropSeller(context, listingsWhere(user.id, 'sell'), user.id);
     }),
+    on(becameAgent, (context, { user }) => withdrawRequestsOf(context, user.id)),
     on(partiesChanged, (context, { listingId }) => dropSeller(context, sql.val(listingId))),
     on(agentLinksEnded, (context, { agentId, buyerIds }) => dropAgent(context, agentId, buyerIds)),
     on(agentRejected, (context, { agent }) => dropAgent(context, agent.id)),

@@ -44,6 +44,12 @@ const NEWS: Partial<Record<ShowingChange, News>> = {
   move_declined: ['showing_answered', 'The showing was not moved, and keeps its time'],
   withdrawn: ['showing_withdrawn', (request) => `Showing for ${visitorOf(request)} withdrawn`],
   abandoned: ['showing_withdrawn', 'A showing was withdrawn'],
+  agent_changed: [
+    'showing_progress',
+    ({ agent }) =>
+      agent ? `${agent.name} will attend a showing` : 'A buyer will come without their agent',
+    (request) => (request.eventId ? followersOf(request) : []),
+  ],
   late: [
     'showing_progress',
     (request) => `${askerOf(request)} is ${request.lateMinutes} minutes late`,

@@ -17,6 +17,7 @@ export async function scene({ server, listing, otherBuyer, buyersAgent }) {
       visitingAgent: AGENTS,
       shoppersAgent: ['buyersAgent'],
       requester: ['otherBuyer', 'buyersAgent'],
+      requestersAgent: ['buyersAgent'],
       requestAgent: PREPARERS,
       requestParty: [...PREPARERS, 'otherBuyer', 'buyersAgent'],
     },

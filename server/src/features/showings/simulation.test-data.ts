@@ -2,6 +2,7 @@ import { overlaps } from '@open-house/contract/events/span';
 import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import {
+  agentOf,
   asParty,
   byId,
   consumers,
@@ -14,6 +15,7 @@ import { someHour } from '../../../test/simulation/times';
 
 const waiting = (rows) => where(rows.showingRequests, { status: 'requested' });
 const booked = (rows) => where(rows.showingRequests, { status: 'confirmed' });
+const onTheApp = (requests) => requests.filter(({ buyerId, agentId }) => buyerId ?? agentId);
 
 const wishOf = (town) => ({
   listingId: town.pick(where(town.rows.listings, { inSearch: true })).id,
@@ -21,7 +23,7 @@ const wishOf = (town) => ({
 });
 
 const answer = (endpoint, inputOf) => (town) => {
-  const request = town.pick(waiting(town.rows));
+  const request = town.pick(town.rows.showingRequests.filter(({ expiresAt }) => expiresAt));
   return asParty(
     town,
     request.listingId,
@@ -38,6 +40,25 @@ export const commands = {
     return town.as(agentId)(showingsApi.requestForClient, { buyerId, ...wishOf(town) });
   },
 
+  requestAsAgent: (town) =>
+    town.as(town.pick(verifiedAgents(town.rows)))(showingsApi.requestAsAgent, wishOf(town)),
+
+  enter(town) {
+    const { listingId, slots } = wishOf(town);
+    const entry = { listingId, kind: 'inspection', name: 'Ivy Inspector', slot: slots[0] };
+    return asParty(town, listingId, 'prepare')(showingsApi.enter, entry);
+  },
+
+  move(town) {
+    const { rows, now } = town;
+    const toCome = booked(rows).filter(({ eventId }) => byId(rows.events, eventId).start > now);
+    const { id, buyerId, agentId } = town.pick(onTheApp(toCome));
+    return town.as(buyerId ?? agentId)(showingsApi.move, {
+      requestId: id,
+      slots: [someHour(town)],
+    });
+  },
+
   confirm: answer(showingsApi.confirm, ({ pick, now }, { slots }) => ({
     slot: pick(slots.filter((slot) => slot > now)),
   })),
@@ -45,16 +66,16 @@ export const commands = {
   decline: answer(showingsApi.decline),
 
   accept({ rows, pick, as, now }) {
-    const { id, buyerId, suggestedStart } = pick(
+    const { id, buyerId, agentId, suggestedStart } = pick(
       waiting(rows).filter((request) => request.suggestedStart > now),
     );
-    return as(buyerId)(showingsApi.accept, { requestId: id, slot: suggestedStart });
+    return as(buyerId ?? agentId)(showingsApi.accept, { requestId: id, slot: suggestedStart });
   },
 
   withdraw({ rows, pick, as, now }) {
     const toCome = booked(rows).filter(({ eventId }) => byId(rows.events, eventId).start > now);
-    const { id, buyerId } = pick([...waiting(rows), ...toCome]);
-    return as(buyerId)(showingsApi.withdraw, { requestId: id });
+    const { id, buyerId, agentId } = pick(onTheApp([...waiting(rows), ...toCome]));
+    return as(buyerId ?? agentId)(showingsApi.withdraw, { requestId: id });
   },
 };
 
@@ -82,6 +103,17 @@ export const invariants = {
         byId(rows.events, eventId).cancelledAt ||
         (buyerId && !has(rows.rsvps, { eventId, buyerId, cancelled: false })),
     ),
+
+  'a coming showing is attended by its host or by an agent who still may': ({ rows, now }) =>
+    booked(rows).filter(({ eventId, buyerId, agentId, outsideAgent }) => {
+      const { start, hostAttends } = byId(rows.events, eventId);
+      if (start <= now) return false;
+      if (!agentId) return !hostAttends && !outsideAgent;
+      return (
+        has(rows.agentProfiles, { userId: agentId, status: 'rejected' }) ||
+        (buyerId && agentOf(rows, buyerId) !== agentId)
+      );
+    }),
 
   'no two showings of a home overlap': ({ rows }) => {
     const showings = where(rows.events, { type: 'private', cancelledAt: null });
