@@ -1,7 +1,7 @@
 /** Where today's replies differ from release 1's on purpose: each reason, with the `path field` that it covers. */
 export const INTENDED_DIFFERENCES = {
   'Disclosure rules were corrected, and most rest on firmer sources':
-    /disclosures.* \.body\.(items\[\]\.)?rule\./,
+    /disclosures.* \.body\.(items\[\]\.)?(rule\.|title$)/,
   'A buyer is warned of more kinds of earlier meeting, with anyone on the selling side':
     /\/doorstep \.body\.metHost(Anonymously|ByName)$/,
   '"Guest" marks only what the host entered, so that nothing tells the door page from the app':
