@@ -65,7 +65,7 @@ test('a closing goes from accepted offer to closed, as agent, buyer and seller s
   await tap(agent, 'Save step');
   await expect(stepOn(buyer, 'Home inspection')).toContainText('Done');
   await expect(stepOn(buyer, 'Appraisal')).toContainText('Due in 2 days');
-  await expect(buyer.getByRole('checkbox')).toHaveCount(0);
+  await expect(stepOn(buyer, 'Appraisal').getByRole('checkbox')).toHaveCount(0);
 
   await stepOn(agent, 'Closing').getByRole('button').click();
   await type(agent, 'Step', 'Settlement');

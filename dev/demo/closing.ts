@@ -7,10 +7,12 @@ import { STAGES, type Stage } from '@open-house/contract/compliance/rule';
 import { addDays, weekdayOf, type Day } from '@open-house/contract/core/days';
 import { DAY, dayOf, HOUR, later } from '@open-house/contract/core/time';
 import { valuesOf } from '@open-house/contract/core/words';
-import { formatAddress } from '@open-house/contract/listings/listing';
-import { renderPdf } from '../../server/src/pdf/pdf';
+import { packetsApi } from '@open-house/contract/packets/endpoints';
+import { fitsPacket } from '@open-house/contract/packets/packet';
 import type { Person } from '../people';
+import { addClosingPeople, addPurchase } from './closing-people';
 import type { Demo, DemoHome } from './demo';
+import { samplePdf } from './sample-pdf';
 
 const ACCEPTED_DAYS_AGO = 9;
 const THURSDAY = 4;
@@ -26,15 +28,9 @@ async function attachSample(
   { agent, listing }: DemoHome,
   { id, title }: ComplianceItem,
 ): Promise<void> {
-  const bytes = await renderPdf({ title }, (pdf) => {
-    pdf.write(title, { face: 'heading', size: 21 });
-    pdf.write(formatAddress(listing), { color: 'muted' });
-    pdf.addSpace(16);
-    pdf.write('A sample for the demo. An agent would attach the real form here.');
-  });
   await agent.call(complianceApi.attach, {
     disclosureId: id,
-    file: new File([new Uint8Array(bytes)], `${title}.pdf`),
+    file: await samplePdf(title, listing),
   });
 }
 
@@ -84,6 +80,7 @@ async function acceptOffer(demo: Demo): Promise<void> {
     acceptedOn,
     closingOn: addDays(acceptedOn, 42 + THURSDAY - weekdayOf(acceptedOn)),
     financed: true,
+    price: listing.price,
   });
   clock.advance(HOUR);
   await people.buyer.call(
@@ -91,6 +88,7 @@ async function acceptOffer(demo: Demo): Promise<void> {
     await agent.call(closingsApi.inviteBuyer, { closingId }),
   );
   await doPaperwork(demo, acceptedOn);
+  await addClosingPeople(demo, closingId);
 
   clock.set(now);
   await agent.call(closingsApi.saveMortgage, {
@@ -115,7 +113,18 @@ async function deliverToVisitors({ homes: { showcase }, people, clock, now }: De
   }
 }
 
+async function sendPacket(home: DemoHome): Promise<void> {
+  await home.agent.call(packetsApi.send, {
+    listingId: home.listing.id,
+    recipient: 'Paula Reyes',
+    sendTo: 'outside-agent@demo.test',
+    documentIds: (await itemsOf(home)).filter(fitsPacket).map(({ documentId }) => documentId),
+  });
+}
+
 export async function addClosing(demo: Demo): Promise<void> {
   await acceptOffer(demo);
+  await addPurchase(demo);
   await deliverToVisitors(demo);
+  await sendPacket(demo.homes.showcase);
 }

@@ -11,23 +11,47 @@ import {
   has,
   homes,
   knowsOfStep,
+  verifiedAgents,
   where,
   whoHas,
   without,
 } from '../../../test/simulation/facts';
+import { PURCHASE } from './closing.test-data';
 
 const open = (rows) => where(rows.closings, { status: 'open' });
 const buyersIn = (rows, closingId) =>
   column(where(rows.closingParties, { closingId, part: 'buyer', leftAt: null }), 'userId');
 
-const byItsAgent = (endpoint, inputOf) => (town) => {
+const namedAgentIn = (rows, closingId) =>
+  column(where(rows.closingParties, { closingId, part: 'buyer_agent', leftAt: null }), 'userId');
+
+function asRunner(town, { id, listingId, isListedHere }) {
+  if (isListedHere) return asParty(town, listingId, 'manage');
+  const { rows, pick, as } = town;
+  return as(
+    pick(verifiedAgents(rows).filter((agentId) => namedAgentIn(rows, id).includes(agentId))),
+  );
+}
+
+export const byItsAgent = (endpoint, inputOf) => (town) => {
   const closing = town.pick(open(town.rows));
-  return asParty(
-    town,
-    closing.listingId,
-    'manage',
-  )(endpoint, { closingId: closing.id, ...inputOf?.(town, closing) });
+  return asRunner(town, closing)(endpoint, { closingId: closing.id, ...inputOf?.(town, closing) });
 };
+
+/** A secret of one side of a closing, or with no side, of both. */
+export function secretOf(rows, closingId, side, text) {
+  const { listingId } = byId(rows.closings, closingId);
+  const selling = whoHas(rows, listingId, 'coordinate');
+  const buying = [
+    ...buyersIn(rows, closingId).flatMap((id) => [id, agentOf(rows, id)]),
+    ...namedAgentIn(rows, closingId),
+  ];
+  return {
+    text,
+    readers: { selling, buying }[side] ?? [...selling, ...buying],
+    params: { closingId, listingId },
+  };
+}
 
 export const commands = {
   acceptOffer(town) {
@@ -44,16 +68,23 @@ export const commands = {
     return asParty(town, listingId, 'manage')(closingsApi.acceptOffer, { listingId, ...offer });
   },
 
+  startPurchase({ rows, now, pick, as }) {
+    const acceptedOn = dayOf(now, 'America/New_York');
+    return as(pick(verifiedAgents(rows)))(closingsApi.startPurchase, {
+      ...PURCHASE,
+      acceptedOn,
+      closingOn: addDays(acceptedOn, 21),
+    });
+  },
+
   async addBuyer(town) {
     const { rows, pick, as } = town;
-    const { id: closingId, listingId } = pick(open(rows));
-    const taken = [...buyersIn(rows, closingId), ...whoHas(rows, listingId, 'sell')];
+    const closing = pick(open(rows));
+    const taken = [...buyersIn(rows, closing.id), ...whoHas(rows, closing.listingId, 'sell')];
     const buyer = as(pick(without(consumers(rows), taken)));
-    const { code } = await asParty(
-      town,
-      listingId,
-      'manage',
-    )(closingsApi.inviteBuyer, { closingId });
+    const { code } = await asRunner(town, closing)(closingsApi.inviteBuyer, {
+      closingId: closing.id,
+    });
     await buyer(closingsApi.join, { code });
   },
 
@@ -64,7 +95,8 @@ export const commands = {
     acceptedOn,
     closingOn: addDays(closingOn, 2),
   })),
-  addStep: byItsAgent(closingsApi.addStep, ({ newText }, { closingOn }) => ({
+  addStep: byItsAgent(closingsApi.addStep, ({ newText, pick }, { closingOn }) => ({
+    isPrivate: pick([true, false]),
     title: newText('Survey'),
     due: addDays(closingOn, -3),
   })),
@@ -74,7 +106,7 @@ export const commands = {
   finish: byItsAgent(closingsApi.finish),
 };
 
-export const weights = { addBuyer: 4, removeBuyer: 1, finish: 1 };
+export const weights = { startPurchase: 1, addBuyer: 4, removeBuyer: 1, finish: 1 };
 
 export const invariants = {
   'no closing is open on a home that is in search': ({ rows }) =>
@@ -96,15 +128,4 @@ export const invariants = {
 export const secrets = ({ rows }) =>
   rows.milestones
     .filter(({ title }) => title.startsWith('Survey x'))
-    .map(({ title, closingId }) => {
-      const { listingId } = byId(rows.closings, closingId);
-      const buying = column(where(rows.closingParties, { closingId, leftAt: null }), 'userId');
-      return {
-        text: title,
-        readers: [
-          ...buying.flatMap((id) => [id, agentOf(rows, id)]),
-          ...whoHas(rows, listingId, 'coordinate'),
-        ],
-        params: { closingId, listingId },
-      };
-    });
+    .map(({ title, closingId, privateTo }) => secretOf(rows, closingId, privateTo, title));

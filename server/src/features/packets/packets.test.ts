@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DOCUMENT_MUST_STAY } from '@open-house/contract/compliance/document';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { NOT_FOUND } from '@open-house/contract/core/errors';
@@ -31,9 +32,13 @@ describe('a packet', () => {
   test('is on record when it is sent and when it is acknowledged, and not when it is opened', async () => {
     const { url, linkToken } = await sendPacket(house, documentId);
     const page = await browser.open(url);
-    expect((await cast.stranger.call(packetsApi.download, { linkToken, documentId })).name).toBe('form.pdf');
+    expect((await cast.stranger.call(packetsApi.download, { linkToken, documentId })).name).toBe(
+      'form.pdf',
+    );
     expect((await acknowledgeOn(page)).html).toContain('Fill this in.');
-    expect(await item.records()).toMatchObject([{ kind: 'delivered_by_link', person: 'Otto Outside', version: 1 }]);
+    expect(await item.records()).toMatchObject([
+      { kind: 'delivered_by_link', person: 'Otto Outside', version: 1 },
+    ]);
 
     server.clock.advance(MINUTE);
     await Promise.all([1, 2].map(() => acknowledgeOn(page, { name: 'Otto O.' })));
@@ -72,7 +77,8 @@ describe('a guest', () => {
     const { url, guestToken } = await browser.checkIn(house.event);
     const buyer = await cast.buyer();
     await cast.checkIn(buyer, house.event);
-    const download = () => cast.stranger.call(packetsApi.downloadAsGuest, { guestToken, documentId });
+    const download = () =>
+      cast.stranger.call(packetsApi.downloadAsGuest, { guestToken, documentId });
     await expectRefusal(download(), NOT_FOUND);
 
     await item.deliver('visitors');
@@ -85,6 +91,19 @@ describe('a guest', () => {
     const [one, other] = await item.records();
     expect(one).toEqual({ ...other, id: one.id, person: expect.stringMatching(/^Buyer #\w{5}$/) });
     expect(await toldOfAcknowledgement()).toEqual([]);
+  });
+
+  test('from the kiosk, whose page the host may hold, shows as acknowledged only the next day', async () => {
+    const visitId = randomUUID();
+    await cast.addGuest(agent, house.event, { id: visitId });
+    const pass = await agent.call(doorApi.guestPass, { eventId: house.event.id, visitId });
+    const { url } = await (await browser.open(pass.url)).submit({});
+    await item.deliver('visitors');
+    const before = await browser.open(url);
+    await acknowledgeOn(before);
+    expect((await browser.open(url)).html).toBe(before.html);
+    server.clock.advance(DAY);
+    expect((await browser.open(url)).html).toContain('>Acknowledged<');
   });
 
   test('who gave a name acknowledges by it, and takes the copy along to an account', async () => {
