@@ -15,7 +15,6 @@ const changing = {
   topics: ['closings', 'compliance', 'listings'],
 } as const;
 const keeping = { ...changing, access: 'closingPreparer' } as const;
-const stepping = { ...changing, access: 'closingSideAgent' } as const;
 const created = object({ id: reply.text });
 
 export const closingsApi = defineEndpoints({
@@ -122,14 +121,16 @@ export const closingsApi = defineEndpoints({
     input: object({ relist: yesNo.required(CHOOSE_ONE) }),
   },
   addStep: {
-    ...stepping,
+    ...changing,
+    access: 'closingSideAgent',
     method: 'POST',
     path: '/closings/:closingId/milestones',
     summary: 'Add a step or a deposit',
     input: stepInput.shape({ id: newId }),
   },
   editStep: {
-    ...stepping,
+    ...changing,
+    access: 'stepEditor',
     method: 'PUT',
     path: '/closings/:closingId/milestones/:milestoneId',
     summary: 'Change a step. What is left out stays as it is.',
@@ -140,11 +141,12 @@ export const closingsApi = defineEndpoints({
     method: 'PUT',
     path: '/closings/:closingId/milestones/:milestoneId/done',
     summary: 'Tick or untick a step that you own or keep',
-    access: 'closingParty',
+    access: 'stepOwner',
     input: object({ done: yesNo.required(CHOOSE_ONE) }),
   },
   removeStep: {
-    ...stepping,
+    ...changing,
+    access: 'stepEditor',
     method: 'DELETE',
     path: '/closings/:closingId/milestones/:milestoneId',
     summary: 'Remove a step',

@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { space } from '@/ui/theme';
 
 interface FileCardProps {
   closingId: string;
@@ -47,7 +48,7 @@ function FileActions({
   }
 
   return (
-    <Row wrap justify="space-between" gap={0}>
+    <Row wrap justify="space-between" gap={0} style={{ paddingHorizontal: space(1) }}>
       <Button
         kind="quiet"
         compact

@@ -32,6 +32,7 @@ import type { IconType } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { TimelineStep } from '@/ui/timeline';
 import type { Action } from '@/ui/use-action';
 import { DueBadge } from './due-badge';
@@ -81,12 +82,12 @@ export function StepRow({ closing, step, onOpen }: StepRowProps): ReactElement {
       <Text bold color={isLate ? 'danger' : 'text'}>
         {nameOf(step)}
       </Text>
-      <Row wrap gap={2} style={{ rowGap: 0 }}>
+      <Row wrap gap={2} style={{ rowGap: space(1) }}>
         <Text size="small" color={isLate ? 'danger' : 'muted'}>
           {dotted(
             describeStep({ ...step, done }),
             owner === roleOf(closing) ? 'You' : ROLES[owner],
-            files.length > 0 && countOf(files.length, 'file'),
+            files.length > 0 && countOf(files.length, 'file').replace(' ', '\u00a0'),
           )}
         </Text>
         {isPending && due <= addDays(today, DUE_SOON_DAYS) && <DueBadge due={due} today={today} />}

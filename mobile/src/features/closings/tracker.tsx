@@ -85,10 +85,10 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
           <StepsSection closing={closing} openStep={openStep} />
         </Pane>
         <Pane share={3}>
+          {closing.isListedHere && yourRole !== 'team' && <PaperworkSection closing={closing} />}
           <DepositsSection closing={closing} openStep={openStep} />
           <PeopleSection closing={closing} />
           <FilesSection closing={closing} />
-          {closing.isListedHere && yourRole !== 'team' && <PaperworkSection closing={closing} />}
           <MortgageSection closing={closing} canEdit={canEdit} />
           <ClosingRows closing={closing} canEdit={canEdit} />
           {!isDue && finishButton}

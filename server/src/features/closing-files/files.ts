@@ -1,16 +1,24 @@
-import { MAX_FILES_PER_SIDE, TOO_MANY_FILES } from '@open-house/contract/closing-files/closing-file';
+import {
+  MAX_FILES_PER_SIDE,
+  TOO_MANY_FILES,
+} from '@open-house/contract/closing-files/closing-file';
 import { sideOf, type Side } from '@open-house/contract/closings/roles';
 import { refuse } from '@open-house/contract/core/errors';
 import { tidyPdfName } from '../../files/pdf-name';
 import { removeUnusedFiles } from '../../files/store/prune-files';
 import type { Upload } from '../../http/read-upload';
 import type { Context } from '../../services';
+import { loadStep } from '../closings/access';
 import type { GuardedClosing } from '../closings/guarded-closing';
-import { loadStep, type StepRequest } from '../closings/steps';
+import type { StepRequest } from '../closings/steps';
 import type { ClosingFileRow } from './tables';
 
 /** Those that every one of these sides may see, oldest first. */
-export async function filesSeenBy({ db }: Context, closingId: string, sides: Side[]): Promise<ClosingFileRow[]> {
+export async function filesSeenBy(
+  { db }: Context,
+  closingId: string,
+  sides: Side[],
+): Promise<ClosingFileRow[]> {
   const files = await db
     .selectFrom('closingFiles')
     .selectAll()
@@ -26,7 +34,7 @@ export async function attachFile(context: StepRequest & { file: Upload }): Promi
   const { db, now, caller, closing, standing } = context;
   const { fileId, sha256, name } = context.file;
   const side = sideOf(standing.yourRole);
-  const { id: milestoneId } = await loadStep(context);
+  const { id: milestoneId } = await loadStep(context, context.params.milestoneId);
   const own = (await filesSeenBy(context, closing.id, [side])).filter((file) => file.side === side);
   const earlier = own.find((file) => file.milestoneId === milestoneId && file.sha256 === sha256);
   if (earlier) return earlier;
@@ -54,11 +62,17 @@ export async function removeFiles(context: Context, which: Partial<ClosingFileRo
     .where((eb) => eb.and(which))
     .returning('fileId')
     .execute();
-  await removeUnusedFiles(context, removed.map(({ fileId }) => fileId));
+  await removeUnusedFiles(
+    context,
+    removed.map(({ fileId }) => fileId),
+  );
 }
 
 /** The next buyer sees none. What the last one's side had shared stays with the selling side. */
-export async function clearBuyersFiles(context: Context, { id: closingId }: GuardedClosing): Promise<void> {
+export async function clearBuyersFiles(
+  context: Context,
+  { id: closingId }: GuardedClosing,
+): Promise<void> {
   await removeFiles(context, { closingId, side: 'buying', isShared: false });
   await context.db
     .updateTable('closingFiles')
@@ -69,6 +83,10 @@ export async function clearBuyersFiles(context: Context, { id: closingId }: Guar
 
 /** What an agent attached belongs to their client's closing, and stays. */
 export async function forgetPrivateFiles(context: Context, userId: string): Promise<void> {
-  const { role } = await context.db.selectFrom('users').select('role').where('id', '=', userId).executeTakeFirstOrThrow();
+  const { role } = await context.db
+    .selectFrom('users')
+    .select('role')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
   if (role !== 'agent') await removeFiles(context, { uploaderId: userId, isShared: false });
 }

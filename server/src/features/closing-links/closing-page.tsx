@@ -86,6 +86,9 @@ export const closingPage = linkPage(CLOSING_LINK, {
     const buyerName = buyerNameOf(closing);
     const list = { participant, today: isLive ? today : null };
     const dates = steps.filter(({ kind }) => kind !== 'deposit');
+    const theirs = dates
+      .filter(({ owner }) => owner === participant.role)
+      .sort((a, b) => Number(a.done) - Number(b.done));
     return (
       <CoverPage
         title={`Closing on ${listing.address}`}
@@ -113,11 +116,7 @@ export const closingPage = linkPage(CLOSING_LINK, {
             {risk}
           </Notice>
         )}
-        <StepList
-          {...list}
-          title="Yours"
-          steps={dates.filter(({ owner }) => owner === participant.role)}
-        />
+        <StepList {...list} title="Yours" steps={theirs} />
         {isLive && keepsLoan(context) && (
           <Section title="The loan's dates">
             <LoanForm closing={closing} />

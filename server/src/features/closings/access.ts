@@ -1,10 +1,14 @@
+import { isSeenBy, mayEdit, mayTick } from '@open-house/contract/closings/milestone';
 import { actsForSide, sideOf, type Standing } from '@open-house/contract/closings/roles';
-import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
+import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
+import type { Context } from '../../services';
 import { standingIn } from '../parties/closing-parties';
 import { requireRight } from '../parties/parties';
 import { loadClosing, type GuardedClosing } from './guarded-closing';
+import { milestonesOf } from './milestones';
+import type { MilestoneRow } from './tables';
 
 export interface ClosingGrant extends SignedIn {
   closing: GuardedClosing;
@@ -33,3 +37,23 @@ export const closingSideAgent = partyWho(actsForSide);
 
 /** The sellers, the buyers, and those who work for either now. */
 export const closingParty = partyWho(() => true);
+
+export async function visibleSteps(context: Context & ClosingGrant): Promise<MilestoneRow[]> {
+  const steps = await milestonesOf(context, context.closing);
+  return steps.filter((step) => isSeenBy(sideOf(context.standing.yourRole), step));
+}
+
+export async function loadStep(context: Context & ClosingGrant, id: string): Promise<MilestoneRow> {
+  return (await visibleSteps(context)).find((step) => step.id === id) ?? refuse(NOT_FOUND);
+}
+
+function stepRight(may: typeof mayEdit): (request: AccessRequest) => Promise<ClosingGrant> {
+  return async (request) => {
+    const grant = await closingParty(request);
+    const step = await loadStep({ ...request, ...grant }, param(request, 'milestoneId'));
+    return may(grant.standing, step) ? grant : refuse(NOT_ALLOWED);
+  };
+}
+
+export const stepEditor = stepRight(mayEdit);
+export const stepOwner = stepRight(mayTick);

@@ -4,8 +4,7 @@ import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { spanFrom } from '@open-house/contract/events/span';
 import { calendarFile } from '../../calendar/calendar-file';
 import type { Context } from '../../services';
-import type { ClosingGrant } from './access';
-import { visibleSteps } from './steps';
+import { visibleSteps, type ClosingGrant } from './access';
 
 export async function closingCalendar(context: Context & ClosingGrant): Promise<FileContent> {
   const { closing, publicUrl } = context;

@@ -59,7 +59,7 @@ test('anyone can ask for the disclosure dates of a closing', async () => {
 test("an accepted offer lays out the state's steps, and the seller sees the same", async () => {
   expect(await timeline()).toEqual([
     '03-08 Home inspection',
-    '03-13 Purchase and closing agreement',
+    '03-13 Purchase and sale agreement',
     '04-05 Mortgage commitment',
     '04-09 Closing Disclosure to the buyer',
     '04-11 Final walk-through',
@@ -99,7 +99,7 @@ test('steps are added, edited, ticked and removed, live, and only on their own c
   await change(closingsApi.editStep, { milestoneId, title: 'Radon test', due: '2037-03-09' });
   await change(closingsApi.tickStep, { milestoneId, done: true });
   await change(closingsApi.removeStep, {
-    milestoneId: await idOf('Purchase and closing agreement'),
+    milestoneId: await idOf('Purchase and sale agreement'),
   });
   expect((await timeline()).slice(0, 2)).toEqual(['03-09 Radon test ✓', '03-20 Appraisal']);
   await expect

@@ -15,7 +15,14 @@ import { agentRetired } from '../agents/domain-events';
 import { cancelInvitations } from '../invitations/invitations';
 import { listingAgent, listingCoordinator, ownHomesOnly } from '../listings/access';
 import { listingActivating, listingsChanged } from '../listings/domain-events';
-import { closingAgent, closingParty, closingPreparer, closingSideAgent } from './access';
+import {
+  closingAgent,
+  closingParty,
+  closingPreparer,
+  closingSideAgent,
+  stepEditor,
+  stepOwner,
+} from './access';
 import { inviteBuyer, joinClosing, removeBuyer } from './buyer-invites';
 import { closingCalendar } from './calendar';
 import { announceClosingsOf, changeClosing } from './guarded-closing';
@@ -40,6 +47,8 @@ export const closings = defineFeature(closingsApi, {
     closingParty,
     closingPreparer,
     closingSideAgent,
+    stepEditor,
+    stepOwner,
     verifiedAgent,
   },
   handlers: {

@@ -103,7 +103,7 @@ test("an agent's home screen has what is late or due within a week, across listi
   expect(await dueAt('03-05T23:59')).toEqual(['Deposit, Pensacola', 'Home inspection, Cambridge']);
   expect(await dueAt('03-06T00:00', buyersAgent)).toEqual([
     'Home inspection, Cambridge',
-    'Purchase and closing agreement, Cambridge',
+    'Purchase and sale agreement, Cambridge',
   ]);
 });
 

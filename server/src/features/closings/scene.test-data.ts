@@ -13,6 +13,8 @@ export async function scene(world) {
     allowed: {
       closingPreparer: PREPARERS,
       closingSideAgent: [...PREPARERS, 'buyersAgent'],
+      stepEditor: PREPARERS,
+      stepOwner: [...PREPARERS, 'otherBuyer', 'buyersAgent'],
       closingAgent: LISTING_AGENTS,
       closingParty: [...PREPARERS, ...SELLERS, 'otherBuyer', 'buyersAgent'],
     },

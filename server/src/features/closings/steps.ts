@@ -7,22 +7,19 @@ import {
 import type { closingsApi } from '@open-house/contract/closings/endpoints';
 import {
   describeDue,
-  isSeenBy,
   isSetByHand,
-  mayEdit,
-  mayTick,
   type Milestone,
   type StepInput,
 } from '@open-house/contract/closings/milestone';
 import { roleOf, sideOf } from '@open-house/contract/closings/roles';
 import { NOT_YET } from '@open-house/contract/core/days';
 import type { Input } from '@open-house/contract/core/endpoint';
-import { NOT_ALLOWED, NOT_FOUND, refuse, refuseField } from '@open-house/contract/core/errors';
+import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
 import { findCreated } from '../../db/find-created';
 import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
-import type { ClosingGrant } from './access';
+import { loadStep, visibleSteps, type ClosingGrant } from './access';
 import type { GuardedClosing } from './guarded-closing';
 import { deleteMilestone, insertMilestones, milestonesOf, updateMilestone } from './milestones';
 import type { MilestoneRow } from './tables';
@@ -34,17 +31,6 @@ type Settings = Pick<Milestone, 'owner' | 'privateTo' | 'followsClosing' | 'foll
 
 /** Of the closing and the lender's steps, nobody sets these. */
 const SET_BY_HAND = ['due', 'privateTo', 'followsClosing', 'followsAcceptance'] as const;
-
-export async function visibleSteps(context: Context & ClosingGrant): Promise<MilestoneRow[]> {
-  const steps = await milestonesOf(context, context.closing);
-  return steps.filter((step) => isSeenBy(sideOf(context.standing.yourRole), step));
-}
-
-export async function loadStep(context: StepRequest, may?: typeof mayEdit): Promise<MilestoneRow> {
-  const steps = await visibleSteps(context);
-  const step = steps.find(({ id }) => id === context.params.milestoneId) ?? refuse(NOT_FOUND);
-  return !may || may(context.standing, step) ? step : refuse(NOT_ALLOWED);
-}
 
 function setByHand(step: MilestoneRow): MilestoneRow {
   return isSetByHand(step.kind) ? step : refuse(SET_BY_THE_CLOSING);
@@ -92,7 +78,7 @@ export async function addStep(
 
 export async function editStep(context: StepRequest & { input: StepChanges }): Promise<void> {
   const { closing, input } = context;
-  const before = await loadStep(context, mayEdit);
+  const before = await loadStep(context, context.params.milestoneId);
   if (input.doneOn && input.doneOn > todayAt(context, closing)) refuseField('doneOn', NOT_YET);
   const changes = {
     ...settingsFrom(context, input, before),
@@ -135,7 +121,7 @@ export async function setDone(
 
 export async function tickStep(context: StepRequest & { input: { done: boolean } }): Promise<void> {
   const { input, standing } = context;
-  await setDone(context, await loadStep(context, mayTick), {
+  await setDone(context, await loadStep(context, context.params.milestoneId), {
     ...input,
     isByKeeper: standing.mayKeep,
   });
@@ -143,7 +129,7 @@ export async function tickStep(context: StepRequest & { input: { done: boolean }
 
 export async function removeStep(context: StepRequest): Promise<void> {
   const { closing } = context;
-  const step = setByHand(await loadStep(context, mayEdit));
+  const step = setByHand(await loadStep(context, context.params.milestoneId));
   await deleteMilestone(context, step);
   if (!step.done)
     await tell(context, closing, {
