@@ -151,7 +151,7 @@ test('the app and the kiosk ask the same, and the kiosk hands over a page withou
   await tap(kiosk, 'Sign in');
   const [pass] = await Promise.all([
     kiosk.waitForResponse(/page-pass/),
-    tap(kiosk, 'Take this home with you'),
+    tap(kiosk, 'Get photos and details'),
   ]);
   const email = `${randomUUID()}@example.test`;
   await type(kiosk, 'Or have it emailed', email);

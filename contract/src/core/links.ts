@@ -1,9 +1,14 @@
 export type PhotoSize = 'small' | 'large';
 
+/** In the door's query, it asks for a form for a further person on the same phone. */
+export const ANOTHER_GUEST = 'another';
+
 /** What the server shows outside the app. These are printed and texted, so they never change. */
 export const links = {
   photo: (photoId: string, size: PhotoSize): string => `/api/photos/${photoId}/${size}`,
   door: (eventId: string, qrToken: string): string => `/door/${eventId}/${qrToken}`,
+  doorForAnother: (eventId: string, qrToken: string): string =>
+    `${links.door(eventId, qrToken)}?${ANOTHER_GUEST}`,
   doorCode: (): string => '/door',
   standingCode: (standingToken: string): string => `/open/${standingToken}`,
   guestVisit: (guestToken: string): string => `/guest/${guestToken}`,

@@ -21,7 +21,6 @@ export const GUEST_WORDS = {
   answers: 'About your search (optional)',
   answersCaution:
     'Met this host before? Matching answers could tie an anonymous visit to a named one.',
-  takePage: 'Take this home with you',
   mailPage: 'Email me my page',
   mailPromise: "For your page and news of an offer. The host and seller can't see it.",
   pageSent: "It's on its way. Confirm from that email to hear if this home gets an offer.",

@@ -38,13 +38,12 @@ export function AgentCard({ agent, role, children }: AgentCardProps): VNode {
   return (
     <section class="card agent-card" aria-label={`${role}: ${name}`}>
       <div class="row">
-        <Avatar name={name} photoId={photoId} size={64} />
+        <Avatar name={name} photoId={photoId} size={80} />
         <div>
           <p class="eyebrow">{role}</p>
           <p class="title">{name}</p>
-          <p class="small muted">
-            {brokerage} · <span style="white-space:nowrap">{formatPhone(phone)}</span>
-          </p>
+          <p class="small muted">{brokerage}</p>
+          <p class="small muted">{formatPhone(phone)}</p>
         </div>
       </div>
       <div class="row">

@@ -73,7 +73,7 @@ a.card::after{color:var(--muted);transform:rotate(-45deg)}
 legend{margin-bottom:8px}
 .error{color:var(--danger)}
 .input{width:100%;min-height:48px;padding:12px;border:1px solid var(--outline);border-radius:${radius.control}px;background:var(--surface);color:inherit;font:inherit;resize:vertical}
-select.input{height:50px}
+select.input{appearance:none;padding-right:28px;text-overflow:ellipsis;background:conic-gradient(from -40deg at 50% 100%,var(--muted) 80deg,#0000 0) right 12px center/10px 6px no-repeat var(--surface)}
 .input[aria-invalid=true]{border-color:var(--danger)}
 .chip{position:relative;display:flex;align-items:center;justify-content:center;min-width:72px;min-height:${MIN_TARGET}px;padding:0 12px;border:1px solid var(--outline);border-radius:${radius.pill}px;background:var(--surface);font-weight:600;${size('small')}}
 .chip input{position:absolute;inset:0;width:100%;height:100%;opacity:0;cursor:pointer}

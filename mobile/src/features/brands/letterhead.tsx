@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Avatar } from '@/ui/avatar';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { BrandLogo } from './brand-logo';
 
 interface LetterheadProps extends Pick<Brand, 'logoId' | 'photoId'> {
@@ -13,9 +14,9 @@ interface LetterheadProps extends Pick<Brand, 'logoId' | 'photoId'> {
 /** An agent beside their logo. */
 export function Letterhead({ name, detail, photoId, logoId }: LetterheadProps): ReactElement {
   return (
-    <Row>
+    <Row wrap>
       <Avatar name={name} photoId={photoId} />
-      <Column gap={0} grow>
+      <Column gap={0} grow style={{ minWidth: space(32) }}>
         <Text bold>{name}</Text>
         <Text size="small" color="muted">
           {detail}

@@ -1,7 +1,6 @@
 import type { Brand } from '@open-house/contract/brands/brand';
 import { formatMoney } from '@open-house/contract/core/money';
 import { countOf, dotted } from '@open-house/contract/core/words';
-import { GUEST_WORDS } from '@open-house/contract/door/guest-words';
 import { creditTo, formatPlace } from '@open-house/contract/listings/listing';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -118,7 +117,7 @@ export function KioskWelcome({
             // Not in the footer, where a second tap on "Sign in" would land.
             action={
               <Column gap={2}>
-                {onTakePage && <Button label={GUEST_WORDS.takePage} onPress={onTakePage} />}
+                {onTakePage && <Button label="Get photos and details" onPress={onTakePage} />}
                 {!closure && (
                   <Button
                     kind={onTakePage ? 'secondary' : 'primary'}

@@ -1,5 +1,6 @@
 import { isRefusal } from '@open-house/contract/core/errors';
 import type { Position } from '@open-house/contract/core/fields';
+import { links } from '@open-house/contract/core/links';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import {
   ALREADY_CHECKED_IN,
@@ -16,6 +17,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { Button } from '@/ui/button';
+import { leaveFor } from '@/ui/leave-for';
 import { MessageScreen } from '@/ui/message-screen';
 import { LoadedScreen, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
@@ -30,6 +32,9 @@ const TITLE = 'Check in';
 
 function AlreadyIn({ door, doorstep }: Arrival): ReactElement {
   const anonCode = doorstep?.visit?.anonCode;
+  const { serverUrl, otherApps } = useDevice();
+  const doorPage =
+    'eventId' in door && door.qrToken && links.doorForAnother(door.eventId, door.qrToken);
   return (
     <Screen
       title={TITLE}
@@ -45,6 +50,15 @@ function AlreadyIn({ door, doorstep }: Arrival): ReactElement {
         icon={CircleCheck}
         title={ALREADY_CHECKED_IN.message}
         hint={anonCode ? `You're here as ${anonymousLabel(anonCode)}.` : 'Enjoy the tour.'}
+        action={
+          doorPage ? (
+            <Button
+              kind="secondary"
+              label="Sign in someone else"
+              onPress={() => leaveFor(otherApps.browse(serverUrl + doorPage))}
+            />
+          ) : null
+        }
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { refuse } from '@open-house/contract/core/errors';
-import { links } from '@open-house/contract/core/links';
+import { ANOTHER_GUEST, links } from '@open-house/contract/core/links';
 import { formatSpan, type Instant } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { agencyNotice } from '@open-house/contract/door/agency-notice';
@@ -15,13 +15,7 @@ import { doorAgentOf, readDoorForm } from '../door-questions/door-form';
 import { loadEvent, type GuardedEvent } from '../events/access';
 import { partOf } from '../parties/parties';
 import { findOwnVisit } from '../visits/owners';
-import {
-  ANOTHER_GUEST,
-  findGuestLink,
-  guestTokenFor,
-  keepBrowserKey,
-  readBrowserKey,
-} from './guest-links';
+import { findGuestLink, guestTokenFor, keepBrowserKey, readBrowserKey } from './guest-links';
 import { coverOf, Credit } from './home-parts';
 import { questionsShownBy } from './question-fields';
 import { readSetting } from './read-setting';

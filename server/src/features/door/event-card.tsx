@@ -36,11 +36,7 @@ export function HomeAtAGlance({ listing }: { listing: ListingRow }): VNode {
       <Rooms home={listing} />
       <div class="row">
         {listing.isPublic && (
-          <LinkButton
-            kind="secondary"
-            href={links.sharedListing(listing.id)}
-            label="See the home"
-          />
+          <LinkButton kind="secondary" href={links.sharedListing(listing.id)} label="Photos" />
         )}
         <LinkButton kind="secondary" href={directions} label="Directions" />
       </div>

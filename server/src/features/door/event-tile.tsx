@@ -21,6 +21,7 @@ export function EventTile({
 }): VNode {
   const { timeZone } = event.listing;
   const [, month, day] = formatDayWithoutYear(event.start, timeZone).split(' ');
+  const [date, ...hours] = formatSpan(event, timeZone).split(' · ');
   return (
     <div class="row">
       <div class="date" aria-hidden="true">
@@ -28,7 +29,9 @@ export function EventTile({
         <p class="title">{day}</p>
       </div>
       <div>
-        <b>{formatSpan(event, timeZone)}</b>
+        <b>
+          {date} · <span style="display:inline-block">{hours.join(' · ')}</span>
+        </b>
         <p class="small muted">
           {children || dotted(EVENT_TYPES[event.type], REMARKS[event.status])}
         </p>

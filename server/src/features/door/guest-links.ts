@@ -16,9 +16,6 @@ const BROWSER_MEMORY = 180 * DAY;
 /** 132 bits. */
 const TOKEN_LENGTH = 22;
 
-/** In the door's query, it asks for a form for a further person on the same phone. */
-export const ANOTHER_GUEST = 'another';
-
 export type BrowserContext = Context & { response: FastifyReply };
 
 /** The secret by which the door page knows a browser again. */

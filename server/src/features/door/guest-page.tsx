@@ -1,4 +1,4 @@
-import { links } from '@open-house/contract/core/links';
+import { ANOTHER_GUEST, links } from '@open-house/contract/core/links';
 import { ALREADY_CHECKED_IN } from '@open-house/contract/visits/check-in-rules';
 import { lookUp } from '../../db/look-up';
 import { CoverPage } from '../../pages/cover-page';
@@ -7,7 +7,7 @@ import { FEEDBACK_STYLES } from '../feedback/opinion-fields';
 import { GUEST_VISIT } from '../guest-emails/mailed-links';
 import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { feedbackOf } from '../visits/feedback-of';
-import { ANOTHER_GUEST, isFromThisBrowser, loadGuestLink } from './guest-links';
+import { isFromThisBrowser, loadGuestLink } from './guest-links';
 import { alerts } from './guest-sections/alerts';
 import { documents } from './guest-sections/documents';
 import { confirmation, mailMe } from './guest-sections/email';
@@ -24,13 +24,16 @@ const SECTIONS: GuestSection[] = [
   confirmation,
   alerts,
   home,
-  documents,
   host,
+  documents,
   mailMe,
   feedback,
   keeping,
   companions,
 ];
+
+// Far down a page, a pinned button would cover its form's first question as that came into view.
+const UNPINNED = '.pinned{position:static}';
 
 const findVisit = lookUp((wanted, db) =>
   db
@@ -79,7 +82,8 @@ export const guestPage = linkPage(GUEST_VISIT, {
         title={`Your visit to ${listing.address}`}
         eyebrow={'again' in query ? ALREADY_CHECKED_IN.message : "You're checked in"}
         brand={brand}
-        styles={FEEDBACK_STYLES + ROOMS_STYLES}
+        styles={FEEDBACK_STYLES + ROOMS_STYLES + UNPINNED}
+        isTall
         {...coverOf(listing)}
       >
         {sections}
@@ -101,7 +105,7 @@ export const anotherGuestPage = linkPage(GUEST_VISIT, {
   async show(request) {
     const { event, guestLink } = await loadGuest(request);
     return isFromThisBrowser(request, guestLink)
-      ? `${links.door(event.id, event.qrToken)}?${ANOTHER_GUEST}`
+      ? links.doorForAnother(event.id, event.qrToken)
       : links.doorCode();
   },
 });

@@ -5,6 +5,7 @@ import { EVENT_STATUSES, EVENT_TYPES, isOpen, type Event } from '@open-house/con
 import { formatAddress } from '@open-house/contract/listings/listing';
 import type { VNode } from 'preact';
 import { param } from '../../access/rule';
+import { idsOf } from '../../db/any-of';
 import { AgentCard } from '../../pages/brand';
 import { CoverPage } from '../../pages/cover-page';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
@@ -32,6 +33,8 @@ async function showInvitation(
 ): Promise<VNode> {
   const [first] = events;
   const { listing, host, brand } = await readSetting(context, await loadEvent(context, first.id));
+  const coming = publicPath ? await comingEventsOf(context, listing.id, null) : [];
+  const hasOtherDays = coming.some(({ id }) => !idsOf(events).includes(id));
   const what = `${EVENT_TYPES[first.type]} at ${listing.address}`;
   const when = listOf(
     events.slice(0, MOST_TIMES_IN_TITLE).map((event) => formatSpan(event, listing.timeZone)),
@@ -55,6 +58,11 @@ async function showInvitation(
       {events.map((event) => (
         <EventCard event={event} />
       ))}
+      {hasOtherDays && (
+        <a class="card" href={links.openHouses(listing.id)}>
+          <b>See other days</b>
+        </a>
+      )}
       <RsvpForm context={context} events={events} />
       <HomeAtAGlance listing={listing} />
       {host && <AgentCard agent={host} role="Your host" />}

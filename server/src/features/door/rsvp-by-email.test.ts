@@ -104,6 +104,7 @@ test('one link offers both days, then the one that is left, then the home', asyn
 
   server.clock.set(later(event.end, HOUR));
   expect(await daysOffered()).toEqual([sunday.id]);
+  expect((await open(links.invitation(event.id))).html).toContain(`href="${url}"`);
   server.clock.set(later(sunday.end, HOUR));
   expect((await open(url)).url).toBe(links.sharedListing(listing.id));
 });

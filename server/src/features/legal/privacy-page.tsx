@@ -14,6 +14,7 @@ const SECTIONS = {
   'Who sees it': [
     "A home's agents and sellers see your visit, the answers that you chose to share, your feedback and who your agent is. If you check in anonymously they see a code in place of your name.",
     "Sellers never see your phone number or email address. A home's agents see them only if you have no agent, and give them or ask for a showing.",
+    "An email address that you leave to get your page or to RSVP is never shown to a home's agents or sellers. It is erased when you unsubscribe, after two weeks if you do not confirm it, and otherwise after a year.",
     'An agent whom you link sees your visits, feedback, favorites and notes, except at homes that they are selling. Your household sees your favorites, votes, shared notes and searches.',
     "Everyone in a closing that you join sees your name, the price and the loan's dates, and so do an attorney or a lender whom an agent invites. A file there is your own side's until someone shares it.",
     "Published listings and an agent's card are public. Whoever holds a private link can open the one thing that it leads to.",

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
+import { BUYING_KINDS } from '@open-house/contract/visits/party';
 import {
   asParty,
   byId,
@@ -23,7 +24,10 @@ export const commands = {
 };
 
 function countRows(rows, listingId) {
-  const visitId = column(where(rows.visits, { listingId, leftOut: false, kind: 'buyer' }), 'id');
+  const visitId = column(
+    where(rows.visits, { listingId, leftOut: false, kind: BUYING_KINDS }),
+    'id',
+  );
   const stars = column(where(rows.feedback, { visitId }), 'overall');
   const sum = stars.reduce((total, each) => total + each, 0);
   return {
@@ -56,8 +60,8 @@ export const invariants = {
 
   'a sent report counts the visits that it lists': ({ rows }) =>
     rows.reports.filter(({ id: reportId, summary }) => {
-      const listed = where(rows.reportVisits, { reportId, leftOut: false }).filter(
-        ({ visitId }) => byId(rows.visits, visitId).kind === 'buyer',
+      const listed = where(rows.reportVisits, { reportId, leftOut: false }).filter(({ visitId }) =>
+        BUYING_KINDS.includes(byId(rows.visits, visitId).kind),
       );
       return (
         summary.visits !== listed.length ||

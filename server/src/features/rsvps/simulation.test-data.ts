@@ -25,5 +25,8 @@ export const weights = { save: 6, cancel: 1 };
 
 export const invariants = {
   'no event has more guests than places': ({ rows }) =>
-    rows.events.filter(({ id, capacity }) => capacity && placesTaken(rows, id).length > capacity),
+    rows.events.filter(
+      ({ id, capacity }) =>
+        capacity && where(rows.rsvps, { eventId: id, cancelled: false }).length > capacity,
+    ),
 };

@@ -40,7 +40,7 @@ export const confirmation: GuestSection = {
 function MailForm({ address, isSent }: { address?: string; isSent: boolean }): VNode {
   return (
     <div class="card">
-      <h2>{GUEST_WORDS.takePage}</h2>
+      <h2>Get this page by email</h2>
       {isSent && <Notice tone="positive">{GUEST_WORDS.pageSent}</Notice>}
       <Form name="mail" submitLabel={GUEST_WORDS.mailPage} defaults={{ email: address }} isQuiet>
         <TextField name="email" kind="email" label="Email" hint={GUEST_WORDS.mailPromise} />

@@ -1,8 +1,8 @@
-import { links } from '@open-house/contract/core/links';
+import { ANOTHER_GUEST, links } from '@open-house/contract/core/links';
 import { eventStatusAt } from '@open-house/contract/events/event';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { LinkButton } from '../../../pages/parts';
-import { ANOTHER_GUEST, isFromThisBrowser } from '../guest-links';
+import { isFromThisBrowser } from '../guest-links';
 import { readBrowserVisits } from '../browser-visits';
 import type { GuestSection } from './section';
 
