@@ -9,6 +9,7 @@ import { closingFilesApi } from './closing-files/endpoints';
 import { closingLinksApi } from './closing-links/endpoints';
 import { closingsApi } from './closings/endpoints';
 import { complianceApi } from './compliance/endpoints';
+import { concernsApi } from './concerns/endpoints';
 import { consentsApi } from './consents/endpoints';
 import { contactsApi } from './contacts/endpoints';
 import { crmApi } from './crm/endpoints';
@@ -22,6 +23,7 @@ import { favoritesApi } from './favorites/endpoints';
 import { feedbackApi } from './feedback/endpoints';
 import { flyersApi } from './flyers/endpoints';
 import { followUpsApi } from './follow-ups/endpoints';
+import { guestMessagesApi } from './guest-messages/endpoints';
 import { historyApi } from './history/endpoints';
 import { hostingApi } from './hosting/endpoints';
 import { householdsApi } from './households/endpoints';
@@ -30,6 +32,7 @@ import { listingDetailsApi } from './listing-details/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
 import { listingPeopleApi } from './listing-people/endpoints';
 import { listingsApi } from './listings/endpoints';
+import { messagesApi } from './messages/endpoints';
 import { moderationApi } from './moderation/endpoints';
 import { monitoringApi } from './monitoring/endpoints';
 import { monthsApi } from './months/endpoints';
@@ -69,6 +72,7 @@ export const api = {
   closingLinks: closingLinksApi,
   closings: closingsApi,
   compliance: complianceApi,
+  concerns: concernsApi,
   consents: consentsApi,
   contacts: contactsApi,
   crm: crmApi,
@@ -82,6 +86,7 @@ export const api = {
   feedback: feedbackApi,
   flyers: flyersApi,
   followUps: followUpsApi,
+  guestMessages: guestMessagesApi,
   history: historyApi,
   hosting: hostingApi,
   households: householdsApi,
@@ -90,6 +95,7 @@ export const api = {
   listingImports: listingImportsApi,
   listingPeople: listingPeopleApi,
   listings: listingsApi,
+  messages: messagesApi,
   moderation: moderationApi,
   monitoring: monitoringApi,
   months: monthsApi,

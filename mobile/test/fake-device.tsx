@@ -6,6 +6,15 @@ import { memoryStorage } from './memory-storage';
 
 const answering = (answer) => jest.fn(async () => answer);
 
+function memoryFiles() {
+  const files = new Map();
+  return {
+    keep: async (key, file) => void files.set(key, file),
+    read: async (key) => files.get(key) ?? null,
+    remove: async (key) => void files.delete(key),
+  };
+}
+
 /** A phone whose every ability is a Jest spy. Fire `scan` or `blocked` on its "viewfinder". */
 export function fakeDevice() {
   return {
@@ -15,6 +24,7 @@ export function fakeDevice() {
     calendar: { add: answering('added') },
     composer: { open: answering('opened') },
     haptics: { tick: jest.fn(), confirm: jest.fn() },
+    keptFiles: memoryFiles(),
     location: {
       current: answering('denied'),
       withoutAsking: answering(null),

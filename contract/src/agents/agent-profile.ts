@@ -1,4 +1,4 @@
-import { object, type InferType } from 'yup';
+import { object, string, type InferType } from 'yup';
 import { shortCode } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
@@ -32,6 +32,8 @@ export function changesLicense(before: License, after: License): boolean {
 
 /** How to reach a buyer's agent. One who is not on the app has a name and a phone at most. */
 export const agentContact = object({
+  /** Given for a buyer's agent who can be messaged in the app. */
+  userId: string().nullable(),
   name: reply.text,
   brokerage: reply.textOrNull,
   phone: reply.textOrNull,

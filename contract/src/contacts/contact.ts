@@ -20,6 +20,7 @@ export const CONTACT_SOURCES = {
   import: 'Imported',
   visit: 'Filed from a sign-in',
   lead: 'Filed from your eCard',
+  message: 'Wrote to you',
   client: 'Linked you as their agent',
 };
 export type ContactSource = keyof typeof CONTACT_SOURCES;

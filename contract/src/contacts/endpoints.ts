@@ -87,7 +87,7 @@ export const contactsApi = defineEndpoints({
     summary: "A contact's named visits, answers, feedback and messages, newest first",
     access: 'contactOwner',
     output: object({ entries: reply.list(timelineEntry) }),
-    topics: READ_TOPICS,
+    topics: [...READ_TOPICS, 'messages'],
   },
   nextSteps: {
     method: 'GET',

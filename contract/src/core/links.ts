@@ -15,6 +15,7 @@ export const links = {
   kioskPass: (passToken: string): string => `/pass/${passToken}`,
   guestRsvp: (linkToken: string): string => `/rsvp/${linkToken}`,
   stopEmails: (linkToken: string): string => `/stop-emails/${linkToken}`,
+  guestThread: (guestToken: string): string => `/guest/${guestToken}/messages`,
   sharedListing: (listingId: string): string => `/homes/${listingId}`,
   bookShowing: (listingId: string): string => `/homes/${listingId}/showing`,
   showing: (token: string): string => `/showing/${token}`,

@@ -15,6 +15,7 @@ export type Topic =
   | 'follow-ups'
   | 'households'
   | 'listings'
+  | 'messages'
   | 'notifications'
   | 'private-links'
   | 'reports'

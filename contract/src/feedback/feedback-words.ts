@@ -6,6 +6,7 @@ export const OPINION_LABELS: Record<keyof Opinions, string> = {
   condition: 'Condition',
   priceOpinion: 'The price seems',
   interest: 'Your interest',
+  tags: 'What holds you back? (optional)',
   comment: 'Comment (optional)',
 };
 

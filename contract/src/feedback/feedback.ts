@@ -1,9 +1,10 @@
-import { object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 import { refusal } from '../core/errors';
 import { choice, CHOOSE_ONE, text, wholeNumber } from '../core/fields';
 import { reply } from '../core/reply';
 import { DAY, later, type Instant } from '../core/time';
 import { valuesOf } from '../core/words';
+import { FEEDBACK_TAGS } from './tags';
 
 export const MAX_COMMENT_CHARACTERS = 500;
 
@@ -35,6 +36,10 @@ export const opinions = object({
   condition: rating,
   priceOpinion: choice(valuesOf(PRICE_OPINIONS)).required(CHOOSE_ONE),
   interest: choice(valuesOf(INTERESTS)).required(CHOOSE_ONE),
+  tags: array(choice(FEEDBACK_TAGS).required(CHOOSE_ONE))
+    .nullable()
+    .typeError('Send a list.')
+    .max(FEEDBACK_TAGS.length, 'Name each at most once.'),
   comment: text(MAX_COMMENT_CHARACTERS),
 });
 export type Opinions = InferType<typeof opinions>;
@@ -47,6 +52,7 @@ export const feedback = object({
   condition: reply.number,
   priceOpinion: reply.oneOf(valuesOf(PRICE_OPINIONS)),
   interest: reply.oneOf(valuesOf(INTERESTS)),
+  tags: reply.list(reply.oneOf(FEEDBACK_TAGS)),
   comment: reply.text,
   createdAt: reply.text,
 });
@@ -54,4 +60,10 @@ export type Feedback = InferType<typeof feedback>;
 
 export function isEditableAt({ createdAt }: { createdAt: Instant }, moment: Instant): boolean {
   return moment <= later(createdAt, 7 * DAY);
+}
+
+/** As they are stored: nothing left out, and each tag once, in order. */
+export function completed(given: Opinions): Pick<Feedback, keyof Opinions> {
+  const tags = FEEDBACK_TAGS.filter((tag) => given.tags?.includes(tag));
+  return { ...given, tags, comment: given.comment ?? '' };
 }

@@ -8,6 +8,13 @@ export interface KindWords {
 
 /** What a person can silence. */
 export const NOTIFICATION_KINDS = {
+  messages: {
+    label: 'Messages',
+    hints: {
+      consumer: 'New messages, and answers to what held you back',
+      agent: 'New messages, and answers to what held a client back',
+    },
+  },
   saved_searches: {
     label: 'Saved searches',
     hints: { consumer: 'New homes and price changes' },
@@ -79,6 +86,8 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   showing_withdrawn: 'showings',
   showing_progress: 'showings',
   feedback_reminder: 'feedback',
+  message_received: 'messages',
+  concern_answered: 'messages',
   client_checked_in: 'clients',
   lead_received: 'clients',
   crm_stopped: 'clients',

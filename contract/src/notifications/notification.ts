@@ -21,6 +21,8 @@ const NOTIFICATION_TYPES = [
   'proposal_received',
   'proposal_answered',
   'feedback_reminder',
+  'message_received',
+  'concern_answered',
   'client_checked_in',
   'agent_link_changed',
   'household_changed',

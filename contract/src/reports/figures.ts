@@ -2,6 +2,7 @@ import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { EVENT_TYPES } from '../events/event';
+import { tagCounts } from '../feedback/tags';
 
 const byPriceOpinion = object({ low: reply.number, fair: reply.number, high: reply.number });
 export type ByPriceOpinion = InferType<typeof byPriceOpinion>;
@@ -50,6 +51,8 @@ export const figures = summary.shape({
     notPreapproved: byPriceOpinion,
   }),
   interest: object({ strong: reply.number, maybe: reply.number, none: reply.number }),
+  /** How many said that each held them back. */
+  tags: tagCounts,
   closeWindows: object({
     '0-3': reply.number,
     '3-6': reply.number,

@@ -20,7 +20,7 @@ export const FEEDBACK_GIVEN = refusal(
 );
 
 export const showingFeedback = feedback
-  .pick(['id', 'overall', 'condition', 'priceOpinion', 'interest', 'comment', 'createdAt'])
+  .pick(['id', 'overall', 'condition', 'priceOpinion', 'interest', 'tags', 'comment', 'createdAt'])
   .shape({ agent: namedAgent });
 export type ShowingFeedback = InferType<typeof showingFeedback>;
 

@@ -11,6 +11,7 @@ import { VISITOR_KINDS } from './party';
 export const attendee = object({
   id: reply.text,
   eventId: reply.text,
+  listingId: reply.text,
   /** "Buyer #K7M2Q" or a name, never both. */
   label: reply.text,
   anonymous: reply.flag,

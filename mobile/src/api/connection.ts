@@ -12,13 +12,14 @@ import type { Notification } from '@open-house/contract/notifications/notificati
 import { notifyManager, QueryObserver, type Query } from '@tanstack/react-query';
 import type { Device } from '@/device/device';
 import { Outbox } from '@/outbox/outbox';
+import { messageLineOf, sendQueuedMessage, type QueuedMessage } from '@/outbox/queued-messages';
 import { QUEUED_WRITE_RULES, sendQueuedWrite } from '@/outbox/queued-writes';
 import { followHint } from './hints';
 import { keepLiveSocket } from './live-socket';
 import { Observable } from './observable';
 import { createQueryClient, isOutOfDate, keepOnDisk, refresh } from './query-cache';
 import { accountKey, saveExpiry, saveSession, type StoredSession } from './stored-session';
-import { fetchTransport, type Transport } from './transports';
+import { fetchTransport, uploadTransport, type Transport } from './transports';
 
 const PROBE_EVERY_MS = 5_000;
 const READ_CHANGES = ['updated', 'observerAdded', 'observerRemoved'];
@@ -40,6 +41,7 @@ export class Connection {
   readonly needsUpdate = new Observable(false);
   readonly latestNotification = new Observable<Notification | null>(null);
   readonly outbox: Outbox;
+  readonly messageOutbox: Outbox<QueuedMessage>;
   readonly call: Call;
   private readonly cleanUps: (() => void)[] = [];
 
@@ -60,6 +62,9 @@ export class Connection {
       },
       QUEUED_WRITE_RULES,
     );
+    this.messageOutbox = new Outbox(device, messageLineOf(session?.user.id ?? NOBODY), (message) =>
+      this.sendMessage(message),
+    );
   }
 
   static async open(device: Device, session: StoredSession | null): Promise<Connection> {
@@ -73,6 +78,7 @@ export class Connection {
   close(): void {
     for (const cleanUp of this.cleanUps) cleanUp();
     this.outbox.stop();
+    this.messageOutbox.stop();
     this.queryClient.clear();
   }
 
@@ -110,8 +116,22 @@ export class Connection {
     void this.queryClient.resetQueries();
   }
 
-  private catchUp(): void {
+  private async sendMessage(message: QueuedMessage): Promise<void> {
+    // A question to a host may have been written before its check-in got through.
+    if ('visitId' in message.to) await this.outbox.flush();
+    const upload = this.callThrough(uploadTransport());
+    await sendQueuedMessage(this.device, { call: this.call, upload }, message);
+    // It leaves the outbox only once the thread has it, so that it never vanishes from the screen.
+    await refresh(this.queryClient, ['messages']);
+  }
+
+  private sendWaiting(): void {
     void this.outbox.flush();
+    void this.messageOutbox.flush();
+  }
+
+  private catchUp(): void {
+    this.sendWaiting();
     void refresh(this.queryClient);
   }
 
@@ -128,7 +148,7 @@ export class Connection {
     this.cleanUps.push(
       () => clearInterval(probe),
       // Any answer shows that the signal is back, so the outbox need not wait for its next try.
-      this.isOffline.subscribe((isOffline) => isOffline || void this.outbox.flush()),
+      this.isOffline.subscribe((isOffline) => isOffline || this.sendWaiting()),
       this.device.network.onChange((isConnected) =>
         isConnected ? this.catchUp() : this.isOffline.set(true),
       ),
@@ -163,7 +183,7 @@ export class Connection {
       this.user.subscribe((latest) => latest && void saveSession(device, { user: latest })),
       keepLiveSocket(device, { accountId: user.id, token }, (message) => this.hear(message)),
     );
-    void this.outbox.flush();
+    this.sendWaiting();
   }
 
   private hear(message: LiveMessage): void {

@@ -3,6 +3,7 @@ import { useProvided } from '@/ui/use-provided';
 import type { Calendar } from './calendar';
 import type { Composer } from './composer';
 import type { Haptics } from './haptics';
+import type { KeptFiles } from './kept-files';
 import type { Location } from './location';
 import type { Network } from './network';
 import type { OtherApps } from './other-apps';
@@ -21,6 +22,7 @@ export interface Device {
   calendar: Calendar;
   composer: Composer;
   haptics: Haptics;
+  keptFiles: KeptFiles;
   location: Location;
   network: Network;
   otherApps: OtherApps;

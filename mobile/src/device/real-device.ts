@@ -3,6 +3,7 @@ import { calendar } from './calendar';
 import { composer } from './composer';
 import type { Device } from './device';
 import { haptics } from './haptics';
+import { keptFiles } from './kept-files';
 import { location } from './location';
 import { network } from './network';
 import { newId } from './new-id';
@@ -29,6 +30,7 @@ export const realDevice: Device = {
   calendar,
   composer,
   haptics,
+  keptFiles,
   location,
   network,
   otherApps,

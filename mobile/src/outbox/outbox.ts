@@ -75,15 +75,16 @@ export class Outbox<Write extends object = QueuedWrite> {
 
   /** Rejects if it cannot be stored or is refused at once. Only a form still open takes it back. */
   async submit(write: Write, label: string, isFormOpen = (): boolean => true): Promise<Delivery> {
-    const key = await this.change(async () => {
-      const last = parseInt((await this.keys()).at(-1)?.slice(this.prefix.length) ?? '0', 10);
-      const next = `${this.prefix}${String(last + 1).padStart(9, '0')}:${this.device.newId()}`;
-      await this.store({ ...write, key: next, label, queuedAt: new Date().toISOString() });
-      return next;
-    });
+    const key = await this.append(write, label);
     const outcome = this.isBehind.get() ? 'queued' : this.watch(key, isFormOpen);
     void this.flush();
     return outcome;
+  }
+
+  /** For a screen that shows its own entries, refused ones too. Rejects only if it cannot be stored. */
+  async add(write: Write, label: string): Promise<void> {
+    await this.append(write, label);
+    void this.flush();
   }
 
   /** Puts refused entries back in line, as they are or corrected. */
@@ -124,6 +125,16 @@ export class Outbox<Write extends object = QueuedWrite> {
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retry);
+  }
+
+  /** Gives the new entry's key. */
+  private append(write: Write, label: string): Promise<string> {
+    return this.change(async () => {
+      const last = parseInt((await this.keys()).at(-1)?.slice(this.prefix.length) ?? '0', 10);
+      const next = `${this.prefix}${String(last + 1).padStart(9, '0')}:${this.device.newId()}`;
+      await this.store({ ...write, key: next, label, queuedAt: new Date().toISOString() });
+      return next;
+    });
   }
 
   private async watch(key: string, isFormOpen: () => boolean): Promise<Delivery> {

@@ -15,6 +15,7 @@ import { useLiveRegion } from '@/ui/live-region';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { MIN_TARGET, space, useTone, type Tone } from '@/ui/theme';
+import { useUnsent } from './use-unsent';
 
 interface BannerProps {
   icon: IconType;
@@ -54,12 +55,11 @@ function Banner({ icon, tone, text, route }: BannerProps): ReactElement {
 
 /** Says on every screen when the app is offline, out of date, signed out, or holding something unsent. */
 export function StatusBanner(): ReactElement | null {
-  const { outbox, isExpired: expiry, isOutOfDate: staleness } = useConnection();
+  const { isExpired: expiry, isOutOfDate: staleness } = useConnection();
   const isOffline = useIsOffline();
   const isExpired = useObserved(expiry);
   const isOutOfDate = useObserved(staleness);
-  const isBehind = useObserved(outbox.isBehind);
-  const entries = useObserved(outbox.entries);
+  const { entries, isBehind } = useUnsent();
   const refusedCount = entries.filter(({ refusal }) => refusal).length;
   const waiting =
     isBehind && entries.length > refusedCount && `${entries.length - refusedCount} waiting to send`;

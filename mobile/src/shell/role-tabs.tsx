@@ -4,6 +4,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { WasThisYou } from '@/features/door/was-this-you';
+import { InboxButton } from '@/features/messages/inbox-button';
 import { ActivityBell } from '@/features/notifications/activity-bell';
 import { EdgesTaken } from '@/ui/safe-area';
 import { TabHeaderContext } from '@/ui/screen';
@@ -13,7 +14,14 @@ import { TabBar } from './tab-bar';
 import { tabsFor } from './tabs';
 import { WhileFocused } from './while-focused';
 
-const TAB_HEADER = { accessory: <ActivityBell /> };
+const TAB_HEADER = {
+  accessory: (
+    <>
+      <InboxButton />
+      <ActivityBell />
+    </>
+  ),
+};
 
 function tabGroup(group: User['role']): () => ReactElement {
   return function RoleTabs() {

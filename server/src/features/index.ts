@@ -11,6 +11,7 @@ import { closingFiles } from './closing-files/handlers';
 import { closingLinks } from './closing-links/handlers';
 import { closings } from './closings/handlers';
 import { compliance } from './compliance/handlers';
+import { concerns } from './concerns/handlers';
 import { consents } from './consents/handlers';
 import { contacts } from './contacts/handlers';
 import { crm } from './crm/handlers';
@@ -25,6 +26,7 @@ import { feedback } from './feedback/handlers';
 import { flyers } from './flyers/handlers';
 import { followUps } from './follow-ups/handlers';
 import { guestEmails } from './guest-emails/handlers';
+import { guestMessages } from './guest-messages/handlers';
 import { history } from './history/handlers';
 import { hosting } from './hosting/handlers';
 import { households } from './households/handlers';
@@ -35,6 +37,7 @@ import { listingDetails } from './listing-details/handlers';
 import { listingImports } from './listing-imports/handlers';
 import { listingPeople } from './listing-people/handlers';
 import { listings } from './listings/handlers';
+import { messages } from './messages/handlers';
 import { moderation } from './moderation/handlers';
 import { monitoring } from './monitoring/handlers';
 import { months } from './months/handlers';
@@ -78,6 +81,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   closings,
   compliance,
   consents,
+  concerns,
   contacts,
   crm,
   deliveries,
@@ -91,6 +95,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   flyers,
   followUps,
   guestEmails,
+  guestMessages,
   history,
   hosting,
   households,
@@ -101,6 +106,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   listingImports,
   listingPeople,
   listings,
+  messages,
   moderation,
   monitoring,
   months,

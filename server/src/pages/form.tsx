@@ -176,6 +176,29 @@ export function ChoiceField({ name, label, hint, options, required }: ChoiceFiel
   );
 }
 
+/** Any number of options. Each that is ticked is sent as `name.option`. */
+export function ChipsField({ name, label, options }: FieldProps & { options: Options }): VNode {
+  const { values } = useContext(FormContext);
+  return (
+    <fieldset class="field">
+      <legend class="label">{label}</legend>
+      <div class="wrap">
+        {pairsOf(options).map(([option, words]) => (
+          <label class="chip">
+            <input
+              type="checkbox"
+              name={`${name}.${option}`}
+              value="true"
+              checked={values[`${name}.${option}`] === 'true'}
+            />
+            <span>{words}</span>
+          </label>
+        ))}
+      </div>
+    </fieldset>
+  );
+}
+
 /** Sends "true" when ticked, and nothing otherwise. */
 export function CheckboxField({ name, label, hint }: FieldProps): VNode {
   const { value, note, aria } = useField(name, hint);

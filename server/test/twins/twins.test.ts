@@ -32,6 +32,8 @@ const SECRETS = {
     leavesEmail: true,
     typedAtDoor: { email: 'typed.first@example.test', emailConsent: true },
   }),
+  'whether they read, muted and blocked': changing(WITH_NO_AGENT, { shunsHost: true }),
+  'whether they told another agent their name': changing(WITH_NO_AGENT, { sharesName: true }),
   "whether it was the agent's client": changing(GUEST_WHO_NAMED_NO_AGENT, { visitor: 'suspect' }),
   "whether it was a cover host's or a teammate's client": changing(GUEST_WHO_NAMED_NO_AGENT, {
     visitor: 'lookalike',
@@ -54,7 +56,9 @@ describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
 
   test.each(Object.entries(SECRETS))('the selling side cannot tell %s', async (_, facts) => {
     const [one, other] = [await tell(facts[0]), await tell(facts[1])];
-    const firstFew = differences(one, other).slice(0, 5);
+    const firstFew = differences(one, other)
+      .filter((what) => !(facts[1].sharesName && what.includes(' · agent · ')))
+      .slice(0, 5);
     const excerpt = (received) =>
       Object.fromEntries(firstFew.map((what) => [what, received[what]]));
     expect(excerpt(one)).toEqual(excerpt(other));

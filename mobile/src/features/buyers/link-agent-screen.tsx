@@ -9,6 +9,7 @@ import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { AgentCard } from '@/features/agents/agent-card';
 import { SharedAgentNotice } from '@/features/households/shared-agent-notice';
+import { ThreadButton } from '@/features/messages/thread-button';
 import { ContactAgentButton } from '@/features/visits/contact-agent-button';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
@@ -57,6 +58,7 @@ function PresentAgent({ agent, isOnApp, onChange }: PresentAgentProps): ReactEle
         detail={brokerage ?? dotted(phone && formatPhone(phone), 'Not on the app')}
       >
         {isOnApp && <WhatAgentSees heading="What they see" />}
+        {agent.userId && <ThreadButton label="Message" opening={{ with: 'agent' }} />}
         <ContactAgentButton agent={agent} label="Contact" />
       </AgentCard>
       <SharedAgentNotice />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRead } from '@/api/queries';
 import { VerifiedOnly } from '@/features/agents/verified-only';
+import { ThreadButton } from '@/features/messages/thread-button';
 import { Card } from '@/ui/card';
 import { ChipRail } from '@/ui/chip-rail';
 import { Choices } from '@/ui/form/choice-field';
@@ -45,6 +46,7 @@ function ClientViews({ client }: { client: Client }): ReactElement {
                 <Stat label="Dislikes" value={`${client.dislikes}`} />
                 <Stat label="Favorites" value={`${client.favorites}`} />
               </Stats>
+              <ThreadButton label="Message" opening={{ with: 'client', buyerId: client.id }} />
             </Card>
             <ChipRail>
               <Choices label="Show" options={views} value={kind} onChange={setChosen} />

@@ -7,6 +7,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { AskHostButton } from '@/features/messages/thread-button';
 import type { Arrival } from '@/features/visits/use-arrival';
 import type { Delivery } from '@/outbox/outbox';
 import { useQueuedWrite } from '@/outbox/use-queued-write';
@@ -145,6 +146,7 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
       )}
       {doorstep && <HomeHeading home={doorstep.event.listing} />}
       <OpinionFields form={form} readers={readers} />
+      {visitId !== undefined && <AskHostButton visitId={visitId} />}
     </Screen>
   );
 }

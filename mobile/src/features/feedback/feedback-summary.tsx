@@ -1,4 +1,5 @@
 import { INTERESTS, type Opinions } from '@open-house/contract/feedback/feedback';
+import { describeTags } from '@open-house/contract/feedback/tags';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
@@ -11,7 +12,7 @@ interface FeedbackSummaryProps {
 }
 
 export function FeedbackSummary({ feedback, besideComment }: FeedbackSummaryProps): ReactElement {
-  const { overall, condition, priceOpinion, interest, comment } = feedback;
+  const { overall, condition, priceOpinion, interest, tags, comment } = feedback;
   return (
     <Column>
       <Row wrap gap={6}>
@@ -31,6 +32,11 @@ export function FeedbackSummary({ feedback, besideComment }: FeedbackSummaryProp
           tone={priceOpinion === 'high' ? 'warning' : 'neutral'}
         />
       </Row>
+      {tags?.length ? (
+        <Text size="small" color="muted">
+          {describeTags(tags)}
+        </Text>
+      ) : null}
       {comment ? (
         <Row gap={1}>
           <Text grow>“{comment}”</Text>

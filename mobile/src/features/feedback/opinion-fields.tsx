@@ -12,6 +12,7 @@ import type { FieldProps } from '@/ui/form/field';
 import { StarsField } from '@/ui/form/stars-field';
 import { TextField } from '@/ui/form/text-field';
 import type { Form } from '@/ui/form/use-form';
+import { TagsField } from './tags-field';
 
 export function OpinionFields({
   form,
@@ -32,6 +33,7 @@ export function OpinionFields({
       <StarsField {...field('condition')} />
       <ChoiceField {...field('priceOpinion')} options={PRICE_OPINIONS} />
       <ChoiceField {...field('interest')} options={INTEREST_CHOICES} />
+      <TagsField {...field('tags')} />
       <TextField
         {...field('comment')}
         kind="paragraph"

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { FindHomesButton } from '@/features/favorites/find-homes-button';
+import { AskHostButton } from '@/features/messages/thread-button';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { ComingUp } from '@/features/rsvps/coming-up';
 import { ListScreen } from '@/ui/list-screen';
@@ -22,6 +23,7 @@ export function HistoryScreen(): ReactElement {
       renderItem={(entry, place) => (
         <HistoryStep entry={entry} place={place} subject="You">
           <FeedbackButton entry={entry} />
+          {entry.kind === 'visit' && <AskHostButton visitId={entry.id} />}
         </HistoryStep>
       )}
       empty={

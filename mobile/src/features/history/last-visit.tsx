@@ -2,6 +2,7 @@ import { formatDate } from '@open-house/contract/core/time';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
 import { FeedbackSummary } from '@/features/feedback/feedback-summary';
+import { AskHostButton } from '@/features/messages/thread-button';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { FeedbackButton } from './feedback-button';
@@ -19,6 +20,7 @@ export function LastVisit({ listingId }: { listingId: string }): ReactElement | 
       <IconLine icon={DoorOpen} color="text" text={`You visited on ${day}`} />
       {rated?.feedback && <FeedbackSummary feedback={rated.feedback} />}
       <FeedbackButton entry={rated ?? visited} />
+      <AskHostButton visitId={visited.id} />
     </Card>
   );
 }

@@ -10,9 +10,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUserIfAny } from '@/api/session';
+import { HeardAnswers } from '@/features/concerns/heard-answers';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
 import { Reactions } from '@/features/favorites/reactions';
 import { LastVisit } from '@/features/history/last-visit';
+import { TalkAboutHome } from '@/features/messages/talk-about-home';
 import { Gallery, type GalleryProps } from '@/features/photos/gallery';
 import { Mosaic } from '@/features/photos/mosaic';
 import type { Route } from '@/shell/route';
@@ -64,6 +66,8 @@ function Headline({ listing }: PartProps): ReactElement {
       </Column>
       <HiddenNotice listing={listing} />
       {status !== 'active' && <Notice text={STATUS_NOTES[status]} />}
+      <HeardAnswers listing={listing} />
+      <TalkAboutHome listing={listing} />
     </>
   );
 }

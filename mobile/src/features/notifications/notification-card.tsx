@@ -8,6 +8,7 @@ import CircleUser from 'lucide-react-native/icons/circle-user-round';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import Shield from 'lucide-react-native/icons/shield';
 import Star from 'lucide-react-native/icons/star';
@@ -21,6 +22,7 @@ import { Text } from '@/ui/text';
 import { useOpenNotification } from './use-open-notification';
 
 const ICONS: Record<NotificationKind, IconType> = {
+  messages: MessageCircle,
   saved_searches: Search,
   offers: Megaphone,
   events: CalendarDays,

@@ -26,6 +26,7 @@ export function NotificationListener(): null {
   const onArrival = useEffectEvent((notification: Notification | null) => {
     // A panic alert takes the whole screen instead.
     if (!notification || notification.type === 'panic') return;
+    if (notification.type === 'message_received' && notification.route === openRoute) return;
     const showMe = { label: 'Show me', onClick: () => open(notification) };
     toast(notification.title, {
       description: notification.body,

@@ -5,6 +5,7 @@ import { priceSegments } from '@open-house/contract/reports/charts';
 import { describePriceByReadiness, describeTurnout } from '@open-house/contract/reports/describe';
 import type { Figures } from '@open-house/contract/reports/figures';
 import type { ReactElement } from 'react';
+import { HeldBack } from '@/features/concerns/held-back';
 import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
 import { Column, Divider } from '@/ui/layout';
@@ -57,6 +58,11 @@ export function AllFigures({
             </Column>
           ))}
         </Card>
+        {summary.feedbackCount > 0 && (
+          <Card>
+            <HeldBack summary={summary} />
+          </Card>
+        )}
         {summary.visits > 0 && <BuyerProfiles summary={summary} />}
       </Pane>
     </Panes>

@@ -1,7 +1,9 @@
 import type { Segment } from '@open-house/contract/reports/charts';
+import { formatCount } from '@open-house/contract/reports/describe';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/ui/layout';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { radius, space, useColors, type Color } from '@/ui/theme';
 
@@ -22,6 +24,28 @@ export function Chart({ title, detail, children }: ChartProps): ReactElement {
       </Row>
       {children}
     </Column>
+  );
+}
+
+interface BarRowProps {
+  label: string;
+  size: number;
+  total: number;
+}
+
+export function BarRow({ label, size, total }: BarRowProps): ReactElement {
+  return (
+    <Row gap={2}>
+      <Text size="small" style={{ width: space(30) }}>
+        {label}
+      </Text>
+      <Column aria-hidden grow>
+        <ProgressBar label={label} share={total > 0 ? size / total : 0} />
+      </Column>
+      <Text size="small" bold style={{ minWidth: space(7), textAlign: 'right' }}>
+        {formatCount(total > 0 ? size : null)}
+      </Text>
+    </Row>
   );
 }
 

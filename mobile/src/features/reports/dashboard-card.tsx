@@ -9,7 +9,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { AnsweredConcerns } from '@/features/concerns/answered-concerns';
 import { StatusBadge } from '@/features/listings/status-badge';
+import { ThreadButton } from '@/features/messages/thread-button';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
@@ -82,6 +84,10 @@ export function DashboardCard({ listing, summary }: Activity): ReactElement {
             label="Visitors and feedback"
             onPress={() => router.push(`/listings/${listing.id}/activity`)}
           />
+          <ThreadButton
+            label="Message my agent"
+            opening={{ with: 'sellers', listingId: listing.id }}
+          />
         </Column>
       </Column>
       <View style={{ minWidth: 1, minHeight: 1, backgroundColor: line }} />
@@ -89,6 +95,12 @@ export function DashboardCard({ listing, summary }: Activity): ReactElement {
         <Column gap={4} justify="space-around" style={[PADDED, { flexGrow: 1 }]}>
           <PriceSplit summary={summary} />
           <Divider />
+          {summary.feedbackCount > 0 && (
+            <>
+              <AnsweredConcerns listing={listing} summary={summary} />
+              <Divider />
+            </>
+          )}
           <AttendanceChart summary={summary} timeZone={listing.timeZone} />
         </Column>
         <HomeLinks {...listing} />

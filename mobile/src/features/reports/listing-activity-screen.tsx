@@ -7,20 +7,22 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
+import { AnsweredConcerns } from '@/features/concerns/answered-concerns';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { FromShowingAgents } from '@/features/showing-feedback/from-showing-agents';
 import { AttendeeCard } from '@/features/visits/attendee-card';
 import { OnlyInTotals } from '@/features/visits/only-in-totals';
 import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
 import { ListScreen } from '@/ui/list-screen';
-import { LoadedScreen, Screen } from '@/ui/screen';
+import { contentWidth, LoadedScreen, Screen } from '@/ui/screen';
 import { Segments } from '@/ui/segments';
 import { Empty } from '@/ui/states';
 import { AllFigures } from './all-figures';
 
 export function ListingActivityScreen({ title }: { title: string }): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
-  const [view, setView] = useState<'visitors' | 'figures'>('visitors');
+  const [view, setView] = useState<'visitors' | 'concerns' | 'figures'>('visitors');
   const activity = useRead(reportsApi.activity, { listingId });
   const visitors = usePagedRead(visitsApi.visitors, { listingId });
   const fromAgents = useRead(showingFeedbackApi.ofListing, { listingId }).data?.items;
@@ -35,17 +37,27 @@ export function ListingActivityScreen({ title }: { title: string }): ReactElemen
   return (
     <LoadedScreen title={title} wide query={activity}>
       {({ listing, summary }) => {
-        const views = { visitors: countOf(summary.visits, 'visit'), figures: 'Charts' };
+        const views = {
+          visitors: countOf(summary.visits, 'visit'),
+          concerns: 'Concerns',
+          figures: 'Charts',
+        };
         const header = (
           <>
             <HomeHeading home={listing} />
             <Segments label="Show" options={views} value={view} onChange={setView} />
           </>
         );
-        return view === 'figures' ? (
+        return view !== 'visitors' ? (
           <Screen title={title} wide footer={footer} onRefresh={() => activity.refetch()}>
             {header}
-            <AllFigures summary={summary} timeZone={listing.timeZone} />
+            {view === 'figures' ? (
+              <AllFigures summary={summary} timeZone={listing.timeZone} />
+            ) : (
+              <Card style={contentWidth()}>
+                <AnsweredConcerns listing={listing} summary={summary} />
+              </Card>
+            )}
           </Screen>
         ) : (
           <ListScreen

@@ -62,7 +62,7 @@ function BuyerFacts({ request }: Props): ReactElement {
     <>
       <PersonHeading name={visitorOf(request)} detail={detail} />
       {note ? <Text>“{note}”</Text> : null}
-      {buyerAgent && <ContactAgentButton agent={buyerAgent} />}
+      {buyerAgent && <ContactAgentButton agent={buyerAgent} listingId={request.listingId} />}
       {buyerContact && <ContactButtons {...buyerContact} />}
     </>
   );

@@ -7,6 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useUser } from '@/api/session';
 import { FeedbackSummary } from '@/features/feedback/feedback-summary';
 import { ReportCommentButton } from '@/features/feedback/report-comment-button';
+import { ThreadButton } from '@/features/messages/thread-button';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
 import { Divider } from '@/ui/layout';
@@ -45,7 +46,12 @@ export function AttendeeCard({ attendee, timeZone, corner }: AttendeeCardProps):
           besideComment={<ReportCommentButton attendee={attendee} />}
         />
       )}
-      {isAgent && buyerAgent && <ContactAgentButton agent={buyerAgent} />}
+      {isAgent && buyerAgent && (
+        <ContactAgentButton agent={buyerAgent} listingId={attendee.listingId} />
+      )}
+      {isAgent && !attendee.represented && (
+        <ThreadButton label="Message" opening={{ with: 'visit', visitId: attendee.id }} />
+      )}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 export function agentContactOf(agentIdColumn: string): RawBuilder<AgentContact | null> {
   return sql`coalesce(
     (select json_build_object(
+       'user_id', case when profile.status = 'verified' then agent.id end,
        'name', agent.display_name, 'brokerage', profile.brokerage,
        'phone', profile.phone, 'email', agent.email)
      from agent_profiles profile join users agent on agent.id = profile.user_id

@@ -5,6 +5,7 @@ import { withdrawNotices } from '../notifications/withdraw';
 import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
 
 const HOME = sql`(notifications.data ->> 'listingId')::uuid`;
+const IS_ABOUT_A_VISIT = sql`type in ('client_checked_in', 'concern_answered')`;
 
 /** What a former client addressed to this agent, about a home that the agent sells, stays. */
 export function withdrawNoticesOfClients(
@@ -15,7 +16,7 @@ export function withdrawNoticesOfClients(
     context,
     [agentId],
     sql`about_user_id = any(${buyerIds}) and ${HOME} is not null
-      and (type = 'client_checked_in' or not ${isOnSellingSide(agentId, HOME)})`,
+      and (${IS_ABOUT_A_VISIT} or not ${isOnSellingSide(agentId, HOME)})`,
   );
 }
 
@@ -38,7 +39,7 @@ export async function withdrawNoticesOfVisits(
   await withdrawNotices(
     context,
     [...agentIds, ...idsOf(teammates)],
-    sql`type = 'client_checked_in' and ${HOME} = ${listingId}`,
+    sql`${IS_ABOUT_A_VISIT} and ${HOME} = ${listingId}`,
   );
 }
 
@@ -56,6 +57,6 @@ export async function withdrawNoticesInTeam(
   await withdrawNotices(
     context,
     idsOf(members),
-    sql`type = 'client_checked_in' and created_at <= ${joinedAt}`,
+    sql`${IS_ABOUT_A_VISIT} and created_at <= ${joinedAt}`,
   );
 }

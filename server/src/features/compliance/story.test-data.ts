@@ -10,10 +10,10 @@ export async function followUp(play) {
 
 const acknowledgeIn =
   (partOfDay) =>
-  async ({ server, facts, shopper, guestPath, params }) => {
+  async ({ server, facts, shopper, guestPage, params }) => {
     if (facts.acknowledges !== partOfDay) return;
-    await (guestPath
-      ? acknowledgeOn(await browserOf(server).open(guestPath))
+    await (guestPage
+      ? acknowledgeOn(await browserOf(server).open(guestPage.url))
       : acknowledge(shopper, params));
   };
 

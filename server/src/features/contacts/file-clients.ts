@@ -52,10 +52,14 @@ export function unfileClients(
   });
 }
 
-export async function forgetAccount(context: Context, accountId: string): Promise<void> {
+/** For a deleted account. A contact that the agent brought stays. */
+export async function removeFiledContacts(
+  context: Context,
+  which: { accountId: string } | { id: string },
+): Promise<void> {
   const gone = await context.db
     .deleteFrom('contacts')
-    .where('accountId', '=', accountId)
+    .where((eb) => eb.and(which))
     .where('source', 'not in', LASTING_SOURCES)
     .returning('agentId')
     .execute();

@@ -17,7 +17,7 @@ import { visitLeftOut, visitRemoved, visitsRecorded, visitsUntied } from '../vis
 import { contactOwner } from './access';
 import { changeContact, deleteContact, loadContact, updateContact } from './change-folder';
 import { keepApart, pageOfDuplicates } from './duplicates';
-import { fileClient, forgetAccount, unfileClients } from './file-clients';
+import { fileClient, removeFiledContacts, unfileClients } from './file-clients';
 import { fileReachable, visitorFiling } from './file-visitors';
 import { mergeContacts } from './merge-contacts';
 import { toColumns } from './person';
@@ -133,6 +133,6 @@ export const contacts = defineFeature(contactsApi, {
     on(leadsMoved, moveFiledVisitors),
     on(agentLinked, fileClient),
     on(agentLinksEnded, unfileClients),
-    on(accountDeleted, (context, { user }) => forgetAccount(context, user.id)),
+    on(accountDeleted, (context, { user }) => removeFiledContacts(context, { accountId: user.id })),
   ],
 });

@@ -5,6 +5,7 @@ import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { loadEvent } from '../events/access';
 import { moveFeedback } from '../feedback/save-feedback';
+import { findStartedThread } from '../messages/open-thread';
 import { lockVisit } from '../visits/lock-visit';
 import { buyingSide, claimVisit, findClaim, findOwnVisit } from '../visits/owners';
 import { removeVisit } from '../visits/remove-visit';
@@ -32,7 +33,8 @@ async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Pro
   const differs = (['anonymous', 'leftOut', 'kind'] as const).some(
     (fact) => guest[fact] !== own[fact],
   );
-  if (differs || holdsMore(guest, own)) return false;
+  if (differs || holdsMore(guest, own) || (await findStartedThread(context, guest.id)))
+    return false;
 
   await lockVisit(context, own.id);
   const given = await db

@@ -7,6 +7,7 @@ import {
   type Feedback,
 } from '@open-house/contract/feedback/feedback';
 import { describeReaders, FEEDBACK_THANKS } from '@open-house/contract/feedback/feedback-words';
+import { describeTags } from '@open-house/contract/feedback/tags';
 import type { VNode } from 'preact';
 import { Form, MoreFields, useSentForm } from '../../pages/form';
 import { Badge } from '../../pages/parts';
@@ -21,8 +22,9 @@ function FeedbackForm({ feedback, isAnonymous }: FeedbackProps): VNode {
   const earlier = Object.entries(feedback ?? {}).map(
     ([name, value]) => [name, String(value)] as const,
   );
+  const ticked = (feedback?.tags ?? []).map((tag) => [`tags.${tag}`, 'true'] as const);
   return (
-    <Form submitLabel="Send feedback" defaults={Object.fromEntries(earlier)}>
+    <Form submitLabel="Send feedback" defaults={Object.fromEntries([...earlier, ...ticked])}>
       <OpinionFields readers={describeReaders(isAnonymous)} />
     </Form>
   );
@@ -49,6 +51,7 @@ export function FeedbackSection({ now, ...props }: FeedbackProps & { now: Instan
           <Badge label={`Price seems ${feedback.priceOpinion}`} />
           <Badge label={INTERESTS[feedback.interest]} />
         </div>
+        {feedback.tags.length > 0 && <p class="small muted">{describeTags(feedback.tags)}</p>}
         {feedback.comment && <p class="prose">“{feedback.comment}”</p>}
       </section>
       {isEditableAt(feedback, now) || wasRefused ? (

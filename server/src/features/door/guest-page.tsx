@@ -9,10 +9,12 @@ import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { feedbackOf } from '../visits/feedback-of';
 import { isFromThisBrowser, loadGuestLink } from './guest-links';
 import { alerts } from './guest-sections/alerts';
+import { answers } from './guest-sections/answers';
 import { documents } from './guest-sections/documents';
 import { confirmation, mailMe } from './guest-sections/email';
 import { feedback } from './guest-sections/feedback';
 import { home, host } from './guest-sections/home';
+import { messages } from './guest-sections/messages';
 import type { GuestContext, GuestSection } from './guest-sections/section';
 import { companions, identity, keeping } from './guest-sections/whose-page';
 import { coverOf, ROOMS_STYLES } from './home-parts';
@@ -23,11 +25,13 @@ const SECTIONS: GuestSection[] = [
   identity,
   confirmation,
   alerts,
+  answers,
   home,
   host,
   documents,
   mailMe,
   feedback,
+  messages,
   keeping,
   companions,
 ];

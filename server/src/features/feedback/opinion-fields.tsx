@@ -1,7 +1,14 @@
-import { MAX_COMMENT_CHARACTERS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
+import {
+  MAX_COMMENT_CHARACTERS,
+  opinions,
+  PRICE_OPINIONS,
+  type Opinions,
+} from '@open-house/contract/feedback/feedback';
 import { INTEREST_CHOICES, OPINION_LABELS } from '@open-house/contract/feedback/feedback-words';
+import { FEEDBACK_TAGS, TAG_LABELS } from '@open-house/contract/feedback/tags';
 import type { VNode } from 'preact';
-import { ChoiceField, TextField } from '../../pages/form';
+import { validate } from '../../http/read-request';
+import { ChipsField, ChoiceField, TextField, type FormValues } from '../../pages/form';
 
 const STARS = { 1: '1 star', 2: '2 stars', 3: '3 stars', 4: '4 stars', 5: '5 stars' };
 const STAR =
@@ -35,6 +42,7 @@ export function OpinionFields({ readers }: { readers: string }): VNode {
         label={OPINION_LABELS.interest}
         options={INTEREST_CHOICES}
       />
+      <ChipsField name="tags" label={OPINION_LABELS.tags} options={TAG_LABELS} />
       <TextField
         name="comment"
         kind="paragraph"
@@ -43,4 +51,9 @@ export function OpinionFields({ readers }: { readers: string }): VNode {
       />
     </>
   );
+}
+
+export function readOpinions(form: FormValues): Opinions {
+  const tags = FEEDBACK_TAGS.filter((tag) => form[`tags.${tag}`]);
+  return validate(opinions, { ...form, tags });
 }

@@ -3,11 +3,13 @@ import { HOUSEHOLD_TOPICS } from '@open-house/contract/households/endpoints';
 import { HOUSEHOLD_FULL, MAX_HOUSEHOLD_MEMBERS } from '@open-house/contract/households/household';
 import { lockUser, type Named } from '../../access/users';
 import { idsOf } from '../../db/any-of';
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
 import { cancelInvitations } from '../invitations/invitations';
 import { notify, type Notice } from '../notifications/notify';
+import { householdStarted } from './domain-events';
 import { readHousemates } from './members';
 
 type News = Pick<Notice, 'title' | 'body' | 'aboutUserId'>;
@@ -59,6 +61,7 @@ export async function startHousehold(context: Context, founderId: string): Promi
     .returning('id')
     .executeTakeFirstOrThrow();
   await addMember(context, id, founderId);
+  await emit(context, householdStarted, { householdId: id, founderId });
   return id;
 }
 

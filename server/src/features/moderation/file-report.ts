@@ -2,14 +2,14 @@ import { DAY } from '@open-house/contract/core/time';
 import { REPORT_REASONS, type AbuseReport } from '@open-house/contract/moderation/abuse-report';
 import { adminIds, announceToAdmins } from '../../access/admins';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
-import type { SignedIn } from '../../access/roles';
 import { anyOf } from '../../db/any-of';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
 
 const REPORTS_FILED: RateLimit = { name: 'abuse-report', tries: 100, per: DAY };
 
-export type ReportRequest = Context & SignedIn & { input: AbuseReport };
+/** A guest has no account, and is counted by their network address. */
+export type ReportRequest = Context & { input: AbuseReport; ip: string };
 
 interface ReportedThing {
   /** The noun that admins read, such as "listing". */
@@ -43,7 +43,7 @@ async function openCase({ db, now }: Context, thing: ReportedThing): Promise<boo
 export async function fileReport(request: ReportRequest, thing: ReportedThing): Promise<void> {
   const { kind, subjectId } = thing;
   const { reason, note = null } = request.input;
-  await rateLimit(request, REPORTS_FILED, request.caller.id);
+  await rateLimit(request, REPORTS_FILED, request.caller?.id ?? request.ip);
   await atomically(request, async (context) => {
     const { db, caller, now } = context;
     const isOpened = await openCase(context, thing);
@@ -54,7 +54,7 @@ export async function fileReport(request: ReportRequest, thing: ReportedThing): 
     const report = { reason, note, createdAt: now };
     await db
       .insertInto('abuseReports')
-      .values({ ...report, caseId, reporterId: caller.id })
+      .values({ ...report, caseId, reporterId: caller?.id })
       .onConflict((conflict) => conflict.columns(['caseId', 'reporterId']).doUpdateSet(report))
       .execute();
     if (isOpened) {

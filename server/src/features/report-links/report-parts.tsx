@@ -4,6 +4,12 @@ import { dotted, valuesOf } from '@open-house/contract/core/words';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
 import { PRICE_OPINIONS, type Opinions } from '@open-house/contract/feedback/feedback';
 import {
+  describeTags,
+  HELD_BACK_TITLE,
+  rankTags,
+  TAG_LABELS,
+} from '@open-house/contract/feedback/tags';
+import {
   describeCounts,
   describeOpinion,
   describeOthers,
@@ -41,6 +47,10 @@ function Facts({ facts }: { facts: Fact[] }): VNode {
 export function Figures({ summary, listing }: ReportContent): VNode {
   const { priceSplit, attendance } = summary;
   const others = describeOthers(summary);
+  const heldBack = rankTags(summary.tags).map(({ tag, count }) => ({
+    label: TAG_LABELS[tag],
+    value: String(count),
+  }));
   return (
     <>
       <section class="card" aria-label="Figures">
@@ -67,6 +77,12 @@ export function Figures({ summary, listing }: ReportContent): VNode {
           ))}
         </section>
       )}
+      {heldBack.length > 0 && (
+        <section class="card">
+          <h2>{HELD_BACK_TITLE}</h2>
+          <Facts facts={heldBack} />
+        </section>
+      )}
       {attendance.length > 0 && (
         <section class="card">
           <h2>Attendance</h2>
@@ -87,7 +103,7 @@ function Opinion({ feedback }: { feedback: Opinions }): VNode {
     <>
       <div>
         <b class="small">{describeOpinion(feedback)}</b>
-        <p class="small muted">{describeScores(feedback)}</p>
+        <p class="small muted">{dotted(describeScores(feedback), describeTags(feedback.tags))}</p>
       </div>
       {feedback.comment && <p class="prose">“{feedback.comment}”</p>}
     </>

@@ -2,6 +2,7 @@
 import { CLOSE_WINDOWS } from '@open-house/contract/buyers/buyer-profile';
 import type { Instant } from '@open-house/contract/core/time';
 import { INTERESTS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
+import { FEEDBACK_TAGS, TAG_LABELS } from '@open-house/contract/feedback/tags';
 import type { Figures, Summary } from '@open-house/contract/reports/figures';
 import { average } from '@open-house/contract/reports/formulas';
 import { sql, type RawBuilder } from 'kysely';
@@ -28,6 +29,7 @@ export const ALL_TIME: TimeRange = { from: '-infinity', until: 'infinity' };
 
 type Tally = SummaryTally &
   Omit<Figures, keyof Summary | 'rsvps' | 'averageMonthsSearching'> & {
+    tagsFromAgents: Figures['tags'];
     monthsSearching: number;
     monthsSearchingAnswers: number;
   };
@@ -41,13 +43,21 @@ const scopeOf = (range: TimeRange): VisitScope => ({ listingId: sql.ref('listing
 /** An object with a count for each of an enum's values. */
 function countEach(value: Sql, labels: object, among: Sql = sql`true`): Sql {
   const counts = Object.keys(labels).map(
-    (key) => sql`${sql.lit(key)}, count(*) filter (where ${among} and ${value} = ${sql.lit(key)})`,
+    (key) => sql`${sql.lit(key)}, count(*) filter (where ${among} and ${sql.lit(key)} = ${value})`,
   );
   return sql`json_build_object(${sql.join(counts)})`;
 }
 
 const opinionsAmong = (visitors: Sql): Sql =>
   countEach(sql`price_opinion`, PRICE_OPINIONS, visitors);
+
+const TAG_TALLY = countEach(sql`any(feedback.tags)`, TAG_LABELS);
+
+/** `tallyFromAgents`, with what only the full figures count. */
+export const figuresFromAgents = (where: RawBuilder<boolean>): Sql => sql`
+  ${tallyFromAgents(where)},
+  (select ${TAG_TALLY} from showing_feedback feedback where ${where}) as tags_from_agents
+`;
 
 const DOWN_PAYMENT = sql`(profile_snapshot ->> 'downPayment')::numeric`;
 
@@ -59,6 +69,7 @@ const BUYER_TALLY = sql`
     'closingSoon', ${opinionsAmong(sql`profile_snapshot ->> 'closeWindow' = '0-3'`)}
   ) as price_by_readiness,
   ${countEach(sql`interest`, INTERESTS)} as interest,
+  ${TAG_TALLY} as tags,
   ${countEach(sql`profile_snapshot ->> 'closeWindow'`, CLOSE_WINDOWS)} as close_windows,
   count(*) filter (where represented) as represented,
   count(*) filter (where profile_snapshot -> 'firstTime' = 'true') as first_time,
@@ -97,7 +108,7 @@ function attendanceIn(range: TimeRange, now: Instant): Sql {
 export function tallyOfListing(range: TimeRange, now: Instant): RawBuilder<Tally> {
   return nestedRow(sql`
     select ${VISIT_TALLY}, ${othersIn(scopeOf(range))}, ${attendanceIn(range, now)} as attendance,
-      ${tallyFromAgents(isGivenIn(scopeOf(range)))},
+      ${figuresFromAgents(isGivenIn(scopeOf(range)))},
       (select count(*) from visits where left_out and ${isInScope(scopeOf(range))}) as left_out,
       (
         select count(*) from favorites
@@ -108,10 +119,13 @@ export function tallyOfListing(range: TimeRange, now: Instant): RawBuilder<Tally
 }
 
 export function toFigures(tally: Tally): Figures {
-  const { interest, fromAgents, ...counts } = tally;
+  const { interest, fromAgents, tagsFromAgents, ...counts } = tally;
+  const tags = { ...tally.tags };
+  for (const tag of FEEDBACK_TAGS) tags[tag] += tagsFromAgents[tag];
   return {
     ...counts,
     ...toSummary(tally),
+    tags,
     interest: {
       strong: interest.strong + fromAgents.strong,
       maybe: interest.maybe + fromAgents.maybe,

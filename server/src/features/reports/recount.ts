@@ -5,8 +5,8 @@ import { partiesOf, whoMay } from '../parties/parties';
 import { isGivenIn } from '../showing-feedback/read-feedback';
 import { IS_BUYING } from '../visits/is-buying';
 import { scopeAsSent } from './draft';
-import { toFigures, VISIT_TALLY, type VisitTally } from './figures';
-import { tallyFromAgents, tallyOthers } from './summarize';
+import { figuresFromAgents, toFigures, VISIT_TALLY, type VisitTally } from './figures';
+import { tallyOthers } from './summarize';
 import type { ReportRow } from './tables';
 
 /** Counts a sent report's visits again, with their feedback as it was sent. */
@@ -16,12 +16,13 @@ export async function recountReport({ db }: Context, report: ReportRow): Promise
     from report_visits frozen join visits on visits.id = frozen.visit_id, lateral (
       select feedback ->> 'id' as id, (feedback ->> 'overall')::int as overall,
         (feedback ->> 'condition')::int as condition,
-        feedback ->> 'priceOpinion' as price_opinion, feedback ->> 'interest' as interest
+        feedback ->> 'priceOpinion' as price_opinion, feedback ->> 'interest' as interest,
+        array(select jsonb_array_elements_text(feedback -> 'tags')) as tags
     ) feedback where report_id = ${id}
   `;
   const counts = sql<VisitTally & { leftOut: number; eventIds: string[] }>`(
     select ${VISIT_TALLY}, coalesce(json_agg(event_id), '[]') as event_ids,
-      ${tallyFromAgents(isGivenIn(scopeAsSent(report)))},
+      ${figuresFromAgents(isGivenIn(scopeAsSent(report)))},
       ${tallyOthers(sql`visits.id in (select visit_id from report_visits where report_id = ${id} and not left_out)`)},
       (select count(*) from report_visits where report_id = ${id} and left_out) as left_out
     ${fromItsVisits} and not frozen.left_out and ${IS_BUYING}

@@ -1,10 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
 import { refuse } from '@open-house/contract/core/errors';
-import type { Opinions } from '@open-house/contract/feedback/feedback';
+import { completed, type Opinions } from '@open-house/contract/feedback/feedback';
 import {
   FEEDBACK_GIVEN,
   hasTakenPlace,
   NO_FEEDBACK_WANTED,
 } from '@open-house/contract/showing-feedback/showing-feedback';
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { changeSchedule } from '../events/schedule';
@@ -12,6 +14,7 @@ import { notify } from '../notifications/notify';
 import { whoMay } from '../parties/parties';
 import type { GuardedRequest } from '../showings/read-requests';
 import { signatureOf } from '../showings/signature';
+import { showingFeedbackGiven } from './domain-events';
 import { feedbackOn } from './read-feedback';
 
 /** The listing's own side does not rate it. */
@@ -28,12 +31,12 @@ export function giveFeedback(
 ): Promise<void> {
   const { listingId, listing, eventId } = request;
   if (!eventId || !wantsFeedback(asked, request)) refuse(NO_FEEDBACK_WANTED);
-  const given = { ...opinions, comment: opinions.comment ?? '' };
+  const given = completed(opinions);
   return changeSchedule(asked, listingId, async (context) => {
     const earlier = await feedbackOn(context, request);
     if (earlier) {
-      const isSame = (Object.keys(given) as (keyof Opinions)[]).every(
-        (name) => given[name] === earlier[name],
+      const isSame = (Object.keys(given) as (keyof Opinions)[]).every((name) =>
+        isDeepStrictEqual(given[name], earlier[name]),
       );
       return isSame ? undefined : refuse(FEEDBACK_GIVEN);
     }
@@ -41,6 +44,7 @@ export function giveFeedback(
       .insertInto('showingFeedback')
       .values({ ...given, ...signatureOf(request), listingId, eventId, createdAt: context.now })
       .execute();
+    await emit(context, showingFeedbackGiven, { listingId, eventId });
     await notify(context, whoMay(request, 'follow'), {
       type: 'showing_progress',
       title: 'Feedback from a showing is in',

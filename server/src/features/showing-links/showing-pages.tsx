@@ -1,7 +1,6 @@
 import { links } from '@open-house/contract/core/links';
 import { headlineAt } from '@open-house/contract/showings/display-status';
 import { chosenSlot, showingsApi } from '@open-house/contract/showings/endpoints';
-import { opinions } from '@open-house/contract/feedback/feedback';
 import { timesOf } from '@open-house/contract/showings/showing-request';
 import { rateLimit } from '../../access/rate-limit';
 import { validate } from '../../http/read-request';
@@ -11,7 +10,7 @@ import { Layout } from '../../pages/layout';
 import { HomeHeading, Notice } from '../../pages/parts';
 import { findAgent } from '../agents/find-agent';
 import { lookAtCode } from '../entry-codes/looks';
-import { FEEDBACK_STYLES } from '../feedback/opinion-fields';
+import { FEEDBACK_STYLES, readOpinions } from '../feedback/opinion-fields';
 import { whoMay } from '../parties/parties';
 import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { giveFeedback } from '../showing-feedback/give-feedback';
@@ -41,7 +40,7 @@ function act(
     case 'mute':
       return amend(context, request, { sendTo: null });
     default:
-      return giveFeedback(context, request, validate(opinions, form));
+      return giveFeedback(context, request, readOpinions(form));
   }
 }
 

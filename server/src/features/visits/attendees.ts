@@ -80,13 +80,18 @@ function selectVisits(db: Database, scope: VisitScope, viewer: Viewer) {
 
 type VisitToShow = InferResult<ReturnType<typeof selectVisits>>[number];
 
+export type Labelled = Pick<VisitToShow, 'anonCode' | 'guestName' | 'buyerName'>;
+
+export function labelOf({ anonCode, guestName, buyerName }: Labelled): string {
+  return anonCode ? anonymousLabel(anonCode) : (guestName ?? buyerName ?? DELETED_ACCOUNT_LABEL);
+}
+
 function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
   return {
     id: visit.id,
     eventId: visit.eventId,
-    label: visit.anonCode
-      ? anonymousLabel(visit.anonCode)
-      : (visit.guestName ?? visit.buyerName ?? DELETED_ACCOUNT_LABEL),
+    listingId: visit.listingId,
+    label: labelOf(visit),
     anonymous: visit.anonymous,
     anonCode: visit.anonCode,
     profileSnapshot: visit.profileSnapshot,
@@ -108,6 +113,17 @@ function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
     arrivedLate: millisecondsBetween(visit.checkedInAt, visit.arrivedAt) > LATE_AFTER,
     feedback: visit.feedback,
   };
+}
+
+export async function findAttendee(
+  { db }: Context,
+  { id, eventId }: Pick<Attendee, 'id' | 'eventId'>,
+  viewer: Viewer,
+): Promise<Attendee | undefined> {
+  const visit = await selectVisits(db, { eventId }, viewer)
+    .where('visits.id', '=', id)
+    .executeTakeFirst();
+  return visit && toAttendee(visit, viewer);
 }
 
 interface AttendeeCounts {

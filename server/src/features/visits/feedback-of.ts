@@ -7,7 +7,7 @@ function selectFeedback(
   comment: RawBuilder<unknown>,
 ): RawBuilder<Feedback | null> {
   return nestedRow(sql`
-    select id, visit_id, listing_id, overall, condition, price_opinion, interest, ${comment} as comment,
+    select id, visit_id, listing_id, overall, condition, price_opinion, interest, tags, ${comment} as comment,
       ${nestedInstant('feedback.createdAt')} as created_at
     from feedback where feedback.visit_id = ${sql.ref(visitIdColumn)}
   `);

@@ -15,6 +15,14 @@ export const ownedVisits: RawBuilder<OwnedVisit> = sql`(
   from visit_owners join visits on visits.id = visit_owners.visit_id
 )`;
 
+/** Each visit that has an account, to select from: those in a history, and those claimed beside one. */
+export const claims: RawBuilder<{ visitId: string; buyerId: string }> = sql`(
+  select visit_id, buyer_id from visit_owners union all select visit_id, buyer_id from spare_visit_owners
+)`;
+
+export const visitIdsOf = (buyerId: string): RawBuilder<string[]> =>
+  sql`array(select visit_id from ${claims} claim where buyer_id = ${buyerId})`;
+
 type AgentId = string | Expression<unknown>;
 
 /** True of a row named `visits` that was made anonymously at a home on whose selling side this agent is. */
@@ -117,10 +125,7 @@ const hasVisited =
   (how: RawBuilder<boolean>) =>
   (buyerId: string, peopleIds: string[]): RawBuilder<boolean> => sql`exists (
     select from visits join events on events.id = visits.event_id
-    where ${how} and ${isSoldByAny(peopleIds, 'visits.listingId')} and visits.id = any(array(
-      select visit_id from visit_owners where buyer_id = ${buyerId}
-      union all select visit_id from spare_visit_owners where buyer_id = ${buyerId}
-    ))
+    where ${how} and ${isSoldByAny(peopleIds, 'visits.listingId')} and visits.id = any(${visitIdsOf(buyerId)})
   )`;
 
 export const meetingsAtVisits = [
@@ -158,14 +163,14 @@ export function visitorIds(listingId: string, since: Instant): RawBuilder<{ id: 
   `;
 }
 
-/** A query of those visitors' present agents, but for any who may not know of the visit. */
+/** A query of those visitors' present agents, but for any on the home's selling side. */
 export function visitorAgentIds(listingId: string, since: Instant): RawBuilder<{ id: string }> {
   return sql`
     select distinct buyer_profiles.agent_id as id from ${ownedVisits} visits
     join buyer_profiles on buyer_profiles.user_id = visits.owner_id
     where visits.listing_id = ${listingId} and visits.checked_in_at >= ${since}
       and buyer_profiles.agent_id is not null
-      and not ${isHiddenFrom(sql.ref('buyerProfiles.agentId'))}
+      and ${maySeeActivity(sql.ref('buyerProfiles.agentId'), listingId)}
   `;
 }
 

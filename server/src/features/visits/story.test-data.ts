@@ -9,10 +9,18 @@ function queuedAs(field, { clock }) {
   return { [field]: later(clock.now(), -3_040), sentAt: later(clock.now(), -3_000) };
 }
 
-async function inTheApp({ server, cast, shopper, event }, said) {
-  await cast.checkIn(shopper, event, { ...said, ...queuedAs('checkedInAt', server) });
+async function inTheApp(play, said) {
+  const { server, cast, shopper, event } = play;
+  play.secretVisit = await cast.checkIn(shopper, event, {
+    ...said,
+    ...queuedAs('checkedInAt', server),
+  });
   return (opinions) =>
-    cast.feedback(shopper, event, { ...opinions, ...queuedAs('createdAt', server) });
+    cast.feedback(shopper, event, {
+      ...opinions,
+      tags: ['systems'],
+      ...queuedAs('createdAt', server),
+    });
 }
 
 async function leaveAndConfirm(server, page) {
@@ -34,9 +42,9 @@ async function onTheDoorPage(play, { partySize, doorAnswers: [given] }) {
     ...Object.fromEntries(fields),
     ...facts.typedAtDoor,
   });
-  play.guestPath = page.url;
+  play.guestPage = page;
   if (facts.leavesEmail) await leaveAndConfirm(server, page);
-  return page.submit;
+  return (opinions) => page.submit({ ...opinions, 'tags.systems': true });
 }
 
 export async function visit(play) {

@@ -3,7 +3,7 @@ import { anyOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { emailGuests, type GuestNews } from '../guest-emails/email-guests';
 import { notify, type Notice } from '../notifications/notify';
-import { ownedVisits } from './owners';
+import { claims } from './owners';
 
 /** Mails those visitors who confirmed an address and have no account. `among` is of a row named `visits`. */
 export function emailVisitors(
@@ -14,7 +14,7 @@ export function emailVisitors(
   return emailGuests(
     context,
     sql`exists (select from visits where visits.id = guest_emails.visit_id and ${among})
-      and not exists (select from ${ownedVisits} owned where owned.id = guest_emails.visit_id)`,
+      and not exists (select from ${claims} claim where claim.visit_id = guest_emails.visit_id)`,
     news,
   );
 }
@@ -29,13 +29,13 @@ export async function tellVisitors(
   notice: Notice,
 ): Promise<void> {
   const owned = await context.db
-    .selectFrom(ownedVisits.as('visits'))
-    .select('ownerId')
-    .where('id', '=', anyOf(visitIds))
+    .selectFrom(claims.as('claims'))
+    .select('buyerId')
+    .where('visitId', '=', anyOf(visitIds))
     .execute();
   await notify(
     context,
-    owned.map(({ ownerId }) => ownerId),
+    owned.map(({ buyerId }) => buyerId),
     notice,
   );
   await emailVisitors(context, sql`visits.id = ${anyOf(visitIds)}`, notice);

@@ -11,6 +11,7 @@ import { refresh } from '@/api/query-cache';
 import { useSession, useUser } from '@/api/session';
 import { useDevice } from '@/device/device';
 import { eraseOutboxes } from '@/outbox/outbox';
+import { discardMessage } from '@/outbox/queued-messages';
 import { toast } from '@/ui/toast';
 
 const NO_ANSWER = {
@@ -28,6 +29,8 @@ export function useDeleteAccount(): () => Promise<void> {
   async function leave(): Promise<void> {
     if (hasLeft.current) return;
     hasLeft.current = true;
+    for (const entry of connection.messageOutbox.entries.get())
+      await discardMessage(device, connection.messageOutbox, entry);
     await eraseOutboxes(device, id);
     await switchSession(null);
     toast.success('Your account has been deleted.');

@@ -4,8 +4,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement, ReactNode } from 'react';
-import { useConnection, useObserved, useUser } from '@/api/session';
+import { useUser } from '@/api/session';
 import { PushPrompt } from '@/features/notifications/push-prompt';
+import { useUnsent } from '@/outbox/use-unsent';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -18,7 +19,7 @@ import { AccountPrompt } from '../email/account-prompt';
 import { useSignOut } from '../sign-out/use-sign-out';
 
 export function OutboxRow(): ReactElement {
-  const { length } = useObserved(useConnection().outbox.entries);
+  const { length } = useUnsent().entries;
   return (
     <RouteRow
       route="/outbox"

@@ -11,7 +11,8 @@ import { leaveEmail } from '../../guest-emails/leave-email';
 import { mailedUrl, STOP_EMAILS } from '../../guest-emails/mailed-links';
 import type { GuestSection } from './section';
 
-const WHAT_IS_SENT = 'news of an offer on this home, and one reminder to leave feedback';
+const WHAT_IS_SENT =
+  'news of an offer on this home, what its host writes to you, and one reminder to leave feedback';
 
 /** Only the link that came by email shows this, so no other can tell that an address was left. */
 export const confirmation: GuestSection = {

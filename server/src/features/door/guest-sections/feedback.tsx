@@ -1,6 +1,6 @@
 import { refuse } from '@open-house/contract/core/errors';
-import { NOT_CHECKED_IN, opinions } from '@open-house/contract/feedback/feedback';
-import { validate } from '../../../http/read-request';
+import { NOT_CHECKED_IN } from '@open-house/contract/feedback/feedback';
+import { readOpinions } from '../../feedback/opinion-fields';
 import { saveFeedback } from '../../feedback/save-feedback';
 import { FeedbackSection } from '../feedback-form';
 import type { GuestSection } from './section';
@@ -25,7 +25,7 @@ export const feedback: GuestSection = {
     await saveFeedback(context, {
       event: context.event,
       visitId: context.guestLink.visitId ?? refuse(MOVED_TO_ACCOUNT),
-      opinions: validate(opinions, form),
+      opinions: readOpinions(form),
       writtenAt: context.now,
     });
   },

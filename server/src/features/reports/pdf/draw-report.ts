@@ -5,7 +5,7 @@ import { renderPdf } from '../../../pdf/pdf';
 import type { WholeReport } from '../draft';
 import { drawAttendance } from './attendance';
 import { drawCover, type CoverPhotos } from './cover';
-import { drawBuyers, drawPriceOpinion } from './opinions';
+import { drawBuyers, drawHeldBack, drawPriceOpinion } from './opinions';
 import { drawBuyersAgents, drawShowingFeedback, drawVisitors } from './people';
 
 export async function drawReport(report: WholeReport, photos: CoverPhotos): Promise<FileContent> {
@@ -16,6 +16,7 @@ export async function drawReport(report: WholeReport, photos: CoverPhotos): Prom
   const bytes = await renderPdf({ title, footer, color: photos.color }, (pdf) => {
     drawCover(pdf, report, photos);
     drawPriceOpinion(pdf, report);
+    drawHeldBack(pdf, report);
     drawAttendance(pdf, report);
     drawShowingFeedback(pdf, report);
     if (report.summary.visits + report.visitors.length === 0) return;

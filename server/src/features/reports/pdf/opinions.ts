@@ -1,4 +1,5 @@
 import { countOf } from '@open-house/contract/core/words';
+import { HELD_BACK_TITLE, rankTags, TAG_LABELS } from '@open-house/contract/feedback/tags';
 import {
   buyerBreakdowns,
   priceLegend,
@@ -16,6 +17,7 @@ import { CONTENT_WIDTH, MARGIN, type Pdf } from '../../../pdf/pdf';
 import { drawFacts, drawHeading, drawLegend, drawStackedBar, FACTS_HEIGHT } from './parts';
 
 const SENTENCE_HEIGHT = 28;
+const BAR_STEP = 17;
 const BREAKDOWN = { width: 240, height: 84 };
 
 export function drawPriceOpinion(pdf: Pdf, { summary }: ReportContent): void {
@@ -39,16 +41,38 @@ export function drawPriceOpinion(pdf: Pdf, { summary }: ReportContent): void {
   }
 }
 
-function drawBreakdown(pdf: Pdf, { title, total, bars }: Breakdown, x: number, top: number): void {
-  pdf.write(title, { x, y: top, face: 'bold', size: 9.5 });
+function drawBars(
+  pdf: Pdf,
+  { total, bars }: Omit<Breakdown, 'title'>,
+  x: number,
+  top: number,
+): void {
   for (const [index, { label, size }] of bars.entries()) {
-    const line = { x, y: top + 19 + index * 17, width: BREAKDOWN.width, size: 9, lines: 1 };
+    const line = { x, y: top + index * BAR_STEP, width: BREAKDOWN.width, size: 9, lines: 1 };
     const track = { x: x + 86, y: line.y + 3, width: BREAKDOWN.width - 118, height: 7 };
     pdf.write(label, line);
     pdf.write(formatCount(total > 0 ? size : null), { ...line, face: 'bold', align: 'right' });
     pdf.fill(track, 'sunken', 4);
     if (size > 0) pdf.fill({ ...track, width: (track.width * size) / total }, 'action', 4);
   }
+}
+
+function drawBreakdown(pdf: Pdf, breakdown: Breakdown, x: number, top: number): void {
+  pdf.write(breakdown.title, { x, y: top, face: 'bold', size: 9.5 });
+  drawBars(pdf, breakdown, x, top + 19);
+}
+
+export function drawHeldBack(pdf: Pdf, { summary }: ReportContent): void {
+  const bars = rankTags(summary.tags).map(({ tag, count }) => ({
+    label: TAG_LABELS[tag],
+    size: count,
+  }));
+  if (bars.length === 0) return;
+  const height = bars.length * BAR_STEP;
+  drawHeading(pdf, HELD_BACK_TITLE, describeResponses(summary), height);
+  const top = pdf.doc.y;
+  drawBars(pdf, { total: summary.feedbackCount, bars }, MARGIN, top);
+  pdf.doc.y = top + height;
 }
 
 export function drawBuyers(pdf: Pdf, { summary }: ReportContent): void {

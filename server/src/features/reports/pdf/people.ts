@@ -3,6 +3,7 @@ import { formatPhone } from '@open-house/contract/core/phone';
 import { formatMoment } from '@open-house/contract/core/time';
 import { countOf } from '@open-house/contract/core/words';
 import type { Opinions } from '@open-house/contract/feedback/feedback';
+import { describeTags } from '@open-house/contract/feedback/tags';
 import {
   describeClients,
   describeOpinion,
@@ -57,6 +58,7 @@ function feedbackOf({ feedback }: { feedback: Opinions | null }): Paragraph[] {
       color: interest === 'strong' ? 'action' : 'text',
     },
     quiet(describeScores(feedback)),
+    quiet(describeTags(feedback.tags)),
     { text: comment ? `“${comment}”` : '' },
   ];
 }

@@ -1,0 +1,1 @@
+export { ShareNameScreen as default } from '@/features/messages/share-name-screen';

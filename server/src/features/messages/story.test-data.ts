@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { messagesApi } from '@open-house/contract/messages/endpoints';
+import { VISITOR_HAS_AGENT } from '@open-house/contract/messages/thread';
+import { expect } from 'vitest';
+import { say, sayAboutVisit, threadsOf } from './talk.test-data';
+
+const choose = ({ shopper, params: { threadId } }, endpoint, input) =>
+  shopper.call(endpoint, { threadId, ...input });
+
+const hostWrites = ({ agent, params }, text) =>
+  say(agent, params, text).catch(({ code }) => expect(code).toBe(VISITOR_HAS_AGENT.code));
+
+/** The seller is in the suspect's household, and must not get the card of their own home. */
+export async function afterVisit({ facts, shopper, listing }) {
+  if (facts.agents?.[facts.visitor]?.[0] !== 'buyersAgent') return;
+  const thread = await shopper.call(messagesApi.openWithAgent);
+  await say(shopper, thread, 'We are here now.', { listingId: listing.id });
+}
+
+export async function followUp(play) {
+  const { shopper, guestPage, secretVisit, agent, params, facts } = play;
+  const text = 'How old is the roof?';
+  if (guestPage) await guestPage.submit({ form: 'messages', id: randomUUID(), text });
+  else await sayAboutVisit(shopper, secretVisit, text);
+  params.threadId = (await threadsOf(agent))[0].id;
+  await hostWrites(play, 'It is from 2019.');
+
+  if (!facts.shunsHost) return;
+  await choose(play, messagesApi.markRead, { position: 2 });
+  await choose(play, messagesApi.mute, { isMuted: true });
+  await choose(play, messagesApi.block, { personId: agent.id, isBlocked: true });
+}
+
+export const morning = (play) => hostWrites(play, 'Would you like a second look?');
+
+export async function evening(play) {
+  if (!play.facts.sharesName) return;
+  await choose(play, messagesApi.shareName, {
+    agentId: play.agent.id,
+    name: 'Sue Spect',
+    phone: '6175550181',
+  });
+}
+
+export const ending = (play) => hostWrites(play, 'It is under offer now.');
