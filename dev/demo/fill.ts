@@ -8,6 +8,7 @@ import { addDoor } from './door';
 import { addHomes } from './homes';
 import { addHousehold } from './household';
 import { ensureLiveEvent } from './live-event';
+import { addMessages } from './messages';
 import { addModeration } from './moderation';
 import { addOpenHouses } from './open-houses';
 import { addPeople } from './people';
@@ -30,6 +31,7 @@ async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: numb
     addScheduling,
     addShowings,
     addDoor,
+    addMessages,
     addReports,
     addDesk,
     addClosing,

@@ -13,11 +13,11 @@ import type { DemoHome, DemoHomes, DemoStage } from './demo';
 // prettier-ignore
 export const OPINIONS: (Opinions | null)[] = [
   { overall: 5, condition: 4, priceOpinion: 'fair', interest: 'strong', comment: 'The light in the kitchen is wonderful. We would like a second look.' },
-  { overall: 4, condition: 4, priceOpinion: 'high', interest: 'maybe', comment: 'Great street, but a little above what similar homes sold for.' },
+  { overall: 4, condition: 4, priceOpinion: 'high', interest: 'maybe', tags: ['price', 'systems'], comment: 'Great street, but a little above what similar homes sold for.' },
   null,
-  { overall: 4, condition: 3, priceOpinion: 'fair', interest: 'maybe', comment: 'Good bones. The upstairs bath needs work.' },
+  { overall: 4, condition: 3, priceOpinion: 'fair', interest: 'maybe', tags: ['condition', 'systems'], comment: 'Good bones. The upstairs bath needs work.' },
   { overall: 5, condition: 5, priceOpinion: 'low', interest: 'strong', comment: 'Move-in ready, and the garden sold us.' },
-  { overall: 3, condition: 4, priceOpinion: 'high', interest: 'none', comment: 'The bedrooms are smaller than we need.' },
+  { overall: 3, condition: 4, priceOpinion: 'high', interest: 'none', tags: ['layout'], comment: 'The bedrooms are smaller than we need.' },
   { overall: 4, condition: 5, priceOpinion: 'fair', interest: 'maybe' },
 ];
 

@@ -5,6 +5,7 @@ import { DEMO_EMAILS } from '../../dev/demo/people';
 import { startLocalServer } from '../../dev/local-server';
 import { PASSWORD } from '../../dev/people';
 import { browserOf } from '../../server/src/features/door/browser.test-data';
+import { sayAboutVisit } from '../../server/src/features/messages/talk.test-data';
 import { raise, relative } from '../../server/src/features/safety/safety.test-data';
 import { castOf } from '../../server/test/cast';
 
@@ -56,11 +57,14 @@ async function setScene(server) {
   const { agent, event } = await cast.openHouse({ state: 'ME', city: 'Bath', zip: '04530' });
   const { guestToken } = await browserOf(server).checkIn(event);
   await agent.call(safetyApi.addContact, { name: 'Dana', phone: people.relative.phone });
+  people.visitor = await cast.buyer();
+  const visit = await cast.checkIn(people.visitor, event);
+  const { threadId } = await sayAboutVisit(people.visitor, visit, 'How old is the roof?');
   const { id: alertId } = await raise(agent, event);
 
   return {
     tokens: Object.fromEntries(Object.entries(people).map(([name, { token }]) => [name, token])),
-    params: { ...(await findParams(server, people)), guestToken, alertId },
+    params: { ...(await findParams(server, people)), guestToken, alertId, threadId },
   };
 }
 

@@ -17,6 +17,10 @@ export const TOUR = {
   },
   newcomer: { '/onboarding': 'I have an agent code' },
   relative: { '/alerts/[alertId]': 'Alex Agent needs help' },
+  visitor: {
+    '/threads/[threadId]': 'How old is the roof?',
+    '/threads/[threadId]/share-name': '1 visit under this code',
+  },
   buyer: {
     '/buyer': '$500,000',
     '/buyer/saved': '15 Tamarack Terrace',
@@ -34,6 +38,7 @@ export const TOUR = {
     '/claim-visit?guestToken=[guestToken]': 'Add to my history',
     '/compare': 'Per square foot',
     '/activity': 'Showing confirmed',
+    '/threads': 'have a look at this',
     '/closings': 'steps done',
     '/disclosures/documents/[documentId]': 'Version 1',
     '/buyer-profile': 'First-time buyer?',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { messagesApi } from '@open-house/contract/messages/endpoints';
-import { pdfOf } from '../../files/pdf.test-data';
+import { renderPdf } from '../../pdf/pdf';
 import { plainPicture } from '../photos/pictures.test-data';
 
 export const say = (person, { threadId }, text, more = {}) =>
@@ -28,6 +28,7 @@ export async function sendPhotoAndPdf(person, thread) {
     'photo',
     new File([await plainPicture().png().toBuffer()], 'a.png'),
   );
-  const pdf = await sendFile(person, thread, 'pdf', pdfOf('A new roof', 'Roof quote.pdf'));
+  const quote = await renderPdf({ title: 'Quote' }, (page) => page.write('A new roof'));
+  const pdf = await sendFile(person, thread, 'pdf', new File([quote], 'Roof quote.pdf'));
   return { photoMessageId: photo.id, size: 'small', pdfMessageId: pdf.id };
 }
