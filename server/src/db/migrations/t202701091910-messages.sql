@@ -59,7 +59,7 @@ create index on thread_readers (person_id) where read_position < last_position;
 create index on thread_readers (user_id);
 
 -- Each reader's own log.
-create table deliveries (
+create table thread_logs (
   thread_id uuid not null,
   person_id uuid not null,
   position integer not null,
@@ -67,7 +67,7 @@ create table deliveries (
   primary key (thread_id, person_id, position),
   foreign key (thread_id, person_id) references thread_readers on delete cascade
 );
-create index on deliveries (message_id);
+create index on thread_logs (message_id);
 
 create table blocks (
   blocker_id uuid not null,

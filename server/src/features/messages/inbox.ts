@@ -25,9 +25,9 @@ const OWN_LOG = {
 /** Of a row named `reader`. */
 function unreadCount(context: Context): RawBuilder<number> {
   const unread = deliveredTo(context, OWN_LOG.personId)
-    .select('deliveries.position')
-    .where('deliveries.threadId', '=', OWN_LOG.threadId)
-    .where(sql<boolean>`deliveries.position > reader.read_position and not ${IS_OWN}`)
+    .select('threadLogs.position')
+    .where('threadLogs.threadId', '=', OWN_LOG.threadId)
+    .where(sql<boolean>`thread_logs.position > reader.read_position and not ${IS_OWN}`)
     .limit(MOST_UNREAD_MESSAGES);
   return sql`(select count(*) from ${unread} unread)`;
 }

@@ -27,16 +27,16 @@ export function maySeeCard(personId: Id): RawBuilder<boolean> {
 
 export const IS_OWN = sql<boolean>`coalesce(
   messages.sender_id, (select visit_id from threads about where about.id = messages.thread_id)
-) = deliveries.person_id`;
+) = thread_logs.person_id`;
 
-type Delivered<Row> = SelectQueryBuilder<Tables, 'deliveries' | 'messages', Row>;
+type Delivered<Row> = SelectQueryBuilder<Tables, 'threadLogs' | 'messages', Row>;
 
 export function deliveredTo({ db }: Pick<Context, 'db'>, personId: Id): Delivered<object> {
   return db
-    .selectFrom('deliveries')
-    .innerJoin('messages', 'messages.id', 'deliveries.messageId')
-    .where('deliveries.personId', '=', personId)
-    .where(maySeeCard(sql.ref('deliveries.personId')));
+    .selectFrom('threadLogs')
+    .innerJoin('messages', 'messages.id', 'threadLogs.messageId')
+    .where('threadLogs.personId', '=', personId)
+    .where(maySeeCard(sql.ref('threadLogs.personId')));
 }
 
 /** Newest first. */
@@ -45,11 +45,11 @@ export function selectLog(
   { threadId, personId }: Record<keyof Reader, Id>,
 ): Delivered<Message> {
   return deliveredTo(context, personId)
-    .where('deliveries.threadId', '=', threadId)
+    .where('threadLogs.threadId', '=', threadId)
     .select([
       'messages.id',
       'messages.threadId',
-      'deliveries.position',
+      'threadLogs.position',
       'messages.isHidden',
       IS_OWN.as('isOwn'),
       nestedInstant<Instant>('messages.sentAt').as('sentAt'),
@@ -61,7 +61,7 @@ export function selectLog(
         when not is_hidden and (select is_public from listings where id = messages.listing_id)
         then ${listingCardOf('messages.listingId', context.now)} end`.as('home'),
     ])
-    .orderBy('deliveries.position', 'desc');
+    .orderBy('threadLogs.position', 'desc');
 }
 
 export function findMessage(
@@ -80,8 +80,8 @@ export async function pageOfMessages(
 ): Promise<Page<Message>> {
   const { afterKey: before } = readCursor(cursor, 'integer');
   const rows = await selectLog(context, reader)
-    .where('deliveries.position', '>', after ?? 0)
-    .$if(before !== undefined, (log) => log.where('deliveries.position', '<', Number(before)))
+    .where('threadLogs.position', '>', after ?? 0)
+    .$if(before !== undefined, (log) => log.where('threadLogs.position', '<', Number(before)))
     .limit(MESSAGES_PER_PAGE + 1)
     .execute();
   const items = rows.slice(0, MESSAGES_PER_PAGE);

@@ -58,7 +58,7 @@ async function deliver(
           + case when reader.read_position = reader.last_position then excluded.read_position else 0 end
       returning thread_id, person_id, last_position, is_muted
     ), logged as (
-      insert into deliveries (thread_id, person_id, position, message_id)
+      insert into thread_logs (thread_id, person_id, position, message_id)
       select thread_id, person_id, last_position, ${messageId} from readers
     )
     select person_id as id, is_muted from readers

@@ -11,7 +11,7 @@ export async function reviseLogs(context: Context, messageIds: string[]): Promis
   const { rows } = await sql<{ threadId: string; personId: string; visitId: string | null }>`
     update thread_readers set revision = revision + 1
     where (thread_id, person_id) in (
-      select thread_id, person_id from deliveries where message_id = ${anyOf(messageIds)}
+      select thread_id, person_id from thread_logs where message_id = ${anyOf(messageIds)}
     )
     returning thread_id, person_id, case when user_id is null then person_id end as visit_id
   `.execute(context.db);

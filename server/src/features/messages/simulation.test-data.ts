@@ -76,7 +76,7 @@ function belongs(rows, { threadId, personId }) {
 export const invariants = {
   'a message reaches only those who are in its thread at the time'(town) {
     const sent = changed(town, 'messages').filter(({ was }) => !was);
-    return where(town.rows.deliveries, { messageId: column(sent, 'id') }).filter(
+    return where(town.rows.threadLogs, { messageId: column(sent, 'id') }).filter(
       (delivery) => !belongs(town.rows, delivery),
     );
   },
@@ -92,5 +92,5 @@ export const secrets = ({ rows }) =>
   rows.messages.map(({ id: messageId, text, threadId }) => ({
     text,
     params: { threadId },
-    readers: where(rows.deliveries, { messageId }).map(({ personId }) => accountOf(rows, personId)),
+    readers: where(rows.threadLogs, { messageId }).map(({ personId }) => accountOf(rows, personId)),
   }));

@@ -40,7 +40,7 @@ declare module '../../db/database' {
       revision: Generated<number>;
       isMuted: Generated<boolean>;
     };
-    deliveries: Reader & { position: number; messageId: string };
+    threadLogs: Reader & { position: number; messageId: string };
     blocks: { blockerId: string; blockedId: string };
     sharedNames: {
       threadId: string;
