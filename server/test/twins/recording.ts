@@ -4,16 +4,23 @@ import { API_PREFIX } from '@open-house/contract/core/endpoint';
 import Fastify from 'fastify';
 import { extractText } from 'unpdf';
 import { expect } from 'vitest';
+import { idsOf } from '../../src/db/any-of';
 import { features } from '../../src/features';
+import { findBuyerProfile } from '../../src/features/buyers/profiles';
+import { readHousehold } from '../../src/features/households/members';
+import { loadListing } from '../../src/features/listings/load-listing';
 import { readSellingSide } from '../../src/features/parties/selling-side';
 import { LIVE_CHANNEL, sendEnvelopes } from '../../src/live/announce';
 import { listen } from '../../src/live/listen';
 import { FEATURES, paramsOf } from '../world';
+import { NO_SHORTCUTS } from './shortcuts';
 import { withoutChance } from './without-chance';
 
 const READS = FEATURES.flatMap(({ endpoints }) => endpoints).filter(
   ({ method }) => method === 'GET',
 );
+
+const canFill = (path, { params }) => paramsOf(path).every((name) => params[name]);
 
 async function listPages(server) {
   const paths = [];
@@ -61,16 +68,16 @@ async function overhear(server) {
 }
 
 /** Notes what reaches each person of the world who is on the home's selling side by then. */
-export async function startRecording(play) {
+export async function startRecording(play, shortcuts) {
   const { server, listing, common } = play;
   const received = {};
-  const refused = new Set();
+  const [witnessIds, replies] = [new Set(), new Set()];
   const [pages, live] = await Promise.all([listPages(server), overhear(server)]);
   const takeMessages = () => server.messageSender.sent.splice(0);
   takeMessages();
 
   const codes = [play.suspect.anonCode, play.lookalike.anonCode];
-  const isCommon = (word) => common.includes(word) && !codes.includes(word);
+  const isCommon = (word) => common.has(word) && !codes.includes(word);
   function note(labels, value) {
     received[labels.join(' · ')] = withoutChance(value, isCommon);
   }
@@ -80,41 +87,69 @@ export async function startRecording(play) {
     return Object.entries(play).filter(([, person]) => ids.includes(person?.id));
   }
 
-  async function request(labels, path, params, options) {
-    if (paramsOf(path).some((name) => !params[name])) return;
+  /** Those who know most: the lead, a seller, and whoever is an agent or housemate of either buyer. */
+  async function findWitnesses() {
+    const ids = [(await loadListing(server, listing.id)).agentId, play.seller.id];
+    for (const buyer of [play.suspect, play.lookalike]) {
+      ids.push(...idsOf(await readHousehold(server, buyer.id)));
+      ids.push((await findBuyerProfile(server, buyer.id))?.agentId);
+    }
+    ids.forEach((id) => witnessIds.add(id));
+  }
+
+  async function request(path, params, options) {
     const url = path.replace(/:(\w+)/g, (_, name) => params[name]);
     const response = await server.app.inject({ url, ...options });
-    note([...labels, path], {
+    return {
       status: response.statusCode,
       file: response.headers['content-disposition'],
       content: await contentOf(response),
-    });
-    return response.statusCode;
+    };
   }
 
-  async function callAs([who, { token }], when, endpoints, { params, inputs = {} }) {
-    for (const { method, path, name } of endpoints) {
-      const status = await request([when, who, method], API_PREFIX + path, params, {
-        method,
-        headers: { authorization: `Bearer ${token}` },
-        [method === 'GET' ? 'query' : 'payload']: inputs[name] ?? {},
-      });
-      if (method === 'GET' && status === 403) refused.add(who + path);
-    }
+  /** A file names whoever asked for it, and is otherwise the same. */
+  function isRepeat(path, reply, { displayName }) {
+    const text = path + JSON.stringify(reply);
+    const wordings = [text, text.replaceAll(displayName, 'The reader')];
+    const isKnown = wordings.some((wording) => replies.has(wording));
+    wordings.forEach((wording) => replies.add(wording));
+    return isKnown;
   }
 
   /** One person after another, since some of these write. */
-  async function call(when, endpoints, scene) {
-    for (const person of await sellingSide()) await callAs(person, when, endpoints, scene);
+  async function callAs(people, when, endpoint, { params, inputs = {} }, unspared = new Set()) {
+    const { method, path, name, download: isFile } = endpoint;
+    for (const [who, person] of people) {
+      const labels = [when, who, method, path];
+      const { spares, learnFrom } = unspared.has(person.id) && !isFile ? NO_SHORTCUTS : shortcuts;
+      if (spares(labels.join())) continue;
+      const reply = await request(API_PREFIX + path, params, {
+        method,
+        headers: { authorization: `Bearer ${person.token}` },
+        [method === 'GET' ? 'query' : 'payload']: inputs[name] ?? {},
+      });
+      if (learnFrom(labels.join(), { ...reply, isFile, isRepeat: isRepeat(path, reply, person) }))
+        note(labels, reply);
+    }
   }
 
-  /** Short of `inFull`, it leaves out files, and what a person has already been refused. */
-  async function readEverything(when, { inFull }) {
-    const readsFor = ([who]) =>
-      READS.filter(({ download, path }) => inFull || !(download || refused.has(who + path)));
+  async function call(when, endpoints, scene) {
     const people = await sellingSide();
-    await Promise.all(people.map((person) => callAs(person, when, readsFor(person), play)));
-    for (const path of pages) await request([when, 'page'], path, play.params);
+    for (const endpoint of endpoints.filter(({ path }) => canFill(path, scene)))
+      await callAs(people, when, endpoint, scene);
+  }
+
+  /** In full, everyone reads and the witnesses take no shortcuts. Else only they read, and no files. */
+  async function readEverything(when, { inFull }) {
+    await findWitnesses();
+    const people = (await sellingSide()).filter(([, { id }]) => inFull || witnessIds.has(id));
+    const reads = READS.filter(
+      ({ download, path }) => (inFull || !download) && canFill(path, play),
+    );
+    const unspared = inFull ? witnessIds : undefined;
+    await Promise.all(reads.map((read) => callAs(people, when, read, play, unspared)));
+    for (const path of pages.filter((each) => canFill(each, play)))
+      note([when, 'page', path], await request(path, play.params));
   }
 
   /** Hints, notices, emails and texts, once the jobs that are due have run. */

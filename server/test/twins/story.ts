@@ -5,6 +5,7 @@ import { ALL_JOBS } from '../../src/jobs/tasks';
 import { takeSnapshot } from '../snapshot';
 import { addScene, buildOnce, freshWorld, paramsOf, SCENES } from '../world';
 import { startRecording } from './recording';
+import { drawnIn } from './without-chance';
 
 /** In order, each with how long after the start of the story it comes. */
 const MOMENTS = {
@@ -23,8 +24,11 @@ const MOMENTS = {
   ending: 4 * DAY,
 };
 
-/** Hints and notices are noted after every step. A quick run reads everything only after these. */
-const QUICK_READINGS = { afterVisit: {}, morning: {}, sale: { inFull: true }, ending: {} };
+/** Hints and notices are noted after every step. A quick run reads only after these moments. */
+const quickReadings = ({ showsAt = 'afterVisit' }) => ({
+  ...{ afterVisit: {}, [showsAt]: {}, ending: {} },
+  sale: { inFull: true },
+});
 
 /**
  * A feature's `story.test-data.ts` exports a function for each moment at which it acts. It gets the
@@ -56,7 +60,7 @@ async function buildPeople(server, cast) {
     lookalike: await buyer('Luke Alike', '+16175550182'),
     bystander: await buyer('Bryce Tander', '+16175550183'),
     coverHost: await cast.agent({ displayName: 'Cody Cover' }),
-    common: (await takeSnapshot(server)).text,
+    common: drawnIn((await takeSnapshot(server)).text),
   };
 }
 
@@ -79,7 +83,7 @@ async function visitScenes(play, recording, isThorough) {
 }
 
 /** Gives all that the selling side received, by when, who and what. */
-export async function tellStory(server, cast, { facts, seed, isThorough }) {
+export async function tellStory(server, cast, { facts, seed, isThorough, shortcuts }) {
   const people = await buildOnce(server, 'twins', () => buildPeople(server, cast));
   const { listing, event, agent } = people;
   const { id: eventId, qrToken, checkInCode } = event;
@@ -91,7 +95,7 @@ export async function tellStory(server, cast, { facts, seed, isThorough }) {
     params: { listingId: listing.id, eventId, qrToken, checkInCode, agentCode: agent.agentCode },
   };
   const start = server.clock.now();
-  const recording = await startRecording(play);
+  const recording = await startRecording(play, shortcuts);
   try {
     for (const [moment, offset] of Object.entries(MOMENTS)) {
       server.clock.set(later(start, offset));
@@ -107,7 +111,7 @@ export async function tellStory(server, cast, { facts, seed, isThorough }) {
         await recording.noteArrivals(`${moment}, ${share.feature}`);
       }
       server.clock.advance(4_000);
-      const reading = isThorough ? { inFull: true } : QUICK_READINGS[moment];
+      const reading = isThorough ? { inFull: true } : quickReadings(facts)[moment];
       if (reading) await recording.readEverything(moment, reading);
       if (moment === 'afterVisit') play.whileLive = await takeSnapshot(server);
     }

@@ -1,8 +1,9 @@
 // Tells one story twice, with one secret of its anonymous visitor changed. All that the selling side
-// receives, and when, must be the same. TWIN_SEEDS=20 tells twenty stories, and reads more often.
+// receives, and when, must be the same. TWIN_SEEDS=20 tells twenty stories, with no shortcuts.
 import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { useTestServer } from '../test-server';
+import { learnShortcuts, NO_SHORTCUTS } from './shortcuts';
 import { MISNAMED_STEPS, tellStory } from './story';
 
 const { server, cast } = useTestServer();
@@ -12,6 +13,7 @@ const USUAL = {
   agents: { suspect: ['buyersAgent'], lookalike: ['buyersAgent'] },
   visitor: 'suspect',
   acknowledges: 'morning',
+  showsAt: 'morning',
 };
 const WITH_NO_AGENT = { visitor: 'suspect', acknowledges: 'morning' };
 const GUEST = { ...WITH_NO_AGENT, visitor: 'guest' };
@@ -25,8 +27,10 @@ const changing = (facts, changes) => [facts, { ...facts, ...changes }];
 
 /** Each secret is two sets of facts, which the features' shares of the story act on. */
 const SECRETS = {
-  'which of two like buyers it was': changing(USUAL, { visitor: 'lookalike' }),
-  'at what time of day they acknowledged': changing(USUAL, { acknowledges: 'evening' }),
+  'which of two like buyers it was, or at what time of day they acknowledged': changing(USUAL, {
+    visitor: 'lookalike',
+    acknowledges: 'evening',
+  }),
   'whether they have an account': [WITH_NO_AGENT, GUEST],
   'whether a guest left an email': changing(GUEST, {
     leavesEmail: true,
@@ -48,9 +52,10 @@ const differences = (one, other) =>
 
 describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
   const told = new Map();
+  const shortcuts = isThorough ? NO_SHORTCUTS : learnShortcuts();
   async function tell(facts) {
     if (!told.has(facts))
-      told.set(facts, await tellStory(server, cast, { facts, seed, isThorough }));
+      told.set(facts, await tellStory(server, cast, { facts, seed, isThorough, shortcuts }));
     return told.get(facts);
   }
 
@@ -65,10 +70,11 @@ describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
   });
 
   test('what is no secret does show, in replies, files and hints', async () => {
-    const differing = differences(await tell(USUAL), await tell(WITH_NO_AGENT));
+    const [one, other] = [await tell(USUAL), await tell(WITH_NO_AGENT)];
+    const differing = differences(one, other).filter((what) => one[what] && other[what]);
     for (const place of [
-      /^afterVisit · seller · GET · .*attendees$/,
-      /^sale · seller · GET · .*pdf$/,
+      /^afterVisit · agent · GET · .*attendees$/,
+      /^sale · agent · GET · .*reportId\/pdf$/,
       /^before byName · agent · arrivals$/,
     ])
       expect(differing).toContainEqual(expect.stringMatching(place));

@@ -2,6 +2,10 @@
 const DRAWN = /[\w-]{22,}|(?<![\w.])[2-9B-DF-HJKMNP-TV-Z]{5,}\b|\+1\d{10}|(?<=\) )\d{3}-\d{4}/g;
 const INSTANT = /\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 
+/** All that stored rows hold, with each phone number also as it is shown. */
+export const drawnIn = (text) =>
+  new Set(text.replace(/\+1\d{3}(\d{3})(\d{4})/g, '$& ) $1-$2').match(DRAWN));
+
 function couldTie(one, other) {
   const [ones, others] = [one, other].map((item) => item.match(INSTANT) ?? ['timeless']);
   return ones.some((instant) => others.includes(instant));
