@@ -75,7 +75,7 @@ describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
     for (const place of [
       /^afterVisit · agent · GET · .*attendees$/,
       /^sale · agent · GET · .*reportId\/pdf$/,
-      /^before byName · agent · arrivals$/,
+      /^setUp, buyers · seller · arrivals$/,
     ])
       expect(differing).toContainEqual(expect.stringMatching(place));
   });
