@@ -3,7 +3,9 @@ import { adminApi } from './admin/endpoints';
 import { agentsApi } from './agents/endpoints';
 import { auditApi } from './audit/endpoints';
 import { brandsApi } from './brands/endpoints';
+import { buyerAgreementsApi } from './buyer-agreements/endpoints';
 import { buyersApi } from './buyers/endpoints';
+import { calendarApi } from './calendar/endpoints';
 import { clientsApi } from './clients/endpoints';
 import { closingFilesApi } from './closing-files/endpoints';
 import { closingLinksApi } from './closing-links/endpoints';
@@ -57,6 +59,7 @@ import { standingCodesApi } from './standing-codes/endpoints';
 import { teamsApi } from './teams/endpoints';
 import { teamworkApi } from './teamwork/endpoints';
 import { textingApi } from './texting/endpoints';
+import { toursApi } from './tours/endpoints';
 import { visitsApi } from './visits/endpoints';
 
 /** Every endpoint, by feature. The app imports one feature at a time, to keep its bundles small. */
@@ -66,7 +69,9 @@ export const api = {
   agents: agentsApi,
   audit: auditApi,
   brands: brandsApi,
+  buyerAgreements: buyerAgreementsApi,
   buyers: buyersApi,
+  calendar: calendarApi,
   clients: clientsApi,
   closingFiles: closingFilesApi,
   closingLinks: closingLinksApi,
@@ -120,5 +125,6 @@ export const api = {
   teams: teamsApi,
   teamwork: teamworkApi,
   texting: textingApi,
+  tours: toursApi,
   visits: visitsApi,
 };

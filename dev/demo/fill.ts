@@ -18,6 +18,7 @@ import { addScheduling } from './scheduling';
 import { addShopping } from './shopping';
 import { addShowings } from './showings';
 import { addTeam } from './team';
+import { addTours } from './tours';
 
 async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: number): Promise<void> {
   const now = clock.now();
@@ -30,6 +31,7 @@ async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: numb
     addHousehold,
     addScheduling,
     addShowings,
+    addTours,
     addDoor,
     addMessages,
     addReports,

@@ -24,7 +24,11 @@ async function findParams({ db, clock }, { agent, buyer }) {
     .where('start', '<=', clock.now())
     .orderBy('end', 'desc')
     .executeTakeFirstOrThrow();
-  const request = await first('showingRequests', { buyerId: buyer.id, status: 'confirmed' });
+  const request = await first('showingRequests', {
+    buyerId: buyer.id,
+    askedBy: 'buyer',
+    status: 'confirmed',
+  });
   const { closingId } = await first('closingParties', { userId: buyer.id });
   const { documentId } = await first('disclosureCopies', { buyerId: buyer.id });
   return {
@@ -35,6 +39,7 @@ async function findParams({ db, clock }, { agent, buyer }) {
     requestId: request.id,
     buyerId: buyer.id,
     reportId: (await first('reports', { listingId: request.listingId })).id,
+    tourId: (await first('tours', { buyerId: buyer.id, kind: 'showings' })).id,
     closingId,
     contactId: (await first('contacts', { name: 'Amélie Fournier' })).id,
     runId: (await first('textRuns', { agentId: agent.id })).id,

@@ -24,6 +24,7 @@ const CREATIONS = {
   'reports.send': ['reports'],
   'showings.enter': ['showingRequests'],
   'texting.start': ['textRuns'],
+  'tours.create': ['tours'],
 };
 
 const RETRIED = FEATURES.flatMap(({ feature, endpoints }) =>

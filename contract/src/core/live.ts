@@ -6,6 +6,7 @@ export const HEARTBEAT_MS = 25_000;
 export type Topic =
   | 'accounts'
   | 'admin'
+  | 'agreements'
   | 'clients'
   | 'closings'
   | 'compliance'
@@ -24,6 +25,7 @@ export type Topic =
   | 'saved-searches'
   | 'teams'
   | 'texting'
+  | 'tours'
   | 'visits';
 
 /** A hint on one of these may give the id of the listing that changed. No id means any. */

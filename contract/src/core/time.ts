@@ -66,15 +66,17 @@ export const dayOf: Format = (instant, timeZone) =>
 /** The time in a zone, as HH:mm. */
 export const timeOfDay = format({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 
-/** "Sun, Mar 7 · 1–3 PM" */
-export function formatSpan(
-  { start, end }: { start: Instant; end: Instant },
-  timeZone: string,
-): string {
-  const from = formatMoment(start, timeZone);
-  if (dayOf(start, timeZone) !== dayOf(end, timeZone))
-    return `${from} – ${formatMoment(end, timeZone)}`;
-  const to = formatTime(end, timeZone);
+type SpanFormat = (span: { start: Instant; end: Instant }, timeZone: string) => string;
+
+/** "1–3 PM" */
+export const formatHours: SpanFormat = ({ start, end }, timeZone) => {
+  const [from, to] = [formatTime(start, timeZone), formatTime(end, timeZone)];
   const sharesMeridiem = from.slice(-3) === to.slice(-3);
   return `${sharesMeridiem ? from.slice(0, -3) : from}–${to}`;
-}
+};
+
+/** "Sun, Mar 7 · 1–3 PM" */
+export const formatSpan: SpanFormat = ({ start, end }, timeZone) =>
+  dayOf(start, timeZone) === dayOf(end, timeZone)
+    ? `${formatDay(start, timeZone)} · ${formatHours({ start, end }, timeZone)}`
+    : `${formatMoment(start, timeZone)} – ${formatMoment(end, timeZone)}`;

@@ -3,9 +3,8 @@ import { defineEndpoints } from '../core/endpoint';
 import { choice, CHOOSE_ONE, id, newId, wholeNumber } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
-import { clash } from './clash';
 import { event, EVENT_TYPES } from './event';
-import { eventSpan, timeSpan } from './span';
+import { eventSpan } from './span';
 
 const timesAndCapacity = eventSpan.shape({ capacity: wholeNumber(1, 10_000) });
 
@@ -66,16 +65,6 @@ export const eventsApi = defineEndpoints({
     input: pageInput,
     output: reply.page(event),
     topics: ['events', 'listings', 'accounts'],
-  },
-  clashes: {
-    method: 'GET',
-    path: '/listings/:listingId/clashes',
-    summary: "What a time at this home would clash with, in the host's day or the seller's",
-    access: 'listingPreparer',
-    input: timeSpan.shape({ exceptEventId: id, hostId: id }),
-    output: object({ clashes: reply.list(clash) }),
-    topics: ['events', 'requests'],
-    spansListings: true,
   },
   update: {
     method: 'PUT',

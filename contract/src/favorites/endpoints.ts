@@ -1,9 +1,12 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { choice, text, yesNo } from '../core/fields';
+import { choice, instant, text, yesNo } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { favorite, MAX_NOTE_CHARACTERS, REACTIONS, sharedThoughts } from './favorite';
+
+/** By the phone's clock, for one that waited for a signal. It never replaces a newer one. */
+const whenMade = object({ madeAt: instant, sentAt: instant });
 
 export const favoritesApi = defineEndpoints({
   list: {
@@ -50,7 +53,8 @@ export const favoritesApi = defineEndpoints({
     path: '/listings/:listingId/reaction',
     summary: 'Like or dislike a home. Null takes it back.',
     access: 'shopper',
-    input: object({ reaction: choice(valuesOf(REACTIONS)) }),
+    isEssential: true,
+    input: whenMade.shape({ reaction: choice(valuesOf(REACTIONS)) }),
     topics: ['favorites'],
   },
   saveNote: {
@@ -59,7 +63,8 @@ export const favoritesApi = defineEndpoints({
     summary:
       'Save a note for your household and your agent. A blank one erases it. One from before someone joined reaches them only with `share`.',
     access: 'shopper',
-    input: object({ note: text(MAX_NOTE_CHARACTERS), share: yesNo }),
+    isEssential: true,
+    input: whenMade.shape({ note: text(MAX_NOTE_CHARACTERS), share: yesNo }),
     topics: ['favorites'],
   },
 });

@@ -36,8 +36,15 @@ export const NOTIFICATION_KINDS = {
   showings: {
     label: 'Showings',
     hints: {
-      consumer: 'Your requests, and showings of your home',
-      agent: 'Requests and their answers',
+      consumer: 'Your requests and tours, and showings of your home',
+      agent: 'Requests, their answers and tours',
+    },
+  },
+  agreements: {
+    label: 'Buyer agreements',
+    hints: {
+      consumer: 'Yours is recorded, or ends soon',
+      agent: 'One ends soon, or a showing has none',
     },
   },
   feedback: {
@@ -85,6 +92,9 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   showing_answered: 'showings',
   showing_withdrawn: 'showings',
   showing_progress: 'showings',
+  tour_changed: 'showings',
+  agreement_changed: 'agreements',
+  agreement_due: 'agreements',
   feedback_reminder: 'feedback',
   message_received: 'messages',
   concern_answered: 'messages',

@@ -2,7 +2,7 @@ import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
 import { DAY, formatTime, HOUR, millisecondsBetween, MINUTE, type Instant } from '../core/time';
 import { countOf, dotted, valuesOf } from '../core/words';
-import { listingBrief } from '../listings/listing';
+import { homePlace } from '../listings/place';
 
 export const EMERGENCY_NUMBER = '911';
 
@@ -46,7 +46,7 @@ const alertFacts = object({
   id: reply.text,
   kind: reply.oneOf(valuesOf(ALERT_KINDS)),
   firedAt: reply.text,
-  home: listingBrief.nullable(),
+  home: homePlace.nullable(),
 });
 
 /** An alert as its agent sees it. A name is the one that the agent typed, never an account's. */

@@ -42,7 +42,7 @@ export const safetyApi = defineEndpoints({
     access: 'trustedHost',
     isEssential: true,
     output: safetyPlan,
-    topics: ['safety', 'events', 'listings', 'notifications', 'accounts'],
+    topics: ['safety', 'events', 'tours', 'listings', 'notifications', 'accounts'],
   },
   addContact: {
     ...changingPlan,

@@ -2,7 +2,7 @@ import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
 import { MINUTE, type Instant } from '../core/time';
 import { eventStatusAt } from '../events/event';
-import { listingBrief } from '../listings/listing';
+import { homePlace } from '../listings/place';
 import { metersBetween } from '../visits/check-in-rules';
 import { ownAlert } from './alert';
 import type { Point } from './whereabouts';
@@ -23,6 +23,7 @@ const emergencyContact = object({
 export type EmergencyContact = InferType<typeof emergencyContact>;
 
 const hostedEvent = object({
+  /** An event's, or that of a tour's stop that has no event. */
   id: reply.text,
   start: reply.text,
   end: reply.text,
@@ -30,7 +31,7 @@ const hostedEvent = object({
   isCutShort: reply.flag,
   /** The agent shows the home to a client, and is not its host. */
   isVisiting: reply.flag,
-  home: listingBrief,
+  home: homePlace,
   /** When the timer alerts the contacts. Null when it is off, or has been answered or run out. */
   timerDueAt: reply.textOrNull,
 });

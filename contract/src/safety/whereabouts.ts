@@ -1,7 +1,8 @@
 import type { InferType } from 'yup';
 import { instant, position, REQUIRED, type Position } from '../core/fields';
 import { later, MINUTE, type Instant } from '../core/time';
-import { formatAddress, type ListingBrief } from '../listings/listing';
+import { formatAddress } from '../listings/listing';
+import type { HomePlace } from '../listings/place';
 
 const RECENT = 15 * MINUTE;
 
@@ -20,7 +21,7 @@ export function isPointRelevant(
 
 export interface Whereabouts {
   point: Point | null;
-  home: ListingBrief | null;
+  home: HomePlace | null;
 }
 
 /** The phone's position, else the property's. */

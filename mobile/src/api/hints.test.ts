@@ -1,3 +1,4 @@
+import { calendarApi } from '@open-house/contract/calendar/endpoints';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { ApiError, SERVER_FAULT } from '@open-house/contract/core/errors';
@@ -23,7 +24,7 @@ describe('which reads a hint refetches', () => {
     'attendees A': [visitsApi.attendees, { eventId: 'a' }, { items: [] }],
     'attendees B': [visitsApi.attendees, { eventId: 'b' }, { items: [] }],
     'attendees of an unread event': [visitsApi.attendees, { eventId: 'z' }, { items: [] }],
-    'clashes B': [eventsApi.clashes, { listingId: 'B' }, { clashes: [] }],
+    'clashes B': [calendarApi.clashes, { listingId: 'B' }, { clashes: [] }],
     'own listings': [listingsApi.mine, {}, { items: [] }],
   };
 

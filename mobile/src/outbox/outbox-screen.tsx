@@ -90,6 +90,7 @@ export function OutboxScreen(): ReactElement {
           {'comment' in entry.args && entry.args.comment ? (
             <Text>“{entry.args.comment}”</Text>
           ) : null}
+          {'note' in entry.args && entry.args.note ? <Text>“{entry.args.note}”</Text> : null}
           {!entry.refusal && outbox.awaitedBy(entry)?.refusal && (
             <Text color="muted">Nobody has seen this. It goes only with its check-in.</Text>
           )}

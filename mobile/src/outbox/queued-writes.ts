@@ -1,7 +1,9 @@
 import type { Call } from '@open-house/contract/core/client';
 import type { Args, Endpoint } from '@open-house/contract/core/endpoint';
+import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { feedbackApi } from '@open-house/contract/feedback/endpoints';
 import { FOR_ANOTHER_VISIT } from '@open-house/contract/feedback/feedback';
+import { toursApi } from '@open-house/contract/tours/endpoints';
 import { TOO_EARLY } from '@open-house/contract/visits/check-in-rules';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import type { OutboxRules } from './outbox';
@@ -13,6 +15,10 @@ const QUEUED_WRITES = {
   guest: visitsApi.addGuest,
   feedback: feedbackApi.save,
   feedbackByCode: feedbackApi.saveByCode,
+  vote: favoritesApi.react,
+  note: favoritesApi.saveNote,
+  stopVote: toursApi.react,
+  stopNote: toursApi.saveNote,
 };
 
 type Kind = keyof typeof QUEUED_WRITES;
@@ -22,8 +28,8 @@ export type QueuedWrite = { [K in Kind]: { kind: K; args: Args<(typeof QUEUED_WR
 export const typedCodeOf = ({ args }: QueuedWrite): string | undefined =>
   'checkInCode' in args ? args.checkInCode : undefined;
 
-const doorOf = ({ args }: QueuedWrite): string =>
-  'eventId' in args ? args.eventId : args.checkInCode;
+const doorOf = (write: QueuedWrite): string | undefined =>
+  'eventId' in write.args ? write.args.eventId : typedCodeOf(write);
 
 export const QUEUED_WRITE_RULES: OutboxRules<QueuedWrite> = {
   dependsOn(write, earlier) {

@@ -2,7 +2,7 @@ import { addDays, type Day } from '@open-house/contract/core/days';
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import { MINUTE } from '@open-house/contract/core/time';
 import type { Span } from '@open-house/contract/events/span';
-import ical, { ICalAlarmType, type ICalEventData } from 'ical-generator';
+import ical, { ICalAlarmType, ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { Context } from '../services';
 
 /** Timed, or all of one day. */
@@ -15,6 +15,7 @@ type CalendarEntry = When & {
   location?: string;
   description?: string;
   url?: string;
+  isTentative?: boolean;
   /** Milliseconds. */
   remindBefore?: number;
 };
@@ -29,11 +30,14 @@ export function calendarFile(
   { now }: Pick<Context, 'now'>,
   name: string,
   entries: readonly CalendarEntry[],
+  subscription?: { refreshEvery: number },
 ): FileContent {
   const calendar = ical({
     prodId: { company: 'Open House', product: 'Open House', language: 'EN' },
-    events: entries.map(({ id, title, location, description, url, remindBefore, ...when }) => ({
-      ...timesOf(when),
+    ...(subscription && { name, ttl: subscription.refreshEvery / 1000 }),
+    events: entries.map(({ id, title, location, description, url, remindBefore, ...entry }) => ({
+      ...timesOf(entry),
+      status: entry.isTentative ? ICalEventStatus.TENTATIVE : null,
       id,
       summary: title,
       location,

@@ -5,7 +5,9 @@ import { admin } from './admin/handlers';
 import { agents } from './agents/handlers';
 import { auditLog } from './audit/handlers';
 import { brands } from './brands/handlers';
+import { buyerAgreements } from './buyer-agreements/handlers';
 import { buyers } from './buyers/handlers';
+import { calendar } from './calendar/handlers';
 import { clients } from './clients/handlers';
 import { closingFiles } from './closing-files/handlers';
 import { closingLinks } from './closing-links/handlers';
@@ -63,6 +65,7 @@ import { standingCodes } from './standing-codes/handlers';
 import { teams } from './teams/handlers';
 import { teamwork } from './teamwork/handlers';
 import { texting } from './texting/handlers';
+import { tours } from './tours/handlers';
 import { visits } from './visits/handlers';
 
 export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]> } & Record<
@@ -74,7 +77,9 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   agents,
   audit: auditLog,
   brands,
+  buyerAgreements,
   buyers,
+  calendar,
   clients,
   closingFiles,
   closingLinks,
@@ -132,5 +137,6 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   teams,
   teamwork,
   texting,
+  tours,
   visits,
 };

@@ -1,15 +1,19 @@
 import { clientsApi, type Client } from '@open-house/contract/clients/endpoints';
 import { useLocalSearchParams } from 'expo-router';
+import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRead } from '@/api/queries';
 import { VerifiedOnly } from '@/features/agents/verified-only';
+import { AgreementRow } from '@/features/buyer-agreements/agreement-row';
 import { ThreadButton } from '@/features/messages/thread-button';
 import { Card } from '@/ui/card';
 import { ChipRail } from '@/ui/chip-rail';
 import { Choices } from '@/ui/form/choice-field';
 import { Row } from '@/ui/layout';
+import { RowGroup } from '@/ui/list-row';
 import { useHasTwoPanes } from '@/ui/panes';
+import { RouteRow } from '@/ui/route-row';
 import { contentWidth, LoadedScreen, ScreenFrame } from '@/ui/screen';
 import { Stat, Stats } from '@/ui/stat';
 import { Text } from '@/ui/text';
@@ -48,6 +52,10 @@ function ClientViews({ client }: { client: Client }): ReactElement {
               </Stats>
               <ThreadButton label="Message" opening={{ with: 'client', buyerId: client.id }} />
             </Card>
+            <RowGroup>
+              <AgreementRow buyerId={client.id} />
+              <RouteRow icon={Route} title="Tours" route={`/tours?buyerId=${client.id}`} />
+            </RowGroup>
             <ChipRail>
               <Choices label="Show" options={views} value={kind} onChange={setChosen} />
             </ChipRail>

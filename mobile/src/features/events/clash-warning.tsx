@@ -1,6 +1,6 @@
+import type { Clash } from '@open-house/contract/calendar/clash';
+import { calendarApi } from '@open-house/contract/calendar/endpoints';
 import { formatSpan } from '@open-house/contract/core/time';
-import type { Clash } from '@open-house/contract/events/clash';
-import { eventsApi } from '@open-house/contract/events/endpoints';
 import type { Span } from '@open-house/contract/events/span';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import type { ReactElement } from 'react';
@@ -11,6 +11,7 @@ import { Notice } from '@/ui/notice';
 const WORDS: Record<Clash['kind'], string> = {
   hosting: "You're hosting at",
   client: 'Your client has a showing at',
+  tour: "You're on a tour that starts at",
   blocked: 'Showings are blocked at',
 };
 
@@ -33,7 +34,7 @@ export function ClashWarning({
   const words = (hostId ?? ownId) === ownId ? WORDS : { ...WORDS, hosting: 'The host is at' };
   const isWhole = start && end && start < end;
   const { data } = useRead(
-    eventsApi.clashes,
+    calendarApi.clashes,
     isWhole ? { listingId: listing.id, start, end, hostId, exceptEventId } : null,
   );
   if (!data?.clashes.length) return null;

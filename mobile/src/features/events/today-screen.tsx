@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { refresh } from '@/api/query-cache';
 import { useConnection, useUser } from '@/api/session';
 import { isAgentOrAssistant, isVerified } from '@/features/agents/standing';
+import { CalendarButton } from '@/features/calendar/calendar-button';
 import { DueSteps } from '@/features/closings/due-steps';
 import { NextSteps } from '@/features/contacts/next-steps';
 import { PushPrompt } from '@/features/notifications/push-prompt';
@@ -14,6 +15,7 @@ import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { WaitingForYou } from '@/features/showings/waiting-for-you';
 import { YourShowings } from '@/features/showings/your-showings';
 import { TeamEvents } from '@/features/teamwork/team-events';
+import { YourTours } from '@/features/tours/your-tours';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -84,7 +86,12 @@ export function TodayScreen(): ReactElement {
       title="Today"
       wide
       onRefresh={() => refresh(queryClient)}
-      actions={!isPinned && newEvent}
+      actions={
+        <>
+          {!isPinned && newEvent}
+          {mayWork && !mayHost && <CalendarButton />}
+        </>
+      }
       footer={isPinned && newEvent}
     >
       {!mayWork && <VerificationCard />}
@@ -95,6 +102,7 @@ export function TodayScreen(): ReactElement {
               today.length > 0 ? cardsOf(today) : mayHost && <NothingToday isRoomy={hasTwoPanes} />
             }
           </Loaded>
+          {mayHost && <YourTours />}
           {mayHost && <YourShowings />}
           <SafetyPrompt />
           {hasTwoPanes && week}

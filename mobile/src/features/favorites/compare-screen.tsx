@@ -67,7 +67,8 @@ export function CompareScreen(): ReactElement {
       )}
       {shown.length > 0 ? (
         <ComparisonTable
-          favorites={shown}
+          label="Your favorites"
+          homes={shown}
           onSetAside={({ id }) => setAsideIds([...asideIds, id])}
           onRefresh={() => query.refetch()}
         />

@@ -2,31 +2,42 @@ import { formatMoney } from '@open-house/contract/core/money';
 import { formatSpan } from '@open-house/contract/core/time';
 import type { Favorite } from '@open-house/contract/favorites/favorite';
 import { INTERESTS, PRICE_OPINIONS } from '@open-house/contract/feedback/feedback';
-import { pricePerSquareFoot, PROPERTY_TYPES } from '@open-house/contract/listings/listing';
+import {
+  pricePerSquareFoot,
+  PROPERTY_TYPES,
+  type ListingCard,
+} from '@open-house/contract/listings/listing';
+import type { HomePlace } from '@open-house/contract/listings/place';
 import type { ReactNode } from 'react';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
 import { ReactionBadge } from './reaction-badge';
 
+/** A favorite, or a tour's stop. Of an address that is not listed here, only the place is known. */
+export interface ComparedHome extends Pick<Favorite, 'id' | 'reaction' | 'note' | 'housemates'> {
+  listing: HomePlace & Partial<Omit<ListingCard, keyof HomePlace>>;
+  feedback?: Favorite['feedback'];
+}
+
 export interface ComparisonRow {
   label: string;
   /** Null where it is unknown. */
-  show: (favorite: Favorite) => ReactNode;
+  show: (home: ComparedHome) => ReactNode;
   /** Names the one home that scores highest. */
-  best?: { word: string; score: (favorite: Favorite) => number | null | undefined };
+  best?: { word: string; score: (home: ComparedHome) => number | null | undefined };
 }
 
 const cheapest = (
-  amountOf: (favorite: Favorite) => string | null,
+  amountOf: (home: ComparedHome) => string | null,
 ): Omit<ComparisonRow, 'label'> => ({
-  show(favorite) {
-    const amount = amountOf(favorite);
+  show(home) {
+    const amount = amountOf(home);
     return amount && formatMoney(amount);
   },
   best: {
     word: 'Lowest',
-    score(favorite) {
-      const amount = amountOf(favorite);
+    score(home) {
+      const amount = amountOf(home);
       return amount === null ? null : -Number(amount);
     },
   },
@@ -43,7 +54,7 @@ const rated = (label: string, aspect: 'overall' | 'condition'): ComparisonRow =>
   best: { word: 'Best', score: ({ feedback }) => feedback?.[aspect] },
 });
 
-type Thoughts = Pick<Favorite, 'reaction' | 'note'>;
+type Thoughts = Pick<ComparedHome, 'reaction' | 'note'>;
 
 const showVote = (thoughts?: Thoughts): ReactNode =>
   thoughts?.reaction && <ReactionBadge reaction={thoughts.reaction} />;
@@ -57,8 +68,13 @@ const FACT_ROWS: ComparisonRow[] = [
   { label: 'Beds', ...most('beds') },
   { label: 'Baths', ...most('baths') },
   { label: 'Square feet', ...most('squareFeet') },
-  { label: 'Per square foot', ...cheapest(({ listing }) => pricePerSquareFoot(listing)) },
-  { label: 'Type', show: ({ listing }) => PROPERTY_TYPES[listing.type] },
+  {
+    label: 'Per square foot',
+    ...cheapest(({ listing: { price, squareFeet = null } }) =>
+      price ? pricePerSquareFoot({ price, squareFeet }) : null,
+    ),
+  },
+  { label: 'Type', show: ({ listing }) => listing.type && PROPERTY_TYPES[listing.type] },
   { label: 'Your interest', show: ({ feedback }) => feedback && INTERESTS[feedback.interest] },
   {
     label: 'The price seemed',
@@ -72,34 +88,32 @@ const FACT_ROWS: ComparisonRow[] = [
 ];
 
 /** The rows that say something of at least one of these homes. */
-export function comparisonRows(favorites: Favorite[]): ComparisonRow[] {
+export function comparisonRows(homes: ComparedHome[]): ComparisonRow[] {
   const names = new Map(
-    favorites.flatMap(({ housemates }) =>
-      housemates.map(({ id, displayName }) => [id, displayName]),
-    ),
+    homes.flatMap(({ housemates }) => housemates.map(({ id, displayName }) => [id, displayName])),
   );
   const forEveryone = (what: string, show: (thoughts?: Thoughts) => ReactNode): ComparisonRow[] => [
     { label: `Your ${what}`, show },
     ...[...names].map(([memberId, name]) => ({
       label: `${name}'s ${what}`,
-      show: ({ housemates }: Favorite) => show(housemates.find(({ id }) => id === memberId)),
+      show: ({ housemates }: ComparedHome) => show(housemates.find(({ id }) => id === memberId)),
     })),
   ];
   return [
-    { label: 'Price', ...cheapest(({ listing }) => listing.price) },
+    { label: 'Price', ...cheapest(({ listing }) => listing.price ?? null) },
     ...forEveryone('take', showVote),
     ...FACT_ROWS,
     ...forEveryone('note', showNote),
-  ].filter(({ show }) => favorites.some((favorite) => show(favorite) != null));
+  ].filter(({ show }) => homes.some((home) => show(home) != null));
 }
 
 /** Nobody is best in a tie, or with nobody to beat. */
-export function bestOf({ best }: ComparisonRow, favorites: Favorite[]): Favorite | undefined {
-  const [first, second] = favorites
-    .flatMap((favorite) => {
-      const score = best?.score(favorite);
-      return score == null ? [] : [{ favorite, score }];
+export function bestOf({ best }: ComparisonRow, homes: ComparedHome[]): ComparedHome | undefined {
+  const [first, second] = homes
+    .flatMap((home) => {
+      const score = best?.score(home);
+      return score == null ? [] : [{ home, score }];
     })
     .sort((a, b) => b.score - a.score);
-  return first && second && first.score > second.score ? first.favorite : undefined;
+  return first && second && first.score > second.score ? first.home : undefined;
 }

@@ -1,7 +1,6 @@
-import type { Favorite } from '@open-house/contract/favorites/favorite';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StatusBadge } from '@/features/listings/status-badge';
 import { Badge } from '@/ui/badge';
@@ -13,13 +12,13 @@ import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
 import type { Action } from '@/ui/use-action';
-import { bestOf, comparisonRows, type ComparisonRow } from './comparison-rows';
+import { bestOf, comparisonRows, type ComparedHome, type ComparisonRow } from './comparison-rows';
 
 const WIDEST_COLUMN = space(60);
 
 interface TableProps {
-  favorites: Favorite[];
-  onSetAside: (favorite: Favorite) => void;
+  homes: ComparedHome[];
+  onSetAside?: (home: ComparedHome) => void;
 }
 
 /** Two columns fill a phone, and a third peeks in to show that there are more. */
@@ -28,19 +27,19 @@ function useColumnWidth(count: number): number {
   return Math.min((useWindowDimensions().width - margins) / 2, WIDEST_COLUMN);
 }
 
-function PhotosRow({ favorites, onSetAside }: TableProps): ReactElement {
-  const width = useColumnWidth(favorites.length);
+function PhotosRow({ homes, onSetAside }: TableProps): ReactElement {
+  const width = useColumnWidth(homes.length);
   return (
     <Row role="row" style={{ paddingTop: space(2) }}>
-      {favorites.map((favorite) => (
-        <View key={favorite.id} role="cell" style={{ width }}>
-          <Photo photoId={favorite.listing.coverPhotoId} style={styles.photo} />
-          {favorites.length > 2 && (
+      {homes.map((home) => (
+        <View key={home.id} role="cell" style={{ width }}>
+          <Photo photoId={home.listing.coverPhotoId ?? null} style={styles.photo} />
+          {onSetAside && homes.length > 2 && (
             <IconButton
               raised
               icon={X}
-              label={`Set aside ${favorite.listing.address}`}
-              onPress={() => onSetAside(favorite)}
+              label={`Set aside ${home.listing.address}`}
+              onPress={() => onSetAside(home)}
               style={styles.setAside}
             />
           )}
@@ -50,22 +49,37 @@ function PhotosRow({ favorites, onSetAside }: TableProps): ReactElement {
   );
 }
 
-function AddressesRow({ favorites }: Pick<TableProps, 'favorites'>): ReactElement {
-  const width = useColumnWidth(favorites.length);
+function ToListing({
+  listingId,
+  children,
+}: {
+  listingId: string | null;
+  children: ReactNode;
+}): ReactNode {
+  if (!listingId) return children;
+  return (
+    <Tappable role="link" onPress={() => router.push(`/listings/${listingId}`)}>
+      {children}
+    </Tappable>
+  );
+}
+
+function AddressesRow({ homes }: Pick<TableProps, 'homes'>): ReactElement {
+  const width = useColumnWidth(homes.length);
   const backgroundColor = useColors().ground;
   return (
     <Row role="row" align="stretch" style={{ backgroundColor, paddingVertical: space(2) }}>
-      {favorites.map(({ listing: { id, address, city, state, status } }) => (
-        <View key={id} role="columnheader" style={{ width }}>
-          <Tappable role="link" onPress={() => router.push(`/listings/${id}`)}>
+      {homes.map(({ id: key, listing: { id, address, city, state, status } }) => (
+        <View key={key} role="columnheader" style={{ width }}>
+          <ToListing listingId={id}>
             <Text bold numberOfLines={2}>
               {address}
             </Text>
             <Text size="small" color="muted">
               {city}, {state}
             </Text>
-            {status !== 'active' && <StatusBadge status={status} />}
-          </Tappable>
+            {status !== undefined && status !== 'active' && <StatusBadge status={status} />}
+          </ToListing>
         </View>
       ))}
     </Row>
@@ -73,21 +87,21 @@ function AddressesRow({ favorites }: Pick<TableProps, 'favorites'>): ReactElemen
 }
 
 /** Each cell repeats the label, so that it stays in view however far the table is scrolled. */
-function FactRow({ row, favorites }: { row: ComparisonRow; favorites: Favorite[] }): ReactElement {
-  const width = useColumnWidth(favorites.length);
-  const winner = bestOf(row, favorites);
+function FactRow({ row, homes }: { row: ComparisonRow; homes: ComparedHome[] }): ReactElement {
+  const width = useColumnWidth(homes.length);
+  const winner = bestOf(row, homes);
   return (
     <Row role="row" align="flex-start" style={[styles.facts, { borderColor: useColors().line }]}>
-      {favorites.map((favorite) => {
-        const value = row.show(favorite) ?? '—';
+      {homes.map((home) => {
+        const value = row.show(home) ?? '—';
         return (
-          <Column key={favorite.id} role="cell" gap={0.5} style={{ width }}>
+          <Column key={home.id} role="cell" gap={0.5} style={{ width }}>
             <Text size="caption" color="muted">
               {row.label}
             </Text>
             <Row wrap gap={2} style={styles.value}>
               {typeof value === 'string' ? <Text>{value}</Text> : value}
-              {row.best && favorite === winner && <Badge tone="positive" label={row.best.word} />}
+              {row.best && home === winner && <Badge tone="positive" label={row.best.word} />}
             </Row>
           </Column>
         );
@@ -98,15 +112,16 @@ function FactRow({ row, favorites }: { row: ComparisonRow; favorites: Favorite[]
 
 /** It scrolls both ways itself, so that the addresses can stay above their columns. */
 export function ComparisonTable({
+  label,
   onRefresh,
   ...table
-}: TableProps & { onRefresh: Action }): ReactElement {
-  const { favorites } = table;
+}: TableProps & { label: string; onRefresh: Action }): ReactElement {
+  const { homes } = table;
   return (
     <ScrollView horizontal style={contentWidth(true)} contentContainerStyle={{ flexGrow: 1 }}>
       <ScrollView
         role="table"
-        aria-label="Your favorites"
+        aria-label={label}
         tabIndex={0}
         nestedScrollEnabled
         stickyHeaderIndices={[1]}
@@ -114,9 +129,9 @@ export function ComparisonTable({
         contentContainerStyle={styles.table}
       >
         <PhotosRow {...table} />
-        <AddressesRow favorites={favorites} />
-        {comparisonRows(favorites).map((row, index) => (
-          <FactRow key={index} row={row} favorites={favorites} />
+        <AddressesRow homes={homes} />
+        {comparisonRows(homes).map((row, index) => (
+          <FactRow key={index} row={row} homes={homes} />
         ))}
       </ScrollView>
     </ScrollView>

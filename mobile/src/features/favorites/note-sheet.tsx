@@ -1,7 +1,8 @@
+import type { Input } from '@open-house/contract/core/endpoint';
 import { listOf } from '@open-house/contract/core/words';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import type { ReactElement } from 'react';
-import { useWrite } from '@/api/writes';
+import { useUser } from '@/api/session';
 import { useHousemateNames } from '@/features/households/use-housemates';
 import { Button } from '@/ui/button';
 import { CheckboxField } from '@/ui/form/choice-field';
@@ -11,21 +12,21 @@ import { useForm } from '@/ui/form/use-form';
 import { Sheet } from '@/ui/sheet';
 
 interface NoteSheetProps {
-  listingId: string;
   note: string | null;
   /** It is from before someone in the household joined. */
   isWithheld: boolean;
+  onSave: (values: Input<typeof favoritesApi.saveNote>) => Promise<void>;
   onClose: () => void;
 }
 
-export function NoteSheet({ listingId, note, isWithheld, onClose }: NoteSheetProps): ReactElement {
+export function NoteSheet({ note, isWithheld, onSave, onClose }: NoteSheetProps): ReactElement {
   const housemateNames = useHousemateNames();
   const sharedWith = isWithheld ? [] : housemateNames;
-  const saveNote = useWrite(favoritesApi.saveNote);
+  const others = useUser().role === 'agent' ? [] : [...sharedWith, 'an agent you link to'];
   const form = useForm({
     schema: favoritesApi.saveNote.input,
     defaults: { note },
-    onSubmit: (values) => saveNote({ listingId, ...values }).then(onClose),
+    onSubmit: (values) => onSave(values).then(onClose),
   });
   // A stray tap beside the sheet must not lose what was typed.
   const keepAndClose = (): void =>
@@ -50,7 +51,7 @@ export function NoteSheet({ listingId, note, isWithheld, onClose }: NoteSheetPro
         hint={
           isWithheld
             ? 'Whoever joined your household since you wrote this cannot read it.'
-            : `Only ${listOf(['you', ...sharedWith, 'an agent you link to'])} can read this.`
+            : `Only ${listOf(['you', ...others])} can read this.`
         }
         autoFocus
       />

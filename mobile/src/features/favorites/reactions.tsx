@@ -10,13 +10,12 @@ import { useOptimisticValue } from '@/api/use-optimistic-value';
 import { useWrite } from '@/api/writes';
 import { useHousemateNames } from '@/features/households/use-housemates';
 import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
 import { IconLine } from '@/ui/icon-line';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { HousemateThoughts } from './housemate-thoughts';
 import { NoteSheet } from './note-sheet';
-import { REACTION_ICONS } from './reaction-badge';
+import { ThoughtChips } from './thought-chips';
 import { useShopper } from './use-shopper';
 
 export function Reactions({ listingId }: { listingId: string }): ReactElement {
@@ -26,6 +25,7 @@ export function Reactions({ listingId }: { listingId: string }): ReactElement {
     keepOffline: true,
   });
   const react = useWrite(favoritesApi.react);
+  const saveNote = useWrite(favoritesApi.saveNote);
   const [isWriting, setWriting] = useState(false);
 
   const housemateNames = useHousemateNames();
@@ -44,30 +44,20 @@ export function Reactions({ listingId }: { listingId: string }): ReactElement {
     setWriting(true);
   }
 
-  const reactionChip = (choice: Reaction, label: string): ReactElement => (
-    <Chip
-      label={label}
-      icon={REACTION_ICONS[choice]}
-      isOn={reaction === choice}
-      onPress={onceSignedIn(() => setReaction(reaction === choice ? null : choice), {
-        kind: 'react',
-        args: { listingId, reaction: choice },
-      })}
-    />
-  );
+  const vote = (choice: Reaction): unknown =>
+    onceSignedIn(() => setReaction(reaction === choice ? null : choice), {
+      kind: 'react',
+      args: { listingId, reaction: choice },
+    })();
 
   return (
     <Column>
-      <Row wrap gap={2}>
-        {reactionChip('like', 'Like')}
-        {reactionChip('dislike', 'Dislike')}
-        <Chip
-          role="button"
-          label={note ? 'Edit note' : 'Add note'}
-          icon={NotebookPen}
-          onPress={onceSignedIn(startWriting)}
-        />
-      </Row>
+      <ThoughtChips
+        reaction={reaction}
+        note={note}
+        onVote={vote}
+        onWrite={onceSignedIn(startWriting)}
+      />
       {note && <Notice icon={NotebookPen} title={`Your ${noteKind}`} text={note} />}
       {housemates.length > 0 && (
         <Card>
@@ -77,9 +67,9 @@ export function Reactions({ listingId }: { listingId: string }): ReactElement {
       <IconLine icon={Lock} text={`Only ${readers} see your likes and notes.`} />
       {isWriting && (
         <NoteSheet
-          listingId={listingId}
           note={note}
           isWithheld={isNoteWithheld}
+          onSave={(values) => saveNote({ listingId, ...values })}
           onClose={() => setWriting(false)}
         />
       )}

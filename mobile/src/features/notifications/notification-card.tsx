@@ -11,6 +11,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Search from 'lucide-react-native/icons/search';
 import Shield from 'lucide-react-native/icons/shield';
+import Signature from 'lucide-react-native/icons/signature';
 import Star from 'lucide-react-native/icons/star';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -27,6 +28,7 @@ const ICONS: Record<NotificationKind, IconType> = {
   offers: Megaphone,
   events: CalendarDays,
   showings: KeyRound,
+  agreements: Signature,
   feedback: Star,
   clients: Users,
   reports: ChartColumn,

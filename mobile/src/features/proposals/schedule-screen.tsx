@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { usePagedRead, useRead } from '@/api/queries';
 import { refresh } from '@/api/query-cache';
 import { useConnection } from '@/api/session';
+import { CalendarButton } from '@/features/calendar/calendar-button';
 import { EventHeading } from '@/features/events/event-heading';
 import { InviteButtons } from '@/features/events/invite-buttons';
 import { YourAgents } from '@/features/listing-people/your-agents';
@@ -77,6 +78,7 @@ function HomeSchedule({
       title={TITLE}
       wide
       onRefresh={() => refresh(queryClient)}
+      actions={<CalendarButton />}
       footer={
         !isOver && (
           <Button

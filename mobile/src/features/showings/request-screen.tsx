@@ -1,9 +1,11 @@
+import { dayOf } from '@open-house/contract/core/time';
 import { hasTakenPlace } from '@open-house/contract/showing-feedback/showing-feedback';
 import { displayStatusAt, headlineAt } from '@open-house/contract/showings/display-status';
 import { choicesAt, isMoving } from '@open-house/contract/showings/request-rules';
 import { wantedTimesOf, type ShowingRequest } from '@open-house/contract/showings/showing-request';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
+import { AgreementWarning } from '@/features/buyer-agreements/agreement-warning';
 import { GettingIn } from '@/features/entry-codes/getting-in';
 import { LinkAccess } from '@/features/entry-codes/link-access';
 import { HomeCover } from '@/features/events/home-cover';
@@ -83,6 +85,12 @@ function RequestProgress({ request }: Props): ReactElement {
           <StatusCard request={request} />
           {isAttending && hasTakenPlace(request, now) && (
             <OwnShowingFeedback requestId={request.id} />
+          )}
+          {isAttending && isAhead && buyerId !== null && request.showing && (
+            <AgreementWarning
+              buyerId={buyerId}
+              day={dayOf(request.showing.start, listing.timeZone)}
+            />
           )}
           {isAttending && isAhead && <GettingIn request={request} />}
           {isWaiting && <PushPrompt reason="Hear at once when this request is answered." />}

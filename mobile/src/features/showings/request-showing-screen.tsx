@@ -13,6 +13,7 @@ import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
+import { AgreementWarning } from '@/features/buyer-agreements/agreement-warning';
 import { RouteListing } from '@/features/events/route-listing';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { AnonymousVisitCaution } from '@/features/visits/anonymous-visit-caution';
@@ -84,6 +85,9 @@ function RequestForm({
           </>
         }
       >
+        {client && field.value[0] !== undefined && (
+          <AgreementWarning buyerId={client.id} day={dayOf(field.value[0], timeZone)} />
+        )}
         {isForOutsider && (
           <TextField form={form} name="clientName" kind="words" label="Client's name (optional)" />
         )}

@@ -15,7 +15,10 @@ import { Text } from '@/ui/text';
 /** In place of a client's id. */
 const NOT_ON_THE_APP = 'none';
 
-function ClientPicker({ title }: { title: string }): ReactElement {
+function ClientPicker({
+  title,
+  question = 'Who is the showing for?',
+}: Omit<RouteClientProps, 'children'>): ReactElement {
   return (
     <ListScreen
       title={title}
@@ -41,7 +44,7 @@ function ClientPicker({ title }: { title: string }): ReactElement {
         />
       }
     >
-      <Text color="muted">Who is the showing for?</Text>
+      <Text color="muted">{question}</Text>
       <RowGroup>
         <ListRow
           icon={UserRound}
@@ -55,11 +58,12 @@ function ClientPicker({ title }: { title: string }): ReactElement {
 
 interface RouteClientProps {
   title: string;
+  question?: string;
   children: (client?: Client) => ReactNode;
 }
 
 /** Loads the client that the route names, or first asks the agent which one. */
-export function RouteClient(screen: RouteClientProps): ReactNode {
+export function RouteClient({ question, ...screen }: RouteClientProps): ReactNode {
   const { buyerId } = useLocalSearchParams<{ buyerId?: string }>();
   const isOutsider = buyerId === NOT_ON_THE_APP;
   const query = useRead(clientsApi.get, buyerId && !isOutsider ? { buyerId } : null);
@@ -67,6 +71,6 @@ export function RouteClient(screen: RouteClientProps): ReactNode {
   return buyerId ? (
     <LoadedScreen {...screen} query={query} />
   ) : (
-    <ClientPicker title={screen.title} />
+    <ClientPicker title={screen.title} question={question} />
   );
 }

@@ -61,7 +61,7 @@ export function useArrival(): Loadable<Arrival> {
       !refusal &&
       ('eventId' in args
         ? args.eventId === (eventId ?? doorstep?.event.id)
-        : args.checkInCode === checkInCode),
+        : 'checkInCode' in args && args.checkInCode === checkInCode),
   );
   const door = eventId ? { eventId, ...(qrToken && { qrToken }) } : { checkInCode };
   return {

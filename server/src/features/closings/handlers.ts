@@ -33,6 +33,7 @@ import { leaveClosings, startPurchase } from './purchases';
 import { findLatestClosing, pageOfClosings, pageOfDueSteps, readClosing } from './read-closings';
 import { milestoneReminders } from './reminders';
 import { startClosing } from './start-closing';
+import { stepEntries } from './step-entries';
 import { addStep, editStep, removeStep, tickStep } from './steps';
 
 export const closings = defineFeature(closingsApi, {
@@ -89,6 +90,7 @@ export const closings = defineFeature(closingsApi, {
   jobs: [milestoneReminders],
   subscriptions: [
     meetingsAtClosings,
+    stepEntries,
     on(agentRetired, (context, { agent }) => leaveClosings(context, agent.id)),
     on(listingActivating, (context, { listingId }) => refuseIfOpen(context, listingId)),
     on(listingsChanged, (context, { listingIds }) => announceClosingsOf(context, listingIds)),

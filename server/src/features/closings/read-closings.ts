@@ -3,14 +3,20 @@ import { DUE_SOON_DAYS, isSeenBy, type DueStep } from '@open-house/contract/clos
 import { sideOf } from '@open-house/contract/closings/roles';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { Page } from '@open-house/contract/core/reply';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { SignedIn } from '../../access/roles';
+import type { Tables } from '../../db/database';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
 import { closingsOf, standingIn } from '../parties/closing-parties';
 import { listingsWhere } from '../parties/parties';
-import { buyerNameOf, isUnderWay, selectGuardedClosings, type GuardedClosing } from './guarded-closing';
+import {
+  buyerNameOf,
+  isUnderWay,
+  selectGuardedClosings,
+  type GuardedClosing,
+} from './guarded-closing';
 import { milestonesOf } from './milestones';
 
 const CLOSINGS_PER_PAGE = 10;
@@ -81,31 +87,35 @@ export async function pageOfClosings(
   return { ...page, items: await asCallerSees(context, page.items) };
 }
 
+/** Those that are still to be done, in every closing under way that the reader is in. */
+export function selectOpenSteps(
+  { db }: Context,
+  readerId: string,
+): SelectQueryBuilder<Tables, 'closings' | 'listings' | 'milestones', DueStep> {
+  const isSelling = sql`(listings.id = ${listingsWhere(readerId, 'coordinate')})`;
+  return db
+    .selectFrom('closings')
+    .innerJoin('listings', 'listings.id', 'closings.listingId')
+    .innerJoin('milestones', 'milestones.closingId', 'closings.id')
+    .selectAll('milestones')
+    .select(listingBriefOf('closings.listingId').as('listing'))
+    .where('closings.id', '=', closingsOf(readerId))
+    .where(sql<boolean>`(private_to is null or (private_to = 'selling') = ${isSelling})`)
+    .where(isUnderWay)
+    .where('done', '=', false);
+}
+
 export function pageOfDueSteps(
-  { db, now, caller }: Context & SignedIn,
+  context: Context & SignedIn,
   cursor?: string | null,
 ): Promise<Page<DueStep>> {
-  const horizon = sql<string>`(${now}::timestamptz at time zone time_zone)::date + ${sql.lit(DUE_SOON_DAYS)}`;
-  const isSelling = sql`(listings.id = ${listingsWhere(caller.id, 'coordinate')})`;
-  return readPage(
-    db
-      .selectFrom('closings')
-      .innerJoin('listings', 'listings.id', 'closings.listingId')
-      .innerJoin('milestones', 'milestones.closingId', 'closings.id')
-      .selectAll('milestones')
-      .select(listingBriefOf('closings.listingId').as('listing'))
-      .where('closings.id', '=', closingsOf(caller.id))
-      .where(sql<boolean>`(private_to is null or (private_to = 'selling') = ${isSelling})`)
-      .where(isUnderWay)
-      .where('done', '=', false)
-      .where('due', '<=', horizon),
-    {
-      by: 'due',
-      keyType: 'day',
-      id: 'milestones.id',
-      direction: 'asc',
-      cursor,
-      size: STEPS_PER_PAGE,
-    },
-  );
+  const horizon = sql<string>`(${context.now}::timestamptz at time zone time_zone)::date + ${sql.lit(DUE_SOON_DAYS)}`;
+  return readPage(selectOpenSteps(context, context.caller.id).where('due', '<=', horizon), {
+    by: 'due',
+    keyType: 'day',
+    id: 'milestones.id',
+    direction: 'asc',
+    cursor,
+    size: STEPS_PER_PAGE,
+  });
 }

@@ -1,3 +1,4 @@
+import { calendarApi } from '@open-house/contract/calendar/endpoints';
 import { INVALID, NOT_FOUND } from '@open-house/contract/core/errors';
 import { DAY, HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
@@ -129,7 +130,7 @@ test("a time clashes with the agent's events, their clients' showings and blocke
   await other.agent.call(showingsApi.confirm, { requestId: id, slot });
 
   const clashesWith = async (span) =>
-    (await agent.call(eventsApi.clashes, { listingId, ...span })).clashes;
+    (await agent.call(calendarApi.clashes, { listingId, ...span })).clashes;
   expect(await clashesWith(hoursAhead(1, 3 * HOUR))).toMatchObject([
     { kind: 'hosting', address: '9 Oak Lane' },
     { kind: 'blocked', address: listing.address },

@@ -15,7 +15,6 @@ import { eventPreparer, eventHost, eventViewer } from './access';
 import { cancelComingFor, cancelEvents } from './cancel-events';
 import { changeEvent, endEvent, startEvent, updateEvent } from './change-event';
 import { changeHost } from './change-host';
-import { findClashes } from './clashes';
 import { createEvent } from './create-event';
 import { eventCalendar } from './event-calendar';
 import { reportChange } from './followers';
@@ -73,8 +72,6 @@ export const events = defineFeature(eventsApi, {
         size: 200,
       });
     },
-
-    clashes: async (context) => ({ clashes: await findClashes(context, context.input) }),
 
     update: (request) =>
       changeEvent(request, (context, event) => updateEvent(context, event, request.input)),

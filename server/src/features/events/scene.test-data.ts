@@ -8,7 +8,6 @@ export async function scene({ buyer, event, teamAgent }) {
   return {
     inputs: {
       create: { type: 'open_house', ...spanFrom(later(event.start, DAY), HOUR) },
-      clashes: longer,
       update: longer,
       pickHost: { hostId: teamAgent.id },
       end: {},

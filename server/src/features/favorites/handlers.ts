@@ -1,6 +1,7 @@
 import { refuse } from '@open-house/contract/core/errors';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { MAX_FAVORITES, TOO_MANY_FAVORITES } from '@open-house/contract/favorites/favorite';
+import { originalTime } from '@open-house/contract/visits/original-time';
 import { sql, type RawBuilder } from 'kysely';
 import { consumer, type SignedIn } from '../../access/roles';
 import { lockUser } from '../../access/users';
@@ -101,21 +102,28 @@ export const favorites = defineFeature(favoritesApi, {
 
     react: (request) =>
       atomically(request, async (context) => {
-        const { db, now: updatedAt } = context;
+        const { db, now } = context;
+        const updatedAt = originalTime(context.input, now);
         const { reaction } = context.input;
         const change = reaction
           ? db
               .insertInto('reactions')
               .values({ ...keyOf(context), reaction, updatedAt })
-              .onConflict((same) => same.columns(ONE_EACH).doUpdateSet({ reaction, updatedAt }))
-          : db.deleteFrom('reactions').where(isTheirs(context));
+              .onConflict((same) =>
+                same
+                  .columns(ONE_EACH)
+                  .doUpdateSet({ reaction, updatedAt })
+                  .where('reactions.updatedAt', '<=', updatedAt),
+              )
+          : db.deleteFrom('reactions').where(isTheirs(context)).where('updatedAt', '<=', updatedAt);
         await change.execute();
         await announceChange(context);
       }),
 
     saveNote: (request) =>
       atomically(request, async (context) => {
-        const { db, now: updatedAt } = context;
+        const { db, now } = context;
+        const updatedAt = originalTime(context.input, now);
         const { note, share } = context.input;
         const sharing = { sharedUpTo: newestMembershipOf(context.caller.id) };
         const change = note
@@ -123,9 +131,15 @@ export const favorites = defineFeature(favoritesApi, {
               .insertInto('privateNotes')
               .values({ ...keyOf(context), note, updatedAt, ...sharing })
               .onConflict((same) =>
-                same.columns(ONE_EACH).doUpdateSet({ note, updatedAt, ...(share && sharing) }),
+                same
+                  .columns(ONE_EACH)
+                  .doUpdateSet({ note, updatedAt, ...(share && sharing) })
+                  .where('privateNotes.updatedAt', '<=', updatedAt),
               )
-          : db.deleteFrom('privateNotes').where(isTheirs(context));
+          : db
+              .deleteFrom('privateNotes')
+              .where(isTheirs(context))
+              .where('updatedAt', '<=', updatedAt);
         await change.execute();
         await announceChange(context);
       }),

@@ -7,7 +7,7 @@ import { LegalPage } from './legal-page';
 const SECTIONS = {
   'What is stored': [
     'Your name, email address, phone number and a hash of your password. For an agent, also their license, brokerage and portrait.',
-    'What you enter: profile answers, check-ins, feedback, favorites, notes, searches, RSVPs, requests, listings, photos, documents, contacts, and whatever you write to other people or report to us.',
+    'What you enter: profile answers, check-ins, feedback, favorites, notes, searches, RSVPs, requests, tours, buyer agreements, listings, photos, documents, contacts, and whatever you write to other people or report to us.',
     'Your location is used to check you in, and is not kept. While an agent hosts, runs a safety timer or has raised an alert, their latest position is kept for their emergency contacts.',
     'The address at which your device takes notifications. Counts of screens opened and of errors, with nothing that says whose they are. Cookies only keep you signed in and remember a visit made from your browser.',
   ],
@@ -15,7 +15,7 @@ const SECTIONS = {
     "A home's agents and sellers see your visit, the answers that you chose to share, your feedback and who your agent is. If you check in anonymously they see a code in place of your name.",
     "Sellers never see your phone number or email address. A home's agents see them only if you have no agent, and give them or ask for a showing.",
     "An email address that you leave to get your page or to RSVP is never shown to a home's agents or sellers. It is erased when you unsubscribe, after two weeks if you do not confirm it, and otherwise after a year.",
-    'An agent whom you link sees your visits, feedback, favorites and notes, except at homes that they are selling. Your household sees your favorites, votes, shared notes and searches.',
+    'An agent whom you link sees your visits, feedback, favorites, notes and tours, except at homes that they are selling. Your household sees your favorites, votes, shared notes, searches, tours and buyer agreement. A calendar service that you subscribe reads your calendar.',
     "Everyone in a closing that you join sees your name, the price and the loan's dates, and so do an attorney or a lender whom an agent invites. A file there is your own side's until someone shares it.",
     'A message is seen by those in its conversation, and by an admin if it is reported. A host who knows you by a code learns your name only if you share it. What you wrote under a code stays when you delete your account.',
     "Published listings and an agent's card are public. Whoever holds a private link can open the one thing that it leads to.",

@@ -2,7 +2,7 @@ import tzLookup from '@photostructure/tz-lookup';
 import { isWestFloridaTown, WEST_FLORIDA_ZIPS } from './west-florida';
 import { zipTable } from './zip-table';
 
-const EASTERN = 'America/New_York';
+export const EASTERN = 'America/New_York';
 const CENTRAL = 'America/Chicago';
 const US_ZONES = /\/(New_York|Chicago|Denver|Boise|Phoenix|Los_Angeles|Anchorage|Juneau|Honolulu)$/;
 export const WHOLLY_EASTERN_STATES = ['MA', 'CT', 'RI', 'NH', 'VT', 'ME', 'NY'];

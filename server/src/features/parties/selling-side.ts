@@ -14,6 +14,11 @@ export function isOnSellingSide(userId: Id, listingId: Id): RawBuilder<boolean> 
   return sql`(array[${userId}]::uuid[] && ${sellingSideOf(listingId)})`;
 }
 
+/** On the selling side of any home at all. */
+export function hasEverSold(userId: Id): RawBuilder<boolean> {
+  return sql`exists (select from selling_sides side where side.user_id = ${userId})`;
+}
+
 /**
  * Whether someone who follows a buyer, such as their agent, may see what that buyer does about this
  * home. On its selling side, a like or a note would put a name to the anonymous visit beside it. It

@@ -8,12 +8,13 @@ export const ENGAGEMENT_LIFETIME = DAY;
 
 export type AgentId = string | Expression<unknown>;
 
-/** An agent's time at one event. */
+/** An agent's time at one event, or at one stop of a tour. */
 export interface Attendance {
   /** Attendances that share it are one engagement. */
   engagementId: string;
+  /** For a stop that has no event, the stop's own id. */
   eventId: string;
-  listingId: string;
+  listingId: string | null;
   start: Instant;
   end: Instant;
   isCutShort: boolean;
@@ -25,8 +26,18 @@ export type Engagement = Omit<Attendance, 'isCutShort' | 'isVisiting'>;
 
 /** An event that is cancelled or taken away after its start ends then: its host is still there. */
 export function attendancesOf(agentId: AgentId, now: Instant): RawBuilder<Attendance> {
+  const since = later(now, -ENGAGEMENT_LIFETIME);
   return sql`(
-    select id as engagement_id, id as event_id, listing_id, start,
+    with stops as (
+      select coalesce(request.event_id, stop.id) as id, request.event_id, tour_id, stop.listing_id,
+        coalesce(begun_at, stop.start) as due_at, stop."end" as leaves_at, late_minutes
+      from tours join tour_stops stop on tour_id = tours.id
+      left join showing_requests request on request.id = request_id
+      where tours.agent_id = ${agentId} and until > ${since} and sent_at is not null
+        and stop.start is not null
+    )
+    select coalesce(tour_id, id) as engagement_id, id as event_id, attended.listing_id,
+      case when late_minutes is null then start else due_at end as start,
       least("end", cut_at) as "end", cut_at is not null as is_cut_short, is_visiting
     from (
       select id, listing_id, start, "end", cancelled_at as cut_at, false as is_visiting
@@ -41,8 +52,10 @@ export function attendancesOf(agentId: AgentId, now: Instant): RawBuilder<Attend
       from showing_requests join events on events.id = event_id
       where showing_requests.agent_id = ${agentId}
         and not (host_attends and host_id is not distinct from showing_requests.agent_id)
-    ) attended
-    where "end" > ${later(now, -ENGAGEMENT_LIFETIME)} and (cut_at is null or cut_at >= start)
+      union all
+      select id, listing_id, due_at, leaves_at, null, true from stops where event_id is null
+    ) attended left join stops using (id)
+    where "end" > ${since} and (cut_at is null or cut_at >= start)
   )`;
 }
 

@@ -11,6 +11,7 @@ import { findEvent } from '../events/access';
 import { pausePushes } from '../notifications/push-pauses';
 import { whoMay } from '../parties/parties';
 import { attendancesOf } from './engagements';
+import { alertColumnsFor } from './places';
 import { keepPoint } from './points';
 import { readContacts } from './read-contacts';
 import { findSharedAlert } from './shared-alert';
@@ -23,7 +24,7 @@ const LIMITS: Record<'panic' | 'test', RateLimit> = {
   test: { name: 'test-alert', tries: 3, per: 10 * MINUTE },
 };
 
-type NewAlert = Omit<Tables['alerts'], 'arrivalOrder' | 'expiresAt'>;
+type NewAlert = Omit<Tables['alerts'], 'arrivalOrder' | 'expiresAt' | 'stopId'>;
 
 /** Stores the alert and tells the contacts, unless it is already over. Call it under `lockWatch`. */
 export async function raiseAlert(context: Context, fired: NewAlert): Promise<void> {
@@ -31,7 +32,7 @@ export async function raiseAlert(context: Context, fired: NewAlert): Promise<voi
   const expiresAt = later(fired.firedAt, ALERT_LIFETIME);
   const inserted = await context.db
     .insertInto('alerts')
-    .values({ ...fired, expiresAt })
+    .values({ ...fired, ...alertColumnsFor(fired.eventId), expiresAt })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

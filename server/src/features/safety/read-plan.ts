@@ -4,8 +4,8 @@ import type { HostedEvent, SafetyPlan } from '@open-house/contract/safety/plan';
 import { sql } from 'kysely';
 import { canSend } from '../../senders/send-message';
 import type { Context } from '../../services';
-import { listingBriefOf } from '../listings/brief';
 import { attendancesOf } from './engagements';
+import { ALERT_ATTENDANCE, placeOf } from './places';
 import { readContacts } from './read-contacts';
 import { openTimers } from './watch';
 
@@ -21,7 +21,7 @@ function readAttendances({ db, now }: Context, agentId: string): Promise<HostedE
     )
     .select(['attendance.eventId as id', 'attendance.start', 'attendance.end'])
     .select(['isCutShort', 'isVisiting'])
-    .select(['dueAt as timerDueAt', listingBriefOf('attendance.listingId').as('home')])
+    .select(['dueAt as timerDueAt', placeOf(sql.ref('attendance.eventId')).as('home')])
     .where('attendance.start', '<', later(now, LOOK_AHEAD))
     .orderBy('start')
     .limit(MOST_EVENTS)
@@ -49,10 +49,9 @@ function readOwnAlerts({ db, now }: Context, agentId: string): Promise<OwnAlert[
   ))`;
   return db
     .selectFrom('alerts')
-    .leftJoin('events', 'events.id', 'alerts.eventId')
     .distinctOn(isTest)
     .select(['alerts.id', 'kind', 'token', 'firedAt'])
-    .select([listingBriefOf('events.listingId').as('home'), recipients.as('recipients')])
+    .select([placeOf(ALERT_ATTENDANCE).as('home'), recipients.as('recipients')])
     .where('agentId', '=', agentId)
     .where('clearedAt', 'is', null)
     .where('expiresAt', '>', now)

@@ -5,6 +5,7 @@ import { idsOf } from '../../db/any-of';
 import { atomically, type Context } from '../../services';
 import { resumePushes } from '../notifications/push-pauses';
 import { engagementsOf } from './engagements';
+import { ALERT_ATTENDANCE } from './places';
 import { sendAllClear } from './tell-contacts';
 import { settleTimers } from './timer';
 import { isOpenAlert, lockWatch } from './watch';
@@ -25,7 +26,7 @@ async function clearAlerts(
     update alerts set cleared_at = ${now}
     where agent_id = ${caller.id} and ${isOpenAlert(now)} and (
       id = ${alertId} or fired_at <= ${saidAt}
-      or kind = 'timer' and event_id in (
+      or kind = 'timer' and ${ALERT_ATTENDANCE} in (
         select event_id from ${engagementsOf(caller.id, saidAt)} engagement
         where event_id = ${eventId} or "end" <= ${saidAt}
       )

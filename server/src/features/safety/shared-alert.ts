@@ -3,7 +3,7 @@ import { isEmergency, type SharedAlert } from '@open-house/contract/safety/alert
 import { isPointRelevant } from '@open-house/contract/safety/whereabouts';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../services';
-import { listingBriefOf } from '../listings/brief';
+import { ALERT_ATTENDANCE, placeOf } from './places';
 import { isOpenAlert } from './watch';
 
 /** A test takes the screen of a contact who is watching for it, but does not lie in wait. */
@@ -43,19 +43,13 @@ export async function findSharedAlert(
     .innerJoin('users', 'users.id', 'alerts.agentId')
     .leftJoin('agentProfiles', 'agentProfiles.userId', 'alerts.agentId')
     .leftJoin('events', 'events.id', 'alerts.eventId')
-    .select([
-      'alerts.id',
-      'alerts.agentId',
-      'eventId',
-      'kind',
-      'firedAt',
-      'clearedAt',
-      'events.start',
-    ])
+    .leftJoin('tourStops', 'tourStops.id', 'alerts.stopId')
+    .select(['alerts.id', 'alerts.agentId', 'eventId', 'kind', 'firedAt', 'clearedAt'])
     .select(({ fn }) => [
       'displayName as agentName',
       fn.coalesce('users.phone', 'agentProfiles.phone').as('agentPhone'),
-      listingBriefOf('events.listingId').as('home'),
+      fn.coalesce('events.start', 'tourStops.start').as('start'),
+      placeOf(ALERT_ATTENDANCE).as('home'),
     ])
     .where('alerts.id', '=', alertId)
     .where('expiresAt', '>', now)

@@ -25,6 +25,7 @@ declare module '../../db/database' {
       id: string;
       agentId: string;
       eventId: string | null;
+      stopId: string | null;
       kind: AlertKind;
       token: string;
       firedAt: Instant;

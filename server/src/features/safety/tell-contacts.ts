@@ -40,7 +40,7 @@ function noticeOf(alert: StoredAlert): Notice {
       : advice,
     route: `/alerts/${alert.id}`,
     data: {
-      listingId: home?.id,
+      listingId: home?.id ?? undefined,
       eventId: alert.eventId ?? undefined,
       location: bestPosition(alert) ?? undefined,
     },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { formatTime, later, MINUTE, type Instant } from '@open-house/contract/core/time';
+import type { HomePlace } from '@open-house/contract/listings/place';
 import {
   reachesAnyone,
   TIMER_ALERTS_AFTER,
@@ -12,6 +13,7 @@ import { canSend } from '../../senders/send-message';
 import { atomically, type Context } from '../../services';
 import { notifyEach } from '../notifications/notify';
 import { ENGAGEMENT_LIFETIME, engagementsOf } from './engagements';
+import { placeOf } from './places';
 import { raiseAlert } from './raise-alert';
 import { readContacts } from './read-contacts';
 import { lockWatch, openTimers, type OpenTimer } from './watch';
@@ -51,7 +53,7 @@ export async function remindOverdueAgents(context: Context): Promise<void> {
   const { db, now } = context;
   const overdueSince = later(now, -TIMER_REMINDS_AFTER);
   // A void reminder is older than the wait, so a newer one was just sent by another process.
-  const { rows } = await sql<OpenTimer & { address: string; timeZone: string }>`
+  const { rows } = await sql<OpenTimer & { home: HomePlace }>`
     with overdue as (
       select * from ${openTimers(now)}
       where reminded_at is null and due_at <= ${later(overdueSince, TIMER_ALERTS_AFTER)}
@@ -62,22 +64,21 @@ export async function remindOverdueAgents(context: Context): Promise<void> {
         where timer_checks.settled_at is null and timer_checks.reminded_at < ${overdueSince}
       returning agent_id, engagement_id
     )
-    select distinct on (overdue.agent_id) overdue.*, address, time_zone
+    select distinct on (overdue.agent_id) overdue.*, ${placeOf(sql`overdue.event_id`)} as home
     from reminded join overdue using (agent_id, engagement_id)
-    join listings on listings.id = listing_id
     order by overdue.agent_id, due_at
   `.execute(db);
   const earliest = later(now, LEAST_NOTICE);
   const deadline = (dueAt: Instant): Instant => (dueAt > earliest ? dueAt : earliest);
   await notifyEach(
     context,
-    rows.map(({ agentId, listingId, eventId, address, timeZone, dueAt }) => ({
+    rows.map(({ agentId, listingId, eventId, home, dueAt }) => ({
       userId: agentId,
       type: 'safety_reminder',
       title: 'Are you safe?',
-      body: `Your event at ${address} has ended. Tap "I'm safe" before your timer runs out at ${formatTime(deadline(dueAt), timeZone)}.`,
+      body: `Your event at ${home.address} has ended. Tap "I'm safe" before your timer runs out at ${formatTime(deadline(dueAt), home.timeZone)}.`,
       route: '/safety',
-      data: { listingId, eventId },
+      data: listingId ? { listingId, eventId } : {},
     })),
   );
 }
@@ -121,7 +122,7 @@ async function runOut(context: Context, agentId: string): Promise<void> {
         ? "An alert is going to your contacts. Send an all-clear if you're safe."
         : 'None of your emergency contacts can get a push, so none was sent. Text them if you need help.',
       route: '/safety',
-      data: { listingId, eventId },
+      data: listingId ? { listingId, eventId } : {},
     },
   ]);
   await announce(context, 'safety', [agentId]);

@@ -13,10 +13,10 @@ import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 import { verifiedAgentOf } from '../buyers/buyers-agents';
-import { isRequestOf } from '../events/clashes';
 import { isComing } from '../events/read-events';
 import { listingBriefOf } from '../listings/brief';
 import { listingsWhere, partiesOf, partOf, type WithParties } from '../parties/parties';
+import { isRequestOf } from './own-requests';
 
 /** A request with the people who may know of it. */
 export interface GuardedRequest

@@ -1,3 +1,4 @@
+import { calendarApi } from '@open-house/contract/calendar/endpoints';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { NOT_ALLOWED, VERIFICATION_REQUIRED } from '@open-house/contract/core/errors';
 import { DAY, HOUR, later } from '@open-house/contract/core/time';
@@ -70,7 +71,7 @@ test("an assistant is warned of the host's clash at a team listing, and sees non
   for (const listing of [own, shared]) await cast.event(newcomer, listing, span);
 
   const question = { listingId: shared.id, hostId: newcomer.id, ...span };
-  const { clashes } = await assistant.call(eventsApi.clashes, question);
+  const { clashes } = await assistant.call(calendarApi.clashes, question);
   expect(clashes).toMatchObject([{ kind: 'hosting', address: '2 Team Way' }]);
 });
 

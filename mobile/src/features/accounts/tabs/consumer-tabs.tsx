@@ -10,6 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
+import { AgreementRow } from '@/features/buyer-agreements/agreement-row';
 import { useHousemateNames } from '@/features/households/use-housemates';
 import { YourAgents } from '@/features/listing-people/your-agents';
 import { withNext } from '@/shell/landing';
@@ -38,6 +39,7 @@ export function BuyerAccountScreen(): ReactElement {
           title="Your agent"
           detail={profile?.agent?.name ?? 'No agent'}
         />
+        <AgreementRow />
         <RouteRow
           route="/household"
           icon={Users}

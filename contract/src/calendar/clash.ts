@@ -3,8 +3,8 @@ import { reply } from '../core/reply';
 
 /** Something that an agent should know of before they book a time. */
 export const clash = object({
-  /** An event that they host, a showing of one of their clients, or the seller's blocked time. */
-  kind: reply.oneOf(['hosting', 'client', 'blocked']),
+  /** An event that they host, a client's showing, a tour, or the seller's blocked time. */
+  kind: reply.oneOf(['hosting', 'client', 'tour', 'blocked']),
   start: reply.text,
   end: reply.text,
   address: reply.text,

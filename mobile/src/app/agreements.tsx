@@ -1,0 +1,1 @@
+export { AgreementsScreen as default } from '@/features/buyer-agreements/agreements-screen';

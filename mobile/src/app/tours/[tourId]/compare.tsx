@@ -1,0 +1,1 @@
+export { SideBySideRoute as default } from '@/features/tours/routes';

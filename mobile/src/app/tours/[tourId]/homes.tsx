@@ -1,0 +1,1 @@
+export { AddHomesRoute as default } from '@/features/tours/routes';

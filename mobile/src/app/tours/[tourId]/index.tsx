@@ -1,0 +1,1 @@
+export { TourRoute as default } from '@/features/tours/routes';

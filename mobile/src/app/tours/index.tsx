@@ -1,0 +1,1 @@
+export { ToursRoute as default } from '@/features/tours/routes';

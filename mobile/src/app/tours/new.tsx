@@ -1,0 +1,1 @@
+export { NewTourRoute as default } from '@/features/tours/routes';

@@ -1,0 +1,1 @@
+export { PlanOpenHousesRoute as default } from '@/features/tours/routes';

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { refresh } from '@/api/query-cache';
+import { useConnection, useUser } from '@/api/session';
+import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Screen } from '@/ui/screen';
+import { Calendar } from './calendar';
+
+const TITLE = 'Calendar';
+
+export function CalendarScreen(): ReactElement {
+  const { queryClient } = useConnection();
+  const screen = (
+    <Screen wide title={TITLE} onRefresh={() => refresh(queryClient)}>
+      <Calendar />
+    </Screen>
+  );
+  if (useUser().role !== 'agent') return screen;
+  return (
+    <VerifiedOnly title={TITLE} orAssistant>
+      {screen}
+    </VerifiedOnly>
+  );
+}

@@ -1,0 +1,114 @@
+// The private address by which Google, Apple or Outlook subscribes to a calendar.
+import { calendarApi } from '@open-house/contract/calendar/endpoints';
+import { fillPath } from '@open-house/contract/core/client';
+import type { FileContent } from '@open-house/contract/core/endpoint';
+import { refuse } from '@open-house/contract/core/errors';
+import { DAY, HOUR, later } from '@open-house/contract/core/time';
+import { formatAddress } from '@open-house/contract/listings/listing';
+import { LINK_REVOKED } from '@open-house/contract/private-links/private-link';
+import type { AccessRequest } from '../../access/rule';
+import { lockUser } from '../../access/users';
+import { calendarFile } from '../../calendar/calendar-file';
+import { atomically, type Context } from '../../services';
+import { derivedToken, issueLink } from '../private-links/issue-link';
+import { findLink, linkHolder } from '../private-links/open-link';
+import type { LinkPurpose } from '../private-links/purpose';
+import { revokeLinks } from '../private-links/revoke-links';
+import { gatherEntries, type CalendarQuestion } from './sources';
+
+const LOOKS_BACK = 30 * DAY;
+const LOOKS_AHEAD = 365 * DAY;
+
+const CALENDAR_LINK: LinkPurpose = {
+  name: 'calendar',
+  path: (linkToken) => fillPath(calendarApi.feed.path, { linkToken }).path,
+  lasts: null,
+};
+
+interface Owner {
+  userId: string;
+  teamId: string | null;
+}
+
+type Subscriber = Omit<CalendarQuestion, 'span'>;
+
+export async function findAddress(context: Context, owner: Owner): Promise<string | null> {
+  const feed = await context.db
+    .selectFrom('calendarFeeds')
+    .select('id')
+    .where((eb) => eb.and(owner))
+    .executeTakeFirst();
+  if (!feed) return null;
+  const link = await findLink(
+    context,
+    CALENDAR_LINK,
+    derivedToken(context, CALENDAR_LINK, feed.id),
+  );
+  return link ? context.publicUrl + CALENDAR_LINK.path(link.token) : null;
+}
+
+export function endAddresses(request: Context, owner: Owner | { userId: string }): Promise<void> {
+  return atomically(request, async (context) => {
+    const ended = await context.db
+      .deleteFrom('calendarFeeds')
+      .where((eb) => eb.and(owner))
+      .returning('id')
+      .execute();
+    for (const { id } of ended) await revokeLinks(context, { subjectId: id });
+  });
+}
+
+export function replaceAddress(request: Context, owner: Owner): Promise<string> {
+  return atomically(request, async (context) => {
+    await lockUser(context, owner.userId);
+    await endAddresses(context, owner);
+    const { id } = await context.db
+      .insertInto('calendarFeeds')
+      .values(owner)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    const token = derivedToken(context, CALENDAR_LINK, id);
+    return (await issueLink(context, CALENDAR_LINK, { subjectId: id, token })).url;
+  });
+}
+
+/** The address works only while its owner could open that calendar in the app. */
+export async function calendarSubscriber(request: AccessRequest): Promise<Subscriber> {
+  const { link } = await linkHolder(CALENDAR_LINK)(request);
+  const owner = await request.db
+    .selectFrom('calendarFeeds as feed')
+    .innerJoin('users', 'users.id', 'feed.userId')
+    .leftJoin('agentProfiles as profile', 'profile.userId', 'users.id')
+    .leftJoin('teamMembers as member', (join) =>
+      join.onRef('member.userId', '=', 'users.id').on('member.leftAt', 'is', null),
+    )
+    .select(['users.id', 'role', 'feed.teamId'])
+    .where('feed.id', '=', link.subjectId)
+    .where('isSuspended', '=', false)
+    .where((eb) =>
+      eb('role', '<>', 'agent').or('profile.status', '=', 'verified').or('seat', '=', 'assistant'),
+    )
+    .where((eb) => eb('feed.teamId', 'is', null).or('feed.teamId', '=', eb.ref('member.teamId')))
+    .executeTakeFirst();
+  return owner ? { reader: owner, teamId: owner.teamId } : refuse(LINK_REVOKED);
+}
+
+export async function writeFeed(context: Context & Subscriber): Promise<FileContent> {
+  const { now, publicUrl, reader, teamId } = context;
+  const span = { start: later(now, -LOOKS_BACK), end: later(now, LOOKS_AHEAD) };
+  const entries = await gatherEntries({ ...context, caller: null }, { reader, teamId, span });
+  return calendarFile(
+    context,
+    teamId ? 'Open House team' : 'Open House',
+    entries.map(({ id, kind, title, detail, lines = [], when, home, route, isTentative }) => ({
+      ...(typeof when === 'string' ? { day: when } : when),
+      id,
+      title: home && kind !== 'tour' ? `${title}: ${home.address}` : title,
+      location: home ? formatAddress(home) : undefined,
+      description: [detail, ...lines].filter(Boolean).join('\n') || undefined,
+      url: publicUrl + route,
+      isTentative,
+    })),
+    { refreshEvery: HOUR },
+  );
+}

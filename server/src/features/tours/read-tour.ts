@@ -1,0 +1,55 @@
+import type { Instant } from '@open-house/contract/core/time';
+import { displayStatusAt } from '@open-house/contract/showings/display-status';
+import { isMoving } from '@open-house/contract/showings/request-rules';
+import { driveMinutes } from '@open-house/contract/tours/drives';
+import { timedStops, type StopStatus, type Tour } from '@open-house/contract/tours/tour';
+import type { Context } from '../../services';
+import type { TourGrant } from './access';
+import { loadEveryStop, summaryFor, type Stop, type StoredTour } from './load-tour';
+import { describeOpening, timeOpenHouses } from './open-house-times';
+import { readThoughts } from './thoughts';
+
+/** The stops that this reader may see, at the times that they may see. */
+export async function readStops(
+  context: Context,
+  tour: StoredTour,
+  readerId: string,
+): Promise<Stop[]> {
+  const stops = await loadEveryStop(context, tour.id, readerId);
+  const timed = tour.kind === 'showings' ? stops : timeOpenHouses(tour, stops);
+  return timed.filter(({ removedAt }) => !removedAt);
+}
+
+function statusOf({ request, arrangement, time }: Stop, now: Instant): StopStatus {
+  if (request) return isMoving(request) ? 'moving' : displayStatusAt(request, now);
+  if (!time) return 'left_out';
+  return arrangement === 'request' ? 'unasked' : arrangement;
+}
+
+export async function readTour(context: Context & TourGrant): Promise<Tour> {
+  const { now, caller, tour } = context;
+  const summary = summaryFor(caller, tour);
+  const stops = await readStops(context, tour, caller.id);
+  const thoughts = await readThoughts(context);
+  const inOrder = [...timedStops(stops), ...stops.filter(({ time }) => !time)];
+  return {
+    ...summary,
+    stayMinutes: tour.stayMinutes,
+    // A buyer sets out from where they live.
+    origin: summary.mayChange || tour.kind === 'showings' ? (tour.origin?.address ?? null) : null,
+    stops: inOrder.flatMap((stop, index) => {
+      const from = inOrder[index - 1]?.home ?? tour.origin;
+      const thought = thoughts.get(stop.id);
+      if (!thought) return [];
+      return {
+        ...stop,
+        ...thought,
+        status: statusOf(stop, now),
+        isArrangedByHand: stop.arrangement === 'by_hand' || stop.arrangement === 'agreed',
+        driveMinutes: stop.time && from && driveMinutes(from, stop.home),
+        remark: tour.kind === 'showings' ? stop.whyLeftOut : describeOpening(tour, stop),
+        requestId: [tour.agentId, tour.buyerId].includes(caller.id) ? stop.requestId : null,
+      };
+    }),
+  };
+}

@@ -1,0 +1,56 @@
+import type { Input } from '@open-house/contract/core/endpoint';
+import { refuse, TOO_MANY_TRIES } from '@open-house/contract/core/errors';
+import { millisecondsBetween, MINUTE } from '@open-house/contract/core/time';
+import { isMoving } from '@open-house/contract/showings/request-rules';
+import type { toursApi } from '@open-house/contract/tours/endpoints';
+import type { Timetable } from '@open-house/contract/tours/planner';
+import { PLAN_CHANGED } from '@open-house/contract/tours/refusals';
+import { shiftRest } from '@open-house/contract/tours/running-late';
+import { stopsAhead } from '@open-house/contract/tours/tour';
+import { bookedEventOf } from '../showings/book';
+import { sayLate } from '../showings/steps';
+import { amendTour, refuseIfEnded, type Touring } from './change-tour';
+import type { Stop } from './load-tour';
+import { amendStop, isBegun, planShowings } from './plan-showings';
+import { readStops } from './read-tour';
+import { tell } from './tell';
+
+const MAX_DELAYS = 12;
+
+/** Each confirmed showing that the delay reaches tells its own agents and sellers by how much. */
+async function delayShowings(context: Touring, stops: Stop[], delayed: Timetable): Promise<void> {
+  for (const stop of stops) {
+    const { id, request, begunAt, start } = stop;
+    if (isBegun(context, context.tour, stop))
+      await amendStop(context, stop, { begunAt: begunAt ?? start });
+    const time = delayed.get(id);
+    const booked = request && !isMoving(request) && !request.outcome && bookedEventOf(request);
+    if (!request || !time || !booked || booked.end <= context.now) continue;
+    const lateMinutes = Math.round(millisecondsBetween(booked.start, time.start) / MINUTE);
+    await amendStop(context, stop, time);
+    await sayLate(context, request, { lateMinutes });
+  }
+  const [first] = delayed.values();
+  await planShowings(context, await amendTour(context, context.tour, { resumesAt: first?.start }), {
+    delayed,
+  });
+}
+
+export async function runLate(
+  context: Touring,
+  { lateMinutes, lateFor }: Input<typeof toursApi.sayLate>,
+): Promise<void> {
+  const { now, caller, tour } = context;
+  refuseIfEnded(context);
+  const ahead = stopsAhead(await readStops(context, tour, caller.id), now);
+  if (!tour.sentAt || ahead[0]?.time.start !== lateFor) refuse(PLAN_CHANGED);
+  if (tour.kind === 'showings') {
+    await delayShowings(context, ahead, shiftRest(ahead, lateMinutes));
+  } else {
+    if (tour.delays.length >= MAX_DELAYS) refuse(TOO_MANY_TRIES);
+    await amendTour(context, tour, {
+      delays: JSON.stringify([...tour.delays, { at: now, lateMinutes }]),
+    });
+  }
+  await tell(context, tour, `Your tour is running ${lateMinutes} minutes late`);
+}
