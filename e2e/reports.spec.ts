@@ -50,7 +50,7 @@ test("acceptance 7: ratings of 4 and 5 show on the seller's open dashboard as 4.
 
   await tap(page, 'Visitors and feedback', 'link');
   const visitor = page.getByRole('article', { name: `Buyer #${anonymous.anonCode}` });
-  await expect(visitor).toContainText(/Preapproved.*Wonderful light/);
+  await expect(visitor).toContainText(/Wonderful light.*Preapproved/);
   await cast.feedback(anonymous, event, { comment: 'We are making an offer' });
   await expect(visitor).toContainText('We are making an offer');
   await expect(page.locator('body')).not.toContainText('Priya');

@@ -20,6 +20,7 @@ import { doorApi } from './door/endpoints';
 import { doorQuestionsApi } from './door-questions/endpoints';
 import { ecardsApi } from './ecards/endpoints';
 import { entryCodesApi } from './entry-codes/endpoints';
+import { eventConsoleApi } from './event-console/endpoints';
 import { eventsApi } from './events/endpoints';
 import { favoritesApi } from './favorites/endpoints';
 import { feedbackApi } from './feedback/endpoints';
@@ -86,6 +87,7 @@ export const api = {
   doorQuestions: doorQuestionsApi,
   ecards: ecardsApi,
   entryCodes: entryCodesApi,
+  eventConsole: eventConsoleApi,
   events: eventsApi,
   favorites: favoritesApi,
   feedback: feedbackApi,

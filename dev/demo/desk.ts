@@ -1,7 +1,10 @@
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { links } from '@open-house/contract/core/links';
-import { DAY, HOUR, later } from '@open-house/contract/core/time';
+import { DAY, dayOf, HOUR, later } from '@open-house/contract/core/time';
+import { crmApi } from '@open-house/contract/crm/endpoints';
 import { ecardsApi } from '@open-house/contract/ecards/endpoints';
+import { followUpsApi } from '@open-house/contract/follow-ups/endpoints';
+import { STANDARD_TEMPLATES } from '@open-house/contract/follow-ups/follow-up';
 import { photosApi } from '@open-house/contract/photos/endpoints';
 import { textingApi } from '@open-house/contract/texting/endpoints';
 import { STANDARD_MESSAGES } from '@open-house/contract/texting/message';
@@ -30,6 +33,22 @@ async function fillFolder({ call }: DemoAgent): Promise<void> {
   await call(textingApi.optOut, { phone: '617-555-0185' });
 }
 
+async function turnOnFollowUp({ call }: DemoAgent): Promise<void> {
+  await call(crmApi.connect, { kind: 'email', address: 'leads@crm.example.test' });
+  await call(followUpsApi.save, {
+    ...STANDARD_TEMPLATES.thank_you,
+    kind: 'thank_you',
+    isOn: true,
+    postalAddress: '20 Wharf Street, Cambridge, MA 02139',
+  });
+}
+
+async function planCall({ call }: DemoAgent, nextStepOn: string): Promise<void> {
+  const nextStep = 'Call about pricing the condo';
+  for (const { id } of (await call(contactsApi.list, { matching: LEAD.name })).items)
+    await call(contactsApi.planStep, { contactId: id, nextStep, nextStepOn });
+}
+
 async function leaveRunUnfinished({ agent: { call }, listing }: DemoHome): Promise<void> {
   const { recipients } = await call(textingApi.everyone, { subjectId: listing.id });
   await call(textingApi.start, {
@@ -55,10 +74,12 @@ export async function addDesk({
   await fillFolder(agent);
 
   clock.set(later(now, -2 * HOUR));
+  await turnOnFollowUp(agent);
   const reply = await fetch(server.url + links.ecard(agent.agentCode), {
     method: 'POST',
     body: new URLSearchParams(LEAD),
   });
   if (!reply.ok) throw new Error(`The demo lead was refused with status ${reply.status}.`);
+  await planCall(agent, dayOf(now));
   await leaveRunUnfinished(homes.showcase);
 }

@@ -1,7 +1,8 @@
+import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { id, instant } from '../core/fields';
+import { id, instant, text, yesNo } from '../core/fields';
 import { abuseReport } from '../moderation/abuse-report';
-import { feedback, opinions } from './feedback';
+import { feedback, MAX_COMMENT_CHARACTERS, opinions } from './feedback';
 
 const saving = {
   method: 'PUT',
@@ -28,6 +29,14 @@ export const feedbackApi = defineEndpoints({
     path: '/check-in-codes/:checkInCode/feedback',
     summary: 'The same, from a phone that was offline and knows only the typed code',
     access: 'visitorWithCode',
+  },
+  annotate: {
+    method: 'PATCH',
+    path: '/events/:eventId/visits/:visitId/comment',
+    summary: "Add context to a visitor's comment, or hide an abusive one. The seller sees both.",
+    access: 'eventAgent',
+    input: object({ context: text(MAX_COMMENT_CHARACTERS), isHidden: yesNo }),
+    topics: ['visits', 'reports'],
   },
   reportAbuse: {
     method: 'POST',

@@ -4,6 +4,7 @@ import { answers } from '../buyers/buyer-profile';
 import { reply } from '../core/reply';
 import { countOf, dotted, valuesOf } from '../core/words';
 import { doorAnswer } from '../door-questions/door-question';
+import { commentNotes } from '../feedback/comment-notes';
 import { feedback } from '../feedback/feedback';
 import { VISITOR_KINDS } from './party';
 
@@ -37,6 +38,7 @@ export const attendee = object({
   arrivedAt: reply.text,
   arrivedLate: reply.flag,
   feedback: feedback.nullable(),
+  commentNotes,
 });
 export type Attendee = InferType<typeof attendee>;
 

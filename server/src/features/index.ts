@@ -22,6 +22,7 @@ import { door } from './door/handlers';
 import { doorQuestions } from './door-questions/handlers';
 import { ecards } from './ecards/handlers';
 import { entryCodes } from './entry-codes/handlers';
+import { eventConsole } from './event-console/handlers';
 import { events } from './events/handlers';
 import { favorites } from './favorites/handlers';
 import { feedback } from './feedback/handlers';
@@ -94,6 +95,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   doorQuestions,
   ecards,
   entryCodes,
+  eventConsole,
   events,
   favorites,
   feedback,

@@ -4,10 +4,12 @@ import type { Summary } from '@open-house/contract/reports/figures';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { OtherVisitors } from '@/features/reports/other-visitors';
 import { EventHome } from '@/features/visits/event-home';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
+import { QrCode } from '@/ui/qr-code';
 import { ShortCode } from '@/ui/short-code';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
@@ -17,28 +19,68 @@ import { DoorCodeCard } from './door-code-card';
 interface ConsoleSummaryProps {
   event: Event;
   figures: Summary | undefined;
+  /** On a phone, it leaves most of the screen to the people. */
+  isCompact: boolean;
   onEnlarge: () => void;
 }
 
-export function ConsoleSummary({ event, figures, onEnlarge }: ConsoleSummaryProps): ReactElement {
+export function ConsoleSummary({
+  event,
+  figures,
+  isCompact,
+  onEnlarge,
+}: ConsoleSummaryProps): ReactElement {
   const { listing, rsvpCount, checkInUrl, checkInCode, status, start } = event;
   const heading = <EventHome event={event} />;
-  const stats = <ConsoleFigures figures={figures} rsvpCount={rsvpCount} />;
-  const doorCode = isOpen(event) && checkInUrl && checkInCode && (
-    <DoorCodeCard checkInUrl={checkInUrl}>
-      <Column gap={0}>
-        <Text size="small" color="muted">
-          {status === 'live'
-            ? 'Scan or type to sign in'
-            : `Opens ${formatMoment(start, listing.timeZone)}`}
-        </Text>
-        <ShortCode code={checkInCode} />
-      </Column>
+  const stats = (
+    <>
+      <ConsoleFigures figures={figures} rsvpCount={rsvpCount} />
+      {figures && <OtherVisitors summary={figures} />}
+    </>
+  );
+  const isWide = useIsWide();
+  const doorUrl = isOpen(event) && checkInUrl;
+  const code = checkInCode && (
+    <Column gap={0}>
+      <Text size="small" color="muted">
+        {status === 'live'
+          ? 'Scan or type to sign in'
+          : `Opens ${formatMoment(start, listing.timeZone)}`}
+      </Text>
+      <ShortCode code={checkInCode} />
+    </Column>
+  );
+
+  if (isCompact && !isWide) {
+    return (
+      <Card style={{ padding: space(3), gap: space(2) }}>
+        {doorUrl ? (
+          <Row gap={2}>
+            <QrCode value={doorUrl} label="Check-in QR code" size={space(19)} />
+            <Column gap={0} grow>
+              <Text bold numberOfLines={1}>
+                {listing.address}
+              </Text>
+              {code}
+            </Column>
+            <IconButton label="Enlarge" icon={Maximize} color="action" onPress={onEnlarge} />
+          </Row>
+        ) : (
+          heading
+        )}
+        <Divider />
+        {stats}
+      </Card>
+    );
+  }
+
+  const doorCode = doorUrl && (
+    <DoorCodeCard checkInUrl={doorUrl}>
+      {code}
       <Button kind="secondary" compact icon={Maximize} label="Enlarge" onPress={onEnlarge} />
     </DoorCodeCard>
   );
-
-  return useIsWide() ? (
+  return isWide ? (
     <Row gap={4} align="stretch">
       <Card style={{ flex: 1, justifyContent: 'space-between' }}>
         {heading}

@@ -24,10 +24,11 @@ export function ListingActivityScreen({ title }: { title: string }): ReactElemen
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
   const [view, setView] = useState<'visitors' | 'concerns' | 'figures'>('visitors');
   const activity = useRead(reportsApi.activity, { listingId });
-  const visitors = usePagedRead(visitsApi.visitors, { listingId });
+  const visitors = usePagedRead(visitsApi.visitors, { listingId, commentsFirst: true });
   const fromAgents = useRead(showingFeedbackApi.ofListing, { listingId }).data?.items;
   const onlyInTotals = visitors.data?.pages[0]?.onlyInTotals;
-  const footer = useUser().role === 'agent' && (
+  const isAgent = useUser().role === 'agent';
+  const footer = isAgent && (
     <Button
       label="Build a report"
       onPress={() => router.push(`/report-builder?listingId=${listingId}`)}
@@ -66,7 +67,12 @@ export function ListingActivityScreen({ title }: { title: string }): ReactElemen
             footer={footer}
             query={visitors}
             renderItem={(visitor) => (
-              <AttendeeCard attendee={visitor} timeZone={listing.timeZone} />
+              <AttendeeCard
+                attendee={visitor}
+                timeZone={listing.timeZone}
+                leadsWithComment
+                mayAnnotate={isAgent}
+              />
             )}
             empty={
               <Empty

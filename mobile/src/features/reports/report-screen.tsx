@@ -32,7 +32,11 @@ export function ReportScreen({ title }: { title: string }): ReactElement {
           }
           query={visitors}
           renderItem={(visitor) => (
-            <AttendeeCard attendee={visitor} timeZone={report.listing.timeZone} />
+            <AttendeeCard
+              attendee={visitor}
+              timeZone={report.listing.timeZone}
+              mayAnnotate={isAgent}
+            />
           )}
           empty={<NoVisitors {...report} />}
         >

@@ -6,7 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useUser } from '@/api/session';
 import { FeedbackSummary } from '@/features/feedback/feedback-summary';
-import { ReportCommentButton } from '@/features/feedback/report-comment-button';
+import { VisitorComment } from '@/features/feedback/visitor-comment';
 import { ThreadButton } from '@/features/messages/thread-button';
 import { Card } from '@/ui/card';
 import { IconLine } from '@/ui/icon-line';
@@ -20,13 +20,25 @@ interface AttendeeCardProps {
   timeZone: string;
   /** An icon button, for what the viewer may do with this visit. */
   corner?: ReactNode;
+  leadsWithComment?: boolean;
+  mayAnnotate?: boolean;
+  children?: ReactNode;
 }
 
-export function AttendeeCard({ attendee, timeZone, corner }: AttendeeCardProps): ReactElement {
+export function AttendeeCard({
+  attendee,
+  timeZone,
+  corner,
+  leadsWithComment,
+  mayAnnotate,
+  children,
+}: AttendeeCardProps): ReactElement {
   const { label, guest, checkedInAt, arrivedAt, arrivedLate, feedback, buyerAgent } = attendee;
   const isAgent = useUser().role === 'agent';
+  const comment = <VisitorComment attendee={attendee} mayAnnotate={mayAnnotate} />;
   return (
     <Card role="article" aria-label={label} style={{ flexGrow: 1 }}>
+      {leadsWithComment && comment}
       <VisitorSummary
         visitor={attendee}
         trailing={corner}
@@ -40,18 +52,15 @@ export function AttendeeCard({ attendee, timeZone, corner }: AttendeeCardProps):
         />
       )}
       {feedback && <Divider />}
-      {feedback && (
-        <FeedbackSummary
-          feedback={feedback}
-          besideComment={<ReportCommentButton attendee={attendee} />}
-        />
-      )}
+      {feedback && <FeedbackSummary feedback={{ ...feedback, comment: null }} />}
+      {!leadsWithComment && comment}
       {isAgent && buyerAgent && (
         <ContactAgentButton agent={buyerAgent} listingId={attendee.listingId} />
       )}
       {isAgent && !attendee.represented && (
         <ThreadButton label="Message" opening={{ with: 'visit', visitId: attendee.id }} />
       )}
+      {children}
     </Card>
   );
 }

@@ -17,7 +17,7 @@ const FIELDS = {
   extension: /^(phone)?(ext|extension)$/,
   email: new RegExp(`^${WHICH}emails?\\d*(address|value)?\\d*$`),
   groups: /^((hash)?tags?|labels?|categor(y|ies)|groups?|groupmembership)$/,
-  notes: /^((agent)?notes?|comments?|background)$/,
+  notes: /^((agent)?notes?|comments?|remarks|background)$/,
   textConsent: /^textconsent$/,
   emailConsent: /^emailconsent$/,
 };

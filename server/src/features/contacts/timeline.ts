@@ -1,6 +1,7 @@
 import { MAX_TIMELINE_ENTRIES, type TimelineEntry } from '@open-house/contract/contacts/timeline';
 import { DAY, later } from '@open-house/contract/core/time';
 import type { Feedback } from '@open-house/contract/feedback/feedback';
+import { describeTags } from '@open-house/contract/feedback/tags';
 import { describeOpinion, describeScores } from '@open-house/contract/reports/describe';
 import { sql } from 'kysely';
 import { emit, on, type Subscription } from '../../domain-events';
@@ -48,7 +49,12 @@ function entriesOf(visit: VisitorLead & { feedback: Feedback | null }): Timeline
   };
   if (!feedback) return [arrival];
   const { comment, createdAt: at } = feedback;
-  const lines = [describeOpinion(feedback), describeScores(feedback), comment && `“${comment}”`];
+  const lines = [
+    describeOpinion(feedback),
+    describeScores(feedback),
+    describeTags(feedback.tags),
+    comment && `“${comment}”`,
+  ];
   const title = `Left feedback on ${address}`;
   return [{ kind: 'feedback', at, title, lines: lines.filter(Boolean), route: null }, arrival];
 }

@@ -1,11 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { refuse } from '@open-house/contract/core/errors';
 import { CLAIMED_BY_ANOTHER } from '@open-house/contract/door/endpoints';
+import { emit } from '../../domain-events';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { loadEvent } from '../events/access';
 import { moveFeedback } from '../feedback/save-feedback';
 import { findStartedThread } from '../messages/open-thread';
+import { visitsFolded } from '../visits/domain-events';
 import { lockVisit } from '../visits/lock-visit';
 import { buyingSide, claimVisit, findClaim, findOwnVisit } from '../visits/owners';
 import { removeVisit } from '../visits/remove-visit';
@@ -51,6 +53,7 @@ async function foldIfSafe(context: Context, guest: VisitRow, own: VisitRow): Pro
     .set({ visitId: null })
     .where('visitId', '=', guest.id)
     .execute();
+  await emit(context, visitsFolded, { keptId: own.id, droppedId: guest.id });
   await removeVisit(context, await loadEvent(context, guest.eventId), guest.id);
   return true;
 }

@@ -9,10 +9,11 @@ import {
 import { hasWaited, originalTime } from '@open-house/contract/visits/original-time';
 import { defineFeature } from '../../http/feature';
 import type { Context } from '../../services';
-import { eventSide, type EventGrant } from '../events/access';
+import { eventAgent, eventSide, type EventGrant } from '../events/access';
 import { visitor, visitorWithCode } from '../visits/access';
 import { viewerOf } from '../visits/attendees';
 import { findOwnVisit } from '../visits/owners';
+import { annotateComment } from './annotate-comment';
 import { forgetRemovedComment, hideReportedComment, reportComment } from './moderation';
 import { feedbackReminder } from './reminder';
 import { saveFeedback } from './save-feedback';
@@ -31,10 +32,11 @@ async function save(
 }
 
 export const feedback = defineFeature(feedbackApi, {
-  access: { visitor, visitorWithCode, eventSide },
+  access: { visitor, visitorWithCode, eventSide, eventAgent },
   handlers: {
     save,
     saveByCode: save,
+    annotate: (context) => annotateComment(context, context.params.visitId, context.input),
     reportAbuse: (context) => reportComment(context, context.params.visitId, viewerOf(context)),
   },
   jobs: [feedbackReminder],

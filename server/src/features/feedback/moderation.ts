@@ -10,6 +10,7 @@ import { notify } from '../notifications/notify';
 import { isInScope, isShownTo, type Viewer } from '../visits/attendees';
 import { visitRemoved } from '../visits/domain-events';
 import { buyingSide } from '../visits/owners';
+import { hidersAfter } from './annotate-comment';
 
 const KIND = 'comment';
 
@@ -48,7 +49,7 @@ export const hideReportedComment = onHiding(KIND, async (context, feedbackId, is
   const comment = await context.db
     .updateTable('feedback')
     .from('visits')
-    .set({ isCommentHidden: isHidden })
+    .set({ commentHiddenBy: hidersAfter('admin', isHidden) })
     .where('feedback.id', '=', feedbackId)
     .whereRef('visits.id', '=', 'feedback.visitId')
     .returning(['visitId', 'eventId'])

@@ -2,6 +2,7 @@ import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatMoment, formatSpan } from '@open-house/contract/core/time';
 import { dotted, valuesOf } from '@open-house/contract/core/words';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
+import { describeCommentNotes } from '@open-house/contract/feedback/comment-notes';
 import { PRICE_OPINIONS, type Opinions } from '@open-house/contract/feedback/feedback';
 import {
   describeTags,
@@ -137,6 +138,9 @@ export function Visitor({ visitor, timeZone }: { visitor: Attendee; timeZone: st
         <p class="small muted">{dotted(describeAgent(visitor), ...answers)}</p>
       </div>
       {feedback && <Opinion feedback={feedback} />}
+      {describeCommentNotes(visitor.commentNotes).map((note) => (
+        <p class="prose small muted">{note}</p>
+      ))}
     </article>
   );
 }

@@ -11,6 +11,7 @@ import { readInBatches, type MapBatch } from '../../db/read-in-batches';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
+import { COMMENT_NOTES } from './comments';
 import { moderatedFeedbackOf } from './feedback-of';
 
 const LATE_AFTER = 2 * MINUTE;
@@ -73,6 +74,7 @@ function selectVisits(db: Database, scope: VisitScope, viewer: Viewer) {
         'hidesAgent',
       ),
       moderatedFeedbackOf('visits.id').as('feedback'),
+      COMMENT_NOTES.as('commentNotes'),
     ])
     .where(isInScope(scope))
     .where(isShownTo(viewer, scope));
@@ -108,6 +110,7 @@ function toAttendee(visit: VisitToShow, viewer: Viewer): Attendee {
     doorAnswers: viewer.seesContact ? visit.doorAnswers : [],
     guest: visit.enteredByHost,
     leftOut: visit.leftOut,
+    commentNotes: visit.commentNotes,
     checkedInAt: visit.checkedInAt,
     arrivedAt: visit.arrivedAt,
     arrivedLate: millisecondsBetween(visit.checkedInAt, visit.arrivedAt) > LATE_AFTER,

@@ -3,6 +3,11 @@ import type { VisitRow } from './tables';
 
 export const visitsRecorded: DomainEvent<{ visits: VisitRow[] }> = { name: 'visitsRecorded' };
 
+/** One person signed in twice. `visitRemoved` follows for the visit that goes. */
+export const visitsFolded: DomainEvent<{ keptId: string; droppedId: string }> = {
+  name: 'visitsFolded',
+};
+
 /** The row is removed once every subscriber has run. */
 export const visitRemoved: DomainEvent<{ visitId: string }> = { name: 'visitRemoved' };
 

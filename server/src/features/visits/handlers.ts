@@ -10,6 +10,7 @@ import { presentOrFormerHost, visitor, visitorWithCode } from './access';
 import { addGuest } from './add-guest';
 import { pageOfAttendees, viewerOf } from './attendees';
 import { checkInBuyer } from './check-in';
+import { COMMENTS_FIRST } from './comments';
 import { readDoorstep } from './doorstep';
 import { forgetVisitor } from './forget-visitor';
 import { setLeftOut } from './leave-out';
@@ -53,6 +54,7 @@ export const visits = defineFeature(visitsApi, {
         { listingId: context.listing.id },
         viewerOf(context),
         context.input.cursor,
+        { rank: context.input.commentsFirst ? COMMENTS_FIRST : undefined },
       ),
   },
   subscriptions: [

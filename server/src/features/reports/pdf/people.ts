@@ -2,6 +2,7 @@ import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { formatMoment } from '@open-house/contract/core/time';
 import { countOf } from '@open-house/contract/core/words';
+import { describeCommentNotes } from '@open-house/contract/feedback/comment-notes';
 import type { Opinions } from '@open-house/contract/feedback/feedback';
 import { describeTags } from '@open-house/contract/feedback/tags';
 import {
@@ -63,6 +64,11 @@ function feedbackOf({ feedback }: { feedback: Opinions | null }): Paragraph[] {
   ];
 }
 
+const withNotes = (visitor: Attendee): Paragraph[] => [
+  ...feedbackOf(visitor),
+  ...describeCommentNotes(visitor.commentNotes).map((note) => quiet(note)),
+];
+
 export function drawShowingFeedback(pdf: Pdf, { showingFeedback }: WholeReport): void {
   if (showingFeedback.length === 0) return;
   drawHeading(pdf, FROM_SHOWING_AGENTS, countOf(showingFeedback.length, 'response'), 100);
@@ -102,7 +108,7 @@ export function drawVisitors(pdf: Pdf, report: WholeReport): void {
     [
       { title: 'Visitor', share: 1, cell: whoAndWhen },
       { title: 'Profile', share: 0.7, cell: profileOf },
-      { title: 'Feedback', share: 1.5, cell: feedbackOf },
+      { title: 'Feedback', share: 1.5, cell: withNotes },
     ],
     visitors,
   );
