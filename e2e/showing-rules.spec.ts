@@ -84,7 +84,7 @@ test("a seller approves an agent's showing; the agent gets the entry code, leave
   await follow(phone, 'Omar Haddad');
   await tap(phone, 'Show entry code');
   await sees(phone, ENTRY_CODE);
-  await expect(phone.getByRole('button', { name: /panic/i })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Panic button' })).toBeVisible();
   await expect(host.getByText('Nobody has looked at it.')).toBeHidden();
 
   await tap(phone, "We've left");
