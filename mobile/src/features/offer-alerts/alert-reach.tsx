@@ -20,7 +20,8 @@ export function AlertReach({ visitors, agreedToTexts }: AlertPreview): ReactElem
         <Text color="muted">
           {visitors > 0
             ? `${lately}. Visitors and agents who use the app get this alert once each, as do guests who confirmed an email. It also shows on every guest's page.`
-            : `${lately}.`}
+            : `${lately}.`}{' '}
+          Agents who showed the home get it too.
         </Text>
       </Column>
       {agreedToTexts > 0 && (

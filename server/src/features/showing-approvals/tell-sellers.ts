@@ -45,8 +45,8 @@ const BOOKINGS: Words = {
 };
 
 function newsOf(request: GuardedRequest, title: string, advice?: string): LinkNews {
-  const lines = [describeVisitor(shownToSellers(request)), placeAndTimesOf(request), advice];
-  return { title, body: lines.filter(Boolean).join('\n') };
+  const parts = [describeVisitor(shownToSellers(request)), placeAndTimesOf(request), advice];
+  return { title, body: parts.filter(Boolean).join('. ') };
 }
 
 function newsForAll(request: GuardedRequest, change: ShowingChange): LinkNews | null {
