@@ -2,6 +2,7 @@ import { array, object, type InferType } from 'yup';
 import {
   choice,
   CHOOSE_ONE,
+  day,
   decimal,
   id,
   money,
@@ -43,6 +44,14 @@ export const listingInput = object({
   mlsNumber: text(40),
   squareFeet: wholeNumber(1, 1_000_000),
   yearBuilt: wholeNumber(1600, 2100),
+  neighborhood: text(80),
+  /** Condo or association fees. */
+  monthlyFees: money,
+  yearlyTaxes: money,
+  lotSquareFeet: wholeNumber(1, 2_000_000_000),
+  parkingSpaces: wholeNumber(0, 1000),
+  /** When it came onto the market, if that was before it was entered here. */
+  listedOn: day,
   hasHoa: yesNo,
   hasSeptic: yesNo,
   hasWell: yesNo,

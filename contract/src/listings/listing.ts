@@ -78,6 +78,15 @@ export const listing = listingBrief.shape({
   hasSeptic: reply.flagOrNull,
   hasWell: reply.flagOrNull,
   isWaterfront: reply.flagOrNull,
+  neighborhood: reply.textOrNull,
+  monthlyFees: reply.textOrNull,
+  yearlyTaxes: reply.textOrNull,
+  lotSquareFeet: reply.numberOrNull,
+  parkingSpaces: reply.numberOrNull,
+  /** What it asked before its last change of price. */
+  formerPrice: reply.textOrNull,
+  priceChangedAt: reply.textOrNull,
+  listedOn: reply.textOrNull,
   listedAt: reply.text,
   updatedAt: reply.text,
 });

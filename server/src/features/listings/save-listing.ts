@@ -104,11 +104,14 @@ export function updateListing(
     const changes = { ...(hasMoved(saved, input) && { lat: null, lng: null }), ...input };
     const home = { ...saved, ...changes };
     await checkRules(context, home, saved);
+    const isRelisted = isOnMarket(home.status) && !isOnMarket(saved.status);
+    const hasStaleDate = isRelisted && saved.isPublic && home.listedOn === saved.listedOn;
     const listing = await db
       .updateTable('listings')
       .set({
         ...(await toColumns(context, changes)),
-        ...(isOnMarket(home.status) && !isOnMarket(saved.status) && { relistedAt: now }),
+        ...(isRelisted && { relistedAt: now }),
+        ...(hasStaleDate && { listedOn: null }),
         timeZone: timeZoneOf(home),
         updatedAt: now,
       })

@@ -1,3 +1,4 @@
+import type { Day } from '@open-house/contract/core/days';
 import type { Instant } from '@open-house/contract/core/time';
 import type { ListedBy, ListingStatus, PropertyType } from '@open-house/contract/listings/listing';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
@@ -40,6 +41,16 @@ declare module '../../db/database' {
       hasSeptic: boolean | null;
       hasWell: boolean | null;
       isWaterfront: boolean | null;
+      neighborhood: string | null;
+      monthlyFees: string | null;
+      yearlyTaxes: string | null;
+      lotSquareFeet: number | null;
+      parkingSpaces: number | null;
+      /** A trigger keeps these two, from each write's price and `updatedAt`. */
+      formerPrice: GeneratedAlways<string | null>;
+      priceChangedAt: GeneratedAlways<Instant | null>;
+      /** Where it is given, it decides `listedAt`. */
+      listedOn: Day | null;
       relistedAt: Instant | null;
       listedAt: GeneratedAlways<Instant>;
       createdAt: Instant;
