@@ -29,8 +29,13 @@ export const COMMANDS = SHARES.flatMap(({ feature, commands = {}, weights = {} }
 
 export const INVARIANTS = SHARES.flatMap(({ invariants = {} }) => Object.entries(invariants));
 
-export const secretsOf = (town) =>
-  SHARES.flatMap(({ secrets }) => secrets?.(town) ?? [])
-    .filter(({ text }) => text)
-    // An empty place, such as an event's with no host, must not let a stranger in.
-    .map((secret) => ({ ...secret, readers: secret.readers.filter(Boolean) }));
+export function secretsOf(town) {
+  const all = SHARES.flatMap(({ secrets }) => secrets?.(town) ?? []);
+  const texts = all.map(({ text }) => text);
+  // Words that two people have both written cannot be traced to either.
+  const traceable = all.filter(
+    ({ text }) => text && texts.indexOf(text) === texts.lastIndexOf(text),
+  );
+  // An empty place, such as an event's with no host, must not let a stranger in.
+  return traceable.map((secret) => ({ ...secret, readers: secret.readers.filter(Boolean) }));
+}

@@ -4,6 +4,7 @@ import {
   asParty,
   changed,
   consumers,
+  has,
   hasStandingAgent,
   homes,
   verifiedAgents,
@@ -37,7 +38,8 @@ export const commands = {
   },
 
   deleteDraft(town) {
-    const { id: listingId } = town.pick(homes(town.rows, 'draft'));
+    const isBare = ({ id }) => !has(town.rows.events, { listingId: id });
+    const { id: listingId } = town.pick(homes(town.rows, 'draft').filter(isBare));
     return asParty(town, listingId, 'lead')(listingsApi.deleteDraft, { listingId });
   },
 
