@@ -11,6 +11,7 @@ import {
   verifiedAgents,
   where,
   whoCan,
+  whoHas,
 } from '../../../test/simulation/facts';
 
 const write = ({ newId, newText }, call, { threadId }, more) =>
@@ -64,10 +65,12 @@ export const weights = { writeAgain: 4 };
 function belongs(rows, { threadId, personId }) {
   const { kind, listingId, visitId, agentId, householdId, clientId } = byId(rows.threads, threadId);
   if ([visitId, agentId].includes(personId)) return true;
-  if (kind === 'sellers') return whoCan(rows, listingId, 'follow').includes(personId);
+  // A suspension ends no part, so messages wait for when it is lifted.
+  const holders = has(rows.users, { id: personId, isSuspended: true }) ? whoHas : whoCan;
+  if (kind === 'sellers') return holders(rows, listingId, 'follow').includes(personId);
   if (kind !== 'household') {
     const isHost = has(rows.events, { listingId, hostId: personId });
-    return isHost || whoCan(rows, listingId, 'manage').includes(personId);
+    return isHost || holders(rows, listingId, 'manage').includes(personId);
   }
   const isAtHome = has(rows.householdMembers, { householdId, userId: personId, leftAt: null });
   return (isAtHome || personId === clientId) && agentOf(rows, personId) === agentId;
