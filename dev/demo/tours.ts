@@ -38,7 +38,7 @@ async function addTour(demo: Demo): Promise<void> {
   const { call } = people.buyerAgent;
   const { id: tourId } = await call(toursApi.create, {
     buyerId: people.buyer.id,
-    start: inDays(demo, 4, '10:00'),
+    start: inDays(demo, 4, '13:00'),
   });
   const toured = homes.all.filter(({ listing }) => TOURED.includes(listing.address));
   for (const { listing } of toured)

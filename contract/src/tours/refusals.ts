@@ -35,11 +35,6 @@ export const PLAN_CHANGED = refusal(
   'plan_changed',
   'The times have changed since you looked. Check them again.',
 );
-export const ADDRESS_NOT_FOUND = refusal(
-  422,
-  'address_not_found',
-  "We couldn't find that address on the map. Check it, or try again later.",
-);
 export const VOTE_ON_THE_LISTING = refusal(
   409,
   'vote_on_the_listing',

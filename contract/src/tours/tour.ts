@@ -64,8 +64,8 @@ export type TourSummary = InferType<typeof tourSummary>;
 export const tour = tourSummary.shape({
   /** At an open house, or a home with no rules here. */
   stayMinutes: reply.number,
-  /** The starting point's address. */
-  origin: reply.textOrNull,
+  /** Where it sets out from, if not its first home. */
+  origin: homePlace.nullable(),
   /** In the order of the visits, and then those that are left out. */
   stops: reply.list(tourStop),
 });

@@ -14,6 +14,8 @@ export const INTENDED_DIFFERENCES = {
     /^\/listings\/:listingId \.body\.(sellerName|invitedUntil)$/,
   'A report can go to a private link, so sending one no longer turns on having a seller':
     /\/report-preview \.body\.hasSeller$/,
+  'A safety plan or an alert can name any address, so its home says only where it is':
+    /\.home\.(price|status|coverPhotoId)$/,
   'Linked clients are in the client folder': /^\/contacts(\/tags)? \.body\.(items|tags)\.length$/,
   'Those who can be texted come first': /\/recipients \.body\.items\[\]\./,
 };

@@ -60,14 +60,15 @@ export function StopCard({ isNext, takesThoughts, ...menu }: StopCardProps): Rea
           {remarks.join(' ')}
         </Text>
       )}
-      {requestId !== null && (status === 'suggested' || (isNext && mayChange)) && (
-        <Button
-          kind="secondary"
-          compact
-          label={status === 'suggested' ? 'Answer the suggestion' : 'Instructions and entry'}
-          onPress={() => router.push(`/showing-requests/${requestId}`)}
-        />
-      )}
+      {requestId !== null &&
+        (status === 'suggested' || (isNext && mayChange && status === 'confirmed')) && (
+          <Button
+            kind="secondary"
+            compact
+            label={status === 'suggested' ? 'Answer the suggestion' : 'Instructions and entry'}
+            onPress={() => router.push(`/showing-requests/${requestId}`)}
+          />
+        )}
       {takesThoughts && time && <StopThoughts tourId={tour.id} stop={stop} />}
     </Card>
   );

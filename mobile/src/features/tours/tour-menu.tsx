@@ -1,3 +1,4 @@
+import { dotted } from '@open-house/contract/core/words';
 import { toursApi } from '@open-house/contract/tours/endpoints';
 import type { Tour } from '@open-house/contract/tours/tour';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -63,7 +64,10 @@ export function TourMenu({ tour, isBegun }: { tour: Tour; isBegun: boolean }): R
           <ListRow
             icon={MapPin}
             title="Set out from"
-            value={origin ?? 'The first home'}
+            detail={dotted(
+              origin?.address ?? 'The first home',
+              origin?.lat === null && 'Not on the map, so the first drive is a guess',
+            )}
             onPress={() => setShown('origin')}
           />
         )}

@@ -54,7 +54,7 @@ function Summary({ tour }: { tour: Tour }): ReactElement {
           {dotted(
             countOf(stops.length, 'home'),
             driving > 0 && `About ${driving} min of driving`,
-            origin && `From ${origin}`,
+            origin && `From ${origin.address}`,
           )}
         </Text>
         <TourStatusBadge tour={tour} />

@@ -13,7 +13,7 @@ import { attachPdf, eraseAgreements, removeAgreement, saveAgreement } from './ch
 import { covers, findAgreements, isBetween } from './read-agreements';
 import { agreementReminders, warnIfUncovered } from './reminders';
 
-const BOOKINGS: ShowingChange[] = ['confirmed', 'moved', 'rescheduled'];
+const BOOKINGS: ShowingChange[] = ['confirmed', 'moved', 'rescheduled', 'agent_changed'];
 
 export const buyerAgreements = defineFeature(buyerAgreementsApi, {
   access: { consumer, buyersAgent, agreementAgent, agreementParty },

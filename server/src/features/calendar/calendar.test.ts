@@ -86,6 +86,14 @@ test('someone who is booked in two places is warned, and back to back is no clas
   expect(await clashesFor(seller)).toEqual([]);
 });
 
+test("an agent who stays away from a client's showing still sees it, and is free then", async () => {
+  const { id: requestId } = await book(buyer, agent, listing, hour(24));
+  await cast.event(buyersAgent, await cast.listing(buyersAgent), { start: hour(24) });
+  expect(await entriesOf(buyersAgent)).toMatchObject(Array(2).fill({ clash: expect.any(String) }));
+  await buyersAgent.call(showingsApi.setAgentAttends, { requestId, agentAttends: false });
+  expect(await entriesOf(buyersAgent)).toMatchObject(Array(2).fill({ clash: null }));
+});
+
 test("a team's calendar shows nothing that a member's client does, not even as a clash", async () => {
   const before = await entriesOf(assistant, { whose: 'team' });
   const client = await cast.buyer({ agentCode: agent.agentCode });

@@ -2,18 +2,23 @@ import { dotted } from '@open-house/contract/core/words';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
 import { showingSpan } from '@open-house/contract/showing-rules/slots';
 import { SHOWING_KINDS } from '@open-house/contract/showings/showing-request';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Named } from '../../access/users';
 import { nestedRow } from '../../db/nested';
 import { overlapping } from '../events/schedule';
 import { listingBriefOf } from '../listings/brief';
 import { listingsWhere } from '../parties/parties';
 import { isRequestOf } from '../showings/own-requests';
-import { findRequests } from '../showings/read-requests';
+import { findRequests, type GuardedRequest } from '../showings/read-requests';
 import { calendarSource, MOST_FROM_A_SOURCE } from './sources';
 
-const isAskedBy = (userId: string) =>
-  sql<boolean>`(request.buyer_id = ${userId} or ${isRequestOf(userId)})`;
+const isAskedBy = (userId: string): RawBuilder<boolean> =>
+  sql`(request.buyer_id = ${userId} or ${isRequestOf(userId)})`;
+
+const attends = (
+  { id }: { id: string },
+  request: Pick<GuardedRequest, 'buyerId' | 'agentId'>,
+): boolean => id === request.buyerId || id === request.agentId;
 
 const HOST = nestedRow<Named | null>(
   sql`select id, display_name from users where id = events.host_id and events.host_attends`,
@@ -36,11 +41,20 @@ export const eventEntries = calendarSource(async ({ db }, { reader, teamId, span
     .leftJoin('showingRequests as request', 'request.eventId', 'events.id')
     .leftJoin('users as buyer', 'buyer.id', 'request.buyerId')
     .leftJoin('users as agent', 'agent.id', 'request.agentId')
-    .select(['events.id', 'type', 'start', 'end', 'kind', 'request.id as requestId', 'buyerId'])
+    .select([
+      'events.id',
+      'type',
+      'start',
+      'end',
+      'kind',
+      'request.id as requestId',
+      'buyerId',
+      'request.agentId',
+    ])
     .select([
       HOST.as('host'),
       listingBriefOf('events.listingId').as('home'),
-      sql<boolean>`${isOwn} and ${isAskedBy(reader.id)} is true`.as('isAttending'),
+      sql<boolean>`${isOwn} and ${isAskedBy(reader.id)} is true`.as('isBuying'),
       sql<boolean>`${isOwn} and events.listing_id = ${followed}`.as('isFollowing'),
       sql<string | null>`coalesce(buyer.display_name, client_name)`.as('buyerName'),
       sql<string | null>`coalesce(agent.display_name, outside_agent ->> 'name')`.as('agentName'),
@@ -52,9 +66,9 @@ export const eventEntries = calendarSource(async ({ db }, { reader, teamId, span
     .limit(MOST_FROM_A_SOURCE)
     .execute();
 
-  return events.map(({ id, type, start, end, home, host, isAttending, ...request }) => {
-    const isForClient = isAttending && request.buyerId !== reader.id;
-    const seesAgent = isAttending || request.isFollowing;
+  return events.map(({ id, type, start, end, home, host, isBuying, ...request }) => {
+    const isForClient = isBuying && request.buyerId !== reader.id;
+    const seesAgent = isBuying || request.isFollowing;
     const company = isForClient ? request.buyerName : seesAgent && request.agentName;
     const isOpenHouse = type === 'open_house';
     return {
@@ -68,8 +82,8 @@ export const eventEntries = calendarSource(async ({ db }, { reader, teamId, span
       when: { start, end },
       home,
       host,
-      isAttending,
-      route: isAttending ? `/showing-requests/${request.requestId}` : `/events/${id}`,
+      isAttending: isBuying && attends(reader, request),
+      route: isBuying ? `/showing-requests/${request.requestId}` : `/events/${id}`,
     };
   });
 });
@@ -82,17 +96,18 @@ export const requestEntries = calendarSource(async (context, { reader, teamId })
     sql`${isAskedBy(reader.id)} and request.status = 'requested'
       and expires_at > ${context.now}`,
   );
-  return waiting.flatMap(({ id, slots, minutes, suggestion, listing, buyerId, buyerName }) =>
-    slots.slice(0, 1).map((slot) => ({
-      id,
-      kind: 'showing' as const,
-      title: 'Showing requested',
-      detail: buyerName && buyerId !== reader.id ? `With ${buyerName}` : null,
-      when: suggestion ?? showingSpan(slot, minutes),
-      home: listing,
-      route: `/showing-requests/${id}`,
-      isTentative: true,
-      isAttending: true,
-    })),
+  return waiting.flatMap(
+    ({ id, slots, minutes, suggestion, listing, buyerId, agentId, buyerName }) =>
+      slots.slice(0, 1).map((slot) => ({
+        id,
+        kind: 'showing' as const,
+        title: 'Showing requested',
+        detail: buyerName && buyerId !== reader.id ? `With ${buyerName}` : null,
+        when: suggestion ?? showingSpan(slot, minutes),
+        home: listing,
+        route: `/showing-requests/${id}`,
+        isTentative: true,
+        isAttending: attends(reader, { buyerId, agentId }),
+      })),
   );
 });

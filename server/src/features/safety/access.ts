@@ -17,6 +17,7 @@ export async function trustedHost(request: AccessRequest): Promise<SignedIn> {
       db.selectFrom('relievedHosts').select('eventId as id').where('agentId', '=', caller.id),
     )
     .unionAll(db.selectFrom('showingRequests').select('id').where('agentId', '=', caller.id))
+    .unionAll(db.selectFrom('tours').select('id').where('agentId', '=', caller.id))
     .limit(1)
     .executeTakeFirst();
   return hosted ? { caller } : refuse(VERIFICATION_REQUIRED);

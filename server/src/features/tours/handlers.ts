@@ -1,7 +1,4 @@
-import { refuseField } from '@open-house/contract/core/errors';
-import { formatAddress } from '@open-house/contract/listings/listing';
 import { toursApi } from '@open-house/contract/tours/endpoints';
-import { ADDRESS_NOT_FOUND } from '@open-house/contract/tours/refusals';
 import type { TourSummary } from '@open-house/contract/tours/tour';
 import { rateLimit } from '../../access/rate-limit';
 import {
@@ -79,16 +76,14 @@ export const tours = defineFeature(toursApi, {
     removeStop: ({ params: { stopId }, ...request }) =>
       changeTour(request, (context) => removeStop(context, stopId), [stopId]),
     async setOrigin(request) {
-      const { lat, lng, ...place } = await locate(request, request.input);
-      if (lat === null || lng === null) refuseField('address', ADDRESS_NOT_FOUND);
-      const origin = { lat, lng, address: formatAddress(place) };
+      const origin = await locate(request, request.input);
       await changeTour(request, (context) => setOrigin(context, origin));
     },
     clearOrigin: (request) => changeTour(request, (context) => setOrigin(context, null)),
 
     send: (request) => changeTour(request, sendTour),
     move: (request) => changeTour(request, (context) => moveTour(context, request.input.start)),
-    sayLate: (request) => changeTour(request, (context) => runLate(context, request.input)),
+    sayLate: (request) => changeTour(request, (context) => runLate(context, request.input), []),
     cancel: (request) => changeTour(request, (context) => cancelTour(context, context.tour)),
 
     react: (context) => react(context, context.input),

@@ -50,10 +50,10 @@ export function timeOpenHouses(tour: StoredTour, stops: Stop[]): Stop[] {
     .reduce((timed, turn) => planFrom(tour, timed, turn), stops);
 }
 
-export function describeOpening(tour: StoredTour, { openings, time }: Stop): string {
+export function describeOpening(tour: StoredTour, { openings, time, home }: Stop): string {
   const spans = openings.at(-1)?.spans ?? [];
   if (spans.length === 0) return 'Its open house was cancelled, or moved to another day.';
-  const open = `Open ${listOf(spans.map((span) => formatHours(span, tour.timeZone)))}`;
+  const open = `Open ${listOf(spans.map((span) => formatHours(span, home.timeZone)))}`;
   if (time) return open;
   const isInHours = clipSpans(spans, { start: tour.start, end: tour.until }).some(
     ({ start, end }) => millisecondsBetween(start, end) >= tour.stayMinutes * MINUTE,

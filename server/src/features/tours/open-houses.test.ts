@@ -136,6 +136,8 @@ test('nor do they get a hint or a notice about that stop, or find a plan that ha
   await ownAgent.call(eventsApi.update, { ...secret, start: at(60), end: at(180) });
   await server.runJobs();
   const { stops } = await buyer.call(toursApi.get, { tourId });
+  server.clock.set(at(40));
+  await buyer.call(toursApi.sayLate, { tourId, lateMinutes: 10, lateFor: at(60) });
   await buyer.call(toursApi.removeStop, { tourId, stopId: stops[1].id });
   expect(await planOf(tourId)).toEqual(['1 Long Road 0 open_house']);
 

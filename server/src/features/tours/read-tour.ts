@@ -36,7 +36,7 @@ export async function readTour(context: Context & TourGrant): Promise<Tour> {
     ...summary,
     stayMinutes: tour.stayMinutes,
     // A buyer sets out from where they live.
-    origin: summary.mayChange || tour.kind === 'showings' ? (tour.origin?.address ?? null) : null,
+    origin: summary.mayChange || tour.kind === 'showings' ? tour.origin : null,
     stops: inOrder.flatMap((stop, index) => {
       const from = inOrder[index - 1]?.home ?? tour.origin;
       const thought = thoughts.get(stop.id);

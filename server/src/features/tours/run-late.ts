@@ -7,6 +7,7 @@ import type { Timetable } from '@open-house/contract/tours/planner';
 import { PLAN_CHANGED } from '@open-house/contract/tours/refusals';
 import { shiftRest } from '@open-house/contract/tours/running-late';
 import { stopsAhead } from '@open-house/contract/tours/tour';
+import { announce } from '../../live/announce';
 import { bookedEventOf } from '../showings/book';
 import { sayLate } from '../showings/steps';
 import { amendTour, refuseIfEnded, type Touring } from './change-tour';
@@ -14,6 +15,7 @@ import type { Stop } from './load-tour';
 import { amendStop, isBegun, planShowings } from './plan-showings';
 import { readStops } from './read-tour';
 import { tell } from './tell';
+import { readViewers } from './viewers';
 
 const MAX_DELAYS = 12;
 
@@ -36,6 +38,17 @@ async function delayShowings(context: Touring, stops: Stop[], delayed: Timetable
   });
 }
 
+/** Someone whose own view of the day is over would learn from the news that it has another stop. */
+async function whoIsDelayed(context: Touring): Promise<string[]> {
+  const { now, tour } = context;
+  const delayedIds: string[] = [];
+  for (const viewerId of await readViewers(context, tour.id))
+    if (stopsAhead(await readStops(context, tour, viewerId), now).length > 0)
+      delayedIds.push(viewerId);
+  return delayedIds;
+}
+
+/** It sends its own hints. */
 export async function runLate(
   context: Touring,
   { lateMinutes, lateFor }: Input<typeof toursApi.sayLate>,
@@ -44,6 +57,7 @@ export async function runLate(
   refuseIfEnded(context);
   const ahead = stopsAhead(await readStops(context, tour, caller.id), now);
   if (!tour.sentAt || ahead[0]?.time.start !== lateFor) refuse(PLAN_CHANGED);
+  const audience = await whoIsDelayed(context);
   if (tour.kind === 'showings') {
     await delayShowings(context, ahead, shiftRest(ahead, lateMinutes));
   } else {
@@ -52,5 +66,6 @@ export async function runLate(
       delays: JSON.stringify([...tour.delays, { at: now, lateMinutes }]),
     });
   }
-  await tell(context, tour, `Your tour is running ${lateMinutes} minutes late`);
+  await tell(context, tour, `Your tour is running ${lateMinutes} minutes late`, audience);
+  await announce(context, 'tours', audience);
 }

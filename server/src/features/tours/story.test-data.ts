@@ -11,5 +11,5 @@ export async function visit({ shopper, params: { tourId } }) {
   await shopper.call(toursApi.sayLate, { tourId, lateMinutes: 10, lateFor: time.start });
 }
 
-export const ending = ({ shopper, params: { tourId } }) =>
+export const evening = ({ shopper, params: { tourId } }) =>
   shopper.call(toursApi.cancel, { tourId });

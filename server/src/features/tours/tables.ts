@@ -1,4 +1,3 @@
-import type { Position } from '@open-house/contract/core/fields';
 import type { Instant } from '@open-house/contract/core/time';
 import type { Span } from '@open-house/contract/events/span';
 import type { Reaction } from '@open-house/contract/favorites/favorite';
@@ -15,7 +14,7 @@ declare module '../../db/database' {
       /** Of a client who is not on the app. */
       clientName: string | null;
       stayMinutes: number;
-      origin: (Position & { address: string }) | null;
+      origin: HomePlace | null;
       /** Each time that a buyer said they were late. */
       delays: JSONColumnType<{ at: Instant; lateMinutes: number }[], string | undefined>;
       /** An agent who is late can reach no further stop before this. */
