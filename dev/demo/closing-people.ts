@@ -7,7 +7,6 @@ import { dayOf } from '@open-house/contract/core/time';
 import type { Demo } from './demo';
 import { samplePdf } from './sample-pdf';
 
-/** The links go by email, so the page of sent messages leads to them. */
 export async function addClosingPeople({ people, homes }: Demo, closingId: string): Promise<void> {
   const { agent, listing } = homes.inContract;
   const { acceptedOn, closingOn } = await agent.call(closingsApi.get, { closingId });

@@ -8,11 +8,11 @@ import { selectOpenSteps } from './read-closings';
 
 /** The steps still to be done. The team's calendar has only those of homes that the team sells. */
 export const stepEntries = calendarSource(async (context, { reader, teamId, span }) => {
-  const isTeamsSale = sql<boolean>`listings.team_id = ${teamId} and closings.is_listed_here
+  const isTeamsListing = sql<boolean>`listings.team_id = ${teamId} and closings.is_listed_here
     and listings.id = ${listingsWhere(reader.id, 'coordinate')}`;
   const steps = await selectOpenSteps(context, reader.id)
     .where(sql<boolean>`due between ${span.start}::date and ${span.end}::date`)
-    .$if(teamId !== null, (query) => query.where(isTeamsSale))
+    .$if(teamId !== null, (query) => query.where(isTeamsListing))
     .orderBy('due')
     .orderBy('title')
     .limit(MOST_FROM_A_SOURCE)
