@@ -121,7 +121,7 @@ test('a host writes once to a code, and the visitor answers and shares their nam
   await tap(hers, 'Share my name');
   await sees(hers, '1 visit under this code');
   await tap(hers, 'Share with Alex Agent');
-  await sees(hers, 'The host knows your name.');
+  await sees(hers, 'You are here by name.');
   await expect(hosts.getByRole('heading', { name: 'Ann Lee' })).toBeVisible();
 });
 

@@ -22,7 +22,8 @@ export const GUEST_WORDS = {
   answersCaution:
     'Met this host before? Matching answers could tie an anonymous visit to a named one.',
   mailPage: 'Email me my page',
-  mailPromise: "For your page and news of an offer. The host and seller can't see it.",
+  mailPromise:
+    "For your page, its messages and news of an offer. The host and seller can't see it.",
   pageSent: "It's on its way. Confirm from that email to hear if this home gets an offer.",
 };
 

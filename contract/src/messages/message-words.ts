@@ -12,10 +12,10 @@ export function describeOwnVisit(visit: NonNullable<Thread['ownVisit']>): string
   const identity =
     anonCode && !hasSharedName
       ? `You are ${anonymousLabel(anonCode)} here, so leave out anything that says who you are.`
-      : 'The host knows your name.';
+      : 'You are here by name.';
   const answers = represented
     ? 'You had an agent at the door, so the host answers through your agent and not here.'
-    : "They can't tell whether you have read, muted or blocked them.";
+    : "The host can't tell whether you have read, muted or blocked them.";
   return `${identity} ${answers}`;
 }
 
@@ -24,7 +24,7 @@ export const BLOCK_EFFECT = "You won't get what they write, and they aren't told
 export function describeNameSharing({ agentName, anonCode }: NamePreview): string[] {
   return [
     `${agentName} learns the name and contact below, and that you are ${anonymousLabel(anonCode)}. That can't be undone.`,
-    'Their contacts get your name and contact alone. The seller, their team and their CRM never see that it was you who visited.',
+    "Only your name and contact go in their contacts. The seller, the agent's team and any CRM never see that it was you who visited.",
   ];
 }
 

@@ -1,11 +1,7 @@
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import type { PhotoSize } from '@open-house/contract/core/links';
 import { formatMoney } from '@open-house/contract/core/money';
-import {
-  formatAddress,
-  formatFacts,
-  type ListingCard,
-} from '@open-house/contract/listings/listing';
+import { formatFacts, formatPlace, type ListingCard } from '@open-house/contract/listings/listing';
 import { messagesApi } from '@open-house/contract/messages/endpoints';
 import type { Message } from '@open-house/contract/messages/message';
 import { useQuery } from '@tanstack/react-query';
@@ -36,7 +32,7 @@ function HomeCard({ home }: { home: ListingCard }): ReactElement {
         </Row>
         <Text size="small">{formatFacts(home)}</Text>
         <Text size="small" color="muted">
-          {formatAddress(home)}
+          {`${home.address}\n${formatPlace(home)}`}
         </Text>
       </Column>
     </Card>

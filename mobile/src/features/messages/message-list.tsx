@@ -2,6 +2,7 @@ import { formatMoment, HOUR, millisecondsBetween } from '@open-house/contract/co
 import { previewOf, type Message } from '@open-house/contract/messages/message';
 import { describeOwnVisit } from '@open-house/contract/messages/message-words';
 import { mayShareName, type Thread } from '@open-house/contract/messages/thread';
+import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -17,12 +18,22 @@ import { Skeleton } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { MessageRow, UnsentRow } from './message-row';
-import { ShareNameButton } from './share-name-button';
 
 type Unsent = OutboxEntry<QueuedMessage>;
 
 /** Keeps someone's place as they read back, and follows new messages once they are at the end. */
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: space(20) };
+
+function ShareNameButton({ threadId }: { threadId: string }): ReactElement {
+  return (
+    <Button
+      kind="secondary"
+      compact
+      label="Share my name"
+      onPress={() => router.push(`/threads/${threadId}/share-name`)}
+    />
+  );
+}
 
 function Introduction({ thread }: { thread: Thread | undefined }): ReactElement {
   const isOffline = useIsOffline();

@@ -25,12 +25,12 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useScreenRouter } from '@/ui/use-screen-router';
 
-const TITLE = 'Share my name';
-
 function ShareNameForm({
+  title,
   threadId,
   preview,
 }: {
+  title: string;
   threadId: string;
   preview: NamePreview;
 }): ReactElement {
@@ -48,7 +48,7 @@ function ShareNameForm({
     },
   });
   return (
-    <FormScreen title={TITLE} form={form} submitLabel={`Share with ${agentName}`}>
+    <FormScreen title={title} form={form} submitLabel={`Share with ${agentName}`}>
       {describeNameSharing(preview).map((sentence) => (
         <Text key={sentence}>{sentence}</Text>
       ))}
@@ -75,11 +75,11 @@ function ShareNameForm({
   );
 }
 
-export function ShareNameScreen(): ReactElement {
+export function ShareNameScreen({ title }: { title: string }): ReactElement {
   const { threadId } = useLocalSearchParams<{ threadId: string }>();
   return (
-    <LoadedScreen title={TITLE} query={useRead(messagesApi.previewName, { threadId })}>
-      {(preview) => <ShareNameForm threadId={threadId} preview={preview} />}
+    <LoadedScreen title={title} query={useRead(messagesApi.previewName, { threadId })}>
+      {(preview) => <ShareNameForm title={title} threadId={threadId} preview={preview} />}
     </LoadedScreen>
   );
 }

@@ -13,9 +13,7 @@ import { ThreadMenu } from './thread-menu';
 import { useLog, useMarkRead } from './use-log';
 import { useRouteThread } from './use-route-thread';
 
-const TITLE = 'Messages';
-
-export function ThreadScreen(): ReactElement {
+export function ThreadScreen({ title }: { title: string }): ReactElement {
   const { threadId, to, isMeant, refusal } = useRouteThread();
   const { data: thread, error } = useRead(messagesApi.get, threadId ? { threadId } : null, {
     keepOffline: true,
@@ -30,7 +28,7 @@ export function ThreadScreen(): ReactElement {
   if (problem) {
     return (
       <MessageScreen
-        title={TITLE}
+        title={title}
         icon={MessageCircleOff}
         headline="This conversation isn't open to you"
         hint={messageOf(problem)}
@@ -39,7 +37,7 @@ export function ThreadScreen(): ReactElement {
   }
   return (
     <ScreenFrame
-      title={thread?.title ?? TITLE}
+      title={thread?.title ?? title}
       actions={thread && <ThreadMenu thread={thread} />}
       footer={<ThreadFooter thread={thread} to={to} />}
     >

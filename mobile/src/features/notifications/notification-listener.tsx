@@ -26,7 +26,9 @@ export function NotificationListener(): null {
   const onArrival = useEffectEvent((notification: Notification | null) => {
     // A panic alert takes the whole screen instead.
     if (!notification || notification.type === 'panic') return;
-    if (notification.type === 'message_received' && notification.route === openRoute) return;
+    // Its thread, or the inbox, already shows it.
+    if (notification.type === 'message_received' && notification.route.startsWith(openRoute))
+      return;
     const showMe = { label: 'Show me', onClick: () => open(notification) };
     toast(notification.title, {
       description: notification.body,

@@ -14,7 +14,7 @@ import { documents } from './guest-sections/documents';
 import { confirmation, mailMe } from './guest-sections/email';
 import { feedback } from './guest-sections/feedback';
 import { home, host } from './guest-sections/home';
-import { messages } from './guest-sections/messages';
+import { askHost, messages } from './guest-sections/messages';
 import type { GuestContext, GuestSection } from './guest-sections/section';
 import { companions, identity, keeping } from './guest-sections/whose-page';
 import { coverOf, ROOMS_STYLES } from './home-parts';
@@ -26,12 +26,13 @@ const SECTIONS: GuestSection[] = [
   confirmation,
   alerts,
   answers,
+  messages,
   home,
   host,
   documents,
   mailMe,
   feedback,
-  messages,
+  askHost,
   keeping,
   companions,
 ];

@@ -10,11 +10,10 @@ const choose = ({ shopper, params: { threadId } }, endpoint, input) =>
 const hostWrites = ({ agent, params }, text) =>
   say(agent, params, text).catch(({ code }) => expect(code).toBe(VISITOR_HAS_AGENT.code));
 
-/** The seller is in the suspect's household, and must not get the card of their own home. */
-export async function afterVisit({ facts, shopper, listing }) {
-  if (facts.agents?.[facts.visitor]?.[0] !== 'buyersAgent') return;
-  const thread = await shopper.call(messagesApi.openWithAgent);
-  await say(shopper, thread, 'We are here now.', { listingId: listing.id });
+export async function byName({ facts, suspect, listing }) {
+  if (!facts.agents) return;
+  const thread = await suspect.call(messagesApi.openWithAgent);
+  await say(suspect, thread, 'What about this one?', { listingId: listing.id });
 }
 
 export async function followUp(play) {

@@ -1,1 +1,1 @@
-export { ThreadScreen as default } from '@/features/messages/thread-screen';
+export { ThreadRoute as default } from '@/features/messages/routes';

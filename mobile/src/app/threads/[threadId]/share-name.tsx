@@ -1,1 +1,1 @@
-export { ShareNameScreen as default } from '@/features/messages/share-name-screen';
+export { ShareNameRoute as default } from '@/features/messages/routes';

@@ -31,9 +31,9 @@ export async function unclaimedVisitId(
 }
 
 /** It carries an id, so that sending it twice sends one message. */
-export function MessageForm({ hint }: { hint?: string }): VNode {
+export function MessageForm({ hint, isQuiet }: { hint?: string; isQuiet?: boolean }): VNode {
   return (
-    <Form name={NAME} submitLabel="Send message" defaults={{ id: randomUUID() }} isQuiet={!!hint}>
+    <Form name={NAME} submitLabel="Send message" defaults={{ id: randomUUID() }} isQuiet={isQuiet}>
       <HiddenField name="id" />
       <TextField name="text" kind="paragraph" label="Your message" hint={hint} />
     </Form>
@@ -52,31 +52,28 @@ export function readMessageForm(form: FormValues): MessageInput {
   return { id: id.slice(0, -12) + digest.slice(0, 12), text };
 }
 
+/** The latest message, near the top of the page. It takes the form of `askHost`, and so shows next. */
 export const messages: GuestSection = {
   name: NAME,
   async show(context) {
-    const { visit, guestLink, link, form } = context;
-    const personId = await unclaimedVisitId(context, guestLink);
-    if (!visit || !personId) return form?.form === NAME ? <MessageForm /> : null;
-    const threadId = await findStartedThread(context, personId);
-    const last =
-      threadId && (await selectLog(context, { threadId, personId }).limit(1).executeTakeFirst());
-    return last && form?.form !== NAME ? (
+    const { guestLink, link } = context;
+    const threadId = guestLink.visitId && (await findStartedThread(context, guestLink.visitId));
+    const personId = threadId && (await unclaimedVisitId(context, guestLink));
+    if (!threadId || !personId) return null;
+    const last = await selectLog(context, { threadId, personId }).limit(1).executeTakeFirst();
+    return (
       <div class="card">
         <h2>Your messages</h2>
-        <p class="prose">
-          <b>{last.isOwn ? 'You' : last.senderName}:</b> {previewOf(last)}
-        </p>
+        {last && (
+          <p class="prose">
+            <b>{last.isOwn ? 'You' : last.senderName}:</b> {previewOf(last)}
+          </p>
+        )}
         <LinkButton
           kind="secondary"
           href={`${links.guestThread(link.token)}#end`}
           label="Open the conversation"
         />
-      </div>
-    ) : (
-      <div class="card">
-        <h2>Ask the host</h2>
-        <MessageForm hint={describeOwnVisit({ ...visit, hasSharedName: false })} />
       </div>
     );
   },
@@ -85,5 +82,19 @@ export const messages: GuestSection = {
     const id = (await unclaimedVisitId(context, context.guestLink)) ?? refuse(MESSAGES_IN_THE_APP);
     const guest = await openVisitThread(context, { id, listingId: context.listing.id }, id);
     await postMessage(context, guest, readMessageForm(form));
+  },
+};
+
+export const askHost: GuestSection = {
+  name: 'ask',
+  show({ visit, guestLink, form }) {
+    const isClaimed = !visit || !guestLink.browserHash;
+    if (isClaimed && form?.form !== NAME) return null;
+    return (
+      <div class="card">
+        <h2>Ask the host</h2>
+        <MessageForm isQuiet hint={visit && describeOwnVisit({ ...visit, hasSharedName: false })} />
+      </div>
+    );
   },
 };

@@ -1,0 +1,2 @@
+export { ShareNameScreen } from './share-name-screen';
+export { ThreadScreen } from './thread-screen';
