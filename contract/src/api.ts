@@ -39,8 +39,13 @@ import { messagesApi } from './messages/endpoints';
 import { moderationApi } from './moderation/endpoints';
 import { monitoringApi } from './monitoring/endpoints';
 import { monthsApi } from './months/endpoints';
+import { netSheetsApi } from './net-sheets/endpoints';
 import { notificationsApi } from './notifications/endpoints';
 import { offerAlertsApi } from './offer-alerts/endpoints';
+import { offerCallsApi } from './offer-calls/endpoints';
+import { offerComparisonsApi } from './offer-comparisons/endpoints';
+import { offerLinksApi } from './offer-links/endpoints';
+import { offersApi } from './offers/endpoints';
 import { packetsApi } from './packets/endpoints';
 import { photosApi } from './photos/endpoints';
 import { privateLinksApi } from './private-links/endpoints';
@@ -61,6 +66,7 @@ import { teamsApi } from './teams/endpoints';
 import { teamworkApi } from './teamwork/endpoints';
 import { textingApi } from './texting/endpoints';
 import { toursApi } from './tours/endpoints';
+import { transferTaxApi } from './transfer-tax/endpoints';
 import { visitsApi } from './visits/endpoints';
 
 /** Every endpoint, by feature. The app imports one feature at a time, to keep its bundles small. */
@@ -106,8 +112,13 @@ export const api = {
   moderation: moderationApi,
   monitoring: monitoringApi,
   months: monthsApi,
+  netSheets: netSheetsApi,
   notifications: notificationsApi,
   offerAlerts: offerAlertsApi,
+  offerCalls: offerCallsApi,
+  offerComparisons: offerComparisonsApi,
+  offerLinks: offerLinksApi,
+  offers: offersApi,
   packets: packetsApi,
   photos: photosApi,
   privateLinks: privateLinksApi,
@@ -128,5 +139,6 @@ export const api = {
   teamwork: teamworkApi,
   texting: textingApi,
   tours: toursApi,
+  transferTax: transferTaxApi,
   visits: visitsApi,
 };

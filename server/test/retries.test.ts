@@ -21,6 +21,7 @@ const CREATIONS = {
   'events.create': ['events', { type: 'private', ...spanFrom(later(TEST_START, DAY), HOUR) }],
   'listings.create': ['listings', { ...HOME, mlsNumber: '7100' }],
   'offerAlerts.send': ['offerAlerts'],
+  'offers.send': ['offers'],
   'reports.send': ['reports'],
   'showings.enter': ['showingRequests'],
   'texting.start': ['textRuns'],

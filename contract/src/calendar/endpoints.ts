@@ -35,6 +35,7 @@ export const calendarApi = defineEndpoints({
       'requests',
       'tours',
       'closings',
+      'offers',
       'agreements',
       'listings',
       'households',

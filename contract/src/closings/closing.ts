@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
 import { dateInWords, dayInWords, daysBetween, distanceInWords, type Day } from '../core/days';
 import { refusal } from '../core/errors';
-import { CHOOSE_A_DATE, CHOOSE_ONE, day, money, REQUIRED, text, yesNo } from '../core/fields';
+import { CHOOSE_A_DATE, CHOOSE_ONE, day, REQUIRED, salePrice, text, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { hasLeftMarket } from '../events/event-rules';
@@ -142,10 +142,8 @@ export const closingDates = object({
 });
 export type ClosingDates = InferType<typeof closingDates>;
 
-const price = money.notOneOf(['0'], 'Price must be greater than 0.');
-
 export const closingTerms = object({
-  price,
+  price: salePrice,
   buyerName: text(160),
 });
 
@@ -157,5 +155,5 @@ export type AcceptedOffer = InferType<typeof acceptedOffer>;
 /** A client's accepted offer on a home that is not listed here. */
 export const purchase = acceptedOffer
   .concat(listingInput.pick(['address', 'city', 'state', 'zip']))
-  .shape({ price: price.required(REQUIRED) });
+  .shape({ price: salePrice.required(REQUIRED) });
 export type Purchase = InferType<typeof purchase>;

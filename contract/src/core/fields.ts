@@ -111,6 +111,8 @@ export const money = typed((value) => parseMoney(value) ?? value).test(
   (value) => !value || parseMoney(value) !== null,
 );
 
+export const salePrice = money.notOneOf(['0'], 'Price must be greater than 0.');
+
 export const zip = typed((value) => value.replace(/^(\d{5})[- ]?\d{4}$/, '$1')).matches(
   /^\d{5}$/,
   'ZIP must be 5 digits.',

@@ -18,6 +18,7 @@ export type Topic =
   | 'listings'
   | 'messages'
   | 'notifications'
+  | 'offers'
   | 'private-links'
   | 'reports'
   | 'requests'
@@ -35,6 +36,7 @@ export const LISTING_TOPICS: readonly Topic[] = [
   'events',
   'favorites',
   'listings',
+  'offers',
   'reports',
   'requests',
   'visits',

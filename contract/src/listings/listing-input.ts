@@ -7,6 +7,7 @@ import {
   id,
   money,
   REQUIRED,
+  salePrice,
   text,
   wholeNumber,
   yesNo,
@@ -29,7 +30,7 @@ export const listingInput = object({
   state: state.required(CHOOSE_ONE),
   /** Needed once the home is on the market. */
   zip,
-  price: money.required(REQUIRED).notOneOf(['0'], 'Price must be greater than 0.'),
+  price: salePrice.required(REQUIRED),
   beds: wholeNumber(0, MAX_ROOMS),
   baths: rooms.transform((value: unknown, typed: unknown) =>
     typeof typed === 'string' ? rooms.cast(withoutFraction(typed), { assert: false }) : value,

@@ -22,8 +22,8 @@ export const NOTIFICATION_KINDS = {
   offers: {
     label: 'Offer alerts',
     hints: {
-      consumer: 'An offer on a home that you visited',
-      agent: 'An offer on a home that you showed or a client visited',
+      consumer: 'Offers and deadlines on homes that you visit, save or sell',
+      agent: 'Offers that you get or send, and news of homes that you showed',
     },
   },
   events: {
@@ -81,6 +81,8 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   safety_reminder: null,
   saved_search_match: 'saved_searches',
   offer_alert: 'offers',
+  offer_call: 'offers',
+  offer_news: 'offers',
   event_cancelled: 'events',
   event_scheduled: 'events',
   event_moved: 'events',

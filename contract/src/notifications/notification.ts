@@ -38,6 +38,8 @@ const NOTIFICATION_TYPES = [
   'moderation_decided',
   'lead_received',
   'crm_stopped',
+  'offer_call',
+  'offer_news',
   'disclosure_delivered',
   'disclosure_acknowledged',
   'closing_changed',

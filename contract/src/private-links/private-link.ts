@@ -20,7 +20,7 @@ export const LINK_REVOKED = refusal(
 export const LINK_STATUSES = ['active', 'expired', 'revoked'] as const;
 export type LinkStatus = (typeof LINK_STATUSES)[number];
 
-const emailOrPhone = typed((value) =>
+export const emailOrPhone = typed((value) =>
   value.includes('@') ? value.toLowerCase() : (parsePhone(value) ?? value),
 ).test('reachable', 'Enter an email address, or a phone number with its area code.', (value) =>
   (String(value).includes('@') ? email : phone).isValidSync(value),

@@ -44,8 +44,13 @@ import { messages } from './messages/handlers';
 import { moderation } from './moderation/handlers';
 import { monitoring } from './monitoring/handlers';
 import { months } from './months/handlers';
+import { netSheets } from './net-sheets/handlers';
 import { notifications } from './notifications/handlers';
 import { offerAlerts } from './offer-alerts/handlers';
+import { offerCalls } from './offer-calls/handlers';
+import { offerComparisons } from './offer-comparisons/handlers';
+import { offerLinks } from './offer-links/handlers';
+import { offers } from './offers/handlers';
 import { packets } from './packets/handlers';
 import { parties } from './parties/handlers';
 import { photos } from './photos/handlers';
@@ -67,6 +72,7 @@ import { teams } from './teams/handlers';
 import { teamwork } from './teamwork/handlers';
 import { texting } from './texting/handlers';
 import { tours } from './tours/handlers';
+import { transferTax } from './transfer-tax/handlers';
 import { visits } from './visits/handlers';
 
 export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]> } & Record<
@@ -117,8 +123,13 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   moderation,
   monitoring,
   months,
+  netSheets,
   notifications,
   offerAlerts,
+  offerCalls,
+  offerComparisons,
+  offerLinks,
+  offers,
   packets,
   parties,
   photos,
@@ -140,5 +151,6 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   teamwork,
   texting,
   tours,
+  transferTax,
   visits,
 };

@@ -32,6 +32,8 @@ export interface PageRoute {
   submit?: (context: PageContext, form: FormValues) => Promise<VNode | string>;
   /** A mail provider posts to it, from any site and in any encoding. Its fields mean nothing. */
   takesAnyPost?: boolean;
+  /** A multipart post reaches `submit` with no fields, and it streams the file with `withUpload`. */
+  takesFile?: boolean;
 }
 
 /** A blank field counts as left out. */
@@ -71,7 +73,9 @@ export function definePages(
 ): (app: FastifyInstance, services: Services) => void {
   return (app, services) =>
     void app.register(async (pages) => {
-      pages.setErrorHandler(sendErrorPage).removeAllContentTypeParsers();
+      pages
+        .setErrorHandler(sendErrorPage)
+        .removeContentTypeParser(['application/json', 'text/plain']);
       await pages.register(formbody, { parser: parseForm, bodyLimit: MAX_FORM_BYTES });
       await pages.register(compress, {
         globalDecompression: false,
@@ -87,7 +91,10 @@ export function definePages(
             const page = await answer(route, {
               ...(await readAccessRequest(services, request)),
               query: request.query as PageContext['query'],
-              form: request.body as FormValues | undefined,
+              form:
+                route.takesFile && request.isMultipart()
+                  ? {}
+                  : (request.body as FormValues | undefined),
               response,
             });
             return typeof page === 'string'

@@ -88,6 +88,7 @@ const KINDS = {
   text: {},
   paragraph: {},
   day: { type: 'date' },
+  moment: { type: 'datetime-local' },
   words: { autocapitalize: 'words', autocomplete: 'off' },
   code: { autocapitalize: 'characters', autocomplete: 'off', spellcheck: false },
   name: { autocapitalize: 'words', autocomplete: 'name' },

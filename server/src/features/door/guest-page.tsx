@@ -8,6 +8,7 @@ import { GUEST_VISIT } from '../guest-emails/mailed-links';
 import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { feedbackOf } from '../visits/feedback-of';
 import { isFromThisBrowser, loadGuestLink } from './guest-links';
+import { callNotice } from '../offer-calls/call-notice';
 import { alerts } from './guest-sections/alerts';
 import { answers } from './guest-sections/answers';
 import { documents } from './guest-sections/documents';
@@ -24,6 +25,7 @@ import { readSetting } from './read-setting';
 const SECTIONS: GuestSection[] = [
   identity,
   confirmation,
+  { name: 'offer-call', show: callNotice },
   alerts,
   answers,
   messages,

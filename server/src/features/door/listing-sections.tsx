@@ -6,6 +6,7 @@ import type { VNode } from 'preact';
 import type { PageContext } from '../../pages/define-pages';
 import { Section } from '../../pages/parts';
 import type { GuardedListing } from '../listings/load-listing';
+import { callNotice } from '../offer-calls/call-notice';
 import { EventTile } from './event-tile';
 
 /** `home` is the listing as a stranger reads it. */
@@ -56,4 +57,4 @@ const details: ListingSection = ({ home }) => {
 };
 
 /** What a home's public page shows under its heading, in order. */
-export const LISTING_SECTIONS: ListingSection[] = [openHouses, about, details];
+export const LISTING_SECTIONS: ListingSection[] = [callNotice, openHouses, about, details];

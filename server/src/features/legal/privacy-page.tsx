@@ -16,6 +16,7 @@ const SECTIONS = {
     "Sellers never see your phone number or email address. A home's agents see them only if you have no agent, and give them or ask for a showing.",
     "An email address that you leave to get your page or to RSVP is never shown to a home's agents or sellers. It is erased when you unsubscribe, after two weeks if you do not confirm it, and otherwise after a year.",
     'An agent whom you link sees your visits, feedback, favorites, notes and tours, except at homes that they are selling. Your household sees your favorites, votes, shared notes, searches, tours and buyer agreement. A calendar service that you subscribe reads your calendar.',
+    "An offer shows its terms, its PDFs and the names of its buyer and their agent to that home's sellers and agents. It stays in their record after either account is deleted.",
     "Everyone in a closing that you join sees your name, the price and the loan's dates, and so do an attorney or a lender whom an agent invites. A file there is your own side's until someone shares it.",
     'A message is seen by those in its conversation, and by an admin if it is reported. A host who knows you by a code learns your name only if you share it. What you wrote under a code stays when you delete your account.',
     "Published listings and an agent's card are public. Whoever holds a private link can open the one thing that it leads to.",

@@ -8,7 +8,7 @@ export interface LinkPageContext extends PageContext {
   link: PrivateLink;
 }
 
-interface LinkPage {
+interface LinkPage extends Pick<PageRoute, 'takesFile'> {
   /** For a further page under the link's address, such as `/reports/:reportId`. */
   subpath?: string;
   /** It must change nothing, since mail scanners open links. */
@@ -19,7 +19,7 @@ interface LinkPage {
 /** A route for `definePages` that only a working link of this purpose reaches. */
 export function linkPage(
   purpose: LinkPurpose,
-  { subpath = '', show, submit }: LinkPage,
+  { subpath = '', takesFile, show, submit }: LinkPage,
 ): PageRoute {
   async function admit(context: PageContext): Promise<LinkPageContext> {
     context.response.header('x-robots-tag', 'noindex, nofollow');
@@ -29,6 +29,7 @@ export function linkPage(
   }
   return {
     path: purpose.path(':linkToken') + subpath,
+    takesFile,
     show: async (context) => show(await admit(context)),
     submit: submit && (async (context, form) => submit(await admit(context), form)),
   };

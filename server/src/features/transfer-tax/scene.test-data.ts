@@ -1,0 +1,1 @@
+export const scene = () => ({ inputs: { estimate: { state: 'NY', price: '500000' } } });
