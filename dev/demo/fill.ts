@@ -10,6 +10,7 @@ import { addHousehold } from './household';
 import { ensureLiveEvent } from './live-event';
 import { addMessages } from './messages';
 import { addModeration } from './moderation';
+import { addOffers } from './offers';
 import { addOpenHouses } from './open-houses';
 import { addPeople } from './people';
 import { addReports } from './reports';
@@ -36,6 +37,7 @@ async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: numb
     addMessages,
     addReports,
     addDesk,
+    addOffers,
     addClosing,
     addModeration,
     addSafety,

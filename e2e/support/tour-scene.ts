@@ -40,6 +40,7 @@ async function findParams({ db, clock }, { agent, buyer }) {
     buyerId: buyer.id,
     reportId: (await first('reports', { listingId: request.listingId })).id,
     tourId: (await first('tours', { buyerId: buyer.id, kind: 'showings' })).id,
+    offerId: (await first('offers', { road: 'app' })).id,
     closingId,
     contactId: (await first('contacts', { name: 'Amélie Fournier' })).id,
     runId: (await first('textRuns', { agentId: agent.id })).id,

@@ -11,6 +11,7 @@ import type { ListingBrief } from '@open-house/contract/listings/listing';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { BackupNotices, OpenOffersNotice } from '@/features/offers/closing-notices';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { RowGroup } from '@/ui/list-row';
@@ -43,6 +44,8 @@ export function AcceptOfferForm({
       <Panes>
         <Pane>
           <HomeHeading home={listing} />
+          <BackupNotices listingId={listingId} />
+          <OpenOffersNotice listingId={listingId} />
           <OfferFields form={form} state={state} />
         </Pane>
         <Pane>

@@ -6,6 +6,7 @@ import { FilesSection } from '@/features/closing-files/files-section';
 import { PeopleSection } from '@/features/closing-links/people-section';
 import { WaitingNotice } from '@/features/compliance/waiting-notice';
 import { PushPrompt } from '@/features/notifications/push-prompt';
+import { BackupNotices, OffersRow } from '@/features/offers/closing-notices';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Pane, Panes } from '@/ui/panes';
@@ -70,6 +71,9 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
       <Panes>
         <Pane share={4}>
           <ClosingCard closing={closing} />
+          {yourRole === 'agent' && status === 'fell_through' && (
+            <BackupNotices listingId={listing.id} />
+          )}
           {isUnderWay(closing) ? (
             <>
               <RiskNotice closing={closing} offersMove={canEdit} />
@@ -86,6 +90,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
         </Pane>
         <Pane share={3}>
           {closing.isListedHere && yourRole !== 'team' && <PaperworkSection closing={closing} />}
+          {(yourRole === 'agent' || yourRole === 'seller') && <OffersRow listingId={listing.id} />}
           <DepositsSection closing={closing} openStep={openStep} />
           <PeopleSection closing={closing} />
           <FilesSection closing={closing} />

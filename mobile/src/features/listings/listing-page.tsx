@@ -15,6 +15,8 @@ import { FavoriteButton } from '@/features/favorites/favorite-button';
 import { Reactions } from '@/features/favorites/reactions';
 import { LastVisit } from '@/features/history/last-visit';
 import { TalkAboutHome } from '@/features/messages/talk-about-home';
+import { CallNotice } from '@/features/offer-calls/call-notice';
+import { SendOfferButton } from '@/features/offers/send-offer-button';
 import { Gallery, type GalleryProps } from '@/features/photos/gallery';
 import { Mosaic } from '@/features/photos/mosaic';
 import type { Route } from '@/shell/route';
@@ -66,6 +68,8 @@ function Headline({ listing }: PartProps): ReactElement {
       </Column>
       <HiddenNotice listing={listing} />
       {status !== 'active' && <Notice text={STATUS_NOTES[status]} />}
+      <CallNotice listing={listing} />
+      <SendOfferButton listing={listing} />
       <HeardAnswers listing={listing} />
       <TalkAboutHome listing={listing} />
     </>

@@ -1,8 +1,10 @@
 import type { Listing } from '@open-house/contract/listings/listing';
 import { router } from 'expo-router';
+import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileChart from 'lucide-react-native/icons/file-chart-column';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import Handshake from 'lucide-react-native/icons/handshake';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -30,6 +32,8 @@ export function ListingTools({ listing }: { listing: Listing }): ReactElement {
   ];
   const agentsTools: Tool[] = [
     [CalendarClock, 'Showings', `/listings/${listingId}/showings`],
+    [Handshake, 'Offers', `/listings/${listingId}/offers`],
+    [Calculator, 'Net sheet', `/listings/${listingId}/net-sheet`],
     [Megaphone, 'Offer alert', `/offer-alert?listingId=${listingId}`],
     [FileCheck, 'Disclosures', `/listings/${listingId}/disclosures`],
     [KeyRound, 'Closing', `/listings/${listingId}/closing`],

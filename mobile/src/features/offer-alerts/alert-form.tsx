@@ -7,12 +7,14 @@ import {
   type AlertPreview,
   type OfferAlert,
 } from '@open-house/contract/offer-alerts/offer-alert';
+import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
 import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { CheckboxField } from '@/ui/form/choice-field';
@@ -112,7 +114,15 @@ export function AlertForm({
             <Notice
               tone="warning"
               icon={SearchX}
-              text={`${LEAVES_SEARCH} Its page and events stay, and you can make it active again.`}
+              text={`${LEAVES_SEARCH} Its page and events stay, and you can make it active again. To get more bids, call for offers: that sets a deadline, discloses no offer and keeps the home active.`}
+              action={
+                <Button
+                  compact
+                  kind="secondary"
+                  label="Call for offers instead"
+                  onPress={() => router.push(`/listings/${home.id}/call-for-offers`)}
+                />
+              }
             />
           )}
           <AsBuyersSeeIt address={home.address} message={message} />

@@ -5,6 +5,7 @@ import type { Activity } from '@open-house/contract/reports/report';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import Handshake from 'lucide-react-native/icons/handshake';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
@@ -28,6 +29,7 @@ const PADDED = { padding: space(4) };
 
 function HomeLinks({ id, status }: ListingBrief): ReactNode {
   const links = [
+    { route: `/listings/${id}/offers` as const, title: 'Offers and net sheet', icon: Handshake },
     !hasLeftMarket(status) && {
       route: `/listings/${id}/propose` as const,
       title: 'Propose open house time',

@@ -6,6 +6,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import FileChart from 'lucide-react-native/icons/file-chart-column';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Handshake from 'lucide-react-native/icons/handshake';
 import IdCard from 'lucide-react-native/icons/id-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -38,6 +39,7 @@ const TOOLS = [
   { route: '/closings', icon: KeyRound, title: 'Closings' },
   { route: '/search', icon: Search, title: 'Find homes' },
   { route: '/showings', icon: CalendarClock, title: 'Your showings' },
+  { route: '/offers', icon: Handshake, title: 'Your offers' },
   { route: '/ecard', icon: IdCard, title: 'eCard' },
   { route: '/import-listings', icon: FileUp, title: 'Import listings' },
 ] as const;

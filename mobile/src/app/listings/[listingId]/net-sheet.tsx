@@ -1,0 +1,1 @@
+export { NetSheetRoute as default } from '@/features/offers/routes';

@@ -1,0 +1,1 @@
+export { OfferRoute as default } from '@/features/offers/routes';

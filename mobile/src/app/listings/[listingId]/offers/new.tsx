@@ -1,0 +1,1 @@
+export { NewOfferRoute as default } from '@/features/offers/routes';

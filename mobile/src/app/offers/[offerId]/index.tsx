@@ -1,0 +1,1 @@
+export { SentOfferRoute as default } from '@/features/offers/routes';

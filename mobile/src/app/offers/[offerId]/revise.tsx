@@ -1,0 +1,1 @@
+export { ReviseOfferRoute as default } from '@/features/offers/routes';

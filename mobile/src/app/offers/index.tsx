@@ -1,0 +1,1 @@
+export { SentOffersRoute as default } from '@/features/offers/routes';
