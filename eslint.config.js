@@ -10,7 +10,7 @@ const STAND_INS = {
   message: 'Entry points hand stand-ins in; the source never imports them.',
 };
 
-const NOT_TEXT = ":matches(JSXElement[openingElement.name.name!='Text'], JSXFragment)";
+const NOT_TEXT = ':matches(JSXElement[openingElement.name.name!=/^(Live)?Text$/], JSXFragment)';
 const RAW_TEXT = [
   // JSX drops white space only where it holds a line break.
   'JSXText[value=/\\S|^ +$/]',

@@ -78,7 +78,7 @@ function Nobody({ event, isNarrowed }: { event: Event; isNarrowed: boolean }): R
 }
 
 function Console({ event }: { event: Event }): ReactElement {
-  const { id: eventId, listing, status, viewerPart } = event;
+  const { id: eventId, status, viewerPart } = event;
   const [view, setView] = useState<ConsoleView>({});
   const isNarrowed = Boolean(view.matching ?? view.only);
   const people = usePagedRead(

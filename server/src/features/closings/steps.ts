@@ -21,7 +21,7 @@ import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
 import { loadStep, visibleSteps, type ClosingGrant } from './access';
 import type { GuardedClosing } from './guarded-closing';
-import { deleteMilestone, insertMilestones, milestonesOf, updateMilestone } from './milestones';
+import { deleteMilestone, insertMilestones, updateMilestone } from './milestones';
 import type { MilestoneRow } from './tables';
 import { tell } from './tell';
 

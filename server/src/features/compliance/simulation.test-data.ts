@@ -1,4 +1,3 @@
-import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import {
   asParty,
   byId,
