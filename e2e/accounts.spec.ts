@@ -87,7 +87,7 @@ test('an agent signs up, is rejected, applies again, is verified and is unlocked
   await type(admin, 'Search people', name.toLowerCase());
   await follow(admin, name);
   await choose(admin, 'Role', 'Seller');
-  await sees(admin, 'This withdraws their listings');
+  await sees(admin, 'A listing that no team or co-agent takes over is withdrawn');
   await expectAccessible(admin);
   await tap(admin, 'Change role');
   await expect(phone.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
@@ -352,7 +352,7 @@ test('a crash shows a recovery screen, and reaches the admin with no id or name'
 }) => {
   const { agent, event } = await cast.openHouse();
   const phone = await open(agent, `/events/${event.id}/console`);
-  await phone.route('**/attendees', (request) => request.fulfill({ json: { items: [null] } }));
+  await phone.route('**/people', (request) => request.fulfill({ json: { items: [null] } }));
   const sent = phone.waitForResponse((reply) => reply.request().postData()?.includes('TypeError'));
   await cast.addGuest(agent, event);
   await sees(phone, 'Something went wrong');

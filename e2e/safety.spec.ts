@@ -136,7 +136,7 @@ test('the panic button outlives a crash and works in the kiosk, where a visitor 
 }) => {
   const { agent, event } = await cast.openHouse();
   const host = await open(agent, '/safety');
-  await host.route('**/attendees', (request) => request.fulfill({ json: { items: [null] } }));
+  await host.route('**/people', (request) => request.fulfill({ json: { items: [null] } }));
   await host.goto(`/events/${event.id}/console`);
   await sees(host, 'Something went wrong');
   await host.getByRole('button', { name: 'Send panic alert now' }).dispatchEvent('click');
