@@ -33,7 +33,7 @@ test('a host adds a guest, removes a mistake, exports, switches events and hands
   await expect(host.getByRole('article', { name: 'Noor Aziz' })).toContainText('(617) 555-0123');
   await expect(host.getByRole('group', { name: 'Preapproved' })).toContainText('100%');
 
-  await tap(host, 'Enlarge');
+  await tap(host, 'Show the QR code');
   const upright = host.viewportSize();
   await host.setViewportSize({ width: upright.height, height: upright.width });
   await expect(host.getByText('Noor Aziz')).toHaveCount(0);
@@ -42,7 +42,7 @@ test('a host adds a guest, removes a mistake, exports, switches events and hands
 
   await tap(host, 'Remove Wrong Name');
   await tap(host, 'Remove');
-  await expect(host.getByRole('group', { name: 'Visitor' })).toHaveText(/^1Visitor/);
+  await sees(host, '1 visitor');
   await tap(host, 'Event tools');
   await expectAccessible(host);
   const { bytes } = await download(host, 'Export attendees (CSV)', 'link');
@@ -80,7 +80,7 @@ test("a host leaves a visitor's own sign-in out of the figures, in the seller's 
 
   await tap(host, 'Leave out Mickey Mouse');
   await tap(host, 'Leave out');
-  await expect(host.getByRole('group', { name: 'Visitors' })).toHaveText(/^0/);
+  await sees(host, '0 visitors');
   await sees(dashboard, 'Left out of the figures by an agent');
   await dashboard.getByText('Charts').click();
   await sees(dashboard, '1 more left out');

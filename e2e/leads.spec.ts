@@ -24,13 +24,15 @@ test('a host ranks, finds, stars and notes people, and hides a comment in sight 
     await cast.addGuest(agent, event, guest);
   const host = await open(agent, `/events/${event.id}/console`);
   const people = host.getByRole('article').filter({ visible: true });
-  await expect(people.nth(1)).toBeInViewport();
+  await expect(people.nth(3)).toBeInViewport();
   await expectAccessible(host);
 
   await tap(host, 'Best first', 'checkbox');
   const kim = host.getByRole('article', { name: 'Kim Keen' });
   await expect(kim).toContainText('HotStrong interest · Preapproved');
   await expect(kim).toBeInViewport();
+  await tap(host, 'Figures');
+  await sees(host, '1 neighbor');
   await tap(host, 'Star Ned Door');
   await tap(host, 'Starred', 'checkbox');
   await expect(people).toHaveText([/Ned Door/]);

@@ -103,7 +103,7 @@ export const TOUR = {
     '/closings/[closingId]/mortgage': 'Buyer applied on',
     '/closings/[closingId]/move': 'Now closing',
     '/events/new': '212 Wexford Street',
-    '/events/[eventId]/console': 'Scan or type to sign in',
+    '/events/[eventId]/console': 'Best first',
     '/events/[eventId]/guest': 'How would you like to sign in?',
     '/events/[eventId]/edit': 'Capacity (optional)',
     '/events/[eventId]/hand-over': 'Hand it to another agent',

@@ -103,6 +103,14 @@ export const id = typed((value) => value.toLowerCase()).matches(UUID, 'Send a UU
 /** The caller may name what a write creates. The same id again then gives the first result. */
 export const newId = id.nonNullable('Send a UUID.');
 
+/** A test for the input of a PATCH, whose fields may each be left out. */
+export const CHANGES_SOMETHING = {
+  name: 'changes',
+  message: 'Send something to change.',
+  test: (changes: object): boolean =>
+    Object.values(changes ?? {}).some((value) => value !== undefined),
+};
+
 export const yesNo = boolean().nullable().typeError('Answer yes or no.');
 
 export const money = typed((value) => parseMoney(value) ?? value).test(

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { id, instant, text, yesNo } from '../core/fields';
+import { CHANGES_SOMETHING, id, instant, text, yesNo } from '../core/fields';
 import { abuseReport } from '../moderation/abuse-report';
 import { feedback, MAX_COMMENT_CHARACTERS, opinions } from './feedback';
 
@@ -35,7 +35,9 @@ export const feedbackApi = defineEndpoints({
     path: '/events/:eventId/visits/:visitId/comment',
     summary: "Add context to a visitor's comment, or hide an abusive one. The seller sees both.",
     access: 'eventAgent',
-    input: object({ context: text(MAX_COMMENT_CHARACTERS), isHidden: yesNo }),
+    input: object({ context: text(MAX_COMMENT_CHARACTERS), isHidden: yesNo }).test(
+      CHANGES_SOMETHING,
+    ),
     topics: ['visits', 'reports'],
   },
   reportAbuse: {

@@ -103,10 +103,6 @@ function ContactDetails({ title, contact }: { title: string; contact: Contact })
           <WaysToReach {...contact} />
           <NextStepCard {...contact} />
           <Duplicates {...contact} />
-          <DeliveriesCard contactId={id} />
-          <ContactTimeline contactId={id} />
-        </Pane>
-        <Pane>
           <Card>
             <Text bold heading={3}>
               Notes
@@ -116,6 +112,10 @@ function ContactDetails({ title, contact }: { title: string; contact: Contact })
             </Text>
           </Card>
           <PermissionCard {...contact} />
+        </Pane>
+        <Pane>
+          <DeliveriesCard contactId={id} />
+          <ContactTimeline contactId={id} />
           <EmailPermissionCard {...contact} />
           {!clientId && (
             <Card>

@@ -75,16 +75,20 @@ export function PersonCard({ person, event, isBrief }: PersonCardProps): ReactEl
           )}
         </Row>
       }
+      highlights={
+        <>
+          {readinessOf(signals) && (
+            <Row gap={2} align="flex-start">
+              <ReadinessBadge signals={signals} />
+              <Text size="small" grow>
+                {describeSignals(signals)}
+              </Text>
+            </Row>
+          )}
+          {note && <IconLine icon={NotebookPen} color="text" text={note} />}
+        </>
+      }
     >
-      {readinessOf(signals) && (
-        <Row gap={2} align="flex-start">
-          <ReadinessBadge signals={signals} />
-          <Text size="small" grow>
-            {describeSignals(signals)}
-          </Text>
-        </Row>
-      )}
-      {note && <IconLine icon={NotebookPen} color="text" text={note} />}
       <Row gap={1}>
         <Row wrap grow gap={2}>
           <NoteButton {...person} />

@@ -23,6 +23,7 @@ interface PersonRowProps {
 
 export function PersonRow({ person, timeZone, onOpen }: PersonRowProps): ReactElement {
   const { label, anonymous, checkedInAt, represented, signals, note } = person;
+  const hasAgent = represented && person.kind === 'buyer';
   return (
     <Card flush role="article" aria-label={label}>
       <Row gap={0} style={{ paddingRight: space(1) }}>
@@ -43,13 +44,12 @@ export function PersonRow({ person, timeZone, onOpen }: PersonRowProps): ReactEl
                 <Text bold>{label}</Text>
                 <ReadinessBadge signals={signals} />
               </Row>
-              {signals.length > 0 && <Text size="small">{describeSignals(signals)}</Text>}
               <Text size="small" color="muted">
                 {dotted(
-                  formatTime(checkedInAt, timeZone),
+                  describeSignals(signals),
                   ...describeParty(person),
-                  represented && person.kind === 'buyer' && 'Has an agent',
-                )}
+                  hasAgent && 'Has an agent',
+                ) || `Signed in at ${formatTime(checkedInAt, timeZone)}`}
               </Text>
               {note && (
                 <Row gap={1}>

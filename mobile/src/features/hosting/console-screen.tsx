@@ -124,7 +124,8 @@ function Console({ event }: { event: Event }): ReactElement {
       <ConsoleSummary
         event={event}
         figures={overview?.figures}
-        isCompact={total > 0 || isCrowded}
+        isCompact={total > 0}
+        isCrowded={isCrowded}
         onEnlarge={() => setEnlarged(true)}
       />
       <OpenEarlyButton event={event} />
@@ -132,7 +133,7 @@ function Console({ event }: { event: Event }): ReactElement {
       {viewerPart === 'host' && (
         <Notice text="You're standing in for the listing's agent. Anonymous visits from before you took over aren't shown." />
       )}
-      {isOpen(event) && !standIn && <SafetyPrompt />}
+      {isOpen(event) && !standIn && <SafetyPrompt isBrief={total > 0} />}
       {isCrowded ? (
         <PeopleFinder
           view={{ order, ...view }}

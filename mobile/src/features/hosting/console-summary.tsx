@@ -1,15 +1,17 @@
 import { formatMoment } from '@open-house/contract/core/time';
+import { countOf, dotted } from '@open-house/contract/core/words';
 import { isOpen, type Event } from '@open-house/contract/events/event';
 import type { Summary } from '@open-house/contract/reports/figures';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import type { ReactElement } from 'react';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { OtherVisitors } from '@/features/reports/other-visitors';
 import { EventHome } from '@/features/visits/event-home';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
-import { QrCode } from '@/ui/qr-code';
 import { ShortCode } from '@/ui/short-code';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
@@ -21,6 +23,8 @@ interface ConsoleSummaryProps {
   figures: Summary | undefined;
   /** On a phone, it leaves most of the screen to the people. */
   isCompact: boolean;
+  /** The figures then wait to be asked for. */
+  isCrowded: boolean;
   onEnlarge: () => void;
 }
 
@@ -28,6 +32,7 @@ export function ConsoleSummary({
   event,
   figures,
   isCompact,
+  isCrowded,
   onEnlarge,
 }: ConsoleSummaryProps): ReactElement {
   const { listing, rsvpCount, checkInUrl, checkInCode, status, start } = event;
@@ -39,6 +44,7 @@ export function ConsoleSummary({
     </>
   );
   const isWide = useIsWide();
+  const [showsFigures = !isCrowded, setShowsFigures] = useState<boolean>();
   const doorUrl = isOpen(event) && checkInUrl;
   const code = checkInCode && (
     <Column gap={0}>
@@ -53,23 +59,36 @@ export function ConsoleSummary({
 
   if (isCompact && !isWide) {
     return (
-      <Card style={{ padding: space(3), gap: space(2) }}>
-        {doorUrl ? (
-          <Row gap={2}>
-            <QrCode value={doorUrl} label="Check-in QR code" size={space(19)} />
-            <Column gap={0} grow>
-              <Text bold numberOfLines={1}>
-                {listing.address}
-              </Text>
-              {code}
-            </Column>
-            <IconButton label="Enlarge" icon={Maximize} color="action" onPress={onEnlarge} />
-          </Row>
-        ) : (
-          heading
-        )}
-        <Divider />
-        {stats}
+      <Card style={{ padding: space(3), paddingRight: space(1) }}>
+        <Row gap={0}>
+          <Column gap={0} grow>
+            <Text bold numberOfLines={1}>
+              {listing.address}
+            </Text>
+            <Text size="small" color="muted">
+              {dotted(
+                figures && countOf(figures.visits, 'visitor'),
+                doorUrl && `Code ${checkInCode}`,
+              )}
+            </Text>
+          </Column>
+          <IconButton
+            label="Figures"
+            aria-expanded={showsFigures}
+            icon={ChartColumn}
+            color="action"
+            onPress={() => setShowsFigures(!showsFigures)}
+          />
+          {doorUrl && (
+            <IconButton
+              label="Show the QR code"
+              icon={QrCodeIcon}
+              color="action"
+              onPress={onEnlarge}
+            />
+          )}
+        </Row>
+        {showsFigures && stats}
       </Card>
     );
   }

@@ -1,15 +1,20 @@
 import { reachesAnyone } from '@open-house/contract/safety/plan';
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useObserved } from '@/api/session';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { Tappable } from '@/ui/tappable';
 import { whyTimerReachesNobody } from './timer-words';
 import { TrackingNotice } from './tracking-notice';
 import { useSafety, useWatch } from './use-safety';
 
-function Gap({ title, text, remedy }: Record<'title' | 'text' | 'remedy', string>): ReactElement {
+function FullGap({
+  title,
+  text,
+  remedy,
+}: Record<'title' | 'text' | 'remedy', string>): ReactElement {
   return (
     <Notice
       tone="warning"
@@ -21,8 +26,17 @@ function Gap({ title, text, remedy }: Record<'title' | 'text' | 'remedy', string
   );
 }
 
+function BriefGap({ title }: ComponentProps<typeof FullGap>): ReactElement {
+  return (
+    <Tappable role="link" onPress={() => router.push('/safety')}>
+      <Notice tone="warning" icon={ShieldAlert} text={`${title}. Fix it.`} />
+    </Tappable>
+  );
+}
+
 /** Before and during an event, warns of what would let the agent down in an emergency. */
-export function SafetyPrompt(): ReactElement | null {
+export function SafetyPrompt({ isBrief }: { isBrief?: boolean }): ReactElement | null {
+  const Gap = isBrief ? BriefGap : FullGap;
   const watch = useWatch();
   const trackingProblem = useObserved(useSafety().store.trackingProblem);
   if (!watch) return null;

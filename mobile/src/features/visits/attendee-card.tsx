@@ -20,6 +20,8 @@ interface AttendeeCardProps {
   timeZone: string;
   /** An icon button, for what the viewer may do with this visit. */
   corner?: ReactNode;
+  /** What the viewer should read straight after who they are. */
+  highlights?: ReactNode;
   leadsWithComment?: boolean;
   mayAnnotate?: boolean;
   children?: ReactNode;
@@ -29,6 +31,7 @@ export function AttendeeCard({
   attendee,
   timeZone,
   corner,
+  highlights,
   leadsWithComment,
   mayAnnotate,
   children,
@@ -44,6 +47,7 @@ export function AttendeeCard({
         trailing={corner}
         detail={dotted(formatMoment(checkedInAt, timeZone), guest && 'Guest')}
       />
+      {highlights}
       {attendee.leftOut && <Notice tone="warning" icon={CircleMinus} text={LEFT_OUT_NOTE} />}
       {arrivedLate && (
         <IconLine
