@@ -16,6 +16,9 @@ export const importOutcome = object({
   /** Of those created. */
   drafts: reply.number,
   events: reply.number,
+  movedEvents: reply.number,
+  /** Open houses and showings, as when a row says that the home has sold. */
+  cancelledEvents: reply.number,
   pastOpenHouses: reply.number,
   /** Listings where the file disagrees with an edit made in the app. */
   conflicts: reply.number,
@@ -39,6 +42,8 @@ const previewRow = object({
   detail: reply.text,
   changes: reply.list(change),
   openHouses: reply.list(reply.text),
+  movedOpenHouses: reply.list(object({ from: reply.text, to: reply.text })),
+  cancelledEvents: reply.list(reply.text),
 });
 export type PreviewRow = InferType<typeof previewRow>;
 
@@ -58,7 +63,13 @@ export const importPreview = importOutcome.shape({
   columns: reply.list(
     object({ field: reply.oneOf(valuesOf(IMPORT_FIELDS)), column: reply.number }),
   ),
+  /** The names of the columns that nothing is read from. */
+  unusedColumns: reply.list(reply.text),
   codes: reply.list(fileCode),
+  /** The agent's answers for rows that have none. */
+  filledIn: object({ city: reply.textOrNull, state: reply.textOrNull }),
+  /** Some answers come from an earlier file with the same header. */
+  remembersAnswers: reply.flag,
   /** Whether some row has no city, or no state. */
   lacks: object({ city: reply.flag, state: reply.flag }),
   /** These two stop at `MAX_PREVIEW_ROWS`. */

@@ -21,6 +21,11 @@ export const HALF_A_POSITION = refusal(
   'half_a_position',
   'Send both lat and lng, or neither.',
 );
+export const ALREADY_LISTED = refusal(
+  409,
+  'already_listed',
+  'This home is already among your listings.',
+);
 export const MLS_NUMBER_TAKEN = refusal(
   409,
   'mls_number_taken',
@@ -79,6 +84,8 @@ export const listingsApi = defineEndpoints({
       id: newId,
       /** Left out, it is the caller's, or for an assistant the team lead's. */
       agentId: id,
+      /** Refuses with `already_listed` if that agent has a record of the same home. */
+      unlessListed: yesNo,
     }),
     output: listing,
     topics: ['listings'],

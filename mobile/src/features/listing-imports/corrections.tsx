@@ -74,14 +74,14 @@ export function ColumnRow({
   );
 }
 
-export function StateRow({ choices, choose }: Correcting): ReactElement {
+export function StateRow({ preview, choose }: Correcting): ReactElement {
   return (
     <ChoiceRow
       title="No state"
-      detail={STATE_NAMES[choices.state ?? ''] ?? UNANSWERED}
+      detail={STATE_NAMES[preview.filledIn.state ?? ''] ?? UNANSWERED}
       question="Fill in the state"
       options={useAgentRegions().map((value) => ({ value, label: STATE_NAMES[value] ?? value }))}
-      value={choices.state}
+      value={preview.filledIn.state}
       onChange={(state) => choose({ state })}
     />
   );
@@ -89,7 +89,7 @@ export function StateRow({ choices, choose }: Correcting): ReactElement {
 
 const cityInput = importChoices.pick(['city']);
 
-export function CityRow({ choices, choose }: Correcting): ReactElement {
+export function CityRow({ preview, choose }: Correcting): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const form = useForm({
     schema: cityInput,
@@ -100,7 +100,11 @@ export function CityRow({ choices, choose }: Correcting): ReactElement {
   });
   return (
     <>
-      <ListRow title="No city" detail={choices.city ?? UNANSWERED} onPress={() => setOpen(true)} />
+      <ListRow
+        title="No city"
+        detail={preview.filledIn.city ?? UNANSWERED}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <Sheet
           title="Fill in the city"

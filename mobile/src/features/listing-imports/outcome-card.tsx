@@ -1,5 +1,6 @@
 import { countOf } from '@open-house/contract/core/words';
 import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -11,6 +12,7 @@ import { Stat, Stats } from '@/ui/stat';
 
 export function OutcomeCard({ outcome }: { outcome: ImportOutcome }): ReactElement {
   const { created, updated, unchanged, skipped, drafts, events, pastOpenHouses } = outcome;
+  const { movedEvents, cancelledEvents } = outcome;
   const counts = { New: created, Updated: updated, Skipped: skipped.length, Unchanged: unchanged };
   return (
     <Card>
@@ -19,8 +21,21 @@ export function OutcomeCard({ outcome }: { outcome: ImportOutcome }): ReactEleme
           <Stat key={label} label={label} value={count.toLocaleString('en-US')} />
         ))}
       </Stats>
-      {drafts + events + pastOpenHouses > 0 && <Divider />}
+      {drafts + events + movedEvents + cancelledEvents + pastOpenHouses > 0 && <Divider />}
       {events > 0 && <IconLine icon={CalendarPlus} text={countOf(events, 'new open house')} />}
+      {movedEvents > 0 && (
+        <IconLine
+          icon={CalendarClock}
+          text={`${countOf(movedEvents, 'open house')} at a new time`}
+        />
+      )}
+      {cancelledEvents > 0 && (
+        <IconLine
+          icon={CalendarX}
+          color="warning"
+          text={`${countOf(cancelledEvents, 'event')} cancelled, with word to those who were coming`}
+        />
+      )}
       {pastOpenHouses > 0 && (
         <IconLine
           icon={CalendarX}

@@ -1,5 +1,7 @@
 import { MAX_PREVIEW_ROWS, type PreviewRow } from '@open-house/contract/listing-imports/outcome';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -9,7 +11,14 @@ import { IconLine } from '@/ui/icon-line';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-function HomeChanges({ address, detail, changes, openHouses }: PreviewRow): ReactElement {
+function HomeChanges({
+  address,
+  detail,
+  changes,
+  openHouses,
+  movedOpenHouses,
+  cancelledEvents,
+}: PreviewRow): ReactElement {
   return (
     <Column gap={1}>
       <Text size="small" bold>
@@ -29,6 +38,22 @@ function HomeChanges({ address, detail, changes, openHouses }: PreviewRow): Reac
       )}
       {openHouses.map((when) => (
         <IconLine key={when} icon={CalendarPlus} color="action" text={`Open house ${when}`} />
+      ))}
+      {movedOpenHouses.map(({ from, to }) => (
+        <IconLine
+          key={from}
+          icon={CalendarClock}
+          color="action"
+          text={`Open house moves: ${from} → ${to}`}
+        />
+      ))}
+      {cancelledEvents.map((event) => (
+        <IconLine
+          key={event}
+          icon={CalendarX}
+          color="warning"
+          text={`${event} would be cancelled`}
+        />
       ))}
     </Column>
   );

@@ -1,4 +1,4 @@
-import { countOf, valuesOf } from '@open-house/contract/core/words';
+import { countOf, dotted, valuesOf } from '@open-house/contract/core/words';
 import { IMPORT_FIELDS, type ImportField } from '@open-house/contract/listing-imports/choices';
 import type { FileCode } from '@open-house/contract/listing-imports/outcome';
 import type { ReactElement } from 'react';
@@ -6,7 +6,9 @@ import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
 import { Pane, Panes } from '@/ui/panes';
+import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
 import { CityRow, CodeRow, ColumnRow, StateRow, type Correcting } from './corrections';
 import { OutcomeCard } from './outcome-card';
@@ -38,6 +40,9 @@ export function PreviewStep(correcting: Correcting): ReactElement {
     <Panes>
       <Pane share={3}>
         <OutcomeCard outcome={preview} />
+        {preview.remembersAnswers && (
+          <Notice text="Your answers for the last file with these columns are filled in. Check that they still hold." />
+        )}
         {preview.conflicts > 0 && (
           <Card>
             <Toggle
@@ -67,6 +72,14 @@ export function PreviewStep(correcting: Correcting): ReactElement {
               {columnRow}
             </FirstFew>
           </Card>
+          {preview.unusedColumns.length > 0 && (
+            <Card role="group" aria-label="Columns not used">
+              <Text bold>{`${countOf(preview.unusedColumns.length, 'column')} not used`}</Text>
+              <Text size="small" color="muted">
+                {dotted(...preview.unusedColumns)}
+              </Text>
+            </Card>
+          )}
         </Section>
       </Pane>
     </Panes>

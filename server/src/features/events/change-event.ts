@@ -9,7 +9,7 @@ import {
   NOT_STARTED,
   TOO_EARLY,
 } from '@open-house/contract/events/event-rules';
-import { isSameSpan, isWithin } from '@open-house/contract/events/span';
+import { isSameSpan, isWithin, type Span } from '@open-house/contract/events/span';
 import { lockRow } from '../../db/locks';
 import { emit } from '../../domain-events';
 import type { Context } from '../../services';
@@ -68,6 +68,15 @@ export async function retime(
   await store(context, event, { ...plan, ...timersFor(plan, context.now) });
 }
 
+async function tellOfMove(
+  context: Context,
+  event: Span & { id: string },
+  span: Span,
+): Promise<void> {
+  await reportChange(context, [event], 'moved', { movedFrom: event });
+  await emit(context, eventMoved, { eventId: event.id, span });
+}
+
 export async function updateEvent(
   context: Scheduling,
   event: Event,
@@ -82,8 +91,17 @@ export async function updateEvent(
     return announceEvents(context, await loadFollowed(context, [event]));
   }
   await retime(context, event, plan);
-  await reportChange(context, [event], 'moved', { movedFrom: event });
-  await emit(context, eventMoved, { eventId: event.id, span: plan });
+  await tellOfMove(context, event, plan);
+}
+
+/** For a file or the feed, which has seen to `moveRefusal`. Its RSVPs and its door code stay. */
+export async function moveOpenHouse(
+  context: Context,
+  event: Span & { id: string },
+  to: Span,
+): Promise<void> {
+  await store(context, event, { ...to, ...timersFor(to, context.now) });
+  await tellOfMove(context, event, to);
 }
 
 export async function storeHostAttends(

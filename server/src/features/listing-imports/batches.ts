@@ -1,14 +1,17 @@
 import type { ImportChoices } from '@open-house/contract/listing-imports/choices';
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
+import { sql } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import { readBytes, type StoredFile } from '../../files/store/stored-files';
 import { toUtf8 } from '../../files/to-utf8';
 import type { Context } from '../../services';
 import { readAgentRegions } from '../agents/regions';
+import { isSameNumber, mightBeAmong, recordsOf } from '../listings/identity';
+import { rememberAnswers, type Answers } from './answers';
 import { planHome, type Plan } from './plan';
-import { readListingFile, type ListingFile } from './read-file';
+import { openTable, readListingFile, type ListingFile } from './read-file';
 import type { FileHome } from './read-row';
-import { findSavedHomes } from './saved-homes';
+import { loadSavedHomes, type SavedHome } from './saved-homes';
 
 export const HOMES_PER_BATCH = 50;
 
@@ -20,27 +23,66 @@ export interface Batch {
   skipped: RowNote[];
 }
 
-export async function openFile(context: ImportRequest): Promise<ListingFile> {
+export interface OpenFile extends ListingFile {
+  answers: Answers;
+  remembersAnswers: boolean;
+  /** Which row has taken each saved listing. It fills as the batches are planned. */
+  rowByListing: Map<string, number>;
+}
+
+export async function openFile(context: ImportRequest): Promise<OpenFile> {
   const bytes = toUtf8(await readBytes(context, context.file.fileId), context.input.encoding);
-  return readListingFile(bytes, context.input, await readAgentRegions(context));
+  const table = await openTable(bytes);
+  const memory = await rememberAnswers(context, table.header);
+  const file = await readListingFile(table, memory.answers, await readAgentRegions(context));
+  return { ...file, ...memory, rowByListing: new Map() };
+}
+
+/** The listing that a row is about, if the agent has it, or why the row is left out. */
+function findListing(
+  { row, mlsNumber, relistedAs, filledIn }: FileHome,
+  own: SavedHome[],
+  { mlsNumbers, rowByListing }: OpenFile,
+): SavedHome | string | undefined {
+  const takenBy = ({ id }: SavedHome): number => rowByListing.get(id) ?? row;
+  const isFree = (one: SavedHome): boolean =>
+    !mlsNumbers.has(one.mlsNumber?.toLowerCase()) && takenBy(one) === row;
+  const has = (number?: string): boolean => own.some((one) => isSameNumber(one.mlsNumber, number));
+  const successor = own.find(({ formerNumbers }) =>
+    formerNumbers?.some((former) => isSameNumber(former, mlsNumber)),
+  );
+  const newNumber = relistedAs ?? successor?.mlsNumber;
+  if (newNumber && !(has(mlsNumber) && has(newNumber))) return `It was relisted as ${newNumber}.`;
+
+  const [saved, another] = recordsOf({ ...filledIn, mlsNumber }, own, isFree);
+  if (another) return 'It matches several of your listings. Give each its own MLS number.';
+  if (!saved) return undefined;
+  // One row can name a listing by its number, and another by its address.
+  if (takenBy(saved) !== row) return `Row ${takenBy(saved)} is the same listing.`;
+  rowByListing.set(saved.id, row);
+  return saved;
 }
 
 export async function planBatch(
   context: ImportRequest,
-  { isDayFirst }: ListingFile,
+  file: OpenFile,
   homes: FileHome[],
 ): Promise<Batch> {
-  const matchesOf = await findSavedHomes(context, context.caller.id, homes);
-  const planning = { now: context.now, isDayFirst, overwrite: context.input.overwrite === true };
-  const rowByListing = new Map<string, number>();
+  const { caller, now, input } = context;
+  const named = homes.flatMap(({ mlsNumber, relistedAs, facts: { address } }) => [
+    { mlsNumber, address },
+    { mlsNumber: relistedAs },
+  ]);
+  const own = await loadSavedHomes(
+    context,
+    sql`agent_id = ${caller.id} and ${mightBeAmong(named)}`,
+  );
+  const planning = { now, isDayFirst: file.isDayFirst, overwrite: input.overwrite === true };
   const rows = homes.map((home): Plan | RowNote => {
-    const plan = planHome(home, matchesOf(home), planning);
-    if ('reason' in plan || !plan.saved) return plan;
-    // One row can name a listing by its number, and another by its address.
-    const earlier = rowByListing.get(plan.saved.id);
-    if (earlier) return { row: home.row, reason: `Row ${earlier} is the same listing.` };
-    rowByListing.set(plan.saved.id, home.row);
-    return plan;
+    const found = findListing(home, own, file);
+    return typeof found === 'string'
+      ? { row: home.row, reason: found }
+      : planHome(home, found, planning);
   });
   return {
     plans: rows.filter((row) => 'outcome' in row),

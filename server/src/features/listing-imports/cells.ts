@@ -17,9 +17,25 @@ export function plainNumber(cell: string): string {
 export const toPrice = (cell: string): string =>
   plainNumber(cell.replace(/ ?(USD|US\$|\$) ?/i, '')).replace(/(\.\d\d)0{2,}$/, '$1');
 
-/** "2.000" is two thousand to some programs and two to others. */
-export const toArea = (cell: string): string | number =>
-  /^\d+\.\d{3}\b(?![.,])/.test(cell) ? NaN : plainNumber(cell.replace(/ ?(sq\.? ?ft\.?|sf)$/i, ''));
+export function toArea(cell: string): string | number {
+  // Matrix marks a figure that comes from the tax roll with "¤".
+  const figure = cell.replace(/^[¤~±] ?| ?(sq\.? ?ft\.?|sf)$/gi, '');
+  // "2.000" is two thousand to some programs and two to others.
+  return /^\d+\.\d{3}$/.test(figure) ? NaN : plainNumber(figure);
+}
+
+const SQUARE_FEET_PER_ACRE = 43_560;
+const ACRES = / ?ac(res?)?\.?$/i;
+
+export const fromAcres = (cell: string): number =>
+  Math.round(Number(plainNumber(cell.replace(ACRES, ''))) * SQUARE_FEET_PER_ACRE);
+
+/** A bare figure too small for square feet may be acres or a placeholder, and is left unknown. */
+export function toLotArea(cell: string): number | null {
+  if (ACRES.test(cell)) return fromAcres(cell);
+  const area = Math.round(Number(toArea(cell)));
+  return area < 100 ? null : area;
+}
 
 export const toCoordinate = (cell: string): string => cell.replace('−', '-').replace(',', '.');
 
@@ -49,16 +65,34 @@ export function toFlag(cell: string): boolean | string {
   return /^\$?\d/.test(cell) ? /[1-9]/.test(cell) : cell;
 }
 
-/** "12 Elm St, Cambridge, MA 02139" in its parts. Anything else is all street. */
-export function splitAddress(cell: string): {
+interface AddressParts {
   street: string;
   city?: string;
   state?: string;
   zip?: string;
-} {
-  const [tail = '', city, state = '', zip] =
-    /, ?([^,]{1,80}), ?([a-z. ]{2,20}?),? ?(\d{5}(?:-\d{4})?)?(?:,? USA?)?$/i.exec(cell) ?? [];
-  return parseState(state)
-    ? { street: cell.slice(0, -tail.length), city, state, zip }
-    : { street: cell };
 }
+
+// With no comma before the state it takes a ZIP, or "Oak Ct" would be in Connecticut.
+const TOWN_ENDINGS = [
+  /, ?([^,]{1,80}), ?([a-z. ]{2,20}?),? ?(\d{5}(?:-\d{4})?)?(?:,? USA?)?$/i,
+  /, ?([^,\d#]{1,80}) ([a-z]{2}),? (\d{5}(?:-\d{4})?)(?:,? USA?)?$/i,
+];
+
+/** "12 Elm St, Cambridge, MA 02139" in its parts. Anything else is all street. */
+export function splitAddress(cell: string, knownCity = ''): AddressParts {
+  // "12 Elm St Cambridge MA 02139" can be split only by one who knows the town.
+  const at = knownCity ? cell.toLowerCase().lastIndexOf(` ${knownCity.toLowerCase()}`) : -1;
+  const [before, after] = [cell.slice(0, at), cell.slice(at)];
+  if (before.endsWith(',') && after.length === knownCity.length + 1 && at > 0)
+    return { street: before.slice(0, -1) };
+  const marked = at > 0 && /\d{5}/.test(after) ? `${before.replace(/,$/, '')},${after}` : cell;
+  for (const whole of new Set([cell, marked]))
+    for (const ending of TOWN_ENDINGS) {
+      const [tail = '', city, state = '', zip] = ending.exec(whole) ?? [];
+      if (parseState(state)) return { street: whole.slice(0, -tail.length), city, state, zip };
+    }
+  return { street: cell };
+}
+
+/** "Brooklyn, NY 11215", as some files have it under City or State. */
+export const splitPlace = (cell: string): Omit<AddressParts, 'street'> => splitAddress(`, ${cell}`);

@@ -22,7 +22,7 @@ const CERTAIN_CODES: { [Field in CodedField]: Partial<Record<Meaning<Field>, str
   type: {
     single: ['Single', 'Single family', 'Single family residence', 'Single family residential', 'Single family home', 'Single family detached', 'Detached', 'House', 'Residential', 'Cabin', 'Mobile home', 'Mobile', 'Manufactured', 'Manufactured home', 'Manufactured on land', 'Mobile/manufactured home', 'Mfg/mobile', 'SF', 'SFR', 'MH'],
     condo: ['Condo', 'Condominium', 'Condo/co-op', 'Condo/townhouse', 'Co-op', 'Cooperative', 'Stock cooperative', 'Own your own', 'Townhouse', 'Townhome', 'CC'],
-    multi: ['Multi', 'Multi-family', 'Multi-family (2-4 unit)', 'Multi-family (5+ unit)', 'Residential income', 'Duplex', 'Triplex', 'Quadruplex', 'Fourplex', 'Two family', 'Three family', '2 family', '3 family', '4 family', 'MF'],
+    multi: ['Multi', 'Multi-family', 'Multi-family home', 'Multi-family (2-4 unit)', 'Multi-family (5+ unit)', 'Residential income', 'Duplex', 'Triplex', 'Quadruplex', 'Fourplex', 'Two family', 'Three family', '2 family', '3 family', '4 family', 'MF'],
     land: ['Land', 'Vacant land', 'Unimproved land', 'Lot', 'Lots/land', 'Lots and land', 'Residential lot', 'LD'],
   },
 };
@@ -36,7 +36,9 @@ const NOT_FOR_SALE_AS_A_HOME = [
   { pattern: /commercial|business|boatslip|timeshare/, reason: 'Not a home or land for one.' },
 ];
 
-const keyOf = (field: string, code: string): string => `${field}:${foldName(code)}`;
+// "Co-op for sale" is a co-op.
+const keyOf = (field: string, code: string): string =>
+  `${field}:${foldName(code).replace(/(?<=.)forsale$/, '')}`;
 
 const CERTAIN_MEANINGS = new Map(
   Object.entries(CERTAIN_CODES).flatMap(([field, meanings]) =>
@@ -46,8 +48,8 @@ const CERTAIN_MEANINGS = new Map(
   ),
 );
 
-export const isCertain = (field: CodedField, code: string): boolean =>
-  CERTAIN_MEANINGS.has(keyOf(field, code));
+export const certainMeaning = (field: CodedField, code: string): string | undefined =>
+  CERTAIN_MEANINGS.get(keyOf(field, code));
 
 export function whyNotAHome(cells: string[]): string | undefined {
   const words = cells.map(foldName);

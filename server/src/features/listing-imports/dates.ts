@@ -14,6 +14,7 @@ export interface OpenHouseCells {
   day: string;
   start: string;
   end: string;
+  isCancelled?: boolean;
 }
 
 /** Dates are month first, as in the US, unless one such as 26/01/2027 shows that the file's are not. */
@@ -52,6 +53,10 @@ function fromSerial(cell: string): string {
 }
 
 const dayPartOf = (cell: string): string => fromSerial(cell).replace(NO_DAY, '').replace(TIME, '');
+
+/** The day alone, of a cell that may have a time too. */
+export const toDay = (cell: string, isDayFirst: boolean): string | undefined =>
+  readDay(dayPartOf(cell.replace(/(?<=\d)T\d.*/, '')), isDayFirst);
 
 function readInstant(cell: string): Instant | undefined {
   const iso = cell

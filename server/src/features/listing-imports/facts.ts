@@ -12,6 +12,12 @@ export const EDITABLE_FACTS = [
   'description',
   'squareFeet',
   'yearBuilt',
+  'neighborhood',
+  'monthlyFees',
+  'yearlyTaxes',
+  'lotSquareFeet',
+  'parkingSpaces',
+  'listedOn',
   'hasHoa',
   'isWaterfront',
 ] as const;
@@ -29,11 +35,5 @@ export function withoutBlanks(facts: Facts): Facts {
   return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
 }
 
-type Place = Pick<Facts, 'address' | 'city' | 'state'>;
-
-export const placeKey = ({ address, city, state }: Place): string =>
-  [address, city, state].join('\n').toLowerCase();
-
-/** A home is known by its MLS number, or with none by its address. */
-export const identityOf = (mlsNumber: string | null | undefined, place: Place): string =>
-  mlsNumber?.toLowerCase() ?? placeKey(place);
+export const factsOf = (home: Home): Home =>
+  Object.fromEntries(ALL_FACTS.map((name) => [name, home[name]])) as Home;

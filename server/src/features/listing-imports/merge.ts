@@ -22,17 +22,31 @@ function positionFor(home: Home, saved: Home, imported: Facts, file: Facts): Par
   return isFilesPlace && (saved.lat === null || !isEdited(saved, imported, 'lat')) ? files : {};
 }
 
-/** A file changes a fact only while it still holds what the last import wrote, unless told to. */
-export function merge(saved: Home, imported: Facts, file: Facts, overwrite: boolean): Merge {
+/**
+ * A file changes a fact only while the app holds what the two last agreed on, unless told to.
+ * `alsoTaken` are facts in which the file is known to be ahead of the app.
+ */
+export function merge(
+  saved: SavedHome,
+  file: Facts,
+  overwrite: boolean,
+  alsoTaken: EditableFact[],
+): Merge {
+  const imported = saved.imported ?? {};
   const differing = EDITABLE_FACTS.filter((name) => (file[name] ?? saved[name]) !== saved[name]);
-  const conflicts = differing.filter((name) => isEdited(saved, imported, name));
-  const taken = differing.filter((name) => overwrite || !conflicts.includes(name));
-  const written: Facts = Object.fromEntries(taken.map((name) => [name, file[name]]));
+  const conflicts = differing.filter(
+    (name) => isEdited(saved, imported, name) && !alsoTaken.includes(name),
+  );
+  const agreed: Facts = Object.fromEntries(
+    EDITABLE_FACTS.filter(
+      (name) => file[name] !== undefined && (overwrite || !conflicts.includes(name)),
+    ).map((name) => [name, file[name]]),
+  );
 
-  const position = positionFor({ ...saved, ...written }, saved, imported, file);
+  const position = positionFor({ ...saved, ...agreed }, saved, imported, file);
   return {
-    home: { ...saved, ...written, ...position },
-    imported: { ...imported, ...written, ...(position.lat && { lat: position.lat }) },
+    home: { ...saved, ...agreed, ...position },
+    imported: { ...imported, ...agreed, ...(position.lat && { lat: position.lat }) },
     conflicts,
   };
 }

@@ -9,6 +9,8 @@ const NO_COUNTS = {
   drafts: 0,
   conflicts: 0,
   events: 0,
+  movedEvents: 0,
+  cancelledEvents: 0,
   pastOpenHouses: 0,
 };
 
@@ -19,6 +21,8 @@ export function outcomeOf({ plans, skipped }: Batch): ImportOutcome {
     if (!plan.saved && plan.home.status === 'draft') outcome.drafts += 1;
     if (plan.conflicts.length > 0) outcome.conflicts += 1;
     outcome.events += plan.openHouses.length;
+    outcome.movedEvents += plan.moves.length;
+    outcome.cancelledEvents += plan.cancellations.length;
     outcome.pastOpenHouses += plan.pastOpenHouses;
     for (const reason of plan.warnings) outcome.warnings.push({ row: plan.given.row, reason });
   }
@@ -30,7 +34,7 @@ export function totalOf(file: ListingFile, outcomes: ImportOutcome[]): ImportOut
   const total: ImportOutcome = {
     ...NO_COUNTS,
     skipped: [file, ...outcomes].flatMap(({ skipped }) => skipped).sort((a, b) => a.row - b.row),
-    warnings: outcomes.flatMap(({ warnings }) => warnings),
+    warnings: [file, ...outcomes].flatMap(({ warnings }) => warnings),
   };
   for (const name of Object.keys(NO_COUNTS) as (keyof typeof NO_COUNTS)[])
     for (const outcome of outcomes) total[name] += outcome[name];

@@ -1,7 +1,11 @@
 import type { Instant } from '@open-house/contract/core/time';
+import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { IMPORT_FIELDS } from '@open-house/contract/listing-imports/choices';
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
-import { ALL_FACTS, REQUIRED_FACTS, type Facts, type Home } from './facts';
+import { isOnMarket } from '@open-house/contract/listings/listing';
+import { addressKey, isSameNumber } from '../listings/identity';
+import { zipMismatch } from '../listings/zip-mismatch';
+import { ALL_FACTS, REQUIRED_FACTS, type EditableFact, type Facts, type Home } from './facts';
 import { merge, whyStatusWaits, type Merge } from './merge';
 import { planOpenHouses, type OpenHousePlan } from './plan-open-houses';
 import type { FileHome } from './read-row';
@@ -14,6 +18,7 @@ export interface Plan extends Merge, OpenHousePlan {
   outcome: 'created' | 'updated' | 'unchanged';
   given: FileHome;
   saved: SavedHome | undefined;
+  mlsNumber: string | null;
 }
 
 interface Planning {
@@ -28,15 +33,43 @@ function create(facts: Facts): Merge {
   return { home: { ...UNKNOWN, ...imported } as Home, imported, conflicts: [] };
 }
 
+function update(
+  saved: SavedHome,
+  file: Facts,
+  isRelisted: boolean,
+  { overwrite }: Planning,
+): Merge {
+  // An offer that was noted in the app has led to the sale.
+  const hasSold = saved.status === 'under_offer' && file.status === 'closed';
+  const ahead: EditableFact[] = isRelisted ? ['status', 'price', 'listedOn'] : [];
+  if (hasSold && !saved.hasOpenClosing) ahead.push('status');
+  // The agent's own spelling of the address is no disagreement.
+  const isRespelled =
+    saved.imported?.address !== saved.address && addressKey(file) === addressKey(saved);
+  const merged = merge(
+    saved,
+    isRespelled && !overwrite && file.address !== saved.address
+      ? { ...file, address: undefined }
+      : file,
+    overwrite,
+    ahead,
+  );
+  const startsAfresh =
+    isRelisted || (hasLeftMarket(saved.status) && isOnMarket(merged.home.status));
+  if (!startsAfresh || file.listedOn) return merged;
+  return {
+    ...merged,
+    home: { ...merged.home, listedOn: null },
+    imported: { ...merged.imported, listedOn: undefined },
+  };
+}
+
 export function planHome(
   given: FileHome,
-  matches: SavedHome[],
+  saved: SavedHome | undefined,
   planning: Planning,
 ): Plan | RowNote {
   const { row, unread } = given;
-  const [saved, another] = matches;
-  if (another)
-    return { row, reason: 'It matches several of your listings. Give each its own MLS number.' };
   const facts = saved ? given.facts : given.filledIn;
   const missing = saved ? undefined : REQUIRED_FACTS.find((name) => facts[name] === undefined);
   if (missing)
@@ -47,12 +80,19 @@ export function planHome(
 
   const wait = whyStatusWaits(saved, facts, given.mayShowOnline);
   const usable = wait ? { ...facts, status: undefined } : facts;
+  const isRenumbered = Boolean(given.mlsNumber) && !isSameNumber(saved?.mlsNumber, given.mlsNumber);
   const merged = saved
-    ? merge(saved, saved.imported ?? {}, usable, planning.overwrite)
+    ? update(saved, usable, isRenumbered && saved.mlsNumber !== null, planning)
     : create(usable);
+  const isPlaceNew = merged.home.state !== saved?.state || merged.home.zip !== saved.zip;
+  const mismatch = isPlaceNew && zipMismatch(merged.home);
+  if (mismatch) return { row, reason: mismatch.message };
+
   const events = planOpenHouses(given.openHouses, merged.home, saved, planning);
   const hasChanged =
-    events.openHouses.length > 0 || ALL_FACTS.some((name) => merged.home[name] !== saved?.[name]);
+    isRenumbered ||
+    events.openHouses.length + events.moves.length + events.cancellations.length > 0 ||
+    ALL_FACTS.some((name) => merged.home[name] !== saved?.[name]);
 
   const warnings = [...unread.values(), ...events.warnings];
   if (wait) warnings.push(wait);
@@ -61,6 +101,7 @@ export function planHome(
   return {
     given,
     saved,
+    mlsNumber: (isRenumbered ? given : saved)?.mlsNumber ?? null,
     ...merged,
     ...events,
     warnings,

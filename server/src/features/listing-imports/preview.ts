@@ -1,6 +1,8 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { formatSpan } from '@open-house/contract/core/time';
 import { dotted, valuesOf } from '@open-house/contract/core/words';
+import { EVENT_TYPES } from '@open-house/contract/events/event';
+import type { Span } from '@open-house/contract/events/span';
 import { IMPORT_FIELDS } from '@open-house/contract/listing-imports/choices';
 import {
   MAX_PREVIEW_ROWS,
@@ -26,7 +28,8 @@ import { shorten } from './row-reader';
 const BLANK = 'blank';
 
 function formatFact(home: Home, name: EditableFact): string {
-  if (name === 'price') return formatMoney(home.price);
+  if (name === 'price' || name === 'monthlyFees' || name === 'yearlyTaxes')
+    return home[name] === null ? BLANK : formatMoney(home[name]);
   if (name === 'type') return PROPERTY_TYPES[home.type];
   if (name === 'status') return LISTING_STATUSES[home.status];
   const value = home[name];
@@ -36,7 +39,7 @@ function formatFact(home: Home, name: EditableFact): string {
 
 const formatPosition = ({ lat, lng }: Home): string => (lat === null ? BLANK : `${lat}, ${lng}`);
 
-function changesOf({ saved, home, given, conflicts }: Plan): Change[] {
+function changesOf({ saved, home, given, conflicts, mlsNumber }: Plan): Change[] {
   if (!saved) return [];
   const asFileHasIt = { ...saved, ...given.facts };
   const changes = EDITABLE_FACTS.filter(
@@ -47,27 +50,32 @@ function changesOf({ saved, home, given, conflicts }: Plan): Change[] {
     to: formatFact(asFileHasIt, name),
     isHeldBack: home[name] === saved[name],
   }));
-  const [from, to] = [formatPosition(saved), formatPosition(home)];
-  return from === to
-    ? changes
-    : [...changes, { label: 'Map position', from, to, isHeldBack: false }];
+  const others = [
+    { label: IMPORT_FIELDS.mlsNumber, from: saved.mlsNumber ?? BLANK, to: mlsNumber ?? BLANK },
+    { label: 'Map position', from: formatPosition(saved), to: formatPosition(home) },
+  ].filter(({ from, to }) => from !== to);
+  return [...changes, ...others.map((change) => ({ ...change, isHeldBack: false }))];
 }
 
 function toPreviewRow(plan: Plan): PreviewRow {
   const { home } = plan;
+  const when = (span: Span): string => formatSpan(span, timeZoneOf(home));
   return {
     row: plan.given.row,
     address: formatAddress(home),
     detail: dotted(formatMoney(home.price), formatFacts(home), LISTING_STATUSES[home.status]),
     changes: changesOf(plan),
-    openHouses: plan.openHouses.map((span) => formatSpan(span, timeZoneOf(home))),
+    openHouses: plan.openHouses.map(when),
+    movedOpenHouses: plan.moves.map(({ event, to }) => ({ from: when(event), to: when(to) })),
+    cancelledEvents: plan.cancellations.map((event) => `${EVENT_TYPES[event.type]} ${when(event)}`),
   };
 }
 
 /** Plans exactly as the import does, and saves nothing. */
 export async function previewImport(context: ImportRequest): Promise<ImportPreview> {
   const file = await openFile(context);
-  const { header, columns, codes, lacks } = file;
+  const { header, columns, codes, lacks, answers, remembersAnswers } = file;
+  const used = Object.values(columns);
   const newListings: PreviewRow[] = [];
   const changedListings: PreviewRow[] = [];
   const outcomes: ImportOutcome[] = [];
@@ -89,6 +97,9 @@ export async function previewImport(context: ImportRequest): Promise<ImportPrevi
       const column = columns[field];
       return column === undefined ? [] : [{ field, column }];
     }),
+    unusedColumns: header.flatMap(({ name }, column) => (used.includes(column) ? [] : name)),
+    filledIn: { city: answers.city ?? null, state: answers.state ?? null },
+    remembersAnswers,
     lacks,
     newListings,
     changedListings,

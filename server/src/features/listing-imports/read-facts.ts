@@ -1,62 +1,38 @@
 import { decimal, yesNo } from '@open-house/contract/core/fields';
-import { listingInput } from '@open-house/contract/listings/listing-input';
-import type { Schema } from 'yup';
+import { parseMoney } from '@open-house/contract/core/money';
 import { foldName } from '../../files/fold-name';
 import {
+  fromAcres,
   plainNumber,
-  splitAddress,
   toArea,
   toBaths,
   toBeds,
   toCoordinate,
   toFlag,
   toIdentifier,
+  toLotArea,
   toPrice,
-  toZip,
 } from './cells';
-import type { Facts, Home } from './facts';
+import { toDay } from './dates';
+import type { Facts } from './facts';
+import { readPlace } from './read-place';
 import type { RowReader } from './row-reader';
-
-// The same rules that judge a listing typed into the app.
-const RULES = listingInput.fields as unknown as { [Name in keyof Home]: Schema<Home[Name]> } & {
-  mlsNumber: Schema<string>;
-};
+import { RULES } from './rules';
 
 // Narrower, to catch swapped columns and a longitude that lost its minus sign.
 const US_LATITUDE = decimal(18, 72);
 const US_LONGITUDE = decimal(-180, -66);
 
-const STREET_PARTS = [
-  'streetNumber',
-  'streetDirection',
-  'streetName',
-  'streetSuffix',
-  'streetDirectionAfter',
-] as const;
+// prettier-ignore
+const PAYMENTS_A_YEAR = new Map(Object.entries({
+  weekly: 52, biweekly: 26, semimonthly: 24, monthly: 12, bimonthly: 6, quarterly: 4,
+  semiannually: 2, semiannual: 2, annually: 1, annual: 1, yearly: 1, onetime: 0,
+}));
+const PAYMENTS = decimal(0, 52);
 
 /** Listing services write 0 for an area, a year or a coordinate that they do not know. */
 const unlessZero = (tidy: (cell: string) => unknown) => (cell: string) =>
   /^0([.,]0+)?$/.test(cell) ? null : tidy(cell);
-
-function withUnit(street: string, unit: string): string {
-  const number = unit.replace(/^(#|(unit|apt)\b\.?) ?/i, '');
-  const isThere =
-    foldName(street.split(/[ #]/).at(-1) ?? '') === foldName(number) ||
-    street.endsWith(` ${number}`);
-  return street && number && !isThere ? `${street} #${number}` : street;
-}
-
-function readPlace(row: RowReader): Facts {
-  const whole = splitAddress(row.text('address'));
-  const parts = STREET_PARTS.map((part) => row.text(part)).filter(Boolean);
-  const street = whole.street || (row.text('streetName') && parts.join(' '));
-  return {
-    address: row.value('address', RULES.address, String, withUnit(street, row.text('unit'))),
-    city: row.value('city', RULES.city, String, row.text('city') || whole.city),
-    state: row.value('state', RULES.state, String, row.text('state') || whole.state),
-    zip: row.value('zip', RULES.zip, toZip, row.text('zip') || whole.zip),
-  };
-}
 
 function readPosition(row: RowReader): Facts {
   const lat = row.value('lat', US_LATITUDE, unlessZero(toCoordinate));
@@ -65,15 +41,30 @@ function readPosition(row: RowReader): Facts {
 }
 
 function readBaths(row: RowReader): number | undefined {
-  const [baths, total, full, half] = (
-    ['baths', 'totalBaths', 'fullBaths', 'halfBaths'] as const
+  const [baths, total, withTub, withShower, half] = (
+    ['baths', 'totalBaths', 'fullBaths', 'threeQuarterBaths', 'halfBaths'] as const
   ).map((field) => row.value(field, RULES.baths, toBaths));
+  const full = withShower ? (withTub ?? 0) + withShower : withTub;
   const stated = baths ?? total;
   if (half === undefined) return stated ?? full;
   if (full !== undefined) return full + half / 2;
   if (stated === undefined || !Number.isInteger(stated)) return stated;
   // A whole-number total counts each half bath as one.
   return baths === undefined && stated >= half ? stated - half / 2 : stated + half / 2;
+}
+
+function readMonthlyFees(row: RowReader): string | undefined {
+  const fee = row.value('monthlyFees', RULES.monthlyFees, (cell) =>
+    /\d/.test(cell) ? toPrice(cell) : null,
+  );
+  if (!fee || !row.text('feeFrequency')) return fee;
+  const payments = row.value(
+    'feeFrequency',
+    PAYMENTS,
+    (cell) => PAYMENTS_A_YEAR.get(foldName(cell)) ?? NaN,
+  );
+  if (!payments) return undefined;
+  return parseMoney(((Number(fee) * payments) / 12).toFixed(2)) ?? undefined;
 }
 
 export function readMlsNumber(row: RowReader): string | undefined {
@@ -90,7 +81,7 @@ export function readMayShowOnline(row: RowReader): boolean {
 }
 
 /** All but the type and the status, whose codes the agent may have to explain. */
-export function readFacts(row: RowReader): Facts {
+export function readFacts(row: RowReader, isDayFirst: boolean): Facts {
   return {
     ...readPlace(row),
     ...readPosition(row),
@@ -100,6 +91,16 @@ export function readFacts(row: RowReader): Facts {
     description: row.value('description', RULES.description),
     squareFeet: row.value('squareFeet', RULES.squareFeet, unlessZero(toArea)),
     yearBuilt: row.value('yearBuilt', RULES.yearBuilt, unlessZero(plainNumber)),
+    neighborhood: row.value('neighborhood', RULES.neighborhood, (cell) =>
+      /^(none|other|no|\d+)$/i.test(cell) ? null : cell,
+    ),
+    monthlyFees: readMonthlyFees(row),
+    yearlyTaxes: row.value('yearlyTaxes', RULES.yearlyTaxes, unlessZero(toPrice)),
+    lotSquareFeet:
+      row.value('lotSquareFeet', RULES.lotSquareFeet, toLotArea) ??
+      row.value('lotAcres', RULES.lotSquareFeet, unlessZero(fromAcres)),
+    parkingSpaces: row.value('parkingSpaces', RULES.parkingSpaces, plainNumber),
+    listedOn: row.value('listedOn', RULES.listedOn, (cell) => toDay(cell, isDayFirst) ?? cell),
     hasHoa: row.value('hasHoa', RULES.hasHoa, toFlag),
     isWaterfront: row.value('isWaterfront', RULES.isWaterfront, toFlag),
   };

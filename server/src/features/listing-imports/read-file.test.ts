@@ -4,10 +4,10 @@ import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { readSpan } from './dates';
 import { csvOf, openHouse, ROW } from './files.test-data';
-import { readListingFile } from './read-file';
+import { openTable, readListingFile } from './read-file';
 
-const read = (text, choices = {}) =>
-  readListingFile(Buffer.from(text), choices, DEFAULT_AGENT_REGIONS);
+const read = async (text, choices = {}) =>
+  readListingFile(await openTable(Buffer.from(text)), choices, DEFAULT_AGENT_REGIONS);
 const homeOf = async (cells) => (await read(csvOf(cells))).homes[0];
 
 // prettier-ignore
@@ -37,6 +37,21 @@ test.each([
   [{ 'Sq Ft': '3,276', 'HOA/Month': '$288' }, { squareFeet: 3276, hasHoa: true }],
   [{ '$/Square Feet': '650', 'Square Feet': '1076' }, { squareFeet: 1076 }],
   [{ City: 'Salem\0\0', State: 'ＮＨ' }, { city: 'Salem', state: 'NH' }],
+  [{ 'Property Type': 'Land', 'Sub Type': 'Residential' }, { type: 'land' }],
+  [{ 'Property Type': 'Residential Income', 'Sub Type': 'Townhouse' }, { type: 'multi' }],
+  [{ 'Property Type': undefined, Class: 'Condominium' }, { type: 'condo' }],
+  [{ Baths: undefined, BathroomsFull: '1', BathroomsThreeQuarter: '2', BathroomsHalf: '0' }, { baths: 3 }],
+  [{ Beds: undefined, 'no. beds': '2' }, { beds: 2 }],
+  [{ Address: '6 Ash Way # 12, Cambridge MA 02139', Unit: '12' }, { address: '6 Ash Way # 12' }],
+  [{ Address: '6 Ash Way Cambridge MA 02139' }, { address: '6 Ash Way' }],
+  [{ Address: '6 Ash Way, Cambridge' }, { address: '6 Ash Way' }],
+  [{ Address: '6 Cambridge Ct' }, { address: '6 Cambridge Ct', state: 'MA' }],
+  [{ Address: '6 Ash Way #Lot 3', Unit: 'Lot 3' }, { address: '6 Ash Way #Lot 3' }],
+  [{ City: 'Salem, MA 01970', State: '', Zip: '' }, { city: 'Salem', state: 'MA', zip: '01970' }],
+  [{ State: undefined, St: 'MA' }, { state: 'MA', status: 'active' }],
+  [{ 'Association Fee': '1,000', 'Fee Frequency': 'Quarterly' }, { monthlyFees: '333.33', hasHoa: true }],
+  [{ Taxes: '$6,120', Acres: '0.25', 'Parking Spaces': '2' }, { yearlyTaxes: '6120', lotSquareFeet: 10890, parkingSpaces: 2 }],
+  [{ 'Lot Size': '1.5 acres', Location: 'Riverside', 'List Date': '1/21/2037' }, { lotSquareFeet: 65340, neighborhood: 'Riverside', listedOn: '2037-01-21' }],
   [{ Latitude: '42,366', Longitude: '−71,104' }, { lat: 42.366, lng: -71.104 }],
 ])('%o is read as %o', async (cells, facts) => {
   const home = await homeOf(cells);

@@ -7,6 +7,7 @@ import type {
 } from '@open-house/contract/listing-imports/outcome';
 import { readTable, type Table, type TableRow } from '../../files/read-table';
 import { CodeBook } from './codes';
+import { sampleColumns, type Sample } from './column-values';
 import { isKnownColumn, isPrivateColumn, matchColumns, type Columns } from './columns';
 import { showsDayFirst } from './dates';
 import { readReso } from './read-reso';
@@ -15,7 +16,12 @@ import { Repeats } from './repeats';
 import { looksLikeJson } from './reso-records';
 import { shorten } from './row-reader';
 
-const EXAMPLES_WITHIN_ROWS = 20;
+/** Columns are judged by this many rows. */
+const SAMPLE_ROWS = 100;
+
+const MORE_PAGES = 'The listing service has more pages after this record. Import those too.';
+
+export type ListingTable = Table & { hasMorePages?: boolean };
 
 export interface ListingFile {
   header: { name: string; example: string }[];
@@ -23,61 +29,76 @@ export interface ListingFile {
   codes: FileCode[];
   isDayFirst: boolean;
   lacks: ImportPreview['lacks'];
-  /** No two are the same home. */
+  /** No two are the same listing. */
   homes: FileHome[];
+  /** In lower case, those of the listings that stand in their own right. */
+  mlsNumbers: Set<string | undefined>;
   skipped: RowNote[];
+  warnings: RowNote[];
 }
 
-function withExamples(header: string[], top: TableRow[]): ListingFile['header'] {
-  return header.map((name, column) => {
-    const example = top.map(({ cells }) => cells[column]).find(Boolean) ?? '';
-    return {
-      name: shorten(name) || `Column ${column + 1}`,
-      example: isPrivateColumn(name) ? 'Private, so never imported' : shorten(example),
-    };
-  });
+function withExample(sample: Sample): ListingFile['header'][number] {
+  return {
+    name: shorten(sample.name) || `Column ${sample.column + 1}`,
+    example: isPrivateColumn(sample)
+      ? 'Private, so never imported'
+      : shorten(sample.cells[0] ?? ''),
+  };
 }
 
-async function readRows(
+export async function openTable(bytes: Uint8Array): Promise<ListingTable> {
+  if (looksLikeJson(bytes)) return readReso(bytes);
+  return readTable(bytes, { isKnownColumn, maxRows: MAX_IMPORT_ROWS });
+}
+
+/** Holds the first rows back until they have shown how the file is to be read. */
+async function readRows<Sampled extends Reading>(
   table: Table,
-  reading: Reading,
-): Promise<{ top: TableRow[]; rows: (FileHome | RowNote)[] }> {
-  const repeats = new Repeats();
+  readingFor: (top: TableRow[]) => Sampled,
+): Promise<Sampled & { rows: (FileHome | RowNote)[] }> {
   const top: TableRow[] = [];
-  const rows: (FileHome | RowNote)[] = [];
+  const rest: (FileHome | RowNote)[] = [];
+  let settled: Sampled | undefined;
   await table.forEachRow((row) => {
-    if (top.length < EXAMPLES_WITHIN_ROWS) top.push(row);
-    const read = readRow(row, reading);
-    if ('facts' in read) repeats.note(read);
-    rows.push(read);
+    if (top.length < SAMPLE_ROWS) top.push(row);
+    else rest.push(readRow(row, (settled ??= readingFor(top))));
   });
-  return { top, rows: rows.map((row) => ('facts' in row ? repeats.settle(row) : row)) };
+  const reading = settled ?? readingFor(top);
+  const rows = [...top.map((row) => readRow(row, reading)), ...rest];
+  const repeats = new Repeats();
+  for (const row of rows) if ('facts' in row) repeats.note(row);
+  return { ...reading, rows: rows.map((row) => ('facts' in row ? repeats.settle(row) : row)) };
 }
 
 export async function readListingFile(
-  bytes: Uint8Array,
+  table: ListingTable,
   choices: ImportChoices,
   regions: string[],
 ): Promise<ListingFile> {
-  const table = looksLikeJson(bytes)
-    ? readReso(bytes)
-    : await readTable(bytes, { isKnownColumn, maxRows: MAX_IMPORT_ROWS });
-  const columns = matchColumns(table.header, choices.columns);
   const codeBook = new CodeBook(choices.codes);
-  const reading = { width: table.header.length, columns, codeBook, choices, regions };
-  const { top, rows } = await readRows(table, reading);
+  const { samples, columns, rows, isDayFirst } = await readRows(table, (top) => {
+    const samples = sampleColumns(table.header, top);
+    const columns = matchColumns(samples, choices.columns);
+    const isDayFirst = samples[columns.listedOn ?? -1]?.cells.some(showsDayFirst) ?? false;
+    return { width: table.header.length, samples, columns, codeBook, choices, regions, isDayFirst };
+  });
   const homes = rows.filter((row) => 'facts' in row);
   const openHouses = homes.flatMap((home) => home.openHouses);
+  const lacks = (name: 'city' | 'state'): boolean =>
+    homes.some(({ facts, filledIn }) => !facts[name] && (!facts.zip || !filledIn[name]));
   return {
-    header: withExamples(table.header, top),
+    header: samples.map(withExample),
     columns,
     codes: codeBook.commonestFirst(),
-    isDayFirst: openHouses.some(({ day, start }) => showsDayFirst(day || start)),
-    lacks: {
-      city: homes.some(({ facts }) => !facts.city),
-      state: homes.some(({ facts }) => !facts.state),
-    },
+    isDayFirst: isDayFirst || openHouses.some(({ day, start }) => showsDayFirst(day || start)),
+    lacks: { city: lacks('city'), state: lacks('state') },
     homes,
+    mlsNumbers: new Set(
+      homes.flatMap(({ mlsNumber, relistedAs }) =>
+        mlsNumber && !relistedAs ? mlsNumber.toLowerCase() : [],
+      ),
+    ),
     skipped: rows.filter((row) => 'reason' in row),
+    warnings: table.hasMorePages ? [{ row: rows.length, reason: MORE_PAGES }] : [],
   };
 }

@@ -10,10 +10,17 @@ export interface FileRow extends TableRow {
   openHouses?: string[][];
 }
 
-const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
+export const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null;
+
+/** Blank for a null, a list or a nested record. */
+export function toCell(value: unknown): string {
+  if (typeof value === 'string') return value.trim();
+  return typeof value === 'number' || typeof value === 'boolean' ? String(value) : '';
+}
 
 /** A reply's properties as a table, with a column for each field that any of them has. */
-export function readReso(bytes: Uint8Array): Table<FileRow> {
+export function readReso(bytes: Uint8Array): Table<FileRow> & { hasMorePages: boolean } {
   const columns = new Map<string, number>();
 
   function toCells(record: unknown): string[] {
@@ -23,14 +30,14 @@ export function readReso(bytes: Uint8Array): Table<FileRow> {
       if (typeof value === 'object') continue;
       limitColumns(column + 1);
       columns.set(name, column);
-      cells[column] = typeof value === 'string' ? value.trim() : JSON.stringify(value);
+      cells[column] = toCell(value);
     }
     return cells;
   }
 
   const rows: FileRow[] = [];
   let number = 0;
-  forEachRecord(bytes, (record) => {
+  const { hasMorePages } = forEachRecord(bytes, (record) => {
     limitRows((number += 1), MAX_IMPORT_ROWS);
     const expanded = isFields(record) && (record.OpenHouse ?? record.OpenHouses);
     rows.push({
@@ -41,6 +48,7 @@ export function readReso(bytes: Uint8Array): Table<FileRow> {
   });
   limitRows(number, MAX_IMPORT_ROWS);
   return {
+    hasMorePages,
     header: [...columns.keys()],
     forEachRow: (take) => rows.forEach(take),
   };

@@ -2,7 +2,9 @@ import { STATE_NAMES } from '@open-house/contract/core/states';
 import type { ImportChoices, ImportField } from '@open-house/contract/listing-imports/choices';
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
 import { foldName } from '../../files/fold-name';
-import { isCertain, whyNotAHome, type CodeBook } from './codes';
+import { zipTable } from '../listings/zip-table';
+import { certainMeaning, whyNotAHome, type CodeBook } from './codes';
+import { hasLetters } from './column-values';
 import type { Columns } from './columns';
 import type { OpenHouseCells } from './dates';
 import { withoutBlanks, type Facts } from './facts';
@@ -15,7 +17,9 @@ export interface FileHome {
   row: number;
   mlsNumber: string | undefined;
   facts: Facts;
-  /** With the agent's answers for blank cells, which only a new listing takes. */
+  /** The number under which another row lists this withdrawn home again. */
+  relistedAs?: string;
+  /** With the ZIP's town and the agent's answers for blank cells, which only a new listing takes. */
   filledIn: Facts;
   mayShowOnline: boolean;
   openHouses: OpenHouseCells[];
@@ -29,36 +33,40 @@ export interface Reading {
   codeBook: CodeBook;
   choices: ImportChoices;
   regions: string[];
+  isDayFirst: boolean;
 }
 
-/** The subtype where it says more. "Residential" alone would make a house of any unknown one. */
+/** A subtype only divides houses. Of land, "Residential" says what may be built there. */
 function typeCodeOf(row: RowReader): string {
   const [type, subType] = [row.text('type'), row.text('subType')];
-  const isTypeEnough = isCertain('type', type) && foldName(type) !== 'residential';
-  return subType && (isCertain('type', subType) || !isTypeEnough) ? subType : type;
+  const meaning = foldName(type) === 'residential' ? undefined : certainMeaning('type', type);
+  const isDivided =
+    meaning === undefined || (meaning === 'single' && certainMeaning('type', subType));
+  return subType && isDivided ? subType : type;
 }
 
 function statusCodeOf(row: RowReader): string {
-  const isPastSale = foldName(row.text('saleType')) === 'pastsale';
-  return row.text('status') || (isPastSale ? row.text('saleType') : '');
+  if (row.text('status')) return row.text('status');
+  if (foldName(row.text('saleType')) === 'pastsale') return row.text('saleType');
+  return / (for sale)$/i.exec(row.text('type'))?.[1] ?? '';
 }
 
-function publicOpenHouse(row: RowReader): OpenHouseCells[] {
-  const is = (field: ImportField, word: string): boolean =>
-    foldName(row.text(field) || word) === word;
+export function publicOpenHouse(row: RowReader): OpenHouseCells[] {
   const [day, start, end] = [
     row.text('openHouseDay'),
     row.text('openHouseStart'),
     row.text('openHouseEnd'),
   ];
-  const isWanted =
-    (day || start || end) && is('openHouseType', 'public') && is('openHouseStatus', 'active');
-  return isWanted ? [{ day, start, end }] : [];
+  const status = foldName(row.text('openHouseStatus') || 'active');
+  const isCancelled = status.startsWith('cancel');
+  const isPublic = foldName(row.text('openHouseType') || 'public') === 'public';
+  const isWanted = (day || start || end) && isPublic && (isCancelled || status === 'active');
+  return isWanted ? [{ day, start, end, isCancelled }] : [];
 }
 
 export function readRow(
   { number, cells, openHouses = [] }: FileRow,
-  { width, columns, codeBook, choices, regions }: Reading,
+  { width, columns, codeBook, choices, regions, isDayFirst }: Reading,
 ): FileHome | RowNote {
   const skip = (reason: string): RowNote => ({ row: number, reason });
   if (cells.length > width)
@@ -66,8 +74,10 @@ export function readRow(
 
   const row = new RowReader(cells, columns);
   const mlsNumber = readMlsNumber(row);
-  const plain = readFacts(row);
-  const state = plain.state ?? choices.state ?? undefined;
+  const plain = readFacts(row, isDayFirst);
+  const lacksTown = !plain.state || (!plain.city && !hasLetters(row.text('city')));
+  const area = plain.zip && lacksTown ? zipTable().lookup(plain.zip) : undefined;
+  const state = plain.state ?? area?.state ?? choices.state ?? undefined;
   const fault =
     whyNotAHome([
       row.text('type'),
@@ -100,7 +110,7 @@ export function readRow(
     facts: withoutBlanks({ ...plain, ...(typeCode && { type }), ...(statusCode && { status }) }),
     filledIn: withoutBlanks({
       ...plain,
-      city: plain.city ?? choices.city ?? undefined,
+      city: plain.city ?? area?.city ?? choices.city ?? undefined,
       state,
       type,
       status,

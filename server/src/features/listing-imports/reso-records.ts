@@ -24,13 +24,23 @@ const startOf = (bytes: Uint8Array): string => Buffer.from(bytes.subarray(0, 100
 export const looksLikeJson = (bytes: Uint8Array): boolean =>
   /^\s*(\[\s*)?[{\]]/.test(startOf(bytes));
 
-/** Gives their number. They are never all in memory. */
-function forEachListed(bytes: Uint8Array, take: (record: unknown) => void): number {
+interface Extent {
+  records: number;
+  hasMorePages: boolean;
+}
+
+/** They are never all in memory. */
+function forEachListed(bytes: Uint8Array, take: (record: unknown) => void): Extent {
   const paths = [/^\s*\[/.test(startOf(bytes)) ? '$.*' : '$.value.*'];
   const parser = new JSONParser({ paths, keepStack: false });
-  const read = { records: 0, depth: 0, offset: 0, recordStart: 0 };
-  parser.onToken = ({ token, offset }) => {
+  const read = { records: 0, depth: 0, offset: 0, recordStart: 0, hasMorePages: false };
+  let isAtNextLink = false;
+  parser.onToken = ({ token, value, offset }) => {
     read.offset = offset;
+    if (read.depth === 1 && token !== TokenType.COLON) {
+      read.hasMorePages ||= isAtNextLink && Boolean(value);
+      isAtNextLink = value === '@odata.nextLink';
+    }
     if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) read.depth += 1;
     if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) read.depth -= 1;
     if (read.depth > MAX_DEPTH) refuseField('file', NOT_RESO);
@@ -45,17 +55,22 @@ function forEachListed(bytes: Uint8Array, take: (record: unknown) => void): numb
   };
   parser.write(bytes);
   if (!parser.isEnded) parser.end();
-  return read.records;
+  return read;
 }
 
 /** The file may be a whole reply, only its list, or one record. */
-export function forEachRecord(bytes: Uint8Array, take: (record: unknown) => void): void {
+export function forEachRecord(
+  bytes: Uint8Array,
+  take: (record: unknown) => void,
+): Pick<Extent, 'hasMorePages'> {
   if (!isUtf8(bytes)) refuseField('file', NOT_UTF8);
   try {
-    if (forEachListed(bytes, take) > 0) return;
+    const listed = forEachListed(bytes, take);
+    if (listed.records > 0) return listed;
     const reply = JSON.parse(new TextDecoder().decode(bytes)) as Fields;
     const isEmptyList = [reply, reply.value].some(Array.isArray);
     if (!isEmptyList) take(reply.ListingId ? reply : refuseField('file', NOT_RESO));
+    return listed;
   } catch (error) {
     if (error instanceof ApiError) throw error;
     refuseField('file', NOT_RESO);

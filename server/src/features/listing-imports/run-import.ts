@@ -1,14 +1,15 @@
 import { refuseField } from '@open-house/contract/core/errors';
 import { NO_LISTING_COLUMNS } from '@open-house/contract/listing-imports/endpoints';
 import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
+import { idsOf } from '../../db/any-of';
 import { batchesOf } from '../../jobs/batches';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { afterListingsChange } from '../listings/after-change';
-import { HOMES_PER_BATCH, openFile, planBatch, type ImportRequest } from './batches';
+import { teamOfNewListings } from '../teams/paused-seat';
+import { HOMES_PER_BATCH, openFile, planBatch, type ImportRequest, type OpenFile } from './batches';
 import { outcomeOf, totalOf } from './outcome';
-import type { ListingFile } from './read-file';
-import { savePlans } from './save-plans';
+import { savePlans, toWrite } from './save-plans';
 
 // Enough for a smooth progress bar. Each part costs a commit, and a refetch in the agent's app.
 const MAX_PARTS = 50;
@@ -25,19 +26,22 @@ async function recordProgress(context: ImportRequest, share: number): Promise<vo
 
 function importPart(
   request: ImportRequest,
-  part: ListingFile,
+  part: OpenFile,
   share: number,
 ): Promise<ImportOutcome[]> {
   return atomically(request, async (context) => {
     await recordProgress(context, share);
+    const agentId = context.caller.id;
+    const owners = { agentId, teamId: await teamOfNewListings(context, agentId) };
     const outcomes: ImportOutcome[] = [];
     const listingIds: string[] = [];
     for (const homes of batchesOf(part.homes, HOMES_PER_BATCH)) {
       const batch = await planBatch(context, part, homes);
-      listingIds.push(...(await savePlans(context, context.caller.id, batch.plans)));
+      const writes = batch.plans.map((plan) => toWrite(plan, owners));
+      listingIds.push(...idsOf(await savePlans(context, writes)));
       outcomes.push(outcomeOf(batch));
     }
-    if (listingIds.length > 0) await afterListingsChange(context, listingIds);
+    await afterListingsChange(context, listingIds);
     return outcomes;
   });
 }

@@ -1,68 +1,51 @@
-import type { Instant } from '@open-house/contract/core/time';
+import type { EventType } from '@open-house/contract/events/event';
 import type { Span } from '@open-house/contract/events/span';
 import { sql, type RawBuilder } from 'kysely';
 import { nestedInstant } from '../../db/nested';
 import type { Context } from '../../services';
 import type { ListingRow } from '../listings/tables';
-import { ALL_FACTS, identityOf, placeKey, type Facts, type Home } from './facts';
-import type { FileHome } from './read-row';
+import { ALL_FACTS, type Facts, type Home } from './facts';
 
-export interface SavedHome extends Home, Pick<ListingRow, 'id' | 'mlsNumber' | 'relistedAt'> {
+const COLUMNS = ['id', 'agentId', 'mlsNumber', 'relistedAt', 'hiddenFor'] as const;
+
+export interface ComingEvent extends Span {
+  id: string;
+  type: EventType;
+  isCancelled: boolean;
+}
+
+export interface SavedHome extends Home, Pick<ListingRow, (typeof COLUMNS)[number]> {
   hasOpenClosing: boolean;
   imported: Facts | null;
-  importedOpenHouses: Instant[] | null;
+  importedOpenHouses: Span[] | null;
+  formerNumbers: string[] | null;
   /** Cancelled ones too, so that a file does not bring them back. */
-  comingOpenHouses: Span[] | null;
+  comingEvents: ComingEvent[];
 }
 
-function isAmong(column: string, values: (string | undefined)[]): RawBuilder<boolean> {
-  const given = values.filter(Boolean);
-  return sql`lower(${sql.ref(column)}) = any(array(select lower(unnest(${given}::text[]))))`;
-}
-
-/** Loads the agent's own listings that these rows name, and gives the way to look them up. */
-export async function findSavedHomes(
+/** In a transaction they hold still until it ends. */
+export function loadSavedHomes(
   { db, now }: Context,
-  agentId: string,
-  homes: FileHome[],
-): Promise<(home: FileHome) => SavedHome[]> {
-  const unnumbered = homes.filter(({ mlsNumber }) => !mlsNumber);
-  const saved = await db
+  which: RawBuilder<boolean>,
+): Promise<SavedHome[]> {
+  return db
     .selectFrom('listings')
     .leftJoin('importedFacts', 'importedFacts.listingId', 'listings.id')
     .select([
-      ...(['id', 'mlsNumber', 'relistedAt', ...ALL_FACTS] as const),
+      ...([...COLUMNS, ...ALL_FACTS, 'formerNumbers'] as const),
       sql<boolean>`exists (
         select from closings where closings.listing_id = listings.id and closings.status = 'open'
       )`.as('hasOpenClosing'),
       'facts as imported',
       'openHouses as importedOpenHouses',
-      sql<Span[] | null>`(
-        select json_agg(json_build_object('start', ${nestedInstant('start')}, 'end', ${nestedInstant('end')}))
-        from events where events.listing_id = listings.id and type = 'open_house' and "end" > ${now}
-      )`.as('comingOpenHouses'),
+      sql<ComingEvent[]>`to_json(array(
+        select json_build_object('id', events.id, 'type', events.type, 'isCancelled', cancelled_at is not null,
+          'start', ${nestedInstant('start')}, 'end', ${nestedInstant('end')})
+        from events where events.listing_id = listings.id and "end" > ${now} order by start
+      ))`.as('comingEvents'),
     ])
-    .where('agentId', '=', agentId)
     .where('listedBy', 'is', null)
-    .where((eb) =>
-      eb.or([
-        isAmong(
-          'mlsNumber',
-          homes.map(({ mlsNumber }) => mlsNumber),
-        ),
-        isAmong(
-          'address',
-          unnumbered.map(({ facts }) => facts.address),
-        ),
-      ]),
-    )
+    .where(which)
     .$if(db.isTransaction, (query) => query.forNoKeyUpdate('listings'))
     .execute();
-
-  const byKey = new Map<string, SavedHome[]>();
-  for (const one of saved) {
-    for (const key of new Set([identityOf(one.mlsNumber, one), placeKey(one)]))
-      byKey.set(key, [...(byKey.get(key) ?? []), one]);
-  }
-  return ({ mlsNumber, filledIn }) => byKey.get(identityOf(mlsNumber, filledIn)) ?? [];
 }

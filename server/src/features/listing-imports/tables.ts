@@ -1,5 +1,7 @@
 import type { Instant } from '@open-house/contract/core/time';
-import type { JSONColumnType } from 'kysely';
+import type { Span } from '@open-house/contract/events/span';
+import type { Generated, JSONColumnType } from 'kysely';
+import type { Answers } from './answers';
 import type { Facts } from './facts';
 
 declare module '../../db/database' {
@@ -7,8 +9,11 @@ declare module '../../db/database' {
     importedFacts: {
       listingId: string;
       facts: JSONColumnType<Facts>;
-      openHouses: JSONColumnType<Instant[]>;
+      openHouses: JSONColumnType<Span[]>;
+      /** The MLS numbers that it had before it was relisted. */
+      formerNumbers: Generated<string[]>;
     };
+    importAnswers: { agentId: string; shape: string; answers: JSONColumnType<Answers> };
     importUploads: { agentId: string; fileId: string; expiresAt: Instant };
     runningImports: { agentId: string; share: number };
   }

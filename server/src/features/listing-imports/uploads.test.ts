@@ -11,7 +11,7 @@ const { previewUploaded, runUploaded } = listingImportsApi;
 test('a file sent once is corrected and imported by its id, by its own agent alone', async () => {
   const [agent, other] = [await cast.agent(), await cast.agent()];
   const importer = importerFor(server, agent);
-  const { uploadId, created } = await importer.preview(csvOf({ City: '' }));
+  const { uploadId, created } = await importer.preview(csvOf({ Zip: '', City: '' }));
   expect(created).toBe(0);
 
   const corrected = { uploadId, city: 'Cambridge' };

@@ -6,14 +6,24 @@ import type { Context } from '../../services';
 import { partiesOf, whoMay } from '../parties/parties';
 import { listingsChanged, listingsEnded } from './domain-events';
 import { geocodeLater } from './geocode';
+import { settleTwins } from './twins';
 
-/** All that follows from creating or changing listings. Call it in the write's transaction. */
-export async function afterListingsChange(context: Context, listingIds: string[]): Promise<void> {
+/**
+ * All that follows from creating or changing listings. Call it in the write's transaction.
+ * `isNews: false` is for homes that are only new to us, and tells no buyer of them.
+ */
+export async function afterListingsChange(
+  context: Context,
+  listingIds: string[],
+  { isNews = true } = {},
+): Promise<void> {
+  if (listingIds.length === 0) return;
   const changed = await context.db
     .selectFrom('listings')
-    .select(['id', 'status', 'lat', 'zip', partiesOf('listings.id').as('parties')])
+    .select(['id', 'status', 'lat', 'address', 'zip', partiesOf('listings.id').as('parties')])
     .where('id', '=', anyOf(listingIds))
     .execute();
+  const twinIds = await settleTwins(context, changed);
   const ended: string[] = [];
   const unlocated: string[] = [];
   for (const { id, status, lat, zip } of changed) {
@@ -21,7 +31,8 @@ export async function afterListingsChange(context: Context, listingIds: string[]
     else if (lat === null || zip === null) unlocated.push(id);
   }
 
-  await emit(context, listingsChanged, { listingIds });
+  if (isNews)
+    await emit(context, listingsChanged, { listingIds: [...new Set([...listingIds, ...twinIds])] });
   if (ended.length > 0) await emit(context, listingsEnded, { listingIds: ended });
   await geocodeLater(context, unlocated);
   await announceEach(

@@ -18,7 +18,7 @@ import { createListing, editListing } from './save-listing';
 import { withdrawListingsOf } from './status';
 import { unlinkSellers } from './unlink-sellers';
 
-const FINDABLE_TEXT = sql`lower(concat(address, ', ', city, ', ', state, ' ', zip, ' ', mls_number))`;
+const FINDABLE_TEXT = sql`plain_name(concat(address, ', ', city, ', ', state, ' ', zip, ' ', mls_number))`;
 
 export const listings = defineFeature(listingsApi, {
   access: {
@@ -43,7 +43,8 @@ export const listings = defineFeature(listingsApi, {
         .where('listings.id', '=', listingsWhere(context.caller.id, may ?? 'view'));
       if (isOwn) own = own.where('listedBy', 'is', null);
       if (status) own = own.where('status', '=', status);
-      if (matching) own = own.where(sql<boolean>`strpos(${FINDABLE_TEXT}, lower(${matching})) > 0`);
+      if (matching)
+        own = own.where(sql<boolean>`strpos(${FINDABLE_TEXT}, plain_name(${matching})) > 0`);
       return readPage(own, { by: 'createdAt', id: 'listings.id', direction: 'desc', cursor });
     },
 

@@ -21,6 +21,7 @@ import { readAgentRegions } from '../agents/regions';
 import { partOf } from '../parties/parties';
 import { holdPhotos } from '../photos/prune';
 import { afterListingsChange } from './after-change';
+import { refuseIfAlreadyListed } from './already-listed';
 import { listingActivating } from './domain-events';
 import { hasMoved } from './has-moved';
 import { loadListing, lockListing, type GuardedListing } from './load-listing';
@@ -65,7 +66,10 @@ async function toColumns<Input extends Partial<ListingInput>>(
 
 export function createListing(
   request: Context & SignedIn,
-  input: ListingInput & { id?: string; agentId?: string | null },
+  {
+    unlessListed,
+    ...input
+  }: ListingInput & { id?: string; agentId?: string | null; unlessListed?: boolean | null },
 ): Promise<GuardedListing> {
   return atomically(request, async (context) => {
     const { db, now } = context;
@@ -73,6 +77,7 @@ export function createListing(
     const earlier = await findCreated(context, 'listings', input.id, owners);
     if (earlier) return loadListing(context, earlier.id);
     await checkRules(context, input);
+    if (unlessListed) await refuseIfAlreadyListed(context, owners.agentId, input);
     const columns = await toColumns(context, input);
     const listing = await db
       .insertInto('listings')

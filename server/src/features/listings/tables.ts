@@ -4,7 +4,7 @@ import type { ListedBy, ListingStatus, PropertyType } from '@open-house/contract
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
 
-export type ReasonToHide = 'agent_rejected' | 'agent_suspended' | 'moderated';
+export type ReasonToHide = 'agent_rejected' | 'agent_suspended' | 'moderated' | 'twin';
 
 declare module '../../db/database' {
   interface Tables {
@@ -30,6 +30,8 @@ declare module '../../db/database' {
       description: Generated<string>;
       status: ListingStatus;
       hiddenFor: Generated<ReasonToHide[]>;
+      /** Another agent's listing of the same home, which search shows instead. */
+      twinOf: string | null;
       /** The one test of search and saved searches: active, its agent's own, and not hidden. */
       inSearch: GeneratedAlways<boolean>;
       /** Anyone can open its page: it is or has been published, and no admin has hidden it. */

@@ -18,11 +18,16 @@ import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-
 const { server, cast } = useTestServer();
 
 let admin, agent, seller, listing, event, buyer, listingId, eventId;
+// Search shows one listing of a home, so each test's is in another ZIP.
+let lastZip = 2138;
 beforeEach(async () => {
   await server.db.deleteFrom('moderationCases').execute();
   server.clock.advance(MINUTE);
   [admin, buyer] = [await cast.admin(), await cast.buyer({ displayName: 'Rude Rudy' })];
-  ({ agent, seller, listing, event } = await cast.openHouse({ description: 'No children.' }));
+  ({ agent, seller, listing, event } = await cast.openHouse({
+    description: 'No children.',
+    zip: `0${(lastZip += 1)}`,
+  }));
   [listingId, eventId] = [listing.id, event.id];
 });
 
