@@ -16,7 +16,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PASSWORD } from '../../dev/people';
 import { paperwork } from '../../server/src/features/compliance/paperwork.test-data';
 import { cast, renderApp } from './render-app';
-import { choose, press, sees, type } from './steps';
+import { choose, press, sees, seesTitle, type } from './steps';
 
 const everythingIn = (store) => [...store.items.values()].join();
 
@@ -168,7 +168,7 @@ test('an agent accepts an offer, ticks a step and records a correction', async (
   await press('Add a correction');
   await press('Changed loan product', 'radio');
   await press('Save');
-  await sees('Closing tracker');
+  await seesTitle('Closing tracker');
 
   const { closing } = await agent.call(closingsApi.ofListing, { listingId: listing.id });
   expect(closing.milestones[0]).toMatchObject({ title: 'Home inspection', done: true });
