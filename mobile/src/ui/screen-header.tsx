@@ -1,22 +1,17 @@
 import { useNavigation, type NativeStackNavigationOptions } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { SafeArea } from './safe-area';
 import { InBarContext, Text } from './text';
-import {
-  HEADING_FONT,
-  IsDarkContext,
-  space,
-  typeSizes,
-  useColors,
-  useIsCramped,
-  useIsDark,
-} from './theme';
+import { HEADING_FONT, IsDarkContext, space, typeSizes, useColors, useIsDark } from './theme';
 import { useScreenRouter } from './use-screen-router';
+
+/** What a tab's large title needs beside three buttons. */
+const LARGE_TITLE_WIDTH = 350;
 
 export interface HeaderProps {
   title: string;
@@ -74,7 +69,8 @@ function NativeHeader({ title, actions }: HeaderProps): null {
 }
 
 function DrawnHeader({ title, heading, actions, tab, style }: DrawnHeaderProps): ReactElement {
-  const isCramped = useIsCramped();
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = width / fontScale < LARGE_TITLE_WIDTH;
   return (
     <SafeArea edges={['top', 'left', 'right']}>
       <Row gap={1} style={[styles.header, tab && styles.tabHeader, style]}>
