@@ -88,7 +88,7 @@ test('an open house is published, fills up, moves and is cancelled, and each sid
   await follow(host, 'Move or cancel');
   await type(host, 'Starts', `${NEXT_YEAR}-06-06T14:00`);
   await tap(host, 'Save changes');
-  await expect(phone.getByRole('article')).toContainText('Jun 6 · 2–3:30 PM');
+  await expect(phone.getByRole('article')).toContainText(`Jun 6, ${NEXT_YEAR} · 2–3:30 PM`);
   await follow(host, 'Move or cancel');
   await agent.call(eventsApi.update, { eventId: event.id, start: event.start, end: event.end });
   await expect(host.getByLabel('Starts', { exact: true })).toHaveValue(`${NEXT_YEAR}-06-05T11:00`);
