@@ -4,6 +4,7 @@ import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { ApiError, SERVER_FAULT } from '@open-house/contract/core/errors';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { historyApi } from '@open-house/contract/history/endpoints';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
@@ -15,8 +16,8 @@ import { pagedReadOptions, readOptions } from './read-options';
 
 describe('which reads a hint refetches', () => {
   const READS = {
-    'home A': [listingsApi.get, { listingId: 'A' }, { id: 'A', coverPhotoId: null }],
-    'home B': [listingsApi.get, { listingId: 'B' }, { id: 'B', coverPhotoId: null }],
+    'home A': [listingDetailsApi.get, { listingId: 'A' }, { id: 'A', coverPhotoId: null }],
+    'home B': [listingDetailsApi.get, { listingId: 'B' }, { id: 'B', coverPhotoId: null }],
     'event A': [eventsApi.get, { eventId: 'a' }, { id: 'a', listingId: 'A' }],
     'event B': [eventsApi.get, { eventId: 'b' }, { id: 'b', listingId: 'B' }],
     'closing A': [closingsApi.get, { closingId: 'c' }, { id: 'c', listing: { id: 'A' } }],

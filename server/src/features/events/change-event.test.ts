@@ -137,7 +137,7 @@ test('it can be cancelled until it ends, and then nothing changes it', async () 
   });
   server.clock.advance(1);
   await expectRefusal(agent.call(eventsApi.cancel, { eventId }), EVENT_ENDED);
-  await expectRefusal(update({ end: later(event.end, DAY) }), EVENT_ENDED);
+  await expectRefusal(update({ end: later(event.end, 2 * HOUR) }), EVENT_ENDED);
 });
 
 test('another agent who hosts it hears of a move and may end it, but not move or cancel it', async () => {

@@ -76,7 +76,7 @@ test.each([
 
 test('an edit changes only what it names, and null clears a fact', async () => {
   const listing = await cast.listing(agent, { hasWell: true, yearBuilt: 1910 });
-  const changes = { price: '475000', hasWell: null };
+  const changes = { beds: 4, hasWell: null };
   expect(await change(listing, changes)).toEqual({ ...listing, ...changes });
 });
 

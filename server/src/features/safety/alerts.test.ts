@@ -93,7 +93,12 @@ test('a panic behind 10,000 queued pushes goes first', async () => {
     route: '/',
     data: {},
   };
-  await notifyEach({ ...server, now: server.clock.now() }, Array(10_000).fill(notice));
+  // Each is about another home, so that the limit on one sender holds none back.
+  const backlog = Array.from({ length: 10_000 }, (_, home) => ({
+    ...notice,
+    data: { listingId: String(home) },
+  }));
+  await notifyEach({ ...server, now: server.clock.now() }, backlog);
   await raise(agent, event);
 
   server.pushSender.attempts.length = 0;
