@@ -46,7 +46,7 @@ test('an agent corrects an import in its preview, and a second file keeps their 
   await answer(page, 'No state', 'Massachusetts');
   await answer(page, 'Status “CS”', 'Under offer');
   await sees(page, '$640,000 · 3 bd · 2 ba · Under offer');
-  await sees(page, /Open house \w+, Jun 14 · 1–3\sPM/);
+  await sees(page, new RegExp(`Open house \\w+, Jun 14, ${nextYear} · 1–3\\sPM`));
   await expectAccessible(page);
   await tap(page, 'Import 2 listings');
   await sees(page, 'Import finished');
