@@ -11,6 +11,7 @@ import { freePort } from './free-port';
 import { LOCAL_API_POOL, LOCAL_WORKER_POOL, localServices } from './local-services';
 import { FakeGeocoder } from './stand-ins/fake-geocoder';
 import { fakeSenders, type FakeSenders } from './stand-ins/fake-senders';
+import { mountOutlineMap, outlineMapAt } from './stand-ins/outline-map';
 import type { OnSent } from './stand-ins/sent';
 
 export interface LocalServer extends Omit<Services, keyof FakeSenders>, FakeSenders {
@@ -57,10 +58,19 @@ export async function startLocalServer({
   const { databaseUrl } = options;
   const db = openDatabase(databaseUrl, LOCAL_API_POOL);
   const services = localServices(
-    { db, clock, fileStore, operator, geocoder, publicUrl, ...(hasSenders && senders) },
+    {
+      db,
+      clock,
+      fileStore,
+      operator: { map: outlineMapAt(publicUrl), ...operator },
+      geocoder,
+      publicUrl,
+      ...(hasSenders && senders),
+    },
     logLevel,
   );
   const app = await createServer(services, { runsSafetyJobs: runsJobs, ...options });
+  mountOutlineMap(app);
   const url = await app.listen({ host, port });
   const workerDb = openDatabase(databaseUrl, LOCAL_WORKER_POOL);
   const worker = { ...services, db: workerDb };

@@ -35,6 +35,7 @@ import { listingDetailsApi } from './listing-details/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
 import { listingPeopleApi } from './listing-people/endpoints';
 import { listingsApi } from './listings/endpoints';
+import { mapApi } from './map/endpoints';
 import { messagesApi } from './messages/endpoints';
 import { moderationApi } from './moderation/endpoints';
 import { monitoringApi } from './monitoring/endpoints';
@@ -108,6 +109,7 @@ export const api = {
   listingImports: listingImportsApi,
   listingPeople: listingPeopleApi,
   listings: listingsApi,
+  map: mapApi,
   messages: messagesApi,
   moderation: moderationApi,
   monitoring: monitoringApi,

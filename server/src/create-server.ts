@@ -14,7 +14,7 @@ import { createHealthCheck, mountHealth } from './http/health';
 import { logRequests } from './http/logging';
 import { mountMetrics } from './http/metrics';
 import { mountFeature } from './http/mount';
-import { addSecurityHeaders } from './http/security-headers';
+import { securityHeaders } from './http/security-headers';
 import { mountSystemRoutes } from './http/system-routes';
 import type { WebApp } from './http/web-app';
 import { runLanes } from './jobs/lanes';
@@ -53,7 +53,7 @@ export async function createServer(
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse(NOT_FOUND));
 
-  app.addHook('onRequest', addSecurityHeaders);
+  app.addHook('onRequest', securityHeaders(services.operator));
   // Many clients name JSON on every request, also on one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(

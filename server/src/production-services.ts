@@ -51,6 +51,11 @@ export async function productionServices(settings: Settings, pool: PoolLimits): 
       termsUrl: settings.TERMS_URL,
       supportUrl: settings.SUPPORT_URL,
       supportEmail: settings.SUPPORT_EMAIL,
+      map: {
+        styleUrl: settings.MAP_STYLE_URL,
+        darkStyleUrl: settings.MAP_DARK_STYLE_URL,
+        origins: settings.MAP_ORIGINS?.split(','),
+      },
       followUpBoss: {
         url: settings.FOLLOW_UP_BOSS_URL,
         system: settings.FOLLOW_UP_BOSS_SYSTEM,

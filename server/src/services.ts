@@ -38,6 +38,8 @@ export interface OperatorChoices {
   termsUrl?: string;
   supportUrl?: string;
   supportEmail?: string;
+  /** `origins` are the other hosts that its styles load from. */
+  map?: { styleUrl: string; darkStyleUrl?: string; origins?: string[] };
   /** `system` and `systemKey` come from registering with Follow Up Boss. */
   followUpBoss?: { url: string; system?: string; systemKey?: string };
 }

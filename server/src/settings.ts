@@ -40,6 +40,12 @@ const schema = object({
   METRICS_TOKEN: string().min(16, 'METRICS_TOKEN must be at least 16 random characters.'),
   SENDERS: string(),
   GEOCODER_URL: string().matches(/^https?:\/\//, 'GEOCODER_URL must be a web address.'),
+  MAP_STYLE_URL: pageUrl('MAP_STYLE_URL').default('https://tiles.openfreemap.org/styles/positron'),
+  MAP_DARK_STYLE_URL: pageUrl('MAP_DARK_STYLE_URL'),
+  MAP_ORIGINS: string().matches(
+    /^(https?:\/\/[\w.-]+(:\d+)?(,(?!$)|$))+$/,
+    'MAP_ORIGINS must list web addresses with no path, like https://a.example.com,https://b.example.com',
+  ),
   S3_URL: string()
     .transform((url: string) => url.replace(/\/$/, ''))
     .matches(

@@ -43,7 +43,7 @@ async function hintsTo(person, act) {
   onTestFinished(live.close);
   await act();
   // Hints come in order, so this one marks the end.
-  await person.call(savedSearchesApi.save, { zip: '00000' });
+  await person.call(savedSearchesApi.save, { state: 'AK' });
   await expect.poll(() => live.messages.at(-1)?.topic).toBe('saved-searches');
   return live.messages.slice(0, -1).map(({ topic }) => topic);
 }

@@ -49,3 +49,5 @@ export const QR_READER_PATH = '/qr-reader.wasm';
 
 /** The iOS bundle identifier and Android package, as in mobile/app.config.ts. */
 export const PHONE_APP_ID = 'app.openhouse';
+
+export const MAP_WORKER_PATH = '/map-worker.mjs';

@@ -6,7 +6,7 @@ import { PROPERTY_TYPES } from '../listings/listing';
 
 export const MAX_SAVED_SEARCHES = 50;
 
-/** A search sends at most one digest in this many hours. */
+/** A search sends at most one digest in this many hours, unless an open house cannot wait. */
 export const DIGEST_HOURS = 6;
 
 export const TOO_MANY_SEARCHES = refusal(
@@ -26,6 +26,16 @@ export const savedSearch = object({
   minBeds: reply.numberOrNull,
   minBaths: reply.numberOrNull,
   type: reply.oneOf(valuesOf(PROPERTY_TYPES)).nullable(),
+  address: reply.textOrNull,
+  bounds: reply.textOrNull,
+  area: reply.textOrNull,
+  minSquareFeet: reply.numberOrNull,
+  maxSquareFeet: reply.numberOrNull,
+  maxMonthlyFees: reply.textOrNull,
+  minParking: reply.numberOrNull,
+  maxDaysListed: reply.numberOrNull,
+  hasPriceCut: reply.flagOrNull,
+  openThisWeekend: reply.flagOrNull,
   lastNotifiedAt: reply.textOrNull,
 });
 export type SavedSearch = InferType<typeof savedSearch>;

@@ -1,6 +1,7 @@
 import { object, type InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { choice, REQUIRED, text, yesNo } from '../core/fields';
+import { refusal, type Refusal } from '../core/errors';
+import { choice, REQUIRED, text } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { listingCard } from '../listings/listing';
@@ -10,8 +11,10 @@ export const SEARCH_PAGE_SIZE = 20;
 
 export const SORTS = { newest: 'Newest', price_asc: 'Lowest price', price_desc: 'Highest price' };
 
+export const unknownPlace = (name: string): Refusal =>
+  refusal(422, 'unknown_place', `We don't know “${name}”. Choose a place from the suggestions.`);
+
 export const search = searchFilters.shape({
-  openThisWeekend: yesNo,
   sort: choice(valuesOf(SORTS)),
 });
 export type Search = InferType<typeof search>;
@@ -29,7 +32,7 @@ export const searchApi = defineEndpoints({
   cities: {
     method: 'GET',
     path: '/cities',
-    summary: 'The first few cities with active listings whose names start like this',
+    summary: 'A few towns, boroughs, neighborhoods or ZIPs that start like this',
     access: 'anyone',
     input: object({ startingWith: text(80).required(REQUIRED) }),
     output: reply.page(object({ city: reply.text, state: reply.text })),

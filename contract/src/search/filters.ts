@@ -1,11 +1,16 @@
 import Big from 'big.js';
 import { object, type InferType } from 'yup';
-import { choice, decimal, money, text, wholeNumber, zip } from '../core/fields';
+import { choice, decimal, money, text, wholeNumber, yesNo, zip } from '../core/fields';
 import { formatMoney, parseMoney } from '../core/money';
 import { state, STATE_NAMES } from '../core/states';
 import { dotted, valuesOf } from '../core/words';
 import { PROPERTY_TYPES } from '../listings/listing';
 import { MAX_ROOMS } from '../listings/listing-input';
+import { area, bounds } from '../map/geometry';
+
+export const MAX_SEARCH_CHARACTERS = 300;
+const MAX_PLACES = 20;
+const BELOW_MINIMUM = 'The maximum is below the minimum.';
 
 function isOrderedRange(min: unknown, max: unknown): boolean {
   const [low, high] = [min, max].map((bound) => typeof bound === 'string' && parseMoney(bound));
@@ -14,16 +19,38 @@ function isOrderedRange(min: unknown, max: unknown): boolean {
 
 /** What a search asks of a home. A saved search keeps exactly these. */
 export const searchFilters = object({
-  city: text(80),
+  /** A town, borough or neighborhood, or several places: "Back Bay; Portland, ME; 02139". */
+  city: text(MAX_SEARCH_CHARACTERS).test(
+    'places',
+    `Name at most ${MAX_PLACES} places.`,
+    (places) => !places || places.split(';').length <= MAX_PLACES,
+  ),
   state,
   zip,
+  /** A street address or an MLS number. */
+  address: text(MAX_SEARCH_CHARACTERS),
+  bounds,
+  /** Drawn on the map. */
+  area,
   minPrice: money,
-  maxPrice: money.test('order', 'The maximum is below the minimum.', (maxPrice, { parent }) =>
+  maxPrice: money.test('order', BELOW_MINIMUM, (maxPrice, { parent }) =>
     isOrderedRange((parent as { minPrice: unknown }).minPrice, maxPrice),
   ),
   minBeds: wholeNumber(0, MAX_ROOMS),
   minBaths: decimal(0, MAX_ROOMS),
   type: choice(valuesOf(PROPERTY_TYPES)),
+  minSquareFeet: wholeNumber(0, 1_000_000),
+  maxSquareFeet: wholeNumber(1, 1_000_000).test(
+    'order',
+    BELOW_MINIMUM,
+    (most, { parent }) =>
+      !most || !(Number((parent as { minSquareFeet: unknown }).minSquareFeet) > most),
+  ),
+  maxMonthlyFees: money,
+  minParking: wholeNumber(0, 1000),
+  maxDaysListed: wholeNumber(1, 3650),
+  hasPriceCut: yesNo,
+  openThisWeekend: yesNo,
 });
 export type SearchFilters = InferType<typeof searchFilters>;
 
@@ -35,11 +62,11 @@ function capitalized(city: string): string {
 }
 
 /** "Portland, ME", "02139" or "Maine". Empty when no place is named. */
-export function describePlace({ city, state, zip }: SearchFilters): string {
+export function describePlace({ address, city, state, zip }: SearchFilters): string {
   const town = city
-    ? [capitalized(city), state].filter(Boolean).join(', ')
+    ? [city.split(/; */).map(capitalized).join('; '), state].filter(Boolean).join(', ')
     : state && STATE_NAMES[state];
-  return [town, zip].filter(Boolean).join(' ');
+  return [address, town, zip].filter(Boolean).join(' ');
 }
 
 /** "$400K" or "$1.25M", where that is exact. */
@@ -60,13 +87,46 @@ export function describeRooms({ minBeds, minBaths }: SearchFilters): string {
   return dotted(minBeds ? `${minBeds}+ bd` : null, minBaths ? `${minBaths}+ ba` : null);
 }
 
+function describeSize({ minSquareFeet, maxSquareFeet }: SearchFilters): string {
+  const [least, most] = [minSquareFeet, maxSquareFeet].map(
+    (size) => size && size.toLocaleString('en-US'),
+  );
+  if (least) return most ? `${least}–${most} sq ft` : `${least}+ sq ft`;
+  return most ? `Up to ${most} sq ft` : '';
+}
+
+function describeFees({ maxMonthlyFees }: SearchFilters): string {
+  if (!maxMonthlyFees) return '';
+  return maxMonthlyFees === '0' ? 'No fees' : `Fees up to ${formatMoney(maxMonthlyFees)}`;
+}
+
+export const OPEN_THIS_WEEKEND = 'Open this weekend';
+
+type InForce = [words: string, ...names: (keyof SearchFilters)[]];
+
+/** All that narrows a search but the search box, each with the filters that it stands for. */
+export function filtersInForce(filters: SearchFilters): InForce[] {
+  const { type, minParking, maxDaysListed } = filters;
+  const all: InForce[] = [
+    [filters.area ? 'Drawn area' : '', 'area'],
+    [filters.bounds ? 'Map area' : '', 'bounds'],
+    [describePrice(filters), 'minPrice', 'maxPrice'],
+    [describeRooms(filters), 'minBeds', 'minBaths'],
+    [type ? PROPERTY_TYPES[type] : '', 'type'],
+    [describeSize(filters), 'minSquareFeet', 'maxSquareFeet'],
+    [describeFees(filters), 'maxMonthlyFees'],
+    [minParking ? `${minParking}+ parking` : '', 'minParking'],
+    [maxDaysListed ? `Listed within ${countOf(maxDaysListed, 'day')}` : '', 'maxDaysListed'],
+    [filters.hasPriceCut ? 'Price cut' : '', 'hasPriceCut'],
+    [filters.openThisWeekend ? OPEN_THIS_WEEKEND : '', 'openThisWeekend'],
+  ];
+  return all.filter(([words]) => words);
+}
+
 /** "Boston, MA · Up to $600,000 · 3+ bd · Condo" */
 export function describeFilters(filters: SearchFilters): string {
-  const type = filters.type && PROPERTY_TYPES[filters.type];
-  return (
-    dotted(describePlace(filters), describePrice(filters), describeRooms(filters), type) ||
-    'All homes'
-  );
+  const others = filtersInForce(filters).map(([words]) => words);
+  return dotted(describePlace(filters), ...others) || 'All homes';
 }
 
 /** A filter's name in the app's address. Tabs take a parameter named `state` for their own, and crash. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DEFAULT_AGENT_REGIONS } from '../agents/regions';
 import { describeFilters, describePlace, searchRoute } from './filters';
-import { ANYWHERE, parsePlace } from './place';
+import { ANYWHERE, parsePlace, splitLastPlace } from './place';
 
 test.each([
   ['', {}],
@@ -14,8 +14,29 @@ test.each([
   ['New York, N.Y.', { city: 'New York', state: 'NY' }],
   ['Port Washington', { city: 'Port Washington' }],
   ['Vermont', { state: 'VT' }],
+  ['5672', { zip: '5672' }],
+  ['Portland, OR', { city: 'Portland', state: 'OR' }],
+  ['Cambridge, Somerville', { city: 'Cambridge; Somerville' }],
+  ['Salem, NH, salem ma or 02139', { city: 'Salem, NH; salem, MA; 02139' }],
+  ['02139 02144', { city: '02139; 02144' }],
+  ['02139 and Back Bay', { city: '02139; Back Bay' }],
+  ['Brooklyn, NY; New York, NY', { city: 'Brooklyn, NY; New York, NY' }],
+  ['Manhattan, New York', { city: 'Manhattan', state: 'NY' }],
+  ['Park Slope, Brooklyn, NY 11215', { city: 'Park Slope; 11215' }],
+  ['48  Linden Row', { address: '48 Linden Row' }],
+  ['12000 5th St, Miami, Florida 33131-1234', { address: '12000 5th St, Miami, FL 33131' }],
+  ['73410200', { address: '73410200' }],
+  ['MLS# TB8312345', { address: 'MLS# TB8312345' }],
 ])('"%s" is the place %j', (typed, place) => {
   expect(parsePlace(typed, DEFAULT_AGENT_REGIONS)).toEqual({ ...ANYWHERE, ...place });
+});
+
+test.each([
+  ['Ma', '', 'Ma'],
+  ['Portland, ME', '', 'Portland'],
+  ['Cambridge, MA, som', 'Cambridge, MA', 'som'],
+])('in "%s", "%s" is settled and "%s" is being typed', (typed, ...parts) => {
+  expect(splitLastPlace(typed, DEFAULT_AGENT_REGIONS)).toEqual(parts);
 });
 
 test('a place reads back from the words that describe it', () => {

@@ -5,7 +5,7 @@ import { selectPage, toCursor, type Paging, type Cursor } from './paging';
 
 type JsonOf<Value> = string & { readonly holds?: Value };
 
-interface PageText<Item> {
+export interface PageText<Item> {
   items: JsonOf<Item[]>;
   lastCursor: string | null;
 }

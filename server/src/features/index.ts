@@ -40,6 +40,7 @@ import { listingDetails } from './listing-details/handlers';
 import { listingImports } from './listing-imports/handlers';
 import { listingPeople } from './listing-people/handlers';
 import { listings } from './listings/handlers';
+import { map } from './map/handlers';
 import { messages } from './messages/handlers';
 import { moderation } from './moderation/handlers';
 import { monitoring } from './monitoring/handlers';
@@ -119,6 +120,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   listingImports,
   listingPeople,
   listings,
+  map,
   messages,
   moderation,
   monitoring,

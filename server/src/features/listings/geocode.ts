@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';
+import { emit } from '../../domain-events';
 import { batchesOf } from '../../jobs/batches';
 import { enqueue, type Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
-import type { Context } from '../../services';
+import { atomically, type Context } from '../../services';
+import { listingsChanged } from './domain-events';
 import type { ListingRow } from './tables';
 import { timeZoneOf } from './time-zone';
 
@@ -14,16 +16,19 @@ const FAILURES_TO_STOP = 3;
 type Home = Pick<ListingRow, 'id' | 'address' | 'city' | 'state' | 'zip' | 'lat' | 'lng'>;
 
 /** Fills only what is missing, and only if nobody has changed the home's place meanwhile. */
-async function locate({ db, geocoder }: Context, home: Home): Promise<void> {
-  const match = await geocoder.locate(home);
+async function locate(job: Context, home: Home): Promise<void> {
+  const match = await job.geocoder.locate(home);
   if (!match) return;
   const { id, address, city, state, zip, lat, lng } = home;
   const found = { zip: zip ?? (match.zip || null), lat: lat ?? match.lat, lng: lng ?? match.lng };
-  await db
-    .updateTable('listings')
-    .set({ ...found, timeZone: timeZoneOf(found) })
-    .where((eb) => eb.and({ id, address, city, state, zip, lat }))
-    .execute();
+  await atomically(job, async (context) => {
+    await context.db
+      .updateTable('listings')
+      .set({ ...found, timeZone: timeZoneOf(found) })
+      .where((eb) => eb.and({ id, address, city, state, zip, lat }))
+      .execute();
+    await emit(context, listingsChanged, { listingIds: [id] });
+  });
 }
 
 /** Goes on past an address that fails. Gives the last failure, if any. */

@@ -13,13 +13,23 @@ import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
+import { openHousesChanged } from '../events/domain-events';
 import { readHousehold } from '../households/members';
 import { listingsChanged } from '../listings/domain-events';
+import { refuseUnknownPlaces } from '../search/known-places';
 import { isOfHousehold, searchOwner } from './access';
 import { digestSweep } from './digests';
-import { matchDelivery, matchListings, searchMatching } from './match';
+import {
+  matchDelivery,
+  matchListings,
+  matchOpenHouses,
+  searchMatching,
+  weekendSweep,
+} from './match';
 
-const FILTERS = sql`city_key, state, zip, min_price, max_price, min_beds, min_baths, type`;
+const FILTERS = sql`places, state, zip, address, bounds, md5(area), min_price, max_price, min_beds,
+  min_baths, type, min_square_feet, max_square_feet, max_monthly_fees, min_parking,
+  max_days_listed, has_price_cut, open_this_weekend`;
 
 async function announceSearches(context: Context & SignedIn): Promise<void> {
   await announce(context, 'saved-searches', idsOf(await readHousehold(context, context.caller.id)));
@@ -28,17 +38,22 @@ async function announceSearches(context: Context & SignedIn): Promise<void> {
 export const savedSearches = defineFeature(savedSearchesApi, {
   access: { consumer, searchOwner },
   handlers: {
-    save: (request) =>
-      atomically(request, async (context) => {
+    async save(request) {
+      await refuseUnknownPlaces(request, request.input);
+      return atomically(request, async (context) => {
         const { db, now, caller, input } = context;
         await lockUser(context, caller.id);
         const saved = await db
           .insertInto('savedSearches')
           .values({
             ...input,
-            // A minimum of 0 is no minimum, and would shut out homes whose rooms are unknown.
+            // These ask for nothing when they are 0 or false, which makes no other search.
             minBeds: input.minBeds || null,
             minBaths: input.minBaths || null,
+            minSquareFeet: input.minSquareFeet || null,
+            minParking: input.minParking || null,
+            hasPriceCut: input.hasPriceCut || null,
+            openThisWeekend: input.openThisWeekend || null,
             buyerId: caller.id,
             createdAt: now,
           })
@@ -55,7 +70,8 @@ export const savedSearches = defineFeature(savedSearchesApi, {
         if (count > MAX_SAVED_SEARCHES) refuse(TOO_MANY_SEARCHES);
         await announceSearches(context);
         return saved;
-      }),
+      });
+    },
 
     list({ db, caller, input: { cursor } }) {
       // Two members may each have saved the same one.
@@ -91,8 +107,9 @@ export const savedSearches = defineFeature(savedSearchesApi, {
         await announceSearches(context);
       }),
   },
-  jobs: [searchMatching, matchDelivery, digestSweep],
+  jobs: [searchMatching, matchDelivery, digestSweep, weekendSweep],
   subscriptions: [
+    on(openHousesChanged, (context, { listingIds }) => matchOpenHouses(context, listingIds)),
     on(listingsChanged, (context, { listingIds }) => matchListings(context, listingIds)),
   ],
 });

@@ -5,10 +5,10 @@ import {
   MAX_SAVED_SEARCHES,
   TOO_MANY_SEARCHES,
 } from '@open-house/contract/saved-searches/saved-search';
-import { searchApi } from '@open-house/contract/search/endpoints';
+import { searchApi, unknownPlace } from '@open-house/contract/search/endpoints';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { takeNotices } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { IDS_PER_JOB } from '../../jobs/fan-out';
@@ -136,7 +136,7 @@ test('the same search is kept once, and a deleted one goes quiet', async () => {
 });
 
 test('a search is told of exactly the new homes that running it finds', async () => {
-  const city = fc.constantFrom('St. Johnsbury', 'saint johnsbury', 'Lyme');
+  const city = fc.constantFrom('St. Johnsbury', 'saint johnsbury', 'Norwich');
   const zip = fc.constantFrom('05819', '05055');
   const type = fc.constantFrom('single', 'condo');
   const price = fc.constantFrom('99999.99', '100000', '900000');
@@ -162,6 +162,29 @@ test('a search is told of exactly the new homes that running it finds', async ()
       new Set(items.map((home) => home.id)),
     );
   }
+});
+
+test('a town with no homes can be saved, and half a name cannot', async () => {
+  await expectRefusal(save({ city: 'Camb' }), unknownPlace('Camb'));
+  await expectRefusal(save({ city: 'Nantucket; Truro, VT' }), unknownPlace('Truro, VT'));
+  await expectRefusal(save({ zip: '00000' }), unknownPlace('00000'));
+  await save({ city: 'Nantucket; Truro, MA; Manhattan' });
+
+  await cast.listing(agent, { address: '9 Pearl St', city: 'New York', state: 'NY', zip: '10004' });
+  expect(await digestsAfter()).toMatchObject([{ title: 'New match: 9 Pearl St, New York' }]);
+});
+
+test('a drawn area hears of a home inside it, also one that is placed later', async () => {
+  await save({ area: '-72,42,-71,42,-72,43' });
+  await cast.listing(agent, { address: '1 Far Corner', lat: 42.9, lng: -71.1 });
+  expect(await digestsAfter()).toEqual([]);
+
+  const found = { lat: 42.1, lng: -71.9, zip: '02139' };
+  vi.spyOn(server.geocoder, 'locate').mockResolvedValueOnce(found);
+  await cast.listing(agent, { address: '2 Near Corner', lat: null, lng: null });
+  expect(await digestsAfter()).toMatchObject([
+    { body: '$500,000. Matches your search: Drawn area' },
+  ]);
 });
 
 test('one search too many is refused', async () => {

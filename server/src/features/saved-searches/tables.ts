@@ -1,10 +1,15 @@
 import type { Instant } from '@open-house/contract/core/time';
 import type { PropertyType } from '@open-house/contract/listings/listing';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated } from 'kysely';
 
 declare module '../../db/database' {
   interface Tables {
-    householdMatches: { userId: string; listingId: string; edition: number };
+    householdMatches: {
+      userId: string;
+      listingId: string;
+      edition: number;
+      weekend: Instant | null;
+    };
     savedSearches: {
       id: Generated<string>;
       buyerId: string;
@@ -16,7 +21,16 @@ declare module '../../db/database' {
       minBeds: number | null;
       minBaths: number | null;
       type: PropertyType | null;
-      place: GeneratedAlways<string>;
+      address: string | null;
+      bounds: string | null;
+      area: string | null;
+      minSquareFeet: number | null;
+      maxSquareFeet: number | null;
+      maxMonthlyFees: string | null;
+      minParking: number | null;
+      maxDaysListed: number | null;
+      hasPriceCut: boolean | null;
+      openThisWeekend: boolean | null;
       createdAt: Instant;
       lastNotifiedAt: Instant | null;
       digestDueAt: Instant | null;

@@ -1,53 +1,57 @@
-// Conditions on a row of listings, for the search in the row named `asked`.
+// What a search asks of a home, for the list, the map and saved searches alike.
+// The home is the row named `home`, and the search is the row named `asked`.
 import { sql, type RawBuilder } from 'kysely';
+import { isOpenOn, type Weekend } from './weekend';
 
 export type Condition = RawBuilder<boolean>;
 
-/** The narrowest place that a search names. It decides which indexes serve the search. */
-export type Area = 'zip' | 'city' | 'state' | 'anywhere';
-
-export type SortKey = 'listedAt' | 'price';
-
-export function allOf(...parts: (RawBuilder<unknown> | false | undefined)[]): Condition {
-  const given = parts.filter(Boolean);
-  return given.length > 0 ? sql.join(given, sql` and `).$castTo() : sql`true`;
-}
-
-/** A row for each search in a JSON list. A filter that is not given becomes a range that holds all. */
+/** A row for each search in a JSON list, with the columns that a saved search has. */
 export const askedFrom = (searches: string): RawBuilder<unknown> => sql`(
-  select city_key(city), zip, type, state, "afterId" as after_id, "afterKey" as after_key,
-    coalesce("minPrice", 0) as min_price, coalesce("maxPrice", 1e15) as max_price,
-    coalesce("minBeds", 0) as min_beds, coalesce("minBaths", 0) as min_baths
+  select place_keys(city) collate "C" as places, state, zip, address_query(address),
+    bounds as view, area as outline, type,
+    coalesce("minPrice" * 100, 0)::bigint as min_cents,
+    coalesce("maxPrice" * 100, 1e17)::bigint as max_cents,
+    "minBeds" as min_beds, "minBaths" as min_baths, "minSquareFeet" as min_square_feet,
+    "maxSquareFeet" as max_square_feet, "maxMonthlyFees" as max_monthly_fees,
+    "minParking" as min_parking, "maxDaysListed" as max_days_listed,
+    "hasPriceCut" as has_price_cut, "openThisWeekend" as open_this_weekend,
+    "afterId" as after_id, "afterKey" as after_key
   from json_to_recordset(${searches}) as search(
-    city text, zip text, type text, state text, "afterId" uuid, "afterKey" text,
-    "minPrice" numeric, "maxPrice" numeric, "minBeds" int, "minBaths" float8
+    city text, state text, zip text, address text, bounds box, area polygon, type text,
+    "minPrice" numeric, "maxPrice" numeric, "minBeds" int, "minBaths" float8, "minSquareFeet" int,
+    "maxSquareFeet" int, "maxMonthlyFees" numeric, "minParking" int, "maxDaysListed" int,
+    "hasPriceCut" bool, "openThisWeekend" bool, "afterId" uuid, "afterKey" text
   ) offset 0
 )`;
 
-export const IS_IN_SEARCH: Condition = sql`in_search`;
+export const PLACES_OF_HOME = sql`(with_state(home.town_key, home.state) || home.local_keys)`;
 
-export const IS_IN_CITY: Condition = sql`city_key = asked.city_key`;
+/** What was typed in the search box. */
+const IS_AS_NAMED: Condition = sql`
+  (asked.places is null or ${PLACES_OF_HOME} && asked.places)
+  and (asked.zip is null or home.zip = asked.zip)
+  and (asked.address_query is null or home.address_words @@ asked.address_query)`;
 
-/** The same range, as the indexes of each order hold it. */
-export const IS_IN_PRICE_RANGE: Record<SortKey, Condition> = {
-  price: sql`price between min_price and max_price`,
-  listedAt: sql`cents between (min_price * 100)::bigint and (max_price * 100)::bigint`,
-};
+/**
+ * Every other filter. The usual ones are ranges that hold all when they are not given, which an
+ * index can test. A fact that nobody has stated counts as 0.
+ */
+export const hasFacts = (weekend: Weekend): Condition => sql`home.in_search
+  and home.cents between asked.min_cents and asked.max_cents
+  and home.bed_count >= coalesce(asked.min_beds, 0)
+  and home.bath_count >= coalesce(asked.min_baths, 0)
+  and home.type between coalesce(asked.type, '') and coalesce(asked.type, '~')
+  and home.state between coalesce(asked.state, '') and coalesce(asked.state, '~')
+  and (asked.view is null or point(home.lng, home.lat) <@ asked.view)
+  and (asked.outline is null or point(home.lng, home.lat) <@ asked.outline)
+  and (asked.min_square_feet is null or coalesce(home.square_feet, 0) >= asked.min_square_feet)
+  and (asked.max_square_feet is null or coalesce(home.square_feet, 0) <= asked.max_square_feet)
+  and (asked.max_monthly_fees is null or coalesce(home.monthly_fees, 0) <= asked.max_monthly_fees)
+  and (asked.min_parking is null or coalesce(home.parking_spaces, 0) >= asked.min_parking)
+  and (asked.max_days_listed is null
+    or home.listed_at >= ${weekend.now}::timestamptz - asked.max_days_listed * interval '24 hours')
+  and (asked.has_price_cut is not true or home.former_price * 100 > home.cents)
+  and (asked.open_this_weekend is not true or ${isOpenOn(weekend)})`;
 
-/** A minimum of 0 asks for nothing, so it also finds a home whose rooms are unknown. */
-export const HAS_FACTS: Condition = sql`bed_count >= min_beds and bath_count >= min_baths
-  and type between coalesce(asked.type, '') and coalesce(asked.type, '~')
-  and state between coalesce(asked.state, '') and coalesce(asked.state, '~')`;
-
-export function matchesAll(area: Area, by: SortKey): Condition {
-  return allOf(
-    IS_IN_SEARCH,
-    area === 'zip' &&
-      sql`zip = asked.zip and (asked.city_key is null or (
-      select ${IS_IN_CITY} from listings whole where whole.id = listings.id
-    ))`,
-    area === 'city' && IS_IN_CITY,
-    IS_IN_PRICE_RANGE[by],
-    HAS_FACTS,
-  );
-}
+export const isMatch = (weekend: Weekend): Condition =>
+  sql`(${hasFacts(weekend)} and ${IS_AS_NAMED})`;

@@ -4,6 +4,7 @@ import { eventsApi } from '@open-house/contract/events/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { listingCard } from '@open-house/contract/listings/listing';
 import { searchApi } from '@open-house/contract/search/endpoints';
+import { describePlace } from '@open-house/contract/search/filters';
 import { beforeAll, expect, test } from 'vitest';
 import { useTestServer } from '../../../test/test-server';
 
@@ -60,19 +61,25 @@ test.each([
 test.each([
   [{ minPrice: '2', maxPrice: '1' }, 'The maximum is below the minimum.'],
   [{ zip: '2139' }, 'ZIP must be 5 digits.'],
+  [{ minSquareFeet: 900, maxSquareFeet: 800 }, 'The maximum is below the minimum.'],
+  [{ bounds: '-70,42,-71,43' }, 'Send west,south,east,north in degrees.'],
+  [{ bounds: '-71,42,-70' }, 'Send west,south,east,north in degrees.'],
+  [{ area: '-71,42,-70,43' }, 'Send 3 to 60 corners, as lng,lat,lng,lat and so on.'],
+  [{ city: 'Salem;'.repeat(21) }, 'Name at most 20 places.'],
   [{ sort: 'random()' }, 'Choose one.'],
 ])('%j is refused', async (filters, message) => {
   await expect(search(filters)).rejects.toMatchObject({ status: 400, message });
 });
 
-test('cities with active listings are suggested, each with its state', async () => {
+test('places are suggested with their states, those with homes first', async () => {
   const suggested = async (startingWith) =>
-    (await cast.stranger.call(searchApi.cities, { startingWith })).items;
-  expect(await suggested('port')).toEqual([
-    { city: 'PORTLAND', state: 'CT' },
-    { city: 'Portland', state: 'ME' },
-  ]);
-  expect(await suggested('Saint P')).toEqual([{ city: 'St. Petersburg', state: 'FL' }]);
+    (await cast.stranger.call(searchApi.cities, { startingWith })).items.map(describePlace);
+  expect((await suggested('port')).slice(0, 2)).toEqual(['Portland, ME', 'Portland, CT']);
+  expect((await suggested('Saint Pet'))[0]).toBe('St. Petersburg, FL');
+  expect(await suggested('nantuc')).toEqual(['Nantucket, MA']);
+  expect((await suggested('NYC'))[0]).toBe('New York, NY');
+  expect(await suggested('manhat')).toContain('Manhattan, NY');
+  expect((await suggested('0213'))[0]).toBe('02139, MA');
   expect(await suggested('%')).toEqual([]);
 });
 
