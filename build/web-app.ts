@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
+import { basename, join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { QR_READER_PATH } from '@open-house/contract/core/links';
@@ -23,6 +23,9 @@ const EXPORT_SOURCES = [
   'node_modules/.package-lock.json',
 ];
 const EXPORT_SETTINGS = /^(EXPO_PUBLIC_|EAS_|NODE_ENV$)/;
+
+/** Fetched only when a map opens, and of no use with no signal. */
+const MAP_LIBRARY = /^map-canvas-.*\.js$/;
 
 async function filesIn(folder: string): Promise<string[]> {
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
@@ -46,10 +49,12 @@ async function addServiceWorker(folder: string): Promise<void> {
   );
 
   const appFiles = await Promise.all(
-    (await filesIn(folder)).map(async (file) => ({
-      url: `/${relative(folder, file).replaceAll(sep, '/')}`,
-      revision: hash('sha1', await readFile(file)),
-    })),
+    (await filesIn(folder))
+      .filter((file) => !MAP_LIBRARY.test(basename(file)))
+      .map(async (file) => ({
+        url: `/${relative(folder, file).replaceAll(sep, '/')}`,
+        revision: hash('sha1', await readFile(file)),
+      })),
   );
   const qrReader = { url: QR_READER_PATH, revision: hash('sha1', JSON.stringify(appFiles)) };
   await build({

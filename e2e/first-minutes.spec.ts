@@ -16,7 +16,7 @@ test('someone searches with no account, and their heart is kept through sign-up'
   const phone = await open(null);
   await sees(phone, 'Come on in.');
   await tap(phone, 'Browse homes');
-  await type(phone, 'City or ZIP', 'Arlington, MA');
+  await type(phone, 'Place or address', 'Arlington, MA');
   await phone.keyboard.press('Enter');
   await expect(phone).toHaveURL(/city=Arlington/);
   const heart = phone.getByRole('article', { name: '8 Sloe Street' }).getByRole('checkbox');
@@ -27,7 +27,7 @@ test('someone searches with no account, and their heart is kept through sign-up'
   await tap(phone, 'Continue');
   await tap(phone, 'Skip for now');
   await expect(phone).toHaveURL(/\/buyer\?/);
-  await expect(phone.getByLabel('City or ZIP', { exact: true })).toHaveValue('Arlington, MA');
+  await expect(phone.getByLabel('Place or address', { exact: true })).toHaveValue('Arlington, MA');
   await expect(heart).toBeChecked();
 });
 

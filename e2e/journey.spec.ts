@@ -84,7 +84,7 @@ test('from an empty database, by tapping alone: an agent opens the doors, and an
 
     const buyer = await open(null, '/', { camera });
     await joinAsBuyer(buyer, 'Priya Shah');
-    await type(buyer, 'City or ZIP', 'camb');
+    await type(buyer, 'Place or address', 'camb');
     await tap(buyer, 'Cambridge, MA', 'link');
     await follow(buyer, ADDRESS);
     await sees(buyer, /^Live$/);

@@ -55,7 +55,7 @@ testAlone(
     await cast.listing(agent, { address: '2 Faraway Lane', zip: '02140' });
     const phone = await open(await cast.buyer());
     await expect(shown(phone, /Costly Court|Faraway Lane/)).toHaveCount(2);
-    await type(phone, 'City or ZIP', '02139');
+    await type(phone, 'Place or address', '02139');
     await tap(phone, 'Filters');
     await type(phone, 'Maximum price', '$600,000');
     await expectAccessible(phone);
@@ -224,10 +224,10 @@ test('search suggests a city, sorts, pages as it scrolls and keeps its results w
   const phone = await open(await cast.buyer(), '/buyer?zip=05672&minBeds=9');
   await sees(phone, 'No homes match; widen your filters.');
   await tap(phone, 'Show all homes');
-  await type(phone, 'City or ZIP', '5672');
+  await type(phone, 'Place or address', '5672');
   await phone.keyboard.press('Enter');
   await sees(phone, 'ZIP must be 5 digits.');
-  await type(phone, 'City or ZIP', 'sTOw');
+  await type(phone, 'Place or address', 'sTOw');
   await sees(phone, /^Stowe, VT$/);
   await phone.keyboard.press('Enter');
   await sees(phone, 'No homes match');

@@ -63,7 +63,7 @@ test('acceptance 9: a saved search for 3 beds in Boston tells the buyer of a hom
   await registerDevice(buyer);
 
   const phone = await open(buyer, '/buyer');
-  await type(phone, 'City or ZIP', 'Boston');
+  await type(phone, 'Place or address', 'Boston');
   await tap(phone, 'Search');
   await tap(phone, 'Filters');
   await choose(phone, 'Beds', '3+');
@@ -88,7 +88,7 @@ test('acceptance 9: a saved search for 3 beds in Boston tells the buyer of a hom
 
   await phone.goto('/buyer/saved?show=searches');
   await search.getByRole('link').click();
-  await expect(phone.getByLabel('City or ZIP')).toHaveValue('Boston');
+  await expect(phone.getByLabel('Place or address')).toHaveValue('Boston');
   await expect(phone.getByRole('article', { name: home.address })).toBeVisible();
   await tap(phone, 'Search saved');
   await tap(search, 'Delete search');

@@ -85,6 +85,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#14533C' }],
     '@react-native-community/datetimepicker',
+    '@maplibre/maplibre-react-native',
   ],
 };
 

@@ -1,4 +1,4 @@
-import { typed, type Position } from '../core/fields';
+import { typed } from '../core/fields';
 
 export const MAX_AREA_CORNERS = 60;
 
@@ -52,8 +52,6 @@ export function boundsAround(points: Point[]): Bounds {
   return [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
 }
 
-export const boundsAt = ({ lat, lng }: Position): Bounds => [lng, lat, lng, lat];
-
 const DEGREE = Math.PI / 180;
 const toMercator = (lat: number): number => Math.asinh(Math.tan(lat * DEGREE));
 
@@ -65,4 +63,28 @@ export function pointInView(
 ): Point {
   const height = toMercator(north) + down * (toMercator(south) - toMercator(north));
   return [west + across * (east - west), Math.atan(Math.sinh(height)) / DEGREE];
+}
+
+export const centerOf = ([west, south, east, north]: Bounds): Point => [
+  (west + east) / 2,
+  (south + north) / 2,
+];
+
+export const spanOf = ([west, south, east, north]: Bounds): number =>
+  Math.max(east - west, north - south);
+
+/** A map that is zoomed far out shows more than the world. */
+export const withinWorld = (view: Bounds): Bounds =>
+  view.map((degrees, at) => {
+    const most = at % 2 ? 85 : 180;
+    return Math.max(-most, Math.min(most, degrees));
+  }) as Bounds;
+
+/** Wider or narrower about the same center, and at least `least` degrees each way. */
+export function scaleBounds(view: Bounds, factor: number, least = 0): Bounds {
+  const [west, south, east, north] = view;
+  const [lng, lat] = centerOf(view);
+  const across = Math.max((east - west) * factor, least) / 2;
+  const up = Math.max((north - south) * factor, least) / 2;
+  return withinWorld([lng - across, lat - up, lng + across, lat + up]);
 }

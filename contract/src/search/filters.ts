@@ -3,7 +3,7 @@ import { object, type InferType } from 'yup';
 import { choice, decimal, money, text, wholeNumber, yesNo, zip } from '../core/fields';
 import { formatMoney, parseMoney } from '../core/money';
 import { state, STATE_NAMES } from '../core/states';
-import { dotted, valuesOf } from '../core/words';
+import { countOf, dotted, valuesOf } from '../core/words';
 import { PROPERTY_TYPES } from '../listings/listing';
 import { MAX_ROOMS } from '../listings/listing-input';
 import { area, bounds } from '../map/geometry';

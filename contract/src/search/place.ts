@@ -24,6 +24,11 @@ function parseOne(part: string, servedStates: readonly string[]): Place {
   return { ...ANYWHERE, zip, city: words.join(' ') || null };
 }
 
+const stateCodeIn = (part = ''): string | null =>
+  /^[a-z]{2}( [\d-]+)?$/i.test(part.replace(/\./g, ''))
+    ? parseState(part.replace(LAST_ZIP, ''))
+    : null;
+
 function parseList(text: string, servedStates: readonly string[]): Place[] {
   const parts = text
     .split(SEPARATOR)
@@ -31,13 +36,12 @@ function parseList(text: string, servedStates: readonly string[]): Place[] {
     .flatMap((part) => (ONLY_ZIPS.test(part) ? part.split(' ') : part || []));
   const places: Place[] = [];
   for (const [index, part] of parts.entries()) {
-    const place = parseOne(part, servedStates);
-    const state = place.city ? part.length === 2 && parseState(part) : place.state;
+    // The first half of "New York, NY" is no state.
+    const isTown = stateCodeIn(parts[index + 1]) && parseState(part);
+    const place = isTown ? { ...ANYWHERE, city: part } : parseOne(part, servedStates);
+    const state = place.city ? stateCodeIn(part) : place.state;
     const before = places.at(-1);
-    // The first half of "New York, NY" has been read as a state.
-    const town = before?.city ?? (before?.state === state && parts[index - 1]);
-    if (state && town && (before?.state ?? state) === state)
-      places.splice(-1, 1, { ...place, city: town, state });
+    if (state && before?.city && !before.state) Object.assign(before, { state, zip: place.zip });
     else places.push(place);
   }
   return places.map((place) => (place.zip ? { ...ANYWHERE, zip: place.zip } : place));

@@ -9,7 +9,7 @@ import { space } from './theme';
 
 const MIN_COLUMN_WIDTH = 290;
 const HALF_GUTTER = { paddingHorizontal: GUTTER / 2 };
-const CONTENT = { ...HALF_GUTTER, paddingTop: space(2), paddingBottom: space(6) };
+const CONTENT = { ...HALF_GUTTER, paddingTop: space(2) };
 const SCREENS_KEPT_DRAWN = 7;
 
 export interface PagedListProps<Item> extends Pick<ScreenProps, 'wide' | 'children'> {
@@ -19,6 +19,8 @@ export interface PagedListProps<Item> extends Pick<ScreenProps, 'wide' | 'childr
   /** Between items, in steps of the spacing scale. */
   gap?: number;
   maxColumns?: number;
+  /** In points, for something that floats over the list's end. */
+  roomBelow?: number;
 }
 
 /** A list that pages as it scrolls, under `children`. With `wide`, it is a grid where there is room. */
@@ -28,6 +30,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   gap = 3,
   maxColumns = 3,
+  roomBelow = space(6),
   wide,
   children,
 }: PagedListProps<Item>): ReactElement {
@@ -81,7 +84,7 @@ export function PagedList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         refreshControl={refreshControl}
-        contentContainerStyle={[CONTENT, contentWidth(wide)]}
+        contentContainerStyle={[CONTENT, contentWidth(wide), { paddingBottom: roomBelow }]}
       />
     </View>
   );

@@ -12,7 +12,8 @@ import { usePushPermission } from '@/features/notifications/use-push';
 import { Button } from '@/ui/button';
 import { toast } from '@/ui/toast';
 
-const meaningOf = (filters: SearchFilters): string => describeFilters(filters).toLowerCase();
+const meaningOf = (filters: SearchFilters): string =>
+  [describeFilters(filters).toLowerCase(), filters.bounds, filters.area].join();
 
 export function SaveSearchButton({ filters }: { filters: SearchFilters }): ReactElement {
   const { isBuyer, onceSignedIn } = useShopper();

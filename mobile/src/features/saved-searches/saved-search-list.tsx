@@ -3,6 +3,7 @@ import { dotted } from '@open-house/contract/core/words';
 import { savedSearchesApi } from '@open-house/contract/saved-searches/endpoints';
 import { DIGEST_HOURS, type SavedSearch } from '@open-house/contract/saved-searches/saved-search';
 import { describeFilters, describePlace, searchRoute } from '@open-house/contract/search/filters';
+import { ANYWHERE } from '@open-house/contract/search/place';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
@@ -49,10 +50,11 @@ function SavedSearchCard({ search }: { search: SavedSearch }): ReactElement {
           <Row>
             <Avatar icon={Search} />
             <Column gap={0.5} grow>
-              <Text bold>{describePlace(search) || 'Anywhere'}</Text>
-              <Text size="small">
-                {describeFilters({ ...search, city: null, state: null, zip: null })}
+              <Text bold>
+                {describePlace(search) ||
+                  (search.area || search.bounds ? 'On the map' : 'Anywhere')}
               </Text>
+              <Text size="small">{describeFilters({ ...search, ...ANYWHERE })}</Text>
               <Text size="caption" color="muted">
                 {dotted(
                   savedBy && `Saved by ${savedBy.displayName}`,

@@ -1,7 +1,7 @@
 import { valuesOf } from '@open-house/contract/core/words';
 import { PROPERTY_TYPES } from '@open-house/contract/listings/listing';
 import type { Search } from '@open-house/contract/search/endpoints';
-import { describePrice, describeRooms } from '@open-house/contract/search/filters';
+import { filtersInForce, OPEN_THIS_WEEKEND } from '@open-house/contract/search/filters';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
@@ -12,8 +12,6 @@ import { ChipRail } from '@/ui/chip-rail';
 import type { IconType } from '@/ui/icon';
 import { FilterSheet } from './filter-sheet';
 
-const WEEKEND = 'Open this weekend';
-
 interface Shortcut {
   label: string;
   icon: IconType;
@@ -23,26 +21,19 @@ interface Shortcut {
 
 /** The filters in force, which a tap lifts, then those that one tap can set. */
 function shortcutsFor(search: Search): Shortcut[] {
-  const inForce = (label: string, changes: Search): Shortcut => ({
+  const inForce = filtersInForce(search).map(([label, ...names]): Shortcut => ({
     label,
-    changes,
     icon: X,
     isOn: true,
-  });
+    changes: Object.fromEntries(names.map((name) => [name, null])),
+  }));
+  const weekend = { label: OPEN_THIS_WEEKEND, icon: DoorOpen, changes: { openThisWeekend: true } };
   const types = valuesOf(PROPERTY_TYPES).map((type) => ({
     label: PROPERTY_TYPES[type],
     icon: PROPERTY_ICONS[type],
     changes: { type },
   }));
-  return [
-    inForce(describePrice(search), { minPrice: null, maxPrice: null }),
-    inForce(describeRooms(search), { minBeds: null, minBaths: null }),
-    inForce(search.type ? PROPERTY_TYPES[search.type] : '', { type: null }),
-    search.openThisWeekend
-      ? inForce(WEEKEND, { openThisWeekend: null })
-      : { label: WEEKEND, icon: DoorOpen, changes: { openThisWeekend: true } },
-    ...(search.type ? [] : types),
-  ].filter(({ label }) => label);
+  return [...inForce, ...(search.openThisWeekend ? [] : [weekend]), ...(search.type ? [] : types)];
 }
 
 interface FilterBarProps {

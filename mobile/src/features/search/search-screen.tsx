@@ -1,5 +1,9 @@
 import type { Search } from '@open-house/contract/search/endpoints';
-import { describeFilters, describePlace } from '@open-house/contract/search/filters';
+import {
+  describeFilters,
+  describePlace,
+  MAX_SEARCH_CHARACTERS,
+} from '@open-house/contract/search/filters';
 import { ANYWHERE } from '@open-house/contract/search/place';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -18,12 +22,15 @@ import { contentWidth, GUTTER, ScreenFrame } from '@/ui/screen';
 import { SearchBox } from '@/ui/search-box';
 import { Empty } from '@/ui/states';
 import { space, useIsDesk } from '@/ui/theme';
-import { CitySuggestions } from './city-suggestions';
 import { FilterBar } from './filter-bar';
 import { NO_FILTERS } from './filter-sheet';
+import { ListAndMap, ROOM_FOR_MAP_BUTTON } from './list-and-map';
 import { SortButton } from './sort-button';
+import { Suggestions } from './suggestions';
 import { usePlaceDraft } from './use-place-draft';
 import { useSearch } from './use-search';
+
+const OFF_THE_MAP = { bounds: null, area: null };
 
 export function SearchScreen(): ReactElement {
   const { search, change, results, problem, standIn } = useSearch();
@@ -32,23 +39,29 @@ export function SearchScreen(): ReactElement {
   const isDesk = useIsDesk();
   const { sort, ...narrowing } = search;
   const isNarrowed = Object.values(narrowing).some(Boolean);
-  const onScreen = { ...search, ...draft.place };
+  // A newly named place may lie anywhere. An emptied box leaves the map where it is.
+  const goingTo = (place?: Search): Search => ({
+    ...place,
+    ...(place && describePlace(place) ? OFF_THE_MAP : {}),
+  });
+  const onScreen = { ...search, ...goingTo(draft.place) };
+  const text = draft.text ?? describePlace(search);
   // Half a name and Enter finds nothing, so the suggestions stay.
-  const tried =
-    draft.text === undefined && results.data?.pages[0]?.items.length === 0 ? search : undefined;
-  const cityStart = tried?.city ?? draft.cityStart;
+  const wasTried = draft.text === undefined && results.data?.pages[0]?.items.length === 0;
 
   // A place that was typed counts with the next change of any filter, submitted or not.
   function apply(changes: Search, place = draft.place): void {
     draft.settle(place);
-    change({ ...changes, ...place });
+    change({ ...changes, ...goingTo(place) });
   }
-  const showAll = (): void => apply({ ...NO_FILTERS, openThisWeekend: null }, ANYWHERE);
+  const showAll = (): void =>
+    apply({ ...NO_FILTERS, ...OFF_THE_MAP, openThisWeekend: null }, ANYWHERE);
 
+  const saveButton = !isAgent && <SaveSearchButton filters={onScreen} />;
   const sortAndSave = (
     <Row wrap gap={0} justify="space-between" style={isDesk ? styles.beside : styles.above}>
       <SortButton sort={sort ?? 'newest'} onChange={(chosen) => apply({ sort: chosen })} />
-      {!isAgent && <SaveSearchButton filters={onScreen} />}
+      {saveButton}
     </Row>
   );
 
@@ -62,10 +75,10 @@ export function SearchScreen(): ReactElement {
       }
       heading={
         <SearchBox
-          label="City or ZIP"
-          placeholder="City or ZIP"
-          maxLength={80}
-          value={draft.text ?? describePlace(search)}
+          label="Place or address"
+          placeholder="Towns, ZIP, address or MLS #"
+          maxLength={MAX_SEARCH_CHARACTERS}
+          value={text}
           isInvalid={Boolean(draft.error)}
           onChangeText={draft.setText}
           onSubmit={() => apply({})}
@@ -75,12 +88,8 @@ export function SearchScreen(): ReactElement {
     >
       <Column gap={2} style={[contentWidth(true), styles.pinned]}>
         {draft.error && <Notice tone="danger" text={draft.error} />}
-        {cityStart && (
-          <CitySuggestions
-            startingWith={cityStart}
-            tried={tried}
-            onChoose={(place) => apply({}, place)}
-          />
+        {(draft.text !== undefined || wasTried) && (
+          <Suggestions typed={text} wasTried={wasTried} onChoose={(place) => apply({}, place)} />
         )}
         <Row gap={6}>
           <Column grow>
@@ -90,40 +99,43 @@ export function SearchScreen(): ReactElement {
         </Row>
       </Column>
       <Divider />
-      <PagedList
-        // A new search starts at the top.
-        key={JSON.stringify(search)}
-        wide
-        query={results}
-        gap={6}
-        renderItem={(home) => (
-          <ListingCard home={home} corner={<FavoriteButton raised listingId={home.id} />} />
-        )}
-        empty={
-          <Empty
-            icon={SearchX}
-            title="No homes match; widen your filters."
-            hint={isAgent ? undefined : "Or save this search, and we'll tell you when one does."}
-            action={
-              isNarrowed && <Button kind="secondary" label="Show all homes" onPress={showAll} />
-            }
-          />
-        }
-      >
-        <LiveRsvpPrompt />
-        {problem && (
-          <Notice tone="warning" title="This link's filters weren't used" text={problem} />
-        )}
-        {standIn && (
-          <Notice
-            tone="warning"
-            icon={CloudOff}
-            title="A new search needs a connection"
-            text={`These are the results of your last one: ${describeFilters(standIn)}.`}
-          />
-        )}
-        {!isDesk && sortAndSave}
-      </PagedList>
+      <ListAndMap search={narrowing} onChange={change} saveButton={saveButton}>
+        <PagedList
+          // A new search starts at the top.
+          key={JSON.stringify(search)}
+          wide
+          query={results}
+          gap={6}
+          roomBelow={ROOM_FOR_MAP_BUTTON}
+          renderItem={(home) => (
+            <ListingCard home={home} corner={<FavoriteButton raised listingId={home.id} />} />
+          )}
+          empty={
+            <Empty
+              icon={SearchX}
+              title="No homes match; widen your filters."
+              hint={isAgent ? undefined : "Or save this search, and we'll tell you when one does."}
+              action={
+                isNarrowed && <Button kind="secondary" label="Show all homes" onPress={showAll} />
+              }
+            />
+          }
+        >
+          <LiveRsvpPrompt />
+          {problem && (
+            <Notice tone="warning" title="This link's filters weren't used" text={problem} />
+          )}
+          {standIn && (
+            <Notice
+              tone="warning"
+              icon={CloudOff}
+              title="A new search needs a connection"
+              text={`These are the results of your last one: ${describeFilters(standIn)}.`}
+            />
+          )}
+          {!isDesk && sortAndSave}
+        </PagedList>
+      </ListAndMap>
     </ScreenFrame>
   );
 }

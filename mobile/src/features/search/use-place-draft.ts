@@ -9,8 +9,6 @@ export interface PlaceDraft {
   text?: string;
   /** Undefined when nothing was typed, or half a ZIP. */
   place?: Place;
-  /** What to suggest cities for. */
-  cityStart?: string;
   error?: string;
   setText: (text: string) => void;
   /** Ends the draft if a place was searched for, and otherwise says what is wrong with it. */
@@ -24,8 +22,6 @@ export function usePlaceDraft(): PlaceDraft {
     text,
     error,
     place: text !== undefined && zip.isValidSync(typed.zip) ? typed : undefined,
-    // "Ma" may be the start of Manchester as well as a state.
-    cityStart: typed.zip ? undefined : (typed.city ?? text?.trim()),
     setText: (edited) => setDraft({ text: edited }),
     settle(searched) {
       if (text && !searched) return setDraft({ text, error: 'ZIP must be 5 digits.' });

@@ -64,11 +64,16 @@ export function useSearch(): Searching {
   const { asked, problem } = readSearch(useLocalSearchParams());
   const [last, remember] = useLastSearch();
   const search = asked ?? last;
-  const wanted = usePagedRead(searchApi.listings, search ?? null, { keepOffline: true });
+  // Each move of the map is a search, and they are too many to keep on the device.
+  const followsMap = Boolean(search?.bounds);
+  const wanted = usePagedRead(searchApi.listings, search ?? null, {
+    keepOffline: !followsMap,
+    keepPrevious: followsMap,
+  });
   const standIn = useIsOffline() && !wanted.data ? last : undefined;
   const earlier = usePagedRead(searchApi.listings, standIn ?? null, { keepOffline: true });
 
-  const answered = wanted.data && JSON.stringify(search);
+  const answered = !followsMap && wanted.data && JSON.stringify(search);
   useEffect(() => {
     if (answered) remember(answered);
   }, [answered, remember]);
