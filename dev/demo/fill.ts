@@ -11,6 +11,7 @@ import { ensureLiveEvent } from './live-event';
 import { addMessages } from './messages';
 import { addModeration } from './moderation';
 import { addOffers } from './offers';
+import { addNeighbors } from './neighbors';
 import { addOpenHouses } from './open-houses';
 import { addPeople } from './people';
 import { addReports } from './reports';
@@ -28,6 +29,7 @@ async function fill(server: LocalServer, clock: ManualClock, pictureWidth?: numb
   const homes = await addHomes(stage, pictureWidth);
   const demo = { ...stage, homes, comingEvents: await addOpenHouses(stage, homes) };
   for (const addShare of [
+    addNeighbors,
     addShopping,
     addHousehold,
     addScheduling,
