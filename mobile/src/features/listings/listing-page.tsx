@@ -14,6 +14,7 @@ import { HeardAnswers } from '@/features/concerns/heard-answers';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
 import { Reactions } from '@/features/favorites/reactions';
 import { LastVisit } from '@/features/history/last-visit';
+import { HomeMap } from '@/features/map/home-map';
 import { TalkAboutHome } from '@/features/messages/talk-about-home';
 import { CallNotice } from '@/features/offer-calls/call-notice';
 import { SendOfferButton } from '@/features/offers/send-offer-button';
@@ -66,6 +67,7 @@ function Headline({ listing }: PartProps): ReactElement {
           <DirectionsButton home={listing} />
         </Row>
       </Column>
+      <HomeMap listing={listing} />
       <HiddenNotice listing={listing} />
       {status !== 'active' && <Notice text={STATUS_NOTES[status]} />}
       <CallNotice listing={listing} />
