@@ -23,7 +23,7 @@ const SECTIONS = {
     'Admins see accounts, licenses and what has been reported, but never who wrote an anonymous comment. Whoever runs this server can read its database, which records whose each anonymous visit is.',
   ],
   'Other companies': [
-    "Texts, emails and notifications pass through the services that deliver them. A listing's address goes to a geocoder, which finds its position. Hosting providers hold the data for us.",
+    "Texts, emails and notifications pass through the services that deliver them. A listing's address goes to a geocoder, which finds its position. When you open a map, its provider sees your network address and the area shown. Hosting providers hold the data for us.",
     'If you give an agent your name and a way to reach you, and have no agent of your own, they may copy that and your answers to their own contact software. They email you through the app only if you agree, and each email can unsubscribe you.',
     'The app has no advertising and no third-party trackers. It shares no phone number, and no consent to texts, with third parties for their marketing.',
   ],
