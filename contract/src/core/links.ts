@@ -51,3 +51,4 @@ export const QR_READER_PATH = '/qr-reader.wasm';
 export const PHONE_APP_ID = 'app.openhouse';
 
 export const MAP_WORKER_PATH = '/map-worker.mjs';
+export const MAP_STYLESHEET_PATH = '/map.css';

@@ -1,7 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { API_PREFIX } from '@open-house/contract/core/endpoint';
-import { MAP_WORKER_PATH, QR_READER_PATH } from '@open-house/contract/core/links';
+import {
+  MAP_STYLESHEET_PATH,
+  MAP_WORKER_PATH,
+  QR_READER_PATH,
+} from '@open-house/contract/core/links';
 import type { FastifyInstance } from 'fastify';
 
 const HIDDEN = { schema: { hide: true } };
@@ -10,6 +14,7 @@ const HIDDEN = { schema: { hide: true } };
 const LIBRARY_FILES = [
   [QR_READER_PATH, 'zxing-wasm/reader/zxing_reader.wasm', 'application/wasm'],
   [MAP_WORKER_PATH, 'maplibre-gl/dist/maplibre-gl-worker.mjs', 'text/javascript'],
+  [MAP_STYLESHEET_PATH, 'maplibre-gl/dist/maplibre-gl.css', 'text/css'],
 ] as const;
 
 export function mountSystemRoutes(app: FastifyInstance): void {

@@ -1,7 +1,6 @@
-import { MAP_WORKER_PATH } from '@open-house/contract/core/links';
+import { MAP_STYLESHEET_PATH, MAP_WORKER_PATH } from '@open-house/contract/core/links';
 import type { Bounds } from '@open-house/contract/map/geometry';
 import { getVersion, Map, Marker, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { useColors } from '@/ui/theme';
@@ -86,6 +85,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
   return (
     <div ref={holder} style={{ position: 'absolute', inset: 0 }}>
+      {/* Were it imported, Expo would put it ahead of everyone's first screen. */}
+      <link rel="stylesheet" precedence="map" href={`${MAP_STYLESHEET_PATH}?${getVersion()}`} />
       {map && markers.map((marker) => <PlacedMarker key={marker.id} map={map} {...marker} />)}
     </div>
   );

@@ -10,6 +10,19 @@ declare module '../../db/database' {
       edition: number;
       weekend: Instant | null;
     };
+    listingEditions: {
+      listingId: string;
+      edition: Generated<number>;
+      askingPrice: string | null;
+      formerPrice: string | null;
+    };
+    searchMatches: {
+      searchId: string;
+      listingId: string;
+      edition: number;
+      isWaiting: Generated<boolean>;
+      weekend: Instant | null;
+    };
     savedSearches: {
       id: Generated<string>;
       buyerId: string;
