@@ -2,6 +2,7 @@ import type { Search } from '@open-house/contract/search/endpoints';
 import {
   describeFilters,
   describePlace,
+  filtersInForce,
   MAX_SEARCH_CHARACTERS,
 } from '@open-house/contract/search/filters';
 import { ANYWHERE } from '@open-house/contract/search/place';
@@ -47,7 +48,10 @@ export function SearchScreen(): ReactElement {
   const onScreen = { ...search, ...goingTo(draft.place) };
   const text = draft.text ?? describePlace(search);
   // Half a name and Enter finds nothing, so the suggestions stay.
-  const wasTried = draft.text === undefined && results.data?.pages[0]?.items.length === 0;
+  const wasTried =
+    draft.text === undefined &&
+    filtersInForce(search).length === 0 &&
+    results.data?.pages[0]?.items.length === 0;
 
   // A place that was typed counts with the next change of any filter, submitted or not.
   function apply(changes: Search, place = draft.place): void {

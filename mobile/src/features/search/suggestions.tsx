@@ -17,7 +17,7 @@ const AS_YOU_TYPE = { keepPrevious: true };
 
 interface SuggestionsProps {
   typed: string;
-  /** It was searched in vain. If it is a real place, it only has no homes, and needs no other. */
+  /** It was searched in vain, so the very same place is no use to suggest. */
   wasTried: boolean;
   onChoose: (place: Place) => void;
 }
@@ -38,7 +38,7 @@ export function Suggestions({ typed, wasTried, onChoose }: SuggestionsProps): Re
     wasTried &&
     city.toLowerCase() === startingWith.toLowerCase() &&
     state === (asTyped.state ?? state);
-  const places = wantsPlaces && found && !found.items.some(isTried) ? found.items : [];
+  const places = wantsPlaces && found ? found.items.filter((place) => !isTried(place)) : [];
   if (places.length + homes.length === 0) return null;
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
