@@ -63,6 +63,7 @@ test('a buyer searches two towns, opens the map, draws an area and hears of a ho
   await pin(phone, 'Home at $689,000').click(FIRST_DRAWING);
   await expect(phone.getByRole('region', { name: 'At this pin' })).toContainText('1 Bay View St');
   await expectAccessible(phone);
+  await tap(phone, 'Close');
   await tap(phone, '2 homes from $310,000');
   const [x, y] = await centerOf(pin(phone, 'Home at $325,000'));
   await tap(phone, 'Draw', 'checkbox');

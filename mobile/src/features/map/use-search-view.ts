@@ -17,7 +17,7 @@ const A_FEW_STREETS = 0.01;
 const VIEWS_REMEMBERED = 5;
 
 const withMargin = (corners: string): string =>
-  writeCoordinates(scaleBounds(boundsAround(readPoints(corners)), 1.4, A_FEW_STREETS));
+  writeCoordinates(scaleBounds(boundsAround(readPoints(corners)), 1.5, A_FEW_STREETS));
 
 interface SearchView {
   frame: Bounds;
