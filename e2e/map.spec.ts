@@ -89,7 +89,7 @@ test('at a desk, with no account, the list beside the map follows it and its fil
   await cast.listing(agent, { ...keene, address: '6 East St', price: '430000', lng: -72.24 });
   await cast.listing(agent, { ...keene, address: '7 Lost Lane', lat: null, lng: null });
 
-  const desk = await open(null, '/buyer?city=Keene', DESK);
+  const desk = await open(null, '/search?city=Keene', DESK);
   await expect(listed(desk)).toHaveCount(4);
   await expect(pin(desk, 'Home at $410,000')).toBeVisible(FIRST_DRAWING);
   const [x, y] = await centerOf(pin(desk, 'Home at $410,000'));
@@ -120,7 +120,7 @@ test('an agent drags a wrong pin', async ({ cast, open }) => {
 
 test('in a browser that cannot draw a map, the list stands alone', async ({ cast, open }) => {
   await cast.listing(await cast.agent(), { address: '9 Plain St', city: 'Hull', zip: '02045' });
-  const phone = await open(null, '/buyer?zip=02045');
+  const phone = await open(null, '/search?zip=02045');
   await phone.evaluate(() => void (HTMLCanvasElement.prototype.getContext = () => null));
   await tap(phone, 'Map');
   await sees(phone, "The map can't be shown right now.");
