@@ -92,7 +92,7 @@ test('an agent texts visitors one by one, and resumes after a restart', async ({
   await tap(page, 'Save as my template');
   await sees(page, 'Template saved.');
   await tap(page, 'Back');
-  await sees(page, 'Text your visitors');
+  await expect(page).toHaveURL('/agent');
 });
 
 test('an agent imports, finds, edits and exports contacts, and a visitor files themselves', async ({

@@ -34,7 +34,7 @@ test('a client asks about a home, and their agent answers from the inbox', async
   await sees(hers, 'Your agent');
   await write(hers, 'How old is the roof?');
 
-  await tap(agents, 'Inbox, 1 unread');
+  await tap(agents, 'Messages, 1 unread');
   await follow(agents, 'Ann Lee, 1 unread');
   await sees(agents, '7 Sorrel Street');
   await write(agents, 'I will find out.');

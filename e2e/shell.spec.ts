@@ -1,4 +1,6 @@
-import { expect, sees, shown, tap, test } from './support/fixtures';
+import { DAY, later } from '@open-house/contract/core/time';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
+import { expect, expectAccessible, sees, shown, tap, test } from './support/fixtures';
 
 /** What a 375 by 667 phone has left under its status bar and above its keyboard. */
 const ABOVE_KEYBOARD = { width: 375, height: 387 };
@@ -36,6 +38,38 @@ test("at a desk, a skeleton stands in for a screen's script, beside the tabs", a
   expect(await desk.evaluate(showsBones)).toBe(false);
   await tap(desk, 'History', 'tab');
   await expect(desk).toHaveURL('/buyer/history');
+});
+
+test("an agent's tabs count what waits, and a desk's side bar adds their tools", async ({
+  cast,
+  open,
+}) => {
+  const { agent, listing, event } = await cast.openHouse();
+  const page = await open(agent, '/agent/listings');
+  await expect(page.getByRole('tab')).toHaveText([
+    'Today',
+    'Requests',
+    'Listings',
+    'Clients',
+    'More',
+  ]);
+  await sees(page, '0 visits · Listed today');
+  await cast.addGuest(agent, event);
+  await sees(page, '1 visit · Listed today');
+
+  const slots = [later(new Date().toISOString(), DAY)];
+  await (await cast.buyer()).call(showingsApi.request, { listingId: listing.id, slots });
+  await tap(page, 'Requests, 1 waiting', 'tab');
+  await sees(page, 'Bea Buyer');
+
+  await page.setViewportSize(DESK);
+  for (const name of ['Calendar', 'Messages', 'Closings', 'Client folder']) {
+    await tap(page, name, 'tab');
+    await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Back' })).toHaveCount(0);
+  }
+  await sees(page, 'Add contact');
+  await expectAccessible(page);
 });
 
 test('the sign-in gate remembers the screen that was asked for', async ({ cast, open }) => {

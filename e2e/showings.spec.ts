@@ -82,8 +82,8 @@ test("a buyer's agent asks for a client; the listing agent sees a clash and sugg
   });
   const daniel = await cast.agent({ displayName: 'Daniel Reyes' });
   await cast.buyer({ displayName: 'Omar Haddad', agentCode: daniel.agentCode });
-  const phone = await open(daniel, '/agent/account');
-  await follow(phone, 'Find homes');
+  const phone = await open(daniel, '/agent/clients');
+  await tap(phone, 'Find homes');
   await follow(phone, '6 Birch Road');
   await tap(phone, 'Request showing');
   await tap(phone, 'Omar Haddad', 'link');

@@ -22,6 +22,7 @@ test('an agent starts a team, and an assistant signs up, joins and keeps the cal
   const agent = await cast.agent();
   const listing = await cast.listing(agent);
   const lead = await open(agent, '/agent/account');
+  await follow(lead, 'Settings');
   await follow(lead, 'Start a team');
   await type(lead, 'Team name', 'Harbor Team');
   await tap(lead, 'Start the team');

@@ -121,7 +121,7 @@ export const listingsApi = defineEndpoints({
       isOwn: yesNo,
     }),
     output: reply.page(ownListingCard),
-    topics: ['listings', 'events'],
+    topics: ['listings', 'events', 'visits'],
   },
   inviteSeller: {
     method: 'POST',

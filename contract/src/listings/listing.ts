@@ -59,7 +59,12 @@ export const creditTo = ({ name, brokerage }: ListedBy): string =>
   `Listed by ${name}, ${brokerage}`;
 
 /** A home in the list of someone who takes part in it. */
-export const ownListingCard = listingCard.shape({ listedBy: listedBy.nullable() });
+export const ownListingCard = listingCard.shape({
+  listedBy: listedBy.nullable(),
+  listedAt: reply.text,
+  /** As its summary counts them. Null for a teammate, who may not see its visitors. */
+  visits: reply.numberOrNull,
+});
 export type OwnListingCard = InferType<typeof ownListingCard>;
 
 export const listing = listingBrief.shape({

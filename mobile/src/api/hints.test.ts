@@ -32,7 +32,7 @@ describe('which reads a hint refetches', () => {
   test.each([
     ['listings', 'A', ['home A', 'event A', 'closing A', 'own listings']],
     ['events', 'A', ['home A', 'event A', 'clashes B', 'own listings']],
-    ['visits', 'A', ['attendees A', 'attendees of an unread event']],
+    ['visits', 'A', ['attendees A', 'attendees of an unread event', 'own listings']],
     ['closings', 'B', ['closing B']],
     ['closings', undefined, ['closing A', 'closing B']],
     ['clients', 'no listing', ['closing A', 'closing B']],

@@ -1,1 +1,1 @@
-export { CalendarScreen as default } from '@/features/calendar/calendar-screen';
+export { CalendarRoute as default } from '@/features/calendar/calendar-route';

@@ -11,10 +11,11 @@ import { TabHeaderContext } from '@/ui/screen';
 import { useColors, useIsWide } from '@/ui/theme';
 import { OverSkeleton } from './over-skeleton';
 import { TabBar } from './tab-bar';
-import { tabsFor } from './tabs';
+import { phoneTabsFor } from './tabs';
 import { WhileFocused } from './while-focused';
 
-const TAB_HEADER = {
+const WITH_BELL = { accessory: <ActivityBell /> };
+const WITH_MESSAGES_TOO = {
   accessory: (
     <>
       <InboxButton />
@@ -29,10 +30,12 @@ function tabGroup(group: User['role']): () => ReactElement {
     const hasSideBar = useIsWide();
     const { ground } = useColors();
     if ((group === 'agent') !== (user.role === 'agent')) return <Redirect href="/" />;
+    const tabs = phoneTabsFor(user, group);
+    const hasMessagesTab = hasSideBar || tabs.some(({ route }) => route === 'messages');
     return (
-      <TabHeaderContext value={TAB_HEADER}>
+      <TabHeaderContext value={hasMessagesTab ? WITH_BELL : WITH_MESSAGES_TOO}>
         <Tabs
-          tabBar={(bar) => !hasSideBar && <TabBar {...bar} tabs={tabsFor(user, group)} />}
+          tabBar={(bar) => !hasSideBar && <TabBar {...bar} tabs={tabs} />}
           screenLayout={({ children }) => (
             <WhileFocused>
               <EdgesTaken edges={hasSideBar ? [] : ['bottom']}>

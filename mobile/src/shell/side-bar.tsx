@@ -1,19 +1,21 @@
 import type { User } from '@open-house/contract/accounts/user';
 import { router, useGlobalSearchParams, useSegments } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useUserIfAny } from '@/api/session';
 import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
+import { Column, Divider, Row } from '@/ui/layout';
 import { EdgesTaken, SafeArea } from '@/ui/safe-area';
 import { Tappable } from '@/ui/tappable';
 import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
 import { radius, space, useColors, useIsDesk, useIsWide } from '@/ui/theme';
+import { UnreadCount } from '@/ui/unread-button';
 import { Brand } from './brand';
 import { SIGN_IN_ROUTES } from './gate';
 import { isSetUp } from './landing';
 import type { Route } from './route';
-import { TABS, tabsFor } from './tabs';
+import { sideTabsFor, TABS, type Tab } from './tabs';
+import { useWaiting } from './use-waiting';
 
 interface Place {
   group: User['role'];
@@ -38,38 +40,50 @@ function useLastTab(): LastTab {
 function SideBar({ user, lastTab, isOnTop }: LastTab & { user: User }): ReactElement {
   const { line, actionSoft } = useColors();
   const group = lastTab?.group ?? user.role;
+  const waitingOn = useWaiting();
+
   function open(route: string): void {
     const href = (route === 'index' ? `/${group}` : `/${group}/${route}`) as Route;
     if (isOnTop) router.navigate(href);
     else router.dismissTo(href);
   }
 
+  function renderTab(tab: Tab): ReactElement {
+    const { name, badge } = waitingOn(tab);
+    const isOpen = lastTab?.route === tab.route;
+    const ink = isOpen ? 'action' : 'muted';
+    return (
+      <Tappable
+        key={tab.route}
+        role="tab"
+        tintsOnHover
+        aria-label={name}
+        aria-selected={isOpen}
+        onPress={() => open(tab.route)}
+        style={[styles.tab, isOpen && { backgroundColor: actionSoft }]}
+      >
+        <Icon of={tab.icon} size={22} color={ink} />
+        <Text grow bold={isOpen} color={ink} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+          {tab.label}
+        </Text>
+        <UnreadCount {...badge} />
+      </Tappable>
+    );
+  }
+
   return (
     <SafeArea edges={['top', 'bottom', 'left']} style={{ borderRightWidth: 1, borderColor: line }}>
-      <View role="navigation" style={styles.bar}>
+      <ScrollView role="navigation" style={styles.bar} contentContainerStyle={styles.content}>
         <Brand style={styles.brand} />
-        <Column role="tablist" gap={1}>
-          {tabsFor(user, group).map(({ route, label, icon }) => {
-            const isOpen = lastTab?.route === route;
-            const ink = isOpen ? 'action' : 'muted';
-            return (
-              <Tappable
-                key={route}
-                role="tab"
-                tintsOnHover
-                aria-selected={isOpen}
-                onPress={() => open(route)}
-                style={[styles.tab, isOpen && { backgroundColor: actionSoft }]}
-              >
-                <Icon of={icon} size={22} color={ink} />
-                <Text bold={isOpen} color={ink} maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
-                  {label}
-                </Text>
-              </Tappable>
-            );
-          })}
+        <Column role="tablist" gap={2}>
+          {sideTabsFor(user, group).map((section, index) => (
+            <Fragment key={index}>
+              {index > 0 && <Divider />}
+              <Column gap={1}>{section.map(renderTab)}</Column>
+            </Fragment>
+          ))}
         </Column>
-      </View>
+      </ScrollView>
     </SafeArea>
   );
 }
@@ -92,7 +106,8 @@ export function WithSideBar({ children }: { children: ReactNode }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  bar: { width: space(54), padding: space(3) },
+  bar: { width: space(54) },
+  content: { padding: space(3) },
   brand: { padding: space(3), marginBottom: space(3) },
   tab: {
     flexDirection: 'row',

@@ -7,7 +7,9 @@ import { SafeArea } from '@/ui/safe-area';
 import { Tappable } from '@/ui/tappable';
 import { BAR_TEXT_GROWTH, Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
+import { UnreadCount } from '@/ui/unread-button';
 import type { Tab } from './tabs';
+import { useWaiting } from './use-waiting';
 
 /** Along the bottom of a phone. */
 export function TabBar({
@@ -16,6 +18,7 @@ export function TabBar({
   navigation,
 }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
   const { ground, line, actionSoft } = useColors();
+  const waitingOn = useWaiting();
   return (
     <SafeArea
       edges={['left', 'right', 'bottom']}
@@ -23,13 +26,16 @@ export function TabBar({
       style={{ backgroundColor: ground, borderColor: line, borderTopWidth: 1 }}
     >
       <Row role="tablist" gap={0}>
-        {tabs.map(({ route, label, icon }) => {
+        {tabs.map((tab) => {
+          const { route, label, icon } = tab;
+          const { name, badge } = waitingOn(tab);
           const isOpen = state.routes[state.index]?.name === route;
           const ink = isOpen ? 'action' : 'muted';
           return (
             <Tappable
               key={route}
               role="tab"
+              aria-label={name}
               aria-selected={isOpen}
               onPress={() => navigation.navigate(route)}
               style={styles.tab}
@@ -37,6 +43,7 @@ export function TabBar({
               <View style={[styles.glyph, isOpen && { backgroundColor: actionSoft }]}>
                 <Icon of={icon} size={22} color={ink} />
               </View>
+              <UnreadCount {...badge} style={styles.count} />
               <Text
                 size="caption"
                 bold={isOpen}
@@ -56,6 +63,7 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space(2) },
+  count: { position: 'absolute', top: space(1), left: '55%' },
   glyph: {
     paddingHorizontal: space(4),
     paddingVertical: space(1),

@@ -9,17 +9,20 @@ import { radius, space, useColors } from './theme';
 
 const MOST_SHOWN = 99;
 
-const shown = (count: number): string => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : String(count));
+export const countUpTo = (count: number, most = MOST_SHOWN): string =>
+  count > most ? `${most}+` : String(count);
 
 export const withUnread = (label: string, count: number): string =>
-  count > 0 ? `${label}, ${shown(count)} unread` : label;
+  count > 0 ? `${label}, ${countUpTo(count)} unread` : label;
 
 /** Only a picture: name what it stands on with `withUnread`. */
 export function UnreadCount({
   count,
+  most,
   style,
 }: {
   count: number;
+  most?: number;
   style?: ViewStyle;
 }): ReactElement | null {
   const { action, ground } = useColors();
@@ -30,7 +33,7 @@ export function UnreadCount({
       style={[styles.count, { backgroundColor: action, borderColor: ground }, style]}
     >
       <Text size="caption" bold center color="onAction" allowFontScaling={false}>
-        {shown(count)}
+        {countUpTo(count, most)}
       </Text>
     </View>
   );

@@ -1,1 +1,1 @@
-export { ClosingsScreen as default } from '@/features/closings/closings-screen';
+export { ClosingsRoute as default } from '@/features/closings/closings-route';

@@ -1,1 +1,1 @@
-export { InboxScreen as default } from '@/features/messages/inbox-screen';
+export { InboxRoute as default } from '@/features/messages/inbox-route';

@@ -5,18 +5,16 @@ import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Screen } from '@/ui/screen';
 import { Calendar } from './calendar';
 
-const TITLE = 'Calendar';
-
-export function CalendarScreen(): ReactElement {
+export function CalendarScreen({ title }: { title: string }): ReactElement {
   const { queryClient } = useConnection();
   const screen = (
-    <Screen wide title={TITLE} onRefresh={() => refresh(queryClient)}>
+    <Screen wide title={title} onRefresh={() => refresh(queryClient)}>
       <Calendar />
     </Screen>
   );
   if (useUser().role !== 'agent') return screen;
   return (
-    <VerifiedOnly title={TITLE} orAssistant>
+    <VerifiedOnly title={title} orAssistant>
       {screen}
     </VerifiedOnly>
   );

@@ -15,6 +15,7 @@ import { PagedList } from '@/ui/paged-list';
 import { Empty } from '@/ui/states';
 import { TwoListsScreen } from '@/ui/two-lists-screen';
 import { AgentCodeCard } from './agent-code-card';
+import { BuyingTools } from './buying-tools';
 
 const TITLE = 'Clients';
 
@@ -53,6 +54,7 @@ function ClientList(): ReactElement {
       }
     >
       <AgentCodeCard />
+      <BuyingTools />
       <PushPrompt reason="Hear at once when a client checks in without you." />
     </PagedList>
   );

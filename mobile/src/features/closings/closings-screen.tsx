@@ -20,8 +20,6 @@ import { Empty } from '@/ui/states';
 import { ClosingCard } from './closing-card';
 import { JoinSheet } from './join-sheet';
 
-const TITLE = 'Closings';
-
 const EMPTY_HINTS = {
   agent: {
     closings:
@@ -34,7 +32,13 @@ const EMPTY_HINTS = {
   },
 };
 
-function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
+function ClosingsAndDocuments({
+  title,
+  isAgent,
+}: {
+  title: string;
+  isAgent: boolean;
+}): ReactElement {
   const { code } = useLocalSearchParams<{ code?: string }>();
   const closings = usePagedRead(closingsApi.mine, {}, { keepOffline: true });
   const copies = usePagedRead(complianceApi.myCopies, {});
@@ -49,7 +53,7 @@ function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
 
   return (
     <Screen
-      title={TITLE}
+      title={title}
       wide
       onRefresh={() => Promise.all([closings.refetch(), copies.refetch()])}
     >
@@ -102,11 +106,11 @@ function ClosingsAndDocuments({ isAgent }: { isAgent: boolean }): ReactElement {
   );
 }
 
-export function ClosingsScreen(): ReactElement {
+export function ClosingsScreen({ title }: { title: string }): ReactElement {
   const isAgent = useUser().role === 'agent';
-  const screen = <ClosingsAndDocuments isAgent={isAgent} />;
+  const screen = <ClosingsAndDocuments title={title} isAgent={isAgent} />;
   return isAgent ? (
-    <VerifiedOnly title={TITLE} orAssistant>
+    <VerifiedOnly title={title} orAssistant>
       {screen}
     </VerifiedOnly>
   ) : (

@@ -6,8 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { refresh } from '@/api/query-cache';
 import { useConnection, useUser } from '@/api/session';
-import { isAgentOrAssistant, isVerified } from '@/features/agents/standing';
-import { CalendarButton } from '@/features/calendar/calendar-button';
+import { isAgentOrAssistant, isOnlyAssistant, isVerified } from '@/features/agents/standing';
 import { DueSteps } from '@/features/closings/due-steps';
 import { NextSteps } from '@/features/contacts/next-steps';
 import { PushPrompt } from '@/features/notifications/push-prompt';
@@ -15,7 +14,7 @@ import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { WaitingForYou } from '@/features/showings/waiting-for-you';
 import { YourShowings } from '@/features/showings/your-showings';
 import { TeamEvents } from '@/features/teamwork/team-events';
-import { YourTours } from '@/features/tours/your-tours';
+import { PlanningChips, YourTours } from '@/features/tours/your-tours';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -23,8 +22,8 @@ import { Pane, Panes, useHasTwoPanes } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
+import { GetStarted } from './get-started';
 import { HostedEventCard } from './hosted-event-card';
-import { Shortcuts } from './shortcuts';
 import { useHostedEvents } from './use-hosted-events';
 import { VerificationCard } from './verification-card';
 
@@ -74,10 +73,11 @@ export function TodayScreen(): ReactElement {
       onPress={() => router.push('/events/new')}
     />
   );
+  const waiting = mayWork && <WaitingForYou showsEmpty={hasTwoPanes} />;
   const week = (
     <>
       {later.length > 0 && <Section title="Next 7 days">{cardsOf(later)}</Section>}
-      {mayWork && user.team && <TeamEvents teamId={user.team.id} />}
+      {isOnlyAssistant(user) && user.team && <TeamEvents teamId={user.team.id} />}
     </>
   );
 
@@ -86,15 +86,11 @@ export function TodayScreen(): ReactElement {
       title="Today"
       wide
       onRefresh={() => refresh(queryClient)}
-      actions={
-        <>
-          {!isPinned && newEvent}
-          {mayWork && !mayHost && <CalendarButton />}
-        </>
-      }
+      actions={!isPinned && newEvent}
       footer={isPinned && newEvent}
     >
       {!mayWork && <VerificationCard />}
+      {mayHost && <PlanningChips />}
       <Panes>
         <Pane share={5}>
           <Loaded query={hosted}>
@@ -103,17 +99,18 @@ export function TodayScreen(): ReactElement {
             }
           </Loaded>
           {mayHost && <YourTours />}
-          {mayHost && <YourShowings />}
           <SafetyPrompt />
+          {!hasTwoPanes && waiting}
+          {mayHost && <YourShowings />}
           {hasTwoPanes && week}
         </Pane>
         <Pane share={4}>
-          {mayWork && <WaitingForYou />}
-          {mayHost && <NextSteps />}
+          {hasTwoPanes && waiting}
           <DueSteps />
-          <PushPrompt reason="Hear at once when a buyer asks for a showing." />
+          {mayHost && <NextSteps />}
           {!hasTwoPanes && week}
-          {mayHost && <Shortcuts />}
+          {mayHost && <GetStarted />}
+          <PushPrompt reason="Hear at once when a buyer asks for a showing." />
         </Pane>
       </Panes>
     </Screen>

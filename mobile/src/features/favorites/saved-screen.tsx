@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useHousemates } from '@/features/households/use-housemates';
 import { SavedSearchList } from '@/features/saved-searches/saved-search-list';
-import { YourTours } from '@/features/tours/your-tours';
+import { PlanningChips, YourTours } from '@/features/tours/your-tours';
 import { Button } from '@/ui/button';
 import { ListScreen } from '@/ui/list-screen';
 import { Segments } from '@/ui/segments';
@@ -53,6 +53,7 @@ function FavoriteList({ title, children }: { title: string; children: ReactNode 
       }
     >
       {children}
+      <PlanningChips />
       <YourTours />
     </ListScreen>
   );

@@ -1,5 +1,4 @@
 import type { Listing } from '@open-house/contract/listings/listing';
-import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileChart from 'lucide-react-native/icons/file-chart-column';
@@ -9,19 +8,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Route } from '@/shell/route';
-import { Card } from '@/ui/card';
-import { Icon, type IconType } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { space, useIsCramped } from '@/ui/theme';
+import { Section } from '@/ui/layout';
+import { ToolTiles, type Tool } from '@/ui/tool-tiles';
+import { TurnoutCard } from './turnout-card';
 
-type Tool = [icon: IconType, name: string, route: Route];
-
-export function ListingTools({ listing }: { listing: Listing }): ReactElement {
+export function VisitorTools({ listing }: { listing: Listing }): ReactElement {
   const { id: listingId, listedBy } = listing;
-  const flexBasis = useIsCramped() ? '45%' : '30%';
   const hostsTools: Tool[] = [
     [
       FileChart,
@@ -32,32 +24,28 @@ export function ListingTools({ listing }: { listing: Listing }): ReactElement {
   ];
   const agentsTools: Tool[] = [
     [CalendarClock, 'Showings', `/listings/${listingId}/showings`],
-    [Handshake, 'Offers', `/listings/${listingId}/offers`],
-    [Calculator, 'Net sheet', `/listings/${listingId}/net-sheet`],
     [Megaphone, 'Offer alert', `/offer-alert?listingId=${listingId}`],
-    [FileCheck, 'Disclosures', `/listings/${listingId}/disclosures`],
-    [KeyRound, 'Closing', `/listings/${listingId}/closing`],
   ];
   return (
-    <Row wrap gap={2} align="stretch">
-      {[...hostsTools, ...(listedBy ? [] : agentsTools)].map(([icon, name, route]) => (
-        <Card key={name} onPress={() => router.push(route)} style={[styles.tool, { flexBasis }]}>
-          <Icon of={icon} color="action" />
-          <Text size="small" bold center>
-            {name}
-          </Text>
-        </Card>
-      ))}
-    </Row>
+    <Section title="Visitors">
+      <TurnoutCard listingId={listingId} />
+      <ToolTiles tools={listedBy ? hostsTools : [...hostsTools, ...agentsTools]} />
+    </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  tool: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: space(1),
-    paddingVertical: space(3),
-    paddingHorizontal: space(1),
-  },
-});
+/** In the order in which a sale needs them. */
+export function SaleTools({ listingId }: { listingId: string }): ReactElement {
+  return (
+    <Section title="The sale">
+      <ToolTiles
+        tools={[
+          [FileCheck, 'Disclosures', `/listings/${listingId}/disclosures`],
+          [Calculator, 'Net sheet', `/listings/${listingId}/net-sheet`],
+          [Handshake, 'Offers', `/listings/${listingId}/offers`],
+          [KeyRound, 'Closing', `/listings/${listingId}/closing`],
+        ]}
+      />
+    </Section>
+  );
+}

@@ -30,11 +30,10 @@ import { DeleteDraftButton } from './delete-draft-button';
 import { HiddenNotice } from './hidden-notice';
 import { ListedBy } from './listed-by';
 import { ListingSummary } from './listing-summary';
-import { ListingTools } from './listing-tools';
+import { SaleTools, VisitorTools } from './listing-tools';
 import { OwnListing } from './own-listing';
 import { ShareListingButton } from './share-listing-button';
 import { StatusRow } from './status-control';
-import { TurnoutCard } from './turnout-card';
 
 interface PartProps {
   listing: ListingDetail;
@@ -120,10 +119,10 @@ function Manage({ title, listing }: PartProps & { title: string }): ReactElement
           </RowGroup>
           <HiddenNotice listing={listing} />
           <PinPrompt listing={listing} />
-          <TurnoutCard listingId={listingId} />
-          <ListingTools listing={listing} />
+          <VisitorTools listing={listing} />
         </Pane>
         <Pane>
+          {!listing.listedBy && <SaleTools listingId={listingId} />}
           {listing.listedBy ? (
             <ListedBy listing={listing} />
           ) : (

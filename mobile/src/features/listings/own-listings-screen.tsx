@@ -1,5 +1,8 @@
-import { valuesOf } from '@open-house/contract/core/words';
+import { distanceInWords } from '@open-house/contract/core/days';
+import { dayOf, type Instant } from '@open-house/contract/core/time';
+import { countOf, dotted, valuesOf } from '@open-house/contract/core/words';
 import {
+  isOnMarket,
   LISTING_STATUSES,
   type ListingStatus,
   type OwnListingCard,
@@ -18,7 +21,9 @@ import { ChipRail } from '@/ui/chip-rail';
 import { Row } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { Segments } from '@/ui/segments';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useNow } from '@/ui/use-now';
 import { ListingSummary } from './listing-summary';
 import { NewListingButton } from './new-listing-button';
 import { NextOpenHouse } from './next-open-house';
@@ -30,18 +35,34 @@ const TITLE = 'Listings';
 const FULL_HEADER_WIDTH = 350;
 const WHOSE = { all: 'All', own: 'Yours' };
 
+/** "14 visits · Listed 9 days ago" */
+function describeProgress(
+  { status, visits, listedAt, listedBy, timeZone }: OwnListingCard,
+  now: Instant,
+): string {
+  const since = distanceInWords(dayOf(listedAt, timeZone), dayOf(now, timeZone));
+  return dotted(
+    status !== 'draft' && visits !== null && countOf(visits, 'visit'),
+    isOnMarket(status) && !listedBy && `Listed ${since}`,
+  );
+}
+
 function HomeCard({ home }: { home: OwnListingCard }): ReactElement {
+  const progress = describeProgress(home, useNow());
   return (
     <Card
       onPress={() => router.push(`/listings/${home.id}/manage`)}
-      style={{ flexGrow: 1, justifyContent: 'space-between', padding: space(3) }}
+      style={{ flexGrow: 1, padding: space(3) }}
     >
       <ListingSummary home={home} />
       <Row wrap style={{ rowGap: space(1) }}>
         <StatusBadge status={home.status} />
         {home.listedBy && <Badge label="Hosting only" />}
-        <NextOpenHouse {...home} />
+        <Text size="small" color="muted">
+          {progress}
+        </Text>
       </Row>
+      <NextOpenHouse {...home} />
     </Card>
   );
 }

@@ -7,5 +7,5 @@ import { hasInbox, useUnreadMessages } from './use-unread-messages';
 export function InboxButton(): ReactElement | null {
   const count = useUnreadMessages();
   if (!hasInbox(useUser())) return null;
-  return <UnreadButton label="Inbox" icon={MessageCircle} route="/threads" count={count} />;
+  return <UnreadButton label="Messages" icon={MessageCircle} route="/threads" count={count} />;
 }

@@ -67,13 +67,12 @@ function ThreadRow({ thread }: { thread: ThreadSummary }): ReactElement {
   );
 }
 
-/** It serves as a tab too. */
-export function InboxScreen(): ReactElement {
+export function InboxScreen({ title }: { title: string }): ReactElement {
   const { role, buyerProfile } = useUser();
   const threads = usePagedRead(messagesApi.inbox, {}, { keepOffline: true });
   return (
     <ListScreen
-      title="Inbox"
+      title={title}
       gap={2}
       query={threads}
       renderItem={(thread) => <ThreadRow thread={thread} />}

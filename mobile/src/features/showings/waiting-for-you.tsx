@@ -1,24 +1,22 @@
 import { dotted } from '@open-house/contract/core/words';
-import { proposalsApi } from '@open-house/contract/proposals/endpoints';
-import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { visitorOf } from '@open-house/contract/showings/showing-request';
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useRead } from '@/api/queries';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
+import { useWaitingRequests } from './use-waiting-requests';
 
 const INBOX = '/agent/requests';
 const MOST_OF_EACH = 3;
 
-/** The top of the agent's inbox, for their Today screen. Draws nothing when nobody waits. */
-export function WaitingForYou(): ReactElement | null {
-  const waiting = useRead(showingsApi.inbox, {}).data?.items ?? [];
-  const requests = waiting.filter(({ sellersUntil }) => !sellersUntil);
-  const proposals = useRead(proposalsApi.inbox, {}).data?.items ?? [];
-  if (requests.length + proposals.length === 0) return null;
+/** The top of the agent's requests, for their Today screen. */
+export function WaitingForYou({ showsEmpty }: { showsEmpty: boolean }): ReactElement | null {
+  const { requests, proposals, isLoaded } = useWaitingRequests();
+  const isEmpty = requests.length + proposals.length === 0;
+  if (isEmpty && !(showsEmpty && isLoaded)) return null;
   return (
     <Section
       title="Waiting for you"
@@ -27,6 +25,7 @@ export function WaitingForYou(): ReactElement | null {
       }
     >
       <RowGroup>
+        {isEmpty && <ListRow icon={Check} title="No requests to answer" />}
         {requests.slice(0, MOST_OF_EACH).map(({ id, listing, ...request }) => (
           <ListRow
             key={id}

@@ -28,7 +28,7 @@ function TeamEventCard({ event }: { event: Event }): ReactElement {
 
 export function TeamEvents({ teamId }: { teamId: string }): ReactElement {
   return (
-    <Section title="Team calendar">
+    <Section title="Team events">
       <PagedItems
         query={usePagedRead(teamworkApi.events, { teamId }, { keepOffline: true })}
         renderItem={(event) => <TeamEventCard event={event} />}

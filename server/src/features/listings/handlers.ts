@@ -17,6 +17,7 @@ import { followSuspension, followVerification } from './rejected-agent';
 import { createListing, editListing } from './save-listing';
 import { withdrawListingsOf } from './status';
 import { unlinkSellers } from './unlink-sellers';
+import { visitCountFor } from './visit-count';
 
 const FINDABLE_TEXT = sql`plain_name(concat(address, ', ', city, ', ', state, ' ', zip, ' ', mls_number))`;
 
@@ -39,7 +40,7 @@ export const listings = defineFeature(listingsApi, {
     mine(context) {
       const { status, matching, may, isOwn, cursor } = context.input;
       let own = selectCards(context)
-        .select('listedBy')
+        .select(['listedBy', 'listedAt', visitCountFor(context.caller.id).as('visits')])
         .where('listings.id', '=', listingsWhere(context.caller.id, may ?? 'view'));
       if (isOwn) own = own.where('listedBy', 'is', null);
       if (status) own = own.where('status', '=', status);

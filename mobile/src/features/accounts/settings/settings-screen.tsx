@@ -5,6 +5,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { LegalRows } from '@/features/legal/legal-rows';
@@ -18,7 +19,7 @@ import { AccountPrompt } from '../email/account-prompt';
 import { AlertPushPrompt, OutboxRow, SignOutButton } from '../tabs/account-parts';
 
 export function SettingsScreen(): ReactElement {
-  const { displayName, email, phone, agentProfile } = useUser();
+  const { displayName, email, phone, agentProfile, team } = useUser();
   const canProvePhone = useSendsCodes('sms');
   return (
     <Screen title="Settings">
@@ -45,6 +46,14 @@ export function SettingsScreen(): ReactElement {
             icon={BadgeCheck}
             title="License and brokerage"
             value={agentProfile.brokerage}
+          />
+        )}
+        {agentProfile && !team && (
+          <RouteRow
+            route="/team"
+            icon={Users}
+            title="Start a team"
+            detail="Or join one with a code"
           />
         )}
       </RowGroup>

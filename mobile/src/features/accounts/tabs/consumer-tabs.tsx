@@ -33,6 +33,16 @@ export function BuyerAccountScreen(): ReactElement {
           title="Buyer profile"
           detail={`${answered} of ${QUESTIONS.length} questions answered`}
         />
+        {profile && (
+          <RouteRow
+            route="/anonymous-code"
+            icon={VenetianMask}
+            title="Anonymous code"
+            detail="What hosts see in place of your name"
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
         <RouteRow
           route="/link-agent"
           icon={Briefcase}
@@ -46,14 +56,6 @@ export function BuyerAccountScreen(): ReactElement {
           title="Household"
           detail={housemates ? `With ${housemates}` : 'Shop together with someone'}
         />
-        {profile && (
-          <RouteRow
-            route="/anonymous-code"
-            icon={VenetianMask}
-            title="Anonymous code"
-            detail="What hosts see in place of your name"
-          />
-        )}
       </RowGroup>
       <RowGroup>
         {closingsRow}

@@ -1,0 +1,1 @@
+export { FolderRoute as default } from '@/features/contacts/routes';

@@ -1,0 +1,1 @@
+export { InboxRoute as default } from '@/features/messages/inbox-route';
