@@ -8,6 +8,7 @@ import { QR_READER_PATH } from '@open-house/contract/core/links';
 import { build } from 'esbuild';
 import { runExpo } from './expo-cli';
 import { sourceHash } from './source-hash';
+import { addWelcomePage } from './welcome-page';
 
 const ROOT = join(import.meta.dirname, '..');
 
@@ -80,6 +81,7 @@ export async function exportWebApp(): Promise<void> {
   await rm(EXPORTED_FROM, { force: true });
   await runExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT]);
   await addServiceWorker(WEB_EXPORT);
+  await addWelcomePage(WEB_EXPORT);
   // After an edit in the meantime, there is no telling which version went in.
   if (inputs === (await hashOfInputs())) await writeFile(EXPORTED_FROM, inputs);
 }

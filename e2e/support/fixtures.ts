@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { WEB_EXPORT } from '../../build/web-app';
+import { STILL_ID } from '../../build/welcome-page';
 import { exportedWebApp } from '../../server/src/http/web-app';
 import { castOf } from '../../server/test/cast';
 import { insertAccount } from '../../server/test/insert-account';
@@ -68,6 +69,7 @@ export const test = base.extend({
         page.mouse.move(0, 0),
       );
       await (person ? visitSignedIn(page, server.url, person, path) : page.goto(path));
+      await page.locator(`#${STILL_ID}`).waitFor({ state: 'detached' });
       return page;
     });
 

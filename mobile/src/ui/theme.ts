@@ -13,7 +13,7 @@ export const HEADING_FONT = 'Fraunces';
 export const WEB_BODY_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif';
 
 const SMALLEST_PHONE_WIDTH = 320;
-const TABLET_WIDTH = 768;
+export const TABLET_WIDTH = 768;
 const DESK_WIDTH = 1024;
 
 const TONES: Record<Tone, [ink: Color, fill: Color]> = {

@@ -1,21 +1,15 @@
-import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Brand } from '@/shell/brand';
 import { radius, space, useColors, useIsWide } from '@/ui/theme';
-
-// Several routes show it, so Expo would otherwise load it with everyone's first screen.
-const StreetPicture = lazy(async () => ({
-  default: (await import('./street-picture')).StreetPicture,
-}));
+import { StreetPicture } from './street-picture';
 
 /** The picture, with the app's name in the corner of its parent. */
 export function Street({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   return (
     <>
       <View aria-hidden style={style}>
-        <Suspense>
-          <StreetPicture />
-        </Suspense>
+        <StreetPicture />
       </View>
       <Brand style={styles.brand} />
     </>

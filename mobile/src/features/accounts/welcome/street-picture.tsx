@@ -87,7 +87,7 @@ const FRAMINGS = {
   shortPhone: { viewBox: '0 0 600 450', skyTop: 0 },
   desk: { viewBox: '0 -100 600 550', skyTop: -700 },
 };
-const TALL_PHONE_RATIO = 1.9;
+export const TALL_PHONE_RATIO = 1.9;
 
 /** A street with one door open. It fills its parent from the bottom up. */
 export function StreetPicture(): ReactElement {
