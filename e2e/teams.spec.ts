@@ -101,7 +101,7 @@ test("a team's lead picks a host, reassigns their lead, reads the month and remo
   await sees(page, '1 open house · 1 visitor');
   await expectAccessible(page);
   await tap(page, 'Previous month');
-  await sees(page, 'Closed sales');
+  await sees(page, 'Closed volume');
   await expect(shown(page, 'By agent')).toHaveCount(0);
 
   await page.goBack();

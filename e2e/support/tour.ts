@@ -134,7 +134,7 @@ export const TOUR = {
     '/private-links': 'Private links',
     '/team': 'I was invited to a team',
     '/team/join': 'Invitation code',
-    '/month': 'Closed sales',
+    '/month': 'Closed volume',
     '/verification': 'Every agent tool is open to you.',
     '/settings/license': 'License number',
   },
