@@ -66,7 +66,7 @@ export const TOUR = {
     '/seller': 'Price opinion',
     '/seller/schedule': 'Coming up',
     '/seller/reports': 'visits · Sent',
-    '/seller/messages': 'Hear at once when someone writes.',
+    '/seller/messages': 'Fine by me too.',
     '/seller/account': 'Switch to buying',
     '/seller-invite': 'Link my home',
     '/reports/[reportId]': 'Maya Okafor',

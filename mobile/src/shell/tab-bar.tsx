@@ -25,7 +25,7 @@ export function TabBar({
       role="navigation"
       style={{ backgroundColor: ground, borderColor: line, borderTopWidth: 1 }}
     >
-      <Row role="tablist" gap={0}>
+      <Row role="tablist" gap={0} style={{ paddingHorizontal: space(1) }}>
         {tabs.map((tab) => {
           const { route, label, icon } = tab;
           const { name, badge } = waitingOn(tab);
@@ -62,7 +62,7 @@ export function TabBar({
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space(2) },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: space(2) },
   count: { position: 'absolute', top: space(1), left: '55%' },
   glyph: {
     paddingHorizontal: space(4),

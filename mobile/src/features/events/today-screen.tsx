@@ -99,9 +99,9 @@ export function TodayScreen(): ReactElement {
             }
           </Loaded>
           {mayHost && <YourTours />}
-          <SafetyPrompt />
           {!hasTwoPanes && waiting}
           {mayHost && <YourShowings />}
+          <SafetyPrompt />
           {hasTwoPanes && week}
         </Pane>
         <Pane share={4}>

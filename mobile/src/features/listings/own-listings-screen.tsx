@@ -32,7 +32,7 @@ import { StatusBadge } from './status-badge';
 import { useOwnListings } from './use-own-listings';
 
 const TITLE = 'Listings';
-const FULL_HEADER_WIDTH = 350;
+const FULL_HEADER_WIDTH = 390;
 const WHOSE = { all: 'All', own: 'Yours' };
 
 /** "14 visits · Listed 9 days ago" */
