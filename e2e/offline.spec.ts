@@ -127,6 +127,6 @@ test('the comment and its button stay in reach with the keyboard up, and typed t
 
   await tap(phone, 'Later');
   await sees(phone, 'Kept as a draft');
-  await tap(phone, 'Leave feedback');
+  await tap(phone, 'Finish your feedback');
   await expect(comment).toHaveValue('Half a thought');
 });
