@@ -44,20 +44,33 @@ const moneyOf = (offer: Offer): Words => ({
       amount === '0' ? null : formatCost(amount),
     ]),
   ),
-  'Escalation could reach': describeReach(offer),
 });
 
-export function compareOffers(offers: Offer[]): ComparisonRow[] {
-  const terms = offers.map((offer) => ({
-    ...describeTerms(offer, offer.listing.timeZone),
+const reachOf = ({ escalation }: Offer): Words => ({
+  'Escalation could reach':
+    escalation && formatMoney(escalation.reaches) + (escalation.meetsAnother ? ' or more' : ''),
+  'Net if it does': escalation && formatMoney(escalation.netIfReached),
+  'Net at its cap': escalation && formatMoney(escalation.netAtCap),
+});
+
+/** Less those that the money already shows, unless an overwritten line could hide what was asked. */
+function otherTermsOf(offers: Offer[]): Words[] {
+  const isOverwritten = offers.some(({ lines }) => lines.some(({ figure }) => figure));
+  const shown = isOverwritten ? {} : { credits: null, buyerAgentPay: null };
+  return offers.map((offer) => ({
+    ...describeTerms({ ...offer, ...shown }, offer.listing.timeZone),
     Price: null,
   }));
+}
+
+export function compareOffers(offers: Offer[]): ComparisonRow[] {
   const agency = offers.map(({ isInHouse }) => ({
     "Buyer's agent is on the selling side too": isInHouse ? 'Yes' : null,
   }));
   return [
     ...rowsOf(offers.map(moneyOf), 'None'),
-    ...rowsOf(terms, 'Not stated'),
+    ...rowsOf(offers.map(reachOf), '–'),
+    ...rowsOf(otherTermsOf(offers), 'Not stated'),
     ...rowsOf(agency, 'No'),
   ];
 }

@@ -9,18 +9,17 @@ import { nameOf, type Offer } from '@open-house/contract/offers/offer';
 import { OFFER_STATUSES } from '@open-house/contract/offers/status';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import EqualNot from 'lucide-react-native/icons/equal-not';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
-import { IconLine } from '@/ui/icon-line';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { space, useColors, useIsWide } from '@/ui/theme';
 
-/** Three fit across a phone. With more, or with larger text, the table scrolls. */
+/** With more, or with larger text, the table scrolls. */
+const ACROSS_A_PHONE = 3;
 const NARROWEST_COLUMN = { phone: space(29), wide: space(40) };
 
 function Heading({ offer, isBest }: { offer: Offer; isBest: boolean }): ReactElement {
@@ -50,29 +49,50 @@ function Heading({ offer, isBest }: { offer: Offer; isBest: boolean }): ReactEle
   );
 }
 
-/** Each cell repeats the label, so that it stays in view however far the table is scrolled. */
-function TermRow({ label, cells, differs }: ComparisonRow): ReactElement {
+/** In a table that scrolls, the label comes again and each cell has its letter. */
+function TermRow({
+  row: { label, cells, differs },
+  offers,
+}: {
+  row: ComparisonRow;
+  offers: Offer[];
+}): ReactElement {
   const { line, ground } = useColors();
+  const spans = offers.flatMap((_, index) =>
+    index % ACROSS_A_PHONE === 0 ? Math.min(ACROSS_A_PHONE, offers.length - index) : [],
+  );
   return (
-    <Row
+    <View
       role="row"
-      gap={0}
-      align="stretch"
       style={[styles.row, { borderColor: line }, !differs && { backgroundColor: ground }]}
     >
-      {cells.map((cell, index) => (
-        <Column key={index} role="cell" gap={0} style={styles.column}>
-          <View style={styles.cell}>
-            <Text size="caption" color={differs ? 'warning' : 'muted'}>
-              {differs ? `≠\u00a0${label}` : label}
-            </Text>
-            <Text size="small" bold={differs}>
-              {cell}
+      <Row role="rowheader" gap={0}>
+        {spans.map((span, index) => (
+          <View key={index} aria-hidden={index > 0} style={{ flex: span }}>
+            <Text size="caption" color="muted" style={styles.inset}>
+              {label}
+              {differs && (
+                <Text size="caption" color="warning">
+                  {' · differs'}
+                </Text>
+              )}
             </Text>
           </View>
-        </Column>
-      ))}
-    </Row>
+        ))}
+      </Row>
+      <Row gap={0} align="flex-start">
+        {offers.map(({ id, letter }, index) => (
+          <View key={id} role="cell" style={styles.column}>
+            <Text size="small" bold={differs} style={styles.inset}>
+              {offers.length > ACROSS_A_PHONE && (
+                <Text size="caption" color="muted">{`${letter} `}</Text>
+              )}
+              {cells[index]}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </View>
   );
 }
 
@@ -81,33 +101,28 @@ export function OffersTable({ offers }: { offers: Offer[] }): ReactElement {
   const narrowest = NARROWEST_COLUMN[useIsWide() ? 'wide' : 'phone'];
   const width = offers.length * narrowest * useWindowDimensions().fontScale;
   return (
-    <Column gap={2}>
-      <Card flush>
-        <ScrollView horizontal contentContainerStyle={styles.fill}>
-          <View role="table" aria-label="Offers side by side" style={[styles.fill, { width }]}>
-            <Row role="row" gap={0} align="stretch">
-              {offers.map((offer) => (
-                <Heading key={offer.id} offer={offer} isBest={offer === best} />
-              ))}
-            </Row>
-            {compareOffers(offers).map((row) => (
-              <TermRow key={row.label} {...row} />
+    <Card flush>
+      <ScrollView horizontal contentContainerStyle={styles.fill}>
+        <View role="table" aria-label="Offers side by side" style={[styles.fill, { width }]}>
+          <Row role="row" gap={0} align="stretch">
+            {offers.map((offer) => (
+              <Heading key={offer.id} offer={offer} isBest={offer === best} />
             ))}
-          </View>
-        </ScrollView>
-      </Card>
-      {offers.length > 1 && (
-        <IconLine icon={EqualNot} text="marks what differs between the offers." />
-      )}
-    </Column>
+          </Row>
+          {compareOffers(offers).map((row) => (
+            <TermRow key={row.label} row={row} offers={offers} />
+          ))}
+        </View>
+      </ScrollView>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  row: { borderTopWidth: 1 },
+  row: { borderTopWidth: 1, paddingVertical: space(2), gap: space(0.5) },
   column: { flex: 1 },
   heading: { flexGrow: 1, paddingLeft: space(2), paddingVertical: space(3) },
   status: { flexGrow: 1, marginBottom: space(2) },
-  cell: { padding: space(2) },
+  inset: { paddingHorizontal: space(2) },
 });

@@ -67,6 +67,7 @@ export function CounterSheet({ offer, onClose }: BargainSheetProps): ReactElemen
       <HomeTimeField
         form={form}
         name="dueAt"
+        optional
         label="Answer by (optional)"
         timeZone={offer.listing.timeZone}
       />

@@ -36,7 +36,7 @@ export function TermInput<Values extends FieldValues>({
     case 'day':
       return <DayField {...props} optional />;
     case 'moment':
-      return <HomeTimeField {...props} timeZone={timeZone} />;
+      return <HomeTimeField {...props} optional timeZone={timeZone} />;
     case 'financing':
       return <ChoiceField {...props} options={FINANCING} optional />;
     case 'waiver':

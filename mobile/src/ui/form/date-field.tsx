@@ -7,28 +7,7 @@ import { Column, Row } from '../layout';
 import { FieldFrame, type FieldProps } from './field';
 import { WallClockPicker } from './wall-clock-picker';
 
-/** Holds an instant, and shows it as the clocks of `timeZone` read. */
-export function DateTimeField<Values extends FieldValues>({
-  form,
-  name,
-  label,
-  hint,
-  timeZone,
-}: FieldProps<Values> & { timeZone: string }): ReactElement {
-  const { field, fieldState } = useController({ control: form.control, name });
-  return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <WallClockPicker
-        withTime
-        label={label}
-        reading={field.value ? toWallClock(field.value, timeZone) : null}
-        onChange={(reading) => field.onChange(reading && fromWallClock(reading, timeZone))}
-      />
-    </FieldFrame>
-  );
-}
-
-interface DayFieldProps<Values extends FieldValues> extends FieldProps<Values> {
+export interface DayFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** Adds a button that empties it again, which a phone's own picker does not offer. */
   optional?: boolean;
 }
@@ -40,7 +19,8 @@ function ReadingField<Values extends FieldValues>({
   hint,
   optional,
   timeOnly,
-}: DayFieldProps<Values> & { timeOnly?: boolean }): ReactElement {
+  timeZone,
+}: DayFieldProps<Values> & { timeOnly?: boolean; timeZone?: string }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -49,8 +29,13 @@ function ReadingField<Values extends FieldValues>({
           <WallClockPicker
             label={label}
             timeOnly={timeOnly}
-            reading={field.value ?? null}
-            onChange={field.onChange}
+            withTime={timeZone !== undefined}
+            reading={
+              timeZone && field.value ? toWallClock(field.value, timeZone) : field.value || null
+            }
+            onChange={(reading) =>
+              field.onChange(timeZone && reading ? fromWallClock(reading, timeZone) : reading)
+            }
           />
         </Column>
         {optional && field.value && (
@@ -64,6 +49,13 @@ function ReadingField<Values extends FieldValues>({
       </Row>
     </FieldFrame>
   );
+}
+
+/** Holds an instant, and shows it as the clocks of `timeZone` read. */
+export function DateTimeField<Values extends FieldValues>(
+  props: DayFieldProps<Values> & { timeZone: string },
+): ReactElement {
+  return <ReadingField {...props} />;
 }
 
 /** Holds a calendar day, as YYYY-MM-DD. */

@@ -27,7 +27,9 @@ table{width:100%;border-collapse:collapse;text-align:left}
 tr{display:grid;grid-template-columns:repeat(var(--offers),minmax(106px,1fr));gap:2px 8px;padding:8px;border-top:1px solid var(--line)}
 th,td{padding:0}
 tbody th{grid-column:1/-1;position:sticky;left:8px;justify-self:start}
-.differs{background:var(--warningSoft)}
+tbody .caption{font-weight:400}
+.differs{background:var(--surface);font-weight:600}
+.differs span{color:var(--warning)}
 `;
 
 function SideBySide({ title, offers }: { title: string; offers: Offer[] }): VNode {
@@ -60,7 +62,8 @@ function SideBySide({ title, offers }: { title: string; offers: Offer[] }): VNod
             {compareOffers(offers).map(({ label, cells, differs }) => (
               <tr class={differs ? 'differs' : undefined}>
                 <th scope="row" class="caption muted">
-                  {dotted(label, differs && 'differs')}
+                  {label}
+                  {differs && <span> · differs</span>}
                 </th>
                 {cells.map((cell) => (
                   <td>{cell}</td>

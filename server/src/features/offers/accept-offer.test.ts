@@ -56,6 +56,12 @@ test("it starts the closing with the price, parties and dates, and none of the s
   await expectRefusal(robin.call(offersApi.withdraw, offer), OFFER_ACCEPTED);
 });
 
+test("the seller's net follows a price that changes during the closing", async () => {
+  const closing = await accept(await send(robin));
+  await agent.call(closingsApi.saveTerms, { ...closing, price: '490000' });
+  expect(await list()).toMatchObject([{ price: '490000', netToSeller: '487765.60' }]);
+});
+
 test('losing to another offer reads exactly as being turned down does', async () => {
   await agent.call(offersApi.answer, { ...(await send(robin)), status: 'declined' });
   await send(rival);

@@ -5,7 +5,7 @@ import { letterOf, type Offer, type SentOffer } from '@open-house/contract/offer
 import { isOpen, statusAt } from '@open-house/contract/offers/status';
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/any-of';
-import { nestedInstant } from '../../db/nested';
+import { nestedInstant, nestedRow } from '../../db/nested';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
 import type { ListingRow } from '../listings/tables';
@@ -13,8 +13,17 @@ import { likelyClosingDay, readSellersCosts } from '../net-sheets/read-costs';
 import { isOnSellingSide } from '../parties/selling-side';
 import type { OfferRow } from './tables';
 
+interface Agreed {
+  price: string;
+  closingOn: string;
+}
+
 type FullOffer = SentOffer &
-  Omit<OfferRow, 'status'> & { sendersPhone: string | null; isSenderSelling: boolean };
+  Omit<OfferRow, 'status'> & {
+    sendersPhone: string | null;
+    isSenderSelling: boolean;
+    agreed: Agreed | null;
+  };
 
 /** Of a row named `offers`. Null unless its sender is still an agent in good standing. */
 export const SENDERS_PHONE = sql<string | null>`(
@@ -34,6 +43,11 @@ const FILES = sql<SentOffer['files']>`to_json(array(
   from offer_files file where offer_id = offers.id order by attached_at, name
 ))`;
 
+/** A closing's price and date can still change, and the seller's net follows them. */
+const AGREED = nestedRow<Agreed | null>(sql`
+  select price::text, closing_on from closings where closings.id = offers.closing_id and price is not null
+`);
+
 async function findOffers({ db, now }: Context, which: RawBuilder<boolean>): Promise<FullOffer[]> {
   const rows = await db
     .selectFrom('offers')
@@ -42,6 +56,7 @@ async function findOffers({ db, now }: Context, which: RawBuilder<boolean>): Pro
       listingBriefOf('offers.listingId').as('listing'),
       HISTORY.as('history'),
       FILES.as('files'),
+      AGREED.as('agreed'),
       SENDERS_PHONE.as('sendersPhone'),
       isOnSellingSide(sql.ref('offers.senderId'), sql.ref('offers.listingId')).as(
         'isSenderSelling',
@@ -82,7 +97,11 @@ export async function readOffers(context: Context, listing: ListingRow): Promise
   const costs = await readSellersCosts(context, listing);
   const usualDay = likelyClosingDay(context, listing);
   const sheetAt = (price: string, offer: FullOffer): NetSheet =>
-    netSheetOf(costs, { price, offer, closingOn: offer.closingOn ?? usualDay });
+    netSheetOf(costs, {
+      price,
+      offer,
+      closingOn: offer.agreed?.closingOn ?? offer.closingOn ?? usualDay,
+    });
 
   function escalationOf(offer: FullOffer): Offer['escalation'] {
     if (!offer.escalationCap || !isOpen(offer)) return null;
@@ -95,13 +114,15 @@ export async function readOffers(context: Context, listing: ListingRow): Promise
       reaches,
       netIfReached: sheetAt(reaches, offer).netToSeller,
       netAtCap: sheetAt(offer.escalationCap, offer).netToSeller,
-      meetsAnother: rivals.some(({ escalationCap }) => escalationCap),
+      meetsAnother:
+        reaches !== offer.escalationCap && rivals.some(({ escalationCap }) => escalationCap),
     };
   }
 
   return offers.map((offer) => ({
     ...offer,
-    ...sheetAt(offer.price, offer),
+    ...offer.agreed,
+    ...sheetAt(offer.agreed?.price ?? offer.price, offer),
     letter: letterOf(offer.place),
     agentContact: offer.sendTo ?? offer.sendersPhone,
     isInHouse: offer.isInHouse || offer.isSenderSelling,
