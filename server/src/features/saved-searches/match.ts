@@ -1,6 +1,7 @@
 import { DIGEST_HOURS } from '@open-house/contract/saved-searches/saved-search';
 import { sql, type RawBuilder } from 'kysely';
 import { idsOf } from '../../db/any-of';
+import { findsAny } from '../../db/finds-any';
 import { prepare } from '../../db/prepare';
 import { preferIndexes } from '../../db/prefer-indexes';
 import { fanOut } from '../../jobs/fan-out';
@@ -105,16 +106,15 @@ async function matchLater(
   isChanged: Condition,
   isAboutOpenHouses?: boolean,
 ): Promise<void> {
+  const watchers = sql`
+    select from saved_searches asked where watched @> array[place] and ${cares(isAboutOpenHouses)}`;
   const { rows } = await sql<ChangedListings>`
     with changed as (
       select id, ${PLACES_OF_HOME} || array[state, ''] as places, row_number() over () - 1 as turn
       from listings home where in_search and ${isChanged}
     ), of_interest as materialized (
       select place from (select distinct unnest(places) as place from changed offset 0) named
-      where (
-        select true from saved_searches asked
-        where watched @> array[place] and ${cares(isAboutOpenHouses)} limit 1
-      )
+      where ${findsAny(watchers)}
     )
     select array_agg(distinct id) as listing_ids, array_agg(distinct place) as places
     from changed cross join unnest(places) as named(place) join of_interest using (place)

@@ -36,8 +36,8 @@ const IS_AS_NAMED: Condition = sql`
  * Every other filter. The usual ones are ranges that hold all when they are not given, which an
  * index can test. A fact that nobody has stated counts as 0.
  */
-export const hasFacts = (weekend: Weekend): Condition => sql`home.in_search
-  and home.cents between asked.min_cents and asked.max_cents
+export const hasFacts = (weekend: Weekend): Condition => sql`
+  home.cents between asked.min_cents and asked.max_cents
   and home.bed_count >= coalesce(asked.min_beds, 0)
   and home.bath_count >= coalesce(asked.min_baths, 0)
   and home.type between coalesce(asked.type, '') and coalesce(asked.type, '~')
@@ -54,4 +54,4 @@ export const hasFacts = (weekend: Weekend): Condition => sql`home.in_search
   and (asked.open_this_weekend is not true or ${isOpenOn(weekend)})`;
 
 export const isMatch = (weekend: Weekend): Condition =>
-  sql`(${hasFacts(weekend)} and ${IS_AS_NAMED})`;
+  sql`(home.in_search and ${hasFacts(weekend)} and ${IS_AS_NAMED})`;

@@ -2,6 +2,7 @@ import { refuseField } from '@open-house/contract/core/errors';
 import { unknownPlace } from '@open-house/contract/search/endpoints';
 import { describePlace, type SearchFilters } from '@open-house/contract/search/filters';
 import { sql } from 'kysely';
+import { findsAny } from '../../db/finds-any';
 import type { Context } from '../../services';
 import { runTask } from '../../tasks/run-task';
 import { readAgentRegions } from '../agents/regions';
@@ -9,13 +10,10 @@ import { loadGazetteer } from './tasks';
 
 const MOST_SUGGESTIONS = 6;
 
-// Unlike `exists`, an aggregate or an order keeps to the index, even for a place that has no homes.
-const HAS_HOMES = sql<boolean>`(
-  (select true from listings where in_search and town_key = place.key and state = place.state
-    order by listed_at limit 1) is not null
-  or (select count(*) from listings
-    where in_search and local_keys @> array[place.key] and state = place.state) > 0
-)`;
+const HAS_HOMES = findsAny(sql`
+  select from listings
+  where in_search and (town_key = place.key or local_keys @> array[place.key]) and state = place.state
+`);
 
 const IS_KNOWN = sql<boolean>`(place.population is not null or ${HAS_HOMES})`;
 

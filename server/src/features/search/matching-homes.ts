@@ -21,36 +21,41 @@ export function startOf({ address, city, zip, area, bounds }: SearchFilters): St
   return (east - west) * (north - south) <= WIDEST_VIEW ? 'position' : 'everywhere';
 }
 
-const homesWhere = (condition: Condition): Query =>
-  sql`select id, listed_at, cents, lat, lng from listings home where ${condition}`;
+const inOrder = (narrowing: Query): Query =>
+  sql`select * from listings where in_search and ${narrowing}`;
+
+/** `offset 0` keeps the planner to the index that serves this one condition. */
+const lookedUp = (narrowing: Query): Query => sql`${inOrder(narrowing)} offset 0`;
 
 /**
- * The homes that the row named `asked` finds. `firstFew` is an order and a limit, which an index
- * that is in that order can stop at. `offset 0` keeps the planner to the index that is meant.
+ * The homes that the row named `asked` finds. `firstFew` is an order and a limit, at which an
+ * index that is in that order can stop.
  */
 export function matchingHomes(start: Start, weekend: Weekend, firstFew: Query = sql``): Query {
-  const inOrder = (condition: Condition): Query =>
-    sql`(select * from (${homesWhere(condition)}) home ${firstFew})`;
-  const lookedUp = (condition: Condition): Query =>
-    sql`(select * from (${homesWhere(condition)} offset 0) home ${firstFew})`;
+  const among = (homes: Query, condition: Condition): Query => sql`(
+    select * from (select id, listed_at, cents, lat, lng from (${homes}) home where ${condition}) home
+    ${firstFew}
+  )`;
+  const [matches, fits] = [isMatch(weekend), hasFacts(weekend)];
 
   switch (start) {
     case 'address':
-      return lookedUp(sql`home.address_words @@ asked.address_query and ${isMatch(weekend)}`);
+      return among(lookedUp(sql`address_words @@ asked.address_query`), matches);
     case 'place':
       return sql`(
         select distinct home.*
         from unnest(case when asked.zip is null then asked.places else array[asked.zip] end) place,
         lateral (
-          ${inOrder(sql`home.town_key = split_part(place, ',', 1) and ${isMatch(weekend)}`)}
-          union all ${lookedUp(sql`home.local_keys @> array[place] and ${isMatch(weekend)}`)}
+          ${among(inOrder(sql`town_key = split_part(place, ',', 1)`), matches)}
+          union all ${among(lookedUp(sql`local_keys @> array[place]`), matches)}
         ) home
       )`;
     case 'position':
-      return lookedUp(
-        sql`point(home.lng, home.lat) <@ coalesce(box(asked.outline), asked.view) and ${hasFacts(weekend)}`,
+      return among(
+        lookedUp(sql`point(lng, lat) <@ coalesce(box(asked.outline), asked.view)`),
+        fits,
       );
     case 'everywhere':
-      return inOrder(hasFacts(weekend));
+      return among(inOrder(sql`true`), fits);
   }
 }
