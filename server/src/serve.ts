@@ -68,7 +68,7 @@ export async function serveJobs(settings: Settings): Promise<void> {
 
 /** The API in this process, and a worker as its child. */
 export async function serveBoth(settings: Settings): Promise<void> {
-  const stopWorker = keepChildRunning(new URL(import.meta.url), ['worker']);
+  const stopWorker = keepChildRunning(new URL('main.js', import.meta.url), ['worker']);
   // The requests in hand may still need the worker.
   await serveApi(settings).finally(stopWorker);
 }

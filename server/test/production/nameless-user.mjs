@@ -5,4 +5,5 @@ import os from 'node:os';
 os.userInfo = () => {
   throw new Error('uv_os_get_passwd returned ENOENT');
 };
+os.homedir = () => process.env.HOME ?? os.userInfo().homedir;
 syncBuiltinESMExports();

@@ -77,10 +77,11 @@ test('two processes start together on an empty database, and work as one server'
     expect(one.output + two.output).not.toContain(secret);
 });
 
-test('it starts, with its worker, as a user who has no name', async () => {
+test('it starts, with its worker, as a user who has no name and no home', async () => {
   const running = await production.serve({
     NODE_OPTIONS: `--import=${new URL('nameless-user.mjs', import.meta.url)}`,
     USER: '',
+    HOME: undefined,
     PGUSER: process.env.PGUSER ?? pg.defaults.user,
   });
   expect((await fetch(`${running.url}/api/health`)).status).toBe(200);
