@@ -156,3 +156,22 @@ test('an account whose deletion got no reply is said to be gone only once it is'
   }
   await sees(phone, 'Come on in.');
 });
+
+test('a deletion whose reply was lost with the signal is reported at the next start', async ({
+  cast,
+  open,
+}) => {
+  const phone = await open(await cast.buyer(), '/delete-account');
+  await tap(phone, 'Delete my account');
+  await phone.route('**/api/**', async (route) => {
+    if (route.request().method() === 'DELETE') await route.fetch();
+    await route.abort();
+  });
+  await tap(phone, 'Delete for good');
+  await sees(phone, 'No answer came');
+  await phone.goto('about:blank');
+  await phone.unrouteAll();
+  await phone.goto('/');
+  await sees(phone, 'Your account has been deleted.');
+  await sees(phone, 'Come on in.');
+});

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { SessionProvider } from '@/api/session';
+import { DeletionFinisher } from '@/features/accounts/settings/deletion-finisher';
 import { SignOutFinisher } from '@/features/accounts/sign-out/sign-out-finisher';
 import { KioskLock } from '@/features/hosting/kiosk-lock';
 import { Monitored } from '@/features/monitoring/monitored';
@@ -75,6 +76,7 @@ export function RootLayout(): ReactElement | null {
         <StatusBar style="auto" />
         <SessionProvider>
           <SignOutFinisher />
+          <DeletionFinisher />
           <SafetyProvider>
             <AlwaysInReachContext value={panicControl}>
               <ConfirmHost>

@@ -6,13 +6,10 @@ import {
   SIGNED_OUT,
   UNREACHABLE,
 } from '@open-house/contract/core/errors';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { refresh } from '@/api/query-cache';
-import { useSession, useUser } from '@/api/session';
+import { useConnection, useUser } from '@/api/session';
 import { useDevice } from '@/device/device';
-import { eraseOutboxes } from '@/outbox/outbox';
-import { discardMessage } from '@/outbox/queued-messages';
-import { toast } from '@/ui/toast';
+import { deletionKey, useLeaveDeletedAccount } from './unanswered-deletion';
 
 const NO_ANSWER = {
   ...UNREACHABLE,
@@ -21,39 +18,26 @@ const NO_ANSWER = {
 
 export function useDeleteAccount(): () => Promise<void> {
   const { id } = useUser();
-  const device = useDevice();
-  const { connection, switchSession } = useSession();
-  const [wasUnanswered, setUnanswered] = useState(false);
-  const hasLeft = useRef(false);
-
-  async function leave(): Promise<void> {
-    if (hasLeft.current) return;
-    hasLeft.current = true;
-    for (const entry of connection.messageOutbox.entries.get())
-      await discardMessage(device, connection.messageOutbox, entry);
-    await eraseOutboxes(device, id);
-    await switchSession(null);
-    toast.success('Your account has been deleted.');
-  }
-
-  // The session goes with the account, so its end is the reply that was lost.
-  const leaveNow = useEffectEvent(leave);
-  useEffect(
-    () => (wasUnanswered ? connection.isExpired.subscribe(() => void leaveNow()) : undefined),
-    [wasUnanswered, connection],
-  );
+  const { storage } = useDevice();
+  const connection = useConnection();
+  const leave = useLeaveDeletedAccount();
 
   return async () => {
     // What waits on this device can be sent only while the account exists.
     await connection.outbox.flush();
+    const key = deletionKey(id);
+    const wasUnanswered = (await storage.getItem(key)) !== null;
+    await storage.setItem(key, String(Date.now()));
     try {
       await connection.call(accountsApi.deleteAccount);
     } catch (error) {
-      if (!isTemporary(error) && !(wasUnanswered && isRefusal(error, SIGNED_OUT))) throw error;
-      setUnanswered(true);
+      if (!isTemporary(error) && !(wasUnanswered && isRefusal(error, SIGNED_OUT))) {
+        await storage.removeItem(key);
+        throw error;
+      }
       await refresh(connection.queryClient, ['accounts']);
       if (!connection.isExpired.get()) throw new ApiError(NO_ANSWER);
     }
-    await leave();
+    await leave(id);
   };
 }
