@@ -165,9 +165,9 @@ test('the app and the kiosk ask the same, and the kiosk hands over a page withou
   await sees(kiosk, "It's on its way.");
 
   const phone = await open(null, (await pass.json()).url, NO_SCRIPT);
-  await tap(phone, 'Open my page');
-  await sees(phone, 'know you only as');
+  await sees(phone, 'This code has been used');
   await phone.goto(await pageMailedTo(server, email));
+  await sees(phone, 'know you only as');
   await tap(phone, 'Confirm my email');
   await sees(phone, 'Your email is confirmed');
   const said = {
@@ -194,4 +194,31 @@ test('after an offer alert, an outside agent is one tap from a text', async ({ c
   await expect
     .poll(async () => (await outgoingLinks(page)).map(decodeURIComponent))
     .toEqual([expect.stringMatching(/^sms:.*7815550164.*An offer was made on 12 Elm Street/)]);
+});
+
+test("a kiosk's code opens a guest's page only while it is on show", async ({ cast, open }) => {
+  const { agent, event } = await cast.openHouse();
+  const kiosk = await open(agent, `/events/${event.id}/console`);
+  await startKiosk(kiosk);
+  async function scanNextGuestsCode() {
+    await tap(kiosk, 'Sign in here');
+    await choose(kiosk, HAS_AGENT, 'No');
+    await tap(kiosk, 'Sign in');
+    const [pass] = await Promise.all([
+      kiosk.waitForResponse(/page-pass/),
+      tap(kiosk, 'Get photos and details'),
+    ]);
+    return open(null, (await pass.json()).url, NO_SCRIPT);
+  }
+  const walkOn = () => Promise.all([kiosk.waitForResponse(/page-pass/), tap(kiosk, 'Done')]);
+
+  const inTime = await scanNextGuestsCode();
+  await tap(inTime, 'Open my page');
+  await sees(inTime, 'know you only as');
+  await walkOn();
+
+  const tooLate = await scanNextGuestsCode();
+  await walkOn();
+  await tap(tooLate, 'Open my page');
+  await sees(tooLate, 'This code has been used');
 });

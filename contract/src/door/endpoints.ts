@@ -18,6 +18,11 @@ export const GUEST_HAS_LEFT = refusal(
   'guest_has_left',
   'A page is offered only just after signing in.',
 );
+export const PAGE_TAKEN = refusal(
+  409,
+  'page_taken',
+  'Your page is given out only once. Look for it in your inbox, or on the phone that scanned the code.',
+);
 export const PASS_SPENT = refusal(
   410,
   'pass_spent',
@@ -61,6 +66,12 @@ export const doorApi = defineEndpoints({
     summary: "An address for a QR code, which opens that guest's page once",
     access: 'eventHost',
     output: object({ url: reply.text }),
+  },
+  endGuestPass: {
+    method: 'DELETE',
+    path: '/events/:eventId/guests/:visitId/page-pass',
+    summary: "Give up, for good, the host's means of handing that guest their page",
+    access: 'eventHost',
   },
   guestVisit: {
     method: 'GET',

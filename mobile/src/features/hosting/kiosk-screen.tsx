@@ -30,23 +30,32 @@ const THANKS: Partial<Record<Step['name'], string>> = {
 function Steps({ kiosk, welcome }: { kiosk: Kiosk; welcome: Welcome }): ReactElement {
   const { event } = kiosk;
   const [step, setStep] = useState<Step>({ name: 'welcome' });
+  const [isAsking, setAsking] = useState(false);
   const { call } = useConnection();
   const isOffline = useIsOffline();
   const thanks = THANKS[step.name];
+  const visitId = 'visitId' in step && step.visitId;
   const startOver = (): void => setStep({ name: 'welcome' });
 
   useEffect(() => {
-    if (!thanks) return;
+    if (!thanks || isAsking) return;
     const timer = setTimeout(() => setStep({ name: 'welcome' }), THANKS_MS);
     return () => clearTimeout(timer);
-  }, [thanks]);
+  }, [thanks, isAsking]);
+
+  useEffect(() => {
+    if (!visitId) return;
+    // With no signal, the pass runs out by itself.
+    return () => void call(doorApi.endGuestPass, { eventId: event.id, visitId }).catch(() => {});
+  }, [call, event.id, visitId]);
 
   async function takePage(visitId: string): Promise<void> {
-    const { url } = await call(doorApi.guestPass, { eventId: event.id, visitId });
-    // On a slow signal the next guest may have begun.
-    setStep((now) =>
-      now === step || now.name === 'welcome' ? { name: 'page', visitId, passUrl: url } : now,
+    setAsking(true);
+    const { url } = await call(doorApi.guestPass, { eventId: event.id, visitId }).finally(() =>
+      setAsking(false),
     );
+    // On a slow signal the next guest may have begun.
+    setStep((now) => (now === step ? { name: 'page', visitId, passUrl: url } : now));
   }
 
   if (step.name === 'form') {
@@ -70,14 +79,13 @@ function Steps({ kiosk, welcome }: { kiosk: Kiosk; welcome: Welcome }): ReactEle
         onDone={startOver}
       />
     );
-  const visitId = step.name === 'thanks' && !isOffline && step.visitId;
   return (
     <KioskWelcome
       kiosk={kiosk}
       brand={welcome.brand}
       thanks={thanks}
       onStart={() => setStep({ name: 'form' })}
-      onTakePage={visitId ? () => takePage(visitId) : undefined}
+      onTakePage={visitId && !isOffline ? () => takePage(visitId) : undefined}
     />
   );
 }

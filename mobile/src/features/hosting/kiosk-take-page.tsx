@@ -53,7 +53,7 @@ export function KioskTakePage({
         <DoorCodeCard checkInUrl={passUrl} label="QR code of your page">
           <Text bold>Scan with your phone</Text>
           <Text size="small" color="muted">
-            This code works once.
+            It works once. Open your page before you tap Done.
           </Text>
         </DoorCodeCard>
       </Column>

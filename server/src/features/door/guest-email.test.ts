@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { DAY, HOUR, MINUTE } from '@open-house/contract/core/time';
-import { doorApi, GUEST_HAS_LEFT } from '@open-house/contract/door/endpoints';
+import { doorApi, GUEST_HAS_LEFT, PAGE_TAKEN } from '@open-house/contract/door/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -184,6 +184,38 @@ describe('at the kiosk', () => {
 
     expect(await agent.call(doorApi.guestPass, entry)).toEqual({ url });
     expect(await tooLate.submit({})).toMatchObject({ status: 410 });
+  });
+
+  test.each([
+    ['scanned', async (url) => (await browserOf(server).open(url)).submit({})],
+    ['mailed', () => agent.call(doorApi.mailGuestPage, { ...entry, email })],
+    ['declined', () => agent.call(doorApi.endGuestPass, entry)],
+  ])('once the page is %s, the host has no way left to it', async (_, settle) => {
+    const { url } = await agent.call(doorApi.guestPass, entry);
+    const hostsTab = await browserOf(server).open(url);
+    await settle(url);
+    expect(await hostsTab.submit({})).toMatchObject({ status: 410 });
+    // A guess at the guest's address is answered like any other.
+    for (const address of [agent.email, email])
+      await expectRefusal(
+        agent.call(doorApi.mailGuestPage, { ...entry, email: address }),
+        PAGE_TAKEN,
+      );
+  });
+
+  test('a pass that is ended before anyone asked for it never works', async () => {
+    await agent.call(doorApi.endGuestPass, entry);
+    const { url } = await agent.call(doorApi.guestPass, entry);
+    expect(await browserOf(server).open(url)).toMatchObject({ status: 410 });
+  });
+
+  test('of a scan and an email at the same moment, one gets the page', async () => {
+    const tab = await browserOf(server).open((await agent.call(doorApi.guestPass, entry)).url);
+    const [scan, mail] = await Promise.allSettled([
+      tab.submit({}),
+      agent.call(doorApi.mailGuestPage, { ...entry, email }),
+    ]);
+    expect(scan.value.status).toBe(mail.status === 'fulfilled' ? 410 : 200);
   });
 
   test('the host gets at no page of a visit made elsewhere, nor of one five minutes old', async () => {

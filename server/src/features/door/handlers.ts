@@ -14,7 +14,7 @@ import { doorPage } from './door-page';
 import { guestLinkHolder } from './guest-links';
 import { anotherGuestPage, guestPage } from './guest-page';
 import { invitationPage, openHousesPage, showingInvitationPage } from './invitation-page';
-import { issuePass, kioskPassPage, mailGuestPage } from './kiosk-page';
+import { endPass, issuePass, kioskPassPage, mailGuestPage } from './kiosk-page';
 import { listingPage } from './listing-page';
 import { readSetting } from './read-setting';
 import { rsvpPage } from './rsvp-page';
@@ -35,6 +35,7 @@ export const door = defineFeature(doorApi, {
 
     mailGuestPage: (context) => mailGuestPage(context, context.input.email),
     guestPass: issuePass,
+    endGuestPass: endPass,
 
     async guestVisit(context) {
       const { eventId, checkedInAt } = context.link;

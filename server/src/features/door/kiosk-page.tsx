@@ -1,8 +1,9 @@
-// How a guest who signed in on the host's device gets their page.
+// How a guest who signed in on the host's device gets their page. One pass serves both the QR code
+// and the email, so the page is handed over once, and never to a second holder.
 import { refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
 import { later, MINUTE } from '@open-house/contract/core/time';
-import { GUEST_HAS_LEFT, PASS_SPENT } from '@open-house/contract/door/endpoints';
+import { GUEST_HAS_LEFT, PAGE_TAKEN, PASS_SPENT } from '@open-house/contract/door/endpoints';
 import { LINK_UNKNOWN } from '@open-house/contract/private-links/private-link';
 import { hashCode, randomToken } from '../../access/codes';
 import { param } from '../../access/rule';
@@ -19,25 +20,34 @@ import { derivedToken, issueLink } from '../private-links/issue-link';
 import { findLink } from '../private-links/open-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import { revokeLinks } from '../private-links/revoke-links';
+import type { VisitRow } from '../visits/tables';
 import { findGuestLink, guestTokenFor, keepBrowserKey } from './guest-links';
 
-/** After this the guest has walked on, and the host must not get at the page where they write. */
+/** The kiosk ends the pass as its guest walks on. This is for when the server never hears of that. */
 const AT_THE_KIOSK = 5 * MINUTE;
 
 const KIOSK_PASS: LinkPurpose = { name: 'kiosk-pass', path: links.kioskPass, lasts: AT_THE_KIOSK };
 
 type KioskRequest = Context & EventGrant & { ip: string; params: { visitId: string } };
 
-/** Makes the page of a guest whom this host has just signed in, and gives the visit's id. */
-async function openPage({ db, now, event, params }: KioskRequest): Promise<string> {
-  const visit = await db
+function findGuestAtKiosk({
+  db,
+  now,
+  event,
+  params,
+}: KioskRequest): Promise<Pick<VisitRow, 'id' | 'eventId' | 'checkedInAt'> | undefined> {
+  return db
     .selectFrom('visits')
     .select(['id', 'eventId', 'checkedInAt'])
     .where((eb) => eb.and({ id: params.visitId, eventId: event.id, enteredByHost: true }))
     .where('arrivedAt', '>', later(now, -AT_THE_KIOSK))
     .executeTakeFirst();
-  if (!visit) refuse(GUEST_HAS_LEFT);
-  await db
+}
+
+/** Makes the page of a guest whom this host has just signed in, and gives the visit's id. */
+async function openPage(context: KioskRequest): Promise<string> {
+  const visit = (await findGuestAtKiosk(context)) ?? refuse(GUEST_HAS_LEFT);
+  await context.db
     .insertInto('guestLinks')
     // No browser has this hash, but a link with none would count as claimed.
     .values({ ...visit, visitId: visit.id, browserHash: randomToken(), isExtra: true })
@@ -46,22 +56,49 @@ async function openPage({ db, now, event, params }: KioskRequest): Promise<strin
   return visit.id;
 }
 
-export async function mailGuestPage(context: KioskRequest, address: string): Promise<void> {
-  const visitId = await openPage(context);
-  await leaveEmail(context, {
-    address,
-    visitId,
-    subjectId: visitId,
-    listingId: context.event.listingId,
+/** A visit has one pass, however often it is asked for. Gives its token. */
+async function claimPass(context: Context, subjectId: string): Promise<string> {
+  const token = derivedToken(context, KIOSK_PASS, subjectId);
+  await claimLinks(context, KIOSK_PASS, [{ subjectId, token }]);
+  return token;
+}
+
+const lockPass = (context: Context, token: string): Promise<void> =>
+  lockName(context, hashCode(context, token));
+
+/** False if it was spent already. Call it in a transaction. */
+async function spendPass(context: Context, visitId: string): Promise<boolean> {
+  const token = await claimPass(context, visitId);
+  await lockPass(context, token);
+  const pass = await findLink(context, KIOSK_PASS, token);
+  await revokeLinks(context, { subjectId: visitId, purpose: KIOSK_PASS.name });
+  return pass?.status === 'active';
+}
+
+export async function issuePass(context: KioskRequest): Promise<{ url: string }> {
+  const token = await claimPass(context, await openPage(context));
+  return { url: context.publicUrl + links.kioskPass(token) };
+}
+
+export function mailGuestPage(request: KioskRequest, address: string): Promise<void> {
+  return atomically(request, async (context) => {
+    const visitId = await openPage(context);
+    if (!(await spendPass(context, visitId))) refuse(PAGE_TAKEN);
+    await leaveEmail(context, {
+      address,
+      visitId,
+      subjectId: visitId,
+      listingId: context.event.listingId,
+    });
   });
 }
 
-/** A visit has one pass, however often it is asked for. */
-export async function issuePass(context: KioskRequest): Promise<{ url: string }> {
-  const subjectId = await openPage(context);
-  const token = derivedToken(context, KIOSK_PASS, subjectId);
-  await claimLinks(context, KIOSK_PASS, [{ subjectId, token }]);
-  return { url: context.publicUrl + links.kioskPass(token) };
+/** It answers alike whether or not the guest took the page. */
+export function endPass(request: KioskRequest): Promise<void> {
+  return atomically(request, async (context) => {
+    const visit = await findGuestAtKiosk(context);
+    if (visit) await spendPass(context, visit.id);
+  });
 }
 
 interface Pass {
@@ -99,7 +136,7 @@ export const kioskPassPage: PageRoute = {
   submit(request) {
     const browserKey = keepBrowserKey(request, randomToken());
     return atomically(request, async (context) => {
-      await lockName(context, hashCode(context, param(context, 'passToken')));
+      await lockPass(context, param(context, 'passToken'));
       const { id, visitId, guestToken } = await readPass(context, browserKey);
       await revokeLinks(context, { id });
       await issueLink(context, GUEST_VISIT, { subjectId: visitId, token: guestToken });

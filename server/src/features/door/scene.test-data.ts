@@ -10,6 +10,6 @@ export async function scene({ server, event, buyer, visit }) {
   return {
     allowed: { guestLinkHolder: CONSUMERS },
     params: { guestToken, visitId: visit.id },
-    inputs: { mailGuestPage: { email: 'host@example.test' }, guestPass: {} },
+    inputs: { mailGuestPage: { email: 'host@example.test' }, guestPass: {}, endGuestPass: {} },
   };
 }
