@@ -27,6 +27,8 @@ export const historyEntry = object({
   buyerId: reply.text,
   buyerName: reply.text,
   listing: listingBrief,
+  /** Its page has been taken down, and its photo is left out. */
+  isHomeHidden: reply.flag,
   event: event.pick(['id', 'type', 'start', 'end', 'cancelledAt']).nullable(),
   // Of the rest, an entry has the one that its kind names.
   visit: object({ anonymous: reply.flag, hasFeedback: reply.flag }).nullable(),

@@ -52,7 +52,9 @@ export function ClientTimeline({
         const isKeen = entry.kind === 'like' || entry.feedback?.interest === 'strong';
         return (
           <HistoryStep entry={entry} place={place} subject={entry.buyerName.replace(/\s.*/s, '')}>
-            {isKeen && <RequestShowingButton buyerId={buyerId} listing={entry.listing} />}
+            {isKeen && !entry.isHomeHidden && (
+              <RequestShowingButton buyerId={buyerId} listing={entry.listing} />
+            )}
           </HistoryStep>
         );
       }}

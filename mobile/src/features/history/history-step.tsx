@@ -8,6 +8,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -60,19 +61,24 @@ function Outcome({ kind, event, showingRequest }: HistoryEntry): ReactElement | 
 }
 
 function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { listing, note } = entry;
+  const { kind, listing, note, isHomeHidden } = entry;
   // Someone may visit a home before it is published, and its page would refuse them.
   const isPublished = listing.status !== 'draft';
+  const opens = isHomeHidden ? kind === 'showing_request' : isPublished;
   return (
     <Card
-      onPress={isPublished ? () => router.push(routeOf(entry)) : undefined}
+      onPress={opens ? () => router.push(routeOf(entry)) : undefined}
       style={{ padding: space(3) }}
     >
-      <HomeHeading
-        compact
-        home={listing}
-        detail={dotted(isPublished && formatMoney(listing.price), listing.city)}
-      />
+      {isHomeHidden ? (
+        <IconLine icon={EyeOff} text={`${listing.address} is no longer shown`} />
+      ) : (
+        <HomeHeading
+          compact
+          home={listing}
+          detail={dotted(isPublished && formatMoney(listing.price), listing.city)}
+        />
+      )}
       <Details {...entry} />
       <Outcome {...entry} />
       {note && <Text>“{note}”</Text>}

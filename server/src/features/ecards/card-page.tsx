@@ -132,6 +132,7 @@ export const cardPage: PageRoute = {
       selectCards(context)
         .where('agentId', '=', card.id)
         .where('listedBy', 'is', null)
+        .where('isPublic', '=', true)
         .where('status', 'in', ['active', 'under_offer']),
       {
         by: 'createdAt',

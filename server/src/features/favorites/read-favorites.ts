@@ -6,6 +6,7 @@ import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { feedbackOf } from '../visits/feedback-of';
 import { listingCardOf } from '../listings/card';
+import { isTakenDown } from '../listings/taken-down';
 import { maySeeActivity } from '../parties/selling-side';
 import type { ActivityView } from '../visits/activity-view';
 import { thoughtsOf, type Housemates } from './housemates';
@@ -35,6 +36,7 @@ export function readFavorites(
     .distinctOn('listingId')
     .select(['id', 'listingId', 'createdAt'])
     .where('buyerId', '=', anyOf(memberIds))
+    .where(isTakenDown('favorites.listingId'), 'is', false)
     .where(
       sql<boolean>`case when buyer_id = ${buyerId} then ${showsHome('favorites.listingId')}
         else ${maySeeActivity(housemates.readerId, listingId)} end`,

@@ -6,6 +6,7 @@ import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { feedbackOf } from '../visits/feedback-of';
 import { listingBriefOf } from '../listings/brief';
+import { isTakenDown } from '../listings/taken-down';
 import type { ActivityView } from '../visits/activity-view';
 
 type Deed = Pick<HistoryEntry, 'id' | 'kind' | 'at' | 'buyerId' | 'note'> & { listingId: string };
@@ -43,7 +44,10 @@ function deedsOf(buyerIds: string[], { visits, showsHome }: ActivityView): RawBu
   )`;
 }
 
+const isHomeHidden = isTakenDown('deed.listingId');
+
 const DETAILS = [
+  isHomeHidden.as('isHomeHidden'),
   listingBriefOf('deed.listingId').as('listing'),
   sql<string>`(select display_name from users where id = deed.buyer_id)`.as('buyerName'),
   nestedRow<HistoryEntry['event']>(sql`
@@ -73,7 +77,11 @@ interface Narrowing {
   listingId?: string | null;
 }
 
-export function readHistory(
+const withoutHiddenPhoto = (entry: HistoryEntry): HistoryEntry =>
+  entry.isHomeHidden ? { ...entry, listing: { ...entry.listing, coverPhotoId: null } } : entry;
+
+/** Of a hidden home, only visits and appointments stay, since the buyer may still act on those. */
+export async function readHistory(
   { db }: Context,
   buyerIds: string[],
   view: ActivityView,
@@ -81,14 +89,16 @@ export function readHistory(
 ): Promise<Page<HistoryEntry>> {
   let entries = db
     .selectFrom(deedsOf(buyerIds, view).as('deed'))
-    .select(['deed.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS]);
+    .select(['deed.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS])
+    .where(sql<boolean>`not (kind in ('favorite', 'like', 'dislike', 'note') and ${isHomeHidden})`);
   if (kind) entries = entries.where('kind', '=', kind);
   if (listingId) entries = entries.where('listingId', '=', listingId);
-  return readPage(entries, {
+  const page = await readPage(entries, {
     by: 'deed.at',
     keyType: 'instant',
     id: 'deed.id',
     direction: 'desc',
     cursor,
   });
+  return { ...page, items: page.items.map(withoutHiddenPhoto) };
 }
