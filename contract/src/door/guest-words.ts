@@ -23,8 +23,8 @@ export const GUEST_WORDS = {
     'Met this host before? Matching answers could tie an anonymous visit to a named one.',
   mailPage: 'Email me my page',
   mailPromise:
-    "For your page, its messages and news of an offer. The host and seller can't see it.",
-  pageSent: "It's on its way. Confirm from that email to hear if this home gets an offer.",
+    "For your page, its messages and news of this home. The host and seller can't see it.",
+  pageSent: "It's on its way. Confirm from that email to hear of an offer or a price cut.",
 };
 
 /** By whether the visit is anonymous, in the order that the agent offers them. */

@@ -5,10 +5,13 @@ import { event } from '../events/event';
 import { listingAgent } from '../listing-people/listing-people';
 import { listing } from '../listings/listing';
 import { PARTS } from '../parties/parts';
+import { askingPrice } from '../price-history/price-history';
 
 export const listingDetail = listing.shape({
   /** The coming events that this viewer may see, soonest first. */
   events: reply.list(event),
+  /** What it has asked while anyone could see it, newest first. */
+  priceHistory: reply.list(askingPrice),
   /** Whose listing it is: its lead agent, or `listedBy`. */
   agent: listingAgent.nullable(),
   coAgents: reply.list(listingAgent),

@@ -85,6 +85,7 @@ export const listing = listingBrief.shape({
   isWaterfront: reply.flagOrNull,
   neighborhood: reply.textOrNull,
   monthlyFees: reply.textOrNull,
+  /** Of a Florida home, null for someone who takes no part in it. */
   yearlyTaxes: reply.textOrNull,
   lotSquareFeet: reply.numberOrNull,
   parkingSpaces: reply.numberOrNull,

@@ -15,6 +15,10 @@ export const NOTIFICATION_KINDS = {
       agent: 'New messages, and answers to what held a client back',
     },
   },
+  home_news: {
+    label: 'Homes you saved or visited',
+    hints: { consumer: 'Price cuts and new open houses' },
+  },
   saved_searches: {
     label: 'Saved searches',
     hints: { consumer: 'New homes and price changes' },
@@ -79,6 +83,8 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   panic: null,
   panic_cleared: null,
   safety_reminder: null,
+  price_cut: 'home_news',
+  open_house_added: 'home_news',
   saved_search_match: 'saved_searches',
   offer_alert: 'offers',
   offer_call: 'offers',

@@ -2,6 +2,8 @@ import { object, string, type InferType } from 'yup';
 import { reply } from '../core/reply';
 
 const NOTIFICATION_TYPES = [
+  'price_cut',
+  'open_house_added',
   'saved_search_match',
   'offer_alert',
   'report_ready',
@@ -59,6 +61,9 @@ export const notification = object({
   data: object({
     listingId: string(),
     eventId: string(),
+    /** A showing that the reader is asked to approve, and its start if only one was offered. */
+    requestId: string(),
+    slot: string(),
     location: object({ lat: reply.number, lng: reply.number }).default(undefined).optional(),
   }),
   createdAt: reply.text,
@@ -66,3 +71,6 @@ export const notification = object({
 });
 
 export type Notification = InferType<typeof notification>;
+
+/** The category of a push that has a `slot`, and the name of its one button. */
+export const APPROVE_SHOWING = 'approve_showing';

@@ -31,6 +31,7 @@ import { followUps } from './follow-ups/handlers';
 import { guestEmails } from './guest-emails/handlers';
 import { guestMessages } from './guest-messages/handlers';
 import { history } from './history/handlers';
+import { homeNews } from './home-news/handlers';
 import { hosting } from './hosting/handlers';
 import { households } from './households/handlers';
 import { invitations } from './invitations/handlers';
@@ -111,6 +112,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   guestEmails,
   guestMessages,
   history,
+  homeNews,
   hosting,
   households,
   invitations,

@@ -38,7 +38,12 @@ function EditForm({ listing }: { listing: Listing }): ReactElement {
     <ListingForm
       title={TITLE}
       submitLabel="Save changes"
-      defaults={{ ...opened, price: formatMoney(opened.price) }}
+      defaults={{
+        ...opened,
+        price: formatMoney(opened.price),
+        yearlyTaxes: opened.yearlyTaxes && formatMoney(opened.yearlyTaxes),
+        monthlyFees: opened.monthlyFees && formatMoney(opened.monthlyFees),
+      }}
       onSave={save}
     />
   );

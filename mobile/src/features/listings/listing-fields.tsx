@@ -4,7 +4,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAgentRegions } from '@/features/agents/use-agent-regions';
 import { Button } from '@/ui/button';
-import { YES_NO } from '@/ui/form/choice-field';
 import { FieldFrame } from '@/ui/form/field';
 import { TextField } from '@/ui/form/text-field';
 import type { Form } from '@/ui/form/use-form';
@@ -15,7 +14,7 @@ import { AtPropertyButton } from './at-property-button';
 import { SideBySide } from './side-by-side';
 import { PROPERTY_TILES, TileField } from './tile-field';
 
-interface FieldsProps {
+export interface FieldsProps {
   form: Form<ListingInput>;
 }
 
@@ -144,29 +143,6 @@ export function HomeFields({ form }: FieldsProps): ReactElement {
         <TextField form={form} name="squareFeet" kind="whole" label="Sq ft" />
       </SideBySide>
       <TextField form={form} name="description" kind="paragraph" label="Description" />
-    </Section>
-  );
-}
-
-export function OptionalFactFields({ form }: FieldsProps): ReactElement {
-  const fact = { form, tiles: YES_NO, optional: true };
-  return (
-    <Section title="More facts">
-      <Text size="small" color="muted">
-        All optional. They decide which disclosures go on this listing's checklist.
-      </Text>
-      <SideBySide>
-        <TextField form={form} name="yearBuilt" kind="whole" label="Year built" next="mlsNumber" />
-        <TextField form={form} name="mlsNumber" kind="code" label="MLS number" />
-      </SideBySide>
-      <SideBySide>
-        <TileField {...fact} name="hasHoa" label="Condo or HOA" />
-        <TileField {...fact} name="isWaterfront" label="Waterfront" />
-      </SideBySide>
-      <SideBySide>
-        <TileField {...fact} name="hasSeptic" label="Septic system" />
-        <TileField {...fact} name="hasWell" label="Private well" />
-      </SideBySide>
     </Section>
   );
 }

@@ -8,7 +8,8 @@ import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Section } from '@/ui/layout';
 import { Pane, Panes } from '@/ui/panes';
-import { AddressFields, HomeFields, ListedByFields, OptionalFactFields } from './listing-fields';
+import { AddressFields, HomeFields, ListedByFields } from './listing-fields';
+import { OptionalFactFields } from './optional-fact-fields';
 
 interface ListingFormProps {
   title: string;

@@ -2,9 +2,11 @@ import { formatMoney } from '@open-house/contract/core/money';
 import {
   formatFacts,
   formatPlace,
+  isOnMarket,
   type ListingStatus,
 } from '@open-house/contract/listings/listing';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
+import { hidesPastTaxes } from '@open-house/contract/listings/past-taxes';
 import { may } from '@open-house/contract/parties/parts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -16,10 +18,12 @@ import { Reactions } from '@/features/favorites/reactions';
 import { LastVisit } from '@/features/history/last-visit';
 import { HomeMap } from '@/features/map/home-map';
 import { TalkAboutHome } from '@/features/messages/talk-about-home';
+import { MonthlyPayment } from '@/features/monthly-payment/monthly-payment';
 import { CallNotice } from '@/features/offer-calls/call-notice';
 import { SendOfferButton } from '@/features/offers/send-offer-button';
 import { Gallery, type GalleryProps } from '@/features/photos/gallery';
 import { Mosaic } from '@/features/photos/mosaic';
+import { PriceHistory } from '@/features/price-history/price-history';
 import type { Route } from '@/shell/route';
 import { Button } from '@/ui/button';
 import { Column, Row, Section } from '@/ui/layout';
@@ -29,6 +33,7 @@ import { GUTTER, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 import type { Action } from '@/ui/use-action';
+import { CountyAppraiser } from './county-appraiser';
 import { Description } from './description';
 import { DirectionsButton } from './directions-button';
 import { HiddenNotice } from './hidden-notice';
@@ -97,6 +102,16 @@ function About({ listing }: PartProps): ReactElement {
   );
 }
 
+function Costs({ listing }: PartProps): ReactElement {
+  return (
+    <>
+      {isOnMarket(listing.status) && <MonthlyPayment home={listing} />}
+      {hidesPastTaxes(listing) && <CountyAppraiser />}
+      <PriceHistory listing={listing} />
+    </>
+  );
+}
+
 function photosOf({ id, photos }: ListingDetail): GalleryProps {
   return { photoIds: photos, onOpen: (index) => router.push(`/listings/${id}?photo=${index + 1}`) };
 }
@@ -108,6 +123,7 @@ function PhoneBody({ listing }: PartProps): ReactElement {
       <Headline listing={listing} />
       <WaysToVisit listing={listing} />
       <About listing={listing} />
+      <Costs listing={listing} />
       <ListedBy listing={listing} />
       <ReportListingButton listing={listing} />
     </>
@@ -128,6 +144,7 @@ function WideBody({ listing, action }: PartProps & { action: ReactElement | null
         <Pane share={2}>
           <WaysToVisit listing={listing}>{action}</WaysToVisit>
           <ListedBy listing={listing} />
+          <Costs listing={listing} />
           <ReportListingButton listing={listing} />
         </Pane>
       </Panes>

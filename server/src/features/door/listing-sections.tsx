@@ -1,10 +1,11 @@
 import { links } from '@open-house/contract/core/links';
-import { formatMoney } from '@open-house/contract/core/money';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
-import { pricePerSquareFoot, PROPERTY_TYPES } from '@open-house/contract/listings/listing';
+import { homeFactsOf } from '@open-house/contract/listings/home-facts';
+import { COUNTY_APPRAISER, hidesPastTaxes } from '@open-house/contract/listings/past-taxes';
+import { priceLinesOf } from '@open-house/contract/price-history/price-history';
 import type { VNode } from 'preact';
 import type { PageContext } from '../../pages/define-pages';
-import { Section } from '../../pages/parts';
+import { LinkButton, Section } from '../../pages/parts';
 import type { GuardedListing } from '../listings/load-listing';
 import { callNotice } from '../offer-calls/call-notice';
 import { EventTile } from './event-tile';
@@ -32,29 +33,49 @@ const about: ListingSection = ({ home: { description } }) =>
     </Section>
   ) : null;
 
-const details: ListingSection = ({ home }) => {
-  const perFoot = pricePerSquareFoot(home);
-  const features = Object.entries({
-    Type: PROPERTY_TYPES[home.type],
-    Built: home.yearBuilt,
-    'Price per sq ft': perFoot && formatMoney(perFoot),
-    Waterfront: home.isWaterfront && 'Yes',
-    'Homeowners association': home.hasHoa && 'Yes',
-    'MLS number': home.mlsNumber,
-  }).filter(([, value]) => value);
-  return (
-    <Section title="Details">
-      <dl class="features">
-        {features.map(([label, value]) => (
+const details: ListingSection = ({ home, now }) => (
+  <Section title="Details">
+    <dl class="features">
+      {homeFactsOf(home, now).map(({ label, value }) => (
+        <div class="row">
+          <dt class="muted">{label}</dt>
+          <dd>{value}</dd>
+        </div>
+      ))}
+    </dl>
+  </Section>
+);
+
+const appraiser: ListingSection = ({ home }) =>
+  hidesPastTaxes(home) ? (
+    <Section title={COUNTY_APPRAISER.title}>
+      <p class="muted">{COUNTY_APPRAISER.explanation}</p>
+      <LinkButton kind="secondary" href={COUNTY_APPRAISER.url} label={COUNTY_APPRAISER.label} />
+    </Section>
+  ) : null;
+
+const priceHistory: ListingSection = ({ home }) =>
+  home.priceHistory.length === 0 ? null : (
+    <Section title="Price history">
+      <dl class="features prices">
+        {priceLinesOf(home).map(({ date, what, price }) => (
           <div class="row">
-            <dt class="muted">{label}</dt>
-            <dd>{value}</dd>
+            <dt>
+              {what} <span class="small muted">{date}</span>
+            </dt>
+            <dd>{price}</dd>
           </div>
         ))}
       </dl>
     </Section>
   );
-};
 
 /** What a home's public page shows under its heading, in order. */
-export const LISTING_SECTIONS: ListingSection[] = [callNotice, openHouses, about, details];
+export const LISTING_SECTIONS: ListingSection[] = [
+  callNotice,
+  openHouses,
+  about,
+  details,
+  appraiser,
+  priceHistory,
+];

@@ -8,7 +8,8 @@ main{padding-top:20px}
 .asking{margin-top:8px;color:var(--action)}
 .features{display:grid;grid-template-columns:repeat(auto-fit,minmax(min(100%,240px),1fr));column-gap:32px}
 .features div{justify-content:space-between;padding:12px 0;border-bottom:1px solid var(--line)}
-.features dd{font-weight:600}
+.features dd{font-weight:600;text-align:right}
+.prices,.prices span{display:block}
 @media (min-width:900px){
 .masthead{min-height:80px;padding-inline:max(32px,50% - 560px)}
 .masthead .logo{height:56px}

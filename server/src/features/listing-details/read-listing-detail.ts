@@ -1,5 +1,6 @@
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { isOnMarket } from '@open-house/contract/listings/listing';
+import { shownTaxesOf } from '@open-house/contract/listings/past-taxes';
 import type { Caller } from '../../access/sessions';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
@@ -7,6 +8,7 @@ import { comingEventsOf } from '../events/read-events';
 import type { GuardedListing } from '../listings/load-listing';
 import { whyNobodyAnswers } from '../listings/takes-requests';
 import { coAgentsOf, partOf } from '../parties/parties';
+import { readPriceHistory } from '../price-history/read-price-history';
 
 export async function readListingDetail(
   context: Context,
@@ -14,13 +16,16 @@ export async function readListingDetail(
   viewer: Caller | null,
 ): Promise<ListingDetail> {
   const yourPart = partOf(listing, viewer);
-  const [events, agent, ...coAgents] = await Promise.all([
+  const [priceHistory, events, agent, ...coAgents] = await Promise.all([
+    readPriceHistory(context, listing.id),
     comingEventsOf(context, listing.id, viewer),
     listing.listedBy ? { ...listing.listedBy, photoId: null } : findAgent(context, listing.agentId),
     ...coAgentsOf(listing).map((id) => findAgent(context, id)),
   ]);
   return {
     ...listing,
+    yearlyTaxes: yourPart ? listing.yearlyTaxes : shownTaxesOf(listing),
+    priceHistory,
     events,
     agent,
     coAgents: coAgents.filter((found) => found !== null),

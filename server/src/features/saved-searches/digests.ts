@@ -20,6 +20,7 @@ import { notifyEach, type Notice } from '../notifications/notify';
 import { isMatch } from '../search/conditions';
 import { isWeekendOpenHouse, weekendOf, type Weekend } from '../search/weekend';
 import { addressMatches, type Matches } from './households';
+import { keepUnheard } from './unheard';
 
 export const BEHIND_OTHER_JOBS = { priority: 1000 };
 const HOMES_NAMED = 3;
@@ -99,7 +100,7 @@ const takeDigests = prepare(
 export async function sendDigests(context: Context, searchIds: string[]): Promise<void> {
   if (searchIds.length === 0) return;
   const digests = await takeDigests(context.db, { searchIds, ...weekendOf(context.now) });
-  const addressed = await addressMatches(context, digests);
+  const addressed = await keepUnheard(context, await addressMatches(context, digests));
   await notifyEach(
     context,
     addressed.map(({ userId, digest }) => ({ userId, ...toNotice(digest) })),

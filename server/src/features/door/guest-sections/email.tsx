@@ -12,7 +12,7 @@ import { mailedUrl, STOP_EMAILS } from '../../guest-emails/mailed-links';
 import type { GuestSection } from './section';
 
 const WHAT_IS_SENT =
-  'news of an offer on this home, what its host writes to you, and one reminder to leave feedback';
+  'news of an offer, a price cut or an open house at this home, what its host writes to you, and one reminder to leave feedback';
 
 /** Only the link that came by email shows this, so no other can tell that an address was left. */
 export const confirmation: GuestSection = {
