@@ -1,3 +1,4 @@
+import { APPROVE_SHOWING } from '@open-house/contract/notifications/notification';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt } from 'expo-server-sdk';
 import pThrottle from 'p-throttle';
 import { Agent } from 'undici';
@@ -27,6 +28,7 @@ function toMessage(push: Push): ExpoPushMessage {
     // Each of ours is shown to a person, and a dozing phone holds back any lower priority.
     priority: 'high',
     channelId: 'default',
+    ...(data.slot && { categoryId: APPROVE_SHOWING }),
     ...(isAlarm(push) && { channelId: 'panic', interruptionLevel: 'time-sensitive' }),
   };
 }

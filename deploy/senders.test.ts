@@ -57,6 +57,16 @@ test('every push wakes a dozing phone, a panic sounds as an alarm, and a long bo
   ]);
 });
 
+test('only a question about one time gets the Approve button', async () => {
+  service.answer = () => [200, { data: [TICKET, TICKET] }];
+  const data = { requestId: 'r1', slot: '2037-03-07T15:00:00.000Z' };
+  const pushes = [pushTo('a', { data }), pushTo('b', { data: { requestId: 'r2' } })];
+  await expoPushSender('key').send(pushes);
+  const [single, several] = JSON.parse(service.requests[0].body);
+  expect(single).toMatchObject({ categoryId: 'approve_showing', data });
+  expect(several).not.toHaveProperty('categoryId');
+});
+
 test('receipts give the last word, and those that are not ready are left out', async () => {
   const data = {
     t1: { status: 'ok' },

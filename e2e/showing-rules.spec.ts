@@ -4,6 +4,7 @@ import { comingDays } from '@open-house/contract/events/days';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { spanFrom } from '@open-house/contract/events/span';
 import { showingRulesApi } from '@open-house/contract/showing-rules/endpoints';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
 import {
   choose,
   expect,
@@ -154,4 +155,23 @@ test('a listing agent enters an inspection', async ({ cast, open }) => {
   await tap(host, 'Book it');
   await sees(host, '9–11 AM');
   await sees(host, 'Share their link');
+});
+
+test('a seller approves a showing from its notice', async ({ cast, open }) => {
+  const agent = await cast.agent();
+  const listing = await cast.listing(agent);
+  const [listingId, seller, buyer] = [
+    listing.id,
+    await cast.seller(agent, listing),
+    await cast.buyer(),
+  ];
+  await agent.call(showingRulesApi.save, { listingId, approval: 'sellers' });
+  const slot = `${DAY.slice(0, 10)}T19:00:00.000Z`;
+  const { id: requestId } = await buyer.call(showingsApi.request, { listingId, slots: [slot] });
+
+  const phone = await open(seller, '/activity');
+  await follow(phone, 'Approve', 'button');
+  await sees(phone, 'Showing approved.');
+  await expect(phone.getByRole('button', { name: 'Approve' })).toHaveCount(0);
+  expect(await buyer.call(showingsApi.get, { requestId })).toMatchObject({ status: 'confirmed' });
 });

@@ -1,7 +1,10 @@
-import type { NotificationType } from '@open-house/contract/notifications/notification';
+import {
+  APPROVE_SHOWING,
+  type NotificationType,
+} from '@open-house/contract/notifications/notification';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import type { PhonePush } from './push';
+import type { PhonePush, PushTap } from './push';
 
 const { AndroidImportance, PermissionStatus } = Notifications;
 
@@ -33,6 +36,25 @@ async function createChannels(): Promise<void> {
   });
 }
 
+/** The button opens the app, which can then say whether the time was still free. */
+async function createButtons(): Promise<void> {
+  await Notifications.setNotificationCategoryAsync(APPROVE_SHOWING, [
+    {
+      identifier: APPROVE_SHOWING,
+      buttonTitle: 'Approve',
+      options: { opensAppToForeground: true, isAuthenticationRequired: true },
+    },
+  ]);
+}
+
+function approvalIn(response: Notifications.NotificationResponse | null): PushTap['approval'] {
+  if (response?.actionIdentifier !== APPROVE_SHOWING) return undefined;
+  const { requestId, slot } = response.notification.request.content.data ?? {};
+  return typeof requestId === 'string' && typeof slot === 'string'
+    ? { requestId, slot }
+    : undefined;
+}
+
 export const phonePush: PhonePush = {
   async permission() {
     const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -48,7 +70,7 @@ export const phonePush: PhonePush = {
   },
 
   async token() {
-    await createChannels();
+    await Promise.all([createChannels(), createButtons()]);
     return (await Notifications.getExpoPushTokenAsync()).data;
   },
 
@@ -56,7 +78,8 @@ export const phonePush: PhonePush = {
     function hear(response: Notifications.NotificationResponse | null): void {
       const { id, route } = response?.notification.request.content.data ?? {};
       Notifications.clearLastNotificationResponse();
-      if (typeof id === 'string' && typeof route === 'string') listener({ id, route });
+      if (typeof id === 'string' && typeof route === 'string')
+        listener({ id, route, approval: approvalIn(response) });
     }
     hear(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(hear);

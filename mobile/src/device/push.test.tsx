@@ -6,6 +6,8 @@ const permissions = nativeHalf('ExpoNotificationPermissionsModule');
 const tokens = nativeHalf('ExpoPushTokenManager');
 const setNotificationChannelAsync = jest.fn();
 nativeHalf('ExpoNotificationChannelManager', { setNotificationChannelAsync });
+const setNotificationCategoryAsync = jest.fn();
+nativeHalf('ExpoNotificationCategoriesModule', { setNotificationCategoryAsync });
 
 const { push } = jest.requireActual('./push');
 
@@ -64,6 +66,26 @@ test('the tap that started the app is heard, and so is each until listening stop
     '/alerts/first',
     '/alerts/second',
   ]);
+});
+
+test("a showing is approved by its push's button, and not by a tap on the push", async () => {
+  tokens.getDevicePushTokenAsync = jest
+    .fn()
+    .mockRejectedValue(nativeError('E_REGISTRATION_FAILED'));
+  await expect(push.token()).rejects.toThrow();
+  const [[, [button]]] = setNotificationCategoryAsync.mock.calls;
+
+  const approval = { requestId: 'r1', slot: '2037-03-07T15:00:00.000Z' };
+  const notification = pushWith({ id: 'n1', route: '/seller/schedule', ...approval });
+  const emitter = nativeHalf('ExpoNotificationsEmitter');
+  emitter.getLastNotificationResponse.mockReturnValue(null);
+  const listener = jest.fn();
+  const stop = push.onTap(listener);
+  await waitFor(() => expect(emitter.clearLastNotificationResponse).toHaveBeenCalled());
+  for (const actionIdentifier of ['expo.modules.notifications.actions.DEFAULT', button.identifier])
+    DeviceEventEmitter.emit('onDidReceiveNotificationResponse', { actionIdentifier, notification });
+  await stop();
+  expect(listener.mock.calls.map(([tap]) => tap.approval)).toEqual([undefined, approval]);
 });
 
 test('with the push service out of reach there is no token, and forgetting still clears the tray', async () => {

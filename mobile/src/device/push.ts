@@ -5,7 +5,11 @@ import { Platform } from 'react-native';
 import { browserPush } from './browser-push';
 
 export type PushPermission = 'granted' | 'unasked' | 'denied' | 'unavailable';
-export type PushTap = Pick<Notification, 'id' | 'route'>;
+
+export interface PushTap extends Pick<Notification, 'id' | 'route'> {
+  /** Set when the tap was on its Approve button. */
+  approval?: { requestId: string; slot: string };
+}
 
 interface PushBasics {
   /** Never asks. */

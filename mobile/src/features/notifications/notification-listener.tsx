@@ -3,7 +3,10 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useConnection, useUserIfAny } from '@/api/session';
 import { useDevice } from '@/device/device';
+import type { PushTap } from '@/device/push';
+import { useApprove } from '@/features/showing-approvals/use-approve';
 import { toast } from '@/ui/toast';
+import { messageOf } from '@/ui/use-action';
 import { useOpenNotification } from './use-open-notification';
 import { usePushRegistration } from './use-push';
 
@@ -11,13 +14,20 @@ export function NotificationListener(): null {
   const { push } = useDevice();
   const { latestNotification } = useConnection();
   const open = useOpenNotification();
+  const approve = useApprove();
   const isSignedIn = useUserIfAny() !== null;
   const openRoute = usePathname();
   // The start screen's redirect would replace whatever a tap had opened before it.
   const hasLanded = openRoute !== '/';
   usePushRegistration();
 
-  const onTap = useEffectEvent(open);
+  const onTap = useEffectEvent((tap: PushTap) => {
+    open(tap);
+    if (tap.approval)
+      approve(tap.approval).catch((error: unknown) =>
+        toast.error(`Not approved. ${messageOf(error)}`),
+      );
+  });
   useEffect(
     () => (isSignedIn && hasLanded ? push.onTap((tap) => onTap(tap)) : undefined),
     [push, isSignedIn, hasLanded],

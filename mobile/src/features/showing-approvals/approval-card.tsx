@@ -1,23 +1,21 @@
-import { formatMoment, formatSpan } from '@open-house/contract/core/time';
+import { formatSpan } from '@open-house/contract/core/time';
 import { showingApprovalsApi } from '@open-house/contract/showing-approvals/endpoints';
 import {
   describeVisitor,
   UNCHECKED_AGENT,
   type SellersShowing,
 } from '@open-house/contract/showing-approvals/sellers-showing';
-import { showingSpan } from '@open-house/contract/showing-rules/slots';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { HomeTimeField } from '@/features/events/home-time-field';
 import { DeclineButton } from '@/features/showings/decline-button';
-import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { FormButton } from '@/ui/form/form-button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { useNow } from '@/ui/use-now';
+import { ApproveButtons, useComingSlots } from './approve-buttons';
 
 /** A request that waits, for a seller to answer. */
 export function ApprovalCard({ request }: { request: SellersShowing }): ReactElement {
@@ -28,16 +26,9 @@ export function ApprovalCard({ request }: { request: SellersShowing }): ReactEle
     minutes,
     listing: { timeZone },
   } = request;
-  const approve = useWrite(showingApprovalsApi.approve);
   const suggest = useWrite(showingApprovalsApi.suggest);
   const decline = useWrite(showingApprovalsApi.decline);
-  const now = useNow();
-  const slots = request.slots.filter((slot) => showingSpan(slot, minutes).end > now);
-
-  async function approveAt(slot: string): Promise<void> {
-    await approve({ requestId, slot });
-    toast.success('Showing approved. Everyone has been told.');
-  }
+  const slots = useComingSlots(request);
 
   return (
     <Card role="article" aria-label="Showing request">
@@ -59,14 +50,7 @@ export function ApprovalCard({ request }: { request: SellersShowing }): ReactEle
           text={`${formatSpan(suggestion, timeZone)} was suggested, and waits for their answer.`}
         />
       )}
-      {slots.map((slot) => (
-        <Button
-          key={slot}
-          compact
-          label={`Approve ${formatMoment(slot, timeZone)}`}
-          onPress={() => approveAt(slot)}
-        />
-      ))}
+      <ApproveButtons request={request} />
       <Row wrap gap={2}>
         <FormButton
           label="Suggest another time"

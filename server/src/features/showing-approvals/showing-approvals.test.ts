@@ -44,7 +44,7 @@ test('either seller approves, seeing when and which agent, and never the buyer',
     REQUEST_CLOSED,
   );
   const notices = await noticesOf(server, seller, 'showing_requested');
-  expect(notices).toHaveLength(1);
+  expect(notices).toMatchObject([{ data: { requestId, slot } }]);
   expect(JSON.stringify([asked, approved, await list(), notices])).not.toMatch(
     new RegExp(`Priya|${priya.id}`),
   );

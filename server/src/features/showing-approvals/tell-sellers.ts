@@ -64,15 +64,16 @@ function newsByLink(request: GuardedRequest, change: ShowingChange): LinkNews | 
 }
 
 function addressNews(request: GuardedRequest, change: ShowingChange): AddressedNotice[] {
-  const { listingId, agentId } = request;
+  const { id: requestId, listingId, agentId, slots } = request;
   const news = newsForAll(request, change);
   if (!news) return [];
+  const question = { requestId, slot: slots.length === 1 ? slots[0] : undefined };
   return whoMay(request, 'sell').map((userId) => ({
     ...news,
     userId,
     type: QUESTIONS[change] ? 'showing_requested' : 'showing_progress',
     route: `/seller/schedule?listingId=${listingId}`,
-    data: { listingId },
+    data: { listingId, ...(QUESTIONS[change] && question) },
     aboutUserId: agentId ?? undefined,
   }));
 }
