@@ -222,6 +222,9 @@ test('search suggests a city, sorts, pages as it scrolls and keeps its results w
     ),
   );
   const phone = await open(await cast.buyer(), '/buyer?zip=05672&minBeds=9');
+  // A busy browser is never idle, and the list must grow all the same.
+  await phone.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await phone.reload();
   await sees(phone, 'No homes match; widen your filters.');
   await tap(phone, 'Show all homes');
   await type(phone, 'Place or address', '5672');
