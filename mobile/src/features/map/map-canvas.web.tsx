@@ -1,4 +1,5 @@
 import { MAP_STYLESHEET_PATH, MAP_WORKER_PATH } from '@open-house/contract/core/links';
+import { light } from '@open-house/contract/core/theme';
 import type { Bounds } from '@open-house/contract/map/geometry';
 import { getVersion, Map, Marker, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
@@ -6,6 +7,9 @@ import { createPortal } from 'react-dom';
 import { useColors } from '@/ui/theme';
 import { AREA, areaLayers, areaShape } from './area-layers';
 import type { MapCanvasProps, MapMarker } from './map-props';
+
+/** MapLibre sets its credit on white, in the dark too. */
+const CREDIT_INK = light.text;
 
 setWorkerUrl(`${MAP_WORKER_PATH}?${getVersion()}`);
 
@@ -84,7 +88,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   useEffect(() => void map?.getSource<GeoJSONSource>(AREA)?.setData(areaShape(area)), [map, area]);
 
   return (
-    <div ref={holder} style={{ position: 'absolute', inset: 0 }}>
+    <div ref={holder} style={{ position: 'absolute', inset: 0, color: CREDIT_INK }}>
       {/* Were it imported, Expo would put it ahead of everyone's first screen. */}
       <link rel="stylesheet" precedence="map" href={`${MAP_STYLESHEET_PATH}?${getVersion()}`} />
       {map && markers.map((marker) => <PlacedMarker key={marker.id} map={map} {...marker} />)}

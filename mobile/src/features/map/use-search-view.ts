@@ -16,8 +16,8 @@ const EAST_COAST: Bounds = [-88, 24, -66, 48];
 const A_FEW_STREETS = 0.01;
 const VIEWS_REMEMBERED = 5;
 
-const withMargin = (corners: string): string =>
-  writeCoordinates(scaleBounds(boundsAround(readPoints(corners)), 1.5, A_FEW_STREETS));
+const withMargin = (corners: string, least: number): string =>
+  writeCoordinates(scaleBounds(boundsAround(readPoints(corners)), 1.5, least));
 
 interface SearchView {
   frame: Bounds;
@@ -41,7 +41,7 @@ export function useSearchView(
 
   const everyPin = useRead(mapApi.pins, bounds || area ? null : search).data?.items;
   const extent = area ?? everyPin?.map((pin) => pin.bounds).join();
-  const wanted = bounds ?? (extent && withMargin(extent));
+  const wanted = bounds ?? (extent && withMargin(extent, area ? 0 : A_FEW_STREETS));
   if (wanted !== framed) {
     setFramed(wanted);
     // Bounds that the map itself gave may come back after it has moved on.

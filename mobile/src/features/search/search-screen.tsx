@@ -80,7 +80,9 @@ export function SearchScreen(): ReactElement {
       heading={
         <SearchBox
           label="Place or address"
-          placeholder="Towns, ZIP, address or MLS #"
+          placeholder={
+            isDesk ? 'Towns, neighborhoods, ZIPs, an address or an MLS number' : 'Place or address'
+          }
           maxLength={MAX_SEARCH_CHARACTERS}
           value={text}
           isInvalid={Boolean(draft.error)}
