@@ -2,10 +2,12 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { migrate } from '../server/src/db/migrate';
 import { keepChildRunning } from '../server/src/keep-child-running';
+import { StartUpError } from '../server/src/settings';
 import { createDatabaseIfMissing, DATABASE_URL } from './databases';
 import { fillIfEmpty } from './demo/fill';
 import { DEMO_EMAILS } from './demo/people';
 import { startBundler } from './expo';
+import { feedInEnvironment } from './feed';
 import { startLocalServer } from './local-server';
 import { PASSWORD } from './people';
 import { SENT_PATH, sentPage } from './sent-page';
@@ -35,6 +37,7 @@ async function main(): Promise<void> {
   const port = Number(process.env.PORT || 3000);
   const hostname = flags.phone ? networkAddress() : 'localhost';
   const publicUrl = `http://${hostname}:${port}`;
+  const feed = feedInEnvironment();
 
   await createDatabaseIfMissing(DATABASE_URL);
   await migrate(DATABASE_URL);
@@ -49,7 +52,7 @@ async function main(): Promise<void> {
     host: flags.phone ? '0.0.0.0' : 'localhost',
     port,
     publicUrl,
-    operator: { followUpBoss: { url: followUpBossUrl } },
+    operator: { followUpBoss: { url: followUpBossUrl }, feed },
     runsSafetyJobs: true,
     runsTasks: false,
     async webApp(app) {
@@ -83,6 +86,8 @@ async function main(): Promise<void> {
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => exit(0));
 
 main().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? error.message : error);
+  console.error(
+    error instanceof SetupError || error instanceof StartUpError ? error.message : error,
+  );
   exit(1);
 });

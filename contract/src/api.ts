@@ -32,6 +32,7 @@ import { hostingApi } from './hosting/endpoints';
 import { householdsApi } from './households/endpoints';
 import { leadsApi } from './leads/endpoints';
 import { listingDetailsApi } from './listing-details/endpoints';
+import { listingFeedApi } from './listing-feed/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
 import { listingPeopleApi } from './listing-people/endpoints';
 import { listingsApi } from './listings/endpoints';
@@ -107,6 +108,7 @@ export const api = {
   leads: leadsApi,
   listingDetails: listingDetailsApi,
   listingImports: listingImportsApi,
+  listingFeed: listingFeedApi,
   listingPeople: listingPeopleApi,
   listings: listingsApi,
   map: mapApi,

@@ -2,6 +2,7 @@ import { pathToFileURL } from 'node:url';
 import { createServices } from './create-services';
 import { openDatabase } from './db/database';
 import type { PoolLimits } from './db/pool-limits';
+import { feedIn } from './features/listing-feed/vendors';
 import { censusGeocoder } from './features/listings/census-geocoder';
 import { bucketStore } from './files/store/bucket-store';
 import type { FileStore } from './files/store/file-store';
@@ -61,6 +62,7 @@ export async function productionServices(settings: Settings, pool: PoolLimits): 
         system: settings.FOLLOW_UP_BOSS_SYSTEM,
         systemKey: settings.FOLLOW_UP_BOSS_SYSTEM_KEY,
       },
+      feed: feedIn(settings),
     },
     publicUrl: settings.PUBLIC_URL,
     secret: settings.SECRET,

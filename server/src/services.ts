@@ -5,6 +5,7 @@ import type { Caller } from './access/sessions';
 import type { Database } from './db/database';
 import type { Subscription } from './domain-events';
 import type { CodeSender } from './features/accounts/code-sender';
+import type { Feed } from './features/listing-feed/vendors';
 import type { PushSender } from './features/notifications/push-sender';
 import type { FileStore } from './files/store/file-store';
 import type { SendRequest } from './outbound/send-request';
@@ -42,6 +43,7 @@ export interface OperatorChoices {
   map?: { styleUrl: string; darkStyleUrl?: string; origins?: string[] };
   /** `system` and `systemKey` come from registering with Follow Up Boss. */
   followUpBoss?: { url: string; system?: string; systemKey?: string };
+  feed?: Feed;
 }
 
 /** All that an entry point hands in. */

@@ -66,6 +66,25 @@ const schema = object({
   FOLLOW_UP_BOSS_URL: pageUrl('FOLLOW_UP_BOSS_URL').default('https://api.followupboss.com/v1'),
   FOLLOW_UP_BOSS_SYSTEM: string(),
   FOLLOW_UP_BOSS_SYSTEM_KEY: string(),
+  FEED_URL: string().test(
+    'url',
+    "FEED_URL must be the web address of the listing service's RESO Web API.",
+    (url) => !url || (/^https?:/.test(url) && URL.canParse(url)),
+  ),
+  FEED_TOKEN: string()
+    .trim()
+    .when('FEED_URL', ([url], token) =>
+      url ? token.required('FEED_URL needs FEED_TOKEN too.') : token,
+    ),
+  FEED_KIND: string()
+    .oneOf(
+      ['reso', 'mlsgrid', 'bridge', 'trestle'] as const,
+      'FEED_KIND must be reso, mlsgrid, bridge or trestle.',
+    )
+    .default('reso'),
+  FEED_ORIGINATING_SYSTEM: string(),
+  FEED_NAME: string(),
+  FEED_BROKERAGE: string(),
   APPLE_TEAM_ID: string().matches(
     /^[A-Z0-9]{10}$/,
     'APPLE_TEAM_ID must be the 10 characters of your Apple team.',

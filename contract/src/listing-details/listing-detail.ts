@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { event } from '../events/event';
+import { feedSource } from '../listing-feed/feed-source';
 import { listingAgent } from '../listing-people/listing-people';
 import { listing } from '../listings/listing';
 import { PARTS } from '../parties/parts';
@@ -15,6 +16,10 @@ export const listingDetail = listing.shape({
   /** Whose listing it is: its lead agent, or `listedBy`. */
   agent: listingAgent.nullable(),
   coAgents: reply.list(listingAgent),
+  /** For a home that follows the listing feed. */
+  feedSource: feedSource.nullable(),
+  /** For its parties: search shows another agent's listing of it, or the feed forbids showing it. */
+  keptOutBy: reply.oneOf(['twin', 'feed']).nullable(),
   /** It is on the market, and someone here can answer a showing request. */
   takesRequests: reply.flag,
   /** Null for someone who takes no part in it. */

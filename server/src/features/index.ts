@@ -38,6 +38,7 @@ import { invitations } from './invitations/handlers';
 import { leads } from './leads/handlers';
 import { legal } from './legal/handlers';
 import { listingDetails } from './listing-details/handlers';
+import { listingFeed } from './listing-feed/handlers';
 import { listingImports } from './listing-imports/handlers';
 import { listingPeople } from './listing-people/handlers';
 import { listings } from './listings/handlers';
@@ -120,6 +121,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   legal,
   listingDetails,
   listingImports,
+  listingFeed,
   listingPeople,
   listings,
   map,

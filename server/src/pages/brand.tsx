@@ -43,13 +43,15 @@ export function AgentCard({ agent, role, children }: AgentCardProps): VNode {
           <p class="eyebrow">{role}</p>
           <p class="title">{name}</p>
           <p class="small muted">{brokerage}</p>
-          <p class="small muted">{formatPhone(phone)}</p>
+          {phone && <p class="small muted">{formatPhone(phone)}</p>}
         </div>
       </div>
-      <div class="row">
-        <LinkButton kind="secondary" href={`tel:${phone}`} label="Call" />
-        <LinkButton kind="secondary" href={`sms:${phone}`} label="Text" />
-      </div>
+      {phone && (
+        <div class="row">
+          <LinkButton kind="secondary" href={`tel:${phone}`} label="Call" />
+          <LinkButton kind="secondary" href={`sms:${phone}`} label="Text" />
+        </div>
+      )}
       {children}
     </section>
   );

@@ -4,6 +4,7 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
+import Rss from 'lucide-react-native/icons/rss';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
 import { agentsApi } from '@open-house/contract/agents/endpoints';
@@ -59,6 +60,12 @@ export function AdminScreen(): ReactElement {
           />
         </RowGroup>
         <RowGroup>
+          <RouteRow
+            route="/admin/feed"
+            icon={Rss}
+            title="Listing feed"
+            detail="Homes from the listing service"
+          />
           <RouteRow
             route="/admin/jobs"
             icon={ListChecks}

@@ -32,8 +32,8 @@ export function AgentRow({ agent, detail }: AgentRowProps): ReactElement {
     <ListRow
       leading={<Avatar name={name} photoId={photoId} />}
       title={name}
-      detail={detail ?? `${brokerage}\n${formatPhone(phone)}`}
-      trailing={<CallButton name={name} phone={phone} />}
+      detail={detail ?? (phone ? `${brokerage}\n${formatPhone(phone)}` : brokerage)}
+      trailing={phone ? <CallButton name={name} phone={phone} /> : undefined}
     />
   );
 }

@@ -8,6 +8,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { VerifiedOnly } from '@/features/agents/verified-only';
+import { ClaimRow } from '@/features/listing-feed/claim-row';
 import { Button } from '@/ui/button';
 import { EncodingChoice } from '@/ui/encoding-choice';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -31,6 +32,7 @@ function Introduction(): ReactElement {
         title="Retype nothing"
         hint="Export your listings from your listing service, and choose the file here."
       />
+      <ClaimRow />
       <RowGroup>
         <ListRow
           icon={FileSpreadsheet}

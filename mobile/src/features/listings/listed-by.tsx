@@ -1,6 +1,7 @@
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import type { ReactElement } from 'react';
 import { AgentRow } from '@/features/agents/agent-row';
+import { FeedNotice } from '@/features/listing-feed/feed-notice';
 import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
 
@@ -13,6 +14,7 @@ export function ListedBy({ listing }: { listing: ListingDetail }): ReactElement 
           <AgentRow key={index} agent={agent} />
         ))}
       </RowGroup>
+      {listing.feedSource && <FeedNotice source={listing.feedSource} />}
     </Section>
   );
 }

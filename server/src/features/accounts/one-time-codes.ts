@@ -33,6 +33,7 @@ const PURPOSES = {
   resetPassword: { channel: 'email', action: 'reset your password' },
   showingByText: { channel: 'sms', action: 'ask for a showing' },
   showingByEmail: { channel: 'email', action: 'ask for a showing' },
+  claimListings: { channel: 'email', action: 'claim your listings' },
 } as const;
 
 /** A code is good only for the purpose, the recipient and the account that it was sent for. */

@@ -103,7 +103,7 @@ export const doorPage: PageRoute = {
               <LinkButton kind="secondary" href={`tel:${host.phone}`} label="Call" />
             </div>
           )}
-          <Credit listedBy={listing.listedBy} />
+          <Credit listing={listing} />
           {!closed && <p class="caption muted">{agencyNotice(listing.state)}</p>}
         </section>
         {closed ? (

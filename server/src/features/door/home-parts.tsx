@@ -52,8 +52,13 @@ export function coverOf(home: ListingBrief): {
   };
 }
 
-export function Credit({ listedBy }: Pick<ListingRow, 'listedBy'>): VNode | null {
-  return listedBy && <p class="small muted">{creditTo(listedBy)}</p>;
+export function Credit({
+  listing,
+}: {
+  listing: Pick<ListingRow, 'listedBy' | 'feedCredit'>;
+}): VNode | null {
+  const agent = listing.listedBy ?? listing.feedCredit;
+  return agent && <p class="small muted">{creditTo(agent)}</p>;
 }
 
 /** The preview of a page about a home: its photo, then any lead-in, its price and its rooms. */

@@ -66,7 +66,7 @@ async function showInvitation(
       <RsvpForm context={context} events={events} />
       <HomeAtAGlance listing={listing} />
       {host && <AgentCard agent={host} role="Your host" />}
-      <Credit listedBy={listing.listedBy} />
+      <Credit listing={listing} />
     </CoverPage>
   );
 }

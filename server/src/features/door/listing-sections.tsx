@@ -70,6 +70,14 @@ const priceHistory: ListingSection = ({ home }) =>
     </Section>
   );
 
+const source: ListingSection = ({ home: { feedSource } }) =>
+  feedSource && (
+    <div class="tight">
+      <p>{feedSource.credit}</p>
+      <p class="small muted">{feedSource.notice}</p>
+    </div>
+  );
+
 /** What a home's public page shows under its heading, in order. */
 export const LISTING_SECTIONS: ListingSection[] = [
   callNotice,
@@ -78,4 +86,5 @@ export const LISTING_SECTIONS: ListingSection[] = [
   details,
   appraiser,
   priceHistory,
+  source,
 ];

@@ -61,12 +61,15 @@ async function store({ db, now }: Context, events: NewEvent[]): Promise<void> {
 /** For an import, which has left out times that are past and sales that are over. Sellers are told. */
 export async function createOpenHouses(
   context: Context,
-  plans: (Span & { listing: Home })[],
+  plans: (Span & { listing: Home; id?: string })[],
+  { isNews = true } = {},
 ): Promise<void> {
   if (plans.length === 0) return;
-  const events = plans.map((plan) => newEvent(plan.listing, { ...plan, type: 'open_house' }));
+  const events = plans.map((plan) =>
+    newEvent(plan.listing, { ...plan, type: 'open_house' }, plan.id),
+  );
   await store(context, events);
-  await reportChange(context, events, 'scheduled');
+  if (isNews) await reportChange(context, events, 'scheduled');
 }
 
 /** The caller tells those involved, in the words that suit how the event came about. */

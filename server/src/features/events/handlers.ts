@@ -18,6 +18,7 @@ import { changeHost } from './change-host';
 import { createEvent } from './create-event';
 import { eventCalendar } from './event-calendar';
 import { reportChange } from './followers';
+import { moveOpenHousesOnMerge } from './follow-merge';
 import { invitationUrlOf } from './invitation-link';
 import { possibleHosts, refuseUnlessPossibleHost } from './possible-hosts';
 import { isComing, pageOfEvents, readEvent } from './read-events';
@@ -87,6 +88,7 @@ export const events = defineFeature(eventsApi, {
   },
   jobs: [eventTimer],
   subscriptions: [
+    moveOpenHousesOnMerge,
     on(listingsEnded, (context, { listingIds }) => cancelComingFor(context, listingIds)),
     // One that is live runs on, since people are in the house.
     on(listingsUnattended, (context, { listingIds }) =>

@@ -32,7 +32,11 @@ function selectEvents({ db }: Context, viewer: Caller | null) {
     .selectAll('events')
     .select([
       partiesOf('listings.id').as('parties'),
-      'listings.listedBy',
+      sql<
+        Event['listedBy']
+      >`coalesce(listed_by, case when listings.agent_id is null then feed_credit end)`.as(
+        'listedBy',
+      ),
       'host.displayName as hostName',
       'request.id as requestId',
       sql<(string | null)[]>`array[request.buyer_id, request.agent_id]`.as('requesterIds'),

@@ -18,6 +18,7 @@ import { whoMay } from '../parties/parties';
 import { agentToTell } from '../parties/selling-side';
 import { OWN_VIEW } from '../visits/activity-view';
 import { announceToShortlists } from './announce-to-shortlists';
+import { moveMarksOnMerge } from './follow-merge';
 import { isNoteSharedWith, ownHousemates, thoughtsOf } from './housemates';
 import { readFavorites } from './read-favorites';
 
@@ -145,6 +146,7 @@ export const favorites = defineFeature(favoritesApi, {
       }),
   },
   subscriptions: [
+    moveMarksOnMerge,
     on(listingsChanged, (context, { listingIds }) =>
       announceToShortlists(context, 'listings', listingIds),
     ),

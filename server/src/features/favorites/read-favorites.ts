@@ -51,6 +51,7 @@ export function readFavorites(
     .leftJoin('privateNotes as notes', (join) =>
       join.onRef('notes.listingId', '=', 'listings.id').on('notes.buyerId', '=', buyerId),
     )
+    .where(sql<boolean>`'not_for_display' <> all(hidden_for)`)
     .select(['favorites.id', 'favorites.createdAt', 'reaction', 'notes.note'])
     .select([
       listingCardOf('favorites.listingId', now).as('listing'),

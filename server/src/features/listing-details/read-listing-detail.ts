@@ -5,6 +5,8 @@ import type { Caller } from '../../access/sessions';
 import type { Context } from '../../services';
 import { findAgent } from '../agents/find-agent';
 import { comingEventsOf } from '../events/read-events';
+import { feedSourceOf, keptOutBy } from '../listing-feed/feed-source';
+import { outsideAgentOf } from '../listings/feed-columns';
 import type { GuardedListing } from '../listings/load-listing';
 import { whyNobodyAnswers } from '../listings/takes-requests';
 import { coAgentsOf, partOf } from '../parties/parties';
@@ -16,10 +18,11 @@ export async function readListingDetail(
   viewer: Caller | null,
 ): Promise<ListingDetail> {
   const yourPart = partOf(listing, viewer);
+  const outsider = outsideAgentOf(listing);
   const [priceHistory, events, agent, ...coAgents] = await Promise.all([
     readPriceHistory(context, listing.id),
     comingEventsOf(context, listing.id, viewer),
-    listing.listedBy ? { ...listing.listedBy, photoId: null } : findAgent(context, listing.agentId),
+    outsider ? { ...outsider, photoId: null } : findAgent(context, listing.agentId),
     ...coAgentsOf(listing).map((id) => findAgent(context, id)),
   ]);
   return {
@@ -30,6 +33,8 @@ export async function readListingDetail(
     agent,
     coAgents: coAgents.filter((found) => found !== null),
     takesRequests: isOnMarket(listing.status) && !whyNobodyAnswers(listing),
+    feedSource: feedSourceOf(context, listing),
+    keptOutBy: yourPart && keptOutBy(listing),
     yourPart,
     isTeams: yourPart !== null && listing.teamId !== null,
     sellerId: yourPart && listing.sellerId,

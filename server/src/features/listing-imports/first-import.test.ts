@@ -260,7 +260,7 @@ test('a file so long that batches share a commit is saved, counted and matched w
     warnings: [{ row: 2 }, { row: 1252 }, { row: 2502 }],
   });
   expect(await listings()).toHaveLength(2509);
-  await server.runJobs();
+  expect(await server.runJobs()).toEqual([]);
   expect(await server.db.selectFrom('searchMatches').select('listingId').execute()).toHaveLength(
     51,
   );

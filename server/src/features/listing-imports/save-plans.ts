@@ -13,14 +13,16 @@ import { ALL_FACTS, factsOf } from './facts';
 import type { Plan } from './plan';
 
 /** Whose a listing is if it is new. One that exists stays whose it was. */
-type Owners = Pick<ListingRow, 'agentId' | 'teamId'>;
+export type Owners = Pick<ListingRow, 'agentId' | 'teamId'>;
 
-export type Write = Plan & Owners & { id: string };
+export type Write = Plan & Owners & Pick<ListingRow, 'id' | 'feedCredit' | 'hiddenFor'>;
 
 export const toWrite = (plan: Plan, owners: Owners): Write => ({
   ...plan,
   ...owners,
   id: plan.saved?.id ?? randomUUID(),
+  feedCredit: plan.saved?.feedCredit ?? null,
+  hiddenFor: plan.saved?.hiddenFor ?? [],
 });
 
 const formerNumberOf = ({ saved, mlsNumber }: Plan): string[] =>
@@ -61,7 +63,7 @@ export async function savePlans<Planned extends Write>(
   const { now } = context;
   const writes = plans.filter(({ outcome }) => outcome !== 'unchanged');
   const listings = writes.map((write) => {
-    const { id, agentId, teamId, mlsNumber, home, saved } = write;
+    const { id, agentId, teamId, mlsNumber, feedCredit, hiddenFor, home, saved } = write;
     const wasAway = saved && (!isOnMarket(saved.status) || formerNumberOf(write).length > 0);
     return {
       id,
@@ -69,6 +71,8 @@ export async function savePlans<Planned extends Write>(
       teamId,
       ...factsOf(home),
       mlsNumber,
+      feedCredit,
+      hiddenFor,
       timeZone: timeZoneOf(home),
       relistedAt: wasAway && isOnMarket(home.status) ? now : (saved?.relistedAt ?? null),
       createdAt: now,
@@ -78,6 +82,8 @@ export async function savePlans<Planned extends Write>(
   await saveListingRows(context, listings, [
     ...ALL_FACTS,
     'mlsNumber',
+    'feedCredit',
+    'hiddenFor',
     'timeZone',
     'relistedAt',
     'updatedAt',

@@ -6,7 +6,7 @@ import type { Context } from '../../services';
 import type { ListingRow } from '../listings/tables';
 import { ALL_FACTS, type Facts, type Home } from './facts';
 
-const COLUMNS = ['id', 'agentId', 'mlsNumber', 'relistedAt', 'hiddenFor'] as const;
+const COLUMNS = ['id', 'agentId', 'mlsNumber', 'relistedAt', 'hiddenFor', 'feedCredit'] as const;
 
 export interface ComingEvent extends Span {
   id: string;

@@ -13,3 +13,8 @@ export const listingsUnattended: DomainEvent<{ listingIds: string[] }> = {
 
 /** Someone is about to make it active by hand. A subscriber may refuse. */
 export const listingActivating: DomainEvent<{ listingId: string }> = { name: 'listingActivating' };
+
+/** Two records were one home. The first, which had no agent, is about to be withdrawn. */
+export const listingsMerged: DomainEvent<{ fromId: string; intoId: string }> = {
+  name: 'listingsMerged',
+};

@@ -33,7 +33,7 @@ import { zipMismatch } from './zip-mismatch';
 async function checkRules(context: Context, home: ListingInput, saved?: ListingRow): Promise<void> {
   const wasOnMarket = saved !== undefined && isOnMarket(saved.status);
   if (isOnMarket(home.status) && !home.zip) refuseField('zip', ZIP_NEEDED);
-  const wasPublished = saved?.isPublic || saved?.hiddenFor.includes('moderated');
+  const wasPublished = wasOnMarket || saved?.isPublic || saved?.hiddenFor.includes('moderated');
   if (wasPublished && home.status === 'draft') refuseField('status', ALREADY_PUBLISHED);
   if ((home.lat == null) !== (home.lng == null)) refuseField('lat', HALF_A_POSITION);
   // A sale that is under way can finish, though an admin has since closed its state.

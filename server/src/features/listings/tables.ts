@@ -4,7 +4,8 @@ import type { ListedBy, ListingStatus, PropertyType } from '@open-house/contract
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
 
-export type ReasonToHide = 'agent_rejected' | 'agent_suspended' | 'moderated' | 'twin';
+export type ReasonToHide =
+  'agent_rejected' | 'agent_suspended' | 'moderated' | 'twin' | 'not_for_display';
 
 declare module '../../db/database' {
   interface Tables {
@@ -14,6 +15,8 @@ declare module '../../db/database' {
       agentId: string | null;
       teamId: string | null;
       listedBy: ListedBy | null;
+      /** For a home that follows the feed, claimed or not. Its phone may be blank. */
+      feedCredit: ListedBy | null;
       address: string;
       city: string;
       state: string;
@@ -34,7 +37,7 @@ declare module '../../db/database' {
       twinOf: string | null;
       /** The one test of search and saved searches: active, its agent's own, and not hidden. */
       inSearch: GeneratedAlways<boolean>;
-      /** Anyone can open its page: it is or has been published, and no admin has hidden it. */
+      /** Anyone can open its page: it is or has been published, and neither an admin nor the feed hides it. */
       isPublic: GeneratedAlways<boolean>;
       mlsNumber: string | null;
       squareFeet: number | null;

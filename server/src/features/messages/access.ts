@@ -1,9 +1,11 @@
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { ASK_ITS_AGENT } from '@open-house/contract/listings/endpoints';
 import type { AttachmentKind } from '@open-house/contract/messages/message';
 import { consumerOrVerifiedAgent, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { StoredFile } from '../../files/store/stored-files';
 import { listingViewer } from '../listings/access';
+import { isUnclaimed } from '../listings/feed-columns';
 import { loadListing } from '../listings/load-listing';
 import { partOf } from '../parties/parties';
 import { findClaim } from '../visits/owners';
@@ -69,6 +71,7 @@ export async function agentOfEitherSide(
     .select('id')
     .where((eb) => eb.and({ listingId: listing.id, hostId: caller.id }));
 
+  if (listing.isPublic && isUnclaimed(listing)) refuse(ASK_ITS_AGENT);
   if (agent.id === caller.id) await listingViewer(request);
   else if (!partOf(listing, caller, 'manage') && !(await hosted.executeTakeFirst()))
     refuse(NOT_ALLOWED);

@@ -19,7 +19,8 @@ export function CodeFields<Values extends { code: string }>({
   sent,
 }: {
   form: Form<Values>;
-  sent: SentCode;
+  /** With no `startOver`, the recipient is not the user's to choose. */
+  sent: Pick<SentCode, 'shownTo' | 'notice' | 'resend'> & Partial<SentCode>;
 }): ReactElement {
   async function resend(): Promise<void> {
     await sent.resend();
@@ -41,7 +42,15 @@ export function CodeFields<Values extends { code: string }>({
       />
       <Row wrap gap={2}>
         <Button grow kind="secondary" compact label="Send a new code" onPress={resend} />
-        <Button grow kind="secondary" compact label="Send it elsewhere" onPress={sent.startOver} />
+        {sent.startOver && (
+          <Button
+            grow
+            kind="secondary"
+            compact
+            label="Send it elsewhere"
+            onPress={sent.startOver}
+          />
+        )}
       </Row>
     </>
   );

@@ -12,7 +12,7 @@ export const home: GuestSection = {
       {listing.isPublic && (
         <LinkButton href={links.sharedListing(listing.id)} label="See photos and details" />
       )}
-      <Credit listedBy={listing.listedBy} />
+      <Credit listing={listing} />
     </>
   ),
 };

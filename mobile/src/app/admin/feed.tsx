@@ -1,0 +1,1 @@
+export { FeedScreen as default } from '@/features/listing-feed/feed-screen';

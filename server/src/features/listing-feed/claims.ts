@@ -1,0 +1,126 @@
+import { refuse, refuseField } from '@open-house/contract/core/errors';
+import {
+  CLAIMED_BY_ANOTHER,
+  NO_FEED_EMAIL,
+  NO_SUCH_MEMBER,
+  type FeedClaim,
+} from '@open-house/contract/listing-feed/endpoints';
+import { sql } from 'kysely';
+import type { SignedIn } from '../../access/roles';
+import { on } from '../../domain-events';
+import { enqueue } from '../../jobs/job';
+import { atomically, type Context } from '../../services';
+import { redeemCode, sendCode } from '../accounts/one-time-codes';
+import { agentRetired } from '../agents/domain-events';
+import { audit } from '../audit/audit';
+import { handOverHomes } from './hand-over';
+import { feedSync } from './jobs';
+import { toMemberId } from './members';
+import { forgetVersions } from './records';
+import { lockFeed } from './resource';
+
+interface Standing {
+  memberId: string;
+  homes: number;
+  email: string | null;
+  claimantId: string | null;
+}
+
+function standingOf({ db }: Context, agentId: string): Promise<Standing> {
+  const isTheirs = sql`member_id = upper(agent_profiles.member_id)`;
+  return db
+    .selectFrom('agentProfiles')
+    .select([
+      sql<string>`upper(member_id)`.as('memberId'),
+      sql<number>`(select count(*) from feed_homes where ${isTheirs} and is_offered)`.as('homes'),
+      sql<string | null>`(select agent_id from feed_claims where ${isTheirs})`.as('claimantId'),
+      sql<string | null>`coalesce(
+        (select min(email) from feed_members where ${isTheirs}),
+        (select agent_email from feed_homes where ${isTheirs} and agent_email is not null order by read_at desc limit 1)
+      )`.as('email'),
+    ])
+    .where('userId', '=', agentId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function readClaim(context: Context & SignedIn): Promise<FeedClaim> {
+  const { email, claimantId, ...standing } = await standingOf(context, context.caller.id);
+  return {
+    ...standing,
+    hasFeed: context.operator.feed !== undefined,
+    claimedBy: claimantId === null ? null : claimantId === context.caller.id ? 'you' : 'another',
+    emailHint: email?.replace(/(?<=^.).*(?=@)/, '•••') ?? null,
+  };
+}
+
+async function codeUse(context: Context & SignedIn): Promise<Parameters<typeof sendCode>[1]> {
+  const userId = context.caller.id;
+  const { email, claimantId } = await standingOf(context, userId);
+  if ((claimantId ?? userId) !== userId) refuse(CLAIMED_BY_ANOTHER);
+  return { purpose: 'claimListings', to: email ?? refuse(NO_FEED_EMAIL), userId };
+}
+
+/** Call it under `lockFeed`. */
+async function saveClaim(context: Context, agentId: string): Promise<{ homes: number }> {
+  const { memberId, homes, claimantId } = await standingOf(context, agentId);
+  await context.db
+    .insertInto('feedClaims')
+    .values({ memberId, agentId })
+    .onConflict((conflict) => conflict.column('memberId').doUpdateSet({ agentId }))
+    .execute();
+  await handOverHomes(context, memberId, agentId, claimantId === agentId ? null : claimantId);
+  return { homes };
+}
+
+export async function sendClaimCode(
+  context: Parameters<typeof sendCode>[0] & SignedIn,
+): Promise<{ notice: string }> {
+  return sendCode(context, await codeUse(context));
+}
+
+export async function claimByCode(
+  request: Context & SignedIn,
+  code: string,
+): Promise<{ homes: number }> {
+  return redeemCode(request, { ...(await codeUse(request)), code }, async (context) => {
+    await lockFeed(context);
+    // Someone else may have claimed it while this one waited its turn.
+    await codeUse(context);
+    return saveClaim(context, context.caller.id);
+  });
+}
+
+export function grantClaim(
+  request: Context,
+  { email, memberId }: { email: string; memberId: string },
+): Promise<{ homes: number }> {
+  return atomically(request, async (context) => {
+    await lockFeed(context);
+    const agent = await context.db
+      .selectFrom('users')
+      .innerJoin('agentProfiles', 'userId', 'id')
+      .select(['id', 'memberId'])
+      .where('email', '=', email)
+      .where('status', '=', 'verified')
+      .executeTakeFirst();
+    if (!agent || toMemberId(agent.memberId) !== toMemberId(memberId))
+      refuseField('memberId', NO_SUCH_MEMBER);
+    await audit(context, { action: "Granted the feed's listings", aboutUserId: agent.id });
+    return saveClaim(context, agent.id);
+  });
+}
+
+/** Their homes are withdrawn with the account. The feed then brings back, unclaimed, those still for sale. */
+export const endClaims = on(agentRetired, async (context, { agent }) => {
+  const ended = await context.db
+    .deleteFrom('feedClaims')
+    .where('agentId', '=', agent.id)
+    .returning('memberId')
+    .execute();
+  if (ended.length === 0) return;
+  await forgetVersions(
+    context,
+    sql`id in (select 'Property/' || key from feed_homes where member_id = any(${ended.map(({ memberId }) => memberId)}))`,
+  );
+  await enqueue(context, feedSync, { sweeps: true });
+});
