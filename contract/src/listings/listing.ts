@@ -44,19 +44,20 @@ const headlineFacts = {
   type: reply.oneOf(valuesOf(PROPERTY_TYPES)),
 };
 
-/** A home in a list. */
-export const listingCard = listingBrief.shape({
-  ...headlineFacts,
-  nextOpenHouse: object({ start: reply.text, end: reply.text }).nullable(),
-});
-export type ListingCard = InferType<typeof listingCard>;
-
-/** The real agent of a home that someone here only hosts at. */
+/** The real agent of a home that someone here only hosts at, or that the feed brought. */
 export const listedBy = object({ name: reply.text, brokerage: reply.text, phone: reply.text });
 export type ListedBy = InferType<typeof listedBy>;
 
 export const creditTo = ({ name, brokerage }: ListedBy): string =>
   `Listed by ${name}, ${brokerage}`;
+
+/** A home in a list. */
+export const listingCard = listingBrief.shape({
+  ...headlineFacts,
+  nextOpenHouse: object({ start: reply.text, end: reply.text }).nullable(),
+  feedCredit: listedBy.nullable(),
+});
+export type ListingCard = InferType<typeof listingCard>;
 
 /** A home in the list of someone who takes part in it. */
 export const ownListingCard = listingCard.shape({

@@ -1,5 +1,6 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import {
+  creditTo,
   formatAddress,
   formatFacts,
   type ListingCard as Home,
@@ -40,6 +41,11 @@ export function ListingCard({ home, corner, children }: ListingCardProps): React
             {formatAddress(home)}
           </Text>
           <NextOpenHouse {...home} />
+          {home.feedCredit && (
+            <Text size="small" color="muted">
+              {creditTo(home.feedCredit)}
+            </Text>
+          )}
         </Column>
         {home.status !== 'active' && (
           <View style={styles.status}>

@@ -7,7 +7,7 @@ import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 
 interface ListingSummaryProps {
-  home: Omit<ListingCard, 'nextOpenHouse'>;
+  home: Omit<ListingCard, 'nextOpenHouse' | 'feedCredit'>;
 }
 
 /** A home as its own agent knows it: by its address. */

@@ -34,7 +34,7 @@ export async function afterListingsChange(
   if (isNews)
     await emit(context, listingsChanged, { listingIds: [...new Set([...listingIds, ...twinIds])] });
   if (ended.length > 0) await emit(context, listingsEnded, { listingIds: ended });
-  await geocodeLater(context, unlocated);
+  await geocodeLater(context, unlocated, isNews);
   await announceEach(
     context,
     'listings',

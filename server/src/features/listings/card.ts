@@ -8,7 +8,7 @@ import type { Context } from '../../services';
 // prettier-ignore
 const COLUMNS = [
   'listings.id', 'address', 'city', 'listings.state', 'zip', 'lat', 'lng', 'timeZone',
-  'listings.status', 'coverPhotoId', 'beds', 'baths', 'squareFeet', 'listings.type',
+  'listings.status', 'coverPhotoId', 'beds', 'baths', 'squareFeet', 'listings.type', 'feedCredit',
 ] as const;
 
 function nextOpenHouse(now: Instant): RawBuilder<ListingCard['nextOpenHouse']> {

@@ -15,8 +15,10 @@ const FAILURES_TO_STOP = 3;
 
 type Home = Pick<ListingRow, 'id' | 'address' | 'city' | 'state' | 'zip' | 'lat' | 'lng'>;
 
+type Locating = Context & { isNews: boolean };
+
 /** Fills only what is missing, and only if nobody has changed the home's place meanwhile. */
-async function locate(job: Context, home: Home): Promise<void> {
+async function locate(job: Locating, home: Home): Promise<void> {
   const match = await job.geocoder.locate(home);
   if (!match) return;
   const { id, address, city, state, zip, lat, lng } = home;
@@ -27,12 +29,12 @@ async function locate(job: Context, home: Home): Promise<void> {
       .set({ ...found, timeZone: timeZoneOf(found) })
       .where((eb) => eb.and({ id, address, city, state, zip, lat }))
       .execute();
-    await emit(context, listingsChanged, { listingIds: [id] });
+    if (context.isNews) await emit(context, listingsChanged, { listingIds: [id] });
   });
 }
 
 /** Goes on past an address that fails. Gives the last failure, if any. */
-async function locateEach(context: Context, homes: Home[]): Promise<Error | undefined> {
+async function locateEach(context: Locating, homes: Home[]): Promise<Error | undefined> {
   let failure: Error | undefined;
   let failuresInARow = 0;
   for (const home of homes) {
@@ -47,11 +49,11 @@ async function locateEach(context: Context, homes: Home[]): Promise<Error | unde
   return failure;
 }
 
-export const geocodeListings: Job<{ listingIds: string[] }> = {
+export const geocodeListings: Job<{ listingIds: string[]; isNews?: boolean }> = {
   name: 'geocode-listings',
   maxAttempts: 12,
   isSerial: true,
-  async run(context, { listingIds }) {
+  async run(context, { listingIds, isNews = true }) {
     const homes = await context.db
       .selectFrom('listings')
       .select(['id', 'address', 'city', 'state', 'zip', 'lat', 'lng', 'agentId'])
@@ -60,7 +62,7 @@ export const geocodeListings: Job<{ listingIds: string[] }> = {
       // So that a few bad addresses do not stop every attempt at the same place.
       .orderBy(sql`random()`)
       .execute();
-    const failure = await locateEach(context, homes);
+    const failure = await locateEach({ ...context, isNews }, homes);
     await announce(
       context,
       'listings',
@@ -71,9 +73,18 @@ export const geocodeListings: Job<{ listingIds: string[] }> = {
 };
 
 /** In the background, so that a slow or dead geocoder never holds up a save. */
-export async function geocodeLater(context: Context, listingIds: string[]): Promise<void> {
+export async function geocodeLater(
+  context: Context,
+  listingIds: string[],
+  isNews: boolean,
+): Promise<void> {
   for (const batch of batchesOf(listingIds, LISTINGS_PER_JOB)) {
     // One home typed by hand goes ahead of an import's thousands.
-    await enqueue(context, geocodeListings, { listingIds: batch }, { priority: batch.length });
+    await enqueue(
+      context,
+      geocodeListings,
+      { listingIds: batch, isNews },
+      { priority: batch.length },
+    );
   }
 }
