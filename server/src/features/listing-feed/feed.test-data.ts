@@ -22,8 +22,7 @@ export const noticesOf = async (person) => (await person.call(notificationsApi.l
 
 /** A server whose tests each connect a new feed, with no homes left from the last. */
 export function useFeedServer() {
-  const operator = {};
-  const { server, cast } = useTestServer({ operator, logLevel: 'silent' });
+  const { server, cast } = useTestServer({ logLevel: 'silent' });
   const start = server.clock.now();
   for (const vendor of Object.values(VENDORS)) vendor.msPerRequest = 0;
   let fake;
@@ -53,7 +52,7 @@ export function useFeedServer() {
     homes,
     async connect(kind, count = 0) {
       fake = new FakeFeed(kind);
-      operator.feed = { ...(await fake.start()), name: 'Bay MLS' };
+      server.operator.feed = { ...(await fake.start()), name: 'Bay MLS' };
       for (let n = 1; n <= count; n += 1) fake.put('Property', property(n));
       return fake;
     },

@@ -170,7 +170,8 @@ test('a photo that fails is tried again, by a newly signed address', async () =>
   feed.put('Property', property(1, { Media: [medium(feed.origin, 'old')] }));
   await sync();
   feed.records.Property.get('K1').Media[0].MediaURL = `${feed.origin}/media/new`;
-  await wait(HOUR);
+  server.clock.advance(HOUR);
+  await sync();
   expect((await homes())[0].photos).toHaveLength(1);
 });
 

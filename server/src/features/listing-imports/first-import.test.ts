@@ -46,6 +46,7 @@ test('each row that cannot be used is listed with its number and reason', async 
     [{ 'Property Type': 'Parking' }, 'A parking space, not a home.'],
     [{ 'Property Type': 'Residential Lease' }, 'A rental, not a home for sale.'],
     [{ State: 'Maryland' }, 'Maryland is outside the states that are served.'],
+    [{ 'MLS #': 'Total' }, 'A row of totals, not a home.'],
     [{ State: 'NH' }, '02139 is in Massachusetts, not New Hampshire.'],
     [{ 'List Price': '' }, 'It has no price.'],
     [{ 'List Price': '$0' }, "Price “$0” can't be used."],
@@ -59,7 +60,7 @@ test('each row that cannot be used is listed with its number and reason', async 
   expect(outcome.created).toBe(1);
   expect(outcome.skipped).toEqual([
     ...unusable.map(([, reason], index) => ({ row: index + 4, reason })),
-    { row: 14, reason: expect.stringContaining('more cells than the header') },
+    { row: 15, reason: expect.stringContaining('more cells than the header') },
   ]);
 });
 

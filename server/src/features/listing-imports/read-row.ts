@@ -71,6 +71,7 @@ export function readRow(
   const skip = (reason: string): RowNote => ({ row: number, reason });
   if (cells.length > width)
     return skip('It has more cells than the header. Look for a stray separator.');
+  if (/^(grand |sub)?totals?:?$/i.test(cells[0] ?? '')) return skip('A row of totals, not a home.');
 
   const row = new RowReader(cells, columns);
   const mlsNumber = readMlsNumber(row);
