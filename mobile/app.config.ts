@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   name: 'Open House',
   slug: 'open-house',
   scheme: 'openhouse',
-  version: '1.0.0',
+  version: '2.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {

@@ -31,3 +31,6 @@ export function browserOf(server, { keepsCookies = true } = {}) {
 
 export const ANONYMOUSLY = { anonymous: 'true', represented: 'false' };
 export const BY_NAME = { anonymous: 'false', guestName: 'Gus Guest', represented: 'false' };
+
+/** To compare two loads of a guest's page, whose message form has a new id each time. */
+export const withoutMessageId = ({ html }) => html.replace(/name="id" value="[\w-]+"/, '');

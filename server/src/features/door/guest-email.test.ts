@@ -13,7 +13,7 @@ import { pruneGuestEmails } from '../guest-emails/guest-emails';
 import { inboxOf } from '../guest-emails/inbox.test-data';
 import { alertFanOut } from '../offer-alerts/fan-out';
 import { tellVisitors } from '../visits/tell-visitors';
-import { browserOf } from './browser.test-data';
+import { browserOf, withoutMessageId } from './browser.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -84,7 +84,7 @@ describe('an address that is not confirmed', () => {
     await before.submit({ form: 'mail', email });
     expect(await before.submit({ form: 'confirm' })).toMatchObject({ status: 404 });
     await (await openMailedPage()).submit({ form: 'confirm' });
-    expect((await browser.open(before.url)).html).toBe(before.html);
+    expect(withoutMessageId(await browser.open(before.url))).toBe(withoutMessageId(before));
   });
 });
 

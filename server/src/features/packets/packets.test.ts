@@ -12,7 +12,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { acknowledge, acknowledgeOn, paperwork } from '../compliance/paperwork.test-data';
-import { browserOf, BY_NAME } from '../door/browser.test-data';
+import { browserOf, BY_NAME, withoutMessageId } from '../door/browser.test-data';
 import { sendPacket } from './packet.test-data';
 
 const { server, cast } = useTestServer();
@@ -101,7 +101,7 @@ describe('a guest', () => {
     await item.deliver('visitors');
     const before = await browser.open(url);
     await acknowledgeOn(before);
-    expect((await browser.open(url)).html).toBe(before.html);
+    expect(withoutMessageId(await browser.open(url))).toBe(withoutMessageId(before));
     server.clock.advance(DAY);
     expect((await browser.open(url)).html).toContain('>Acknowledged<');
   });
