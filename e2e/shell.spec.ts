@@ -10,14 +10,32 @@ const DESK = { width: 1280, height: 800 };
 const showsBones = () =>
   document.elementFromPoint(innerWidth / 2, 120).closest('[data-testid=bones]') !== null;
 
-test('a tab left open stops showing someone who signed out in another', async ({ cast, open }) => {
-  const forgotten = await open(await cast.buyer(), '/buyer/account');
+/** Gives the tab that was left open. */
+async function signOutInAnotherTab(open, buyer) {
+  const forgotten = await open(buyer, '/buyer/account');
   await sees(forgotten, 'Bea Buyer');
   const other = await forgotten.context().newPage();
   await other.goto('/buyer/account');
   await tap(other, 'Sign out');
   await sees(other, 'Come on in.');
+  return forgotten;
+}
 
+test('a tab left open does not store again someone who signed out in another', async ({
+  cast,
+  open,
+}) => {
+  const buyer = await cast.buyer();
+  const forgotten = await signOutInAnotherTab(open, buyer);
+  await expect(async () => {
+    await forgotten.evaluate(() => dispatchEvent(new Event('online')));
+    await expect(shown(forgotten, 'Session ended')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  expect(await forgotten.evaluate(() => JSON.stringify(localStorage))).not.toContain(buyer.email);
+});
+
+test('a tab left open stops showing someone who signed out in another', async ({ cast, open }) => {
+  const forgotten = await signOutInAnotherTab(open, await cast.buyer());
   // Playwright keeps every tab visible, so coming back to one has to be announced.
   await forgotten.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await sees(forgotten, 'Come on in.');

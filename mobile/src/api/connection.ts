@@ -18,7 +18,7 @@ import { followHint } from './hints';
 import { keepLiveSocket } from './live-socket';
 import { Observable } from './observable';
 import { createQueryClient, isOutOfDate, keepOnDisk, refresh } from './query-cache';
-import { accountKey, saveExpiry, saveSession, type StoredSession } from './stored-session';
+import { accountKey, saveExpiry, saveUser, type StoredSession } from './stored-session';
 import { fetchTransport, uploadTransport, type Transport } from './transports';
 
 const PROBE_EVERY_MS = 5_000;
@@ -180,7 +180,7 @@ export class Connection {
         this.isExpired.set(false);
       }),
       this.isExpired.subscribe((isExpired) => void saveExpiry(device, user.id, isExpired)),
-      this.user.subscribe((latest) => latest && void saveSession(device, { user: latest })),
+      this.user.subscribe((latest) => latest && void saveUser(device, latest)),
       keepLiveSocket(device, { accountId: user.id, token }, (message) => this.hear(message)),
     );
     this.sendWaiting();

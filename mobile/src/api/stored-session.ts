@@ -20,21 +20,33 @@ export const accountKey = (accountId: string, name: string): string =>
 
 const expiryKey = (accountId: string): string => accountKey(accountId, 'expired');
 
+async function loadUser({ storage }: Pick<Stores, 'storage'>): Promise<User | null> {
+  const json = await storage.getItem(USER_KEY);
+  return json ? (JSON.parse(json) as User) : null;
+}
+
+/** Another tab may have signed out, and what it erased must not be written back. */
+async function setIfSignedIn(
+  { storage }: Stores,
+  accountId: string,
+  key: string,
+  value: string,
+): Promise<void> {
+  if ((await loadUser({ storage }))?.id === accountId) await storage.setItem(key, value);
+}
+
 export async function loadSession({ storage, secrets }: Stores): Promise<StoredSession | null> {
-  const [json, token] = await Promise.all([storage.getItem(USER_KEY), secrets.getItem(TOKEN_KEY)]);
-  if (!json) return null;
-  const user = JSON.parse(json) as User;
+  const [user, token] = await Promise.all([loadUser({ storage }), secrets.getItem(TOKEN_KEY)]);
+  if (!user) return null;
   const isExpired = (await storage.getItem(expiryKey(user.id))) === 'true';
   return { user, token: token ?? undefined, isExpired };
 }
 
-export async function saveExpiry(
-  { storage }: Stores,
-  accountId: string,
-  isExpired: boolean,
-): Promise<void> {
-  await storage.setItem(expiryKey(accountId), String(isExpired));
-}
+export const saveExpiry = (stores: Stores, accountId: string, isExpired: boolean): Promise<void> =>
+  setIfSignedIn(stores, accountId, expiryKey(accountId), String(isExpired));
+
+export const saveUser = (stores: Stores, user: User): Promise<void> =>
+  setIfSignedIn(stores, user.id, USER_KEY, JSON.stringify(user));
 
 export async function saveSession(
   { storage, secrets }: Stores,
