@@ -37,7 +37,8 @@ test('an agent corrects an import in its preview, and a second file keeps their 
     page,
     csvOf(
       home('5 Ash Court', '$610,000', openHouse(`June-14-${nextYear} 01:00 PM`, '3 PM')),
-      home('7 Ash Court', '$640,000', { Status: 'CS', State: '' }),
+      // A known ZIP would give the state away.
+      home('7 Ash Court', '$640,000', { Status: 'CS', State: '', Zip: '02198' }),
       home('Space 12', '$40,000', { 'Property Type': 'Parking' }),
     ),
   );
