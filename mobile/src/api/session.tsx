@@ -1,5 +1,6 @@
 import type { Session, User } from '@open-house/contract/accounts/user';
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import {
   createContext,
   useEffect,
@@ -54,7 +55,10 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   // Tabs share one session, so a tab left open must not go on showing someone who has signed out.
   const followOtherTabs = useEffectEvent(async () => {
     const session = await loadSession(device);
-    if (connection && session?.user.id !== connection.user.get()?.id) await switchSession(session);
+    if (!connection || session?.user.id === connection.user.get()?.id) return;
+    // Having heard the server first, this tab is asking them to sign in again.
+    if (!session && connection.isExpired.get()) router.replace('/welcome');
+    await switchSession(session);
   });
 
   useEffect(() => {
