@@ -83,6 +83,8 @@ test("a team's lead picks a host, reassigns their lead, reads the month and remo
     start: new Date().toISOString(),
   });
   const page = await open(teamLead, '/agent');
+  await tap(page, 'Calendar');
+  await choose(page, 'Whose calendar', 'Team');
   await follow(page, '12 Elm Street');
   await choose(page, 'Host', 'Tam Teammate');
   await sees(page, 'Hosted by Tam Teammate');
