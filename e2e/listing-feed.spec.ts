@@ -33,7 +33,7 @@ test("an admin syncs the feed, a buyer sees a home's credit, and its agent claim
     await tap(agent, 'Yours? Claim it');
     await sees(agent, '1 home under BB100');
     await tap(agent, 'Email me a code');
-    const [code] = /\d{6}/.exec(await agent.getByText(/\b\d{6}\b/).innerText());
+    const [code] = /\d{6}/.exec(await agent.getByText(/your code is/).innerText());
     await agent.getByRole('textbox', { name: 'Code' }).fill(code);
     await tap(agent, 'Claim');
     await tap(agent, 'See your listings');

@@ -63,7 +63,8 @@ interface WaysToVisitProps {
 
 /** The home's coming events, and the buyer's own requests that are still open. */
 export function WaysToVisit({ listing, children }: WaysToVisitProps): ReactNode {
-  const { events, status, takesRequests, listedBy } = listing;
+  const { events, status, takesRequests, listedBy, feedSource } = listing;
+  const isAgentElsewhere = listedBy !== null || feedSource?.isClaimed === false;
   const history = useHistoryOf(listing.id);
   const requests = history.flatMap(({ id, showingRequest }) =>
     showingRequest?.status === 'requested' ? [{ id, ...showingRequest }] : [],
@@ -76,7 +77,7 @@ export function WaysToVisit({ listing, children }: WaysToVisitProps): ReactNode 
         <Text color="muted">{`No open house is planned yet.${takesRequests ? ' Showings are by request.' : ''}`}</Text>
       )}
       {isOnMarket(status) && !takesRequests && (
-        <Text color="muted">{(listedBy ? ASK_ITS_AGENT : NO_AGENT_TO_ANSWER).message}</Text>
+        <Text color="muted">{(isAgentElsewhere ? ASK_ITS_AGENT : NO_AGENT_TO_ANSWER).message}</Text>
       )}
       {children}
       {events.length + requests.length > 0 && (
