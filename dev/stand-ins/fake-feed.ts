@@ -176,16 +176,14 @@ export class FakeFeed {
     if (hasMore && isInHeader) response.setHeader('link', `<${next.href}>; rel="next"`);
 
     const selected = query.get('$select')?.split(',');
-    const value = rows
-      .slice(from, to)
-      .map((row) =>
-        selected
-          ? Object.fromEntries(selected.map((name) => [name, row[name]]))
-          : {
-              ...row,
-              ...(this.kind !== 'bridge' && !query.has('$expand') && { Media: undefined }),
-            },
-      );
+    const value = rows.slice(from, to).map((row) =>
+      selected
+        ? Object.fromEntries(selected.map((name) => [name, row[name]]))
+        : {
+            ...row,
+            ...(this.kind !== 'bridge' && !query.has('$expand') && { Media: undefined }),
+          },
+    );
     const body = JSON.stringify({
       value,
       ...(hasMore && !isInHeader && { '@odata.nextLink': next.href }),

@@ -21,7 +21,8 @@ export const closingLinksApi = defineEndpoints({
   invite: {
     method: 'POST',
     path: '/closings/:closingId/participants',
-    summary: 'Give an attorney, the lender or an outside agent a link, in place of any that they had',
+    summary:
+      'Give an attorney, the lender or an outside agent a link, in place of any that they had',
     access: 'closingSideAgent',
     input: linkRequest.shape({ role: choice(valuesOf(ROLES)).required(CHOOSE_ONE) }),
     output: newLink,

@@ -13,7 +13,11 @@ export const TOO_MANY_PARTICIPANTS = refusal(
   'too_many_participants',
   `Each side can bring in ${MAX_PARTICIPANTS_PER_SIDE} people by link. Remove one first.`,
 );
-export const NOT_YOURS_TO_INVITE = refusal(422, 'not_yours_to_invite', 'You cannot invite someone in that role.');
+export const NOT_YOURS_TO_INVITE = refusal(
+  422,
+  'not_yours_to_invite',
+  'You cannot invite someone in that role.',
+);
 
 /** Someone who takes part in a closing by private link. */
 export const participant = object({
@@ -29,7 +33,11 @@ export const participant = object({
 export type Participant = InferType<typeof participant>;
 
 /** Whoever keeps the closing can also bring in a side that is not on the app. */
-export function rolesToInvite({ yourRole, mayKeep, isListedHere }: Pick<Closing, 'yourRole' | 'mayKeep' | 'isListedHere'>): Role[] {
+export function rolesToInvite({
+  yourRole,
+  mayKeep,
+  isListedHere,
+}: Pick<Closing, 'yourRole' | 'mayKeep' | 'isListedHere'>): Role[] {
   if (!mayKeep) return yourRole === 'buyer_agent' ? ['buyer_attorney', 'lender'] : [];
   return isListedHere
     ? ['seller_attorney', 'buyer_attorney', 'lender', 'buyer_agent']

@@ -17,7 +17,11 @@ export const NO_DOCUMENT = refusal(
   'no_document',
   'Attach a PDF before you deliver it in the app.',
 );
-export const PAPER_ONLY = refusal(409, 'paper_only', 'This one may not be kept in the app. Record only that it was signed.');
+export const PAPER_ONLY = refusal(
+  409,
+  'paper_only',
+  'This one may not be kept in the app. Record only that it was signed.',
+);
 export const NO_VISITORS = refusal(409, 'no_visitors', 'Nobody has checked in here yet.');
 export const NO_ACCEPTED_BUYER = refusal(
   409,

@@ -33,7 +33,8 @@ const CONDITIONS: Record<Condition, (home: Home) => Verdict> = {
 /** The rules that apply to a home, and the unknown facts that could add to them. */
 export function selectRules(home: Home): { rules: Rule[]; missingFacts: Fact[] } {
   const possible = RULES.filter(
-    ({ key, isRetired }) => !isRetired && (key.startsWith('US/') || key.startsWith(`${home.state}/`)),
+    ({ key, isRetired }) =>
+      !isRetired && (key.startsWith('US/') || key.startsWith(`${home.state}/`)),
   )
     .map((rule) => ({ rule, verdicts: (rule.when ?? []).map((name) => CONDITIONS[name](home)) }))
     .filter(({ verdicts }) => !verdicts.includes(false));

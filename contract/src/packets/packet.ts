@@ -18,4 +18,5 @@ const READ_BEFORE_OFFERING: Stage[] = ['before_offer', 'at_offer', 'before_contr
 export const fitsPacket = (item: ComplianceItem): item is ComplianceItem & { documentId: string } =>
   item.documentId !== null && !isSetAside(item) && !isLenders(item.duty);
 
-export const isUsualInPacket = ({ stage }: ComplianceItem): boolean => READ_BEFORE_OFFERING.includes(stage);
+export const isUsualInPacket = ({ stage }: ComplianceItem): boolean =>
+  READ_BEFORE_OFFERING.includes(stage);

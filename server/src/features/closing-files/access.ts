@@ -9,15 +9,21 @@ import type { ClosingFileRow } from './tables';
 export const visibleFiles = (context: Context & ClosingGrant): Promise<ClosingFileRow[]> =>
   filesSeenBy(context, context.closing.id, [sideOf(context.standing.yourRole)]);
 
-export async function loadFile(context: Context & ClosingGrant, id: string): Promise<ClosingFileRow> {
+export async function loadFile(
+  context: Context & ClosingGrant,
+  id: string,
+): Promise<ClosingFileRow> {
   return (await visibleFiles(context)).find((file) => file.id === id) ?? refuse(NOT_FOUND);
 }
 
 export const mayChange = ({ caller, standing }: ClosingGrant, file: ClosingFileRow): boolean =>
-  file.side === sideOf(standing.yourRole) && (actsForSide(standing) || file.uploaderId === caller.id);
+  file.side === sideOf(standing.yourRole) &&
+  (actsForSide(standing) || file.uploaderId === caller.id);
 
 /** Whoever attached it, and their side's agents. */
-export async function fileKeeper(request: AccessRequest): Promise<ClosingGrant & { closingFile: ClosingFileRow }> {
+export async function fileKeeper(
+  request: AccessRequest,
+): Promise<ClosingGrant & { closingFile: ClosingFileRow }> {
   const grant = await closingParty(request);
   const closingFile = await loadFile({ ...request, ...grant }, param(request, 'closingFileId'));
   return mayChange(grant, closingFile) ? { ...grant, closingFile } : refuse(NOT_ALLOWED);

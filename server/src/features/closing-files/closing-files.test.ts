@@ -17,11 +17,15 @@ beforeEach(async () => {
 });
 
 async function attach(person, name) {
-  const { id } = await act(person, closingFilesApi.attach, { ...inspection, file: pdfOf(name, name) });
+  const { id } = await act(person, closingFilesApi.attach, {
+    ...inspection,
+    file: pdfOf(name, name),
+  });
   return { closingFileId: id };
 }
 const share = (person, file) => act(person, closingFilesApi.share, { ...file, isShared: true });
-const namesFor = async (person) => (await act(person, closingFilesApi.list)).files.map(({ name }) => name);
+const namesFor = async (person) =>
+  (await act(person, closingFilesApi.list)).files.map(({ name }) => name);
 
 test("a file is its side's alone until that side shares it", async () => {
   const payoff = await attach(seller, 'payoff.pdf');
@@ -53,7 +57,10 @@ test("the next buyer sees none of the last one's, and the selling side keeps wha
   await act(agent, closingsApi.removeBuyer);
   const next = await cast.buyer();
   await joinAsBuyer(next, agent, closingId);
-  expect([await namesFor(next), await namesFor(seller)]).toEqual([[], ['agreement.pdf', 'report.pdf']]);
+  expect([await namesFor(next), await namesFor(seller)]).toEqual([
+    [],
+    ['agreement.pdf', 'report.pdf'],
+  ]);
 });
 
 test("a seller's unshared files go with their account", async () => {

@@ -36,12 +36,17 @@ export const isInviter = (standing: Standing | undefined, { invitedBy }: Partici
   standing !== undefined && actsForSide(standing) && sideOf(standing.yourRole) === invitedBy;
 
 /** The issuer has a copy of the address, so it works only while they act for that side. */
-function hasIssuer({ closing, participant }: ParticipantGrant, { issuerId }: Pick<PrivateLink, 'issuerId'>): boolean {
+function hasIssuer(
+  { closing, participant }: ParticipantGrant,
+  { issuerId }: Pick<PrivateLink, 'issuerId'>,
+): boolean {
   return issuerId !== null && isInviter(standingIn(closing, { id: issuerId }), participant);
 }
 
 export async function hasWorkingLink(context: Context, grant: ParticipantGrant): Promise<boolean> {
-  const issued = await selectLinks(context.db).where('subjectId', '=', grant.participant.id).execute();
+  const issued = await selectLinks(context.db)
+    .where('subjectId', '=', grant.participant.id)
+    .execute();
   return issued.some((link) => statusOf(link, context.now) === 'active' && hasIssuer(grant, link));
 }
 
@@ -55,9 +60,12 @@ export async function closingLinkHolder(request: AccessRequest): Promise<Partici
   return grantByLink(request, (await linkHolder(CLOSING_LINK)(request)).link);
 }
 
-export async function participantsInviter(request: AccessRequest): Promise<ClosingGrant & ParticipantGrant> {
+export async function participantsInviter(
+  request: AccessRequest,
+): Promise<ClosingGrant & ParticipantGrant> {
   const grant = await closingSideAgent(request);
   const participant = await findParticipant(request, param(request, 'participantId'));
-  const isTheirs = participant?.closingId === grant.closing.id && isInviter(grant.standing, participant);
+  const isTheirs =
+    participant?.closingId === grant.closing.id && isInviter(grant.standing, participant);
   return isTheirs ? { ...grant, participant } : refuse(NOT_FOUND);
 }

@@ -21,7 +21,10 @@ const { server, cast } = useTestServer();
 let agent, seller, buyer, rep, closingId, act, stepNamed;
 beforeEach(async () => {
   server.clock.set(TEST_START);
-  ({ agent, seller, buyer, rep, closingId, act, stepNamed } = await closingWithBothSides(server, cast));
+  ({ agent, seller, buyer, rep, closingId, act, stepNamed } = await closingWithBothSides(
+    server,
+    cast,
+  ));
   await takeNotices(server, agent, 'closing_changed');
 });
 
@@ -31,7 +34,12 @@ const LOAN = { form: 'loan', revision: 0, lenderWeek: 'five_days' };
 
 test("a link shows its side's part, and nothing that is kept from whoever sent it", async () => {
   const due = '2037-03-20';
-  await act(agent, closingsApi.addStep, { title: 'Order the payoff', due, owner: 'seller', isPrivate: true });
+  await act(agent, closingsApi.addStep, {
+    title: 'Order the payoff',
+    due,
+    owner: 'seller',
+    isPrivate: true,
+  });
   await act(agent, closingsApi.addStep, { title: 'Move out', due, owner: 'seller' });
   await act(agent, closingsApi.addStep, { title: 'Insurance binder', due, owner: 'buyer' });
   await act(rep, closingsApi.addStep, { title: 'Lock the rate', due, owner: 'lender' });
@@ -41,7 +49,8 @@ test("a link shows its side's part, and nothing that is kept from whoever sent i
   await attach(buyer, 'Home inspection', 'report.pdf');
   await attach(buyer, 'Mortgage commitment', 'pay-stub.pdf');
 
-  const ALL = /Home inspection|Order the payoff|Move out|Insurance binder|Lock the rate|[\w-]+\.pdf/g;
+  const ALL =
+    /Home inspection|Order the payoff|Move out|Insurance binder|Lock the rate|[\w-]+\.pdf/g;
   for (const [inviter, role, shown] of [
     [agent, 'seller_attorney', ['Move out', 'Order the payoff', 'payoff.pdf']],
     [agent, 'buyer_attorney', ['Insurance binder']],
@@ -50,8 +59,14 @@ test("a link shows its side's part, and nothing that is kept from whoever sent i
     [rep, 'lender', ['Insurance binder', 'Lock the rate', 'pay-stub.pdf']],
   ]) {
     const link = await invite(inviter, role);
-    expect([...new Set((await open(link)).html.match(ALL))].sort(), role).toEqual(['Home inspection', ...shown]);
-    const payoff = cast.stranger.call(closingLinksApi.download, { linkToken: link.linkToken, closingFileId });
+    expect([...new Set((await open(link)).html.match(ALL))].sort(), role).toEqual([
+      'Home inspection',
+      ...shown,
+    ]);
+    const payoff = cast.stranger.call(closingLinksApi.download, {
+      linkToken: link.linkToken,
+      closingFileId,
+    });
     if (shown.includes('payoff.pdf')) expect((await payoff).name).toBe('payoff.pdf');
     else await expectRefusal(payoff, NOT_FOUND);
   }
@@ -60,18 +75,22 @@ test("a link shows its side's part, and nothing that is kept from whoever sent i
 
 test("the seller's attorney ticks their own step and a deposit, and the buyer's neither", async () => {
   await act(agent, closingsApi.addStep, { title: 'Deposit', due: '2037-03-13', amount: '25k' });
-  const [sellers, buyers] = [await open(await invite(agent, 'seller_attorney')), await open(await invite(rep, 'buyer_attorney'))];
+  const [sellers, buyers] = [
+    await open(await invite(agent, 'seller_attorney')),
+    await open(await invite(rep, 'buyer_attorney')),
+  ];
   expect(buyers.html).toMatch(/Deposit · \$25,000.*Due Fri, Mar 13/);
   for (const title of ['Purchase and sale agreement', 'Deposit']) {
     const tick = { ...(await stepNamed(title)), done: true };
-    expect([(await buyers.submit(tick)).status, (await sellers.submit(tick)).status]).toEqual([403, 200]);
+    expect([(await buyers.submit(tick)).status, (await sellers.submit(tick)).status]).toEqual([
+      403, 200,
+    ]);
   }
   expect((await sellers.submit({ ...LOAN, appliedOn: '2037-03-01' })).status).toBe(403);
   expect((await open(buyers)).html).toContain('Received Sun, Mar 1');
-  expect((await takeNotices(server, agent, 'closing_changed')).map(({ title }) => title).sort()).toEqual([
-    'Done: Purchase and sale agreement',
-    'Received: Deposit',
-  ]);
+  expect(
+    (await takeNotices(server, agent, 'closing_changed')).map(({ title }) => title).sort(),
+  ).toEqual(['Done: Purchase and sale agreement', 'Received: Deposit']);
 });
 
 test("the lender enters the loan's dates, with each fault by its field", async () => {
@@ -86,7 +105,11 @@ test("the lender enters the loan's dates, with each fault by its field", async (
   };
   expect((await page.submit(dates)).html).toMatch(/id="corrections.0.reason-note"[^>]*>Choose one/);
 
-  const saved = await page.submit({ ...dates, 'corrections.0.reason': 'apr', 'corrections.0.method': 'hand' });
+  const saved = await page.submit({
+    ...dates,
+    'corrections.0.reason': 'apr',
+    'corrections.0.method': 'hand',
+  });
   expect(saved.html).toContain('An inaccurate APR restarted the three-day wait');
   expect((await act(buyer, closingsApi.get)).mortgage).toMatchObject({
     disclosure: { sentOn: '2037-04-06', method: 'hand' },
@@ -103,7 +126,11 @@ test("a lender who saves after the agent is warned, and keeps both people's date
   await act(agent, closingsApi.saveMortgage, { ...mortgage, appliedOn: '2037-02-27' });
   const { status, html } = await page.submit({ ...LOAN, estimateSentOn: '2037-03-01' });
   expect(status).toBe(409);
-  for (const [name, value] of Object.entries({ appliedOn: '2037-02-27', estimateSentOn: '2037-03-01', revision: 1 }))
+  for (const [name, value] of Object.entries({
+    appliedOn: '2037-02-27',
+    estimateSentOn: '2037-03-01',
+    revision: 1,
+  }))
     expect(html).toContain(`name="${name}" value="${value}"`);
 });
 
@@ -111,8 +138,10 @@ test('they hear when what they see moves, are reminded of their own, and no more
   const address = `${randomUUID()}@example.test`;
   const { id: linkId } = await invite(agent, 'lender', address);
   await act(agent, closingsApi.addStep, { title: 'Move out', due: '2037-03-04', owner: 'seller' });
-  const moveTo = async (title, due) => act(agent, closingsApi.editStep, { ...(await stepNamed(title)), title, due });
-  for (const title of ['Move out', 'Home inspection', 'Mortgage commitment']) await moveTo(title, '2037-03-03');
+  const moveTo = async (title, due) =>
+    act(agent, closingsApi.editStep, { ...(await stepNamed(title)), title, due });
+  for (const title of ['Move out', 'Home inspection', 'Mortgage commitment'])
+    await moveTo(title, '2037-03-03');
   server.clock.advance(DAY);
   await server.runJob(milestoneReminders);
   await server.runJobs();
@@ -120,7 +149,12 @@ test('they hear when what they see moves, are reminded of their own, and no more
   await act(agent, closingsApi.fallThrough, { relist: true });
   await server.runJobs();
 
-  expect(server.messageSender.sentTo(address).map(({ subject }) => subject).sort()).toEqual([
+  expect(
+    server.messageSender
+      .sentTo(address)
+      .map(({ subject }) => subject)
+      .sort(),
+  ).toEqual([
     'Closing, from Alex Agent',
     'Due tomorrow: Mortgage commitment',
     'Home inspection moved to Tue, Mar 3',
@@ -131,7 +165,10 @@ test('they hear when what they see moves, are reminded of their own, and no more
 test.each([
   ['a new one is made', () => invite(rep, 'lender')],
   ['its buyer is removed', () => act(agent, closingsApi.removeBuyer)],
-  ['the buyer leaves the agent who sent it', () => buyer.call(buyersApi.saveProfile, { agentCode: null })],
+  [
+    'the buyer leaves the agent who sent it',
+    () => buyer.call(buyersApi.saveProfile, { agentCode: null }),
+  ],
   [
     'its holder is removed',
     async () => {

@@ -9,7 +9,12 @@ import { buyingSideCleared, newsTold } from '../closings/domain-events';
 import { announceClosing } from '../closings/guarded-closing';
 import { closingLinkHolder, participantsInviter } from './access';
 import { closingPage } from './closing-page';
-import { inviteParticipant, readParticipants, removeBuyersParticipants, removeParticipant } from './participants';
+import {
+  inviteParticipant,
+  readParticipants,
+  removeBuyersParticipants,
+  removeParticipant,
+} from './participants';
 import { tellParticipant, tellParticipants } from './tell-participants';
 import { readTheirPart } from './their-part';
 

@@ -21,7 +21,10 @@ import type { ParticipantRow } from './tables';
 
 type Inviting = Context & ClosingGrant & { input: Input<typeof closingLinksApi.invite> };
 
-export function participantsOf({ db }: Context, ...closings: GuardedClosing[]): Promise<ParticipantRow[]> {
+export function participantsOf(
+  { db }: Context,
+  ...closings: GuardedClosing[]
+): Promise<ParticipantRow[]> {
   return db
     .selectFrom('closingParticipants')
     .selectAll()
@@ -37,7 +40,12 @@ export async function readParticipants(context: Context & ClosingGrant): Promise
   for (const participant of await participantsOf(context, closing)) {
     const mayChange = isInviter(standing, participant);
     const hasLink = await hasWorkingLink(context, { closing, participant });
-    seen.push({ ...participant, mayChange, hasLink, sendTo: mayChange ? participant.sendTo : null });
+    seen.push({
+      ...participant,
+      mayChange,
+      hasLink,
+      sendTo: mayChange ? participant.sendTo : null,
+    });
   }
   return seen;
 }
@@ -45,14 +53,19 @@ export async function readParticipants(context: Context & ClosingGrant): Promise
 async function saveParticipant(context: Inviting): Promise<string> {
   const { db, closing, standing, input } = context;
   const { role, recipient: name, sendTo = null } = input;
-  if (!rolesToInvite({ ...closing, ...standing }).includes(role)) refuseField('role', NOT_YOURS_TO_INVITE);
+  if (!rolesToInvite({ ...closing, ...standing }).includes(role))
+    refuseField('role', NOT_YOURS_TO_INVITE);
   const { id } = await db
     .insertInto('closingParticipants')
     .values({ closingId: closing.id, invitedBy: sideOf(standing.yourRole), role, name, sendTo })
-    .onConflict((conflict) => conflict.columns(['closingId', 'invitedBy', 'role', 'name']).doUpdateSet({ sendTo }))
+    .onConflict((conflict) =>
+      conflict.columns(['closingId', 'invitedBy', 'role', 'name']).doUpdateSet({ sendTo }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
-  const invited = (await participantsOf(context, closing)).filter((one) => isInviter(standing, one));
+  const invited = (await participantsOf(context, closing)).filter((one) =>
+    isInviter(standing, one),
+  );
   if (invited.length > MAX_PARTICIPANTS_PER_SIDE) refuse(TOO_MANY_PARTICIPANTS);
   await revokeLinks(context, { subjectId: id });
   return id;
@@ -70,7 +83,10 @@ export async function removeParticipant(context: Context, { id }: ParticipantRow
   await context.db.deleteFrom('closingParticipants').where('id', '=', id).execute();
 }
 
-export async function removeBuyersParticipants(context: Context, closing: GuardedClosing): Promise<void> {
+export async function removeBuyersParticipants(
+  context: Context,
+  closing: GuardedClosing,
+): Promise<void> {
   for (const participant of await participantsOf(context, closing))
     if (sideOf(participant.role) === 'buying') await removeParticipant(context, participant);
 }

@@ -9,7 +9,8 @@ import type { ParticipantRow } from './tables';
 import { seesStep } from './their-part';
 
 // Only a link's hash is kept, so no later message can hold its address.
-const FOOTER = 'Your private link to this closing has the rest. To stop these, ask whoever sent it.';
+const FOOTER =
+  'Your private link to this closing has the rest. To stop these, ask whoever sent it.';
 
 export const tellParticipant: Job<{ participantId: string; title: string; body: string }> = {
   name: 'tell-closing-participant',
@@ -23,14 +24,19 @@ export const tellParticipant: Job<{ participantId: string; title: string; body: 
     const text = `${title}\n${body}\n\n${FOOTER}`;
     const outcome = await sendMessage(
       context,
-      to.includes('@') ? { channel: 'email', to, subject: title, text } : { channel: 'sms', to, text },
+      to.includes('@')
+        ? { channel: 'email', to, subject: title, text }
+        : { channel: 'sms', to, text },
     );
     if (outcome === 'try_again') throw new Error('The message was not taken.');
   },
 };
 
 /** They hear when any step that they see moves, and are reminded only of their own. */
-function concerns(participant: ParticipantRow, { closing, step, only, type, aboutUserId }: News): boolean {
+function concerns(
+  participant: ParticipantRow,
+  { closing, step, only, type, aboutUserId }: News,
+): boolean {
   if (participant.closingId !== closing.id || only === 'keepers' || aboutUserId) return false;
   if (!step) return true;
   const isForOwner = only === 'owner' || type === 'milestone_due' || type === 'milestone_overdue';

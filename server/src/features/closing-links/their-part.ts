@@ -14,7 +14,8 @@ const readersOf = ({ role, invitedBy }: ParticipantRow): Side[] => [sideOf(role)
 
 /** The contract's own dates, the deposits, and their side's steps. */
 export function seesStep(participant: ParticipantRow, step: MilestoneRow): boolean {
-  const concernsThem = step.isInContract || step.kind === 'deposit' || sideOf(step.owner) === sideOf(participant.role);
+  const concernsThem =
+    step.isInContract || step.kind === 'deposit' || sideOf(step.owner) === sideOf(participant.role);
   return concernsThem && readersOf(participant).every((side) => isSeenBy(side, step));
 }
 
@@ -27,10 +28,14 @@ export async function readTheirPart(
   context: Context & ParticipantGrant,
 ): Promise<{ steps: MilestoneRow[]; files: ClosingFileRow[] }> {
   const { closing, participant } = context;
-  const steps = (await milestonesOf(context, closing)).filter((step) => seesStep(participant, step));
+  const steps = (await milestonesOf(context, closing)).filter((step) =>
+    seesStep(participant, step),
+  );
   const files = await filesSeenBy(context, closing.id, readersOf(participant));
   // An inspection report in a lender's hands can sink the loan.
   const isAboutTheLoan = ({ milestoneId }: ClosingFileRow): boolean =>
-    steps.some(({ id, kind, owner }) => id === milestoneId && (owner === 'lender' || kind === 'deposit'));
+    steps.some(
+      ({ id, kind, owner }) => id === milestoneId && (owner === 'lender' || kind === 'deposit'),
+    );
   return { steps, files: participant.role === 'lender' ? files.filter(isAboutTheLoan) : files };
 }

@@ -25,7 +25,11 @@ export const anonymousRecordFiled: Job<{ listingId: string }> = {
 };
 
 /** The selling side hears nothing until the day is over, since even a hint would carry the minute. */
-export async function recordByCode(context: Context & ListedItem, signature: string, visitId: string): Promise<void> {
+export async function recordByCode(
+  context: Context & ListedItem,
+  signature: string,
+  visitId: string,
+): Promise<void> {
   const listingId = context.listing.id;
   const runAt = await addAnonymousRecord(context, {
     kind: 'acknowledged',
@@ -37,7 +41,11 @@ export async function recordByCode(context: Context & ListedItem, signature: str
 }
 
 /** A guest has no `userId`. */
-export async function recordByName(context: Context & ListedItem, name: string, userId?: string): Promise<void> {
+export async function recordByName(
+  context: Context & ListedItem,
+  name: string,
+  userId?: string,
+): Promise<void> {
   const { item, listing } = context;
   const closing = await findCurrentClosing(context, listing.id);
   const buyer = closing?.buyers.find(({ id }) => id === userId);
@@ -73,5 +81,7 @@ export async function acknowledge(context: Acknowledging): Promise<void> {
     .set({ acknowledgedAt: now })
     .where('id', '=', copy.id)
     .execute();
-  await (copy.anonymous && copy.visitId ? recordByCode(context, copy.signature, copy.visitId) : recordByName(context, copy.signature, context.caller.id));
+  await (copy.anonymous && copy.visitId
+    ? recordByCode(context, copy.signature, copy.visitId)
+    : recordByName(context, copy.signature, context.caller.id));
 }

@@ -33,7 +33,12 @@ const STATUS_BY_RECORD: [RecordKind, ItemStatus][] = [
   ['delivered_by_link', 'in_packet'],
 ];
 
-type RecordedItem = ItemRow & { documentId: string | null; entries: Entry[]; acknowledgedBy: string[]; hasHistory: boolean };
+type RecordedItem = ItemRow & {
+  documentId: string | null;
+  entries: Entry[];
+  acknowledgedBy: string[];
+  hasHistory: boolean;
+};
 
 function selectItems(context: Context & ListingGrant) {
   const { db, now } = context;
@@ -104,7 +109,10 @@ export async function readChecklist(context: Context & ListingGrant): Promise<Ch
     .orderBy('title')
     .execute();
   // What is on record under a rule's earlier title keeps that title.
-  const lacking = rules.filter(({ key, title }) => !rows.some((row) => row.ruleKey === key && (row.title === title || row.hasHistory)));
+  const lacking = rules.filter(
+    ({ key, title }) =>
+      !rows.some((row) => row.ruleKey === key && (row.title === title || row.hasHistory)),
+  );
   if (lacking.length > 0) {
     await db
       .insertInto('complianceItems')
@@ -118,7 +126,11 @@ export async function readChecklist(context: Context & ListingGrant): Promise<Ch
           updatedAt: now,
         })),
       )
-      .onConflict((conflict) => conflict.columns(['listingId', 'ruleKey']).doUpdateSet((eb) => ({ title: eb.ref('excluded.title') })))
+      .onConflict((conflict) =>
+        conflict
+          .columns(['listingId', 'ruleKey'])
+          .doUpdateSet((eb) => ({ title: eb.ref('excluded.title') })),
+      )
       .execute();
     return readChecklist(context);
   }

@@ -68,7 +68,11 @@ async function deliverToVisitors(
   const guestVisitIds = await deliverToGuests(context, documentId);
   await addRecord(context, { kind: 'delivered_to_visitors' });
   const agents = await visitorAgentIds(listing.id, '-infinity').execute(db);
-  return { buyerIds: rows.map(({ ownerId }) => ownerId), agentIds: idsOf(agents.rows), guestVisitIds };
+  return {
+    buyerIds: rows.map(({ ownerId }) => ownerId),
+    agentIds: idsOf(agents.rows),
+    guestVisitIds,
+  };
 }
 
 async function deliverToBuyer(context: Context & ItemGrant, documentId: string): Promise<Reached> {

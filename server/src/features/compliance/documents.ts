@@ -101,7 +101,10 @@ export async function removeDocument(
   await lapseOlderVersions(context);
 }
 
-export function readDocument({ db, documentId }: Context & { documentId: string }): Promise<StoredFile> {
+export function readDocument({
+  db,
+  documentId,
+}: Context & { documentId: string }): Promise<StoredFile> {
   return db
     .selectFrom('disclosureDocuments')
     .select(['fileName as name', 'fileId'])

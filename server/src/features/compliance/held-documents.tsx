@@ -40,7 +40,10 @@ interface DocumentsProps {
   documents: HeldDocument[];
 }
 
-export function DocumentLinks({ documents, pathOf }: DocumentsProps & { pathOf: (documentId: string) => string }): VNode {
+export function DocumentLinks({
+  documents,
+  pathOf,
+}: DocumentsProps & { pathOf: (documentId: string) => string }): VNode {
   return (
     <>
       {documents.map(({ id, title, version, status }) => (
@@ -50,7 +53,10 @@ export function DocumentLinks({ documents, pathOf }: DocumentsProps & { pathOf: 
             <p class="row small muted">
               PDF · Version {version}
               {status !== 'waiting' && (
-                <Badge label={COPY_STATUSES[status]} tone={status === 'replaced' ? 'warning' : 'positive'} />
+                <Badge
+                  label={COPY_STATUSES[status]}
+                  tone={status === 'replaced' ? 'warning' : 'positive'}
+                />
               )}
             </p>
           </div>
@@ -61,11 +67,20 @@ export function DocumentLinks({ documents, pathOf }: DocumentsProps & { pathOf: 
 }
 
 /** It names the documents that were on the page, since more can arrive while that is open. */
-export function AcknowledgeForm({ documents, label, children }: DocumentsProps & { label: string; children: ComponentChildren }): VNode | null {
+export function AcknowledgeForm({
+  documents,
+  label,
+  children,
+}: DocumentsProps & { label: string; children: ComponentChildren }): VNode | null {
   const waiting = idsOf(documents.filter(({ status }) => status === 'waiting'));
   if (waiting.length === 0) return null;
   return (
-    <Form name={DOCUMENTS_FORM} submitLabel={label} defaults={{ documentIds: waiting.join() }} isQuiet>
+    <Form
+      name={DOCUMENTS_FORM}
+      submitLabel={label}
+      defaults={{ documentIds: waiting.join() }}
+      isQuiet
+    >
       <HiddenField name="documentIds" />
       {children}
     </Form>

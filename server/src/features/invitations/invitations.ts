@@ -45,7 +45,12 @@ export async function invite(context: Context, invitation: Invitation): Promise<
   const expiresAt = later(context.now, INVITATION_DAYS * DAY);
   await context.db
     .insertInto('invitations')
-    .values({ ...invitation, inviterId: context.caller?.id, codeHash: hashCode(context, code), expiresAt })
+    .values({
+      ...invitation,
+      inviterId: context.caller?.id,
+      codeHash: hashCode(context, code),
+      expiresAt,
+    })
     .execute();
   return { code, expiresAt };
 }

@@ -9,7 +9,13 @@ import { atomically } from '../../services';
 import { becameAgent } from '../admin/domain-events';
 import { agentRejected, agentRetired } from '../agents/domain-events';
 import { cancelInvitations } from '../invitations/invitations';
-import { listingAgent, listingLead, listingSide, ownHomesOnly, type ListingGrant } from '../listings/access';
+import {
+  listingAgent,
+  listingLead,
+  listingSide,
+  ownHomesOnly,
+  type ListingGrant,
+} from '../listings/access';
 import { inviteToListing, joinByInvitation } from '../listings/join-by-invitation';
 import { lockListing, type GuardedListing } from '../listings/load-listing';
 import { requireRight, whoMay } from '../parties/parties';
@@ -33,7 +39,13 @@ function changePeople<C extends AccessRequest & ListingGrant>(
 
 /** It stands just under `teamwork`: a departing agent's team inherits first, then their co-agents. */
 export const listingPeople = defineFeature(listingPeopleApi, {
-  access: { consumer, verifiedAgent, listingAgent: ownHomesOnly(listingAgent), listingLead, listingSide },
+  access: {
+    consumer,
+    verifiedAgent,
+    listingAgent: ownHomesOnly(listingAgent),
+    listingLead,
+    listingSide,
+  },
   handlers: {
     list: readPeople,
     sellersAgents: async (context) => ({
@@ -51,11 +63,17 @@ export const listingPeople = defineFeature(listingPeopleApi, {
       }),
 
     remove: (request) =>
-      changePeople(request, 'lead', (context, listing) => removePerson(context, listing, context.params.userId)),
+      changePeople(request, 'lead', (context, listing) =>
+        removePerson(context, listing, context.params.userId),
+      ),
     leave: (request) =>
-      changePeople(request, 'follow', (context, listing) => removePerson(context, listing, context.caller.id)),
+      changePeople(request, 'follow', (context, listing) =>
+        removePerson(context, listing, context.caller.id),
+      ),
     handOver: (request) =>
-      changePeople(request, 'lead', (context, listing) => handOver(context, listing, context.input.agentId)),
+      changePeople(request, 'lead', (context, listing) =>
+        handOver(context, listing, context.input.agentId),
+      ),
   },
   subscriptions: [
     on(agentRetired, (context, { agent }) => endParts(context, agent.id, 'manage')),

@@ -1,5 +1,9 @@
 import { valuesOf } from '@open-house/contract/core/words';
-import type { ListingAgent, ListingPeople, ListingPerson } from '@open-house/contract/listing-people/listing-people';
+import type {
+  ListingAgent,
+  ListingPeople,
+  ListingPerson,
+} from '@open-house/contract/listing-people/listing-people';
 import { MAX_PARTIES, may } from '@open-house/contract/parties/parts';
 import { sql } from 'kysely';
 import { anyOf } from '../../db/any-of';

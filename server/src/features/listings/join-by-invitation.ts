@@ -1,5 +1,8 @@
 import { refuseField } from '@open-house/contract/core/errors';
-import { UNKNOWN_INVITATION, type NewInvitation } from '@open-house/contract/invitations/invitation';
+import {
+  UNKNOWN_INVITATION,
+  type NewInvitation,
+} from '@open-house/contract/invitations/invitation';
 import type { InvitedPart } from '@open-house/contract/parties/parts';
 import type { SignedIn } from '../../access/roles';
 import { announce } from '../../live/announce';
@@ -12,7 +15,11 @@ import type { ListingGrant } from './access';
 import { lockListing, type GuardedListing } from './load-listing';
 
 const ARRIVALS = {
-  seller: { type: 'seller_linked', noun: 'seller', gain: 'see the visits, feedback and reports for' },
+  seller: {
+    type: 'seller_linked',
+    noun: 'seller',
+    gain: 'see the visits, feedback and reports for',
+  },
   co_agent: { type: 'listing_people_changed', noun: 'co-agent', gain: 'help to sell' },
 } as const;
 

@@ -1,6 +1,11 @@
 // The lead agent is whoever the listing's own row names. A trigger keeps that history.
 import { refuse } from '@open-house/contract/core/errors';
-import { ALREADY_A_PARTY, MAX_PARTIES, TOO_MANY_PARTIES, type InvitedPart } from '@open-house/contract/parties/parts';
+import {
+  ALREADY_A_PARTY,
+  MAX_PARTIES,
+  TOO_MANY_PARTIES,
+  type InvitedPart,
+} from '@open-house/contract/parties/parts';
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import { emit } from '../../domain-events';
