@@ -13,11 +13,10 @@ import { readActivity, readDashboard } from './activity';
 import { draftReport, periodOf, rangeOf } from './draft';
 import { keepNothing } from './read-visitors';
 import { dropFromReports } from './recount';
-import { sendReport } from './send-report';
 import { sendSummaries } from './send-summaries';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
 import { summarizeListing } from './summarize';
-import { draftReportPdf, REPORTS_MADE, sentReportPdf } from './tasks';
+import { draftReportPdf, REPORTS_MADE, reportSending, sentReportPdf } from './tasks';
 
 export const reports = defineFeature(reportsApi, {
   access: { consumer, listingAgent, listingSide, reportReader },
@@ -41,7 +40,7 @@ export const reports = defineFeature(reportsApi, {
 
     async send(context) {
       await rateLimit(context, REPORTS_MADE, context.caller.id);
-      return sendReport(context);
+      return runTask(context, reportSending, { listing: context.listing, input: context.input });
     },
 
     sent: (context) =>
@@ -58,7 +57,7 @@ export const reports = defineFeature(reportsApi, {
       return runTask(context, sentReportPdf, { listing, report, viewer });
     },
   },
-  tasks: [draftReportPdf, sentReportPdf],
+  tasks: [reportSending, draftReportPdf, sentReportPdf],
   subscriptions: [
     on(eventsEnded, (context, { events }) => sendSummaries(context, events)),
     on(visitRemoved, (context, { visitId }) => dropFromReports(context, visitId)),

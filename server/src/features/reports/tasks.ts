@@ -15,3 +15,9 @@ export const sentReportPdf = defineTask({
   lane: 'documents',
   load: async () => (await import('./pdf/print-report')).printSent,
 });
+
+export const reportSending = defineTask({
+  name: 'send-report',
+  lane: 'documents',
+  load: async () => (await import('./send-report')).sendReport,
+});
