@@ -9,8 +9,8 @@ import {
   type OutboundRequest,
   type SendRequest,
 } from '../../outbound/send-request';
-import { isFields } from '../listing-imports/read-reso';
 import type { Fields } from '../listing-imports/reso-records';
+import { isFields } from '../listing-imports/reso-values';
 import { RECORDS_PER_PAGE } from './queries';
 import { textOf, type FeedContext, type FeedRecord, type Resource } from './resource';
 import { VENDORS, type Feed } from './vendors';

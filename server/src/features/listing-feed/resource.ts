@@ -2,8 +2,8 @@ import type { Instant } from '@open-house/contract/core/time';
 import type { FeedResource } from '@open-house/contract/listing-feed/endpoints';
 import { lockName } from '../../db/locks';
 import type { Context } from '../../services';
-import { toCell } from '../listing-imports/read-reso';
 import type { Fields } from '../listing-imports/reso-records';
+import { toCell } from '../listing-imports/reso-values';
 import type { Feed } from './vendors';
 
 export type FeedContext = Context & { feed: Feed };

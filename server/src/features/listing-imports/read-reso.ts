@@ -1,22 +1,14 @@
 import { MAX_IMPORT_ROWS } from '@open-house/contract/listing-imports/endpoints';
 import { limitColumns } from '../../files/grid';
 import { limitRows, type Table, type TableRow } from '../../files/read-table';
-import { forEachRecord, type Fields } from './reso-records';
+import { forEachRecord } from './reso-records';
+import { isFields, toCell } from './reso-values';
 
 const MAX_OPEN_HOUSES = 100;
 
 export interface FileRow extends TableRow {
   /** Each is a further list of cells under the same header. */
   openHouses?: string[][];
-}
-
-export const isFields = (value: unknown): value is Fields =>
-  typeof value === 'object' && value !== null;
-
-/** Blank for a null, a list or a nested record. */
-export function toCell(value: unknown): string {
-  if (typeof value === 'string') return value.trim();
-  return typeof value === 'number' || typeof value === 'boolean' ? String(value) : '';
 }
 
 /** A reply's properties as a table, with a column for each field that any of them has. */
