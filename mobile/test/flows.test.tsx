@@ -1,5 +1,5 @@
-import { randomInt } from 'node:crypto';
 // One flow a feature, in one file, since each test file loads the whole app afresh.
+import { randomInt } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
