@@ -41,13 +41,13 @@ test("a buyer's visits and feedback stay, in sent reports too, and nothing else 
   await buyer.call(rsvpsApi.save, { eventId: coming.id });
   await buyer.call(favoritesApi.add, { listingId });
   await buyer.call(favoritesApi.saveNote, { listingId, note: 'Room for the harpsichord' });
-  await buyer.call(savedSearchesApi.save, { city: 'Nantucket' });
+  await buyer.call(savedSearchesApi.save, { city: 'Nantucket', maxPrice: '76543219' });
   await registerDevice(buyer);
   const day = server.clock.now().slice(0, 10);
   const report = await agent.call(reportsApi.send, { listingId, from: day, to: day });
   await server.runJobs();
 
-  const marks = [buyer.id, buyer.email, phone, 'Vanterpool', 'harpsichord', 'Nantucket'];
+  const marks = [buyer.id, buyer.email, phone, 'Vanterpool', 'harpsichord', '76543219'];
   expect(await tablesHolding(server, marks)).toEqual(
     expect.arrayContaining(['visits', 'notifications']),
   );
