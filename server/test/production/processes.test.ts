@@ -2,6 +2,7 @@ import { doorApi } from '@open-house/contract/door/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { photosApi } from '@open-house/contract/photos/endpoints';
+import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../src/db/database';
@@ -50,7 +51,7 @@ test('an API process leaves long jobs to a worker that runs apart', async () => 
   await expect.poll(alertsReceived, { timeout: 50_000 }).toBe(1);
 });
 
-test('an API process has its photos and PDFs made without loading what makes them', async () => {
+test('an API process has its photos, PDFs and reports made without loading what makes them', async () => {
   const server = await production.serve({ NODE_DEBUG: 'esm' }, 'api');
   const worker = production.run(['worker']);
   const { agent, event } = await connectTo(server);
@@ -58,6 +59,8 @@ test('an API process has its photos and PDFs made without loading what makes the
 
   await uploadPhoto(agent, await readHeic());
   await agent.call(doorApi.sign, { eventId: event.id });
+  const report = await agent.call(reportsApi.send, { listingId: event.listingId });
+  expect(report.summary.visits).toBe(1);
   const loaded = new Set(server.output.match(/(?<=node_modules\/)[\w-]+/g));
   expect(loaded).toContain('fastify');
   for (const name of ['sharp', 'pdfkit', 'fontkit', 'piscina', 'papaparse', 'yauzl'])
