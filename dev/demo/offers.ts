@@ -25,7 +25,7 @@ export async function addOffers({
     fromWallClock(`${addDays(today, days)}T17:00`, timeZone);
 
   clock.set(later(now, -20 * HOUR));
-  await agent.call(netSheetsApi.confirmPlace, { listingId, county: 'Suffolk' });
+  await agent.call(netSheetsApi.confirmPlace, { listingId, county: 'Middlesex' });
   await agent.call(netSheetsApi.saveFigures, {
     listingId,
     listingCommission: '2.5%',

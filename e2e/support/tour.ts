@@ -99,7 +99,7 @@ export const TOUR = {
     '/listings/[listingId]/offers': 'Ask for best and final',
     '/listings/[listingId]/offers/new': 'Escalation clause',
     '/listings/[listingId]/offers/[offerId]': 'What comes off the price',
-    '/listings/[listingId]/net-sheet': 'Suffolk County',
+    '/listings/[listingId]/net-sheet': 'Middlesex County',
     '/listings/[listingId]/call-for-offers': 'Lift the deadline',
     '/listings/[listingId]/closing': 'Acceptance date',
     '/disclosures/[disclosureId]': 'Version 1',
