@@ -1,5 +1,6 @@
 import { array, object, type InferType } from 'yup';
 import { MAX_DOCUMENT_MEGABYTES } from '../compliance/document';
+import { emailOrPhone } from '../core/email-or-phone';
 import { defineEndpoints } from '../core/endpoint';
 import {
   choice,
@@ -16,7 +17,6 @@ import {
 } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
 import { figuresInput } from '../net-sheets/figures';
-import { emailOrPhone } from '../private-links/private-link';
 import { MAX_VERSIONS, offer, sentOffer } from './offer';
 import { termsInput } from './terms';
 

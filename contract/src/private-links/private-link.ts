@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
+import { emailOrPhone } from '../core/email-or-phone';
 import { NOT_FOUND, refusal } from '../core/errors';
-import { email, REQUIRED, text, typed } from '../core/fields';
-import { parsePhone, phone } from '../core/phone';
+import { REQUIRED, text } from '../core/fields';
 import { reply } from '../core/reply';
 
 const ASK_AGAIN = 'Ask whoever sent it for a new one.';
@@ -19,12 +19,6 @@ export const LINK_REVOKED = refusal(
 
 export const LINK_STATUSES = ['active', 'expired', 'revoked'] as const;
 export type LinkStatus = (typeof LINK_STATUSES)[number];
-
-export const emailOrPhone = typed((value) =>
-  value.includes('@') ? value.toLowerCase() : (parsePhone(value) ?? value),
-).test('reachable', 'Enter an email address, or a phone number with its area code.', (value) =>
-  (String(value).includes('@') ? email : phone).isValidSync(value),
-);
 
 /** The input of every endpoint by which an agent issues a link. */
 export const linkRequest = object({

@@ -29,3 +29,9 @@ export async function sendMessage(
     return 'try_again';
   }
 }
+
+/** For a job, which it fails when a later attempt could succeed. */
+export async function sendOrRetry(services: Services, message: Message): Promise<void> {
+  if ((await sendMessage(services, message)) === 'try_again')
+    throw new Error('The message was not sent.');
+}

@@ -1,5 +1,5 @@
+import { formatEmailOrPhone } from '@open-house/contract/core/email-or-phone';
 import { NOT_FOUND } from '@open-house/contract/core/errors';
-import { formatPhone } from '@open-house/contract/core/phone';
 import { dotted } from '@open-house/contract/core/words';
 import { describeReach, IN_HOUSE } from '@open-house/contract/offer-comparisons/comparison';
 import { offersApi } from '@open-house/contract/offers/endpoints';
@@ -46,8 +46,7 @@ function Cautions({ offer }: { offer: Offer }): ReactElement {
 
 function People({ offer }: { offer: Offer }): ReactElement {
   const { agentName, agentFirm, agentContact, road } = offer;
-  const contact =
-    agentContact && (agentContact.includes('@') ? agentContact : formatPhone(agentContact));
+  const contact = agentContact && formatEmailOrPhone(agentContact);
   return (
     <Facts
       title="From"

@@ -1,6 +1,6 @@
 import { STATE_NAMES } from '@open-house/contract/core/states';
 import { enqueueEach, type Job } from '../../jobs/job';
-import { canSend, sendMessage } from '../../senders/send-message';
+import { canSend, sendOrRetry } from '../../senders/send-message';
 import type { Context } from '../../services';
 
 /** It names nobody, since an email outlives the account that it is about. */
@@ -8,13 +8,12 @@ export const applicationEmail: Job<{ to: string; state: string }> = {
   name: 'application-email',
   maxAttempts: 10,
   async run(context, { to, state }) {
-    const outcome = await sendMessage(context, {
+    await sendOrRetry(context, {
       channel: 'email',
       to,
       subject: 'An agent is waiting to be verified',
       text: `An agent licensed in ${STATE_NAMES[state]} cannot use their tools until an admin checks their license.\n\n${context.publicUrl}/admin/agents`,
     });
-    if (outcome === 'try_again') throw new Error('The email to an admin was not sent.');
   },
 };
 

@@ -1,8 +1,8 @@
 import { enqueueEach, type Job } from '../../jobs/job';
-import { sendMessage } from '../../senders/send-message';
 import type { Context } from '../../services';
 import type { News } from '../closings/domain-events';
 import { loadClosing } from '../closings/guarded-closing';
+import { sendNews, type LinkNews } from '../private-links/send-news';
 import { findParticipant, hasWorkingLink } from './access';
 import { participantsOf } from './participants';
 import type { ParticipantRow } from './tables';
@@ -12,23 +12,15 @@ import { seesStep } from './their-part';
 const FOOTER =
   'Your private link to this closing has the rest. To stop these, ask whoever sent it.';
 
-export const tellParticipant: Job<{ participantId: string; title: string; body: string }> = {
+export const tellParticipant: Job<LinkNews & { participantId: string }> = {
   name: 'tell-closing-participant',
   maxAttempts: 8,
-  async run(context, { participantId, title, body }) {
+  async run(context, { participantId, ...news }) {
     const participant = await findParticipant(context, participantId);
     if (!participant?.sendTo) return;
     const closing = await loadClosing(context, participant.closingId);
     if (!(await hasWorkingLink(context, { closing, participant }))) return;
-    const to = participant.sendTo;
-    const text = `${title}\n${body}\n\n${FOOTER}`;
-    const outcome = await sendMessage(
-      context,
-      to.includes('@')
-        ? { channel: 'email', to, subject: title, text }
-        : { channel: 'sms', to, text },
-    );
-    if (outcome === 'try_again') throw new Error('The message was not taken.');
+    await sendNews(context, participant.sendTo, news, `\n${FOOTER}`);
   },
 };
 

@@ -1,8 +1,9 @@
 // The way to undo an opt-out. A code proves that the number or the address is the visitor's own.
 import { parseEmail } from '@open-house/contract/contacts/contact';
+import { formatEmailOrPhone, isEmail } from '@open-house/contract/core/email-or-phone';
 import { INVALID, refuseField } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
-import { formatPhone, parsePhone } from '@open-house/contract/core/phone';
+import { parsePhone } from '@open-house/contract/core/phone';
 import { emailConsentWording, leadConsentWording } from '@open-house/contract/ecards/lead';
 import type { VNode } from 'preact';
 import { decrypt, encrypt } from '../../access/encryption';
@@ -17,8 +18,6 @@ import { cardViewer, type Ecard } from './access';
 const SEAL = 'opt-in';
 const NOT_AN_ADDRESS = { ...INVALID, message: 'Enter a mobile number or an email address.' };
 const NOT_TICKED = { ...INVALID, message: 'Tick the box to agree.' };
-
-const isEmail = (address: string): boolean => address.includes('@');
 
 const codeUseOf = (to: string, card: Ecard): Parameters<typeof sendCode>[1] => ({
   purpose: isEmail(to) ? 'resumeEmail' : 'resumeTexts',
@@ -42,7 +41,7 @@ function Step({ card, address }: { card: Ecard; address: string | null }): VNode
         name="code"
         kind="whole"
         label="Code"
-        hint={`We sent it to ${isEmail(address) ? address : formatPhone(address)}.`}
+        hint={`We sent it to ${formatEmailOrPhone(address)}.`}
       />
       <div class="small">
         <CheckboxField name="consent" label={wordingFor(address, card)} />

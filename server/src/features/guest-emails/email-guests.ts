@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { enqueueRows, type Job } from '../../jobs/job';
-import { sendMessage } from '../../senders/send-message';
+import { sendOrRetry } from '../../senders/send-message';
 import type { Context } from '../../services';
 import { unsubscribeHeaders } from '../private-links/unsubscribe-page';
 import { mailedUrl, pagePurposeOf, STOP_EMAILS } from './mailed-links';
@@ -24,7 +24,7 @@ export const guestEmailDelivery: Job<GuestNews & { guestEmailId: string }> = {
       .executeTakeFirst();
     if (!email?.address) return;
     const stopUrl = mailedUrl(context, STOP_EMAILS, email);
-    const outcome = await sendMessage(context, {
+    await sendOrRetry(context, {
       channel: 'email',
       to: email.address,
       subject: title,
@@ -35,7 +35,6 @@ export const guestEmailDelivery: Job<GuestNews & { guestEmailId: string }> = {
       ].join('\n\n'),
       headers: unsubscribeHeaders(stopUrl),
     });
-    if (outcome === 'try_again') throw new Error("A guest's email was not sent.");
   },
 };
 

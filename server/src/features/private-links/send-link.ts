@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { REQUEST_TIMEOUT_MS } from '@open-house/contract/core/client';
+import { isEmail } from '@open-house/contract/core/email-or-phone';
 import type { SignedIn } from '../../access/roles';
 import { sendMessage } from '../../senders/send-message';
 import type { Context } from '../../services';
@@ -16,7 +17,7 @@ export async function sendLink(
   const fromName = context.caller.displayName;
   const sending = sendMessage(
     context,
-    to.includes('@')
+    isEmail(to)
       ? { channel: 'email', to, fromName, subject: `${subject}, from ${fromName}`, text }
       : { channel: 'sms', to, text: `From ${fromName}: ${text}` },
   );

@@ -1,4 +1,5 @@
-import { sendMessage } from '../../senders/send-message';
+import { isEmail } from '@open-house/contract/core/email-or-phone';
+import { sendOrRetry } from '../../senders/send-message';
 import type { Context } from '../../services';
 
 export interface LinkNews {
@@ -11,14 +12,11 @@ export async function sendNews(
   context: Context,
   to: string,
   { title, body }: LinkNews,
-  url: string,
+  lastLine: string,
 ): Promise<void> {
-  const text = `${title}\n${body}\n${url}`;
-  const outcome = await sendMessage(
+  const text = `${title}\n${body}\n${lastLine}`;
+  await sendOrRetry(
     context,
-    to.includes('@')
-      ? { channel: 'email', to, subject: title, text }
-      : { channel: 'sms', to, text },
+    isEmail(to) ? { channel: 'email', to, subject: title, text } : { channel: 'sms', to, text },
   );
-  if (outcome === 'try_again') throw new Error('A notice by link was not sent.');
 }

@@ -1,8 +1,8 @@
 // An agent with no account asks for a showing: who they are, a code, a time.
 import { oneTimeCode } from '@open-house/contract/accounts/credentials';
+import { formatEmailOrPhone, isEmail } from '@open-house/contract/core/email-or-phone';
 import { refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
-import { formatPhone } from '@open-house/contract/core/phone';
 import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { chosenSlot, showingsApi } from '@open-house/contract/showings/endpoints';
@@ -33,7 +33,7 @@ const timeInput = chosenSlot.concat(showingsApi.request.input.pick(['note']));
 
 const codeUseOf = (to: string): Parameters<typeof sendCode>[1] => ({
   to,
-  purpose: to.includes('@') ? 'showingByEmail' : 'showingByText',
+  purpose: isEmail(to) ? 'showingByEmail' : 'showingByText',
 });
 
 async function loadHome(context: PageContext): Promise<GuardedListing> {
@@ -150,7 +150,7 @@ export const codePage = laterStep('code', {
           name="code"
           kind="whole"
           label="Code"
-          hint={`Sent to ${sendTo.includes('@') ? sendTo : formatPhone(sendTo)}.`}
+          hint={`Sent to ${formatEmailOrPhone(sendTo)}.`}
         />
       </Form>
       <LinkButton kind="quiet" href={links.bookShowing(home.id)} label="Start again" />
