@@ -1,6 +1,5 @@
 import type { ComponentChildren, VNode } from 'preact';
-import { useContext } from 'preact/hooks';
-import { FormContext } from './form';
+import { useSentForm } from './form';
 import { Notice } from './parts';
 
 interface ActionButtonProps {
@@ -23,7 +22,7 @@ export function ActionButton({ label, kind = 'secondary', fields }: ActionButton
 
 /** Why the button that was just pressed did nothing. A `Form` says that by itself. */
 export function ActionRefusal(): VNode | null {
-  const { refusal } = useContext(FormContext);
+  const { refusal } = useSentForm();
   return refusal ? <Notice tone="danger">{refusal.message}</Notice> : null;
 }
 

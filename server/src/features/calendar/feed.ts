@@ -10,7 +10,7 @@ import type { AccessRequest } from '../../access/rule';
 import { lockUser } from '../../access/users';
 import { calendarFile } from '../../calendar/calendar-file';
 import { atomically, type Context } from '../../services';
-import { derivedToken, issueLink } from '../private-links/issue-link';
+import { derivedToken, issueDerivedLink } from '../private-links/issue-link';
 import { findLink, linkHolder } from '../private-links/open-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import { revokeLinks } from '../private-links/revoke-links';
@@ -67,8 +67,7 @@ export function replaceAddress(request: Context, owner: Owner): Promise<string> 
       .values(owner)
       .returning('id')
       .executeTakeFirstOrThrow();
-    const token = derivedToken(context, CALENDAR_LINK, id);
-    return (await issueLink(context, CALENDAR_LINK, { subjectId: id, token })).url;
+    return issueDerivedLink(context, CALENDAR_LINK, { subjectId: id });
   });
 }
 

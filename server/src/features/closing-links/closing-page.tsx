@@ -9,9 +9,10 @@ import { formatMoney } from '@open-house/contract/core/money';
 import { dotted } from '@open-house/contract/core/words';
 import { formatPlace } from '@open-house/contract/listings/listing';
 import type { VNode } from 'preact';
+import { ActionRefusal } from '../../pages/action-button';
 import { AgentCard } from '../../pages/brand';
 import { CoverPage } from '../../pages/cover-page';
-import { useSentForm, type FormValues } from '../../pages/form';
+import type { FormValues } from '../../pages/form';
 import { Notice, Section } from '../../pages/parts';
 import type { Context } from '../../services';
 import { findBrandedAgent } from '../brands/branded-agent';
@@ -45,11 +46,6 @@ function Files({ files, linkToken }: { files: ClosingFileRow[]; linkToken: strin
       ))}
     </Section>
   );
-}
-
-function RefusedTick(): VNode | null {
-  const { refusal } = useSentForm();
-  return refusal ? <Notice tone="danger">{refusal.message}</Notice> : null;
 }
 
 async function saveLoan(context: Context & ParticipantGrant, form: FormValues): Promise<void> {
@@ -109,7 +105,7 @@ export const closingPage = linkPage(CLOSING_LINK, {
             )}
           </p>
         </header>
-        <RefusedTick />
+        <ActionRefusal />
         {'saved' in query && !request.form && <Notice tone="positive">Saved. Thank you.</Notice>}
         {risk && (
           <Notice tone="warning" title="Closing is at risk">
@@ -139,8 +135,7 @@ export const closingPage = linkPage(CLOSING_LINK, {
   async submit(request, form) {
     const { link } = request;
     const act = form.form === LOAN_FORM ? saveLoan : tick;
-    // The link acts, and not whoever happens to be signed in on this browser.
-    const holder = { ...request, caller: null, ...(await grantByLink(request, link)) };
+    const holder = { ...request, ...(await grantByLink(request, link)) };
     await changeClosing(holder, (context) => act(context, form));
     return `${links.closing(link.token)}?saved`;
   },

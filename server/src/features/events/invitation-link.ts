@@ -1,7 +1,7 @@
 import { links } from '@open-house/contract/core/links';
 import { DAY, later } from '@open-house/contract/core/time';
 import type { Context } from '../../services';
-import { derivedToken, issueLink } from '../private-links/issue-link';
+import { issueDerivedLink } from '../private-links/issue-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import type { EventRow } from './tables';
 
@@ -17,10 +17,6 @@ export async function invitationUrlOf(
   { id, type, end }: EventRow,
 ): Promise<string> {
   if (type === 'open_house') return context.publicUrl + links.invitation(id);
-  const { url } = await issueLink(context, SHOWING_INVITATION, {
-    subjectId: id,
-    token: derivedToken(context, SHOWING_INVITATION, id),
-    expiresAt: later(end, SHOWING_INVITATION.lasts),
-  });
-  return url;
+  const expiresAt = later(end, SHOWING_INVITATION.lasts);
+  return issueDerivedLink(context, SHOWING_INVITATION, { subjectId: id, expiresAt });
 }

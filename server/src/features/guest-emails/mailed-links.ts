@@ -1,6 +1,6 @@
 import { links } from '@open-house/contract/core/links';
 import type { Context } from '../../services';
-import { derivedToken } from '../private-links/issue-link';
+import { derivedUrl } from '../private-links/issue-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import type { GuestEmail } from './tables';
 
@@ -23,5 +23,5 @@ export const pagePurposeOf = ({ visitId }: GuestEmail): LinkPurpose =>
 
 /** It travels by email alone, so whoever has it reads that inbox. */
 export function mailedUrl(context: Context, purpose: LinkPurpose, { id }: GuestEmail): string {
-  return context.publicUrl + purpose.path(derivedToken(context, purpose, id));
+  return derivedUrl(context, purpose, id);
 }

@@ -17,14 +17,12 @@ export const OFFER_FORM_LINK: SharedLinkPurpose = {
   issuerRight: 'manage',
 };
 
-/** The link acts, and not whoever happens to be signed in on this browser. */
 export async function asSender<Request extends Context & { link: PrivateLink }>(
   request: Request,
 ): Promise<Request & OfferGrant> {
   return {
     ...request,
     ...(await loadOffer(request, request.link.subjectId)),
-    caller: null,
     actor: 'sender',
   };
 }

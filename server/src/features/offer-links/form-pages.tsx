@@ -71,7 +71,7 @@ export const newOfferPage = linkPage(OFFER_FORM_LINK, {
     const { agentName, agentFirm, sendTo } = sent;
     await rateLimit(context, OFFERS_SENT, context.link.id);
     const offerId = await takeOffer(
-      { ...context, caller: null },
+      context,
       {
         id: idOf(sent),
         listingId: listing.id,

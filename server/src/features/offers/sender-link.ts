@@ -3,18 +3,15 @@ import { links } from '@open-house/contract/core/links';
 import { DAY } from '@open-house/contract/core/time';
 import type { Job } from '../../jobs/job';
 import type { Context } from '../../services';
-import { derivedToken, issueLink } from '../private-links/issue-link';
+import { issueDerivedLink } from '../private-links/issue-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import { sendNews, type LinkNews } from '../private-links/send-news';
 import { loadOffer } from './access';
 
 export const OFFER_LINK: LinkPurpose = { name: 'offer', path: links.offer, lasts: 180 * DAY };
 
-/** The same address each time, with its life renewed. */
-export async function issueOfferLink(context: Context, offerId: string): Promise<string> {
-  const token = derivedToken(context, OFFER_LINK, offerId);
-  return (await issueLink(context, OFFER_LINK, { subjectId: offerId, token })).url;
-}
+export const issueOfferLink = (context: Context, offerId: string): Promise<string> =>
+  issueDerivedLink(context, OFFER_LINK, { subjectId: offerId });
 
 export const senderMessage: Job<LinkNews & { offerId: string }> = {
   name: 'offer-sender-message',

@@ -45,6 +45,21 @@ export async function issueLink(
   return { id, url: publicUrl + path(token), expiresAt };
 }
 
+/** The address of the link whose token is derived from this id. */
+export function derivedUrl(context: Context, purpose: LinkPurpose, id: string): string {
+  return context.publicUrl + purpose.path(derivedToken(context, purpose, id));
+}
+
+/** Gives a subject the same address each time, with its life renewed. */
+export async function issueDerivedLink(
+  context: Context,
+  purpose: LinkPurpose,
+  terms: Omit<LinkTerms, 'token'>,
+): Promise<string> {
+  const token = derivedToken(context, purpose, terms.subjectId);
+  return (await issueLink(context, purpose, { ...terms, token })).url;
+}
+
 interface Sharing extends LinkTerms {
   listingId: string | null;
   /** The sentence that goes before the address. */

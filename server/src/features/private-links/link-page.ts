@@ -25,7 +25,8 @@ export function linkPage(
     context.response.header('x-robots-tag', 'noindex, nofollow');
     // A form stays in its browser's history, so that Back brings up what a lost signal did not send.
     if (!submit) context.response.header('cache-control', 'no-store');
-    return { ...context, ...(await linkHolder(purpose)(context)) };
+    // The link acts, and not whoever happens to be signed in on this browser.
+    return { ...context, ...(await linkHolder(purpose)(context)), caller: null };
   }
   return {
     path: purpose.path(':linkToken') + subpath,

@@ -10,13 +10,13 @@ export const unsubscribeHeaders = (url: string): Record<string, string> => ({
   'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
 });
 
-interface Subscription {
+interface Mailing {
   /** Such as "emails about this home". */
   what: string;
   stop: (context: LinkPageContext) => Promise<void>;
 }
 
-export function unsubscribePage(purpose: LinkPurpose, { what, stop }: Subscription): PageRoute {
+export function unsubscribePage(purpose: LinkPurpose, { what, stop }: Mailing): PageRoute {
   const page = linkPage(purpose, {
     show: () => (
       <Layout title="Unsubscribe">

@@ -7,7 +7,7 @@ import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
 import type { ListingGrant } from '../listings/access';
-import { derivedToken, shareLink } from '../private-links/issue-link';
+import { derivedToken, derivedUrl, shareLink } from '../private-links/issue-link';
 import { selectLinks, statusOf } from '../private-links/link-status';
 import type { SharedLinkPurpose } from '../private-links/purpose';
 
@@ -22,7 +22,7 @@ export const SHOWING_APPROVALS: SharedLinkPurpose = {
 type Approver = Tables['showingApprovers'] & { subjectId: string };
 
 export const approverUrlOf = (context: Context, approverId: string): string =>
-  context.publicUrl + SHOWING_APPROVALS.path(derivedToken(context, SHOWING_APPROVALS, approverId));
+  derivedUrl(context, SHOWING_APPROVALS, approverId);
 
 export async function addApprover(
   context: Context & ListingGrant & { input: LinkRequest },

@@ -3,18 +3,15 @@ import { links } from '@open-house/contract/core/links';
 import { DAY } from '@open-house/contract/core/time';
 import { enqueueEach, type Job } from '../../jobs/job';
 import type { Context } from '../../services';
-import { derivedToken, issueLink } from '../private-links/issue-link';
+import { issueDerivedLink } from '../private-links/issue-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import { sendNews, type LinkNews } from '../private-links/send-news';
 import type { GuardedRequest } from './read-requests';
 
 export const SHOWING_LINK: LinkPurpose = { name: 'showing', path: links.showing, lasts: 120 * DAY };
 
-/** The same address each time, with its life renewed. */
-export async function issueShowingLink(context: Context, requestId: string): Promise<string> {
-  const token = derivedToken(context, SHOWING_LINK, requestId);
-  return (await issueLink(context, SHOWING_LINK, { subjectId: requestId, token })).url;
-}
+export const issueShowingLink = (context: Context, requestId: string): Promise<string> =>
+  issueDerivedLink(context, SHOWING_LINK, { subjectId: requestId });
 
 export const agentMessage: Job<LinkNews & { requestId: string }> = {
   name: 'showing-agent-message',
