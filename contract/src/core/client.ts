@@ -1,4 +1,11 @@
-import { API_PREFIX, type Args, type Endpoint, type FileContent, type Output } from './endpoint';
+import {
+  API_PREFIX,
+  type Args,
+  type Endpoint,
+  type FileContent,
+  type Output,
+  type Params,
+} from './endpoint';
 import { ApiError, UNREACHABLE, type FieldErrors } from './errors';
 
 export const ACCOUNT_HEADER = 'x-account-id';
@@ -34,6 +41,10 @@ export function fillPath(path: string, args: Values): { path: string; input: Val
   });
   return { path: API_PREFIX + filled, input };
 }
+
+/** For a link to an endpoint, such as a page's download. */
+export const endpointPath = <E extends Endpoint>({ path }: E, params: Params<E>): string =>
+  fillPath(path, params).path;
 
 function givenEntries(input: Values): [string, unknown][] {
   return Object.entries(input).filter(([, value]) => value !== undefined && value !== null);

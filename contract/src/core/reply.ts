@@ -15,6 +15,16 @@ export interface Page<T> {
   nextCursor: string | null;
 }
 
+/** For a list that is short by its nature. */
+export const onePage = <T>(items: T[]): Page<T> => ({ items, nextCursor: null });
+
+export function mapPage<Row, Item>(
+  { items, nextCursor }: Page<Row>,
+  toItem: (row: Row) => Item,
+): Page<Item> {
+  return { items: items.map((row) => toItem(row)), nextCursor };
+}
+
 export const pageInput = object({ cursor: typedText(1000) });
 
 /** The parts of a reply's whitelist. A reply says null rather than leaving a field out. */

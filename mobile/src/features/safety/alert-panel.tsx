@@ -1,3 +1,4 @@
+import { listOf } from '@open-house/contract/core/words';
 import { formatAddress } from '@open-house/contract/listings/listing';
 import {
   ALERT_KINDS,
@@ -97,7 +98,7 @@ function DeliveryProblem({
 
   const missed = recipients.filter(isMissed);
   if (missed.length === 0) return null;
-  const names = missed.map(({ name }) => name).join(' and ');
+  const names = listOf(missed.map(({ name }) => name));
   return (
     <Notice
       tone="danger"

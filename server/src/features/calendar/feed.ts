@@ -1,6 +1,6 @@
 // The private address by which Google, Apple or Outlook subscribes to a calendar.
 import { calendarApi } from '@open-house/contract/calendar/endpoints';
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import { refuse } from '@open-house/contract/core/errors';
 import { DAY, HOUR, later } from '@open-house/contract/core/time';
@@ -21,7 +21,7 @@ const LOOKS_AHEAD = 365 * DAY;
 
 const CALENDAR_LINK: LinkPurpose = {
   name: 'calendar',
-  path: (linkToken) => fillPath(calendarApi.feed.path, { linkToken }).path,
+  path: (linkToken) => endpointPath(calendarApi.feed, { linkToken }),
   lasts: null,
 };
 

@@ -1,5 +1,6 @@
 import { clientsApi, type Client } from '@open-house/contract/clients/endpoints';
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
+import { mapPage } from '@open-house/contract/core/reply';
 import { listOf } from '@open-house/contract/core/words';
 import { sql, type RawBuilder } from 'kysely';
 import { verifiedAgent, type SignedIn } from '../../access/roles';
@@ -81,7 +82,7 @@ export const clients = defineFeature(clientsApi, {
         direction: 'asc',
         cursor: context.input.cursor,
       });
-      return { ...page, items: page.items.map(toClient) };
+      return mapPage(page, toClient);
     },
 
     async feed(context) {

@@ -2,7 +2,7 @@ import { closingLinksApi } from '@open-house/contract/closing-links/endpoints';
 import { headlineOf, isUnderWay } from '@open-house/contract/closings/closing';
 import { WIRE_WARNING } from '@open-house/contract/closings/milestone';
 import { ROLES } from '@open-house/contract/closings/roles';
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
 import { formatMoney } from '@open-house/contract/core/money';
@@ -39,7 +39,7 @@ function Files({ files, linkToken }: { files: ClosingFileRow[]; linkToken: strin
       {files.map(({ id, name }) => (
         <a
           class="card"
-          href={fillPath(closingLinksApi.download.path, { linkToken, closingFileId: id }).path}
+          href={endpointPath(closingLinksApi.download, { linkToken, closingFileId: id })}
         >
           <b>{name}</b>
         </a>

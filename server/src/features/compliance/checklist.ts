@@ -8,6 +8,7 @@ import type {
 import type { RecordKind } from '@open-house/contract/compliance/record';
 import { isLenders, type Rule } from '@open-house/contract/compliance/rule';
 import { findRule, hasRulesFor, selectRules } from '@open-house/contract/compliance/select-rules';
+import { listOf } from '@open-house/contract/core/words';
 import { sql } from 'kysely';
 import type { Context } from '../../services';
 import { findCurrentClosing, type GuardedClosing } from '../closings/guarded-closing';
@@ -92,7 +93,7 @@ function toItem(
 
 async function judge(context: Context, listing: ListingRow) {
   const closing = await findCurrentClosing(context, listing.id);
-  const buyerNames = closing?.buyers.map(({ name }) => name).join(' and ') || null;
+  const buyerNames = listOf(closing?.buyers.map(({ name }) => name) ?? []) || null;
   return {
     closing,
     buyerNames,

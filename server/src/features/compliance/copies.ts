@@ -2,7 +2,7 @@
 import type { CopyStatus, DeliveredCopy } from '@open-house/contract/compliance/document';
 import type { complianceApi } from '@open-house/contract/compliance/endpoints';
 import type { Input } from '@open-house/contract/core/endpoint';
-import type { Page } from '@open-house/contract/core/reply';
+import { mapPage, type Page } from '@open-house/contract/core/reply';
 import { DAY, later, type Instant } from '@open-house/contract/core/time';
 import { anonymousLabel } from '@open-house/contract/visits/attendee';
 import { sql, type InferResult, type RawBuilder, type Selectable } from 'kysely';
@@ -143,5 +143,5 @@ export async function pageOfCopies(
     direction: 'desc',
     cursor,
   });
-  return { ...page, items: page.items.map(withSignature) };
+  return mapPage(page, withSignature);
 }

@@ -1,4 +1,4 @@
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { links } from '@open-house/contract/core/links';
 import { formatMoney } from '@open-house/contract/core/money';
 import { formatPhone } from '@open-house/contract/core/phone';
@@ -56,7 +56,7 @@ function Face({ card, brand }: { card: Ecard; brand: BrandedAgent | null }): VNo
         <b>{formatPhone(phone)}</b>
       </div>
       {brand && <BrandLogo {...brand} />}
-      <LinkButton href={fillPath(ecardsApi.vcard.path, { agentCode }).path} label="Save contact" />
+      <LinkButton href={endpointPath(ecardsApi.vcard, { agentCode })} label="Save contact" />
       <div class="row">
         <LinkButton kind="secondary" href={`tel:${phone}`} label="Call" />
         <LinkButton kind="secondary" href="#write" label="Message" />

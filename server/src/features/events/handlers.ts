@@ -1,4 +1,5 @@
 import { refuseField } from '@open-house/contract/core/errors';
+import { onePage } from '@open-house/contract/core/reply';
 import { DAY, HOUR, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { SECOND_DAY_TOO_SOON } from '@open-house/contract/events/event-rules';
@@ -76,7 +77,7 @@ export const events = defineFeature(eventsApi, {
 
     update: (request) =>
       changeEvent(request, (context, event) => updateEvent(context, event, request.input)),
-    possibleHosts: async (context) => ({ items: await possibleHosts(context), nextCursor: null }),
+    possibleHosts: async (context) => onePage(await possibleHosts(context)),
     pickHost: (request) =>
       changeEvent(request, async (context) => {
         await refuseUnlessPossibleHost(context, request.input.hostId);

@@ -1,5 +1,5 @@
 import { links } from '@open-house/contract/core/links';
-import type { Page } from '@open-house/contract/core/reply';
+import { mapPage, type Page } from '@open-house/contract/core/reply';
 import { later, type Instant } from '@open-house/contract/core/time';
 import { EVENT_GRACE, eventStatusAt, type Event } from '@open-house/contract/events/event';
 import { sql, type InferResult, type RawBuilder } from 'kysely';
@@ -108,7 +108,7 @@ export async function pageOfEvents(
     selectEvents(context, viewer).where(sql<boolean>`(${where}) and ${isVisibleTo(viewer)}`),
     { by: 'events.start', id: 'events.id', direction, cursor, size },
   );
-  return { ...page, items: page.items.map((row) => toEvent(context, row, viewer)) };
+  return mapPage(page, (row) => toEvent(context, row, viewer));
 }
 
 /** A listing's next events, live ones included. */

@@ -1,4 +1,4 @@
-import type { Page } from '@open-house/contract/core/reply';
+import { mapPage, type Page } from '@open-house/contract/core/reply';
 import type { EntryKind, HistoryEntry } from '@open-house/contract/history/history-entry';
 import { sql, type RawBuilder } from 'kysely';
 import { nestedInstant, nestedRow } from '../../db/nested';
@@ -100,5 +100,5 @@ export async function readHistory(
     direction: 'desc',
     cursor,
   });
-  return { ...page, items: page.items.map(withoutHiddenPhoto) };
+  return mapPage(page, withoutHiddenPhoto);
 }

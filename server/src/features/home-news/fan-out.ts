@@ -5,7 +5,7 @@ import { lockName } from '../../db/locks';
 import { fanOut } from '../../jobs/fan-out';
 import type { Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
-import { notify } from '../notifications/notify';
+import { notifyOnce } from '../notifications/notify-once';
 import { emailVisitors } from '../visits/tell-visitors';
 import { followerIds, isEarlierVisit } from './followers';
 import { noticeOf } from './notices';
@@ -26,13 +26,11 @@ export const newsDelivery: Job<{ newsId: string; userIds: string[] }> = {
         .executeTakeFirst();
       const notice = news && (await noticeOf(context, news));
       if (!notice) return;
-      const { rows } = await sql<{ userId: string }>`
-        insert into home_news_readers (news_id, user_id)
-        select ${newsId}, id from users where id = any(${userIds}) order by id for key share
-        on conflict do nothing returning user_id
-      `.execute(context.db);
-      const untold = rows.map(({ userId }) => userId);
-      await notify(context, untold, notice);
+      await notifyOnce(context, userIds, notice, {
+        table: 'homeNewsReaders',
+        column: 'newsId',
+        id: newsId,
+      });
     }),
 };
 

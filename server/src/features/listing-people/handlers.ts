@@ -1,3 +1,4 @@
+import { onePage } from '@open-house/contract/core/reply';
 import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
 import type { Right } from '@open-house/contract/parties/parts';
 import { consumer, verifiedAgent } from '../../access/roles';
@@ -48,10 +49,7 @@ export const listingPeople = defineFeature(listingPeopleApi, {
   },
   handlers: {
     list: readPeople,
-    sellersAgents: async (context) => ({
-      items: await agentsOfSeller(context, context.caller.id),
-      nextCursor: null,
-    }),
+    sellersAgents: async (context) => onePage(await agentsOfSeller(context, context.caller.id)),
 
     inviteCoAgent: (context) => inviteToListing(context, 'co_agent'),
     joinAsCoAgent: (context) => joinByInvitation(context, 'co_agent'),

@@ -1,4 +1,4 @@
-import type { Page } from '@open-house/contract/core/reply';
+import { mapPage, type Page } from '@open-house/contract/core/reply';
 import { dotted, listOf } from '@open-house/contract/core/words';
 import type { Message } from '@open-house/contract/messages/message';
 import {
@@ -103,7 +103,7 @@ export async function pageOfThreads(
     direction: 'desc',
     cursor,
   });
-  return { ...page, items: page.items.map((row) => toSummary(row)) };
+  return mapPage(page, toSummary);
 }
 
 export function countUnread(context: Context, userId: string): Promise<{ count: number }> {

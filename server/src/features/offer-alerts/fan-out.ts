@@ -6,7 +6,8 @@ import { fanOut } from '../../jobs/fan-out';
 import type { Job } from '../../jobs/job';
 import { announce, distinctUsers } from '../../live/announce';
 import { atomically, type Context } from '../../services';
-import { notify } from '../notifications/notify';
+import type { Notice } from '../notifications/notify';
+import { notifyOnce } from '../notifications/notify-once';
 import { tellAgentsByLink } from '../showings/agent-link';
 import { agentsWhoShowed } from '../showings/shown-by';
 import { isInScope } from '../visits/attendees';
@@ -29,21 +30,19 @@ export const alertDelivery: Job<{ offerAlertId: string; userIds: string[] }> = {
     atomically(job, async (context) => {
       await preferIndexes(context.db);
       const { listingId, address, message } = await loadAlert(context, offerAlertId);
-      const { rows } = await sql<{ userId: string }>`
-        insert into offer_alert_recipients (offer_alert_id, user_id)
-        select ${offerAlertId}, id from users where id = any(${userIds}) order by id for key share
-        on conflict do nothing
-        returning user_id
-      `.execute(context.db);
-      const untold = rows.map(({ userId }) => userId);
-      await notify(context, untold, {
+      const notice: Notice = {
         type: 'offer_alert',
         title: alertTitle(address),
         body: message,
         route: `/listings/${listingId}`,
         data: { listingId },
+      };
+      const told = await notifyOnce(context, userIds, notice, {
+        table: 'offerAlertRecipients',
+        column: 'offerAlertId',
+        id: offerAlertId,
       });
-      await announce(context, 'listings', untold);
+      await announce(context, 'listings', told);
     }),
 };
 

@@ -1,13 +1,12 @@
 import { describeCall } from '@open-house/contract/offer-calls/endpoints';
-import { sql } from 'kysely';
-import { idsOf } from '../../db/any-of';
 import { fanOut } from '../../jobs/fan-out';
 import type { Job } from '../../jobs/job';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { loadListing } from '../listings/load-listing';
 import type { ListingRow } from '../listings/tables';
-import { notify, type Notice } from '../notifications/notify';
+import type { Notice } from '../notifications/notify';
+import { notifyOnce } from '../notifications/notify-once';
 import { interestedAccounts, tellThoseWithoutAccounts } from './audience';
 import type { OfferCallRow } from './tables';
 
@@ -44,18 +43,13 @@ export const callDelivery: Job<{ offerCallId: string; userIds: string[] }> = {
         .where((eb) => eb.and({ id: offerCallId, isLatest: true }))
         .executeTakeFirst();
       if (!call) return;
-      const { rows: untold } = await sql<{ id: string }>`
-        insert into offer_call_recipients (offer_call_id, user_id)
-        select ${offerCallId}, id from users where id = any(${userIds}) order by id for key share
-        on conflict do nothing
-        returning user_id as id
-      `.execute(context.db);
-      await notify(
-        context,
-        idsOf(untold),
-        noticeOf(call, await loadListing(context, call.listingId)),
-      );
-      await announce(context, 'offers', idsOf(untold), call.listingId);
+      const notice = noticeOf(call, await loadListing(context, call.listingId));
+      const told = await notifyOnce(context, userIds, notice, {
+        table: 'offerCallRecipients',
+        column: 'offerCallId',
+        id: offerCallId,
+      });
+      await announce(context, 'offers', told, call.listingId);
     }),
 };
 

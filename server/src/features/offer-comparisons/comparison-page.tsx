@@ -1,4 +1,4 @@
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { formatMoney } from '@open-house/contract/core/money';
 import { dotted } from '@open-house/contract/core/words';
 import { cautionsOf, NET_TO_SELLER, SMALL_PRINT } from '@open-house/contract/net-sheets/net-sheet';
@@ -84,7 +84,7 @@ export const comparisonPage = linkPage(COMPARISON_LINK, {
     const offers = await readOffers(context, listing);
     const agent = await findBrandedAgent(context, link.issuerId);
     const cautions = cautionsOf(offers).join('\n');
-    const pdf = fillPath(offerComparisonsApi.pdfByLink.path, { linkToken: link.token }).path;
+    const pdf = endpointPath(offerComparisonsApi.pdfByLink, { linkToken: link.token });
     return (
       <Layout title={`Offers on ${listing.address}`} color={agent?.color} styles={STYLES}>
         <h1>Your offers</h1>

@@ -1,5 +1,5 @@
 import { MAX_DOCUMENT_MEGABYTES } from '@open-house/contract/compliance/document';
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { id, yesNo } from '@open-house/contract/core/fields';
 import { links } from '@open-house/contract/core/links';
 import { offerLinksApi } from '@open-house/contract/offer-links/endpoints';
@@ -38,9 +38,7 @@ function Files({ offer, linkToken }: { offer: SentOffer; linkToken: string }): V
     <Section title="Signed PDFs">
       {offer.files.map(({ id: offerFileId, name }) => (
         <div class="row apart">
-          <a href={fillPath(offerLinksApi.download.path, { linkToken, offerFileId }).path}>
-            {name}
-          </a>
+          <a href={endpointPath(offerLinksApi.download, { linkToken, offerFileId })}>{name}</a>
           <ActionButton label="Remove" fields={{ detach: offerFileId }} />
         </div>
       ))}

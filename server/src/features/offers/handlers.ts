@@ -1,3 +1,4 @@
+import { onePage } from '@open-house/contract/core/reply';
 import { offersApi } from '@open-house/contract/offers/endpoints';
 import { verifiedAgent } from '../../access/roles';
 import { idsOf } from '../../db/any-of';
@@ -41,10 +42,7 @@ export const offers = defineFeature(offersApi, {
   handlers: {
     send: async (context) => readSentOffer(context, await sendOffer(context)),
 
-    list: async (context) => ({
-      items: await readOffers(context, context.listing),
-      nextCursor: null,
-    }),
+    list: async (context) => onePage(await readOffers(context, context.listing)),
 
     async mine(context) {
       const { db, caller, input } = context;

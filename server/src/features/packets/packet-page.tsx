@@ -1,4 +1,4 @@
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { REQUIRED, text } from '@open-house/contract/core/fields';
 import { links } from '@open-house/contract/core/links';
 import { packetsApi } from '@open-house/contract/packets/endpoints';
@@ -24,7 +24,7 @@ export const packetPage = linkPage(PACKET_LINK, {
     const documents = await documentsIn(context, link);
     const agent = await findBrandedAgent(context, link.issuerId);
     const pathOf = (documentId: string): string =>
-      fillPath(packetsApi.download.path, { linkToken: link.token, documentId }).path;
+      endpointPath(packetsApi.download, { linkToken: link.token, documentId });
     return (
       <CoverPage
         title={`Documents for ${listing.address}`}

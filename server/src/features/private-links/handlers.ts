@@ -1,4 +1,5 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { mapPage } from '@open-house/contract/core/reply';
 import { privateLinksApi } from '@open-house/contract/private-links/endpoints';
 import type { NotNull } from 'kysely';
 import { agent, type SignedIn } from '../../access/roles';
@@ -32,13 +33,13 @@ export const privateLinks = defineFeature(privateLinksApi, {
         .$narrowType<{ title: NotNull; recipient: NotNull }>();
       if (subjectId) links = links.where('subjectId', '=', subjectId);
       if (purpose) links = links.where('purpose', '=', purpose);
-      const { items, nextCursor } = await readPage(links, {
+      const page = await readPage(links, {
         by: 'privateLinks.issuedAt',
         id: 'privateLinks.id',
         direction: 'desc',
         cursor,
       });
-      return { items: items.map((link) => ({ ...link, status: statusOf(link, now) })), nextCursor };
+      return mapPage(page, (link) => ({ ...link, status: statusOf(link, now) }));
     },
 
     revoke: (context) => revokeLinks(context, { id: context.params.linkId }),

@@ -2,7 +2,6 @@ import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { Right } from '@open-house/contract/parties/parts';
 import { signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
-import { listingViewer, type ListingGrant } from '../listings/access';
 import { loadListing } from '../listings/load-listing';
 import { requireRight } from '../parties/parties';
 import type { ProposalRow } from './tables';
@@ -26,9 +25,3 @@ function proposalRight(right: Right): (request: AccessRequest) => Promise<Propos
 
 export const proposalAgent = proposalRight('prepare');
 export const proposer = proposalRight('sell');
-
-/** Blocked times hint at a household's comings and goings, so they need an account. */
-export async function signedInViewer(request: AccessRequest): Promise<ListingGrant> {
-  const { caller } = signedIn(request);
-  return { ...(await listingViewer(request)), caller };
-}

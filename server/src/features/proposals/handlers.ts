@@ -1,13 +1,14 @@
+import { onePage } from '@open-house/contract/core/reply';
 import { NO_AGENT_TO_ANSWER } from '@open-house/contract/listings/endpoints';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { agentOrAssistant } from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
 import { changeSchedule } from '../events/schedule';
-import { listingSeller, listingCoordinator } from '../listings/access';
+import { listingCoordinator, listingSeller, signedInViewer } from '../listings/access';
 import { listingsEnded, listingsUnattended } from '../listings/domain-events';
 import { partiesChanged } from '../parties/domain-events';
-import { proposalAgent, proposer, signedInViewer } from './access';
+import { proposalAgent, proposer } from './access';
 import { answerProposal, declineProposalsFor, publishProposed } from './answer-proposals';
 import { blockTime, comingBlockedTimes, unblockTime } from './blocked-times';
 import { dropProposalsOf, propose, withdrawProposal } from './propose';
@@ -36,10 +37,7 @@ export const proposals = defineFeature(proposalsApi, {
     decline: (request) =>
       answerProposal(request, ({ input }) => ({ status: 'declined', declineReason: input.reason })),
 
-    blockedTimes: async (context) => ({
-      items: await comingBlockedTimes(context),
-      nextCursor: null,
-    }),
+    blockedTimes: async (context) => onePage(await comingBlockedTimes(context)),
     block: (request) =>
       changeSchedule(request, request.listing.id, (context) => blockTime(context, context.input)),
     unblock: (request) =>

@@ -1,4 +1,4 @@
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { id } from '@open-house/contract/core/fields';
 import { pageInput } from '@open-house/contract/core/reply';
 import { formatDate } from '@open-house/contract/core/time';
@@ -98,7 +98,7 @@ export const reportPage = linkPage(REPORT_LINK, {
     const reader = { ...context, ...(await grantByLink(context, link, reportId)) };
     const report = await readSentReport(reader, keepNothing);
     const { items: visitors, nextCursor } = await pageOfSentVisitors(reader, query.cursor);
-    const pdf = fillPath(reportLinksApi.pdf.path, { linkToken: link.token, reportId }).path;
+    const pdf = endpointPath(reportLinksApi.pdf, { linkToken: link.token, reportId });
     return (
       <Frame brand={brand} listing={reader.listing}>
         <b>Report for {formatPeriod(report)}</b>

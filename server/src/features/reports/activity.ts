@@ -1,4 +1,4 @@
-import type { Page } from '@open-house/contract/core/reply';
+import { mapPage, type Page } from '@open-house/contract/core/reply';
 import type { Activity } from '@open-house/contract/reports/report';
 import { sql, type InferResult } from 'kysely';
 import { readPage } from '../../db/paging';
@@ -50,5 +50,5 @@ export async function readDashboard(
       size: 6,
     },
   );
-  return { ...page, items: page.items.map(toActivity) };
+  return mapPage(page, toActivity);
 }

@@ -1,4 +1,5 @@
 import { NOT_ALLOWED, refuse } from '@open-house/contract/core/errors';
+import { onePage } from '@open-house/contract/core/reply';
 import { showingApprovalsApi } from '@open-house/contract/showing-approvals/endpoints';
 import type { SellersShowing } from '@open-house/contract/showing-approvals/sellers-showing';
 import { signedIn } from '../../access/roles';
@@ -35,10 +36,7 @@ function answer<Given>(
 export const showingApprovals = defineFeature(showingApprovalsApi, {
   access: { listingCoordinator, approvingSeller },
   handlers: {
-    list: async (context) => ({
-      items: await readSellersShowings(context, context.listing.id),
-      nextCursor: null,
-    }),
+    list: async (context) => onePage(await readSellersShowings(context, context.listing.id)),
     approve: answer(confirm),
     suggest: answer(suggest),
     decline: answer(decline),

@@ -1,3 +1,4 @@
+import { onePage } from '@open-house/contract/core/reply';
 import { showingFeedbackApi } from '@open-house/contract/showing-feedback/endpoints';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
@@ -17,10 +18,8 @@ export const showingFeedback = defineFeature(showingFeedbackApi, {
       isWanted: wantsFeedback(context, context.showingRequest),
     }),
     give: (context) => giveFeedback(context, context.showingRequest, context.input),
-    ofListing: async (context) => ({
-      items: await readShowingFeedback(context, { listingId: context.listing.id }),
-      nextCursor: null,
-    }),
+    ofListing: async (context) =>
+      onePage(await readShowingFeedback(context, { listingId: context.listing.id })),
     reportAbuse: reportComment,
   },
   jobs: [feedbackReminder],

@@ -8,9 +8,9 @@ import {
   listingCoordinator,
   listingPreparer,
   ownHomesOnly,
+  signedInViewer,
 } from '../listings/access';
 import { listingsEnded } from '../listings/domain-events';
-import { signedInViewer } from '../proposals/access';
 import { addApprover } from './approvers';
 import { eraseEntryCodes } from './entry-code';
 import { readFreeTimes, refuseUnlessBookable } from './free-times';

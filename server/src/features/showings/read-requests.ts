@@ -1,6 +1,6 @@
 import type { Input } from '@open-house/contract/core/endpoint';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import type { Page } from '@open-house/contract/core/reply';
+import { mapPage, type Page } from '@open-house/contract/core/reply';
 import type { Instant } from '@open-house/contract/core/time';
 import type { Span } from '@open-house/contract/events/span';
 import type { Approval } from '@open-house/contract/showing-rules/rules';
@@ -107,7 +107,7 @@ export async function loadRequest(context: Context, requestId: string): Promise<
 }
 
 function pageShownTo({ caller }: SignedIn, page: Page<SelectedRequest>): Page<ShowingRequest> {
-  return { ...page, items: page.items.map((row) => shownTo(caller, toRequest(row))) };
+  return mapPage(page, (row) => shownTo(caller, toRequest(row)));
 }
 
 export async function pageOfInbox(

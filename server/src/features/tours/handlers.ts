@@ -1,3 +1,4 @@
+import { mapPage } from '@open-house/contract/core/reply';
 import { toursApi } from '@open-house/contract/tours/endpoints';
 import type { TourSummary } from '@open-house/contract/tours/tour';
 import { rateLimit } from '../../access/rate-limit';
@@ -58,7 +59,7 @@ export const tours = defineFeature(toursApi, {
           cursor: input.cursor,
         },
       );
-      return { ...page, items: page.items.map((tour) => summaryFor(caller, tour)) };
+      return mapPage(page, (tour) => summaryFor(caller, tour));
     },
     get: readTour,
 

@@ -9,6 +9,7 @@ import { transferTaxApi } from '@open-house/contract/transfer-tax/endpoints';
 import { transferTaxOn } from '@open-house/contract/transfer-tax/transfer-tax';
 import { anyone } from '../../access/roles';
 import { defineFeature } from '../../http/feature';
+import { EASTERN } from '../listings/time-zone';
 
 export const transferTax = defineFeature(transferTaxApi, {
   access: { anyone },
@@ -21,7 +22,7 @@ export const transferTax = defineFeature(transferTaxApi, {
           : suggestCounty(input),
         town: input.city ?? null,
         type: input.type ?? 'single',
-        closingOn: input.closing ?? dayOf(now, 'America/New_York'),
+        closingOn: input.closing ?? dayOf(now, EASTERN),
       }),
   },
 });
