@@ -10,7 +10,7 @@ import { calendarEntry } from './entry';
 export const CALENDAR_OWNERS = { own: 'Mine', team: 'Team' };
 export type CalendarOwner = keyof typeof CALENDAR_OWNERS;
 
-export const MAX_CALENDAR_DAYS = 62;
+const MAX_CALENDAR_DAYS = 62;
 
 const whose = object({ whose: choice(valuesOf(CALENDAR_OWNERS)) });
 

@@ -7,7 +7,7 @@ import { formatTime } from '../core/time';
 import { fromWallClock } from '../core/wall-clock';
 import { dotted, valuesOf } from '../core/words';
 import { listingBrief } from '../listings/listing';
-import { actsForSide, roleOf, ROLES, sideOf, SIDES, type Side, type Standing } from './roles';
+import { actsForSide, roleOf, ROLES, sideOf, SIDES, type ClosingRights, type Side } from './roles';
 
 export const DUE_SOON_DAYS = 7;
 
@@ -100,14 +100,14 @@ export const isSeenBy = (side: Side, { privateTo }: Pick<Milestone, 'privateTo'>
   (privateTo ?? side) === side;
 
 /** On another agent's listing, a buyer's agent changes only the steps that are their side's alone. */
-export const mayEdit = (standing: Standing, { privateTo }: Milestone): boolean =>
-  standing.mayKeep || (actsForSide(standing) && privateTo !== null);
+export const mayEdit = (rights: ClosingRights, { privateTo }: Milestone): boolean =>
+  rights.mayKeep || (actsForSide(rights) && privateTo !== null);
 
 /** Whoever pays a deposit is not the one to say that it has arrived. */
-export function mayTick(standing: Standing, step: Milestone): boolean {
-  if (step.kind === 'closing') return standing.mayRun;
-  const isTheirs = actsForSide(standing)
-    ? sideOf(step.owner) === sideOf(standing.yourRole)
-    : step.owner === roleOf(standing);
-  return mayEdit(standing, step) || (step.kind === 'step' && isTheirs);
+export function mayTick(rights: ClosingRights, step: Milestone): boolean {
+  if (step.kind === 'closing') return rights.mayRun;
+  const isTheirs = actsForSide(rights)
+    ? sideOf(step.owner) === sideOf(rights.yourRole)
+    : step.owner === roleOf(rights);
+  return mayEdit(rights, step) || (step.kind === 'step' && isTheirs);
 }

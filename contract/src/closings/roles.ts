@@ -18,7 +18,7 @@ export const ACCOUNT_ROLES = ['agent', 'team', 'seller', 'buyer', 'buyer_agent']
 export type AccountRole = (typeof ACCOUNT_ROLES)[number];
 
 /** How someone with an account takes part in a closing. */
-export interface Standing {
+export interface ClosingRights {
   yourRole: AccountRole;
   /** Invite and remove buyers, and end the closing. */
   mayRun: boolean;
@@ -29,8 +29,9 @@ export interface Standing {
 export const sideOf = (role: Role | AccountRole): Side =>
   ['agent', 'team', 'seller', 'seller_attorney'].includes(role) ? 'selling' : 'buying';
 
-export const roleOf = ({ yourRole }: Standing): Role => (yourRole === 'team' ? 'agent' : yourRole);
+export const roleOf = ({ yourRole }: ClosingRights): Role =>
+  yourRole === 'team' ? 'agent' : yourRole;
 
 /** An agent or a team member, who may add steps and bring in that side's people. */
-export const actsForSide = ({ yourRole, mayKeep }: Standing): boolean =>
+export const actsForSide = ({ yourRole, mayKeep }: ClosingRights): boolean =>
   mayKeep || yourRole === 'buyer_agent';

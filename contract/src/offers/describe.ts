@@ -42,7 +42,7 @@ export const statedTerms = (offer: SentOffer): [label: string, words: string][] 
   }).flatMap(([label, words]) => (words ? [[label, words]] : []));
 
 /** "Price: $510,000 (was $500,000)" */
-export function describeChanges(before: Terms, after: Terms, timeZone: string): string[] {
+function describeChanges(before: Terms, after: Terms, timeZone: string): string[] {
   const was = describeTerms(before, timeZone);
   return Object.entries(describeTerms(after, timeZone))
     .filter(([label, words]) => words !== was[label])

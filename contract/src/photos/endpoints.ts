@@ -3,7 +3,7 @@ import { defineEndpoints } from '../core/endpoint';
 import { refusal } from '../core/errors';
 import { reply } from '../core/reply';
 
-export const MAX_PHOTO_MEGABYTES = 10;
+const MAX_PHOTO_MEGABYTES = 10;
 
 export const NOT_A_PICTURE = refusal(
   422,

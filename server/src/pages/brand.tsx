@@ -15,12 +15,12 @@ export function brandStyles(color?: string | null): string {
 @media (prefers-color-scheme:dark){:root{${actionsOn(dark)}}}`;
 }
 
-export interface Marque {
+export interface BrandMark {
   logoId: string | null;
   brokerage: string | null;
 }
 
-export function BrandLogo({ logoId, brokerage }: Marque): VNode | null {
+export function BrandLogo({ logoId, brokerage }: BrandMark): VNode | null {
   if (!logoId) return null;
   return <img class="logo" src={links.photo(logoId, 'small')} alt={brokerage ?? ''} />;
 }

@@ -1,6 +1,6 @@
 import { links } from '@open-house/contract/core/links';
 import type { ComponentChildren, VNode } from 'preact';
-import { BrandLogo, type Marque } from './brand';
+import { BrandLogo, type BrandMark } from './brand';
 import { Layout, type LayoutProps } from './layout';
 
 const WIDE = '(min-width:900px)';
@@ -31,7 +31,7 @@ body{padding-left:52%}
 `;
 
 interface CoverPageProps extends Omit<LayoutProps, 'top' | 'color'> {
-  brand: (Marque & { color: string | null }) | null;
+  brand: (BrandMark & { color: string | null }) | null;
   photoId: string | null;
   eyebrow: string;
   heading: string;

@@ -35,7 +35,7 @@ export function VisitorTools({ listing }: { listing: Listing }): ReactElement {
 }
 
 /** In the order in which a sale needs them. */
-export function SaleTools({ listingId }: { listingId: string }): ReactElement {
+export function SellingTools({ listingId }: { listingId: string }): ReactElement {
   return (
     <Section title="The sale">
       <ToolTiles

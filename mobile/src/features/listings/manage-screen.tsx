@@ -30,7 +30,7 @@ import { DeleteDraftButton } from './delete-draft-button';
 import { HiddenNotice } from './hidden-notice';
 import { ListedBy } from './listed-by';
 import { ListingSummary } from './listing-summary';
-import { SaleTools, VisitorTools } from './listing-tools';
+import { SellingTools, VisitorTools } from './listing-tools';
 import { OwnListing } from './own-listing';
 import { ShareListingButton } from './share-listing-button';
 import { StatusRow } from './status-control';
@@ -122,7 +122,7 @@ function Manage({ title, listing }: PartProps & { title: string }): ReactElement
           <VisitorTools listing={listing} />
         </Pane>
         <Pane>
-          {!listing.listedBy && <SaleTools listingId={listingId} />}
+          {!listing.listedBy && <SellingTools listingId={listingId} />}
           {listing.listedBy ? (
             <ListedBy listing={listing} />
           ) : (

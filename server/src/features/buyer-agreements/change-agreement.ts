@@ -27,10 +27,10 @@ const announceChange = (context: Context, { agentId, coveredIds }: Agreement): P
   announce(context, 'agreements', [agentId, ...coveredIds]);
 
 /** The buyer hears of every change to what they are said to have signed. */
-async function tellBuyer(context: Context, agreement: Agreement, deed: string): Promise<void> {
+async function tellBuyer(context: Context, agreement: Agreement, verb: string): Promise<void> {
   await notify(context, agreement.coveredIds, {
     type: 'agreement_changed',
-    title: `${agreement.agentName} ${deed} your buyer agreement`,
+    title: `${agreement.agentName} ${verb} your buyer agreement`,
     body: dotted(describeTerm(agreement), describePay(agreement)),
     route: '/agreements',
     data: {},

@@ -7,7 +7,7 @@ import { overlaps, type Span } from '@open-house/contract/events/span';
 import type { Context } from '../../services';
 import { overlapping } from '../events/schedule';
 import type { ListingGrant } from '../listings/access';
-import { gatherEntries, type SourcedEntry } from './sources';
+import { collectEntries, type SourcedEntry } from './sources';
 
 const MOST_SHOWN = 5;
 
@@ -63,7 +63,7 @@ export async function findClashes(
   const entries = new Map<string, SourcedEntry>();
   const personId = hostId ?? reader.id;
   for (const teamId of new Set([null, personId === reader.id ? null : reader.teamId])) {
-    for (const entry of await gatherEntries(context, { reader, teamId, span }))
+    for (const entry of await collectEntries(context, { reader, teamId, span }))
       if (!entry.isTentative) entries.set(entry.id, entry);
   }
   const blocked = await db

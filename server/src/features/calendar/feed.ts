@@ -14,7 +14,7 @@ import { derivedToken, issueDerivedLink } from '../private-links/issue-link';
 import { findLink, linkHolder } from '../private-links/open-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import { revokeLinks } from '../private-links/revoke-links';
-import { gatherEntries, type CalendarQuestion } from './sources';
+import { collectEntries, type CalendarQuestion } from './sources';
 
 const LOOKS_BACK = 30 * DAY;
 const LOOKS_AHEAD = 365 * DAY;
@@ -95,7 +95,7 @@ export async function calendarSubscriber(request: AccessRequest): Promise<Subscr
 export async function writeFeed(context: Context & Subscriber): Promise<FileContent> {
   const { now, publicUrl, reader, teamId } = context;
   const span = { start: later(now, -LOOKS_BACK), end: later(now, LOOKS_AHEAD) };
-  const entries = await gatherEntries({ ...context, caller: null }, { reader, teamId, span });
+  const entries = await collectEntries({ ...context, caller: null }, { reader, teamId, span });
   return calendarFile(
     context,
     teamId ? 'Open House team' : 'Open House',

@@ -5,7 +5,7 @@ import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import type { Context } from '../../services';
 import { EASTERN } from '../listings/time-zone';
 import { bookingsIn, describeClash } from './clashes';
-import { gatherEntries, type CalendarQuestion } from './sources';
+import { collectEntries, type CalendarQuestion } from './sources';
 
 const placeInOrder = ({ day, time, title, address }: CalendarEntry): string =>
   [day, time?.start ?? '0', title, address].join(' ');
@@ -23,7 +23,7 @@ export async function readCalendar(
     start: fromWallClock(addDays(from, -1), 'UTC'),
     end: fromWallClock(addDays(dayAfter, 1), 'UTC'),
   };
-  const entries = await gatherEntries(context, { ...whose, span });
+  const entries = await collectEntries(context, { ...whose, span });
   const bookings = bookingsIn(entries, whose.reader.id);
   return entries
     .map((entry): CalendarEntry => {

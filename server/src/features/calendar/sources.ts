@@ -49,7 +49,7 @@ export function calendarSource(
   );
 }
 
-export async function gatherEntries(
+export async function collectEntries(
   context: Context,
   question: CalendarQuestion,
 ): Promise<SourcedEntry[]> {

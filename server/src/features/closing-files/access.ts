@@ -7,7 +7,7 @@ import { filesSeenBy } from './files';
 import type { ClosingFileRow } from './tables';
 
 export const visibleFiles = (context: Context & ClosingGrant): Promise<ClosingFileRow[]> =>
-  filesSeenBy(context, context.closing.id, [sideOf(context.standing.yourRole)]);
+  filesSeenBy(context, context.closing.id, [sideOf(context.rights.yourRole)]);
 
 export async function loadFile(
   context: Context & ClosingGrant,
@@ -16,9 +16,8 @@ export async function loadFile(
   return (await visibleFiles(context)).find((file) => file.id === id) ?? refuse(NOT_FOUND);
 }
 
-export const mayChange = ({ caller, standing }: ClosingGrant, file: ClosingFileRow): boolean =>
-  file.side === sideOf(standing.yourRole) &&
-  (actsForSide(standing) || file.uploaderId === caller.id);
+export const mayChange = ({ caller, rights }: ClosingGrant, file: ClosingFileRow): boolean =>
+  file.side === sideOf(rights.yourRole) && (actsForSide(rights) || file.uploaderId === caller.id);
 
 /** Whoever attached it, and their side's agents. */
 export async function fileKeeper(

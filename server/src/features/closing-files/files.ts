@@ -31,9 +31,9 @@ export async function filesSeenBy(
 
 /** The same PDF on the same step again gives the first, since people try again when a reply is lost. */
 export async function attachFile(context: StepRequest & { file: Upload }): Promise<{ id: string }> {
-  const { db, now, caller, closing, standing } = context;
+  const { db, now, caller, closing, rights } = context;
   const { fileId, sha256, name } = context.file;
-  const side = sideOf(standing.yourRole);
+  const side = sideOf(rights.yourRole);
   const { id: milestoneId } = await loadStep(context, context.params.milestoneId);
   const own = (await filesSeenBy(context, closing.id, [side])).filter((file) => file.side === side);
   const earlier = own.find((file) => file.milestoneId === milestoneId && file.sha256 === sha256);

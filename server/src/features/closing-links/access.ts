@@ -1,4 +1,4 @@
-import { actsForSide, sideOf, type Standing } from '@open-house/contract/closings/roles';
+import { actsForSide, sideOf, type ClosingRights } from '@open-house/contract/closings/roles';
 import { CLOSING_LINK_DAYS } from '@open-house/contract/closing-links/participant';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
@@ -8,7 +8,7 @@ import { param, type AccessRequest } from '../../access/rule';
 import type { Context } from '../../services';
 import { closingSideAgent, type ClosingGrant } from '../closings/access';
 import { loadClosing, type GuardedClosing } from '../closings/guarded-closing';
-import { standingIn } from '../parties/closing-parties';
+import { rightsIn } from '../parties/closing-parties';
 import { selectLinks, statusOf } from '../private-links/link-status';
 import { linkHolder, type PrivateLink } from '../private-links/open-link';
 import type { SharedLinkPurpose } from '../private-links/purpose';
@@ -32,15 +32,17 @@ export function findParticipant({ db }: Context, id: string): Promise<Participan
   return db.selectFrom('closingParticipants').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export const isInviter = (standing: Standing | undefined, { invitedBy }: ParticipantRow): boolean =>
-  standing !== undefined && actsForSide(standing) && sideOf(standing.yourRole) === invitedBy;
+export const isInviter = (
+  rights: ClosingRights | undefined,
+  { invitedBy }: ParticipantRow,
+): boolean => rights !== undefined && actsForSide(rights) && sideOf(rights.yourRole) === invitedBy;
 
 /** The issuer has a copy of the address, so it works only while they act for that side. */
 function hasIssuer(
   { closing, participant }: ParticipantGrant,
   { issuerId }: Pick<PrivateLink, 'issuerId'>,
 ): boolean {
-  return issuerId !== null && isInviter(standingIn(closing, { id: issuerId }), participant);
+  return issuerId !== null && isInviter(rightsIn(closing, { id: issuerId }), participant);
 }
 
 export async function hasWorkingLink(context: Context, grant: ParticipantGrant): Promise<boolean> {
@@ -66,6 +68,6 @@ export async function participantsInviter(
   const grant = await closingSideAgent(request);
   const participant = await findParticipant(request, param(request, 'participantId'));
   const isTheirs =
-    participant?.closingId === grant.closing.id && isInviter(grant.standing, participant);
+    participant?.closingId === grant.closing.id && isInviter(grant.rights, participant);
   return isTheirs ? { ...grant, participant } : refuse(NOT_FOUND);
 }

@@ -35,10 +35,10 @@ export function participantsOf(
 }
 
 export async function readParticipants(context: Context & ClosingGrant): Promise<Participant[]> {
-  const { closing, standing } = context;
+  const { closing, rights } = context;
   const seen: Participant[] = [];
   for (const participant of await participantsOf(context, closing)) {
-    const mayChange = isInviter(standing, participant);
+    const mayChange = isInviter(rights, participant);
     const hasLink = await hasWorkingLink(context, { closing, participant });
     seen.push({
       ...participant,
@@ -51,21 +51,19 @@ export async function readParticipants(context: Context & ClosingGrant): Promise
 }
 
 async function saveParticipant(context: Inviting): Promise<string> {
-  const { db, closing, standing, input } = context;
+  const { db, closing, rights, input } = context;
   const { role, recipient: name, sendTo = null } = input;
-  if (!rolesToInvite({ ...closing, ...standing }).includes(role))
+  if (!rolesToInvite({ ...closing, ...rights }).includes(role))
     refuseField('role', NOT_YOURS_TO_INVITE);
   const { id } = await db
     .insertInto('closingParticipants')
-    .values({ closingId: closing.id, invitedBy: sideOf(standing.yourRole), role, name, sendTo })
+    .values({ closingId: closing.id, invitedBy: sideOf(rights.yourRole), role, name, sendTo })
     .onConflict((conflict) =>
       conflict.columns(['closingId', 'invitedBy', 'role', 'name']).doUpdateSet({ sendTo }),
     )
     .returning('id')
     .executeTakeFirstOrThrow();
-  const invited = (await participantsOf(context, closing)).filter((one) =>
-    isInviter(standing, one),
-  );
+  const invited = (await participantsOf(context, closing)).filter((one) => isInviter(rights, one));
   if (invited.length > MAX_PARTICIPANTS_PER_SIDE) refuse(TOO_MANY_PARTICIPANTS);
   await revokeLinks(context, { subjectId: id });
   return id;

@@ -1,10 +1,10 @@
 import { isSeenBy, mayEdit, mayTick } from '@open-house/contract/closings/milestone';
-import { actsForSide, sideOf, type Standing } from '@open-house/contract/closings/roles';
+import { actsForSide, sideOf, type ClosingRights } from '@open-house/contract/closings/roles';
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { Context } from '../../services';
-import { standingIn } from '../parties/closing-parties';
+import { rightsIn } from '../parties/closing-parties';
 import { requireRight } from '../parties/parties';
 import { loadClosing, type GuardedClosing } from './guarded-closing';
 import { milestonesOf } from './milestones';
@@ -12,22 +12,22 @@ import type { MilestoneRow } from './tables';
 
 export interface ClosingGrant extends SignedIn {
   closing: GuardedClosing;
-  standing: Standing;
+  rights: ClosingRights;
 }
 
 function partyWho(
-  isAllowed: (standing: Standing) => boolean,
+  isAllowed: (rights: ClosingRights) => boolean,
 ): (request: AccessRequest) => Promise<ClosingGrant> {
   return async (request) => {
     const { caller } = signedIn(request);
     const closing = await loadClosing(request, param(request, 'closingId'));
-    const standing = standingIn(closing, caller);
-    if (!standing || !isAllowed(standing)) {
+    const rights = rightsIn(closing, caller);
+    if (!rights || !isAllowed(rights)) {
       verifiedAgent(request);
       refuse(NOT_ALLOWED);
     }
-    if (sideOf(standing.yourRole) === 'selling') requireRight(request, closing, 'coordinate');
-    return { caller, closing, standing };
+    if (sideOf(rights.yourRole) === 'selling') requireRight(request, closing, 'coordinate');
+    return { caller, closing, rights };
   };
 }
 
@@ -40,7 +40,7 @@ export const closingParty = partyWho(() => true);
 
 export async function visibleSteps(context: Context & ClosingGrant): Promise<MilestoneRow[]> {
   const steps = await milestonesOf(context, context.closing);
-  return steps.filter((step) => isSeenBy(sideOf(context.standing.yourRole), step));
+  return steps.filter((step) => isSeenBy(sideOf(context.rights.yourRole), step));
 }
 
 export async function loadStep(context: Context & ClosingGrant, id: string): Promise<MilestoneRow> {
@@ -51,7 +51,7 @@ function stepRight(may: typeof mayEdit): (request: AccessRequest) => Promise<Clo
   return async (request) => {
     const grant = await closingParty(request);
     const step = await loadStep({ ...request, ...grant }, param(request, 'milestoneId'));
-    return may(grant.standing, step) ? grant : refuse(NOT_ALLOWED);
+    return may(grant.rights, step) ? grant : refuse(NOT_ALLOWED);
   };
 }
 

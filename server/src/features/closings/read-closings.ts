@@ -9,7 +9,7 @@ import type { Tables } from '../../db/database';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
-import { closingsOf, standingIn } from '../parties/closing-parties';
+import { closingsOf, rightsIn } from '../parties/closing-parties';
 import { listingsWhere } from '../parties/parties';
 import {
   buyerNameOf,
@@ -40,12 +40,12 @@ async function asCallerSees(
 ): Promise<Closing[]> {
   const steps = await milestonesOf(context, ...closings);
   return closings.flatMap((closing) => {
-    const standing = standingIn(closing, context.caller);
-    if (!standing) return [];
+    const rights = rightsIn(closing, context.caller);
+    if (!rights) return [];
     const milestones = steps.filter(
-      (step) => step.closingId === closing.id && isSeenBy(sideOf(standing.yourRole), step),
+      (step) => step.closingId === closing.id && isSeenBy(sideOf(rights.yourRole), step),
     );
-    return { ...closing, ...standing, milestones, buyerName: buyerNameOf(closing) };
+    return { ...closing, ...rights, milestones, buyerName: buyerNameOf(closing) };
   });
 }
 

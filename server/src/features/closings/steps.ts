@@ -37,10 +37,10 @@ function setByHand(step: MilestoneRow): MilestoneRow {
 }
 
 /** Choosing one date to follow lets go of the other. */
-function settingsFrom({ standing }: ClosingGrant, input: StepChanges, step?: Settings): Settings {
-  const side = sideOf(standing.yourRole);
-  const owner = input.owner ?? step?.owner ?? (input.amount ? 'buyer' : roleOf(standing));
-  const isPrivate = !standing.mayKeep || (input.isPrivate ?? Boolean(step?.privateTo));
+function settingsFrom({ rights }: ClosingGrant, input: StepChanges, step?: Settings): Settings {
+  const side = sideOf(rights.yourRole);
+  const owner = input.owner ?? step?.owner ?? (input.amount ? 'buyer' : roleOf(rights));
+  const isPrivate = !rights.mayKeep || (input.isPrivate ?? Boolean(step?.privateTo));
   if (isPrivate && sideOf(owner) !== side) refuseField('owner', OWNER_CANNOT_SEE);
   const followsClosing =
     input.followsClosing ?? Boolean(!input.followsAcceptance && step?.followsClosing);
@@ -120,10 +120,10 @@ export async function setDone(
 }
 
 export async function tickStep(context: StepRequest & { input: { done: boolean } }): Promise<void> {
-  const { input, standing } = context;
+  const { input, rights } = context;
   await setDone(context, await loadStep(context, context.params.milestoneId), {
     ...input,
-    isByKeeper: standing.mayKeep,
+    isByKeeper: rights.mayKeep,
   });
 }
 

@@ -4,15 +4,15 @@ import { emit } from '../../domain-events';
 import { distinctUsers } from '../../live/announce';
 import type { Context } from '../../services';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
-import { standingIn } from '../parties/closing-parties';
+import { rightsIn } from '../parties/closing-parties';
 import { newsTold, type News } from './domain-events';
 import { followersOf, type GuardedClosing } from './guarded-closing';
 
 function isFor(userId: string, { closing, step, only }: News): boolean {
-  const standing = standingIn(closing, { id: userId });
-  if (!standing || (step && !isSeenBy(sideOf(standing.yourRole), step))) return false;
-  if (only === 'keepers') return standing.mayKeep;
-  return !only || standing.yourRole === step?.owner;
+  const rights = rightsIn(closing, { id: userId });
+  if (!rights || (step && !isSeenBy(sideOf(rights.yourRole), step))) return false;
+  if (only === 'keepers') return rights.mayKeep;
+  return !only || rights.yourRole === step?.owner;
 }
 
 function noticesOf(news: News): AddressedNotice[] {

@@ -31,11 +31,11 @@ function judgeAddress(answers: Answers, { name, hasAgent }: Addressee): Permissi
     .sort((a, b) => b.givenAt.localeCompare(a.givenAt));
 
   if (optedOutAt && !consent) return { address, block: 'opted_out', consent, optedOutAt };
-  const standing = { address, consent, optedOutAt: null };
+  const known = { address, consent, optedOutAt: null };
   if (hasAgent || signIns.some(({ hasOtherAgent }) => hasOtherAgent))
-    return { ...standing, block: 'represented' };
+    return { ...known, block: 'represented' };
   const lack = hasDeclined ? 'declined' : 'no_consent';
-  return { ...standing, block: consent ? null : lack };
+  return { ...known, block: consent ? null : lack };
 }
 
 /** A stop on one of a person's addresses holds for them all. Otherwise one with consent decides. */

@@ -13,14 +13,14 @@ import { readInBatches } from '../../db/read-in-batches';
 import { writeCsv, type CsvColumns } from '../../files/write-csv';
 import type { Context } from '../../services';
 import { BY_NAME, selectContacts } from './search';
-import { readStandings, type Standing } from './standing';
+import { readPermissionsOfEach, type ContactPermissions } from './contact-permissions';
 import type { ContactRow } from './tables';
 
 const EXPORTED = ['notes', 'source', 'hasAgent', 'nextStep', 'nextStepOn'] as const;
 
 type Exported = ListedContact & Pick<ContactRow, (typeof EXPORTED)[number]>;
 
-interface Line extends Standing {
+interface Line extends ContactPermissions {
   contact: Exported;
   names: [first: string, last: string];
   phones: string[];
@@ -57,15 +57,15 @@ function decidingFirst(addresses: string[], { address }: TextPermission): string
 }
 
 async function toLines(contacts: Exported[], context: Context & SignedIn): Promise<Line[]> {
-  const standingOf = await readStandings(context, contacts);
+  const permissionsOf = await readPermissionsOfEach(context, contacts);
   return contacts.map((contact) => {
-    const standing = standingOf(contact);
+    const permissions = permissionsOf(contact);
     return {
-      ...standing,
+      ...permissions,
       contact,
       names: splitName(contact.name),
-      phones: decidingFirst(phonesOf(contact), standing.texting).map(formatPhone),
-      emails: decidingFirst(emailsOf(contact), standing.emailing),
+      phones: decidingFirst(phonesOf(contact), permissions.texting).map(formatPhone),
+      emails: decidingFirst(emailsOf(contact), permissions.emailing),
     };
   });
 }

@@ -2,6 +2,7 @@ import type { ContactSource } from '@open-house/contract/contacts/contact';
 import { formatDate } from '@open-house/contract/core/time';
 import { emit } from '../../domain-events';
 import type { Context } from '../../services';
+import { EASTERN } from '../listings/time-zone';
 import { changeFolder, filePerson, updateContact } from './change-folder';
 import { inquiryFiled } from './domain-events';
 import { findContactOfAccount } from './find-contact';
@@ -10,7 +11,7 @@ import { addressesGiven } from './person';
 import { addEntry } from './timeline';
 
 // An agent has no zone of their own, and the note gives only the day.
-const NOTE_ZONE = 'America/New_York';
+const NOTE_ZONE = EASTERN;
 
 interface Inquiry {
   agentId: string;

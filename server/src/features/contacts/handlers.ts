@@ -23,7 +23,7 @@ import { mergeContacts } from './merge-contacts';
 import { toColumns } from './person';
 import { createContact, personTyped } from './save-contact';
 import { BY_NAME, commonTags, selectContacts } from './search';
-import { readStanding } from './standing';
+import { readContactPermissions } from './contact-permissions';
 import type { ContactRow } from './tables';
 import { contactExport, contactImport } from './tasks';
 import { addEntry, readTimeline } from './timeline';
@@ -62,7 +62,7 @@ export const contacts = defineFeature(contactsApi, {
 
     get: async (context) => ({
       ...context.contact,
-      ...(await readStanding(context, context.contact)),
+      ...(await readContactPermissions(context, context.contact)),
     }),
 
     update: (context) => edit(context, (saved) => toColumns(personTyped(context.input, saved))),

@@ -8,7 +8,7 @@ import type { ContactRow } from './tables';
 
 const keysOf = (person: Person): string[] => [sortNameOf(person.name), ...addressesOf(person)];
 
-export class KnownPeople {
+class KnownPeople {
   private readonly byKey = new Map<string, Set<ContactRow>>();
 
   add(contact: ContactRow): void {

@@ -4,7 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase, dropDatabase } from '../../../../dev/databases';
 import { openDatabase } from '../../db/database';
 import { migrate } from '../../db/migrate';
-import { readStanding } from './standing';
+import { readContactPermissions } from './contact-permissions';
 import { readTimeline } from './timeline';
 
 const [AGENT, CLIENT, HOME, EVENT, FIRST_VISIT] = Array.from({ length: 5 }, () => randomUUID());
@@ -45,7 +45,7 @@ test("release 1's contacts, consents and opt-outs open whole, and its clients ar
   for (const row of await db.selectFrom('contacts').selectAll().orderBy('sortName').execute())
     folder.push({
       ...row,
-      ...(await readStanding(context, row)),
+      ...(await readContactPermissions(context, row)),
       visits: (await readTimeline(context, row)).length,
     });
   expect(folder).toMatchObject([

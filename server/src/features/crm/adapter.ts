@@ -15,7 +15,7 @@ export interface Target {
   signingSecret: string;
 }
 
-export interface Parcel extends Target {
+export interface LeadToSend extends Target {
   agentId: string;
   lead: CrmLead;
   /** An earlier try may have arrived, for all we know. */
@@ -28,7 +28,7 @@ export interface CrmAdapter {
   /** Enough to know the target by, and no secret. */
   labelOf: (to: string) => string;
   isRepeatable: boolean;
-  send: (context: Context, parcel: Parcel) => Promise<Outcome>;
+  send: (context: Context, toSend: LeadToSend) => Promise<Outcome>;
 }
 
 /** Retry-After holds seconds or a date. */

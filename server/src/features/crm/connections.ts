@@ -3,7 +3,7 @@ import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import type { Outcome } from '../deliveries/delivery-job';
 import { notify } from '../notifications/notify';
-import type { Parcel, Target } from './adapter';
+import type { LeadToSend, Target } from './adapter';
 import { ADAPTERS } from './adapters';
 import type { ConnectionRow } from './tables';
 
@@ -32,11 +32,11 @@ export function findConnection(
 export async function sendThrough(
   context: Context,
   { agentId, kind, encryptedTarget }: ConnectionRow,
-  parcel: Pick<Parcel, 'lead' | 'isRetry'>,
+  toSend: Pick<LeadToSend, 'lead' | 'isRetry'>,
 ): Promise<Outcome> {
   const target = decrypt(context, purposeFor(agentId), encryptedTarget);
   if (!target) return UNREADABLE;
-  return ADAPTERS[kind].send(context, { ...(JSON.parse(target) as Target), ...parcel, agentId });
+  return ADAPTERS[kind].send(context, { ...(JSON.parse(target) as Target), ...toSend, agentId });
 }
 
 /** Its agent is told once. */

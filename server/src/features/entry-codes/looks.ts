@@ -10,7 +10,7 @@ import { NOT_BOOKED } from '@open-house/contract/showings/request-rules';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { atomically, type Context } from '../../services';
 import { readEntryCode } from '../showing-rules/entry-code';
-import { amend } from '../showings/change-request';
+import { updateRequest } from '../showings/change-request';
 import type { GuardedRequest } from '../showings/read-requests';
 import { signatureOf } from '../showings/signature';
 import { announceToAgents, isReleased } from './releases';
@@ -48,7 +48,7 @@ export async function lookAtCode(
       })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await amend(context, request, { isUnderWay: true });
+    await updateRequest(context, request, { isUnderWay: true });
     await announceToAgents(context, request);
     return { lookId, entryCode };
   });

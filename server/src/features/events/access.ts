@@ -117,7 +117,7 @@ export async function eventViewer(
 }
 
 /** Lets in those who have the right on the event's listing and, if asked, the event's host. */
-export function eventRight(
+function eventRight(
   right: Right,
   { orHost = false } = {},
 ): (request: AccessRequest) => Promise<EventGrant & { part: Part | 'host' }> {

@@ -2,7 +2,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import { emit } from '../../domain-events';
 import type { Context } from '../../services';
 import { eventsCancelled } from './domain-events';
-import { reportChange } from './followers';
+import { tellOfChange } from './followers';
 
 /** Check-ins made before this moment still count, whenever they arrive. */
 export async function cancelEvents(context: Context, events: { id: string }[]): Promise<void> {
@@ -15,7 +15,7 @@ export async function cancelEvents(context: Context, events: { id: string }[]): 
     .where('cancelledAt', 'is', null)
     .returning('id')
     .execute();
-  await reportChange(context, cancelled, 'cancelled');
+  await tellOfChange(context, cancelled, 'cancelled');
 
   await emit(context, eventsCancelled, { eventIds: idsOf(cancelled) });
 }

@@ -16,7 +16,7 @@ import type { Context } from '../../services';
 import type { EventGrant } from './access';
 import type { EventPlan } from './create-event';
 import { eventMoved, showingTimeClaimed } from './domain-events';
-import { announceEvents, loadFollowed, reportChange } from './followers';
+import { announceEvents, loadFollowed, tellOfChange } from './followers';
 import { readEvent } from './read-events';
 import { changeSchedule, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
@@ -73,7 +73,7 @@ async function tellOfMove(
   event: Span & { id: string },
   span: Span,
 ): Promise<void> {
-  await reportChange(context, [event], 'moved', { movedFrom: event });
+  await tellOfChange(context, [event], 'moved', { movedFrom: event });
   await emit(context, eventMoved, { eventId: event.id, span });
 }
 
@@ -130,5 +130,5 @@ export async function endEvent(context: Scheduling, event: Event): Promise<void>
   const held = { start: event.start, end: later(now, 1) };
   if (held.end >= event.end) return;
   await retime(context, event, held);
-  await reportChange(context, [event], 'endedEarly');
+  await tellOfChange(context, [event], 'endedEarly');
 }

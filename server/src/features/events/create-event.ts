@@ -9,7 +9,7 @@ import { emit } from '../../domain-events';
 import type { Context } from '../../services';
 import type { ListingRow } from '../listings/tables';
 import { showingTimeClaimed } from './domain-events';
-import { reportChange } from './followers';
+import { tellOfChange } from './followers';
 import { refuseIfOffMarket, type Scheduling } from './schedule';
 import type { EventRow } from './tables';
 import { timersFor } from './timer';
@@ -69,7 +69,7 @@ export async function createOpenHouses(
     newEvent(plan.listing, { ...plan, type: 'open_house' }, plan.id),
   );
   await store(context, events);
-  if (isNews) await reportChange(context, events, 'scheduled');
+  if (isNews) await tellOfChange(context, events, 'scheduled');
 }
 
 /** The caller tells those involved, in the words that suit how the event came about. */

@@ -98,7 +98,7 @@ function whoKnows({ caller }: Context, event: FollowedEvent): Audience {
 }
 
 /** Tells everyone involved who does not know already. */
-export async function reportChange(
+export async function tellOfChange(
   context: Context,
   changed: { id: string }[],
   change: Exclude<keyof typeof NEWS, 'near'>,

@@ -18,10 +18,10 @@ import { changeEvent, endEvent, startEvent, updateEvent } from './change-event';
 import { changeHost } from './change-host';
 import { createEvent } from './create-event';
 import { eventCalendar } from './event-calendar';
-import { reportChange } from './followers';
+import { tellOfChange } from './followers';
 import { moveOpenHousesOnMerge } from './follow-merge';
 import { invitationUrlOf } from './invitation-link';
-import { possibleHosts, refuseUnlessPossibleHost } from './possible-hosts';
+import { possibleHosts, requirePossibleHost } from './possible-hosts';
 import { isComing, pageOfEvents, readEvent } from './read-events';
 import { changeSchedule, overlapping } from './schedule';
 import { dismissHosts, handBackEvents, setHost } from './set-host';
@@ -42,11 +42,11 @@ export const events = defineFeature(eventsApi, {
         if (input.secondDay)
           planned.push(await createEvent(context, { ...input, ...input.secondDay }));
         if (input.hostId && input.hostId !== listing.agentId) {
-          await refuseUnlessPossibleHost(context, input.hostId);
+          await requirePossibleHost(context, input.hostId);
           for (const { id } of planned)
             await setHost(context, { id, listingId: listing.id }, input.hostId);
         }
-        await reportChange(context, planned, 'scheduled');
+        await tellOfChange(context, planned, 'scheduled');
         return readEvent(context, event.id, caller);
       }),
 
@@ -80,7 +80,7 @@ export const events = defineFeature(eventsApi, {
     possibleHosts: async (context) => onePage(await possibleHosts(context)),
     pickHost: (request) =>
       changeEvent(request, async (context) => {
-        await refuseUnlessPossibleHost(context, request.input.hostId);
+        await requirePossibleHost(context, request.input.hostId);
         await changeHost({ ...request, db: context.db }, request.input.hostId);
       }),
     start: (request) => changeEvent(request, startEvent),

@@ -22,7 +22,7 @@ export function possibleHosts({
     .execute();
 }
 
-export async function refuseUnlessPossibleHost(context: Scheduling, hostId: string): Promise<void> {
+export async function requirePossibleHost(context: Scheduling, hostId: string): Promise<void> {
   if (!idsOf(await possibleHosts(context)).includes(hostId))
     refuseField('hostId', NOT_A_POSSIBLE_HOST);
 }

@@ -5,7 +5,7 @@ import { on } from '../../domain-events';
 import { announce } from '../../live/announce';
 import { loadEvent, watchersOf, type EventGrant } from '../events/access';
 import { onHiding } from '../moderation/domain-events';
-import { dropCases, fileReport, type ReportRequest } from '../moderation/file-report';
+import { dropCases, fileReport, type AbuseRequest } from '../moderation/file-report';
 import { notify } from '../notifications/notify';
 import { isInScope, isShownTo, type Viewer } from '../visits/attendees';
 import { visitRemoved } from '../visits/domain-events';
@@ -23,7 +23,7 @@ const EVERY_WORDING = sql<string[]>`array(
 )`;
 
 export async function reportComment(
-  request: ReportRequest & EventGrant,
+  request: AbuseRequest & EventGrant,
   visitId: string,
   viewer: Viewer,
 ): Promise<void> {

@@ -9,10 +9,12 @@ import { listingBriefOf } from '../listings/brief';
 import { isTakenDown } from '../listings/taken-down';
 import type { ActivityView } from '../visits/activity-view';
 
-type Deed = Pick<HistoryEntry, 'id' | 'kind' | 'at' | 'buyerId' | 'note'> & { listingId: string };
+type EntryRow = Pick<HistoryEntry, 'id' | 'kind' | 'at' | 'buyerId' | 'note'> & {
+  listingId: string;
+};
 
 /** Only what is needed to sort them. The details are read for one page. */
-function deedsOf(buyerIds: string[], { visits, showsHome }: ActivityView): RawBuilder<Deed> {
+function entriesOf(buyerIds: string[], { visits, showsHome }: ActivityView): RawBuilder<EntryRow> {
   return sql`(
     with made as (
       select id, checked_in_at, owner_id, listing_id, event_id, anonymous
@@ -44,30 +46,30 @@ function deedsOf(buyerIds: string[], { visits, showsHome }: ActivityView): RawBu
   )`;
 }
 
-const isHomeHidden = isTakenDown('deed.listingId');
+const isHomeHidden = isTakenDown('entry.listingId');
 
 const DETAILS = [
   isHomeHidden.as('isHomeHidden'),
-  listingBriefOf('deed.listingId').as('listing'),
-  sql<string>`(select display_name from users where id = deed.buyer_id)`.as('buyerName'),
+  listingBriefOf('entry.listingId').as('listing'),
+  sql<string>`(select display_name from users where id = entry.buyer_id)`.as('buyerName'),
   nestedRow<HistoryEntry['event']>(sql`
     select id, type, ${nestedInstant('start')} as start, ${nestedInstant('end')} as "end",
       ${nestedInstant('cancelledAt')} as cancelled_at
-    from events where id = deed.event_id
+    from events where id = entry.event_id
   `).as('event'),
   sql<HistoryEntry['visit']>`case when kind = 'visit' then json_build_object(
     'anonymous', anonymous,
-    'has_feedback', (select count(*) > 0 from feedback where visit_id = deed.visit_id)
+    'has_feedback', (select count(*) > 0 from feedback where visit_id = entry.visit_id)
   ) end`.as('visit'),
   sql<HistoryEntry['feedback']>`
-    case when kind = 'feedback' then ${feedbackOf('deed.visitId')} end
+    case when kind = 'feedback' then ${feedbackOf('entry.visitId')} end
   `.as('feedback'),
   nestedRow<HistoryEntry['showingRequest']>(sql`
     select status, ended_as, ${nestedInstant('expiresAt')} as expires_at, slots,
     case when suggested_start is not null then json_build_object(
       'start', ${nestedInstant('suggestedStart')}, 'end', ${nestedInstant('suggestedEnd')}
     ) end as suggestion
-    from showing_requests where id = deed.id and deed.kind = 'showing_request'
+    from showing_requests where id = entry.id and entry.kind = 'showing_request'
   `).as('showingRequest'),
 ] as const;
 
@@ -88,15 +90,15 @@ export async function readHistory(
   { cursor, kind, listingId }: Narrowing,
 ): Promise<Page<HistoryEntry>> {
   let entries = db
-    .selectFrom(deedsOf(buyerIds, view).as('deed'))
-    .select(['deed.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS])
+    .selectFrom(entriesOf(buyerIds, view).as('entry'))
+    .select(['entry.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS])
     .where(sql<boolean>`not (kind in ('favorite', 'like', 'dislike', 'note') and ${isHomeHidden})`);
   if (kind) entries = entries.where('kind', '=', kind);
   if (listingId) entries = entries.where('listingId', '=', listingId);
   const page = await readPage(entries, {
-    by: 'deed.at',
+    by: 'entry.at',
     keyType: 'instant',
-    id: 'deed.id',
+    id: 'entry.id',
     direction: 'desc',
     cursor,
   });

@@ -16,9 +16,9 @@ import {
   addMember,
   endMembership,
   lockHousehold,
-  reportToHousehold,
   requireRoom,
   startHousehold,
+  tellHousehold,
 } from './membership';
 import { findHeldAgent, isSameAgent, shareAgent, type HeldAgent } from './shared-agent';
 
@@ -71,7 +71,7 @@ export async function joinHousehold(
     await shareAgent(context, joiner, agent.choice);
     await chooseAgent(context, joiner, agent.choice);
   }
-  await reportToHousehold(context, joiner.id, {
+  await tellHousehold(context, joiner.id, {
     title: `${joiner.displayName} joined your household`,
     body: 'You now share favorites, votes, searches and new notes.',
     aboutUserId: joiner.id,

@@ -66,11 +66,7 @@ export async function startHousehold(context: Context, founderId: string): Promi
 }
 
 /** Call it while the one who comes or goes is a member. */
-export async function reportToHousehold(
-  context: Context,
-  memberId: string,
-  news: News,
-): Promise<void> {
+export async function tellHousehold(context: Context, memberId: string, news: News): Promise<void> {
   const otherIds = idsOf(await readHousemates(context, memberId));
   await notify(context, otherIds, {
     type: 'household_changed',
@@ -91,7 +87,7 @@ export async function leaveHousehold(
   const householdId = await lockHousehold(context, leaver.id);
   await cancelInvitations(context, invitationFrom(leaver.id));
   if (!householdId) return;
-  await reportToHousehold(context, leaver.id, {
+  await tellHousehold(context, leaver.id, {
     title: `${leaver.displayName} left your household`,
     body: 'Their favorites, votes, notes and searches went with them. Yours stay.',
     aboutUserId: leaver.id,

@@ -1,7 +1,7 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { formatPlace } from '@open-house/contract/listings/listing';
 import { onHiding } from '../moderation/domain-events';
-import { fileReport, type ReportRequest } from '../moderation/file-report';
+import { fileReport, type AbuseRequest } from '../moderation/file-report';
 import { notify } from '../notifications/notify';
 import { whoMay } from '../parties/parties';
 import type { ListingGrant } from './access';
@@ -10,7 +10,7 @@ import { setHidden } from './set-hidden';
 
 const KIND = 'listing';
 
-export function reportListing(request: ReportRequest & ListingGrant): Promise<void> {
+export function reportListing(request: AbuseRequest & ListingGrant): Promise<void> {
   const { listing } = request;
   if (!listing.isPublic) refuse(NOT_FOUND);
   return fileReport(request, {

@@ -9,7 +9,7 @@ type Rival = Identity & Pick<ListingRow, 'id' | 'agentId' | 'listedBy' | 'hidden
 const wouldBeInSearch = ({ status, listedBy, hiddenFor }: Rival): boolean =>
   status === 'active' && !listedBy && hiddenFor.every((reason) => reason === 'twin');
 
-/** Takes them in the order in which they came, and gives those whose standing changes. */
+/** Takes them in the order in which they came, and gives those that become or stop being a twin. */
 function reconsider(rivals: Rival[]): Pick<Rival, 'id' | 'twinOf'>[] {
   const shownAt = new Map<string, Rival[]>();
   return rivals.flatMap((home) => {

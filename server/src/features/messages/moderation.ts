@@ -1,7 +1,7 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { dotted } from '@open-house/contract/core/words';
 import { onHiding } from '../moderation/domain-events';
-import { fileReport, type ReportRequest } from '../moderation/file-report';
+import { fileReport, type AbuseRequest } from '../moderation/file-report';
 import { deliveredTo } from './log';
 import { reviseLogs } from './revise-logs';
 import type { Reader } from './tables';
@@ -9,7 +9,7 @@ import type { Reader } from './tables';
 export const REPORTED_KIND = 'message';
 
 export async function reportMessage(
-  request: ReportRequest,
+  request: AbuseRequest,
   { threadId, personId }: Reader,
   messageId: string,
 ): Promise<void> {

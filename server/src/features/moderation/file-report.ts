@@ -9,7 +9,7 @@ import { notify } from '../notifications/notify';
 const REPORTS_FILED: RateLimit = { name: 'abuse-report', tries: 100, per: DAY };
 
 /** A guest has no account, and is counted by their network address. */
-export type ReportRequest = Context & { input: AbuseReport; ip: string };
+export type AbuseRequest = Context & { input: AbuseReport; ip: string };
 
 interface ReportedThing {
   /** The noun that admins read, such as "listing". */
@@ -40,7 +40,7 @@ async function openCase({ db, now }: Context, thing: ReportedThing): Promise<boo
 }
 
 /** For the handler of an endpoint whose rule shows that the caller can see the thing. */
-export async function fileReport(request: ReportRequest, thing: ReportedThing): Promise<void> {
+export async function fileReport(request: AbuseRequest, thing: ReportedThing): Promise<void> {
   const { kind, subjectId } = thing;
   const { reason, note = null } = request.input;
   await rateLimit(request, REPORTS_FILED, request.caller?.id ?? request.ip);

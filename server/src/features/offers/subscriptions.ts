@@ -35,7 +35,7 @@ async function undoAcceptance(context: Context, closing: GuardedClosing): Promis
 }
 
 /** The offer is the buyer's, so it stands. */
-async function reportLostSender(context: Context, { agent }: { agent: Named }): Promise<void> {
+async function tellOfLostSender(context: Context, { agent }: { agent: Named }): Promise<void> {
   const offers = await context.db
     .selectFrom('offers')
     .selectAll()
@@ -65,8 +65,8 @@ export const subscriptions: Subscription[] = [
   on(listingsEnded, endOffers),
   on(closingFellThrough, undoAcceptance),
   on(buyingSideCleared, undoAcceptance),
-  on(agentRejected, reportLostSender),
-  on(agentRetired, reportLostSender),
+  on(agentRejected, tellOfLostSender),
+  on(agentRetired, tellOfLostSender),
   meetingsByOffer,
   deadlineEntries,
 ];

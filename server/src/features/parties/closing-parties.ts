@@ -1,5 +1,5 @@
 // A closing's buying side. Its selling side is that of its listing.
-import type { AccountRole, Standing } from '@open-house/contract/closings/roles';
+import type { AccountRole, ClosingRights } from '@open-house/contract/closings/roles';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
@@ -59,7 +59,10 @@ function roleIn(closing: ClosingParties, person: { id: string }): AccountRole | 
 }
 
 /** An agent who works for both sides stands on the selling side. Undefined for an outsider. */
-export function standingIn(closing: ClosingParties, person: { id: string }): Standing | undefined {
+export function rightsIn(
+  closing: ClosingParties,
+  person: { id: string },
+): ClosingRights | undefined {
   const yourRole = roleIn(closing, person);
   const mayRun = closing.isListedHere
     ? yourRole === 'agent'

@@ -7,7 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { announce } from '../../live/announce';
 import type { Context } from '../../services';
 import { createEvent } from '../events/create-event';
-import { reportChange } from '../events/followers';
+import { tellOfChange } from '../events/followers';
 import { changeSchedule, overlapping, type Scheduling } from '../events/schedule';
 import { listingBriefOf } from '../listings/brief';
 import { notifyEach } from '../notifications/notify';
@@ -75,7 +75,7 @@ export async function publishProposed(context: Scheduling & ProposalGrant): Prom
   if (published.length > 0) refuse(OVERLAPS_OPEN_HOUSE);
 
   const event = await createEvent(context, { ...proposal, type: 'open_house' });
-  await reportChange(context, [event], 'scheduled', { alreadyTold: [proposal.sellerId] });
+  await tellOfChange(context, [event], 'scheduled', { alreadyTold: [proposal.sellerId] });
   return { status: 'accepted', eventId: event.id };
 }
 

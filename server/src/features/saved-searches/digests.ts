@@ -96,7 +96,7 @@ const takeDigests = prepare(
   `,
 );
 
-/** The caller's transaction must hold the searches' locks, and have steady plans. */
+/** The caller's transaction must hold the searches' locks, and have called `preferIndexes`. */
 export async function sendDigests(context: Context, searchIds: string[]): Promise<void> {
   if (searchIds.length === 0) return;
   const digests = await takeDigests(context.db, { searchIds, ...weekendOf(context.now) });

@@ -6,7 +6,7 @@ import type { Tables } from '../../db/database';
 import { announce } from '../../live/announce';
 import { loadListing } from '../listings/load-listing';
 import { onHiding } from '../moderation/domain-events';
-import { fileReport, type ReportRequest } from '../moderation/file-report';
+import { fileReport, type AbuseRequest } from '../moderation/file-report';
 import { requireRight, whoMay } from '../parties/parties';
 
 const KIND = 'showing comment';
@@ -27,7 +27,7 @@ export async function feedbackReader(request: AccessRequest): Promise<FeedbackGr
   return { caller, feedback };
 }
 
-export function reportComment(request: ReportRequest & FeedbackGrant): Promise<void> {
+export function reportComment(request: AbuseRequest & FeedbackGrant): Promise<void> {
   const { id, comment, agentId } = request.feedback;
   if (!comment) refuse(NOT_FOUND);
   return fileReport(request, { kind: KIND, subjectId: id, text: comment, authorId: agentId });

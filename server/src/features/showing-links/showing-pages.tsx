@@ -17,7 +17,7 @@ import { giveFeedback } from '../showing-feedback/give-feedback';
 import { readFreeTimes } from '../showing-rules/free-times';
 import { TIME_PICKER_STYLES, TimePicker } from '../showing-rules/time-picker';
 import { SHOWING_LINK } from '../showings/agent-link';
-import { amend } from '../showings/change-request';
+import { updateRequest } from '../showings/change-request';
 import { loadRequest, type GuardedRequest } from '../showings/read-requests';
 import { REQUESTS } from '../showings/request-showing';
 import { accept, move, reportOutcome, sayLate, withdraw } from '../showings/steps';
@@ -38,7 +38,7 @@ function act(
     case 'cancel':
       return withdraw(context, request);
     case 'mute':
-      return amend(context, request, { sendTo: null });
+      return updateRequest(context, request, { sendTo: null });
     default:
       return giveFeedback(context, request, readOpinions(form));
   }

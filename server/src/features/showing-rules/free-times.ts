@@ -53,7 +53,7 @@ export async function readFreeTimes(
   return freeTimesOn(await readHomeSchedule(context, listing, moving), wanted, context.now);
 }
 
-export async function refuseUnlessBookable(
+export async function requireBookable(
   context: Context,
   listing: Home,
   span: Span,

@@ -13,7 +13,7 @@ import {
 import { listingsEnded } from '../listings/domain-events';
 import { addApprover } from './approvers';
 import { eraseEntryCodes } from './entry-code';
-import { readFreeTimes, refuseUnlessBookable } from './free-times';
+import { readFreeTimes, requireBookable } from './free-times';
 import { readRules } from './read-rules';
 import { saveRules, saveWeeklyBlocks } from './save-rules';
 
@@ -37,7 +37,7 @@ export const showingRules = defineFeature(showingRulesApi, {
   },
   subscriptions: [
     on(showingTimeClaimed, (context, { listing, span, eventId }) =>
-      refuseUnlessBookable(context, listing, span, { field: 'start', exceptEventId: eventId }),
+      requireBookable(context, listing, span, { field: 'start', exceptEventId: eventId }),
     ),
     on(listingsEnded, (context, { listingIds }) => eraseEntryCodes(context, listingIds)),
   ],

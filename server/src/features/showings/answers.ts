@@ -7,17 +7,17 @@ import type { showingsApi } from '@open-house/contract/showings/endpoints';
 import { isMoving, NOT_A_SLOT, REQUEST_CLOSED } from '@open-house/contract/showings/request-rules';
 import { refuseIfOffMarket } from '../events/schedule';
 import { expiryOf } from './approval';
-import { book, refuseUnlessShowable } from './book';
-import { amend, ANSWERED, defineStep, NOT_WITH_SELLERS } from './change-request';
+import { book, requireShowable } from './book';
+import { ANSWERED, defineStep, NOT_WITH_SELLERS, updateRequest } from './change-request';
 import type { GuardedRequest } from './read-requests';
 
-export function refuseUnlessWaiting({ expiresAt }: GuardedRequest): void {
+export function requireWaiting({ expiresAt }: GuardedRequest): void {
   if (!expiresAt) refuse(REQUEST_CLOSED);
 }
 
 export const confirm = defineStep<Input<typeof showingsApi.confirm>>(
   (context, request, { slot, minutes, hostAttends }) => {
-    refuseUnlessWaiting(request);
+    requireWaiting(request);
     if (!request.slots.includes(slot)) refuseField('slot', NOT_A_SLOT);
     return book(context, request, showingSpan(slot, minutes ?? request.minutes), hostAttends);
   },
@@ -28,12 +28,12 @@ export const suggest = defineStep<Input<typeof showingsApi.suggest>>(
   async (context, request, input) => {
     const { slot } = input;
     const minutes = input.minutes ?? request.minutes;
-    if (request.endedAs !== 'expired') refuseUnlessWaiting(request);
+    if (request.endedAs !== 'expired') requireWaiting(request);
     refuseIfOffMarket(context.listing);
     if (slot <= context.now) refuseField('slot', ALREADY_OVER);
     const span = showingSpan(slot, minutes);
-    await refuseUnlessShowable(context, request, span);
-    await amend(context, request, {
+    await requireShowable(context, request, span);
+    await updateRequest(context, request, {
       ...NOT_WITH_SELLERS,
       ...(request.endedAs && { status: 'requested', endedAs: null }),
       suggestedStart: span.start,
@@ -46,9 +46,9 @@ export const suggest = defineStep<Input<typeof showingsApi.suggest>>(
 
 export const decline = defineStep<Input<typeof showingsApi.decline>>(
   async (context, request, { reason }) => {
-    refuseUnlessWaiting(request);
+    requireWaiting(request);
     const status = isMoving(request) ? 'confirmed' : 'declined';
-    await amend(context, request, { ...ANSWERED, status, declineReason: reason });
+    await updateRequest(context, request, { ...ANSWERED, status, declineReason: reason });
     return isMoving(request) ? 'move_declined' : 'declined';
   },
 );

@@ -19,7 +19,7 @@ import { whoMay } from '../parties/parties';
 import { readApprovers } from '../showing-rules/approvers';
 import { readHomeSchedule } from '../showing-rules/free-times';
 import { book, bookedEventOf } from './book';
-import { amend, NO_SUGGESTION, NOT_WITH_SELLERS, type Changes } from './change-request';
+import { NO_SUGGESTION, NOT_WITH_SELLERS, updateRequest, type Changes } from './change-request';
 import type { ShowingChange } from './domain-events';
 import type { GuardedRequest } from './read-requests';
 
@@ -77,7 +77,7 @@ export async function waitingFor(
   };
 }
 
-async function refuseUnlessPickable(
+async function requirePickable(
   context: Scheduling,
   request: GuardedRequest,
   slots: Instant[],
@@ -108,8 +108,8 @@ export async function seekApproval(
   slots: Instant[],
 ): Promise<ShowingChange> {
   const { caller = null } = context;
-  await refuseUnlessPickable(context, request, slots);
-  await amend(context, request, await waitingFor(context, request, slots));
+  await requirePickable(context, request, slots);
+  await updateRequest(context, request, await waitingFor(context, request, slots));
   const [first] = slots;
   const isVouchedFor = isVerifiedAgent(caller) && caller?.id === request.agentId;
   if (first && isVouchedFor && request.approval === 'none')

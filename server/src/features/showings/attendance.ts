@@ -4,10 +4,10 @@ import { refuse } from '@open-house/contract/core/errors';
 import type { showingsApi } from '@open-house/contract/showings/endpoints';
 import { NOT_BOOKED } from '@open-house/contract/showings/request-rules';
 import { storeHostAttends } from '../events/change-event';
-import { refuseUnlessWaiting } from './answers';
+import { requireWaiting } from './answers';
 import { waitingFor } from './approval';
 import { bookedEventOf, refuseIfStarted, unbook } from './book';
-import { amend, defineStep } from './change-request';
+import { defineStep, updateRequest } from './change-request';
 
 export const setHostAttends = defineStep<Input<typeof showingsApi.setHostAttends>>(
   async (context, request, { hostAttends }) => {
@@ -22,10 +22,10 @@ export const setAgentAttends = defineStep<Input<typeof showingsApi.setAgentAtten
     const booked = bookedEventOf(request);
     const agentId = agentAttends ? request.buyerAgentId : null;
     if (agentId === request.agentId) return null;
-    if (!booked) refuseUnlessWaiting(request);
+    if (!booked) requireWaiting(request);
     refuseIfStarted(context, request);
     if (agentId !== null || !booked || request.hostAttends) {
-      await amend(context, request, { agentId });
+      await updateRequest(context, request, { agentId });
       return 'agent_changed';
     }
     // The approval was for that agent, and not for a buyer alone.

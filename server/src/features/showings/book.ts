@@ -7,11 +7,11 @@ import type { Context } from '../../services';
 import { cancelEvents } from '../events/cancel-events';
 import { retime } from '../events/change-event';
 import { createEvent } from '../events/create-event';
-import { reportChange } from '../events/followers';
+import { tellOfChange } from '../events/followers';
 import type { Scheduling } from '../events/schedule';
 import { storeRsvp } from '../rsvps/store-rsvp';
-import { refuseUnlessBookable } from '../showing-rules/free-times';
-import { amend, ANSWERED, type Changes } from './change-request';
+import { requireBookable } from '../showing-rules/free-times';
+import { ANSWERED, updateRequest, type Changes } from './change-request';
 import { followersOf } from './notices';
 import type { GuardedRequest } from './read-requests';
 
@@ -29,13 +29,13 @@ export function refuseIfStarted({ now }: Context, request: GuardedRequest): void
   if (event && event.start <= now) refuse(SHOWING_STARTED);
 }
 
-export async function refuseUnlessShowable(
+export async function requireShowable(
   context: Scheduling,
   { eventId }: GuardedRequest,
   span: Span,
 ): Promise<void> {
   if (span.end <= context.now) refuseField('slot', ALREADY_OVER);
-  await refuseUnlessBookable(context, context.listing, span, {
+  await requireBookable(context, context.listing, span, {
     field: 'slot',
     exceptEventId: eventId,
   });
@@ -57,15 +57,15 @@ export async function book(
   const { caller, listing } = context;
   const { buyerId, agentId } = request;
   refuseIfStarted(context, request);
-  await refuseUnlessShowable(context, request, span);
+  await requireShowable(context, request, span);
   // First, or its own booking would count as taking the time that it was offered.
-  await amend(context, request, bookedFor(span));
+  await updateRequest(context, request, bookedFor(span));
   const alreadyTold = [...followersOf(request), caller?.id];
 
   const booked = bookedEventOf(request);
   if (booked) {
     await retime(context, booked, span);
-    await reportChange(context, [booked], 'moved', { movedFrom: booked, alreadyTold });
+    await tellOfChange(context, [booked], 'moved', { movedFrom: booked, alreadyTold });
     return 'moved';
   }
 
@@ -75,9 +75,9 @@ export async function book(
     ...span,
     hostAttends: hostAttends ?? !hasOtherAgent,
   });
-  await amend(context, request, { status: 'confirmed', eventId: event.id });
+  await updateRequest(context, request, { status: 'confirmed', eventId: event.id });
   if (buyerId) await storeRsvp(context, { eventId: event.id, buyerId, cancelled: false });
-  await reportChange(context, [event], 'scheduled', { alreadyTold });
+  await tellOfChange(context, [event], 'scheduled', { alreadyTold });
   return 'confirmed';
 }
 
@@ -89,7 +89,7 @@ export async function unbook(
 ): Promise<void> {
   const { buyerId } = request;
   refuseIfStarted(context, request);
-  await amend(context, request, changes);
+  await updateRequest(context, request, changes);
   const event = bookedEventOf(request);
   if (!event) return;
   if (buyerId) await storeRsvp(context, { eventId: event.id, buyerId, cancelled: true });

@@ -15,7 +15,7 @@ export const NO_SUGGESTION = { suggestedStart: null, suggestedEnd: null };
 export const NOT_WITH_SELLERS = { remindAt: null, sellersUntil: null };
 export const ANSWERED = { expiresAt: null, ...NO_SUGGESTION, ...NOT_WITH_SELLERS };
 
-export async function amend(
+export async function updateRequest(
   { db }: Context,
   { id }: { id: string },
   changes: Changes,

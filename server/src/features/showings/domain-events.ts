@@ -23,7 +23,7 @@ export type ShowingChange =
   /** The listing's side cancelled its event. */
   | 'cancelled'
   | 'withdrawn'
-  /** Whoever asked has lost their account or their standing. */
+  /** Whoever asked has lost their account or their verification. */
   | 'abandoned'
   /** Its buyer has lost the agent who was to attend, so it needs approval again. */
   | 'unbooked'

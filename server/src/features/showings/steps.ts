@@ -9,16 +9,16 @@ import {
   NOT_SUGGESTED,
   SHOWING_OVER,
 } from '@open-house/contract/showings/request-rules';
-import { refuseUnlessWaiting } from './answers';
+import { requireWaiting } from './answers';
 import { seekApproval } from './approval';
 import { book, bookedEventOf, refuseIfStarted, unbook } from './book';
-import { amend, ANSWERED, defineStep, type Changes } from './change-request';
+import { ANSWERED, defineStep, updateRequest, type Changes } from './change-request';
 
 export const WITHDRAWN: Changes = { ...ANSWERED, status: 'withdrawn', declineReason: null };
 
 /** They name the time that they saw, in case another has since been suggested. */
 export const accept = defineStep<Input<typeof showingsApi.accept>>((context, request, { slot }) => {
-  refuseUnlessWaiting(request);
+  requireWaiting(request);
   const { suggestion } = request;
   return suggestion?.start === slot ? book(context, request, suggestion) : refuse(NOT_SUGGESTED);
 });
@@ -26,18 +26,18 @@ export const accept = defineStep<Input<typeof showingsApi.accept>>((context, req
 /** Asking for the booked time alone takes back a move that waits. */
 export const move = defineStep<Input<typeof showingsApi.move>>(async (context, request, input) => {
   const booked = bookedEventOf(request);
-  if (!booked) refuseUnlessWaiting(request);
+  if (!booked) requireWaiting(request);
   refuseIfStarted(context, request);
   const slots = [...new Set(input.slots)];
   const { expiresAt, suggestion } = request;
   if (expiresAt && !suggestion && slots.join() === request.slots.join()) return null;
   if (slots.join() !== booked?.start) return seekApproval(context, request, slots);
-  await amend(context, request, ANSWERED);
+  await updateRequest(context, request, ANSWERED);
   return expiresAt ? 'move_declined' : null;
 });
 
 export const withdraw = defineStep(async (context, request) => {
-  if (!bookedEventOf(request)) refuseUnlessWaiting(request);
+  if (!bookedEventOf(request)) requireWaiting(request);
   await unbook(context, request, WITHDRAWN);
   return 'withdrawn';
 });
@@ -48,7 +48,7 @@ export const sayLate = defineStep<Input<typeof showingsApi.sayLate>>(
     const { end } = bookedEventOf(request) ?? refuse(NOT_BOOKED);
     if (request.outcome || end <= context.now) refuse(SHOWING_OVER);
     if (lateMinutes === request.lateMinutes) return null;
-    await amend(context, request, { lateMinutes });
+    await updateRequest(context, request, { lateMinutes });
     return 'late';
   },
 );
@@ -59,7 +59,7 @@ export const reportOutcome = defineStep<Input<typeof showingsApi.reportOutcome>>
     if (start > context.now) refuse(NOT_BEGUN);
     if (outcome === request.outcome) return null;
     if (isReported(request)) refuse(SHOWING_OVER);
-    await amend(context, request, { ...ANSWERED, outcome });
+    await updateRequest(context, request, { ...ANSWERED, outcome });
     return outcome;
   },
 );

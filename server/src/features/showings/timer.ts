@@ -27,7 +27,7 @@ const IS_UNSEEN = sql`
   and not (select host_attends from events where id = event_id)
   and not exists (select from visits where visits.event_id = due.event_id)`;
 
-function choresAt(now: Instant): [ShowingChange, RawBuilder<boolean>, Changes][] {
+function changesDueAt(now: Instant): [ShowingChange, RawBuilder<boolean>, Changes][] {
   return [
     [
       'expired',
@@ -47,7 +47,7 @@ export const showingTimer: Job<unknown> = {
   name: 'showing-timer',
   schedule: '* * * * *',
   async run(job) {
-    for (const [change, isDue, changes] of choresAt(job.now)) {
+    for (const [change, isDue, changes] of changesDueAt(job.now)) {
       const batch = sql<boolean>`id = any(array(
         select id from showing_requests due where ${isDue}
         limit ${BATCH_SIZE} for no key update skip locked

@@ -12,7 +12,7 @@ import { storeConsent } from '../consents/consents';
 import { hashAddress, storeOptOut } from '../consents/opt-outs';
 import { contactOwner } from '../contacts/access';
 import { contactsMerged } from '../contacts/domain-events';
-import { readStanding } from '../contacts/standing';
+import { readContactPermissions } from '../contacts/contact-permissions';
 import { visitsUntied } from '../visits/domain-events';
 import { runOwner, subjectAgent } from './access';
 import { noteText } from './note-text';
@@ -72,7 +72,7 @@ export const texting = defineFeature(textingApi, {
     },
 
     async recordConsent(context) {
-      const { address, block } = (await readStanding(context, context.contact)).texting;
+      const { address, block } = (await readContactPermissions(context, context.contact)).texting;
       if (address && block === 'no_consent')
         await storeConsent(context, {
           agentId: context.caller.id,

@@ -15,7 +15,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import { readPage } from '../../db/paging';
 import { everConsented, readPermissions } from '../consents/permissions';
 import { BY_NAME, selectContacts } from '../contacts/search';
-import { readStandings } from '../contacts/standing';
+import { readPermissionsOfEach } from '../contacts/contact-permissions';
 import { selectLeads } from '../leads/visitor-leads';
 import { partOf } from '../parties/parties';
 import { isInScope, pageOfAttendees, rankedThenNewest, type VisitScope } from '../visits/attendees';
@@ -83,9 +83,9 @@ async function readContacts(context: SubjectContext, ids: string[]): Promise<Kno
     .select('hasAgent')
     .where('id', '=', anyOf(ids))
     .execute();
-  const standingOf = await readStandings(context, contacts);
+  const permissionsOf = await readPermissionsOfEach(context, contacts);
   return contacts.map((contact) => {
-    const { address: phone, block } = standingOf(contact).texting;
+    const { address: phone, block } = permissionsOf(contact).texting;
     return { ...contact, audience: 'contacts', eventTime: null, phone, block };
   });
 }

@@ -25,7 +25,7 @@ import type { RunGrant } from './access';
 import { readRecipients } from './recipients';
 import { factsOf, loadSubject, type SubjectContext } from './subject';
 
-function refuseUnlessReady(person: Recipient, text: string, facts: TextFacts): void {
+function requireReady(person: Recipient, text: string, facts: TextFacts): void {
   if (person.block) {
     const message = `${person.name} can't be texted. ${TEXT_BLOCKS[person.block]}.`;
     refuseField('recipientIds', { ...CANNOT_BE_TEXTED, message });
@@ -45,7 +45,7 @@ export async function startRun(
   const chosen = await readRecipients(request, recipientIds);
   if (chosen.length < recipientIds.length) refuseField('recipientIds', CANNOT_BE_TEXTED);
   const facts = await factsOf(request);
-  for (const person of chosen) refuseUnlessReady(person, message, facts);
+  for (const person of chosen) requireReady(person, message, facts);
 
   return atomically(request, async (context) => {
     const { db, now, caller, listing } = context;

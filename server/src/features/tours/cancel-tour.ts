@@ -3,9 +3,9 @@ import { idsOf } from '../../db/any-of';
 import { announce, type Audience } from '../../live/announce';
 import type { Context } from '../../services';
 import { hasEverSold } from '../parties/selling-side';
-import { amendTour } from './change-tour';
+import { updateTour } from './change-tour';
 import { loadStops, lockTour, type StoredTour } from './load-tour';
-import { amendStop, isBegun, releaseStop } from './plan-showings';
+import { isBegun, releaseStop, updateStop } from './plan-showings';
 import { announceTour, tell } from './tell';
 import { readViewers } from './viewers';
 
@@ -37,7 +37,7 @@ export async function cancelTour(
   );
   const audience = await whoHearsOfEnd(context, tour);
   for (const stop of coming) await release(context, tour, stop);
-  const cancelled = await amendTour(context, tour, { cancelledAt: context.now });
+  const cancelled = await updateTour(context, tour, { cancelledAt: context.now });
   await tell(context, cancelled, 'Your tour was cancelled', audience);
 }
 
@@ -77,7 +77,7 @@ export async function dropAgent(
 export async function forgetPerson(context: Context, userId: string): Promise<void> {
   // The showings withdraw themselves, in words that name nobody.
   await cancelComing(context, sql`buyer_id = ${userId}`, (own, _, stop) =>
-    amendStop(own, stop, { requestId: null, start: null, end: null }),
+    updateStop(own, stop, { requestId: null, start: null, end: null }),
   );
   await context.db
     .deleteFrom('tours')

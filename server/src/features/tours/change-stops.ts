@@ -16,10 +16,10 @@ import type { Tables } from '../../db/database';
 import { loadListing } from '../listings/load-listing';
 import { whyNobodyAnswers } from '../listings/takes-requests';
 import { findRequests } from '../showings/read-requests';
-import { amendTour, refuseIfEnded, type Touring } from './change-tour';
+import { refuseIfEnded, updateTour, type LockedTour } from './change-tour';
 import { loadStops, type Stop, type StoredTour } from './load-tour';
 import { noteOpening } from './plan-open-houses';
-import { amendStop, isBegun, isOnDayOf, planShowings, releaseStop } from './plan-showings';
+import { isBegun, isOnDayOf, planShowings, releaseStop, updateStop } from './plan-showings';
 
 type NewStop = Omit<Insertable<Tables['tourStops']>, 'tourId'>;
 
@@ -27,7 +27,7 @@ const identityOf = ({ id, address, city, state }: HomePlace): string =>
   id ?? [address, city, state].join().toLowerCase();
 
 /** A home that is already on the tour stays as it is. */
-async function addStop(context: Touring, home: HomePlace, stop: NewStop): Promise<void> {
+async function addStop(context: LockedTour, home: HomePlace, stop: NewStop): Promise<void> {
   const { db, tour } = context;
   refuseIfEnded(context);
   const stops = await loadStops(context, tour.id);
@@ -40,11 +40,11 @@ async function addStop(context: Touring, home: HomePlace, stop: NewStop): Promis
   await planShowings(context, tour);
 }
 
-export const addAddress = (context: Touring, place: HomePlace): Promise<void> =>
+export const addAddress = (context: LockedTour, place: HomePlace): Promise<void> =>
   addStop(context, place, { place, arrangement: 'by_hand' });
 
 /** A showing that the client already has there that day joins the tour, in place of a second one. */
-export async function addListing(context: Touring, listingId: string): Promise<void> {
+export async function addListing(context: LockedTour, listingId: string): Promise<void> {
   const { tour, now } = context;
   const listing = await loadListing(context, listingId);
   if (!listing.isPublic) refuse(NOT_FOUND);
@@ -61,7 +61,7 @@ export async function addListing(context: Touring, listingId: string): Promise<v
   });
 }
 
-async function loadStop(context: Touring, stopId: string): Promise<Stop> {
+async function loadStop(context: LockedTour, stopId: string): Promise<Stop> {
   const { tour } = context;
   const stop = (await loadStops(context, tour.id)).find(({ id }) => id === stopId);
   if (!stop) refuse(NOT_FOUND);
@@ -70,19 +70,19 @@ async function loadStop(context: Touring, stopId: string): Promise<Stop> {
 }
 
 /** A visit that has begun stays, since the agent's panic button names its address. */
-export async function removeStop(context: Touring, stopId: string): Promise<void> {
+export async function removeStop(context: LockedTour, stopId: string): Promise<void> {
   const { db, now, tour } = context;
   const stop = await loadStop(context, stopId);
   if (isBegun(context, tour, stop)) refuse(STOP_BEGUN);
   await releaseStop(context, tour, stop);
   await (tour.sentAt
-    ? amendStop(context, stop, { removedAt: now })
+    ? updateStop(context, stop, { removedAt: now })
     : db.deleteFrom('tourStops').where('id', '=', stopId).execute());
   await (tour.kind === 'showings' ? planShowings(context, tour) : noteOpening(context, stop, []));
 }
 
 export async function agreeTime(
-  context: Touring,
+  context: LockedTour,
   stopId: string,
   start?: Instant | null,
 ): Promise<void> {
@@ -92,12 +92,12 @@ export async function agreeTime(
   const time = start ? showingSpan(start, tour.stayMinutes) : null;
   if (time && !isOnDayOf(tour, time.start)) refuseField('start', NOT_THAT_DAY);
   if (time && time.end <= now) refuseField('start', ALREADY_OVER);
-  await amendStop(context, stop, { ...time, arrangement: time ? 'agreed' : 'by_hand' });
+  await updateStop(context, stop, { ...time, arrangement: time ? 'agreed' : 'by_hand' });
   await planShowings(context, tour);
 }
 
-export async function setOrigin(context: Touring, origin: StoredTour['origin']): Promise<void> {
+export async function setOrigin(context: LockedTour, origin: StoredTour['origin']): Promise<void> {
   refuseIfEnded(context);
-  const tour = await amendTour(context, context.tour, { origin });
+  const tour = await updateTour(context, context.tour, { origin });
   if (tour.kind === 'showings') await planShowings(context, tour);
 }

@@ -13,12 +13,12 @@ import { readViewers } from './viewers';
 export const TOUR_CHANGES: RateLimit = { name: 'tour-change', tries: 300, per: HOUR };
 
 /** A transaction that holds its tour's lock, with the tour as it is now. */
-export type Touring = Context & TourGrant;
+export type LockedTour = Context & TourGrant;
 
 /** Hints to all who saw the tour before or see it after. Given stops, only to those who see one. */
 export async function changeTour(
-  request: Touring,
-  work: (context: Touring) => Promise<unknown>,
+  request: LockedTour,
+  work: (context: LockedTour) => Promise<unknown>,
   stopIds?: string[],
 ): Promise<void> {
   const { id } = request.tour;
@@ -31,12 +31,12 @@ export async function changeTour(
   });
 }
 
-export function refuseIfEnded({ now, tour }: Touring): void {
+export function refuseIfEnded({ now, tour }: LockedTour): void {
   if (tour.cancelledAt) refuse(TOUR_CANCELLED);
   if (tour.until <= now) refuse(TOUR_OVER);
 }
 
-export async function amendTour(
+export async function updateTour(
   context: Context,
   { id }: StoredTour,
   changes: Updateable<Tables['tours']>,

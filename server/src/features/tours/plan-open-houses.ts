@@ -18,7 +18,7 @@ import { householdOf } from '../households/members';
 import { EASTERN } from '../listings/time-zone';
 import { maySeeActivity } from '../parties/selling-side';
 import { lockTour, type StoredTour } from './load-tour';
-import { amendStop } from './plan-showings';
+import { updateStop } from './plan-showings';
 import type { StopRow } from './tables';
 import { announceTour } from './tell';
 
@@ -112,7 +112,7 @@ export function noteOpening(
   spans: Span[],
 ): Promise<void> {
   const openings = [...stop.openings.slice(0, OPENINGS_KEPT - 1), { at: context.now, spans }];
-  return amendStop(context, stop, { openings: JSON.stringify(openings) });
+  return updateStop(context, stop, { openings: JSON.stringify(openings) });
 }
 
 /** Gives the stops whose open houses have changed. */

@@ -44,7 +44,7 @@ export const isBegun = (
   { time, begunAt }: Stop,
 ): boolean => sentAt !== null && time !== null && (begunAt ?? time.start) <= now;
 
-export async function amendStop(
+export async function updateStop(
   { db }: Context,
   { id }: { id: string },
   changes: Updateable<Tables['tourStops']>,
@@ -55,7 +55,7 @@ export async function amendStop(
 /** Takes the stop's time away, and withdraws its request if the tour made or shared it. */
 export async function releaseStop(context: Context, tour: StoredTour, stop: Stop): Promise<void> {
   const { request } = stop;
-  await amendStop(context, stop, { requestId: null, start: null, end: null });
+  await updateStop(context, stop, { requestId: null, start: null, end: null });
   if (tour.sentAt && request && heldTimeOf(request) && !hasBegun(request, context.now))
     await withdraw(context, request);
 }
@@ -122,7 +122,7 @@ async function retime(
   time: Span | undefined,
 ): Promise<void> {
   const { request, isFree, whyLeftOut } = stop;
-  await amendStop(
+  await updateStop(
     context,
     stop,
     time ? { ...time, whyLeftOut: null } : { start: null, end: null, whyLeftOut },

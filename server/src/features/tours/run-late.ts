@@ -10,9 +10,9 @@ import { stopsAhead } from '@open-house/contract/tours/tour';
 import { announce } from '../../live/announce';
 import { bookedEventOf } from '../showings/book';
 import { sayLate } from '../showings/steps';
-import { amendTour, refuseIfEnded, type Touring } from './change-tour';
+import { refuseIfEnded, updateTour, type LockedTour } from './change-tour';
 import type { Stop } from './load-tour';
-import { amendStop, isBegun, planShowings } from './plan-showings';
+import { isBegun, planShowings, updateStop } from './plan-showings';
 import { readStops } from './read-tour';
 import { tell } from './tell';
 import { readViewers } from './viewers';
@@ -20,26 +20,34 @@ import { readViewers } from './viewers';
 const MAX_DELAYS = 12;
 
 /** Each confirmed showing that the delay reaches tells its own agents and sellers by how much. */
-async function delayShowings(context: Touring, stops: Stop[], delayed: Timetable): Promise<void> {
+async function delayShowings(
+  context: LockedTour,
+  stops: Stop[],
+  delayed: Timetable,
+): Promise<void> {
   for (const stop of stops) {
     const { id, request, begunAt, start } = stop;
     if (isBegun(context, context.tour, stop))
-      await amendStop(context, stop, { begunAt: begunAt ?? start });
+      await updateStop(context, stop, { begunAt: begunAt ?? start });
     const time = delayed.get(id);
     const booked = request && !isMoving(request) && !request.outcome && bookedEventOf(request);
     if (!request || !time || !booked || booked.end <= context.now) continue;
     const lateMinutes = Math.round(millisecondsBetween(booked.start, time.start) / MINUTE);
-    await amendStop(context, stop, time);
+    await updateStop(context, stop, time);
     await sayLate(context, request, { lateMinutes });
   }
   const [first] = delayed.values();
-  await planShowings(context, await amendTour(context, context.tour, { resumesAt: first?.start }), {
-    delayed,
-  });
+  await planShowings(
+    context,
+    await updateTour(context, context.tour, { resumesAt: first?.start }),
+    {
+      delayed,
+    },
+  );
 }
 
 /** Someone whose own view of the day is over would learn from the news that it has another stop. */
-async function whoIsDelayed(context: Touring): Promise<string[]> {
+async function whoIsDelayed(context: LockedTour): Promise<string[]> {
   const { now, tour } = context;
   const delayedIds: string[] = [];
   for (const viewerId of await readViewers(context, tour.id))
@@ -50,7 +58,7 @@ async function whoIsDelayed(context: Touring): Promise<string[]> {
 
 /** It sends its own hints. */
 export async function runLate(
-  context: Touring,
+  context: LockedTour,
   { lateMinutes, lateFor }: Input<typeof toursApi.sayLate>,
 ): Promise<void> {
   const { now, caller, tour } = context;
@@ -62,7 +70,7 @@ export async function runLate(
     await delayShowings(context, ahead, shiftRest(ahead, lateMinutes));
   } else {
     if (tour.delays.length >= MAX_DELAYS) refuse(TOO_MANY_TRIES);
-    await amendTour(context, tour, {
+    await updateTour(context, tour, {
       delays: JSON.stringify([...tour.delays, { at: now, lateMinutes }]),
     });
   }

@@ -15,10 +15,10 @@ import type { Context } from '../../services';
 import { findBuyerProfile } from '../buyers/profiles';
 import { EASTERN } from '../listings/time-zone';
 import { REQUESTS, requestShowing, type Asker } from '../showings/request-showing';
-import { amendTour, refuseIfEnded, type Touring } from './change-tour';
+import { refuseIfEnded, updateTour, type LockedTour } from './change-tour';
 import { heldTimeOf } from './held-time';
 import { loadStops, lockTour, type StoredTour } from './load-tour';
-import { amendStop, isBegun, planShowings } from './plan-showings';
+import { isBegun, planShowings, updateStop } from './plan-showings';
 import { announceTour, tell } from './tell';
 
 function hoursFrom(
@@ -58,7 +58,7 @@ export async function draftTour(
 }
 
 /** All or nothing. It plans once more first, since a free time may have gone. */
-export async function sendTour(context: Touring): Promise<void> {
+export async function sendTour(context: LockedTour): Promise<void> {
   const { now, caller, tour } = context;
   refuseIfEnded(context);
   await planShowings(context, tour);
@@ -71,18 +71,18 @@ export async function sendTour(context: Touring): Promise<void> {
     if (!listingId || arrangement !== 'request' || request || time.start <= now) continue;
     await rateLimit(context, REQUESTS, caller.id);
     const asked = await requestShowing(context, listingId, asker, { slots: [time.start] });
-    await amendStop(context, { id }, { requestId: asked.id });
+    await updateStop(context, { id }, { requestId: asked.id });
   }
   if (!tour.sentAt)
     await tell(
       context,
-      await amendTour(context, tour, { sentAt: now }),
+      await updateTour(context, tour, { sentAt: now }),
       'Your agent planned a tour',
     );
 }
 
 /** Refused homes and agreed times start afresh. Showings that stand are asked to move. */
-export async function moveTour(context: Touring, start: Instant): Promise<void> {
+export async function moveTour(context: LockedTour, start: Instant): Promise<void> {
   const before = context.tour;
   const isSent = before.status === 'planned';
   if (isSent && start === before.start) return;
@@ -90,7 +90,7 @@ export async function moveTour(context: Touring, start: Instant): Promise<void> 
   if (stops.some((stop) => isBegun(context, before, stop))) refuse(TOUR_BEGUN);
   for (const { id, request, arrangement } of stops) {
     const stands = isSent && request && heldTimeOf(request) && !hasBegun(request, context.now);
-    await amendStop(
+    await updateStop(
       context,
       { id },
       {
@@ -99,7 +99,7 @@ export async function moveTour(context: Touring, start: Instant): Promise<void> 
       },
     );
   }
-  const tour = await amendTour(context, before, {
+  const tour = await updateTour(context, before, {
     ...hoursFrom(context, start, before.timeZone),
     resumesAt: null,
     ...(!isSent && { sentAt: null, cancelledAt: null }),

@@ -11,16 +11,16 @@ import type { Addressee } from '../consents/judge';
 import { readPermissions } from '../consents/permissions';
 
 /** Whether a contact may be texted, and emailed. */
-export type Standing = Pick<Contact, 'texting' | 'emailing'>;
+export type ContactPermissions = Pick<Contact, 'texting' | 'emailing'>;
 
 type Reachable = Addresses & Addressee;
 
 const numbersOf = (contact: Addresses): string[] => phonesOf(contact).map(withoutExtension);
 
-export async function readStandings(
+export async function readPermissionsOfEach(
   context: Context & SignedIn,
   contacts: Reachable[],
-): Promise<(contact: Reachable) => Standing> {
+): Promise<(contact: Reachable) => ContactPermissions> {
   const addresses = contacts.flatMap((contact) => [...numbersOf(contact), ...emailsOf(contact)]);
   const permissionOf = await readPermissions(context, context.caller.id, addresses);
   return (contact) => {
@@ -32,9 +32,9 @@ export async function readStandings(
   };
 }
 
-export async function readStanding(
+export async function readContactPermissions(
   context: Context & SignedIn,
   contact: Reachable,
-): Promise<Standing> {
-  return (await readStandings(context, [contact]))(contact);
+): Promise<ContactPermissions> {
+  return (await readPermissionsOfEach(context, [contact]))(contact);
 }
