@@ -20,7 +20,7 @@ interface TermGroup {
   fields: TermField[];
 }
 
-export function termGroups(state: string): TermGroup[] {
+export function termGroups(state: string): [TermGroup, ...TermGroup[]] {
   const contingencies: TermField[] = [
     {
       name: 'inspectionBy',

@@ -218,13 +218,14 @@ interface MoreFieldsProps {
   label: string;
   /** Of the fields inside. It starts open when a refused form had any of them filled. */
   names: readonly string[];
+  startsOpen?: boolean;
   children: ComponentChildren;
 }
 
-export function MoreFields({ label, names, children }: MoreFieldsProps): VNode {
+export function MoreFields({ label, names, startsOpen, children }: MoreFieldsProps): VNode {
   const { values, refusal } = useContext(FormContext);
   return (
-    <details open={refusal && names.some((name) => values[name])}>
+    <details open={startsOpen || (refusal && names.some((name) => values[name]))}>
       <summary class="row label">{label}</summary>
       <div class="stack">{children}</div>
     </details>

@@ -25,6 +25,9 @@ const SERIF =
 // Chromium would otherwise lay them out before it first paints the page.
 const SKIP_CLOSED_FIELDS = 'details:not([open])>div{display:none}';
 
+// Padding makes a link in a sentence as tall as a thumb needs, and moves no line.
+const TALL_LINKS = 'p>a{padding:14px 0}';
+
 export const STYLES = `
 :root{color-scheme:light dark;--brand:${light.action};--deep:${deepShade()};${variables(light)}}
 @media (prefers-color-scheme:dark){:root{${variables(dark)}}}
@@ -32,6 +35,7 @@ export const STYLES = `
 html{-webkit-text-size-adjust:100%;scroll-padding:16px 0 96px}
 body{background:var(--ground);color:var(--text);font-family:system-ui,sans-serif;${size('body')};overflow-wrap:anywhere}
 main,footer{max-width:560px;margin:auto;padding:16px}
+@media (min-width:600px){main:first-child{padding-top:56px}}
 main,form,.stack,.card{display:grid;gap:16px}
 .tight{display:grid;gap:4px}
 .row{display:flex;align-items:center;gap:12px}
@@ -40,7 +44,9 @@ footer.row{justify-content:center;gap:8px;padding-bottom:32px}
 h1,.display{${SERIF};${size('display')}}
 h2,.title{${SERIF};${size('title')}}
 b{font-weight:600}
+h1{text-wrap:balance}
 a{color:var(--action)}
+${TALL_LINKS}
 .muted{color:var(--muted)}
 .small{${size('small')}}
 .caption{${size('caption')}}
@@ -81,6 +87,8 @@ select.input{appearance:none;padding-right:28px;text-overflow:ellipsis;backgroun
 .chip:has(:focus-visible){outline:2px solid var(--action);outline-offset:2px}
 .chip :checked+span::before{content:"";display:inline-block;width:6px;height:11px;margin:0 10px 1px 2px;border:solid;border-width:0 2px 2px 0;transform:rotate(45deg);pointer-events:none}
 details{border:solid var(--line);border-width:1px 0}
+.card>details:last-child{margin-bottom:-16px;border-bottom:0}
+details+details{border-top:0}
 details>div{padding:4px 0 16px}
 ${SKIP_CLOSED_FIELDS}
 summary{min-height:52px;justify-content:space-between;color:var(--action);cursor:pointer}

@@ -50,6 +50,15 @@ export function RsvpForm({
   }
   const inApp = withRoom.length > 1 ? `/listings/${first.listingId}` : `/events/${first.id}`;
   if (!canSend(context, 'email')) return <LinkButton href={inApp} label="RSVP" />;
+  if ('sent' in query && !refusal) {
+    return (
+      <section id="rsvp" class="card">
+        <h2>Check your email</h2>
+        <p>Your place is held once you confirm from there.</p>
+        <LinkButton kind="secondary" href="?#rsvp" label="RSVP again" />
+      </section>
+    );
+  }
   const days = withRoom.map((event): [string, string] => [
     event.id,
     formatSpan(event, event.listing.timeZone),
@@ -57,11 +66,6 @@ export function RsvpForm({
   return (
     <section id="rsvp" class="card">
       <h2>Save your place</h2>
-      {'sent' in query && !refusal && (
-        <Notice tone="positive" title="Check your email">
-          Your place is held once you confirm from there.
-        </Notice>
-      )}
       <Form
         name="rsvp"
         submitLabel="RSVP"

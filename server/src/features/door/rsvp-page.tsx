@@ -44,7 +44,11 @@ export const rsvpPage = linkPage(GUEST_RSVP, {
       >
         <EventCard event={event} />
         {problem && <Notice tone="warning">{problem.message}</Notice>}
-        {!problem && !isGoing && <Form name="confirm" submitLabel="Confirm my RSVP" />}
+        {!problem && !isGoing && (
+          <Form name="confirm" submitLabel="Confirm my RSVP">
+            <p class="muted">No place is held for you until you confirm.</p>
+          </Form>
+        )}
         {!problem && isGoing && (
           <>
             <Notice tone="positive" title="Your place is held">

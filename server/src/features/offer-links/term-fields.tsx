@@ -4,7 +4,15 @@ import { describeZone } from '@open-house/contract/events/days';
 import { termGroups, type TermField } from '@open-house/contract/offers/term-fields';
 import { FINANCING, type Terms } from '@open-house/contract/offers/terms';
 import type { VNode } from 'preact';
-import { CheckboxField, SelectField, TextField, type FormValues } from '../../pages/form';
+import { useContext } from 'preact/hooks';
+import {
+  CheckboxField,
+  FormContext,
+  MoreFields,
+  SelectField,
+  TextField,
+  type FormValues,
+} from '../../pages/form';
 import { Section } from '../../pages/parts';
 import type { ListingRow } from '../listings/tables';
 
@@ -16,18 +24,29 @@ function Field({ kind, timeZone, ...field }: TermField & { timeZone: string }): 
   return <TextField {...field} kind={kind === 'day' ? kind : 'decimal'} />;
 }
 
+/** Only the first group has a field that is needed, so the others stay folded while blank. */
 export function TermFields({ listing: { state, timeZone } }: { listing: ListingRow }): VNode {
+  const { values } = useContext(FormContext);
+  const [first, ...others] = termGroups(state);
+  const draw = (field: TermField): VNode => <Field {...field} timeZone={timeZone} />;
   return (
     <>
       <TextField name="buyerName" kind="words" label="Buyer's name" />
-      {termGroups(state).map(({ title, note, fields }) => (
-        <Section title={title}>
-          {note && <p class="small muted">{note}</p>}
-          {fields.map((field) => (
-            <Field {...field} timeZone={timeZone} />
-          ))}
-        </Section>
-      ))}
+      <Section title={first.title}>
+        <p class="small muted">{first.note}</p>
+        {first.fields.map(draw)}
+      </Section>
+      <div>
+        {others.map(({ title, fields }) => (
+          <MoreFields
+            label={title}
+            names={fields.map(({ name }) => name)}
+            startsOpen={fields.some(({ name }) => values[name])}
+          >
+            {fields.map(draw)}
+          </MoreFields>
+        ))}
+      </div>
     </>
   );
 }

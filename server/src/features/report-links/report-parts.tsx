@@ -1,15 +1,16 @@
 import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatMoment, formatSpan } from '@open-house/contract/core/time';
-import { dotted, valuesOf } from '@open-house/contract/core/words';
+import { dotted } from '@open-house/contract/core/words';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
 import { describeCommentNotes } from '@open-house/contract/feedback/comment-notes';
-import { PRICE_OPINIONS, type Opinions } from '@open-house/contract/feedback/feedback';
+import type { Opinions } from '@open-house/contract/feedback/feedback';
 import {
   describeTags,
   HELD_BACK_TITLE,
   rankTags,
   TAG_LABELS,
 } from '@open-house/contract/feedback/tags';
+import { priceLegend, priceSegments } from '@open-house/contract/reports/charts';
 import {
   describeCounts,
   describeOpinion,
@@ -19,9 +20,9 @@ import {
   describeRatings,
   describeScores,
   describeTurnout,
-  formatPercent,
   type Fact,
 } from '@open-house/contract/reports/describe';
+import type { ByPriceOpinion } from '@open-house/contract/reports/figures';
 import type { ReportContent } from '@open-house/contract/reports/report';
 import { FROM_SHOWING_AGENTS } from '@open-house/contract/showing-feedback/showing-feedback';
 import { describeAgent, LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
@@ -29,6 +30,10 @@ import type { VNode } from 'preact';
 
 export const REPORT_STYLES = `
 .facts{display:grid;grid-template-columns:repeat(3,1fr);gap:16px 8px;text-align:center}
+@media (max-width:359px){.facts{grid-template-columns:1fr 1fr}}
+.bar{display:flex;gap:2px;height:12px;border-radius:6px;overflow:hidden;background:var(--sunken)}
+.dot{display:inline-block;width:10px;height:10px;margin-right:6px;border-radius:50%}
+.apart{justify-content:space-between}
 `;
 
 function Facts({ facts }: { facts: Fact[] }): VNode {
@@ -45,13 +50,44 @@ function Facts({ facts }: { facts: Fact[] }): VNode {
   );
 }
 
+function PriceSplit({ split }: { split: ByPriceOpinion }): VNode {
+  return (
+    <>
+      <div class="bar">
+        {priceSegments(split).map(
+          ({ size, color }) =>
+            size > 0 && <span style={`flex:${size};background:var(--${color})`} />,
+        )}
+      </div>
+      <p class="wrap apart small">
+        {priceLegend(split).map(({ label, fill }) => (
+          <b>
+            <span class="dot" style={`background:var(--${fill})`} />
+            {label}
+          </b>
+        ))}
+      </p>
+    </>
+  );
+}
+
+function Tally({ label, count, of }: { label: string; count: number; of: number }): VNode {
+  return (
+    <div class="tight">
+      <p class="row apart small">
+        {label} <b>{count}</b>
+      </p>
+      <div class="bar">
+        <span style={`flex:${count / of};background:var(--action)`} />
+      </div>
+    </div>
+  );
+}
+
 export function Figures({ summary, listing }: ReportContent): VNode {
   const { priceSplit, attendance } = summary;
   const others = describeOthers(summary);
-  const heldBack = rankTags(summary.tags).map(({ tag, count }) => ({
-    label: TAG_LABELS[tag],
-    value: String(count),
-  }));
+  const heldBack = rankTags(summary.tags);
   return (
     <>
       <section class="card" aria-label="Figures">
@@ -67,12 +103,7 @@ export function Figures({ summary, listing }: ReportContent): VNode {
       {priceSplit && (
         <section class="card">
           <h2>Price opinion</h2>
-          <Facts
-            facts={valuesOf(PRICE_OPINIONS).map((opinion) => ({
-              label: PRICE_OPINIONS[opinion],
-              value: formatPercent(priceSplit[opinion]),
-            }))}
-          />
+          <PriceSplit split={priceSplit} />
           {describePriceByReadiness(summary).map(({ sentence }) => (
             <p class="small muted">{sentence}.</p>
           ))}
@@ -81,7 +112,9 @@ export function Figures({ summary, listing }: ReportContent): VNode {
       {heldBack.length > 0 && (
         <section class="card">
           <h2>{HELD_BACK_TITLE}</h2>
-          <Facts facts={heldBack} />
+          {heldBack.map(({ tag, count }) => (
+            <Tally label={TAG_LABELS[tag]} count={count} of={summary.feedbackCount} />
+          ))}
         </section>
       )}
       {attendance.length > 0 && (
@@ -103,7 +136,7 @@ function Opinion({ feedback }: { feedback: Opinions }): VNode {
   return (
     <>
       <div>
-        <b class="small">{describeOpinion(feedback)}</b>
+        <p class="label">{describeOpinion(feedback)}</p>
         <p class="small muted">{dotted(describeScores(feedback), describeTags(feedback.tags))}</p>
       </div>
       {feedback.comment && <p class="prose">“{feedback.comment}”</p>}

@@ -12,7 +12,7 @@ import { REQUEST_CLOSED } from '@open-house/contract/showings/request-rules';
 import type { VNode } from 'preact';
 import { validate } from '../../http/read-request';
 import { ActionButton, ActionRefusal, Folded } from '../../pages/action-button';
-import { Form } from '../../pages/form';
+import { ChoiceField, Form, FormContext, HiddenField } from '../../pages/form';
 import { Layout } from '../../pages/layout';
 import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
 import { loadListing } from '../listings/load-listing';
@@ -51,19 +51,23 @@ function Question({ request, token }: { request: SellersShowing; token: string }
           {formatSpan(suggestion, timeZone)} was suggested, and waits for their answer.
         </Notice>
       )}
-      {slots.map((slot) => (
-        <ActionButton
-          kind="primary"
-          label={`Approve ${formatMoment(slot, timeZone)}`}
-          fields={{ requestId, slot }}
-        />
-      ))}
-      <LinkButton
-        kind="secondary"
-        href={`${links.showingApprovals(token)}/${requestId}`}
-        label="Suggest another time"
-      />
+      <form method="post">
+        <FormContext.Provider value={{ values: { requestId, slot: slots[0] } }}>
+          <HiddenField name="requestId" />
+          <ChoiceField
+            name="slot"
+            label="They ask for"
+            options={slots.map((slot) => [slot, formatMoment(slot, timeZone)])}
+          />
+        </FormContext.Provider>
+        <button class="button primary">Approve</button>
+      </form>
       <Folded label="No time works?">
+        <LinkButton
+          kind="secondary"
+          href={`${links.showingApprovals(token)}/${requestId}`}
+          label="Suggest another time"
+        />
         <ActionButton label="Decline" fields={{ requestId, action: 'decline' }} />
       </Folded>
     </article>

@@ -9,7 +9,6 @@ import { ChoiceField, FormContext } from '../../pages/form';
 import { Notice } from '../../pages/parts';
 
 export const TIME_PICKER_STYLES = `
-.days details+details{border-top:0}
 .days legend{position:absolute;opacity:0}
 .days .wrap{display:grid;grid-template-columns:repeat(auto-fill,minmax(88px,1fr))}
 .days .chip{padding:0}
