@@ -1,1 +1,1 @@
-export { CompareScreen as default } from '@/features/favorites/compare-screen';
+export { CompareRoute as default } from '@/features/tours/routes';

@@ -1,1 +1,1 @@
-export { ClosingsRoute as default } from '@/features/closings/closings-route';
+export { ClosingsRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { ItemScreen as default } from '@/features/compliance/item-screen';
+export { ItemRoute as default } from '@/features/closings/routes';

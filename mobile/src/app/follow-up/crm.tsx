@@ -1,1 +1,1 @@
-export { ConnectCrmRoute as default } from '@/features/follow-ups/routes';
+export { ConnectCrmRoute as default } from '@/features/contacts/routes';

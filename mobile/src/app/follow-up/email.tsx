@@ -1,1 +1,1 @@
-export { TemplateRoute as default } from '@/features/follow-ups/routes';
+export { TemplateRoute as default } from '@/features/contacts/routes';

@@ -1,1 +1,1 @@
-export { FollowUpRoute as default } from '@/features/follow-ups/routes';
+export { FollowUpRoute as default } from '@/features/contacts/routes';

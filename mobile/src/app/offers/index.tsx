@@ -1,1 +1,1 @@
-export { SentOffersRoute as default } from '@/features/offers/routes';
+export { SentOffersRoute as default } from '@/features/closings/routes';

@@ -26,8 +26,6 @@ import { FINANCING } from './financing';
 import { useMortgageForm } from './use-mortgage-form';
 import { WithClosing } from './with-closing';
 
-const TITLE = 'Mortgage clock';
-
 interface PartProps {
   form: Form<Mortgage>;
 }
@@ -125,7 +123,7 @@ function EstimateFields({ form }: PartProps): ReactElement {
   );
 }
 
-function MortgageForm({ closing }: { closing: Closing }): ReactElement {
+function MortgageForm({ title, closing }: { title: string; closing: Closing }): ReactElement {
   // A tick on the timeline names the form that was sent.
   const { sent } = useLocalSearchParams<{ sent?: LenderForm }>();
   const form = useMortgageForm(closing, sent);
@@ -133,7 +131,7 @@ function MortgageForm({ closing }: { closing: Closing }): ReactElement {
   const { clearErrors } = form;
   useEffect(() => clearErrors(), [financed, clearErrors]);
   return (
-    <FormScreen title={TITLE} form={form} submitLabel="Save">
+    <FormScreen title={title} form={form} submitLabel="Save">
       <HomeHeading home={closing.listing} detail={`Closing ${dayInWords(closing.closingOn)}`} />
       {!sent && <ChoiceField form={form} name="financed" {...FINANCING} />}
       {financed && (
@@ -148,10 +146,12 @@ function MortgageForm({ closing }: { closing: Closing }): ReactElement {
   );
 }
 
-export function MortgageScreen(): ReactElement {
+export function MortgageScreen({ title }: { title: string }): ReactElement {
   return (
-    <VerifiedOnly title={TITLE} orAssistant>
-      <WithClosing title={TITLE}>{(closing) => <MortgageForm closing={closing} />}</WithClosing>
+    <VerifiedOnly title={title} orAssistant>
+      <WithClosing title={title}>
+        {(closing) => <MortgageForm title={title} closing={closing} />}
+      </WithClosing>
     </VerifiedOnly>
   );
 }

@@ -26,8 +26,6 @@ import { RiskNotice } from './risk-notice';
 import { ShutBanksNotice } from './shut-banks-notice';
 import { WithClosing } from './with-closing';
 
-const TITLE = 'Move the closing';
-
 function Preview({ closing, dates }: { closing: Closing; dates: ClosingDates }): ReactElement {
   const moves = planMove(closing, dates);
   const stranded = closing.milestones.filter(
@@ -62,7 +60,7 @@ function Preview({ closing, dates }: { closing: Closing; dates: ClosingDates }):
   );
 }
 
-function MoveForm({ closing }: { closing: Closing }): ReactElement {
+function MoveForm({ title, closing }: { title: string; closing: Closing }): ReactElement {
   const { to } = useLocalSearchParams<{ to?: string }>();
   const move = useWrite(closingsApi.move);
   const { goBack } = useScreenRouter();
@@ -76,7 +74,7 @@ function MoveForm({ closing }: { closing: Closing }): ReactElement {
   });
   const dates = useWatch({ control: form.control });
   return (
-    <FormScreen title={TITLE} wide form={form} submitLabel="Save the dates">
+    <FormScreen title={title} wide form={form} submitLabel="Save the dates">
       <Panes>
         <Pane>
           <HomeHeading
@@ -100,10 +98,12 @@ function MoveForm({ closing }: { closing: Closing }): ReactElement {
   );
 }
 
-export function MoveScreen(): ReactElement {
+export function MoveScreen({ title }: { title: string }): ReactElement {
   return (
-    <VerifiedOnly title={TITLE} orAssistant>
-      <WithClosing title={TITLE}>{(closing) => <MoveForm closing={closing} />}</WithClosing>
+    <VerifiedOnly title={title} orAssistant>
+      <WithClosing title={title}>
+        {(closing) => <MoveForm title={title} closing={closing} />}
+      </WithClosing>
     </VerifiedOnly>
   );
 }

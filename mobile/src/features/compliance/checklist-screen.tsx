@@ -18,9 +18,7 @@ import { FactsCard } from './facts-card';
 import { ItemList } from './item-list';
 import { SpecialCasesRow } from './special-cases-row';
 
-const TITLE = 'Disclosures';
-
-export function ChecklistScreen(): ReactElement {
+export function ChecklistScreen({ title }: { title: string }): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
   const query = useRead(complianceApi.checklist, { listingId });
   const isAgent = useUser().role === 'agent';
@@ -36,7 +34,7 @@ export function ChecklistScreen(): ReactElement {
     );
     return (
       <Screen
-        title={TITLE}
+        title={title}
         wide
         onRefresh={() => query.refetch()}
         footer={
@@ -84,7 +82,7 @@ export function ChecklistScreen(): ReactElement {
     );
   }
   return (
-    <LoadedScreen title={TITLE} query={query}>
+    <LoadedScreen title={title} query={query}>
       {content}
     </LoadedScreen>
   );

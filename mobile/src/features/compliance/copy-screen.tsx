@@ -21,8 +21,6 @@ import { space } from '@/ui/theme';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { useWaitingCopies } from './use-waiting-copies';
 
-const TITLE = 'Document';
-
 function CopyStatusNotice({ copy }: { copy: DeliveredCopy }): ReactElement {
   const { status, signature, anonymous, acknowledgedAt } = copy;
   const { timeZone } = copy.listing;
@@ -58,8 +56,8 @@ function OnwardButton({ copy }: { copy: DeliveredCopy }): ReactElement {
   );
 }
 
-function CopyDetails({ copy }: { copy: DeliveredCopy }): ReactElement {
-  const { documentId, title, version, deliveredAt, listing, signature, status } = copy;
+function CopyDetails({ title, copy }: { title: string; copy: DeliveredCopy }): ReactElement {
+  const { documentId, version, deliveredAt, listing, signature, status } = copy;
   const openPdf = useOpenPdf(complianceApi.download);
   const acknowledge = useWrite(complianceApi.acknowledge);
   const [hasOpened, setOpened] = useState(false);
@@ -81,12 +79,12 @@ function CopyDetails({ copy }: { copy: DeliveredCopy }): ReactElement {
   }
 
   return (
-    <Screen title={TITLE} footer={nextStep()}>
+    <Screen title={title} footer={nextStep()}>
       <HomeHeading home={listing} />
       <Card style={{ alignItems: 'center', paddingVertical: space(6) }}>
         <Avatar icon={FileText} tone="neutral" size={64} />
         <Text size="title" heading={2} center style={{ maxWidth: '100%' }}>
-          {title}
+          {copy.title}
         </Text>
         <Text size="small" color="muted" center>
           {dotted(`Version ${version}`, `Delivered ${formatDate(deliveredAt, listing.timeZone)}`)}
@@ -98,11 +96,11 @@ function CopyDetails({ copy }: { copy: DeliveredCopy }): ReactElement {
   );
 }
 
-export function CopyScreen(): ReactElement {
+export function CopyScreen({ title }: { title: string }): ReactElement {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   return (
-    <LoadedScreen title={TITLE} query={useRead(complianceApi.myCopy, { documentId })}>
-      {(copy) => <CopyDetails key={copy.id} copy={copy} />}
+    <LoadedScreen title={title} query={useRead(complianceApi.myCopy, { documentId })}>
+      {(copy) => <CopyDetails key={copy.id} title={title} copy={copy} />}
     </LoadedScreen>
   );
 }

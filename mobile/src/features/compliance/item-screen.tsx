@@ -16,9 +16,7 @@ import { ItemActions, RemoveItemButton } from './item-actions';
 import { ItemSummary } from './item-summary';
 import { RecordStep } from './record-step';
 
-const TITLE = 'Disclosure';
-
-export function ItemScreen(): ReactElement {
+export function ItemScreen({ title }: { title: string }): ReactElement {
   const { disclosureId } = useLocalSearchParams<{ disclosureId: string }>();
   const query = useRead(complianceApi.item, { disclosureId });
   const records = usePagedRead(complianceApi.records, { disclosureId });
@@ -29,7 +27,7 @@ export function ItemScreen(): ReactElement {
     const isOwn = isAgent && !item.rule;
     return (
       <Screen
-        title={TITLE}
+        title={title}
         wide
         onRefresh={() => Promise.all([query.refetch(), records.refetch()])}
         actions={
@@ -76,7 +74,7 @@ export function ItemScreen(): ReactElement {
     );
   }
   return (
-    <LoadedScreen title={TITLE} query={query}>
+    <LoadedScreen title={title} query={query}>
       {content}
     </LoadedScreen>
   );

@@ -10,3 +10,7 @@ export const ImportContactsRoute = routeTo('ImportContactsScreen', 'Import conta
 export const NewContactRoute = routeTo('NewContactScreen', 'New contact');
 export const RunRoute = routeTo('RunScreen', 'Texting');
 export const TextingRoute = routeTo('TextingScreen', 'Texting');
+
+export const ConnectCrmRoute = routeTo('ConnectCrmScreen', 'Connect a CRM');
+export const FollowUpRoute = routeTo('FollowUpScreen', 'Follow-up');
+export const TemplateRoute = routeTo('TemplateScreen', 'Follow-up email');

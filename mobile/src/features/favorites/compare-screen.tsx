@@ -14,10 +14,9 @@ import { ComparisonTable } from './comparison-table';
 import { FindHomesButton } from './find-homes-button';
 import { REACTION_ICONS } from './reaction-badge';
 
-const TITLE = 'Compare';
 const VIEWS = { all: 'All homes', differing: 'Where you differ' };
 
-export function CompareScreen(): ReactElement {
+export function CompareScreen({ title }: { title: string }): ReactElement {
   const query = usePagedRead(favoritesApi.list, {}, { keepOffline: true });
   const isShared = useHousemates().length > 0;
   const [asideIds, setAsideIds] = useState<string[]>([]);
@@ -29,9 +28,9 @@ export function CompareScreen(): ReactElement {
 
   if (favorites.length < 2) {
     return (
-      <LoadedScreen wide title={TITLE} query={query}>
+      <LoadedScreen wide title={title} query={query}>
         {() => (
-          <Screen wide title={TITLE}>
+          <Screen wide title={title}>
             <Empty
               icon={Columns}
               title="Nothing to compare yet"
@@ -46,7 +45,7 @@ export function CompareScreen(): ReactElement {
   return (
     <ScreenFrame
       wide
-      title={TITLE}
+      title={title}
       actions={
         asideIds.length > 0 && (
           <Button kind="quiet" compact label="Show all" onPress={() => setAsideIds([])} />

@@ -28,8 +28,6 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { Toggle } from '@/ui/toggle';
 
-const TITLE = 'Packet';
-
 function VisitorsSection({ items }: { items: ComplianceItem[] }): ReactElement {
   const deliver = useWrite(complianceApi.deliver);
   const confirm = useConfirm();
@@ -61,7 +59,7 @@ function VisitorsSection({ items }: { items: ComplianceItem[] }): ReactElement {
   );
 }
 
-function Packet({ listing, items }: Checklist): ReactElement {
+function Packet({ title, listing, items }: Checklist & { title: string }): ReactElement {
   const send = useWrite(packetsApi.send);
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const fitting = items.filter(fitsPacket);
@@ -70,14 +68,14 @@ function Packet({ listing, items }: Checklist): ReactElement {
   if (fitting.length === 0)
     return (
       <MessageScreen
-        title={TITLE}
+        title={title}
         icon={Files}
         headline="No PDFs yet"
         hint="Attach them to the checklist's items, then send them from here."
       />
     );
   return (
-    <Screen title={TITLE} wide>
+    <Screen title={title} wide>
       <Panes>
         <Pane>
           <HomeHeading home={listing} />
@@ -115,13 +113,13 @@ function Packet({ listing, items }: Checklist): ReactElement {
   );
 }
 
-export function PacketScreen(): ReactElement {
+export function PacketScreen({ title }: { title: string }): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
   const query = useRead(complianceApi.checklist, { listingId });
   return (
-    <VerifiedOnly title={TITLE}>
-      <LoadedScreen title={TITLE} query={query}>
-        {(checklist) => <Packet {...checklist} />}
+    <VerifiedOnly title={title}>
+      <LoadedScreen title={title} query={query}>
+        {(checklist) => <Packet title={title} {...checklist} />}
       </LoadedScreen>
     </VerifiedOnly>
   );

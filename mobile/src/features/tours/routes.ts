@@ -8,3 +8,4 @@ export const PlanOpenHousesRoute = routeTo('PlanOpenHousesScreen', 'Plan my open
 export const SideBySideRoute = routeTo('SideBySideScreen', 'Side by side');
 export const TourRoute = routeTo('TourScreen', 'Tour');
 export const ToursRoute = routeTo('ToursScreen', 'Tours');
+export const CompareRoute = routeTo('CompareScreen', 'Compare');

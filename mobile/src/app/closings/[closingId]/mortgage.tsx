@@ -1,1 +1,1 @@
-export { MortgageScreen as default } from '@/features/closings/mortgage-screen';
+export { MortgageRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { MoveScreen as default } from '@/features/closings/move-screen';
+export { MoveRoute as default } from '@/features/closings/routes';

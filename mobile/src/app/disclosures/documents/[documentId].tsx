@@ -1,1 +1,1 @@
-export { CopyScreen as default } from '@/features/compliance/copy-screen';
+export { CopyRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { CallRoute as default } from '@/features/offers/routes';
+export { CallRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { ChecklistScreen as default } from '@/features/compliance/checklist-screen';
+export { ChecklistRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { NetSheetRoute as default } from '@/features/offers/routes';
+export { NetSheetRoute as default } from '@/features/closings/routes';

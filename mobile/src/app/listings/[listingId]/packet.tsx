@@ -1,1 +1,1 @@
-export { PacketScreen as default } from '@/features/packets/packet-screen';
+export { PacketRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { SentOfferRoute as default } from '@/features/offers/routes';
+export { SentOfferRoute as default } from '@/features/closings/routes';

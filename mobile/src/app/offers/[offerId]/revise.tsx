@@ -1,1 +1,1 @@
-export { ReviseOfferRoute as default } from '@/features/offers/routes';
+export { ReviseOfferRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { OfferRoute as default } from '@/features/offers/routes';
+export { OfferRoute as default } from '@/features/closings/routes';

@@ -1,1 +1,1 @@
-export { OffersRoute as default } from '@/features/offers/routes';
+export { OffersRoute as default } from '@/features/closings/routes';

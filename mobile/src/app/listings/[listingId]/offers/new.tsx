@@ -1,1 +1,1 @@
-export { NewOfferRoute as default } from '@/features/offers/routes';
+export { NewOfferRoute as default } from '@/features/closings/routes';
