@@ -17,6 +17,7 @@ const USUAL = {
 };
 const WITH_NO_AGENT = { visitor: 'suspect', acknowledges: 'morning' };
 const GUEST = { ...WITH_NO_AGENT, visitor: 'guest' };
+const AT_THE_KIOSK = { ...WITH_NO_AGENT, visitor: 'kioskGuest', showsAt: 'evening' };
 const GUEST_WHO_NAMED_NO_AGENT = {
   agents: { suspect: ['agent'], lookalike: ['coverHost', 'teamLead', 'teamAgent', 'formerMember'] },
   visitor: 'guest',
@@ -37,6 +38,10 @@ const SECRETS = {
     typedAtDoor: { email: 'typed.first@example.test', emailConsent: true },
   }),
   'whether they read, muted and blocked': changing(WITH_NO_AGENT, { shunsHost: true }),
+  "whether a kiosk's guest muted, blocked and has an account": changing(AT_THE_KIOSK, {
+    shunsHost: true,
+    claimsVisit: true,
+  }),
   'whether they told another agent their name': changing(WITH_NO_AGENT, { sharesName: true }),
   "whether it was the agent's client": changing(GUEST_WHO_NAMED_NO_AGENT, { visitor: 'suspect' }),
   "whether it was a cover host's or a teammate's client": changing(GUEST_WHO_NAMED_NO_AGENT, {

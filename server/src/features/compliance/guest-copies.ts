@@ -27,18 +27,10 @@ export async function deliverToGuests(
   return rows.map(({ visitId }) => visitId);
 }
 
-/** An acknowledgement made since `asOf` does not show. */
-export function guestDocuments(
-  context: Context,
-  visitId: string,
-  asOf = context.now,
-): Promise<HeldDocument[]> {
+export function guestDocuments(context: Context, visitId: string): Promise<HeldDocument[]> {
   return readHeldDocuments(
     context,
-    sql`(
-    select document_id, case when acknowledged_at <= ${asOf} then acknowledged_at end as acknowledged_at
-    from disclosure_copies where visit_id = ${visitId}
-  )`,
+    sql`(select document_id, acknowledged_at from disclosure_copies where visit_id = ${visitId})`,
   );
 }
 

@@ -7,7 +7,7 @@ import { FEEDBACK_STYLES } from '../feedback/opinion-fields';
 import { GUEST_VISIT } from '../guest-emails/mailed-links';
 import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { feedbackOf } from '../visits/feedback-of';
-import { isFromThisBrowser, loadGuestLink } from './guest-links';
+import { findHeldPage, isFromThisBrowser, loadGuestLink } from './guest-links';
 import { callNotice } from '../offer-calls/call-notice';
 import { alerts } from './guest-sections/alerts';
 import { answers } from './guest-sections/answers';
@@ -19,7 +19,9 @@ import { askHost, messages } from './guest-sections/messages';
 import type { GuestContext, GuestSection } from './guest-sections/section';
 import { companions, identity, keeping } from './guest-sections/whose-page';
 import { coverOf, ROOMS_STYLES } from './home-parts';
+import { movePage, OfferToMove } from './move-page';
 import { readSetting } from './read-setting';
+import type { GuestLink } from './tables';
 
 /** What a guest's page shows, in order. */
 const SECTIONS: GuestSection[] = [
@@ -50,8 +52,7 @@ const findVisit = lookUp((wanted, db) =>
     .where('id', '=', wanted),
 );
 
-async function loadGuest(context: LinkPageContext): Promise<GuestContext> {
-  const guestLink = await loadGuestLink(context, context.link);
+async function loadGuest(context: LinkPageContext, guestLink: GuestLink): Promise<GuestContext> {
   const [event, visit] = await Promise.all([
     loadEvent(context, guestLink.eventId),
     guestLink.visitId ? findVisit(context, guestLink.visitId) : undefined,
@@ -70,7 +71,9 @@ async function loadGuest(context: LinkPageContext): Promise<GuestContext> {
 /** A guest's private link to their visit. */
 export const guestPage = linkPage(GUEST_VISIT, {
   async show(request) {
-    const context = await loadGuest(request);
+    const guestLink = await findHeldPage(request, request.link);
+    if (!guestLink) return <OfferToMove />;
+    const context = await loadGuest(request, guestLink);
     const { listing, brand, query } = context;
     const sections = await Promise.all(
       SECTIONS.map(async ({ name, show }) => {
@@ -99,7 +102,9 @@ export const guestPage = linkPage(GUEST_VISIT, {
   },
 
   async submit(request, form) {
-    const context = await loadGuest(request);
+    const guestLink = await findHeldPage(request, request.link);
+    if (!guestLink) return movePage(request);
+    const context = await loadGuest(request, guestLink);
     const { name, submit } = SECTIONS.find((section) => section.name === form.form) ?? feedback;
     await submit?.(context, form);
     return `${context.path}?done=${name}#${name}`;
@@ -110,7 +115,8 @@ export const guestPage = linkPage(GUEST_VISIT, {
 export const anotherGuestPage = linkPage(GUEST_VISIT, {
   subpath: `/${ANOTHER_GUEST}`,
   async show(request) {
-    const { event, guestLink } = await loadGuest(request);
+    const guestLink = await loadGuestLink(request, request.link);
+    const event = await loadEvent(request, guestLink.eventId);
     return isFromThisBrowser(request, guestLink)
       ? links.doorForAnother(event.id, event.qrToken)
       : links.doorCode();

@@ -14,14 +14,14 @@ import { Layout } from '../../pages/layout';
 import { atomically, type Context } from '../../services';
 import type { EventGrant } from '../events/access';
 import { leaveEmail } from '../guest-emails/leave-email';
-import { GUEST_VISIT } from '../guest-emails/mailed-links';
 import { claimLinks } from '../private-links/claim-links';
-import { derivedToken, issueLink } from '../private-links/issue-link';
+import { derivedToken } from '../private-links/issue-link';
 import { findLink } from '../private-links/open-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import { revokeLinks } from '../private-links/revoke-links';
 import type { VisitRow } from '../visits/tables';
 import { findGuestLink, guestTokenFor, keepBrowserKey } from './guest-links';
+import { givePageToBrowser } from './move-page';
 
 /** The kiosk ends the pass as its guest walks on. This is for when the server never hears of that. */
 const AT_THE_KIOSK = 5 * MINUTE;
@@ -137,16 +137,9 @@ export const kioskPassPage: PageRoute = {
     const browserKey = keepBrowserKey(request, randomToken());
     return atomically(request, async (context) => {
       await lockPass(context, param(context, 'passToken'));
-      const { id, visitId, guestToken } = await readPass(context, browserKey);
+      const { id, visitId } = await readPass(context, browserKey);
       await revokeLinks(context, { id });
-      await issueLink(context, GUEST_VISIT, { subjectId: visitId, token: guestToken });
-      await context.db
-        .updateTable('guestLinks')
-        .set({ browserHash: hashCode(context, browserKey) })
-        .where('id', '=', visitId)
-        .where('browserHash', 'is not', null)
-        .execute();
-      return links.guestVisit(guestToken);
+      return givePageToBrowser(context, visitId, browserKey);
     });
   },
 };

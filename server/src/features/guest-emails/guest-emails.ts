@@ -44,6 +44,18 @@ export async function forgetEmailsOf({ db }: Context, visitIds: string[]): Promi
   await db.deleteFrom('guestEmails').where('visitId', '=', anyOf(visitIds)).execute();
 }
 
+/** Every other address that was left on the same page. */
+export async function forgetEmailsBeside(
+  { db }: Context,
+  { id, subjectId }: GuestEmail,
+): Promise<void> {
+  await db
+    .deleteFrom('guestEmails')
+    .where('subjectId', '=', subjectId)
+    .where('id', '<>', id)
+    .execute();
+}
+
 /** A batch of the confirmed addresses of visits made by then. Each is handed out once. */
 export async function takeEmailsToRemind(
   { db }: Context,

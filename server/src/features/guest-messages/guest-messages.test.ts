@@ -6,24 +6,23 @@ import { expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { useTestServer } from '../../../test/test-server';
 import { browserOf } from '../door/browser.test-data';
+import { mailPage, signInAtKiosk } from '../door/kiosk.test-data';
 import { inboxOf } from '../guest-emails/inbox.test-data';
-import {
-  heardBy,
-  say,
-  sayAboutVisit,
-  sendPhotoAndPdf,
-  threadsOf,
-} from '../messages/talk.test-data';
+import { heardBy, say, sendPhotoAndPdf, threadsOf } from '../messages/talk.test-data';
 
 const { server, cast } = useTestServer();
 
 const write = (page, text) =>
   page.submit({ form: 'messages', id: /name="id" value="([^"]+)"/.exec(page.html)[1], text });
 
-async function guestAsks() {
+const atTheDoor = ({ event }, browser) => browser.checkIn(event);
+const atTheKiosk = ({ agent, event }, browser) => signInAtKiosk(agent, event, browser);
+const EITHER_WAY = Object.entries({ door: atTheDoor, kiosk: atTheKiosk });
+
+async function guestAsks(signIn = atTheDoor) {
   const home = await cast.openHouse();
   const browser = browserOf(server);
-  const page = await browser.checkIn(home.event);
+  const page = await signIn(home, browser);
   await write(page, 'How old is the roof?');
   const [{ id: threadId }] = await threadsOf(home.agent);
   const open = (subpath = '') => browser.open(links.guestThread(page.guestToken) + subpath);
@@ -55,40 +54,46 @@ test("the page shows the host's words as text, and their files", async () => {
   }
 });
 
-test('a guest is mailed until they mute, and gets nothing once they block', async () => {
-  const { agent, browser, page, open, thread } = await guestAsks();
-  const email = 'gus@example.test';
-  await page.submit({ form: 'mail', email });
-  await (await browser.open((await inboxOf(server, email))[0].pageUrl)).submit({ form: 'confirm' });
+test.each(EITHER_WAY)(
+  'a %s guest is mailed until they mute, and can block',
+  async (way, signIn) => {
+    const { agent, browser, page, open, thread } = await guestAsks(signIn);
+    const email = `${way}@example.test`;
+    await (await browser.open(await mailPage(server, page, email))).submit({ form: 'confirm' });
 
-  await say(agent, thread, 'Mailed');
-  await (await open()).submit({ form: 'mute', isMuted: true });
-  await say(agent, thread, 'Quietly');
-  await (await open()).submit({ form: 'block', personId: agent.id, isBlocked: true });
-  await say(agent, thread, 'Unwanted');
-  expect((await inboxOf(server, email)).slice(1)).toMatchObject([
-    { text: expect.stringMatching(/^Mailed/) },
-  ]);
-  const { html } = await open();
-  expect(html).toContain('Quietly');
-  expect(html).not.toContain('Unwanted');
-});
+    await say(agent, thread, 'Mailed');
+    await (await open()).submit({ form: 'mute', isMuted: true });
+    await say(agent, thread, 'Quietly');
+    await (await open()).submit({ form: 'block', personId: agent.id, isBlocked: true });
+    await say(agent, thread, 'Unwanted');
+    expect((await inboxOf(server, email)).slice(1)).toMatchObject([
+      { text: expect.stringMatching(/^Mailed/) },
+    ]);
+    const { html } = await open();
+    expect(html).toMatch(/Quietly.*Unmute.*Unblock/s);
+    expect(html).not.toContain('Unwanted');
+  },
+);
 
-test('a guest can report a message and share their name', async () => {
-  const { agent, open, thread } = await guestAsks();
-  const { id } = await say(agent, thread, 'Something vile');
-  expect((await (await open(`/${id}/report`)).submit({ reason: 'abuse' })).html).toContain(
-    'Thank you',
-  );
-  const { items } = await (await cast.admin()).call(moderationApi.cases, { status: 'open' });
-  expect(items).toMatchObject([{ text: 'Something vile' }]);
+test.each(EITHER_WAY)(
+  'a %s guest can report a message and share their name',
+  async (way, signIn) => {
+    const { agent, open, thread } = await guestAsks(signIn);
+    const { id, text } = await say(agent, thread, `Something vile at the ${way}`);
+    expect((await (await open(`/${id}/report`)).submit({ reason: 'abuse' })).html).toContain(
+      'Thank you',
+    );
+    const { items } = await (await cast.admin()).call(moderationApi.cases, { status: 'open' });
+    expect(items).toContainEqual(expect.objectContaining({ text }));
 
-  const preview = await open('/name');
-  expect(preview.html).toContain('12 Elm Street');
-  expect((await preview.submit({ agentId: agent.id, name: 'Gus Guest' })).status).toBe(400);
-  await preview.submit({ agentId: agent.id, name: 'Gus Guest', email: 'gus@example.test' });
-  expect(await threadsOf(agent)).toMatchObject([{ title: 'Gus Guest' }]);
-});
+    expect((await open()).html).toContain('Share my name');
+    const preview = await open('/name');
+    expect(preview.html).toContain('12 Elm Street');
+    expect((await preview.submit({ agentId: agent.id, name: 'Gus Guest' })).status).toBe(400);
+    await preview.submit({ agentId: agent.id, name: 'Gus Guest', email: 'gus@example.test' });
+    expect(await threadsOf(agent)).toMatchObject([{ title: 'Gus Guest' }]);
+  },
+);
 
 test('a claimed visit brings its thread to the account, and the host sees no change', async () => {
   const { agent, event, page, open, thread } = await guestAsks();
@@ -106,20 +111,26 @@ test('a claimed visit brings its thread to the account, and the host sees no cha
   expect((await open()).status).toBe(404);
 });
 
-test("the page of a guest at the host's own device holds no choice that the host could look up", async () => {
-  const { agent, event } = await cast.openHouse();
-  const visit = { id: crypto.randomUUID() };
-  await cast.addGuest(agent, event, visit);
-  const browser = browserOf(server);
-  const { url } = await agent.call(doorApi.guestPass, { eventId: event.id, visitId: visit.id });
-  const { guestToken } = await (await browser.open(url)).submit({});
-  const thread = await sayAboutVisit(agent, visit, 'Thanks for coming');
+test("a host who takes a kiosk guest's page and mails it on keeps no way to watch it", async () => {
+  const { agent, browser: hosts, page: taken, thread } = await guestAsks(atTheKiosk);
+  const confirmInHostsBrowser = async (url) => (await hosts.open(url)).submit({ form: 'confirm' });
+  const confirmed = await confirmInHostsBrowser(await mailPage(server, taken, 'own@example.test'));
+  const spare = await hosts.open(await mailPage(server, taken, 'spare@example.test'));
+  const [buyer, guests] = [await cast.buyer(), browserOf(server)];
+  const mailed = await guests.open(await mailPage(server, taken, 'gwen@example.test'));
+  const { guestToken } = mailed;
+  expect((await guests.open(links.guestThread(guestToken))).status).toBe(403);
+  await expect(buyer.call(doorApi.claim, { guestToken })).rejects.toMatchObject({ status: 403 });
+  expect(await hosts.visitsOfferedTo(buyer)).toHaveLength(1);
 
-  const page = await browser.open(links.guestThread(guestToken));
-  await write(page, 'Thank you');
-  expect(await heardBy(agent, thread)).toEqual(['Thanks for coming', 'Thank you']);
-  expect((await page.submit({ form: 'block', personId: agent.id, isBlocked: true })).status).toBe(
-    403,
-  );
-  expect((await browser.open(`${page.url}/name`)).status).toBe(403);
+  expect((await mailed.submit({ form: 'confirm' })).html).toContain('Your email is confirmed');
+  expect((await spare.submit({ form: 'confirm' })).status).toBe(410);
+  expect((await (await hosts.open(taken.passUrl)).submit({})).status).toBe(410);
+  for (const { url } of [taken, confirmed]) expect((await hosts.open(url)).status).toBe(410);
+  expect(await hosts.visitsOfferedTo(buyer)).toEqual([]);
+  await say(agent, thread, 'From 2019.');
+  expect(await inboxOf(server, 'own@example.test')).toHaveLength(1);
+  expect(await inboxOf(server, 'gwen@example.test')).toHaveLength(2);
+  const [offered] = await guests.visitsOfferedTo(buyer);
+  expect(await buyer.call(doorApi.claim, offered)).toEqual({ isInHistory: true });
 });

@@ -1,4 +1,4 @@
-import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { AccessRequest } from '../../access/rule';
 import type { Context } from '../../services';
 import { loadGuestLink } from '../door/guest-links';
@@ -8,12 +8,6 @@ import { loadConversation, type Conversation } from '../messages/conversation';
 import { findStartedThread } from '../messages/open-thread';
 import { linkHolder, type PrivateLink } from '../private-links/open-link';
 
-export const SIGNED_IN_BY_HOST = {
-  ...NOT_ALLOWED,
-  message:
-    "You signed in on the host's device, so they could have a link to this page. To block them or share your name, add this visit to an account. To stop emails, unsubscribe in one.",
-};
-
 export async function loadGuestThread(
   context: Context & { link: PrivateLink },
 ): Promise<Conversation> {
@@ -21,11 +15,6 @@ export async function loadGuestThread(
   const visitId = (await unclaimedVisitId(context, guestLink)) ?? refuse(MESSAGES_IN_THE_APP);
   const threadId = (await findStartedThread(context, visitId)) ?? refuse(NOT_FOUND);
   return loadConversation(context, { threadId, personId: visitId });
-}
-
-/** For a choice that the host must not be able to look up. */
-export function requirePrivacy(guest: Conversation): Conversation {
-  return guest.thread.visit?.enteredByHost ? refuse(SIGNED_IN_BY_HOST) : guest;
 }
 
 export async function guestInThread(

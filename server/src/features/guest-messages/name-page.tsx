@@ -13,12 +13,12 @@ import { LinkButton } from '../../pages/parts';
 import { GUEST_VISIT } from '../guest-emails/mailed-links';
 import { previewName, shareName } from '../messages/share-name';
 import { linkPage } from '../private-links/link-page';
-import { loadGuestThread, requirePrivacy } from './guest-thread';
+import { loadGuestThread } from './guest-thread';
 
 export const namePage = linkPage(GUEST_VISIT, {
   subpath: '/messages/name',
   async show(context) {
-    const preview = await previewName(context, requirePrivacy(await loadGuestThread(context)));
+    const preview = await previewName(context, await loadGuestThread(context));
     const { agentId, agentName, visits } = preview;
     return (
       <Layout title="Share my name">
@@ -45,11 +45,7 @@ export const namePage = linkPage(GUEST_VISIT, {
   },
 
   async submit(context, form) {
-    await shareName(
-      context,
-      requirePrivacy(await loadGuestThread(context)),
-      validate(sharedName, form),
-    );
+    await shareName(context, await loadGuestThread(context), validate(sharedName, form));
     return `${links.guestThread(context.link.token)}#end`;
   },
 });

@@ -17,7 +17,7 @@ import { postMessage } from '../messages/post-message';
 import { setBlocked, setMuted } from '../messages/reader-choices';
 import { linkPage } from '../private-links/link-page';
 import { Bubble, BUBBLE_STYLES } from './bubble';
-import { loadGuestThread, requirePrivacy, SIGNED_IN_BY_HOST } from './guest-thread';
+import { loadGuestThread } from './guest-thread';
 
 function Choices({ thread: { isMuted, others } }: { thread: Thread }): VNode {
   return (
@@ -60,7 +60,6 @@ export const threadPage = linkPage(GUEST_VISIT, {
     const { eventId } = await loadGuestLink(context, context.link);
     const { timeZone } = await loadEvent(context, eventId);
     const { title, subtitle, ownVisit, closedBecause } = thread;
-    const isPrivate = !guest.thread.visit?.enteredByHost;
     return (
       <Layout title={`Messages with ${title}`} styles={BUBBLE_STYLES}>
         <header class="tight">
@@ -76,18 +75,14 @@ export const threadPage = linkPage(GUEST_VISIT, {
           {closedBecause && !context.form ? <Notice>{closedBecause}</Notice> : <MessageForm />}
           <LinkButton kind="quiet" href={links.guestThread(token)} label="Check for new messages" />
         </div>
-        {isPrivate && ownVisit && mayShareName(ownVisit) && !closedBecause && (
+        {ownVisit && mayShareName(ownVisit) && !closedBecause && (
           <LinkButton
             kind="secondary"
             href={`${links.guestThread(token)}/name`}
             label="Share my name"
           />
         )}
-        {isPrivate ? (
-          <Choices thread={thread} />
-        ) : (
-          <p class="small muted">{SIGNED_IN_BY_HOST.message}</p>
-        )}
+        <Choices thread={thread} />
         <LinkButton kind="quiet" href={links.guestVisit(token)} label="Back to your visit" />
       </Layout>
     );
@@ -96,13 +91,9 @@ export const threadPage = linkPage(GUEST_VISIT, {
   async submit(context, form) {
     const guest = await loadGuestThread(context);
     if (form.form === 'mute')
-      await setMuted(
-        context,
-        requirePrivacy(guest),
-        validate(messagesApi.mute.input, form).isMuted,
-      );
+      await setMuted(context, guest, validate(messagesApi.mute.input, form).isMuted);
     else if (form.form === 'block')
-      await setBlocked(context, requirePrivacy(guest), validate(messagesApi.block.input, form));
+      await setBlocked(context, guest, validate(messagesApi.block.input, form));
     else await postMessage(context, guest, readMessageForm(form));
     return `${links.guestThread(context.link.token)}#end`;
   },

@@ -18,7 +18,7 @@ import type { Reader, ThreadRow } from './tables';
 export interface LoadedThread extends ThreadRow {
   sides: Member[][];
   address: string | null;
-  visit: (VisitKey & Labelled & Record<'represented' | 'enteredByHost', boolean>) | null;
+  visit: (VisitKey & Labelled & { represented: boolean }) | null;
 }
 
 /** A thread as one person stands in it now. */
@@ -42,7 +42,7 @@ export function selectThreads(db: Database): SelectQueryBuilder<Tables, 'threads
         'address',
       ),
       nestedRow<LoadedThread['visit']>(sql`
-        select visits.id, event_id, represented, entered_by_host, anon_code, guest_name,
+        select visits.id, event_id, represented, anon_code, guest_name,
           buyer.display_name as buyer_name
         from visits left join users buyer on buyer.id = visits.buyer_id where visits.id = threads.visit_id
       `).as('visit'),

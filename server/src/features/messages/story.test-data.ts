@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { links } from '@open-house/contract/core/links';
 import { messagesApi } from '@open-house/contract/messages/endpoints';
 import { VISITOR_HAS_AGENT } from '@open-house/contract/messages/thread';
 import { expect } from 'vitest';
+import { browserOf } from '../door/browser.test-data';
 import { say, sayAboutVisit, threadsOf } from './talk.test-data';
 
 const choose = ({ shopper, params: { threadId } }, endpoint, input) =>
@@ -9,6 +11,19 @@ const choose = ({ shopper, params: { threadId } }, endpoint, input) =>
 
 const hostWrites = ({ agent, params }, text) =>
   say(agent, params, text).catch(({ code }) => expect(code).toBe(VISITOR_HAS_AGENT.code));
+
+async function shunInTheApp(play) {
+  await choose(play, messagesApi.markRead, { position: 2 });
+  await choose(play, messagesApi.mute, { isMuted: true });
+  await choose(play, messagesApi.block, { personId: play.agent.id, isBlocked: true });
+}
+
+async function shunOnThePage({ server, guestPage, agent }) {
+  const page = await browserOf(server).open(links.guestThread(guestPage.guestToken));
+  await page.submit({ form: 'mute', isMuted: true });
+  const { html } = await page.submit({ form: 'block', personId: agent.id, isBlocked: true });
+  expect(html).toMatch(/Unmute.*Unblock/s);
+}
 
 export async function byName({ facts, suspect, listing }) {
   if (!facts.agents) return;
@@ -24,10 +39,7 @@ export async function followUp(play) {
   params.threadId = (await threadsOf(agent))[0].id;
   await hostWrites(play, 'It is from 2019.');
 
-  if (!facts.shunsHost) return;
-  await choose(play, messagesApi.markRead, { position: 2 });
-  await choose(play, messagesApi.mute, { isMuted: true });
-  await choose(play, messagesApi.block, { personId: agent.id, isBlocked: true });
+  if (facts.shunsHost) await (guestPage ? shunOnThePage : shunInTheApp)(play);
 }
 
 export const morning = (play) => hostWrites(play, 'Would you like a second look?');

@@ -2,7 +2,7 @@ import { later } from '@open-house/contract/core/time';
 import { doorQuestionsApi } from '@open-house/contract/door-questions/endpoints';
 import { OPINIONS } from '../../../test/cast';
 import { browserOf } from '../door/browser.test-data';
-import { inboxOf } from '../guest-emails/inbox.test-data';
+import { mailPage, signInAtKiosk } from '../door/kiosk.test-data';
 
 /** The app stores an entry a moment before it sends it, by a clock that is a little slow. */
 function queuedAs(field, { clock }) {
@@ -24,10 +24,18 @@ async function inTheApp(play, said) {
 }
 
 async function leaveAndConfirm(server, page) {
-  const email = 'anonymous.guest@example.test';
-  await page.submit({ form: 'mail', email });
-  const [{ pageUrl }] = await inboxOf(server, email);
-  await (await browserOf(server).open(pageUrl)).submit({ form: 'confirm' });
+  const pageUrl = await mailPage(server, page, 'anonymous.guest@example.test');
+  return (await browserOf(server).open(pageUrl)).submit({ form: 'confirm' });
+}
+
+/** The host takes the page first and mails it on, in the hope of watching it by their own link. */
+async function atTheKiosk(play) {
+  const { server, agent, event, params } = play;
+  const taken = await signInAtKiosk(agent, event, browserOf(server));
+  params.linkToken = params.guestToken = taken.guestToken;
+  params.passToken = taken.passUrl.split('/').at(-1);
+  play.guestPage = await leaveAndConfirm(server, taken);
+  return (opinions) => play.guestPage.submit({ ...opinions, 'tags.systems': true });
 }
 
 async function onTheDoorPage(play, { partySize, doorAnswers: [given] }) {
@@ -56,10 +64,8 @@ export async function visit(play) {
     partySize: play.pick(1, 2, 4),
     doorAnswers: [{ questionId: questions[0].id, answer: play.pick(...choices) }],
   };
-  const sendFeedback = await (play.facts.visitor === 'guest' ? onTheDoorPage : inTheApp)(
-    play,
-    said,
-  );
+  const signIn = { guest: onTheDoorPage, kioskGuest: atTheKiosk }[play.facts.visitor] ?? inTheApp;
+  const sendFeedback = await signIn(play, said);
   play.server.clock.advance(1_000);
   await sendFeedback({ ...OPINIONS, interest: play.pick('none', 'maybe', 'strong') });
 }

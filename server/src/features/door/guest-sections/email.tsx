@@ -11,7 +11,7 @@ import { leaveEmail } from '../../guest-emails/leave-email';
 import { mailedUrl, STOP_EMAILS } from '../../guest-emails/mailed-links';
 import type { GuestSection } from './section';
 
-const WHAT_IS_SENT =
+export const WHAT_IS_SENT =
   'news of an offer, a price cut or an open house at this home, what its host writes to you, and one reminder to leave feedback';
 
 /** Only the link that came by email shows this, so no other can tell that an address was left. */
@@ -52,9 +52,12 @@ function MailForm({ address, isSent }: { address?: string; isSent: boolean }): V
 
 export const mailMe: GuestSection = {
   name: 'mail',
-  show(context) {
-    const { visit, query } = context;
+  async show(context) {
+    const { visit, query, link } = context;
     if (!visit || !canSend(context, 'email')) return null;
+    // Sending a kiosk's email on would leave both links waiting for `movePage`.
+    if (visit.enteredByHost && (await findMailedTo(context, link))?.confirmedAt === null)
+      return null;
     return <MailForm address={visit.email ?? undefined} isSent={query.done === 'mail'} />;
   },
 
