@@ -3,6 +3,7 @@ import { closingFilesApi } from '@open-house/contract/closing-files/endpoints';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { NOT_ALLOWED, NOT_FOUND } from '@open-house/contract/core/errors';
 import { beforeEach, expect, test } from 'vitest';
+import { overtake } from '../../../test/overtake';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
 import { pdfOf } from '../../files/pdf.test-data';
 import { closingWithBothSides, joinAsBuyer } from '../closings/closing.test-data';
@@ -61,6 +62,21 @@ test("the next buyer sees none of the last one's, and the selling side keeps wha
     [],
     ['agreement.pdf', 'report.pdf'],
   ]);
+});
+
+test('a buyer who is removed while their file uploads leaves nothing for the next one', async () => {
+  const remove = (db) =>
+    db
+      .with('locked', () =>
+        db.updateTable('closings').set({ price: null }).where('id', '=', closingId).returning('id'),
+      )
+      .updateTable('closingParties')
+      .set({ leftAt: server.clock.now() })
+      .where('closingId', '=', closingId);
+  await expectRefusal(
+    overtake(server, () => attach(buyer, 'pay-stub.pdf'), remove),
+    NOT_ALLOWED,
+  );
 });
 
 test("a seller's unshared files go with their account", async () => {

@@ -11,7 +11,6 @@ import { UNKNOWN_INVITATION } from '@open-house/contract/invitations/invitation'
 import { hashCode } from '../../access/codes';
 import type { SignedIn } from '../../access/roles';
 import { idsOf } from '../../db/any-of';
-import { lockRow } from '../../db/locks';
 import { emit } from '../../domain-events';
 import type { Context } from '../../services';
 import { invite, redeemInvitation } from '../invitations/invitations';
@@ -20,7 +19,7 @@ import { partOf } from '../parties/parties';
 import type { ClosingGrant } from './access';
 import { clearBuyingSide } from './clear-buying-side';
 import { buyersChanged } from './domain-events';
-import { announceClosing, loadClosing } from './guarded-closing';
+import { announceClosing, loadClosing, lockClosing } from './guarded-closing';
 import { tell } from './tell';
 
 type Joining = Context & SignedIn & { input: { code: string } };
@@ -37,8 +36,7 @@ export async function inviteBuyer(
 
 async function admitBuyer(context: Joining, closingId: string): Promise<{ id: string }> {
   const { caller, input } = context;
-  await lockRow(context, 'closings', closingId);
-  const found = await loadClosing(context, closingId);
+  const found = await lockClosing(context, closingId);
   if (found.status !== 'open') refuseField('code', UNKNOWN_INVITATION);
   if (partOf(found, caller, 'sell')) refuseField('code', OWN_CLOSING);
   if (idsOf(found.buyers).includes(caller.id)) refuseField('code', ALREADY_A_BUYER);

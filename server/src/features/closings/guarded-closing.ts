@@ -1,5 +1,5 @@
 import { CLOSING_ENDED } from '@open-house/contract/closings/closing';
-import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
+import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { listOf } from '@open-house/contract/core/words';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { anyOf } from '../../db/any-of';
@@ -11,6 +11,7 @@ import {
   buyersAgentOf,
   buyersOf,
   buyingSideOf,
+  rightsIn,
   type ClosingParties,
 } from '../parties/closing-parties';
 import { partiesOf, whoAnswers, whoMay } from '../parties/parties';
@@ -64,6 +65,12 @@ export async function loadClosing(context: Context, closingId: string): Promise<
   return closing ?? refuse(NOT_FOUND);
 }
 
+/** The closing as it is now. It holds still until the transaction ends. */
+export async function lockClosing(context: Context, closingId: string): Promise<GuardedClosing> {
+  await lockRow(context, 'closings', closingId);
+  return loadClosing(context, closingId);
+}
+
 export const buyerNameOf = ({ buyerOnOffer, buyers }: GuardedClosing): string | null =>
   buyerOnOffer ?? (listOf(buyers.map(({ name }) => name)) || null);
 
@@ -95,9 +102,9 @@ export function changeClosing<C extends Context & { closing: GuardedClosing }, T
   change: (context: C) => Promise<T>,
 ): Promise<T> {
   return atomically(request, async (context) => {
-    const { id } = request.closing;
-    await lockRow(context, 'closings', id);
-    const closing = await loadClosing(context, id);
+    const closing = await lockClosing(context, request.closing.id);
+    // An upload can take minutes, and a removed buyer's file must not be left for the next.
+    if (context.caller && !rightsIn(closing, context.caller)) refuse(NOT_ALLOWED);
     if (closing.status !== 'open') refuse(CLOSING_ENDED);
     await announceClosing(context, closing);
     return change({ ...context, closing });

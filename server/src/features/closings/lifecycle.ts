@@ -18,7 +18,12 @@ import { setListingStatus } from '../listings/status';
 import { todayAt } from '../listings/today-at';
 import type { ClosingGrant } from './access';
 import { closingFellThrough, closingFinished } from './domain-events';
-import { announceClosing, updateClosing, type GuardedClosing } from './guarded-closing';
+import {
+  announceClosing,
+  lockClosing,
+  updateClosing,
+  type GuardedClosing,
+} from './guarded-closing';
 import { milestonesOf, updateMilestone } from './milestones';
 import { riskOf } from './mortgage';
 import { tell } from './tell';
@@ -78,8 +83,8 @@ export async function moveClosing(
 export async function saveTerms(
   context: Context & ClosingGrant & { input: Input<typeof closingsApi.saveTerms> },
 ): Promise<void> {
-  const { closing, input } = context;
-  const { price = closing.price, buyerName: buyerOnOffer, ...place } = input;
+  const closing = await lockClosing(context, context.closing.id);
+  const { price = closing.price, buyerName: buyerOnOffer, ...place } = context.input;
   if (closing.status === 'fell_through') refuse(CLOSING_ENDED);
   await updateClosing(context, closing, { price, buyerOnOffer });
   if (!closing.isListedHere) await updateListing(context, closing.listingId, place);

@@ -7,6 +7,7 @@ import { listingDetailsApi } from '@open-house/contract/listing-details/endpoint
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { takeNotices } from '../../../test/notices';
+import { overtake } from '../../../test/overtake';
 import { tablesHolding } from '../../../test/tables-holding';
 import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
 import { joinAsBuyer, PURCHASE } from './closing.test-data';
@@ -163,6 +164,15 @@ describe('from accepted terms', () => {
 describe('on a home that is not listed here', () => {
   beforeEach(async () => {
     ({ id: closingId } = await rep.call(closingsApi.startPurchase, PURCHASE));
+  });
+
+  test('a change of address keeps a price that was saved meanwhile', async () => {
+    await overtake(
+      server,
+      () => act(rep, closingsApi.saveTerms, { address: '18 Quarry Road' }),
+      (db) => db.updateTable('closings').set({ price: '399000' }).where('id', '=', closingId),
+    );
+    expect((await read(rep)).price).toBe('399000');
   });
 
   test("the buyer's agent runs it to the end, and the home shows nowhere else", async () => {
