@@ -15,7 +15,9 @@ export async function requirePdf(storage: Storage, { fileId }: StoredFile): Prom
   const start = Buffer.from(first).toString('latin1');
   if (!start.slice(0, HEADER_WITHIN_BYTES).includes('%PDF-')) refuseField('file', NOT_A_PDF);
 
-  const last = await buffer(readParts(storage, file, Math.max(0, file.size - END_WITHIN_BYTES)));
+  const last = await buffer(
+    readParts(storage, file, { from: Math.max(0, file.size - END_WITHIN_BYTES) }),
+  );
   // A PDF that was signed or made for the web has earlier ends too, with objects after them.
   const afterEnd = last.toString('latin1').split(END).slice(1).at(-1);
   const hasObject = (text: string): boolean => /\d\s+obj\b/.test(text);

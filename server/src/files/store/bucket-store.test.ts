@@ -89,12 +89,12 @@ describe('on a bucket with faults', () => {
     loopback.faults.push(answer(503), answer(429));
     const { attach, act, documentId } = await paperwork(house);
     const open = () => house.agent.call(complianceApi.download, { documentId });
-    expect(Buffer.from((await open()).bytes).toString()).toBe(await pdfOf('first').text());
 
     loopback.faults.push(answer(403), answer(403), answer(206, 'too short'));
     await expectRefusal(attach('second'), SERVER_FAULT);
     await expectRefusal(open(), SERVER_FAULT);
     await expectRefusal(open(), SERVER_FAULT);
+    expect(Buffer.from((await open()).bytes).toString()).toBe(await pdfOf('first').text());
     expect((await act(complianceApi.item)).documents).toHaveLength(1);
     expect(await server.db.selectFrom('files').select('id').execute()).toHaveLength(1);
   });

@@ -1,7 +1,8 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { NOT_A_PDF, STORAGE_FULL, STORING_TOO_FAST } from '@open-house/contract/core/file-errors';
 import { MEGABYTE } from '@open-house/contract/core/file-size';
@@ -15,6 +16,7 @@ import { renderPdf } from '../../pdf/pdf';
 import { BYTES_AN_HOUR, BYTES_IN_ALL } from './allowance';
 import { PART_BYTES } from './file-store';
 import { pruneFiles } from './prune-files';
+import { readRecentPart } from './recent-parts';
 import { readBytes, storeStream } from './stored-files';
 
 const { server, cast } = useTestServer();
@@ -72,6 +74,26 @@ test('the store is read only as fast as the reader takes the file', async () => 
 
   expect(await buffer(response)).toHaveLength(Number(response.headers['content-length']));
   expect(whileWaiting).toBeLessThan(reads.mock.calls.length * 0.75);
+});
+
+test('a crowd that opens one file reads each part of it once', async () => {
+  const { id: documentId } = await item.attach(randomBytes(2.5 * PART_BYTES));
+  const reads = vi.spyOn(server.fileStore, 'readPart');
+  onTestFinished(() => reads.mockRestore());
+  const download = () => agent.call(complianceApi.download, { documentId });
+  const [first, ...others] = await Promise.all(Array.from({ length: 10 }, download));
+
+  expect(reads).toHaveBeenCalledTimes(3);
+  for (const { bytes } of others) expect(Buffer.compare(bytes, first.bytes)).toBe(0);
+});
+
+test('more reads at once than are remembered all arrive', async () => {
+  const fileStore = { name: 'bucket', readPart: (_, id) => setImmediate(Buffer.from(id)) };
+  const ids = Array.from({ length: 300 }, () => randomUUID());
+  const parts = await Promise.all(
+    ids.map((id) => readRecentPart({ fileStore }, { id, store: 'bucket', size: id.length }, 0)),
+  );
+  expect(parts.map(String)).toEqual(ids);
 });
 
 test('an upload that stalls is ended, and leaves nothing', async () => {

@@ -83,20 +83,31 @@ export function loadFile({ db }: Storage, fileId: string): Promise<FileRow> {
     .executeTakeFirstOrThrow();
 }
 
-/** From the part that holds the byte `from` to the file's end. */
-export async function* readParts(
+export async function readPart(
   { db, fileStore }: Storage,
   { id, store: name, size }: FileRow,
-  from = 0,
-): AsyncGenerator<Uint8Array, undefined> {
+  position: number,
+): Promise<Uint8Array> {
   const store = [fileStore, postgresStore].find((candidate) => candidate.name === name);
   if (!store) throw new Error('A file is in the bucket, but S3_URL is not set.');
-  for (let position = Math.floor(from / PART_BYTES); position * PART_BYTES < size; position += 1) {
-    const part = await store.readPart(db, id, position);
-    if (part.length !== Math.min(PART_BYTES, size - position * PART_BYTES))
-      throw new Error('The file store gave a part of the wrong length.');
-    yield part;
-  }
+  const part = await store.readPart(db, id, position);
+  if (part.length !== Math.min(PART_BYTES, size - position * PART_BYTES))
+    throw new Error('The file store gave a part of the wrong length.');
+  return part;
+}
+
+/** From the part that holds the byte `from` to the file's end. */
+export async function* readParts(
+  storage: Storage,
+  file: FileRow,
+  { from = 0, read = readPart } = {},
+): AsyncGenerator<Uint8Array, undefined> {
+  for (
+    let position = Math.floor(from / PART_BYTES);
+    position * PART_BYTES < file.size;
+    position += 1
+  )
+    yield await read(storage, file, position);
 }
 
 /** The whole file in memory, which is for the worker alone. */
