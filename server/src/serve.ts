@@ -1,3 +1,5 @@
+import type { ChildProcess } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { createServer } from './create-server';
 import { API_POOL, WORKER_POOL } from './db/pool-limits';
@@ -12,6 +14,8 @@ import { serveTasks } from './tasks/serve-tasks';
 const WEB_APP = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 const TASK_THREAD = new URL('task-thread.js', import.meta.url);
 const SHUTDOWN_DEADLINE_MS = 25_000;
+/** Past this, a phone waits a second to try again. Node's own 511 is less than a few crowds. */
+const MOST_WAITING_TO_CONNECT = 4096;
 
 async function stopSignal(): Promise<void> {
   // A worker can get it twice, from its process group and from its parent, so the listeners stay.
@@ -38,9 +42,11 @@ export async function serveApi(settings: Settings): Promise<void> {
   if (!services.messageSender)
     app.log.warn('SENDERS gives no message sender, so only codes are ever emailed or texted.');
 
-  await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
-    throw new StartUpError(`Cannot listen at HOST and PORT: ${error.message}`);
-  });
+  await app
+    .listen({ host: settings.HOST, port: settings.PORT, backlog: MOST_WAITING_TO_CONNECT })
+    .catch((error: Error) => {
+      throw new StartUpError(`Cannot listen at HOST and PORT: ${error.message}`);
+    });
 
   await stopped;
   await app.close();
@@ -66,9 +72,14 @@ export async function serveJobs(settings: Settings): Promise<void> {
   await services.db.destroy();
 }
 
+/** Set as the worker starts, since only the threads that it makes afterwards inherit it. */
+function yieldToApi({ pid }: ChildProcess): void {
+  if (pid) setPriority(pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+}
+
 /** The API in this process, and a worker as its child. */
 export async function serveBoth(settings: Settings): Promise<void> {
-  const stopWorker = keepChildRunning(new URL('main.js', import.meta.url), ['worker']);
+  const stopWorker = keepChildRunning(new URL('main.js', import.meta.url), ['worker'], yieldToApi);
   // The requests in hand may still need the worker.
   await serveApi(settings).finally(stopWorker);
 }
