@@ -12,7 +12,7 @@ export function readPoints(text: string): Point[] {
   return numbers.flatMap((lng, at): Point[] => (at % 2 ? [] : [[lng, numbers[at + 1] ?? NaN]]));
 }
 
-export const readBounds = (text: string): Bounds => readPoints(text).flat() as Bounds;
+export const readBounds = (text: string): Bounds => text.split(',').map(Number) as Bounds;
 
 /** To about a meter. */
 export const writeCoordinates = (numbers: number[]): string =>

@@ -1,6 +1,7 @@
 import type { Pin } from '@open-house/contract/map/endpoints';
 import type { SearchFilters } from '@open-house/contract/search/filters';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { SerializedPage } from '../../db/serialized-page';
 import type { Context } from '../../services';
 import { answerSearches } from '../search/answer-searches';
@@ -19,7 +20,7 @@ const finderOf = answerSearches<{ start: Start }, Pin>(
   ({ start }, weekend) => sql`(
     select coalesce(to_json(array_agg(pin))::text, '[]') as items, null as last_cursor from (
       select concat_ws(',', min(lng), min(lat), max(lng), max(lat)) as bounds, count(*),
-        regexp_replace((min(cents) * 0.01)::text, '[.]00$', '') as "lowestPrice"
+        replace((min(cents) * 0.01)::text, '.00', '') as "lowestPrice"
       from (select ${CELL_SIZE} as size offset 0) cell, lateral ${matchingHomes(start, weekend)} home
       where lat is not null
       group by floor(lng / cell.size), floor(lat * ${STRETCH} / cell.size)
@@ -27,6 +28,11 @@ const finderOf = answerSearches<{ start: Start }, Pin>(
   )`,
 );
 
+/** One of these reads every home, so a crowd of them must leave the connections to everyone else. */
+const wholeRegionInTurn = pLimit(1);
+
 export function findPins(context: Context, search: SearchFilters): Promise<SerializedPage<Pin>> {
-  return finderOf({ start: startOf(search) })(context, search);
+  const start = startOf(search);
+  const find = finderOf({ start });
+  return start === 'everywhere' ? wholeRegionInTurn(find, context, search) : find(context, search);
 }

@@ -21,11 +21,25 @@ export function startOf({ address, city, zip, area, bounds }: SearchFilters): St
   return (east - west) * (north - south) <= WIDEST_VIEW ? 'position' : 'everywhere';
 }
 
+const FOUND = sql`id, listed_at, cents, lat, lng`;
+
 const inOrder = (narrowing: Query): Query =>
   sql`select * from listings where in_search and ${narrowing}`;
 
 /** `offset 0` keeps the planner to the index that serves this one condition. */
 const lookedUp = (narrowing: Query): Query => sql`${inOrder(narrowing)} offset 0`;
+
+const AROUND = sql`(coalesce(box(asked.outline), asked.view))`;
+const [SOUTH_WEST, NORTH_EAST] = [sql`(${AROUND}[1])`, sql`(${AROUND}[0])`];
+
+/** A point is `[lng, lat]`. */
+const inStrips = (condition: Condition): Query => sql`
+  select ${FOUND} from listings home
+  where in_search and lng between ${SOUTH_WEST}[0] and ${NORTH_EAST}[0] and ${condition}
+    and strip_of(lat) = any(array(
+      select generate_series(strip_of(${SOUTH_WEST}[1]), strip_of(${NORTH_EAST}[1]))
+    ))
+  offset 0`;
 
 /**
  * The homes that the row named `asked` finds. `firstFew` is an order and a limit, at which an
@@ -33,7 +47,7 @@ const lookedUp = (narrowing: Query): Query => sql`${inOrder(narrowing)} offset 0
  */
 export function matchingHomes(start: Start, weekend: Weekend, firstFew: Query = sql``): Query {
   const among = (homes: Query, condition: Condition): Query => sql`(
-    select * from (select id, listed_at, cents, lat, lng from (${homes}) home where ${condition}) home
+    select * from (select ${FOUND} from (${homes}) home where ${condition}) home
     ${firstFew}
   )`;
   const [matches, fits] = [isMatch(weekend), hasFacts(weekend)];
@@ -51,10 +65,7 @@ export function matchingHomes(start: Start, weekend: Weekend, firstFew: Query = 
         ) home
       )`;
     case 'position':
-      return among(
-        lookedUp(sql`point(lng, lat) <@ coalesce(box(asked.outline), asked.view)`),
-        fits,
-      );
+      return among(inStrips(fits), sql`true`);
     case 'everywhere':
       return among(inOrder(sql`true`), fits);
   }
