@@ -6,6 +6,7 @@ import type { ListingGrant } from '../listings/access';
 import { loadListing } from '../listings/load-listing';
 import { partOf, requireRight } from '../parties/parties';
 import { SELLERS, type Viewer } from '../visits/attendees';
+import { tallyListing, type SummaryTally } from './summarize';
 import type { ReportRow } from './tables';
 
 export interface ReportGrant extends Pick<ListingGrant, 'listing'> {
@@ -43,4 +44,11 @@ export async function reportReader(request: AccessRequest): Promise<ReportGrant 
 /** A report shows visitors as the sellers see them, but hides from an agent what their console does. */
 export function reportViewerOf({ caller, listing }: ListingGrant): Viewer {
   return { ...SELLERS, agentId: partOf(listing, caller, 'sell') ? null : caller.id };
+}
+
+export async function summaryReader(request: AccessRequest): Promise<{ tally: SummaryTally }> {
+  signedIn(request);
+  const tally = (await tallyListing(request, param(request, 'listingId'))) ?? refuse(NOT_FOUND);
+  requireRight(request, tally, 'follow');
+  return { tally };
 }

@@ -8,20 +8,20 @@ import { eventsEnded } from '../events/domain-events';
 import { listingAgent, listingSide } from '../listings/access';
 import { pageOfAttendees } from '../visits/attendees';
 import { visitRemoved } from '../visits/domain-events';
-import { reportReader, reportViewerOf } from './access';
+import { reportReader, reportViewerOf, summaryReader } from './access';
 import { readActivity, readDashboard } from './activity';
 import { draftReport, periodOf, rangeOf } from './draft';
 import { keepNothing } from './read-visitors';
 import { dropFromReports } from './recount';
 import { sendSummaries } from './send-summaries';
 import { pageOfReports, pageOfSentVisitors, readSentReport } from './sent-reports';
-import { summarizeListing } from './summarize';
+import { toSummary } from './summarize';
 import { draftReportPdf, REPORTS_MADE, reportSending, sentReportPdf } from './tasks';
 
 export const reports = defineFeature(reportsApi, {
-  access: { consumer, listingAgent, listingSide, reportReader },
+  access: { consumer, listingAgent, listingSide, reportReader, summaryReader },
   handlers: {
-    summary: (context) => summarizeListing(context, context.listing.id),
+    summary: ({ tally }) => toSummary(tally),
     activity: (context) => readActivity(context, context.listing.id),
     dashboard: (context) => readDashboard(context, context.caller.id, context.input.cursor),
 

@@ -1,10 +1,10 @@
-import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { ByPriceOpinion, Figures, Summary } from '@open-house/contract/reports/figures';
 import { average, percent, split } from '@open-house/contract/reports/formulas';
 import { sql, type RawBuilder } from 'kysely';
 import { lookUp } from '../../db/look-up';
 import { nestedRow } from '../../db/nested';
 import type { Context } from '../../services';
+import { partiesOf, type WithParties } from '../parties/parties';
 import { isGivenIn } from '../showing-feedback/read-feedback';
 import { isInScope, type VisitScope } from '../visits/attendees';
 import { IS_BUYING } from '../visits/is-buying';
@@ -83,9 +83,11 @@ export async function summarize({ db }: Context, scope: VisitScope): Promise<Sum
   return toSummary(await db.selectFrom(tally.as('tally')).selectAll().executeTakeFirstOrThrow());
 }
 
-const tallyListing = lookUp(
-  (wanted) => sql<SummaryTally & { id: string }>`
-    select listings.id, tally.*, ${tallyFromAgents(sql`feedback.listing_id = listings.id`)},
+/** With its parties, so that one trip tells both who may see the figures and what they are. */
+export const tallyListing = lookUp(
+  (wanted) => sql<SummaryTally & WithParties & { id: string }>`
+    select listings.id, ${partiesOf('listings.id')} as parties, tally.*,
+      ${tallyFromAgents(sql`feedback.listing_id = listings.id`)},
       ${tallyOthers(sql`visits.listing_id = listings.id and not visits.left_out`)}
     from listings, lateral (
       select ${SUMMARY_TALLY} from visits left join feedback on feedback.visit_id = visits.id
@@ -93,7 +95,3 @@ const tallyListing = lookUp(
     ) tally where listings.id = ${wanted}
   `,
 );
-
-export async function summarizeListing(context: Context, listingId: string): Promise<Summary> {
-  return toSummary((await tallyListing(context, listingId)) ?? refuse(NOT_FOUND));
-}
