@@ -1,4 +1,4 @@
-import { mixed, object, type InferType, type Schema } from 'yup';
+import { object, type InferType, type TestConfig } from 'yup';
 import { answers } from '../buyers/buyer-profile';
 import {
   choice,
@@ -58,13 +58,16 @@ const queued = {
   sentAt: instant,
 };
 
-const ownPhone = phone.when('textConsent', ([textConsent], schema) =>
-  textConsent ? schema.required('Enter the number that may be texted.') : schema,
-);
+const kind = choice(valuesOf(VISITOR_KINDS));
 
-const ownEmail = email.when('emailConsent', ([emailConsent], schema) =>
-  emailConsent ? schema.required('Enter the address that may be emailed.') : schema,
-);
+type Choices = Partial<Record<'anonymous' | 'textConsent' | 'emailConsent', unknown>>;
+
+/** yup's own `when` copies the field's schema each time, which was a fifth of a sign-in's cost. */
+const requiredIf = (isAsked: (choices: Choices) => unknown, message: string): TestConfig => ({
+  name: 'required',
+  message,
+  test: (value, { parent }) => value != null || !isAsked(parent as Choices),
+});
 
 /** What every visitor chooses. A phone or an email is kept only for a named visitor who has no agent. */
 export const identity = object({
@@ -72,48 +75,48 @@ export const identity = object({
   /** The answers to show. Left out by an account, all that the home's state does not hold back. */
   answers: answers.default(undefined).optional(),
   /** One buyer, when these two are left out. */
-  kind: choice(valuesOf(VISITOR_KINDS)),
+  kind,
   partySize: wholeNumber(1, LARGEST_PARTY),
   hasHomeToSell: yesNo,
   doorAnswers: givenAnswers,
   textConsent: yesNo,
-  phone: ownPhone,
+  phone: phone.test(
+    requiredIf(({ textConsent }) => textConsent, 'Enter the number that may be texted.'),
+  ),
   emailConsent: yesNo,
-  email: ownEmail,
+  email: email.test(
+    requiredIf(({ emailConsent }) => emailConsent, 'Enter the address that may be emailed.'),
+  ),
 });
 export type Identity = InferType<typeof identity>;
 
-const dropped = mixed().strip();
-
-const ifReachable = <S extends Schema>(field: S): S =>
-  field.when(['anonymous', 'represented'], ([anonymous, represented], schema) =>
-    anonymous || represented ? dropped : schema,
-  );
-
-const ifRepresented = <S extends Schema>(field: S): S =>
-  field.when('represented', ([represented], schema) => (represented ? schema : dropped));
-
-/** An agent is not asked: their clients have one, and they need none. */
-const represented = yesNo.required(CHOOSE_ONE).when('kind', ([kind], schema) => {
-  if (!isAgentKind(kind as VisitorKind)) return schema;
-  const hasClients = kind === 'agent_with_clients';
-  return schema.transform(() => hasClients).default(hasClients);
-});
+const isYes = (answer: unknown): boolean => yesNo.cast(answer, { assert: false }) === true;
 
 /** A field that the guest's choices hide is dropped unjudged, whatever was typed into it before. */
-export const guestIdentity = identity.shape({
-  guestName: text(80).when('anonymous', ([anonymous], schema) =>
-    anonymous ? dropped : schema.required(REQUIRED),
-  ),
-  hasHomeToSell: yesNo.when('anonymous', ([anonymous], schema) => (anonymous ? dropped : schema)),
-  represented,
-  agentName: ifRepresented(text(80)),
-  agentPhone: ifRepresented(phoneWithExtension),
-  textConsent: ifReachable(yesNo),
-  phone: ifReachable(ownPhone),
-  emailConsent: ifReachable(yesNo),
-  email: ifReachable(ownEmail),
-});
+function applyChoices(sent: Record<string, unknown>): object {
+  const visitorKind = kind.cast(sent.kind, { assert: false }) as VisitorKind;
+  // An agent is not asked: their clients have one, and they need none.
+  const represented = isAgentKind(visitorKind)
+    ? visitorKind === 'agent_with_clients'
+    : sent.represented;
+  const [isNamed, hasAgent] = [!isYes(sent.anonymous), isYes(represented)];
+  const hidden = [
+    ...(isNamed ? [] : ['guestName', 'hasHomeToSell']),
+    ...(hasAgent ? [] : ['agentName', 'agentPhone']),
+    ...(isNamed && !hasAgent ? [] : ['phone', 'textConsent', 'email', 'emailConsent']),
+  ];
+  const shown = Object.entries(sent).filter(([field]) => !hidden.includes(field));
+  return Object.fromEntries([...shown, ['represented', represented]]);
+}
+
+export const guestIdentity = identity
+  .shape({
+    guestName: text(80).test(requiredIf(({ anonymous }) => !anonymous, REQUIRED)),
+    represented: yesNo.required(CHOOSE_ONE),
+    agentName: text(80),
+    agentPhone: phoneWithExtension,
+  })
+  .transform((sent: unknown, _, schema) => (schema.isType(sent) ? applyChoices(sent) : sent));
 export type GuestIdentity = InferType<typeof guestIdentity>;
 
 export const checkInInput = identity.shape(queued);

@@ -5,6 +5,8 @@ type Claims = { jti: string } & Record<string, unknown>;
 export const signToken = (secret: string, claims: Claims): string =>
   createSigner({ key: secret, algorithm: 'HS256', noTimestamp: true })(claims);
 
+const REMEMBERED_SIGNATURES = 20_000;
+
 // Making a verifier costs more than using it.
 const verifiers = new Map<string, (token: string) => Claims>();
 
@@ -12,7 +14,12 @@ const verifiers = new Map<string, (token: string) => Claims>();
 export function sessionIdIn(secret: string, token: string): string | undefined {
   const verify: (token: string) => Claims =
     verifiers.get(secret) ??
-    createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+    createVerifier({
+      key: secret,
+      algorithms: ['HS256'],
+      ignoreExpiration: true,
+      cache: REMEMBERED_SIGNATURES,
+    });
   verifiers.set(secret, verify);
   try {
     return verify(token).jti;

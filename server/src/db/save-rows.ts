@@ -1,10 +1,9 @@
 import { sql, type Insertable } from 'kysely';
 import type { Context } from '../services';
 import type { Tables } from './database';
+import { toRecords } from './to-records';
 
 type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
-
-const snakeCase = (name: string): string => name.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /**
  * Inserts rows that have the same columns. One whose `key` is taken updates the `changing` columns.
@@ -17,14 +16,10 @@ export async function saveRows<Table extends keyof Tables>(
   { key, changing }: { key: Column<Table>; changing: readonly Column<Table>[] },
 ): Promise<void> {
   if (!rows[0]) return;
-  const names = Object.keys(rows[0]).map((name) => [name, snakeCase(name)] as const);
-  const records = rows.map((row: Record<string, unknown>) =>
-    Object.fromEntries(names.map(([name, column]) => [column, row[name]])),
-  );
-  const columns = sql.join(names.map(([name]) => sql.ref(name)));
+  const columns = sql.join(Object.keys(rows[0]).map((name) => sql.ref(name)));
   await sql`
     insert into ${sql.table(table)} (${columns})
-    select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+    select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${toRecords(rows)})
     on conflict (${sql.ref(key)}) do update
     set ${sql.join(changing.map((name) => sql`${sql.ref(name)} = excluded.${sql.ref(name)}`))}
   `.execute(db);

@@ -20,7 +20,7 @@ const findListing = lookUp((wanted, db) =>
 
 export async function loadListing(context: Context, listingId: string): Promise<GuardedListing> {
   const listing = (await findListing(context, listingId)) ?? refuse(NOT_FOUND);
-  return { sellerId: whoMay(listing, 'sell')[0] ?? null, ...listing };
+  return Object.assign(listing, { sellerId: whoMay(listing, 'sell')[0] ?? null });
 }
 
 /** The listing as it is now. It holds still until the transaction ends. */

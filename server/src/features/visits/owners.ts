@@ -2,6 +2,7 @@
 import type { Instant } from '@open-house/contract/core/time';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { prepare } from '../../db/prepare';
+import { toRecords } from '../../db/to-records';
 import type { Context } from '../../services';
 import { isSoldByAny, wayToMeet } from '../parties/meetings';
 import { maySeeActivity } from '../parties/selling-side';
@@ -59,19 +60,12 @@ const insertOwnedVisits = prepare(
   `,
 );
 
-export function toRecord(visit: VisitRow): object {
-  const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&').toLowerCase();
-  return Object.fromEntries(
-    Object.entries(visit).map(([field, value]) => [columnOf(field), value]),
-  );
-}
-
 /** Stores those that are new. Gives each one's id, with the buyer's agent if that agent may know. */
 export async function storeOwnedVisits(
   { db }: Context,
   visits: OwnedVisit[],
 ): Promise<Map<string, string | null>> {
-  const stored = await insertOwnedVisits(db, { records: JSON.stringify(visits.map(toRecord)) });
+  const stored = await insertOwnedVisits(db, { records: toRecords(visits) });
   return new Map(stored.map(({ id, agentId }) => [id, agentId]));
 }
 

@@ -2,13 +2,14 @@ import { sql } from 'kysely';
 import { idsOf } from '../../db/any-of';
 import { batchCalls } from '../../db/batch-calls';
 import { prepare } from '../../db/prepare';
+import { toRecords } from '../../db/to-records';
 import { emit } from '../../domain-events';
 import { announceEach, type Audience } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { watchersOf, type EventGrant, type GuardedEvent } from '../events/access';
 import { notifyEach, type AddressedNotice } from '../notifications/notify';
 import { visitsRecorded } from './domain-events';
-import { storeOwnedVisits, toRecord } from './owners';
+import { storeOwnedVisits } from './owners';
 import type { VisitRow } from './tables';
 
 interface Drafted {
@@ -84,7 +85,7 @@ export async function recordGuestVisits<Guest extends Drafted>(
   context: Context,
   guests: Guest[],
 ): Promise<Guest[]> {
-  const records = JSON.stringify(guests.map(({ visit }) => toRecord(visit)));
+  const records = toRecords(guests.map(({ visit }) => visit));
   const newIds = new Set(idsOf(await insertGuestVisits(context.db, { records })));
   const stored = guests.filter(({ visit }) => newIds.delete(visit.id));
   await publish(context, stored);
