@@ -10,6 +10,10 @@ const STAND_INS = {
   message: 'Entry points hand stand-ins in; the source never imports them.',
 };
 
+const AFTER_A_WAIT = [
+  ':matches(ExpressionStatement[expression.type="AwaitExpression"], VariableDeclaration[declarations.0.init.type="AwaitExpression"]) ~ *',
+  'CallExpression[callee.property.name="then"] > ArrowFunctionExpression',
+];
 const NOT_TEXT = ':matches(JSXElement[openingElement.name.name!=/^(Live)?Text$/], JSXFragment)';
 const RAW_TEXT = [
   // JSX drops white space only where it holds a line break.
@@ -91,6 +95,11 @@ export default defineConfig(
           selector:
             "JSXAttribute:matches([name.name='aria-live'], [name.name='role'][value.value=/^(alert|status)$/])",
           message: 'VoiceOver does not read this out. Use LiveText or useLiveRegion.',
+        },
+        {
+          selector: `:matches(${AFTER_A_WAIT.join()}) MemberExpression[object.name='router']`,
+          message:
+            'By now another screen may be open, such as a safety alert. Use useScreenRouter.',
         },
         {
           selector: "JSXOpeningElement[name.name='Modal']",

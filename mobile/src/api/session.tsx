@@ -57,6 +57,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
     const session = await loadSession(device);
     if (!connection || session?.user.id === connection.user.get()?.id) return;
     // Having heard the server first, this tab is asking them to sign in again.
+    // eslint-disable-next-line no-restricted-syntax -- Whatever is open must go.
     if (!session && connection.isExpired.get()) router.replace('/welcome');
     await switchSession(session);
   });

@@ -40,6 +40,7 @@ function AccountKiosk({
       ? storage.setItem(storageKey, JSON.stringify(next))
       : storage.removeItem(storageKey));
     showKiosk(next);
+    // eslint-disable-next-line no-restricted-syntax -- The kiosk covers every screen.
     if (kiosk && !next) router.navigate(`/events/${kiosk.event.id}/console`);
   };
 

@@ -1,9 +1,9 @@
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { formatMoney } from '@open-house/contract/core/money';
 import { countOf } from '@open-house/contract/core/words';
 import { offersApi, type Bargain } from '@open-house/contract/offers/endpoints';
 import { nameOf, type Offer } from '@open-house/contract/offers/offer';
 import { termGroups } from '@open-house/contract/offers/term-fields';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useWrite } from '@/api/writes';
 import { useToday } from '@/features/closings/use-today';
@@ -83,13 +83,14 @@ export function AcceptSheet({
   const { id: offerId, escalation, price, version } = offer;
   const accept = useWrite(offersApi.accept);
   const today = useToday(offer.listing);
+  const { push } = useScreenRouter();
   const form = useForm({
     schema: offersApi.accept.input,
     defaults: { ...latestBargain(offer, today), version, acceptedOn: today },
     async onSubmit(terms) {
       const { closingId } = await accept({ offerId, ...terms });
       onClose();
-      router.push(`/closings/${closingId}`);
+      push(`/closings/${closingId}`);
     },
   });
   return (

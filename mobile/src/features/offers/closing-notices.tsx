@@ -1,3 +1,4 @@
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { formatMoney } from '@open-house/contract/core/money';
 import { countOf } from '@open-house/contract/core/words';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
@@ -16,10 +17,11 @@ import { RouteRow } from '@/ui/route-row';
 
 function BackupNotice({ offer }: { offer: Offer }): ReactElement {
   const accept = useWrite(offersApi.accept);
+  const { replace } = useScreenRouter();
 
   async function promote(): Promise<void> {
     const { closingId } = await accept({ offerId: offer.id, version: offer.version });
-    router.replace(`/closings/${closingId}`);
+    replace(`/closings/${closingId}`);
   }
 
   return (
