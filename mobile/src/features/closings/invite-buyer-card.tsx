@@ -2,12 +2,11 @@ import { MAX_BUYERS, type Closing } from '@open-house/contract/closings/closing'
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import type { Output } from '@open-house/contract/core/endpoint';
 import { formatDay, MINUTE } from '@open-house/contract/core/time';
-import Ticket from 'lucide-react-native/icons/ticket';
 import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
+import { InvitationRow } from '@/features/invitations/invitation-row';
 import { InvitationSheet } from '@/features/invitations/invitation-sheet';
-import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { useNow } from '@/ui/use-now';
@@ -38,18 +37,10 @@ export function InviteBuyerCard({ closing }: { closing: Closing }): ReactElement
           onPress={() => inviteBuyer({ closingId }).then(setInvitation)}
         />
         {inviteExpiresAt && inviteExpiresAt > now && (
-          <ListRow
-            icon={Ticket}
+          <InvitationRow
             title="Waiting for a buyer to join"
             detail={`Works until ${formatDay(inviteExpiresAt, listing.timeZone)}`}
-            trailing={
-              <Button
-                kind="quiet"
-                compact
-                label="Cancel"
-                onPress={async () => (await confirm(CANCELLING)) && cancelInvites({ closingId })}
-              />
-            }
+            onCancel={async () => (await confirm(CANCELLING)) && cancelInvites({ closingId })}
           />
         )}
       </RowGroup>

@@ -3,8 +3,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
+import { InvitationCodeField } from '@/features/invitations/invitation-code-field';
 import { Submit } from '@/ui/form/form-screen';
-import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
@@ -29,12 +29,8 @@ export function JoinSheet({ code, onClose }: { code?: string; onClose: () => voi
       onClose={onClose}
       footer={<Submit form={form} label="Join by name" />}
     >
-      <TextField
+      <InvitationCodeField
         form={form}
-        name="code"
-        kind="code"
-        next="submit"
-        label="Invitation code"
         hint="From your agent or the listing agent, once your offer is accepted."
       />
       <Notice

@@ -1,16 +1,11 @@
 import { emailsOf, phonesOf, type Contact } from '@open-house/contract/contacts/contact';
-import { formatPhone } from '@open-house/contract/core/phone';
 import Link from 'lucide-react-native/icons/link';
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/device/device';
-import { leaveFor } from '@/ui/leave-for';
-import { ListRow, RowGroup } from '@/ui/list-row';
+import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
+import { CallRow, EmailRow } from './reach-rows';
 
 export function WaysToReach(contact: Contact): ReactElement | null {
-  const { otherApps } = useDevice();
   const { clientId } = contact;
   if (!(contact.phone ?? contact.email ?? clientId)) return null;
   return (
@@ -24,22 +19,10 @@ export function WaysToReach(contact: Contact): ReactElement | null {
         />
       )}
       {phonesOf(contact).map((phone) => (
-        <ListRow
-          key={phone}
-          icon={Phone}
-          title="Call"
-          detail={formatPhone(phone)}
-          onPress={() => leaveFor(otherApps.dial(phone))}
-        />
+        <CallRow key={phone} phone={phone} />
       ))}
       {emailsOf(contact).map((email) => (
-        <ListRow
-          key={email}
-          icon={Mail}
-          title="Email"
-          detail={email}
-          onPress={() => leaveFor(otherApps.email(email))}
-        />
+        <EmailRow key={email} email={email} />
       ))}
     </RowGroup>
   );

@@ -5,12 +5,12 @@ import { MAX_HOUSEHOLD_MEMBERS } from '@open-house/contract/households/household
 import { router } from 'expo-router';
 import Columns from 'lucide-react-native/icons/columns-2';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
+import { InvitationRow } from '@/features/invitations/invitation-row';
 import { InvitationSheet } from '@/features/invitations/invitation-sheet';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
@@ -99,12 +99,9 @@ function HouseholdPage({ members, openInvitations }: Household): ReactElement {
       )}
       {openInvitations > 0 && (
         <RowGroup>
-          <ListRow
-            icon={Ticket}
+          <InvitationRow
             title={countOf(openInvitations, 'unused invitation')}
-            trailing={
-              <Button kind="quiet" compact label="Cancel" onPress={() => cancelInvites({})} />
-            }
+            onCancel={() => cancelInvites({})}
           />
         </RowGroup>
       )}

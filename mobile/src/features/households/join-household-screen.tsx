@@ -4,8 +4,8 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
+import { InvitationCodeField } from '@/features/invitations/invitation-code-field';
 import { FormScreen } from '@/ui/form/form-screen';
-import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { MessageScreen } from '@/ui/message-screen';
 import { JoinForm, JOIN_TITLE, type FoundHousehold } from './join-form';
@@ -19,13 +19,9 @@ function CodeForm({ onFound }: { onFound: (household: FoundHousehold) => void })
   });
   return (
     <FormScreen title={JOIN_TITLE} form={form} submitLabel="Continue">
-      <TextField
+      <InvitationCodeField
         form={form}
-        name="code"
-        kind="code"
-        label="Invitation code"
         hint="From the person you're buying with. You'll see what is shared before you join."
-        next="submit"
       />
     </FormScreen>
   );

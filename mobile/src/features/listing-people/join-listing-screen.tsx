@@ -8,8 +8,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
+import { InvitationCodeField } from '@/features/invitations/invitation-code-field';
 import { FormScreen } from '@/ui/form/form-screen';
-import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Empty } from '@/ui/states';
 import { toast } from '@/ui/toast';
@@ -39,13 +39,9 @@ export function JoinListingScreen(): ReactElement {
           title="Sell a home together"
           hint="You share its calendar, visitors, reports and closing, and its page names you. You stop seeing what your own clients do about this home."
         />
-        <TextField
+        <InvitationCodeField
           form={form}
-          name="code"
-          kind="code"
-          label="Invitation code"
           hint={`The listing's agent gives you this code of ${INVITATION_CODE_LENGTH} letters and digits.`}
-          next="submit"
         />
       </FormScreen>
     </VerifiedOnly>

@@ -2,13 +2,12 @@ import { formatDay } from '@open-house/contract/core/time';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
 import { may, PARTS } from '@open-house/contract/parties/parts';
-import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
-import { Button } from '@/ui/button';
+import { InvitationRow } from '@/features/invitations/invitation-row';
 import { Column } from '@/ui/layout';
-import { ListRow, RowGroup } from '@/ui/list-row';
+import { RowGroup } from '@/ui/list-row';
 import { Loaded } from '@/ui/states';
 import { InviteButtons } from './invite-buttons';
 import { LeaveButton } from './leave-button';
@@ -28,19 +27,11 @@ export function ListingPeople({ listing }: { listing: ListingDetail }): ReactEle
               <PersonRow key={person.id} listing={listing} person={person} />
             ))}
             {invitations.map(({ id: invitationId, part, expiresAt }) => (
-              <ListRow
+              <InvitationRow
                 key={invitationId}
-                icon={Ticket}
                 title={`${PARTS[part]} invited`}
                 detail={`Until ${formatDay(expiresAt)}`}
-                trailing={
-                  <Button
-                    kind="quiet"
-                    compact
-                    label="Cancel"
-                    onPress={() => cancel({ listingId, invitationId })}
-                  />
-                }
+                onCancel={() => cancel({ listingId, invitationId })}
               />
             ))}
           </RowGroup>

@@ -5,8 +5,8 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
+import { InvitationCodeField } from '@/features/invitations/invitation-code-field';
 import { FormScreen } from '@/ui/form/form-screen';
-import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { MessageScreen } from '@/ui/message-screen';
 import { Empty } from '@/ui/states';
@@ -46,13 +46,9 @@ export function SellerInviteScreen(): ReactElement {
         title="Follow your sale"
         hint="See who visits and what they think, as it happens."
       />
-      <TextField
+      <InvitationCodeField
         form={form}
-        name="code"
-        kind="code"
-        label="Invitation code"
         hint={`Your agent gives you this code of ${INVITATION_CODE_LENGTH} letters and digits.`}
-        next="submit"
       />
     </FormScreen>
   );

@@ -1,4 +1,3 @@
-import { useScreenRouter } from '@/ui/use-screen-router';
 import { formatMoney } from '@open-house/contract/core/money';
 import { countOf } from '@open-house/contract/core/words';
 import { offersApi, type Bargain } from '@open-house/contract/offers/endpoints';
@@ -14,6 +13,7 @@ import { useForm, type Form } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useScreenRouter } from '@/ui/use-screen-router';
 import { TermInput } from './term-fields';
 
 interface BargainSheetProps {

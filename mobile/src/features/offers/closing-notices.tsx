@@ -1,4 +1,3 @@
-import { useScreenRouter } from '@/ui/use-screen-router';
 import { formatMoney } from '@open-house/contract/core/money';
 import { countOf } from '@open-house/contract/core/words';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
@@ -14,6 +13,7 @@ import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { RouteRow } from '@/ui/route-row';
+import { useScreenRouter } from '@/ui/use-screen-router';
 
 function BackupNotice({ offer }: { offer: Offer }): ReactElement {
   const accept = useWrite(offersApi.accept);

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
 import { useUserIfAny } from '@/api/session';
+import { isVerified } from '@/features/agents/standing';
 import { Button } from '@/ui/button';
 
 /** On a home's page, for a buyer's agent. */
@@ -12,8 +13,8 @@ export function SendOfferButton({
 }: {
   listing: ListingDetail;
 }): ReactElement | null {
-  const isAgent = useUserIfAny()?.agentProfile?.status === 'verified';
-  if (!isAgent || !takesRequests || may(yourPart, 'manage')) return null;
+  const user = useUserIfAny();
+  if (!user || !isVerified(user) || !takesRequests || may(yourPart, 'manage')) return null;
   return (
     <Button
       kind="secondary"

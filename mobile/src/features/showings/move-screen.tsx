@@ -2,7 +2,6 @@ import { dayOf, formatSpan } from '@open-house/contract/core/time';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import type { ShowingRequest } from '@open-house/contract/showings/showing-request';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { HomeHeading } from '@/features/listings/home-heading';
@@ -32,15 +31,12 @@ function MoveForm({ request }: { request: ShowingRequest }): ReactElement {
       dismissTo(`/showing-requests/${requestId}`);
     },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'slots' });
   return (
     <FormScreen wide title={TITLE} form={form} submitLabel="Send request">
       <SlotsPanes
+        form={form}
         timeZone={timeZone}
         freeTimes={freeTimes}
-        slots={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
         heading={
           <>
             <HomeHeading home={listing} />

@@ -8,7 +8,7 @@ import { showingsApi } from '@open-house/contract/showings/endpoints';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
@@ -64,16 +64,15 @@ function RequestForm({
       replace(`/showing-requests/${id}`);
     },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'slots' });
+
+  const slots = useWatch({ control: form.control, name: 'slots' });
 
   return (
     <FormScreen wide title={TITLE} form={form} submitLabel="Send request">
       <SlotsPanes
+        form={form}
         timeZone={timeZone}
         freeTimes={freeTimes}
-        slots={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
         heading={
           <>
             <HomeHeading home={listing} detail={client && `For ${client.displayName}`} />
@@ -85,8 +84,8 @@ function RequestForm({
           </>
         }
       >
-        {client && field.value[0] !== undefined && (
-          <AgreementWarning buyerId={client.id} day={dayOf(field.value[0], timeZone)} />
+        {client && slots[0] !== undefined && (
+          <AgreementWarning buyerId={client.id} day={dayOf(slots[0], timeZone)} />
         )}
         {isForOutsider && (
           <TextField form={form} name="clientName" kind="words" label="Client's name (optional)" />

@@ -2,29 +2,37 @@ import type { FreeTimes } from '@open-house/contract/showing-rules/free-times';
 import { MAX_SLOTS } from '@open-house/contract/showings/request-rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { useUser } from '@/api/session';
 import { FieldFrame } from '@/ui/form/field';
+import type { Form } from '@/ui/form/use-form';
 import { Pane, Panes } from '@/ui/panes';
 import { Loaded } from '@/ui/states';
 import { PickedSlots } from './picked-slots';
 import { SlotPicker, type SlotsProps } from './slot-picker';
 
-interface SlotsPanesProps extends SlotsProps {
+interface SlotsPanesProps<Values extends FieldValues> {
+  form: Form<Values>;
+  timeZone: string;
   freeTimes: UseQueryResult<FreeTimes>;
-  error?: string;
   /** Goes above the picks. */
   heading: ReactNode;
   children?: ReactNode;
 }
 
 /** The body of a form that asks for times: the picks beside the picker. */
-export function SlotsPanes({
+export function SlotsPanes<Values extends { slots: string[] }>({
+  form,
+  timeZone,
   freeTimes,
-  error,
   heading,
   children,
-  ...picks
-}: SlotsPanesProps): ReactElement {
+}: SlotsPanesProps<Values>): ReactElement {
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'slots' as Path<Values>,
+  });
+  const picks: SlotsProps = { timeZone, slots: field.value as string[], onChange: field.onChange };
   const isInstant = useUser().role === 'agent' && freeTimes.data?.confirmsAgents;
   return (
     <Panes>
@@ -37,7 +45,7 @@ export function SlotsPanes({
               ? 'This home needs no approval: your first choice is booked at once.'
               : undefined
           }
-          error={error}
+          error={fieldState.error?.message}
         >
           <PickedSlots {...picks} />
         </FieldFrame>

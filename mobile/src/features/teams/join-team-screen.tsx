@@ -10,9 +10,9 @@ import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { AgentCard } from '@/features/agents/agent-card';
 import { isVerified } from '@/features/agents/standing';
+import { InvitationCodeField } from '@/features/invitations/invitation-code-field';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form/form-screen';
-import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { MessageScreen } from '@/ui/message-screen';
 import { Notice } from '@/ui/notice';
@@ -23,7 +23,7 @@ import { SeatTerms } from './seat-terms';
 
 const TITLE = 'Join a team';
 
-function Offer({ teamName, leadName, seat }: TeamInvitation): ReactElement {
+function InvitationTerms({ teamName, leadName, seat }: TeamInvitation): ReactElement {
   const user = useUser();
   return (
     <>
@@ -83,15 +83,9 @@ function JoinForm(): ReactElement {
       form={form}
       submitLabel={invitation ? 'Join the team' : 'Find the team'}
     >
-      <TextField
-        form={form}
-        name="code"
-        kind="code"
-        label="Invitation code"
-        hint="The team's lead gives you this code."
-      />
+      <InvitationCodeField form={form} hint="The team's lead gives you this code." />
       {error && !invitation && !form.problem && <Notice tone="danger" text={messageOf(error)} />}
-      {invitation && <Offer {...invitation} />}
+      {invitation && <InvitationTerms {...invitation} />}
     </FormScreen>
   );
 }

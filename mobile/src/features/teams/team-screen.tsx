@@ -4,17 +4,16 @@ import type { OwnTeam, Roster } from '@open-house/contract/teams/team';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Contact from 'lucide-react-native/icons/contact-round';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { isVerified } from '@/features/agents/standing';
-import { Button } from '@/ui/button';
+import { InvitationRow } from '@/features/invitations/invitation-row';
 import { FormButton } from '@/ui/form/form-button';
 import { TextField } from '@/ui/form/text-field';
 import { Row, Section } from '@/ui/layout';
-import { ListRow, RowGroup } from '@/ui/list-row';
+import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
@@ -34,19 +33,11 @@ function UnusedInvitations({
     <Section title="Unused invitations">
       <RowGroup>
         {invitations.map(({ id, seat, expiresAt }) => (
-          <ListRow
+          <InvitationRow
             key={id}
-            icon={Ticket}
             title={`For an ${seat}`}
             detail={`Until ${formatDay(expiresAt)}`}
-            trailing={
-              <Button
-                kind="quiet"
-                compact
-                label="Cancel"
-                onPress={() => cancel({ teamId, invitationId: id })}
-              />
-            }
+            onCancel={() => cancel({ teamId, invitationId: id })}
           />
         ))}
       </RowGroup>

@@ -1,11 +1,11 @@
 import type { AgentContact } from '@open-house/contract/agents/agent-profile';
 import { formatPhone } from '@open-house/contract/core/phone';
-import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '@/device/device';
+import { CallRow, EmailRow } from '@/features/contacts/reach-rows';
 import { openThread } from '@/features/messages/thread-button';
 import { Button } from '@/ui/button';
 import { leaveFor } from '@/ui/leave-for';
@@ -23,19 +23,18 @@ export function ContactAgentButton({
   listingId?: string | null;
   label?: string;
 }): ReactElement | null {
-  const { otherApps, composer } = useDevice();
+  const { composer } = useDevice();
   const [isOpen, setOpen] = useState(false);
   const { userId: agentId, name, brokerage, phone, email } = agent;
   if (!phone && !email) return null;
 
-  const reach = (opening: Promise<string>): Promise<void> =>
-    leaveFor(opening.finally(() => setOpen(false)));
+  const close = (): void => setOpen(false);
 
   return (
     <>
       <Button kind="secondary" compact icon={Phone} label={label} onPress={() => setOpen(true)} />
       {isOpen && (
-        <Sheet title={name} onClose={() => setOpen(false)}>
+        <Sheet title={name} onClose={close}>
           {brokerage && <Text color="muted">{brokerage}</Text>}
           <RowGroup>
             {agentId && listingId && (
@@ -44,35 +43,21 @@ export function ContactAgentButton({
                 title="Message"
                 detail="In Open House"
                 onPress={() => {
-                  setOpen(false);
+                  close();
                   openThread({ with: 'agents', listingId, agentId });
                 }}
               />
             )}
-            {phone && (
-              <ListRow
-                icon={Phone}
-                title="Call"
-                detail={formatPhone(phone)}
-                onPress={() => reach(otherApps.dial(phone))}
-              />
-            )}
+            {phone && <CallRow phone={phone} onLeft={close} />}
             {phone && (
               <ListRow
                 icon={MessageSquare}
                 title="Text"
                 detail={formatPhone(phone)}
-                onPress={() => reach(composer.open([phone], ''))}
+                onPress={() => leaveFor(composer.open([phone], '').finally(close))}
               />
             )}
-            {email && (
-              <ListRow
-                icon={Mail}
-                title="Email"
-                detail={email}
-                onPress={() => reach(otherApps.email(email))}
-              />
-            )}
+            {email && <EmailRow email={email} onLeft={close} />}
           </RowGroup>
         </Sheet>
       )}

@@ -6,6 +6,7 @@ import { formatMoney } from '@open-house/contract/core/money';
 import { dayOf, HOUR, later, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { writeFollowUp } from '@open-house/contract/follow-ups/follow-up';
+import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import type { Context } from '../../services';
 import { readPermissions } from '../consents/permissions';
 import { toPerson } from '../contacts/person';
@@ -47,8 +48,7 @@ async function prepare(
   if (block) return skip(`${EMAIL_BLOCKS[block]}.`);
 
   const listing = await loadListing(context, visit.listingId);
-  if (listing.status === 'closed' || listing.status === 'withdrawn')
-    return skip('The home was off the market.');
+  if (hasLeftMarket(listing.status)) return skip('The home was off the market.');
 
   const fillings = {
     firstName: greetingFor(visit.name),
