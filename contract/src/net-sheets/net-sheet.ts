@@ -79,7 +79,10 @@ export function placeThatMatters(state: string): 'county' | 'town' | null {
 function usualLines(home: TaxedHome, sale: Sale): Record<LineName, WorkedAmount> {
   const { stateTax, localTax } = transferTaxOn({ ...home, ...sale });
   const place = !home.isConfirmed && placeThatMatters(home.state);
-  const doubts = [stateTax.caution, place && `The agent has yet to confirm the ${place}.`];
+  const doubts = [
+    stateTax.caution,
+    place && `The transfer tax depends on the ${place}, which the agent has yet to confirm.`,
+  ];
   const notAsked = nothingDue(sale.offer ? 'None asked' : 'None assumed');
   return {
     listingCommission: nothingDue('Counted as nothing', 'The listing commission is not entered.'),

@@ -38,7 +38,7 @@ export function AgentCard({ agent, role, children }: AgentCardProps): VNode {
   return (
     <section class="card agent-card" aria-label={`${role}: ${name}`}>
       <div class="row">
-        <Avatar name={name} photoId={photoId} size={80} />
+        <Avatar name={name} photoId={photoId} size={56} />
         <div>
           <p class="eyebrow">{role}</p>
           <p class="title">{name}</p>

@@ -15,8 +15,10 @@ const STYLES = `
 .cover>div{position:relative;margin-top:auto;padding:14px max(16px,50% - 264px) 34px}
 .cover>div:first-child{padding-top:48px}
 .cover .eyebrow{color:inherit}
-.cover h1{text-wrap:balance}
 .cover+main{position:relative;max-width:none;margin-top:-20px;padding:16px max(16px,50% - 264px);border-radius:20px 20px 0 0;background:var(--ground)}
+`;
+
+const PHOTO_AT_A_DESK = `
 @media ${WIDE}{
 body{padding-left:52%}
 .cover{position:fixed;inset:0 48% 0 0}
@@ -59,5 +61,12 @@ export function CoverPage(props: CoverPageProps): VNode {
       </div>
     </header>
   );
-  return <Layout {...layout} styles={STYLES + styles} color={brand?.color} top={cover} />;
+  return (
+    <Layout
+      {...layout}
+      styles={STYLES + (photoId ? PHOTO_AT_A_DESK : '') + styles}
+      color={brand?.color}
+      top={cover}
+    />
+  );
 }

@@ -2,8 +2,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { toApiError } from '../http/errors';
-import { Layout } from './layout';
 import { LinkButton } from './parts';
+import { ShortPage } from './short-page';
 
 export function sendPage(response: FastifyReply, page: VNode): FastifyReply {
   return response
@@ -28,14 +28,13 @@ export function sendErrorPage(
   const title = wasForm ? "That wasn't saved" : "This page didn't open";
   return sendPage(
     response.status(status),
-    <Layout title={title}>
-      <h1 style="margin-top:48px">{title}</h1>
+    <ShortPage title={title}>
       <p class="muted">{message}</p>
       {wasForm ? (
         <p>Use your browser's Back button to return to what you entered.</p>
       ) : (
         <LinkButton kind="secondary" href="/" label="Go to Open House" />
       )}
-    </Layout>,
+    </ShortPage>,
   );
 }

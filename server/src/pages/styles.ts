@@ -35,7 +35,7 @@ export const STYLES = `
 html{-webkit-text-size-adjust:100%;scroll-padding:16px 0 96px}
 body{background:var(--ground);color:var(--text);font-family:system-ui,sans-serif;${size('body')};overflow-wrap:anywhere}
 main,footer{max-width:560px;margin:auto;padding:16px}
-@media (min-width:600px){main:first-child{padding-top:56px}}
+@media (min-width:600px){main:where(:first-child){padding-top:48px}}
 main,form,.stack,.card{display:grid;gap:16px}
 .tight{display:grid;gap:4px}
 .row{display:flex;align-items:center;gap:12px}

@@ -9,7 +9,7 @@ import { limitGuesses, type RateLimit } from '../../access/rate-limit';
 import { validate } from '../../http/read-request';
 import type { PageRoute } from '../../pages/define-pages';
 import { Form, TextField } from '../../pages/form';
-import { Layout } from '../../pages/layout';
+import { ShortPage } from '../../pages/short-page';
 import { findEventByCode } from '../events/access';
 
 /** By address, so it allows for a crowd's typing mistakes. Only a live event's code is a hit. */
@@ -22,8 +22,7 @@ export const codePage: PageRoute = {
   path: links.doorCode(),
 
   show: () => (
-    <Layout title="Sign in at an open house">
-      <h1 style="margin-top:48px">Sign in at an open house</h1>
+    <ShortPage title="Sign in at an open house">
       <Form submitLabel="Continue">
         <TextField
           name="code"
@@ -32,7 +31,7 @@ export const codePage: PageRoute = {
           hint="It is beside the QR code at the door."
         />
       </Form>
-    </Layout>
+    </ShortPage>
   ),
 
   async submit(context, form) {

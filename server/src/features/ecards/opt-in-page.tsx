@@ -13,6 +13,7 @@ import { Layout } from '../../pages/layout';
 import { Notice, Person } from '../../pages/parts';
 import { redeemCode, sendCode } from '../accounts/one-time-codes';
 import { storeConsent } from '../consents/consents';
+import { findBrandedAgent } from '../brands/branded-agent';
 import { cardViewer, type Ecard } from './access';
 
 const SEAL = 'opt-in';
@@ -60,9 +61,10 @@ export const optInPage: PageRoute = {
 
   async show(context) {
     const { card } = await cardViewer(context);
+    const brand = await findBrandedAgent(context, card.id);
     const title = `Hear from ${card.name} again`;
     return (
-      <Layout title={title}>
+      <Layout title={title} color={brand?.color}>
         <Person name={card.name} photoId={card.photoId} detail={card.brokerage} />
         <h1 class="title">{title}</h1>
         {'done' in context.query ? (

@@ -25,11 +25,10 @@ main{max-width:900px}
 .offers{overflow-x:auto}
 table{width:100%;border-collapse:collapse;text-align:left}
 tr{display:grid;grid-template-columns:repeat(var(--offers),minmax(106px,1fr));gap:2px 8px;padding:8px;border-top:1px solid var(--line)}
-th,td{padding:0}
+th,td{padding:0;overflow-wrap:normal}
 tbody th{grid-column:1/-1;position:sticky;left:8px;justify-self:start}
 tbody .caption{font-weight:400}
 .differs{background:var(--surface);font-weight:600}
-.differs span{color:var(--warning)}
 `;
 
 function SideBySide({ title, offers }: { title: string; offers: Offer[] }): VNode {
@@ -62,8 +61,7 @@ function SideBySide({ title, offers }: { title: string; offers: Offer[] }): VNod
             {compareOffers(offers).map(({ label, cells, differs }) => (
               <tr class={differs ? 'differs' : undefined}>
                 <th scope="row" class="caption muted">
-                  {label}
-                  {differs && <span> · differs</span>}
+                  {dotted(label, !differs && offers.length > 1 && 'same')}
                 </th>
                 {cells.map((cell) => (
                   <td>{cell}</td>
@@ -97,7 +95,7 @@ export const comparisonPage = linkPage(COMPARISON_LINK, {
           <Notice title="No offer yet">Keep this link. It shows each offer as it comes in.</Notice>
         ) : (
           <>
-            <LinkButton href={pdf} label="Download the PDF, with each line's working" />
+            <LinkButton href={pdf} label="Download the PDF" />
             <p class="caption muted">{SMALL_PRINT}</p>
           </>
         )}

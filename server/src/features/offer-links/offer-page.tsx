@@ -27,8 +27,12 @@ import { asSender } from './access';
 
 const STYLES = `
 .apart{justify-content:space-between}
-.apart dd{text-align:right}
+.apart a{padding:10px 0}
 .apart form{flex:none}
+dl.card{grid-template-columns:1fr 1fr}
+dd{text-align:right}
+.input[type=file]{padding:6px}
+::file-selector-button{margin-right:12px;padding:6px 12px;border:0;border-radius:8px;background:var(--actionSoft);color:var(--action);font:inherit;font-weight:600}
 `;
 
 const buttons = object({ detach: id, withdraw: yesNo });
@@ -60,12 +64,12 @@ function TermsAndHistory({ offer }: { offer: SentOffer }): VNode {
   return (
     <>
       <Section title="Terms">
-        <dl class="card">
+        <dl class="card small">
           {statedTerms(offer).map(([label, words]) => (
-            <div class="row apart">
+            <>
               <dt class="muted">{label}</dt>
               <dd>{words}</dd>
-            </div>
+            </>
           ))}
         </dl>
       </Section>

@@ -1,7 +1,7 @@
 // One-click unsubscribe, by RFC 8058.
 import type { PageRoute } from '../../pages/define-pages';
 import { Form } from '../../pages/form';
-import { Layout } from '../../pages/layout';
+import { ShortPage } from '../../pages/short-page';
 import { linkPage, type LinkPageContext } from './link-page';
 import type { LinkPurpose } from './purpose';
 
@@ -19,18 +19,16 @@ interface Mailing {
 export function unsubscribePage(purpose: LinkPurpose, { what, stop }: Mailing): PageRoute {
   const page = linkPage(purpose, {
     show: () => (
-      <Layout title="Unsubscribe">
-        <h1 style="margin-top:48px">Stop {what}?</h1>
+      <ShortPage title={`Stop ${what}?`}>
         <Form submitLabel="Unsubscribe" />
-      </Layout>
+      </ShortPage>
     ),
     async submit(context) {
       await stop(context);
       return (
-        <Layout title="Unsubscribed">
-          <h1 style="margin-top:48px">You're unsubscribed</h1>
+        <ShortPage title="You're unsubscribed">
           <p class="muted">You'll get no more {what}.</p>
-        </Layout>
+        </ShortPage>
       );
     },
   });

@@ -15,6 +15,7 @@ import { ActionButton, ActionRefusal, Folded } from '../../pages/action-button';
 import { ChoiceField, Form, FormContext, HiddenField } from '../../pages/form';
 import { Layout } from '../../pages/layout';
 import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
+import { findBrandedAgent } from '../brands/branded-agent';
 import { loadListing } from '../listings/load-listing';
 import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { SHOWING_APPROVALS } from '../showing-rules/approvers';
@@ -76,12 +77,13 @@ function Question({ request, token }: { request: SellersShowing; token: string }
 
 export const approvalsPage = linkPage(SHOWING_APPROVALS, {
   async show(context) {
-    const { subjectId, token } = context.link;
+    const { subjectId, token, issuerId } = context.link;
     const listing = await loadListing(context, subjectId);
     const requests = await readSellersShowings(context, subjectId);
+    const agent = await findBrandedAgent(context, issuerId);
     const waiting = requests.filter(({ mayAnswer }) => mayAnswer);
     return (
-      <Layout title={`Showings at ${listing.address}`}>
+      <Layout title={`Showings at ${listing.address}`} color={agent?.color}>
         <h1>Your showings</h1>
         <HomeHeading home={listing} />
         <ActionRefusal />
@@ -121,8 +123,9 @@ export const suggestionPage = linkPage(SHOWING_APPROVALS, {
     const request = await loadWaiting(context, context.params.requestId);
     const { listing, eventId } = request;
     const times = await readFreeTimes(context, listing, { exceptEventId: eventId });
+    const agent = await findBrandedAgent(context, context.link.issuerId);
     return (
-      <Layout title="Suggest another time" styles={TIME_PICKER_STYLES}>
+      <Layout title="Suggest another time" color={agent?.color} styles={TIME_PICKER_STYLES}>
         <h1>Suggest another time</h1>
         <HomeHeading home={listing} detail={describeVisitor(request)} />
         <Form submitLabel="Send suggestion">

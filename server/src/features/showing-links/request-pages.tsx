@@ -16,7 +16,7 @@ import { ChoiceField, Form, TextField, type FormValues } from '../../pages/form'
 import { Layout } from '../../pages/layout';
 import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
 import { redeemCode, sendCode } from '../accounts/one-time-codes';
-import { findAgent } from '../agents/find-agent';
+import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
 import { listingViewer } from '../listings/access';
 import type { GuardedListing } from '../listings/load-listing';
 import { refuseIfNobodyAnswers } from '../listings/takes-requests';
@@ -36,11 +36,13 @@ const codeUseOf = (to: string): Parameters<typeof sendCode>[1] => ({
   purpose: isEmail(to) ? 'showingByEmail' : 'showingByText',
 });
 
-async function loadHome(context: PageContext): Promise<GuardedListing> {
+type Home = GuardedListing & { lead: BrandedAgent | null };
+
+async function loadHome(context: PageContext): Promise<Home> {
   const { listing } = await listingViewer(context);
   if (!isOnMarket(listing.status)) refuse(OFF_THE_MARKET);
   refuseIfNobodyAnswers(listing);
-  return listing;
+  return { ...listing, lead: await findBrandedAgent(context, listing.agentId) };
 }
 
 function Step({
@@ -49,11 +51,11 @@ function Step({
   children,
 }: {
   title: string;
-  home: GuardedListing;
+  home: Home;
   children: ComponentChildren;
 }): VNode {
   return (
-    <Layout title={`Show ${home.address}`} styles={TIME_PICKER_STYLES}>
+    <Layout title={`Show ${home.address}`} color={home.lead?.color} styles={TIME_PICKER_STYLES}>
       <h1>{title}</h1>
       <HomeHeading home={home} />
       {children}
@@ -68,11 +70,10 @@ export const detailsPage: PageRoute = {
     const home = await loadHome(context);
     const channels = context.codeSender?.channels ?? [];
     if (channels.length === 0) {
-      const agent = await findAgent(context, home.agentId);
       return (
         <Step title="Book a showing" home={home}>
           <Notice>Call the listing agent to book this home.</Notice>
-          {agent && <AgentCard agent={agent} role="Listing agent" />}
+          {home.lead && <AgentCard agent={home.lead} role="Listing agent" />}
         </Step>
       );
     }
@@ -116,7 +117,7 @@ export const detailsPage: PageRoute = {
   },
 };
 
-type Ticketed = PageContext & Ticket & { home: GuardedListing };
+type Ticketed = PageContext & Ticket & { home: Home };
 
 /** Without a good ticket, it leads back to the first step. */
 function laterStep(

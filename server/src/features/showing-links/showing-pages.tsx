@@ -8,7 +8,7 @@ import { AgentCard } from '../../pages/brand';
 import { Form, type FormValues } from '../../pages/form';
 import { Layout } from '../../pages/layout';
 import { HomeHeading, Notice } from '../../pages/parts';
-import { findAgent } from '../agents/find-agent';
+import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
 import { lookAtCode } from '../entry-codes/looks';
 import { FEEDBACK_STYLES, readOpinions } from '../feedback/opinion-fields';
 import { whoMay } from '../parties/parties';
@@ -49,14 +49,22 @@ async function loadForChange(context: LinkPageContext): Promise<GuardedRequest> 
   return loadRequest(context, context.link.subjectId);
 }
 
+const findLead = (
+  context: LinkPageContext,
+  request: GuardedRequest,
+): Promise<BrandedAgent | null> => findBrandedAgent(context, whoMay(request, 'lead')[0] ?? null);
+
 export const showingPage = linkPage(SHOWING_LINK, {
   async show(context) {
     const request = await loadRequest(context, context.link.subjectId);
     const { listing } = request;
-    const [leadId = null] = whoMay(request, 'lead');
-    const lead = await findAgent(context, leadId);
+    const lead = await findLead(context, request);
     return (
-      <Layout title={`Your showing at ${listing.address}`} styles={FEEDBACK_STYLES}>
+      <Layout
+        title={`Your showing at ${listing.address}`}
+        color={lead?.color}
+        styles={FEEDBACK_STYLES}
+      >
         <header class="tight">
           <h1>{headlineAt(request, context.now)}</h1>
           <b>{timesOf(request).join(' or ')}</b>
@@ -91,10 +99,12 @@ export const movePage = linkPage(SHOWING_LINK, {
   subpath: '/move',
 
   async show(context) {
-    const { listing, eventId } = await loadRequest(context, context.link.subjectId);
+    const request = await loadRequest(context, context.link.subjectId);
+    const { listing, eventId } = request;
     const times = await readFreeTimes(context, listing, { exceptEventId: eventId });
+    const lead = await findLead(context, request);
     return (
-      <Layout title="Change the time" styles={TIME_PICKER_STYLES}>
+      <Layout title="Change the time" color={lead?.color} styles={TIME_PICKER_STYLES}>
         <h1>Change the time</h1>
         <HomeHeading home={listing} />
         {eventId && <Notice>You keep your present time until the new one is approved.</Notice>}
