@@ -1,16 +1,14 @@
 import DataLoader from 'dataloader';
+import pLimit from 'p-limit';
 import type { Context } from '../services';
 import type { Database } from './database';
 
-const OPTIONS = {
-  cache: false,
-  maxBatchSize: 100,
-  batchScheduleFn: (run: () => void) => setImmediate(run),
-};
+const MOST_IN_A_BATCH = 100;
+const BATCHES_AT_ONCE = 2;
 
 /**
- * Requests that arrive in the same turn of the event loop share one trip to the database. Nothing
- * is cached and nobody waits for company. `work` gives one result for each item, in order.
+ * Requests that arrive together, or while earlier ones are with the database, share one trip to it.
+ * Nothing is cached and nobody waits for company. `work` gives one result for each item, in order.
  */
 export function batchCalls<Item, Result>(
   work: (context: Context, items: Item[]) => Promise<Result[]>,
@@ -32,8 +30,26 @@ export function batchCalls<Item, Result>(
     }
   }
 
+  function createLoader(): DataLoader<Call, Result> {
+    const inTurn = pLimit(BATCHES_AT_ONCE);
+    let latest: ReturnType<typeof run>;
+    return new DataLoader((calls) => (latest = run(calls)), {
+      cache: false,
+      maxBatchSize: MOST_IN_A_BATCH,
+      // A batch stays open to later calls until its turn comes.
+      batchScheduleFn: (dispatch) =>
+        setImmediate(
+          () =>
+            void inTurn(() => {
+              dispatch();
+              return latest;
+            }),
+        ),
+    });
+  }
+
   return (context, item) => {
-    const loader = loaders.get(context.db) ?? new DataLoader(run, OPTIONS);
+    const loader = loaders.get(context.db) ?? createLoader();
     loaders.set(context.db, loader);
     return loader.load({ context, item });
   };

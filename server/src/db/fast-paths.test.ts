@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { useTestServer } from '../../test/test-server';
@@ -29,4 +30,21 @@ test('calls made together travel together, and one that fails takes no other wit
   expect(work).toHaveBeenCalledOnce();
   const outcomes = await Promise.allSettled(['c', null, 'd'].map((item) => shout(server, item)));
   expect(outcomes).toMatchObject([{ value: 'C' }, { status: 'rejected' }, { value: 'D' }]);
+});
+
+test('calls that come while two batches are out leave together afterwards', async () => {
+  const replies = [];
+  const work = vi.fn((_, items) => new Promise((resolve) => replies.push(() => resolve(items))));
+  const echo = batchCalls(work);
+  const calls = [];
+  for (const item of 'abcde') {
+    calls.push(echo(server, item));
+    await setImmediate();
+  }
+  await expect.poll(() => replies).toHaveLength(2);
+  replies[0]();
+  await expect.poll(() => replies).toHaveLength(3);
+  replies.forEach((reply) => reply());
+  expect((await Promise.all(calls)).join('')).toBe('abcde');
+  expect(work).toHaveBeenCalledTimes(3);
 });

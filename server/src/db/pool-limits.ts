@@ -10,7 +10,7 @@ export interface PoolLimits {
 }
 
 /** An API process also has the safety pool, and one connection that listens. */
-export const API_POOL: PoolLimits = { general: 6, prepared: 2, queryDeadlineMs: 12_000 };
+export const API_POOL: PoolLimits = { general: 5, prepared: 3, queryDeadlineMs: 12_000 };
 
 /** For safety's requests and jobs alone. One of them listens for jobs. */
 export const SAFETY_POOL: PoolLimits = { general: 3, queryDeadlineMs: 12_000 };

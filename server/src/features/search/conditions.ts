@@ -5,25 +5,6 @@ import { isOpenOn, type Weekend } from './weekend';
 
 export type Condition = RawBuilder<boolean>;
 
-/** A row for each search in a JSON list, with the columns that a saved search has. */
-export const askedFrom = (searches: string): RawBuilder<unknown> => sql`(
-  select place_keys(city) collate "C" as places, state, zip, address_query(address),
-    bounds as view, area as outline, type,
-    coalesce("minPrice" * 100, 0)::bigint as min_cents,
-    coalesce("maxPrice" * 100, 1e17)::bigint as max_cents,
-    "minBeds" as min_beds, "minBaths" as min_baths, "minSquareFeet" as min_square_feet,
-    "maxSquareFeet" as max_square_feet, "maxMonthlyFees" as max_monthly_fees,
-    "minParking" as min_parking, "maxDaysListed" as max_days_listed,
-    "hasPriceCut" as has_price_cut, "openThisWeekend" as open_this_weekend,
-    "afterId" as after_id, "afterKey" as after_key
-  from json_to_recordset(${searches}) as search(
-    city text, state text, zip text, address text, bounds box, area polygon, type text,
-    "minPrice" numeric, "maxPrice" numeric, "minBeds" int, "minBaths" float8, "minSquareFeet" int,
-    "maxSquareFeet" int, "maxMonthlyFees" numeric, "minParking" int, "maxDaysListed" int,
-    "hasPriceCut" bool, "openThisWeekend" bool, "afterId" uuid, "afterKey" text
-  ) offset 0
-)`;
-
 export const PLACES_OF_HOME = sql`(with_state(home.town_key, home.state) || home.local_keys)`;
 
 /** What was typed in the search box. */
