@@ -23,7 +23,7 @@ export function markVisit(
       .selectFrom('visits')
       .select('id')
       .where((eb) => eb.and({ id: visitId, eventId }))
-      .where(isShownTo({ agentId }, { eventId }))
+      .where(isShownTo({ userId: agentId }, { eventId }))
       .forKeyShare()
       .executeTakeFirst();
     if (!shown) refuse(NOT_FOUND);

@@ -54,7 +54,7 @@ export async function pageOfPeople(
   const page = await pageOfAttendees(
     context,
     { eventId: event.id },
-    { agentId, seesContact: true },
+    { userId: agentId, seesContact: true },
     view.cursor,
     {
       among: isInView(view, agentId),

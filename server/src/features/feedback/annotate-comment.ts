@@ -28,7 +28,7 @@ export function annotateComment(
       .from('visits')
       .set({ agentContext, commentHiddenBy: hidersAfter('agent', isHidden) })
       .where((eb) => eb.and({ visitId, 'visits.id': visitId, eventId: event.id }))
-      .where(isShownTo({ agentId: caller.id }, { eventId: event.id }))
+      .where(isShownTo({ userId: caller.id }, { eventId: event.id }))
       .returning('visitId')
       .executeTakeFirst();
     if (!changed) refuse(NOT_FOUND);

@@ -121,6 +121,40 @@ test('when one owner leaves, their proposal goes, and the other keeps the home a
   });
 });
 
+test('a seller sees anonymous visits no further back than the agent who invited them', async () => {
+  const early = await cast.checkIn(await cast.buyer(), event);
+  server.clock.advance(MINUTE);
+  const latecomer = await cast.coAgent(agent, listing);
+  const recent = await cast.checkIn(await cast.buyer(), event);
+  server.clock.advance(MINUTE);
+  const [alias, partner] = [
+    await cast.seller(latecomer, listing),
+    await cast.seller(agent, listing),
+  ];
+  const { id: reportId } = await latecomer.call(reportsApi.send, { listingId });
+  async function expectCodes(reader, visits) {
+    for (const [endpoint, args] of [
+      [visitsApi.visitors, { listingId }],
+      [visitsApi.attendees, { eventId: event.id }],
+      [reportsApi.visitors, { reportId }],
+    ]) {
+      const { items } = await reader.call(endpoint, args);
+      expect(items).toMatchObject(visits.map(({ anonCode }) => ({ anonCode })));
+    }
+  }
+  await expectCodes(alias, [recent]);
+  await expectCodes(partner, [recent, early]);
+  expect(await alias.call(reportsApi.get, { reportId })).toMatchObject({
+    summary: { visits: 2 },
+    onlyInTotals: 1,
+  });
+
+  await remove(alias);
+  const { code } = await agent.call(listingsApi.inviteSeller, { listingId });
+  await alias.call(listingsApi.acceptInvite, { code });
+  await expectCodes(alias, [recent, early]);
+});
+
 test('the lead hands over to a verified co-agent, stays on as one, and only then can leave', async () => {
   const leave = () => agent.call(listingPeopleApi.leave, { listingId });
   await expectRefusal(leave(), LEAD_MUST_HAND_OVER);

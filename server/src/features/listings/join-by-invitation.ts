@@ -50,7 +50,7 @@ export function joinByInvitation(
     const { caller } = context;
     const listing = await lockListing(context, invitation.subjectId);
     if (!isInviterPresent(listing, invitation)) refuseField('code', UNKNOWN_INVITATION);
-    await joinListing(context, listing, caller.id, part);
+    await joinListing(context, listing, caller.id, part, invitation.inviterId);
     const { type, noun, gain } = ARRIVALS[part];
     await notify(context, whoMay(listing, 'follow'), {
       type,

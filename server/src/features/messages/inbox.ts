@@ -122,7 +122,7 @@ async function agentOfVisitor(
   { thread: { visit }, personId, isVisitor, isMember }: Conversation,
 ): Promise<Thread['buyerAgent']> {
   if (!visit?.represented || isVisitor || !isMember) return null;
-  const attendee = await findAttendee(context, visit, { agentId: personId, seesContact: false });
+  const attendee = await findAttendee(context, visit, { userId: personId, seesContact: false });
   return attendee?.buyerAgent ?? null;
 }
 

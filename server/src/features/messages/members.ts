@@ -84,7 +84,7 @@ export async function findHost(
       .selectFrom('visits')
       .select(agents(sql`array[${agentId}::uuid]`).as('by'))
       .where('id', '=', id)
-      .where(isShownTo({ agentId }, { eventId }))
+      .where(isShownTo({ userId: agentId }, { eventId }))
       .executeTakeFirst();
     if (seen?.by[0]) return seen.by[0];
   }

@@ -14,7 +14,7 @@ export async function readOutsideAgents(
   const { rows } = await sql<OutsideAgent>`
     select min(outside_agent_name) as name, min(outside_agent_phone) as phone, count(*) as visits
     from visits
-    where ${isInScope(scope)} and ${isShownTo({ agentId: senderId }, scope)}
+    where ${isInScope(scope)} and ${isShownTo({ userId: senderId }, scope)}
       and num_nonnulls(outside_agent_name, outside_agent_phone) > 0
     group by coalesce(outside_agent_phone, lower(outside_agent_name))
     order by min(outside_agent_phone) is null, visits desc, name, phone

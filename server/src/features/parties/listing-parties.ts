@@ -13,6 +13,7 @@ import { announce, announceEach } from '../../live/announce';
 import type { Context } from '../../services';
 import { partiesChanged } from './domain-events';
 import { listingsWhere, partiesOf, whoMay, type WithParties } from './parties';
+import { onSellingSideSince } from './selling-side';
 
 /** A listing whose lock the transaction holds. */
 type LockedListing = WithParties & { id: string };
@@ -60,13 +61,17 @@ export async function joinListing(
   listing: LockedListing,
   userId: string,
   part: InvitedPart,
+  inviterId?: string | null,
 ): Promise<void> {
   if (whoMay(listing, 'follow').includes(userId)) refuse(ALREADY_A_PARTY);
   if (listing.parties.filter((party) => party.part === part).length >= MAX_PARTIES[part])
     refuse(TOO_MANY_PARTIES);
+  // Or an agent who came late could see earlier visits through a second account of their own.
+  const seesSince =
+    part === 'seller' && inviterId ? onSellingSideSince(inviterId, listing.id) : null;
   await context.db
     .insertInto('listingParties')
-    .values({ listingId: listing.id, userId, part, joinedAt: context.now })
+    .values({ listingId: listing.id, userId, part, joinedAt: context.now, seesSince })
     .execute();
   await afterPartiesChange(context, listing, { joined: [userId], left: [] });
 }

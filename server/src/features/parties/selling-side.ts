@@ -43,7 +43,7 @@ export async function agentToTell(
   return link?.agentId;
 }
 
-/** When someone first joined it. A seller counts as always there. Null for an outsider. */
+/** When someone first joined it or, for a seller, when their inviter did. Null for an outsider. */
 export function onSellingSideSince(userId: Id, listingId: Id): RawBuilder<Instant | null> {
   return sql`(
     select min(side.since) from selling_sides side

@@ -1,3 +1,4 @@
+import type { Instant } from '@open-house/contract/core/time';
 import type { Membership } from '../../db/membership';
 
 declare module '../../db/database' {
@@ -6,6 +7,8 @@ declare module '../../db/database' {
       listingId: string;
       part: 'lead' | 'co_agent' | 'seller' | 'host' | 'teammate';
       eventId: string | null;
+      /** For a seller: when the agent who invited them joined the selling side. */
+      seesSince: Instant | null;
     };
     closingParties: Membership & {
       closingId: string;

@@ -8,7 +8,6 @@ import { loadListing } from '../listings/load-listing';
 import { linkHolder, type PrivateLink } from '../private-links/open-link';
 import type { SharedLinkPurpose } from '../private-links/purpose';
 import type { ReportGrant } from '../reports/access';
-import { SELLERS } from '../visits/attendees';
 
 export const REPORT_LINK: SharedLinkPurpose = {
   name: REPORT_LINK_PURPOSE,
@@ -32,7 +31,7 @@ export async function grantByLink(
     report: report ?? refuse(NOT_FOUND),
     listing: await loadListing(context, listingId),
     // Its issuer can open it too, so it lists no visit that is kept from them.
-    viewer: { ...SELLERS, agentId: issuerId },
+    viewer: { userId: issuerId, seesContact: false },
   };
 }
 

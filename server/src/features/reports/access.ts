@@ -4,8 +4,8 @@ import { signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
 import type { ListingGrant } from '../listings/access';
 import { loadListing } from '../listings/load-listing';
-import { partOf, requireRight } from '../parties/parties';
-import { SELLERS, type Viewer } from '../visits/attendees';
+import { requireRight } from '../parties/parties';
+import type { Viewer } from '../visits/attendees';
 import { tallyListing, type SummaryTally } from './summarize';
 import type { ReportRow } from './tables';
 
@@ -38,12 +38,12 @@ export async function reportReader(request: AccessRequest): Promise<ReportGrant 
       .executeTakeFirst()) ?? refuse(NOT_FOUND);
   const listing = await loadListing(request, report.listingId);
   if (!report.isForCaller) requireRight(request, listing, 'manage');
-  return { caller, listing, report, viewer: reportViewerOf({ caller, listing }) };
+  return { caller, listing, report, viewer: reportViewerOf({ caller }) };
 }
 
-/** A report shows visitors as the sellers see them, but hides from an agent what their console does. */
-export function reportViewerOf({ caller, listing }: ListingGrant): Viewer {
-  return { ...SELLERS, agentId: partOf(listing, caller, 'sell') ? null : caller.id };
+/** A report is for the sellers, so it shows nobody how to reach a visitor. */
+export function reportViewerOf({ caller }: SignedIn): Viewer {
+  return { userId: caller.id, seesContact: false };
 }
 
 export async function summaryReader(request: AccessRequest): Promise<{ tally: SummaryTally }> {

@@ -7,12 +7,15 @@ import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { notify } from '../notifications/notify';
 import { whoMay } from '../parties/parties';
-import { SELLERS } from '../visits/attendees';
+import type { Viewer } from '../visits/attendees';
 import { reportViewerOf } from './access';
 import { draftReport, type DraftRequest } from './draft';
 import { keepNothing, type Keep } from './read-visitors';
 import { recountReport } from './recount';
 import { readSentReport } from './sent-reports';
+
+/** A report is stored whole, and each reader is shown their part of it. */
+const EVERY_VISIT: Viewer = { userId: null, seesContact: false };
 
 const toFrozenJson: Keep<string> = (visitors) =>
   JSON.stringify(visitors.map(({ id, feedback, leftOut }) => ({ id, feedback, leftOut })));
@@ -34,7 +37,7 @@ export async function sendReport(
   const { id: listingId, sellerId } = request.listing;
   const [agentId, viewer] = [request.caller.id, reportViewerOf(request)];
   if (!sellerId && !request.input.byLink) refuse(NO_SELLER);
-  const draft = await draftReport(request, toFrozenJson, SELLERS);
+  const draft = await draftReport(request, toFrozenJson, EVERY_VISIT);
   const { from, to, note, summary, listing } = draft;
 
   return atomically(request, async (context) => {

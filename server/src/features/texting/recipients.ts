@@ -167,7 +167,7 @@ export async function pageOfRecipients(
     const page = await readPage(own, { ...rankedThenNewest(rankOf('id'), 'visitor'), cursor });
     return { ...page, items: await readRecipients(context, idsOf(page.items)) };
   }
-  const viewer = { agentId: context.caller.id, seesContact: true };
+  const viewer = { userId: context.caller.id, seesContact: true };
   const page = await pageOfAttendees(context, scopeOf(context), viewer, cursor, {
     rank: rankOf('visits.id'),
   });

@@ -29,35 +29,34 @@ export function isInScope(scope: VisitScope): RawBuilder<boolean> {
 
 /** Whose eyes a reply is for. */
 export interface Viewer {
-  /** An agent, who may have joined late. Null for the sellers, who see every visit. */
-  agentId: string | null;
+  /** Someone on the selling side, who may have joined it late. Null sees every visit. */
+  userId: string | null;
   seesContact: boolean;
 }
 
-export const SELLERS: Viewer = { agentId: null, seesContact: false };
-
 export function viewerOf({ caller, part }: SignedIn & { part: Part | 'host' }): Viewer {
-  return part === 'seller' ? SELLERS : { agentId: caller.id, seesContact: true };
+  return { userId: caller.id, seesContact: part !== 'seller' };
 }
 
 /**
  * An agent sees no anonymous visit from before they joined the selling side. One could be their
  * client's, of which they have heard by name, and leaving out only that one would give it away too.
+ * A seller sees no further back than the agent who invited them.
  */
 export function isShownTo(
-  { agentId }: Pick<Viewer, 'agentId'>,
+  { userId }: Pick<Viewer, 'userId'>,
   scope: VisitScope,
 ): RawBuilder<boolean> {
-  if (!agentId) return sql`true`;
+  if (!userId) return sql`true`;
   const since =
     'eventId' in scope
       ? sql`(
           select least(
-            ${onSellingSideSince(agentId, sql.ref('own.listingId'))},
-            case when own.host_id = ${agentId} then own.handed_over_at end
+            ${onSellingSideSince(userId, sql.ref('own.listingId'))},
+            case when own.host_id = ${userId} then own.handed_over_at end
           ) from events own where own.id = ${scope.eventId}
         )`
-      : onSellingSideSince(agentId, scope.listingId);
+      : onSellingSideSince(userId, scope.listingId);
   return sql`(not visits.anonymous or visits.arrived_at >= ${since})`;
 }
 

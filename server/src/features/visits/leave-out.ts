@@ -18,7 +18,7 @@ export function setLeftOut(
       .updateTable('visits')
       .set({ leftOut })
       .where((eb) => eb.and({ id: visitId, eventId: event.id }))
-      .where(isShownTo({ agentId: caller.id }, { eventId: event.id }))
+      .where(isShownTo({ userId: caller.id }, { eventId: event.id }))
       .returning('id')
       .executeTakeFirst();
     if (!changed) refuse(NOT_FOUND);

@@ -96,7 +96,7 @@ export function drawVisitors(pdf: Pdf, report: WholeReport): void {
   ];
   drawHeading(pdf, 'Visitors and feedback', describeResponses(summary), 120);
   if (onlyInTotals > 0) {
-    pdf.write(explainOnlyInTotals(onlyInTotals, 'the agent who made this copy'), {
+    pdf.write(explainOnlyInTotals(onlyInTotals, 'the agent behind this copy'), {
       size: 9,
       color: 'muted',
     });
