@@ -8,14 +8,16 @@ import { findAgent } from '../agents/find-agent';
 import { findAgentProfile } from '../agents/profiles';
 import { linkAgent, pauseAgentLink } from '../buyers/agent-link';
 import { findBuyerProfile, renewAnonCode } from '../buyers/profiles';
+import { cancelInvitations } from '../invitations/invitations';
 import { accountReclaimed } from './domain-events';
 import { pausableLink } from './paused-links';
 import { lockNumber } from './phones';
 import { updateUser } from './users';
 
-/** The account may have a new owner. Whoever made it knows its anonymous code too. */
+/** The account may have a new owner. Whoever made it knows its anonymous code and its invitations too. */
 export async function reclaimAccount(context: Context, user: Named): Promise<void> {
   await emit(context, accountReclaimed, { user });
+  await cancelInvitations(context, { inviterId: user.id });
   if (await findBuyerProfile(context, user.id)) await renewAnonCode(context, user.id);
 }
 

@@ -98,7 +98,7 @@ export async function redeemInvitation<C extends TypedCode, const Kind extends s
 
 export async function cancelInvitations(
   { db }: Context,
-  which: { subjectId: string; kind?: string; id?: string },
+  which: { subjectId: string; kind?: string; id?: string } | { inviterId: string },
 ): Promise<void> {
   await db
     .deleteFrom('invitations')

@@ -19,6 +19,7 @@ import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-server';
+import { resetPassword } from '../accounts/codes.test-data';
 
 const { server, cast } = useTestServer();
 
@@ -153,6 +154,14 @@ test('a seller sees anonymous visits no further back than the agent who invited 
   const { code } = await agent.call(listingsApi.inviteSeller, { listingId });
   await alias.call(listingsApi.acceptInvite, { code });
   await expectCodes(alias, [recent, early]);
+});
+
+test("a reset through an unproved email ends the account's invitations, and nobody's part", async () => {
+  const [invitation, before] = [await inviteCoAgent(), await roster()];
+  await resetPassword(server, agent);
+  seller = await resetPassword(server, seller);
+  await expectRefusal(join(await cast.agent(), invitation), UNKNOWN_INVITATION);
+  expect(await roster()).toEqual(before);
 });
 
 test('the lead hands over to a verified co-agent, stays on as one, and only then can leave', async () => {

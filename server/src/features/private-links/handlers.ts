@@ -10,6 +10,7 @@ import { defineFeature } from '../../http/feature';
 import { accountDeleted } from '../accounts/domain-events';
 import { agentRetired } from '../agents/domain-events';
 import { selectLinks, statusOf } from './link-status';
+import { issuedLinks } from './paused-links';
 import { forgetIssuer, revokeLinks } from './revoke-links';
 
 async function linkIssuer(request: AccessRequest): Promise<SignedIn> {
@@ -47,5 +48,6 @@ export const privateLinks = defineFeature(privateLinksApi, {
   subscriptions: [
     on(agentRetired, (context, retired) => forgetIssuer(context, retired.agent.id)),
     on(accountDeleted, (context, { user }) => forgetIssuer(context, user.id)),
+    ...issuedLinks,
   ],
 });

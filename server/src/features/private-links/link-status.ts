@@ -4,7 +4,17 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../db/database';
 import { partiesOf, whoMay, type WithParties } from '../parties/parties';
 
-type JudgedLink = Selectable<Tables['privateLinks']> & WithParties & { isIssuerLockedOut: boolean };
+type JudgedLink = Selectable<Tables['privateLinks']> &
+  WithParties &
+  Record<'isIssuerLockedOut' | 'isPaused', boolean>;
+
+export const PAUSED_KIND = 'private-link';
+
+/** True of a row named `privateLinks` that waits for its issuer's word after a password reset. */
+export const IS_PAUSED = sql<boolean>`exists (
+  select from paused_links
+  where user_id = private_links.issuer_id and kind = ${PAUSED_KIND} and subject = private_links.id::text
+)`;
 
 /** Links, with all that `statusOf` needs. */
 export function selectLinks(db: Database): SelectQueryBuilder<Tables, 'privateLinks', JudgedLink> {
@@ -17,6 +27,7 @@ export function selectLinks(db: Database): SelectQueryBuilder<Tables, 'privateLi
         select from agent_profiles where user_id = private_links.issuer_id and status = 'rejected'
         union all select from users where id = private_links.issuer_id and is_suspended
       )`.as('isIssuerLockedOut'),
+      IS_PAUSED.as('isPaused'),
     ]);
 }
 
@@ -24,6 +35,6 @@ export function selectLinks(db: Database): SelectQueryBuilder<Tables, 'privateLi
 export function statusOf(link: JudgedLink, now: Instant): LinkStatus {
   const { issuerId, issuerRight, expiresAt } = link;
   const hasIssuerLeft = issuerRight && !whoMay(link, issuerRight).some((id) => id === issuerId);
-  if (link.revokedAt || link.isIssuerLockedOut || hasIssuerLeft) return 'revoked';
+  if (link.revokedAt || link.isPaused || link.isIssuerLockedOut || hasIssuerLeft) return 'revoked';
   return expiresAt && expiresAt <= now ? 'expired' : 'active';
 }

@@ -8,6 +8,7 @@ import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { tablesHolding } from '../../../test/tables-holding';
 import { useTestServer } from '../../../test/test-server';
 import { definePages } from '../../pages/define-pages';
+import { resetPassword } from '../accounts/codes.test-data';
 import { issueLink } from './issue-link';
 import { linkPage } from './link-page';
 import { NOTE, shareNote } from './scene.test-data';
@@ -42,6 +43,19 @@ test('a link opens its own page alone, uncached and unindexed, and its token is 
   });
   expect((await pages.inject(link.url.replace('/note/', '/vote/'))).statusCode).toBe(404);
   expect(await tablesHolding(server, [link.url.split('/').at(-1)])).toEqual([]);
+});
+
+test('a reset through an unproved email stops it until the owner keeps it', async () => {
+  const other = await shareNote(server, agent, listing);
+  const countWorking = async () => {
+    const replies = await Promise.all([link, other].map(({ url }) => pages.inject(url)));
+    return replies.filter(({ statusCode }) => statusCode === 200).length;
+  };
+  const owner = await resetPassword(server, agent);
+  expect(await countWorking()).toBe(0);
+  for (const [index, { id }] of (await owner.call(accountsApi.pausedLinks)).links.entries())
+    await owner.call(accountsApi.answerPausedLink, { pausedLinkId: id, keep: index === 0 });
+  expect(await countWorking()).toBe(1);
 });
 
 test('it works until it expires, and then says so', async () => {

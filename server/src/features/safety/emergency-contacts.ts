@@ -4,6 +4,8 @@ import { CONTACTS_FULL, TOO_MANY_NUMBERS } from '@open-house/contract/safety/end
 import { MAX_EMERGENCY_CONTACTS, type EmergencyContact } from '@open-house/contract/safety/plan';
 import { sql } from 'kysely';
 import { isWithinLimit, type RateLimit } from '../../access/rate-limit';
+import type { SignedIn } from '../../access/roles';
+import { lockOwnAccount } from '../../access/users';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { withdrawPushes } from '../notifications/urgent-push';
@@ -38,21 +40,28 @@ async function alertNewContacts(context: Context, agentId: string): Promise<void
   await alertContacts(context, alert, untold);
 }
 
-export async function addContact(
-  request: Context,
+export type NewContact = Pick<EmergencyContact, 'name' | 'phone'>;
+
+/** Call it in a transaction. */
+export async function storeContact(
+  context: Context,
   agentId: string,
-  { name, phone }: Pick<EmergencyContact, 'name' | 'phone'>,
+  { name, phone }: NewContact,
 ): Promise<void> {
-  if (!(await isWithinLimit(request, NEW_NUMBERS, agentId))) refuse(TOO_MANY_NUMBERS);
+  await lockWatch(context, agentId);
+  await context.db
+    .insertInto('emergencyContacts')
+    .values({ agentId, name, phone, slot: slotFor(phone, await readContacts(context, agentId)) })
+    .onConflict((conflict) => conflict.columns(['agentId', 'phone']).doUpdateSet({ name }))
+    .execute();
+  await alertNewContacts(context, agentId);
+}
+
+export async function addContact(request: Context & SignedIn, contact: NewContact): Promise<void> {
+  if (!(await isWithinLimit(request, NEW_NUMBERS, request.caller.id))) refuse(TOO_MANY_NUMBERS);
   await atomically(request, async (context) => {
-    const { db } = context;
-    await lockWatch(context, agentId);
-    await db
-      .insertInto('emergencyContacts')
-      .values({ agentId, name, phone, slot: slotFor(phone, await readContacts(context, agentId)) })
-      .onConflict((conflict) => conflict.columns(['agentId', 'phone']).doUpdateSet({ name }))
-      .execute();
-    await alertNewContacts(context, agentId);
+    const { id } = await lockOwnAccount(context);
+    await storeContact(context, id, contact);
   });
 }
 

@@ -12,6 +12,7 @@ import { alertRecipient, contactKeeper, trustedHost } from './access';
 import { alertPage } from './alert-page';
 import { addContact, removeContact } from './emergency-contacts';
 import { relieveHost } from './engagements';
+import { contactLinks } from './paused-contacts';
 import { forgetPoints, reportPoint } from './points';
 import { raiseFromPhone } from './raise-alert';
 import { readPlan } from './read-plan';
@@ -33,7 +34,7 @@ export const safety = defineFeature(safetyApi, {
     plan: (context) => readPlan(context, context.caller.id),
 
     async addContact(context) {
-      await addContact(context, context.caller.id, context.input);
+      await addContact(context, context.input);
       return changedPlan(context);
     },
 
@@ -71,7 +72,7 @@ export const safety = defineFeature(safetyApi, {
     alert: ({ alert }) => alert,
   },
   jobs: [safetySweep, textDelivery],
-  subscriptions: [on(hostChanging, relieveHost)],
+  subscriptions: [on(hostChanging, relieveHost), ...contactLinks],
   pages: definePages(alertPage),
   urgent: ['raiseAlert', 'saySafe', 'reportPoint', 'alert'],
 });
