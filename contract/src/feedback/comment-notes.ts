@@ -1,6 +1,8 @@
 import { object, type InferType } from 'yup';
+import { CHANGES_SOMETHING, text, yesNo } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
+import { MAX_COMMENT_CHARACTERS } from './feedback';
 
 const HIDDEN_BY = {
   admin: 'An admin hid this comment.',
@@ -8,12 +10,18 @@ const HIDDEN_BY = {
 };
 export type CommentHider = keyof typeof HIDDEN_BY;
 
-/** What the selling side reads beside a visitor's comment, or in its place. */
+/** What the selling side reads beside a comment, or in its place. */
 export const commentNotes = object({
   hiddenBy: reply.oneOf(valuesOf(HIDDEN_BY)).nullable(),
   context: reply.textOrNull,
 }).nullable();
 export type CommentNotes = InferType<typeof commentNotes>;
+
+/** What a listing's agent changes of those. */
+export const annotation = object({ context: text(MAX_COMMENT_CHARACTERS), isHidden: yesNo }).test(
+  CHANGES_SOMETHING,
+);
+export type Annotation = InferType<typeof annotation>;
 
 export function describeCommentNotes(notes: CommentNotes): string[] {
   return [

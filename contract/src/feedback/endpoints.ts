@@ -1,8 +1,8 @@
-import { object } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
-import { CHANGES_SOMETHING, id, instant, text, yesNo } from '../core/fields';
+import { id, instant } from '../core/fields';
 import { abuseReport } from '../moderation/abuse-report';
-import { feedback, MAX_COMMENT_CHARACTERS, opinions } from './feedback';
+import { annotation } from './comment-notes';
+import { feedback, opinions } from './feedback';
 
 const saving = {
   method: 'PUT',
@@ -35,9 +35,7 @@ export const feedbackApi = defineEndpoints({
     path: '/events/:eventId/visits/:visitId/comment',
     summary: "Add context to a visitor's comment, or hide an abusive one. The seller sees both.",
     access: 'eventAgent',
-    input: object({ context: text(MAX_COMMENT_CHARACTERS), isHidden: yesNo }).test(
-      CHANGES_SOMETHING,
-    ),
+    input: annotation,
     topics: ['visits', 'reports'],
   },
   reportAbuse: {

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 import { refusal } from '../core/errors';
 import type { Instant } from '../core/time';
+import { commentNotes } from '../feedback/comment-notes';
 import { feedback } from '../feedback/feedback';
 import { namedAgent, type ShowingRequest } from '../showings/showing-request';
 
@@ -21,7 +22,7 @@ export const FEEDBACK_GIVEN = refusal(
 
 export const showingFeedback = feedback
   .pick(['id', 'overall', 'condition', 'priceOpinion', 'interest', 'tags', 'comment', 'createdAt'])
-  .shape({ agent: namedAgent });
+  .shape({ agent: namedAgent, commentNotes });
 export type ShowingFeedback = InferType<typeof showingFeedback>;
 
 export function hasTakenPlace(

@@ -1,17 +1,12 @@
 import { INTERESTS, type Opinions } from '@open-house/contract/feedback/feedback';
 import { describeTags } from '@open-house/contract/feedback/tags';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Badge } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
 
-interface FeedbackSummaryProps {
-  feedback: Opinions;
-  besideComment?: ReactNode;
-}
-
-export function FeedbackSummary({ feedback, besideComment }: FeedbackSummaryProps): ReactElement {
+export function FeedbackSummary({ feedback }: { feedback: Opinions }): ReactElement {
   const { overall, condition, priceOpinion, interest, tags, comment } = feedback;
   return (
     <Column>
@@ -37,12 +32,7 @@ export function FeedbackSummary({ feedback, besideComment }: FeedbackSummaryProp
           {describeTags(tags)}
         </Text>
       ) : null}
-      {comment ? (
-        <Row gap={1}>
-          <Text grow>“{comment}”</Text>
-          {besideComment}
-        </Row>
-      ) : null}
+      {comment ? <Text>“{comment}”</Text> : null}
     </Column>
   );
 }

@@ -1,7 +1,5 @@
-import type { Input } from '@open-house/contract/core/endpoint';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import type { CommentHider } from '@open-house/contract/feedback/comment-notes';
-import type { feedbackApi } from '@open-house/contract/feedback/endpoints';
+import type { Annotation, CommentHider } from '@open-house/contract/feedback/comment-notes';
 import { sql, type RawBuilder } from 'kysely';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
@@ -19,7 +17,7 @@ export function hidersAfter(
 export function annotateComment(
   request: Context & EventGrant,
   visitId: string,
-  { context: agentContext, isHidden }: Input<typeof feedbackApi.annotate>,
+  { context: agentContext, isHidden }: Annotation,
 ): Promise<void> {
   const { event, caller } = request;
   return atomically(request, async (context) => {

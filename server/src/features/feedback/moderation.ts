@@ -6,7 +6,7 @@ import { announce } from '../../live/announce';
 import { loadEvent, watchersOf, type EventGrant } from '../events/access';
 import { onHiding } from '../moderation/domain-events';
 import { dropCases, fileReport, type AbuseRequest } from '../moderation/file-report';
-import { notify } from '../notifications/notify';
+import { notify, type Notice } from '../notifications/notify';
 import { isInScope, isShownTo, type Viewer } from '../visits/attendees';
 import { visitRemoved } from '../visits/domain-events';
 import { buyingSide } from '../visits/owners';
@@ -45,6 +45,16 @@ export async function reportComment(
   });
 }
 
+/** What a comment's author is told. */
+export const describeHiding = (
+  address: string,
+  isHidden: boolean,
+): Pick<Notice, 'type' | 'title' | 'body'> => ({
+  type: 'moderation_decided',
+  title: `An admin ${isHidden ? 'hid' : 'restored'} your comment on ${address}`,
+  body: isHidden ? 'It was reported. Your ratings still count.' : 'It can be read again.',
+});
+
 export const hideReportedComment = onHiding(KIND, async (context, feedbackId, isHidden) => {
   const comment = await context.db
     .updateTable('feedback')
@@ -60,9 +70,7 @@ export const hideReportedComment = onHiding(KIND, async (context, feedbackId, is
   for (const topic of ['visits', 'reports'] as const)
     await announce(context, topic, watchersOf(event), listingId);
   await notify(context, [(await buyingSide(context, comment.visitId)).buyerId], {
-    type: 'moderation_decided',
-    title: `An admin ${isHidden ? 'hid' : 'restored'} your comment on ${address}`,
-    body: isHidden ? 'It was reported. Your ratings still count.' : 'It can be read again.',
+    ...describeHiding(address, isHidden),
     route: `/feedback?eventId=${eventId}`,
     data: { listingId, eventId },
   });

@@ -2,7 +2,10 @@ import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatMoment, formatSpan } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { EVENT_TYPES } from '@open-house/contract/events/event';
-import { describeCommentNotes } from '@open-house/contract/feedback/comment-notes';
+import {
+  describeCommentNotes,
+  type CommentNotes,
+} from '@open-house/contract/feedback/comment-notes';
 import type { Opinions } from '@open-house/contract/feedback/feedback';
 import {
   describeTags,
@@ -144,6 +147,16 @@ function Opinion({ feedback }: { feedback: Opinions }): VNode {
   );
 }
 
+function Notes({ notes }: { notes: CommentNotes }): VNode {
+  return (
+    <>
+      {describeCommentNotes(notes).map((note) => (
+        <p class="prose small muted">{note}</p>
+      ))}
+    </>
+  );
+}
+
 export function FromShowingAgents({ showingFeedback }: ReportContent): VNode {
   return (
     <>
@@ -152,6 +165,7 @@ export function FromShowingAgents({ showingFeedback }: ReportContent): VNode {
         <article class="card">
           <b>{dotted(feedback.agent.name, feedback.agent.brokerage)}</b>
           <Opinion feedback={feedback} />
+          <Notes notes={feedback.commentNotes} />
         </article>
       ))}
     </>
@@ -171,9 +185,7 @@ export function Visitor({ visitor, timeZone }: { visitor: Attendee; timeZone: st
         <p class="small muted">{dotted(describeAgent(visitor), ...answers)}</p>
       </div>
       {feedback && <Opinion feedback={feedback} />}
-      {describeCommentNotes(visitor.commentNotes).map((note) => (
-        <p class="prose small muted">{note}</p>
-      ))}
+      <Notes notes={visitor.commentNotes} />
     </article>
   );
 }

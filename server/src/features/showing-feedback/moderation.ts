@@ -1,30 +1,35 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import type { Selectable } from 'kysely';
-import { signedIn, type SignedIn } from '../../access/roles';
-import { param, type AccessRequest } from '../../access/rule';
-import type { Tables } from '../../db/database';
+import type { Annotation } from '@open-house/contract/feedback/comment-notes';
 import { announce } from '../../live/announce';
-import { loadListing } from '../listings/load-listing';
+import { atomically, type Context } from '../../services';
+import { hidersAfter } from '../feedback/annotate-comment';
+import { describeHiding } from '../feedback/moderation';
+import { loadListing, type GuardedListing } from '../listings/load-listing';
 import { onHiding } from '../moderation/domain-events';
 import { fileReport, type AbuseRequest } from '../moderation/file-report';
-import { requireRight, whoMay } from '../parties/parties';
+import { notify } from '../notifications/notify';
+import { whoMay } from '../parties/parties';
+import type { FeedbackGrant } from './access';
 
 const KIND = 'showing comment';
 
-interface FeedbackGrant extends SignedIn {
-  feedback: Selectable<Tables['showingFeedback']>;
+async function announceComments(context: Context, listing: GuardedListing): Promise<void> {
+  for (const topic of ['visits', 'reports'] as const)
+    await announce(context, topic, whoMay(listing, 'follow'), listing.id);
 }
 
-export async function feedbackReader(request: AccessRequest): Promise<FeedbackGrant> {
-  const { caller } = signedIn(request);
-  const feedback = await request.db
-    .selectFrom('showingFeedback')
-    .selectAll()
-    .where('id', '=', param(request, 'showingFeedbackId'))
-    .executeTakeFirst();
-  if (!feedback) refuse(NOT_FOUND);
-  requireRight(request, await loadListing(request, feedback.listingId), 'follow');
-  return { caller, feedback };
+export function annotateComment(
+  request: Context & FeedbackGrant,
+  { context: agentContext, isHidden }: Annotation,
+): Promise<void> {
+  return atomically(request, async (context) => {
+    await context.db
+      .updateTable('showingFeedback')
+      .set({ agentContext, commentHiddenBy: hidersAfter('agent', isHidden) })
+      .where('id', '=', context.feedback.id)
+      .execute();
+    await announceComments(context, context.listing);
+  });
 }
 
 export function reportComment(request: AbuseRequest & FeedbackGrant): Promise<void> {
@@ -33,15 +38,20 @@ export function reportComment(request: AbuseRequest & FeedbackGrant): Promise<vo
   return fileReport(request, { kind: KIND, subjectId: id, text: comment, authorId: agentId });
 }
 
-export const hideReportedComment = onHiding(KIND, async (context, feedbackId, isCommentHidden) => {
+export const hideReportedComment = onHiding(KIND, async (context, feedbackId, isHidden) => {
   const feedback = await context.db
     .updateTable('showingFeedback')
-    .set({ isCommentHidden })
+    .set({ commentHiddenBy: hidersAfter('admin', isHidden) })
     .where('id', '=', feedbackId)
-    .returning('listingId')
+    .returning(['listingId', 'agentId'])
     .executeTakeFirst();
   if (!feedback) return;
-  const listing = await loadListing(context, feedback.listingId);
-  for (const topic of ['visits', 'reports'] as const)
-    await announce(context, topic, whoMay(listing, 'follow'), listing.id);
+  const { listingId, agentId } = feedback;
+  const listing = await loadListing(context, listingId);
+  await announceComments(context, listing);
+  await notify(context, [agentId], {
+    ...describeHiding(listing.address, isHidden),
+    route: `/listings/${listingId}`,
+    data: { listingId },
+  });
 });

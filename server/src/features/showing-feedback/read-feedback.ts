@@ -4,6 +4,7 @@ import type { Context } from '../../services';
 import type { GuardedRequest } from '../showings/read-requests';
 import { SIGNER } from '../showings/signature';
 import type { VisitScope } from '../visits/attendees';
+import { NOTES_ON_FEEDBACK } from '../visits/comments';
 
 /** True of a row named `feedback`. It counts on the day that it came in, so that no report misses it. */
 export function isGivenIn(scope: VisitScope): RawBuilder<boolean> {
@@ -13,24 +14,30 @@ export function isGivenIn(scope: VisitScope): RawBuilder<boolean> {
     and feedback.created_at >= ${from} and feedback.created_at < ${until})`;
 }
 
-export async function readShowingFeedback(
-  { db }: Context,
-  scope: VisitScope,
-): Promise<ShowingFeedback[]> {
-  const given = await db
+function readAsWritten({ db }: Context, scope: VisitScope): Promise<ShowingFeedback[]> {
+  return db
     .selectFrom('showingFeedback as feedback')
     .selectAll()
-    .select(SIGNER.as('agent'))
+    .select([SIGNER.as('agent'), NOTES_ON_FEEDBACK.as('commentNotes')])
     .where(isGivenIn(scope))
     .orderBy('createdAt', 'desc')
     .execute();
-  return given.map((each) => (each.isCommentHidden ? { ...each, comment: '' } : each));
 }
 
+/** For the selling side. */
+export async function readShowingFeedback(
+  context: Context,
+  scope: VisitScope,
+): Promise<ShowingFeedback[]> {
+  const given = await readAsWritten(context, scope);
+  return given.map((each) => (each.commentNotes?.hiddenBy ? { ...each, comment: '' } : each));
+}
+
+/** For its author, who is not shown what the listing's agent tells the sellers. */
 export async function feedbackOn(
   context: Context,
   { eventId }: GuardedRequest,
 ): Promise<ShowingFeedback | null> {
-  const [feedback = null] = eventId ? await readShowingFeedback(context, { eventId }) : [];
-  return feedback;
+  const [feedback] = eventId ? await readAsWritten(context, { eventId }) : [];
+  return feedback ? { ...feedback, commentNotes: null } : null;
 }

@@ -1,7 +1,7 @@
 import { showingFeedbackApi } from '@open-house/contract/showing-feedback/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { OPINIONS } from '../../../test/cast';
-import { LISTING_SIDE } from '../../../test/world';
+import { LISTING_AGENTS, LISTING_SIDE } from '../../../test/world';
 import { bookShowing } from '../showings/booked.test-data';
 
 export async function scene(world) {
@@ -12,8 +12,12 @@ export async function scene(world) {
   await buyersAgent.call(showingFeedbackApi.give, { requestId, ...OPINIONS });
   const { feedback } = await buyersAgent.call(showingFeedbackApi.get, { requestId });
   return {
-    allowed: { attendingAgent: ['buyersAgent'], feedbackReader: LISTING_SIDE },
+    allowed: {
+      attendingAgent: ['buyersAgent'],
+      feedbackReader: LISTING_SIDE,
+      feedbackManager: LISTING_AGENTS,
+    },
     params: { requestId, showingFeedbackId: feedback.id },
-    inputs: { give: OPINIONS },
+    inputs: { give: OPINIONS, annotate: { context: 'They came in the rain.' } },
   };
 }

@@ -1,4 +1,5 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { links } from '@open-house/contract/core/links';
 import { moderationApi } from '@open-house/contract/moderation/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
@@ -13,6 +14,7 @@ import { expect, test } from 'vitest';
 import { OPINIONS } from '../../../test/cast';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
+import { shareReports } from '../report-links/link.test-data';
 import { showableHome } from '../showings/showable.test-data';
 import { feedbackReminder } from './ask';
 
@@ -98,7 +100,7 @@ test('an agent who has shown the home gets its offer alerts, and one who has onl
 });
 
 test('a seller can report its comment, which an admin can hide and restore', async () => {
-  const { seller, robin, listingId, ask, tick } = await showableHome(server, cast, {
+  const { agent, seller, robin, listingId, ask, tick } = await showableHome(server, cast, {
     approval: 'none',
   });
   const [{ id: requestId }, admin] = [await ask(1), await cast.admin()];
@@ -107,14 +109,52 @@ test('a seller can report its comment, which an admin can hide and restore', asy
   const shown = async () =>
     (await seller.call(showingFeedbackApi.ofListing, { listingId })).items[0];
 
-  await seller.call(showingFeedbackApi.reportAbuse, {
-    showingFeedbackId: (await shown()).id,
-    reason: 'abuse',
-  });
+  const showingFeedbackId = (await shown()).id;
+  await seller.call(showingFeedbackApi.reportAbuse, { showingFeedbackId, reason: 'abuse' });
   const [reported] = (await admin.call(moderationApi.cases)).items;
   expect(reported).toMatchObject({ text: OPINIONS.comment, author: { id: robin.id } });
   await admin.call(moderationApi.decide, { caseId: reported.id, status: 'hidden' });
-  expect(await shown()).toMatchObject({ ...OPINIONS, comment: '' });
+  expect(await shown()).toMatchObject({
+    ...OPINIONS,
+    comment: '',
+    commentNotes: { hiddenBy: 'admin' },
+  });
+  expect(await noticesOf(server, robin, 'moderation_decided')).toHaveLength(1);
+  await agent.call(showingFeedbackApi.annotate, { showingFeedbackId, isHidden: false });
+  expect(await shown()).toMatchObject({ comment: '' });
   await admin.call(moderationApi.decide, { caseId: reported.id, status: 'dismissed' });
   expect(await shown()).toMatchObject(OPINIONS);
+});
+
+test("the listing's agent hides a comment and adds context, in sent reports too, and its author sees neither", async () => {
+  const { agent, seller, robin, listing, listingId, ask, tick } = await showableHome(server, cast, {
+    approval: 'none',
+  });
+  const { id: requestId } = await ask(1);
+  await tick(2);
+  const give = () => robin.call(showingFeedbackApi.give, { requestId, ...OPINIONS });
+  await give();
+  await tick(3);
+  const { id: reportId, showingFeedback } = await agent.call(reportsApi.send, { listingId });
+  const authorsCopy = await robin.call(showingFeedbackApi.get, { requestId });
+  await agent.call(showingFeedbackApi.annotate, {
+    showingFeedbackId: showingFeedback[0].id,
+    isHidden: true,
+    context: 'They came in the rain.',
+  });
+
+  const { bytes } = await seller.call(reportsApi.pdf, { reportId });
+  const { linkToken } = await shareReports(agent, listing);
+  for (const text of [
+    (await extractText(bytes, { mergePages: true })).text,
+    (await server.app.inject(links.reports(linkToken))).body,
+  ]) {
+    expect(text).toMatch(/hid this comment as abusive.*They came in the rain/s);
+    expect(text).not.toContain(OPINIONS.comment);
+  }
+  expect((await seller.call(showingFeedbackApi.ofListing, { listingId })).items).toMatchObject([
+    { comment: '', commentNotes: { hiddenBy: 'agent', context: 'They came in the rain.' } },
+  ]);
+  await give();
+  expect(await robin.call(showingFeedbackApi.get, { requestId })).toEqual(authorsCopy);
 });

@@ -2,7 +2,10 @@ import { describeAnswers } from '@open-house/contract/buyers/buyer-profile';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { formatMoment } from '@open-house/contract/core/time';
 import { countOf } from '@open-house/contract/core/words';
-import { describeCommentNotes } from '@open-house/contract/feedback/comment-notes';
+import {
+  describeCommentNotes,
+  type CommentNotes,
+} from '@open-house/contract/feedback/comment-notes';
 import type { Opinions } from '@open-house/contract/feedback/feedback';
 import { describeTags } from '@open-house/contract/feedback/tags';
 import {
@@ -64,9 +67,12 @@ function feedbackOf({ feedback }: { feedback: Opinions | null }): Paragraph[] {
   ];
 }
 
-const withNotes = (visitor: Attendee): Paragraph[] => [
-  ...feedbackOf(visitor),
-  ...describeCommentNotes(visitor.commentNotes).map((note) => quiet(note)),
+const withNotes = (said: {
+  feedback: Opinions | null;
+  commentNotes: CommentNotes;
+}): Paragraph[] => [
+  ...feedbackOf(said),
+  ...describeCommentNotes(said.commentNotes).map((note) => quiet(note)),
 ];
 
 export function drawShowingFeedback(pdf: Pdf, { showingFeedback }: WholeReport): void {
@@ -80,7 +86,7 @@ export function drawShowingFeedback(pdf: Pdf, { showingFeedback }: WholeReport):
         share: 1,
         cell: ({ agent }) => [strong(agent.name), quiet(agent.brokerage)],
       },
-      { title: 'Feedback', share: 2.2, cell: (feedback) => feedbackOf({ feedback }) },
+      { title: 'Feedback', share: 2.2, cell: (feedback) => withNotes({ ...feedback, feedback }) },
     ],
     showingFeedback,
   );
