@@ -105,8 +105,8 @@ test("a buyer's agent asks for a client; the listing agent sees a clash and sugg
 
   await tap(phone, 'Accept this time');
   await expect(host.getByRole('article').first()).toContainText('4–4:45 PMPrivate showing');
-  await tap(phone, 'Withdraw request');
-  await tap(phone, 'Withdraw');
+  await tap(phone, 'Cancel showing');
+  await tap(phone, 'Cancel the showing');
   await sees(host, 'This request was withdrawn');
 });
 

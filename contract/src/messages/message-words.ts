@@ -24,7 +24,7 @@ export const BLOCK_EFFECT = "You won't get what they write, and they aren't told
 export function describeNameSharing({ agentName, anonCode }: NamePreview): string[] {
   return [
     `${agentName} learns the name and contact below, and that you are ${anonymousLabel(anonCode)}. That can't be undone.`,
-    "Only your name and contact go in their contacts. The seller, the agent's team and any CRM never see that it was you who visited.",
+    "Only your name and contact go in their contacts. The seller, the agent's team and their other software never see that it was you who visited.",
   ];
 }
 

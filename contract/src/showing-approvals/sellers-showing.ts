@@ -32,7 +32,11 @@ export const UNCHECKED_AGENT = 'They are not on the app, and their license has n
 
 /** "Showing · Robin Rep · Harbor Realty" */
 export function describeVisitor({ kind, agent }: SellersShowing): string {
-  return dotted(SHOWING_KINDS[kind], agent?.name ?? 'Through your agent', agent?.brokerage);
+  return dotted(
+    kind !== 'showing' && SHOWING_KINDS[kind],
+    agent?.name ?? 'Through your agent',
+    agent?.brokerage,
+  );
 }
 
 export function describeProgress({ outcome, lateMinutes }: SellersShowing): string | null {

@@ -47,9 +47,9 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TARGET,
-    minWidth: MIN_TARGET,
+    minWidth: space(14),
     maxWidth: '100%',
-    paddingHorizontal: space(4),
+    paddingHorizontal: space(3),
     paddingVertical: space(1),
     borderRadius: MIN_TARGET / 2,
     borderWidth: 1,

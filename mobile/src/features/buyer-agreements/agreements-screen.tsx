@@ -49,10 +49,12 @@ export function AgreementsScreen(): ReactElement {
               mayChange={buyerId !== undefined}
             />
           ))}
-          <Text size="small" color="muted">
-            This is a record of what was signed elsewhere, and the signed form is what counts. An
-            agent's pay is negotiable, and is not set by law.
-          </Text>
+          {agreements.length > 0 && (
+            <Text size="small" color="muted">
+              This is a record of what was signed elsewhere, and the signed form is what counts. An
+              agent's pay is negotiable, and is not set by law.
+            </Text>
+          )}
           {buyerId !== undefined && isRecording && (
             <AgreementSheet agreement={{ buyerId }} onClose={() => setRecording(false)} />
           )}

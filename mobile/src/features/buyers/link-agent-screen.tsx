@@ -57,9 +57,11 @@ function PresentAgent({ agent, isOnApp, onChange }: PresentAgentProps): ReactEle
         name={name}
         detail={brokerage ?? dotted(phone && formatPhone(phone), 'Not on the app')}
       >
+        <Row wrap gap={2}>
+          {agent.userId && <ThreadButton grow label="Message" opening={{ with: 'agent' }} />}
+          <ContactAgentButton grow agent={agent} label="Contact" />
+        </Row>
         {isOnApp && <WhatAgentSees heading="What they see" />}
-        {agent.userId && <ThreadButton label="Message" opening={{ with: 'agent' }} />}
-        <ContactAgentButton agent={agent} label="Contact" />
       </AgentCard>
       <SharedAgentNotice />
       <Text size="small" color="muted">

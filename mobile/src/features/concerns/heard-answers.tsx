@@ -3,25 +3,24 @@ import { concernsApi } from '@open-house/contract/concerns/endpoints';
 import { listOf } from '@open-house/contract/core/words';
 import { TAG_LABELS } from '@open-house/contract/feedback/tags';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
-import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement, ReactNode } from 'react';
 import { useRead } from '@/api/queries';
 import { useUserIfAny } from '@/api/session';
 import { hasInbox } from '@/features/messages/use-unread-messages';
-import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { RouteChip } from '@/ui/route-chip';
 
 function SecondLook({ listingId, clients }: HeardAnswer & { listingId: string }): ReactNode {
   const form = `/listings/${listingId}/request-showing` as const;
-  if (clients.length === 0)
-    return <Button compact label={SECOND_LOOK} onPress={() => router.push(form)} />;
+  if (clients.length === 0) return <RouteChip icon={KeyRound} label={SECOND_LOOK} route={form} />;
   return clients.map(({ id, displayName }) => (
-    <Button
+    <RouteChip
       key={id}
-      compact
+      icon={KeyRound}
       label={`${SECOND_LOOK} for ${displayName}`}
-      onPress={() => router.push(`${form}?buyerId=${id}`)}
+      route={`${form}?buyerId=${id}`}
     />
   ));
 }

@@ -21,6 +21,8 @@ interface SpanFieldsProps<Values extends Span> {
   timeZone: string;
   /** Puts the coming Saturdays and Sundays one tap away. */
   offersWeekends?: boolean;
+  /** The zone is the person's own, and no home's. */
+  isOwnZone?: boolean;
 }
 
 /** As in a calendar app, a new start takes the end along and keeps the length. */
@@ -65,7 +67,8 @@ function WeekendChoices({ form, timeZone }: SpanFieldsProps<Span>): ReactElement
 /** A start and an end, by the home's clocks. */
 export function SpanFields<Values extends Span>(props: SpanFieldsProps<Values>): ReactElement {
   // react-hook-form's types cannot narrow a form to two of its fields.
-  const { form, timeZone, offersWeekends } = props as unknown as SpanFieldsProps<Span>;
+  const { form, timeZone, offersWeekends, isOwnZone } = props as unknown as SpanFieldsProps<Span>;
+  const EndField = isOwnZone ? DateTimeField : HomeTimeField;
   useEndFollowsStart(form);
   return (
     <>
@@ -75,7 +78,7 @@ export function SpanFields<Values extends Span>(props: SpanFieldsProps<Values>):
           <DateTimeField form={form} name="start" label="Starts" timeZone={timeZone} />
         </View>
         <View style={SIDE_BY_SIDE_IF_ROOM}>
-          <HomeTimeField form={form} name="end" label="Ends" timeZone={timeZone} />
+          <EndField form={form} name="end" label="Ends" timeZone={timeZone} />
         </View>
       </Row>
     </>

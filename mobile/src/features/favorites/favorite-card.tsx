@@ -22,17 +22,17 @@ export function FavoriteCard({
   children,
 }: FavoriteCardProps): ReactElement {
   const { listing, feedback, reaction, note, housemates } = favorite;
-  const byline = (reaction ?? note) && owner;
+  const byline = (feedback ?? reaction ?? note) && owner;
   return (
     <ListingCard home={listing} corner={corner}>
       {(feedback ?? reaction ?? byline) && (
         <Row wrap gap={2}>
-          {feedback && <Stars label="Overall" rating={feedback.overall} />}
           {byline && (
             <Text size="small" bold>
               {byline}
             </Text>
           )}
+          {feedback && <Stars label="Overall" rating={feedback.overall} />}
           {reaction && <ReactionBadge reaction={reaction} />}
         </Row>
       )}

@@ -32,6 +32,7 @@ const WHERE_TO_START = {
 function ThreadRow({ thread }: { thread: ThreadSummary }): ReactElement {
   const { id, title, subtitle, isAnonymous, isMuted, unread, lastMessage: last } = thread;
   const today = dayOf(useNow());
+  const [firstNamed] = title.split(/, | and /);
   const preview = last ? `${last.isOwn ? 'You: ' : ''}${previewOf(last)}` : 'No messages';
   const when = last && (dayOf(last.sentAt) === today ? formatTime : formatDay)(last.sentAt);
   return (
@@ -41,7 +42,7 @@ function ThreadRow({ thread }: { thread: ThreadSummary }): ReactElement {
       style={{ padding: space(3) }}
     >
       <Row>
-        <Avatar name={title} {...(isAnonymous && { icon: VenetianMask, tone: 'neutral' })} />
+        <Avatar name={firstNamed} {...(isAnonymous && { icon: VenetianMask, tone: 'neutral' })} />
         <Column gap={0} grow>
           <Row gap={2}>
             <Text bold grow numberOfLines={1}>

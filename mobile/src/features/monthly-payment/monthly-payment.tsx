@@ -22,6 +22,7 @@ import { Text } from '@/ui/text';
 import { useLoanForm } from './use-loan-form';
 
 const NO_FIGURE = '—';
+const LOAN = 'Principal and interest';
 
 function Cost({ label, amount }: { label: string; amount?: string | null }): ReactElement {
   return (
@@ -43,13 +44,18 @@ function Costs({
   isEdited: boolean;
 }): ReactElement {
   const payment = terms && monthlyPayment(home, terms);
+  const hasParts = Boolean(shownTaxesOf(home) ?? home.monthlyFees);
   const total = payment ? `${formatMoney(payment.total)} a month` : undefined;
   return (
     <Column gap={1}>
       <Text size="title" color="action" {...useLiveRegion(isEdited && total)}>
         {total ?? NO_FIGURE}
       </Text>
-      <Cost label="Principal and interest" amount={payment?.principalAndInterest} />
+      {hasParts ? (
+        <Cost label={LOAN} amount={payment?.principalAndInterest} />
+      ) : (
+        <Text color="muted">{LOAN}</Text>
+      )}
       {shownTaxesOf(home) && <Cost label="Property taxes" amount={payment?.taxes} />}
       {home.monthlyFees && <Cost label="Association fees" amount={payment?.fees} />}
     </Column>

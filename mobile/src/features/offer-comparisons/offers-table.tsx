@@ -1,4 +1,5 @@
 import { formatMoney } from '@open-house/contract/core/money';
+import { dotted } from '@open-house/contract/core/words';
 import { NET_TO_SELLER } from '@open-house/contract/net-sheets/net-sheet';
 import {
   compareOffers,
@@ -70,12 +71,7 @@ function TermRow({
         {spans.map((span, index) => (
           <View key={index} aria-hidden={index > 0} style={{ flex: span }}>
             <Text size="caption" color="muted" style={styles.inset}>
-              {label}
-              {differs && (
-                <Text size="caption" color="warning">
-                  {' · differs'}
-                </Text>
-              )}
+              {dotted(label, !differs && offers.length > 1 && 'same')}
             </Text>
           </View>
         ))}

@@ -3,6 +3,7 @@ import { hasLeftMarket, OFF_THE_MARKET } from '@open-house/contract/events/event
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import type { ListingBrief } from '@open-house/contract/listings/listing';
 import { showingApprovalsApi } from '@open-house/contract/showing-approvals/endpoints';
+import type { SellersShowing } from '@open-house/contract/showing-approvals/sellers-showing';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
@@ -31,9 +32,13 @@ import { OwnProposals } from './own-proposals';
 
 const TITLE = 'Schedule';
 
-function ComingEvents({ listingId }: { listingId: string }): ReactElement {
-  const showings =
-    useRead(showingApprovalsApi.list, { listingId }, { keepOffline: true }).data?.items ?? [];
+function ComingEvents({
+  listingId,
+  showings,
+}: {
+  listingId: string;
+  showings: SellersShowing[];
+}): ReactElement {
   return (
     <>
       {showings.map(
@@ -73,6 +78,9 @@ function HomeSchedule({
 }): ReactElement {
   const { queryClient } = useConnection();
   const isOver = hasLeftMarket(home.status);
+  const showings =
+    useRead(showingApprovalsApi.list, { listingId: home.id }, { keepOffline: true }).data?.items ??
+    [];
   return (
     <Screen
       title={TITLE}
@@ -82,6 +90,7 @@ function HomeSchedule({
       footer={
         !isOver && (
           <Button
+            kind={showings.some(({ mayAnswer }) => mayAnswer) ? 'secondary' : 'primary'}
             label="Propose open house time"
             onPress={() => router.push(`/listings/${home.id}/propose`)}
           />
@@ -101,7 +110,11 @@ function HomeSchedule({
       )}
       <Panes>
         <Pane>
-          {isOver ? <Notice text={OFF_THE_MARKET.message} /> : <ComingEvents listingId={home.id} />}
+          {isOver ? (
+            <Notice text={OFF_THE_MARKET.message} />
+          ) : (
+            <ComingEvents listingId={home.id} showings={showings} />
+          )}
         </Pane>
         <Pane>
           <OwnProposals listingId={home.id} />

@@ -7,7 +7,7 @@ export function OtherVisitors({ summary }: { summary: Summary }): ReactElement |
   const others = describeOthers(summary);
   if (!others) return null;
   return (
-    <Text size="caption" color="muted" center>
+    <Text size="caption" color="muted">
       {others}
     </Text>
   );

@@ -1,8 +1,9 @@
 import { formatMoment } from '@open-house/contract/core/time';
 import type { SellersShowing } from '@open-house/contract/showing-approvals/sellers-showing';
 import { showingSpan } from '@open-house/contract/showing-rules/slots';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/ui/button';
+import { Choices } from '@/ui/form/choice-field';
 import { useNow } from '@/ui/use-now';
 import { useApprove } from './use-approve';
 
@@ -11,14 +12,29 @@ export function useComingSlots({ slots, minutes }: SellersShowing): string[] {
   return slots.filter((slot) => showingSpan(slot, minutes).end > now);
 }
 
-export function ApproveButtons({ request }: { request: SellersShowing }): ReactElement[] {
+/** The times that were asked for, with the first choice picked. */
+export function ApproveButtons({ request }: { request: SellersShowing }): ReactElement | null {
   const approve = useApprove();
-  return useComingSlots(request).map((slot) => (
-    <Button
-      key={slot}
-      compact
-      label={`Approve ${formatMoment(slot, request.listing.timeZone)}`}
-      onPress={() => approve({ requestId: request.id, slot })}
-    />
-  ));
+  const slots = useComingSlots(request);
+  const [picked, pick] = useState<string>();
+  const slot = slots.find((each) => each === picked) ?? slots[0];
+  if (!slot) return null;
+  const inWords = (start: string): string => formatMoment(start, request.listing.timeZone);
+  return (
+    <>
+      {slots.length > 1 && (
+        <Choices
+          label="Time"
+          options={slots.map((each) => [each, inWords(each)] as const)}
+          value={slot}
+          onChange={pick}
+        />
+      )}
+      <Button
+        compact
+        label={`Approve ${inWords(slot)}`}
+        onPress={() => approve({ requestId: request.id, slot })}
+      />
+    </>
+  );
 }

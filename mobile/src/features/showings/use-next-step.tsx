@@ -13,6 +13,26 @@ import { Row } from '@/ui/layout';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 
+const WITHDRAWING = {
+  label: 'Withdraw request',
+  question: {
+    title: 'Withdraw this request?',
+    message: 'The agent will be told. You can ask again for other times.',
+    action: 'Withdraw',
+  },
+  done: 'Request withdrawn.',
+};
+
+const CANCELLING = {
+  label: 'Cancel showing',
+  question: {
+    title: 'Cancel this showing?',
+    message: 'The agent will be told.',
+    action: 'Cancel the showing',
+  },
+  done: 'Showing cancelled.',
+};
+
 /** The buttons for what the buyer or their agent can do next, if anything. */
 export function useNextStep(request: ShowingRequest): ReactNode {
   const { id: requestId, suggestion, showing, listing, buyerId } = request;
@@ -22,14 +42,12 @@ export function useNextStep(request: ShowingRequest): ReactNode {
   const withdraw = useWrite(showingsApi.withdraw);
   const now = useNow();
   const displayStatus = displayStatusAt(request, now);
+  const words = showing ? CANCELLING : WITHDRAWING;
 
   async function askToWithdraw(): Promise<void> {
-    const message = showing
-      ? 'The showing will be cancelled, and the agent told.'
-      : 'The agent will be told. You can ask again for other times.';
-    if (!(await confirm({ title: 'Withdraw this request?', message, action: 'Withdraw' }))) return;
+    if (!(await confirm(words.question))) return;
     await withdraw({ requestId });
-    toast.success('Request withdrawn.');
+    toast.success(words.done);
   }
 
   const askAgain = isOnMarket(listing.status) && (
@@ -56,7 +74,7 @@ export function useNextStep(request: ShowingRequest): ReactNode {
         />
       )}
       <Row wrap gap={2}>
-        <Button grow compact kind="quiet" label="Withdraw request" onPress={askToWithdraw} />
+        <Button grow compact kind="quiet" label={words.label} onPress={askToWithdraw} />
         <Button
           grow
           compact

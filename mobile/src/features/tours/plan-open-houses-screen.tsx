@@ -55,7 +55,7 @@ export function PlanOpenHousesScreen({ title }: { title: string }): ReactElement
         Say when you're free. We fit in as many of your saved homes' open houses as we can, and say
         which can't fit.
       </Text>
-      <SpanFields form={form} timeZone={timeZone} offersWeekends />
+      <SpanFields form={form} timeZone={timeZone} offersWeekends isOwnZone />
       <ChoiceField form={form} name="stayMinutes" label="Time at each home" options={STAYS} />
       <IconLine
         icon={Lock}

@@ -6,7 +6,7 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { Row } from '@/ui/layout';
+import { ChipRail } from '@/ui/chip-rail';
 import { RowGroup } from '@/ui/list-row';
 import { RouteChip } from '@/ui/route-chip';
 import { useIsWide } from '@/ui/theme';
@@ -28,11 +28,11 @@ export function PlanningChips(): ReactElement {
   const hasSideBar = useIsWide();
   const { hasOthers } = useNextTours();
   return (
-    <Row wrap gap={2}>
+    <ChipRail>
       {!hasSideBar && <RouteChip icon={CalendarDays} label="Calendar" route="/calendar" />}
       <RouteChip icon={Route} label={planning.title} route={planning.route} />
       {hasOthers && <RouteChip icon={List} label="All tours" route="/tours" />}
-    </Row>
+    </ChipRail>
   );
 }
 

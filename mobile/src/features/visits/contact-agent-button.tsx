@@ -17,11 +17,13 @@ export function ContactAgentButton({
   agent,
   listingId,
   label = "Contact buyer's agent",
+  grow,
 }: {
   agent: AgentContact;
   /** With it, an agent who is on the app can be messaged about this home. */
   listingId?: string | null;
   label?: string;
+  grow?: boolean;
 }): ReactElement | null {
   const { composer } = useDevice();
   const [isOpen, setOpen] = useState(false);
@@ -32,7 +34,14 @@ export function ContactAgentButton({
 
   return (
     <>
-      <Button kind="secondary" compact icon={Phone} label={label} onPress={() => setOpen(true)} />
+      <Button
+        kind="secondary"
+        compact
+        grow={grow}
+        icon={Phone}
+        label={label}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <Sheet title={name} onClose={close}>
           {brokerage && <Text color="muted">{brokerage}</Text>}

@@ -5,6 +5,7 @@ import { describeAgent, type Attendee } from '@open-house/contract/visits/attend
 import { describeParty, type Party } from '@open-house/contract/visits/party';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Briefcase from 'lucide-react-native/icons/briefcase-business';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
@@ -39,6 +40,10 @@ export function VisitorSummary({ visitor, detail, trailing }: VisitorSummaryProp
   const { label, anonymous, profileSnapshot, phone, textConsent, email, emailConsent } = visitor;
   const party = describeParty(visitor);
   const answers = describeAnswers(profileSnapshot);
+  const preapproval = answers.find(
+    ({ question }) => question === 'preapproved' && profileSnapshot.preapproved,
+  );
+  const otherAnswers = dotted(...answers.map((answer) => answer !== preapproval && answer.text));
   return (
     <Column>
       <Row>
@@ -57,21 +62,15 @@ export function VisitorSummary({ visitor, detail, trailing }: VisitorSummaryProp
         </Column>
         {trailing}
       </Row>
-      {party.length + answers.length > 0 && (
+      {(preapproval !== undefined || party.length > 0) && (
         <Row wrap gap={2}>
           {party.map((fact) => (
             <Badge key={fact} label={fact} />
           ))}
-          {answers.map(({ question, text }) => (
-            <Badge
-              key={question}
-              label={text}
-              {...(question === 'preapproved' &&
-                profileSnapshot.preapproved && { tone: 'positive', icon: BadgeCheck })}
-            />
-          ))}
+          {preapproval && <Badge tone="positive" icon={BadgeCheck} label={preapproval.text} />}
         </Row>
       )}
+      {otherAnswers !== '' && <IconLine icon={ClipboardList} color="text" text={otherAnswers} />}
       {(visitor.kind !== 'agent' || visitor.represented) && (
         <IconLine icon={Briefcase} text={describeAgent(visitor)} />
       )}

@@ -10,7 +10,7 @@ import { param } from '../../access/rule';
 import { lockName } from '../../db/locks';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
 import { Form } from '../../pages/form';
-import { Layout } from '../../pages/layout';
+import { ShortPage } from '../../pages/short-page';
 import { atomically, type Context } from '../../services';
 import type { EventGrant } from '../events/access';
 import { leaveEmail } from '../guest-emails/leave-email';
@@ -125,11 +125,10 @@ export const kioskPassPage: PageRoute = {
     const { guestToken, isTaken } = await readPass(context, keepBrowserKey(context, randomToken()));
     if (isTaken) return links.guestVisit(guestToken);
     return (
-      <Layout title="Your page">
-        <h1 style="margin-top:48px">Your page is ready</h1>
+      <ShortPage title="Your page is ready">
         <p class="muted">It has the home, its host and your feedback. This code works only once.</p>
         <Form submitLabel="Open my page" />
-      </Layout>
+      </ShortPage>
     );
   },
 

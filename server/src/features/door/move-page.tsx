@@ -4,7 +4,7 @@ import { links } from '@open-house/contract/core/links';
 import type { VNode } from 'preact';
 import { hashCode, randomToken } from '../../access/codes';
 import { Form } from '../../pages/form';
-import { Layout } from '../../pages/layout';
+import { ShortPage } from '../../pages/short-page';
 import { atomically, type Context } from '../../services';
 import { confirmEmail, findMailedTo, forgetEmailsBeside } from '../guest-emails/guest-emails';
 import { GUEST_VISIT } from '../guest-emails/mailed-links';
@@ -35,12 +35,11 @@ export async function givePageToBrowser(
 
 export function OfferToMove(): VNode {
   return (
-    <Layout title="Your page">
-      <h1 style="margin-top:48px">Your page is ready</h1>
+    <ShortPage title="Your page is ready">
       <p class="muted">Confirm your email to open it, and to get {WHAT_IS_SENT}.</p>
       <p class="muted">A link to it in any other browser or inbox then stops working.</p>
       <Form name="confirm" submitLabel="Confirm my email" />
-    </Layout>
+    </ShortPage>
   );
 }
 

@@ -9,6 +9,7 @@ import { Layout } from '../../pages/layout';
 import { LinkButton, Notice } from '../../pages/parts';
 import { loadGuestLink } from '../door/guest-links';
 import { MessageForm, readMessageForm } from '../door/guest-sections/messages';
+import { readSetting } from '../door/read-setting';
 import { loadEvent } from '../events/access';
 import { GUEST_VISIT } from '../guest-emails/mailed-links';
 import { readThread } from '../messages/inbox';
@@ -58,10 +59,11 @@ export const threadPage = linkPage(GUEST_VISIT, {
     const wanted = validate(messagesApi.list.input, context.query);
     const { items, nextCursor } = await pageOfMessages(context, guest, wanted);
     const { eventId } = await loadGuestLink(context, context.link);
-    const { timeZone } = await loadEvent(context, eventId);
+    const event = await loadEvent(context, eventId);
+    const { brand } = await readSetting(context, event);
     const { title, subtitle, ownVisit, closedBecause } = thread;
     return (
-      <Layout title={`Messages with ${title}`} styles={BUBBLE_STYLES}>
+      <Layout title={`Messages with ${title}`} color={brand?.color} styles={BUBBLE_STYLES}>
         <header class="tight">
           <h1>{title}</h1>
           <p class="muted">{subtitle}</p>
@@ -69,7 +71,7 @@ export const threadPage = linkPage(GUEST_VISIT, {
         {ownVisit && <Notice>{describeOwnVisit(ownVisit)}</Notice>}
         {nextCursor && <LinkButton kind="quiet" href={`?cursor=${nextCursor}`} label="Earlier" />}
         {items.toReversed().map((message) => (
-          <Bubble message={message} linkToken={token} timeZone={timeZone} />
+          <Bubble message={message} linkToken={token} timeZone={event.timeZone} />
         ))}
         <div id="end" class="stack">
           {closedBecause && !context.form ? <Notice>{closedBecause}</Notice> : <MessageForm />}

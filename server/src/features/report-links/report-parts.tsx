@@ -62,12 +62,12 @@ function PriceSplit({ split }: { split: ByPriceOpinion }): VNode {
             size > 0 && <span style={`flex:${size};background:var(--${color})`} />,
         )}
       </div>
-      <p class="wrap apart small">
+      <p class="wrap small" style="gap:4px 16px">
         {priceLegend(split).map(({ label, fill }) => (
-          <b>
+          <span>
             <span class="dot" style={`background:var(--${fill})`} />
             {label}
-          </b>
+          </span>
         ))}
       </p>
     </>
