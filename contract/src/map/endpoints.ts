@@ -1,7 +1,6 @@
 import { object, type InferType } from 'yup';
 import { defineEndpoints } from '../core/endpoint';
 import { reply } from '../core/reply';
-import { sparse } from '../core/sparse';
 import { searchFilters } from '../search/filters';
 
 /** One home, or several that are too close to draw apart. */
@@ -19,7 +18,7 @@ export const mapApi = defineEndpoints({
     path: '/map/pins',
     summary: 'Every match that has a position, gathered into pins that suit the bounds',
     access: 'anyone',
-    input: sparse(searchFilters),
+    input: searchFilters,
     output: reply.page(pin),
     topics: ['listings', 'events'],
   },

@@ -3,7 +3,6 @@ import { defineEndpoints } from '../core/endpoint';
 import { refusal, type Refusal } from '../core/errors';
 import { choice, REQUIRED, text } from '../core/fields';
 import { pageInput, reply } from '../core/reply';
-import { sparse } from '../core/sparse';
 import { valuesOf } from '../core/words';
 import { listingCard } from '../listings/listing';
 import { searchFilters } from './filters';
@@ -26,7 +25,7 @@ export const searchApi = defineEndpoints({
     path: '/listings',
     summary: 'Active listings that match, newest first unless sorted otherwise',
     access: 'anyone',
-    input: sparse(search.concat(pageInput)),
+    input: search.concat(pageInput),
     output: reply.page(listingCard),
     topics: ['listings', 'events'],
   },

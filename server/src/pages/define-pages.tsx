@@ -89,13 +89,13 @@ export function definePages(
           onRequest: route.takesAnyPost ? [readAsForm] : [],
           async handler(request: FastifyRequest, response) {
             const page = await answer(route, {
-              ...(await readAccessRequest(services, request)),
               query: request.query as PageContext['query'],
               form:
                 route.takesFile && request.isMultipart()
                   ? {}
                   : (request.body as FormValues | undefined),
               response,
+              ...(await readAccessRequest(services, request)),
             });
             return typeof page === 'string'
               ? response.redirect(page, 303)

@@ -47,13 +47,13 @@ form${WITH_CLIENTS} .if-unrepresented{display:none}
 `;
 
 export function readSignInForm(form: FormValues, questions: DoorQuestion[]): GuestIdentity {
-  const gather = (group: string, names: string[]): FormValues =>
-    Object.fromEntries(names.map((name) => [name, form[`${group}.${name}`]]));
-  const fields = {
-    ...form,
-    answers: gather('answers', QUESTIONS),
-    asked: gather('asked', idsOf(questions)),
-  };
+  const group = (prefix: string, names: string[]): FormValues =>
+    Object.fromEntries(names.map((name) => [name, form[`${prefix}.${name}`]]));
+  const hasAnswers = QUESTIONS.some((question) => fieldOf(question) in form);
+  const fields = Object.assign({}, form, {
+    answers: hasAnswers ? group('answers', QUESTIONS) : undefined,
+    asked: group('asked', idsOf(questions)),
+  });
   return withDoorAnswers(validate(withQuestions(guestIdentity, questions), fields));
 }
 

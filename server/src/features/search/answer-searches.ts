@@ -5,13 +5,13 @@ import { prepare } from '../../db/prepare';
 import { SerializedPage, type PageText } from '../../db/serialized-page';
 import type { Context } from '../../services';
 import { askedAlone, askedFrom, type Asked } from './asked';
-import type { Start } from './matching-homes';
+import type { Shape } from './matching-homes';
 import { weekendOf, type Weekend } from './weekend';
 
 type Answer<Item> = (context: Context, search: Asked) => Promise<SerializedPage<Item>>;
 
 /** `pageFor` writes the reply to the row named `asked`. */
-export function answerSearches<Kind extends { start: Start }, Item>(
+export function answerSearches<Kind extends Shape, Item>(
   pageFor: (kind: Kind, weekend: Weekend, db: Database) => RawBuilder<PageText<Item>>,
 ): (kind: Kind) => Answer<Item> {
   type Page = RawBuilder<PageText<Item>>;

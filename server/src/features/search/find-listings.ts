@@ -6,7 +6,7 @@ import { selectPageText, type SerializedPage } from '../../db/serialized-page';
 import type { Context } from '../../services';
 import { selectCards } from '../listings/card';
 import { answerSearches } from './answer-searches';
-import { matchingHomes, startOf, type Start } from './matching-homes';
+import { matchingHomes, shapeOf, type Shape } from './matching-homes';
 
 const BY_DATE = {
   shown: 'listings.listedAt',
@@ -28,25 +28,26 @@ const ORDERS = {
   price_desc: { ...BY_PRICE, direction: 'desc' },
 } as const;
 
-interface Kind {
-  start: Start;
+interface Kind extends Shape {
   sort: keyof typeof ORDERS;
   isFirstPage: boolean;
 }
 
-const finderOf = answerSearches<Kind, ListingCard>(({ start, sort, isFirstPage }, weekend, db) => {
-  const { shown, indexed, direction, afterKey } = ORDERS[sort];
-  const afterId = isFirstPage ? undefined : sql`after_id`;
-  const onePage = sql`
+const finderOf = answerSearches<Kind, ListingCard>(
+  ({ sort, isFirstPage, ...shape }, weekend, db) => {
+    const { shown, indexed, direction, afterKey } = ORDERS[sort];
+    const afterId = isFirstPage ? undefined : sql`after_id`;
+    const onePage = sql`
     where ${isPastCursor({ by: indexed, id: 'id', direction, afterId, afterKey })}
     order by ${sql.ref(indexed)} ${sql.raw(direction)}, id ${sql.raw(direction)}
     limit ${sql.lit(SEARCH_PAGE_SIZE + 1)}`;
-  const cards = selectCards({ db, now: weekend.now }).where(
-    sql<boolean>`id = any(array(select id from ${matchingHomes(start, weekend, onePage)} home))`,
-  );
-  const paging = { by: shown, id: 'id', direction, size: SEARCH_PAGE_SIZE };
-  return selectPageText(cards, paging, listingCard);
-});
+    const cards = selectCards({ db, now: weekend.now }).where(
+      sql<boolean>`id = any(array(select id from ${matchingHomes(shape, weekend, onePage)} home))`,
+    );
+    const paging = { by: shown, id: 'id', direction, size: SEARCH_PAGE_SIZE };
+    return selectPageText(cards, paging, listingCard);
+  },
+);
 
 export function findListings(
   context: Context,
@@ -54,6 +55,6 @@ export function findListings(
   cursor: string | null | undefined,
 ): Promise<SerializedPage<ListingCard>> {
   const sort = search.sort ?? 'newest';
-  const find = finderOf({ start: startOf(search), sort, isFirstPage: !cursor });
+  const find = finderOf({ sort, isFirstPage: !cursor, ...shapeOf(search) });
   return find(context, Object.assign(readCursor(cursor, ORDERS[sort].keyType), search));
 }

@@ -1,24 +1,45 @@
 import { readBounds } from '@open-house/contract/map/geometry';
 import type { SearchFilters } from '@open-house/contract/search/filters';
 import { sql, type RawBuilder } from 'kysely';
-import { hasFacts, isMatch, type Condition } from './conditions';
+import {
+  filtersCovering,
+  filtersGiven,
+  hasFacts,
+  isMatch,
+  type Condition,
+  type Filters,
+} from './conditions';
 import type { Weekend } from './weekend';
 
 /** The narrowest thing that a search names, which decides the index that it starts from. */
-export type Start = 'address' | 'place' | 'position' | 'everywhere';
+type Start = 'address' | 'place' | 'position' | 'everywhere';
+
+/** All that a search's SQL depends on. */
+export interface Shape {
+  start: Start;
+  filters: Filters;
+}
 
 type Query = RawBuilder<unknown>;
 
 /** In square degrees. A wider view holds so many homes that it narrows nothing. */
 const WIDEST_VIEW = 4;
 
-export function startOf({ address, city, zip, area, bounds }: SearchFilters): Start {
+function startOf({ address, city, zip, area, bounds }: SearchFilters): Start {
   if (address) return 'address';
   if (city || zip) return 'place';
   if (area) return 'position';
   if (!bounds) return 'everywhere';
   const [west, south, east, north] = readBounds(bounds);
   return (east - west) * (north - south) <= WIDEST_VIEW ? 'position' : 'everywhere';
+}
+
+export function shapeOf(search: SearchFilters): Shape {
+  const start = startOf(search);
+  return {
+    start,
+    filters: start === 'everywhere' ? filtersGiven(search) : filtersCovering(search),
+  };
 }
 
 const FOUND = sql`id, listed_at, cents, lat, lng`;
@@ -45,12 +66,16 @@ const inStrips = (condition: Condition): Query => sql`
  * The homes that the row named `asked` finds. `firstFew` is an order and a limit, at which an
  * index that is in that order can stop.
  */
-export function matchingHomes(start: Start, weekend: Weekend, firstFew: Query = sql``): Query {
+export function matchingHomes(
+  { start, filters }: Shape,
+  weekend: Weekend,
+  firstFew: Query = sql``,
+): Query {
   const among = (homes: Query, condition: Condition): Query => sql`(
     select * from (select ${FOUND} from (${homes}) home where ${condition}) home
     ${firstFew}
   )`;
-  const [matches, fits] = [isMatch(weekend), hasFacts(weekend)];
+  const [matches, fits] = [isMatch(weekend, filters), hasFacts(weekend, filters)];
 
   switch (start) {
     case 'address':
