@@ -135,14 +135,14 @@ export function pricePerSquareFoot({
   return squareFeet === null ? null : new Big(price).div(squareFeet).toFixed(0);
 }
 
-type Place = Pick<ListingBrief, 'city' | 'state' | 'zip'>;
+type Town = Pick<ListingBrief, 'city' | 'state' | 'zip'>;
 
 /** "Cambridge, MA 02139" */
-export function formatPlace({ city, state, zip }: Place): string {
+export function formatPlace({ city, state, zip }: Town): string {
   return `${city}, ${state} ${zip ?? ''}`.trim();
 }
 
 /** "12 Elm St, Cambridge, MA 02139" */
-export function formatAddress(home: Place & { address: string }): string {
+export function formatAddress(home: Town & { address: string }): string {
   return `${home.address}, ${formatPlace(home)}`;
 }

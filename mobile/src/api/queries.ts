@@ -16,6 +16,10 @@ import { useConnection } from './session';
 
 export type PagedQuery<P> = UseInfiniteQueryResult<{ pages: P[] }>;
 
+/** The items of every page that a `usePagedRead` has loaded. */
+export const itemsOf = <Item>(data: { pages: { items: Item[] }[] } | undefined): Item[] =>
+  data?.pages.flatMap(({ items }) => items) ?? [];
+
 /** Reads an endpoint, and again whenever one of its topics changes. Null arguments wait. */
 export function useRead<E extends Read>(
   endpoint: E,

@@ -17,23 +17,23 @@ import type { Route } from './route';
 import { sideTabsFor, TABS, type Tab } from './tabs';
 import { useWaiting } from './use-waiting';
 
-interface Place {
+interface Destination {
   group: User['role'];
   route: string;
 }
 
 interface LastTab {
   /** The open tab, or the one that the screens above it were opened from. */
-  lastTab: Place | undefined;
+  lastTab: Destination | undefined;
   isOnTop: boolean;
 }
 
 function useLastTab(): LastTab {
   const [group = '', route = 'index']: string[] = useSegments();
-  const [lastTab, setLastTab] = useState<Place>();
+  const [lastTab, setLastTab] = useState<Destination>();
   const isOnTop = group in TABS;
   if (isOnTop && (lastTab?.group !== group || lastTab.route !== route))
-    setLastTab({ group: group as Place['group'], route });
+    setLastTab({ group: group as Destination['group'], route });
   return { lastTab, isOnTop };
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Tracker } from './tracker';
-import { WithClosing } from './with-closing';
+import { RouteClosing } from './route-closing';
 
 export function ClosingScreen({ title }: { title: string }): ReactElement {
   return (
-    <WithClosing title={title}>
+    <RouteClosing title={title}>
       {(closing, refresh) => <Tracker title={title} closing={closing} onRefresh={refresh} />}
-    </WithClosing>
+    </RouteClosing>
   );
 }

@@ -24,7 +24,7 @@ import { Column, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { FINANCING } from './financing';
 import { useMortgageForm } from './use-mortgage-form';
-import { WithClosing } from './with-closing';
+import { RouteClosing } from './route-closing';
 
 interface PartProps {
   form: Form<Mortgage>;
@@ -149,9 +149,9 @@ function MortgageForm({ title, closing }: { title: string; closing: Closing }): 
 export function MortgageScreen({ title }: { title: string }): ReactElement {
   return (
     <VerifiedOnly title={title} orAssistant>
-      <WithClosing title={title}>
+      <RouteClosing title={title}>
         {(closing) => <MortgageForm title={title} closing={closing} />}
-      </WithClosing>
+      </RouteClosing>
     </VerifiedOnly>
   );
 }

@@ -24,7 +24,7 @@ import { Text } from '@/ui/text';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { RiskNotice } from './risk-notice';
 import { ShutBanksNotice } from './shut-banks-notice';
-import { WithClosing } from './with-closing';
+import { RouteClosing } from './route-closing';
 
 function Preview({ closing, dates }: { closing: Closing; dates: ClosingDates }): ReactElement {
   const moves = planMove(closing, dates);
@@ -101,9 +101,9 @@ function MoveForm({ title, closing }: { title: string; closing: Closing }): Reac
 export function MoveScreen({ title }: { title: string }): ReactElement {
   return (
     <VerifiedOnly title={title} orAssistant>
-      <WithClosing title={title}>
+      <RouteClosing title={title}>
         {(closing) => <MoveForm title={title} closing={closing} />}
-      </WithClosing>
+      </RouteClosing>
     </VerifiedOnly>
   );
 }

@@ -3,7 +3,7 @@ import { votesDiffer } from '@open-house/contract/favorites/favorite';
 import Columns from 'lucide-react-native/icons/columns-2';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePagedRead } from '@/api/queries';
+import { itemsOf, usePagedRead } from '@/api/queries';
 import { useHousemates } from '@/features/households/use-housemates';
 import { Button } from '@/ui/button';
 import { contentWidth, GUTTER, LoadedScreen, Screen, ScreenFrame } from '@/ui/screen';
@@ -21,7 +21,7 @@ export function CompareScreen({ title }: { title: string }): ReactElement {
   const isShared = useHousemates().length > 0;
   const [asideIds, setAsideIds] = useState<string[]>([]);
   const [view, setView] = useState<keyof typeof VIEWS>('all');
-  const favorites = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const favorites = itemsOf(query.data);
   const shown = favorites
     .filter(({ id }) => !asideIds.includes(id))
     .filter((favorite) => !isShared || view === 'all' || votesDiffer(favorite));

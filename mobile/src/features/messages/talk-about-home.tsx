@@ -4,7 +4,7 @@ import type { ListingDetail } from '@open-house/contract/listing-details/listing
 import { may } from '@open-house/contract/parties/parts';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
-import { usePagedRead } from '@/api/queries';
+import { itemsOf, usePagedRead } from '@/api/queries';
 import { useUserIfAny } from '@/api/session';
 import { isVerified } from '@/features/agents/standing';
 import { Avatar } from '@/ui/avatar';
@@ -18,7 +18,7 @@ import { openThread, ThreadButton } from './thread-button';
 
 function ClientSheet({ homeId, onClose }: { homeId: string; onClose: () => void }): ReactElement {
   const query = usePagedRead(clientsApi.list, {}, { keepOffline: true });
-  const clients = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const clients = itemsOf(query.data);
 
   function choose(buyerId: string): void {
     onClose();

@@ -11,7 +11,7 @@ import {
 } from '@open-house/contract/texting/run';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { usePagedRead } from '@/api/queries';
+import { itemsOf, usePagedRead } from '@/api/queries';
 import { useConnection } from '@/api/session';
 import { ContactFinder } from '@/features/contacts/contact-finder';
 import { Button } from '@/ui/button';
@@ -78,7 +78,7 @@ export function RecipientPicker({
   const [shortfalls, setShortfalls] = useState<Partial<Record<TextAudience, string>>>({});
   const wanted = { subjectId, audience, ...filter };
   const people = usePagedRead(textingApi.recipients, wanted, { keepPrevious: true });
-  const listed = people.data?.pages.flatMap(({ items }) => items) ?? [];
+  const listed = itemsOf(people.data);
 
   async function selectAll(): Promise<void> {
     const { recipients, total } = await call(textingApi.everyone, wanted);

@@ -41,8 +41,8 @@ export function createContact(
     const earlier = await findCreated(context, 'contacts', input.id, { agentId });
     if (earlier) return earlier;
     const person = personTyped(input);
-    const [twin] = await findNamesakes(context, agentId, { ...person, emails: [] });
-    if (twin && input.phone) refuseField('phone', NUMBER_ON_FILE);
+    const [namesake] = await findNamesakes(context, agentId, { ...person, emails: [] });
+    if (namesake && input.phone) refuseField('phone', NUMBER_ON_FILE);
     return filePerson(context, { id: input.id, agentId, source: 'manual' }, person);
   });
 }

@@ -46,16 +46,19 @@ const CUT_SHORT: Outcome = {
   reason: 'Our server restarted while sending it.',
 };
 
-async function hasTwinGone(context: Context, { id, dedupeKey }: DeliveryRow): Promise<boolean> {
+async function hasDuplicateGone(
+  context: Context,
+  { id, dedupeKey }: DeliveryRow,
+): Promise<boolean> {
   await lockName(context, dedupeKey);
-  const twin = await context.db
+  const duplicate = await context.db
     .selectFrom('deliveries')
     .select('id')
     .where('dedupeKey', '=', dedupeKey)
     .where('id', '<>', id)
     .where('state', 'in', ['sending', 'sent', 'unconfirmed'])
     .executeTakeFirst();
-  return twin !== undefined;
+  return duplicate !== undefined;
 }
 
 async function plan(
@@ -63,7 +66,7 @@ async function plan(
   delivery: DeliveryRow,
   { prepare }: Carrier,
 ): Promise<Sending | Outcome> {
-  const subject = (await hasTwinGone(context, delivery))
+  const subject = (await hasDuplicateGone(context, delivery))
     ? skip('The same had already gone.')
     : await readSubject(context, delivery);
   const next = 'state' in subject ? subject : await prepare(context, subject);

@@ -23,7 +23,7 @@ export async function updateRequest(
   await db.updateTable('showingRequests').set(changes).where('id', '=', id).execute();
 }
 
-async function report(
+async function afterChange(
   context: Context,
   requests: GuardedRequest[],
   change: ShowingChange,
@@ -46,7 +46,7 @@ export async function changeAll(
     .returning('id')
     .execute();
   if (changed.length > 0)
-    await report(
+    await afterChange(
       context,
       await findRequests(context, sql`request.id = any(${idsOf(changed)})`),
       change,
@@ -75,7 +75,7 @@ export function defineStep<Given = void>(
       await lockRow(context, 'showingRequests', id);
       const change = await work(context, await loadRequest(context, id), input);
       const request = await loadRequest(context, id);
-      if (change) await report(context, [request], change);
+      if (change) await afterChange(context, [request], change);
       return request;
     });
 }

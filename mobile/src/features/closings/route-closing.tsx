@@ -6,13 +6,13 @@ import { useRead } from '@/api/queries';
 import { LoadedScreen } from '@/ui/screen';
 import type { Action } from '@/ui/use-action';
 
-interface WithClosingProps {
+interface RouteClosingProps {
   title: string;
   children: (closing: Closing, refresh: Action) => ReactNode;
 }
 
 /** Loads the closing that the route names. */
-export function WithClosing({ title, children }: WithClosingProps): ReactElement {
+export function RouteClosing({ title, children }: RouteClosingProps): ReactElement {
   const { closingId } = useLocalSearchParams<{ closingId: string }>();
   const query = useRead(closingsApi.get, { closingId }, { keepOffline: true });
   return (
