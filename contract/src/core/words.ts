@@ -1,6 +1,9 @@
+/** "1,200" */
+export const formatNumber = (number: number): string => number.toLocaleString('en-US');
+
 /** "1 visit", "1,200 visits" */
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** An enum is declared once, as its values with their labels; this gives the values. */

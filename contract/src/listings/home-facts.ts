@@ -1,7 +1,7 @@
 import { daysBetween } from '../core/days';
 import { formatMoney } from '../core/money';
 import { dayOf, formatDate, type Instant } from '../core/time';
-import { countOf, valuesOf } from '../core/words';
+import { countOf, formatNumber, valuesOf } from '../core/words';
 import { isOnMarket, pricePerSquareFoot, PROPERTY_TYPES, type Listing } from './listing';
 import { shownTaxesOf } from './past-taxes';
 
@@ -9,7 +9,7 @@ const SQUARE_FEET_PER_ACRE = 43_560;
 
 function formatLot(squareFeet: number): string {
   const acres = Math.round((squareFeet / SQUARE_FEET_PER_ACRE) * 100) / 100;
-  return acres < 0.25 ? `${squareFeet.toLocaleString('en-US')} sq ft` : countOf(acres, 'acre');
+  return acres < 0.25 ? `${formatNumber(squareFeet)} sq ft` : countOf(acres, 'acre');
 }
 
 const formatCost = (amount: string, period: string): string =>

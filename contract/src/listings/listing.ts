@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
-import { dotted, valuesOf } from '../core/words';
+import { dotted, formatNumber, valuesOf } from '../core/words';
 import type { Right } from '../parties/parts';
 
 export const PROPERTY_TYPES = {
@@ -123,7 +123,7 @@ export function formatFacts({
   );
   return dotted(
     type === 'land' || !rooms ? PROPERTY_TYPES[type] : rooms,
-    squareFeet !== null && `${squareFeet.toLocaleString('en-US')}\u00a0sq\u00a0ft`,
+    squareFeet !== null && `${formatNumber(squareFeet)}\u00a0sq\u00a0ft`,
   );
 }
 

@@ -1,6 +1,6 @@
 // The figures in the words that the dashboard, the preview and the PDF all use.
 import { formatMoney } from '../core/money';
-import { countOf, dotted, listOf, valuesOf } from '../core/words';
+import { countOf, dotted, formatNumber, listOf, valuesOf } from '../core/words';
 import { INTERESTS, PRICE_OPINIONS, type Opinions } from '../feedback/feedback';
 import type { ByPriceOpinion, EventAttendance, Figures, Summary } from './figures';
 import { percent } from './formulas';
@@ -15,7 +15,7 @@ export interface Fact {
 }
 
 export const formatCount = (count: number | null): string =>
-  count?.toLocaleString('en-US') ?? NO_DATA;
+  count == null ? NO_DATA : formatNumber(count);
 
 export const formatAverage = (average: number | null): string => average?.toFixed(1) ?? NO_DATA;
 

@@ -3,7 +3,7 @@ import { object, type InferType } from 'yup';
 import { choice, decimal, money, text, wholeNumber, yesNo, zip } from '../core/fields';
 import { formatMoney, parseMoney } from '../core/money';
 import { state, STATE_NAMES } from '../core/states';
-import { countOf, dotted, valuesOf } from '../core/words';
+import { countOf, dotted, formatNumber, valuesOf } from '../core/words';
 import { PROPERTY_TYPES } from '../listings/listing';
 import { MAX_ROOMS } from '../listings/listing-input';
 import { area, bounds } from '../map/geometry';
@@ -88,9 +88,7 @@ export function describeRooms({ minBeds, minBaths }: SearchFilters): string {
 }
 
 function describeSize({ minSquareFeet, maxSquareFeet }: SearchFilters): string {
-  const [least, most] = [minSquareFeet, maxSquareFeet].map(
-    (size) => size && size.toLocaleString('en-US'),
-  );
+  const [least, most] = [minSquareFeet, maxSquareFeet].map((size) => size && formatNumber(size));
   if (least) return most ? `${least}–${most} sq ft` : `${least}+ sq ft`;
   return most ? `Up to ${most} sq ft` : '';
 }

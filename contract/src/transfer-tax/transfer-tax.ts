@@ -3,6 +3,7 @@ import { object, type InferType } from 'yup';
 import type { Day } from '../core/days';
 import { formatMoney, sumOf, toMoney } from '../core/money';
 import { reply } from '../core/reply';
+import { formatNumber } from '../core/words';
 import type { PropertyType } from '../listings/listing';
 import { isAmong } from './counties';
 import { RATES, type Charge, type Rate } from './rates';
@@ -66,7 +67,7 @@ function levy(charge: Charge, price: Big): { amount: Big; working: string } {
   const units = slice.div(charge.per).round(0, Big.roundUp);
   return {
     amount: units.times(charge.dollars),
-    working: `${units.toNumber().toLocaleString('en-US')} × ${formatMoney(charge.dollars)} for each $${charge.per}${above}`,
+    working: `${formatNumber(units.toNumber())} × ${formatMoney(charge.dollars)} for each $${charge.per}${above}`,
   };
 }
 

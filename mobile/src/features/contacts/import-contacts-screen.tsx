@@ -2,7 +2,7 @@ import { MAX_IMPORTED_CONTACTS, type ContactImport } from '@open-house/contract/
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { NOT_UTF8, type Encoding } from '@open-house/contract/core/encodings';
 import { isRefusal } from '@open-house/contract/core/errors';
-import { countOf } from '@open-house/contract/core/words';
+import { countOf, formatNumber } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -91,7 +91,7 @@ function Outcome({
       <Card>
         <Stats>
           {Object.entries(counts).map(([label, count]) => (
-            <Stat key={label} label={label} value={count.toLocaleString('en-US')} />
+            <Stat key={label} label={label} value={formatNumber(count)} />
           ))}
         </Stats>
       </Card>

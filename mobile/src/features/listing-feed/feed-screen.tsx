@@ -1,4 +1,4 @@
-import { countOf } from '@open-house/contract/core/words';
+import { countOf, formatNumber } from '@open-house/contract/core/words';
 import { listingFeedApi, type FeedState } from '@open-house/contract/listing-feed/endpoints';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Rss from 'lucide-react-native/icons/rss';
@@ -36,7 +36,7 @@ function Feed({ state }: { state: FeedState }): ReactElement {
         </Text>
         <Stats>
           {Object.entries(counts).map(([label, count]) => (
-            <Stat key={label} label={label} value={count.toLocaleString('en-US')} />
+            <Stat key={label} label={label} value={formatNumber(count)} />
           ))}
         </Stats>
         <Row wrap gap={2}>

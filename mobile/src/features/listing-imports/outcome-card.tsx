@@ -1,4 +1,4 @@
-import { countOf } from '@open-house/contract/core/words';
+import { countOf, formatNumber } from '@open-house/contract/core/words';
 import type { ImportOutcome } from '@open-house/contract/listing-imports/outcome';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -18,7 +18,7 @@ export function OutcomeCard({ outcome }: { outcome: ImportOutcome }): ReactEleme
     <Card>
       <Stats>
         {Object.entries(counts).map(([label, count]) => (
-          <Stat key={label} label={label} value={count.toLocaleString('en-US')} />
+          <Stat key={label} label={label} value={formatNumber(count)} />
         ))}
       </Stats>
       {drafts + events + movedEvents + cancelledEvents + pastOpenHouses > 0 && <Divider />}
