@@ -20,12 +20,15 @@ function request({ feed, sendRequest }: FeedContext, url: string): Promise<Outbo
   return sendPaced(feed, isOwn ? sendToFeed : sendRequest, download);
 }
 
+/** A host that is down may be back any day. One that refuses is less likely to relent. */
+export type Setback = 'down' | 'refused';
+
 /** Each redirect is judged as the first address was. Rejects when the host asks for fewer requests. */
 export async function downloadPhoto(
   context: FeedContext,
   url: string,
   redirects = 0,
-): Promise<Buffer | 'unusable' | 'try_again'> {
+): Promise<Buffer | 'unusable' | Setback> {
   try {
     const reply = await request(context, url);
     const {
@@ -34,12 +37,13 @@ export async function downloadPhoto(
     } = reply;
     if (status === 200) return reply.body;
     if (status === 429) throw refusalIn(reply, context.now);
-    if (status >= 400) return status === 404 || status === 410 ? 'unusable' : 'try_again';
+    if (status >= 500) return 'down';
+    if (status >= 400) return status === 404 || status === 410 ? 'unusable' : 'refused';
     if (!location || !URL.canParse(location, url) || redirects === MOST_REDIRECTS)
       return 'unusable';
     return await downloadPhoto(context, new URL(location, url).href, redirects + 1);
   } catch (error) {
     if (!(error instanceof OutboundError)) throw error;
-    return error.code === 'not_public' || error.code === 'too_large' ? 'unusable' : 'try_again';
+    return error.code === 'not_public' || error.code === 'too_large' ? 'unusable' : 'down';
   }
 }

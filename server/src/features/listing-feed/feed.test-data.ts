@@ -2,6 +2,7 @@ import { listingDetailsApi } from '@open-house/contract/listing-details/endpoint
 import { listingFeedApi } from '@open-house/contract/listing-feed/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { sql } from 'kysely';
+import sharp from 'sharp';
 import { afterEach, expect } from 'vitest';
 import { FakeFeed, property } from '../../../../dev/stand-ins/fake-feed';
 import { useTestServer } from '../../../test/test-server';
@@ -15,6 +16,19 @@ export const openHouseAt = (n, day, fields) => ({
   OpenHouseEndTime: `2037-03-${day}T19:00:00Z`,
   OpenHouseType: 'Public',
   OpenHouseStatus: 'Active',
+  ...fields,
+});
+
+export const PHOTO = await sharp({
+  create: { width: 60, height: 40, channels: 3, background: 'teal' },
+})
+  .jpeg()
+  .toBuffer();
+
+export const medium = (origin, name, fields) => ({
+  MediaKey: name,
+  MediaURL: `${origin}/media/${name}`,
+  MediaCategory: 'Photo',
   ...fields,
 });
 

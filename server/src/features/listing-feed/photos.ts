@@ -1,5 +1,5 @@
 import { ApiError } from '@open-house/contract/core/errors';
-import { later, MINUTE } from '@open-house/contract/core/time';
+import { DAY, later, MINUTE, type Instant } from '@open-house/contract/core/time';
 import { announce } from '../../live/announce';
 import { atomically } from '../../services';
 import { setFeedColumns } from '../listings/feed-columns';
@@ -8,7 +8,7 @@ import type { ListingRow } from '../listings/tables';
 import { whoMay } from '../parties/parties';
 import { savePhoto } from '../photos/save-photo';
 import { fetchPage } from './connection';
-import { downloadPhoto } from './download-photo';
+import { downloadPhoto, type Setback } from './download-photo';
 import { lookUpUrl } from './queries';
 import { mediaOf } from './read-record';
 import type { FeedContext } from './resource';
@@ -16,9 +16,13 @@ import { properties } from './save-homes';
 import type { HomeLink, Medium, Walk } from './tables';
 import { advance } from './walks';
 
-const MOST_TRIES = 5;
+const MOST_REFUSALS = 5;
 const FIRST_WAIT = 5 * MINUTE;
 const SIGNED_LINKS_LAST = 45 * MINUTE;
+const SETBACKS: Record<Setback, string> = {
+  down: "A photo's host did not answer.",
+  refused: "A photo's host refused to send it.",
+};
 
 async function freshMedia(
   context: FeedContext,
@@ -41,25 +45,32 @@ function unlessUnreadable(error: unknown): undefined {
   if (!(error instanceof ApiError)) throw error;
 }
 
-/** A host that fails once is not asked for the rest, so one that hangs costs one deadline. */
+/**
+ * A host that fails once is not asked for the rest, so one that hangs costs one deadline. Each try
+ * starts at another photo, so that one that always fails holds back no other.
+ */
 async function copyMedia(
   context: FeedContext,
   link: HomeLink,
   media: Medium[],
-): Promise<{ copies: HomeLink['copies']; isDone: boolean }> {
-  const copies: HomeLink['copies'] = [];
-  let isDone = true;
-  for (const { id, url } of media) {
-    const earlier = link.copies.find((copy) => copy.id === id);
-    if (earlier) copies.push(earlier);
-    if (earlier || !isDone) continue;
+): Promise<{ copies: HomeLink['copies']; setback?: Setback }> {
+  const copies = new Map(link.copies.map((copy) => [copy.id, copy]));
+  const inOrder = (): HomeLink['copies'] => media.flatMap(({ id }) => copies.get(id) ?? []);
+  const missing = media.filter(({ id }) => !copies.has(id));
+  const first = link.photoTries % missing.length;
+  for (const { id, url } of [...missing.slice(first), ...missing.slice(0, first)]) {
     const bytes = await downloadPhoto(context, url);
-    if (bytes === 'try_again') isDone = false;
-    const photo =
-      typeof bytes !== 'string' && (await savePhoto(context, bytes, null).catch(unlessUnreadable));
-    if (photo) copies.push({ id, photoId: photo.id });
+    if (bytes === 'unusable') continue;
+    if (typeof bytes === 'string') return { copies: inOrder(), setback: bytes };
+    const photo = await savePhoto(context, bytes, null).catch(unlessUnreadable);
+    if (photo) copies.set(id, { id, photoId: photo.id });
   }
-  return { copies, isDone };
+  return { copies: inOrder() };
+}
+
+function nextTryAt(now: Instant, { photoTries }: HomeLink, setback?: Setback): Instant | null {
+  if (!setback || (setback === 'refused' && photoTries + 1 >= MOST_REFUSALS)) return null;
+  return later(now, Math.min(FIRST_WAIT * 4 ** photoTries, DAY));
 }
 
 const photoIdsOf = (copies: HomeLink['copies']): string[] => copies.map(({ photoId }) => photoId);
@@ -85,22 +96,21 @@ export async function copyNextPhotos(job: FeedContext, walk: Walk): Promise<bool
     ...due,
     copies: due.copies.filter(({ photoId }) => before.photos.includes(photoId)),
   };
-  const { copies, isDone } = hasOwnPhotos(before, due)
-    ? { copies: due.copies, isDone: true }
+  const { copies, setback } = hasOwnPhotos(before, due)
+    ? { copies: due.copies }
     : await copyMedia(job, link, await freshMedia(job, link, before));
 
   await atomically(job, async (context) => {
     const listing = await lockListing(context, listingId);
     if (!hasOwnPhotos(listing, due) && !hasOwnPhotos(before, due))
       await setFeedColumns(context, [listingId], { photos: photoIdsOf(copies) });
-    const photosDueAt =
-      isDone || photoTries + 1 === MOST_TRIES ? null : later(now, FIRST_WAIT * 4 ** photoTries);
+    const photosDueAt = nextTryAt(now, due, setback);
     await context.db
       .updateTable('feedHomes')
       .set({ copies: JSON.stringify(copies), photosDueAt, photoTries: photoTries + 1 })
       .where('listingId', '=', listingId)
       .execute();
-    await advance(context, walk, { syncedAt: now });
+    await advance(context, walk, setback ? { lastError: SETBACKS[setback] } : { syncedAt: now });
     await announce(context, 'listings', whoMay(listing, 'view'), listingId);
   });
   return true;

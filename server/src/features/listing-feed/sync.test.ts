@@ -1,26 +1,16 @@
 import { HOUR, MINUTE } from '@open-house/contract/core/time';
 import { listingFeedApi } from '@open-house/contract/listing-feed/endpoints';
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { property } from '../../../../dev/stand-ins/fake-feed';
 import { loopbackSite } from '../../outbound/loopback-site.test-data';
 import { guardedRequests } from '../../outbound/send-request';
-import { openHouseAt, useFeedServer } from './feed.test-data';
+import { medium, openHouseAt, PHOTO, useFeedServer } from './feed.test-data';
 
 const { server, cast, connect, sync, wait, homes, inSearch, pageOf, stateOf } = useFeedServer();
 const elsewhere = await loopbackSite();
-const PHOTO = await sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } })
-  .jpeg()
-  .toBuffer();
 
 const isLaterPage = ({ url }) => url.pathname.includes('Property') && /skip/.test(url.search);
 const isSweep = ({ url }) => url.pathname.includes('Property') && url.searchParams.has('$select');
-const medium = (origin, name, fields) => ({
-  MediaKey: name,
-  MediaURL: `${origin}/media/${name}`,
-  MediaCategory: 'Photo',
-  ...fields,
-});
 const downloads = (feed) =>
   feed.requests.flatMap(({ url }) => url.pathname.split('/media/')[1] ?? []);
 

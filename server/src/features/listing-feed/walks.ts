@@ -16,6 +16,19 @@ const STOPS_EVERY_REQUEST = [401, 429];
 const STALE_LINK = [400, 404, 410];
 const NOT_LICENSED = [403, 404];
 
+const NO_REPLY: Record<OutboundError['code'], string> = {
+  timed_out: 'The feed did not answer in time.',
+  too_large: "The feed's reply was too large.",
+  unreachable: 'The feed could not be reached.',
+  not_public: 'The feed could not be reached.',
+};
+
+function explain(error: unknown): string {
+  if (error instanceof FeedError) return error.message;
+  if (error instanceof OutboundError) return NO_REPLY[error.code];
+  return "A page could not be saved. The server's log says why.";
+}
+
 export function readWalks({ db }: Context): Promise<Walk[]> {
   return db
     .selectFrom('feedWalks')
@@ -63,7 +76,6 @@ export async function advance(context: Context, walk: Walk, changes: Partial<Wal
 /** Records a step that failed, and gives the time of the next try. */
 export async function pause(context: Context, walk: Walk, error: unknown): Promise<string> {
   const { db, now, log } = context;
-  const isExpected = error instanceof FeedError || error instanceof OutboundError;
   const { status = 0, retryAfterMs = 0 } = error instanceof FeedError ? error : {};
   log.error({ err: error, resource: walk.resource }, 'the listing feed failed');
 
@@ -73,14 +85,13 @@ export async function pause(context: Context, walk: Walk, error: unknown): Promi
   const backOff = isUnlicensed ? HOUR : Math.min(FIRST_WAIT_MS * 4 ** walk.failures, HOUR);
   const isPrompt = retryAfterMs > 0 && failures <= PROMPT_RETRIES;
   const pausedUntil = later(now, isPrompt ? retryAfterMs : Math.max(retryAfterMs, backOff));
-  const lastError = isExpected
-    ? error.message
-    : "A page could not be saved. The server's log says why.";
+  const lastError = explain(error);
+  const keepsFailing = failures > PROMPT_RETRIES;
+  const stopsAll = STOPS_EVERY_REQUEST.includes(status);
   // It is rebuilt from the cursor, and a sweep finds whatever that passes by.
-  const isStale = walk.nextLink && STALE_LINK.includes(status);
+  const isStale = walk.nextLink && (STALE_LINK.includes(status) || (keepsFailing && !stopsAll));
   // A sweep that cannot finish must not keep the changes from coming.
-  const dropsSweep =
-    failures > PROMPT_RETRIES && (walk.stage === 'sweep' || walk.stage === 'removals');
+  const dropsSweep = keepsFailing && (walk.stage === 'sweep' || walk.stage === 'removals');
   await advance(
     context,
     { ...walk, lastError },
@@ -92,7 +103,7 @@ export async function pause(context: Context, walk: Walk, error: unknown): Promi
       ...(dropsSweep && { stage: 'changes', nextLink: null, sweepDueAt: later(now, HOUR) }),
     },
   );
-  if (STOPS_EVERY_REQUEST.includes(status))
+  if (stopsAll)
     await db
       .updateTable('feedWalks')
       .set({ pausedUntil: sql`greatest(paused_until, ${pausedUntil})` })
