@@ -16,6 +16,7 @@ export const STATE_NOT_SERVED = refusal(
   "Homes in that state can't be listed yet.",
 );
 export const ZIP_NEEDED = refusal(400, 'zip_needed', 'Add the ZIP code to publish this listing.');
+export const NOT_LISTED_YET = refusal(400, 'not_listed_yet', 'Choose today or an earlier day.');
 export const HALF_A_POSITION = refusal(
   400,
   'half_a_position',

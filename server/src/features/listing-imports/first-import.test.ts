@@ -75,6 +75,12 @@ test('a row with no ZIP is a draft, which the geocoder completes in the backgrou
   expect(await listings()).toMatchObject([{ status: 'active', zip: '02138', lat: 42.37 }]);
 });
 
+test('a listing date that has not come is left out, with a warning', async () => {
+  const file = csvOf({ 'List Date': '3/1/2037' }, { 'List Date': '3/2/2037' });
+  expect(await run(file)).toMatchObject({ created: 2, warnings: [{ row: 3 }] });
+  expect(await listings()).toMatchObject([{ listedOn: '2037-03-01' }, { listedOn: null }]);
+});
+
 test('an uncertain status gives a draft until the agent says what it means', async () => {
   const file = csvOf({ Status: 'CS' }, { Status: 'cs' });
   expect((await preview(file)).codes).toContainEqual({

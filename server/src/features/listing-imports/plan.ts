@@ -4,8 +4,16 @@ import { IMPORT_FIELDS } from '@open-house/contract/listing-imports/choices';
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { addressKey, isSameNumber } from '../listings/identity';
+import { isListedAhead } from '../listings/listed-ahead';
 import { zipMismatch } from '../listings/zip-mismatch';
-import { ALL_FACTS, REQUIRED_FACTS, type EditableFact, type Facts, type Home } from './facts';
+import {
+  ALL_FACTS,
+  REQUIRED_FACTS,
+  withoutBlanks,
+  type EditableFact,
+  type Facts,
+  type Home,
+} from './facts';
 import { merge, whyStatusWaits, type Merge } from './merge';
 import { planOpenHouses, type OpenHousePlan } from './plan-open-houses';
 import type { FileHome } from './read-row';
@@ -79,7 +87,12 @@ export function planHome(
     };
 
   const wait = whyStatusWaits(saved, facts, given.mayShowOnline);
-  const usable = wait ? { ...facts, status: undefined } : facts;
+  const isAhead = isListedAhead(facts, planning.now);
+  const usable = withoutBlanks({
+    ...facts,
+    ...(wait && { status: undefined }),
+    ...(isAhead && { listedOn: undefined }),
+  });
   const isRenumbered = Boolean(given.mlsNumber) && !isSameNumber(saved?.mlsNumber, given.mlsNumber);
   const merged = saved
     ? update(saved, usable, isRenumbered && saved.mlsNumber !== null, planning)
@@ -96,6 +109,7 @@ export function planHome(
 
   const warnings = [...unread.values(), ...events.warnings];
   if (wait) warnings.push(wait);
+  if (isAhead) warnings.push('Its listing date is in the future, so it is not used.');
   if (!saved && !facts.status && !unread.has('status'))
     warnings.push('Not published, because it has no status.');
   return {

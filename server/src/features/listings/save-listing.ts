@@ -4,6 +4,7 @@ import {
   DRAFTS_ONLY,
   HALF_A_POSITION,
   MLS_NUMBER_TAKEN,
+  NOT_LISTED_YET,
   STATE_NOT_SERVED,
   WHOSE_IS_SETTLED,
   ZIP_NEEDED,
@@ -24,6 +25,7 @@ import { afterListingsChange } from './after-change';
 import { refuseIfAlreadyListed } from './already-listed';
 import { listingActivating } from './domain-events';
 import { hasMoved } from './has-moved';
+import { isListedAhead } from './listed-ahead';
 import { loadListing, lockListing, type GuardedListing } from './load-listing';
 import type { ListingRow } from './tables';
 import { ownersOfNewListing, tellOfPreparedDraft } from './team-listings';
@@ -36,6 +38,8 @@ async function checkRules(context: Context, home: ListingInput, saved?: ListingR
   const wasPublished = wasOnMarket || saved?.isPublic || saved?.hiddenFor.includes('moderated');
   if (wasPublished && home.status === 'draft') refuseField('status', ALREADY_PUBLISHED);
   if ((home.lat == null) !== (home.lng == null)) refuseField('lat', HALF_A_POSITION);
+  if (home.listedOn !== saved?.listedOn && isListedAhead(home, context.now))
+    refuseField('listedOn', NOT_LISTED_YET);
   // A sale that is under way can finish, though an admin has since closed its state.
   const isArriving = home.state !== saved?.state || (isOnMarket(home.status) && !wasOnMarket);
   if (isArriving && !(await readAgentRegions(context)).includes(home.state))

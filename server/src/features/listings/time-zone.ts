@@ -8,7 +8,7 @@ const US_ZONES = /\/(New_York|Chicago|Denver|Boise|Phoenix|Los_Angeles|Anchorage
 export const WHOLLY_EASTERN_STATES = ['MA', 'CT', 'RI', 'NH', 'VT', 'ME', 'NY'];
 const EAST_COAST_ZIPS = /^([012]|3[0-4])/;
 
-interface Whereabouts {
+export interface Whereabouts {
   city?: string | null;
   state?: string | null;
   zip?: string | null;
