@@ -1,5 +1,4 @@
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
-import { COUNTY_APPRAISER } from '@open-house/contract/listings/past-taxes';
 import {
   choose,
   expect,
@@ -53,11 +52,12 @@ test("a Florida home's page shows no past taxes, even to its agent, and leads to
   open,
 }) => {
   const agent = await cast.agent();
-  const { id } = await cast.listing(agent, { state: 'FL', city: 'Tampa', yearlyTaxes: '7200' });
+  const tampa = { state: 'FL', city: 'Tampa', lat: 27.95, lng: -82.46 };
+  const { id } = await cast.listing(agent, { ...tampa, yearlyTaxes: '7200' });
   const phone = await open(agent, `/listings/${id}`);
   await sees(phone, '$2,528.27 a month');
   await sees(phone, 'It leaves out property taxes');
   await expect(shown(phone, '7,200')).toHaveCount(0);
-  await tap(phone, COUNTY_APPRAISER.label);
-  expect(await outgoingLinks(phone)).toEqual([COUNTY_APPRAISER.url]);
+  await tap(phone, 'Hillsborough County appraiser');
+  expect(await outgoingLinks(phone)).toEqual(['https://www.hcpafl.org/']);
 });

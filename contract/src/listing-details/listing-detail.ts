@@ -1,4 +1,4 @@
-import type { InferType } from 'yup';
+import { object, type InferType } from 'yup';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { event } from '../events/event';
@@ -13,6 +13,8 @@ export const listingDetail = listing.shape({
   events: reply.list(event),
   /** What it has asked while anyone could see it, newest first. */
   priceHistory: reply.list(askingPrice),
+  /** For a Florida home: its county's property appraiser, or near a county line each one's. */
+  appraisers: reply.list(object({ label: reply.text, url: reply.text })),
   /** Whose listing it is: its lead agent, or `listedBy`. */
   agent: listingAgent.nullable(),
   coAgents: reply.list(listingAgent),

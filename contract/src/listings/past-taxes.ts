@@ -9,7 +9,4 @@ export const COUNTY_APPRAISER = {
   title: 'Property taxes',
   explanation:
     "In Florida a home is assessed again when it is sold, so your taxes may be much higher than the seller's. The county's property appraiser can estimate them.",
-  label: 'Find the county appraiser',
-  /** The Department of Revenue's list of them all, since a listing does not name its county. */
-  url: 'https://floridarevenue.com/property/Pages/LocalOfficials.aspx',
 };

@@ -1,3 +1,4 @@
+import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
 import { COUNTY_APPRAISER } from '@open-house/contract/listings/past-taxes';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
@@ -7,18 +8,21 @@ import { Section } from '@/ui/layout';
 import { leaveFor } from '@/ui/leave-for';
 import { Text } from '@/ui/text';
 
-export function CountyAppraiser(): ReactElement {
+export function CountyAppraiser({ appraisers }: Pick<ListingDetail, 'appraisers'>): ReactElement {
   const { otherApps } = useDevice();
-  const { title, explanation, label, url } = COUNTY_APPRAISER;
+  const { title, explanation } = COUNTY_APPRAISER;
   return (
     <Section title={title}>
       <Text color="muted">{explanation}</Text>
-      <Button
-        kind="secondary"
-        icon={ExternalLink}
-        label={label}
-        onPress={() => leaveFor(otherApps.browse(url))}
-      />
+      {appraisers.map(({ label, url }) => (
+        <Button
+          key={label}
+          kind="secondary"
+          icon={ExternalLink}
+          label={label}
+          onPress={() => leaveFor(otherApps.browse(url))}
+        />
+      ))}
     </Section>
   );
 }

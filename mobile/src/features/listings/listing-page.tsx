@@ -106,7 +106,7 @@ function Costs({ listing }: PartProps): ReactElement {
   return (
     <>
       {isOnMarket(listing.status) && <MonthlyPayment home={listing} />}
-      {hidesPastTaxes(listing) && <CountyAppraiser />}
+      {hidesPastTaxes(listing) && <CountyAppraiser appraisers={listing.appraisers} />}
       <PriceHistory listing={listing} />
     </>
   );

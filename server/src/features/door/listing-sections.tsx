@@ -50,7 +50,9 @@ const appraiser: ListingSection = ({ home }) =>
   hidesPastTaxes(home) ? (
     <Section title={COUNTY_APPRAISER.title}>
       <p class="muted">{COUNTY_APPRAISER.explanation}</p>
-      <LinkButton kind="secondary" href={COUNTY_APPRAISER.url} label={COUNTY_APPRAISER.label} />
+      {home.appraisers.map(({ label, url }) => (
+        <LinkButton kind="secondary" href={url} label={label} />
+      ))}
     </Section>
   ) : null;
 

@@ -1,7 +1,7 @@
 import { links } from '@open-house/contract/core/links';
 import { DAY, dayOf, later } from '@open-house/contract/core/time';
 import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
-import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { listingsApi, NOT_LISTED_YET } from '@open-house/contract/listings/endpoints';
 import { COUNTY_APPRAISER } from '@open-house/contract/listings/past-taxes';
 import { priceLinesOf } from '@open-house/contract/price-history/price-history';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -88,16 +88,27 @@ test("days listed count from the listing service's day", async () => {
   expect(await pageOf(await cast.listing(agent, { listedOn: daysAgo(12) }))).toContain('12 days');
 });
 
-test("a Florida home's past taxes reach only its own side, and its page links to the appraisers", async () => {
+test('a home cannot have been listed on a day that has not come where it is', async () => {
+  server.clock.set('2037-03-02T03:00:00.000Z');
+  const refusal = { fields: { listedOn: NOT_LISTED_YET.message } };
+  await expect(cast.listing(agent, { listedOn: '2037-03-02' })).rejects.toMatchObject(refusal);
+  const { id: listingId } = await cast.listing(agent, { listedOn: '2037-03-01' });
+  await expect(
+    agent.call(listingsApi.update, { listingId, listedOn: '2037-03-02' }),
+  ).rejects.toMatchObject(refusal);
+});
+
+test("a Florida home's past taxes reach only its own side, and its page links to its appraiser", async () => {
   const yearlyTaxes = '7319.27';
-  const florida = await cast.listing(agent, { state: 'FL', city: 'Tampa', yearlyTaxes });
+  const tampa = { state: 'FL', city: 'Tampa', lat: 27.95, lng: -82.46 };
+  const florida = await cast.listing(agent, { ...tampa, yearlyTaxes });
   for (const outsider of [cast.stranger, await cast.buyer(), await cast.agent()])
     expect(JSON.stringify(await read(florida, outsider))).not.toContain(yearlyTaxes);
   expect(await read(florida, agent)).toMatchObject({ yearlyTaxes });
   expect(await pageOf(florida)).not.toContain('319.27');
-  expect(await pageOf(florida)).toContain(COUNTY_APPRAISER.url);
+  expect(await pageOf(florida)).toContain('https://www.hcpafl.org/');
 
   const elsewhere = await cast.listing(agent, { yearlyTaxes });
   expect(await read(elsewhere)).toMatchObject({ yearlyTaxes });
-  expect(await pageOf(elsewhere)).not.toContain(COUNTY_APPRAISER.url);
+  expect(await pageOf(elsewhere)).not.toContain(COUNTY_APPRAISER.title);
 });

@@ -11,6 +11,7 @@ import type { GuardedListing } from '../listings/load-listing';
 import { whyNobodyAnswers } from '../listings/takes-requests';
 import { coAgentsOf, partOf } from '../parties/parties';
 import { readPriceHistory } from '../price-history/read-price-history';
+import { appraisersOf } from './appraisers';
 
 export async function readListingDetail(
   context: Context,
@@ -28,6 +29,7 @@ export async function readListingDetail(
   return {
     ...listing,
     yearlyTaxes: yourPart ? listing.yearlyTaxes : shownTaxesOf(listing),
+    appraisers: appraisersOf(listing),
     priceHistory,
     events,
     agent,
