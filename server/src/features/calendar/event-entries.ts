@@ -5,8 +5,10 @@ import { SHOWING_KINDS } from '@open-house/contract/showings/showing-request';
 import { sql, type RawBuilder } from 'kysely';
 import type { Named } from '../../access/users';
 import { nestedRow } from '../../db/nested';
+import { isComing } from '../events/read-events';
 import { overlapping } from '../events/schedule';
 import { listingBriefOf } from '../listings/brief';
+import { isWithheldFrom, withheldIf } from '../listings/withheld';
 import { listingsWhere } from '../parties/parties';
 import { isRequestOf } from '../showings/own-requests';
 import { findRequests, type GuardedRequest } from '../showings/read-requests';
@@ -25,7 +27,7 @@ const HOST = nestedRow<Named | null>(
 );
 
 /** Only the buying side's own entry names a buyer, and only a home's own people see who visits. */
-export const eventEntries = calendarSource(async ({ db }, { reader, teamId, span }) => {
+export const eventEntries = calendarSource(async ({ db, now }, { reader, teamId, span }) => {
   const followed = listingsWhere(reader.id, 'follow');
   const isThen = overlapping(span);
   const eventIds = teamId
@@ -54,6 +56,8 @@ export const eventEntries = calendarSource(async ({ db }, { reader, teamId, span
     .select([
       HOST.as('host'),
       listingBriefOf('events.listingId').as('home'),
+      isWithheldFrom(reader.id, 'events.listingId').as('isWithheld'),
+      isComing(now).as('isComing'),
       sql<boolean>`${isOwn} and ${isAskedBy(reader.id)} is true`.as('isBuying'),
       sql<boolean>`${isOwn} and events.listing_id = ${followed}`.as('isFollowing'),
       sql<string | null>`coalesce(buyer.display_name, client_name)`.as('buyerName'),
@@ -80,7 +84,7 @@ export const eventEntries = calendarSource(async ({ db }, { reader, teamId, span
         host && host.id !== reader.id && `Hosted by ${host.displayName}`,
       ),
       when: { start, end },
-      home,
+      home: withheldIf(request.isWithheld && !request.isComing, home),
       host,
       isAttending: isBuying && attends(reader, request),
       route: isBuying ? `/showing-requests/${request.requestId}` : `/events/${id}`,

@@ -2,6 +2,7 @@ import type { BrowserVisit } from '@open-house/contract/door/endpoints';
 import { hashCode } from '../../access/codes';
 import { prepare } from '../../db/prepare';
 import { listingBriefOf } from '../listings/brief';
+import { isWithheld, withheldIf } from '../listings/withheld';
 import { guestTokenFor, readBrowserKey, type BrowserContext } from './guest-links';
 
 const MOST_ASKED_ABOUT = 20;
@@ -12,6 +13,7 @@ const readLinks = prepare(({ browserHash }: { browserHash: string }, db) =>
     .innerJoin('events', 'events.id', 'guestLinks.eventId')
     .select(['guestLinks.id', 'isExtra', 'eventId', 'checkedInAt'])
     .select(listingBriefOf('events.listingId').as('listing'))
+    .select(isWithheld('events.listingId').as('isWithheld'))
     .where('browserHash', '=', browserHash)
     .orderBy('checkedInAt', 'desc')
     .orderBy('isExtra', 'desc')
@@ -25,6 +27,7 @@ export async function readBrowserVisits(context: BrowserContext): Promise<Browse
   const visits = await readLinks(context.db, { browserHash: hashCode(context, browserKey) });
   return visits.map((visit) => ({
     ...visit,
+    listing: withheldIf(visit.isWithheld, visit.listing),
     guestToken: guestTokenFor(context, browserKey, visit.isExtra ? visit.id : visit.eventId),
   }));
 }

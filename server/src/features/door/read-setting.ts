@@ -1,8 +1,10 @@
+import { eventStatusAt, isOpen } from '@open-house/contract/events/event';
 import type { Context } from '../../services';
 import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
 import { doorAgentOf } from '../door-questions/door-form';
 import type { GuardedEvent } from '../events/access';
 import { loadListing, type GuardedListing } from '../listings/load-listing';
+import { isForDisplay, withheldIf } from '../listings/withheld';
 
 /** What every page about an event is set in. */
 export interface Setting {
@@ -17,5 +19,6 @@ export async function readSetting(context: Context, event: GuardedEvent): Promis
     findBrandedAgent(context, event.hostId),
     findBrandedAgent(context, doorAgentOf(event)),
   ]);
-  return { listing, host, brand };
+  const isOver = !isOpen({ status: eventStatusAt(event, context.now) });
+  return { listing: withheldIf(isOver && !isForDisplay(listing), listing), host, brand };
 }

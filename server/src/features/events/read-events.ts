@@ -1,13 +1,14 @@
 import { links } from '@open-house/contract/core/links';
 import { mapPage, type Page } from '@open-house/contract/core/reply';
 import { later, type Instant } from '@open-house/contract/core/time';
-import { EVENT_GRACE, eventStatusAt, type Event } from '@open-house/contract/events/event';
+import { EVENT_GRACE, eventStatusAt, isOpen, type Event } from '@open-house/contract/events/event';
 import { sql, type InferResult, type RawBuilder } from 'kysely';
 import { isVerifiedAgent } from '../../access/roles';
 import type { Caller } from '../../access/sessions';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { listingBriefOf } from '../listings/brief';
+import { isForDisplay, withheldIf } from '../listings/withheld';
 import { actingPartOf, partiesOf, partOf } from '../parties/parties';
 import { isVisibleTo } from './access';
 
@@ -37,6 +38,7 @@ function selectEvents({ db }: Context, viewer: Caller | null) {
       >`coalesce(listed_by, case when listings.agent_id is null then feed_credit end)`.as(
         'listedBy',
       ),
+      'listings.hiddenFor',
       'host.displayName as hostName',
       'request.id as requestId',
       sql<(string | null)[]>`array[request.buyer_id, request.agent_id]`.as('requesterIds'),
@@ -63,9 +65,12 @@ function toEvent({ now, publicUrl }: Context, row: SelectedEvent, viewer: Caller
   const viewerPart = viewerPartOf(viewer, row);
   const keepsDoor = viewerPart === 'agent' || viewerPart === 'host';
   const mayChange = actingPartOf(row, viewer, 'prepare') !== null;
+  const status = eventStatusAt(event, now);
+  const isWithheld = !isForDisplay(row) && viewerPart === 'guest' && !isOpen({ status });
   return {
     ...event,
-    status: eventStatusAt(event, now),
+    status,
+    listing: withheldIf(isWithheld, event.listing),
     hostName: event.hostAttends ? event.hostName : null,
     viewerPart,
     mayChange,

@@ -1,12 +1,14 @@
 import { mapPage, type Page } from '@open-house/contract/core/reply';
 import type { EntryKind, HistoryEntry } from '@open-house/contract/history/history-entry';
 import { sql, type RawBuilder } from 'kysely';
+import type { SignedIn } from '../../access/roles';
 import { nestedInstant, nestedRow } from '../../db/nested';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
 import { feedbackOf } from '../visits/feedback-of';
 import { listingBriefOf } from '../listings/brief';
 import { isTakenDown } from '../listings/taken-down';
+import { isWithheldFrom, withheldIf } from '../listings/withheld';
 import type { ActivityView } from '../visits/activity-view';
 
 type EntryRow = Pick<HistoryEntry, 'id' | 'kind' | 'at' | 'buyerId' | 'note'> & {
@@ -79,12 +81,14 @@ interface Narrowing {
   listingId?: string | null;
 }
 
-const withoutHiddenPhoto = (entry: HistoryEntry): HistoryEntry =>
-  entry.isHomeHidden ? { ...entry, listing: { ...entry.listing, coverPhotoId: null } } : entry;
+function toEntry({ isWithheld, ...entry }: HistoryEntry & { isWithheld: boolean }): HistoryEntry {
+  if (!entry.isHomeHidden) return entry;
+  return { ...entry, listing: withheldIf(isWithheld, { ...entry.listing, coverPhotoId: null }) };
+}
 
 /** Of a hidden home, only visits and appointments stay, since the buyer may still act on those. */
 export async function readHistory(
-  { db }: Context,
+  { db, caller }: Context & SignedIn,
   buyerIds: string[],
   view: ActivityView,
   { cursor, kind, listingId }: Narrowing,
@@ -92,6 +96,7 @@ export async function readHistory(
   let entries = db
     .selectFrom(entriesOf(buyerIds, view).as('entry'))
     .select(['entry.id', 'kind', 'at', 'buyerId', 'note', ...DETAILS])
+    .select(isWithheldFrom(caller.id, 'entry.listingId').as('isWithheld'))
     .where(sql<boolean>`not (kind in ('favorite', 'like', 'dislike', 'note') and ${isHomeHidden})`);
   if (kind) entries = entries.where('kind', '=', kind);
   if (listingId) entries = entries.where('listingId', '=', listingId);
@@ -102,5 +107,5 @@ export async function readHistory(
     direction: 'desc',
     cursor,
   });
-  return mapPage(page, withoutHiddenPhoto);
+  return mapPage(page, toEntry);
 }

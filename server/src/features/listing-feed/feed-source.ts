@@ -3,6 +3,7 @@ import { creditTo } from '@open-house/contract/listings/listing';
 import type { Context } from '../../services';
 import { isUnclaimed } from '../listings/feed-columns';
 import type { ListingRow } from '../listings/tables';
+import { isForDisplay } from '../listings/withheld';
 
 /** What a listing service's display rules ask a home's page to say. */
 export function feedSourceOf(
@@ -18,7 +19,7 @@ export function feedSourceOf(
   };
 }
 
-export function keptOutBy({ hiddenFor }: ListingRow): 'feed' | 'twin' | null {
-  if (hiddenFor.includes('not_for_display')) return 'feed';
-  return hiddenFor.includes('twin') ? 'twin' : null;
+export function keptOutBy(listing: ListingRow): 'feed' | 'twin' | null {
+  if (!isForDisplay(listing)) return 'feed';
+  return listing.hiddenFor.includes('twin') ? 'twin' : null;
 }

@@ -13,6 +13,7 @@ import { changeLeadAgent } from '../listings/change-lead-agent';
 import { listingsMerged } from '../listings/domain-events';
 import { isSameNumber, mightBeAmong, recordsOf } from '../listings/identity';
 import { setListingStatus } from '../listings/status';
+import { isForDisplay } from '../listings/withheld';
 import { planChange, rowOf } from './plan-home';
 
 /** Does to an agent's listing what the feed's record of `home` would. */
@@ -26,7 +27,7 @@ async function follow(context: Context, home: SavedHome, listing: SavedHome): Pr
     credit: home.feedCredit,
     isGone: false,
     isOffered: isOnMarket(home.status),
-    mayDisplay: !home.hiddenFor.includes('not_for_display'),
+    mayDisplay: isForDisplay(home),
   };
   await savePlans(context, [planChange(record, listing, context.now)]);
 }

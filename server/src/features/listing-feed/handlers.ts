@@ -10,6 +10,7 @@ import { feedStep, feedSync } from './jobs';
 import { readFeedState } from './read-state';
 import { forgetVersions } from './records';
 import { allowHeldRemovals } from './walks';
+import { withholdFromNotices } from './withhold';
 
 export const listingFeed = defineFeature(listingFeedApi, {
   access: { admin, verifiedAgent },
@@ -33,6 +34,6 @@ export const listingFeed = defineFeature(listingFeedApi, {
     sendClaimCode,
     claim: (context) => claimByCode(context, context.input.code),
   },
-  jobs: [feedSync, feedStep],
+  jobs: [feedSync, feedStep, withholdFromNotices],
   subscriptions: [endClaims],
 });

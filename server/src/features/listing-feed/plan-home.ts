@@ -8,12 +8,13 @@ import type { FileHome } from '../listing-imports/read-row';
 import { toWrite, type Owners, type Write } from '../listing-imports/save-plans';
 import type { SavedHome } from '../listing-imports/saved-homes';
 import { hasMoved } from '../listings/has-moved';
+import { WITHHELD } from '../listings/withheld';
 import type { FeedHome } from './read-record';
 
 export const NOBODY: Owners = { agentId: null, teamId: null };
 
-/** A saved home is still named in tours, messages and history, so these are erased and not only hidden. */
-const WITHHELD = { address: 'Address withheld', lat: null, lng: null, description: '' };
+/** Nobody here has a use for these of an unclaimed home, so they are erased and not only hidden. */
+const ERASED = { ...WITHHELD, description: '' };
 
 type Standing = Pick<
   FeedHome,
@@ -62,7 +63,7 @@ function planUnclaimed(
   const fresh = given && isOffered ? planRow(given, undefined, now) : '';
   if (typeof fresh === 'string') {
     const status = (given?.facts.status ?? saved.status) === 'closed' ? 'closed' : 'withdrawn';
-    return replace(saved, { ...saved, status, ...(!mayDisplay && WITHHELD) });
+    return replace(saved, { ...saved, status, ...(!mayDisplay && ERASED) });
   }
   const keepsGeocoded = fresh.home.lat === null && !hasMoved(saved, fresh.home);
   return replace(

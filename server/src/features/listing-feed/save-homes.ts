@@ -13,6 +13,7 @@ import { followOpenHouses } from './open-houses';
 import { planChange } from './plan-home';
 import { readProperty, type FeedHome } from './read-record';
 import { FOR_GOOD, textOf, type Outcomes, type Resource } from './resource';
+import { followWithholding } from './withhold';
 
 /** Otherwise each home of the first load would pass for new when its wording next changed. */
 const mattersToBuyers = ({ saved, home, hiddenFor }: FeedWrite): boolean =>
@@ -24,6 +25,7 @@ async function saveWrites(context: Context, writes: FeedWrite[], isNews: boolean
   if (writes.length === 0) return;
   const changed = await savePlans(context, writes);
   await saveLinks(context, writes);
+  await followWithholding(context, changed);
   const news = isNews ? changed.filter(mattersToBuyers) : [];
   await afterListingsChange(context, idsOf(changed.filter((write) => !news.includes(write))), {
     isNews: false,

@@ -18,3 +18,6 @@ export const listingActivating: DomainEvent<{ listingId: string }> = { name: 'li
 export const listingsMerged: DomainEvent<{ fromId: string; intoId: string }> = {
   name: 'listingsMerged',
 };
+
+/** The feed has just forbidden showing them. */
+export const listingsWithheld: DomainEvent<{ listingIds: string[] }> = { name: 'listingsWithheld' };

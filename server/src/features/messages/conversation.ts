@@ -11,6 +11,7 @@ import type { Database, Tables } from '../../db/database';
 import { lookUp } from '../../db/look-up';
 import { nestedRow } from '../../db/nested';
 import type { Context } from '../../services';
+import { isWithheld } from '../listings/withheld';
 import { labelOf, type Labelled } from '../visits/attendees';
 import { findHost, membersOf, SIDES, type Member, type VisitKey } from './members';
 import type { Reader, ThreadRow } from './tables';
@@ -18,6 +19,7 @@ import type { Reader, ThreadRow } from './tables';
 export interface LoadedThread extends ThreadRow {
   sides: Member[][];
   address: string | null;
+  isHomeWithheld: boolean;
   visit: (VisitKey & Labelled & { represented: boolean }) | null;
 }
 
@@ -41,6 +43,7 @@ export function selectThreads(db: Database): SelectQueryBuilder<Tables, 'threads
       sql<string | null>`(select address from listings where id = threads.listing_id)`.as(
         'address',
       ),
+      isWithheld('threads.listingId').as('isHomeWithheld'),
       nestedRow<LoadedThread['visit']>(sql`
         select visits.id, event_id, represented, anon_code, guest_name,
           buyer.display_name as buyer_name

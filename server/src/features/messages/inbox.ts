@@ -11,6 +11,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import { nestedRow } from '../../db/nested';
 import { readPage } from '../../db/paging';
 import type { Context } from '../../services';
+import { isWithheldFrom, WITHHELD } from '../listings/withheld';
 import { DELETED_ACCOUNT_LABEL, findAttendee, labelOf } from '../visits/attendees';
 import { othersAmong, selectThreads, whyClosed, type Conversation } from './conversation';
 import { deliveredTo, IS_OWN, selectLog } from './log';
@@ -51,6 +52,7 @@ function selectSummaries(context: Context, personId: string | Expression<string>
       unreadCount(context).as('unread'),
       nestedRow<Message | null>(sql`${selectLog(context, OWN_LOG).limit(1)}`).as('lastMessage'),
       EARLIER_NAMES.as('earlierNames'),
+      isWithheldFrom(OWN_LOG.personId, 'threads.listingId').as('isWithheld'),
       sql<string | null>`(
         select name from shared_names told where told.thread_id = threads.id and told.agent_id = reader.person_id
       )`.as('sharedName'),
@@ -71,7 +73,8 @@ function roleOfOthers({ kind, sides, personId, agentId }: Row): string {
 }
 
 function toSummary(row: Row, others = othersAmong(row.sides, row.personId)): ThreadSummary {
-  const { visit, personId, sharedName, address } = row;
+  const { visit, personId, sharedName } = row;
+  const { address } = row.isWithheld ? WITHHELD : row;
   if (visit && personId !== visit.id) {
     return {
       ...row,

@@ -14,6 +14,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import { atomically, type Context } from '../../services';
 import { findBuyerProfile, renewAnonCode } from '../buyers/profiles';
 import { fileInquiry } from '../contacts/file-inquiry';
+import { isWithheld, withheldIf } from '../listings/withheld';
 import { isOnSellingSide } from '../parties/selling-side';
 import { feedbackOf } from '../visits/feedback-of';
 import { findClaim, visitIdsOf } from '../visits/owners';
@@ -50,18 +51,20 @@ export async function hasSharedName({ db }: Context, visitor: Conversation): Pro
 
 export async function previewName(context: Context, visitor: Conversation): Promise<NamePreview> {
   const { agent, anonCode, ownerId } = await termsOf(context, visitor);
-  const visits = await context.db
+  const found = await context.db
     .selectFrom('visits')
     .innerJoin('listings', 'listings.id', 'visits.listingId')
     .select(['visits.id', 'address', 'timeZone', 'checkedInAt', 'profileSnapshot', 'doorAnswers'])
     .select([
       isOnSellingSide(agent.id, sql.ref('visits.listingId')).as('isKnownToAgent'),
       feedbackOf('visits.id').as('feedback'),
+      isWithheld('visits.listingId').as('isWithheld'),
     ])
     .where('visits.id', '=', ownerId ? sql<string>`any(${visitIdsOf(ownerId)})` : visitor.personId)
     .where('anonCode', '=', anonCode)
     .orderBy('checkedInAt', 'desc')
     .execute();
+  const visits = found.map((visit) => withheldIf(visit.isWithheld, visit));
   return { agentId: agent.id, agentName: agent.name, anonCode, visits };
 }
 

@@ -40,7 +40,7 @@ function noticeOf({ thread, personId, isVisitor }: Conversation, message: Messag
   const sender = isVisitor ? thread.visit && labelOf(thread.visit) : message.senderName;
   return {
     type: 'message_received',
-    title: dotted(sender, thread.address),
+    title: dotted(sender, !thread.isHomeWithheld && thread.address),
     body: previewOf(message),
     route: routeOf(thread.id),
     data: { listingId: thread.listingId ?? undefined },

@@ -15,6 +15,7 @@ import { agentContactOf } from '../agents/agent-contact';
 import { verifiedAgentOf } from '../buyers/buyers-agents';
 import { isComing } from '../events/read-events';
 import { listingBriefOf } from '../listings/brief';
+import { isWithheld, withheldIf } from '../listings/withheld';
 import { listingsWhere, partiesOf, partOf, type WithParties } from '../parties/parties';
 import { isRequestOf } from './own-requests';
 
@@ -29,6 +30,8 @@ export interface GuardedRequest
   sendTo: string | null;
   /** Null for a home that has set no rules. */
   approval: Approval | null;
+  /** Its home may not be shown, and nobody has to find it any more. */
+  isWithheld: boolean;
 }
 
 const APP_AGENT = nestedRow<ShowingAgent | null>(sql`
@@ -37,7 +40,10 @@ const APP_AGENT = nestedRow<ShowingAgent | null>(sql`
   from agent_profiles profile join users on users.id = user_id where user_id = request.agent_id
 `);
 
-function selectRequests({ db }: Context) {
+const isAheadAt = (now: Instant): RawBuilder<boolean> =>
+  sql`(expires_at > ${now} or ${isComing(now)})`;
+
+function selectRequests({ db, now }: Context) {
   return db
     .selectFrom('showingRequests as request')
     .leftJoin('users as buyer', 'buyer.id', 'request.buyerId')
@@ -54,6 +60,9 @@ function selectRequests({ db }: Context) {
       agentContactOf('buyerProfiles.agentId').as('buyerAgent'),
       APP_AGENT.as('appAgent'),
       listingBriefOf('request.listingId').as('listing'),
+      sql<boolean>`${isWithheld('request.listingId')} and ${isAheadAt(now)} is not true`.as(
+        'isWithheld',
+      ),
     ]);
 }
 
@@ -86,6 +95,7 @@ export function shownTo(viewer: { id: string }, request: GuardedRequest): Showin
   const isAttending = viewer.id === request.agentId;
   return {
     ...request,
+    listing: withheldIf(request.isWithheld && !partOf(request, viewer), request.listing),
     buyerContact: part === 'assistant' ? null : request.buyerContact,
     instructions: isAttending ? request.instructions : null,
     mayAnswer: part !== null,
@@ -130,7 +140,7 @@ export async function pageOfOwnShowings(
   context: Context & SignedIn,
   { when, cursor }: Input<typeof showingsApi.mine>,
 ): Promise<Page<ShowingRequest>> {
-  const isAhead = sql<boolean>`(expires_at > ${context.now} or ${isComing(context.now)})`;
+  const isAhead = isAheadAt(context.now);
   const wantsPast = when === 'past';
   const requests = selectRequests(context)
     .where(isRequestOf(context.caller.id))

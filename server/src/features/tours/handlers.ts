@@ -16,7 +16,7 @@ import { accountDeleted } from '../accounts/domain-events';
 import { agentRejected, agentRetired } from '../agents/domain-events';
 import { agentLinksEnded } from '../buyers/domain-events';
 import { openHousesChanged } from '../events/domain-events';
-import { listingsEnded } from '../listings/domain-events';
+import { listingsEnded, listingsWithheld } from '../listings/domain-events';
 import { showingsChanged } from '../showings/domain-events';
 import { tourAgent, tourPlanner, tourViewer } from './access';
 import { tourEntries } from './calendar';
@@ -95,6 +95,9 @@ export const tours = defineFeature(toursApi, {
     tourEntries,
     on(showingsChanged, (context, { requests }) => followRequests(context, requests)),
     on(openHousesChanged, (context, { listingIds }) =>
+      followHomes(context, 'open_houses', listingIds),
+    ),
+    on(listingsWithheld, (context, { listingIds }) =>
       followHomes(context, 'open_houses', listingIds),
     ),
     on(listingsEnded, (context, { listingIds }) => followHomes(context, 'showings', listingIds)),

@@ -9,6 +9,7 @@ import type { Tables } from '../../db/database';
 import { lockRow } from '../../db/locks';
 import type { Context } from '../../services';
 import { listingCardOf } from '../listings/card';
+import { isWithheldFrom } from '../listings/withheld';
 import { findRequests, type GuardedRequest } from '../showings/read-requests';
 import type { StopRow, TourRow } from './tables';
 import { maySeeStop } from './viewers';
@@ -21,6 +22,8 @@ export interface Stop extends StopRow {
   request: GuardedRequest | undefined;
   time: Span | null;
   isDone: boolean;
+  /** From the viewer, where there is one. */
+  isWithheld: boolean;
 }
 
 const nameOf = (column: string): RawBuilder<string | null> =>
@@ -68,6 +71,11 @@ export async function loadEveryStop(
     .selectAll('tourStops')
     .select(
       listingCardOf('tourStops.listingId', context.now).$castTo<ListingCard | null>().as('listing'),
+    )
+    .select(
+      (viewerId ? isWithheldFrom(viewerId, 'tourStops.listingId') : sql<boolean>`false`).as(
+        'isWithheld',
+      ),
     )
     .where('tourId', '=', tourId)
     .where(viewerId ? maySeeStop(viewerId) : sql<boolean>`true`)

@@ -4,10 +4,21 @@ import { isMoving } from '@open-house/contract/showings/request-rules';
 import { driveMinutes } from '@open-house/contract/tours/drives';
 import { timedStops, type StopStatus, type Tour } from '@open-house/contract/tours/tour';
 import type { Context } from '../../services';
+import { withheldIf } from '../listings/withheld';
 import type { TourGrant } from './access';
 import { loadEveryStop, summaryFor, type Stop, type StoredTour } from './load-tour';
 import { describeOpening, timeOpenHouses } from './open-house-times';
 import { readThoughts } from './thoughts';
+
+/** Whoever still has an appointment must be able to find the home. */
+function asShown(stop: Stop, now: Instant): Stop {
+  const { request, arrangement, time } = stop;
+  const isExpected = request
+    ? !request.isWithheld
+    : arrangement === 'agreed' && time !== null && time.end > now;
+  const listing = stop.listing && withheldIf(stop.isWithheld && !isExpected, stop.listing);
+  return { ...stop, listing, home: listing ?? stop.home };
+}
 
 /** The stops that this reader may see, at the times that they may see. */
 export async function readStops(
@@ -17,7 +28,7 @@ export async function readStops(
 ): Promise<Stop[]> {
   const stops = await loadEveryStop(context, tour.id, readerId);
   const timed = tour.kind === 'showings' ? stops : timeOpenHouses(tour, stops);
-  return timed.filter(({ removedAt }) => !removedAt);
+  return timed.filter(({ removedAt }) => !removedAt).map((stop) => asShown(stop, context.now));
 }
 
 function statusOf({ request, arrangement, time }: Stop, now: Instant): StopStatus {
