@@ -7,6 +7,7 @@ import { ASK_ITS_AGENT } from '@open-house/contract/listings/endpoints';
 import { messagesApi } from '@open-house/contract/messages/endpoints';
 import { rsvpsApi } from '@open-house/contract/rsvps/endpoints';
 import { savedSearchesApi } from '@open-house/contract/saved-searches/endpoints';
+import { searchApi } from '@open-house/contract/search/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { expect, test } from 'vitest';
 import { property } from '../../../../dev/stand-ins/fake-feed';
@@ -74,6 +75,13 @@ test('the first load tells nobody, and a home that comes later does', async () =
   feed.put('Property', property(5));
   await sync();
   expect(await noticesOf(buyer)).toHaveLength(1);
+});
+
+test("the search box knows the first load's neighborhoods", async () => {
+  (await connect('reso')).put('Property', property(1, { SubdivisionName: 'Pickering Wharf' }));
+  await sync();
+  const { items } = await cast.stranger.call(searchApi.cities, { startingWith: 'pickering wh' });
+  expect(items).toEqual([{ city: 'Pickering Wharf', state: 'MA' }]);
 });
 
 test('an unclaimed home can be visited, but takes no request or message', async () => {

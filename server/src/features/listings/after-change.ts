@@ -4,7 +4,7 @@ import { emit } from '../../domain-events';
 import { announceEach } from '../../live/announce';
 import type { Context } from '../../services';
 import { partiesOf, whoMay } from '../parties/parties';
-import { listingsChanged, listingsEnded } from './domain-events';
+import { listingsChanged, listingsEnded, listingsSaved } from './domain-events';
 import { geocodeLater } from './geocode';
 import { settleTwins } from './twins';
 
@@ -31,8 +31,9 @@ export async function afterListingsChange(
     else if (lat === null || zip === null) unlocated.push(id);
   }
 
-  if (isNews)
-    await emit(context, listingsChanged, { listingIds: [...new Set([...listingIds, ...twinIds])] });
+  const saved = { listingIds: [...new Set([...listingIds, ...twinIds])] };
+  await emit(context, listingsSaved, saved);
+  if (isNews) await emit(context, listingsChanged, saved);
   if (ended.length > 0) await emit(context, listingsEnded, { listingIds: ended });
   await geocodeLater(context, unlocated, isNews);
   await announceEach(

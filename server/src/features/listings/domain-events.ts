@@ -1,6 +1,9 @@
 import type { DomainEvent } from '../../domain-events';
 
 /** Created or changed in any way. */
+export const listingsSaved: DomainEvent<{ listingIds: string[] }> = { name: 'listingsSaved' };
+
+/** The same, but not where it is no news to buyers, as in a feed's first load. */
 export const listingsChanged: DomainEvent<{ listingIds: string[] }> = { name: 'listingsChanged' };
 
 /** Nothing more can be held at them: they are closed, withdrawn, or drafts with no agent. */

@@ -2,7 +2,7 @@ import { searchApi } from '@open-house/contract/search/endpoints';
 import { anyone } from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
-import { listingsChanged } from '../listings/domain-events';
+import { listingsSaved } from '../listings/domain-events';
 import { findListings } from './find-listings';
 import { learnPlaces, suggestPlaces } from './known-places';
 import { loadGazetteer } from './tasks';
@@ -17,7 +17,5 @@ export const search = defineFeature(searchApi, {
     }),
   },
   tasks: [loadGazetteer],
-  subscriptions: [
-    on(listingsChanged, (context, { listingIds }) => learnPlaces(context, listingIds)),
-  ],
+  subscriptions: [on(listingsSaved, (context, { listingIds }) => learnPlaces(context, listingIds))],
 });
