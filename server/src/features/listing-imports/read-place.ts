@@ -24,17 +24,25 @@ function withUnit(street: string, unit: string): string {
 /** A bare number is a service's own code for a street or a town. */
 const inWords = (cell: string): string | number => (hasLetters(cell) ? cell : NaN);
 
+/** A column of numbers with a blank in it comes out of many data tools as "410.0". */
+const asWhole = (cell: string): string => cell.replace(/^(\d+)\.0$/, '$1');
+
 export function readPlace(row: RowReader): Facts {
   const [city, state] = [row.text('city'), row.text('state')];
   const [inCity, inState] = [splitPlace(city), splitPlace(state)];
-  const parts = STREET_PARTS.map((part) => row.text(part)).filter(Boolean);
+  const parts = STREET_PARTS.map((part) => asWhole(row.text(part))).filter(Boolean);
   const whole = splitAddress(
     row.text('address') || (row.text('streetName') && parts.join(' ')),
     city,
   );
   const spelledOut = [inState, inCity, whole].find((place) => place.state);
   return {
-    address: row.value('address', RULES.address, inWords, withUnit(whole.street, row.text('unit'))),
+    address: row.value(
+      'address',
+      RULES.address,
+      inWords,
+      withUnit(whole.street, asWhole(row.text('unit'))),
+    ),
     city: row.value('city', RULES.city, inWords, inCity.city ?? (city || spelledOut?.city)),
     state: row.value('state', RULES.state, String, inState.state ?? (state || spelledOut?.state)),
     zip: row.value('zip', RULES.zip, toZip, row.text('zip') || spelledOut?.zip),
