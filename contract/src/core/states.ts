@@ -14,13 +14,16 @@ export const STATE_NAMES: Readonly<Record<string, string>> = {
   WV: 'West Virginia', WI: 'Wisconsin', WY: 'Wyoming',
 };
 
+const STATE_CODES = new Map(
+  Object.entries(STATE_NAMES).flatMap(([code, name]) => [
+    [code, code],
+    [name.toUpperCase(), code],
+  ]),
+);
+
 /** "ma", "N.H." and "New York" give their postal codes. Null when it is no state. */
 export function parseState(value: string): string | null {
-  const wanted = value.replace(/\./g, '').trim().toUpperCase();
-  const found = Object.entries(STATE_NAMES).find(
-    ([code, name]) => code === wanted || name.toUpperCase() === wanted,
-  );
-  return found?.[0] ?? null;
+  return STATE_CODES.get(value.replace(/\./g, '').trim().toUpperCase()) ?? null;
 }
 
 export const state = typed((value) => parseState(value) ?? value).oneOf(

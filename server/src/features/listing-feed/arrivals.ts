@@ -40,9 +40,10 @@ export async function planArrivals(
     mlsNumber: given?.mlsNumber,
   }));
   const agentIds = [...claimants.values()].flatMap(({ agentId }) => agentId ?? []);
+  // `is true` keeps PostgreSQL off the agents' indexes, where old statistics show few such homes.
   const nearby = await loadSavedHomes(
     context,
-    sql`((agent_id is null and ${mightBeAt(identities)}) or (agent_id = ${anyOf(agentIds)} and ${mightBeAmong(identities)}))`,
+    sql`(((agent_id is null) is true and ${mightBeAt(identities)}) or (agent_id = ${anyOf(agentIds)} and ${mightBeAmong(identities)}))`,
   );
   const links = await findLinks(context, 'listingId', idsOf(nearby));
   const free = new Set(nearby.filter(({ id }) => !links.get(id)?.isOffered));

@@ -46,16 +46,29 @@ export function refusalIn({ status, headers }: OutboundReply, now: Instant): Fee
   return new FeedError(`The feed ${cause} (${status}).`, status, Math.min(wait || 0, DAY));
 }
 
-/** Takes at least the request's share of the vendor's quota. Requests go one at a time. */
+const rests = new WeakMap<Feed, Promise<void>>();
+
+/** Until the last request has had its share of the vendor's quota. Its reply is saved meanwhile. */
+export async function keepToQuota(feed: Feed): Promise<void> {
+  await rests.get(feed);
+}
+
+/** Requests go one at a time. */
 export async function sendPaced(
   feed: Feed,
   send: SendRequest,
   request: OutboundRequest,
 ): Promise<OutboundReply> {
   const { msPerRequest, msPerMegabyte } = VENDORS[feed.kind];
+  await keepToQuota(feed);
   const rest = setTimeout(msPerRequest);
-  const reply = await send(request).finally(() => rest);
-  await setTimeout((reply.body.length / MEGABYTE) * msPerMegabyte);
+  rests.set(feed, rest);
+  const reply = await send(request);
+  const msForSize = (reply.body.length / MEGABYTE) * msPerMegabyte;
+  rests.set(
+    feed,
+    rest.then(() => setTimeout(msForSize)),
+  );
   return reply;
 }
 

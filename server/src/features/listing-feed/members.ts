@@ -8,9 +8,13 @@ import type { Member } from './tables';
 
 export const toMemberId = (value: unknown): string => textOf(value).toUpperCase();
 
-export const firstPhone = (...values: unknown[]): string =>
-  values.map((value) => textOf(value) && parsePhoneWithExtension(textOf(value))).find(Boolean) ??
-  '';
+export function firstPhone(...values: unknown[]): string {
+  for (const typed of values.map(textOf)) {
+    const phone = typed && parsePhoneWithExtension(typed);
+    if (phone) return phone;
+  }
+  return '';
+}
 
 export function toEmail(value: unknown): string | null {
   const address = textOf(value).toLowerCase();

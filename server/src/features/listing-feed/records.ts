@@ -1,6 +1,7 @@
 // The keys that the feed has sent, for sweeps to compare with.
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/any-of';
+import { preferIndexes } from '../../db/prefer-indexes';
 import { saveRows } from '../../db/save-rows';
 import type { Context } from '../../services';
 import { lockFeed, type FeedRecord, type Resource } from './resource';
@@ -17,6 +18,8 @@ export async function saveRecords(
 ): Promise<void> {
   if (records.length === 0) return;
   await lockFeed(context);
+  // A first load outruns the tables' statistics, and each page would read all those before it.
+  await preferIndexes(context.db);
   const outcomes = await resource.save(context, records, { isFirstLoad: !walk.loadedAt });
   const rows = records.map(({ key, modified }) => {
     const { liveUntil = null, problem = null } = outcomes.get(key) ?? {};
@@ -34,6 +37,7 @@ export async function markSeen(
   walk: Walk,
   records: FeedRecord[],
 ): Promise<FeedRecord[]> {
+  await preferIndexes(db);
   const known = await db
     .updateTable('feedRecords')
     .set({ seenInSweep: walk.sweep })

@@ -1,4 +1,5 @@
 import type { Instant } from '@open-house/contract/core/time';
+import { keepToQuota } from './connection';
 import { members } from './members';
 import { openHouses } from './open-houses';
 import { copyNextPhotos } from './photos';
@@ -24,5 +25,8 @@ export async function takeStep(context: FeedContext): Promise<Instant[]> {
     return [now];
   } catch (error) {
     return [now, await pause({ ...context, now: context.clock.now() }, walk, error)];
+  } finally {
+    // Another process may take the next step.
+    await keepToQuota(context.feed);
   }
 }

@@ -82,9 +82,8 @@ export function readMayShowOnline(row: RowReader): boolean {
 
 /** All but the type and the status, whose codes the agent may have to explain. */
 export function readFacts(row: RowReader, isDayFirst: boolean): Facts {
+  const [place, position] = [readPlace(row), readPosition(row)];
   return {
-    ...readPlace(row),
-    ...readPosition(row),
     price: row.value('price', RULES.price, toPrice),
     beds: row.value('beds', RULES.beds, toBeds),
     baths: readBaths(row),
@@ -103,5 +102,7 @@ export function readFacts(row: RowReader, isDayFirst: boolean): Facts {
     listedOn: row.value('listedOn', RULES.listedOn, (cell) => toDay(cell, isDayFirst) ?? cell),
     hasHoa: row.value('hasHoa', RULES.hasHoa, toFlag),
     isWaterfront: row.value('isWaterfront', RULES.isWaterfront, toFlag),
+    ...place,
+    ...position,
   };
 }

@@ -32,8 +32,9 @@ export class RowReader {
   /** Empty for a blank cell, "N/A" and the like, or a column that the file lacks. */
   text(field: ImportField): string {
     const column = this.columns[field];
-    if (column === undefined) return '';
-    const cell = clean(this.cells[column] ?? '');
+    const given = column !== undefined && this.cells[column];
+    if (!given) return '';
+    const cell = clean(given);
     if (isBlank(cell)) return '';
     return field === 'description' ? cell : cell.replace(/\s+/g, ' ');
   }
