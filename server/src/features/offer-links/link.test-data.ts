@@ -16,8 +16,8 @@ export async function openOfferForm({ server, agent, listing }) {
   return browserOf(server).open(url);
 }
 
-export function uploadTo({ url }, file) {
+export function uploadTo({ url }, file, fields = {}) {
   const body = new FormData();
-  body.set('file', file);
+  for (const [name, value] of Object.entries({ file, ...fields })) body.set(name, value);
   return fetch(url, { method: 'POST', body });
 }

@@ -15,6 +15,7 @@ import { ActionButton, ActionRefusal, Folded } from '../../pages/action-button';
 import { AgentCard } from '../../pages/brand';
 import { Layout } from '../../pages/layout';
 import { Badge, HomeHeading, LinkButton, Notice, Section } from '../../pages/parts';
+import { PdfForm } from '../../pages/pdf-form';
 import { findBrandedAgent } from '../brands/branded-agent';
 import { callNotice } from '../offer-calls/call-notice';
 import { changeOffer } from '../offers/access';
@@ -46,16 +47,9 @@ function Files({ offer, linkToken }: { offer: SentOffer; linkToken: string }): V
           <ActionButton label="Remove" fields={{ detach: offerFileId }} />
         </div>
       ))}
-      <form method="post" enctype="multipart/form-data">
-        <label class="field">
-          <span class="label">PDF, up to {MAX_DOCUMENT_MEGABYTES} MB</span>
-          <input class="input" type="file" name="file" accept="application/pdf" required />
-        </label>
+      <PdfForm kind={offer.files.length > 0 ? 'secondary' : 'primary'}>
         <p class="small muted">{NO_LETTERS}</p>
-        <button class={offer.files.length > 0 ? 'button secondary' : 'button primary'}>
-          Attach it
-        </button>
-      </form>
+      </PdfForm>
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import { requestManager } from '../showings/access';
 import { issueShowingLink, tellAgentsByLink } from '../showings/agent-link';
 import { showingsChanged, type ShowingChange } from '../showings/domain-events';
 import { bodyOf } from '../showings/notices';
+import { offerFormPage } from './offer-pages';
 import { codePage, detailsPage, timePage } from './request-pages';
 import { movePage, showingPage } from './showing-pages';
 
@@ -43,5 +44,5 @@ export const showingLinks = defineFeature(showingLinksApi, {
         }));
     }),
   ],
-  pages: definePages(detailsPage, codePage, timePage, showingPage, movePage),
+  pages: definePages(detailsPage, codePage, timePage, showingPage, movePage, offerFormPage),
 });

@@ -1,6 +1,8 @@
 import { links } from '@open-house/contract/core/links';
 import { entryCodesApi } from '@open-house/contract/entry-codes/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
+import { offerCallsApi } from '@open-house/contract/offer-calls/endpoints';
+import { offersApi } from '@open-house/contract/offers/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { LINK_IS_THEIRS, showingLinksApi } from '@open-house/contract/showing-links/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
@@ -150,4 +152,25 @@ test('afterwards they are asked for feedback and get offer alerts, until they st
   await page.submit({ action: 'mute' });
   await alert();
   expect(await subjectsMailed()).toEqual(mailed);
+});
+
+test('once it is confirmed, their page has the call for offers and a form that knows them', async () => {
+  const { agent, listingId } = home;
+  const { page, requestId } = await askByLink(3);
+  const formUrl = `${page.url}/offer`;
+  expect(page.html).not.toContain('Send an offer');
+  expect((await open(formUrl)).status).toBe(404);
+
+  await agent.call(showingsApi.confirm, { requestId, slot: home.at(3) });
+  const call = { listingId, deadline: home.at(48), instructions: 'With proof of funds.' };
+  await agent.call(offerCallsApi.save, call);
+  expect((await open(page.url)).html).toMatch(/With proof of funds.*\/offer"[^>]*>Send an offer/);
+  const form = await open(formUrl);
+  const known = { agentName: 'Pat Outsider', agentFirm: 'Far Realty', sendTo: email };
+  for (const [name, value] of Object.entries(known))
+    expect(form.html).toContain(`name="${name}" value="${value}"`);
+  await form.submit({ ...known, buyerName: 'Lin Chen', price: '515000' });
+  expect((await agent.call(offersApi.list, { listingId })).items).toMatchObject([
+    { road: 'link', price: '515000' },
+  ]);
 });

@@ -21,6 +21,7 @@ import { updateRequest } from '../showings/change-request';
 import { loadRequest, type GuardedRequest } from '../showings/read-requests';
 import { REQUESTS } from '../showings/request-showing';
 import { accept, move, reportOutcome, sayLate, withdraw } from '../showings/steps';
+import { wayToOffer } from './offer-pages';
 import { Actions, feedbackOrRefusal, gettingIn, Updates } from './showing-parts';
 
 function act(
@@ -74,6 +75,7 @@ export const showingPage = linkPage(SHOWING_LINK, {
         <Updates request={request} />
         {await gettingIn(context, request)}
         <Actions request={request} context={context} />
+        {await wayToOffer(context, request)}
         {lead && <AgentCard agent={lead} role="Listing agent" />}
         <p class="small muted">
           This link is yours alone.{' '}
