@@ -29,31 +29,38 @@ export async function filesSeenBy(
   return files.filter((file) => file.isShared || sides.every((side) => side === file.side));
 }
 
+type Place = Pick<ClosingFileRow, 'closingId' | 'milestoneId' | 'side' | 'isShared' | 'uploaderId'>;
+
 /** The same PDF on the same step again gives the first, since people try again when a reply is lost. */
-export async function attachFile(context: StepRequest & { file: Upload }): Promise<{ id: string }> {
-  const { db, now, caller, closing, rights } = context;
-  const { fileId, sha256, name } = context.file;
-  const side = sideOf(rights.yourRole);
-  const { id: milestoneId } = await loadStep(context, context.params.milestoneId);
-  const own = (await filesSeenBy(context, closing.id, [side])).filter((file) => file.side === side);
+export async function addFile(
+  context: Context,
+  { fileId, sha256, name }: Upload,
+  place: Place,
+): Promise<{ id: string; isNew: boolean }> {
+  const { db, now } = context;
+  const { closingId, milestoneId, side } = place;
+  const own = (await filesSeenBy(context, closingId, [side])).filter((file) => file.side === side);
   const earlier = own.find((file) => file.milestoneId === milestoneId && file.sha256 === sha256);
-  if (earlier) return earlier;
+  if (earlier) return { id: earlier.id, isNew: false };
   if (own.length >= MAX_FILES_PER_SIDE) refuse(TOO_MANY_FILES);
-  return db
+  const { id } = await db
     .insertInto('closingFiles')
-    .values({
-      closingId: closing.id,
-      milestoneId,
-      fileId,
-      sha256,
-      name: tidyPdfName(name),
-      side,
-      isShared: false,
-      uploaderId: caller.id,
-      attachedAt: now,
-    })
+    .values({ ...place, fileId, sha256, name: tidyPdfName(name), attachedAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
+  return { id, isNew: true };
+}
+
+export async function attachFile(context: StepRequest & { file: Upload }): Promise<{ id: string }> {
+  const { caller, closing, rights, file } = context;
+  const step = await loadStep(context, context.params.milestoneId);
+  return addFile(context, file, {
+    closingId: closing.id,
+    milestoneId: step.id,
+    side: sideOf(rights.yourRole),
+    isShared: false,
+    uploaderId: caller.id,
+  });
 }
 
 export async function removeFiles(context: Context, which: Partial<ClosingFileRow>): Promise<void> {

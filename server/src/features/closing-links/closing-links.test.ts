@@ -5,6 +5,7 @@ import { closingLinksApi } from '@open-house/contract/closing-links/endpoints';
 import { NOT_YOURS_TO_INVITE } from '@open-house/contract/closing-links/participant';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { NOT_FOUND } from '@open-house/contract/core/errors';
+import { NOT_A_PDF } from '@open-house/contract/core/file-errors';
 import { DAY } from '@open-house/contract/core/time';
 import { privateLinksApi } from '@open-house/contract/private-links/endpoints';
 import { beforeEach, expect, test } from 'vitest';
@@ -14,6 +15,7 @@ import { pdfOf } from '../../files/pdf.test-data';
 import { closingWithBothSides } from '../closings/closing.test-data';
 import { milestoneReminders } from '../closings/reminders';
 import { browserOf } from '../door/browser.test-data';
+import { uploadTo } from '../offer-links/link.test-data';
 import { inviteByLink } from './participant.test-data';
 
 const { server, cast } = useTestServer();
@@ -93,6 +95,39 @@ test("the seller's attorney ticks their own step and a deposit, and the buyer's 
   ).toEqual(['Done: Purchase and sale agreement', 'Received: Deposit']);
 });
 
+test("an outside buyer's agent ticks their client's steps, and not the lender's", async () => {
+  const page = await open(await invite(agent, 'buyer_agent'));
+  const tick = async (title) =>
+    (await page.submit({ ...(await stepNamed(title)), done: true })).status;
+  expect([await tick('Home inspection'), await tick('Mortgage commitment')]).toEqual([200, 403]);
+});
+
+test("a lender's file stays with the side that invited them, unless that is the seller's", async () => {
+  const handIn = async (link, title, file) => uploadTo(link, file, await stepNamed(title));
+  const namesFor = async (person) =>
+    (await act(person, closingFilesApi.list)).files.map(({ name }) => name);
+  const toldOf = async (person) =>
+    (await takeNotices(server, person, 'closing_changed')).filter(
+      ({ title }) => title === 'Lee Linked attached a file',
+    );
+
+  const theirs = await invite(rep, 'lender');
+  const terms = pdfOf('terms', 'terms.pdf');
+  await handIn(theirs, 'Mortgage commitment', terms);
+  expect(await (await handIn(theirs, 'Mortgage commitment', terms)).text()).toContain('terms.pdf');
+  expect((await handIn(theirs, 'Home inspection', terms)).status).toBe(404);
+  const refused = await handIn(theirs, 'Mortgage commitment', new File(['words'], 'fake.pdf'));
+  expect(refused.status).toBe(NOT_A_PDF.status);
+  expect([await namesFor(buyer), await namesFor(agent)]).toEqual([['terms.pdf'], []]);
+  expect([(await toldOf(buyer)).length, (await toldOf(agent)).length]).toEqual([1, 0]);
+
+  const letter = pdfOf('letter', 'letter.pdf');
+  await handIn(await invite(agent, 'lender'), 'Mortgage commitment', letter);
+  expect(await namesFor(seller)).toEqual(['letter.pdf']);
+  expect(await namesFor(buyer)).toEqual(['letter.pdf', 'terms.pdf']);
+  expect(await toldOf(agent)).toHaveLength(1);
+});
+
 test("the lender enters the loan's dates, with each fault by its field", async () => {
   const page = await open(await invite(rep, 'lender'));
   server.clock.advance(40 * DAY);
@@ -136,7 +171,8 @@ test("a lender who saves after the agent is warned, and keeps both people's date
 
 test('they hear when what they see moves, are reminded of their own, and no more once revoked', async () => {
   const address = `${randomUUID()}@example.test`;
-  const { id: linkId } = await invite(agent, 'lender', address);
+  await invite(agent, 'lender');
+  const { id: linkId, url } = await invite(agent, 'lender', address);
   await act(agent, closingsApi.addStep, { title: 'Move out', due: '2037-03-04', owner: 'seller' });
   const moveTo = async (title, due) =>
     act(agent, closingsApi.editStep, { ...(await stepNamed(title)), title, due });
@@ -160,6 +196,7 @@ test('they hear when what they see moves, are reminded of their own, and no more
     'Home inspection moved to Tue, Mar 3',
     'Mortgage commitment moved to Tue, Mar 3',
   ]);
+  for (const { text } of server.messageSender.sentTo(address)) expect(text).toContain(url);
 });
 
 test.each([

@@ -1,14 +1,11 @@
-import { closingLinksApi } from '@open-house/contract/closing-links/endpoints';
 import { headlineOf, isUnderWay } from '@open-house/contract/closings/closing';
 import { WIRE_WARNING } from '@open-house/contract/closings/milestone';
 import { ROLES } from '@open-house/contract/closings/roles';
-import { endpointPath } from '@open-house/contract/core/client';
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
 import { formatMoney } from '@open-house/contract/core/money';
 import { dotted } from '@open-house/contract/core/words';
 import { formatPlace } from '@open-house/contract/listings/listing';
-import type { VNode } from 'preact';
 import { ActionRefusal } from '../../pages/action-button';
 import { AgentCard } from '../../pages/brand';
 import { CoverPage } from '../../pages/cover-page';
@@ -16,7 +13,6 @@ import type { FormValues } from '../../pages/form';
 import { Notice, Section } from '../../pages/parts';
 import type { Context } from '../../services';
 import { findBrandedAgent } from '../brands/branded-agent';
-import type { ClosingFileRow } from '../closing-files/tables';
 import { buyerNameOf, changeClosing } from '../closings/guarded-closing';
 import { riskOf, saveMortgage } from '../closings/mortgage';
 import { setDone } from '../closings/steps';
@@ -27,26 +23,11 @@ import { linkPage } from '../private-links/link-page';
 import { CLOSING_LINK, grantByLink, type ParticipantGrant } from './access';
 import { LOAN_FORM, LoanForm, readLoanForm } from './loan-form';
 import { STEP_STYLES, StepList } from './step-list';
-import { readTheirPart, ticksStep } from './their-part';
+import { Files, handInFile } from './their-files';
+import { answersFor, readTheirPart, ticksStep } from './their-part';
 
 const keepsLoan = ({ participant, closing }: ParticipantGrant): boolean =>
   participant.role === 'lender' && closing.mortgage.financed;
-
-function Files({ files, linkToken }: { files: ClosingFileRow[]; linkToken: string }): VNode | null {
-  if (files.length === 0) return null;
-  return (
-    <Section title="Files">
-      {files.map(({ id, name }) => (
-        <a
-          class="card"
-          href={endpointPath(closingLinksApi.download, { linkToken, closingFileId: id })}
-        >
-          <b>{name}</b>
-        </a>
-      ))}
-    </Section>
-  );
-}
 
 async function saveLoan(context: Context & ParticipantGrant, form: FormValues): Promise<void> {
   const { closing, participant } = context;
@@ -67,6 +48,8 @@ async function tick(context: Context & ParticipantGrant, form: FormValues): Prom
 }
 
 export const closingPage = linkPage(CLOSING_LINK, {
+  takesFile: true,
+
   async show(request) {
     const { link, query } = request;
     const context = { ...request, ...(await grantByLink(request, link)) };
@@ -83,8 +66,9 @@ export const closingPage = linkPage(CLOSING_LINK, {
     const list = { participant, today: isLive ? today : null };
     const dates = steps.filter(({ kind }) => kind !== 'deposit');
     const theirs = dates
-      .filter(({ owner }) => owner === participant.role)
+      .filter((step) => answersFor(participant, step))
       .sort((a, b) => Number(a.done) - Number(b.done));
+    const others = steps.filter((step) => !theirs.includes(step));
     return (
       <CoverPage
         title={`Closing on ${listing.address}`}
@@ -124,9 +108,9 @@ export const closingPage = linkPage(CLOSING_LINK, {
         <StepList
           {...list}
           title="Other dates"
-          steps={dates.filter(({ owner }) => owner !== participant.role)}
+          steps={dates.filter((step) => others.includes(step))}
         />
-        <Files files={files} linkToken={link.token} />
+        <Files holder={context} files={files} steps={isLive ? [...theirs, ...others] : []} />
         {agent && <AgentCard agent={agent} role="Invited by" />}
       </CoverPage>
     );
@@ -136,7 +120,8 @@ export const closingPage = linkPage(CLOSING_LINK, {
     const { link } = request;
     const act = form.form === LOAN_FORM ? saveLoan : tick;
     const holder = { ...request, ...(await grantByLink(request, link)) };
-    await changeClosing(holder, (context) => act(context, form));
+    if (request.response.request.isMultipart()) await handInFile(holder);
+    else await changeClosing(holder, (context) => act(context, form));
     return `${links.closing(link.token)}?saved`;
   },
 });

@@ -17,6 +17,7 @@ import { changeClosing, type GuardedClosing } from '../closings/guarded-closing'
 import { shareLink } from '../private-links/issue-link';
 import { revokeLinks } from '../private-links/revoke-links';
 import { CLOSING_LINK, hasWorkingLink, isInviter } from './access';
+import { nextToken } from './link-address';
 import type { ParticipantRow } from './tables';
 
 type Inviting = Context & ClosingGrant & { input: Input<typeof closingLinksApi.invite> };
@@ -73,7 +74,8 @@ export async function inviteParticipant(request: Inviting): Promise<NewLink> {
   const { listingId, address } = request.closing;
   const subjectId = await changeClosing(request, saveParticipant);
   const introduction = `Here is your part in the closing on ${address}:`;
-  return shareLink(request, CLOSING_LINK, { subjectId, listingId, introduction });
+  const token = await nextToken(request, subjectId);
+  return shareLink(request, CLOSING_LINK, { subjectId, listingId, introduction, token });
 }
 
 export async function removeParticipant(context: Context, { id }: ParticipantRow): Promise<void> {

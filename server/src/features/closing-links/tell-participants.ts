@@ -4,13 +4,12 @@ import type { News } from '../closings/domain-events';
 import { loadClosing } from '../closings/guarded-closing';
 import { sendNews, type LinkNews } from '../private-links/send-news';
 import { findParticipant, hasWorkingLink } from './access';
+import { latestAddress } from './link-address';
 import { participantsOf } from './participants';
 import type { ParticipantRow } from './tables';
 import { seesStep } from './their-part';
 
-// Only a link's hash is kept, so no later message can hold its address.
-const FOOTER =
-  'Your private link to this closing has the rest. To stop these, ask whoever sent it.';
+const HOW_TO_STOP = 'To stop these, ask whoever sent you this link.';
 
 export const tellParticipant: Job<LinkNews & { participantId: string }> = {
   name: 'tell-closing-participant',
@@ -20,7 +19,8 @@ export const tellParticipant: Job<LinkNews & { participantId: string }> = {
     if (!participant?.sendTo) return;
     const closing = await loadClosing(context, participant.closingId);
     if (!(await hasWorkingLink(context, { closing, participant }))) return;
-    await sendNews(context, participant.sendTo, news, `\n${FOOTER}`);
+    const url = await latestAddress(context, participantId);
+    await sendNews(context, participant.sendTo, news, `${url}\n\n${HOW_TO_STOP}`);
   },
 };
 
@@ -29,7 +29,8 @@ function concerns(
   participant: ParticipantRow,
   { closing, step, only, type, aboutUserId }: News,
 ): boolean {
-  if (participant.closingId !== closing.id || only === 'keepers' || aboutUserId) return false;
+  if (participant.closingId !== closing.id || (only && only !== 'owner') || aboutUserId)
+    return false;
   if (!step) return true;
   const isForOwner = only === 'owner' || type === 'milestone_due' || type === 'milestone_overdue';
   return seesStep(participant, step) && (!isForOwner || step.owner === participant.role);

@@ -1,6 +1,6 @@
 // What of a closing a private link shows.
 import { isSeenBy } from '@open-house/contract/closings/milestone';
-import { sideOf, type Side } from '@open-house/contract/closings/roles';
+import { sideOf, type Role, type Side } from '@open-house/contract/closings/roles';
 import type { Context } from '../../services';
 import { filesSeenBy } from '../closing-files/files';
 import type { ClosingFileRow } from '../closing-files/tables';
@@ -19,10 +19,21 @@ export function seesStep(participant: ParticipantRow, step: MilestoneRow): boole
   return concernsThem && readersOf(participant).every((side) => isSeenBy(side, step));
 }
 
+const CLIENTS: Partial<Record<Role, Role>> = { buyer_agent: 'buyer', agent: 'seller' };
+
+/** An agent answers for their client's steps too, since the client may have no account. */
+export const answersFor = ({ role }: ParticipantRow, { owner }: MilestoneRow): boolean =>
+  owner === role || owner === CLIENTS[role];
+
 /** A deposit is held, and so confirmed, by the selling side. */
-export function ticksStep({ role }: ParticipantRow, { kind, owner }: MilestoneRow): boolean {
-  return kind === 'deposit' ? sideOf(role) === 'selling' : kind === 'step' && owner === role;
+export function ticksStep(participant: ParticipantRow, step: MilestoneRow): boolean {
+  if (step.kind === 'deposit') return sideOf(participant.role) === 'selling';
+  return step.kind === 'step' && answersFor(participant, step);
 }
+
+/** An inspection report in a lender's hands can sink the loan. */
+export const seesFilesOn = ({ role }: ParticipantRow, step: MilestoneRow | undefined): boolean =>
+  role !== 'lender' || step?.owner === 'lender' || step?.kind === 'deposit';
 
 export async function readTheirPart(
   context: Context & ParticipantGrant,
@@ -32,10 +43,7 @@ export async function readTheirPart(
     seesStep(participant, step),
   );
   const files = await filesSeenBy(context, closing.id, readersOf(participant));
-  // An inspection report in a lender's hands can sink the loan.
-  const isAboutTheLoan = ({ milestoneId }: ClosingFileRow): boolean =>
-    steps.some(
-      ({ id, kind, owner }) => id === milestoneId && (owner === 'lender' || kind === 'deposit'),
-    );
-  return { steps, files: participant.role === 'lender' ? files.filter(isAboutTheLoan) : files };
+  const stepOf = ({ milestoneId }: ClosingFileRow): MilestoneRow | undefined =>
+    steps.find(({ id }) => id === milestoneId);
+  return { steps, files: files.filter((file) => seesFilesOn(participant, stepOf(file))) };
 }

@@ -1,3 +1,4 @@
+import type { Side } from '@open-house/contract/closings/roles';
 import type { DomainEvent } from '../../domain-events';
 import type { Notice } from '../notifications/notify';
 import type { GuardedClosing } from './guarded-closing';
@@ -23,8 +24,8 @@ export interface News extends Pick<Notice, 'title' | 'body' | 'aboutUserId'> {
   type?: Notice['type'];
   /** It reaches only those who can see this step. */
   step?: MilestoneRow;
-  /** Narrows that to the step's owner, or to those who keep the closing. */
-  only?: 'owner' | 'keepers';
+  /** Narrows that to the step's owner, to those who keep the closing, or to one side's accounts. */
+  only?: 'owner' | 'keepers' | Side;
 }
 
 /** Those with accounts have been told. A subscriber tells those without. */

@@ -12,7 +12,8 @@ function isFor(userId: string, { closing, step, only }: News): boolean {
   const rights = rightsIn(closing, { id: userId });
   if (!rights || (step && !isSeenBy(sideOf(rights.yourRole), step))) return false;
   if (only === 'keepers') return rights.mayKeep;
-  return !only || rights.yourRole === step?.owner;
+  if (only === 'owner') return rights.yourRole === step?.owner;
+  return !only || only === sideOf(rights.yourRole);
 }
 
 function noticesOf(news: News): AddressedNotice[] {
