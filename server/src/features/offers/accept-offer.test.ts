@@ -12,9 +12,9 @@ import { homeForOffers } from './offer.test-data';
 
 const { server, cast } = useTestServer();
 
-let agent, robin, rival, listingId, send, list, statuses, inDays;
+let agent, robin, rival, listing, listingId, send, list, statuses, inDays;
 beforeEach(async () => {
-  ({ agent, robin, rival, listingId, send, list, statuses, inDays } = await homeForOffers(
+  ({ agent, robin, rival, listing, listingId, send, list, statuses, inDays } = await homeForOffers(
     server,
     cast,
   ));
@@ -73,6 +73,14 @@ test('losing to another offer reads exactly as being turned down does', async ()
   const outcomeFor = async (person) =>
     (await person.call(offersApi.mine, {})).items[0].history.at(-1);
   expect(await outcomeFor(rival)).toEqual(await outcomeFor(robin));
+});
+
+test('a seller hears of it once', async () => {
+  const offer = await send(robin);
+  const seller = await cast.seller(agent, listing);
+  await accept(offer);
+  expect(await takeNotices(server, seller, 'offer_news')).toEqual([]);
+  expect(await takeNotices(server, seller, 'closing_changed')).toHaveLength(1);
 });
 
 test('of two acceptances at once, one wins', async () => {

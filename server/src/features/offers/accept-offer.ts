@@ -99,7 +99,11 @@ export async function acceptOffer(context: Accepting): Promise<{ closingId: stri
   });
 
   await notePresented(context);
-  await setStatus(context, { status: 'accepted', terms, closingId }, { terms });
+  await setStatus(
+    { ...context, isSideEffect: true },
+    { status: 'accepted', terms, closingId },
+    { terms },
+  );
   for (const other of await lockOffers(context, [listing.id], UNDECIDED))
     await setStatus({ ...context, offer: other, isSideEffect: true }, { status: 'declined' });
   return { closingId };
