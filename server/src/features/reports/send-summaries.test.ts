@@ -37,6 +37,14 @@ test('each seller gets one summary when the door closes', async () => {
   expect(await summariesAfter(DAY)).toEqual([]);
 });
 
+test("the home's agents get it too, but for the one who hosted", async () => {
+  const coAgent = await cast.coAgent(agent, listing);
+  expect(await summariesAfter(3 * HOUR, coAgent)).toMatchObject([
+    { title: 'Your open house had no visits' },
+  ]);
+  expect(await summariesAfter(0, agent)).toEqual([]);
+});
+
 test('an early end brings it forward', async () => {
   await agent.call(eventsApi.end, { eventId: event.id });
   expect(await summariesAfter(EVENT_GRACE + 1)).toMatchObject([
