@@ -136,3 +136,12 @@ test('sellers hear that a visitor is late, has left, did not come, or gave no si
     'No sign that anyone came',
   ]);
 });
+
+test('with no entry code to open, a silent showing is simply over', async () => {
+  const { seller, ask, tick } = await showableHome(server, cast, { approval: 'none' });
+  await ask(1);
+  await tick(2);
+  expect(await noticesOf(server, seller, 'showing_progress')).toMatchObject([
+    { title: 'The showing is over' },
+  ]);
+});

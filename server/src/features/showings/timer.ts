@@ -21,9 +21,12 @@ const hasEnded = (now: Instant): RawBuilder<boolean> => sql`
     select "end" + coalesce(late_minutes, 0) * interval '1 minute' from events where id = event_id
   ) <= ${later(now, -WRAP_UP_AFTER)}`;
 
-/** A visitor who came alone, and could have shown it, has neither signed in nor opened the entry code. */
+/** A visitor who was to let themselves in has neither signed in nor opened the entry code. */
 const IS_UNSEEN = sql`
   not is_under_way and num_nonnulls(agent_id, send_to) > 0
+  and exists (
+    select from showing_rules where listing_id = due.listing_id and encrypted_entry_code is not null
+  )
   and not (select host_attends from events where id = event_id)
   and not exists (select from visits where visits.event_id = due.event_id)`;
 
