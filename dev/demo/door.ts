@@ -14,15 +14,19 @@ const QUESTIONS = [
   { prompt: 'What matters most in your next home?', choices: [], required: false },
 ];
 
-/** A colleague asks the demo agent to stand in at one coming open house. */
+/** A colleague asks the demo agent to stand in at a coming open house, in their state and free time. */
 async function addStandIn({ people, homes, comingEvents }: Demo): Promise<void> {
-  for (const { listing, agent } of homes.all) {
-    const event = comingEvents.find(({ listingId }) => listingId === listing.id);
-    if (event && agent.id !== people.agent.id) {
-      const { agentCode } = people.agent;
-      return agent.call(hostingApi.handOver, { eventId: event.id, agentCode });
-    }
-  }
+  const { agentCode } = people.agent;
+  const planned = homes.all.flatMap(({ listing, agent }) =>
+    comingEvents
+      .filter(({ listingId }) => listingId === listing.id)
+      .map(({ id, start }) => ({ eventId: id, start, agent, state: listing.state })),
+  );
+  const taken = planned.filter(({ agent }) => agent === people.agent).map(({ start }) => start);
+  const free = planned.find(
+    ({ start, state }) => state === homes.showcase.listing.state && !taken.includes(start),
+  );
+  await free?.agent.call(hostingApi.handOver, { eventId: free.eventId, agentCode });
 }
 
 export async function addDoor(demo: Demo): Promise<void> {

@@ -2,10 +2,9 @@ import { HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import type { Reaction } from '@open-house/contract/favorites/favorite';
 import { householdsApi } from '@open-house/contract/households/endpoints';
-import { register } from '../people';
 import { cycle } from './cycle';
 import type { Demo } from './demo';
-import { DEMO_EMAILS } from './people';
+import { DEMO_EMAILS, registerConfirmed } from './people';
 
 const VOTES: { reaction: Reaction; note?: string }[] = [
   { reaction: 'like', note: 'I could see us here. The yard sold me.' },
@@ -16,7 +15,7 @@ const VOTES: { reaction: Reaction; note?: string }[] = [
 /** The demo buyer's partner joins them, votes on their favorites and saves one more. */
 export async function addHousehold({ server, clock, now, people, homes }: Demo): Promise<void> {
   clock.set(later(now, -20 * HOUR));
-  const partner = await register(server.url, {
+  const partner = await registerConfirmed(server, {
     role: 'buyer',
     displayName: 'Rohan Shah',
     email: DEMO_EMAILS.coBuyer,

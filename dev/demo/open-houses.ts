@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@open-house/contract/core/days';
 import { DAY, dayOf, HOUR, later, MINUTE, type Instant } from '@open-house/contract/core/time';
 import { fromWallClock } from '@open-house/contract/core/wall-clock';
 import { eventsApi } from '@open-house/contract/events/endpoints';
@@ -21,21 +22,33 @@ export const OPINIONS: (Opinions | null)[] = [
   { overall: 4, condition: 5, priceOpinion: 'fair', interest: 'maybe' },
 ];
 
-/** A weekend afternoon in the home's own zone. Week 0 is the coming weekend. */
+/** Days after Saturday, and a time. One host can take them all. */
+const WEEKEND_SLOTS: [number, string][] = [
+  [1, '13:00'],
+  [0, '10:00'],
+  [1, '10:30'],
+  [0, '13:00'],
+  [0, '15:30'],
+  [1, '15:30'],
+];
+
+/** In the home's own zone. Week 0 is the coming weekend, and a slot past its last is on the next. */
 export function weekendStart(
   now: Instant,
   { listing: { timeZone } }: DemoHome,
   week: number,
-  variant: number,
+  slot: number,
 ): Instant {
-  const today = `${dayOf(now, timeZone)}T00:00:00.000Z`;
+  const today = dayOf(now, timeZone);
   const daysToSaturday = ((12 - new Date(today).getUTCDay()) % 7) + 1;
-  const day = later(today, (daysToSaturday + week * 7 + cycle([1, 0, 1], variant)) * DAY).slice(
-    0,
-    10,
-  );
-  return fromWallClock(`${day}T${cycle(['13:00', '11:00', '12:00', '14:00'], variant)}`, timeZone);
+  const weeks = week + Math.floor(slot / WEEKEND_SLOTS.length);
+  const [days, time] = cycle(WEEKEND_SLOTS, slot);
+  return fromWallClock(`${addDays(today, daysToSaturday + weeks * 7 + days)}T${time}`, timeZone);
 }
+
+/** Each of an agent's homes has a slot of its own, so that nobody hosts in two places at once. */
+const slotOf = (home: DemoHome, homes: DemoHome[]): number =>
+  homes.filter(({ agent }) => agent === home.agent).indexOf(home);
 
 function publish({ agent, listing }: DemoHome, start: Instant, capacity?: number): Promise<Event> {
   return agent.call(eventsApi.create, {
@@ -90,7 +103,12 @@ export async function addOpenHouses(
     const crowds = index < 2 ? [4, 7, 6] : [cycle([3, 5, 2], index)];
     let nextVisitor = index * 4 + 3;
     for (const [turn, crowd] of crowds.entries()) {
-      const start = weekendStart(later(now, -2 * DAY), home, turn - crowds.length, index);
+      const start = weekendStart(
+        later(now, -2 * DAY),
+        home,
+        turn - crowds.length,
+        slotOf(home, all),
+      );
       await holdOpenHouse(stage, home, start, range(nextVisitor, crowd));
       nextVisitor += crowd;
     }
@@ -101,7 +119,7 @@ export async function addOpenHouses(
     opening.map((home, index) =>
       publish(
         home,
-        weekendStart(now, home, cycle([0, 0, 0, 1], index), index),
+        weekendStart(now, home, 0, slotOf(home, opening)),
         cycle([undefined, 20], index),
       ),
     ),

@@ -1,3 +1,4 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import type { Role } from '@open-house/contract/accounts/user';
 import { agentsApi } from '@open-house/contract/agents/endpoints';
 import type { Answers } from '@open-house/contract/buyers/buyer-profile';
@@ -51,12 +52,26 @@ export function emailOf(name: string): string {
   return `${letters.replace(' ', '.')}@demo.test`;
 }
 
-export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
+/** For the accounts that people sign in to, which should not open on a reminder. */
+export async function registerConfirmed(
+  { url, codeSender }: LocalServer,
+  account: Parameters<typeof register>[1],
+): Promise<Person> {
+  const person = await register(url, account);
+  await person.call(accountsApi.sendEmailProof);
+  for (const { to, code } of codeSender.sent)
+    if (to === person.email) await person.call(accountsApi.proveEmail, { code });
+  return person;
+}
+
+export async function addPeople(server: LocalServer): Promise<DemoPeople> {
   let accounts = 0;
 
   function signUp(role: Role, displayName: string, email?: string): Promise<Person> {
     accounts += 1;
-    return register(url, { role, displayName, email: email ?? emailOf(displayName) });
+    return email
+      ? registerConfirmed(server, { role, displayName, email })
+      : register(server.url, { role, displayName, email: emailOf(displayName) });
   }
 
   async function applicant(
@@ -81,7 +96,7 @@ export async function addPeople({ url, db }: LocalServer): Promise<DemoPeople> {
   }
 
   const admin = await signUp('buyer', 'Avery Stone', DEMO_EMAILS.admin);
-  await grantAdmin(db, admin.email);
+  await grantAdmin(server.db, admin.email);
   await admin.call(buyersApi.saveProfile, {});
 
   const agent = await applicant('Maya Okafor', 'Harbor & Elm Realty', 'MA', 617, DEMO_EMAILS.agent);

@@ -20,6 +20,7 @@ export const TOUR = {
   visitor: {
     '/threads/[threadId]': 'How old is the roof?',
     '/threads/[threadId]/share-name': '1 visit under this code',
+    '/confirm-email': 'Is this address yours?',
   },
   buyer: {
     '/buyer': '$500,000',
@@ -58,7 +59,6 @@ export const TOUR = {
     '/settings/phone': 'Mobile number',
     '/settings/password': 'Current password',
     '/settings/notifications': 'Saved searches',
-    '/confirm-email': 'Is this address yours?',
     '/paused-links': 'Nothing is paused',
     '/delete-account': 'What goes',
   },
