@@ -168,7 +168,7 @@ test('the calendar warns of a clash as an agenda and as a week, and can be subsc
   await sees(page, 'Booked in two places');
   await expectAccessible(page);
 
-  await tap(page, 'Subscribe');
+  await follow(page, 'Subscribe');
   await tap(page, 'Make a private address');
   const url = await shown(page, /open-house\.ics$/).innerText();
   expect(await (await fetch(url)).text()).toContain('SUMMARY:Open house: 1 Long Road');

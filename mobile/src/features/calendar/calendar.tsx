@@ -14,6 +14,7 @@ import { useUser } from '@/api/session';
 import { isOnlyAssistant } from '@/features/agents/standing';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
+import { ListRow, RowGroup } from '@/ui/list-row';
 import { LiveText } from '@/ui/live-text';
 import { Segments } from '@/ui/segments';
 import { Loaded } from '@/ui/states';
@@ -70,21 +71,21 @@ export function Calendar(): ReactElement {
             onPress={() => setDaysAhead(daysAhead + count)}
           />
         </Row>
-        {daysAhead === 0 ? (
-          <Button
-            kind="quiet"
-            compact
-            icon={CalendarSync}
-            label="Subscribe"
-            onPress={() => setSubscribing(true)}
-          />
-        ) : (
+        {daysAhead !== 0 && (
           <Button kind="quiet" compact label="Today" onPress={() => setDaysAhead(0)} />
         )}
       </Row>
       <Loaded query={query}>
         {({ entries }) => <Days days={days} today={today} entries={entries} />}
       </Loaded>
+      <RowGroup>
+        <ListRow
+          icon={CalendarSync}
+          title="Subscribe"
+          detail="See all of this in your own calendar app"
+          onPress={() => setSubscribing(true)}
+        />
+      </RowGroup>
       {isSubscribing && <SubscriptionSheet whose={whose} onClose={() => setSubscribing(false)} />}
     </>
   );

@@ -15,13 +15,14 @@ import { Notice } from '@/ui/notice';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { MIN_TARGET, space, useColors, useTone, type Tone } from '@/ui/theme';
-import type { DaysProps } from './agenda';
+import { Agenda, type DaysProps } from './agenda';
 import { ENTRY_ICONS } from './entry-icons';
 import { intoLanes, type Stretch } from './lanes';
 
 const SHORTEST_HOURS = 0.5;
 const HOUR_HEIGHT = (MIN_TARGET + 2) / SHORTEST_HOURS;
-const USUAL_HOURS = { top: 10, bottom: 17 };
+/** More entries side by side than this would be too thin to read or press. */
+const MOST_LANES = 3;
 
 /** In hours since midnight. */
 function withHours(entry: CalendarEntry): (CalendarEntry & Stretch)[] {
@@ -44,6 +45,7 @@ function toneOf({ clash, kind, isTentative }: CalendarEntry): Tone {
 function Block({ entry, isTall }: { entry: CalendarEntry; isTall?: boolean }): ReactElement {
   const { kind, title, day, time, timeZone, address, detail, clash, route } = entry;
   const { ink, fill } = useTone(toneOf(entry));
+  const borderColor = useColors()[ink];
   const lines = [kind !== 'tour' && address, time && formatHours(time, timeZone), detail].filter(
     Boolean,
   );
@@ -53,7 +55,7 @@ function Block({ entry, isTall }: { entry: CalendarEntry; isTall?: boolean }): R
       tintsOnHover
       aria-label={dotted(title, ...lines, dayInWords(day), clash)}
       onPress={() => router.push(route as Route)}
-      style={[styles.block, { backgroundColor: fill }]}
+      style={[styles.block, { backgroundColor: fill, borderColor }]}
     >
       <Row gap={1}>
         <Icon of={clash ? TriangleAlert : ENTRY_ICONS[kind]} size={14} color={ink} />
@@ -70,11 +72,16 @@ function Block({ entry, isTall }: { entry: CalendarEntry; isTall?: boolean }): R
   );
 }
 
+/** A grid of the hours that are in use. A week with none, or too full for a grid, is an agenda. */
 export function Week({ days, today, entries }: DaysProps): ReactElement {
   const borderColor = useColors().line;
   const timed = entries.flatMap(withHours);
-  const first = Math.floor(Math.min(...[USUAL_HOURS, ...timed].map(({ top }) => top)));
-  const last = Math.ceil(Math.max(...[USUAL_HOURS, ...timed].map(({ bottom }) => bottom)));
+  const placed = days.flatMap((day) => intoLanes(timed.filter((entry) => entry.day === day)));
+  if (timed.length === 0 || placed.some(({ lanes }) => lanes > MOST_LANES))
+    return <Agenda {...{ days, today, entries }} />;
+
+  const first = Math.floor(Math.min(...timed.map(({ top }) => top)));
+  const last = Math.ceil(Math.max(...timed.map(({ bottom }) => bottom)));
   const hours = Array.from({ length: last - first }, (_, step) => first + step);
   const clashes = entries.flatMap((entry) =>
     entry.clash ? `${dotted(dayInWords(entry.day), headlineOf(entry))}. ${entry.clash}` : [],
@@ -107,8 +114,9 @@ export function Week({ days, today, entries }: DaysProps): ReactElement {
       {hours.map((hour) => (
         <View key={hour} style={[styles.hour, { borderColor }]} />
       ))}
-      {intoLanes(timed.filter((entry) => entry.day === day)).map(
-        ({ top, bottom, lane, lanes, ...entry }) => {
+      {placed
+        .filter((entry) => entry.day === day)
+        .map(({ top, bottom, lane, lanes, ...entry }) => {
           const place: ViewStyle = {
             top: (top - first) * HOUR_HEIGHT,
             height: (bottom - top) * HOUR_HEIGHT,
@@ -120,8 +128,7 @@ export function Week({ days, today, entries }: DaysProps): ReactElement {
               <Block entry={entry} isTall={bottom - top >= 1} />
             </View>
           );
-        },
-      )}
+        })}
     </>
   );
 
@@ -158,7 +165,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: MIN_TARGET,
     padding: space(1),
-    borderRadius: space(1.5),
+    borderLeftWidth: 2,
+    borderRadius: space(1),
     overflow: 'hidden',
   },
 });

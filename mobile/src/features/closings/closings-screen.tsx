@@ -64,6 +64,7 @@ function ClosingsAndDocuments({
         <Pane>
           <PagedItems
             query={closings}
+            first={4}
             renderItem={(closing) => (
               <ClosingCard
                 closing={closing}
@@ -79,6 +80,7 @@ function ClosingsAndDocuments({
           {canStartPurchase && (
             <Button
               kind="secondary"
+              compact
               label="Track a purchase listed elsewhere"
               onPress={() => router.push('/closings/new')}
             />
@@ -95,6 +97,7 @@ function ClosingsAndDocuments({
           <Section title={isAgent ? "Clients' documents" : 'Documents'}>
             <PagedItems
               query={copies}
+              first={6}
               renderItem={(copy) => <CopyCard copy={copy} namesHome />}
               empty={<Notice icon={FileText} text={hints.documents} />}
             />

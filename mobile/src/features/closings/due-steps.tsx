@@ -10,6 +10,7 @@ import { isAgentOrAssistant } from '@/features/agents/standing';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
+import { PagedItems } from '@/ui/paged-items';
 import { RouteRow } from '@/ui/route-row';
 import { DueBadge } from './due-badge';
 import { useToday } from './use-today';
@@ -29,8 +30,7 @@ function DueStepRow({ step: { title, due, listing, closingId } }: { step: DueSte
 export function DueSteps(): ReactElement | null {
   const hasClosings = isAgentOrAssistant(useUser());
   const query = usePagedRead(closingsApi.dueSteps, hasClosings ? {} : null, { keepOffline: true });
-  const steps = query.data?.pages.flatMap(({ items }) => items) ?? [];
-  if (steps.length === 0) return null;
+  if (!query.data?.pages[0]?.items.length) return null;
   return (
     <Section
       title="Closing steps"
@@ -43,19 +43,12 @@ export function DueSteps(): ReactElement | null {
         />
       }
     >
-      <RowGroup>
-        {steps.map((step) => (
-          <DueStepRow key={step.id} step={step} />
-        ))}
-        {query.hasNextPage && (
-          <Button
-            kind="quiet"
-            compact
-            label="Show more steps"
-            onPress={() => query.fetchNextPage()}
-          />
-        )}
-      </RowGroup>
+      <PagedItems
+        query={query}
+        first={4}
+        within={RowGroup}
+        renderItem={(step) => <DueStepRow step={step} />}
+      />
     </Section>
   );
 }

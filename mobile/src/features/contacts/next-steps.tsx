@@ -4,8 +4,8 @@ import { dayOf, MINUTE } from '@open-house/contract/core/time';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { DueBadge } from '@/features/closings/due-badge';
-import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';
+import { RowGroup } from '@/ui/list-row';
 import { PagedItems } from '@/ui/paged-items';
 import { RouteRow } from '@/ui/route-row';
 import { useNow } from '@/ui/use-now';
@@ -19,15 +19,15 @@ export function NextSteps(): ReactElement | null {
     <Section title="Next steps">
       <PagedItems
         query={steps}
+        first={4}
+        within={RowGroup}
         renderItem={({ id, name, nextStep, nextStepOn }) => (
-          <Card flush>
-            <RouteRow
-              title={name}
-              detail={nextStep}
-              badge={<DueBadge due={nextStepOn} today={today} />}
-              route={`/contacts/${id}`}
-            />
-          </Card>
+          <RouteRow
+            title={name}
+            detail={nextStep}
+            badge={<DueBadge due={nextStepOn} today={today} />}
+            route={`/contacts/${id}`}
+          />
         )}
       />
     </Section>

@@ -8,22 +8,22 @@ import { usePagedRead } from '@/api/queries';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { PagedItems } from '@/ui/paged-items';
-import { Text } from '@/ui/text';
 
-export function EntryCodeLooks({ listing }: { listing: ListingBrief }): ReactElement {
+/** Draws nothing until someone has looked. */
+export function EntryCodeLooks({ listing }: { listing: ListingBrief }): ReactElement | null {
+  const looks = usePagedRead(entryCodesApi.looks, { listingId: listing.id });
+  if (!looks.data?.pages[0]?.items.length && !looks.error) return null;
   return (
     <Section title="Who saw the entry code">
       <PagedItems
-        query={usePagedRead(entryCodesApi.looks, { listingId: listing.id })}
-        empty={<Text color="muted">Nobody has looked at it.</Text>}
+        query={looks}
+        within={RowGroup}
         renderItem={({ agent, lookedAt }) => (
-          <RowGroup>
-            <ListRow
-              icon={KeyRound}
-              title={agent.name}
-              detail={dotted(formatMoment(lookedAt, listing.timeZone), agent.brokerage)}
-            />
-          </RowGroup>
+          <ListRow
+            icon={KeyRound}
+            title={agent.name}
+            detail={dotted(formatMoment(lookedAt, listing.timeZone), agent.brokerage)}
+          />
         )}
       />
     </Section>

@@ -12,10 +12,11 @@ import { NextSteps } from '@/features/contacts/next-steps';
 import { PushPrompt } from '@/features/notifications/push-prompt';
 import { SafetyPrompt } from '@/features/safety/safety-prompt';
 import { WaitingForYou } from '@/features/showings/waiting-for-you';
-import { YourShowings } from '@/features/showings/your-showings';
+import { useYourShowings, YourShowings } from '@/features/showings/your-showings';
 import { TeamEvents } from '@/features/teamwork/team-events';
 import { PlanningChips, YourTours } from '@/features/tours/your-tours';
 import { Button } from '@/ui/button';
+import { useFirstFew } from '@/ui/first-few';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { Pane, Panes, useHasTwoPanes } from '@/ui/panes';
@@ -38,8 +39,17 @@ function byDay(events: Event[], now: Instant): { today: Event[]; later: Event[] 
   };
 }
 
-const cardsOf = (events: Event[]): ReactElement[] =>
-  events.map((event) => <HostedEventCard key={event.id} event={event} />);
+function EventCards({ events }: { events: Event[] }): ReactElement {
+  const [shown, showMore] = useFirstFew({ items: events, count: 4, noun: 'event' });
+  return (
+    <>
+      {shown.map((event) => (
+        <HostedEventCard key={event.id} event={event} />
+      ))}
+      {showMore}
+    </>
+  );
+}
 
 function NothingToday({ isRoomy }: { isRoomy: boolean }): ReactElement {
   const words = { icon: CalendarDays, title: 'No events today' };
@@ -62,6 +72,9 @@ export function TodayScreen(): ReactElement {
   const isHosting = today.some(({ status }) => status === 'live');
   // The main action, unless the agent is at a door or still has to be verified.
   const isMain = mayWork && !isHosting;
+  // Someone who is out with buyers needs no nudge to list a home or to host.
+  const hasShowings = useYourShowings().length > 0;
+  const needsNudge = mayHost && !hasShowings;
   const hasTwoPanes = useHasTwoPanes();
   const isPinned = isMain && !hasTwoPanes;
   const newEvent = (
@@ -76,7 +89,11 @@ export function TodayScreen(): ReactElement {
   const waiting = mayWork && <WaitingForYou showsEmpty={hasTwoPanes} />;
   const week = (
     <>
-      {later.length > 0 && <Section title="Next 7 days">{cardsOf(later)}</Section>}
+      {later.length > 0 && (
+        <Section title="Next 7 days">
+          <EventCards events={later} />
+        </Section>
+      )}
       {isOnlyAssistant(user) && user.team && <TeamEvents teamId={user.team.id} />}
     </>
   );
@@ -90,17 +107,21 @@ export function TodayScreen(): ReactElement {
       footer={isPinned && newEvent}
     >
       {!mayWork && <VerificationCard />}
-      {mayHost && <PlanningChips />}
       <Panes>
         <Pane share={5}>
           <Loaded query={hosted}>
             {() =>
-              today.length > 0 ? cardsOf(today) : mayHost && <NothingToday isRoomy={hasTwoPanes} />
+              today.length > 0 ? (
+                <EventCards events={today} />
+              ) : (
+                needsNudge && <NothingToday isRoomy={hasTwoPanes} />
+              )
             }
           </Loaded>
+          {mayHost && <PlanningChips />}
           {mayHost && <YourTours />}
           {!hasTwoPanes && waiting}
-          {mayHost && <YourShowings />}
+          <YourShowings />
           <SafetyPrompt />
           {hasTwoPanes && week}
         </Pane>
@@ -109,7 +130,7 @@ export function TodayScreen(): ReactElement {
           <DueSteps />
           {mayHost && <NextSteps />}
           {!hasTwoPanes && week}
-          {mayHost && <GetStarted />}
+          {needsNudge && <GetStarted />}
           <PushPrompt reason="Hear at once when a buyer asks for a showing." />
         </Pane>
       </Panes>

@@ -34,6 +34,7 @@ function Waiting(): ReactElement {
           <Text {...GROUP_NAME}>Open house proposals</Text>
           <PagedItems
             query={proposals}
+            first={3}
             renderItem={(proposal) => <WaitingProposalCard proposal={proposal} />}
           />
           <Text {...GROUP_NAME}>Showing requests</Text>

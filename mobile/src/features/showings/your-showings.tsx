@@ -1,16 +1,23 @@
+import type { Output } from '@open-house/contract/core/endpoint';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
+import { useUser } from '@/api/session';
+import { isVerified } from '@/features/agents/standing';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { RequestCard } from './request-card';
 
 const MOST_SHOWN = 3;
 
+export const useYourShowings = (): Output<typeof showingsApi.mine>['items'] =>
+  useRead(showingsApi.mine, isVerified(useUser()) ? {} : null, { keepOffline: true }).data?.items ??
+  [];
+
 /** A buyer's agent's next showings, for their Today screen. Draws nothing when there are none. */
 export function YourShowings(): ReactElement | null {
-  const requests = useRead(showingsApi.mine, {}, { keepOffline: true }).data?.items ?? [];
+  const requests = useYourShowings();
   if (requests.length === 0) return null;
   return (
     <Section

@@ -31,6 +31,7 @@ export function TeamEvents({ teamId }: { teamId: string }): ReactElement {
     <Section title="Team events">
       <PagedItems
         query={usePagedRead(teamworkApi.events, { teamId }, { keepOffline: true })}
+        first={6}
         renderItem={(event) => <TeamEventCard event={event} />}
         empty={<Text color="muted">Nothing is scheduled at team listings.</Text>}
       />
