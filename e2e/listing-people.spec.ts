@@ -21,6 +21,7 @@ test('a co-agent joins, is handed the listing and removes an owner, and the othe
   await cast.checkIn(await cast.buyer(), event);
   const lead = await open(agent, `/listings/${listing.id}/manage`);
   await tap(lead, 'Invite a seller');
+  await tap(lead, 'Close');
   await sees(lead, 'Seller invited');
   await tap(lead, 'Cancel');
   await expect(shown(lead, 'Seller invited')).toHaveCount(0);
@@ -28,7 +29,7 @@ test('a co-agent joins, is handed the listing and removes an owner, and the othe
   const code = await shown(lead, /^[A-Z\d]{8}$/).textContent();
 
   const coAgent = await open(await cast.agent({ displayName: 'Cam Coagent' }), '/agent/listings');
-  await tap(coAgent, "Add another agent's home");
+  await tap(coAgent, 'More ways to add a home');
   await follow(coAgent, 'Join as a co-agent');
   await type(coAgent, 'Invitation code', code);
   await tap(coAgent, 'Join as a co-agent');

@@ -45,7 +45,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        isInFooterRow ? fill && styles.inFooterRow : grow && equalShare,
+        isInFooterRow ? fill && styles.inFooterRow : grow && [equalShare, styles.sharing],
         fill && { backgroundColor: colors[fill] },
         style,
       ]}
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   compact: { minHeight: MIN_TARGET, paddingHorizontal: space(3) },
+  sharing: { paddingHorizontal: space(2) },
   inFooterRow: { minWidth: space(44) },
   icon: {
     width: MIN_TARGET,

@@ -50,10 +50,10 @@ function QueueCard({ queue }: { queue: JobQueue }): ReactElement {
   const { name, dead, retrying, waitingSince, lastError } = queue;
   return (
     <Card role="article" aria-label={name}>
-      <Text bold selectable>
-        {name}
-      </Text>
       <Row wrap gap={2}>
+        <Text bold selectable>
+          {name}
+        </Text>
         {JOB_STATES.filter((state) => queue[state] > 0).map((state) => (
           <Badge key={state} tone={TONES[state]} label={countOf(queue[state], state, state)} />
         ))}

@@ -26,7 +26,7 @@ export function ColorField({ form }: { form: Form<BrandInput> }): ReactElement {
   return (
     <>
       <FieldFrame label="Color">
-        <Row role="radiogroup" aria-label="Color" wrap gap={2}>
+        <Row role="radiogroup" aria-label="Color" wrap gap={1}>
           {Object.entries(SWATCHES).map(([name, color]) => (
             <Tappable
               key={name}

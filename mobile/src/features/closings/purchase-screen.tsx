@@ -52,9 +52,9 @@ function PurchaseForm({ title }: { title: string }): ReactElement {
             />
             <TextField form={form} name="state" kind="code" label="State" next="price" />
           </SideBySide>
-          <OfferFields form={form} state={state} />
         </Pane>
         <Pane>
+          <OfferFields form={form} state={state} />
           <UsualSteps
             form={form}
             state={state}

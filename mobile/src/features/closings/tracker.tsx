@@ -58,6 +58,8 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
   const canRun = canEdit && closing.mayRun;
   const [chosen, openStep] = useState<ChosenStep>();
   const isDue = closingOn <= useToday(listing);
+  const hasBuyer = closing.buyers.length > 0;
+  const inviteBuyer = canRun && isUnderWay(closing) && <InviteBuyerCard closing={closing} />;
   const finishButton = canRun && (
     <Button
       kind={isDue ? 'primary' : 'secondary'}
@@ -80,7 +82,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
               {yourRole === 'buyer' && <WaitingNotice listingId={listing.id} />}
               <YourStepsSection closing={closing} openStep={openStep} />
               <ShutBanksNotice closingOn={closingOn} />
-              {canRun && <InviteBuyerCard closing={closing} />}
+              {!hasBuyer && inviteBuyer}
               <PushPrompt reason="Get a reminder before each deadline." />
             </>
           ) : (
@@ -93,6 +95,7 @@ export function Tracker({ closing, ...screen }: TrackerProps): ReactElement {
           {(yourRole === 'agent' || yourRole === 'seller') && <OffersRow listingId={listing.id} />}
           <DepositsSection closing={closing} openStep={openStep} />
           <PeopleSection closing={closing} />
+          {hasBuyer && inviteBuyer}
           <FilesSection closing={closing} />
           <MortgageSection closing={closing} canEdit={canEdit} />
           <ClosingRows closing={closing} canEdit={canEdit} />

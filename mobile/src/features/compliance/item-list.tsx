@@ -1,10 +1,8 @@
 import {
-  describeBasis,
   groupItems,
   isOutstanding,
   type ComplianceItem,
 } from '@open-house/contract/compliance/item';
-import { dotted } from '@open-house/contract/core/words';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/ui/avatar';
 import { Column } from '@/ui/layout';
@@ -22,7 +20,7 @@ function ItemRow({ item }: { item: ComplianceItem }): ReactElement {
     <RouteRow
       leading={<Avatar {...look} size={36} />}
       title={item.title}
-      detail={dotted(label, describeBasis(item))}
+      detail={label}
       route={`/disclosures/${item.id}`}
     />
   );

@@ -112,10 +112,6 @@ function ContactDetails({ title, contact }: { title: string; contact: Contact })
             </Text>
           </Card>
           <PermissionCard {...contact} />
-        </Pane>
-        <Pane>
-          <DeliveriesCard contactId={id} />
-          <ContactTimeline contactId={id} />
           <EmailPermissionCard {...contact} />
           {!clientId && (
             <Card>
@@ -127,6 +123,10 @@ function ContactDetails({ title, contact }: { title: string; contact: Contact })
               />
             </Card>
           )}
+        </Pane>
+        <Pane>
+          <DeliveriesCard contactId={id} />
+          <ContactTimeline contactId={id} />
         </Pane>
       </Panes>
     </Screen>

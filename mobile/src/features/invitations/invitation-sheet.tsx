@@ -9,41 +9,35 @@ import { Text } from '@/ui/text';
 import { useShare } from '@/ui/use-share';
 
 interface InvitationProps {
+  title: string;
   invitation: { code: string; url: string };
   /** What is sent ahead of the code and its link. */
   message: string;
   hint: string;
-}
-
-export function InvitationCard({
-  invitation: { code, url },
-  message,
-  hint,
-}: InvitationProps): ReactElement {
-  const share = useShare();
-  return (
-    <Card>
-      <ShortCode large code={code} />
-      <Text size="small" color="muted" center>
-        {hint} It works once, for {INVITATION_DAYS} days.
-      </Text>
-      <Button
-        icon={Share}
-        label="Share the invitation"
-        onPress={() => share(`${message} Your code is ${code}, or open ${url}`)}
-      />
-    </Card>
-  );
+  onClose: () => void;
 }
 
 export function InvitationSheet({
   title,
+  invitation: { code, url },
+  message,
+  hint,
   onClose,
-  ...card
-}: InvitationProps & { title: string; onClose: () => void }): ReactElement {
+}: InvitationProps): ReactElement {
+  const share = useShare();
   return (
     <Sheet title={title} onClose={onClose}>
-      <InvitationCard {...card} />
+      <Card>
+        <ShortCode large code={code} />
+        <Text size="small" color="muted" center>
+          {hint} It works once, for {INVITATION_DAYS} days.
+        </Text>
+        <Button
+          icon={Share}
+          label="Share the invitation"
+          onPress={() => share(`${message} Your code is ${code}, or open ${url}`)}
+        />
+      </Card>
     </Sheet>
   );
 }

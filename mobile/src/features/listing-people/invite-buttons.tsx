@@ -8,7 +8,7 @@ import { MAX_PARTIES, type InvitedPart } from '@open-house/contract/parties/part
 import { useState, type ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
 import { useDevice } from '@/device/device';
-import { InvitationCard } from '@/features/invitations/invitation-sheet';
+import { InvitationSheet } from '@/features/invitations/invitation-sheet';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 
@@ -45,7 +45,9 @@ export function InviteButtons({
   return (
     <>
       {latest && isUnused && (
-        <InvitationCard
+        <InvitationSheet
+          title={WORDS[latest.part].label}
+          onClose={() => setLatest(undefined)}
           invitation={{
             code: latest.code,
             url: `${serverUrl}${WORDS[latest.part].path}?code=${latest.code}`,

@@ -8,13 +8,10 @@ import {
   type OwnListingCard,
 } from '@open-house/contract/listings/listing';
 import { router } from 'expo-router';
-import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Badge } from '@/ui/badge';
-import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { ChipRail } from '@/ui/chip-rail';
@@ -25,14 +22,13 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useNow } from '@/ui/use-now';
 import { ListingSummary } from './listing-summary';
+import { MoreWaysToAdd } from './more-ways-to-add';
 import { NewListingButton } from './new-listing-button';
 import { NextOpenHouse } from './next-open-house';
-import { OtherAgentsHomes } from './other-agents-homes';
 import { StatusBadge } from './status-badge';
 import { useOwnListings } from './use-own-listings';
 
 const TITLE = 'Listings';
-const FULL_HEADER_WIDTH = 390;
 const WHOSE = { all: 'All', own: 'Yours' };
 
 /** "14 visits · Listed 9 days ago" */
@@ -67,16 +63,6 @@ function HomeCard({ home }: { home: OwnListingCard }): ReactElement {
   );
 }
 
-function ImportButton(): ReactElement {
-  const button = { icon: FileUp, label: 'Import', onPress: () => router.push('/import-listings') };
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < FULL_HEADER_WIDTH ? (
-    <IconButton {...button} />
-  ) : (
-    <Button kind="quiet" compact {...button} />
-  );
-}
-
 function OwnListings(): ReactElement {
   const [status, setStatus] = useState<ListingStatus>();
   const { team } = useUser();
@@ -90,12 +76,7 @@ function OwnListings(): ReactElement {
       {...list}
       wide
       title={TITLE}
-      actions={
-        <>
-          <ImportButton />
-          {team?.seat !== 'assistant' && <OtherAgentsHomes />}
-        </>
-      }
+      actions={<MoreWaysToAdd />}
       footer={finder && <NewListingButton />}
       renderItem={(home) => <HomeCard home={home} />}
     >

@@ -10,7 +10,6 @@ import {
   type MonthSummary,
 } from '@open-house/contract/months/month';
 import { useLocalSearchParams } from 'expo-router';
-import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -24,7 +23,8 @@ import { useUser } from '@/api/session';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { Avatar } from '@/ui/avatar';
 import { IconButton } from '@/ui/button';
-import { Row, Section } from '@/ui/layout';
+import { Card } from '@/ui/card';
+import { Column, Row, Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
 import { LiveText } from '@/ui/live-text';
 import { Screen } from '@/ui/screen';
@@ -66,17 +66,19 @@ function Summary({ total, agents }: MonthSummary): ReactElement {
             trailing={<Text size="title">{total[name].toLocaleString('en-US')}</Text>}
           />
         ))}
-        <ListRow
-          icon={Banknote}
-          title="Closed volume"
-          detail={
-            total.unpriced > 0
-              ? `Leaves out ${countOf(total.unpriced, 'closing')} with no price`
-              : null
-          }
-          badge={<Text size="title">{formatMoney(total.closedVolume)}</Text>}
-        />
       </RowGroup>
+      <Card>
+        <Column gap={0}>
+          <Text size="display">{formatMoney(total.closedVolume)}</Text>
+          <Text size="small" color="muted">
+            {dotted(
+              'Closed volume',
+              total.unpriced > 0 &&
+                `Leaves out ${countOf(total.unpriced, 'closing')} with no price`,
+            )}
+          </Text>
+        </Column>
+      </Card>
       {agents.length > 0 && (
         <Section title="By agent">
           <RowGroup>

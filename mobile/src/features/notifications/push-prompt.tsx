@@ -24,7 +24,11 @@ export function PushPrompt({ reason, isVital }: PushPromptProps): ReactElement |
         icon={BellOff}
         title={`Notifications for Open House are off in this ${isBrowser ? 'browser' : 'phone'}'s settings.`}
         text={reason}
-        action={!isBrowser && <Button compact label="Open phone settings" onPress={ask} />}
+        action={
+          !isBrowser && (
+            <Button kind="secondary" compact label="Open phone settings" onPress={ask} />
+          )
+        }
       />
     );
   }
@@ -33,7 +37,7 @@ export function PushPrompt({ reason, isVital }: PushPromptProps): ReactElement |
     <Notice
       icon={BellRing}
       text={reason}
-      action={<Button compact label="Turn on notifications" onPress={ask} />}
+      action={<Button kind="secondary" compact label="Turn on notifications" onPress={ask} />}
     />
   );
 }

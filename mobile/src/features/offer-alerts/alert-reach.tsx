@@ -4,6 +4,8 @@ import {
   OFFER_ALERT_REACH,
   type AlertPreview,
 } from '@open-house/contract/offer-alerts/offer-alert';
+import Bell from 'lucide-react-native/icons/bell';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactElement } from 'react';
 import { Card } from '@/ui/card';
@@ -12,18 +14,19 @@ import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 export function AlertReach({ visitors, agreedToTexts }: AlertPreview): ReactElement {
-  const lately = `visited in the last ${OFFER_ALERT_REACH / DAY} days`;
   return (
     <Card role="group" aria-label="Recipients">
       <Column gap={0}>
         <Text size="display">{visitors > 0 ? countOf(visitors, 'visitor') : 'Nobody'}</Text>
-        <Text color="muted">
-          {visitors > 0
-            ? `${lately}. Visitors and agents who use the app get this alert once each, as do guests who confirmed an email. It also shows on every guest's page.`
-            : `${lately}.`}{' '}
-          Agents who showed the home get it too.
-        </Text>
+        <Text color="muted">{`visited in the last ${OFFER_ALERT_REACH / DAY} days`}</Text>
       </Column>
+      {visitors > 0 && (
+        <IconLine
+          icon={Bell}
+          text="They and their agents get it once in the app. Guests get it on their page, and at a confirmed email."
+        />
+      )}
+      <IconLine icon={KeyRound} text="Agents who showed the home are told." />
       {agreedToTexts > 0 && (
         <IconLine
           icon={MessageSquare}

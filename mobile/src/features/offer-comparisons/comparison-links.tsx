@@ -13,7 +13,7 @@ export function ComparisonLinks({ listingId }: { listingId: string }): ReactElem
     <PrivateLinks
       purpose={COMPARISON_PURPOSE}
       subjectId={listingId}
-      label="Send a seller the comparison"
+      label="Send a seller the offers"
       explanation={`For ${COMPARISON_LINK_DAYS} days it shows every offer, the payoff and the net, with no account. Send it only to a seller or their attorney.`}
       issue={(request) => share({ ...request, listingId })}
     />

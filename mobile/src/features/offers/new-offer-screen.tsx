@@ -4,6 +4,7 @@ import { newOffer, offersApi, type NewOffer } from '@open-house/contract/offers/
 import { may } from '@open-house/contract/parties/parts';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
+import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { RouteListing } from '@/features/events/route-listing';
@@ -21,6 +22,7 @@ const ANONYMITY =
   'If they visited anonymously, we never tie that visit to this name. Your own name on both still could.';
 
 function TheirAgentFields({ form }: { form: Form<NewOffer> }): ReactElement {
+  const { team } = useUser();
   return (
     <>
       <TextField form={form} name="agentName" kind="words" label="Their agent (optional)" />
@@ -35,7 +37,7 @@ function TheirAgentFields({ form }: { form: Form<NewOffer> }): ReactElement {
       <CheckboxField
         form={form}
         name="isOwnBuyer"
-        label="I or my team also act for this buyer"
+        label={`${team ? 'I or my team' : 'I'} also act for this buyer`}
         hint="The seller sees this beside the offer."
       />
     </>

@@ -139,10 +139,10 @@ function Offers({ title, ...home }: HomesOffers & { title: string }): ReactEleme
           {isAgent && (
             <Section title="No account needed">
               {takesOffers && <OfferLinks listingId={listingId} />}
-              {!listing.sellerId && (
+              {!listing.sellerId && offers.length > 0 && (
                 <Notice
                   tone="warning"
-                  text="No seller is linked to this home. Send them the comparison, so that they see every offer."
+                  text="No seller is linked to this home. Send them a link, so that they see every offer."
                 />
               )}
               <ComparisonLinks listingId={listingId} />

@@ -14,6 +14,8 @@ import { useScreenRouter } from '@/ui/use-screen-router';
 import type { OfferProps } from './offer-parts';
 import { TermFields } from './term-fields';
 
+const inDollars = (amount?: string | null): string | null => (amount ? formatMoney(amount) : null);
+
 function RevisionForm({ title, offer }: OfferProps & { title: string }): ReactElement {
   const { id: offerId, buyerName, counter, listing } = offer;
   const terms = termsOf(counter ?? offer);
@@ -21,7 +23,16 @@ function RevisionForm({ title, offer }: OfferProps & { title: string }): ReactEl
   const { goBack } = useScreenRouter();
   const form = useForm({
     schema: revision,
-    defaults: { ...terms, buyerName, price: formatMoney(terms.price) },
+    defaults: {
+      ...terms,
+      buyerName,
+      price: formatMoney(terms.price),
+      firstDeposit: inDollars(terms.firstDeposit),
+      secondDeposit: inDollars(terms.secondDeposit),
+      loanAmount: inDollars(terms.loanAmount),
+      escalationStep: inDollars(terms.escalationStep),
+      escalationCap: inDollars(terms.escalationCap),
+    },
     onSubmit: (revised) => revise({ offerId, ...revised }).then(goBack),
   });
   return (

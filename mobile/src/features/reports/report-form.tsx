@@ -38,7 +38,7 @@ function NoSellerNotice({ listingId }: { listingId: string }): ReactElement {
     <Notice
       tone="warning"
       text={NO_SELLER.message}
-      action={<Button compact label="Invite a seller" onPress={invite} />}
+      action={<Button kind="secondary" compact label="Invite a seller" onPress={invite} />}
     />
   );
 }

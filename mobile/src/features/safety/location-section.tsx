@@ -29,7 +29,7 @@ export function LocationSection(): ReactElement {
         <Notice
           icon={MapPin}
           text="Without location access, an alert shows where the property is, not where you are."
-          action={<Button compact label="Allow location" onPress={allow} />}
+          action={<Button kind="secondary" compact label="Allow location" onPress={allow} />}
         />
       )}
       <Card>

@@ -21,7 +21,9 @@ function FullGap({
       icon={ShieldAlert}
       title={title}
       text={text}
-      action={<Button compact label={remedy} onPress={() => router.push('/safety')} />}
+      action={
+        <Button kind="secondary" compact label={remedy} onPress={() => router.push('/safety')} />
+      }
     />
   );
 }

@@ -4,7 +4,10 @@ import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { may } from '@open-house/contract/parties/parts';
 import { showingApprovalsApi } from '@open-house/contract/showing-approvals/endpoints';
-import { describeProgress } from '@open-house/contract/showing-approvals/sellers-showing';
+import {
+  describeProgress,
+  type SellersShowing,
+} from '@open-house/contract/showing-approvals/sellers-showing';
 import { showingRulesApi } from '@open-house/contract/showing-rules/endpoints';
 import { APPROVALS, type ShowingRules } from '@open-house/contract/showing-rules/rules';
 import { SHOWING_KINDS, timesOf } from '@open-house/contract/showings/showing-request';
@@ -40,6 +43,23 @@ function describeRules({ approval, minutes, noticeHours, hasEntryCode }: Showing
   );
 }
 
+function BookedRow({ showing }: { showing: SellersShowing }): ReactElement {
+  const [time = '', ...others] = timesOf(showing);
+  return (
+    <RouteRow
+      icon={Clock}
+      title={time}
+      detail={dotted(
+        others.length > 0 && `Or ${countOf(others.length, 'other time')}`,
+        SHOWING_KINDS[showing.kind],
+        showing.agent?.name,
+        showing.mayAnswer ? 'Waiting' : describeProgress(showing),
+      )}
+      route={`/showing-requests/${showing.id}`}
+    />
+  );
+}
+
 function Booked({ listingId }: { listingId: string }): ReactElement {
   return (
     <Section title="Coming up">
@@ -48,17 +68,7 @@ function Booked({ listingId }: { listingId: string }): ReactElement {
           <RowGroup>
             {items.length === 0 && <ListRow icon={Clock} title="No showing is booked" />}
             {items.map((showing) => (
-              <RouteRow
-                key={showing.id}
-                icon={Clock}
-                title={timesOf(showing).join(' or ')}
-                detail={dotted(
-                  SHOWING_KINDS[showing.kind],
-                  showing.agent?.name,
-                  showing.mayAnswer ? 'Waiting' : describeProgress(showing),
-                )}
-                route={`/showing-requests/${showing.id}`}
-              />
+              <BookedRow key={showing.id} showing={showing} />
             ))}
           </RowGroup>
         )}
@@ -89,6 +99,9 @@ function HomeShowings({ title, listing, rules }: RulesProps): ReactElement {
       <Panes>
         <Pane>
           <HomeHeading home={listing} />
+          <Booked listingId={listingId} />
+        </Pane>
+        <Pane>
           <RowGroup>
             <RouteRow
               icon={SlidersHorizontal}
@@ -112,22 +125,21 @@ function HomeShowings({ title, listing, rules }: RulesProps): ReactElement {
               />
             )}
           </RowGroup>
-          <Booked listingId={listingId} />
+          {may(listing.yourPart, 'manage') && (
+            <>
+              <Section title="A seller with no account">
+                <PrivateLinks
+                  purpose="showing-approvals"
+                  subjectId={listingId}
+                  label="Send a showings link"
+                  explanation="They see when the home is shown and by which agent, and can approve if the rules let sellers."
+                  issue={(request) => shareApprovalLink({ ...request, listingId })}
+                />
+              </Section>
+              <EntryCodeLooks listing={listing} />
+            </>
+          )}
         </Pane>
-        {may(listing.yourPart, 'manage') && (
-          <Pane>
-            <Section title="A seller with no account">
-              <PrivateLinks
-                purpose="showing-approvals"
-                subjectId={listingId}
-                label="Send a showings link"
-                explanation="They see when the home is shown and by which agent, and can approve if the rules let sellers."
-                issue={(request) => shareApprovalLink({ ...request, listingId })}
-              />
-            </Section>
-            <EntryCodeLooks listing={listing} />
-          </Pane>
-        )}
       </Panes>
     </Screen>
   );

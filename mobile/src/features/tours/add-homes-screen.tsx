@@ -11,11 +11,12 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { usePagedRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { useAgentRegions } from '@/features/agents/use-agent-regions';
 import { HomeHeading } from '@/features/listings/home-heading';
-import { Badge } from '@/ui/badge';
+import { Avatar } from '@/ui/avatar';
 import { Button, IconButton } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -34,7 +35,9 @@ function HomeChoice({ tour, home }: { tour: Tour; home: ListingCard }): ReactEle
       detail={dotted(formatMoney(home.price), home.city)}
       trailing={
         tour.stops.some((stop) => stop.home.id === home.id) ? (
-          <Badge tone="positive" icon={Check} label="Added" />
+          <View accessible role="img" aria-label="Added">
+            <Avatar icon={Check} />
+          </View>
         ) : (
           <IconButton
             label={`Add ${home.address}`}

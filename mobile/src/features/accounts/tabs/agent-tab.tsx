@@ -16,7 +16,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { AgentStatusBadge } from '@/features/agents/agent-status-badge';
-import { isOnlyAssistant } from '@/features/agents/standing';
+import { isOnlyAssistant, isVerified } from '@/features/agents/standing';
 import { DoorSettings } from '@/features/door/door-settings';
 import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';
@@ -69,7 +69,7 @@ function AssistantTools(): ReactElement {
 }
 
 function AgentTools(): ReactElement {
-  const { team } = useUser();
+  const user = useUser();
   const hasSideBar = useIsWide();
   return (
     <>
@@ -79,10 +79,10 @@ function AgentTools(): ReactElement {
       </Section>
       <Section title="Your business">
         <RowGroup>
-          {team && <TeamRow team={team} />}
+          {user.team && <TeamRow team={user.team} />}
           <RouteRow route="/month" icon={CalendarRange} title="Month in review" />
           <RouteRow route="/private-links" icon={Link} title="Private links" />
-          <VerificationRow />
+          {!isVerified(user) && <VerificationRow />}
         </RowGroup>
       </Section>
     </>
