@@ -97,6 +97,8 @@ export function shownTo(viewer: { id: string }, request: GuardedRequest): Showin
     ...request,
     listing: withheldIf(request.isWithheld && !partOf(request, viewer), request.listing),
     buyerContact: part === 'assistant' ? null : request.buyerContact,
+    // A phoned request's note is its buyer's number.
+    note: part === 'assistant' && request.askedBy === 'phone' ? '' : request.note,
     instructions: isAttending ? request.instructions : null,
     mayAnswer: part !== null,
     isAttending,

@@ -88,6 +88,19 @@ test("an assistant answers a showing request without the buyer's phone or email"
 
   const { eventId } = await assistant.call(showingsApi.confirm, { requestId, slot });
   expect((await buyer.call(eventsApi.get, { eventId })).hostName).toBe('Alex Agent');
+
+  const phoned = await agent.call(showingsApi.enter, {
+    listingId,
+    slot: later(slot, 2 * HOUR),
+    kind: 'showing',
+    name: 'Pat Caller',
+    phone: '617-555-0142',
+    isBuyer: true,
+  });
+  const readBy = async (person) =>
+    JSON.stringify(await person.call(showingsApi.get, { requestId: phoned.id }));
+  expect(await readBy(agent)).toContain('555-0142');
+  expect(await readBy(assistant)).not.toContain('555-0142');
 });
 
 test("an assistant keeps a closing's steps, and does not end the sale", async () => {
