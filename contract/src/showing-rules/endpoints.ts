@@ -19,6 +19,8 @@ export const weeklyBlockInput = hoursInput.shape({
     .max(7, 'Pick each day once.'),
 });
 
+export const APPROVAL_LINK_PURPOSE = 'showing-approvals';
+
 export const showingRulesApi = defineEndpoints({
   get: {
     method: 'GET',

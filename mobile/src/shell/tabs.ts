@@ -15,7 +15,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import Sun from 'lucide-react-native/icons/sun';
 import Users from 'lucide-react-native/icons/users';
-import { isOnlyAssistant } from '@/features/agents/standing';
+import { isOnlyAssistant } from '@/features/agents/agent-status';
 import type { IconType } from '@/ui/icon';
 
 export interface Tab {

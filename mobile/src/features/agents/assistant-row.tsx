@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
-import { isVerified } from './standing';
+import { isVerified } from './agent-status';
 
 /** The way in for someone with no license. */
 export function AssistantRow(): ReactElement | null {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useUser } from '@/api/session';
 import { Button } from '@/ui/button';
 import { MessageScreen } from '@/ui/message-screen';
-import { isOnlyAssistant, isVerified } from './standing';
+import { isOnlyAssistant, isVerified } from './agent-status';
 
 /** Wraps an agent tool's screen. It unlocks by itself the moment an admin verifies the agent. */
 export function VerifiedOnly({

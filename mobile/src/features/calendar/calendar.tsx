@@ -11,7 +11,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { isOnlyAssistant } from '@/features/agents/standing';
+import { isOnlyAssistant } from '@/features/agents/agent-status';
 import { Button, IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';

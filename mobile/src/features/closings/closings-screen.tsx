@@ -6,7 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { isVerified } from '@/features/agents/standing';
+import { isVerified } from '@/features/agents/agent-status';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { CopyCard } from '@/features/compliance/copy-card';
 import { Button } from '@/ui/button';

@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePagedRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { isAgentOrAssistant } from '@/features/agents/standing';
+import { isAgentOrAssistant } from '@/features/agents/agent-status';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { RowGroup } from '@/ui/list-row';

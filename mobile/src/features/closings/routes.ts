@@ -22,4 +22,4 @@ export const ReviseOfferRoute = routeTo('ReviseOfferScreen', 'Revise the offer')
 export const SentOffersRoute = routeTo('SentOffersScreen', 'Your offers');
 export const SentOfferRoute = routeTo('SentOfferScreen', 'Your offer');
 export const NetSheetRoute = routeTo('NetSheetScreen', 'Net sheet');
-export const CallRoute = routeTo('CallScreen', 'Call for offers');
+export const OfferCallRoute = routeTo('OfferCallScreen', 'Call for offers');

@@ -11,7 +11,7 @@ export { ItemScreen } from '@/features/compliance/item-screen';
 export { PacketScreen } from '@/features/packets/packet-screen';
 // A closing starts from an offer, and names the backups.
 export { NetSheetScreen } from '@/features/net-sheets/net-sheet-screen';
-export { CallScreen } from '@/features/offer-calls/call-screen';
+export { OfferCallScreen } from '@/features/offer-calls/offer-call-screen';
 export { NewOfferScreen } from '@/features/offers/new-offer-screen';
 export { OfferScreen } from '@/features/offers/offer-screen';
 export { OffersScreen } from '@/features/offers/offers-screen';

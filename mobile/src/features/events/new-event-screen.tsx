@@ -14,6 +14,7 @@ import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { RouteListing } from '@/features/listings/route-listing';
 import { Button } from '@/ui/button';
 import { FieldFrame } from '@/ui/form/field';
 import { FormScreen } from '@/ui/form/form-screen';
@@ -28,7 +29,6 @@ import { ClashWarning } from './clash-warning';
 import { describeNewEvent } from './describe-new-event';
 import { HostChoice } from './host-choice';
 import { OffTheMarket } from './off-the-market';
-import { RouteListing } from './route-listing';
 import { SecondDayFields } from './second-day-fields';
 import { SpanFields } from './span-fields';
 

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { refresh } from '@/api/query-cache';
 import { useConnection, useUser } from '@/api/session';
-import { isAgentOrAssistant, isOnlyAssistant, isVerified } from '@/features/agents/standing';
+import { isAgentOrAssistant, isOnlyAssistant, isVerified } from '@/features/agents/agent-status';
 import { DueSteps } from '@/features/closings/due-steps';
 import { NextSteps } from '@/features/contacts/next-steps';
 import { PushPrompt } from '@/features/notifications/push-prompt';

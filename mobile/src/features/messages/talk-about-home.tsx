@@ -6,7 +6,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { itemsOf, usePagedRead } from '@/api/queries';
 import { useUserIfAny } from '@/api/session';
-import { isVerified } from '@/features/agents/standing';
+import { isVerified } from '@/features/agents/agent-status';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';

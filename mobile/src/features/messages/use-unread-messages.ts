@@ -2,7 +2,7 @@ import type { User } from '@open-house/contract/accounts/user';
 import { messagesApi } from '@open-house/contract/messages/endpoints';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { isVerified } from '@/features/agents/standing';
+import { isVerified } from '@/features/agents/agent-status';
 
 export const hasInbox = (user: User): boolean => user.role !== 'agent' || isVerified(user);
 

@@ -1,6 +1,6 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { dayOf } from '@open-house/contract/core/time';
-import { countOf, dotted, valuesOf } from '@open-house/contract/core/words';
+import { countOf, dotted, formatNumber, valuesOf } from '@open-house/contract/core/words';
 import { monthsApi } from '@open-house/contract/months/endpoints';
 import {
   addMonths,
@@ -63,7 +63,7 @@ function Summary({ total, agents }: MonthSummary): ReactElement {
             key={name}
             icon={FIGURES[name].icon}
             title={`${FIGURES[name].one}s`}
-            trailing={<Text size="title">{total[name].toLocaleString('en-US')}</Text>}
+            trailing={<Text size="title">{formatNumber(total[name])}</Text>}
           />
         ))}
       </RowGroup>

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
-import { RouteListing } from '@/features/events/route-listing';
+import { RouteListing } from '@/features/listings/route-listing';
 import { RouteClient } from '@/features/showings/route-client';
 import { CheckboxField } from '@/ui/form/choice-field';
 import { FormScreen } from '@/ui/form/form-screen';

@@ -21,7 +21,7 @@ import { AuthorRows } from './author-rows';
 import { AcceptSheet } from './bargain-sheets';
 import { OfferFiles } from './offer-files';
 import { ClosingButton, Facts, OfferHeading, OfferHistory, OfferTerms } from './offer-parts';
-import { WithOffers, type HomesOffers } from './with-offers';
+import { RouteOffers, type HomesOffers } from './route-offers';
 
 function Cautions({ offer }: { offer: Offer }): ReactElement {
   const reach = describeReach(offer);
@@ -111,7 +111,7 @@ function OfferDetail({
 export function OfferScreen({ title }: { title: string }): ReactElement {
   const { offerId } = useLocalSearchParams<{ offerId: string }>();
   return (
-    <WithOffers title={title}>
+    <RouteOffers title={title}>
       {(home) => {
         const offer = home.offers.find(({ id }) => id === offerId);
         return offer ? (
@@ -125,6 +125,6 @@ export function OfferScreen({ title }: { title: string }): ReactElement {
           />
         );
       }}
-    </WithOffers>
+    </RouteOffers>
   );
 }

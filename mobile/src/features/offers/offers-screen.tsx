@@ -30,8 +30,8 @@ import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { BestAndFinalButton } from './best-and-final-button';
 import { BackupNotices } from './closing-notices';
+import { RouteOffers, type HomesOffers } from './route-offers';
 import { OfferStatusBadge } from './status-badge';
-import { WithOffers, type HomesOffers } from './with-offers';
 
 function InPlay({ offers }: { offers: Offer[] }): ReactElement {
   const cautions = cautionsOf(offers);
@@ -155,5 +155,5 @@ function Offers({ title, ...home }: HomesOffers & { title: string }): ReactEleme
 }
 
 export function OffersScreen({ title }: { title: string }): ReactElement {
-  return <WithOffers title={title}>{(home) => <Offers title={title} {...home} />}</WithOffers>;
+  return <RouteOffers title={title}>{(home) => <Offers title={title} {...home} />}</RouteOffers>;
 }

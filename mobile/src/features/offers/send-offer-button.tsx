@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
 import { useUserIfAny } from '@/api/session';
-import { isVerified } from '@/features/agents/standing';
+import { isVerified } from '@/features/agents/agent-status';
 import { Button } from '@/ui/button';
 
 /** On a home's page, for a buyer's agent. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { VerifiedOnly } from '@/features/agents/verified-only';
-import { RouteListing } from '@/features/events/route-listing';
 import { HomeHeading } from '@/features/listings/home-heading';
+import { RouteListing } from '@/features/listings/route-listing';
 import { Screen } from '@/ui/screen';
 import { BlockedTimes } from './blocked-times';
 

@@ -5,7 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { VerifiedOnly } from '@/features/agents/verified-only';
-import { RouteListing } from '@/features/events/route-listing';
+import { RouteListing } from '@/features/listings/route-listing';
 import { LoadedScreen } from '@/ui/screen';
 
 export interface RulesProps {

@@ -8,7 +8,10 @@ import {
   describeProgress,
   type SellersShowing,
 } from '@open-house/contract/showing-approvals/sellers-showing';
-import { showingRulesApi } from '@open-house/contract/showing-rules/endpoints';
+import {
+  APPROVAL_LINK_PURPOSE,
+  showingRulesApi,
+} from '@open-house/contract/showing-rules/endpoints';
 import { APPROVALS, type ShowingRules } from '@open-house/contract/showing-rules/rules';
 import { SHOWING_KINDS, timesOf } from '@open-house/contract/showings/showing-request';
 import { router } from 'expo-router';
@@ -129,7 +132,7 @@ function HomeShowings({ title, listing, rules }: RulesProps): ReactElement {
             <>
               <Section title="A seller with no account">
                 <PrivateLinks
-                  purpose="showing-approvals"
+                  purpose={APPROVAL_LINK_PURPOSE}
                   subjectId={listingId}
                   label="Send a showings link"
                   explanation="They see when the home is shown and by which agent, and can approve if the rules let sellers."

@@ -3,7 +3,7 @@ import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { isAgentOrAssistant } from '@/features/agents/standing';
+import { isAgentOrAssistant } from '@/features/agents/agent-status';
 
 interface WaitingRequests {
   requests: Output<typeof showingsApi.inbox>['items'];

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { isVerified } from '@/features/agents/standing';
+import { isVerified } from '@/features/agents/agent-status';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { RequestCard } from './request-card';

@@ -9,7 +9,7 @@ import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
 import { AgentCard } from '@/features/agents/agent-card';
-import { isVerified } from '@/features/agents/standing';
+import { isVerified } from '@/features/agents/agent-status';
 import { InvitationCodeField } from '@/features/invitations/invitation-code-field';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form/form-screen';

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
-import { isVerified } from '@/features/agents/standing';
+import { isVerified } from '@/features/agents/agent-status';
 import { InvitationRow } from '@/features/invitations/invitation-row';
 import { FormButton } from '@/ui/form/form-button';
 import { TextField } from '@/ui/form/text-field';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { links } from '@open-house/contract/core/links';
 import { DAY } from '@open-house/contract/core/time';
 import type { LinkRequest, NewLink } from '@open-house/contract/private-links/private-link';
+import { APPROVAL_LINK_PURPOSE } from '@open-house/contract/showing-rules/endpoints';
 import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import type { Context } from '../../services';
@@ -12,7 +13,7 @@ import { selectLinks, statusOf } from '../private-links/link-status';
 import type { SharedLinkPurpose } from '../private-links/purpose';
 
 export const SHOWING_APPROVALS: SharedLinkPurpose = {
-  name: 'showing-approvals',
+  name: APPROVAL_LINK_PURPOSE,
   title: "Seller's showings",
   path: links.showingApprovals,
   lasts: 180 * DAY,

@@ -1,1 +1,1 @@
-export { CallRoute as default } from '@/features/closings/routes';
+export { OfferCallRoute as default } from '@/features/closings/routes';

@@ -5,7 +5,7 @@ import { may } from '@open-house/contract/parties/parts';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRead } from '@/api/queries';
-import { RouteListing } from '@/features/events/route-listing';
+import { RouteListing } from '@/features/listings/route-listing';
 import { LoadedScreen } from '@/ui/screen';
 import type { Action } from '@/ui/use-action';
 
@@ -18,7 +18,7 @@ export interface HomesOffers {
 }
 
 /** Loads the home in the address and all its offers, for its sellers and agents. */
-export function WithOffers({
+export function RouteOffers({
   title,
   children,
 }: {

@@ -94,7 +94,7 @@ function CallForm({ title, listing, call }: CallFormProps): ReactElement {
   );
 }
 
-export function CallScreen({ title }: { title: string }): ReactElement {
+export function OfferCallScreen({ title }: { title: string }): ReactElement {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
   const query = useRead(offerCallsApi.get, { listingId });
   return (
