@@ -15,6 +15,7 @@ test.each([
   [{}, { zip: '02141' }, false],
   [{}, { type: 'land' }, false],
   [{ type: 'condo' }, { type: 'condo', beds: 1 }, false],
+  [{ type: 'condo' }, { type: 'multi' }, false],
   [{ address: '0 Elm Street' }, { address: '0 Elm Street', price: '90000' }, false],
 ])('%o and %o are one home: %s', (a, b, isSame) => {
   expect(isSameHome({ ...HOME, ...a }, { ...HOME, ...b })).toBe(isSame);

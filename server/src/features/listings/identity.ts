@@ -35,7 +35,8 @@ export function isSameHome(a: Identity, b: Identity): boolean {
   if (unitOf(a.address ?? '')) return true;
   // Many lots are at "0 Main St" or "TBD Main St", and some services leave a condo's unit out.
   if (!/^[1-9]/.test(a.address ?? '')) return !differs('price') && !differs('squareFeet');
-  return !types.includes('condo') || !(differs('beds') || differs('squareFeet'));
+  if (!types.includes('condo')) return true;
+  return !(types.includes('multi') || differs('beds') || differs('squareFeet'));
 }
 
 /** A home that sold is another owner's by now, and an ended listing under another number is history. */
