@@ -26,6 +26,7 @@ export const IMPORT_FIELDS = {
   lotSquareFeet: 'Lot size',
   parkingSpaces: 'Parking spaces',
   listedOn: 'Date listed',
+  daysListed: 'Days on market',
   streetNumber: 'Street number',
   streetDirection: 'Direction before the street',
   streetName: 'Street name',

@@ -39,6 +39,7 @@ const USUAL_NAMES: Record<ImportField, string[]> = {
   lotAcres: ['Lot size acres', 'Lot acres', 'Total acres', 'Acres', 'Acre', 'Acreage'],
   parkingSpaces: ['Parking total', 'Total parking', 'Parking spaces', 'Garage spaces', '# garage spaces'],
   listedOn: ['On market date', 'Listing contract date', 'List date', 'MLS list date', 'Listing date', 'Date listed'],
+  daysListed: ['Days on market', 'DOM', 'ADOM'],
   lat: ['Latitude', 'Lat', 'Geo lat'],
   lng: ['Longitude', 'Lng', 'Lon', 'Long', 'Geo lon'],
   hasHoa: ['Association YN', 'HOA', 'HOA YN', 'HOA/month', 'HOA fee', 'Association fee'],

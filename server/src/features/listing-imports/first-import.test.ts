@@ -81,6 +81,12 @@ test('a listing date that has not come is left out, with a warning', async () =>
   expect(await listings()).toMatchObject([{ listedOn: '2037-03-01' }, { listedOn: null }]);
 });
 
+test('days on the market date a new listing, and never move that date', async () => {
+  await run(csvOf({ DOM: '28' }));
+  expect(await run(csvOf({ DOM: '30' }))).toMatchObject({ unchanged: 1 });
+  expect(await listings()).toMatchObject([{ listedOn: '2037-02-01' }]);
+});
+
 test('an uncertain status gives a draft until the agent says what it means', async () => {
   const file = csvOf({ Status: 'CS' }, { Status: 'cs' });
   expect((await preview(file)).codes).toContainEqual({

@@ -1,10 +1,12 @@
-import type { Instant } from '@open-house/contract/core/time';
+import { addDays } from '@open-house/contract/core/days';
+import { dayOf, type Instant } from '@open-house/contract/core/time';
 import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { IMPORT_FIELDS } from '@open-house/contract/listing-imports/choices';
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
 import { isOnMarket } from '@open-house/contract/listings/listing';
 import { addressKey, isSameNumber } from '../listings/identity';
 import { isListedAhead } from '../listings/listed-ahead';
+import { timeZoneOf } from '../listings/time-zone';
 import { zipMismatch } from '../listings/zip-mismatch';
 import {
   ALL_FACTS,
@@ -72,13 +74,19 @@ function update(
   };
 }
 
+/** Days on the market date only a new listing, or the same file would move the date each day. */
+function firstFactsOf({ filledIn, daysListed }: FileHome, now: Instant): Facts {
+  if (filledIn.listedOn || !daysListed) return filledIn;
+  return { ...filledIn, listedOn: addDays(dayOf(now, timeZoneOf(filledIn)), -daysListed) };
+}
+
 export function planHome(
   given: FileHome,
   saved: SavedHome | undefined,
   planning: Planning,
 ): Plan | RowNote {
   const { row, unread } = given;
-  const facts = saved ? given.facts : given.filledIn;
+  const facts = saved ? given.facts : firstFactsOf(given, planning.now);
   const missing = saved ? undefined : REQUIRED_FACTS.find((name) => facts[name] === undefined);
   if (missing)
     return {

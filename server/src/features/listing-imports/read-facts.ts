@@ -1,4 +1,4 @@
-import { decimal, yesNo } from '@open-house/contract/core/fields';
+import { decimal, wholeNumber, yesNo } from '@open-house/contract/core/fields';
 import { parseMoney } from '@open-house/contract/core/money';
 import { foldName } from '../../files/fold-name';
 import {
@@ -29,6 +29,7 @@ const PAYMENTS_A_YEAR = new Map(Object.entries({
   semiannually: 2, semiannual: 2, annually: 1, annual: 1, yearly: 1, onetime: 0,
 }));
 const PAYMENTS = decimal(0, 52);
+const DAYS_LISTED = wholeNumber(0, 10_000);
 
 /** Listing services write 0 for an area, a year or a coordinate that they do not know. */
 const unlessZero = (tidy: (cell: string) => unknown) => (cell: string) =>
@@ -72,6 +73,9 @@ export function readMlsNumber(row: RowReader): string | undefined {
   const whole = (cell: string): unknown => (/\dE\+\d+$/i.test(cell) ? NaN : toIdentifier(cell));
   return row.value('mlsNumber', RULES.mlsNumber, whole);
 }
+
+export const readDaysListed = (row: RowReader): number | undefined =>
+  row.value('daysListed', DAYS_LISTED, plainNumber);
 
 /** False also when the answer cannot be read, since a seller may have said no. */
 export function readMayShowOnline(row: RowReader): boolean {

@@ -8,7 +8,7 @@ import { hasLetters } from './column-values';
 import type { Columns } from './columns';
 import type { OpenHouseCells } from './dates';
 import { withoutBlanks, type Facts } from './facts';
-import { readFacts, readMayShowOnline, readMlsNumber } from './read-facts';
+import { readDaysListed, readFacts, readMayShowOnline, readMlsNumber } from './read-facts';
 import type { FileRow } from './read-reso';
 import { RowReader, shorten } from './row-reader';
 
@@ -21,6 +21,8 @@ export interface FileHome {
   relistedAs?: string;
   /** With the ZIP's town and the agent's answers for blank cells, which only a new listing takes. */
   filledIn: Facts;
+  /** As of the day of the export, which the file does not give. */
+  daysListed?: number;
   mayShowOnline: boolean;
   openHouses: OpenHouseCells[];
   /** Why a cell was not used. */
@@ -116,6 +118,7 @@ export function readRow(
       type,
       status,
     }),
+    daysListed: readDaysListed(row),
     mayShowOnline: readMayShowOnline(row),
     openHouses: [cells, ...openHouses].flatMap((one) =>
       publicOpenHouse(new RowReader(one, columns)),
