@@ -1,6 +1,7 @@
 import { DAY, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { EVENT_CANCELLED } from '@open-house/contract/events/event-rules';
+import { householdsApi } from '@open-house/contract/households/endpoints';
 import { choose, expect, follow, sees, tap, test, type } from './support/fixtures';
 import { signIn, signUp } from './support/steps';
 
@@ -29,6 +30,23 @@ test('someone searches with no account, and their heart is kept through sign-up'
   await expect(phone).toHaveURL(/\/buyer\?/);
   await expect(phone.getByLabel('Place or address', { exact: true })).toHaveValue('Arlington, MA');
   await expect(heart).toBeChecked();
+});
+
+test('someone invited to a household is asked neither their role nor their agent', async ({
+  cast,
+  open,
+}) => {
+  const { agentCode } = await cast.agent({ displayName: 'Rita Moss' });
+  const { url } = await (await cast.buyer({ agentCode })).call(householdsApi.invite);
+  const phone = await open(null, url);
+  await sees(phone, "You're invited to look for a home together.");
+  await signUp(phone, null, 'Nia Newcomer');
+  await tap(phone, 'Continue');
+  await sees(phone, 'Rita Moss will be the agent for all of you.');
+  await tap(phone, 'Join the household');
+  await sees(phone, 'Leave the household');
+  await phone.goto('/');
+  await expect(phone).toHaveURL(/\/buyer$/);
 });
 
 test('an RSVP that led to signing in is made, or its refusal shown', async ({

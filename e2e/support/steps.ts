@@ -8,11 +8,11 @@ export async function typeShownCode(page) {
   await type(page, 'Code', code);
 }
 
-/** From the Welcome screen. Gives the new account's email. */
+/** From the Welcome screen. With no role, it keeps the one on offer. Gives the new account's email. */
 export async function signUp(page, role, name) {
   const email = `${randomUUID()}@example.test`;
   await tap(page, 'Create account');
-  await follow(page, new RegExp(`^${role}`), 'radio');
+  if (role) await follow(page, new RegExp(`^${role}`), 'radio');
   await type(page, 'Full name', name);
   await type(page, 'Email', email);
   await type(page, 'Password', PASSWORD);

@@ -1,5 +1,6 @@
 import type { User } from '@open-house/contract/accounts/user';
 import type { RoutePath } from 'expo-router';
+import { invitationAt } from './invitation-routes';
 import type { Route } from './route';
 
 /** Only an address inside the app, so that a crafted link cannot lead away after sign-in. */
@@ -27,7 +28,6 @@ export function landingFor(user: User, next?: Route): Route {
 export function startFor(user: User, wanted?: Route): Route {
   // A search begun with no account carries on in the buyer's own tab.
   const next = user.role === 'buyer' ? ownRoute(wanted?.replace(/^\/search\b/, '/buyer')) : wanted;
-  // A team's invitation says whether it needs a license.
-  if (user.role === 'agent' && next?.startsWith('/team/join')) return next;
+  if (next && invitationAt(next)?.setsUp?.includes(user.role)) return next;
   return isSetUp(user) ? (next ?? `/${user.role}`) : withNext('/onboarding', next);
 }

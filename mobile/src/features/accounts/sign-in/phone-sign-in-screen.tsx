@@ -4,12 +4,14 @@ import type { Input } from '@open-house/contract/core/endpoint';
 import { isRefusal } from '@open-house/contract/core/errors';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
+import { invitationAt } from '@/shell/invitation-routes';
 import { FormScreen, Submit } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { CodeFields } from '../codes/code-fields';
 import { CodeFlow, type SentCode } from '../codes/code-flow';
+import { useNext } from '../use-next';
 import { StreetFrame } from '../welcome/street-frame';
 import { NewcomerFields } from './newcomer-fields';
 import { useEntrance } from './use-entrance';
@@ -24,7 +26,7 @@ function NewAccountStep({ sent, proof }: { sent: SentCode; proof: Proof }): Reac
   const { call, enterNewAccount, label } = useEntrance();
   const form = useForm({
     schema: newAccount,
-    defaults: proof,
+    defaults: { ...proof, role: invitationAt(useNext())?.role },
     onSubmit: async (values) => enterNewAccount(await call(accountsApi.signInByPhone, values)),
   });
   // The code can expire while they fill this in.

@@ -2,6 +2,7 @@ import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { LegalLinks } from '@/features/legal/legal-links';
+import { invitationAt } from '@/shell/invitation-routes';
 import { withNext } from '@/shell/landing';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form/form-screen';
@@ -19,6 +20,7 @@ export function SignUpScreen(): ReactElement {
   const next = useNext();
   const form = useForm({
     schema: accountsApi.register.input,
+    defaults: { role: invitationAt(next)?.role },
     onSubmit: async (values) => enterNewAccount(await call(accountsApi.register, values)),
   });
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { invitationAt } from '@/shell/invitation-routes';
 import { withNext } from '@/shell/landing';
 import { useSendsCodes } from '../codes/use-sends-codes';
 import { useNext } from '../use-next';
@@ -16,5 +17,10 @@ export function WelcomeScreen(): ReactElement {
     else router.push(route);
   }
 
-  return <Welcome wayTo={(route) => ({ onPress: () => goTo(route) })} />;
+  return (
+    <Welcome
+      invitedTo={invitationAt(next)?.purpose}
+      wayTo={(route) => ({ onPress: () => goTo(route) })}
+    />
+  );
 }

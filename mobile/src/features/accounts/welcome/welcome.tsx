@@ -10,13 +10,17 @@ import { Street, StreetFrame } from './street-frame';
 
 export type WayIn = '/sign-up' | '/search' | '/sign-in';
 
+const PITCH =
+  'Tour homes without giving your name. Keep sellers and agents in step, from the first visit to the closing.';
+
 interface WelcomeProps {
+  invitedTo?: string;
   /** Gives a button's props. In a browser, `href` makes it a link that needs no script. */
   wayTo: (route: WayIn) => { onPress: Action; role?: 'link'; href?: string };
 }
 
 /** It needs no session and no router, so that the build can draw it too. */
-export function Welcome({ wayTo }: WelcomeProps): ReactElement {
+export function Welcome({ invitedTo, wayTo }: WelcomeProps): ReactElement {
   const isWide = useIsWide();
   return (
     <StreetFrame>
@@ -29,8 +33,9 @@ export function Welcome({ wayTo }: WelcomeProps): ReactElement {
                 Come on in.
               </Text>
               <Text color="muted">
-                Tour homes without giving your name. Keep sellers and agents in step, from the first
-                visit to the closing.
+                {invitedTo
+                  ? `You're invited to ${invitedTo}. Create an account or sign in to accept.`
+                  : PITCH}
               </Text>
             </Column>
             <Column gap={2}>
