@@ -120,15 +120,18 @@ test("a buyer's agent closes a purchase that is listed elsewhere, and it counts 
   cast,
   open,
 }) => {
-  const page = await open(await cast.agent(), '/closings');
+  const agent = await cast.agent();
+  await cast.buyer({ displayName: 'Cal Dunn', agentCode: agent.agentCode });
+  const page = await open(agent, '/closings');
   await tap(page, 'Track a purchase listed elsewhere');
+  await follow(page, 'Cal Dunn');
   await type(page, 'Street address', '8 Quarry Road');
   await type(page, 'City', 'Concord');
   await type(page, 'ZIP', '03301');
   await type(page, 'Accepted price', '410k');
   await sees(page, 'Usual steps in New Hampshire');
   await tap(page, 'Start the closing');
-  await sees(page, 'Invite the buyer');
+  await sees(page, 'Invite another buyer');
   await tap(page, 'Finish the closing');
   await tap(page, 'Yes, it has closed');
   await expect(stepOn(page, 'Closing')).toContainText('Done');

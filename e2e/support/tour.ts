@@ -103,7 +103,7 @@ export const TOUR = {
     '/listings/[listingId]/call-for-offers': 'Lift the deadline',
     '/listings/[listingId]/closing': 'Acceptance date',
     '/disclosures/[disclosureId]': 'Version 1',
-    '/closings/new': 'Accepted price',
+    '/closings/new?buyerId=none': 'Accepted price',
     '/closings/[closingId]': 'steps done',
     '/closings/[closingId]/mortgage': 'Buyer applied on',
     '/closings/[closingId]/move': 'Now closing',

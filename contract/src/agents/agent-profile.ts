@@ -1,10 +1,13 @@
 import { object, string, type InferType } from 'yup';
+import { refusal } from '../core/errors';
 import { shortCode } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 
 export const AGENT_CODE_LENGTH = 6;
 export const agentCode = shortCode(AGENT_CODE_LENGTH);
+
+export const NOT_YOUR_CLIENT = refusal(422, 'not_your_client', 'That buyer is not your client.');
 
 export const AGENT_STATUSES = { pending: 'Pending', verified: 'Verified', rejected: 'Rejected' };
 export type AgentStatus = keyof typeof AGENT_STATUSES;

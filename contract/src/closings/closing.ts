@@ -1,7 +1,16 @@
 import { object, type InferType } from 'yup';
 import { dateInWords, dayInWords, daysBetween, distanceInWords, type Day } from '../core/days';
 import { refusal } from '../core/errors';
-import { CHOOSE_A_DATE, CHOOSE_ONE, day, REQUIRED, salePrice, text, yesNo } from '../core/fields';
+import {
+  CHOOSE_A_DATE,
+  CHOOSE_ONE,
+  day,
+  id,
+  REQUIRED,
+  salePrice,
+  text,
+  yesNo,
+} from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
 import { hasLeftMarket } from '../events/event-rules';
@@ -155,5 +164,5 @@ export type AcceptedOffer = InferType<typeof acceptedOffer>;
 /** A client's accepted offer on a home that is not listed here. */
 export const purchase = acceptedOffer
   .concat(listingInput.pick(['address', 'city', 'state', 'zip']))
-  .shape({ price: salePrice.required(REQUIRED) });
+  .shape({ price: salePrice.required(REQUIRED), buyerId: id });
 export type Purchase = InferType<typeof purchase>;

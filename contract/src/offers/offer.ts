@@ -28,7 +28,6 @@ export const OFFER_CHANGED = refusal(
   'This offer was just revised. Open it again and read its new terms.',
 );
 export const ALREADY_PAST = refusal(422, 'already_past', 'Choose a time that is still to come.');
-export const NOT_YOUR_CLIENT = refusal(422, 'not_your_client', 'That buyer is not your client.');
 export const HAS_OWN_OFFER = refusal(
   409,
   'has_own_offer',

@@ -1,3 +1,4 @@
+import type { Client } from '@open-house/contract/clients/endpoints';
 import { purchase } from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { dayOf } from '@open-house/contract/core/time';
@@ -7,6 +8,7 @@ import { useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { SideBySide } from '@/features/listings/side-by-side';
+import { RouteClient } from '@/features/showings/route-client';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
@@ -16,12 +18,17 @@ import { useNow } from '@/ui/use-now';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { OfferFields, UsualSteps, type OfferValues } from './offer-fields';
 
-function PurchaseForm({ title }: { title: string }): ReactElement {
+function PurchaseForm({ title, client }: { title: string; client?: Client }): ReactElement {
   const start = useWrite(closingsApi.startPurchase);
   const { replace } = useScreenRouter();
   const form = useForm<OfferValues>({
     schema: purchase,
-    defaults: { acceptedOn: dayOf(useNow()), financed: true },
+    defaults: {
+      acceptedOn: dayOf(useNow()),
+      financed: true,
+      buyerId: client?.id,
+      buyerName: client?.displayName,
+    },
     onSubmit: (values) => start(purchase.cast(values)).then(({ id }) => replace(`/closings/${id}`)),
   });
   const { control, setValue } = form;
@@ -58,7 +65,7 @@ function PurchaseForm({ title }: { title: string }): ReactElement {
           <UsualSteps
             form={form}
             state={state}
-            effect="Only you and those you invite see this home."
+            effect={`Only you${client ? `, ${client.displayName}` : ''} and those you invite see this home.`}
           />
         </Pane>
       </Panes>
@@ -69,7 +76,9 @@ function PurchaseForm({ title }: { title: string }): ReactElement {
 export function PurchaseScreen({ title }: { title: string }): ReactElement {
   return (
     <VerifiedOnly title={title}>
-      <PurchaseForm title={title} />
+      <RouteClient title={title} question="Whose purchase is it?">
+        {(client) => <PurchaseForm title={title} client={client} />}
+      </RouteClient>
     </VerifiedOnly>
   );
 }

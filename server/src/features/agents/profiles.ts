@@ -1,3 +1,5 @@
+import { NOT_YOUR_CLIENT } from '@open-house/contract/agents/agent-profile';
+import { refuse } from '@open-house/contract/core/errors';
 import type { Selectable } from 'kysely';
 import type { Tables } from '../../db/database';
 import { announce } from '../../live/announce';
@@ -18,6 +20,14 @@ export async function clientIdsOf({ db }: Context, agentId: string): Promise<str
     .where('agentId', '=', agentId)
     .execute();
   return clients.map(({ userId }) => userId);
+}
+
+export async function requireClient(
+  context: Context,
+  agentId: string,
+  buyerId: string,
+): Promise<void> {
+  if (!(await clientIdsOf(context, agentId)).includes(buyerId)) refuse(NOT_YOUR_CLIENT);
 }
 
 export function setAgentPhoto(

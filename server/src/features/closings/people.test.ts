@@ -1,4 +1,5 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { NOT_YOUR_CLIENT } from '@open-house/contract/agents/agent-profile';
 import { isUnderWay, OWNER_CANNOT_SEE } from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
 import { NOT_ALLOWED, NOT_FOUND, VERIFICATION_REQUIRED } from '@open-house/contract/core/errors';
@@ -164,6 +165,16 @@ describe('from accepted terms', () => {
 describe('on a home that is not listed here', () => {
   beforeEach(async () => {
     ({ id: closingId } = await rep.call(closingsApi.startPurchase, PURCHASE));
+  });
+
+  test('their own client joins with no code and is told, and nobody else can be named', async () => {
+    const start = ({ id }) => rep.call(closingsApi.startPurchase, { ...PURCHASE, buyerId: id });
+    await expectRefusal(start(await cast.buyer()), NOT_YOUR_CLIENT);
+    ({ id: closingId } = await start(buyer));
+    expect((await read(buyer)).yourRole).toBe('buyer');
+    expect(await takeNotices(server, buyer, 'closing_changed')).toContainEqual(
+      expect.objectContaining({ title: `Offer accepted on ${PURCHASE.address}` }),
+    );
   });
 
   test('a change of address keeps a price that was saved meanwhile', async () => {

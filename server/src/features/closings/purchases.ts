@@ -4,6 +4,7 @@ import { ID_TAKEN, refuse } from '@open-house/contract/core/errors';
 import type { SignedIn } from '../../access/roles';
 import { findCreated } from '../../db/find-created';
 import { atomically, type Context } from '../../services';
+import { requireClient } from '../agents/profiles';
 import { cancelInvitations } from '../invitations/invitations';
 import { deleteDraft } from '../listings/delete-draft';
 import { setListingStatus } from '../listings/status';
@@ -15,7 +16,7 @@ import { layOutClosing } from './start-closing';
 export function startPurchase(
   request: Context & SignedIn & { input: Purchase & { id?: string } },
 ): Promise<GuardedClosing> {
-  const { address, city, state, zip, ...terms } = request.input;
+  const { address, city, state, zip, buyerId, ...terms } = request.input;
   const buyersAgentId = request.caller.id;
   return atomically(request, async (context) => {
     const found = await findCreated(context, 'closings', terms.id, { isListedHere: false });
@@ -23,8 +24,10 @@ export function startPurchase(
       const earlier = await loadClosing(context, found.id);
       return earlier.buyersAgent?.id === buyersAgentId ? earlier : refuse(ID_TAKEN);
     }
+    if (buyerId) await requireClient(context, buyersAgentId, buyerId);
+    const buyerIds = buyerId ? [buyerId] : [];
     const home = await addUnlistedHome(context, { address, city, state, zip, price: terms.price });
-    return layOutClosing(context, home, { ...terms, buyersAgentId, isListedHere: false });
+    return layOutClosing(context, home, { ...terms, buyerIds, buyersAgentId, isListedHere: false });
   });
 }
 

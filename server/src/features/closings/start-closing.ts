@@ -64,7 +64,7 @@ async function insertClosing(
   return inserted?.id ?? refuse(CLOSING_UNDER_WAY);
 }
 
-/** The closing, with its parties and its steps. */
+/** The closing, with its steps and its parties, who are told. */
 export async function layOutClosing(
   context: Context,
   home: ListingRow,
@@ -91,10 +91,14 @@ export async function layOutClosing(
     },
   ]);
   await announceClosing(context, closing);
+  await tell(context, closing, {
+    title: `Offer accepted on ${closing.address}`,
+    body: `Closing is set for ${dayInWords(closing.closingOn)}. You can follow every step.`,
+  });
   return closing;
 }
 
-/** Puts the listing under offer and tells the parties. */
+/** Puts the listing under offer too. */
 export function startClosing(
   request: Context,
   listingId: string,
@@ -113,10 +117,6 @@ export function startClosing(
     if (earlier) await emit(context, closingSuperseded, earlier);
     await setListingStatus(context, listing, 'under_offer');
     await emit(context, closingStarted, closing);
-    await tell(context, closing, {
-      title: `Offer accepted on ${closing.address}`,
-      body: `Closing is set for ${dayInWords(closing.closingOn)}. You can follow every step.`,
-    });
     return closing;
   });
 }

@@ -9,11 +9,11 @@ import {
 import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
 import { ASK_ITS_AGENT, listingsApi } from '@open-house/contract/listings/endpoints';
 import { describeHistory } from '@open-house/contract/offers/describe';
+import { NOT_YOUR_CLIENT } from '@open-house/contract/agents/agent-profile';
 import { offersApi } from '@open-house/contract/offers/endpoints';
 import {
   ALREADY_PAST,
   HAS_OWN_OFFER,
-  NOT_YOUR_CLIENT,
   OFFER_ENDED,
   OFFER_EXPIRED,
   TAKES_NO_OFFERS,

@@ -6,7 +6,6 @@ import type { NewOffer, Revision } from '@open-house/contract/offers/endpoints';
 import {
   ALREADY_PAST,
   MAX_VERSIONS,
-  NOT_YOUR_CLIENT,
   OFFER_ACCEPTED,
   TAKES_NO_OFFERS,
   TOO_MANY_VERSIONS,
@@ -22,7 +21,7 @@ import { sql } from 'kysely';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
 import { findCreated } from '../../db/find-created';
 import { atomically, type Context } from '../../services';
-import { clientIdsOf, findAgentProfile } from '../agents/profiles';
+import { findAgentProfile, requireClient } from '../agents/profiles';
 import type { ListingGrant } from '../listings/access';
 import { lockListing } from '../listings/load-listing';
 import type { ListingRow } from '../listings/tables';
@@ -102,8 +101,7 @@ async function originOf(context: Sending): Promise<Omit<Origin, 'listingId'>> {
       sendTo,
     };
 
-  if (buyerId && !(await clientIdsOf(context, caller.id)).includes(buyerId))
-    refuse(NOT_YOUR_CLIENT);
+  if (buyerId) await requireClient(context, caller.id, buyerId);
   const isInHouse = (await readSellingSide(context, listing.id)).includes(caller.id);
   return {
     road: 'app',
