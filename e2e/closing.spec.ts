@@ -57,6 +57,10 @@ test('a closing goes from accepted offer to closed, as agent, buyer and seller s
   );
   await tap(buyer, 'Join by name');
   await sees(seller, 'Buyer: Priya Shah');
+  for (const page of [buyer, seller]) {
+    await page.goto('/');
+    await follow(page, 'Closing in 30 days');
+  }
 
   await tap(agent, 'Home inspection', 'checkbox');
   await tap(agent, 'Add a step');

@@ -12,6 +12,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUserIfAny } from '@/api/session';
+import { YourClosings } from '@/features/closings/your-closings';
 import { HeardAnswers } from '@/features/concerns/heard-answers';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
 import { Reactions } from '@/features/favorites/reactions';
@@ -74,6 +75,7 @@ function Headline({ listing }: PartProps): ReactElement {
       </Column>
       <HomeMap listing={listing} />
       <HiddenNotice listing={listing} />
+      {status !== 'active' && <YourClosings listingId={listing.id} />}
       {status !== 'active' && <Notice text={STATUS_NOTES[status]} />}
       <CallNotice listing={listing} />
       <SendOfferButton listing={listing} />

@@ -1,18 +1,23 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { hasLeftMarket } from '@open-house/contract/events/event-rules';
-import { formatAddress, type ListingBrief } from '@open-house/contract/listings/listing';
+import {
+  formatAddress,
+  isOnMarket,
+  type ListingBrief,
+} from '@open-house/contract/listings/listing';
 import type { Activity } from '@open-house/contract/reports/report';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Handshake from 'lucide-react-native/icons/handshake';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Users from 'lucide-react-native/icons/users';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { YourClosings } from '@/features/closings/your-closings';
 import { AnsweredConcerns } from '@/features/concerns/answered-concerns';
 import { StatusBadge } from '@/features/listings/status-badge';
 import { ThreadButton } from '@/features/messages/thread-button';
+import { OpenOffersRow } from '@/features/offers/open-offers-row';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
@@ -34,11 +39,6 @@ function HomeLinks({ id, status }: ListingBrief): ReactNode {
       route: `/listings/${id}/propose` as const,
       title: 'Propose open house time',
       icon: CalendarPlus,
-    },
-    ['under_offer', 'closed'].includes(status) && {
-      route: `/listings/${id}/closing` as const,
-      title: 'Closing',
-      icon: KeyRound,
     },
     { route: `/listings/${id}/disclosures` as const, title: 'Disclosures', icon: FileCheck },
     { route: `/listings/${id}/people` as const, title: 'Sellers and agents', icon: Users },
@@ -79,6 +79,8 @@ export function DashboardCard({ listing, summary }: Activity): ReactElement {
               {formatAddress(listing)}
             </Text>
           </Column>
+          {listing.status !== 'active' && <YourClosings listingId={listing.id} />}
+          {isOnMarket(listing.status) && <OpenOffersRow listingId={listing.id} />}
           <HeadlineFigures summary={summary} />
           <Button
             role="link"

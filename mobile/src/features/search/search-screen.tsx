@@ -10,6 +10,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { YourClosings } from '@/features/closings/your-closings';
 import { FavoriteButton } from '@/features/favorites/favorite-button';
 import { useShopper } from '@/features/favorites/use-shopper';
 import { ListingCard } from '@/features/listings/listing-card';
@@ -128,6 +129,7 @@ export function SearchScreen(): ReactElement {
           }
         >
           <LiveRsvpPrompt />
+          <YourClosings />
           {problem && (
             <Notice tone="warning" title="This link's filters weren't used" text={problem} />
           )}
