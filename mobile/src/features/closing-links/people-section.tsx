@@ -1,10 +1,13 @@
 import { closingLinksApi } from '@open-house/contract/closing-links/endpoints';
 import { rolesToInvite } from '@open-house/contract/closing-links/participant';
 import type { Closing } from '@open-house/contract/closings/closing';
-import { ROLES } from '@open-house/contract/closings/roles';
+import { ROLES, sideOf, type Role } from '@open-house/contract/closings/roles';
+import { dotted } from '@open-house/contract/core/words';
+import { listingDetailsApi } from '@open-house/contract/listing-details/endpoints';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { useRead } from '@/api/queries';
+import { CallButton } from '@/features/agents/agent-row';
 import { Avatar } from '@/ui/avatar';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -16,21 +19,36 @@ export function PeopleSection({ closing }: { closing: Closing }): ReactElement |
   const { id: closingId, status, buyersAgent, outsideAgent } = closing;
   const participants =
     useRead(closingLinksApi.participants, { closingId }).data?.participants ?? [];
+  const isBuyingHere = closing.isListedHere && sideOf(closing.yourRole) === 'buying';
+  const home = isBuyingHere ? { listingId: closing.listing.id } : null;
+  const listingAgent = useRead(listingDetailsApi.get, home).data?.agent;
   const [sheet, setSheet] = useState<Invitee | 'roles'>();
   const close = (): void => setSheet(undefined);
   const roles = status === 'open' ? rolesToInvite(closing) : [];
   const isAgentInvited = participants.some(({ role }) => role === 'buyer_agent');
   const agent = buyersAgent ?? (isAgentInvited ? null : outsideAgent);
-  if (!agent && participants.length + roles.length === 0) return null;
+  const needsLink = !buyersAgent && roles.includes('buyer_agent');
+  const invite = (role: Role): void =>
+    setSheet({ role, ...(role === 'buyer_agent' && outsideAgent) });
+  if (!agent && !listingAgent && participants.length + roles.length === 0) return null;
 
   return (
     <Section title="People">
       <RowGroup>
+        {listingAgent && (
+          <ListRow
+            leading={<Avatar name={listingAgent.name} size={36} />}
+            title={listingAgent.name}
+            detail={ROLES.agent}
+            trailing={<CallButton {...listingAgent} />}
+          />
+        )}
         {agent && (
           <ListRow
             leading={<Avatar name={agent.name} size={36} />}
             title={agent.name}
-            detail={ROLES.buyer_agent}
+            detail={dotted(ROLES.buyer_agent, needsLink && 'Send them a link')}
+            onPress={needsLink ? () => invite('buyer_agent') : undefined}
           />
         )}
         {participants.map((participant) => (
@@ -54,11 +72,7 @@ export function PeopleSection({ closing }: { closing: Closing }): ReactElement |
         <Sheet title="Who is it?" onClose={close}>
           <RowGroup>
             {roles.map((role) => (
-              <ListRow
-                key={role}
-                title={ROLES[role]}
-                onPress={() => setSheet({ role, ...(role === 'buyer_agent' && outsideAgent) })}
-              />
+              <ListRow key={role} title={ROLES[role]} onPress={() => invite(role)} />
             ))}
           </RowGroup>
         </Sheet>
