@@ -61,7 +61,8 @@ export function AttendeeCard({
       {isAgent && buyerAgent && (
         <ContactAgentButton agent={buyerAgent} listingId={attendee.listingId} />
       )}
-      {isAgent && !attendee.represented && (
+      {/* Most guests on the host's own device have no page on which to read a message. */}
+      {isAgent && !attendee.represented && !guest && (
         <ThreadButton label="Message" opening={{ with: 'visit', visitId: attendee.id }} />
       )}
       {children}
