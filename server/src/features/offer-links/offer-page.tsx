@@ -24,7 +24,7 @@ import { attachFile, detachFile } from '../offers/files';
 import { readSentOffer } from '../offers/read-offers';
 import { OFFER_LINK } from '../offers/sender-link';
 import { linkPage } from '../private-links/link-page';
-import { asSender } from './access';
+import { asSender, offerLinkHolder } from './access';
 
 const STYLES = `
 .apart{justify-content:space-between}
@@ -99,6 +99,12 @@ export const offerPage = linkPage(OFFER_LINK, {
           Keep this page's address to yourself. Whoever has it can change the offer.
         </p>
         <ActionRefusal />
+        {offer.status === 'accepted' && (
+          <Notice tone="positive" title="What comes next">
+            The listing agent can send you a private link to the closing's dates, and an invitation
+            for your buyer.
+          </Notice>
+        )}
         {waiting && (
           <Notice tone="warning" title={waiting.title}>
             {waiting.lines.join('\n')}
@@ -129,8 +135,8 @@ export const offerPage = linkPage(OFFER_LINK, {
     const { request } = context.response;
     const { detach, withdraw } = validate(buttons, form);
     if (request.isMultipart())
-      await withUpload(context, request, MAX_DOCUMENT_MEGABYTES, (_, file) =>
-        attachFile(context, file),
+      await withUpload(context, request, MAX_DOCUMENT_MEGABYTES, async (_, file) =>
+        attachFile({ ...context, ...(await offerLinkHolder(context)) }, file),
       );
     if (detach) await detachFile(context, detach);
     if (withdraw) await changeOffer(context, withdrawOffer);

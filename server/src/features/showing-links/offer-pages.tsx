@@ -15,8 +15,8 @@ import { loadRequest, type GuardedRequest } from '../showings/read-requests';
 const SUBPATH = '/offer';
 
 /** Anyone can ask for a showing, so only one that the selling side confirmed opens the form. */
-const leadsToOffer = ({ kind, status, listing }: GuardedRequest): boolean =>
-  kind === 'showing' && status === 'confirmed' && isOnMarket(listing.status);
+const leadsToOffer = ({ kind, status, listing, isWithheld }: GuardedRequest): boolean =>
+  kind === 'showing' && status === 'confirmed' && isOnMarket(listing.status) && !isWithheld;
 
 export async function wayToOffer(
   context: LinkPageContext,

@@ -11,6 +11,7 @@ import { HomeHeading, Notice } from '../../pages/parts';
 import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
 import { lookAtCode } from '../entry-codes/looks';
 import { FEEDBACK_STYLES, readOpinions } from '../feedback/opinion-fields';
+import { withheldIf } from '../listings/withheld';
 import { whoMay } from '../parties/parties';
 import { linkPage, type LinkPageContext } from '../private-links/link-page';
 import { giveFeedback } from '../showing-feedback/give-feedback';
@@ -58,7 +59,7 @@ const findLead = (
 export const showingPage = linkPage(SHOWING_LINK, {
   async show(context) {
     const request = await loadRequest(context, context.link.subjectId);
-    const { listing } = request;
+    const listing = withheldIf(request.isWithheld, request.listing);
     const lead = await findLead(context, request);
     return (
       <Layout
@@ -108,7 +109,7 @@ export const movePage = linkPage(SHOWING_LINK, {
     return (
       <Layout title="Change the time" color={lead?.color} styles={TIME_PICKER_STYLES}>
         <h1>Change the time</h1>
-        <HomeHeading home={listing} />
+        <HomeHeading home={withheldIf(request.isWithheld, listing)} />
         {eventId && <Notice>You keep your present time until the new one is approved.</Notice>}
         <Form submitLabel="Request this time">
           <TimePicker times={times} timeZone={listing.timeZone} />
