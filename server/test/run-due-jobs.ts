@@ -1,13 +1,12 @@
 import { Logger, runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { taskList } from '../src/jobs/tasks';
-import type { Services } from '../src/services';
 
 /**
- * Runs the jobs that are due by the services' clock, and those that they add. A job that fails
+ * Runs the jobs that are due by a test server's clock, and those that they add. A job that fails
  * gets one more attempt on each call. Resolves with the failures' messages.
  */
-export async function runDueJobs(databaseUrl: string, services: Services): Promise<string[]> {
+export async function runDueJobs({ queuePool, ...services }): Promise<string[]> {
   const failures: string[] = [];
   const logger = new Logger(() => (level: string, message) => {
     if (level === 'error') failures.push(message);
@@ -22,8 +21,7 @@ export async function runDueJobs(databaseUrl: string, services: Services): Promi
     `.execute(services.db);
     if (rows.length === 0) return failures;
     await runOnce({
-      connectionString: databaseUrl,
-      maxPoolSize: 2,
+      pgPool: queuePool,
       noHandleSignals: true,
       taskList: taskList(services),
       logger,

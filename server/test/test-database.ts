@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { createScratchDatabase, dropDatabase } from '../../dev/databases';
 import { startLocalServer } from '../../dev/local-server';
+import { createPool } from '../src/db/connections';
 import { openDatabase } from '../src/db/database';
 import { migrate } from '../src/db/migrate';
 
@@ -18,6 +19,11 @@ export async function createTestDatabase(templateUrl) {
 /** Closing this server drops its database. */
 export async function serveTestDatabase(databaseUrl, options) {
   const server = await startLocalServer({ databaseUrl, ...options });
-  const close = () => server.close().then(() => dropDatabase(databaseUrl));
-  return { ...server, databaseUrl, close };
+  // For `runDueJobs`, where a new connection would cost more than most jobs do.
+  const queuePool = createPool(databaseUrl, { max: 1 });
+  async function close() {
+    await Promise.all([server.close(), queuePool.end()]);
+    await dropDatabase(databaseUrl);
+  }
+  return { ...server, databaseUrl, queuePool, close };
 }

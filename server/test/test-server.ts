@@ -12,7 +12,7 @@ export const TEST_START = '2037-03-01T18:00:00.000Z';
 export function useTestServer(options = {}) {
   const server = {
     clock: new ManualClock(TEST_START),
-    runJobs: () => runDueJobs(server.databaseUrl, server),
+    runJobs: () => runDueJobs(server),
     /** Runs a scheduled job once, now. */
     runJob: (job, payload = {}) =>
       job.run({ ...server, now: server.clock.now(), isLastAttempt: true }, payload),

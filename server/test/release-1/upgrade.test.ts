@@ -86,7 +86,7 @@ test('a queued job of every kind runs, and does its work', async () => {
   const queued = (await readQueues(context())).map(({ name }) => name);
   expect(ALL_JOBS.map(({ name }) => name)).toEqual(expect.arrayContaining(queued));
   server.geocoder.matches.set('2 Queue Lane', { lat: 42.5, lng: -70.9, zip: '01970' });
-  expect(await runDueJobs(server.databaseUrl, server)).toEqual([]);
+  expect(await runDueJobs(server)).toEqual([]);
 
   expect(pushesTo(server, 'demo-phone', 'panic')).toHaveLength(1);
   expect(pushesTo(server, 'seller-phone', 'report_ready')).toHaveLength(1);

@@ -37,6 +37,6 @@ test("the first release's answered timers, open alerts and queued pushes carry o
   const timers = server.db.selectFrom(openTimers(server.clock.now())).selectAll();
   expect(await timers.execute()).toEqual([]);
   expect((await server.app.inject('/sos/already-out')).body).toContain('12 Elm Street');
-  await runDueJobs(url, server);
+  await runDueJobs(server);
   expect(server.pushSender.attempts).toMatchObject([{ deviceToken: 'device' }]);
 });
