@@ -7,7 +7,7 @@ import type { Feature } from './feature';
 import { refuseIfLockedOut } from './lock-outs';
 import { readAccessRequest, sentFields, validate } from './read-request';
 import { withUpload, type Upload } from './read-upload';
-import { routeSchema } from './route-schema';
+import { buildAtFirstReply, routeSchema } from './route-schema';
 import { sendFile, type Download } from './send-file';
 
 /** The same services twice: `urgent` has safety's own connections. */
@@ -32,6 +32,7 @@ export function mountFeature(
       schema: routeSchema(endpoint),
       // The contract's yup schema is the validator; the JSON schema only describes it.
       validatorCompiler: () => () => true,
+      serializerCompiler: buildAtFirstReply,
       async handler(request, response) {
         response.header('cache-control', 'no-store');
         const asked = await readAccessRequest(services, request);

@@ -1,6 +1,7 @@
 import type { Endpoint } from '@open-house/contract/core/endpoint';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
-import type { FastifySchema } from 'fastify';
+import buildSerializer, { type Schema as JsonSchema } from 'fast-json-stringify';
+import type { FastifySchema, FastifySerializerCompiler } from 'fastify';
 import type { Schema } from 'yup';
 
 function toJsonSchema(schema: Schema): { properties?: object } {
@@ -37,3 +38,9 @@ export function routeSchema(endpoint: Endpoint): FastifySchema {
     response: responseSchema(endpoint),
   };
 }
+
+/** Fastify's own serializer. Building one for every route at once would slow each start. */
+export const buildAtFirstReply: FastifySerializerCompiler<FastifySchema> = ({ schema }) => {
+  let serialize: ((reply: unknown) => string) | undefined;
+  return (reply) => (serialize ??= buildSerializer(schema as JsonSchema))(reply);
+};
