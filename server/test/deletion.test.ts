@@ -3,16 +3,23 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { tablesHolding } from './tables-holding';
 import { useTestServer } from './test-server';
-import { MARKED_PHONE, SCENES, stage } from './world';
+import { MARKED_PHONE, SCENES, stage, SWEEPS_IN_FULL } from './world';
 
 const { server, cast } = useTestServer();
 
 const PARTIES = ['buyer', 'buyersAgent', 'seller', 'agent', 'coAgent', 'lateCoAgent'];
+const ORDERS = [PARTIES, PARTIES.toReversed()];
 
-test.each(SCENES)(
+// A quick run gives the scenes the two orders by turns, and a full one gives each both.
+const CASES = SCENES.map((scene, at) => ({
+  ...scene,
+  orders: SWEEPS_IN_FULL ? ORDERS : [ORDERS[at % 2]],
+}));
+
+test.each(CASES)(
   '$feature: each party can delete their account, leaving no trace and breaking nothing',
-  async ({ feature, endpoints }) => {
-    for (const order of [PARTIES, PARTIES.toReversed()]) {
+  async ({ feature, endpoints, orders }) => {
+    for (const order of orders) {
       const { world, send, inputs } = await stage(server, cast, feature);
       for (const [turn, leaver] of order.entries()) {
         await world[leaver].call(accountsApi.deleteAccount);

@@ -6,6 +6,9 @@ import { expect } from 'vitest';
 import { moveIn } from '../src/features/households/household.test-data';
 import { takeSnapshot } from './snapshot';
 
+/** Set by `.ci/run`. Each sweep says what it then adds. */
+export const SWEEPS_IN_FULL = Boolean(process.env.SWEEPS_IN_FULL);
+
 export const MARKED_NAME = 'Zebulon Quixotic';
 export const MARKED_PHONE = '+16175550199';
 
