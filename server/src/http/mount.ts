@@ -1,6 +1,7 @@
 import { API_PREFIX } from '@open-house/contract/core/endpoint';
 import type { FastifyInstance } from 'fastify';
 import { refuseIfAccountGone } from '../access/account-gone';
+import type { AccessRequest } from '../access/rule';
 import { SerializedPage } from '../db/serialized-page';
 import type { Services } from '../services';
 import type { Feature } from './feature';
@@ -12,6 +13,11 @@ import { sendFile, type Download } from './send-file';
 
 /** The same services twice: `urgent` has safety's own connections. */
 export type ServicesByPool = Record<'ordinary' | 'urgent', Services>;
+
+interface Admission {
+  asked: AccessRequest;
+  granted: object;
+}
 
 /** Every endpoint takes the same road: access rule, then input, then handler, then whitelist. */
 export function mountFeature(
@@ -26,6 +32,12 @@ export function mountFeature(
     if (!guard || !handle)
       throw new Error(`${endpoint.path} lacks its access rule or its handler.`);
 
+    const admit = async (request: FastifyRequest): Promise<Admission> => {
+      const asked = await readAccessRequest(services, request);
+      if (!endpoint.isEssential) refuseIfLockedOut(asked, request);
+      return { asked, granted: await guard(asked) };
+    };
+
     app.route({
       method: endpoint.method,
       url: API_PREFIX + endpoint.path,
@@ -35,12 +47,13 @@ export function mountFeature(
       serializerCompiler: buildAtFirstReply,
       async handler(request, response) {
         response.header('cache-control', 'no-store');
-        const asked = await readAccessRequest(services, request);
-        if (!endpoint.isEssential) refuseIfLockedOut(asked, request);
-        const granted = await guard(asked);
+        const admission = await admit(request);
+        const { asked } = admission;
         const answer = async (fields: unknown, file?: Upload): Promise<unknown> => {
+          // An upload can take minutes, in which its sender may lose their right.
+          const latest = file ? await admit(request) : admission;
           const input: unknown = endpoint.input ? validate(endpoint.input, fields) : {};
-          return await handle({ response, ...asked, ...granted, input, file });
+          return await handle({ response, ...latest.asked, ...latest.granted, input, file });
         };
         const answering = endpoint.upload
           ? withUpload(asked, request, endpoint.upload.maxMegabytes, answer)

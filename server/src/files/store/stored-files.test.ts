@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { complianceApi } from '@open-house/contract/compliance/endpoints';
 import { NOT_A_PDF, STORAGE_FULL, STORING_TOO_FAST } from '@open-house/contract/core/file-errors';
 import { MEGABYTE } from '@open-house/contract/core/file-size';
@@ -13,6 +14,7 @@ import { expectRefusal, refusalsAmong, useTestServer } from '../../../test/test-
 import { paperwork } from '../../features/compliance/paperwork.test-data';
 import { STALLED_AFTER_MS } from '../../http/end-stalls';
 import { renderPdf } from '../../pdf/pdf';
+import { pdfOf } from '../pdf.test-data';
 import { BYTES_AN_HOUR, BYTES_IN_ALL } from './allowance';
 import { PART_BYTES } from './file-store';
 import { pruneFiles } from './prune-files';
@@ -108,6 +110,21 @@ test('an upload that stalls is ended, and leaves nothing', async () => {
   expect(socket.timeout).toBe(STALLED_AFTER_MS);
   socket.setTimeout(1);
   await expect.poll(() => sent.destroyed).toBe(true);
+  await expect.poll(ownFiles).toHaveLength(1);
+});
+
+test('an upload is refused if its sender loses their right while it arrives', async () => {
+  const path = complianceApi.attach.path.replace(':disclosureId', item.disclosureId);
+  const { sent, reply } = await begin('POST', path, {
+    'content-type': 'multipart/form-data; boundary=b',
+  });
+  sent.write('--b\r\ncontent-disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n');
+  sent.write(await pdfOf('a'.repeat(MEGABYTE)).text());
+  await expect.poll(ownFiles).toHaveLength(2);
+
+  await agent.call(accountsApi.signOut);
+  sent.end('\r\n--b--\r\n');
+  expect((await reply).resume().statusCode).toBe(401);
   await expect.poll(ownFiles).toHaveLength(1);
 });
 
