@@ -21,6 +21,8 @@ export async function startBundler(publicUrl: string, servesPhones: boolean): Pr
     {
       EXPO_PUBLIC_SERVER_URL: publicUrl,
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Otherwise each `import()` is compiled apart, and only once a person is waiting for it.
+      EXPO_NO_METRO_LAZY: '1',
       // Expo turns reloading off under CI.
       CI: undefined,
     },
