@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM, PHONE } from './e2e/support/chromium';
 
@@ -6,7 +7,7 @@ const JOURNEY = /journey\.spec/;
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/export-web-app.ts',
-  // The longest goes first, so that neither worker idles at the end.
+  // The longest goes first, so that no worker idles at the end.
   projects: [
     { name: 'journey', testMatch: JOURNEY },
     { name: 'flows', testIgnore: JOURNEY },
@@ -15,7 +16,8 @@ export default defineConfig({
   retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // Each has a whole server. More than four would run out of PostgreSQL's default 100 connections.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
