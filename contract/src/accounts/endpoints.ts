@@ -177,5 +177,6 @@ export const accountsApi = defineEndpoints({
     summary: 'Delete your account. Visits stay, untied from you.',
     access: 'signedIn',
     isEssential: true,
+    isSlow: true,
   },
 });

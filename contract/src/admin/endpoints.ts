@@ -63,6 +63,7 @@ export const adminApi = defineEndpoints({
     path: '/admin/users/:userId/role',
     summary: "Change a role. A former agent's listings are withdrawn and their clients unlinked.",
     access: 'admin',
+    isSlow: true,
     input: object({ role: choice(valuesOf(ROLES)).required(CHOOSE_ONE) }),
     topics: ['admin', 'accounts'],
   },

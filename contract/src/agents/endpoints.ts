@@ -73,6 +73,7 @@ export const agentsApi = defineEndpoints({
     path: '/admin/agents/:userId/status',
     summary: 'Verify or reject an agent. With `appliedAt`, only if that application still stands.',
     access: 'admin',
+    isSlow: true,
     input: object({
       status: status.required(CHOOSE_ONE),
       reason: rejectionReason,

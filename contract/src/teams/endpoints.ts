@@ -100,6 +100,7 @@ export const teamsApi = defineEndpoints({
     method: 'DELETE',
     path: '/teams/:teamId/members/:userId',
     summary: "Remove someone. The team's listings, events and leads that they held pass to you.",
+    isSlow: true,
     topics: COMING_AND_GOING,
   },
   leave: {
@@ -107,6 +108,7 @@ export const teamsApi = defineEndpoints({
     path: '/me/team-links',
     summary: "Leave your team. What you held of the team's passes to its lead.",
     access: 'agent',
+    isSlow: true,
     topics: COMING_AND_GOING,
   },
 });
