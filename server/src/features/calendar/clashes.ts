@@ -38,19 +38,17 @@ const inTheWayOf = (wanted: Wanted, bookings: Booking[]): Booking[] =>
   );
 
 export function describeClash(
-  { id, host }: SourcedEntry,
+  entry: SourcedEntry,
   bookings: Booking[],
   readerId: string,
 ): string | null {
-  const sentences = bookings
-    .filter(({ entryId }) => entryId === id)
-    .flatMap((booking) => {
-      const places = inTheWayOf(booking, bookings)
-        .slice(0, MOST_SHOWN)
-        .map(({ kind, address }) => (kind === 'tour' ? 'on a tour' : `at ${address}`));
-      const who = booking.personId === readerId ? 'You are' : `${host?.displayName} is`;
-      return places.length > 0 ? `${who} also booked ${listOf([...new Set(places)].sort())}.` : [];
-    });
+  const sentences = bookingsIn([entry], readerId).flatMap((booking) => {
+    const places = inTheWayOf(booking, bookings)
+      .slice(0, MOST_SHOWN)
+      .map(({ kind, address }) => (kind === 'tour' ? 'on a tour' : `at ${address}`));
+    const who = booking.personId === readerId ? 'You are' : `${entry.host?.displayName} is`;
+    return places.length > 0 ? `${who} also booked ${listOf([...new Set(places)].sort())}.` : [];
+  });
   return sentences.join(' ') || null;
 }
 

@@ -1,23 +1,16 @@
 // The private address by which Google, Apple or Outlook subscribes to a calendar.
 import { calendarApi } from '@open-house/contract/calendar/endpoints';
 import { endpointPath } from '@open-house/contract/core/client';
-import type { FileContent } from '@open-house/contract/core/endpoint';
 import { refuse } from '@open-house/contract/core/errors';
-import { DAY, HOUR, later } from '@open-house/contract/core/time';
-import { formatAddress } from '@open-house/contract/listings/listing';
 import { LINK_REVOKED } from '@open-house/contract/private-links/private-link';
 import type { AccessRequest } from '../../access/rule';
 import { lockUser } from '../../access/users';
-import { calendarFile } from '../../calendar/calendar-file';
 import { atomically, type Context } from '../../services';
 import { derivedToken, issueDerivedLink } from '../private-links/issue-link';
 import { findLink, linkHolder } from '../private-links/open-link';
 import type { LinkPurpose } from '../private-links/purpose';
 import { revokeLinks } from '../private-links/revoke-links';
-import { collectEntries, type CalendarQuestion } from './sources';
-
-const LOOKS_BACK = 30 * DAY;
-const LOOKS_AHEAD = 365 * DAY;
+import type { CalendarQuestion } from './sources';
 
 const CALENDAR_LINK: LinkPurpose = {
   name: 'calendar',
@@ -30,7 +23,7 @@ interface Owner {
   teamId: string | null;
 }
 
-type Subscriber = Omit<CalendarQuestion, 'span'>;
+export type Subscriber = Omit<CalendarQuestion, 'span'>;
 
 export async function findAddress(context: Context, owner: Owner): Promise<string | null> {
   const feed = await context.db
@@ -90,24 +83,4 @@ export async function calendarSubscriber(request: AccessRequest): Promise<Subscr
     .where((eb) => eb('feed.teamId', 'is', null).or('feed.teamId', '=', eb.ref('member.teamId')))
     .executeTakeFirst();
   return owner ? { reader: owner, teamId: owner.teamId } : refuse(LINK_REVOKED);
-}
-
-export async function writeFeed(context: Context & Subscriber): Promise<FileContent> {
-  const { now, publicUrl, reader, teamId } = context;
-  const span = { start: later(now, -LOOKS_BACK), end: later(now, LOOKS_AHEAD) };
-  const entries = await collectEntries({ ...context, caller: null }, { reader, teamId, span });
-  return calendarFile(
-    context,
-    teamId ? 'Open House team' : 'Open House',
-    entries.map(({ id, kind, title, detail, lines = [], when, home, route, isTentative }) => ({
-      ...(typeof when === 'string' ? { day: when } : when),
-      id,
-      title: home && kind !== 'tour' ? `${title}: ${home.address}` : title,
-      location: home ? formatAddress(home) : undefined,
-      description: [detail, ...lines].filter(Boolean).join('\n') || undefined,
-      url: publicUrl + route,
-      isTentative,
-    })),
-    { refreshEvery: HOUR },
-  );
 }

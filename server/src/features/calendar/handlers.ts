@@ -4,13 +4,15 @@ import { dayOf } from '@open-house/contract/core/time';
 import { consumerAgentOrAssistant, type SignedIn } from '../../access/roles';
 import { on } from '../../domain-events';
 import { defineFeature } from '../../http/feature';
+import { runTask } from '../../tasks/run-task';
 import { accountReclaimed } from '../accounts/domain-events';
 import { listingPreparer } from '../listings/access';
 import { EASTERN } from '../listings/time-zone';
 import { findClashes } from './clashes';
 import { eventEntries, requestEntries } from './event-entries';
-import { calendarSubscriber, endAddresses, findAddress, replaceAddress, writeFeed } from './feed';
+import { calendarSubscriber, endAddresses, findAddress, replaceAddress } from './feed';
 import { readCalendar } from './read-calendar';
+import { feedWriting } from './tasks';
 
 const WEEK_DAYS = 7;
 
@@ -43,9 +45,10 @@ export const calendar = defineFeature(calendarApi, {
 
     feed(context) {
       context.response.header('cache-control', 'no-store');
-      return writeFeed(context);
+      return runTask(context, feedWriting, { reader: context.reader, teamId: context.teamId });
     },
   },
+  tasks: [feedWriting],
   subscriptions: [
     eventEntries,
     requestEntries,

@@ -4,7 +4,7 @@ import { formatAddress } from '@open-house/contract/listings/listing';
 import { timedStops, titleOf } from '@open-house/contract/tours/tour';
 import { calendarSource, MOST_FROM_A_SOURCE, type SourcedEntry } from '../calendar/sources';
 import { selectTours, summaryFor } from './load-tour';
-import { readStops } from './read-tour';
+import { readStopsOfEach } from './read-tour';
 import { toursSeenBy } from './viewers';
 
 /** One entry for a whole tour, in place of its showings. A team's calendar has none. */
@@ -18,9 +18,10 @@ export const tourEntries = calendarSource(async (context, { reader, teamId, span
     .orderBy('start')
     .limit(MOST_FROM_A_SOURCE)
     .execute();
+  const stopsOf = await readStopsOfEach(context, tours, reader.id);
   const entries: SourcedEntry[] = [];
   for (const tour of tours) {
-    const stops = timedStops(await readStops(context, tour, reader.id));
+    const stops = timedStops(stopsOf(tour));
     const [first, last] = [stops[0], stops.at(-1)];
     if (!first || !last) continue;
     entries.push({

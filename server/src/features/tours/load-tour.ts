@@ -5,6 +5,7 @@ import type { HomePlace } from '@open-house/contract/listings/place';
 import { isReported } from '@open-house/contract/showings/request-rules';
 import type { TourSummary } from '@open-house/contract/tours/tour';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { anyOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import { lockRow } from '../../db/locks';
 import type { Context } from '../../services';
@@ -62,7 +63,7 @@ export async function lockTour(context: Context, id: string): Promise<StoredTour
 /** In the order in which they were added, with those that were removed. */
 export async function loadEveryStop(
   context: Context,
-  tourId: string,
+  tourIds: string[],
   viewerId?: string,
 ): Promise<Stop[]> {
   const rows = await context.db
@@ -77,7 +78,7 @@ export async function loadEveryStop(
         'isWithheld',
       ),
     )
-    .where('tourId', '=', tourId)
+    .where('tourId', '=', anyOf(tourIds))
     .where(viewerId ? maySeeStop(viewerId) : sql<boolean>`true`)
     .orderBy('addedOrder')
     .execute();
@@ -96,5 +97,5 @@ export async function loadEveryStop(
 }
 
 export async function loadStops(context: Context, tourId: string): Promise<Stop[]> {
-  return (await loadEveryStop(context, tourId)).filter(({ removedAt }) => !removedAt);
+  return (await loadEveryStop(context, [tourId])).filter(({ removedAt }) => !removedAt);
 }

@@ -3,6 +3,7 @@ import { displayStatusAt } from '@open-house/contract/showings/display-status';
 import { isMoving } from '@open-house/contract/showings/request-rules';
 import { driveMinutes } from '@open-house/contract/tours/drives';
 import { timedStops, type StopStatus, type Tour } from '@open-house/contract/tours/tour';
+import { idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { withheldIf } from '../listings/withheld';
 import type { TourGrant } from './access';
@@ -20,15 +21,26 @@ function asShown(stop: Stop, now: Instant): Stop {
   return { ...stop, listing, home: listing ?? stop.home };
 }
 
-/** The stops that this reader may see, at the times that they may see. */
+/** Each tour's stops that this reader may see, at the times that they may see. */
+export async function readStopsOfEach(
+  context: Context,
+  tours: StoredTour[],
+  readerId: string,
+): Promise<(tour: StoredTour) => Stop[]> {
+  const all = tours.length > 0 ? await loadEveryStop(context, idsOf(tours), readerId) : [];
+  return (tour) => {
+    const stops = all.filter(({ tourId }) => tourId === tour.id);
+    const timed = tour.kind === 'showings' ? stops : timeOpenHouses(tour, stops);
+    return timed.filter(({ removedAt }) => !removedAt).map((stop) => asShown(stop, context.now));
+  };
+}
+
 export async function readStops(
   context: Context,
   tour: StoredTour,
   readerId: string,
 ): Promise<Stop[]> {
-  const stops = await loadEveryStop(context, tour.id, readerId);
-  const timed = tour.kind === 'showings' ? stops : timeOpenHouses(tour, stops);
-  return timed.filter(({ removedAt }) => !removedAt).map((stop) => asShown(stop, context.now));
+  return (await readStopsOfEach(context, [tour], readerId))(tour);
 }
 
 function statusOf({ request, arrangement, time }: Stop, now: Instant): StopStatus {
