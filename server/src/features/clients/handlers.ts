@@ -32,13 +32,16 @@ function selectClients({ db, caller }: Context & SignedIn) {
   const { visits, showsHome } = agentsView(caller.id);
   const memberIds = sql<string[]>`array(
     select user_id from unnest(${householdOf(sql.ref('users.id'))}) with ordinality as member(user_id, position)
-    join buyer_profiles link using (user_id) where link.agent_id = ${caller.id} order by position
+    where (select agent_id from buyer_profiles link where link.user_id = member.user_id) = ${caller.id}
+    order by position
   )`;
   const linked = db
     .selectFrom('buyerProfiles')
     .innerJoin('users', 'users.id', 'buyerProfiles.userId')
     .select(['id', 'displayName', memberIds.as('memberIds')])
-    .where('agentId', '=', caller.id);
+    .where('agentId', '=', caller.id)
+    // Or the planner would work out the members again for each figure.
+    .offset(0);
   const shown = (table: 'favorites' | 'reactions'): RawBuilder<unknown> =>
     sql`${sql.table(table)} where buyer_id = any(member_ids) and ${showsHome(`${table}.listingId`)}`;
   const count = (rows: RawBuilder<unknown>, of = sql`*`): RawBuilder<number> =>
@@ -50,7 +53,9 @@ function selectClients({ db, caller }: Context & SignedIn) {
       select json_build_object('id', id, 'display_name', display_name) from users
       where id = any(member_ids) order by array_position(member_ids, id)
     ))`.as('members'),
-    count(sql`${visits} visits where owner_id = any(member_ids)`).as('visits'),
+    count(
+      sql`unnest(member_ids) member, lateral (select from ${visits} visits where owner_id = member offset 0) made`,
+    ).as('visits'),
     count(shown('favorites'), sql`distinct listing_id`).as('favorites'),
     count(sql`${shown('reactions')} and reaction = 'like'`).as('likes'),
     count(sql`${shown('reactions')} and reaction = 'dislike'`).as('dislikes'),

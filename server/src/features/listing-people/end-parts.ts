@@ -7,8 +7,8 @@ import { passToCoAgent } from './hand-over';
 import { removePerson } from './remove-person';
 
 // It spares a look at each of the thousands that an agent may have imported.
-const IS_SHARED = sql<boolean>`exists (
-  select from present_parties where listing_id = listings.id and part in ('co_agent', 'seller')
+const IS_SHARED = sql<boolean>`(
+  select count(*) > 0 from present_parties where listing_id = listings.id and part in ('co_agent', 'seller')
 )`;
 
 /** For someone who can no longer have this right on any listing. */

@@ -42,11 +42,12 @@ const partiesWho = (right: Right): Ids => sql`array(
 )`;
 
 const CLIENTS = sql`array(
-  select link.user_id from unnest(threads.client_id || array(
+  select client.user_id from unnest(threads.client_id || array(
     select fellow.user_id from household_members fellow
     where fellow.household_id = threads.household_id and fellow.left_at is null order by fellow.id
   )) with ordinality as client(user_id, turn)
-  join buyer_profiles link using (user_id) where link.agent_id = threads.agent_id order by turn
+  where (select agent_id from buyer_profiles link where link.user_id = client.user_id) = threads.agent_id
+  order by turn
 )`;
 
 /** Someone who only hosts at the home is in the thread once they have opened it. */

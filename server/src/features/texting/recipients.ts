@@ -40,8 +40,7 @@ function scopeOf(context: SubjectContext): VisitScope {
 }
 
 function selectLeadsIn(context: SubjectContext, scope: VisitScope): ReturnType<typeof selectLeads> {
-  const inScope = context.db.selectFrom('visits').select('id').where(isInScope(scope));
-  return selectLeads(context, context.caller.id).where('id', 'in', inScope);
+  return selectLeads(context, context.caller.id).where(isInScope(scope, 'visitor'));
 }
 
 async function numbersToldInApp(context: SubjectContext): Promise<Set<string | null>> {

@@ -21,10 +21,11 @@ export const DELETED_ACCOUNT_LABEL = 'Former user';
 export type VisitScope =
   { eventId: string } | { listingId: string | Expression<string>; from?: Instant; until?: Instant };
 
-export function isInScope(scope: VisitScope): RawBuilder<boolean> {
-  if ('eventId' in scope) return sql`visits.event_id = ${scope.eventId}`;
+export function isInScope(scope: VisitScope, table = 'visits'): RawBuilder<boolean> {
+  const visit = sql.table(table);
+  if ('eventId' in scope) return sql`${visit}.event_id = ${scope.eventId}`;
   const { listingId, from = '-infinity', until = 'infinity' } = scope;
-  return sql`(visits.listing_id = ${listingId} and visits.checked_in_at >= ${from} and visits.checked_in_at < ${until})`;
+  return sql`(${visit}.listing_id = ${listingId} and ${visit}.checked_in_at >= ${from} and ${visit}.checked_in_at < ${until})`;
 }
 
 /** Whose eyes a reply is for. */
