@@ -1,5 +1,5 @@
 import { API_PREFIX } from '@open-house/contract/core/endpoint';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { refuseIfAccountGone } from '../access/account-gone';
 import type { AccessRequest } from '../access/rule';
 import { SerializedPage } from '../db/serialized-page';
