@@ -10,6 +10,7 @@ import { DAY } from '@open-house/contract/core/time';
 import { privateLinksApi } from '@open-house/contract/private-links/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { takeNotices } from '../../../test/notices';
+import { overtake } from '../../../test/overtake';
 import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
 import { pdfOf } from '../../files/pdf.test-data';
 import { closingWithBothSides } from '../closings/closing.test-data';
@@ -100,6 +101,24 @@ test("an outside buyer's agent ticks their client's steps, and not the lender's"
   const tick = async (title) =>
     (await page.submit({ ...(await stepNamed(title)), done: true })).status;
   expect([await tick('Home inspection'), await tick('Mortgage commitment')]).toEqual([200, 403]);
+});
+
+test('a lender who is removed while their file uploads leaves nothing behind', async () => {
+  const [link, step] = [await invite(rep, 'lender'), await stepNamed('Mortgage commitment')];
+  const remove = (db) =>
+    db
+      .with('locked', () =>
+        db.updateTable('closings').set({ price: null }).where('id', '=', closingId).returning('id'),
+      )
+      .deleteFrom('closingParticipants')
+      .where('closingId', '=', closingId);
+  const reply = await overtake(
+    server,
+    () => uploadTo(link, pdfOf('loan.pdf', 'loan'), step),
+    remove,
+  );
+  expect(reply.status).toBe(410);
+  expect((await act(rep, closingFilesApi.list)).files).toEqual([]);
 });
 
 test("a lender's file stays with the side that invited them, unless that is the seller's", async () => {
