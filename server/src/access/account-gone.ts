@@ -1,11 +1,10 @@
 import { refuse, SIGNED_OUT } from '@open-house/contract/core/errors';
+import { violatesForeignKey } from '../db/database';
 import type { Context } from '../services';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 /** A write fails when its caller's account is deleted under it, which is no fault of the server's. */
 export async function refuseIfAccountGone({ db, caller }: Context, error: unknown): Promise<never> {
-  if (!caller || (error as { code?: string }).code !== FOREIGN_KEY_VIOLATION) throw error;
+  if (!caller || !violatesForeignKey(error)) throw error;
   const account = await db
     .selectFrom('users')
     .select('id')

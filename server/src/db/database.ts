@@ -65,3 +65,9 @@ export const forPrepared = (db: Database): Database => preparedPools.get(db) ?? 
 export function violates(error: unknown, constraint: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraint;
 }
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export function violatesForeignKey(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;
+}

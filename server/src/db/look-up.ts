@@ -4,7 +4,7 @@ import type { Database } from './database';
 import { batchCalls } from './batch-calls';
 import { prepare } from './prepare';
 
-/** A prepared and gathered read of one row by its UUID. Compare the id's column with `wanted`. */
+/** A prepared and batched read of one row by its UUID. Compare the id's column with `wanted`. */
 export function lookUp<Row extends { id: string }>(
   build: (wanted: RawBuilder<string>, db: Database) => Pick<RawBuilder<Row>, 'compile'>,
 ): (context: Context, id: string) => Promise<Row | undefined> {

@@ -1,5 +1,6 @@
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 import { withdrawNotices } from '../notifications/withdraw';
 import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
@@ -27,7 +28,7 @@ export function withdrawNoticesOfClients(
 export async function withdrawNoticesOfVisits(
   context: Context,
   agentIds: string[],
-  listingId: string | Expression<unknown>,
+  listingId: SqlId,
 ): Promise<void> {
   const teammates = await context.db
     .selectFrom('teamMembers as own')

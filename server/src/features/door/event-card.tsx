@@ -1,4 +1,4 @@
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { links } from '@open-house/contract/core/links';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import type { Event } from '@open-house/contract/events/event';
@@ -13,7 +13,7 @@ const DIRECTIONS = 'https://www.google.com/maps/dir/?api=1&destination=';
 
 /** An event, with the one thing that can be done about it now. */
 export function EventCard({ event }: { event: Event }): VNode {
-  const calendar = fillPath(eventsApi.calendar.path, { eventId: event.id }).path;
+  const calendar = endpointPath(eventsApi.calendar, { eventId: event.id });
   return (
     <div class="card">
       <EventTile event={event}>

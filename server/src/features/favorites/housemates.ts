@@ -1,6 +1,7 @@
 import type { Favorite } from '@open-house/contract/favorites/favorite';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { idsOf } from '../../db/any-of';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 import { areTogetherSince, readHousemates } from '../households/members';
 import { maySeeActivity } from '../parties/selling-side';
@@ -28,14 +29,14 @@ export function clientsHousemates(agentId: string, ids: string[]): Housemates {
   return { ids, readerId: agentId, showsNote: sql`true`, showsVisits: true };
 }
 
-export function isNoteSharedWith(readerId: string | Expression<unknown>): RawBuilder<boolean> {
+export function isNoteSharedWith(readerId: SqlId): RawBuilder<boolean> {
   return areTogetherSince(readerId, sql.ref('written.buyerId'), sql.ref('written.sharedUpTo'));
 }
 
 /** To a reader on the home's selling side, it reads as if they had done nothing about it. */
 export function thoughtsOf(
   { ids, readerId, showsNote }: Housemates,
-  listingId: string | Expression<unknown>,
+  listingId: SqlId,
 ): RawBuilder<Favorite['housemates']> {
   const isTheirs = (row: string): RawBuilder<boolean> =>
     sql`${sql.ref(`${row}.buyerId`)} = users.id and ${sql.ref(`${row}.listingId`)} = ${listingId}`;

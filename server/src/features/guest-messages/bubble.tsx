@@ -1,4 +1,4 @@
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { links } from '@open-house/contract/core/links';
 import { formatMoney } from '@open-house/contract/core/money';
 import { formatMoment } from '@open-house/contract/core/time';
@@ -23,17 +23,15 @@ interface BubbleProps {
 }
 
 function Attachment({ message: { id, attachment }, linkToken }: BubbleProps): VNode | null {
-  const pathOf = (size?: string): string =>
-    fillPath(guestMessagesApi[size ? 'photo' : 'pdf'].path, {
-      ...{ linkToken, size, photoMessageId: id, pdfMessageId: id },
-    }).path;
+  const photoPath = (size: string): string =>
+    endpointPath(guestMessagesApi.photo, { linkToken, photoMessageId: id, size });
   if (!attachment) return null;
   return attachment.kind === 'photo' ? (
-    <a href={pathOf('large')}>
-      <img class="sent" src={pathOf('small')} alt="Photo" loading="lazy" />
+    <a href={photoPath('large')}>
+      <img class="sent" src={photoPath('small')} alt="Photo" loading="lazy" />
     </a>
   ) : (
-    <a class="card" href={pathOf()}>
+    <a class="card" href={endpointPath(guestMessagesApi.pdf, { linkToken, pdfMessageId: id })}>
       {attachment.name}
     </a>
   );

@@ -1,13 +1,11 @@
 import { refuse } from '@open-house/contract/core/errors';
 import { NOT_DELETABLE } from '@open-house/contract/listings/endpoints';
-import pg from 'pg';
+import { violatesForeignKey } from '../../db/database';
 import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { cancelInvitations } from '../invitations/invitations';
 import { whoMay } from '../parties/parties';
 import { lockListing } from './load-listing';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Events, visits, reports and the broker's records hold their listing by a foreign key. */
 export function deleteDraft(request: Context, listingId: string): Promise<void> {
@@ -17,8 +15,7 @@ export function deleteDraft(request: Context, listingId: string): Promise<void> 
     try {
       await context.db.deleteFrom('listings').where('id', '=', listingId).execute();
     } catch (error) {
-      if (error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION)
-        refuse(NOT_DELETABLE);
+      if (violatesForeignKey(error)) refuse(NOT_DELETABLE);
       throw error;
     }
     await cancelInvitations(context, { subjectId: listingId });

@@ -1,5 +1,6 @@
 // The feed can forbid showing a home. What people did there stays, but no longer says where it is.
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { SqlId } from '../../db/sql-id';
 import { isOnSellingSide } from '../parties/selling-side';
 import type { ListingRow } from './tables';
 
@@ -15,10 +16,7 @@ export function isWithheld(listingIdColumn: string): RawBuilder<boolean> {
   ) is true`;
 }
 
-export function isWithheldFrom(
-  readerId: string | Expression<string>,
-  listingIdColumn: string,
-): RawBuilder<boolean> {
+export function isWithheldFrom(readerId: SqlId, listingIdColumn: string): RawBuilder<boolean> {
   return sql`(${isWithheld(listingIdColumn)} and not ${isOnSellingSide(readerId, sql.ref(listingIdColumn))})`;
 }
 

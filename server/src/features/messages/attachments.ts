@@ -1,8 +1,8 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { AttachmentKind, Message, MessageInput } from '@open-house/contract/messages/message';
 import { WORDS_ONLY } from '@open-house/contract/messages/thread';
-import type { Expression } from 'kysely';
 import { param, type AccessRequest } from '../../access/rule';
+import type { SqlId } from '../../db/sql-id';
 import { tidyPdfName } from '../../files/pdf-name';
 import { requirePdf } from '../../files/require-pdf';
 import type { StoredFile } from '../../files/store/stored-files';
@@ -45,7 +45,7 @@ export async function postFile(
 export async function loadAttachment(
   request: AccessRequest,
   kind: AttachmentKind,
-  personId: string | Expression<string>,
+  personId: SqlId<string>,
 ): Promise<StoredFile> {
   const { size = 'large' } = request.params;
   if (size !== 'small' && size !== 'large') refuse(NOT_FOUND);

@@ -6,10 +6,11 @@ import {
   type Thread,
   type ThreadSummary,
 } from '@open-house/contract/messages/thread';
-import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import { nestedRow } from '../../db/nested';
 import { readPage } from '../../db/paging';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 import { isWithheldFrom, WITHHELD } from '../listings/withheld';
 import { DELETED_ACCOUNT_LABEL, findAttendee, labelOf } from '../visits/attendees';
@@ -41,7 +42,7 @@ const EARLIER_NAMES = sql<string[]>`array(
   order by other.joined_at, display_name
 )`;
 
-function selectSummaries(context: Context, personId: string | Expression<string>) {
+function selectSummaries(context: Context, personId: SqlId<string>) {
   return selectThreads(context.db)
     .leftJoin('threadReaders as reader', (join) =>
       join.onRef('reader.threadId', '=', 'threads.id').on('reader.personId', '=', personId),

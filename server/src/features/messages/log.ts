@@ -2,22 +2,21 @@
 import type { Page } from '@open-house/contract/core/reply';
 import type { Instant } from '@open-house/contract/core/time';
 import { MESSAGES_PER_PAGE, type Message } from '@open-house/contract/messages/message';
-import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../db/database';
 import { nestedInstant } from '../../db/nested';
 import { readCursor, toCursor } from '../../db/paging';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 import { listingCardOf } from '../listings/card';
 import { maySeeActivity } from '../parties/selling-side';
 import type { Reader } from './tables';
 
-type Id = string | Expression<string>;
-
 /**
  * False for a housemate on the selling side of the home on the card of a row named `messages`. The
  * agent does get it, since the client addressed it to them by name.
  */
-export function maySeeCard(personId: Id): RawBuilder<boolean> {
+export function maySeeCard(personId: SqlId): RawBuilder<boolean> {
   return sql`(messages.listing_id is null or messages.sender_id = ${personId} or (
     select about.kind <> 'household' or about.agent_id = ${personId}
       or ${maySeeActivity(personId, sql.ref('messages.listingId'))}
@@ -31,7 +30,10 @@ export const IS_OWN = sql<boolean>`coalesce(
 
 type Delivered<Row> = SelectQueryBuilder<Tables, 'threadLogs' | 'messages', Row>;
 
-export function deliveredTo({ db }: Pick<Context, 'db'>, personId: Id): Delivered<object> {
+export function deliveredTo(
+  { db }: Pick<Context, 'db'>,
+  personId: SqlId<string>,
+): Delivered<object> {
   return db
     .selectFrom('threadLogs')
     .innerJoin('messages', 'messages.id', 'threadLogs.messageId')
@@ -42,7 +44,7 @@ export function deliveredTo({ db }: Pick<Context, 'db'>, personId: Id): Delivere
 /** Newest first. */
 export function selectLog(
   context: Pick<Context, 'db' | 'now'>,
-  { threadId, personId }: Record<keyof Reader, Id>,
+  { threadId, personId }: Record<keyof Reader, SqlId<string>>,
 ): Delivered<Message> {
   return deliveredTo(context, personId)
     .where('threadLogs.threadId', '=', threadId)

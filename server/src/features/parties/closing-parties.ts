@@ -1,9 +1,10 @@
 // A closing's buying side. Its selling side is that of its listing.
 import type { AccountRole, ClosingRights } from '@open-house/contract/closings/roles';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import type { Tables } from '../../db/database';
 import { nestedRow } from '../../db/nested';
+import type { SqlId } from '../../db/sql-id';
 import { distinctUsers } from '../../live/announce';
 import type { Context } from '../../services';
 import { verifiedAgentOf } from '../buyers/buyers-agents';
@@ -105,10 +106,7 @@ export async function removeFromClosing(
 }
 
 /** True of someone who was buying this home, until they were removed or it fell through. */
-export function isFormerBuyer(
-  userIdColumn: string,
-  listingId: string | Expression<unknown>,
-): RawBuilder<boolean> {
+export function isFormerBuyer(userIdColumn: string, listingId: SqlId): RawBuilder<boolean> {
   return sql`(
     select bool_and(party.left_at is not null or closing.status = 'fell_through') is true
     from closing_parties party join closings closing on closing.id = party.closing_id

@@ -1,21 +1,20 @@
 // Who could ever have seen a home's visitors. Nobody leaves a selling side.
 import type { Instant } from '@open-house/contract/core/time';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 
-type Id = string | Expression<unknown>;
-
 /** All of them, as an array. */
-export function sellingSideOf(listingId: Id): RawBuilder<string[]> {
+export function sellingSideOf(listingId: SqlId): RawBuilder<string[]> {
   return sql`array(select side.user_id from selling_sides side where side.listing_id = ${listingId})`;
 }
 
-export function isOnSellingSide(userId: Id, listingId: Id): RawBuilder<boolean> {
+export function isOnSellingSide(userId: SqlId, listingId: SqlId): RawBuilder<boolean> {
   return sql`(array[${userId}]::uuid[] && ${sellingSideOf(listingId)})`;
 }
 
 /** On the selling side of any home at all. */
-export function hasEverSold(userId: Id): RawBuilder<boolean> {
+export function hasEverSold(userId: SqlId): RawBuilder<boolean> {
   return sql`exists (select from selling_sides side where side.user_id = ${userId})`;
 }
 
@@ -24,7 +23,7 @@ export function hasEverSold(userId: Id): RawBuilder<boolean> {
  * home. On its selling side, a like or a note would put a name to the anonymous visit beside it. It
  * covers lists, counts, hints and notices, but not what the buyer addresses to that side by name.
  */
-export function maySeeActivity(viewerId: Id, listingId: Id): RawBuilder<boolean> {
+export function maySeeActivity(viewerId: SqlId, listingId: SqlId): RawBuilder<boolean> {
   return sql`(not ${isOnSellingSide(viewerId, listingId)})`;
 }
 
@@ -44,7 +43,7 @@ export async function agentToTell(
 }
 
 /** When someone first joined it or, for a seller, when their inviter did. Null for an outsider. */
-export function onSellingSideSince(userId: Id, listingId: Id): RawBuilder<Instant | null> {
+export function onSellingSideSince(userId: SqlId, listingId: SqlId): RawBuilder<Instant | null> {
   return sql`(
     select min(side.since) from selling_sides side
     where side.listing_id = ${listingId} and side.user_id = ${userId}

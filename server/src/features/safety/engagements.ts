@@ -1,12 +1,11 @@
 // Where an agent is expected to be. The panic button and the timer follow from this alone.
 import { DAY, later, type Instant } from '@open-house/contract/core/time';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 
 /** An event that ended longer ago than this no longer counts. */
 export const ENGAGEMENT_LIFETIME = DAY;
-
-export type AgentId = string | Expression<unknown>;
 
 /** An agent's time at one event, or at one stop of a tour. */
 export interface Attendance {
@@ -25,7 +24,7 @@ export interface Attendance {
 export type Engagement = Omit<Attendance, 'isCutShort' | 'isVisiting'>;
 
 /** An event that is cancelled or taken away after its start ends then: its host is still there. */
-export function attendancesOf(agentId: AgentId, now: Instant): RawBuilder<Attendance> {
+export function attendancesOf(agentId: SqlId, now: Instant): RawBuilder<Attendance> {
   const since = later(now, -ENGAGEMENT_LIFETIME);
   return sql`(
     with stops as (
@@ -59,7 +58,7 @@ export function attendancesOf(agentId: AgentId, now: Instant): RawBuilder<Attend
   )`;
 }
 
-export function engagementsOf(agentId: AgentId, now: Instant): RawBuilder<Engagement> {
+export function engagementsOf(agentId: SqlId, now: Instant): RawBuilder<Engagement> {
   return sql`(
     select distinct on (engagement_id) engagement_id, event_id, listing_id, "end",
       min(start) over (partition by engagement_id) as start

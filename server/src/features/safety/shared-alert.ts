@@ -1,7 +1,8 @@
 import { later, MINUTE } from '@open-house/contract/core/time';
 import { isEmergency, type SharedAlert } from '@open-house/contract/safety/alert';
 import { isPointRelevant } from '@open-house/contract/safety/whereabouts';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 import { ALERT_ATTENDANCE, placeOf } from './places';
 import { isOpenAlert } from './watch';
@@ -36,7 +37,7 @@ export async function findIncomingAlert(
 /** The only code that reads an agent's point, and it does so only while the alert is open. */
 export async function findSharedAlert(
   { db, now }: Context,
-  alertId: string | Expression<string>,
+  alertId: SqlId<string>,
 ): Promise<StoredAlert | undefined> {
   const alert = await db
     .selectFrom('alerts')

@@ -4,8 +4,9 @@ import { EVENT_GRACE } from '@open-house/contract/events/event';
 import { TIMER_ALERTS_AFTER } from '@open-house/contract/safety/plan';
 import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import { lockName } from '../../db/locks';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
-import { engagementsOf, type AgentId, type Engagement } from './engagements';
+import { engagementsOf, type Engagement } from './engagements';
 
 export interface OpenTimer extends Engagement {
   agentId: string;
@@ -40,14 +41,14 @@ export function isOpenAlert(now: Instant): RawBuilder<boolean> {
   return sql`(alerts.kind <> 'test' and alerts.cleared_at is null and alerts.expires_at > ${now})`;
 }
 
-export function isHosting(agentId: AgentId, now: Instant): RawBuilder<boolean> {
+export function isHosting(agentId: SqlId, now: Instant): RawBuilder<boolean> {
   return sql`exists (
     select from events where host_id = ${agentId} and host_attends and cancelled_at is null
       and start <= ${now} and "end" > ${later(now, -EVENT_GRACE)}
   )`;
 }
 
-export function isWatched(agentId: AgentId, now: Instant): RawBuilder<boolean> {
+export function isWatched(agentId: SqlId, now: Instant): RawBuilder<boolean> {
   return sql`(
     ${isHosting(agentId, now)}
     or exists (

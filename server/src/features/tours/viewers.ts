@@ -1,16 +1,15 @@
 // Who may know of a tour. Each condition is about a row named `tours`.
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 import { householdOf } from '../households/members';
 import { maySeeActivity } from '../parties/selling-side';
-
-type Id = string | Expression<unknown>;
 
 const HOUSEHOLD = householdOf(sql.ref('tours.buyerId'));
 const BUYERS_AGENT = sql`(select agent_id from buyer_profiles where user_id = tours.buyer_id)`;
 
 /** About a row named `tourStops` too. A stop is a secret from its home's selling side. */
-export function maySeeStop(viewerId: Id): RawBuilder<boolean> {
+export function maySeeStop(viewerId: SqlId): RawBuilder<boolean> {
   return sql`((${viewerId} in (tours.agent_id, tours.buyer_id)) is true
     or ${maySeeActivity(viewerId, sql.ref('tourStops.listingId'))})`;
 }
@@ -19,7 +18,7 @@ export function maySeeStop(viewerId: Id): RawBuilder<boolean> {
  * A buyer's plan is worked out for each reader from the stops that they may see. Booked times cannot
  * be, and leaving one out would show a gap, so an agent's tour is seen whole or not at all.
  */
-export function maySeeTour(viewerId: Id): RawBuilder<boolean> {
+export function maySeeTour(viewerId: SqlId): RawBuilder<boolean> {
   const hasStop = (that: RawBuilder<unknown>): RawBuilder<boolean> =>
     sql`exists (select from tour_stops where tour_id = tours.id and ${that})`;
   const isInHousehold = sql`${viewerId} = any(${HOUSEHOLD})`;

@@ -1,7 +1,8 @@
 // The only code that knows whose an anonymous visit is.
 import type { Instant } from '@open-house/contract/core/time';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { prepare } from '../../db/prepare';
+import type { SqlId } from '../../db/sql-id';
 import { toRecords } from '../../db/to-records';
 import type { Context } from '../../services';
 import { isSoldByAny, wayToMeet } from '../parties/meetings';
@@ -24,10 +25,8 @@ export const claims: RawBuilder<{ visitId: string; buyerId: string }> = sql`(
 export const visitIdsOf = (buyerId: string): RawBuilder<string[]> =>
   sql`array(select visit_id from ${claims} claim where buyer_id = ${buyerId})`;
 
-type AgentId = string | Expression<unknown>;
-
 /** True of a row named `visits` that was made anonymously at a home on whose selling side this agent is. */
-function isHiddenFrom(agentId: AgentId): RawBuilder<boolean> {
+function isHiddenFrom(agentId: SqlId): RawBuilder<boolean> {
   return sql`(visits.anonymous and not ${maySeeActivity(agentId, sql.ref('visits.listingId'))})`;
 }
 

@@ -1,4 +1,4 @@
-import { fillPath } from '@open-house/contract/core/client';
+import { endpointPath } from '@open-house/contract/core/client';
 import { packetsApi } from '@open-house/contract/packets/endpoints';
 import { Section } from '../../../pages/parts';
 import { acknowledgeAsGuest, guestDocuments, guestSignature } from '../../compliance/guest-copies';
@@ -19,7 +19,7 @@ export const documents: GuestSection = {
     if (held.length === 0) return null;
     const signature = await guestSignature(context, visit);
     const pathOf = (documentId: string): string =>
-      fillPath(packetsApi.downloadAsGuest.path, { guestToken: link.token, documentId }).path;
+      endpointPath(packetsApi.downloadAsGuest, { guestToken: link.token, documentId });
     return (
       <Section title="Documents to read">
         <DocumentLinks documents={held} pathOf={pathOf} />
