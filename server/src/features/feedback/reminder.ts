@@ -3,15 +3,15 @@ import { sql } from 'kysely';
 import { drain } from '../../jobs/drain';
 import type { Job } from '../../jobs/job';
 import type { Context } from '../../services';
-import type { GuestNews } from '../guest-emails/email-guests';
 import { takeEmailsToRemind } from '../guest-emails/guest-emails';
 import { notifyEach } from '../notifications/notify';
+import type { LinkNews } from '../private-links/send-news';
 import { takeVisitsToRemind } from '../visits/owners';
 import { emailVisitors } from '../visits/tell-visitors';
 
 const REMIND_AFTER = 2 * HOUR;
 
-const reminderAbout = (address: string): GuestNews => ({
+const reminderAbout = (address: string): LinkNews => ({
   title: `What did you think of ${address}?`,
   body: 'Feedback takes half a minute, and helps you compare homes later.',
 });

@@ -2,17 +2,12 @@ import { sql, type RawBuilder } from 'kysely';
 import { enqueueRows, type Job } from '../../jobs/job';
 import { sendOrRetry } from '../../senders/send-message';
 import type { Context } from '../../services';
+import type { LinkNews } from '../private-links/send-news';
 import { unsubscribeHeaders } from '../private-links/unsubscribe-page';
 import { mailedUrl, pagePurposeOf, STOP_EMAILS } from './mailed-links';
 
-/** A notice's words. The guest's page and a way to unsubscribe are added to them. */
-export interface GuestNews {
-  title: string;
-  body: string;
-}
-
 /** The address is read only now, so the queue never holds it and an unsubscribe stops what waits. */
-export const guestEmailDelivery: Job<GuestNews & { guestEmailId: string }> = {
+export const guestEmailDelivery: Job<LinkNews & { guestEmailId: string }> = {
   name: 'guest-email',
   lane: 'bulk',
   maxAttempts: 11,
@@ -42,7 +37,7 @@ export const guestEmailDelivery: Job<GuestNews & { guestEmailId: string }> = {
 export function emailGuests(
   context: Context,
   among: RawBuilder<boolean>,
-  { title, body }: GuestNews,
+  { title, body }: LinkNews,
 ): Promise<void> {
   return enqueueRows(
     context,

@@ -6,7 +6,8 @@ import { AHEAD_OF_ALL, enqueue } from '../../jobs/job';
 import { canSend } from '../../senders/send-message';
 import { atomically, type Context } from '../../services';
 import { derivedToken, issueLink } from '../private-links/issue-link';
-import { guestEmailDelivery, type GuestNews } from './email-guests';
+import type { LinkNews } from '../private-links/send-news';
+import { guestEmailDelivery } from './email-guests';
 import { pagePurposeOf, STOP_EMAILS } from './mailed-links';
 import type { GuestEmail } from './tables';
 
@@ -17,11 +18,11 @@ const FIRST_MESSAGES: RateLimit = { name: 'unconfirmed-email', tries: 5, per: DA
 const IF_NOT_YOU = "If you didn't ask for this, ignore it. Nothing more will come.";
 
 // Nobody has proved the address yet, so these hold no word that anyone typed.
-const ABOUT_A_VISIT: GuestNews = {
+const ABOUT_A_VISIT: LinkNews = {
   title: 'Your page from the open house',
   body: `Here is your page, with the home, its host and your feedback. Confirm your address there to hear if the home gets an offer. ${IF_NOT_YOU}`,
 };
-const ABOUT_AN_RSVP: GuestNews = {
+const ABOUT_AN_RSVP: LinkNews = {
   title: 'Confirm your RSVP to the open house',
   body: `Your place is held once you confirm it on your page. ${IF_NOT_YOU}`,
 };

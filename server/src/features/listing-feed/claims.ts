@@ -19,14 +19,14 @@ import { toMemberId } from './members';
 import { forgetVersions } from './records';
 import { lockFeed } from './resource';
 
-interface Standing {
+interface ClaimFacts {
   memberId: string;
   homes: number;
   email: string | null;
   claimantId: string | null;
 }
 
-function standingOf({ db }: Context, agentId: string): Promise<Standing> {
+function readClaimFacts({ db }: Context, agentId: string): Promise<ClaimFacts> {
   const isTheirs = sql`member_id = upper(agent_profiles.member_id)`;
   return db
     .selectFrom('agentProfiles')
@@ -44,9 +44,9 @@ function standingOf({ db }: Context, agentId: string): Promise<Standing> {
 }
 
 export async function readClaim(context: Context & SignedIn): Promise<FeedClaim> {
-  const { email, claimantId, ...standing } = await standingOf(context, context.caller.id);
+  const { email, claimantId, ...facts } = await readClaimFacts(context, context.caller.id);
   return {
-    ...standing,
+    ...facts,
     hasFeed: context.operator.feed !== undefined,
     claimedBy: claimantId === null ? null : claimantId === context.caller.id ? 'you' : 'another',
     emailHint: email?.replace(/(?<=^.).*(?=@)/, '•••') ?? null,
@@ -55,14 +55,14 @@ export async function readClaim(context: Context & SignedIn): Promise<FeedClaim>
 
 async function codeUse(context: Context & SignedIn): Promise<Parameters<typeof sendCode>[1]> {
   const userId = context.caller.id;
-  const { email, claimantId } = await standingOf(context, userId);
+  const { email, claimantId } = await readClaimFacts(context, userId);
   if ((claimantId ?? userId) !== userId) refuse(CLAIMED_BY_ANOTHER);
   return { purpose: 'claimListings', to: email ?? refuse(NO_FEED_EMAIL), userId };
 }
 
 /** Call it under `lockFeed`. */
 async function saveClaim(context: Context, agentId: string): Promise<{ homes: number }> {
-  const { memberId, homes, claimantId } = await standingOf(context, agentId);
+  const { memberId, homes, claimantId } = await readClaimFacts(context, agentId);
   await context.db
     .insertInto('feedClaims')
     .values({ memberId, agentId })

@@ -16,7 +16,7 @@ export const NOBODY: Owners = { agentId: null, teamId: null };
 /** Nobody here has a use for these of an unclaimed home, so they are erased and not only hidden. */
 const ERASED = { ...WITHHELD, description: '' };
 
-type Standing = Pick<
+type HomeInFeed = Pick<
   FeedHome,
   'given' | 'problem' | 'isGone' | 'mayDisplay' | 'isOffered' | 'credit'
 >;
@@ -56,7 +56,7 @@ function replace(saved: SavedHome, home: Home, mlsNumber = saved.mlsNumber): Pla
 
 /** Nobody edits it here, so it is what the feed says, blanks included. */
 function planUnclaimed(
-  { given, isOffered, mayDisplay }: Standing,
+  { given, isOffered, mayDisplay }: HomeInFeed,
   saved: SavedHome,
   now: Instant,
 ): Plan {
@@ -74,7 +74,7 @@ function planUnclaimed(
 }
 
 /** As with a file, the agent's edits stay. But the listing service says when a listing begins and ends. */
-function planClaimed({ given, isGone }: Standing, saved: SavedHome, now: Instant): Plan {
+function planClaimed({ given, isGone }: HomeInFeed, saved: SavedHome, now: Instant): Plan {
   const mayEnd = isOnMarket(saved.status) && !saved.hasOpenClosing;
   const row = given ?? rowOf(isGone && mayEnd ? { status: 'withdrawn' } : {});
   const ends = mayEnd && hasLeftMarket(row.facts.status ?? saved.status);
@@ -84,7 +84,7 @@ function planClaimed({ given, isGone }: Standing, saved: SavedHome, now: Instant
   return typeof plan === 'string' ? replace(saved, saved) : plan;
 }
 
-function withStanding(write: Write, { isGone, mayDisplay, credit }: Standing): Write {
+function withFeedState(write: Write, { isGone, mayDisplay, credit }: HomeInFeed): Write {
   if (isGone) return write;
   const others = write.hiddenFor.filter((reason) => reason !== 'not_for_display');
   const hiddenFor = mayDisplay ? others : [...others, 'not_for_display' as const];
@@ -95,18 +95,18 @@ function withStanding(write: Write, { isGone, mayDisplay, credit }: Standing): W
     : { ...write, hiddenFor, feedCredit: credit, outcome: write.saved ? 'updated' : 'created' };
 }
 
-export function planChange(home: Standing, saved: SavedHome, now: Instant): Write {
+export function planChange(home: HomeInFeed, saved: SavedHome, now: Instant): Write {
   const plan = (saved.agentId ? planClaimed : planUnclaimed)(home, saved, now);
-  return withStanding(toWrite(plan, { ...NOBODY, agentId: saved.agentId }), home);
+  return withFeedState(toWrite(plan, { ...NOBODY, agentId: saved.agentId }), home);
 }
 
 /** Or why it cannot be listed. */
 export function planArrival(
-  home: Standing,
+  home: HomeInFeed,
   given: FileHome,
   owners: Owners,
   now: Instant,
 ): Write | string {
   const plan = planRow(given, undefined, now);
-  return typeof plan === 'string' ? plan : withStanding(toWrite(plan, owners), home);
+  return typeof plan === 'string' ? plan : withFeedState(toWrite(plan, owners), home);
 }

@@ -2,6 +2,7 @@ import { isEmail } from '@open-house/contract/core/email-or-phone';
 import { sendOrRetry } from '../../senders/send-message';
 import type { Context } from '../../services';
 
+/** A notice's words. Whoever sends it adds the reader's own link. */
 export interface LinkNews {
   title: string;
   body: string;

@@ -16,7 +16,7 @@ import { atomically, type Context } from '../../services';
 import { openHousesChanged } from '../events/domain-events';
 import { readHousehold } from '../households/members';
 import { listingsChanged } from '../listings/domain-events';
-import { refuseUnknownPlaces } from '../search/known-places';
+import { requireKnownPlaces } from '../search/known-places';
 import { isOfHousehold, searchOwner } from './access';
 import { digestSweep } from './digests';
 import {
@@ -39,7 +39,7 @@ export const savedSearches = defineFeature(savedSearchesApi, {
   access: { consumer, searchOwner },
   handlers: {
     async save(request) {
-      await refuseUnknownPlaces(request, request.input);
+      await requireKnownPlaces(request, request.input);
       return atomically(request, async (context) => {
         const { db, now, caller, input } = context;
         await lockUser(context, caller.id);

@@ -67,7 +67,7 @@ async function isKnown({ db }: Context, name: string, state?: string | null): Pr
 }
 
 /** A search for a place that does not exist would promise alerts that never come. */
-export async function refuseUnknownPlaces(context: Context, filters: SearchFilters): Promise<void> {
+export async function requireKnownPlaces(context: Context, filters: SearchFilters): Promise<void> {
   const { state } = filters;
   for (const field of ['city', 'zip'] as const)
     for (const name of filters[field]?.split(/; */) ?? []) {

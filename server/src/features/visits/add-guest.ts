@@ -13,7 +13,7 @@ import type { EventGrant } from '../events/access';
 import { checkInGuests, timeOf } from './check-in';
 
 /** The same entry again changes nothing, even once it has been removed. */
-async function refuseUnlessResent({ db, event }: Context & EventGrant, id: string): Promise<void> {
+async function refuseIfIdTaken({ db, event }: Context & EventGrant, id: string): Promise<void> {
   const earlier = await db
     .selectFrom('visits')
     .select(['eventId', 'enteredByHost'])
@@ -35,5 +35,5 @@ export async function addGuest(context: Context & EventGrant, input: GuestInput)
   const [stored] = await atomically(context, (transaction) =>
     checkInGuests(transaction, [{ event, guest, arrivedAt: now }]),
   );
-  if (!stored) await refuseUnlessResent(context, input.id);
+  if (!stored) await refuseIfIdTaken(context, input.id);
 }

@@ -1,15 +1,16 @@
 import { sql, type RawBuilder } from 'kysely';
 import { anyOf } from '../../db/any-of';
 import type { Context } from '../../services';
-import { emailGuests, type GuestNews } from '../guest-emails/email-guests';
+import { emailGuests } from '../guest-emails/email-guests';
 import { notify, type Notice } from '../notifications/notify';
+import type { LinkNews } from '../private-links/send-news';
 import { claims } from './owners';
 
 /** Mails those visitors who confirmed an address and have no account. `among` is of a row named `visits`. */
 export function emailVisitors(
   context: Context,
   among: RawBuilder<boolean>,
-  news: GuestNews,
+  news: LinkNews,
 ): Promise<void> {
   return emailGuests(
     context,
