@@ -66,3 +66,7 @@ export function defineFeature<Api extends Endpoints, Rules extends RulesFor<Api>
 ): Feature<Api> {
   return { api, ...parts };
 }
+
+export function defineFeatureWithoutApi(parts: Extras): Feature<Record<never, never>> {
+  return { api: {}, access: {}, handlers: {}, ...parts };
+}

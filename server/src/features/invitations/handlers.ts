@@ -1,4 +1,4 @@
-import { defineFeature } from '../../http/feature';
+import { defineFeatureWithoutApi } from '../../http/feature';
 import type { Job } from '../../jobs/job';
 
 const pruneInvitations: Job<unknown> = {
@@ -9,7 +9,4 @@ const pruneInvitations: Job<unknown> = {
   },
 };
 
-export const invitations = defineFeature(
-  {},
-  { access: {}, handlers: {}, jobs: [pruneInvitations] },
-);
+export const invitations = defineFeatureWithoutApi({ jobs: [pruneInvitations] });

@@ -1,6 +1,6 @@
 import { links } from '@open-house/contract/core/links';
 import type { VNode } from 'preact';
-import { defineFeature } from '../../http/feature';
+import { defineFeatureWithoutApi } from '../../http/feature';
 import { definePages, type PageRoute } from '../../pages/define-pages';
 import type { OperatorChoices } from '../../services';
 import { deletionPage } from './deletion-page';
@@ -24,4 +24,4 @@ const pages = definePages(
   { path: links.accountDeletion(), show: deletionPage },
 );
 
-export const legal = defineFeature({}, { access: {}, handlers: {}, pages });
+export const legal = defineFeatureWithoutApi({ pages });
