@@ -6,11 +6,14 @@ import {
   TOO_LATE_TO_ANSWER,
 } from '@open-house/contract/concerns/concern';
 import { concernsApi } from '@open-house/contract/concerns/endpoints';
+import { links } from '@open-house/contract/core/links';
 import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { showingFeedbackApi } from '@open-house/contract/showing-feedback/endpoints';
+import { showingLinksApi } from '@open-house/contract/showing-links/endpoints';
+import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { OPINIONS } from '../../../test/cast';
@@ -161,4 +164,24 @@ test('an agent who raised it after a showing is counted and hears, before the an
   expect(await toldTo(robin)).toHaveLength(2);
   expect(await heardBy(robin, home)).toMatchObject([{ text: CREDIT, clients: [] }]);
   expect((await seller.call(reportsApi.activity, { listingId })).summary.tags.systems).toBe(2);
+});
+
+test('a showing agent with no account hears it by email, with a way to book again', async () => {
+  const home = await showableHome(server, cast);
+  const { agent, listingId, at, tick } = home;
+  const sendTo = 'pat@example.test';
+  const { id: requestId } = await agent.call(showingsApi.enter, {
+    listingId,
+    kind: 'showing',
+    name: 'Pat Outsider',
+    slot: at(1),
+    sendTo,
+  });
+  await tick(2);
+  const { url } = await agent.call(showingLinksApi.issue, { requestId });
+  await (await browserOf(server).open(url)).submit({ ...OPINIONS, 'tags.systems': true });
+  await answer(home);
+  await server.runJobs();
+  const { text } = server.messageSender.sentTo(sendTo).find(({ text }) => text.includes(CREDIT));
+  expect(text).toContain(links.bookShowing(listingId));
 });

@@ -1,3 +1,5 @@
+import { SECOND_LOOK } from '@open-house/contract/concerns/concern';
+import { links } from '@open-house/contract/core/links';
 import type { FeedbackTag } from '@open-house/contract/feedback/tags';
 import { sql } from 'kysely';
 import { enqueue } from '../../jobs/job';
@@ -20,10 +22,11 @@ export async function tellShowingAgents(
     .where((eb) => eb.and({ 'given.listingId': listingId, tag, 'given.eventId': eventId }))
     .where(sql<boolean>`answer.tag = any(given.tags)`)
     .execute();
+  const howToBook = `${SECOND_LOOK}: ${context.publicUrl}${links.bookShowing(listingId)}`;
   for (const { agentId, requestId, address, ...answer } of raisers) {
     const notice = noticeOf({ id: listingId, address }, answer);
-    const { title, body } = notice;
+    const news = { title: notice.title, body: `${notice.body}\n${howToBook}` };
     if (agentId) await notify(context, [agentId], notice);
-    else if (requestId) await enqueue(context, agentMessage, { requestId, title, body });
+    else if (requestId) await enqueue(context, agentMessage, { requestId, ...news });
   }
 }
