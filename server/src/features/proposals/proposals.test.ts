@@ -1,8 +1,11 @@
+import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { adminApi } from '@open-house/contract/admin/endpoints';
 import { INVALID } from '@open-house/contract/core/errors';
 import { HOUR, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
 import { spanFrom } from '@open-house/contract/events/span';
+import { NO_AGENT_TO_ANSWER } from '@open-house/contract/listings/endpoints';
 import {
   MAX_OPEN_PROPOSALS,
   OVERLAPS_OPEN_HOUSE,
@@ -121,4 +124,20 @@ test('accepting a time that is already published makes no second open house', as
   expect(await accept(await propose())).toMatchObject({ eventId: id });
   await expectRefusal(accept(await propose(hoursAhead(24.5))), OVERLAPS_OPEN_HOUSE);
   expect(await itemsOf(seller, eventsApi.ofListing)).toHaveLength(1);
+});
+
+test.each([
+  ['deleted their account', () => agent.call(accountsApi.deleteAccount)],
+  [
+    'is a buyer now',
+    async () => (await cast.admin()).call(adminApi.setRole, { userId: agent.id, role: 'buyer' }),
+  ],
+])('a draft whose agent %s takes no proposal', async (_, retire) => {
+  const draft = await cast.listing(agent, { address: '9 Oak Lane', status: 'draft' });
+  const owner = await cast.seller(agent, draft);
+  await retire();
+  await expectRefusal(
+    owner.call(proposalsApi.propose, { listingId: draft.id, ...hoursAhead(24) }),
+    NO_AGENT_TO_ANSWER,
+  );
 });

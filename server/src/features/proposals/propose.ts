@@ -2,6 +2,7 @@ import type { Input } from '@open-house/contract/core/endpoint';
 import { refuse, refuseField } from '@open-house/contract/core/errors';
 import { ALREADY_OVER } from '@open-house/contract/events/event-rules';
 import { isSameSpan, placeAndTime } from '@open-house/contract/events/span';
+import { NO_AGENT_TO_ANSWER } from '@open-house/contract/listings/endpoints';
 import {
   MAX_OPEN_PROPOSALS,
   PROPOSAL_ANSWERED,
@@ -18,6 +19,17 @@ import { notify } from '../notifications/notify';
 import { whoAnswers, whoMay } from '../parties/parties';
 import type { ProposalGrant } from './access';
 
+/** A draft is not withdrawn when its agent deletes their account, or stops being an agent. */
+async function hasAgent({ db, listing }: Scheduling): Promise<boolean> {
+  const lead = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', listing.agentId)
+    .where('role', '=', 'agent')
+    .executeTakeFirst();
+  return lead !== undefined;
+}
+
 /** Gives the proposal's id. The same proposal again gives the first, and tells nobody twice. */
 export async function propose(
   context: Scheduling & SignedIn,
@@ -27,6 +39,7 @@ export async function propose(
   const note = typedNote ?? '';
   refuseIfOffMarket(listing);
   refuseIfNobodyAnswers(listing);
+  if (!(await hasAgent(context))) refuse(NO_AGENT_TO_ANSWER);
   if (span.start <= now) refuseField('start', ALREADY_OVER);
 
   const waiting = await db
