@@ -25,6 +25,13 @@ async function shunOnThePage({ server, guestPage, agent }) {
   expect(html).toMatch(/Unmute.*Unblock/s);
 }
 
+/** The selling side talks among itself, and with an agent who may be the visitor's. */
+export async function afterVisit({ agent, seller, buyersAgent, listing: { id: listingId } }) {
+  await say(seller, await seller.call(messagesApi.openWithSellers, { listingId }), 'Who came?');
+  const between = { listingId, agentId: buyersAgent.id };
+  await say(agent, await agent.call(messagesApi.openBetweenAgents, between), 'Any of yours?');
+}
+
 export async function byName({ facts, suspect, listing }) {
   if (!facts.agents) return;
   const thread = await suspect.call(messagesApi.openWithAgent);
