@@ -1,15 +1,13 @@
-import { ApiError, isTemporary } from '@open-house/contract/core/errors';
 import { FEATURES, paramsOf } from '../world';
 import { changed, without } from './facts';
 import { secretsOf } from './shares';
+import { isRefused } from './town';
 
 // A notice stays with whoever was entitled to it when it was sent.
 const READS = FEATURES.flatMap(({ endpoints }) => endpoints).filter(
   ({ method, download, path }) => method === 'GET' && !download && path !== '/notifications',
 );
 const READS_AFTER_A_LOSS = 8;
-
-export const isRefused = (error) => error instanceof ApiError && !isTemporary(error);
 
 async function tryToRead({ pick, as }, userId, { params }) {
   const fitting = READS.filter(({ path }) => paramsOf(path).every((name) => params[name]));

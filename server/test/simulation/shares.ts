@@ -13,7 +13,9 @@
  * - `as(userId)`: that person's `call`. `as(null)` has no account.
  * - `admit(person)`: lets someone whom the cast has just made take part
  * - `newId()`, `newText(words)`: an id, and a text that nothing else holds
- * - `step`: the last command's `name`, and the `callers` who acted in it
+ * - `step`: the last command's `name`, the `callers` who acted in it, and the emails and texts `sent`
+ *
+ * `browse.ts` opens a page, whose refusals and secrets count like a call's.
  */
 const SHARES = Object.entries(
   import.meta.glob('../../src/features/*/simulation.test-data.ts', { eager: true }),

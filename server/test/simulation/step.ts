@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { DAY, HOUR, MINUTE } from '@open-house/contract/core/time';
 import { ALL_JOBS } from '../../src/jobs/tasks';
-import { findLeaks, isRefused } from './pry';
+import { findLeaks } from './pry';
 import { COMMANDS, INVARIANTS } from './shares';
-import { NOTHING_TO_PICK, pickerFor } from './town';
+import { isRefused, NOTHING_TO_PICK, pickerFor } from './town';
 
 const TIME_PASSES = {
   name: 'time passes',
@@ -47,6 +47,7 @@ const stepOf = ({ name, act }, seed) => ({
     if (outcome !== 'done') log[heading] += ` (${outcome})`;
 
     demandNone('no job fails', await server.runJobs());
+    step.sent = server.messageSender.sent.splice(0);
     Object.assign(town, { before: town.rows, rows: await readRows(), now: server.clock.now() });
     for (const [rule, findBreaches] of CHECKS) demandNone(rule, await findBreaches(town));
   },

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
+import { ApiError, isTemporary } from '@open-house/contract/core/errors';
 
 export const NOTHING_TO_PICK = new Error('There is nothing to pick from');
+
+export const isRefused = (error) => error instanceof ApiError && !isTemporary(error);
 
 export function pickerFor(seed) {
   const draws = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed, numRuns: 1 })[0];

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { dayOf } from '@open-house/contract/core/time';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { BUYING_KINDS } from '@open-house/contract/visits/party';
 import {
@@ -28,7 +29,11 @@ function countRows(rows, listingId) {
     where(rows.visits, { listingId, leftOut: false, kind: BUYING_KINDS }),
     'id',
   );
-  const stars = column(where(rows.feedback, { visitId }), 'overall');
+  const given = [
+    ...where(rows.feedback, { visitId }),
+    ...where(rows.showingFeedback, { listingId }),
+  ];
+  const stars = column(given, 'overall');
   const sum = stars.reduce((total, each) => total + each, 0);
   return {
     visits: visitId.length,
@@ -50,22 +55,30 @@ async function misreported({ rows, as }, listingId) {
 
 export const invariants = {
   "the lead agent's figures agree with their rows": async (town) => {
-    const touched = ['visits', 'feedback', 'favorites', 'listingParties'].flatMap((table) => [
-      ...changed(town, table),
-      ...removed(town, table),
-    ]);
+    const touched = [
+      'visits',
+      'feedback',
+      'showingFeedback',
+      'favorites',
+      'listingParties',
+    ].flatMap((table) => [...changed(town, table), ...removed(town, table)]);
     const listingIds = [...new Set(column(touched, 'listingId'))];
     return (await Promise.all(listingIds.map((id) => misreported(town, id)))).flat();
   },
 
   'a sent report counts the visits that it lists': ({ rows }) =>
-    rows.reports.filter(({ id: reportId, summary }) => {
+    rows.reports.filter(({ id: reportId, listingId, summary, from, to, timeZone, sentAt }) => {
       const listed = where(rows.reportVisits, { reportId, leftOut: false }).filter(({ visitId }) =>
         BUYING_KINDS.includes(byId(rows.visits, visitId).kind),
       );
+      const fromAgents = where(rows.showingFeedback, { listingId }).filter(({ createdAt }) => {
+        const day = dayOf(createdAt, timeZone);
+        return createdAt <= sentAt && from <= day && day <= to;
+      });
       return (
         summary.visits !== listed.length ||
-        summary.feedbackCount !== listed.filter(({ feedback }) => feedback).length
+        summary.feedbackCount !==
+          listed.filter(({ feedback }) => feedback).length + fromAgents.length
       );
     }),
 

@@ -1,22 +1,18 @@
 import { showingRulesApi } from '@open-house/contract/showing-rules/endpoints';
 import { asParty, where } from '../../../test/simulation/facts';
 
-const ENTRY_CODE = 'LOCKBOX 7391';
+/** Each home's own, since words that two secrets share are not traced. */
+export const entryCodeOf = (listingId) => `LOCKBOX ${listingId}`;
 
 export const commands = {
   save(town) {
     const { id: listingId } = town.pick(where(town.rows.listings, { inSearch: true }));
-    const rules = { approval: town.pick(['agent', 'sellers', 'none']), entryCode: ENTRY_CODE };
+    const rules = {
+      approval: town.pick(['agent', 'sellers', 'none']),
+      entryCode: entryCodeOf(listingId),
+    };
     return asParty(town, listingId, 'prepare')(showingRulesApi.save, { listingId, ...rules });
   },
 };
 
 export const weights = { save: 4 };
-
-/** No read gives it to anyone. */
-export const secrets = ({ rows }) =>
-  rows.showingRules.map(({ listingId }) => ({
-    text: ENTRY_CODE,
-    readers: [],
-    params: { listingId },
-  }));

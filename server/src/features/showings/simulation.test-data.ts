@@ -67,7 +67,7 @@ export const commands = {
 
   accept({ rows, pick, as, now }) {
     const { id, buyerId, agentId, suggestedStart } = pick(
-      waiting(rows).filter((request) => request.suggestedStart > now),
+      onTheApp(waiting(rows)).filter((request) => request.suggestedStart > now),
     );
     return as(buyerId ?? agentId)(showingsApi.accept, { requestId: id, slot: suggestedStart });
   },
