@@ -26,7 +26,7 @@ export type StopStatus = keyof typeof STOP_STATUSES;
 export const tourStop = sharedThoughts.shape({
   id: reply.text,
   home: homePlace,
-  /** Null at an address that is not listed here. */
+  /** Null at an address that is not listed here, and for a home that has been hidden. */
   listing: listingCard.nullable(),
   /** Null when the stop is left out. */
   time: spanReply.nullable(),

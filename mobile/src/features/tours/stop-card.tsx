@@ -33,7 +33,9 @@ export function StopCard({ isNext, takesThoughts, ...menu }: StopCardProps): Rea
   const { tour, stop, mayChange } = menu;
   const { home, listing, time, status, remark, requestId } = stop;
   const borderColor = useColors().action;
+  const isHidden = home.id !== null && !listing;
   const remarks = [
+    isHidden && 'Its listing is no longer shown.',
     remark,
     mayChange && status === 'by_hand' && 'Call its agent, then set the time that you agree.',
     mayChange && time && home.lat === null && "It isn't on the map, so its drives are a guess.",
@@ -69,7 +71,7 @@ export function StopCard({ isNext, takesThoughts, ...menu }: StopCardProps): Rea
             onPress={() => router.push(`/showing-requests/${requestId}`)}
           />
         )}
-      {takesThoughts && time && <StopThoughts tourId={tour.id} stop={stop} />}
+      {takesThoughts && time && !isHidden && <StopThoughts tourId={tour.id} stop={stop} />}
     </Card>
   );
 }

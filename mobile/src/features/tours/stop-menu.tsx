@@ -25,7 +25,7 @@ export interface StopProps {
 }
 
 export function StopMenu({ tour, stop, mayChange }: StopProps): ReactElement {
-  const { home, status, requestId, time } = stop;
+  const { home, listing, status, requestId, time } = stop;
   const ids = { tourId: tour.id, stopId: stop.id };
   const agreeTime = useWrite(toursApi.agreeTime);
   const removeStop = useWrite(toursApi.removeStop);
@@ -57,11 +57,11 @@ export function StopMenu({ tour, stop, mayChange }: StopProps): ReactElement {
         <Sheet title={home.address} onClose={close}>
           <RowGroup>
             <ListRow icon={Navigation} title="Directions" onPress={() => showDirections(home)} />
-            {home.id !== null && (
+            {listing !== null && (
               <ListRow
                 icon={House}
                 title="See the listing"
-                onPress={() => open(`/listings/${home.id}`)}
+                onPress={() => open(`/listings/${listing.id}`)}
               />
             )}
             {requestId !== null && (

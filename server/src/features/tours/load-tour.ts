@@ -10,6 +10,7 @@ import type { Tables } from '../../db/database';
 import { lockRow } from '../../db/locks';
 import type { Context } from '../../services';
 import { listingCardOf } from '../listings/card';
+import { isTakenDown } from '../listings/taken-down';
 import { isWithheldFrom } from '../listings/withheld';
 import { findRequests, type GuardedRequest } from '../showings/read-requests';
 import type { StopRow, TourRow } from './tables';
@@ -25,6 +26,7 @@ export interface Stop extends StopRow {
   isDone: boolean;
   /** From the viewer, where there is one. */
   isWithheld: boolean;
+  isTakenDown: boolean;
 }
 
 const nameOf = (column: string): RawBuilder<string | null> =>
@@ -78,6 +80,7 @@ export async function loadEveryStop(
         'isWithheld',
       ),
     )
+    .select(isTakenDown('tourStops.listingId').as('isTakenDown'))
     .where('tourId', '=', anyOf(tourIds))
     .where(viewerId ? maySeeStop(viewerId) : sql<boolean>`true`)
     .orderBy('addedOrder')

@@ -18,7 +18,7 @@ function asShown(stop: Stop, now: Instant): Stop {
     ? !request.isWithheld
     : arrangement === 'agreed' && time !== null && time.end > now;
   const listing = stop.listing && withheldIf(stop.isWithheld && !isExpected, stop.listing);
-  return { ...stop, listing, home: listing ?? stop.home };
+  return { ...stop, listing: stop.isTakenDown ? null : listing, home: listing ?? stop.home };
 }
 
 /** Each tour's stops that this reader may see, at the times that they may see. */

@@ -6,6 +6,7 @@ import { HOUR, later } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { moderationApi } from '@open-house/contract/moderation/endpoints';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { toursApi } from '@open-house/contract/tours/endpoints';
@@ -290,4 +291,17 @@ test('a housemate who sells one of the homes sees nothing of the tour', async ()
   expect((await seller.call(calendarApi.entries, {})).entries).toMatchObject([
     { kind: 'showing', detail: 'With Robin Rep' },
   ]);
+});
+
+test('a home that an admin hid keeps its stop, with only the address, until it is restored', async () => {
+  const admin = await cast.admin();
+  await change(toursApi.send);
+  const [before, ...others] = (await read(buyer)).stops;
+  await buyer.call(listingsApi.reportAbuse, { listingId: before.listing.id, reason: 'abuse' });
+  const [{ id: caseId }] = (await admin.call(moderationApi.cases)).items;
+
+  await admin.call(moderationApi.decide, { caseId, status: 'hidden' });
+  expect((await read(buyer)).stops).toEqual([{ ...before, listing: null }, ...others]);
+  await admin.call(moderationApi.decide, { caseId, status: 'dismissed' });
+  expect((await read(buyer)).stops).toEqual([before, ...others]);
 });
