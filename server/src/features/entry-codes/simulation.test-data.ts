@@ -42,6 +42,9 @@ async function look(town, request) {
   return (await openShowing(town, request)).submit({ action: 'look' });
 }
 
+const tryLooking = (town, request) =>
+  look(town, request).catch((error) => isRefused(error) || Promise.reject(error));
+
 const newLooks = (town) => changed(town, 'entryCodeLooks').filter(({ was }) => !was);
 
 export const commands = {
@@ -68,15 +71,19 @@ export const commands = {
     if (status === 'requested') await lister(showingsApi.confirm, { requestId: id, slot });
   },
 
-  release(town) {
-    const { id, listingId } = town.pick(
-      bookings(town.rows).filter(({ outsideAgent, end }) => outsideAgent && end > town.now),
+  /** The next showing by link, whose agent then tries at once. */
+  async release(town) {
+    const { rows, pick, now } = town;
+    const toCome = bookings(rows).filter((booking) => hasLink(rows, booking) && booking.end > now);
+    const next = pick(
+      toCome.sort((one, other) => one.start.localeCompare(other.start)).slice(0, 1),
     );
-    return asParty(
+    await asParty(
       town,
-      listingId,
+      next.listingId,
       'manage',
-    )(entryCodesApi.release, { requestId: id, knowsLicenseIsUnchecked: true });
+    )(entryCodesApi.release, { requestId: next.id, knowsLicenseIsUnchecked: true });
+    await tryLooking(town, next);
   },
 
   withhold(town) {
@@ -95,14 +102,12 @@ export const commands = {
   },
 
   /** Too early, too late, after a cancellation or with no release. */
-  async tryToLook(town) {
+  tryToLook(town) {
     const { rows, pick } = town;
     const requests = rows.showingRequests.filter(
       (request) => hasCode(rows, request.listingId) && (request.agentId ?? hasLink(rows, request)),
     );
-    await look(town, pick(requests.slice(-5))).catch(
-      (error) => isRefused(error) || Promise.reject(error),
-    );
+    return tryLooking(town, pick(requests.slice(-5)));
   },
 
   reopenOldLook(town) {
@@ -126,7 +131,7 @@ export const invariants = {
     (town) =>
       newLooks(town).filter(
         ({ eventId, agentId, lookedAt }) =>
-          !has(withDoorOpen(town.before, lookedAt), { eventId, agentId }),
+          !has(withDoorOpen(town.rows, lookedAt), { eventId, agentId }),
       ),
 };
 
