@@ -63,6 +63,7 @@ export const reportsApi = defineEndpoints({
     method: 'POST',
     path: '/listings/:listingId/reports',
     summary: 'Freeze a report and send it to the sellers',
+    isSlow: true,
     access: 'listingAgent',
     input: reportInput.shape({
       id: newId,
