@@ -61,7 +61,10 @@ export const NOTIFICATION_KINDS = {
   },
   reports: {
     label: 'Seller reports',
-    hints: { consumer: "Your agent's reports, and how each open house went" },
+    hints: {
+      consumer: "Your agent's reports, and how each open house went",
+      agent: 'How an open house went that someone else hosted',
+    },
   },
   closing: {
     label: 'Disclosures and closing',

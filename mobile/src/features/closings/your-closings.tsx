@@ -9,7 +9,7 @@ import { formatMoney } from '@open-house/contract/core/money';
 import { dotted } from '@open-house/contract/core/words';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { usePagedRead } from '@/api/queries';
+import { itemsOf, usePagedRead } from '@/api/queries';
 import { useUserIfAny } from '@/api/session';
 import { RowGroup } from '@/ui/list-row';
 import { RouteRow } from '@/ui/route-row';
@@ -42,14 +42,13 @@ function ClosingLink({
 export function YourClosings({ listingId }: { listingId?: string }): ReactElement | null {
   const user = useUserIfAny();
   const args = user && user.role !== 'agent' ? {} : null;
-  const closings = usePagedRead(closingsApi.mine, args, { keepOffline: true })
-    .data?.pages.flatMap(({ items }) => items)
-    .filter((closing) =>
-      listingId
-        ? closing.listing.id === listingId && closing.status !== 'fell_through'
-        : isUnderWay(closing),
-    );
-  if (!closings?.length) return null;
+  const { data } = usePagedRead(closingsApi.mine, args, { keepOffline: true });
+  const closings = itemsOf(data).filter((closing) =>
+    listingId
+      ? closing.listing.id === listingId && closing.status !== 'fell_through'
+      : isUnderWay(closing),
+  );
+  if (closings.length === 0) return null;
   return (
     <RowGroup>
       {closings.map((closing) => (

@@ -68,7 +68,8 @@ export const closingPage = linkPage(CLOSING_LINK, {
     const theirs = dates
       .filter((step) => answersFor(participant, step))
       .sort((a, b) => Number(a.done) - Number(b.done));
-    const others = steps.filter((step) => !theirs.includes(step));
+    const others = dates.filter((step) => !theirs.includes(step));
+    const deposits = steps.filter(({ kind }) => kind === 'deposit');
     return (
       <CoverPage
         title={`Closing on ${listing.address}`}
@@ -102,15 +103,15 @@ export const closingPage = linkPage(CLOSING_LINK, {
             <LoanForm closing={closing} />
           </Section>
         )}
-        <StepList {...list} title="Deposits" steps={steps.filter(({ kind }) => kind === 'deposit')}>
+        <StepList {...list} title="Deposits" steps={deposits}>
           <p class="small muted">{WIRE_WARNING}</p>
         </StepList>
-        <StepList
-          {...list}
-          title="Other dates"
-          steps={dates.filter((step) => others.includes(step))}
+        <StepList {...list} title="Other dates" steps={others} />
+        <Files
+          holder={context}
+          files={files}
+          steps={isLive ? [...theirs, ...deposits, ...others] : []}
         />
-        <Files holder={context} files={files} steps={isLive ? [...theirs, ...others] : []} />
         {agent && <AgentCard agent={agent} role="Invited by" />}
       </CoverPage>
     );
