@@ -32,7 +32,9 @@ export type Home = Pick<ListingRow, (typeof ALL_FACTS)[number]>;
 export type Facts = { [Name in keyof Home]?: NonNullable<Home[Name]> };
 
 export function withoutBlanks(facts: Facts): Facts {
-  return Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== undefined));
+  const given: Record<string, unknown> = {};
+  for (const name of ALL_FACTS) if (facts[name] !== undefined) given[name] = facts[name];
+  return given;
 }
 
 export const factsOf = (home: Home): Home =>
