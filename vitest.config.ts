@@ -35,8 +35,8 @@ export default defineConfig({
     env: { TZ: 'America/Los_Angeles' },
     // Each file has a database of its own, so files can share their loaded modules.
     isolate: false,
-    // One works while another waits. More than five would run out of PostgreSQL's default 100 connections.
-    maxWorkers: Math.min(availableParallelism() + 1, 5),
+    // One works while another waits. More than four would run out of PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     sequence: { sequencer: LongFilesFirst },
     expect: { poll: { timeout: 20_000 } },
     testTimeout: 120_000,
