@@ -32,5 +32,7 @@ export function keepChildRunning(
 
 /** For the child: a parent that is killed cannot tell it to stop. */
 export function exitWithParent(): void {
+  // It may have gone while this process was loading. With no parent, `connected` is undefined.
+  if (process.connected === false) process.exit(1);
   process.once('disconnect', () => process.exit(1));
 }
