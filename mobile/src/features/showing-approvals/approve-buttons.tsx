@@ -19,10 +19,11 @@ export function ApproveButtons({ request }: { request: SellersShowing }): ReactE
   const [picked, pick] = useState<string>();
   const slot = slots.find((each) => each === picked) ?? slots[0];
   if (!slot) return null;
+  const hasChoice = slots.length > 1;
   const inWords = (start: string): string => formatMoment(start, request.listing.timeZone);
   return (
     <>
-      {slots.length > 1 && (
+      {hasChoice && (
         <Choices
           label="Time"
           options={slots.map((each) => [each, inWords(each)] as const)}
@@ -32,7 +33,7 @@ export function ApproveButtons({ request }: { request: SellersShowing }): ReactE
       )}
       <Button
         compact
-        label={`Approve ${inWords(slot)}`}
+        label={hasChoice ? 'Approve this time' : `Approve ${inWords(slot)}`}
         onPress={() => approve({ requestId: request.id, slot })}
       />
     </>
