@@ -39,7 +39,9 @@ test('a buyer weighs homes and compares them, while their agent follows live', a
   await tap(phone, 'Like', 'checkbox');
   await tap(phone, 'Add note');
   await type(phone, 'Note', 'Ask about the roof.');
+  await phone.setViewportSize({ width: 844, height: 390 });
   await tap(phone, 'Save note');
+  await phone.setViewportSize({ width: 390, height: 844 });
   await sees(phone, 'Your private note');
   await sees(phone, 'Only you and Daniel Reyes see your likes and notes.');
   await sees(desk, 'Ask about the roof.');

@@ -73,7 +73,6 @@ function Headline({ listing }: PartProps): ReactElement {
           <DirectionsButton home={listing} />
         </Row>
       </Column>
-      <HomeMap listing={listing} />
       <HiddenNotice listing={listing} />
       {status !== 'active' && <YourClosings listingId={listing.id} />}
       {status !== 'active' && <Notice text={STATUS_NOTES[status]} />}
@@ -93,6 +92,7 @@ function About({ listing }: PartProps): ReactElement {
       <Section title="About this home">
         {listing.description !== '' && <Description text={listing.description} />}
         <ListingFacts listing={listing} />
+        <HomeMap listing={listing} />
       </Section>
       {isShopping && (
         <Section title="Your take">
@@ -118,33 +118,24 @@ function photosOf({ id, photos }: ListingDetail): GalleryProps {
   return { photoIds: photos, onOpen: (index) => router.push(`/listings/${id}?photo=${index + 1}`) };
 }
 
-function PhoneBody({ listing }: PartProps): ReactElement {
+/** One tree at every width, so that turning a tablet keeps an open sheet and what was typed in it. */
+function Body({ listing, action }: PartProps & { action: ReactElement | null }): ReactElement {
+  const isWide = useHasTwoPanes();
+  const hasMosaic = isWide && listing.photos.length > 1;
   return (
     <>
-      <Gallery {...photosOf(listing)} style={styles.fullBleed} />
-      <Headline listing={listing} />
-      <WaysToVisit listing={listing} />
-      <About listing={listing} />
-      <Costs listing={listing} />
-      <ListedBy listing={listing} />
-      <ReportListingButton listing={listing} />
-    </>
-  );
-}
-
-function WideBody({ listing, action }: PartProps & { action: ReactElement | null }): ReactElement {
-  const hasSeveralPhotos = listing.photos.length > 1;
-  return (
-    <>
-      {hasSeveralPhotos && <Mosaic {...photosOf(listing)} />}
+      {hasMosaic && <Mosaic {...photosOf(listing)} />}
       <Panes>
         <Pane share={3}>
-          {!hasSeveralPhotos && <Gallery {...photosOf(listing)} style={styles.framed} />}
+          {!hasMosaic && (
+            <Gallery {...photosOf(listing)} style={isWide ? styles.framed : styles.fullBleed} />
+          )}
           <Headline listing={listing} />
+          {!isWide && <WaysToVisit listing={listing} />}
           <About listing={listing} />
         </Pane>
         <Pane share={2}>
-          <WaysToVisit listing={listing}>{action}</WaysToVisit>
+          {isWide && <WaysToVisit listing={listing}>{action}</WaysToVisit>}
           <ListedBy listing={listing} />
           <Costs listing={listing} />
           <ReportListingButton listing={listing} />
@@ -183,7 +174,7 @@ export function ListingPage({
       footer={!isWide && action}
       onRefresh={onRefresh}
     >
-      {isWide ? <WideBody listing={listing} action={action} /> : <PhoneBody listing={listing} />}
+      <Body listing={listing} action={action} />
     </Screen>
   );
 }
