@@ -10,7 +10,7 @@ import { space } from './theme';
 const MIN_COLUMN_WIDTH = 290;
 const HALF_GUTTER = { paddingHorizontal: GUTTER / 2 };
 const CONTENT = { ...HALF_GUTTER, paddingTop: space(2) };
-const SCREENS_KEPT_DRAWN = 7;
+const SCREENS_KEPT_DRAWN = 5;
 
 export interface PagedListProps<Item> extends Pick<ScreenProps, 'wide' | 'children'> {
   query: PagedQuery<{ items: Item[] }>;
