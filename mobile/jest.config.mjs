@@ -1,13 +1,24 @@
-const SHIPPED_AS_MODULES = [
-  '@?react-native',
-  '@?expo',
-  'standard-navigation',
-  'sonner-native',
-  'lucide-react-native',
-];
+import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
+import { dirname } from 'node:path';
+
+/** Its CommonJS build, which needs no compiling. */
+const LUCIDE = dirname(createRequire(import.meta.url).resolve('lucide-react-native'));
+
+const SHIPPED_AS_MODULES = ['@?react-native', '@?expo', 'standard-navigation', 'sonner-native'];
 
 // Neither UTC nor Eastern, so code that leans on the machine's zone fails.
 process.env.TZ = 'America/Los_Angeles';
+
+// Told of no engine, Babel would rewrite much that Hermes runs as it is written.
+const babel = (platform, preset) => [
+  'babel-jest',
+  {
+    presets: [preset],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+  },
+];
 
 const project = (platform) => ({
   displayName: platform,
@@ -35,16 +46,11 @@ const project = (platform) => ({
     '^@/(.*)$': '<rootDir>/src/$1',
     // The smaller build is an ES module only, which Jest cannot require.
     '^libphonenumber-js/min/es6$': 'libphonenumber-js/min',
+    '^lucide-react-native/icons/(.*)$': `${LUCIDE}/icons/$1.js`,
   },
   transform: {
-    '\\.m?[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['babel-preset-expo'],
-        plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform },
-      },
-    ],
+    '/node_modules/.+\\.m?[jt]sx?$': babel(platform, './test/library-preset.cjs'),
+    '\\.m?[jt]sx?$': babel(platform, 'babel-preset-expo'),
   },
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_MODULES.join('|')})`],
 });
@@ -53,7 +59,7 @@ export default {
   projects: ['ios', 'android'].map(project),
   // The query cache sets timers that are days long.
   forceExit: true,
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
   testSequencer: './test/sequencer.mjs',
   testTimeout: 180_000,
 };
