@@ -1,14 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { useTestServer } from './test-server';
-import { FEATURES, stage } from './world';
+import { FEATURES, stage, SWEEPS_IN_FULL } from './world';
 
 const { server, cast } = useTestServer();
 
 const nested = (depth) => JSON.parse('{"a":'.repeat(depth) + '1' + '}'.repeat(depth));
 
 /** Nothing that any field may hold. */
-const NEVER_VALID = ['a\0b', 'x'.repeat(200_000), nested(1_000), Array(20_000).fill('many')];
+const NEVER_VALID = ['a\0b', 'x'.repeat(200_000)];
+/** Refused before any field is read, so a quick run puts them only in an endpoint's first. */
+const ABSURD_SHAPES = [nested(1_000), Array(20_000).fill('many')];
 const ODD = [
   null,
   '',
@@ -128,10 +130,11 @@ test.each(FEATURES)(
       if (!endpoint.input) continue;
 
       const usual = inputs[endpoint.name] ?? plausibleInput(endpoint.input);
-      for (const field of Object.keys(endpoint.input.fields)) {
+      for (const [at, field] of Object.keys(endpoint.input.fields).entries()) {
+        const invalid = [...NEVER_VALID, ...(at === 0 || SWEEPS_IN_FULL ? ABSURD_SHAPES : [])];
         const good = showing(field, endpoint.input, usual);
         for (const value of [
-          ...NEVER_VALID,
+          ...invalid,
           ...(field === 'cursor' ? CURSORS : []),
           ...fc.sample(fc.constantFrom(...ODD), {
             numRuns: 5,
@@ -141,7 +144,7 @@ test.each(FEATURES)(
           const response = await attempt({ ...good, [field]: value });
           const trial = `${what} ${field}=${JSON.stringify(value).slice(0, 30)}`;
           expectClearAnswer(response, trial);
-          if (NEVER_VALID.includes(value))
+          if (invalid.includes(value))
             expect(response.statusCode, trial).toBeGreaterThanOrEqual(400);
         }
       }

@@ -52,10 +52,13 @@ async function overhear(server) {
     const envelope = JSON.parse(payload);
     if (!markers.emit(envelope.userIds[0])) heard.push(envelope);
   }
+  // A full PostgreSQL can refuse the first attempt, and a marker sent before the next would be lost.
+  const listening = once(markers, 'listening');
   const stop = await listen(server.databaseUrl, {
     channels: { [LIVE_CHANNEL]: hear },
-    onResumed() {},
+    onResumed: () => markers.emit('listening'),
   });
+  await listening;
   async function take() {
     const marker = randomUUID();
     await Promise.all([

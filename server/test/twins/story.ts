@@ -83,7 +83,7 @@ async function visitScenes(play, recording, isThorough) {
 }
 
 /** Gives all that the selling side received, by when, who and what. */
-export async function tellStory(server, cast, { facts, seed, isThorough, shortcuts }) {
+export async function tellStory(server, cast, { facts, seed, isThorough, hasScenes, shortcuts }) {
   const people = await buildOnce(server, 'twins', () => buildPeople(server, cast));
   const { listing, event, agent } = people;
   const { id: eventId, qrToken, checkInCode } = event;
@@ -115,7 +115,7 @@ export async function tellStory(server, cast, { facts, seed, isThorough, shortcu
       if (reading) await recording.readEverything(moment, reading);
       if (moment === 'afterVisit') play.whileLive = await takeSnapshot(server);
     }
-    await visitScenes(play, recording, isThorough);
+    if (hasScenes) await visitScenes(play, recording, isThorough);
   } finally {
     await recording.stop();
   }

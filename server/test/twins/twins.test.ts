@@ -3,6 +3,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { useTestServer } from '../test-server';
+import { SWEEPS_IN_FULL } from '../world';
 import { learnShortcuts, NO_SHORTCUTS } from './shortcuts';
 import { MISNAMED_STEPS, tellStory } from './story';
 
@@ -52,6 +53,10 @@ const SECRETS = {
 const isThorough = 'TWIN_SEEDS' in process.env;
 const SEEDS = Array.from({ length: Number(process.env.TWIN_SEEDS ?? 1) }, (_, at) => at + 1);
 
+/** A quick run visits the features' scenes for the first two secrets alone. */
+const hasScenes = (facts) =>
+  isThorough || SWEEPS_IN_FULL || Object.values(SECRETS).slice(0, 2).flat().includes(facts);
+
 const differences = (one, other) =>
   Object.keys({ ...one, ...other }).filter((what) => !isDeepStrictEqual(one[what], other[what]));
 
@@ -59,8 +64,8 @@ describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
   const told = new Map();
   const shortcuts = isThorough ? NO_SHORTCUTS : learnShortcuts();
   async function tell(facts) {
-    if (!told.has(facts))
-      told.set(facts, await tellStory(server, cast, { facts, seed, isThorough, shortcuts }));
+    const telling = { facts, seed, isThorough, hasScenes: hasScenes(facts), shortcuts };
+    if (!told.has(facts)) told.set(facts, await tellStory(server, cast, telling));
     return told.get(facts);
   }
 
@@ -68,6 +73,7 @@ describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
     const [one, other] = [await tell(facts[0]), await tell(facts[1])];
     const firstFew = differences(one, other)
       .filter((what) => !(facts[1].sharesName && what.includes(' · agent · ')))
+      .filter((what) => facts.every(hasScenes) || !what.startsWith('the scene of'))
       .slice(0, 5);
     const excerpt = (received) =>
       Object.fromEntries(firstFew.map((what) => [what, received[what]]));
