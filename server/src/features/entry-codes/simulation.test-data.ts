@@ -1,5 +1,6 @@
 import { HOUR, later, MINUTE } from '@open-house/contract/core/time';
 import { entryCodesApi } from '@open-house/contract/entry-codes/endpoints';
+import { showingLinksApi } from '@open-house/contract/showing-links/endpoints';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import {
   asParty,
@@ -62,7 +63,14 @@ export const commands = {
     const agentId = pick(pick([outsiders, [null]]));
     if (!agentId) {
       const caller = { name: town.newText('Caller'), sendTo: `${town.newId()}@example.test` };
-      return lister(showingsApi.enter, { listingId, kind: 'showing', slot, ...caller });
+      const { id } = await lister(showingsApi.enter, {
+        listingId,
+        kind: 'showing',
+        slot,
+        ...caller,
+      });
+      await lister(showingLinksApi.issue, { requestId: id });
+      return tryLooking(town, { id });
     }
     const { id, status } = await as(agentId)(showingsApi.requestAsAgent, {
       listingId,

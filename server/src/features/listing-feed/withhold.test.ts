@@ -9,7 +9,7 @@ import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { toursApi } from '@open-house/contract/tours/endpoints';
 import { expect, test } from 'vitest';
 import { property } from '../../../../dev/stand-ins/fake-feed';
-import { isRefused } from '../../../test/simulation/pry';
+import { isRefused } from '../../../test/simulation/town';
 import { TEST_START } from '../../../test/test-server';
 import { FEATURES, paramsOf } from '../../../test/world';
 import { browserOf } from '../door/browser.test-data';
