@@ -169,10 +169,11 @@ describe('on a home that is not listed here', () => {
 
   test('their own client joins with no code and is told, and nobody else can be named', async () => {
     const start = ({ id }) => rep.call(closingsApi.startPurchase, { ...PURCHASE, buyerId: id });
-    await expectRefusal(start(await cast.buyer()), NOT_YOUR_CLIENT);
-    ({ id: closingId } = await start(buyer));
-    expect((await read(buyer)).yourRole).toBe('buyer');
-    expect(await takeNotices(server, buyer, 'closing_changed')).toContainEqual(
+    await expectRefusal(start(buyer), NOT_YOUR_CLIENT);
+    const client = await cast.buyer({ agentCode: rep.agentCode });
+    ({ id: closingId } = await start(client));
+    expect((await read(client)).yourRole).toBe('buyer');
+    expect(await takeNotices(server, client, 'closing_changed')).toContainEqual(
       expect.objectContaining({ title: `Offer accepted on ${PURCHASE.address}` }),
     );
   });
