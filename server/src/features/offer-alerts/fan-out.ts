@@ -9,7 +9,7 @@ import { atomically, type Context } from '../../services';
 import type { Notice } from '../notifications/notify';
 import { notifyOnce } from '../notifications/notify-once';
 import { tellAgentsByLink } from '../showings/agent-link';
-import { agentsWhoShowed } from '../showings/shown-by';
+import { showingAgents } from '../showings/shown-by';
 import { isInScope } from '../visits/attendees';
 import { visitorAgentIds, visitorIds } from '../visits/owners';
 import { emailVisitors } from '../visits/tell-visitors';
@@ -57,7 +57,11 @@ async function emailOnce(context: Context, offerAlertId: string, since: Instant)
   const { listingId, address, message } = await loadAlert(context, offerAlertId);
   const news = { title: alertTitle(address), body: message };
   await emailVisitors(context, isInScope({ listingId, from: since }), news);
-  await tellAgentsByLink(context, await agentsWhoShowed(context, listingId, since), () => news);
+  await tellAgentsByLink(
+    context,
+    await showingAgents(context, listingId, { since, until: context.now }),
+    () => news,
+  );
 }
 
 /** A job, so that not even the time that sending takes tells the sender whom it reached. */
@@ -66,7 +70,7 @@ export const alertFanOut: Job<{ offerAlertId: string }> = {
   async run(context, { offerAlertId }) {
     const { listingId, senderId, sentAt } = await loadAlert(context, offerAlertId);
     const since = later(sentAt, -OFFER_ALERT_REACH);
-    const showings = await agentsWhoShowed(context, listingId, since);
+    const showings = await showingAgents(context, listingId, { since, until: context.now });
     await fanOut(context, alertDelivery, {
       ids: sql`
         ${visitorIds(listingId, since)} union ${visitorAgentIds(listingId, since)}

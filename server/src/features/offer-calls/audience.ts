@@ -10,7 +10,7 @@ import { senderMessage } from '../offers/sender-link';
 import { whoMay } from '../parties/parties';
 import type { LinkNews } from '../private-links/send-news';
 import { tellAgentsByLink } from '../showings/agent-link';
-import { agentsWhoShowed } from '../showings/shown-by';
+import { showingAgents } from '../showings/shown-by';
 import { visitorAgentIds, visitorIds } from '../visits/owners';
 import { emailVisitors } from '../visits/tell-visitors';
 
@@ -27,7 +27,7 @@ export async function interestedAccounts(
   listing: GuardedListing,
 ): Promise<RawBuilder<unknown>> {
   const { id } = listing;
-  const showings = await agentsWhoShowed(context, id);
+  const showings = await showingAgents(context, id);
   return sql`
     ${visitorIds(id, EVER)} union ${visitorAgentIds(id, EVER)}
     union select unnest(${distinctUsers(showings.map(({ agentId }) => agentId))}::uuid[])
@@ -69,7 +69,7 @@ export async function tellThoseWithoutAccounts(
     senderMessage,
     senders.map(({ id }) => ({ offerId: id, ...news })),
   );
-  const showings = await agentsWhoShowed(context, listingId);
+  const showings = await showingAgents(context, listingId);
   const untold = showings.filter(
     (showing) => !senders.some(({ sendTo }) => sendTo === showing.sendTo),
   );

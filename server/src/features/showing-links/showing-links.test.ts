@@ -154,7 +154,7 @@ test('afterwards they are asked for feedback and get offer alerts, until they st
   expect(await subjectsMailed()).toEqual(mailed);
 });
 
-test('once it is confirmed, their page has the call for offers and a form that knows them', async () => {
+test('once it is confirmed, they hear of a call for offers, and have a form that knows them', async () => {
   const { agent, listingId } = home;
   const { page, requestId } = await askByLink(3);
   const formUrl = `${page.url}/offer`;
@@ -164,6 +164,7 @@ test('once it is confirmed, their page has the call for offers and a form that k
   await agent.call(showingsApi.confirm, { requestId, slot: home.at(3) });
   const call = { listingId, deadline: home.at(48), instructions: 'With proof of funds.' };
   await agent.call(offerCallsApi.save, call);
+  expect(await subjectsMailed()).toContain(`Call for offers on ${home.listing.address}`);
   expect((await open(page.url)).html).toMatch(/With proof of funds.*\/offer"[^>]*>Send an offer/);
   const form = await open(formUrl);
   const known = { agentName: 'Pat Outsider', agentFirm: 'Far Realty', sendTo: email };
