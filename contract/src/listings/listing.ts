@@ -92,7 +92,6 @@ export const listing = listingBrief.shape({
   parkingSpaces: reply.numberOrNull,
   /** What it asked before its last change of price. */
   formerPrice: reply.textOrNull,
-  priceChangedAt: reply.textOrNull,
   listedOn: reply.textOrNull,
   listedAt: reply.text,
   updatedAt: reply.text,

@@ -18,8 +18,9 @@ test('the former price is one that buyers saw, and a relisting starts afresh', a
     listedAt: '2020-06-01T04:00:00.000Z',
   });
   await change({ price: '480000' });
-  const cut = { formerPrice: '490000', priceChangedAt: server.clock.now() };
-  expect(await change({ price: '480000.00', status: 'closed' })).toMatchObject(cut);
+  expect(await change({ price: '480000.00', status: 'closed' })).toMatchObject({
+    formerPrice: '490000',
+  });
   expect(await change({ status: 'active' })).toMatchObject({
     formerPrice: null,
     listedAt: server.clock.now(),

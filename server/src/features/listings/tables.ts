@@ -53,7 +53,6 @@ declare module '../../db/database' {
       parkingSpaces: number | null;
       /** A trigger keeps these two, from each write's price and `updatedAt`. */
       formerPrice: GeneratedAlways<string | null>;
-      priceChangedAt: GeneratedAlways<Instant | null>;
       /** Where it is given, it decides `listedAt`. */
       listedOn: Day | null;
       relistedAt: Instant | null;
