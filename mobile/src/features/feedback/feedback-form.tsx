@@ -31,12 +31,19 @@ const THANKS: Record<Delivery, string> = {
 interface FeedbackFormProps extends Arrival {
   /** The visit that was made a moment ago, when check-in led here. */
   newVisitId?: string;
+  /** The visit that was chosen, when the history led here. */
+  visitId?: string;
 }
 
 /** It is the same by a typed code and from the history. With no signal it may be unknown. */
-function visitIdOf({ doorstep, unsent, newVisitId }: FeedbackFormProps): string | undefined {
+function visitIdOf({
+  doorstep,
+  unsent,
+  newVisitId,
+  visitId,
+}: FeedbackFormProps): string | undefined {
   const [unsentId] = unsent.flatMap(({ args }) => ('id' in args ? [args.id] : []));
-  return newVisitId ?? unsentId ?? doorstep?.visit?.id;
+  return newVisitId ?? visitId ?? unsentId ?? doorstep?.visit?.id;
 }
 
 function CheckedInNotice({ doorstep, unsent, newVisitId }: FeedbackFormProps): ReactElement {
@@ -96,7 +103,7 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
   // A signal that returns must not move what is being typed to another visit, which may bear a name.
   const [openedFor] = useState(visitIdOf(props));
   const visitId = openedFor ?? visitIdOf(props);
-  const draft = useDraft(form, visitId ?? ('eventId' in door ? door.eventId : door.checkInCode));
+  const draft = useDraft(form, { ...door, visitId });
   useUnsentReminder(form);
 
   // On a weak signal the form opens before the earlier feedback, which must not be blanked, arrives.

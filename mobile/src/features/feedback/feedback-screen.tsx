@@ -18,7 +18,7 @@ import { FeedbackSummary } from './feedback-summary';
 
 function VisitFeedback(arrival: Arrival): ReactElement {
   const { doorstep, isCurrent, unsent } = arrival;
-  const { newVisitId } = useLocalSearchParams<{ newVisitId?: string }>();
+  const { newVisitId, visitId } = useLocalSearchParams<{ newVisitId?: string; visitId?: string }>();
   const now = useNow();
 
   if (isCurrent && !newVisitId && !doorstep?.visit && unsent.length === 0) {
@@ -42,7 +42,7 @@ function VisitFeedback(arrival: Arrival): ReactElement {
       </Screen>
     );
   }
-  return <FeedbackForm {...arrival} newVisitId={newVisitId} />;
+  return <FeedbackForm {...arrival} newVisitId={newVisitId} visitId={visitId} />;
 }
 
 export function FeedbackScreen(): ReactElement {

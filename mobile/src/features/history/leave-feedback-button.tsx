@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ComponentProps, ReactElement } from 'react';
 import { useConnection, useObserved } from '@/api/session';
-import { useHasDraft } from '@/features/feedback/use-draft';
+import { useHasDraft } from '@/features/feedback/use-has-draft';
 import { Button } from '@/ui/button';
 import { IconLine } from '@/ui/icon-line';
 
@@ -13,7 +13,8 @@ interface LeaveFeedbackProps extends Pick<ComponentProps<typeof Button>, 'kind'>
 
 /** For a visit of whose feedback the server knows nothing, though this device may. */
 export function LeaveFeedbackButton({ visitId, door, kind }: LeaveFeedbackProps): ReactElement {
-  const hasDraft = useHasDraft(visitId);
+  const params = { ...door, visitId };
+  const hasDraft = useHasDraft(params);
   const isQueued = useObserved(useConnection().outbox.entries).some(
     (entry) =>
       !entry.refusal &&
@@ -30,7 +31,7 @@ export function LeaveFeedbackButton({ visitId, door, kind }: LeaveFeedbackProps)
         kind={kind}
         compact
         label={isQueued ? 'Edit feedback' : unsent}
-        onPress={() => router.push({ pathname: '/feedback', params: door })}
+        onPress={() => router.push({ pathname: '/feedback', params })}
       />
     </>
   );
