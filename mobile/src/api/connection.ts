@@ -3,6 +3,7 @@ import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { createClient, type Call } from '@open-house/contract/core/client';
 import {
   isRefusal,
+  refuse,
   SIGNED_OUT,
   UNREACHABLE,
   UPDATE_REQUIRED,
@@ -12,7 +13,12 @@ import type { Notification } from '@open-house/contract/notifications/notificati
 import { notifyManager, QueryObserver, type Query } from '@tanstack/react-query';
 import type { Device } from '@/device/device';
 import { Outbox } from '@/outbox/outbox';
-import { messageLineOf, sendQueuedMessage, type QueuedMessage } from '@/outbox/queued-messages';
+import {
+  awaitsCheckIn,
+  messageLineOf,
+  sendQueuedMessage,
+  type QueuedMessage,
+} from '@/outbox/queued-messages';
 import { QUEUED_WRITE_RULES, sendQueuedWrite } from '@/outbox/queued-writes';
 import { followHint } from './hints';
 import { keepLiveSocket } from './live-socket';
@@ -117,8 +123,9 @@ export class Connection {
   }
 
   private async sendMessage(message: QueuedMessage): Promise<void> {
-    // A question to a host may have been written before its check-in got through.
-    if ('visitId' in message.to) await this.outbox.flush();
+    const { outbox } = this;
+    if ('visitId' in message.to) await outbox.flush();
+    if (awaitsCheckIn(message.to, outbox.entries.get())) refuse(UNREACHABLE);
     const upload = this.callThrough(uploadTransport());
     await sendQueuedMessage(this.device, { call: this.call, upload }, message);
     // It leaves the outbox only once the thread has it, so that it never vanishes from the screen.

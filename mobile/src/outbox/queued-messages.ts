@@ -37,6 +37,11 @@ const FILE_GONE = refusal(410, 'file_gone', 'The file is no longer on this devic
 /** A line of their own, so that a large photo never holds up a check-in. */
 export const messageLineOf = (accountId: string): string => `messages-${accountId}`;
 
+/** A question to a host has no thread until its check-in has got through. */
+export const awaitsCheckIn = (to: Destination, unsent: OutboxEntry[]): boolean =>
+  'visitId' in to &&
+  unsent.some(({ args, refusal }) => !refusal && 'id' in args && args.id === to.visitId);
+
 export async function threadIdOf(call: Call, to: Destination): Promise<string> {
   if ('threadId' in to) return to.threadId;
   const opened: unknown = await call<Endpoint>(OPENINGS[to.with], to);

@@ -3,8 +3,13 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { OFFLINE_LIFETIME } from '@/api/query-cache';
-import { useConnection } from '@/api/session';
-import { threadIdOf, type Destination, type Opening } from '@/outbox/queued-messages';
+import { useConnection, useObserved } from '@/api/session';
+import {
+  awaitsCheckIn,
+  threadIdOf,
+  type Destination,
+  type Opening,
+} from '@/outbox/queued-messages';
 import { NEW_THREAD } from './thread-button';
 
 export interface RouteThread {
@@ -17,16 +22,17 @@ export interface RouteThread {
 }
 
 export function useRouteThread(): RouteThread {
-  const { call } = useConnection();
+  const { call, outbox } = useConnection();
   const navigation = useNavigation<{ setParams: (params: object) => void }>();
   const params = useLocalSearchParams<Record<string, string>>();
   const { buyerId, listingId, agentId, visitId } = params;
   const opening = { with: params.with, buyerId, listingId, agentId, visitId } as Opening;
   const threadId = params.threadId === NEW_THREAD ? undefined : params.threadId;
+  const isTooSoon = awaitsCheckIn(opening, useObserved(outbox.entries));
 
   const { data, error, isFetching } = useQuery({
     queryKey: ['thread id', opening],
-    queryFn: threadId ? skipToken : () => threadIdOf(call, opening),
+    queryFn: threadId || isTooSoon ? skipToken : () => threadIdOf(call, opening),
     meta: { keepOffline: true },
     gcTime: OFFLINE_LIFETIME,
   });

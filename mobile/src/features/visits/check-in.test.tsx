@@ -1,5 +1,7 @@
+import { endpointPath } from '@open-house/contract/core/client';
+import { messagesApi } from '@open-house/contract/messages/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { cast, renderApp } from '../../../test/render-app';
 import { choose, press, sees, type } from '../../../test/steps';
 
@@ -27,6 +29,17 @@ function holdRequests() {
   };
 }
 
+/** Fails those whose address has this path. Gives the function that lets them through again. */
+function dropRequests(path) {
+  const { fetch } = globalThis;
+  const spy = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, request) =>
+      url.includes(path) ? Promise.reject(new TypeError('No signal')) : fetch(url, request),
+    );
+  return () => spy.mockRestore();
+}
+
 test('thirty scans make one anonymous visit, after a refused code, and its feedback outlasts a restart', async () => {
   const openHouse = await cast.openHouse();
   const buyer = await cast.buyer({ preapproved: true });
@@ -45,8 +58,10 @@ test('thirty scans make one anonymous visit, after a refused code, and its feedb
   screen.unmount();
 
   await renderApp(null, '/buyer/history', device);
-  await press('Leave feedback');
-  await sees(/This is your draft/);
+  await sees('Finish your feedback');
+  const signalReturns = holdRequests();
+  await press('Finish your feedback');
+  await sees(/This is your draft/).finally(signalReturns);
   choose('Condition', '3 stars');
   choose('The price seems', 'High');
   choose('Your interest', 'Maybe');
@@ -118,4 +133,38 @@ test('an edit begun before the earlier feedback has loaded keeps what it did not
   await press('Send feedback');
   await sees('Edit feedback');
   expect(await attendeesOf(openHouse)).toMatchObject([{ feedback: { overall: 2, comment } }]);
+});
+
+test('a draft begun before its visit is known is found from the history', async () => {
+  const { event } = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await cast.checkIn(buyer, event);
+  const signalReturns = dropRequests(`/events/${event.id}`);
+  const device = await renderApp(buyer, `/feedback?eventId=${event.id}`);
+  await type('Comment (optional)', 'Written in the cellar');
+  screen.unmount();
+  signalReturns();
+
+  await renderApp(null, '/buyer/history', device);
+  await press('Finish your feedback');
+  await screen.findByDisplayValue('Written in the cellar');
+});
+
+test('a question to the host waits for its check-in', async () => {
+  const { agent, event } = await cast.openHouse();
+  await renderApp(await cast.buyer(), '/buyer/scan');
+  await holdUpToCamera(event.checkInUrl);
+  const signalReturns = dropRequests(endpointPath(visitsApi.checkIn, { eventId: event.id }));
+  await press('Check in anonymously');
+  await press('Ask the host');
+  await type('Message', 'Is the cellar dry?');
+  await press('Send');
+  await sees('Waiting for a signal').finally(signalReturns);
+
+  await waitFor(async () =>
+    expect((await agent.call(messagesApi.inbox)).items).toMatchObject([
+      { lastMessage: { text: 'Is the cellar dry?' } },
+    ]),
+  );
+  await screen.findByRole('button', { name: 'Conversation settings' });
 });
