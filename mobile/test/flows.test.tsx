@@ -1,4 +1,5 @@
 // One flow a feature, in one file, since each test file loads the whole app afresh.
+import { eventConsoleApi } from '@open-house/contract/event-console/endpoints';
 import { randomInt } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
@@ -140,6 +141,23 @@ test('the kiosk takes a guest, outlasts a relaunch, and its PIN leads back to th
   await type('PIN', '4711');
   await press('Unlock');
   await sees('Gus Guest');
+});
+
+test("a host's note opens as it now stands, after an edit on another device", async () => {
+  const { agent, event } = await cast.openHouse();
+  const { id: visitId } = await cast.checkIn(await cast.buyer(), event);
+  await renderApp(agent, `/events/${event.id}/console`);
+  await sees('Add a note');
+  await agent.call(eventConsoleApi.mark, { eventId: event.id, visitId, note: 'Wants a garage' });
+  await press('Edit note');
+  await screen.findByDisplayValue('Wants a garage');
+
+  await type('Private note', 'Wants two');
+  await press('Close');
+  await agent.call(eventConsoleApi.mark, { eventId: event.id, visitId, note: 'Wants a shed' });
+  await sees('Wants a shed');
+  await press('Edit note');
+  await screen.findByDisplayValue('Wants two');
 });
 
 test("a seller sees the dashboard's figures, and hands a report's PDF to the share sheet", async () => {

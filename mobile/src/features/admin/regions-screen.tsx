@@ -23,7 +23,7 @@ function RegionsForm({ states: saved }: { states: string[] }): ReactElement {
   const { goBack } = useScreenRouter();
   const form = useForm({
     schema: agentsApi.saveRegions.input,
-    defaults: { states: saved },
+    saved: { states: saved },
     onSubmit: (regions) => save(regions).then(goBack),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'states' });

@@ -48,7 +48,7 @@ function BrandForm({
   const { goBack } = useScreenRouter();
   const form = useForm({
     schema: brandInput,
-    defaults: saved,
+    saved,
     async onSubmit(brand) {
       await save(brand);
       toast.success('Brand saved.');

@@ -66,7 +66,7 @@ function MoveForm({ title, closing }: { title: string; closing: Closing }): Reac
   const { goBack } = useScreenRouter();
   const form = useForm({
     schema: closingDates,
-    defaults: {
+    saved: {
       acceptedOn: closing.acceptedOn,
       closingOn: to && day.isValidSync(to) ? to : closing.closingOn,
     },

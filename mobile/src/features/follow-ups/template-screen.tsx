@@ -37,7 +37,7 @@ function TemplateForm({
   const save = useWrite(followUpsApi.save);
   const form = useForm({
     schema: followUpsApi.save.input,
-    defaults: { ...saved, isOn: true },
+    saved: { ...saved, isOn: true },
     onSubmit: (template) => save(template).then(goBack),
   });
   const [subject, body, postalAddress] = useWatch({

@@ -40,7 +40,7 @@ function CallForm({ title, listing, call }: CallFormProps): ReactElement {
   const { goBack } = useScreenRouter();
   const form = useForm({
     schema: offerCallsApi.save.input,
-    defaults: call ?? {},
+    saved: call ?? {},
     async onSubmit(typed) {
       await save({ listingId, ...typed });
       toast.success(

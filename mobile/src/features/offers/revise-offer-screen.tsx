@@ -23,7 +23,7 @@ function RevisionForm({ title, offer }: OfferProps & { title: string }): ReactEl
   const { goBack } = useScreenRouter();
   const form = useForm({
     schema: revision,
-    defaults: {
+    saved: {
       ...terms,
       buyerName,
       price: formatMoney(terms.price),

@@ -39,6 +39,7 @@ export function FromShowingAgents({
             />
             <FeedbackSummary feedback={ratings} />
             <AnnotatedComment
+              key={showingFeedbackId}
               comment={comment}
               commentNotes={commentNotes}
               reportButton={

@@ -50,7 +50,7 @@ function RulesForm({ title, listing, rules }: RulesProps): ReactElement {
   const { from, to } = rules.hours ?? DAYTIME;
   const form = useForm({
     schema: showingRulesApi.save.input,
-    defaults: { ...rules, hours: { from: timeInWords(from), to: timeInWords(to) } },
+    saved: { ...rules, hours: { from: timeInWords(from), to: timeInWords(to) } },
     async onSubmit({ entryCode, ...changes }) {
       await save({ listingId, ...changes, entryCode: entryCode ?? undefined });
       toast.success('Saved. Showings that are booked stay as they are.');

@@ -97,7 +97,7 @@ function OwnTeamScreen({ team, onLeft }: { team: OwnTeam; onLeft: () => void }):
             )}
             {isLead && (
               <Row>
-                <RenameButton key={team.name} team={team} />
+                <RenameButton team={team} />
               </Row>
             )}
             <LeaveTeamButton team={team} size={members.length} onLeft={onLeft} />

@@ -23,13 +23,15 @@ export function FormButton<Values extends FieldValues>({
   icon,
   title,
   submitLabel,
+  schema,
+  defaults,
   onSubmit,
   children,
-  ...options
 }: FormButtonProps<Values>): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const form = useForm<Values>({
-    ...options,
+    schema,
+    saved: defaults,
     async onSubmit(values) {
       await onSubmit(values);
       setOpen(false);

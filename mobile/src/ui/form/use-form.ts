@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { ApiError } from '@open-house/contract/core/errors';
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import {
   useForm as useHookForm,
   type DefaultValues,
@@ -27,13 +27,16 @@ interface FormOptions<Values extends FieldValues> {
   /** As a rule an endpoint's `input`, so that the form and the server judge alike. */
   schema: { __outputType: Values };
   defaults?: DefaultValues<NoInfer<Values>>;
+  /** In place of `defaults`, for what a read may yet change. Untouched fields follow it. */
+  saved?: DefaultValues<NoInfer<Values>>;
   /** Gets the values as the schema casts them. If it rejects, the form shows why and stays filled. */
   onSubmit: (values: NoInfer<Values>) => unknown;
 }
 
 export function useForm<Values extends FieldValues>({
   schema,
-  defaults,
+  saved,
+  defaults = saved,
   onSubmit,
 }: FormOptions<Values>): Form<Values> {
   const form = useHookForm<Values>({
@@ -43,6 +46,13 @@ export function useForm<Values extends FieldValues>({
   const [failure, setFailure] = useState<{ message: string; isInFields: boolean }>();
   const isSaving = useRef(false);
   const isShown = useIsMounted();
+
+  const followed = useRef(saved);
+  useEffect(() => {
+    if (JSON.stringify(saved) === JSON.stringify(followed.current)) return;
+    followed.current = saved;
+    form.reset(saved, { keepDirtyValues: true });
+  });
 
   function showRefusal(error: unknown): void {
     const fields = Object.entries((error instanceof ApiError && error.fields) || {}) as [
