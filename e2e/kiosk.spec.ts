@@ -1,5 +1,6 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
-import { later } from '@open-house/contract/core/time';
+import { HOUR, later } from '@open-house/contract/core/time';
+import { eventsApi } from '@open-house/contract/events/endpoints';
 import { EVENT_GRACE } from '@open-house/contract/events/event';
 import { PASSWORD } from '../dev/people';
 import { choose, expect, expectAccessible, sees, tap, test, type } from './support/fixtures';
@@ -198,10 +199,18 @@ test('a host with no password is offered no texted code, and can sign out only a
   await sees(kiosk, 'Only the PIN unlocks this kiosk');
   await expect(kiosk.getByRole('button', { name: /Text me|Sign out/ })).toHaveCount(0);
 
-  await kiosk.clock.setSystemTime(later(event.end, EVENT_GRACE));
-  await kiosk.reload();
-  await tap(kiosk, 'Leave kiosk');
-  await tap(kiosk, 'Forgot the PIN?');
+  async function forgetPinAfter(end) {
+    await kiosk.clock.setSystemTime(later(end, EVENT_GRACE));
+    await kiosk.reload();
+    await tap(kiosk, 'Leave kiosk');
+    await tap(kiosk, 'Forgot the PIN?');
+  }
+  const extended = { eventId: event.id, start: event.start, end: later(event.end, HOUR) };
+  await agent.call(eventsApi.update, extended);
+  await forgetPinAfter(event.end);
+  await sees(kiosk, 'Only the PIN unlocks this kiosk');
+
+  await forgetPinAfter(extended.end);
   await tap(kiosk, 'Sign out');
   await sees(kiosk, 'Free for buyers and sellers');
 });

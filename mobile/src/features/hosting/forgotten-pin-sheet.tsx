@@ -15,6 +15,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
 import { useSetKiosk } from './kiosk-context';
+import { useKioskEvent } from './use-kiosk-event';
 
 const TITLE = 'Forgot the PIN?';
 
@@ -64,7 +65,7 @@ function PasswordProof({ email, onProved, onClose }: ProofProps): ReactElement {
 /** A texted code would prove nothing, since the kiosk is often the very phone that gets the text. */
 function WithoutPassword({ event, onClose }: ForgottenPinSheetProps): ReactElement {
   const signOut = useSignOut();
-  const closesAt = later(event.end, EVENT_GRACE);
+  const closesAt = later(useKioskEvent(event).end, EVENT_GRACE);
   const isOver = useNow() >= closesAt;
   return (
     <Sheet
