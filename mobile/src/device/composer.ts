@@ -1,12 +1,12 @@
 import { withoutExtension } from '@open-house/contract/core/phone';
 import { sendSMSAsync } from 'expo-sms';
 import { Platform } from 'react-native';
-import { openUrl, type Opening } from './other-apps';
+import { openUrl, type Launch } from './other-apps';
 import { smsLink } from './sms-link';
 
 export interface Composer {
   /** Several numbers share one thread. Android never says whether it was sent, so nor does this. */
-  open(phones: string[], body: string): Promise<Opening | 'cancelled'>;
+  open(phones: string[], body: string): Promise<Launch | 'cancelled'>;
 }
 
 export const composer: Composer = {

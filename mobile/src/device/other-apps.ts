@@ -1,13 +1,13 @@
 import { splitExtension } from '@open-house/contract/core/phone';
 import { Linking, Platform } from 'react-native';
 
-export type Opening = 'opened' | 'unavailable';
+export type Launch = 'opened' | 'unavailable';
 
 export interface OtherApps {
-  dial(phone: string): Promise<Opening>;
-  email(address: string): Promise<Opening>;
-  directions(destination: string): Promise<Opening>;
-  browse(url: string): Promise<Opening>;
+  dial(phone: string): Promise<Launch>;
+  email(address: string): Promise<Launch>;
+  directions(destination: string): Promise<Launch>;
+  browse(url: string): Promise<Launch>;
 }
 
 export function followLink(
@@ -18,7 +18,7 @@ export function followLink(
   link.remove();
 }
 
-export async function openUrl(url: string): Promise<Opening> {
+export async function openUrl(url: string): Promise<Launch> {
   if (Platform.OS === 'web') {
     // A new window for `sms:` or `tel:` would be left blank, or stopped as a pop-up.
     followLink({

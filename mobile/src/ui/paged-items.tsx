@@ -1,5 +1,5 @@
 import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
-import type { PagedQuery } from '@/api/queries';
+import { itemsOf, type PagedQuery } from '@/api/queries';
 import { Button } from './button';
 import { Loaded } from './states';
 
@@ -22,7 +22,7 @@ export function PagedItems<Item extends { id: string }>({
   within: Holder = Fragment,
 }: PagedItemsProps<Item>): ReactNode {
   const [most, setMost] = useState(first);
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = itemsOf(query.data);
   const shown = items.slice(0, most);
   const isCut = shown.length < items.length;
 

@@ -66,7 +66,7 @@ export function WatchStatus({ plan, now, timer, sending, isHeldUp }: Watch): Rea
       </Status>
     );
   }
-  if (timer && timer.end <= now) {
+  if (isOverdue) {
     return (
       <Status color="warning" title="Are you safe?" detail={describeDeadline(plan, timer)}>
         <Button compact label="I'm safe" onPress={() => panic.saySafe({ eventId: timer.id })} />
