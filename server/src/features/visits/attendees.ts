@@ -3,11 +3,12 @@ import type { Page } from '@open-house/contract/core/reply';
 import { millisecondsBetween, MINUTE, type Instant } from '@open-house/contract/core/time';
 import type { Part } from '@open-house/contract/parties/parts';
 import { anonymousLabel, type Attendee } from '@open-house/contract/visits/attendee';
-import { sql, type Expression, type InferResult, type RawBuilder } from 'kysely';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
 import type { SignedIn } from '../../access/roles';
 import type { Database } from '../../db/database';
 import { readPage, type Paging } from '../../db/paging';
 import { readInBatches, type MapBatch } from '../../db/read-in-batches';
+import type { SqlId } from '../../db/sql-id';
 import type { Context } from '../../services';
 import { agentContactOf } from '../agents/agent-contact';
 import { isOnSellingSide, onSellingSideSince } from '../parties/selling-side';
@@ -19,7 +20,7 @@ export const DELETED_ACCOUNT_LABEL = 'Former user';
 
 /** One event's visits, or a listing's from an instant up to but not including another. */
 export type VisitScope =
-  { eventId: string } | { listingId: string | Expression<string>; from?: Instant; until?: Instant };
+  { eventId: string } | { listingId: SqlId; from?: Instant; until?: Instant };
 
 export function isInScope(scope: VisitScope, table = 'visits'): RawBuilder<boolean> {
   const visit = sql.table(table);
