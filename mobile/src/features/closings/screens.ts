@@ -18,3 +18,4 @@ export { OffersScreen } from '@/features/offers/offers-screen';
 export { ReviseOfferScreen } from '@/features/offers/revise-offer-screen';
 export { SentOfferScreen } from '@/features/offers/sent-offer-screen';
 export { SentOffersScreen } from '@/features/offers/sent-offers-screen';
+export { OpenOffersRow } from '@/features/offers/open-offers-row';

@@ -11,13 +11,12 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Users from 'lucide-react-native/icons/users';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, lazy, Suspense, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { YourClosings } from '@/features/closings/your-closings';
 import { AnsweredConcerns } from '@/features/concerns/answered-concerns';
 import { StatusBadge } from '@/features/listings/status-badge';
 import { ThreadButton } from '@/features/messages/thread-button';
-import { OpenOffersRow } from '@/features/offers/open-offers-row';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Divider, Row } from '@/ui/layout';
@@ -29,6 +28,11 @@ import { space, useColors } from '@/ui/theme';
 import { AttendanceChart } from './attendance-chart';
 import { HeadlineFigures } from './headline-figures';
 import { PriceSplit } from './price-split';
+
+// It comes with a sale's screens, or else an offer's rules would join everyone's first screen.
+const OpenOffersRow = lazy(async () => ({
+  default: (await import('@/features/closings/screens')).OpenOffersRow,
+}));
 
 const PADDED = { padding: space(4) };
 
@@ -80,7 +84,11 @@ export function DashboardCard({ listing, summary }: Activity): ReactElement {
             </Text>
           </Column>
           {listing.status !== 'active' && <YourClosings listingId={listing.id} />}
-          {isOnMarket(listing.status) && <OpenOffersRow listingId={listing.id} />}
+          {isOnMarket(listing.status) && (
+            <Suspense>
+              <OpenOffersRow listingId={listing.id} />
+            </Suspense>
+          )}
           <HeadlineFigures summary={summary} />
           <Button
             role="link"
