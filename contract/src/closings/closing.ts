@@ -13,9 +13,8 @@ import {
 } from '../core/fields';
 import { reply } from '../core/reply';
 import { valuesOf } from '../core/words';
-import { hasLeftMarket } from '../events/event-rules';
 import { MAX_HOUSEHOLD_MEMBERS } from '../households/household';
-import { listingBrief, type ListingBrief } from '../listings/listing';
+import { hasLeftMarket, listingBrief, type ListingBrief } from '../listings/listing';
 import { listingInput } from '../listings/listing-input';
 import { milestone, type Milestone } from './milestone';
 import { mortgage } from './mortgage';

@@ -1,6 +1,5 @@
 import { refusal, type Refusal } from '../core/errors';
 import { HOUR, later, type Instant } from '../core/time';
-import type { ListingStatus } from '../listings/listing';
 import { eventStatusAt, type Event, type EventTimes } from './event';
 import type { Span } from './span';
 
@@ -46,11 +45,6 @@ export const BELOW_RSVPS = refusal(
   'below_rsvps',
   "More people than that have already RSVP'd.",
 );
-
-/** A draft may plan its events ahead; a sale that is over takes no more. */
-export function hasLeftMarket(status: ListingStatus): boolean {
-  return status === 'closed' || status === 'withdrawn';
-}
 
 export function mayOpenEarly({ status, start }: Event, now: Instant): boolean {
   return status === 'scheduled' && start <= later(now, HOUR);

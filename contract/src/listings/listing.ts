@@ -103,6 +103,11 @@ export function isOnMarket(status: ListingStatus): boolean {
   return status === 'active' || status === 'under_offer';
 }
 
+/** Its sale is over. A draft is not on the market, but has not left it either. */
+export function hasLeftMarket(status: ListingStatus): boolean {
+  return status === 'closed' || status === 'withdrawn';
+}
+
 export const rightToEdit = ({ status }: { status: ListingStatus }): Right =>
   status === 'draft' ? 'prepare' : 'manage';
 

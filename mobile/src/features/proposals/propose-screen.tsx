@@ -1,6 +1,5 @@
 import { usualOpenHouse } from '@open-house/contract/events/days';
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
-import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { hasLeftMarket, type ListingBrief } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';

@@ -1,7 +1,7 @@
 import { eventsApi } from '@open-house/contract/events/endpoints';
-import { hasLeftMarket, OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
-import type { ListingBrief } from '@open-house/contract/listings/listing';
+import { hasLeftMarket, type ListingBrief } from '@open-house/contract/listings/listing';
 import { showingApprovalsApi } from '@open-house/contract/showing-approvals/endpoints';
 import type { SellersShowing } from '@open-house/contract/showing-approvals/sellers-showing';
 import { router, useLocalSearchParams } from 'expo-router';

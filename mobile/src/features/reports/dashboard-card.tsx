@@ -1,7 +1,7 @@
 import { formatMoney } from '@open-house/contract/core/money';
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import {
   formatAddress,
+  hasLeftMarket,
   isOnMarket,
   type ListingBrief,
 } from '@open-house/contract/listings/listing';

@@ -1,7 +1,6 @@
 import { links } from '@open-house/contract/core/links';
 import { countOf, dotted } from '@open-house/contract/core/words';
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
-import { isOnMarket } from '@open-house/contract/listings/listing';
+import { hasLeftMarket, isOnMarket } from '@open-house/contract/listings/listing';
 import { may } from '@open-house/contract/parties/parts';
 import { showingApprovalsApi } from '@open-house/contract/showing-approvals/endpoints';
 import {

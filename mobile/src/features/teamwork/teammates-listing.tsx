@@ -1,5 +1,5 @@
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import type { ListingDetail } from '@open-house/contract/listing-details/listing-detail';
+import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import { may } from '@open-house/contract/parties/parts';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';

@@ -1,6 +1,7 @@
 import { refuse } from '@open-house/contract/core/errors';
-import { hasLeftMarket, OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
+import { OFF_THE_MARKET } from '@open-house/contract/events/event-rules';
 import type { Span } from '@open-house/contract/events/span';
+import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import { sql, type RawBuilder } from 'kysely';
 import { atomically, type Context } from '../../services';
 import { lockListing, type GuardedListing } from '../listings/load-listing';

@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Instant } from '@open-house/contract/core/time';
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
-import { isOnMarket } from '@open-house/contract/listings/listing';
+import { hasLeftMarket, isOnMarket } from '@open-house/contract/listings/listing';
 import { factsOf, type Facts, type Home } from '../listing-imports/facts';
 import { planHome, type Plan } from '../listing-imports/plan';
 import type { FileHome } from '../listing-imports/read-row';

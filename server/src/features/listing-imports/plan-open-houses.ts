@@ -1,6 +1,6 @@
 import { formatSpan, type Instant } from '@open-house/contract/core/time';
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { eventSpan, isSameSpan, overlaps, type Span } from '@open-house/contract/events/span';
+import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import { timeZoneOf, WHOLLY_EASTERN_STATES } from '../listings/time-zone';
 import { readSpan, type OpenHouseCells } from './dates';
 import type { Home } from './facts';

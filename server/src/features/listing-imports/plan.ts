@@ -1,9 +1,8 @@
 import { addDays } from '@open-house/contract/core/days';
 import { dayOf, type Instant } from '@open-house/contract/core/time';
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
 import { IMPORT_FIELDS } from '@open-house/contract/listing-imports/choices';
 import type { RowNote } from '@open-house/contract/listing-imports/outcome';
-import { isOnMarket } from '@open-house/contract/listings/listing';
+import { hasLeftMarket, isOnMarket } from '@open-house/contract/listings/listing';
 import { addressKey, isSameNumber } from '../listings/identity';
 import { isListedAhead } from '../listings/listed-ahead';
 import { timeZoneOf } from '../listings/time-zone';

@@ -1,4 +1,4 @@
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import { anyOf } from '../../db/any-of';
 import { emit } from '../../domain-events';
 import { announceEach } from '../../live/announce';

@@ -1,5 +1,5 @@
 // When two records are one home. The form, files and the feed all go by this.
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import { sql, type RawBuilder } from 'kysely';
 import { plainly, unitOf } from './street-address';
 import type { ListingRow } from './tables';

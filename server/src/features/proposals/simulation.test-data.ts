@@ -1,4 +1,4 @@
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
 import { asParty, byId, hasStandingAgent, where, whoHas } from '../../../test/simulation/facts';
 import { someSpan } from '../../../test/simulation/times';

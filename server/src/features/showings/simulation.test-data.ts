@@ -1,5 +1,5 @@
 import { overlaps } from '@open-house/contract/events/span';
-import { hasLeftMarket } from '@open-house/contract/events/event-rules';
+import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import {
   agentOf,
