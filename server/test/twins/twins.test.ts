@@ -86,7 +86,7 @@ describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
     for (const place of [
       /^afterVisit · agent · GET · .*attendees$/,
       /^sale · agent · GET · .*reportId\/pdf$/,
-      /^setUp, buyers · seller · arrivals$/,
+      /^setUp, (buyers|households) · seller · arrivals$/,
     ])
       expect(differing).toContainEqual(expect.stringMatching(place));
   });
