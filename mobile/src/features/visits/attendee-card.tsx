@@ -61,8 +61,7 @@ export function AttendeeCard({
       {isAgent && buyerAgent && (
         <ContactAgentButton agent={buyerAgent} listingId={attendee.listingId} />
       )}
-      {/* Most guests on the host's own device have no page on which to read a message. */}
-      {isAgent && !attendee.represented && !guest && (
+      {isAgent && !attendee.represented && (
         <ThreadButton label="Message" opening={{ with: 'visit', visitId: attendee.id }} />
       )}
       {children}
