@@ -1,6 +1,6 @@
 import { Logger, runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
-import { taskList } from '../src/jobs/tasks';
+import { taskList } from '../src/jobs/all-jobs';
 
 /**
  * Runs the jobs that are due by a test server's clock, and those that they add. A job that fails

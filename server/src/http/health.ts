@@ -3,7 +3,7 @@ import { later } from '@open-house/contract/core/time';
 import type { FastifyInstance } from 'fastify';
 import { poolUsageOf, type Database } from '../db/database';
 import { isAnyJobLate } from '../jobs/queues';
-import { ALL_JOBS } from '../jobs/tasks';
+import { ALL_JOBS } from '../jobs/all-jobs';
 import type { ServicesByPool } from './mount';
 
 const SAFETY_JOB_LATE_MS = 30_000;

@@ -5,7 +5,7 @@ import type pg from 'pg';
 import type { Services } from '../services';
 import { beat, HEARTBEAT_EVERY_MS } from './heartbeat';
 import type { Lane } from './job';
-import { ALL_JOBS, schedules, taskList } from './tasks';
+import { ALL_JOBS, schedules, taskList } from './all-jobs';
 
 const RESTART_MS = 1_000;
 

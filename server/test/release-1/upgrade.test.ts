@@ -18,7 +18,7 @@ import { pushesTo } from '../../src/features/notifications/pushes.test-data';
 import { digestSweep } from '../../src/features/saved-searches/digests';
 import { batchesOf } from '../../src/jobs/batches';
 import { readQueues } from '../../src/jobs/queues';
-import { ALL_JOBS } from '../../src/jobs/tasks';
+import { ALL_JOBS } from '../../src/jobs/all-jobs';
 import { noticesOf } from '../notices';
 import { runDueJobs } from '../run-due-jobs';
 import { serveTestDatabase } from '../test-database';

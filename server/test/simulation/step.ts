@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DAY, HOUR, MINUTE } from '@open-house/contract/core/time';
-import { ALL_JOBS } from '../../src/jobs/tasks';
+import { ALL_JOBS } from '../../src/jobs/all-jobs';
 import { findLeaks } from './pry';
 import { COMMANDS, INVARIANTS } from './shares';
 import { isRefused, NOTHING_TO_PICK, pickerFor } from './town';

@@ -1,7 +1,7 @@
 // One story about one anonymous visitor, to which each feature adds its share.
 import fc from 'fast-check';
 import { DAY, HOUR, later, MINUTE } from '@open-house/contract/core/time';
-import { ALL_JOBS } from '../../src/jobs/tasks';
+import { ALL_JOBS } from '../../src/jobs/all-jobs';
 import { takeSnapshot } from '../snapshot';
 import { addScene, buildOnce, freshWorld, paramsOf, SCENES } from '../world';
 import { startRecording } from './recording';
