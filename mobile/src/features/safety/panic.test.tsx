@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import {
   GARDEN,
   guardedOpenHouse,
@@ -61,9 +62,12 @@ test('acceptance 11: a 2-second hold pushes the location and opens the composer,
 
 test('with two events on and no position, the alert names the home whose console is open', async () => {
   const { agent, event } = await guardedOpenHouse(cast);
-  await cast.event(agent, await cast.listing(agent, { address: '7 Quay Lane' }));
+  const other = await cast.event(agent, await cast.listing(agent, { address: '7 Quay Lane' }));
   const device = await renderApp(agent, `/events/${event.id}/console`);
   await sees('7 Quay Lane');
+  act(() => router.push(`/events/${other.id}/console`));
+  await sees(other.checkInCode);
+  act(() => router.back());
   await fireByScreenReader();
   expect((await firstText(device)).body).toContain('12 Elm Street');
   await sees('Push sent');

@@ -30,7 +30,8 @@ export const newAlertToken = (device: Device): string => device.newId().replaceA
 export class Panic {
   readonly firing = new Observable<Firing | null>(null);
   readonly isKioskMode = new Observable(false);
-  readonly shownEventId = new Observable<string | null>(null);
+  /** One for each open console and kiosk, with the one on top last. */
+  readonly shownEvents = new Set<{ eventId: string }>();
   private openAlertId?: string;
 
   constructor(
@@ -97,7 +98,7 @@ export class Panic {
   private async describe(plan: SafetyPlan): Promise<Raising & { point: Point | null }> {
     const firedAt = new Date().toISOString();
     const known = await lastKnownPoint(this.device.location);
-    const clues = { point: known, shownEventId: this.shownEventId.get() };
+    const clues = { point: known, shownEventId: [...this.shownEvents].at(-1)?.eventId ?? null };
     const event = currentEvent(plan.events, planTime(plan), clues);
     return {
       id: this.device.newId(),
