@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import pLimit from 'p-limit';
 import type { Context } from '../services';
@@ -5,6 +6,8 @@ import type { Database } from './database';
 
 const MOST_IN_A_BATCH = 100;
 const BATCHES_AT_ONCE = 2;
+/** A batch that waits for a lock must not hold up everyone else's. */
+const LONGEST_TURN_MS = 100;
 
 /**
  * Requests that arrive together, or while earlier ones are with the database, share one trip to it.
@@ -33,18 +36,15 @@ export function batchCalls<Item, Result>(
   function createLoader(): DataLoader<Call, Result> {
     const inTurn = pLimit(BATCHES_AT_ONCE);
     let latest: ReturnType<typeof run>;
+    function takeTurn(dispatch: () => void): Promise<unknown> {
+      dispatch();
+      return Promise.race([latest, setTimeout(LONGEST_TURN_MS)]);
+    }
     return new DataLoader((calls) => (latest = run(calls)), {
       cache: false,
       maxBatchSize: MOST_IN_A_BATCH,
       // A batch stays open to later calls until its turn comes.
-      batchScheduleFn: (dispatch) =>
-        setImmediate(
-          () =>
-            void inTurn(() => {
-              dispatch();
-              return latest;
-            }),
-        ),
+      batchScheduleFn: (dispatch) => setImmediate(() => void inTurn(takeTurn, dispatch)),
     });
   }
 
