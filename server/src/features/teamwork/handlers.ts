@@ -23,7 +23,8 @@ export const teamwork = defineFeature(teamworkApi, {
   handlers: {
     events: (context) =>
       pageOfEvents(context, context.caller, {
-        where: sql`listings.team_id = ${context.teamId} and ${isComing(context.now)}`,
+        where: sql`events.listing_id = any(array(select id from listings where team_id = ${context.teamId}))
+          and ${isComing(context.now)}`,
         cursor: context.input.cursor,
         size: 10,
       }),
