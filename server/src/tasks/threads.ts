@@ -23,7 +23,8 @@ export function performOnThreads(entry: URL): Perform {
       filename: entry.href,
       minThreads,
       maxThreads: TASKS_AT_ONCE[lane],
-      idleTimeout: 10 * MINUTE,
+      // Each holds about 100 MB.
+      idleTimeout: 2 * MINUTE,
       // Where the API shares the machine, its requests go first.
       niceIncrement: 10,
       // A thread that waits on atomics can neither collect its garbage nor close its connection.

@@ -28,8 +28,8 @@ const GUESSES_BY_ADDRESS: RateLimit = { name: 'password-address', tries: 2_000, 
 const SIGN_UPS_BY_EMAIL: RateLimit = { name: 'sign-up', tries: 10, per: 15 * MINUTE };
 const SIGN_UPS_BY_ADDRESS: RateLimit = { name: 'sign-up-address', tries: 20_000, per: HOUR };
 
-// Node hashes four at a time anyway. The rest of a burst waits here, not ahead of check-ins in the pool.
-const inTurn = pLimit(4);
+// Each hash takes a whole core. The rest of a burst waits here, and not ahead of check-ins.
+const inTurn = pLimit(2);
 
 /** Gives the account that this email and password open. */
 async function checkPassword(
