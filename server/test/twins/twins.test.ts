@@ -60,7 +60,7 @@ const hasScenes = (facts) =>
 const differences = (one, other) =>
   Object.keys({ ...one, ...other }).filter((what) => !isDeepStrictEqual(one[what], other[what]));
 
-describe.each(SEEDS)('story %i', { timeout: 300_000 }, (seed) => {
+describe.each(SEEDS)('story %i', { timeout: isThorough ? 0 : 300_000 }, (seed) => {
   const told = new Map();
   const shortcuts = isThorough ? NO_SHORTCUTS : learnShortcuts();
   async function tell(facts) {

@@ -10,7 +10,7 @@ import { useTestServer } from '../../../test/test-server';
 import { idsOf } from '../../db/any-of';
 import { emit } from '../../domain-events';
 import { atomically } from '../../services';
-import { listingsChanged } from '../listings/domain-events';
+import { listingsChanged, listingsSaved } from '../listings/domain-events';
 import { findListings } from './find-listings';
 import { weekendOf } from './weekend';
 
@@ -20,10 +20,8 @@ const TRIANGLE = '-72,42,-71.0005,42,-72,42.9995';
 const contextNow = () => ({ ...server, now: server.clock.now() });
 
 let homes;
-const announceHomes = () =>
-  atomically(contextNow(), (context) =>
-    emit(context, listingsChanged, { listingIds: idsOf(homes) }),
-  );
+const emitForHomes = (event) =>
+  atomically(contextNow(), (context) => emit(context, event, { listingIds: idsOf(homes) }));
 
 beforeAll(async () => {
   const now = server.clock.now();
@@ -49,7 +47,8 @@ beforeAll(async () => {
     where split_part(address, ' ', 1)::int < 400
   `.execute(server.db);
   homes = await server.db.selectFrom('listings').selectAll().execute();
-  await announceHomes();
+  await emitForHomes(listingsSaved);
+  await emitForHomes(listingsChanged);
 });
 
 function isIn(home, place) {
@@ -168,7 +167,7 @@ test('a saved search is told of the same homes', async () => {
   const saved = [];
   for (const search of fc.sample(anySearch, 30))
     saved.push([search, await buyer.call(savedSearchesApi.save, search)]);
-  await announceHomes();
+  await emitForHomes(listingsChanged);
   expect(await server.runJobs()).toEqual([]);
 
   for (const [search, { id }] of saved) {
