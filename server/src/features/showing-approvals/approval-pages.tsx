@@ -58,7 +58,7 @@ function Question({ request, token }: { request: SellersShowing; token: string }
           <ChoiceField
             name="slot"
             label="They ask for"
-            options={slots.map((slot) => [slot, formatMoment(slot, timeZone)])}
+            options={slots.map((slot): [string, string] => [slot, formatMoment(slot, timeZone)])}
           />
         </FormContext.Provider>
         <button class="button primary">Approve</button>
