@@ -12,6 +12,9 @@ import {
 import { cast, renderApp } from '../../../test/render-app';
 import { press, sees } from '../../../test/steps';
 
+const goTo = (route) => act(() => router.push(route));
+const goBack = () => act(() => router.back());
+
 const panicButton = () => screen.findByLabelText(/^Panic button/);
 
 async function hold(milliseconds) {
@@ -65,9 +68,9 @@ test('with two events on and no position, the alert names the home whose console
   const other = await cast.event(agent, await cast.listing(agent, { address: '7 Quay Lane' }));
   const device = await renderApp(agent, `/events/${event.id}/console`);
   await sees('7 Quay Lane');
-  act(() => router.push(`/events/${other.id}/console`));
+  goTo(`/events/${other.id}/console`);
   await sees(other.checkInCode);
-  act(() => router.back());
+  goBack();
   await fireByScreenReader();
   expect((await firstText(device)).body).toContain('12 Elm Street');
   await sees('Push sent');

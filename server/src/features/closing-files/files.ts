@@ -29,23 +29,26 @@ export async function filesSeenBy(
   return files.filter((file) => file.isShared || sides.every((side) => side === file.side));
 }
 
-type Place = Pick<ClosingFileRow, 'closingId' | 'milestoneId' | 'side' | 'isShared' | 'uploaderId'>;
+type Destination = Pick<
+  ClosingFileRow,
+  'closingId' | 'milestoneId' | 'side' | 'isShared' | 'uploaderId'
+>;
 
 /** The same PDF on the same step again gives the first, since people try again when a reply is lost. */
 export async function addFile(
   context: Context,
   { fileId, sha256, name }: Upload,
-  place: Place,
+  destination: Destination,
 ): Promise<{ id: string; isNew: boolean }> {
   const { db, now } = context;
-  const { closingId, milestoneId, side } = place;
+  const { closingId, milestoneId, side } = destination;
   const own = (await filesSeenBy(context, closingId, [side])).filter((file) => file.side === side);
   const earlier = own.find((file) => file.milestoneId === milestoneId && file.sha256 === sha256);
   if (earlier) return { id: earlier.id, isNew: false };
   if (own.length >= MAX_FILES_PER_SIDE) refuse(TOO_MANY_FILES);
   const { id } = await db
     .insertInto('closingFiles')
-    .values({ ...place, fileId, sha256, name: tidyPdfName(name), attachedAt: now })
+    .values({ ...destination, fileId, sha256, name: tidyPdfName(name), attachedAt: now })
     .returning('id')
     .executeTakeFirstOrThrow();
   return { id, isNew: true };
