@@ -110,6 +110,7 @@ test('an agent drags a wrong pin', async ({ cast, open }) => {
   await tap(phone, 'Check the pin on the map');
   const home = phone.getByRole('img', { name: 'This home' });
   await expect(home).toBeVisible(FIRST_DRAWING);
+  await home.evaluate((pin) => pin.scrollIntoView({ block: 'center' }));
   await drag(phone, await centerOf(home), [60, 40]);
   await tap(phone, 'Save pin');
   await sees(phone, 'The pin has moved.');

@@ -15,7 +15,7 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
-import { isOnlyAssistant, isVerified } from '@/features/agents/agent-status';
+import { isOnlyAssistant } from '@/features/agents/agent-status';
 import { AgentStatusBadge } from '@/features/agents/agent-status-badge';
 import { DoorSettings } from '@/features/door/door-settings';
 import { Section } from '@/ui/layout';
@@ -82,7 +82,7 @@ function AgentTools(): ReactElement {
           {user.team && <TeamRow team={user.team} />}
           <RouteRow route="/month" icon={CalendarRange} title="Month in review" />
           <RouteRow route="/private-links" icon={Link} title="Private links" />
-          {!isVerified(user) && <VerificationRow />}
+          <VerificationRow />
         </RowGroup>
       </Section>
     </>
