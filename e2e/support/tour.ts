@@ -154,7 +154,7 @@ export const TOUR = {
   },
   teamLead: { '/team': 'Rosa Delgado', '/team/leads': 'Miriam Adler' },
   assistant: {
-    '/agent': 'Yuki Tanaka',
+    '/agent': 'Open house · Marcus Bell',
     '/agent/calendar': 'Subscribe',
     '/agent/account': 'The Bell Group',
   },
