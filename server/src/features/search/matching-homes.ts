@@ -53,14 +53,14 @@ const lookedUp = (narrowing: Query): Query => sql`${inOrder(narrowing)} offset 0
 const AROUND = sql`(coalesce(box(asked.outline), asked.view))`;
 const [SOUTH_WEST, NORTH_EAST] = [sql`(${AROUND}[1])`, sql`(${AROUND}[0])`];
 
-/** A point is `[lng, lat]`. */
+/** A point is `[lng, lat]`. The order keeps the planner to the index of strips, at any size. */
 const inStrips = (condition: Condition): Query => sql`
   select ${FOUND} from listings home
   where in_search and lng between ${SOUTH_WEST}[0] and ${NORTH_EAST}[0] and ${condition}
     and strip_of(lat) = any(array(
       select generate_series(strip_of(${SOUTH_WEST}[1]), strip_of(${NORTH_EAST}[1]))
     ))
-  offset 0`;
+  order by strip_of(lat) offset 0`;
 
 /**
  * The homes that the row named `asked` finds. `firstFew` is an order and a limit, at which an
