@@ -15,23 +15,14 @@ import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, refusalsAmong, TEST_START, useTestServer } from '../../../test/test-server';
-import { acceptOffer, joinAsBuyer } from './closing.test-data';
+import { closingUnderWay, joinAsBuyer, roleAndRights } from './closing.test-data';
 
 const { server, cast } = useTestServer();
 
-let agent, seller, listing, closingId;
+let agent, seller, listing, closingId, read, change;
 beforeEach(async () => {
   server.clock.set(TEST_START);
-  ({ agent, seller, listing } = await cast.openHouse());
-  closingId = await acceptOffer(server, { agent, listing });
-});
-
-const read = (person = agent) => person.call(closingsApi.get, { closingId });
-const change = (endpoint, args) => agent.call(endpoint, { closingId, ...args });
-const standingOf = (yourRole) => ({
-  yourRole,
-  mayRun: yourRole === 'agent',
-  mayKeep: yourRole === 'agent',
+  ({ agent, seller, listing, closingId, read, change } = await closingUnderWay(server, cast));
 });
 
 test('an invitation works once, for 14 days, and not for the seller', async () => {
@@ -91,7 +82,7 @@ test('the buyer follows the closing until removed, and their agent for as long a
     buyer_agent: buyersAgent,
   }))
     expect((await person.call(closingsApi.mine)).items).toEqual([
-      { ...(await read()), ...standingOf(yourRole), buyerName: 'Bea Buyer' },
+      { ...(await read()), ...roleAndRights(yourRole), buyerName: 'Bea Buyer' },
     ]);
 
   await buyer.call(buyersApi.saveProfile, { agentCode: null });

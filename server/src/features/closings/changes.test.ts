@@ -6,21 +6,18 @@ import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { takeNotices } from '../../../test/notices';
 import { expectRefusal, useTestServer } from '../../../test/test-server';
-import { acceptOffer, joinAsBuyer } from './closing.test-data';
+import { closingUnderWay, joinAsBuyer } from './closing.test-data';
 
 const { server, cast } = useTestServer();
 
-let agent, seller, buyer, listing, closingId;
+let agent, seller, listing, closingId, read, change, buyer;
 beforeEach(async () => {
-  ({ agent, seller, listing } = await cast.openHouse());
+  ({ agent, seller, listing, closingId, read, change } = await closingUnderWay(server, cast));
   buyer = await cast.buyer();
-  closingId = await acceptOffer(server, { agent, listing });
   await joinAsBuyer(buyer, agent, closingId);
   await Promise.all([seller, buyer].map(newsOf));
 });
 
-const read = (person = agent) => person.call(closingsApi.get, { closingId });
-const change = (endpoint, args) => agent.call(endpoint, { closingId, ...args });
 const newsOf = (person) => takeNotices(server, person, 'closing_changed');
 const stepNamed = async (title) => (await read()).milestones.find((step) => step.title === title);
 

@@ -15,6 +15,26 @@ export async function acceptOffer(server, { agent, listing }, offer = {}) {
   return id;
 }
 
+/** A listing's accepted offer, with no buyer yet. Its agent reads and changes it. */
+export async function closingUnderWay(server, cast) {
+  const { agent, seller, listing } = await cast.openHouse();
+  const closingId = await acceptOffer(server, { agent, listing });
+  const read = (person = agent) => person.call(closingsApi.get, { closingId });
+  const change = (endpoint, args) => agent.call(endpoint, { closingId, ...args });
+  const timeline = async () =>
+    (await read()).milestones.map(
+      ({ due, title, done }) => `${due.slice(5)} ${title}${done ? ' ✓' : ''}`,
+    );
+  return { agent, seller, listing, closingId, read, change, timeline };
+}
+
+/** The part of a closing that differs by who reads it. */
+export const roleAndRights = (yourRole) => ({
+  yourRole,
+  mayRun: yourRole === 'agent',
+  mayKeep: yourRole === 'agent',
+});
+
 export async function joinAsBuyer(buyer, agent, closingId) {
   await buyer.call(closingsApi.join, await agent.call(closingsApi.inviteBuyer, { closingId }));
 }

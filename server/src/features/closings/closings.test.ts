@@ -11,27 +11,14 @@ import { UNKNOWN_INVITATION } from '@open-house/contract/invitations/invitation'
 import { beforeEach, expect, test } from 'vitest';
 import { overtake } from '../../../test/overtake';
 import { expectRefusal, refusalsAmong, TEST_START, useTestServer } from '../../../test/test-server';
-import { acceptOffer } from './closing.test-data';
+import { acceptOffer, closingUnderWay, roleAndRights } from './closing.test-data';
 
 const { server, cast } = useTestServer();
 
-let agent, seller, listing, closingId;
+let agent, seller, listing, read, change, timeline;
 beforeEach(async () => {
   server.clock.set(TEST_START);
-  ({ agent, seller, listing } = await cast.openHouse());
-  closingId = await acceptOffer(server, { agent, listing });
-});
-
-const read = (person = agent) => person.call(closingsApi.get, { closingId });
-const change = (endpoint, args) => agent.call(endpoint, { closingId, ...args });
-const timeline = async () =>
-  (await read()).milestones.map(
-    ({ due, title, done }) => `${due.slice(5)} ${title}${done ? ' ✓' : ''}`,
-  );
-const standingOf = (yourRole) => ({
-  yourRole,
-  mayRun: yourRole === 'agent',
-  mayKeep: yourRole === 'agent',
+  ({ agent, seller, listing, read, change, timeline } = await closingUnderWay(server, cast));
 });
 
 test("an accepted offer lays out the state's steps, and the seller sees the same", async () => {
@@ -44,7 +31,7 @@ test("an accepted offer lays out the state's steps, and the seller sees the same
     '04-12 Closing',
   ]);
   const sellers = await seller.call(closingsApi.ofListing, { listingId: listing.id });
-  expect(sellers.closing).toEqual({ ...(await read()), ...standingOf('seller') });
+  expect(sellers.closing).toEqual({ ...(await read()), ...roleAndRights('seller') });
   expect(sellers.listing.status).toBe('under_offer');
 });
 

@@ -12,23 +12,16 @@ import { beforeEach, expect, test } from 'vitest';
 import { openLive } from '../../../test/live-client';
 import { noticesOf } from '../../../test/notices';
 import { expectRefusal, refusalsAmong, TEST_START, useTestServer } from '../../../test/test-server';
-import { acceptOffer } from './closing.test-data';
+import { acceptOffer, closingUnderWay } from './closing.test-data';
 
 const { server, cast } = useTestServer();
 
-let agent, seller, listing, closingId;
+let agent, seller, closingId, read, change, timeline;
 beforeEach(async () => {
   server.clock.set(TEST_START);
-  ({ agent, seller, listing } = await cast.openHouse());
-  closingId = await acceptOffer(server, { agent, listing });
+  ({ agent, seller, closingId, read, change, timeline } = await closingUnderWay(server, cast));
 });
 
-const read = (person = agent) => person.call(closingsApi.get, { closingId });
-const change = (endpoint, args) => agent.call(endpoint, { closingId, ...args });
-const timeline = async () =>
-  (await read()).milestones.map(
-    ({ due, title, done }) => `${due.slice(5)} ${title}${done ? ' ✓' : ''}`,
-  );
 const idOf = async (title) => (await read()).milestones.find((step) => step.title === title).id;
 const saveMortgage = (facts) =>
   change(closingsApi.saveMortgage, { ...newMortgage(true), ...facts });
@@ -58,8 +51,11 @@ test('steps are added, edited, ticked and removed, live, and only on their own c
     change(closingsApi.removeStep, { milestoneId: await idOf('Closing') }),
     SET_BY_THE_CLOSING,
   );
-  closingId = await acceptOffer(server, { agent, listing: await cast.listing(agent) });
-  await expectRefusal(change(closingsApi.removeStep, { milestoneId }), NOT_FOUND);
+  const otherId = await acceptOffer(server, { agent, listing: await cast.listing(agent) });
+  await expectRefusal(
+    change(closingsApi.removeStep, { closingId: otherId, milestoneId }),
+    NOT_FOUND,
+  );
 });
 
 test("the closing and the lender's steps take any name and keep it, but no date or tick", async () => {
