@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FileContent } from '@open-house/contract/core/endpoint';
 import type { FastifyReply } from 'fastify';
 import { tidyAway } from '../files/store/prune-files';
-import { readRecentPart } from '../files/store/recent-parts';
+import { readPartAs } from '../files/store/recent-parts';
 import { loadFile, readParts, type StoredFile } from '../files/store/stored-files';
 import type { Context } from '../services';
 
@@ -14,7 +14,8 @@ async function streamOf(
   { fileId, isTemporary }: StoredFile,
 ): Promise<Readable> {
   const file = await loadFile(context, fileId);
-  const parts = readParts(context, file, { read: readRecentPart });
+  const { caller } = context;
+  const parts = readParts(context, file, caller ? { read: readPartAs(caller.id) } : {});
   // Read before any header is set, so that a store that is down gets an ordinary error.
   const { value: first } = await parts.next();
   const stream = Readable.from(parts, { objectMode: false });
