@@ -19,7 +19,7 @@ export async function bundleServer(outdir: string): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
   await build({
     ...FOR_NODE,
-    entryPoints: ['server/src/main.ts', 'server/src/task-thread.ts'],
+    entryPoints: ['main', 'task-thread', 'photo-process'].map((name) => `server/src/${name}.ts`),
     // What only tasks import stays in files of its own, which an API process never loads.
     splitting: true,
     outdir,

@@ -1,6 +1,7 @@
 import type { LevelWithSilent } from 'pino';
 import { createServices } from '../server/src/create-services';
 import { API_POOL, WORKER_POOL, type PoolLimits } from '../server/src/db/pool-limits';
+import { developPhoto } from '../server/src/features/photos/develop';
 import { postgresStore } from '../server/src/files/store/postgres-store';
 import { guardedRequests } from '../server/src/outbound/send-request';
 import { systemClock, type Dependencies, type Services } from '../server/src/services';
@@ -20,6 +21,7 @@ export function localServices(
       clock: systemClock,
       geocoder: new FakeGeocoder(),
       fileStore: postgresStore,
+      developPhoto,
       sendRequest: guardedRequests((address) => address === '127.0.0.1'),
       operator: {},
       secret,

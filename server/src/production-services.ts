@@ -4,12 +4,15 @@ import { openDatabase } from './db/database';
 import type { PoolLimits } from './db/pool-limits';
 import { feedIn } from './features/listing-feed/vendors';
 import { censusGeocoder } from './features/listings/census-geocoder';
+import { developInOwnProcess } from './features/photos/develop-in-process';
 import { bucketStore } from './files/store/bucket-store';
 import type { FileStore } from './files/store/file-store';
 import { postgresStore } from './files/store/postgres-store';
 import { guardedRequests } from './outbound/send-request';
 import { systemClock, type Senders, type Services } from './services';
 import { StartUpError, type Settings } from './settings';
+
+const PHOTO_PROCESS = new URL('photo-process.js', import.meta.url);
 
 async function loadSenders(path: string): Promise<Senders> {
   try {
@@ -45,6 +48,7 @@ export async function productionServices(settings: Settings, pool: PoolLimits): 
     clock: systemClock,
     geocoder: censusGeocoder(settings.GEOCODER_URL),
     fileStore: bucketIn(settings) ?? postgresStore,
+    developPhoto: developInOwnProcess(PHOTO_PROCESS),
     sendRequest: guardedRequests(),
     operator: {
       minAppVersion: settings.MIN_APP_VERSION,

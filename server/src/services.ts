@@ -7,6 +7,7 @@ import type { Subscription } from './domain-events';
 import type { CodeSender } from './features/accounts/code-sender';
 import type { Feed } from './features/listing-feed/vendors';
 import type { PushSender } from './features/notifications/push-sender';
+import type { PhotoDeveloper } from './features/photos/developer';
 import type { FileStore } from './files/store/file-store';
 import type { SendRequest } from './outbound/send-request';
 import type { MessageSender } from './senders/message-sender';
@@ -52,6 +53,7 @@ export interface Dependencies extends Senders {
   clock: Clock;
   geocoder: Geocoder;
   fileStore: FileStore;
+  developPhoto: PhotoDeveloper;
   sendRequest: SendRequest;
   operator: OperatorChoices;
   /** Where people reach this server, with no trailing slash. Links and QR codes start with it. */

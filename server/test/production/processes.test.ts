@@ -2,6 +2,7 @@ import { doorApi } from '@open-house/contract/door/endpoints';
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { offerAlertsApi } from '@open-house/contract/offer-alerts/endpoints';
 import { photosApi } from '@open-house/contract/photos/endpoints';
+import { NOT_A_PICTURE } from '@open-house/contract/photos/endpoints';
 import { reportsApi } from '@open-house/contract/reports/endpoints';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
@@ -57,7 +58,11 @@ test('an API process has its photos, PDFs and reports made without loading what 
   const { agent, event } = await connectTo(server);
   await expect.poll(() => worker.output, { timeout: 50_000 }).toContain('Worker started');
 
-  await uploadPhoto(agent, await readHeic());
+  const heic = await readHeic();
+  await uploadPhoto(agent, heic);
+  await expect(uploadPhoto(agent, heic.subarray(0, heic.indexOf('mdat')))).rejects.toMatchObject({
+    code: NOT_A_PICTURE.code,
+  });
   await agent.call(doorApi.sign, { eventId: event.id });
   const report = await agent.call(reportsApi.send, { listingId: event.listingId });
   expect(report.summary.visits).toBe(1);

@@ -10,7 +10,7 @@ export const feedStep: Job<object> = {
   async run(context) {
     const { feed } = context.operator;
     if (!feed) return;
-    // Late, so that an API process never loads the photo library.
+    // Late, so that an API process never loads what reads a listing.
     const { takeStep } = await import('./take-step');
     for (const runAt of await takeStep({ ...context, feed }))
       await enqueue(context, feedStep, {}, { runAt });

@@ -1,21 +1,10 @@
-import { createRequire } from 'node:module';
 import type decode from 'heic-decode';
-import { Piscina } from 'piscina';
 
 type Pixels = Awaited<ReturnType<typeof decode>>;
 
 const BOX_HEADER_BYTES = 8;
 const LENGTH_FOLLOWS = 1;
 const PICTURE_DATA = Buffer.from('mdat').readUInt32BE();
-
-// Decoding holds a thread for a second or more. The package's one export is already a task, so it
-// is its own worker file. One thread that soon ends keeps its large heap from adding up.
-const decoder = new Piscina<{ buffer: Uint8Array }, Pixels>({
-  filename: createRequire(import.meta.url).resolve('heic-decode'),
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 2_000,
-});
 
 /** The file is a row of boxes, each of which starts with its length. */
 function isCutOff(bytes: Uint8Array): boolean {
@@ -34,5 +23,7 @@ function isCutOff(bytes: Uint8Array): boolean {
 export async function decodeHeic(buffer: Uint8Array): Promise<Pixels> {
   // The decoder would paint what is missing in a flat color.
   if (isCutOff(buffer)) throw new RangeError('The picture is cut off.');
-  return decoder.run({ buffer });
+  // It is slow to load, and few photos need it.
+  const { default: decodeToPixels } = await import('heic-decode');
+  return decodeToPixels({ buffer });
 }

@@ -1,16 +1,16 @@
 import { later } from '@open-house/contract/core/time';
 import { readBytes, storeBytes, type StoredFile } from '../../files/store/stored-files';
 import type { Context } from '../../services';
-import { developPhoto } from './develop';
+import { requireDeveloped } from './developer';
 import { FIRST_REVIEW_AFTER } from './prune';
 
-/** Heavy, so only for a task. */
+/** Heavy, so only for the worker. */
 export async function savePhoto(
   context: Context,
   original: Uint8Array,
   ownerId: string | null,
 ): Promise<{ id: string }> {
-  const { small, large } = await developPhoto(original);
+  const { small, large } = requireDeveloped(await context.developPhoto(original));
   return context.db
     .insertInto('photos')
     .values({
