@@ -12,7 +12,7 @@ process.env.TZ = 'America/Los_Angeles';
 
 // Told of no engine, Babel would rewrite much that Hermes runs as it is written.
 const babel = (platform, preset) => [
-  'babel-jest',
+  '<rootDir>/test/transformer.cjs',
   {
     presets: [preset],
     plugins: ['@babel/plugin-transform-dynamic-import'],

@@ -8,9 +8,9 @@ import {
   guardedOpenHouse,
   noticesOf,
   raise,
-} from '../../../../server/src/features/safety/safety.test-data';
-import { cast, renderApp } from '../../../test/render-app';
-import { press, sees } from '../../../test/steps';
+} from '../../../server/src/features/safety/safety.test-data';
+import { cast, renderApp } from '../render-app';
+import { press, sees } from '../steps';
 
 const goTo = (route) => act(() => router.push(route));
 const goBack = () => act(() => router.back());

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler, Modal } from 'react-native';
-import { guardedOpenHouse, raise } from '../../server/src/features/safety/safety.test-data';
-import { cast, renderApp } from './render-app';
-import { press, sees, seesTitle, type } from './steps';
+import { guardedOpenHouse, raise } from '../../../server/src/features/safety/safety.test-data';
+import { cast, renderApp } from '../render-app';
+import { press, sees, seesTitle, type } from '../steps';
 
 afterEach(() => jest.restoreAllMocks());
 

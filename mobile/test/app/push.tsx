@@ -1,9 +1,9 @@
 import { notificationsApi } from '@open-house/contract/notifications/endpoints';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fakeDevice } from '../../../test/fake-device';
-import { fakePush } from '../../../test/fake-push';
-import { cast, renderApp } from '../../../test/render-app';
-import { press, sees, seesTitle } from '../../../test/steps';
+import { fakeDevice } from '../fake-device';
+import { fakePush } from '../fake-push';
+import { cast, renderApp } from '../render-app';
+import { press, sees, seesTitle } from '../steps';
 
 async function newClientNotice(agent, displayName) {
   await cast.buyer({ displayName, agentCode: agent.agentCode });

@@ -1,4 +1,4 @@
-// One flow a feature, in one file, since each test file loads the whole app afresh.
+// One flow for each feature that has no file of its own here.
 import { eventConsoleApi } from '@open-house/contract/event-console/endpoints';
 import { randomInt } from 'node:crypto';
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
@@ -15,10 +15,10 @@ import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { teamsApi } from '@open-house/contract/teams/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { PASSWORD } from '../../dev/people';
-import { paperwork } from '../../server/src/features/compliance/paperwork.test-data';
-import { cast, renderApp } from './render-app';
-import { choose, press, sees, seesTitle, type } from './steps';
+import { PASSWORD } from '../../../dev/people';
+import { paperwork } from '../../../server/src/features/compliance/paperwork.test-data';
+import { cast, renderApp } from '../render-app';
+import { choose, press, sees, seesTitle, type } from '../steps';
 
 const everythingIn = (store) => [...store.items.values()].join();
 

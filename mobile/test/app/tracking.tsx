@@ -4,15 +4,15 @@ import { eventsApi } from '@open-house/contract/events/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { eraseSession } from '@/api/stored-session';
+import { handleBackgroundFixes } from '@/features/safety/background-fixes';
 import {
   GARDEN,
   guardedOpenHouse,
   noticesOf,
   raise,
-} from '../../../../server/src/features/safety/safety.test-data';
-import { cast, renderApp } from '../../../test/render-app';
-import { press, sees } from '../../../test/steps';
-import { handleBackgroundFixes } from './background-fixes';
+} from '../../../server/src/features/safety/safety.test-data';
+import { cast, renderApp } from '../render-app';
+import { press, sees } from '../steps';
 
 const flipToggle = () => press(/^Background location/, 'switch');
 async function turnOn() {

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { photosApi } from '@open-house/contract/photos/endpoints';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { cast, renderApp } from '../../../test/render-app';
-import { press, sees } from '../../../test/steps';
+import { cast, renderApp } from '../render-app';
+import { press, sees } from '../steps';
 
 test('a swipe turns the photo, which opens whole at the same place', async () => {
   const agent = await cast.agent();

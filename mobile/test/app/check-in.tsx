@@ -2,8 +2,8 @@ import { endpointPath } from '@open-house/contract/core/client';
 import { messagesApi } from '@open-house/contract/messages/endpoints';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { cast, renderApp } from '../../../test/render-app';
-import { choose, press, sees, type } from '../../../test/steps';
+import { cast, renderApp } from '../render-app';
+import { choose, press, sees, type } from '../steps';
 
 const viewfinder = () => screen.findByTestId('viewfinder');
 const attendeesOf = async ({ agent, event }) =>
