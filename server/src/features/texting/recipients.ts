@@ -19,6 +19,7 @@ import { readPermissionsOfEach } from '../contacts/contact-permissions';
 import { selectLeads } from '../leads/visitor-leads';
 import { partOf } from '../parties/parties';
 import { isInScope, pageOfAttendees, rankedThenNewest, type VisitScope } from '../visits/attendees';
+import { repeatVisits } from './repeat-visits';
 import { eventTimeOf, type SubjectContext } from './subject';
 
 type Wanted = ContactFilter & { audience?: TextAudience | null };
@@ -147,7 +148,7 @@ export async function firstTextable(context: SubjectContext, wanted: Wanted): Pr
   return textable.slice(0, MAX_RECIPIENTS + 1);
 }
 
-/** Those who can be texted come first. */
+/** Those who can be texted come first, and a visitor who came twice by name is listed once. */
 export async function pageOfRecipients(
   context: SubjectContext,
   { cursor, ...wanted }: Wanted & { cursor?: string | null },
@@ -163,11 +164,16 @@ export async function pageOfRecipients(
   // A teammate sees their own leads, and none of the home's other visitors.
   if (!partOf(context.listing, context.caller, 'follow')) {
     const own = selectLeadsIn(context, scopeOf(context)).select('id');
-    const page = await readPage(own, { ...rankedThenNewest(rankOf('id'), 'visitor'), cursor });
+    const repeats = repeatVisits(sql`visits.id in ${own}`, textableIds);
+    const page = await readPage(own.where('id', 'not in', repeats), {
+      ...rankedThenNewest(rankOf('id'), 'visitor'),
+      cursor,
+    });
     return { ...page, items: await readRecipients(context, idsOf(page.items)) };
   }
   const viewer = { userId: context.caller.id, seesContact: true };
   const page = await pageOfAttendees(context, scopeOf(context), viewer, cursor, {
+    among: sql`visits.id not in ${repeatVisits(isInScope(scopeOf(context)), textableIds)}`,
     rank: rankOf('visits.id'),
   });
   const leads = await readRecipients(context, idsOf(page.items));

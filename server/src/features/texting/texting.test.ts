@@ -311,3 +311,28 @@ test('a guest who comes back with an agent cannot be texted, from the folder or 
   await agent.call(contactsApi.markRepresented, { contactId, hasAgent: true });
   expect(await blocks()).toEqual(['represented', 'represented']);
 });
+
+test('someone who came twice by name is listed once, and each anonymous visit stays apart', async () => {
+  const { agent, listing, event } = await cast.openHouse();
+  const [named, masked, mixed] = await Promise.all(
+    ['Nan Named', 'Max Masked', 'Mia Mixed'].map((displayName) => cast.buyer({ displayName })),
+  );
+  async function receive(at) {
+    await cast.addGuest(agent, at, GUS);
+    await cast.addGuest(agent, at, { guestName: 'Jo Smith' });
+    await cast.checkIn(named, at, { anonymous: false });
+    await cast.checkIn(masked, at);
+    await cast.checkIn(mixed, at, { anonymous: at === event });
+  }
+  await receive(event);
+  wait(DAY);
+  await receive(await cast.event(agent, listing));
+
+  const people = await peopleOf(agent, listing, 'visitors');
+  expect(people[0]).toMatchObject({ name: 'Gus Guest', block: null });
+  const codes = [masked, masked, mixed].map(({ anonCode }) => `Buyer #${anonCode}`);
+  // A name alone does not show that two guests are one.
+  expect(people.map(({ name }) => name).sort()).toEqual(
+    [...codes, 'Gus Guest', 'Jo Smith', 'Jo Smith', 'Mia Mixed', 'Nan Named'].sort(),
+  );
+});
