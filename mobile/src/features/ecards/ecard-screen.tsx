@@ -1,19 +1,24 @@
 import type { AgentProfile } from '@open-house/contract/agents/agent-profile';
+import { NO_BRAND } from '@open-house/contract/brands/brand';
+import { brandsApi } from '@open-house/contract/brands/endpoints';
 import { links } from '@open-house/contract/core/links';
 import { formatPhone } from '@open-house/contract/core/phone';
 import { ecardsApi } from '@open-house/contract/ecards/endpoints';
 import Contact from 'lucide-react-native/icons/contact';
 import Globe from 'lucide-react-native/icons/globe';
 import Link from 'lucide-react-native/icons/link';
+import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useRead } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useDownload } from '@/api/writes';
 import { useDevice } from '@/device/device';
 import { VerifiedOnly } from '@/features/agents/verified-only';
+import { Branded } from '@/features/brands/branded';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -70,6 +75,8 @@ function OwnEcard({ name, profile }: { name: string; profile: AgentProfile }): R
   const share = useShare();
   const sharePicture = useDownload(ecardsApi.picture);
   const shareVcard = useDownload(ecardsApi.vcard);
+  const { own = NO_BRAND, team = NO_BRAND } =
+    useRead(brandsApi.mine, {}, { keepOffline: true }).data ?? {};
   const url = serverUrl + links.ecard(agentCode);
   return (
     <Screen
@@ -81,7 +88,9 @@ function OwnEcard({ name, profile }: { name: string; profile: AgentProfile }): R
     >
       <Panes>
         <Pane>
-          <CardFace {...profile} name={name} url={url} />
+          <Branded color={own.color ?? team.color}>
+            <CardFace {...profile} photoId={photoId ?? team.photoId} name={name} url={url} />
+          </Branded>
         </Pane>
         <Pane>
           <RowGroup>
@@ -107,6 +116,7 @@ function OwnEcard({ name, profile }: { name: string; profile: AgentProfile }): R
             <RowGroup>
               <RouteRow icon={UserRound} title="Your name" route="/settings/profile" />
               <RouteRow icon={Pencil} title="Brokerage and phone" route="/settings/license" />
+              <RouteRow icon={Palette} title="Color" route="/brand" />
             </RowGroup>
           </Section>
         </Pane>

@@ -1,3 +1,4 @@
+import type { Brand } from '@open-house/contract/brands/brand';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';
 import { MINUTE } from '@open-house/contract/core/time';
@@ -12,6 +13,8 @@ export interface Ecard extends Omit<FoundAgent, 'email'> {
   agentCode: string;
   url: string;
 }
+
+export type BrandedEcard = Ecard & Pick<Brand, 'color'>;
 
 /** Anyone who has the code, while its agent is verified. */
 export async function cardViewer(request: AccessRequest): Promise<{ card: Ecard }> {

@@ -2,7 +2,7 @@ import type { FileContent } from '@open-house/contract/core/endpoint';
 import sharp from 'sharp';
 import type { Context } from '../../services';
 import { readPhoto } from '../photos/read-photo';
-import type { Ecard } from './access';
+import type { BrandedEcard, Ecard } from './access';
 import { drawCard } from './draw-card';
 import { writeVcard } from './write-vcard';
 
@@ -17,7 +17,9 @@ async function readPortrait(context: CardRequest): Promise<Buffer | undefined> {
 }
 
 /** As a PNG, which every messaging app shows in place. */
-export async function printPicture(context: CardRequest): Promise<FileContent> {
+export async function printPicture(
+  context: Context & { card: BrandedEcard },
+): Promise<FileContent> {
   const { card } = context;
   const svg = await drawCard(card, await readPortrait(context));
   return { name: `${card.name} eCard.png`, bytes: await sharp(Buffer.from(svg)).png().toBuffer() };

@@ -1,10 +1,11 @@
+import { brandPalette } from '@open-house/contract/brands/palette';
 import { formatPhone } from '@open-house/contract/core/phone';
-import { light, QR_QUIET_ZONE } from '@open-house/contract/core/theme';
+import { light, QR_QUIET_ZONE, type Palette } from '@open-house/contract/core/theme';
 import { initialsOf } from '@open-house/contract/core/words';
 import QRCode from 'qrcode';
 import type { Face } from '../../pdf/fonts';
 import { printable, runsOf } from '../../pdf/typeset';
-import type { Ecard } from './access';
+import type { BrandedEcard } from './access';
 
 const WIDTH = 1080;
 const HEIGHT = 1440;
@@ -31,7 +32,7 @@ function line(words: string, face: Face, size: number, baseline: number, color: 
   return `<g fill="${color}" transform="translate(${left} ${baseline}) scale(${em} ${-em})">${outlines.join('')}</g>`;
 }
 
-function avatar(name: string, portrait?: Uint8Array): string {
+function avatar(name: string, palette: Palette, portrait?: Uint8Array): string {
   const radius = PORTRAIT_SIZE / 2;
   const disc = `cx="${MIDDLE}" cy="${BAND_HEIGHT}" r="${radius}"`;
   const face = portrait
@@ -39,12 +40,13 @@ function avatar(name: string, portrait?: Uint8Array): string {
       <image clip-path="url(#disc)" x="${MIDDLE - radius}" y="${BAND_HEIGHT - radius}"
         width="${PORTRAIT_SIZE}" height="${PORTRAIT_SIZE}"
         href="data:image/jpeg;base64,${Buffer.from(portrait).toString('base64')}"/>`
-    : line(initialsOf(name), 'heading', 140, BAND_HEIGHT + 50, light.action);
-  return `<circle ${disc} fill="${light.actionSoft}" stroke="${light.ground}" stroke-width="24" paint-order="stroke"/>${face}`;
+    : line(initialsOf(name), 'heading', 140, BAND_HEIGHT + 50, palette.action);
+  return `<circle ${disc} fill="${palette.actionSoft}" stroke="${light.ground}" stroke-width="24" paint-order="stroke"/>${face}`;
 }
 
 /** The eCard as SVG. */
-export async function drawCard(card: Ecard, portrait?: Uint8Array): Promise<string> {
+export async function drawCard(card: BrandedEcard, portrait?: Uint8Array): Promise<string> {
+  const palette = brandPalette(light, card.color);
   const qrCode = await QRCode.toString(card.url, {
     type: 'svg',
     width: QR_SIZE,
@@ -53,11 +55,11 @@ export async function drawCard(card: Ecard, portrait?: Uint8Array): Promise<stri
   });
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
     <rect width="100%" height="100%" fill="${light.ground}"/>
-    <rect width="100%" height="${BAND_HEIGHT}" fill="${light.action}"/>
-    ${avatar(card.name, portrait)}
+    <rect width="100%" height="${BAND_HEIGHT}" fill="${palette.action}"/>
+    ${avatar(card.name, palette, portrait)}
     ${line(card.name, 'heading', 88, 600, light.text)}
     ${line(card.brokerage, 'regular', 44, 680, light.muted)}
-    ${line(formatPhone(card.phone), 'bold', 52, 770, light.action)}
+    ${line(formatPhone(card.phone), 'bold', 52, 770, palette.action)}
     <g transform="translate(${MIDDLE - QR_SIZE / 2} 835)">${qrCode}</g>
     ${line('Scan to save my contact and see my listings', 'regular', 34, 1335, light.muted)}
   </svg>`;

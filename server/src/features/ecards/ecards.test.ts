@@ -1,3 +1,4 @@
+import { brandsApi } from '@open-house/contract/brands/endpoints';
 import { MAX_NOTES_CHARACTERS, MAX_TAGS } from '@open-house/contract/contacts/contact';
 import { contactsApi } from '@open-house/contract/contacts/endpoints';
 import { links } from '@open-house/contract/core/links';
@@ -7,6 +8,7 @@ import { leadConsentWording } from '@open-house/contract/ecards/lead';
 import { PHOTO_GONE } from '@open-house/contract/photos/endpoints';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { noticesOf } from '../../../test/notices';
@@ -116,4 +118,16 @@ test('a lead whose contact is full of tags and notes still arrives', async () =>
   expect(await folderOf(agent)).toMatchObject([{ tags, email: 'lea@example.test' }]);
   expect(await timelineOf(agent, contact)).toEqual([['Wrote through your eCard', 'Call me']]);
   expect(await noticesOf(server, agent, 'lead_received')).toHaveLength(1);
+});
+
+test("the shared picture wears the agent's color, or else their team's", async () => {
+  const { teamId, teamLead, agent } = await cast.team();
+  async function bandColor() {
+    const { bytes } = await cast.stranger.call(ecardsApi.picture, { agentCode: agent.agentCode });
+    return (await sharp(bytes).raw().toBuffer()).toString('hex', 0, 3);
+  }
+  await teamLead.call(brandsApi.saveForTeam, { teamId, color: '#1B3A6B' });
+  expect(await bandColor()).toBe('1b3a6b');
+  await agent.call(brandsApi.save, { color: '#6B1B3A' });
+  expect(await bandColor()).toBe('6b1b3a');
 });

@@ -1,3 +1,4 @@
+import { NO_BRAND } from '@open-house/contract/brands/brand';
 import { HOUR } from '@open-house/contract/core/time';
 import { ecardsApi } from '@open-house/contract/ecards/endpoints';
 import { rateLimit, type RateLimit } from '../../access/rate-limit';
@@ -6,6 +7,7 @@ import { defineFeature } from '../../http/feature';
 import { definePages } from '../../pages/define-pages';
 import { runTask } from '../../tasks/run-task';
 import { setAgentPhoto } from '../agents/profiles';
+import { findBrandedAgent } from '../brands/branded-agent';
 import { cardViewer } from './access';
 import { cardPage } from './card-page';
 import { meetingsByEcard } from './meetings';
@@ -21,7 +23,8 @@ export const ecards = defineFeature(ecardsApi, {
 
     async picture({ card, ...context }) {
       await rateLimit(context, DRAWINGS, context.ip);
-      return runTask(context, cardPicture, { card });
+      const { color, photoId } = (await findBrandedAgent(context, card.id)) ?? NO_BRAND;
+      return runTask(context, cardPicture, { card: { ...card, color, photoId } });
     },
 
     vcard: ({ card, ...context }) => runTask(context, cardVcard, { card }),
