@@ -9,6 +9,7 @@ import {
   UPDATE_REQUIRED,
 } from '@open-house/contract/core/errors';
 import type { LiveMessage } from '@open-house/contract/core/live';
+import type { Feedback } from '@open-house/contract/feedback/feedback';
 import type { Notification } from '@open-house/contract/notifications/notification';
 import { notifyManager, QueryObserver, type Query } from '@tanstack/react-query';
 import type { Device } from '@/device/device';
@@ -19,7 +20,8 @@ import {
   sendQueuedMessage,
   type QueuedMessage,
 } from '@/outbox/queued-messages';
-import { QUEUED_WRITE_RULES, sendQueuedWrite } from '@/outbox/queued-writes';
+import { isFeedback, QUEUED_WRITE_RULES, sendQueuedWrite } from '@/outbox/queued-writes';
+import { keepSentFeedback } from '@/outbox/sent-feedback';
 import { followHint } from './hints';
 import { keepLiveSocket } from './live-socket';
 import { Observable } from './observable';
@@ -63,7 +65,8 @@ export class Connection {
       device,
       session?.user.id ?? NOBODY,
       async (write) => {
-        await sendQueuedWrite(this.call, write);
+        const reply = await sendQueuedWrite(this.call, write);
+        if (isFeedback(write)) keepSentFeedback(this.queryClient, write.args, reply as Feedback);
         void refresh(this.queryClient, ['visits']);
       },
       QUEUED_WRITE_RULES,

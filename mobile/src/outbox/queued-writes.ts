@@ -31,9 +31,14 @@ export const typedCodeOf = ({ args }: QueuedWrite): string | undefined =>
 const doorOf = (write: QueuedWrite): string | undefined =>
   'eventId' in write.args ? write.args.eventId : typedCodeOf(write);
 
+export const isFeedback = (
+  write: QueuedWrite,
+): write is Extract<QueuedWrite, { kind: 'feedback' | 'feedbackByCode' }> =>
+  write.kind === 'feedback' || write.kind === 'feedbackByCode';
+
 export const QUEUED_WRITE_RULES: OutboxRules<QueuedWrite> = {
   dependsOn(write, earlier) {
-    if (write.kind !== 'feedback' && write.kind !== 'feedbackByCode') return false;
+    if (!isFeedback(write)) return false;
     if (earlier.kind !== 'checkIn' && earlier.kind !== 'checkInByCode') return false;
     const { visitId } = write.args;
     return visitId ? visitId === earlier.args.id : doorOf(write) === doorOf(earlier);
@@ -42,7 +47,7 @@ export const QUEUED_WRITE_RULES: OutboxRules<QueuedWrite> = {
   notYet: TOO_EARLY,
 };
 
-export async function sendQueuedWrite(call: Call, { kind, args }: QueuedWrite): Promise<void> {
+export function sendQueuedWrite(call: Call, { kind, args }: QueuedWrite): Promise<unknown> {
   // With this clock's present time, the server can tell by how much its earlier one was off.
-  await call<Endpoint>(QUEUED_WRITES[kind], { ...args, sentAt: new Date().toISOString() });
+  return call<Endpoint>(QUEUED_WRITES[kind], { ...args, sentAt: new Date().toISOString() });
 }

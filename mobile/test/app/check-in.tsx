@@ -35,7 +35,7 @@ function dropRequests(path) {
   const spy = jest
     .spyOn(globalThis, 'fetch')
     .mockImplementation((url, request) =>
-      url.includes(path) ? Promise.reject(new TypeError('No signal')) : fetch(url, request),
+      url.match(path) ? Promise.reject(new TypeError('No signal')) : fetch(url, request),
     );
   return () => spy.mockRestore();
 }
@@ -121,18 +121,68 @@ test('an edit begun before the earlier feedback has loaded keeps what it did not
   const buyer = await cast.buyer();
   await cast.checkIn(buyer, openHouse.event);
   const { comment } = await cast.feedback(buyer, openHouse.event, { overall: 4 });
-  await renderApp(buyer, '/buyer/history');
-  await sees('Edit feedback');
+  const device = await renderApp(buyer, '/buyer/scan');
+  await viewfinder();
+  screen.unmount();
 
   const signalReturns = holdRequests();
-  await press('Edit feedback');
+  await renderApp(null, `/feedback?eventId=${openHouse.event.id}`, device);
   await sees(/This replaces it/);
   choose('Overall', '2 stars');
   signalReturns();
   await screen.findByDisplayValue(comment);
   await press('Send feedback');
+  await waitFor(async () =>
+    expect(await attendeesOf(openHouse)).toMatchObject([{ feedback: { overall: 2, comment } }]),
+  );
+});
+
+test('with no signal, an edit starts from the feedback that the history shows', async () => {
+  const openHouse = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await cast.checkIn(buyer, openHouse.event);
+  const { comment } = await cast.feedback(buyer, openHouse.event, { overall: 4 });
+  await renderApp(buyer, '/buyer/history');
   await sees('Edit feedback');
-  expect(await attendeesOf(openHouse)).toMatchObject([{ feedback: { overall: 2, comment } }]);
+
+  const signalReturns = dropRequests(`/events/${openHouse.event.id}`);
+  await press('Edit feedback');
+  await screen.findByDisplayValue(comment).finally(signalReturns);
+  choose('Overall', '2 stars');
+  await press('Send feedback');
+  await waitFor(async () =>
+    expect(await attendeesOf(openHouse)).toMatchObject([{ feedback: { overall: 2, comment } }]),
+  );
+});
+
+test('feedback that went out just before the signal did is what an edit starts from, after a restart too', async () => {
+  const { event } = await cast.openHouse();
+  const buyer = await cast.buyer();
+  await cast.checkIn(buyer, event);
+  const device = await renderApp(buyer, '/buyer/history');
+  await press('Leave feedback');
+  await type('Comment (optional)', 'Sent from the porch');
+  choose('Overall', '5 stars');
+  choose('Condition', '3 stars');
+  choose('The price seems', 'High');
+  choose('Your interest', 'Maybe');
+
+  const signalReturns = dropRequests(/doorstep|history/);
+  try {
+    await press('Send feedback');
+    await waitFor(() =>
+      expect(device.storage.items.get(`account:${buyer.id}:queries`)).toContain('from the porch'),
+    );
+    await waitFor(() =>
+      expect([...device.storage.items.keys()].join()).not.toMatch(/draft|outbox/),
+    );
+    screen.unmount();
+    await renderApp(null, '/buyer/history', device);
+    await press('Leave feedback');
+    await screen.findByDisplayValue('Sent from the porch');
+  } finally {
+    signalReturns();
+  }
 });
 
 test('a draft begun before its visit is known is found from the history', async () => {

@@ -20,6 +20,7 @@ import { toast } from '@/ui/toast';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { OpinionFields } from './opinion-fields';
 import { useDraft } from './use-draft';
+import { useEarlierFeedback } from './use-earlier-feedback';
 
 export const FEEDBACK_TITLE = 'Your feedback';
 
@@ -89,15 +90,16 @@ function useUnsentReminder({ control, isSaving }: Form<Opinions>): void {
 }
 
 export function FeedbackForm(props: FeedbackFormProps): ReactElement {
-  const { door, doorstep, unsent, newVisitId } = props;
+  const { door, doorstep, isCurrent, unsent, newVisitId } = props;
   const queue = useQueuedWrite();
   const { goBack, dismissTo } = useScreenRouter();
   // Behind a check-in lies the scanner, which would only read the same code again.
   const leave = newVisitId ? () => dismissTo('/buyer/history') : goBack;
   const unsentOpinions = unsent.flatMap(({ args }) => ('overall' in args ? [args] : [])).at(-1);
+  const earlier = useEarlierFeedback(props, visitIdOf(props));
   const form = useForm({
     schema: opinions,
-    defaults: unsentOpinions ?? doorstep?.feedback ?? {},
+    defaults: unsentOpinions ?? earlier ?? {},
     onSubmit: (values) => send(values),
   });
   // A signal that returns must not move what is being typed to another visit, which may bear a name.
@@ -107,7 +109,6 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
   useUnsentReminder(form);
 
   // On a weak signal the form opens before the earlier feedback, which must not be blanked, arrives.
-  const earlier = doorstep?.feedback;
   const fillIn = useEffectEvent((saved: Opinions) => {
     if (!unsentOpinions) form.reset(saved, { keepDirtyValues: true });
   });
@@ -145,7 +146,7 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
       ) : (
         newVisitId && <CheckedInNotice {...props} />
       )}
-      {!doorstep && !newVisitId && unsent.length === 0 && (
+      {!isCurrent && !earlier && !newVisitId && unsent.length === 0 && (
         <Notice
           tone="warning"
           text="With no signal we can't show any feedback that you sent before. This replaces it."

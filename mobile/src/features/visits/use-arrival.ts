@@ -15,6 +15,8 @@ export interface Arrival {
   door: Door;
   /** Null when the server cannot be asked and never was. The door must work all the same. */
   doorstep: Doorstep | null;
+  /** When `doorstep` came, in milliseconds by this device's clock. */
+  readAt: number;
   /** False when `doorstep` is from an earlier look. */
   isCurrent: boolean;
   /** What this phone holds for the event and has yet to send. */
@@ -38,14 +40,24 @@ export function useArrival(): Loadable<Arrival> {
     eventId,
     qrToken,
     checkInCode = '',
-  } = useLocalSearchParams<{ eventId?: string; qrToken?: string; checkInCode?: string }>();
+    visitId,
+  } = useLocalSearchParams<
+    Partial<Record<'eventId' | 'qrToken' | 'checkInCode' | 'visitId', string>>
+  >();
   const byEvent = useRead(visitsApi.doorstep, eventId ? { eventId, qrToken } : null, {
     keepOffline: true,
   });
   const byCode = useRead(visitsApi.doorstepByCode, eventId ? null : { checkInCode }, {
     keepOffline: true,
   });
-  const { data: doorstep = null, error, refetch, isFetchedAfterMount } = eventId ? byEvent : byCode;
+  const read = eventId ? byEvent : byCode;
+  const {
+    data: doorstep = null,
+    dataUpdatedAt: readAt,
+    error,
+    refetch,
+    isFetchedAfterMount,
+  } = read;
   const entries = useObserved(useConnection().outbox.entries);
 
   const [hasWaited, setWaited] = useState(useIsOffline());
@@ -56,16 +68,16 @@ export function useArrival(): Loadable<Arrival> {
 
   if (isAnswer(error)) return { data: undefined, error, refetch };
   if (!isFetchedAfterMount && !hasWaited) return { data: undefined, error: null, refetch };
-  const unsent = entries.filter(
-    ({ args, refusal }) =>
-      !refusal &&
-      ('eventId' in args
-        ? args.eventId === (eventId ?? doorstep?.event.id)
-        : 'checkInCode' in args && args.checkInCode === checkInCode),
-  );
+  function isForThisDoor({ args }: OutboxEntry): boolean {
+    if ('eventId' in args) return args.eventId === (eventId ?? doorstep?.event.id);
+    // What waits under a typed code is found from the history by its visit.
+    if (visitId && 'visitId' in args && args.visitId === visitId) return true;
+    return 'checkInCode' in args && args.checkInCode === checkInCode;
+  }
+  const unsent = entries.filter((entry) => !entry.refusal && isForThisDoor(entry));
   const door = eventId ? { eventId, ...(qrToken && { qrToken }) } : { checkInCode };
   return {
-    data: { door, doorstep, isCurrent: isFetchedAfterMount && !error, unsent },
+    data: { door, doorstep, readAt, isCurrent: isFetchedAfterMount && !error, unsent },
     error: null,
     refetch,
   };
