@@ -17,6 +17,8 @@ export const user = object({
   /** A new address that waits for its code, or else the present one if no code has proved it. */
   emailToProve: reply.textOrNull,
   hasPausedLinks: reply.flag,
+  /** A verified agent, or one who has hosted or shown a home. */
+  hasSafetyTools: reply.flag,
   phone: reply.textOrNull,
   isAdmin: reply.flag,
   isSuspended: reply.flag,

@@ -16,6 +16,7 @@ export const ADMIN_NOT_SUSPENDED = refusal(
 const listedUser = user.omit([
   'emailToProve',
   'hasPausedLinks',
+  'hasSafetyTools',
   'agentProfile',
   'buyerProfile',
   'team',

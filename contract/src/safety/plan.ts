@@ -22,6 +22,8 @@ const emergencyContact = object({
 });
 export type EmergencyContact = InferType<typeof emergencyContact>;
 
+const pausedContact = object({ pausedLinkId: reply.text, name: reply.text, phone: reply.text });
+
 const hostedEvent = object({
   /** An event's, or that of a tour's stop that has no event. */
   id: reply.text,
@@ -42,6 +44,8 @@ export type TimedEvent = HostedEvent & { timerDueAt: Instant };
 export const safetyPlan = object({
   asOf: reply.text,
   contacts: reply.list(emergencyContact),
+  /** Those whom a password reset has turned off. They get no alert. */
+  pausedContacts: reply.list(pausedContact),
   /** The server texts the contacts itself. */
   sendsTexts: reply.flag,
   /** In order of their start. */

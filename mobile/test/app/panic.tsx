@@ -3,6 +3,7 @@ import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { safetyApi } from '@open-house/contract/safety/endpoints';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { resetPassword } from '../../../server/src/features/accounts/codes.test-data';
 import {
   GARDEN,
   guardedOpenHouse,
@@ -158,4 +159,32 @@ test('a contact who opens the app during an alert is taken straight to it', asyn
   await sees('Alex Agent needs help');
   await press('Call Alex');
   expect(otherApps.dial).toHaveBeenCalledWith('+16175550142');
+});
+
+test('a host whose contacts a reset turned off is told so, can still fire, and turns them on in one tap', async () => {
+  const { agent, event, dana } = await guardedOpenHouse(cast);
+  const owner = await resetPassword({ url: process.env.TEST_SERVER_URL }, agent);
+  const device = await renderApp(owner, `/events/${event.id}/console`);
+  await sees('Your panic button and timer alert nobody');
+  await sees(/turned off Dana at .* and Lee at/);
+  await fireByScreenReader();
+  expect((await firstText(device)).phones).toEqual([]);
+
+  await press('Turn back on');
+  await waitFor(() => expect(screen.queryAllByText(/Your password reset/).length).toBe(0));
+  expect((await owner.call(safetyApi.plan)).contacts).toHaveLength(2);
+  expect(await noticesOf(dana, 'panic')).toHaveLength(1);
+});
+
+test('an agent who waits for approval asks for no safety plan, and a lapsed host keeps the button', async () => {
+  const requests = jest.spyOn(globalThis, 'fetch');
+  await renderApp(await cast.agent({ status: 'pending' }), '/safety');
+  await waitFor(() => expect(requests.mock.calls.join()).toContain('/me/incoming-alert'));
+  expect(requests.mock.calls.join()).not.toContain('/me/safety');
+  screen.unmount();
+
+  const { agent } = await guardedOpenHouse(cast);
+  await cast.setAgentStatus(agent, 'pending');
+  await renderApp(agent, '/outbox');
+  await panicButton();
 });

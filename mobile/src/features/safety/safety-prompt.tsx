@@ -6,6 +6,7 @@ import { useObserved } from '@/api/session';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Tappable } from '@/ui/tappable';
+import { PausedContacts } from './paused-contacts';
 import { whyTimerReachesNobody } from './timer-words';
 import { TrackingNotice } from './tracking-notice';
 import { useSafety, useWatch } from './use-safety';
@@ -45,6 +46,7 @@ export function SafetyPrompt({ isBrief }: { isBrief?: boolean }): ReactElement |
   const { plan, now, isHosting } = watch;
   if (!isHosting && !plan.events.some(({ start }) => start > now)) return null;
 
+  if (plan.pausedContacts.length > 0) return <PausedContacts plan={plan} />;
   if (plan.contacts.length === 0) {
     return (
       <Gap

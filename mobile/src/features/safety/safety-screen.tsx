@@ -1,4 +1,3 @@
-import { isRefusal, VERIFICATION_REQUIRED } from '@open-house/contract/core/errors';
 import { EMERGENCY_NUMBER } from '@open-house/contract/safety/alert';
 import { Redirect } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
@@ -11,6 +10,7 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { ContactsSection } from './contacts-section';
 import { LocationSection } from './location-section';
+import { PausedContacts } from './paused-contacts';
 import { TimerSection } from './timer-section';
 import { HOLD_SECONDS } from './use-hold';
 import { usePlanRead, useWatch } from './use-safety';
@@ -18,7 +18,7 @@ import { usePlanRead, useWatch } from './use-safety';
 const TITLE = 'Safety';
 
 export function SafetyScreen(): ReactElement {
-  const { role } = useUser();
+  const { role, hasSafetyTools } = useUser();
   const { error, refetch } = usePlanRead();
   const watch = useWatch();
   if (role !== 'agent') return <Redirect href="/" />;
@@ -28,6 +28,7 @@ export function SafetyScreen(): ReactElement {
       <Loaded query={{ data: watch, error, refetch }}>
         {(loaded) => (
           <>
+            <PausedContacts plan={loaded.plan} />
             <Notice
               icon={Siren}
               title="A panic button shows while you host"
@@ -47,7 +48,5 @@ export function SafetyScreen(): ReactElement {
       </Loaded>
     </Screen>
   );
-  // The server decides, since it keeps this open to a host whose verification has lapsed.
-  const isLocked = isRefusal(error, VERIFICATION_REQUIRED);
-  return isLocked ? <VerifiedOnly title={TITLE}>{screen}</VerifiedOnly> : screen;
+  return hasSafetyTools === false ? <VerifiedOnly title={TITLE}>{screen}</VerifiedOnly> : screen;
 }

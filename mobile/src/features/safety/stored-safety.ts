@@ -22,7 +22,10 @@ const keyOf = (accountId: string): string => accountKey(accountId, 'safety');
 
 export async function loadSafety(storage: Storage, accountId: string): Promise<StoredSafety> {
   const json = await storage.getItem(keyOf(accountId));
-  return json ? (JSON.parse(json) as StoredSafety) : NOTHING_STORED;
+  if (!json) return NOTHING_STORED;
+  const { plan, ...stored } = JSON.parse(json) as StoredSafety;
+  // A plan that an earlier release stored has no such list.
+  return { ...stored, plan: plan && { ...plan, pausedContacts: plan.pausedContacts ?? [] } };
 }
 
 export function saveSafety(

@@ -20,6 +20,7 @@ import { Column, Divider, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { SavedSwitch } from '@/ui/saved-switch';
 import { Text } from '@/ui/text';
+import { ResumeContactsButton } from './paused-contacts';
 import { describeDeadline, whyTimerReachesNobody } from './timer-words';
 import { useSafety, type Watch } from './use-safety';
 
@@ -77,7 +78,13 @@ export function TimerSection(watch: Watch): ReactElement {
         </Column>
         {plan.isTimerOn && (
           <>
-            {!reachesAnyone(plan) && <Notice tone="warning" text={whyTimerReachesNobody(plan)} />}
+            {!reachesAnyone(plan) && (
+              <Notice
+                tone="warning"
+                text={whyTimerReachesNobody(plan)}
+                action={plan.pausedContacts.length > 0 && <ResumeContactsButton plan={plan} />}
+              />
+            )}
             <PushPrompt
               isVital
               reason="Without notifications you get no reminder, and may raise a false alarm."

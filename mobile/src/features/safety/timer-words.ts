@@ -1,9 +1,10 @@
 import { formatTime } from '@open-house/contract/core/time';
 import { reachesAnyone, type SafetyPlan, type TimedEvent } from '@open-house/contract/safety/plan';
 
-export function whyTimerReachesNobody({ contacts }: SafetyPlan): string {
-  const cause =
-    contacts.length === 0 ? 'You have no contacts yet' : 'None of your contacts can get a push';
+export function whyTimerReachesNobody({ contacts, pausedContacts }: SafetyPlan): string {
+  const ifNone =
+    pausedContacts.length > 0 ? 'Your contacts are turned off' : 'You have no contacts yet';
+  const cause = contacts.length === 0 ? ifNone : 'None of your contacts can get a push';
   return `${cause}, so the timer can't alert anyone.`;
 }
 

@@ -31,7 +31,10 @@ export const useSafety = (): Safety => useProvided(SafetyContext);
 const useIsAgent = (): boolean => useUserIfAny()?.role === 'agent';
 
 export function usePlanRead(): Loadable<SafetyPlan> {
-  return useRead(safetyApi.plan, useIsAgent() ? {} : null);
+  const user = useUserIfAny();
+  // An account that an earlier release stored does not say.
+  const hasPlan = user?.role === 'agent' && user.hasSafetyTools !== false;
+  return useRead(safetyApi.plan, hasPlan ? {} : null);
 }
 
 export interface Watch {

@@ -10,6 +10,7 @@ import { announce } from '../../live/announce';
 import { atomically, type Context } from '../../services';
 import { clientIdsOf, findAgentProfile } from '../agents/profiles';
 import { findBuyerProfile } from '../buyers/profiles';
+import { hasHostedOrShown } from './safety-tools';
 
 export const ACCOUNT_COLUMNS = [
   'id',
@@ -55,9 +56,12 @@ export async function readUser(context: Context, userId: string): Promise<User> 
   if (!account) refuse(NOT_FOUND);
   // A change of role leaves the old role's profile behind, in case it is changed back.
   const isAgent = account.role === 'agent';
+  const agentProfile = isAgent ? ((await findAgentProfile(context, userId)) ?? null) : null;
   return {
     ...account,
-    agentProfile: isAgent ? ((await findAgentProfile(context, userId)) ?? null) : null,
+    agentProfile,
+    hasSafetyTools:
+      isAgent && (agentProfile?.status === 'verified' || (await hasHostedOrShown(context, userId))),
     team: isAgent ? await findOwnTeam(context, userId) : null,
     buyerProfile: isAgent ? null : await findBuyerProfile(context, userId),
   };

@@ -2,25 +2,14 @@ import { NOT_FOUND, refuse, VERIFICATION_REQUIRED } from '@open-house/contract/c
 import type { SharedAlert } from '@open-house/contract/safety/alert';
 import { agent, isVerifiedAgent, signedIn, type SignedIn } from '../../access/roles';
 import { param, type AccessRequest } from '../../access/rule';
+import { hasHostedOrShown } from '../accounts/safety-tools';
 import { findSharedAlert } from './shared-alert';
 
-/** A verified agent, or one who has hosted or shown: a lapse of verification must not leave them unguarded. */
+/** The rule behind a user's `hasSafetyTools`. */
 export async function trustedHost(request: AccessRequest): Promise<SignedIn> {
   const { caller } = agent(request);
-  if (isVerifiedAgent(caller)) return { caller };
-  const { db } = request;
-  const hosted = await db
-    .selectFrom('events')
-    .select('id')
-    .where((eb) => eb.or({ hostId: caller.id, formerHostId: caller.id }))
-    .unionAll(
-      db.selectFrom('relievedHosts').select('eventId as id').where('agentId', '=', caller.id),
-    )
-    .unionAll(db.selectFrom('showingRequests').select('id').where('agentId', '=', caller.id))
-    .unionAll(db.selectFrom('tours').select('id').where('agentId', '=', caller.id))
-    .limit(1)
-    .executeTakeFirst();
-  return hosted ? { caller } : refuse(VERIFICATION_REQUIRED);
+  const isTrusted = isVerifiedAgent(caller) || (await hasHostedOrShown(request, caller.id));
+  return isTrusted ? { caller } : refuse(VERIFICATION_REQUIRED);
 }
 
 export async function contactKeeper(

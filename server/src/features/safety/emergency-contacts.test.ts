@@ -73,3 +73,16 @@ test('an agent who was never verified cannot probe, and a host whose verificatio
   await cast.setAgentStatus(agent, 'pending');
   expect((await add(agent, newNumber())).contacts).toHaveLength(3);
 });
+
+test('an account says whether its safety plan can be asked for', async () => {
+  const { agent: lapsed } = await guardedOpenHouse(cast);
+  await cast.setAgentStatus(lapsed, 'pending');
+  const { agent, assistant } = await cast.team();
+  const [waiting, buyer] = await Promise.all([cast.agent({ status: 'pending' }), cast.buyer()]);
+  const people = [agent, lapsed, assistant, waiting, buyer];
+  const accounts = await Promise.all(people.map(({ call }) => call(accountsApi.me)));
+  const plans = await Promise.allSettled(people.map(({ call }) => call(safetyApi.plan)));
+  const expected = [true, true, false, false, false];
+  expect(accounts.map(({ hasSafetyTools }) => hasSafetyTools)).toEqual(expected);
+  expect(plans.map(({ status }) => status === 'fulfilled')).toEqual(expected);
+});

@@ -36,3 +36,16 @@ test('a reset does not take an open alert from those who got it', async () => {
   await owner.call(safetyApi.saySafe, { alertId });
   expect(await countTextsTo(dana, lee)).toEqual([2, 2]);
 });
+
+test('the plan names who is off, until each is kept or added again', async () => {
+  const { agent, dana, lee } = await guardedOpenHouse(cast);
+  const owner = await resetPassword(server, agent);
+  const { pausedContacts } = await owner.call(safetyApi.plan);
+  expect(pausedContacts).toMatchObject([
+    { name: 'Dana', phone: dana.phone },
+    { name: 'Lee', phone: lee.phone },
+  ]);
+  await owner.call(accountsApi.answerPausedLink, { ...pausedContacts[0], keep: true });
+  const plan = await owner.call(safetyApi.addContact, { name: 'Lee', phone: lee.phone });
+  expect(plan).toMatchObject({ contacts: [{ name: 'Dana' }, { name: 'Lee' }], pausedContacts: [] });
+});

@@ -1,12 +1,16 @@
 import { formatPhone } from '@open-house/contract/core/phone';
 import { dotted } from '@open-house/contract/core/words';
+import type { SafetyPlan } from '@open-house/contract/safety/plan';
 import { announce } from '../../live/announce';
+import type { Context } from '../../services';
 import { pausableLink } from '../accounts/paused-links';
 import { storeContact, type NewContact } from './emergency-contacts';
 
+const KIND = 'emergency-contact';
+
 /** An open alert goes on for those who got it: whoever has an agent's phone could reset the password. */
 export const contactLinks = pausableLink({
-  kind: 'emergency-contact',
+  kind: KIND,
   async pause({ db }, { id }) {
     const contacts = await db
       .deleteFrom('emergencyContacts')
@@ -25,3 +29,19 @@ export const contactLinks = pausableLink({
     await announce(context, 'safety', [id]);
   },
 });
+
+export async function readPausedContacts(
+  { db }: Context,
+  userId: string,
+): Promise<SafetyPlan['pausedContacts']> {
+  const links = await db
+    .selectFrom('pausedLinks')
+    .select(['id', 'subject'])
+    .where((eb) => eb.and({ userId, kind: KIND }))
+    .orderBy('title')
+    .execute();
+  return links.map(({ id, subject }) => ({
+    ...(JSON.parse(subject) as NewContact),
+    pausedLinkId: id,
+  }));
+}

@@ -6,6 +6,7 @@ import { canSend } from '../../senders/send-message';
 import type { Context } from '../../services';
 import { attendancesOf } from './engagements';
 import { ALERT_ATTENDANCE, placeOf } from './places';
+import { readPausedContacts } from './paused-contacts';
 import { readContacts } from './read-contacts';
 import { openTimers } from './watch';
 
@@ -64,8 +65,9 @@ export async function readPlan(context: Context, agentId: string): Promise<Safet
   const { db, clock } = context;
   // Not the request's time, which is before its write: the phone orders replies by this.
   const asOf = clock.now();
-  const [contacts, events, alerts, timer] = await Promise.all([
+  const [contacts, paused, events, alerts, timer] = await Promise.all([
     readContacts(context, agentId),
+    readPausedContacts(context, agentId),
     readAttendances(context, agentId),
     readOwnAlerts(context, agentId),
     db.selectFrom('safetyTimers').select('since').where('agentId', '=', agentId).executeTakeFirst(),
@@ -73,6 +75,8 @@ export async function readPlan(context: Context, agentId: string): Promise<Safet
   return {
     asOf,
     contacts,
+    // One who has been added again by hand is on.
+    pausedContacts: paused.filter(({ phone }) => !contacts.some((kept) => kept.phone === phone)),
     sendsTexts: canSend(context, 'sms'),
     events,
     isTimerOn: timer !== undefined,
