@@ -31,6 +31,7 @@ import { historyApi } from './history/endpoints';
 import { hostingApi } from './hosting/endpoints';
 import { householdsApi } from './households/endpoints';
 import { leadsApi } from './leads/endpoints';
+import { linkRecipientsApi } from './link-recipients/endpoints';
 import { listingDetailsApi } from './listing-details/endpoints';
 import { listingFeedApi } from './listing-feed/endpoints';
 import { listingImportsApi } from './listing-imports/endpoints';
@@ -124,6 +125,7 @@ export const api = {
   offerLinks: offerLinksApi,
   offers: offersApi,
   packets: packetsApi,
+  linkRecipients: linkRecipientsApi,
   photos: photosApi,
   privateLinks: privateLinksApi,
   proposals: proposalsApi,

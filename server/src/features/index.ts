@@ -37,6 +37,7 @@ import { households } from './households/handlers';
 import { invitations } from './invitations/handlers';
 import { leads } from './leads/handlers';
 import { legal } from './legal/handlers';
+import { linkRecipients } from './link-recipients/handlers';
 import { listingDetails } from './listing-details/handlers';
 import { listingFeed } from './listing-feed/handlers';
 import { listingImports } from './listing-imports/handlers';
@@ -137,6 +138,7 @@ export const features: { [Name in keyof typeof api]: Feature<(typeof api)[Name]>
   offerLinks,
   offers,
   packets,
+  linkRecipients,
   parties,
   photos,
   privateLinks,

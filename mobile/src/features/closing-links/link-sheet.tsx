@@ -36,6 +36,7 @@ export function LinkSheet({
     <NewLinkSheet
       label={`Invite the ${ROLES[role].toLowerCase()}`}
       explanation={explain(role, closing)}
+      known={name ? undefined : { closingId: closing.id, role }}
       defaults={{ recipient: name, sendTo }}
       issue={(request) => invite({ ...request, closingId: closing.id, role })}
       onClose={onClose}

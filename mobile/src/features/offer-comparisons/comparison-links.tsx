@@ -15,6 +15,7 @@ export function ComparisonLinks({ listingId }: { listingId: string }): ReactElem
       subjectId={listingId}
       label="Send a seller the offers"
       explanation={`For ${COMPARISON_LINK_DAYS} days it shows every offer, the payoff and the net, with no account. Send it only to a seller or their attorney.`}
+      known={{ listingId, audience: 'sellers' }}
       issue={(request) => share({ ...request, listingId })}
     />
   );

@@ -15,6 +15,7 @@ export function OfferLinks({ listingId }: { listingId: string }): ReactElement {
       subjectId={listingId}
       label="Send an agent the offer form"
       explanation={`For ${OFFER_FORM_DAYS} days they can send an offer and its PDFs, with no account. They see no other offer.`}
+      known={{ listingId, audience: 'buyers_agents' }}
       issue={(request) => share({ ...request, listingId })}
     />
   );

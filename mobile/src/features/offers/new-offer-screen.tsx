@@ -6,10 +6,12 @@ import Handshake from 'lucide-react-native/icons/handshake';
 import type { ReactElement } from 'react';
 import { useUser } from '@/api/session';
 import { useWrite } from '@/api/writes';
+import { KnownRecipients } from '@/features/link-recipients/known-recipients';
 import { VerifiedOnly } from '@/features/agents/verified-only';
 import { RouteListing } from '@/features/listings/route-listing';
 import { RouteClient } from '@/features/showings/route-client';
 import { CheckboxField } from '@/ui/form/choice-field';
+import { fillIn } from '@/ui/form/fill-in';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
@@ -21,10 +23,20 @@ import { TermFields } from './term-fields';
 const ANONYMITY =
   'If they visited anonymously, we never tie that visit to this name. Your own name on both still could.';
 
-function TheirAgentFields({ form }: { form: Form<NewOffer> }): ReactElement {
+function TheirAgentFields({
+  form,
+  listingId,
+}: {
+  form: Form<NewOffer>;
+  listingId: string;
+}): ReactElement {
   const { team } = useUser();
   return (
     <>
+      <KnownRecipients
+        wanted={{ listingId, audience: 'buyers_agents' }}
+        onPick={({ name, sendTo }) => fillIn(form, { agentName: name, sendTo })}
+      />
       <TextField form={form} name="agentName" kind="words" label="Their agent (optional)" />
       <TextField
         form={form}
@@ -80,7 +92,7 @@ function OfferForm({
           label="Buyer's name"
           hint={isTypedIn ? undefined : ANONYMITY}
         />
-        {isTypedIn && <TheirAgentFields form={form} />}
+        {isTypedIn && <TheirAgentFields form={form} listingId={listingId} />}
       </TermFields>
     </FormScreen>
   );

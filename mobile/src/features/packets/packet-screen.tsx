@@ -103,6 +103,7 @@ function Packet({ title, listing, items }: Checklist & { title: string }): React
               subjectId={listing.id}
               label="Send the packet"
               explanation={`The link opens ${countOf(chosen.length, 'PDF')} for ${PACKET_LINK_DAYS} days, with no account. The delivery goes in the record under this name.`}
+              known={{ listingId: listing.id, audience: 'buyers_agents' }}
               issue={(request) => send({ ...request, listingId: listing.id, documentIds })}
             />
           </Section>

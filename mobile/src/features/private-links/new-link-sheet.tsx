@@ -5,9 +5,14 @@ import {
 } from '@open-house/contract/private-links/private-link';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
+import {
+  KnownRecipients,
+  type RecipientsWanted,
+} from '@/features/link-recipients/known-recipients';
 import { useCanSend } from '@/features/notifications/use-can-send';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { fillIn } from '@/ui/form/fill-in';
 import { Submit } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm, type Form } from '@/ui/form/use-form';
@@ -22,6 +27,8 @@ export interface NewLinkProps {
   label: string;
   /** What whoever holds the link can see or do. */
   explanation?: string;
+  /** Whom the agent can pick in place of typing. */
+  known?: RecipientsWanted;
   defaults?: Partial<LinkRequest>;
   /** Calls the feature's own endpoint. */
   issue: (request: LinkRequest) => Promise<NewLink>;
@@ -48,6 +55,7 @@ function SendToField({ form }: { form: Form<LinkRequest> }): ReactElement | null
 export function NewLinkSheet({
   label,
   explanation,
+  known,
   defaults,
   issue,
   onClose,
@@ -82,7 +90,13 @@ export function NewLinkSheet({
   return (
     <Sheet title={label} onClose={onClose} footer={<Submit form={form} label="Create link" />}>
       {explanation && <Text color="muted">{explanation}</Text>}
-      <TextField form={form} name="recipient" kind="words" label="Who is it for?" autoFocus />
+      {known && (
+        <KnownRecipients
+          wanted={known}
+          onPick={({ name, sendTo }) => fillIn(form, { recipient: name, sendTo })}
+        />
+      )}
+      <TextField form={form} name="recipient" kind="words" label="Who is it for?" />
       <SendToField form={form} />
     </Sheet>
   );

@@ -1,15 +1,18 @@
 import { usualOpenHouse } from '@open-house/contract/events/days';
+import { formatPhone } from '@open-house/contract/core/phone';
 import { showingsApi } from '@open-house/contract/showings/endpoints';
 import { SHOWING_KINDS } from '@open-house/contract/showings/showing-request';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWrite } from '@/api/writes';
 import { HomeTimeField } from '@/features/events/home-time-field';
+import { KnownRecipients } from '@/features/link-recipients/known-recipients';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { TileField } from '@/features/listings/tile-field';
 import { useCanSend } from '@/features/notifications/use-can-send';
 import { RouteRules, type RulesProps } from '@/features/showing-rules/route-rules';
 import { CheckboxField } from '@/ui/form/choice-field';
+import { fillIn } from '@/ui/form/fill-in';
 import { FormScreen } from '@/ui/form/form-screen';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
@@ -66,6 +69,14 @@ function EntryForm({ title, listing, rules }: RulesProps): ReactElement {
         columns={3}
         tiles={lengthTiles(rules.minutes, 120, 180)}
       />
+      {!isBuyer && (
+        <KnownRecipients
+          wanted={{ listingId, audience: 'buyers_agents' }}
+          onPick={(agent) =>
+            fillIn(form, { ...agent, phone: agent.phone && formatPhone(agent.phone) })
+          }
+        />
+      )}
       <TextField
         form={form}
         name="name"

@@ -135,6 +135,7 @@ function HomeShowings({ title, listing, rules }: RulesProps): ReactElement {
                   subjectId={listingId}
                   label="Send a showings link"
                   explanation="They see when the home is shown and by which agent, and can approve if the rules let sellers."
+                  known={{ listingId, audience: 'sellers' }}
                   issue={(request) => shareApprovalLink({ ...request, listingId })}
                 />
               </Section>

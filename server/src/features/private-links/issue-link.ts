@@ -72,22 +72,21 @@ export async function shareLink(
   purpose: SharedLinkPurpose,
   { listingId, introduction, ...terms }: Sharing,
 ): Promise<NewLink> {
-  const { caller, input } = request;
+  const { caller } = request;
+  const { recipient, sendTo } = request.input;
   const { title, issuerRight } = purpose;
   await rateLimit(request, SHARED_LINKS, caller.id);
   const link = await atomically(request, async (context) => {
     const issued = await issueLink(context, purpose, terms);
     await context.db
       .updateTable('privateLinks')
-      .set({ issuerId: caller.id, listingId, issuerRight, title, recipient: input.recipient })
+      .set({ issuerId: caller.id, listingId, issuerRight, title, recipient, sendTo })
       .where('id', '=', issued.id)
       .execute();
     await announce(context, 'private-links', [caller.id]);
     return issued;
   });
   const text = `${introduction} ${link.url}`;
-  const isSent = input.sendTo
-    ? await sendLink(request, input.sendTo, { subject: title, text })
-    : false;
+  const isSent = sendTo ? await sendLink(request, sendTo, { subject: title, text }) : false;
   return { ...link, message: text, isSent };
 }

@@ -9,7 +9,7 @@ type Which = ({ id: string } | { subjectId: string } | { issuerId: string }) & {
 export async function revokeLinks(context: Context, which: Which): Promise<void> {
   const revoked = await context.db
     .updateTable('privateLinks')
-    .set({ revokedAt: context.now })
+    .set({ revokedAt: context.now, sendTo: null })
     .where((eb) => eb.and({ ...which, revokedAt: null }))
     .returning('issuerId')
     .execute();

@@ -17,6 +17,8 @@ declare module '../../db/database' {
       issuerRight: Right | null;
       title: string | null;
       recipient: string | null;
+      /** Where its issuer had it sent. Revoking forgets it. */
+      sendTo: string | null;
     };
   }
 }

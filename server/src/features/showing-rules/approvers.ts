@@ -20,7 +20,7 @@ export const SHOWING_APPROVALS: SharedLinkPurpose = {
   issuerRight: 'manage',
 };
 
-type Approver = Tables['showingApprovers'] & { subjectId: string };
+type Approver = Tables['showingApprovers'] & Pick<Tables['privateLinks'], 'subjectId' | 'sendTo'>;
 
 export const approverUrlOf = (context: Context, approverId: string): string =>
   derivedUrl(context, SHOWING_APPROVALS, approverId);
@@ -28,7 +28,7 @@ export const approverUrlOf = (context: Context, approverId: string): string =>
 export async function addApprover(
   context: Context & ListingGrant & { input: LinkRequest },
 ): Promise<NewLink> {
-  const { db, listing, input } = context;
+  const { db, listing } = context;
   const id = randomUUID();
   const link = await shareLink(context, SHOWING_APPROVALS, {
     subjectId: listing.id,
@@ -36,10 +36,7 @@ export async function addApprover(
     token: derivedToken(context, SHOWING_APPROVALS, id),
     introduction: `See and approve the showings at ${listing.address}:`,
   });
-  await db
-    .insertInto('showingApprovers')
-    .values({ id, linkId: link.id, sendTo: input.sendTo })
-    .execute();
+  await db.insertInto('showingApprovers').values({ id, linkId: link.id }).execute();
   return link;
 }
 
@@ -50,7 +47,7 @@ export async function readApprovers(
 ): Promise<Approver[]> {
   const rows = await selectLinks(db)
     .innerJoin('showingApprovers as approver', 'approver.linkId', 'privateLinks.id')
-    .select(['approver.id as approverId', 'linkId', 'sendTo'])
+    .select(['approver.id as approverId', 'linkId'])
     .where('subjectId', '=', anyOf(listingIds))
     .execute();
   return rows

@@ -15,6 +15,6 @@ declare module '../../db/database' {
       instructions: string | null;
       encryptedEntryCode: string | null;
     };
-    showingApprovers: { id: string; linkId: string; sendTo: string | null };
+    showingApprovers: { id: string; linkId: string };
   }
 }
