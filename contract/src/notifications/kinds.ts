@@ -128,4 +128,5 @@ export const KIND_OF: Record<NotificationType, NotificationKind | null> = {
   verification_answered: 'account',
   abuse_reported: 'account',
   moderation_decided: 'account',
+  feed_changed_listing: 'account',
 };

@@ -38,6 +38,7 @@ const NOTIFICATION_TYPES = [
   'verification_answered',
   'abuse_reported',
   'moderation_decided',
+  'feed_changed_listing',
   'lead_received',
   'crm_stopped',
   'offer_call',

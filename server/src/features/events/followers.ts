@@ -93,6 +93,8 @@ async function spreadNews(
 
 /** A change from outside, such as a withdrawn showing, reaches the agents as news of its cause. */
 function whoKnows({ caller }: Context, event: FollowedEvent): Audience {
+  // The feed's doing has no other cause to tell of.
+  if (!caller && event.type === 'open_house') return [];
   const isFromInside = caller && (caller.id === event.hostId || partOf(event, caller, 'prepare'));
   return isFromInside ? [caller.id] : whoMay(event, 'manage');
 }

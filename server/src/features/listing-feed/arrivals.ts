@@ -12,14 +12,14 @@ import type { FeedHome } from './read-record';
 /** By member ID, the agents who have claimed it and can take a new listing now. */
 export async function findClaimants(
   context: Context,
-  homes: FeedHome[],
+  memberIds: string[],
 ): Promise<Map<string, Owners>> {
   const claims = await context.db
     .selectFrom('feedClaims')
     .innerJoin('agentProfiles', 'userId', 'agentId')
     .innerJoin('users', 'users.id', 'agentId')
     .select(['feedClaims.memberId', 'agentId'])
-    .where('feedClaims.memberId', '=', anyOf(homes.map(({ memberId }) => memberId)))
+    .where('feedClaims.memberId', '=', anyOf(memberIds))
     .where('status', '=', 'verified')
     .where('isSuspended', '=', false)
     .execute();

@@ -1,4 +1,5 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
+import { adminApi } from '@open-house/contract/admin/endpoints';
 import { favoritesApi } from '@open-house/contract/favorites/endpoints';
 import {
   CLAIMED_BY_ANOTHER,
@@ -6,13 +7,14 @@ import {
   NO_FEED_EMAIL,
   NO_SUCH_MEMBER,
 } from '@open-house/contract/listing-feed/endpoints';
+import { listingPeopleApi } from '@open-house/contract/listing-people/endpoints';
 import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { PASSWORD } from '../../../../dev/people';
 import { property } from '../../../../dev/stand-ins/fake-feed';
 import { expectRefusal } from '../../../test/test-server';
 import { codeIn } from '../accounts/codes.test-data';
-import { openHouseAt, useFeedServer } from './feed.test-data';
+import { noticesOf, openHouseAt, useFeedServer } from './feed.test-data';
 
 const { cast, connect, sync, wait, homes, inSearch, pageOf } = useFeedServer();
 const memberId = 'bb100';
@@ -61,7 +63,12 @@ test("an admin's grant needs the agent's own member ID, and mends a wrong one", 
   await expectRefusal(grant(agent, 'BB200'), NO_SUCH_MEMBER);
   const mistaken = await cast.agent({ memberId });
   await grant(mistaken);
+  const [home] = await homes();
+  const seller = await cast.seller(mistaken, home);
   await grant(agent);
+  expect(await noticesOf(seller)).toContainEqual(
+    expect.objectContaining({ title: 'Alex Agent is the lead agent now' }),
+  );
   expect((await mistaken.call(listingsApi.mine)).items).toEqual([]);
   expect(await pageOf((await homes())[0])).toMatchObject({
     agentId: agent.id,
@@ -90,6 +97,52 @@ test("a claimed home keeps its agent's edits, follows the rest, and ends with th
   feed.put('Property', property(1, { StandardStatus: 'Expired' }));
   await sync();
   expect(await pageOf(home, agent)).toMatchObject({ status: 'withdrawn', events: [] });
+});
+
+test('its agent is told when the feed changes an open house, ends a home or gives it to another', async () => {
+  feed.put('Property', property(3));
+  await grant(agent);
+  const newsOf = async (resource, fields) => {
+    const before = await noticesOf(agent);
+    feed.put(resource, fields);
+    await sync();
+    const notices = await noticesOf(agent);
+    return notices
+      .filter(({ id }) => !before.some((old) => old.id === id))
+      .map(({ title }) => title);
+  };
+  expect(await newsOf('OpenHouse', openHouseAt(1, '15'))).toEqual(['Open house has a new time']);
+  expect(await newsOf('OpenHouse', openHouseAt(1, '15', { OpenHouseStatus: 'Canceled' }))).toEqual([
+    'Open house cancelled',
+  ]);
+  expect(await newsOf('OpenHouse', openHouseAt(1, '22'))).toEqual(['Open house scheduled']);
+  expect(await newsOf('Property', property(3, { StandardStatus: 'Expired' }))).toEqual([
+    'The listing service ended 3 Feed Street',
+  ]);
+  expect(await newsOf('Property', property(1, { ListAgentMlsId: 'BB200' }))).toEqual([
+    'The listing service has another agent for 1 Feed Street',
+  ]);
+});
+
+const setSuspended = async (isSuspended) =>
+  (await cast.admin()).call(adminApi.setSuspended, { userId: agent.id, isSuspended });
+
+test.each([
+  ['suspended', () => setSuspended(true), () => setSuspended(false)],
+  [
+    'rejected',
+    () => cast.setAgentStatus(agent, 'rejected'),
+    () => cast.setAgentStatus(agent, 'verified'),
+  ],
+])('a home that came while its agent was %s is theirs afterwards', async (_, lockOut, letIn) => {
+  await grant(agent);
+  await lockOut();
+  feed.put('Property', property(3));
+  await sync();
+  expect((await homes())[2].agentId).toBeNull();
+  await letIn();
+  await wait(0);
+  expect((await homes()).map(({ agentId }) => agentId)).toEqual([agent.id, null, agent.id]);
 });
 
 test("a home that the agent had typed in becomes one with the feed's, savers and open house too", async () => {
@@ -129,4 +182,29 @@ test('the homes of an agent who deletes their account are unclaimed again', asyn
     feedSource: { isClaimed: false },
     events: [{ hostId: null }],
   });
+});
+
+test('an unclaimed home that the feed gives to a claimed member ID goes to that agent', async () => {
+  await grant(agent);
+  feed.put('Property', property(2));
+  await sync();
+  expect((await homes()).map(({ agentId }) => agentId)).toEqual([agent.id, agent.id]);
+});
+
+test('a home that was handed to an agent who then leaves goes back to its claimant', async () => {
+  await grant(agent);
+  const [{ id: listingId }] = await homes();
+  const next = await cast.coAgent(agent, { id: listingId });
+  await agent.call(listingPeopleApi.handOver, { listingId, agentId: next.id });
+  await agent.call(listingPeopleApi.leave, { listingId });
+  await next.call(accountsApi.deleteAccount, { password: PASSWORD });
+  await wait(0);
+  expect((await homes())[0]).toMatchObject({ id: listingId, agentId: agent.id, inSearch: true });
+});
+
+test('the homes of an agent who is given another role stay in search', async () => {
+  await grant(agent);
+  await (await cast.admin()).call(adminApi.setRole, { userId: agent.id, role: 'buyer' });
+  await wait(0);
+  expect(await inSearch()).toEqual(['MLS1', 'MLS2']);
 });

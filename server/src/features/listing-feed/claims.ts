@@ -7,12 +7,15 @@ import {
 } from '@open-house/contract/listing-feed/endpoints';
 import { sql } from 'kysely';
 import type { SignedIn } from '../../access/roles';
-import { on } from '../../domain-events';
-import { enqueue } from '../../jobs/job';
+import { anyOf, idsOf } from '../../db/any-of';
+import { on, type Subscription } from '../../domain-events';
+import { enqueue, enqueueEach, type Job } from '../../jobs/job';
 import { atomically, type Context } from '../../services';
+import { suspensionChanged } from '../accounts/domain-events';
 import { redeemCode, sendCode } from '../accounts/one-time-codes';
-import { agentRetired } from '../agents/domain-events';
+import { agentRetired, agentVerified } from '../agents/domain-events';
 import { audit } from '../audit/audit';
+import { findClaimants } from './arrivals';
 import { handOverHomes } from './hand-over';
 import { feedSync } from './jobs';
 import { toMemberId } from './members';
@@ -110,17 +113,46 @@ export function grantClaim(
   });
 }
 
-/** Their homes are withdrawn with the account. The feed then brings back, unclaimed, those still for sale. */
-export const endClaims = on(agentRetired, async (context, { agent }) => {
-  const ended = await context.db
-    .deleteFrom('feedClaims')
-    .where('agentId', '=', agent.id)
-    .returning('memberId')
+/** The homes that they lead are withdrawn. The feed then brings back those still for sale. */
+async function endClaims(context: Context, agentId: string): Promise<void> {
+  const { db } = context;
+  await db.deleteFrom('feedClaims').where('agentId', '=', agentId).execute();
+  const led = await db
+    .selectFrom('feedHomes')
+    .innerJoin('listings', 'listings.id', 'listingId')
+    .select(sql<string>`'Property/' || key`.as('id'))
+    .where('agentId', '=', agentId)
     .execute();
-  if (ended.length === 0) return;
-  await forgetVersions(
-    context,
-    sql`id in (select 'Property/' || key from feed_homes where member_id = any(${ended.map(({ memberId }) => memberId)}))`,
-  );
+  if (led.length === 0) return;
+  await forgetVersions(context, sql`id = ${anyOf(idsOf(led))}`);
   await enqueue(context, feedSync, { sweeps: true });
-});
+}
+
+/** Homes arrive unclaimed while their agent cannot act. As a job, it holds no admin up behind a page. */
+export const resumeClaim: Job<{ memberId: string }> = {
+  name: 'resume-feed-claim',
+  lane: 'bulk',
+  run: (job, { memberId }) =>
+    atomically(job, async (context) => {
+      await lockFeed(context);
+      const agentId = (await findClaimants(context, [memberId])).get(memberId)?.agentId;
+      if (agentId) await handOverHomes(context, memberId, agentId);
+    }),
+};
+
+async function resumeClaims(context: Context, agentId: string): Promise<void> {
+  const claims = await context.db
+    .selectFrom('feedClaims')
+    .select('memberId')
+    .where('agentId', '=', agentId)
+    .execute();
+  await enqueueEach(context, resumeClaim, claims);
+}
+
+export const followAgents: Subscription[] = [
+  on(agentRetired, (context, { agent }) => endClaims(context, agent.id)),
+  on(agentVerified, (context, { agent }) => resumeClaims(context, agent.id)),
+  on(suspensionChanged, async (context, { userId, isSuspended }) => {
+    if (!isSuspended) await resumeClaims(context, userId);
+  }),
+];

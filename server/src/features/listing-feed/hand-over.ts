@@ -9,7 +9,7 @@ import { factsOf, type Facts } from '../listing-imports/facts';
 import { savePlans } from '../listing-imports/save-plans';
 import { loadSavedHomes, type SavedHome } from '../listing-imports/saved-homes';
 import { afterListingsChange } from '../listings/after-change';
-import { changeLeadAgent } from '../listings/change-lead-agent';
+import { changeLeadAgent, tellOfNewLead } from '../listings/change-lead-agent';
 import { listingsMerged } from '../listings/domain-events';
 import { isSameNumber, mightBeAmong, recordsOf } from '../listings/identity';
 import { setListingStatus } from '../listings/status';
@@ -64,7 +64,7 @@ export async function handOverHomes(
   context: Context,
   memberId: string,
   agentId: string,
-  formerId: string | null,
+  formerId: string | null = null,
 ): Promise<void> {
   const homes = await loadSavedHomes(
     context,
@@ -87,6 +87,7 @@ export async function handOverHomes(
     (same ? kept : taken).push(same ?? home);
   }
   await changeLeadAgent(context, idsOf(taken), agentId);
+  await tellOfNewLead(context, idsOf(taken));
   for (const home of taken) await follow(context, home, { ...home, agentId });
   if (formerId) await dismissHosts(context, [formerId], { listingIds: idsOf(taken) });
   const listingIds = idsOf([...taken, ...kept]);

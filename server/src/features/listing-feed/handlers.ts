@@ -5,7 +5,14 @@ import { defineFeature } from '../../http/feature';
 import { enqueue } from '../../jobs/job';
 import { atomically } from '../../services';
 import { audit } from '../audit/audit';
-import { claimByCode, endClaims, grantClaim, readClaim, sendClaimCode } from './claims';
+import {
+  claimByCode,
+  followAgents,
+  grantClaim,
+  readClaim,
+  resumeClaim,
+  sendClaimCode,
+} from './claims';
 import { feedStep, feedSync } from './jobs';
 import { readFeedState } from './read-state';
 import { forgetVersions } from './records';
@@ -34,6 +41,6 @@ export const listingFeed = defineFeature(listingFeedApi, {
     sendClaimCode,
     claim: (context) => claimByCode(context, context.input.code),
   },
-  jobs: [feedSync, feedStep, withholdFromNotices],
-  subscriptions: [endClaims],
+  jobs: [feedSync, feedStep, resumeClaim, withholdFromNotices],
+  subscriptions: followAgents,
 });

@@ -1,4 +1,4 @@
-import { HOUR, later } from '@open-house/contract/core/time';
+import { HOUR, later, type Instant } from '@open-house/contract/core/time';
 import { valuesOf } from '@open-house/contract/core/words';
 import { FEED_RESOURCES } from '@open-house/contract/listing-feed/endpoints';
 import { sql } from 'kysely';
@@ -74,7 +74,7 @@ export async function advance(context: Context, walk: Walk, changes: Partial<Wal
 }
 
 /** Records a step that failed, and gives the time of the next try. */
-export async function pause(context: Context, walk: Walk, error: unknown): Promise<string> {
+export async function pause(context: Context, walk: Walk, error: unknown): Promise<Instant> {
   const { db, now, log } = context;
   const { status = 0, retryAfterMs = 0 } = error instanceof FeedError ? error : {};
   log.error({ err: error, resource: walk.resource }, 'the listing feed failed');

@@ -2,11 +2,11 @@ import { refuseField } from '@open-house/contract/core/errors';
 import { NOT_A_CO_AGENT } from '@open-house/contract/listing-people/endpoints';
 import type { SignedIn } from '../../access/roles';
 import type { Context } from '../../services';
-import { changeLeadAgent } from '../listings/change-lead-agent';
+import { changeLeadAgent, IS_LEAD_NOW } from '../listings/change-lead-agent';
 import { loadListing, type GuardedListing } from '../listings/load-listing';
 import { followTeamChange } from '../listings/team-listings';
 import { joinListing } from '../parties/listing-parties';
-import { IS_LEAD_NOW, tellPeople } from './news';
+import { tellPeople } from './news';
 import { peopleOf, type Person } from './read-people';
 
 /** The longest-serving first. */

@@ -1,11 +1,8 @@
-import { anyOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import type { GuardedListing } from '../listings/load-listing';
-import { notify, notifyEach } from '../notifications/notify';
-import { partiesOf, whoMay } from '../parties/parties';
+import { notify } from '../notifications/notify';
+import { whoMay } from '../parties/parties';
 import type { Person } from './read-people';
-
-export const IS_LEAD_NOW = 'is the lead agent now';
 
 interface News {
   about: Person;
@@ -37,29 +34,4 @@ export async function tellPeople(
       aboutUserId: about.id,
     },
   );
-}
-
-/** For homes that have passed to a team's lead, who is told once for all of them. */
-export async function tellOfNewLead(context: Context, listingIds: string[]): Promise<void> {
-  const listings = await context.db
-    .selectFrom('listings')
-    .innerJoin('users as lead', 'lead.id', 'listings.agentId')
-    .select(['listings.id', 'address', 'lead.id as leadId', 'displayName'])
-    .select(partiesOf('listings.id').as('parties'))
-    .where('listings.id', '=', anyOf(listingIds))
-    .execute();
-  const notices = listings.flatMap(({ id, address, leadId, displayName, ...listing }) =>
-    whoMay(listing, 'follow')
-      .filter((userId) => userId !== leadId)
-      .map((userId) => ({
-        userId,
-        type: 'listing_people_changed' as const,
-        title: `${displayName} ${IS_LEAD_NOW}`,
-        body: address,
-        route: `/listings/${id}/people`,
-        data: { listingId: id },
-        aboutUserId: leadId,
-      })),
-  );
-  await notifyEach(context, notices);
 }

@@ -2,8 +2,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import { dismissHosts } from '../events/set-host';
 import { cancelInvitations } from '../invitations/invitations';
-import { tellOfNewLead } from '../listing-people/news';
-import { changeLeadAgent } from '../listings/change-lead-agent';
+import { changeLeadAgent, tellOfNewLead } from '../listings/change-lead-agent';
 import { dropCoAgent } from '../parties/listing-parties';
 import type { Departure } from '../teams/domain-events';
 
