@@ -3,7 +3,7 @@ import { anyOf, idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import type { Owners, Write } from '../listing-imports/save-plans';
 import { loadSavedHomes } from '../listing-imports/saved-homes';
-import { isSameNumber, mightBeAmong, mightBeAt, recordsOf } from '../listings/identity';
+import { mightBeAmong, mightBeAt, recordsOf } from '../listings/identity';
 import { teamOfNewListings } from '../teams/paused-seat';
 import { findLinks } from './links';
 import { NOBODY, planArrival, planChange } from './plan-home';
@@ -47,9 +47,6 @@ export async function planArrivals(
   );
   const links = await findLinks(context, 'listingId', idsOf(nearby));
   const free = new Set(nearby.filter(({ id }) => !links.get(id)?.isOffered));
-  const numbered: Pick<Write, 'id' | 'agentId' | 'mlsNumber'>[] = nearby.filter(
-    ({ agentId }) => agentId,
-  );
 
   const plans = new Map<FeedHome, Write | string>();
   for (const home of homes) {
@@ -62,19 +59,10 @@ export async function planArrivals(
         : !agentId && links.get(id)?.memberId === home.memberId,
     );
     const [saved] = recordsOf({ ...filledIn, mlsNumber }, own, () => true);
-    // An agent cannot hold one number twice, and the page must not fail for it.
-    const isTaken = numbered.some(
-      (one) =>
-        one.agentId === owners.agentId &&
-        one.id !== saved?.id &&
-        isSameNumber(one.mlsNumber, mlsNumber),
-    );
-    const given = isTaken ? { ...home.given, mlsNumber: undefined } : home.given;
     const plan = saved
-      ? planChange({ ...home, given }, saved, context.now)
-      : planArrival(home, given, owners, context.now);
+      ? planChange(home, saved, context.now)
+      : planArrival(home, home.given, owners, context.now);
     if (saved) free.delete(saved);
-    if (typeof plan !== 'string' && plan.agentId) numbered.push(plan);
     plans.set(home, plan);
   }
   return plans;

@@ -208,3 +208,16 @@ test('the homes of an agent who is given another role stay in search', async () 
   await wait(0);
   expect(await inSearch()).toEqual(['MLS1', 'MLS2']);
 });
+
+test('a number that its agent already holds stops neither a page nor a claim', async () => {
+  await cast.listing(agent, { mlsNumber: 'MLS1', status: 'draft' });
+  await grant(agent);
+  feed.put('Property', property(2, { ListingId: 'MLS1' }));
+  feed.put('Property', property(3, { ListingId: 'MLS1' }));
+  await sync();
+  for (const n of [1, 2, 3])
+    feed.put('Property', property(n, { ListingId: 'MLS1', ListPrice: 590_000 }));
+  await sync();
+  const { items } = await agent.call(listingsApi.mine);
+  expect(items.map(({ price }) => price).sort()).toEqual(['500000', '590000', '590000']);
+});

@@ -14,6 +14,7 @@ import { listingsMerged } from '../listings/domain-events';
 import { isSameNumber, mightBeAmong, recordsOf } from '../listings/identity';
 import { setListingStatus } from '../listings/status';
 import { isForDisplay } from '../listings/withheld';
+import { withFreeNumbers } from './free-numbers';
 import { planChange, rowOf } from './plan-home';
 
 /** Does to an agent's listing what the feed's record of `home` would. */
@@ -29,7 +30,10 @@ async function follow(context: Context, home: SavedHome, listing: SavedHome): Pr
     isOffered: isOnMarket(home.status),
     mayDisplay: isForDisplay(home),
   };
-  await savePlans(context, [planChange(record, listing, context.now)]);
+  await savePlans(
+    context,
+    await withFreeNumbers(context, [planChange(record, listing, context.now)]),
+  );
 }
 
 /** The agent's own record has their sellers and visitors, so it is the one that stays. */

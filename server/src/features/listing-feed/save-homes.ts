@@ -7,6 +7,7 @@ import { savePlans, type Owners } from '../listing-imports/save-plans';
 import { loadSavedHomes, type SavedHome } from '../listing-imports/saved-homes';
 import { afterListingsChange } from '../listings/after-change';
 import { findClaimants, planArrivals } from './arrivals';
+import { withFreeNumbers } from './free-numbers';
 import { handOverHomes } from './hand-over';
 import { findLinks, saveLinks, unlink, type FeedWrite } from './links';
 import { findMembers } from './members';
@@ -28,7 +29,7 @@ const endsClaimedHome = ({ agentId, saved, home }: FeedWrite): boolean =>
 
 async function saveWrites(context: Context, writes: FeedWrite[], isNews: boolean): Promise<void> {
   if (writes.length === 0) return;
-  const changed = await savePlans(context, writes);
+  const changed = await savePlans(context, await withFreeNumbers(context, writes));
   await saveLinks(context, writes);
   await followWithholding(context, changed);
   await tellAgents(context, idsOf(changed.filter(endsClaimedHome)), 'ended');
