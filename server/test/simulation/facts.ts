@@ -91,6 +91,13 @@ export const without = (ids, others) => ids.filter((id) => !others.includes(id))
 export const homes = (rows, ...status) =>
   where(rows.listings, { status }).filter(({ id }) => whoCan(rows, id, 'lead').length > 0);
 
+/** In search, and not the feed's alone. */
+export const bookableHomes = (rows) =>
+  where(rows.listings, { inSearch: true }).filter(({ agentId }) => agentId);
+
+export const isUnclaimed = (rows, listingId) =>
+  has(rows.listings, { id: listingId, agentId: null }) && has(rows.feedHomes, { listingId });
+
 export const comingEvents = ({ rows, now }) =>
   rows.events.filter(({ end, cancelledAt }) => !cancelledAt && end > now);
 
@@ -98,6 +105,11 @@ export const liveEvents = (town) => comingEvents(town).filter(({ start }) => sta
 
 export const ownerOf = (rows, visit) =>
   visit.buyerId ?? where(rows.visitOwners, { visitId: visit.id })[0]?.buyerId;
+
+/** The account whose visit it is, even if their history has another for that event. */
+export const claimantOf = (rows, visitId) =>
+  byId(rows.visits, visitId)?.buyerId ??
+  where([...rows.visitOwners, ...rows.spareVisitOwners], { visitId })[0]?.buyerId;
 
 /** They did it themselves, or the last step sent them a notice about the home. */
 export const knowsOfStep = (town, userId, listingId) =>

@@ -9,11 +9,12 @@ export async function settleTown(server, cast) {
     people.push(await making);
     return people.at(-1);
   }
-  const agent = (displayName) => add(cast.agent({ displayName }));
+  const agent = (displayName, license) => add(cast.agent({ displayName, ...license }));
   const buyer = (displayName, { agentCode } = {}) => add(cast.buyer({ displayName, agentCode }));
 
   server.admin = await add(cast.admin());
-  const [solo, cover] = [await agent('Sol Solo'), await agent('Cody Cover')];
+  // The others share a member ID, so that a claim on the feed's homes can move between them.
+  const [solo, cover] = [await agent('Sol Solo', { memberId: 'BB100' }), await agent('Cody Cover')];
   const [teamLead, teamAgent] = [await agent('Lee Leader'), await agent('Tam Teammate')];
   const assistant = await add(cast.signUp('agent', 'Ash Assistant'));
   const { id: teamId } = await teamLead.call(teamsApi.start, { name: 'Harbor Team' });
@@ -25,7 +26,7 @@ export async function settleTown(server, cast) {
   await add(cast.seller(teamAgent, teams));
   await add(cast.seller(teamAgent, teams, 'Pat Partner'));
   await cast.event(teamAgent, teams);
-  const solos = await cast.listing(solo, { address: '9 Oak Lane' });
+  const solos = await cast.listing(solo, { address: '9 Oak Lane', description: 'A shady cape.' });
   await add(cast.seller(solo, solos, 'Olive Oak'));
   await cast.event(solo, solos, { start: later(server.clock.now(), DAY), capacity: 2 });
 

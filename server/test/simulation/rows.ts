@@ -37,17 +37,18 @@ function dumpOf({ name, columns }) {
 /** What is unchanged stays the same object, and rows keep the order in which they first appeared. */
 function tableParser() {
   const [parsed, places] = [new Map(), new Map()];
+  const placeOf = (row) => places.get(row.id ?? row);
   let last = { dump: '', rows: [] };
   function parse(text) {
     if (!parsed.has(text)) parsed.set(text, JSON.parse(text));
     const row = parsed.get(text);
-    if (!places.has(row.id)) places.set(row.id, places.size);
+    if (!places.has(row.id ?? row)) places.set(row.id ?? row, places.size);
     return row;
   }
   return (dump) => {
     if (dump === last.dump) return last.rows;
     const rows = dump.split(BETWEEN_ROWS).filter(Boolean).map(parse);
-    last = { dump, rows: rows.sort((one, other) => places.get(one.id) - places.get(other.id)) };
+    last = { dump, rows: rows.sort((one, other) => placeOf(one) - placeOf(other)) };
     return rows;
   };
 }

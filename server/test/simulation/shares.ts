@@ -5,6 +5,7 @@
  * - `invariants`: by the sentence that must always hold, a function that lists what breaks it
  * - `secrets`: lists `{ text, readers, params }`. No reply to anyone else may hold the text, and
  *   they try the reads that take these path parameters.
+ * - `setUp`: adds to the town what no row holds, such as a link's address, as each run starts
  *
  * Each function gets the town:
  * - `rows`, `before`: every table and view, now and before the last step, oldest rows first
@@ -23,6 +24,7 @@ const SHARES = Object.entries(
 
 export const COMMANDS = SHARES.flatMap(({ feature, commands = {}, weights = {} }) =>
   Object.entries(commands).map(([name, act]) => ({
+    feature,
     name: `${feature}.${name}`,
     weight: weights[name] ?? 2,
     act,
@@ -30,6 +32,10 @@ export const COMMANDS = SHARES.flatMap(({ feature, commands = {}, weights = {} }
 );
 
 export const INVARIANTS = SHARES.flatMap(({ invariants = {} }) => Object.entries(invariants));
+
+export async function setUpShares(town) {
+  for (const { setUp } of SHARES) await setUp?.(town);
+}
 
 export function secretsOf(town) {
   const all = SHARES.flatMap(({ secrets }) => secrets?.(town) ?? []);

@@ -1,6 +1,6 @@
 // People of every kind take random steps through the API while the clock moves, and after each step
-// every invariant must hold. SIM_SEED is the first run's seed, SIM_RUNS their number, and SIM_STEPS
-// the most steps in one.
+// every invariant must hold. SIM_SEED is the first run's seed, SIM_RUNS their number, SIM_STEPS the
+// most steps in one, and SIM_FOCUS the features, with commas, that every run dwells on.
 import fc from 'fast-check';
 import { HOUR, MINUTE } from '@open-house/contract/core/time';
 import { beforeAll, expect, test } from 'vitest';
@@ -8,11 +8,12 @@ import { takeSnapshot } from '../snapshot';
 import { useTestServer } from '../test-server';
 import { settleTown } from './people';
 import { countIdsUp, rowReader } from './rows';
-import { anyStep } from './step';
+import { setUpShares } from './shares';
+import { anyStep, someFeatures } from './step';
 import { openTown } from './town';
 
 const { server, cast } = useTestServer();
-const { SIM_SEED = 1, SIM_RUNS = 3, SIM_STEPS = 400, SIM_SHRINK } = process.env;
+const { SIM_SEED = 1, SIM_RUNS = 3, SIM_STEPS = 400, SIM_FOCUS = '', SIM_SHRINK } = process.env;
 const SEEDS = Array.from({ length: SIM_RUNS }, (_, at) => Number(SIM_SEED) + at);
 
 const outcomes = [];
@@ -27,6 +28,7 @@ async function run(steps) {
   await start.restore();
   const readRows = await rowReader(server.db);
   const town = openTown({ server, cast, people, rows: await readRows() });
+  await setUpShares(town);
   await fc
     .asyncModelRun(() => ({ model: town, real: { readRows, outcomes } }), steps)
     .catch((error) => {
@@ -35,7 +37,7 @@ async function run(steps) {
 }
 
 function describeFailure(seed, { town, stack }) {
-  const replay = `SIM_SEED=${seed} SIM_RUNS=1 SIM_STEPS=${SIM_STEPS}`;
+  const replay = `SIM_SEED=${seed} SIM_RUNS=1 SIM_STEPS=${SIM_STEPS} SIM_FOCUS=${SIM_FOCUS}`;
   const lines = [
     ...town.log.slice(SEEDS.length === 1 ? 0 : -6),
     `Last request: ${town.lastRequest}`,
@@ -50,7 +52,8 @@ test.each(SEEDS)(
   'every invariant holds after every step of run %i',
   { timeout: HOUR },
   async (seed) => {
-    const anyRun = fc.commands([anyStep], { maxCommands: Number(SIM_STEPS), size: 'max' });
+    const focus = [...someFeatures(seed), ...SIM_FOCUS.split(',')];
+    const anyRun = fc.commands([anyStep(focus)], { maxCommands: Number(SIM_STEPS), size: 'max' });
     const result = await fc.check(fc.asyncProperty(anyRun, run), {
       ...{ seed, numRuns: 1, unbiased: true },
       ...(SIM_SHRINK ? { skipAllAfterTimeLimit: MINUTE } : { endOnFailure: true }),
@@ -67,6 +70,9 @@ test('the steps mostly succeed, since a refused one proves little', async ({ ann
     ({ name, outcome }) => `${name} (${count(refused, name)} of ${count(tried, name)}) ${outcome}`,
   );
   const tally = [`Refused: ${refused.length} of ${tried.length}`, ...new Set(reasons.sort())];
+  const names = [...new Set(tried.map(({ name }) => name))].sort();
+  const done = names.map((name) => `${name} ${count(tried, name) - count(refused, name)}`);
+  await annotate(`Done: ${done.join(', ')}`);
   await annotate(tally.join('\n'));
 
   expect(refused.length / tried.length).toBeLessThan(0.2);

@@ -5,6 +5,9 @@ import { findLeaks } from './pry';
 import { COMMANDS, INVARIANTS } from './shares';
 import { isRefused, NOTHING_TO_PICK, pickerFor } from './town';
 
+const FEATURES_IN_FOCUS = 6;
+const FOCUS_WEIGHT = 8;
+
 const TIME_PASSES = {
   name: 'time passes',
   weight: Math.ceil(COMMANDS.reduce((sum, { weight }) => sum + weight, 0) / 20),
@@ -53,9 +56,17 @@ const stepOf = ({ name, act }, seed) => ({
   },
 });
 
-export const anyStep = fc.oneof(
-  ...[...COMMANDS, TIME_PASSES].map((command) => ({
-    weight: command.weight,
-    arbitrary: fc.noShrink(fc.nat()).map((seed) => stepOf(command, seed)),
-  })),
-);
+/** A few features for one run to dwell on. With even weights, a long chain of steps is rare. */
+export function someFeatures(seed) {
+  const features = [...new Set(COMMANDS.map(({ feature }) => feature))];
+  const pick = pickerFor(seed);
+  return Array.from({ length: FEATURES_IN_FOCUS }, () => pick(features));
+}
+
+export const anyStep = (focus) =>
+  fc.oneof(
+    ...[...COMMANDS, TIME_PASSES].map((command) => ({
+      weight: command.weight * (focus.includes(command.feature) ? FOCUS_WEIGHT : 1),
+      arbitrary: fc.noShrink(fc.nat()).map((seed) => stepOf(command, seed)),
+    })),
+  );

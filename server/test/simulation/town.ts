@@ -19,7 +19,7 @@ export function openTown({ server, cast, people, rows }) {
   let serial = 0;
   const nextSerial = () => String(++serial).padStart(7, '0');
   const town = {
-    ...{ server, cast, rows, now: server.clock.now() },
+    ...{ server, cast, rows, before: rows, now: server.clock.now() },
     log: [],
     replies: [],
     admit: (person) => everyone.set(person.id, person),

@@ -7,6 +7,7 @@ import {
   comingEvents,
   homes,
   isStandingAgent,
+  isUnclaimed,
   knowsOfStep,
   liveEvents,
   where,
@@ -74,7 +75,10 @@ export const invariants = {
 
   'every event that is yet to start has a host who can open it': (town) =>
     comingEvents(town).filter(
-      ({ hostId, start }) => start > town.now && !isStandingAgent(town.rows, hostId),
+      ({ hostId, start, listingId }) =>
+        start > town.now &&
+        !isUnclaimed(town.rows, listingId) &&
+        !isStandingAgent(town.rows, hostId),
     ),
 
   'everyone who holds a time that changed was told': (town) =>

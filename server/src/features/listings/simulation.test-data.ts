@@ -1,12 +1,15 @@
 import { listingsApi } from '@open-house/contract/listings/endpoints';
+import { isOnMarket } from '@open-house/contract/listings/listing';
 import { HOME } from '../../../test/cast';
 import {
+  adminOf,
   asParty,
   changed,
   consumers,
   has,
   hasStandingAgent,
   homes,
+  isUnclaimed,
   verifiedAgents,
   where,
   whoHas,
@@ -59,18 +62,27 @@ export const commands = {
 export const weights = { publish: 3, withdraw: 1, changePrice: 1, deleteDraft: 1 };
 
 export const invariants = {
-  'every home in search has an agent who can act': ({ rows }) =>
-    where(rows.listings, { inSearch: true }).filter(({ id }) => !hasStandingAgent(rows, id)),
+  "every home in search has an agent who can act, or is the feed's": ({ rows }) =>
+    where(rows.listings, { inSearch: true }).filter(
+      ({ id }) => !hasStandingAgent(rows, id) && !isUnclaimed(rows, id),
+    ),
 
   'only publishing makes a home public': (town) =>
     changed(town, 'listings').filter(
-      ({ isPublic, status, was }) => isPublic && !was?.isPublic && status !== 'active',
+      ({ isPublic, status, was }) =>
+        isPublic && !was?.isPublic && !isOnMarket(status) && !was?.hiddenFor.length,
     ),
 };
 
+/** Two records of one home can share their words, and an admin keeps those that were reported. */
 export const secrets = ({ rows }) =>
-  where(rows.listings, { isPublic: false }).map(({ id: listingId, description }) => ({
-    text: description,
-    readers: whoHas(rows, listingId, 'view'),
-    params: { listingId },
-  }));
+  where(rows.listings, { isPublic: false })
+    .filter(({ description }) => !has(rows.listings, { description, isPublic: true }))
+    .map(({ id: listingId, description }) => ({
+      text: description,
+      readers: [
+        ...whoHas(rows, listingId, 'view'),
+        has(rows.moderationCases, { subjectId: listingId }) && adminOf(rows),
+      ],
+      params: { listingId },
+    }));

@@ -4,10 +4,10 @@ import {
   asParty,
   byId,
   changed,
+  claimantOf,
   column,
   has,
   homes,
-  ownerOf,
   verifiedAgents,
   where,
   whoCan,
@@ -17,11 +17,8 @@ import {
 const write = ({ newId, newText }, call, { threadId }, more) =>
   call(messagesApi.send, { threadId, id: newId(), text: newText('Message'), ...more });
 
-function accountOf(rows, personId) {
-  const visit = byId(rows.visits, personId);
-  if (!visit) return personId;
-  return ownerOf(rows, visit) ?? where(rows.spareVisitOwners, { visitId: personId })[0]?.buyerId;
-}
+/** A guest reads as their visit, until an account claims it. */
+const readerOf = (rows, personId) => claimantOf(rows, personId) ?? personId;
 
 export const commands = {
   async askAgent(town) {
@@ -84,6 +81,13 @@ export const invariants = {
     );
   },
 
+  'a message reaches nobody who has blocked its sender': (town) =>
+    changed(town, 'messages').flatMap(({ was, id: messageId, threadId, senderId }) => {
+      const blockedId = senderId ?? byId(town.rows.threads, threadId).visitId;
+      const personId = was ? [] : column(where(town.rows.blocks, { blockedId }), 'blockerId');
+      return where(town.rows.threadLogs, { messageId, personId });
+    }),
+
   'no visitor who had an agent is written to': ({ rows }) =>
     rows.messages.filter(
       ({ threadId, senderId }) =>
@@ -95,5 +99,5 @@ export const secrets = ({ rows }) =>
   rows.messages.map(({ id: messageId, text, threadId }) => ({
     text,
     params: { threadId },
-    readers: where(rows.threadLogs, { messageId }).map(({ personId }) => accountOf(rows, personId)),
+    readers: where(rows.threadLogs, { messageId }).map(({ personId }) => readerOf(rows, personId)),
   }));

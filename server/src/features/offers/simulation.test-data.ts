@@ -72,12 +72,20 @@ export const invariants = {
     ),
 };
 
+/** Who reads an offer by link. Its page is also the reply to the form that made it. */
+export const holdersOf = ({ before, step }, offerId) =>
+  byId(before.offers, offerId) ? [offerId] : step.callers;
+
 // A closing shows its buyer's name to more people.
-export const secrets = ({ rows }) =>
-  rows.offers
-    .filter(({ id }) => !has(rows.offerEntries, { offerId: id, kind: 'accepted' }))
-    .map(({ id: offerId, listingId, senderId, buyerName }) => ({
+export const secrets = (town) =>
+  town.rows.offers
+    .filter(({ id }) => !has(town.rows.offerEntries, { offerId: id, kind: 'accepted' }))
+    .map(({ id: offerId, listingId, road, senderId, buyerName }) => ({
       text: buyerName,
-      readers: [senderId, ...whoHas(rows, listingId, 'follow')],
+      readers: [
+        senderId,
+        ...(road === 'link' ? holdersOf(town, offerId) : []),
+        ...whoHas(town.rows, listingId, 'follow'),
+      ],
       params: { offerId, listingId },
     }));

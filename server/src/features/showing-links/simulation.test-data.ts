@@ -1,7 +1,7 @@
 import { links } from '@open-house/contract/core/links';
 import { showingLinksApi } from '@open-house/contract/showing-links/endpoints';
 import { browse } from '../../../test/simulation/browse';
-import { asParty, changed, where, whoHas } from '../../../test/simulation/facts';
+import { asParty, bookableHomes, changed, where, whoHas } from '../../../test/simulation/facts';
 import { someHour } from '../../../test/simulation/times';
 import { bookings, hasLink, openShowing } from '../showings/simulated.test-data';
 
@@ -17,7 +17,7 @@ const changeable = ({ rows, now }) => [
 export const commands = {
   async ask(town) {
     const { rows, pick, newId, newText, server } = town;
-    const { id } = pick(where(rows.listings, { inSearch: true }));
+    const { id } = pick(bookableHomes(rows));
     const codePage = await (
       await browse(town, null, links.bookShowing(id))
     ).submit({

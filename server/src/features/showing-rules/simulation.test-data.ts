@@ -1,12 +1,12 @@
 import { showingRulesApi } from '@open-house/contract/showing-rules/endpoints';
-import { asParty, where } from '../../../test/simulation/facts';
+import { asParty, bookableHomes } from '../../../test/simulation/facts';
 
 /** Each home's own, since words that two secrets share are not traced. */
 export const entryCodeOf = (listingId) => `LOCKBOX ${listingId}`;
 
 export const commands = {
   save(town) {
-    const { id: listingId } = town.pick(where(town.rows.listings, { inSearch: true }));
+    const { id: listingId } = town.pick(bookableHomes(town.rows));
     const rules = {
       approval: town.pick(['agent', 'sellers', 'none']),
       entryCode: entryCodeOf(listingId),

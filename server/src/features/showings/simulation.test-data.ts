@@ -4,6 +4,7 @@ import { showingsApi } from '@open-house/contract/showings/endpoints';
 import {
   agentOf,
   asParty,
+  bookableHomes,
   byId,
   consumers,
   has,
@@ -18,7 +19,7 @@ const booked = (rows) => where(rows.showingRequests, { status: 'confirmed' });
 const onTheApp = (requests) => requests.filter(({ buyerId, agentId }) => buyerId ?? agentId);
 
 const wishOf = (town) => ({
-  listingId: town.pick(where(town.rows.listings, { inSearch: true })).id,
+  listingId: town.pick(bookableHomes(town.rows)).id,
   slots: [...new Set([someHour(town), someHour(town)])],
 });
 
