@@ -16,7 +16,7 @@ import { valuesOf } from '../core/words';
 import { MAX_HOUSEHOLD_MEMBERS } from '../households/household';
 import { hasLeftMarket, listingBrief, type ListingBrief } from '../listings/listing';
 import { listingInput } from '../listings/listing-input';
-import { milestone, type Milestone } from './milestone';
+import { step, type Step } from './step';
 import { mortgage } from './mortgage';
 import { ACCOUNT_ROLES, roleOf } from './roles';
 
@@ -107,7 +107,7 @@ export const closing = object({
   mayRun: reply.flag,
   mayKeep: reply.flag,
   mortgage,
-  milestones: reply.list(milestone),
+  milestones: reply.list(step),
 });
 export type Closing = InferType<typeof closing>;
 
@@ -118,7 +118,7 @@ export const isUnderWay = ({ status, listing }: Progress): boolean =>
   status === 'open' && !hasLeftMarket(listing.status);
 
 /** Those that wait on whoever read the closing, soonest first. The day itself is everyone's. */
-export const yourSteps = (closing: Closing): Milestone[] =>
+export const yourSteps = (closing: Closing): Step[] =>
   closing.milestones.filter(
     ({ kind, owner, done }) => !done && kind !== 'closing' && owner === roleOf(closing),
   );

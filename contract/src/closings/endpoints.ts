@@ -6,7 +6,7 @@ import { invitationInput } from '../invitations/invitation';
 import { listingBrief } from '../listings/listing';
 import { listingInput } from '../listings/listing-input';
 import { acceptedOffer, closing, closingDates, closingTerms, purchase } from './closing';
-import { dueStep, stepInput } from './milestone';
+import { dueStep, stepInput } from './step';
 import { mortgage } from './mortgage';
 
 const reading = { method: 'GET', topics: ['closings', 'listings', 'clients'] } as const;

@@ -1,9 +1,9 @@
 import type { Closing, ClosingDates } from './closing';
 import { addDays, daysBetween, earlierOf, laterOf, type Day } from '../core/days';
-import type { Milestone } from './milestone';
+import type { Step } from './step';
 import { disclosureDeadlines } from './mortgage-clock';
 
-export type Move = Milestone & { movesTo: Day };
+export type Move = Step & { movesTo: Day };
 
 /** The steps that new dates move. The preview and the server both go by this. */
 export function planMove(
@@ -13,7 +13,7 @@ export function planMove(
   const acceptanceShift = daysBetween(closing.acceptedOn, acceptedOn);
   const closingShift = daysBetween(closing.closingOn, closingOn);
 
-  function newDueOf({ kind, due, done, followsClosing, followsAcceptance }: Milestone): Day {
+  function newDueOf({ kind, due, done, followsClosing, followsAcceptance }: Step): Day {
     if (kind === 'closing_disclosure') return disclosureDeadlines(closingOn).receiveBy;
     if (done) return due;
     if (followsClosing) return laterOf(acceptedOn, addDays(due, closingShift));

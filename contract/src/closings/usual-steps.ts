@@ -2,7 +2,7 @@ import { addDays, earlierOf, laterOf, type Day } from '../core/days';
 import { valuesOf } from '../core/words';
 import { addBusinessDays, whyBanksAreShut } from './business-days';
 import type { AcceptedOffer, ClosingDates } from './closing';
-import type { Milestone } from './milestone';
+import type { Step } from './step';
 
 const CONTINGENCY_STEPS = {
   appraisal: { title: 'Appraisal', owner: 'lender' },
@@ -17,7 +17,7 @@ export interface OfferDates {
   contingencies?: Partial<Record<Contingency, Day | null>>;
 }
 
-type UsualStep = Pick<Milestone, 'title' | 'owner'> & {
+type UsualStep = Pick<Step, 'title' | 'owner'> & {
   kind?: 'deposit';
   contingency?: Contingency;
   needsLoan?: true;
@@ -87,8 +87,8 @@ export function usualClosingDay(state: string, acceptedOn: Day): Day {
   return addBusinessDays(addDays(acceptedOn, usualDaysToClose(state) - 1), 1, isBankingDay);
 }
 
-export type DatedStep = Pick<Milestone, 'kind' | 'title' | 'owner' | 'due' | 'followsClosing'> &
-  Partial<Pick<Milestone, 'followsAcceptance' | 'amount'>>;
+export type DatedStep = Pick<Step, 'kind' | 'title' | 'owner' | 'due' | 'followsClosing'> &
+  Partial<Pick<Step, 'followsAcceptance' | 'amount'>>;
 
 /** In a quick closing, a step that would fall after its eve is brought forward to that. */
 function dated(step: UsualStep, { acceptedOn, closingOn }: ClosingDates): DatedStep {
@@ -102,10 +102,7 @@ function dated(step: UsualStep, { acceptedOn, closingOn }: ClosingDates): DatedS
 }
 
 /** A date that the offer spells out moves with no other. */
-function fixed(
-  { title, owner }: Pick<Milestone, 'title' | 'owner'>,
-  due?: Day | null,
-): DatedStep[] {
+function fixed({ title, owner }: Pick<Step, 'title' | 'owner'>, due?: Day | null): DatedStep[] {
   return due ? [{ kind: 'step', title, owner, due, followsClosing: false }] : [];
 }
 

@@ -1,4 +1,4 @@
-import type { StepInput } from '@open-house/contract/closings/milestone';
+import type { StepInput } from '@open-house/contract/closings/step';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Choices } from '@/ui/form/choice-field';

@@ -4,7 +4,7 @@ import {
   yourSteps,
   type Closing,
 } from '@open-house/contract/closings/closing';
-import { isOverdue } from '@open-house/contract/closings/milestone';
+import { isOverdue } from '@open-house/contract/closings/step';
 import type { Day } from '@open-house/contract/core/days';
 import { formatMoney } from '@open-house/contract/core/money';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';

@@ -1,4 +1,4 @@
-import { WIRE_WARNING } from '@open-house/contract/closings/milestone';
+import { WIRE_WARNING } from '@open-house/contract/closings/step';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';

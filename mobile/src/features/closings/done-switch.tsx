@@ -1,6 +1,6 @@
 import type { Closing } from '@open-house/contract/closings/closing';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
-import type { Milestone } from '@open-house/contract/closings/milestone';
+import type { Step } from '@open-house/contract/closings/step';
 import type { Day } from '@open-house/contract/core/days';
 import type { ReactElement } from 'react';
 import { useWrite } from '@/api/writes';
@@ -9,7 +9,7 @@ import { useToday } from './use-today';
 
 interface DoneSwitchProps {
   closing: Closing;
-  step: Milestone;
+  step: Step;
   onSaved?: (doneOn: Day | null) => void;
 }
 

@@ -1,6 +1,6 @@
 import { dayInWords } from '@open-house/contract/core/days';
 import { closingsApi } from '@open-house/contract/closings/endpoints';
-import type { DueStep } from '@open-house/contract/closings/milestone';
+import type { DueStep } from '@open-house/contract/closings/step';
 import { dotted } from '@open-house/contract/core/words';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';

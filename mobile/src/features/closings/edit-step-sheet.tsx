@@ -4,10 +4,10 @@ import {
   depositInput,
   isSetByHand,
   stepInput,
-  type Milestone,
-  type MilestoneKind,
+  type Step,
+  type StepKind,
   type StepInput,
-} from '@open-house/contract/closings/milestone';
+} from '@open-house/contract/closings/step';
 import { roleOf } from '@open-house/contract/closings/roles';
 import { dayInWords } from '@open-house/contract/core/days';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -33,9 +33,9 @@ const DATE_SOURCES = {
 
 interface EditStepProps {
   closing: Closing;
-  kind: MilestoneKind;
+  kind: StepKind;
   /** Without one, the sheet adds a step. */
-  step?: Milestone;
+  step?: Step;
   onClose: () => void;
 }
 
@@ -71,7 +71,7 @@ export function EditStepSheet({ closing, kind, step, onClose }: EditStepProps): 
     await form.handleSubmit((input) => save(input).then(open))();
   }
 
-  async function remove({ id: milestoneId, title }: Milestone): Promise<void> {
+  async function remove({ id: milestoneId, title }: Step): Promise<void> {
     onClose();
     const question = {
       title: `Remove this ${noun}?`,

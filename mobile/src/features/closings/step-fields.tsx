@@ -1,5 +1,5 @@
 import type { Closing } from '@open-house/contract/closings/closing';
-import type { Milestone, StepInput } from '@open-house/contract/closings/milestone';
+import type { Step, StepInput } from '@open-house/contract/closings/step';
 import { ROLES, sideOf, SIDES } from '@open-house/contract/closings/roles';
 import { valuesOf } from '@open-house/contract/core/words';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { TextField } from '@/ui/form/text-field';
 import type { Form } from '@/ui/form/use-form';
 import { AnchorField } from './anchor-field';
 
-interface StepFieldsProps extends Pick<Milestone, 'kind' | 'done'> {
+interface StepFieldsProps extends Pick<Step, 'kind' | 'done'> {
   form: Form<StepInput>;
   closing: Closing;
   /** In place of the date, for a step whose date is set elsewhere. */

@@ -1,5 +1,5 @@
 import { isUnderWay, type Closing } from '@open-house/contract/closings/closing';
-import { describeStep, nameOf, type Milestone } from '@open-house/contract/closings/milestone';
+import { describeStep, nameOf, type Step } from '@open-house/contract/closings/step';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Icon } from '@/ui/icon';
@@ -13,11 +13,7 @@ export interface StepsProps {
   openStep: (step: ChosenStep) => void;
 }
 
-export function StepLink({
-  closing,
-  step,
-  openStep,
-}: StepsProps & { step: Milestone }): ReactElement {
+export function StepLink({ closing, step, openStep }: StepsProps & { step: Step }): ReactElement {
   const today = useToday(closing.listing);
   return (
     <ListRow

@@ -7,9 +7,9 @@ import {
   isSetByHand,
   mayTick,
   nameOf,
-  type Milestone,
-  type MilestoneKind,
-} from '@open-house/contract/closings/milestone';
+  type Step,
+  type StepKind,
+} from '@open-house/contract/closings/step';
 import { roleOf, ROLES } from '@open-house/contract/closings/roles';
 import { addDays } from '@open-house/contract/core/days';
 import { countOf, dotted } from '@open-house/contract/core/words';
@@ -39,7 +39,7 @@ import { DueBadge } from './due-badge';
 import { useFinishClosing } from './use-finish-closing';
 import { useToday } from './use-today';
 
-const ICONS: Record<MilestoneKind, IconType> = {
+const ICONS: Record<StepKind, IconType> = {
   step: Calendar,
   deposit: Banknote,
   loan_estimate: Landmark,
@@ -49,11 +49,11 @@ const ICONS: Record<MilestoneKind, IconType> = {
 
 interface StepRowProps {
   closing: Closing;
-  step: Milestone;
+  step: Step;
   onOpen: Action;
 }
 
-function useTick(closing: Closing, step: Milestone): { done: boolean; tick: Action } {
+function useTick(closing: Closing, step: Step): { done: boolean; tick: Action } {
   const { id: milestoneId, closingId, kind } = step;
   const tickStep = useWrite(closingsApi.tickStep);
   const finishClosing = useFinishClosing(closing);

@@ -5,8 +5,8 @@ import {
   mayTick,
   nameOf,
   WIRE_WARNING,
-  type Milestone,
-} from '@open-house/contract/closings/milestone';
+  type Step,
+} from '@open-house/contract/closings/step';
 import { ROLES } from '@open-house/contract/closings/roles';
 import { dotted } from '@open-house/contract/core/words';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ import { DoneSwitch } from './done-switch';
 import { EditStepSheet } from './edit-step-sheet';
 
 /** A step, or the kind of a new one. */
-export type ChosenStep = Milestone | 'step' | 'deposit';
+export type ChosenStep = Step | 'step' | 'deposit';
 
 interface StepSheetProps {
   closing: Closing;

@@ -14,7 +14,7 @@ import { overtake } from '../../../test/overtake';
 import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
 import { pdfOf } from '../../files/pdf.test-data';
 import { closingWithBothSides } from '../closings/closing.test-data';
-import { milestoneReminders } from '../closings/reminders';
+import { stepReminders } from '../closings/reminders';
 import { browserOf } from '../door/browser.test-data';
 import { uploadTo } from '../offer-links/link.test-data';
 import { inviteByLink } from './participant.test-data';
@@ -198,7 +198,7 @@ test('they hear when what they see moves, are reminded of their own, and no more
   for (const title of ['Move out', 'Home inspection', 'Mortgage commitment'])
     await moveTo(title, '2037-03-03');
   server.clock.advance(DAY);
-  await server.runJob(milestoneReminders);
+  await server.runJob(stepReminders);
   await server.runJobs();
   await agent.call(privateLinksApi.revoke, { linkId });
   await act(agent, closingsApi.fallThrough, { relist: true });

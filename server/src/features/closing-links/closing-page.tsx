@@ -1,5 +1,5 @@
 import { headlineOf, isUnderWay } from '@open-house/contract/closings/closing';
-import { WIRE_WARNING } from '@open-house/contract/closings/milestone';
+import { WIRE_WARNING } from '@open-house/contract/closings/step';
 import { ROLES } from '@open-house/contract/closings/roles';
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { links } from '@open-house/contract/core/links';

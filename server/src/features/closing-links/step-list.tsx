@@ -1,10 +1,10 @@
-import { describeStep, isOverdue, nameOf } from '@open-house/contract/closings/milestone';
+import { describeStep, isOverdue, nameOf } from '@open-house/contract/closings/step';
 import { ROLES } from '@open-house/contract/closings/roles';
 import type { Day } from '@open-house/contract/core/days';
 import { dotted } from '@open-house/contract/core/words';
 import type { ComponentChildren, VNode } from 'preact';
 import { Badge, Section } from '../../pages/parts';
-import type { MilestoneRow } from '../closings/tables';
+import type { StepRow } from '../closings/tables';
 import type { ParticipantRow } from './tables';
 import { ticksStep } from './their-part';
 
@@ -18,14 +18,14 @@ export const STEP_STYLES = `
 
 interface StepListProps {
   title: string;
-  steps: MilestoneRow[];
+  steps: StepRow[];
   participant: ParticipantRow;
   /** Null while the closing is on hold or has ended. */
   today: Day | null;
   children?: ComponentChildren;
 }
 
-function TickForm({ step: { id, kind, title, done } }: { step: MilestoneRow }): VNode {
+function TickForm({ step: { id, kind, title, done } }: { step: StepRow }): VNode {
   const label = done ? 'Undo' : `Mark ${kind === 'deposit' ? 'received' : 'done'}`;
   return (
     <form method="post">

@@ -15,7 +15,7 @@ import { PdfForm } from '../../pages/pdf-form';
 import { addFile } from '../closing-files/files';
 import type { ClosingFileRow } from '../closing-files/tables';
 import { changeClosing } from '../closings/guarded-closing';
-import type { MilestoneRow } from '../closings/tables';
+import type { StepRow } from '../closings/tables';
 import { tell } from '../closings/tell';
 import type { LinkPageContext } from '../private-links/link-page';
 import { openLink } from '../private-links/open-link';
@@ -34,7 +34,7 @@ interface FilesProps {
   holder: Holder;
   files: ClosingFileRow[];
   /** None once the closing takes no more files. */
-  steps: MilestoneRow[];
+  steps: StepRow[];
 }
 
 export function Files({ holder: { link, participant }, files, steps }: FilesProps): VNode | null {

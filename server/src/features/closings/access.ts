@@ -1,4 +1,4 @@
-import { isSeenBy, mayEdit, mayTick } from '@open-house/contract/closings/milestone';
+import { isSeenBy, mayEdit, mayTick } from '@open-house/contract/closings/step';
 import { actsForSide, sideOf, type ClosingRights } from '@open-house/contract/closings/roles';
 import { NOT_ALLOWED, NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import { signedIn, verifiedAgent, type SignedIn } from '../../access/roles';
@@ -7,8 +7,8 @@ import type { Context } from '../../services';
 import { rightsIn } from '../parties/closing-parties';
 import { requireRight } from '../parties/parties';
 import { loadClosing, type GuardedClosing } from './guarded-closing';
-import { milestonesOf } from './milestones';
-import type { MilestoneRow } from './tables';
+import { stepsOf } from './step-rows';
+import type { StepRow } from './tables';
 
 export interface ClosingGrant extends SignedIn {
   closing: GuardedClosing;
@@ -38,12 +38,12 @@ export const closingSideAgent = partyWho(actsForSide);
 /** The sellers, the buyers, and those who work for either now. */
 export const closingParty = partyWho(() => true);
 
-export async function visibleSteps(context: Context & ClosingGrant): Promise<MilestoneRow[]> {
-  const steps = await milestonesOf(context, context.closing);
+export async function visibleSteps(context: Context & ClosingGrant): Promise<StepRow[]> {
+  const steps = await stepsOf(context, context.closing);
   return steps.filter((step) => isSeenBy(sideOf(context.rights.yourRole), step));
 }
 
-export async function loadStep(context: Context & ClosingGrant, id: string): Promise<MilestoneRow> {
+export async function loadStep(context: Context & ClosingGrant, id: string): Promise<StepRow> {
   return (await visibleSteps(context)).find((step) => step.id === id) ?? refuse(NOT_FOUND);
 }
 

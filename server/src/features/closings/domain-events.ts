@@ -2,7 +2,7 @@ import type { Side } from '@open-house/contract/closings/roles';
 import type { DomainEvent } from '../../domain-events';
 import type { Notice } from '../notifications/notify';
 import type { GuardedClosing } from './guarded-closing';
-import type { MilestoneRow } from './tables';
+import type { StepRow } from './tables';
 
 export const closingStarted: DomainEvent<GuardedClosing> = { name: 'closingStarted' };
 
@@ -23,7 +23,7 @@ export interface News extends Pick<Notice, 'title' | 'body' | 'aboutUserId'> {
   closing: GuardedClosing;
   type?: Notice['type'];
   /** It reaches only those who can see this step. */
-  step?: MilestoneRow;
+  step?: StepRow;
   /** Narrows that to the step's owner, to those who keep the closing, or to one side's accounts. */
   only?: 'owner' | 'keepers' | Side;
 }

@@ -31,7 +31,7 @@ import { meetingsAtClosings } from './meetings';
 import { saveMortgage } from './mortgage';
 import { leaveClosings, startPurchase } from './purchases';
 import { findLatestClosing, pageOfClosings, pageOfDueSteps, readClosing } from './read-closings';
-import { milestoneReminders } from './reminders';
+import { stepReminders } from './reminders';
 import { startClosing } from './start-closing';
 import { stepEntries } from './step-entries';
 import { addStep, editStep, removeStep, tickStep } from './steps';
@@ -87,7 +87,7 @@ export const closings = defineFeature(closingsApi, {
     join: joinClosing,
     removeBuyer: (request) => changeClosing(request, removeBuyer),
   },
-  jobs: [milestoneReminders],
+  jobs: [stepReminders],
   subscriptions: [
     meetingsAtClosings,
     stepEntries,

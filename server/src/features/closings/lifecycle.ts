@@ -24,7 +24,7 @@ import {
   updateClosing,
   type GuardedClosing,
 } from './guarded-closing';
-import { milestonesOf, updateMilestone } from './milestones';
+import { stepsOf, updateStep } from './step-rows';
 import { riskOf } from './mortgage';
 import { tell } from './tell';
 
@@ -50,8 +50,8 @@ async function setDates(
   closing: GuardedClosing,
   dates: ClosingDates,
 ): Promise<Move[]> {
-  const moves = planMove({ ...closing, milestones: await milestonesOf(context, closing) }, dates);
-  for (const move of moves) await updateMilestone(context, closing, move, { due: move.movesTo });
+  const moves = planMove({ ...closing, milestones: await stepsOf(context, closing) }, dates);
+  for (const move of moves) await updateStep(context, closing, move, { due: move.movesTo });
   await updateClosing(context, closing, dates);
   return moves;
 }

@@ -15,19 +15,13 @@ import { INVALID, refuse } from '@open-house/contract/core/errors';
 import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
 import { updateClosing, type GuardedClosing } from './guarded-closing';
-import {
-  deleteMilestone,
-  insertMilestones,
-  milestonesOf,
-  updateMilestone,
-  type NewMilestone,
-} from './milestones';
+import { deleteStep, insertSteps, stepsOf, updateStep, type NewStep } from './step-rows';
 import { tell } from './tell';
 
 /** The lender's deadlines as steps, so that they get the same reminders and calendar as the rest. */
-export function lenderSteps({ mortgage, closingOn }: GuardedClosing): NewMilestone[] {
+export function lenderSteps({ mortgage, closingOn }: GuardedClosing): NewStep[] {
   if (!mortgage.financed) return [];
-  const disclosure: NewMilestone = {
+  const disclosure: NewStep = {
     kind: 'closing_disclosure',
     title: 'Closing Disclosure to the buyer',
     owner: 'lender',
@@ -36,7 +30,7 @@ export function lenderSteps({ mortgage, closingOn }: GuardedClosing): NewMilesto
     followsClosing: true,
   };
   if (!mortgage.appliedOn) return [disclosure];
-  const estimate: NewMilestone = {
+  const estimate: NewStep = {
     kind: 'loan_estimate',
     title: 'Loan Estimate to the buyer',
     owner: 'lender',
@@ -48,25 +42,25 @@ export function lenderSteps({ mortgage, closingOn }: GuardedClosing): NewMilesto
 }
 
 async function syncLenderSteps(context: Context, closing: GuardedClosing): Promise<void> {
-  const present = await milestonesOf(context, closing);
+  const present = await stepsOf(context, closing);
   for (const kind of ['loan_estimate', 'closing_disclosure']) {
     const step = present.find((each) => each.kind === kind);
     const wanted = lenderSteps(closing).find((each) => each.kind === kind);
     if (step && wanted)
-      await updateMilestone(context, closing, step, { due: wanted.due, done: wanted.done });
-    else if (step) await deleteMilestone(context, step);
-    else if (wanted) await insertMilestones(context, closing, [wanted]);
+      await updateStep(context, closing, step, { due: wanted.due, done: wanted.done });
+    else if (step) await deleteStep(context, step);
+    else if (wanted) await insertSteps(context, closing, [wanted]);
   }
 }
 
 /** A usual step that the agent has ticked or renamed is theirs, and stays. */
 async function followFinancing(context: Context, closing: GuardedClosing): Promise<void> {
-  const present = await milestonesOf(context, closing);
+  const present = await stepsOf(context, closing);
   for (const usual of usualLoanSteps(closing.state, closing)) {
     const step = present.find(({ kind, title }) => kind === 'step' && title === usual.title);
     if (closing.mortgage.financed && !step)
-      await insertMilestones(context, closing, [{ ...usual, isInContract: true }]);
-    if (!closing.mortgage.financed && step && !step.done) await deleteMilestone(context, step);
+      await insertSteps(context, closing, [{ ...usual, isInContract: true }]);
+    if (!closing.mortgage.financed && step && !step.done) await deleteStep(context, step);
   }
 }
 

@@ -12,7 +12,7 @@ import { overtake } from '../../../test/overtake';
 import { tablesHolding } from '../../../test/tables-holding';
 import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
 import { joinAsBuyer, PURCHASE } from './closing.test-data';
-import { milestoneReminders } from './reminders';
+import { stepReminders } from './reminders';
 import { startClosing } from './start-closing';
 
 const { server, cast } = useTestServer();
@@ -127,7 +127,7 @@ describe('from accepted terms', () => {
       NOT_ALLOWED,
     );
     server.clock.advance(DAY);
-    await server.runJob(milestoneReminders);
+    await server.runJob(stepReminders);
 
     for (const [person, own, others] of [
       [agent, 'Payoff', 'Lock the rate'],
@@ -198,7 +198,7 @@ describe('on a home that is not listed here', () => {
     });
     expect(isUnderWay(closing)).toBe(true);
     server.clock.advance(11 * DAY);
-    await server.runJob(milestoneReminders);
+    await server.runJob(stepReminders);
     expect(await newsOf(buyer, 'milestone_due')).toEqual(['Due tomorrow: Home inspection']);
 
     await expectRefusal(act(buyer, closingsApi.finish), NOT_ALLOWED);

@@ -1,5 +1,5 @@
 import type { Closing } from '@open-house/contract/closings/closing';
-import { DUE_SOON_DAYS, isSeenBy, type DueStep } from '@open-house/contract/closings/milestone';
+import { DUE_SOON_DAYS, isSeenBy, type DueStep } from '@open-house/contract/closings/step';
 import { sideOf } from '@open-house/contract/closings/roles';
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
 import type { Page } from '@open-house/contract/core/reply';
@@ -17,7 +17,7 @@ import {
   selectGuardedClosings,
   type GuardedClosing,
 } from './guarded-closing';
-import { milestonesOf } from './milestones';
+import { stepsOf } from './step-rows';
 
 const CLOSINGS_PER_PAGE = 10;
 const STEPS_PER_PAGE = 5;
@@ -38,7 +38,7 @@ async function asCallerSees(
   context: Context & SignedIn,
   closings: (GuardedClosing & Pick<Closing, 'listing' | 'inviteExpiresAt'>)[],
 ): Promise<Closing[]> {
-  const steps = await milestonesOf(context, ...closings);
+  const steps = await stepsOf(context, ...closings);
   return closings.flatMap((closing) => {
     const rights = rightsIn(closing, context.caller);
     if (!rights) return [];

@@ -4,7 +4,7 @@ import { listingsApi } from '@open-house/contract/listings/endpoints';
 import { beforeEach, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
 import { TEST_START, useTestServer } from '../../../test/test-server';
-import { milestoneReminders } from './reminders';
+import { stepReminders } from './reminders';
 import { acceptOffer, joinAsBuyer } from './closing.test-data';
 
 const { server, cast } = useTestServer();
@@ -29,7 +29,7 @@ beforeEach(async () => {
 
 async function remindersAt(reading, person = agent, timeZone = 'America/New_York') {
   server.clock.set(fromWallClock(`2037-${reading}`, timeZone));
-  await server.runJob(milestoneReminders);
+  await server.runJob(stepReminders);
   const due = await noticesOf(server, person, 'milestone_due');
   const overdue = await noticesOf(server, person, 'milestone_overdue');
   return [...due, ...overdue].map(({ title }) => title);

@@ -1,4 +1,4 @@
-import { describeDue } from '@open-house/contract/closings/milestone';
+import { describeDue } from '@open-house/contract/closings/step';
 import { ROLES } from '@open-house/contract/closings/roles';
 import { addDays, distanceInWords, type Day } from '@open-house/contract/core/days';
 import { HOUR, later, type Instant } from '@open-house/contract/core/time';
@@ -12,7 +12,7 @@ import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
 import type { News } from './domain-events';
 import { isUnderWay, loadClosings, type GuardedClosing } from './guarded-closing';
-import type { MilestoneRow } from './tables';
+import type { StepRow } from './tables';
 import { tellEach } from './tell';
 
 const DAYS_OF_NOTICE = 2;
@@ -39,7 +39,7 @@ export function dueOn(
   return { due, remindAt: planned > soonest ? planned : soonest };
 }
 
-function reminderOf(context: Context, closing: GuardedClosing, step: MilestoneRow): Reminder {
+function reminderOf(context: Context, closing: GuardedClosing, step: StepRow): Reminder {
   const { title, due } = step;
   const today = todayAt(context, closing);
   const isMissed = due < today;
@@ -92,7 +92,7 @@ async function remindBatch(context: Context): Promise<number> {
   return steps.length;
 }
 
-export const milestoneReminders: Job<unknown> = {
+export const stepReminders: Job<unknown> = {
   name: 'milestone-reminders',
   schedule: '*/15 * * * *',
   run: (context) => drain(context, remindBatch),

@@ -22,7 +22,7 @@ import {
   type GuardedClosing,
 } from './guarded-closing';
 import { checkAcceptance } from './lifecycle';
-import { insertMilestones } from './milestones';
+import { insertSteps } from './step-rows';
 import { lenderSteps } from './mortgage';
 import { tell } from './tell';
 
@@ -78,7 +78,7 @@ export async function layOutClosing(
     await addToClosing(context, { closingId, userId: terms.buyersAgentId, part: 'buyer_agent' });
 
   const closing = await loadClosing(context, closingId);
-  await insertMilestones(context, closing, [
+  await insertSteps(context, closing, [
     ...usualSteps(home.state, terms).map((step) => ({ ...step, isInContract: true })),
     ...lenderSteps(closing),
     {

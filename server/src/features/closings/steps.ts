@@ -8,9 +8,9 @@ import type { closingsApi } from '@open-house/contract/closings/endpoints';
 import {
   describeDue,
   isSetByHand,
-  type Milestone,
+  type Step,
   type StepInput,
-} from '@open-house/contract/closings/milestone';
+} from '@open-house/contract/closings/step';
 import { roleOf, sideOf } from '@open-house/contract/closings/roles';
 import { NOT_YET } from '@open-house/contract/core/days';
 import type { Input } from '@open-house/contract/core/endpoint';
@@ -21,18 +21,18 @@ import type { Context } from '../../services';
 import { todayAt } from '../listings/today-at';
 import { loadStep, visibleSteps, type ClosingGrant } from './access';
 import type { GuardedClosing } from './guarded-closing';
-import { deleteMilestone, insertMilestones, updateMilestone } from './milestones';
-import type { MilestoneRow } from './tables';
+import { deleteStep, insertSteps, updateStep } from './step-rows';
+import type { StepRow } from './tables';
 import { tell } from './tell';
 
 export type StepRequest = Context & ClosingGrant & { params: { milestoneId: string } };
 type StepChanges = Input<typeof closingsApi.editStep>;
-type Settings = Pick<Milestone, 'owner' | 'privateTo' | 'followsClosing' | 'followsAcceptance'>;
+type Settings = Pick<Step, 'owner' | 'privateTo' | 'followsClosing' | 'followsAcceptance'>;
 
 /** Of the closing and the lender's steps, nobody sets these. */
 const SET_BY_HAND = ['due', 'privateTo', 'followsClosing', 'followsAcceptance'] as const;
 
-function setByHand(step: MilestoneRow): MilestoneRow {
+function setByHand(step: StepRow): StepRow {
   return isSetByHand(step.kind) ? step : refuse(SET_BY_THE_CLOSING);
 }
 
@@ -49,7 +49,7 @@ function settingsFrom({ rights }: ClosingGrant, input: StepChanges, step?: Setti
   return { owner, privateTo: isPrivate ? side : null, followsClosing, followsAcceptance };
 }
 
-function tellOwner(context: Context & ClosingGrant, step: MilestoneRow): Promise<void> {
+function tellOwner(context: Context & ClosingGrant, step: StepRow): Promise<void> {
   const { closing } = context;
   const body = dotted(closing.address, describeDue(step));
   return tell(context, closing, { step, only: 'owner', title: `Yours to do: ${step.title}`, body });
@@ -62,7 +62,7 @@ export async function addStep(
   const { id, title, due, time, amount } = input;
   if (await findCreated(context, 'milestones', id, { closingId: closing.id })) return;
   if ((await visibleSteps(context)).length >= MAX_STEPS) refuse(TOO_MANY_STEPS);
-  const added = await insertMilestones(context, closing, [
+  const added = await insertSteps(context, closing, [
     {
       id,
       kind: amount ? 'deposit' : 'step',
@@ -89,7 +89,7 @@ export async function editStep(context: StepRequest & { input: StepChanges }): P
     doneOn: before.done ? (input.doneOn ?? before.doneOn) : null,
   };
   if (SET_BY_HAND.some((field) => changes[field] !== before[field])) setByHand(before);
-  const step = await updateMilestone(context, closing, before, changes);
+  const step = await updateStep(context, closing, before, changes);
 
   if (step.owner !== before.owner) await tellOwner(context, step);
   if (step.due !== before.due || step.time !== before.time)
@@ -103,12 +103,12 @@ export async function editStep(context: StepRequest & { input: StepChanges }): P
 /** Everyone who sees a deposit hears that it has arrived. */
 export async function setDone(
   context: Context & { closing: GuardedClosing },
-  step: MilestoneRow,
+  step: StepRow,
   { done, isByKeeper }: { done: boolean; isByKeeper: boolean },
 ): Promise<void> {
   const { closing } = context;
   if (setByHand(step).done === done) return;
-  await updateMilestone(context, closing, step, {
+  await updateStep(context, closing, step, {
     done,
     doneOn: done ? todayAt(context, closing) : null,
   });
@@ -130,7 +130,7 @@ export async function tickStep(context: StepRequest & { input: { done: boolean }
 export async function removeStep(context: StepRequest): Promise<void> {
   const { closing } = context;
   const step = setByHand(await loadStep(context, context.params.milestoneId));
-  await deleteMilestone(context, step);
+  await deleteStep(context, step);
   if (!step.done)
     await tell(context, closing, {
       step,

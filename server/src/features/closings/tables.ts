@@ -1,6 +1,6 @@
 import type { Closing, ClosingStatus } from '@open-house/contract/closings/closing';
 import type { Day } from '@open-house/contract/core/days';
-import type { Milestone } from '@open-house/contract/closings/milestone';
+import type { Step } from '@open-house/contract/closings/step';
 import type { Mortgage } from '@open-house/contract/closings/mortgage';
 import type { Instant } from '@open-house/contract/core/time';
 import type { Generated, Selectable } from 'kysely';
@@ -19,7 +19,7 @@ declare module '../../db/database' {
       closedAt: Instant | null;
       createdAt: Instant;
     };
-    milestones: Omit<Milestone, 'id' | 'done' | 'followsAcceptance'> & {
+    milestones: Omit<Step, 'id' | 'done' | 'followsAcceptance'> & {
       id: Generated<string>;
       done: Generated<boolean>;
       followsAcceptance: Generated<boolean>;
@@ -30,4 +30,4 @@ declare module '../../db/database' {
 }
 
 export type ClosingRow = Selectable<Tables['closings']>;
-export type MilestoneRow = Selectable<Tables['milestones']>;
+export type StepRow = Selectable<Tables['milestones']>;

@@ -1,4 +1,4 @@
-import { isSeenBy } from '@open-house/contract/closings/milestone';
+import { isSeenBy } from '@open-house/contract/closings/step';
 import { sideOf } from '@open-house/contract/closings/roles';
 import { emit } from '../../domain-events';
 import { distinctUsers } from '../../live/announce';

@@ -1,36 +1,33 @@
 import type { DatedStep } from '@open-house/contract/closings/usual-steps';
-import { MILESTONE_KINDS } from '@open-house/contract/closings/milestone';
+import { STEP_KINDS } from '@open-house/contract/closings/step';
 import { sql } from 'kysely';
 import { anyOf, idsOf } from '../../db/any-of';
 import type { Context } from '../../services';
 import type { GuardedClosing } from './guarded-closing';
 import { dueOn } from './reminders';
-import type { MilestoneRow } from './tables';
+import type { StepRow } from './tables';
 
-export type NewMilestone = DatedStep & Partial<MilestoneRow>;
+export type NewStep = DatedStep & Partial<StepRow>;
 
 /** In the order of the timeline, with those that are private to either side. */
-export function milestonesOf(
-  { db }: Context,
-  ...closings: { id: string }[]
-): Promise<MilestoneRow[]> {
+export function stepsOf({ db }: Context, ...closings: { id: string }[]): Promise<StepRow[]> {
   return db
     .selectFrom('milestones')
     .selectAll()
     .where('closingId', '=', anyOf(idsOf(closings)))
     .orderBy('due')
-    .orderBy(sql`array_position(${MILESTONE_KINDS}::text[], kind)`)
+    .orderBy(sql`array_position(${STEP_KINDS}::text[], kind)`)
     .orderBy('time')
     .orderBy('followsClosing')
     .orderBy('title')
     .execute();
 }
 
-export function insertMilestones(
+export function insertSteps(
   context: Context,
   closing: GuardedClosing,
-  steps: NewMilestone[],
-): Promise<MilestoneRow[]> {
+  steps: NewStep[],
+): Promise<StepRow[]> {
   const { id: closingId, listingId } = closing;
   return context.db
     .insertInto('milestones')
@@ -47,12 +44,12 @@ export function insertMilestones(
 }
 
 /** A new date starts its reminders over. */
-export function updateMilestone(
+export function updateStep(
   context: Context,
   closing: GuardedClosing,
-  step: Pick<MilestoneRow, 'id' | 'due'>,
-  changes: Partial<MilestoneRow>,
-): Promise<MilestoneRow> {
+  step: Pick<StepRow, 'id' | 'due'>,
+  changes: Partial<StepRow>,
+): Promise<StepRow> {
   const { due = step.due } = changes;
   return context.db
     .updateTable('milestones')
@@ -62,6 +59,6 @@ export function updateMilestone(
     .executeTakeFirstOrThrow();
 }
 
-export async function deleteMilestone({ db }: Context, step: MilestoneRow): Promise<void> {
+export async function deleteStep({ db }: Context, step: StepRow): Promise<void> {
   await db.deleteFrom('milestones').where('id', '=', step.id).execute();
 }

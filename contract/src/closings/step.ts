@@ -11,24 +11,25 @@ import { actsForSide, roleOf, ROLES, sideOf, SIDES, type ClosingRights, type Sid
 
 export const DUE_SOON_DAYS = 7;
 
-export const MILESTONE_KINDS = [
+export const STEP_KINDS = [
   'step',
   'deposit',
   'loan_estimate',
   'closing_disclosure',
   'closing',
 ] as const;
-export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
+export type StepKind = (typeof STEP_KINDS)[number];
 
 /** The other kinds take their date and tick from the closing and its loan. */
-export const isSetByHand = (kind: MilestoneKind): kind is 'step' | 'deposit' =>
+export const isSetByHand = (kind: StepKind): kind is 'step' | 'deposit' =>
   kind === 'step' || kind === 'deposit';
 
-export const milestone = object({
+/** The table, the API, a job and two notifications keep its released name, "milestone". */
+export const step = object({
   id: reply.text,
   closingId: reply.text,
   listingId: reply.text,
-  kind: reply.oneOf(MILESTONE_KINDS),
+  kind: reply.oneOf(STEP_KINDS),
   title: reply.text,
   owner: reply.oneOf(valuesOf(ROLES)),
   due: reply.text,
@@ -46,9 +47,9 @@ export const milestone = object({
   /** The one side that sees it. */
   privateTo: reply.oneOf(valuesOf(SIDES)).nullable(),
 });
-export type Milestone = InferType<typeof milestone>;
+export type Step = InferType<typeof step>;
 
-export const dueStep = milestone.shape({ listing: listingBrief });
+export const dueStep = step.shape({ listing: listingBrief });
 export type DueStep = InferType<typeof dueStep>;
 
 const amount = money.notOneOf(['0'], 'Enter more than 0.');
@@ -71,21 +72,21 @@ export type StepInput = InferType<typeof stepInput>;
 
 export const depositInput = stepInput.shape({ amount: amount.required(REQUIRED) });
 
-export function isOverdue({ due, done }: Pick<Milestone, 'due' | 'done'>, today: Day): boolean {
+export function isOverdue({ due, done }: Pick<Step, 'due' | 'done'>, today: Day): boolean {
   return !done && due < today;
 }
 
 /** "Sun, Mar 7 · 10 AM" */
-export function describeDue({ due, time }: Pick<Milestone, 'due' | 'time'>): string {
+export function describeDue({ due, time }: Pick<Step, 'due' | 'time'>): string {
   return dotted(dayInWords(due), time && formatTime(fromWallClock(`${due}T${time}`, 'UTC'), 'UTC'));
 }
 
 /** "Deposit · $25,000" */
-export const nameOf = ({ title, amount }: Milestone): string =>
+export const nameOf = ({ title, amount }: Step): string =>
   dotted(title, amount && formatMoney(amount));
 
 /** Where a step stands, in a line. */
-export function describeStep(step: Milestone): string {
+export function describeStep(step: Step): string {
   const { kind, done, doneOn } = step;
   const due = describeDue(step);
   if (kind === 'deposit')
@@ -96,15 +97,15 @@ export function describeStep(step: Milestone): string {
 export const WIRE_WARNING =
   'Wiring instructions never come through this app. Before you send money, call the office that holds it on a number that you already know.';
 
-export const isSeenBy = (side: Side, { privateTo }: Pick<Milestone, 'privateTo'>): boolean =>
+export const isSeenBy = (side: Side, { privateTo }: Pick<Step, 'privateTo'>): boolean =>
   (privateTo ?? side) === side;
 
 /** On another agent's listing, a buyer's agent changes only the steps that are their side's alone. */
-export const mayEdit = (rights: ClosingRights, { privateTo }: Milestone): boolean =>
+export const mayEdit = (rights: ClosingRights, { privateTo }: Step): boolean =>
   rights.mayKeep || (actsForSide(rights) && privateTo !== null);
 
 /** Whoever pays a deposit is not the one to say that it has arrived. */
-export function mayTick(rights: ClosingRights, step: Milestone): boolean {
+export function mayTick(rights: ClosingRights, step: Step): boolean {
   if (step.kind === 'closing') return rights.mayRun;
   const isTheirs = actsForSide(rights)
     ? sideOf(step.owner) === sideOf(rights.yourRole)
