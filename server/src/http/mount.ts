@@ -8,7 +8,7 @@ import type { Feature } from './feature';
 import { refuseIfLockedOut } from './lock-outs';
 import { readAccessRequest, sentFields, validate } from './read-request';
 import { withUpload, type Upload } from './read-upload';
-import { buildAtFirstReply, routeSchema } from './route-schema';
+import { schemaOptions } from './route-schema';
 import { sendFile, type Download } from './send-file';
 
 /** The same services twice: `urgent` has safety's own connections. */
@@ -41,10 +41,7 @@ export function mountFeature(
     app.route({
       method: endpoint.method,
       url: API_PREFIX + endpoint.path,
-      schema: routeSchema(endpoint),
-      // The contract's yup schema is the validator; the JSON schema only describes it.
-      validatorCompiler: () => () => true,
-      serializerCompiler: buildAtFirstReply,
+      ...schemaOptions(endpoint),
       async handler(request, response) {
         response.header('cache-control', 'no-store');
         const admission = await admit(request);

@@ -1,7 +1,7 @@
 import type { Endpoint } from '@open-house/contract/core/endpoint';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import buildSerializer, { type Schema as JsonSchema } from 'fast-json-stringify';
-import type { FastifySchema, FastifySerializerCompiler } from 'fastify';
+import type { FastifySchema, RouteShorthandOptions } from 'fastify';
 import type { Schema } from 'yup';
 
 function toJsonSchema(schema: Schema): { properties?: object } {
@@ -29,8 +29,7 @@ function responseSchema({ output, download }: Endpoint): object {
   return output ? { 200: toJsonSchema(output) } : { 204: { type: 'null' } };
 }
 
-/** Feeds the OpenAPI document, and the serializer that whitelists each reply. */
-export function routeSchema(endpoint: Endpoint): FastifySchema {
+function documentedSchema(endpoint: Endpoint): FastifySchema {
   return {
     summary: endpoint.summary,
     description: `Access: ${endpoint.access}`,
@@ -39,8 +38,30 @@ export function routeSchema(endpoint: Endpoint): FastifySchema {
   };
 }
 
-/** Fastify's own serializer. Building one for every route at once would slow each start. */
-export const buildAtFirstReply: FastifySerializerCompiler<FastifySchema> = ({ schema }) => {
-  let serialize: ((reply: unknown) => string) | undefined;
-  return (reply) => (serialize ??= buildSerializer(schema as JsonSchema))(reply);
-};
+const serializers = new WeakMap<Schema, (reply: unknown) => string>();
+
+/** Fastify's own serializer, which writes only the fields that the schema names. */
+function whitelist(output: Schema, reply: unknown): string {
+  const serialize = serializers.get(output) ?? buildSerializer(toJsonSchema(output) as JsonSchema);
+  serializers.set(output, serialize);
+  return serialize(reply);
+}
+
+/**
+ * Feeds the OpenAPI document, and whitelists each reply. Either is built when it is first needed,
+ * since building them for every route would slow each start.
+ */
+export function schemaOptions(endpoint: Endpoint): RouteShorthandOptions {
+  const { output } = endpoint;
+  const swaggerTransform = ({ url }: { url: string }): { url: string; schema: FastifySchema } => ({
+    url,
+    schema: documentedSchema(endpoint),
+  });
+  return {
+    config: { swaggerTransform },
+    ...(output && {
+      schema: { response: { 200: {} } },
+      serializerCompiler: () => (reply) => whitelist(output, reply),
+    }),
+  };
+}
