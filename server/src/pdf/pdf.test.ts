@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
-import { renderPdf } from './pdf';
+import { Pdf, renderPdf } from './pdf';
 import { writeTable } from './table';
 import { runsOf, wrap } from './typeset';
 
@@ -39,6 +39,15 @@ test('Arabic letters are joined', () => {
   const [{ font }] = runsOf('ببب', 'regular');
   const shapesOf = (text) => font.layout(text).glyphs.map(({ id }) => id);
   expect(new Set([...shapesOf('ببب'), ...shapesOf('ب')]).size).toBeGreaterThanOrEqual(4);
+});
+
+test('a text is as wide in each document as in the first', () => {
+  const widthInNewDocument = () => {
+    const pdf = new Pdf({ title: 'Test' });
+    pdf.write('Welcome', { face: 'heading' });
+    return pdf.doc.widthOfString('Welcome');
+  };
+  expect(widthInNewDocument()).toBe(widthInNewDocument());
 });
 
 test('wrapping loses no letter, and no line is too wide', () => {
