@@ -15,10 +15,16 @@ const LONG_FILES = [
   'production/operating',
 ].map((name) => `server/test/${name}.test.ts`);
 
+// These mostly wait out a real deadline, which costs nothing while other files are left to run.
+const WAITING_FILES = [
+  'server/src/features/safety/faults.test.ts',
+  'server/src/tasks/tasks.test.ts',
+];
+
 /** With no earlier run to go by, Vitest takes a small file for a quick one, and leaves it for last. */
 class LongFilesFirst extends BaseSequencer {
   override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
-    const long = LONG_FILES.flatMap((path) =>
+    const long = [...LONG_FILES, ...WAITING_FILES].flatMap((path) =>
       files.filter(({ moduleId }) => moduleId.endsWith(path)),
     );
     return [...new Set([...long, ...(await super.sort(files))])];
@@ -37,6 +43,8 @@ export default defineConfig({
     isolate: false,
     // One works while another waits. More than four would run out of PostgreSQL's default 100 connections.
     maxWorkers: Math.min(availableParallelism() + 1, 4),
+    // Requests leave much short-lived garbage, which a larger young heap collects less often.
+    execArgv: ['--max-semi-space-size=64'],
     sequence: { sequencer: LongFilesFirst },
     expect: { poll: { timeout: 20_000 } },
     testTimeout: 120_000,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { createPool } from '../server/src/db/connections';
 import { SetupError } from './setup-error';
@@ -6,9 +7,10 @@ import { SetupError } from './setup-error';
 export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost:5432/open_house';
 
 const NO_SUCH_DATABASE = '3D000';
+const NOT_PERMITTED = '42501';
 
-const nameOf = (url: string): string =>
-  pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+const bareNameOf = (url: string): string => decodeURIComponent(new URL(url).pathname.slice(1));
+const nameOf = (url: string): string => pg.escapeIdentifier(bareNameOf(url));
 
 function withName(url: string, name: string): string {
   const renamed = new URL(url);
@@ -16,10 +18,10 @@ function withName(url: string, name: string): string {
   return renamed.href;
 }
 
-async function runOnce(url: string, statement: string): Promise<void> {
+async function runOnce<Row extends object>(url: string, statement: string): Promise<Row[]> {
   const pool = createPool(url);
   try {
-    await pool.query(statement);
+    return (await pool.query<Row>(statement)).rows;
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new SetupError(
@@ -42,12 +44,31 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
 
 /** A new database beside DATABASE_URL's, empty or copied from a template. Gives its URL. */
 export async function createScratchDatabase(templateUrl?: string): Promise<string> {
-  const url = withName(DATABASE_URL, `open_house_test_${randomUUID().slice(0, 8)}`);
+  const family = templateUrl ? bareNameOf(templateUrl) : 'open_house_test';
+  const url = withName(DATABASE_URL, `${family}_${randomUUID().slice(0, 8)}`);
   const copying = templateUrl ? `template ${nameOf(templateUrl)}` : '';
   await runOnce(withName(url, 'postgres'), `create database ${nameOf(url)} ${copying}`);
   return url;
 }
 
-export function dropDatabase(url: string): Promise<void> {
-  return runOnce(withName(url, 'postgres'), `drop database if exists ${nameOf(url)} with (force)`);
+export async function dropDatabase(url: string): Promise<void> {
+  const statement = `drop database if exists ${nameOf(url)} with (force)`;
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return void (await runOnce(withName(url, 'postgres'), statement));
+    } catch (error) {
+      // Only a superuser may force autovacuum out, and it soon leaves by itself.
+      if ((error as SetupError).cause !== NOT_PERMITTED || attempt === 40) throw error;
+      await setTimeout(500);
+    }
+  }
+}
+
+/** A scratch database, and those of its copies that are left. */
+export async function dropWithCopies(templateUrl: string): Promise<void> {
+  const family = await runOnce<{ datname: string }>(
+    withName(templateUrl, 'postgres'),
+    `select datname from pg_database where starts_with(datname, ${pg.escapeLiteral(bareNameOf(templateUrl))})`,
+  );
+  await Promise.all(family.map(({ datname }) => dropDatabase(withName(templateUrl, datname))));
 }

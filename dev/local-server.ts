@@ -23,6 +23,8 @@ export interface LocalServer extends Omit<Services, keyof FakeSenders>, FakeSend
 
 interface LocalOptions extends Partial<ServerOptions> {
   databaseUrl: string;
+  /** Opens the API's pools, and the worker's. */
+  open?: typeof openDatabase;
   clock?: Clock;
   fileStore?: Services['fileStore'];
   operator?: Services['operator'];
@@ -41,6 +43,7 @@ interface LocalOptions extends Partial<ServerOptions> {
 
 /** The real server, listening, with stand-ins for the outside services. */
 export async function startLocalServer({
+  open = openDatabase,
   clock = systemClock,
   fileStore = postgresStore,
   operator = {},
@@ -56,7 +59,7 @@ export async function startLocalServer({
   const senders = fakeSenders(onSent);
   const geocoder = new FakeGeocoder();
   const { databaseUrl } = options;
-  const db = openDatabase(databaseUrl, LOCAL_API_POOL);
+  const db = open(databaseUrl, LOCAL_API_POOL);
   const services = localServices(
     {
       db,
@@ -72,7 +75,7 @@ export async function startLocalServer({
   const app = await createServer(services, { runsSafetyJobs: runsJobs, ...options });
   mountOutlineMap(app);
   const url = await app.listen({ host, port });
-  const workerDb = openDatabase(databaseUrl, LOCAL_WORKER_POOL);
+  const workerDb = open(databaseUrl, LOCAL_WORKER_POOL);
   const worker = { ...services, db: workerDb };
   const stopWorker = runsJobs ? startWorker(worker, databaseUrl) : undefined;
   const stopTasks = runsTasks

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
+import { KEEPING_PLANS } from './kept-plans';
 import { useTestServer } from './test-server';
 import { EVERYONE, FEATURES, stage } from './world';
 
-const { server, cast } = useTestServer();
+const { server, cast } = useTestServer(KEEPING_PLANS);
 
 const DENIALS = ['signed_out', 'not_allowed', 'verification_required', 'not_found'];
 

@@ -1,6 +1,7 @@
 import { DAY } from '@open-house/contract/core/time';
 import { extractText } from 'unpdf';
 import { beforeAll, expect, test } from 'vitest';
+import { KEEPING_PLANS } from './kept-plans';
 import { useTestServer } from './test-server';
 import { openLive } from './live-client';
 import { takeSnapshot } from './snapshot';
@@ -15,7 +16,7 @@ import {
   TEAMMATES,
 } from './world';
 
-const { server, cast } = useTestServer();
+const { server, cast } = useTestServer(KEEPING_PLANS);
 
 const READS = FEATURES.flatMap(({ endpoints }) => endpoints).filter(
   ({ method }) => method === 'GET',

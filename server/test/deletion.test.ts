@@ -2,10 +2,11 @@ import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { tablesHolding } from './tables-holding';
+import { KEEPING_PLANS } from './kept-plans';
 import { useTestServer } from './test-server';
 import { MARKED_PHONE, SCENES, stage, SWEEPS_IN_FULL } from './world';
 
-const { server, cast } = useTestServer();
+const { server, cast } = useTestServer(KEEPING_PLANS);
 
 const PARTIES = ['buyer', 'buyersAgent', 'seller', 'agent', 'coAgent', 'lateCoAgent'];
 const ORDERS = [PARTIES, PARTIES.toReversed()];

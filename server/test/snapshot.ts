@@ -11,8 +11,7 @@ async function listTables(db) {
       ${columnsWhere(sql`true`)} as columns,
       ${columnsWhere(sql`attidentity = ''`)} as settable,
       ${columnsWhere(sql`attnum = any(primary_key.conkey)`)} as key,
-      pg_class.oid in (select confrelid from pg_constraint) as is_referenced,
-      pg_class.oid in (select tgrelid from pg_trigger where not tgisinternal) as has_triggers
+      pg_class.oid in (select confrelid from pg_constraint) as is_referenced
     from pg_class
     left join pg_constraint primary_key on conrelid = pg_class.oid and contype = 'p'
     where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'graphile_worker')
@@ -20,8 +19,24 @@ async function listTables(db) {
   return rows;
 }
 
+/** To disable the triggers for each restore would cost every kept plan that reads their tables. */
+async function stillTriggersWhileRestoring(db) {
+  const { rows } = await sql`
+    select pg_get_triggerdef(oid) as definition from pg_trigger where not tgisinternal
+  `.execute(db);
+  const isAwake = `current_setting('snapshot.restoring', true) is distinct from 'yes'`;
+  for (const { definition } of rows) {
+    const [, event, condition = 'true', action] =
+      /^CREATE (.+?)(?: WHEN (.+))? (EXECUTE FUNCTION .+)$/s.exec(definition);
+    await sql
+      .raw(`create or replace ${event} when (${isAwake} and ${condition}) ${action}`)
+      .execute(db);
+  }
+}
+
 /** `readRows` gives each table's rows, each as one text. */
 async function openTables(db) {
+  await stillTriggersWhileRestoring(db);
   const tables = await listTables(db);
   const dumps = tables.map(({ name }) => `to_json(array(select whole::text from ${name} whole))`);
   const query = sql.raw(`select to_json(array[${dumps.join()}]) as contents`).compile(db);
@@ -69,19 +84,11 @@ function changesTo({ table, extra, missing }, at) {
     )`;
 }
 
-async function undo(db, differences) {
-  const switchTriggers = (how) =>
-    differences
-      .filter(({ table }) => table.hasTriggers)
-      .map(({ table }) => sql.raw(`alter table ${table.name} ${how} trigger user`));
-  const statements = [
-    ...switchTriggers('disable'),
+function undo(db, differences) {
+  return db.transaction().execute(async (transaction) => {
+    await sql`set local snapshot.restoring = yes`.execute(transaction);
     // Foreign keys are checked at the end of a statement, so the tables need no order.
-    sql`with ${sql.join(differences.map(changesTo))} select`,
-    ...switchTriggers('enable'),
-  ];
-  await db.transaction().execute(async (transaction) => {
-    for (const statement of statements) await statement.execute(transaction);
+    await sql`with ${sql.join(differences.map(changesTo))} select`.execute(transaction);
   });
 }
 

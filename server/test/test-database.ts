@@ -16,14 +16,12 @@ export async function createTestDatabase(templateUrl) {
   return url;
 }
 
-/** Closing this server drops its database. */
+/** Closing this server drops its database, and stopping it does not. */
 export async function serveTestDatabase(databaseUrl, options) {
   const server = await startLocalServer({ databaseUrl, ...options });
   // For `runDueJobs`, where a new connection would cost more than most jobs do.
   const queuePool = createPool(databaseUrl, { max: 1 });
-  async function close() {
-    await Promise.all([server.close(), queuePool.end()]);
-    await dropDatabase(databaseUrl);
-  }
-  return { ...server, databaseUrl, queuePool, close };
+  const stop = () => Promise.all([server.close(), queuePool.end()]);
+  const close = () => stop().then(() => dropDatabase(databaseUrl));
+  return { ...server, databaseUrl, queuePool, stop, close };
 }

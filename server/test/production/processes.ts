@@ -45,7 +45,9 @@ export function useProduction() {
       PORT,
       url: `http://127.0.0.1:${PORT}`,
     });
-    await expect.poll(() => running.output, { timeout: 50_000 }).toContain('Server listening');
+    // On a busy machine, a request for a file would give up on a worker that is still starting.
+    for (const sign of ['Server listening', ...(command === 'serve' ? ['Worker started'] : [])])
+      await expect.poll(() => running.output, { timeout: 50_000 }).toContain(sign);
     return running;
   }
 

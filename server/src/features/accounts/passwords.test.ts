@@ -130,13 +130,20 @@ describe('limits', () => {
   });
 
   test('two hundred people on one address can each mistype, ask for a code and sign up', async () => {
-    for (const email of Array.from({ length: 200 }, freshEmail)) {
-      await Promise.all([
+    const join = (email) =>
+      Promise.all([
         expectRefusal(signIn('mistyped', `x${email}`), WRONG_PASSWORD),
         call(accountsApi.sendResetCode, { email }),
         register(email),
       ]);
-    }
+    await server.db.deleteFrom('tries').execute();
+    await join(freshEmail());
+    // The first counts for all but the last, since each one's password would take a hash.
+    await server.db
+      .updateTable('tries')
+      .set((row) => ({ count: row('count', '*', 199) }))
+      .execute();
+    await join(freshEmail());
   });
 
   test.each([
