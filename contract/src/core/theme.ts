@@ -54,6 +54,9 @@ export const typeSizes = {
   caption: { fontSize: 12, lineHeight: 16 },
 };
 
+/** As in the phone's own type styles, what is already large grows least with the text size setting. */
+export const typeGrowth = { display: 1.3, title: 1.6, body: 2, small: 2, caption: 2 };
+
 export const radius = { control: 12, card: 16, pill: 999 };
 
 /** Steps on the 4-point scale. */

@@ -68,15 +68,21 @@ export const timeOfDay = format({ hour: '2-digit', minute: '2-digit', hourCycle:
 
 type SpanFormat = (span: { start: Instant; end: Instant }, timeZone: string) => string;
 
-/** "1–3 PM" */
-export const formatHours: SpanFormat = ({ start, end }, timeZone) => {
-  const [from, to] = [formatTime(start, timeZone), formatTime(end, timeZone)];
+/** "1 PM" and "3 PM" give "1–3 PM". */
+export function joinTimes(from: string, to: string): string {
   const sharesMeridiem = from.slice(-3) === to.slice(-3);
   return `${sharesMeridiem ? from.slice(0, -3) : from}–${to}`;
-};
+}
+
+export const formatHours: SpanFormat = ({ start, end }, timeZone) =>
+  joinTimes(formatTime(start, timeZone), formatTime(end, timeZone));
 
 /** "Sun, Mar 7 · 1–3 PM" */
 export const formatSpan: SpanFormat = ({ start, end }, timeZone) =>
   dayOf(start, timeZone) === dayOf(end, timeZone)
     ? `${formatDay(start, timeZone)} · ${formatHours({ start, end }, timeZone)}`
     : `${formatMoment(start, timeZone)} – ${formatMoment(end, timeZone)}`;
+
+/** "1 PM", "11:30 AM–1 PM", "Mar 7" or "Mar 7, 2027". Splitting at it leaves each at an odd index. */
+export const TIME_IN_WORDS =
+  /\b((?:[\d:]{1,5}(?: [AP]M)?–)?[\d:]{1,5} [AP]M|(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d\d?(?:, \d{4})?)\b/g;

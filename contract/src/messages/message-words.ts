@@ -29,6 +29,7 @@ export function describeNameSharing({ agentName, anonCode }: NamePreview): strin
 }
 
 export const NAME_LABELS = { name: 'Your name', phone: 'Phone', email: 'Email' };
+export const ONE_CONTACT_IS_ENOUGH = 'A phone or an email is enough.';
 
 /** All that the agent could then put the name to. */
 export function describeSharedVisit(

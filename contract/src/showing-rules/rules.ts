@@ -1,6 +1,7 @@
 import { object, type InferType } from 'yup';
 import { refusal } from '../core/errors';
 import { reply } from '../core/reply';
+import { joinTimes } from '../core/time';
 import { listOf, valuesOf } from '../core/words';
 import { hoursReply, timeInWords, type Hours } from './hours';
 
@@ -50,9 +51,9 @@ export const DEFAULT_RULES: ShowingRules = {
   hasEntryCode: false,
 };
 
-/** "Every Mon and Wed · 1 PM–3 PM" */
+/** "Every Mon and Wed · 1–3 PM" */
 export function describeWeeklyBlock({ weekdays, from, to }: WeeklyBlock): string {
   const days = WEEKDAYS.filter((_, weekday) => weekdays.includes(weekday));
   const which = days.length === WEEKDAYS.length ? 'day' : listOf(days);
-  return `Every ${which} · ${timeInWords(from)}–${timeInWords(to)}`;
+  return `Every ${which} · ${joinTimes(timeInWords(from), timeInWords(to))}`;
 }

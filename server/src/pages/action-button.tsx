@@ -1,6 +1,7 @@
 import type { ComponentChildren, VNode } from 'preact';
 import { useSentForm } from './form';
 import { Notice } from './parts';
+import { WholeTimes } from './whole-times';
 
 interface ActionButtonProps {
   label: string;
@@ -15,7 +16,11 @@ export function ActionButton({ label, kind = 'secondary', fields }: ActionButton
       {Object.entries(fields).map(([name, value]) => (
         <input type="hidden" name={name} value={value} />
       ))}
-      <button class={`button ${kind}`}>{label}</button>
+      <button class={`button ${kind}`}>
+        <span>
+          <WholeTimes>{label}</WholeTimes>
+        </span>
+      </button>
     </form>
   );
 }

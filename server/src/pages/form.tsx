@@ -95,6 +95,7 @@ const KINDS = {
   email: { inputmode: 'email', autocapitalize: 'none', autocomplete: 'email' },
   phone: { inputmode: 'tel', autocomplete: 'tel' },
   othersPhone: { inputmode: 'tel', autocomplete: 'off' },
+  sentCode: { inputmode: 'numeric', autocomplete: 'one-time-code' },
   whole: { inputmode: 'numeric', autocomplete: 'off' },
   decimal: { inputmode: 'decimal', autocomplete: 'off' },
 } as const;

@@ -2,6 +2,7 @@ import { links } from '@open-house/contract/core/links';
 import { initialsOf } from '@open-house/contract/core/words';
 import { formatPlace, type ListingBrief } from '@open-house/contract/listings/listing';
 import type { ComponentChildren, VNode } from 'preact';
+import { WholeTimes } from './whole-times';
 
 export type Tone = 'neutral' | 'positive' | 'warning' | 'danger';
 
@@ -14,7 +15,11 @@ interface NoticeProps {
 export function Notice({ tone = 'neutral', title, children }: NoticeProps): VNode {
   return (
     <div class={`notice tight small ${tone}`} role={tone === 'danger' ? 'alert' : undefined}>
-      {title && <b>{title}</b>}
+      {title && (
+        <b>
+          <WholeTimes>{title}</WholeTimes>
+        </b>
+      )}
       <p class="prose">{children}</p>
     </div>
   );
@@ -36,7 +41,11 @@ export function Section({
 }
 
 export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): VNode {
-  return <span class={`badge ${tone}`}>{label}</span>;
+  return (
+    <span class={`badge ${tone}`}>
+      <WholeTimes>{label}</WholeTimes>
+    </span>
+  );
 }
 
 interface LinkButtonProps {

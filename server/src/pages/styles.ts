@@ -4,6 +4,7 @@ import {
   light,
   MIN_TARGET,
   radius,
+  typeGrowth,
   typeSizes,
   type Palette,
 } from '@open-house/contract/core/theme';
@@ -18,6 +19,12 @@ const size = (name: keyof typeof typeSizes): string => {
   return `font-size:${fontSize / 16}rem;line-height:${lineHeight / 16}rem`;
 };
 
+const headingSize = (name: 'display' | 'title'): string => {
+  const { fontSize, lineHeight } = typeSizes[name];
+  const largest = Math.round(fontSize * typeGrowth[name]);
+  return `font-size:min(${fontSize / 16}rem,${largest}px);line-height:calc(${lineHeight}/${fontSize})`;
+};
+
 // The app's heading font weighs more than a whole page may, so the phone's own serif stands in.
 const SERIF =
   'font-family:ui-serif,Georgia,"Noto Serif",serif;font-weight:600;letter-spacing:-.3px';
@@ -26,7 +33,10 @@ const SERIF =
 const SKIP_CLOSED_FIELDS = 'details:not([open])>div{display:none}';
 
 // Padding makes a link in a sentence as tall as a thumb needs, and moves no line.
-const TALL_LINKS = 'p>a{padding:14px 0}';
+const TALL_LINKS = 'p>a{padding:15px 0}';
+
+/** Large text leaves words less room than the smallest phone gives them at the usual size. */
+export const CRAMPED = '(max-width:19em)';
 
 export const STYLES = `
 :root{color-scheme:light dark;--brand:${light.action};--deep:${deepShade()};${variables(light)}}
@@ -41,8 +51,8 @@ main,form,.stack,.card{display:grid;gap:16px}
 .row{display:flex;align-items:center;gap:12px}
 .wrap{display:flex;flex-wrap:wrap;gap:8px}
 footer.row{justify-content:center;gap:8px;padding-bottom:32px}
-h1,.display{${SERIF};${size('display')}}
-h2,.title{${SERIF};${size('title')}}
+h1,.display{${SERIF};${headingSize('display')}}
+h2,.title{${SERIF};${headingSize('title')}}
 b{font-weight:600}
 h1{text-wrap:balance}
 a{color:var(--action)}
@@ -51,6 +61,7 @@ ${TALL_LINKS}
 .small{${size('small')}}
 .caption{${size('caption')}}
 .eyebrow{${size('caption')};font-weight:600;letter-spacing:.08em;text-transform:uppercase;color:var(--action)}
+.whole{display:inline-block}
 .prose{white-space:pre-line}
 :focus-visible{outline:2px solid var(--action);outline-offset:2px}
 .card{gap:12px;padding:16px;border:1px solid var(--line);border-radius:${radius.card}px;background:var(--surface)}
@@ -68,7 +79,7 @@ a.card::after{color:var(--muted);transform:rotate(-45deg)}
 .warning{background:var(--warningSoft);color:var(--warning)}
 .danger{background:var(--dangerSoft);color:var(--danger)}
 .notice{padding:12px;border-radius:${radius.control}px}
-.badge{padding:4px 8px;border-radius:${radius.control}px;font-weight:600;${size('caption')}}
+.badge{display:inline-block;padding:4px 8px;border-radius:${radius.control}px;font-weight:600;${size('caption')}}
 .button{display:flex;align-items:center;justify-content:center;width:100%;min-height:52px;padding:8px 12px;border:0;border-radius:${radius.control}px;font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
 .button.primary{background:var(--action);color:var(--onAction)}
 .button.danger{background:var(--danger);color:var(--onDanger)}
@@ -79,9 +90,11 @@ a.card::after{color:var(--muted);transform:rotate(-45deg)}
 legend{margin-bottom:8px}
 .error{color:var(--danger)}
 .input{width:100%;min-height:48px;padding:12px;border:1px solid var(--outline);border-radius:${radius.control}px;background:var(--surface);color:inherit;font:inherit;resize:vertical}
+.input[type=file]{padding:6px}
+::file-selector-button{margin-right:12px;padding:6px 12px;border:0;border-radius:8px;background:var(--actionSoft);color:var(--action);font:inherit;font-weight:600}
 select.input{appearance:none;padding-right:28px;text-overflow:ellipsis;background:conic-gradient(from -40deg at 50% 100%,var(--muted) 80deg,#0000 0) right 12px center/10px 6px no-repeat var(--surface)}
 .input[aria-invalid=true]{border-color:var(--danger)}
-.chip{position:relative;display:flex;align-items:center;justify-content:center;min-width:72px;min-height:${MIN_TARGET}px;padding:0 12px;border:1px solid var(--outline);border-radius:${radius.pill}px;background:var(--surface);font-weight:600;${size('small')}}
+.chip{position:relative;display:flex;align-items:center;justify-content:center;min-width:72px;min-height:${MIN_TARGET}px;padding:0 12px;border:1px solid var(--outline);border-radius:${MIN_TARGET / 2}px;background:var(--surface);font-weight:600;${size('small')}}
 .chip input{position:absolute;inset:0;width:100%;height:100%;opacity:0;cursor:pointer}
 .chip:has(:checked){border-color:var(--action);background:var(--action);color:var(--onAction)}
 .chip:has(:focus-visible){outline:2px solid var(--action);outline-offset:2px}
@@ -97,4 +110,5 @@ summary::after{transform:translateY(-3px) rotate(45deg)}
 [open]>summary::after{transform:translateY(3px) rotate(225deg)}
 .checkbox{min-height:${MIN_TARGET}px;cursor:pointer}
 .checkbox input{flex:none;width:24px;height:24px;accent-color:var(--action)}
+@media ${CRAMPED}{div.row{flex-wrap:wrap}.pinned .button{font-size:${typeSizes.title.fontSize}px;line-height:1.5}}
 `;

@@ -11,6 +11,7 @@ import { param } from '../../access/rule';
 import { CoverPage } from '../../pages/cover-page';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
 import { LinkButton, Notice, Person } from '../../pages/parts';
+import { WholeTimes } from '../../pages/whole-times';
 import { doorAgentOf, readDoorForm } from '../door-questions/door-form';
 import { loadEvent, type GuardedEvent } from '../events/access';
 import { partOf } from '../parties/parties';
@@ -42,7 +43,7 @@ function ClosedDoor({
   return (
     <>
       <Notice tone="warning" title={reason}>
-        {formatSpan(event, event.timeZone)}
+        <WholeTimes>{formatSpan(event, event.timeZone)}</WholeTimes>
       </Notice>
       {eventStatusAt(event, now) === 'scheduled' && <LinkButton href="?" label="Try again" />}
       {event.isListingPublic && (

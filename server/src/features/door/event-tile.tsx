@@ -2,11 +2,14 @@ import { formatDayWithoutYear, formatSpan } from '@open-house/contract/core/time
 import { dotted } from '@open-house/contract/core/words';
 import { EVENT_STATUSES, EVENT_TYPES, type Event } from '@open-house/contract/events/event';
 import type { ComponentChildren, VNode } from 'preact';
+import { CRAMPED } from '../../pages/styles';
+import { WholeTimes } from '../../pages/whole-times';
 
 export const TILE_STYLES = `
-.date{flex:none;width:52px;border:1px solid var(--line);border-radius:10px;overflow:hidden;background:var(--surface);text-align:center}
+.date{flex:none;width:3.25rem;border:1px solid var(--line);border-radius:10px;overflow:hidden;background:var(--surface);text-align:center}
 .date .eyebrow{padding:2px;background:var(--action);color:var(--onAction)}
 .date .title{padding:2px}
+@media ${CRAMPED}{.date{display:none}}
 `;
 
 const REMARKS = { ...EVENT_STATUSES, scheduled: null, live: 'Happening now' };
@@ -21,7 +24,6 @@ export function EventTile({
 }): VNode {
   const { timeZone } = event.listing;
   const [, month, day] = formatDayWithoutYear(event.start, timeZone).split(' ');
-  const [date, ...hours] = formatSpan(event, timeZone).split(' · ');
   return (
     <div class="row">
       <div class="date" aria-hidden="true">
@@ -30,7 +32,7 @@ export function EventTile({
       </div>
       <div>
         <b>
-          {date} · <span style="display:inline-block">{hours.join(' · ')}</span>
+          <WholeTimes>{formatSpan(event, timeZone)}</WholeTimes>
         </b>
         <p class="small muted">
           {children || dotted(EVENT_TYPES[event.type], REMARKS[event.status])}

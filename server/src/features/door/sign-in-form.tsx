@@ -21,6 +21,7 @@ import {
   TextField,
   type FormValues,
 } from '../../pages/form';
+import { CRAMPED } from '../../pages/styles';
 import { AnswerFields, fieldOf, YES_NO } from './answer-fields';
 import { QuestionFields } from './question-fields';
 
@@ -42,6 +43,7 @@ form:not(${ALONE}):has([name=represented][value=false]:not(:checked)) .if-unrepr
 form${ALONE} .if-represented,
 form${WITH_CLIENTS} .if-unrepresented{display:none}
 .party{display:grid;grid-template-columns:3fr 2fr;gap:12px;align-items:start}
+@media ${CRAMPED}{.party{grid-template-columns:1fr}}
 .host{justify-content:space-between}
 .host .button{flex:none;width:auto;min-height:44px;padding:0 20px;border-radius:22px}
 `;

@@ -10,7 +10,7 @@ import { decrypt, encrypt } from '../../access/encryption';
 import type { PageContext, PageRoute } from '../../pages/define-pages';
 import { CheckboxField, Form, TextField } from '../../pages/form';
 import { Layout } from '../../pages/layout';
-import { Notice, Person } from '../../pages/parts';
+import { LinkButton, Notice, Person } from '../../pages/parts';
 import { redeemCode, sendCode } from '../accounts/one-time-codes';
 import { storeConsent } from '../consents/consents';
 import { findBrandedAgent } from '../brands/branded-agent';
@@ -37,17 +37,20 @@ function addressIn(context: PageContext): string | null {
 
 function Step({ card, address }: { card: Ecard; address: string | null }): VNode {
   return address ? (
-    <Form submitLabel="Turn back on">
-      <TextField
-        name="code"
-        kind="whole"
-        label="Code"
-        hint={`We sent it to ${formatEmailOrPhone(address)}.`}
-      />
-      <div class="small">
-        <CheckboxField name="consent" label={wordingFor(address, card)} />
-      </div>
-    </Form>
+    <>
+      <Form submitLabel="Turn back on">
+        <TextField
+          name="code"
+          kind="sentCode"
+          label="Code"
+          hint={`We sent it to ${formatEmailOrPhone(address)}.`}
+        />
+        <div class="small">
+          <CheckboxField name="consent" label={wordingFor(address, card)} />
+        </div>
+      </Form>
+      <LinkButton kind="quiet" href={links.optIn(card.agentCode)} label="Start again" />
+    </>
   ) : (
     <Form submitLabel="Send me a code">
       <p class="muted">If you asked for no more texts or emails, only you can turn them back on.</p>

@@ -6,6 +6,7 @@ import { guestMessagesApi } from '@open-house/contract/guest-messages/endpoints'
 import { previewOf, type Message } from '@open-house/contract/messages/message';
 import type { VNode } from 'preact';
 import { HomeHeading } from '../../pages/parts';
+import { WholeTimes } from '../../pages/whole-times';
 
 export const BUBBLE_STYLES = `
 .message{max-width:85%;justify-self:start;justify-items:start}
@@ -13,7 +14,7 @@ export const BUBBLE_STYLES = `
 .bubble{padding:8px 14px;border-radius:20px;background:var(--sunken)}
 .own .bubble{background:var(--action);color:var(--onAction)}
 .message img.sent{display:block;max-width:100%;border-radius:16px}
-.message .caption a{padding:14px 8px;color:inherit}
+.message .caption a{padding:16px 8px;color:inherit}
 `;
 
 interface BubbleProps {
@@ -50,7 +51,8 @@ export function Bubble(props: BubbleProps): VNode {
       <Attachment {...props} />
       {(text || !(home ?? attachment)) && <p class="bubble prose">{previewOf(message)}</p>}
       <p class="caption muted">
-        {isOwn ? 'You' : message.senderName}, {formatMoment(sentAt, timeZone)}
+        {isOwn ? 'You' : message.senderName},{' '}
+        <WholeTimes>{formatMoment(sentAt, timeZone)}</WholeTimes>
         {!isOwn && !isHidden && <a href={`${links.guestThread(linkToken)}/${id}/report`}>Report</a>}
       </p>
     </article>

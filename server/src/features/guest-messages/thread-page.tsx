@@ -7,10 +7,7 @@ import { validate } from '../../http/read-request';
 import { Form, HiddenField } from '../../pages/form';
 import { Layout } from '../../pages/layout';
 import { LinkButton, Notice } from '../../pages/parts';
-import { loadGuestLink } from '../door/guest-links';
 import { MessageForm, readMessageForm } from '../door/guest-sections/messages';
-import { readSetting } from '../door/read-setting';
-import { loadEvent } from '../events/access';
 import { GUEST_VISIT } from '../guest-emails/mailed-links';
 import { readThread } from '../messages/inbox';
 import { pageOfMessages } from '../messages/log';
@@ -19,6 +16,7 @@ import { setBlocked, setMuted } from '../messages/reader-choices';
 import { linkPage } from '../private-links/link-page';
 import { Bubble, BUBBLE_STYLES } from './bubble';
 import { loadGuestThread } from './guest-thread';
+import { readThreadSetting } from './thread-setting';
 
 function Choices({ thread: { isMuted, others } }: { thread: Thread }): VNode {
   return (
@@ -58,12 +56,10 @@ export const threadPage = linkPage(GUEST_VISIT, {
     const thread = await readThread(context, guest);
     const wanted = validate(messagesApi.list.input, context.query);
     const { items, nextCursor } = await pageOfMessages(context, guest, wanted);
-    const { eventId } = await loadGuestLink(context, context.link);
-    const event = await loadEvent(context, eventId);
-    const { brand } = await readSetting(context, event);
+    const { color, timeZone } = await readThreadSetting(context);
     const { title, subtitle, ownVisit, closedBecause } = thread;
     return (
-      <Layout title={`Messages with ${title}`} color={brand?.color} styles={BUBBLE_STYLES}>
+      <Layout title={`Messages with ${title}`} color={color} styles={BUBBLE_STYLES}>
         <header class="tight">
           <h1>{title}</h1>
           <p class="muted">{subtitle}</p>
@@ -71,7 +67,7 @@ export const threadPage = linkPage(GUEST_VISIT, {
         {ownVisit && <Notice>{describeOwnVisit(ownVisit)}</Notice>}
         {nextCursor && <LinkButton kind="quiet" href={`?cursor=${nextCursor}`} label="Earlier" />}
         {items.toReversed().map((message) => (
-          <Bubble message={message} linkToken={token} timeZone={event.timeZone} />
+          <Bubble message={message} linkToken={token} timeZone={timeZone} />
         ))}
         <div id="end" class="stack">
           {closedBecause && !context.form ? <Notice>{closedBecause}</Notice> : <MessageForm />}

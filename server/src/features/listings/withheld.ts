@@ -1,10 +1,11 @@
 // The feed can forbid showing a home. What people did there stays, but no longer says where it is.
+import { WITHHELD_ADDRESS } from '@open-house/contract/listings/withheld';
 import { sql, type RawBuilder } from 'kysely';
 import type { SqlId } from '../../db/sql-id';
 import { isOnSellingSide } from '../parties/selling-side';
 import type { ListingRow } from './tables';
 
-export const WITHHELD = { address: 'Address withheld', lat: null, lng: null };
+export const WITHHELD = { address: WITHHELD_ADDRESS, lat: null, lng: null };
 
 export const isForDisplay = ({ hiddenFor }: Pick<ListingRow, 'hiddenFor'>): boolean =>
   !hiddenFor.includes('not_for_display');

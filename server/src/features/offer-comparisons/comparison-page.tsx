@@ -24,7 +24,7 @@ const STYLES = `
 main{max-width:900px}
 .offers{overflow-x:auto}
 table{width:100%;border-collapse:collapse;text-align:left}
-tr{display:grid;grid-template-columns:repeat(var(--offers),minmax(106px,1fr));gap:2px 8px;padding:8px;border-top:1px solid var(--line)}
+tr{display:grid;grid-template-columns:repeat(var(--offers),minmax(7.25rem,1fr));gap:2px 12px;padding:8px;border-top:1px solid var(--line)}
 th,td{padding:0;overflow-wrap:normal}
 tbody th{grid-column:1/-1;position:sticky;left:8px;justify-self:start}
 tbody .caption{font-weight:400}

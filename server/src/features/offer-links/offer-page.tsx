@@ -32,8 +32,6 @@ const STYLES = `
 .apart form{flex:none}
 dl.card{grid-template-columns:1fr 1fr}
 dd{text-align:right}
-.input[type=file]{padding:6px}
-::file-selector-button{margin-right:12px;padding:6px 12px;border:0;border-radius:8px;background:var(--actionSoft);color:var(--action);font:inherit;font-weight:600}
 `;
 
 const buttons = object({ detach: id, withdraw: yesNo });

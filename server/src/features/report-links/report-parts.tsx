@@ -21,7 +21,6 @@ import {
   describePreapproved,
   describePriceByReadiness,
   describeRatings,
-  describeScores,
   describeTurnout,
   type Fact,
 } from '@open-house/contract/reports/describe';
@@ -30,13 +29,15 @@ import type { ReportContent } from '@open-house/contract/reports/report';
 import { FROM_SHOWING_AGENTS } from '@open-house/contract/showing-feedback/showing-feedback';
 import { describeAgent, LEFT_OUT_NOTE, type Attendee } from '@open-house/contract/visits/attendee';
 import type { VNode } from 'preact';
+import { WholeTimes } from '../../pages/whole-times';
 
 export const REPORT_STYLES = `
 .facts{display:grid;grid-template-columns:repeat(3,1fr);gap:16px 8px;text-align:center}
-@media (max-width:359px){.facts{grid-template-columns:1fr 1fr}}
+@media (max-width:22.4em){.facts{grid-template-columns:1fr 1fr}}
 .bar{display:flex;gap:2px;height:12px;border-radius:6px;overflow:hidden;background:var(--sunken)}
 .dot{display:inline-block;width:10px;height:10px;margin-right:6px;border-radius:50%}
 .apart{justify-content:space-between}
+.stars{color:var(--gold);letter-spacing:1px}
 `;
 
 function Facts({ facts }: { facts: Fact[] }): VNode {
@@ -74,15 +75,21 @@ function PriceSplit({ split }: { split: ByPriceOpinion }): VNode {
   );
 }
 
+function Bar({ share }: { share: number }): VNode {
+  return (
+    <div class="bar">
+      <span style={`flex:${share};background:var(--action)`} />
+    </div>
+  );
+}
+
 function Tally({ label, count, of }: { label: string; count: number; of: number }): VNode {
   return (
     <div class="tight">
       <p class="row apart small">
         {label} <b>{count}</b>
       </p>
-      <div class="bar">
-        <span style={`flex:${count / of};background:var(--action)`} />
-      </div>
+      <Bar share={count / of} />
     </div>
   );
 }
@@ -90,6 +97,7 @@ function Tally({ label, count, of }: { label: string; count: number; of: number 
 export function Figures({ summary, listing }: ReportContent): VNode {
   const { priceSplit, attendance } = summary;
   const others = describeOthers(summary);
+  const mostVisits = Math.max(1, ...attendance.map(({ visits }) => visits ?? 0));
   const heldBack = rankTags(summary.tags);
   return (
     <>
@@ -124,8 +132,11 @@ export function Figures({ summary, listing }: ReportContent): VNode {
         <section class="card">
           <h2>Attendance</h2>
           {attendance.map((event) => (
-            <div>
-              <b>{formatSpan(event, listing.timeZone)}</b>
+            <div class="tight">
+              <b class="small">
+                <WholeTimes>{formatSpan(event, listing.timeZone)}</WholeTimes>
+              </b>
+              {event.visits !== null && <Bar share={event.visits / mostVisits} />}
               <p class="small muted">{dotted(EVENT_TYPES[event.type], describeTurnout(event))}</p>
             </div>
           ))}
@@ -135,12 +146,24 @@ export function Figures({ summary, listing }: ReportContent): VNode {
   );
 }
 
+function Rating({ label, stars }: { label: string; stars: number }): VNode {
+  return (
+    <span role="img" aria-label={`${label} ${stars} of 5`}>
+      {label} <span class="stars">{'★'.repeat(stars).padEnd(5, '☆')}</span>
+    </span>
+  );
+}
+
 function Opinion({ feedback }: { feedback: Opinions }): VNode {
   return (
     <>
       <div>
         <p class="label">{describeOpinion(feedback)}</p>
-        <p class="small muted">{dotted(describeScores(feedback), describeTags(feedback.tags))}</p>
+        <p class="wrap small muted" style="gap:0 16px">
+          <Rating label="Overall" stars={feedback.overall} />
+          <Rating label="Condition" stars={feedback.condition} />
+        </p>
+        <p class="small muted">{describeTags(feedback.tags)}</p>
       </div>
       {feedback.comment && <p class="prose">“{feedback.comment}”</p>}
     </>

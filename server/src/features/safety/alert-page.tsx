@@ -19,6 +19,7 @@ import { param } from '../../access/rule';
 import type { PageRoute } from '../../pages/define-pages';
 import { Layout } from '../../pages/layout';
 import { LinkButton } from '../../pages/parts';
+import { WholeTimes } from '../../pages/whole-times';
 import { findAlertByToken } from './shared-alert';
 
 const REFRESH_SECONDS = 30;
@@ -67,7 +68,9 @@ function AlertPage({ alert, now }: AlertProps): VNode {
       <header class={isUrgent ? 'emergency' : 'positive'}>
         <b class="small">{alert.clearedAt ? 'All clear' : ALERT_KINDS[alert.kind]}</b>
         <h1 class={headline.length > LONG_HEADLINE ? 'title' : 'display'}>{headline}</h1>
-        <p class="small">{describeFiring(alert, now)}</p>
+        <p class="small">
+          <WholeTimes>{describeFiring(alert, now)}</WholeTimes>
+        </p>
       </header>
       <p>{advice}</p>
       {alert.agentPhone && (

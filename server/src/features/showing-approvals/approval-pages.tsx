@@ -12,9 +12,11 @@ import { REQUEST_CLOSED } from '@open-house/contract/showings/request-rules';
 import type { VNode } from 'preact';
 import { validate } from '../../http/read-request';
 import { ActionButton, ActionRefusal, Folded } from '../../pages/action-button';
+import { AgentCard } from '../../pages/brand';
 import { ChoiceField, Form, FormContext, HiddenField } from '../../pages/form';
 import { Layout } from '../../pages/layout';
 import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
+import { WholeTimes } from '../../pages/whole-times';
 import { findBrandedAgent } from '../brands/branded-agent';
 import { loadListing } from '../listings/load-listing';
 import { linkPage, type LinkPageContext } from '../private-links/link-page';
@@ -45,11 +47,16 @@ function Question({ request, token }: { request: SellersShowing; token: string }
         <h2>{showing ? 'Can this showing move?' : 'Can your home be shown?'}</h2>
         <p>{describeVisitor(request)}</p>
         {request.isUnchecked && <p class="small muted">{UNCHECKED_AGENT}</p>}
-        {showing && <p class="small muted">It is booked for {formatSpan(showing, timeZone)}.</p>}
+        {showing && (
+          <p class="small muted">
+            It is booked for <WholeTimes>{formatSpan(showing, timeZone)}</WholeTimes>.
+          </p>
+        )}
       </div>
       {suggestion && (
         <Notice>
-          {formatSpan(suggestion, timeZone)} was suggested, and waits for their answer.
+          <WholeTimes>{formatSpan(suggestion, timeZone)}</WholeTimes> was suggested, and waits for
+          their answer.
         </Notice>
       )}
       <form method="post">
@@ -97,13 +104,16 @@ export const approvalsPage = linkPage(SHOWING_APPROVALS, {
             request.showing && (
               <article class="card">
                 <div>
-                  <b>{formatSpan(request.showing, listing.timeZone)}</b>
+                  <b>
+                    <WholeTimes>{formatSpan(request.showing, listing.timeZone)}</WholeTimes>
+                  </b>
                   <p class="small muted">{describeVisitor(request)}</p>
                   <p class="small">{describeProgress(request)}</p>
                 </div>
               </article>
             ),
         )}
+        {agent && <AgentCard agent={agent} role="Your agent" />}
       </Layout>
     );
   },
@@ -131,6 +141,11 @@ export const suggestionPage = linkPage(SHOWING_APPROVALS, {
         <Form submitLabel="Send suggestion">
           <TimePicker times={times} timeZone={listing.timeZone} />
         </Form>
+        <LinkButton
+          kind="quiet"
+          href={links.showingApprovals(context.link.token)}
+          label="Back to your showings"
+        />
       </Layout>
     );
   },

@@ -149,7 +149,7 @@ export const codePage = laterStep('code', {
       <Form submitLabel="Continue">
         <TextField
           name="code"
-          kind="whole"
+          kind="sentCode"
           label="Code"
           hint={`Sent to ${formatEmailOrPhone(sendTo)}.`}
         />

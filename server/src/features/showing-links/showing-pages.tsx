@@ -7,7 +7,8 @@ import { validate } from '../../http/read-request';
 import { AgentCard } from '../../pages/brand';
 import { Form, type FormValues } from '../../pages/form';
 import { Layout } from '../../pages/layout';
-import { HomeHeading, Notice } from '../../pages/parts';
+import { HomeHeading, LinkButton, Notice } from '../../pages/parts';
+import { WholeTimes } from '../../pages/whole-times';
 import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
 import { lookAtCode } from '../entry-codes/looks';
 import { FEEDBACK_STYLES, readOpinions } from '../feedback/opinion-fields';
@@ -69,7 +70,9 @@ export const showingPage = linkPage(SHOWING_LINK, {
       >
         <header class="tight">
           <h1>{headlineAt(request, context.now)}</h1>
-          <b>{timesOf(request).join(' or ')}</b>
+          <b>
+            <WholeTimes>{timesOf(request).join(' or ')}</WholeTimes>
+          </b>
         </header>
         <HomeHeading home={listing} />
         {await feedbackOrRefusal(context, request)}
@@ -114,6 +117,11 @@ export const movePage = linkPage(SHOWING_LINK, {
         <Form submitLabel="Request this time">
           <TimePicker times={times} timeZone={listing.timeZone} />
         </Form>
+        <LinkButton
+          kind="quiet"
+          href={links.showing(context.link.token)}
+          label="Back to your showing"
+        />
       </Layout>
     );
   },

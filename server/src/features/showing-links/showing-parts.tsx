@@ -10,6 +10,7 @@ import type { VNode } from 'preact';
 import { ActionButton, ActionRefusal, Folded } from '../../pages/action-button';
 import { Form } from '../../pages/form';
 import { LinkButton, Notice } from '../../pages/parts';
+import { WholeTimes } from '../../pages/whole-times';
 import { codeOfLook, whyCodeIsHidden } from '../entry-codes/looks';
 import { OpinionFields } from '../feedback/opinion-fields';
 import type { LinkPageContext } from '../private-links/link-page';
@@ -32,7 +33,8 @@ export function Updates({ request }: { request: GuardedRequest }): VNode {
       )}
       {!suggestion && isMoving(request) && (
         <Notice tone="warning">
-          A move to {wantedTimesOf(request)} waits for approval. Until then you keep the time above.
+          A move to <WholeTimes>{wantedTimesOf(request)}</WholeTimes> waits for approval. Until then
+          you keep the time above.
         </Notice>
       )}
       {lateMinutes && !outcome && (

@@ -6,12 +6,15 @@ import { slotsOn } from '@open-house/contract/showing-rules/slots';
 import type { VNode } from 'preact';
 import { useContext } from 'preact/hooks';
 import { ChoiceField, FormContext } from '../../pages/form';
-import { Notice } from '../../pages/parts';
+import { Badge, Notice } from '../../pages/parts';
 
 export const TIME_PICKER_STYLES = `
 .days legend{position:absolute;opacity:0}
-.days .wrap{display:grid;grid-template-columns:repeat(auto-fill,minmax(88px,1fr))}
+.days .wrap{display:grid;grid-template-columns:repeat(auto-fill,minmax(5.5rem,1fr))}
 .days .chip{padding:0}
+.days .chip :checked+span::before{display:none}
+.days summary .badge{display:none;margin-right:auto}
+.days details:has(:checked) summary .badge{display:block}
 `;
 
 /** A form's `slot`: the free starts, folded by day. */
@@ -35,7 +38,10 @@ export function TimePicker({ times, timeZone }: { times: FreeTimes; timeZone: st
       <div class="days">
         {days.map(({ day, slots }) => (
           <details name="day" open={day === open?.day}>
-            <summary class="row label">{dayInWords(day)}</summary>
+            <summary class="row label">
+              <span>{dayInWords(day)}</span>
+              <Badge tone="positive" label="Picked" />
+            </summary>
             <div>
               <ChoiceField
                 name="slot"

@@ -15,7 +15,7 @@ export const identity: GuestSection = {
     return (
       <p class="muted">
         {visit.anonCode ? 'The host and the seller know you only as ' : 'You signed in as '}
-        <b style="display:inline-block">
+        <b class="whole">
           {visit.anonCode ? anonymousLabel(visit.anonCode) : (visit.guestName ?? 'a guest')}
         </b>
         . {mayAdd && <a href={`${path}/${ANOTHER_GUEST}`}>Sign in someone else</a>}
@@ -36,7 +36,7 @@ export const keeping: GuestSection = {
           This link is yours alone. Bookmark it to change your feedback, and to see when this home
           gets an offer.
         </p>
-        <a class="small" href={path}>
+        <a class="notice neutral small" href={path}>
           {publicUrl + path}
         </a>
         <LinkButton
