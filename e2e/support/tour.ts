@@ -37,7 +37,7 @@ export const TOUR = {
     '/showing-requests/[requestId]/move': 'until another time is confirmed',
     '/events/[eventId]': 'Hosted by Maya Okafor',
     '/check-in?eventId=[eventId]&qrToken=[qrToken]': 'What the host will see',
-    '/feedback?eventId=[visitedId]': 'The price seems',
+    '/feedback?eventId=[visitedId]': 'Condition',
     '/claim-visit?guestToken=[guestToken]': 'Add to my history',
     '/tours': 'Tour with',
     '/tours/open-houses': 'Time at each home',
@@ -172,7 +172,7 @@ export const TOUR = {
   },
 };
 
-export const FAILED_STATE = /^(This didn't load|No connection|Not allowed)$/;
+export const FAILED_STATE = /^(This didn't load|No connection|Not available|Not allowed)$/;
 
 /** The scene that `npm run test:tours` has seeded, on a server that holds a copy of it. */
 export const sceneAt = (serverUrl) => ({ ...JSON.parse(process.env.TOUR_SCENE), serverUrl });

@@ -1,11 +1,14 @@
 import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { FooterRowContext } from './footer';
+import { FooterRowContext, InFooterContext } from './footer';
 import { Icon, type IconType } from './icon';
 import { Tappable, type TappableProps } from './tappable';
-import { Text } from './text';
-import { MIN_TARGET, radius, space, useColors, type Color } from './theme';
+import { InBarContext, Text } from './text';
+import { MIN_TARGET, radius, space, typeSizes, useColors, useIsCramped, type Color } from './theme';
 import { useEqualShare } from './use-equal-share';
+
+/** A footer never scrolls away, so its buttons must leave the content room. */
+const LARGEST_IN_A_FOOTER = typeSizes.title.fontSize;
 
 type Kind = 'primary' | 'secondary' | 'quiet' | 'danger';
 
@@ -37,7 +40,14 @@ export function Button({
   const colors = useColors();
   const equalShare = useEqualShare('fit-content');
   const isInFooterRow = useContext(FooterRowContext);
+  const isInFooter = useContext(InFooterContext);
+  const isInBar = useContext(InBarContext);
+  const isCramped = useIsCramped();
   const { ink, fill } = KINDS[kind];
+  const size = compact ? 'small' : 'body';
+  // With large text there is room for the icon or the words, and a header needs its room for the title.
+  if (icon && isCramped && isInBar)
+    return <IconButton {...props} label={label} icon={icon} color="action" />;
   return (
     <Tappable
       {...props}
@@ -55,9 +65,17 @@ export function Button({
           {isBusy ? (
             <ActivityIndicator aria-hidden color={colors[ink]} />
           ) : (
-            icon && <Icon of={icon} size={18} color={ink} />
+            icon && !isCramped && <Icon of={icon} size={18} color={ink} />
           )}
-          <Text bold center size={compact ? 'small' : 'body'} color={ink}>
+          <Text
+            bold
+            center
+            size={size}
+            color={ink}
+            {...(isInFooter && {
+              maxFontSizeMultiplier: LARGEST_IN_A_FOOTER / typeSizes[size].fontSize,
+            })}
+          >
             {label}
           </Text>
         </>

@@ -9,6 +9,8 @@ const IN_A_ROW: ViewStyle = {
   alignItems: 'center',
 };
 
+export const InFooterContext = createContext(false);
+
 /** True in a footer whose buttons stand in a row, and so do not fill its width. */
 export const FooterRowContext = createContext(false);
 
@@ -23,7 +25,9 @@ export function Footer({
   const isWide = useIsWide();
   return (
     <Column gap={2} style={[style, isWide && IN_A_ROW]}>
-      <FooterRowContext value={isWide}>{children}</FooterRowContext>
+      <InFooterContext value>
+        <FooterRowContext value={isWide}>{children}</FooterRowContext>
+      </InFooterContext>
     </Column>
   );
 }

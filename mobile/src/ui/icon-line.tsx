@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Icon, type IconType } from './icon';
-import { Column, Row } from './layout';
+import type { IconType } from './icon';
+import { Row } from './layout';
+import { LeadingIcon } from './leading-icon';
 import { Text } from './text';
-import { typeSizes, type Color } from './theme';
+import type { Color } from './theme';
 
 /** One small fact, led by its icon. */
 export function IconLine({
@@ -15,12 +15,9 @@ export function IconLine({
   text: string;
   color?: Color;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
   return (
     <Row gap={2} align="flex-start" style={{ maxWidth: '100%' }}>
-      <Column justify="center" style={{ height: typeSizes.small.lineHeight * fontScale }}>
-        <Icon of={icon} size={16} color={color} />
-      </Column>
+      <LeadingIcon beside="small" of={icon} size={16} color={color} />
       <Text size="small" color={color}>
         {text}
       </Text>

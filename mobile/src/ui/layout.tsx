@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { Text } from './text';
-import { space, useColors } from './theme';
+import { space, useColors, useIsCramped } from './theme';
 
 interface FlowProps extends ViewProps {
   /** In steps of the spacing scale. */
@@ -43,6 +43,21 @@ export function Row({
       align={align}
       style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
     />
+  );
+}
+
+/** Words at each end of a line. With large text, the second may take a line of its own. */
+export function Spread({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row
+      align="baseline"
+      justify="space-between"
+      gap={2}
+      wrap={useIsCramped()}
+      style={{ rowGap: 0 }}
+    >
+      {children}
+    </Row>
   );
 }
 

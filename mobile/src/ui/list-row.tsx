@@ -5,7 +5,7 @@ import { Icon, type IconType } from './icon';
 import { Column, Divider, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
-import { space } from './theme';
+import { space, useIsCramped } from './theme';
 import type { Action } from './use-action';
 
 interface ListRowProps {
@@ -31,6 +31,7 @@ export function ListRow({
   badge,
   onPress,
 }: ListRowProps): ReactElement {
+  const hasRoomBeside = !(useIsCramped() && onPress);
   const content = (
     <Row style={{ minHeight: space(14), paddingHorizontal: space(4), paddingVertical: space(3) }}>
       {icon ? <Icon of={icon} color="action" /> : leading}
@@ -47,8 +48,9 @@ export function ListRow({
           </Text>
         ) : null}
         {badge && <Column style={{ marginTop: space(2) }}>{badge}</Column>}
+        {!hasRoomBeside && trailing}
       </Column>
-      {trailing}
+      {hasRoomBeside && trailing}
       {onPress && <Icon of={ChevronRight} color="muted" />}
     </Row>
   );

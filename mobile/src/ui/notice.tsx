@@ -4,11 +4,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { Icon, type IconType } from './icon';
+import type { IconType } from './icon';
 import { Column, Row } from './layout';
+import { LeadingIcon } from './leading-icon';
 import { useLiveRegion } from './live-region';
 import { Text } from './text';
-import { radius, space, useTone, type Tone } from './theme';
+import { PaletteContext, radius, space, useColors, useTone, type Tone } from './theme';
 
 const ICONS: Record<Tone, IconType> = {
   neutral: Info,
@@ -36,6 +37,9 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { ink, fill } = useTone(tone);
+  const colors = useColors();
+  // A button's own tint would sink into the notice's.
+  const onTint = { ...colors, actionSoft: colors.surface };
   const liveRegion = useLiveRegion(interrupts && dotted(title, text), 'alert');
   return (
     <Row
@@ -48,7 +52,7 @@ export function Notice({
         padding: space(3),
       }}
     >
-      <Icon of={icon} color={ink} />
+      <LeadingIcon beside="small" of={icon} color={ink} />
       <Column gap={1} grow>
         {title && (
           <Text size="small" bold color={ink}>
@@ -60,7 +64,7 @@ export function Notice({
         </Text>
         {action && (
           <Row wrap gap={2} style={{ marginTop: space(1) }}>
-            {action}
+            <PaletteContext value={onTint}>{action}</PaletteContext>
           </Row>
         )}
       </Column>

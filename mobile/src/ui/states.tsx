@@ -1,4 +1,4 @@
-import { isRefusal, NOT_ALLOWED, UNREACHABLE } from '@open-house/contract/core/errors';
+import { isRefusal, NOT_ALLOWED, NOT_FOUND, UNREACHABLE } from '@open-house/contract/core/errors';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -40,17 +40,22 @@ export function Empty({ icon, title, hint, tone, action }: EmptyProps): ReactEle
   );
 }
 
+function lookOf(error: unknown): EmptyProps {
+  if (isRefusal(error, UNREACHABLE))
+    return { icon: CloudOff, tone: 'warning', title: 'No connection' };
+  if (isRefusal(error, NOT_FOUND))
+    return { icon: CircleAlert, tone: 'neutral', title: 'Not available' };
+  return { icon: CircleAlert, tone: 'danger', title: "This didn't load" };
+}
+
 function Failed({ error, onRetry }: { error: unknown; onRetry: Action }): ReactElement {
   if (isRefusal(error, NOT_ALLOWED)) {
     const hint = "This isn't open to your account.";
     return <Empty icon={CircleAlert} tone="neutral" title={NOT_ALLOWED.message} hint={hint} />;
   }
-  const look = isRefusal(error, UNREACHABLE)
-    ? ({ icon: CloudOff, tone: 'warning', title: 'No connection' } as const)
-    : ({ icon: CircleAlert, tone: 'danger', title: "This didn't load" } as const);
   return (
     <Empty
-      {...look}
+      {...lookOf(error)}
       hint={messageOf(error)}
       action={<Button kind="secondary" label="Try again" onPress={onRetry} />}
     />

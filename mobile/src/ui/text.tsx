@@ -1,9 +1,7 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { Children, createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { HEADING_FONT, typeSizes, useColors, type Color } from './theme';
-
-/** As in the phone's own type styles, what is already large grows least with the text size setting. */
-const GROWTH = { display: 1.3, title: 1.6, body: 2, small: 2, caption: 2 };
+import { HEADING_FONT, typeGrowth, typeSizes, useColors, type Color } from './theme';
+import { keepTimesWhole } from './whole-times';
 
 /** For words in a bar, which never scrolls away. */
 export const BAR_TEXT_GROWTH = 1.2;
@@ -11,8 +9,9 @@ export const BAR_TEXT_GROWTH = 1.2;
 /** True inside a screen's header, where all words grow as a bar's do. */
 export const InBarContext = createContext(false);
 
-/** So that a line never ends between "9" and "AM". */
-const keepTimesWhole = (words: string): string => words.replace(/(\d) ([AP]M)\b/g, '$1\u00A0$2');
+/** The most that text of this size may grow, here. */
+export const useMostGrowth = (size: keyof typeof typeSizes): number =>
+  useContext(InBarContext) ? BAR_TEXT_GROWTH : typeGrowth[size];
 
 // In a row, a browser never narrows text below its longest word, which an email may overflow.
 const LONG_WORD = /\S{20}/;
@@ -40,11 +39,10 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useColors();
   const isSerif = size === 'display' || size === 'title';
-  const words = typeof children === 'string' ? keepTimesWhole(children) : undefined;
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      maxFontSizeMultiplier={useContext(InBarContext) ? BAR_TEXT_GROWTH : GROWTH[size]}
+      maxFontSizeMultiplier={useMostGrowth(size)}
       {...props}
       style={[
         typeSizes[size],
@@ -52,11 +50,11 @@ export function Text({
         isSerif ? { fontFamily: HEADING_FONT, letterSpacing: -0.3 } : bold && { fontWeight: '600' },
         center && { textAlign: 'center' },
         grow && { flex: 1 },
-        LONG_WORD.test(words ?? '') && { minWidth: 0 },
+        typeof children === 'string' && LONG_WORD.test(children) && { minWidth: 0 },
         style,
       ]}
     >
-      {words ?? children}
+      {Children.map(children, (part) => (typeof part === 'string' ? keepTimesWhole(part) : part))}
     </NativeText>
   );
 }

@@ -1,8 +1,8 @@
-import { dark, light, type Palette } from '@open-house/contract/core/theme';
+import { dark, light, typeGrowth, type Palette } from '@open-house/contract/core/theme';
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-export { MIN_TARGET, radius, space, typeSizes } from '@open-house/contract/core/theme';
+export { MIN_TARGET, radius, space, typeGrowth, typeSizes } from '@open-house/contract/core/theme';
 
 export type Color = keyof Palette;
 export type Tone = 'neutral' | 'positive' | 'warning' | 'danger';
@@ -39,6 +39,10 @@ export function useColors(): Palette {
 export const useIsWide = (): boolean => useWindowDimensions().width >= TABLET_WIDTH;
 
 export const useIsDesk = (): boolean => useWindowDimensions().width >= DESK_WIDTH;
+
+/** How many times its usual size body text now is. */
+export const useTextGrowth = (): number =>
+  Math.min(useWindowDimensions().fontScale, typeGrowth.body);
 
 /** Large text leaves words less room than the smallest phone gives them at the usual size. */
 export function useIsCramped(): boolean {

@@ -3,8 +3,8 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, Switch, View } from 'react-native';
-import { Icon } from './icon';
 import { Column, Row } from './layout';
+import { LeadingIcon } from './leading-icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { MIN_TARGET, space, useColors } from './theme';
@@ -56,7 +56,8 @@ export function Toggle({
         <>
           <Row grow align="flex-start">
             {role === 'checkbox' && (
-              <Icon
+              <LeadingIcon
+                beside="body"
                 of={isOn ? SquareCheck : Square}
                 size={24}
                 color={isOn ? 'action' : 'outline'}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Avatar } from '@/ui/avatar';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { space, useTextGrowth } from '@/ui/theme';
 import { BrandLogo } from './brand-logo';
 
 interface LetterheadProps extends Pick<Brand, 'logoId' | 'photoId'> {
@@ -16,7 +16,7 @@ export function Letterhead({ name, detail, photoId, logoId }: LetterheadProps): 
   return (
     <Row wrap>
       <Avatar name={name} photoId={photoId} />
-      <Column gap={0} grow style={{ minWidth: space(36) }}>
+      <Column gap={0} grow style={{ minWidth: space(28) * useTextGrowth() }}>
         <Text bold>{name}</Text>
         <Text size="small" color="muted">
           {detail}

@@ -54,7 +54,7 @@ export function Calendar(): ReactElement {
         />
       )}
       <Row wrap gap={0} justify="space-between">
-        <Row gap={0}>
+        <Row gap={0} style={{ maxWidth: '100%' }}>
           <IconButton
             label="Earlier"
             icon={ChevronLeft}

@@ -2,7 +2,7 @@ import { formatDayWithoutYear, type Instant } from '@open-house/contract/core/ti
 import type { ReactElement } from 'react';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { radius, space, useTone, type Tone } from '@/ui/theme';
+import { radius, space, useIsCramped, useTone, type Tone } from '@/ui/theme';
 
 interface DateTileProps {
   instant: Instant;
@@ -10,9 +10,14 @@ interface DateTileProps {
   tone?: Tone;
 }
 
-/** A leaf from a calendar. It only decorates, so the words beside it must give the date too. */
-export function DateTile({ instant, timeZone, tone = 'positive' }: DateTileProps): ReactElement {
+/** A leaf from a calendar. It gives way to large text, so the words beside it must give the date too. */
+export function DateTile({
+  instant,
+  timeZone,
+  tone = 'positive',
+}: DateTileProps): ReactElement | null {
   const { ink, fill } = useTone(tone);
+  if (useIsCramped()) return null;
   const [, month = '', day] = formatDayWithoutYear(instant, timeZone).split(' ');
   return (
     <Column

@@ -10,7 +10,7 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
-import { radius, space } from '@/ui/theme';
+import { radius, space, useIsCramped } from '@/ui/theme';
 import { useNow } from '@/ui/use-now';
 import { describeEvent } from './event-heading';
 import { EventStatusBadge } from './event-status-badge';
@@ -31,11 +31,12 @@ export function HostedEventCard({ event }: { event: Event }): ReactElement {
   const { address, coverPhotoId } = event.listing;
   const openConsole = (): void => router.push(`/events/${event.id}/console`);
   const isNear = mayOpenEarly(event, useNow());
+  const isCramped = useIsCramped();
   if (event.status !== 'live' && !isNear) {
     return (
       <Card onPress={openConsole} style={styles.row}>
         <Row>
-          <Photo photoId={coverPhotoId} style={styles.thumbnail} />
+          {!isCramped && <Photo photoId={coverPhotoId} style={styles.thumbnail} />}
           <Column gap={1} grow>
             <Text bold>{address}</Text>
             <Facts event={event} />

@@ -3,6 +3,7 @@ import { formatSpan, formatTime } from '@open-house/contract/core/time';
 import { dotted } from '@open-house/contract/core/words';
 import { EVENT_STATUSES, EVENT_TYPES } from '@open-house/contract/events/event';
 import type { EntryKind, HistoryEntry } from '@open-house/contract/history/history-entry';
+import { WITHHELD_ADDRESS } from '@open-house/contract/listings/withheld';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -25,7 +26,7 @@ import { Card } from '@/ui/card';
 import { DayHeading, isSameDay } from '@/ui/day-heading';
 import type { IconType } from '@/ui/icon';
 import { IconLine } from '@/ui/icon-line';
-import { Row } from '@/ui/layout';
+import { Spread } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { TimelineStep } from '@/ui/timeline';
@@ -71,7 +72,10 @@ function EntryCard({ entry }: { entry: HistoryEntry }): ReactElement {
       style={{ padding: space(3) }}
     >
       {isHomeHidden ? (
-        <IconLine icon={EyeOff} text={`${listing.address} is no longer shown`} />
+        <IconLine
+          icon={EyeOff}
+          text={`${listing.address === WITHHELD_ADDRESS ? 'This home' : listing.address} is no longer shown`}
+        />
       ) : (
         <HomeHeading
           compact
@@ -108,14 +112,14 @@ export function HistoryStep({
     <>
       <DayHeading at={entry.at} previous={items[index - 1]?.at} />
       <TimelineStep icon={icon} isLast={!isSameDay(entry.at, items[index + 1]?.at)}>
-        <Row align="baseline">
-          <Text bold grow heading={3}>
+        <Spread>
+          <Text bold heading={3}>
             {headline}
           </Text>
           <Text size="caption" color="muted">
             {formatTime(entry.at)}
           </Text>
-        </Row>
+        </Spread>
         <EntryCard entry={entry} />
         {children}
       </TimelineStep>

@@ -12,7 +12,7 @@ interface HomeHeadingProps {
   /** Goes under the words, which then keep a small phone's whole width. */
   badge?: ReactElement | false;
   trailing?: ReactNode;
-  /** For a narrow card in a long list: a smaller photo, and two lines of the address at most. */
+  /** For a narrow card in a long list: a smaller photo, and as a rule two lines of the address. */
   compact?: boolean;
 }
 
@@ -24,7 +24,8 @@ export function HomeHeading({
   trailing,
   compact,
 }: HomeHeadingProps): ReactElement {
-  const [width, height] = useIsCramped() || compact ? [11, 11] : [18, 14];
+  const isCramped = useIsCramped();
+  const [width, height] = isCramped || compact ? [11, 11] : [18, 14];
   return (
     <Row>
       <Photo
@@ -32,7 +33,11 @@ export function HomeHeading({
         style={{ width: space(width), height: space(height), borderRadius: radius.control }}
       />
       <Column gap={0} grow>
-        <Text bold size={compact ? 'small' : 'body'} numberOfLines={compact ? 2 : undefined}>
+        <Text
+          bold
+          size={compact ? 'small' : 'body'}
+          numberOfLines={compact && !isCramped ? 2 : undefined}
+        >
           {home.address}
         </Text>
         <Text size="small" color="muted">

@@ -10,6 +10,7 @@ import type { Form } from '@/ui/form/use-form';
 import { Column, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { useIsCramped } from '@/ui/theme';
 import { AtPropertyButton } from './at-property-button';
 import { SideBySide } from './side-by-side';
 import { PROPERTY_TILES, TileField } from './tile-field';
@@ -112,7 +113,7 @@ export function AddressFields({ form }: FieldsProps): ReactElement {
     <Section title="Address">
       <TextField form={form} name="address" kind="words" label="Street address" next="city" />
       <Row align="flex-start">
-        <Column style={{ flex: 2 }}>
+        <Column style={{ flex: useIsCramped() ? 1 : 2 }}>
           <TextField form={form} name="city" kind="words" label="City" next="zip" />
         </Column>
         <Column grow>

@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { Column, Row } from '@/ui/layout';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
-import { radius, space } from '@/ui/theme';
+import { radius, space, useIsCramped } from '@/ui/theme';
+
+const PHOTO = { width: '32%', maxWidth: space(32), height: space(22) } as const;
+const SMALL_PHOTO = { width: space(11), height: space(11) };
 
 interface ListingSummaryProps {
   home: Omit<ListingCard, 'nextOpenHouse' | 'feedCredit'>;
@@ -16,12 +19,7 @@ export function ListingSummary({ home }: ListingSummaryProps): ReactElement {
     <Row align="flex-start">
       <Photo
         photoId={home.coverPhotoId}
-        style={{
-          width: '32%',
-          maxWidth: space(32),
-          height: space(22),
-          borderRadius: radius.control,
-        }}
+        style={{ ...(useIsCramped() ? SMALL_PHOTO : PHOTO), borderRadius: radius.control }}
       />
       <Column gap={0} grow>
         <Text bold>{home.address}</Text>

@@ -14,7 +14,7 @@ import { PushPrompt } from '@/features/notifications/push-prompt';
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, Spread } from '@/ui/layout';
 import { ListScreen } from '@/ui/list-screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -44,15 +44,17 @@ function ThreadRow({ thread }: { thread: ThreadSummary }): ReactElement {
       <Row>
         <Avatar name={firstNamed} {...(isAnonymous && { icon: VenetianMask, tone: 'neutral' })} />
         <Column gap={0} grow>
-          <Row gap={2}>
-            <Text bold grow numberOfLines={1}>
+          <Spread>
+            <Text bold numberOfLines={1}>
               {title}
             </Text>
-            {isMuted && <Icon of={BellOff} size={14} color="muted" />}
-            <Text size="caption" color="muted">
-              {when}
-            </Text>
-          </Row>
+            <Row gap={2}>
+              {isMuted && <Icon of={BellOff} size={14} color="muted" />}
+              <Text size="caption" color="muted">
+                {when}
+              </Text>
+            </Row>
+          </Spread>
           <Text size="caption" color="muted" numberOfLines={1}>
             {subtitle}
           </Text>

@@ -6,6 +6,7 @@ import {
   describeNameSharing,
   describeSharedVisit,
   NAME_LABELS,
+  ONE_CONTACT_IS_ENOUGH,
 } from '@open-house/contract/messages/message-words';
 import { sharedName, type NamePreview } from '@open-house/contract/messages/shared-name';
 import { useLocalSearchParams } from 'expo-router';
@@ -69,7 +70,13 @@ function ShareNameForm({
       <Section title="Name and contact">
         <TextField form={form} name="name" kind="name" label={NAME_LABELS.name} />
         <TextField form={form} name="phone" kind="phone" label={NAME_LABELS.phone} />
-        <TextField form={form} name="email" kind="email" label={NAME_LABELS.email} />
+        <TextField
+          form={form}
+          name="email"
+          kind="email"
+          label={NAME_LABELS.email}
+          hint={ONE_CONTACT_IS_ENOUGH}
+        />
       </Section>
     </FormScreen>
   );

@@ -3,20 +3,20 @@ import { priceLinesOf, type PriceLine } from '@open-house/contract/price-history
 import type { ReactElement } from 'react';
 import { Card } from '@/ui/card';
 import { FirstFew } from '@/ui/first-few';
-import { Column, Row, Section } from '@/ui/layout';
+import { Column, Section, Spread } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 function Line({ date, what, price }: PriceLine): ReactElement {
   return (
-    <Row>
-      <Column gap={0} grow>
+    <Spread>
+      <Column gap={0} style={{ flexShrink: 1 }}>
         <Text>{what}</Text>
         <Text size="small" color="muted">
           {date}
         </Text>
       </Column>
       <Text bold>{price}</Text>
-    </Row>
+    </Spread>
   );
 }
 

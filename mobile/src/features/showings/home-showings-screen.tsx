@@ -27,6 +27,7 @@ import { EntryCodeLooks } from '@/features/entry-codes/entry-code-looks';
 import { HomeHeading } from '@/features/listings/home-heading';
 import { PrivateLinks } from '@/features/private-links/private-links';
 import { RouteRules, type RulesProps } from '@/features/showing-rules/route-rules';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { ListRow, RowGroup } from '@/ui/list-row';
@@ -55,8 +56,9 @@ function BookedRow({ showing }: { showing: SellersShowing }): ReactElement {
         others.length > 0 && `Or ${countOf(others.length, 'other time')}`,
         SHOWING_KINDS[showing.kind],
         showing.agent?.name,
-        showing.mayAnswer ? 'Waiting' : describeProgress(showing),
+        !showing.mayAnswer && describeProgress(showing),
       )}
+      badge={showing.mayAnswer ? <Badge tone="warning" label="Waiting" /> : undefined}
       route={`/showing-requests/${showing.id}`}
     />
   );

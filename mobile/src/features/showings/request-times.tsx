@@ -6,7 +6,7 @@ import { Column } from '@/ui/layout';
 
 export function RequestTimes(request: RequestTiming): ReactElement {
   return (
-    <Column gap={1}>
+    <Column gap={1} style={{ maxWidth: '100%' }}>
       {timesOf(request).map((time) => (
         <IconLine key={time} icon={Clock} color="text" text={time} />
       ))}

@@ -12,12 +12,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChoiceTile } from '@/features/events/choice-tile';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { space, useTextGrowth } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 import { DayStrip } from './day-strip';
 
-const WIDTH_FOR_FOUR_TIMES = 360;
+const WIDTH_FOR_A_TIME = 90;
 
 export interface SlotsProps {
   timeZone: string;
@@ -32,8 +32,8 @@ export function SlotPicker({
   slots,
   onChange,
 }: SlotsProps & { times: FreeTimes }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const minWidth = width < WIDTH_FOR_FOUR_TIMES * fontScale ? '33.3%' : '25%';
+  const roomFor = Math.floor(useWindowDimensions().width / (WIDTH_FOR_A_TIME * useTextGrowth()));
+  const minWidth = `${99.9 / Math.max(2, Math.min(roomFor, 4))}%` as const;
   const now = useNow();
   const days = useMemo(() => {
     const [today = '', ...others] = comingDays(now, timeZone, DAYS_OFFERED);

@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useRead } from '@/api/queries';
 import { useWrite } from '@/api/writes';
 import { SpanFields } from '@/features/events/span-fields';
-import { ChoiceField } from '@/ui/form/choice-field';
+import { TileField } from '@/features/listings/tile-field';
 import { FormScreen } from '@/ui/form/form-screen';
 import { useForm } from '@/ui/form/use-form';
 import { IconLine } from '@/ui/icon-line';
@@ -56,7 +56,7 @@ export function PlanOpenHousesScreen({ title }: { title: string }): ReactElement
         which can't fit.
       </Text>
       <SpanFields form={form} timeZone={timeZone} offersWeekends isOwnZone />
-      <ChoiceField form={form} name="stayMinutes" label="Time at each home" options={STAYS} />
+      <TileField form={form} name="stayMinutes" label="Time at each home" tiles={STAYS} />
       <IconLine
         icon={Lock}
         text="Your household and your agent can see the plan. No host or seller learns that you are coming."

@@ -47,7 +47,7 @@ export function StopCard({ isNext, takesThoughts, ...menu }: StopCardProps): Rea
       style={isNext && { borderColor, borderWidth: 2 }}
     >
       <Row gap={1} style={{ marginVertical: -space(2), marginRight: -space(2) }}>
-        <Row wrap grow gap={2} style={{ rowGap: 0 }}>
+        <Row wrap grow gap={2} style={{ rowGap: space(1), paddingVertical: space(2) }}>
           {time && <Text bold>{formatHours(time, home.timeZone)}</Text>}
           {status !== 'open_house' && <Badge tone={TONES[status]} label={STOP_STATUSES[status]} />}
         </Row>

@@ -31,29 +31,31 @@ export function PartyFields<Values extends Identity>({
         label={GUEST_WORDS.kind}
         options={VISITOR_KINDS}
       />
-      <Row role="group" aria-label={GUEST_WORDS.partySize} gap={1} wrap>
-        <Text size="small" bold grow>
+      <Row role="group" aria-label={GUEST_WORDS.partySize} gap={1} justify="space-between" wrap>
+        <Text size="small" bold>
           {GUEST_WORDS.partySize}
         </Text>
-        <IconButton
-          label="One fewer"
-          icon={Minus}
-          color="action"
-          repeats
-          disabled={size === 1}
-          onPress={() => field.onChange(size - 1)}
-        />
-        <LiveText bold center style={{ minWidth: space(20) }}>
-          {describePartySize(size)}
-        </LiveText>
-        <IconButton
-          label="One more"
-          icon={Plus}
-          color="action"
-          repeats
-          disabled={size === LARGEST_PARTY}
-          onPress={() => field.onChange(size + 1)}
-        />
+        <Row gap={1}>
+          <IconButton
+            label="One fewer"
+            icon={Minus}
+            color="action"
+            repeats
+            disabled={size === 1}
+            onPress={() => field.onChange(size - 1)}
+          />
+          <LiveText bold center style={{ minWidth: space(20) }}>
+            {describePartySize(size)}
+          </LiveText>
+          <IconButton
+            label="One more"
+            icon={Plus}
+            color="action"
+            repeats
+            disabled={size === LARGEST_PARTY}
+            onPress={() => field.onChange(size + 1)}
+          />
+        </Row>
       </Row>
     </>
   );

@@ -2,6 +2,7 @@ import { formatMoney, parseMoney } from '@open-house/contract/core/money';
 import type { ReactElement, Ref } from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useMostGrowth } from '../text';
 import { radius, space, typeSizes, useColors } from '../theme';
 import { webStyle } from '../web-style';
 import { FieldFrame, type FieldProps } from './field';
@@ -51,6 +52,7 @@ export function Input({
       aria-label={label}
       aria-invalid={isInvalid}
       placeholderTextColor={colors.muted}
+      maxFontSizeMultiplier={useMostGrowth('body')}
       {...KINDS[kind]}
       {...props}
       style={[styles.input, kind === 'paragraph' && styles.paragraph, look, style]}
@@ -110,5 +112,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     fontSize: typeSizes.body.fontSize,
   },
-  paragraph: { minHeight: space(26), ...webStyle({ fieldSizing: 'content' }) },
+  paragraph: {
+    minHeight: space(26),
+    lineHeight: typeSizes.body.lineHeight,
+    ...webStyle({ fieldSizing: 'content' }),
+  },
 });

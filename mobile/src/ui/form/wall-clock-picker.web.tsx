@@ -38,7 +38,7 @@ export function WallClockPicker({
         border: `1px solid ${colors.outline}`,
         borderRadius: radius.control,
         background: colors.surface,
-        color: colors.text,
+        color: reading ? colors.text : colors.muted,
         colorScheme: isDark ? 'dark' : 'light',
         font: `${typeSizes.body.fontSize}px ${WEB_BODY_FONT}`,
       }}

@@ -9,6 +9,7 @@ import { IconButton } from '@/ui/button';
 import { TabHeaderContext } from '@/ui/screen';
 import { useScreenRouter } from '@/ui/use-screen-router';
 import { useNext } from '../use-next';
+import { StreetFrame } from '../welcome/street-frame';
 import { SellerIntroduction } from './seller-introduction';
 
 // There is nothing to go back to. Settings is the way out: it signs out and deletes the account.
@@ -31,15 +32,17 @@ export function OnboardingScreen(): ReactElement {
   const next = useNext();
   const [, invitingAgentCode] = /^\/link-agent\?code=(\w+)/.exec(next ?? '') ?? [];
   return (
-    <TabHeaderContext value={HEADER}>
-      {role === 'buyer' && (
-        <BuyerSetup
-          agentCode={invitingAgentCode}
-          onDone={() => replace(next && !invitingAgentCode ? next : '/buyer')}
-        />
-      )}
-      {role === 'seller' && <SellerIntroduction />}
-      {role === 'agent' && <LicenseForm next={next ?? '/verification'} />}
-    </TabHeaderContext>
+    <StreetFrame>
+      <TabHeaderContext value={HEADER}>
+        {role === 'buyer' && (
+          <BuyerSetup
+            agentCode={invitingAgentCode}
+            onDone={() => replace(next && !invitingAgentCode ? next : '/buyer')}
+          />
+        )}
+        {role === 'seller' && <SellerIntroduction />}
+        {role === 'agent' && <LicenseForm next={next ?? '/verification'} />}
+      </TabHeaderContext>
+    </StreetFrame>
   );
 }
