@@ -5,14 +5,14 @@ export const guestMessagesApi = defineEndpoints({
     method: 'GET',
     path: '/guest-threads/:linkToken/messages/:photoMessageId/photo/:size',
     summary: 'A photo that a host sent to a guest, `small` or `large`',
-    access: 'guestInThread',
+    access: 'guestPhotoReader',
     download: 'image/jpeg',
   },
   pdf: {
     method: 'GET',
     path: '/guest-threads/:linkToken/messages/:pdfMessageId/pdf',
     summary: 'A PDF that a host sent to a guest',
-    access: 'guestInThread',
+    access: 'guestPdfReader',
     download: 'application/pdf',
   },
 });

@@ -8,7 +8,7 @@ export async function scene({ server, event, agent }) {
   await page.submit({ form: 'messages', id: randomUUID(), text: 'Is there a floor plan?' });
   const [{ id: threadId }] = await threadsOf(agent);
   return {
-    allowed: { guestInThread: EVERYONE },
+    allowed: { guestPhotoReader: EVERYONE, guestPdfReader: EVERYONE },
     params: { linkToken: page.guestToken, ...(await sendPhotoAndPdf(agent, { threadId })) },
   };
 }

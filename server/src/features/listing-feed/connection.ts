@@ -117,7 +117,7 @@ async function tokenFor({ feed, now }: FeedContext): Promise<string> {
   return token;
 }
 
-export interface FeedPage {
+interface FeedPage {
   records: FeedRecord[];
   nextLink: string | null;
 }

@@ -205,17 +205,13 @@ export const invariants = {
           agentId: verifiedAgents(town.rows),
         }),
     ),
-};
 
-/** The address of a hidden home that has never had an agent here. An admin may hold a report of it. */
-export const secrets = (town) =>
-  unclaimed(town)
-    .filter(
-      ({ home, listing }) => !mayShow(home) && sellingSide(town.rows, listing.id).length === 0,
-    )
-    .filter(({ home }) => !has(town.rows.listings, { address: home.UnparsedAddress }))
-    .map(({ home, listing }) => ({
-      text: home.UnparsedAddress,
-      readers: [adminOf(town.rows)],
-      params: { listingId: listing.id },
-    }));
+  'a hidden home that never had an agent here keeps no address, nor do the notices about it': (
+    town,
+  ) =>
+    unclaimed(town).filter(({ home, listing: { id, address } }) => {
+      if (mayShow(home) || sellingSide(town.rows, id).length > 0) return false;
+      const notices = town.rows.notifications.filter(({ data }) => data.listingId === id);
+      return JSON.stringify([address, notices]).includes(home.UnparsedAddress);
+    }),
+};

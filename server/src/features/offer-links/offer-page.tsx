@@ -133,6 +133,7 @@ export const offerPage = linkPage(OFFER_LINK, {
     const { request } = context.response;
     const { detach, withdraw } = validate(buttons, form);
     if (request.isMultipart())
+      // An upload can be slow, so the link and the offer are read again after it.
       await withUpload(context, request, MAX_DOCUMENT_MEGABYTES, async (_, file) =>
         attachFile({ ...context, ...(await offerLinkHolder(context)) }, file),
       );
