@@ -1,17 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM, PHONE } from './e2e/support/chromium';
-
-const JOURNEY = /journey\.spec/;
+import { PHONE, TEST_CHROMIUM } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/export-web-app.ts',
-  // The longest goes first, so that no worker idles at the end.
-  projects: [
-    { name: 'journey', testMatch: JOURNEY },
-    { name: 'flows', testIgnore: JOURNEY },
-  ],
   // A shared machine can stall a real two-second hold. A test that needed it is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
@@ -21,5 +14,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: CHROMIUM, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: TEST_CHROMIUM,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

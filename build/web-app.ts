@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { basename, join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
@@ -24,6 +25,9 @@ const EXPORT_SOURCES = [
   'node_modules/.package-lock.json',
 ];
 const EXPORT_SETTINGS = /^(EXPO_PUBLIC_|EAS_|NODE_ENV$)/;
+
+/** Left to itself, Metro leaves one of two cores idle. */
+const EXPORT_WORKERS = ['--max-workers', String(availableParallelism())];
 
 /** Fetched only when a map opens, and of no use with no signal. */
 const MAP_LIBRARY = /^map-canvas-.*\.js$/;
@@ -79,7 +83,7 @@ export async function exportWebApp(): Promise<void> {
   if (inputs === exportedFrom && existsSync(WEB_EXPORT)) return;
 
   await rm(EXPORTED_FROM, { force: true });
-  await runExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT]);
+  await runExpo(['export', '--platform', 'web', '--output-dir', WEB_EXPORT, ...EXPORT_WORKERS]);
   await addServiceWorker(WEB_EXPORT);
   await addWelcomePage(WEB_EXPORT);
   // After an edit in the meantime, there is no telling which version went in.

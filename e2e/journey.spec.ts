@@ -4,16 +4,12 @@ import {
   expect,
   follow,
   sees,
-  serveEmptyDatabase,
   shown,
   tap,
-  test as sharing,
+  testAlone as test,
   type,
 } from './support/fixtures';
 import { fillFeedback, qrCodeOn, signUp } from './support/steps';
-
-// A server fixture of its own gives this test a worker, and so a database, that no other has used.
-const test = sharing.extend({ server: [serveEmptyDatabase, { scope: 'worker' }] });
 
 const ADDRESS = '48 Linden Street';
 

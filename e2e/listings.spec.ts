@@ -11,10 +11,10 @@ import {
   follow,
   outgoingLinks,
   sees,
-  serveEmptyDatabase,
   shown,
   tap,
   test,
+  testAlone,
   type,
 } from './support/fixtures';
 import { pickFiles, typeHome } from './support/steps';
@@ -25,8 +25,6 @@ const HEIC = new URL(
 );
 
 const card = (page, address) => page.getByRole('article', { name: address, exact: true });
-
-const testAlone = test.extend({ server: [serveEmptyDatabase, { scope: 'worker' }] });
 
 testAlone(
   'acceptance 1: a listing at $500,000 in ZIP 02139 is found by that ZIP under $600,000',

@@ -6,7 +6,7 @@ import { test as base, expect, expectAccessible, sees, shown } from './support/f
 import { addressOf, FAILED_STATE, personOf, sceneAt, TOUR } from './support/tour';
 
 const test = base.extend({
-  server: [
+  sharedServer: [
     async ({}, use) => {
       const copy = await createTestDatabase(process.env.TOUR_TEMPLATE_URL);
       const server = await serveTestDatabase(copy, { webApp: exportedWebApp(WEB_EXPORT) });

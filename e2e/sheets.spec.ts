@@ -2,13 +2,16 @@ import { guardedOpenHouse, raise } from '../server/src/features/safety/safety.te
 import { expect, expectAccessible, sees, tap, test, type } from './support/fixtures';
 import { slideFingers } from './support/touch';
 
+/** Other tests ask for reduced motion, in which a sheet neither slides nor fades. */
+const IN_MOTION = { reducedMotion: 'no-preference' };
+
 const dragDown = (sheet) => slideFingers(sheet.getByRole('heading').first(), { to: [0, 280] });
 
 test('a drag or a tap outside closes a sheet, unless something has been typed', async ({
   cast,
   open,
 }) => {
-  const phone = await open(await cast.agent(), '/safety', { hasTouch: true });
+  const phone = await open(await cast.agent(), '/safety', { hasTouch: true, ...IN_MOTION });
   const sheet = phone.getByRole('dialog');
   const strayMoves = [() => dragDown(sheet), () => phone.touchscreen.tap(200, 10)];
   for (const move of strayMoves) {
@@ -30,7 +33,10 @@ test('at a desk a sheet is a dialog, which keeps the focus and gives it back', a
   cast,
   open,
 }) => {
-  const desk = await open(await cast.agent(), '/safety', { viewport: { width: 768, height: 800 } });
+  const desk = await open(await cast.agent(), '/safety', {
+    viewport: { width: 768, height: 800 },
+    ...IN_MOTION,
+  });
   const opener = desk.getByRole('button', { name: 'Add a contact' });
   await opener.press('Enter');
   const dialog = desk.getByRole('dialog', { name: /contact/ });
@@ -51,7 +57,7 @@ test('a safety alert opens on top of a sheet, which comes back as it was left', 
   open,
 }) => {
   const { agent, event, dana } = await guardedOpenHouse(cast);
-  const contact = await open(dana, '/', { hasTouch: true });
+  const contact = await open(dana, '/', { hasTouch: true, ...IN_MOTION });
   await tap(contact, 'Filters');
   const field = contact.getByRole('dialog').getByLabel('Minimum price');
   await field.fill('450');
@@ -73,7 +79,7 @@ test('a safety alert withdraws a question that was waiting for an answer', async
   open,
 }) => {
   const { agent, event, dana } = await guardedOpenHouse(cast);
-  const contact = await open(dana, '/anonymous-code');
+  const contact = await open(dana, '/anonymous-code', IN_MOTION);
   await contact.getByRole('button', { name: /new code/ }).click();
   await expect(contact.getByRole('dialog')).toBeVisible();
 

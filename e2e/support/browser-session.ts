@@ -41,3 +41,14 @@ export function catchOutgoingLinks() {
     window.outgoingLinks.push(href);
   });
 }
+
+/** Runs in the page. A toast stays while a mouse rests on it, as a test's does after a click. */
+export function keepMouseOffToasts() {
+  const isToast = (element) => element?.closest?.('[data-sonner-toaster]');
+  for (const type of ['mouseover', 'mouseout', 'mousemove'])
+    addEventListener(
+      type,
+      (event) => [event.target, event.relatedTarget].some(isToast) && event.stopPropagation(),
+      { capture: true },
+    );
+}

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { CHROMIUM } from './chromium';
+import { TEST_CHROMIUM } from './chromium';
 
 const [WIDTH, HEIGHT] = [640, 480];
 const NO_COLOR = 128;
@@ -23,5 +23,5 @@ export async function launchWithCamera(picture, videoPath) {
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-video-capture=${videoPath}`,
   ];
-  return chromium.launch({ ...CHROMIUM, args: [...CHROMIUM.args, ...camera] });
+  return chromium.launch({ ...TEST_CHROMIUM, args: [...TEST_CHROMIUM.args, ...camera] });
 }

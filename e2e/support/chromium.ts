@@ -1,4 +1,5 @@
 import which from 'which';
+import { ROOMY_HEAP } from '../../build/roomy-heap';
 
 const NAMES = [
   'chromium',
@@ -43,6 +44,15 @@ export const CHROMIUM = {
     '--disable-gpu',
     `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
+};
+
+// A test's page lives for seconds: too short to repay an optimizing compiler or a small heap.
+const SHORT_LIVED = ['--no-turbofan', '--no-maglev', ...ROOMY_HEAP, '--initial-old-space-size=256'];
+
+/** The benchmark measures the plain `CHROMIUM`. */
+export const TEST_CHROMIUM = {
+  ...CHROMIUM,
+  args: [...CHROMIUM.args, `--js-flags=${SHORT_LIVED.join(' ')}`],
 };
 
 export const PHONE = {
