@@ -257,7 +257,7 @@ test('a reset through an unproved address asks about each link before it works a
   await sees(phone, 'Add one to sign in by text');
 });
 
-test('with no sender, phone sign-in and password reset are not offered', async ({
+test('with no sender, phone sign-in and password reset are not offered @variant', async ({
   server,
   open,
 }) => {

@@ -90,7 +90,7 @@ test('each person in a closing sees their own part, and the lender takes part by
   await expectAccessible(agent);
 });
 
-test('an agent is warned before overwriting loan dates, and asked before relisting', async ({
+test('an agent is warned before overwriting loan dates, and asked before relisting @variant', async ({
   server,
   cast,
   open,

@@ -195,7 +195,7 @@ test('the checklist asks for a fact, and an anonymous visitor acknowledges a PDF
   );
 });
 
-test("a mistake in the loan's dates does not hold up a cash sale, which hides them", async ({
+test("a mistake in the loan's dates does not hold up a cash sale, which hides them @variant", async ({
   cast,
   open,
   server,

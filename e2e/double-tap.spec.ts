@@ -23,7 +23,8 @@ const PRESS_WITH = {
 };
 
 for (const [pointer, press] of Object.entries(PRESS_WITH)) {
-  test(`a double tap by ${pointer} on RSVP does not press the Cancel that takes its place`, async ({
+  const tag = pointer === 'finger' ? '' : ' @variant';
+  test(`a double tap by ${pointer} on RSVP does not press the Cancel that takes its place${tag}`, async ({
     cast,
     open,
   }) => {

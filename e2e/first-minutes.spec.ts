@@ -49,7 +49,7 @@ test('someone invited to a household is asked neither their role nor their agent
   await expect(phone).toHaveURL(/\/buyer$/);
 });
 
-test('an RSVP that led to signing in is made, or its refusal shown', async ({
+test('an RSVP that led to signing in is made, or its refusal shown @variant', async ({
   server,
   cast,
   open,
@@ -70,7 +70,10 @@ test('an RSVP that led to signing in is made, or its refusal shown', async ({
   await expect(late.locator('[data-sonner-toaster]')).toContainText(EVENT_CANCELLED.message);
 });
 
-test('an agent licensed in another state is told that it is not served', async ({ cast, open }) => {
+test('an agent licensed in another state is told that it is not served @variant', async ({
+  cast,
+  open,
+}) => {
   const phone = await open(await cast.signUp('agent', 'Tex Ranger'));
   await choose(phone, 'State', 'Another state');
   await sees(phone, /^We can verify only agents licensed in Massachusetts, .*Florida/);

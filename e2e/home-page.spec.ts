@@ -47,7 +47,7 @@ test("an agent adds a home's costs and cuts its price; a buyer hears, and works 
   await expect(phone.getByLabel('Rate (%)')).toHaveValue('5');
 });
 
-test("a Florida home's page shows no past taxes, even to its agent, and leads to the appraiser", async ({
+test("a Florida home's page shows no past taxes, even to its agent, and leads to the appraiser @variant", async ({
   cast,
   open,
 }) => {

@@ -188,7 +188,7 @@ test('the agent pins the home, links its seller and withdraws it', async ({ cast
   });
 });
 
-test('Save draft, after Publish lost its reply, leaves one listing with the last changes', async ({
+test('Save draft, after Publish lost its reply, leaves one listing with the last changes @variant', async ({
   cast,
   open,
 }) => {

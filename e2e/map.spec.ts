@@ -78,7 +78,7 @@ test('a buyer searches two towns, opens the map, draws an area and hears of a ho
   await sees(phone, 'New match: 32 Lime St');
 });
 
-test('at a desk, with no account, the list beside the map follows it and its filters', async ({
+test('at a desk, with no account, the list beside the map follows it and its filters @variant', async ({
   cast,
   open,
 }) => {
@@ -119,7 +119,10 @@ test('an agent drags a wrong pin', async ({ cast, open }) => {
   expect(moved.lat).toBeLessThan(lat);
 });
 
-test('in a browser that cannot draw a map, the list stands alone', async ({ cast, open }) => {
+test('in a browser that cannot draw a map, the list stands alone @variant', async ({
+  cast,
+  open,
+}) => {
   await cast.listing(await cast.agent(), { address: '9 Plain St', city: 'Hull', zip: '02045' });
   const phone = await open(null, '/search?zip=02045');
   await phone.evaluate(() => void (HTMLCanvasElement.prototype.getContext = () => null));

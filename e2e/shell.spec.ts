@@ -42,7 +42,7 @@ test('a tab left open stops showing someone who signed out in another', async ({
   await expect(shown(forgotten, 'Bea Buyer')).toHaveCount(0);
 });
 
-test("at a desk, a skeleton stands in for a screen's script, beside the tabs", async ({
+test("at a desk, a skeleton stands in for a screen's script, beside the tabs @variant", async ({
   cast,
   open,
 }) => {

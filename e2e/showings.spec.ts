@@ -168,7 +168,8 @@ const TWO_PM = [
 ];
 
 for (const [city, place, weekends] of TWO_PM) {
-  test(`from a Pacific browser, slots in ${city} keep their local time across both clock changes`, async ({
+  const tag = place === PENSACOLA ? '' : ' @variant';
+  test(`from a Pacific browser, slots in ${city} keep their local time across both clock changes${tag}`, async ({
     cast,
     open,
   }) => {
