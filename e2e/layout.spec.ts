@@ -7,11 +7,11 @@ import { expect, shown, test } from './support/fixtures';
 /** Runs in the page. */
 function linesTaken(element, words) {
   const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
-  while (texts.nextNode() && !texts.currentNode.data.includes(words));
-  const { currentNode: text } = texts;
+  let at = -1;
+  while (at < 0) at = texts.nextNode().data.replace(/\s/g, ' ').indexOf(words);
   const range = new Range();
-  range.setStart(text, text.data.indexOf(words));
-  range.setEnd(text, text.data.indexOf(words) + words.length);
+  range.setStart(texts.currentNode, at);
+  range.setEnd(texts.currentNode, at + words.length);
   return new Set([...range.getClientRects()].map(({ top }) => top)).size;
 }
 

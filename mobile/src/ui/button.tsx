@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { FooterRowContext, InFooterContext } from './footer';
 import { Icon, type IconType } from './icon';
@@ -9,6 +9,9 @@ import { useEqualShare } from './use-equal-share';
 
 /** A footer never scrolls away, so its buttons must leave the content room. */
 const LARGEST_IN_A_FOOTER = typeSizes.title.fontSize;
+
+/** True on a notice, into whose tint a secondary button's own would sink. */
+export const OnTintContext = createContext(false);
 
 type Kind = 'primary' | 'secondary' | 'quiet' | 'danger';
 
@@ -43,7 +46,9 @@ export function Button({
   const isInFooter = useContext(InFooterContext);
   const isInBar = useContext(InBarContext);
   const isCramped = useIsCramped();
-  const { ink, fill } = KINDS[kind];
+  const isOnTint = useContext(OnTintContext);
+  const { ink } = KINDS[kind];
+  const fill = isOnTint && kind === 'secondary' ? 'surface' : KINDS[kind].fill;
   const size = compact ? 'small' : 'body';
   // With large text there is room for the icon or the words, and a header needs its room for the title.
   if (icon && isCramped && isInBar)

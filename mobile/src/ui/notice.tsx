@@ -4,12 +4,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
+import { OnTintContext } from './button';
 import type { IconType } from './icon';
 import { Column, Row } from './layout';
 import { LeadingIcon } from './leading-icon';
 import { useLiveRegion } from './live-region';
 import { Text } from './text';
-import { PaletteContext, radius, space, useColors, useTone, type Tone } from './theme';
+import { radius, space, useTone, type Tone } from './theme';
 
 const ICONS: Record<Tone, IconType> = {
   neutral: Info,
@@ -37,9 +38,6 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { ink, fill } = useTone(tone);
-  const colors = useColors();
-  // A button's own tint would sink into the notice's.
-  const onTint = { ...colors, actionSoft: colors.surface };
   const liveRegion = useLiveRegion(interrupts && dotted(title, text), 'alert');
   return (
     <Row
@@ -64,7 +62,7 @@ export function Notice({
         </Text>
         {action && (
           <Row wrap gap={2} style={{ marginTop: space(1) }}>
-            <PaletteContext value={onTint}>{action}</PaletteContext>
+            <OnTintContext value>{action}</OnTintContext>
           </Row>
         )}
       </Column>

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from './button';
+import { IconButton, OnTintContext } from './button';
 import { Footer, FooterRowContext } from './footer';
 import { Column, Row } from './layout';
 import { Notice } from './notice';
@@ -32,7 +32,9 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps): ReactEleme
   const inSheet = (part: ReactElement): ReactElement => (
     <ShowProblemContext value={showProblem}>
       <HoldSheetContext value={setHeld}>
-        <InBarContext value={false}>{part}</InBarContext>
+        <InBarContext value={false}>
+          <OnTintContext value={false}>{part}</OnTintContext>
+        </InBarContext>
       </HoldSheetContext>
     </ShowProblemContext>
   );

@@ -16,7 +16,7 @@ export function Letterhead({ name, detail, photoId, logoId }: LetterheadProps): 
   return (
     <Row wrap>
       <Avatar name={name} photoId={photoId} />
-      <Column gap={0} grow style={{ minWidth: space(28) * useTextGrowth() }}>
+      <Column gap={0} grow style={{ minWidth: space(26) * useTextGrowth() }}>
         <Text bold>{name}</Text>
         <Text size="small" color="muted">
           {detail}

@@ -1,10 +1,12 @@
 import { formatMoney } from '@open-house/contract/core/money';
 import { dotted } from '@open-house/contract/core/words';
 import { formatPlace, type ListingBrief } from '@open-house/contract/listings/listing';
+import { WITHHELD_ADDRESS } from '@open-house/contract/listings/withheld';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
+import { HomeHeading } from '@/features/listings/home-heading';
 import { Icon } from '@/ui/icon';
 import { IconLine } from '@/ui/icon-line';
 import { Column, Row } from '@/ui/layout';
@@ -21,6 +23,8 @@ interface HomeCoverProps {
 
 /** Heads a screen about a visit, and leads to the home's listing. */
 export function HomeCover({ home, person }: HomeCoverProps): ReactElement {
+  // It has no photo to show, and no listing to open.
+  if (home.address === WITHHELD_ADDRESS) return <HomeHeading home={home} />;
   return (
     <Tappable
       role="link"

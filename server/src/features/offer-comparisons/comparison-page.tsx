@@ -14,6 +14,7 @@ import type { VNode } from 'preact';
 import { AgentCard } from '../../pages/brand';
 import { Layout } from '../../pages/layout';
 import { HomeHeading, LinkButton, Notice, Section } from '../../pages/parts';
+import { WholeTimes } from '../../pages/whole-times';
 import { findBrandedAgent } from '../brands/branded-agent';
 import { readOffers } from '../offers/read-offers';
 import { linkPage } from '../private-links/link-page';
@@ -24,7 +25,7 @@ const STYLES = `
 main{max-width:900px}
 .offers{overflow-x:auto}
 table{width:100%;border-collapse:collapse;text-align:left}
-tr{display:grid;grid-template-columns:repeat(var(--offers),minmax(7.25rem,1fr));gap:2px 12px;padding:8px;border-top:1px solid var(--line)}
+tr{display:grid;grid-template-columns:repeat(var(--offers),minmax(6.625rem,1fr));gap:2px 8px;padding:8px;border-top:1px solid var(--line)}
 th,td{padding:0;overflow-wrap:normal}
 tbody th{grid-column:1/-1;position:sticky;left:8px;justify-self:start}
 tbody .caption{font-weight:400}
@@ -64,7 +65,9 @@ function SideBySide({ title, offers }: { title: string; offers: Offer[] }): VNod
                   {dotted(label, !differs && offers.length > 1 && 'same')}
                 </th>
                 {cells.map((cell) => (
-                  <td>{cell}</td>
+                  <td>
+                    <WholeTimes>{cell}</WholeTimes>
+                  </td>
                 ))}
               </tr>
             ))}

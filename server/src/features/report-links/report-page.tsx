@@ -11,6 +11,7 @@ import type { ComponentChildren, VNode } from 'preact';
 import { validate } from '../../http/read-request';
 import { CoverPage } from '../../pages/cover-page';
 import { LinkButton, Notice, Person } from '../../pages/parts';
+import { WholeTimes } from '../../pages/whole-times';
 import { findBrandedAgent, type BrandedAgent } from '../brands/branded-agent';
 import { loadListing } from '../listings/load-listing';
 import type { ListingRow } from '../listings/tables';
@@ -101,7 +102,9 @@ export const reportPage = linkPage(REPORT_LINK, {
     const pdf = endpointPath(reportLinksApi.pdf, { linkToken: link.token, reportId });
     return (
       <Frame brand={brand} listing={reader.listing}>
-        <b>Report for {formatPeriod(report)}</b>
+        <b>
+          Report for <WholeTimes>{formatPeriod(report)}</WholeTimes>
+        </b>
         <Sender {...report} />
         <Figures {...report} />
         <FromShowingAgents {...report} />
