@@ -4,6 +4,7 @@
 import fc from 'fast-check';
 import { HOUR, MINUTE } from '@open-house/contract/core/time';
 import { beforeAll, expect, test } from 'vitest';
+import { KEEPING_PLANS } from '../kept-plans';
 import { takeSnapshot } from '../snapshot';
 import { useTestServer } from '../test-server';
 import { settleTown } from './people';
@@ -12,7 +13,7 @@ import { setUpShares } from './shares';
 import { anyStep, someFeatures } from './step';
 import { openTown } from './town';
 
-const { server, cast } = useTestServer();
+const { server, cast } = useTestServer(KEEPING_PLANS);
 const { SIM_SEED = 1, SIM_RUNS = 3, SIM_STEPS = 400, SIM_FOCUS = '', SIM_SHRINK } = process.env;
 const SEEDS = Array.from({ length: SIM_RUNS }, (_, at) => Number(SIM_SEED) + at);
 
