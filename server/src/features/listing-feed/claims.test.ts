@@ -221,3 +221,17 @@ test('a number that its agent already holds stops neither a page nor a claim', a
   const { items } = await agent.call(listingsApi.mine);
   expect(items.map(({ price }) => price).sort()).toEqual(['500000', '590000', '590000']);
 });
+
+test('an open house waits while its host is rejected', async () => {
+  await grant(agent);
+  await cast.setAgentStatus(agent, 'rejected');
+  feed.put('OpenHouse', openHouseAt(2, '15', { ListingKey: 'K1' }));
+  await sync();
+  const [home] = await homes();
+  expect((await pageOf(home)).events).toEqual([]);
+  await cast.setAgentStatus(agent, 'verified');
+  await wait(0);
+  expect((await pageOf(home)).events).toMatchObject([
+    { hostId: agent.id, start: '2037-03-15T17:00:00.000Z' },
+  ]);
+});

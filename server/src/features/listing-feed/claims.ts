@@ -19,6 +19,7 @@ import { findClaimants } from './arrivals';
 import { handOverHomes } from './hand-over';
 import { feedSync } from './jobs';
 import { toMemberId } from './members';
+import { followOpenHouses } from './open-houses';
 import { forgetVersions } from './records';
 import { lockFeed } from './resource';
 
@@ -128,7 +129,7 @@ async function endClaims(context: Context, agentId: string): Promise<void> {
   await enqueue(context, feedSync, { sweeps: true });
 }
 
-/** Homes arrive unclaimed while their agent cannot act. As a job, it holds no admin up behind a page. */
+/** Takes up the homes and open houses that came while their agent could not act. */
 export const resumeClaim: Job<{ memberId: string }> = {
   name: 'resume-feed-claim',
   lane: 'bulk',
@@ -136,7 +137,18 @@ export const resumeClaim: Job<{ memberId: string }> = {
     atomically(job, async (context) => {
       await lockFeed(context);
       const agentId = (await findClaimants(context, [memberId])).get(memberId)?.agentId;
-      if (agentId) await handOverHomes(context, memberId, agentId);
+      if (!agentId) return;
+      await handOverHomes(context, memberId, agentId);
+      const homes = await context.db
+        .selectFrom('feedHomes')
+        .select('key')
+        .where('memberId', '=', memberId)
+        .execute();
+      await followOpenHouses(
+        context,
+        homes.map(({ key }) => key),
+        true,
+      );
     }),
 };
 

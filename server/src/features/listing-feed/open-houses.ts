@@ -66,8 +66,12 @@ export async function followOpenHouses(
       continue;
     }
     if (event) cancelled.push(Object.assign(event, { isCancelled: true }));
+    const hasNoHost = listing.hiddenFor.includes('agent_rejected');
     const isWanted =
-      span && span.end > now && !standing.some((one) => one !== event && overlaps(one, span));
+      span &&
+      span.end > now &&
+      !hasNoHost &&
+      !standing.some((one) => one !== event && overlaps(one, span));
     const id = isWanted ? randomUUID() : null;
     if (span && id) {
       created.push({ ...span, id, listing });
