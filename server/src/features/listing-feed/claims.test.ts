@@ -66,6 +66,9 @@ test("an admin's grant needs the agent's own member ID, and mends a wrong one", 
   const [home] = await homes();
   const seller = await cast.seller(mistaken, home);
   await grant(agent);
+  expect(await noticesOf(mistaken)).toContainEqual(
+    expect.objectContaining({ title: 'An admin gave another agent 1 Feed Street' }),
+  );
   expect(await noticesOf(seller)).toContainEqual(
     expect.objectContaining({ title: 'Alex Agent is the lead agent now' }),
   );

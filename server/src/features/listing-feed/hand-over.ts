@@ -16,6 +16,7 @@ import { setListingStatus } from '../listings/status';
 import { isForDisplay } from '../listings/withheld';
 import { withFreeNumbers } from './free-numbers';
 import { planChange, rowOf } from './plan-home';
+import { tellAgents } from './tell-agents';
 
 /** Does to an agent's listing what the feed's record of `home` would. */
 async function follow(context: Context, home: SavedHome, listing: SavedHome): Promise<void> {
@@ -82,6 +83,8 @@ export async function handOverHomes(
   );
   const isFree = (one: SavedHome): boolean =>
     !homes.some(({ mlsNumber }) => isSameNumber(mlsNumber, one.mlsNumber));
+
+  await tellAgents(context, idsOf(homes.filter((home) => home.agentId)), 'granted');
 
   const taken: SavedHome[] = [];
   const kept: SavedHome[] = [];

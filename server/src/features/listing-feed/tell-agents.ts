@@ -8,6 +8,10 @@ const NEWS = {
     lead: 'The listing service ended',
     body: 'It is off the market here too. Its coming events, requests and open offers have ended.',
   },
+  granted: {
+    lead: 'An admin gave another agent',
+    body: "It went with the listing service's member ID, along with its coming events.",
+  },
   reassigned: {
     lead: 'The listing service has another agent for',
     body: 'Your record no longer follows the service. Withdraw it if the listing is not yours.',
