@@ -26,7 +26,14 @@ for (const part of [
 ])
   delete Intl[part];
 
-const { WebSocket: NodeWebSocket, ...http } = globalThis.nodeNetwork;
+const { WebSocket: NodeWebSocket, fetch: nodeFetch, AbortController } = globalThis.nodeNetwork;
+
+// Node parses a reply outside Jest's sandbox. Libraries do not take its objects for plain ones, and
+// react-hook-form then changes them in place of a copy.
+async function fetch(...args) {
+  const response = await nodeFetch(...args);
+  return Object.assign(response, { json: async () => JSON.parse(await response.text()) });
+}
 
 // Node's socket throws an error that nobody listens for; a phone's does not.
 class PhoneWebSocket extends NodeWebSocket {
@@ -36,7 +43,7 @@ class PhoneWebSocket extends NodeWebSocket {
   }
 }
 
-for (const [name, value] of Object.entries({ ...http, WebSocket: PhoneWebSocket })) {
+for (const [name, value] of Object.entries({ fetch, AbortController, WebSocket: PhoneWebSocket })) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 

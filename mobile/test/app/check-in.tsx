@@ -131,9 +131,15 @@ test('an edit begun before the earlier feedback has loaded keeps what it did not
   choose('Overall', '2 stars');
   signalReturns();
   await screen.findByDisplayValue(comment);
+  await sees(/This is your draft/);
+  const elsewhere = { comment: 'Reworded on a laptop.' };
+  await cast.feedback(buyer, openHouse.event, { overall: 4, ...elsewhere });
+  await screen.findByDisplayValue(elsewhere.comment);
   await press('Send feedback');
   await waitFor(async () =>
-    expect(await attendeesOf(openHouse)).toMatchObject([{ feedback: { overall: 2, comment } }]),
+    expect(await attendeesOf(openHouse)).toMatchObject([
+      { feedback: { overall: 2, ...elsewhere } },
+    ]),
   );
 });
 
