@@ -4,14 +4,20 @@ import { UNKNOWN_AGENT_CODE } from '@open-house/contract/buyers/endpoints';
 import { NOT_ALLOWED, NOT_FOUND } from '@open-house/contract/core/errors';
 import { DAY, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
-import { EVENT_IS_OVER, hostingApi } from '@open-house/contract/hosting/endpoints';
+import {
+  EVENT_IS_OVER,
+  GUEST_GAVE_FEEDBACK,
+  hostingApi,
+} from '@open-house/contract/hosting/endpoints';
 import { VISIT_ID_TAKEN } from '@open-house/contract/visits/check-in-rules';
 import { visitsApi } from '@open-house/contract/visits/endpoints';
 import Papa from 'papaparse';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { noticesOf } from '../../../test/notices';
+import { OPINIONS } from '../../../test/cast';
 import { expectRefusal, TEST_START, useTestServer } from '../../../test/test-server';
 import { browserOf } from '../door/browser.test-data';
+import { signInAtKiosk } from '../door/kiosk.test-data';
 import { clientVisits } from '../visits/owners';
 
 const { server, cast } = useTestServer();
@@ -135,6 +141,12 @@ describe('removing a guest', () => {
       await expectRefusal(remove(id), NOT_FOUND);
       await expectRefusal(cast.addGuest(agent, event, { id }), VISIT_ID_TAKEN);
     }
+  });
+
+  test('a kiosk guest who has left feedback stays', async () => {
+    const id = randomUUID();
+    await (await signInAtKiosk(agent, event, browserOf(server), id)).submit(OPINIONS);
+    await expectRefusal(remove(id), GUEST_GAVE_FEEDBACK);
   });
 
   test("another event's guest stays", async () => {
