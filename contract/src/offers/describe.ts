@@ -68,10 +68,10 @@ const SENDERS_OWN: OfferEntry['kind'][] = [
 
 /** Newest first. */
 export function describeHistory({ history, listing: { timeZone } }: SentOffer): DescribedEntry[] {
-  let standing: Terms | null = null;
+  let latest: Terms | null = null;
   const described = history.map(({ kind, at, actor, terms, note }) => {
-    const changes = standing && terms ? describeChanges(standing, terms, timeZone) : [];
-    if (terms && kind !== 'countered') standing = terms;
+    const changes = latest && terms ? describeChanges(latest, terms, timeZone) : [];
+    if (terms && kind !== 'countered') latest = terms;
     const isOnBehalf = actor === 'listing_agent' && SENDERS_OWN.includes(kind);
     return {
       kind,

@@ -83,7 +83,7 @@ export function describePrice({ minPrice, maxPrice }: SearchFilters): string {
   return maxPrice ? `Up to ${formatMoney(maxPrice)}` : '';
 }
 
-export function describeRooms({ minBeds, minBaths }: SearchFilters): string {
+function describeRooms({ minBeds, minBaths }: SearchFilters): string {
   return dotted(minBeds ? `${minBeds}+ bd` : null, minBaths ? `${minBaths}+ ba` : null);
 }
 

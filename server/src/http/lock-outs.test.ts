@@ -83,7 +83,7 @@ test("an agent's homes, card and private links are out while they are suspended,
   const link = await agent.call(api.reportLinks.share, { listingId, recipient: 'A trustee' });
   const { call } = cast.stranger;
   const opens = async (path) => (await server.app.inject(path)).statusCode === 200;
-  const standing = async () => [
+  const whatOpens = async () => [
     (await call(api.search.listings, { zip: '02140' })).items.length > 0,
     (await call(api.listingDetails.get, { listingId })).takesRequests,
     await opens(links.ecard(agent.agentCode)),
@@ -92,9 +92,9 @@ test("an agent's homes, card and private links are out while they are suspended,
   ];
 
   await suspend(agent);
-  expect(await standing()).not.toContain(true);
+  expect(await whatOpens()).not.toContain(true);
   await suspend(agent, false);
-  expect(await standing()).not.toContain(false);
+  expect(await whatOpens()).not.toContain(false);
   expect(await agent.call(api.events.get, { eventId: event.id })).toMatchObject({ status: 'live' });
 });
 

@@ -40,7 +40,7 @@ function HeldRemovals({ count }: { count: number }): ReactElement {
   );
 }
 
-function Standing({ lastError, pausedUntil, isWorking }: ResourceState): ReactElement {
+function SyncStatus({ lastError, pausedUntil, isWorking }: ResourceState): ReactElement {
   if (lastError) return <Badge tone="danger" label="Failing" />;
   if (pausedUntil) return <Badge tone="warning" label="Paused" />;
   return isWorking ? <Badge label="Syncing" /> : <Badge tone="positive" label="Up to date" />;
@@ -55,7 +55,7 @@ export function ResourceCard({ state }: { state: ResourceState }): ReactElement 
     <Card role="article" aria-label={FEED_RESOURCES[resource]}>
       <Row wrap justify="space-between">
         <Text bold>{FEED_RESOURCES[resource]}</Text>
-        <Standing {...state} />
+        <SyncStatus {...state} />
       </Row>
       {syncedAt ? <IconLine icon={Clock} text={`Synced ${formatMoment(syncedAt)}`} /> : null}
       {sweptAt ? (

@@ -117,7 +117,7 @@ test('a subscription holds no entry code, no QR token and, for the selling side,
   }
 });
 
-test("an address stops when it is replaced or turned off, or its owner's standing ends", async () => {
+test('an address stops when it is replaced or turned off, or its owner is locked out', async () => {
   const statusOf = async (url) => (await open(url)).statusCode;
   const [first, second] = [await subscribe(seller), await subscribe(seller)];
   expect(await seller.call(calendarApi.address, {})).toEqual({ url: second });

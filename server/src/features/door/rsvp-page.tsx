@@ -33,11 +33,11 @@ export const rsvpPage = linkPage(GUEST_RSVP, {
       readSetting(context, guarded),
     ]);
     const problem = isGoing ? closedRefusal(event, context.now) : rsvpRefusal(event, context.now);
-    const standing = isGoing ? "You're going" : 'Your RSVP';
+    const answer = isGoing ? "You're going" : 'Your RSVP';
     return (
       <CoverPage
         title={`Your RSVP for ${listing.address}`}
-        eyebrow={isOpen(event) ? standing : EVENT_STATUSES[event.status]}
+        eyebrow={isOpen(event) ? answer : EVENT_STATUSES[event.status]}
         brand={brand}
         styles={TILE_STYLES + ROOMS_STYLES}
         {...coverOf(listing)}

@@ -60,9 +60,9 @@ export function planOpenHouses(
     spans.some((one) => isSameSpan(one, span));
   const wasImported = (span: Span): boolean => isAmong(saved?.importedOpenHouses ?? [], span);
   const coming = saved?.comingEvents ?? [];
-  const standing = coming.filter(({ isCancelled }) => !isCancelled);
+  const scheduled = coming.filter(({ isCancelled }) => !isCancelled);
   // As an earlier file made them, and no longer in this one.
-  const dropped = standing.filter(
+  const dropped = scheduled.filter(
     (event) => event.type === 'open_house' && wasImported(event) && !isAmong(listed, event),
   );
   const vacated = dropped.filter(({ start }) => start > now);
@@ -85,7 +85,7 @@ export function planOpenHouses(
     moves,
     openHouses: fresh.filter((span) => !moves.some(({ to }) => to === span)),
     cancellations: hasLeftMarket(home.status)
-      ? standing
+      ? scheduled
       : dropped.filter((event) => isAmong(calledOff, event) && !isMoved(event)),
   };
 }

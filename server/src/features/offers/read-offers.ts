@@ -25,7 +25,7 @@ type FullOffer = SentOffer &
     agreed: Agreed | null;
   };
 
-/** Of a row named `offers`. Null unless its sender is still an agent in good standing. */
+/** Of a row named `offers`. Null unless its sender is still an agent, neither rejected nor suspended. */
 export const SENDERS_PHONE = sql<string | null>`(
   select profile.phone from agent_profiles profile join users on users.id = profile.user_id
   where users.id = offers.sender_id and users.role = 'agent'
