@@ -44,7 +44,7 @@ export const verifiedAgents = (rows) =>
   );
 
 /** Able to act now, or as soon as an admin has checked a new license or lifted a suspension. */
-export const isStandingAgent = (rows, userId) =>
+export const isEligibleAgent = (rows, userId) =>
   has(rows.users, { id: userId, role: 'agent' }) &&
   has(rows.agentProfiles, { userId, status: ['verified', 'pending'] });
 
@@ -67,8 +67,8 @@ const partiesThatMay = (rows, listingId, right) =>
 export const whoHas = (rows, listingId, right) =>
   column(partiesThatMay(rows, listingId, right), 'userId');
 
-export const hasStandingAgent = (rows, listingId) =>
-  whoHas(rows, listingId, 'manage').some((id) => isStandingAgent(rows, id));
+export const hasEligibleAgent = (rows, listingId) =>
+  whoHas(rows, listingId, 'manage').some((id) => isEligibleAgent(rows, id));
 
 /** Those who have the right and, if it takes one, a verified license. */
 export function whoCan(rows, listingId, right) {

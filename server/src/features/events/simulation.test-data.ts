@@ -6,7 +6,7 @@ import {
   column,
   comingEvents,
   homes,
-  isStandingAgent,
+  isEligibleAgent,
   isUnclaimed,
   knowsOfStep,
   liveEvents,
@@ -78,7 +78,7 @@ export const invariants = {
       ({ hostId, start, listingId }) =>
         start > town.now &&
         !isUnclaimed(town.rows, listingId) &&
-        !isStandingAgent(town.rows, hostId),
+        !isEligibleAgent(town.rows, hostId),
     ),
 
   'everyone who holds a time that changed was told': (town) =>
@@ -91,7 +91,7 @@ export const invariants = {
               byId(town.rows.users, userId) && !knowsOfStep(town, userId, event.listingId),
           )
           // An agent who can no longer act is told that, and not of each event.
-          .filter((userId) => userId !== event.hostId || isStandingAgent(town.rows, userId))
+          .filter((userId) => userId !== event.hostId || isEligibleAgent(town.rows, userId))
           .map((userId) => ({ untold: town.nameOf(userId), event })),
       ),
 };

@@ -51,10 +51,10 @@ export async function followOpenHouses(
   for (const { key, homeKey, listingId, times, applied, eventId } of listed) {
     const listing = homes.get(listingId);
     if (!listing) continue;
-    const standing = listing.comingEvents.filter(
+    const scheduled = listing.comingEvents.filter(
       ({ type, isCancelled }) => type === 'open_house' && !isCancelled,
     );
-    const event = standing.find(({ id }) => id === eventId);
+    const event = scheduled.find(({ id }) => id === eventId);
     const span = wantedSpan(times, listing);
     // Since then its agent may have moved or cancelled it here, and that stays.
     if (span && applied && isSameSpan(span, applied) && (event ?? listing.agentId)) continue;
@@ -71,7 +71,7 @@ export async function followOpenHouses(
       span &&
       span.end > now &&
       !hasNoHost &&
-      !standing.some((one) => one !== event && overlaps(one, span));
+      !scheduled.some((one) => one !== event && overlaps(one, span));
     const id = isWanted ? randomUUID() : null;
     if (span && id) {
       created.push({ ...span, id, listing });

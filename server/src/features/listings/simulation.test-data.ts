@@ -7,7 +7,7 @@ import {
   changed,
   consumers,
   has,
-  hasStandingAgent,
+  hasEligibleAgent,
   homes,
   isUnclaimed,
   verifiedAgents,
@@ -64,7 +64,7 @@ export const weights = { publish: 3, withdraw: 1, changePrice: 1, deleteDraft: 1
 export const invariants = {
   "every home in search has an agent who can act, or is the feed's": ({ rows }) =>
     where(rows.listings, { inSearch: true }).filter(
-      ({ id }) => !hasStandingAgent(rows, id) && !isUnclaimed(rows, id),
+      ({ id }) => !hasEligibleAgent(rows, id) && !isUnclaimed(rows, id),
     ),
 
   'only publishing makes a home public': (town) =>

@@ -1,6 +1,6 @@
 import { hasLeftMarket } from '@open-house/contract/listings/listing';
 import { proposalsApi } from '@open-house/contract/proposals/endpoints';
-import { asParty, byId, hasStandingAgent, where, whoHas } from '../../../test/simulation/facts';
+import { asParty, byId, hasEligibleAgent, where, whoHas } from '../../../test/simulation/facts';
 import { someSpan } from '../../../test/simulation/times';
 
 const waiting = (rows) => where(rows.openHouseProposals, { status: 'proposed' });
@@ -39,7 +39,7 @@ export const invariants = {
     waiting(rows).filter(
       ({ listingId, sellerId }) =>
         !whoHas(rows, listingId, 'sell').includes(sellerId) ||
-        !hasStandingAgent(rows, listingId) ||
+        !hasEligibleAgent(rows, listingId) ||
         hasLeftMarket(byId(rows.listings, listingId).status),
     ),
 };

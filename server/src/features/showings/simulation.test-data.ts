@@ -8,7 +8,7 @@ import {
   byId,
   consumers,
   has,
-  hasStandingAgent,
+  hasEligibleAgent,
   verifiedAgents,
   where,
 } from '../../../test/simulation/facts';
@@ -86,7 +86,7 @@ export const invariants = {
   'every waiting request has someone who can answer it': ({ rows }) =>
     waiting(rows).filter(
       ({ listingId }) =>
-        !hasStandingAgent(rows, listingId) || hasLeftMarket(byId(rows.listings, listingId).status),
+        !hasEligibleAgent(rows, listingId) || hasLeftMarket(byId(rows.listings, listingId).status),
     ),
 
   'every request that is waiting or booked to come has a buyer with the screens to follow it': ({
