@@ -3,6 +3,7 @@ import {
   asParty,
   column,
   consumers,
+  has,
   liveEvents,
   ownerOf,
   removed,
@@ -58,10 +59,20 @@ export const commands = {
 
 export const weights = { checkIn: 10, sendQueuedCheckIn: 4, addGuest: 4 };
 
+/** A claim may fold a guest's visit into a like one that an account made to the same event. */
+const wasFolded = ({ step, rows }, { guest, eventId, anonymous }) =>
+  guest &&
+  step.name === 'guest-messages.claim' &&
+  where(rows.visits, { eventId, anonymous }).some(({ id }) =>
+    has(rows.visitOwners, { visitId: id }),
+  );
+
 export const invariants = {
   'no sign-in is lost': (town) =>
     removed(town, 'visits').filter(
-      ({ enteredByHost }) => !(enteredByHost && town.step.name === 'hosting.removeGuest'),
+      (visit) =>
+        !(visit.enteredByHost && town.step.name === 'hosting.removeGuest') &&
+        !wasFolded(town, visit),
     ),
 
   'an anonymous visit holds nothing of who made it': ({ rows }) =>
