@@ -8,6 +8,7 @@ import { createPool } from './db/connections';
 import { databaseOn } from './db/database';
 import { SAFETY_POOL } from './db/pool-limits';
 import { features } from './features';
+import { acceptBeforeReading } from './http/accept-first';
 import { endStalls, LONGEST_UPLOAD_MS } from './http/end-stalls';
 import { sendError } from './http/errors';
 import { createHealthCheck, mountHealth } from './http/health';
@@ -49,6 +50,7 @@ export async function createServer(
   });
   logRequests(app);
 
+  acceptBeforeReading(app.server);
   app.server.on('request', endStalls);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => refuse(NOT_FOUND));
