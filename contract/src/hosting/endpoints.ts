@@ -15,9 +15,9 @@ export const EVENT_IS_OVER = refusal(
 const host = object({ name: reply.text, brokerage: reply.text, photoId: reply.textOrNull });
 export type Host = InferType<typeof host>;
 
-export const GUEST_GAVE_FEEDBACK = refusal(
+export const GUEST_LEFT_FEEDBACK = refusal(
   409,
-  'guest_gave_feedback',
+  'guest_left_feedback',
   'This guest has left feedback, so their entry stays. You can leave it out of the figures.',
 );
 

@@ -6,7 +6,7 @@ import { DAY, later, MINUTE } from '@open-house/contract/core/time';
 import { eventsApi } from '@open-house/contract/events/endpoints';
 import {
   EVENT_IS_OVER,
-  GUEST_GAVE_FEEDBACK,
+  GUEST_LEFT_FEEDBACK,
   hostingApi,
 } from '@open-house/contract/hosting/endpoints';
 import { VISIT_ID_TAKEN } from '@open-house/contract/visits/check-in-rules';
@@ -146,7 +146,7 @@ describe('removing a guest', () => {
   test('a kiosk guest who has left feedback stays', async () => {
     const id = randomUUID();
     await (await signInAtKiosk(agent, event, browserOf(server), id)).submit(OPINIONS);
-    await expectRefusal(remove(id), GUEST_GAVE_FEEDBACK);
+    await expectRefusal(remove(id), GUEST_LEFT_FEEDBACK);
   });
 
   test("another event's guest stays", async () => {

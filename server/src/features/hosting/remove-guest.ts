@@ -1,5 +1,5 @@
 import { NOT_FOUND, refuse } from '@open-house/contract/core/errors';
-import { GUEST_GAVE_FEEDBACK } from '@open-house/contract/hosting/endpoints';
+import { GUEST_LEFT_FEEDBACK } from '@open-house/contract/hosting/endpoints';
 import { atomically, type Context } from '../../services';
 import type { GuardedEvent } from '../events/access';
 import { lockVisit } from '../visits/lock-visit';
@@ -15,7 +15,7 @@ export function removeGuest(request: Context, event: GuardedEvent, visitId: stri
       .select('id')
       .where('visitId', '=', visitId)
       .executeTakeFirst();
-    if (feedback) refuse(GUEST_GAVE_FEEDBACK);
+    if (feedback) refuse(GUEST_LEFT_FEEDBACK);
     await removeVisit(context, event, visitId);
   });
 }
