@@ -12,7 +12,7 @@ process.env.TZ = 'America/Los_Angeles';
 
 // Told of no engine, Babel would rewrite much that Hermes runs as it is written.
 const babel = (platform, preset) => [
-  '<rootDir>/test/transformer.cjs',
+  '<rootDir>/test/transformer.mjs',
   {
     presets: [preset],
     plugins: ['@babel/plugin-transform-dynamic-import'],

@@ -1,15 +1,15 @@
 // Jest keeps a cache for each preset, and so would compile every module twice.
-const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
-const { createTransformer } = require('babel-jest');
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import babelJest from 'babel-jest';
 
 /** Outside a production build, this is all that Babel writes differently for iOS and Android. */
 const INLINED_PLATFORM = 'EXPO_OS';
 
 /** babel-jest, except that a module which is the same on both platforms is compiled once. */
-exports.createTransformer = (options) => {
-  const babel = createTransformer(options);
-  const forEither = createTransformer({
+function createTransformer(options) {
+  const babel = babelJest.createTransformer(options);
+  const forEither = babelJest.createTransformer({
     ...options,
     caller: { ...options.caller, platform: undefined },
   });
@@ -30,4 +30,6 @@ exports.createTransformer = (options) => {
   }
 
   return { canInstrument: true, getCacheKey: babel.getCacheKey, process: compile };
-};
+}
+
+export default { createTransformer };
