@@ -74,8 +74,8 @@ test('the sender reads a counter, revises, and is named in the closing', async (
   await agent.call(offersApi.counter, { offerId, price: '525000' });
   expect((await open(page.url)).html).toContain('Price: $525,000 (was $515,000)');
   const revision = await open(`${page.url}/revise`);
-  expect(revision.html).toContain('value="525000"');
-  await revision.submit({ buyerName: 'Lin Chen', price: '525000' });
+  expect(revision.html).toContain('value="$525,000"');
+  await revision.submit({ buyerName: 'Lin Chen', price: '$525,000' });
   const closing = await agent.call(offersApi.accept, { offerId, version: 2 });
   expect(await agent.call(closingsApi.get, closing)).toMatchObject({
     outsideAgent: { name: 'Olga Outside' },

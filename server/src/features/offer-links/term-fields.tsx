@@ -1,4 +1,5 @@
 import { isRealDay } from '@open-house/contract/core/fields';
+import { formatMoney } from '@open-house/contract/core/money';
 import { fromWallClock, toWallClock } from '@open-house/contract/core/wall-clock';
 import { describeZone } from '@open-house/contract/events/days';
 import { termGroups, type TermField } from '@open-house/contract/offers/term-fields';
@@ -59,9 +60,14 @@ export function fromForm(form: FormValues, { timeZone }: ListingRow): FormValues
   return isReading ? { ...form, expiresAt: fromWallClock(expiresAt, timeZone) } : form;
 }
 
-export function toForm(terms: Terms, { timeZone }: ListingRow): FormValues {
+export function toForm(terms: Terms, { state, timeZone }: ListingRow): FormValues {
   const shown = { ...terms, expiresAt: terms.expiresAt && toWallClock(terms.expiresAt, timeZone) };
-  return Object.fromEntries(
+  const values = Object.fromEntries(
     Object.entries(shown).map(([name, value]) => [name, value?.toString()]),
   );
+  for (const { name, kind } of termGroups(state).flatMap(({ fields }) => fields)) {
+    const value = values[name];
+    if (kind === 'money' && value) values[name] = formatMoney(value);
+  }
+  return values;
 }
