@@ -166,7 +166,7 @@ test('a host whose contacts a reset turned off is told so, can still fire, and t
   const owner = await resetPassword({ url: process.env.TEST_SERVER_URL }, agent);
   const device = await renderApp(owner, `/events/${event.id}/console`);
   await sees('Your panic button and timer alert nobody');
-  await sees(/turned off Dana at .* and Lee at/);
+  await sees(/turned off:\sDana at .*\sLee at/);
   await fireByScreenReader();
   expect((await firstText(device)).phones).toEqual([]);
 

@@ -1,6 +1,5 @@
 import { accountsApi } from '@open-house/contract/accounts/endpoints';
 import { formatPhone } from '@open-house/contract/core/phone';
-import { listOf } from '@open-house/contract/core/words';
 import type { SafetyPlan } from '@open-house/contract/safety/plan';
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -21,9 +20,7 @@ export function ResumeContactsButton({ plan }: { plan: SafetyPlan }): ReactEleme
 export function PausedContacts({ plan }: { plan: SafetyPlan }): ReactElement | null {
   const { contacts, pausedContacts } = plan;
   if (pausedContacts.length === 0) return null;
-  const people = listOf(
-    pausedContacts.map(({ name, phone }) => `${name} at ${formatPhone(phone)}`),
-  );
+  const people = pausedContacts.map(({ name, phone }) => `${name} at ${formatPhone(phone)}`);
   return (
     <Notice
       tone="warning"
@@ -33,7 +30,7 @@ export function PausedContacts({ plan }: { plan: SafetyPlan }): ReactElement | n
           ? 'Your panic button and timer alert nobody'
           : 'Some emergency contacts are off'
       }
-      text={`Your password reset turned off ${people}.`}
+      text={['Your password reset turned off:', ...people].join('\n')}
       action={
         <>
           <ResumeContactsButton plan={plan} />
