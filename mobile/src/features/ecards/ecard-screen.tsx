@@ -37,14 +37,15 @@ import { PortraitButtons } from './portrait-buttons';
 const TITLE = 'eCard';
 const PORTRAIT = space(26);
 
-type Ecard = AgentProfile & { name: string; url: string };
+type Ecard = AgentProfile & { name: string; url: string; color: string | null };
 
-function CardFace({ name, photoId, brokerage, phone, url }: Ecard): ReactElement {
+function CardFace({ name, photoId, brokerage, phone, url, color }: Ecard): ReactElement {
   const { action, surface } = useColors();
   const ring = { padding: space(1), borderRadius: radius.pill, backgroundColor: surface };
   return (
     <Card flush role="group" aria-label="Your eCard">
-      <View style={{ height: space(18), backgroundColor: action }} />
+      {/* No words lie on the band, so it takes the brand's own color and not a readable shade. */}
+      <View style={{ height: space(18), backgroundColor: color ?? action }} />
       <Column style={{ marginTop: -PORTRAIT / 2, padding: space(4), paddingTop: 0 }}>
         <View style={[ring, { alignSelf: 'center' }]}>
           <Avatar name={name} photoId={photoId} size={PORTRAIT} />
@@ -78,6 +79,7 @@ function OwnEcard({ name, profile }: { name: string; profile: AgentProfile }): R
   const { own = NO_BRAND, team = NO_BRAND } =
     useRead(brandsApi.mine, {}, { keepOffline: true }).data ?? {};
   const url = serverUrl + links.ecard(agentCode);
+  const color = own.color ?? team.color;
   return (
     <Screen
       title={TITLE}
@@ -88,8 +90,14 @@ function OwnEcard({ name, profile }: { name: string; profile: AgentProfile }): R
     >
       <Panes>
         <Pane>
-          <Branded color={own.color ?? team.color}>
-            <CardFace {...profile} photoId={photoId ?? team.photoId} name={name} url={url} />
+          <Branded color={color}>
+            <CardFace
+              {...profile}
+              photoId={photoId ?? team.photoId}
+              name={name}
+              url={url}
+              color={color}
+            />
           </Branded>
         </Pane>
         <Pane>
