@@ -1,5 +1,4 @@
 import { MAP_STYLESHEET_PATH, MAP_WORKER_PATH } from '@open-house/contract/core/links';
-import { light } from '@open-house/contract/core/theme';
 import type { Bounds } from '@open-house/contract/map/geometry';
 import { getVersion, Map, Marker, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
@@ -9,7 +8,7 @@ import { AREA, areaLayers, areaShape } from './area-layers';
 import type { MapCanvasProps, MapMarker } from './map-props';
 
 /** MapLibre sets its credit on white, in the dark too. */
-const CREDIT_INK = light.text;
+const CREDIT = '.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib';
 
 setWorkerUrl(`${MAP_WORKER_PATH}?${getVersion()}`);
 
@@ -36,7 +35,8 @@ function PlacedMarker({
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { styleUrl, frame, markers, area, isInPage, onMove, onFail } = props;
-  const { action } = useColors();
+  const { action, surface, text } = useColors();
+  const creditStyles = `${CREDIT},${CREDIT} a{background:${surface};color:${text}}`;
   const holder = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
   const moved = useEffectEvent((shown: Map, isByHand: boolean) =>
@@ -88,7 +88,8 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   useEffect(() => void map?.getSource<GeoJSONSource>(AREA)?.setData(areaShape(area)), [map, area]);
 
   return (
-    <div ref={holder} style={{ position: 'absolute', inset: 0, color: CREDIT_INK }}>
+    <div ref={holder} style={{ position: 'absolute', inset: 0 }}>
+      <style>{creditStyles}</style>
       {/* Were it imported, Expo would put it ahead of everyone's first screen. */}
       <link rel="stylesheet" precedence="map" href={`${MAP_STYLESHEET_PATH}?${getVersion()}`} />
       {map && markers.map((marker) => <PlacedMarker key={marker.id} map={map} {...marker} />)}

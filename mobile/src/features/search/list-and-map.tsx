@@ -79,7 +79,13 @@ const styles = StyleSheet.create({
   list: { flex: 1.05 },
   hidden: { display: 'none' },
   map: { flex: 1 },
-  framed: { margin: space(4), marginLeft: 0, borderRadius: radius.card, overflow: 'hidden' },
+  framed: {
+    margin: space(4),
+    marginTop: space(2),
+    marginLeft: 0,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   floating: { borderRadius: radius.pill, boxShadow: '0 2px 8px #00000040' },
   toggle: { paddingHorizontal: space(5) },
   foot: {
