@@ -102,6 +102,7 @@ function Packet({ title, listing, items }: Checklist & { title: string }): React
               purpose={PACKET_LINK_PURPOSE}
               subjectId={listing.id}
               label="Send the packet"
+              disabled={chosen.length === 0}
               explanation={`The link opens ${countOf(chosen.length, 'PDF')} for ${PACKET_LINK_DAYS} days, with no account. The delivery goes in the record under this name.`}
               known={{ listingId: listing.id, audience: 'buyers_agents' }}
               issue={(request) => send({ ...request, listingId: listing.id, documentIds })}

@@ -12,16 +12,29 @@ interface PrivateLinksProps extends NewLinkProps {
   /** The name of the server's `LinkPurpose`. */
   purpose: string;
   subjectId: string;
+  /** While there is nothing to send. */
+  disabled?: boolean;
 }
 
 /** The links that this agent issued to one thing, and a button that issues and sends another. */
-export function PrivateLinks({ purpose, subjectId, ...newLink }: PrivateLinksProps): ReactElement {
+export function PrivateLinks({
+  purpose,
+  subjectId,
+  disabled,
+  ...newLink
+}: PrivateLinksProps): ReactElement {
   const links = usePagedRead(privateLinksApi.list, { purpose, subjectId });
   const [isIssuing, setIssuing] = useState(false);
   return (
     <Column>
       <PagedItems query={links} renderItem={(link) => <LinkCard link={link} />} />
-      <Button kind="secondary" icon={Link} label={newLink.label} onPress={() => setIssuing(true)} />
+      <Button
+        kind="secondary"
+        icon={Link}
+        label={newLink.label}
+        disabled={disabled}
+        onPress={() => setIssuing(true)}
+      />
       {isIssuing && <NewLinkSheet {...newLink} onClose={() => setIssuing(false)} />}
     </Column>
   );
