@@ -12,6 +12,8 @@ interface ChipProps {
   isOn?: boolean;
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconType;
+  /** Cuts a long label short, so that the next chip in a rail still shows. */
+  narrow?: boolean;
   disabled?: boolean;
   onPress: Action;
 }
@@ -21,6 +23,7 @@ export function Chip({
   isOn = false,
   role = 'checkbox',
   icon = isOn ? Check : undefined,
+  narrow,
   ...props
 }: ChipProps): ReactElement {
   const colors = useColors();
@@ -34,10 +37,16 @@ export function Chip({
       tintsOnHover
       role={role}
       aria-checked={role === 'button' ? undefined : isOn}
-      style={[styles.chip, look]}
+      style={[styles.chip, narrow && styles.narrow, look]}
     >
       {icon && <Icon of={icon} size={16} color={ink} />}
-      <Text size="small" bold color={ink}>
+      <Text
+        size="small"
+        bold
+        color={ink}
+        numberOfLines={narrow ? 1 : undefined}
+        style={narrow && styles.shrinks}
+      >
         {label}
       </Text>
     </Tappable>
@@ -58,4 +67,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space(1),
   },
+  narrow: { maxWidth: space(56) },
+  shrinks: { flexShrink: 1 },
 });

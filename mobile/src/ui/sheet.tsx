@@ -46,7 +46,13 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps): ReactEleme
       onClose={onClose}
       header={
         <Row style={styles.header}>
-          <Text size="title" heading={2} grow maxFontSizeMultiplier={BAR_TEXT_GROWTH}>
+          <Text
+            size="title"
+            heading={2}
+            grow
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton label="Close" icon={X} onPress={onClose} />
@@ -80,5 +86,6 @@ export function Sheet(props: SheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingLeft: space(4), paddingRight: space(2), paddingTop: space(3) },
+  title: { paddingVertical: space(1) },
   part: { padding: space(4), paddingTop: space(2) },
 });

@@ -44,6 +44,7 @@ export function KnownRecipients({ wanted, onPick }: KnownRecipientsProps): React
           <Chip
             key={person.name}
             role="button"
+            narrow
             icon={UserRound}
             label={person.name}
             onPress={() => pick(person)}

@@ -15,7 +15,7 @@ export function useNewReportLink({ id: listingId, listedBy }: Home): NewLinkProp
   const share = useWrite(reportLinksApi.share);
   return {
     label: 'Send a report link',
-    explanation: `${listedBy ? "This home's agent" : 'A seller'} can read its sent reports for ${REPORT_LINK_DAYS} days, with no account. No visitor's phone or email is shown.`,
+    explanation: `${listedBy ? 'The listing agent' : 'A seller'} can read the home's sent reports for ${REPORT_LINK_DAYS} days, with no account. No visitor's phone or email is shown.`,
     known: { listingId, audience: 'sellers' },
     defaults: { recipient: listedBy?.name },
     issue: (request) => share({ ...request, listingId }),
