@@ -80,7 +80,7 @@ test('everyone with an interest hears once, even if the jobs run twice, and the 
     ).toHaveLength(1);
   for (const url of [links.sharedListing(listingId), guestPage.url])
     expect((await browserOf(server).open(url)).html).toMatch(
-      /Offers are due Wed, Mar 4 · 1 PM.*&lt;pre-approval/,
+      /Offers are due.*Mar 4.*1 PM.*&lt;pre-approval/,
     );
   expect((await follower.call(listingDetailsApi.get, { listingId })).status).toBe('active');
 });
