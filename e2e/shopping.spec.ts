@@ -30,6 +30,7 @@ test('a buyer weighs homes and compares them, while their agent follows live', a
   const phone = await open(buyer, '/buyer/history');
   await sees(phone, 'You left feedback');
   await tap(phone, 'Edit feedback');
+  await sees(phone, 'Your feedback has been sent');
   await fillFeedback(phone, { stars: 5, comment: 'It grew on us.' });
   await sees(desk, 'It grew on us.');
   await follow(phone, 'It grew on us.');

@@ -146,6 +146,9 @@ export function FeedbackForm(props: FeedbackFormProps): ReactElement {
       ) : (
         newVisitId && <CheckedInNotice {...props} />
       )}
+      {earlier && !draft.isRestored && !newVisitId && unsent.length === 0 && (
+        <Notice text="Your feedback has been sent. To change it, send it again." />
+      )}
       {!isCurrent && !earlier && !newVisitId && unsent.length === 0 && (
         <Notice
           tone="warning"
