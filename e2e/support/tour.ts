@@ -37,7 +37,7 @@ export const TOUR = {
     '/showing-requests/[requestId]/move': 'until another time is confirmed',
     '/events/[eventId]': 'Hosted by Maya Okafor',
     '/check-in?eventId=[eventId]&qrToken=[qrToken]': 'What the host will see',
-    '/feedback?eventId=[visitedId]': 'Condition',
+    '/feedback?eventId=[visitedId]': 'price seems',
     '/claim-visit?guestToken=[guestToken]': 'Add to my history',
     '/tours': 'Tour with',
     '/tours/open-houses': 'Time at each home',
