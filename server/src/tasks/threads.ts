@@ -24,7 +24,7 @@ export function performOnThreads(entry: URL): Perform {
       minThreads,
       maxThreads: TASKS_AT_ONCE[lane],
       // Each holds about 100 MB.
-      idleTimeout: 2 * MINUTE,
+      idleTimeout: 10 * MINUTE,
       // Where the API shares the machine, its requests go first.
       niceIncrement: 10,
       // A thread that waits on atomics can neither collect its garbage nor close its connection.
