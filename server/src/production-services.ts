@@ -4,7 +4,7 @@ import { openDatabase } from './db/database';
 import type { PoolLimits } from './db/pool-limits';
 import { feedIn } from './features/listing-feed/vendors';
 import { censusGeocoder } from './features/listings/census-geocoder';
-import { developInOwnProcess } from './features/photos/develop-in-process';
+import { developInOwnProcess } from './features/photos/develop-in-own-process';
 import { bucketStore } from './files/store/bucket-store';
 import type { FileStore } from './files/store/file-store';
 import { postgresStore } from './files/store/postgres-store';

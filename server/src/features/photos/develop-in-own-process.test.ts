@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
-import { developInOwnProcess } from './develop-in-process';
+import { developInOwnProcess } from './develop-in-own-process';
 
 // More than a pipe holds, so that a process which does not read it breaks the pipe.
 const PHOTO = Buffer.alloc(1_000_000);
